@@ -1,0 +1,61 @@
+import { SUBSTITUTE_COMPONENTS } from '../foods/data/dietary-claims.ts';
+import type { FoodComponent } from '../foods/food.ts';
+import { type NameToken, tokenizeName } from '../foods/tokenize-name.ts';
+import { ALLERGENS, type Allergen, type Diet, DIETS } from './diets.ts';
+
+const EXCLUDED_COMPONENTS: Record<Diet, FoodComponent[]> = {
+  vegetarian: ['meat', 'pork', 'fish', 'shellfish'],
+  vegan: ['meat', 'pork', 'fish', 'shellfish', 'milk', 'egg', 'honey'],
+  pescatarian: ['meat', 'pork'],
+  'gluten-free': ['wheat', 'gluten'],
+  'dairy-free': ['milk'],
+  'no-pork': ['pork'],
+};
+
+const NUMBER_PATTERN = /^\d+$/;
+
+interface IngredientAnalysis {
+  allergens: Allergen[];
+  violatedDiets: Diet[];
+  /** When false, `allergens` and `violatedDiets` cover only the recognized part of the name. */
+  isKnown: boolean;
+}
+
+function applyClaims(components: FoodComponent[], removed: FoodComponent[]): FoodComponent[] {
+  const substitutes = components
+    .filter((component) => removed.includes(component))
+    .flatMap((component) => SUBSTITUTE_COMPONENTS[component] ?? []);
+  return [...components, ...substitutes].filter((component) => !removed.includes(component));
+}
+
+/** A claim applies up to the next conjunction or boundary: "vegan butter or ghee" has milk. */
+function collectComponents(tokens: NameToken[]): Set<FoodComponent> {
+  const components: FoodComponent[] = [];
+  let removed: FoodComponent[] = [];
+  for (const token of tokens) {
+    if (token.kind === 'claim') removed = [...new Set([...removed, ...token.claim.removes])];
+    if (token.kind === 'conjunction' || token.kind === 'boundary') removed = [];
+    if (token.kind === 'food') components.push(...applyClaims(token.food.contains, removed));
+  }
+  return new Set(components);
+}
+
+function isRecognized(token: NameToken): boolean {
+  return token.kind !== 'unknown' || NUMBER_PATTERN.test(token.words.join(''));
+}
+
+/**
+ * Takes the union of every food in `name`. One unrecognized word makes the ingredient unknown,
+ * because it may imply further allergens: "chicken kiev" is more than chicken.
+ */
+export function analyzeIngredient(name: string): IngredientAnalysis {
+  const tokens = tokenizeName(name);
+  const components = collectComponents(tokens);
+  return {
+    allergens: ALLERGENS.filter((allergen) => components.has(allergen)),
+    violatedDiets: DIETS.filter((diet) =>
+      EXCLUDED_COMPONENTS[diet].some((component) => components.has(component)),
+    ),
+    isKnown: tokens.some((token) => token.kind === 'food') && tokens.every(isRecognized),
+  };
+}

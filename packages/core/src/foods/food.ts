@@ -1,0 +1,36 @@
+import type { Allergen } from '../diets/diets.ts';
+import type { Aisle } from '../ingredients/aisles.ts';
+import type { Amount } from '../quantities/amount.ts';
+import type { MainProtein } from '../recipes/recipe.ts';
+
+/**
+ * A constituent that an allergy or a diet excludes. `meat` is any land animal product other than
+ * pork. `gluten` is gluten from a source other than wheat: barley, rye or uncertified oats.
+ */
+export type FoodComponent = Allergen | 'meat' | 'pork' | 'gluten' | 'honey';
+
+export interface Food {
+  /** The canonical name, lowercase. */
+  name: string;
+  aliases: string[];
+  aisle: Aisle;
+  contains: FoodComponent[];
+  mainProtein: MainProtein | null;
+  isStaple: boolean;
+  /** True for water and ice, which never appear on a grocery list. */
+  isNeverListed: boolean;
+  /** One usual package, expressed in each unit family. Empty unless the food is a perishable. */
+  packageSizes: Amount[];
+}
+
+/** The record format of the data files: foods that share an aisle and their components. */
+export interface FoodGroup {
+  aisle: Aisle;
+  /** Includes what commercial versions of a compound food commonly contain. */
+  contains: FoodComponent[];
+  mainProtein?: MainProtein;
+  isStaple?: true;
+  isNeverListed?: true;
+  /** Each item is `canonical name | alias | alias`. Aliases merge on the grocery list. */
+  foods: string[];
+}

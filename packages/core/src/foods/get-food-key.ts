@@ -1,0 +1,17 @@
+import { normalizeWords } from './normalize-words.ts';
+import { tokenizeName } from './tokenize-name.ts';
+
+/**
+ * Returns the key under which grocery entries merge. It is the canonical name when `name` is one
+ * food apart from descriptors ("large ripe tomatoes"), and otherwise the normalized text without
+ * descriptors, so that "smoked almonds" stays apart from "almonds".
+ */
+export function getFoodKey(name: string): string {
+  const tokens = tokenizeName(name).filter(
+    (token) => token.kind !== 'descriptor' && token.words.length > 0,
+  );
+  const [firstToken] = tokens;
+  if (!firstToken) return normalizeWords(name).join(' ') || name.trim();
+  if (firstToken.kind === 'food' && tokens.length === 1) return firstToken.food.name;
+  return tokens.flatMap((token) => token.words).join(' ');
+}

@@ -1,0 +1,46 @@
+import pluralize from 'pluralize';
+
+const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'’‘`®™]/g;
+const SEPARATOR_PATTERN = /[\s!-/:-@[-_{-~\u2010-\u2027]+/;
+
+/** Regional spellings, and plurals that `pluralize` reduces incorrectly. */
+const CANONICAL_SPELLINGS = new Map([
+  ['barbeque', 'barbecue'],
+  ['bbq', 'barbecue'],
+  ['brioches', 'brioche'],
+  ['chile', 'chili'],
+  ['chilies', 'chili'],
+  ['chilli', 'chili'],
+  ['chillies', 'chili'],
+  ['colouring', 'coloring'],
+  ['filet', 'fillet'],
+  ['flavoured', 'flavored'],
+  ['molasses', 'molasses'],
+  ['quiches', 'quiche'],
+  ['tinned', 'canned'],
+  ['whisky', 'whiskey'],
+  ['yoghurt', 'yogurt'],
+]);
+
+/** Splits `text` into lowercase words without accents or punctuation. */
+export function splitWords(text: string): string[] {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(ACCENT_OR_APOSTROPHE_PATTERN, '')
+    .replaceAll('&', ' and ')
+    .split(SEPARATOR_PATTERN)
+    .filter((word) => word !== '');
+}
+
+/** Returns the singular US spelling of a lowercase `word`. */
+export function singularizeWord(word: string): string {
+  const isPluralCandidate = word.length > 2 && word.endsWith('s') && !CANONICAL_SPELLINGS.has(word);
+  const singular = isPluralCandidate ? pluralize.singular(word) : word;
+  return CANONICAL_SPELLINGS.get(singular) ?? singular;
+}
+
+/** Splits `text` into words that compare equal across case, accents, hyphens and plurals. */
+export function normalizeWords(text: string): string[] {
+  return splitWords(text).map(singularizeWord);
+}

@@ -1,0 +1,60 @@
+import type { Food } from './food.ts';
+import { listFoods } from './list-foods.ts';
+import { normalizeWords, splitWords } from './normalize-words.ts';
+
+export type FoodSuggestion = Pick<Food, 'name' | 'aisle'>;
+
+interface IndexEntry {
+  name: string;
+  food: Food;
+  /** The words of `name`, each preceded by a space, so that a search matches at word starts only. */
+  searchText: string;
+}
+
+let indexEntries: IndexEntry[] | undefined;
+
+function joinWords(words: string[]): string {
+  return ` ${words.join(' ')}`;
+}
+
+function buildIndex(): IndexEntry[] {
+  return listFoods()
+    .filter((food) => !food.isNeverListed)
+    .flatMap((food) =>
+      [food.name, ...food.aliases].map((name) => ({
+        name,
+        food,
+        searchText: joinWords(splitWords(name)),
+      })),
+    );
+}
+
+/** Lower is better: the start of a canonical name, the start of an alias, then a later word. */
+function rankEntry(entry: IndexEntry, queries: string[]): number {
+  const aliasPenalty = entry.name === entry.food.name ? 0 : 1;
+  const positionPenalty = queries.some((query) => entry.searchText.startsWith(query)) ? 0 : 2;
+  return aliasPenalty + positionPenalty;
+}
+
+/** Returns at most `limit` foods with a word that starts with `prefix`, under the matching name. */
+export function suggestFoods(prefix: string, limit: number): FoodSuggestion[] {
+  const words = splitWords(prefix);
+  if (words.length === 0) return [];
+
+  indexEntries ??= buildIndex();
+  const typedQuery = joinWords(words);
+  const singularQuery = joinWords(normalizeWords(prefix));
+  const matches = indexEntries
+    .filter(
+      ({ searchText }) => searchText.includes(typedQuery) || searchText.endsWith(singularQuery),
+    )
+    .map((entry) => ({ ...entry, rank: rankEntry(entry, [typedQuery, singularQuery]) }))
+    .sort((left, right) => left.rank - right.rank || left.name.length - right.name.length);
+
+  const suggestions = new Map<Food, FoodSuggestion>();
+  for (const { food, name } of matches) {
+    if (suggestions.size >= limit) break;
+    if (!suggestions.has(food)) suggestions.set(food, { name, aisle: food.aisle });
+  }
+  return [...suggestions.values()];
+}
