@@ -1,0 +1,25 @@
+import type { Amount } from '../quantities/amount.ts';
+import type { Aisle } from './aisles.ts';
+
+/** The structured form of one ingredient line. */
+export interface ParsedIngredient {
+  /** The author's words without size or preparation, before alias lookup. */
+  name: string;
+  /** Exact value, or the lower bound of a range. Null for "salt to taste". */
+  quantity: number | null;
+  /** Upper bound of a range such as "4-5". */
+  quantityMax: number | null;
+  unit: string | null;
+  /** The "13.5 oz" of "2 (13.5 oz) cans". It does not scale. */
+  packageSize: Amount | null;
+  /** The "120 ml" of "1/2 cup (120 ml)". It scales with `quantity`. */
+  alternativeAmount: Amount | null;
+  /** Size, preparation and remarks: "large, thinly sliced". */
+  note: string | null;
+  aisle: Aisle;
+}
+
+export interface Ingredient extends ParsedIngredient {
+  /** Unique within the recipe and derived from the food's name. Steps and grocery entries refer to it. */
+  key: string;
+}

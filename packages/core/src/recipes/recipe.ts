@@ -1,0 +1,126 @@
+import type { DietaryProfile } from '../diets/diets.ts';
+import type { Ingredient } from '../ingredients/ingredient.ts';
+import type { EquipmentCounts, EquipmentName } from './equipment.ts';
+
+export const MIN_SERVINGS = 1;
+export const MAX_SERVINGS = 12;
+
+export const STRATEGY_NAMES = ['quickest', 'dishSaver'] as const;
+export type StrategyName = (typeof STRATEGY_NAMES)[number];
+
+export const STRATEGY_LABELS: Record<StrategyName, string> = {
+  quickest: 'Quickest',
+  dishSaver: 'Dish Saver',
+};
+
+export const RECIPE_FORMS = [
+  'pasta',
+  'noodles',
+  'stir-fry',
+  'curry',
+  'soup',
+  'tacos',
+  'sandwich',
+  'salad',
+  'sheet-pan',
+  'eggs',
+  'fish',
+  'bowl',
+  'skillet',
+] as const;
+export type RecipeForm = (typeof RECIPE_FORMS)[number];
+
+export const MAIN_PROTEINS = [
+  'chicken',
+  'turkey',
+  'beef',
+  'pork',
+  'lamb',
+  'fish',
+  'shellfish',
+  'egg',
+  'tofu',
+  'legume',
+  'cheese',
+  'vegetable',
+] as const;
+export type MainProtein = (typeof MAIN_PROTEINS)[number];
+
+export const FLAVOR_DIMENSIONS = ['savory', 'rich', 'bright', 'sweet', 'spicy', 'herbal'] as const;
+export type FlavorDimension = (typeof FLAVOR_DIMENSIONS)[number];
+/** Intensity of each dimension, an integer from 0 to 5. */
+export type FlavorProfile = Record<FlavorDimension, number>;
+
+export interface StepIngredient {
+  key: string;
+  /** The part of the ingredient's quantity that the step uses, above 0 and at most 1. */
+  fraction: number;
+}
+
+export interface Step {
+  /** One-based position in the strategy. */
+  order: number;
+  /** One or two words for the timeline chart and the timer's name. */
+  label: string;
+  text: string;
+  /** Duration for which the cook's hands are busy. The timer starts after it. */
+  activeSeconds: number;
+  /** Duration for which only the equipment is busy. */
+  timerSeconds: number | null;
+  /** The first item is the step's row in the timeline chart. */
+  equipment: EquipmentName[];
+  ingredients: StepIngredient[];
+  /** `order` of each earlier step that must finish first. */
+  dependsOn: number[];
+}
+
+export interface StrategySummary {
+  /** Null only for an import whose source states no time. */
+  totalMinutes: number | null;
+  equipment: EquipmentCounts;
+}
+
+export interface Strategy extends StrategySummary {
+  steps: Step[];
+}
+
+/** Immutable paths relative to the server's origin. */
+export interface RecipeImage {
+  smallPath: string;
+  largePath: string;
+}
+
+/** The fields that every user may read, whatever their entitlement. */
+export interface RecipeSummary {
+  /** The file's slug for library and signature recipes, a UUID for imports. */
+  id: string;
+  source: 'library' | 'signature' | 'import';
+  ownerId: string | null;
+  title: string;
+  description: string | null;
+  cuisine: string | null;
+  form: RecipeForm | null;
+  mainProtein: MainProtein | null;
+  servings: number;
+  dietaryProfile: DietaryProfile;
+  flavorTags: string[];
+  flavorProfile: FlavorProfile | null;
+  image: RecipeImage | null;
+  sourceUrl: string | null;
+  strategies: Record<StrategyName, StrategySummary>;
+}
+
+export interface Recipe extends RecipeSummary {
+  requiresEntitlement: false;
+  /** Present on signature recipes only. */
+  technique: { name: string; whyItWorks: string } | null;
+  ingredients: Ingredient[];
+  strategies: Record<StrategyName, Strategy>;
+}
+
+/** A signature recipe as served to a user without access: no ingredients and no steps. */
+export interface RestrictedRecipe extends RecipeSummary {
+  requiresEntitlement: true;
+}
+
+export type CatalogRecipe = Recipe | RestrictedRecipe;
