@@ -1,8 +1,38 @@
+import { BAKERY } from './data/bakery.ts';
+import { BAKING } from './data/baking.ts';
+import { CANNED_GOODS } from './data/canned-goods.ts';
+import { CONDIMENTS } from './data/condiments.ts';
+import { DAIRY } from './data/dairy.ts';
+import { DRINKS } from './data/drinks.ts';
+import { FROZEN_FOODS } from './data/frozen-foods.ts';
+import { FRUITS } from './data/fruits.ts';
+import { GRAINS } from './data/grains.ts';
+import { HOUSEHOLD_GOODS } from './data/household-goods.ts';
+import { MEATS } from './data/meats.ts';
 import { PACKAGE_SIZES } from './data/package-sizes.ts';
+import { SEAFOOD } from './data/seafood.ts';
+import { SNACKS } from './data/snacks.ts';
+import { SPICES } from './data/spices.ts';
 import { VEGETABLES } from './data/vegetables.ts';
 import type { Food, FoodGroup } from './food.ts';
 
-const FOOD_GROUPS = [VEGETABLES];
+const FOOD_GROUPS = [
+  VEGETABLES,
+  FRUITS,
+  DAIRY,
+  MEATS,
+  SEAFOOD,
+  BAKERY,
+  GRAINS,
+  CANNED_GOODS,
+  CONDIMENTS,
+  SPICES,
+  BAKING,
+  SNACKS,
+  FROZEN_FOODS,
+  DRINKS,
+  HOUSEHOLD_GOODS,
+];
 
 let foods: Food[] | undefined;
 
