@@ -1,0 +1,88 @@
+import type { AmountRange } from '../quantities/amount.ts';
+import { formatExactAmount, formatScaledAmount } from '../quantities/format-amount.ts';
+import type { DisplayOptions } from '../quantities/scale.ts';
+import { isPackageUnit } from '../quantities/unit-names.ts';
+import { getUnitSystem } from '../quantities/units.ts';
+import type { ParsedIngredient } from './ingredient.ts';
+import { scaleIngredient } from './scale-ingredient.ts';
+
+export interface FormattedIngredient {
+  /** Empty for an ingredient without a quantity. */
+  amountText: string;
+  name: string;
+  note: string | null;
+}
+
+interface AmountTexts {
+  main: string;
+  packageSize: string | null;
+  alternative: string | null;
+}
+
+/** Produces "2 (15 oz) cans", "½ cup (120 ml)" or "3 (1 lb total)". */
+function joinAmountTexts(
+  { main, packageSize, alternative }: AmountTexts,
+  unit: string | null,
+): string {
+  const [quantityText, ...unitWords] = main.split(' ');
+  const couldBePackageSize = unit === null || isPackageUnit(unit);
+  const hasAlternative = alternative !== null && alternative !== main;
+  return [
+    quantityText,
+    packageSize && `(${packageSize})`,
+    ...unitWords,
+    hasAlternative && `(${alternative}${couldBePackageSize ? ' total' : ''})`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function formatAmountText(ingredient: ParsedIngredient, options: DisplayOptions): string {
+  const { quantity, quantityMax, unit, packageSize, alternativeAmount } = ingredient;
+  if (quantity === null) return '';
+  const amount: AmountRange = { quantity, quantityMax, unit };
+  const mainSystem = getUnitSystem(unit);
+  const alternativeSystem = alternativeAmount && getUnitSystem(alternativeAmount.unit);
+  if (mainSystem && alternativeSystem && mainSystem !== alternativeSystem) {
+    // The author gives both systems, so nothing is converted and the user's system comes first.
+    const main = formatScaledAmount(amount, { ...options, unitSystem: mainSystem });
+    const alternative = formatScaledAmount(alternativeAmount, {
+      ...options,
+      unitSystem: alternativeSystem,
+    });
+    return mainSystem === options.unitSystem
+      ? `${main} (${alternative})`
+      : `${alternative} (${main})`;
+  }
+  const texts = {
+    main: formatScaledAmount(amount, options),
+    packageSize: packageSize && formatScaledAmount(packageSize, { ...options, scaleFactor: 1 }),
+    alternative: alternativeAmount && formatScaledAmount(alternativeAmount, options),
+  };
+  return joinAmountTexts(texts, unit);
+}
+
+/** Formats `ingredient` for display at the user's servings and in the user's unit system. */
+export function formatIngredient(
+  ingredient: ParsedIngredient,
+  options: DisplayOptions,
+): FormattedIngredient {
+  return {
+    amountText: formatAmountText(ingredient, options),
+    name: scaleIngredient(ingredient, options.scaleFactor).name,
+    note: ingredient.note,
+  };
+}
+
+/** Formats `ingredient` as an editable line, unscaled and unconverted, for `parseIngredientLine`. */
+export function formatIngredientLine(ingredient: ParsedIngredient): string {
+  const { name, note, quantity, quantityMax, unit, packageSize, alternativeAmount } = ingredient;
+  const description = note ? `${name}, ${note}` : name;
+  if (quantity === null) return description;
+  const texts = {
+    main: formatExactAmount({ quantity, quantityMax, unit }),
+    packageSize: packageSize && formatExactAmount(packageSize),
+    alternative: alternativeAmount && formatExactAmount(alternativeAmount),
+  };
+  return `${joinAmountTexts(texts, unit)} ${description}`;
+}

@@ -1,0 +1,40 @@
+import { RANGE_PATTERN } from '../quantities/parse-number.ts';
+import { findUnit } from '../quantities/unit-names.ts';
+import { isFoodName } from './is-food-name.ts';
+
+/** Arrows, shapes, dingbats, emoji and their joiners. */
+const PICTOGRAPHS = /[\u2190-\u21ff\u2300-\u2bff\u{1f000}-\u{1faff}]|\ufe0f|\u200b|\u200d|\u20e3/gu;
+const LIST_MARKER = /^(?:[-–—•·‣⁃*+> ]|\[[ x]?\]){1,8}|^\d{1,2}[.)] (?=\D|\d{1,4}\b|\d{1,4}[a-z])/i;
+const CITRUS_PART =
+  /^(?:the )?((?:[a-z]+ ){0,2}(?:juice|zest|rind|peel)(?: (?:and|&) (?:[a-z]+ ){0,2}(?:juice|zest|rind))?) (?:of|from) (?=[\d¼-¾⅐-⅞]|(?:half|an?|one|two|three) )/i;
+const TRAILING_AMOUNT = new RegExp(
+  String.raw`( ?[:,–-] | [x×] ?| \(x?| )(${RANGE_PATTERN} ?((?:fl )?[a-z]{1,12})?)[.)]?$`,
+  'i',
+);
+
+/** Removes bullets, emoji and irregular whitespace. */
+export function cleanLine(text: string): string {
+  return text
+    .replace(PICTOGRAPHS, ' ')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(LIST_MARKER, '')
+    .replace(/(\d) ?[/⁄∕] ?(\d)/g, '$1/$2')
+    .replace(/\(\(|\[/g, '(')
+    .replace(/\]/g, ')');
+}
+
+/** Rewrites "milk x2", "rice 500g" and "juice of 1 lemon" so that the amount comes first. */
+export function moveAmountToFront(line: string): string {
+  const citrusPart = CITRUS_PART.exec(line);
+  if (citrusPart) return `${line.slice(citrusPart[0].length)}, ${citrusPart[1]?.toLowerCase()}`;
+  const match = TRAILING_AMOUNT.exec(line);
+  if (!match) return line;
+  const [, separator, amountText, , , unitText] = match;
+  const name = line.slice(0, match.index);
+  // A bare number may be part of a product's name: "diapers size 4".
+  const isAmount = unitText
+    ? unitText === 'x' || findUnit(unitText) !== null
+    : separator !== ' ' || isFoodName(name);
+  return isAmount ? `${amountText} ${name}` : line;
+}

@@ -1,0 +1,58 @@
+import { findFood } from '../foods/find-food.ts';
+import type { ParsedIngredient } from './ingredient.ts';
+import { cleanLine, moveAmountToFront } from './normalize-line.ts';
+import { parseSecondaryAmount } from './read-amount.ts';
+import {
+  applySecondaryAmount,
+  createLineState,
+  type LineState,
+  readLeadingAmount,
+} from './read-leading-amount.ts';
+import { splitDescription } from './split-description.ts';
+
+function trimPunctuation(text: string): string {
+  return text.replace(/^[-–,.:/ ]{1,4}|[-–,.: ]{1,4}$/g, '');
+}
+
+function readAmountAtEitherEnd(line: string): LineState {
+  const state = readLeadingAmount(line);
+  return state.quantity === null ? readLeadingAmount(moveAmountToFront(line)) : state;
+}
+
+/** Moves a note such as "about 1 lb" into the amount fields, where it scales and converts. */
+function applyNotes(initialState: LineState, descriptionNotes: string[]): LineState {
+  const notes = [...initialState.notes];
+  let state = initialState;
+  for (const note of descriptionNotes) {
+    const secondary = parseSecondaryAmount(note);
+    const next = secondary && applySecondaryAmount(state, secondary);
+    if (next) state = next;
+    else notes.push(note);
+  }
+  return { ...state, notes };
+}
+
+function buildIngredient(name: string, { notes, rest, ...amounts }: LineState): ParsedIngredient {
+  const food = findFood(name);
+  const isCannedFood =
+    amounts.unit === 'can' && (food?.aisle === 'Produce' || food?.aisle === 'Meat and Seafood');
+  return {
+    name,
+    ...amounts,
+    note: notes.map(trimPunctuation).filter(Boolean).join(', ') || null,
+    aisle: isCannedFood ? 'Cans and Jars' : (food?.aisle ?? 'Other'),
+  };
+}
+
+/**
+ * Parses a line of a recipe or a typed grocery item. It never throws: a line in which no name is
+ * found becomes the name, without a quantity. The name is empty only for a line without text.
+ */
+export function parseIngredientLine(text: string): ParsedIngredient {
+  const line = cleanLine(text) || text.trim();
+  const state = readAmountAtEitherEnd(line);
+  const description = splitDescription(state.rest, state.unit === 'can');
+  const name = trimPunctuation(description.name);
+  if (name === '') return buildIngredient(line, createLineState(''));
+  return buildIngredient(name, applyNotes(state, description.notes));
+}

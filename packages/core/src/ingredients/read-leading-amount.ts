@@ -1,0 +1,169 @@
+import { NUMBER_PATTERN } from '../quantities/parse-number.ts';
+import { isPackageUnit } from '../quantities/unit-names.ts';
+import { isMeasuringUnit } from '../quantities/units.ts';
+import type { ParsedIngredient } from './ingredient.ts';
+import { SIZE_PATTERN } from './line-vocabulary.ts';
+import {
+  parseSecondaryAmount,
+  readMeasure,
+  readQuantity,
+  readUnit,
+  type SecondaryAmount,
+} from './read-amount.ts';
+
+/** The fields read so far, and the unread `rest` of the line. */
+export interface LineState extends Omit<ParsedIngredient, 'name' | 'note' | 'aisle'> {
+  notes: string[];
+  rest: string;
+}
+
+/** Consumes one element from the start of `state.rest`, or returns null if it is not there. */
+type Reader = (state: LineState) => LineState | null;
+
+/** Real lines have at most five elements before the name. The limit keeps parsing linear. */
+const MAX_ELEMENT_COUNT = 8;
+
+const LENGTH = String.raw`${NUMBER_PATTERN}(?:[- ]{0,2}(?:x|by|to|-)[- ]?${NUMBER_PATTERN}){0,2}[- ]?(?:(?:inch(?:es)?|in|cm|mm)\b\.?|["”])(?:[- ](?:thick|long|wide))?`;
+const SIZE = new RegExp(
+  String.raw`^(?:${LENGTH}(?:/${LENGTH})?|(?:very )?${SIZE_PATTERN}(?:[- ](?:or|to)[- ]${SIZE_PATTERN})?\.?),?(?= )`,
+  'i',
+);
+const UNIT_MODIFIER =
+  /^(?:(?:very |firmly |lightly |loosely |tightly )?(?:packed|thin|thick)|good|whole|full|fat|long|fresh)(?= )/i;
+const VAGUE_QUANTITY = /^(?:(?:a )?few|several|some|a little|a bit)(?= )/i;
+const FILLER = /^(?:(?:about|around|approx\w*\.?|up to|of|either|each) |[~×]|x(?=[ \d]))/i;
+/** A number that belongs to the name: "2% milk", "7up", "5-spice powder", "80/20 ground beef". */
+const NAME_NUMBER =
+  /^(?:[\d.]{1,6}(?: ?%| percent|-?(?!x\b|x\d)[a-z])|\d\d\/\d\d? |(?:\d{1,4}|five|seven|three) (?:spice|up|island|grain|bean)\b)/i;
+/** Nouns that turn a unit into part of the name: "strip steaks", "can opener". */
+const COMPOUND_NOUN = /^(?:steak|eye|roast|chop|opener|pan|liner|lettuce mix)s?\b/i;
+/** Units that mean one of them without a number or "of": "pinch salt". */
+const IMPLICIT_QUANTITY_UNITS = new Set([
+  'bunch',
+  'dash',
+  'drizzle',
+  'handful',
+  'knob',
+  'pinch',
+  'splash',
+  'sprig',
+]);
+
+/** Records `secondary` as the package size or the alternative amount. Null if that field is set. */
+export function applySecondaryAmount(
+  state: LineState,
+  { amount, scope }: SecondaryAmount,
+): LineState | null {
+  if (state.quantity === null) return null;
+  const isPerItem = scope ? scope === 'each' : isPackageUnit(state.unit);
+  if (isPerItem && isMeasuringUnit(state.unit)) return null;
+  const field = isPerItem ? 'packageSize' : 'alternativeAmount';
+  return state[field] ? null : { ...state, [field]: amount };
+}
+
+function readNote(state: LineState, pattern: RegExp): LineState | null {
+  const note = pattern.exec(state.rest)?.[0];
+  if (!note) return null;
+  return { ...state, notes: [...state.notes, note], rest: state.rest.slice(note.length).trim() };
+}
+
+const skipFiller: Reader = (state) =>
+  FILLER.test(state.rest) ? { ...state, rest: state.rest.replace(FILLER, '').trim() } : null;
+
+const readSize: Reader = (state) => readNote(state, SIZE) ?? readNote(state, VAGUE_QUANTITY);
+
+/** "Thin" describes the unit in "2 thin slices", but is part of the name in "thin spaghetti". */
+const readUnitModifier: Reader = (state) => {
+  const next = readNote(state, UNIT_MODIFIER);
+  return next && readMainUnit(next);
+};
+
+const readMainQuantity: Reader = (state) => {
+  if (state.quantity !== null) return null;
+  const amount =
+    readMeasure(state.rest) ?? (NAME_NUMBER.test(state.rest) ? null : readQuantity(state.rest));
+  return amount && { ...state, ...amount };
+};
+
+const readMainUnit: Reader = (state) => {
+  const result = readUnit(state.rest);
+  if (!result || /^(?:$|,)/.test(result.rest) || COMPOUND_NOUN.test(result.rest)) return null;
+  if (state.quantity === null) {
+    const isUnit = IMPLICIT_QUANTITY_UNITS.has(result.unit) || /^of /i.test(result.rest);
+    return isUnit ? { ...state, ...result, quantity: 1 } : null;
+  }
+  if (state.unit === null) return { ...state, ...result };
+  if (!isMeasuringUnit(state.unit) || !isPackageUnit(result.unit)) return null;
+  // In "15 oz can", the measure that was read as the main amount is the size of one package.
+  const packageSize = { quantity: state.quantity, unit: state.unit };
+  return {
+    ...state,
+    ...result,
+    quantity: 1,
+    quantityMax: null,
+    packageSize,
+    alternativeAmount: null,
+  };
+};
+
+/** A measure between the count and its unit, as in "2 (15 oz) cans", is the size of each item. */
+function applyLeadingAmount(
+  state: LineState,
+  { amount, scope }: SecondaryAmount,
+): LineState | null {
+  return applySecondaryAmount(state, { amount, scope: scope ?? (state.unit ? null : 'each') });
+}
+
+const readParenthesis: Reader = (state) => {
+  const [matchedText, content = ''] = /^\(([^()]*)\)/.exec(state.rest) ?? [];
+  if (!matchedText) return null;
+  const next = { ...state, rest: state.rest.slice(matchedText.length).trim() };
+  const secondary = parseSecondaryAmount(content);
+  return (
+    (secondary && applyLeadingAmount(next, secondary)) ?? {
+      ...next,
+      notes: [...state.notes, content],
+    }
+  );
+};
+
+const readSecondaryMeasure: Reader = (state) => {
+  const measure = readMeasure(state.rest.replace(/^(?:[-/|]|or ) ?/, ''));
+  if (!measure || state.quantity === null) return null;
+  const next = { ...state, rest: measure.rest };
+  const amount = { quantity: measure.quantity, unit: measure.unit };
+  return applyLeadingAmount(next, { amount, scope: null }) ?? next;
+};
+
+const READERS = [
+  skipFiller,
+  readSize,
+  readMainQuantity,
+  readUnitModifier,
+  readMainUnit,
+  readParenthesis,
+  readSecondaryMeasure,
+];
+
+export function createLineState(rest: string): LineState {
+  return {
+    quantity: null,
+    quantityMax: null,
+    unit: null,
+    packageSize: null,
+    alternativeAmount: null,
+    notes: [],
+    rest,
+  };
+}
+
+/** Reads everything that precedes the name: quantity, size, unit, package size and equivalent. */
+export function readLeadingAmount(line: string): LineState {
+  let state = createLineState(line);
+  for (let elementCount = 0; elementCount < MAX_ELEMENT_COUNT; elementCount += 1) {
+    const next = READERS.reduce<LineState | null>((result, read) => result ?? read(state), null);
+    if (!next) break;
+    state = next;
+  }
+  return state;
+}

@@ -1,0 +1,115 @@
+import type { UnitSystem } from './amount.ts';
+import { formatScaledAmount } from './format-amount.ts';
+import { convertLengths } from './length.ts';
+import { NUMBER_PATTERN, parseNumber, RANGE_PATTERN } from './parse-number.ts';
+import type { DisplayOptions } from './scale.ts';
+import { formatConvertedTemperature } from './temperature.ts';
+import { findUnit } from './unit-names.ts';
+import { getUnitSystem, isMeasuringUnit } from './units.ts';
+
+interface MeasurementMatch {
+  text: string;
+  /** Null for spoons and counts. */
+  system: UnitSystem | null;
+  format: (options: DisplayOptions) => string;
+}
+
+/** An amount, a temperature or a length that starts at `index` of a sentence. */
+export interface Measurement extends MeasurementMatch {
+  index: number;
+}
+
+/** The number of characters examined after the start of a number. */
+const WINDOW_LENGTH = 120;
+/** "350 degrees" names no scale, but no home oven reaches this temperature in Celsius. */
+const MIN_IMPLIED_FAHRENHEIT = 300;
+/** Other counts often describe a cut ("into 8 slices"), which must not scale. */
+const SCALED_COUNT_UNITS = new Set<string | null>(['clove', 'sprig']);
+
+const NUMBER_START = /(?<![\w./⁄])\.?[\d¼-¾⅐-⅞]/g;
+const NUMBERS = new RegExp(NUMBER_PATTERN, 'g');
+const TEMPERATURE =
+  /^(\d{2,3})(?:°?(?: ?[-–] ?| to )(\d{2,3}))?( ?[°º˚]| deg(?:rees?)?\b)?(?: ?(f|c|fahrenheit|celsius)\b)?/i;
+const LENGTH = new RegExp(
+  String.raw`^((?:${NUMBER_PATTERN}[- ]{0,2}(?:x|×|by|to|[-–])[- ]?){0,2}?${NUMBER_PATTERN})([- ]?)((?:inch(?:es)?|cm|mm|(?<! )in)\b|["”])`,
+  'i',
+);
+const AMOUNT = new RegExp(String.raw`^${RANGE_PATTERN}([- ]?)((?:fl\.? |fluid )?[a-z]+)`, 'i');
+const CONTAINER_SUFFIX =
+  /^\.?\)? (?:baking |mixing |measuring )?(?:can|tin|jar|bag|box|bottle|carton|pack|packet|package|block|pan|saucepan|pot|skillet|dish|casserole|dutch oven|slow cooker|bowl|ramekin|measure|scoop|ladle|portion|ball)s?\b/i;
+const PER_PORTION_SUFFIX =
+  /^(?: of)?(?: (?!and |then )[a-z]+){0,3}? (?:per|at a time|apiece|(?:into|onto|in|on|over|for|to) each)\b|^ each(?: ?[.,;)]|$)/i;
+
+function matchTemperature(window: string): MeasurementMatch | null {
+  const [text = '', lowerBound, upperBound, degreeSign, scale] = TEMPERATURE.exec(window) ?? [];
+  const bounds = [lowerBound, upperBound].filter(Boolean).map(Number);
+  const isImpliedFahrenheit = degreeSign && Number(lowerBound) >= MIN_IMPLIED_FAHRENHEIT;
+  if (!scale && !isImpliedFahrenheit) return null;
+  const system = scale?.toLowerCase().startsWith('c') ? 'metric' : 'us';
+  return {
+    text,
+    system,
+    format: ({ unitSystem }) =>
+      unitSystem === system ? text : formatConvertedTemperature(bounds, unitSystem),
+  };
+}
+
+function formatConvertedLength(dimensions: string, separator: string, unitText: string): string {
+  const sourceUnit = unitText === 'cm' || unitText === 'mm' ? unitText : 'inch';
+  const lengths = (dimensions.match(NUMBERS) ?? []).map(parseNumber);
+  const { lengthTexts, unit } = convertLengths(lengths, sourceUnit);
+  const converted = dimensions.replace(NUMBERS, () => lengthTexts.shift() ?? '');
+  return `${converted}${unit === 'inch' && separator === '-' ? '-' : ' '}${unit}`;
+}
+
+function matchLength(window: string): MeasurementMatch | null {
+  const match = LENGTH.exec(window);
+  if (!match) return null;
+  const [text, dimensions = '', separator = '', unitText = ''] = match;
+  const system = /^[cm]m$/i.test(unitText) ? 'metric' : 'us';
+  return {
+    text,
+    system,
+    format: ({ unitSystem }) =>
+      unitSystem === system
+        ? text
+        : formatConvertedLength(dimensions, separator, unitText.toLowerCase()),
+  };
+}
+
+function matchAmount(window: string): MeasurementMatch | null {
+  const [text = '', lowerBound = '', upperBound, separator, unitText = ''] =
+    AMOUNT.exec(window) ?? [];
+  const unit = findUnit(unitText);
+  if (!isMeasuringUnit(unit) && !SCALED_COUNT_UNITS.has(unit)) return null;
+  const amount = {
+    quantity: parseNumber(lowerBound),
+    quantityMax: upperBound ? parseNumber(upperBound) : null,
+    unit,
+  };
+  // An equivalent may stand between the amount and its container: "400 g (14 oz) can".
+  const suffix = window.slice(text.length).replace(/^ ?[(/] ?[\d.]+ ?[a-z]+/i, '');
+  const isFixed =
+    separator === '-' || CONTAINER_SUFFIX.test(suffix) || PER_PORTION_SUFFIX.test(suffix);
+  return {
+    text,
+    system: getUnitSystem(unit),
+    format: (options) =>
+      formatScaledAmount(amount, isFixed ? { ...options, scaleFactor: 1 } : options),
+  };
+}
+
+/** Returns the measurements of `text` in order. Durations and bare counts are not measurements. */
+export function findMeasurements(text: string): Measurement[] {
+  const measurements: Measurement[] = [];
+  let endIndex = 0;
+  for (const { index } of text.matchAll(NUMBER_START)) {
+    if (index < endIndex) continue;
+    const window = text.slice(index, index + WINDOW_LENGTH);
+    const match = matchTemperature(window) ?? matchLength(window) ?? matchAmount(window);
+    if (!match) continue;
+    measurements.push({ ...match, index });
+    endIndex = index + match.text.length;
+  }
+  return measurements;
+}

@@ -1,0 +1,68 @@
+import { ValidationError } from 'yup';
+
+import { deriveDietaryProfile } from '../diets/derive-dietary-profile.ts';
+import { assignIngredientKeys } from '../ingredients/assign-ingredient-keys.ts';
+import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
+import { compileSteps } from './compile-steps.ts';
+import { type RecipeFile, recipeFileSchema } from './recipe-file-schema.ts';
+import type { Recipe } from './recipe.ts';
+import { buildStrategy } from './timeline.ts';
+
+export class RecipeFileError extends Error {
+  override readonly name = 'RecipeFileError';
+
+  constructor(slug: string, problems: string[]) {
+    super([`Invalid recipe file ${slug}.yaml:`, ...problems].join('\n  - '));
+  }
+}
+
+function describeSchemaError({ message, params }: ValidationError): string {
+  const value = params?.value;
+  const isScalar = typeof value === 'string' || typeof value === 'number';
+  return isScalar ? `${message} (received ${JSON.stringify(value)})` : message;
+}
+
+function validateStructure(slug: string, data: unknown): RecipeFile {
+  try {
+    return recipeFileSchema.validateSync(data, { abortEarly: false });
+  } catch (error) {
+    if (!(error instanceof ValidationError)) throw error;
+    throw new RecipeFileError(slug, error.inner.map(describeSchemaError));
+  }
+}
+
+/**
+ * Builds a recipe, without an image, from the parsed YAML `data` of `<slug>.yaml`.
+ * Throws a `RecipeFileError` that lists the invalid fields.
+ */
+export function compileRecipe(slug: string, data: unknown): Recipe {
+  const { signature, ...file } = validateStructure(slug, data);
+  const ingredients = assignIngredientKeys(file.ingredients.map(parseIngredientLine));
+  const quickest = compileSteps('quickest', file.quickest, ingredients);
+  const dishSaver = compileSteps('dishSaver', file.dishSaver, ingredients);
+  const problems = [...quickest.problems, ...dishSaver.problems];
+  if (problems.length > 0) throw new RecipeFileError(slug, problems);
+  return {
+    id: slug,
+    source: signature ? 'signature' : 'library',
+    ownerId: null,
+    title: file.title,
+    description: file.description,
+    cuisine: file.cuisine,
+    form: file.form,
+    mainProtein: file.mainProtein,
+    servings: file.servings,
+    dietaryProfile: deriveDietaryProfile(ingredients),
+    flavorTags: signature?.flavorTags ?? [],
+    flavorProfile: signature?.flavorProfile ?? null,
+    technique: signature ? { name: signature.technique, whyItWorks: signature.whyItWorks } : null,
+    image: null,
+    sourceUrl: null,
+    requiresEntitlement: false,
+    ingredients,
+    strategies: {
+      quickest: buildStrategy(quickest.steps),
+      dishSaver: buildStrategy(dishSaver.steps),
+    },
+  };
+}

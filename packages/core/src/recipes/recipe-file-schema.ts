@@ -1,0 +1,59 @@
+import { array, type InferType, number, object, string } from 'yup';
+
+import { EQUIPMENT, type EquipmentName } from './equipment.ts';
+import { MAIN_PROTEINS, MAX_SERVINGS, MIN_SERVINGS, RECIPE_FORMS } from './recipe.ts';
+
+const textList = array(string().required());
+const seconds = number().integer().positive();
+const intensity = number().integer().min(0).max(5).required();
+
+const stepSchema = object({
+  label: string().required(),
+  text: string().required(),
+  activeSeconds: seconds.required(),
+  timerSeconds: seconds,
+  equipment: array(
+    string()
+      .oneOf(Object.keys(EQUIPMENT) as EquipmentName[])
+      .required(),
+  ),
+  uses: textList,
+  dependsOn: textList,
+}).noUnknown();
+
+const signatureSchema = object({
+  technique: string().required(),
+  whyItWorks: string().required(),
+  flavorTags: textList.min(1).required(),
+  flavorProfile: object({
+    savory: intensity,
+    rich: intensity,
+    bright: intensity,
+    sweet: intensity,
+    spicy: intensity,
+    herbal: intensity,
+  })
+    .noUnknown()
+    .required(),
+}).noUnknown();
+
+/** The structure of a recipe file. `validateRecipe` checks the content. */
+export const recipeFileSchema = object({
+  title: string().required(),
+  description: string().required(),
+  cuisine: string().required(),
+  form: string().oneOf(RECIPE_FORMS).required(),
+  mainProtein: string().oneOf(MAIN_PROTEINS).required(),
+  servings: number().integer().min(MIN_SERVINGS).max(MAX_SERVINGS).required(),
+  signature: signatureSchema.optional(),
+  ingredients: textList.min(1).required(),
+  quickest: array(stepSchema).min(1).required(),
+  dishSaver: array(stepSchema).min(1).required(),
+})
+  .noUnknown()
+  .strict()
+  .required()
+  .label('recipe');
+
+export type RecipeFile = InferType<typeof recipeFileSchema>;
+export type RecipeFileStep = InferType<typeof stepSchema>;

@@ -1,0 +1,31 @@
+import { findFood } from '../../foods/find-food.ts';
+import { getFoodKey } from '../../foods/get-food-key.ts';
+import type { Ingredient } from '../../ingredients/ingredient.ts';
+import { isFoodName } from '../../ingredients/is-food-name.ts';
+import type { Step } from '../recipe.ts';
+
+export function checkIngredientList(ingredients: Ingredient[]): string[] {
+  return ingredients.flatMap(({ name, key }) => {
+    if (!isFoodName(name))
+      return [`ingredient "${name}" is not a name or alias in the food lookup`];
+    if (key !== getFoodKey(name))
+      return [`ingredient "${name}" repeats the food "${getFoodKey(name)}"`];
+    if (findFood(name)?.isNeverListed)
+      return [`ingredient "${name}" belongs in the step text only`];
+    return [];
+  });
+}
+
+/** A reference without an amount may repeat, since a food is chopped and later cooked. */
+export function checkIngredientUsage(steps: Step[], ingredients: Ingredient[]): string[] {
+  const references = steps.flatMap((step) => step.ingredients);
+  return ingredients.flatMap(({ name, key }) => {
+    const fractions = references
+      .filter((reference) => reference.key === key)
+      .map(({ fraction }) => fraction);
+    if (fractions.length === 0) return [`no step uses "${name}"`];
+    const percentage = Math.round(100 * fractions.reduce((sum, fraction) => sum + fraction));
+    if (fractions.includes(1) || percentage === 100) return [];
+    return [`the steps use ${percentage}% of the listed quantity of "${name}"`];
+  });
+}

@@ -1,0 +1,3 @@
+import path from 'node:path';
+
+export const CONTENT_DIRECTORY = path.join(import.meta.dirname, '../../content');
