@@ -45,6 +45,21 @@ function isRecognized(token: NameToken): boolean {
 }
 
 /**
+ * Detects an alternative that may share only the final noun of the next one: "whole or almond
+ * milk" may be whole milk, whose components are missing from `components`.
+ */
+function hasAmbiguousAlternative(tokens: NameToken[], components: Set<FoodComponent>): boolean {
+  const foodIndex = tokens.findIndex((token) => token.kind === 'food');
+  const finalNoun = tokens[foodIndex]?.words.at(-1);
+  if (!finalNoun || !tokens.slice(0, foodIndex).some((token) => token.kind === 'conjunction')) {
+    return false;
+  }
+  return [...collectComponents(tokenizeName(finalNoun))].some(
+    (component) => !components.has(component),
+  );
+}
+
+/**
  * Takes the union of every food in `name`. One unrecognized word makes the ingredient unknown,
  * because it may imply further allergens: "chicken kiev" is more than chicken.
  */
@@ -56,6 +71,9 @@ export function analyzeIngredient(name: string): IngredientAnalysis {
     violatedDiets: DIETS.filter((diet) =>
       EXCLUDED_COMPONENTS[diet].some((component) => components.has(component)),
     ),
-    isKnown: tokens.some((token) => token.kind === 'food') && tokens.every(isRecognized),
+    isKnown:
+      tokens.some((token) => token.kind === 'food') &&
+      tokens.every(isRecognized) &&
+      !hasAmbiguousAlternative(tokens, components),
   };
 }

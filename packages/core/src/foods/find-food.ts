@@ -1,6 +1,6 @@
 import type { Aisle } from '../ingredients/aisles.ts';
 import type { Food } from './food.ts';
-import { tokenizeName } from './tokenize-name.ts';
+import { type NameToken, tokenizeName } from './tokenize-name.ts';
 
 const AISLE_BY_QUALIFIER = new Map<string, Aisle>([
   ['frozen', 'Frozen'],
@@ -9,24 +9,51 @@ const AISLE_BY_QUALIFIER = new Map<string, Aisle>([
   ['pickled', 'Cans and Jars'],
 ]);
 
-/**
- * Returns the main food of `name`: the longest match of the first clause that has one ("tuna in
- * olive oil" is tuna). On a tie the last match wins, since it is the head noun. A qualifier such
- * as "frozen" overrides the aisle.
- *
- * The match may be partial, so allergens must come from `deriveDietaryProfile`.
- */
-export function findFood(name: string): Food | null {
+/** The longest match of the first clause that has one. On a tie the last is the head noun. */
+function selectMainFood(tokens: NameToken[]): Food | null {
   let food: Food | null = null;
   let maxWordCount = 0;
-  let aisle: Aisle | undefined;
-  for (const token of tokenizeName(name)) {
+  for (const token of tokens) {
     if (token.kind === 'boundary' && food) break;
-    if (token.kind === 'qualifier') aisle ??= AISLE_BY_QUALIFIER.get(token.words.join(' '));
     if (token.kind === 'food' && token.words.length >= maxWordCount) {
       food = token.food;
       maxWordCount = token.words.length;
     }
   }
-  return food && aisle ? { ...food, aisle } : food;
+  return food;
+}
+
+function findQualifierAisle(tokens: NameToken[]): Aisle | undefined {
+  return tokens.map((token) => AISLE_BY_QUALIFIER.get(token.words.join(' '))).find(Boolean);
+}
+
+/** False as well when a token is unknown or a claim, since either can name another product. */
+function hasOnlyFoodsWith(tokens: NameToken[], flag: 'isStaple' | 'isNeverListed'): boolean {
+  return tokens.every((token) =>
+    token.kind === 'food' ? token.food[flag] : token.kind !== 'unknown' && token.kind !== 'claim',
+  );
+}
+
+/**
+ * Returns the main food of `name` ("tuna in spring water" is tuna), adjusted for the rest of the
+ * name: "frozen mango" is in the Frozen aisle, "garlic butter" is not a staple, and "vegan
+ * sausages" have no main protein.
+ *
+ * The match may be partial, so allergens must come from `deriveDietaryProfile`.
+ */
+export function findFood(name: string): Food | null {
+  const tokens = tokenizeName(name);
+  const food = selectMainFood(tokens);
+  if (!food) return null;
+
+  const isMeatFree = tokens.some(
+    (token) => token.kind === 'claim' && token.claim.removes.includes('meat'),
+  );
+  return {
+    ...food,
+    aisle: findQualifierAisle(tokens) ?? food.aisle,
+    mainProtein: isMeatFree ? null : food.mainProtein,
+    isStaple: hasOnlyFoodsWith(tokens, 'isStaple'),
+    isNeverListed: hasOnlyFoodsWith(tokens, 'isNeverListed'),
+  };
 }

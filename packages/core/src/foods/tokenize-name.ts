@@ -2,10 +2,18 @@ import { DIETARY_CLAIMS, type DietaryClaim } from './data/dietary-claims.ts';
 import { CONJUNCTIONS, DESCRIPTORS, PREPOSITIONS, QUALIFIERS } from './data/modifiers.ts';
 import type { Food } from './food.ts';
 import { listFoods } from './list-foods.ts';
-import { normalizeWords } from './normalize-words.ts';
+import { normalizeWords, singularizeWord, splitWords } from './normalize-words.ts';
 
 const MAX_CACHE_SIZE = 2000;
 const CLAUSE_SEPARATOR_PATTERN = /[,;:/()[\]+]/;
+
+/** Plurals that, on their own, name a different food from their singular. */
+const FOOD_NAME_BY_PLURAL = new Map([
+  ['peppers', 'bell peppers'],
+  ['greens', 'salad greens'],
+  ['crisps', 'potato chips'],
+  ['bitters', 'angostura bitters'],
+]);
 
 type Term =
   | { kind: 'food'; food: Food }
@@ -70,12 +78,14 @@ function readToken(words: string[], startIndex: number): NameToken {
 }
 
 function tokenizeClause(clause: string): NameToken[] {
-  const words = normalizeWords(clause);
+  const typedWords = splitWords(clause);
+  const words = typedWords.map(singularizeWord);
   const tokens: NameToken[] = [];
   let index = 0;
   while (index < words.length) {
     const token = readToken(words, index);
-    tokens.push(token);
+    const pluralName = token.words.length === 1 && FOOD_NAME_BY_PLURAL.get(typedWords[index] ?? '');
+    tokens.push(pluralName ? readToken(normalizeWords(pluralName), 0) : token);
     index += token.words.length;
   }
   return [...tokens, { kind: 'boundary', words: [] }];

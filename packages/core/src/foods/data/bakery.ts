@@ -84,6 +84,8 @@ export const BAKERY: FoodGroup[] = [
       'doughnuts | donuts',
       'pie',
       'banana bread',
+      'apple crisp',
+      'lemon squares',
       'cinnamon rolls',
     ],
   },
@@ -91,5 +93,15 @@ export const BAKERY: FoodGroup[] = [
     aisle: 'Bakery',
     contains: [],
     foods: ['corn tortillas', 'tostadas | tostada shells', 'taco shells'],
+  },
+  {
+    aisle: 'Bakery',
+    contains: ['egg', 'milk', 'soy'],
+    foods: ['gluten-free bread', 'gluten-free buns'],
+  },
+  {
+    aisle: 'Bakery',
+    contains: ['soy'],
+    foods: ['gluten-free tortillas | gluten-free flour tortillas'],
   },
 ];

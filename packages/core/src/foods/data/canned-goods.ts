@@ -8,7 +8,7 @@ export const CANNED_GOODS: FoodGroup[] = [
     foods: [
       'chickpeas | garbanzo beans | chick peas | canned chickpeas | garbanzos',
       'black beans | canned black beans',
-      'pinto beans',
+      'pinto beans | pintos',
       'kidney beans | red kidney beans | red beans',
       'white beans | cannellini beans | cannellini | white kidney beans',
       'great northern beans',
@@ -65,7 +65,7 @@ export const CANNED_GOODS: FoodGroup[] = [
       'jackfruit',
       'grape leaves | vine leaves',
       'olives',
-      'kalamata olives',
+      'kalamata olives | kalamata',
       'green olives',
       'castelvetrano olives',
       'black olives',
@@ -88,7 +88,7 @@ export const CANNED_GOODS: FoodGroup[] = [
       'salsa verde | tomatillo salsa | green salsa',
       'taco sauce',
       'vegetable broth | vegetable stock | veggie broth | low-sodium vegetable broth',
-      'vegetable bouillon | vegetable stock cubes | vegetable bouillon cubes',
+      'dried mushrooms',
       'mushroom broth | mushroom stock',
       'dried porcini | porcini | porcini mushrooms | dried porcini mushrooms',
       'dried shiitakes | dried shiitake mushrooms',
@@ -96,6 +96,16 @@ export const CANNED_GOODS: FoodGroup[] = [
       'kombu',
       'wakame',
     ],
+  },
+  {
+    aisle: 'Cans and Jars',
+    contains: ['soy'],
+    foods: ['vegetable bouillon | vegetable stock cubes | vegetable bouillon cubes'],
+  },
+  {
+    aisle: 'Cans and Jars',
+    contains: ['meat', 'pork', 'soy', 'wheat'],
+    foods: ['canned chili | chili con carne | chili with beans'],
   },
   {
     aisle: 'Cans and Jars',
@@ -182,7 +192,7 @@ export const CANNED_GOODS: FoodGroup[] = [
   {
     aisle: 'Cans and Jars',
     contains: ['peanut', 'tree-nut', 'sesame', 'wheat', 'soy'],
-    foods: ['mole | mole sauce | mole paste'],
+    foods: ['salsa macha', 'mole | mole sauce | mole paste'],
   },
   { aisle: 'Cans and Jars', contains: ['fish'], foods: ['tapenade | olive tapenade'] },
   {

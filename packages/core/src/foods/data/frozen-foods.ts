@@ -53,7 +53,14 @@ export const FROZEN_FOODS: FoodGroup[] = [
   {
     aisle: 'Frozen',
     contains: ['wheat', 'milk', 'egg', 'soy'],
-    foods: ['waffles', 'pierogi | pierogies', 'garlic bread', 'veggie burgers'],
+    foods: [
+      'waffles',
+      'pierogi | pierogies',
+      'garlic bread',
+      'onion rings',
+      'mozzarella sticks',
+      'veggie burgers',
+    ],
   },
   {
     aisle: 'Frozen',

@@ -101,8 +101,6 @@ export const HOUSEHOLD_GOODS: FoodGroup[] = [
       'diaper cream',
       'baby wipes',
       'baby oil',
-      'baby formula | formula',
-      'baby food',
       'dog food',
       'dog treats',
       'cat food',
@@ -110,4 +108,6 @@ export const HOUSEHOLD_GOODS: FoodGroup[] = [
       'pet food',
     ],
   },
+  { aisle: 'Household', contains: ['milk', 'soy'], foods: ['baby formula | formula'] },
+  { aisle: 'Household', contains: ['milk', 'soy', 'wheat'], foods: ['baby food'] },
 ];

@@ -74,6 +74,7 @@ export const MEATS: FoodGroup[] = [
       'short ribs | beef short ribs',
       'rib roast | prime rib',
       'oxtail',
+      't-bone steak | porterhouse steak | porterhouse',
       'corned beef',
       'roast beef',
       'pastrami',
@@ -109,6 +110,7 @@ export const MEATS: FoodGroup[] = [
       'goose',
       'quail',
       'pheasant',
+      'partridge',
       'guinea fowl',
       'rabbit',
       'venison',
@@ -195,6 +197,12 @@ export const MEATS: FoodGroup[] = [
     foods: ['mortadella'],
   },
   { aisle: 'Meat and Seafood', contains: ['pork', 'wheat', 'gluten'], foods: ['black pudding'] },
+  {
+    aisle: 'Meat and Seafood',
+    contains: ['pork', 'soy', 'wheat'],
+    mainProtein: 'pork',
+    foods: ['chinese sausage | lap cheong', 'char siu'],
+  },
   {
     aisle: 'Meat and Seafood',
     contains: ['meat', 'pork', 'wheat', 'egg', 'milk', 'soy'],

@@ -19,7 +19,7 @@ export const DESCRIPTORS = `
 export const QUALIFIERS = `
   a an the of other any your favorite choice some few little more additional extra about each all
   red green yellow white black brown purple pink golden gold dark light pale rainbow
-  baby mini miniature petite tiny young new mature aged sharp mild hot spicy sweet sour tart bitter
+  baby mini miniature petite tiny young new mature aged sharp mild hot spicy sweet sour bitter
   strong soft firm hard tender crisp crunchy chunky smooth fine coarse thick thin wide long short
   flat round square plain regular natural pure real raw wild whole half quarter lean runny clear
   frozen thawed defrosted canned jarred bottled pickled dried dry freeze-dried dehydrated smoked
@@ -40,6 +40,9 @@ export const QUALIFIERS = `
   fillet steak-cut breast thigh leg wing shoulder loin shank neck belly tail claw bone fat cutlet
   slice piece chunk cube strip wedge ring ribbon sheet shaving curl twist segment ball block
   bunch handful pinch dash splash knob can tin jar bottle bag box carton package packet pack tub
+  portion link joint outer inner leafy meaty grainy flaky heavy bulk well diet original multicolored
+  cured oil-cured oil-packed preserved candied concentrated sprouted blended infused stone-ground
+  unbaked deep-dish farm-raised heritage kosher halal combination variety
 `;
 
 export const CONJUNCTIONS = 'and or';

@@ -38,6 +38,10 @@ export const SEAFOOD: FoodGroup[] = [
       'herring',
       'kippers',
       'turbot',
+      'walleye',
+      'tilefish',
+      'perch',
+      'barramundi',
       'bluefish',
     ],
   },
@@ -73,7 +77,10 @@ export const SEAFOOD: FoodGroup[] = [
     aisle: 'Meat and Seafood',
     contains: ['fish', 'shellfish', 'wheat', 'egg', 'soy'],
     mainProtein: 'fish',
-    foods: ['imitation crab | imitation crabmeat | imitation crab meat | surimi | crab sticks'],
+    foods: [
+      'imitation crab | imitation crabmeat | imitation crab meat | surimi | crab sticks',
+      'fish balls',
+    ],
   },
   { aisle: 'Meat and Seafood', contains: ['fish'], foods: ['caviar', 'roe'] },
   {

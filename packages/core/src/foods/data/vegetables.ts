@@ -144,6 +144,9 @@ export const VEGETABLES: FoodGroup[] = [
       'watercress',
       'cress',
       'microgreens',
+      'tatsoi',
+      'mizuna',
+      'squash blossoms | zucchini flowers | courgette flowers',
       'pea shoots',
       'sorrel',
       'lettuce | lettuce leaves',
@@ -166,7 +169,7 @@ export const VEGETABLES: FoodGroup[] = [
     foods: [
       'basil | basil leaves | sweet basil',
       'thai basil',
-      'cilantro | fresh coriander | coriander leaves | cilantro leaves',
+      'cilantro | coriander | fresh coriander | coriander leaves | cilantro leaves',
       'parsley | flat-leaf parsley | flatleaf parsley | italian parsley | curly parsley | parsley leaves',
       'mint | mint leaves | spearmint',
       'dill | dill weed',

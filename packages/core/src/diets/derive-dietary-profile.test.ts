@@ -1,0 +1,126 @@
+import { describe, expect, test } from 'vitest';
+import { deriveDietaryProfile } from './derive-dietary-profile.ts';
+import { DIETS } from './diets.ts';
+
+function deriveProfile(...names: string[]) {
+  return deriveDietaryProfile(names.map((name) => ({ name })));
+}
+
+describe('allergens', () => {
+  test.each([
+    ['pesto', 'tree-nut'],
+    ['pesto', 'milk'],
+    ['satay sauce', 'peanut'],
+    ['soy sauce', 'wheat'],
+    ['Worcestershire sauce', 'fish'],
+    ['Caesar dressing', 'fish'],
+    ['Thai red curry paste', 'shellfish'],
+    ['hummus', 'sesame'],
+    ['mayonnaise', 'egg'],
+  ])('%s contains %s', (name, expected) => {
+    expect(deriveProfile(name).allergens).toContain(expected);
+  });
+
+  test.each([
+    'nutmeg',
+    'butternut squash',
+    'eggplant',
+    'coconut milk',
+    'water chestnuts',
+    'oyster mushrooms',
+    'butter beans',
+    'buckwheat',
+    'cream of tartar',
+  ])('%s has no allergens', (name) => {
+    expect(deriveProfile(name)).toMatchObject({ allergens: [], unknownIngredientNames: [] });
+  });
+
+  test.each([
+    ['butter or olive oil', ['milk']],
+    ['peanut or vegetable oil', ['peanut']],
+    ['walnut sourdough', ['tree-nut', 'wheat']],
+    ['peanuts, butter', ['peanut', 'milk']],
+  ])('%s has the union of its foods', (name, expected) => {
+    expect(deriveProfile(name).allergens).toEqual(expected);
+  });
+});
+
+describe('diets', () => {
+  test('plants without gluten satisfy every diet', () => {
+    expect(deriveProfile('rice', 'tofu', 'tamari').diets).toEqual(DIETS);
+  });
+
+  test.each([
+    ['honey', ['vegan']],
+    ['pearl barley', ['gluten-free']],
+    ['parmesan', ['vegan', 'dairy-free']],
+    ['anchovies', ['vegetarian', 'vegan']],
+    ['chicken stock', ['vegetarian', 'vegan', 'pescatarian']],
+    ['lard', ['vegetarian', 'vegan', 'pescatarian', 'no-pork']],
+    ['gelatin', ['vegetarian', 'vegan', 'pescatarian', 'no-pork']],
+  ])('%s violates %j', (name, expected) => {
+    const { diets } = deriveProfile('rice', name);
+    expect(DIETS.filter((diet) => !diets.includes(diet))).toEqual(expected);
+  });
+});
+
+describe('dietary claims', () => {
+  test('a claim removes only the components that it names', () => {
+    expect(deriveProfile('gluten-free egg noodles').allergens).toEqual(['egg']);
+  });
+
+  test.each(['vegan butter', 'vegan sausages', 'vegan kimchi'])('%s is vegan', (name) => {
+    expect(deriveProfile(name).diets).toContain('vegan');
+  });
+
+  test('a dairy substitute has the allergens of its usual bases', () => {
+    expect(deriveProfile('dairy-free yogurt').allergens).toEqual(['tree-nut', 'soy']);
+  });
+
+  test('a second claim removes the allergen of a substitute', () => {
+    expect(deriveProfile('nut-free vegan pesto').allergens).toEqual(['soy']);
+  });
+
+  test('a claim ends at a conjunction', () => {
+    expect(deriveProfile('dairy-free yogurt or sour cream').allergens).toContain('milk');
+  });
+});
+
+describe('unknown ingredients', () => {
+  test('an unknown ingredient is named and clears the diets', () => {
+    expect(deriveProfile('eggs', 'secret sauce')).toEqual({
+      diets: [],
+      allergens: ['egg'],
+      unknownIngredientNames: ['secret sauce'],
+    });
+  });
+
+  test.each(['chicken kiev', 'breaded cod', 'garlic sauce', 'lemon tart', 'potato salad', ''])(
+    '"%s" is unknown',
+    (name) => {
+      expect(deriveProfile(name).unknownIngredientNames).toEqual([name]);
+    },
+  );
+
+  test.each(['whole or almond milk', 'regular or vegan mayo'])(
+    'the ambiguous alternative "%s" is unknown',
+    (name) => {
+      expect(deriveProfile(name).unknownIngredientNames).toEqual([name]);
+    },
+  );
+
+  test('alternative varieties of one food are known', () => {
+    expect(deriveProfile('red or yellow onions').unknownIngredientNames).toEqual([]);
+  });
+
+  test('the recognized part of an unknown name contributes its allergens', () => {
+    expect(deriveProfile('walnut surprise').allergens).toEqual(['tree-nut']);
+  });
+
+  test('varieties, cuts and numbers do not make a name unknown', () => {
+    expect(
+      deriveProfile('thick skin-on wild salmon pieces', '85% lean ground beef')
+        .unknownIngredientNames,
+    ).toEqual([]);
+  });
+});

@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import { PACKAGE_SIZES } from './data/package-sizes.ts';
+import { getFoodKey } from './get-food-key.ts';
+import { listFoods } from './list-foods.ts';
+
+test('every name and alias resolves to its own food', () => {
+  const shadowedNames = listFoods().flatMap((food) =>
+    [food.name, ...food.aliases].filter((name) => getFoodKey(name) !== food.name),
+  );
+  expect(shadowedNames).toEqual([]);
+});
+
+test('canonical names are unique', () => {
+  const names = listFoods().map((food) => food.name);
+  expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
+});
+
+test('every package size belongs to a canonical name', () => {
+  const names = new Set(listFoods().map((food) => food.name));
+  expect(Object.keys(PACKAGE_SIZES).filter((name) => !names.has(name))).toEqual([]);
+});
