@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { COMMON_PURCHASES } from './data/common-purchases.ts';
 import { PACKAGE_SIZES } from './data/package-sizes.ts';
 import { getFoodKey } from './get-food-key.ts';
 import { listFoods } from './list-foods.ts';
@@ -13,6 +14,11 @@ test('every name and alias resolves to its own food', () => {
 test('canonical names are unique', () => {
   const names = listFoods().map((food) => food.name);
   expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
+});
+
+test('every common purchase is a canonical name', () => {
+  const names = new Set(listFoods().map((food) => food.name));
+  expect([...COMMON_PURCHASES].filter((name) => !names.has(name))).toEqual([]);
 });
 
 test('every package size belongs to a canonical name', () => {

@@ -20,6 +20,7 @@ const CANONICAL_SPELLINGS = new Map([
   ['molasses', 'molasses'],
   ['quiches', 'quiche'],
   ['tinned', 'canned'],
+  ['veggies', 'veggie'],
   ['whisky', 'whiskey'],
   ['yoghurt', 'yogurt'],
 ]);

@@ -5,8 +5,16 @@ function suggestNames(prefix: string, limit: number) {
   return suggestFoods(prefix, limit).map((suggestion) => suggestion.name);
 }
 
-test('ranks the shortest name that starts with the prefix first', () => {
+test('returns the name and aisle of a match', () => {
   expect(suggestFoods('Mil', 1)).toEqual([{ name: 'milk', aisle: 'Dairy and Eggs' }]);
+});
+
+test('ranks common purchases first', () => {
+  expect(suggestNames('to', 3)).toEqual(['tomatoes', 'toothpaste', 'toilet paper']);
+});
+
+test('ranks an exact match above common purchases', () => {
+  expect(suggestNames('cream', 2)).toEqual(['cream', 'cream cheese']);
 });
 
 test('matches the start of a later word', () => {

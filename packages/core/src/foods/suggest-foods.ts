@@ -1,3 +1,4 @@
+import { COMMON_PURCHASES } from './data/common-purchases.ts';
 import type { Food } from './food.ts';
 import { listFoods } from './list-foods.ts';
 import { normalizeWords, splitWords } from './normalize-words.ts';
@@ -29,11 +30,14 @@ function buildIndex(): IndexEntry[] {
     );
 }
 
-/** Lower is better: the start of a canonical name, the start of an alias, then a later word. */
+/** Lower is better. In order of weight: exact match, first word, canonical name, common purchase. */
 function rankEntry(entry: IndexEntry, queries: string[]): number {
-  const aliasPenalty = entry.name === entry.food.name ? 0 : 1;
-  const positionPenalty = queries.some((query) => entry.searchText.startsWith(query)) ? 0 : 2;
-  return aliasPenalty + positionPenalty;
+  if (queries.includes(entry.searchText)) return -1;
+
+  const rarityPenalty = COMMON_PURCHASES.has(entry.food.name) ? 0 : 1;
+  const aliasPenalty = entry.name === entry.food.name ? 0 : 2;
+  const positionPenalty = queries.some((query) => entry.searchText.startsWith(query)) ? 0 : 4;
+  return rarityPenalty + aliasPenalty + positionPenalty;
 }
 
 /** Returns at most `limit` foods with a word that starts with `prefix`, under the matching name. */

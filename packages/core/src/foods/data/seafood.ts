@@ -11,6 +11,7 @@ export const SEAFOOD: FoodGroup[] = [
       'salmon | salmon fillets | skin-on salmon fillets | skinless salmon fillets',
       'salmon steaks',
       'smoked salmon | lox',
+      'hot-smoked salmon',
       'cod | cod fillets',
       'salt cod',
       'black cod | sablefish',
