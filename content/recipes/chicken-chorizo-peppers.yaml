@@ -1,0 +1,92 @@
+title: Smoky Chicken with Chorizo and Peppers
+description: Chorizo bastes chicken thighs and sweet peppers in its red oil. Green olives, sherry vinegar and garlic mayonnaise do the rest.
+cuisine: Spanish
+form: sheet-pan
+mainProtein: chicken
+servings: 4
+ingredients:
+  - 1 1/2 lb boneless skinless chicken thighs
+  - 4 oz Spanish chorizo
+  - 3 bell peppers, red and yellow
+  - 1 red onion
+  - 1/2 cup pitted green olives
+  - 1 clove garlic
+  - 1/3 cup mayonnaise
+  - 1/2 baguette
+  - 3 tbsp olive oil
+  - 1 tbsp sherry vinegar
+  - 2 tsp smoked paprika
+  - 1 tsp salt
+quickest:
+  - label: Broiler
+    text: Heat the broiler with a rack about 5 inches below it.
+    activeSeconds: 20
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Slice
+    text: Cut the peppers and onion into thin strips and the chorizo into coins.
+    activeSeconds: 280
+    equipment: [cutting board]
+    uses: [bell peppers, red onion, Spanish chorizo]
+  - label: Peppers
+    text: Toss the peppers and onion with 2 tbsp oil and 1/4 tsp salt on a sheet pan. Broil until softened and charred in spots.
+    activeSeconds: 60
+    timerSeconds: 420
+    equipment: [sheet pan]
+    uses: [2 tbsp olive oil, 1/4 tsp salt]
+    dependsOn: [Broiler]
+  - label: Sear
+    text: Heat 1 tbsp oil in a large skillet over medium-high. Season the chicken with the paprika and 3/4 tsp salt and brown it well on one side.
+    activeSeconds: 130
+    timerSeconds: 300
+    equipment: [large skillet]
+    uses: [1 tbsp olive oil, boneless skinless chicken thighs, smoked paprika, 3/4 tsp salt]
+  - label: Broil
+    text: Stir the chorizo and olives into the peppers. Lay the chicken on top, pale side up, and broil until browned and 165°F inside.
+    activeSeconds: 70
+    timerSeconds: 360
+    equipment: [sheet pan]
+    uses: [pitted green olives]
+    dependsOn: [Sear]
+  - label: Alioli
+    text: Grate the garlic into the mayonnaise and loosen it with 2 tsp water.
+    activeSeconds: 80
+    equipment: [small bowl]
+    uses: [garlic, mayonnaise]
+  - label: Serve
+    text: Sprinkle the pan with the vinegar and spoon the red juices over the chicken. Serve with the alioli and torn baguette.
+    activeSeconds: 70
+    equipment: [sheet pan]
+    uses: [sherry vinegar, baguette]
+dishSaver:
+  - label: Heat oven
+    text: Heat the oven to 450°F.
+    activeSeconds: 15
+    timerSeconds: 600
+    equipment: [oven]
+  - label: Cut
+    text: Cut the peppers into wide strips, the onion into wedges and the chorizo into thick chunks.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [bell peppers, red onion, Spanish chorizo]
+  - label: Bread bed
+    text: Tear the baguette onto a sheet pan. Toss with the vegetables, chorizo, olives, oil and 1/4 tsp salt.
+    activeSeconds: 130
+    equipment: [sheet pan]
+    uses: [baguette, pitted green olives, olive oil, 1/4 tsp salt]
+  - label: Coat chicken
+    text: Lay the chicken on top with tongs. Grate the garlic over it, add the mayonnaise, paprika and 3/4 tsp salt, and smear it all into an even coat.
+    activeSeconds: 180
+    equipment: [sheet pan]
+    uses: [boneless skinless chicken thighs, garlic, mayonnaise, smoked paprika, 3/4 tsp salt]
+  - label: Roast
+    text: Roast until the chicken is bronzed and at least 165°F, and the bread is crisp on top and soaked below.
+    activeSeconds: 15
+    timerSeconds: 1440
+    equipment: [sheet pan]
+    dependsOn: [Heat oven]
+  - label: Serve
+    text: Sprinkle with the vinegar and scrape up the stuck bits of bread as you serve.
+    activeSeconds: 50
+    equipment: [sheet pan]
+    uses: [sherry vinegar]

@@ -1,0 +1,77 @@
+title: Chicken Piccata with Spinach
+description: Thin golden cutlets in a bracing lemon and caper butter, with garlicky spinach and bread for the last of the sauce.
+cuisine: Italian
+form: skillet
+mainProtein: chicken
+servings: 4
+ingredients:
+  - 1 1/4 lb chicken cutlets, bought thin
+  - 10 oz baby spinach
+  - 2 lemons
+  - 3 cloves garlic
+  - 3 tbsp capers
+  - 1 cup chicken broth
+  - 3 tbsp all-purpose flour
+  - 4 tbsp butter, cold
+  - 3 tbsp olive oil
+  - 8 oz ciabatta
+  - 1 tsp salt
+quickest:
+  - label: Slice
+    text: Slice the garlic. Cut a few thin rounds of lemon and halve the rest for juice.
+    activeSeconds: 120
+    equipment: [cutting board]
+    uses: [garlic, lemons]
+  - label: Dredge
+    text: Pat the chicken dry, season with 3/4 tsp salt and turn it in the flour, shaking off the excess. Wash your hands.
+    activeSeconds: 160
+    equipment: [medium bowl]
+    uses: [chicken cutlets, 3/4 tsp salt, all-purpose flour]
+  - label: Fry
+    text: Heat the oil in two skillets over medium-high. Fry all the cutlets at once, turning halfway, until golden and 165°F.
+    activeSeconds: 100
+    timerSeconds: 330
+    equipment: [large skillet, second skillet]
+    uses: [olive oil]
+  - label: Reduce
+    text: Move the chicken to the dinner plates. In the larger pan, boil the broth, capers, lemon rounds and 3 tbsp lemon juice until reduced by half.
+    activeSeconds: 80
+    timerSeconds: 200
+    equipment: [large skillet]
+    uses: [chicken broth, capers]
+  - label: Spinach
+    text: Sizzle the garlic in the other pan. Add the spinach by the handful with 1/4 tsp salt and toss until just wilted.
+    activeSeconds: 180
+    equipment: [second skillet]
+    uses: [baby spinach, 1/4 tsp salt]
+  - label: Butter
+    text: Off the heat, swirl the cold butter into the sauce until creamy. Pour it over the chicken and serve with the spinach and ciabatta.
+    activeSeconds: 120
+    equipment: [large skillet]
+    uses: [butter, ciabatta]
+dishSaver:
+  - label: Flour
+    text: Blot the cutlets in their package. Sprinkle both sides with 3/4 tsp salt and the flour, patting it on. Wash your hands.
+    activeSeconds: 160
+    uses: [chicken cutlets, 3/4 tsp salt, all-purpose flour]
+  - label: Brown
+    text: Heat the oil in a large skillet over medium-high. Brown the cutlets well on one side only, in two batches, stacking them at the edge of the pan.
+    activeSeconds: 480
+    equipment: [large skillet]
+    uses: [olive oil]
+  - label: Simmer
+    text: Grate in the garlic and add the broth and capers. Spread out the chicken, browned side up, and simmer until the sauce thickens and it is 165°F.
+    activeSeconds: 120
+    timerSeconds: 210
+    equipment: [large skillet]
+    uses: [garlic, chicken broth, capers]
+  - label: Wilt
+    text: Tear the ciabatta onto the plates and lay the chicken on it. Wilt the spinach in the sauce with 1/4 tsp salt.
+    activeSeconds: 220
+    equipment: [large skillet]
+    uses: [ciabatta, baby spinach, 1/4 tsp salt]
+  - label: Butter
+    text: Off the heat, stir in the butter, a little grated lemon zest and 3 tbsp juice. Spoon the saucy spinach over the chicken.
+    activeSeconds: 160
+    equipment: [large skillet]
+    uses: [butter, lemons]

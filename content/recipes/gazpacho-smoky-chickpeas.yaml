@@ -1,0 +1,68 @@
+title: Gazpacho with Smoky Chickpeas
+description: Cold, sharp tomato soup, rich with olive oil, becomes dinner under a hot heap of paprika-fried chickpeas. Use the ripest tomatoes you can find.
+cuisine: Spanish
+form: soup
+mainProtein: legume
+servings: 4
+ingredients:
+  - 2 lb tomatoes
+  - 1 English cucumber
+  - 1 red bell pepper
+  - 1 clove garlic
+  - 2 (15 oz) cans chickpeas, drained
+  - 8 tbsp olive oil
+  - 2 tbsp sherry vinegar
+  - 1 1/2 tsp smoked paprika
+  - 1/2 tsp ground cumin
+  - 1 1/2 tsp salt
+quickest:
+  - label: Chickpeas
+    text: Heat 3 tbsp oil in a large skillet over medium-high. Pat the chickpeas dry and fry them, shaking now and then, until blistered and golden.
+    activeSeconds: 130
+    timerSeconds: 510
+    equipment: [large skillet]
+    uses: [3 tbsp olive oil, chickpeas]
+  - label: Chop
+    text: Finely dice a third of the cucumber for the top. Cut the rest into chunks, along with the cored tomatoes and pepper. Peel the garlic.
+    activeSeconds: 270
+    equipment: [cutting board]
+    uses: [English cucumber, tomatoes, red bell pepper, garlic]
+  - label: Blend
+    text: Blend the chunks, garlic, vinegar, 5 tbsp oil and 1 1/4 tsp salt until very smooth, in batches if needed. Blend in 1 1/2 cups ice to chill it.
+    activeSeconds: 270
+    equipment: [blender]
+    uses: [sherry vinegar, 5 tbsp olive oil, 1 1/4 tsp salt]
+  - label: Spice
+    text: Off the heat, toss the chickpeas with the paprika, cumin and 1/4 tsp salt.
+    activeSeconds: 40
+    equipment: [large skillet]
+    uses: [smoked paprika, ground cumin, 1/4 tsp salt]
+  - label: Serve
+    text: Pour the soup into shallow bowls and pile the hot chickpeas and diced cucumber in the middle.
+    activeSeconds: 75
+    dependsOn: [Spice]
+dishSaver:
+  - label: Marinate
+    text: Grate the garlic into a large serving bowl. Stir in the oil, vinegar, paprika, cumin and salt. Add the chickpeas and crush a third with a fork.
+    activeSeconds: 240
+    equipment: [large bowl]
+    uses: [garlic, olive oil, sherry vinegar, smoked paprika, ground cumin, salt, chickpeas]
+  - label: Tomatoes
+    text: Hold a box grater over the bowl and rub the tomatoes through the large holes until only the skins and cores are left.
+    activeSeconds: 300
+    equipment: [large bowl]
+    uses: [tomatoes]
+  - label: Grate
+    text: Grate in the cucumber, then the sides of the pepper, stopping short of the seeds.
+    activeSeconds: 180
+    equipment: [large bowl]
+    uses: [English cucumber, red bell pepper]
+  - label: Chill
+    text: Stir in 1 1/2 cups ice and refrigerate until it has nearly melted. This gazpacho is the chunky, country kind.
+    activeSeconds: 30
+    timerSeconds: 600
+    equipment: [large bowl]
+  - label: Serve
+    text: Stir hard to bring the oil back in, taste for salt and ladle into bowls.
+    activeSeconds: 60
+    equipment: [large bowl]

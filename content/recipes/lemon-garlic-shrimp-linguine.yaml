@@ -1,0 +1,85 @@
+title: Lemon Garlic Shrimp Linguine
+description: Sweet seared shrimp and plenty of garlic in a white wine butter sauce, sharpened at the last second with lemon.
+cuisine: Italian
+form: pasta
+mainProtein: shellfish
+servings: 4
+ingredients:
+  - 12 oz linguine
+  - 1 lb large shrimp, bought peeled and deveined
+  - 5 cloves garlic
+  - 1 lemon
+  - 1/2 bunch parsley
+  - 1/2 cup dry white wine
+  - 3 tbsp butter
+  - 2 tbsp olive oil
+  - 1/2 tsp red pepper flakes
+  - 1 tsp salt
+quickest:
+  - label: Boil water
+    text: Put a large covered pot of well-salted water over high heat.
+    activeSeconds: 45
+    timerSeconds: 480
+    equipment: [large pot]
+  - label: Chop
+    text: Thinly slice the garlic and chop the parsley. Grate the zest from the lemon, then halve it.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [garlic, parsley, lemon]
+  - label: Season
+    text: Pat the shrimp dry and toss them with the salt, red pepper flakes and lemon zest.
+    activeSeconds: 90
+    equipment: [medium bowl]
+    uses: [large shrimp, salt, red pepper flakes]
+  - label: Linguine
+    text: Stir the linguine into the boiling water and cook until it still has a firm center.
+    activeSeconds: 20
+    timerSeconds: 540
+    equipment: [large pot]
+    uses: [linguine]
+  - label: Shrimp
+    text: Heat the oil in a large skillet over medium-high. Sear the shrimp until pink and opaque, about 90 seconds a side. Lift onto a dinner plate.
+    activeSeconds: 270
+    equipment: [large skillet]
+    uses: [olive oil]
+  - label: Sauce
+    text: Turn the heat to medium. Stir the garlic in 1 tbsp butter until fragrant, then add the wine and simmer until reduced by half.
+    activeSeconds: 75
+    timerSeconds: 120
+    equipment: [large skillet]
+    uses: [garlic, 1 tbsp butter, dry white wine]
+  - label: Toss
+    text: Lift the linguine into the skillet. Toss with 2 tbsp butter and 1/2 cup pasta water until glossy, then add the shrimp, parsley and lemon juice.
+    activeSeconds: 90
+    equipment: [large skillet]
+    uses: [2 tbsp butter, parsley, lemon]
+    dependsOn: [Linguine]
+dishSaver:
+  - label: Garlic
+    text: Peel the garlic and grate it into a wide pot. Add the oil and red pepper flakes and stir over medium heat until fragrant.
+    activeSeconds: 210
+    equipment: [large pot]
+    uses: [garlic, olive oil, red pepper flakes]
+  - label: Boil
+    text: Add the wine, salt and 4 cups water. Cover and bring to a boil over high heat.
+    activeSeconds: 40
+    timerSeconds: 360
+    equipment: [large pot]
+    uses: [dry white wine, salt]
+  - label: Linguine
+    text: Ease the linguine under the liquid. Boil uncovered, turning it often, until nearly tender with a shallow pool of broth left.
+    activeSeconds: 60
+    timerSeconds: 540
+    equipment: [large pot]
+    uses: [linguine]
+  - label: Poach
+    text: Bury the shrimp in the pasta, cover and cook on medium-low until pink and opaque throughout.
+    activeSeconds: 30
+    timerSeconds: 210
+    equipment: [large pot]
+    uses: [large shrimp]
+  - label: Finish
+    text: Off the heat, grate in the lemon zest, squeeze in the juice and toss with the butter. Snip the parsley over with scissors.
+    activeSeconds: 150
+    equipment: [large pot]
+    uses: [lemon, butter, parsley]

@@ -1,0 +1,83 @@
+title: Mustard-Dill Salmon with Potatoes
+description: The sweet mustard sauce that Swedes serve with gravlax works twice here, as a glaze for the fish and a dressing for hot potatoes and asparagus.
+cuisine: Nordic
+form: sheet-pan
+mainProtein: fish
+servings: 4
+ingredients:
+  - 1 1/2 lb salmon fillets, one per person
+  - 1 1/4 lb baby potatoes
+  - 1 lb asparagus
+  - 1/2 bunch dill
+  - 4 tbsp Dijon mustard
+  - 2 tbsp brown sugar
+  - 1 tbsp white wine vinegar
+  - 4 tbsp olive oil
+  - 1 tsp salt
+quickest:
+  - label: Boil water
+    text: Bring 3 cups salted water to a boil in a covered saucepan. Heat the broiler with a rack about 6 inches below it.
+    activeSeconds: 50
+    timerSeconds: 270
+    equipment: [saucepan, broiler]
+  - label: Slice
+    text: Slice the potatoes into 1/4-inch coins. Trim the asparagus and finely chop the dill.
+    activeSeconds: 280
+    equipment: [cutting board]
+    uses: [baby potatoes, asparagus, dill]
+  - label: Potatoes
+    text: Boil the potatoes, covered, until a knife slides through.
+    activeSeconds: 20
+    timerSeconds: 540
+    equipment: [saucepan]
+    uses: [baby potatoes]
+  - label: Sauce
+    text: Whisk the mustard, sugar and vinegar, then slowly whisk in 3 tbsp oil. Stir in the dill.
+    activeSeconds: 100
+    equipment: [small bowl]
+    uses: [Dijon mustard, brown sugar, white wine vinegar, 3 tbsp olive oil, dill]
+  - label: Arrange
+    text: Rub the asparagus and salmon with 1 tbsp oil and the salt on a sheet pan. Pour a third of the sauce over the fish.
+    activeSeconds: 100
+    equipment: [sheet pan]
+    uses: [salmon fillets, 1 tbsp olive oil, salt]
+  - label: Broil
+    text: Broil until the glaze is spotted brown and the salmon flakes at its thickest part.
+    activeSeconds: 10
+    timerSeconds: 450
+    equipment: [sheet pan]
+    dependsOn: [Boil water]
+  - label: Dress
+    text: Drain the potatoes against the lid and turn them in half the remaining sauce. Serve with the salmon, asparagus and the last of the sauce.
+    activeSeconds: 100
+    equipment: [saucepan]
+    dependsOn: [Broil]
+dishSaver:
+  - label: Heat oven
+    text: Heat the oven to 425°F.
+    activeSeconds: 15
+    timerSeconds: 600
+    equipment: [oven]
+  - label: Potatoes
+    text: Roll the whole potatoes in 2 tbsp oil and 1/2 tsp salt on a sheet pan. Roast until tender.
+    activeSeconds: 50
+    timerSeconds: 1260
+    equipment: [sheet pan]
+    uses: [baby potatoes, 2 tbsp olive oil, 1/2 tsp salt]
+    dependsOn: [Heat oven]
+  - label: Smash
+    text: Flatten the potatoes with a spatula and push them to one end. Snap the ends off the asparagus and add it with the salmon, 2 tbsp oil and 1/2 tsp salt.
+    activeSeconds: 180
+    equipment: [sheet pan]
+    uses: [asparagus, salmon fillets, 2 tbsp olive oil, 1/2 tsp salt]
+  - label: Roast
+    text: Spread the fish with 3 tbsp mustard and sprinkle it with the sugar. Roast until it flakes and the potatoes have crisp edges.
+    activeSeconds: 60
+    timerSeconds: 660
+    equipment: [sheet pan]
+    uses: [3 tbsp Dijon mustard, brown sugar]
+  - label: Finish
+    text: Toss the potatoes on the pan with the vinegar and 1 tbsp mustard. Snip the dill thickly over everything.
+    activeSeconds: 90
+    equipment: [sheet pan]
+    uses: [white wine vinegar, 1 tbsp Dijon mustard, dill]

@@ -1,0 +1,82 @@
+title: Minted Pea Soup with Cheddar Toasts
+description: Frozen peas, barely cooked, make the greenest soup there is. Mustardy cheese on toast comes alongside for dunking.
+cuisine: British
+form: soup
+mainProtein: legume
+servings: 4
+ingredients:
+  - 6 cups frozen peas
+  - 4 cups vegetable broth
+  - 6 scallions
+  - 1/2 bunch mint
+  - 1/2 lemon
+  - 3 tbsp butter
+  - 4 slices sourdough bread
+  - 6 oz sharp cheddar, shredded
+  - 1 tbsp Dijon mustard
+  - 3/4 tsp salt
+quickest:
+  - label: Heat broth
+    text: Bring the broth to a boil in a covered saucepan over high heat.
+    activeSeconds: 30
+    timerSeconds: 330
+    equipment: [saucepan]
+    uses: [vegetable broth]
+  - label: Broiler
+    text: Heat the broiler with a rack in the upper third of the oven.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Scallions
+    text: Melt the butter in a large pot over medium heat. Snip in the scallions with scissors and stir until limp.
+    activeSeconds: 180
+    equipment: [large pot]
+    uses: [butter, scallions]
+  - label: Thaw peas
+    text: Add the peas and salt, cover and turn the heat to medium-high until the frost has gone.
+    activeSeconds: 30
+    timerSeconds: 120
+    equipment: [large pot]
+    uses: [frozen peas, salt]
+  - label: Simmer
+    text: Pour in the boiling broth and cook uncovered on high just until the peas are tender and still bright.
+    activeSeconds: 20
+    timerSeconds: 270
+    equipment: [large pot]
+    dependsOn: [Heat broth]
+  - label: Toasts
+    text: Broil the bread on a sheet pan for a minute. Flip, spread with the mustard, cover with the cheddar and broil until blistered.
+    activeSeconds: 150
+    timerSeconds: 120
+    equipment: [sheet pan]
+    uses: [sourdough bread, Dijon mustard, sharp cheddar]
+    dependsOn: [Broiler]
+  - label: Blend
+    text: Take out the toasts. Blend the soup with the mint leaves in half-full batches, lid vented under a towel. Add lemon juice to taste.
+    activeSeconds: 270
+    equipment: [blender, large pot]
+    uses: [mint, lemon]
+    dependsOn: [Toasts]
+dishSaver:
+  - label: Toasties
+    text: Sandwich the mustard and cheddar between the bread. Fry in 1 tbsp butter in a wide covered pot over medium-low, turning once, until gold and molten.
+    activeSeconds: 150
+    timerSeconds: 420
+    equipment: [large pot]
+    uses: [Dijon mustard, sharp cheddar, sourdough bread, 1 tbsp butter]
+  - label: Scallions
+    text: Wrap the toasties loosely in foil and wipe out the pot. Melt 2 tbsp butter, snip in the scallions finely and stir until soft.
+    activeSeconds: 210
+    equipment: [large pot]
+    uses: [2 tbsp butter, scallions]
+  - label: Peas
+    text: Add the broth, peas and salt. Cover, bring to a boil on high and cook until the peas squash easily.
+    activeSeconds: 45
+    timerSeconds: 720
+    equipment: [large pot]
+    uses: [vegetable broth, frozen peas, salt]
+  - label: Crush
+    text: Work the soup with a potato masher until thick and nubbly. Snip in the mint leaves and add lemon juice to taste. Serve with half a toastie each.
+    activeSeconds: 240
+    equipment: [large pot]
+    uses: [mint, lemon]

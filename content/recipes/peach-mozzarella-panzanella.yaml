@@ -1,0 +1,73 @@
+title: Peach and Mozzarella Panzanella
+description: Salted tomatoes and peaches give up enough juice to dress the whole salad, and craggy toasted bread drinks it up.
+cuisine: Italian
+form: salad
+mainProtein: cheese
+servings: 4
+ingredients:
+  - 10 oz ciabatta
+  - 1 1/2 lb tomatoes
+  - 2 peaches
+  - 8 oz fresh mozzarella
+  - 1 shallot
+  - 1/2 bunch basil
+  - 6 tbsp olive oil
+  - 2 tbsp red wine vinegar
+  - 1 tsp salt
+  - 1/4 tsp black pepper
+quickest:
+  - label: Fry bread
+    text: Tear the ciabatta into a large skillet. Toss with 3 tbsp oil and 1/4 tsp salt and toast over medium heat, turning now and then, until golden.
+    activeSeconds: 130
+    timerSeconds: 450
+    equipment: [large skillet]
+    uses: [ciabatta, 3 tbsp olive oil, 1/4 tsp salt]
+  - label: Cut
+    text: Cut the tomatoes and pitted peaches into wedges. Slice the shallot very thinly.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [tomatoes, peaches, shallot]
+  - label: Draw juices
+    text: Toss them in a large bowl with the vinegar and 3/4 tsp salt, squeezing a few tomato wedges. Leave until the juices pool.
+    activeSeconds: 50
+    timerSeconds: 180
+    equipment: [large bowl]
+    uses: [red wine vinegar, 3/4 tsp salt]
+  - label: Soak
+    text: Add the hot bread and 3 tbsp oil. Turn everything with your hands until the bread is stained pink at the edges.
+    activeSeconds: 60
+    equipment: [large bowl]
+    uses: [3 tbsp olive oil]
+    dependsOn: [Fry bread]
+  - label: Finish
+    text: Tear the mozzarella and basil over the salad and add the pepper.
+    activeSeconds: 100
+    equipment: [large bowl]
+    uses: [fresh mozzarella, basil, black pepper]
+dishSaver:
+  - label: Heat oven
+    text: Heat the oven to 450°F for a warm, roasted panzanella.
+    activeSeconds: 15
+    timerSeconds: 600
+    equipment: [oven]
+  - label: Cut
+    text: Cube the ciabatta. Cut the tomatoes and pitted peaches into thick wedges and slice the shallot.
+    activeSeconds: 330
+    equipment: [cutting board]
+    uses: [ciabatta, tomatoes, peaches, shallot]
+  - label: Arrange
+    text: Put the bread on one half of a sheet pan and the tomatoes, peaches and shallot on the other. Toss each side with half the oil and salt.
+    activeSeconds: 100
+    equipment: [sheet pan]
+    uses: [olive oil, salt]
+  - label: Roast
+    text: Roast until the bread is golden and the tomatoes have just started to slump.
+    activeSeconds: 15
+    timerSeconds: 540
+    equipment: [sheet pan]
+    dependsOn: [Heat oven]
+  - label: Toss
+    text: Splash the vinegar over the fruit and fold the bread through the pan juices. Tear on the mozzarella and basil and add the pepper.
+    activeSeconds: 150
+    equipment: [sheet pan]
+    uses: [red wine vinegar, fresh mozzarella, basil, black pepper]

@@ -1,0 +1,100 @@
+title: Bistro Salad with Bacon and Eggs
+description: The great salad of Lyon. Frilly bitter greens take a hot bacon vinaigrette, fried croutons and eggs with yolks that finish the dressing.
+cuisine: French
+form: salad
+mainProtein: egg
+servings: 4
+ingredients:
+  - 8 eggs
+  - 8 oz thick-cut bacon
+  - 12 oz frisée
+  - 3 slices sourdough bread
+  - 1 shallot
+  - 1/2 bunch chives
+  - 3 tbsp red wine vinegar
+  - 1 tbsp Dijon mustard
+  - 2 tbsp olive oil
+  - 1/4 tsp salt
+  - 1/2 tsp black pepper
+quickest:
+  - label: Boil water
+    text: Bring a 1-inch depth of water to a boil in a covered saucepan.
+    activeSeconds: 30
+    timerSeconds: 240
+    equipment: [saucepan]
+  - label: Bacon
+    text: Snip the bacon into short strips over a large skillet. Fry on medium-high until browned but still a little chewy.
+    activeSeconds: 90
+    timerSeconds: 390
+    equipment: [large skillet]
+    uses: [thick-cut bacon]
+  - label: Cut
+    text: Mince the shallot and chives, and cut the bread into 3/4-inch cubes.
+    activeSeconds: 200
+    equipment: [cutting board]
+    uses: [shallot, chives, sourdough bread]
+  - label: Eggs
+    text: Lower the eggs into the saucepan. Cover and keep at a steady boil for set whites and soft yolks.
+    activeSeconds: 30
+    timerSeconds: 390
+    equipment: [saucepan]
+    uses: [eggs]
+  - label: Greens
+    text: Tear the frisée into a large bowl, leaving out the core and any tough dark tips.
+    activeSeconds: 120
+    equipment: [large bowl]
+    uses: [frisée]
+  - label: Croutons
+    text: Spoon the bacon onto the greens. Toss the bread in the fat until golden and add it to the bowl too.
+    activeSeconds: 170
+    equipment: [large skillet]
+  - label: Dressing
+    text: Off the heat, stir the shallot and oil in the hot skillet until it softens. Stir in the vinegar and mustard.
+    activeSeconds: 60
+    equipment: [large skillet]
+    uses: [shallot, olive oil, red wine vinegar, Dijon mustard]
+  - label: Peel
+    text: Run cold water into the saucepan until you can hold the eggs, then peel them under the water.
+    activeSeconds: 270
+    equipment: [saucepan]
+  - label: Serve
+    text: Toss the salad with the warm dressing. Split the eggs over each plate and season them with the salt, pepper and chives.
+    activeSeconds: 110
+    equipment: [large bowl]
+    uses: [salt, black pepper, chives]
+dishSaver:
+  - label: Heat oven
+    text: Heat the oven to 425°F.
+    activeSeconds: 15
+    timerSeconds: 600
+    equipment: [oven]
+  - label: Vinaigrette
+    text: Grate the shallot into the serving bowl and stir in the vinegar, mustard and oil. Tear the frisée on top, without tossing yet.
+    activeSeconds: 270
+    equipment: [large bowl]
+    uses: [shallot, red wine vinegar, Dijon mustard, olive oil, frisée]
+  - label: Bacon
+    text: Snip the bacon onto a parchment-lined sheet pan and roast until the fat runs.
+    activeSeconds: 100
+    timerSeconds: 480
+    equipment: [sheet pan]
+    uses: [thick-cut bacon]
+    dependsOn: [Heat oven]
+  - label: Bread
+    text: Tear the bread onto the pan, turn it in the fat and roast until it begins to color.
+    activeSeconds: 90
+    timerSeconds: 240
+    equipment: [sheet pan]
+    uses: [sourdough bread]
+  - label: Bake eggs
+    text: Clear a gap for each egg and crack them in. Season with the salt and pepper and bake until the whites are set.
+    activeSeconds: 120
+    timerSeconds: 330
+    equipment: [sheet pan]
+    uses: [eggs, salt, black pepper]
+  - label: Serve
+    text: Toss the salad with the loose bacon and croutons. Slide the eggs on top and tear the chives over.
+    activeSeconds: 120
+    equipment: [large bowl]
+    uses: [chives]
+    dependsOn: [Bake eggs]
