@@ -1,0 +1,87 @@
+title: Chicken Under a Brick
+description: Tuscan pressed chicken with edge-to-edge mahogany skin. Grapes burst in the drippings to make a sweet-and-sour sauce for bitter escarole.
+cuisine: Italian
+form: skillet
+mainProtein: chicken
+servings: 4
+signature:
+  technique: Weighted searing
+  whyItWorks: Chicken skin shrinks and lifts off the pan as it heats, leaving pale, flabby patches. A weight holds all of it against the metal, so the fat renders evenly and fries the skin crisp. The flattened meat also cooks faster and stays juicier.
+  flavorTags: [Crackling, Sweet-sour, Rosemary]
+  flavorProfile: { savory: 5, rich: 3, bright: 3, sweet: 3, spicy: 1, herbal: 3 }
+ingredients:
+  - 2 lb bone-in chicken thighs, skin on
+  - 12 oz red grapes, seedless
+  - 1 lb escarole
+  - 3 cloves garlic
+  - 2 sprigs rosemary
+  - 8 oz ciabatta
+  - 2 tbsp red wine vinegar
+  - 3 tbsp olive oil
+  - 1/4 tsp red pepper flakes
+  - 1 1/2 tsp salt
+quickest:
+  - label: Flatten
+    text: Heat 1 tbsp oil in a large skillet on medium. Snip along each side of the bones so that the thighs lie flat. Dry them well and season with 1 1/4 tsp salt.
+    activeSeconds: 200
+    equipment: [large skillet]
+    uses: [1 tbsp olive oil, bone-in chicken thighs, 1 1/4 tsp salt]
+  - label: Press
+    text: Lay them in skin down and wash your hands. Top with foil and a brick or your heaviest pot. Cook until the skin is mahogany.
+    activeSeconds: 75
+    timerSeconds: 780
+    equipment: [large skillet]
+  - label: Chop
+    text: Wash the escarole and cut it into wide ribbons. Slice the garlic and the ciabatta.
+    activeSeconds: 280
+    equipment: [cutting board]
+    uses: [escarole, garlic, ciabatta]
+  - label: Escarole
+    text: In a second skillet, sizzle the garlic and pepper flakes in 2 tbsp oil. Add the escarole and 1/4 tsp salt and cook on medium until silky.
+    activeSeconds: 150
+    timerSeconds: 300
+    equipment: [second skillet]
+    uses: [red pepper flakes, 2 tbsp olive oil, 1/4 tsp salt]
+  - label: Grapes
+    text: Remove the weight, flip the chicken and spoon off most of the fat. Add the grapes and rosemary and cook until the meat is at least 165°F at the bone.
+    activeSeconds: 80
+    timerSeconds: 360
+    equipment: [large skillet]
+    uses: [red grapes, rosemary]
+  - label: Sauce
+    text: Set the chicken on the escarole. Crush a few grapes into the pan with the vinegar and 2 tbsp water. Spoon around the crisp skin and serve with the bread.
+    activeSeconds: 130
+    equipment: [large skillet]
+    uses: [red wine vinegar]
+    dependsOn: [Escarole]
+dishSaver:
+  - label: Cold start
+    text: Dry the thighs and season with 1 1/4 tsp salt. Lay them skin down in a cold large skillet with 1 tbsp oil. Wash your hands.
+    activeSeconds: 150
+    equipment: [large skillet]
+    uses: [bone-in chicken thighs, 1 1/4 tsp salt, 1 tbsp olive oil]
+  - label: Press
+    text: Top with foil and a brick or heavy pot. Set over medium heat and let the fat render slowly until the skin is deep brown.
+    activeSeconds: 40
+    timerSeconds: 1080
+    equipment: [large skillet]
+  - label: Tear
+    text: Wash the escarole and tear it onto the dinner plates. Sprinkle with 1/4 tsp salt. Smash and peel the garlic.
+    activeSeconds: 270
+    uses: [escarole, 1/4 tsp salt, garlic]
+  - label: Flip
+    text: Remove the weight and turn the chicken. Add the garlic, grapes and rosemary and cook until the meat is at least 165°F at the bone.
+    activeSeconds: 60
+    timerSeconds: 420
+    equipment: [large skillet]
+    uses: [red grapes, rosemary]
+  - label: Croutons
+    text: Lift the chicken and grapes onto the escarole. Tear the ciabatta into the drippings and toss until golden.
+    activeSeconds: 240
+    equipment: [large skillet]
+    uses: [ciabatta]
+  - label: Hot dressing
+    text: Off the heat, add 2 tbsp oil, the pepper flakes, vinegar and 3 tbsp water. Scrape the pan and spoon it all over the leaves to wilt them.
+    activeSeconds: 80
+    equipment: [large skillet]
+    uses: [2 tbsp olive oil, red pepper flakes, red wine vinegar]

@@ -1,0 +1,83 @@
+title: Pork Schnitzel with Cucumber Salad
+description: Thin pork in a golden crust that puffs and ripples away from the meat, the way it does in Vienna, with cool dill cucumbers.
+cuisine: Central European
+form: skillet
+mainProtein: pork
+servings: 4
+signature:
+  technique: Souffléed breading
+  whyItWorks: Crumbs that are laid on, never pressed, form a loose jacket around the meat. Rocking hot oil over the top seals that jacket at once, and steam from the pork inflates it. The crust fries crisp while the cutlet steams gently inside.
+  flavorTags: [Crisp, Lemony, Dill]
+  flavorProfile: { savory: 4, rich: 4, bright: 3, sweet: 2, spicy: 0, herbal: 3 }
+ingredients:
+  - 1 1/4 lb boneless pork chops, one per person
+  - 2 eggs
+  - 1/2 cup all-purpose flour
+  - 2 cups breadcrumbs, fine and dry
+  - 2 cups vegetable oil
+  - 2 English cucumbers
+  - 1/3 cup sour cream
+  - 1/2 bunch dill
+  - 2 tbsp white wine vinegar
+  - 1 lemon
+  - 1/4 cup lingonberry jam
+  - 1 3/4 tsp salt
+quickest:
+  - label: Cucumbers
+    text: Slice the cucumbers thinly and leave them in a colander, tossed with 3/4 tsp salt. Chop the dill, quarter the lemon and set both aside.
+    activeSeconds: 260
+    equipment: [cutting board, colander]
+    uses: [English cucumbers, 3/4 tsp salt, dill, lemon]
+  - label: Pound
+    text: Trim the pork and pound it between sheets of plastic to an even 1/8-inch thickness. Season with 1 tsp salt.
+    activeSeconds: 280
+    equipment: [cutting board]
+    uses: [boneless pork chops, 1 tsp salt]
+  - label: Heat oil
+    text: Wash your hands. Heat the oil in a wide, deep pot over medium-high to 360°F, when a crumb sizzles at once.
+    activeSeconds: 45
+    timerSeconds: 330
+    equipment: [large pot]
+    uses: [vegetable oil]
+  - label: Bread
+    text: Beat the eggs until frothy. Heap the flour and crumbs on a sheet pan. Coat each cutlet in flour, egg, then crumbs, without pressing. Wash your hands.
+    activeSeconds: 330
+    equipment: [medium bowl, sheet pan]
+    uses: [eggs, all-purpose flour, breadcrumbs]
+  - label: Fry
+    text: Fry one at a time, about a minute a side, gently rocking the pot so that oil washes over the top. When puffed, gold and 145°F, drain on paper towels.
+    activeSeconds: 570
+    equipment: [large pot]
+  - label: Salad
+    text: Squeeze the cucumbers and toss with the sour cream, vinegar and dill. Serve beside the schnitzel, with the lemon and jam.
+    activeSeconds: 140
+    equipment: [large bowl]
+    uses: [sour cream, white wine vinegar, lingonberry jam]
+dishSaver:
+  - label: Ribbons
+    text: Shave the cucumbers into ribbons over the dinner plates with a peeler. Sprinkle with the vinegar and 3/4 tsp salt and leave to pickle.
+    activeSeconds: 240
+    uses: [English cucumbers, white wine vinegar, 3/4 tsp salt]
+  - label: Pound
+    text: Snip each chop in half. Pound the pieces to a 1/8-inch thickness inside a large zip-top bag, then add the flour and 1 tsp salt and shake to coat.
+    activeSeconds: 420
+    uses: [boneless pork chops, all-purpose flour, 1 tsp salt]
+  - label: Heat oil
+    text: Heat the oil to 360°F in a wide, deep pot over medium heat.
+    activeSeconds: 30
+    timerSeconds: 420
+    equipment: [large pot]
+    uses: [vegetable oil]
+  - label: Shake
+    text: Beat the eggs in a bowl and put the crumbs in a second bag. Dip each piece in egg, then shake it lightly in the crumbs. Wash your hands.
+    activeSeconds: 420
+    equipment: [medium bowl]
+    uses: [eggs, breadcrumbs]
+  - label: Fry
+    text: Fry two at a time, spooning hot oil over the tops and turning once, until rippled, golden and 145°F. Drain on paper towels.
+    activeSeconds: 600
+    equipment: [large pot]
+  - label: Serve
+    text: Tip the brine off the plates and top the cucumbers with the sour cream and torn dill. Add the schnitzels, the jam and a squeeze of lemon.
+    activeSeconds: 150
+    uses: [sour cream, dill, lingonberry jam, lemon]

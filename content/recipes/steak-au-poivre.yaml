@@ -1,0 +1,112 @@
+title: Steak au Poivre
+description: Tenderloin in a crackling pepper crust, with a brandy cream sauce built from what the steak leaves in the pan.
+cuisine: French
+form: skillet
+mainProtein: beef
+servings: 4
+signature:
+  technique: Deglazed pan sauce
+  whyItWorks: The brown film left by a seared steak is concentrated meat juice, and brandy dissolves it in seconds. Boiling the broth down before the cream goes in gives body without flour. Meanwhile the hot fat has toasted the pepper, trading some of its sting for fragrance.
+  flavorTags: [Peppery, Creamy, Beefy]
+  flavorProfile: { savory: 5, rich: 5, bright: 1, sweet: 1, spicy: 3, herbal: 0 }
+ingredients:
+  - 1 1/2 lb filet mignon, one steak per person
+  - 1 lb baby potatoes
+  - 12 oz green beans
+  - 1 shallot
+  - 4 tsp black peppercorns
+  - 1/4 cup brandy
+  - 3/4 cup beef broth
+  - 1/2 cup heavy cream
+  - 2 tsp Dijon mustard
+  - 2 tbsp butter
+  - 2 tbsp vegetable oil
+  - 1 1/2 tsp salt
+quickest:
+  - label: Potatoes
+    text: Cover the potatoes with salted water in a large pot. Put on the lid, bring to a boil and cook until nearly tender.
+    activeSeconds: 60
+    timerSeconds: 1020
+    equipment: [large pot]
+    uses: [baby potatoes]
+  - label: Prep
+    text: Trim the beans and mince the shallot, then set them aside. Crack the peppercorns coarsely on the board under a heavy pan.
+    activeSeconds: 320
+    equipment: [cutting board]
+    uses: [green beans, shallot, black peppercorns]
+  - label: Crust
+    text: Set a large skillet over medium-high heat. Dry the steaks, season with 1 1/4 tsp salt and press both faces into the pepper.
+    activeSeconds: 130
+    equipment: [cutting board, large skillet]
+    uses: [filet mignon, 1 1/4 tsp salt]
+  - label: Sear
+    text: Add the oil and sear the steaks, turning once, until crusty and 130°F for medium-rare or 145°F for medium-well.
+    activeSeconds: 30
+    timerSeconds: 480
+    equipment: [large skillet]
+    uses: [vegetable oil]
+  - label: Shallot
+    text: Rest the steaks on the dinner plates. Pour off the oil, keeping the brown film, and soften the shallot in 1 tbsp butter over medium heat.
+    activeSeconds: 110
+    equipment: [large skillet]
+    uses: [1 tbsp butter]
+  - label: Beans
+    text: Add the beans to the potatoes and boil until both are tender.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [large pot]
+  - label: Deglaze
+    text: Turn off the burner, add the brandy and scrape the pan clean. Add the broth, then boil on high until syrupy. Stand back, as brandy can flame.
+    activeSeconds: 60
+    timerSeconds: 170
+    equipment: [large skillet]
+    uses: [brandy, beef broth]
+  - label: Cream
+    text: Stir in the cream, mustard and any steak juices. Simmer until a spoon leaves a trail.
+    activeSeconds: 30
+    timerSeconds: 100
+    equipment: [large skillet]
+    uses: [heavy cream, Dijon mustard]
+  - label: Drain
+    text: Drain the vegetables and toss them with 1 tbsp butter and 1/4 tsp salt.
+    activeSeconds: 60
+    equipment: [colander, large pot]
+    uses: [1 tbsp butter, 1/4 tsp salt]
+  - label: Serve
+    text: Add the vegetables to the plates and spoon the sauce over and around the steaks.
+    activeSeconds: 60
+    dependsOn: [Cream]
+dishSaver:
+  - label: Potatoes
+    text: Put the potatoes, 1 1/2 cups water, 1 tbsp butter and 1/2 tsp salt in a large skillet. Cover and simmer until nearly tender.
+    activeSeconds: 60
+    timerSeconds: 900
+    equipment: [large skillet]
+    uses: [baby potatoes, 1 tbsp butter, 1/2 tsp salt]
+  - label: Crust
+    text: Crack the peppercorns in a bag with a heavy can. Dry the steaks on their wrapper and press on the pepper and 1 tsp salt. Wash your hands.
+    activeSeconds: 240
+    uses: [black peppercorns, filet mignon, 1 tsp salt]
+  - label: Glaze
+    text: Snap the stems off the beans and add them. Boil uncovered, tossing, until the water is gone and everything is tender and glazed.
+    activeSeconds: 150
+    timerSeconds: 330
+    equipment: [large skillet]
+    uses: [green beans]
+  - label: Sear
+    text: Move the vegetables to the plates under foil. Wipe the pan, heat the oil on medium-high and sear the steaks, turning once, to 130°F for medium-rare.
+    activeSeconds: 140
+    timerSeconds: 480
+    equipment: [large skillet]
+    uses: [vegetable oil]
+  - label: Deglaze
+    text: Plate the steaks and turn off the burner. Grate in the shallot and stir with 1 tbsp butter. Add the brandy, scrape, add the broth and boil until syrupy.
+    activeSeconds: 180
+    timerSeconds: 180
+    equipment: [large skillet]
+    uses: [shallot, 1 tbsp butter, brandy, beef broth]
+  - label: Cream
+    text: Add the cream and mustard, stir until the sauce coats the spoon and pour it over the steaks.
+    activeSeconds: 150
+    equipment: [large skillet]
+    uses: [heavy cream, Dijon mustard]
