@@ -53,7 +53,7 @@ quickest:
     equipment: [large skillet]
     uses: [4 tbsp butter]
   - label: Plate
-    text: Set the scallops on pools of purée. Off the heat, add the capers and 1 tbsp lemon juice to the brown butter and spoon it over. Serve with the bread.
+    text: Set the scallops on pools of purée. Off the heat, add the capers and 1 tbsp lemon juice to the brown butter and spoon it over. Serve with the remaining mint and the bread.
     activeSeconds: 130
     equipment: [large skillet]
     uses: [capers]

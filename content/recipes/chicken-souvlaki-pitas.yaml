@@ -63,7 +63,7 @@ quickest:
     equipment: [cutting board, sheet pan]
 dishSaver:
   - label: Salad
-    text: Slice the cucumber and tomatoes straight onto the dinner plates. Grate a third of the garlic into the yogurt, in its tub, and stir in 1/4 tsp salt.
+    text: Slice the cucumber and tomatoes and divide among the dinner plates. On one plate, stir the yogurt with a third of the garlic, grated, and 1/4 tsp salt.
     activeSeconds: 240
     equipment: [cutting board]
     uses: [English cucumber, tomatoes, 1 clove garlic, Greek yogurt, 1/4 tsp salt]

@@ -53,7 +53,7 @@ dishSaver:
     activeSeconds: 20
     timerSeconds: 240
     equipment: [broiler]
-  - label: Beat in pan
+  - label: Beat
     text: Barely melt the butter in a large ovenproof skillet. Off the heat, crack in the eggs and beat with the mustard and 3/4 tsp salt. Snip in the herbs.
     activeSeconds: 300
     equipment: [large skillet]

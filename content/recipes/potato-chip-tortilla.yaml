@@ -62,7 +62,7 @@ dishSaver:
     timerSeconds: 600
     equipment: [oven]
   - label: Beat
-    text: Coat an 8-inch baking dish with 3 tbsp oil. Crack in the eggs and beat them there with 1/4 tsp salt and 1/4 cup water.
+    text: Coat a small baking dish with 3 tbsp oil. Crack in the eggs and beat them there with 1/4 tsp salt and 1/4 cup water.
     activeSeconds: 150
     equipment: [baking dish]
     uses: [3 tbsp olive oil, eggs, 1/4 tsp salt]

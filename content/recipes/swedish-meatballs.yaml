@@ -67,7 +67,7 @@ dishSaver:
     activeSeconds: 320
     equipment: [cutting board]
     uses: [English cucumber, white wine vinegar, 1/4 tsp salt, baby potatoes]
-  - label: Mix in pan
+  - label: Mix
     text: Grate the onion into a cold, deep skillet. Knead in the panko, allspice, beef, 1/4 cup cream and 1 tsp salt. Roll into walnut-size balls.
     activeSeconds: 480
     equipment: [large skillet]

@@ -64,6 +64,7 @@ export const DRINKS: FoodGroup[] = [
       'sparkling wine',
       'champagne',
       'prosecco',
+      'hard cider | dry cider',
       'sherry | dry sherry',
       'marsala | marsala wine | dry marsala',
       'madeira',
