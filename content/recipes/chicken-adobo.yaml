@@ -1,0 +1,88 @@
+title: Chicken Adobo With Green Beans
+description: Thighs braised in vinegar, soy, garlic and bay until the sharpness mellows into a dark, peppery sauce made for rice.
+cuisine: Filipino
+form: skillet
+mainProtein: chicken
+servings: 4
+ingredients:
+  - 1 3/4 lb boneless skinless chicken thighs
+  - 12 oz green beans, bought trimmed
+  - 8 cloves garlic
+  - 1/2 cup apple cider vinegar
+  - 5 tbsp soy sauce
+  - 1 tbsp brown sugar
+  - 4 bay leaves
+  - 1 tsp black pepper, coarsely ground
+  - 2 tbsp vegetable oil
+  - 1 1/2 cups jasmine rice
+quickest:
+  - label: Boil rice
+    text: Rinse the rice in a saucepan and pour off the water. Add 2 1/4 cups fresh water and bring to a boil.
+    activeSeconds: 75
+    timerSeconds: 240
+    equipment: [saucepan]
+    uses: [jasmine rice]
+  - label: Brown
+    text: Heat the oil in a large skillet on medium-high. Pat the chicken dry and brown it well on one side. Wash your hands.
+    activeSeconds: 120
+    timerSeconds: 270
+    equipment: [large skillet]
+    uses: [vegetable oil, boneless skinless chicken thighs]
+  - label: Garlic
+    text: Smash the garlic with the side of a knife and slip off the skins.
+    activeSeconds: 120
+    equipment: [cutting board]
+    uses: [garlic]
+  - label: Steam rice
+    text: Cover the rice and cook on low until the water is absorbed, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 900
+    equipment: [saucepan]
+  - label: Braise
+    text: Flip the chicken and sizzle the garlic beside it. Add the vinegar, soy sauce, brown sugar, bay, pepper and 1/2 cup water. Cover and simmer on medium.
+    activeSeconds: 135
+    timerSeconds: 360
+    equipment: [large skillet]
+    uses: [garlic, apple cider vinegar, soy sauce, brown sugar, bay leaves, black pepper]
+  - label: Reduce
+    text: Tuck the beans into the sauce. Boil uncovered, turning everything once, until the beans are tender, the sauce is glossy and the chicken is past 165°F.
+    activeSeconds: 45
+    timerSeconds: 510
+    equipment: [large skillet]
+    uses: [green beans]
+  - label: Serve
+    text: Pick out the bay leaves and spoon the chicken, beans and sauce over the rice.
+    activeSeconds: 60
+    dependsOn: [Reduce, Steam rice]
+dishSaver:
+  - label: Brown
+    text: Heat the oil in a large heavy pot on medium-high. Pat the chicken dry and brown it well on one side. Wash your hands.
+    activeSeconds: 120
+    timerSeconds: 300
+    equipment: [large pot]
+    uses: [vegetable oil, boneless skinless chicken thighs]
+  - label: Garlic
+    text: Crack the garlic cloves under the heel of your hand and peel them.
+    activeSeconds: 135
+    uses: [garlic]
+  - label: Mellow
+    text: Flip the chicken. Add the garlic, vinegar, soy sauce, brown sugar, bay and pepper and boil until reduced by half.
+    activeSeconds: 90
+    timerSeconds: 270
+    equipment: [large pot]
+    uses: [garlic, apple cider vinegar, soy sauce, brown sugar, bay leaves, black pepper]
+  - label: Adobo rice
+    text: Add the rice and 2 cups water, pushing every grain under. Bring to a boil, lay the beans on top, cover and cook on low until the rice is tender.
+    activeSeconds: 210
+    timerSeconds: 1140
+    equipment: [large pot]
+    uses: [jasmine rice, green beans]
+  - label: Rest
+    text: Check that the chicken is past 165°F, then let the pot stand, covered, off the heat.
+    activeSeconds: 20
+    timerSeconds: 300
+    equipment: [large pot]
+  - label: Serve
+    text: Pick out the bay leaves and fluff the rice, mashing the soft garlic into it.
+    activeSeconds: 60
+    equipment: [large pot]

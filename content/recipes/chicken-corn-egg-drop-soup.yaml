@@ -1,0 +1,69 @@
+title: Chicken and Corn Egg Drop Soup
+description: Creamed corn gives this Cantonese soup its velvety body. Ginger, white pepper and wisps of egg do the rest.
+cuisine: Chinese
+form: soup
+mainProtein: chicken
+servings: 4
+ingredients:
+  - 4 cups chicken broth
+  - 2 (15 oz) cans creamed corn
+  - 1 lb rotisserie chicken, weighed without bones
+  - 4 eggs
+  - 1 tbsp ginger
+  - 3 scallions
+  - 1 tbsp cornstarch
+  - 1 tbsp tamari
+  - 1/2 tsp salt
+  - 1/4 tsp white pepper
+  - 2 tsp toasted sesame oil
+quickest:
+  - label: Boil
+    text: Put the broth, creamed corn, tamari, salt and white pepper in a large pot. Cover and bring to a boil on high, stirring once.
+    activeSeconds: 90
+    timerSeconds: 420
+    equipment: [large pot]
+    uses: [chicken broth, creamed corn, tamari, salt, white pepper]
+  - label: Chop
+    text: Mince the ginger and drop it in the pot. Slice the scallions, then shred the chicken.
+    activeSeconds: 300
+    equipment: [cutting board]
+    uses: [ginger, scallions, rotisserie chicken]
+  - label: Beat
+    text: Stir the cornstarch with 2 tbsp water in a small bowl. In another bowl, beat the eggs.
+    activeSeconds: 100
+    equipment: [medium bowl, small bowl]
+    uses: [cornstarch, eggs]
+  - label: Thicken
+    text: Stir in the chicken and the cornstarch mixture. Simmer until the soup is glossy and the chicken is hot through, 165°F.
+    activeSeconds: 20
+    timerSeconds: 120
+    equipment: [large pot]
+    uses: [rotisserie chicken]
+  - label: Egg ribbons
+    text: On low heat, pour in the eggs in a thin circle. Let them set, then stir once. Serve with the scallions and sesame oil.
+    activeSeconds: 150
+    equipment: [large pot]
+    uses: [scallions, toasted sesame oil]
+dishSaver:
+  - label: Cold start
+    text: Whisk the cornstarch into the cold broth in a large pot. Grate in the ginger and add the creamed corn, tamari, salt and white pepper.
+    activeSeconds: 180
+    equipment: [large pot]
+    uses: [cornstarch, chicken broth, ginger, creamed corn, tamari, salt, white pepper]
+  - label: Simmer
+    text: Set over medium-high and tear in the chicken. Stir now and then until the soup bubbles and the chicken reaches 165°F.
+    activeSeconds: 180
+    timerSeconds: 360
+    equipment: [large pot]
+    uses: [rotisserie chicken]
+  - label: Poach eggs
+    text: Turn the heat to low and crack in the eggs, well apart. Cover and poach until the whites are firm.
+    activeSeconds: 60
+    timerSeconds: 270
+    equipment: [large pot]
+    uses: [eggs]
+  - label: Serve
+    text: Ladle out the soup with one egg per person. Snip the scallions over with scissors and dot with the sesame oil.
+    activeSeconds: 120
+    uses: [scallions, toasted sesame oil]
+    dependsOn: [Poach eggs]

@@ -1,0 +1,88 @@
+title: Dan Dan Noodles
+description: A pool of chile and sesame sauce hides under hot noodles and pork fried until it crackles. Everyone stirs their own bowl.
+cuisine: Chinese
+form: noodles
+mainProtein: pork
+servings: 4
+ingredients:
+  - 12 oz lo mein noodles
+  - 12 oz ground pork
+  - 12 oz baby bok choy
+  - 4 scallions
+  - 2 cloves garlic
+  - 1 tsp Sichuan peppercorns
+  - 4 tbsp tahini
+  - 4 tbsp soy sauce
+  - 3 tbsp chili crisp
+  - 2 tbsp rice vinegar
+  - 2 tbsp hoisin sauce
+  - 1 tbsp vegetable oil
+quickest:
+  - label: Boil water
+    text: Put a large covered pot of unsalted water over high heat.
+    activeSeconds: 40
+    timerSeconds: 480
+    equipment: [large pot]
+  - label: Chop
+    text: Quarter and rinse the bok choy, slice the scallions and mince the garlic. Crush the peppercorns to a powder under a mug.
+    activeSeconds: 300
+    equipment: [cutting board]
+    uses: [baby bok choy, scallions, garlic, Sichuan peppercorns]
+  - label: Pork
+    text: Heat the oil in a large skillet over medium-high. Crumble in the pork and fry, stirring twice, until crisp and 160°F. Wash your hands.
+    activeSeconds: 120
+    timerSeconds: 330
+    equipment: [large skillet]
+    uses: [vegetable oil, ground pork]
+  - label: Sauce
+    text: Whisk the tahini, chili crisp, vinegar, garlic, peppercorns and 3 tbsp soy sauce with 2/3 cup hot water. Divide among dinner bowls.
+    activeSeconds: 180
+    equipment: [medium bowl]
+    uses: [tahini, chili crisp, rice vinegar, 3 tbsp soy sauce]
+  - label: Noodles
+    text: Boil the noodles until almost tender.
+    activeSeconds: 20
+    timerSeconds: 210
+    equipment: [large pot]
+    uses: [lo mein noodles]
+  - label: Glaze pork
+    text: Stir the hoisin and 1 tbsp soy sauce into the pork until dark and dry. Turn off the heat.
+    activeSeconds: 60
+    equipment: [large skillet]
+    uses: [hoisin sauce, 1 tbsp soy sauce]
+  - label: Greens
+    text: Push the bok choy in with the noodles. When it turns bright green, drain both.
+    activeSeconds: 120
+    equipment: [large pot, colander]
+    uses: [baby bok choy]
+  - label: Serve
+    text: Pile the noodles and greens on the sauce and top with the pork and scallions. Stir well at the table.
+    activeSeconds: 75
+dishSaver:
+  - label: Pork
+    text: Fry the pork in the oil in a large pot over medium-high, breaking it up small, until crisp and 160°F.
+    activeSeconds: 420
+    equipment: [large pot]
+    uses: [vegetable oil, ground pork]
+  - label: Season
+    text: Crush the peppercorns between two spoons and add them. Grate in the garlic, stir in the hoisin and spoon the pork onto a dinner plate.
+    activeSeconds: 180
+    equipment: [large pot]
+    uses: [Sichuan peppercorns, garlic, hoisin sauce]
+  - label: Broth
+    text: Add 5 cups water and the soy sauce and scrape up the browned bits. Cover and bring to a boil.
+    activeSeconds: 60
+    timerSeconds: 360
+    equipment: [large pot]
+    uses: [soy sauce]
+  - label: Noodles
+    text: Stir in the noodles. Pull the bok choy into leaves, rinse them and lay them on top. Simmer until the noodles are tender.
+    activeSeconds: 120
+    timerSeconds: 210
+    equipment: [large pot]
+    uses: [lo mein noodles, baby bok choy]
+  - label: Finish
+    text: Off the heat, stir in the tahini, chili crisp and vinegar until the broth turns creamy. Top with the pork and scissor-snipped scallions.
+    activeSeconds: 180
+    equipment: [large pot]
+    uses: [tahini, chili crisp, rice vinegar, scallions]

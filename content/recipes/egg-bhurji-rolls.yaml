@@ -1,0 +1,87 @@
+title: Egg Bhurji With Buttered Rolls
+description: Mumbai's late-night scramble, loud with green chile, tomato and garam masala, scooped up with soft rolls toasted in butter.
+cuisine: Indian
+form: eggs
+mainProtein: egg
+servings: 4
+ingredients:
+  - 10 eggs
+  - 1 red onion
+  - 8 oz tomatoes
+  - 1 serrano chile
+  - 1/4 bunch cilantro
+  - 1 lime
+  - 4 tbsp butter
+  - 1 1/2 tsp garam masala
+  - 1/2 tsp ground turmeric
+  - 1 tsp salt
+  - 8 dinner rolls
+quickest:
+  - label: Dice
+    text: Melt 2 tbsp butter in a large nonstick skillet on medium while you finely dice the onion.
+    activeSeconds: 130
+    equipment: [cutting board, large skillet]
+    uses: [2 tbsp butter, red onion]
+  - label: Onion
+    text: Add the onion and fry on medium-high until it softens.
+    activeSeconds: 10
+    timerSeconds: 180
+    equipment: [large skillet]
+    uses: [red onion]
+  - label: Chop
+    text: Chop the tomatoes, serrano and cilantro and quarter the lime.
+    activeSeconds: 180
+    equipment: [cutting board]
+    uses: [tomatoes, serrano chile, cilantro, lime]
+  - label: Masala
+    text: Stir in the tomatoes, serrano, garam masala and turmeric and cook until pulpy.
+    activeSeconds: 35
+    timerSeconds: 180
+    equipment: [large skillet]
+    uses: [tomatoes, serrano chile, garam masala, ground turmeric]
+  - label: Beat
+    text: Beat the eggs with the salt.
+    activeSeconds: 110
+    equipment: [medium bowl]
+    uses: [eggs, salt]
+  - label: Rolls
+    text: Melt 2 tbsp butter in a second skillet on medium. Pull the rolls open and toast them face down until golden.
+    activeSeconds: 90
+    timerSeconds: 150
+    equipment: [second skillet]
+    uses: [2 tbsp butter, dinner rolls]
+  - label: Scramble
+    text: Pour the eggs into the masala and stir briskly until set in small, moist curds.
+    activeSeconds: 165
+    equipment: [large skillet]
+  - label: Serve
+    text: Scatter with the cilantro and serve with the rolls and lime.
+    activeSeconds: 50
+    uses: [cilantro, lime]
+    dependsOn: [Rolls]
+dishSaver:
+  - label: Chop
+    text: Finely chop the onion, tomatoes, serrano and cilantro and quarter the lime.
+    activeSeconds: 300
+    equipment: [cutting board]
+    uses: [red onion, tomatoes, serrano chile, cilantro, lime]
+  - label: Croutons
+    text: Tear the rolls into chunks and fry in 2 tbsp butter in a large nonstick skillet on medium-high until golden. Tip onto dinner plates.
+    activeSeconds: 270
+    equipment: [large skillet]
+    uses: [dinner rolls, 2 tbsp butter]
+  - label: Masala
+    text: Add 2 tbsp butter, the onion, tomatoes, serrano, garam masala, turmeric and salt. Cook, stirring twice, until thick and soft.
+    activeSeconds: 50
+    timerSeconds: 390
+    equipment: [large skillet]
+    uses: [2 tbsp butter, red onion, tomatoes, serrano chile, garam masala, ground turmeric, salt]
+  - label: Scramble
+    text: On medium heat, crack the eggs straight into the skillet and stir. When half set, fold in the fried bread and cook until no liquid egg remains.
+    activeSeconds: 255
+    equipment: [large skillet]
+    uses: [eggs]
+  - label: Serve
+    text: Finish with the cilantro and a hard squeeze of lime.
+    activeSeconds: 45
+    uses: [cilantro, lime]

@@ -1,0 +1,85 @@
+title: Gyudon Beef and Onion Bowl
+description: Ruffles of shaved beef and soft onion simmered in sweet soy, ladled over rice with plenty of the broth.
+cuisine: Japanese
+form: bowl
+mainProtein: beef
+servings: 4
+ingredients:
+  - 1 1/4 lb shaved beef
+  - 2 yellow onions
+  - 6 oz snow peas
+  - 2 scallions
+  - 1 cup chicken broth
+  - 4 tbsp soy sauce
+  - 4 tbsp mirin
+  - 1 tbsp sugar
+  - 3 tbsp pickled ginger
+  - 4 cups cooked rice, from microwave pouches
+quickest:
+  - label: Broth
+    text: Bring the broth, soy sauce, mirin and sugar to a boil in a large skillet.
+    activeSeconds: 75
+    timerSeconds: 150
+    equipment: [large skillet]
+    uses: [chicken broth, soy sauce, mirin, sugar]
+  - label: Slice
+    text: Halve and thinly slice the onions. Slice the scallions.
+    activeSeconds: 210
+    equipment: [cutting board]
+    uses: [yellow onions, scallions]
+  - label: Onions
+    text: Add the onions to the broth, cover and simmer on medium until limp and translucent.
+    activeSeconds: 15
+    timerSeconds: 330
+    equipment: [large skillet]
+    uses: [yellow onions]
+  - label: Snow peas
+    text: Microwave the snow peas with 1 tbsp water in a covered bowl until bright green.
+    activeSeconds: 30
+    timerSeconds: 90
+    equipment: [microwave, medium bowl]
+    uses: [snow peas]
+  - label: Rice
+    text: Microwave the vented rice pouches until steaming.
+    activeSeconds: 20
+    timerSeconds: 180
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Beef
+    text: Peel the beef slices apart into the skillet. Simmer gently, turning them, just until no longer pink.
+    activeSeconds: 240
+    equipment: [large skillet]
+    uses: [shaved beef]
+  - label: Serve
+    text: Ladle the beef, onions and broth over the rice. Add the snow peas, scallions and pickled ginger.
+    activeSeconds: 90
+    uses: [scallions, pickled ginger]
+    dependsOn: [Rice]
+dishSaver:
+  - label: Slice
+    text: Cut the onions into thin wedges and the scallions into 2-inch lengths.
+    activeSeconds: 180
+    equipment: [cutting board]
+    uses: [yellow onions, scallions]
+  - label: Sear beef
+    text: Heat a large nonstick skillet on medium-high. Sear the beef in its own fat until no longer pink, then lift it onto a dinner plate.
+    activeSeconds: 330
+    equipment: [large skillet]
+    uses: [shaved beef]
+  - label: Onions
+    text: Add the onions, broth, soy sauce, mirin and sugar. Boil uncovered until the onions are soft and the liquid has reduced by half.
+    activeSeconds: 75
+    timerSeconds: 390
+    equipment: [large skillet]
+    uses: [yellow onions, chicken broth, soy sauce, mirin, sugar]
+  - label: Skillet rice
+    text: Crumble the rice into the onions and stir. Top with the snow peas, scallions and beef, cover and cook on medium until the broth is absorbed.
+    activeSeconds: 90
+    timerSeconds: 210
+    equipment: [large skillet]
+    uses: [cooked rice, snow peas, scallions]
+  - label: Serve
+    text: Scatter with the pickled ginger and serve from the skillet.
+    activeSeconds: 40
+    equipment: [large skillet]
+    uses: [pickled ginger]

@@ -1,0 +1,97 @@
+title: Kung Pao Chicken
+description: Juicy chicken, crunchy celery and peanuts in a sweet-and-sour glaze, smoky from chiles scorched in the oil.
+cuisine: Chinese
+form: stir-fry
+mainProtein: chicken
+servings: 4
+ingredients:
+  - 1 1/2 lb boneless skinless chicken thighs
+  - 3 stalks celery
+  - 1 red bell pepper
+  - 4 cloves garlic
+  - 8 dried red chiles
+  - 1 tsp Sichuan peppercorns
+  - 1/2 cup roasted peanuts
+  - 4 tbsp soy sauce
+  - 3 tbsp rice vinegar
+  - 2 tbsp brown sugar
+  - 4 tsp cornstarch
+  - 3 tbsp vegetable oil
+  - 4 cups cooked rice, from microwave pouches
+quickest:
+  - label: Vegetables
+    text: Dice the celery and bell pepper and slice the garlic. Lightly crush the peppercorns.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [celery, red bell pepper, garlic, Sichuan peppercorns]
+  - label: Cube chicken
+    text: Cut the chicken into 3/4-inch cubes and toss with 1 tbsp soy sauce and 3 tsp cornstarch. Wash your hands.
+    activeSeconds: 270
+    equipment: [cutting board, medium bowl]
+    uses: [boneless skinless chicken thighs, 1 tbsp soy sauce, 3 tsp cornstarch]
+  - label: Sear
+    text: Heat the oil in a wok on high. Stir the chiles and peppercorns until they darken, then spread in the chicken and let it brown.
+    activeSeconds: 120
+    timerSeconds: 180
+    equipment: [wok]
+    uses: [vegetable oil, dried red chiles, Sichuan peppercorns]
+  - label: Sauce
+    text: Stir together the vinegar, brown sugar, 3 tbsp soy sauce, 1 tsp cornstarch and 3 tbsp water.
+    activeSeconds: 90
+    equipment: [small bowl]
+    uses: [rice vinegar, brown sugar, 3 tbsp soy sauce, 1 tsp cornstarch]
+  - label: Rice
+    text: Microwave the vented rice pouches until hot.
+    activeSeconds: 20
+    timerSeconds: 180
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Stir-fry
+    text: Add the celery, bell pepper and garlic. Toss until the vegetables are crisp-tender and the chicken reaches 165°F.
+    activeSeconds: 270
+    equipment: [wok]
+    uses: [celery, red bell pepper, garlic]
+  - label: Glaze
+    text: Pour in the sauce and toss until it clings. Add the peanuts and serve with the rice. The chiles are for flavor, so eat around them.
+    activeSeconds: 135
+    equipment: [wok]
+    uses: [roasted peanuts]
+    dependsOn: [Rice]
+dishSaver:
+  - label: Heat oven
+    text: Heat the oven to 475°F with a rack near the top.
+    activeSeconds: 20
+    timerSeconds: 720
+    equipment: [oven]
+  - label: Cut
+    text: Crush the peppercorns and mince the garlic. Cut the celery and bell pepper into 1-inch chunks, then the chicken.
+    activeSeconds: 420
+    equipment: [cutting board]
+    uses: [Sichuan peppercorns, garlic, celery, red bell pepper, boneless skinless chicken thighs]
+  - label: Coat
+    text: Toss everything from the board on a sheet pan with the cornstarch, then the oil and 1 tbsp soy sauce. Spread it out. Wash your hands.
+    activeSeconds: 120
+    equipment: [sheet pan]
+    uses: [cornstarch, vegetable oil, 1 tbsp soy sauce]
+  - label: Roast
+    text: Roast until the chicken is browned at the edges.
+    activeSeconds: 15
+    timerSeconds: 720
+    equipment: [sheet pan]
+    dependsOn: [Heat oven]
+  - label: Glaze
+    text: Snap the chiles in half and stir them in with the peanuts, vinegar, brown sugar and 3 tbsp soy sauce. Roast until syrupy and the chicken is 165°F.
+    activeSeconds: 105
+    timerSeconds: 270
+    equipment: [sheet pan]
+    uses: [dried red chiles, roasted peanuts, rice vinegar, brown sugar, 3 tbsp soy sauce]
+  - label: Rice
+    text: Microwave the vented rice pouches until hot.
+    activeSeconds: 20
+    timerSeconds: 180
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Serve
+    text: Scrape up the glaze with 3 tbsp water, toss and spoon over the rice. Eat around the chiles.
+    activeSeconds: 75
+    dependsOn: [Glaze, Rice]

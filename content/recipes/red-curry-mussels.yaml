@@ -1,0 +1,93 @@
+title: Red Curry Mussels
+description: Mussels open in minutes and lend their brine to a coconut and lemongrass broth that you will want to mop up with the whole baguette.
+cuisine: Thai
+form: curry
+mainProtein: shellfish
+servings: 4
+ingredients:
+  - 4 lb mussels
+  - 1 (13.5 oz) can coconut milk
+  - 3 tbsp red curry paste
+  - 2 stalks lemongrass
+  - 10 oz cherry tomatoes
+  - 2 tbsp vegetable oil
+  - 2 tsp brown sugar
+  - 1 tsp fish sauce
+  - 1 lime
+  - 1/2 bunch Thai basil
+  - 1 baguette
+quickest:
+  - label: Cut
+    text: Cut the lemongrass into short lengths and bruise it with the back of the knife. Halve the lime and slice the baguette thickly.
+    activeSeconds: 150
+    equipment: [cutting board]
+    uses: [lemongrass, lime, baguette]
+  - label: Broth
+    text: Fry the curry paste and lemongrass in 1 tbsp oil in a large pot on medium until fragrant. Add the coconut milk, tomatoes and brown sugar and simmer.
+    activeSeconds: 150
+    timerSeconds: 300
+    equipment: [large pot]
+    uses:
+      [
+        red curry paste,
+        lemongrass,
+        1 tbsp vegetable oil,
+        coconut milk,
+        cherry tomatoes,
+        brown sugar,
+      ]
+  - label: Heat broiler
+    text: Turn the broiler to high.
+    activeSeconds: 10
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Rinse
+    text: Rinse the mussels and pull off any beards. Discard any that are cracked or stay open when tapped.
+    activeSeconds: 300
+    equipment: [colander]
+    uses: [mussels]
+  - label: Mussels
+    text: Add the mussels to the pot, cover and cook on high, shaking once, until the shells open. Discard any that stay shut.
+    activeSeconds: 25
+    timerSeconds: 390
+    equipment: [large pot]
+    uses: [mussels]
+  - label: Toast
+    text: Drizzle the bread with 1 tbsp oil on a sheet pan and broil, watching closely, until golden.
+    activeSeconds: 180
+    equipment: [sheet pan]
+    uses: [baguette, 1 tbsp vegetable oil]
+    dependsOn: [Heat broiler]
+  - label: Serve
+    text: Squeeze in the lime, add the fish sauce and basil leaves and stir from the bottom. Ladle into wide bowls and serve with the toast.
+    activeSeconds: 120
+    equipment: [large pot]
+    uses: [lime, fish sauce, Thai basil]
+dishSaver:
+  - label: Heat oven
+    text: Heat the oven to 475°F.
+    activeSeconds: 15
+    timerSeconds: 660
+    equipment: [oven]
+  - label: Roast base
+    text: In your largest metal baking dish, toss the tomatoes with the oil and curry paste. Bend the lemongrass until it cracks and add it. Roast until sizzling.
+    activeSeconds: 105
+    timerSeconds: 360
+    equipment: [baking dish]
+    uses: [cherry tomatoes, vegetable oil, red curry paste, lemongrass]
+    dependsOn: [Heat oven]
+  - label: Rinse
+    text: Rinse the mussels in their net bag, then pull off any beards. Discard any that are cracked or stay open when tapped.
+    activeSeconds: 300
+    uses: [mussels]
+  - label: Mussels
+    text: Stir in the coconut milk and brown sugar, add the mussels and cover tightly with foil. Roast until the shells open. Discard any that stay shut.
+    activeSeconds: 100
+    timerSeconds: 900
+    equipment: [baking dish]
+    uses: [coconut milk, brown sugar, mussels]
+  - label: Serve
+    text: Warm the baguette on the oven rack. Halve the lime on a plate and squeeze it in, then add the fish sauce and basil. Tear the bread at the table.
+    activeSeconds: 180
+    equipment: [baking dish]
+    uses: [baguette, lime, fish sauce, Thai basil]

@@ -1,0 +1,93 @@
+title: Red Lentil Tadka Dal
+description: Gentle, creamy lentils jolted awake by a spoonful of sizzling oil full of cumin seeds, golden garlic and chile.
+cuisine: Indian
+form: curry
+mainProtein: legume
+servings: 4
+ingredients:
+  - 1 1/2 cups red lentils
+  - 1 1/2 cups basmati rice
+  - 8 oz tomatoes
+  - 1 tbsp ginger
+  - 6 cloves garlic
+  - 1 tsp ground turmeric
+  - 2 tsp salt
+  - 4 tbsp coconut oil
+  - 2 tsp cumin seeds
+  - 3/4 tsp red pepper flakes
+  - 1 lemon
+  - 1/2 bunch cilantro
+quickest:
+  - label: Boil lentils
+    text: Rinse the lentils in a large pot and drain. Add 5 cups water, the turmeric and 1 1/2 tsp salt and bring to a boil on high.
+    activeSeconds: 90
+    timerSeconds: 390
+    equipment: [large pot]
+    uses: [red lentils, ground turmeric, 1 1/2 tsp salt]
+  - label: Boil rice
+    text: Rinse the rice in a saucepan and drain. Add 2 1/2 cups water and 1/2 tsp salt and bring to a boil.
+    activeSeconds: 75
+    timerSeconds: 270
+    equipment: [saucepan]
+    uses: [basmati rice, 1/2 tsp salt]
+  - label: Chop
+    text: Chop the tomatoes and cilantro, mince the ginger, thinly slice the garlic and halve the lemon.
+    activeSeconds: 300
+    equipment: [cutting board]
+    uses: [tomatoes, cilantro, ginger, garlic, lemon]
+  - label: Steam rice
+    text: Cover the rice and cook on low until the water is absorbed.
+    activeSeconds: 15
+    timerSeconds: 900
+    equipment: [saucepan]
+  - label: Simmer dal
+    text: Skim the lentils and add the tomatoes and ginger. Simmer on medium, partly covered, until the lentils fall apart.
+    activeSeconds: 45
+    timerSeconds: 810
+    equipment: [large pot]
+    uses: [tomatoes, ginger]
+  - label: Tadka
+    text: Heat the coconut oil in a skillet on medium. Fry the cumin and garlic until the garlic is golden, then add the pepper flakes off the heat.
+    activeSeconds: 180
+    equipment: [large skillet]
+    uses: [coconut oil, cumin seeds, garlic, red pepper flakes]
+    dependsOn: [Simmer dal]
+  - label: Finish
+    text: Whisk the dal until creamy and add lemon juice to taste. Pour the hot tadka over it, add the cilantro and serve with the rice.
+    activeSeconds: 120
+    equipment: [large pot]
+    uses: [lemon, cilantro]
+    dependsOn: [Steam rice]
+dishSaver:
+  - label: Chop
+    text: Chop the tomatoes and cilantro, mince the ginger, thinly slice the garlic and cut the lemon into wedges.
+    activeSeconds: 300
+    equipment: [cutting board]
+    uses: [tomatoes, cilantro, ginger, garlic, lemon]
+  - label: Tadka
+    text: Fry the cumin and garlic in the coconut oil in a large pot on medium until golden. Lift the garlic onto a dinner plate.
+    activeSeconds: 210
+    equipment: [large pot]
+    uses: [cumin seeds, garlic, coconut oil]
+  - label: Masala
+    text: Add the tomatoes, ginger, turmeric, pepper flakes and salt and cook until the tomatoes collapse.
+    activeSeconds: 45
+    timerSeconds: 180
+    equipment: [large pot]
+    uses: [tomatoes, ginger, ground turmeric, red pepper flakes, salt]
+  - label: Boil
+    text: Stir in the lentils, rice and 8 cups water and bring to a boil on high.
+    activeSeconds: 60
+    timerSeconds: 480
+    equipment: [large pot]
+    uses: [red lentils, basmati rice]
+  - label: Khichdi
+    text: Skim, cover and cook on low, stirring twice, until the rice and lentils melt together like a soft risotto.
+    activeSeconds: 40
+    timerSeconds: 1020
+    equipment: [large pot]
+  - label: Serve
+    text: Loosen with hot water if it is stiff. Top with the fried garlic and cilantro and serve with the lemon.
+    activeSeconds: 75
+    equipment: [large pot]
+    uses: [cilantro, lemon]

@@ -1,0 +1,103 @@
+title: Salmon Sinigang
+description: The great sour soup of the Philippines. Tamarind and tomato make a mouthwatering broth for rich salmon, daikon and greens.
+cuisine: Filipino
+form: soup
+mainProtein: fish
+servings: 4
+ingredients:
+  - 1 1/4 lb salmon fillets, skinless
+  - 4 tbsp tamarind paste, the pourable kind
+  - 12 oz tomatoes
+  - 1 yellow onion
+  - 8 oz daikon
+  - 6 oz green beans, bought trimmed
+  - 1 jalapeño
+  - 5 oz baby spinach
+  - 3 tbsp fish sauce
+  - 3/4 tsp salt
+  - 1 tbsp vegetable oil
+  - 4 cups cooked rice, from microwave pouches
+quickest:
+  - label: Kettle
+    text: Put 6 cups water on to boil in a kettle.
+    activeSeconds: 25
+    timerSeconds: 330
+    equipment: [kettle]
+  - label: Wedges
+    text: Cut the onion and tomatoes into thin wedges.
+    activeSeconds: 150
+    equipment: [cutting board]
+    uses: [yellow onion, tomatoes]
+  - label: Soften
+    text: Fry the onion and tomatoes in the oil in a large pot on medium-high until the tomatoes break down.
+    activeSeconds: 60
+    timerSeconds: 210
+    equipment: [large pot]
+    uses: [vegetable oil, yellow onion, tomatoes]
+  - label: Slice
+    text: Peel the daikon and cut it into thin coins. Halve the beans and slit the jalapeño down one side.
+    activeSeconds: 180
+    equipment: [cutting board]
+    uses: [daikon, green beans, jalapeño]
+  - label: Simmer
+    text: Add the boiling water, tamarind, fish sauce, daikon, beans and jalapeño. Simmer until the daikon is translucent.
+    activeSeconds: 60
+    timerSeconds: 390
+    equipment: [large pot]
+    uses: [tamarind paste, fish sauce]
+    dependsOn: [Kettle]
+  - label: Salt salmon
+    text: Cut the salmon into 2-inch chunks and toss with the salt. Wash your hands.
+    activeSeconds: 120
+    equipment: [cutting board, medium bowl]
+    uses: [salmon fillets, salt]
+  - label: Poach
+    text: Slip the salmon into the soup and pile the spinach on top. Cover and cook on low until the fish is opaque and flakes.
+    activeSeconds: 40
+    timerSeconds: 240
+    equipment: [large pot]
+    uses: [baby spinach]
+  - label: Rice
+    text: Microwave the vented rice pouches until hot.
+    activeSeconds: 20
+    timerSeconds: 180
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Serve
+    text: Taste the broth, which should be boldly sour. Ladle into bowls and serve with the rice.
+    activeSeconds: 75
+    dependsOn: [Poach, Rice]
+dishSaver:
+  - label: Cut
+    text: Quarter the tomatoes and onion. Peel the daikon and cut it into thick coins. Slit the jalapeño.
+    activeSeconds: 225
+    equipment: [cutting board]
+    uses: [tomatoes, yellow onion, daikon, jalapeño]
+  - label: Broth
+    text: Put them in a large pot with 6 cups cold water, the oil, fish sauce and salt. Cover, bring to a boil and cook until the tomatoes collapse.
+    activeSeconds: 60
+    timerSeconds: 900
+    equipment: [large pot]
+    uses: [vegetable oil, fish sauce, salt]
+  - label: Sour
+    text: Crush the tomatoes against the pot. Add the tamarind and beans and boil until the beans are bright green.
+    activeSeconds: 60
+    timerSeconds: 180
+    equipment: [large pot]
+    uses: [tamarind paste, green beans]
+  - label: Steep salmon
+    text: Submerge the whole fillets, add the spinach and cover. Turn off the heat and steep until the fish is opaque and flakes.
+    activeSeconds: 50
+    timerSeconds: 540
+    equipment: [large pot]
+    uses: [salmon fillets, baby spinach]
+  - label: Rice
+    text: Microwave the vented rice pouches until hot.
+    activeSeconds: 20
+    timerSeconds: 180
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Serve
+    text: Break the salmon into big flakes with the ladle and serve the soup over the rice.
+    activeSeconds: 75
+    dependsOn: [Steep salmon, Rice]

@@ -1,0 +1,103 @@
+title: Sticky Tofu and Broccoli
+description: A dusting of cornstarch gives tofu a crackly crust that grabs every drop of a garlicky maple-soy glaze.
+cuisine: Chinese
+form: stir-fry
+mainProtein: tofu
+servings: 4
+ingredients:
+  - 1 lb extra-firm tofu
+  - 12 oz broccoli florets
+  - 3 tbsp cornstarch
+  - 1/2 tsp salt
+  - 3 tbsp vegetable oil
+  - 4 tbsp soy sauce
+  - 4 tbsp maple syrup
+  - 2 tbsp rice vinegar
+  - 2 tsp sriracha
+  - 3 cloves garlic
+  - 4 cups cooked rice, from microwave pouches
+  - 1 tbsp sesame seeds
+quickest:
+  - label: Cube
+    text: Press the tofu firmly between towels, then cut it into 1-inch cubes.
+    activeSeconds: 120
+    equipment: [cutting board]
+    uses: [extra-firm tofu]
+  - label: Coat
+    text: Heat the oil in a large nonstick skillet over medium-high. Meanwhile, toss the tofu with the cornstarch and salt.
+    activeSeconds: 90
+    equipment: [medium bowl, large skillet]
+    uses: [vegetable oil, cornstarch, salt]
+  - label: Fry tofu
+    text: Spread the tofu in the skillet and leave it until deep gold underneath.
+    activeSeconds: 30
+    timerSeconds: 240
+    equipment: [large skillet]
+  - label: Broccoli
+    text: Microwave the broccoli with 3 tbsp water in a covered large bowl until bright green and barely tender.
+    activeSeconds: 40
+    timerSeconds: 210
+    equipment: [microwave, large bowl]
+    uses: [broccoli florets]
+  - label: Sauce
+    text: Grate the garlic into the starchy tofu bowl. Stir in the soy sauce, maple syrup, vinegar, sriracha and 1/4 cup water.
+    activeSeconds: 150
+    equipment: [medium bowl]
+    uses: [garlic, soy sauce, maple syrup, rice vinegar, sriracha]
+  - label: Turn tofu
+    text: Turn the cubes and fry until crisp on the second side.
+    activeSeconds: 60
+    timerSeconds: 210
+    equipment: [large skillet]
+  - label: Rice
+    text: Take out the broccoli and microwave the vented rice pouches until hot.
+    activeSeconds: 25
+    timerSeconds: 180
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Glaze
+    text: Lift the broccoli into the skillet, add the sauce and toss until thick and shiny. Serve on the rice with the sesame seeds.
+    activeSeconds: 180
+    equipment: [large skillet]
+    uses: [sesame seeds]
+    dependsOn: [Broccoli, Rice]
+dishSaver:
+  - label: Heat oven
+    text: Heat the oven to 450°F.
+    activeSeconds: 15
+    timerSeconds: 600
+    equipment: [oven]
+  - label: Tear tofu
+    text: Squeeze the tofu dry in a towel and tear it into craggy bites on a sheet pan. Toss with the cornstarch, then 2 tbsp oil.
+    activeSeconds: 240
+    equipment: [sheet pan]
+    uses: [extra-firm tofu, cornstarch, 2 tbsp vegetable oil]
+  - label: Roast tofu
+    text: Roast until the undersides are golden and release from the pan.
+    activeSeconds: 15
+    timerSeconds: 780
+    equipment: [sheet pan]
+    dependsOn: [Heat oven]
+  - label: Broccoli
+    text: Flip the tofu. Add the broccoli, toss it with 1 tbsp oil and salt everything. Roast until the florets char at the tips.
+    activeSeconds: 90
+    timerSeconds: 600
+    equipment: [sheet pan]
+    uses: [broccoli florets, 1 tbsp vegetable oil, salt]
+  - label: Glaze
+    text: Push it all to the center and grate the garlic over. Toss with the soy sauce, maple syrup, vinegar and sriracha. Roast until sticky.
+    activeSeconds: 150
+    timerSeconds: 240
+    equipment: [sheet pan]
+    uses: [garlic, soy sauce, maple syrup, rice vinegar, sriracha]
+  - label: Rice
+    text: Microwave the vented rice pouches until hot.
+    activeSeconds: 20
+    timerSeconds: 180
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Serve
+    text: Turn the tofu through the glaze once more, pile it on the rice with the broccoli and add the sesame seeds.
+    activeSeconds: 60
+    uses: [sesame seeds]
+    dependsOn: [Glaze, Rice]

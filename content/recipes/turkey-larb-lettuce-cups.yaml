@@ -1,0 +1,92 @@
+title: Turkey Larb Lettuce Cups
+description: A warm salad that is sour, salty and hot all at once, with fistfuls of mint and the nutty crunch of toasted rice.
+cuisine: Thai
+form: salad
+mainProtein: turkey
+servings: 4
+ingredients:
+  - 1 1/2 lb ground turkey
+  - 2 tbsp jasmine rice
+  - 2 shallots
+  - 3 limes
+  - 3 tbsp fish sauce
+  - 2 tsp brown sugar
+  - 1 tsp red pepper flakes
+  - 1 tbsp vegetable oil
+  - 1 bunch mint
+  - 1/2 bunch cilantro
+  - 2 heads butter lettuce
+  - 1 English cucumber
+quickest:
+  - label: Toast rice
+    text: Toast the raw rice in a dry saucepan on medium, shaking it now and then, until deep gold. Take it off the heat.
+    activeSeconds: 20
+    timerSeconds: 360
+    equipment: [saucepan]
+    uses: [jasmine rice]
+  - label: Turkey
+    text: Heat the oil in a large skillet on medium-high. Crumble in the turkey and let it brown underneath. Wash your hands.
+    activeSeconds: 120
+    timerSeconds: 240
+    equipment: [large skillet]
+    uses: [vegetable oil, ground turkey]
+  - label: Slice
+    text: Thinly slice the shallots and cucumber, roughly chop the cilantro and halve the limes.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [shallots, English cucumber, cilantro, limes]
+  - label: Break up
+    text: Add 1/4 cup water, break the turkey up finely and simmer until it reaches 165°F but is still juicy.
+    activeSeconds: 60
+    timerSeconds: 210
+    equipment: [large skillet]
+  - label: Dressing
+    text: Juice the limes into a large bowl. Stir in the fish sauce, brown sugar, pepper flakes and shallots.
+    activeSeconds: 150
+    equipment: [large bowl]
+    uses: [limes, fish sauce, brown sugar, red pepper flakes]
+  - label: Leaves
+    text: Separate, rinse and dry the lettuce leaves. Pick the mint.
+    activeSeconds: 210
+    uses: [butter lettuce, mint]
+  - label: Grind
+    text: Pulse the toasted rice in a blender until it looks like coarse sand.
+    activeSeconds: 60
+    equipment: [blender]
+    dependsOn: [Toast rice]
+  - label: Toss
+    text: Toss the turkey and its juices with the dressing, rice powder, cilantro and mint. Spoon into the lettuce leaves and serve with the cucumber.
+    activeSeconds: 135
+    equipment: [large bowl]
+    uses: [cilantro, mint, butter lettuce]
+    dependsOn: [Break up]
+dishSaver:
+  - label: Toast rice
+    text: Toast the raw rice in a dry large skillet on medium-low, shaking it now and then, until deep gold.
+    activeSeconds: 20
+    timerSeconds: 360
+    equipment: [large skillet]
+    uses: [jasmine rice]
+  - label: Slice
+    text: Slice the shallots and cucumber, chop the cilantro and halve the limes. Set the cucumber and lettuce leaves on dinner plates.
+    activeSeconds: 330
+    equipment: [cutting board]
+    uses: [shallots, English cucumber, cilantro, limes, butter lettuce]
+  - label: Poach
+    text: Tip the rice onto the board. Add the turkey, oil and 1/2 cup water to the skillet, mash it apart and simmer until it reaches 165°F.
+    activeSeconds: 135
+    timerSeconds: 390
+    equipment: [large skillet]
+    uses: [ground turkey, vegetable oil]
+  - label: Crush rice
+    text: Grind the rice on the board under the base of a heavy mug until it looks like coarse sand.
+    activeSeconds: 180
+    equipment: [cutting board]
+  - label: Season
+    text: Off the heat, stir in the fish sauce, brown sugar, pepper flakes, shallots and lime juice. Fold in the rice powder, cilantro and mint leaves.
+    activeSeconds: 270
+    equipment: [large skillet]
+    uses: [fish sauce, brown sugar, red pepper flakes, limes, mint]
+  - label: Serve
+    text: Bring the skillet to the table and spoon the larb into the lettuce leaves.
+    activeSeconds: 45

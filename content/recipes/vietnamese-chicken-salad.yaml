@@ -1,0 +1,62 @@
+title: Vietnamese Chicken and Cabbage Salad
+description: Goi ga is all crunch and zing, with shredded chicken, lime-pickled onion, mint and peanuts. The stove stays off.
+cuisine: Vietnamese
+form: salad
+mainProtein: chicken
+servings: 4
+ingredients:
+  - 1 1/4 lb rotisserie chicken, weighed without bones
+  - 14 oz coleslaw mix
+  - 1/2 red onion
+  - 1 Fresno chile
+  - 1 clove garlic
+  - 3 limes
+  - 3 tbsp fish sauce
+  - 2 tbsp sugar
+  - 2 tbsp vegetable oil
+  - 1 bunch mint
+  - 2/3 cup roasted peanuts
+quickest:
+  - label: Slice
+    text: Slice the onion paper-thin, mince the chile and garlic, halve the limes and roughly chop the peanuts.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [red onion, Fresno chile, garlic, limes, roasted peanuts]
+  - label: Pickle
+    text: Juice the limes into a small bowl. Stir in the fish sauce, sugar, garlic, chile and onion and leave until the onion turns pink.
+    activeSeconds: 135
+    timerSeconds: 240
+    equipment: [small bowl]
+    uses: [limes, fish sauce, sugar]
+  - label: Shred
+    text: Pull the cooked chicken into long shreds in a large bowl. Add the coleslaw mix and tear in the mint leaves.
+    activeSeconds: 300
+    equipment: [large bowl]
+    uses: [rotisserie chicken, coleslaw mix, mint]
+  - label: Toss
+    text: Add the onion with all its dressing and the oil. Toss with your hands, squeezing lightly, and top with the peanuts.
+    activeSeconds: 90
+    equipment: [large bowl]
+    uses: [vegetable oil, roasted peanuts]
+    dependsOn: [Pickle]
+dishSaver:
+  - label: Marinade
+    text: Grate the garlic and onion into a large bowl and snip in the chile. Halve the limes on a plate, squeeze them in and add the fish sauce and sugar.
+    activeSeconds: 300
+    equipment: [large bowl]
+    uses: [garlic, red onion, Fresno chile, limes, fish sauce, sugar]
+  - label: Wilt cabbage
+    text: Massage the coleslaw mix into the marinade and leave it until lightly pickled.
+    activeSeconds: 75
+    timerSeconds: 360
+    equipment: [large bowl]
+    uses: [coleslaw mix]
+  - label: Shred
+    text: Shred the cooked chicken in its own container and moisten it with the oil. Crush the peanuts in a folded towel.
+    activeSeconds: 300
+    uses: [rotisserie chicken, vegetable oil, roasted peanuts]
+  - label: Toss
+    text: Toss the chicken and torn mint leaves through the cabbage and shower with the peanuts.
+    activeSeconds: 135
+    equipment: [large bowl]
+    uses: [mint]
