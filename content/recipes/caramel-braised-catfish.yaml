@@ -1,0 +1,102 @@
+title: Caramel-Braised Catfish
+description: Ca kho to, the clay-pot classic of the Mekong Delta. The fish turns mahogany in a bittersweet, peppery glaze, with cold cucumber and plain rice for relief.
+cuisine: Vietnamese
+form: fish
+mainProtein: fish
+servings: 4
+signature:
+  technique: Savory caramel
+  whyItWorks: Sugar cooked to the color of black tea loses most of its sweetness and gains a roasted bitterness. Dissolved with fish sauce and coconut water, it gives a short braise the depth and shine of one that took hours.
+  flavorTags: [Bittersweet, Peppery, Briny]
+  flavorProfile: { savory: 5, rich: 3, bright: 1, sweet: 3, spicy: 2, herbal: 1 }
+ingredients:
+  - 1 1/2 lb catfish fillets
+  - 4 tbsp sugar
+  - 3 1/2 tbsp fish sauce
+  - 1 cup coconut water
+  - 2 shallots
+  - 2 tbsp ginger
+  - 1 Fresno chile
+  - 3 scallions
+  - 1 English cucumber
+  - 2 tbsp vegetable oil
+  - 1 tsp black pepper
+  - 1 1/2 cups jasmine rice
+quickest:
+  - label: Boil rice
+    text: Rinse the rice in a saucepan and pour off the water. Add 2 1/4 cups fresh water and bring to a boil on medium-high.
+    activeSeconds: 75
+    timerSeconds: 300
+    equipment: [saucepan]
+    uses: [jasmine rice]
+  - label: Slice
+    text: Slice the cucumber and scallions and set them on a dinner plate. Thinly slice the shallots and chile and sliver the ginger.
+    activeSeconds: 315
+    equipment: [cutting board]
+    uses: [English cucumber, scallions, shallots, Fresno chile, ginger]
+  - label: Steam rice
+    text: Cover the rice and cook on low until the water is absorbed, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 900
+    equipment: [saucepan]
+  - label: Season fish
+    text: Cut the catfish into 3-inch pieces and turn them in the fish sauce and pepper. Wash your hands.
+    activeSeconds: 120
+    equipment: [cutting board, medium bowl]
+    uses: [catfish fillets, fish sauce, black pepper]
+  - label: Caramel
+    text: Melt the sugar in the oil in a large stainless skillet on medium-high. Swirl, never stirring, until it is the color of black tea and just smoking.
+    activeSeconds: 255
+    equipment: [large skillet]
+    uses: [sugar, vegetable oil]
+  - label: Stop caramel
+    text: Off the heat, add the shallots, ginger and chile, then the coconut water. Stand back, as it spits. Boil until the hard caramel dissolves.
+    activeSeconds: 120
+    equipment: [large skillet]
+    uses: [coconut water]
+  - label: Braise
+    text: Add the fish and its marinade. Simmer briskly, uncovered, turning once, until it is opaque and flakes.
+    activeSeconds: 40
+    timerSeconds: 510
+    equipment: [large skillet]
+  - label: Baste
+    text: Raise the heat and spoon the sauce over the fish until syrupy. Top with the scallions and serve with the rice and cucumber.
+    activeSeconds: 210
+    equipment: [large skillet]
+    dependsOn: [Steam rice]
+dishSaver:
+  - label: Slice
+    text: Thinly slice the shallots, chile, scallions and cucumber and sliver the ginger.
+    activeSeconds: 315
+    equipment: [cutting board]
+    uses: [shallots, Fresno chile, scallions, English cucumber, ginger]
+  - label: Caramel
+    text: Melt the sugar in the oil in a large heavy pot on medium-high. Swirl, never stirring, until it is the color of black tea and just smoking.
+    activeSeconds: 285
+    equipment: [large pot]
+    uses: [sugar, vegetable oil]
+  - label: Stop caramel
+    text: Off the heat, add the shallots, ginger, chile, fish sauce and pepper. Stand back, as it spits. Stir on low until it is a smooth syrup.
+    activeSeconds: 135
+    equipment: [large pot]
+    uses: [fish sauce, black pepper]
+  - label: Lacquer
+    text: Turn the whole fillets in the syrup until stained on both sides. Lift them, still raw inside, onto a sheet of foil.
+    activeSeconds: 150
+    equipment: [large pot]
+    uses: [catfish fillets]
+  - label: Caramel rice
+    text: Stir the rice, coconut water and 1 1/4 cups water into the pot. Bring to a boil, cover and cook on low until the surface looks dry.
+    activeSeconds: 210
+    timerSeconds: 480
+    equipment: [large pot]
+    uses: [jasmine rice, coconut water]
+  - label: Steam fish
+    text: Lay the fish and its juices on the rice. Cover and cook until the rice is tender and the fish is opaque and flakes.
+    activeSeconds: 45
+    timerSeconds: 690
+    equipment: [large pot]
+  - label: Serve
+    text: Top with the scallions and serve with the cucumber, scraping up the sticky rice from the bottom.
+    activeSeconds: 60
+    equipment: [large pot]

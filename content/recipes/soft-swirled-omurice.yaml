@@ -1,0 +1,120 @@
+title: Soft-Swirled Omurice
+description: A glossy omelet twisted into pleats and draped over buttery ketchup rice, in a moat of mushroom gravy. Tokyo diner food at its most theatrical.
+cuisine: Japanese
+form: eggs
+mainProtein: egg
+servings: 4
+signature:
+  technique: The tornado omelet
+  whyItWorks: Egg sets in a thin sheet where it touches the pan. Pinching that sheet with chopsticks and turning the pan winds it into pleats while liquid egg runs out to make more, so every layer cooks for only seconds and stays tender.
+  flavorTags: [Custardy, Buttery, Tangy]
+  flavorProfile: { savory: 4, rich: 4, bright: 2, sweet: 3, spicy: 0, herbal: 1 }
+ingredients:
+  - 10 eggs
+  - 4 cups cooked rice, from microwave pouches
+  - 8 oz cremini mushrooms
+  - 1 yellow onion
+  - 5 oz frozen peas
+  - 6 tbsp butter
+  - 6 tbsp ketchup
+  - 2 tbsp soy sauce
+  - 1 1/2 tbsp all-purpose flour
+  - 1 1/2 cups vegetable broth
+  - 1 tsp salt
+  - 1/4 bunch parsley
+quickest:
+  - label: Chop
+    text: Finely dice the onion, slice the mushrooms and chop the parsley.
+    activeSeconds: 285
+    equipment: [cutting board]
+    uses: [yellow onion, cremini mushrooms, parsley]
+  - label: Mushrooms
+    text: Cook the mushrooms in 2 tbsp butter in a saucepan on medium-high, stirring now and then, until dry and browned.
+    activeSeconds: 45
+    timerSeconds: 390
+    equipment: [saucepan]
+    uses: [cremini mushrooms, 2 tbsp butter]
+  - label: Onion
+    text: Soften the onion in 2 tbsp butter in a large skillet on medium-high.
+    activeSeconds: 45
+    timerSeconds: 180
+    equipment: [large skillet]
+    uses: [yellow onion, 2 tbsp butter]
+  - label: Beat
+    text: Beat the eggs with 1/2 tsp salt until no streak of white remains. Streaks are where an omelet tears.
+    activeSeconds: 165
+    equipment: [medium bowl]
+    uses: [eggs, 1/2 tsp salt]
+  - label: Ketchup rice
+    text: Fry 4 tbsp ketchup with the onion until it darkens. Add the unheated rice, peas and 1/2 tsp salt and toss until hot. Leave on low.
+    activeSeconds: 225
+    equipment: [large skillet]
+    uses: [4 tbsp ketchup, cooked rice, frozen peas, 1/2 tsp salt]
+  - label: Gravy
+    text: Stir the flour into the mushrooms, then the broth, soy sauce and 2 tbsp ketchup. Simmer on medium-low until it coats a spoon.
+    activeSeconds: 90
+    timerSeconds: 420
+    equipment: [saucepan]
+    uses: [all-purpose flour, vegetable broth, soy sauce, 2 tbsp ketchup]
+  - label: Mound
+    text: Shape a dome of rice on each plate. Heat a small nonstick skillet on medium-high and cut 2 tbsp butter into one pat per person.
+    activeSeconds: 105
+    equipment: [second skillet]
+    uses: [2 tbsp butter]
+  - label: Swirl
+    text: Melt a pat and add one portion of egg. When the rim sets, drag two chopsticks from opposite edges to the center. Hold them there and turn the pan.
+    activeSeconds: 90
+    equipment: [second skillet]
+  - label: Drape
+    text: When the pleats are softly set and still glossy, slide the omelet onto a dome of rice. Repeat for each plate.
+    activeSeconds: 315
+    equipment: [second skillet]
+  - label: Serve
+    text: Ladle the gravy around each omelet and sprinkle with the parsley.
+    activeSeconds: 60
+    uses: [parsley]
+    dependsOn: [Gravy]
+dishSaver:
+  - label: Chop
+    text: Finely dice the onion, slice the mushrooms and chop the parsley.
+    activeSeconds: 285
+    equipment: [cutting board]
+    uses: [yellow onion, cremini mushrooms, parsley]
+  - label: Brown
+    text: Cook the mushrooms and onion with 1/2 tsp salt in 4 tbsp butter in a large nonstick skillet on medium-high until browned.
+    activeSeconds: 60
+    timerSeconds: 480
+    equipment: [large skillet]
+    uses: [cremini mushrooms, yellow onion, 1/2 tsp salt, 4 tbsp butter]
+  - label: Beat
+    text: Beat the eggs with 1/2 tsp salt until no streak of white remains.
+    activeSeconds: 165
+    equipment: [medium bowl]
+    uses: [eggs, 1/2 tsp salt]
+  - label: Hayashi sauce
+    text: Stir in the flour and ketchup until dark. Add the broth, soy sauce and peas and simmer to a thick stew.
+    activeSeconds: 135
+    timerSeconds: 300
+    equipment: [large skillet]
+    uses: [all-purpose flour, ketchup, vegetable broth, soy sauce, frozen peas]
+  - label: Rice
+    text: Microwave the vented rice pouches until hot.
+    activeSeconds: 20
+    timerSeconds: 180
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Mound
+    text: Mound the rice on two sharing plates and smother it with the stew. Rinse and dry the skillet and set it on medium-high.
+    activeSeconds: 165
+    equipment: [large skillet]
+    dependsOn: [Rice]
+  - label: Big swirl
+    text: Melt 1 tbsp butter and add half the egg. When the rim sets, drag two chopsticks from opposite edges to the center. Hold them there and turn the pan.
+    activeSeconds: 135
+    equipment: [large skillet]
+    uses: [1 tbsp butter]
+  - label: Drape
+    text: When softly set, slide the omelet over one mound. Repeat with 1 tbsp butter and the remaining egg, then add the parsley.
+    activeSeconds: 180
+    equipment: [large skillet]
+    uses: [1 tbsp butter, parsley]
