@@ -1,0 +1,80 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon } from './icon.tsx';
+import { Pressable, type PressableProps } from './pressable.tsx';
+import { Text } from './text.tsx';
+import { MIN_TARGET_SIZE, RADII, SPACING, TONES } from './theme/tokens.ts';
+import { useTheme } from './theme/use-theme.ts';
+
+const VARIANT_COLORS = {
+  primary: TONES.primary,
+  secondary: TONES.neutral,
+  subtle: TONES.accent,
+  destructive: TONES.danger,
+  text: { foreground: 'accent', background: null },
+} as const;
+
+interface ButtonProps extends Omit<PressableProps, 'children'> {
+  label: string;
+  variant?: keyof typeof VARIANT_COLORS;
+  size?: 'large' | 'small';
+  icon?: LucideIcon;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  isLoading = false,
+  disabled,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANT_COLORS[variant];
+  const isLarge = size === 'large';
+  return (
+    <Pressable
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      style={[
+        styles.button,
+        isLarge ? styles.large : styles.small,
+        background && { backgroundColor: colors[background] },
+        isLoading && styles.loading,
+        style,
+      ]}
+      {...props}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {!isLoading && icon && <Icon icon={icon} size={isLarge ? 20 : 16} color={foreground} />}
+      <Text
+        variant={isLarge ? 'button' : 'smallStrong'}
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+  },
+  large: { minHeight: 54, paddingHorizontal: SPACING.xl },
+  small: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.lg },
+  loading: { opacity: 0.85 },
+  label: { flexShrink: 1 },
+});

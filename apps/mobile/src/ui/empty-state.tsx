@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconCircle } from './icon-circle.tsx';
+import { Text } from './text.tsx';
+import { SPACING, type Tone } from './theme/tokens.ts';
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** A picture in place of `icon`, such as `DishFan`. */
+  illustration?: ReactNode;
+  /** Buttons, the main action first. */
+  children?: ReactNode;
+}
+
+/** Fills the free space with what happened and what to do next: empty, error and locked states. */
+export function EmptyState({
+  title,
+  message,
+  icon,
+  tone,
+  illustration,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      {illustration}
+      {icon && <IconCircle icon={icon} tone={tone} size={88} />}
+      <View style={styles.column}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </View>
+      {children && <View style={styles.column}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    paddingVertical: SPACING.lg,
+  },
+  column: { gap: SPACING.sm, width: '100%', maxWidth: 312 },
+});

@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconCircle } from './icon-circle.tsx';
+import { Icon } from './icon.tsx';
+import { Pressable, type PressableProps } from './pressable.tsx';
+import { Text } from './text.tsx';
+import { SPACING } from './theme/tokens.ts';
+
+interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
+  title: string;
+  subtitle?: string;
+  /** The current setting, shown at the trailing edge. */
+  value?: string;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row; `null` removes it. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  isDestructive = false,
+  ...pressableProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      {icon && <IconCircle icon={icon} size={36} tone={isDestructive ? 'danger' : 'neutral'} />}
+      <View style={styles.labels}>
+        <Text variant="bodyMedium" color={isDestructive ? 'danger' : 'textPrimary'}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="small" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+
+  if (!pressableProps.onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable style={styles.row} {...pressableProps}>
+      {content}
+      {trailing === undefined && <Icon icon={ChevronRight} size={18} color="borderStrong" />}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 56,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  labels: { flex: 1 },
+  value: { maxWidth: '42%' },
+});

@@ -1,0 +1,57 @@
+import type { CatalogRecipe, StrategyName } from '@weeknight/core/recipes/recipe.ts';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Pressable, type PressableProps } from '../pressable.tsx';
+import { Text } from '../text.tsx';
+import { RADII, SPACING } from '../theme/tokens.ts';
+import { RecipeImage } from './recipe-image.tsx';
+import { RecipeMeta } from './recipe-meta.tsx';
+import { SignatureBadge } from './signature-badge.tsx';
+
+interface RecipeRowProps extends Omit<PressableProps, 'children'> {
+  recipe: CatalogRecipe;
+  strategyName?: StrategyName;
+  eyebrow?: string;
+  /** Rendered beside the pressable area, so that a screen reader reaches its buttons. */
+  trailing?: ReactNode;
+}
+
+export function RecipeRow({
+  recipe,
+  strategyName = 'quickest',
+  eyebrow,
+  trailing,
+  style,
+  ...props
+}: RecipeRowProps): ReactElement {
+  return (
+    <View style={[styles.row, style]}>
+      <Pressable style={styles.target} {...props}>
+        <RecipeImage image={recipe.image} style={styles.image} />
+        <View style={styles.labels}>
+          {eyebrow !== undefined && (
+            <Text variant="eyebrow" color="textSecondary">
+              {eyebrow}
+            </Text>
+          )}
+          <Text variant="subheading" numberOfLines={2}>
+            {recipe.title}
+          </Text>
+          <View style={styles.details}>
+            <RecipeMeta strategy={recipe.strategies[strategyName]} />
+            {recipe.requiresEntitlement && <SignatureBadge requiresEntitlement />}
+          </View>
+        </View>
+      </Pressable>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  image: { width: 68, height: 68, borderRadius: RADII.control },
+  labels: { flex: 1, gap: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+});

@@ -1,0 +1,61 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_500Medium } from '@expo-google-fonts/figtree/500Medium';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
+import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import type { TextStyle } from 'react-native';
+
+export const FONT_SOURCES = {
+  Figtree_400Regular,
+  Figtree_500Medium,
+  Figtree_600SemiBold,
+  Figtree_700Bold,
+  Fraunces_500Medium,
+  Fraunces_600SemiBold,
+};
+
+/** Each weight is its own family: Android ignores `fontWeight` for fonts loaded at run time. */
+export const FONTS = {
+  regular: 'Figtree_400Regular',
+  medium: 'Figtree_500Medium',
+  semiBold: 'Figtree_600SemiBold',
+  bold: 'Figtree_700Bold',
+  serifMedium: 'Fraunces_500Medium',
+  serifSemiBold: 'Fraunces_600SemiBold',
+} as const satisfies Record<string, keyof typeof FONT_SOURCES>;
+
+export const TEXT_VARIANTS = {
+  largeTitle: {
+    fontFamily: FONTS.serifSemiBold,
+    fontSize: 34,
+    lineHeight: 40,
+    letterSpacing: -0.5,
+  },
+  title: { fontFamily: FONTS.serifSemiBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.3 },
+  heading: { fontFamily: FONTS.serifSemiBold, fontSize: 22, lineHeight: 28 },
+  subheading: { fontFamily: FONTS.serifSemiBold, fontSize: 17, lineHeight: 22 },
+  cookStep: { fontFamily: FONTS.serifMedium, fontSize: 30, lineHeight: 38, letterSpacing: -0.3 },
+  button: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
+  bodyMedium: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 22 },
+  bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
+  small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 19 },
+  smallStrong: { fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 19 },
+  caption: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
+  captionStrong: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
+  eyebrow: {
+    fontFamily: FONTS.bold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 1,
+    textTransform: 'uppercase',
+  },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Titles scale less than body text, as the system's do, so that a word still fits on a line. */
+export function getMaxFontScale(fontSize: number): number {
+  return fontSize >= TEXT_VARIANTS.title.fontSize ? 1.4 : 2;
+}
