@@ -8,6 +8,7 @@ export const FROZEN_FOODS: FoodGroup[] = [
       'frozen peas | peas | green peas | garden peas | petits pois | sweet peas',
       'frozen corn | corn kernels | frozen corn kernels',
       'frozen spinach | frozen chopped spinach',
+      'frozen lima beans | frozen baby lima beans',
       'frozen mixed vegetables | frozen vegetables | mixed vegetables',
       'frozen peas and carrots | peas and carrots',
       'frozen berries | frozen mixed berries',
@@ -30,7 +31,7 @@ export const FROZEN_FOODS: FoodGroup[] = [
     aisle: 'Frozen',
     contains: ['wheat'],
     foods: [
-      'french fries | fries | oven chips',
+      'french fries | frozen french fries | fries | oven chips',
       'phyllo dough | phyllo | filo | filo pastry | phyllo pastry',
     ],
   },

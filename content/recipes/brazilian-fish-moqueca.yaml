@@ -1,0 +1,97 @@
+title: Brazilian Fish Moqueca
+description: Lime-soaked cod poached with sweet peppers in a sunset-orange coconut broth, the way they like it on the coast of Bahia.
+cuisine: South American
+form: fish
+mainProtein: fish
+servings: 4
+ingredients:
+  - 1 1/2 lb cod fillets
+  - 1 (13.5 oz) can coconut milk
+  - 1 red bell pepper
+  - 1 yellow bell pepper
+  - 1 yellow onion
+  - 3 plum tomatoes
+  - 4 cloves garlic
+  - 2 limes
+  - 1/2 bunch cilantro
+  - 1 tbsp paprika
+  - 1/4 tsp cayenne
+  - 3 tbsp olive oil
+  - 1 1/2 tsp salt
+  - 3 cups cooked rice, from microwave pouches
+quickest:
+  - label: Slice
+    text: Thinly slice the onion and both peppers.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [yellow onion, red bell pepper, yellow bell pepper]
+  - label: Soften
+    text: Heat the oil in a wide pot on medium-high. Cook the onion and peppers with 3/4 tsp salt until they slump.
+    activeSeconds: 70
+    timerSeconds: 270
+    equipment: [large pot]
+    uses: [olive oil, 3/4 tsp salt]
+  - label: Chop
+    text: Chop the tomatoes, garlic and cilantro. Halve the limes.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [plum tomatoes, garlic, cilantro, limes]
+  - label: Broth
+    text: Stir in the garlic, paprika and cayenne until the oil turns red. Add the tomatoes and coconut milk, and simmer on medium.
+    activeSeconds: 80
+    timerSeconds: 300
+    equipment: [large pot]
+    uses: [paprika, cayenne, coconut milk]
+  - label: Season fish
+    text: Snip the cod into 2-inch chunks over a bowl. Toss with 3/4 tsp salt and the juice of half the limes.
+    activeSeconds: 140
+    equipment: [medium bowl]
+    uses: [cod fillets, 3/4 tsp salt]
+  - label: Poach
+    text: Slide in the cod and its juices. Cover and simmer gently until it is opaque and just flakes.
+    activeSeconds: 30
+    timerSeconds: 330
+    equipment: [large pot]
+  - label: Rice
+    text: Microwave the rice in its pouches until steaming.
+    activeSeconds: 30
+    timerSeconds: 150
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Serve
+    text: Ladle over the rice. Finish with the cilantro and remaining lime.
+    activeSeconds: 60
+    dependsOn: [Poach, Rice]
+dishSaver:
+  - label: Slice
+    text: Cut the onion, peppers and tomatoes into thin rings. Chop the garlic and cilantro and halve the limes.
+    activeSeconds: 450
+    equipment: [cutting board]
+    uses:
+      [yellow onion, red bell pepper, yellow bell pepper, plum tomatoes, garlic, cilantro, limes]
+  - label: Layer
+    text: In a cold, wide pot, layer the oil, onion, garlic, peppers and tomatoes with the paprika, cayenne and 3/4 tsp salt. Pour in the coconut milk.
+    activeSeconds: 130
+    equipment: [large pot]
+    uses: [olive oil, paprika, cayenne, 3/4 tsp salt, coconut milk]
+  - label: Stew
+    text: Cover and cook on medium, without stirring, until the vegetables are silky and the broth is orange.
+    activeSeconds: 10
+    timerSeconds: 900
+    equipment: [large pot]
+  - label: Steam fish
+    text: Lay the whole fillets on top with 3/4 tsp salt and the juice of half the limes. Cover and simmer until opaque and flaking.
+    activeSeconds: 75
+    timerSeconds: 480
+    equipment: [large pot]
+    uses: [cod fillets, 3/4 tsp salt]
+  - label: Rice
+    text: Microwave the rice in its pouches until steaming.
+    activeSeconds: 30
+    timerSeconds: 150
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Serve
+    text: Break the fish into the broth and ladle over the rice. Finish with the cilantro and remaining lime.
+    activeSeconds: 75
+    dependsOn: [Steam fish, Rice]

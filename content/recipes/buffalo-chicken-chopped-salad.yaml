@@ -1,0 +1,71 @@
+title: Buffalo Chicken Chopped Salad
+description: Rotisserie chicken crisped in butter and hot sauce, over cold romaine, celery and carrot with chunky blue cheese dressing.
+cuisine: American
+form: salad
+mainProtein: chicken
+servings: 4
+ingredients:
+  - 1 1/4 lb rotisserie chicken
+  - 3 tbsp butter
+  - 1/3 cup hot sauce, cayenne style
+  - 2 tsp honey
+  - 2 romaine hearts
+  - 4 stalks celery
+  - 2 carrots
+  - 1 lemon
+  - 3/4 cup Greek yogurt
+  - 4 oz blue cheese
+  - 1/2 tsp garlic powder
+  - 1/4 tsp salt
+quickest:
+  - label: Crisp chicken
+    text: Melt the butter in a large skillet on medium, tearing the chicken into it in big pieces. Leave until golden underneath and 165°F.
+    activeSeconds: 210
+    timerSeconds: 330
+    equipment: [large skillet]
+    uses: [butter, rotisserie chicken]
+  - label: Chop
+    text: Chop the romaine, thinly slice the celery and carrots, and halve the lemon.
+    activeSeconds: 270
+    equipment: [cutting board]
+    uses: [romaine hearts, celery, carrots, lemon]
+  - label: Dressing
+    text: In a large bowl, mash half the blue cheese with the yogurt, lemon juice, garlic powder, salt and 2 tbsp water.
+    activeSeconds: 110
+    equipment: [large bowl]
+    uses: [2 oz blue cheese, Greek yogurt, garlic powder, salt]
+  - label: Sauce
+    text: Off the heat, toss the chicken with the hot sauce and honey until glossy.
+    activeSeconds: 50
+    equipment: [large skillet]
+    uses: [hot sauce, honey]
+  - label: Toss
+    text: Toss the vegetables in the dressing. Top with the hot chicken and crumble on the remaining blue cheese.
+    activeSeconds: 90
+    equipment: [large bowl]
+    uses: [2 oz blue cheese]
+dishSaver:
+  - label: Shred
+    text: Shred the chicken into a saucepan. Add the butter, hot sauce, honey, garlic powder and 1/4 cup water.
+    activeSeconds: 270
+    equipment: [saucepan]
+    uses: [rotisserie chicken, butter, hot sauce, honey, garlic powder]
+  - label: Simmer
+    text: Simmer on medium, stirring now and then, until the chicken has soaked up the sauce and reached 165°F.
+    activeSeconds: 15
+    timerSeconds: 450
+    equipment: [saucepan]
+  - label: Wedges
+    text: Quarter the romaine lengthwise and lay it on the plates. Thinly slice the celery and carrots, and halve the lemon.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [romaine hearts, celery, carrots, lemon]
+  - label: Dressing
+    text: In the yogurt tub, stir in the lemon juice, salt and half the blue cheese. Spoon it over the romaine.
+    activeSeconds: 120
+    uses: [Greek yogurt, salt, 2 oz blue cheese]
+  - label: Top
+    text: Pile on the pulled chicken, celery and carrots. Crumble the remaining blue cheese over.
+    activeSeconds: 90
+    uses: [2 oz blue cheese]
+    dependsOn: [Simmer]

@@ -1,0 +1,82 @@
+title: Chorizo and Egg Tacos
+description: Eggs scrambled softly in brick-red chorizo drippings, with fresh tomato salsa and salty cotija.
+cuisine: Mexican
+form: eggs
+mainProtein: egg
+servings: 4
+ingredients:
+  - 9 oz Mexican chorizo
+  - 8 eggs
+  - 1/2 tsp salt
+  - 3 plum tomatoes
+  - 3 scallions
+  - 1 jalapeño
+  - 1 lime
+  - 8 small flour tortillas
+  - 2 oz cotija
+quickest:
+  - label: Chorizo
+    text: Squeeze the chorizo from its casing into a nonstick skillet on medium-high. Break it up and fry until crisp at the edges and 160°F.
+    activeSeconds: 90
+    timerSeconds: 360
+    equipment: [large skillet]
+    uses: [Mexican chorizo]
+  - label: Salsa
+    text: Dice the tomatoes and thinly slice the scallions and jalapeño. Toss with the juice of the lime and 1/4 tsp salt.
+    activeSeconds: 270
+    equipment: [cutting board, small bowl]
+    uses: [plum tomatoes, scallions, jalapeño, lime, 1/4 tsp salt]
+  - label: Beat eggs
+    text: Beat the eggs with 1/4 tsp salt until no streaks remain.
+    activeSeconds: 100
+    equipment: [medium bowl]
+    uses: [eggs, 1/4 tsp salt]
+  - label: Tortillas
+    text: Microwave the tortillas in a damp towel until hot and soft.
+    activeSeconds: 20
+    timerSeconds: 45
+    equipment: [microwave]
+    uses: [flour tortillas]
+  - label: Scramble
+    text: Turn the heat to medium-low and pour the eggs over the chorizo. Fold slowly into big curds until just set.
+    activeSeconds: 150
+    equipment: [large skillet]
+  - label: Fill
+    text: Pile into the tortillas, spoon on the salsa and crumble the cotija over.
+    activeSeconds: 90
+    uses: [cotija]
+    dependsOn: [Tortillas]
+dishSaver:
+  - label: Chorizo
+    text: Squeeze the chorizo from its casing into a nonstick skillet on medium-high. Crumble and fry until browned and 160°F.
+    activeSeconds: 90
+    timerSeconds: 360
+    equipment: [large skillet]
+    uses: [Mexican chorizo]
+  - label: Chop
+    text: Dice the tomatoes, slice the scallions and jalapeño, and quarter the lime.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [plum tomatoes, scallions, jalapeño, lime]
+  - label: Cook salsa
+    text: Add the tomatoes, scallions, jalapeño and salt to the chorizo. Cook until jammy and nearly dry.
+    activeSeconds: 30
+    timerSeconds: 240
+    equipment: [large skillet]
+    uses: [salt]
+  - label: Tortillas
+    text: Microwave the tortillas in a damp towel until hot. Leave them wrapped.
+    activeSeconds: 20
+    timerSeconds: 60
+    equipment: [microwave]
+    uses: [flour tortillas]
+  - label: Eggs
+    text: On medium-low, crack the eggs straight into the skillet. Let the whites cloud, then break the yolks and fold until marbled and set.
+    activeSeconds: 240
+    equipment: [large skillet]
+    uses: [eggs]
+  - label: Fill
+    text: Pile into the tortillas, crumble the cotija over and finish with a squeeze of lime.
+    activeSeconds: 90
+    uses: [cotija]
+    dependsOn: [Tortillas]

@@ -1,0 +1,83 @@
+title: Crispy Black Bean Tacos
+description: Cumin-spiced smashed beans and pepper jack, folded into tortillas and fried until the runaway cheese turns to lace.
+cuisine: Mexican
+form: tacos
+mainProtein: legume
+servings: 4
+ingredients:
+  - 2 (15 oz) cans black beans, drained
+  - 1 cup salsa verde
+  - 1 1/2 tsp ground cumin
+  - 1 tsp garlic powder
+  - 1/2 tsp salt
+  - 12 corn tortillas
+  - 8 oz shredded pepper jack
+  - 4 tbsp vegetable oil
+  - 1/2 cup sour cream
+  - 1 romaine heart
+quickest:
+  - label: Smash beans
+    text: Mash the beans with 1/4 cup salsa, the cumin, garlic powder and salt until they hold together but are still chunky.
+    activeSeconds: 180
+    equipment: [medium bowl]
+    uses: [black beans, 1/4 cup salsa verde, ground cumin, garlic powder, salt]
+  - label: Soften
+    text: Wrap the tortillas in a damp towel and microwave until they fold without cracking.
+    activeSeconds: 20
+    timerSeconds: 60
+    equipment: [microwave]
+    uses: [corn tortillas]
+  - label: Fill
+    text: Divide the oil between two skillets over medium heat. Spread half of each tortilla with beans, top with cheese and fold.
+    activeSeconds: 210
+    equipment: [large skillet, second skillet]
+    uses: [vegetable oil, shredded pepper jack]
+  - label: First batch
+    text: Fry half the tacos across both skillets on medium-high, turning once, until golden with crisp cheese at the edges.
+    activeSeconds: 270
+    equipment: [large skillet, second skillet]
+  - label: Second batch
+    text: Fry the rest the same way. The pans are hotter now, so lower the heat if the cheese darkens fast.
+    activeSeconds: 240
+    equipment: [large skillet, second skillet]
+  - label: Serve
+    text: Tear the romaine small and tuck it into the tacos. Serve with the sour cream and remaining salsa.
+    activeSeconds: 90
+    uses: [romaine heart, sour cream, 3/4 cup salsa verde]
+dishSaver:
+  - label: Heat oven
+    text: Heat the oven to 450°F.
+    activeSeconds: 15
+    timerSeconds: 600
+    equipment: [oven]
+  - label: Smash beans
+    text: Divide 1/4 cup salsa, the cumin, garlic powder and salt among the drained cans of beans. Mash right in the cans with a fork.
+    activeSeconds: 180
+    uses: [black beans, 1/4 cup salsa verde, ground cumin, garlic powder, salt]
+  - label: Soften
+    text: Microwave the tortillas in a damp towel until floppy.
+    activeSeconds: 20
+    timerSeconds: 60
+    equipment: [microwave]
+    uses: [corn tortillas]
+  - label: Fill
+    text: Pour the oil onto a sheet pan and swipe each tortilla through it. Fill with beans and cheese, fold and lay in snug rows.
+    activeSeconds: 270
+    equipment: [sheet pan]
+    uses: [vegetable oil, shredded pepper jack]
+  - label: Bake
+    text: Bake until the cheese runs out and the undersides are golden.
+    activeSeconds: 15
+    timerSeconds: 540
+    equipment: [sheet pan]
+    dependsOn: [Heat oven]
+  - label: Flip
+    text: Flip the tacos, scraping up the cheese with them, and bake until crisp.
+    activeSeconds: 60
+    timerSeconds: 420
+    equipment: [sheet pan]
+  - label: Serve
+    text: Tuck torn romaine into the tacos. Serve with the sour cream and remaining salsa.
+    activeSeconds: 90
+    uses: [romaine heart, sour cream, 3/4 cup salsa verde]
+    dependsOn: [Flip]

@@ -1,0 +1,87 @@
+title: Cuban Black Beans with Plantains
+description: Glossy beans built on a green pepper sofrito, with white rice and sweet fried plantains. Buy the blackest plantains you can find.
+cuisine: Caribbean
+form: bowl
+mainProtein: legume
+servings: 4
+ingredients:
+  - 2 (15 oz) cans black beans
+  - 1 1/4 cups long-grain white rice
+  - 2 plantains, very ripe
+  - 1 yellow onion
+  - 1 green bell pepper
+  - 5 cloves garlic
+  - 1 1/2 tsp ground cumin
+  - 1 tsp dried oregano
+  - 6 tbsp olive oil
+  - 1 tsp salt
+  - 1 tbsp red wine vinegar
+  - 1 lime
+quickest:
+  - label: Rice
+    text: Bring the rice, 2 cups water and 1/2 tsp salt to a boil in a covered saucepan. Turn to low and cook until tender.
+    activeSeconds: 60
+    timerSeconds: 1200
+    equipment: [saucepan]
+    uses: [long-grain white rice, 1/2 tsp salt]
+  - label: Chop
+    text: Finely dice the onion and bell pepper and mince the garlic.
+    activeSeconds: 300
+    equipment: [cutting board]
+    uses: [yellow onion, green bell pepper, garlic]
+  - label: Sofrito
+    text: Cook them with 3 tbsp oil and 1/2 tsp salt in a large pot on medium-high until soft and sweet.
+    activeSeconds: 60
+    timerSeconds: 300
+    equipment: [large pot]
+    uses: [3 tbsp olive oil, 1/2 tsp salt]
+  - label: Slice
+    text: Peel the plantains and cut them on a slant into 1/2-inch slices. Quarter the lime.
+    activeSeconds: 150
+    equipment: [cutting board]
+    uses: [plantains, lime]
+  - label: Beans
+    text: Stir the cumin and oregano into the pot, then the beans with their liquid. Crush a few and simmer on medium until creamy.
+    activeSeconds: 90
+    timerSeconds: 510
+    equipment: [large pot]
+    uses: [ground cumin, dried oregano, black beans]
+  - label: Plantains
+    text: Fry the plantains in 3 tbsp oil in a nonstick skillet on medium, turning once, until caramel brown.
+    activeSeconds: 420
+    equipment: [large skillet]
+    uses: [3 tbsp olive oil]
+  - label: Serve
+    text: Stir the vinegar into the beans. Ladle them beside the rice and add the plantains and lime.
+    activeSeconds: 75
+    uses: [red wine vinegar]
+    dependsOn: [Rice, Beans]
+dishSaver:
+  - label: Chop
+    text: Dice the onion and bell pepper, mince the garlic and quarter the lime. Peel and thickly slice the plantains.
+    activeSeconds: 430
+    equipment: [cutting board]
+    uses: [yellow onion, green bell pepper, garlic, lime, plantains]
+  - label: Plantains
+    text: Heat the oil in a wide pot on medium. Fry the plantains until caramel brown on both sides, then wrap them in foil.
+    activeSeconds: 450
+    equipment: [large pot]
+    uses: [olive oil]
+  - label: Sofrito
+    text: In the same oil, cook the onion, bell pepper and garlic with the cumin, oregano and salt until soft.
+    activeSeconds: 45
+    timerSeconds: 330
+    equipment: [large pot]
+    uses: [ground cumin, dried oregano, salt]
+  - label: Simmer
+    text: Drain the beans and stir them in with the rice and 2 1/4 cups water. Bring to a boil, cover and cook on low until the rice is tender.
+    activeSeconds: 100
+    timerSeconds: 1320
+    equipment: [large pot]
+    uses: [black beans, long-grain white rice]
+  - label: Rest
+    text: Off the heat, sprinkle with the vinegar and lay the plantains on top. Cover to rewarm them, then fluff and serve with the lime.
+    activeSeconds: 45
+    timerSeconds: 240
+    equipment: [large pot]
+    uses: [red wine vinegar]

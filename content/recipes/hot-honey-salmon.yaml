@@ -1,0 +1,88 @@
+title: Hot Honey Salmon and Green Beans
+description: Salmon under a sticky honey and red pepper glaze, with blistered green beans and crisp-edged rounds of polenta.
+cuisine: American
+form: sheet-pan
+mainProtein: fish
+servings: 4
+ingredients:
+  - 1 1/2 lb salmon fillets
+  - 1 lb trimmed green beans
+  - 18 oz polenta, precooked in a tube
+  - 3 tbsp honey
+  - 1 tbsp hot sauce
+  - 1/2 tsp red pepper flakes
+  - 4 tbsp olive oil
+  - 1 1/4 tsp salt
+  - 1 lemon
+quickest:
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack in the upper third.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Slice
+    text: Quarter the lemon. Cut the polenta into 1/2-inch rounds and pat them very dry.
+    activeSeconds: 130
+    equipment: [cutting board]
+    uses: [lemon, polenta]
+  - label: Fry polenta
+    text: Heat 2 tbsp oil in a large nonstick skillet on medium-high. Fry the polenta until golden underneath.
+    activeSeconds: 100
+    timerSeconds: 390
+    equipment: [large skillet]
+    uses: [2 tbsp olive oil]
+  - label: Beans
+    text: Toss the green beans with 2 tbsp oil and 1/2 tsp salt on a foil-lined sheet pan. Broil until they begin to blister.
+    activeSeconds: 60
+    timerSeconds: 240
+    equipment: [sheet pan]
+    uses: [trimmed green beans, 2 tbsp olive oil, 1/2 tsp salt]
+    dependsOn: [Heat broiler]
+  - label: Hot honey
+    text: Stir together the honey, hot sauce and red pepper flakes.
+    activeSeconds: 60
+    equipment: [small bowl]
+    uses: [honey, hot sauce, red pepper flakes]
+  - label: Salmon
+    text: Set the salmon among the beans. Season with 3/4 tsp salt and drizzle on half the honey. Broil until it is burnished and flakes easily.
+    activeSeconds: 75
+    timerSeconds: 420
+    equipment: [sheet pan]
+    uses: [salmon fillets, 3/4 tsp salt]
+  - label: Flip polenta
+    text: Turn the polenta and crisp the second side.
+    activeSeconds: 45
+    timerSeconds: 330
+    equipment: [large skillet]
+  - label: Serve
+    text: Add the polenta to the sheet pan. Drizzle everything with the remaining hot honey and squeeze the lemon over.
+    activeSeconds: 60
+    dependsOn: [Salmon, Flip polenta]
+dishSaver:
+  - label: Heat oven
+    text: Heat the oven to 450°F with a rack at the bottom.
+    activeSeconds: 15
+    timerSeconds: 600
+    equipment: [oven]
+  - label: Slice
+    text: Quarter the lemon. Cut the polenta into 1/2-inch rounds and pat them very dry.
+    activeSeconds: 130
+    equipment: [cutting board]
+    uses: [lemon, polenta]
+  - label: Roast
+    text: Coat the polenta and beans with the oil and 1/2 tsp salt, each on its own half of a sheet pan. Roast until the beans wrinkle.
+    activeSeconds: 90
+    timerSeconds: 840
+    equipment: [sheet pan]
+    uses: [trimmed green beans, olive oil, 1/2 tsp salt]
+    dependsOn: [Heat oven]
+  - label: Salmon
+    text: Flip the polenta and lay the salmon on the beans. Top it with 3/4 tsp salt, the hot sauce, honey and pepper flakes. Roast until it flakes easily.
+    activeSeconds: 140
+    timerSeconds: 660
+    equipment: [sheet pan]
+    uses: [salmon fillets, 3/4 tsp salt, hot sauce, honey, red pepper flakes]
+  - label: Serve
+    text: Turn the beans through the honeyed juices and squeeze the lemon over everything.
+    activeSeconds: 45
+    dependsOn: [Salmon]

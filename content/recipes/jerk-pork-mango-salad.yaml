@@ -1,0 +1,114 @@
+title: Jerk Pork Chops with Mango Salad
+description: Chops crusted with allspice, thyme and brown sugar, with a cold mango, cucumber and black bean salad to put out the fire.
+cuisine: Caribbean
+form: skillet
+mainProtein: pork
+servings: 4
+ingredients:
+  - 1 1/2 lb boneless pork chops, about 3/4 inch thick
+  - 2 tsp ground allspice
+  - 1 1/2 tsp dried thyme
+  - 1 tsp garlic powder
+  - 3/4 tsp cayenne
+  - 1 tbsp brown sugar
+  - 1 1/4 tsp salt
+  - 2 tbsp vegetable oil
+  - 2 mangoes
+  - 1 English cucumber
+  - 3 scallions
+  - 1 (15 oz) can black beans, drained and rinsed
+  - 2 limes
+quickest:
+  - label: Rub
+    text: Mix the allspice, thyme, garlic powder, cayenne, sugar and 3/4 tsp salt in a bowl. Dry the chops and coat them all over.
+    activeSeconds: 180
+    equipment: [medium bowl]
+    uses:
+      [
+        ground allspice,
+        dried thyme,
+        garlic powder,
+        cayenne,
+        brown sugar,
+        3/4 tsp salt,
+        boneless pork chops,
+      ]
+  - label: Sear
+    text: Heat the oil in a large skillet on medium-high. Sear the chops until dark and crusty underneath. Wash your hands.
+    activeSeconds: 100
+    timerSeconds: 200
+    equipment: [large skillet]
+    uses: [vegetable oil]
+  - label: Mangoes
+    text: Slice the cheeks off the mangoes, score them into cubes and cut the cubes from the skin.
+    activeSeconds: 190
+    equipment: [cutting board]
+    uses: [mangoes]
+  - label: Flip
+    text: Turn the chops, lower the heat to medium and cook to 145°F in the center.
+    activeSeconds: 20
+    timerSeconds: 240
+    equipment: [large skillet]
+  - label: Chop
+    text: Dice the cucumber, slice the scallions and quarter the limes.
+    activeSeconds: 180
+    equipment: [cutting board]
+    uses: [English cucumber, scallions, limes]
+  - label: Rest
+    text: Off the heat, add 3 tbsp water and turn the chops in the glaze that it makes. Rest them on the dinner plates.
+    activeSeconds: 40
+    timerSeconds: 180
+    equipment: [large skillet]
+  - label: Salad
+    text: Toss the mango, cucumber, scallions and beans with 1/2 tsp salt and the juice of half the lime wedges.
+    activeSeconds: 140
+    equipment: [large bowl]
+    uses: [black beans, 1/2 tsp salt]
+  - label: Serve
+    text: Pour the pan juices over the chops. Add the salad and remaining lime.
+    activeSeconds: 45
+    dependsOn: [Rest]
+dishSaver:
+  - label: Chop
+    text: Cut the mangoes and cucumber into spears and lay them on the plates. Slice the scallions and quarter the limes.
+    activeSeconds: 330
+    equipment: [cutting board]
+    uses: [mangoes, English cucumber, scallions, limes]
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack in the upper third.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Jerk paste
+    text: On a sheet pan, stir the oil, allspice, thyme, garlic powder, cayenne, sugar and 3/4 tsp salt to a paste. Smear the chops through it.
+    activeSeconds: 200
+    equipment: [sheet pan]
+    uses:
+      [
+        vegetable oil,
+        ground allspice,
+        dried thyme,
+        garlic powder,
+        cayenne,
+        brown sugar,
+        3/4 tsp salt,
+        boneless pork chops,
+      ]
+  - label: Broil
+    text: Broil until the tops are sizzling and charred in spots.
+    activeSeconds: 15
+    timerSeconds: 300
+    equipment: [sheet pan]
+    dependsOn: [Heat broiler]
+  - label: Add beans
+    text: Flip the chops. Stir the beans, scallions, 1/4 tsp salt and 1/4 cup water into the drippings. Broil until the pork is 145°F.
+    activeSeconds: 75
+    timerSeconds: 240
+    equipment: [sheet pan]
+    uses: [black beans, 1/4 tsp salt]
+  - label: Rest
+    text: Let the chops rest. Season the mango and cucumber with lime juice and 1/4 tsp salt, then add the pork and warm beans to the plates.
+    activeSeconds: 60
+    timerSeconds: 150
+    uses: [1/4 tsp salt]
+    dependsOn: [Add beans]

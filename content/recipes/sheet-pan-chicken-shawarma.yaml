@@ -1,0 +1,116 @@
+title: Sheet Pan Chicken Shawarma
+description: Turmeric-gold thighs with the charred edges of the spit, tucked into pita with roasted onion, tomatoes and garlic yogurt.
+cuisine: Middle Eastern
+form: sheet-pan
+mainProtein: chicken
+servings: 4
+ingredients:
+  - 1 1/2 lb boneless skinless chicken thighs
+  - 1 red onion
+  - 10 oz cherry tomatoes
+  - 4 cloves garlic
+  - 1 lemon
+  - 2 tsp ground cumin
+  - 2 tsp ground coriander
+  - 3/4 tsp ground turmeric
+  - 1/2 tsp ground allspice
+  - 3 tbsp olive oil
+  - 1 1/2 tsp salt
+  - 1 cup Greek yogurt
+  - 1/4 bunch parsley
+  - 4 pitas
+quickest:
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack in the upper third.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Cut
+    text: Halve the lemon and mince the garlic. Put the lemon and a quarter of the garlic in a small bowl. Cut the onion into thin wedges.
+    activeSeconds: 170
+    equipment: [cutting board, small bowl]
+    uses: [lemon, garlic, red onion]
+  - label: Slice chicken
+    text: Cut the chicken into 1/2-inch strips.
+    activeSeconds: 150
+    equipment: [cutting board]
+    uses: [boneless skinless chicken thighs]
+  - label: Broil
+    text: On a sheet pan, toss the chicken, onion, tomatoes and remaining garlic with the spices, oil and 1 1/4 tsp salt. Broil until charred on top.
+    activeSeconds: 140
+    timerSeconds: 420
+    equipment: [sheet pan]
+    uses:
+      [
+        cherry tomatoes,
+        ground cumin,
+        ground coriander,
+        ground turmeric,
+        ground allspice,
+        olive oil,
+        1 1/4 tsp salt,
+      ]
+    dependsOn: [Heat broiler]
+  - label: Sauce
+    text: Squeeze half the lemon over the garlic in the small bowl. Stir in the yogurt, 1/4 tsp salt and 2 tbsp water.
+    activeSeconds: 100
+    equipment: [small bowl]
+    uses: [Greek yogurt, 1/4 tsp salt]
+  - label: Crisp
+    text: Stir, spread out again and broil until the edges are crisp and the chicken is 165°F.
+    activeSeconds: 30
+    timerSeconds: 300
+    equipment: [sheet pan]
+  - label: Pitas
+    text: Warm the pitas in the toaster.
+    activeSeconds: 30
+    timerSeconds: 150
+    equipment: [toaster]
+    uses: [pitas]
+  - label: Serve
+    text: Squeeze the remaining lemon over the pan, drizzle with yogurt and tear on the parsley. Pile into the pitas.
+    activeSeconds: 75
+    uses: [parsley]
+    dependsOn: [Crisp, Pitas]
+dishSaver:
+  - label: Heat oven
+    text: Heat the oven to 450°F.
+    activeSeconds: 15
+    timerSeconds: 600
+    equipment: [oven]
+  - label: Cut
+    text: Cut the onion into thick wedges, halve the lemon and chop the parsley.
+    activeSeconds: 140
+    equipment: [cutting board]
+    uses: [red onion, lemon, parsley]
+  - label: Rub
+    text: On a sheet pan, rub the whole thighs, onion, tomatoes and unpeeled garlic with the spices, oil and 1 1/4 tsp salt.
+    activeSeconds: 180
+    equipment: [sheet pan]
+    uses:
+      [
+        boneless skinless chicken thighs,
+        cherry tomatoes,
+        garlic,
+        ground cumin,
+        ground coriander,
+        ground turmeric,
+        ground allspice,
+        olive oil,
+        1 1/4 tsp salt,
+      ]
+  - label: Roast
+    text: Roast until the chicken is well browned and at least 165°F.
+    activeSeconds: 15
+    timerSeconds: 1320
+    equipment: [sheet pan]
+    dependsOn: [Heat oven]
+  - label: Sauce
+    text: Lay the pitas on the chicken to warm. Squeeze the roasted garlic into the yogurt tub and stir with 1/4 tsp salt and half the lemon juice.
+    activeSeconds: 150
+    uses: [pitas, Greek yogurt, 1/4 tsp salt]
+    dependsOn: [Roast]
+  - label: Shave
+    text: Slice the cooked chicken thinly and toss it in the pan juices with the parsley and remaining lemon. Pile into the pitas with the sauce.
+    activeSeconds: 170
+    equipment: [cutting board, sheet pan]

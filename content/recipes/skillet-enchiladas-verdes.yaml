@@ -1,0 +1,99 @@
+title: Skillet Enchiladas Verdes
+description: Tortillas folded around roast chicken, drenched in a creamy tomatillo and spinach sauce and broiled until the cheese blisters.
+cuisine: Mexican
+form: skillet
+mainProtein: chicken
+servings: 4
+ingredients:
+  - 1 lb rotisserie chicken
+  - 2 cups salsa verde
+  - 3 oz baby spinach
+  - 1/2 bunch cilantro
+  - 3/4 cup sour cream
+  - 1 tsp ground cumin
+  - 1/4 tsp salt
+  - 8 corn tortillas
+  - 6 oz shredded Monterey Jack
+  - 1/4 red onion
+quickest:
+  - label: Blend
+    text: Blend the salsa, spinach, cumin, salt, 1/2 cup sour cream, 1/2 cup water and most of the cilantro until bright green.
+    activeSeconds: 150
+    equipment: [blender]
+    uses: [salsa verde, baby spinach, ground cumin, salt, 1/2 cup sour cream, cilantro]
+  - label: Warm sauce
+    text: Bring the sauce to a gentle simmer in a large ovenproof skillet over medium heat.
+    activeSeconds: 20
+    timerSeconds: 240
+    equipment: [large skillet]
+  - label: Shred
+    text: Pull the chicken into shreds in a microwave-safe bowl.
+    activeSeconds: 180
+    equipment: [medium bowl]
+    uses: [rotisserie chicken]
+  - label: Warm chicken
+    text: Stir in a ladle of sauce, cover with the tortillas and a damp towel, and microwave until the tortillas are floppy.
+    activeSeconds: 30
+    timerSeconds: 120
+    equipment: [microwave, medium bowl]
+    uses: [corn tortillas]
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack in the upper third.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Fold
+    text: Fold each tortilla around some chicken and overlap them in the sauce. Spoon sauce over and cover with the cheese.
+    activeSeconds: 210
+    equipment: [large skillet]
+    uses: [shredded Monterey Jack]
+    dependsOn: [Warm chicken]
+  - label: Broil
+    text: Broil until the cheese is blistered and the filling is 165°F.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [large skillet]
+    dependsOn: [Heat broiler]
+  - label: Slice onion
+    text: Slice the onion paper-thin.
+    activeSeconds: 60
+    equipment: [cutting board]
+    uses: [red onion]
+  - label: Serve
+    text: Top with the onion and the remaining sour cream and cilantro. Mind the hot handle.
+    activeSeconds: 45
+    uses: [1/4 cup sour cream]
+    dependsOn: [Broil]
+dishSaver:
+  - label: Toast
+    text: Toast the tortillas in batches in a large dry skillet on high until leathery and spotted. Tear them into quarters.
+    activeSeconds: 390
+    equipment: [large skillet]
+    uses: [corn tortillas]
+  - label: Simmer
+    text: On medium, add the salsa, cumin, salt and 1/2 cup water to the empty skillet. Shred in the chicken and simmer until it is 165°F.
+    activeSeconds: 220
+    timerSeconds: 180
+    equipment: [large skillet]
+    uses: [salsa verde, ground cumin, salt, rotisserie chicken]
+  - label: Fold in
+    text: Turn the heat to low. Wilt in the spinach, then fold in 1/2 cup sour cream and the tortillas.
+    activeSeconds: 120
+    equipment: [large skillet]
+    uses: [baby spinach, 1/2 cup sour cream]
+  - label: Melt
+    text: Scatter the cheese over, cover and cook until molten.
+    activeSeconds: 30
+    timerSeconds: 240
+    equipment: [large skillet]
+    uses: [shredded Monterey Jack]
+  - label: Slice
+    text: Slice the onion paper-thin and chop the cilantro.
+    activeSeconds: 100
+    equipment: [cutting board]
+    uses: [red onion, cilantro]
+  - label: Serve
+    text: Top with the onion, cilantro and remaining sour cream, and scoop from the skillet.
+    activeSeconds: 45
+    uses: [1/4 cup sour cream]
+    dependsOn: [Melt]

@@ -1,0 +1,81 @@
+title: Hummus with Spiced Beef
+description: Crisp, allspice-scented beef and pine nuts tipped sizzling onto lemony hummus, so that the drippings become the sauce.
+cuisine: Middle Eastern
+form: bowl
+mainProtein: beef
+servings: 4
+ingredients:
+  - 1 lb ground beef
+  - 2 cups hummus
+  - 1/4 cup pine nuts
+  - 1 1/2 tsp ground allspice
+  - 1 tsp ground cumin
+  - 1/2 tsp ground cinnamon
+  - 1 tsp salt
+  - 2 tbsp olive oil
+  - 2 tomatoes
+  - 1 English cucumber
+  - 1 lemon
+  - 4 pitas
+quickest:
+  - label: Sear beef
+    text: Heat 1 tbsp oil in a large skillet on medium-high. Press in the beef in a thin layer, add 3/4 tsp salt and leave it to crust.
+    activeSeconds: 110
+    timerSeconds: 270
+    equipment: [large skillet]
+    uses: [1 tbsp olive oil, ground beef, 3/4 tsp salt]
+  - label: Salad
+    text: Dice the tomatoes and cucumber. Toss with 1 tbsp oil, 1/4 tsp salt and the juice of half the lemon.
+    activeSeconds: 260
+    equipment: [cutting board, medium bowl]
+    uses: [tomatoes, English cucumber, 1 tbsp olive oil, 1/4 tsp salt, 1/2 lemon]
+  - label: Spice
+    text: Break up the beef with the pine nuts, allspice, cumin and cinnamon. Fry on medium until the nuts are golden and the beef is 160°F.
+    activeSeconds: 80
+    timerSeconds: 200
+    equipment: [large skillet]
+    uses: [pine nuts, ground allspice, ground cumin, ground cinnamon]
+  - label: Pitas
+    text: Toast the pitas until they puff.
+    activeSeconds: 30
+    timerSeconds: 150
+    equipment: [toaster]
+    uses: [pitas]
+  - label: Swirl
+    text: Beat the remaining lemon juice and 2 tbsp water into the hummus in its tub. Swirl into shallow bowls, leaving a well.
+    activeSeconds: 130
+    uses: [hummus, 1/2 lemon]
+  - label: Serve
+    text: Spoon the beef and its drippings into the wells. Add the salad and torn pita.
+    activeSeconds: 70
+    dependsOn: [Spice, Pitas]
+dishSaver:
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack in the upper third.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Season beef
+    text: On a sheet pan, knead the beef with the allspice, cumin, cinnamon and 3/4 tsp salt. Pinch into small, rough nuggets.
+    activeSeconds: 240
+    equipment: [sheet pan]
+    uses: [ground beef, ground allspice, ground cumin, ground cinnamon, 3/4 tsp salt]
+  - label: Broil
+    text: Broil until the nuggets are crusty on top and 160°F inside.
+    activeSeconds: 15
+    timerSeconds: 360
+    equipment: [sheet pan]
+    dependsOn: [Heat broiler]
+  - label: Bowls
+    text: Swirl the hummus into shallow bowls. Dice the tomatoes and cucumber, heap them at the side and dress with the lemon juice, oil and 1/4 tsp salt.
+    activeSeconds: 340
+    equipment: [cutting board]
+    uses: [hummus, tomatoes, English cucumber, lemon, olive oil, 1/4 tsp salt]
+  - label: Toast
+    text: Push the beef aside and add the pine nuts and pitas to the drippings. Broil, watching closely, until just golden.
+    activeSeconds: 100
+    equipment: [sheet pan]
+    uses: [pine nuts, pitas]
+  - label: Serve
+    text: Spoon the beef, nuts and drippings over the hummus. Tear the pitas for scooping.
+    activeSeconds: 60

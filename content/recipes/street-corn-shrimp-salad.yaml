@@ -1,0 +1,75 @@
+title: Street Corn and Shrimp Salad
+description: Everything good about esquites, from the charred kernels to the lime mayo and cotija, with chili shrimp and cold romaine.
+cuisine: Mexican
+form: salad
+mainProtein: shellfish
+servings: 4
+ingredients:
+  - 1 1/4 lb peeled shrimp
+  - 4 cups frozen corn
+  - 3 tbsp vegetable oil
+  - 2 tsp chili powder
+  - 3/4 tsp salt
+  - 2 romaine hearts
+  - 4 scallions
+  - 2 limes
+  - 1/4 cup mayonnaise
+  - 1/4 cup sour cream
+  - 3 oz cotija
+quickest:
+  - label: Char corn
+    text: Heat 2 tbsp oil in a large skillet on high. Add the frozen corn and cook, stirring only twice, until it browns and pops.
+    activeSeconds: 90
+    timerSeconds: 540
+    equipment: [large skillet]
+    uses: [2 tbsp vegetable oil, frozen corn]
+  - label: Chop
+    text: Chop the romaine, slice the scallions and halve the limes.
+    activeSeconds: 180
+    equipment: [cutting board]
+    uses: [romaine hearts, scallions, limes]
+  - label: Dressing
+    text: In a large bowl, whisk the mayonnaise and sour cream with the lime juice and 1/2 tsp salt.
+    activeSeconds: 100
+    equipment: [large bowl]
+    uses: [mayonnaise, sour cream, 1/2 tsp salt]
+  - label: Shrimp
+    text: Heat 1 tbsp oil in a second skillet on medium-high. Sear the shrimp with the chili powder and 1/4 tsp salt, turning once, until pink and opaque.
+    activeSeconds: 330
+    equipment: [second skillet]
+    uses: [1 tbsp vegetable oil, peeled shrimp, chili powder, 1/4 tsp salt]
+  - label: Toss
+    text: Stir the corn and scallions into the dressing, then fold in the romaine. Top with the shrimp and crumble the cotija over.
+    activeSeconds: 120
+    equipment: [large bowl]
+    uses: [cotija]
+    dependsOn: [Char corn]
+dishSaver:
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack in the top position.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Broil corn
+    text: Toss the frozen corn with 2 tbsp oil and 1/2 tsp salt on a sheet pan. Broil, stirring once, until dry and speckled.
+    activeSeconds: 60
+    timerSeconds: 600
+    equipment: [sheet pan]
+    uses: [frozen corn, 2 tbsp vegetable oil, 1/2 tsp salt]
+    dependsOn: [Heat broiler]
+  - label: Chop
+    text: Chop the romaine and divide it among dinner bowls. Slice the scallions and halve the limes.
+    activeSeconds: 200
+    equipment: [cutting board]
+    uses: [romaine hearts, scallions, limes]
+  - label: Broil shrimp
+    text: Push the corn to one end. At the other, toss the shrimp with 1 tbsp oil, the chili powder and 1/4 tsp salt. Broil until pink and opaque.
+    activeSeconds: 75
+    timerSeconds: 270
+    equipment: [sheet pan]
+    uses: [peeled shrimp, 1 tbsp vegetable oil, chili powder, 1/4 tsp salt]
+  - label: Dress
+    text: On the pan, stir the mayonnaise, sour cream, scallions and lime juice into the corn. Spoon over the romaine with the shrimp and cotija.
+    activeSeconds: 150
+    equipment: [sheet pan]
+    uses: [mayonnaise, sour cream, cotija]

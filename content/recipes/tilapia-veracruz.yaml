@@ -1,0 +1,85 @@
+title: Tilapia Veracruz
+description: Mild fillets poached in a briny tomato sauce of green olives, capers and pickled jalapeños, with rice to catch it all.
+cuisine: Mexican
+form: fish
+mainProtein: fish
+servings: 4
+ingredients:
+  - 1 1/2 lb tilapia fillets
+  - 1 1/4 cups long-grain white rice
+  - 1 (28 oz) can diced tomatoes
+  - 1 white onion
+  - 4 cloves garlic
+  - 1/2 cup pitted green olives
+  - 2 tbsp capers
+  - 1/4 cup pickled jalapeños
+  - 1 tsp dried oregano
+  - 4 tbsp olive oil
+  - 1 tsp salt
+  - 1 lime
+quickest:
+  - label: Rice
+    text: Bring the rice, 2 cups water and 1/2 tsp salt to a boil in a covered saucepan. Turn to low and cook until the water is absorbed.
+    activeSeconds: 60
+    timerSeconds: 1200
+    equipment: [saucepan]
+    uses: [long-grain white rice, 1/2 tsp salt]
+  - label: Slice
+    text: Thinly slice the onion and garlic, crush the olives under the knife and quarter the lime.
+    activeSeconds: 220
+    equipment: [cutting board]
+    uses: [white onion, garlic, pitted green olives, lime]
+  - label: Onion
+    text: Heat the oil in a large skillet on medium-high. Cook the onion and garlic until soft.
+    activeSeconds: 75
+    timerSeconds: 180
+    equipment: [large skillet]
+    uses: [olive oil]
+  - label: Sauce
+    text: Add the tomatoes, olives, capers, jalapeños and oregano. Boil until a spoon leaves a trail.
+    activeSeconds: 60
+    timerSeconds: 330
+    equipment: [large skillet]
+    uses: [diced tomatoes, capers, pickled jalapeños, dried oregano]
+  - label: Poach
+    text: Season the fish with 1/2 tsp salt and sink it into the sauce. Cover and cook on medium-low until it is opaque and flakes.
+    activeSeconds: 60
+    timerSeconds: 330
+    equipment: [large skillet]
+    uses: [tilapia fillets, 1/2 tsp salt]
+  - label: Serve
+    text: Lift the fish onto the rice, spoon the sauce over and squeeze on the lime.
+    activeSeconds: 60
+    dependsOn: [Rice, Poach]
+dishSaver:
+  - label: Chop
+    text: Dice the onion, slice the garlic, crush the olives and quarter the lime.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [white onion, garlic, pitted green olives, lime]
+  - label: Toast rice
+    text: In a wide pot on medium-high, stir the onion, garlic and rice in the oil until the grains turn chalky white.
+    activeSeconds: 270
+    equipment: [large pot]
+    uses: [olive oil, long-grain white rice]
+  - label: Boil
+    text: Stir in 1 3/4 cups water, the oregano and 1/2 tsp salt. Pour the tomatoes on top without stirring and bring to a boil.
+    activeSeconds: 60
+    timerSeconds: 210
+    equipment: [large pot]
+    uses: [dried oregano, 1/2 tsp salt, diced tomatoes]
+  - label: Simmer
+    text: Cover and cook on low until the rice is nearly tender.
+    activeSeconds: 10
+    timerSeconds: 780
+    equipment: [large pot]
+  - label: Steam fish
+    text: Lay the fish on top with 1/2 tsp salt, the olives, capers and jalapeños. Cover and steam until it is opaque and flakes.
+    activeSeconds: 75
+    timerSeconds: 540
+    equipment: [large pot]
+    uses: [tilapia fillets, 1/2 tsp salt, capers, pickled jalapeños]
+  - label: Serve
+    text: Scoop out the fish with the tomato rice beneath it and squeeze on the lime.
+    activeSeconds: 60
+    dependsOn: [Steam fish]

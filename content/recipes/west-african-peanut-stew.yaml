@@ -1,0 +1,98 @@
+title: Sweet Potato Peanut Stew
+description: A meatless take on Senegal's mafé, with sweet potato, red beans and collards in a gingery tomato and peanut gravy.
+cuisine: West African
+form: curry
+mainProtein: legume
+servings: 4
+ingredients:
+  - 1 1/2 lb sweet potatoes
+  - 1 (15 oz) can kidney beans, drained
+  - 8 oz collard greens
+  - 1 yellow onion
+  - 2 tbsp ginger
+  - 4 tbsp tomato paste
+  - 1/2 cup peanut butter
+  - 4 cups vegetable broth
+  - 1/2 tsp cayenne
+  - 2 tbsp vegetable oil
+  - 3/4 tsp salt
+  - 1 lime
+  - 1/4 cup roasted peanuts
+quickest:
+  - label: Cube
+    text: Scrub the sweet potatoes and cut them into 3/4-inch cubes.
+    activeSeconds: 220
+    equipment: [cutting board]
+    uses: [sweet potatoes]
+  - label: Steam
+    text: Microwave them with 1/4 cup water in a covered bowl until nearly tender.
+    activeSeconds: 30
+    timerSeconds: 420
+    equipment: [microwave, large bowl]
+  - label: Chop
+    text: Dice the onion and mince the ginger.
+    activeSeconds: 190
+    equipment: [cutting board]
+    uses: [yellow onion, ginger]
+  - label: Onion
+    text: Heat the oil in a large pot on medium-high. Cook the onion and ginger with the salt until golden.
+    activeSeconds: 60
+    timerSeconds: 220
+    equipment: [large pot]
+    uses: [vegetable oil, salt]
+  - label: Collards
+    text: Strip the collards from their stems, roll them up and cut into very thin ribbons. Halve the lime.
+    activeSeconds: 190
+    equipment: [cutting board]
+    uses: [collard greens, lime]
+  - label: Gravy
+    text: Fry the tomato paste and cayenne in the pot until rusty. Stir in the peanut butter, then the broth a little at a time.
+    activeSeconds: 160
+    equipment: [large pot]
+    uses: [tomato paste, cayenne, peanut butter, vegetable broth]
+  - label: Simmer
+    text: Add the sweet potatoes, collards and beans. Bring to a boil and simmer, stirring now and then, until the greens are tender.
+    activeSeconds: 60
+    timerSeconds: 600
+    equipment: [large pot]
+    uses: [kidney beans]
+    dependsOn: [Steam]
+  - label: Serve
+    text: Squeeze in the lime, ladle into bowls and scatter with the peanuts.
+    activeSeconds: 60
+    uses: [roasted peanuts]
+    dependsOn: [Simmer]
+dishSaver:
+  - label: Chop
+    text: Cut the sweet potatoes into 1 1/2-inch chunks. Dice the onion and mince the ginger.
+    activeSeconds: 350
+    equipment: [cutting board]
+    uses: [sweet potatoes, yellow onion, ginger]
+  - label: Brown
+    text: Heat the oil in a large pot on medium-high. Brown the sweet potatoes and onion with the salt, stirring twice.
+    activeSeconds: 70
+    timerSeconds: 390
+    equipment: [large pot]
+    uses: [vegetable oil, salt]
+  - label: Collards
+    text: Strip the collards from their stems and cut into wide ribbons. Halve the lime.
+    activeSeconds: 150
+    equipment: [cutting board]
+    uses: [collard greens, lime]
+  - label: Braise
+    text: Fry the ginger, tomato paste and cayenne in the pot. Add the broth and collards, cover and simmer until the sweet potatoes are tender.
+    activeSeconds: 120
+    timerSeconds: 1020
+    equipment: [large pot]
+    uses: [tomato paste, cayenne, vegetable broth]
+  - label: Thicken
+    text: Melt in the peanut butter by the spoonful and add the beans. Simmer uncovered on low until oil beads on top.
+    activeSeconds: 100
+    timerSeconds: 360
+    equipment: [large pot]
+    uses: [peanut butter, kidney beans]
+  - label: Serve
+    text: Squeeze in the lime, ladle into bowls and scatter with the peanuts.
+    activeSeconds: 60
+    uses: [roasted peanuts]
+    dependsOn: [Thicken]
