@@ -1,0 +1,111 @@
+title: Chicken Yassa
+description: Senegal's charred chicken, buried in a heap of amber onions sharpened with lemon, mustard and green olives.
+cuisine: West African
+form: skillet
+mainProtein: chicken
+servings: 4
+signature:
+  technique: Fast-caramelizing onions
+  whyItWorks: Steaming collapses the onions in minutes and frees their sugar. High heat then browns that sugar onto the pot, and each splash of water washes it back over the onions before it can burn. A few rounds get close to the color of an hour on low.
+  flavorTags: [Lemony, Jammy, Charred]
+  flavorProfile: { savory: 4, rich: 3, bright: 5, sweet: 3, spicy: 2, herbal: 0 }
+ingredients:
+  - 1 1/2 lb boneless skinless chicken thighs
+  - 3 yellow onions
+  - 4 cloves garlic
+  - 2 lemons
+  - 1 habanero
+  - 3 tbsp Dijon mustard
+  - 3/4 cup chicken broth
+  - 1/2 cup pitted green olives
+  - 4 tbsp vegetable oil
+  - 1 1/4 tsp salt
+  - 1 1/4 cups long-grain white rice
+quickest:
+  - label: Slice
+    text: Thinly slice the onions from root to tip.
+    activeSeconds: 270
+    equipment: [cutting board]
+    uses: [yellow onions]
+  - label: Steam onions
+    text: Put the onions, 3 tbsp oil, 1/4 tsp salt and 1/3 cup water in a wide pot. Cover and cook on high until collapsed and starting to sizzle.
+    activeSeconds: 40
+    timerSeconds: 450
+    equipment: [large pot]
+    uses: [3 tbsp vegetable oil, 1/4 tsp salt]
+  - label: Rice
+    text: Bring the rice, 2 cups water and 1/4 tsp salt to a boil in a covered saucepan. Turn to low and cook until tender.
+    activeSeconds: 60
+    timerSeconds: 1200
+    equipment: [saucepan]
+    uses: [long-grain white rice, 1/4 tsp salt]
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack in the upper third.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Aromatics
+    text: Chop the garlic, quarter the lemons and cut one small slit in the habanero.
+    activeSeconds: 130
+    equipment: [cutting board]
+    uses: [garlic, lemons, habanero]
+  - label: Char chicken
+    text: On a sheet pan, rub the thighs with 1 tbsp mustard, 1 tbsp oil and 3/4 tsp salt. Broil without turning until charred and at least 165°F.
+    activeSeconds: 130
+    timerSeconds: 720
+    equipment: [sheet pan]
+    uses:
+      [boneless skinless chicken thighs, 1 tbsp Dijon mustard, 1 tbsp vegetable oil, 3/4 tsp salt]
+    dependsOn: [Heat broiler]
+  - label: Caramelize
+    text: Uncover the onions and turn to medium-high. Each time the pot browns, add 2 tbsp water and scrape it clean. Repeat until they are amber.
+    activeSeconds: 600
+    equipment: [large pot]
+  - label: Sauce
+    text: Add the garlic, habanero, broth, olives, 2 tbsp mustard and 1/4 cup lemon juice. Simmer on medium until jammy.
+    activeSeconds: 90
+    timerSeconds: 180
+    equipment: [large pot]
+    uses: [chicken broth, pitted green olives, 2 tbsp Dijon mustard]
+  - label: Smother
+    text: Discard the habanero. Turn the chicken and its juices through the onions. Serve on the rice with any remaining lemon.
+    activeSeconds: 90
+    equipment: [large pot]
+    dependsOn: [Char chicken, Rice]
+dishSaver:
+  - label: Sear chicken
+    text: Heat 2 tbsp oil in a wide pot on medium-high. Season the thighs with 3/4 tsp salt and sear on one side until very dark. Wash your hands.
+    activeSeconds: 130
+    timerSeconds: 400
+    equipment: [large pot]
+    uses: [2 tbsp vegetable oil, boneless skinless chicken thighs, 3/4 tsp salt]
+  - label: Slice
+    text: Thinly slice the onions, chop the garlic, quarter the lemons and cut one small slit in the habanero.
+    activeSeconds: 400
+    equipment: [cutting board]
+    uses: [yellow onions, garlic, lemons, habanero]
+  - label: Steam onions
+    text: Lift the chicken onto foil. Add the onions, 2 tbsp oil, 1/2 tsp salt and 1/3 cup water to the pot. Cover and cook until collapsed.
+    activeSeconds: 70
+    timerSeconds: 390
+    equipment: [large pot]
+    uses: [2 tbsp vegetable oil, 1/2 tsp salt]
+  - label: Caramelize
+    text: Uncover. Each time the pot browns, add 2 tbsp water and scrape it clean. Repeat until the onions are amber.
+    activeSeconds: 600
+    equipment: [large pot]
+  - label: Add rice
+    text: Stir in the garlic, mustard, rice, broth, olives and 1 1/4 cups water. Bring to a boil.
+    activeSeconds: 75
+    timerSeconds: 150
+    equipment: [large pot]
+    uses: [Dijon mustard, long-grain white rice, chicken broth, pitted green olives]
+  - label: Braise
+    text: Lay the chicken and habanero on top. Cover and cook on low until the rice is tender and the chicken is at least 165°F.
+    activeSeconds: 40
+    timerSeconds: 1260
+    equipment: [large pot]
+  - label: Finish
+    text: Discard the habanero. Sprinkle with 1/4 cup lemon juice and fluff the rice around the chicken.
+    activeSeconds: 90
+    equipment: [large pot]

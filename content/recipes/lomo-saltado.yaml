@@ -1,0 +1,108 @@
+title: Lomo Saltado
+description: Lima's great stir-fry of smoky sirloin, red onion and tomato in soy and vinegar, served with both fries and rice.
+cuisine: South American
+form: stir-fry
+mainProtein: beef
+servings: 4
+signature:
+  technique: Searing in small batches
+  whyItWorks: A home burner cannot reheat a crowded wok, so the beef leaks and stews. Small batches, with a pause for the metal to smoke again, char the outside while the center stays pink. The tomatoes go in last and give up just enough juice to make the sauce.
+  flavorTags: [Smoky, Savory, Tangy]
+  flavorProfile: { savory: 5, rich: 3, bright: 4, sweet: 1, spicy: 2, herbal: 2 }
+ingredients:
+  - 1 1/4 lb sirloin steak
+  - 12 oz frozen French fries, thin cut
+  - 1 cup long-grain white rice
+  - 1 red onion
+  - 4 plum tomatoes
+  - 1 jalapeño
+  - 3 cloves garlic
+  - 3 tbsp soy sauce
+  - 2 tbsp red wine vinegar
+  - 1/2 tsp ground cumin
+  - 3/4 tsp salt
+  - 3 tbsp vegetable oil
+  - 1/4 bunch cilantro
+quickest:
+  - label: Heat oven
+    text: Heat the oven to 450°F.
+    activeSeconds: 15
+    timerSeconds: 600
+    equipment: [oven]
+  - label: Rice
+    text: Bring the rice, 1 3/4 cups water and 1/4 tsp salt to a boil in a covered saucepan. Cook on low until tender, then leave covered off the heat.
+    activeSeconds: 60
+    timerSeconds: 1170
+    equipment: [saucepan]
+    uses: [long-grain white rice, 1/4 tsp salt]
+  - label: Vegetables
+    text: Cut the onion and tomatoes into thick wedges. Seed and sliver the jalapeño, and chop the garlic and cilantro.
+    activeSeconds: 330
+    equipment: [cutting board]
+    uses: [red onion, plum tomatoes, jalapeño, garlic, cilantro]
+  - label: Slice beef
+    text: On a second board, cut the steak across the grain into 1/2-inch strips. Dry well and season with the cumin and 1/2 tsp salt.
+    activeSeconds: 200
+    equipment: [second cutting board]
+    uses: [sirloin steak, ground cumin, 1/2 tsp salt]
+  - label: Fries
+    text: Spread the fries on a sheet pan and bake until very crisp.
+    activeSeconds: 30
+    timerSeconds: 870
+    equipment: [sheet pan]
+    uses: [frozen French fries]
+    dependsOn: [Heat oven]
+  - label: Sear beef
+    text: Heat 2 tbsp oil in a wok until smoking. Sear a third of the beef until browned but pink inside, and move to a bowl. Let the wok smoke again and repeat.
+    activeSeconds: 480
+    equipment: [wok, medium bowl]
+    uses: [2 tbsp vegetable oil]
+  - label: Char onion
+    text: Add 1 tbsp oil and char the onion and jalapeño, keeping their crunch. Toss in the garlic and tomatoes just until the edges soften.
+    activeSeconds: 200
+    equipment: [wok]
+    uses: [1 tbsp vegetable oil]
+  - label: Sauce
+    text: Return the beef. Pour the soy sauce and vinegar down the hot side of the wok, toss until glossy and take off the heat.
+    activeSeconds: 60
+    equipment: [wok]
+    uses: [soy sauce, red wine vinegar]
+  - label: Serve
+    text: Fold in the cilantro and half the fries. Serve with the rice and the rest of the fries.
+    activeSeconds: 75
+    dependsOn: [Fries, Rice]
+dishSaver:
+  - label: Rice
+    text: Bring the rice, 1 3/4 cups water and 1/4 tsp salt to a boil in a covered saucepan. Cook on low until tender, then leave covered off the heat.
+    activeSeconds: 60
+    timerSeconds: 1170
+    equipment: [saucepan]
+    uses: [long-grain white rice, 1/4 tsp salt]
+  - label: Pan fries
+    text: Heat 2 tbsp oil in a large heavy skillet on medium-high. Fry the frozen fries, turning now and then, until crisp.
+    activeSeconds: 80
+    timerSeconds: 600
+    equipment: [large skillet]
+    uses: [2 tbsp vegetable oil, frozen French fries]
+  - label: Vegetables
+    text: Cut the onion and tomatoes into thick wedges. Seed and sliver the jalapeño, and chop the garlic and cilantro.
+    activeSeconds: 330
+    equipment: [cutting board]
+    uses: [red onion, plum tomatoes, jalapeño, garlic, cilantro]
+  - label: Sear steak
+    text: Plate the fries. Dry the whole steak, season with 1/2 tsp salt and sear in 1 tbsp oil on high, turning once, until crusty and 125°F.
+    activeSeconds: 100
+    timerSeconds: 420
+    equipment: [large skillet]
+    uses: [sirloin steak, 1/2 tsp salt, 1 tbsp vegetable oil]
+  - label: Char onion
+    text: Rest the steak on the board. Let the pan smoke, then char the onion and jalapeño. Toss in the garlic, cumin and tomatoes, and turn off the heat.
+    activeSeconds: 250
+    equipment: [large skillet, cutting board]
+    uses: [ground cumin]
+  - label: Sauce
+    text: Cut the steak into thick strips. Toss in the pan on high with the soy sauce, vinegar and cilantro. Spoon over the fries and add the rice.
+    activeSeconds: 200
+    equipment: [large skillet, cutting board]
+    uses: [soy sauce, red wine vinegar]
+    dependsOn: [Rice]

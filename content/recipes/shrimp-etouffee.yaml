@@ -1,0 +1,113 @@
+title: Shrimp Étouffée
+description: Plump shrimp smothered in a copper-colored gravy that tastes as if it took all afternoon, ladled around a mound of rice.
+cuisine: Cajun
+form: bowl
+mainProtein: shellfish
+servings: 4
+signature:
+  technique: Browning a roux
+  whyItWorks: Flour cooked to the color of a penny trades some thickening power for a deep, toasty flavor. Chopped vegetables, ready beside the stove, cool it the moment it gets there so that it cannot scorch. Butter would burn at that heat, so it goes in last for gloss.
+  flavorTags: [Toasty, Peppery, Rich]
+  flavorProfile: { savory: 5, rich: 4, bright: 2, sweet: 2, spicy: 3, herbal: 1 }
+ingredients:
+  - 1 1/2 lb peeled shrimp
+  - 1 1/4 cups long-grain white rice
+  - 4 tbsp vegetable oil
+  - 1/3 cup all-purpose flour
+  - 1 yellow onion
+  - 1 green bell pepper
+  - 2 stalks celery
+  - 3 cloves garlic
+  - 3 scallions
+  - 1 tbsp tomato paste
+  - 1 tbsp Cajun seasoning
+  - 2 1/2 cups seafood stock
+  - 3/4 tsp salt
+  - 2 tbsp butter
+  - 1 tbsp hot sauce
+quickest:
+  - label: Rice
+    text: Bring the rice, 2 cups water and 1/2 tsp salt to a boil in a covered saucepan. Cook on low until tender, then leave covered off the heat.
+    activeSeconds: 60
+    timerSeconds: 1200
+    equipment: [saucepan]
+    uses: [long-grain white rice, 1/2 tsp salt]
+  - label: Chop
+    text: Finely dice the onion, bell pepper and celery, and mince the garlic. Put them in a bowl beside the stove.
+    activeSeconds: 360
+    equipment: [cutting board, medium bowl]
+    uses: [yellow onion, green bell pepper, celery, garlic]
+  - label: Roux
+    text: Heat the oil in a heavy pot on medium-high. Add the flour and whisk nonstop, without splashing, until it is the color of a penny.
+    activeSeconds: 390
+    equipment: [large pot]
+    uses: [vegetable oil, all-purpose flour]
+  - label: Trinity
+    text: Tip in the vegetables at once, standing back from the steam. Stir well and cook on medium until they soften.
+    activeSeconds: 40
+    timerSeconds: 170
+    equipment: [large pot]
+  - label: Simmer
+    text: Stir in the tomato paste, Cajun seasoning and 1/4 tsp salt, then the stock in a slow stream. Boil gently until it coats a spoon.
+    activeSeconds: 70
+    timerSeconds: 400
+    equipment: [large pot]
+    uses: [tomato paste, Cajun seasoning, 1/4 tsp salt, seafood stock]
+  - label: Scallions
+    text: Thinly slice the scallions.
+    activeSeconds: 60
+    equipment: [cutting board]
+    uses: [scallions]
+  - label: Shrimp
+    text: Stir in the shrimp, cover and simmer gently until they are pink and opaque.
+    activeSeconds: 20
+    timerSeconds: 210
+    equipment: [large pot]
+    uses: [peeled shrimp]
+  - label: Finish
+    text: Off the heat, swirl in the butter and hot sauce. Ladle around mounds of rice and scatter with the scallions.
+    activeSeconds: 75
+    equipment: [large pot]
+    uses: [butter, hot sauce]
+    dependsOn: [Rice]
+dishSaver:
+  - label: Chop
+    text: Finely dice the onion, bell pepper and celery, mince the garlic and slice the scallions. Keep the board beside the stove.
+    activeSeconds: 410
+    equipment: [cutting board]
+    uses: [yellow onion, green bell pepper, celery, garlic, scallions]
+  - label: Toast flour
+    text: For a dry roux, stir the flour alone in a heavy pot on medium until it is the color of cinnamon and smells like popcorn.
+    activeSeconds: 600
+    equipment: [large pot]
+    uses: [all-purpose flour]
+  - label: Trinity
+    text: Stir in the oil, which turns it dark at once, then all the vegetables but the scallions. Cook on medium-low until soft.
+    activeSeconds: 60
+    timerSeconds: 330
+    equipment: [large pot]
+    uses: [vegetable oil]
+  - label: Rice
+    text: Bring the rice, 2 cups water and 1/2 tsp salt to a boil in a covered saucepan. Cook on low until tender, then leave covered off the heat.
+    activeSeconds: 60
+    timerSeconds: 1200
+    equipment: [saucepan]
+    uses: [long-grain white rice, 1/2 tsp salt]
+  - label: Simmer
+    text: Add the tomato paste, Cajun seasoning and 1/4 tsp salt to the roux, then the stock in a slow stream. Simmer until thick and mellow.
+    activeSeconds: 80
+    timerSeconds: 780
+    equipment: [large pot]
+    uses: [tomato paste, Cajun seasoning, 1/4 tsp salt, seafood stock]
+  - label: Smother
+    text: Bury the shrimp in the gravy, cover and leave on the lowest heat until they are pink and opaque.
+    activeSeconds: 20
+    timerSeconds: 360
+    equipment: [large pot]
+    uses: [peeled shrimp]
+  - label: Finish
+    text: Swirl in the butter and hot sauce. Ladle around mounds of rice and scatter with the scallions.
+    activeSeconds: 75
+    equipment: [large pot]
+    uses: [butter, hot sauce]
+    dependsOn: [Rice]
