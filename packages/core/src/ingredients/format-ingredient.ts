@@ -3,6 +3,7 @@ import { formatExactAmount, formatScaledAmount } from '../quantities/format-amou
 import type { DisplayOptions } from '../quantities/scale.ts';
 import { isPackageUnit } from '../quantities/unit-names.ts';
 import { getUnitSystem } from '../quantities/units.ts';
+import { formatStepText } from '../recipes/format-step-text.ts';
 import type { ParsedIngredient } from './ingredient.ts';
 import { scaleIngredient } from './scale-ingredient.ts';
 
@@ -70,7 +71,7 @@ export function formatIngredient(
   return {
     amountText: formatAmountText(ingredient, options),
     name: scaleIngredient(ingredient, options.scaleFactor).name,
-    note: ingredient.note,
+    note: ingredient.note && formatStepText(ingredient.note, options),
   };
 }
 

@@ -2,7 +2,7 @@ import pluralize from 'pluralize';
 
 /** Foods whose name is the same for one and for several. */
 const INVARIANT_NOUN =
-  /^(?:asparagus|broccoli|celery|choi|choy|corn|couscous|garlic|hummus|molasses|naan|squash|zucchini)$/i;
+  /^(?:anise|asparagus|broccoli|celery|choi|choy|corn|couscous|garlic|hummus|molasses|naan|squash|zucchini)$/i;
 const CHILI = /^(chill?i)(?:e?s)?$/i;
 
 function inflectNoun(noun: string, isPlural: boolean): string {

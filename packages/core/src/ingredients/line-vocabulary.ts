@@ -1,3 +1,5 @@
+import { NUMBER_PATTERN } from '../quantities/parse-number.ts';
+
 /** Returns regular expression source that matches any of the whitespace-separated `words`. */
 function buildAlternation(words: string): string {
   return `(?:${words.trim().split(/\s+/).join('|').replaceAll('-', '[- ]')})`;
@@ -6,17 +8,23 @@ function buildAlternation(words: string): string {
 /** Words that state the size of an item or the fullness of a measure. */
 export const SIZE_PATTERN = buildAlternation(`
   extra-large medium-large medium-small medium-sized? small-sized? large-sized? good-sized?
-  thumb-sized? bite-sized? large medium small big jumbo tiny lg md med sm xl
+  thumb-sized? bite-sized? large medium small big jumbo tiny plump lg md med sm xl
   heaping heaped level rounded scant generous
 `);
 
+const DIMENSIONS = `${NUMBER_PATTERN}(?:[- ]{0,2}(?:x|by|to|-)[- ]?${NUMBER_PATTERN}){0,2}`;
+const LENGTH_UNIT = String.raw`(?:(?:inch(?:es)?|in|cm|mm)\b\.?|["”])`;
+
+/** A size given as a length: "9-inch", "2.5cm", "1/2-inch-thick". */
+export const LENGTH_PATTERN = `${DIMENSIONS}[- ]?${LENGTH_UNIT}(?:[- ](?:thick|long|wide))?`;
+
 /** Past participles of work that the cook does, as opposed to properties of the product. */
 export const PREPARATION_PATTERN = buildAlternation(`
-  beaten blanched boiled boned chilled chopped cleaned cooked cooled cored crumbled crushed cubed
+  beaten blanched boiled boned chilled chopped cleaned cooled cored cracked crumbled crushed cubed
   defrosted deseeded deveined diced drained grated halved hulled juiced julienned mashed melted
   minced packed peeled picked pitted pounded pureed puréed quartered rinsed scrubbed seeded shaved
   shelled shredded shucked sifted skinned sliced slivered smashed snipped soaked softened squeezed
-  steamed stemmed strained thawed toasted torn trimmed warmed washed whisked zested
+  steamed stemmed strained thawed toasted torn trimmed uncooked unpeeled warmed washed whisked zested
 `);
 
 export const ADVERB_PATTERN = buildAlternation(`
@@ -26,7 +34,9 @@ export const ADVERB_PATTERN = buildAlternation(`
 
 /** Words that start a remark when they follow the name without punctuation. */
 export const REMARK_PATTERN = buildAlternation(String.raw`
-  for to plus such-as like preferably ideally optional divided as if at about approximately from
-  cut-into cut-in broken-into mixed-with dissolved of-your of-choice or-more or-less or-to or-as
-  or-\d+ or-a with-their with-its
+  for per plus such-as like preferably ideally optional divided as if at about approximately
+  cut-into cut-in broken-into mixed-with dissolved of-your of-choice with-their with-its
+  from-(?:the|an?|about|\d+) or-(?:more|less|to|as|a|\d+)
+  to-(?:taste|serve|garnish|finish|decorate|dust|coat|cover|top|drizzle|sprinkle|grease)
+  to-(?:glaze|season|fry|make|thin|use|yield|brush)
 `);

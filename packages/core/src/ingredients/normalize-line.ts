@@ -5,8 +5,8 @@ import { isFoodName } from './is-food-name.ts';
 /** Arrows, shapes, dingbats, emoji and their joiners. */
 const PICTOGRAPHS = /[\u2190-\u21ff\u2300-\u2bff\u{1f000}-\u{1faff}]|\ufe0f|\u200b|\u200d|\u20e3/gu;
 const LIST_MARKER = /^(?:[-–—•·‣⁃*+> ]|\[[ x]?\]){1,8}|^\d{1,2}[.)] (?=\D|\d{1,4}\b|\d{1,4}[a-z])/i;
-const CITRUS_PART =
-  /^(?:the )?((?:[a-z]+ ){0,2}(?:juice|zest|rind|peel)(?: (?:and|&) (?:[a-z]+ ){0,2}(?:juice|zest|rind))?) (?:of|from) (?=[\d¼-¾⅐-⅞]|(?:half|an?|one|two|three) )/i;
+const FOOD_PART =
+  /^(?:the )?((?:[a-z]+ ){0,2}(?:juice|zest|rind|peel|seeds|leaves|kernels)(?: (?:and|&) (?:[a-z]+ ){0,2}(?:juice|zest|rind))?) (?:of|from) (?=[\d¼-¾⅐-⅞]|(?:half|an?|one|two|three) )/i;
 const TRAILING_AMOUNT = new RegExp(
   String.raw`( ?[:,–-] | [x×] ?| \(x?| )(${RANGE_PATTERN} ?((?:fl )?[a-z]{1,12})?)[.)]?$`,
   'i',
@@ -26,8 +26,8 @@ export function cleanLine(text: string): string {
 
 /** Rewrites "milk x2", "rice 500g" and "juice of 1 lemon" so that the amount comes first. */
 export function moveAmountToFront(line: string): string {
-  const citrusPart = CITRUS_PART.exec(line);
-  if (citrusPart) return `${line.slice(citrusPart[0].length)}, ${citrusPart[1]?.toLowerCase()}`;
+  const foodPart = FOOD_PART.exec(line);
+  if (foodPart) return `${line.slice(foodPart[0].length)}, ${foodPart[1]?.toLowerCase()}`;
   const match = TRAILING_AMOUNT.exec(line);
   if (!match) return line;
   const [, separator, amountText, , , unitText] = match;

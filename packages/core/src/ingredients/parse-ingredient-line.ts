@@ -1,4 +1,5 @@
 import { findFood } from '../foods/find-food.ts';
+import { findUnit } from '../quantities/unit-names.ts';
 import type { ParsedIngredient } from './ingredient.ts';
 import { cleanLine, moveAmountToFront } from './normalize-line.ts';
 import { parseSecondaryAmount } from './read-amount.ts';
@@ -9,6 +10,10 @@ import {
   readLeadingAmount,
 } from './read-leading-amount.ts';
 import { splitDescription } from './split-description.ts';
+
+/** Units that follow the name. Other endings are part of it: "cinnamon sticks", "short ribs". */
+const TRAILING_UNIT =
+  / (?:sprig|stalk|(?<=garlic )(?:clove|head|bulb)|(?<=celery )(?:rib|stick))s?$/i;
 
 function trimPunctuation(text: string): string {
   return text.replace(/^[-–,.:/ ]{1,4}|[-–,.: ]{1,4}$/g, '');
@@ -44,6 +49,17 @@ function buildIngredient(name: string, { notes, rest, ...amounts }: LineState): 
   };
 }
 
+/** Reads "4 garlic cloves" as "4 cloves garlic", so that both merge on the grocery list. */
+function extractTrailingUnit(ingredient: ParsedIngredient): ParsedIngredient {
+  const match = TRAILING_UNIT.exec(ingredient.name);
+  if (!match || ingredient.quantity === null || ingredient.unit !== null) return ingredient;
+  return {
+    ...ingredient,
+    name: ingredient.name.slice(0, match.index),
+    unit: findUnit(match[0].trim()),
+  };
+}
+
 /**
  * Parses a line of a recipe or a typed grocery item. It never throws: a line in which no name is
  * found becomes the name, without a quantity. The name is empty only for a line without text.
@@ -54,5 +70,5 @@ export function parseIngredientLine(text: string): ParsedIngredient {
   const description = splitDescription(state.rest, state.unit === 'can');
   const name = trimPunctuation(description.name);
   if (name === '') return buildIngredient(line, createLineState(''));
-  return buildIngredient(name, applyNotes(state, description.notes));
+  return extractTrailingUnit(buildIngredient(name, applyNotes(state, description.notes)));
 }

@@ -9,9 +9,9 @@ import {
 } from '../quantities/units.ts';
 
 /** A value read from the start of a string, and the trimmed text after it. */
-export type ReadResult<T> = T & { rest: string };
+type ReadResult<T> = T & { rest: string };
 
-export interface QuantityRange {
+interface QuantityRange {
   quantity: number;
   quantityMax: number | null;
 }
@@ -19,19 +19,23 @@ export interface QuantityRange {
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const NUMBER_WORD = `(${NUMBER_WORDS.join('|')})`;
 const NUMBER_WORD_RANGE = new RegExp(`^${NUMBER_WORD}(?: (?:or|to) ${NUMBER_WORD})?(?= )`, 'i');
+const NUMBER_WORD_BEFORE_DIGIT = new RegExp(String.raw`^${NUMBER_WORD} (?=[\d¼-¾⅐-⅞])`, 'i');
 const QUANTITY_PHRASES: [RegExp, string][] = [
   [/^(\d+) and a half /i, '$1 1/2 '],
   [/^(?:a |1 |one-)?half[- ](?!(?:and|&|n)[- ]half)/i, '1/2 '],
   [/^(?:a |1 |one-)quarter /i, '1/4 '],
   [/^(?:a )?couple /i, '2 '],
+  [/^an? (?=[\d¼-¾⅐-⅞])/i, ''],
   [/^(?:an? (?!few |little |bit )|(?=dozen ))/i, '1 '],
 ];
 const QUANTITY = new RegExp(`^${RANGE_PATTERN}((?: an?)? dozen\\b)?(?: (?:of )?an?(?= ))?`, 'i');
-const UNIT_WORD = /^-?((?:fl\.? ?|fluid )?[a-z]+)(?:\(e?s\))?\.?(?=$|[ ,;:/()|+])/i;
+const UNIT_WORD = /^-?((?:fl\.? ?|fluid )?[a-z]+)(?:\(e?s\))?\.?(?=$|[ ,;:/()|+]|[-–]\d)/i;
 
 function replaceQuantityWords(text: string): string {
   const toDigits = (word: string): number => NUMBER_WORDS.indexOf(word.toLowerCase()) + 1;
-  const withDigits = text.replace(NUMBER_WORD_RANGE, (_, lower: string, upper?: string) =>
+  // The multiplication sign keeps "one ½-pound steak" from reading as 1½ pounds.
+  const separated = text.replace(NUMBER_WORD_BEFORE_DIGIT, '$1 x ');
+  const withDigits = separated.replace(NUMBER_WORD_RANGE, (_, lower: string, upper?: string) =>
     upper ? `${toDigits(lower)}-${toDigits(upper)}` : String(toDigits(lower)),
   );
   return QUANTITY_PHRASES.reduce(

@@ -1,8 +1,7 @@
-import { NUMBER_PATTERN } from '../quantities/parse-number.ts';
 import { isPackageUnit } from '../quantities/unit-names.ts';
 import { isMeasuringUnit } from '../quantities/units.ts';
 import type { ParsedIngredient } from './ingredient.ts';
-import { SIZE_PATTERN } from './line-vocabulary.ts';
+import { LENGTH_PATTERN, SIZE_PATTERN } from './line-vocabulary.ts';
 import {
   parseSecondaryAmount,
   readMeasure,
@@ -23,20 +22,25 @@ type Reader = (state: LineState) => LineState | null;
 /** Real lines have at most five elements before the name. The limit keeps parsing linear. */
 const MAX_ELEMENT_COUNT = 8;
 
-const LENGTH = String.raw`${NUMBER_PATTERN}(?:[- ]{0,2}(?:x|by|to|-)[- ]?${NUMBER_PATTERN}){0,2}[- ]?(?:(?:inch(?:es)?|in|cm|mm)\b\.?|["”])(?:[- ](?:thick|long|wide))?`;
+const SIZE_RANGE = `(?:very )?${SIZE_PATTERN}(?:[- ](?:or|to)[- ]${SIZE_PATTERN})?`;
 const SIZE = new RegExp(
-  String.raw`^(?:${LENGTH}(?:/${LENGTH})?|(?:very )?${SIZE_PATTERN}(?:[- ](?:or|to)[- ]${SIZE_PATTERN})?\.?),?(?= )`,
+  `^(?:${LENGTH_PATTERN}(?:/${LENGTH_PATTERN})?|${SIZE_RANGE})[.,]?(?= )`,
   'i',
 );
 const UNIT_MODIFIER =
   /^(?:(?:very |firmly |lightly |loosely |tightly )?(?:packed|thin|thick)|good|whole|full|fat|long|fresh)(?= )/i;
 const VAGUE_QUANTITY = /^(?:(?:a )?few|several|some|a little|a bit)(?= )/i;
-const FILLER = /^(?:(?:about|around|approx\w*\.?|up to|of|either|each) |[~×]|x(?=[ \d]))/i;
-/** A number that belongs to the name: "2% milk", "7up", "5-spice powder", "80/20 ground beef". */
-const NAME_NUMBER =
-  /^(?:[\d.]{1,6}(?: ?%| percent|-?(?!x\b|x\d)[a-z])|\d\d\/\d\d? |(?:\d{1,4}|five|seven|three) (?:spice|up|island|grain|bean)\b)/i;
+const FILLER = /^(?:(?:about|around|approx\w*\.?|up to|of|either|each) |[~×,]|x(?=[ \d]))/i;
+/** Numbers that belong to the name. */
+const NAME_NUMBERS = [
+  /^[\d.]{1,6} ?(?:%|percent)/i, // 2% milk
+  /^\d{1,4}(?:-[a-z]|(?!x)[a-z]{1,2}\b)/i, // 7-grain bread, 7up
+  /^\d\d\/\d\d? /, // 80/20 ground beef
+  /^(?:\d{1,4}|three|five|seven) (?:spice|up|island|grain)\b/i, // five spice powder
+  /^(?:4|6|8|12|18|24|six) pack\b/i, // 6 pack of beer
+];
 /** Nouns that turn a unit into part of the name: "strip steaks", "can opener". */
-const COMPOUND_NOUN = /^(?:steak|eye|roast|chop|opener|pan|liner|lettuce mix)s?\b/i;
+const COMPOUND_NOUN = /^(?:steak|eye|roast|chop|opener|pan|liner|pasta|mix|noodle)s?\b/i;
 /** Units that mean one of them without a number or "of": "pinch salt". */
 const IMPLICIT_QUANTITY_UNITS = new Set([
   'bunch',
@@ -80,8 +84,8 @@ const readUnitModifier: Reader = (state) => {
 
 const readMainQuantity: Reader = (state) => {
   if (state.quantity !== null) return null;
-  const amount =
-    readMeasure(state.rest) ?? (NAME_NUMBER.test(state.rest) ? null : readQuantity(state.rest));
+  const isPartOfName = NAME_NUMBERS.some((pattern) => pattern.test(state.rest));
+  const amount = readMeasure(state.rest) ?? (isPartOfName ? null : readQuantity(state.rest));
   return amount && { ...state, ...amount };
 };
 
@@ -89,7 +93,9 @@ const readMainUnit: Reader = (state) => {
   const result = readUnit(state.rest);
   if (!result || /^(?:$|,)/.test(result.rest) || COMPOUND_NOUN.test(result.rest)) return null;
   if (state.quantity === null) {
-    const isUnit = IMPLICIT_QUANTITY_UNITS.has(result.unit) || /^of /i.test(result.rest);
+    const followsSize = state.notes.length > 0;
+    const isUnit =
+      followsSize || IMPLICIT_QUANTITY_UNITS.has(result.unit) || /^of /i.test(result.rest);
     return isUnit ? { ...state, ...result, quantity: 1 } : null;
   }
   if (state.unit === null) return { ...state, ...result };

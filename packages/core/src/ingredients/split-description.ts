@@ -26,7 +26,7 @@ const TRAILING_NOTE = new RegExp(
 const CLAUSE_SEPARATOR = /,(?!\d)|[;*]| [-–—+] |—|(?<!optional): /i;
 const LIST_END = /(?:^| )(?:or|and) /i;
 const NOTE_START = new RegExp(
-  `^(?:${REMARK_PATTERN}|${PREPARATION}|cut|in|with|any|either)\\b`,
+  `^(?:${REMARK_PATTERN}|${PREPARATION}|cut|in|with|any|either|zest|juice|leaves|stems|skin|seeds)\\b`,
   'i',
 );
 /** Adjectives that authors separate from the noun with a comma: "boneless, skinless thighs". */
@@ -47,7 +47,13 @@ function extractParentheses(text: string): Description {
   return { name: name.replace(/ +/g, ' ').trim(), notes };
 }
 
-/** Keeps a word that identifies another product: "crushed tomatoes", "toasted sesame oil". */
+/** True if `word` identifies another product: "crushed tomatoes", "toasted sesame oil". */
+function isPartOfName(word: string, remainder: string, isCanned: boolean): boolean {
+  if (isCanned && /^(?:diced|chopped|crushed)$/i.test(word)) return true;
+  if (/^toasted$/i.test(word) && /\boil\b/i.test(remainder)) return true;
+  return findFood(`${word} ${remainder}`)?.name !== findFood(remainder)?.name;
+}
+
 function extractLeadingNotes(text: string, isCanned: boolean): Description {
   const notes: string[] = [];
   let name = text;
@@ -55,28 +61,27 @@ function extractLeadingNotes(text: string, isCanned: boolean): Description {
     const [matchedText, note = ''] = LEADING_NOTE.exec(name) ?? [];
     if (!matchedText) break;
     const remainder = name.slice(matchedText.length);
-    const isCannedCut = isCanned && /^(?:diced|chopped|crushed)$/i.test(note);
-    if (isCannedCut || findFood(name)?.name !== findFood(remainder)?.name) break;
+    if (isPartOfName(note, remainder, isCanned)) break;
     notes.push(note);
     name = remainder;
   }
   return { name, notes };
 }
 
-/** The name spans several clauses in "bone-in, skin-on thighs" and "milk, dark or white chocolate". */
+/** True for the clauses of "kale, chard or spinach", false for "leek, washed and sliced". */
+function isFoodList([firstClause = '', ...otherClauses]: string[]): boolean {
+  const [secondClause] = otherClauses;
+  if (secondClause === undefined || /^(?:or|and) /i.test(secondClause)) return false;
+  if (otherClauses.some((clause) => NOTE_START.test(clause))) return false;
+  return firstClause.split(' ').length <= 2 && findFood(otherClauses.at(-1) ?? '') !== null;
+}
+
 function countNameClauses(clauses: string[]): number {
   const candidates = clauses.slice(0, MAX_NAME_CLAUSE_COUNT);
   const nounIndex = candidates.findIndex((clause) => !ADJECTIVE_END.test(clause));
   if (nounIndex > 0) return nounIndex + 1;
-  const listEndIndex = candidates.findIndex((clause) => LIST_END.test(clause));
-  const items = candidates.slice(1, listEndIndex + 1);
-  const startsWithSingleWords = candidates
-    .slice(0, listEndIndex)
-    .every((clause) => !clause.includes(' '));
-  const isList = listEndIndex > 0 && startsWithSingleWords && !/^(?:or|and) /i.test(items[0] ?? '');
-  return isList && !items.some((item) => NOTE_START.test(item)) && findFood(items.at(-1) ?? '')
-    ? listEndIndex + 1
-    : 1;
+  const listLength = candidates.findIndex((clause) => LIST_END.test(clause)) + 1;
+  return isFoodList(candidates.slice(0, listLength)) ? listLength : 1;
 }
 
 function extractTrailingNotes(text: string): Description {

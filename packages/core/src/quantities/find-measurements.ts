@@ -1,5 +1,5 @@
 import type { UnitSystem } from './amount.ts';
-import { formatScaledAmount } from './format-amount.ts';
+import { formatAmount, formatScaledAmount } from './format-amount.ts';
 import { convertLengths } from './length.ts';
 import { NUMBER_PATTERN, parseNumber, RANGE_PATTERN } from './parse-number.ts';
 import type { DisplayOptions } from './scale.ts';
@@ -26,7 +26,7 @@ const MIN_IMPLIED_FAHRENHEIT = 300;
 /** Other counts often describe a cut ("into 8 slices"), which must not scale. */
 const SCALED_COUNT_UNITS = new Set<string | null>(['clove', 'sprig']);
 
-const NUMBER_START = /(?<![\w./⁄])\.?[\d¼-¾⅐-⅞]/g;
+const NUMBER_START = /(?<![\w.]|\d[/⁄])\.?[\d¼-¾⅐-⅞]/g;
 const NUMBERS = new RegExp(NUMBER_PATTERN, 'g');
 const TEMPERATURE =
   /^(\d{2,3})(?:°?(?: ?[-–] ?| to )(\d{2,3}))?( ?[°º˚]| deg(?:rees?)?\b)?(?: ?(f|c|fahrenheit|celsius)\b)?/i;
@@ -36,9 +36,9 @@ const LENGTH = new RegExp(
 );
 const AMOUNT = new RegExp(String.raw`^${RANGE_PATTERN}([- ]?)((?:fl\.? |fluid )?[a-z]+)`, 'i');
 const CONTAINER_SUFFIX =
-  /^\.?\)? (?:baking |mixing |measuring )?(?:can|tin|jar|bag|box|bottle|carton|pack|packet|package|block|pan|saucepan|pot|skillet|dish|casserole|dutch oven|slow cooker|bowl|ramekin|measure|scoop|ladle|portion|ball)s?\b/i;
+  /^\.?\)? (?:baking |mixing |measuring )?(?:can|tin|jar|bag|box|bottle|carton|pack|packet|package|block|pan|saucepan|pot|skillet|dish|casserole|dutch oven|slow cooker|bowl|ramekin|measure|scoop|ladle|portion|ball)s?\b(?! (?:juice|dripping|sauce|liquid))/i;
 const PER_PORTION_SUFFIX =
-  /^(?: of)?(?: (?!and |then )[a-z]+){0,3}? (?:per|at a time|apiece|(?:into|onto|in|on|over|for|to) each)\b|^ each(?: ?[.,;)]|$)/i;
+  /^(?: of)?(?: (?!and |then )[a-z]+){0,3}? (?:per|at a time|apiece|(?:into|onto|in|on|over|for|to) each(?! side))\b|^ each(?: ?[.,;)]|$)/i;
 
 function matchTemperature(window: string): MeasurementMatch | null {
   const [text = '', lowerBound, upperBound, degreeSign, scale] = TEMPERATURE.exec(window) ?? [];
@@ -91,12 +91,13 @@ function matchAmount(window: string): MeasurementMatch | null {
   const suffix = window.slice(text.length).replace(/^ ?[(/] ?[\d.]+ ?[a-z]+/i, '');
   const isFixed =
     separator === '-' || CONTAINER_SUFFIX.test(suffix) || PER_PORTION_SUFFIX.test(suffix);
-  return {
-    text,
-    system: getUnitSystem(unit),
-    format: (options) =>
-      formatScaledAmount(amount, isFixed ? { ...options, scaleFactor: 1 } : options),
+  const system = getUnitSystem(unit);
+  const format = (options: DisplayOptions): string => {
+    if (!isFixed) return formatScaledAmount(amount, options);
+    const needsConversion = system !== null && system !== options.unitSystem;
+    return needsConversion ? formatAmount(amount, options.unitSystem) : text;
   };
+  return { text, system, format };
 }
 
 /** Returns the measurements of `text` in order. Durations and bare counts are not measurements. */

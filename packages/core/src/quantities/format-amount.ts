@@ -9,6 +9,7 @@ import { convertAmount, getUnitSystem } from './units.ts';
 type QuantityFormatter = (quantity: number, unit: string | null) => string;
 
 const US_DECIMAL_UNITS = new Set<string | null>(['oz', 'lb', 'fl oz']);
+const MAX_FRACTIONAL_OUNCES = 3;
 const ROUNDED_FIGURES = 2;
 const EXACT_FIGURES = 9;
 
@@ -18,9 +19,10 @@ function formatRoundedQuantity(quantity: number, unit: string | null): string {
 }
 
 function formatExactQuantity(quantity: number, unit: string | null): string {
-  if (getUnitSystem(unit) !== 'metric' && isKitchenFraction(quantity)) {
-    return formatFraction(quantity);
-  }
+  // Packages print ounces as decimals (13.5 oz); recipes write small weights as fractions (1½ oz).
+  const isDecimal =
+    getUnitSystem(unit) === 'metric' || (unit?.endsWith('oz') && quantity > MAX_FRACTIONAL_OUNCES);
+  if (!isDecimal && isKitchenFraction(quantity)) return formatFraction(quantity);
   const decimal = formatDecimal(quantity, EXACT_FIGURES);
   // Four or more decimal places come from a division, not from the recipe's author.
   return /\.\d{4}/.test(decimal) ? formatRoundedQuantity(quantity, unit) : decimal;

@@ -1,6 +1,6 @@
 import { formatFraction } from './format-number.ts';
 
-export type LengthUnit = 'inch' | 'cm' | 'mm';
+type LengthUnit = 'inch' | 'cm' | 'mm';
 
 const MILLIMETERS_PER_UNIT: Record<LengthUnit, number> = { inch: 25.4, cm: 10, mm: 1 };
 

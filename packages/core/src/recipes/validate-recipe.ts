@@ -9,7 +9,8 @@ import { checkStepTexts, checkTitle } from './validation/text-rules.ts';
 import {
   checkBoilingTime,
   checkDicingTime,
-  checkHeatingTimes,
+  checkKettleTime,
+  checkPreheatingTime,
   checkRiceTime,
 } from './validation/timing-rules.ts';
 
@@ -20,7 +21,8 @@ const STRATEGY_RULES: StrategyRule[] = [
   checkIngredientUsage,
   checkContamination,
   checkDoneness,
-  checkHeatingTimes,
+  checkKettleTime,
+  checkPreheatingTime,
   checkBoilingTime,
   checkRiceTime,
   checkDicingTime,

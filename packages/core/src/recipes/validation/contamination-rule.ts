@@ -1,9 +1,10 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { EQUIPMENT, type EquipmentName } from '../equipment.ts';
-import type { Step } from '../recipe.ts';
+import type { Step, StepIngredient } from '../recipe.ts';
 import { getRawProtein } from './raw-protein.ts';
 import { describeStep, usesIngredient } from './strategy-rule.ts';
 
+const SEASONING_AISLES = new Set(['Spices', 'Oils and Condiments', 'Baking']);
 const COOKING_VERB =
   /\b(?:cook|fry|sear|saut[eé]|simmer|boil|roast|bake|broil|grill|steam|poach|brown|char|sizzl|wilt|soften|scrambl|blister|toast|until)/i;
 
@@ -27,27 +28,31 @@ function handlesRawProtein(step: Step, steps: Step[], ingredients: Ingredient[])
   });
 }
 
-/** An ingredient that no later step names is assumed to be cooked with the raw protein. */
-function isCookedLater(ingredient: Ingredient, remainingSteps: Step[]): boolean {
-  const [step, ...laterSteps] = remainingSteps;
-  const isPartial = step?.ingredients.some(
-    ({ key, fraction }) => key === ingredient.key && fraction < 1,
-  );
-  const laterUses = laterSteps.filter((later) => usesIngredient(later, ingredient));
-  const followsProtein = isPartial || ingredient.quantity === null || laterUses.length === 0;
-  return (followsProtein ? laterSteps : laterUses).some(isCookingStep);
+/**
+ * Later steps name each food that is cut on a board, but they refer to a mixture as a whole ("the
+ * sauce"). A mixed-in ingredient goes into the next cooking step unless a later step names it.
+ */
+function isCookedLater(
+  { key, fraction }: StepIngredient,
+  laterSteps: Step[],
+  isMixedIn: boolean,
+): boolean {
+  const laterUses = laterSteps.filter((step) => usesIngredient(step, { key }));
+  const followsMixture = isMixedIn && (fraction < 1 || laterUses.length === 0);
+  return (followsMixture ? laterSteps : laterUses).some(isCookingStep);
 }
 
 function isSafeReuse(step: Step, steps: Step[], ingredients: Ingredient[]): boolean {
   if (isCookingStep(step)) return true;
-  const remainingSteps = steps.slice(step.order - 1);
-  return (
-    remainingSteps.some(isCookingStep) &&
-    ingredients.every(
-      (ingredient) =>
-        !usesIngredient(step, ingredient) || isCookedLater(ingredient, remainingSteps),
-    )
-  );
+  const laterSteps = steps.slice(step.order);
+  if (!laterSteps.some(isCookingStep)) return false;
+  const usesBoard = step.equipment.some((name) => EQUIPMENT[name].kind === 'board');
+  return step.ingredients.every((reference) => {
+    const isSeasoning = ingredients.some(
+      ({ key, aisle }) => key === reference.key && SEASONING_AISLES.has(aisle),
+    );
+    return isCookedLater(reference, laterSteps, isSeasoning || !usesBoard);
+  });
 }
 
 /** After a board or bowl has held raw meat, seafood or egg, all food on it must still be cooked. */

@@ -4,9 +4,12 @@ import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { isFoodName } from '../../ingredients/is-food-name.ts';
 import type { Step } from '../recipe.ts';
 
+/** Forms in which any food of the lookup may be bought. */
+const PRODUCT_FORM = /^(?:frozen|canned|jarred|cooked) /;
+
 export function checkIngredientList(ingredients: Ingredient[]): string[] {
   return ingredients.flatMap(({ name, key }) => {
-    if (!isFoodName(name))
+    if (!isFoodName(name.replace(PRODUCT_FORM, '')))
       return [`ingredient "${name}" is not a name or alias in the food lookup`];
     if (key !== getFoodKey(name))
       return [`ingredient "${name}" repeats the food "${getFoodKey(name)}"`];

@@ -1,17 +1,16 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
-import type { EquipmentName } from '../equipment.ts';
 import type { Step } from '../recipe.ts';
 import { buildTimeline } from '../timeline.ts';
 import { describeStep, usesIngredient } from './strategy-rule.ts';
 
-const APPLIANCE_HEATING_SECONDS: [EquipmentName, number][] = [
-  ['oven', 600],
-  ['broiler', 240],
-  ['kettle', 240],
-];
+const OVEN_HEATING_SECONDS = 600;
+const BROILER_HEATING_SECONDS = 240;
+const KETTLE_BOILING_SECONDS = 240;
 const POT_BOILING_SECONDS = 480;
 const RICE_COOKING_SECONDS = 900;
 const ONION_DICING_SECONDS = 120;
+
+const QUICK_RICE = /\b(?:cooked|precooked|microwav|instant|frozen|cauliflower|leftover|ready)/i;
 
 function checkDuration(step: Step, minSeconds: number, activity: string): string[] {
   const seconds = step.activeSeconds + (step.timerSeconds ?? 0);
@@ -19,13 +18,20 @@ function checkDuration(step: Step, minSeconds: number, activity: string): string
   return [`${describeStep(step)}: ${activity} takes at least ${minSeconds} s, not ${seconds} s`];
 }
 
-export function checkHeatingTimes(steps: Step[]): string[] {
-  return APPLIANCE_HEATING_SECONDS.flatMap(([appliance, minSeconds]) => {
-    const step = steps.find(({ equipment }) => equipment.includes(appliance));
-    const isPreheated =
-      appliance === 'broiler' && steps.some(({ equipment }) => equipment.includes('oven'));
-    return step && !isPreheated ? checkDuration(step, minSeconds, `heating the ${appliance}`) : [];
-  });
+/** The oven and the broiler share a chamber, so only the first use of either starts cold. */
+export function checkPreheatingTime(steps: Step[]): string[] {
+  const step = steps.find(
+    ({ equipment }) => equipment.includes('oven') || equipment.includes('broiler'),
+  );
+  if (!step) return [];
+  return step.equipment.includes('oven')
+    ? checkDuration(step, OVEN_HEATING_SECONDS, 'heating the oven')
+    : checkDuration(step, BROILER_HEATING_SECONDS, 'heating the broiler');
+}
+
+export function checkKettleTime(steps: Step[]): string[] {
+  const step = steps.find(({ equipment }) => equipment.includes('kettle'));
+  return step ? checkDuration(step, KETTLE_BOILING_SECONDS, 'boiling the kettle') : [];
 }
 
 /** Applies to a full pot of cold water, not to a measured amount or to water from the kettle. */
@@ -36,14 +42,14 @@ export function checkBoilingTime(steps: Step[]): string[] {
   return checkDuration(step, POT_BOILING_SECONDS, 'boiling a large pot of water');
 }
 
+/** A spoonful of raw rice is a seasoning, toasted and ground rather than simmered. */
+function isRawRice({ name, note, unit }: Ingredient): boolean {
+  const isSpoonful = unit === 'tbsp' || unit === 'tsp';
+  return /\brice$/i.test(name) && !isSpoonful && !QUICK_RICE.test(`${name} ${note ?? ''}`);
+}
+
 export function checkRiceTime(steps: Step[], ingredients: Ingredient[]): string[] {
-  const rice = ingredients.find(
-    ({ name, note }) =>
-      /\brice$/i.test(name) &&
-      !/\b(?:cooked|precooked|microwav|instant|frozen|cauliflower|leftover|ready)/i.test(
-        `${name} ${note ?? ''}`,
-      ),
-  );
+  const rice = ingredients.find(isRawRice);
   const { entries, totalSeconds } = buildTimeline(steps);
   const entry = rice && entries.find(({ step }) => usesIngredient(step, rice));
   if (!entry || totalSeconds - entry.startSeconds >= RICE_COOKING_SECONDS) return [];

@@ -1,0 +1,90 @@
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { formatStepText } from './format-step-text.ts';
+
+describe('scaling', () => {
+  it('scales an amount but not a duration or a temperature', () => {
+    const text = 'Stir in 150 ml stock; bake 12 minutes at 200 C';
+
+    expect(formatStepText(text, { scaleFactor: 2, unitSystem: 'metric' })).toBe(
+      'Stir in 300 ml stock; bake 12 minutes at 200 C',
+    );
+  });
+
+  it.each([
+    ['Pour in 3 1/2 cups water.', 'Pour in 7 cups water.'],
+    ['Add 2 to 3 tablespoons oil.', 'Add 4–6 tbsp oil.'],
+    ['Add 1/2 cup (120 ml) cream.', 'Add 1 cup (240 ml) cream.'],
+    ['Grate 1 clove garlic.', 'Grate 2 cloves garlic.'],
+    ['Add 1/2 tsp each salt and pepper.', 'Add 1 tsp each salt and pepper.'],
+    ['Spoon over 2 tbsp pan juices.', 'Spoon over 4 tbsp pan juices.'],
+    [
+      'Sear in 1 tbsp oil until brown on each side.',
+      'Sear in 2 tbsp oil until brown on each side.',
+    ],
+  ])('doubles "%s"', (text, expected) => {
+    expect(formatStepText(text, { scaleFactor: 2, unitSystem: 'us' })).toBe(expected);
+  });
+
+  it.each([
+    'Drain a 14.5 oz can of tomatoes.',
+    'Open one (15 oz) can.',
+    'Use a 2-quart saucepan.',
+    'Grease a 12-cup muffin tin.',
+    'Oil a 9x13-inch dish.',
+    'Add the broth 1 cup at a time.',
+    'Spoon 2 tbsp salsa onto each tortilla.',
+    'Cut into 8 slices and put 2 in the pan.',
+    'Roast at 425°F for 10-12 minutes.',
+  ])('does not scale "%s"', (text) => {
+    expect(formatStepText(text, { scaleFactor: 2, unitSystem: 'us' })).toBe(text);
+  });
+});
+
+describe('conversion', () => {
+  it.each([
+    ['Add 1/2 cup water and 2 tbsp oil.', 'Add 120 ml water and 2 tbsp oil.'],
+    ['Heat the oven to 425°F.', 'Heat the oven to 220°C.'],
+    ['Bake at 350 degrees for an hour.', 'Bake at 180°C for an hour.'],
+    ['Bake at 350°F (175°C).', 'Bake at 350°F (175°C).'],
+    ['Turn the dough 90 degrees.', 'Turn the dough 90 degrees.'],
+    ['Cut into 1-inch cubes.', 'Cut into 2.5 cm cubes.'],
+    ['Cut into 1 1/2-inch lengths.', 'Cut into 4 cm lengths.'],
+    ['Slice 1/4 inch thick.', 'Slice 6 mm thick.'],
+    ['Oil a 9x13-inch dish.', 'Oil a 23x33 cm dish.'],
+    ['Drain a 14-ounce can.', 'Drain a 400 g can.'],
+  ])('formats "%s" in metric', (text, expected) => {
+    expect(formatStepText(text, { scaleFactor: 1, unitSystem: 'metric' })).toBe(expected);
+  });
+
+  it.each([
+    ['Bake at 200 C.', 'Bake at 400°F.'],
+    ['Heat to 200C/180C fan/400F.', 'Heat to 200C/180C fan/400F.'],
+    ['Cut into 2cm cubes.', 'Cut into ¾ inch cubes.'],
+    ['Add 680g beef.', 'Add 1.5 lb beef.'],
+  ])('formats "%s" in US units', (text, expected) => {
+    expect(formatStepText(text, { scaleFactor: 1, unitSystem: 'us' })).toBe(expected);
+  });
+
+  it.each([
+    ['165°F', 'metric', '74°C'],
+    ['160°F', 'metric', '72°C'],
+    ['130-135°F', 'metric', '55–58°C'],
+    ['63°C', 'us', '146°F'],
+  ] as const)('rounds the doneness temperature %s up', (text, unitSystem, expected) => {
+    expect(formatStepText(text, { scaleFactor: 1, unitSystem })).toBe(expected);
+  });
+});
+
+it('returns any text without numbers unchanged', () => {
+  const textWithoutNumbers = fc
+    .string({ unit: 'binary' })
+    .map((text) => text.replace(/\p{N}/gu, ''));
+  fc.assert(
+    fc.property(textWithoutNumbers, (text) => {
+      expect(formatStepText(text, { scaleFactor: 3, unitSystem: 'metric' })).toBe(text);
+    }),
+    { seed: 20270109 },
+  );
+});

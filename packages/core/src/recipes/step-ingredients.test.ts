@@ -1,0 +1,25 @@
+import { expect, it } from 'vitest';
+
+import { formatIngredientLine } from '../ingredients/format-ingredient.ts';
+import { getStepIngredients } from './step-ingredients.ts';
+import { compileWithSteps } from './test/recipe-file.ts';
+
+function getStepLines(ingredients: string[], uses: string[]) {
+  const recipe = compileWithSteps(ingredients, [{ uses }]);
+  return getStepIngredients(recipe, recipe.strategies.quickest.steps[0]!).map(formatIngredientLine);
+}
+
+it("returns the step's ingredients in the step's order", () => {
+  expect(getStepLines(['1 leek', '2 limes', '20 oz gnocchi'], ['gnocchi', 'leek'])).toEqual([
+    '20 oz gnocchi',
+    '1 leek',
+  ]);
+});
+
+it('expresses a portion in a practical unit', () => {
+  expect(getStepLines(['1/3 cup olive oil'], ['1 tbsp olive oil'])).toEqual(['1 tbsp olive oil']);
+});
+
+it('inflects the name of a portion', () => {
+  expect(getStepLines(['3 limes'], ['1 lime'])).toEqual(['1 lime']);
+});
