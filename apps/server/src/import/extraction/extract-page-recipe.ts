@@ -1,0 +1,73 @@
+import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
+import { parsePage } from '../html/parse-page.ts';
+import { findJsonLdNodes } from './json-ld.ts';
+import { findMicrodataRecipeNode } from './microdata.ts';
+import { isRecipeNode, readSchemaRecipe } from './schema-recipe.ts';
+import { extractStructureRecipe } from './structure/extract-structure-recipe.ts';
+
+const MAX_RECIPE_NODE_COUNT = 5;
+/** Markup with less than this is often a teaser or a garbled list, so the page is read too. */
+const MIN_TRUSTED_INGREDIENT_COUNT = 4;
+const MIN_TRUSTED_STEPS_LENGTH = 150;
+/** How many times longer a later source's list must be to replace a short one. */
+const REPLACEMENT_RATIO = 3;
+
+function hasBothLists(recipe: ExtractedRecipe): boolean {
+  return recipe.ingredientLines.length > 0 && recipe.stepTexts.length > 0;
+}
+
+function hasFewIngredients(recipe: ExtractedRecipe): boolean {
+  return recipe.ingredientLines.length < MIN_TRUSTED_INGREDIENT_COUNT;
+}
+
+function getStepsLength(recipe: ExtractedRecipe): number {
+  return recipe.stepTexts.join('').length;
+}
+
+function hasShortSteps(recipe: ExtractedRecipe): boolean {
+  return getStepsLength(recipe) < MIN_TRUSTED_STEPS_LENGTH;
+}
+
+function isComplete(recipe: ExtractedRecipe): boolean {
+  return recipe.title !== '' && !hasFewIngredients(recipe) && !hasShortSteps(recipe);
+}
+
+/** Takes each field from `preferred` unless it is empty or cut short there. */
+function mergeRecipes(preferred: ExtractedRecipe, fallback: ExtractedRecipe): ExtractedRecipe {
+  const replacesIngredients =
+    hasFewIngredients(preferred) &&
+    fallback.ingredientLines.length >= REPLACEMENT_RATIO * preferred.ingredientLines.length;
+  const replacesSteps =
+    hasShortSteps(preferred) &&
+    getStepsLength(fallback) >= REPLACEMENT_RATIO * getStepsLength(preferred);
+  return {
+    title: preferred.title || fallback.title,
+    servings: preferred.servings ?? fallback.servings,
+    totalMinutes: preferred.totalMinutes ?? fallback.totalMinutes,
+    ingredientLines: (replacesIngredients ? fallback : preferred).ingredientLines,
+    stepTexts: (replacesSteps ? fallback : preferred).stepTexts,
+    imageUrl: preferred.imageUrl ?? fallback.imageUrl,
+  };
+}
+
+/**
+ * Tries JSON-LD, then microdata, then the page's structure and text; each fills the fields that
+ * the previous ones left empty. Returns null unless both ingredients and steps are found.
+ */
+export async function extractPageRecipe(html: string): Promise<ExtractedRecipe | null> {
+  const nodes = findJsonLdNodes(html);
+  const jsonLdRecipes = nodes
+    .filter(isRecipeNode)
+    .slice(0, MAX_RECIPE_NODE_COUNT)
+    .map((node) => readSchemaRecipe(node, nodes));
+  const completeRecipe = jsonLdRecipes.find(isComplete);
+  if (completeRecipe) return completeRecipe;
+
+  const page = await parsePage(html);
+  const recipe = [
+    ...jsonLdRecipes.slice(0, 1),
+    readSchemaRecipe(findMicrodataRecipeNode(page) ?? {}, []),
+    extractStructureRecipe(page),
+  ].reduce(mergeRecipes);
+  return hasBothLists(recipe) ? recipe : null;
+}

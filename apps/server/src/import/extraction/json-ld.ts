@@ -1,0 +1,41 @@
+import { parseJson } from './parse-json.ts';
+import { isSchemaNode, type SchemaNode } from './schema-values.ts';
+
+const SCRIPT_TYPE = /application\/ld(?:\+|&#x2b;|&#0?43;|&plus;)json[^<>]{0,500}>/gi;
+const MAX_SCRIPT_LENGTH = 1_000_000;
+const MAX_SCRIPT_COUNT = 100;
+
+/** Finds the JSON-LD scripts by string search, which is far cheaper than parsing the page. */
+function findScriptTexts(html: string): string[] {
+  const scriptTexts: string[] = [];
+  const endTag = /<\/script/gi;
+  for (const match of html.matchAll(SCRIPT_TYPE)) {
+    if (match.index < endTag.lastIndex) continue;
+    const startIndex = match.index + match[0].length;
+    endTag.lastIndex = startIndex;
+    const endIndex = endTag.exec(html)?.index;
+    if (endIndex === undefined || scriptTexts.length === MAX_SCRIPT_COUNT) break;
+    scriptTexts.push(html.slice(startIndex, endIndex));
+  }
+  return scriptTexts;
+}
+
+/** Repairs what hand-written templates get wrong: wrappers, raw line breaks, trailing commas. */
+function repairJson(text: string): string {
+  const objectsText = text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1);
+  return `[${objectsText.replace(/\s+/g, ' ').replace(/, ?([\]}])/g, '$1')}]`;
+}
+
+/** Returns every object in the page's JSON-LD, at any depth, outermost first. */
+export function findJsonLdNodes(html: string): SchemaNode[] {
+  const values = findScriptTexts(html)
+    .filter((text) => text.length <= MAX_SCRIPT_LENGTH && /recipe/i.test(text))
+    .map((text) => parseJson(text) ?? parseJson(repairJson(text)));
+  // The loop also visits the values that it appends.
+  for (const value of values) {
+    for (const child of Object.values(value instanceof Object ? value : {})) {
+      if (child instanceof Object) values.push(child);
+    }
+  }
+  return values.filter(isSchemaNode);
+}

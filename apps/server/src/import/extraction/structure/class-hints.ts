@@ -1,0 +1,41 @@
+import type { PageElement } from '../../html/page.ts';
+
+/** What the tag, class or id of an element says about its content. */
+export type ClassHint = 'ingredients' | 'steps' | 'other' | 'control' | 'comments';
+
+const CONTROL_TAG_NAMES = new Set(['nav', 'button', 'figcaption', 'title']);
+const PAGE_TAG_NAMES = new Set(['html', 'body', 'main', 'article']);
+const COMMENTS_NAME = /(?:^| )(?:comments?|comment-?list|comments-area|reviews)(?: |$)/;
+const INGREDIENTS_NAME = /ingredient/;
+const STEPS_NAME = /instruction|(?<!flex-)direction|method|preparation|(?<![a-z])steps?(?![a-z])/;
+const OTHER_NAME = /nutrition|equipment|(?<![a-z])(?:notes|tips?)(?![a-z])/;
+
+function getOwnHint(
+  { tagName, attributes }: PageElement,
+  parentHint: ClassHint | undefined,
+): ClassHint | null {
+  if (CONTROL_TAG_NAMES.has(tagName)) return 'control';
+  // Blogs list a post's categories, such as "ingredient-tofu", in the class of these elements.
+  if (PAGE_TAG_NAMES.has(tagName) || !(attributes.class || attributes.id)) return null;
+  const names = `${attributes.class ?? ''} ${attributes.id ?? ''}`
+    .replace(/([a-z])([A-Z])/g, '$1-$2')
+    .toLowerCase();
+  if (COMMENTS_NAME.test(names)) return 'comments';
+  const namesIngredients = INGREDIENTS_NAME.test(names);
+  // Within the steps, "instruction-ingredients" is the list of one step's ingredients.
+  const namesSteps = parentHint !== 'steps' && STEPS_NAME.test(names);
+  if (namesIngredients !== namesSteps) return namesIngredients ? 'ingredients' : 'steps';
+  return OTHER_NAME.test(names) ? 'other' : null;
+}
+
+/** Maps each element to its own hint, or else to that of its nearest ancestor with one. */
+export function collectClassHints(elements: PageElement[]): Map<PageElement, ClassHint> {
+  const hints = new Map<PageElement, ClassHint>();
+  for (const element of elements) {
+    const parentHint = element.parent ? hints.get(element.parent) : undefined;
+    const isFinal = parentHint === 'comments' || parentHint === 'control';
+    const hint = isFinal ? parentHint : (getOwnHint(element, parentHint) ?? parentHint);
+    if (hint) hints.set(element, hint);
+  }
+  return hints;
+}

@@ -1,0 +1,83 @@
+import { cleanLine } from '@weeknight/core/import/text/clean-line.ts';
+import {
+  findClosest,
+  findMetaContent,
+  getElementText,
+  type Page,
+  type PageElement,
+} from '../../html/page.ts';
+import type { PageLine } from './page-lines.ts';
+
+/** How many lines above the ingredients a recipe card's title may be. */
+const MAX_CARD_DISTANCE = 60;
+const CARD_TITLE_CLASS = /recipe[\w-]{0,20}(?:name|title)|title[\w-]{0,3}recipe/i;
+
+function getWords(text: string): string[] {
+  return (
+    text
+      .slice(0, 300)
+      .toLowerCase()
+      .match(/\p{L}{3,}/gu) ?? []
+  );
+}
+
+/** Returns the fraction of the words of `text` that `reference` also has. */
+function getWordOverlap(text: string, reference: string): number {
+  const referenceWords = new Set(getWords(reference));
+  const words = getWords(text).filter((word) => word !== 'recipe');
+  return words.filter((word) => referenceWords.has(word)).length / (words.length || 1);
+}
+
+function getDocumentTitle(page: Page): string {
+  const element = page.elements.find(({ tagName }) => tagName === 'title');
+  return cleanLine(
+    findMetaContent(page, 'og:title') ?? (element ? getElementText(page, element) : ''),
+  );
+}
+
+function hasTag(line: PageLine, tagPattern: RegExp): boolean {
+  return findClosest(line.element, ({ tagName }) => tagPattern.test(tagName)) !== null;
+}
+
+function hasCardTitleClass({ element }: PageLine): boolean {
+  return [element, element.parent].some((candidate) =>
+    CARD_TITLE_CLASS.test(candidate?.attributes.class ?? ''),
+  );
+}
+
+/** True for a heading with a title class in an element that is named as a recipe or card. */
+function isInRecipeCard({ element }: PageLine): boolean {
+  const hasClass = (pattern: RegExp) => (candidate: PageElement) =>
+    pattern.test(candidate.attributes.class ?? '');
+  return (
+    hasClass(/title|name|^fn$/i)(element) && findClosest(element, hasClass(/recipe|card/i)) !== null
+  );
+}
+
+/**
+ * Prefers the title of the recipe card, which names the dish, to the headline, which is often
+ * written for search engines. `precedingLines` are the lines above the ingredients.
+ */
+export function findPageTitle(page: Page, precedingLines: PageLine[]): string {
+  const documentTitle = getDocumentTitle(page);
+  const candidates = precedingLines.filter(
+    (line) => !line.sectionName && !line.listItem && line.hint !== 'other',
+  );
+  const cardLines = candidates.slice(-MAX_CARD_DISTANCE).filter((line) => !line.isLink);
+  const matchesDocument = (line: PageLine, minOverlap: number): boolean =>
+    getWordOverlap(line.text, documentTitle) >= minOverlap;
+  const headlines = candidates.filter((line) => hasTag(line, /^h1$/));
+  const cardHeadings = cardLines.filter(
+    (line) => hasTag(line, /^h[1-3]$/) && matchesDocument(line, 0.75) && line.text.includes(' '),
+  );
+  const titleLine =
+    cardLines.findLast((line) => hasCardTitleClass(line) && matchesDocument(line, 0.3)) ??
+    cardHeadings.findLast(isInRecipeCard) ??
+    headlines.findLast((line) => matchesDocument(line, 0.3)) ??
+    cardHeadings.at(-1);
+  const [titleWithoutSiteName = ''] = documentTitle.split(/ [|–—•·-] /, 1);
+  return (
+    titleLine?.text ??
+    (titleWithoutSiteName || (candidates.findLast((line) => line.isHeading)?.text ?? ''))
+  );
+}

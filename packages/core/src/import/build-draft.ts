@@ -1,0 +1,57 @@
+import { formatIngredientLine } from '../ingredients/format-ingredient.ts';
+import type { Recipe } from '../recipes/recipe.ts';
+import type { ExtractedRecipe } from './extracted-recipe.ts';
+import { DRAFT_LIMITS, type DraftStep, type RecipeDraft } from './recipe-draft.ts';
+import { extractTimers } from './steps/extract-timers.ts';
+import { splitStepText } from './steps/split-step-text.ts';
+
+export const DEFAULT_DRAFT_SERVINGS = 4;
+
+/** A recipe that splitting would take over the limit keeps its author's paragraphs. */
+function buildDraftSteps(paragraphs: string[]): DraftStep[] {
+  const splitTexts = paragraphs.flatMap(splitStepText);
+  return (splitTexts.length > DRAFT_LIMITS.stepCount ? paragraphs : splitTexts).map((text) => ({
+    text: text.slice(0, DRAFT_LIMITS.stepLength),
+    timerSeconds: extractTimers(text)[0] ?? null,
+  }));
+}
+
+/** Drops what a site adds for search engines: "Pea Soup Recipe | Example Kitchen". */
+function cleanTitle(title: string): string {
+  const [dishName = ''] = title.split(' | ', 1);
+  return dishName.replace(/(?<= \S{1,40}) recipe$/i, '').slice(0, DRAFT_LIMITS.titleLength);
+}
+
+function keepWithinLimit(value: number | null, limit: number): number | null {
+  return value !== null && value <= limit ? value : null;
+}
+
+export function buildDraft(
+  recipe: ExtractedRecipe,
+  source: Pick<RecipeDraft, 'sourceUrl' | 'imagePath'>,
+): RecipeDraft {
+  return {
+    title: cleanTitle(recipe.title),
+    servings: keepWithinLimit(recipe.servings, DRAFT_LIMITS.servings) ?? DEFAULT_DRAFT_SERVINGS,
+    totalMinutes: keepWithinLimit(recipe.totalMinutes, DRAFT_LIMITS.totalMinutes),
+    ingredients: recipe.ingredientLines
+      .slice(0, DRAFT_LIMITS.ingredientCount)
+      .map((line) => line.slice(0, DRAFT_LIMITS.ingredientLength)),
+    steps: buildDraftSteps(recipe.stepTexts.slice(0, DRAFT_LIMITS.stepCount)),
+    ...source,
+  };
+}
+
+/** Turns a saved import back into a draft for editing. */
+export function convertRecipeToDraft(recipe: Recipe): RecipeDraft {
+  const { steps, totalMinutes } = recipe.strategies.quickest;
+  return {
+    title: recipe.title,
+    servings: recipe.servings,
+    totalMinutes,
+    ingredients: recipe.ingredients.map(formatIngredientLine),
+    steps: steps.map(({ text, timerSeconds }) => ({ text, timerSeconds })),
+    sourceUrl: recipe.sourceUrl,
+    imagePath: recipe.image?.largePath ?? null,
+  };
+}

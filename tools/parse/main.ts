@@ -1,0 +1,19 @@
+// Usage: npm run parse -- <pages|ingredients|timers>, with one JSON object per line on stdin.
+import { createInterface } from 'node:readline';
+
+type ParseRow = (row: never) => object | Promise<object>;
+
+const TASK_NAMES = ['pages', 'ingredients', 'timers'];
+
+const taskName = process.argv[2] ?? '';
+if (!TASK_NAMES.includes(taskName)) {
+  console.error(`Usage: npm run parse -- <${TASK_NAMES.join('|')}>`);
+  process.exit(2);
+}
+const { parseRow }: { parseRow: ParseRow } = await import(`./${taskName}.ts`);
+
+for await (const line of createInterface({ input: process.stdin })) {
+  if (line.trim() === '') continue;
+  const row = JSON.parse(line);
+  console.log(JSON.stringify({ id: row.id, ...(await parseRow(row as never)) }));
+}

@@ -1,0 +1,5 @@
+import { extractTimers } from '@weeknight/core/import/steps/extract-timers.ts';
+
+export function parseRow({ text }: { text: string }): object {
+  return { timers: extractTimers(text) };
+}
