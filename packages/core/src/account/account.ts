@@ -1,0 +1,62 @@
+import type { DietaryRestrictions } from '../diets/diets.ts';
+import type { UnitSystem } from '../quantities/amount.ts';
+
+export interface Profile extends DietaryRestrictions {
+  /** Empty until the user enters one. */
+  displayName: string;
+  units: UnitSystem;
+  defaultServings: number;
+  /** Local time as `HH:mm`. */
+  dinnerTime: string;
+  isOnboarded: boolean;
+}
+
+export const DEFAULT_PROFILE: Profile = {
+  displayName: '',
+  diets: [],
+  allergens: [],
+  units: 'us',
+  defaultServings: 4,
+  dinnerTime: '18:30',
+  isOnboarded: false,
+};
+
+export interface User extends Profile {
+  id: string;
+  email: string;
+  createdAt: string;
+}
+
+export interface HouseholdMember extends DietaryRestrictions {
+  id: string;
+  displayName: string;
+  joinedAt: string;
+}
+
+export interface Household {
+  id: string;
+  name: string;
+  ownerId: string;
+  inviteCode: string;
+  /** Ordered by `joinedAt`. */
+  members: HouseholdMember[];
+  entitlementActive: boolean;
+  entitlementSourceUserId: string | null;
+}
+
+export interface Account {
+  user: User;
+  /** Whether the user's own subscription is active. */
+  entitlementActive: boolean;
+  household: Household | null;
+}
+
+export interface Session {
+  token: string;
+  account: Account;
+}
+
+/** The access rule for every paid feature. */
+export function hasPaidAccess(account: Account): boolean {
+  return account.entitlementActive || (account.household?.entitlementActive ?? false);
+}

@@ -1,0 +1,19 @@
+import type { CatalogRecipe, StrategySummary } from '../recipes/recipe.ts';
+
+function summarizeStrategy({ totalMinutes, equipment }: StrategySummary): StrategySummary {
+  return { totalMinutes, equipment };
+}
+
+/** Returns `recipe` as a user without paid access may read it. */
+export function restrictRecipe(recipe: CatalogRecipe): CatalogRecipe {
+  if (recipe.source !== 'signature' || recipe.requiresEntitlement) return recipe;
+  const { ingredients, technique, strategies, ...summary } = recipe;
+  return {
+    ...summary,
+    requiresEntitlement: true,
+    strategies: {
+      quickest: summarizeStrategy(strategies.quickest),
+      dishSaver: summarizeStrategy(strategies.dishSaver),
+    },
+  };
+}

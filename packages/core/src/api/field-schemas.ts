@@ -1,0 +1,48 @@
+import { isValid } from 'date-fns/isValid';
+import { number, object, string, type StringSchema } from 'yup';
+import { MAX_SERVINGS, MIN_SERVINGS } from '../recipes/recipe.ts';
+import { parseCalendarDate } from '../time/calendar-date.ts';
+import { LIMITS } from './limits.ts';
+
+const MAX_QUANTITY = 1e12;
+
+/** NUL and unpaired surrogates, which PostgreSQL cannot store. */
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+
+/** Builds the schema of a trimmed string that PostgreSQL can store. */
+export function buildTextSchema(maxLength: number): StringSchema {
+  return string()
+    .transform((value: unknown) =>
+      typeof value === 'string' ? value.replace(UNSTORABLE_CHARACTERS, '').trim() : value,
+    )
+    .max(maxLength, `Use at most ${maxLength} characters.`);
+}
+
+export const nameSchema = buildTextSchema(LIMITS.nameLength).required('Enter a name.');
+
+export const uuidSchema = string().uuid().required();
+
+/** Row ids and keys may embed a food name. */
+export const keySchema = buildTextSchema(2 * LIMITS.itemNameLength).required();
+
+export const calendarDateSchema = string()
+  .required()
+  .matches(/^\d{4}-\d{2}-\d{2}$/)
+  .test(
+    'exists',
+    '${path} is not an existing date',
+    (date) => typeof date === 'string' && isValid(parseCalendarDate(date)),
+  );
+
+export const servingsSchema = number().integer().min(MIN_SERVINGS).max(MAX_SERVINGS);
+
+export const quantitySchema = number().min(-MAX_QUANTITY).max(MAX_QUANTITY);
+
+export const unitSchema = buildTextSchema(LIMITS.nameLength).nullable().defined();
+
+export const optionalAmountSchema = object({
+  quantity: quantitySchema.required(),
+  unit: unitSchema,
+})
+  .nullable()
+  .default(null);

@@ -1,0 +1,58 @@
+import { getFoodKey } from '../foods/get-food-key.ts';
+import type { Ingredient, ParsedIngredient } from '../ingredients/ingredient.ts';
+import type { Recipe } from '../recipes/recipe.ts';
+import type { GroceryEntryFields, GrocerySource } from './grocery-entry.ts';
+
+function buildEntry(
+  id: string,
+  { name, aisle, unit, packageSize }: ParsedIngredient,
+  source: GrocerySource,
+): GroceryEntryFields {
+  return { id, name, foodKey: getFoodKey(name), aisle, unit, packageSize, source };
+}
+
+/** A shopper buys the upper bound of a range. */
+function scalePurchaseQuantity(
+  { quantity, quantityMax }: ParsedIngredient,
+  scaleFactor: number,
+): number | null {
+  return quantity === null ? null : (quantityMax ?? quantity) * scaleFactor;
+}
+
+/** The id is derived from the plan entry and the ingredient, so adding it twice adds nothing. */
+export function createPlanGroceryEntry(
+  planEntryId: string,
+  recipe: Recipe,
+  ingredient: Ingredient,
+): GroceryEntryFields {
+  const quantityPerServing = scalePurchaseQuantity(ingredient, 1 / recipe.servings);
+  return buildEntry(`${planEntryId}/${ingredient.key}`, ingredient, {
+    type: 'plan',
+    planEntryId,
+    ingredientKey: ingredient.key,
+    quantityPerServing,
+  });
+}
+
+export function createRecipeGroceryEntry(
+  id: string,
+  recipe: Recipe,
+  ingredient: Ingredient,
+  servings: number,
+): GroceryEntryFields {
+  return buildEntry(id, ingredient, {
+    type: 'recipe',
+    recipeId: recipe.id,
+    quantity: scalePurchaseQuantity(ingredient, servings / recipe.servings),
+  });
+}
+
+export function createManualGroceryEntry(
+  id: string,
+  ingredient: ParsedIngredient,
+): GroceryEntryFields {
+  return buildEntry(id, ingredient, {
+    type: 'manual',
+    quantity: scalePurchaseQuantity(ingredient, 1),
+  });
+}

@@ -1,0 +1,23 @@
+import { LIMITS } from '../api/limits.ts';
+
+/** The toast for each reason that a mutation can be rejected. */
+export const REJECTION_MESSAGES = {
+  invalid_mutation: 'That change couldn’t be saved, so it was undone.',
+  mutation_too_large: 'That’s too much to save at once, so nothing was changed.',
+  scope_full: 'There’s no room to save more. Delete some recipes or list items first.',
+  collection_full: `A collection holds up to ${LIMITS.recipesPerCollection} recipes.`,
+  date_conflict: 'That night was just planned on another phone, so that dinner stays.',
+  date_locked: 'A night was locked in the meantime, so its dinner stays.',
+  entitlement_required: 'Saving a new recipe needs a subscription.',
+} as const;
+export type RejectionCode = keyof typeof REJECTION_MESSAGES;
+
+export class MutationRejectedError extends Error {
+  readonly code: RejectionCode;
+
+  constructor(code: RejectionCode) {
+    super(`Mutation rejected with code ${code}`);
+    this.name = 'MutationRejectedError';
+    this.code = code;
+  }
+}

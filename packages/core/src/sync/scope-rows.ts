@@ -1,0 +1,82 @@
+import type { Collection } from '../collections/collection.ts';
+import type { AisleCorrection, GroceryEntry, ListSettings } from '../grocery/grocery-entry.ts';
+import type { PlanEntry } from '../plan/plan-entry.ts';
+import type { Recipe } from '../recipes/recipe.ts';
+import type { SyncedRow } from './synced-row.ts';
+
+export interface ImportedRecipe extends SyncedRow {
+  recipe: Recipe;
+}
+
+export interface RowTypes {
+  groceryEntries: GroceryEntry;
+  aisleCorrections: AisleCorrection;
+  listSettings: ListSettings;
+  planEntries: PlanEntry;
+  collections: Collection;
+  importedRecipes: ImportedRecipe;
+}
+export type TableName = keyof RowTypes;
+
+/** The rows of one scope by table and id, tombstones included. */
+export type ScopeRows = { readonly [Name in TableName]: ReadonlyMap<string, RowTypes[Name]> };
+
+/** New versions of rows, by table. */
+export type RowChanges = { [Name in TableName]?: RowTypes[Name][] };
+
+export const EMPTY_SCOPE_ROWS: ScopeRows = {
+  groceryEntries: new Map(),
+  aisleCorrections: new Map(),
+  listSettings: new Map(),
+  planEntries: new Map(),
+  collections: new Map(),
+  importedRecipes: new Map(),
+};
+
+export const TABLE_NAMES = Object.keys(EMPTY_SCOPE_ROWS) as TableName[];
+
+/**
+ * Accumulates changes on top of `baseRows` without modifying them. A table is copied on its first
+ * change, so unchanged tables and rows keep their identity.
+ */
+export class ScopeRowsBuilder {
+  private readonly tables: Record<TableName, ReadonlyMap<string, SyncedRow>>;
+  private readonly copiedTables: Partial<Record<TableName, Map<string, SyncedRow>>> = {};
+
+  constructor(baseRows: ScopeRows) {
+    this.tables = { ...baseRows };
+  }
+
+  get rows(): ScopeRows {
+    return this.tables as ScopeRows;
+  }
+
+  applyChanges(changes: RowChanges): void {
+    for (const tableName of TABLE_NAMES) {
+      const changedRows = changes[tableName];
+      if (!changedRows?.length) continue;
+      const table = (this.copiedTables[tableName] ??= new Map(this.tables[tableName]));
+      for (const row of changedRows) table.set(row.id, row);
+      this.tables[tableName] = table;
+    }
+  }
+}
+
+export function applyRowChanges(rows: ScopeRows, changes: RowChanges): ScopeRows {
+  const builder = new ScopeRowsBuilder(rows);
+  builder.applyChanges(changes);
+  return builder.rows;
+}
+
+/** Lists the rows of `table` that are not deleted. */
+export function listActiveRows<Row extends SyncedRow>(table: ReadonlyMap<string, Row>): Row[] {
+  return Array.from(table.values()).filter((row) => !row.deleted);
+}
+
+/** Lists every row by table, tombstones included. Empty tables are omitted. */
+export function listAllRows(rows: ScopeRows): RowChanges {
+  const tableNames = TABLE_NAMES.filter((name) => rows[name].size > 0);
+  return Object.fromEntries(
+    tableNames.map((name) => [name, Array.from<SyncedRow>(rows[name].values())]),
+  );
+}
