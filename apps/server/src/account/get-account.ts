@@ -1,0 +1,61 @@
+import type { Account, Household } from '@weeknight/core/account/account.ts';
+import type { ServerContext } from '../dependencies.ts';
+
+type AccountContext = Pick<ServerContext, 'database' | 'clock'>;
+
+/** An entitlement is compared with the clock on every read, so it expires without a notification. */
+function isEntitlementActive({ clock }: AccountContext, expiresAt: Date | null): boolean {
+  return expiresAt !== null && expiresAt.getTime() > clock.getTime();
+}
+
+async function findHousehold(context: AccountContext, userId: string): Promise<Household | null> {
+  const memberRows = await context.database
+    .selectFrom('householdMembers as membership')
+    .innerJoin('households', 'households.id', 'membership.householdId')
+    .innerJoin('householdMembers as members', 'members.householdId', 'households.id')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .selectAll('households')
+    .select(['members.userId', 'members.joinedAt', 'users.profile', 'users.entitlementExpiresAt'])
+    .where('membership.userId', '=', userId)
+    .orderBy('members.joinedAt')
+    .execute();
+  if (!memberRows[0]) return null;
+
+  const { id, name, ownerId, inviteCode } = memberRows[0];
+  const subscriber = memberRows.find((row) =>
+    isEntitlementActive(context, row.entitlementExpiresAt),
+  );
+  return {
+    id,
+    name,
+    ownerId,
+    inviteCode,
+    members: memberRows.map((row) => ({
+      id: row.userId,
+      displayName: row.profile.displayName,
+      diets: row.profile.diets,
+      allergens: row.profile.allergens,
+      joinedAt: row.joinedAt.toISOString(),
+    })),
+    entitlementActive: subscriber !== undefined,
+    entitlementSourceUserId: subscriber?.userId ?? null,
+  };
+}
+
+export async function getAccount(context: AccountContext, userId: string): Promise<Account> {
+  const user = await context.database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return {
+    user: {
+      ...user.profile,
+      id: user.id,
+      email: user.email,
+      createdAt: user.createdAt.toISOString(),
+    },
+    entitlementActive: isEntitlementActive(context, user.entitlementExpiresAt),
+    household: await findHousehold(context, userId),
+  };
+}

@@ -1,0 +1,47 @@
+import { DEFAULT_PROFILE, type Profile } from '@weeknight/core/account/account.ts';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import type { Database } from '../database/database.ts';
+import type { ServerContext } from '../dependencies.ts';
+
+/** Returns the id of the user with `email`, creating the user and their scope if there is none. */
+export function findOrCreateUser(
+  { database, clock }: Pick<ServerContext, 'database' | 'clock'>,
+  email: string,
+): Promise<string> {
+  return database.transaction().execute(async (transaction) => {
+    // Serializes concurrent first sign-ins with one address.
+    await sql`select pg_advisory_xact_lock(hashtext(${email}))`.execute(transaction);
+    const user = await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', email)
+      .executeTakeFirst();
+    if (user) return user.id;
+
+    const id = randomUUID();
+    await transaction.insertInto('scopes').values({ id }).execute();
+    await transaction
+      .insertInto('users')
+      .values({
+        id,
+        email,
+        profile: JSON.stringify(DEFAULT_PROFILE),
+        createdAt: new Date(clock.getTime()),
+      })
+      .execute();
+    return id;
+  });
+}
+
+export async function updateProfile(
+  database: Database,
+  userId: string,
+  changes: Partial<Profile>,
+): Promise<void> {
+  await database
+    .updateTable('users')
+    .set({ profile: sql`profile || ${JSON.stringify(changes)}::jsonb` })
+    .where('id', '=', userId)
+    .execute();
+}

@@ -1,0 +1,78 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyRateLimit from '@fastify/rate-limit';
+import { LIMITS } from '@weeknight/core/api/limits.ts';
+import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
+import fastify, { type FastifyInstance } from 'fastify';
+import { registerAccountRoutes } from './account/account-routes.ts';
+import { requireSession } from './auth/sessions.ts';
+import { registerSignInRoutes } from './auth/sign-in-routes.ts';
+import { registerCatalogRoutes, registerImageRoutes } from './catalog/catalog-routes.ts';
+import type { ServerContext, ServerDependencies } from './dependencies.ts';
+import { registerHouseholdRoutes } from './households/household-routes.ts';
+import { registerErrorHandler } from './http/error-handler.ts';
+import { buildLoggerOptions } from './http/logger-options.ts';
+import { registerStatusRoutes } from './http/status-routes.ts';
+import { SocketRegistry } from './realtime/socket-registry.ts';
+import { registerSocketRoute } from './realtime/socket-route.ts';
+import { startRealtime } from './realtime/start-realtime.ts';
+import { registerSyncRoutes } from './sync/sync-routes.ts';
+
+const COMPRESSION_THRESHOLD_BYTES = 4096;
+const RATE_LIMIT = { max: LIMITS.requestsPerMinute, timeWindow: MINUTE_MS };
+
+/** Routes that need no session, rate-limited by IP address. */
+async function registerPublicRoutes(
+  server: FastifyInstance,
+  context: ServerContext,
+  sockets: SocketRegistry,
+): Promise<void> {
+  await server.register(fastifyRateLimit, RATE_LIMIT);
+  await registerSocketRoute(server, context, sockets);
+  registerSignInRoutes(server, context);
+}
+
+/** Routes that check the session on every request, rate-limited by user. */
+async function registerSessionRoutes(
+  server: FastifyInstance,
+  context: ServerContext,
+): Promise<void> {
+  requireSession(server, context);
+  await server.register(fastifyRateLimit, {
+    ...RATE_LIMIT,
+    keyGenerator: (request) => request.userId,
+  });
+  // Keeps users' data out of the device's HTTP cache, which outlives a sign-out.
+  server.addHook(
+    'onRequest',
+    async (_request, reply) => void reply.header('cache-control', 'no-store'),
+  );
+  registerAccountRoutes(server, context);
+  registerCatalogRoutes(server, context);
+  registerHouseholdRoutes(server, context);
+  registerSyncRoutes(server, context);
+}
+
+export async function buildServer(
+  dependencies: ServerDependencies,
+): Promise<{ server: FastifyInstance; context: ServerContext }> {
+  const server = fastify({
+    logger: buildLoggerOptions(dependencies),
+    bodyLimit: LIMITS.requestBodyBytes,
+    requestTimeout: 2 * MINUTE_MS,
+    trustProxy: dependencies.trustedProxies,
+  });
+  const sockets = new SocketRegistry();
+  const context = { ...dependencies, events: await startRealtime(server, dependencies, sockets) };
+
+  registerErrorHandler(server);
+  await server.register(fastifyCompress, {
+    encodings: ['gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    globalDecompression: false,
+  });
+  await registerImageRoutes(server);
+  registerStatusRoutes(server, context);
+  await server.register((routes) => registerPublicRoutes(routes, context, sockets));
+  await server.register((routes) => registerSessionRoutes(routes, context));
+  return { server, context };
+}

@@ -1,0 +1,35 @@
+import { SECOND_MS } from '@weeknight/core/time/durations.ts';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables.ts';
+
+/** A connection pool or a transaction. */
+export type Database = Kysely<Tables>;
+
+const POOL_SIZE = 10;
+export const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Releases the locks of an instance that stalls or loses its network in mid-transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30 * SECOND_MS;
+
+/**
+ * A dropped connection fails its query and the pool replaces it. The `error` event needs a listener
+ * only because Node would otherwise terminate the process.
+ */
+function ignoreConnectionError(): void {}
+
+export function createDatabase(databaseUrl: string): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,85 @@
+import type { Profile } from '@weeknight/core/account/account.ts';
+import type { Rejection } from '@weeknight/core/sync/protocol.ts';
+import type { TableName } from '@weeknight/core/sync/scope-rows.ts';
+import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+
+/** A scope has the id of its user or household. */
+interface ScopesTable {
+  id: string;
+  epoch: Generated<string>;
+  version: Generated<number>;
+}
+
+interface ScopeRowsTable {
+  scopeId: string;
+  id: string;
+  tableName: TableName;
+  /** The scope's version when the row last changed. */
+  version: number;
+  data: JSONColumnType<SyncedRow>;
+  /** The date of a plan entry that is not deleted. */
+  planDate: GeneratedAlways<string | null>;
+}
+
+interface ScopeDevicesTable {
+  scopeId: string;
+  userId: string;
+  deviceId: string;
+  lastSequenceNumber: number;
+  /** The rejections of the latest batch, repeated if the device sends that batch again. */
+  rejections: JSONColumnType<Rejection[]>;
+}
+
+interface UsersTable {
+  id: string;
+  email: string;
+  profile: JSONColumnType<Profile>;
+  entitlementExpiresAt: Date | null;
+  createdAt: Date;
+}
+
+interface HouseholdsTable {
+  id: string;
+  name: string;
+  ownerId: string;
+  inviteCode: string;
+}
+
+interface HouseholdMembersTable {
+  userId: string;
+  householdId: string;
+  joinedAt: Generated<Date>;
+}
+
+interface SessionsTable {
+  tokenHash: string;
+  userId: string;
+  expiresAt: Date;
+}
+
+interface SignInCodesTable {
+  email: string;
+  codeHash: string;
+  linkTokenHash: string;
+  attemptCount: number;
+  expiresAt: Date;
+}
+
+interface AttemptCountersTable {
+  keyHash: string;
+  attemptCount: number;
+  expiresAt: Date;
+}
+
+export interface Tables {
+  scopes: ScopesTable;
+  scopeRows: ScopeRowsTable;
+  scopeDevices: ScopeDevicesTable;
+  users: UsersTable;
+  households: HouseholdsTable;
+  householdMembers: HouseholdMembersTable;
+  sessions: SessionsTable;
+  signInCodes: SignInCodesTable;
+  attemptCounters: AttemptCountersTable;
+}

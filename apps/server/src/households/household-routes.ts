@@ -1,0 +1,132 @@
+import type { Account } from '@weeknight/core/account/account.ts';
+import { inviteCodeSchema } from '@weeknight/core/account/invite-code.ts';
+import { nameSchema, uuidSchema } from '@weeknight/core/api/field-schemas.ts';
+import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
+import type { FastifyInstance } from 'fastify';
+import { boolean, object } from 'yup';
+import { getAccount } from '../account/get-account.ts';
+import { publishAccount } from '../account/publish-account.ts';
+import { recordAttempt, type AttemptLimit } from '../auth/attempt-limit.ts';
+import type { Database } from '../database/database.ts';
+import type { ServerContext } from '../dependencies.ts';
+import { parseInput } from '../http/parse-input.ts';
+import { buildHouseholdError } from './household-errors.ts';
+import {
+  generateInviteCode,
+  lockUserHousehold,
+  updateHousehold,
+  type LockedHousehold,
+} from './household-repository.ts';
+import { createHousehold, joinHousehold, removeMember } from './membership.ts';
+
+const JOINS_PER_USER: AttemptLimit = {
+  name: 'join-by-user',
+  maxAttemptCount: 10,
+  windowMs: 15 * MINUTE_MS,
+  message: 'Too many codes were tried. Try again in 15 minutes.',
+};
+const JOINS_PER_IP_ADDRESS: AttemptLimit = {
+  ...JOINS_PER_USER,
+  name: 'join-by-ip-address',
+  maxAttemptCount: 200,
+};
+
+const renameRequestSchema = object({ name: nameSchema });
+const createRequestSchema = object({ name: nameSchema, includesListAndPlan: boolean().required() });
+const joinRequestSchema = object({
+  inviteCode: inviteCodeSchema,
+  includesListAndPlan: boolean().required(),
+});
+const memberSchema = object({ memberId: uuidSchema });
+
+type HouseholdChange = (transaction: Database, household: LockedHousehold) => Promise<void>;
+
+/** Runs `change` on the user's locked household, then notifies everyone who was a member. */
+async function runAsMember(
+  context: ServerContext,
+  userId: string,
+  change: HouseholdChange,
+): Promise<Account> {
+  const householdId = await context.database.transaction().execute(async (transaction) => {
+    const household = await lockUserHousehold(transaction, userId);
+    if (!household) throw buildHouseholdError('not_in_household');
+    await change(transaction, household);
+    return household.id;
+  });
+  context.events.publishAccountChange(householdId);
+  return getAccount(context, userId);
+}
+
+function runAsOwner(
+  context: ServerContext,
+  userId: string,
+  change: HouseholdChange,
+): Promise<Account> {
+  return runAsMember(context, userId, (transaction, household) => {
+    if (household.ownerId !== userId) throw buildHouseholdError('owner_required');
+    return change(transaction, household);
+  });
+}
+
+/** Every route responds with the caller's account after the change. */
+export function registerHouseholdRoutes(server: FastifyInstance, context: ServerContext): void {
+  server.post('/v1/household', async ({ userId, body }) => {
+    const { name, includesListAndPlan } = parseInput(createRequestSchema, body);
+    await context.database
+      .transaction()
+      .execute((transaction) =>
+        createHousehold(transaction, name, { userId, includesListAndPlan }),
+      );
+    return publishAccount(context, userId);
+  });
+
+  server.post('/v1/household/join', async ({ userId, body, ip }) => {
+    const { inviteCode, includesListAndPlan } = parseInput(joinRequestSchema, body);
+    await recordAttempt(context, JOINS_PER_USER, userId);
+    await recordAttempt(context, JOINS_PER_IP_ADDRESS, ip);
+    await context.database
+      .transaction()
+      .execute((transaction) =>
+        joinHousehold(transaction, inviteCode, { userId, includesListAndPlan }),
+      );
+    return publishAccount(context, userId);
+  });
+
+  server.post('/v1/household/leave', ({ userId }) =>
+    runAsMember(context, userId, (transaction, household) =>
+      removeMember(transaction, household, userId),
+    ),
+  );
+
+  server.patch('/v1/household', ({ userId, body }) => {
+    const { name } = parseInput(renameRequestSchema, body);
+    return runAsOwner(context, userId, (transaction, { id }) =>
+      updateHousehold(transaction, id, { name }),
+    );
+  });
+
+  server.post('/v1/household/invite-code', ({ userId }) =>
+    runAsOwner(context, userId, async (transaction, { id }) =>
+      updateHousehold(transaction, id, { inviteCode: await generateInviteCode(transaction) }),
+    ),
+  );
+
+  server.put('/v1/household/owner', ({ userId, body }) => {
+    const { memberId } = parseInput(memberSchema, body);
+    return runAsOwner(context, userId, (transaction, { id, memberIds }) => {
+      if (!memberIds.includes(memberId)) throw buildHouseholdError('member_unknown');
+      return updateHousehold(transaction, id, { ownerId: memberId });
+    });
+  });
+
+  server.delete('/v1/household/members/:memberId', ({ userId, params }) => {
+    const { memberId } = parseInput(memberSchema, params);
+    return runAsOwner(context, userId, async (transaction, household) => {
+      await removeMember(transaction, household, memberId);
+      // The removed member knows the current code and could otherwise join again.
+      await updateHousehold(transaction, household.id, {
+        inviteCode: await generateInviteCode(transaction),
+      });
+    });
+  });
+}

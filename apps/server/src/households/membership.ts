@@ -1,0 +1,100 @@
+import { LIMITS } from '@weeknight/core/api/limits.ts';
+import { listAllRows } from '@weeknight/core/sync/scope-rows.ts';
+import { randomUUID } from 'node:crypto';
+import type { Database } from '../database/database.ts';
+import {
+  lockScope,
+  purgeScopeRows,
+  readScopeRows,
+  writeScopeRows,
+} from '../sync/scope-repository.ts';
+import { buildHouseholdError } from './household-errors.ts';
+import {
+  findHouseholdId,
+  findHouseholdIdByInviteCode,
+  generateInviteCode,
+  lockHousehold,
+  type LockedHousehold,
+} from './household-repository.ts';
+import { mergeRowsOnDissolution, selectRowsOnJoin, selectRowsOnLeave } from './transfer-rows.ts';
+
+interface NewMember {
+  userId: string;
+  includesListAndPlan: boolean;
+}
+
+/** The caller holds the household's lock. */
+async function addMember(
+  transaction: Database,
+  householdId: string,
+  { userId, includesListAndPlan }: NewMember,
+): Promise<void> {
+  await transaction.insertInto('householdMembers').values({ userId, householdId }).execute();
+  const movedRows = selectRowsOnJoin(
+    await readScopeRows(transaction, userId),
+    await readScopeRows(transaction, householdId),
+    includesListAndPlan,
+  );
+  await writeScopeRows(transaction, householdId, movedRows);
+  await purgeScopeRows(transaction, userId, movedRows);
+}
+
+async function lockUserWithoutHousehold(transaction: Database, userId: string): Promise<void> {
+  await lockScope(transaction, userId);
+  if (await findHouseholdId(transaction, userId)) throw buildHouseholdError('already_in_household');
+}
+
+export async function createHousehold(
+  transaction: Database,
+  name: string,
+  owner: NewMember,
+): Promise<void> {
+  await lockUserWithoutHousehold(transaction, owner.userId);
+  const id = randomUUID();
+  await transaction.insertInto('scopes').values({ id }).execute();
+  await transaction
+    .insertInto('households')
+    .values({ id, name, ownerId: owner.userId, inviteCode: await generateInviteCode(transaction) })
+    .execute();
+  await addMember(transaction, id, owner);
+}
+
+export async function joinHousehold(
+  transaction: Database,
+  inviteCode: string,
+  member: NewMember,
+): Promise<void> {
+  const householdId = await findHouseholdIdByInviteCode(transaction, inviteCode);
+  const household = householdId ? await lockHousehold(transaction, householdId) : null;
+  // The code may have been regenerated while this transaction waited for the lock.
+  if (household?.inviteCode !== inviteCode) throw buildHouseholdError('invite_code_unknown');
+  if (household.memberIds.includes(member.userId)) throw buildHouseholdError('already_a_member');
+  await lockUserWithoutHousehold(transaction, member.userId);
+  if (household.memberIds.length >= LIMITS.householdMembers)
+    throw buildHouseholdError('household_full');
+  await addMember(transaction, household.id, member);
+}
+
+/** Removes a member, who keeps copies of their imports. The last member's removal ends the household. */
+export async function removeMember(
+  transaction: Database,
+  household: LockedHousehold,
+  userId: string,
+): Promise<void> {
+  if (!household.memberIds.includes(userId)) throw buildHouseholdError('member_unknown');
+  const hasOtherMembers = household.memberIds.length > 1;
+  if (hasOtherMembers && household.ownerId === userId)
+    throw buildHouseholdError('owner_cannot_leave');
+
+  await lockScope(transaction, userId);
+  const householdRows = await readScopeRows(transaction, household.id);
+  if (hasOtherMembers) {
+    await writeScopeRows(transaction, userId, selectRowsOnLeave(householdRows, userId));
+    await transaction.deleteFrom('householdMembers').where('userId', '=', userId).execute();
+    return;
+  }
+  const personalRows = await readScopeRows(transaction, userId);
+  await purgeScopeRows(transaction, userId, listAllRows(personalRows));
+  await writeScopeRows(transaction, userId, mergeRowsOnDissolution(householdRows, personalRows));
+  await transaction.deleteFrom('scopes').where('id', '=', household.id).execute();
+}

@@ -1,0 +1,66 @@
+import {
+  applyRowChanges,
+  listActiveRows,
+  listAllRows,
+  type RowChanges,
+  type ScopeRows,
+} from '@weeknight/core/sync/scope-rows.ts';
+import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
+
+function listMissingRows<Row extends SyncedRow>(
+  source: ReadonlyMap<string, Row>,
+  target: ReadonlyMap<string, Row>,
+): Row[] {
+  return listActiveRows(source).filter((row) => !target.has(row.id));
+}
+
+/** Selects the list and plan of `source` that fit into `target`, whose entry wins a shared date. */
+function selectListAndPlan(source: ScopeRows, target: ScopeRows): RowChanges {
+  const plannedDates = new Set(listActiveRows(target.planEntries).map((entry) => entry.date));
+  const planEntries = listActiveRows(source.planEntries).filter(
+    (entry) => !plannedDates.has(entry.date),
+  );
+  const planEntryIds = new Set(planEntries.map((entry) => entry.id));
+  return {
+    planEntries,
+    groceryEntries: listMissingRows(source.groceryEntries, target.groceryEntries).filter(
+      (entry) => entry.source.type !== 'plan' || planEntryIds.has(entry.source.planEntryId),
+    ),
+    aisleCorrections: listMissingRows(source.aisleCorrections, target.aisleCorrections),
+    listSettings: listMissingRows(source.listSettings, target.listSettings),
+  };
+}
+
+/** Selects the personal rows that move to the household when their user joins it. */
+export function selectRowsOnJoin(
+  personalRows: ScopeRows,
+  householdRows: ScopeRows,
+  includesListAndPlan: boolean,
+): RowChanges {
+  return {
+    ...(includesListAndPlan ? selectListAndPlan(personalRows, householdRows) : {}),
+    importedRecipes: listActiveRows(personalRows.importedRecipes),
+  };
+}
+
+/** Selects the household's rows that are copied to the personal scope of a member who leaves. */
+export function selectRowsOnLeave(householdRows: ScopeRows, userId: string): RowChanges {
+  return {
+    importedRecipes: listActiveRows(householdRows.importedRecipes).filter(
+      (row) => row.recipe.ownerId === userId,
+    ),
+  };
+}
+
+/** Builds the whole personal scope of a household's last member, who keeps all of its data. */
+export function mergeRowsOnDissolution(
+  householdRows: ScopeRows,
+  personalRows: ScopeRows,
+): RowChanges {
+  return listAllRows(
+    applyRowChanges(householdRows, {
+      ...selectRowsOnJoin(personalRows, householdRows, true),
+      collections: listActiveRows(personalRows.collections),
+    }),
+  );
+}

@@ -1,0 +1,66 @@
+import { HEARTBEAT_INTERVAL_MS } from '@weeknight/core/sync/protocol.ts';
+import type { FastifyInstance } from 'fastify';
+import type { ServerDependencies } from '../dependencies.ts';
+import type { EventPublisher } from './event-publisher.ts';
+import { InstanceChannel, type InstanceEvent } from './instance-channel.ts';
+import { revalidateConnections } from './revalidate-connections.ts';
+import { sendMessage, type Connection, type SocketRegistry } from './socket-registry.ts';
+
+/** Terminates a connection that did not answer the previous ping. */
+function pingConnection(connection: Connection): void {
+  if (connection.isAwaitingPong) return connection.socket.terminate();
+  connection.isAwaitingPong = true;
+  connection.socket.ping();
+}
+
+/** Starts the heartbeat and the exchange of events between instances. Both stop with `server`. */
+export async function startRealtime(
+  server: FastifyInstance,
+  dependencies: ServerDependencies,
+  registry: SocketRegistry,
+): Promise<EventPublisher> {
+  function startRevalidation(connections: Connection[]): void {
+    revalidateConnections(dependencies, connections).catch((error: unknown) =>
+      server.log.warn({ err: error }, 'revalidating sockets failed'),
+    );
+  }
+
+  function deliverEvent(event: InstanceEvent): void {
+    const connections = registry.listScopeConnections(event.scopeId);
+    for (const connection of connections) sendMessage(connection, event);
+    if (event.type === 'accountChanged') startRevalidation(connections);
+  }
+
+  const channel = new InstanceChannel({
+    database: dependencies.database,
+    databaseUrl: dependencies.databaseUrl,
+    logger: server.log,
+    onEvent: deliverEvent,
+    onListening: () => startRevalidation(registry.listAllConnections()),
+  });
+  await channel.listen();
+
+  const heartbeatTimer = setInterval(() => {
+    registry.listAllConnections().forEach(pingConnection);
+    startRevalidation(registry.listAllConnections());
+  }, HEARTBEAT_INTERVAL_MS);
+
+  server.addHook('onClose', async () => {
+    clearInterval(heartbeatTimer);
+    await channel.close();
+  });
+
+  return {
+    publishScopeUpdate(scopeId, memberIds, update): void {
+      for (const connection of registry.listScopeConnections(scopeId)) {
+        if (memberIds.includes(connection.subscriber.userId))
+          sendMessage(connection, { type: 'scopeUpdated', scopeId, update });
+      }
+      channel.publishEvent({ type: 'cursor', scopeId, cursor: update.cursor });
+    },
+    publishAccountChange(scopeId): void {
+      deliverEvent({ type: 'accountChanged', scopeId });
+      channel.publishEvent({ type: 'accountChanged', scopeId });
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import type { ScopeCursor } from '@weeknight/core/sync/protocol.ts';
+import {
+  applyRowChanges,
+  EMPTY_SCOPE_ROWS,
+  TABLE_NAMES,
+  type RowChanges,
+  type ScopeRows,
+  type TableName,
+} from '@weeknight/core/sync/scope-rows.ts';
+import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
+import { sql } from 'kysely';
+import type { Database } from '../database/database.ts';
+
+export interface StoredRow {
+  tableName: TableName;
+  data: SyncedRow;
+}
+
+export function groupStoredRows(storedRows: StoredRow[]): RowChanges {
+  const changes: Partial<Record<TableName, SyncedRow[]>> = {};
+  for (const { tableName, data } of storedRows) (changes[tableName] ??= []).push(data);
+  return changes as RowChanges;
+}
+
+/**
+ * Locks the scope until `transaction` ends and returns its next version, or undefined if it does
+ * not exist. Every change to a scope's rows or members takes this lock, so versions commit in order.
+ */
+export function lockScope(
+  transaction: Database,
+  scopeId: string,
+): Promise<ScopeCursor | undefined> {
+  return transaction
+    .updateTable('scopes')
+    .set((builder) => ({ version: builder('version', '+', 1) }))
+    .where('id', '=', scopeId)
+    .returning(['epoch', 'version'])
+    .executeTakeFirst();
+}
+
+export async function readScopeRows(database: Database, scopeId: string): Promise<ScopeRows> {
+  const storedRows = await database
+    .selectFrom('scopeRows')
+    .select(['tableName', 'data'])
+    .where('scopeId', '=', scopeId)
+    .execute();
+  return applyRowChanges(EMPTY_SCOPE_ROWS, groupStoredRows(storedRows));
+}
+
+export async function countActiveRows(database: Database, scopeId: string): Promise<number> {
+  const { rowCount } = await database
+    .selectFrom('scopeRows')
+    .select(sql<number>`count(*)::integer`.as('rowCount'))
+    .where('scopeId', '=', scopeId)
+    .where(sql<boolean>`data ->> 'deleted' = 'false'`)
+    .executeTakeFirstOrThrow();
+  return rowCount;
+}
+
+/** Upserts `changes`, stamped with the scope's version. The caller holds the scope's lock. */
+export async function writeScopeRows(
+  transaction: Database,
+  scopeId: string,
+  changes: RowChanges,
+): Promise<void> {
+  const records = TABLE_NAMES.flatMap((name) =>
+    (changes[name] ?? []).map((data) => ({ name, data })),
+  );
+  await sql`
+    insert into scope_rows (scope_id, id, table_name, version, data)
+    select scopes.id, records.data ->> 'id', records.name, scopes.version, records.data
+    from scopes, jsonb_to_recordset(${JSON.stringify(records)}::jsonb) as records (name text, data jsonb)
+    where scopes.id = ${scopeId}
+    on conflict (scope_id, id, table_name) do update set version = excluded.version, data = excluded.data
+  `.execute(transaction);
+}
+
+/**
+ * Removes `rows` without leaving tombstones and starts a new epoch, which makes every device pull a
+ * snapshot. The caller holds the scope's lock.
+ */
+export async function purgeScopeRows(
+  transaction: Database,
+  scopeId: string,
+  rows: RowChanges,
+): Promise<void> {
+  for (const tableName of TABLE_NAMES) {
+    const ids = rows[tableName]?.map((row) => row.id) ?? [];
+    if (ids.length === 0) continue;
+    await transaction
+      .deleteFrom('scopeRows')
+      .where('scopeId', '=', scopeId)
+      .where('tableName', '=', tableName)
+      .where('id', '=', sql<string>`any(${ids})`)
+      .execute();
+  }
+  await transaction
+    .updateTable('scopes')
+    .set({ epoch: sql`gen_random_uuid()` })
+    .where('id', '=', scopeId)
+    .execute();
+}
