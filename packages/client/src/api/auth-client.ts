@@ -1,0 +1,18 @@
+import type { Session } from '@weeknight/core/account/account.ts';
+import type { ApiClient } from './api-client.ts';
+
+export interface AuthClient {
+  /** Sends an email with a code and a link. */
+  requestSignInCode(email: string): Promise<void>;
+  redeemSignInCode(email: string, code: string): Promise<Session>;
+  redeemSignInLink(token: string): Promise<Session>;
+}
+
+export function createHttpAuthClient(api: ApiClient): AuthClient {
+  return {
+    requestSignInCode: (email) => api.requestJson('POST', '/v1/auth/email', { body: { email } }),
+    redeemSignInCode: (email, code) =>
+      api.requestJson('POST', '/v1/auth/code', { body: { email, code } }),
+    redeemSignInLink: (token) => api.requestJson('POST', '/v1/auth/link', { body: { token } }),
+  };
+}

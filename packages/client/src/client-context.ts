@@ -1,0 +1,12 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from './api/api-client.ts';
+import type { ClientOptions } from './client-options.ts';
+import type { ClientState } from './client-state.ts';
+
+/** What the parts of `AppClient` share. */
+export interface ClientContext extends ClientOptions {
+  api: ApiClient;
+  store: StoreApi<ClientState>;
+  /** Tells the user of something that happened in the background. The app shows a toast. */
+  emitNotice(message: string): void;
+}

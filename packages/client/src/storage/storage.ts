@@ -1,0 +1,14 @@
+/** Synchronous, persistent storage. Signing out clears all of it. */
+export interface KeyValueStorage {
+  getString(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  clearAll(): void;
+}
+
+/** Encrypted storage for the session. */
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}

@@ -1,0 +1,99 @@
+import { LIMITS } from '@weeknight/core/api/limits.ts';
+import type {
+  QueuedMutation,
+  ScopeCursor,
+  ScopeUpdate,
+  SyncRequest,
+  SyncResponse,
+} from '@weeknight/core/sync/protocol.ts';
+import { LARGE_TRANSFER_TIMEOUT_MS } from '../api/api-client.ts';
+import { RetryingTask } from '../api/retrying-task.ts';
+import type { ClientContext } from '../client-context.ts';
+import { ScopeReplica } from './scope-replica.ts';
+import type { ServerClock } from './server-clock.ts';
+
+interface ScopeSynchronizerOptions {
+  scopeId: string;
+  userId: string;
+  serverClock: ServerClock;
+  onChange(): void;
+}
+
+/** Returns the longest prefix of `mutations` that fits the batch limits. */
+function selectBatch(mutations: QueuedMutation[]): QueuedMutation[] {
+  const batch: QueuedMutation[] = [];
+  let characterCount = 0;
+  for (const queued of mutations.slice(0, LIMITS.mutationsPerBatch)) {
+    characterCount += JSON.stringify(queued.mutation).length;
+    if (characterCount > LIMITS.batchCharacters) break;
+    batch.push(queued);
+  }
+  return batch;
+}
+
+/** Keeps one scope's replica in sync with the server, with one request in flight at a time. */
+export class ScopeSynchronizer {
+  readonly scopeId: string;
+  readonly replica: ScopeReplica;
+  /** Sends the whole queue and pulls the scope's changes. */
+  readonly task = new RetryingTask((signal) => this.drainQueue(signal));
+  private readonly context: ClientContext;
+  private readonly options: ScopeSynchronizerOptions;
+  private usesLongTimeout = false;
+
+  constructor(context: ClientContext, options: ScopeSynchronizerOptions) {
+    this.context = context;
+    this.options = options;
+    this.scopeId = options.scopeId;
+    this.replica = new ScopeReplica(context, options.scopeId, options.userId);
+  }
+
+  /** Applies a broadcast of one version if it is the next one, and pulls if any was missed. */
+  receiveUpdate(update: ScopeUpdate): void {
+    const { cursor } = this.replica.confirmedState;
+    const isNextVersion =
+      cursor?.epoch === update.cursor.epoch && cursor.version + 1 === update.cursor.version;
+    if (!isNextVersion) return this.receiveCursor(update.cursor);
+    this.replica.applyUpdate(update);
+    this.options.onChange();
+  }
+
+  receiveCursor(serverCursor: ScopeCursor): void {
+    const { cursor } = this.replica.confirmedState;
+    if (cursor?.epoch !== serverCursor.epoch || cursor.version < serverCursor.version)
+      this.task.schedule();
+  }
+
+  private async drainQueue(signal: AbortSignal): Promise<void> {
+    do {
+      const requestTime = this.context.clock.getTime();
+      const response = await this.sendBatch();
+      if (signal.aborted) return;
+      this.options.serverClock.recordServerTime(response.serverTime, requestTime);
+      this.replica.applyUpdate(response);
+      this.options.onChange();
+    } while (this.replica.queue.mutations.length > 0);
+  }
+
+  /**
+   * Retries alternate between the default timeout, which abandons a dead connection early, and the
+   * long one, which lets a snapshot or a large batch finish on a slow connection.
+   */
+  private async sendBatch(): Promise<SyncResponse> {
+    const { queue, confirmedState } = this.replica;
+    const body: SyncRequest = {
+      deviceId: queue.deviceId,
+      cursor: confirmedState.cursor,
+      mutations: selectBatch(queue.mutations),
+    };
+    const timeoutMs = this.usesLongTimeout ? LARGE_TRANSFER_TIMEOUT_MS : undefined;
+    this.usesLongTimeout = !this.usesLongTimeout;
+    const response = await this.context.api.requestJson<SyncResponse>(
+      'POST',
+      `/v1/scopes/${this.scopeId}/sync`,
+      { body, timeoutMs },
+    );
+    this.usesLongTimeout = false;
+    return response;
+  }
+}

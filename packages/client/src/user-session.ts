@@ -1,0 +1,94 @@
+import { hasPaidAccess, type Account, type Session } from '@weeknight/core/account/account.ts';
+import type { SocketMessage } from '@weeknight/core/sync/protocol.ts';
+import { AccountCache, getStoredAccount } from './account/account-cache.ts';
+import type { RetryingTask } from './api/retrying-task.ts';
+import { CatalogCache } from './catalog-cache.ts';
+import type { ClientContext } from './client-context.ts';
+import { SocketConnection } from './sync/socket-connection.ts';
+import { SyncClient } from './sync/sync-client.ts';
+
+/** The caches and connections that exist while a user is signed in. */
+export class UserSession {
+  readonly accountCache: AccountCache;
+  readonly syncClient: SyncClient;
+  private readonly socket: SocketConnection;
+  private readonly context: ClientContext;
+  private readonly catalogCache: CatalogCache;
+
+  /** Publishes the cached state synchronously and starts to refresh it. */
+  constructor(context: ClientContext, { token, account }: Session) {
+    this.context = context;
+    this.catalogCache = new CatalogCache(context);
+    this.syncClient = new SyncClient(context, account.user.id);
+    // If the user was removed while their session was expired, `setAccount` drops this household.
+    this.syncClient.setHousehold(getStoredAccount(context.storage).read()?.household ?? null);
+    this.accountCache = new AccountCache(context, account, (changedAccount) =>
+      this.handleAccountChange(changedAccount),
+    );
+    this.accountCache.setAccount(account);
+    this.accountCache.task.schedule();
+
+    this.socket = new SocketConnection({
+      token,
+      createSocket: () =>
+        context.createSocket(`${context.apiUrl.replace(/^http/, 'ws')}/v1/socket`),
+      onMessage: (message) => this.handleSocketMessage(message),
+      // The request reveals the cause: no network, an ended session or a changed household.
+      onDisconnect: () => this.accountCache.task.schedule(),
+    });
+    this.socket.connect();
+  }
+
+  /** Sends every queued change and pulls every scope. Rejects if a request fails. */
+  async synchronize(): Promise<void> {
+    await this.accountCache.task.run();
+    await Promise.all([
+      this.catalogCache.task.run(),
+      ...this.syncClient.listScopes().map((scope) => scope.task.run()),
+    ]);
+  }
+
+  reconnect(): void {
+    this.socket.connect();
+    this.scheduleTasks();
+  }
+
+  stop(): void {
+    this.socket.disconnect();
+    for (const task of this.listTasks()) task.stop();
+  }
+
+  private listTasks(): RetryingTask[] {
+    return [
+      this.accountCache.task,
+      this.catalogCache.task,
+      ...this.syncClient.listScopes().map((scope) => scope.task),
+    ];
+  }
+
+  private scheduleTasks(): void {
+    for (const task of this.listTasks()) task.schedule();
+  }
+
+  private handleAccountChange(account: Account): void {
+    const { store } = this.context;
+    if (JSON.stringify(account) === JSON.stringify(store.getState().account)) return;
+    this.syncClient.setHousehold(account.household);
+    this.catalogCache.setPaidAccess(hasPaidAccess(account));
+    store.setState({ account });
+  }
+
+  private handleSocketMessage(message: SocketMessage): void {
+    switch (message.type) {
+      case 'ready':
+        // Catches up on the changes that were made before the socket was subscribed.
+        return this.scheduleTasks();
+      case 'accountChanged':
+        return this.accountCache.task.schedule();
+      case 'scopeUpdated':
+        return this.syncClient.findScope(message.scopeId)?.receiveUpdate(message.update);
+      case 'cursor':
+        return this.syncClient.findScope(message.scopeId)?.receiveCursor(message.cursor);
+    }
+  }
+}
