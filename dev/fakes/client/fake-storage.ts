@@ -1,0 +1,34 @@
+import type { KeyValueStorage, SecureStorage } from '@weeknight/client/storage/storage.ts';
+
+/** In-memory storage that serves as either storage interface. */
+export class FakeStorage implements KeyValueStorage, SecureStorage {
+  readonly values = new Map<string, string>();
+
+  getString(key: string): string | undefined {
+    return this.values.get(key);
+  }
+
+  set(key: string, value: string): void {
+    this.values.set(key, value);
+  }
+
+  remove(key: string): void {
+    this.values.delete(key);
+  }
+
+  clearAll(): void {
+    this.values.clear();
+  }
+
+  async getItem(key: string): Promise<string | null> {
+    return this.getString(key) ?? null;
+  }
+
+  async setItem(key: string, value: string): Promise<void> {
+    this.set(key, value);
+  }
+
+  async deleteItem(key: string): Promise<void> {
+    this.remove(key);
+  }
+}

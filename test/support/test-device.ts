@@ -1,0 +1,109 @@
+import { AppClient } from '@weeknight/client/app-client.ts';
+import type { ClientOptions } from '@weeknight/client/client-options.ts';
+import { randomUUID } from 'node:crypto';
+import { onTestFinished } from 'vitest';
+import { FakeClock } from '../../dev/fakes/client/fake-clock.ts';
+import { FakeNetwork } from '../../dev/fakes/client/fake-network.ts';
+import { FakeStorage } from '../../dev/fakes/client/fake-storage.ts';
+import type { DevSessionRequest } from '../../dev/server/dev-routes.ts';
+import { createTestSession } from './test-server.ts';
+
+/** The real client on in-memory storage, with a switchable network. It stops when the test ends. */
+export class TestDevice {
+  readonly storage = new FakeStorage();
+  readonly secureStorage = new FakeStorage();
+  readonly clock = new FakeClock();
+  readonly network = new FakeNetwork({ fetch, createSocket: (url) => new WebSocket(url) });
+  readonly notices: string[] = [];
+  /** Takes effect on the next restart. */
+  apiUrl: string;
+  client: AppClient;
+  private readonly options: Partial<ClientOptions>;
+
+  constructor(apiUrl: string, options: Partial<ClientOptions> = {}) {
+    this.apiUrl = apiUrl;
+    this.options = options;
+    this.client = this.createClient();
+    onTestFinished(() => this.client.stop());
+  }
+
+  get state() {
+    return this.client.store.getState();
+  }
+
+  get userId() {
+    return this.state.account!.user.id;
+  }
+
+  get household() {
+    return this.state.account!.household!;
+  }
+
+  /** Replaces the client with one that has only what is in storage. */
+  async restart() {
+    this.client.stop();
+    this.client = this.createClient();
+    await this.client.start();
+  }
+
+  disconnect() {
+    this.network.setMode('offline');
+  }
+
+  /** Restores the network and waits until the device is in sync. */
+  async reconnect() {
+    this.network.setMode('online');
+    this.client.reconnect();
+    await this.client.synchronize();
+  }
+
+  private createClient() {
+    const { apiUrl, storage, secureStorage, clock, network } = this;
+    const client = new AppClient({
+      apiUrl,
+      storage,
+      secureStorage,
+      clock,
+      generateId: randomUUID,
+      fetch: network.fetch,
+      createSocket: network.createSocket,
+      ...this.options,
+    });
+    client.subscribeToNotices((message) => this.notices.push(message));
+    return client;
+  }
+}
+
+export async function createSignedInDevice(
+  server: { url: string },
+  request: DevSessionRequest = {},
+) {
+  const device = new TestDevice(server.url);
+  await device.client.startSession(await createTestSession(server, request));
+  await device.client.synchronize();
+  return device;
+}
+
+/** Signs in a new user on a new device and joins them to the household of `owner`. */
+export async function createMemberDevice(
+  server: { url: string },
+  owner: TestDevice,
+  request: DevSessionRequest = {},
+) {
+  const member = await createSignedInDevice(server, request);
+  await member.client.households.joinHousehold(owner.household.inviteCode, false);
+  await Promise.all([member.reconnect(), owner.client.synchronize()]);
+  return member;
+}
+
+export async function createOwnerDevice(server: { url: string }, request: DevSessionRequest = {}) {
+  const owner = await createSignedInDevice(server, request);
+  await owner.client.households.createHousehold('Home', false);
+  await owner.reconnect();
+  return owner;
+}
+
+export async function createHouseholdDevices(server: { url: string }) {
+  const owner = await createOwnerDevice(server);
+  return { owner, member: await createMemberDevice(server, owner) };
+}
