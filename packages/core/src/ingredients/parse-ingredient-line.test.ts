@@ -160,3 +160,7 @@ describe('aisle', () => {
     expect(parseIngredientLine(line).aisle).toBe(expected);
   });
 });
+
+it('puts a can of lentils in Cans and Jars', () => {
+  expect(parseIngredientLine('2 (15 oz) cans lentils').aisle).toBe('Cans and Jars');
+});

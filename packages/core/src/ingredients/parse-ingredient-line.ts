@@ -1,5 +1,6 @@
 import { findFood } from '../foods/find-food.ts';
 import { findUnit } from '../quantities/unit-names.ts';
+import type { Aisle } from './aisles.ts';
 import type { ParsedIngredient } from './ingredient.ts';
 import { cleanLine, moveAmountToFront } from './normalize-line.ts';
 import { parseSecondaryAmount } from './read-amount.ts';
@@ -37,10 +38,13 @@ function applyNotes(initialState: LineState, descriptionNotes: string[]): LineSt
   return { ...state, notes };
 }
 
+/** Aisles whose foods move to Cans and Jars when the unit is `can`. */
+const CANNABLE_AISLES: Aisle[] = ['Produce', 'Meat and Seafood', 'Pasta and Grains', 'Frozen'];
+
 function buildIngredient(name: string, { notes, rest, ...amounts }: LineState): ParsedIngredient {
   const food = findFood(name);
   const isCannedFood =
-    amounts.unit === 'can' && (food?.aisle === 'Produce' || food?.aisle === 'Meat and Seafood');
+    amounts.unit === 'can' && food !== null && CANNABLE_AISLES.includes(food.aisle);
   return {
     name,
     ...amounts,
