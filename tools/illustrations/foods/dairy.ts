@@ -1,0 +1,81 @@
+import type { FoodFamily } from '../pieces/food.ts';
+import { brownColor } from '../pieces/patterns.ts';
+import { BOX, CAPSULE, ELLIPSE, POLYGON } from '../pieces/shapes.ts';
+import { CUBE } from '../pieces/solids.ts';
+import type { Color } from '../raster/color.ts';
+import { getLength, smoothstep } from '../raster/math.ts';
+
+const FRESH_CHEESE: [Color, Color] = [0xfffef8, 0xfaf3e0];
+const AGED_CHEESE: [Color, Color] = [0xfff8dc, 0xf9e8b4];
+
+export const DAIRY = {
+  'grated-cheese': {
+    shape: POLYGON,
+    size: [14, 8, 4],
+    colors: AGED_CHEESE,
+    material: 'porous',
+    bevel: 2,
+    wobble: 0.4,
+  },
+  'shaved-cheese': {
+    shape: POLYGON,
+    size: [104, 52, 7],
+    colors: AGED_CHEESE,
+    material: 'dough',
+    bevel: 3,
+    emboss: ({ u }) => 10 * u * u,
+  },
+  'crumbled-cheese': {
+    shape: POLYGON,
+    size: [38, 31, 19],
+    colors: FRESH_CHEESE,
+    material: 'crumbly',
+    bevel: 9,
+    wobble: 0.22,
+  },
+  'blue-cheese': {
+    shape: POLYGON,
+    size: [46, 38, 22],
+    colors: FRESH_CHEESE,
+    material: 'crumbly',
+    bevel: 10,
+    wobble: 0.22,
+    specks: 0x6a8a8c,
+  },
+  'cheese-cube': { shape: CUBE, size: [60, 58, 34], colors: FRESH_CHEESE, material: 'dough' },
+  'feta-slab': {
+    shape: BOX,
+    size: [220, 160, 54],
+    colors: FRESH_CHEESE,
+    material: 'crumbly',
+    bevel: 14,
+    paint: ({ inset, mottle, grain }, color) =>
+      brownColor(color, 0.62 * smoothstep(36, 4, inset) + 0.3 * mottle + 0.15 * grain),
+  },
+  mozzarella: {
+    shape: POLYGON,
+    size: [104, 84, 42],
+    colors: FRESH_CHEESE,
+    material: 'creamy',
+    wobble: 0.2,
+  },
+  'cheese-slice': {
+    shape: BOX,
+    size: [255, 255, 10],
+    colors: [0xfec93c, 0xf9b022],
+    material: 'creamy',
+    bevel: 9,
+    wobble: 0.07,
+  },
+  dollop: {
+    shape: ELLIPSE,
+    size: [150, 138, 44],
+    colors: FRESH_CHEESE,
+    material: 'creamy',
+    wobble: 0.12,
+    emboss: ({ u, v }) =>
+      4.5 *
+      Math.sin(Math.atan2(v, u) + 11 * getLength(u, v)) *
+      smoothstep(0, 0.25, getLength(u, v)),
+  },
+} satisfies FoodFamily;

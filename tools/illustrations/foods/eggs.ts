@@ -1,0 +1,111 @@
+import type { Food, FoodFamily, Texel } from '../pieces/food.ts';
+import { brownColor } from '../pieces/patterns.ts';
+import { ELLIPSE, HALF_DISC, LEAF, TEARDROP, TRIANGLE } from '../pieces/shapes.ts';
+import { createClusterShape } from '../pieces/solids.ts';
+import { mixColors, type Color } from '../raster/color.ts';
+import { getDomeHeight, getLength, smoothstep } from '../raster/math.ts';
+
+const EGG_WHITE: [Color, Color] = [0xfffefa, 0xfcf5e6];
+const BEATEN_EGG: [Color, Color] = [0xfee482, 0xf9c93e];
+
+/** Defines a yolk near the center of a white whose edge is browned by `edgeSear`. */
+function defineYolk(
+  radius: number,
+  height: number,
+  edgeSear: number,
+): Pick<Food, 'paint' | 'emboss'> {
+  const getYolkDepth = ({ x, y }: Texel): number => 1 - getLength(x + 9, y) / radius;
+  return {
+    paint: (texel, color) => {
+      const edge = smoothstep(26, 0, texel.inset + 12 * texel.grain + 8 * texel.mottle);
+      const yolk = mixColors(0xf58a08, 0xffbb22, 2 * getYolkDepth(texel));
+      return mixColors(
+        brownColor(color, edgeSear * edge),
+        yolk,
+        smoothstep(-0.06, 0.03, getYolkDepth(texel)),
+      );
+    },
+    emboss: (texel) => height * getDomeHeight(getYolkDepth(texel)),
+  };
+}
+
+export const EGGS = {
+  'fried-egg': {
+    shape: ELLIPSE,
+    size: [310, 280, 20],
+    colors: EGG_WHITE,
+    material: 'skin',
+    bevel: 22,
+    wobble: 0.06,
+    ...defineYolk(60, 28, 0.95),
+  },
+  'baked-egg': {
+    shape: ELLIPSE,
+    size: [230, 208, 22],
+    colors: EGG_WHITE,
+    material: 'skin',
+    bevel: 60,
+    wobble: 0.075,
+    ...defineYolk(50, 24, 0),
+  },
+  'jammy-egg': {
+    shape: TEARDROP,
+    size: [160, 126, 42],
+    colors: EGG_WHITE,
+    material: 'skin',
+    bevel: 10,
+    wobble: 0.01,
+    ...defineYolk(40, 3, 0),
+  },
+  'poached-egg': {
+    shape: TEARDROP,
+    size: [235, 195, 56],
+    colors: EGG_WHITE,
+    material: 'creamy',
+    wobble: 0.08,
+    ...defineYolk(44, 8, 0),
+  },
+  'egg-curd': {
+    shape: createClusterShape(4),
+    size: [104, 80, 34],
+    colors: BEATEN_EGG,
+    material: 'creamy',
+    wobble: 0.22,
+  },
+  'egg-ribbon': {
+    shape: LEAF,
+    size: [160, 26, 10],
+    colors: [0xfff6cc, 0xfde384],
+    material: 'wilted',
+    bend: 32,
+    wobble: 0.6,
+  },
+  omelet: {
+    shape: HALF_DISC,
+    size: [600, 260, 56],
+    colors: BEATEN_EGG,
+    material: 'creamy',
+    bevel: 64,
+    sear: 0.14,
+    specks: 0x5c8f29,
+  },
+  'swirled-omelet': {
+    shape: ELLIPSE,
+    size: [470, 450, 90],
+    colors: BEATEN_EGG,
+    material: 'creamy',
+    emboss: ({ u, v, mottle }) =>
+      20 *
+      Math.abs(Math.sin(4 * Math.atan2(v, u) + 7 * getLength(u, v) + 0.3 * mottle)) *
+      smoothstep(0, 0.4, getLength(u, v)),
+  },
+  'tortilla-wedge': {
+    shape: TRIANGLE,
+    size: [270, 300, 58],
+    colors: BEATEN_EGG,
+    material: 'roasted',
+    bevel: 18,
+    wobble: 0.02,
+    sear: 0.42,
+  },
+} satisfies FoodFamily;

@@ -1,0 +1,102 @@
+import type { Food, FoodFamily, Texel } from '../pieces/food.ts';
+import { BOX, POLYGON, TEARDROP } from '../pieces/shapes.ts';
+import { mixColors, type Color } from '../raster/color.ts';
+import { getLength, getStripe, smoothstep } from '../raster/math.ts';
+
+const SALMON: [Color, Color] = [0xfa9a62, 0xf07644];
+const WHITE_FISH: [Color, Color] = [0xfffbf0, 0xf8ecd4];
+
+/** Returns 1 on the chevron-shaped seams between a fillet's flakes. */
+function getFlakeSeams({ x, y, mottle }: Texel, halfWidth: number): number {
+  return getStripe(x + 0.55 * getLength(y - 12, 22) + 5 * mottle, 31, halfWidth);
+}
+
+const FLAKY_FLESH = {
+  material: 'juicy',
+  paint: (texel, color) => mixColors(color, 0xfbdcb8, 0.6 * getFlakeSeams(texel, 4)),
+  emboss: (texel) => -2.2 * getFlakeSeams(texel, 8) - 9 * texel.v ** 2,
+} satisfies Partial<Food>;
+
+function paintCrispSkin(texel: Texel, color: Color): Color {
+  const { x, y, v, inset, grain, mottle } = texel;
+  const scales = Math.max(getStripe(x + y + 4 * grain, 15, 4), getStripe(x - y + 4 * grain, 15, 4));
+  const skin = mixColors(
+    0xd9963e,
+    0x5e3216,
+    0.3 - 0.35 * v + 0.4 * mottle + 0.3 * grain + 0.2 * scales,
+  );
+  const scoreMarks = getStripe(x + 0.3 * y, 78, 8) * smoothstep(0.65, 0.3, Math.abs(v + 0.15));
+  const coverage = smoothstep(10, 15, inset + 4 * grain) * smoothstep(0.56, 0.5, v + 0.05 * mottle);
+  return mixColors(FLAKY_FLESH.paint(texel, color), skin, coverage - scoreMarks);
+}
+
+export const FISH = {
+  'salmon-fillet': {
+    ...FLAKY_FLESH,
+    shape: BOX,
+    size: [390, 180, 60],
+    colors: SALMON,
+    bevel: 24,
+    wobble: 0.08,
+    sear: 0.42,
+  },
+  'crisp-salmon': {
+    shape: BOX,
+    size: [420, 210, 66],
+    colors: SALMON,
+    material: 'meat',
+    bevel: 30,
+    wobble: 0.06,
+    paint: paintCrispSkin,
+  },
+  'salmon-chunk': {
+    ...FLAKY_FLESH,
+    shape: POLYGON,
+    size: [140, 108, 46],
+    colors: SALMON,
+    bevel: 16,
+  },
+  'cod-fillet': {
+    ...FLAKY_FLESH,
+    shape: BOX,
+    size: [300, 185, 60],
+    colors: WHITE_FISH,
+    bevel: 38,
+    wobble: 0.12,
+    sear: 0.08,
+  },
+  'thin-fillet': {
+    ...FLAKY_FLESH,
+    shape: TEARDROP,
+    size: [520, 220, 42],
+    colors: WHITE_FISH,
+    bevel: 30,
+    bend: 20,
+    wobble: 0.08,
+    sear: 0.2,
+  },
+  'fish-chunk': {
+    ...FLAKY_FLESH,
+    shape: POLYGON,
+    size: [136, 102, 46],
+    colors: WHITE_FISH,
+    bevel: 18,
+    wobble: 0.1,
+  },
+  tuna: {
+    shape: POLYGON,
+    size: [92, 64, 32],
+    colors: [0xf0cdb0, 0xd6a283],
+    material: 'fibrous',
+    bevel: 12,
+    wobble: 0.2,
+  },
+  'fish-finger': {
+    shape: BOX,
+    size: [330, 76, 42],
+    colors: [0xf9c458, 0xeca034],
+    material: 'breaded',
+    bevel: 22,
+    sear: 0.32,
+  },
+} satisfies FoodFamily;

@@ -1,0 +1,82 @@
+import type { FoodFamily } from '../pieces/food.ts';
+import { createPeelPaint, createRindPaint } from '../pieces/patterns.ts';
+import { BOX, ELLIPSE, HALF_DISC } from '../pieces/shapes.ts';
+import { createClusterShape } from '../pieces/solids.ts';
+import { mixColors, type Color } from '../raster/color.ts';
+import { smoothstep } from '../raster/math.ts';
+import { defineCoin, defineDice, defineSliver, defineStrip } from './cuts.ts';
+
+const POTATO: [Color, Color] = [0xfdeaa8, 0xf6d67e];
+const SWEET_POTATO: [Color, Color] = [0xfba03a, 0xee7c1e];
+const CARROT: [Color, Color] = [0xfc962c, 0xf0741a];
+const RADISH: [Color, Color] = [0xfffdf8, 0xf8efe6];
+
+export const ROOTS = {
+  'potato-cube': { ...defineDice(70, POTATO), material: 'roasted' },
+  'potato-coin': {
+    ...defineCoin(104, POTATO),
+    material: 'roasted',
+    sear: 0.36,
+    paint: createPeelPaint(0xc4853a, 5),
+  },
+  'baby-potato': {
+    shape: ELLIPSE,
+    size: [116, 92, 46],
+    colors: POTATO,
+    material: 'roasted',
+    bevel: 16,
+    sear: 0.3,
+    paint: createPeelPaint(0xc98c42, 7),
+  },
+  'crushed-potato': {
+    shape: createClusterShape(4),
+    size: [130, 112, 48],
+    colors: POTATO,
+    material: 'crumbly',
+    wobble: 0.14,
+    paint: ({ mottle }, color) => mixColors(color, 0xd9a04e, smoothstep(0.2, 0.3, mottle)),
+  },
+  'french-fry': {
+    shape: BOX,
+    size: [195, 32, 26],
+    colors: [0xfddc7c, 0xf6c250],
+    material: 'roasted',
+    bevel: 8,
+    bend: 8,
+    sear: 0.25,
+  },
+  'sweet-potato-cube': { ...defineDice(86, SWEET_POTATO), material: 'roasted' },
+  'sweet-potato-half-moon': {
+    shape: HALF_DISC,
+    size: [146, 74, 26],
+    colors: SWEET_POTATO,
+    material: 'roasted',
+    bevel: 8,
+    sear: 0.4,
+    paint: createRindPaint(0x93401f, 0.09),
+  },
+  'carrot-coin': {
+    ...defineCoin(62, CARROT),
+    paint: ({ inset }, color) => mixColors(color, 0xfdbb58, smoothstep(5, 0, Math.abs(inset - 17))),
+  },
+  'carrot-shred': { ...defineStrip(110, 11, CARROT), bend: 10 },
+  radish: {
+    ...defineCoin(78, RADISH),
+    paint: (texel, color) =>
+      createPeelPaint(0xdc2450, 5)(
+        texel,
+        mixColors(color, 0xf9c4d0, smoothstep(16, 3, texel.inset)),
+      ),
+  },
+  'daikon-coin': defineCoin(100, [0xfdf8e8, 0xf2e8cc]),
+  'daikon-cube': defineDice(58, RADISH),
+  'beet-wedge': {
+    shape: HALF_DISC,
+    size: [122, 60, 36],
+    colors: [0xb01c50, 0x780f38],
+    material: 'juicy',
+    bevel: 16,
+  },
+  'ginger-sliver': { ...defineStrip(90, 7, [0xfbe8a4, 0xf0d078]), bend: 8 },
+  'pickled-ginger': defineSliver(70, 13, [0xf8607a, 0xe62e4c]),
+} satisfies FoodFamily;

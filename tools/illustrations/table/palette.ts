@@ -1,0 +1,31 @@
+import type { Color } from '../raster/color.ts';
+
+/** The colors of backdrops, napkins and glazes. */
+export const PALETTE = {
+  white: 0xfbf9f4,
+  cream: 0xf6eddc,
+  sand: 0xe6d0a8,
+  butter: 0xf5dc8c,
+  mustard: 0xe6b040,
+  peach: 0xf3bf98,
+  coral: 0xec8c6c,
+  terracotta: 0xc4643c,
+  red: 0xb8382a,
+  blush: 0xecbab4,
+  plum: 0x7c4660,
+  lilac: 0xbfb0d2,
+  sky: 0xa9c8de,
+  denim: 0x5c86ac,
+  navy: 0x28466a,
+  aqua: 0x9fd0c8,
+  teal: 0x35797a,
+  sage: 0xa9c0a0,
+  olive: 0x8a9658,
+  forest: 0x35594a,
+  stone: 0xcfcac2,
+  steel: 0xb9bcbe,
+  slate: 0x56626c,
+  charcoal: 0x302e2e,
+  oak: 0xd6a468,
+  walnut: 0x8a5a38,
+} satisfies Record<string, Color>;
