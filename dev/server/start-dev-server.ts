@@ -4,10 +4,15 @@ import { buildServer } from '@weeknight/server/build-server.ts';
 import { createDatabase } from '@weeknight/server/database/database.ts';
 import { migrateDatabase } from '@weeknight/server/database/migrate.ts';
 import type { ServerContext, ServerDependencies } from '@weeknight/server/dependencies.ts';
+import { DEFAULT_APP_IDENTIFIER } from '@weeknight/server/pages/site-config.ts';
 import type { AddressInfo } from 'node:net';
 import { FakeClock } from '../fakes/client/fake-clock.ts';
+import { FakeIdentityVerifier } from '../fakes/server/fake-identity-verifier.ts';
 import { FakeMailer, type SignInMail } from '../fakes/server/fake-mailer.ts';
+import { FakePageFetcher } from '../fakes/server/fake-page-fetcher.ts';
+import { FakePurchaseVerifier } from '../fakes/server/fake-purchase-verifier.ts';
 import { registerDevRoutes } from './dev-routes.ts';
+import { SAMPLE_PAGES } from './sample-pages.ts';
 
 /** The preview is served from another port of this machine. */
 const CORS_OPTIONS = {
@@ -48,6 +53,13 @@ export async function startDevServer({
     database,
     clock,
     mailer,
+    pageFetcher: new FakePageFetcher(SAMPLE_PAGES),
+    purchaseVerifiers: {
+      appStore: new FakePurchaseVerifier(clock),
+      googlePlay: new FakePurchaseVerifier(clock),
+    },
+    identityVerifiers: { apple: new FakeIdentityVerifier(), google: new FakeIdentityVerifier() },
+    site: { appIdentifier: DEFAULT_APP_IDENTIFIER },
     publicUrl: `http://localhost:${port}`,
     appConfig: DEFAULT_APP_CONFIG,
     recipes: [],

@@ -6,12 +6,25 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { registerAccountRoutes } from './account/account-routes.ts';
 import { requireSession } from './auth/sessions.ts';
 import { registerSignInRoutes } from './auth/sign-in-routes.ts';
+import {
+  registerPurchaseRoutes,
+  registerStoreNotificationRoutes,
+} from './billing/billing-routes.ts';
 import { registerCatalogRoutes, registerImageRoutes } from './catalog/catalog-routes.ts';
 import type { ServerContext, ServerDependencies } from './dependencies.ts';
 import { registerHouseholdRoutes } from './households/household-routes.ts';
+import { drainConnectionsOnClose } from './http/drain-connections.ts';
 import { registerErrorHandler } from './http/error-handler.ts';
 import { buildLoggerOptions } from './http/logger-options.ts';
 import { registerStatusRoutes } from './http/status-routes.ts';
+import { registerIdentityRoutes } from './identity/identity-routes.ts';
+import { startTokenRevocationWorker } from './identity/token-revocation.ts';
+import { scheduleImportCleanup } from './import/import-cleanup.ts';
+import { registerImportImageRoute } from './import/import-images.ts';
+import { registerImportRoutes } from './import/import-routes.ts';
+import { startImportWorker } from './import/import-worker.ts';
+import { startJobQueue } from './jobs/job-queue.ts';
+import { registerPageRoutes } from './pages/page-routes.ts';
 import { SocketRegistry } from './realtime/socket-registry.ts';
 import { registerSocketRoute } from './realtime/socket-route.ts';
 import { startRealtime } from './realtime/start-realtime.ts';
@@ -29,6 +42,10 @@ async function registerPublicRoutes(
   await server.register(fastifyRateLimit, RATE_LIMIT);
   await registerSocketRoute(server, context, sockets);
   registerSignInRoutes(server, context);
+  registerIdentityRoutes(server, context);
+  registerStoreNotificationRoutes(server, context);
+  await registerPageRoutes(server, context);
+  registerImportImageRoute(server, context);
 }
 
 /** Routes that check the session on every request, rate-limited by user. */
@@ -49,6 +66,8 @@ async function registerSessionRoutes(
   registerAccountRoutes(server, context);
   registerCatalogRoutes(server, context);
   registerHouseholdRoutes(server, context);
+  registerImportRoutes(server, context);
+  registerPurchaseRoutes(server, context);
   registerSyncRoutes(server, context);
 }
 
@@ -62,8 +81,16 @@ export async function buildServer(
     trustProxy: dependencies.trustedProxies,
   });
   const sockets = new SocketRegistry();
-  const context = { ...dependencies, events: await startRealtime(server, dependencies, sockets) };
+  const context = {
+    ...dependencies,
+    events: await startRealtime(server, dependencies, sockets),
+    jobQueue: await startJobQueue(server, dependencies.databaseUrl),
+  };
+  await startImportWorker(context, server.log);
+  await scheduleImportCleanup(context);
+  await startTokenRevocationWorker(context);
 
+  drainConnectionsOnClose(server);
   registerErrorHandler(server);
   await server.register(fastifyCompress, {
     encodings: ['gzip'],

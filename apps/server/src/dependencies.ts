@@ -1,9 +1,16 @@
+import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.ts';
 import type { AppConfig } from '@weeknight/core/api/app-config.ts';
+import type { StoreName } from '@weeknight/core/billing/subscription.ts';
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
 import type { Clock } from '@weeknight/core/time/clock.ts';
 import type { Writable } from 'node:stream';
+import type { PgBoss } from 'pg-boss';
+import type { PurchaseVerifier } from './billing/purchase-verifier.ts';
 import type { Database } from './database/database.ts';
+import type { IdentityVerifier } from './identity/identity-verifier.ts';
+import type { PageFetcher } from './import/page-fetcher.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { SiteConfig } from './pages/site-config.ts';
 import type { EventPublisher } from './realtime/event-publisher.ts';
 
 /** What an entry point hands to `buildServer`. */
@@ -14,6 +21,13 @@ export interface ServerDependencies {
   databaseUrl: string;
   clock: Clock;
   mailer: Mailer;
+  /** A store or provider without a verifier is reported as unavailable. */
+  purchaseVerifiers: Partial<Record<StoreName, PurchaseVerifier>>;
+  identityVerifiers: Partial<Record<IdentityProvider, IdentityVerifier>>;
+  site: SiteConfig;
+  pageFetcher: PageFetcher;
+  /** Defaults to 20 seconds. */
+  importTimeoutMs?: number;
   /** The origin that links in email point to, without a trailing slash. */
   publicUrl: string;
   appConfig: AppConfig;
@@ -28,4 +42,5 @@ export interface ServerDependencies {
 /** What routes and services receive. */
 export interface ServerContext extends ServerDependencies {
   events: EventPublisher;
+  jobQueue: PgBoss;
 }

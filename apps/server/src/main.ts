@@ -1,11 +1,15 @@
 import { DEFAULT_APP_CONFIG } from '@weeknight/core/api/app-config.ts';
 import { systemClock } from '@weeknight/core/time/clock.ts';
+import { createPurchaseVerifiers } from './billing/create-purchase-verifiers.ts';
 import { buildServer } from './build-server.ts';
 import { CONTENT_DIRECTORY } from './catalog/content-directory.ts';
 import { loadContent } from './catalog/load-content.ts';
 import { parseConfig } from './config.ts';
 import { createDatabase } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
+import { buildGestureFlags } from './gesture-config.ts';
+import { createIdentityVerifiers } from './identity/create-identity-verifiers.ts';
+import { HttpPageFetcher } from './import/http-page-fetcher.ts';
 import { createSmtpMailer } from './mail/smtp-mailer.ts';
 
 const config = parseConfig(process.env);
@@ -17,9 +21,20 @@ const { server } = await buildServer({
   databaseUrl: config.DATABASE_URL,
   clock: systemClock,
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  pageFetcher: new HttpPageFetcher(),
+  purchaseVerifiers: createPurchaseVerifiers(config, config.PUBLIC_URL),
+  identityVerifiers: createIdentityVerifiers(config),
+  site: {
+    appIdentifier: config.APP_IDENTIFIER,
+    supportEmail: config.SUPPORT_EMAIL,
+    appleTeamId: config.APPLE_TEAM_ID,
+    appStoreAppId: config.APP_STORE_APP_ID,
+    androidCertificateFingerprints: config.ANDROID_CERTIFICATE_FINGERPRINTS,
+  },
   publicUrl: config.PUBLIC_URL,
   appConfig: {
     ...DEFAULT_APP_CONFIG,
+    ...buildGestureFlags(config),
     import_enabled: config.IMPORT_ENABLED,
     minimum_app_version: config.MINIMUM_APP_VERSION,
   },

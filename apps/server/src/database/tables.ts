@@ -1,4 +1,8 @@
 import type { Profile } from '@weeknight/core/account/account.ts';
+import type { ImportJob } from '@weeknight/core/import/import-job.ts';
+import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
+import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.ts';
+import type { Subscription } from '@weeknight/core/billing/subscription.ts';
 import type { Rejection } from '@weeknight/core/sync/protocol.ts';
 import type { TableName } from '@weeknight/core/sync/scope-rows.ts';
 import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
@@ -35,6 +39,7 @@ interface UsersTable {
   id: string;
   email: string;
   profile: JSONColumnType<Profile>;
+  /** Derived from `subscriptions` by `deriveEntitlement`. */
   entitlementExpiresAt: Date | null;
   createdAt: Date;
 }
@@ -72,6 +77,42 @@ interface AttemptCountersTable {
   expiresAt: Date;
 }
 
+interface ImportJobsTable {
+  id: string;
+  userId: string;
+  url: string;
+  status: ImportJob['status'];
+  draft: JSONColumnType<RecipeDraft | null, undefined>;
+  createdAt: Date;
+}
+
+interface ImportImagesTable {
+  id: Generated<string>;
+  /** A WebP file. */
+  content: Buffer;
+  createdAt: Date;
+}
+
+interface SubscriptionsTable extends Omit<Subscription, 'expiresAt'> {
+  id: string;
+  userId: string;
+  expiresAt: Date;
+  replacedId: string | null;
+  verifiedAt: Date;
+}
+
+interface IdentitiesTable {
+  provider: IdentityProvider;
+  subject: string;
+  userId: string;
+  refreshToken: string | null;
+}
+
+interface SignInNoncesTable {
+  nonceHash: string;
+  expiresAt: Date;
+}
+
 export interface Tables {
   scopes: ScopesTable;
   scopeRows: ScopeRowsTable;
@@ -82,4 +123,9 @@ export interface Tables {
   sessions: SessionsTable;
   signInCodes: SignInCodesTable;
   attemptCounters: AttemptCountersTable;
+  subscriptions: SubscriptionsTable;
+  identities: IdentitiesTable;
+  signInNonces: SignInNoncesTable;
+  importJobs: ImportJobsTable;
+  importImages: ImportImagesTable;
 }

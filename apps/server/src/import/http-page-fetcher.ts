@@ -1,10 +1,11 @@
 import fetch from 'node-fetch';
 import { type RequestFilteringAgentOptions, useAgent } from 'request-filtering-agent';
 import type { FetchedResource, PageFetcher } from './page-fetcher.ts';
+import { isPublicAddress } from './public-address.ts';
 
 /** Applies after decompression. */
 export const MAX_RESOURCE_BYTES = 5_000_000;
-export const MAX_REDIRECT_COUNT = 5;
+const MAX_REDIRECT_COUNT = 5;
 
 const REQUEST_HEADERS = {
   accept: 'text/html,application/xhtml+xml,image/webp,image/jpeg,image/png,*/*;q=0.8',
@@ -20,8 +21,9 @@ const REQUEST_HEADERS = {
 export class HttpPageFetcher implements PageFetcher {
   readonly #filterOptions: RequestFilteringAgentOptions;
 
-  constructor(filterOptions: RequestFilteringAgentOptions = {}) {
-    this.#filterOptions = filterOptions;
+  constructor(isAllowedAddress: (address: string) => boolean = isPublicAddress) {
+    // `filter` takes the place of the agent's built-in rules.
+    this.#filterOptions = { allowPrivateIPAddress: true, filter: isAllowedAddress };
   }
 
   async fetchResource(url: string, signal: AbortSignal): Promise<FetchedResource> {

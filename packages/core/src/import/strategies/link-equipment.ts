@@ -1,3 +1,4 @@
+import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { EQUIPMENT, type EquipmentName } from '../../recipes/equipment.ts';
 import { getRawProtein } from '../../recipes/validation/raw-protein.ts';
 import { findWarmUpKind, type WarmUpKind } from '../steps/warm-up.ts';
@@ -87,6 +88,7 @@ function inferVessel(
 export function linkEquipment(steps: LinkedStep[]): EquippedStep[] {
   const cookedKeys = new Set<string>();
   let history: EquipmentName[] = [];
+  let handledFoods: Ingredient[] = [];
   let isFirstBoardRaw: boolean | undefined;
 
   return steps.map((linkedStep) => {
@@ -95,11 +97,16 @@ export function linkEquipment(steps: LinkedStep[]): EquippedStep[] {
       verbs: findImperatives(linkedStep.text),
       warmUpKind: findWarmUpKind(linkedStep.text),
     };
-    const handlesRawProtein = step.mentions.some(
+    // A step such as "Cut it into strips" continues with the previous step's food.
+    if (step.mentions.length > 0)
+      handledFoods = /\b(?:it|them)\b/i.test(step.text)
+        ? [...new Set([...handledFoods, ...step.mentions])]
+        : step.mentions;
+    const handlesRawProtein = handledFoods.some(
       (ingredient) => !cookedKeys.has(ingredient.key) && getRawProtein(ingredient) !== null,
     );
     if (hasVerb(step, [...STOVE_VERBS, ...OVEN_VERBS, 'grill']) && step.timerSeconds !== null) {
-      for (const { key } of step.mentions) cookedKeys.add(key);
+      for (const { key } of handledFoods) cookedKeys.add(key);
     }
 
     const equipmentUses: EquipmentUse[] = [];

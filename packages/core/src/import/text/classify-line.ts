@@ -27,7 +27,7 @@ export function startsWithQuantity(line: string): boolean {
   return LEADING_QUANTITY.test(line);
 }
 
-function namesFood(line: string): boolean {
+export function namesFood(line: string): boolean {
   return findFood(line.slice(0, 100)) !== null;
 }
 

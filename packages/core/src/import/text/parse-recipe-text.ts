@@ -16,6 +16,10 @@ const MAX_TITLE_WORD_COUNT = 14;
 /** A line of this length that ends in mid-sentence was wrapped by an editor or a mail program. */
 const MIN_WRAPPED_LINE_LENGTH = 60;
 
+const LIST_COMMA = /[,;] (?![^()]{0,60}\))(?:and )?/;
+const SPACE_BEFORE_QUANTITY =
+  /(?<=[a-z)])(?<!\b(?:to|or|of|x|plus|about|into)) (?=[\d¼-¾⅐-⅞])(?![^()]{0,60}\))/i;
+
 interface TextLine {
   text: string;
   kind: LineKind;
@@ -55,14 +59,14 @@ function splitSections(lines: TextLine[]): Sections {
     // "How to make pea soup" in the first line is the title.
     const isTitle = index === 0 && /^how /i.test(line.text);
     if (line.sectionName && !isTitle) sectionName = line.sectionName;
-    else if (line.kind !== 'metadata') sections[sectionName].push(line);
+    else sections[sectionName].push(line);
   }
   return sections;
 }
 
 /** Splits "2 eggs, 1 leek, salt" but not "1 leek, sliced". */
 function splitIngredientList(text: string, isOnlyLine: boolean): string[] {
-  const parts = text.split(/[,;] (?![^()]{0,60}\))(?:and )?/);
+  const parts = text.split(isOnlyLine && !text.includes(', ') ? SPACE_BEFORE_QUANTITY : LIST_COMMA);
   if (!isOnlyLine && parts.filter(startsWithQuantity).length < 3) return [text];
   const items: string[] = [];
   for (const part of parts) {
@@ -103,11 +107,13 @@ function readTitle(lines: TextLine[]): string {
 export function parseRecipeText(text: string): ExtractedRecipe | null {
   const texts = splitTextLines(text.slice(0, MAX_RECIPE_TEXT_LENGTH));
   const { introduction, ingredients, steps } = splitSections(
-    texts.map((line) => ({
-      text: line,
-      kind: classifyLine(line),
-      sectionName: findSectionName(line),
-    })),
+    texts
+      .map((line) => ({
+        text: line,
+        kind: classifyLine(line),
+        sectionName: findSectionName(line),
+      }))
+      .filter((line) => line.kind !== 'metadata'),
   );
   const ingredientLines = readIngredientLines(ingredients);
   const hasFood = ingredientLines.some((line) => classifyLine(line).endsWith('food'));

@@ -1,4 +1,6 @@
 import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
+import { extractTimers } from '@weeknight/core/import/steps/extract-timers.ts';
+import { namesFood } from '@weeknight/core/import/text/classify-line.ts';
 import { findServings, findTotalMinutes } from '@weeknight/core/import/text/find-metadata.ts';
 import { attachGroupHeadings } from '@weeknight/core/import/text/section-headings.ts';
 import { findMetaContent, type Page } from '../../html/page.ts';
@@ -11,7 +13,7 @@ import { getPageLines, type PageLine } from './page-lines.ts';
 import { findPageTitle } from './page-title.ts';
 import { findStepLines } from './step-lines.ts';
 
-const MIN_RUN_SCORE = 6;
+const MIN_RUN_SCORE = 5;
 const MAX_CANDIDATE_COUNT = 5;
 /** How many lines above the ingredients are searched for the servings and the total time. */
 const METADATA_LINE_COUNT = 40;
@@ -22,14 +24,25 @@ interface Candidate {
   stepLines: PageLine[];
 }
 
+/** Tells cooking steps from a shop's or a manual's instructions, such as "Add to basket". */
+function findCookingSteps(lines: PageLine[], fromIndex: number): PageLine[] {
+  const stepLines = findStepLines(lines, fromIndex);
+  const isCooking = stepLines.some(
+    ({ kind, text }) =>
+      kind === 'instruction' &&
+      (namesFood(text) || /ingredients/i.test(text) || extractTimers(text).length > 0),
+  );
+  return isCooking ? stepLines : [];
+}
+
 /** The steps follow the ingredients, except in a layout with the ingredients in a sidebar. */
 function findRunSteps(lines: PageLine[], run: IngredientRun): PageLine[] {
-  const stepLines = findStepLines(lines, run.endIndex);
+  const stepLines = findCookingSteps(lines, run.endIndex);
   if (stepLines.length > 0 || lines[run.startIndex]?.sectionName !== 'ingredients')
     return stepLines;
   const precedingLines = lines.slice(0, run.startIndex);
   const headingIndex = precedingLines.findLastIndex((line) => line.sectionName === 'steps');
-  return headingIndex < 0 ? [] : findStepLines(precedingLines, headingIndex);
+  return headingIndex < 0 ? [] : findCookingSteps(precedingLines, headingIndex);
 }
 
 /** Returns the strongest ingredient list that steps follow, or else the strongest one. */

@@ -1,0 +1,104 @@
+import * as fc from 'fast-check';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { extractPageRecipe } from './extract-page-recipe.ts';
+
+const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 300 };
+
+async function expectRecipeOrNull(html: string) {
+  const recipe = await extractPageRecipe(html);
+  expect(recipe?.ingredientLines).not.toEqual([]);
+  expect(recipe?.stepTexts).not.toEqual([]);
+}
+
+test("reads microdata without taking the author's name as the title", async () => {
+  const recipe = await extractPageRecipe(`<div itemscope itemtype="https://schema.org/Recipe">
+    <p itemprop="author" itemscope><span itemprop="name">Test Kitchen</span></p>
+    <p itemprop="name">Pea soup</p><meta itemprop="totalTime" content="PT20M">
+    <p itemprop="recipeIngredient">1 lb <b>peas</b></p>
+    <div itemprop="recipeInstructions"><p>Boil.</p><p>Blend.</p></div></div>`);
+  expect(recipe).toMatchObject({
+    title: 'Pea soup',
+    totalMinutes: 20,
+    ingredientLines: ['1 lb peas'],
+    stepTexts: ['Boil.', 'Blend.'],
+  });
+});
+
+test.each([
+  ['an empty page', ''],
+  [
+    'a roundup',
+    '<h1>Soups</h1><ul><li><a href="/1">5 bean soup</a><li><a href="/2">3 cheese soup</a></ul><p>Make one tonight.</p>',
+  ],
+  [
+    'a shop',
+    '<h1>Pantry</h1><ul><li>500 g rice<li>1 kg flour<li>12 eggs</ul><p>Add to basket</p><p>Use your voucher at checkout.</p>',
+  ],
+  [
+    'a product label',
+    '<h1>Soap</h1><h2>Ingredients</h2><ul><li>Olive oil<li>Water<li>Honey<li>Salt</ul><h2>Directions</h2><p>Apply to wet skin. Rinse.</p>',
+  ],
+  [
+    'an assembly guide',
+    '<h2>You will need</h2><ul><li>4 screws<li>2 planks<li>1 hammer<li>8 dowels</ul><h2>Instructions</h2><p>Place the planks side by side.</p>',
+  ],
+  [
+    'ingredients without steps',
+    '<h2>Ingredients</h2><ul><li>1 lb peas<li>2 cups stock</ul><p>Members can read on.</p>',
+  ],
+])('finds no recipe in %s', async (_description, html) => {
+  expect(await extractPageRecipe(html)).toBeNull();
+});
+
+test('survives nesting that is deeper than the call stack', async () => {
+  const script = `{"recipe":${'['.repeat(200_000)}${']'.repeat(200_000)}}`;
+  const html = `<script type="application/ld+json">${script}</script>${'<div>'.repeat(200_000)}`;
+  expect(await extractPageRecipe(html)).toBeNull();
+});
+
+test('lets the event loop run while it parses a huge page', async () => {
+  const onTick = vi.fn();
+  const interval = setInterval(onTick, 0);
+  onTestFinished(() => clearInterval(interval));
+  await extractPageRecipe('<p>Nothing to cook here.</p>'.repeat(150_000));
+  expect(onTick).toHaveBeenCalled();
+});
+
+test('any sequence of tags and lines gives a complete recipe or null', async () => {
+  const fragment = fc.oneof(
+    fc.constantFrom(
+      '<ul>',
+      '<li>',
+      '</ul>',
+      '<p>',
+      '</div>',
+      '<h2>',
+      '<br>',
+      '<tr>',
+      '<!--',
+      '<script>',
+    ),
+    fc.constantFrom('<div class="steps">', '<p>Ingredients<p>', '<li>2 eggs', '<p>Boil the eggs.'),
+    fc.string({ unit: 'binary' }),
+  );
+  const page = fc.array(fragment, { size: 'medium' }).map((fragments) => fragments.join(''));
+  await fc.assert(fc.asyncProperty(page, expectRecipeOrNull), PROPERTY_OPTIONS);
+});
+
+test('any JSON-LD property values give a complete recipe or null', async () => {
+  const propertyName = fc.constantFrom(
+    'name',
+    'image',
+    'recipeYield',
+    'totalTime',
+    'recipeIngredient',
+    'recipeInstructions',
+  );
+  const page = fc
+    .dictionary(propertyName, fc.jsonValue())
+    .map(
+      (properties) =>
+        `<script type="application/ld+json">${JSON.stringify({ '@type': 'Recipe', ...properties })}</script>`,
+    );
+  await fc.assert(fc.asyncProperty(page, expectRecipeOrNull), PROPERTY_OPTIONS);
+});

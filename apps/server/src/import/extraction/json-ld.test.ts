@@ -1,0 +1,102 @@
+import { expect, test } from 'vitest';
+import { extractPageRecipe } from './extract-page-recipe.ts';
+
+const RECIPE = {
+  '@type': 'Recipe',
+  name: 'Pea soup',
+  recipeIngredient: ['1 lb peas'],
+  recipeInstructions: 'Boil the peas.',
+};
+
+function extractFromScript(script: string, body = '') {
+  return extractPageRecipe(`<script type="application/ld+json">${script}</script>${body}`);
+}
+
+async function extractWith(properties: object, body = '') {
+  return (await extractFromScript(JSON.stringify({ ...RECIPE, ...properties }), body))!;
+}
+
+test('flattens sections of 2 and 3 steps into 5 steps in order', async () => {
+  const recipeInstructions = [
+    ['Chop.', 'Fry.'],
+    ['Boil.', 'Blend.', 'Serve.'],
+  ].map((texts) => ({
+    '@type': 'HowToSection',
+    itemListElement: texts.map((text) => ({ '@type': 'HowToStep', text })),
+  }));
+  expect((await extractWith({ recipeInstructions })).stepTexts).toEqual([
+    'Chop.',
+    'Fry.',
+    'Boil.',
+    'Blend.',
+    'Serve.',
+  ]);
+});
+
+test("puts a section's name before its first step", async () => {
+  const recipeInstructions = [
+    { name: 'Croutons', itemListElement: ['Tear the bread.', 'Fry it.'] },
+  ];
+  expect((await extractWith({ recipeInstructions })).stepTexts).toEqual([
+    'Croutons: Tear the bread.',
+    'Fry it.',
+  ]);
+});
+
+test.each(['Step 1', 'Boil the...'])('ignores the step name "%s"', async (name) => {
+  const recipeInstructions = [{ name, text: 'Boil the peas.' }];
+  expect((await extractWith({ recipeInstructions })).stepTexts).toEqual(['Boil the peas.']);
+});
+
+test('reads steps from escaped HTML', async () => {
+  const recipeInstructions = '&lt;p&gt;Saut&amp;eacute;.&lt;/p&gt;&lt;p&gt;Serve.&lt;/p&gt;';
+  expect((await extractWith({ recipeInstructions })).stepTexts).toEqual(['Sauté.', 'Serve.']);
+});
+
+test('leaves group headings out of the ingredients', async () => {
+  const recipeIngredient = ['For the soup:', '1 lb peas'];
+  expect((await extractWith({ recipeIngredient })).ingredientLines).toEqual(['1 lb peas']);
+});
+
+test.each([
+  [{ totalTime: 'PT2700S' }, 45],
+  [{ totalTime: { minValue: 'PT18M', maxValue: 'PT26M' } }, 26],
+  [{ totalTime: 'P0Y0M0DT1H5M0.000S' }, 65],
+  [{ totalTime: '1 hour 10 minutes' }, 70],
+  [{ totalTime: 'PT0M', prepTime: 'PT5M', cookTime: 'PT15M' }, 20],
+  [{}, null],
+])('reads %j as %s minutes', async (properties, expectedMinutes) => {
+  expect((await extractWith(properties)).totalMinutes).toBe(expectedMinutes);
+});
+
+test.each([
+  [6, 6],
+  ['Serves 4-6', 4],
+  ['2 quarts (8 servings)', 8],
+])('reads the yield %j as %i servings', async (recipeYield, expectedServings) => {
+  expect((await extractWith({ recipeYield })).servings).toBe(expectedServings);
+});
+
+test('resolves an image reference within a graph', async () => {
+  const graph = [
+    { ...RECIPE, image: { '@id': '#photo' } },
+    { '@id': '#photo', url: '/soup.jpg' },
+  ];
+  expect((await extractFromScript(JSON.stringify({ '@graph': graph })))?.imageUrl).toBe(
+    '/soup.jpg',
+  );
+});
+
+test('repairs raw line breaks and trailing commas', async () => {
+  const script =
+    '{"@type":"Recipe","name":"Pea\nsoup","recipeIngredient":["peas",],"recipeInstructions":"Boil."};';
+  expect((await extractFromScript(script))?.title).toBe('Pea soup');
+});
+
+test('takes the steps from the page when the markup has none', async () => {
+  const body =
+    '<ul><li>1 lb peas<li>2 cups stock</ul><h2>Method</h2><p>Simmer the peas in the stock.</p>';
+  expect((await extractWith({ recipeInstructions: [] }, body)).stepTexts).toEqual([
+    'Simmer the peas in the stock.',
+  ]);
+});

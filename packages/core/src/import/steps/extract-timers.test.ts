@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { extractTimers } from './extract-timers.ts';
+
+test.each([
+  ['Roast 14 to 18 minutes', [840]],
+  ['Toast for 40 seconds', [40]],
+  ['Braise for 1 hour and 15 minutes.', [4500]],
+  ['Braise for 1½ hrs.', [5400]],
+  ['Braise for 1 1/2 - 2 hours.', [5400]],
+  ['Braise for an hour and a half.', [5400]],
+  ['Chill for half an hour.', [1800]],
+  ['Steam for five more minutes.', [300]],
+  ['Stir for 45 seconds to 1 minute.', [45]],
+  ['Bake 50 minutes to 1 hour 10 minutes.', [3000]],
+  ['SEAR 3MIN, THEN SIMMER 10–12 MINS', [180, 600]],
+  ['Let it rest 5 minutes before slicing.', [300]],
+  ['Simmer for 20 minutes, stirring every 5 minutes.', [1200]],
+])('"%s" has the timers %j', (text, expectedSeconds) => {
+  expect(extractTimers(text)).toEqual(expectedSeconds);
+});
+
+test.each([
+  'Beat the eggs in a second bowl.',
+  'Melt the chocolate in 20-second bursts.',
+  'Add the peas for the last 2 minutes.',
+  'About 10 minutes before serving, warm the plates.',
+  'The dressing holds for up to 6 hours.',
+  'Add 2 minced shallots and 1 habanero.',
+  '0:45 intro',
+])('"%s" has no timer', (text) => {
+  expect(extractTimers(text)).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { splitStepText } from './split-step-text.ts';
+
+test.each([
+  [
+    'short sentences stay together',
+    'Add the leeks. Fry for 5 minutes. Season.',
+    ['Add the leeks. Fry for 5 minutes. Season.'],
+  ],
+  [
+    'each timed sentence gets a step',
+    'Fry for 5 minutes. Simmer for 9 minutes.',
+    ['Fry for 5 minutes.', 'Simmer for 9 minutes.'],
+  ],
+  [
+    'each timed clause gets a step',
+    'Sear for 3 minutes, then simmer for 9 minutes.',
+    ['Sear for 3 minutes.', 'Simmer for 9 minutes.'],
+  ],
+  [
+    'preheating gets a step',
+    'Peel the beets. Preheat the oven to 400°F.',
+    ['Peel the beets.', 'Preheat the oven to 400°F.'],
+  ],
+  [
+    'an abbreviation ends no sentence',
+    'Fry 2 minutes. Add 1 tsp. salt and boil 4 minutes.',
+    ['Fry 2 minutes.', 'Add 1 tsp. salt and boil 4 minutes.'],
+  ],
+  [
+    'parentheses are not split',
+    'Bake 9 minutes (Check it. It may need 2 minutes more).',
+    ['Bake 9 minutes (Check it. It may need 2 minutes more).'],
+  ],
+])('%s', (_description, text, expectedSteps) => {
+  expect(splitStepText(text)).toEqual(expectedSteps);
+});
+
+test('a long paragraph becomes short steps without losing a word', () => {
+  const paragraph = Array(12)
+    .fill('Stir in a ladle of stock and let the rice absorb it.')
+    .join(' ');
+  const stepTexts = splitStepText(paragraph);
+  expect(stepTexts).toHaveLength(3);
+  expect(stepTexts.join(' ')).toBe(paragraph);
+});

@@ -1,0 +1,149 @@
+import { describe, expect, test } from 'vitest';
+import { buildTimeline } from '../../recipes/timeline.ts';
+import { buildDraft } from '../build-draft.ts';
+import { buildImportedRecipe } from '../build-imported-recipe.ts';
+
+const INGREDIENTS = [
+  '1 lb boneless chicken thighs',
+  '1 cup chicken broth',
+  '4 tbsp olive oil',
+  '1 cucumber',
+  '2 eggs',
+  '1 cup yogurt',
+  '2 tbsp honey',
+];
+
+function buildFromSteps(stepTexts: string[], totalMinutes: number | null = null) {
+  const extractedRecipe = {
+    title: 'Dinner',
+    servings: 4,
+    totalMinutes,
+    ingredientLines: INGREDIENTS,
+    stepTexts,
+    imageUrl: null,
+  };
+  const draft = buildDraft(extractedRecipe, { sourceUrl: null, imagePath: null });
+  return buildImportedRecipe(draft, { id: 'id', ownerId: null }).strategies;
+}
+
+describe('ingredients', () => {
+  test('"the chicken" links the meat and not the broth', () => {
+    const [step] = buildFromSteps(['Sear the chicken.']).quickest.steps;
+    expect(step!.ingredients).toEqual([{ key: expect.stringContaining('thigh'), fraction: 1 }]);
+  });
+
+  test('a divided ingredient is shared between its steps', () => {
+    const { steps } = buildFromSteps([
+      'Heat 1 tbsp of the oil.',
+      'Add the remaining oil.',
+    ]).quickest;
+    expect(steps.map((step) => step.ingredients[0]?.fraction)).toEqual([0.25, 0.75]);
+  });
+});
+
+describe('Quickest', () => {
+  test('starts with preheating and water', () => {
+    const { steps } = buildFromSteps([
+      'Slice the cucumber.',
+      'Bring a pot of water to a boil.',
+      'Preheat the oven to 400°F.',
+    ]).quickest;
+    expect(steps.map((step) => step.label)).toEqual(['Heat oven', 'Boil water', 'Slice']);
+  });
+
+  test('does not preheat before a long marinade', () => {
+    const { steps } = buildFromSteps([
+      'Marinate the chicken for 4 hours.',
+      'Slice the cucumber.',
+      'Preheat the oven to 400°F.',
+    ]).quickest;
+    expect(steps.map((step) => step.label)).toEqual(['Marinate', 'Heat oven', 'Slice']);
+  });
+
+  test('roasts only after the oven is hot', () => {
+    const { steps } = buildFromSteps([
+      'Preheat the oven to 400°F.',
+      'Slice the cucumber.',
+      'Roast the chicken.',
+    ]).quickest;
+    expect(steps.map((step) => step.dependsOn)).toEqual([[], [], [1]]);
+  });
+
+  test('runs a "meanwhile" step during the previous timer', () => {
+    const { steps } = buildFromSteps([
+      'Simmer the broth for 10 minutes.',
+      'Meanwhile, slice the cucumber.',
+    ]).quickest;
+    const [simmering, slicing] = buildTimeline(steps).entries;
+    expect(slicing!.startSeconds).toBe(simmering!.activeEndSeconds);
+  });
+
+  test.each([45, null])("keeps the source's total time of %s", (totalMinutes) => {
+    expect(
+      buildFromSteps(['Fry the eggs for 3 minutes.'], totalMinutes).quickest.totalMinutes,
+    ).toBe(totalMinutes);
+  });
+});
+
+describe('Dish Saver', () => {
+  test.each([
+    [
+      'an emptied pan',
+      'pans',
+      ['Sear the chicken in a skillet. Transfer to a plate.', 'Fry the eggs in another skillet.'],
+    ],
+    [
+      'an emptied bowl',
+      'bowls',
+      [
+        'Whisk the honey in a bowl.',
+        'Pour the honey into a pot.',
+        'Mix the yogurt in a small bowl.',
+      ],
+    ],
+    ['the vegetable board for raw meat', 'boards', ['Slice the cucumber.', 'Dice the chicken.']],
+  ] as const)('reuses %s', (_description, kind, stepTexts) => {
+    const { quickest, dishSaver } = buildFromSteps([...stepTexts]);
+    expect([quickest.equipment[kind], dishSaver.equipment[kind]]).toEqual([2, 1]);
+  });
+
+  test.each([
+    [
+      'a pan that still holds food',
+      ['Sear the chicken in a skillet.', 'Fry the eggs in another skillet.'],
+    ],
+    [
+      'a bowl that is set aside',
+      ['Whisk the honey in a bowl and set aside.', 'Mix the yogurt in a small bowl.'],
+    ],
+    ['a board after raw meat', ['Dice the chicken.', 'Slice the cucumber.']],
+    [
+      'a board after raw meat that the step calls "it"',
+      ['Pat the chicken dry.', 'Cut it into strips.', 'Slice the cucumber.'],
+    ],
+    [
+      'a bowl after raw egg',
+      [
+        'Beat the eggs in a bowl.',
+        'Pour the eggs into a skillet.',
+        'Mix the yogurt in a small bowl.',
+      ],
+    ],
+  ])('does not reuse %s', (_description, stepTexts) => {
+    const { dishSaver } = buildFromSteps(stepTexts);
+    expect(Math.max(...Object.values(dishSaver.equipment))).toBe(2);
+  });
+
+  test('tells the cook to start with the larger bowl and to reuse it', () => {
+    const { steps } = buildFromSteps([
+      'Whisk the honey in a small bowl.',
+      'Pour the honey into a pot.',
+      'Mix the yogurt in a large bowl.',
+    ]).dishSaver;
+    expect(steps.map((step) => step.text)).toEqual([
+      'Whisk the honey in a large bowl.',
+      'Pour the honey into a pot.',
+      'Mix the yogurt in the same large bowl.',
+    ]);
+  });
+});
