@@ -5,5 +5,6 @@ export default defineConfig({
     include: ['{packages,apps/server,tools,test/integration}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000 } },
   },
 });

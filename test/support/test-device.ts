@@ -1,11 +1,12 @@
 import { AppClient } from '@weeknight/client/app-client.ts';
 import type { ClientOptions } from '@weeknight/client/client-options.ts';
+import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import { FakeClock } from '../../dev/fakes/client/fake-clock.ts';
 import { FakeNetwork } from '../../dev/fakes/client/fake-network.ts';
 import { FakeStorage } from '../../dev/fakes/client/fake-storage.ts';
-import type { DevSessionRequest } from '../../dev/server/dev-routes.ts';
+import type { DevSessionRequest } from '../../dev/dev-api.ts';
 import { createTestSession } from './test-server.ts';
 
 /** The real client on in-memory storage, with a switchable network. It stops when the test ends. */
@@ -35,8 +36,18 @@ export class TestDevice {
     return this.state.account!.user.id;
   }
 
+  get token(): string {
+    return JSON.parse(this.secureStorage.getString('v1.session')!).token;
+  }
+
   get household() {
     return this.state.account!.household!;
+  }
+
+  /** Applies `mutations` and waits until the server has processed them. */
+  async commitMutations(...mutations: Mutation[]) {
+    this.client.applyMutations(mutations);
+    await this.client.synchronize();
   }
 
   /** Replaces the client with one that has only what is in storage. */

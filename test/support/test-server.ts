@@ -1,7 +1,7 @@
 import type { Session } from '@weeknight/core/account/account.ts';
 import { afterAll } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/server/databases.ts';
-import type { DevSessionRequest } from '../../dev/server/dev-routes.ts';
+import type { DevSessionRequest } from '../../dev/dev-api.ts';
 import {
   startDevServer,
   type DevServer,

@@ -15,9 +15,9 @@ async function authenticateSocket(
   dependencies: ServerDependencies,
   socket: WebSocket,
 ): Promise<Subscriber | undefined> {
-  const [token] = await once(socket, 'message', {
-    signal: AbortSignal.timeout(AUTHENTICATION_TIMEOUT_MS),
-  });
+  const timer = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS).unref();
+  const [token] = await once(socket, 'message');
+  clearTimeout(timer);
   const tokenHash = hashToken(String(token));
   return (await readSubscribers(dependencies, [tokenHash])).get(tokenHash);
 }

@@ -1,0 +1,98 @@
+import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import { TABLE_NAMES, type TableName } from '@weeknight/core/sync/scope-rows.ts';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import {
+  buildAddItem,
+  buildAddPlanEntry,
+  buildCreateCollection,
+  buildSaveRecipe,
+} from '../support/mutations.ts';
+import { createOwnerDevice } from '../support/test-device.ts';
+import { createTestSession, sendRequest, startTestServer } from '../support/test-server.ts';
+import { openTestSocket } from '../support/test-socket.ts';
+
+const server = await startTestServer({ logLevel: 'silent' });
+
+const MUTATIONS: Record<TableName, Mutation> = {
+  groceryEntries: buildAddItem('milk'),
+  aisleCorrections: { type: 'setFoodAisle', foodKey: 'milk', aisle: 'Drinks' },
+  listSettings: { type: 'setAisleOrder', aisleOrder: ['Frozen'] },
+  planEntries: buildAddPlanEntry('tacos', '2027-03-10'),
+  collections: buildCreateCollection('Ours'),
+  importedRecipes: buildSaveRecipe('Pea toast'),
+};
+
+describe.each(['non-member', 'removed member'])('a %s', (role) => {
+  /** The outsider's socket is opened before any removal. */
+  async function createOutsider() {
+    const owner = await createOwnerDevice(server, { isSubscribed: true });
+    const { token, account } = await createTestSession(server, { isSubscribed: true });
+    const body = { inviteCode: owner.household.inviteCode, includesListAndPlan: false };
+    if (role === 'removed member')
+      await sendRequest(server, 'POST', '/v1/household/join', { token, body });
+    const socket = await openTestSocket(server, token);
+    if (role === 'removed member') await owner.client.households.removeMember(account.user.id);
+
+    function syncHouseholdScope(mutations: Mutation[]) {
+      const queued = mutations.map((mutation) => ({
+        sequenceNumber: 1,
+        editedAt: Date.now(),
+        mutation,
+      }));
+      return sendRequest(server, 'POST', `/v1/scopes/${owner.household.id}/sync`, {
+        token,
+        body: { deviceId: randomUUID(), cursor: null, mutations: queued },
+      });
+    }
+    return { owner, token, socket, syncHouseholdScope };
+  }
+
+  describe.each(TABLE_NAMES)('and %s', (tableName) => {
+    test('cannot read them over HTTP', async () => {
+      const { owner, syncHouseholdScope } = await createOutsider();
+      await owner.commitMutations(MUTATIONS[tableName]);
+      expect(await syncHouseholdScope([])).toEqual({
+        statusCode: 403,
+        body: { error: { code: 'not_a_member', message: expect.any(String) } },
+      });
+    });
+
+    test('cannot change them over HTTP or the socket', async () => {
+      const { owner, socket, syncHouseholdScope } = await createOutsider();
+      socket.socket.send(
+        JSON.stringify({ scopeId: owner.household.id, mutation: MUTATIONS[tableName] }),
+      );
+      await syncHouseholdScope([MUTATIONS[tableName]]);
+      await owner.client.synchronize();
+      expect(owner.state.sharedRows[tableName].size).toBe(0);
+    });
+
+    test('does not receive them over the socket', async () => {
+      const { owner, socket } = await createOutsider();
+      const ownerSocket = await openTestSocket(server, owner.token);
+      await owner.commitMutations(MUTATIONS[tableName]);
+      await expect.poll(() => JSON.stringify(ownerSocket.messages)).toContain(tableName);
+      expect(JSON.stringify(socket.messages)).not.toContain(tableName);
+    });
+  });
+
+  test('cannot read the household’s name, code or members', async () => {
+    const { token } = await createOutsider();
+    expect((await sendRequest(server, 'GET', '/v1/account', { token })).body.household).toBeNull();
+  });
+
+  test.each([
+    ['PATCH', '/v1/household'],
+    ['POST', '/v1/household/invite-code'],
+    ['PUT', '/v1/household/owner'],
+    ['DELETE', '/v1/household/members/:memberId'],
+  ])('cannot %s %s', async (method, path) => {
+    const { owner, token } = await createOutsider();
+    const body = { name: 'Renamed', memberId: owner.userId };
+    expect(
+      (await sendRequest(server, method, path.replace(':memberId', owner.userId), { token, body }))
+        .statusCode,
+    ).toBe(403);
+  });
+});
