@@ -1,25 +1,15 @@
-import type { Profile } from '@weeknight/core/account/account.ts';
-import { getCalendarDate, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
-import { DAY_MS } from '@weeknight/core/time/durations.ts';
-import { publishAccount } from '@weeknight/server/account/publish-account.ts';
+import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { findOrCreateUser, updateProfile } from '@weeknight/server/account/user-repository.ts';
 import { createSession } from '@weeknight/server/auth/sessions.ts';
+import { recordSubscription } from '@weeknight/server/billing/record-subscription.ts';
 import type { ServerContext } from '@weeknight/server/dependencies.ts';
 import type { FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
+import type { DevSessionRequest } from '../dev-api.ts';
+import { buildFakeReceipt } from '../fakes/fake-receipt.ts';
 import type { FakeMailer } from '../fakes/server/fake-mailer.ts';
+import { convertFakeReceipt } from '../fakes/server/fake-purchase-verifier.ts';
 import { createSampleAccount } from './sample-account.ts';
-
-/** The body of `POST /dev/sessions`. */
-export interface DevSessionRequest {
-  /** Defaults to a new address. */
-  email?: string;
-  /** Applied over an onboarded profile. */
-  profile?: Partial<Profile>;
-  isSubscribed?: boolean;
-  /** Seeds a new sample household whose plan starts on this date, or on the server's if true. */
-  sampleStartDate?: CalendarDate | true;
-}
 
 async function createUser(
   context: ServerContext,
@@ -33,14 +23,12 @@ async function createUser(
   );
 }
 
-async function grantSubscription(context: ServerContext, userId: string): Promise<void> {
-  const entitlementExpiresAt = new Date(context.clock.getTime() + 30 * DAY_MS);
-  await context.database
-    .updateTable('users')
-    .set({ entitlementExpiresAt })
-    .where('id', '=', userId)
-    .execute();
-  await publishAccount(context, userId);
+function grantSubscription(context: ServerContext, userId: string): Promise<void> {
+  return recordSubscription(context, {
+    store: 'appStore',
+    subscription: convertFakeReceipt(buildFakeReceipt(userId), context.clock),
+    verifiedAt: new Date(context.clock.getTime()),
+  });
 }
 
 /** Routes for the preview's control panel and for tests. They need no credentials. */

@@ -10,10 +10,10 @@ export function ControlRow({
 }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
     <View style={styles.row}>
-      <Text variant="bodyMedium" style={styles.half}>
+      <Text variant="bodyMedium" style={styles.title}>
         {title}
       </Text>
-      <View style={styles.half}>{children}</View>
+      <View style={styles.control}>{children}</View>
     </View>
   );
 }
@@ -27,5 +27,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  half: { flexGrow: 1, minWidth: 152 },
+  // The title takes the free space of a shared line; a wrapped control fills its own.
+  title: { flexGrow: 1000 },
+  control: { flexGrow: 1, minWidth: 160 },
 });

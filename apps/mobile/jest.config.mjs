@@ -1,0 +1,37 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+/** Prefixes of the dependencies that ship untranspiled code. */
+const TRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+// Keeps Node's fetch, which reaches the test server, from being replaced by Expo's native one.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+function buildProject({ watchPlugins, passWithNoTests, ...preset }) {
+  return {
+    ...preset,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.ts?(x)'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFilesAfterEnv: ['<rootDir>/src/test/set-up-libraries.ts'],
+  };
+}
+
+export default {
+  projects: [buildProject(iosPreset), buildProject(androidPreset)],
+  globalSetup: '<rootDir>/src/test/global-setup.ts',
+  globalTeardown: '<rootDir>/src/test/global-teardown.ts',
+  // With a cold cache, the first test of a run also transpiles the app.
+  testTimeout: 180_000,
+};

@@ -1,0 +1,42 @@
+import { systemClock } from '@weeknight/core/time/clock.ts';
+import { randomUUID } from 'expo-crypto';
+import { createMMKV } from 'react-native-mmkv';
+import appConfig from '../../app.json';
+import type { PlatformServices } from '../services/services.ts';
+import { createNativeAlertPlayer } from './native-alert-player.ts';
+import { nativeCalendarReader } from './native-calendar-reader.ts';
+import { getNativeDeviceLocale } from './native-device-locale.ts';
+import { nativeDialogPresenter } from './native-dialog-presenter.ts';
+import { nativeCameraPermission, NativeEyeTracker } from './native-eye-tracker.tsx';
+import { nativeLinkOpener } from './native-link-opener.ts';
+import { createNativeNetworkMonitor } from './native-network-monitor.ts';
+import { nativeSecureStorage } from './native-secure-storage.ts';
+import { nativeSpeechSynthesizer } from './native-speech-synthesizer.ts';
+import { nativeTextSharer } from './native-text-sharer.ts';
+import { createNativeTimerNotifier } from './native-timer-notifier.ts';
+import { nativeWakeLock } from './native-wake-lock.ts';
+
+export function createNativeServices(apiUrl: string): PlatformServices {
+  return {
+    alertPlayer: createNativeAlertPlayer(),
+    apiUrl,
+    appVersion: appConfig.expo.version,
+    cameraPermission: nativeCameraPermission,
+    calendarReader: nativeCalendarReader,
+    clock: systemClock,
+    createSocket: (url) => new WebSocket(url),
+    deviceLocale: getNativeDeviceLocale(),
+    dialogPresenter: nativeDialogPresenter,
+    EyeTracker: NativeEyeTracker,
+    fetch: (url, init) => fetch(url, init),
+    generateId: randomUUID,
+    linkOpener: nativeLinkOpener,
+    networkMonitor: createNativeNetworkMonitor(),
+    secureStorage: nativeSecureStorage,
+    storage: createMMKV(),
+    speechSynthesizer: nativeSpeechSynthesizer,
+    textSharer: nativeTextSharer,
+    timerNotifier: createNativeTimerNotifier(),
+    wakeLock: nativeWakeLock,
+  };
+}

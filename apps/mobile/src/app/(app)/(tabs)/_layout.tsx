@@ -1,0 +1,1 @@
+export { AppTabs as default } from '../../../features/shell/app-tabs.tsx';

@@ -1,0 +1,1 @@
+export { DietsStepScreen as default } from '../../features/onboarding/diets-step-screen.tsx';

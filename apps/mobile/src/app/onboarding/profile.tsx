@@ -1,0 +1,1 @@
+export { ProfileStepScreen as default } from '../../features/onboarding/profile-step-screen.tsx';

@@ -1,0 +1,1 @@
+export { UpdateRequiredScreen as default } from '../features/shell/update-required-screen.tsx';

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../hooks/use-account.ts';
+import { useClient } from '../../hooks/use-client.ts';
+import { useConfirm } from '../../hooks/use-confirm.ts';
+import { Button } from '../../ui/button.tsx';
+import { LargeTitle } from '../../ui/large-title.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { SectionHeader } from '../../ui/section-header.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { AllergenPicker } from '../preferences/allergen-picker.tsx';
+import { DietPicker } from '../preferences/diet-picker.tsx';
+import { OnboardingHeader } from './onboarding-header.tsx';
+
+export function DietsStepScreen(): ReactElement {
+  const client = useClient();
+  const confirm = useConfirm();
+  const { user } = useAccount();
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Use a different account?',
+      message: `You’re signed in as ${user.email}.`,
+      confirmLabel: 'Sign out',
+    });
+    if (isConfirmed) await client.signOut();
+  }
+
+  return (
+    <Screen
+      header={<OnboardingHeader stepIndex={0} onBack={confirmSignOut} />}
+      footer={<Button label="Continue" onPress={() => router.navigate('/onboarding/profile')} />}
+    >
+      <LargeTitle
+        title="How do you eat?"
+        subtitle="Pick any that apply, or none. You can change this later in Settings."
+      />
+      <DietPicker value={user.diets} onChange={(diets) => client.updateProfile({ diets })} />
+      <View style={styles.section}>
+        <SectionHeader
+          title="Any allergies?"
+          subtitle="We’ll hide dinners made with these. Always check the labels on what you buy."
+        />
+        <AllergenPicker
+          value={user.allergens}
+          onChange={(allergens) => client.updateProfile({ allergens })}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,71 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import type { Account } from '@weeknight/core/account/account.ts';
+import { renderApp } from '../../test/render-app.tsx';
+
+const NEW_USER = { profile: { isOnboarded: false, displayName: '' } };
+
+async function pressControl(role: string, name: string) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+test('finishing saves every choice on the server', async () => {
+  const { client } = await renderApp({ session: NEW_USER });
+
+  await pressControl('checkbox', 'Vegetarian');
+  await pressControl('checkbox', 'Gluten-free');
+  await pressControl('checkbox', 'Sesame');
+  await pressControl('button', 'Continue');
+  await userEvent.paste(await screen.findByLabelText('Your name'), ' Sam ');
+  await pressControl('button', 'Decrease servings');
+  await pressControl('radio', 'Metric');
+  await pressControl('button', 'Start planning');
+  await client.synchronize();
+
+  const { user } = await client.api.requestJson<Account>('GET', '/v1/account');
+  expect(user).toMatchObject({
+    displayName: 'Sam',
+    diets: ['vegetarian', 'gluten-free'],
+    allergens: ['sesame'],
+    defaultServings: 3,
+    units: 'metric',
+    isOnboarded: true,
+  });
+});
+
+test('pressing a selected diet deselects it', async () => {
+  await renderApp({ session: { profile: { isOnboarded: false, diets: ['vegan'] } } });
+
+  await pressControl('checkbox', 'Vegan');
+
+  expect(screen.getByRole('checkbox', { name: 'Vegan' })).not.toBeChecked();
+});
+
+test('a blank name is rejected', async () => {
+  await renderApp({ session: NEW_USER, path: '/onboarding/profile' });
+  await userEvent.paste(await screen.findByLabelText('Your name'), '  ');
+
+  await pressControl('button', 'Start planning');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Enter a name.');
+});
+
+test('units default to those of the device locale', async () => {
+  await renderApp({
+    session: NEW_USER,
+    path: '/onboarding/profile',
+    prepare: ({ fakes }) => {
+      fakes.deviceLocale.unitSystem = 'metric';
+    },
+  });
+
+  expect(await screen.findByRole('radio', { name: 'Metric' })).toBeChecked();
+});
+
+test('going back from the first step signs out after a confirmation', async () => {
+  const { fakes } = await renderApp({ session: NEW_USER });
+
+  await pressControl('button', 'Back');
+  fakes.dialogPresenter.pressButton('Sign out');
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});

@@ -1,0 +1,71 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderApp, restartApp } from '../../test/render-app.tsx';
+
+test('a signed-out user who opens a tab gets the sign-in screen', async () => {
+  await renderApp({ session: null, path: '/groceries' });
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('a user who is not onboarded gets the dietary preferences', async () => {
+  await renderApp({ session: { profile: { isOnboarded: false } } });
+
+  expect(await screen.findByText('How do you eat?')).toBeOnTheScreen();
+});
+
+test('the session survives a restart while the server is unreachable', async () => {
+  const app = await renderApp();
+  app.fakes.networkMonitor.setOnline(false);
+
+  await restartApp(app);
+
+  expect(await screen.findByRole('heading', { name: 'This Week' })).toBeOnTheScreen();
+});
+
+test('a session revoked by the server returns to sign-in with an explanation', async () => {
+  const { client } = await renderApp();
+
+  await client.api.requestJson('DELETE', '/v1/account/session');
+  client.reconnect();
+
+  expect(await screen.findByText(/Your sign-in has expired/)).toBeOnTheScreen();
+});
+
+test('a version below minimum_app_version is sent to the store', async () => {
+  const { fakes } = await renderApp({
+    prepare: (app) => {
+      app.fakes.appVersion = '0.9.0';
+    },
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Update Weeknight' }));
+
+  expect(fakes.linkOpener.getOpenedUrl()).toBe('app-store:');
+});
+
+test('an unknown link offers the way back to Home', async () => {
+  await renderApp({ path: '/no/such/page' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Back to Weeknight' }));
+
+  expect(await screen.findByRole('heading', { name: 'This Week' })).toBeOnTheScreen();
+});
+
+test('a screen that throws while rendering can be retried', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const { fakes } = await renderApp({
+    session: null,
+    path: '/sign-in/code?email=sam@example.com',
+    prepare: (app) =>
+      jest.spyOn(app.fakes.clock, 'getTime').mockImplementation(() => {
+        throw new Error('getTime failed');
+      }),
+  });
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  consoleError.mockRestore();
+
+  jest.mocked(fakes.clock.getTime).mockRestore();
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByLabelText(/^(Email|Sign-in code)$/)).toBeOnTheScreen();
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useServices } from '../../services/services-provider.tsx';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Screen } from '../../ui/screen.tsx';
+
+export function UpdateRequiredScreen(): ReactElement {
+  const { linkOpener } = useServices();
+  return (
+    <Screen>
+      <EmptyState
+        illustration={<DishFan names={['spaghetti', 'salmon', 'curry']} />}
+        title="Time for an update"
+        message="This version of Weeknight is no longer supported. Your plan and grocery list will be waiting in the new one."
+      >
+        <Button label="Update Weeknight" onPress={() => void linkOpener.openStorePage()} />
+      </EmptyState>
+    </Screen>
+  );
+}

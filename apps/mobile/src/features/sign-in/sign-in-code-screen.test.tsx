@@ -1,0 +1,67 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { renderApp } from '../../test/render-app.tsx';
+
+async function renderCodeScreen() {
+  const email = `${randomUUID()}@example.com`;
+  const { fakes } = await renderApp({
+    session: null,
+    path: `/sign-in/code?email=${email}`,
+    prepare: ({ client }) => client.auth.requestSignInCode(email),
+  });
+  return { fakes, getLatestCode: async () => (await fakes.devApi.findSignInMail(email))!.code };
+}
+
+async function enterCode(code: string) {
+  await userEvent.paste(await screen.findByLabelText('Sign-in code'), code);
+}
+
+test('the emailed code signs in without pressing a button', async () => {
+  const { getLatestCode } = await renderCodeScreen();
+
+  await enterCode(await getLatestCode());
+
+  expect(await screen.findByText('How do you eat?')).toBeOnTheScreen();
+});
+
+test('a code pasted with spaces signs in', async () => {
+  const { getLatestCode } = await renderCodeScreen();
+  const code = await getLatestCode();
+
+  await enterCode(` ${code.slice(0, 3)} ${code.slice(3)} `);
+
+  expect(await screen.findByText('How do you eat?')).toBeOnTheScreen();
+});
+
+test('an incorrect code is rejected', async () => {
+  const { getLatestCode } = await renderCodeScreen();
+
+  await enterCode((await getLatestCode()) === '111111' ? '222222' : '111111');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/That code isn’t right/);
+});
+
+test('submitting an incomplete code asks for all six digits', async () => {
+  await renderCodeScreen();
+  await enterCode('123');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/6-digit code/);
+});
+
+test('resending is disabled right after a code was sent', async () => {
+  await renderCodeScreen();
+
+  expect(await screen.findByRole('button', { name: /Send a new code in/ })).toBeDisabled();
+});
+
+test('a new code can be requested after 30 seconds', async () => {
+  const { fakes } = await renderCodeScreen();
+  await screen.findByLabelText('Sign-in code');
+  fakes.clock.advanceTime(30_000);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+
+  expect(await screen.findByText('A new code is on its way.')).toBeOnTheScreen();
+});

@@ -1,0 +1,84 @@
+import { emailSchema } from '@weeknight/core/account/account-schemas.ts';
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAsyncAction } from '../../hooks/use-async-action.ts';
+import { useClient, useClientState } from '../../hooks/use-client.ts';
+import { useIsOnline } from '../../hooks/use-is-online.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { LargeTitle } from '../../ui/large-title.tsx';
+import { DishCollage } from '../../ui/recipes/dish-collage.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { TextField } from '../../ui/text-field.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+
+const FIRST_USE_TEXT = {
+  title: 'Good dinners in 30\u00a0minutes or less',
+  subtitle: 'Plan the week, share one grocery list and cook without touching your phone.',
+};
+
+const EXPIRED_SESSION_TEXT = {
+  title: 'Welcome back',
+  subtitle:
+    'Your sign-in has expired. Use the same account, and everything will be as you left it.',
+};
+
+export function WelcomeScreen(): ReactElement {
+  const client = useClient();
+  const isOnline = useIsOnline();
+  const isSessionExpired = useClientState((state) => state.sessionStatus === 'expired');
+  const [emailText, setEmailText] = useState('');
+
+  const codeRequest = useAsyncAction(async () => {
+    const email = emailSchema.validateSync(emailText);
+    await client.auth.requestSignInCode(email);
+    router.push({ pathname: '/sign-in/code', params: { email } });
+  });
+
+  return (
+    <Screen
+      hasTopInset={false}
+      contentStyle={styles.content}
+      footer={
+        <Button
+          label="Email me a code"
+          isLoading={codeRequest.isPending}
+          onPress={codeRequest.run}
+        />
+      }
+    >
+      <DishCollage style={styles.collage} />
+      <LargeTitle
+        eyebrow="Weeknight"
+        {...(isSessionExpired ? EXPIRED_SESSION_TEXT : FIRST_USE_TEXT)}
+      />
+      {!isOnline && !codeRequest.errorMessage && (
+        <Banner icon={CloudOff} message="You’re offline. Connect to sign in." />
+      )}
+      <TextField
+        label="Email"
+        placeholder="name@example.com"
+        hint="No password needed. No ads, ever."
+        error={codeRequest.errorMessage}
+        value={emailText}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onChangeText={(text) => {
+          setEmailText(text);
+          codeRequest.clearError();
+        }}
+        onSubmitEditing={codeRequest.run}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, paddingBottom: SPACING.xs },
+  collage: { flexGrow: 1, minHeight: 160, marginHorizontal: -SPACING.screen },
+});

@@ -1,0 +1,13 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `onForeground` each time the app returns to the foreground. */
+export function useForegroundEffect(onForeground: () => void): void {
+  const handleForeground = useEffectEvent(onForeground);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') handleForeground();
+    });
+    return () => subscription.remove();
+  }, []);
+}

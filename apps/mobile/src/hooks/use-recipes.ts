@@ -1,0 +1,34 @@
+import type { ClientState } from '@weeknight/client/client-state.ts';
+import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { useMemo } from 'react';
+import { useClientState } from './use-client.ts';
+
+/** Returns the library, signature and imported recipes. */
+export function useRecipes(): CatalogRecipe[] {
+  const catalog = useClientState((state) => state.catalog);
+  const importedRecipes = useClientState((state) => state.sharedRows.importedRecipes);
+  return useMemo(
+    () => [...catalog, ...listActiveRows(importedRecipes).map((row) => row.recipe)],
+    [catalog, importedRecipes],
+  );
+}
+
+/** Builds an index, so call it once per screen. A single row calls `useRecipe`. */
+export function useRecipesById(): ReadonlyMap<string, CatalogRecipe> {
+  const recipes = useRecipes();
+  return useMemo(() => new Map(recipes.map((recipe) => [recipe.id, recipe])), [recipes]);
+}
+
+export function useRecipe(recipeId: string): CatalogRecipe | undefined {
+  return useClientState((state) => findRecipe(state, recipeId));
+}
+
+function findRecipe(
+  { catalog, sharedRows }: ClientState,
+  recipeId: string,
+): CatalogRecipe | undefined {
+  const importedRow = sharedRows.importedRecipes.get(recipeId);
+  if (importedRow && !importedRow.deleted) return importedRow.recipe;
+  return catalog.find((recipe) => recipe.id === recipeId);
+}

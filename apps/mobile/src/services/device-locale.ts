@@ -1,0 +1,7 @@
+import type { UnitSystem } from '@weeknight/core/quantities/amount.ts';
+
+export interface DeviceLocale {
+  /** 0 for Sunday. */
+  firstWeekday: number;
+  unitSystem: UnitSystem;
+}

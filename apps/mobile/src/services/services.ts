@@ -1,0 +1,39 @@
+import { AppClient } from '@weeknight/client/app-client.ts';
+import type { ClientOptions } from '@weeknight/client/client-options.ts';
+import type { ComponentType } from 'react';
+import type { AlertPlayer } from './alert-player.ts';
+import type { CalendarReader } from './calendar-reader.ts';
+import type { DeviceLocale } from './device-locale.ts';
+import type { DialogPresenter } from './dialog-presenter.ts';
+import type { CameraPermission, EyeTrackerProps } from './eye-tracker.ts';
+import type { LinkOpener } from './link-opener.ts';
+import type { NetworkMonitor } from './network-monitor.ts';
+import type { SpeechSynthesizer } from './speech-synthesizer.ts';
+import type { TextSharer } from './text-sharer.ts';
+import type { TimerNotifier } from './timer-notifier.ts';
+import type { WakeLock } from './wake-lock.ts';
+
+/** What an entry point hands in: native adapters on a phone, fakes in the preview and in tests. */
+export interface PlatformServices extends ClientOptions {
+  alertPlayer: AlertPlayer;
+  appVersion: string;
+  cameraPermission: CameraPermission;
+  calendarReader: CalendarReader;
+  deviceLocale: DeviceLocale;
+  dialogPresenter: DialogPresenter;
+  EyeTracker: ComponentType<EyeTrackerProps>;
+  linkOpener: LinkOpener;
+  networkMonitor: NetworkMonitor;
+  speechSynthesizer: SpeechSynthesizer;
+  textSharer: TextSharer;
+  timerNotifier: TimerNotifier;
+  wakeLock: WakeLock;
+}
+
+export interface Services extends PlatformServices {
+  client: AppClient;
+}
+
+export function createServices(platformServices: PlatformServices): Services {
+  return { ...platformServices, client: new AppClient(platformServices) };
+}

@@ -1,0 +1,4 @@
+export interface SpeechSynthesizer {
+  speakText(text: string): void;
+  stopSpeaking(): void;
+}

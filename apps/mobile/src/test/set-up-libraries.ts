@@ -1,0 +1,21 @@
+/** Replaces the native parts of third-party libraries, as each library's documentation advises. */
+import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// expo-router's testing library installs this mock, which lacks APIs that the gesture handler calls.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Responses and socket messages from the real server arrive outside `act`, as they do on a phone.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

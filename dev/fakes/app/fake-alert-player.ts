@@ -1,0 +1,9 @@
+import type { AlertPlayer } from '@weeknight/mobile/services/alert-player.ts';
+
+export class FakeAlertPlayer implements AlertPlayer {
+  chimeCount = 0;
+
+  async playChime(): Promise<void> {
+    this.chimeCount += 1;
+  }
+}

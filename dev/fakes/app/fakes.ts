@@ -1,0 +1,51 @@
+import type { DeviceLocale } from '@weeknight/mobile/services/device-locale.ts';
+import type { PlatformServices } from '@weeknight/mobile/services/services.ts';
+import { DevApi } from '../../dev-api.ts';
+import { FakeClock } from '../client/fake-clock.ts';
+import { FakeNetwork } from '../client/fake-network.ts';
+import { FakeStorage } from '../client/fake-storage.ts';
+import { FakeAlertPlayer } from './fake-alert-player.ts';
+import { createFakeEyeTracker, FakeCamera } from './fake-camera.ts';
+import { FakeCalendarReader } from './fake-calendar-reader.ts';
+import { FakeDialogPresenter } from './fake-dialog-presenter.ts';
+import { FakeLinkOpener } from './fake-link-opener.ts';
+import { FakeNetworkMonitor } from './fake-network-monitor.ts';
+import { FakeSpeechSynthesizer } from './fake-speech-synthesizer.ts';
+import { FakeTextSharer } from './fake-text-sharer.ts';
+import { FakeTimerNotifier } from './fake-timer-notifier.ts';
+import { FakeWakeLock } from './fake-wake-lock.ts';
+
+/** One fake device, connected to the real dev server at `apiUrl`. */
+export class Fakes implements PlatformServices {
+  readonly apiUrl: string;
+  readonly devApi: DevApi;
+  readonly network = new FakeNetwork({
+    fetch: (url, init) => fetch(url, init),
+    createSocket: (url) => new WebSocket(url),
+  });
+  readonly camera = new FakeCamera();
+  alertPlayer = new FakeAlertPlayer();
+  appVersion = '1.0.0';
+  cameraPermission = this.camera;
+  clock = new FakeClock();
+  createSocket = this.network.createSocket;
+  deviceLocale: DeviceLocale = { firstWeekday: 0, unitSystem: 'us' };
+  dialogPresenter = new FakeDialogPresenter();
+  calendarReader = new FakeCalendarReader(this.dialogPresenter);
+  EyeTracker = createFakeEyeTracker(this.camera);
+  fetch = this.network.fetch;
+  generateId = (): string => crypto.randomUUID();
+  linkOpener = new FakeLinkOpener();
+  networkMonitor = new FakeNetworkMonitor(this.network);
+  secureStorage = new FakeStorage();
+  storage = new FakeStorage();
+  speechSynthesizer = new FakeSpeechSynthesizer();
+  textSharer = new FakeTextSharer();
+  timerNotifier = new FakeTimerNotifier();
+  wakeLock = new FakeWakeLock();
+
+  constructor(apiUrl: string) {
+    this.apiUrl = apiUrl;
+    this.devApi = new DevApi(apiUrl);
+  }
+}

@@ -1,0 +1,9 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { PhoneFrame } from './phone-frame.tsx';
+import { startApp } from './start-app.tsx';
+
+const MIN_WIDTH_FOR_FRAME = 820;
+
+if (window.innerWidth >= MIN_WIDTH_FOR_FRAME) registerRootComponent(PhoneFrame);
+else startApp();

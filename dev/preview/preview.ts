@@ -1,0 +1,38 @@
+import type { AppClient } from '@weeknight/client/app-client.ts';
+import { getNativeDeviceLocale } from '@weeknight/mobile/adapters/native-device-locale.ts';
+import { createServices, type Services } from '@weeknight/mobile/services/services.ts';
+import { router, type ImperativeRouter } from 'expo-router';
+import { Fakes } from '../fakes/app/fakes.ts';
+import { BrowserStorage } from './browser-storage.ts';
+
+const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000';
+const CAMERA_INTERVAL_MS = 100;
+
+/** What the control panel and browser tests use to drive the app. */
+export interface Preview {
+  fakes: Fakes;
+  services: Services;
+  client: AppClient;
+  router: ImperativeRouter;
+}
+
+declare global {
+  interface Window {
+    preview: Preview;
+    /** Set by browser tests, whose server listens on a free port. */
+    previewApiUrl?: string;
+  }
+}
+
+export function createPreview(): Preview {
+  const fakes = new Fakes(window.previewApiUrl ?? DEFAULT_API_URL);
+  fakes.storage = new BrowserStorage();
+  fakes.secureStorage = new BrowserStorage();
+  fakes.deviceLocale = getNativeDeviceLocale();
+  setInterval(() => fakes.camera.emitOpenEyes(CAMERA_INTERVAL_MS), CAMERA_INTERVAL_MS);
+  window.addEventListener('online', () => fakes.networkMonitor.setOnline(true));
+  window.addEventListener('offline', () => fakes.networkMonitor.setOnline(false));
+
+  const services = createServices(fakes);
+  return { fakes, services, client: services.client, router };
+}

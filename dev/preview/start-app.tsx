@@ -1,0 +1,40 @@
+import { AppRoot } from '@weeknight/mobile/app-root.tsx';
+import { ServicesProvider } from '@weeknight/mobile/services/services-provider.tsx';
+import { navigateBack } from '@weeknight/mobile/ui/navigate-back.ts';
+import { registerRootComponent } from 'expo';
+import { createRoot } from 'react-dom/client';
+import { ControlPanel } from './control-panel/control-panel.tsx';
+import { CONTROL_PANEL_ID, PHONE_WINDOW_NAME } from './phone-frame.tsx';
+import { createPreview } from './preview.ts';
+import './styles/device.css';
+import './styles/sheet.css';
+import './styles/switch.css';
+import './styles/tab-bar.css';
+import { SystemBars } from './system-bars.tsx';
+import { SystemOverlays } from './system-overlays.tsx';
+import { ThemeStyles } from './theme-styles.tsx';
+
+/** Runs the app in this window, and its control panel in the parent window if that has room for one. */
+export function startApp(): void {
+  const preview = createPreview();
+  const isFramed = window.name === PHONE_WINDOW_NAME;
+  window.preview = preview;
+  document.documentElement.toggleAttribute('data-framed', isFramed);
+  document.addEventListener('pointerdown', dismissSheetFromBackdrop);
+
+  registerRootComponent(() => (
+    <ServicesProvider services={preview.services}>
+      <ThemeStyles />
+      <AppRoot services={preview.services} />
+      <SystemOverlays fakes={preview.fakes} />
+      {isFramed && <SystemBars />}
+    </ServicesProvider>
+  ));
+
+  const panelContainer = window.parent.document.getElementById(CONTROL_PANEL_ID);
+  if (panelContainer) createRoot(panelContainer).render(<ControlPanel {...preview} />);
+}
+
+function dismissSheetFromBackdrop({ target }: PointerEvent): void {
+  if (target instanceof Element && target.matches(':has(> [data-testid="sheet"])')) navigateBack();
+}

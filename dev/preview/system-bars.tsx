@@ -1,0 +1,23 @@
+import { format } from 'date-fns/format';
+import BatteryFull from 'lucide-react-native/icons/battery-full';
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useIsOnline } from '@weeknight/mobile/hooks/use-is-online.ts';
+import { useCurrentTime } from '@weeknight/mobile/hooks/use-current-time.ts';
+import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
+import type { ReactElement } from 'react';
+
+export function SystemBars(): ReactElement {
+  const NetworkIcon = useIsOnline() ? Wifi : WifiOff;
+  const currentTime = useCurrentTime(MINUTE_MS);
+  return (
+    <div aria-hidden>
+      <div className="status-bar">
+        <time>{format(currentTime, 'h:mm')}</time>
+        <NetworkIcon size={18} color="currentColor" strokeWidth={2.4} />
+        <BatteryFull size={24} color="currentColor" />
+      </div>
+      <div className="home-indicator" />
+    </div>
+  );
+}
