@@ -67,6 +67,11 @@ export async function startDevServer({
     ...dependencies,
   });
   await server.register(fastifyCors, CORS_OPTIONS);
+  // The session check and the rate limits reject a request before the plugin's hook runs.
+  server.addHook('onError', async ({ headers: { origin } }, reply) => {
+    if (origin && CORS_OPTIONS.origin.test(origin))
+      reply.header('access-control-allow-origin', origin);
+  });
   registerDevRoutes(server, context, mailer);
   await server.listen({ host, port });
 

@@ -11,6 +11,7 @@ import {
   registerStoreNotificationRoutes,
 } from './billing/billing-routes.ts';
 import { registerCatalogRoutes, registerImageRoutes } from './catalog/catalog-routes.ts';
+import { scheduleCleanup } from './cleanup/schedule-cleanup.ts';
 import type { ServerContext, ServerDependencies } from './dependencies.ts';
 import { registerHouseholdRoutes } from './households/household-routes.ts';
 import { drainConnectionsOnClose } from './http/drain-connections.ts';
@@ -88,6 +89,7 @@ export async function buildServer(
   };
   await startImportWorker(context, server.log);
   await scheduleImportCleanup(context);
+  await scheduleCleanup(context);
   await startTokenRevocationWorker(context);
 
   drainConnectionsOnClose(server);

@@ -14,6 +14,7 @@ const SESSION: Session = {
       createdAt: '2027-01-01T00:00:00.000Z',
     },
     entitlementActive: false,
+    subscription: null,
     household: null,
   },
 };

@@ -3,6 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import { deleteSession, renewSession } from '../auth/sessions.ts';
 import type { ServerContext } from '../dependencies.ts';
 import { parseInput } from '../http/parse-input.ts';
+import { deleteAccount } from './delete-account.ts';
+import { exportAccount } from './export-account.ts';
 import { getAccount } from './get-account.ts';
 import { publishAccount } from './publish-account.ts';
 import { updateProfile } from './user-repository.ts';
@@ -21,6 +23,13 @@ export function registerAccountRoutes(server: FastifyInstance, context: ServerCo
       parseInput(profileChangesSchema, request.body),
     );
     return publishAccount(context, request.userId);
+  });
+
+  server.get('/v1/account/export', (request) => exportAccount(context, request.userId));
+
+  server.delete('/v1/account', async (request, reply) => {
+    await deleteAccount(context, request.userId);
+    return reply.status(204).send();
   });
 
   server.delete('/v1/account/session', async (request, reply) => {

@@ -1,4 +1,5 @@
 import type { Account, Household } from '@weeknight/core/account/account.ts';
+import { findSubscription } from '../billing/subscription-repository.ts';
 import type { ServerContext } from '../dependencies.ts';
 
 type AccountContext = Pick<ServerContext, 'database' | 'clock'>;
@@ -56,6 +57,7 @@ export async function getAccount(context: AccountContext, userId: string): Promi
       createdAt: user.createdAt.toISOString(),
     },
     entitlementActive: isEntitlementActive(context, user.entitlementExpiresAt),
+    subscription: await findSubscription(context, userId),
     household: await findHousehold(context, userId),
   };
 }

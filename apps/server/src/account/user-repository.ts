@@ -4,6 +4,15 @@ import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/database.ts';
 import type { ServerContext } from '../dependencies.ts';
 
+export async function findUserIdByEmail(database: Database, email: string): Promise<string | null> {
+  const user = await database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return user?.id ?? null;
+}
+
 /** Returns the id of the user with `email`, creating the user and their scope if there is none. */
 export function findOrCreateUser(
   { database, clock }: Pick<ServerContext, 'database' | 'clock'>,
@@ -12,12 +21,8 @@ export function findOrCreateUser(
   return database.transaction().execute(async (transaction) => {
     // Serializes concurrent first sign-ins with one address.
     await sql`select pg_advisory_xact_lock(hashtext(${email}))`.execute(transaction);
-    const user = await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('email', '=', email)
-      .executeTakeFirst();
-    if (user) return user.id;
+    const existingId = await findUserIdByEmail(transaction, email);
+    if (existingId) return existingId;
 
     const id = randomUUID();
     await transaction.insertInto('scopes').values({ id }).execute();

@@ -7,9 +7,7 @@ import { DAY_MS, MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import { randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import type { ServerContext } from '../dependencies.ts';
-import type { MailMessage } from '../mail/mailer.ts';
 import { recordAttempt, type AttemptLimit } from './attempt-limit.ts';
-import { buildSignInEmail } from './sign-in-email.ts';
 import { generateToken, hashToken } from './tokens.ts';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
@@ -28,11 +26,11 @@ async function hashCode(code: string, salt: string): Promise<string> {
   return codeHash.toString('hex');
 }
 
-/** Stores a new code and link for `email` in place of earlier ones, and returns the mail to send. */
+/** Stores a new code and link for `email` in place of earlier ones. */
 export async function issueSignInCode(
   { database, clock, publicUrl }: ServerContext,
   email: string,
-): Promise<MailMessage> {
+): Promise<{ code: string; link: string }> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const linkToken = generateToken();
   const linkTokenHash = hashToken(linkToken);
@@ -48,7 +46,7 @@ export async function issueSignInCode(
     .values(values)
     .onConflict((conflict) => conflict.column('email').doUpdateSet(values))
     .execute();
-  return buildSignInEmail(email, code, `${publicUrl}/sign-in?token=${linkToken}`);
+  return { code, link: `${publicUrl}/sign-in?token=${linkToken}` };
 }
 
 /** Consumes the code, which proves control of `email`. @throws ApiError if it is not valid. */

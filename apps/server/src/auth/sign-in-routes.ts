@@ -1,28 +1,13 @@
 import { emailSchema, signInCodeSchema } from '@weeknight/core/account/account-schemas.ts';
-import { ApiError } from '@weeknight/core/api/api-error.ts';
-import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
 import { object, string } from 'yup';
 import { findOrCreateUser } from '../account/user-repository.ts';
 import type { ServerContext } from '../dependencies.ts';
 import { parseInput } from '../http/parse-input.ts';
-import { recordAttempt, type AttemptLimit } from './attempt-limit.ts';
-import { issueSignInCode, redeemSignInCode, redeemSignInLink } from './email-sign-in.ts';
+import { buildSignInEmail } from './code-emails.ts';
+import { redeemSignInCode, redeemSignInLink } from './email-sign-in.ts';
+import { sendCodeEmail } from './send-code-email.ts';
 import { createSession } from './sessions.ts';
-
-const MAILS_PER_EMAIL: AttemptLimit = {
-  name: 'sign-in-mail-by-email',
-  maxAttemptCount: 5,
-  windowMs: 15 * MINUTE_MS,
-  message: 'We’ve sent several codes already. Use the newest one, or try again in 15 minutes.',
-};
-
-const MAILS_PER_IP_ADDRESS: AttemptLimit = {
-  name: 'sign-in-mail-by-ip-address',
-  maxAttemptCount: 100,
-  windowMs: 15 * MINUTE_MS,
-  message: 'Too many sign-ins from this network. Try again in 15 minutes.',
-};
 
 const mailRequestSchema = object({ email: emailSchema });
 const codeRequestSchema = object({ email: emailSchema, code: signInCodeSchema });
@@ -31,17 +16,7 @@ const linkRequestSchema = object({ token: string().required() });
 export function registerSignInRoutes(server: FastifyInstance, context: ServerContext): void {
   server.post('/v1/auth/email', async (request, reply) => {
     const { email } = parseInput(mailRequestSchema, request.body);
-    await recordAttempt(context, MAILS_PER_IP_ADDRESS, request.ip);
-    await recordAttempt(context, MAILS_PER_EMAIL, email);
-    const message = await issueSignInCode(context, email);
-    await context.mailer.sendMail(message).catch((error: unknown) => {
-      request.log.error({ err: error }, 'sending the sign-in mail failed');
-      throw new ApiError(
-        503,
-        'mail_unavailable',
-        'We couldn’t send the email. Check the address and try again.',
-      );
-    });
+    await sendCodeEmail(context, { email, ipAddress: request.ip }, buildSignInEmail);
     return reply.status(204).send();
   });
 

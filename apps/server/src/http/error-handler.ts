@@ -1,5 +1,5 @@
 import { ApiError, type ApiErrorBody } from '@weeknight/core/api/api-error.ts';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import { ValidationError } from 'yup';
 
 function convertToApiError(error: FastifyError): ApiError {
@@ -19,11 +19,19 @@ function convertToApiError(error: FastifyError): ApiError {
   return new ApiError(500, 'internal_error', 'Something went wrong on our side. Please try again.');
 }
 
+/** Logs an internal error, or the failure of another service that caused `error`. Returns the error to send. */
+export function reportError(error: FastifyError, request: FastifyRequest): ApiError {
+  const apiError = convertToApiError(error);
+  const { statusCode, code, cause } = apiError;
+  if (statusCode === 500) request.log.error({ err: error }, 'request failed');
+  if (cause) request.log[statusCode >= 500 ? 'error' : 'warn']({ err: cause }, code);
+  return apiError;
+}
+
 /** Gives every error response the `ApiErrorBody` format. */
 export function registerErrorHandler(server: FastifyInstance): void {
   server.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { statusCode, code, message } = convertToApiError(error);
-    if (statusCode === 500) request.log.error({ err: error }, 'request failed');
+    const { statusCode, code, message } = reportError(error, request);
     return reply.status(statusCode).send({ error: { code, message } } satisfies ApiErrorBody);
   });
   server.setNotFoundHandler(() => {

@@ -1,11 +1,14 @@
+import { IDENTITY_PROVIDERS } from '@weeknight/core/account/platform-sign-in.ts';
 import { ApiError } from '@weeknight/core/api/api-error.ts';
+import type { AppConfig } from '@weeknight/core/api/app-config.ts';
+import { STORE_NAMES } from '@weeknight/core/billing/subscription.ts';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { ServerContext } from '../dependencies.ts';
 
 export function registerStatusRoutes(
   server: FastifyInstance,
-  { database, appConfig }: ServerContext,
+  { database, appConfig, purchaseVerifiers, identityVerifiers }: ServerContext,
 ): void {
   server.get('/health', async () => {
     await sql`select 1`.execute(database).catch(() => {
@@ -14,5 +17,9 @@ export function registerStatusRoutes(
     return { status: 'ok' };
   });
 
-  server.get('/v1/config', () => appConfig);
+  server.get('/v1/config', (): AppConfig => ({
+    ...appConfig,
+    purchase_stores: STORE_NAMES.filter((store) => purchaseVerifiers[store]),
+    sign_in_providers: IDENTITY_PROVIDERS.filter((provider) => identityVerifiers[provider]),
+  }));
 }

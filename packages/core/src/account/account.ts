@@ -1,3 +1,4 @@
+import type { Subscription } from '../billing/subscription.ts';
 import type { DietaryRestrictions } from '../diets/diets.ts';
 import type { UnitSystem } from '../quantities/amount.ts';
 
@@ -48,6 +49,8 @@ export interface Account {
   user: User;
   /** Whether the user's own subscription is active. */
   entitlementActive: boolean;
+  /** The user's own subscription, which may have ended. */
+  subscription: Subscription | null;
   household: Household | null;
 }
 

@@ -1,0 +1,62 @@
+import { renderContactSection } from './contact-section.ts';
+import { html } from './html.ts';
+import type { Page } from './layout.ts';
+import type { SiteConfig } from './site-config.ts';
+
+export function buildPrivacyPage(site: SiteConfig): Page {
+  const content = html`<article>
+    <h1>Privacy</h1>
+    <p class="lead">
+      We add no ads, analytics or tracking to Weeknight, and we don’t sell your data.
+    </p>
+
+    <h2>What we store</h2>
+    <ul>
+      <li>
+        Your email address and name, and your Apple or Google account identifier if you sign in that
+        way.
+      </li>
+      <li>Your diets, allergens, units, usual servings and dinner time.</li>
+      <li>Your household, dinner plan, grocery list, collections and imported recipes.</li>
+      <li>The links you ask us to import, for 30 days.</li>
+      <li>
+        Your subscription’s plan, status and dates. Apple or Google takes the payment, and we never
+        see your card.
+      </li>
+      <li>A hash of your IP address, briefly, to limit sign-in and invite attempts.</li>
+    </ul>
+    <p>We use these only to run the app, and we email you only the codes you ask for.</p>
+
+    <h2>What your household sees</h2>
+    <p>
+      Members see your name, diets, allergens and imported recipes, whether your subscription covers
+      them, and the shared plan, list and collections. They don’t see your email address or personal
+      collections.
+    </p>
+
+    <h2>Your camera</h2>
+    <p>
+      Hands-free cooking reads winks on your phone. Camera frames stay in memory and are never
+      recorded or uploaded. The face detector is Google’s ML Kit, which sends Google usage metrics,
+      device details and a per-installation identifier, never images. It isn’t created until you
+      turn on hands-free.
+    </p>
+
+    <h2>Your calendar</h2>
+    <p>
+      Planning your week reads only when you’re busy or free. Event titles, locations and attendees
+      are never stored or sent. Your plan keeps only whether each night was busy or light.
+    </p>
+
+    <h2>Exporting and deleting</h2>
+    <p>
+      In Settings you can export your data as a file or delete your account. You can also
+      <a href="/delete-account">delete it here</a>, without the app. Deletion is immediate. Your
+      household keeps its plan, list and collections, and the recipes you imported that it uses,
+      with nothing that names you. Pictures of your other imports are removed within 31 days.
+    </p>
+
+    ${renderContactSection(site)}
+  </article>`;
+  return { title: 'Privacy', content };
+}

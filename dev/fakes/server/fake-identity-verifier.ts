@@ -1,0 +1,15 @@
+import type { AuthorizationGrant } from '@weeknight/core/account/platform-sign-in.ts';
+import type {
+  IdentityVerifier,
+  VerifiedIdentity,
+} from '@weeknight/server/identity/identity-verifier.ts';
+
+/** Treats the authorization code as a verified email address. */
+export class FakeIdentityVerifier implements IdentityVerifier {
+  async verifyGrant({
+    authorizationCode: email,
+    givenName,
+  }: AuthorizationGrant): Promise<VerifiedIdentity> {
+    return { subject: email, verifiedEmail: email, givenName, refreshToken: undefined };
+  }
+}
