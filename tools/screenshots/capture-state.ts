@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+import { test, type Fixtures } from '../../test/acceptance/harness/fixtures.ts';
+import { emulateFontScale } from './emulate-font-scale.ts';
+import { FONT_SCALE, OUTPUT_DIRECTORY } from './options.ts';
+
+const RENDER_DELAY_MS = 350;
+
+/** Declares a state. `enterState` drives `device` to it and waits until it is visible. */
+export function captureState(
+  name: `${string}--${string}`,
+  enterState: (fixtures: Fixtures) => Promise<void>,
+): void {
+  test(name, async ({ device, openDevice }) => {
+    await enterState({ device, openDevice });
+    const { page } = device;
+    if (FONT_SCALE !== 1) await emulateFontScale(page, FONT_SCALE);
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await waitForRender(page);
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${name}--${colorScheme}.png`,
+        animations: 'disabled',
+      });
+    }
+  });
+}
+
+async function waitForRender(page: Page): Promise<void> {
+  await page.waitForFunction(() =>
+    Array.from(document.images).every((image) => {
+      const { top, left, width } = image.getBoundingClientRect();
+      const isInViewport = width > 0 && top < window.innerHeight && left < window.innerWidth;
+      return image.complete || !isInViewport;
+    }),
+  );
+  await page.waitForTimeout(RENDER_DELAY_MS);
+}

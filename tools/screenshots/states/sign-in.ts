@@ -1,0 +1,61 @@
+import { randomInt } from 'node:crypto';
+import type { Device } from '../../../test/acceptance/harness/device.ts';
+import { captureState } from '../capture-state.ts';
+
+async function submitEmail(
+  { page }: Device,
+  email = `sam${randomInt(10_000)}@example.com`,
+): Promise<void> {
+  await page.getByLabel('Email').fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+}
+
+captureState('sign-in--welcome', async ({ device }) => {
+  await device.page.getByLabel('Email').waitFor();
+});
+
+captureState('sign-in--invalid-email', async ({ device }) => {
+  await submitEmail(device, 'sam@example');
+  await device.page.getByRole('alert').waitFor();
+});
+
+captureState('sign-in--sending', async ({ device }) => {
+  await device.page.route('**/v1/auth/email', () => {});
+  await submitEmail(device);
+});
+
+captureState('sign-in--offline', async ({ device }) => {
+  await device.setOnline(false);
+  await device.page.getByText('You’re offline').waitFor();
+});
+
+captureState('sign-in--session-expired', async ({ device }) => {
+  await device.signIn();
+  await device.page.evaluate(async () => {
+    await window.preview.client.api.requestJson('DELETE', '/v1/account/session');
+    window.preview.client.reconnect();
+  });
+  await device.page.getByText('Welcome back').waitFor();
+});
+
+captureState('sign-in-code--typing', async ({ device }) => {
+  await submitEmail(device);
+  await device.page.getByLabel('Sign-in code').fill('481');
+});
+
+captureState('sign-in-code--incorrect', async ({ device }) => {
+  await submitEmail(device);
+  await device.page.getByLabel('Sign-in code').fill('481207');
+  await device.page.getByRole('alert').waitFor();
+});
+
+captureState('sign-in-link--in-progress', async ({ device }) => {
+  await device.page.route('**/v1/auth/link', () => {});
+  await device.navigate('/sign-in?token=pending');
+  await device.page.getByText('Signing you in').waitFor();
+});
+
+captureState('sign-in-link--expired', async ({ device }) => {
+  await device.launch('/sign-in?token=expired');
+  await device.page.getByText('Couldn’t sign you in').waitFor();
+});
