@@ -10,7 +10,7 @@ import {
   setGroceryEntriesCleared,
   setGroceryEntriesDeleted,
 } from '../grocery/apply-grocery-mutations.ts';
-import { addPlanEntry, movePlanEntry } from '../plan/apply-plan-mutations.ts';
+import { addPlanEntry, deletePlanEntry, movePlanEntry } from '../plan/apply-plan-mutations.ts';
 import type { Mutation } from './mutation.ts';
 import type { RowChanges, ScopeRows } from './scope-rows.ts';
 import { createRow, updateRow, updateRowById, type EditContext } from './synced-row.ts';
@@ -65,9 +65,7 @@ export function applyMutation(
         planEntries: updateRowById(rows.planEntries, mutation.id, mutation.changes, context),
       };
     case 'deletePlanEntry':
-      return {
-        planEntries: updateRowById(rows.planEntries, mutation.id, { deleted: true }, context),
-      };
+      return deletePlanEntry(rows, mutation, context);
     case 'createCollection':
       return createCollection(rows, mutation, context);
     case 'renameCollection':

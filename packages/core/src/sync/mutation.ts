@@ -30,7 +30,8 @@ interface MutationParameters {
     id: string;
     changes: Partial<Pick<PlanEntryFields, 'servings' | 'strategy' | 'nightLoad' | 'locked'>>;
   };
-  deletePlanEntry: { id: string };
+  /** A proposed deletion is rejected if the entry is locked. */
+  deletePlanEntry: { id: string; isProposed?: boolean };
   createCollection: { id: string; name: string; recipeIds: string[] };
   renameCollection: { id: string; name: string };
   setCollectionDeleted: { id: string; deleted: boolean };

@@ -63,10 +63,14 @@ const groceryEntrySchema = object({
       quantityPerServing: nullableQuantitySchema,
     }),
     recipe: object({ recipeId: keySchema, quantity: nullableQuantitySchema }),
-    manual: object({ quantity: nullableQuantitySchema }),
+    manual: object({
+      quantity: nullableQuantitySchema,
+      note: buildTextSchema(LIMITS.itemNameLength).nullable().default(null),
+    }),
     adjustment: object({
       adjustedEntryIds: buildListSchema(keySchema),
       quantity: quantitySchema.required(),
+      typedAmount: optionalAmountSchema.nonNullable(),
     }),
   }),
 });
@@ -107,7 +111,7 @@ const mutationSchema = buildUnionSchema({
     swappedEntryId: keySchema.nullable(),
   }),
   updatePlanEntry: object({ id: keySchema, changes: planEntrySettingsSchema.partial() }),
-  deletePlanEntry: object({ id: keySchema }),
+  deletePlanEntry: object({ id: keySchema, isProposed: flagSchema.optional() }),
   createCollection: object({
     id: keySchema,
     name: nameSchema,
