@@ -20,10 +20,20 @@ async function getImagePath(contentDirectory: string, fileName: string): Promise
   return `/images/${fileName}?v=${hash.slice(0, HASH_LENGTH)}`;
 }
 
+async function loadBackdropColor(
+  contentDirectory: string,
+  slug: string,
+): Promise<string | undefined> {
+  const filePath = path.join(contentDirectory, 'illustrations', `${slug}.yaml`);
+  if (!existsSync(filePath)) return undefined;
+  return String(parseDocument(await readFile(filePath, 'utf8')).getIn(['backdrop', 'color']));
+}
+
 async function loadImage(contentDirectory: string, slug: string): Promise<RecipeImage | null> {
   const smallPath = await getImagePath(contentDirectory, `${slug}-small.webp`);
   const largePath = await getImagePath(contentDirectory, `${slug}-large.webp`);
-  return smallPath && largePath ? { smallPath, largePath } : null;
+  const backdropColor = await loadBackdropColor(contentDirectory, slug);
+  return smallPath && largePath ? { smallPath, largePath, backdropColor } : null;
 }
 
 /** Returns the slug of each file in `<contentDirectory>/recipes`, in alphabetical order. */

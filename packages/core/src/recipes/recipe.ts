@@ -88,6 +88,8 @@ export interface Strategy extends StrategySummary {
 export interface RecipeImage {
   smallPath: string;
   largePath: string;
+  /** Name of an illustration's backdrop color. Browse keeps equal colors apart. */
+  backdropColor?: string;
 }
 
 /** The fields that every user may read, whatever their entitlement. */

@@ -1,0 +1,32 @@
+import { describe, expect, it } from 'vitest';
+import { deriveDietaryProfile } from './derive-dietary-profile.ts';
+import { describeDietaryConflicts, describeDietaryProfile } from './describe-diets.ts';
+
+describe('describeDietaryProfile', () => {
+  it.each([
+    [['rice'], 'Vegan · Gluten-free'],
+    [['spaghetti', 'butter'], 'Vegetarian · Contains milk and wheat'],
+    [['zorblax', 'butter'], 'Contains milk'],
+  ])('describes %j as "%s"', (names, expected) => {
+    expect(describeDietaryProfile(deriveDietaryProfile(names.map((name) => ({ name }))))).toBe(
+      expected,
+    );
+  });
+});
+
+describe('describeDietaryConflicts', () => {
+  it('names the member, the allergen and the ingredient', () => {
+    const sentences = describeDietaryConflicts([
+      { memberName: 'Blair', ingredientName: 'tahini', kind: 'allergen', allergen: 'sesame' },
+    ]);
+    expect(sentences).toEqual(['Blair avoids sesame: this has tahini.']);
+  });
+
+  it('combines the ingredients that violate one restriction', () => {
+    const sentences = describeDietaryConflicts([
+      { memberName: 'Blair', ingredientName: 'feta', kind: 'diet', diet: 'vegan' },
+      { memberName: 'Blair', ingredientName: 'eggs', kind: 'diet', diet: 'vegan' },
+    ]);
+    expect(sentences).toEqual(['Blair eats vegan: this has feta and eggs.']);
+  });
+});

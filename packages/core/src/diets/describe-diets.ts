@@ -1,0 +1,54 @@
+import { formatList } from '../text/format-text.ts';
+import {
+  ALLERGEN_LABELS,
+  DIET_LABELS,
+  type Allergen,
+  type Diet,
+  type DietaryProfile,
+} from './diets.ts';
+import type { DietaryConflict } from './find-dietary-conflicts.ts';
+
+const STRICTER_DIETS: Partial<Record<Diet, Diet>> = {
+  vegetarian: 'vegan',
+  'dairy-free': 'vegan',
+  pescatarian: 'vegetarian',
+  'no-pork': 'pescatarian',
+};
+
+/** Produces "peanuts, egg and milk", for use inside a sentence. */
+export function formatAllergens(
+  allergens: readonly Allergen[],
+  conjunction?: 'and' | 'or',
+): string {
+  return formatList(
+    allergens.map((allergen) => ALLERGEN_LABELS[allergen].toLowerCase()),
+    conjunction,
+  );
+}
+
+/** Produces "Vegan · Contains wheat", without the diets that a stricter one implies. */
+export function describeDietaryProfile({ diets, allergens }: DietaryProfile): string {
+  const phrases = diets
+    .filter((diet) => !diets.some((otherDiet) => otherDiet === STRICTER_DIETS[diet]))
+    .map((diet) => DIET_LABELS[diet]);
+  if (allergens.length > 0) phrases.push(`Contains ${formatAllergens(allergens)}`);
+  return phrases.join(' · ');
+}
+
+/** Returns one sentence per member and restriction. Unknown ingredients are omitted. */
+export function describeDietaryConflicts(conflicts: readonly DietaryConflict[]): string[] {
+  const namesByRestriction = new Map<string, Set<string>>();
+  for (const conflict of conflicts) {
+    if (conflict.kind === 'unknown') continue;
+    const restriction =
+      conflict.kind === 'allergen'
+        ? `${conflict.memberName} avoids ${formatAllergens([conflict.allergen])}`
+        : `${conflict.memberName} eats ${DIET_LABELS[conflict.diet].toLowerCase()}`;
+    const names = namesByRestriction.get(restriction) ?? new Set();
+    namesByRestriction.set(restriction, names.add(conflict.ingredientName));
+  }
+  return Array.from(
+    namesByRestriction,
+    ([restriction, names]) => `${restriction}: this has ${formatList([...names])}.`,
+  );
+}

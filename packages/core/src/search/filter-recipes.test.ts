@@ -1,0 +1,70 @@
+import { describe, expect, it } from 'vitest';
+import { createRecipe } from '../plan/test/plan-fixtures.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
+import { filterRecipes, NO_FILTERS, type RecipeFilters } from './filter-recipes.ts';
+
+const PASTA = createRecipe('pasta', {
+  strategies: {
+    quickest: { totalMinutes: 15, equipment: { pans: 2, boards: 1, bowls: 0 }, steps: [] },
+    dishSaver: { totalMinutes: 25, equipment: { pans: 1, boards: 0, bowls: 0 }, steps: [] },
+  },
+});
+
+function filterIds(recipes: CatalogRecipe[], filters: Partial<RecipeFilters>) {
+  return filterRecipes(recipes, { ...NO_FILTERS, ...filters }).map(({ recipe }) => recipe.id);
+}
+
+describe('filterRecipes', () => {
+  it('selects Quickest when both strategies satisfy the filters', () => {
+    expect(filterRecipes([PASTA], { ...NO_FILTERS, maxMinutes: 30 })).toEqual([
+      { recipe: PASTA, strategyName: 'quickest' },
+    ]);
+  });
+
+  it('selects Dish Saver when only it satisfies maxEquipmentCount', () => {
+    expect(filterRecipes([PASTA], { ...NO_FILTERS, maxEquipmentCount: 2 })).toEqual([
+      { recipe: PASTA, strategyName: 'dishSaver' },
+    ]);
+  });
+
+  it('excludes a recipe whose strategies each satisfy only one limit', () => {
+    expect(filterIds([PASTA], { maxMinutes: 20, maxEquipmentCount: 1 })).toEqual([]);
+  });
+
+  it('treats maxMinutes as inclusive', () => {
+    const recipes = [
+      createRecipe('twenty', { minutes: 20 }),
+      createRecipe('twenty-one', { minutes: 21 }),
+    ];
+    expect(filterIds(recipes, { maxMinutes: 20 })).toEqual(['twenty']);
+  });
+
+  it('excludes an unknown time from a time filter', () => {
+    expect(filterIds([createRecipe('import', { minutes: null })], { maxMinutes: 30 })).toEqual([]);
+  });
+
+  it('includes an unknown time without a time filter', () => {
+    expect(filterIds([createRecipe('import', { minutes: null })], {})).toEqual(['import']);
+  });
+
+  it('requires every diet', () => {
+    const recipes = [
+      createRecipe('rice', { lines: ['1 cup rice'] }),
+      createRecipe('pasta', { lines: ['200 g spaghetti'] }),
+    ];
+    expect(filterIds(recipes, { diets: ['vegan', 'gluten-free'] })).toEqual(['rice']);
+  });
+
+  it('excludes satay sauce for a peanut allergy', () => {
+    const recipes = [
+      createRecipe('satay', { lines: ['3 tbsp satay sauce'] }),
+      createRecipe('rice', { lines: ['1 cup rice'] }),
+    ];
+    expect(filterIds(recipes, { allergens: ['peanut'] })).toEqual(['rice']);
+  });
+
+  it('excludes an unknown ingredient for any allergy', () => {
+    const recipe = createRecipe('import', { lines: ['2 tbsp zorblax'] });
+    expect(filterIds([recipe], { allergens: ['sesame'] })).toEqual([]);
+  });
+});
