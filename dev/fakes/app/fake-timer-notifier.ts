@@ -11,10 +11,10 @@ interface NotifierState {
   notifications: TimerNotification[];
 }
 
-/** Holds the scheduled notifications. Its user allows whatever the system asks for. */
+/** Holds the scheduled notifications. Opening the exact alarm settings grants that permission. */
 export class FakeTimerNotifier implements TimerNotifier {
   readonly store = createStore<NotifierState>(() => ({
-    permission: 'undetermined',
+    permission: 'granted',
     notifications: [],
   }));
   private tapListener: ((target: NotificationTarget) => void) | null = null;
@@ -24,9 +24,8 @@ export class FakeTimerNotifier implements TimerNotifier {
     return this.store.getState().permission;
   }
 
-  async requestPermission(): Promise<void> {
-    if (this.store.getState().permission === 'undetermined')
-      this.store.setState({ permission: 'granted' });
+  requestPermission(): Promise<NotificationPermission> {
+    return this.getPermission();
   }
 
   async openExactAlarmSettings(): Promise<void> {

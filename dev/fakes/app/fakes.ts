@@ -10,6 +10,7 @@ import { FakeCalendarReader } from './fake-calendar-reader.ts';
 import { FakeDialogPresenter } from './fake-dialog-presenter.ts';
 import { FakeLinkOpener } from './fake-link-opener.ts';
 import { FakeNetworkMonitor } from './fake-network-monitor.ts';
+import { FakeShareReceiver } from './fake-share-receiver.ts';
 import { FakeSpeechSynthesizer } from './fake-speech-synthesizer.ts';
 import { FakeTextSharer } from './fake-text-sharer.ts';
 import { FakeTimerNotifier } from './fake-timer-notifier.ts';
@@ -38,6 +39,7 @@ export class Fakes implements PlatformServices {
   linkOpener = new FakeLinkOpener();
   networkMonitor = new FakeNetworkMonitor(this.network);
   secureStorage = new FakeStorage();
+  shareReceiver = new FakeShareReceiver();
   storage = new FakeStorage();
   speechSynthesizer = new FakeSpeechSynthesizer();
   textSharer = new FakeTextSharer();

@@ -5,6 +5,7 @@ import { CameraSection } from './camera-section.tsx';
 import { CalendarSection } from './calendar-section.tsx';
 import { MailSection } from './mail-section.tsx';
 import { NetworkSection } from './network-section.tsx';
+import { ShareSection } from './share-section.tsx';
 import { TimerSection } from './timer-section.tsx';
 
 export function ControlPanel(preview: Preview): ReactElement {
@@ -17,6 +18,7 @@ export function ControlPanel(preview: Preview): ReactElement {
       <AccountSection {...preview} />
       <MailSection {...preview} />
       <NetworkSection {...preview} />
+      <ShareSection {...preview} />
       <CalendarSection {...preview} />
       <CameraSection {...preview} />
       <TimerSection {...preview} />

@@ -11,6 +11,7 @@ import { nativeCameraPermission, NativeEyeTracker } from './native-eye-tracker.t
 import { nativeLinkOpener } from './native-link-opener.ts';
 import { createNativeNetworkMonitor } from './native-network-monitor.ts';
 import { nativeSecureStorage } from './native-secure-storage.ts';
+import { nativeShareReceiver } from './native-share-receiver.ts';
 import { nativeSpeechSynthesizer } from './native-speech-synthesizer.ts';
 import { nativeTextSharer } from './native-text-sharer.ts';
 import { createNativeTimerNotifier } from './native-timer-notifier.ts';
@@ -33,6 +34,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     linkOpener: nativeLinkOpener,
     networkMonitor: createNativeNetworkMonitor(),
     secureStorage: nativeSecureStorage,
+    shareReceiver: nativeShareReceiver,
     storage: createMMKV(),
     speechSynthesizer: nativeSpeechSynthesizer,
     textSharer: nativeTextSharer,

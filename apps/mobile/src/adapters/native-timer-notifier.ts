@@ -23,8 +23,9 @@ async function createChannel(): Promise<void> {
 }
 
 async function getPermission(): Promise<NotificationPermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+  // On Android only `status`, not `granted`, reflects notifications that are disabled for the app.
+  const { status } = await Notifications.getPermissionsAsync();
+  if (status !== 'granted') return 'denied';
   return (await Notifications.getExactAlarmPermissionsAsync()).granted ? 'granted' : 'inexact';
 }
 
@@ -86,6 +87,7 @@ export function createNativeTimerNotifier(): TimerNotifier {
     getPermission,
     requestPermission: async () => {
       await Notifications.requestPermissionsAsync();
+      return getPermission();
     },
     openExactAlarmSettings: async () => {
       await Notifications.requestExactAlarmPermissionsAsync();

@@ -8,6 +8,7 @@ import type { DialogPresenter } from './dialog-presenter.ts';
 import type { CameraPermission, EyeTrackerProps } from './eye-tracker.ts';
 import type { LinkOpener } from './link-opener.ts';
 import type { NetworkMonitor } from './network-monitor.ts';
+import type { ShareReceiver } from './share-receiver.ts';
 import type { SpeechSynthesizer } from './speech-synthesizer.ts';
 import type { TextSharer } from './text-sharer.ts';
 import type { TimerNotifier } from './timer-notifier.ts';
@@ -24,6 +25,7 @@ export interface PlatformServices extends ClientOptions {
   EyeTracker: ComponentType<EyeTrackerProps>;
   linkOpener: LinkOpener;
   networkMonitor: NetworkMonitor;
+  shareReceiver: ShareReceiver;
   speechSynthesizer: SpeechSynthesizer;
   textSharer: TextSharer;
   timerNotifier: TimerNotifier;

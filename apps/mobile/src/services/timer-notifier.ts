@@ -1,5 +1,5 @@
 /** `inexact`: Android allows notifications but not exact alarms, so it may deliver them late. */
-export type NotificationPermission = 'granted' | 'inexact' | 'denied' | 'undetermined';
+export type NotificationPermission = 'granted' | 'inexact' | 'denied';
 
 /** The step that a notification opens. */
 export interface NotificationTarget {
@@ -18,7 +18,8 @@ export interface TimerNotification {
 /** Alerts the user while the app is in the background or terminated. It shows nothing in the foreground. */
 export interface TimerNotifier {
   getPermission(): Promise<NotificationPermission>;
-  requestPermission(): Promise<void>;
+  /** Shows the system prompt if the system still allows it. */
+  requestPermission(): Promise<NotificationPermission>;
   openExactAlarmSettings(): Promise<void>;
   /** Replaces every scheduled and delivered notification. Calls take effect in order. */
   replaceNotifications(notifications: TimerNotification[]): void;

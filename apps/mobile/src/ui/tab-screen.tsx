@@ -1,8 +1,17 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  createContext,
+  use,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SafeAreaView } from 'react-native-screens/experimental';
 import { createThemedStyles } from './theme/create-themed-styles.ts';
+
+/** Content that every tab shows directly above the tab bar. */
+export const TabAccessory = createContext<ReactNode>(null);
 
 /** The scaffold of a tab: an unpadded column between the status bar and the native tab bar. */
 export function TabScreen({ children }: PropsWithChildren): ReactElement {
@@ -11,7 +20,8 @@ export function TabScreen({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <SafeAreaView edges={{ bottom: true }} style={styles.content}>
-        {children}
+        <View style={styles.content}>{children}</View>
+        {use(TabAccessory)}
       </SafeAreaView>
     </View>
   );

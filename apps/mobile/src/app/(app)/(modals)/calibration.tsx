@@ -1,0 +1,1 @@
+export { CalibrationScreen as default } from '../../../features/hands-free/calibration-screen.tsx';

@@ -1,0 +1,1 @@
+export { StepsSheet as default } from '../../../features/cook/steps/steps-sheet.tsx';

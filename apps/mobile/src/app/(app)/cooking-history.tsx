@@ -1,0 +1,1 @@
+export { CookingHistoryScreen as default } from '../../features/cook/history/cooking-history-screen.tsx';

@@ -1,0 +1,1 @@
+export { HandsFreeScreen as default } from '../../features/hands-free/hands-free-screen.tsx';

@@ -1,0 +1,72 @@
+import { useSelector } from '@xstate/react';
+import { findTimer } from '@weeknight/core/cooking/cook-session.ts';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInLeft, FadeInRight } from 'react-native-reanimated';
+import { useServices } from '../../services/services-provider.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { CalibrationView } from '../hands-free/calibration-view.tsx';
+import { CameraErrorBanner } from '../hands-free/camera-error-banner.tsx';
+import { HandsFreeToggle } from '../hands-free/hands-free-toggle.tsx';
+import { WinkListener } from '../hands-free/wink-listener.tsx';
+import { CookFooter } from './cook-footer.tsx';
+import { CookHeader } from './cook-header.tsx';
+import { CookPage } from './cook-page.tsx';
+import type { CookActor } from './session/cook-machine.ts';
+import { getPageIndex } from './session/get-page-index.ts';
+import { SwipeArea } from './steps/swipe-area.tsx';
+import { NotificationBanner } from './timers/notification-banner.tsx';
+import { useNotificationPermission } from './timers/use-notification-permission.ts';
+import { useHandsFree } from './use-hands-free.ts';
+import { useStepNavigation } from './use-step-navigation.ts';
+
+const PAGE_TRANSITIONS = { next: FadeInRight.duration(220), back: FadeInLeft.duration(220) };
+
+export function CookSessionView({ actor }: { actor: CookActor }): ReactElement {
+  const { wakeLock } = useServices();
+  const snapshot = useSelector(actor, (current) => current);
+  const { value: phase, context: session } = snapshot;
+  const { direction, winkDirection, moveStep, handleWink } = useStepNavigation();
+  const { status, enableHandsFree, disableHandsFree, handleCameraError } = useHandsFree(
+    session.isHandsFree,
+  );
+  const notificationPermission = useNotificationPermission(session.timers.length > 0);
+  useEffect(() => wakeLock.acquireLock(), [wakeLock]);
+
+  if (status === 'calibrating') return <CalibrationView onCancel={disableHandsFree} />;
+
+  const pageIndex = getPageIndex(snapshot);
+  const isTimerRunning = findTimer(session, session.stepIndex)?.state.status === 'running';
+  const header = (
+    <CookHeader
+      snapshot={snapshot}
+      toggle={
+        <HandsFreeToggle status={status} onEnable={enableHandsFree} onDisable={disableHandsFree} />
+      }
+    >
+      {status === 'on' && <WinkListener onWink={handleWink} onError={handleCameraError} />}
+      {status === 'failed' && (
+        <CameraErrorBanner action={{ label: 'OK', onPress: disableHandsFree }} />
+      )}
+      {(phase === 'preparing' || isTimerRunning) && (
+        <NotificationBanner permission={notificationPermission} />
+      )}
+    </CookHeader>
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      header={header}
+      footer={<CookFooter snapshot={snapshot} winkDirection={winkDirection} onMove={moveStep} />}
+      contentStyle={styles.content}
+    >
+      <SwipeArea onSwipe={moveStep}>
+        <Animated.View key={pageIndex} entering={PAGE_TRANSITIONS[direction]} style={styles.page}>
+          <CookPage snapshot={snapshot} />
+        </Animated.View>
+      </SwipeArea>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { overflow: 'hidden' }, page: { flex: 1 } });

@@ -1,0 +1,94 @@
+import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import { isTimerPending } from '@weeknight/core/cooking/step-timer.ts';
+import { getEquipmentCount } from '@weeknight/core/recipes/equipment.ts';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { Card } from '../../ui/card.tsx';
+import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
+import { Text } from '../../ui/text.tsx';
+import { RADII, SPACING } from '../../ui/theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography.ts';
+import { useCookingHistory } from './history/use-cooking-history.ts';
+import { useReadAloud } from './steps/use-read-aloud.ts';
+
+const IMAGE_HEIGHT_RATIO = 0.3;
+
+function Statistic({ value, label }: { value: number; label: string }): ReactElement {
+  return (
+    <View accessible style={styles.statistic}>
+      <Text variant="title" color="accent">
+        {value}
+      </Text>
+      <Text
+        variant="small"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** The page after the last step. */
+export function FinishView({ session }: { session: CookSession }): ReactElement {
+  const { recipe, strategyName, servings, timers } = session;
+  const imageSize = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
+  const cookedCount = useCookingHistory().filter((record) => record.id !== session.id).length + 1;
+  const isWaiting = timers.some(isTimerPending);
+  const title = isWaiting ? 'Almost there' : 'Dinner is ready';
+  const message = isWaiting
+    ? `Set the table. ${recipe.title} is done when the last timer rings.`
+    : `You made ${recipe.title}. Enjoy it.`;
+  useReadAloud(`${title}. ${message}`);
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      indicatorStyle="white"
+      contentContainerStyle={styles.content}
+    >
+      <Animated.View entering={ZoomIn.duration(300)}>
+        <RecipeImage
+          image={recipe.image}
+          resolution="large"
+          style={{ width: imageSize, height: imageSize, borderRadius: RADII.pill }}
+        />
+      </Animated.View>
+      <View style={styles.labels}>
+        <Text role="heading" variant="largeTitle" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </View>
+      <Card style={styles.statistics}>
+        <Statistic value={servings} label={servings === 1 ? 'serving' : 'servings'} />
+        <Statistic
+          value={getEquipmentCount(recipe.strategies[strategyName].equipment)}
+          label="to wash"
+        />
+        <Statistic
+          value={cookedCount}
+          label={cookedCount === 1 ? 'dinner so far' : 'dinners so far'}
+        />
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.screen,
+    paddingHorizontal: SPACING.screen,
+  },
+  labels: { alignSelf: 'stretch', gap: SPACING.xs },
+  statistics: { flexDirection: 'row', alignSelf: 'stretch' },
+  statistic: { flex: 1, alignItems: 'center' },
+});

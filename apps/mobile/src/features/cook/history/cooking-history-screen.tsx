@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import { HOUR_MS } from '@weeknight/core/time/durations.ts';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCurrentTime } from '../../../hooks/use-current-time.ts';
+import { Button } from '../../../ui/button.tsx';
+import { EmptyState } from '../../../ui/empty-state.tsx';
+import { LargeTitle } from '../../../ui/large-title.tsx';
+import { NavigationHeader } from '../../../ui/navigation-header.tsx';
+import { DishFan } from '../../../ui/recipes/dish-fan.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { SPACING } from '../../../ui/theme/tokens.ts';
+import { CookingRecordRow } from './cooking-record-row.tsx';
+import { useCookingHistory } from './use-cooking-history.ts';
+
+export function CookingHistoryScreen(): ReactElement {
+  const records = useCookingHistory();
+  const currentTime = useCurrentTime(HOUR_MS);
+  const insets = useSafeAreaInsets();
+
+  if (records.length === 0) {
+    return (
+      <Screen header={<NavigationHeader />}>
+        <LargeTitle title="Cooking history" />
+        <EmptyState
+          illustration={<DishFan />}
+          title="Nothing cooked yet"
+          message="Every dinner that you mark cooked shows up here, ready to make again."
+        >
+          <Button label="Find a dinner" onPress={() => router.dismissTo('/browse')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const subtitle = `${records.length} ${records.length === 1 ? 'dinner' : 'dinners'} cooked with this phone`;
+  return (
+    <Screen header={<NavigationHeader />} isScrollable={false}>
+      <FlashList
+        data={records}
+        keyExtractor={(record) => record.id}
+        renderItem={({ item }) => <CookingRecordRow record={item} currentTime={currentTime} />}
+        ListHeaderComponent={
+          <LargeTitle title="Cooking history" subtitle={subtitle} style={styles.title} />
+        }
+        contentContainerStyle={{
+          paddingHorizontal: SPACING.screen,
+          paddingBottom: insets.bottom + SPACING.lg,
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ title: { marginBottom: SPACING.md } });

@@ -1,0 +1,52 @@
+import type { CookingRecord } from '@weeknight/core/cooking/cooking-record.ts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRecipe } from '../../../hooks/use-recipes.ts';
+import { Pressable } from '../../../ui/pressable.tsx';
+import { RecipeImage } from '../../../ui/recipes/recipe-image.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
+import { openRecipe } from '../../recipe-detail/open-recipe.ts';
+import { describeCookRequest } from '../describe-cook-request.ts';
+import { formatCookedDate } from './format-cooked-date.ts';
+
+interface CookingRecordRowProps {
+  record: CookingRecord;
+  currentTime: number;
+}
+
+/** The row of a deleted recipe keeps its title and does not open. */
+export function CookingRecordRow({ record, currentTime }: CookingRecordRowProps): ReactElement {
+  const recipe = useRecipe(record.recipeId);
+  const content = (
+    <>
+      <RecipeImage image={recipe?.image ?? null} style={styles.image} />
+      <View style={styles.labels}>
+        <Text variant="eyebrow" color="textSecondary">
+          {formatCookedDate(record.finishedAt, currentTime)}
+        </Text>
+        <Text variant="subheading" numberOfLines={2}>
+          {record.recipeTitle}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {describeCookRequest(record)}
+        </Text>
+      </View>
+    </>
+  );
+  if (!recipe) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      onPress={() => openRecipe(recipe, { strategy: record.strategyName })}
+      style={styles.row}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 6 },
+  image: { width: 70, height: 70, borderRadius: RADII.control },
+  labels: { flex: 1, gap: 2 },
+});

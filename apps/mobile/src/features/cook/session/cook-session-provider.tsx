@@ -1,0 +1,29 @@
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useServices } from '../../../services/services-provider.tsx';
+import { TimerRunner } from '../timers/timer-runner.ts';
+import { CookSessionStore } from './cook-session-store.ts';
+import { CookStoreContext } from './use-cook-session.ts';
+
+/** Wraps every signed-in route, so that timers run whichever screen is showing. */
+export function CookSessionProvider({ children }: PropsWithChildren): ReactElement {
+  const { client, clock, storage, timerNotifier } = useServices();
+  const [store] = useState(() => new CookSessionStore({ storage, clock }));
+
+  // Unmounting is not the signal: timers outlive an expired sign-in and a destroyed Android activity.
+  useEffect(
+    () =>
+      client.store.subscribe(({ sessionStatus }) => {
+        if (sessionStatus !== 'signedOut') return;
+        store.deleteSession();
+        timerNotifier.replaceNotifications([]);
+      }),
+    [client, store, timerNotifier],
+  );
+
+  return (
+    <CookStoreContext value={store}>
+      {children}
+      <TimerRunner />
+    </CookStoreContext>
+  );
+}

@@ -1,0 +1,65 @@
+import { StoredValue } from '@weeknight/client/storage/stored-value.ts';
+import {
+  createCookSession,
+  hasDueTimer,
+  type CookRequest,
+  type CookSession,
+} from '@weeknight/core/cooking/cook-session.ts';
+import type { Clock } from '@weeknight/core/time/clock.ts';
+import { createActor, type Snapshot } from 'xstate';
+import { createStore } from 'zustand/vanilla';
+import type { Services } from '../../../services/services.ts';
+import { cookMachine, type CookActor, type CookEvent } from './cook-machine.ts';
+
+type PersistedSnapshot = Snapshot<unknown> & { context: CookSession };
+
+/** Runs the one unfinished session, persists each of its states, and restores it after a restart. */
+export class CookSessionStore {
+  readonly state = createStore<{ actor: CookActor | undefined }>(() => ({ actor: undefined }));
+  private readonly clock: Clock;
+  private readonly storedSnapshot: StoredValue<PersistedSnapshot>;
+
+  constructor({ storage, clock }: Pick<Services, 'storage' | 'clock'>) {
+    this.clock = clock;
+    this.storedSnapshot = new StoredValue(storage, 'cookSession');
+    const snapshot = this.storedSnapshot.read();
+    if (snapshot) this.startActor(createActor(cookMachine, { input: snapshot.context, snapshot }));
+  }
+
+  startSession(request: CookRequest): void {
+    this.startActor(
+      createActor(cookMachine, { input: createCookSession(request, this.clock.getTime()) }),
+    );
+  }
+
+  getSession(): CookSession | undefined {
+    return this.state.getState().actor?.getSnapshot().context;
+  }
+
+  /** Applies every timer start and expiry that is due. */
+  advanceTimers(): void {
+    const { actor } = this.state.getState();
+    const time = this.clock.getTime();
+    if (actor && hasDueTimer(actor.getSnapshot().context, time))
+      actor.send({ type: 'advanceTimers', time });
+  }
+
+  /** Sends `event` after any due timer change, so that it never acts on a state from before a suspension. */
+  sendEvent(event: CookEvent): void {
+    this.advanceTimers();
+    this.state.getState().actor?.send({ ...event, time: this.clock.getTime() });
+  }
+
+  deleteSession(): void {
+    this.state.getState().actor?.stop();
+    this.storedSnapshot.remove();
+    this.state.setState({ actor: undefined });
+  }
+
+  private startActor(actor: CookActor): void {
+    actor.subscribe(() =>
+      this.storedSnapshot.write(actor.getPersistedSnapshot() as PersistedSnapshot),
+    );
+    this.state.setState({ actor: actor.start() });
+  }
+}

@@ -1,0 +1,13 @@
+import { router, usePathname } from 'expo-router';
+import { useCookStore } from './use-cook-session.ts';
+
+/** Returns a function that shows a step of the unfinished session, from any route. */
+export function useOpenStep(): (stepIndex: number) => void {
+  const store = useCookStore();
+  const pathname = usePathname();
+  return (stepIndex) => {
+    store.sendEvent({ type: 'openStep', stepIndex });
+    if (pathname === '/cook-steps') router.dismissTo('/cook');
+    else if (pathname !== '/cook') router.navigate('/cook');
+  };
+}

@@ -1,0 +1,23 @@
+import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import { estimateFinishTime } from '@weeknight/core/cooking/estimate-finish-time.ts';
+import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { Text } from '../../../ui/text.tsx';
+import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
+import { useClockValue } from '../timers/use-clock-value.ts';
+
+export function FinishTime({ session }: { session: CookSession }): ReactElement {
+  const finishMinute = useClockValue((currentTime) =>
+    Math.round(estimateFinishTime(session, currentTime) / MINUTE_MS),
+  );
+  return (
+    <Text
+      variant="smallStrong"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+    >
+      Ready at {format(finishMinute * MINUTE_MS, 'h:mm')}
+    </Text>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { Text as NativeText, ScrollView, View } from 'react-native';
+import { Text } from '../../../ui/text.tsx';
+import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
+import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE, TEXT_VARIANTS } from '../../../ui/theme/typography.ts';
+import type { FormattedStep } from './format-step.ts';
+
+const MIN_FONT_SIZE = 22;
+const FONT_SIZES = [TEXT_VARIANTS.cookStep.fontSize, 27, 24];
+const LINE_HEIGHT_RATIO = 1.26;
+
+interface StepInstructionsProps {
+  step: FormattedStep;
+  availableHeight: number;
+}
+
+/** A hands-free cook cannot scroll, so the text takes the largest size that fits `availableHeight`. */
+export function StepInstructions({ step, availableHeight }: StepInstructionsProps): ReactElement {
+  const styles = useStyles();
+  const [heightsByFontSize, setHeightsByFontSize] = useState<Record<number, number>>({});
+  const fontSize =
+    FONT_SIZES.find((size) => (heightsByFontSize[size] ?? 0) <= availableHeight) ?? MIN_FONT_SIZE;
+  const isDense = fontSize < TEXT_VARIANTS.cookStep.fontSize;
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      indicatorStyle="white"
+      persistentScrollbar
+      onContentSizeChange={(_width, height) =>
+        setHeightsByFontSize((heights) => ({ ...heights, [fontSize]: height }))
+      }
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
+      <Text
+        variant="cookStep"
+        style={{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }}
+      >
+        {step.segments.map(({ text, isIngredient }, index) =>
+          isIngredient ? (
+            <NativeText key={index} style={styles.ingredient}>
+              {text}
+            </NativeText>
+          ) : (
+            text
+          ),
+        )}
+      </Text>
+      {step.amounts.length > 0 && (
+        <View style={styles.amounts}>
+          {step.amounts.map((amount, index) => (
+            <View key={index} style={[styles.amount, isDense && styles.denseAmount]}>
+              <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                {amount}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scroll: { flexGrow: 0 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
+  ingredient: { color: colors.accent },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  amount: {
+    flexShrink: 1,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: RADII.field,
+    backgroundColor: colors.fill,
+  },
+  denseAmount: { paddingHorizontal: 10, paddingVertical: 3 },
+}));

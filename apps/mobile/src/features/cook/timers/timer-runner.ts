@@ -1,0 +1,29 @@
+import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import { isTimerPending } from '@weeknight/core/cooking/step-timer.ts';
+import { useEffect } from 'react';
+import { useIsForeground } from '../../../hooks/use-is-foreground.ts';
+import { useCookSession, useCookStore } from '../session/use-cook-session.ts';
+import { subscribeToTicks } from './use-clock-value.ts';
+import { useTimerAlarm } from './use-timer-alarm.ts';
+import { useTimerNotifications } from './use-timer-notifications.ts';
+
+/** Runs only in the foreground: a timer that expired in the background would cancel its own notification. */
+function useDueTimers(session: CookSession | undefined): void {
+  const store = useCookStore();
+  const isForeground = useIsForeground();
+  const isPolling = isForeground && session?.timers.some(isTimerPending);
+
+  useEffect(
+    () => (isPolling ? subscribeToTicks(() => store.advanceTimers()) : undefined),
+    [isPolling, store],
+  );
+}
+
+/** Starts and expires timers and raises their alerts. As a leaf, it re-renders no screen. */
+export function TimerRunner(): null {
+  const session = useCookSession();
+  useDueTimers(session);
+  useTimerAlarm(session);
+  useTimerNotifications(session);
+  return null;
+}

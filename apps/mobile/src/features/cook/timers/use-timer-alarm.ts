@@ -1,0 +1,58 @@
+import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import type { StepTimer } from '@weeknight/core/cooking/step-timer.ts';
+import { SECOND_MS } from '@weeknight/core/time/durations.ts';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../../../services/services-provider.tsx';
+import { playSuccessHaptic } from '../../../ui/haptics.ts';
+import { useShowToast } from '../../../ui/toast/toast-provider.tsx';
+import { useOpenStep } from '../session/use-open-step.ts';
+import { describeExpiry } from './describe-expiry.ts';
+
+const REPEAT_INTERVAL_MS = 8 * SECOND_MS;
+const ALARM_DURATION_MS = 30 * SECOND_MS;
+
+function getExpiryTime({ state }: StepTimer): number {
+  return state.status === 'expired' ? state.endTime : -Infinity;
+}
+
+/** Sounds for the latest expired timer until it is dismissed or `ALARM_DURATION_MS` has passed. */
+export function useTimerAlarm(session: CookSession | undefined): void {
+  const { alertPlayer, clock } = useServices();
+  const showToast = useShowToast();
+  const openStep = useOpenStep();
+  const pathname = usePathname();
+  const announcedExpiryTime = useRef(0);
+  const timers = session?.timers ?? [];
+  const expiryTime = Math.max(0, ...timers.map(getExpiryTime));
+
+  const soundAlarm = useEffectEvent(() => {
+    if (clock.getTime() - expiryTime > ALARM_DURATION_MS) return;
+    void alertPlayer.playChime();
+    playSuccessHaptic();
+  });
+
+  const announceExpiry = useEffectEvent(() => {
+    const timer = timers.find((candidate) => getExpiryTime(candidate) === expiryTime);
+    if (!timer) return;
+    const message = describeExpiry(timer);
+    if (pathname === '/cook') AccessibilityInfo.announceForAccessibility(message);
+    else
+      showToast({
+        message,
+        action: { label: 'View step', onPress: () => openStep(timer.stepIndex) },
+      });
+  });
+
+  useEffect(() => {
+    if (clock.getTime() - expiryTime > ALARM_DURATION_MS) return undefined;
+    if (expiryTime > announcedExpiryTime.current) {
+      announcedExpiryTime.current = expiryTime;
+      announceExpiry();
+      soundAlarm();
+    }
+    const intervalId = setInterval(() => soundAlarm(), REPEAT_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [clock, expiryTime]);
+}

@@ -1,0 +1,71 @@
+import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import { isTimerPending, isTimerActive } from '@weeknight/core/cooking/step-timer.ts';
+import { router, useNavigation } from 'expo-router';
+import { useConfirm } from '../../hooks/use-confirm.ts';
+import { useServices } from '../../services/services-provider.tsx';
+import { playSuccessHaptic } from '../../ui/haptics.ts';
+import { navigateBack } from '../../ui/navigate-back.ts';
+import type { CookSnapshot } from './session/cook-machine.ts';
+import { useEndSession } from './session/use-end-session.ts';
+
+/** Returns the close button's handler. It asks first unless the cook has made no progress. */
+export function useCloseCookMode({
+  value: phase,
+  context: session,
+}: CookSnapshot): () => Promise<void> {
+  const { dialogPresenter } = useServices();
+  const endSession = useEndSession();
+
+  function askToLeave(): Promise<'suspend' | 'abandon' | null> {
+    return dialogPresenter.showDialog({
+      title: 'Leave Cook Mode?',
+      message: 'Finish later keeps your step and your timers running. Stop cooking clears them.',
+      actions: [
+        { label: 'Finish later', value: 'suspend' },
+        { label: 'Stop cooking', value: 'abandon', isDestructive: true },
+      ],
+      cancelLabel: 'Keep cooking',
+    });
+  }
+
+  return async () => {
+    const hasProgress = phase !== 'preparing' || session.timers.some(isTimerActive);
+    const choice = hasProgress ? await askToLeave() : 'abandon';
+    if (choice === 'abandon') endSession('abandoned');
+    if (choice) navigateBack();
+  };
+}
+
+/** Returns the handler that records `session` as cooked and shows its Recipe Detail. */
+export function useMarkCooked({ recipe, strategyName, timers }: CookSession): () => Promise<void> {
+  const confirm = useConfirm();
+  const endSession = useEndSession();
+  const navigation = useNavigation();
+
+  function showRecipeDetail(): void {
+    const previousRoute = navigation.getState()?.routes.at(-2);
+    const previousParams: { id?: string } = previousRoute?.params ?? {};
+    if (previousParams.id === recipe.id) router.back();
+    else
+      router.replace({
+        pathname: '/recipe/[id]',
+        params: { id: recipe.id, strategy: strategyName },
+      });
+  }
+
+  return async () => {
+    const runningTimer = timers.find(isTimerPending);
+    const isConfirmed =
+      !runningTimer ||
+      (await confirm({
+        title: `The ${runningTimer.name} timer is still running`,
+        message: 'Marking dinner cooked stops every timer.',
+        confirmLabel: 'Mark cooked',
+        cancelLabel: 'Wait',
+      }));
+    if (!isConfirmed) return;
+    playSuccessHaptic();
+    endSession('done');
+    showRecipeDetail();
+  };
+}

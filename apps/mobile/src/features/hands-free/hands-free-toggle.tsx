@@ -1,0 +1,87 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useServices } from '../../services/services-provider.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Pressable } from '../../ui/pressable.tsx';
+import { Text } from '../../ui/text.tsx';
+import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
+import { MIN_TARGET_SIZE, RADII, type ColorName } from '../../ui/theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography.ts';
+
+export type HandsFreeStatus = 'off' | 'denied' | 'calibrating' | 'on' | 'failed';
+
+interface HandsFreeToggleProps {
+  status: HandsFreeStatus;
+  onEnable: () => void;
+  onDisable: () => void;
+}
+
+function ToggleLabel({ color, children }: { color: ColorName; children: string }): ReactElement {
+  return (
+    <Text
+      variant="smallStrong"
+      color={color}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      style={useStyles().label}
+    >
+      {children}
+    </Text>
+  );
+}
+
+/** The hands-free switch, which is also the indicator that the camera is live. */
+export function HandsFreeToggle({
+  status,
+  onEnable,
+  onDisable,
+}: HandsFreeToggleProps): ReactElement {
+  const styles = useStyles();
+  const { linkOpener } = useServices();
+
+  if (status === 'denied') {
+    return (
+      <Pressable
+        onPress={() => void linkOpener.openSettings()}
+        style={[styles.pill, styles.denied]}
+      >
+        <Icon icon={CameraOff} size={16} color="highlight" />
+        <ToggleLabel color="highlight">Enable camera in settings</ToggleLabel>
+      </Pressable>
+    );
+  }
+
+  const isOn = status === 'on';
+  return (
+    <Pressable
+      role="switch"
+      aria-label="Hands-free"
+      aria-checked={isOn}
+      onPress={isOn ? onDisable : onEnable}
+      style={[styles.pill, isOn && styles.on]}
+    >
+      {isOn ? <View style={styles.liveIndicator} /> : <Icon icon={ScanFace} size={18} />}
+      <ToggleLabel color={isOn ? 'success' : 'textPrimary'}>
+        {isOn ? 'Hands-free · camera on' : 'Go hands-free'}
+      </ToggleLabel>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  pill: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 7,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 14,
+    borderRadius: RADII.card,
+    backgroundColor: colors.fill,
+  },
+  on: { backgroundColor: colors.successSubtle },
+  denied: { backgroundColor: colors.highlightSubtle },
+  liveIndicator: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.success },
+  label: { flexShrink: 1, lineHeight: 16 },
+}));

@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** iOS's `inactive` state, as under a system prompt, counts as the foreground. */
+export function useIsForeground(): boolean {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+}
