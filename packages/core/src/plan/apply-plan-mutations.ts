@@ -6,6 +6,7 @@ import {
   getFieldEditTime,
   getLatestEditTime,
   updateRow,
+  updateRowById,
   type EditContext,
 } from '../sync/synced-row.ts';
 import { findPlanEntryByDate, type PlanEntry } from './plan-entry.ts';
@@ -74,4 +75,14 @@ export function movePlanEntry(
       ? overwriteEntry(conflictingEntry, { date: entry.date }, context)
       : supersedeEntry(conflictingEntry, context);
   return { planEntries: [displacedEntry, movedEntry] };
+}
+
+export function deletePlanEntry(
+  rows: ScopeRows,
+  { id, isProposed }: Mutation<'deletePlanEntry'>,
+  context: EditContext,
+): RowChanges {
+  if (isProposed && rows.planEntries.get(id)?.locked)
+    throw new MutationRejectedError('date_locked');
+  return { planEntries: updateRowById(rows.planEntries, id, { deleted: true }, context) };
 }

@@ -1,4 +1,5 @@
 import type { StrategyName } from '../recipes/recipe.ts';
+import { listActiveRows } from '../sync/scope-rows.ts';
 import type { SyncedRow } from '../sync/synced-row.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 
@@ -31,4 +32,11 @@ export function findPlanEntryByDate(
     if (entry.date === date && !entry.deleted) return entry;
   }
   return undefined;
+}
+
+/** Indexes the entries that are not deleted. */
+export function indexPlanEntriesByDate(
+  planEntries: ReadonlyMap<string, PlanEntry>,
+): ReadonlyMap<CalendarDate, PlanEntry> {
+  return new Map(listActiveRows(planEntries).map((entry) => [entry.date, entry]));
 }

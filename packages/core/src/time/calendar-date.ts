@@ -17,6 +17,11 @@ export function parseCalendarDate(date: CalendarDate): Date {
   return parseISO(date);
 }
 
+/** Returns the epoch milliseconds of `timeOfDay` (`HH:mm`) on `date` in the device's time zone. */
+export function getLocalTime(date: CalendarDate, timeOfDay: string): number {
+  return parseISO(`${date}T${timeOfDay}`).getTime();
+}
+
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return getCalendarDate(addDays(parseCalendarDate(date), dayCount));
 }

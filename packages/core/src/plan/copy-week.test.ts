@@ -1,0 +1,72 @@
+import { describe, expect, test } from 'vitest';
+import { restrictRecipe } from '../account/restrict-recipe.ts';
+import { listWeekDates } from '../time/calendar-date.ts';
+import { listEntryCopies, listPlannedWeeks } from './copy-week.ts';
+import { createContext, createEntry, createRecipe } from './test/plan-fixtures.ts';
+
+describe('listEntryCopies', () => {
+  const soup = createRecipe('soup');
+  const sourceDates = listWeekDates('2027-01-04', 1);
+  const targetDates = listWeekDates('2027-01-25', 1);
+  const sourceEntry = createEntry({ date: '2027-01-04', recipeId: 'soup' });
+
+  test('copies five dinners forward 21 days with their weekdays, servings and strategies', () => {
+    const entries = [
+      createEntry({ date: '2027-01-04', servings: 2, strategy: 'quickest' }),
+      createEntry({ date: '2027-01-05', servings: 3, strategy: 'dishSaver' }),
+      createEntry({ date: '2027-01-07', servings: 4, strategy: 'quickest' }),
+      createEntry({ date: '2027-01-08', servings: 5, strategy: 'dishSaver' }),
+      createEntry({ date: '2027-01-10', servings: 6, strategy: 'quickest' }),
+    ];
+    expect(
+      listEntryCopies(createContext([soup], { entries }), sourceDates, targetDates),
+    ).toMatchObject([
+      { date: '2027-01-25', servings: 2, strategy: 'quickest' },
+      { date: '2027-01-26', servings: 3, strategy: 'dishSaver' },
+      { date: '2027-01-28', servings: 4, strategy: 'quickest' },
+      { date: '2027-01-29', servings: 5, strategy: 'dishSaver' },
+      { date: '2027-01-31', servings: 6, strategy: 'quickest' },
+    ]);
+  });
+
+  test('copies a Leftovers night', () => {
+    const context = createContext([], {
+      entries: [{ ...sourceEntry, kind: 'leftovers', recipeId: null }],
+    });
+    expect(listEntryCopies(context, sourceDates, targetDates)).toMatchObject([
+      { date: '2027-01-25', kind: 'leftovers' },
+    ]);
+  });
+
+  test('omits a target date that is planned', () => {
+    const context = createContext([soup], {
+      entries: [sourceEntry, createEntry({ date: '2027-01-25' })],
+    });
+    expect(listEntryCopies(context, sourceDates, targetDates)).toEqual([]);
+  });
+
+  test('omits a target date that is past', () => {
+    const context = createContext([soup], { entries: [sourceEntry], today: '2027-01-26' });
+    expect(listEntryCopies(context, sourceDates, targetDates)).toEqual([]);
+  });
+
+  test('omits a deleted recipe', () => {
+    const context = createContext([], { entries: [sourceEntry] });
+    expect(listEntryCopies(context, sourceDates, targetDates)).toEqual([]);
+  });
+
+  test('omits a recipe that requires an entitlement', () => {
+    const context = createContext([restrictRecipe({ ...soup, source: 'signature' })], {
+      entries: [sourceEntry],
+    });
+    expect(listEntryCopies(context, sourceDates, targetDates)).toEqual([]);
+  });
+});
+
+test('listPlannedWeeks lists each earlier week with an entry once, newest first', () => {
+  const entries = ['2026-12-23', '2027-01-05', '2027-01-07', '2027-01-19'].map((date) =>
+    createEntry({ date }),
+  );
+  const weeks = listPlannedWeeks(createContext([], { entries }).entriesByDate, '2027-01-18', 1, 10);
+  expect(weeks.map((dates) => dates[0])).toEqual(['2027-01-04', '2026-12-21']);
+});

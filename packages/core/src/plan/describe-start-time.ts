@@ -1,0 +1,22 @@
+import { getCalendarDate, getLocalTime } from '../time/calendar-date.ts';
+import { MINUTE_MS } from '../time/durations.ts';
+import { formatTimeOfDay } from '../time/format-time.ts';
+
+/** Omits "PM", which a dinner time implies. */
+function formatClockTime(time: number): string {
+  return formatTimeOfDay(time).replace(/\sPM$/i, '');
+}
+
+/** Says when to start tonight's dinner to eat at `dinnerTime` (`HH:mm`), or as soon after as possible. */
+export function describeStartTime(
+  totalMinutes: number,
+  dinnerTime: string,
+  currentTime: number,
+): string {
+  const durationMs = totalMinutes * MINUTE_MS;
+  const readyTime = getLocalTime(getCalendarDate(currentTime), dinnerTime);
+  const startTime = readyTime - durationMs;
+  return currentTime < startTime
+    ? `Start by ${formatClockTime(startTime)} to eat at ${formatClockTime(readyTime)}`
+    : `Start now to eat at ${formatClockTime(currentTime + durationMs)}`;
+}

@@ -1,0 +1,45 @@
+import { buildReplacementMutations } from '../grocery/follow-plan.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
+import type { Mutation } from '../sync/mutation.ts';
+import type { ScopeRows } from '../sync/scope-rows.ts';
+import { findPlanEntryByDate, type PlanEntryFields } from './plan-entry.ts';
+
+/** A dinner that the user picked is locked, so that no proposal replaces it. */
+export function createManualEntry({
+  id,
+  date,
+  kind,
+  recipeId,
+  strategy,
+  servings,
+}: Omit<PlanEntryFields, 'nightLoad' | 'locked'>): PlanEntryFields {
+  return { id, date, kind, recipeId, strategy, servings, nightLoad: 'manual', locked: true };
+}
+
+/** Adds `entry` in place of the entry on its date, and lists `recipe` if that entry was listed. */
+export function buildAddEntryMutations(
+  rows: ScopeRows,
+  entry: PlanEntryFields,
+  recipe: CatalogRecipe | null,
+): Mutation[] {
+  const replacedEntryId = findPlanEntryByDate(rows.planEntries, entry.date)?.id ?? null;
+  const groceryMutations =
+    replacedEntryId && recipe && !recipe.requiresEntitlement
+      ? buildReplacementMutations(rows, replacedEntryId, { planEntryId: entry.id, recipe })
+      : [];
+  const isProposed = entry.nightLoad !== 'manual';
+  return [{ type: 'addPlanEntry', entry, replacedEntryId, isProposed }, ...groceryMutations];
+}
+
+/** Restores a removed or replaced `entry` under its id, which also restores its grocery items. */
+export function buildRestoreEntryMutation(
+  entry: PlanEntryFields,
+  replacedEntryId: string | null,
+): Mutation {
+  return {
+    type: 'addPlanEntry',
+    entry: { ...createManualEntry(entry), nightLoad: entry.nightLoad, locked: entry.locked },
+    replacedEntryId,
+    isProposed: false,
+  };
+}

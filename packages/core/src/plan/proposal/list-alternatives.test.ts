@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest';
+import { createContext, createNights, createRecipe } from '../test/plan-fixtures.ts';
+import { listAlternatives } from './list-alternatives.ts';
+
+/** The first two of `recipes` are Monday's and Tuesday's; Tuesday is busy. */
+function listTuesdayAlternativeIds(recipes: ReturnType<typeof createRecipe>[]) {
+  const context = createContext(recipes);
+  const nights = createNights(context, ['light', 'busy']).map((night, index) => ({
+    ...night,
+    recipe: recipes[index]!,
+  }));
+  return listAlternatives(context, nights, nights[1]!, 4).map((recipe) => recipe.id);
+}
+
+test('omits the recipes of the week and those too slow for the night', () => {
+  const recipes = [
+    createRecipe('monday'),
+    createRecipe('tuesday'),
+    createRecipe('slow', { minutes: 25 }),
+    createRecipe('fast'),
+  ];
+  expect(listTuesdayAlternativeIds(recipes)).toEqual(['fast']);
+});
+
+test('ranks first the recipe that finishes an opened perishable', () => {
+  const recipes = [
+    createRecipe('monday', { lines: ['4 oz feta'] }),
+    createRecipe('tuesday'),
+    createRecipe('dill', { lines: ['1/2 bunch dill'] }),
+    createRecipe('feta', { lines: ['4 oz feta'] }),
+  ];
+  expect(listTuesdayAlternativeIds(recipes)).toEqual(['feta', 'dill']);
+});

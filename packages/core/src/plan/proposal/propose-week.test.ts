@@ -1,0 +1,196 @@
+import { describe, expect, test } from 'vitest';
+import { restrictRecipe } from '../../account/restrict-recipe.ts';
+import type { NightLoad } from '../night-load.ts';
+import {
+  createContext,
+  createEntry,
+  createNights,
+  createRecipe,
+  TUESDAY,
+} from '../test/plan-fixtures.ts';
+import { getEmptyReason } from './hard-rules.ts';
+import type { ProposalContext } from './proposal.ts';
+import { proposeWeek } from './propose-week.ts';
+
+function proposeRecipeIds(context: ProposalContext, nightLoads: NightLoad[], seed = 1) {
+  return proposeWeek(context, createNights(context, nightLoads), seed).map(
+    (night) => night.recipe?.id ?? null,
+  );
+}
+
+describe('hard rules', () => {
+  test('a busy night gets a recipe of 20 minutes or less', () => {
+    const context = createContext([
+      createRecipe('slow', { minutes: 21 }),
+      createRecipe('fast', { minutes: 20 }),
+    ]);
+    expect(proposeRecipeIds(context, ['busy', 'busy'])).toEqual(['fast', null]);
+  });
+
+  test('an import with an unknown time is proposed for a light night only', () => {
+    const context = createContext([createRecipe('import', { source: 'import', minutes: null })]);
+    expect(proposeRecipeIds(context, ['busy', 'light'])).toEqual([null, 'import']);
+  });
+
+  test('a diet is not relaxed to fill a night', () => {
+    const context = createContext([createRecipe('burger', { lines: ['1 lb ground beef'] })], {
+      restrictions: { diets: ['vegetarian'], allergens: [] },
+    });
+    expect(proposeRecipeIds(context, ['light'])).toEqual([null]);
+  });
+
+  test('an import with an unknown ingredient is never proposed to a household with an allergen', () => {
+    const context = createContext(
+      [createRecipe('import', { source: 'import', lines: ['2 tbsp zorblat'] })],
+      {
+        restrictions: { diets: [], allergens: ['peanut'] },
+      },
+    );
+    expect(proposeRecipeIds(context, ['light'])).toEqual([null]);
+  });
+
+  test('a recipe that requires an entitlement is not proposed', () => {
+    const context = createContext([restrictRecipe(createRecipe('duck', { source: 'signature' }))]);
+    expect(proposeRecipeIds(context, ['light'])).toEqual([null]);
+  });
+
+  test('the recipe of a locked entry stays and is not repeated', () => {
+    const context = createContext([createRecipe('soup')], {
+      entries: [createEntry({ date: TUESDAY, recipeId: 'soup', locked: true })],
+    });
+    expect(proposeRecipeIds(context, ['light', 'light'])).toEqual([null, 'soup']);
+  });
+
+  test('a Leftovers night stays', () => {
+    const context = createContext([createRecipe('soup')], {
+      entries: [createEntry({ kind: 'leftovers', recipeId: null })],
+    });
+    expect(proposeWeek(context, createNights(context, ['light']), 1)).toMatchObject([
+      { status: 'fixed', recipe: null },
+    ]);
+  });
+
+  test('a past night stays empty', () => {
+    const context = createContext([createRecipe('soup')], { today: TUESDAY });
+    expect(proposeRecipeIds(context, ['light'])).toEqual([null]);
+  });
+
+  test.each(['locked', 'cleared'] as const)('a night that the user %s is unchanged', (status) => {
+    const context = createContext([createRecipe('soup')]);
+    const nights = createNights(context, ['light']).map((night) => ({ ...night, status }));
+    expect(proposeWeek(context, nights, 1)).toEqual(nights);
+  });
+});
+
+describe('scores', () => {
+  const lockedEntry = createEntry({ recipeId: 'locked', locked: true });
+
+  test('avoids a recipe from the last three weeks', () => {
+    const context = createContext(
+      [createRecipe('recent', { minutes: 30 }), createRecipe('older')],
+      {
+        entries: [
+          createEntry({ date: '2026-12-28', recipeId: 'recent' }),
+          createEntry({ date: '2026-12-27', recipeId: 'older' }),
+        ],
+      },
+    );
+    expect(proposeRecipeIds(context, ['light'])).toEqual(['older']);
+  });
+
+  test('repeats a recent recipe when no other fits', () => {
+    const context = createContext([createRecipe('soup')], {
+      entries: [createEntry({ date: '2027-01-11', recipeId: 'soup' })],
+    });
+    expect(proposeRecipeIds(context, ['light'])).toEqual(['soup']);
+  });
+
+  test('prefers a longer dinner on a light night', () => {
+    const context = createContext([
+      createRecipe('fast', { minutes: 15 }),
+      createRecipe('slow', { minutes: 30 }),
+    ]);
+    expect(proposeRecipeIds(context, ['light'])).toEqual(['slow']);
+  });
+
+  test.each([{ mainProtein: 'fish' }, { cuisine: 'Thai' }] as const)(
+    'avoids a second dinner with %o',
+    (attributes) => {
+      const recipes = [
+        createRecipe('locked', attributes),
+        createRecipe('similar', attributes),
+        createRecipe('different'),
+      ];
+      expect(
+        proposeRecipeIds(createContext(recipes, { entries: [lockedEntry] }), ['light', 'light']),
+      ).toEqual(['locked', 'different']);
+    },
+  );
+
+  test('repeats a recent recipe rather than extend a two-night protein run from the previous week', () => {
+    const recipes = [
+      ...['saturday', 'sunday', 'third'].map((id) => createRecipe(id, { mainProtein: 'chicken' })),
+      createRecipe('tofu', { mainProtein: 'tofu' }),
+    ];
+    const entries = [
+      createEntry({ date: '2027-01-11', recipeId: 'tofu' }),
+      createEntry({ date: '2027-01-16', recipeId: 'saturday' }),
+      createEntry({ date: '2027-01-17', recipeId: 'sunday' }),
+    ];
+    expect(proposeRecipeIds(createContext(recipes, { entries }), ['light'])).toEqual(['tofu']);
+  });
+
+  test('prefers the dinner that finishes an opened perishable', () => {
+    const recipes = [
+      createRecipe('locked', { lines: ['1/2 bunch cilantro'] }),
+      createRecipe('dill', { lines: ['1/2 bunch dill'] }),
+      createRecipe('plain'),
+      createRecipe('cilantro', { lines: ['1/2 bunch cilantro'] }),
+    ];
+    expect(
+      proposeRecipeIds(createContext(recipes, { entries: [lockedEntry] }), ['light', 'light']),
+    ).toEqual(['locked', 'cilantro']);
+  });
+});
+
+describe('seed', () => {
+  const context = createContext(
+    Array.from({ length: 20 }, (_, index) => createRecipe(`recipe-${index}`)),
+  );
+  const nightLoads: NightLoad[] = ['light', 'busy', 'light'];
+
+  test('equal seeds give equal weeks', () => {
+    expect(proposeRecipeIds(context, nightLoads, 7)).toEqual(
+      proposeRecipeIds(context, nightLoads, 7),
+    );
+  });
+
+  test('different seeds give different weeks', () => {
+    expect(proposeRecipeIds(context, nightLoads, 7)).not.toEqual(
+      proposeRecipeIds(context, nightLoads, 8),
+    );
+  });
+
+  test('proposing again replaces every open dinner', () => {
+    const firstWeek = proposeWeek(context, createNights(context, nightLoads), 7);
+    const secondWeek = proposeWeek(context, firstWeek, 7);
+    expect(new Set([...firstWeek, ...secondWeek].map((night) => night.recipe)).size).toBe(6);
+  });
+});
+
+describe('getEmptyReason', () => {
+  const burger = createRecipe('burger', { minutes: 25, lines: ['1 lb ground beef'] });
+
+  test('names the restrictions when no recipe satisfies them', () => {
+    const context = createContext([burger], { restrictions: { diets: ['vegan'], allergens: [] } });
+    expect(getEmptyReason(context, 'busy')).toBe('restrictions');
+  });
+
+  test('names the time limit when no allowed recipe is fast enough', () => {
+    expect(getEmptyReason(createContext([burger]), 'busy')).toBe('busyNightTime');
+  });
+
+  test('names the repeat rule when a recipe would otherwise fit', () => {
+    expect(getEmptyReason(createContext([burger]), 'light')).toBe('noRepeat');
+  });
+});

@@ -1,0 +1,24 @@
+import { format } from 'date-fns/format';
+import { parseCalendarDate, type CalendarDate } from './calendar-date.ts';
+
+const DATE_PATTERNS = {
+  day: 'd',
+  shortWeekday: 'EEE',
+  weekday: 'EEEE',
+  weekdayAndDay: 'EEE d',
+  month: 'MMMM',
+  monthAndDay: 'MMM d',
+  full: 'EEEE, MMM d',
+};
+
+export function formatCalendarDate(date: CalendarDate, style: keyof typeof DATE_PATTERNS): string {
+  return format(parseCalendarDate(date), DATE_PATTERNS[style]);
+}
+
+/** Formats the first and last of `dates`: "Jan 11 – 17" or "Jan 31 – Feb 6". */
+export function formatDateRange(dates: readonly CalendarDate[]): string {
+  const [firstDate = '', lastDate = ''] = [dates[0], dates.at(-1)];
+  const isSameMonth = firstDate.slice(0, 7) === lastDate.slice(0, 7);
+  const lastText = formatCalendarDate(lastDate, isSameMonth ? 'day' : 'monthAndDay');
+  return `${formatCalendarDate(firstDate, 'monthAndDay')} – ${lastText}`;
+}
