@@ -1,4 +1,9 @@
-import { hasPaidAccess, type Account } from '@weeknight/core/account/account.ts';
+import {
+  hasPaidAccess,
+  type Account,
+  type HouseholdMember,
+} from '@weeknight/core/account/account.ts';
+import { useMemo } from 'react';
 import { useClientState } from './use-client.ts';
 
 /** For protected routes only, which unmount when the session ends. */
@@ -10,4 +15,13 @@ export function useAccount(): Account {
 
 export function useHasPaidAccess(): boolean {
   return hasPaidAccess(useAccount());
+}
+
+/** Returns the user, whose profile includes unsent edits, and the other household members. */
+export function useMembers(): Omit<HouseholdMember, 'joinedAt'>[] {
+  const { user, household } = useAccount();
+  return useMemo(
+    () => [user, ...(household?.members ?? []).filter(({ id }) => id !== user.id)],
+    [user, household],
+  );
 }

@@ -1,11 +1,6 @@
 import { getCalendarDate, getLocalTime } from '../time/calendar-date.ts';
 import { MINUTE_MS } from '../time/durations.ts';
-import { formatTimeOfDay } from '../time/format-time.ts';
-
-/** Omits "PM", which a dinner time implies. */
-function formatClockTime(time: number): string {
-  return formatTimeOfDay(time).replace(/\sPM$/i, '');
-}
+import { formatClockTime } from '../time/format-date.ts';
 
 /** Says when to start tonight's dinner to eat at `dinnerTime` (`HH:mm`), or as soon after as possible. */
 export function describeStartTime(

@@ -22,3 +22,10 @@ export function formatDateRange(dates: readonly CalendarDate[]): string {
   const lastText = formatCalendarDate(lastDate, isSameMonth ? 'day' : 'monthAndDay');
   return `${formatCalendarDate(firstDate, 'monthAndDay')} – ${lastText}`;
 }
+
+/** Formats epoch milliseconds for the device's locale, without the implied "PM": "6:10" or "18:10". */
+export function formatClockTime(time: number): string {
+  return new Date(time)
+    .toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
+    .replace(/\sPM$/i, '');
+}

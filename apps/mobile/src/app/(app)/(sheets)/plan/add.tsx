@@ -1,0 +1,1 @@
+export { AddToPlanSheet as default } from '../../../../features/plan/add-to-plan-sheet.tsx';

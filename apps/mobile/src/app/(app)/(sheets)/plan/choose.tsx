@@ -1,0 +1,1 @@
+export { ChooseDinnerSheet as default } from '../../../../features/plan/choose-dinner-sheet.tsx';

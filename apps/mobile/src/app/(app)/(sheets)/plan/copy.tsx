@@ -1,0 +1,1 @@
+export { CopyWeekSheet as default } from '../../../../features/plan/copy-week-sheet.tsx';

@@ -1,0 +1,1 @@
+export { MoveEntrySheet as default } from '../../../../features/plan/move-entry-sheet.tsx';

@@ -1,0 +1,1 @@
+export { NightSheet as default } from '../../../../features/plan/night-sheet.tsx';

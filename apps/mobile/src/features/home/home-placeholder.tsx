@@ -1,0 +1,52 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAsyncAction } from '../../hooks/use-async-action.ts';
+import { useClient, useClientState } from '../../hooks/use-client.ts';
+import { useIsOnline } from '../../hooks/use-is-online.ts';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { Skeleton } from '../../ui/skeleton.tsx';
+import { RADII, SPACING } from '../../ui/theme/tokens.ts';
+
+/** Shown until the first load after sign-in: a skeleton, or a retry if the server is unreachable. */
+export function HomePlaceholder(): ReactElement {
+  const client = useClient();
+  const isOnline = useIsOnline();
+  const catalogStatus = useClientState((state) => state.catalogStatus);
+  const retry = useAsyncAction(() => client.synchronize());
+
+  if (!isOnline || catalogStatus === 'failed') {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        tone="highlight"
+        title="Can’t load your plan"
+        message="Check your connection. Once it has loaded, your plan works offline too."
+      >
+        <Button label="Try again" isLoading={retry.isPending} onPress={() => void retry.run()} />
+      </EmptyState>
+    );
+  }
+  return (
+    <View accessible role="progressbar" aria-label="Loading your plan" style={styles.column}>
+      <Skeleton aspectRatio={1.08} borderRadius={RADII.card} />
+      <Skeleton width="40%" height={26} />
+      {[0, 1].map((index) => (
+        <View key={index} style={styles.row}>
+          <Skeleton width={68} height={68} borderRadius={RADII.control} />
+          <View style={styles.labels}>
+            <Skeleton width="35%" height={12} />
+            <Skeleton width="80%" height={18} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  labels: { flex: 1, gap: SPACING.sm },
+});

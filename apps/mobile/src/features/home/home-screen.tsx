@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { TabScreen } from '../../ui/tab-screen.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { ResumeCookingCard } from '../cook/resume-cooking-card.tsx';
+import { useHasLoadedPlan, usePlan, type Plan } from '../plan/use-plan.ts';
+import { ComingUp } from './coming-up.tsx';
+import { HomeHeader } from './home-header.tsx';
+import { HomePlaceholder } from './home-placeholder.tsx';
+import { NightCard } from './night-card.tsx';
+import { PlanWeekButton } from './plan-week-button.tsx';
+import { useSelectedDate, type DateSelection } from './use-selected-date.ts';
+import { WeekActions } from './week-actions.tsx';
+import { WeekStrip } from './week-strip.tsx';
+
+export function HomeScreen(): ReactElement {
+  const plan = usePlan();
+  const hasLoadedPlan = useHasLoadedPlan();
+  const selection = useSelectedDate(plan);
+  const refreshControl = useRefreshControl();
+
+  return (
+    <TabScreen>
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+        <HomeHeader selection={selection} today={plan.today} />
+        <WeekStrip plan={plan} selection={selection} />
+        <ResumeCookingCard />
+        {hasLoadedPlan ? <HomeContent plan={plan} selection={selection} /> : <HomePlaceholder />}
+      </ScrollView>
+    </TabScreen>
+  );
+}
+
+function HomeContent({ plan, selection }: { plan: Plan; selection: DateSelection }): ReactElement {
+  if (plan.entriesByDate.size === 0) {
+    return (
+      <EmptyState
+        illustration={<DishFan />}
+        title="Plan your first dinner"
+        message="Pick something that takes 30 minutes or less. We’ll write the grocery list."
+      >
+        <Button label="Browse" onPress={() => router.navigate('/browse')} />
+        <PlanWeekButton date={selection.selectedDate} variant="text" />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <NightCard plan={plan} date={selection.selectedDate} />
+      <ComingUp plan={plan} selection={selection} />
+      <WeekActions plan={plan} weekDates={selection.weekDates} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.screen,
+    paddingBottom: SPACING.lg,
+  },
+});

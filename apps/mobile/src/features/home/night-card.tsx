@@ -1,0 +1,45 @@
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../ui/badge.tsx';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens.ts';
+import { formatNightLabel, getPlannedNight } from '../plan/planned-night.ts';
+import type { Plan } from '../plan/use-plan.ts';
+import { DinnerCard } from './dinner-card.tsx';
+import { EditNightButton } from './edit-night-button.tsx';
+import { NoRecipeCard } from './no-recipe-card.tsx';
+
+/** The selected night's card, with its date and edit button over the top edge. */
+export function NightCard({ plan, date }: { plan: Plan; date: CalendarDate }): ReactElement {
+  const night = getPlannedNight(plan, date);
+  const { entry, recipe } = night;
+  const tone = recipe ? 'surface' : 'neutral';
+  return (
+    <View>
+      {entry && recipe ? (
+        <DinnerCard entry={entry} recipe={recipe} />
+      ) : (
+        <NoRecipeCard night={night} />
+      )}
+      <View style={styles.overlay}>
+        <Badge label={formatNightLabel(date, plan.today)} tone={tone} style={styles.badge} />
+        {entry && <EditNightButton entry={entry} tone={tone} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: 14,
+    right: SPACING.sm,
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  badge: { flexShrink: 1, paddingHorizontal: SPACING.md, paddingVertical: 6 },
+});

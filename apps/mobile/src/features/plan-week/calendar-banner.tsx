@@ -1,0 +1,33 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import type { ReactElement } from 'react';
+import { useServices } from '../../services/services-provider.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import type { Action } from '../../ui/inline-action.tsx';
+import type { CalendarAccess } from './use-calendar-access.ts';
+
+/** Explains why every night is light. Renders nothing when a calendar was read. */
+export function CalendarBanner({ access }: { access: CalendarAccess }): ReactElement | null {
+  const { linkOpener } = useServices();
+  const renderBanner = (cause: string, action?: Action): ReactElement => (
+    <Banner
+      icon={CalendarOff}
+      message={`${cause}, so every night starts as light.`}
+      action={action}
+    />
+  );
+
+  if (access.status === 'denied') {
+    return renderBanner('Calendar access is off', {
+      label: 'Settings',
+      onPress: () => void linkOpener.openSettings(),
+    });
+  }
+  if (access.status === 'failed') {
+    return renderBanner('Your calendar couldn’t be read', {
+      label: 'Retry',
+      onPress: access.reload,
+    });
+  }
+  if (access.calendars.length === 0) return renderBanner('This phone has no calendars');
+  return access.selectedIds?.length ? null : renderBanner('No calendar is selected');
+}

@@ -1,0 +1,77 @@
+import type { Evening } from '@weeknight/core/plan/night-load.ts';
+import type { ProposedNight } from '@weeknight/core/plan/proposal/proposal.ts';
+import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Badge } from '../../ui/badge.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { NightThumbnail } from '../plan/night-thumbnail.tsx';
+import { getNightTitle, getPlannedNight } from '../plan/planned-night.ts';
+import type { Plan } from '../plan/use-plan.ts';
+import { EveningBar } from './evening-bar.tsx';
+import { getNightNote } from './get-night-note.ts';
+
+const LOAD_BADGES = {
+  busy: { label: 'Busy', tone: 'accent' },
+  light: { label: 'Light', tone: 'success' },
+} as const;
+
+interface NightSummaryProps {
+  plan: Plan;
+  night: ProposedNight;
+  evening: Evening;
+}
+
+export function NightSummary({ plan, night, evening }: NightSummaryProps): ReactElement {
+  const { date, recipe, status, nightLoad } = night;
+  const isNarrow = useWindowDimensions().width < 360;
+  const shownNight =
+    status === 'fixed' ? getPlannedNight(plan, date) : { date, entry: null, recipe };
+  const totalMinutes =
+    recipe?.strategies[shownNight.entry?.strategy ?? 'quickest'].totalMinutes ?? null;
+  const note = getNightNote(plan, night);
+
+  return (
+    <View style={styles.summary}>
+      <NightThumbnail night={shownNight} size={isNarrow ? 48 : 76} />
+      <View style={styles.labels}>
+        <View style={styles.line}>
+          <Text variant="eyebrow" color="textSecondary">
+            {formatCalendarDate(date, 'weekdayAndDay')}
+          </Text>
+          <Badge {...LOAD_BADGES[nightLoad]} style={styles.badge} />
+        </View>
+        <Text variant="subheading" numberOfLines={3}>
+          {getNightTitle(shownNight)}
+        </Text>
+        <View style={styles.line}>
+          {totalMinutes !== null && (
+            <Text variant="small" color="textSecondary">
+              {totalMinutes} min
+            </Text>
+          )}
+          <EveningBar evening={evening} />
+        </View>
+        {note !== null && (
+          <Text variant="caption" color="textSecondary">
+            {note}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  labels: { flex: 1, gap: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    minHeight: 18,
+  },
+  badge: { paddingVertical: 1 },
+});

@@ -1,0 +1,99 @@
+import type { Evening } from '@weeknight/core/plan/night-load.ts';
+import type { ProposedNight } from '@weeknight/core/plan/proposal/proposal.ts';
+import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../ui/card.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { Pressable } from '../../ui/pressable.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import type { Plan } from '../plan/use-plan.ts';
+import { openRecipe } from '../recipe-detail/open-recipe.ts';
+import { NightOptions } from './night-options.tsx';
+import { NightSummary } from './night-summary.tsx';
+import type { Proposal } from './use-proposal.ts';
+
+/** Below this width at the default text size, the buttons wrap under the summary. */
+const MIN_SUMMARY_WIDTH = 176;
+
+interface ProposedNightCardProps {
+  plan: Plan;
+  proposal: Proposal;
+  night: ProposedNight;
+  evening: Evening;
+}
+
+export function ProposedNightCard({
+  plan,
+  proposal,
+  night,
+  evening,
+}: ProposedNightCardProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const { recipe, status } = night;
+  const weekday = formatCalendarDate(night.date, 'weekday');
+  const isLocked = status === 'locked' || status === 'fixed';
+  const isReadOnly = isLocked && !recipe;
+
+  return (
+    <Card isPadded={false}>
+      <View style={styles.row}>
+        <Pressable
+          disabled={isReadOnly}
+          style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
+          onPress={() => (recipe ? openRecipe(recipe) : setIsExpanded(!isExpanded))}
+        >
+          <NightSummary plan={plan} night={night} evening={evening} />
+        </Pressable>
+        <View style={styles.buttons}>
+          {!isLocked && (
+            <IconButton
+              icon={isExpanded ? ChevronUp : RefreshCw}
+              label={`Swap ${weekday}`}
+              tone="plain"
+              aria-expanded={isExpanded}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+          {recipe && (
+            <IconButton
+              icon={isLocked ? Lock : LockOpen}
+              label={`${isLocked ? 'Unlock' : 'Lock'} ${weekday}`}
+              tone="plain"
+              color={isLocked ? 'accent' : 'textSecondary'}
+              onPress={() => proposal.toggleLock(night)}
+            />
+          )}
+        </View>
+      </View>
+      {isExpanded && !isLocked && (
+        <NightOptions
+          plan={plan}
+          proposal={proposal}
+          night={night}
+          onClose={() => setIsExpanded(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: SPACING.sm,
+    paddingLeft: 10,
+    paddingRight: SPACING.xs,
+  },
+  // A read-only night is information, so it is not dimmed like a disabled control.
+  summary: { flexGrow: 1, flexShrink: 1, opacity: 1 },
+  buttons: { flexDirection: 'row' },
+});

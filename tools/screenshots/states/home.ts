@@ -1,0 +1,65 @@
+import {
+  buildAddMutation,
+  TODAY,
+  TOMORROW,
+} from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
+import { captureState } from '../capture-state.ts';
+import { openPlan, openSamplePlan } from '../support/open-plan.ts';
+
+captureState('home--first-use', async ({ device }) => {
+  await openPlan(device, []);
+  await device.page.getByText('Plan your first dinner').waitFor();
+});
+
+captureState('home--planned', async ({ device }) => {
+  await openSamplePlan(device);
+  await device.page.getByText(/^Start by/).waitFor();
+});
+
+captureState('home--week-actions', async ({ device }) => {
+  await openSamplePlan(device);
+  await device.page.getByRole('button', { name: 'Copy a past week' }).scrollIntoViewIfNeeded();
+});
+
+captureState('home--empty-week', async ({ device }) => {
+  await openSamplePlan(device);
+  await device.page.getByRole('button', { name: 'Next week' }).click();
+});
+
+captureState('home--leftovers', async ({ device }) => {
+  await openPlan(device, [
+    buildAddMutation(TODAY, null, { kind: 'leftovers' }),
+    buildAddMutation(TOMORROW, null, { kind: 'eatingOut' }),
+  ]);
+});
+
+captureState('home--signature-locked', async ({ device }) => {
+  await openPlan(device, [
+    buildAddMutation(TODAY, 'brown-butter-scallops'),
+    buildAddMutation(TOMORROW, 'chicken-under-a-brick'),
+  ]);
+});
+
+captureState('home--deleted-recipe', async ({ device }) => {
+  await openPlan(device, [buildAddMutation(TODAY, 'deleted-import')]);
+});
+
+captureState('home--loading', async ({ device }) => {
+  await device.page.evaluate(
+    async (session) => {
+      window.preview.fakes.network.setMode('unresponsive');
+      await window.preview.client.startSession(session);
+    },
+    await device.devApi.createSession({}),
+  );
+  await device.page.getByLabel('Loading your plan').waitFor();
+});
+
+captureState('home--load-failed', async ({ device }) => {
+  await device.setOnline(false);
+  await device.page.evaluate(
+    (session) => window.preview.client.startSession(session),
+    await device.devApi.createSession({}),
+  );
+  await device.page.getByText('Can’t load your plan').waitFor();
+});

@@ -1,0 +1,85 @@
+import type { Profile } from '@weeknight/core/account/account.ts';
+import { ALLERGENS } from '@weeknight/core/diets/diets.ts';
+import {
+  buildAddMutation,
+  NEXT_WEEK_START,
+} from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
+import type { FakeCalendarState } from '../../../dev/fakes/app/fake-calendar-reader.ts';
+import type { Device } from '../../../test/acceptance/harness/device.ts';
+import { captureState } from '../capture-state.ts';
+import { openPlan } from '../support/open-plan.ts';
+
+async function openPlanWeek(
+  device: Device,
+  calendarState: Partial<FakeCalendarState>,
+  profile: Partial<Profile> = {},
+): Promise<void> {
+  await openPlan(device, [buildAddMutation('2027-01-20', 'sticky-tofu-and-broccoli')], {
+    isSubscribed: true,
+    profile,
+  });
+  await device.page.evaluate(
+    (state) => window.preview.fakes.calendarReader.store.setState(state),
+    calendarState,
+  );
+  await device.navigate(`/plan-week?date=${NEXT_WEEK_START}`);
+}
+
+async function openProposal(device: Device, profile?: Partial<Profile>): Promise<void> {
+  await openPlanWeek(device, { permission: 'granted' }, profile);
+  await device.page.getByRole('button', { name: 'Plan around these' }).click();
+  await device.page.getByText('Your week, planned').waitFor();
+}
+
+captureState('plan-week--explanation', ({ device }) =>
+  openPlanWeek(device, { permission: 'undetermined' }),
+);
+
+captureState('plan-week--calendars', ({ device }) =>
+  openPlanWeek(device, { permission: 'granted' }),
+);
+
+captureState('plan-week--permission-denied', ({ device }) =>
+  openPlanWeek(device, { permission: 'denied' }),
+);
+
+captureState('plan-week--no-calendars', ({ device }) =>
+  openPlanWeek(device, { permission: 'granted', calendars: [] }),
+);
+
+captureState('plan-week--proposal', ({ device }) => openProposal(device));
+
+captureState('plan-week--alternatives', async ({ device }) => {
+  await openProposal(device);
+  await device.page.getByRole('button', { name: 'Swap Sunday' }).click();
+});
+
+captureState('plan-week--too-few-recipes', async ({ device }) => {
+  await openPlanWeek(
+    device,
+    { permission: 'granted' },
+    { diets: ['vegan'], allergens: [...ALLERGENS] },
+  );
+  await device.page.evaluate(() =>
+    window.preview.client.store.setState(({ catalog }) => ({ catalog: catalog.slice(0, 30) })),
+  );
+  await device.applyMutations([{ type: 'deletePlanEntry', id: 'entry-2027-01-20' }]);
+  await device.page.getByRole('button', { name: 'Plan around these' }).click();
+  await device.page.getByText(/^Too few recipes/).waitFor();
+});
+
+captureState('plan-week--locked-meanwhile', async ({ device }) => {
+  await openProposal(device);
+  await device.applyMutations([buildAddMutation('2027-01-18', null, { kind: 'eatingOut' })]);
+});
+
+captureState('plan-week--accepted', async ({ device }) => {
+  await openProposal(device);
+  await device.page.getByRole('button', { name: /^Accept/ }).click();
+});
+
+captureState('plan-week--offline', async ({ device }) => {
+  await openPlan(device, [], { isSubscribed: true });
+  await device.setOnline(false);
+  await device.navigate('/plan-week');
+});
