@@ -5,11 +5,14 @@ import { FakeClock } from '../client/fake-clock.ts';
 import { FakeNetwork } from '../client/fake-network.ts';
 import { FakeStorage } from '../client/fake-storage.ts';
 import { FakeAlertPlayer } from './fake-alert-player.ts';
+import { FakeBillingClient } from './fake-billing-client.ts';
 import { createFakeEyeTracker, FakeCamera } from './fake-camera.ts';
 import { FakeCalendarReader } from './fake-calendar-reader.ts';
 import { FakeDialogPresenter } from './fake-dialog-presenter.ts';
+import { FakeFileSharer } from './fake-file-sharer.ts';
 import { FakeLinkOpener } from './fake-link-opener.ts';
 import { FakeNetworkMonitor } from './fake-network-monitor.ts';
+import { createFakePlatformSignIns } from './fake-platform-sign-ins.tsx';
 import { FakeShareReceiver } from './fake-share-receiver.ts';
 import { FakeSpeechSynthesizer } from './fake-speech-synthesizer.ts';
 import { FakeTextSharer } from './fake-text-sharer.ts';
@@ -20,6 +23,7 @@ import { FakeWakeLock } from './fake-wake-lock.ts';
 export class Fakes implements PlatformServices {
   readonly apiUrl: string;
   readonly devApi: DevApi;
+  readonly billingClient: FakeBillingClient;
   readonly network = new FakeNetwork({
     fetch: (url, init) => fetch(url, init),
     createSocket: (url) => new WebSocket(url),
@@ -38,16 +42,19 @@ export class Fakes implements PlatformServices {
   generateId = (): string => crypto.randomUUID();
   linkOpener = new FakeLinkOpener();
   networkMonitor = new FakeNetworkMonitor(this.network);
+  platformSignIns = createFakePlatformSignIns(this.dialogPresenter);
   secureStorage = new FakeStorage();
   shareReceiver = new FakeShareReceiver();
   storage = new FakeStorage();
   speechSynthesizer = new FakeSpeechSynthesizer();
   textSharer = new FakeTextSharer();
+  fileSharer = new FakeFileSharer(this.textSharer);
   timerNotifier = new FakeTimerNotifier();
   wakeLock = new FakeWakeLock();
 
   constructor(apiUrl: string) {
     this.apiUrl = apiUrl;
     this.devApi = new DevApi(apiUrl);
+    this.billingClient = new FakeBillingClient(this.devApi, this.dialogPresenter);
   }
 }

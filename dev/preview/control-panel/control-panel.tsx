@@ -6,6 +6,7 @@ import { CalendarSection } from './calendar-section.tsx';
 import { MailSection } from './mail-section.tsx';
 import { NetworkSection } from './network-section.tsx';
 import { ShareSection } from './share-section.tsx';
+import { SubscriptionSection } from './subscription-section.tsx';
 import { TimerSection } from './timer-section.tsx';
 
 export function ControlPanel(preview: Preview): ReactElement {
@@ -19,6 +20,7 @@ export function ControlPanel(preview: Preview): ReactElement {
       <MailSection {...preview} />
       <NetworkSection {...preview} />
       <ShareSection {...preview} />
+      <SubscriptionSection {...preview} />
       <CalendarSection {...preview} />
       <CameraSection {...preview} />
       <TimerSection {...preview} />

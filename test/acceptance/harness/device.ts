@@ -58,6 +58,11 @@ export class Device {
     );
   }
 
+  /** Shares `text` to the app, as the system share sheet does. */
+  shareText(text: string): Promise<void> {
+    return this.page.evaluate((value) => window.preview.fakes.shareReceiver.shareText(value), text);
+  }
+
   applyMutations(mutations: Mutation[]): Promise<void> {
     return this.page.evaluate((values) => window.preview.client.applyMutations(values), mutations);
   }

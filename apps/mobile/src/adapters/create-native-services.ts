@@ -4,12 +4,15 @@ import { createMMKV } from 'react-native-mmkv';
 import appConfig from '../../app.json';
 import type { PlatformServices } from '../services/services.ts';
 import { createNativeAlertPlayer } from './native-alert-player.ts';
+import { nativeBillingClient } from './native-billing-client.ts';
 import { nativeCalendarReader } from './native-calendar-reader.ts';
 import { getNativeDeviceLocale } from './native-device-locale.ts';
 import { nativeDialogPresenter } from './native-dialog-presenter.ts';
 import { nativeCameraPermission, NativeEyeTracker } from './native-eye-tracker.tsx';
+import { nativeFileSharer } from './native-file-sharer.ts';
 import { nativeLinkOpener } from './native-link-opener.ts';
 import { createNativeNetworkMonitor } from './native-network-monitor.ts';
+import { createNativePlatformSignIns } from './native-platform-sign-ins.ts';
 import { nativeSecureStorage } from './native-secure-storage.ts';
 import { nativeShareReceiver } from './native-share-receiver.ts';
 import { nativeSpeechSynthesizer } from './native-speech-synthesizer.ts';
@@ -22,6 +25,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     alertPlayer: createNativeAlertPlayer(),
     apiUrl,
     appVersion: appConfig.expo.version,
+    billingClient: nativeBillingClient,
     cameraPermission: nativeCameraPermission,
     calendarReader: nativeCalendarReader,
     clock: systemClock,
@@ -30,9 +34,11 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     dialogPresenter: nativeDialogPresenter,
     EyeTracker: NativeEyeTracker,
     fetch: (url, init) => fetch(url, init),
+    fileSharer: nativeFileSharer,
     generateId: randomUUID,
     linkOpener: nativeLinkOpener,
     networkMonitor: createNativeNetworkMonitor(),
+    platformSignIns: createNativePlatformSignIns(),
     secureStorage: nativeSecureStorage,
     shareReceiver: nativeShareReceiver,
     storage: createMMKV(),

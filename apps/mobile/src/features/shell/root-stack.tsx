@@ -4,6 +4,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { useEffect, type ReactElement } from 'react';
 import { useClientState } from '../../hooks/use-client.ts';
 import { useServices } from '../../services/services-provider.tsx';
+import { useSharePersistence } from '../import/pending-share.ts';
 import { isVersionSupported } from './is-version-supported.ts';
 import { useClientLifecycle } from './use-client-lifecycle.ts';
 
@@ -24,6 +25,7 @@ function getEntryRoute(
 
 export function RootStack(): ReactElement | null {
   useClientLifecycle();
+  useSharePersistence();
   const { appVersion } = useServices();
   const entryRoute = useClientState((state) => getEntryRoute(state, appVersion));
 

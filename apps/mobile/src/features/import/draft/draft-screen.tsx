@@ -1,0 +1,106 @@
+import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useConfirm } from '../../../hooks/use-confirm.ts';
+import { Button } from '../../../ui/button.tsx';
+import { FieldError } from '../../../ui/field-error.tsx';
+import { IconButton } from '../../../ui/icon-button.tsx';
+import { NavigationHeader } from '../../../ui/navigation-header.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import type { DraftUpdate } from '../import-machine.ts';
+import { DraftDetails } from './draft-details.tsx';
+import { IngredientList } from './ingredient-list.tsx';
+import { StepList } from './step-list.tsx';
+import { validateDraft } from './validate-draft.ts';
+
+const PURPOSES = {
+  create: {
+    title: 'Review recipe',
+    saveLabel: 'Save recipe',
+    discardLabel: 'Discard draft',
+    discardIcon: Trash,
+  },
+  edit: {
+    title: 'Edit recipe',
+    saveLabel: 'Save changes',
+    discardLabel: 'Discard changes',
+    discardIcon: RotateCcw,
+  },
+};
+const FIELD_LABELS: Record<string, string> = { totalMinutes: 'time' };
+
+interface DraftScreenProps {
+  purpose: keyof typeof PURPOSES;
+  draft: RecipeDraft;
+  onUpdate: (update: DraftUpdate) => void;
+  /** Omitted while there is nothing to discard. */
+  onDiscard?: () => void;
+  onSave: (validDraft: RecipeDraft) => void;
+}
+
+export function DraftScreen({
+  purpose,
+  draft,
+  onUpdate,
+  onDiscard,
+  onSave,
+}: DraftScreenProps): ReactElement {
+  const { title, saveLabel, discardLabel, discardIcon } = PURPOSES[purpose];
+  const confirm = useConfirm();
+  const [showsErrors, setShowsErrors] = useState(false);
+  const errors = showsErrors ? validateDraft(draft).errors : {};
+  const invalidFields = Object.keys(errors).map((name) => FIELD_LABELS[name] ?? name);
+
+  function saveDraft(): void {
+    const { validDraft } = validateDraft(draft);
+    if (validDraft) onSave(validDraft);
+    else setShowsErrors(true);
+  }
+
+  async function discardDraft(): Promise<void> {
+    if (await confirm({ title: `${discardLabel}?`, confirmLabel: 'Discard', isDestructive: true }))
+      onDiscard?.();
+  }
+
+  return (
+    <Screen
+      header={
+        <NavigationHeader
+          title={title}
+          trailing={
+            onDiscard && (
+              <IconButton icon={discardIcon} label={discardLabel} onPress={discardDraft} />
+            )
+          }
+        />
+      }
+      footer={
+        <>
+          {invalidFields.length > 0 && (
+            <FieldError message={`Check the ${invalidFields.join(', ')}.`} />
+          )}
+          <Button label={saveLabel} onPress={saveDraft} />
+        </>
+      }
+    >
+      <DraftDetails
+        draft={draft}
+        errors={errors}
+        onChange={(changes) => onUpdate((current) => ({ ...current, ...changes }))}
+      />
+      <IngredientList
+        items={draft.ingredients}
+        errorMessage={errors.ingredients}
+        onUpdate={(update) =>
+          onUpdate((current) => ({ ...current, ingredients: update(current.ingredients) }))
+        }
+      />
+      <StepList
+        items={draft.steps}
+        errorMessage={errors.steps}
+        onUpdate={(update) => onUpdate((current) => ({ ...current, steps: update(current.steps) }))}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { ALLERGEN_LABELS, DIET_LABELS } from '@weeknight/core/diets/diets.ts';
+import {
+  type DietaryConflict,
+  findDietaryConflicts,
+} from '@weeknight/core/diets/find-dietary-conflicts.ts';
+import { parseDraftIngredient } from '@weeknight/core/import/build-imported-recipe.ts';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../../hooks/use-account.ts';
+import { Badge } from '../../../ui/badge.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { SPACING } from '../../../ui/theme/tokens.ts';
+
+function describeConflict(conflict: DietaryConflict): string {
+  switch (conflict.kind) {
+    case 'allergen':
+      return `${ALLERGEN_LABELS[conflict.allergen]} · ${conflict.memberName}`;
+    case 'diet': {
+      const label =
+        conflict.diet === 'no-pork' ? 'Pork' : `Not ${DIET_LABELS[conflict.diet].toLowerCase()}`;
+      return `${label} · ${conflict.memberName}`;
+    }
+    case 'unknown':
+      return 'Unknown food: check it';
+  }
+}
+
+/** An ingredient line, flagged for each household member who avoids it. */
+export const IngredientRow = memo(function IngredientRow({ line }: { line: string }): ReactElement {
+  const { user, household } = useAccount();
+  if (line.trim() === '') return <Text color="textSecondary">Empty ingredient</Text>;
+
+  const members = [user, ...(household?.members ?? []).filter(({ id }) => id !== user.id)];
+  const ingredient = parseDraftIngredient(line);
+  const amountLength =
+    ingredient.quantity === null ? 0 : Math.max(line.indexOf(ingredient.name), 0);
+  const conflicts = findDietaryConflicts({ ingredients: [ingredient] }, members);
+  const kindsByLabel = new Map(
+    conflicts.map((conflict) => [describeConflict(conflict), conflict.kind]),
+  );
+  return (
+    <View style={styles.row}>
+      <Text style={styles.line}>
+        <Text variant="bodyStrong">{line.slice(0, amountLength)}</Text>
+        {line.slice(amountLength)}
+      </Text>
+      {[...kindsByLabel].map(([label, kind]) => (
+        <Badge
+          key={label}
+          label={label}
+          icon={TriangleAlert}
+          tone={kind === 'allergen' ? 'danger' : 'highlight'}
+          style={styles.badge}
+        />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  line: { flexGrow: 1, maxWidth: '100%' },
+  badge: { maxWidth: '100%' },
+});

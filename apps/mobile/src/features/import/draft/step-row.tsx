@@ -1,0 +1,40 @@
+import type { DraftStep } from '@weeknight/core/import/recipe-draft.ts';
+import { formatDuration } from '@weeknight/core/time/format-duration.ts';
+import Timer from 'lucide-react-native/icons/timer';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../ui/badge.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { SPACING } from '../../../ui/theme/tokens.ts';
+
+export const StepRow = memo(function StepRow({
+  step,
+  order,
+}: {
+  step: DraftStep;
+  order: number;
+}): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Text variant="subheading" color="accent" style={styles.order}>
+        {order}
+      </Text>
+      <View style={styles.content}>
+        {step.text.trim() === '' ? (
+          <Text color="textSecondary">Empty step</Text>
+        ) : (
+          <Text>{step.text}</Text>
+        )}
+        {step.timerSeconds !== null && (
+          <Badge icon={Timer} tone="highlight" label={formatDuration(step.timerSeconds)} />
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  order: { minWidth: 20 },
+  content: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm },
+});

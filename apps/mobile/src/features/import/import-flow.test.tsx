@@ -1,0 +1,102 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { SAMPLE_LINKS } from '../../../../../dev/fakes/sample-links.ts';
+import { renderApp, restartApp } from '../../test/render-app.tsx';
+import {
+  listImports,
+  openDraft,
+  PEA_TOAST,
+  pressButton,
+  SUBSCRIBER,
+} from './test/import-actions.ts';
+
+function openImport() {
+  return renderApp({ path: '/import', session: SUBSCRIBER });
+}
+
+async function submitLink(link: string) {
+  await fireEvent.changeText(await screen.findByLabelText('Recipe link'), link);
+  await pressButton('Import recipe');
+}
+
+async function submitPastedText(text: string) {
+  await pressButton(/^Paste text/);
+  await fireEvent.changeText(screen.getByLabelText('Recipe text'), text);
+  await pressButton('Read recipe');
+}
+
+test('acceptance 8: a link gives a draft with timers, and saving lists it under Collections', async () => {
+  await openImport();
+  await submitLink(SAMPLE_LINKS.blog);
+  expect(
+    await screen.findByRole('button', { name: /Cook the linguine.*9 min$/ }),
+  ).toBeOnTheScreen();
+  await pressButton('Save recipe');
+  await act(() => router.replace('/collection/imported'));
+  expect(
+    await screen.findByRole('button', { name: /^Garlic Shrimp Pesto Linguine/ }),
+  ).toBeOnTheScreen();
+});
+
+test('text that is not a link is explained beside the field', async () => {
+  await openImport();
+  await submitLink('pea soup');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Enter a web link/);
+});
+
+test('a blocked post fails, and its pasted caption keeps the link as the source', async () => {
+  const app = await openImport();
+  await submitLink(SAMPLE_LINKS.signInWall);
+  await screen.findByText("Couldn't find a recipe here");
+  await submitPastedText(PEA_TOAST);
+  await pressButton('Save recipe');
+  expect(listImports(app)).toMatchObject([
+    { title: 'Pea toast', sourceUrl: SAMPLE_LINKS.signInWall },
+  ]);
+});
+
+test('pasted text without a recipe stays in the field', async () => {
+  await openImport();
+  await submitPastedText('So good!');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't find a recipe here/);
+  expect(screen.getByDisplayValue('So good!')).toBeOnTheScreen();
+});
+
+test('a link entered offline is imported after reconnecting', async () => {
+  const { fakes } = await openImport();
+  await act(() => fakes.networkMonitor.setOnline(false));
+  await submitLink(SAMPLE_LINKS.video);
+  await screen.findByText('You’re offline');
+  await act(() => fakes.networkMonitor.setOnline(true));
+  expect(await screen.findByDisplayValue('Eggs in Tomato Sauce')).toBeOnTheScreen();
+});
+
+test('a job continues after a restart', async () => {
+  const app = await openImport();
+  await submitLink(SAMPLE_LINKS.unresponsivePage);
+  await restartApp(app, '/import');
+  expect(await screen.findByText('Reading the recipe')).toBeOnTheScreen();
+});
+
+test('importing is shown as paused while import_enabled is off', async () => {
+  const { client, fakes } = await openImport();
+  await act(() => fakes.networkMonitor.setOnline(false));
+  await act(() =>
+    client.store.setState(({ config }) => ({ config: { ...config, import_enabled: false } })),
+  );
+  expect(await screen.findByText('Importing is paused')).toBeOnTheScreen();
+});
+
+test('a saved recipe says when Dish Saver can save nothing', async () => {
+  await openDraft();
+  await pressButton('Save recipe');
+  expect(screen.getByText('Dish Saver can save nothing here.')).toBeOnTheScreen();
+});
+
+test("a saved recipe's ingredients can be added to the grocery list", async () => {
+  const { client } = await openDraft();
+  await pressButton('Save recipe');
+  await pressButton('Add to grocery list');
+  await pressButton('Add 2 items');
+  expect(client.store.getState().sharedRows.groceryEntries.size).toBe(2);
+});

@@ -1,0 +1,69 @@
+import { buildDraft, DEFAULT_DRAFT_SERVINGS } from '@weeknight/core/import/build-draft.ts';
+import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
+import { findLinks } from '@weeknight/core/import/text/find-links.ts';
+import {
+  MAX_RECIPE_TEXT_LENGTH,
+  parseRecipeText,
+} from '@weeknight/core/import/text/parse-recipe-text.ts';
+import { NO_RECIPE_MESSAGE } from '@weeknight/core/import/import-job.ts';
+
+/** The machine's context. It is stored on every change, and the state is derived from it. */
+export interface ImportProgress {
+  url: string | null;
+  /** Set while the server works on `url`. */
+  jobId: string | null;
+  /** Set while the user pastes a recipe. */
+  text: string | null;
+  errorMessage: string | null;
+  draft: RecipeDraft | null;
+}
+
+export const NO_PROGRESS: ImportProgress = {
+  url: null,
+  jobId: null,
+  text: null,
+  errorMessage: null,
+  draft: null,
+};
+
+export function createEmptyDraft(sourceUrl: string | null): RecipeDraft {
+  return {
+    title: '',
+    servings: DEFAULT_DRAFT_SERVINGS,
+    totalMinutes: null,
+    ingredients: [],
+    steps: [],
+    sourceUrl,
+    imagePath: null,
+  };
+}
+
+/**
+ * Reads shared or pasted `text` as a recipe, or else as a link to fetch under `jobId`.
+ * `failedUrl` is the link whose recipe the user is pasting, which stays the source.
+ */
+export function readSubmittedText(
+  text: string,
+  jobId: string,
+  failedUrl: string | null,
+): ImportProgress {
+  const rejection = { ...NO_PROGRESS, url: failedUrl, text };
+  if (text.length > MAX_RECIPE_TEXT_LENGTH) {
+    return {
+      ...rejection,
+      errorMessage: 'That’s too much text. Paste only the ingredients and steps.',
+    };
+  }
+  const [link = null] = findLinks(text);
+  const recipe = parseRecipeText(text);
+  if (recipe)
+    return {
+      ...NO_PROGRESS,
+      draft: buildDraft(recipe, { sourceUrl: failedUrl ?? link, imagePath: null }),
+    };
+  if (link) return { ...NO_PROGRESS, url: link, jobId };
+  return {
+    ...rejection,
+    errorMessage: `${NO_RECIPE_MESSAGE}. Include both ingredients and steps.`,
+  };
+}

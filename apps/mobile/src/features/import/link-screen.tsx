@@ -1,0 +1,83 @@
+import { findLinks } from '@weeknight/core/import/text/find-links.ts';
+import { getStringAsync } from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../hooks/use-is-online.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { LargeTitle } from '../../ui/large-title.tsx';
+import { NavigationHeader } from '../../ui/navigation-header.tsx';
+import { DishCollage } from '../../ui/recipes/dish-collage.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { TextField } from '../../ui/text-field.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { EntryAlternatives } from './entry-alternatives.tsx';
+import type { SendImportEvent } from './import-machine.ts';
+
+export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
+  const isOnline = useIsOnline();
+  const [linkText, setLinkText] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function submitLink(): void {
+    if (findLinks(linkText).length > 0) send({ type: 'submitText', text: linkText });
+    else setErrorMessage('Enter a web link, like example.com/pea-soup.');
+  }
+
+  async function submitClipboard(): Promise<void> {
+    const text = await getStringAsync().catch(() => '');
+    if (text.trim() === '')
+      setErrorMessage('There’s nothing to paste. Copy the recipe’s link first.');
+    else send({ type: 'submitText', text });
+  }
+
+  return (
+    <Screen header={<NavigationHeader />}>
+      <DishCollage style={styles.collage} />
+      <LargeTitle
+        title="Import a recipe"
+        subtitle="From a blog, YouTube, TikTok, Instagram or Pinterest. You get clean steps with timers."
+      />
+      {!isOnline && (
+        <Banner icon={CloudOff} message="You’re offline. Importing a link needs a connection." />
+      )}
+      <View style={styles.form}>
+        <TextField
+          label="Recipe link"
+          placeholder="https://"
+          value={linkText}
+          error={errorMessage}
+          inputMode="url"
+          autoComplete="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onChangeText={(text) => {
+            setLinkText(text);
+            setErrorMessage(null);
+          }}
+          onSubmitEditing={submitLink}
+        />
+        {linkText === '' ? (
+          <Button label="Paste copied link" icon={ClipboardPaste} onPress={submitClipboard} />
+        ) : (
+          <Button label="Import recipe" onPress={submitLink} />
+        )}
+      </View>
+      <EntryAlternatives send={send} />
+      <Banner
+        tone="neutral"
+        icon={Share}
+        message="Quicker still: tap Share in any app and choose Weeknight."
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  collage: { height: 150, marginHorizontal: -SPACING.screen, marginBottom: -SPACING.md },
+  form: { gap: SPACING.md },
+});

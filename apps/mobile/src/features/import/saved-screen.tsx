@@ -1,0 +1,74 @@
+import { getEquipmentCount } from '@weeknight/core/recipes/equipment.ts';
+import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Droplets from 'lucide-react-native/icons/droplets';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../hooks/use-account.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { IconCircle } from '../../ui/icon-circle.tsx';
+import { LargeTitle } from '../../ui/large-title.tsx';
+import { NavigationHeader } from '../../ui/navigation-header.tsx';
+import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
+import { RecipeMeta } from '../../ui/recipes/recipe-meta.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+
+export function SavedScreen({ recipe }: { recipe: Recipe }): ReactElement {
+  const { defaultServings } = useAccount().user;
+  const { quickest, dishSaver } = recipe.strategies;
+  const savedCount = getEquipmentCount(quickest.equipment) - getEquipmentCount(dishSaver.equipment);
+  return (
+    <Screen
+      header={<NavigationHeader variant="close" />}
+      footer={
+        <>
+          <Button
+            label="Add to grocery list"
+            icon={ShoppingBasket}
+            onPress={() =>
+              router.push(`/grocery-review?recipeId=${recipe.id}&servings=${defaultServings}`)
+            }
+          />
+          <Button
+            label="View recipe"
+            variant="text"
+            onPress={() => router.replace(`/recipe/${recipe.id}`)}
+          />
+        </>
+      }
+    >
+      <LargeTitle
+        title="Recipe saved"
+        subtitle="Find it in Collections, under Imported."
+        trailing={<IconCircle icon={Check} tone="success" />}
+      />
+      <Card isPadded={false}>
+        <RecipeImage image={recipe.image} resolution="large" style={styles.image} />
+        <View style={styles.caption}>
+          <Text variant="heading">{recipe.title}</Text>
+          <RecipeMeta strategy={quickest} />
+        </View>
+      </Card>
+      <Banner
+        icon={Droplets}
+        tone={savedCount > 0 ? 'success' : 'neutral'}
+        message={
+          savedCount > 0
+            ? `Dish Saver leaves ${savedCount} fewer to wash.`
+            : 'Dish Saver can save nothing here.'
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { aspectRatio: 1.5 },
+  caption: { gap: SPACING.xs, padding: SPACING.lg },
+});

@@ -1,0 +1,89 @@
+import { SAMPLE_LINKS } from '../../../dev/fakes/sample-links.ts';
+import type { Device } from '../../../test/acceptance/harness/device.ts';
+import { captureState } from '../capture-state.ts';
+
+function pressButton({ page }: Device, name: string): Promise<void> {
+  return page.getByRole('button', { name }).click();
+}
+
+async function openImport(device: Device): Promise<void> {
+  await device.signIn({ isSubscribed: true, profile: { allergens: ['tree-nut'] } });
+  await device.navigate('/import');
+  await device.page.getByLabel('Recipe link').waitFor();
+}
+
+async function importLink(device: Device, link: string, expectedText: string): Promise<void> {
+  await openImport(device);
+  await device.shareText(link);
+  await device.page.getByText(expectedText).waitFor();
+}
+
+captureState('import--start', ({ device }) => openImport(device));
+
+captureState('import--invalid-link', async ({ device }) => {
+  await openImport(device);
+  await device.page.getByLabel('Recipe link').fill('pea soup');
+  await pressButton(device, 'Import recipe');
+});
+
+captureState('import--in-progress', ({ device }) =>
+  importLink(device, SAMPLE_LINKS.unresponsivePage, 'Reading the recipe'),
+);
+
+captureState('import--failed', ({ device }) =>
+  importLink(device, SAMPLE_LINKS.signInWall, 'Try again'),
+);
+
+captureState('import--offline', async ({ device }) => {
+  await openImport(device);
+  await device.setOnline(false);
+  await device.shareText(SAMPLE_LINKS.blog);
+});
+
+captureState('import--paused', async ({ device }) => {
+  await device.page.route('**/v1/config', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { import_enabled: false } }),
+  );
+  await device.signIn({ isSubscribed: true });
+  await device.launch('/import');
+  await device.page.getByText('Importing is paused').waitFor();
+});
+
+captureState('import--paste', async ({ device }) => {
+  await openImport(device);
+  await pressButton(device, 'Paste text');
+});
+
+captureState('import--paste-without-recipe', ({ device }) =>
+  importLink(device, 'Best pasta of my life. Recipe soon! #pasta', 'Include both'),
+);
+
+captureState('import--draft', ({ device }) =>
+  importLink(device, SAMPLE_LINKS.blog, 'Review recipe'),
+);
+
+captureState('import--draft-ingredient', async ({ device }) => {
+  await importLink(device, SAMPLE_LINKS.blog, 'Review recipe');
+  await pressButton(device, '1/4 tsp nutmeg');
+});
+
+captureState('import--draft-step', async ({ device }) => {
+  await importLink(device, SAMPLE_LINKS.blog, 'Review recipe');
+  await pressButton(device, 'Cook the linguine');
+});
+
+captureState('import--manual-invalid', async ({ device }) => {
+  await openImport(device);
+  await pressButton(device, 'Enter manually');
+  await pressButton(device, 'Save recipe');
+});
+
+captureState('import--saved', async ({ device }) => {
+  await importLink(device, SAMPLE_LINKS.blog, 'Review recipe');
+  await pressButton(device, 'Save recipe');
+});
+
+captureState('import--saved-without-picture', async ({ device }) => {
+  await importLink(device, SAMPLE_LINKS.pageWithoutMarkup, 'Review recipe');
+  await pressButton(device, 'Save recipe');
+});
