@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { BrowseFiltersProvider } from '../browse/browse-filters-provider.tsx';
 import { CookSessionProvider } from '../cook/session/cook-session-provider.tsx';
+import { useInviteNavigation } from '../household/pending-invite.ts';
 import { useShareNavigation } from '../import/pending-share.ts';
 import { SubscriptionObserver } from '../subscription/subscription-observer.tsx';
 import { getScreenOptions } from './get-screen-options.ts';
@@ -8,11 +10,14 @@ import { getScreenOptions } from './get-screen-options.ts';
 /** The routes of a signed-in, onboarded user. */
 export function AppStack(): ReactElement {
   useShareNavigation();
+  useInviteNavigation();
   return (
     <CookSessionProvider>
-      <Stack
-        screenOptions={({ route }) => ({ headerShown: false, ...getScreenOptions(route.name) })}
-      />
+      <BrowseFiltersProvider>
+        <Stack
+          screenOptions={({ route }) => ({ headerShown: false, ...getScreenOptions(route.name) })}
+        />
+      </BrowseFiltersProvider>
       <SubscriptionObserver />
     </CookSessionProvider>
   );

@@ -1,0 +1,1 @@
+export { AddRecipesSheet as default } from '../../../features/collections/add-recipes-sheet.tsx';

@@ -1,0 +1,1 @@
+export { MemberSheet as default } from '../../../features/household/member-sheet.tsx';

@@ -1,0 +1,1 @@
+export { JoinHouseholdSheet as default } from '../../../features/household/join-household-sheet.tsx';

@@ -1,0 +1,1 @@
+export { NewCollectionSheet as default } from '../../../features/collections/new-collection-sheet.tsx';

@@ -1,0 +1,1 @@
+export { NewHouseholdSheet as default } from '../../../features/household/new-household-sheet.tsx';

@@ -1,0 +1,1 @@
+export { RenameCollectionSheet as default } from '../../../features/collections/rename-collection-sheet.tsx';

@@ -1,0 +1,1 @@
+export { RenameHouseholdSheet as default } from '../../../features/household/rename-household-sheet.tsx';

@@ -1,0 +1,1 @@
+export { SaveRecipeSheet as default } from '../../../features/collections/save-recipe-sheet.tsx';

@@ -1,0 +1,1 @@
+export { ImportedCollectionScreen as default } from '../../../features/collections/imported-collection-screen.tsx';

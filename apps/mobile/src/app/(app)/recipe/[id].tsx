@@ -1,0 +1,1 @@
+export { RecipeDetailScreen as default } from '../../../features/recipe-detail/recipe-detail-screen.tsx';

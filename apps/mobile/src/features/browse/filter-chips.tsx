@@ -1,0 +1,60 @@
+import { DIET_LABELS, type Diet } from '@weeknight/core/diets/diets.ts';
+import type { ReactElement } from 'react';
+import { Chip } from '../../ui/chip.tsx';
+import { playSelectionHaptic } from '../../ui/haptics.ts';
+import { toggleItem } from '../../ui/toggle-item.ts';
+import { useBrowseFilters } from './browse-filters-provider.tsx';
+
+const LIMIT_OPTIONS = {
+  maxMinutes: [
+    { limit: 15, label: '≤15 min' },
+    { limit: 20, label: '≤20 min' },
+    { limit: 30, label: '≤30 min' },
+  ],
+  maxEquipmentCount: [
+    { limit: 1, label: '1 to wash' },
+    { limit: 2, label: '≤2 to wash' },
+    { limit: 3, label: '≤3 to wash' },
+  ],
+};
+
+/** One chip per limit. Pressing the selected chip removes the limit. */
+export function LimitChips({
+  filterName,
+}: {
+  filterName: keyof typeof LIMIT_OPTIONS;
+}): ReactElement[] {
+  const { filters, changeFilters } = useBrowseFilters();
+
+  function toggleLimit(limit: number): void {
+    playSelectionHaptic();
+    changeFilters({ [filterName]: filters[filterName] === limit ? null : limit });
+  }
+
+  return LIMIT_OPTIONS[filterName].map(({ limit, label }) => (
+    <Chip
+      key={limit}
+      label={label}
+      isSelected={filters[filterName] === limit}
+      onPress={() => toggleLimit(limit)}
+    />
+  ));
+}
+
+export function DietChips({ diets }: { diets: readonly Diet[] }): ReactElement[] {
+  const { filters, changeFilters } = useBrowseFilters();
+
+  function toggleDiet(diet: Diet): void {
+    playSelectionHaptic();
+    changeFilters({ diets: toggleItem(filters.diets, diet) });
+  }
+
+  return diets.map((diet) => (
+    <Chip
+      key={diet}
+      label={DIET_LABELS[diet]}
+      isSelected={filters.diets.includes(diet)}
+      onPress={() => toggleDiet(diet)}
+    />
+  ));
+}

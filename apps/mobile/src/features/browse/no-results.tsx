@@ -1,0 +1,78 @@
+import { formatCount } from '@weeknight/core/text/format-text.ts';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Link from 'lucide-react-native/icons/link';
+import SearchX from 'lucide-react-native/icons/search-x';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { useBrowseFilters } from './browse-filters-provider.tsx';
+import { useHiddenRecipesMessage } from './browse-notices.tsx';
+import { QuerySuggestions } from './query-suggestions.tsx';
+import type { BrowseResults } from './use-browse-results.ts';
+import { useOpenImport } from './use-open-import.ts';
+
+interface NoResultsProps {
+  query: string;
+  results: BrowseResults;
+  onChangeQuery: (query: string) => void;
+}
+
+/** Names the cause of an empty result. It is aligned to the top, clear of the keyboard. */
+export function NoResults(props: NoResultsProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <NoResultsMessage {...props} />
+    </ScrollView>
+  );
+}
+
+function NoResultsMessage({ query, results, onChangeQuery }: NoResultsProps): ReactElement {
+  const { clearFilters } = useBrowseFilters();
+  const openImport = useOpenImport();
+  const hiddenRecipesMessage = useHiddenRecipesMessage(results.queryMatchCount);
+
+  if (results.unfilteredCount > 0) {
+    return (
+      <EmptyState
+        icon={SlidersHorizontal}
+        title="Nothing fits these filters"
+        message={`Clear them to see ${formatCount(results.unfilteredCount, 'dinner')}.`}
+      >
+        <Button label="Clear filters" onPress={clearFilters} />
+      </EmptyState>
+    );
+  }
+  if (results.queryMatchCount > 0) {
+    return (
+      <EmptyState
+        icon={EyeOff}
+        tone="success"
+        title="Hidden for allergies"
+        message={hiddenRecipesMessage}
+      >
+        <QuerySuggestions onSelect={onChangeQuery} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="No dinners found"
+      message={`Nothing matches “${query}”. Try one ingredient, or a cuisine.`}
+    >
+      <QuerySuggestions onSelect={onChangeQuery} />
+      <Button label="Import your own recipe" variant="text" icon={Link} onPress={openImport} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.screen },
+});

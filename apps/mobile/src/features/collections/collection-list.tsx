@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
+import { GridCell, useColumnCount } from '../../ui/grid.tsx';
+import { RecipeCard } from '../../ui/recipes/recipe-card.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { openRecipe } from '../recipe-detail/open-recipe.ts';
+
+interface CollectionListProps {
+  recipes: CatalogRecipe[];
+  header: ReactNode;
+  emptyState: ReactNode;
+  /** Renders a button over the top corner of a recipe's picture. */
+  renderAction?: (recipe: CatalogRecipe) => ReactNode;
+}
+
+export function CollectionList({
+  recipes,
+  header,
+  emptyState,
+  renderAction,
+}: CollectionListProps): ReactElement {
+  const columnCount = useColumnCount();
+  const refreshControl = useRefreshControl();
+  return (
+    <FlashList
+      testID="collection-list"
+      data={recipes}
+      numColumns={columnCount}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <GridCell index={index}>
+          <View>
+            <RecipeCard recipe={item} onPress={() => openRecipe(item)} />
+            <View style={styles.action}>{renderAction?.(item)}</View>
+          </View>
+        </GridCell>
+      )}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.lg },
+  action: { position: 'absolute', top: 0, right: 0 },
+  empty: { padding: SPACING.screen },
+});

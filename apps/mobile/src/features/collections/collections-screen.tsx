@@ -1,0 +1,111 @@
+import { FlashList } from '@shopify/flash-list';
+import { formatCount } from '@weeknight/core/text/format-text.ts';
+import { router } from 'expo-router';
+import Link from 'lucide-react-native/icons/link';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useAccount } from '../../hooks/use-account.ts';
+import { useClientState } from '../../hooks/use-client.ts';
+import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { GridSkeleton } from '../../ui/grid-skeleton.tsx';
+import { GridCell, useColumnCount } from '../../ui/grid.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { LargeTitle } from '../../ui/large-title.tsx';
+import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { TabScreen } from '../../ui/tab-screen.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { useOpenImport } from '../browse/use-open-import.ts';
+import { AccountButton } from '../shell/account-button.tsx';
+import {
+  CollectionCard,
+  describeCollection,
+  type CollectionCardProps,
+} from './collection-card.tsx';
+import { useCollections, useImportedRecipes } from './use-collections.ts';
+
+function openNewCollection(): void {
+  router.push('/new-collection');
+}
+
+export function CollectionsScreen(): ReactElement {
+  const hasLoadedRows = useClientState((state) => state.hasLoadedRows);
+  return (
+    <TabScreen>
+      <LargeTitle
+        eyebrow="Your cookbook"
+        title="Collections"
+        style={styles.title}
+        trailing={
+          <>
+            <IconButton icon={Plus} label="New collection" onPress={openNewCollection} />
+            <AccountButton />
+          </>
+        }
+      />
+      {hasLoadedRows ? <CollectionGrid /> : <GridSkeleton label="Loading collections" />}
+    </TabScreen>
+  );
+}
+
+function CollectionGrid(): ReactElement {
+  const hasHousehold = useAccount().household !== null;
+  const collections = useCollections();
+  const importedRecipes = useImportedRecipes();
+  const columnCount = useColumnCount();
+  const refreshControl = useRefreshControl();
+  if (collections.length === 0 && importedRecipes.length === 0) return <NoCollections />;
+
+  const importedSubtitle =
+    importedRecipes.length > 0 ? formatCount(importedRecipes.length, 'recipe') : 'From any link';
+  const cards: CollectionCardProps[] = [
+    ...collections.map((collection) => ({
+      ...collection,
+      subtitle: describeCollection(collection, hasHousehold),
+    })),
+    {
+      id: 'imported',
+      name: 'Imported',
+      subtitle: importedSubtitle,
+      recipes: importedRecipes,
+      icon: Link,
+    },
+  ];
+  return (
+    <FlashList
+      data={cards}
+      numColumns={columnCount}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <GridCell index={index}>
+          <CollectionCard {...item} />
+        </GridCell>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+    />
+  );
+}
+
+function NoCollections(): ReactElement {
+  const openImport = useOpenImport();
+  return (
+    <ScrollView contentContainerStyle={styles.emptyContent}>
+      <EmptyState
+        illustration={<DishFan names={['spaghetti', 'salmon', 'tacos']} />}
+        title="Keep the ones you love"
+        message="Gather favorites, dinners to try and recipes from around the web."
+      >
+        <Button label="Start a collection" onPress={openNewCollection} />
+        <Button label="Import a recipe" variant="text" onPress={openImport} />
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.md },
+  emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.screen },
+});

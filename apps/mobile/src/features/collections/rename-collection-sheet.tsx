@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { NameSheet } from '../../ui/name-sheet.tsx';
+import { navigateBack } from '../../ui/navigate-back.ts';
+import { MissingCollectionSheet } from './missing-collection-sheet.tsx';
+import { useCollectionEditor } from './use-collection-editor.ts';
+import { useCollection } from './use-collections.ts';
+
+export function RenameCollectionSheet(): ReactElement {
+  const { collectionId } = useLocalSearchParams<{ collectionId: string }>();
+  const collection = useCollection(collectionId);
+  const { renameCollection } = useCollectionEditor();
+  if (!collection) return <MissingCollectionSheet />;
+
+  return (
+    <NameSheet
+      title="Rename collection"
+      initialName={collection.name}
+      submitLabel="Save"
+      onSubmit={(name) => {
+        renameCollection(collection, name);
+        navigateBack();
+      }}
+    />
+  );
+}

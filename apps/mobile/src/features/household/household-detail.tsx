@@ -1,0 +1,67 @@
+import type { Household } from '@weeknight/core/account/account.ts';
+import { LIMITS } from '@weeknight/core/api/limits.ts';
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useAccount } from '../../hooks/use-account.ts';
+import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import { LargeTitle } from '../../ui/large-title.tsx';
+import { ListGroup } from '../../ui/list-group.tsx';
+import { NavigationHeader } from '../../ui/navigation-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { HouseholdActions } from './household-actions.tsx';
+import { InviteCard } from './invite-card.tsx';
+import { MemberRow } from './member-row.tsx';
+import { OfflineNotice } from './offline-notice.tsx';
+
+function describeEntitlement(
+  { members, entitlementSourceUserId }: Household,
+  userId: string,
+): string | undefined {
+  const subscriber = members.find(({ id }) => id === entitlementSourceUserId);
+  return (
+    subscriber &&
+    `Everyone has Weeknight Plus, thanks to ${subscriber.id === userId ? 'you' : subscriber.displayName}.`
+  );
+}
+
+function openMember(memberId: string): void {
+  router.push({ pathname: '/household-member', params: { memberId } });
+}
+
+export function HouseholdDetail({ household }: { household: Household }): ReactElement {
+  const { user } = useAccount();
+  const refreshControl = useRefreshControl();
+  const isOwner = household.ownerId === user.id;
+
+  return (
+    <Screen header={<NavigationHeader />} refreshControl={refreshControl}>
+      <LargeTitle eyebrow="Household" title={household.name} />
+      <OfflineNotice />
+      {household.members.length < LIMITS.householdMembers ? (
+        <InviteCard household={household} />
+      ) : (
+        <Banner
+          tone="neutral"
+          icon={Users}
+          message="This household is full. To invite someone new, one member has to leave."
+        />
+      )}
+      <ListGroup
+        title={`Members · ${household.members.length} of ${LIMITS.householdMembers}`}
+        footnote={describeEntitlement(household, user.id)}
+      >
+        {household.members.map((member) => (
+          <MemberRow
+            key={member.id}
+            household={household}
+            member={member}
+            onPress={isOwner && member.id !== user.id ? () => openMember(member.id) : undefined}
+          />
+        ))}
+      </ListGroup>
+      <HouseholdActions household={household} isOwner={isOwner} />
+    </Screen>
+  );
+}

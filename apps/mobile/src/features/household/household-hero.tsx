@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+
+/** A heading under a smaller `DishFan`, which leaves room for the content below it. */
+export function HouseholdHero({
+  title,
+  message,
+}: {
+  title: string;
+  message: string;
+}): ReactElement {
+  return (
+    <EmptyState
+      title={title}
+      message={message}
+      illustration={
+        <View style={styles.illustration}>
+          <DishFan names={['salmon', 'tacos', 'curry']} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center', width: '72%' },
+});

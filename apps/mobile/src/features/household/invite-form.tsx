@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { useAsyncAction } from '../../hooks/use-async-action.ts';
+import { useClient } from '../../hooks/use-client.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { playSuccessHaptic } from '../../ui/haptics.ts';
+import { NavigationHeader } from '../../ui/navigation-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { HouseholdHero } from './household-hero.tsx';
+import { InviteCodeTiles } from './invite-code-tiles.tsx';
+import { ListAndPlanSwitch } from './list-and-plan-switch.tsx';
+import { OfflineNotice } from './offline-notice.tsx';
+
+export function InviteForm({ inviteCode }: { inviteCode: string }): ReactElement {
+  const { households } = useClient();
+  const [includesListAndPlan, setIncludesListAndPlan] = useState(true);
+  const submission = useAsyncAction(() =>
+    households.joinHousehold(inviteCode, includesListAndPlan).then(playSuccessHaptic),
+  );
+
+  return (
+    <Screen
+      header={<NavigationHeader variant="close" />}
+      footer={
+        <>
+          {submission.errorMessage === null ? (
+            <OfflineNotice />
+          ) : (
+            <Banner tone="danger" message={submission.errorMessage} />
+          )}
+          <Button
+            label="Join household"
+            isLoading={submission.isPending}
+            onPress={submission.run}
+          />
+        </>
+      }
+    >
+      <HouseholdHero
+        title="Join this household?"
+        message="You’ll share one plan and one list. Members see your name, diets, allergens and imported recipes."
+      />
+      <InviteCodeTiles code={inviteCode} />
+      <ListAndPlanSwitch
+        action="join"
+        value={includesListAndPlan}
+        onChange={setIncludesListAndPlan}
+      />
+    </Screen>
+  );
+}

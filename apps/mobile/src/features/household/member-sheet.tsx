@@ -1,0 +1,65 @@
+import { useLocalSearchParams } from 'expo-router';
+import Crown from 'lucide-react-native/icons/crown';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useState, type ReactElement } from 'react';
+import { useAccount } from '../../hooks/use-account.ts';
+import { useClient } from '../../hooks/use-client.ts';
+import { ListGroup } from '../../ui/list-group.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { Text } from '../../ui/text.tsx';
+import { ConfirmedActionRow } from './confirmed-action-row.tsx';
+import { MemberRow } from './member-row.tsx';
+import { useCloseSheet } from './use-close-sheet.ts';
+
+/** The owner's actions on another member. */
+export function MemberSheet(): ReactElement {
+  const { memberId } = useLocalSearchParams<{ memberId: string }>();
+  const { households } = useClient();
+  const closeSheet = useCloseSheet();
+  // A snapshot keeps a removed member on screen while the sheet closes.
+  const [household] = useState(useAccount().household);
+  const member = household?.members.find(({ id }) => id === memberId);
+
+  if (!household || !member) {
+    return (
+      <Sheet title="Manage member">
+        <Text color="textSecondary">That person is no longer in the household.</Text>
+      </Sheet>
+    );
+  }
+  const name = member.displayName;
+  return (
+    <Sheet title="Manage member">
+      <ListGroup>
+        <MemberRow household={household} member={member} />
+      </ListGroup>
+      <ListGroup>
+        <ConfirmedActionRow
+          icon={Crown}
+          title="Make owner"
+          confirmation={{
+            title: `Make ${name} the owner?`,
+            message:
+              'You stay a member. Only the owner can rename the household, change its code or remove people.',
+            confirmLabel: 'Make owner',
+          }}
+          sendRequest={() => households.transferOwnership(memberId).then(closeSheet)}
+          successMessage={`${name} is now the owner`}
+        />
+        <ConfirmedActionRow
+          icon={UserMinus}
+          title="Remove from household"
+          isDestructive
+          confirmation={{
+            title: `Remove ${name}?`,
+            message:
+              'They lose the shared plan, list and collections, and the invite code changes.',
+            confirmLabel: 'Remove',
+          }}
+          sendRequest={() => households.removeMember(memberId).then(closeSheet)}
+          successMessage={`Removed ${name}`}
+        />
+      </ListGroup>
+    </Sheet>
+  );
+}

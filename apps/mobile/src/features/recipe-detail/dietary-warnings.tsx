@@ -1,0 +1,38 @@
+import { describeDietaryConflicts } from '@weeknight/core/diets/describe-diets.ts';
+import { findDietaryConflicts } from '@weeknight/core/diets/find-dietary-conflicts.ts';
+import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import { formatList } from '@weeknight/core/text/format-text.ts';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { memo, type ReactElement } from 'react';
+import { useMembers } from '../../hooks/use-account.ts';
+import { Banner } from '../../ui/banner.tsx';
+
+/** Names the ingredients that conflict with a member's restrictions or cannot be checked. */
+export const DietaryWarnings = memo(function DietaryWarnings({
+  recipe,
+}: {
+  recipe: CatalogRecipe;
+}): ReactElement | null {
+  const members = useMembers();
+  if (recipe.requiresEntitlement) return null;
+
+  const conflicts = findDietaryConflicts(recipe, members).filter(({ kind }) => kind !== 'unknown');
+  const hasAllergen = conflicts.some(({ kind }) => kind === 'allergen');
+  const unknownNames = recipe.dietaryProfile.unknownIngredientNames.map((name) => `“${name}”`);
+  return (
+    <>
+      {conflicts.length > 0 && (
+        <Banner
+          tone={hasAllergen ? 'danger' : 'highlight'}
+          icon={ShieldAlert}
+          message={describeDietaryConflicts(conflicts).join('\n')}
+        />
+      )}
+      {unknownNames.length > 0 && (
+        <Banner
+          message={`We can’t check ${formatList(unknownNames, 'or')} for diets or allergens. Read the label.`}
+        />
+      )}
+    </>
+  );
+});

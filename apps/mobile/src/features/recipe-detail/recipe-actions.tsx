@@ -1,0 +1,67 @@
+import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
+import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { useActiveRecipeId } from '../cook/use-active-recipe-id.ts';
+import { useStartCooking } from '../cook/use-start-cooking.ts';
+import type { RecipeSelection } from './use-recipe-selection.ts';
+
+const ICON_BUTTON_SIZE = 54;
+
+export function RecipeActions({
+  recipe,
+  selection,
+}: {
+  recipe: Recipe;
+  selection: RecipeSelection;
+}): ReactElement {
+  const startCooking = useStartCooking();
+  const isCooking = useActiveRecipeId() === recipe.id;
+  const { planEntry, servings, strategyName } = selection;
+
+  function openAddToPlan(): void {
+    router.push({
+      pathname: '/plan/add',
+      params: { recipeId: recipe.id, servings, strategy: strategyName },
+    });
+  }
+
+  function openGroceryReview(): void {
+    router.push({
+      pathname: '/grocery-review',
+      params: { recipeId: recipe.id, servings, planEntryId: planEntry?.id },
+    });
+  }
+
+  return (
+    <View style={styles.actions}>
+      <IconButton
+        icon={CalendarPlus}
+        label="Add to plan"
+        size={ICON_BUTTON_SIZE}
+        onPress={openAddToPlan}
+      />
+      <IconButton
+        icon={ShoppingBasket}
+        label="Add to grocery list"
+        size={ICON_BUTTON_SIZE}
+        onPress={openGroceryReview}
+      />
+      <Button
+        label={isCooking ? 'Resume cooking' : 'Start cooking'}
+        style={styles.mainButton}
+        onPress={() => startCooking({ recipe, strategyName, servings })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  mainButton: { flex: 1, paddingHorizontal: SPACING.sm },
+});

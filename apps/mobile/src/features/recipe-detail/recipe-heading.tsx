@@ -1,0 +1,49 @@
+import { describeDietaryProfile } from '@weeknight/core/diets/describe-diets.ts';
+import { getSiteName } from '@weeknight/core/import/text/find-links.ts';
+import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SignatureBadge } from '../../ui/recipes/signature-badge.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { CookedSummary } from '../cook/history/cooked-summary.tsx';
+
+function describeOrigin({ source, sourceUrl, cuisine }: CatalogRecipe): string | null {
+  if (source !== 'import') return cuisine;
+  return sourceUrl ? `From ${getSiteName(sourceUrl)}` : 'Your recipe';
+}
+
+/** `children` are the banners below the description. */
+export function RecipeHeading({
+  recipe,
+  children,
+}: PropsWithChildren<{ recipe: CatalogRecipe }>): ReactElement {
+  const dietaryText = describeDietaryProfile(recipe.dietaryProfile);
+  return (
+    <View style={styles.heading}>
+      <View style={styles.title}>
+        <View style={styles.origin}>
+          <Text variant="eyebrow" color="textSecondary" numberOfLines={1}>
+            {describeOrigin(recipe)}
+          </Text>
+          {recipe.source === 'signature' && (
+            <SignatureBadge requiresEntitlement={recipe.requiresEntitlement} />
+          )}
+          <CookedSummary recipeId={recipe.id} />
+        </View>
+        <Text role="heading" variant="title">
+          {recipe.title}
+        </Text>
+      </View>
+      {recipe.description !== null && <Text color="textSecondary">{recipe.description}</Text>}
+      {dietaryText !== '' && <Text variant="smallStrong">{dietaryText}</Text>}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.sm },
+  title: { gap: SPACING.xs },
+  origin: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+});

@@ -1,0 +1,133 @@
+import { getEquipmentCount, type EquipmentCounts } from '@weeknight/core/recipes/equipment.ts';
+import {
+  STRATEGY_LABELS,
+  STRATEGY_NAMES,
+  type CatalogRecipe,
+  type StrategyName,
+  type StrategySummary,
+} from '@weeknight/core/recipes/recipe.ts';
+import { formatCount } from '@weeknight/core/text/format-text.ts';
+import { formatDuration } from '@weeknight/core/time/format-duration.ts';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { playSelectionHaptic } from '../../ui/haptics.ts';
+import { Icon } from '../../ui/icon.tsx';
+import { Pressable } from '../../ui/pressable.tsx';
+import { Text } from '../../ui/text.tsx';
+import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
+import { RADII, SPACING } from '../../ui/theme/tokens.ts';
+import { useTheme } from '../../ui/theme/use-theme.ts';
+
+export type StrategyTone = 'accent' | 'success';
+export const STRATEGY_TONES: Record<StrategyName, StrategyTone> = {
+  quickest: 'accent',
+  dishSaver: 'success',
+};
+const STRATEGY_ICONS = { quickest: Zap, dishSaver: Droplets };
+const TIMING = { duration: 220 };
+
+interface StrategySwitchProps {
+  recipe: CatalogRecipe;
+  value: StrategyName;
+  onChange: (strategyName: StrategyName) => void;
+}
+
+function describeEquipment({ pans, boards, bowls }: EquipmentCounts): string {
+  const phrases = Object.entries({ pan: pans, board: boards, bowl: bowls })
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun).replace(' ', '\u00a0'));
+  return phrases.join(', ') || 'No pans or bowls';
+}
+
+export function StrategySwitch({ recipe, value, onChange }: StrategySwitchProps): ReactElement {
+  const styles = useStyles();
+  const borderColor = useTheme().colors[STRATEGY_TONES[value]];
+  const thumbStyle = useAnimatedStyle(() => ({
+    left: withTiming(value === 'quickest' ? '0%' : '50%', TIMING),
+    borderColor: withTiming(borderColor, TIMING),
+  }));
+  const { quickest, dishSaver } = recipe.strategies;
+  const savesEquipment =
+    getEquipmentCount(dishSaver.equipment) < getEquipmentCount(quickest.equipment);
+
+  function selectStrategy(strategyName: StrategyName): void {
+    playSelectionHaptic();
+    onChange(strategyName);
+  }
+
+  return (
+    <View style={styles.section}>
+      <View role="radiogroup" aria-label="Strategy" style={styles.track}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+        {STRATEGY_NAMES.map((name) => (
+          <Pressable
+            key={name}
+            role="radio"
+            aria-checked={name === value}
+            style={styles.option}
+            onPress={() => selectStrategy(name)}
+          >
+            <StrategyLabels name={name} strategy={recipe.strategies[name]} />
+          </Pressable>
+        ))}
+      </View>
+      {!savesEquipment && (
+        <Text variant="small" color="textSecondary">
+          Dish Saver can save nothing here: no pan, board or bowl is free and safe to reuse.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function StrategyLabels({
+  name,
+  strategy,
+}: {
+  name: StrategyName;
+  strategy: StrategySummary;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.name}>
+        <Icon icon={STRATEGY_ICONS[name]} size={16} color={STRATEGY_TONES[name]} />
+        <Text variant="smallStrong" color={STRATEGY_TONES[name]} style={styles.nameText}>
+          {STRATEGY_LABELS[name]}
+        </Text>
+      </View>
+      {strategy.totalMinutes !== null && (
+        <Text variant="heading">{formatDuration(strategy.totalMinutes * 60)}</Text>
+      )}
+      <Text variant="small" color="textSecondary">
+        {describeEquipment(strategy.equipment)}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  section: { gap: SPACING.sm },
+  track: { flexDirection: 'row', borderRadius: RADII.field, backgroundColor: colors.fill },
+  thumb: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: '50%',
+    borderWidth: 2,
+    borderRadius: RADII.field,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  option: {
+    width: '50%',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+  name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  nameText: { flexShrink: 1 },
+}));
