@@ -7,12 +7,11 @@ import { parseIngredientLine } from '@weeknight/core/ingredients/parse-ingredien
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { addCalendarDays, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
-import { getAccount } from '@weeknight/server/account/get-account.ts';
 import { findOrCreateUser, updateProfile } from '@weeknight/server/account/user-repository.ts';
 import type { ServerContext } from '@weeknight/server/dependencies.ts';
-import { createHousehold, joinHousehold } from '@weeknight/server/households/membership.ts';
 import { pushMutations } from '@weeknight/server/sync/sync-scope.ts';
 import { randomUUID } from 'node:crypto';
+import { seedHousehold } from './seed-household.ts';
 
 const PLANNED_RECIPE_IDS = [
   'miso-salmon-bowl',
@@ -89,24 +88,10 @@ export async function createSampleAccount(
   context: ServerContext,
   today: CalendarDate,
 ): Promise<string> {
-  const { database, clock, recipes } = context;
+  const { clock, recipes } = context;
   const ownerId = await createSampleUser(context, 'Alex');
   const memberId = await createSampleUser(context, 'Blair');
-  await database
-    .transaction()
-    .execute((transaction) =>
-      createHousehold(transaction, 'Our kitchen', { userId: ownerId, includesListAndPlan: false }),
-    );
-  const { household } = await getAccount(context, ownerId);
-  if (!household) throw new Error(`User ${ownerId} has no household after createHousehold`);
-  await database
-    .transaction()
-    .execute((transaction) =>
-      joinHousehold(transaction, household.inviteCode, {
-        userId: memberId,
-        includesListAndPlan: false,
-      }),
-    );
+  const householdId = await seedHousehold(context, [ownerId, memberId]);
 
   const batch = buildSampleMutations(recipes, today).map((mutation, index) => ({
     sequenceNumber: index + 1,
@@ -115,7 +100,7 @@ export async function createSampleAccount(
   }));
   await pushMutations(
     context,
-    { scopeId: household.id, userId: ownerId, deviceId: randomUUID() },
+    { scopeId: householdId, userId: ownerId, deviceId: randomUUID() },
     null,
     batch,
   );
