@@ -41,6 +41,9 @@ function recordCheck(
   context: EditContext,
 ): GroceryEntry {
   const { deviceId, editedAt } = context;
+  const previousCheck = entry.checks.find((check) => check.deviceId === deviceId);
+  if (previousCheck && previousCheck.editedAt > editedAt) return entry;
+
   const newestTime = Math.max(editedAt, entry.editedAt.checks ?? 0);
   const checks = [
     ...entry.checks.filter((check) => check.deviceId !== deviceId),
@@ -50,7 +53,7 @@ function recordCheck(
     ...entry,
     checks,
     checkedQuantity: Math.max(0, ...checks.map((check) => check.checkedQuantity)),
-    updatedBy: context.userId,
+    updatedBy: editedAt === newestTime ? context.userId : entry.updatedBy,
     editedAt: { ...entry.editedAt, checks: newestTime },
   };
 }

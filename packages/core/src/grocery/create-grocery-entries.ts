@@ -1,3 +1,4 @@
+import { LIMITS } from '../api/limits.ts';
 import { getFoodKey } from '../foods/get-food-key.ts';
 import type { Ingredient, ParsedIngredient } from '../ingredients/ingredient.ts';
 import type { Recipe } from '../recipes/recipe.ts';
@@ -5,14 +6,17 @@ import type { GroceryEntryFields, GrocerySource } from './grocery-entry.ts';
 
 function buildEntry(
   id: string,
-  { name, aisle, unit, packageSize }: ParsedIngredient,
+  ingredient: ParsedIngredient,
   source: GrocerySource,
 ): GroceryEntryFields {
+  const { aisle, unit, packageSize } = ingredient;
+  // An imported ingredient's name may be longer than the server accepts for an entry.
+  const name = ingredient.name.slice(0, LIMITS.itemNameLength);
   return { id, name, foodKey: getFoodKey(name), aisle, unit, packageSize, source };
 }
 
 /** A shopper buys the upper bound of a range. */
-function scalePurchaseQuantity(
+export function scalePurchaseQuantity(
   { quantity, quantityMax }: ParsedIngredient,
   scaleFactor: number,
 ): number | null {
@@ -54,5 +58,6 @@ export function createManualGroceryEntry(
   return buildEntry(id, ingredient, {
     type: 'manual',
     quantity: scalePurchaseQuantity(ingredient, 1),
+    note: ingredient.note,
   });
 }

@@ -6,7 +6,7 @@ import type { EntryPortion } from './grocery-item.ts';
 export const QUANTITY_EPSILON = 1e-6;
 
 /** Returns the entry's current quantity and recipe, or null if its plan entry no longer exists. */
-function resolveSource(
+export function resolveSource(
   { source }: GroceryEntry,
   planEntries: ReadonlyMap<string, PlanEntry>,
 ): Pick<EntryPortion, 'quantity' | 'recipeId'> | null {
@@ -34,8 +34,8 @@ export function listEntryPortions(
   const { quantity, recipeId } = resolved;
   const { checkedQuantity, clearedQuantity } = entry;
 
-  // These entries cannot be split, so they are checked and cleared as one unit.
-  if (quantity === null || entry.source.type === 'adjustment') {
+  // A missing or negative quantity cannot be split, so it is checked and cleared as one unit.
+  if (quantity === null || quantity <= 0) {
     return clearedQuantity > 0
       ? []
       : [{ entry, recipeId, quantity, checked: checkedQuantity > 0, cumulativeQuantity: 1 }];

@@ -6,9 +6,13 @@ import type { SyncedRow } from '../sync/synced-row.ts';
 export type GrocerySource =
   | { type: 'plan'; planEntryId: string; ingredientKey: string; quantityPerServing: number | null }
   | { type: 'recipe'; recipeId: string; quantity: number | null }
-  | { type: 'manual'; quantity: number | null }
-  /** A signed correction. A negative one subtracts only from `adjustedEntryIds`. */
-  | { type: 'adjustment'; adjustedEntryIds: string[]; quantity: number };
+  /** `note` is the rest of the typed text: the "large" of "6 large eggs". */
+  | { type: 'manual'; quantity: number | null; note: string | null }
+  /**
+   * The signed difference that made an item's total equal `typedAmount`. A negative one subtracts
+   * only from `adjustedEntryIds`.
+   */
+  | { type: 'adjustment'; adjustedEntryIds: string[]; quantity: number; typedAmount: Amount };
 
 export interface GroceryEntryFields {
   id: string;

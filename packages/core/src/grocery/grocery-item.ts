@@ -14,17 +14,30 @@ export interface EntryPortion {
   cumulativeQuantity: number;
 }
 
-/** One line of the list, merged from the portions with the same food, unit family and checked state. */
-export interface GroceryItem {
-  /** Identifies the food and unit family. A checked and an unchecked item can share it. */
+/** The fields of an item that its text is formatted from. */
+export interface ItemDescription {
+  name: string;
+  /** What users typed besides the name and amount, such as "large". */
+  note: string | null;
+  /** Exact for masses, volumes and typed amounts; other counts are rounded up. */
+  amount: Amount | null;
+  /** Whether a user typed `amount`, in which case it is neither converted nor rounded. */
+  isAmountTyped: boolean;
+  packageSize: Amount | null;
+}
+
+/** One line of the list, merged from the portions with the same `mergeKey` and checked state. */
+export interface GroceryItem extends ItemDescription {
+  /** Unique in the list. Checking an item keeps its id. */
+  id: string;
+  /** Identifies the food, base unit and package size. A checked and an unchecked item can share it. */
   mergeKey: string;
   foodKey: string;
-  name: string;
-  /** Exact for masses and volumes; counts are rounded up. */
-  amount: Amount | null;
-  packageSize: Amount | null;
   aisle: Aisle;
   checked: boolean;
   sourceRecipeIds: string[];
+  /** The user and time of the latest edit of any of the item's entries. */
+  updatedBy: string | null;
+  updatedAt: number;
   portions: EntryPortion[];
 }
