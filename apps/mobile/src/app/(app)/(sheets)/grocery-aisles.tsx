@@ -1,0 +1,1 @@
+export { AisleOrderSheet as default } from '../../../features/grocery/aisles/aisle-order-sheet.tsx';

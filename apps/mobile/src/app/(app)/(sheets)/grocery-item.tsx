@@ -1,0 +1,1 @@
+export { ItemSheet as default } from '../../../features/grocery/item/item-sheet.tsx';

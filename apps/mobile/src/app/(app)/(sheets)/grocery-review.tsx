@@ -1,0 +1,1 @@
+export { ReviewSheet as default } from '../../../features/grocery/review/review-sheet.tsx';

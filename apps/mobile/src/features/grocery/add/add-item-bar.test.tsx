@@ -1,0 +1,42 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import {
+  findCheckbox,
+  pressButton,
+  renderGroceries,
+  submitItem,
+} from '../test/render-groceries.ts';
+
+const findInput = () => screen.findByLabelText('Add an item');
+
+beforeEach(() => renderGroceries());
+
+it('adds a typed item, names its aisle and empties the field', async () => {
+  await submitItem('12 large eggs');
+  expect(await findCheckbox('Eggs (large), 12')).toBeOnTheScreen();
+  expect(screen.getByText('Added eggs to Dairy and Eggs')).toBeOnTheScreen();
+  expect(await findInput()).toHaveDisplayValue('');
+});
+
+it('adds a suggestion with the typed quantity', async () => {
+  await userEvent.type(await findInput(), '2 lem');
+  await pressButton('Add 2 lemons');
+  expect(await findCheckbox('Lemons, 2')).toBeOnTheScreen();
+});
+
+it('adds each pasted line as an item', async () => {
+  await userEvent.paste(await findInput(), '- 500g rice\n- foil\n');
+  expect(await findCheckbox('Rice, 500 g')).toBeOnTheScreen();
+  expect(await findCheckbox('Foil')).toBeOnTheScreen();
+});
+
+it('removes pasted items on Undo', async () => {
+  await userEvent.paste(await findInput(), 'rice\nfoil');
+  await pressButton('Undo');
+  expect(await screen.findByRole('heading', { name: 'Nothing to buy' })).toBeOnTheScreen();
+});
+
+it('keeps rejected text and names the cause', async () => {
+  await submitItem('999999 eggs');
+  expect(await screen.findByText('That amount is too large.')).toBeOnTheScreen();
+  expect(await findInput()).toHaveDisplayValue('999999 eggs');
+});

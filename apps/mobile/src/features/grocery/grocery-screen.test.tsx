@@ -1,0 +1,148 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { renderApp, startClient } from '../../test/render-app.tsx';
+import {
+  findCheckbox,
+  listAisleHeadings,
+  pressButton,
+  pressCheckbox,
+  queryCheckbox,
+  renderGroceries,
+  submitItem,
+} from './test/render-groceries.ts';
+import { buildAddItems, buildPlanRecipe } from './test/sample-mutations.ts';
+import { selectGroceryItems } from './use-grocery-items.ts';
+
+describe('without items', () => {
+  it('explains the list on first use', async () => {
+    await renderGroceries();
+    expect(
+      await screen.findByRole('heading', { name: 'A list that writes itself' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers next week when this week has no recipe left', async () => {
+    await renderGroceries([
+      buildPlanRecipe('gyudon', '2027-03-08'),
+      buildPlanRecipe('gyudon', '2027-03-15'),
+    ]);
+    expect(await screen.findByRole('button', { name: 'Add next week' })).toBeOnTheScreen();
+  });
+});
+
+describe('with apples, lemons and milk', () => {
+  const renderList = () => renderGroceries([buildAddItems('apples', '2 lemons', '1 l milk')]);
+
+  it('groups the items by aisle', async () => {
+    await renderList();
+    await findCheckbox('Milk, 1 l');
+    expect(listAisleHeadings()).toEqual(['Produce', 'Dairy and Eggs']);
+  });
+
+  it('checks an item and updates the count', async () => {
+    await renderList();
+    await pressCheckbox('Lemons, 2');
+    expect(await findCheckbox('Lemons, 2')).toBeChecked();
+    expect(screen.getByText('2 to buy')).toBeOnTheScreen();
+  });
+
+  it('unchecks an item on a second press', async () => {
+    await renderList();
+    await pressCheckbox('Lemons, 2');
+    await pressCheckbox('Lemons, 2');
+    expect(await findCheckbox('Lemons, 2')).not.toBeChecked();
+  });
+
+  it('re-renders only the checked row, through the acknowledgement', async () => {
+    const { client } = await renderList();
+    await findCheckbox('Milk, 1 l');
+    const list = within(screen.getByTestId('grocery-list'));
+    const listCells = () => [...list.getAllByRole('checkbox'), ...list.getAllByRole('heading')];
+    // A render gives a host element a new `style` array.
+    const previousStyles = new Set(listCells().map((cell) => cell.props.style));
+
+    await pressCheckbox('Lemons, 2');
+    await waitFor(() => expect(client.store.getState().pendingMutationCount).toBe(0));
+
+    const renderedCells = listCells().filter((cell) => !previousStyles.has(cell.props.style));
+    expect(renderedCells.map((cell) => cell.props.accessibilityLabel)).toEqual(['Lemons, 2']);
+  });
+
+  it('clears only the checked items', async () => {
+    await renderList();
+    await pressCheckbox('Lemons, 2');
+    await pressButton('Clear checked');
+    await screen.findByText('1 item cleared');
+    expect(queryCheckbox('Lemons, 2')).toBeNull();
+    expect(queryCheckbox('Apples')).toBeOnTheScreen();
+  });
+
+  it('restores cleared items on Undo', async () => {
+    await renderList();
+    await pressCheckbox('Lemons, 2');
+    await pressButton('Clear checked');
+    await pressButton('Undo');
+    expect(await findCheckbox('Lemons, 2')).toBeChecked();
+  });
+
+  it('deletes an item with the accessibility action', async () => {
+    await renderList();
+    await fireEvent(await findCheckbox('Apples'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'delete' },
+    });
+    await screen.findByText('Apples deleted');
+    expect(queryCheckbox('Apples')).toBeNull();
+  });
+
+  it('shares the unchecked items as text', async () => {
+    const { fakes } = await renderList();
+    await pressCheckbox('Apples');
+    await pressButton('Share list');
+    expect(fakes.textSharer.getSharedText()).toBe(
+      'Produce:\n- Lemons, 2\n\nDairy and Eggs:\n- Milk, 1 l',
+    );
+  });
+});
+
+describe('after the last item is checked', () => {
+  beforeEach(async () => {
+    await renderGroceries([buildAddItems('foil')]);
+    await pressCheckbox('Foil');
+  });
+
+  it('reports that the shopping is done', async () => {
+    expect(await screen.findByRole('heading', { name: 'That’s everything' })).toBeOnTheScreen();
+  });
+
+  it('shows the empty state once it is cleared', async () => {
+    await pressButton('Clear checked');
+    expect(await screen.findByRole('heading', { name: 'Nothing to buy' })).toBeOnTheScreen();
+  });
+});
+
+describe('offline', () => {
+  it('acceptance 12: shows an added item at once and syncs it after reconnecting', async () => {
+    const { client, fakes } = await renderApp({ path: '/groceries' });
+    fakes.networkMonitor.setOnline(false);
+    await submitItem('foil');
+    await findCheckbox('Foil');
+    await screen.findByText('Offline. 1 change will sync when you’re back.');
+
+    fakes.networkMonitor.setOnline(true);
+    await waitFor(() => expect(client.store.getState().pendingMutationCount).toBe(0));
+
+    const otherDevice = await startClient({ email: client.store.getState().account?.user.email });
+    expect(selectGroceryItems(otherDevice.client.store.getState())).toMatchObject([
+      { name: 'foil' },
+    ]);
+  });
+
+  it('marks only the items with a queued edit', async () => {
+    const { fakes } = await renderGroceries([buildAddItems('apples', 'foil')]);
+    fakes.networkMonitor.setOnline(false);
+    await pressCheckbox('Foil');
+    expect(
+      await screen.findByRole('button', { name: 'Edit Foil, not synced yet' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Edit Apples' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useClient, useClientState } from '../../../hooks/use-client.ts';
+import { useIsOnline } from '../../../hooks/use-is-online.ts';
+import { useRefreshControl } from '../../../hooks/use-refresh-control.tsx';
+import { Button } from '../../../ui/button.tsx';
+import { EmptyState } from '../../../ui/empty-state.tsx';
+import { DishFan } from '../../../ui/recipes/dish-fan.tsx';
+import { SPACING } from '../../../ui/theme/tokens.ts';
+import { ListSkeleton } from '../list-skeleton.tsx';
+import { OfflineBanner } from './offline-banner.tsx';
+import { useWeekReviewAction } from './use-week-review-action.ts';
+
+/** The states without items: loading, not loaded while offline, first use and empty. */
+export function EmptyList(): ReactElement {
+  const hasLoadedRows = useClientState((state) => state.hasLoadedRows);
+  const refreshControl = useRefreshControl();
+  return (
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {hasLoadedRows && <OfflineBanner />}
+      {hasLoadedRows ? <NoItemsState /> : <LoadingState />}
+    </ScrollView>
+  );
+}
+
+function LoadingState(): ReactElement {
+  const client = useClient();
+  const isOnline = useIsOnline();
+  if (isOnline) return <ListSkeleton />;
+  return (
+    <EmptyState
+      icon={CloudOff}
+      tone="highlight"
+      title="Your list hasn’t loaded"
+      message="It will appear when you’re back online. You can already add items."
+    >
+      <Button label="Try again" variant="secondary" onPress={() => client.reconnect()} />
+    </EmptyState>
+  );
+}
+
+function NoItemsState(): ReactElement {
+  const isFirstUse = useClientState((state) => state.sharedRows.groceryEntries.size === 0);
+  const weekReviewAction = useWeekReviewAction();
+  const message = isFirstUse
+    ? 'Add your dinners and we’ll total what they need, or type an item below.'
+    : 'You’re all stocked up. Add more dinners, or type an item below.';
+
+  return (
+    <EmptyState
+      title={isFirstUse ? 'A list that writes itself' : 'Nothing to buy'}
+      message={message}
+      illustration={isFirstUse && <DishFan names={['tacos', 'salmon', 'spaghetti']} />}
+      icon={isFirstUse ? undefined : ShoppingBasket}
+      tone="success"
+    >
+      {weekReviewAction ? (
+        <Button {...weekReviewAction} />
+      ) : (
+        <Button label="Find a dinner" onPress={() => router.navigate('/browse')} />
+      )}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.screen },
+});

@@ -1,0 +1,42 @@
+import { screen, userEvent, within } from '@testing-library/react-native';
+import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import { renderApp } from '../../../test/render-app.tsx';
+
+/** Renders the app at `path` for a metric user on Tuesday, 2027-03-09, after `mutations`. */
+export function renderGroceries(mutations: Mutation[] = [], path = '/groceries') {
+  return renderApp({
+    path,
+    session: { profile: { units: 'metric' } },
+    prepare: async ({ client, fakes }) => {
+      fakes.clock.setTime(new Date(2027, 2, 9, 12).getTime());
+      client.applyMutations(mutations);
+      await client.synchronize();
+    },
+  });
+}
+
+export function findCheckbox(name: string | RegExp, checked?: boolean) {
+  return screen.findByRole('checkbox', { name, checked });
+}
+
+export function queryCheckbox(name: string | RegExp) {
+  return screen.queryByRole('checkbox', { name });
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressCheckbox(name: string | RegExp) {
+  await userEvent.press(await findCheckbox(name));
+}
+
+export async function submitItem(text: string) {
+  const input = await screen.findByLabelText('Add an item');
+  await userEvent.type(input, text, { submitEditing: true, skipBlur: true });
+}
+
+export function listAisleHeadings() {
+  const headings = within(screen.getByTestId('grocery-list')).getAllByRole('heading');
+  return headings.map((heading) => heading.props.children);
+}

@@ -1,0 +1,89 @@
+import { expect } from '@playwright/test';
+import { buildAddItems } from '@weeknight/mobile/features/grocery/test/sample-mutations.ts';
+import type { Device } from './harness/device.ts';
+import { test } from './harness/fixtures.ts';
+
+async function addRecipeToList(device: Device, recipeId: string) {
+  await device.navigate(`/grocery-review?recipeId=${recipeId}&servings=4`);
+  await device.page.getByRole('button', { name: /^Add \d+ items$/ }).click();
+  await expect(device.page.getByRole('heading', { name: 'Add to groceries' })).toBeHidden();
+}
+
+function getGroceriesTab({ page }: Device) {
+  return page.getByRole('tab', { name: 'Groceries' });
+}
+
+test('acceptance 3: 1 cup and 250 ml of milk merge into 490 ml with both sources', async ({
+  device,
+}) => {
+  const { page } = device;
+  await device.signIn({ profile: { units: 'metric' } });
+  await getGroceriesTab(device).click();
+  await addRecipeToList(device, 'creamy-mushroom-orzo');
+  await addRecipeToList(device, 'smoked-salmon-chowder');
+
+  await expect(page.getByRole('checkbox', { name: /^Milk/ })).toHaveAccessibleName('Milk, 490 ml');
+  await page.getByRole('button', { name: 'Edit Milk' }).click();
+  await expect(page.getByTestId('sheet')).toContainText(/Orzo.*Chowder/);
+});
+
+test('acceptance 10: a check reaches another member’s device within 3 s', async ({
+  device,
+  openDevice,
+}) => {
+  const { household } = await device.signInToSampleAccount();
+  const otherDevice = await openDevice();
+  await otherDevice.signIn();
+  await otherDevice.page.evaluate(
+    (inviteCode) => window.preview.client.households.joinHousehold(inviteCode, false),
+    household!.inviteCode,
+  );
+  await getGroceriesTab(device).click();
+  await getGroceriesTab(otherDevice).click();
+  await device.applyMutations([{ type: 'setAisleOrder', aisleOrder: ['Dairy and Eggs'] }]);
+  const otherCheckbox = otherDevice.page.getByRole('checkbox', { name: /^Eggs/ });
+  await expect(otherCheckbox).not.toBeChecked();
+
+  await device.page.getByRole('checkbox', { name: /^Eggs/ }).click();
+
+  await expect(otherCheckbox).toBeChecked({ timeout: 3000 });
+});
+
+test('acceptance 12: an item added offline appears at once and syncs after reconnecting', async ({
+  device,
+  openDevice,
+}) => {
+  const { page } = device;
+  const { user } = await device.signIn();
+  const otherDevice = await openDevice();
+  await otherDevice.signIn({ email: user.email });
+  await getGroceriesTab(device).click();
+  await getGroceriesTab(otherDevice).click();
+
+  await device.setOnline(false);
+  await page.getByLabel('Add an item').fill('foil');
+  await page.getByLabel('Add an item').press('Enter');
+  await expect(page.getByRole('checkbox', { name: 'Foil' })).toBeVisible();
+  await expect(otherDevice.page.getByRole('checkbox', { name: 'Foil' })).toBeHidden();
+
+  await device.setOnline(true);
+  await expect(otherDevice.page.getByRole('checkbox', { name: 'Foil' })).toBeVisible();
+});
+
+test('a swipe deletes an item, and the tab badge follows', async ({ device }) => {
+  const { page } = device;
+  await device.signIn();
+  await device.applyMutations([buildAddItems('apples', 'lemons')]);
+  await getGroceriesTab(device).click();
+  await expect(getGroceriesTab(device)).toContainText('2');
+
+  const { x, y, width } = (await page.getByRole('checkbox', { name: 'Apples' }).boundingBox())!;
+  await page.mouse.move(x + width - 10, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + 20, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('checkbox')).toHaveAccessibleName('Lemons');
+  await expect(page.getByRole('checkbox')).not.toBeChecked();
+  await expect(getGroceriesTab(device)).toContainText('1');
+});
