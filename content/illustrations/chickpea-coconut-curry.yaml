@@ -8,5 +8,5 @@ layers:
   - { scatter: { wilted-spinach: 24 }, immersion: 0.6 }
   - { scatter: { chickpea: 125 }, scale: 1.1, coat: yellow-curry }
   - { heap: { basmati: 1 }, at: [-150, -135], radius: [225, 175], angle: -42 }
-  - { scatter: { cilantro: 7, chile-ring: 6 }, at: [30, 30], radius: 220 }
+  - { scatter: { cilantro: 9 }, at: [30, 30], radius: 220 }
   - { place: lime-wedge, at: [-225, 150], angle: 50 }

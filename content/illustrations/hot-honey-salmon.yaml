@@ -1,10 +1,10 @@
 backdrop: { color: denim, texture: linen }
 napkin: { color: butter, pattern: gingham }
-vessel: { type: sheet-pan, color: steel, finish: seasoned, angle: -6 }
+vessel: { type: sheet-pan, color: steel, finish: parchment, angle: -6 }
 props: [lemon, chile-flakes]
 layers:
   - { splash: amber-glaze }
-  - { scatter: { green-bean: 70 }, spread: 50, sear: 0.25 }
+  - { scatter: { green-bean: 110 }, spread: 25, sear: 0.25 }
   - { row: polenta-round, count: 7, at: [-330, 245], to: [330, 245] }
   - {
       row: salmon-fillet,
@@ -13,7 +13,7 @@ layers:
       to: [290, -50],
       angle: 95,
       scale: 0.92,
-      coat: amber-glaze,
+      sear: 0.5,
     }
   - { scatter: { chile-flake: 90, flaky-salt: 30 } }
   - { scatter: { lemon-wedge: 2 }, at: [0, 170], radius: [400, 60] }

@@ -6,4 +6,4 @@ layers:
   - { fill: red-curry }
   - { scatter: { mussel-shell: 7, mussel: 9 } }
   - { scatter: { mussel: 10, tomato-half: 8 }, radius: 320 }
-  - { scatter: { basil: 6, chile-ring: 7 }, radius: 290, scale: 0.9 }
+  - { scatter: { basil: 7 }, radius: 290, scale: 0.9 }

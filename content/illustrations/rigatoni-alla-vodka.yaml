@@ -1,4 +1,4 @@
-backdrop: { color: forest, texture: linen }
+backdrop: { color: terracotta, texture: linen }
 napkin: { color: blush, pattern: plain }
 vessel: { type: shallow-bowl, color: cream, finish: banded }
 props: [fork, parmesan, basil]

@@ -15,7 +15,7 @@ layers:
       scale: 1.2,
       curve: 20,
     }
-  - { pour: green-herb, at: [0, 100], radius: [320, 42] }
+  - { pour: green-herb, at: [0, 100], radius: [320, 50] }
   - {
       scatter: { chopped-herbs: 70, chile-flake: 25, flaky-salt: 40 },
       at: [0, 100],

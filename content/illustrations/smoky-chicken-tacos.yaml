@@ -1,7 +1,7 @@
 backdrop: { color: coral, texture: plaster }
 napkin: { color: forest, pattern: ticking }
 vessel: { type: plate, color: cream, finish: scalloped }
-props: [cilantro, lime, salsa]
+props: [cilantro, lime]
 layers:
   - copies: [[-205, -55, 105], [0, 0, 105], [205, 50, 105]]
     group:

@@ -38,13 +38,14 @@ export async function updateImages(
   directory: string,
   slug: string,
   composition: Composition,
+  renderSize = RENDER_SIZE,
 ): Promise<'rendered' | 'unchanged'> {
   const manifestPath = join(directory, 'manifest.json');
   const fingerprint = await computeFingerprint(slug, composition);
   const hasImages = VARIANTS.every(({ name }) => existsSync(getImagePath(directory, slug, name)));
   if (hasImages && readManifest(manifestPath)[slug] === fingerprint) return 'unchanged';
 
-  const image = renderDish(composition, slug, RENDER_SIZE);
+  const image = renderDish(composition, slug, renderSize);
   for (const { name, size, quality } of VARIANTS) {
     await image
       .clone()

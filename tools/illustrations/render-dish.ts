@@ -1,16 +1,16 @@
 import sharp, { type Sharp } from 'sharp';
 import type { Composition } from './composition/composition.ts';
 import { drawLayers } from './layers/draw-layers.ts';
-import { createCanvas, IDENTITY, type Transform } from './raster/canvas.ts';
+import { createCanvas, type Transform } from './raster/canvas.ts';
 import { lightCanvas } from './raster/lighting.ts';
 import { toRadians } from './raster/math.ts';
-import { createRandom } from './raster/random.ts';
+import { createRandom, type Random } from './raster/random.ts';
 import { drawBackdrop, TEXTURES } from './table/backdrops.ts';
 import { FINISHES } from './table/finishes.ts';
 import { drawNapkin, NAPKIN_PATTERNS } from './table/napkins.ts';
 import { PALETTE } from './table/palette.ts';
 import { PROPS } from './table/props.ts';
-import { drawVessel, VESSELS } from './table/vessels.ts';
+import { drawVessel, VESSELS, type Vessel } from './table/vessels.ts';
 
 const NAPKIN_DISTANCE = 450;
 const PROP_DISTANCE = 548;
@@ -28,6 +28,12 @@ function getCornerTransform(degrees: number, distance: number): Transform {
   };
 }
 
+/** Returns the direction of a corner that a vessel rotated by `angle` degrees leaves free. */
+function pickNapkinDirection(angle: number, random: Random): number {
+  if (angle === 0) return 45 + 90 * Math.floor(random(0, 4));
+  return Math.sign(angle) * 116 + angle / 2;
+}
+
 /** Renders a square image of `size` pixels. The same `seed` gives the same layout at every size. */
 export function renderDish(composition: Composition, seed: string, size: number): Sharp {
   const {
@@ -39,11 +45,9 @@ export function renderDish(composition: Composition, seed: string, size: number)
   } = composition;
   const canvas = createCanvas(size);
   const random = createRandom(`${seed}/table`);
-  const vessel = VESSELS[type];
-  const transform = { ...IDENTITY, angle: toRadians(angle) };
-  // A handle points along the vessel's x axis, so the napkin and props keep to the other corners.
-  const napkinDirection =
-    'getHandleInset' in vessel ? Math.sign(angle) * 135 : 45 + 90 * Math.floor(random(0, 4));
+  const vessel: Vessel = VESSELS[type];
+  const transform = { x: 0, y: 0, angle: toRadians(angle), scale: vessel.scale ?? 1 };
+  const napkinDirection = pickNapkinDirection(angle, random);
   const napkinTransform = getCornerTransform(napkinDirection + random(-12, 12), NAPKIN_DISTANCE);
 
   drawBackdrop(canvas, TEXTURES[backdrop.texture], PALETTE[backdrop.color], random);

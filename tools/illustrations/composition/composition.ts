@@ -25,7 +25,7 @@ const compositionSchema = object({
     type: createNameField(VESSELS).required(),
     color,
     finish: createNameField(FINISHES).required(),
-    angle: number(),
+    angle: number().min(-50).max(50),
   })
     .required()
     .noUnknown(),

@@ -47,15 +47,13 @@ const looseSchema = regionSchema.concat(styleSchema).shape({ spread: number().mi
 
 const SCHEMAS = {
   place: poseSchema.concat(styleSchema).shape({ place: food }),
-  row: poseSchema
-    .concat(styleSchema)
-    .shape({
-      row: food,
-      count: count.min(2),
-      to: pointField.required(),
-      fan: number(),
-      curve: number(),
-    }),
+  row: poseSchema.concat(styleSchema).shape({
+    row: food,
+    count: count.min(2),
+    to: pointField.required(),
+    fan: number(),
+    curve: number(),
+  }),
   ring: regionSchema.concat(styleSchema).shape({ ring: food, count, turn: number() }),
   scatter: looseSchema.shape({ scatter: foodAmounts }),
   heap: looseSchema.shape({ heap: foodAmounts }),

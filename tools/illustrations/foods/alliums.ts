@@ -12,7 +12,7 @@ import { mixColors, type Color } from '../raster/color.ts';
 import { getLength, getStripe, smoothstep } from '../raster/math.ts';
 import { defineDice, defineSliver } from './cuts.ts';
 
-const RED_ONION: [Color, Color] = [0xb2407e, 0x86265e];
+const RED_ONION: [Color, Color] = [0xb03c6c, 0x842450];
 const RED_ONION_FLESH = 0xf8e2ec;
 const GARLIC: [Color, Color] = [0xfdf0c6, 0xf5dc9c];
 
@@ -68,7 +68,7 @@ export const ALLIUMS = {
       mixColors(
         color,
         RED_ONION_FLESH,
-        0.8 * getStripe(getHalfDiscRadius(texel) + 0.1, 0.22, 0.09),
+        0.15 + 0.35 * getStripe(getHalfDiscRadius(texel) + 0.1, 0.22, 0.09),
       ),
     emboss: (texel) => 3 * getStripe(getHalfDiscRadius(texel) + 0.1, 0.22, 0.11),
   },

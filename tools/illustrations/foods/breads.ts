@@ -1,6 +1,14 @@
 import type { Food, FoodFamily, Texel } from '../pieces/food.ts';
 import { brownColor, paintGrillMarks } from '../pieces/patterns.ts';
-import { BOX, CAPSULE, ELLIPSE, HALF_DISC, TEARDROP, TRIANGLE } from '../pieces/shapes.ts';
+import {
+  BOX,
+  CAPSULE,
+  ELLIPSE,
+  HALF_DISC,
+  TEARDROP,
+  TRIANGLE,
+  type Shape,
+} from '../pieces/shapes.ts';
 import { CUBE } from '../pieces/solids.ts';
 import { mixColors, tintColor, type Color } from '../raster/color.ts';
 import { getStripe, smoothstep } from '../raster/math.ts';
@@ -17,7 +25,7 @@ function paintBlisters({ x, y, mottle, grain }: Texel, color: Color): Color {
 }
 
 function getCrumbHoles({ x, y, mottle, grain, inset }: Texel): number {
-  return getDots(x / 22 + 0.6 * mottle, y / 16 + 0.2 * grain, 0.6) * smoothstep(10, 20, inset);
+  return getDots(x / 27 + 0.6 * mottle, y / 20 + 0.15 * grain, 0.85) * smoothstep(10, 20, inset);
 }
 
 const FLATBREAD = {
@@ -27,18 +35,28 @@ const FLATBREAD = {
   paint: paintBlisters,
 } satisfies Partial<Food>;
 
-const SLICED_BREAD = {
-  colors: CRUMB,
-  material: 'porous',
-  bevel: 9,
-  paint: (texel, color) =>
-    mixColors(
-      tintColor(color, 0xdcb87c, getCrumbHoles(texel)),
-      0xb86c24,
-      smoothstep(14, 5, texel.inset + 3 * texel.mottle),
-    ),
-  emboss: (texel) => -4 * getCrumbHoles(texel),
-} satisfies Partial<Food>;
+/** `toastLevel` is the browning at the middle of the slice, from 0 to 1. */
+function defineSlice(shape: Shape, size: Food['size'], toastLevel: number): Food {
+  return {
+    shape,
+    size,
+    colors: CRUMB,
+    material: 'porous',
+    bevel: 9,
+    wobble: 0.03,
+    paint: (texel, color) => {
+      const { inset, mottle, grain } = texel;
+      const crumb = tintColor(color, 0xdcb87c, getCrumbHoles(texel));
+      const browning = 0.6 + 0.4 * smoothstep(10, 50, inset) + 0.25 * mottle + 0.3 * grain;
+      return mixColors(
+        brownColor(crumb, toastLevel * browning),
+        0xb86c24,
+        smoothstep(14, 5, inset + 3 * mottle),
+      );
+    },
+    emboss: (texel) => -4 * getCrumbHoles(texel),
+  };
+}
 
 export const BREADS = {
   'corn-tortilla': { ...FLATBREAD, shape: ELLIPSE, size: [380, 372, 10], colors: MASA },
@@ -87,30 +105,19 @@ export const BREADS = {
     sear: 0.2,
     emboss: ({ mottle }) => 5 * mottle,
   },
-  'baguette-slice': { ...SLICED_BREAD, shape: ELLIPSE, size: [215, 135, 32], sear: 0.16 },
-  toast: {
-    ...SLICED_BREAD,
-    shape: CAPSULE,
-    size: [470, 260, 34],
-    bend: 16,
-    wobble: 0.06,
-    sear: 0.42,
-  },
-  'bread-slice': { ...SLICED_BREAD, shape: BOX, size: [350, 340, 30], wobble: 0.03 },
-  'toast-triangle': {
-    ...SLICED_BREAD,
-    shape: TRIANGLE,
-    size: [270, 480, 28],
-    wobble: 0.015,
-    sear: 0.52,
-  },
+  'baguette-slice': defineSlice(ELLIPSE, [215, 135, 32], 0.36),
+  toast: { ...defineSlice(CAPSULE, [470, 260, 34], 0.55), bend: 16 },
+  'bread-slice': defineSlice(BOX, [350, 340, 30], 0.1),
+  'toast-triangle': defineSlice(TRIANGLE, [270, 480, 28], 0.62),
   'bread-section': {
     shape: BOX,
-    size: [400, 56, 64],
-    colors: [0xfffaea, 0xfaf0d4],
+    size: [410, 66, 64],
+    colors: [0xfff6de, 0xfaeac4],
     material: 'porous',
-    bevel: 10,
-    wobble: 0.07,
+    bevel: 12,
+    paint: (texel, color) =>
+      brownColor(color, 0.6 * smoothstep(8, 1, texel.inset) + 0.3 * getCrumbHoles(texel)),
+    emboss: (texel) => -4 * getCrumbHoles(texel),
   },
   crouton: {
     shape: CUBE,
@@ -129,7 +136,7 @@ export const BREADS = {
     paint: ({ inset, mottle }, color) =>
       brownColor(color, 0.66 * smoothstep(0, 62, inset) + 0.05 * mottle),
   },
-  'cut-bun': { ...SLICED_BREAD, shape: ELLIPSE, size: [320, 314, 32], wobble: 0.02, sear: 0.36 },
+  'cut-bun': defineSlice(ELLIPSE, [320, 314, 32], 0.35),
   baguette: {
     shape: CAPSULE,
     size: [720, 135, 72],

@@ -1,5 +1,5 @@
 import type { Food } from '../pieces/food.ts';
-import { BOX, ELLIPSE, LEAF } from '../pieces/shapes.ts';
+import { BOX, ELLIPSE } from '../pieces/shapes.ts';
 import { CUBE } from '../pieces/solids.ts';
 import type { Color } from '../raster/color.ts';
 
@@ -37,7 +37,7 @@ export function defineStrip(length: number, width: number, colors: [Color, Color
 
 export function defineSliver(length: number, width: number, colors: [Color, Color]): Food {
   return {
-    shape: LEAF,
+    shape: ELLIPSE,
     size: [length, width, 0.7 * width],
     colors,
     material: 'skin',

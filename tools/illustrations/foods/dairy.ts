@@ -1,9 +1,10 @@
 import type { FoodFamily } from '../pieces/food.ts';
 import { brownColor } from '../pieces/patterns.ts';
-import { BOX, CAPSULE, ELLIPSE, POLYGON } from '../pieces/shapes.ts';
+import { BOX, ELLIPSE, POLYGON, TRIANGLE } from '../pieces/shapes.ts';
 import { CUBE } from '../pieces/solids.ts';
 import type { Color } from '../raster/color.ts';
 import { getLength, smoothstep } from '../raster/math.ts';
+import { getDots } from '../raster/noise.ts';
 
 const FRESH_CHEESE: [Color, Color] = [0xfffef8, 0xfaf3e0];
 const AGED_CHEESE: [Color, Color] = [0xfff8dc, 0xf9e8b4];
@@ -57,7 +58,7 @@ export const DAIRY = {
     size: [104, 84, 42],
     colors: FRESH_CHEESE,
     material: 'creamy',
-    wobble: 0.2,
+    wobble: 0.1,
   },
   'cheese-slice': {
     shape: BOX,
@@ -69,13 +70,31 @@ export const DAIRY = {
   },
   dollop: {
     shape: ELLIPSE,
-    size: [150, 138, 44],
+    size: [160, 150, 36],
     colors: FRESH_CHEESE,
-    material: 'creamy',
-    wobble: 0.12,
+    material: 'smooth',
+    wobble: 0.07,
     emboss: ({ u, v }) =>
       4.5 *
       Math.sin(Math.atan2(v, u) + 11 * getLength(u, v)) *
       smoothstep(0, 0.25, getLength(u, v)),
+  },
+  'broiled-cheese': {
+    shape: TRIANGLE,
+    size: [262, 462, 12],
+    colors: [0xffeca4, 0xfcd870],
+    emboss: ({ grain }) => 3 * grain,
+    material: 'creamy',
+    bevel: 14,
+    wobble: 0.04,
+    paint: ({ x, y, mottle, grain }, color) =>
+      brownColor(color, 0.36 + 0.5 * grain + 0.7 * getDots(x / 62 + 0.3 * mottle, y / 62, 0.9)),
+  },
+  paneer: {
+    shape: CUBE,
+    size: [104, 100, 56],
+    colors: [0xfff4d0, 0xfde4a8],
+    material: 'roasted',
+    sear: 0.36,
   },
 } satisfies FoodFamily;

@@ -1,12 +1,25 @@
 import type { Food, FoodFamily, Texel } from '../pieces/food.ts';
 import { brownColor } from '../pieces/patterns.ts';
-import { ELLIPSE, HALF_DISC, LEAF, TEARDROP, TRIANGLE } from '../pieces/shapes.ts';
+import {
+  ELLIPSE,
+  getEllipseInset,
+  HALF_DISC,
+  LEAF,
+  TEARDROP,
+  TRIANGLE,
+  type Shape,
+} from '../pieces/shapes.ts';
 import { createClusterShape } from '../pieces/solids.ts';
 import { mixColors, type Color } from '../raster/color.ts';
 import { getDomeHeight, getLength, smoothstep } from '../raster/math.ts';
 
 const EGG_WHITE: [Color, Color] = [0xfffefa, 0xfcf5e6];
 const BEATEN_EGG: [Color, Color] = [0xfee482, 0xf9c93e];
+
+/** A disc with the wedge at +x removed. */
+const CUT_DISC: Shape = (extent) => ({
+  getInset: (x, y) => Math.min(getEllipseInset(extent, x, y), Math.abs(y) - 0.56 * x),
+});
 
 /** Defines a yolk near the center of a white whose edge is browned by `edgeSear`. */
 function defineYolk(
@@ -49,7 +62,7 @@ export const EGGS = {
     ...defineYolk(50, 24, 0),
   },
   'jammy-egg': {
-    shape: TEARDROP,
+    shape: ELLIPSE,
     size: [160, 126, 42],
     colors: EGG_WHITE,
     material: 'skin',
@@ -62,15 +75,15 @@ export const EGGS = {
     size: [235, 195, 56],
     colors: EGG_WHITE,
     material: 'creamy',
-    wobble: 0.08,
-    ...defineYolk(44, 8, 0),
+    wobble: 0.05,
+    ...defineYolk(52, 10, 0),
   },
   'egg-curd': {
-    shape: createClusterShape(4),
-    size: [104, 80, 34],
-    colors: BEATEN_EGG,
-    material: 'creamy',
-    wobble: 0.22,
+    shape: createClusterShape(5),
+    size: [108, 82, 30],
+    colors: [0xffec98, 0xfdd24c],
+    material: 'blistered',
+    wobble: 0.12,
   },
   'egg-ribbon': {
     shape: LEAF,
@@ -106,6 +119,15 @@ export const EGGS = {
     material: 'roasted',
     bevel: 18,
     wobble: 0.02,
+    sear: 0.42,
+  },
+  'spanish-tortilla': {
+    shape: CUT_DISC,
+    size: [520, 520, 60],
+    colors: BEATEN_EGG,
+    material: 'roasted',
+    bevel: 26,
+    wobble: 0.015,
     sear: 0.42,
   },
 } satisfies FoodFamily;

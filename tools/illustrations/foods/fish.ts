@@ -3,7 +3,7 @@ import { BOX, POLYGON, TEARDROP } from '../pieces/shapes.ts';
 import { mixColors, type Color } from '../raster/color.ts';
 import { getLength, getStripe, smoothstep } from '../raster/math.ts';
 
-const SALMON: [Color, Color] = [0xfa9a62, 0xf07644];
+const SALMON: [Color, Color] = [0xfca468, 0xf48048];
 const WHITE_FISH: [Color, Color] = [0xfffbf0, 0xf8ecd4];
 
 /** Returns 1 on the chevron-shaped seams between a fillet's flakes. */
@@ -14,15 +14,15 @@ function getFlakeSeams({ x, y, mottle }: Texel, halfWidth: number): number {
 const FLAKY_FLESH = {
   material: 'juicy',
   paint: (texel, color) => mixColors(color, 0xfbdcb8, 0.6 * getFlakeSeams(texel, 4)),
-  emboss: (texel) => -2.2 * getFlakeSeams(texel, 8) - 9 * texel.v ** 2,
+  emboss: (texel) => -3.4 * getFlakeSeams(texel, 9) - 14 * texel.v ** 2,
 } satisfies Partial<Food>;
 
 function paintCrispSkin(texel: Texel, color: Color): Color {
   const { x, y, v, inset, grain, mottle } = texel;
   const scales = Math.max(getStripe(x + y + 4 * grain, 15, 4), getStripe(x - y + 4 * grain, 15, 4));
   const skin = mixColors(
-    0xd9963e,
-    0x5e3216,
+    0xec9c34,
+    0x76300c,
     0.3 - 0.35 * v + 0.4 * mottle + 0.3 * grain + 0.2 * scales,
   );
   const scoreMarks = getStripe(x + 0.3 * y, 78, 8) * smoothstep(0.65, 0.3, Math.abs(v + 0.15));
@@ -85,11 +85,12 @@ export const FISH = {
   },
   tuna: {
     shape: POLYGON,
-    size: [92, 64, 32],
-    colors: [0xf0cdb0, 0xd6a283],
+    size: [100, 70, 32],
+    colors: [0xf6d6b0, 0xdca678],
     material: 'fibrous',
-    bevel: 12,
-    wobble: 0.2,
+    bevel: 9,
+    wobble: 0.14,
+    emboss: (texel) => -3 * getFlakeSeams(texel, 6),
   },
   'fish-finger': {
     shape: BOX,

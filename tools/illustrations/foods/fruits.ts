@@ -127,4 +127,10 @@ export const FRUITS = {
     material: 'skin',
     bevel: 7,
   },
+  lingonberry: {
+    shape: ELLIPSE,
+    size: [25, 24, 19],
+    colors: [0xe62238, 0xa80e24],
+    material: 'skin',
+  },
 } satisfies FoodFamily;

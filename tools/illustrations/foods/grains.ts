@@ -24,7 +24,7 @@ export const GRAINS = {
   },
   bulgur: { shape: POLYGON, size: [19, 15, 8], colors: [0xf4a85a, 0xdc6c30], material: 'smooth' },
   couscous: { shape: ELLIPSE, size: [11, 10, 6], colors: [0xfde9ac, 0xf2cf7c], material: 'smooth' },
-  quinoa: { shape: ELLIPSE, size: [13, 12, 7], colors: [0xfaedc8, 0xe2c68e], material: 'smooth' },
+  quinoa: { shape: ELLIPSE, size: [13, 12, 7], colors: [0xfdf0c4, 0xeed08c], material: 'smooth' },
   'polenta-round': {
     shape: ELLIPSE,
     size: [124, 120, 26],

@@ -1,6 +1,6 @@
 import type { Food, FoodFamily, Texel } from '../pieces/food.ts';
 import { embossVeins, paintVeins } from '../pieces/patterns.ts';
-import { createLobedShape, LEAF, POLYGON, type Shape } from '../pieces/shapes.ts';
+import { createLobedShape, POLYGON, type Shape } from '../pieces/shapes.ts';
 import { mixColors, type Color } from '../raster/color.ts';
 import { getLength, getStripe, smoothstep } from '../raster/math.ts';
 import { defineSliver } from './cuts.ts';
@@ -80,14 +80,14 @@ export const GREENS = {
     emboss: embossVeins,
   },
   'wilted-spinach': {
-    shape: LEAF,
-    size: [128, 60, 17],
-    colors: [0x568e29, 0x2e5c1c],
+    shape: POLYGON,
+    size: [140, 58, 16],
+    colors: [0x4c8828, 0x28561c],
     material: 'wilted',
-    bevel: 12,
-    bend: 20,
-    wobble: 0.18,
-    paint: (texel, color) => mixColors(color, paintVeins(texel, color), 0.4),
+    bevel: 10,
+    bend: 22,
+    wobble: 0.42,
+    emboss: ({ y, mottle }) => 2.5 * Math.sin(y / 4.5 + 3 * mottle),
   },
   'collard-ribbon': { ...defineSliver(140, 26, [0x4f8227, 0x2e581b]), material: 'wilted' },
   'bok-choy': {

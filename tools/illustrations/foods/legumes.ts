@@ -21,14 +21,14 @@ export const LEGUMES = {
     colors: [0xf9d484, 0xeab256],
     material: 'smooth',
     wobble: 0.07,
-    emboss: ({ y, u }) => -1.8 * smoothstep(4, 0, Math.abs(y)) * smoothstep(-0.4, 0.4, u),
+    emboss: ({ y, u }) => -0.9 * smoothstep(4, 0, Math.abs(y)) * smoothstep(-0.4, 0.4, u),
   },
   'black-bean': defineBean(40, [0x43282c, 0x24171d]),
   'white-bean': defineBean(52, [0xfcf1d6, 0xf0dcb2]),
   'butter-bean': defineBean(78, [0xfcf0d2, 0xf2dcae]),
-  'pinto-bean': defineBean(48, [0xcf9268, 0xab6845]),
+  'pinto-bean': defineBean(48, [0xdca070, 0xb86c40]),
   'kidney-bean': defineBean(54, [0x96301f, 0x6e1d18]),
-  'fava-bean': defineBean(58, [0xb87a45, 0x8f5630]),
+  'fava-bean': defineBean(58, [0xcc8a48, 0x9c5828]),
   'lima-bean': defineBean(56, [0xc8dc73, 0xa5c452]),
   edamame: defineBean(48, [0xaed449, 0x85b534]),
   'black-eyed-pea': {
@@ -37,7 +37,7 @@ export const LEGUMES = {
       mixColors(color, 0x33201a, smoothstep(0.5, 0.3, getLength(1.2 * u, v - 0.45))),
   },
   pea: { shape: ELLIPSE, size: [28, 27, 23], colors: [0x9dca39, 0x6fa527], material: 'skin' },
-  lentil: { shape: ELLIPSE, size: [22, 21, 10], colors: [0x94743f, 0x54452a], material: 'smooth' },
+  lentil: { shape: ELLIPSE, size: [22, 21, 10], colors: [0xb48c48, 0x6c542c], material: 'smooth' },
   'tofu-cube': {
     shape: CUBE,
     size: [92, 90, 52],
@@ -47,8 +47,8 @@ export const LEGUMES = {
   'fried-tofu': {
     shape: CUBE,
     size: [104, 100, 56],
-    colors: [0xfbe2a4, 0xf3c877],
-    material: 'roasted',
+    colors: [0xfdeab4, 0xf8d488],
+    material: 'crumbly',
     sear: 0.45,
   },
   'tofu-slab': {
@@ -82,5 +82,13 @@ export const LEGUMES = {
     material: 'ground',
     bevel: 11,
     sear: 0.45,
+  },
+  'tofu-shred': {
+    shape: POLYGON,
+    size: [92, 36, 18],
+    colors: [0xf0b464, 0xd88c3c],
+    material: 'ground',
+    wobble: 0.3,
+    sear: 0.3,
   },
 } satisfies FoodFamily;

@@ -1,15 +1,15 @@
 import type { FoodFamily, Texel } from '../pieces/food.ts';
 import { createPeelPaint, paintGrillMarks } from '../pieces/patterns.ts';
-import { BOX, CAPSULE, ELLIPSE, POLYGON, TEARDROP } from '../pieces/shapes.ts';
+import { BOX, CAPSULE, createLobedShape, ELLIPSE, POLYGON, TEARDROP } from '../pieces/shapes.ts';
 import { createClusterShape, CUBE } from '../pieces/solids.ts';
 import { mixColors, type Color } from '../raster/color.ts';
 import { getStripe, smoothstep } from '../raster/math.ts';
 
-const BROWNED_BEEF: [Color, Color] = [0xa9673a, 0x7e4426];
+const BROWNED_BEEF: [Color, Color] = [0xbc763a, 0x8a4820];
 const BROWNED_PORK: [Color, Color] = [0xdda565, 0xbd7a40];
 
 function paintMediumRare({ inset, grain, v }: Texel, color: Color): Color {
-  const cooked = mixColors(color, 0xb98064, smoothstep(24, 9, inset + 4 * grain));
+  const cooked = mixColors(color, 0xb67c56, smoothstep(30, 10, inset + 4 * grain));
   const crust = Math.max(
     smoothstep(8, 4, inset + 3 * grain),
     smoothstep(0.5, 0.62, v + 0.1 * grain),
@@ -54,23 +54,24 @@ export const MEAT = {
     sear: 0.58,
   },
   kofte: {
-    shape: CAPSULE,
-    size: [210, 100, 54],
-    colors: [0xbb7842, 0x96562c],
+    shape: ELLIPSE,
+    size: [190, 122, 46],
+    colors: [0xc88446, 0xa45c2a],
     material: 'ground',
-    wobble: 0.08,
+    bevel: 30,
     sear: 0.4,
-    specks: 0x476420,
+    specks: 0x4c7c24,
     paint: paintGrillMarks,
   },
   patty: {
-    shape: ELLIPSE,
-    size: [330, 320, 36],
+    shape: createLobedShape(23, 0.06),
+    size: [340, 330, 36],
     colors: BROWNED_BEEF,
     material: 'ground',
     bevel: 24,
-    wobble: 0.08,
-    sear: 0.75,
+    wobble: 0.06,
+    sear: 0.7,
+    emboss: ({ grain }) => 3 * grain,
   },
   'pork-patty': {
     shape: ELLIPSE,
@@ -84,7 +85,7 @@ export const MEAT = {
   'steak-slice': {
     shape: CAPSULE,
     size: [270, 90, 26],
-    colors: [0xe0706a, 0xc4403f],
+    colors: [0xe27a64, 0xc6483a],
     material: 'juicy',
     bevel: 10,
     bend: 14,
@@ -93,11 +94,12 @@ export const MEAT = {
     emboss: ({ v }) => 9 * v,
   },
   'pepper-steak': {
-    shape: POLYGON,
-    size: [370, 330, 76],
-    colors: [0xa25a2e, 0x7a3c1e],
-    material: 'meat',
-    bevel: 36,
+    shape: ELLIPSE,
+    size: [320, 290, 76],
+    colors: [0xb06430, 0x7a3c1e],
+    material: 'ground',
+    bevel: 30,
+    wobble: 0.07,
     sear: 0.74,
     specks: 0x1f130c,
   },
@@ -122,7 +124,7 @@ export const MEAT = {
   'shaved-beef': {
     shape: POLYGON,
     size: [160, 70, 18],
-    colors: [0xbd8150, 0x8b502c],
+    colors: [0xd6985a, 0x9c5828],
     material: 'wilted',
     bevel: 8,
     bend: 26,
@@ -171,24 +173,26 @@ export const MEAT = {
   },
   'katsu-section': {
     shape: CAPSULE,
-    size: [390, 84, 66],
-    colors: [0xfae8d2, 0xf0cfb2],
+    size: [410, 104, 72],
+    colors: [0xfcecd0, 0xf2d6ac],
     material: 'crumbly',
     bevel: 10,
     paint: ({ inset, grain }, color) =>
       mixColors(
         color,
         mixColors(0xe8a63c, 0xb4661c, 0.5 + grain),
-        smoothstep(19, 14, inset + 4 * grain),
+        smoothstep(25, 19, inset + 4 * grain),
       ),
   },
   sausage: {
     shape: CAPSULE,
     size: [330, 80, 60],
-    colors: [0xde9a5c, 0xc47440],
+    colors: [0xeca05c, 0xd87438],
     material: 'skin',
-    bend: 36,
-    sear: 0.68,
+    bend: 34,
+    wobble: 0.01,
+    sear: 0.46,
+    paint: paintGrillMarks,
   },
   'sausage-coin': {
     shape: ELLIPSE,
@@ -213,7 +217,7 @@ export const MEAT = {
   prosciutto: {
     shape: POLYGON,
     size: [125, 66, 14],
-    colors: [0xd2604e, 0xa83a30],
+    colors: [0xd45e3e, 0xa83620],
     material: 'wilted',
     bevel: 5,
     wobble: 0.26,

@@ -147,6 +147,18 @@ export const NIGHTSHADES = {
     bend: 10,
     wobble: 0.1,
     paint: ({ v, mottle }, color) =>
-      mixColors(color, mixColors(0x7c2f7c, 0x431748, 0.5 + mottle), smoothstep(-0.3, -0.15, v)),
+      mixColors(color, mixColors(0x84305e, 0x481636, 0.5 + mottle), smoothstep(-0.3, -0.15, v)),
   },
+  'whole-eggplant': {
+    shape: TEARDROP,
+    size: [520, 340, 44],
+    colors: [0xf0d48c, 0xd6a452],
+    material: 'fibrous',
+    bevel: 40,
+    sear: 0.42,
+    paint: ({ u, v }, color) =>
+      mixColors(color, 0x431d3c, smoothstep(0.62, 0.68, u + 0.07 * Math.sin(22 * v))),
+    emboss: ({ x, y, mottle }) => -9 * getSpokes(280 - x, y + 6 * mottle, 44, 0.035),
+  },
+  'eggplant-stem': { ...defineStrip(110, 30, [0x7c8438, 0x4e5424]), material: 'fibrous' },
 } satisfies FoodFamily;

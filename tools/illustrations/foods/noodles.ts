@@ -14,7 +14,7 @@ export const NOODLES = {
   linguine: { width: 17, thickness: 5.5, colors: [0xfde7a6, 0xf6d47e] },
   'wheat-noodles': { width: 12, thickness: 6, colors: [0xfbe6b0, 0xf1d08a], waviness: 5 },
   udon: { width: 23, thickness: 11, colors: [0xfbf0d6, 0xf2deb4] },
-  soba: { width: 11, thickness: 5, colors: [0xcdb08a, 0xb0906c] },
+  soba: { width: 11, thickness: 5, colors: [0xdcbc8c, 0xc09a68] },
   'glass-noodles': { width: 10, thickness: 5, colors: [0xdba45e, 0xb97836], waviness: 2 },
   'rice-noodles': { width: 19, thickness: 5, colors: [0xfffaee, 0xf6ecd4] },
   vermicelli: { width: 8, thickness: 4, colors: [0xfffdf6, 0xf8f1df] },

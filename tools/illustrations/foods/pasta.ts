@@ -67,11 +67,10 @@ export const PASTA = {
   },
   tortellini: {
     shape: ELLIPSE,
-    size: [98, 92, 36],
+    size: [98, 92, 46],
     colors: SEMOLINA,
     material: 'smooth',
-    bevel: 16,
-    wobble: 0.08,
+    bevel: 20,
     emboss: ({ x, y }) => {
       const distance = getLength(x - 16, y);
       const seam = smoothstep(9, 0, Math.abs(y + 0.3 * (x - 16))) * smoothstep(14, 22, x);
@@ -90,13 +89,13 @@ export const PASTA = {
   },
   'wide-rice-noodle': {
     shape: BOX,
-    size: [220, 62, 13],
-    colors: [0xe9c48a, 0xd29d58],
-    material: 'smooth',
+    size: [210, 58, 11],
+    colors: [0xfae2b0, 0xeec27c],
+    material: 'juicy',
     bevel: 6,
-    bend: 44,
-    wobble: 0.14,
-    sear: 0.3,
-    emboss: ({ x, v, mottle }) => 7 * Math.sin(x / 24 + v + mottle) + 4,
+    bend: 50,
+    wobble: 0.2,
+    sear: 0.2,
+    emboss: ({ x, v, mottle }) => 7 * Math.sin(x / 20 + v + mottle) + 6,
   },
 } satisfies FoodFamily;

@@ -1,9 +1,9 @@
 import type { FoodFamily } from '../pieces/food.ts';
 import { paintGrillMarks } from '../pieces/patterns.ts';
-import { LEAF, POLYGON, TEARDROP } from '../pieces/shapes.ts';
+import { POLYGON, TEARDROP } from '../pieces/shapes.ts';
 import type { Color } from '../raster/color.ts';
 
-const POACHED: [Color, Color] = [0xfdf0d8, 0xf0d6ae];
+const POACHED: [Color, Color] = [0xfff2d6, 0xf4d8a4];
 const GOLDEN: [Color, Color] = [0xf8d896, 0xebb768];
 
 export const POULTRY = {
@@ -49,21 +49,22 @@ export const POULTRY = {
     sear: 0.14,
   },
   'chicken-shred': {
-    shape: LEAF,
-    size: [124, 36, 22],
+    shape: POLYGON,
+    size: [140, 44, 20],
     colors: POACHED,
     material: 'fibrous',
-    bend: 10,
-    wobble: 0.3,
+    bevel: 10,
+    bend: 8,
+    wobble: 0.25,
   },
   'chicken-thigh': {
-    shape: POLYGON,
-    size: [330, 255, 62],
-    colors: [0xf5c674, 0xe6a24a],
+    shape: TEARDROP,
+    size: [310, 235, 66],
+    colors: [0xf8c664, 0xeca23c],
     material: 'meat',
-    bevel: 64,
-    wobble: 0.08,
-    sear: 0.66,
+    bevel: 70,
+    wobble: 0.1,
+    sear: 0.6,
     specks: 0x45220e,
   },
   'chicken-cutlet': {

@@ -5,6 +5,8 @@ export interface Consistency {
   depth: number;
   bumpHeight: number;
   bumpSize: number;
+  /** Strength of the fine lumps relative to the bumps. */
+  roughness: number;
   clarity: number;
   gloss: number;
   /** Height of the spiral ridge that the back of a spoon leaves. */
@@ -14,11 +16,27 @@ export interface Consistency {
 }
 
 export const CONSISTENCIES = {
-  broth: { depth: 5, bumpHeight: 0.8, bumpSize: 70, clarity: 26, gloss: 0.95 },
-  creamy: { depth: 10, bumpHeight: 3.6, bumpSize: 56, clarity: 7, gloss: 0.85 },
-  chunky: { depth: 15, bumpHeight: 5.5, bumpSize: 30, clarity: 7, gloss: 0.85 },
-  puree: { depth: 24, bumpHeight: 2, bumpSize: 40, clarity: 2, gloss: 0.55, ridgeHeight: 6.5 },
-  melted: { depth: 9, bumpHeight: 3.5, bumpSize: 36, clarity: 0, gloss: 0.7, sear: 0.95 },
+  broth: { depth: 5, bumpHeight: 0.8, bumpSize: 70, roughness: 0, clarity: 26, gloss: 0.95 },
+  creamy: { depth: 10, bumpHeight: 5, bumpSize: 52, roughness: 0.07, clarity: 7, gloss: 0.85 },
+  chunky: { depth: 15, bumpHeight: 5.5, bumpSize: 30, roughness: 0.34, clarity: 7, gloss: 0.85 },
+  puree: {
+    depth: 24,
+    bumpHeight: 2,
+    bumpSize: 40,
+    roughness: 0.08,
+    clarity: 2,
+    gloss: 0.55,
+    ridgeHeight: 6.5,
+  },
+  melted: {
+    depth: 9,
+    bumpHeight: 3.5,
+    bumpSize: 36,
+    roughness: 0.14,
+    clarity: 0,
+    gloss: 0.7,
+    sear: 0.95,
+  },
 } satisfies Record<string, Consistency>;
 
 export interface Sauce {
@@ -45,8 +63,8 @@ export const SAUCES = {
     oil: 0xf58c1c,
     specks: 0x8c1a0a,
   },
-  'golden-broth': { colors: [0xf2c662, 0xe0a640], consistency: 'broth', oil: 0xfbd850 },
-  'amber-broth': { colors: [0xe6a650, 0xd08434], consistency: 'broth', oil: 0xf6bc48 },
+  'golden-broth': { colors: [0xe8b654, 0xcc8e34], consistency: 'broth', oil: 0xfbd850 },
+  'amber-broth': { colors: [0xe8a238, 0xc87420], consistency: 'broth', oil: 0xf6bc48 },
   'brick-broth': {
     colors: [0xe8843a, 0xd46226],
     consistency: 'creamy',
@@ -83,13 +101,13 @@ export const SAUCES = {
     specks: 0x2c5215,
   },
   'salsa-verde': { colors: [0xa8b83f, 0x7e9829], consistency: 'chunky', specks: 0x446a1c },
-  'pea-soup': { colors: [0xa7cb40, 0x89b42e], consistency: 'creamy', specks: 0x669625 },
-  'green-puree': { colors: [0xa6c83f, 0x86b02e], consistency: 'puree' },
+  'pea-soup': { colors: [0xa8c650, 0x86ac38], consistency: 'creamy', specks: 0x669625 },
+  'green-puree': { colors: [0xa4c24c, 0x84a838], consistency: 'puree' },
   guacamole: { colors: [0xc6d658, 0x97b637], consistency: 'chunky', specks: 0x598624 },
   'corn-puree': { colors: [0xfddc62, 0xf8c840], consistency: 'puree' },
-  hummus: { colors: [0xf2d9a2, 0xe6c484], consistency: 'puree' },
+  hummus: { colors: [0xf8e2ac, 0xeecf8e], consistency: 'puree' },
   'bean-mash': { colors: [0xfaeccb, 0xeed8a8], consistency: 'chunky' },
-  'stewed-beans': { colors: [0xbd8450, 0x9a6236], consistency: 'chunky', oil: 0xdcaa28 },
+  'stewed-beans': { colors: [0xd09448, 0xac6a2c], consistency: 'chunky', oil: 0xdcaa28 },
   'black-beans': { colors: [0x54302a, 0x341e1e], consistency: 'creamy' },
   yogurt: { colors: [0xfffdf6, 0xfaf4e4], consistency: 'puree' },
   cream: { colors: [0xfdf3d6, 0xf7e4b6], consistency: 'creamy', oil: 0xf8d468 },
@@ -98,9 +116,9 @@ export const SAUCES = {
   'melted-cheese': { colors: [0xfef0bc, 0xfbdc84], consistency: 'melted' },
   cheddar: { colors: [0xfdc23a, 0xf7a420], consistency: 'creamy' },
   mustard: { colors: [0xeebc38, 0xd89e24], consistency: 'creamy', specks: 0x8c5418 },
-  gravy: { colors: [0xe2b676, 0xcb9552], consistency: 'creamy', specks: 0x6e4420 },
+  gravy: { colors: [0xf0c47c, 0xdca252], consistency: 'creamy', specks: 0x6e4420 },
   'brown-sauce': {
-    colors: [0xb8642a, 0x924418],
+    colors: [0xbc5e18, 0x8c380c],
     consistency: 'creamy',
     oil: 0xd8841e,
     specks: 0x54240e,
@@ -112,8 +130,8 @@ export const SAUCES = {
     specks: 0x62300e,
   },
   'amber-glaze': { colors: [0xe88a20, 0xbe5a12], consistency: 'broth' },
-  soy: { colors: [0x84401a, 0x56240e], consistency: 'broth', oil: 0xbc7420 },
-  barbecue: { colors: [0xa03616, 0x70200e], consistency: 'creamy' },
+  soy: { colors: [0x742c0a, 0x421606], consistency: 'broth', oil: 0xbc7420 },
+  barbecue: { colors: [0xa02c0c, 0x701806], consistency: 'creamy' },
   buffalo: { colors: [0xf8741e, 0xe65214], consistency: 'creamy' },
   'carrot-ginger': { colors: [0xfca030, 0xf4801c], consistency: 'chunky' },
   'olive-oil': { colors: [0xe8c42c, 0xcca81e], consistency: 'broth' },

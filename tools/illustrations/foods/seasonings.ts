@@ -73,4 +73,10 @@ export const SEASONINGS = {
     material: 'smooth',
     sear: 0.25,
   },
+  'crushed-peanut': {
+    shape: POLYGON,
+    size: [14, 12, 7],
+    colors: [0xf8dca4, 0xdba458],
+    material: 'smooth',
+  },
 } satisfies FoodFamily;

@@ -29,7 +29,7 @@ function getShrimpJoints({ u, v }: Texel, halfWidth: number): number {
 function paintShrimp(texel: Texel, color: Color): Color {
   const { u, v, mottle } = texel;
   const back = smoothstep(0.3, 0.9, getLength(u, v) + 0.15 * mottle);
-  const banded = mixColors(color, 0xf4682f, back * (1 - 0.6 * getShrimpJoints(texel, 0.17)));
+  const banded = mixColors(color, 0xf8783a, back * (1 - 0.6 * getShrimpJoints(texel, 0.17)));
   return mixColors(banded, 0xe2421c, smoothstep(-0.3, 0.2, Math.atan2(v, u) - TAIL_ANGLE));
 }
 
@@ -39,13 +39,13 @@ function getMusselMeat({ u, v, mottle }: Texel): number {
 }
 
 function paintMussel(texel: Texel, color: Color): Color {
-  const lining = mixColors(color, 0xa9b6c8, smoothstep(8, 26, texel.inset));
-  const meat = mixColors(0xe9791f, 0xfdbd68, 1.3 * getMusselMeat(texel));
+  const lining = mixColors(color, 0x9aa4b0, smoothstep(8, 26, texel.inset));
+  const meat = mixColors(0xf28c24, 0xffc870, 1.3 * getMusselMeat(texel));
   return mixColors(lining, meat, smoothstep(-0.04, 0.06, getMusselMeat(texel)));
 }
 
 function getScallopCracks({ x, y, mottle, u, v }: Texel): number {
-  return getSpokes(x + 22 * mottle, y, 7, 0.11) * smoothstep(0.3, 0.75, getLength(u, v));
+  return getSpokes(x + 22 * mottle, y, 7, 0.09) * smoothstep(0.55, 0.9, getLength(u, v));
 }
 
 export const SHELLFISH = {
@@ -61,18 +61,16 @@ export const SHELLFISH = {
   },
   scallop: {
     shape: ELLIPSE,
-    size: [156, 148, 62],
-    colors: [0xfff5e0, 0xfae6c2],
+    size: [160, 152, 64],
+    colors: [0xfff4d4, 0xfde4a4],
     material: 'juicy',
-    bevel: 24,
+    bevel: 30,
+    wobble: 0.04,
     paint: (texel, color) => {
       const { inset, grain, mottle } = texel;
       const crust =
-        smoothstep(6, 22, inset + 5 * mottle) * (0.92 - 0.36 * smoothstep(22, 60, inset));
-      return brownColor(
-        color,
-        crust * (1 + 0.3 * grain + 0.2 * mottle - 0.6 * getScallopCracks(texel)),
-      );
+        smoothstep(-2, 20, inset + 6 * mottle) * (0.78 - 0.2 * smoothstep(18, 56, inset));
+      return brownColor(color, crust * (1 + 0.3 * grain + 0.3 * mottle));
     },
     emboss: (texel) => -3 * getScallopCracks(texel),
   },
@@ -96,5 +94,16 @@ export const SHELLFISH = {
     material: 'skin',
     bend: 12,
     emboss: ({ x, y }) => 0.5 * Math.sin(0.5 * getLength(x - 85, y)),
+  },
+  'crab-cake': {
+    shape: ELLIPSE,
+    size: [260, 250, 72],
+    colors: [0xfce2a4, 0xf8cf7c],
+    material: 'breaded',
+    bevel: 40,
+    wobble: 0.03,
+    specks: 0xc4581e,
+    paint: ({ inset, grain, mottle }, color) =>
+      brownColor(color, 0.6 * smoothstep(0, 30, inset) + 0.14 * (grain + mottle)),
   },
 } satisfies FoodFamily;

@@ -50,7 +50,7 @@ function paintStalk({ u, v }: Texel, color: Color): Color {
 }
 
 function getSproutLayers({ u, v, mottle }: Texel): number {
-  return getStripe(getLength(u + 0.35, v) + 0.1 * mottle, 0.24, 0.08);
+  return getStripe(getLength(u + 0.35, v) + 0.2 * mottle, 0.24, 0.08);
 }
 
 function getAsparagusScales({ x, y, u }: Texel): number {
@@ -76,10 +76,11 @@ export const VEGETABLES = {
   },
   cauliflower: {
     shape: FLORET,
-    size: [150, 140, 64],
-    colors: [0xfdf2d0, 0xf4dca2],
-    material: 'floret',
-    sear: 0.5,
+    size: [156, 150, 70],
+    colors: [0xfdeec0, 0xf6d890],
+    material: 'ground',
+    wobble: 0.02,
+    sear: 0.55,
   },
   'brussels-sprout': {
     shape: ELLIPSE,
@@ -92,9 +93,9 @@ export const VEGETABLES = {
       mixColors(
         color,
         0xeef093,
-        smoothstep(4, 30, texel.inset) * (1 - 0.7 * getSproutLayers(texel)),
+        smoothstep(4, 30, texel.inset) * (1 - 0.4 * getSproutLayers(texel)),
       ),
-    emboss: (texel) => -2.5 * getSproutLayers(texel),
+    emboss: (texel) => -1.3 * getSproutLayers(texel),
   },
   'green-bean': {
     shape: CAPSULE,

@@ -4,9 +4,9 @@ import { brownColor } from '../pieces/patterns.ts';
 import { getEllipseInset } from '../pieces/shapes.ts';
 import { blurHeights } from '../raster/blur.ts';
 import { forEachPixel, getColor, getHeight, setSurface, type Surface } from '../raster/canvas.ts';
-import { mixColors } from '../raster/color.ts';
+import { coatColor, mixColors } from '../raster/color.ts';
 import { getDomeHeight, getLength, smoothstep, type Point } from '../raster/math.ts';
-import { getDots, getFractalNoise, getNoise } from '../raster/noise.ts';
+import { getDots, getNoise } from '../raster/noise.ts';
 import { getVesselHeight, getVesselInset } from '../table/vessels.ts';
 import { getRegion, type LayerContext } from './region.ts';
 
@@ -25,11 +25,13 @@ function getRidge(x: number, y: number, warp: number): number {
 
 /** Returns the surface of `sauce` at `inset` from its edge, with the height relative to its level. */
 function getSauceSurface(sauce: Sauce, point: Point, inset: number, seed: number): Surface {
-  const { bumpHeight, bumpSize, clarity, gloss, ridgeHeight, sear }: Consistency =
+  const { bumpHeight, bumpSize, roughness, clarity, gloss, ridgeHeight, sear }: Consistency =
     CONSISTENCIES[sauce.consistency];
   const [x, y] = [point.x + seed, point.y + seed];
   const warp = getNoise(x / 130, y / 130);
-  const bump = getFractalNoise(x / bumpSize + warp, y / bumpSize - warp);
+  const bump =
+    0.8 * getNoise(x / bumpSize + 0.3 * warp, y / bumpSize) +
+    roughness * getNoise((x + y) / 17, (x - y) / 17);
   let color = mixColors(sauce.colors[0], sauce.colors[1], 0.45 + 0.45 * warp - 0.45 * bump);
   let height = bumpHeight * (bump + warp);
   if (sauce.oil !== undefined) {
@@ -40,7 +42,7 @@ function getSauceSurface(sauce: Sauce, point: Point, inset: number, seed: number
   }
   if (sauce.specks !== undefined)
     color = mixColors(color, sauce.specks, 2 * getDots(x / 10 + bump, y / 10, 0.22));
-  if (sear) color = brownColor(color, sear * smoothstep(-0.1, 0.75, bump + 0.3 * warp));
+  if (sear) color = brownColor(color, sear * smoothstep(-0.35, 0.75, bump + 0.3 * warp));
   if (ridgeHeight) height += ridgeHeight * getRidge(point.x, point.y, warp);
   return { color, height, gloss, clarity };
 }
@@ -58,14 +60,17 @@ export function drawFill(
     const inset = getVesselInset(vessel, x, y) - fillInset + 6 + 3 * getNoise(x / 40, y / 40);
     if (inset <= 0) return;
     const surface = getSauceSurface(SAUCES[layer.fill], { x, y }, inset, seed);
-    surface.height += Math.max(level, foodLevels[index] ?? 0);
+    surface.height += Math.max(level, (foodLevels[index] ?? 0) - 2);
     const depth = surface.height - getHeight(canvas, index);
-    surface.color = mixColors(
+    surface.color = coatColor(
       getColor(canvas, index),
       surface.color,
       0.3 + depth / FILL_OPAQUE_DEPTH,
     );
-    surface.height -= Math.min(0, depth);
+    if (depth < 0) {
+      surface.height -= depth;
+      surface.clarity = 0;
+    }
     setSurface(canvas, index, surface);
   });
 }
@@ -75,21 +80,22 @@ export function drawPour(context: LayerContext, layer: LayerOf<'pour'>): void {
   const { canvas, random } = context;
   const region = getRegion(context, layer);
   const sauce: Sauce = SAUCES[layer.pour];
-  const { depth, bumpHeight } = CONSISTENCIES[sauce.consistency];
+  const { depth, roughness } = CONSISTENCIES[sauce.consistency];
   const supports = blurHeights(canvas, 9);
   const seed = random(0, 4000);
-  const wobble = Math.min(22, 0.11 * Math.max(region.radiusX, region.radiusY));
+  const wobble = Math.min(18, 0.16 * Math.sqrt(region.radiusX * region.radiusY));
   const bounds = { radiusX: 1.4 * region.radiusX, radiusY: 1.4 * region.radiusY + wobble };
   forEachPixel(canvas, region.transform, bounds, (index, x, y) => {
     const outline =
-      wobble * getNoise((x + seed) / (5 * wobble), y / (5 * wobble)) +
-      bumpHeight * getNoise(x / 17, y / 17);
-    const inset = getEllipseInset(region, x, y) + outline;
+      wobble * getNoise((x + seed) / (6 * wobble), y / (6 * wobble)) +
+      16 * roughness * getNoise(x / 17, y / 17);
+    const inset =
+      getEllipseInset(region, x, y) + outline * smoothstep(1.35, 0.9, Math.abs(x) / region.radiusX);
     if (inset <= 0) return;
     const surface = getSauceSurface(sauce, { x, y }, inset, seed);
     const height =
       (supports[index] ?? 0) + (depth + surface.height) * getDomeHeight(inset / (1.6 * depth));
-    surface.color = mixColors(getColor(canvas, index), surface.color, 0.5 + inset / 9);
+    surface.color = coatColor(getColor(canvas, index), surface.color, 0.5 + inset / 9);
     surface.height = Math.max(getHeight(canvas, index) + 1, height);
     setSurface(canvas, index, surface);
   });

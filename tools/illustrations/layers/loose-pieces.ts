@@ -11,7 +11,7 @@ import { createSpiralPoints, getRegion, pickFreePoint, shrinkRegion } from './re
 import type { LayerContext, Region } from './region.ts';
 
 /** The area of a heap's pieces, measured by their bounding boxes, relative to the heap's area. */
-const HEAP_COVERAGE = { thinPieces: 2.7, thickPieces: 1.5 };
+const HEAP_COVERAGE = { thinPieces: 2.7, thickPieces: 2.1 };
 
 /** Repeats each name as often as its amount says. */
 function expandAmounts(amounts: FoodAmounts): FoodName[] {
@@ -23,7 +23,7 @@ function expandAmounts(amounts: FoodAmounts): FoodName[] {
 /** Returns how far inside a region a piece's center must lie for the piece to stay in it. */
 function getMargin(name: FoodName, scale = 1): number {
   const [length, width] = FOODS[name].size;
-  return 0.17 * (length + width) * scale;
+  return (0.27 * length + 0.07 * width) * scale;
 }
 
 function createLoosePose(region: Region, point: Point, random: Random, spread = 180): Transform {
@@ -56,7 +56,11 @@ export function drawHeap(context: LayerContext, layer: LayerOf<'heap'>): void {
   const region = getRegion(context, layer);
   const core = shrinkRegion(region, getMargin(mainFood, scale));
   const [, foodColor] = getStyledFood(mainFood, layer).colors;
-  drawMound(context, core, coat ? mixColors(foodColor, SAUCES[coat].colors[1], 0.8) : foodColor);
+  drawMound(
+    context,
+    shrinkRegion(core, 0.4 * getMargin(mainFood, scale)),
+    coat ? mixColors(foodColor, SAUCES[coat].colors[1], 0.8) : foodColor,
+  );
 
   const batchArea = batch.reduce(
     (sum, name) => sum + FOODS[name].size[0] * FOODS[name].size[1] * scale ** 2,

@@ -2,8 +2,8 @@ import { forEachPixel, getHeight, getPixelIndex, setSurface } from '../raster/ca
 import type { Color } from '../raster/color.ts';
 import type { LayerContext, Region } from './region.ts';
 
-const HEIGHT_TO_RADIUS_RATIO = 0.24;
-const MAX_HEIGHT = 46;
+const HEIGHT_TO_RADIUS_RATIO = 0.28;
+const MAX_HEIGHT = 40;
 
 /** Draws the dome that gives a heap its volume and shows through the gaps between its pieces. */
 export function drawMound({ canvas }: LayerContext, region: Region, color: Color): void {

@@ -44,8 +44,8 @@ export function getRegion(
 export function shrinkRegion(region: Region, margin: number): Region {
   return {
     ...region,
-    radiusX: Math.max(region.radiusX - margin, 0.25 * region.radiusX),
-    radiusY: Math.max(region.radiusY - margin, 0.25 * region.radiusY),
+    radiusX: Math.max(region.radiusX - margin, 0.45 * region.radiusX),
+    radiusY: Math.max(region.radiusY - margin, 0.45 * region.radiusY),
   };
 }
 
@@ -61,7 +61,7 @@ export function pickFreePoint(region: Region, occupied: Point[], random: Random)
     const point = pickPoint(region, random);
     const distances = occupied.map(({ x, y }) => getLength(x - point.x, y - point.y));
     // The weight offsets the algorithm's preference for the region's edge.
-    const weight = 1 - 0.22 * getLength(point.x / region.radiusX, point.y / region.radiusY) ** 2;
+    const weight = 1 - 0.12 * getLength(point.x / region.radiusX, point.y / region.radiusY) ** 2;
     return { point, score: weight * Math.min(region.radiusX, ...distances) };
   });
   return candidates.reduce((best, candidate) => (candidate.score > best.score ? candidate : best))

@@ -1,9 +1,9 @@
 import type { LayerOf } from '../composition/layer-schema.ts';
 import { NOODLES, type Noodle } from '../foods/noodles.ts';
 import { SAUCES } from '../foods/sauces.ts';
-import { coatColor } from '../pieces/patterns.ts';
+
 import { transformPoint } from '../raster/canvas.ts';
-import { mixColors, type Color } from '../raster/color.ts';
+import { coatColor, mixColors, type Color } from '../raster/color.ts';
 import { drawStrands, type Strand, type StrandPoint } from '../raster/draw-strand.ts';
 import { getLength, lerp, smoothMin, smoothstep } from '../raster/math.ts';
 import { getNoise } from '../raster/noise.ts';
@@ -14,7 +14,7 @@ import type { LayerContext, Region } from './region.ts';
 
 /** The distance between a strand's points, in scene units. */
 const POINT_SPACING = 7;
-const DRIZZLE_PITCH = 62;
+const DRIZZLE_PITCH = 78;
 
 /** An arc that several noodles follow side by side. Angles are in radians. */
 interface Arc {
@@ -49,7 +49,7 @@ function createNoodle({ region, noodle, coat }: Nest, arc: Arc, random: Random):
     const confinement = smoothMin(distance, 0.6 + 0.36 * distance, 0.3) / distance;
     const point = transformPoint(region.transform, x * confinement, y * confinement);
     const coverage =
-      0.26 + 0.4 * getNoise(point.x / 90, point.y / 90) + 0.3 * getNoise(index / 7, phase);
+      0.3 + 0.3 * getNoise(point.x / 90, point.y / 90) + 0.22 * getNoise(index / 7, phase);
     const tuck = 3 * smoothstep(7, 0, Math.min(index, pointCount - index));
     const lift = -noodle.thickness * tuck;
     return {
@@ -120,11 +120,11 @@ export function drawDrizzle(context: LayerContext, layer: LayerOf<'drizzle'>): v
     const reach = radiusY * Math.sqrt(1 - 0.75 * u * u) * (0.9 + 0.3 * getNoise(phase / 2, seed));
     const point = transformPoint(
       transform,
-      u * radiusX + 20 * getNoise(seed, 0.7 * phase),
+      u * radiusX - 15 * Math.sin(2 * phase) + 34 * getNoise(seed, 0.5 * phase),
       reach * Math.sin(phase),
     );
-    const radius = (5.6 + 4 * getNoise(index / 24, seed)) * smoothstep(1.02, 0.9, Math.abs(u));
+    const radius = (6 + 6.5 * getNoise(index / 30, seed)) * smoothstep(1.02, 0.9, Math.abs(u));
     return { ...point, radius, lift: 0, color: SAUCES[layer.drizzle].colors[0] };
   });
-  drawStrands(context.canvas, [{ points, thickness: 4, gloss: 0.8, stiffness: 2 }]);
+  drawStrands(context.canvas, [{ points, thickness: 5, gloss: 0.8, stiffness: 4 }]);
 }

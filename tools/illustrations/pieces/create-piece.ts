@@ -1,14 +1,14 @@
-import { mixColors, type Color } from '../raster/color.ts';
+import { coatColor, mixColors, type Color } from '../raster/color.ts';
 import type { Piece } from '../raster/draw-piece.ts';
 import { getDomeHeight, smoothstep } from '../raster/math.ts';
 import { getDots, getFractalNoise, getNoise } from '../raster/noise.ts';
 import type { Random } from '../raster/random.ts';
 import type { Food, Texel } from './food.ts';
 import { MATERIALS, type Material } from './materials.ts';
-import { brownColor, coatColor } from './patterns.ts';
+import { brownColor } from './patterns.ts';
 
 const DEFAULT_WOBBLE = 0.05;
-const COATED_GLOSS = 0.92;
+const COATED_GLOSS = 0.96;
 
 function getGrain({ bumpSize, stretch = 1, isLumpy }: Material, x: number, y: number): number {
   const noise = getFractalNoise(x / (bumpSize * stretch), y / bumpSize);
@@ -27,7 +27,7 @@ function finishColor(
   let color = food.paint?.(texel, baseColor) ?? baseColor;
   if (coat !== undefined) {
     // Sauce runs off the high points and gathers low down.
-    const coverage = 1.05 - 0.6 * profile - 0.45 * mottle - 0.3 * grain;
+    const coverage = 1.02 - 0.56 * profile - 0.42 * mottle - 0.34 * grain;
     color = coatColor(color, coat, coverage);
   }
   if (food.sear) {
@@ -52,8 +52,8 @@ export function createPiece(food: Food, random: Random, coat?: Color): Piece {
   const bevel = food.bevel ?? Math.min(radiusX, radiusY);
   const bevelFraction = Math.min(0.7, bevel / thickness);
   const wobble = (food.wobble ?? DEFAULT_WOBBLE) * width;
-  const wobbleSize = 0.2 * (length + width);
-  const mottleSize = Math.min(52, 1.5 * wobbleSize);
+  const wobbleSize = 0.31 * (length + width);
+  const mottleSize = Math.min(52, wobbleSize);
   const bend = (food.bend ?? 0) * random(0.5, 1.2);
   const [seedX, seedY, tone] = [random(0, 4000), random(0, 4000), random(0.1, 0.9)];
   return {

@@ -11,11 +11,6 @@ export function brownColor(color: Color, amount: number): Color {
   return mixColors(chestnut, 0x3c190a, 0.9 * smoothstep(0.85, 1.45, amount));
 }
 
-/** Stains `color` with a translucent sauce that is opaque at a `coverage` of 1. */
-export function coatColor(color: Color, sauceColor: Color, coverage: number): Color {
-  return mixColors(tintColor(color, sauceColor, 0.2), sauceColor, coverage);
-}
-
 /** Creates a band of `peelColor` along the whole outline. */
 export function createPeelPaint(peelColor: Color, width: number): Paint {
   return ({ inset }, color) =>

@@ -23,7 +23,7 @@ export const CUBE: Shape = ({ radiusX, radiusY }, random) => {
     let top = 2;
     for (const normal of faceNormals) {
       const distance = CUBE_HALF_SIDE - (normal.x * x) / radiusX - (normal.y * y) / radiusY;
-      top = smoothMin(top, distance / normal.z, 0.34);
+      top = smoothMin(top, distance / normal.z, 0.42);
     }
     return top;
   };
@@ -37,7 +37,7 @@ export const CUBE: Shape = ({ radiusX, radiusY }, random) => {
 /** Creates a clump of overlapping spheres, such as a curd or a crumble of ground meat. */
 export function createClusterShape(sphereCount: number): Shape {
   return ({ radiusX, radiusY }, random) => {
-    const sphereRadius = 1.12 / Math.sqrt(sphereCount);
+    const sphereRadius = 1.3 / Math.sqrt(sphereCount);
     const spheres = Array.from({ length: sphereCount }, (_, index) => {
       const angle = 0.382 * FULL_TURN * index + random(-0.4, 0.4);
       const distance = (1 - sphereRadius) * Math.sqrt((index + 0.3) / sphereCount);

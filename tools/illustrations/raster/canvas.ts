@@ -36,8 +36,6 @@ export interface Extent {
   radiusY: number;
 }
 
-export const IDENTITY: Transform = { x: 0, y: 0, angle: 0, scale: 1 };
-
 export function createCanvas(size: number): Canvas {
   return {
     size,

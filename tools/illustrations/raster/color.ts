@@ -1,4 +1,4 @@
-import { clamp } from './math.ts';
+import { clamp, lerp } from './math.ts';
 
 /** An sRGB color packed as 0xRRGGBB, so that per-pixel code allocates nothing. */
 export type Color = number;
@@ -26,9 +26,9 @@ export function mixColors(from: Color, to: Color, fraction: number): Color {
   const weight = clamp(fraction, 0, 1);
   if (weight === 0) return from;
   return packColor(
-    getRed(from) + (getRed(to) - getRed(from)) * weight,
-    getGreen(from) + (getGreen(to) - getGreen(from)) * weight,
-    getBlue(from) + (getBlue(to) - getBlue(from)) * weight,
+    lerp(getRed(from), getRed(to), weight),
+    lerp(getGreen(from), getGreen(to), weight),
+    lerp(getBlue(from), getBlue(to), weight),
   );
 }
 
@@ -40,4 +40,20 @@ export function tintColor(color: Color, tint: Color, opacity: number): Color {
     (getBlue(color) * getBlue(tint)) / 255,
   );
   return mixColors(color, product, opacity);
+}
+
+/**
+ * Covers `color` with a sauce that is opaque at a `coverage` of 1. A thin layer absorbs blue first
+ * and red last, so it looks amber where a plain mix would look milky pink.
+ */
+export function coatColor(color: Color, sauce: Color, coverage: number): Color {
+  const weight = clamp(coverage, 0, 1);
+  const remainder = 1 - weight;
+  const absorbsBlue = getBlue(sauce) < getBlue(color);
+  if (!absorbsBlue) return mixColors(color, sauce, weight);
+  return packColor(
+    lerp(getRed(color), getRed(sauce), weight),
+    lerp(getGreen(color), getGreen(sauce), weight * (1 + 0.4 * remainder)),
+    lerp(getBlue(color), getBlue(sauce), 1 - remainder * remainder * remainder),
+  );
 }

@@ -1,13 +1,17 @@
 import { blurHeights } from './blur.ts';
 import { getColor, getHeight, type Canvas } from './canvas.ts';
 import { getBlue, getGreen, getRed } from './color.ts';
-import { clamp, smoothstep } from './math.ts';
+import { clamp, getLength, lerp, smoothstep } from './math.ts';
 
 /** Unit vectors toward a window at the upper left, and halfway between it and the camera. */
 const LIGHT = { x: -0.44, y: -0.52, z: 0.732 };
 const HALFWAY = { x: -0.236, y: -0.279, z: 0.931 };
-const AMBIENT_INTENSITY = 0.36;
+/** The surface slope that mirrors a small overhead lamp, which makes level sauces glisten. */
+const LAMP_SLOPE = { x: 0.03, y: 0.19 };
+const AMBIENT_INTENSITY = 0.39;
 const DIRECT_INTENSITY = 0.95;
+/** Weight of the S-shaped tone curve. */
+const CONTRAST = 0.16;
 /** Contact shadows, shadows between pieces, and the shadows of mounds and vessels. */
 const SHADOW_SCALES = [
   { radius: 2.5, strength: 0.42 },
@@ -51,7 +55,17 @@ function getSlope(canvas: Canvas, index: number, stride: number): number {
 function shadeChannel(value: number, light: number, bounce: number, highlight: number): number {
   const albedo = (value * value) / (255 * 255);
   const diffuse = (albedo * light) / (1 - bounce * albedo * (1 - light));
-  return 255 * Math.sqrt(diffuse + highlight * (1 - diffuse));
+  const encoded = Math.sqrt(diffuse + highlight * (1 - diffuse));
+  return 255 * lerp(encoded, smoothstep(0, 1, encoded), CONTRAST);
+}
+
+function getHighlight(gloss: number, slopeX: number, slopeY: number, normalZ: number): number {
+  const alignment = (HALFWAY.z - slopeX * HALFWAY.x - slopeY * HALFWAY.y) * normalZ;
+  const sheen = 0.05 * smoothstep(0.92, 1, alignment);
+  const windowGlint = 0.7 * smoothstep(0.987, 0.999, alignment);
+  const lampGlint =
+    0.42 * smoothstep(0.07, 0.01, getLength(slopeX - LAMP_SLOPE.x, slopeY - LAMP_SLOPE.y));
+  return gloss * (sheen + gloss * gloss * (windowGlint + gloss * lampGlint));
 }
 
 /** Lights the canvas and returns its pixels as RGB bytes. */
@@ -63,14 +77,11 @@ export function lightCanvas(canvas: Canvas): Uint8ClampedArray {
     const slopeY = getSlope(canvas, index, canvas.size);
     const normalZ = 1 / Math.sqrt(slopeX * slopeX + slopeY * slopeY + 1);
     const incidence = (LIGHT.z - slopeX * LIGHT.x - slopeY * LIGHT.y) * normalZ;
-    const alignment = (HALFWAY.z - slopeX * HALFWAY.x - slopeY * HALFWAY.y) * normalZ;
     const visibility = visibilities[index] ?? 0;
     const light = (AMBIENT_INTENSITY + DIRECT_INTENSITY * clamp(incidence, 0, 1)) * visibility;
     const warmth = Math.max(0, 1 - light);
     const gloss = canvas.glosses[index] ?? 0;
-    const sheen = 0.05 * gloss * smoothstep(0.92, 1, alignment);
-    const glint = 0.8 * gloss * gloss * gloss * smoothstep(0.986, 0.999, alignment);
-    const highlight = (sheen + glint) * visibility * visibility;
+    const highlight = getHighlight(gloss, slopeX, slopeY, normalZ) * visibility * visibility;
     const color = getColor(canvas, index);
     pixels[3 * index] = shadeChannel(getRed(color), light, 0.62, highlight);
     pixels[3 * index + 1] = shadeChannel(

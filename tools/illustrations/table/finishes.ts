@@ -34,7 +34,7 @@ export const FINISHES = {
   banded: (color, _, inset) =>
     mixColors(color, PALETTE.red, getLine(inset, 22, 4) + getLine(inset, 34, 1.3)),
   brushed: (color, { x, y }, inset) => {
-    const strokes = smoothstep(0.2, 0.7, getSpokes(x, y, 72, 0.026)) * getLine(inset, 36, 19);
+    const strokes = smoothstep(0.2, 0.7, getSpokes(x, y, 72, 0.026)) * getLine(inset, 30, 14);
     return mixColors(
       color,
       COBALT,
@@ -51,5 +51,14 @@ export const FINISHES = {
       0xb88a54,
       0.55 * smoothstep(70, 14, inset) + 0.22 * getFractalNoise(x / 90, y / 90),
     ),
+  parchment: (color, { x, y }, inset) => {
+    if (inset < 26 + 0.02 * Math.abs(x + y)) return color;
+    const creases = 0.2 * smoothstep(0.1, 0, Math.abs(getNoise(x / 150, y / 110)));
+    return tintColor(
+      PALETTE.cream,
+      0xdcae6c,
+      0.2 + creases + 0.5 * smoothstep(90, 26, inset) + 0.2 * getFractalNoise(x / 70, y / 70),
+    );
+  },
   wood: (color, { x, y }) => shiftTone(color, 0.42 * getWoodGrain(x, y) - 0.14),
 } satisfies Record<string, Finish>;

@@ -23,7 +23,7 @@ export const PALETTE = {
   olive: 0x8a9658,
   forest: 0x35594a,
   stone: 0xcfcac2,
-  steel: 0xb9bcbe,
+  steel: 0xc4c8cc,
   slate: 0x56626c,
   charcoal: 0x302e2e,
   oak: 0xd6a468,

@@ -35,7 +35,7 @@ export const PROPS = {
   basil: [{ scatter: { basil: 4 }, radius: [160, 70] }],
   cilantro: [{ scatter: { cilantro: 5 }, radius: [140, 100], scale: 1.15 }],
   mint: [{ scatter: { mint: 5 }, radius: [150, 66] }],
-  dill: [{ scatter: { dill: 3 }, radius: [130, 60], scale: 1.7 }],
+  dill: [{ scatter: { dill: 3 }, radius: [130, 60], scale: 1.35 }],
   rosemary: [{ scatter: { rosemary: 2 }, radius: [130, 90], spread: 25 }],
   bread: [{ row: 'baguette-slice', count: 2, at: [-70, 0], to: [70, 0], angle: 30 }],
   pita: [{ row: 'pita-wedge', count: 3, at: [-100, 0], to: [100, 0], angle: -90, fan: -50 }],

@@ -9,6 +9,8 @@ import type { Finish } from './finishes.ts';
 export interface Vessel extends Extent {
   /** Set for a rectangular vessel; any other is elliptical. */
   cornerRadius?: number;
+  /** Enlarges the vessel and its food together, so that a portion fills the frame. */
+  scale?: number;
   rimHeight: number;
   floorHeight: number;
   wallWidth: number;
@@ -30,7 +32,15 @@ function getLoopHandleInset(x: number, y: number): number {
 }
 
 export const VESSELS = {
-  plate: { radiusX: 428, radiusY: 428, rimHeight: 50, floorHeight: 32, wallWidth: 62, gloss: 0.7 },
+  plate: {
+    radiusX: 402,
+    radiusY: 402,
+    scale: 1.07,
+    rimHeight: 50,
+    floorHeight: 32,
+    wallWidth: 54,
+    gloss: 0.7,
+  },
   platter: {
     radiusX: 480,
     radiusY: 385,
@@ -40,11 +50,12 @@ export const VESSELS = {
     gloss: 0.7,
   },
   'shallow-bowl': {
-    radiusX: 422,
-    radiusY: 422,
+    radiusX: 402,
+    radiusY: 402,
+    scale: 1.06,
     rimHeight: 76,
     floorHeight: 32,
-    wallWidth: 112,
+    wallWidth: 100,
     gloss: 0.7,
   },
   bowl: { radiusX: 412, radiusY: 412, rimHeight: 104, floorHeight: 44, wallWidth: 84, gloss: 0.75 },

@@ -1,0 +1,12 @@
+backdrop: { color: navy, texture: plaster }
+napkin: { color: sky, pattern: gingham }
+vessel: { type: shallow-bowl, color: white, finish: plain }
+props: [fork, yogurt]
+layers:
+  - { heap: { romaine: 1 }, radius: 370, scale: 0.8 }
+  - { scatter: { celery: 34, carrot-coin: 20 }, radius: 350 }
+  - { scatter: { chicken-shred: 46 }, radius: 310, coat: buffalo, sear: 0.4, scale: 1.15 }
+  - { scatter: { celery: 12 }, radius: 260 }
+  - { drizzle: yogurt, radius: [250, 130], angle: -30 }
+  - { scatter: { blue-cheese: 30 }, radius: 320 }
+  - { scatter: { black-pepper: 50 }, radius: 300 }
