@@ -10,6 +10,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // expo-router's testing library installs this mock, which lacks APIs that the gesture handler calls.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 

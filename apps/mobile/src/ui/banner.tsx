@@ -6,6 +6,7 @@ import { Icon } from './icon.tsx';
 import { InlineAction, type Action } from './inline-action.tsx';
 import { Text } from './text.tsx';
 import { RADII, SPACING, TONES, type Tone } from './theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE, MAX_FONT_SCALE } from './theme/typography.ts';
 import { useTheme } from './theme/use-theme.ts';
 import { useAnnouncement } from './use-announcement.ts';
 
@@ -15,6 +16,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: Action;
+  /** Limits the text size of a banner outside a scroll view. */
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,11 +26,13 @@ export function Banner({
   tone = 'highlight',
   icon = CircleAlert,
   action,
+  isPinned = false,
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const isAlert = tone === 'danger';
+  const maxFontScale = isPinned ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE;
   useAnnouncement(isAlert ? message : null);
 
   return (
@@ -37,11 +42,12 @@ export function Banner({
         role={isAlert ? 'alert' : undefined}
         variant="smallStrong"
         color={foreground}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.message}
       >
         {message}
       </Text>
-      {action && <InlineAction {...action} color={foreground} />}
+      {action && <InlineAction {...action} color={foreground} maxFontScale={maxFontScale} />}
     </View>
   );
 }

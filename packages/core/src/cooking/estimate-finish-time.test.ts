@@ -1,14 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { updateTimer } from './cook-session.ts';
 import { estimateFinishTime } from './estimate-finish-time.ts';
-import { applyTimerCommand } from './step-timer.ts';
-import { createSampleSession } from './test/sample-session.ts';
-
-function startTimer(stepIndex: number, time: number) {
-  return updateTimer(createSampleSession(), stepIndex, (timer) =>
-    applyTimerCommand(timer, 'start', time),
-  );
-}
+import { createSampleSession, startSampleTimer } from './test/sample-session.ts';
 
 describe('estimateFinishTime', () => {
   test('equals the total time before the first step', () => {
@@ -18,7 +10,9 @@ describe('estimateFinishTime', () => {
   test.each([30_000, 200_000])(
     'is constant while an earlier timer is the bottleneck, at %i ms',
     (time) => {
-      expect(estimateFinishTime({ ...startTimer(0, 30_000), stepIndex: 1 }, time)).toBe(660_000);
+      expect(estimateFinishTime({ ...startSampleTimer(0, 30_000), stepIndex: 1 }, time)).toBe(
+        660_000,
+      );
     },
   );
 
@@ -27,6 +21,8 @@ describe('estimateFinishTime', () => {
   });
 
   test("is the end of the last step's running timer", () => {
-    expect(estimateFinishTime({ ...startTimer(2, 600_000), stepIndex: 2 }, 700_000)).toBe(745_000);
+    expect(estimateFinishTime({ ...startSampleTimer(2, 600_000), stepIndex: 2 }, 700_000)).toBe(
+      745_000,
+    );
   });
 });

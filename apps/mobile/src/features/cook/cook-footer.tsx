@@ -1,4 +1,5 @@
-import { getSteps } from '@weeknight/core/cooking/cook-session.ts';
+import { getSteps, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import { findBlockingTimer } from '@weeknight/core/cooking/find-blocking-timer.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NavigationButton } from './navigation-button.tsx';
@@ -19,6 +20,12 @@ function getNextLabel({ value: phase, context: session }: CookSnapshot): string 
   return session.stepIndex === getSteps(session).length - 1 ? 'Finish' : 'Next';
 }
 
+function getNextHint(session: CookSession): string | undefined {
+  const blockingTimer = findBlockingTimer(session);
+  if (blockingTimer) return `Wait for ${blockingTimer.name}`;
+  return session.isHandsFree ? 'Wink right' : undefined;
+}
+
 /** The timers of the other steps, above the Back and Next buttons. */
 export function CookFooter({ snapshot, winkDirection, onMove }: CookFooterProps): ReactElement {
   const { value: phase, context: session } = snapshot;
@@ -33,7 +40,7 @@ export function CookFooter({ snapshot, winkDirection, onMove }: CookFooterProps)
           <NavigationButton
             label="Back"
             tone="neutral"
-            winkHint={session.isHandsFree ? 'Wink left' : undefined}
+            hint={session.isHandsFree ? 'Wink left' : undefined}
             isWinked={winkDirection === 'back'}
             onPress={() => onMove('back')}
             style={styles.back}
@@ -50,7 +57,7 @@ export function CookFooter({ snapshot, winkDirection, onMove }: CookFooterProps)
           <NavigationButton
             label={getNextLabel(snapshot)}
             tone="primary"
-            winkHint={session.isHandsFree ? 'Wink right' : undefined}
+            hint={getNextHint(session)}
             isWinked={winkDirection === 'next'}
             onPress={() => onMove('next')}
             style={styles.next}

@@ -36,7 +36,7 @@ export function CookSessionView({ actor }: { actor: CookActor }): ReactElement {
   if (status === 'calibrating') return <CalibrationView onCancel={disableHandsFree} />;
 
   const pageIndex = getPageIndex(snapshot);
-  const isTimerRunning = findTimer(session, session.stepIndex)?.state.status === 'running';
+  const hasTimer = findTimer(session, pageIndex) !== undefined;
   const header = (
     <CookHeader
       snapshot={snapshot}
@@ -48,7 +48,7 @@ export function CookSessionView({ actor }: { actor: CookActor }): ReactElement {
       {status === 'failed' && (
         <CameraErrorBanner action={{ label: 'OK', onPress: disableHandsFree }} />
       )}
-      {(phase === 'preparing' || isTimerRunning) && (
+      {(phase === 'preparing' || hasTimer) && (
         <NotificationBanner permission={notificationPermission} />
       )}
     </CookHeader>

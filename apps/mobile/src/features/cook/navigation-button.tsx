@@ -11,16 +11,15 @@ const WINKED_COLORS = { foreground: 'onAccent', background: 'success' } as const
 interface NavigationButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
   tone: 'primary' | 'neutral';
-  /** Names the wink that does the same as a press. */
-  winkHint?: string;
-  /** Confirms that the wink was detected. */
+  hint?: string;
+  /** Confirms a detected wink in place of `hint`. */
   isWinked?: boolean;
 }
 
 export function NavigationButton({
   label,
   tone,
-  winkHint,
+  hint,
   isWinked,
   style,
   ...props
@@ -30,6 +29,7 @@ export function NavigationButton({
   return (
     <Pressable
       aria-label={label}
+      accessibilityHint={hint}
       style={[styles.button, { backgroundColor: colors[background] }, style]}
       {...props}
     >
@@ -42,14 +42,14 @@ export function NavigationButton({
       >
         {label}
       </Text>
-      {winkHint !== undefined && (
+      {hint !== undefined && (
         <Text
           variant="small"
           color={foreground}
           align="center"
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
-          {isWinked ? 'Got it' : winkHint}
+          {isWinked ? 'Got it' : hint}
         </Text>
       )}
     </Pressable>
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 72,
-    padding: SPACING.xs,
+    padding: SPACING.sm,
     borderRadius: RADII.card,
   },
   label: { fontSize: 20, lineHeight: 24 },

@@ -30,7 +30,7 @@ function IngredientRow({ amountText, name, note }: FormattedIngredient): ReactEl
       style={styles.ingredient}
     >
       <CheckCircle isChecked={isChecked} />
-      <Text color={isChecked ? 'textSecondary' : 'textPrimary'} style={styles.fill}>
+      <Text color={isChecked ? 'textSecondary' : 'textPrimary'} style={styles.ingredientText}>
         {amountText !== '' && (
           <Text
             variant="bodyStrong"
@@ -54,7 +54,7 @@ export function PreparationView({ session }: { session: CookSession }): ReactEle
   return (
     <ScrollView indicatorStyle="white" contentContainerStyle={styles.content}>
       <View style={styles.summary}>
-        <View style={styles.fill}>
+        <View style={styles.labels}>
           <Text role="heading" variant="largeTitle">
             Get ready
           </Text>
@@ -96,7 +96,8 @@ export function PreparationView({ session }: { session: CookSession }): ReactEle
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: SPACING.screen, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  fill: { flex: 1 },
+  labels: { flex: 1, gap: 2 },
+  ingredientText: { flex: 1 },
   image: { width: 100, height: 100, borderRadius: RADII.card },
   section: { gap: SPACING.sm },
   equipment: {

@@ -33,9 +33,7 @@ export function CalibrationRow(): ReactElement {
       icon={ScanFace}
       title={isCalibrated ? 'Calibrate again' : 'Calibrate'}
       subtitle={
-        isCalibrated
-          ? 'For new glasses or different light'
-          : 'Takes five seconds and helps with glasses'
+        isCalibrated ? 'For new glasses or different light' : 'Five seconds to learn your wink'
       }
       onPress={openCalibration}
     />

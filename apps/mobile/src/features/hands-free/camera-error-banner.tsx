@@ -6,6 +6,7 @@ import type { Action } from '../../ui/inline-action.tsx';
 export function CameraErrorBanner({ action }: { action: Action }): ReactElement {
   return (
     <Banner
+      isPinned
       tone="danger"
       icon={CameraOff}
       message="The camera isn’t available. Another app may be using it."

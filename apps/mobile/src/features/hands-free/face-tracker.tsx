@@ -41,7 +41,9 @@ export function FaceTracker({
   return (
     <>
       <EyeTracker isActive={isActive} onEyeSample={handleEyeSample} onError={onError} />
-      {isFaceMissing && <Banner icon={ScanFace} message="Can’t see your face. Move into view." />}
+      {isFaceMissing && (
+        <Banner isPinned icon={ScanFace} message="Can’t see your face. Move into view." />
+      )}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Icon } from '../../ui/icon.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
-import { MIN_TARGET_SIZE, RADII, type ColorName } from '../../ui/theme/tokens.ts';
+import { MIN_TARGET_SIZE, RADII, SPACING, type ColorName } from '../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography.ts';
 
 export type HandsFreeStatus = 'off' | 'denied' | 'calibrating' | 'on' | 'failed';
@@ -72,11 +72,13 @@ export function HandsFreeToggle({
 const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
     flexShrink: 1,
+    width: 216,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 7,
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.card,
     backgroundColor: colors.fill,
   },

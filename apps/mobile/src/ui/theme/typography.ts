@@ -55,10 +55,12 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+export const MAX_FONT_SCALE = 2;
+
 /** Limits text in pinned controls, so that large text leaves room for the content between them. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
 
 /** Titles scale less than body text, as the system's do, so that a word still fits on a line. */
 export function getMaxFontScale(fontSize: number): number {
-  return fontSize >= TEXT_VARIANTS.title.fontSize ? 1.4 : 2;
+  return fontSize >= TEXT_VARIANTS.title.fontSize ? 1.4 : MAX_FONT_SCALE;
 }

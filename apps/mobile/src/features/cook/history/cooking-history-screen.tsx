@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { HOUR_MS } from '@weeknight/core/time/durations.ts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -35,7 +36,7 @@ export function CookingHistoryScreen(): ReactElement {
     );
   }
 
-  const subtitle = `${records.length} ${records.length === 1 ? 'dinner' : 'dinners'} cooked with this phone`;
+  const subtitle = `${formatCount(records.length, 'dinner')} cooked with this phone`;
   return (
     <Screen header={<NavigationHeader />} isScrollable={false}>
       <FlashList

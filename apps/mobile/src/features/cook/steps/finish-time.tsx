@@ -1,7 +1,7 @@
 import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
 import { estimateFinishTime } from '@weeknight/core/cooking/estimate-finish-time.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
-import { format } from 'date-fns/format';
+import { formatClockTime } from '@weeknight/core/time/format-date.ts';
 import type { ReactElement } from 'react';
 import { Text } from '../../../ui/text.tsx';
 import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
@@ -17,7 +17,7 @@ export function FinishTime({ session }: { session: CookSession }): ReactElement 
       color="textSecondary"
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
     >
-      Ready at {format(finishMinute * MINUTE_MS, 'h:mm')}
+      Ready at {formatClockTime(finishMinute * MINUTE_MS)}
     </Text>
   );
 }

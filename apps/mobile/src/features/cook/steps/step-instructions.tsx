@@ -6,9 +6,14 @@ import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE, TEXT_VARIANTS } from '../../../ui/theme/typography.ts';
 import type { FormattedStep } from './format-step.ts';
 
-const MIN_FONT_SIZE = 22;
-const FONT_SIZES = [TEXT_VARIANTS.cookStep.fontSize, 27, 24];
+const MIN_FONT_SIZE = 20;
+const FONT_SIZES = [TEXT_VARIANTS.cookStep.fontSize, 27, 24, 22];
 const LINE_HEIGHT_RATIO = 1.26;
+
+/** The no-break space keeps each quantity on one line with its unit. */
+function joinAmounts(amounts: string[]): string {
+  return amounts.map((amount) => amount.replace(' ', '\u00A0')).join(' · ');
+}
 
 interface StepInstructionsProps {
   step: FormattedStep;
@@ -22,6 +27,9 @@ export function StepInstructions({ step, availableHeight }: StepInstructionsProp
   const fontSize =
     FONT_SIZES.find((size) => (heightsByFontSize[size] ?? 0) <= availableHeight) ?? MIN_FONT_SIZE;
   const isDense = fontSize < TEXT_VARIANTS.cookStep.fontSize;
+  const isMinimal = fontSize === MIN_FONT_SIZE;
+  const isOverflowing = (heightsByFontSize[fontSize] ?? 0) > availableHeight;
+  const hasAmounts = step.amounts.length > 0;
 
   return (
     <ScrollView
@@ -31,7 +39,7 @@ export function StepInstructions({ step, availableHeight }: StepInstructionsProp
       onContentSizeChange={(_width, height) =>
         setHeightsByFontSize((heights) => ({ ...heights, [fontSize]: height }))
       }
-      style={styles.scroll}
+      style={[styles.scroll, isOverflowing && styles.overflowing]}
       contentContainerStyle={styles.content}
     >
       <Text
@@ -48,7 +56,12 @@ export function StepInstructions({ step, availableHeight }: StepInstructionsProp
           ),
         )}
       </Text>
-      {step.amounts.length > 0 && (
+      {hasAmounts && isMinimal && (
+        <Text variant="smallStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {joinAmounts(step.amounts)}
+        </Text>
+      )}
+      {hasAmounts && !isMinimal && (
         <View style={styles.amounts}>
           {step.amounts.map((amount, index) => (
             <View key={index} style={[styles.amount, isDense && styles.denseAmount]}>
@@ -65,6 +78,7 @@ export function StepInstructions({ step, availableHeight }: StepInstructionsProp
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scroll: { flexGrow: 0 },
+  overflowing: { borderBottomWidth: 1, borderColor: colors.border },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
   ingredient: { color: colors.accent },
   amounts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -1,5 +1,6 @@
 import { findTimer, getSteps, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
 import { EQUIPMENT } from '@weeknight/core/recipes/equipment.ts';
+import { formatStepText } from '@weeknight/core/recipes/format-step-text.ts';
 import type { Step } from '@weeknight/core/recipes/recipe.ts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,12 +11,15 @@ import { MIN_TIMER_PANEL_HEIGHT, TimerPanel } from '../timers/timer-panel.tsx';
 import { useDisplayOptions } from '../use-display-options.ts';
 import { FinishTime } from './finish-time.tsx';
 import { formatStep } from './format-step.ts';
+import { NextStepPreview } from './next-step-preview.tsx';
 import { StepInstructions } from './step-instructions.tsx';
 import { useReadAloud } from './use-read-aloud.ts';
 
 export function StepView({ session, step }: { session: CookSession; step: Step }): ReactElement {
   const [bodyHeight, setBodyHeight] = useState(Infinity);
-  const formattedStep = formatStep(session.recipe, step, useDisplayOptions(session));
+  const displayOptions = useDisplayOptions(session);
+  const formattedStep = formatStep(session.recipe, step, displayOptions);
+  const nextStep = getSteps(session)[session.stepIndex + 1];
   const timer = findTimer(session, session.stepIndex);
   const stepNumber = session.stepIndex + 1;
   const [equipmentName] = step.equipment;
@@ -46,6 +50,9 @@ export function StepView({ session, step }: { session: CookSession; step: Step }
           availableHeight={bodyHeight - (timer ? MIN_TIMER_PANEL_HEIGHT : 0)}
         />
         {timer && <TimerPanel timer={timer} />}
+        {!timer && nextStep && (
+          <NextStepPreview text={formatStepText(nextStep.text, displayOptions)} />
+        )}
       </View>
     </>
   );

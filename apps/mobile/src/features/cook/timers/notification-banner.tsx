@@ -15,6 +15,7 @@ export function NotificationBanner({
   if (permission === 'denied') {
     return (
       <Banner
+        isPinned
         icon={BellOff}
         message="Notifications are off, so timers only ring while Weeknight is open."
         action={{ label: 'Turn on', onPress: () => void linkOpener.openSettings() }}
@@ -24,6 +25,7 @@ export function NotificationBanner({
   if (permission === 'inexact') {
     return (
       <Banner
+        isPinned
         icon={AlarmClockOff}
         message="Without “Alarms & reminders”, timers can ring late on a locked phone."
         action={{ label: 'Allow', onPress: () => void timerNotifier.openExactAlarmSettings() }}

@@ -25,14 +25,21 @@ const STATUS_ICONS: Partial<Record<TimerStatus, LucideIcon>> = {
   expired: BellRing,
 };
 
+interface TimerChipProps {
+  timer: StepTimer;
+  /** Stacks the name on the countdown, so that three chips share a row. An expired timer keeps a full row. */
+  isNarrow: boolean;
+}
+
 /** A timer outside its own step. It opens that step. */
-export function TimerChip({ timer }: { timer: StepTimer }): ReactElement {
+export function TimerChip({ timer, isNarrow }: TimerChipProps): ReactElement {
   const styles = useStyles();
   const store = useCookStore();
   const openStep = useOpenStep();
   const remainingSeconds = useRemainingSeconds(timer);
   const { name, stepIndex, state } = timer;
   const isExpired = state.status === 'expired';
+  const isStacked = isNarrow && !isExpired;
   const value = isExpired ? 'Time’s up' : formatCountdown(remainingSeconds);
   const color = isExpired ? 'onAccent' : 'highlight';
 
@@ -41,24 +48,30 @@ export function TimerChip({ timer }: { timer: StepTimer }): ReactElement {
       <Pressable
         aria-label={`${name} timer, ${value}${state.status === 'paused' ? ', paused' : ''}`}
         onPress={() => openStep(stepIndex)}
-        style={[styles.content, isExpired && styles.expiredContent]}
+        style={[styles.content, isStacked && styles.stacked]}
       >
-        <Icon icon={STATUS_ICONS[state.status] ?? Timer} size={18} color={color} />
-        <Text
-          variant="bodyStrong"
-          color={isExpired ? 'onAccent' : 'textPrimary'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          style={styles.name}
-        >
-          {name}
-        </Text>
+        <View style={styles.label}>
+          <Icon
+            icon={STATUS_ICONS[state.status] ?? Timer}
+            size={isStacked ? 13 : 18}
+            color={color}
+          />
+          <Text
+            variant={isStacked ? 'smallStrong' : 'bodyStrong'}
+            color={isExpired ? 'onAccent' : 'textPrimary'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.name}
+          >
+            {name}
+          </Text>
+        </View>
         <Text
           variant="button"
           color={color}
           hasTabularDigits
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          style={styles.value}
+          style={!isExpired && styles.countdown}
         >
           {value}
         </Text>
@@ -70,6 +83,7 @@ export function TimerChip({ timer }: { timer: StepTimer }): ReactElement {
           tone="plain"
           color="onAccent"
           onPress={() => store.sendEvent({ type: 'commandTimer', stepIndex, command: 'dismiss' })}
+          style={styles.dismiss}
         />
       )}
     </View>
@@ -79,22 +93,29 @@ export function TimerChip({ timer }: { timer: StepTimer }): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
     flexGrow: 1,
-    flexShrink: 1,
+    flexBasis: '30%',
     flexDirection: 'row',
     borderRadius: RADII.field,
     backgroundColor: colors.surface,
   },
   expired: { flexBasis: '100%', backgroundColor: colors.highlight },
   content: {
-    flexGrow: 1,
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 52,
+    paddingHorizontal: 14,
+  },
+  stacked: { flexDirection: 'column', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
+  label: {
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    minHeight: 48,
-    paddingHorizontal: SPACING.md,
+    gap: SPACING.xs,
+    maxWidth: '100%',
   },
-  expiredContent: { paddingRight: 0 },
-  name: { flexGrow: 1, flexShrink: 1 },
-  value: { fontSize: 20, lineHeight: 26 },
+  name: { flexShrink: 1 },
+  countdown: { fontSize: 24, lineHeight: 28 },
+  dismiss: { marginLeft: -SPACING.md },
 }));

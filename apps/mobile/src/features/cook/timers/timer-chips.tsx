@@ -15,7 +15,7 @@ export function TimerChips({ timers, style }: TimerChipsProps): ReactElement | n
   return (
     <View style={[styles.chips, style]}>
       {activeTimers.map((timer) => (
-        <TimerChip key={timer.stepIndex} timer={timer} />
+        <TimerChip key={timer.stepIndex} timer={timer} isNarrow={activeTimers.length > 1} />
       ))}
     </View>
   );

@@ -1,0 +1,117 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderApp, restartApp } from '../../test/render-app.tsx';
+import { CookSessionStore } from './session/cook-session-store.ts';
+import {
+  findStepHeading,
+  pressButton,
+  pressDialogButton,
+  renderCookMode,
+} from './test/render-cook-mode.ts';
+
+const RECIPE_PATH = '/recipe/burst-tomato-spaghetti';
+
+async function cookToEnd() {
+  await pressButton('Let’s cook');
+  while (screen.queryByRole('button', { name: 'Next' })) await pressButton('Next');
+  await pressButton('Finish');
+  await pressButton('Mark cooked');
+}
+
+test('after a restart Home resumes the unfinished step', async () => {
+  const app = await renderCookMode({ stepNumber: 2 });
+  await pressButton('Next');
+
+  await restartApp(app);
+  await pressButton(/Resume cooking/);
+
+  expect(await findStepHeading(3)).toBeVisible();
+});
+
+test('"Keep cooking" stays on the step', async () => {
+  const app = await renderCookMode({ stepNumber: 2 });
+
+  await pressButton('Leave Cook Mode');
+  await pressDialogButton(app, 'Keep cooking');
+
+  expect(await findStepHeading(2)).toBeVisible();
+});
+
+test('"Stop cooking" deletes the session and its notifications', async () => {
+  const app = await renderCookMode({ stepNumber: 1 });
+  await pressButton('Start timer');
+
+  await pressButton('Leave Cook Mode');
+  await pressDialogButton(app, 'Stop cooking');
+
+  await waitFor(() => expect(app.fakes.timerNotifier.getNotifications()).toEqual([]));
+  expect(new CookSessionStore(app.fakes).getSession()).toBeUndefined();
+});
+
+test('an abandoned session is not in the history', async () => {
+  const app = await renderCookMode({ stepNumber: 2 });
+  await pressButton('Leave Cook Mode');
+  await pressDialogButton(app, 'Stop cooking');
+
+  await act(() => router.navigate('/cooking-history'));
+
+  expect(await screen.findByText('Nothing cooked yet')).toBeVisible();
+});
+
+test.each([
+  { choice: 'Resume', expectedHeading: /^Step 2 of 4/ },
+  { choice: 'Start new', expectedHeading: 'Get ready' },
+])(
+  'starting a second recipe asks first, and "$choice" shows $expectedHeading',
+  async ({ choice, expectedHeading }) => {
+    const app = await renderCookMode({ stepNumber: 2, path: RECIPE_PATH });
+
+    await pressButton('Start cooking');
+    await pressDialogButton(app, choice);
+
+    expect(await screen.findByRole('heading', { name: expectedHeading })).toBeVisible();
+  },
+);
+
+test('"Mark cooked" returns to Recipe Detail, which shows the date', async () => {
+  await renderApp({
+    path: RECIPE_PATH,
+    prepare: ({ fakes }) => fakes.clock.setTime(new Date(2027, 0, 12, 18).getTime()),
+  });
+  await pressButton('Start cooking');
+
+  await cookToEnd();
+
+  expect(await screen.findByText('Cooked on Jan 12')).toBeVisible();
+});
+
+test('"Mark cooked" opens Recipe Detail for a session that was resumed from Home', async () => {
+  const app = await renderApp({ path: RECIPE_PATH });
+  await pressButton('Start cooking');
+  await restartApp(app);
+  await pressButton(/Resume cooking/);
+
+  await cookToEnd();
+
+  expect(await screen.findByRole('button', { name: 'Start cooking' })).toBeVisible();
+});
+
+test('the history lists a cooked dinner after a restart', async () => {
+  const app = await renderCookMode({ servings: 6 });
+  await cookToEnd();
+
+  await restartApp(app, '/cooking-history');
+
+  expect(await screen.findByText('Blistered Tomatoes')).toBeOnTheScreen();
+  expect(screen.getByText('Quickest · 6 servings')).toBeOnTheScreen();
+});
+
+test('"Mark cooked" asks first while a timer runs', async () => {
+  const { fakes } = await renderCookMode({ stepNumber: 4 });
+  await pressButton('Start timer');
+  await pressButton('Finish');
+
+  await pressButton('Mark cooked');
+
+  expect(fakes.dialogPresenter.getDialog()?.title).toBe('The Rest timer is still running');
+});

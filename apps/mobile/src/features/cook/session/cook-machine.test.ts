@@ -1,0 +1,121 @@
+import { createCookSession, findTimer } from '@weeknight/core/cooking/cook-session.ts';
+import { createActor } from 'xstate';
+import { SAMPLE_RECIPE } from '../test/sample-recipe.ts';
+import { cookMachine, type CookEvent } from './cook-machine.ts';
+
+type TimedEvent = [seconds: number, event: CookEvent];
+
+const NEXT = { type: 'next' } as const;
+const BACK = { type: 'back' } as const;
+const ADVANCE_TIMERS = { type: 'advanceTimers' } as const;
+const ENABLE_HANDS_FREE = { type: 'enableHandsFree' } as const;
+
+/** Opens the first step at time 0, then sends `events`. */
+function runMachine(...events: TimedEvent[]) {
+  const input = createCookSession(
+    { recipe: SAMPLE_RECIPE, strategyName: 'quickest', servings: 4 },
+    0,
+  );
+  const actor = createActor(cookMachine, { input }).start();
+  actor.send({ ...NEXT, time: 0 });
+  for (const [seconds, event] of events) actor.send({ ...event, time: seconds * 1000 });
+  const { value: phase, context } = actor.getSnapshot();
+  return { phase, getTimerState: (stepIndex: number) => findTimer(context, stepIndex)?.state };
+}
+
+function runHandsFree(...events: TimedEvent[]) {
+  return runMachine([0, ENABLE_HANDS_FREE], ...events);
+}
+
+describe('by touch', () => {
+  test('back from the first step returns to the preparation page', () => {
+    expect(runMachine([1, BACK]).phase).toBe('preparing');
+  });
+
+  test('next from the last step reaches the finish page', () => {
+    expect(runMachine([1, { type: 'openStep', stepIndex: 3 }], [2, NEXT]).phase).toBe('finishing');
+  });
+
+  test('no timer starts by itself', () => {
+    expect(runMachine([100, ADVANCE_TIMERS], [100, NEXT]).getTimerState(0)).toEqual({
+      status: 'unstarted',
+    });
+  });
+});
+
+describe('hands-free, on a step with 30 active seconds and a 480-second timer', () => {
+  test('the timer starts after the active seconds', () => {
+    expect(runHandsFree([30, ADVANCE_TIMERS]).getTimerState(0)).toEqual({
+      status: 'running',
+      endTime: 510_000,
+    });
+  });
+
+  test('next starts the timer at once', () => {
+    expect(runHandsFree([10, NEXT]).getTimerState(0)).toEqual({
+      status: 'running',
+      endTime: 490_000,
+    });
+  });
+
+  test('back within five seconds cancels that start and restarts the delay', () => {
+    expect(runHandsFree([10, NEXT], [15, BACK]).getTimerState(0)).toEqual({
+      status: 'scheduled',
+      startTime: 45_000,
+    });
+  });
+
+  test('back after six seconds keeps the timer running', () => {
+    expect(runHandsFree([10, NEXT], [16, BACK]).getTimerState(0)).toEqual({
+      status: 'running',
+      endTime: 490_000,
+    });
+  });
+
+  test('next and back do not affect a timer that was already running', () => {
+    expect(runHandsFree([30, ADVANCE_TIMERS], [40, NEXT], [41, BACK]).getTimerState(0)).toEqual({
+      status: 'running',
+      endTime: 510_000,
+    });
+  });
+
+  test.each([
+    { command: 'pause', expectedStatus: 'paused' },
+    { command: 'reset', expectedStatus: 'reset' },
+  ] as const)('a $expectedStatus timer does not start by itself', ({ command, expectedStatus }) => {
+    const { getTimerState } = runHandsFree(
+      [30, ADVANCE_TIMERS],
+      [40, { type: 'commandTimer', stepIndex: 0, command }],
+      [50, NEXT],
+      [60, BACK],
+    );
+
+    expect(getTimerState(0)?.status).toBe(expectedStatus);
+  });
+
+  test.each<CookEvent>([BACK, { type: 'disableHandsFree' }, { type: 'openStep', stepIndex: 1 }])(
+    '$type cancels the scheduled start',
+    (event) => {
+      expect(runHandsFree([10, event]).getTimerState(0)).toEqual({ status: 'unstarted' });
+    },
+  );
+
+  test('a change of step dismisses the expired timer', () => {
+    expect(runHandsFree([510, ADVANCE_TIMERS], [520, NEXT]).getTimerState(0)?.status).toBe(
+      'dismissed',
+    );
+  });
+
+  test('a change of step keeps a timer that expired a second ago', () => {
+    expect(runHandsFree([510, ADVANCE_TIMERS], [511, NEXT]).getTimerState(0)?.status).toBe(
+      'expired',
+    );
+  });
+});
+
+test('hands-free, a step with 5 active seconds delays its timer by 10', () => {
+  expect(runHandsFree([100, { type: 'openStep', stepIndex: 3 }]).getTimerState(3)).toEqual({
+    status: 'scheduled',
+    startTime: 110_000,
+  });
+});

@@ -1,0 +1,41 @@
+import { FakeClock } from '../../../../../../dev/fakes/client/fake-clock.ts';
+import { FakeStorage } from '../../../../../../dev/fakes/client/fake-storage.ts';
+import { SAMPLE_RECIPE } from '../test/sample-recipe.ts';
+import { CookSessionStore } from './cook-session-store.ts';
+
+function startSession() {
+  const services = { storage: new FakeStorage(), clock: new FakeClock() };
+  const store = new CookSessionStore(services);
+  store.startSession({ recipe: SAMPLE_RECIPE, strategyName: 'quickest', servings: 7 });
+  return { store, services };
+}
+
+test('a new store restores the recipe, servings and step', () => {
+  const { store, services } = startSession();
+  store.sendEvent({ type: 'openStep', stepIndex: 2 });
+
+  expect(new CookSessionStore(services).getSession()).toMatchObject({
+    recipe: SAMPLE_RECIPE,
+    servings: 7,
+    stepIndex: 2,
+  });
+});
+
+test('a deleted session is not restored', () => {
+  const { store, services } = startSession();
+  store.deleteSession();
+
+  expect(new CookSessionStore(services).getSession()).toBeUndefined();
+});
+
+test('a change of step does not cancel a start that became due while the app was terminated', () => {
+  const { store, services } = startSession();
+  store.sendEvent({ type: 'enableHandsFree' });
+  store.sendEvent({ type: 'next' });
+  services.clock.advanceTime(60_000);
+
+  const restoredStore = new CookSessionStore(services);
+  restoredStore.sendEvent({ type: 'openStep', stepIndex: 1 });
+
+  expect(restoredStore.getSession()?.timers[0]?.state.status).toBe('running');
+});

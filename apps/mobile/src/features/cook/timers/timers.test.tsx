@@ -1,0 +1,108 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { findStepHeading, pressButton, pressDialogButton } from '../test/render-cook-mode.ts';
+import { renderRunningTimer } from '../test/render-running-timer.ts';
+
+test('a paused timer keeps its remaining time', async () => {
+  const { setElapsedSeconds } = await renderRunningTimer();
+  setElapsedSeconds(80);
+  await pressButton('Pause timer');
+  setElapsedSeconds(400);
+
+  await pressButton('Resume timer');
+
+  expect(screen.getByText('6:40')).toBeVisible();
+});
+
+test.each([
+  { label: 'Add 1 minute', expected: '7:40' },
+  { label: 'Reset timer', expected: '8:00' },
+])('"$label" after 80 of 480 seconds shows $expected', async ({ label, expected }) => {
+  const { setElapsedSeconds } = await renderRunningTimer();
+  setElapsedSeconds(80);
+  await screen.findByText('6:40');
+
+  await pressButton(label);
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
+test('two timers run at once and show by name on a later step', async () => {
+  const { setElapsedSeconds } = await renderRunningTimer();
+  await pressButton('Next');
+  await pressButton('Next');
+  await pressButton('Start timer');
+  await pressButton('Next');
+
+  setElapsedSeconds(60);
+
+  expect(await screen.findByRole('button', { name: 'Spaghetti timer, 7:00' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Sauce timer, 4:00' })).toBeVisible();
+});
+
+test('Next names the timer that the next step must wait for', async () => {
+  await renderRunningTimer();
+  await pressButton('Next');
+
+  await pressButton('Next');
+
+  expect(screen.getByRole('button', { name: 'Next' })).toHaveTextContent(/Wait for Spaghetti/);
+});
+
+test("the bar on the tabs opens its timer's step", async () => {
+  const { app } = await renderRunningTimer();
+  await pressButton('Next');
+  await pressButton('Leave Cook Mode');
+  await pressDialogButton(app, 'Finish later');
+
+  await pressButton('Spaghetti timer, 8:00');
+
+  expect(await findStepHeading(1)).toBeVisible();
+});
+
+test('a timer chimes outside Cook Mode', async () => {
+  const { app, setElapsedSeconds } = await renderRunningTimer();
+  await pressButton('Leave Cook Mode');
+  await pressDialogButton(app, 'Finish later');
+
+  setElapsedSeconds(480);
+
+  expect(await screen.findByText('Spaghetti: time’s up')).toBeOnTheScreen();
+  expect(app.fakes.alertPlayer.chimeCount).toBeGreaterThan(0);
+});
+
+test('a timer that expired minutes ago shows without a chime', async () => {
+  const { app, setElapsedSeconds } = await renderRunningTimer();
+
+  setElapsedSeconds(900);
+
+  expect(await screen.findByText('Time’s up')).toBeVisible();
+  expect(app.fakes.alertPlayer.chimeCount).toBe(0);
+});
+
+test('dismissing an expired timer removes it from other steps', async () => {
+  const { setElapsedSeconds } = await renderRunningTimer();
+  await pressButton('Next');
+  setElapsedSeconds(480);
+
+  await pressButton('Dismiss Spaghetti timer');
+
+  await waitFor(() => expect(screen.queryByText('Time’s up')).toBeNull());
+});
+
+/** `Text` builds a new style array on every render, so its identity reveals a render. */
+function captureTextStyles() {
+  return new Set(screen.getAllByText(/./).map((text) => text.props.style));
+}
+
+test('a ticking timer re-renders only itself', async () => {
+  const { setElapsedSeconds } = await renderRunningTimer();
+  const stylesBeforeTick = captureTextStyles();
+
+  setElapsedSeconds(1);
+  await screen.findByText('7:59');
+
+  const renderedTexts = screen
+    .getAllByText(/./)
+    .filter((text) => !stylesBeforeTick.has(text.props.style));
+  expect(renderedTexts.map((text) => text.props.children)).toEqual(['7:59', 'Pause']);
+});

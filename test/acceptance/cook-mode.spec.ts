@@ -1,0 +1,46 @@
+import { expect } from '@playwright/test';
+import {
+  denyCamera,
+  emitWink,
+  enableHandsFree,
+  getStepHeading,
+  openStep,
+  pressButton,
+  startCooking,
+} from './harness/cook-mode.ts';
+import { test } from './harness/fixtures.ts';
+
+test.beforeEach(async ({ device }) => {
+  await device.signIn();
+  await startCooking(device);
+  await openStep(device.page, 2);
+});
+
+test('acceptance 4: a right wink on step 2 shows step 3, and a blink changes nothing', async ({
+  device: { page },
+}) => {
+  await enableHandsFree(page);
+
+  await emitWink(page, 'right');
+  await expect(getStepHeading(page, 3)).toBeVisible();
+
+  // The wink after the blink reaches step 4 only if the blink moved no step.
+  await page.evaluate(() => window.preview.fakes.camera.emitBlink());
+  await expect(getStepHeading(page, 3)).toBeVisible();
+  await emitWink(page, 'right');
+  await expect(getStepHeading(page, 4)).toBeVisible();
+});
+
+test('acceptance 5: with the camera denied, the settings hint shows and the buttons still work', async ({
+  device: { page },
+}) => {
+  await denyCamera(page);
+
+  await page.getByRole('switch', { name: 'Hands-free' }).click();
+  await expect(page.getByText('Enable camera in settings')).toBeVisible();
+
+  await pressButton(page, 'Next');
+  await expect(getStepHeading(page, 3)).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(getStepHeading(page, 2)).toBeVisible();
+});
