@@ -10,6 +10,7 @@ import { createFakeEyeTracker, FakeCamera } from './fake-camera.ts';
 import { FakeCalendarReader } from './fake-calendar-reader.ts';
 import { FakeDialogPresenter } from './fake-dialog-presenter.ts';
 import { FakeFileSharer } from './fake-file-sharer.ts';
+import { FakeImageCache } from './fake-image-cache.ts';
 import { FakeLinkOpener } from './fake-link-opener.ts';
 import { FakeNetworkMonitor } from './fake-network-monitor.ts';
 import { createFakePlatformSignIns } from './fake-platform-sign-ins.tsx';
@@ -40,6 +41,7 @@ export class Fakes implements PlatformServices {
   EyeTracker = createFakeEyeTracker(this.camera);
   fetch = this.network.fetch;
   generateId = (): string => crypto.randomUUID();
+  imageCache = new FakeImageCache();
   linkOpener = new FakeLinkOpener();
   networkMonitor = new FakeNetworkMonitor(this.network);
   platformSignIns = createFakePlatformSignIns(this.dialogPresenter);

@@ -10,6 +10,7 @@ import { getNativeDeviceLocale } from './native-device-locale.ts';
 import { nativeDialogPresenter } from './native-dialog-presenter.ts';
 import { nativeCameraPermission, NativeEyeTracker } from './native-eye-tracker.tsx';
 import { nativeFileSharer } from './native-file-sharer.ts';
+import { nativeImageCache } from './native-image-cache.ts';
 import { nativeLinkOpener } from './native-link-opener.ts';
 import { createNativeNetworkMonitor } from './native-network-monitor.ts';
 import { createNativePlatformSignIns } from './native-platform-sign-ins.ts';
@@ -36,6 +37,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     fetch: (url, init) => fetch(url, init),
     fileSharer: nativeFileSharer,
     generateId: randomUUID,
+    imageCache: nativeImageCache,
     linkOpener: nativeLinkOpener,
     networkMonitor: createNativeNetworkMonitor(),
     platformSignIns: createNativePlatformSignIns(),

@@ -8,6 +8,7 @@ import type { DeviceLocale } from './device-locale.ts';
 import type { DialogPresenter } from './dialog-presenter.ts';
 import type { CameraPermission, EyeTrackerProps } from './eye-tracker.ts';
 import type { FileSharer } from './file-sharer.ts';
+import type { ImageCache } from './image-cache.ts';
 import type { LinkOpener } from './link-opener.ts';
 import type { NetworkMonitor } from './network-monitor.ts';
 import type { PlatformSignIn } from './platform-sign-in.ts';
@@ -28,6 +29,7 @@ export interface PlatformServices extends ClientOptions {
   dialogPresenter: DialogPresenter;
   EyeTracker: ComponentType<EyeTrackerProps>;
   fileSharer: FileSharer;
+  imageCache: ImageCache;
   linkOpener: LinkOpener;
   networkMonitor: NetworkMonitor;
   platformSignIns: PlatformSignIn[];

@@ -7,6 +7,7 @@ import { useServices } from '../../services/services-provider.tsx';
 import { useSharePersistence } from '../import/pending-share.ts';
 import { isVersionSupported } from './is-version-supported.ts';
 import { useClientLifecycle } from './use-client-lifecycle.ts';
+import { useImagePrefetch } from './use-image-prefetch.ts';
 
 void preventAutoHideAsync();
 
@@ -25,6 +26,7 @@ function getEntryRoute(
 
 export function RootStack(): ReactElement | null {
   useClientLifecycle();
+  useImagePrefetch();
   useSharePersistence();
   const { appVersion } = useServices();
   const entryRoute = useClientState((state) => getEntryRoute(state, appVersion));
