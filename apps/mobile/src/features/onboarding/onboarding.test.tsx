@@ -1,12 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { Account } from '@weeknight/core/account/account.ts';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp } from '../../test/render-app.tsx';
 
 const NEW_USER = { profile: { isOnboarded: false, displayName: '' } };
-
-async function pressControl(role: string, name: string) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 test('finishing saves every choice on the server', async () => {
   const { client } = await renderApp({ session: NEW_USER });
@@ -30,6 +27,15 @@ test('finishing saves every choice on the server', async () => {
     units: 'metric',
     isOnboarded: true,
   });
+});
+
+test('finishing opens Home', async () => {
+  await renderApp({ session: NEW_USER, path: '/onboarding/profile' });
+  await userEvent.paste(await screen.findByLabelText('Your name'), 'Sam');
+
+  await pressControl('button', 'Start planning');
+
+  expect(await screen.findByRole('heading', { name: 'This Week' })).toBeOnTheScreen();
 });
 
 test('pressing a selected diet deselects it', async () => {

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { SPACING } from '../theme/tokens.ts';
-import { useTheme } from '../theme/use-theme.ts';
 import type { BundledDishName } from './bundled-dishes.ts';
 import { DishTile } from './dish-tile.tsx';
+import { StatusBarScrim } from './status-bar-scrim.tsx';
 
 const TILE_SIZE = 156;
 const ROWS: BundledDishName[][] = [
@@ -28,25 +26,6 @@ export function DishCollage({ style }: { style: StyleProp<ViewStyle> }): ReactEl
         ))}
       </View>
       <StatusBarScrim />
-    </View>
-  );
-}
-
-/** Fades the pictures into the background, so that the status bar stays legible. */
-function StatusBarScrim(): ReactElement {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  return (
-    <View>
-      <Svg width="100%" height={insets.top + 48}>
-        <Defs>
-          <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0.25} stopColor={colors.background} stopOpacity={0.92} />
-            <Stop offset={1} stopColor={colors.background} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
-      </Svg>
     </View>
   );
 }

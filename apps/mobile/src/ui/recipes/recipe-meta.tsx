@@ -1,5 +1,6 @@
 import { getEquipmentCount } from '@weeknight/core/recipes/equipment.ts';
 import type { StrategySummary } from '@weeknight/core/recipes/recipe.ts';
+import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
@@ -15,7 +16,7 @@ export function RecipeMeta({ strategy }: { strategy: StrategySummary }): ReactEl
   return (
     <View style={styles.row}>
       {strategy.totalMinutes !== null && (
-        <MetaItem icon={Clock} label={`${strategy.totalMinutes} min`} />
+        <MetaItem icon={Clock} label={formatDuration(strategy.totalMinutes * 60)} />
       )}
       {equipmentCount > 0 && <MetaItem icon={CookingPot} label={`${equipmentCount} to wash`} />}
     </View>
