@@ -1,3 +1,5 @@
+import { FONT_SOURCES } from '@weeknight/mobile/ui/theme/typography.ts';
+import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 import './styles/phone-frame.css';
 import { ThemeStyles } from './theme-styles.tsx';
@@ -9,6 +11,7 @@ export const PHONE_WINDOW_NAME = 'phone';
 
 /** Loads the preview again in an iframe, so that the app measures a phone-sized window. */
 export function PhoneFrame(): ReactElement {
+  useFonts(FONT_SOURCES);
   return (
     <main className="workbench">
       <ThemeStyles />

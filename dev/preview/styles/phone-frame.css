@@ -8,9 +8,7 @@
   gap: 48px;
   background: light-dark(#d9d2c5, #0b0908);
   color: var(--textPrimary);
-  font:
-    14px/20px system-ui,
-    sans-serif;
+  font: 14px/20px var(--system-font);
 
   iframe {
     flex: none;
@@ -25,14 +23,22 @@
     display: grid;
     align-content: start;
     gap: 10px;
-    width: 340px;
+    grid-template-columns: repeat(auto-fill, minmax(300px, 1fr));
+    grid-auto-rows: max-content;
+    width: min(660px, 100vw - 500px);
     height: min(844px, 100vh - 40px);
     overflow-y: auto;
   }
 
+  header {
+    grid-column: 1 / -1;
+  }
+
   h1 {
     margin: 0;
-    font-size: 18px;
+    font:
+      22px/30px Fraunces_600SemiBold,
+      serif;
   }
 
   section {
@@ -53,7 +59,7 @@
 
   h2 {
     color: var(--textSecondary);
-    font-size: 11px;
+    font: 11px var(--system-font-strong);
     letter-spacing: 0.08em;
     text-transform: uppercase;
   }
@@ -85,7 +91,7 @@
   }
 
   button {
-    font-weight: 600;
+    font-family: var(--system-font-strong);
     cursor: pointer;
 
     &:active,
