@@ -46,6 +46,6 @@ export class DevApi {
     );
     if (!response.ok)
       throw new Error(`${path} returned status ${response.status}: ${await response.text()}`);
-    return (await response.json()) as Result;
+    return (response.status === 204 ? undefined : await response.json()) as Result;
   }
 }

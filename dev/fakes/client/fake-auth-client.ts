@@ -32,6 +32,14 @@ export class FakeAuthClient implements AuthClient {
     return SESSION;
   }
 
+  async requestNonce(): Promise<{ nonce: string }> {
+    return { nonce: 'fake-nonce' };
+  }
+
+  async redeemGrant(): Promise<Session> {
+    return SESSION;
+  }
+
   async redeemSignInLink(): Promise<Session> {
     return SESSION;
   }

@@ -75,6 +75,12 @@ export class AppClient {
     await this.sessionManager.clearSession();
   }
 
+  /** Deletes the account on the server, then everything on the device. Rejects when offline. */
+  async deleteAccount(): Promise<void> {
+    await this.api.requestJson('DELETE', '/v1/account');
+    await this.sessionManager.clearSession();
+  }
+
   /** Persists and shows `mutations` at once, and sends them as soon as the server is reachable. */
   applyMutations(mutations: Mutation[], scopeName: ScopeName = 'shared'): void {
     this.requireSession().syncClient.enqueueMutations(mutations, scopeName);

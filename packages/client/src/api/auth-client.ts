@@ -1,4 +1,8 @@
 import type { Session } from '@weeknight/core/account/account.ts';
+import type {
+  AuthorizationGrant,
+  IdentityProvider,
+} from '@weeknight/core/account/platform-sign-in.ts';
 import type { ApiClient } from './api-client.ts';
 
 export interface AuthClient {
@@ -6,6 +10,13 @@ export interface AuthClient {
   requestSignInCode(email: string): Promise<void>;
   redeemSignInCode(email: string, code: string): Promise<Session>;
   redeemSignInLink(token: string): Promise<Session>;
+  /** Returns a single-use value that binds a provider's sign-in to this attempt. */
+  requestNonce(): Promise<{ nonce: string }>;
+  redeemGrant(
+    provider: IdentityProvider,
+    grant: AuthorizationGrant,
+    nonce: string,
+  ): Promise<Session>;
 }
 
 export function createHttpAuthClient(api: ApiClient): AuthClient {
@@ -14,5 +25,8 @@ export function createHttpAuthClient(api: ApiClient): AuthClient {
     redeemSignInCode: (email, code) =>
       api.requestJson('POST', '/v1/auth/code', { body: { email, code } }),
     redeemSignInLink: (token) => api.requestJson('POST', '/v1/auth/link', { body: { token } }),
+    requestNonce: () => api.requestJson('POST', '/v1/auth/nonce'),
+    redeemGrant: (provider, grant, nonce) =>
+      api.requestJson('POST', '/v1/auth/platform', { body: { provider, grant, nonce } }),
   };
 }

@@ -1,11 +1,6 @@
 export const IDENTITY_PROVIDERS = ['apple', 'google'] as const;
 export type IdentityProvider = (typeof IDENTITY_PROVIDERS)[number];
 
-export const IDENTITY_PROVIDER_LABELS: Record<IdentityProvider, string> = {
-  apple: 'Apple',
-  google: 'Google',
-};
-
 /** The result of a provider's sign-in on the device, which the server exchanges for an ID token. */
 export interface AuthorizationGrant {
   authorizationCode: string;

@@ -32,3 +32,8 @@ export function findBillingPeriod(productId: string | null | undefined): Billing
 export function isEntitledStatus(status: SubscriptionStatus): boolean {
   return ENTITLED_STATUSES.some((entitledStatus) => entitledStatus === status);
 }
+
+/** Whether only a new purchase can restore the entitlement. */
+export function hasEnded({ status }: Subscription): boolean {
+  return status === 'expired' || status === 'revoked';
+}

@@ -13,6 +13,7 @@ import { DishCollage } from '../../ui/recipes/dish-collage.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { PlatformSignInButtons } from './platform-sign-in-buttons.tsx';
 
 const FIRST_USE_TEXT = {
   title: 'Good dinners in 30\u00a0minutes or less',
@@ -57,6 +58,7 @@ export function WelcomeScreen(): ReactElement {
       {!isOnline && !codeRequest.errorMessage && (
         <Banner icon={CloudOff} message="You’re offline. Connect to sign in." />
       )}
+      <PlatformSignInButtons />
       <TextField
         label="Email"
         placeholder="name@example.com"

@@ -1,0 +1,19 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { FileSharer } from '../services/file-sharer.ts';
+
+const DIRECTORY_NAME = 'shared-files';
+
+export const nativeFileSharer: FileSharer = {
+  async shareJsonFile(fileName, content) {
+    const file = new File(Paths.cache, DIRECTORY_NAME, fileName);
+    file.create({ intermediates: true, overwrite: true });
+    await file.write(content);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+
+  deleteSharedFiles() {
+    const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
+  },
+};

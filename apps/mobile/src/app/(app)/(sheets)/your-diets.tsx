@@ -1,0 +1,1 @@
+export { DietsSheet as default } from '../../../features/settings/diets-sheet.tsx';

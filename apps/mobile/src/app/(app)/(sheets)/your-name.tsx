@@ -1,0 +1,1 @@
+export { DisplayNameSheet as default } from '../../../features/settings/display-name-sheet.tsx';

@@ -1,0 +1,106 @@
+import { hasEnded, type BillingPeriod } from '@weeknight/core/billing/subscription.ts';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Store from 'lucide-react-native/icons/store';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccount } from '../../hooks/use-account.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { NavigationHeader } from '../../ui/navigation-header.tsx';
+import { DishCollage } from '../../ui/recipes/dish-collage.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { describeSubscription } from '../subscription/describe-subscription.ts';
+import { useManageSubscription } from '../subscription/use-manage-subscription.ts';
+import { BenefitList } from './benefit-list.tsx';
+import { OfferingPicker, OfferingPickerSkeleton } from './offering-picker.tsx';
+import { PaywallLinks, PurchaseButton } from './purchase-footer.tsx';
+import { useOfferings } from './use-offerings.ts';
+import { usePurchase } from './use-purchase.ts';
+
+const FAILURE_BANNERS = {
+  offline: { icon: CloudOff, message: 'You’re offline. Connect to see the plans.' },
+  unavailable: {
+    icon: Store,
+    message: 'The store isn’t available right now, so we can’t show the plans.',
+  },
+};
+
+export function OfferScreen({ destination }: { destination?: string }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const purchase = usePurchase();
+  const { status, offerings, reloadOfferings } = useOfferings();
+  const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>();
+  const offering = offerings.find(({ period }) => period === selectedPeriod) ?? offerings[0];
+  const hasFailed = status === 'offline' || status === 'unavailable';
+
+  return (
+    <Screen
+      hasTopInset={false}
+      contentStyle={styles.content}
+      header={
+        <View style={[styles.header, { top: insets.top }]}>
+          <NavigationHeader variant="close" tone="surface" />
+        </View>
+      }
+      footer={
+        <>
+          {purchase.notice ? <Banner {...purchase.notice} /> : <SuspendedSubscriptionBanner />}
+          {hasFailed ? (
+            <Button label="Try again" onPress={reloadOfferings} />
+          ) : (
+            <PurchaseButton offering={offering} purchase={purchase} />
+          )}
+          <PaywallLinks purchase={purchase} />
+        </>
+      }
+    >
+      <DishCollage style={styles.collage} />
+      <View style={styles.title}>
+        <Text variant="eyebrow" color="accent">
+          Weeknight Plus
+        </Text>
+        <Text role="heading" variant="title">
+          One subscription feeds the whole household
+        </Text>
+      </View>
+      <BenefitList destination={destination} />
+      {status === 'loading' && <OfferingPickerSkeleton />}
+      {hasFailed && <Banner {...FAILURE_BANNERS[status]} />}
+      {offering && (
+        <OfferingPicker
+          offerings={offerings}
+          value={offering.period}
+          onChange={setSelectedPeriod}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Points to the user's paused or unpaid subscription, so that they do not buy a second one. */
+function SuspendedSubscriptionBanner(): ReactElement | null {
+  const { subscription } = useAccount();
+  const manageSubscription = useManageSubscription();
+  if (!subscription || hasEnded(subscription)) return null;
+  return (
+    <Banner
+      message={describeSubscription(subscription)}
+      action={{ label: 'Manage', onPress: () => manageSubscription(subscription) }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', zIndex: 1 },
+  content: { gap: SPACING.lg, paddingBottom: SPACING.md },
+  collage: {
+    flexGrow: 1,
+    minHeight: 150,
+    marginHorizontal: -SPACING.screen,
+    marginBottom: -SPACING.sm,
+  },
+  title: { gap: SPACING.xs },
+});

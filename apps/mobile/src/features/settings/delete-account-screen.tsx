@@ -1,0 +1,111 @@
+import type { Household } from '@weeknight/core/account/account.ts';
+import { hasEnded } from '@weeknight/core/billing/subscription.ts';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import House from 'lucide-react-native/icons/house';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useAccount } from '../../hooks/use-account.ts';
+import { useAsyncAction } from '../../hooks/use-async-action.ts';
+import { useConfirm } from '../../hooks/use-confirm.ts';
+import { useIsOnline } from '../../hooks/use-is-online.ts';
+import { useServices } from '../../services/services-provider.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { LargeTitle } from '../../ui/large-title.tsx';
+import { ListGroup } from '../../ui/list-group.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { NavigationHeader } from '../../ui/navigation-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { useShowToast } from '../../ui/toast/toast-provider.tsx';
+import { useManageSubscription } from '../subscription/use-manage-subscription.ts';
+import { clearFileCaches } from './clear-file-caches.ts';
+
+const CONFIRMATION = {
+  title: 'Delete your account?',
+  message: 'This can’t be undone.',
+  confirmLabel: 'Delete',
+  isDestructive: true,
+};
+
+function describeHouseholdOutcome({ members, ownerId }: Household, userId: string): string {
+  const oldestMember = members.find((member) => member.id !== userId);
+  if (!oldestMember)
+    return 'You’re its only member, so it’s deleted with its plan, list and collections.';
+  const keptData =
+    'The others keep the shared plan, list and collections, with any recipes of yours in them.';
+  return ownerId === userId
+    ? `${oldestMember.displayName || 'The oldest member'} becomes the owner. ${keptData}`
+    : keptData;
+}
+
+export function DeleteAccountScreen(): ReactElement {
+  const { client, fileSharer } = useServices();
+  const { user, household, subscription } = useAccount();
+  const isOnline = useIsOnline();
+  const confirm = useConfirm();
+  const showToast = useShowToast();
+  const manageSubscription = useManageSubscription();
+
+  const deletion = useAsyncAction(async () => {
+    await client.deleteAccount();
+    showToast({ message: 'Your account is deleted.' });
+    await clearFileCaches(fileSharer);
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    if (await confirm(CONFIRMATION)) await deletion.run();
+  }
+
+  return (
+    <Screen
+      header={<NavigationHeader />}
+      footer={
+        <>
+          {deletion.errorMessage && <Banner tone="danger" message={deletion.errorMessage} />}
+          {!isOnline && !deletion.errorMessage && (
+            <Banner icon={CloudOff} message="You’re offline. Connect to delete your account." />
+          )}
+          <Button
+            label="Delete my account"
+            variant="destructive"
+            isLoading={deletion.isPending}
+            onPress={confirmDeletion}
+          />
+        </>
+      }
+    >
+      <LargeTitle
+        title="Delete account"
+        subtitle={`This permanently deletes the account for ${user.email}.`}
+      />
+      <ListGroup footnote="Want a copy first? Go back and choose Export my data.">
+        <ListRow
+          icon={UserRound}
+          title="Your data"
+          subtitle="Your profile and your own plan, list, collections and imported recipes are erased."
+        />
+        {household && (
+          <ListRow
+            icon={House}
+            title={household.name}
+            subtitle={describeHouseholdOutcome(household, user.id)}
+          />
+        )}
+        <ListRow
+          icon={Smartphone}
+          title="Your phones"
+          subtitle="You’re signed out everywhere, and Weeknight’s data on this phone is cleared."
+        />
+      </ListGroup>
+      {subscription?.willRenew && !hasEnded(subscription) && (
+        <Banner
+          icon={CreditCard}
+          message="The store keeps billing for Weeknight Plus until you cancel it there."
+          action={{ label: 'Manage', onPress: () => manageSubscription(subscription) }}
+        />
+      )}
+    </Screen>
+  );
+}

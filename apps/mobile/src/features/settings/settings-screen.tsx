@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import History from 'lucide-react-native/icons/history';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../services/services-provider.tsx';
+import { ListGroup } from '../../ui/list-group.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { NavigationHeader } from '../../ui/navigation-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { SubscriptionCard } from '../subscription/subscription-card.tsx';
+import { AccountSection } from './account-section.tsx';
+import { DinnerSection } from './dinner-section.tsx';
+import { PrivacySection } from './privacy-section.tsx';
+import { ProfileSection } from './profile-section.tsx';
+
+export function SettingsScreen(): ReactElement {
+  const { appVersion } = useServices();
+  return (
+    <Screen header={<NavigationHeader title="Settings" />} contentStyle={styles.content}>
+      <ProfileSection />
+      <SubscriptionCard />
+      <DinnerSection />
+      <ListGroup title="Cooking">
+        <ListRow
+          icon={ScanFace}
+          title="Hands-free cooking"
+          subtitle="Wink sensitivity and calibration"
+          onPress={() => router.push('/hands-free')}
+        />
+        <ListRow
+          icon={History}
+          title="Cooking history"
+          onPress={() => router.push('/cooking-history')}
+        />
+      </ListGroup>
+      <PrivacySection />
+      <AccountSection />
+      <Text variant="caption" color="textSecondary" align="center">
+        Weeknight {appVersion}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: SPACING.sm } });

@@ -1,0 +1,68 @@
+import type { StoreEventName } from '../../../dev/fakes/app/fake-billing-client.ts';
+import type { Device } from '../../../test/acceptance/harness/device.ts';
+import {
+  signInToNewHousehold,
+  simulateStoreEvent,
+} from '../../../test/acceptance/harness/subscriptions.ts';
+import { captureState } from '../capture-state.ts';
+
+async function openSettings(device: Device): Promise<void> {
+  await device.signInToSampleAccount();
+  await device.navigate('/settings');
+  await device.page.getByText('Dinner time').waitFor();
+}
+
+async function pressRow(device: Device, name: string): Promise<void> {
+  await openSettings(device);
+  await device.page.getByRole('button', { name }).click();
+}
+
+captureState('settings--free', ({ device }) => openSettings(device));
+
+const SUBSCRIPTION_STATES: [string, StoreEventName, string][] = [
+  ['trial', 'trial', 'Free trial'],
+  ['subscribed', 'renewal', 'Renews'],
+  ['canceled', 'cancellation', 'You keep Plus'],
+  ['payment-failed', 'gracePeriod', 'Payment due'],
+  ['lapsed', 'lapse', 'Your subscription ended'],
+];
+
+for (const [stateName, eventName, text] of SUBSCRIPTION_STATES) {
+  captureState(`settings--${stateName}`, async ({ device }) => {
+    await openSettings(device);
+    await simulateStoreEvent(device, eventName);
+    await device.page.getByText(text).waitFor();
+  });
+}
+
+captureState('settings--covered-by-household', async ({ device, openDevice }) => {
+  const subscriber = await openDevice();
+  await signInToNewHousehold(device, subscriber);
+  await device.navigate('/settings');
+  await simulateStoreEvent(subscriber, 'trial');
+  await device.page.getByText('covers your household').waitFor();
+});
+
+captureState('settings--name', ({ device }) => pressRow(device, 'Alex'));
+captureState('settings--diets', ({ device }) => pressRow(device, 'Diets and allergens'));
+captureState('settings--sign-out', ({ device }) => pressRow(device, 'Sign out'));
+
+captureState('settings--export-offline', async ({ device }) => {
+  await openSettings(device);
+  await device.setOnline(false);
+  await device.page.getByRole('button', { name: 'Export my data' }).click();
+  await device.page.getByText('Weeknight 1.0.0').scrollIntoViewIfNeeded();
+});
+
+captureState('delete-account--subscribed-owner', async ({ device }) => {
+  await device.signInToSampleAccount({ isSubscribed: true });
+  await device.navigate('/delete-account');
+  await device.page.getByText('becomes the owner').waitFor();
+});
+
+captureState('delete-account--offline', async ({ device }) => {
+  await device.signIn();
+  await device.navigate('/delete-account');
+  await device.setOnline(false);
+  await device.page.getByText('Connect to delete').waitFor();
+});
