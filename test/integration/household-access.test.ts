@@ -11,7 +11,7 @@ import {
 } from '../support/test-device.ts';
 import { createTestSession, sendRequest, startTestServer } from '../support/test-server.ts';
 
-const signatureRecipe = await loadRecipe(CONTENT_DIRECTORY, 'butter-basted-ribeye');
+const signatureRecipe = await loadRecipe(CONTENT_DIRECTORY, 'steak-au-poivre');
 const server = await startTestServer({ recipes: [signatureRecipe] });
 
 function isRecipeRestricted(device: TestDevice) {

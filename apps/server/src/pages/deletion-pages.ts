@@ -54,7 +54,7 @@ export function buildDeletionCodePage(email: string, errorMessage?: string): Pag
   return buildFormPage(
     'Check your email',
     html`<p class="lead">
-        We sent a code to <strong>${email}</strong>. Entering it deletes your account for good.
+        To delete your account for good, enter the code we sent to<br /><strong>${email}</strong>
       </p>
       <form method="post" action="/delete-account/confirm">
         <input name="email" type="hidden" value="${email}" />

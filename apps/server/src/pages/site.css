@@ -157,6 +157,7 @@ footer a {
 
 .centered {
   text-align: center;
+  text-wrap: balance;
 }
 .centered h1 {
   font-size: 1.75rem;
