@@ -1,7 +1,7 @@
 // Usage: npm run parse -- <pages|ingredients|timers>, with one JSON object per line on stdin.
 import { createInterface } from 'node:readline';
 
-type ParseRow = (row: never) => object | Promise<object>;
+type ParseRow = (row: unknown) => object | Promise<object>;
 
 const TASK_NAMES = ['pages', 'ingredients', 'timers'];
 
@@ -15,5 +15,5 @@ const { parseRow }: { parseRow: ParseRow } = await import(`./${taskName}.ts`);
 for await (const line of createInterface({ input: process.stdin })) {
   if (line.trim() === '') continue;
   const row = JSON.parse(line);
-  console.log(JSON.stringify({ id: row.id, ...(await parseRow(row as never)) }));
+  console.log(JSON.stringify({ id: row.id, ...(await parseRow(row)) }));
 }

@@ -87,3 +87,11 @@ captureState('import--saved-without-picture', async ({ device }) => {
   await importLink(device, SAMPLE_LINKS.pageWithoutMarkup, 'Review recipe');
   await pressButton(device, 'Save recipe');
 });
+
+captureState('import--edit', async ({ device }) => {
+  await importLink(device, SAMPLE_LINKS.pageWithoutMarkup, 'Review recipe');
+  await pressButton(device, 'Save recipe');
+  await pressButton(device, 'View recipe');
+  await pressButton(device, 'Edit');
+  await device.page.getByLabel('Total minutes').fill('20');
+});

@@ -9,7 +9,8 @@ export const DEFAULT_DRAFT_SERVINGS = 4;
 
 /** A recipe that splitting would take over the limit keeps its author's paragraphs. */
 function buildDraftSteps(paragraphs: string[]): DraftStep[] {
-  const splitTexts = paragraphs.flatMap(splitStepText);
+  const isOversized = paragraphs.join('').length > DRAFT_LIMITS.stepCount * DRAFT_LIMITS.stepLength;
+  const splitTexts = isOversized ? paragraphs : paragraphs.flatMap(splitStepText);
   return (splitTexts.length > DRAFT_LIMITS.stepCount ? paragraphs : splitTexts).map((text) => ({
     text: text.slice(0, DRAFT_LIMITS.stepLength),
     timerSeconds: extractTimers(text)[0] ?? null,

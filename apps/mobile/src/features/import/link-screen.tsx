@@ -10,7 +10,7 @@ import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
-import { DishCollage } from '../../ui/recipes/dish-collage.tsx';
+import { DishFan } from '../../ui/recipes/dish-fan.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
@@ -36,7 +36,9 @@ export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
 
   return (
     <Screen header={<NavigationHeader />}>
-      <DishCollage style={styles.collage} />
+      <View style={styles.illustration}>
+        <DishFan names={['tacos', 'linguine', 'salmon']} />
+      </View>
       <LargeTitle
         title="Import a recipe"
         subtitle="From a blog, YouTube, TikTok, Instagram or Pinterest. You get clean steps with timers."
@@ -78,6 +80,6 @@ export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  collage: { height: 150, marginHorizontal: -SPACING.screen, marginBottom: -SPACING.md },
+  illustration: { alignSelf: 'center', width: 250, marginBottom: -SPACING.lg },
   form: { gap: SPACING.md },
 });

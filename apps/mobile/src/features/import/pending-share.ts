@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@weeknight/client/storage/storage.ts';
 import { StoredValue } from '@weeknight/client/storage/stored-value.ts';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useRouter } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../services/services-provider.tsx';
 import type { Services } from '../../services/services.ts';
 
@@ -21,22 +21,25 @@ function storeShare({ shareReceiver, storage }: Services): void {
   if (text !== null) getPendingShare(storage).write({ text, hasOpenedImport: false });
 }
 
-function openSharedImport(services: Services): void {
+/** Takes over the received share. Returns true once per share, when it should open the import. */
+function claimShare(services: Services): boolean {
   storeShare(services);
   services.shareReceiver.clearSharedText();
   const pendingShare = getPendingShare(services.storage);
   const share = pendingShare.read();
-  if (!share || share.hasOpenedImport) return;
+  if (!share || share.hasOpenedImport) return false;
   pendingShare.write({ ...share, hasOpenedImport: true });
-  router.navigate({ pathname: '/import', params: { shareId: services.generateId() } });
+  return true;
 }
 
-function useShareEffect(handleShare: (services: Services) => void): void {
+/** Calls `onShare` on mount and after each share. */
+function useShareEffect(onShare: (services: Services) => void): void {
   const services = useServices();
+  const handleShare = useEffectEvent(onShare);
   useEffect(() => {
     handleShare(services);
     return services.shareReceiver.subscribe(() => handleShare(services));
-  }, [handleShare, services]);
+  }, [services]);
 }
 
 /** Runs also while signed out: Android holds a share in memory only, and sign-in leaves the app. */
@@ -46,5 +49,10 @@ export function useSharePersistence(): void {
 
 /** Opens the import screen once for each share. For signed-in users only. */
 export function useShareNavigation(): void {
-  useShareEffect(openSharedImport);
+  // Unlike the imported `router`, this one works in the first render, when a share starts the app.
+  const router = useRouter();
+  useShareEffect((services) => {
+    if (!claimShare(services)) return;
+    router.navigate({ pathname: '/import', params: { shareId: services.generateId() } });
+  });
 }

@@ -2,12 +2,13 @@ import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts
 import { parsePage } from '../html/parse-page.ts';
 import { findJsonLdNodes } from './json-ld.ts';
 import { findMicrodataRecipeNode } from './microdata.ts';
+import { removeRepetitions } from './remove-repetitions.ts';
 import { isRecipeNode, readSchemaRecipe } from './schema-recipe.ts';
 import { extractStructureRecipe } from './structure/extract-structure-recipe.ts';
 
 const MAX_RECIPE_NODE_COUNT = 5;
 /** Markup with less than this is often a teaser or a garbled list, so the page is read too. */
-const MIN_TRUSTED_INGREDIENT_COUNT = 4;
+const MIN_TRUSTED_QUANTITY_COUNT = 4;
 const MIN_TRUSTED_STEPS_LENGTH = 150;
 /** How many times longer a later source's list must be to replace a short one. */
 const REPLACEMENT_RATIO = 3;
@@ -16,8 +17,12 @@ function hasBothLists(recipe: ExtractedRecipe): boolean {
   return recipe.ingredientLines.length > 0 && recipe.stepTexts.length > 0;
 }
 
-function hasFewIngredients(recipe: ExtractedRecipe): boolean {
-  return recipe.ingredientLines.length < MIN_TRUSTED_INGREDIENT_COUNT;
+function countQuantities(recipe: ExtractedRecipe): number {
+  return recipe.ingredientLines.filter((line) => /[\d¼-¾⅐-⅞]/.test(line)).length;
+}
+
+function hasFewQuantities(recipe: ExtractedRecipe): boolean {
+  return countQuantities(recipe) < MIN_TRUSTED_QUANTITY_COUNT;
 }
 
 function getStepsLength(recipe: ExtractedRecipe): number {
@@ -29,14 +34,15 @@ function hasShortSteps(recipe: ExtractedRecipe): boolean {
 }
 
 function isComplete(recipe: ExtractedRecipe): boolean {
-  return recipe.title !== '' && !hasFewIngredients(recipe) && !hasShortSteps(recipe);
+  return recipe.title !== '' && !hasFewQuantities(recipe) && !hasShortSteps(recipe);
 }
 
 /** Takes each field from `preferred` unless it is empty or cut short there. */
 function mergeRecipes(preferred: ExtractedRecipe, fallback: ExtractedRecipe): ExtractedRecipe {
   const replacesIngredients =
-    hasFewIngredients(preferred) &&
-    fallback.ingredientLines.length >= REPLACEMENT_RATIO * preferred.ingredientLines.length;
+    preferred.ingredientLines.length === 0 ||
+    (hasFewQuantities(preferred) &&
+      countQuantities(fallback) >= REPLACEMENT_RATIO * Math.max(countQuantities(preferred), 1));
   const replacesSteps =
     hasShortSteps(preferred) &&
     getStepsLength(fallback) >= REPLACEMENT_RATIO * getStepsLength(preferred);
@@ -61,7 +67,7 @@ export async function extractPageRecipe(html: string): Promise<ExtractedRecipe |
     .slice(0, MAX_RECIPE_NODE_COUNT)
     .map((node) => readSchemaRecipe(node, nodes));
   const completeRecipe = jsonLdRecipes.find(isComplete);
-  if (completeRecipe) return completeRecipe;
+  if (completeRecipe) return removeRepetitions(completeRecipe);
 
   const page = await parsePage(html);
   const recipe = [
@@ -69,5 +75,5 @@ export async function extractPageRecipe(html: string): Promise<ExtractedRecipe |
     readSchemaRecipe(findMicrodataRecipeNode(page) ?? {}, []),
     extractStructureRecipe(page),
   ].reduce(mergeRecipes);
-  return hasBothLists(recipe) ? recipe : null;
+  return hasBothLists(recipe) ? removeRepetitions(recipe) : null;
 }

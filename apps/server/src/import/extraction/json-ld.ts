@@ -2,12 +2,13 @@ import { parseJson } from './parse-json.ts';
 import { isSchemaNode, type SchemaNode } from './schema-values.ts';
 
 const SCRIPT_TYPE = /application\/ld(?:\+|&#x2b;|&#0?43;|&plus;)json[^<>]{0,500}>/gi;
-const MAX_SCRIPT_LENGTH = 1_000_000;
+const MAX_TOTAL_LENGTH = 600_000;
 const MAX_SCRIPT_COUNT = 100;
 
-/** Finds the JSON-LD scripts by string search, which is far cheaper than parsing the page. */
+/** Finds recipe JSON-LD by string search, which is far cheaper than parsing the page. */
 function findScriptTexts(html: string): string[] {
   const scriptTexts: string[] = [];
+  let totalLength = 0;
   const endTag = /<\/script/gi;
   for (const match of html.matchAll(SCRIPT_TYPE)) {
     if (match.index < endTag.lastIndex) continue;
@@ -15,7 +16,10 @@ function findScriptTexts(html: string): string[] {
     endTag.lastIndex = startIndex;
     const endIndex = endTag.exec(html)?.index;
     if (endIndex === undefined || scriptTexts.length === MAX_SCRIPT_COUNT) break;
-    scriptTexts.push(html.slice(startIndex, endIndex));
+    const text = html.slice(startIndex, endIndex);
+    if (totalLength + text.length > MAX_TOTAL_LENGTH || !/recipe/i.test(text)) continue;
+    totalLength += text.length;
+    scriptTexts.push(text);
   }
   return scriptTexts;
 }
@@ -28,9 +32,9 @@ function repairJson(text: string): string {
 
 /** Returns every object in the page's JSON-LD, at any depth, outermost first. */
 export function findJsonLdNodes(html: string): SchemaNode[] {
-  const values = findScriptTexts(html)
-    .filter((text) => text.length <= MAX_SCRIPT_LENGTH && /recipe/i.test(text))
-    .map((text) => parseJson(text) ?? parseJson(repairJson(text)));
+  const values = findScriptTexts(html).map(
+    (text) => parseJson(text) ?? parseJson(repairJson(text)),
+  );
   // The loop also visits the values that it appends.
   for (const value of values) {
     for (const child of Object.values(value instanceof Object ? value : {})) {

@@ -7,8 +7,10 @@ function isScope(element: PageElement): boolean {
 
 function readPropertyValue(page: Page, element: PageElement): string {
   const { content, datetime, src, href } = element.attributes;
+  const text = getElementText(page, element).trim();
+  if (element.attributes.itemprop === 'recipeInstructions' && text !== '') return text;
   const url = element.tagName === 'link' ? href : src;
-  return content || datetime || url || getElementText(page, element);
+  return content || datetime || url || text;
 }
 
 /** Collects the properties of the page's first microdata `Recipe` into the shape of JSON-LD. */

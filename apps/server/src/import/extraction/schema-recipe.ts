@@ -17,6 +17,8 @@ import {
 } from './schema-values.ts';
 
 const MAX_SECTION_DEPTH = 4;
+/** The "(s)" of "2 cup(s)", which an ingredient parser would take for a note. */
+const OPTIONAL_PLURAL = /(?<=[a-z])\((e?s)\)/;
 
 export function isRecipeNode(node: SchemaNode): boolean {
   return listValues(node['@type']).some(
@@ -28,7 +30,7 @@ export function isRecipeNode(node: SchemaNode): boolean {
 function readHeading(node: SchemaNode, firstLine: string): StepLine[] {
   const text = removeStepNumber(readText(node.name));
   const isRedundant = firstLine.includes(text.replace(/[.…]{1,3}$/, '').slice(0, 30));
-  return isRedundant || /^\d*$/.test(text) ? [] : [{ text, isHeading: true }];
+  return isRedundant || /^\d*$|step \d+$/i.test(text) ? [] : [{ text, isHeading: true }];
 }
 
 /** Flattens text, `HowToStep`, `HowToSection` and `ItemList` values in order. */
@@ -50,7 +52,9 @@ function readIngredientLines(ingredients: unknown): string[] {
     isSchemaNode(value) ? (value.text ?? value.name) : value,
   );
   const lines = values.length === 1 ? readLines(values[0]) : values.map(readText);
-  return lines.filter((line) => line !== '' && !isGroupHeading(line) && !findSectionName(line));
+  return lines
+    .map((line) => line.replace(OPTIONAL_PLURAL, /^1 |^\d\/\d /.test(line) ? '' : '$1'))
+    .filter((line) => line !== '' && !isGroupHeading(line) && !findSectionName(line));
 }
 
 function readServings(recipeYield: unknown): number | null {

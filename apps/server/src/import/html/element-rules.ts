@@ -21,3 +21,18 @@ export function getSeparator(tagName: string): string {
 export function isUnreadable({ tagName, attributes }: PageElement): boolean {
   return UNREADABLE_TAG_NAMES.has(tagName) || SCREEN_READER_CLASS.test(attributes.class ?? '');
 }
+
+type Tag = Pick<PageElement, 'tagName' | 'attributes'>;
+
+/**
+ * Adjacent inline elements, such as a quantity and a unit, are usually spaced by the style sheet.
+ * Runs with the same formatting come from a word processor instead, which may split a word.
+ */
+export function areSpacedApart(previous: Tag | undefined, next: Tag): boolean {
+  if (!previous || [previous, next].some(({ tagName }) => /^su[bp]$/.test(tagName))) return false;
+  const formatting = next.attributes.class ?? next.attributes.style;
+  return (
+    formatting === undefined ||
+    formatting !== (previous.attributes.class ?? previous.attributes.style)
+  );
+}

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { Parser } from 'htmlparser2';
-import { getSeparator, isUnreadable } from './element-rules.ts';
+import { areSpacedApart, getSeparator, isUnreadable } from './element-rules.ts';
 import type { Page, PageElement } from './page.ts';
 
 /** The parser's cost per tag grows with the depth, so parsing stops here to stay linear. */
@@ -16,10 +16,9 @@ function createPageParser(page: Page): Parser {
 
   const parser: Parser = new Parser({
     onopentag(tagName, attributes): void {
-      // Adjacent spans, such as a quantity and a unit, are usually spaced by the style sheet.
-      const followsSpan =
-        lastClosedElement?.tagName === 'span' && lastClosedElement.endOffset === page.text.length;
-      if (!unreadableElement) page.text += getSeparator(tagName) || (followsSpan ? ' ' : '');
+      const isAdjacent = lastClosedElement?.endOffset === page.text.length;
+      const needsSpace = isAdjacent && areSpacedApart(lastClosedElement, { tagName, attributes });
+      if (!unreadableElement) page.text += getSeparator(tagName) || (needsSpace ? ' ' : '');
       const parent = openElements.at(-1) ?? null;
       const startOffset = page.text.length;
       const element = { tagName, attributes, parent, startOffset, endOffset: Infinity };

@@ -49,6 +49,8 @@ test.each([
     'one line with spaces only',
     'Pea toast Ingredients: 100 g peas 2 slices rye Method: Boil peas 3 minutes.',
   ],
+  ['a promotion after the title', TEXT.replace('toast', 'toast! Save this for later')],
+  ['a group heading', TEXT.replace('100', 'Topping\n100')],
   ['notes after the steps', `${TEXT}\nNotes\nUse frozen peas in winter.`],
 ])('text with %s gives the same draft', (_description, text) => {
   expect(parseDraft(text)).toEqual(parseDraft(TEXT));
@@ -76,6 +78,10 @@ test('reads servings and total time', () => {
 
 test('a title that starts with a number is not an ingredient', () => {
   expect(parseDraft(TEXT.replace('Pea', '5-minute pea')).title).toBe('5-minute pea toast');
+});
+
+test('nutritional yeast is not taken for a nutrition heading', () => {
+  expect(parseDraft(TEXT.replace('2 slices rye', 'Nutritional yeast')).ingredients).toHaveLength(2);
 });
 
 test('joins a step that was wrapped over two lines', () => {

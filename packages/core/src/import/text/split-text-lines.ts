@@ -1,3 +1,4 @@
+import { splitSentences } from '../steps/split-step-text.ts';
 import { cleanLine, PICTOGRAPHS } from './clean-line.ts';
 import { hasLink } from './find-links.ts';
 import { normalizeLetterCase } from './letter-case.ts';
@@ -14,7 +15,7 @@ const INLINE_SEPARATOR =
 const HASHTAG = /(?:^|\s)#[a-z][^\s#]*(?:#[^\s#]+)*/gi;
 const CHAPTER_MARKER = /^[([]?\d{1,2}:\d{2}\b| \d{1,2}:\d{2}$/;
 const PROMOTION =
-  /\b(?:follow (?:me|us|for|along|@)|subscribe|(?:link|recipe) (?:is )?in (?:my |our |the )?bio|save (?:this|it) (?:recipe|post|one|for later)|tag (?:me|us|a friend|someone)|comment below|in the comments|use (?:my )?code|check out (?:my|our)|let (?:me|us) know|turn on notifications)/i;
+  /\b(?:follow (?:me|us|for|along|@)|subscribe|(?:link|recipe) (?:is )?in (?:my |our |the )?bio|save this (?:recipe|post|one|for later)|tag (?:me|us|a friend|someone)|comment below|in the comments|use (?:my )?code|check out (?:my|our)|let (?:me|us) know|turn on notifications)/i;
 
 /** Restores the line breaks of a caption that a social site has flattened to one line. */
 function restoreLineBreaks(text: string): string {
@@ -24,10 +25,14 @@ function restoreLineBreaks(text: string): string {
     .replace(INLINE_SEPARATOR, '\n');
 }
 
+function removePromotions(line: string): string {
+  return splitSentences(line)
+    .filter((sentence) => !PROMOTION.test(sentence))
+    .join(' ');
+}
+
 function isRecipeLine(line: string): boolean {
-  return (
-    /[\p{L}\d]/u.test(line) && !hasLink(line) && !CHAPTER_MARKER.test(line) && !PROMOTION.test(line)
-  );
+  return /[\p{L}\d]/u.test(line) && !hasLink(line) && !CHAPTER_MARKER.test(line);
 }
 
 /** Splits pasted text or a caption into clean lines, without links, hashtags and promotions. */
@@ -36,6 +41,6 @@ export function splitTextLines(text: string): string[] {
   return (LINE_BREAK.test(trimmedText) ? trimmedText : restoreLineBreaks(trimmedText))
     .replace(INLINE_HEADING, '\n$&\n')
     .split(LINE_BREAK)
-    .map((line) => normalizeLetterCase(cleanLine(line)))
+    .map((line) => normalizeLetterCase(removePromotions(cleanLine(line))))
     .filter(isRecipeLine);
 }

@@ -1,4 +1,5 @@
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
+import { formatList } from '@weeknight/core/text/format-text.ts';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -78,7 +79,7 @@ export function DraftScreen({
       footer={
         <>
           {invalidFields.length > 0 && (
-            <FieldError message={`Check the ${invalidFields.join(', ')}.`} />
+            <FieldError message={`Check the ${formatList(invalidFields)}.`} />
           )}
           <Button label={saveLabel} onPress={saveDraft} />
         </>

@@ -7,7 +7,7 @@ import { parseDraftIngredient } from '@weeknight/core/import/build-imported-reci
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccount } from '../../../hooks/use-account.ts';
+import { useMembers } from '../../../hooks/use-account.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
@@ -28,10 +28,9 @@ function describeConflict(conflict: DietaryConflict): string {
 
 /** An ingredient line, flagged for each household member who avoids it. */
 export const IngredientRow = memo(function IngredientRow({ line }: { line: string }): ReactElement {
-  const { user, household } = useAccount();
+  const members = useMembers();
   if (line.trim() === '') return <Text color="textSecondary">Empty ingredient</Text>;
 
-  const members = [user, ...(household?.members ?? []).filter(({ id }) => id !== user.id)];
   const ingredient = parseDraftIngredient(line);
   const amountLength =
     ingredient.quantity === null ? 0 : Math.max(line.indexOf(ingredient.name), 0);

@@ -24,6 +24,7 @@ const CLASS_HINT_SCORE = 1;
 const SAME_STYLE_SCORE = 0.5;
 /** A run ends once its score has fallen this far below its peak. */
 const MAX_SCORE_DROP = 6.5;
+const MAX_RUN_LINE_COUNT = 150;
 
 function scoreLine(line: PageLine, lastIngredient: PageLine | undefined): number {
   if (line.sectionName)
@@ -51,7 +52,7 @@ function growRun(lines: PageLine[], startIndex: number): IngredientRun {
   let run = { startIndex, endIndex: startIndex, score: 0 };
   let lastIngredient: PageLine | undefined;
   let score = 0;
-  for (let index = startIndex; index < lines.length; index += 1) {
+  for (let index = startIndex; index < startIndex + MAX_RUN_LINE_COUNT; index += 1) {
     const line = lines[index];
     if (!line || (index > startIndex && startsNewList(line, hasHeading))) break;
     score += scoreLine(line, lastIngredient);
@@ -83,19 +84,6 @@ export function findIngredientRuns(lines: PageLine[]): IngredientRun[] {
   return runs;
 }
 
-/** Returns `lines` up to where the list starts again, as it does for a second layout. */
-function removeRepetition(lines: PageLine[]): PageLine[] {
-  const [first, second] = lines;
-  const repetitionIndex = lines.findIndex(
-    (line, index) =>
-      index > 1 &&
-      2 * index >= lines.length - 1 &&
-      line.text === first?.text &&
-      lines[index + 1]?.text === second?.text,
-  );
-  return repetitionIndex < 0 ? lines : lines.slice(0, repetitionIndex);
-}
-
 /** Drops the run's headings, and the lines styled unlike its ingredients. */
 export function selectIngredientLines(lines: PageLine[], run: IngredientRun): PageLine[] {
   const candidates = lines
@@ -106,5 +94,5 @@ export function selectIngredientLines(lines: PageLine[], run: IngredientRun): Pa
   const typicalLines =
     foodLines.length > 2 * measuredLines.length ? [...measuredLines, ...foodLines] : measuredLines;
   const styles = new Set(typicalLines.map(getLineStyle));
-  return removeRepetition(candidates.filter((line) => styles.has(getLineStyle(line))));
+  return candidates.filter((line) => styles.has(getLineStyle(line)));
 }

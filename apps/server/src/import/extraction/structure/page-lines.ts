@@ -23,7 +23,7 @@ export interface PageLine extends TextBlock {
 const MAX_HEADING_WORD_COUNT = 10;
 
 function isEmphasized(element: PageElement): boolean {
-  return /^(?:h[1-6]|b|strong|u|dt|th|summary|legend)$/.test(element.tagName);
+  return /^(?:h[1-6]|b|strong|u|th|summary|legend)$/.test(element.tagName);
 }
 
 /** An anchor that only opens a tab or an accordion is not a link to another page. */

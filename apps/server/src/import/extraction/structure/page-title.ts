@@ -61,7 +61,8 @@ function isInRecipeCard({ element }: PageLine): boolean {
 export function findPageTitle(page: Page, precedingLines: PageLine[]): string {
   const documentTitle = getDocumentTitle(page);
   const candidates = precedingLines.filter(
-    (line) => !line.sectionName && !line.listItem && line.hint !== 'other',
+    (line) =>
+      !line.sectionName && !line.listItem && line.hint !== 'other' && !/^by |\?$/i.test(line.text),
   );
   const cardLines = candidates.slice(-MAX_CARD_DISTANCE).filter((line) => !line.isLink);
   const matchesDocument = (line: PageLine, minOverlap: number): boolean =>
@@ -75,9 +76,12 @@ export function findPageTitle(page: Page, precedingLines: PageLine[]): string {
     cardHeadings.findLast(isInRecipeCard) ??
     headlines.findLast((line) => matchesDocument(line, 0.3)) ??
     cardHeadings.at(-1);
-  const [titleWithoutSiteName = ''] = documentTitle.split(/ [|–—•·-] /, 1);
+  const titleParts = documentTitle.slice(0, 300).split(/ [|–—•·-] /);
+  const titleWithoutSiteName =
+    titleParts.find((part) => cardLines.some((line) => line.isHeading && line.text === part)) ??
+    titleParts[0];
   return (
-    titleLine?.text ??
+    titleLine?.text.replace(/^(?:get the )?recipe: /i, '') ??
     (titleWithoutSiteName || (candidates.findLast((line) => line.isHeading)?.text ?? ''))
   );
 }

@@ -59,6 +59,8 @@ export function findStepLines(lines: PageLine[], fromIndex: number): PageLine[] 
     const isRepetition =
       line !== typicalStep && line.text === typicalStep.text && !isSameList(line, typicalStep);
     if (isRepetition || index - lastStepIndex > MAX_GAP_LINE_COUNT + 1) break;
+    // Under "Step 1" headings, an introduction before the first one is not a step.
+    if (isStepHeading(line) && stepLines.length === 0) uncertainLines = [];
     if (typicalStep.hint === 'steps' && line.hint !== 'steps') continue;
     const hasStepStyle = getLineStyle(line) === stepStyle;
     const followsStepHeading = isInstruction(line) && isStepHeading(section[index - 1]);

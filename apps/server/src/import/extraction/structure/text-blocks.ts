@@ -14,7 +14,7 @@ const MAX_BLOCK_COUNT = 5_000;
 const MAX_ROW_LENGTH = 120;
 const MAX_LIST_ITEM_LENGTH = 2_000;
 const BARE_AMOUNT =
-  /^[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞ ./⁄–-]{0,12}(?:x|g|kg|ml|l|oz|lbs?|tsps?|tbsps?|cups?|(?:tea|table)spoons?|ounces?|pounds?|grams?|cloves?)?\.?$/i;
+  /^[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞ ./⁄–-]{0,12}(?:x|g|kg|ml|l|oz|lbs?|tsps?|tbsps?|cups?|(?:tea|table)spoons?|ounces?|pounds?|grams?|cloves?|slices?|cm|bunch|pinch|each)?\.?(?:, [a-z ]{1,30})?$/i;
 
 /** A longer item or row is page layout rather than one entry of a list. */
 function isListItem(element: PageElement): boolean {
@@ -34,7 +34,7 @@ function continuesBlock(previous: TextBlock, block: TextBlock): boolean {
   const row = findClosest(block.element, ({ startOffset }) => startOffset <= previous.startOffset);
   return (
     BARE_AMOUNT.test(block.text) &&
-    !/\d/.test(previous.text) &&
+    !/^\d/.test(previous.text) &&
     getTextLength(row) <= MAX_ROW_LENGTH
   );
 }

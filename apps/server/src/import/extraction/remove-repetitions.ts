@@ -1,0 +1,75 @@
+import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
+
+const METRIC_AMOUNT = /^[^a-wyz]{1,12}(?:g|kg|ml|l)\b/i;
+const US_AMOUNT = /^[^a-wyz]{1,12}(?:oz|fl|lbs?|cups?|ounces?|pounds?)\b/i;
+const MIN_MATCH_FRACTION = 0.6;
+const MAX_STEP_COUNT = 200;
+
+function isConversion(line: string, other: string): boolean {
+  return (
+    (METRIC_AMOUNT.test(line) && US_AMOUNT.test(other)) ||
+    (US_AMOUNT.test(line) && METRIC_AMOUNT.test(other))
+  );
+}
+
+function isEquivalent(line: string, other = ''): boolean {
+  return (
+    line === other ||
+    (isConversion(line, other) && other.endsWith(line.slice(line.lastIndexOf(' '))))
+  );
+}
+
+/** Looser than `isEquivalent`, since a converted list may also use a food's regional name. */
+function isCounterpart(line: string, original: string): boolean {
+  return (
+    line === original || isConversion(line, original) || parseFloat(line) === parseFloat(original)
+  );
+}
+
+/**
+ * Two components may share several identical lines, so a group counts as repeated only when it is
+ * converted to other units, or when the whole list is repeated word for word.
+ */
+function isRepeated(lines: string[], startIndex: number, length: number): boolean {
+  const group = lines.slice(startIndex, startIndex + length);
+  const nextGroup = lines.slice(startIndex + length);
+  const matches = group.filter((line, index) => isEquivalent(line, nextGroup[index]));
+  const hasConversion = group.some(
+    (line, index) => line !== nextGroup[index] && isEquivalent(line, nextGroup[index]),
+  );
+  if (hasConversion) return matches.length >= MIN_MATCH_FRACTION * length;
+  return startIndex === 0 && matches.length === length && lines.length % length === 0;
+}
+
+function removeRepeatedLines(allLines: string[]): string[] {
+  let lines = allLines;
+  let startIndex = 0;
+  while (startIndex < lines.length) {
+    const firstLine = lines[startIndex] ?? '';
+    const repeatIndex = lines.findIndex(
+      (line, index) =>
+        index > startIndex + 1 &&
+        isEquivalent(firstLine, line) &&
+        isRepeated(lines, startIndex, index - startIndex),
+    );
+    if (repeatIndex < 0) {
+      startIndex += 1;
+      continue;
+    }
+    const group = lines.slice(startIndex, repeatIndex);
+    lines = lines.filter((line, index) => {
+      const original = group[index - repeatIndex];
+      return original === undefined || !isCounterpart(line, original);
+    });
+  }
+  return lines;
+}
+
+/** Pages list a recipe twice for a metric and a US tab, or for a phone and a desktop layout. */
+export function removeRepetitions(recipe: ExtractedRecipe): ExtractedRecipe {
+  return {
+    ...recipe,
+    ingredientLines: removeRepeatedLines(recipe.ingredientLines),
+    stepTexts: removeRepeatedLines(recipe.stepTexts.slice(0, MAX_STEP_COUNT)),
+  };
+}
