@@ -6,7 +6,6 @@ import { TabScreen } from '../../ui/tab-screen.tsx';
 import { AddItemBar } from './add/add-item-bar.tsx';
 import { EmptyList } from './list/empty-list.tsx';
 import { GroceryList } from './list/grocery-list.tsx';
-import { GroceryTitle } from './list/grocery-title.tsx';
 import { selectGroceryItems } from './use-grocery-items.ts';
 
 export function GroceryScreen(): ReactElement {
@@ -14,7 +13,6 @@ export function GroceryScreen(): ReactElement {
   return (
     <TabScreen>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.column}>
-        <GroceryTitle />
         {hasItems ? <GroceryList /> : <EmptyList />}
         <AddItemBar />
       </KeyboardAvoidingView>

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../ui/banner.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { TextInput } from '../../../ui/text-input.tsx';
@@ -15,20 +15,29 @@ export function AddItemBar(): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const { text, error, confirmation, changeText, submitText, clearConfirmation } = useAddItemForm();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(confirmation ?? null);
 
   return (
     <View style={styles.bar}>
-      {error !== undefined && <Banner tone="danger" message={error} style={styles.message} />}
+      {error !== undefined && (
+        <Banner isPinned tone="danger" message={error} style={styles.message} />
+      )}
       {confirmation !== undefined && (
-        <Banner tone="success" icon={Check} message={confirmation} style={styles.message} />
+        <Banner
+          isPinned
+          tone="success"
+          icon={Check}
+          message={confirmation}
+          style={styles.message}
+        />
       )}
       {text !== '' && error === undefined && <SuggestionChips text={text} onSelect={submitText} />}
       <View style={styles.field}>
         <TextInput
           ref={inputRef}
           aria-label="Add an item"
-          placeholder="Add an item, like “2 lemons”"
+          placeholder={fontScale > 1 ? 'Add an item' : 'Add an item, like “2 lemons”'}
           // A single-line input would replace pasted line breaks with spaces.
           multiline
           numberOfLines={1}

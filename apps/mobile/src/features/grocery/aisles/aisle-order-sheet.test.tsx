@@ -1,7 +1,7 @@
 import { restartApp } from '../../../test/render-app.tsx';
 import {
   findCheckbox,
-  listAisleHeadings,
+  listAisleNames,
   pressButton,
   renderGroceries,
 } from '../test/render-groceries.ts';
@@ -18,5 +18,5 @@ it('keeps Frozen last after a restart', async () => {
   await restartApp(app, '/groceries');
 
   await findCheckbox('Frozen peas');
-  expect(listAisleHeadings()).toEqual(['Household', 'Other', 'Frozen']);
+  expect(listAisleNames()).toEqual(['Household', 'Other', 'Frozen']);
 });

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   findCheckbox,
-  listAisleHeadings,
+  listAisleNames,
   pressButton,
   renderGroceries,
 } from '../test/render-groceries.ts';
@@ -29,7 +29,7 @@ describe('for 500 g of rice', () => {
     await pressButton('Aisle: Pasta and Grains');
     await userEvent.press(await screen.findByRole('radio', { name: 'Frozen' }));
     await pressButton('Save');
-    await waitFor(() => expect(listAisleHeadings()).toEqual(['Frozen']));
+    await waitFor(() => expect(listAisleNames()).toEqual(['Frozen']));
   });
 
   it('deletes the item and restores it on Undo', async () => {

@@ -1,8 +1,8 @@
 import type { EntryPortion, GroceryItem } from '@weeknight/core/grocery/grocery-item.ts';
 import type { UnitSystem } from '@weeknight/core/quantities/amount.ts';
 import { formatAmount } from '@weeknight/core/quantities/format-amount.ts';
-import { parseCalendarDate, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
-import { format } from 'date-fns/format';
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -64,7 +64,7 @@ function SourceRow({
   return (
     <ListRow
       title={recipe?.title ?? 'A deleted recipe'}
-      subtitle={date && format(parseCalendarDate(date), 'EEEE, MMM d')}
+      subtitle={date && formatCalendarDate(date, 'full')}
       leading={<RecipeImage image={recipe?.image ?? null} style={styles.image} />}
       value={shareText}
     />

@@ -11,6 +11,7 @@ import { EmptyState } from '../../../ui/empty-state.tsx';
 import { DishFan } from '../../../ui/recipes/dish-fan.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 import { ListSkeleton } from '../list-skeleton.tsx';
+import { GroceryTitle } from './grocery-title.tsx';
 import { OfflineBanner } from './offline-banner.tsx';
 import { useWeekReviewAction } from './use-week-review-action.ts';
 
@@ -25,6 +26,7 @@ export function EmptyList(): ReactElement {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
+      <GroceryTitle />
       {hasLoadedRows && <OfflineBanner />}
       {hasLoadedRows ? <NoItemsState /> : <LoadingState />}
     </ScrollView>

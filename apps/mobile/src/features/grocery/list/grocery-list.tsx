@@ -13,6 +13,7 @@ import { SPACING } from '../../../ui/theme/tokens.ts';
 import { AISLE_ICONS } from '../aisles/aisle-icons.ts';
 import { useGroceryItems } from '../use-grocery-items.ts';
 import { GroceryRow } from './grocery-row.tsx';
+import { GroceryTitle } from './grocery-title.tsx';
 import { ListToolbar } from './list-toolbar.tsx';
 
 /** An aisle is the heading of the items that follow it. */
@@ -58,12 +59,21 @@ export function GroceryList(): ReactElement {
       keyExtractor={(cell) => (isItem(cell) ? cell.id : cell)}
       getItemType={(cell) => (isItem(cell) ? 'item' : 'heading')}
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={ListToolbar}
+      ListHeaderComponent={ListHeader}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
+  );
+}
+
+function ListHeader(): ReactElement {
+  return (
+    <>
+      <GroceryTitle />
+      <ListToolbar />
+    </>
   );
 }
 

@@ -3,7 +3,7 @@ import { formatCount } from '@weeknight/core/text/format-text.ts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { CheckCircle } from '../../../ui/check-circle.tsx';
 import { Divider } from '../../../ui/divider.tsx';
@@ -17,6 +17,9 @@ import { SwipeToDelete } from './swipe-to-delete.tsx';
 import { useRowActions } from './use-row-actions.ts';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+/** From this text size on, the amount wraps below a name that needs the row's width. */
+const LARGE_FONT_SCALE = 1.3;
+const NARROW_WINDOW_WIDTH = 360;
 
 interface GroceryRowProps {
   id: string;
@@ -40,11 +43,14 @@ function getEditLabel({ text, recipeIds, isPending }: GroceryRowProps): string {
 function GroceryRowContent(props: GroceryRowProps): ReactElement {
   const { id, text, checked, recipeIds, isPending, isFirst, isLast } = props;
   const { setChecked, deleteItem, openSheet } = useRowActions(id, text.name);
+  const { fontScale, width } = useWindowDimensions();
+  const hasLargeText = fontScale >= LARGE_FONT_SCALE;
+  const alignsThumbnails = recipeIds.length > 0 && width > NARROW_WINDOW_WIDTH;
   return (
     <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>
       <SwipeToDelete onDelete={deleteItem}>
         {!isFirst && <Divider style={styles.divider} />}
-        <View style={styles.row}>
+        <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
           <Pressable
             role="checkbox"
             aria-checked={checked}
@@ -52,7 +58,6 @@ function GroceryRowContent(props: GroceryRowProps): ReactElement {
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={deleteItem}
             onPress={() => setChecked(!checked)}
-            onLongPress={openSheet}
             style={styles.checkbox}
           >
             {/* The key keeps a recycled row from animating to its new item's state. */}
@@ -60,14 +65,18 @@ function GroceryRowContent(props: GroceryRowProps): ReactElement {
             <ItemLabel text={text} hasStrikethrough={checked} />
             {isPending && <Icon icon={CloudUpload} size={15} color="highlight" />}
           </Pressable>
-          <Pressable aria-label={getEditLabel(props)} onPress={openSheet} style={styles.editButton}>
+          <Pressable
+            aria-label={getEditLabel(props)}
+            onPress={openSheet}
+            style={[styles.editButton, !hasLargeText && styles.inlineEditButton]}
+          >
             <View style={styles.summary}>
               {recipeIds.length > 0 && <SourceThumbnails recipeIds={recipeIds} />}
               <Text
                 variant="bodyStrong"
                 color={checked ? 'textSecondary' : 'textPrimary'}
                 align="right"
-                style={[styles.amount, recipeIds.length > 0 && styles.alignedAmount]}
+                style={[styles.amount, alignsThumbnails && styles.alignedAmount]}
               >
                 {text.amountText}
               </Text>
@@ -98,8 +107,10 @@ const styles = StyleSheet.create({
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   divider: { marginLeft: 14 },
   row: { flexDirection: 'row', minHeight: 52 },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   checkbox: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -110,9 +121,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    maxWidth: '52%',
     padding: SPACING.sm,
   },
+  inlineEditButton: { maxWidth: '56%' },
   summary: {
     flexDirection: 'row',
     flexShrink: 1,

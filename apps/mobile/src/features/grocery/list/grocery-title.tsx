@@ -52,5 +52,5 @@ export function GroceryTitle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
+  title: { paddingBottom: SPACING.sm },
 });

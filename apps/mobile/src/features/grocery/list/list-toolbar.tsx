@@ -49,9 +49,9 @@ export function ListToolbar(): ReactElement {
             disabled={checkedItems.length === 0}
             onPress={clearCheckedItems}
           />
-          <Chip
-            label="Aisles"
-            aria-label="Reorder aisles"
+          <IconButton
+            label="Reorder aisles"
+            size={36}
             icon={ArrowUpDown}
             onPress={() => router.push('/grocery-aisles')}
           />
@@ -80,7 +80,7 @@ function CompletionCard({ onClear }: { onClear: () => void }): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   toolbar: { gap: SPACING.xs },
   scrollView: { marginHorizontal: -SPACING.screen },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
+  chips: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.screen },
   card: {
     alignItems: 'center',
     gap: SPACING.xs,

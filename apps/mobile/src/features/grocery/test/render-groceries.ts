@@ -1,5 +1,6 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import { pressControl } from '../../../test/press-control.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 
 /** Renders the app at `path` for a metric user on Tuesday, 2027-03-09, after `mutations`. */
@@ -15,8 +16,8 @@ export function renderGroceries(mutations: Mutation[] = [], path = '/groceries')
   });
 }
 
-export function findCheckbox(name: string | RegExp, checked?: boolean) {
-  return screen.findByRole('checkbox', { name, checked });
+export function findCheckbox(name: string | RegExp) {
+  return screen.findByRole('checkbox', { name });
 }
 
 export function queryCheckbox(name: string | RegExp) {
@@ -24,11 +25,11 @@ export function queryCheckbox(name: string | RegExp) {
 }
 
 export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await pressControl('button', name);
 }
 
 export async function pressCheckbox(name: string | RegExp) {
-  await userEvent.press(await findCheckbox(name));
+  await pressControl('checkbox', name);
 }
 
 export async function submitItem(text: string) {
@@ -36,7 +37,11 @@ export async function submitItem(text: string) {
   await userEvent.type(input, text, { submitEditing: true, skipBlur: true });
 }
 
-export function listAisleHeadings() {
-  const headings = within(screen.getByTestId('grocery-list')).getAllByRole('heading');
-  return headings.map((heading) => heading.props.children);
+export function getAisleHeadings() {
+  // The first heading is the screen's title.
+  return within(screen.getByTestId('grocery-list')).getAllByRole('heading').slice(1);
+}
+
+export function listAisleNames() {
+  return getAisleHeadings().map((heading) => heading.props.children);
 }
