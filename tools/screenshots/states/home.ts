@@ -3,6 +3,7 @@ import {
   TODAY,
   TOMORROW,
 } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
+import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
 import { openPlan, openSamplePlan } from '../support/open-plan.ts';
 
@@ -44,22 +45,19 @@ captureState('home--deleted-recipe', async ({ device }) => {
   await openPlan(device, [buildAddMutation(TODAY, 'deleted-import')]);
 });
 
+async function startSessionWithoutLoading(device: Device): Promise<void> {
+  const session = await device.devApi.createSession({});
+  await device.page.evaluate((value) => window.preview.client.startSession(value), session);
+}
+
 captureState('home--loading', async ({ device }) => {
-  await device.page.evaluate(
-    async (session) => {
-      window.preview.fakes.network.setMode('unresponsive');
-      await window.preview.client.startSession(session);
-    },
-    await device.devApi.createSession({}),
-  );
+  await device.page.route('**/v1/recipes', () => {});
+  await startSessionWithoutLoading(device);
   await device.page.getByLabel('Loading your plan').waitFor();
 });
 
 captureState('home--load-failed', async ({ device }) => {
   await device.setOnline(false);
-  await device.page.evaluate(
-    (session) => window.preview.client.startSession(session),
-    await device.devApi.createSession({}),
-  );
+  await startSessionWithoutLoading(device);
   await device.page.getByText('Can’t load your plan').waitFor();
 });

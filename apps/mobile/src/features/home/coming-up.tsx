@@ -48,9 +48,7 @@ export function ComingUp({
       />
       {plannedDates.length === 0 && (
         <Text color="textSecondary">
-          {isPastWeek
-            ? 'No other dinners were planned.'
-            : 'Nothing else yet. Tap + on a night to add a dinner.'}
+          {isPastWeek ? 'No other dinners were planned.' : 'Tap + on any night to add a dinner.'}
         </Text>
       )}
       {plannedDates.map((date) => (

@@ -81,7 +81,7 @@ function DinnerButton({ entry, recipe }: DinnerCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  image: { width: '100%', aspectRatio: 1.42 },
+  image: { width: '100%', aspectRatio: 1.32 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -36,7 +36,7 @@ export function NoRecipeCard({ night }: { night: PlannedNight }): ReactElement {
   const { message, ...buttonProps } = CONTENT_BY_KIND[night.entry?.kind ?? 'empty'];
   const { title, icon, tone } = getNightAppearance(night);
   return (
-    <Card style={styles.card}>
+    <Card isPadded={false} style={styles.card}>
       <EmptyState
         title={title}
         message={message}
@@ -49,4 +49,6 @@ export function NoRecipeCard({ night }: { night: PlannedNight }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: 40, paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.lg, paddingTop: 36, paddingBottom: SPACING.xs },
+});

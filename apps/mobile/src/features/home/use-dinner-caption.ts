@@ -5,6 +5,7 @@ import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import { formatClockTime } from '@weeknight/core/time/format-date.ts';
+import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useCurrentTime } from '../../hooks/use-current-time.ts';
 import { useRecipeCookingHistory } from '../cook/history/use-cooking-history.ts';
@@ -24,5 +25,5 @@ export function useDinnerCaption(entry: PlanEntry, recipe: CatalogRecipe): strin
   if (totalMinutes === null) return servingsText;
   if (entry.date === getCalendarDate(currentTime))
     return describeStartTime(totalMinutes, dinnerTime, currentTime);
-  return `${totalMinutes} min · ${servingsText} · ${STRATEGY_LABELS[entry.strategy]}`;
+  return `${formatDuration(totalMinutes * 60)} · ${servingsText} · ${STRATEGY_LABELS[entry.strategy]}`;
 }

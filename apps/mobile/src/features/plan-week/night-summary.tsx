@@ -1,6 +1,7 @@
 import type { Evening } from '@weeknight/core/plan/night-load.ts';
 import type { ProposedNight } from '@weeknight/core/plan/proposal/proposal.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
+import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
@@ -48,7 +49,7 @@ export function NightSummary({ plan, night, evening }: NightSummaryProps): React
         <View style={styles.line}>
           {totalMinutes !== null && (
             <Text variant="small" color="textSecondary">
-              {totalMinutes} min
+              {formatDuration(totalMinutes * 60)}
             </Text>
           )}
           <EveningBar evening={evening} />
@@ -70,6 +71,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: 6,
     minHeight: 18,
   },

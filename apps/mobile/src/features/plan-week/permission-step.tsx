@@ -54,7 +54,7 @@ export function PermissionStep({ onContinue }: { onContinue: () => Promise<void>
       </View>
       <LargeTitle
         title="Dinners that fit your calendar"
-        subtitle="Next, your phone will ask to share it."
+        subtitle="Your phone will ask for calendar access next."
       />
       <ListGroup>
         {EXPLANATIONS.map(({ icon, ...labels }) => (

@@ -1,7 +1,8 @@
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useMembers } from '../../hooks/use-account.ts';
+import { useAccount } from '../../hooks/use-account.ts';
 import { Banner } from '../../ui/banner.tsx';
 import type { Plan } from '../plan/use-plan.ts';
 import type { Proposal } from './use-proposal.ts';
@@ -12,22 +13,22 @@ interface ProposalBannersProps {
 }
 
 export function ProposalBanners({ plan, proposal }: ProposalBannersProps): ReactElement {
-  const members = useMembers();
+  const { user, household } = useAccount();
+
+  function describeLock(date: CalendarDate): string {
+    const editorId = plan.entriesByDate.get(date)?.updatedBy;
+    const member = household?.members.find(({ id }) => id === editorId);
+    const name = editorId === user.id ? 'You' : member?.displayName || 'Someone';
+    return `${name} just locked ${formatCalendarDate(date, 'weekday')}, so that dinner stays.`;
+  }
+
   return (
     <>
-      {proposal.newlyLockedDates.map((date) => {
-        const member = members.find(({ id }) => id === plan.entriesByDate.get(date)?.updatedBy);
-        const weekday = formatCalendarDate(date, 'weekday');
-        return (
-          <Banner
-            key={date}
-            icon={Lock}
-            message={`${member?.displayName || 'Someone'} just locked ${weekday}, so that dinner stays.`}
-          />
-        );
-      })}
+      {proposal.newlyLockedDates.map((date) => (
+        <Banner key={date} icon={Lock} message={describeLock(date)} />
+      ))}
       {proposal.nights.some(({ status, recipe }) => status === 'open' && !recipe) && (
-        <Banner message="Too few recipes suit everyone to fill the week. Mark a busy night as light, or import a favorite." />
+        <Banner message="Too few recipes suit everyone to fill the week. Import a favorite, or add leftovers later." />
       )}
     </>
   );

@@ -59,7 +59,7 @@ export function CopyWeekSheet(): ReactElement {
         <Button
           label={
             copies.length > 0
-              ? `Copy ${formatCount(copies.length, 'dinner')}`
+              ? `Copy ${formatCount(copies.length, 'night')}`
               : 'No open nights for these dinners'
           }
           disabled={copies.length === 0}

@@ -1,9 +1,10 @@
+import type { PlanEntry } from '@weeknight/core/plan/plan-entry.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
@@ -16,7 +17,9 @@ import { usePlanEditor } from './use-plan-editor.ts';
 import { usePlan } from './use-plan.ts';
 
 export function NightSheet(): ReactElement {
-  const entry = useEntryParam();
+  // Keeps the content in place while the sheet closes after a removal.
+  const [removedEntry, setRemovedEntry] = useState<PlanEntry | null>(null);
+  const entry = useEntryParam() ?? removedEntry;
   const plan = usePlan();
   const { removeEntry } = usePlanEditor(plan);
   if (!entry) return <RemovedEntrySheet />;
@@ -42,6 +45,7 @@ export function NightSheet(): ReactElement {
           isDestructive
           trailing={null}
           onPress={() => {
+            setRemovedEntry(entry);
             navigateBack();
             removeEntry(entry);
           }}

@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../test/press-control.ts';
+import { buildAddMutation, TODAY, TOMORROW } from '../plan/test/plan-scenario.ts';
+import { renderPlan } from '../plan/test/render-plan.ts';
+
+const SALMON_TONIGHT = buildAddMutation(TODAY, 'miso-salmon-bowl');
+
+test('acceptance 1: an empty plan shows the "Plan your first dinner" prompt', async () => {
+  await renderPlan();
+  expect(await screen.findByRole('heading', { name: 'Plan your first dinner' })).toBeOnTheScreen();
+});
+
+test('tonight’s card shows when to start for the dinner time', async () => {
+  await renderPlan({ session: { profile: { dinnerTime: '19:45' } }, mutations: [SALMON_TONIGHT] });
+  expect(await screen.findByText(/^Start by 7:\d\d to eat at 7:45$/)).toBeOnTheScreen();
+});
+
+test('selecting a planned night shows its card', async () => {
+  await renderPlan({
+    mutations: [
+      buildAddMutation(TOMORROW, 'miso-salmon-bowl', { servings: 3, strategy: 'dishSaver' }),
+    ],
+  });
+  await pressControl('button', 'Wednesday, Jan 13: Miso Salmon Bowl');
+  expect(screen.getByText(/3 servings · Dish Saver$/)).toBeOnTheScreen();
+});
+
+test('paging forward selects the first dinner of next week', async () => {
+  await renderPlan({ mutations: [buildAddMutation('2027-01-21', 'miso-salmon-bowl')] });
+  await pressControl('button', 'Next week');
+  expect(screen.getByRole('heading', { name: 'Next Week' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('View Miso Salmon Bowl')).toBeOnTheScreen();
+});
+
+test('a dinner opens with its planned servings', async () => {
+  await renderPlan({ mutations: [buildAddMutation(TODAY, 'miso-salmon-bowl', { servings: 7 })] });
+  await pressControl('button', 'View Miso Salmon Bowl');
+  expect(await screen.findByText('7 servings')).toBeOnTheScreen();
+});
+
+test('Cook starts Cook Mode with the planned servings', async () => {
+  await renderPlan({ mutations: [buildAddMutation(TODAY, 'miso-salmon-bowl', { servings: 7 })] });
+  await pressControl('button', 'Cook');
+  expect(await screen.findByText(/7 servings/)).toBeOnTheScreen();
+});
+
+test('a signature dinner without access offers a swap', async () => {
+  await renderPlan({ mutations: [buildAddMutation(TODAY, 'brown-butter-scallops')] });
+  await pressControl('button', 'Swap');
+  expect(await screen.findByText('Replace dinner')).toBeOnTheScreen();
+});
+
+test('a dinner whose recipe was deleted offers another', async () => {
+  await renderPlan({ mutations: [buildAddMutation(TODAY, 'deleted-import')] });
+  await pressControl('button', 'Choose another dinner');
+  expect(await screen.findByText('Replace dinner')).toBeOnTheScreen();
+});
+
+test('Plan my week opens the Paywall for a free user', async () => {
+  await renderPlan();
+  await pressControl('button', 'Plan my week');
+  expect(await screen.findByText('One subscription feeds the whole household')).toBeOnTheScreen();
+});
+
+test('a plan that cannot load offers a retry instead of the first-use prompt', async () => {
+  await renderPlan({
+    session: null,
+    prepare: async ({ client, fakes }) => {
+      fakes.networkMonitor.setOnline(false);
+      await client.startSession(await fakes.devApi.createSession({}));
+    },
+  });
+  expect(await screen.findByText('Can’t load your plan')).toBeOnTheScreen();
+  expect(screen.queryByText('Plan your first dinner')).toBeNull();
+});
