@@ -28,8 +28,9 @@ export function captureState(
 async function waitForRender(page: Page): Promise<void> {
   await page.waitForFunction(() =>
     Array.from(document.images).every((image) => {
-      const { top, left, width } = image.getBoundingClientRect();
-      const isInViewport = width > 0 && top < window.innerHeight && left < window.innerWidth;
+      const { top, right, bottom, left } = image.getBoundingClientRect();
+      const isInViewport =
+        bottom > 0 && right > 0 && top < window.innerHeight && left < window.innerWidth;
       return image.complete || !isInViewport;
     }),
   );

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 /** Enlarges the page's text as a phone's text size setting would; react-native-web has none. */
 export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
   await page
-    .locator('#root :is([dir="auto"], input, textarea)')
+    .locator('#root :is([dir="auto"], [dir="auto"] span, input, textarea)')
     .evaluateAll((elements, requestedScale) => {
       const measurements = elements.map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
