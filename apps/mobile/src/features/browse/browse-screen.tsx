@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useClientState } from '../../hooks/use-client.ts';
 import { GridSkeleton } from '../../ui/grid-skeleton.tsx';
@@ -6,18 +7,26 @@ import { BrowseHeader } from './browse-header.tsx';
 import { CatalogError } from './catalog-error.tsx';
 import { RecipeGrid } from './recipe-grid.tsx';
 
+/** Native tabs all mount at launch, so the content waits for the tab's first visit. */
 export function BrowseScreen(): ReactElement {
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  return <TabScreen>{hasBeenFocused && <BrowseContent />}</TabScreen>;
+}
+
+function BrowseContent(): ReactElement {
   const [query, setQuery] = useState('');
   // The field shows each keystroke before the grid renders its results.
   const deferredQuery = useDeferredValue(query.trim());
   const catalogStatus = useClientState((state) => state.catalogStatus);
 
   return (
-    <TabScreen>
+    <>
       <BrowseHeader query={query} onChangeQuery={setQuery} />
       {catalogStatus === 'loading' && <GridSkeleton label="Loading recipes" />}
       {catalogStatus === 'failed' && <CatalogError />}
       {catalogStatus === 'ready' && <RecipeGrid query={deferredQuery} onChangeQuery={setQuery} />}
-    </TabScreen>
+    </>
   );
 }

@@ -52,11 +52,11 @@ export const RecipeGrid = memo(function RecipeGrid({
   return (
     <FlashList
       ref={listRef}
-      testID="recipe-grid"
+
       data={matches}
       numColumns={columnCount}
       renderItem={renderMatch}
-      keyExtractor={({ recipe }) => recipe.id}
+
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

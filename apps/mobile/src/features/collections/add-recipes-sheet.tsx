@@ -46,7 +46,7 @@ export function AddRecipesSheet(): ReactElement {
       <FlashList
         ref={listRef}
         data={recipes}
-        keyExtractor={({ id }) => id}
+
         renderItem={({ item }) => <RecipeOption recipe={item} collection={collection} />}
         ListEmptyComponent={
           <Text color="textSecondary" align="center" style={styles.noResults}>

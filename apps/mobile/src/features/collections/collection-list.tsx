@@ -26,7 +26,6 @@ export function CollectionList({
   const refreshControl = useRefreshControl();
   return (
     <FlashList
-      testID="collection-list"
       data={recipes}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@weeknight/client/storage/storage.ts';
 import { StoredValue } from '@weeknight/client/storage/stored-value.ts';
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useServices } from '../../services/services-provider.tsx';
 
@@ -12,11 +12,12 @@ export function getPendingInviteCode(storage: KeyValueStorage): StoredValue<stri
 /** Reopens a pending invite once. For signed-in, onboarded users only. */
 export function useInviteNavigation(): void {
   const { storage } = useServices();
+  const router = useRouter();
   useEffect(() => {
     const pendingInviteCode = getPendingInviteCode(storage);
     const code = pendingInviteCode.read();
     if (code === null) return;
     pendingInviteCode.remove();
     router.push(`/invite/${code}`);
-  }, [storage]);
+  }, [router, storage]);
 }

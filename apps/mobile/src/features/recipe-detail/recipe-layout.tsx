@@ -10,6 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
+import { StatusBarScrim } from '../../ui/recipes/status-bar-scrim.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
@@ -59,6 +60,9 @@ export function RecipeLayout({
   return (
     <Screen hasTopInset={false} isScrollable={false} footer={footer}>
       <View style={[styles.navigation, { paddingTop: insets.top }]}>
+        <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+          <StatusBarScrim />
+        </View>
         <Animated.View
           aria-hidden
           style={[StyleSheet.absoluteFill, styles.bar, { paddingTop: insets.top }, barStyle]}
@@ -86,6 +90,7 @@ export function RecipeLayout({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   navigation: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  scrim: { opacity: 0.8 },
   bar: {
     justifyContent: 'center',
     paddingHorizontal: MIN_TARGET_SIZE + SPACING.xxl,

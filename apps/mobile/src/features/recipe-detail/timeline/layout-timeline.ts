@@ -60,23 +60,17 @@ function listBarLayouts(
 }
 
 /** A label between two bars always belongs to the first, so `before` only ever starts a lane. */
-function fitsInLane(bar: ChartBar, lane: ChartBar[]): boolean {
-  const lastBar = lane.at(-1);
-  return (
-    bar.label.placement !== 'before' &&
-    (!lastBar || Math.max(lastBar.end, lastBar.label.end) <= bar.start)
-  );
+function canFollow(bar: ChartBar, previousBar: ChartBar | undefined): boolean {
+  if (!previousBar || bar.label.placement === 'before') return false;
+  return Math.max(previousBar.end, previousBar.label.end) <= bar.start;
 }
 
+/** Continues the last lane or starts one, so that the steps read in order like lines of text. */
 function addBar(lanes: ChartBar[][], layouts: ChartBar[]): void {
-  for (const lane of lanes) {
-    const bar = layouts.find((layout) => fitsInLane(layout, lane));
-    if (bar) {
-      lane.push(bar);
-      return;
-    }
-  }
-  lanes.push(layouts.slice(0, 1));
+  const lastLane = lanes.at(-1) ?? [];
+  const bar = layouts.find((layout) => canFollow(layout, lastLane.at(-1)));
+  if (bar) lastLane.push(bar);
+  else lanes.push(layouts.slice(0, 1));
 }
 
 export function layoutTimeline({ entries, totalSeconds }: Timeline, size: ChartSize): ChartRow[] {

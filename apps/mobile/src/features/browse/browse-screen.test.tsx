@@ -1,0 +1,142 @@
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { createImportedRecipe } from '../../../../../test/support/imported-recipes.ts';
+import { pressControl } from '../../test/press-control.ts';
+import { renderApp, startClient } from '../../test/render-app.tsx';
+
+async function enterQuery(query: string) {
+  await userEvent.paste(await screen.findByLabelText('Search recipes'), query);
+}
+
+test('themed rows show until a query is entered', async () => {
+  await renderApp({ path: '/browse' });
+  await screen.findByText('On the table in 15');
+
+  await enterQuery('salmon');
+
+  await waitFor(() => expect(screen.queryByText('On the table in 15')).not.toBeOnTheScreen());
+});
+
+test('search works offline', async () => {
+  await renderApp({
+    path: '/browse',
+    prepare: ({ fakes }) => fakes.networkMonitor.setOnline(false),
+  });
+
+  await enterQuery('ditalini');
+
+  expect(await screen.findByText('Pasta e Ceci')).toBeOnTheScreen();
+  expect(screen.getByText('Offline. Recipes and search still work.')).toBeOnTheScreen();
+});
+
+test('the diet filter starts from the profile', async () => {
+  await renderApp({ path: '/browse', session: { profile: { diets: ['vegan'] } } });
+
+  expect(await screen.findByRole('checkbox', { name: 'Vegan' })).toBeChecked();
+});
+
+test('new diets in the profile replace the chosen diet filter', async () => {
+  const { client } = await renderApp({ path: '/browse' });
+  await pressControl('checkbox', 'Vegan');
+
+  client.updateProfile({ diets: ['gluten-free'] });
+
+  await waitFor(() => expect(screen.getByRole('checkbox', { name: 'Gluten-free' })).toBeChecked());
+  expect(screen.getByRole('checkbox', { name: 'Vegan' })).not.toBeChecked();
+});
+
+test('clearing the filters reveals the matches that they excluded', async () => {
+  await renderApp({ path: '/browse', session: { profile: { diets: ['vegan'] } } });
+  await enterQuery('miso salmon');
+
+  await pressControl('button', 'Clear filters');
+
+  expect(await screen.findByText('Miso Salmon Bowl')).toBeOnTheScreen();
+});
+
+test('a recipe opens on the strategy that satisfies the filters', async () => {
+  await renderApp({ path: '/browse' });
+  await enterQuery('ceci');
+  await pressControl('checkbox', '1 to wash');
+
+  await pressControl('button', /Pasta e Ceci/);
+
+  expect(await screen.findByRole('radio', { name: /Dish Saver/ })).toBeChecked();
+});
+
+test('a filter chosen in the sheet applies to Browse', async () => {
+  await renderApp({ path: '/browse' });
+  await pressControl('button', 'Filters');
+
+  await userEvent.press(within(await screen.findByTestId('sheet')).getByText('≤15 min'));
+  await pressControl('button', /^Show \d+ dinners$/);
+
+  expect(await screen.findByRole('checkbox', { name: '≤15 min' })).toBeChecked();
+});
+
+test('a recipe with satay sauce is hidden from a user with a peanut allergy', async () => {
+  const recipe = createImportedRecipe({
+    title: 'Friday Skewers',
+    ingredients: ['3 tbsp satay sauce'],
+  });
+  await renderApp({
+    path: '/browse',
+    session: { isSubscribed: true, profile: { allergens: ['peanut'] } },
+    prepare: ({ client }) => client.applyMutations([{ type: 'saveRecipe', recipe }]),
+  });
+
+  await enterQuery('friday skewers');
+
+  expect(
+    await screen.findByText('Hidden for you: 1 dinner that may contain peanuts.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Friday Skewers')).not.toBeOnTheScreen();
+});
+
+test('the notice names the household member whose allergen hides recipes', async () => {
+  const { client } = await renderApp({ path: '/browse', session: { sampleStartDate: true } });
+  const member = await startClient({ profile: { displayName: 'Casey', allergens: ['sesame'] } });
+
+  await member.client.households.joinHousehold(
+    client.store.getState().account!.household!.inviteCode,
+    false,
+  );
+
+  expect(
+    await screen.findByText(/^Hidden for Casey: \d+ dinners that may contain sesame/),
+  ).toBeOnTheScreen();
+});
+
+test('a suggestion replaces a query without results', async () => {
+  await renderApp({ path: '/browse' });
+  await enterQuery('wellington');
+
+  await pressControl('button', 'Italian');
+
+  expect(screen.getByLabelText('Search recipes')).toHaveDisplayValue('Italian');
+});
+
+test('a signature recipe opens the Paywall for a free user', async () => {
+  await renderApp({ path: '/browse' });
+  await enterQuery('poivre');
+
+  await pressControl('button', /Steak au Poivre/);
+
+  expect(await screen.findByText('One subscription feeds the whole household')).toBeOnTheScreen();
+});
+
+test('a catalog that failed to load can be retried', async () => {
+  const { fakes } = await renderApp({
+    path: '/browse',
+    session: null,
+    prepare: async (app) => {
+      app.fakes.network.setMode('offline');
+      await app.client.startSession(await app.fakes.devApi.createSession({}));
+    },
+  });
+  const errorState = (await screen.findByText('Couldn’t load the recipes')).parent!.parent!;
+
+  fakes.network.setMode('online');
+  await userEvent.press(within(errorState).getByText('Try again'));
+
+  expect(await screen.findByText('On the table in 15')).toBeOnTheScreen();
+});

@@ -1,0 +1,16 @@
+import type { Profile } from '@weeknight/core/account/account.ts';
+import { startClient, type TestApp } from '../../../test/render-app.tsx';
+
+export function getHousehold({ client }: TestApp) {
+  return client.store.getState().account!.household!;
+}
+
+/** Creates "Our kitchen", with the members Alex and Blair, and returns its invite code. */
+export async function createSampleHousehold() {
+  return getHousehold(await startClient({ sampleStartDate: true })).inviteCode;
+}
+
+export async function addMember(inviteCode: string, profile: Partial<Profile> = {}) {
+  const { client } = await startClient({ profile });
+  await client.households.joinHousehold(inviteCode, false);
+}

@@ -1,0 +1,85 @@
+import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import type { Device } from '../../../test/acceptance/harness/device.ts';
+import { createImportedRecipe } from '../../../test/support/imported-recipes.ts';
+import { captureState } from '../capture-state.ts';
+
+const PERSONAL_COLLECTIONS = {
+  'Dinners to try when the in-laws finally come to stay': [],
+  'Taco night': ['smoky-chicken-tacos'],
+  'From the sea': ['miso-salmon-bowl', 'lemon-garlic-shrimp-linguine'],
+  'Meatless Mondays': ['chickpea-coconut-curry', 'shakshuka-with-feta', 'sticky-tofu-and-broccoli'],
+};
+
+/** Opens the tab with a full set of collections, then presses each of `buttonNames`. */
+async function openCollections(device: Device, ...buttonNames: string[]): Promise<void> {
+  await device.signInToSampleAccount({ isSubscribed: true });
+  const mutations = Object.entries(PERSONAL_COLLECTIONS).map(([name, recipeIds]): Mutation => ({
+    type: 'createCollection',
+    id: crypto.randomUUID(),
+    name,
+    recipeIds,
+  }));
+  await device.page.evaluate(
+    (values) => window.preview.client.applyMutations(values, 'personal'),
+    mutations,
+  );
+  await device.navigate('/collections');
+  await device.page.getByText('House favorites').waitFor();
+  for (const name of buttonNames) await device.page.getByRole('button', { name }).click();
+}
+
+captureState('collections--empty', async ({ device }) => {
+  await device.signIn();
+  await device.navigate('/collections');
+});
+
+captureState('collections--full', ({ device }) => openCollections(device));
+
+captureState('collections--new', ({ device }) => openCollections(device, 'New collection'));
+
+captureState('collections--name-required', ({ device }) =>
+  openCollections(device, 'New collection', 'Create collection'),
+);
+
+captureState('collections--deleted', ({ device }) =>
+  openCollections(device, 'House favorites', 'Delete collection'),
+);
+
+captureState('collections--save-recipe', async ({ device }) => {
+  await openCollections(device);
+  await device.navigate('/recipe/shakshuka-with-feta');
+  await device.page.getByRole('button', { name: 'Change collections' }).click();
+});
+
+captureState('collection--household', ({ device }) => openCollections(device, 'House favorites'));
+
+captureState('collection--personal', ({ device }) => openCollections(device, 'Meatless Mondays'));
+
+captureState('collection--empty', ({ device }) => openCollections(device, 'Dinners to try'));
+
+captureState('collection--add-dinners', async ({ device }) => {
+  await openCollections(device, 'House favorites', 'Add dinners');
+  await device.page.getByLabel('Search dinners to add').fill('tomato');
+});
+
+captureState('collection--imported', async ({ device }) => {
+  await device.signIn({ isSubscribed: true });
+  await device.applyMutations([
+    { type: 'saveRecipe', recipe: createImportedRecipe() },
+    {
+      type: 'saveRecipe',
+      recipe: createImportedRecipe({ title: 'Sunday Short Ribs', totalMinutes: 250 }),
+    },
+  ]);
+  await device.navigate('/collection/imported');
+});
+
+captureState('collection--imported-empty', async ({ device }) => {
+  await device.signIn();
+  await device.navigate('/collection/imported');
+});
+
+captureState('collection--missing', async ({ device }) => {
+  await device.signIn();
+  await device.navigate('/collection/unknown');
+});

@@ -1,0 +1,131 @@
+import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
+import type { DevSessionRequest } from '../../../dev/dev-api.ts';
+import type { Device } from '../../../test/acceptance/harness/device.ts';
+import { createImportedRecipe } from '../../../test/support/imported-recipes.ts';
+import { captureState } from '../capture-state.ts';
+
+const SUBSCRIBER = { isSubscribed: true };
+
+const LONG_IMPORT = createImportedRecipe({
+  title: 'The Very Best Sunday Red Wine Braised Short Ribs with Creamy Polenta',
+  totalMinutes: 250,
+  sourceUrl: 'https://blog.example.com/short-ribs',
+  ingredients: [
+    '4 lb beef short ribs',
+    '2 onions',
+    '2 cups red wine',
+    '1 tbsp house umami dust',
+    '1 cup polenta',
+    'parsley',
+  ],
+  steps: [
+    { text: 'Preheat the oven to 325°F.', timerSeconds: null },
+    { text: 'Chop the onions.', timerSeconds: null },
+    { text: 'Sear the short ribs in a large pot for 12 minutes.', timerSeconds: 720 },
+    { text: 'Add the onions, wine and umami dust and simmer for 10 minutes.', timerSeconds: 600 },
+    { text: 'Braise in the oven for 3 hours.', timerSeconds: 10_800 },
+    {
+      text: 'Whisk the polenta into a saucepan of water and cook for 25 minutes.',
+      timerSeconds: 1500,
+    },
+    { text: 'Serve with parsley.', timerSeconds: null },
+  ],
+});
+
+async function openRecipe(
+  device: Device,
+  path: string,
+  request: DevSessionRequest = {},
+): Promise<void> {
+  await device.signIn(request);
+  await device.navigate(`/recipe/${path}`);
+  await device.page.getByRole('button', { name: 'Back' }).waitFor();
+}
+
+async function openImport(device: Device, recipe: Recipe): Promise<void> {
+  await openRecipe(device, recipe.id, SUBSCRIBER);
+  await device.applyMutations([{ type: 'saveRecipe', recipe }]);
+  await device.page.getByRole('heading', { name: recipe.title }).waitFor();
+}
+
+/** Scrolls until the heading is `offset` points below the top of the screen. */
+async function scrollToHeading({ page }: Device, name: string, offset = 135): Promise<void> {
+  const top = await page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.getBoundingClientRect().top);
+  await page
+    .getByTestId('recipe-detail')
+    .evaluate((view, distance) => (view.scrollTop += distance), top - offset);
+}
+
+captureState('recipe--quickest', ({ device }) => openRecipe(device, 'burst-tomato-spaghetti'));
+
+captureState('recipe--dish-saver', async ({ device }) => {
+  await openRecipe(device, 'burst-tomato-spaghetti?strategy=dishSaver');
+  await scrollToHeading(device, 'Timeline', 250);
+});
+
+captureState('recipe--crowded-timeline', async ({ device }) => {
+  await openRecipe(device, 'gado-gado');
+  await scrollToHeading(device, 'Timeline', 250);
+});
+
+captureState('recipe--steps', async ({ device }) => {
+  await openRecipe(device, 'burst-tomato-spaghetti');
+  await scrollToHeading(device, 'Steps');
+});
+
+captureState('recipe--dietary-conflict', ({ device }) =>
+  openRecipe(device, 'shakshuka-with-feta', { profile: { diets: ['vegan'], allergens: ['egg'] } }),
+);
+
+captureState('recipe--planned', async ({ device }) => {
+  await device.signInToSampleAccount();
+  const [entry] = await device.page.evaluate(() => [
+    ...window.preview.client.store.getState().sharedRows.planEntries.values(),
+  ]);
+  await device.navigate(`/recipe/${entry?.recipeId}?planEntryId=${entry?.id}`);
+  await device.page.getByRole('radio', { name: 'Dish Saver' }).click();
+});
+
+captureState('recipe--signature', async ({ device }) => {
+  await openRecipe(device, 'crisp-salmon-beurre-blanc', SUBSCRIBER);
+  await scrollToHeading(device, 'Flavor profile');
+});
+
+captureState('recipe--locked', async ({ device }) => {
+  await openRecipe(device, 'crisp-salmon-beurre-blanc');
+  await scrollToHeading(device, 'Cook it like a restaurant', 600);
+});
+
+captureState('recipe--unlocking', async ({ device }) => {
+  const { user } = await device.signIn();
+  await device.navigate('/recipe/crisp-salmon-beurre-blanc');
+  await device.page.route('**/v1/recipes', () => {});
+  await device.devApi.createSession({ email: user.email, isSubscribed: true });
+  await device.page.evaluate(() => window.preview.client.reconnect());
+  await device.page.getByRole('button', { name: 'Unlocking' }).waitFor();
+});
+
+captureState('recipe--import', ({ device }) => openImport(device, LONG_IMPORT));
+
+captureState('recipe--import-timeline', async ({ device }) => {
+  await openImport(device, LONG_IMPORT);
+  await scrollToHeading(device, 'Timeline', 300);
+});
+
+captureState('recipe--import-without-time', async ({ device }) => {
+  await openImport(device, createImportedRecipe());
+});
+
+captureState('recipe--import-actions', async ({ device }) => {
+  await openImport(device, LONG_IMPORT);
+  await device.page.getByRole('button', { name: 'Delete recipe' }).scrollIntoViewIfNeeded();
+});
+
+captureState('recipe--deleted', async ({ device }) => {
+  await openImport(device, LONG_IMPORT);
+  await device.applyMutations([{ type: 'setRecipeDeleted', id: LONG_IMPORT.id, deleted: true }]);
+});
+
+captureState('recipe--missing', ({ device }) => openRecipe(device, 'unknown'));
