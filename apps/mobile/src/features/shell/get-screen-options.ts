@@ -13,5 +13,6 @@ export function getScreenOptions(routeName: string): NativeStackNavigationOption
   if (routeName.startsWith('(sheets)/')) return SHEET_OPTIONS;
   if (routeName.startsWith('(modals)/'))
     return { presentation: 'fullScreenModal', animation: 'slide_from_bottom' };
-  return {};
+  // Plan Week only animates like a modal: it opens Recipe Detail, and iOS cannot push above a modal.
+  return routeName === 'plan-week' ? { animation: 'slide_from_bottom', gestureEnabled: false } : {};
 }

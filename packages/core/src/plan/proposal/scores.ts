@@ -10,7 +10,7 @@ const WEIGHTS = {
   sameProtein: -0.25,
   sameCuisine: -0.2,
   sameForm: -0.1,
-  longerDinnerOnLightNight: 0.15,
+  longerDinnerOnLightNight: 0.25,
   boughtPackage: -1,
   /** Above 1, so that the best dinner finishes fresh food instead of having none. */
   usedPackage: 1.2,

@@ -1,1 +1,0 @@
-export { PlanWeekScreen as default } from '../../../features/plan-week/plan-week-screen.tsx';
