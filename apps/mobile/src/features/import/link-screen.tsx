@@ -80,6 +80,6 @@ export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignSelf: 'center', width: 250, marginBottom: -SPACING.lg },
+  illustration: { alignSelf: 'center', width: 250, marginBottom: -SPACING.sm },
   form: { gap: SPACING.md },
 });

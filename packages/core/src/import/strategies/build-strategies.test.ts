@@ -116,6 +116,16 @@ describe('Dish Saver', () => {
       'a bowl that is set aside',
       ['Whisk the honey in a bowl and set aside.', 'Mix the yogurt in a small bowl.'],
     ],
+    [
+      'a bowl whose marinade took raw meat in a later step',
+      [
+        'Whisk the honey in a bowl.',
+        'Warm a skillet.',
+        'Dip the chicken in the marinade.',
+        'Pour the honey into the skillet.',
+        'Mix the yogurt in a small bowl.',
+      ],
+    ],
     ['a board after raw meat', ['Dice the chicken.', 'Slice the cucumber.']],
     [
       'a board after raw meat that the step calls "it"',

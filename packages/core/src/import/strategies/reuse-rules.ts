@@ -17,6 +17,8 @@ const MOVES_FOOD_OUT =
 const LEAVES_FOOD_BEHIND =
   /\b(?:return|back|half|some|third|most|reserv\w+|leav\w+|(?:cups?|tbsp|tablespoons?|little|bit) of)\b/i;
 const ADDS_FOOD = /\b(?:add|pour|tip|scrape|transfer|spread|arrange|(?:stir|fold|whisk|mix) in)\b/i;
+/** Such a step may use any of the bowls without naming it. */
+const COATS_FOOD = /\b(?:marina[dt]|coat|dredge|dip|toss|mixture)/i;
 const NEEDS_SKILLET = /\b(?:sear|fry|crisp|flip|non-?stick|oven|broil|side)/i;
 const MIXTURE = /\bthe (?:mixture|sauce|dressing|marinade|batter|slurry|glaze)\b/i;
 
@@ -61,7 +63,10 @@ function isEmptyAfter(steps: EquippedStep[], name: EquipmentName): boolean {
 
 /** Heat makes a pan safe again. A board or bowl that held raw protein is never reused. */
 function isContaminated(steps: EquippedStep[], name: EquipmentName): boolean {
-  const ownSteps = steps.filter((step) => usesEquipment(step, name));
+  const isBowl = EQUIPMENT[name].kind === 'bowl';
+  const ownSteps = steps.filter(
+    (step) => usesEquipment(step, name) || (isBowl && COATS_FOOD.test(step.text)),
+  );
   const isHeated = EQUIPMENT[name].kind === 'pan' && !name.includes('sheet');
   return !isHeated && ownSteps.some((step) => step.handlesRawProtein);
 }

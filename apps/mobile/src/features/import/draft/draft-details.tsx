@@ -69,7 +69,7 @@ export function DraftDetails({ draft, errors, onChange }: DraftDetailsProps): Re
 }
 
 const styles = StyleSheet.create({
-  details: { gap: SPACING.lg },
+  details: { gap: SPACING.lg, paddingTop: SPACING.sm },
   image: { aspectRatio: 2.2, padding: SPACING.md, borderRadius: RADII.card },
   badge: { alignSelf: 'flex-start', maxWidth: '100%' },
   title: {
