@@ -10,7 +10,7 @@ const BASELINE_FRAME_COUNT = 30;
 /** A lower baseline means that the eyes were closed or hidden, so the measurement continues. */
 const MIN_OPEN_BASELINE = 0.35;
 
-export interface Calibration {
+interface Calibration {
   /** The field that holds the user's right eye. */
   rightEyeField: EyeField;
   /** Median probability of the less open eye while both are open. */

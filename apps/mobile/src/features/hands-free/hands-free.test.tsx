@@ -88,7 +88,7 @@ describe('hands-free settings', () => {
 
   test('"Swap eyes" reverses the direction of a wink', async () => {
     const app = await renderCookMode({ stepNumber: 2, path: '/hands-free' });
-    await fireEvent(await screen.findByRole('switch', { name: 'Swap eyes' }), 'valueChange', true);
+    await fireEvent(await screen.findByLabelText('Swap eyes'), 'valueChange', true);
     await enableHandsFree(await restartApp(app, '/cook'));
 
     await emitWink(app, 'right');

@@ -1,5 +1,6 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Eye } from '@weeknight/core/gestures/wink-detector.ts';
+import { pressControl } from '../../../test/press-control.ts';
 import { renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { CookSessionStore } from '../session/cook-session-store.ts';
 import { SAMPLE_RECIPE } from './sample-recipe.ts';
@@ -32,7 +33,7 @@ export function renderCookMode({
 }
 
 export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await pressControl('button', name);
 }
 
 export async function pressDialogButton({ fakes }: TestApp, label: string) {
@@ -44,7 +45,7 @@ export function findStepHeading(stepNumber: number) {
 }
 
 export async function toggleHandsFree() {
-  await userEvent.press(await screen.findByRole('switch', { name: 'Hands-free' }));
+  await pressControl('switch', 'Hands-free');
 }
 
 export function isCameraRunning({ fakes }: TestApp) {

@@ -12,10 +12,12 @@ interface TimerChipsProps {
 export function TimerChips({ timers, style }: TimerChipsProps): ReactElement | null {
   const activeTimers = timers.filter(isTimerActive);
   if (activeTimers.length === 0) return null;
+  const expiredTimers = activeTimers.filter((timer) => timer.state.status === 'expired');
+  const unexpiredTimers = activeTimers.filter((timer) => timer.state.status !== 'expired');
   return (
     <View style={[styles.chips, style]}>
-      {activeTimers.map((timer) => (
-        <TimerChip key={timer.stepIndex} timer={timer} isNarrow={activeTimers.length > 1} />
+      {[...expiredTimers, ...unexpiredTimers].map((timer) => (
+        <TimerChip key={timer.stepIndex} timer={timer} isNarrow={unexpiredTimers.length > 1} />
       ))}
     </View>
   );

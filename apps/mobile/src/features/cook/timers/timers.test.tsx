@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { restartApp } from '../../../test/render-app.tsx';
 import { findStepHeading, pressButton, pressDialogButton } from '../test/render-cook-mode.ts';
 import { renderRunningTimer } from '../test/render-running-timer.ts';
 
@@ -59,15 +60,23 @@ test("the bar on the tabs opens its timer's step", async () => {
   expect(await findStepHeading(1)).toBeVisible();
 });
 
-test('a timer chimes outside Cook Mode', async () => {
+test('a timer chimes while a tab is showing', async () => {
   const { app, setElapsedSeconds } = await renderRunningTimer();
   await pressButton('Leave Cook Mode');
   await pressDialogButton(app, 'Finish later');
 
   setElapsedSeconds(480);
 
+  await waitFor(() => expect(app.fakes.alertPlayer.chimeCount).toBeGreaterThan(0));
+});
+
+test('a timer that expires on a screen without the bar shows a toast', async () => {
+  const { app, setElapsedSeconds } = await renderRunningTimer();
+  await restartApp(app, '/cooking-history');
+
+  setElapsedSeconds(480);
+
   expect(await screen.findByText('Spaghetti: time’s up')).toBeOnTheScreen();
-  expect(app.fakes.alertPlayer.chimeCount).toBeGreaterThan(0);
 });
 
 test('a timer that expired minutes ago shows without a chime', async () => {

@@ -1,7 +1,7 @@
 import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
 import type { StepTimer } from '@weeknight/core/cooking/step-timer.ts';
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
-import { usePathname } from 'expo-router';
+import { useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../../services/services-provider.tsx';
@@ -12,6 +12,8 @@ import { describeExpiry } from './describe-expiry.ts';
 
 const REPEAT_INTERVAL_MS = 8 * SECOND_MS;
 const ALARM_DURATION_MS = 30 * SECOND_MS;
+/** Routes that show the timers themselves. Every other route gets a toast. */
+const SEGMENTS_WITH_TIMERS = ['cook', '(tabs)'];
 
 function getExpiryTime({ state }: StepTimer): number {
   return state.status === 'expired' ? state.endTime : -Infinity;
@@ -22,7 +24,7 @@ export function useTimerAlarm(session: CookSession | undefined): void {
   const { alertPlayer, clock } = useServices();
   const showToast = useShowToast();
   const openStep = useOpenStep();
-  const pathname = usePathname();
+  const areTimersVisible = useSegments().some((segment) => SEGMENTS_WITH_TIMERS.includes(segment));
   const announcedExpiryTime = useRef(0);
   const timers = session?.timers ?? [];
   const expiryTime = Math.max(0, ...timers.map(getExpiryTime));
@@ -37,7 +39,7 @@ export function useTimerAlarm(session: CookSession | undefined): void {
     const timer = timers.find((candidate) => getExpiryTime(candidate) === expiryTime);
     if (!timer) return;
     const message = describeExpiry(timer);
-    if (pathname === '/cook') AccessibilityInfo.announceForAccessibility(message);
+    if (areTimersVisible) AccessibilityInfo.announceForAccessibility(message);
     else
       showToast({
         message,
