@@ -8,36 +8,41 @@ ingredients:
   - 1 lb boneless skinless chicken thighs
   - 12 oz andouille sausage
   - 1 1/2 cups long-grain white rice
-  - 3 cups chicken broth
+  - 3 cups chicken broth, low-sodium
   - 1 yellow onion
   - 1 green bell pepper
   - 2 stalks celery
   - 3 scallions
   - 3 tbsp tomato paste
-  - 4 tsp Cajun seasoning
+  - 3 tsp Cajun seasoning
   - 1/4 tsp salt
   - 2 tbsp vegetable oil
   - 1 tbsp hot sauce
 quickest:
-  - label: Rice
-    text: Bring the rice, 2 1/2 cups broth and 2 tsp Cajun seasoning to a boil in a covered saucepan. Cook on low until tender, then leave covered off the heat.
+  - label: Boil rice
+    text: Put the rice, 2 1/2 cups broth and 1 tsp Cajun seasoning in a saucepan and bring to a boil on medium-high.
     activeSeconds: 60
-    timerSeconds: 1260
+    timerSeconds: 330
     equipment: [saucepan]
-    uses: [long-grain white rice, 2 1/2 cups chicken broth, 2 tsp Cajun seasoning]
+    uses: [long-grain white rice, 2 1/2 cups chicken broth, 1 tsp Cajun seasoning]
   - label: Chop
     text: Slice the scallions and set them aside, off the board. Dice the onion, bell pepper and celery.
     activeSeconds: 330
     equipment: [cutting board]
     uses: [scallions, yellow onion, green bell pepper, celery]
+  - label: Rice
+    text: Cover the rice and cook on low until tender, then leave it covered off the heat.
+    activeSeconds: 15
+    timerSeconds: 1020
+    equipment: [saucepan]
   - label: Cut meat
-    text: On a second board, slice the andouille into coins, then cut the chicken into 1-inch pieces.
-    activeSeconds: 180
+    text: On a second board, slice the andouille into coins, then cut the chicken into 1-inch pieces. Wash your hands.
+    activeSeconds: 240
     equipment: [second cutting board]
     uses: [andouille sausage, boneless skinless chicken thighs]
   - label: Brown
     text: Heat the oil in a large pot on high. Brown the sausage and chicken with the salt, stirring once.
-    activeSeconds: 90
+    activeSeconds: 120
     timerSeconds: 300
     equipment: [large pot]
     uses: [vegetable oil, salt]
@@ -61,8 +66,8 @@ quickest:
     dependsOn: [Rice]
 dishSaver:
   - label: Sear chicken
-    text: Heat the oil in a large pot on medium-high. Lay in the whole thighs, sprinkle with the salt and brown deeply on one side.
-    activeSeconds: 90
+    text: Heat the oil in a large pot on medium-high. Lay in the whole thighs, sprinkle with the salt and brown deeply on one side. Wash your hands.
+    activeSeconds: 120
     timerSeconds: 390
     equipment: [large pot]
     uses: [vegetable oil, boneless skinless chicken thighs, salt]

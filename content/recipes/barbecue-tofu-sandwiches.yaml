@@ -7,7 +7,7 @@ servings: 4
 ingredients:
   - 21 oz extra-firm tofu
   - 4 tbsp vegetable oil
-  - 2 tbsp soy sauce
+  - 1 tbsp soy sauce
   - 2 tsp smoked paprika
   - 3/4 cup barbecue sauce
   - 10 oz coleslaw mix
@@ -20,7 +20,7 @@ ingredients:
 quickest:
   - label: Shred tofu
     text: Squeeze the tofu hard in a clean towel, then shred it on the large holes of a grater.
-    activeSeconds: 180
+    activeSeconds: 240
     equipment: [cutting board]
     uses: [extra-firm tofu]
   - label: Brown
@@ -67,8 +67,9 @@ dishSaver:
     equipment: [sheet pan]
     uses: [extra-firm tofu, 3 tbsp vegetable oil, soy sauce, smoked paprika]
   - label: Slaw
-    text: Add the vinegar, mustard, sugar, salt and 1 tbsp oil to the bag of coleslaw mix. Twist it shut and knead.
+    text: Stir the vinegar, mustard, sugar, salt and 1 tbsp oil in a large bowl. Toss in the coleslaw mix and leave it to soften.
     activeSeconds: 120
+    equipment: [large bowl]
     uses:
       [apple cider vinegar, yellow mustard, brown sugar, salt, 1 tbsp vegetable oil, coleslaw mix]
   - label: Roast

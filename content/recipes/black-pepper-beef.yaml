@@ -20,13 +20,13 @@ quickest:
   - label: Boil rice
     text: Rinse the rice in a saucepan and pour off the water. Add 2 1/4 cups fresh water and bring to a boil.
     activeSeconds: 75
-    timerSeconds: 210
+    timerSeconds: 270
     equipment: [saucepan]
     uses: [jasmine rice]
   - label: Vegetables
-    text: Cut the onion into wide petals, slice the garlic and pull any strings from the snap peas. Move them to a dinner plate.
-    activeSeconds: 240
-    equipment: [cutting board]
+    text: Cut the onion into wide petals, slice the garlic and pull any strings from the snap peas. Move them to a large bowl.
+    activeSeconds: 270
+    equipment: [cutting board, large bowl]
     uses: [yellow onion, garlic, snap peas]
   - label: Steam rice
     text: Cover the rice and cook on low until the water is absorbed, then take it off the heat.
@@ -39,9 +39,9 @@ quickest:
     equipment: [cutting board, medium bowl]
     uses: [flank steak, soy sauce, cornstarch, 1 tsp black pepper]
   - label: Sear
-    text: Heat 2 tbsp oil in a wok on high. Sear the beef in two batches until browned but pink inside, moving it to a dinner plate.
+    text: Heat 2 tbsp oil in a wok on high. Sear the beef in two batches until browned but pink inside, moving it to a clean bowl.
     activeSeconds: 360
-    equipment: [wok]
+    equipment: [wok, small bowl]
     uses: [2 tbsp vegetable oil]
   - label: Stir-fry
     text: Add 1 tbsp oil, the onion and snap peas and toss until blistered. Stir in the garlic and 1 tsp black pepper.
@@ -49,7 +49,7 @@ quickest:
     equipment: [wok]
     uses: [1 tbsp vegetable oil, yellow onion, snap peas, garlic, 1 tsp black pepper]
   - label: Sauce
-    text: Add the sherry, oyster sauce, 1/3 cup water and the beef. Toss until glossy and the beef is no longer pink.
+    text: Off the heat, add the sherry, oyster sauce, 1/3 cup water and the beef. Toss on high until glossy and the beef is no longer pink.
     activeSeconds: 90
     equipment: [wok]
     uses: [dry sherry, oyster sauce]
@@ -59,8 +59,8 @@ quickest:
     dependsOn: [Steam rice]
 dishSaver:
   - label: Slice
-    text: Thinly slice the onion and garlic and put them in a large heavy pot. Then slice the steak thinly across the grain.
-    activeSeconds: 390
+    text: Thinly slice the onion and garlic and put them in a large heavy pot. Then slice the steak thinly across the grain and wash your hands.
+    activeSeconds: 420
     equipment: [cutting board, large pot]
     uses: [yellow onion, garlic, flank steak]
   - label: Onion

@@ -31,8 +31,8 @@ quickest:
     equipment: [saucepan]
     uses: [butter, frozen corn, 1/2 tsp salt]
   - label: Season
-    text: Mix the paprika, thyme, garlic powder, cayenne and 3/4 tsp salt in a wide bowl. Dry the catfish and press both sides into it.
-    activeSeconds: 180
+    text: Mix the paprika, thyme, garlic powder, cayenne and 3/4 tsp salt in a wide bowl. Dry the catfish and press both sides into it. Wash your hands.
+    activeSeconds: 200
     equipment: [large bowl]
     uses: [paprika, dried thyme, garlic powder, cayenne, 3/4 tsp salt, catfish fillets]
   - label: Heat skillet
@@ -68,27 +68,36 @@ dishSaver:
     equipment: [cutting board]
     uses: [red bell pepper, scallions, lemon]
   - label: Corn
-    text: Melt the butter in a large ovenproof skillet on medium-high. Cook the corn, bell pepper, scallion whites and 1/2 tsp salt until tender.
+    text: Melt the butter in a large cast-iron or steel skillet on medium-high. Cook the corn, bell pepper, scallion whites and 1/2 tsp salt until tender.
     activeSeconds: 75
     timerSeconds: 420
     equipment: [large skillet]
     uses: [butter, frozen corn, 1/2 tsp salt]
   - label: Heat broiler
-    text: Heat the broiler to high with a rack near the top.
+    text: Heat the broiler to high with a rack 5 inches below it.
     activeSeconds: 15
     timerSeconds: 240
     equipment: [broiler]
   - label: Season
-    text: On its wrapper, dry the catfish and cover the top with the paprika, thyme, garlic powder, cayenne and 3/4 tsp salt. Rub in the oil.
-    activeSeconds: 180
+    text: Off the heat, stir in the cream. Dry the catfish and lay it on top. Cover it with the paprika, thyme, garlic powder, cayenne and 3/4 tsp salt, then the oil. Wash your hands.
+    activeSeconds: 200
+    equipment: [large skillet]
     uses:
-      [catfish fillets, paprika, dried thyme, garlic powder, cayenne, 3/4 tsp salt, vegetable oil]
+      [
+        heavy cream,
+        catfish fillets,
+        paprika,
+        dried thyme,
+        garlic powder,
+        cayenne,
+        3/4 tsp salt,
+        vegetable oil,
+      ]
   - label: Broil
-    text: Stir the cream into the corn and lay the fish on top, spiced side up. Broil until the crust is dark and the fish is opaque and flakes.
-    activeSeconds: 60
+    text: Broil until the crust is dark and the fish is opaque and flakes.
+    activeSeconds: 15
     timerSeconds: 480
     equipment: [large skillet]
-    uses: [heavy cream]
     dependsOn: [Heat broiler]
   - label: Serve
     text: Scatter with scallion greens and serve from the skillet with the lemon. Mind the hot handle.

@@ -18,7 +18,7 @@ ingredients:
   - 1/4 tsp cayenne
   - 3 tbsp olive oil
   - 1 1/2 tsp salt
-  - 3 cups cooked rice, from microwave pouches
+  - 4 cups cooked rice, from microwave pouches
 quickest:
   - label: Slice
     text: Thinly slice the onion and both peppers.
@@ -33,7 +33,7 @@ quickest:
     uses: [olive oil, 3/4 tsp salt]
   - label: Chop
     text: Chop the tomatoes, garlic and cilantro. Halve the limes.
-    activeSeconds: 240
+    activeSeconds: 270
     equipment: [cutting board]
     uses: [plum tomatoes, garlic, cilantro, limes]
   - label: Broth
@@ -43,8 +43,8 @@ quickest:
     equipment: [large pot]
     uses: [paprika, cayenne, coconut milk]
   - label: Season fish
-    text: Snip the cod into 2-inch chunks over a bowl. Toss with 3/4 tsp salt and the juice of half the limes.
-    activeSeconds: 140
+    text: Snip the cod into 2-inch chunks over a bowl. Toss with 3/4 tsp salt and the juice of half the limes. Wash the scissors and your hands.
+    activeSeconds: 170
     equipment: [medium bowl]
     uses: [cod fillets, 3/4 tsp salt]
   - label: Poach

@@ -11,7 +11,6 @@ ingredients:
   - 3 oz pecorino romano, finely grated
   - 1 tbsp olive oil
   - 1 1/2 tsp black pepper
-  - 1/4 tsp salt
 quickest:
   - label: Boil water
     text: Set a large covered pot of lightly salted water over high heat. The pork and cheese bring plenty more salt.
@@ -19,10 +18,10 @@ quickest:
     timerSeconds: 480
     equipment: [large pot]
   - label: Beat eggs
-    text: Beat the eggs with the salt and three quarters of the pecorino until no streaks of white remain.
+    text: Beat the eggs with three quarters of the pecorino until no streaks of white remain.
     activeSeconds: 150
     equipment: [medium bowl]
-    uses: [eggs, salt, pecorino romano]
+    uses: [eggs, pecorino romano]
   - label: Bucatini
     text: Drop the bucatini into the boiling water, stir well and cook until al dente.
     activeSeconds: 20
@@ -32,7 +31,7 @@ quickest:
   - label: Pancetta
     text: Start the pancetta and oil in a cold large skillet. Cook over medium heat until the edges crisp and the fat runs clear.
     activeSeconds: 30
-    timerSeconds: 450
+    timerSeconds: 510
     equipment: [large skillet]
     uses: [pancetta, olive oil]
   - label: Coat
@@ -42,7 +41,7 @@ quickest:
     uses: [black pepper]
     dependsOn: [Bucatini]
   - label: Sauce
-    text: Whisk 1/2 cup hot pasta water into the eggs. Pour over the pasta and toss on the lowest heat until thick as custard. Top with the remaining pecorino.
+    text: Whisk 1/2 cup hot pasta water into the eggs. Pour over the pasta and toss on the lowest heat until thick as custard, 160°F. Top with the remaining pecorino.
     activeSeconds: 150
     equipment: [large skillet, medium bowl]
 dishSaver:
@@ -53,11 +52,11 @@ dishSaver:
     equipment: [large pot]
     uses: [pancetta, olive oil]
   - label: Pepper broth
-    text: Spoon the pancetta onto a dinner plate. Toast the pepper in the fat, carefully add 4 1/2 cups water and the salt, cover and bring to a boil.
+    text: Spoon the pancetta onto a dinner plate. Toast the pepper in the fat, carefully add 4 1/2 cups water, cover and bring to a boil.
     activeSeconds: 90
     timerSeconds: 330
     equipment: [large pot]
-    uses: [black pepper, salt]
+    uses: [black pepper]
   - label: Bucatini
     text: Bend the bucatini into the pot. Boil uncovered, turning often, until al dente with about 1/2 cup starchy liquid left.
     activeSeconds: 60
@@ -70,7 +69,7 @@ dishSaver:
     timerSeconds: 120
     equipment: [large pot]
   - label: Eggs
-    text: Mound the pecorino on the pasta, crack the eggs onto it and break them up with a fork. Toss hard, on the lowest heat, until thick. Add the pancetta.
+    text: Mound the pecorino on the pasta, crack the eggs onto it and break them up with a fork. Toss hard, on the lowest heat, until thick, 160°F. Add the pancetta.
     activeSeconds: 180
     equipment: [large pot]
     uses: [pecorino romano, eggs]

@@ -5,7 +5,7 @@ form: salad
 mainProtein: chicken
 servings: 4
 ingredients:
-  - 1 1/4 lb rotisserie chicken
+  - 1 1/4 lb rotisserie chicken, weighed without bones
   - 3 tbsp butter
   - 1/3 cup hot sauce, cayenne style
   - 2 tsp honey
@@ -19,26 +19,26 @@ ingredients:
   - 1/4 tsp salt
 quickest:
   - label: Crisp chicken
-    text: Melt the butter in a large skillet on medium, tearing the chicken into it in big pieces. Leave until golden underneath and 165°F.
-    activeSeconds: 210
+    text: Melt the butter in a large skillet on medium, tearing the chicken into it in big pieces. Cook, turning once, until golden and 165°F.
+    activeSeconds: 240
     timerSeconds: 330
     equipment: [large skillet]
     uses: [butter, rotisserie chicken]
   - label: Chop
     text: Chop the romaine, thinly slice the celery and carrots, and halve the lemon.
-    activeSeconds: 270
+    activeSeconds: 330
     equipment: [cutting board]
     uses: [romaine hearts, celery, carrots, lemon]
-  - label: Dressing
-    text: In a large bowl, mash half the blue cheese with the yogurt, lemon juice, garlic powder, salt and 2 tbsp water.
-    activeSeconds: 110
-    equipment: [large bowl]
-    uses: [2 oz blue cheese, Greek yogurt, garlic powder, salt]
   - label: Sauce
     text: Off the heat, toss the chicken with the hot sauce and honey until glossy.
     activeSeconds: 50
     equipment: [large skillet]
     uses: [hot sauce, honey]
+  - label: Dressing
+    text: In a large bowl, mash half the blue cheese with the yogurt, lemon juice, garlic powder, salt and 2 tbsp water.
+    activeSeconds: 110
+    equipment: [large bowl]
+    uses: [2 oz blue cheese, Greek yogurt, garlic powder, salt]
   - label: Toss
     text: Toss the vegetables in the dressing. Top with the hot chicken and crumble on the remaining blue cheese.
     activeSeconds: 90
@@ -60,9 +60,9 @@ dishSaver:
     activeSeconds: 240
     equipment: [cutting board]
     uses: [romaine hearts, celery, carrots, lemon]
-  - label: Dressing
-    text: In the yogurt tub, stir in the lemon juice, salt and half the blue cheese. Spoon it over the romaine.
-    activeSeconds: 120
+  - label: Dress
+    text: Spread the yogurt over the cut faces of the romaine. Season with the lemon juice and salt, then mash half the blue cheese into it with a fork.
+    activeSeconds: 180
     uses: [Greek yogurt, salt, 2 oz blue cheese]
   - label: Top
     text: Pile on the pulled chicken, celery and carrots. Crumble the remaining blue cheese over.

@@ -11,7 +11,7 @@ ingredients:
   - 3 cloves garlic
   - 2 carrots
   - 3 limes
-  - 6 tbsp fish sauce
+  - 4 tbsp fish sauce
   - 5 tbsp brown sugar
   - 3/4 tsp black pepper
   - 1 tbsp vegetable oil
@@ -25,7 +25,7 @@ quickest:
     equipment: [large pot]
   - label: Cut
     text: Mince the shallot and garlic, slice the carrots into paper-thin coins and halve the limes.
-    activeSeconds: 300
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [shallot, garlic, carrots, limes]
   - label: Heat broiler
@@ -34,10 +34,10 @@ quickest:
     timerSeconds: 240
     equipment: [broiler]
   - label: Patties
-    text: Mix the pork, shallot, garlic, pepper, 2 tbsp fish sauce and 2 tbsp brown sugar. Pat into thin 2-inch patties on an oiled sheet pan. Wash your hands.
+    text: Mix the pork, shallot, garlic, pepper, 1 tbsp fish sauce and 2 tbsp brown sugar. Pat into thin 2-inch patties on an oiled sheet pan. Wash your hands.
     activeSeconds: 300
     equipment: [large bowl, sheet pan]
-    uses: [ground pork, black pepper, 2 tbsp fish sauce, 2 tbsp brown sugar, vegetable oil]
+    uses: [ground pork, black pepper, 1 tbsp fish sauce, 2 tbsp brown sugar, vegetable oil]
   - label: Broil
     text: Broil the patties until charred at the edges and 160°F inside.
     activeSeconds: 15
@@ -45,10 +45,10 @@ quickest:
     equipment: [sheet pan]
     dependsOn: [Heat broiler]
   - label: Dressing
-    text: Dissolve 3 tbsp brown sugar in 1 cup warm water. Add 4 tbsp fish sauce, the juice of the limes and the carrots.
+    text: Dissolve 3 tbsp brown sugar in 1 cup warm water. Add 3 tbsp fish sauce, the juice of the limes and the carrots.
     activeSeconds: 150
     equipment: [medium bowl]
-    uses: [3 tbsp brown sugar, 4 tbsp fish sauce, limes, carrots]
+    uses: [3 tbsp brown sugar, 3 tbsp fish sauce, limes, carrots]
   - label: Noodles
     text: Boil the vermicelli, stirring, until tender. Drain, rinse until cold and shake dry.
     activeSeconds: 255
@@ -66,30 +66,30 @@ dishSaver:
     timerSeconds: 390
     equipment: [large skillet]
   - label: Cut
-    text: Slice the carrots thinly, halve the limes and set both on a dinner plate. Mince the shallot and garlic and leave them on the board.
-    activeSeconds: 300
-    equipment: [cutting board]
+    text: Slice the carrots thinly, halve the limes and set both aside in a small bowl. Mince the shallot and garlic and leave them on the board.
+    activeSeconds: 360
+    equipment: [cutting board, small bowl]
     uses: [carrots, limes, shallot, garlic]
   - label: Noodles
-    text: Boil the vermicelli until tender. Flood the skillet with cold water, drain against the lid and divide among dinner bowls.
+    text: Boil the vermicelli until tender. Drain against the lid, wearing mitts. Cover with cold water, drain again and divide among dinner bowls.
     activeSeconds: 300
     equipment: [large skillet]
     uses: [rice vermicelli]
   - label: Patties
-    text: On the board, knead the pork with the shallot, garlic, pepper, 2 tbsp fish sauce and 1 tbsp brown sugar. Shape 2-inch patties and wash your hands.
+    text: On the board, knead the pork with the shallot, garlic, pepper, 1 tbsp fish sauce and 1 tbsp brown sugar. Shape 2-inch patties and wash your hands.
     activeSeconds: 300
     equipment: [cutting board]
-    uses: [ground pork, black pepper, 2 tbsp fish sauce, 1 tbsp brown sugar]
+    uses: [ground pork, black pepper, 1 tbsp fish sauce, 1 tbsp brown sugar]
   - label: Sear
     text: Dry the skillet and heat the oil on medium-high. Fry the patties, turning once, until dark brown and 160°F inside. Spoon off the fat.
     activeSeconds: 510
     equipment: [large skillet]
     uses: [vegetable oil]
   - label: Warm broth
-    text: Add the carrots, 1 1/4 cups water, 4 tbsp fish sauce and 4 tbsp brown sugar. Scrape until it steams, then squeeze in the limes off the heat.
+    text: Add the carrots, 1 1/4 cups water, 3 tbsp fish sauce and 4 tbsp brown sugar. Scrape until it steams, then squeeze in the limes off the heat.
     activeSeconds: 180
     equipment: [large skillet]
-    uses: [carrots, 4 tbsp fish sauce, 4 tbsp brown sugar, limes]
+    uses: [carrots, 3 tbsp fish sauce, 4 tbsp brown sugar, limes]
   - label: Serve
     text: Ladle the patties and warm broth over the noodles and tear in the lettuce and mint.
     activeSeconds: 150

@@ -17,29 +17,29 @@ ingredients:
   - 4 cloves garlic
   - 4 sprigs thyme
   - 3 tbsp butter
-  - 4 tbsp olive oil
+  - 3 tbsp olive oil
   - 2 tbsp red wine vinegar
   - 1 tsp sugar
-  - 1 1/2 tsp salt
+  - 1 tsp salt
   - 1/2 tsp black pepper
 quickest:
   - label: Render
-    text: Season the chops with the pepper and 1 tsp salt. Stand them together, fat edge down, in a large skillet over medium heat until crisp. Wash your hands.
+    text: Season the chops with the pepper and 3/4 tsp salt. Stand them together, fat edge down, in a large skillet over medium heat until crisp. Wash your hands.
     activeSeconds: 140
     timerSeconds: 360
     equipment: [large skillet]
-    uses: [lamb rib chops, black pepper, 1 tsp salt]
+    uses: [lamb rib chops, black pepper, 3/4 tsp salt]
   - label: Mint sauce
     text: Finely chop the mint leaves and capers with the sugar. Stir with the vinegar and 2 tbsp oil. Smash the garlic in its skins.
     activeSeconds: 260
     equipment: [cutting board, small bowl]
     uses: [mint, capers, sugar, red wine vinegar, 2 tbsp olive oil, garlic]
   - label: Beans
-    text: Simmer the beans with 2 tbsp oil, 1/2 tsp salt and 1/2 cup water in a covered saucepan over medium-low until very soft.
+    text: Simmer the beans with 1 tbsp oil, 1/4 tsp salt and 1/2 cup water in a covered saucepan over medium-low until very soft.
     activeSeconds: 100
     timerSeconds: 360
     equipment: [saucepan]
-    uses: [cannellini beans, 2 tbsp olive oil, 1/2 tsp salt]
+    uses: [cannellini beans, 1 tbsp olive oil, 1/4 tsp salt]
   - label: Sear
     text: Raise the heat to high and lay the chops flat in their own fat. Sear until deeply browned underneath.
     activeSeconds: 30
@@ -65,11 +65,11 @@ quickest:
     dependsOn: [Rest]
 dishSaver:
   - label: Render
-    text: Season the chops with the pepper and 1 tsp salt. Prop them on their fat edges in a large skillet over medium heat until golden. Wash your hands.
+    text: Season the chops with the pepper and 3/4 tsp salt. Prop them on their fat edges in a large skillet over medium heat until golden. Wash your hands.
     activeSeconds: 140
     timerSeconds: 360
     equipment: [large skillet]
-    uses: [lamb rib chops, black pepper, 1 tsp salt]
+    uses: [lamb rib chops, black pepper, 3/4 tsp salt]
   - label: Sear
     text: Lay them flat and brown one side on high while you smash and peel the garlic.
     activeSeconds: 190
@@ -81,11 +81,11 @@ dishSaver:
     equipment: [large skillet]
     uses: [butter, thyme]
   - label: Pan beans
-    text: Deglaze the buttery pan with the vinegar, sugar and 2/3 cup water. Add the beans, capers and 1/2 tsp salt and simmer until glazed and creamy.
+    text: Deglaze the buttery pan with the vinegar, sugar and 2/3 cup water. Add the beans, capers and 1/4 tsp salt and simmer until glazed and creamy.
     activeSeconds: 110
     timerSeconds: 300
     equipment: [large skillet]
-    uses: [red wine vinegar, sugar, cannellini beans, capers, 1/2 tsp salt]
+    uses: [red wine vinegar, sugar, cannellini beans, capers, 1/4 tsp salt]
   - label: Mint
     text: Off the heat, discard the thyme, tear in the mint leaves and stir in the oil. Spoon the beans beside the chops.
     activeSeconds: 140

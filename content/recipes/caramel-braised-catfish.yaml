@@ -30,9 +30,9 @@ quickest:
     equipment: [saucepan]
     uses: [jasmine rice]
   - label: Slice
-    text: Slice the cucumber and scallions and set them on a dinner plate. Thinly slice the shallots and chile and sliver the ginger.
+    text: Slice the cucumber and scallions and set them aside in a small bowl. Thinly slice the shallots and chile and sliver the ginger.
     activeSeconds: 315
-    equipment: [cutting board]
+    equipment: [cutting board, small bowl]
     uses: [English cucumber, scallions, shallots, Fresno chile, ginger]
   - label: Steam rice
     text: Cover the rice and cook on low until the water is absorbed, then take it off the heat.
@@ -81,9 +81,9 @@ dishSaver:
     equipment: [large pot]
     uses: [fish sauce, black pepper]
   - label: Lacquer
-    text: Turn the whole fillets in the syrup until stained on both sides. Lift them, still raw inside, onto a sheet of foil.
+    text: With tongs, turn the whole fillets in the hot syrup until stained on both sides. Lift them, still raw inside, into a bowl.
     activeSeconds: 150
-    equipment: [large pot]
+    equipment: [large pot, medium bowl]
     uses: [catfish fillets]
   - label: Caramel rice
     text: Stir the rice, coconut water and 1 1/4 cups water into the pot. Bring to a boil, cover and cook on low until the surface looks dry.

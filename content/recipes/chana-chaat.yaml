@@ -17,15 +17,15 @@ ingredients:
   - 2 tbsp vegetable oil
   - 2 tsp ground cumin
   - 1/4 tsp cayenne
-  - 1 tsp salt
+  - 3/4 tsp salt
   - 3 oz potato chips
 quickest:
   - label: Chickpeas
-    text: Stir the chickpeas, oil, cumin, cayenne and 1/2 tsp salt in a large skillet on medium. Leave to sizzle, shaking once, until hot and toasty.
+    text: Stir the chickpeas, oil, cumin, cayenne and 1/4 tsp salt in a large skillet on medium. Leave to sizzle, shaking once, until hot and toasty.
     activeSeconds: 150
-    timerSeconds: 420
+    timerSeconds: 480
     equipment: [large skillet]
-    uses: [chickpeas, vegetable oil, ground cumin, cayenne, 1/2 tsp salt]
+    uses: [chickpeas, vegetable oil, ground cumin, cayenne, 1/4 tsp salt]
   - label: Dice
     text: Peel and dice the mango. Dice the cucumber, finely chop the onion and cilantro and halve the lime.
     activeSeconds: 390
@@ -44,12 +44,12 @@ quickest:
     dependsOn: [Chickpeas]
 dishSaver:
   - label: Stew
-    text: Simmer the chickpeas with the oil, cumin, cayenne, tamarind, brown sugar, 3/4 tsp salt and 1 cup water in a saucepan until syrupy.
+    text: Simmer the chickpeas with the oil, cumin, cayenne, tamarind, brown sugar, 1/2 tsp salt and 1 cup water in a saucepan until syrupy.
     activeSeconds: 195
     timerSeconds: 660
     equipment: [saucepan]
     uses:
-      [chickpeas, vegetable oil, ground cumin, cayenne, tamarind paste, brown sugar, 3/4 tsp salt]
+      [chickpeas, vegetable oil, ground cumin, cayenne, tamarind paste, brown sugar, 1/2 tsp salt]
   - label: Relish
     text: Dice the mango, cucumber and onion and chop the cilantro. Mound them on the board and season with the lime juice and 1/4 tsp salt.
     activeSeconds: 435

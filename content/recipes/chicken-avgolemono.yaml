@@ -6,7 +6,7 @@ mainProtein: chicken
 servings: 4
 ingredients:
   - 1 lb boneless skinless chicken thighs
-  - 6 cups chicken broth
+  - 6 cups chicken broth, low-sodium
   - 2/3 cup long-grain white rice
   - 3 eggs
   - 2 lemons
@@ -19,7 +19,7 @@ quickest:
   - label: Boil
     text: Put the broth, rice and 1/4 tsp salt in a large pot. Cover and bring to a boil on high.
     activeSeconds: 45
-    timerSeconds: 390
+    timerSeconds: 450
     equipment: [large pot]
     uses: [chicken broth, long-grain white rice, 1/4 tsp salt]
   - label: Slice
@@ -28,8 +28,8 @@ quickest:
     equipment: [cutting board]
     uses: [scallions, dill, lemons]
   - label: Chicken
-    text: Heat the oil in a large skillet over medium-high. Season the chicken with 1/2 tsp salt and cook, turning halfway, until golden and 165°F.
-    activeSeconds: 120
+    text: Heat the oil in a large skillet over medium-high. Season the chicken with 1/2 tsp salt and lay it in. Wash your hands. Cook, turning halfway, until golden and 165°F.
+    activeSeconds: 150
     timerSeconds: 660
     equipment: [large skillet]
     uses: [olive oil, boneless skinless chicken thighs, 1/2 tsp salt]

@@ -16,7 +16,7 @@ ingredients:
   - 3 tbsp olive oil
   - 1 tbsp sherry vinegar
   - 2 tsp smoked paprika
-  - 1 tsp salt
+  - 3/4 tsp salt
 quickest:
   - label: Broiler
     text: Heat the broiler with a rack about 5 inches below it.
@@ -25,7 +25,7 @@ quickest:
     equipment: [broiler]
   - label: Slice
     text: Cut the peppers and onion into thin strips and the chorizo into coins.
-    activeSeconds: 280
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [bell peppers, red onion, Spanish chorizo]
   - label: Peppers
@@ -36,11 +36,11 @@ quickest:
     uses: [2 tbsp olive oil, 1/4 tsp salt]
     dependsOn: [Broiler]
   - label: Sear
-    text: Heat 1 tbsp oil in a large skillet over medium-high. Season the chicken with the paprika and 3/4 tsp salt and brown it well on one side.
+    text: Heat 1 tbsp oil in a large skillet over medium-high. Season the chicken with the paprika and 1/2 tsp salt and brown it well on one side. Wash your hands.
     activeSeconds: 130
     timerSeconds: 300
     equipment: [large skillet]
-    uses: [1 tbsp olive oil, boneless skinless chicken thighs, smoked paprika, 3/4 tsp salt]
+    uses: [1 tbsp olive oil, boneless skinless chicken thighs, smoked paprika, 1/2 tsp salt]
   - label: Broil
     text: Stir the chorizo and olives into the peppers. Lay the chicken on top, pale side up, and broil until browned and 165°F inside.
     activeSeconds: 70
@@ -66,7 +66,7 @@ dishSaver:
     equipment: [oven]
   - label: Cut
     text: Cut the peppers into wide strips, the onion into wedges and the chorizo into thick chunks.
-    activeSeconds: 240
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [bell peppers, red onion, Spanish chorizo]
   - label: Bread bed
@@ -75,10 +75,10 @@ dishSaver:
     equipment: [sheet pan]
     uses: [baguette, pitted green olives, olive oil, 1/4 tsp salt]
   - label: Coat chicken
-    text: Lay the chicken on top with tongs. Grate the garlic over it, add the mayonnaise, paprika and 3/4 tsp salt, and smear it all into an even coat.
+    text: Lay the chicken on top with tongs. Grate the garlic over it, add the mayonnaise, paprika and 1/2 tsp salt, and smear it all into an even coat.
     activeSeconds: 180
     equipment: [sheet pan]
-    uses: [boneless skinless chicken thighs, garlic, mayonnaise, smoked paprika, 3/4 tsp salt]
+    uses: [boneless skinless chicken thighs, garlic, mayonnaise, smoked paprika, 1/2 tsp salt]
   - label: Roast
     text: Roast until the chicken is bronzed and at least 165°F, and the bread is crisp on top and soaked below.
     activeSeconds: 15

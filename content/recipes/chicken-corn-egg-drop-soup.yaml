@@ -5,7 +5,7 @@ form: soup
 mainProtein: chicken
 servings: 4
 ingredients:
-  - 4 cups chicken broth
+  - 4 cups chicken broth, low-sodium
   - 2 (15 oz) cans creamed corn
   - 1 lb rotisserie chicken, weighed without bones
   - 4 eggs
@@ -13,19 +13,18 @@ ingredients:
   - 3 scallions
   - 1 tbsp cornstarch
   - 1 tbsp tamari
-  - 1/2 tsp salt
   - 1/4 tsp white pepper
   - 2 tsp toasted sesame oil
 quickest:
   - label: Boil
-    text: Put the broth, creamed corn, tamari, salt and white pepper in a large pot. Cover and bring to a boil on high, stirring once.
+    text: Put the broth, creamed corn, tamari and white pepper in a large pot. Cover and bring to a boil on medium-high, stirring twice so that the corn does not stick.
     activeSeconds: 90
-    timerSeconds: 420
+    timerSeconds: 510
     equipment: [large pot]
-    uses: [chicken broth, creamed corn, tamari, salt, white pepper]
+    uses: [chicken broth, creamed corn, tamari, white pepper]
   - label: Chop
     text: Mince the ginger and drop it in the pot. Slice the scallions, then shred the chicken.
-    activeSeconds: 300
+    activeSeconds: 390
     equipment: [cutting board]
     uses: [ginger, scallions, rotisserie chicken]
   - label: Beat
@@ -46,14 +45,14 @@ quickest:
     uses: [scallions, toasted sesame oil]
 dishSaver:
   - label: Cold start
-    text: Whisk the cornstarch into the cold broth in a large pot. Grate in the ginger and add the creamed corn, tamari, salt and white pepper.
+    text: Whisk the cornstarch into the cold broth in a large pot. Grate in the ginger and add the creamed corn, tamari and white pepper.
     activeSeconds: 180
     equipment: [large pot]
-    uses: [cornstarch, chicken broth, ginger, creamed corn, tamari, salt, white pepper]
+    uses: [cornstarch, chicken broth, ginger, creamed corn, tamari, white pepper]
   - label: Simmer
     text: Set over medium-high and tear in the chicken. Stir now and then until the soup bubbles and the chicken reaches 165°F.
     activeSeconds: 180
-    timerSeconds: 360
+    timerSeconds: 480
     equipment: [large pot]
     uses: [rotisserie chicken]
   - label: Poach eggs

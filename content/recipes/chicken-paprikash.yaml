@@ -15,7 +15,7 @@ ingredients:
   - 3/4 cup sour cream
   - 3 tbsp butter
   - 1/4 bunch parsley
-  - 1 1/4 tsp salt
+  - 1 tsp salt
 quickest:
   - label: Boil water
     text: Set a large covered pot of salted water over high heat.

@@ -10,7 +10,7 @@ ingredients:
   - 2 lemons
   - 3 cloves garlic
   - 3 tbsp capers
-  - 1 cup chicken broth
+  - 1 cup chicken broth, low-sodium
   - 3 tbsp all-purpose flour
   - 4 tbsp butter, cold
   - 3 tbsp olive oil
@@ -51,8 +51,9 @@ quickest:
     uses: [butter, ciabatta]
 dishSaver:
   - label: Flour
-    text: Blot the cutlets in their package. Sprinkle both sides with 3/4 tsp salt and the flour, patting it on. Wash your hands.
+    text: Pat the cutlets dry and turn them in a bowl with the flour and 3/4 tsp salt. Wash your hands.
     activeSeconds: 160
+    equipment: [medium bowl]
     uses: [chicken cutlets, 3/4 tsp salt, all-purpose flour]
   - label: Brown
     text: Heat the oil in a large skillet over medium-high. Brown the cutlets well on one side only, in two batches, stacking them at the edge of the pan.

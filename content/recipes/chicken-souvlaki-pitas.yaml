@@ -24,8 +24,8 @@ quickest:
     timerSeconds: 240
     equipment: [broiler]
   - label: Season
-    text: Grate two thirds of the garlic onto a sheet pan. Add the oil, oregano, paprika and 1 tsp salt, rub it all over the chicken and lay the thighs flat.
-    activeSeconds: 200
+    text: Grate two thirds of the garlic onto a sheet pan. Add the oil, oregano, paprika and 1 tsp salt, rub it all over the chicken and lay the thighs flat. Wash your hands.
+    activeSeconds: 240
     equipment: [sheet pan]
     uses:
       [
@@ -37,14 +37,14 @@ quickest:
         boneless skinless chicken thighs,
       ]
   - label: Broil
-    text: Wash your hands. Broil the chicken, turning once, until charred at the edges and 165°F inside.
-    activeSeconds: 40
-    timerSeconds: 630
+    text: Broil the chicken, turning once, until charred at the edges and 165°F inside.
+    activeSeconds: 15
+    timerSeconds: 690
     equipment: [sheet pan]
     dependsOn: [Broiler]
   - label: Tzatziki
     text: Grate the cucumber and squeeze it dry. Stir into the yogurt with the remaining garlic, grated, and 1/4 tsp salt.
-    activeSeconds: 190
+    activeSeconds: 220
     equipment: [medium bowl]
     uses: [English cucumber, Greek yogurt, 1 clove garlic, 1/4 tsp salt]
   - label: Slice
@@ -63,17 +63,17 @@ quickest:
     equipment: [cutting board, sheet pan]
 dishSaver:
   - label: Salad
-    text: Slice the cucumber and tomatoes and divide among the dinner plates. On one plate, stir the yogurt with a third of the garlic, grated, and 1/4 tsp salt.
+    text: Slice the cucumber and tomatoes and divide among the dinner plates. In a small bowl, stir the yogurt with a third of the garlic, grated, and 1/4 tsp salt.
     activeSeconds: 240
-    equipment: [cutting board]
+    equipment: [cutting board, small bowl]
     uses: [English cucumber, tomatoes, 1 clove garlic, Greek yogurt, 1/4 tsp salt]
   - label: Cube
-    text: Halve the lemon and set it aside. Thickly slice the onion and the remaining garlic. Last, cut the chicken into 1-inch pieces and season with 1 tsp salt.
-    activeSeconds: 300
+    text: Halve the lemon and set it aside. Thickly slice the onion and the remaining garlic. Last, cut the chicken into 1-inch pieces and season with 1 tsp salt. Wash your hands.
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [lemon, red onion, 2 cloves garlic, boneless skinless chicken thighs, 1 tsp salt]
   - label: Sear
-    text: Heat the oil in a large skillet on high. Add the chicken and onion and cook, stirring only twice, until well browned.
+    text: Heat the oil in a large skillet on medium-high. Add the chicken and onion and cook, stirring only twice, until well browned.
     activeSeconds: 100
     timerSeconds: 480
     equipment: [large skillet]

@@ -27,7 +27,7 @@ quickest:
     equipment: [large skillet]
     uses: [1 tbsp olive oil, bone-in chicken thighs, 1 1/4 tsp salt]
   - label: Press
-    text: Lay them in skin down and wash your hands. Top with foil and a brick or your heaviest pot. Cook until the skin is mahogany.
+    text: Lay them in skin down and wash the scissors and your hands. Top with foil and a brick or your heaviest pot. Cook until the skin is mahogany.
     activeSeconds: 75
     timerSeconds: 780
     equipment: [large skillet]
@@ -37,7 +37,7 @@ quickest:
     equipment: [cutting board]
     uses: [escarole, garlic, ciabatta]
   - label: Escarole
-    text: In a second skillet, sizzle the garlic and pepper flakes in 2 tbsp oil. Add the escarole and 1/4 tsp salt and cook on medium until silky.
+    text: In a second skillet, sizzle the garlic and pepper flakes in 2 tbsp oil. Add the escarole and 1/4 tsp salt and cook on medium until silky, then turn off the heat.
     activeSeconds: 150
     timerSeconds: 300
     equipment: [second skillet]
@@ -81,7 +81,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [ciabatta]
   - label: Hot dressing
-    text: Off the heat, add 2 tbsp oil, the pepper flakes, vinegar and 3 tbsp water. Scrape the pan and spoon it all over the leaves to wilt them.
+    text: Off the heat, add 2 tbsp oil, the pepper flakes, vinegar and 3 tbsp water. Stand back, as it spits. Scrape the pan and spoon it all over the leaves to wilt them.
     activeSeconds: 80
     equipment: [large skillet]
     uses: [2 tbsp olive oil, red pepper flakes, red wine vinegar]

@@ -24,7 +24,7 @@ ingredients:
 quickest:
   - label: Slice
     text: Thinly slice the onions from root to tip.
-    activeSeconds: 270
+    activeSeconds: 330
     equipment: [cutting board]
     uses: [yellow onions]
   - label: Steam onions
@@ -33,10 +33,10 @@ quickest:
     timerSeconds: 450
     equipment: [large pot]
     uses: [3 tbsp vegetable oil, 1/4 tsp salt]
-  - label: Rice
-    text: Bring the rice, 2 cups water and 1/4 tsp salt to a boil in a covered saucepan. Turn to low and cook until tender.
+  - label: Boil rice
+    text: Put the rice, 2 cups water and 1/4 tsp salt in a saucepan and bring to a boil on high.
     activeSeconds: 60
-    timerSeconds: 1200
+    timerSeconds: 210
     equipment: [saucepan]
     uses: [long-grain white rice, 1/4 tsp salt]
   - label: Heat broiler
@@ -49,8 +49,13 @@ quickest:
     activeSeconds: 130
     equipment: [cutting board]
     uses: [garlic, lemons, habanero]
+  - label: Rice
+    text: Cover the rice and cook on low until tender, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 1020
+    equipment: [saucepan]
   - label: Char chicken
-    text: On a sheet pan, rub the thighs with 1 tbsp mustard, 1 tbsp oil and 3/4 tsp salt. Broil without turning until charred and at least 165°F.
+    text: On a sheet pan, rub the thighs with 1 tbsp mustard, 1 tbsp oil and 3/4 tsp salt. Wash your hands. Broil without turning until charred and at least 165°F.
     activeSeconds: 130
     timerSeconds: 720
     equipment: [sheet pan]
@@ -85,10 +90,10 @@ dishSaver:
     equipment: [cutting board]
     uses: [yellow onions, garlic, lemons, habanero]
   - label: Steam onions
-    text: Lift the chicken onto foil. Add the onions, 2 tbsp oil, 1/2 tsp salt and 1/3 cup water to the pot. Cover and cook until collapsed.
+    text: Lift the chicken into a bowl. Add the onions, 2 tbsp oil, 1/2 tsp salt and 1/3 cup water to the pot. Cover and cook until collapsed.
     activeSeconds: 70
     timerSeconds: 390
-    equipment: [large pot]
+    equipment: [large pot, medium bowl]
     uses: [2 tbsp vegetable oil, 1/2 tsp salt]
   - label: Caramelize
     text: Uncover. Each time the pot browns, add 2 tbsp water and scrape it clean. Repeat until the onions are amber.
@@ -101,7 +106,7 @@ dishSaver:
     equipment: [large pot]
     uses: [Dijon mustard, long-grain white rice, chicken broth, pitted green olives]
   - label: Braise
-    text: Lay the chicken and habanero on top. Cover and cook on low until the rice is tender and the chicken is at least 165°F.
+    text: Lay the chicken, its juices and the habanero on top. Cover and cook on low until the rice is tender and the chicken is at least 165°F.
     activeSeconds: 40
     timerSeconds: 1260
     equipment: [large pot]

@@ -20,9 +20,9 @@ ingredients:
   - 1 tsp salt
 quickest:
   - label: Dressing
-    text: Grate the garlic into a large bowl. Whisk in the juice of the lemons, the syrup, 2 tsp sumac, 4 tbsp oil and 3/4 tsp salt.
+    text: Grate the garlic into a large bowl. Halve the lemons and whisk in their juice, the syrup, 2 tsp sumac, 4 tbsp oil and 3/4 tsp salt.
     activeSeconds: 170
-    equipment: [large bowl]
+    equipment: [large bowl, cutting board]
     uses: [garlic, lemons, maple syrup, 2 tsp sumac, 4 tbsp olive oil, 3/4 tsp salt]
   - label: Chickpeas
     text: Rinse the chickpeas and stir them into the dressing, bruising some so that they drink it up.
@@ -30,14 +30,14 @@ quickest:
     equipment: [colander, large bowl]
     uses: [chickpeas]
   - label: Fry pita
-    text: Tear the pitas into a large skillet with 3 tbsp oil and 1/4 tsp salt. Fry on medium, tossing now and then, until golden and brittle.
+    text: Tear the pitas into a large skillet with 3 tbsp oil and 1/4 tsp salt. Fry on medium-low, tossing now and then, until golden and brittle. Turn off the heat.
     activeSeconds: 90
-    timerSeconds: 420
+    timerSeconds: 480
     equipment: [large skillet]
     uses: [pitas, 3 tbsp olive oil, 1/4 tsp salt]
   - label: Chop
     text: Cut the romaine, cucumber and tomatoes into bite-size pieces. Slice the radishes and pick the mint leaves.
-    activeSeconds: 420
+    activeSeconds: 480
     equipment: [cutting board]
     uses: [romaine heart, English cucumber, tomatoes, radishes, mint]
   - label: Toss

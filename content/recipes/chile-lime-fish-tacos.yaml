@@ -18,7 +18,7 @@ ingredients:
   - 12 corn tortillas
 quickest:
   - label: Heat broiler
-    text: Heat the broiler to high with a rack in the top position.
+    text: Heat the broiler to high with a rack 4 inches below it.
     activeSeconds: 15
     timerSeconds: 240
     equipment: [broiler]
@@ -28,8 +28,8 @@ quickest:
     equipment: [cutting board]
     uses: [radishes, limes]
   - label: Rub fish
-    text: Pat the cod dry. On a sheet pan, rub it with the oil, chili powder, coriander and 3/4 tsp salt.
-    activeSeconds: 120
+    text: Pat the cod dry. On a sheet pan, rub it with the oil, chili powder, coriander and 3/4 tsp salt. Wash your hands.
+    activeSeconds: 150
     equipment: [sheet pan]
     uses: [cod fillets, olive oil, chili powder, ground coriander, 3/4 tsp salt]
   - label: Broil
@@ -58,9 +58,10 @@ dishSaver:
     activeSeconds: 100
     equipment: [cutting board]
     uses: [radishes, limes]
-  - label: Shake slaw
-    text: Add the mayonnaise, jalapeños, 1/4 tsp salt and the juice of half the lime wedges to the coleslaw in its bag. Hold it shut and shake.
+  - label: Slaw
+    text: In a serving bowl, toss the coleslaw mix with the mayonnaise, jalapeños, 1/4 tsp salt and the juice of half the lime wedges.
     activeSeconds: 120
+    equipment: [large bowl]
     uses: [coleslaw mix, mayonnaise, pickled jalapeños, 1/4 tsp salt]
   - label: Tortillas
     text: Warm the tortillas a few at a time in a large nonstick skillet on medium. Wrap them in a towel.
@@ -68,8 +69,8 @@ dishSaver:
     equipment: [large skillet]
     uses: [corn tortillas]
   - label: Sear
-    text: Add the oil and turn to medium-high. Dry the cod, dust with the spices and 3/4 tsp salt, and sear until crusty underneath.
-    activeSeconds: 120
+    text: Add the oil and turn to medium-high. Dry the cod, dust with the spices and 3/4 tsp salt, and sear until crusty underneath. Wash your hands.
+    activeSeconds: 150
     timerSeconds: 180
     equipment: [large skillet]
     uses: [olive oil, cod fillets, chili powder, ground coriander, 3/4 tsp salt]

@@ -10,7 +10,7 @@ ingredients:
   - 2 avocados
   - 3 scallions
   - 1 tbsp ginger
-  - 5 tbsp tamari
+  - 4 tbsp tamari
   - 3 tbsp rice vinegar
   - 2 tbsp toasted sesame oil
   - 2 tsp sugar

@@ -71,9 +71,9 @@ dishSaver:
     activeSeconds: 165
     uses: [sea scallops, salt]
   - label: Half sear
-    text: Heat the coconut oil in a large skillet on high. Sear the scallops on one side only until deep gold, then lift them onto a sheet of foil.
+    text: Heat the coconut oil in a large skillet on high. Sear the scallops on one side only until deep gold, then lift them into a bowl.
     activeSeconds: 270
-    equipment: [large skillet]
+    equipment: [large skillet, medium bowl]
     uses: [coconut oil]
   - label: Crack cream
     text: On medium, add the thick top half of the coconut milk, standing back. Scrape up the crust and boil until it looks curdled and oil pools.
@@ -91,8 +91,15 @@ dishSaver:
     activeSeconds: 105
     timerSeconds: 180
     equipment: [large skillet]
+  - label: Rice
+    text: Microwave the vented rice pouches until hot.
+    activeSeconds: 20
+    timerSeconds: 160
+    equipment: [microwave]
+    uses: [cooked rice]
   - label: Finish
-    text: Grate the lime zest over and snip in the chile and basil. Quarter the lime on a plate while the vented rice pouches heat in the microwave.
-    activeSeconds: 210
-    equipment: [large skillet, microwave]
-    uses: [lime, Fresno chile, Thai basil, cooked rice]
+    text: Off the heat, grate the lime zest over and snip in the chile and basil. Serve with the rice and a squeeze of lime.
+    activeSeconds: 150
+    equipment: [large skillet]
+    uses: [lime, Fresno chile, Thai basil]
+    dependsOn: [Rice]

@@ -7,7 +7,7 @@ servings: 4
 ingredients:
   - 9 oz Mexican chorizo
   - 8 eggs
-  - 1/2 tsp salt
+  - 1/4 tsp salt
   - 3 plum tomatoes
   - 3 scallions
   - 1 jalapeño
@@ -16,21 +16,21 @@ ingredients:
   - 2 oz cotija
 quickest:
   - label: Chorizo
-    text: Squeeze the chorizo from its casing into a nonstick skillet on medium-high. Break it up and fry until crisp at the edges and 160°F.
-    activeSeconds: 90
-    timerSeconds: 360
+    text: Squeeze the chorizo from its casing into a nonstick skillet on medium and wash your hands. Break it up and fry until crisp at the edges and 160°F.
+    activeSeconds: 120
+    timerSeconds: 390
     equipment: [large skillet]
     uses: [Mexican chorizo]
   - label: Salsa
-    text: Dice the tomatoes and thinly slice the scallions and jalapeño. Toss with the juice of the lime and 1/4 tsp salt.
-    activeSeconds: 270
+    text: Dice the tomatoes and thinly slice the scallions and jalapeño. Toss with the juice of the lime and the salt.
+    activeSeconds: 300
     equipment: [cutting board, small bowl]
-    uses: [plum tomatoes, scallions, jalapeño, lime, 1/4 tsp salt]
+    uses: [plum tomatoes, scallions, jalapeño, lime, salt]
   - label: Beat eggs
-    text: Beat the eggs with 1/4 tsp salt until no streaks remain.
+    text: Beat the eggs until no streaks remain.
     activeSeconds: 100
     equipment: [medium bowl]
-    uses: [eggs, 1/4 tsp salt]
+    uses: [eggs]
   - label: Tortillas
     text: Microwave the tortillas in a damp towel until hot and soft.
     activeSeconds: 20
@@ -48,8 +48,8 @@ quickest:
     dependsOn: [Tortillas]
 dishSaver:
   - label: Chorizo
-    text: Squeeze the chorizo from its casing into a nonstick skillet on medium-high. Crumble and fry until browned and 160°F.
-    activeSeconds: 90
+    text: Squeeze the chorizo from its casing into a nonstick skillet on medium-high and wash your hands. Crumble and fry until browned and 160°F.
+    activeSeconds: 120
     timerSeconds: 360
     equipment: [large skillet]
     uses: [Mexican chorizo]

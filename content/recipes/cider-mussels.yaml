@@ -19,7 +19,7 @@ ingredients:
 quickest:
   - label: Slice
     text: Split and rinse the leeks, then thinly slice the pale parts. Chop the parsley.
-    activeSeconds: 210
+    activeSeconds: 270
     equipment: [cutting board]
     uses: [leeks, parsley]
   - label: Leeks
@@ -29,14 +29,14 @@ quickest:
     equipment: [saucepan]
     uses: [leeks, butter, salt]
   - label: Cider
-    text: Bring the cider and thyme to a boil in your largest pot over medium heat.
+    text: Put the cider and thyme in your largest pot, then set it over medium-low heat and bring to a simmer.
     activeSeconds: 30
-    timerSeconds: 270
+    timerSeconds: 420
     equipment: [large pot]
     uses: [hard cider, thyme]
   - label: Clean
     text: Rinse the mussels and pull off any beards. Discard those that are cracked or stay open when tapped.
-    activeSeconds: 300
+    activeSeconds: 420
     equipment: [colander]
     uses: [mussels]
   - label: Steam
@@ -57,8 +57,9 @@ quickest:
     uses: [parsley, baguette]
 dishSaver:
   - label: Clean
-    text: Rinse the mussels in a clean sink and pull off any beards. Discard those that are cracked or stay open when tapped. Wash your hands.
-    activeSeconds: 330
+    text: Rinse the mussels in a colander and pull off any beards. Discard those that are cracked or stay open when tapped. Wash your hands.
+    activeSeconds: 420
+    equipment: [colander]
     uses: [mussels]
   - label: Braise leeks
     text: Slit and rinse the leeks and snip the pale parts into a large pot. Add the butter, thyme, salt and cider. Cover and simmer until tender.

@@ -49,7 +49,7 @@ quickest:
   - label: Macaroni
     text: Boil the macaroni until just tender.
     activeSeconds: 15
-    timerSeconds: 420
+    timerSeconds: 450
     equipment: [large pot]
     uses: [elbow macaroni]
   - label: Combine
@@ -78,7 +78,7 @@ dishSaver:
   - label: Braise
     text: Add the tomatoes and 3 1/4 cups water. Bring to a simmer, cover and cook on medium-low, stirring now and then, until the macaroni is tender.
     activeSeconds: 60
-    timerSeconds: 840
+    timerSeconds: 1020
     equipment: [large pot]
     uses: [crushed tomatoes]
   - label: Finish

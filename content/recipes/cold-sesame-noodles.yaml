@@ -34,9 +34,9 @@ quickest:
     equipment: [cutting board]
     uses: [English cucumber]
   - label: Noodles
-    text: Boil the edamame and noodles together until the noodles are loose and springy.
-    activeSeconds: 20
-    timerSeconds: 210
+    text: Add the edamame and let the water return to a boil. Add the noodles and cook until loose and springy.
+    activeSeconds: 110
+    timerSeconds: 180
     equipment: [large pot]
     uses: [frozen shelled edamame, ramen noodles]
   - label: Rinse
@@ -59,9 +59,9 @@ dishSaver:
     activeSeconds: 120
     uses: [English cucumber]
   - label: Noodles
-    text: Boil the edamame and noodles together until the noodles are loose and springy.
-    activeSeconds: 20
-    timerSeconds: 210
+    text: Add the edamame and let the water return to a boil. Add the noodles and cook until loose and springy.
+    activeSeconds: 110
+    timerSeconds: 180
     equipment: [large pot]
     uses: [frozen shelled edamame, ramen noodles]
   - label: Chill

@@ -21,9 +21,9 @@ ingredients:
   - 8 oz tortilla chips
 quickest:
   - label: Sizzle corn
-    text: Put the oil, cumin and frozen corn in a skillet on medium-high. Cook until sizzling and fragrant.
+    text: Put the oil, cumin and frozen corn in a skillet on medium-high. Cook, stirring once, until the corn is hot through and sizzling.
     activeSeconds: 45
-    timerSeconds: 180
+    timerSeconds: 270
     equipment: [large skillet]
     uses: [olive oil, ground cumin, frozen corn]
   - label: Rinse beans
@@ -39,7 +39,7 @@ quickest:
     dependsOn: [Sizzle corn]
   - label: Dice
     text: Dice the bell pepper and avocados to the size of the beans. Finely chop the jalapeño, scallions and cilantro.
-    activeSeconds: 390
+    activeSeconds: 450
     equipment: [cutting board]
     uses: [red bell pepper, avocados, jalapeño, scallions, cilantro]
   - label: Fold
@@ -60,8 +60,9 @@ dishSaver:
     equipment: [microwave, large bowl]
     uses: [frozen corn, red wine vinegar, ground cumin, sugar, salt]
   - label: Rinse beans
-    text: Rinse the black-eyed peas and black beans in their cans, holding them back with the lids as you drain.
+    text: Rinse the black-eyed peas and black beans and shake them dry.
     activeSeconds: 150
+    equipment: [colander]
     uses: [black-eyed peas, black beans]
   - label: Marinate
     text: Stir the beans and oil into the warm pickle and leave until barely warm.

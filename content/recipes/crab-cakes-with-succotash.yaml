@@ -26,7 +26,7 @@ ingredients:
   - 1/4 bunch basil
 quickest:
   - label: Succotash
-    text: Simmer the limas and corn with the butter, salt and 1/2 cup water in a covered saucepan on medium until tender. Leave off the heat.
+    text: Simmer the limas and corn with the butter, salt and 1/2 cup water in a covered saucepan on medium-low until tender. Leave off the heat.
     activeSeconds: 75
     timerSeconds: 960
     equipment: [saucepan]
@@ -42,9 +42,9 @@ quickest:
     equipment: [large bowl]
     uses: [lump crabmeat]
   - label: Shape
-    text: Pack into two 1-inch-thick cakes per person. Spread the panko on foil and press both faces into it. Wash your hands.
+    text: Pack into two 1-inch-thick cakes per person. Spread the panko in a shallow bowl and press both faces into it. Wash your hands.
     activeSeconds: 270
-    equipment: [large bowl]
+    equipment: [large bowl, medium bowl]
     uses: [panko]
   - label: Fry
     text: Heat the oil in a large nonstick skillet on medium. Fry the cakes without moving them until deep gold underneath.
@@ -67,7 +67,7 @@ quickest:
     activeSeconds: 110
     equipment: [saucepan]
     uses: [basil]
-    dependsOn: [Flip]
+    dependsOn: [Flip, Succotash]
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 450°F.
@@ -82,8 +82,8 @@ dishSaver:
     uses: [frozen corn, frozen lima beans, cherry tomatoes, butter, salt]
     dependsOn: [Heat oven]
   - label: Mince shrimp
-    text: Cut the lemon into wedges and move them to the plates. Mince the shrimp, then smear it with the flat of the knife until it is a paste.
-    activeSeconds: 270
+    text: Cut the lemon into wedges and move them to the plates. Mince the shrimp, then smear it with the flat of the knife until it is a paste. Wash your hands.
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [lemon, peeled shrimp]
   - label: Mousseline
@@ -92,9 +92,9 @@ dishSaver:
     equipment: [large bowl]
     uses: [heavy cream, Dijon mustard, Old Bay seasoning, lump crabmeat]
   - label: Mound
-    text: Uncover the pan and clear one end. Pack two mounds of crab per person there. Rub the panko with the oil on the foil and press it on top.
+    text: Uncover the hot pan and clear one end. Spoon on two mounds of crab per person. Stir the panko and oil in the empty bowl and pat it on top. Wash your hands.
     activeSeconds: 260
-    equipment: [sheet pan]
+    equipment: [sheet pan, large bowl]
     uses: [panko, vegetable oil]
   - label: Bake
     text: Bake until the crumbs are golden and the cakes are opaque and 145°F in the center.

@@ -9,7 +9,7 @@ ingredients:
   - 1 lb cremini mushrooms
   - 3 cloves garlic
   - 4 sprigs thyme
-  - 3 cups vegetable broth
+  - 3 cups vegetable broth, low-sodium
   - 1 cup milk
   - 5 oz baby spinach
   - 2 oz parmesan, finely grated
@@ -20,7 +20,7 @@ ingredients:
   - 1/2 tsp black pepper
 quickest:
   - label: Heat broth
-    text: Bring the broth, 1/2 cup water and 1/4 tsp salt to a boil in a covered saucepan.
+    text: Bring the broth, 1/2 cup water and 1/4 tsp salt to a boil in a large covered saucepan.
     activeSeconds: 40
     timerSeconds: 300
     equipment: [saucepan]
@@ -31,13 +31,13 @@ quickest:
     equipment: [cutting board]
     uses: [cremini mushrooms, garlic, thyme]
   - label: Orzo
-    text: Stir the orzo into the broth. Simmer uncovered on medium-low, stirring now and then, until most of the liquid is gone.
+    text: Stir the orzo into the broth. Simmer uncovered on medium-low, scraping the bottom often, until most of the liquid is gone.
     activeSeconds: 20
     timerSeconds: 480
     equipment: [saucepan]
     uses: [orzo]
   - label: Mushrooms
-    text: Heat the oil in a large skillet over high heat. Add the mushrooms and cook, stirring only twice, until dry and deeply browned.
+    text: Heat the oil in a large skillet over high heat. Add the mushrooms and cook, stirring only twice, until dry and deeply browned. Turn off the heat.
     activeSeconds: 80
     timerSeconds: 450
     equipment: [large skillet]
@@ -48,7 +48,7 @@ quickest:
     equipment: [saucepan]
     uses: [milk, baby spinach, parmesan, black pepper]
   - label: Glaze
-    text: Toss the mushrooms with the butter, garlic, thyme and 1/2 tsp salt until fragrant. Add the vinegar and spoon them over the orzo.
+    text: On medium, toss the mushrooms with the butter, garlic, thyme and 1/2 tsp salt until fragrant. Add the vinegar and spoon them over the orzo.
     activeSeconds: 120
     equipment: [large skillet]
     uses: [butter, garlic, thyme, 1/2 tsp salt, sherry vinegar]

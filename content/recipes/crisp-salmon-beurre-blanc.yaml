@@ -43,7 +43,7 @@ quickest:
     equipment: [saucepan]
     uses: [dry white wine, white wine vinegar]
   - label: Crisp skin
-    text: Dry the salmon well and season with 1 tsp salt. Heat the oil in a skillet on medium. Press the fish in, skin down, until it lies flat, then leave it.
+    text: Dry the salmon well and season with 1 tsp salt. Heat the oil in a skillet on medium. Press the fish in, skin down, until it lies flat, then leave it. Wash your hands.
     activeSeconds: 190
     timerSeconds: 390
     equipment: [large skillet]
@@ -76,24 +76,34 @@ dishSaver:
     timerSeconds: 1080
     equipment: [large skillet]
     uses: [baby potatoes]
+  - label: Heat oven
+    text: Heat the oven to 200°F, to keep the vegetables warm later.
+    activeSeconds: 15
+    timerSeconds: 600
+    equipment: [oven]
   - label: Snap peas
     text: Scatter in the snap peas, cover and steam until bright.
     activeSeconds: 15
     timerSeconds: 120
     equipment: [large skillet]
     uses: [sugar snap peas]
+  - label: Keep warm
+    text: Lift the vegetables onto ovenproof dinner plates and put them in the oven. Dry the skillet.
+    activeSeconds: 75
+    equipment: [large skillet]
+    dependsOn: [Heat oven]
   - label: Crisp skin
-    text: Lift the vegetables onto plates and cover with foil. Dry the pan and the salmon. Season with 1 tsp salt and cook in the oil on medium, skin down.
-    activeSeconds: 200
+    text: Heat the oil on medium. Dry the salmon, season with 1 tsp salt and press it in, skin down, until it lies flat, then leave it. Wash your hands.
+    activeSeconds: 170
     timerSeconds: 420
     equipment: [large skillet]
     uses: [salmon fillets, 1 tsp salt, vegetable oil]
   - label: Flip
-    text: When the skin is crisp, turn the fish and cook until it just flakes. Plate it skin up, uncovered, and wipe out the pan.
+    text: When the skin is crisp, turn the fish and cook until it just flakes. Take out the plates with mitts, add the fish, skin up, and wipe out the pan.
     activeSeconds: 130
     equipment: [large skillet]
   - label: Reduce
-    text: Grate in the shallot and add the wine and vinegar. Boil down to about 2 tbsp, which is fast in a wide pan.
+    text: Off the heat, grate in the shallot and add the wine and vinegar. Boil down to about 2 tbsp, which is fast in a wide pan.
     activeSeconds: 80
     timerSeconds: 110
     equipment: [large skillet]

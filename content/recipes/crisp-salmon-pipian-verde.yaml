@@ -46,8 +46,8 @@ quickest:
     equipment: [saucepan]
     uses: [2 tbsp vegetable oil]
   - label: Crisp skin
-    text: Heat 1 tbsp oil in a skillet on medium-high. Dry the salmon, add 3/4 tsp salt and press it in skin side down. Cook on medium until the skin is crisp.
-    activeSeconds: 150
+    text: Heat 1 tbsp oil in a skillet on medium-high. Dry the salmon, add 3/4 tsp salt and press it in skin side down. Wash your hands. Cook on medium until the skin is crisp.
+    activeSeconds: 170
     timerSeconds: 360
     equipment: [large skillet]
     uses: [1 tbsp vegetable oil, salmon fillets, 3/4 tsp salt]
@@ -83,13 +83,13 @@ dishSaver:
     timerSeconds: 420
     equipment: [large skillet]
   - label: Crisp skin
-    text: Scrape them into the blender and wipe the pan clean. Add the oil. Dry the salmon, season with 3/4 tsp salt and fry skin side down on medium until crisp.
-    activeSeconds: 160
+    text: Scrape them into the blender and wipe the pan clean. Add the oil. Dry the salmon, season with 3/4 tsp salt and fry skin side down on medium until crisp. Wash your hands.
+    activeSeconds: 180
     timerSeconds: 390
     equipment: [large skillet]
     uses: [vegetable oil, salmon fillets, 3/4 tsp salt]
   - label: Blend
-    text: Add the cilantro, broth, cumin and 1/2 tsp salt to the blender and run it until very smooth.
+    text: Add the cilantro, broth, cumin and 1/2 tsp salt to the blender and run it, lid vented, until very smooth.
     activeSeconds: 150
     equipment: [blender]
     uses: [cilantro, vegetable broth, ground cumin, 1/2 tsp salt]

@@ -9,7 +9,7 @@ ingredients:
   - 1 cup salsa verde
   - 1 1/2 tsp ground cumin
   - 1 tsp garlic powder
-  - 1/2 tsp salt
+  - 1/4 tsp salt
   - 12 corn tortillas
   - 8 oz shredded pepper jack
   - 4 tbsp vegetable oil
@@ -28,14 +28,16 @@ quickest:
     equipment: [microwave]
     uses: [corn tortillas]
   - label: Fill
-    text: Divide the oil between two skillets over medium heat. Spread half of each tortilla with beans, top with cheese and fold.
-    activeSeconds: 210
-    equipment: [large skillet, second skillet]
-    uses: [vegetable oil, shredded pepper jack]
-  - label: First batch
-    text: Fry half the tacos across both skillets on medium-high, turning once, until golden with crisp cheese at the edges.
+    text: Spread half of each tortilla with beans, top with cheese and fold.
     activeSeconds: 270
+    equipment: [medium bowl]
+    uses: [shredded pepper jack]
+    dependsOn: [Soften]
+  - label: First batch
+    text: Heat the oil in two skillets on medium-high. Fry half the tacos, turning once, until golden with crisp cheese at the edges.
+    activeSeconds: 360
     equipment: [large skillet, second skillet]
+    uses: [vegetable oil]
   - label: Second batch
     text: Fry the rest the same way. The pans are hotter now, so lower the heat if the cheese darkens fast.
     activeSeconds: 240
@@ -51,8 +53,9 @@ dishSaver:
     timerSeconds: 600
     equipment: [oven]
   - label: Smash beans
-    text: Divide 1/4 cup salsa, the cumin, garlic powder and salt among the drained cans of beans. Mash right in the cans with a fork.
+    text: Coarsely mash the beans in a bowl with 1/4 cup salsa, the cumin, garlic powder and salt.
     activeSeconds: 180
+    equipment: [medium bowl]
     uses: [black beans, 1/4 cup salsa verde, ground cumin, garlic powder, salt]
   - label: Soften
     text: Microwave the tortillas in a damp towel until floppy.
@@ -62,9 +65,10 @@ dishSaver:
     uses: [corn tortillas]
   - label: Fill
     text: Pour the oil onto a sheet pan and swipe each tortilla through it. Fill with beans and cheese, fold and lay in snug rows.
-    activeSeconds: 270
+    activeSeconds: 330
     equipment: [sheet pan]
     uses: [vegetable oil, shredded pepper jack]
+    dependsOn: [Soften]
   - label: Bake
     text: Bake until the cheese runs out and the undersides are golden.
     activeSeconds: 15

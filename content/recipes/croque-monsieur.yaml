@@ -35,7 +35,7 @@ quickest:
     uses: [butter, white bread]
   - label: Toast
     text: Broil until golden, watching closely. Flip, spread with the mustard and divide the ham and the plain Gruyère over all the slices.
-    activeSeconds: 210
+    activeSeconds: 270
     equipment: [sheet pan]
     uses: [Dijon mustard, deli ham, 4 oz Gruyère]
     dependsOn: [Broiler]

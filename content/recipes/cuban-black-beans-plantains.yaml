@@ -18,10 +18,10 @@ ingredients:
   - 1 tbsp red wine vinegar
   - 1 lime
 quickest:
-  - label: Rice
-    text: Bring the rice, 2 cups water and 1/2 tsp salt to a boil in a covered saucepan. Turn to low and cook until tender.
+  - label: Boil rice
+    text: Put the rice, 2 cups water and 1/2 tsp salt in a saucepan and bring to a boil on medium-high.
     activeSeconds: 60
-    timerSeconds: 1200
+    timerSeconds: 300
     equipment: [saucepan]
     uses: [long-grain white rice, 1/2 tsp salt]
   - label: Chop
@@ -29,8 +29,13 @@ quickest:
     activeSeconds: 300
     equipment: [cutting board]
     uses: [yellow onion, green bell pepper, garlic]
+  - label: Rice
+    text: Cover the rice and cook on low until tender, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 960
+    equipment: [saucepan]
   - label: Sofrito
-    text: Cook them with 3 tbsp oil and 1/2 tsp salt in a large pot on medium-high until soft and sweet.
+    text: Cook the onion, pepper and garlic with 3 tbsp oil and 1/2 tsp salt in a large pot on medium-high until soft and sweet.
     activeSeconds: 60
     timerSeconds: 300
     equipment: [large pot]
@@ -63,9 +68,9 @@ dishSaver:
     equipment: [cutting board]
     uses: [yellow onion, green bell pepper, garlic, lime, plantains]
   - label: Plantains
-    text: Heat the oil in a wide pot on medium. Fry the plantains until caramel brown on both sides, then wrap them in foil.
+    text: Heat the oil in a wide pot on medium. Fry the plantains until caramel brown on both sides, then lift them into a bowl.
     activeSeconds: 450
-    equipment: [large pot]
+    equipment: [large pot, medium bowl]
     uses: [olive oil]
   - label: Sofrito
     text: In the same oil, cook the onion, bell pepper and garlic with the cumin, oregano and salt until soft.

@@ -65,9 +65,9 @@ dishSaver:
     equipment: [large pot]
     uses: [vegetable oil, ground pork]
   - label: Season
-    text: Crush the peppercorns between two spoons and add them. Grate in the garlic, stir in the hoisin and spoon the pork onto a dinner plate.
+    text: Crush the peppercorns between two spoons and add them. Grate in the garlic, stir in the hoisin and spoon the pork into a small bowl.
     activeSeconds: 180
-    equipment: [large pot]
+    equipment: [large pot, small bowl]
     uses: [Sichuan peppercorns, garlic, hoisin sauce]
   - label: Broth
     text: Add 5 cups water and the soy sauce and scrape up the browned bits. Cover and bring to a boil.

@@ -25,7 +25,7 @@ ingredients:
   - 4 cups cooked rice, from microwave pouches
 quickest:
   - label: Heat oil
-    text: Heat the oil to 350°F on medium-high in a large heavy pot, no more than half full. Stay beside it and watch the thermometer.
+    text: Heat the oil to 350°F on medium-high in a large heavy pot, no more than half full. Stay beside it, watch the thermometer and turn to low when it gets there.
     activeSeconds: 40
     timerSeconds: 480
     equipment: [large pot]
@@ -37,7 +37,7 @@ quickest:
     uses: [daikon, sugar, 3 tbsp rice vinegar, 1/2 tsp salt]
   - label: Dredge
     text: Cut the chicken into 1 1/2-inch pieces. Toss with 3/4 tsp salt and 2 tbsp water, then squeeze on the cornstarch until craggy. Wash your hands.
-    activeSeconds: 285
+    activeSeconds: 345
     equipment: [cutting board, large bowl]
     uses: [boneless skinless chicken thighs, 3/4 tsp salt, cornstarch]
   - label: First fry
@@ -65,7 +65,7 @@ quickest:
     activeSeconds: 225
     equipment: [large pot]
   - label: Toss
-    text: Drain the chicken and toss it in the glaze with the sesame seeds. Serve with the rice and pickled daikon.
+    text: Lift the chicken from the oil straight into the glaze and toss with the sesame seeds. Serve with the rice and pickled daikon.
     activeSeconds: 105
     equipment: [large skillet]
     uses: [sesame seeds]
@@ -76,19 +76,20 @@ dishSaver:
     activeSeconds: 210
     uses: [daikon, sugar, 3 tbsp rice vinegar, 1/2 tsp salt]
   - label: Heat oil
-    text: Heat the oil to 350°F on medium-high in a steady, flat-bottomed wok, no more than half full. Stay beside it and watch the thermometer.
+    text: Heat the oil to 350°F on medium-high in a steady, flat-bottomed wok, no more than half full. Stay beside it, watch the thermometer and turn to low when it gets there.
     activeSeconds: 40
     timerSeconds: 420
     equipment: [wok]
     uses: [vegetable oil]
-  - label: Shake
-    text: Shake the whole thighs in a zip-top bag with 3/4 tsp salt and 2 tbsp water, then with the cornstarch. Press them flat and wash your hands.
+  - label: Dredge
+    text: Toss the whole thighs in a bowl with 3/4 tsp salt and 2 tbsp water, then with the cornstarch. Press them flat and wash your hands.
     activeSeconds: 180
+    equipment: [large bowl]
     uses: [boneless skinless chicken thighs, 3/4 tsp salt, cornstarch]
   - label: First fry
-    text: Fry the thighs as cutlets, in two batches, until pale gold and firm. Drain on a thick pad of paper towels.
+    text: Fry the thighs as cutlets, in two batches, until pale gold and firm. Drain on a sheet pan lined with paper towels.
     activeSeconds: 690
-    equipment: [wok]
+    equipment: [wok, sheet pan]
   - label: Rest
     text: Let the chicken steam off while the oil climbs to 375°F. Lower the heat as soon as it gets there.
     activeSeconds: 10
@@ -106,7 +107,7 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Second fry
-    text: Fry each batch again until deep gold, hard to the tap and at least 165°F. Turn off the heat.
+    text: Fry each batch again until deep gold, hard to the tap and at least 165°F. Drain on fresh paper towels and turn off the heat.
     activeSeconds: 330
     equipment: [wok]
   - label: Brush

@@ -14,7 +14,7 @@ ingredients:
   - 4 tbsp butter
   - 1 1/2 tsp garam masala
   - 1/2 tsp ground turmeric
-  - 1 tsp salt
+  - 3/4 tsp salt
   - 8 dinner rolls
 quickest:
   - label: Dice
@@ -25,12 +25,12 @@ quickest:
   - label: Onion
     text: Add the onion and fry on medium-high until it softens.
     activeSeconds: 10
-    timerSeconds: 180
+    timerSeconds: 210
     equipment: [large skillet]
     uses: [red onion]
   - label: Chop
     text: Chop the tomatoes, serrano and cilantro and quarter the lime.
-    activeSeconds: 180
+    activeSeconds: 210
     equipment: [cutting board]
     uses: [tomatoes, serrano chile, cilantro, lime]
   - label: Masala

@@ -19,7 +19,7 @@ ingredients:
 quickest:
   - label: Chop
     text: Melt the butter in a large skillet on low. Smash, peel and roughly chop the garlic. Slice the scallions and quarter the lime.
-    activeSeconds: 240
+    activeSeconds: 330
     equipment: [cutting board, large skillet]
     uses: [butter, garlic, scallions, lime]
   - label: Garlic
@@ -61,9 +61,9 @@ dishSaver:
     equipment: [large skillet]
     uses: [garlic, butter]
   - label: Garlic rice
-    text: Spoon half the garlic butter onto a dinner plate. Fry the unheated rice and salt in the rest until hot, then divide among bowls and cover.
+    text: Spoon half the garlic butter into a small bowl. Fry the unheated rice and salt in the rest until hot, then divide among bowls and cover.
     activeSeconds: 270
-    equipment: [large skillet]
+    equipment: [large skillet, small bowl]
     uses: [cooked rice, salt]
   - label: Steam shrimp
     text: Bring the soda and fish sauce to a boil. Add the shrimp and snow peas, cover and steam until the shrimp are pink and opaque.
@@ -77,6 +77,6 @@ dishSaver:
     equipment: [large skillet]
     uses: [black pepper]
   - label: Serve
-    text: Snip the scallions on top. Quarter the lime on the plate and squeeze it over.
+    text: Snip the scallions on top and finish with a squeeze of lime.
     activeSeconds: 60
     uses: [scallions, lime]

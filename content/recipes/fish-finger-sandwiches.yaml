@@ -13,12 +13,12 @@ ingredients:
   - 2 tbsp capers
   - 1 lemon
   - 1 romaine heart
-  - 6 tbsp vegetable oil
+  - 5 tbsp vegetable oil
   - 1 tsp sweet paprika
   - 3/4 tsp salt
 quickest:
   - label: Tartar sauce
-    text: Chop the cornichons and capers. Stir into 5 tbsp mayonnaise with the juice of half the lemon.
+    text: Chop the cornichons and capers. Stir into 5 tbsp mayonnaise with the juice of half the lemon. Keep the other half off the board.
     activeSeconds: 160
     equipment: [cutting board, small bowl]
     uses: [cornichons, capers, 5 tbsp mayonnaise, lemon]
@@ -33,8 +33,8 @@ quickest:
     equipment: [cutting board]
     uses: [cod fillets, salt, 3 tbsp mayonnaise]
   - label: Crumb
-    text: Set the oil over medium heat in a large skillet. Mix the panko and paprika in a bowl and press the fish firmly into it.
-    activeSeconds: 180
+    text: Set the oil over medium-low heat in a large skillet. Mix the panko and paprika in a bowl and press the fish firmly into it. Wash your hands.
+    activeSeconds: 240
     equipment: [medium bowl, large skillet]
     uses: [vegetable oil, panko, sweet paprika]
   - label: Fry
@@ -56,6 +56,11 @@ dishSaver:
     text: On the dinner plates, spread the bread with 5 tbsp mayonnaise. Snip the cornichons over half the slices and add the capers and whole lettuce leaves.
     activeSeconds: 240
     uses: [white bread, 5 tbsp mayonnaise, cornichons, capers, romaine heart]
+  - label: Cut fish
+    text: Dry the cod and snip it into 1-inch-wide fingers over a bowl. Coat with the salt and 3 tbsp mayonnaise. Wash the scissors and your hands.
+    activeSeconds: 210
+    equipment: [medium bowl]
+    uses: [cod fillets, salt, 3 tbsp mayonnaise]
   - label: Toast crumbs
     text: Rub the panko with the oil and paprika on a sheet pan. Bake until light gold, checking early.
     activeSeconds: 60
@@ -64,10 +69,9 @@ dishSaver:
     uses: [panko, vegetable oil, sweet paprika]
     dependsOn: [Heat oven]
   - label: Coat
-    text: On its wrapper, dry the cod, snip it into fingers and coat with the salt and 3 tbsp mayonnaise. With tongs, roll them in the crumbs on the hot pan.
-    activeSeconds: 300
+    text: With tongs, roll the fish fingers in the crumbs on the hot pan.
+    activeSeconds: 180
     equipment: [sheet pan]
-    uses: [cod fillets, salt, 3 tbsp mayonnaise]
   - label: Bake
     text: Space the fingers out, heap the loose crumbs on top and bake until the fish is opaque and flakes easily.
     activeSeconds: 45

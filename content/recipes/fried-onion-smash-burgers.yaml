@@ -34,7 +34,7 @@ quickest:
     equipment: [large bowl]
     uses: [coleslaw mix, mayonnaise, 1/4 tsp salt]
   - label: Smash
-    text: Set one ball of beef per person in the pans. Heap with onion and smash very thin. Season with the pepper and 3/4 tsp salt, and sear until lacy.
+    text: Set one ball of beef per person in the pans. Heap with onion and smash very thin. Season with the pepper and 3/4 tsp salt, and sear until lacy. Wash your hands.
     activeSeconds: 150
     timerSeconds: 150
     equipment: [large skillet, second skillet]
@@ -66,9 +66,10 @@ dishSaver:
     activeSeconds: 180
     equipment: [cutting board]
     uses: [dill pickles, yellow onion]
-  - label: Shake slaw
-    text: Spoon the mayonnaise, 3 tbsp pickle brine and 1/4 tsp salt into the bag of coleslaw mix. Hold it shut and shake.
-    activeSeconds: 75
+  - label: Slaw
+    text: Toss the coleslaw mix in a serving bowl with the mayonnaise, 3 tbsp pickle brine and 1/4 tsp salt.
+    activeSeconds: 90
+    equipment: [large bowl]
     uses: [coleslaw mix, mayonnaise, 1/4 tsp salt]
   - label: Roast onion
     text: Toss the onion with the oil on a sheet pan and roast until the tips brown.
@@ -78,7 +79,7 @@ dishSaver:
     uses: [vegetable oil]
     dependsOn: [Heat oven]
   - label: Smash
-    text: Rake the onion into one pile per person. Smash a ball of beef thinly onto each, season with the pepper and 3/4 tsp salt, and roast to 160°F.
+    text: Rake the onion into one pile per person. With a spatula, smash a ball of beef thinly onto each, season with the pepper and 3/4 tsp salt, and roast to 160°F. Wash your hands.
     activeSeconds: 150
     timerSeconds: 360
     equipment: [sheet pan]

@@ -52,7 +52,7 @@ quickest:
     uses: [peanut butter, tamari, brown sugar, sambal oelek, garlic, limes]
   - label: Peel
     text: Cool the eggs under cold running water, then peel them.
-    activeSeconds: 210
+    activeSeconds: 270
     equipment: [saucepan]
   - label: Beans
     text: Add the beans to the potatoes and boil until crisp-tender.

@@ -17,14 +17,14 @@ ingredients:
   - 1 1/2 tsp salt
 quickest:
   - label: Chickpeas
-    text: Heat 3 tbsp oil in a large skillet over medium-high. Pat the chickpeas dry and fry them, shaking now and then, until blistered and golden.
-    activeSeconds: 130
-    timerSeconds: 510
+    text: Heat 3 tbsp oil in a large skillet over medium heat. Pat the chickpeas dry and fry them, shaking now and then, until blistered and golden.
+    activeSeconds: 160
+    timerSeconds: 570
     equipment: [large skillet]
     uses: [3 tbsp olive oil, chickpeas]
   - label: Chop
     text: Finely dice a third of the cucumber for the top. Cut the rest into chunks, along with the cored tomatoes and pepper. Peel the garlic.
-    activeSeconds: 270
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [English cucumber, tomatoes, red bell pepper, garlic]
   - label: Blend

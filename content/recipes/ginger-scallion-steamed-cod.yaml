@@ -9,7 +9,7 @@ ingredients:
   - 1 lb baby bok choy
   - 3 tbsp ginger
   - 5 scallions
-  - 4 tbsp tamari
+  - 3 tbsp tamari
   - 2 tsp sugar
   - 3 tbsp vegetable oil
   - 1 tsp toasted sesame oil
@@ -17,7 +17,7 @@ ingredients:
   - 4 cups cooked rice, from microwave pouches
 quickest:
   - label: Bok choy
-    text: Bring 3/4 cup water to a boil in a large skillet while you halve and rinse the bok choy.
+    text: Bring 1 cup water to a boil in a large skillet while you halve and rinse the bok choy.
     activeSeconds: 180
     equipment: [cutting board, large skillet]
     uses: [baby bok choy]
@@ -29,7 +29,7 @@ quickest:
     uses: [cod fillets, salt]
   - label: Sliver
     text: Cut the ginger and scallions into the finest slivers you can.
-    activeSeconds: 240
+    activeSeconds: 330
     equipment: [cutting board]
     uses: [ginger, scallions]
   - label: Rice
@@ -60,9 +60,9 @@ dishSaver:
     equipment: [cutting board]
     uses: [ginger, scallions, baby bok choy]
   - label: Frizzle
-    text: Fry the ginger and scallions in the vegetable oil over medium heat until golden. Lift half onto a dinner plate.
+    text: Fry the ginger and scallions in the vegetable oil over medium heat until golden. Lift half into a small bowl.
     activeSeconds: 270
-    equipment: [large skillet]
+    equipment: [large skillet, small bowl]
     uses: [vegetable oil, ginger, scallions]
   - label: Braise
     text: Add the tamari, sugar and 1/2 cup water, then the cod. Tuck in the bok choy and salt it. Cover and simmer until the cod is opaque and flakes.

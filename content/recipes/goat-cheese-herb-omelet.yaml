@@ -54,7 +54,7 @@ dishSaver:
     timerSeconds: 240
     equipment: [broiler]
   - label: Beat
-    text: Barely melt the butter in a large ovenproof skillet. Off the heat, crack in the eggs and beat with the mustard and 3/4 tsp salt. Snip in the herbs.
+    text: Barely melt the butter in a large, well-seasoned cast-iron skillet. Off the heat, crack in the eggs and beat with the mustard and 3/4 tsp salt. Snip in the herbs.
     activeSeconds: 300
     equipment: [large skillet]
     uses: [butter, eggs, Dijon mustard, 3/4 tsp salt, chives, tarragon]
@@ -65,7 +65,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [goat cheese]
   - label: Puff
-    text: Broil until the omelet is puffed and set in the center.
+    text: Broil until the omelet is puffed and set in the center. Use a mitt on the hot handle.
     activeSeconds: 15
     timerSeconds: 180
     equipment: [large skillet]

@@ -15,7 +15,7 @@ ingredients:
   - 2 tsp dried oregano
   - 6 tbsp olive oil
   - 2 tsp red wine vinegar
-  - 1 tsp salt
+  - 3/4 tsp salt
 quickest:
   - label: Dice
     text: Set 4 tbsp oil over medium heat in a large skillet while you finely dice the onion.
@@ -23,11 +23,11 @@ quickest:
     equipment: [cutting board, large skillet]
     uses: [4 tbsp olive oil, yellow onion]
   - label: Onion
-    text: Cook the onion with 3/4 tsp salt on medium-high until soft and turning gold.
+    text: Cook the onion with 1/2 tsp salt on medium-high until soft and turning gold.
     activeSeconds: 20
     timerSeconds: 240
     equipment: [large skillet]
-    uses: [3/4 tsp salt]
+    uses: [1/2 tsp salt]
   - label: Slice
     text: Slice the garlic, cut the zucchini into 1/2-inch half-moons and chop the dill.
     activeSeconds: 230
@@ -40,9 +40,9 @@ quickest:
     equipment: [large skillet]
     uses: [garlic, dried oregano, crushed tomatoes, butter beans]
   - label: Zucchini
-    text: Heat 2 tbsp oil in a second skillet on high. Fry the zucchini with 1/4 tsp salt, turning once, until well browned.
+    text: Heat 2 tbsp oil in a second skillet on medium-high. Fry the zucchini with 1/4 tsp salt, turning once, until well browned.
     activeSeconds: 100
-    timerSeconds: 360
+    timerSeconds: 420
     equipment: [second skillet]
     uses: [2 tbsp olive oil, zucchini, 1/4 tsp salt]
   - label: Finish
@@ -63,7 +63,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [yellow onion, garlic, zucchini]
   - label: Roast
-    text: Toss the onion and zucchini with 4 tbsp oil and the salt in a large baking dish. Roast until softened.
+    text: Toss the onion and zucchini with 4 tbsp oil and the salt in a large metal baking dish. Roast until softened.
     activeSeconds: 50
     timerSeconds: 780
     equipment: [baking dish]

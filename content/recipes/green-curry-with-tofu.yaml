@@ -13,20 +13,20 @@ ingredients:
   - 3 tbsp vegetable oil
   - 1 1/2 tbsp fish sauce
   - 1 tbsp brown sugar
-  - 1/2 tsp salt
+  - 1/4 tsp salt
   - 1/2 bunch Thai basil
   - 1 lime
   - 1 1/2 cups jasmine rice
 quickest:
   - label: Boil rice
-    text: Rinse the rice in a saucepan and pour off the water. Add 2 1/4 cups fresh water and bring to a boil.
+    text: Rinse the rice in a saucepan and pour off the water. Add 2 1/4 cups fresh water and bring to a boil on medium-high.
     activeSeconds: 75
-    timerSeconds: 240
+    timerSeconds: 300
     equipment: [saucepan]
     uses: [jasmine rice]
   - label: Cut
     text: Cut the eggplant into 1/2-inch half-moons and the pepper into strips. Halve the lime. Pat the tofu dry and cube it.
-    activeSeconds: 270
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [Japanese eggplant, red bell pepper, lime, extra-firm tofu]
   - label: Steam rice
@@ -63,7 +63,7 @@ dishSaver:
     timerSeconds: 600
     equipment: [oven]
   - label: Coat
-    text: Cut the eggplant, pepper and dried-off tofu into chunks and halve the lime. In a large metal baking dish, rub the chunks with the oil, curry paste and salt.
+    text: Cut the eggplant, pepper and dried-off tofu into chunks and halve the lime. In a large metal baking dish, stir the chunks with the oil, curry paste and salt.
     activeSeconds: 390
     equipment: [cutting board, baking dish]
     uses:

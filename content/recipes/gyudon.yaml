@@ -9,7 +9,7 @@ ingredients:
   - 2 yellow onions
   - 6 oz snow peas
   - 2 scallions
-  - 1 cup chicken broth
+  - 1 cup chicken broth, low-sodium
   - 4 tbsp soy sauce
   - 4 tbsp mirin
   - 1 tbsp sugar
@@ -17,14 +17,14 @@ ingredients:
   - 4 cups cooked rice, from microwave pouches
 quickest:
   - label: Broth
-    text: Bring the broth, soy sauce, mirin and sugar to a boil in a large skillet.
+    text: Bring the broth, soy sauce, mirin and sugar to a simmer in a large skillet on medium.
     activeSeconds: 75
-    timerSeconds: 150
+    timerSeconds: 270
     equipment: [large skillet]
     uses: [chicken broth, soy sauce, mirin, sugar]
   - label: Slice
     text: Halve and thinly slice the onions. Slice the scallions.
-    activeSeconds: 210
+    activeSeconds: 270
     equipment: [cutting board]
     uses: [yellow onions, scallions]
   - label: Onions
@@ -46,7 +46,7 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Beef
-    text: Peel the beef slices apart into the skillet. Simmer gently, turning them, just until no longer pink.
+    text: Peel the beef slices apart into the skillet and wash your hands. Simmer gently, turning them, just until no longer pink.
     activeSeconds: 240
     equipment: [large skillet]
     uses: [shaved beef]
@@ -58,22 +58,22 @@ quickest:
 dishSaver:
   - label: Slice
     text: Cut the onions into thin wedges and the scallions into 2-inch lengths.
-    activeSeconds: 180
+    activeSeconds: 240
     equipment: [cutting board]
     uses: [yellow onions, scallions]
   - label: Sear beef
-    text: Heat a large nonstick skillet on medium-high. Sear the beef in its own fat until no longer pink, then lift it onto a dinner plate.
+    text: Heat a large nonstick skillet on medium-high. Sear the beef in its own fat until browned in spots and no longer pink.
     activeSeconds: 330
     equipment: [large skillet]
     uses: [shaved beef]
   - label: Onions
-    text: Add the onions, broth, soy sauce, mirin and sugar. Boil uncovered until the onions are soft and the liquid has reduced by half.
+    text: Stir the onions, broth, soy sauce, mirin and sugar into the beef. Simmer uncovered until the onions are soft and the liquid has reduced by half.
     activeSeconds: 75
-    timerSeconds: 390
+    timerSeconds: 540
     equipment: [large skillet]
     uses: [yellow onions, chicken broth, soy sauce, mirin, sugar]
   - label: Skillet rice
-    text: Crumble the rice into the onions and stir. Top with the snow peas, scallions and beef, cover and cook on medium until the broth is absorbed.
+    text: Crumble in the rice and stir. Top with the snow peas and scallions, cover and cook on medium until the broth is absorbed.
     activeSeconds: 90
     timerSeconds: 210
     equipment: [large skillet]

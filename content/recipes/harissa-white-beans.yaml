@@ -12,7 +12,7 @@ ingredients:
   - 5 cloves garlic
   - 1 tsp ground coriander
   - 6 tbsp olive oil
-  - 1/2 tsp salt
+  - 1/4 tsp salt
   - 1/2 cup pitted green olives
   - 1 lemon
 quickest:
@@ -28,8 +28,8 @@ quickest:
     equipment: [cutting board]
     uses: [garlic, lemon]
   - label: Fry harissa
-    text: Sizzle the garlic in 4 tbsp oil in a large skillet on medium-high. Stir in the harissa, tomato paste and coriander until they darken.
-    activeSeconds: 180
+    text: Sizzle the garlic in 4 tbsp oil in a large skillet on medium. Stir in the harissa, tomato paste and coriander until they darken.
+    activeSeconds: 210
     equipment: [large skillet]
     uses: [4 tbsp olive oil, harissa, tomato paste, ground coriander]
   - label: Simmer
@@ -69,7 +69,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [pitted green olives, cannellini beans]
   - label: Finish
-    text: Roll the lemon firmly, pierce it with a fork and squeeze it over the beans. Drizzle with 2 tbsp oil.
+    text: Finish the beans with a good squeeze of lemon and drizzle with 2 tbsp oil.
     activeSeconds: 60
     equipment: [large skillet]
     uses: [lemon, 2 tbsp olive oil]

@@ -44,8 +44,8 @@ quickest:
     equipment: [small bowl]
     uses: [honey, hot sauce, red pepper flakes]
   - label: Salmon
-    text: Set the salmon among the beans. Season with 3/4 tsp salt and drizzle on half the honey. Broil until it is burnished and flakes easily.
-    activeSeconds: 75
+    text: Set the salmon among the beans and wash your hands. Add 3/4 tsp salt and half the honey, keeping the spoon off the fish. Broil until it is burnished and flakes easily.
+    activeSeconds: 100
     timerSeconds: 420
     equipment: [sheet pan]
     uses: [salmon fillets, 3/4 tsp salt]

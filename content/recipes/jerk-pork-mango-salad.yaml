@@ -20,8 +20,8 @@ ingredients:
   - 2 limes
 quickest:
   - label: Rub
-    text: Mix the allspice, thyme, garlic powder, cayenne, sugar and 3/4 tsp salt in a bowl. Dry the chops and coat them all over.
-    activeSeconds: 180
+    text: Mix the allspice, thyme, garlic powder, cayenne, sugar and 3/4 tsp salt in a bowl. Dry the chops and coat them all over. Wash your hands.
+    activeSeconds: 210
     equipment: [medium bowl]
     uses:
       [
@@ -34,14 +34,14 @@ quickest:
         boneless pork chops,
       ]
   - label: Sear
-    text: Heat the oil in a large skillet on medium-high. Sear the chops until dark and crusty underneath. Wash your hands.
+    text: Heat the oil in a large skillet on medium-high. Lay in the chops with tongs and sear until dark and crusty underneath.
     activeSeconds: 100
-    timerSeconds: 200
+    timerSeconds: 210
     equipment: [large skillet]
     uses: [vegetable oil]
   - label: Mangoes
     text: Slice the cheeks off the mangoes, score them into cubes and cut the cubes from the skin.
-    activeSeconds: 190
+    activeSeconds: 210
     equipment: [cutting board]
     uses: [mangoes]
   - label: Flip
@@ -80,8 +80,8 @@ dishSaver:
     timerSeconds: 240
     equipment: [broiler]
   - label: Jerk paste
-    text: On a sheet pan, stir the oil, allspice, thyme, garlic powder, cayenne, sugar and 3/4 tsp salt to a paste. Smear the chops through it.
-    activeSeconds: 200
+    text: On a sheet pan, stir the oil, allspice, thyme, garlic powder, cayenne, sugar and 3/4 tsp salt to a paste. Smear the chops through it. Wash your hands.
+    activeSeconds: 230
     equipment: [sheet pan]
     uses:
       [

@@ -19,7 +19,7 @@ quickest:
   - label: Bacon
     text: Set a wok over medium-high and snip in the bacon with scissors. Let it fry until the edges crisp. Wash the scissors and your hands.
     activeSeconds: 90
-    timerSeconds: 180
+    timerSeconds: 270
     equipment: [wok]
     uses: [bacon]
   - label: Chop
@@ -53,11 +53,11 @@ dishSaver:
   - label: Bacon
     text: Snip the bacon into a large nonstick skillet, add the vegetable oil and fry on medium-high until crisp. Wash the scissors and your hands.
     activeSeconds: 90
-    timerSeconds: 240
+    timerSeconds: 330
     equipment: [large skillet]
     uses: [bacon, vegetable oil]
   - label: Kimchi
-    text: Snip up the kimchi in its jar. Add it with its juice, the gochujang and soy sauce and stir until nearly dry.
+    text: Snip the kimchi into the skillet. Add its juice, the gochujang and soy sauce and stir until nearly dry.
     activeSeconds: 210
     equipment: [large skillet]
     uses: [kimchi, gochujang, soy sauce]

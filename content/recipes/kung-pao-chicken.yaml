@@ -26,15 +26,15 @@ quickest:
     uses: [celery, red bell pepper, garlic, Sichuan peppercorns]
   - label: Cube chicken
     text: Cut the chicken into 3/4-inch cubes and toss with 1 tbsp soy sauce and 3 tsp cornstarch. Wash your hands.
-    activeSeconds: 270
+    activeSeconds: 330
     equipment: [cutting board, medium bowl]
     uses: [boneless skinless chicken thighs, 1 tbsp soy sauce, 3 tsp cornstarch]
   - label: Sear
-    text: Heat the oil in a wok on high. Stir the chiles and peppercorns until they darken, then spread in the chicken and let it brown.
+    text: Turn on the fan and heat the oil in a wok on high. Spread in the chicken and leave it to brown.
     activeSeconds: 120
     timerSeconds: 180
     equipment: [wok]
-    uses: [vegetable oil, dried red chiles, Sichuan peppercorns]
+    uses: [vegetable oil]
   - label: Sauce
     text: Stir together the vinegar, brown sugar, 3 tbsp soy sauce, 1 tsp cornstarch and 3 tbsp water.
     activeSeconds: 90
@@ -47,10 +47,10 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Stir-fry
-    text: Add the celery, bell pepper and garlic. Toss until the vegetables are crisp-tender and the chicken reaches 165°F.
-    activeSeconds: 270
+    text: Push the chicken aside and scorch the chiles and peppercorns in the oil. Add the celery, bell pepper and garlic. Toss until crisp-tender and the chicken reaches 165°F.
+    activeSeconds: 300
     equipment: [wok]
-    uses: [celery, red bell pepper, garlic]
+    uses: [dried red chiles, Sichuan peppercorns, celery, red bell pepper, garlic]
   - label: Glaze
     text: Pour in the sauce and toss until it clings. Add the peanuts and serve with the rice. The chiles are for flavor, so eat around them.
     activeSeconds: 135
@@ -65,7 +65,7 @@ dishSaver:
     equipment: [oven]
   - label: Cut
     text: Crush the peppercorns and mince the garlic. Cut the celery and bell pepper into 1-inch chunks, then the chicken.
-    activeSeconds: 420
+    activeSeconds: 480
     equipment: [cutting board]
     uses: [Sichuan peppercorns, garlic, celery, red bell pepper, boneless skinless chicken thighs]
   - label: Coat

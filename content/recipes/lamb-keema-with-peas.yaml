@@ -22,12 +22,12 @@ quickest:
   - label: Lamb
     text: Press the lamb into a large dry skillet over medium-high and leave it to render and brown. Wash your hands.
     activeSeconds: 60
-    timerSeconds: 270
+    timerSeconds: 330
     equipment: [large skillet]
     uses: [ground lamb]
   - label: Chop
     text: Finely dice the onion and mince the garlic and ginger.
-    activeSeconds: 270
+    activeSeconds: 330
     equipment: [cutting board]
     uses: [yellow onion, garlic, ginger]
   - label: Onion
@@ -63,7 +63,7 @@ quickest:
     dependsOn: [Simmer]
 dishSaver:
   - label: Cold mix
-    text: Grate the onion, garlic and ginger into a cold large skillet. Mash in the lamb, tomato paste, spices, salt and 1/2 cup yogurt.
+    text: Grate the onion, garlic and ginger into a cold large skillet. With a fork, mash in the lamb, tomato paste, spices, salt and 1/2 cup yogurt.
     activeSeconds: 390
     equipment: [large skillet]
     uses:

@@ -23,24 +23,29 @@ quickest:
     activeSeconds: 130
     equipment: [saucepan]
     uses: [butter, tomato paste]
-  - label: Bulgur
-    text: Add the bulgur, 1/2 tsp salt and 2 1/4 cups water. Bring to a boil, cover and cook on low until tender and dry.
+  - label: Boil
+    text: Add the bulgur, 1/2 tsp salt and 2 1/4 cups water and bring to a boil on high.
     activeSeconds: 45
-    timerSeconds: 960
+    timerSeconds: 210
     equipment: [saucepan]
     uses: [bulgur, 1/2 tsp salt]
   - label: Chop
-    text: Finely chop the parsley. Grate the onion and squeeze out its juice.
-    activeSeconds: 170
-    equipment: [cutting board]
+    text: Finely chop the parsley and leave half on the board for serving. Grate the onion, squeeze it dry and put it in a large bowl with the other half.
+    activeSeconds: 210
+    equipment: [cutting board, large bowl]
     uses: [parsley, yellow onion]
+  - label: Bulgur
+    text: Cover the bulgur and cook on low until tender and dry, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 780
+    equipment: [saucepan]
   - label: Shape
-    text: Knead the lamb, onion, panko, cumin, Aleppo pepper, 1 tsp salt and half the parsley until tacky. Shape three flat ovals per person.
+    text: Add the panko, cumin, Aleppo pepper, 1 tsp salt and lamb to the bowl and knead until tacky. Shape three flat ovals per person. Wash your hands.
     activeSeconds: 300
     equipment: [large bowl]
     uses: [ground lamb, panko, ground cumin, Aleppo pepper, 1 tsp salt]
   - label: Sear
-    text: Heat a large dry skillet on medium-high. Sear the köfte until deeply browned underneath. Wash your hands.
+    text: Heat a large dry skillet on medium-high. Lift in the köfte with a spatula and sear until deeply browned underneath.
     activeSeconds: 110
     timerSeconds: 210
     equipment: [large skillet]
@@ -66,7 +71,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [English cucumber, parsley, yellow onion]
   - label: Shape
-    text: In a large cold skillet, knead the lamb, onion, panko, spices, 1 tsp salt and half the parsley. Shape plump ovals and space them in the pan.
+    text: Put the onion, panko, spices, 1 tsp salt and half the parsley in a large cold skillet. Knead in the lamb, shape plump ovals and space them in the pan. Wash your hands.
     activeSeconds: 330
     equipment: [large skillet]
     uses: [ground lamb, panko, ground cumin, Aleppo pepper, 1 tsp salt]

@@ -14,10 +14,10 @@ ingredients:
   - 3 tbsp butter
   - 2 tbsp olive oil
   - 1/2 tsp red pepper flakes
-  - 1 tsp salt
+  - 3/4 tsp salt
 quickest:
   - label: Boil water
-    text: Put a large covered pot of well-salted water over high heat.
+    text: Put a large covered pot of salted water over high heat.
     activeSeconds: 45
     timerSeconds: 480
     equipment: [large pot]
@@ -27,10 +27,10 @@ quickest:
     equipment: [cutting board]
     uses: [garlic, parsley, lemon]
   - label: Season
-    text: Pat the shrimp dry and toss them with the salt, red pepper flakes and lemon zest.
-    activeSeconds: 90
+    text: Put the lemon zest, red pepper flakes and 1/2 tsp salt in a bowl. Pat the shrimp dry, toss them in it and wash your hands.
+    activeSeconds: 120
     equipment: [medium bowl]
-    uses: [large shrimp, salt, red pepper flakes]
+    uses: [large shrimp, 1/2 tsp salt, red pepper flakes]
   - label: Linguine
     text: Stir the linguine into the boiling water and cook until it still has a firm center.
     activeSeconds: 20
@@ -43,11 +43,11 @@ quickest:
     equipment: [large skillet]
     uses: [olive oil]
   - label: Sauce
-    text: Turn the heat to medium. Stir the garlic in 1 tbsp butter until fragrant, then add the wine and simmer until reduced by half.
+    text: On medium-low, stir the garlic in 1 tbsp butter until fragrant. Off the heat, add the wine and 1/4 tsp salt, then simmer until reduced by half.
     activeSeconds: 75
-    timerSeconds: 120
+    timerSeconds: 195
     equipment: [large skillet]
-    uses: [garlic, 1 tbsp butter, dry white wine]
+    uses: [garlic, 1 tbsp butter, dry white wine, 1/4 tsp salt]
   - label: Toss
     text: Lift the linguine into the skillet. Toss with 2 tbsp butter and 1/2 cup pasta water until glossy, then add the shrimp, parsley and lemon juice.
     activeSeconds: 90

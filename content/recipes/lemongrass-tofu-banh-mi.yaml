@@ -12,7 +12,7 @@ ingredients:
   - 1/2 English cucumber
   - 1 jalapeño
   - 1/2 bunch cilantro
-  - 3 tbsp soy sauce
+  - 2 tbsp soy sauce
   - 3 tbsp rice vinegar
   - 2 tbsp sugar
   - 1/2 tsp salt

@@ -29,10 +29,10 @@ quickest:
     activeSeconds: 15
     timerSeconds: 600
     equipment: [oven]
-  - label: Rice
-    text: Bring the rice, 1 3/4 cups water and 1/4 tsp salt to a boil in a covered saucepan. Cook on low until tender, then leave covered off the heat.
+  - label: Boil rice
+    text: Put the rice, 1 3/4 cups water and 1/4 tsp salt in a saucepan and bring to a boil on medium.
     activeSeconds: 60
-    timerSeconds: 1170
+    timerSeconds: 330
     equipment: [saucepan]
     uses: [long-grain white rice, 1/4 tsp salt]
   - label: Vegetables
@@ -40,9 +40,14 @@ quickest:
     activeSeconds: 330
     equipment: [cutting board]
     uses: [red onion, plum tomatoes, jalapeño, garlic, cilantro]
+  - label: Rice
+    text: Cover the rice and cook on low until tender, then leave it covered off the heat.
+    activeSeconds: 15
+    timerSeconds: 960
+    equipment: [saucepan]
   - label: Slice beef
-    text: On a second board, cut the steak across the grain into 1/2-inch strips. Dry well and season with the cumin and 1/2 tsp salt.
-    activeSeconds: 200
+    text: On a second board, cut the steak across the grain into 1/2-inch strips. Dry well and season with the cumin and 1/2 tsp salt. Wash your hands.
+    activeSeconds: 230
     equipment: [second cutting board]
     uses: [sirloin steak, ground cumin, 1/2 tsp salt]
   - label: Fries
@@ -72,10 +77,10 @@ quickest:
     activeSeconds: 75
     dependsOn: [Fries, Rice]
 dishSaver:
-  - label: Rice
-    text: Bring the rice, 1 3/4 cups water and 1/4 tsp salt to a boil in a covered saucepan. Cook on low until tender, then leave covered off the heat.
+  - label: Boil rice
+    text: Put the rice, 1 3/4 cups water and 1/4 tsp salt in a saucepan and bring to a boil on high.
     activeSeconds: 60
-    timerSeconds: 1170
+    timerSeconds: 180
     equipment: [saucepan]
     uses: [long-grain white rice, 1/4 tsp salt]
   - label: Pan fries
@@ -84,6 +89,11 @@ dishSaver:
     timerSeconds: 600
     equipment: [large skillet]
     uses: [2 tbsp vegetable oil, frozen French fries]
+  - label: Rice
+    text: Cover the rice and cook on low until tender, then leave it covered off the heat.
+    activeSeconds: 15
+    timerSeconds: 960
+    equipment: [saucepan]
   - label: Vegetables
     text: Cut the onion and tomatoes into thick wedges. Seed and sliver the jalapeño, and chop the garlic and cilantro.
     activeSeconds: 330

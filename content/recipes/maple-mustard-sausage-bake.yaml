@@ -10,7 +10,7 @@ ingredients:
   - 1 lb sweet potatoes
   - 2 apples
   - 3 tbsp olive oil
-  - 3/4 tsp salt
+  - 1/2 tsp salt
   - 3 tbsp whole-grain mustard
   - 2 tbsp maple syrup
   - 1 tbsp apple cider vinegar

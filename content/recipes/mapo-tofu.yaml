@@ -13,24 +13,24 @@ ingredients:
   - 1 tbsp ginger
   - 6 scallions
   - 3 tbsp vegetable oil
-  - 1 1/4 cups chicken broth
+  - 1 1/4 cups chicken broth, low-sodium
   - 1 tbsp soy sauce
   - 1 tbsp cornstarch
   - 4 cups cooked rice, from microwave pouches
 quickest:
   - label: Pork
-    text: Heat the oil in a wok over medium-high. Press the pork into a thin layer and leave it to brown. Wash your hands.
+    text: Heat the oil in a wok over medium heat. Press the pork into a thin layer and leave it to brown. Wash your hands.
     activeSeconds: 100
-    timerSeconds: 240
+    timerSeconds: 360
     equipment: [wok]
     uses: [vegetable oil, ground pork]
   - label: Chop
     text: Crush the peppercorns finely under a mug. Mince the garlic and ginger, slice the scallions and cut the tofu into 1-inch cubes.
-    activeSeconds: 300
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [Sichuan peppercorns, garlic, ginger, scallions, silken tofu]
   - label: Red oil
-    text: Break up the pork and fry until crisp and 160°F. Stir in the doubanjiang, garlic and ginger until the oil runs red.
+    text: On medium-high, break up the pork and fry until crisp and 160°F. Stir in the doubanjiang, garlic and ginger until the oil runs red.
     activeSeconds: 120
     equipment: [wok]
     uses: [doubanjiang, garlic, ginger]
