@@ -25,7 +25,7 @@ function formatShare(
   return quantity < 0 ? `−${text}` : `+${text}`;
 }
 
-/** Shows how the item's amount adds up: planned recipes by date, then the other entries. */
+/** Shows how the item's amount adds up: recipes by date, then manual adds, then the edit. */
 export function ItemSources({ item }: { item: GroceryItem }): ReactElement {
   const planEntries = useClientState((state) => state.sharedRows.planEntries);
 
@@ -33,15 +33,15 @@ export function ItemSources({ item }: { item: GroceryItem }): ReactElement {
     return source.type === 'plan' ? planEntries.get(source.planEntryId)?.date : undefined;
   }
 
-  const plannedPortions = item.portions
-    .filter(getDate)
-    .sort((left, right) => ((getDate(left) ?? '') < (getDate(right) ?? '') ? -1 : 1));
-  const otherPortions = item.portions.filter(
-    (portion) => !getDate(portion) && portion.quantity !== 0,
+  const recipePortions = item.portions
+    .filter(({ recipeId }) => recipeId !== null)
+    .sort((left, right) => (getDate(left) ?? '').localeCompare(getDate(right) ?? ''));
+  const typedPortions = item.portions.filter(
+    ({ recipeId, quantity }) => recipeId === null && quantity !== 0,
   );
   return (
     <ListGroup title="Needed for">
-      {[...plannedPortions, ...otherPortions.reverse()].map((portion) => (
+      {[...recipePortions, ...typedPortions.reverse()].map((portion) => (
         <SourceRow key={portion.entry.id} portion={portion} date={getDate(portion)} />
       ))}
     </ListGroup>
