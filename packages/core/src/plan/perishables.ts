@@ -7,7 +7,7 @@ import type { CatalogRecipe, Recipe } from '../recipes/recipe.ts';
 /** Absorbs floating-point error, so that three thirds of a package do not open a second one. */
 const PACKAGE_TOLERANCE = 1e-6;
 
-export interface PerishableUse {
+interface PerishableUse {
   /** The lookup's canonical name. */
   foodName: string;
   packagesPerServing: number;
