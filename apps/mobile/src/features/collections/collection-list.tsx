@@ -12,7 +12,7 @@ interface CollectionListProps {
   recipes: CatalogRecipe[];
   header: ReactNode;
   emptyState: ReactNode;
-  /** Renders a button over the top corner of a recipe's picture. */
+  /** Renders a button over a corner of a recipe's picture. */
   renderAction?: (recipe: CatalogRecipe) => ReactNode;
 }
 
@@ -47,6 +47,13 @@ export function CollectionList({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.lg },
-  action: { position: 'absolute', top: 0, right: 0 },
+  action: {
+    position: 'absolute',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    width: '100%',
+    aspectRatio: 1,
+    pointerEvents: 'box-none',
+  },
   empty: { padding: SPACING.screen },
 });

@@ -18,7 +18,6 @@ import { DishFan } from '../../ui/recipes/dish-fan.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useOpenImport } from '../browse/use-open-import.ts';
-import { AccountButton } from '../shell/account-button.tsx';
 import {
   CollectionCard,
   describeCollection,
@@ -38,12 +37,7 @@ export function CollectionsScreen(): ReactElement {
         eyebrow="Your cookbook"
         title="Collections"
         style={styles.title}
-        trailing={
-          <>
-            <IconButton icon={Plus} label="New collection" onPress={openNewCollection} />
-            <AccountButton />
-          </>
-        }
+        trailing={<IconButton icon={Plus} label="New collection" onPress={openNewCollection} />}
       />
       {hasLoadedRows ? <CollectionGrid /> : <GridSkeleton label="Loading collections" />}
     </TabScreen>

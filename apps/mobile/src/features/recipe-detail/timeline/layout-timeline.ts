@@ -2,6 +2,7 @@ import { EQUIPMENT } from '@weeknight/core/recipes/equipment.ts';
 import type { Timeline, TimelineEntry } from '@weeknight/core/recipes/timeline.ts';
 
 const MIN_BAR_WIDTH = 6;
+const MAX_TITLE_WIDTH = 66;
 /** An upper estimate for the caption font, so that no text has to be measured. */
 const CHARACTER_WIDTH = 6.5;
 const LABEL_PADDING = 9;
@@ -48,6 +49,8 @@ function listBarLayouts(
     { placement: 'active', start, end: activeEnd },
     { placement: 'before', start: Math.max(0, start - textWidth - 1), end: start },
     { placement: 'after', start: end, end: Math.min(width, end + textWidth + 1) },
+    // The label may also begin over the timer's tint.
+    { placement: 'after', start: activeEnd, end: Math.min(width, activeEnd + textWidth + 1) },
   ];
   // If no placement fits the text, the widest one truncates it least.
   const requiredWidth = Math.min(
@@ -73,11 +76,21 @@ function addBar(lanes: ChartBar[][], layouts: ChartBar[]): void {
   else lanes.push(layouts.slice(0, 1));
 }
 
+function getRowTitle({ step }: TimelineEntry): string {
+  const [equipmentName] = step.equipment;
+  return equipmentName ? EQUIPMENT[equipmentName].shortLabel : 'Counter';
+}
+
+/** Returns the width of the column of row titles at the default text size. */
+export function getTitleWidth({ entries }: Timeline): number {
+  const characterCount = Math.max(...entries.map((entry) => getRowTitle(entry).length));
+  return Math.min(MAX_TITLE_WIDTH, (characterCount + 1) * CHARACTER_WIDTH);
+}
+
 export function layoutTimeline({ entries, totalSeconds }: Timeline, size: ChartSize): ChartRow[] {
   const lanesByTitle = new Map<string, ChartBar[][]>();
   for (const entry of entries) {
-    const [equipmentName] = entry.step.equipment;
-    const title = equipmentName ? EQUIPMENT[equipmentName].shortLabel : 'Counter';
+    const title = getRowTitle(entry);
     const lanes = lanesByTitle.get(title) ?? [];
     addBar(lanes, listBarLayouts(entry, totalSeconds, size));
     lanesByTitle.set(title, lanes);

@@ -5,11 +5,10 @@ import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 import type { StrategyTone } from '../strategy-switch.tsx';
 import { ChartText, MAX_CHART_FONT_SCALE } from './chart-text.tsx';
-import { layoutTimeline, type ChartRow } from './layout-timeline.ts';
+import { getTitleWidth, layoutTimeline, type ChartRow } from './layout-timeline.ts';
 import { TimelineAxis } from './timeline-axis.tsx';
 import { TimelineBar } from './timeline-bar.tsx';
 
-const TITLE_WIDTH = 66;
 const LANE_HEIGHT = 24;
 /** The padding of the page and of the card. */
 const HORIZONTAL_INSET = 2 * (SPACING.screen + SPACING.lg);
@@ -32,7 +31,7 @@ export function TimelineChart({
   const styles = useStyles();
   const dimensions = useWindowDimensions();
   const fontScale = Math.min(dimensions.fontScale, MAX_CHART_FONT_SCALE);
-  const titleWidth = TITLE_WIDTH * fontScale;
+  const titleWidth = getTitleWidth(timeline) * fontScale;
   const height = LANE_HEIGHT * fontScale;
   const rows = layoutTimeline(timeline, {
     width: dimensions.width - HORIZONTAL_INSET - titleWidth,
