@@ -1,5 +1,5 @@
 // Usage: npm run parse -- <pages|ingredients|timers>, with one JSON object per line on stdin.
-import { createInterface } from 'node:readline';
+import { readJsonLines } from './read-json-lines.ts';
 
 type ParseRow = (row: unknown) => object | Promise<object>;
 
@@ -12,8 +12,6 @@ if (!TASK_NAMES.includes(taskName)) {
 }
 const { parseRow }: { parseRow: ParseRow } = await import(`./${taskName}.ts`);
 
-for await (const line of createInterface({ input: process.stdin })) {
-  if (line.trim() === '') continue;
-  const row = JSON.parse(line);
+for await (const row of readJsonLines(process.stdin)) {
   console.log(JSON.stringify({ id: row.id, ...(await parseRow(row)) }));
 }

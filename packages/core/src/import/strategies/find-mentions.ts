@@ -11,7 +11,7 @@ interface Candidate {
 }
 
 /** Returns, for each food that `text` names, the ingredients that it may refer to. */
-export type MentionFinder = (text: string) => Ingredient[][];
+type MentionFinder = (text: string) => Ingredient[][];
 
 /** Words with which steps refer to a whole class of food. */
 const CLASS_WORDS: [RegExp, (food: Food) => boolean][] = [

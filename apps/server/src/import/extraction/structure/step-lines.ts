@@ -1,4 +1,4 @@
-import { countWords, hasStepNumber } from '@weeknight/core/import/text/clean-line.ts';
+import { hasStepNumber } from '@weeknight/core/import/text/clean-line.ts';
 import { getLineStyle } from './line-style.ts';
 import { isSameList, type PageLine } from './page-lines.ts';
 import { findStepSection, isInstruction } from './step-section.ts';
