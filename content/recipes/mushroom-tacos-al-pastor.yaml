@@ -69,7 +69,7 @@ dishSaver:
     timerSeconds: 660
     equipment: [oven]
   - label: Toss
-    text: Toss the mushrooms and pineapple with the oil and salt on a sheet pan. Leave the juice in the can.
+    text: Toss the mushrooms and pineapple chunks with the oil and salt on a sheet pan. Save the pineapple juice.
     activeSeconds: 120
     equipment: [sheet pan]
     uses: [sliced mushrooms, pineapple chunks, vegetable oil, salt]
@@ -80,17 +80,22 @@ dishSaver:
     equipment: [sheet pan]
     dependsOn: [Heat oven]
   - label: Chop
-    text: Finely chop the onion and cilantro. Stir the ancho, oregano, garlic powder and vinegar into the can of juice.
-    activeSeconds: 220
+    text: Finely chop the onion and cilantro together.
+    activeSeconds: 150
     equipment: [cutting board]
-    uses:
-      [white onion, cilantro, ancho chile powder, dried oregano, garlic powder, apple cider vinegar]
-  - label: Glaze
-    text: Toss the spiced juice and the beans with the mushrooms. Roast until sticky, with the foil-wrapped tortillas alongside.
-    activeSeconds: 90
-    timerSeconds: 360
+    uses: [white onion, cilantro]
+  - label: Toast spices
+    text: Toss the ancho, oregano and garlic powder through the hot mushrooms and roast until fragrant.
+    activeSeconds: 60
+    timerSeconds: 90
     equipment: [sheet pan]
-    uses: [pinto beans, corn tortillas]
+    uses: [ancho chile powder, dried oregano, garlic powder]
+  - label: Glaze
+    text: Stir in the beans, vinegar and pineapple juice, scraping the pan. Roast until sticky, with the foil-wrapped tortillas alongside.
+    activeSeconds: 120
+    timerSeconds: 300
+    equipment: [sheet pan]
+    uses: [pinto beans, apple cider vinegar, corn tortillas]
   - label: Fill
     text: Spoon into the tortillas and scatter with the onion and cilantro.
     activeSeconds: 90

@@ -10,7 +10,7 @@ ingredients:
   - 14 oz coleslaw mix
   - 4 scallions
   - 3 tbsp vegetable oil
-  - 5 tbsp soy sauce
+  - 4 tbsp soy sauce
   - 3 tbsp mirin
   - 1 tbsp toasted sesame oil
   - 1/2 tsp black pepper
@@ -24,7 +24,7 @@ quickest:
     equipment: [kettle]
   - label: Slice
     text: Stem the shiitakes and slice them thickly. Cut the scallions into 2-inch lengths.
-    activeSeconds: 210
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [shiitake mushrooms, scallions]
   - label: Mushrooms
@@ -56,7 +56,7 @@ quickest:
 dishSaver:
   - label: Mushrooms
     text: Stem the shiitakes and tear the caps into a wok. Add the vegetable oil and cook on medium-high until well browned.
-    activeSeconds: 180
+    activeSeconds: 240
     timerSeconds: 330
     equipment: [wok]
     uses: [shiitake mushrooms, vegetable oil]

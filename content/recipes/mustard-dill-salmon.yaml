@@ -22,7 +22,7 @@ quickest:
     equipment: [saucepan, broiler]
   - label: Slice
     text: Slice the potatoes into 1/4-inch coins. Trim the asparagus and finely chop the dill.
-    activeSeconds: 280
+    activeSeconds: 330
     equipment: [cutting board]
     uses: [baby potatoes, asparagus, dill]
   - label: Potatoes
@@ -37,8 +37,8 @@ quickest:
     equipment: [small bowl]
     uses: [Dijon mustard, brown sugar, white wine vinegar, 3 tbsp olive oil, dill]
   - label: Arrange
-    text: Rub the asparagus and salmon with 1 tbsp oil and the salt on a sheet pan. Pour a third of the sauce over the fish.
-    activeSeconds: 100
+    text: Rub the asparagus, then the salmon, with 1 tbsp oil and the salt on a sheet pan. Wash your hands. Pour a third of the sauce over the fish.
+    activeSeconds: 130
     equipment: [sheet pan]
     uses: [salmon fillets, 1 tbsp olive oil, salt]
   - label: Broil
@@ -47,10 +47,13 @@ quickest:
     timerSeconds: 450
     equipment: [sheet pan]
     dependsOn: [Boil water]
-  - label: Dress
-    text: Drain the potatoes against the lid and turn them in half the remaining sauce. Serve with the salmon, asparagus and the last of the sauce.
-    activeSeconds: 100
+  - label: Drain
+    text: Drain the potatoes against the lid and turn them in half the remaining sauce.
+    activeSeconds: 75
     equipment: [saucepan]
+  - label: Serve
+    text: Serve the salmon with the potatoes, asparagus and the last of the sauce.
+    activeSeconds: 75
     dependsOn: [Broil]
 dishSaver:
   - label: Heat oven
@@ -66,8 +69,8 @@ dishSaver:
     uses: [baby potatoes, 2 tbsp olive oil, 1/2 tsp salt]
     dependsOn: [Heat oven]
   - label: Smash
-    text: Flatten the potatoes with a spatula and push them to one end. Snap the ends off the asparagus and add it with the salmon, 2 tbsp oil and 1/2 tsp salt.
-    activeSeconds: 180
+    text: Flatten the potatoes with a spatula and push them to one end. Snap the ends off the asparagus and add it with the salmon, 2 tbsp oil and 1/2 tsp salt. Wash your hands.
+    activeSeconds: 240
     equipment: [sheet pan]
     uses: [asparagus, salmon fillets, 2 tbsp olive oil, 1/2 tsp salt]
   - label: Roast

@@ -25,7 +25,7 @@ quickest:
     uses: [trimmed green beans, salt]
   - label: Chop
     text: Chop the garlic and cube the butter. Slice half the lemon into thin rounds and keep the rest for juice.
-    activeSeconds: 170
+    activeSeconds: 220
     equipment: [cutting board]
     uses: [garlic, lemon]
   - label: Bloom
@@ -66,13 +66,13 @@ dishSaver:
     equipment: [baking dish]
     uses: [trimmed green beans, rosemary, Cajun seasoning, black pepper, salt, butter]
   - label: Braise beans
-    text: Bake, stirring once, until the butter bubbles and the beans are nearly tender.
-    activeSeconds: 15
-    timerSeconds: 840
+    text: Cover with foil and bake until the butter bubbles and the beans are nearly tender.
+    activeSeconds: 40
+    timerSeconds: 1020
     equipment: [baking dish]
     dependsOn: [Heat oven]
   - label: Bake shrimp
-    text: Stir in the shrimp and Worcestershire. Bake until the shrimp are pink and opaque, warming the baguette alongside near the end.
+    text: Stir in the shrimp and Worcestershire. Bake uncovered until the shrimp are pink and opaque, warming the baguette alongside near the end.
     activeSeconds: 60
     timerSeconds: 540
     equipment: [baking dish]

@@ -11,7 +11,7 @@ ingredients:
   - 3 eggs
   - 4 cloves garlic
   - 3 tbsp oyster sauce
-  - 4 tbsp soy sauce
+  - 3 tbsp soy sauce
   - 2 tbsp brown sugar
   - 4 tbsp vegetable oil
   - 1/4 tsp white pepper
@@ -23,10 +23,10 @@ quickest:
     timerSeconds: 480
     equipment: [large pot]
   - label: Sauce
-    text: Stir together the oyster sauce, brown sugar and 3 tbsp soy sauce.
+    text: Stir together the oyster sauce, brown sugar and 2 tbsp soy sauce.
     activeSeconds: 60
     equipment: [small bowl]
-    uses: [oyster sauce, brown sugar, 3 tbsp soy sauce]
+    uses: [oyster sauce, brown sugar, 2 tbsp soy sauce]
   - label: Slice
     text: Chop the garlic and cut the broccolini into thin diagonal pieces. Then slice the chicken thinly and rub it with 1 tbsp soy sauce. Wash your hands.
     activeSeconds: 390
@@ -39,14 +39,19 @@ quickest:
     equipment: [large pot]
     uses: [wide rice noodles]
   - label: Chicken
-    text: Heat 2 tbsp oil in a wok on high. Sear the chicken, add the broccolini and garlic and toss until the chicken is 165°F. Tip onto a dinner plate.
-    activeSeconds: 345
-    equipment: [wok]
-    uses: [2 tbsp vegetable oil, broccolini, garlic]
+    text: Heat 2 tbsp oil in a wok on high. Sear the chicken, then toss until it reaches 165°F. Lift it into a bowl.
+    activeSeconds: 330
+    equipment: [wok, medium bowl]
+    uses: [2 tbsp vegetable oil, boneless skinless chicken breasts]
   - label: Drain
     text: Drain the noodles, rinse briefly and shake them very dry.
     activeSeconds: 50
     equipment: [colander, large pot]
+  - label: Broccolini
+    text: Toss the broccolini and garlic in the wok with 2 tbsp water until crisp-tender. Add them to the chicken.
+    activeSeconds: 180
+    equipment: [wok, medium bowl]
+    uses: [broccolini, garlic]
   - label: Char
     text: Scramble the eggs in 2 tbsp oil in the wok. Toss in the noodles and sauce, then let them sit until they scorch. Flip and scorch again.
     activeSeconds: 270
@@ -64,16 +69,16 @@ dishSaver:
     equipment: [cutting board]
     uses: [garlic, broccolini, boneless skinless chicken breasts, 1 tbsp soy sauce]
   - label: Chicken
-    text: Sear the chicken in 2 tbsp oil in a wok on high until it reaches 165°F. Add the garlic, scramble in the eggs and tip it all onto a dinner plate.
-    activeSeconds: 390
-    equipment: [wok]
+    text: Sear the chicken in 2 tbsp oil in a wok on high until it reaches 165°F. Add the garlic, scramble in the eggs and tip it all into a bowl.
+    activeSeconds: 450
+    equipment: [wok, medium bowl]
     uses: [2 tbsp vegetable oil, garlic, eggs]
   - label: Boil sauce
-    text: Bring 3 cups water, the oyster sauce, brown sugar and 3 tbsp soy sauce to a boil in the wok.
+    text: Bring 3 cups water, the oyster sauce, brown sugar and 2 tbsp soy sauce to a boil in the wok.
     activeSeconds: 60
     timerSeconds: 240
     equipment: [wok]
-    uses: [oyster sauce, brown sugar, 3 tbsp soy sauce]
+    uses: [oyster sauce, brown sugar, 2 tbsp soy sauce]
   - label: Noodles
     text: Add the dry noodles and turn them until they bend. Add the broccolini and simmer, stirring now and then, until the liquid is absorbed.
     activeSeconds: 120

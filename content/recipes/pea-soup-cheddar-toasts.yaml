@@ -14,7 +14,7 @@ ingredients:
   - 4 slices sourdough bread
   - 6 oz sharp cheddar, shredded
   - 1 tbsp Dijon mustard
-  - 3/4 tsp salt
+  - 1/2 tsp salt
 quickest:
   - label: Heat broth
     text: Bring the broth to a boil in a covered saucepan over high heat.
@@ -52,9 +52,9 @@ quickest:
     uses: [sourdough bread, Dijon mustard, sharp cheddar]
     dependsOn: [Broiler]
   - label: Blend
-    text: Take out the toasts. Blend the soup with the mint leaves in half-full batches, lid vented under a towel. Add lemon juice to taste.
-    activeSeconds: 270
-    equipment: [blender, large pot]
+    text: Take out the toasts. Blend the soup with the mint leaves in half-full batches, lid vented under a towel, pouring each into the saucepan. Add lemon juice to taste.
+    activeSeconds: 390
+    equipment: [blender, large pot, saucepan]
     uses: [mint, lemon]
     dependsOn: [Toasts]
 dishSaver:
@@ -65,7 +65,7 @@ dishSaver:
     equipment: [large pot]
     uses: [Dijon mustard, sharp cheddar, sourdough bread, 1 tbsp butter]
   - label: Scallions
-    text: Wrap the toasties loosely in foil and wipe out the pot. Melt 2 tbsp butter, snip in the scallions finely and stir until soft.
+    text: Keep the toasties crisp on the rack of a low oven. Wipe out the pot, melt 2 tbsp butter, snip in the scallions finely and stir until soft.
     activeSeconds: 210
     equipment: [large pot]
     uses: [2 tbsp butter, scallions]

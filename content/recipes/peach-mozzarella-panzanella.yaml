@@ -19,12 +19,12 @@ quickest:
   - label: Fry bread
     text: Tear the ciabatta into a large skillet. Toss with 3 tbsp oil and 1/4 tsp salt and toast over medium heat, turning now and then, until golden.
     activeSeconds: 130
-    timerSeconds: 450
+    timerSeconds: 540
     equipment: [large skillet]
     uses: [ciabatta, 3 tbsp olive oil, 1/4 tsp salt]
   - label: Cut
     text: Cut the tomatoes and pitted peaches into wedges. Slice the shallot very thinly.
-    activeSeconds: 240
+    activeSeconds: 330
     equipment: [cutting board]
     uses: [tomatoes, peaches, shallot]
   - label: Draw juices

@@ -16,19 +16,19 @@ ingredients:
   - 1/2 bunch mint
   - 3 tbsp red wine vinegar
   - 4 tbsp olive oil
-  - 1 tsp salt
+  - 3/4 tsp salt
 quickest:
   - label: Quinoa
     text: Bring the quinoa, lima beans, 1/2 tsp salt and 4 cups water to a boil in a saucepan. Boil like pasta until the grains show their tails.
     activeSeconds: 75
-    timerSeconds: 1080
+    timerSeconds: 1200
     equipment: [saucepan]
     uses: [quinoa, frozen lima beans, 1/2 tsp salt]
   - label: Pickle
-    text: Finely dice the onion and jalapeño. Leave them in a large bowl with the vinegar and 1/2 tsp salt to lose their bite.
+    text: Finely dice the onion and jalapeño. Leave them in a large bowl with the vinegar and 1/4 tsp salt to lose their bite.
     activeSeconds: 190
     equipment: [cutting board, large bowl]
-    uses: [red onion, jalapeño, red wine vinegar, 1/2 tsp salt]
+    uses: [red onion, jalapeño, red wine vinegar, 1/4 tsp salt]
   - label: Chop
     text: Halve the tomatoes and olives, cut the cheese into 1/2-inch cubes and chop the mint.
     activeSeconds: 360

@@ -13,7 +13,7 @@ ingredients:
   - 2 oz parmesan, finely grated
   - 6 tbsp olive oil
   - 1/2 lemon
-  - 1/2 tsp salt
+  - 1/4 tsp salt
 quickest:
   - label: Boil water
     text: Fill the kettle and boil it. Meanwhile heat 2 cups well-salted water in a large covered pot on high.
@@ -21,8 +21,8 @@ quickest:
     timerSeconds: 240
     equipment: [kettle, large pot]
   - label: Trim
-    text: Trim the green beans and cut them into 1-inch lengths. Peel the garlic.
-    activeSeconds: 180
+    text: Trim the green beans and cut them into 1-inch lengths. Peel the garlic and pick the basil leaves.
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [green beans, garlic]
   - label: Beans
@@ -33,7 +33,7 @@ quickest:
     uses: [green beans]
   - label: Pesto
     text: Blend the basil leaves, garlic, parmesan, oil, salt, half the pine nuts and 3 tbsp cold water until nearly smooth.
-    activeSeconds: 240
+    activeSeconds: 210
     equipment: [blender]
     uses: [basil, garlic, parmesan, olive oil, salt, 2 tbsp pine nuts]
   - label: Gnocchi

@@ -18,12 +18,12 @@ ingredients:
 quickest:
   - label: Chop
     text: Finely chop the celery and half the pickles.
-    activeSeconds: 120
+    activeSeconds: 180
     equipment: [cutting board]
     uses: [celery, 2 dill pickles]
   - label: Mix
     text: Press the tuna dry in its cans. Mash with the chopped vegetables, mustard, 5 tbsp mayonnaise and 1 tbsp pickle brine.
-    activeSeconds: 140
+    activeSeconds: 210
     equipment: [medium bowl]
     uses: [tuna, Dijon mustard, 5 tbsp mayonnaise]
   - label: Build
@@ -63,7 +63,7 @@ dishSaver:
     uses: [tomatoes, 2 dill pickles, salt, black pepper]
   - label: Deli chop
     text: Chop the celery and remaining pickles. Pile on the tuna, mustard and 5 tbsp mayonnaise, then chop and fold it all together on the board.
-    activeSeconds: 270
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [celery, 2 dill pickles, tuna, Dijon mustard, 5 tbsp mayonnaise]
   - label: Lay out

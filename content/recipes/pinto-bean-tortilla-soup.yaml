@@ -13,7 +13,7 @@ ingredients:
   - 3 cloves garlic
   - 1 tbsp ancho chile powder
   - 1 tsp ground cumin
-  - 1/2 tsp salt
+  - 1/4 tsp salt
   - 3 tbsp vegetable oil
   - 5 oz tortilla chips
   - 1 avocado
@@ -41,14 +41,14 @@ quickest:
         1 oz tortilla chips,
       ]
   - label: Fry purée
-    text: Heat the oil in a large pot on medium-high. Pour in the purée, which will spatter, and fry, stirring now and then, until dark and thick.
+    text: Heat the oil in a large pot on medium-high. Stand back and pour in the purée, which spatters. Fry partly covered, stirring now and then, until dark and thick.
     activeSeconds: 75
     timerSeconds: 330
     equipment: [large pot]
     uses: [vegetable oil]
   - label: Toppings
     text: Dice the avocado, quarter the lime and chop the cilantro.
-    activeSeconds: 130
+    activeSeconds: 180
     equipment: [cutting board]
     uses: [avocado, lime, cilantro]
   - label: Simmer
@@ -65,7 +65,7 @@ quickest:
 dishSaver:
   - label: Chop
     text: Finely dice the onion and mince the garlic.
-    activeSeconds: 150
+    activeSeconds: 180
     equipment: [cutting board]
     uses: [white onion, garlic]
   - label: Soften
@@ -88,7 +88,7 @@ dishSaver:
     uses: [vegetable broth, pinto beans, frozen corn, 1 oz tortilla chips]
   - label: Toppings
     text: Dice the avocado, quarter the lime and chop the cilantro.
-    activeSeconds: 130
+    activeSeconds: 180
     equipment: [cutting board]
     uses: [avocado, lime, cilantro]
   - label: Serve

@@ -24,7 +24,7 @@ quickest:
     uses: [green cabbage, lemon, 2 tbsp mayonnaise, 1/4 tsp salt]
   - label: Crumb
     text: Pound the chops to 1/2-inch thick and season with 3/4 tsp salt. Smear with 4 tbsp mayonnaise and press firmly into the panko. Wash your hands.
-    activeSeconds: 330
+    activeSeconds: 450
     equipment: [cutting board, medium bowl]
     uses: [boneless pork chops, 3/4 tsp salt, 4 tbsp mayonnaise, panko]
   - label: First side
@@ -76,7 +76,7 @@ dishSaver:
     uses: [panko, 4 tbsp vegetable oil]
     dependsOn: [Heat oven]
   - label: Bake
-    text: Use tongs to press both sides of each chop into the hot crumbs. Drizzle with 2 tbsp oil and bake until crisp and 145°F.
+    text: Use tongs to press both sides of each chop into the hot crumbs, and heap the loose ones on top so they don't burn. Drizzle with 2 tbsp oil and bake until crisp and 145°F.
     activeSeconds: 150
     timerSeconds: 540
     equipment: [sheet pan]

@@ -6,7 +6,7 @@ mainProtein: pork
 servings: 4
 signature:
   technique: Souffléed breading
-  whyItWorks: Crumbs that are laid on, never pressed, form a loose jacket around the meat. Rocking hot oil over the top seals that jacket at once, and steam from the pork inflates it. The crust fries crisp while the cutlet steams gently inside.
+  whyItWorks: Crumbs that are laid on, never pressed, form a loose jacket around the meat. Spooning hot oil over the top seals that jacket at once, and steam from the pork inflates it. The crust fries crisp while the cutlet steams gently inside.
   flavorTags: [Crisp, Lemony, Dill]
   flavorProfile: { savory: 4, rich: 4, bright: 3, sweet: 2, spicy: 0, herbal: 3 }
 ingredients:
@@ -21,7 +21,7 @@ ingredients:
   - 2 tbsp white wine vinegar
   - 1 lemon
   - 1/4 cup lingonberry jam
-  - 1 3/4 tsp salt
+  - 1 1/2 tsp salt
 quickest:
   - label: Cucumbers
     text: Slice the cucumbers thinly and leave them in a colander, tossed with 3/4 tsp salt. Chop the dill, quarter the lemon and set both aside.
@@ -29,12 +29,12 @@ quickest:
     equipment: [cutting board, colander]
     uses: [English cucumbers, 3/4 tsp salt, dill, lemon]
   - label: Pound
-    text: Trim the pork and pound it between sheets of plastic to an even 1/8-inch thickness. Season with 1 tsp salt.
-    activeSeconds: 280
+    text: Trim the pork and pound it between sheets of plastic to a scant 1/4-inch thickness. Season with 3/4 tsp salt.
+    activeSeconds: 330
     equipment: [cutting board]
-    uses: [boneless pork chops, 1 tsp salt]
+    uses: [boneless pork chops, 3/4 tsp salt]
   - label: Heat oil
-    text: Wash your hands. Heat the oil in a wide, deep pot over medium-high to 360°F, when a crumb sizzles at once.
+    text: Wash your hands. Heat the oil in a wide, deep pot on medium to 360°F, when a crumb sizzles at once. Keep it in sight and never let it smoke.
     activeSeconds: 45
     timerSeconds: 330
     equipment: [large pot]
@@ -45,8 +45,8 @@ quickest:
     equipment: [medium bowl, sheet pan]
     uses: [eggs, all-purpose flour, breadcrumbs]
   - label: Fry
-    text: Fry one at a time, about a minute a side, gently rocking the pot so that oil washes over the top. When puffed, gold and 145°F, drain on paper towels.
-    activeSeconds: 570
+    text: Fry one at a time, turning once and spooning hot oil over the top. When puffed, gold and 145°F, drain on paper towels.
+    activeSeconds: 630
     equipment: [large pot]
   - label: Salad
     text: Squeeze the cucumbers and toss with the sour cream, vinegar and dill. Serve beside the schnitzel, with the lemon and jam.
@@ -55,29 +55,32 @@ quickest:
     uses: [sour cream, white wine vinegar, lingonberry jam]
 dishSaver:
   - label: Ribbons
-    text: Shave the cucumbers into ribbons over the dinner plates with a peeler. Sprinkle with the vinegar and 3/4 tsp salt and leave to pickle.
-    activeSeconds: 240
-    uses: [English cucumbers, white wine vinegar, 3/4 tsp salt]
+    text: Shave the cucumbers into a serving bowl with a peeler. Toss with the vinegar and 3/4 tsp salt and leave to pickle. Quarter the lemon and set it on the plates.
+    activeSeconds: 300
+    equipment: [large bowl, cutting board]
+    uses: [English cucumbers, white wine vinegar, 3/4 tsp salt, lemon]
   - label: Pound
-    text: Snip each chop in half. Pound the pieces to a 1/8-inch thickness inside a large zip-top bag, then add the flour and 1 tsp salt and shake to coat.
+    text: Halve each chop and pound the pieces to a scant 1/4-inch thickness. Right on the board, sprinkle both sides with 3/4 tsp salt and the flour. Wash your hands.
     activeSeconds: 420
-    uses: [boneless pork chops, all-purpose flour, 1 tsp salt]
+    equipment: [cutting board]
+    uses: [boneless pork chops, all-purpose flour, 3/4 tsp salt]
   - label: Heat oil
-    text: Heat the oil to 360°F in a wide, deep pot over medium heat.
+    text: Heat the oil to 360°F in a wide, deep pot over medium heat. Keep it in sight and never let it smoke.
     activeSeconds: 30
     timerSeconds: 420
     equipment: [large pot]
     uses: [vegetable oil]
-  - label: Shake
-    text: Beat the eggs in a bowl and put the crumbs in a second bag. Dip each piece in egg, then shake it lightly in the crumbs. Wash your hands.
+  - label: Bread
+    text: Stack the pork at one end of the board and heap the crumbs at the other. Beat the eggs in a bowl. Dip each piece in egg, then lightly in crumbs. Wash your hands.
     activeSeconds: 420
-    equipment: [medium bowl]
+    equipment: [medium bowl, cutting board]
     uses: [eggs, breadcrumbs]
   - label: Fry
     text: Fry two at a time, spooning hot oil over the tops and turning once, until rippled, golden and 145°F. Drain on paper towels.
     activeSeconds: 600
     equipment: [large pot]
   - label: Serve
-    text: Tip the brine off the plates and top the cucumbers with the sour cream and torn dill. Add the schnitzels, the jam and a squeeze of lemon.
+    text: Pour the brine off the cucumbers and fold in the sour cream and torn dill. Serve with the schnitzels, jam and lemon.
     activeSeconds: 150
+    equipment: [large bowl]
     uses: [sour cream, dill, lingonberry jam, lemon]

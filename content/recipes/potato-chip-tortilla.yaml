@@ -23,7 +23,7 @@ quickest:
     uses: [eggs, 1/4 tsp salt, potato chips]
   - label: Scallions
     text: Thinly slice the scallions. Soften them in 3 tbsp oil in a 10-inch nonstick skillet over medium heat.
-    activeSeconds: 100
+    activeSeconds: 150
     timerSeconds: 140
     equipment: [large skillet, cutting board]
     uses: [scallions, 3 tbsp olive oil]
@@ -47,7 +47,7 @@ quickest:
         1/2 tsp salt,
       ]
   - label: Flip
-    text: Hold a large plate firmly over the skillet and invert. Slide the tortilla back in and cook until the center is set and springy.
+    text: Wearing oven mitts, hold a large plate firmly over the skillet and invert. Slide the tortilla back in and cook until the center is set and springy.
     activeSeconds: 60
     timerSeconds: 180
     equipment: [large skillet]
@@ -62,8 +62,8 @@ dishSaver:
     timerSeconds: 600
     equipment: [oven]
   - label: Beat
-    text: Coat a small baking dish with 3 tbsp oil. Crack in the eggs and beat them there with 1/4 tsp salt and 1/4 cup water.
-    activeSeconds: 150
+    text: Coat a small baking dish with 3 tbsp oil. Crack in the eggs and beat them there with 1/4 tsp salt and 1/4 cup water. Wash your hands.
+    activeSeconds: 180
     equipment: [baking dish]
     uses: [3 tbsp olive oil, eggs, 1/4 tsp salt]
   - label: Soak
@@ -80,10 +80,11 @@ dishSaver:
     uses: [smoked paprika]
     dependsOn: [Heat oven]
   - label: Tomatoes
-    text: Coarsely grate the tomatoes onto the dinner plates, discarding the skins. Season the pulp with the vinegar, 2 tbsp oil and 1/2 tsp salt.
+    text: Slice the tomatoes thinly and fan them over the plates. Dress with the vinegar, 2 tbsp oil and 1/2 tsp salt.
     activeSeconds: 210
+    equipment: [cutting board]
     uses: [tomatoes, sherry vinegar, 2 tbsp olive oil, 1/2 tsp salt]
   - label: Serve
-    text: Cut the tortilla into squares and set them on the tomato.
+    text: Cut the tortilla into squares and set them on the tomatoes.
     activeSeconds: 60
     equipment: [baking dish]

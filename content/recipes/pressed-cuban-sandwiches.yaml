@@ -21,19 +21,19 @@ ingredients:
 quickest:
   - label: Mojo
     text: Mince the garlic. Whisk it in a large bowl with 1/4 cup juice from the oranges, the lime juice, oil, cumin and salt.
-    activeSeconds: 170
+    activeSeconds: 220
     equipment: [cutting board, large bowl]
     uses: [garlic, 1 orange, lime, olive oil, ground cumin, salt]
   - label: Build
     text: Split the rolls and spread with mustard. Layer in the cheese, pickles and ham, and spoon a little mojo over the ham.
-    activeSeconds: 200
+    activeSeconds: 240
     equipment: [cutting board]
     uses: [hoagie rolls, yellow mustard, sliced Swiss cheese, dill pickle chips, deli ham]
   - label: Press
-    text: Melt half the butter in a large skillet on medium. Add the sandwiches, cover with foil and weigh down with a heavy pot until golden.
-    activeSeconds: 90
+    text: Melt half the butter in two skillets on medium. Add the sandwiches, cover with foil and weigh down with heavy pots until golden.
+    activeSeconds: 120
     timerSeconds: 210
-    equipment: [large skillet]
+    equipment: [large skillet, second skillet]
     uses: [1 1/2 tbsp butter]
   - label: Oranges
     text: Cut the peel off the remaining oranges and slice them into half-moons.
@@ -42,9 +42,9 @@ quickest:
     uses: [2 oranges]
   - label: Flip
     text: Add the remaining butter, flip the sandwiches and press again until the cheese runs and the ham is hot through.
-    activeSeconds: 40
+    activeSeconds: 60
     timerSeconds: 180
-    equipment: [large skillet]
+    equipment: [large skillet, second skillet]
     uses: [1 1/2 tbsp butter]
   - label: Salad
     text: Toss the watercress and oranges in the remaining mojo.
@@ -66,22 +66,23 @@ dishSaver:
     activeSeconds: 180
     equipment: [cutting board]
     uses: [garlic, butter, ground cumin]
-  - label: Wrap
-    text: Split the rolls and fill with the mustard, cheese, pickles and ham. Smear the outsides with garlic butter and wrap each in foil.
+  - label: Build
+    text: Split the rolls and fill with the mustard, cheese, pickles and ham. Smear the outsides with garlic butter and line them up on a sheet pan.
     activeSeconds: 330
-    equipment: [cutting board]
+    equipment: [cutting board, sheet pan]
     uses: [hoagie rolls, yellow mustard, sliced Swiss cheese, dill pickle chips, deli ham]
   - label: Bake
-    text: Flatten the parcels and lay them on the oven rack. Wearing mitts, set the hot pan on top. Bake until crisp and hot through.
+    text: Flatten the sandwiches and lay foil over them. Wearing mitts, set the hot pan on top. Bake until crisp and hot through.
     activeSeconds: 60
-    timerSeconds: 780
-    equipment: [oven]
+    timerSeconds: 660
+    equipment: [sheet pan]
+    dependsOn: [Heat oven]
   - label: Salad
     text: Peel and slice the oranges. Lay them on the plates with the watercress and dress with the lime juice, oil and salt.
     activeSeconds: 270
     equipment: [cutting board]
     uses: [oranges, watercress, lime, olive oil, salt]
   - label: Serve
-    text: Unwrap the sandwiches and cut them on a long diagonal.
+    text: Lift off the hot press with mitts. Cut the sandwiches on a long diagonal.
     activeSeconds: 60
     dependsOn: [Bake]

@@ -14,19 +14,19 @@ ingredients:
   - 1/3 cup pitted kalamata olives
   - 1 1/2 tsp herbes de Provence
   - 4 tbsp olive oil
-  - 1 1/4 tsp salt
+  - 3/4 tsp salt
 quickest:
   - label: Slice
     text: Core the fennel and slice it as thinly as you can, saving the fronds. Slice the garlic. Pare three strips of peel from the orange and halve it.
-    activeSeconds: 230
+    activeSeconds: 290
     equipment: [cutting board]
     uses: [fennel bulb, garlic, orange]
   - label: Fennel
-    text: Heat 3 tbsp oil in a large skillet over medium-high. Cook the fennel with 1/2 tsp salt until limp and golden at the edges.
+    text: Heat 3 tbsp oil in a large skillet over medium-high. Cook the fennel with 1/4 tsp salt until limp and golden at the edges.
     activeSeconds: 70
     timerSeconds: 300
     equipment: [large skillet]
-    uses: [3 tbsp olive oil, 1/2 tsp salt]
+    uses: [3 tbsp olive oil, 1/4 tsp salt]
   - label: Sauce
     text: In a saucepan, bring the tomatoes, beans, olives, garlic, herbs, orange peel and orange juice to a lively simmer.
     activeSeconds: 120
@@ -34,11 +34,11 @@ quickest:
     equipment: [saucepan]
     uses: [crushed tomatoes, cannellini beans, pitted kalamata olives, herbes de Provence]
   - label: Poach
-    text: Pour the sauce over the fennel. Season the cod with 3/4 tsp salt and nestle it in. Cover and simmer on medium-low until opaque and flaking.
-    activeSeconds: 80
+    text: Pour the sauce over the fennel. Season the cod with 1/2 tsp salt, nestle it in and wash your hands. Cover and simmer on medium-low until opaque and flaking.
+    activeSeconds: 100
     timerSeconds: 390
     equipment: [large skillet]
-    uses: [cod fillets, 3/4 tsp salt]
+    uses: [cod fillets, 1/2 tsp salt]
     dependsOn: [Sauce]
   - label: Serve
     text: Pick out the peel. Finish with 1 tbsp oil and the fennel fronds.
@@ -57,11 +57,11 @@ dishSaver:
     equipment: [cutting board]
     uses: [fennel bulb, garlic, orange]
   - label: Roast fennel
-    text: Toss the fennel and garlic with 3 tbsp oil and 1/2 tsp salt in a large baking dish. Roast until starting to caramelize.
+    text: Toss the fennel and garlic with 3 tbsp oil and 1/4 tsp salt in a large metal baking dish. Roast until starting to caramelize.
     activeSeconds: 50
     timerSeconds: 840
     equipment: [baking dish]
-    uses: [3 tbsp olive oil, 1/2 tsp salt]
+    uses: [3 tbsp olive oil, 1/4 tsp salt]
     dependsOn: [Heat oven]
   - label: Sauce
     text: Stir in the tomatoes, beans, olives, herbs and orange juice. Bake until bubbling at the edges.
@@ -70,8 +70,8 @@ dishSaver:
     equipment: [baking dish]
     uses: [crushed tomatoes, cannellini beans, pitted kalamata olives, herbes de Provence]
   - label: Bake cod
-    text: Lay the cod on the sauce and top with the zest, 1 tbsp oil and 3/4 tsp salt. Bake until opaque and flaking. Serve with the fronds.
-    activeSeconds: 75
+    text: Lay the cod on the sauce and top with the zest, 1 tbsp oil and 1/2 tsp salt. Wash your hands. Bake until opaque and flaking. Serve with the fronds.
+    activeSeconds: 100
     timerSeconds: 690
     equipment: [baking dish]
-    uses: [cod fillets, 1 tbsp olive oil, 3/4 tsp salt]
+    uses: [cod fillets, 1 tbsp olive oil, 1/2 tsp salt]

@@ -23,9 +23,9 @@ quickest:
     equipment: [cutting board]
     uses: [lemongrass, lime, baguette]
   - label: Broth
-    text: Fry the curry paste and lemongrass in 1 tbsp oil in a large pot on medium until fragrant. Add the coconut milk, tomatoes and brown sugar and simmer.
+    text: Fry the curry paste and lemongrass in 1 tbsp oil in a large pot on medium until fragrant. Add the coconut milk, tomatoes and brown sugar and simmer on low.
     activeSeconds: 150
-    timerSeconds: 300
+    timerSeconds: 420
     equipment: [large pot]
     uses:
       [
@@ -42,8 +42,8 @@ quickest:
     timerSeconds: 240
     equipment: [broiler]
   - label: Rinse
-    text: Rinse the mussels and pull off any beards. Discard any that are cracked or stay open when tapped.
-    activeSeconds: 300
+    text: Rinse the mussels and pull off any beards. Discard any that are cracked or stay open when tapped. Wash your hands.
+    activeSeconds: 420
     equipment: [colander]
     uses: [mussels]
   - label: Mussels
@@ -69,17 +69,23 @@ dishSaver:
     activeSeconds: 15
     timerSeconds: 660
     equipment: [oven]
+  - label: Cut
+    text: Cut the lemongrass into short lengths and bruise it with the back of the knife. Halve the lime.
+    activeSeconds: 90
+    equipment: [cutting board]
+    uses: [lemongrass, lime]
+  - label: Rinse
+    text: Rinse the mussels and pull off any beards. Discard any that are cracked or stay open when tapped. Wash your hands.
+    activeSeconds: 420
+    equipment: [colander]
+    uses: [mussels]
   - label: Roast base
-    text: In your largest metal baking dish, toss the tomatoes with the oil and curry paste. Bend the lemongrass until it cracks and add it. Roast until sizzling.
-    activeSeconds: 105
+    text: In a deep metal roasting pan, toss the tomatoes and lemongrass with the oil and curry paste. Roast until sizzling.
+    activeSeconds: 75
     timerSeconds: 360
     equipment: [baking dish]
     uses: [cherry tomatoes, vegetable oil, red curry paste, lemongrass]
     dependsOn: [Heat oven]
-  - label: Rinse
-    text: Rinse the mussels in their net bag, then pull off any beards. Discard any that are cracked or stay open when tapped.
-    activeSeconds: 300
-    uses: [mussels]
   - label: Mussels
     text: Stir in the coconut milk and brown sugar, add the mussels and cover tightly with foil. Roast until the shells open. Discard any that stay shut.
     activeSeconds: 100
@@ -87,7 +93,7 @@ dishSaver:
     equipment: [baking dish]
     uses: [coconut milk, brown sugar, mussels]
   - label: Serve
-    text: Warm the baguette on the oven rack. Halve the lime on a plate and squeeze it in, then add the fish sauce and basil. Tear the bread at the table.
+    text: Warm the baguette on the oven rack. Stir the lime juice, fish sauce and basil leaves into the mussels. Tear the bread at the table.
     activeSeconds: 180
     equipment: [baking dish]
     uses: [baguette, lime, fish sauce, Thai basil]

@@ -31,10 +31,10 @@ quickest:
     equipment: [saucepan]
     uses: [basmati rice, 1/2 tsp salt]
   - label: Chop
-    text: Chop the tomatoes and cilantro, mince the ginger, thinly slice the garlic and halve the lemon.
-    activeSeconds: 300
+    text: Chop the tomatoes and mince the ginger.
+    activeSeconds: 210
     equipment: [cutting board]
-    uses: [tomatoes, cilantro, ginger, garlic, lemon]
+    uses: [tomatoes, ginger]
   - label: Steam rice
     text: Cover the rice and cook on low until the water is absorbed.
     activeSeconds: 15
@@ -46,6 +46,11 @@ quickest:
     timerSeconds: 810
     equipment: [large pot]
     uses: [tomatoes, ginger]
+  - label: Slice
+    text: Thinly slice the garlic, chop the cilantro and halve the lemon.
+    activeSeconds: 210
+    equipment: [cutting board]
+    uses: [garlic, cilantro, lemon]
   - label: Tadka
     text: Heat the coconut oil in a skillet on medium. Fry the cumin and garlic until the garlic is golden, then add the pepper flakes off the heat.
     activeSeconds: 180
@@ -53,7 +58,7 @@ quickest:
     uses: [coconut oil, cumin seeds, garlic, red pepper flakes]
     dependsOn: [Simmer dal]
   - label: Finish
-    text: Whisk the dal until creamy and add lemon juice to taste. Pour the hot tadka over it, add the cilantro and serve with the rice.
+    text: Whisk the dal until creamy and add lemon juice to taste. Pour on the hot tadka, which will spit. Add the cilantro and serve with the rice.
     activeSeconds: 120
     equipment: [large pot]
     uses: [lemon, cilantro]
@@ -61,13 +66,13 @@ quickest:
 dishSaver:
   - label: Chop
     text: Chop the tomatoes and cilantro, mince the ginger, thinly slice the garlic and cut the lemon into wedges.
-    activeSeconds: 300
+    activeSeconds: 420
     equipment: [cutting board]
     uses: [tomatoes, cilantro, ginger, garlic, lemon]
   - label: Tadka
-    text: Fry the cumin and garlic in the coconut oil in a large pot on medium until golden. Lift the garlic onto a dinner plate.
+    text: Fry the cumin and garlic in the coconut oil in a large pot on medium until golden. Lift the garlic onto a corner of the board.
     activeSeconds: 210
-    equipment: [large pot]
+    equipment: [large pot, cutting board]
     uses: [cumin seeds, garlic, coconut oil]
   - label: Masala
     text: Add the tomatoes, ginger, turmeric, pepper flakes and salt and cook until the tomatoes collapse.
@@ -78,7 +83,7 @@ dishSaver:
   - label: Boil
     text: Stir in the lentils, rice and 8 cups water and bring to a boil on high.
     activeSeconds: 60
-    timerSeconds: 480
+    timerSeconds: 600
     equipment: [large pot]
     uses: [red lentils, basmati rice]
   - label: Khichdi

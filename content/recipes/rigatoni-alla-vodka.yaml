@@ -25,7 +25,7 @@ quickest:
     equipment: [large pot]
   - label: Mince
     text: Mince the shallots and garlic as finely as you can, so that they vanish into the sauce.
-    activeSeconds: 210
+    activeSeconds: 270
     equipment: [cutting board]
     uses: [shallots, garlic]
   - label: Soften

@@ -20,7 +20,7 @@ ingredients:
 quickest:
   - label: Chop
     text: Roughly chop the onion, garlic, ginger and serrano.
-    activeSeconds: 195
+    activeSeconds: 270
     equipment: [cutting board]
     uses: [yellow onion, garlic, ginger, serrano chile]
   - label: Aromatics
@@ -41,7 +41,7 @@ quickest:
     uses: [garam masala, 1 tsp salt, baby spinach]
   - label: Blend
     text: Pulse the spinach to a coarse puree, with the blender lid vented and covered by a towel.
-    activeSeconds: 105
+    activeSeconds: 150
     equipment: [blender]
   - label: Simmer
     text: Return the puree to the pot with the paneer and most of the cream. Simmer on low until the paneer softens.
@@ -61,7 +61,7 @@ quickest:
 dishSaver:
   - label: Chop
     text: Finely dice the onion, mince the garlic, ginger and serrano and cube the paneer.
-    activeSeconds: 345
+    activeSeconds: 450
     equipment: [cutting board]
     uses: [yellow onion, garlic, ginger, serrano chile, paneer]
   - label: Aromatics

@@ -20,7 +20,7 @@ ingredients:
   - 3 oz parmesan, finely grated
   - 1/2 lemon
   - 3 tbsp olive oil
-  - 3/4 tsp salt
+  - 1/2 tsp salt
 quickest:
   - label: Saffron broth
     text: Crumble the saffron into a saucepan with the broth and 1 1/2 cups water. Cover and heat on high until simmering, then keep it on low.
@@ -34,10 +34,10 @@ quickest:
     equipment: [cutting board]
     uses: [shallot]
   - label: Toast rice
-    text: Soften the shallot in 2 tbsp oil in a wide pot on medium. Stir in the rice and 1/2 tsp salt until the grains are hot, then boil away the wine.
+    text: Soften the shallot in 2 tbsp oil in a wide pot on medium. Stir in the rice and 1/4 tsp salt until the grains are hot, then boil away the wine.
     activeSeconds: 280
     equipment: [large pot]
-    uses: [2 tbsp olive oil, arborio rice, 1/2 tsp salt, dry white wine]
+    uses: [2 tbsp olive oil, arborio rice, 1/4 tsp salt, dry white wine]
   - label: Simmer
     text: Add two thirds of the broth. Keep it at a lively bubble, stirring every few minutes, until nearly absorbed.
     activeSeconds: 30
@@ -88,8 +88,8 @@ dishSaver:
     equipment: [large pot]
     dependsOn: [Heat oven]
   - label: Asparagus
-    text: Snap the tender part of the asparagus into short lengths over the rice. Cover and bake until both are just tender.
-    activeSeconds: 100
+    text: Lift the hot lid with a mitt. Snap the tender part of the asparagus into short lengths over the rice. Cover and bake until both are just tender.
+    activeSeconds: 150
     timerSeconds: 330
     equipment: [large pot]
     uses: [asparagus]

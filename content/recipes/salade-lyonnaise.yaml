@@ -36,7 +36,7 @@ quickest:
   - label: Eggs
     text: Lower the eggs into the saucepan. Cover and keep at a steady boil for set whites and soft yolks.
     activeSeconds: 30
-    timerSeconds: 390
+    timerSeconds: 420
     equipment: [saucepan]
     uses: [eggs]
   - label: Greens
@@ -49,13 +49,13 @@ quickest:
     activeSeconds: 170
     equipment: [large skillet]
   - label: Dressing
-    text: Off the heat, stir the shallot and oil in the hot skillet until it softens. Stir in the vinegar and mustard.
-    activeSeconds: 60
+    text: Off the heat, stir the shallot and oil in the hot skillet until it softens. Add the vinegar, which will spit, and the mustard.
+    activeSeconds: 90
     equipment: [large skillet]
     uses: [shallot, olive oil, red wine vinegar, Dijon mustard]
   - label: Peel
     text: Run cold water into the saucepan until you can hold the eggs, then peel them under the water.
-    activeSeconds: 270
+    activeSeconds: 330
     equipment: [saucepan]
   - label: Serve
     text: Toss the salad with the warm dressing. Split the eggs over each plate and season them with the salt, pepper and chives.
@@ -87,8 +87,8 @@ dishSaver:
     equipment: [sheet pan]
     uses: [sourdough bread]
   - label: Bake eggs
-    text: Clear a gap for each egg and crack them in. Season with the salt and pepper and bake until the whites are set.
-    activeSeconds: 120
+    text: Clear a gap for each egg and crack them in. Wash your hands. Season with the salt and pepper and bake until the whites are set.
+    activeSeconds: 150
     timerSeconds: 330
     equipment: [sheet pan]
     uses: [eggs, salt, black pepper]

@@ -14,7 +14,7 @@ ingredients:
   - 1 jalapeño
   - 5 oz baby spinach
   - 3 tbsp fish sauce
-  - 3/4 tsp salt
+  - 1/2 tsp salt
   - 1 tbsp vegetable oil
   - 4 cups cooked rice, from microwave pouches
 quickest:
@@ -25,7 +25,7 @@ quickest:
     equipment: [kettle]
   - label: Wedges
     text: Cut the onion and tomatoes into thin wedges.
-    activeSeconds: 150
+    activeSeconds: 180
     equipment: [cutting board]
     uses: [yellow onion, tomatoes]
   - label: Soften
@@ -86,9 +86,9 @@ dishSaver:
     equipment: [large pot]
     uses: [tamarind paste, green beans]
   - label: Steep salmon
-    text: Submerge the whole fillets, add the spinach and cover. Turn off the heat and steep until the fish is opaque and flakes.
-    activeSeconds: 50
-    timerSeconds: 540
+    text: Submerge the whole fillets and wash your hands. Return to a simmer, add the spinach and cover. Steep off the heat until the fish is opaque and flakes.
+    activeSeconds: 180
+    timerSeconds: 480
     equipment: [large pot]
     uses: [salmon fillets, baby spinach]
   - label: Rice

@@ -13,7 +13,7 @@ ingredients:
   - 2 oz pecorino romano, finely grated
   - 3 tbsp olive oil
   - 1/2 tsp red pepper flakes
-  - 1/2 tsp salt
+  - 1/4 tsp salt
 quickest:
   - label: Boil water
     text: Bring a large covered pot of well-salted water to a boil.
@@ -22,7 +22,7 @@ quickest:
     equipment: [large pot]
   - label: Chop
     text: Chop the broccoli into pieces no bigger than the pasta. Slice the garlic and halve the lemon.
-    activeSeconds: 270
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [broccoli florets, garlic, lemon]
   - label: Pasta
@@ -32,8 +32,8 @@ quickest:
     equipment: [large pot]
     uses: [orecchiette, broccoli florets]
   - label: Sausage
-    text: Heat the oil in a large skillet over medium-high. Pinch in the sausage, without its casings, and fry until crusty and 160°F.
-    activeSeconds: 150
+    text: Heat the oil in a large skillet over medium-high. Pinch in the sausage, without its casings, and wash your hands. Fry until crusty and 160°F.
+    activeSeconds: 210
     timerSeconds: 360
     equipment: [large skillet]
     uses: [olive oil, Italian sausage]
@@ -47,13 +47,13 @@ quickest:
     activeSeconds: 45
     equipment: [colander, large pot]
   - label: Toss
-    text: Tip them into the skillet and stir hard on high until the broccoli becomes a sauce. Off the heat, add the pecorino and lemon juice to taste.
-    activeSeconds: 110
-    equipment: [large skillet]
+    text: Return them to the pot and scrape in everything from the skillet. Stir hard on high until the broccoli becomes a sauce. Off the heat, add the pecorino and lemon juice to taste.
+    activeSeconds: 150
+    equipment: [large pot, large skillet]
     uses: [pecorino romano, lemon]
 dishSaver:
   - label: Sausage
-    text: Squeeze the sausage out of its casings into a large pot with 2 tbsp oil. Break it up and brown it over medium-high heat to 160°F.
+    text: Squeeze the sausage out of its casings into a large pot with 2 tbsp oil and wash your hands. Break it up and brown it over medium-high heat to 160°F.
     activeSeconds: 150
     timerSeconds: 360
     equipment: [large pot]

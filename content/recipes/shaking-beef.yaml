@@ -27,7 +27,7 @@ ingredients:
 quickest:
   - label: Salad
     text: Slice the onion into thin rings and the tomatoes into wedges and arrange them on plates over the watercress. Mince the garlic and halve the limes.
-    activeSeconds: 300
+    activeSeconds: 390
     equipment: [cutting board]
     uses: [red onion, tomatoes, watercress, garlic, limes]
   - label: Lime dip
@@ -46,9 +46,9 @@ quickest:
     equipment: [cutting board]
     uses: [sirloin steak, 1/4 tsp salt, 1/2 tsp black pepper]
   - label: First batch
-    text: Heat 1 tbsp oil in a wok until it smokes. Add half the beef and leave it until crusted, then shake to brown the other sides. Tip onto a dinner plate.
+    text: Heat 1 tbsp oil in a wok until it smokes. Add half the beef and leave it until crusted, then shake to brown the other sides. Tip into a large bowl.
     activeSeconds: 270
-    equipment: [wok]
+    equipment: [wok, large bowl]
     uses: [1 tbsp vegetable oil]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
@@ -73,11 +73,11 @@ quickest:
 dishSaver:
   - label: Cut
     text: Cut the onion, tomatoes and limes into wedges and mince the garlic. Spread the watercress and tomatoes on dinner plates.
-    activeSeconds: 285
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [red onion, tomatoes, limes, garlic, watercress]
   - label: Sear whole
-    text: Heat the oil in a large skillet until it smokes. Blot the whole steak dry, add 1/4 tsp salt and sear it until darkly crusted. Wash your hands.
+    text: Heat the oil in a large skillet until it smokes. Blot the whole steak dry, add 1/4 tsp salt and lay it in. Wash your hands. Sear until darkly crusted.
     activeSeconds: 150
     timerSeconds: 210
     equipment: [large skillet]

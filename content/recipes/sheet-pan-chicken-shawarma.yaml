@@ -15,7 +15,7 @@ ingredients:
   - 3/4 tsp ground turmeric
   - 1/2 tsp ground allspice
   - 3 tbsp olive oil
-  - 1 1/2 tsp salt
+  - 1 1/4 tsp salt
   - 1 cup Greek yogurt
   - 1/4 bunch parsley
   - 4 pitas
@@ -27,16 +27,16 @@ quickest:
     equipment: [broiler]
   - label: Cut
     text: Halve the lemon and mince the garlic. Put the lemon and a quarter of the garlic in a small bowl. Cut the onion into thin wedges.
-    activeSeconds: 170
+    activeSeconds: 240
     equipment: [cutting board, small bowl]
     uses: [lemon, garlic, red onion]
   - label: Slice chicken
-    text: Cut the chicken into 1/2-inch strips.
-    activeSeconds: 150
-    equipment: [cutting board]
+    text: Move the onion and remaining garlic to a sheet pan. Cut the chicken into 1/2-inch strips and add it.
+    activeSeconds: 210
+    equipment: [cutting board, sheet pan]
     uses: [boneless skinless chicken thighs]
   - label: Broil
-    text: On a sheet pan, toss the chicken, onion, tomatoes and remaining garlic with the spices, oil and 1 1/4 tsp salt. Broil until charred on top.
+    text: Toss it all with the tomatoes, spices, oil and 1 tsp salt, spread out and wash your hands. Broil until charred on top.
     activeSeconds: 140
     timerSeconds: 420
     equipment: [sheet pan]
@@ -48,7 +48,7 @@ quickest:
         ground turmeric,
         ground allspice,
         olive oil,
-        1 1/4 tsp salt,
+        1 tsp salt,
       ]
     dependsOn: [Heat broiler]
   - label: Sauce
@@ -84,8 +84,8 @@ dishSaver:
     equipment: [cutting board]
     uses: [red onion, lemon, parsley]
   - label: Rub
-    text: On a sheet pan, rub the whole thighs, onion, tomatoes and unpeeled garlic with the spices, oil and 1 1/4 tsp salt.
-    activeSeconds: 180
+    text: On a sheet pan, rub the whole thighs, onion, tomatoes and unpeeled garlic with the spices, oil and 1 tsp salt. Wash your hands.
+    activeSeconds: 210
     equipment: [sheet pan]
     uses:
       [
@@ -97,7 +97,7 @@ dishSaver:
         ground turmeric,
         ground allspice,
         olive oil,
-        1 1/4 tsp salt,
+        1 tsp salt,
       ]
   - label: Roast
     text: Roast until the chicken is well browned and at least 165°F.
@@ -105,12 +105,13 @@ dishSaver:
     timerSeconds: 1320
     equipment: [sheet pan]
     dependsOn: [Heat oven]
-  - label: Sauce
-    text: Lay the pitas on the chicken to warm. Squeeze the roasted garlic into the yogurt tub and stir with 1/4 tsp salt and half the lemon juice.
-    activeSeconds: 150
-    uses: [pitas, Greek yogurt, 1/4 tsp salt]
+  - label: Garlic
+    text: Lay the pitas on the chicken to warm. Squeeze the roasted garlic onto the board and mash it with 1/4 tsp salt. Spread each pita with garlic, then yogurt.
+    activeSeconds: 210
+    equipment: [cutting board]
+    uses: [pitas, garlic, Greek yogurt, 1/4 tsp salt]
     dependsOn: [Roast]
   - label: Shave
-    text: Slice the cooked chicken thinly and toss it in the pan juices with the parsley and remaining lemon. Pile into the pitas with the sauce.
+    text: Slice the cooked chicken thinly and toss it in the pan with the vegetables, parsley and lemon juice. Pile into the pitas.
     activeSeconds: 170
     equipment: [cutting board, sheet pan]

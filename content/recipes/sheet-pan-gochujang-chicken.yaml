@@ -15,7 +15,7 @@ ingredients:
   - 1 tbsp ginger
   - 3 tbsp vegetable oil
   - 2 tbsp rice vinegar
-  - 3/4 tsp salt
+  - 1/2 tsp salt
   - 1 tbsp sesame seeds
 quickest:
   - label: Heat oven
@@ -29,10 +29,10 @@ quickest:
     equipment: [cutting board, small bowl]
     uses: [radishes, rice vinegar, 1/4 tsp salt]
   - label: Potatoes
-    text: Cut the unpeeled sweet potatoes into 1/4-inch half-moons and the scallions into thirds. Toss on a sheet pan with 2 tbsp oil and 1/2 tsp salt.
-    activeSeconds: 255
+    text: Cut the unpeeled sweet potatoes into 1/4-inch half-moons and the scallions into thirds. Toss on a sheet pan with 2 tbsp oil and 1/4 tsp salt.
+    activeSeconds: 300
     equipment: [cutting board, sheet pan]
-    uses: [sweet potatoes, scallions, 2 tbsp vegetable oil, 1/2 tsp salt]
+    uses: [sweet potatoes, scallions, 2 tbsp vegetable oil, 1/4 tsp salt]
   - label: Chicken
     text: On a second, foil-lined pan, grate the ginger and mix with the gochujang, soy sauce, honey and 1 tbsp oil. Quarter the thighs and coat them in it. Wash your hands.
     activeSeconds: 300
@@ -68,7 +68,7 @@ dishSaver:
     equipment: [sheet pan]
     dependsOn: [Heat oven]
   - label: Chicken
-    text: Clear the middle of the pan and mix the gochujang, soy sauce, honey and ginger there. Turn the whole thighs in it and roast to 165°F.
+    text: Clear the middle of the hot pan and mix the gochujang, soy sauce, honey, ginger and 1/4 cup water there. Turn the whole thighs in it with tongs and roast to 165°F.
     activeSeconds: 180
     timerSeconds: 1200
     equipment: [sheet pan]

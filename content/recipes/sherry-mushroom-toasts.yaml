@@ -13,7 +13,7 @@ ingredients:
   - 6 tbsp olive oil
   - 4 tsp sherry vinegar
   - 1 tsp smoked paprika
-  - 1 tsp salt
+  - 3/4 tsp salt
 quickest:
   - label: Mushrooms
     text: Heat 3 tbsp oil in a large skillet on high. Add the mushrooms and cook, stirring now and then, until their liquid is gone and they brown.
@@ -22,11 +22,11 @@ quickest:
     equipment: [large skillet]
     uses: [3 tbsp olive oil, cremini mushrooms]
   - label: Beans
-    text: Put the beans in a saucepan with 2 tbsp oil, 1/2 tsp salt and 1/3 cup water. Cover and simmer over medium heat until soft and hot.
-    activeSeconds: 90
+    text: Put the beans in a saucepan with 2 tbsp oil, 1/4 tsp salt and 1/3 cup water. Cover and simmer over medium heat until soft and hot.
+    activeSeconds: 120
     timerSeconds: 270
     equipment: [saucepan]
-    uses: [cannellini beans, 2 tbsp olive oil, 1/2 tsp salt]
+    uses: [cannellini beans, 2 tbsp olive oil, 1/4 tsp salt]
   - label: Toast
     text: Toast the bread until well browned, in batches if needed.
     activeSeconds: 30

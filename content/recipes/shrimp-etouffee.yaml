@@ -22,21 +22,31 @@ ingredients:
   - 1 tbsp tomato paste
   - 1 tbsp Cajun seasoning
   - 2 1/2 cups seafood stock
-  - 3/4 tsp salt
+  - 1/2 tsp salt
   - 2 tbsp butter
   - 1 tbsp hot sauce
 quickest:
-  - label: Rice
-    text: Bring the rice, 2 cups water and 1/2 tsp salt to a boil in a covered saucepan. Cook on low until tender, then leave covered off the heat.
+  - label: Boil rice
+    text: Bring the rice, 2 cups water and the salt to a boil in a covered saucepan.
     activeSeconds: 60
-    timerSeconds: 1200
+    timerSeconds: 270
     equipment: [saucepan]
-    uses: [long-grain white rice, 1/2 tsp salt]
+    uses: [long-grain white rice, salt]
   - label: Chop
-    text: Finely dice the onion, bell pepper and celery, and mince the garlic. Put them in a bowl beside the stove.
-    activeSeconds: 360
+    text: Finely dice the onion and bell pepper. Put them in a bowl beside the stove.
+    activeSeconds: 270
     equipment: [cutting board, medium bowl]
-    uses: [yellow onion, green bell pepper, celery, garlic]
+    uses: [yellow onion, green bell pepper]
+  - label: Rice
+    text: Turn the rice to low and cook until tender, then leave it covered off the heat.
+    activeSeconds: 10
+    timerSeconds: 960
+    equipment: [saucepan]
+  - label: Celery
+    text: Finely dice the celery, mince the garlic and add both to the bowl.
+    activeSeconds: 180
+    equipment: [cutting board, medium bowl]
+    uses: [celery, garlic]
   - label: Roux
     text: Heat the oil in a heavy pot on medium-high. Add the flour and whisk nonstop, without splashing, until it is the color of a penny.
     activeSeconds: 390
@@ -48,11 +58,11 @@ quickest:
     timerSeconds: 170
     equipment: [large pot]
   - label: Simmer
-    text: Stir in the tomato paste, Cajun seasoning and 1/4 tsp salt, then the stock in a slow stream. Boil gently until it coats a spoon.
+    text: Stir in the tomato paste and Cajun seasoning, then the stock in a slow stream. Boil on medium-high, stirring now and then, until it coats a spoon.
     activeSeconds: 70
-    timerSeconds: 400
+    timerSeconds: 315
     equipment: [large pot]
-    uses: [tomato paste, Cajun seasoning, 1/4 tsp salt, seafood stock]
+    uses: [tomato paste, Cajun seasoning, seafood stock]
   - label: Scallions
     text: Thinly slice the scallions.
     activeSeconds: 60
@@ -66,14 +76,14 @@ quickest:
     uses: [peeled shrimp]
   - label: Finish
     text: Off the heat, swirl in the butter and hot sauce. Ladle around mounds of rice and scatter with the scallions.
-    activeSeconds: 75
+    activeSeconds: 60
     equipment: [large pot]
     uses: [butter, hot sauce]
     dependsOn: [Rice]
 dishSaver:
   - label: Chop
     text: Finely dice the onion, bell pepper and celery, mince the garlic and slice the scallions. Keep the board beside the stove.
-    activeSeconds: 410
+    activeSeconds: 510
     equipment: [cutting board]
     uses: [yellow onion, green bell pepper, celery, garlic, scallions]
   - label: Toast flour
@@ -87,18 +97,23 @@ dishSaver:
     timerSeconds: 330
     equipment: [large pot]
     uses: [vegetable oil]
-  - label: Rice
-    text: Bring the rice, 2 cups water and 1/2 tsp salt to a boil in a covered saucepan. Cook on low until tender, then leave covered off the heat.
+  - label: Boil rice
+    text: Bring the rice, 2 cups water and the salt to a boil in a covered saucepan.
     activeSeconds: 60
-    timerSeconds: 1200
+    timerSeconds: 270
     equipment: [saucepan]
-    uses: [long-grain white rice, 1/2 tsp salt]
+    uses: [long-grain white rice, salt]
+  - label: Rice
+    text: Turn the rice to low and cook until tender, then leave it covered off the heat.
+    activeSeconds: 10
+    timerSeconds: 960
+    equipment: [saucepan]
   - label: Simmer
-    text: Add the tomato paste, Cajun seasoning and 1/4 tsp salt to the roux, then the stock in a slow stream. Simmer until thick and mellow.
+    text: Add the tomato paste and Cajun seasoning to the roux, then the stock in a slow stream. Simmer until thick and mellow.
     activeSeconds: 80
     timerSeconds: 780
     equipment: [large pot]
-    uses: [tomato paste, Cajun seasoning, 1/4 tsp salt, seafood stock]
+    uses: [tomato paste, Cajun seasoning, seafood stock]
   - label: Smother
     text: Bury the shrimp in the gravy, cover and leave on the lowest heat until they are pink and opaque.
     activeSeconds: 20

@@ -21,14 +21,14 @@ ingredients:
   - 3/4 cup frozen peas
   - 1 lemon
   - 5 tbsp olive oil
-  - 1 tsp salt
+  - 1/2 tsp salt
 quickest:
   - label: Stock
-    text: Bring the stock, crumbled saffron and 1/2 tsp salt to a boil in a covered saucepan.
+    text: Bring the stock, crumbled saffron and 1/4 tsp salt to a boil in a covered saucepan.
     activeSeconds: 40
     timerSeconds: 300
     equipment: [saucepan]
-    uses: [seafood stock, saffron threads, 1/2 tsp salt]
+    uses: [seafood stock, saffron threads, 1/4 tsp salt]
   - label: Cut
     text: Mince the garlic, cut the peppers into strips and quarter the lemon.
     activeSeconds: 150
@@ -52,10 +52,10 @@ quickest:
     equipment: [large skillet]
     uses: [frozen peas]
   - label: Shrimp
-    text: Dry the shrimp and season with 1/2 tsp salt. Sear in 1 tbsp oil in a second skillet on high until pink and opaque. Take off the heat.
+    text: Dry the shrimp, season with 1/4 tsp salt and wash your hands. Sear in 1 tbsp oil in a second skillet on high until pink and opaque. Take off the heat.
     activeSeconds: 330
     equipment: [second skillet]
-    uses: [large shrimp, 1/2 tsp salt, 1 tbsp olive oil]
+    uses: [large shrimp, 1/4 tsp salt, 1 tbsp olive oil]
   - label: Socarrat
     text: Raise the heat under the rice to medium-high and listen for a steady crackle. Stop when it smells toasty and a spoon meets a firm crust.
     activeSeconds: 100
@@ -72,11 +72,11 @@ dishSaver:
     equipment: [large skillet]
     uses: [garlic, olive oil, tomato paste, smoked paprika]
   - label: Broth
-    text: Add the stock, saffron and 1/2 tsp salt and bring to a boil. In Valencia the broth is made in the pan like this, before the rice.
+    text: Add the stock, saffron and 1/4 tsp salt and bring to a boil. In Valencia the broth is made in the pan like this, before the rice.
     activeSeconds: 40
     timerSeconds: 330
     equipment: [large skillet]
-    uses: [seafood stock, saffron threads, 1/2 tsp salt]
+    uses: [seafood stock, saffron threads, 1/4 tsp salt]
   - label: Rice
     text: Rain in the rice evenly. Simmer on medium, without stirring, until the liquid sinks just below its surface.
     activeSeconds: 30
@@ -84,11 +84,11 @@ dishSaver:
     equipment: [large skillet]
     uses: [arborio rice]
   - label: Steam shrimp
-    text: Add the peas and torn peppers. Press the shrimp into the rice, sprinkle with 1/2 tsp salt, cover and cook on medium-low until pink and opaque.
+    text: Add the peas and torn peppers. Press the shrimp into the rice and wash your hands. Sprinkle with 1/4 tsp salt, cover and cook on medium-low until pink and opaque.
     activeSeconds: 110
     timerSeconds: 270
     equipment: [large skillet]
-    uses: [frozen peas, roasted red peppers, large shrimp, 1/2 tsp salt]
+    uses: [frozen peas, roasted red peppers, large shrimp, 1/4 tsp salt]
   - label: Socarrat
     text: Uncover and turn the heat to medium-high. Rotate the pan until the bubbling becomes a crackle and the rice smells toasted.
     activeSeconds: 150

@@ -20,7 +20,7 @@ ingredients:
 quickest:
   - label: Slice
     text: Thinly slice the radishes and cucumber and sprinkle with 1/4 tsp salt. Chop the dill. Zest the lemon and cut it into wedges.
-    activeSeconds: 230
+    activeSeconds: 330
     equipment: [cutting board]
     uses: [radishes, English cucumber, 1/4 tsp salt, dill, lemon]
   - label: Fry bread

@@ -37,7 +37,7 @@ quickest:
     uses: [salt]
   - label: Mince
     text: Mince the garlic and ginger and slice the scallions.
-    activeSeconds: 255
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [garlic, ginger, scallions]
   - label: Sauce
@@ -51,9 +51,9 @@ quickest:
     equipment: [large bowl, large skillet]
     uses: [4 tbsp vegetable oil, cornstarch]
   - label: Sear
-    text: Sear the eggplant in two batches, turning once, until golden and crusty. Move it to a dinner plate.
-    activeSeconds: 480
-    equipment: [large skillet]
+    text: Sear the eggplant in two batches, turning once, until golden and crusty. Move it to a clean bowl.
+    activeSeconds: 540
+    equipment: [large skillet, medium bowl]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
@@ -86,7 +86,7 @@ dishSaver:
     uses: [salt]
   - label: Mince
     text: Mince the garlic and ginger and slice the scallions.
-    activeSeconds: 255
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [garlic, ginger, scallions]
   - label: Crust

@@ -5,24 +5,23 @@ form: skillet
 mainProtein: chicken
 servings: 4
 ingredients:
-  - 1 lb rotisserie chicken
+  - 1 lb rotisserie chicken, meat only
   - 2 cups salsa verde
   - 3 oz baby spinach
   - 1/2 bunch cilantro
   - 3/4 cup sour cream
   - 1 tsp ground cumin
-  - 1/4 tsp salt
   - 8 corn tortillas
   - 6 oz shredded Monterey Jack
   - 1/4 red onion
 quickest:
   - label: Blend
-    text: Blend the salsa, spinach, cumin, salt, 1/2 cup sour cream, 1/2 cup water and most of the cilantro until bright green.
+    text: Blend the salsa, spinach, cumin, 1/2 cup sour cream, 1/2 cup water and most of the cilantro until bright green.
     activeSeconds: 150
     equipment: [blender]
-    uses: [salsa verde, baby spinach, ground cumin, salt, 1/2 cup sour cream, cilantro]
+    uses: [salsa verde, baby spinach, ground cumin, 1/2 cup sour cream, cilantro]
   - label: Warm sauce
-    text: Bring the sauce to a gentle simmer in a large ovenproof skillet over medium heat.
+    text: Bring the sauce to a gentle simmer in a large broiler-safe skillet, not nonstick, over medium heat.
     activeSeconds: 20
     timerSeconds: 240
     equipment: [large skillet]
@@ -44,7 +43,7 @@ quickest:
     equipment: [broiler]
   - label: Fold
     text: Fold each tortilla around some chicken and overlap them in the sauce. Spoon sauce over and cover with the cheese.
-    activeSeconds: 210
+    activeSeconds: 270
     equipment: [large skillet]
     uses: [shredded Monterey Jack]
     dependsOn: [Warm chicken]
@@ -66,16 +65,16 @@ quickest:
     dependsOn: [Broil]
 dishSaver:
   - label: Toast
-    text: Toast the tortillas in batches in a large dry skillet on high until leathery and spotted. Tear them into quarters.
-    activeSeconds: 390
+    text: Toast the tortillas in batches in a large dry skillet on medium-high until leathery and spotted. Tear them into quarters.
+    activeSeconds: 450
     equipment: [large skillet]
     uses: [corn tortillas]
   - label: Simmer
-    text: On medium, add the salsa, cumin, salt and 1/2 cup water to the empty skillet. Shred in the chicken and simmer until it is 165°F.
+    text: On medium, add the salsa, cumin and 1/2 cup water to the empty skillet. Shred in the chicken and simmer until it is 165°F.
     activeSeconds: 220
     timerSeconds: 180
     equipment: [large skillet]
-    uses: [salsa verde, ground cumin, salt, rotisserie chicken]
+    uses: [salsa verde, ground cumin, rotisserie chicken]
   - label: Fold in
     text: Turn the heat to low. Wilt in the spinach, then fold in 1/2 cup sour cream and the tortillas.
     activeSeconds: 120

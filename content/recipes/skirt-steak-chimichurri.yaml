@@ -17,19 +17,19 @@ ingredients:
   - 1 baguette
 quickest:
   - label: Peppers
-    text: Put the whole peppers, 1 tbsp oil and 1/4 tsp salt in a skillet on medium-high. Cover and cook, shaking now and then, until blistered and soft. Turn off the heat.
+    text: Put the whole peppers, 1 tbsp oil and 1/4 tsp salt in a skillet on medium. Cover and cook, shaking now and then, until blistered and soft. Turn off the heat.
     activeSeconds: 60
-    timerSeconds: 720
+    timerSeconds: 840
     equipment: [second skillet]
     uses: [mini sweet peppers, 1 tbsp olive oil, 1/4 tsp salt]
   - label: Chop
     text: Finely chop the parsley and garlic, and scrape them into a bowl.
-    activeSeconds: 220
+    activeSeconds: 300
     equipment: [cutting board, small bowl]
     uses: [parsley, garlic]
   - label: Sear
-    text: Heat 1 tbsp oil in a large skillet on high. Snip the steak to fit, dry it and season with 3/4 tsp salt. Sear until darkly crusted.
-    activeSeconds: 150
+    text: Heat 1 tbsp oil in a large skillet on high. Snip the steak to fit, dry it and season with 3/4 tsp salt. Lay it in, then wash your hands and the scissors. Sear until darkly crusted.
+    activeSeconds: 180
     timerSeconds: 170
     equipment: [large skillet]
     uses: [1 tbsp olive oil, skirt steak, 3/4 tsp salt]
@@ -70,12 +70,12 @@ dishSaver:
     dependsOn: [Heat broiler]
   - label: Board sauce
     text: On a large grooved board, mince the parsley and garlic with the oregano, pepper flakes and 1/2 tsp salt. Work in 3 tbsp oil.
-    activeSeconds: 280
+    activeSeconds: 330
     equipment: [cutting board]
     uses: [parsley, garlic, dried oregano, red pepper flakes, 1/2 tsp salt, 3 tbsp olive oil]
   - label: Broil steak
-    text: Push the peppers to the edges. Pat the steak dry, rub with 1 tbsp oil and 3/4 tsp salt and add it. Broil without turning until charred and 130°F.
-    activeSeconds: 90
+    text: Push the peppers to the edges. Pat the steak dry, rub with 1 tbsp oil and 3/4 tsp salt and add it. Wash your hands. Broil without turning until charred and 130°F.
+    activeSeconds: 120
     timerSeconds: 360
     equipment: [sheet pan]
     uses: [skirt steak, 1 tbsp olive oil, 3/4 tsp salt]

@@ -26,7 +26,7 @@ quickest:
     uses: [vegetable broth, salt]
   - label: Dice
     text: Cut the unpeeled potatoes into 1/2-inch cubes and the carrots into thin coins.
-    activeSeconds: 300
+    activeSeconds: 390
     equipment: [cutting board]
     uses: [Yukon Gold potatoes, carrots]
   - label: Potatoes
@@ -60,7 +60,7 @@ quickest:
 dishSaver:
   - label: Chop
     text: Split, rinse and slice the pale part of the leek. Slice the carrots and cut the potatoes into 3/4-inch chunks.
-    activeSeconds: 390
+    activeSeconds: 480
     equipment: [cutting board]
     uses: [leek, carrots, Yukon Gold potatoes]
   - label: Sweat

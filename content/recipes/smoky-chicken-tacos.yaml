@@ -28,7 +28,7 @@ quickest:
     equipment: [cutting board]
     uses: [avocados, chipotles in adobo, boneless skinless chicken thighs]
   - label: Sear
-    text: Heat the oil in a large skillet on high. Spread the chicken in it, sprinkle with 1 tsp salt and leave until deeply browned underneath.
+    text: Heat the oil in a large skillet on high. Spread the chicken in it and wash your hands. Sprinkle with 1 tsp salt and leave until deeply browned underneath.
     activeSeconds: 100
     timerSeconds: 240
     equipment: [large skillet]
@@ -61,7 +61,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [red onion, limes, chipotles in adobo]
   - label: Rub
-    text: On a sheet pan, rub the whole thighs and the onion with the oil, chipotles, paprika, cumin and salt. Spread them out.
+    text: On a sheet pan, rub the whole thighs and the onion with the oil, chipotles, paprika, cumin and salt. Spread them out and wash your hands.
     activeSeconds: 150
     equipment: [sheet pan]
     uses: [boneless skinless chicken thighs, vegetable oil, smoked paprika, ground cumin, salt]

@@ -12,7 +12,7 @@ ingredients:
   - 4 cups chicken broth
   - 3/4 cup heavy cream
   - 4 sprigs thyme
-  - 3/4 tsp salt
+  - 1/4 tsp salt
   - 1/2 tsp smoked paprika
   - 2 tsp apple cider vinegar
   - 1/2 bunch chives
@@ -24,8 +24,8 @@ quickest:
     equipment: [large pot]
     uses: [chicken broth, thyme, salt]
   - label: Dice
-    text: Cut the potatoes into 1/2-inch cubes and dice the onion. Last, cut the bacon into strips.
-    activeSeconds: 350
+    text: Cut the potatoes into 1/2-inch cubes and dice the onion. Last, cut the bacon into strips. Wash your hands.
+    activeSeconds: 420
     equipment: [cutting board]
     uses: [Yukon Gold potatoes, yellow onion, bacon]
   - label: Potatoes
@@ -37,7 +37,7 @@ quickest:
   - label: Bacon
     text: Fry the bacon in a large skillet on medium-high until browned and crisp.
     activeSeconds: 30
-    timerSeconds: 330
+    timerSeconds: 420
     equipment: [large skillet]
   - label: Toast corn
     text: Lift the bacon onto paper towels. Fry the onion, paprika and remaining corn in its fat until golden.

@@ -71,7 +71,7 @@ dishSaver:
     equipment: [large pot]
     uses: [soba noodles, frozen shelled edamame]
   - label: Chill
-    text: Run cold water into the pot until it is clear. Lift out the noodles and edamame by the handful, shake dry and pile on the romaine.
+    text: Pour off the hot water against the lid, then run in cold until it is clear. Lift out the noodles and edamame by the handful, shake dry and pile on the romaine.
     activeSeconds: 150
     equipment: [large pot]
   - label: Soften carrot

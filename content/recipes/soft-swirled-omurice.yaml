@@ -20,36 +20,36 @@ ingredients:
   - 2 tbsp soy sauce
   - 1 1/2 tbsp all-purpose flour
   - 1 1/2 cups vegetable broth
-  - 1 tsp salt
+  - 1/2 tsp salt
   - 1/4 bunch parsley
 quickest:
   - label: Chop
     text: Finely dice the onion, slice the mushrooms and chop the parsley.
-    activeSeconds: 285
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [yellow onion, cremini mushrooms, parsley]
   - label: Mushrooms
-    text: Cook the mushrooms in 2 tbsp butter in a saucepan on medium-high, stirring now and then, until dry and browned.
+    text: Cook the mushrooms in 2 tbsp butter in a saucepan on medium, stirring now and then, until dry and browned.
     activeSeconds: 45
-    timerSeconds: 390
+    timerSeconds: 510
     equipment: [saucepan]
     uses: [cremini mushrooms, 2 tbsp butter]
   - label: Onion
     text: Soften the onion in 2 tbsp butter in a large skillet on medium-high.
     activeSeconds: 45
-    timerSeconds: 180
+    timerSeconds: 210
     equipment: [large skillet]
     uses: [yellow onion, 2 tbsp butter]
   - label: Beat
-    text: Beat the eggs with 1/2 tsp salt until no streak of white remains. Streaks are where an omelet tears.
-    activeSeconds: 165
+    text: Beat the eggs with 1/4 tsp salt until no streak of white remains. Streaks are where an omelet tears.
+    activeSeconds: 210
     equipment: [medium bowl]
-    uses: [eggs, 1/2 tsp salt]
+    uses: [eggs, 1/4 tsp salt]
   - label: Ketchup rice
-    text: Fry 4 tbsp ketchup with the onion until it darkens. Add the unheated rice, peas and 1/2 tsp salt and toss until hot. Leave on low.
-    activeSeconds: 225
+    text: Fry 4 tbsp ketchup with the onion until it darkens. Add the unheated rice, peas and 1/4 tsp salt and toss until hot. Leave on low.
+    activeSeconds: 270
     equipment: [large skillet]
-    uses: [4 tbsp ketchup, cooked rice, frozen peas, 1/2 tsp salt]
+    uses: [4 tbsp ketchup, cooked rice, frozen peas, 1/4 tsp salt]
   - label: Gravy
     text: Stir the flour into the mushrooms, then the broth, soy sauce and 2 tbsp ketchup. Simmer on medium-low until it coats a spoon.
     activeSeconds: 90
@@ -58,7 +58,7 @@ quickest:
     uses: [all-purpose flour, vegetable broth, soy sauce, 2 tbsp ketchup]
   - label: Mound
     text: Shape a dome of rice on each plate. Heat a small nonstick skillet on medium-high and cut 2 tbsp butter into one pat per person.
-    activeSeconds: 105
+    activeSeconds: 180
     equipment: [second skillet]
     uses: [2 tbsp butter]
   - label: Swirl
@@ -77,20 +77,20 @@ quickest:
 dishSaver:
   - label: Chop
     text: Finely dice the onion, slice the mushrooms and chop the parsley.
-    activeSeconds: 285
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [yellow onion, cremini mushrooms, parsley]
   - label: Brown
-    text: Cook the mushrooms and onion with 1/2 tsp salt in 4 tbsp butter in a large nonstick skillet on medium-high until browned.
+    text: Cook the mushrooms and onion with 1/4 tsp salt in 4 tbsp butter in a large nonstick skillet on medium-high until browned.
     activeSeconds: 60
     timerSeconds: 480
     equipment: [large skillet]
-    uses: [cremini mushrooms, yellow onion, 1/2 tsp salt, 4 tbsp butter]
+    uses: [cremini mushrooms, yellow onion, 1/4 tsp salt, 4 tbsp butter]
   - label: Beat
-    text: Beat the eggs with 1/2 tsp salt until no streak of white remains.
-    activeSeconds: 165
+    text: Beat the eggs with 1/4 tsp salt until no streak of white remains.
+    activeSeconds: 210
     equipment: [medium bowl]
-    uses: [eggs, 1/2 tsp salt]
+    uses: [eggs, 1/4 tsp salt]
   - label: Hayashi sauce
     text: Stir in the flour and ketchup until dark. Add the broth, soy sauce and peas and simmer to a thick stew.
     activeSeconds: 135
@@ -104,7 +104,7 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Mound
-    text: Mound the rice on two sharing plates and smother it with the stew. Rinse and dry the skillet and set it on medium-high.
+    text: Mound the rice on the dinner plates and smother it with the stew. Rinse and dry the skillet and set it on medium-high.
     activeSeconds: 165
     equipment: [large skillet]
     dependsOn: [Rice]
@@ -114,7 +114,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [1 tbsp butter]
   - label: Drape
-    text: When softly set, slide the omelet over one mound. Repeat with 1 tbsp butter and the remaining egg, then add the parsley.
-    activeSeconds: 180
+    text: When softly set, divide the omelet with a spatula and drape it over half the mounds. Repeat with 1 tbsp butter and the remaining egg, then add the parsley.
+    activeSeconds: 240
     equipment: [large skillet]
     uses: [1 tbsp butter, parsley]

@@ -14,7 +14,7 @@ ingredients:
   - 2 tbsp gochugaru
   - 2 tbsp toasted sesame oil
   - 3 cups vegetable broth
-  - 2 tbsp fish sauce
+  - 4 tsp fish sauce
   - 4 eggs
   - 4 cups cooked rice, from microwave pouches
 quickest:
@@ -26,7 +26,7 @@ quickest:
     uses: [vegetable broth, kimchi, fish sauce]
   - label: Chop
     text: Cut the zucchini into thin half-moons, slice the scallions and mince the garlic.
-    activeSeconds: 210
+    activeSeconds: 240
     equipment: [cutting board]
     uses: [zucchini, scallions, garlic]
   - label: Chile oil
@@ -44,7 +44,7 @@ quickest:
   - label: Poach
     text: Push in the shrimp and crack the eggs on top. Cover and simmer on medium until the shrimp are pink and opaque and the whites are set.
     activeSeconds: 60
-    timerSeconds: 210
+    timerSeconds: 270
     equipment: [large pot]
     uses: [shrimp, eggs]
   - label: Rice
@@ -77,7 +77,7 @@ dishSaver:
   - label: Rice soup
     text: Gently stir in the rice and shrimp and crack the eggs on top. Cover and simmer until the shrimp are pink and opaque and the whites are set.
     activeSeconds: 100
-    timerSeconds: 270
+    timerSeconds: 330
     equipment: [large pot]
     uses: [cooked rice, shrimp, eggs]
   - label: Serve

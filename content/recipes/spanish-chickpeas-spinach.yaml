@@ -14,17 +14,17 @@ ingredients:
   - 1 1/2 tsp ground cumin
   - 4 tsp sherry vinegar
   - 6 tbsp olive oil
-  - 1 tsp salt
+  - 3/4 tsp salt
 quickest:
   - label: Chickpeas
-    text: Put the chickpeas, tomato paste, salt and 3/4 cup water in a large pot. Cover and bring to a simmer over medium-high heat.
+    text: Put the chickpeas, tomato paste, salt and 3/4 cup water in a large pot. Cover and bring to a simmer over medium heat.
     activeSeconds: 100
-    timerSeconds: 300
+    timerSeconds: 480
     equipment: [large pot]
     uses: [chickpeas, tomato paste, salt]
   - label: Fry bread
-    text: Heat 5 tbsp oil in a large skillet on medium while you smash and peel the garlic. Fry the bread and garlic, turning once, until golden.
-    activeSeconds: 330
+    text: Heat 5 tbsp oil in a large skillet on medium while you smash and peel the garlic. Fry the bread in batches, turning once, until golden. Add the garlic with the last batch.
+    activeSeconds: 480
     equipment: [large skillet]
     uses: [5 tbsp olive oil, garlic, sourdough bread]
   - label: Spinach
@@ -45,9 +45,9 @@ quickest:
     uses: [1 tbsp olive oil]
 dishSaver:
   - label: Migas
-    text: Tear the bread into small, rough crumbs. Fry in 4 tbsp oil in a large skillet over medium heat until crunchy, then tip onto a dinner plate.
-    activeSeconds: 450
-    equipment: [large skillet]
+    text: Tear the bread into small, rough crumbs. Fry in 4 tbsp oil in a large skillet over medium heat until crunchy, then tip into a bowl.
+    activeSeconds: 510
+    equipment: [large skillet, medium bowl]
     uses: [sourdough bread, 4 tbsp olive oil]
   - label: Spices
     text: Add 2 tbsp oil and grate in the garlic. Stir in the tomato paste, paprika and cumin until the oil turns red.

@@ -19,8 +19,8 @@ ingredients:
   - 4 pitas
 quickest:
   - label: Sear beef
-    text: Heat 1 tbsp oil in a large skillet on medium-high. Press in the beef in a thin layer, add 3/4 tsp salt and leave it to crust.
-    activeSeconds: 110
+    text: Heat 1 tbsp oil in a large skillet on medium-high. Press in the beef in a thin layer and wash your hands. Add 3/4 tsp salt and leave it to crust.
+    activeSeconds: 140
     timerSeconds: 270
     equipment: [large skillet]
     uses: [1 tbsp olive oil, ground beef, 3/4 tsp salt]
@@ -42,8 +42,9 @@ quickest:
     equipment: [toaster]
     uses: [pitas]
   - label: Swirl
-    text: Beat the remaining lemon juice and 2 tbsp water into the hummus in its tub. Swirl into shallow bowls, leaving a well.
+    text: Beat the remaining lemon juice and 2 tbsp water into the hummus in a small bowl. Swirl into shallow bowls, leaving a well.
     activeSeconds: 130
+    equipment: [small bowl]
     uses: [hummus, 1/2 lemon]
   - label: Serve
     text: Spoon the beef and its drippings into the wells. Add the salad and torn pita.
@@ -56,8 +57,8 @@ dishSaver:
     timerSeconds: 240
     equipment: [broiler]
   - label: Season beef
-    text: On a sheet pan, knead the beef with the allspice, cumin, cinnamon and 3/4 tsp salt. Pinch into small, rough nuggets.
-    activeSeconds: 240
+    text: On a sheet pan, knead the beef with the allspice, cumin, cinnamon and 3/4 tsp salt. Pinch into small, rough nuggets. Wash your hands.
+    activeSeconds: 280
     equipment: [sheet pan]
     uses: [ground beef, ground allspice, ground cumin, ground cinnamon, 3/4 tsp salt]
   - label: Broil

@@ -10,7 +10,7 @@ signature:
   flavorTags: [Peppery, Creamy, Beefy]
   flavorProfile: { savory: 5, rich: 5, bright: 1, sweet: 1, spicy: 3, herbal: 0 }
 ingredients:
-  - 1 1/2 lb filet mignon, one steak per person
+  - 1 1/2 lb filet mignon, one steak per person, about 1 1/4 inches thick
   - 1 lb baby potatoes
   - 12 oz green beans
   - 1 shallot
@@ -21,12 +21,12 @@ ingredients:
   - 2 tsp Dijon mustard
   - 2 tbsp butter
   - 2 tbsp vegetable oil
-  - 1 1/2 tsp salt
+  - 1 1/4 tsp salt
 quickest:
   - label: Potatoes
     text: Cover the potatoes with salted water in a large pot. Put on the lid, bring to a boil and cook until nearly tender.
     activeSeconds: 60
-    timerSeconds: 1020
+    timerSeconds: 1140
     equipment: [large pot]
     uses: [baby potatoes]
   - label: Prep
@@ -35,14 +35,14 @@ quickest:
     equipment: [cutting board]
     uses: [green beans, shallot, black peppercorns]
   - label: Crust
-    text: Set a large skillet over medium-high heat. Dry the steaks, season with 1 1/4 tsp salt and press both faces into the pepper.
-    activeSeconds: 130
+    text: Set a large skillet over medium-high heat. Dry the steaks, season with 1 tsp salt and press both faces into the pepper. Wash your hands.
+    activeSeconds: 160
     equipment: [cutting board, large skillet]
-    uses: [filet mignon, 1 1/4 tsp salt]
+    uses: [filet mignon, 1 tsp salt]
   - label: Sear
-    text: Add the oil and sear the steaks, turning once, until crusty and 130°F for medium-rare or 145°F for medium-well.
+    text: Add the oil and sear the steaks, turning once, until crusty and 130°F for medium-rare or 145°F for medium.
     activeSeconds: 30
-    timerSeconds: 480
+    timerSeconds: 540
     equipment: [large skillet]
     uses: [vegetable oil]
   - label: Shallot
@@ -78,35 +78,41 @@ quickest:
     dependsOn: [Cream]
 dishSaver:
   - label: Potatoes
-    text: Put the potatoes, 1 1/2 cups water, 1 tbsp butter and 1/2 tsp salt in a large skillet. Cover and simmer until nearly tender.
+    text: Put the potatoes, 1 1/2 cups water, 1 tbsp butter and 1/4 tsp salt in a large skillet. Cover and simmer until nearly tender.
     activeSeconds: 60
     timerSeconds: 900
     equipment: [large skillet]
-    uses: [baby potatoes, 1 tbsp butter, 1/2 tsp salt]
-  - label: Crust
-    text: Crack the peppercorns in a bag with a heavy can. Dry the steaks on their wrapper and press on the pepper and 1 tsp salt. Wash your hands.
-    activeSeconds: 240
-    uses: [black peppercorns, filet mignon, 1 tsp salt]
+    uses: [baby potatoes, 1 tbsp butter, 1/4 tsp salt]
+  - label: Prep
+    text: Trim the beans and mince the shallot. Crack the peppercorns coarsely on the board under a heavy pan.
+    activeSeconds: 320
+    equipment: [cutting board]
+    uses: [green beans, shallot, black peppercorns]
   - label: Glaze
-    text: Snap the stems off the beans and add them. Boil uncovered, tossing, until the water is gone and everything is tender and glazed.
-    activeSeconds: 150
-    timerSeconds: 330
+    text: Add the beans and shallot. Boil uncovered, tossing, until the water is gone and everything is tender and glazed.
+    activeSeconds: 45
+    timerSeconds: 390
     equipment: [large skillet]
-    uses: [green beans]
+    uses: [green beans, shallot]
+  - label: Crust
+    text: Dry the steaks, season with 1 tsp salt and press both faces into the pepper. Wash your hands.
+    activeSeconds: 160
+    equipment: [cutting board]
+    uses: [black peppercorns, filet mignon, 1 tsp salt]
   - label: Sear
-    text: Move the vegetables to the plates under foil. Wipe the pan, heat the oil on medium-high and sear the steaks, turning once, to 130°F for medium-rare.
+    text: Move the vegetables to the plates and keep them in a low oven. Wipe the pan, heat the oil on medium-high and sear the steaks, turning once, to 130°F for medium-rare.
     activeSeconds: 140
-    timerSeconds: 480
+    timerSeconds: 540
     equipment: [large skillet]
     uses: [vegetable oil]
   - label: Deglaze
-    text: Plate the steaks and turn off the burner. Grate in the shallot and stir with 1 tbsp butter. Add the brandy, scrape, add the broth and boil until syrupy.
-    activeSeconds: 180
+    text: Plate the steaks, turn off the burner and pour off the oil. Let the pan cool a little, then add the brandy, standing back as it can flame. Scrape, add the broth and boil until syrupy.
+    activeSeconds: 150
     timerSeconds: 180
     equipment: [large skillet]
-    uses: [shallot, 1 tbsp butter, brandy, beef broth]
+    uses: [brandy, beef broth]
   - label: Cream
-    text: Add the cream and mustard, stir until the sauce coats the spoon and pour it over the steaks.
+    text: Add the cream and mustard and stir until the sauce coats the spoon. Swirl in 1 tbsp butter and pour it over the steaks.
     activeSeconds: 150
     equipment: [large skillet]
-    uses: [heavy cream, Dijon mustard]
+    uses: [heavy cream, Dijon mustard, 1 tbsp butter]

@@ -23,9 +23,9 @@ quickest:
     equipment: [large skillet]
     uses: [strip steak, black pepper, 1 tsp salt]
   - label: Sear
-    text: Add 1 tbsp oil and sear the steak, turning every 2 minutes, until crusty and 130°F for medium-rare or 145°F for medium-well.
-    activeSeconds: 30
-    timerSeconds: 480
+    text: Add 1 tbsp oil and the steak, then wash your hands. Sear, turning every 2 minutes, until crusty and 130°F for medium-rare or 145°F for medium.
+    activeSeconds: 60
+    timerSeconds: 450
     equipment: [large skillet]
     uses: [1 tbsp olive oil]
   - label: Cut

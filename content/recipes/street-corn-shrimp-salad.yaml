@@ -9,7 +9,7 @@ ingredients:
   - 4 cups frozen corn
   - 3 tbsp vegetable oil
   - 2 tsp chili powder
-  - 3/4 tsp salt
+  - 1/2 tsp salt
   - 2 romaine hearts
   - 4 scallions
   - 2 limes
@@ -18,23 +18,23 @@ ingredients:
   - 3 oz cotija
 quickest:
   - label: Char corn
-    text: Heat 2 tbsp oil in a large skillet on high. Add the frozen corn and cook, stirring only twice, until it browns and pops.
+    text: Heat 2 tbsp oil in a large skillet on high. Add the frozen corn and cook, stirring only twice, until it browns and pops. Turn off the heat.
     activeSeconds: 90
     timerSeconds: 540
     equipment: [large skillet]
     uses: [2 tbsp vegetable oil, frozen corn]
   - label: Chop
     text: Chop the romaine, slice the scallions and halve the limes.
-    activeSeconds: 180
+    activeSeconds: 230
     equipment: [cutting board]
     uses: [romaine hearts, scallions, limes]
   - label: Dressing
-    text: In a large bowl, whisk the mayonnaise and sour cream with the lime juice and 1/2 tsp salt.
+    text: In a large bowl, whisk the mayonnaise and sour cream with the lime juice and 1/4 tsp salt.
     activeSeconds: 100
     equipment: [large bowl]
-    uses: [mayonnaise, sour cream, 1/2 tsp salt]
+    uses: [mayonnaise, sour cream, 1/4 tsp salt]
   - label: Shrimp
-    text: Heat 1 tbsp oil in a second skillet on medium-high. Sear the shrimp with the chili powder and 1/4 tsp salt, turning once, until pink and opaque.
+    text: Heat 1 tbsp oil in a second skillet on medium-high. Sear the shrimp with the chili powder and 1/4 tsp salt, turning once, until pink and opaque. Wash your hands.
     activeSeconds: 330
     equipment: [second skillet]
     uses: [1 tbsp vegetable oil, peeled shrimp, chili powder, 1/4 tsp salt]
@@ -51,11 +51,11 @@ dishSaver:
     timerSeconds: 240
     equipment: [broiler]
   - label: Broil corn
-    text: Toss the frozen corn with 2 tbsp oil and 1/2 tsp salt on a sheet pan. Broil, stirring once, until dry and speckled.
+    text: Toss the frozen corn with 2 tbsp oil and 1/4 tsp salt on a sheet pan. Broil, stirring once, until dry and speckled.
     activeSeconds: 60
     timerSeconds: 600
     equipment: [sheet pan]
-    uses: [frozen corn, 2 tbsp vegetable oil, 1/2 tsp salt]
+    uses: [frozen corn, 2 tbsp vegetable oil, 1/4 tsp salt]
     dependsOn: [Heat broiler]
   - label: Chop
     text: Chop the romaine and divide it among dinner bowls. Slice the scallions and halve the limes.
@@ -63,8 +63,8 @@ dishSaver:
     equipment: [cutting board]
     uses: [romaine hearts, scallions, limes]
   - label: Broil shrimp
-    text: Push the corn to one end. At the other, toss the shrimp with 1 tbsp oil, the chili powder and 1/4 tsp salt. Broil until pink and opaque.
-    activeSeconds: 75
+    text: Push the corn to one end. At the other, toss the shrimp with 1 tbsp oil, the chili powder and 1/4 tsp salt. Wash your hands. Broil until pink and opaque.
+    activeSeconds: 105
     timerSeconds: 270
     equipment: [sheet pan]
     uses: [peeled shrimp, 1 tbsp vegetable oil, chili powder, 1/4 tsp salt]

@@ -34,18 +34,18 @@ quickest:
     equipment: [cutting board]
     uses: [red onion, tomatoes, lime, plantains]
   - label: Heat broiler
-    text: Heat the broiler to high with a rack near the top.
+    text: Heat the broiler to high with a rack 6 inches below it.
     activeSeconds: 15
     timerSeconds: 240
     equipment: [broiler]
   - label: Ribbons
     text: On a second board, slice the steak across the grain into 1/4-inch ribbons. Rub with 2 tbsp oil, then pour on the yaji from the blender and press it in.
-    activeSeconds: 270
+    activeSeconds: 330
     equipment: [second cutting board]
     uses: [sirloin steak, 2 tbsp vegetable oil]
   - label: Thread
     text: Weave the ribbons onto metal skewers, stretched flat, and lay them on a sheet pan. Wash your hands.
-    activeSeconds: 270
+    activeSeconds: 330
     equipment: [sheet pan]
   - label: Plantains
     text: Heat 3 tbsp oil in a large nonstick skillet on medium. Fry the plantains with 1/4 tsp salt, turning once, until deep gold.
@@ -60,18 +60,19 @@ quickest:
     equipment: [sheet pan]
     dependsOn: [Heat broiler]
   - label: Dust
-    text: Dust the hot skewers with the reserved yaji. Serve with the plantains, onion, tomatoes and lime.
+    text: Lift the hot skewers with a mitt and dust them with the reserved yaji. Serve with the plantains, onion, tomatoes and lime.
     activeSeconds: 80
     dependsOn: [Broil, Plantains]
 dishSaver:
   - label: Heat oven
-    text: Heat the oven to 475°F with a rack near the top.
+    text: Heat the oven to 475°F with a rack 6 inches below the broiler.
     activeSeconds: 15
     timerSeconds: 660
     equipment: [oven]
   - label: Yaji
-    text: Seal the peanuts, spices and 1 1/4 tsp salt in a large zip-top bag and crush until sandy. Pour a quarter onto a dinner plate for serving.
-    activeSeconds: 270
+    text: Crush the peanuts under a heavy pan, then chop until sandy. Mix in a medium bowl with the spices and 1 1/4 tsp salt. Set a quarter aside in a small bowl for the table.
+    activeSeconds: 330
+    equipment: [cutting board, medium bowl, small bowl]
     uses: [roasted peanuts, smoked paprika, ground ginger, garlic powder, cayenne, 1 1/4 tsp salt]
   - label: Slice
     text: Cut the onion into rings and the tomatoes and lime into wedges, and move them to the plates. Peel and thickly slice the plantains.
@@ -86,9 +87,9 @@ dishSaver:
     uses: [3 tbsp vegetable oil, 1/4 tsp salt]
     dependsOn: [Heat oven]
   - label: Ribbons
-    text: Slice the steak across the grain into 1/4-inch ribbons. Rub with 2 tbsp oil, shake in the bag of yaji and weave onto metal skewers.
-    activeSeconds: 540
-    equipment: [cutting board]
+    text: Slice the steak across the grain into 1/4-inch ribbons. Rub with 2 tbsp oil, toss in the medium bowl of yaji and weave onto metal skewers. Wash your hands.
+    activeSeconds: 630
+    equipment: [cutting board, medium bowl]
     uses: [sirloin steak, 2 tbsp vegetable oil]
   - label: Broil
     text: Switch to the broiler. Heap the plantains at the ends of the pan and add the skewers. Broil, turning halfway, until browned and charring.
@@ -96,6 +97,6 @@ dishSaver:
     timerSeconds: 390
     equipment: [sheet pan]
   - label: Dust
-    text: Roll the hot skewers in the reserved yaji. Serve with the plantains, onion, tomatoes and lime.
+    text: Lift the hot skewers with a mitt and dust them with the reserved yaji. Serve with the plantains, onion, tomatoes and lime.
     activeSeconds: 80
     dependsOn: [Broil]

@@ -17,22 +17,22 @@ ingredients:
   - 1/2 English cucumber
   - 1 tbsp white wine vinegar
   - 1/3 cup lingonberry jam
-  - 1 1/4 tsp salt
+  - 1 tsp salt
 quickest:
   - label: Potatoes
     text: Barely cover the potatoes with salted water in a saucepan. Cover, bring to a boil and cook until soft to the center.
     activeSeconds: 60
-    timerSeconds: 1320
+    timerSeconds: 1380
     equipment: [saucepan]
     uses: [baby potatoes]
   - label: Mix
-    text: Grate the onion into a large bowl. Stir in the panko, allspice, 1/4 cup cream and 1 tsp salt, then knead in the beef.
-    activeSeconds: 220
+    text: Grate the onion into a large bowl. Stir in the panko, allspice, 1/4 cup cream and 3/4 tsp salt, then knead in the beef.
+    activeSeconds: 270
     equipment: [large bowl]
-    uses: [yellow onion, panko, ground allspice, 1/4 cup heavy cream, 1 tsp salt, ground beef]
+    uses: [yellow onion, panko, ground allspice, 1/4 cup heavy cream, 3/4 tsp salt, ground beef]
   - label: Roll
     text: With wet hands, roll the mixture into walnut-size balls. Wash your hands well.
-    activeSeconds: 270
+    activeSeconds: 330
     equipment: [large bowl]
   - label: Brown
     text: Foam 2 tbsp butter in a large skillet over medium-high. Fry the meatballs, shaking the pan now and then, until browned all over.
@@ -68,10 +68,10 @@ dishSaver:
     equipment: [cutting board]
     uses: [English cucumber, white wine vinegar, 1/4 tsp salt, baby potatoes]
   - label: Mix
-    text: Grate the onion into a cold, deep skillet. Knead in the panko, allspice, beef, 1/4 cup cream and 1 tsp salt. Roll into walnut-size balls.
-    activeSeconds: 480
+    text: Grate the onion into a cold, deep skillet. Knead in the panko, allspice, beef, 1/4 cup cream and 3/4 tsp salt. Roll into walnut-size balls.
+    activeSeconds: 570
     equipment: [large skillet]
-    uses: [yellow onion, panko, ground allspice, ground beef, 1/4 cup heavy cream, 1 tsp salt]
+    uses: [yellow onion, panko, ground allspice, ground beef, 1/4 cup heavy cream, 3/4 tsp salt]
   - label: Brown
     text: Wash your hands. Dot the butter between the meatballs, set the pan over medium-high heat and brown them on two sides.
     activeSeconds: 60

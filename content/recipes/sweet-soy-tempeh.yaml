@@ -10,7 +10,7 @@ ingredients:
   - 2 shallots
   - 3 cloves garlic
   - 2 Fresno chiles
-  - 4 tbsp tamari
+  - 3 tbsp tamari
   - 4 tbsp brown sugar
   - 1 tbsp tamarind paste, the pourable kind
   - 5 tbsp vegetable oil
@@ -19,7 +19,7 @@ ingredients:
 quickest:
   - label: Cut tempeh
     text: Heat the oil in a large skillet on medium-high while you cut the tempeh into short, pencil-thick batons.
-    activeSeconds: 135
+    activeSeconds: 170
     equipment: [cutting board, large skillet]
     uses: [vegetable oil, tempeh]
   - label: Fry tempeh
@@ -36,7 +36,7 @@ quickest:
     uses: [green beans]
   - label: Slice
     text: Thinly slice the shallots, garlic and chiles.
-    activeSeconds: 225
+    activeSeconds: 270
     equipment: [cutting board]
     uses: [shallots, garlic, Fresno chiles]
   - label: Rice

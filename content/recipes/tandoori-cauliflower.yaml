@@ -13,7 +13,7 @@ ingredients:
   - 1 tbsp garam masala
   - 1 tbsp smoked paprika
   - 1/2 tsp ground turmeric
-  - 1 1/2 tsp salt
+  - 1 1/4 tsp salt
   - 4 tbsp vegetable oil
   - 1/2 bunch mint
   - 1 lemon
@@ -31,7 +31,7 @@ quickest:
     timerSeconds: 240
     equipment: [broiler]
   - label: Marinade
-    text: Grate the garlic into 1/2 cup yogurt. Stir in the oil, garam masala, paprika, turmeric and 1 1/4 tsp salt.
+    text: Grate the garlic into 1/2 cup yogurt. Stir in the oil, garam masala, paprika, turmeric and 1 tsp salt.
     activeSeconds: 165
     equipment: [medium bowl]
     uses:
@@ -42,7 +42,7 @@ quickest:
         garam masala,
         smoked paprika,
         ground turmeric,
-        1 1/4 tsp salt,
+        1 tsp salt,
       ]
   - label: Slice
     text: Cut the onion into thin wedges and quarter the lemon.
@@ -82,7 +82,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [red onion, garlic, lemon]
   - label: Rub
-    text: On a sheet pan, mix 1/2 cup yogurt with the garlic, oil, spices and 1 1/4 tsp salt. Rub it into the raw cauliflower, chickpeas and onion.
+    text: On a sheet pan, mix 1/2 cup yogurt with the garlic, oil, spices and 1 tsp salt. Rub it into the raw cauliflower, chickpeas and onion.
     activeSeconds: 255
     equipment: [sheet pan]
     uses:
@@ -92,7 +92,7 @@ dishSaver:
         garam masala,
         smoked paprika,
         ground turmeric,
-        1 1/4 tsp salt,
+        1 tsp salt,
         cauliflower florets,
         chickpeas,
       ]

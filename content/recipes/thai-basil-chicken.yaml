@@ -21,12 +21,12 @@ quickest:
   - label: Sear
     text: Heat the oil in a wok on medium-high. Press the chicken over the surface and leave it to brown. Wash your hands.
     activeSeconds: 105
-    timerSeconds: 240
+    timerSeconds: 300
     equipment: [wok]
     uses: [vegetable oil, ground chicken]
   - label: Chop
     text: Chop the garlic and chiles together. Cut the beans, a handful at a time, into 1/2-inch pieces. Quarter the lime.
-    activeSeconds: 240
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [garlic, Fresno chiles, green beans, lime]
   - label: Stir-fry
@@ -55,7 +55,7 @@ quickest:
 dishSaver:
   - label: Chop
     text: Slice the garlic and chiles, halve the beans and quarter the lime. Pick the basil leaves.
-    activeSeconds: 300
+    activeSeconds: 390
     equipment: [cutting board]
     uses: [garlic, Fresno chiles, green beans, lime, Thai basil]
   - label: Blister

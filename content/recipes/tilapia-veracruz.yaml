@@ -15,20 +15,25 @@ ingredients:
   - 1/4 cup pickled jalapeños
   - 1 tsp dried oregano
   - 4 tbsp olive oil
-  - 1 tsp salt
+  - 1/2 tsp salt
   - 1 lime
 quickest:
-  - label: Rice
-    text: Bring the rice, 2 cups water and 1/2 tsp salt to a boil in a covered saucepan. Turn to low and cook until the water is absorbed.
+  - label: Boil rice
+    text: Bring the rice, 2 cups water and 1/4 tsp salt to a boil in a covered saucepan.
     activeSeconds: 60
-    timerSeconds: 1200
+    timerSeconds: 270
     equipment: [saucepan]
-    uses: [long-grain white rice, 1/2 tsp salt]
+    uses: [long-grain white rice, 1/4 tsp salt]
   - label: Slice
     text: Thinly slice the onion and garlic, crush the olives under the knife and quarter the lime.
-    activeSeconds: 220
+    activeSeconds: 270
     equipment: [cutting board]
     uses: [white onion, garlic, pitted green olives, lime]
+  - label: Rice
+    text: Turn the rice to low and cook until the water is absorbed, then leave it covered off the heat.
+    activeSeconds: 10
+    timerSeconds: 960
+    equipment: [saucepan]
   - label: Onion
     text: Heat the oil in a large skillet on medium-high. Cook the onion and garlic until soft.
     activeSeconds: 75
@@ -42,11 +47,11 @@ quickest:
     equipment: [large skillet]
     uses: [diced tomatoes, capers, pickled jalapeños, dried oregano]
   - label: Poach
-    text: Season the fish with 1/2 tsp salt and sink it into the sauce. Cover and cook on medium-low until it is opaque and flakes.
-    activeSeconds: 60
+    text: Season the fish with 1/4 tsp salt, sink it into the sauce and wash your hands. Cover and cook on medium-low until it is opaque and flakes.
+    activeSeconds: 90
     timerSeconds: 330
     equipment: [large skillet]
-    uses: [tilapia fillets, 1/2 tsp salt]
+    uses: [tilapia fillets, 1/4 tsp salt]
   - label: Serve
     text: Lift the fish onto the rice, spoon the sauce over and squeeze on the lime.
     activeSeconds: 60
@@ -63,22 +68,22 @@ dishSaver:
     equipment: [large pot]
     uses: [olive oil, long-grain white rice]
   - label: Boil
-    text: Stir in 1 3/4 cups water, the oregano and 1/2 tsp salt. Pour the tomatoes on top without stirring and bring to a boil.
+    text: Stir in 1 1/4 cups water, the oregano and 1/4 tsp salt. Pour the tomatoes on top without stirring and bring to a boil.
     activeSeconds: 60
     timerSeconds: 210
     equipment: [large pot]
-    uses: [dried oregano, 1/2 tsp salt, diced tomatoes]
+    uses: [dried oregano, 1/4 tsp salt, diced tomatoes]
   - label: Simmer
     text: Cover and cook on low until the rice is nearly tender.
     activeSeconds: 10
     timerSeconds: 780
     equipment: [large pot]
   - label: Steam fish
-    text: Lay the fish on top with 1/2 tsp salt, the olives, capers and jalapeños. Cover and steam until it is opaque and flakes.
-    activeSeconds: 75
+    text: Lay the fish on top with 1/4 tsp salt, the olives, capers and jalapeños. Wash your hands. Cover and steam until it is opaque and flakes.
+    activeSeconds: 100
     timerSeconds: 540
     equipment: [large pot]
-    uses: [tilapia fillets, 1/2 tsp salt, capers, pickled jalapeños]
+    uses: [tilapia fillets, 1/4 tsp salt, capers, pickled jalapeños]
   - label: Serve
     text: Scoop out the fish with the tomato rice beneath it and squeeze on the lime.
     activeSeconds: 60

@@ -12,31 +12,31 @@ ingredients:
   - 2 tsp toasted sesame oil
   - 2 tbsp ketchup
   - 1 tsp sugar
-  - 1 1/4 tsp salt
+  - 1 tsp salt
   - 1/4 tsp white pepper
   - 4 cups cooked rice, from microwave pouches
 quickest:
   - label: Cut
     text: Core the tomatoes and cut them into thin wedges. Slice the scallions.
-    activeSeconds: 180
+    activeSeconds: 240
     equipment: [cutting board]
     uses: [tomatoes, scallions]
   - label: Beat
-    text: Set a wok over high heat. Beat the eggs with the sesame oil, white pepper and 1/2 tsp salt.
-    activeSeconds: 120
+    text: Beat the eggs with the sesame oil, white pepper and 1/2 tsp salt. Set a wok over high heat and wash your hands.
+    activeSeconds: 150
     equipment: [medium bowl, wok]
     uses: [eggs, toasted sesame oil, white pepper, 1/2 tsp salt]
   - label: Scramble
-    text: Add 2 tbsp oil, then the eggs. Fold into large, still-glossy curds and slide them onto a dinner plate.
-    activeSeconds: 90
-    equipment: [wok]
+    text: Add 2 tbsp oil, then the eggs. Fold into large, still-glossy curds and slide them into a clean bowl.
+    activeSeconds: 120
+    equipment: [wok, large bowl]
     uses: [2 tbsp vegetable oil]
   - label: Tomatoes
-    text: Add 1 tbsp oil, the tomatoes, half the scallions, the ketchup, sugar and 3/4 tsp salt. Cook until slumped and saucy.
+    text: Add 1 tbsp oil, the tomatoes, half the scallions, the ketchup, sugar and 1/2 tsp salt. Cook until slumped and saucy.
     activeSeconds: 45
     timerSeconds: 240
     equipment: [wok]
-    uses: [1 tbsp vegetable oil, tomatoes, ketchup, sugar, 3/4 tsp salt]
+    uses: [1 tbsp vegetable oil, tomatoes, ketchup, sugar, 1/2 tsp salt]
   - label: Rice
     text: Microwave the rice in its vented pouches until steaming.
     activeSeconds: 20
@@ -51,15 +51,15 @@ quickest:
 dishSaver:
   - label: Cut
     text: Roughly chop the tomatoes and slice the scallions.
-    activeSeconds: 180
+    activeSeconds: 240
     equipment: [cutting board]
     uses: [tomatoes, scallions]
   - label: Stew
-    text: Sizzle half the scallions in the vegetable oil over medium-high. Add the tomatoes, ketchup, sugar and 3/4 tsp salt and cook until jammy.
+    text: Sizzle half the scallions in the vegetable oil over medium-high. Add the tomatoes, ketchup, sugar and 1/2 tsp salt and cook until jammy.
     activeSeconds: 120
     timerSeconds: 420
     equipment: [large skillet]
-    uses: [vegetable oil, tomatoes, ketchup, sugar, 3/4 tsp salt]
+    uses: [vegetable oil, tomatoes, ketchup, sugar, 1/2 tsp salt]
   - label: Marble eggs
     text: Crack the eggs on top, add the white pepper and 1/2 tsp salt and drag a fork through the yolks. Cover and cook on medium-low until just set.
     activeSeconds: 120

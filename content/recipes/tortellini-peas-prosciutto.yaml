@@ -13,7 +13,6 @@ ingredients:
   - 1/2 lemon
   - 1 tbsp olive oil
   - 1/8 tsp ground nutmeg
-  - 1/4 tsp salt
   - 1/2 tsp black pepper
 quickest:
   - label: Boil water
@@ -22,7 +21,7 @@ quickest:
     timerSeconds: 240
     equipment: [kettle, large pot]
   - label: Prosciutto
-    text: Heat the oil in a large skillet over medium-high. Fry the prosciutto, turning once, until dark and wrinkled. Let it crisp on a dinner plate.
+    text: Heat the oil in a large skillet over medium-high. Fry the prosciutto, turning once, until dark and wrinkled. Let it crisp on paper towels.
     activeSeconds: 270
     equipment: [large skillet]
     uses: [olive oil, prosciutto]
@@ -33,11 +32,11 @@ quickest:
     equipment: [large pot]
     uses: [cheese tortellini, frozen peas]
   - label: Cream
-    text: Add the cream, nutmeg, salt and pepper to the skillet and grate in the lemon zest. Simmer on low until it coats a spoon.
+    text: Add the cream, nutmeg and pepper to the skillet and grate in the lemon zest. Simmer on low until it coats a spoon.
     activeSeconds: 90
     timerSeconds: 150
     equipment: [large skillet]
-    uses: [heavy cream, ground nutmeg, salt, black pepper, lemon]
+    uses: [heavy cream, ground nutmeg, black pepper, lemon]
   - label: Toss
     text: Scoop the tortellini and peas into the cream. Toss with the parmesan, 1/4 cup pasta water and a squeeze of lemon. Crumble the prosciutto over.
     activeSeconds: 120
@@ -46,7 +45,7 @@ quickest:
     dependsOn: [Tortellini]
 dishSaver:
   - label: Prosciutto
-    text: Tear the prosciutto into a large skillet with the oil. Stir over medium heat until crisp, then lift it onto a dinner plate.
+    text: Tear the prosciutto into a large skillet with the oil. Stir over medium heat until crisp, then lift it onto paper towels.
     activeSeconds: 330
     equipment: [large skillet]
     uses: [prosciutto, olive oil]
@@ -57,11 +56,11 @@ dishSaver:
     equipment: [large skillet]
     uses: [cheese tortellini]
   - label: Steam
-    text: Add the peas, salt and 1 1/4 cups water. Cover and steam on medium-high until the tortellini are plump and tender.
+    text: Add the peas and 1 1/4 cups water. Cover and steam on medium-high until the tortellini are plump and tender.
     activeSeconds: 40
     timerSeconds: 360
     equipment: [large skillet]
-    uses: [frozen peas, salt]
+    uses: [frozen peas]
   - label: Cream
     text: Uncover, add the cream, nutmeg and pepper, and bubble until thickened.
     activeSeconds: 30

@@ -21,12 +21,12 @@ ingredients:
 quickest:
   - label: Seasoning
     text: Seed the habanero, wearing gloves, and peel the garlic. Blend both with the trimmed scallions, cilantro and 1/2 cup water.
-    activeSeconds: 200
+    activeSeconds: 270
     equipment: [blender, cutting board]
     uses: [habanero, garlic, scallions, cilantro]
   - label: Fry curry
-    text: Stir the curry powder and cumin in the oil in a large pot on medium-high until a shade darker. Add the green purée and fry until pasty.
-    activeSeconds: 220
+    text: Stir the curry powder and cumin in the oil in a large pot on medium until a shade darker. Add the green purée, which will spatter, and fry until pasty.
+    activeSeconds: 270
     equipment: [large pot]
     uses: [curry powder, ground cumin, vegetable oil]
   - label: Simmer

@@ -15,7 +15,6 @@ ingredients:
   - 1/2 bunch parsley
   - 4 tbsp olive oil
   - 1/2 tsp red pepper flakes
-  - 1/4 tsp salt
 quickest:
   - label: Boil water
     text: Cover a large pot of salted water and set it over high heat.
@@ -33,11 +32,11 @@ quickest:
     equipment: [large skillet]
     uses: [olive oil, garlic, anchovy fillets, red pepper flakes]
   - label: Sauce
-    text: Add the tomatoes, olives, capers and salt. Simmer until thick, with beads of orange oil on top.
+    text: Add the tomatoes, olives and capers. Simmer until thick, with beads of orange oil on top.
     activeSeconds: 60
     timerSeconds: 600
     equipment: [large skillet]
-    uses: [crushed tomatoes, pitted kalamata olives, capers, salt]
+    uses: [crushed tomatoes, pitted kalamata olives, capers]
   - label: Penne
     text: Boil the penne until a thin white ring remains when you bite one.
     activeSeconds: 15
@@ -57,11 +56,11 @@ dishSaver:
     equipment: [large pot]
     uses: [capers, olive oil, garlic, anchovy fillets, red pepper flakes]
   - label: Boil
-    text: Stir in the dry penne to coat it. Add the tomatoes, whole olives, salt and 3 cups water. Cover and bring to a boil, stirring twice.
+    text: Stir in the dry penne to coat it. Add the tomatoes, whole olives and 3 cups water. Cover and bring to a boil, stirring twice.
     activeSeconds: 90
     timerSeconds: 360
     equipment: [large pot]
-    uses: [penne, crushed tomatoes, pitted kalamata olives, salt]
+    uses: [penne, crushed tomatoes, pitted kalamata olives]
   - label: Simmer
     text: Uncover and simmer on medium, scraping the bottom often, until the penne is tender and the sauce clings.
     activeSeconds: 20

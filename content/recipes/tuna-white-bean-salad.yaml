@@ -15,7 +15,7 @@ ingredients:
   - 1 lemon
   - 2 tbsp red wine vinegar
   - 5 tbsp olive oil
-  - 3/4 tsp salt
+  - 1/2 tsp salt
   - 1/2 tsp black pepper
 quickest:
   - label: Pickle onion
@@ -26,17 +26,17 @@ quickest:
     uses: [red onion, red wine vinegar, 1/4 tsp salt]
   - label: Slice
     text: Slice the celery thinly on a slant. Shred the radicchio, roughly chop the parsley and halve the lemon.
-    activeSeconds: 240
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [celery, radicchio, parsley, lemon]
   - label: Dress beans
-    text: Rinse the beans and shake them dry. Toss in a large bowl with the oil, lemon juice, capers, pepper and 1/2 tsp salt.
+    text: Rinse the beans and shake them dry. Toss in a large bowl with the oil, lemon juice, capers, pepper and 1/4 tsp salt.
     activeSeconds: 180
     equipment: [large bowl, colander]
-    uses: [cannellini beans, olive oil, lemon, capers, black pepper, 1/2 tsp salt]
+    uses: [cannellini beans, olive oil, lemon, capers, black pepper, 1/4 tsp salt]
   - label: Toss
     text: Fold in the sliced vegetables, parsley and the onion with its vinegar. Break the tuna over the top in large pieces.
-    activeSeconds: 150
+    activeSeconds: 210
     equipment: [large bowl]
     uses: [tuna]
     dependsOn: [Pickle onion]

@@ -21,18 +21,18 @@ quickest:
   - label: Toast rice
     text: Toast the raw rice in a dry saucepan on medium, shaking it now and then, until deep gold. Take it off the heat.
     activeSeconds: 20
-    timerSeconds: 360
+    timerSeconds: 420
     equipment: [saucepan]
     uses: [jasmine rice]
   - label: Turkey
     text: Heat the oil in a large skillet on medium-high. Crumble in the turkey and let it brown underneath. Wash your hands.
     activeSeconds: 120
-    timerSeconds: 240
+    timerSeconds: 300
     equipment: [large skillet]
     uses: [vegetable oil, ground turkey]
   - label: Slice
     text: Thinly slice the shallots and cucumber, roughly chop the cilantro and halve the limes.
-    activeSeconds: 240
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [shallots, English cucumber, cilantro, limes]
   - label: Break up
@@ -64,16 +64,16 @@ dishSaver:
   - label: Toast rice
     text: Toast the raw rice in a dry large skillet on medium-low, shaking it now and then, until deep gold.
     activeSeconds: 20
-    timerSeconds: 360
+    timerSeconds: 480
     equipment: [large skillet]
     uses: [jasmine rice]
   - label: Slice
     text: Slice the shallots and cucumber, chop the cilantro and halve the limes. Set the cucumber and lettuce leaves on dinner plates.
-    activeSeconds: 330
+    activeSeconds: 480
     equipment: [cutting board]
     uses: [shallots, English cucumber, cilantro, limes, butter lettuce]
   - label: Poach
-    text: Tip the rice onto the board. Add the turkey, oil and 1/2 cup water to the skillet, mash it apart and simmer until it reaches 165°F.
+    text: Tip the rice onto the board. Add the turkey, oil and 1/2 cup water to the skillet, mash it apart with a spoon and simmer until it reaches 165°F.
     activeSeconds: 135
     timerSeconds: 390
     equipment: [large skillet]

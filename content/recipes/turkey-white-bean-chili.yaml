@@ -15,20 +15,20 @@ ingredients:
   - 2 tbsp olive oil
   - 1 tbsp ground cumin
   - 1 tsp dried oregano
-  - 3/4 tsp salt
+  - 1/2 tsp salt
   - 1 lime
   - 1/2 cup sour cream
   - 4 oz tortilla chips
 quickest:
   - label: Brown turkey
-    text: Heat the oil in a large pot on medium-high. Press in the turkey, sprinkle with the salt and leave it to brown on one side.
-    activeSeconds: 100
-    timerSeconds: 300
+    text: Heat the oil in a large pot on medium-high. Press in the turkey and wash your hands. Sprinkle with the salt and leave it to brown on one side.
+    activeSeconds: 130
+    timerSeconds: 360
     equipment: [large pot]
     uses: [olive oil, ground turkey, salt]
   - label: Chop
     text: Seed and dice the poblanos, slice the scallions, chop the garlic and halve the lime.
-    activeSeconds: 300
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [poblano peppers, scallions, garlic, lime]
   - label: Soften
@@ -55,7 +55,7 @@ quickest:
 dishSaver:
   - label: Chop
     text: Seed and dice the poblanos, slice the scallions, chop the garlic and halve the lime.
-    activeSeconds: 300
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [poblano peppers, scallions, garlic, lime]
   - label: Blister
@@ -76,8 +76,8 @@ dishSaver:
     equipment: [large pot]
     uses: [chicken broth, diced green chiles, salt]
   - label: Poach turkey
-    text: Pinch the turkey into the pot in small nuggets. Simmer gently until the chili is thick and the turkey is 165°F.
-    activeSeconds: 120
+    text: Pinch the turkey into the pot in small nuggets and wash your hands. Simmer gently until the chili is thick and the turkey is 165°F.
+    activeSeconds: 180
     timerSeconds: 720
     equipment: [large pot]
     uses: [ground turkey]

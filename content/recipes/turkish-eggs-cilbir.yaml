@@ -36,19 +36,19 @@ quickest:
     activeSeconds: 250
     equipment: [saucepan]
     uses: [butter, Aleppo pepper]
+  - label: Strain eggs
+    text: Crack each egg into a fine sieve, let the watery white drip away and slip it into one shared bowl. Wash your hands.
+    activeSeconds: 270
+    equipment: [colander, small bowl]
+    uses: [eggs]
   - label: Asparagus
     text: Snap the woody ends off the asparagus and boil the spears until bright and crisp-tender.
     activeSeconds: 70
     timerSeconds: 150
     equipment: [large pot]
     uses: [asparagus]
-  - label: Strain eggs
-    text: Crack each egg into a fine sieve, let the watery white drip away and slip it into one shared bowl.
-    activeSeconds: 170
-    equipment: [colander, small bowl]
-    uses: [eggs]
   - label: Poach
-    text: Lift out the asparagus. Add the vinegar and lower the heat until the water only shivers. Slip in the eggs one by one and poach until the whites are set.
+    text: Lift the asparagus onto the yogurt. Add the vinegar and lower the heat until the water only shivers. Slip in the eggs one by one and poach until the whites are set.
     activeSeconds: 80
     timerSeconds: 210
     equipment: [large pot]
@@ -60,14 +60,15 @@ quickest:
     equipment: [toaster]
     uses: [sourdough bread]
   - label: Plate
-    text: Blot the eggs and set them on the yogurt with the asparagus. Sprinkle with 1/2 tsp salt, spoon on the rewarmed butter and tear the dill over.
+    text: Blot the eggs and set them on the yogurt. Sprinkle with 1/2 tsp salt, spoon on the rewarmed butter and tear the dill over.
     activeSeconds: 170
     uses: [1/2 tsp salt, dill]
     dependsOn: [Poach, Toast]
 dishSaver:
   - label: Yogurt
-    text: Grate the garlic into the yogurt tub and beat in 1/2 tsp salt and 3 tbsp hot water. Spread in shallow bowls, making a hollow in each.
+    text: Grate the garlic into a bowl and beat in the yogurt, 1/2 tsp salt and 3 tbsp hot water. Spread in shallow bowls, making a hollow in each.
     activeSeconds: 180
+    equipment: [medium bowl]
     uses: [garlic, Greek yogurt, 1/2 tsp salt]
   - label: Asparagus
     text: Snap the ends off the asparagus. Sear it in 1 tbsp butter with 1/4 tsp salt in a deep skillet on medium until browned and tender.
@@ -80,22 +81,22 @@ dishSaver:
     activeSeconds: 30
     timerSeconds: 300
     equipment: [kettle]
-  - label: Poach
-    text: Plate the asparagus. Fill the skillet with boiling water and the vinegar, on low. Drain each egg in a slotted spoon, slip it in and poach until the white is set.
-    activeSeconds: 200
-    timerSeconds: 150
-    equipment: [large skillet]
-    uses: [white wine vinegar, eggs]
-    dependsOn: [Kettle]
   - label: Toast
     text: Toast the bread until well browned.
     activeSeconds: 20
     timerSeconds: 180
     equipment: [toaster]
     uses: [sourdough bread]
+  - label: Poach
+    text: Plate the asparagus. Fill the skillet with boiling water and the vinegar, on low. Drain each egg in a slotted spoon, slip it in and poach until the white is set.
+    activeSeconds: 300
+    timerSeconds: 120
+    equipment: [large skillet]
+    uses: [white wine vinegar, eggs]
+    dependsOn: [Kettle]
   - label: Lift eggs
-    text: Lift the eggs out in the order they went in, blot them and set them on the yogurt. Empty the skillet and dry it.
-    activeSeconds: 130
+    text: Wash your hands. Lift the eggs out in the order they went in, blot them and set them on the yogurt. Empty the skillet and dry it.
+    activeSeconds: 160
     equipment: [large skillet]
   - label: Brown butter
     text: Brown 4 tbsp butter in the skillet on medium. Off the heat, add the Aleppo pepper and 1/4 tsp salt. Pour it over the eggs and tear on the dill.

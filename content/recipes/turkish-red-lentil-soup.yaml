@@ -11,7 +11,7 @@ ingredients:
   - 2 carrots
   - 2 tbsp tomato paste
   - 1 1/2 tsp ground cumin
-  - 1 tsp salt
+  - 3/4 tsp salt
   - 6 tbsp olive oil
   - 2 tsp Aleppo pepper
   - 2 tsp dried mint
@@ -46,8 +46,8 @@ quickest:
     equipment: [large skillet]
     uses: [3 tbsp olive oil, Aleppo pepper, dried mint]
   - label: Blend
-    text: Blend the soup in batches, with the lid vented under a towel. Thin with water until it pours like cream.
-    activeSeconds: 190
+    text: Blend the soup in half-full batches, with the lid vented under a towel. Thin each with hot water until it pours like cream, and fill the bowls.
+    activeSeconds: 330
     equipment: [blender]
     dependsOn: [Lentils]
   - label: Serve

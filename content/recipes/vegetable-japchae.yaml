@@ -12,7 +12,7 @@ ingredients:
   - 1 yellow onion
   - 5 oz baby spinach
   - 3 cloves garlic
-  - 6 tbsp soy sauce
+  - 5 tbsp soy sauce
   - 3 tbsp brown sugar
   - 3 tbsp toasted sesame oil
   - 2 tbsp vegetable oil
@@ -26,7 +26,7 @@ quickest:
     equipment: [large pot]
   - label: Slice
     text: Cut the carrots into matchsticks. Stem the shiitakes and slice them thinly, along with the bell pepper and onion.
-    activeSeconds: 480
+    activeSeconds: 570
     equipment: [cutting board]
     uses: [carrots, shiitake mushrooms, red bell pepper, yellow onion]
   - label: Mushrooms
@@ -66,7 +66,7 @@ dishSaver:
     uses: [sweet potato noodles]
   - label: Slice
     text: Cut the carrots into thick matchsticks. Stem and slice the shiitakes, slice the bell pepper and onion and mince the garlic.
-    activeSeconds: 540
+    activeSeconds: 600
     equipment: [cutting board]
     uses: [carrots, shiitake mushrooms, red bell pepper, yellow onion, garlic]
   - label: Layer

@@ -14,7 +14,7 @@ ingredients:
   - 1 egg
   - 3 tbsp cornstarch
   - 2 tbsp dry sherry
-  - 1 tsp salt
+  - 3/4 tsp salt
   - 3 tbsp vegetable oil
   - 1 lb asparagus
   - 5 oz shiitake mushrooms
@@ -26,15 +26,15 @@ ingredients:
 quickest:
   - label: Slice chicken
     text: Slice the chicken across the grain, 1/4-inch thick.
-    activeSeconds: 210
+    activeSeconds: 270
     equipment: [second cutting board]
     uses: [boneless skinless chicken breasts]
   - label: Velvet
-    text: Separate the egg. Massage the white into the chicken with 2 tbsp cornstarch, 1 tbsp sherry, 1 tbsp oil and 3/4 tsp salt. Wash your hands and let it stand.
+    text: Separate the egg. Massage the white into the chicken with 2 tbsp cornstarch, 1 tbsp sherry, 1 tbsp oil and 1/2 tsp salt. Wash your hands and let it stand.
     activeSeconds: 150
     timerSeconds: 540
     equipment: [medium bowl]
-    uses: [egg, 2 tbsp cornstarch, 1 tbsp dry sherry, 1 tbsp vegetable oil, 3/4 tsp salt]
+    uses: [egg, 2 tbsp cornstarch, 1 tbsp dry sherry, 1 tbsp vegetable oil, 1/2 tsp salt]
   - label: Boil water
     text: Put a large covered pot of water over high heat.
     activeSeconds: 40
@@ -81,20 +81,20 @@ quickest:
     dependsOn: [Rice]
 dishSaver:
   - label: Cut
-    text: Cut the asparagus into lengths, stem and slice the shiitakes, sliver the ginger and move them to a dinner plate. Then slice the chicken 1/4-inch thick.
-    activeSeconds: 540
-    equipment: [cutting board]
+    text: Cut the asparagus into lengths, stem and slice the shiitakes, sliver the ginger and move them to a large bowl. Then slice the chicken 1/4-inch thick.
+    activeSeconds: 600
+    equipment: [cutting board, large bowl]
     uses: [asparagus, shiitake mushrooms, ginger, boneless skinless chicken breasts]
   - label: Velvet
-    text: Separate the egg. Massage the white into the chicken with the cornstarch, 1 tbsp sherry, 1 tbsp oil and 3/4 tsp salt. Wash your hands and let it stand.
+    text: Separate the egg. Massage the white into the chicken with the cornstarch, 1 tbsp sherry, 1 tbsp oil and 1/2 tsp salt. Wash your hands and let it stand.
     activeSeconds: 150
     timerSeconds: 600
     equipment: [medium bowl]
-    uses: [egg, cornstarch, 1 tbsp dry sherry, 1 tbsp vegetable oil, 3/4 tsp salt]
+    uses: [egg, cornstarch, 1 tbsp dry sherry, 1 tbsp vegetable oil, 1/2 tsp salt]
   - label: Vegetables
-    text: Stir-fry the ginger, shiitakes and asparagus with 1/4 tsp salt in 2 tbsp oil in a wok on high until crisp-tender. Return them to the plate.
+    text: Stir-fry the ginger, shiitakes and asparagus with 1/4 tsp salt in 2 tbsp oil in a wok on high until crisp-tender. Return them to their bowl.
     activeSeconds: 270
-    equipment: [wok]
+    equipment: [wok, large bowl]
     uses: [1/4 tsp salt, 2 tbsp vegetable oil]
   - label: Rice
     text: Microwave the vented rice pouches until hot.

@@ -11,7 +11,7 @@ ingredients:
   - 1 Fresno chile
   - 1 clove garlic
   - 3 limes
-  - 3 tbsp fish sauce
+  - 2 tbsp fish sauce
   - 2 tbsp sugar
   - 2 tbsp vegetable oil
   - 1 bunch mint
@@ -19,7 +19,7 @@ ingredients:
 quickest:
   - label: Slice
     text: Slice the onion paper-thin, mince the chile and garlic, halve the limes and roughly chop the peanuts.
-    activeSeconds: 240
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [red onion, Fresno chile, garlic, limes, roasted peanuts]
   - label: Pickle
@@ -41,9 +41,9 @@ quickest:
     dependsOn: [Pickle]
 dishSaver:
   - label: Marinade
-    text: Grate the garlic and onion into a large bowl and snip in the chile. Halve the limes on a plate, squeeze them in and add the fish sauce and sugar.
+    text: Grate the garlic and onion into the serving bowl. Slice the chile, halve the limes and add the chile, lime juice, fish sauce and sugar.
     activeSeconds: 300
-    equipment: [large bowl]
+    equipment: [large bowl, cutting board]
     uses: [garlic, red onion, Fresno chile, limes, fish sauce, sugar]
   - label: Wilt cabbage
     text: Massage the coleslaw mix into the marinade and leave it until lightly pickled.
@@ -52,11 +52,12 @@ dishSaver:
     equipment: [large bowl]
     uses: [coleslaw mix]
   - label: Shred
-    text: Shred the cooked chicken in its own container and moisten it with the oil. Crush the peanuts in a folded towel.
+    text: Roughly chop the peanuts and push them aside. Cut the cooked chicken across the grain into thin slices.
     activeSeconds: 300
-    uses: [rotisserie chicken, vegetable oil, roasted peanuts]
+    equipment: [cutting board]
+    uses: [roasted peanuts, rotisserie chicken]
   - label: Toss
-    text: Toss the chicken and torn mint leaves through the cabbage and shower with the peanuts.
-    activeSeconds: 135
+    text: Toss the chicken, oil and torn mint leaves through the cabbage and shower with the peanuts.
+    activeSeconds: 180
     equipment: [large bowl]
-    uses: [mint]
+    uses: [vegetable oil, mint]

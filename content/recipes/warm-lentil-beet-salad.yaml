@@ -21,17 +21,17 @@ quickest:
   - label: Walnuts
     text: Put the walnuts in a dry large skillet over medium-low heat. Toast, shaking now and then, until fragrant.
     activeSeconds: 20
-    timerSeconds: 270
+    timerSeconds: 330
     equipment: [large skillet]
     uses: [walnuts]
   - label: Cut
     text: Mince the shallot and strip the thyme. Core and thinly slice the apple, then cut the beets into wedges.
-    activeSeconds: 270
+    activeSeconds: 330
     equipment: [cutting board]
     uses: [shallot, thyme, Granny Smith apple, cooked beets]
   - label: Lentils
     text: Tip the nuts onto the board. Soften the shallot and thyme in 2 tbsp oil on medium-high. Rinse the lentils, add them with 1/2 tsp salt and heat through.
-    activeSeconds: 150
+    activeSeconds: 210
     timerSeconds: 150
     equipment: [large skillet, colander]
     uses: [2 tbsp olive oil, lentils, 1/2 tsp salt]

@@ -22,11 +22,11 @@ quickest:
   - label: Heat broth
     text: Put the broth, star anise, cinnamon, fish sauce and sugar in a large pot. Cover and bring to a boil.
     activeSeconds: 75
-    timerSeconds: 480
+    timerSeconds: 600
     equipment: [large pot]
     uses: [low-sodium chicken broth, star anise, cinnamon stick, fish sauce, sugar]
   - label: Slice
-    text: Set a dry large skillet over high heat. Cut the onion into thick rings and the unpeeled ginger into coins.
+    text: Set a dry large skillet, not nonstick, over high heat. Cut the onion into thick rings and the unpeeled ginger into coins.
     activeSeconds: 120
     equipment: [cutting board, large skillet]
     uses: [yellow onion, ginger]
@@ -36,16 +36,16 @@ quickest:
     timerSeconds: 300
     equipment: [large skillet]
   - label: Poach
-    text: Use tongs to add the charred onion and ginger and the chicken to the broth. Simmer gently until the chicken reaches 165°F.
-    activeSeconds: 45
+    text: Use tongs to add the charred onion and ginger and the chicken to the broth, then wash the tongs. Simmer gently until the chicken reaches 165°F.
+    activeSeconds: 60
     timerSeconds: 720
     equipment: [large pot]
     uses: [boneless skinless chicken thighs]
     dependsOn: [Char]
   - label: Boil water
-    text: Bring a covered saucepan of water to a boil.
+    text: Fill your largest saucepan with water, cover and bring to a boil.
     activeSeconds: 30
-    timerSeconds: 360
+    timerSeconds: 420
     equipment: [saucepan]
   - label: Garnishes
     text: Slice the jalapeño, chop the cilantro and quarter the lime.
@@ -70,9 +70,9 @@ dishSaver:
     equipment: [large pot, cutting board]
     uses: [yellow onion, ginger]
   - label: Poach
-    text: Add the star anise, cinnamon, broth, 2 cups water, the fish sauce, sugar and chicken. Bring to a simmer and poach until the chicken is 165°F.
+    text: Add the star anise, cinnamon, broth, 2 cups water, the fish sauce, sugar and chicken. Wash your hands. Bring to a simmer and poach until the chicken is 165°F.
     activeSeconds: 100
-    timerSeconds: 1200
+    timerSeconds: 1380
     equipment: [large pot]
     uses:
       [

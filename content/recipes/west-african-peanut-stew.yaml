@@ -15,13 +15,13 @@ ingredients:
   - 4 cups vegetable broth
   - 1/2 tsp cayenne
   - 2 tbsp vegetable oil
-  - 3/4 tsp salt
+  - 1/2 tsp salt
   - 1 lime
   - 1/4 cup roasted peanuts
 quickest:
   - label: Cube
     text: Scrub the sweet potatoes and cut them into 3/4-inch cubes.
-    activeSeconds: 220
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [sweet potatoes]
   - label: Steam

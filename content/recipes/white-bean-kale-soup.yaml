@@ -15,12 +15,12 @@ ingredients:
   - 1/4 tsp red pepper flakes
   - 5 tbsp olive oil
   - 1 tbsp red wine vinegar
-  - 1/2 tsp salt
+  - 1/4 tsp salt
 quickest:
   - label: Beans
     text: Put the broth, beans, rosemary and salt in a large pot. Cover and bring to a boil over high heat.
-    activeSeconds: 120
-    timerSeconds: 390
+    activeSeconds: 150
+    timerSeconds: 450
     equipment: [large pot]
     uses: [vegetable broth, cannellini beans, rosemary, salt]
   - label: Slice

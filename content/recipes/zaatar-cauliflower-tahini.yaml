@@ -8,7 +8,7 @@ ingredients:
   - 2 lb cauliflower florets
   - 2 (15 oz) cans chickpeas, drained
   - 5 tbsp olive oil
-  - 1 1/4 tsp salt
+  - 1 tsp salt
   - 2 tbsp za'atar
   - 1/2 cup tahini
   - 2 lemons
@@ -27,17 +27,17 @@ quickest:
     equipment: [cutting board]
     uses: [cauliflower florets, lemons]
   - label: Head start
-    text: Toss the cauliflower with 3 tbsp oil and 3/4 tsp salt in a large bowl. Microwave uncovered until it begins to soften.
+    text: Toss the cauliflower with 3 tbsp oil and 1/2 tsp salt in a large bowl. Microwave uncovered until it begins to soften.
     activeSeconds: 60
     timerSeconds: 330
     equipment: [microwave, large bowl]
-    uses: [3 tbsp olive oil, 3/4 tsp salt]
+    uses: [3 tbsp olive oil, 1/2 tsp salt]
   - label: Dry chickpeas
     text: Roll the chickpeas in a towel until they are completely dry.
     activeSeconds: 120
     uses: [chickpeas]
   - label: Roast
-    text: Spread the cauliflower on one hot pan, and the chickpeas with 2 tbsp oil and 1/4 tsp salt on the other. Roast until well browned.
+    text: Wearing mitts, spread the cauliflower on one hot pan, and the chickpeas with 2 tbsp oil and 1/4 tsp salt on the other. Roast until well browned.
     activeSeconds: 80
     timerSeconds: 780
     equipment: [sheet pan, second sheet pan]
@@ -60,10 +60,10 @@ dishSaver:
     timerSeconds: 600
     equipment: [oven]
   - label: Toss
-    text: Snap any large florets in two. Toss on a sheet pan with the well-dried chickpeas, oil and 1 tsp salt.
+    text: Snap any large florets in two. Toss on your largest sheet pan with the well-dried chickpeas, oil and 3/4 tsp salt.
     activeSeconds: 240
     equipment: [sheet pan]
-    uses: [cauliflower florets, chickpeas, olive oil, 1 tsp salt]
+    uses: [cauliflower florets, chickpeas, olive oil, 3/4 tsp salt]
   - label: Roast
     text: Roast without stirring until the cauliflower is tender and dark underneath.
     activeSeconds: 15
