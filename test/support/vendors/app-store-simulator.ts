@@ -32,7 +32,7 @@ export function buildTransaction(overrides: Transaction): Transaction {
 function createEnvironment(environment: Environment, rootCertificate: Buffer, serverUrl: string) {
   class LoopbackApiClient extends AppStoreServerAPIClient {
     protected override makeFetchRequest(path: string) {
-      return nodeFetch(`${serverUrl}/${environment}${path}`) as never;
+      return nodeFetch(`${serverUrl}/${environment}${path}`);
     }
   }
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });

@@ -9,6 +9,7 @@ import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { DishCollage } from '../../ui/recipes/dish-collage.tsx';
+import { StatusBarScrim } from '../../ui/recipes/status-bar-scrim.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
@@ -29,7 +30,6 @@ const FAILURE_BANNERS = {
 };
 
 export function OfferScreen({ destination }: { destination?: string }): ReactElement {
-  const insets = useSafeAreaInsets();
   const purchase = usePurchase();
   const { status, offerings, reloadOfferings } = useOfferings();
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>();
@@ -37,26 +37,7 @@ export function OfferScreen({ destination }: { destination?: string }): ReactEle
   const hasFailed = status === 'offline' || status === 'unavailable';
 
   return (
-    <Screen
-      hasTopInset={false}
-      contentStyle={styles.content}
-      header={
-        <View style={[styles.header, { top: insets.top }]}>
-          <NavigationHeader variant="close" tone="surface" />
-        </View>
-      }
-      footer={
-        <>
-          {purchase.notice ? <Banner {...purchase.notice} /> : <SuspendedSubscriptionBanner />}
-          {hasFailed ? (
-            <Button label="Try again" onPress={reloadOfferings} />
-          ) : (
-            <PurchaseButton offering={offering} purchase={purchase} />
-          )}
-          <PaywallLinks purchase={purchase} />
-        </>
-      }
-    >
+    <Screen hasTopInset={false} contentStyle={styles.content} header={<FloatingHeader />}>
       <DishCollage style={styles.collage} />
       <View style={styles.title}>
         <Text variant="eyebrow" color="accent">
@@ -76,7 +57,31 @@ export function OfferScreen({ destination }: { destination?: string }): ReactEle
           onChange={setSelectedPeriod}
         />
       )}
+      {/* Not pinned, so that a small screen never shows the button without the plans. */}
+      <View style={styles.actions}>
+        {purchase.notice ? <Banner {...purchase.notice} /> : <SuspendedSubscriptionBanner />}
+        {hasFailed ? (
+          <Button label="Try again" onPress={reloadOfferings} />
+        ) : (
+          <PurchaseButton offering={offering} purchase={purchase} />
+        )}
+        <PaywallLinks purchase={purchase} />
+      </View>
     </Screen>
+  );
+}
+
+function FloatingHeader(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <View style={styles.scrim}>
+        <StatusBarScrim />
+      </View>
+      <View style={[styles.header, { top: insets.top }]}>
+        <NavigationHeader variant="close" tone="surface" />
+      </View>
+    </>
   );
 }
 
@@ -94,8 +99,10 @@ function SuspendedSubscriptionBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  scrim: { position: 'absolute', zIndex: 1, width: '100%', pointerEvents: 'none' },
   header: { position: 'absolute', zIndex: 1 },
-  content: { gap: SPACING.lg, paddingBottom: SPACING.md },
+  content: { gap: SPACING.lg },
+  actions: { gap: SPACING.sm, marginTop: SPACING.sm, marginBottom: -SPACING.lg },
   collage: {
     flexGrow: 1,
     minHeight: 150,

@@ -35,7 +35,7 @@ const NOTICES = {
   },
   failed: {
     tone: 'danger',
-    message: 'The purchase didn’t go through. Check your payment method and try again.',
+    message: 'The purchase didn’t go through. Try again, or tap Restore if you already subscribe.',
   },
   unverified: {
     tone: 'highlight',

@@ -15,7 +15,9 @@ test('a confirmed deletion clears the device', async () => {
   await answerConfirmation(app, 'Delete');
   await screen.findByText('Your account is deleted.');
 
-  expect([...app.fakes.storage.getAllKeys(), ...app.fakes.secureStorage.getAllKeys()]).toEqual([]);
+  expect([...app.fakes.storage.values.keys(), ...app.fakes.secureStorage.values.keys()]).toEqual(
+    [],
+  );
 });
 
 test('a canceled deletion keeps the account', async () => {

@@ -15,11 +15,11 @@ function disconnect({ fakes }: TestApp) {
 test('a changed name is shown after saving', async () => {
   await renderApp({ path });
 
-  await pressControl('button', /^Alex/);
+  await pressControl('button', /Alex/);
   await userEvent.paste(await screen.findByLabelText('Name'), 'Robin');
   await pressControl('button', 'Save');
 
-  expect(await screen.findByRole('button', { name: /^Robin/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Robin/ })).toBeOnTheScreen();
 });
 
 test('chosen diets and allergens are summarized', async () => {
@@ -114,8 +114,8 @@ test('signing out leaves no stored data or exported file', async () => {
   await screen.findByLabelText('Email');
 
   expect([
-    ...fakes.storage.getAllKeys(),
-    ...fakes.secureStorage.getAllKeys(),
+    ...fakes.storage.values.keys(),
+    ...fakes.secureStorage.values.keys(),
     ...fakes.fileSharer.contentsByFileName.keys(),
   ]).toEqual([]);
 });

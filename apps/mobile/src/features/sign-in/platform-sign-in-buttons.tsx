@@ -46,13 +46,12 @@ export function PlatformSignInButtons(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.sm },
+  column: { gap: SPACING.md, marginTop: SPACING.xs },
   separator: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 20,
-    marginTop: SPACING.xs,
     marginBottom: -SPACING.md,
   },
   line: { flex: 1 },

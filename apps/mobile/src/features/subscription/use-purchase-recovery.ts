@@ -23,7 +23,7 @@ function recoverCurrentPurchases(services: Services): void {
 
 /**
  * Redeems purchases that the Paywall did not: ones approved later, made in the store's own app, or
- * interrupted by a lost connection or a restart. It also repairs a missed renewal notification.
+ * interrupted by a lost connection or a restart.
  */
 export function usePurchaseRecovery(): void {
   const services = useServices();
@@ -38,9 +38,10 @@ export function usePurchaseRecovery(): void {
     [services],
   );
 
+  // Runs again when the entitlement ends, in case the server missed a renewal notification.
   useEffect(() => {
     if (isOnline) recoverCurrentPurchases(services);
-  }, [services, isOnline]);
+  }, [services, isOnline, entitlementActive]);
 
   useForegroundEffect(() => {
     if (!entitlementActive) recoverCurrentPurchases(services);
