@@ -7,10 +7,13 @@ layers:
   - { pour: soy, at: [-50, 55], radius: [280, 235], angle: 45 }
   - { heap: { beef-strip: 1 }, at: [-50, 55], radius: [300, 245], angle: 45, coat: brown-sauce }
   - {
-      scatter: { snap-pea: 13, onion-petal: 7 },
+      scatter: { onion-petal: 9 },
       at: [-50, 55],
-      radius: [310, 250],
+      radius: [280, 230],
       angle: 45,
-      sear: 0.1,
+      coat: brown-butter,
+      scale: 0.85,
     }
-  - { scatter: { black-pepper: 170 }, at: [-50, 55], radius: 270, scale: 1.2 }
+  - { scatter: { snap-pea: 11 }, at: [-50, 55], radius: [310, 250], angle: 45 }
+  - { scatter: { beef-strip: 4 }, at: [-50, 55], radius: [230, 190], angle: 45 }
+  - { scatter: { black-pepper: 170 }, at: [-50, 55], radius: 225 }

@@ -1,6 +1,6 @@
 backdrop: { color: teal, texture: plaster }
 napkin: { color: sand, pattern: ticking }
-vessel: { type: plate, color: slate, finish: reactive }
+vessel: { type: plate, color: white, finish: scalloped }
 props: [fork, herbs]
 layers:
   - { pour: lemon-butter, at: [0, 30], radius: [315, 285] }

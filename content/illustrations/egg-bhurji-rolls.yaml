@@ -3,14 +3,7 @@ napkin: { color: blush, pattern: plain }
 vessel: { type: plate, color: sky, finish: speckled }
 props: [fork, lime]
 layers:
-  - {
-      heap: { egg-curd: 1 },
-      at: [-65, 55],
-      radius: [290, 255],
-      angle: 50,
-      scale: 0.7,
-      color: 0xfcd040,
-    }
+  - { heap: { egg-curd: 1 }, at: [-65, 55], radius: [290, 255], angle: 50, scale: 0.8 }
   - {
       scatter:
         { tomato-dice: 20, red-onion-dice: 24, scallion: 10, chopped-herbs: 50, cilantro: 5 },

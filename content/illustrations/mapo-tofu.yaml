@@ -15,6 +15,7 @@ layers:
       scale: 1.12,
       color: 0xfdeccc,
     }
+  - { splash: chile-oil, at: [65, -50], radius: [290, 220], angle: 52 }
   - {
       scatter: { ground-pork: 20 },
       at: [65, -50],

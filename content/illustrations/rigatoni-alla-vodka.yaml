@@ -1,4 +1,4 @@
-backdrop: { color: terracotta, texture: linen }
+backdrop: { color: teal, texture: linen }
 napkin: { color: blush, pattern: plain }
 vessel: { type: shallow-bowl, color: cream, finish: banded }
 props: [fork, parmesan, basil]

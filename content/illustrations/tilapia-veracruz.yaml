@@ -1,6 +1,6 @@
 backdrop: { color: sand, texture: plaster }
 napkin: { color: terracotta, pattern: plain }
-vessel: { type: plate, color: navy, finish: reactive }
+vessel: { type: plate, color: forest, finish: speckled }
 props: [fork, olives, lime]
 layers:
   - { heap: { rice: 1 }, at: [-120, -150], radius: [245, 185], angle: -30 }

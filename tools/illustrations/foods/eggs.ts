@@ -79,11 +79,12 @@ export const EGGS = {
     ...defineYolk(52, 10, 0),
   },
   'egg-curd': {
-    shape: createClusterShape(5),
-    size: [108, 82, 30],
-    colors: [0xffec98, 0xfdd24c],
-    material: 'blistered',
-    wobble: 0.12,
+    shape: createClusterShape(9),
+    size: [118, 88, 22],
+    colors: [0xffe878, 0xfdcc38],
+    material: 'ground',
+    wobble: 0.14,
+    paint: ({ mottle }, color) => mixColors(color, 0xfff8dc, smoothstep(0.25, 0.6, mottle)),
   },
   'egg-ribbon': {
     shape: LEAF,

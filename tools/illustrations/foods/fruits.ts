@@ -1,6 +1,6 @@
 import type { Food, FoodFamily } from '../pieces/food.ts';
 import { createRindPaint, getHalfDiscRadius, getSpokes } from '../pieces/patterns.ts';
-import { createRingShape, ELLIPSE, HALF_DISC, LEAF, TEARDROP } from '../pieces/shapes.ts';
+import { ELLIPSE, HALF_DISC, LEAF, TEARDROP } from '../pieces/shapes.ts';
 import { mixColors, type Color } from '../raster/color.ts';
 import { getLength, smoothstep } from '../raster/math.ts';
 import { defineDice, defineSliver } from './cuts.ts';
@@ -105,13 +105,6 @@ export const FRUITS = {
     colors: [0xe62244, 0xa80e2c],
     material: 'skin',
   },
-  raisin: {
-    shape: ELLIPSE,
-    size: [32, 22, 15],
-    colors: [0x7a3c22, 0x4a2018],
-    material: 'wilted',
-    wobble: 0.15,
-  },
   'green-olive': {
     shape: ELLIPSE,
     size: [60, 45, 36],
@@ -120,13 +113,6 @@ export const FRUITS = {
     emboss: ({ u, v }) => -12 * smoothstep(0.3, 0.1, getLength(u - 0.55, 0.7 * v)),
   },
   kalamata: { shape: ELLIPSE, size: [60, 42, 34], colors: [0x64283c, 0x351626], material: 'skin' },
-  'olive-ring': {
-    shape: createRingShape(14),
-    size: [46, 42, 16],
-    colors: [0x42262e, 0x22161c],
-    material: 'skin',
-    bevel: 7,
-  },
   lingonberry: {
     shape: ELLIPSE,
     size: [25, 24, 19],

@@ -23,7 +23,6 @@ export const GRAINS = {
     material: 'skin',
   },
   bulgur: { shape: POLYGON, size: [19, 15, 8], colors: [0xf4a85a, 0xdc6c30], material: 'smooth' },
-  couscous: { shape: ELLIPSE, size: [11, 10, 6], colors: [0xfde9ac, 0xf2cf7c], material: 'smooth' },
   quinoa: { shape: ELLIPSE, size: [13, 12, 7], colors: [0xfdf0c4, 0xeed08c], material: 'smooth' },
   'polenta-round': {
     shape: ELLIPSE,

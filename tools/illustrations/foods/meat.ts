@@ -93,16 +93,6 @@ export const MEAT = {
     paint: paintMediumRare,
     emboss: ({ v }) => 9 * v,
   },
-  'pepper-steak': {
-    shape: ELLIPSE,
-    size: [320, 290, 76],
-    colors: [0xb06430, 0x7a3c1e],
-    material: 'ground',
-    bevel: 30,
-    wobble: 0.07,
-    sear: 0.74,
-    specks: 0x1f130c,
-  },
   'beef-strip': {
     shape: POLYGON,
     size: [165, 66, 30],

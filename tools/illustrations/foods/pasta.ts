@@ -1,5 +1,5 @@
 import type { FoodFamily, Texel } from '../pieces/food.ts';
-import { BOX, CAPSULE, createRingShape, ELLIPSE, LEAF, PARALLELOGRAM } from '../pieces/shapes.ts';
+import { BOX, CAPSULE, ELLIPSE, LEAF, PARALLELOGRAM } from '../pieces/shapes.ts';
 import { tintColor, type Color } from '../raster/color.ts';
 import { getLength, smoothstep } from '../raster/math.ts';
 
@@ -42,11 +42,12 @@ export const PASTA = {
     emboss: ({ v }) => 0.4 * Math.sin(13 * v),
   },
   ditalini: {
-    shape: createRingShape(11),
-    size: [38, 35, 20],
+    shape: BOX,
+    size: [56, 42, 28],
     colors: SEMOLINA,
     material: 'smooth',
-    bevel: 5,
+    paint: ({ u, v }, color) => tintColor(color, TUBE_INTERIOR, getTubeOpening((u + 1) / 2, v)),
+    emboss: ({ u, v }) => -12 * getTubeOpening((u + 1) / 2, v),
   },
   orzo: { shape: LEAF, size: [42, 16, 9], colors: [0xfdf0c8, 0xf5dfa2], material: 'smooth' },
   orecchiette: {
