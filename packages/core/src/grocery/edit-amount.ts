@@ -7,7 +7,7 @@ import { QUANTITY_EPSILON } from './entry-portions.ts';
 import type { GroceryEntryFields } from './grocery-entry.ts';
 import type { EntryPortion, GroceryItem } from './grocery-item.ts';
 import { omitEmptyMutations } from './item-mutations.ts';
-import { getBaseUnit, getMergeKey } from './merge-key.ts';
+import { getBaseUnit } from './merge-key.ts';
 import { sumBaseQuantities } from './sum-portions.ts';
 
 function isConvertible({ entry, quantity }: EntryPortion, unit: string | null): boolean {

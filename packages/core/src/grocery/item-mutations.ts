@@ -2,7 +2,7 @@ import type { Mutation } from '../sync/mutation.ts';
 import { getMutationTargets } from '../sync/mutation-targets.ts';
 import type { EntryPortion, GroceryItem } from './grocery-item.ts';
 
-export interface UndoableMutations {
+interface UndoableMutations {
   mutations: Mutation[];
   undoMutations: Mutation[];
 }

@@ -15,6 +15,7 @@ import { Sheet } from '../../../ui/sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
 import { AISLE_ICONS } from './aisle-icons.ts';
 
 export function AisleOrderSheet(): ReactElement {
@@ -41,7 +42,11 @@ export function AisleOrderSheet(): ReactElement {
         {aisles.map((aisle, index) => (
           <Animated.View key={aisle} layout={LinearTransition.duration(180)} style={styles.row}>
             <Icon icon={AISLE_ICONS[aisle]} color="success" />
-            <Text variant="bodyMedium" style={styles.name}>
+            <Text
+              variant="bodyMedium"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={styles.name}
+            >
               {aisle}
             </Text>
             <IconButton
