@@ -68,7 +68,7 @@ captureState('browse--no-results-for-filters', async ({ device }) => {
 
 captureState('browse--no-results-for-allergens', async ({ device }) => {
   await openBrowse(device, RESTRICTED_USER, 'tahini');
-  await device.page.getByText('Hidden for allergies').waitFor();
+  await device.page.getByText('Ruled out by allergies').waitFor();
 });
 
 captureState('browse--offline', async ({ device }) => {

@@ -50,6 +50,17 @@ it('sets versioned image paths when both sizes exist', async () => {
   });
 });
 
+it('reads the backdrop color from the illustration', async () => {
+  const [recipe] = await loadFiles({
+    'recipes/soup.yaml': RECIPE_YAML,
+    'illustrations/soup.yaml': 'backdrop: { color: teal }',
+    'images/soup-small.webp': 'small',
+    'images/soup-large.webp': 'large',
+  });
+
+  expect(recipe?.image?.backdropColor).toBe('teal');
+});
+
 it('changes an image path when the image changes', async () => {
   const [original] = await loadFiles({
     'recipes/soup.yaml': RECIPE_YAML,

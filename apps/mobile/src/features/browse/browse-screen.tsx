@@ -4,7 +4,7 @@ import { useClientState } from '../../hooks/use-client.ts';
 import { GridSkeleton } from '../../ui/grid-skeleton.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { BrowseHeader } from './browse-header.tsx';
-import { CatalogError } from './catalog-error.tsx';
+import { DownloadError } from './download-error.tsx';
 import { RecipeGrid } from './recipe-grid.tsx';
 
 /** Native tabs all mount at launch, so the content waits for the tab's first visit. */
@@ -25,7 +25,7 @@ function BrowseContent(): ReactElement {
     <>
       <BrowseHeader query={query} onChangeQuery={setQuery} />
       {catalogStatus === 'loading' && <GridSkeleton label="Loading recipes" />}
-      {catalogStatus === 'failed' && <CatalogError />}
+      {catalogStatus === 'failed' && <DownloadError subject="the recipes" />}
       {catalogStatus === 'ready' && <RecipeGrid query={deferredQuery} onChangeQuery={setQuery} />}
     </>
   );

@@ -54,7 +54,7 @@ function NoResultsMessage({ query, results, onChangeQuery }: NoResultsProps): Re
       <EmptyState
         icon={EyeOff}
         tone="success"
-        title="Hidden for allergies"
+        title="Ruled out by allergies"
         message={hiddenRecipesMessage}
       >
         <QuerySuggestions onSelect={onChangeQuery} />

@@ -11,12 +11,14 @@ import { MatchCard } from './match-card.tsx';
 
 /** Whole cards fill this part of the screen's width, so that the next card is partly visible. */
 const WHOLE_CARDS_WIDTH_RATIO = 0.79;
+const MIN_CARD_WIDTH = 154;
 
 /** Carousels drawn from `matches`, with a new selection each day. */
 export function ThemedRows({ matches }: { matches: RecipeMatch[] }): ReactElement[] {
   const today = useToday();
   const columnCount = useColumnCount();
-  const cardWidth = (useWindowDimensions().width * WHOLE_CARDS_WIDTH_RATIO) / columnCount;
+  const { width } = useWindowDimensions();
+  const cardWidth = Math.max(MIN_CARD_WIDTH, (width * WHOLE_CARDS_WIDTH_RATIO) / columnCount);
   const rows = useMemo(
     () =>
       buildThemedRows(

@@ -8,12 +8,19 @@ import { useRecipes } from '../../hooks/use-recipes.ts';
 /** Lets the screen's transition finish before indexing blocks the JavaScript thread. */
 const INDEXING_DELAY_MS = 400;
 
-const indexCache = new WeakMap<CatalogRecipe[], SearchIndex>();
+let cachedIndex: SearchIndex | undefined;
 
+function coversRecipes(index: SearchIndex, recipes: CatalogRecipe[]): boolean {
+  return (
+    index.recipes.length === recipes.length &&
+    recipes.every((recipe, recipeIndex) => recipe === index.recipes[recipeIndex])
+  );
+}
+
+/** Every screen shares one index, which is rebuilt only when a recipe changes. */
 function getSearchIndex(recipes: CatalogRecipe[]): SearchIndex {
-  const index = indexCache.get(recipes) ?? buildSearchIndex(recipes);
-  indexCache.set(recipes, index);
-  return index;
+  if (!cachedIndex || !coversRecipes(cachedIndex, recipes)) cachedIndex = buildSearchIndex(recipes);
+  return cachedIndex;
 }
 
 /** Returns the recipes that match `query`, best first. The index is built once the screen shows. */

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useClientState } from '../../hooks/use-client.ts';
+import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
@@ -17,6 +18,7 @@ import { LargeTitle } from '../../ui/large-title.tsx';
 import { DishFan } from '../../ui/recipes/dish-fan.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { DownloadError } from '../browse/download-error.tsx';
 import { useOpenImport } from '../browse/use-open-import.ts';
 import {
   CollectionCard,
@@ -31,6 +33,7 @@ function openNewCollection(): void {
 
 export function CollectionsScreen(): ReactElement {
   const hasLoadedRows = useClientState((state) => state.hasLoadedRows);
+  const isOnline = useIsOnline();
   return (
     <TabScreen>
       <LargeTitle
@@ -39,7 +42,9 @@ export function CollectionsScreen(): ReactElement {
         style={styles.title}
         trailing={<IconButton icon={Plus} label="New collection" onPress={openNewCollection} />}
       />
-      {hasLoadedRows ? <CollectionGrid /> : <GridSkeleton label="Loading collections" />}
+      {hasLoadedRows && <CollectionGrid />}
+      {!hasLoadedRows && isOnline && <GridSkeleton label="Loading collections" />}
+      {!hasLoadedRows && !isOnline && <DownloadError subject="your collections" />}
     </TabScreen>
   );
 }

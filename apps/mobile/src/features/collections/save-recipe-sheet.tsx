@@ -33,7 +33,7 @@ export function SaveRecipeSheet(): ReactElement {
       footer={
         <>
           <Button
-            label="Start a new collection"
+            label="New collection"
             variant="subtle"
             icon={Plus}
             onPress={() => setIsCreating(true)}

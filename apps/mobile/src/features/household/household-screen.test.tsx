@@ -1,7 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp } from '../../test/render-app.tsx';
 import { addMember, createSampleHousehold, getHousehold } from './test/test-household.ts';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 function renderAsOwner() {
   return renderApp({ path: '/household', session: { sampleStartDate: true } });
@@ -32,6 +35,14 @@ test('the shared invite contains the link', async () => {
   await pressControl('button', 'Share invite');
 
   expect(app.fakes.textSharer.getSharedText()).toContain(`/invite/${getHousehold(app).inviteCode}`);
+});
+
+test('Copy puts the invite code on the clipboard', async () => {
+  const app = await renderAsOwner();
+
+  await pressControl('button', 'Copy code');
+
+  expect(setStringAsync).toHaveBeenCalledWith(getHousehold(app).inviteCode);
 });
 
 test('a household of 8 offers no invite', async () => {

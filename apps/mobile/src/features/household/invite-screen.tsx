@@ -2,11 +2,12 @@ import { inviteCodeSchema } from '@weeknight/core/account/invite-code.ts';
 import { router, useLocalSearchParams } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { useClientState } from '../../hooks/use-client.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import type { Action } from '../../ui/inline-action.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { DishFan } from '../../ui/recipes/dish-fan.tsx';
@@ -23,53 +24,53 @@ export function InviteScreen(): ReactElement {
 
   if (!inviteCodeSchema.isValidSync(code)) {
     return (
-      <MessageScreen>
-        <EmptyState
-          icon={KeyRound}
-          tone="highlight"
-          title="This invite is incomplete"
-          message="Part of the link is missing. Ask for it again, or for the code."
-        >
-          <Button label="Back to Weeknight" onPress={navigateBack} />
-        </EmptyState>
-      </MessageScreen>
+      <MessageScreen
+        icon={KeyRound}
+        title="This invite is incomplete"
+        message="Part of the link is missing. Ask for it again, or for the code."
+        action={{ label: 'Back to Weeknight', onPress: navigateBack }}
+      />
     );
   }
   const inviteCode = inviteCodeSchema.cast(code);
-  if (!account?.user.isOnboarded)
+  if (!account?.user.isOnboarded) {
     return <DeferredInvite inviteCode={inviteCode} isSignedIn={account !== null} />;
+  }
 
   const { household } = account;
   if (!household) return <InviteForm key={inviteCode} inviteCode={inviteCode} />;
+  if (household.inviteCode === inviteCode) {
+    return (
+      <MessageScreen
+        illustration={<DishFan />}
+        title={`You’re in ${household.name}`}
+        message="You share one plan and one grocery list, live on every phone."
+        action={{ label: 'See this week', onPress: () => router.dismissTo('/') }}
+      />
+    );
+  }
   return (
-    <MessageScreen>
-      {household.inviteCode === inviteCode ? (
-        <EmptyState
-          illustration={<DishFan />}
-          title={`You’re in ${household.name}`}
-          message="You share one plan and one grocery list, live on every phone."
-        >
-          <Button label="See this week" onPress={() => router.dismissTo('/')} />
-        </EmptyState>
-      ) : (
-        <EmptyState
-          icon={Users}
-          tone="highlight"
-          title="You already have a household"
-          message={`To accept this invite, leave ${household.name} first, then open the link again.`}
-        >
-          <Button
-            label="Open your household"
-            onPress={() => router.dismissTo('/household', { withAnchor: true })}
-          />
-        </EmptyState>
-      )}
-    </MessageScreen>
+    <MessageScreen
+      icon={Users}
+      title="You already have a household"
+      message={`To accept this invite, leave ${household.name} first, then open the link again.`}
+      action={{
+        label: 'Open your household',
+        onPress: () => router.dismissTo('/household', { withAnchor: true }),
+      }}
+    />
   );
 }
 
-function MessageScreen({ children }: PropsWithChildren): ReactElement {
-  return <Screen header={<NavigationHeader variant="close" />}>{children}</Screen>;
+function MessageScreen({
+  action,
+  ...emptyStateProps
+}: ComponentProps<typeof EmptyState> & { action: Action }): ReactElement {
+  return (
+    <Screen header={<NavigationHeader variant="close" />} footer={<Button {...action} />}>
+      <EmptyState tone="highlight" {...emptyStateProps} />
+    </Screen>
+  );
 }
 
 function DeferredInvite({

@@ -1,5 +1,6 @@
 import { describeDietaryConflicts } from '@weeknight/core/diets/describe-diets.ts';
 import { findDietaryConflicts } from '@weeknight/core/diets/find-dietary-conflicts.ts';
+import { satisfiesRestrictions } from '@weeknight/core/diets/restrictions.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import { formatList } from '@weeknight/core/text/format-text.ts';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -14,7 +15,16 @@ export const DietaryWarnings = memo(function DietaryWarnings({
   recipe: CatalogRecipe;
 }): ReactElement | null {
   const members = useMembers();
-  if (recipe.requiresEntitlement) return null;
+  if (recipe.requiresEntitlement) {
+    // Without ingredients, only the members can be named.
+    const names = members
+      .filter((member) => !satisfiesRestrictions(recipe.dietaryProfile, member))
+      .map(({ displayName }) => displayName);
+    if (names.length === 0) return null;
+    return (
+      <Banner icon={ShieldAlert} message={`This dinner doesn’t suit ${formatList(names, 'or')}.`} />
+    );
+  }
 
   const conflicts = findDietaryConflicts(recipe, members).filter(({ kind }) => kind !== 'unknown');
   const hasAllergen = conflicts.some(({ kind }) => kind === 'allergen');

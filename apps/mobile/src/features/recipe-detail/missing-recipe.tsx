@@ -7,14 +7,18 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { DishFan } from '../../ui/recipes/dish-fan.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { CatalogError } from '../browse/catalog-error.tsx';
+import { DownloadError } from '../browse/download-error.tsx';
 import { RecipeSkeleton } from './recipe-skeleton.tsx';
 
 export function MissingRecipe({ recipeId }: { recipeId: string }): ReactElement {
   const hasCatalogFailed = useClientState((state) => state.catalogStatus === 'failed');
   return (
     <Screen header={<NavigationHeader />} isScrollable={!hasCatalogFailed}>
-      {hasCatalogFailed ? <CatalogError /> : <MissingRecipeMessage recipeId={recipeId} />}
+      {hasCatalogFailed ? (
+        <DownloadError subject="the recipes" />
+      ) : (
+        <MissingRecipeMessage recipeId={recipeId} />
+      )}
     </Screen>
   );
 }

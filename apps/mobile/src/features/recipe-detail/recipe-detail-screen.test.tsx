@@ -156,6 +156,15 @@ describe('a signature recipe', () => {
     expect(await screen.findByText('One subscription feeds the whole household')).toBeOnTheScreen();
   });
 
+  test('names a member whom it does not suit while it is restricted', async () => {
+    await renderApp({
+      path: SIGNATURE_PATH,
+      session: { profile: { displayName: 'Casey', diets: ['vegan'] } },
+    });
+
+    expect(await screen.findByText('This dinner doesn’t suit Casey.')).toBeOnTheScreen();
+  });
+
   test('shows its ingredients once the user gains access', async () => {
     const { client, fakes } = await renderApp({ path: SIGNATURE_PATH });
     await screen.findByText('Unlock this dinner');

@@ -46,8 +46,8 @@ export function StepList({ steps, tone, displayOptions }: StepListProps): ReactE
 const styles = StyleSheet.create({
   section: { gap: SPACING.md, marginVertical: SPACING.sm },
   list: { gap: SPACING.screen },
-  step: { flexDirection: 'row', gap: SPACING.xs },
-  number: { minWidth: 28 },
+  step: { flexDirection: 'row', gap: SPACING.sm },
+  number: { minWidth: 24 },
   body: { flex: 1, gap: 2 },
   labels: {
     flexDirection: 'row',

@@ -7,7 +7,8 @@ import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 
-export function CatalogError(): ReactElement {
+/** The state of content that failed to download and is not yet cached. */
+export function DownloadError({ subject }: { subject: string }): ReactElement {
   const client = useClient();
   const retry = useAsyncAction(() => client.synchronize());
   return (
@@ -15,7 +16,7 @@ export function CatalogError(): ReactElement {
       <EmptyState
         icon={CloudOff}
         tone="highlight"
-        title="Couldn’t load the recipes"
+        title={`Couldn’t load ${subject}`}
         message={
           retry.errorMessage ?? 'Connect once to download them. After that they work offline.'
         }
