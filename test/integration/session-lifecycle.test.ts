@@ -1,5 +1,5 @@
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { buildAddItem, listItemIds } from '../support/mutations.ts';
 import { createSignedInDevice } from '../support/test-device.ts';
 import { createTestSession, sendRequest, startTestServer } from '../support/test-server.ts';
@@ -79,4 +79,12 @@ test('a profile change made offline reaches the server after a restart', async (
   await device.reconnect();
   const response = await sendRequest(server, 'GET', '/v1/account', { token: device.token });
   expect(response.body.user).toMatchObject({ units: 'metric', allergens: ['sesame'] });
+});
+
+test('a launch with a locked keychain keeps the session and the queue for the next one', async () => {
+  const device = await createDeviceWithQueue();
+  vi.spyOn(device.secureStorage, 'getItem').mockRejectedValueOnce(new Error('Keychain is locked'));
+  await device.restart();
+  await device.restart();
+  expect(listItemIds(device)).toEqual(['foil', 'milk']);
 });

@@ -37,7 +37,7 @@ export class TestDevice {
   }
 
   get token(): string {
-    return JSON.parse(this.secureStorage.getString('v1.session')!).token;
+    return this.secureStorage.getString('v1.session')!;
   }
 
   get household() {

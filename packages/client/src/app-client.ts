@@ -29,7 +29,7 @@ export class AppClient {
       apiUrl: options.apiUrl,
       fetch: options.fetch,
       getToken: () => this.sessionManager.token,
-      onUnauthenticated: () => void this.sessionManager.expireSession(),
+      onUnauthenticated: (error) => void this.sessionManager.handleTokenRejection(error),
       onReachability: (isOnline) => this.store.setState({ isOnline }),
     });
     const context = {
@@ -100,6 +100,11 @@ export class AppClient {
   reconnect(): void {
     this.configTask.schedule();
     this.sessionManager.session?.reconnect();
+  }
+
+  /** Closes the socket until `reconnect`, so that heartbeats use no battery in the background. */
+  closeSocket(): void {
+    this.sessionManager.session?.socket.disconnect();
   }
 
   private requireSession(): UserSession {

@@ -8,7 +8,9 @@ export function loadAppConfig({ api, storage, store }: ClientContext): RetryingT
   const storedConfig = new StoredValue<Partial<AppConfig>>(storage, 'config');
 
   function publishConfig(): void {
-    store.setState({ config: { ...DEFAULT_APP_CONFIG, ...storedConfig.read() } });
+    const config = { ...DEFAULT_APP_CONFIG, ...storedConfig.read() };
+    if (JSON.stringify(config) !== JSON.stringify(store.getState().config))
+      store.setState({ config });
   }
 
   publishConfig();

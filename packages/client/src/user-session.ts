@@ -11,7 +11,7 @@ import { SyncClient } from './sync/sync-client.ts';
 export class UserSession {
   readonly accountCache: AccountCache;
   readonly syncClient: SyncClient;
-  private readonly socket: SocketConnection;
+  readonly socket: SocketConnection;
   private readonly context: ClientContext;
   private readonly catalogCache: CatalogCache;
 
@@ -33,8 +33,7 @@ export class UserSession {
       createSocket: () =>
         context.createSocket(`${context.apiUrl.replace(/^http/, 'ws')}/v1/socket`),
       onMessage: (message) => this.handleSocketMessage(message),
-      // The request reveals the cause: no network, an ended session or a changed household.
-      onDisconnect: () => this.accountCache.task.schedule(),
+      onDisconnect: () => this.handleSocketFailure(),
     });
     this.socket.connect();
   }
@@ -44,7 +43,7 @@ export class UserSession {
     await this.accountCache.task.run();
     await Promise.all([
       this.catalogCache.task.run(),
-      ...this.syncClient.listScopes().map((scope) => scope.task.run()),
+      ...this.syncClient.listTasks().map((task) => task.run()),
     ]);
   }
 
@@ -59,11 +58,7 @@ export class UserSession {
   }
 
   private listTasks(): RetryingTask[] {
-    return [
-      this.accountCache.task,
-      this.catalogCache.task,
-      ...this.syncClient.listScopes().map((scope) => scope.task),
-    ];
+    return [this.accountCache.task, this.catalogCache.task, ...this.syncClient.listTasks()];
   }
 
   private scheduleTasks(): void {
@@ -78,7 +73,18 @@ export class UserSession {
     store.setState({ account });
   }
 
+  /**
+   * The account request reveals the cause: no network, an ended session or a changed household.
+   * The pulls keep the rows current on a network that blocks sockets.
+   */
+  private handleSocketFailure(): void {
+    this.accountCache.task.schedule();
+    for (const task of this.syncClient.listTasks()) task.schedule();
+  }
+
   private handleSocketMessage(message: SocketMessage): void {
+    // Only a response sets `isOnline`, and the request that failed may have no retry.
+    if (!this.context.store.getState().isOnline) this.accountCache.task.schedule();
     switch (message.type) {
       case 'ready':
         // Catches up on the changes that were made before the socket was subscribed.

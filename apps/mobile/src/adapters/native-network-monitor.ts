@@ -3,13 +3,15 @@ import { createStore } from 'zustand/vanilla';
 import type { NetworkMonitor } from '../services/network-monitor.ts';
 
 export function createNativeNetworkMonitor(): NetworkMonitor {
-  const isOnlineStore = createStore<boolean>(() => true);
+  const store = createStore<NetworkState>(() => ({}));
 
-  function updateStore({ isConnected }: NetworkState): void {
-    isOnlineStore.setState(isConnected !== false);
+  function updateStore({ type, isConnected }: NetworkState): void {
+    const previousState = store.getState();
+    if (type !== previousState.type || isConnected !== previousState.isConnected)
+      store.setState({ type, isConnected });
   }
 
   addNetworkStateListener(updateStore);
   void getNetworkStateAsync().then(updateStore);
-  return { isOnline: isOnlineStore.getState, subscribe: isOnlineStore.subscribe };
+  return { isOnline: () => store.getState().isConnected !== false, subscribe: store.subscribe };
 }

@@ -37,7 +37,7 @@ interface ApiClientOptions {
   fetch: FetchFunction;
   getToken(): string | null;
   /** Called when the server rejects the current token. */
-  onUnauthenticated(): void;
+  onUnauthenticated(error: ApiError): void;
   /** Called after every request with whether our server answered it. */
   onReachability(isReachable: boolean): void;
 }
@@ -77,8 +77,8 @@ export class ApiClient {
       const isApiError = error instanceof ApiError;
       this.options.onReachability(isApiError);
       if (!isApiError) throw new NetworkError(method, path, error);
-      if (error.code === 'unauthenticated' && token && token === this.options.getToken())
-        this.options.onUnauthenticated();
+      if (error.statusCode === 401 && token && token === this.options.getToken())
+        this.options.onUnauthenticated(error);
       throw error;
     }
   }

@@ -55,7 +55,7 @@ export class ScopeReplica {
 
   /** `update` holds every row after the confirmed cursor, or a snapshot if its epoch differs. */
   applyUpdate({ cursor, changes, acknowledgement }: ScopeUpdate): void {
-    const previousState = this.confirmedState;
+    const { confirmedState: previousState, queue: previousQueue } = this;
     const isSnapshot = cursor.epoch !== previousState.cursor?.epoch;
     if (isSnapshot || cursor.version > (previousState.cursor?.version ?? 0)) {
       const state = {
@@ -66,8 +66,18 @@ export class ScopeReplica {
       this.confirmedState = state;
       this.reportSupersededEntries(changes);
     }
-    if (acknowledgement.deviceId === this.queue.deviceId) this.dequeueMutations(acknowledgement);
-    this.visibleRows = this.replayQueue();
+    if (acknowledgement.deviceId === this.queue.deviceId)
+      this.applyAcknowledgement(acknowledgement);
+    if (this.confirmedState !== previousState || this.queue !== previousQueue)
+      this.visibleRows = this.replayQueue();
+  }
+
+  /**
+   * A queue that was restored from a phone's backup repeats sequence numbers, and the server would
+   * skip its new mutations as duplicates. Under a new id it skips none.
+   */
+  regenerateDeviceId(): void {
+    this.saveQueue({ ...this.queue, deviceId: this.context.generateId() });
   }
 
   deleteStoredData(): void {
@@ -87,7 +97,8 @@ export class ScopeReplica {
   }
 
   /** An acknowledgement can arrive twice; only the rejections of still-queued mutations are reported. */
-  private dequeueMutations({ lastSequenceNumber, rejections }: Acknowledgement): void {
+  private applyAcknowledgement({ lastSequenceNumber, rejections }: Acknowledgement): void {
+    if (lastSequenceNumber > this.queue.lastSequenceNumber) return this.regenerateDeviceId();
     const firstSequenceNumber = this.queue.mutations[0]?.sequenceNumber ?? Infinity;
     if (firstSequenceNumber > lastSequenceNumber) return;
     this.saveQueue({

@@ -53,9 +53,8 @@ export class ScopeSynchronizer {
     const { cursor } = this.replica.confirmedState;
     const isNextVersion =
       cursor?.epoch === update.cursor.epoch && cursor.version + 1 === update.cursor.version;
-    if (!isNextVersion) return this.receiveCursor(update.cursor);
-    this.replica.applyUpdate(update);
-    this.options.onChange();
+    if (isNextVersion) this.applyUpdate(update);
+    else this.receiveCursor(update.cursor);
   }
 
   receiveCursor(serverCursor: ScopeCursor): void {
@@ -64,14 +63,19 @@ export class ScopeSynchronizer {
       this.task.schedule();
   }
 
+  private applyUpdate(update: ScopeUpdate): void {
+    const previousRows = this.replica.visibleRows;
+    this.replica.applyUpdate(update);
+    if (this.replica.visibleRows !== previousRows) this.options.onChange();
+  }
+
   private async drainQueue(signal: AbortSignal): Promise<void> {
     do {
       const requestTime = this.context.clock.getTime();
       const response = await this.sendBatch();
       if (signal.aborted) return;
       this.options.serverClock.recordServerTime(response.serverTime, requestTime);
-      this.replica.applyUpdate(response);
-      this.options.onChange();
+      this.applyUpdate(response);
     } while (this.replica.queue.mutations.length > 0);
   }
 

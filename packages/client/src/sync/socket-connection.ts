@@ -30,7 +30,7 @@ export class SocketConnection {
     const socket = this.options.createSocket();
     this.socket = socket;
     this.restartIdleTimeout(socket);
-    socket.addEventListener('open', () => socket.send(this.options.token));
+    socket.addEventListener('open', () => this.handleOpen(socket));
     socket.addEventListener('message', (event) => this.handleMessage(socket, String(event.data)));
     socket.addEventListener('close', () => this.handleFailure(socket));
     socket.addEventListener('error', () => this.handleFailure(socket));
@@ -46,6 +46,12 @@ export class SocketConnection {
   private restartIdleTimeout(socket: ClientSocket): void {
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.handleFailure(socket), IDLE_TIMEOUT_MS);
+  }
+
+  /** React Native on Android ignores `close` while connecting, so a replaced socket can still open. */
+  private handleOpen(socket: ClientSocket): void {
+    if (socket === this.socket) socket.send(this.options.token);
+    else socket.close();
   }
 
   private handleMessage(socket: ClientSocket, data: string): void {

@@ -2,6 +2,7 @@ import type { Household } from '@weeknight/core/account/account.ts';
 import { getMutationTargets } from '@weeknight/core/sync/mutation-targets.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { MutationRejectedError, REJECTION_MESSAGES } from '@weeknight/core/sync/rejection.ts';
+import type { RetryingTask } from '../api/retrying-task.ts';
 import type { ClientContext } from '../client-context.ts';
 import { buildHouseholdEndedNotice } from './notices.ts';
 import { ScopeSynchronizer } from './scope-synchronizer.ts';
@@ -58,12 +59,20 @@ export class SyncClient {
     scope.task.schedule();
   }
 
-  listScopes(): ScopeSynchronizer[] {
-    return this.household ? [this.personalScope, this.household.scope] : [this.personalScope];
+  regenerateDeviceIds(): void {
+    for (const scope of this.listScopes()) scope.replica.regenerateDeviceId();
+  }
+
+  listTasks(): RetryingTask[] {
+    return this.listScopes().map((scope) => scope.task);
   }
 
   findScope(scopeId: string): ScopeSynchronizer | undefined {
     return this.listScopes().find((scope) => scope.scopeId === scopeId);
+  }
+
+  private listScopes(): ScopeSynchronizer[] {
+    return this.household ? [this.personalScope, this.household.scope] : [this.personalScope];
   }
 
   private getSharedScope(): ScopeSynchronizer {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useForegroundEffect } from '../../hooks/use-foreground-effect.ts';
+import { AppState } from 'react-native';
 import { useServices } from '../../services/services-provider.tsx';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 
-/** Starts the client, shows its notices, and reconnects it whenever its socket may have dropped. */
+/** Starts the client, shows its notices, and keeps its socket connected in the foreground. */
 export function useClientLifecycle(): void {
   const { client, networkMonitor } = useServices();
   const showToast = useShowToast();
@@ -12,8 +12,18 @@ export function useClientLifecycle(): void {
     () => client.subscribeToNotices((message) => showToast({ message })),
     [client, showToast],
   );
-  useEffect(() => networkMonitor.subscribe(() => client.reconnect()), [client, networkMonitor]);
-  useForegroundEffect(() => client.reconnect());
+  useEffect(() => {
+    return networkMonitor.subscribe(() => {
+      if (AppState.currentState !== 'background') client.reconnect();
+    });
+  }, [client, networkMonitor]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') client.reconnect();
+      if (status === 'background') client.closeSocket();
+    });
+    return () => subscription.remove();
+  }, [client]);
 
   useEffect(() => {
     // The client outlives this component, which the error boundary remounts.

@@ -1,0 +1,54 @@
+import { expect, test } from 'vitest';
+import { buildAddItem, buildDeleteItem, listItemIds } from '../support/mutations.ts';
+import { createSignedInDevice, TestDevice } from '../support/test-device.ts';
+import { createTestSession, startTestServer } from '../support/test-server.ts';
+
+const server = await startTestServer();
+
+/** Replaces the storage of `device` and restarts it. Its secure storage is unchanged. */
+async function restoreStorage(device: TestDevice, backup: Map<string, string>) {
+  device.client.stop();
+  device.storage.clearAll();
+  backup.forEach((value, key) => device.storage.set(key, value));
+  await device.restart();
+}
+
+test('a new phone restored from a backup and the old phone both save their edits', async () => {
+  const email = 'two-phones@example.com';
+  const oldDevice = await createSignedInDevice(server, { email });
+  const newDevice = new TestDevice(server.url);
+  await restoreStorage(newDevice, oldDevice.storage.values);
+  await newDevice.client.startSession(await createTestSession(server, { email }));
+  newDevice.disconnect();
+  newDevice.client.applyMutations([buildAddItem('foil')]);
+  await oldDevice.commitMutations(buildAddItem('milk'));
+  await newDevice.reconnect();
+  expect(listItemIds(newDevice)).toEqual(['foil', 'milk']);
+});
+
+test('a phone restored from its own earlier backup saves new edits', async () => {
+  const device = await createSignedInDevice(server);
+  const backup = new Map(device.storage.values);
+  await device.commitMutations(buildAddItem('eggs'), buildAddItem('milk'));
+  await restoreStorage(device, backup);
+  await device.commitMutations(buildAddItem('foil'));
+  expect(listItemIds(device)).toEqual(['eggs', 'foil', 'milk']);
+});
+
+test('an add that was queued in a backup does not restore the item deleted since', async () => {
+  const device = await createSignedInDevice(server);
+  device.client.applyMutations([buildAddItem('foil')]);
+  const backup = new Map(device.storage.values);
+  await device.client.synchronize();
+  await device.commitMutations(buildDeleteItem('foil'));
+  await restoreStorage(device, backup);
+  await device.client.synchronize();
+  expect(listItemIds(device)).toEqual([]);
+});
+
+test('a reinstall is signed out although the keychain kept its session', async () => {
+  const device = await createSignedInDevice(server);
+  await restoreStorage(device, new Map());
+  expect(device.state.sessionStatus).toBe('signedOut');
+  expect(device.secureStorage.values.size).toBe(0);
+});
