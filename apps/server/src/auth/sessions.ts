@@ -63,6 +63,7 @@ export function requireSession(server: FastifyInstance, { database, clock }: Ses
       .where('expiresAt', '>', new Date(clock.getTime()))
       .executeTakeFirst();
     if (!session) throw new ApiError(401, 'unauthenticated', 'Sign in again to continue.');
+    if (!session.userId) throw new ApiError(401, 'account_deleted', 'Your account is deleted.');
     request.userId = session.userId;
     request.sessionTokenHash = tokenHash;
   });

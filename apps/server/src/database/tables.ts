@@ -24,6 +24,8 @@ interface ScopeRowsTable {
   data: JSONColumnType<SyncedRow>;
   /** The date of a plan entry that is not deleted. */
   planDate: GeneratedAlways<string | null>;
+  /** The size of `data` as JSON text. */
+  byteCount: GeneratedAlways<number>;
 }
 
 interface ScopeDevicesTable {
@@ -59,7 +61,8 @@ interface HouseholdMembersTable {
 
 interface SessionsTable {
   tokenHash: string;
-  userId: string;
+  /** Null after the account's deletion, which tells the session's device to delete its data. */
+  userId: string | null;
   expiresAt: Date;
 }
 

@@ -10,6 +10,10 @@ const HOUSEHOLD_ERRORS = {
     statusCode: 409,
     message: `That household is full. It can have up to ${LIMITS.householdMembers} members.`,
   },
+  household_storage_full: {
+    statusCode: 409,
+    message: 'Your recipes and lists are more than this household has room for.',
+  },
   already_a_member: { statusCode: 409, message: 'You’re already a member of this household.' },
   already_in_household: {
     statusCode: 409,

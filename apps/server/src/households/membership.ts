@@ -8,6 +8,7 @@ import {
   readScopeRows,
   writeScopeRows,
 } from '../sync/scope-repository.ts';
+import { readScopeSize } from '../sync/scope-size.ts';
 import { buildHouseholdError } from './household-errors.ts';
 import {
   findHouseholdId,
@@ -29,6 +30,11 @@ async function addMember(
   householdId: string,
   { userId, includesListAndPlan }: NewMember,
 ): Promise<void> {
+  const personalSize = await readScopeSize(transaction, userId);
+  const householdSize = await readScopeSize(transaction, householdId);
+  if (personalSize.byteCount + householdSize.byteCount > LIMITS.bytesPerScope)
+    throw buildHouseholdError('household_storage_full');
+
   await transaction.insertInto('householdMembers').values({ userId, householdId }).execute();
   const movedRows = selectRowsOnJoin(
     await readScopeRows(transaction, userId),

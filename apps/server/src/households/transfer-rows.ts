@@ -2,10 +2,11 @@ import {
   applyRowChanges,
   listActiveRows,
   listAllRows,
+  type ImportedRecipe,
   type RowChanges,
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
-import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
+import { getFieldEditTime, type SyncedRow } from '@weeknight/core/sync/synced-row.ts';
 
 function listMissingRows<Row extends SyncedRow>(
   source: ReadonlyMap<string, Row>,
@@ -31,6 +32,15 @@ function selectListAndPlan(source: ScopeRows, target: ScopeRows): RowChanges {
   };
 }
 
+/** A member who left with a copy of an import may rejoin the household that has the original. */
+function selectLaterImport(personalRow: ImportedRecipe, householdRows: ScopeRows): ImportedRecipe {
+  const householdRow = householdRows.importedRecipes.get(personalRow.id);
+  if (!householdRow || householdRow.deleted) return personalRow;
+  return getFieldEditTime(householdRow, 'recipe') > getFieldEditTime(personalRow, 'recipe')
+    ? householdRow
+    : personalRow;
+}
+
 /** Selects the personal rows that move to the household when their user joins it. */
 export function selectRowsOnJoin(
   personalRows: ScopeRows,
@@ -39,7 +49,9 @@ export function selectRowsOnJoin(
 ): RowChanges {
   return {
     ...(includesListAndPlan ? selectListAndPlan(personalRows, householdRows) : {}),
-    importedRecipes: listActiveRows(personalRows.importedRecipes),
+    importedRecipes: listActiveRows(personalRows.importedRecipes).map((row) =>
+      selectLaterImport(row, householdRows),
+    ),
   };
 }
 

@@ -14,6 +14,8 @@ test.each([
   ['an array', '[]', 'invalid_input'],
   ['null', 'null', 'invalid_input'],
   ['a property of the wrong type', '{"email":{}}', 'invalid_input'],
+  ['too many levels', `{"email":${'['.repeat(20)}${']'.repeat(20)}}`, 'body_too_large'],
+  ['too many values', JSON.stringify(Array(LIMITS.requestBodyValues).fill(0)), 'body_too_large'],
   ['too many bytes', JSON.stringify('x'.repeat(LIMITS.requestBodyBytes)), 'body_too_large'],
 ])('a body with %s gets an error in the standard format', async (_description, body, code) => {
   const response = await fetch(`${server.url}/v1/auth/email`, {

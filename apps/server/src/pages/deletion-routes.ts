@@ -39,6 +39,8 @@ export async function registerDeletionRoutes(
   server: FastifyInstance,
   context: ServerContext,
 ): Promise<void> {
+  // The error handler reads the body without the nesting limit of `parseInput`. A form is flat.
+  server.removeContentTypeParser('application/json');
   await server.register(fastifyFormBody);
 
   server.get('/delete-account', (_request, reply) => sendPage(reply, buildDeletionEmailPage()));

@@ -101,3 +101,12 @@ test.each(['/delete-account', '/delete-account/confirm'])(
     expect(await fetchPage(path, { email: '"><b>' })).toContain('value="&quot;&gt;&lt;b&gt;"');
   },
 );
+
+test('the deletion form rejects a JSON body', async () => {
+  const response = await fetch(`${server.url}/delete-account`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: '{"email":[[[]]]}',
+  });
+  expect(response.status).toBe(415);
+});

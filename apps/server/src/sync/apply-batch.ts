@@ -9,23 +9,16 @@ import {
   EMPTY_SCOPE_ROWS,
   listAllRows,
   ScopeRowsBuilder,
-  TABLE_NAMES,
   type RowChanges,
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
 import { getAccount } from '../account/get-account.ts';
 import type { ServerContext } from '../dependencies.ts';
-import { countActiveRows } from './scope-repository.ts';
+import { measureGrowth, readScopeSize, type ScopeSize } from './scope-size.ts';
 import type { DeviceKey } from './sync-repository.ts';
 
 /** A null `mutation` failed validation. */
 export type ParsedMutation = QueuedMutation<Mutation | null>;
-
-function countCreatedRows(rows: ScopeRows, changes: RowChanges): number {
-  return TABLE_NAMES.flatMap(
-    (name) => changes[name]?.filter((row) => !rows[name].has(row.id)).map((row) => row.id) ?? [],
-  ).length;
-}
 
 /**
  * Applies `batch` in order to `targetRows` in memory. A rejected mutation changes nothing and does
@@ -40,16 +33,22 @@ export async function applyBatch(
   const currentRows = new ScopeRowsBuilder(targetRows);
   const changedRows = new ScopeRowsBuilder(EMPTY_SCOPE_ROWS);
   const rejections: Rejection[] = [];
-  let rowCount: number | undefined;
+  let scopeSize: ScopeSize | undefined;
 
-  async function authorizeRowCreation(mutation: Mutation, createdRowCount: number): Promise<void> {
-    if (mutation.type === 'saveRecipe' && !hasPaidAccess(await getAccount(context, userId))) {
+  async function authorizeGrowth(mutation: Mutation, growth: ScopeSize): Promise<void> {
+    // Deleting and restoring add only an edit time, and must work in a full scope.
+    if (growth.byteCount === 0 || 'deleted' in mutation) return;
+    const createsRecipe = mutation.type === 'saveRecipe' && growth.rowCount > 0;
+    if (createsRecipe && !hasPaidAccess(await getAccount(context, userId)))
       throw new MutationRejectedError('entitlement_required');
-    }
-    rowCount ??= await countActiveRows(context.database, scopeId);
-    if (rowCount + createdRowCount > LIMITS.rowsPerScope)
+
+    scopeSize ??= await readScopeSize(context.database, scopeId);
+    const rowCount = scopeSize.rowCount + growth.rowCount;
+    const byteCount = scopeSize.byteCount + growth.byteCount;
+    if (growth.rowCount > 0 && rowCount > LIMITS.rowsPerScope)
       throw new MutationRejectedError('scope_full');
-    rowCount += createdRowCount;
+    if (byteCount > LIMITS.bytesPerScope) throw new MutationRejectedError('storage_full');
+    scopeSize = { rowCount, byteCount };
   }
 
   for (const { sequenceNumber, editedAt, mutation } of batch) {
@@ -65,8 +64,7 @@ export async function applyBatch(
         deviceId,
         editedAt: Math.min(editedAt, maxEditTime),
       });
-      const createdRowCount = countCreatedRows(currentRows.rows, changes);
-      if (createdRowCount > 0) await authorizeRowCreation(mutation, createdRowCount);
+      await authorizeGrowth(mutation, measureGrowth(currentRows.rows, changes));
       currentRows.applyChanges(changes);
       changedRows.applyChanges(changes);
     } catch (error) {

@@ -47,16 +47,6 @@ export async function readScopeRows(database: Database, scopeId: string): Promis
   return applyRowChanges(EMPTY_SCOPE_ROWS, groupStoredRows(storedRows));
 }
 
-export async function countActiveRows(database: Database, scopeId: string): Promise<number> {
-  const { rowCount } = await database
-    .selectFrom('scopeRows')
-    .select(sql<number>`count(*)::integer`.as('rowCount'))
-    .where('scopeId', '=', scopeId)
-    .where(sql<boolean>`data ->> 'deleted' = 'false'`)
-    .executeTakeFirstOrThrow();
-  return rowCount;
-}
-
 /** Upserts `changes`, stamped with the scope's version. The caller holds the scope's lock. */
 export async function writeScopeRows(
   transaction: Database,

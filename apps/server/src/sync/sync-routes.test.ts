@@ -16,6 +16,7 @@ import {
 } from '../../../../test/support/test-server.ts';
 
 const server = await startTestServer();
+const RECIPE_ID = randomUUID();
 
 /** Creates a user and returns a function that sends mutations, numbered from 1, from one device. */
 async function createSender({ isSubscribed = false, editedAt = Date.now() } = {}) {
@@ -32,7 +33,7 @@ async function createSender({ isSubscribed = false, editedAt = Date.now() } = {}
       body: { deviceId, cursor, mutations: queued },
     });
   }
-  return { sendBatch, scopeId: account.user.id };
+  return { sendBatch, token, scopeId: account.user.id };
 }
 
 test('a response holds only the rows after the cursor', async () => {
@@ -69,6 +70,13 @@ test('a repeated batch reports its rejections again', async () => {
   const { sendBatch } = await createSender();
   await sendBatch([null]);
   expect((await sendBatch([null])).body.acknowledgement.rejections).toHaveLength(1);
+});
+
+test('a delayed earlier batch does not erase the rejections of a later one', async () => {
+  const { sendBatch } = await createSender();
+  await sendBatch([buildAddItem('milk'), null]);
+  const { acknowledgement } = (await sendBatch([buildAddItem('milk')])).body;
+  expect(acknowledgement.rejections).toMatchObject([{ sequenceNumber: 2 }]);
 });
 
 test('an edit time in the future is clamped to the server’s time', async () => {
@@ -113,6 +121,42 @@ test('a full scope rejects new rows but accepts edits', async () => {
   expect(response.body.acknowledgement.rejections).toMatchObject([
     { sequenceNumber: 2, code: 'scope_full' },
   ]);
+});
+
+async function fillToByteLimit(scopeId: string) {
+  await sql`
+    insert into scope_rows (scope_id, id, table_name, version, data)
+    values (${scopeId}, 'large', 'collections', 0, jsonb_build_object(
+      'id', 'large', 'deleted', true, 'name', repeat('x', ${LIMITS.bytesPerScope}::integer)
+    ))
+  `.execute(server.context.database);
+}
+
+test.each([
+  ['a new row', buildAddItem('eggs'), ['storage_full']],
+  ['a longer recipe', buildSaveRecipe('Pea toast with mint', RECIPE_ID), ['storage_full']],
+  ['a check', buildCheckItem('milk'), []],
+  ['a deletion', { type: 'setRecipeDeleted', id: RECIPE_ID, deleted: true }, []],
+])(
+  'a scope at its byte limit rejects only growth: %s',
+  async (_description, mutation, expectedCodes) => {
+    const { sendBatch, scopeId } = await createSender({ isSubscribed: true });
+    const earlierMutations = [buildAddItem('milk'), buildSaveRecipe('Pea toast', RECIPE_ID)];
+    const { cursor } = (await sendBatch(earlierMutations)).body;
+    await fillToByteLimit(scopeId);
+    const { acknowledgement } = (await sendBatch([...earlierMutations, mutation], cursor)).body;
+    expect(acknowledgement.rejections).toMatchObject(expectedCodes.map((code) => ({ code })));
+  },
+);
+
+test('rows above the byte limit cannot move to a household', async () => {
+  const { token, scopeId } = await createSender();
+  await fillToByteLimit(scopeId);
+  const response = await sendRequest(server, 'POST', '/v1/household', {
+    token,
+    body: { name: 'Home', includesListAndPlan: true },
+  });
+  expect(response.body.error.code).toBe('household_storage_full');
 });
 
 test('a batch above the limit is rejected with its cause', async () => {

@@ -1,4 +1,5 @@
 import { ApiError } from '@weeknight/core/api/api-error.ts';
+import { LIMITS } from '@weeknight/core/api/limits.ts';
 import { getMutationTargets } from '@weeknight/core/sync/mutation-targets.ts';
 import type { ScopeCursor, ScopeUpdate } from '@weeknight/core/sync/protocol.ts';
 import { applyRowChanges, EMPTY_SCOPE_ROWS, listAllRows } from '@weeknight/core/sync/scope-rows.ts';
@@ -61,13 +62,14 @@ function commitBatch(
       targetRows,
       newMutations,
     );
-    const repeatedRejections = state.rejections.filter((rejection) =>
-      sequenceNumbers.includes(rejection.sequenceNumber),
+    // A batch starts at the head of the queue, so rejections from there on may not have arrived.
+    const unseenRejections = state.rejections.filter(
+      (rejection) => rejection.sequenceNumber >= Math.min(...sequenceNumbers),
     );
     const acknowledgement = {
       deviceId: device.deviceId,
       lastSequenceNumber: Math.max(state.lastSequenceNumber, ...sequenceNumbers),
-      rejections: [...repeatedRejections, ...rejections],
+      rejections: [...unseenRejections, ...rejections].slice(-LIMITS.mutationsPerBatch),
     };
     await writeScopeRows(transaction, device.scopeId, changes);
     await saveAcknowledgement(transaction, device, acknowledgement);

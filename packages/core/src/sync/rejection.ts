@@ -5,6 +5,7 @@ export const REJECTION_MESSAGES = {
   invalid_mutation: 'That change couldn’t be saved, so it was undone.',
   mutation_too_large: 'That’s too much to save at once, so nothing was changed.',
   scope_full: 'There’s no room to save more. Delete some recipes or list items first.',
+  storage_full: 'There’s no room to save more. What you delete makes room after 90 days.',
   collection_full: `A collection holds up to ${LIMITS.recipesPerCollection} recipes.`,
   date_conflict: 'That night was just planned on another phone, so that dinner stays.',
   date_locked: 'A night was locked in the meantime, so its dinner stays.',

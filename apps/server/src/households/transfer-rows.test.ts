@@ -1,0 +1,46 @@
+import { applyMutation } from '@weeknight/core/sync/apply-mutation.ts';
+import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import {
+  applyRowChanges,
+  EMPTY_SCOPE_ROWS,
+  type ScopeRows,
+} from '@weeknight/core/sync/scope-rows.ts';
+import { expect, test } from 'vitest';
+import { buildSaveRecipe } from '../../../../test/support/mutations.ts';
+import { selectRowsOnJoin } from './transfer-rows.ts';
+
+function editRows(rows: ScopeRows, mutation: Mutation, editedAt: number) {
+  const context = { userId: 'user', deviceId: 'device', editedAt };
+  return applyRowChanges(rows, applyMutation(rows, mutation, context));
+}
+
+const rowsOnLeave = editRows(EMPTY_SCOPE_ROWS, buildSaveRecipe('Toast', 'toast'), 1);
+
+test.each([
+  { householdEditTime: 2, expectedTitle: 'My toast' },
+  { householdEditTime: 4, expectedTitle: 'Our toast' },
+])(
+  'the later edit of an import wins when its author rejoins: $expectedTitle',
+  ({ householdEditTime, expectedTitle }) => {
+    const personalRows = editRows(rowsOnLeave, buildSaveRecipe('My toast', 'toast'), 3);
+    const householdRows = editRows(
+      rowsOnLeave,
+      buildSaveRecipe('Our toast', 'toast'),
+      householdEditTime,
+    );
+    expect(selectRowsOnJoin(personalRows, householdRows, false).importedRecipes).toMatchObject([
+      { recipe: { title: expectedTitle } },
+    ]);
+  },
+);
+
+test('a member who rejoins keeps an import that the household deleted in the meantime', () => {
+  const householdRows = editRows(
+    rowsOnLeave,
+    { type: 'setRecipeDeleted', id: 'toast', deleted: true },
+    2,
+  );
+  expect(selectRowsOnJoin(rowsOnLeave, householdRows, false).importedRecipes).toMatchObject([
+    { id: 'toast', deleted: false },
+  ]);
+});
