@@ -1,3 +1,4 @@
+import { LIMITS } from '../api/limits.ts';
 import { normalizeWords } from './normalize-words.ts';
 import { tokenizeName } from './tokenize-name.ts';
 
@@ -11,7 +12,8 @@ export function getFoodKey(name: string): string {
     (token) => token.kind !== 'descriptor' && token.words.length > 0,
   );
   const [firstToken] = tokens;
-  if (!firstToken) return normalizeWords(name).join(' ') || name.trim();
-  if (firstToken.kind === 'food' && tokens.length === 1) return firstToken.food.name;
-  return tokens.flatMap((token) => token.words).join(' ');
+  if (firstToken?.kind === 'food' && tokens.length === 1) return firstToken.food.name;
+  const words = firstToken ? tokens.flatMap((token) => token.words) : normalizeWords(name);
+  // Normalizing can lengthen a name beyond what the server accepts for a key.
+  return (words.join(' ') || name).slice(0, LIMITS.itemNameLength).trim();
 }
