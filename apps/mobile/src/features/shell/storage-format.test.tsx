@@ -1,0 +1,78 @@
+import { renderHook, screen, waitFor } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { Fakes } from '../../../../../dev/fakes/app/fakes.ts';
+import { loadStorageSample } from '../../../../../test/support/storage-sample.ts';
+import { ServicesProvider } from '../../services/services-provider.tsx';
+import { createServices } from '../../services/services.ts';
+import { renderApp } from '../../test/render-app.tsx';
+import { useCookingHistory } from '../cook/history/use-cooking-history.ts';
+import { CookSessionStore } from '../cook/session/cook-session-store.ts';
+import { useHandsFreeSettings } from '../hands-free/use-hands-free-settings.ts';
+import { getPendingInviteCode } from '../household/pending-invite.ts';
+import { getPendingShare } from '../import/pending-share.ts';
+import { useCalendarAccess } from '../plan-week/use-calendar-access.ts';
+
+const sample = readFileSync(`${__dirname}/../../../../../test/support/storage-v1.tsv`, 'utf8');
+
+function createSampleFakes() {
+  const fakes = new Fakes(process.env.API_URL!);
+  fakes.networkMonitor.setOnline(false);
+  loadStorageSample(fakes, sample);
+  return fakes;
+}
+
+function renderSampleHook<Result>(useHook: () => Result, fakes = createSampleFakes()) {
+  const services = createServices(fakes);
+  return renderHook(useHook, {
+    wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
+  });
+}
+
+test('format v1 keeps the cook session and its running timer', () => {
+  const { actor } = new CookSessionStore(createSampleFakes()).state.getState();
+  expect(actor?.getSnapshot()).toMatchObject({
+    value: 'cooking',
+    context: {
+      recipe: { title: 'Pea toast' },
+      servings: 2,
+      timers: [{ state: { status: 'running' } }],
+    },
+  });
+});
+
+test('format v1 keeps the cooking history', async () => {
+  const { result } = await renderSampleHook(useCookingHistory);
+  expect(result.current.map((record) => record.recipeTitle)).toEqual(['Burst Tomato Spaghetti']);
+});
+
+test('format v1 keeps the hands-free settings', async () => {
+  const { result } = await renderSampleHook(useHandsFreeSettings);
+  expect(result.current.settings).toMatchObject({ openBaseline: 0.9, isReadAloudEnabled: true });
+});
+
+test('format v1 keeps the selected calendars', async () => {
+  const fakes = createSampleFakes();
+  fakes.calendarReader.store.setState({ permission: 'granted' });
+  const { result } = await renderSampleHook(useCalendarAccess, fakes);
+  await waitFor(() => expect(result.current.selectedIds).toEqual(['family']));
+});
+
+test('format v1 keeps a pending invite', () => {
+  expect(getPendingInviteCode(createSampleFakes().storage).read()).toBe('ACDE3467');
+});
+
+test('format v1 keeps a pending share', () => {
+  expect(getPendingShare(createSampleFakes().storage).read()?.text).toBe(
+    'https://example.com/pea-toast',
+  );
+});
+
+test.each([
+  ['Unsaved import', '/import'],
+  ['Unsaved edit', '/import?recipeId=ef910be3-4d21-4944-9139-9dfd3ca2915f'],
+])('format v1 keeps the draft "%s"', async (title, path) => {
+  const fakes = createSampleFakes();
+  getPendingInviteCode(fakes.storage).remove();
+  await renderApp({ session: null, fakes, path });
+  expect(await screen.findByDisplayValue(title)).toBeOnTheScreen();
+});

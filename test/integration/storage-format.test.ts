@@ -1,0 +1,90 @@
+import { mergeGroceryEntries } from '@weeknight/core/grocery/merge-grocery-entries.ts';
+import { parseMutation } from '@weeknight/core/sync/parse-mutation.ts';
+import type { SyncRequest } from '@weeknight/core/sync/protocol.ts';
+import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { readFile } from 'node:fs/promises';
+import { expect, test } from 'vitest';
+import { listImportTitles } from '../support/mutations.ts';
+import { loadStorageSample } from '../support/storage-sample.ts';
+import { TestDevice } from '../support/test-device.ts';
+
+const sample = await readFile(new URL('../support/storage-v1.tsv', import.meta.url), 'utf8');
+
+/** The sample has rows in every table and queued mutations of every type. */
+async function openSampleOffline() {
+  const syncRequests: SyncRequest[] = [];
+  const device = new TestDevice('http://localhost', {
+    fetch: async (url, { body }) => {
+      if (url.endsWith('/sync')) syncRequests.push(JSON.parse(body!));
+      throw new TypeError('Network request failed');
+    },
+  });
+  device.disconnect();
+  loadStorageSample(device, sample);
+  await device.restart();
+  return { device, syncRequests };
+}
+
+test('format v1 opens signed in and without a notice', async () => {
+  const { device } = await openSampleOffline();
+  expect(device.state).toMatchObject({ sessionStatus: 'signedIn', hasLoadedRows: true });
+  expect(device.notices).toEqual([]);
+});
+
+test('format v1 keeps the account and its pending profile change', async () => {
+  const { device } = await openSampleOffline();
+  expect(device.state.account).toMatchObject({
+    user: { email: 'cook@example.com', allergens: ['sesame'], isOnboarded: true, units: 'metric' },
+    entitlementActive: true,
+    household: { name: 'Home', members: [{ displayName: 'Cook' }] },
+  });
+});
+
+test('format v1 keeps the catalog and the config', async () => {
+  const { device } = await openSampleOffline();
+  expect(device.state).toMatchObject({
+    catalog: [{ title: 'Burst Tomato Spaghetti' }],
+    config: { sign_in_providers: ['apple', 'google'] },
+  });
+});
+
+test('format v1 keeps the grocery list', async () => {
+  const { device } = await openSampleOffline();
+  const items = mergeGroceryEntries(device.state.sharedRows);
+  expect(items.toSorted((left, right) => left.name.localeCompare(right.name))).toMatchObject([
+    { name: 'foil', checked: false },
+    { name: 'milk', checked: true, aisle: 'Produce' },
+    { name: 'peas', amount: { quantity: 250, unit: 'g' } },
+    { name: 'rice', aisle: 'Produce' },
+    { name: 'spaghetti' },
+  ]);
+});
+
+test('format v1 keeps the plan', async () => {
+  const { device } = await openSampleOffline();
+  expect(listActiveRows(device.state.sharedRows.planEntries)).toMatchObject([
+    { date: '2027-03-11', recipeId: 'burst-tomato-spaghetti', servings: 6 },
+    { date: '2027-03-12', servings: 4 },
+  ]);
+});
+
+test('format v1 keeps the collections of both scopes', async () => {
+  const { sharedRows, personalRows } = (await openSampleOffline()).device.state;
+  expect(listActiveRows(sharedRows.collections)).toMatchObject([
+    { name: 'Favorites', recipeIds: ['burst-tomato-spaghetti'] },
+    { name: 'Quick' },
+  ]);
+  expect(listActiveRows(personalRows.collections)).toMatchObject([{ name: 'Personal' }]);
+});
+
+test('format v1 keeps the imports', async () => {
+  const { device } = await openSampleOffline();
+  expect(listImportTitles(device)).toEqual(['Minted pea toast']);
+});
+
+test('the 17 mutations queued in format v1 are sent and pass validation unchanged', async () => {
+  const { syncRequests } = await openSampleOffline();
+  await expect.poll(() => syncRequests[1]?.mutations).toHaveLength(17);
+  const mutations = syncRequests[1]!.mutations.map(({ mutation }) => mutation);
+  expect(mutations.map(parseMutation)).toEqual(mutations);
+});
