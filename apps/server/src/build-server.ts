@@ -10,6 +10,7 @@ import {
   registerPurchaseRoutes,
   registerStoreNotificationRoutes,
 } from './billing/billing-routes.ts';
+import { scheduleSubscriptionRefresh } from './billing/refresh-subscriptions.ts';
 import { registerCatalogRoutes, registerImageRoutes } from './catalog/catalog-routes.ts';
 import { scheduleCleanup } from './cleanup/schedule-cleanup.ts';
 import type { ServerContext, ServerDependencies } from './dependencies.ts';
@@ -90,6 +91,7 @@ export async function buildServer(
   await startImportWorker(context, server.log);
   await scheduleImportCleanup(context);
   await scheduleCleanup(context);
+  await scheduleSubscriptionRefresh(context, server.log);
   await startTokenRevocationWorker(context);
 
   drainConnectionsOnClose(server);

@@ -30,4 +30,8 @@ export class FakePurchaseVerifier implements PurchaseVerifier {
   async verifyNotification({ body }: StoreNotification): Promise<StoreSubscription> {
     return convertFakeReceipt(body as FakeReceipt, this.clock);
   }
+
+  async fetchSubscription(): Promise<null> {
+    return null;
+  }
 }

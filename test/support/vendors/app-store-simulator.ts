@@ -9,6 +9,7 @@ import {
 import { PRODUCT_IDS } from '@weeknight/core/billing/subscription.ts';
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import { createAppStoreVerifier } from '@weeknight/server/billing/app-store-verifier.ts';
+import { VENDOR_TIMEOUT_MS } from '@weeknight/server/vendor-config.ts';
 import nodeFetch from 'node-fetch';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { createAppStoreSigner } from './app-store-signer.ts';
@@ -44,18 +45,23 @@ function createEnvironment(environment: Environment, rootCertificate: Buffer, se
 }
 
 /** Simulates the App Store Server API, and returns the real verifier connected to it. */
-export async function startAppStoreSimulator() {
+export async function startAppStoreSimulator({
+  isResponding = true,
+  timeoutMs = VENDOR_TIMEOUT_MS,
+} = {}) {
   const { rootCertificate, signPayload } = createAppStoreSigner();
   const responses = new Map<string, object>();
-  const url = await startLoopbackServer(async (path) =>
-    responses.has(path) ? { body: responses.get(path) } : { statusCode: 500 },
-  );
+  const url = await startLoopbackServer(async (path) => {
+    if (!isResponding) await new Promise(() => {});
+    return responses.has(path) ? { body: responses.get(path) } : { statusCode: 404 };
+  });
 
   return {
-    verifier: createAppStoreVerifier(
-      createEnvironment(Environment.PRODUCTION, rootCertificate, url),
-      createEnvironment(Environment.SANDBOX, rootCertificate, url),
-    ),
+    verifier: createAppStoreVerifier({
+      production: createEnvironment(Environment.PRODUCTION, rootCertificate, url),
+      sandbox: createEnvironment(Environment.SANDBOX, rootCertificate, url),
+      timeoutMs,
+    }),
     signTransaction: signPayload,
 
     /** Sets the subscription's current state, and returns the transaction's purchase token. */

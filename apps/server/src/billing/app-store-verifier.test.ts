@@ -15,6 +15,7 @@ import {
 } from '../../../../test/support/vendors/app-store-simulator.ts';
 
 const appStore = await startAppStoreSimulator();
+const unresponsiveAppStore = await startAppStoreSimulator({ isResponding: false, timeoutMs: 50 });
 const server = await startTestServer({
   purchaseVerifiers: { appStore: appStore.verifier },
   logLevel: 'silent',
@@ -96,6 +97,13 @@ test('a token that was signed before a refund grants nothing', async () => {
 test('a failure of the App Store Server API gives status 503', async () => {
   const purchaseToken = await appStore.signTransaction(buildTransaction({}));
   expect((await submitToken(await createTestSession(server), purchaseToken)).statusCode).toBe(503);
+});
+
+test('a request that the App Store Server API never answers times out', async () => {
+  const purchaseToken = await unresponsiveAppStore.setSubscription(buildTransaction({}));
+  await expect(unresponsiveAppStore.verifier.verifyPurchase(purchaseToken)).rejects.toMatchObject({
+    code: 'store_unreachable',
+  });
 });
 
 test.each(['Production', 'Sandbox'])(

@@ -1,32 +1,23 @@
 import {
-  AutoRenewStatus,
-  OfferDiscountType,
-  Status,
+  APIException,
   VerificationException,
   VerificationStatus,
-  type AppStoreServerAPIClient,
-  type SignedDataVerifier,
 } from '@apple/app-store-server-library';
-import {
-  findBillingPeriod,
-  type SubscriptionStatus,
-} from '@weeknight/core/billing/subscription.ts';
+import { ApiError } from '@weeknight/core/api/api-error.ts';
+import { setTimeout } from 'node:timers/promises';
 import { object, string } from 'yup';
 import { parseInput } from '../http/parse-input.ts';
+import { fetchAppStoreSubscription, type AppStoreEnvironment } from './app-store-subscription.ts';
 import { buildBillingError } from './billing-errors.ts';
 import type { PurchaseVerifier, StoreSubscription } from './purchase-verifier.ts';
 
-export interface AppStoreEnvironment {
-  dataVerifier: SignedDataVerifier;
-  apiClient: AppStoreServerAPIClient;
+interface AppStoreOptions {
+  production: AppStoreEnvironment;
+  /** App Review and TestFlight purchase in Sandbox, so a production server accepts it too. */
+  sandbox: AppStoreEnvironment;
+  /** Apple's API client has no timeout option. */
+  timeoutMs: number;
 }
-
-const SUBSCRIPTION_STATUSES: Record<number, SubscriptionStatus> = {
-  [Status.ACTIVE]: 'active',
-  [Status.BILLING_GRACE_PERIOD]: 'gracePeriod',
-  [Status.BILLING_RETRY]: 'billingRetry',
-  [Status.REVOKED]: 'revoked',
-};
 
 /** A Sandbox notification has no `appAppleId`, which Production reports as a wrong app. */
 const ENVIRONMENT_MISMATCHES = [
@@ -36,78 +27,63 @@ const ENVIRONMENT_MISMATCHES = [
 
 const notificationSchema = object({ signedPayload: string().required() });
 
-function throwBillingError(error: unknown): never {
-  if (!(error instanceof VerificationException)) throw error;
-  const isRetryable = error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE;
-  throw buildBillingError(isRetryable ? 'store_unreachable' : 'purchase_invalid', error);
+function isEnvironmentMismatch(error: unknown): boolean {
+  if (error instanceof APIException) return error.httpStatusCode === 404;
+  return error instanceof VerificationException && ENVIRONMENT_MISMATCHES.includes(error.status);
 }
 
-async function fetchSubscription(
-  { dataVerifier, apiClient }: AppStoreEnvironment,
+function throwBillingError(error: unknown): never {
+  if (error instanceof ApiError) throw error;
+  const isInvalid =
+    error instanceof VerificationException &&
+    error.status !== VerificationStatus.RETRYABLE_VERIFICATION_FAILURE;
+  throw buildBillingError(isInvalid ? 'purchase_invalid' : 'store_unreachable', error);
+}
+
+async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
+  await setTimeout(timeoutMs, undefined, { ref: false });
+  throw new Error(`The App Store did not respond within ${timeoutMs} ms`);
+}
+
+function queryEitherEnvironment<Result>(
+  { production, sandbox, timeoutMs }: AppStoreOptions,
+  runQuery: (environment: AppStoreEnvironment) => Promise<Result>,
+): Promise<Result> {
+  const result = runQuery(production).catch((error: unknown) => {
+    if (isEnvironmentMismatch(error)) return runQuery(sandbox);
+    throw error;
+  });
+  return Promise.race([result, rejectAfterTimeout(timeoutMs)]).catch(throwBillingError);
+}
+
+async function verifyTransaction(
+  environment: AppStoreEnvironment,
   signedTransaction: string,
 ): Promise<StoreSubscription> {
-  const { originalTransactionId: id = '' } =
-    await dataVerifier.verifyAndDecodeTransaction(signedTransaction);
-  const { data: groups = [] } = await apiClient
-    .getAllSubscriptionStatuses(id)
-    .catch((error: unknown) => {
-      throw buildBillingError('store_unreachable', error);
-    });
-  const latest = groups
-    .flatMap((group) => group.lastTransactions ?? [])
-    .find((item) => item.originalTransactionId === id);
-  if (!latest?.status || !latest.signedTransactionInfo || !latest.signedRenewalInfo)
-    throw buildBillingError('purchase_invalid');
-
-  const transaction = await dataVerifier.verifyAndDecodeTransaction(latest.signedTransactionInfo);
-  const renewal = await dataVerifier.verifyAndDecodeRenewalInfo(latest.signedRenewalInfo);
-  const period = findBillingPeriod(transaction.productId);
-  const status = SUBSCRIPTION_STATUSES[latest.status] ?? 'expired';
-  const expiryTime =
-    status === 'gracePeriod' ? renewal.gracePeriodExpiresDate : transaction.expiresDate;
-  if (!period || !expiryTime) throw buildBillingError('purchase_invalid');
-
-  const isTrial =
-    status === 'active' && transaction.offerDiscountType === OfferDiscountType.FREE_TRIAL;
-  return {
-    id,
-    purchaserId: transaction.appAccountToken ?? null,
-    period,
-    status: isTrial ? 'trial' : status,
-    willRenew: renewal.autoRenewStatus === AutoRenewStatus.ON,
-    expiresAt: new Date(transaction.revocationDate ?? expiryTime),
-    replacedId: null,
-  };
+  const { originalTransactionId = '' } =
+    await environment.dataVerifier.verifyAndDecodeTransaction(signedTransaction);
+  // The signature has settled the environment, so a failure here must not count as a mismatch.
+  return fetchAppStoreSubscription(environment, originalTransactionId).catch(throwBillingError);
 }
 
-/** App Review and TestFlight purchase in Sandbox, so a production server accepts both environments. */
-export function createAppStoreVerifier(
-  production: AppStoreEnvironment,
-  sandbox: AppStoreEnvironment,
-): PurchaseVerifier {
-  function verifyInEitherEnvironment<Result>(
-    verify: (environment: AppStoreEnvironment) => Promise<Result>,
-  ): Promise<Result> {
-    return verify(production)
-      .catch((error: unknown) => {
-        if (error instanceof VerificationException && ENVIRONMENT_MISMATCHES.includes(error.status))
-          return verify(sandbox);
-        throw error;
-      })
-      .catch(throwBillingError);
-  }
-
+export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifier {
   return {
     verifyPurchase: (purchaseToken) =>
-      verifyInEitherEnvironment((environment) => fetchSubscription(environment, purchaseToken)),
+      queryEitherEnvironment(options, (environment) =>
+        verifyTransaction(environment, purchaseToken),
+      ),
 
-    verifyNotification: ({ body }) =>
-      verifyInEitherEnvironment(async (environment) => {
-        const { signedPayload } = parseInput(notificationSchema, body);
+    verifyNotification: async ({ body }) => {
+      const { signedPayload } = parseInput(notificationSchema, body);
+      return queryEitherEnvironment(options, async (environment) => {
         const { data } = await environment.dataVerifier.verifyAndDecodeNotification(signedPayload);
         return data?.signedTransactionInfo
-          ? fetchSubscription(environment, data.signedTransactionInfo)
+          ? verifyTransaction(environment, data.signedTransactionInfo)
           : null;
-      }),
+      });
+    },
+
+    fetchSubscription: (id) =>
+      queryEitherEnvironment(options, (environment) => fetchAppStoreSubscription(environment, id)),
   };
 }

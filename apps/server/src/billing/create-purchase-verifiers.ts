@@ -7,10 +7,10 @@ import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { createRemoteJWKSet } from 'jose';
 import { readFileSync } from 'node:fs';
 import type { ServerDependencies } from '../dependencies.ts';
-import { VENDOR_TIMEOUT_MS } from '../identity/exchange-code.ts';
 import { GOOGLE_KEY_SET_URL } from '../identity/google-identity-verifier.ts';
-import type { VendorConfig } from '../vendor-config.ts';
-import { createAppStoreVerifier, type AppStoreEnvironment } from './app-store-verifier.ts';
+import { VENDOR_TIMEOUT_MS, type VendorConfig } from '../vendor-config.ts';
+import type { AppStoreEnvironment } from './app-store-subscription.ts';
+import { createAppStoreVerifier } from './app-store-verifier.ts';
 import { NOTIFICATIONS_PATH } from './billing-routes.ts';
 import { createGooglePlayVerifier } from './google-play-verifier.ts';
 import type { PurchaseVerifier } from './purchase-verifier.ts';
@@ -39,10 +39,11 @@ function configureAppStore({
     ),
     apiClient: new AppStoreServerAPIClient(privateKey, keyId, issuerId, bundleId, environment),
   });
-  return createAppStoreVerifier(
-    createEnvironment(Environment.PRODUCTION),
-    createEnvironment(Environment.SANDBOX),
-  );
+  return createAppStoreVerifier({
+    production: createEnvironment(Environment.PRODUCTION),
+    sandbox: createEnvironment(Environment.SANDBOX),
+    timeoutMs: VENDOR_TIMEOUT_MS,
+  });
 }
 
 function configureGooglePlay(
@@ -51,10 +52,13 @@ function configureGooglePlay(
 ): PurchaseVerifier | undefined {
   const { GOOGLE_PLAY_KEY_FILE: keyFile, GOOGLE_PLAY_PUSH_ACCOUNT: serviceAccountEmail } = config;
   if (!keyFile || !serviceAccountEmail) return undefined;
-  const authClient = new auth.JWT({ scopes: [PUBLISHER_SCOPE] });
+  const authClient = new auth.JWT({
+    scopes: [PUBLISHER_SCOPE],
+    transporterOptions: { timeout: VENDOR_TIMEOUT_MS },
+  });
   authClient.fromJSON(JSON.parse(readFileSync(keyFile, 'utf8')));
   return createGooglePlayVerifier({
-    publisher: androidpublisher({ version: 'v3', auth: authClient, timeout: VENDOR_TIMEOUT_MS }),
+    publisher: androidpublisher({ version: 'v3', auth: authClient }),
     packageName: config.APP_IDENTIFIER,
     pushAuthentication: {
       keySet: createRemoteJWKSet(GOOGLE_KEY_SET_URL),

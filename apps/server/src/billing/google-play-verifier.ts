@@ -87,6 +87,8 @@ export function createGooglePlayVerifier({
   }
 
   return {
+    fetchSubscription,
+
     async verifyPurchase(purchaseToken): Promise<StoreSubscription> {
       const subscription = await fetchSubscription(purchaseToken);
       if (!subscription) throw buildBillingError('purchase_invalid');

@@ -22,12 +22,14 @@ export interface StoreNotification {
 }
 
 /**
- * A token or notification only identifies a subscription. Both methods then read its current state
+ * A token or notification only identifies a subscription. Every method reads its current state
  * from the store, so a replayed, duplicate or late message cannot restore an earlier state.
- * They throw an `ApiError` with status 400 for invalid input and 503 if the store is unreachable.
+ * Each throws an `ApiError` with status 400 for invalid input and 503 if the store is unreachable.
  */
 export interface PurchaseVerifier {
   verifyPurchase(purchaseToken: string): Promise<StoreSubscription>;
   /** Returns null for an authentic notification that concerns no subscription. */
   verifyNotification(notification: StoreNotification): Promise<StoreSubscription | null>;
+  /** Returns null if the store no longer has a subscription with this `id`. */
+  fetchSubscription(id: string): Promise<StoreSubscription | null>;
 }

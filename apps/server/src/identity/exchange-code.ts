@@ -1,9 +1,6 @@
-import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import { jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
+import { VENDOR_TIMEOUT_MS } from '../vendor-config.ts';
 import { buildIdentityError } from './identity-errors.ts';
-
-/** Below the app's request timeout, so the user sees the server's error rather than a network error. */
-export const VENDOR_TIMEOUT_MS = 8 * SECOND_MS;
 
 interface CodeExchange {
   tokenUrl: string;
