@@ -47,7 +47,7 @@ export function undoAutoStart(session: CookSession, time: number): CookSession {
   return { ...setCurrentState(session, { status: 'unstarted' }), lastAutoStart: null };
 }
 
-/** A hands-free cook cannot tap an expired timer, so a change of step dismisses it. */
+/** A hands-free cook cannot tap an expired timer, so a move forward or back dismisses it. */
 export function dismissExpiredTimers(session: CookSession, time: number): CookSession {
   if (!session.isHandsFree) return session;
   const timers = session.timers.map((timer) =>

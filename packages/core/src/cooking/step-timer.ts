@@ -95,6 +95,8 @@ export function applyTimerCommand(
         state: { status: 'running', endTime: time + getRemainingMs(timer, time) },
       };
     case 'pause':
+      // A tap can arrive after the expiry and before the button has re-rendered.
+      if (timer.state.status === 'expired') return timer;
       return { ...timer, state: { status: 'paused', remainingMs: getRemainingMs(timer, time) } };
     case 'reset':
       return { ...timer, durationMs: timer.initialDurationMs, state: { status: 'reset' } };

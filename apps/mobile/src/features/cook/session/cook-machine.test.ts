@@ -36,6 +36,16 @@ describe('by touch', () => {
     expect(runMachine([1, { type: 'openStep', stepIndex: 3 }], [2, NEXT]).phase).toBe('finishing');
   });
 
+  test('a pause just after the expiry leaves the timer expired', () => {
+    const { getTimerState } = runMachine(
+      [0, { type: 'commandTimer', stepIndex: 0, command: 'start' }],
+      [480.1, ADVANCE_TIMERS],
+      [480.1, { type: 'commandTimer', stepIndex: 0, command: 'pause' }],
+    );
+
+    expect(getTimerState(0)?.status).toBe('expired');
+  });
+
   test('no timer starts by itself', () => {
     expect(runMachine([100, ADVANCE_TIMERS], [100, NEXT]).getTimerState(0)).toEqual({
       status: 'unstarted',
@@ -100,13 +110,22 @@ describe('hands-free, on a step with 30 active seconds and a 480-second timer', 
     },
   );
 
-  test('a change of step dismisses the expired timer', () => {
+  test('next dismisses the expired timer', () => {
     expect(runHandsFree([510, ADVANCE_TIMERS], [520, NEXT]).getTimerState(0)?.status).toBe(
       'dismissed',
     );
   });
 
-  test('a change of step keeps a timer that expired a second ago', () => {
+  test('opening a step, as a tapped notification does, keeps the expired timer', () => {
+    const { getTimerState } = runHandsFree(
+      [600, ADVANCE_TIMERS],
+      [600, { type: 'openStep', stepIndex: 2 }],
+    );
+
+    expect(getTimerState(0)?.status).toBe('expired');
+  });
+
+  test('next keeps a timer that expired a second ago', () => {
     expect(runHandsFree([510, ADVANCE_TIMERS], [511, NEXT]).getTimerState(0)?.status).toBe(
       'expired',
     );

@@ -50,25 +50,29 @@ export const cookMachine = setup({
     preparing: { on: { next: 'cooking' } },
     cooking: {
       entry: 'scheduleAutoStart',
-      exit: 'dismissExpiredTimers',
       on: {
         next: [
           {
             guard: 'hasNextStep',
             target: 'cooking',
             reenter: true,
-            actions: ['startScheduledTimer', 'incrementStep'],
+            actions: ['dismissExpiredTimers', 'startScheduledTimer', 'incrementStep'],
           },
-          { target: 'finishing', actions: 'startScheduledTimer' },
+          { target: 'finishing', actions: ['dismissExpiredTimers', 'startScheduledTimer'] },
         ],
         back: [
           {
             guard: 'hasPreviousStep',
             target: 'cooking',
             reenter: true,
-            actions: ['cancelScheduledStart', 'decrementStep', 'undoAutoStart'],
+            actions: [
+              'dismissExpiredTimers',
+              'cancelScheduledStart',
+              'decrementStep',
+              'undoAutoStart',
+            ],
           },
-          { target: 'preparing', actions: 'cancelScheduledStart' },
+          { target: 'preparing', actions: ['dismissExpiredTimers', 'cancelScheduledStart'] },
         ],
         enableHandsFree: { actions: ['enableHandsFree', 'scheduleAutoStart'] },
       },

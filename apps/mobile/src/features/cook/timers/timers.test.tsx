@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { restartApp } from '../../../test/render-app.tsx';
+import { setAppState } from '../../../test/set-app-state.ts';
 import { findStepHeading, pressButton, pressDialogButton } from '../test/render-cook-mode.ts';
 import { renderRunningTimer } from '../test/render-running-timer.ts';
 
@@ -75,6 +76,28 @@ test('a timer that expires on a screen without the bar shows a toast', async () 
   await restartApp(app, '/cooking-history');
 
   setElapsedSeconds(480);
+
+  expect(await screen.findByText('Spaghetti: time’s up')).toBeOnTheScreen();
+});
+
+test('a timer that expired in the background does not chime again on return', async () => {
+  const { app, setElapsedSeconds } = await renderRunningTimer();
+  await setAppState('background');
+  setElapsedSeconds(490);
+
+  await setAppState('active');
+
+  expect(await screen.findByText('Time’s up')).toBeVisible();
+  expect(app.fakes.alertPlayer.chimeCount).toBe(0);
+});
+
+test('a late return to a screen without the bar shows a toast for the expired timer', async () => {
+  const { app, setElapsedSeconds } = await renderRunningTimer();
+  await restartApp(app, '/cooking-history');
+  await setAppState('background');
+  setElapsedSeconds(900);
+
+  await setAppState('active');
 
   expect(await screen.findByText('Spaghetti: time’s up')).toBeOnTheScreen();
 });

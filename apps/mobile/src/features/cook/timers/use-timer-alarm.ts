@@ -2,8 +2,9 @@ import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
 import type { StepTimer } from '@weeknight/core/cooking/step-timer.ts';
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import { useSegments } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useForegroundEffect } from '../../../hooks/use-foreground-effect.ts';
 import { useServices } from '../../../services/services-provider.tsx';
 import { playSuccessHaptic } from '../../../ui/haptics.ts';
 import { useShowToast } from '../../../ui/toast/toast-provider.tsx';
@@ -19,18 +20,21 @@ function getExpiryTime({ state }: StepTimer): number {
   return state.status === 'expired' ? state.endTime : -Infinity;
 }
 
-/** Sounds for the latest expired timer until it is dismissed or `ALARM_DURATION_MS` has passed. */
+/** Announces the latest expired timer, and sounds until it is dismissed or `ALARM_DURATION_MS` has passed. */
 export function useTimerAlarm(session: CookSession | undefined): void {
   const { alertPlayer, clock } = useServices();
   const showToast = useShowToast();
   const openStep = useOpenStep();
   const areTimersVisible = useSegments().some((segment) => SEGMENTS_WITH_TIMERS.includes(segment));
   const announcedExpiryTime = useRef(0);
+  const [foregroundTime, setForegroundTime] = useState(() => clock.getTime());
+  useForegroundEffect(() => setForegroundTime(clock.getTime()));
   const timers = session?.timers ?? [];
   const expiryTime = Math.max(0, ...timers.map(getExpiryTime));
 
   const soundAlarm = useEffectEvent(() => {
-    if (clock.getTime() - expiryTime > ALARM_DURATION_MS) return;
+    // A timer that expired before `foregroundTime` has already sounded as a notification.
+    if (expiryTime < foregroundTime || clock.getTime() - expiryTime > ALARM_DURATION_MS) return;
     void alertPlayer.playChime();
     playSuccessHaptic();
   });
@@ -48,7 +52,7 @@ export function useTimerAlarm(session: CookSession | undefined): void {
   });
 
   useEffect(() => {
-    if (clock.getTime() - expiryTime > ALARM_DURATION_MS) return undefined;
+    if (expiryTime === 0) return undefined;
     if (expiryTime > announcedExpiryTime.current) {
       announcedExpiryTime.current = expiryTime;
       announceExpiry();
