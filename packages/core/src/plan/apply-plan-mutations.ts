@@ -36,6 +36,10 @@ function supersedeEntry(entry: PlanEntry, context: EditContext): PlanEntry {
   };
 }
 
+function assertUnlocked(entry: PlanEntry | undefined): void {
+  if (entry?.locked) throw new MutationRejectedError('date_locked');
+}
+
 export function addPlanEntry(
   rows: ScopeRows,
   { entry: fields, replacedEntryId, isProposed }: Mutation<'addPlanEntry'>,
@@ -51,7 +55,7 @@ export function addPlanEntry(
 
   const conflictingEntry = findPlanEntryByDate(rows.planEntries, fields.date);
   if (!conflictingEntry) return { planEntries: [addedEntry] };
-  if (isProposed && conflictingEntry.locked) throw new MutationRejectedError('date_locked');
+  if (isProposed) assertUnlocked(conflictingEntry);
   const deletedEntry =
     conflictingEntry.id === replacedEntryId
       ? overwriteEntry(conflictingEntry, { deleted: true }, context)
@@ -77,12 +81,20 @@ export function movePlanEntry(
   return { planEntries: [displacedEntry, movedEntry] };
 }
 
+export function updatePlanEntry(
+  rows: ScopeRows,
+  { id, changes, isProposed }: Mutation<'updatePlanEntry'>,
+  context: EditContext,
+): RowChanges {
+  if (isProposed) assertUnlocked(rows.planEntries.get(id));
+  return { planEntries: updateRowById(rows.planEntries, id, changes, context) };
+}
+
 export function deletePlanEntry(
   rows: ScopeRows,
   { id, isProposed }: Mutation<'deletePlanEntry'>,
   context: EditContext,
 ): RowChanges {
-  if (isProposed && rows.planEntries.get(id)?.locked)
-    throw new MutationRejectedError('date_locked');
+  if (isProposed) assertUnlocked(rows.planEntries.get(id));
   return { planEntries: updateRowById(rows.planEntries, id, { deleted: true }, context) };
 }

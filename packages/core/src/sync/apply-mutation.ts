@@ -10,7 +10,12 @@ import {
   setGroceryEntriesCleared,
   setGroceryEntriesDeleted,
 } from '../grocery/apply-grocery-mutations.ts';
-import { addPlanEntry, deletePlanEntry, movePlanEntry } from '../plan/apply-plan-mutations.ts';
+import {
+  addPlanEntry,
+  deletePlanEntry,
+  movePlanEntry,
+  updatePlanEntry,
+} from '../plan/apply-plan-mutations.ts';
 import type { Mutation } from './mutation.ts';
 import type { RowChanges, ScopeRows } from './scope-rows.ts';
 import { createRow, updateRow, updateRowById, type EditContext } from './synced-row.ts';
@@ -61,9 +66,7 @@ export function applyMutation(
     case 'movePlanEntry':
       return movePlanEntry(rows, mutation, context);
     case 'updatePlanEntry':
-      return {
-        planEntries: updateRowById(rows.planEntries, mutation.id, mutation.changes, context),
-      };
+      return updatePlanEntry(rows, mutation, context);
     case 'deletePlanEntry':
       return deletePlanEntry(rows, mutation, context);
     case 'createCollection':

@@ -29,6 +29,8 @@ interface MutationParameters {
   updatePlanEntry: {
     id: string;
     changes: Partial<Pick<PlanEntryFields, 'servings' | 'strategy' | 'nightLoad' | 'locked'>>;
+    /** A proposed update is rejected if the entry is locked. */
+    isProposed?: boolean;
   };
   /** A proposed deletion is rejected if the entry is locked. */
   deletePlanEntry: { id: string; isProposed?: boolean };

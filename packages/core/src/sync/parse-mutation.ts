@@ -110,7 +110,11 @@ const mutationSchema = buildUnionSchema({
     date: calendarDateSchema,
     swappedEntryId: keySchema.nullable(),
   }),
-  updatePlanEntry: object({ id: keySchema, changes: planEntrySettingsSchema.partial() }),
+  updatePlanEntry: object({
+    id: keySchema,
+    changes: planEntrySettingsSchema.partial(),
+    isProposed: flagSchema.optional(),
+  }),
   deletePlanEntry: object({ id: keySchema, isProposed: flagSchema.optional() }),
   createCollection: object({
     id: keySchema,

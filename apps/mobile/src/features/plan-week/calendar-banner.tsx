@@ -4,9 +4,19 @@ import { useServices } from '../../services/services-provider.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import type { Action } from '../../ui/inline-action.tsx';
 import type { CalendarAccess } from './use-calendar-access.ts';
+import type { ConfirmDiscard } from './use-discard-confirmation.ts';
+
+interface CalendarBannerProps {
+  access: CalendarAccess;
+  /** Both actions lead to a new proposal. */
+  confirmDiscard: ConfirmDiscard;
+}
 
 /** Explains why every night is light. Renders nothing when a calendar was read. */
-export function CalendarBanner({ access }: { access: CalendarAccess }): ReactElement | null {
+export function CalendarBanner({
+  access,
+  confirmDiscard,
+}: CalendarBannerProps): ReactElement | null {
   const { linkOpener } = useServices();
   const renderBanner = (cause: string, action?: Action): ReactElement => (
     <Banner
@@ -19,13 +29,13 @@ export function CalendarBanner({ access }: { access: CalendarAccess }): ReactEle
   if (access.status === 'denied') {
     return renderBanner('Calendar access is off', {
       label: 'Settings',
-      onPress: () => void linkOpener.openSettings(),
+      onPress: () => confirmDiscard(() => void linkOpener.openSettings()),
     });
   }
   if (access.status === 'failed') {
     return renderBanner('Your calendar couldn’t be read', {
       label: 'Retry',
-      onPress: access.reload,
+      onPress: () => confirmDiscard(access.reload),
     });
   }
   if (access.calendars.length === 0) return renderBanner('This phone has no calendars');

@@ -12,13 +12,16 @@ export const EMPTY_REASON_MESSAGES: Record<EmptyReason, string> = {
   noRepeat: 'Every recipe that fits is already in this week.',
 };
 
-/** Says why a night is empty, or what accepting it would take out of the plan. */
-export function getNightNote(
-  plan: Plan,
-  { date, nightLoad, recipe, status }: ProposedNight,
-): string | null {
-  if (status === 'open' && !recipe) return EMPTY_REASON_MESSAGES[getEmptyReason(plan, nightLoad)];
+function describeRemoval(plan: Plan, { date, recipe }: ProposedNight): string | null {
   const plannedRecipe = findPlannedRecipe(plan, date);
   if (!plannedRecipe || plannedRecipe.id === recipe?.id) return null;
   return `${recipe ? 'Replaces' : 'Removes'} ${plannedRecipe.title}`;
+}
+
+/** Says why a night is empty, and what accepting it would take out of the plan. */
+export function getNightNote(plan: Plan, night: ProposedNight): string | null {
+  const removal = describeRemoval(plan, night);
+  if (night.status !== 'open' || night.recipe) return removal;
+  const emptyReason = EMPTY_REASON_MESSAGES[getEmptyReason(plan, night.nightLoad)];
+  return removal ? `${emptyReason} ${removal}.` : emptyReason;
 }

@@ -1,9 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import { pressControl } from '../../test/press-control.ts';
 import type { TestApp } from '../../test/render-app.tsx';
 import { buildAddMutation } from '../plan/test/plan-scenario.ts';
 import { addMember, getEntry } from '../plan/test/render-plan.ts';
-import { MONDAY, renderProposal } from './test/render-plan-week.ts';
+import { MONDAY, renderProposal, TUESDAY } from './test/render-plan-week.ts';
 
 /** Chooses Monday's first alternative and returns its title. */
 async function swapMonday() {
@@ -16,6 +17,10 @@ async function swapMonday() {
 
 function getMondayCard() {
   return screen.getByRole('button', { name: /^Mon 18/ });
+}
+
+async function filterCatalog({ client }: TestApp, predicate: (recipe: CatalogRecipe) => boolean) {
+  await act(() => client.store.setState(({ catalog }) => ({ catalog: catalog.filter(predicate) })));
 }
 
 test('a swapped and locked night survives proposing again', async () => {
@@ -64,14 +69,24 @@ test('a night that another member locks meanwhile shows their dinner', async () 
 });
 
 test('nights that no recipe fits stay empty and say why', async () => {
-  const { client } = await renderProposal();
-  await act(() =>
-    client.store.setState(({ catalog }) => ({
-      catalog: catalog.filter(({ id }) => id === 'miso-salmon-bowl'),
-    })),
-  );
+  await filterCatalog(await renderProposal(), ({ id }) => id === 'miso-salmon-bowl');
   await pressControl('button', 'Propose again');
   expect(screen.getAllByText('Every recipe that fits is already in this week.')).toHaveLength(6);
+});
+
+test('recipes that are deleted meanwhile leave the proposal', async () => {
+  await filterCatalog(await renderProposal(), ({ id }) => id === 'miso-salmon-bowl');
+  expect(screen.getByRole('button', { name: 'Accept 1 dinner' })).toBeOnTheScreen();
+});
+
+test('a night that no recipe fits names the planned dinner that accepting removes', async () => {
+  const app = await renderProposal({
+    mutations: [buildAddMutation(TUESDAY, 'miso-salmon-bowl', { locked: false })],
+    session: { isSubscribed: true, profile: { allergens: ['fish'] } },
+  });
+  await filterCatalog(app, ({ id }) => id === 'miso-salmon-bowl');
+  await pressControl('button', 'Propose again');
+  expect(screen.getByText(/Removes Miso Salmon Bowl/)).toBeOnTheScreen();
 });
 
 test('losing the connection keeps the proposal and disables Accept', async () => {

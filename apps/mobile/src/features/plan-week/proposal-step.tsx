@@ -22,6 +22,7 @@ import { CalendarBanner } from './calendar-banner.tsx';
 import { ProposalBanners } from './proposal-banners.tsx';
 import { ProposedNightCard } from './proposed-night-card.tsx';
 import type { CalendarAccess } from './use-calendar-access.ts';
+import { useDiscardConfirmation } from './use-discard-confirmation.ts';
 import { useProposal } from './use-proposal.ts';
 
 export interface ProposalStepProps {
@@ -45,6 +46,7 @@ export function ProposalStep({
 }: ProposalStepProps): ReactElement {
   const isOnline = useIsOnline();
   const proposal = useProposal(plan, weekDates, busyIntervals);
+  const confirmDiscard = useDiscardConfirmation(proposal.isEdited);
   const nights = proposal.nights.filter(({ date }) => date >= plan.today);
   const dinnerCount = nights.filter(({ recipe, status }) => recipe && status !== 'fixed').length;
 
@@ -52,7 +54,7 @@ export function ProposalStep({
     <Chip
       icon={Calendar}
       label={formatCount(access.selectedIds?.length ?? 0, 'calendar')}
-      onPress={onChooseCalendars}
+      onPress={() => confirmDiscard(onChooseCalendars)}
     />
   );
   const footer = (
@@ -92,7 +94,7 @@ export function ProposalStep({
         <WeekSwitcher
           dates={weekDates}
           hasPreviousWeek={!weekDates.includes(plan.today)}
-          onChangeWeek={onChangeWeek}
+          onChangeWeek={(weekOffset) => confirmDiscard(() => onChangeWeek(weekOffset))}
         />
         <LargeTitle
           title="Your week, planned"
@@ -100,7 +102,7 @@ export function ProposalStep({
           style={styles.title}
         />
       </View>
-      <CalendarBanner access={access} />
+      <CalendarBanner access={access} confirmDiscard={confirmDiscard} />
       <ProposalBanners plan={plan} proposal={proposal} />
       {nights.map((night) => (
         <ProposedNightCard

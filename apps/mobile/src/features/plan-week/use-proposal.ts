@@ -7,6 +7,7 @@ import {
   type ProposedNight,
 } from '@weeknight/core/plan/proposal/proposal.ts';
 import { proposeWeek } from '@weeknight/core/plan/proposal/propose-week.ts';
+import { refreshRecipes } from '@weeknight/core/plan/proposal/refresh-recipes.ts';
 import { toggleNightLoad } from '@weeknight/core/plan/proposal/toggle-night-load.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
@@ -17,6 +18,7 @@ import type { Plan } from '../plan/use-plan.ts';
 
 export interface Proposal {
   nights: ProposedNight[];
+  isEdited: boolean;
   /** Dates that were locked on another device since the user last changed the proposal. */
   newlyLockedDates: CalendarDate[];
   proposeAgain: () => void;
@@ -40,11 +42,13 @@ export function useProposal(
     );
     return proposeWeek(plan, openNights, clock.getTime());
   });
-  const nights = reconcileNights(plan, draftNights);
+  const [isEdited, setIsEdited] = useState(false);
+  const nights = refreshRecipes(plan, reconcileNights(plan, draftNights));
 
   function updateDraft(nextNights: ProposedNight[]): void {
     playSelectionHaptic();
     setDraftNights(nextNights);
+    setIsEdited(true);
   }
 
   /** The lock of a fixed night belongs to its plan entry. Any other belongs to the proposal. */
@@ -60,6 +64,7 @@ export function useProposal(
 
   return {
     nights,
+    isEdited,
     newlyLockedDates: draftNights
       .filter(({ date, status }) => status !== 'fixed' && plan.entriesByDate.get(date)?.locked)
       .map(({ date }) => date),

@@ -60,8 +60,11 @@ test('writes nothing for a fixed night', () => {
   expect(buildMutations(rows, { status: 'fixed', recipe: null })).toEqual([]);
 });
 
-test('is rejected for a night that another member locked in the meantime', () => {
-  const mutations = buildMutations(createRows(createEntry({ locked: false })));
-  const serverRows = createRows(createEntry({ locked: true }));
-  expect(() => applyMutations(serverRows, mutations)).toThrow('date_locked');
-});
+test.each(['soup', 'dal'])(
+  'dal is rejected for a night of %s that another member locked in the meantime',
+  (recipeId) => {
+    const mutations = buildMutations(createRows(createEntry({ recipeId, locked: false })));
+    const serverRows = createRows(createEntry({ recipeId, locked: true }));
+    expect(() => applyMutations(serverRows, mutations)).toThrow('date_locked');
+  },
+);

@@ -4,12 +4,13 @@ import { buildAddEntryMutations } from '../plan-edits.ts';
 import { findPlanEntryByDate, type PlanEntry } from '../plan-entry.ts';
 import type { ProposedNight } from './proposal.ts';
 
-/** Never writes `locked: false`, which could undo a lock that another member has just set. */
+/** Never writes `locked: false`, which would override a lock that an offline member has queued. */
 function buildUpdateMutation(entry: PlanEntry, { nightLoad, status }: ProposedNight): Mutation {
   return {
     type: 'updatePlanEntry',
     id: entry.id,
     changes: { nightLoad, strategy: 'quickest', ...(status === 'locked' && { locked: true }) },
+    isProposed: true,
   };
 }
 

@@ -9,14 +9,12 @@ export const MAX_BUSY_NIGHT_MINUTES = 20;
 export type EmptyReason = 'restrictions' | 'busyNightTime' | 'noRepeat';
 
 /** Rule 1: the household has access to the recipe, and it suits every member. */
-export function listAllowedRecipes({
-  recipesById,
-  restrictions,
-}: ProposalContext): CatalogRecipe[] {
-  return [...recipesById.values()].filter(
-    (recipe) =>
-      !recipe.requiresEntitlement && satisfiesRestrictions(recipe.dietaryProfile, restrictions),
-  );
+export function isRecipeAllowed(recipe: CatalogRecipe, { restrictions }: ProposalContext): boolean {
+  return !recipe.requiresEntitlement && satisfiesRestrictions(recipe.dietaryProfile, restrictions);
+}
+
+export function listAllowedRecipes(context: ProposalContext): CatalogRecipe[] {
+  return [...context.recipesById.values()].filter((recipe) => isRecipeAllowed(recipe, context));
 }
 
 /** Rule 2: on a busy night the Quickest time is known and at most `MAX_BUSY_NIGHT_MINUTES`. */
