@@ -41,6 +41,11 @@ captureState('home--signature-locked', async ({ device }) => {
   ]);
 });
 
+captureState('home--allergen-warning', async ({ device }) => {
+  await openSamplePlan(device, { profile: { allergens: ['sesame'] } });
+  await device.page.getByText(/avoids sesame/).waitFor();
+});
+
 captureState('home--deleted-recipe', async ({ device }) => {
   await openPlan(device, [buildAddMutation(TODAY, 'deleted-import')]);
 });

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
+import { restartApp } from '../../test/render-app.tsx';
+import { setTimeZone } from '../../test/set-time-zone.ts';
 import { buildAddMutation, TODAY, TOMORROW } from '../plan/test/plan-scenario.ts';
 import { renderPlan } from '../plan/test/render-plan.ts';
 
@@ -13,6 +15,26 @@ test('acceptance 1: an empty plan shows the "Plan your first dinner" prompt', as
 test('tonight’s card shows when to start for the dinner time', async () => {
   await renderPlan({ session: { profile: { dinnerTime: '19:45' } }, mutations: [SALMON_TONIGHT] });
   expect(await screen.findByText(/^Start by 7:\d\d to eat at 7:45$/)).toBeOnTheScreen();
+});
+
+test('tonight’s card drops the start time once cooking has started', async () => {
+  const app = await renderPlan({ mutations: [SALMON_TONIGHT] });
+  await pressControl('button', 'Cook');
+  await restartApp(app);
+  await screen.findByLabelText('View Miso Salmon Bowl');
+  expect(screen.queryByText(/^Start (by|now)/)).toBeNull();
+});
+
+test('at 18:30 on a Tuesday in Chicago, which is Wednesday in UTC, Home shows Tuesday’s dinner', async () => {
+  setTimeZone('America/Chicago');
+  await renderPlan({
+    prepare: ({ fakes }) => fakes.clock.setTime(Date.parse('2027-02-02T18:30-06:00')),
+    mutations: [
+      buildAddMutation('2027-02-02', 'miso-salmon-bowl'),
+      buildAddMutation('2027-02-03', 'shakshuka-with-feta'),
+    ],
+  });
+  expect(await screen.findByLabelText('View Miso Salmon Bowl')).toBeOnTheScreen();
 });
 
 test('selecting a planned night shows its card', async () => {
@@ -42,6 +64,12 @@ test('Cook starts Cook Mode with the planned servings', async () => {
   await renderPlan({ mutations: [buildAddMutation(TODAY, 'miso-salmon-bowl', { servings: 7 })] });
   await pressControl('button', 'Cook');
   expect(await screen.findByText(/7 servings/)).toBeOnTheScreen();
+});
+
+test('a planned dinner warns about an allergen that was added later', async () => {
+  const { client } = await renderPlan({ mutations: [SALMON_TONIGHT] });
+  await act(() => client.updateProfile({ allergens: ['fish'] }));
+  expect(await screen.findByText(/^Alex avoids fish: this has salmon/)).toBeOnTheScreen();
 });
 
 test('a signature dinner without access offers a swap', async () => {

@@ -1,3 +1,4 @@
+import { satisfiesRestrictions } from '@weeknight/core/diets/restrictions.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { Badge } from '../../ui/badge.tsx';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens.ts';
 import { formatNightLabel, getPlannedNight } from '../plan/planned-night.ts';
 import type { Plan } from '../plan/use-plan.ts';
+import { DietaryWarnings } from '../recipe-detail/dietary-warnings.tsx';
 import { DinnerCard } from './dinner-card.tsx';
 import { EditNightButton } from './edit-night-button.tsx';
 import { NoRecipeCard } from './no-recipe-card.tsx';
@@ -15,11 +17,15 @@ export function NightCard({ plan, date }: { plan: Plan; date: CalendarDate }): R
   const { entry, recipe } = night;
   const tone = recipe ? 'surface' : 'neutral';
   return (
-    <View>
+    <View style={styles.column}>
       {entry && recipe ? (
         <DinnerCard entry={entry} recipe={recipe} />
       ) : (
         <NoRecipeCard night={night} />
+      )}
+      {/* Restrictions can change after planning, and Cook skips Recipe Detail. */}
+      {recipe && !satisfiesRestrictions(recipe.dietaryProfile, plan.restrictions) && (
+        <DietaryWarnings recipe={recipe} />
       )}
       <View style={styles.overlay}>
         <Badge label={formatNightLabel(date, plan.today)} tone={tone} style={styles.badge} />
@@ -30,6 +36,7 @@ export function NightCard({ plan, date }: { plan: Plan; date: CalendarDate }): R
 }
 
 const styles = StyleSheet.create({
+  column: { gap: SPACING.sm },
   overlay: {
     position: 'absolute',
     top: SPACING.sm,

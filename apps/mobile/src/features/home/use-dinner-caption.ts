@@ -9,6 +9,7 @@ import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useCurrentTime } from '../../hooks/use-current-time.ts';
 import { useRecipeCookingHistory } from '../cook/history/use-cooking-history.ts';
+import { useActiveRecipeId } from '../cook/use-active-recipe-id.ts';
 
 /** Returns the line below a planned dinner's title. */
 export function useDinnerCaption(entry: PlanEntry, recipe: CatalogRecipe): string {
@@ -17,13 +18,14 @@ export function useDinnerCaption(entry: PlanEntry, recipe: CatalogRecipe): strin
   const cookingRecord = useRecipeCookingHistory(recipe.id).find(
     (record) => getCalendarDate(record.finishedAt) === entry.date,
   );
+  const isCooking = useActiveRecipeId() === recipe.id;
   const { totalMinutes } = recipe.strategies[entry.strategy];
 
   if (cookingRecord) return `Cooked at ${formatClockTime(cookingRecord.finishedAt)}`;
   if (recipe.requiresEntitlement) return 'Needs Weeknight Plus';
   const servingsText = formatCount(entry.servings, 'serving');
   if (totalMinutes === null) return servingsText;
-  if (entry.date === getCalendarDate(currentTime))
+  if (entry.date === getCalendarDate(currentTime) && !isCooking)
     return describeStartTime(totalMinutes, dinnerTime, currentTime);
   return `${formatDuration(totalMinutes * 60)} · ${servingsText} · ${STRATEGY_LABELS[entry.strategy]}`;
 }
