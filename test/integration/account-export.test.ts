@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { SAMPLE_LINKS } from '../../dev/fakes/sample-links.ts';
+import { requestImport, waitForJobStatus } from '../support/import-requests.ts';
 import { buildAddItem, buildCreateCollection } from '../support/mutations.ts';
 import { createMemberDevice, createOwnerDevice, type TestDevice } from '../support/test-device.ts';
 import { startTestServer } from '../support/test-server.ts';
@@ -23,6 +25,13 @@ test('an export contains the profile, subscription, personal rows and household 
     personal: { collections: [{ name: 'Favorites' }] },
     household: { name: 'Home', groceryEntries: [{ name: 'milk' }] },
   });
+});
+
+test('an export contains the draft of an unsaved import', async () => {
+  const owner = await createOwnerDevice(server, { isSubscribed: true });
+  const { body: job } = await requestImport(server, owner.token, SAMPLE_LINKS.blog);
+  const { draft } = await waitForJobStatus(server, owner.token, job.id, ['draft']);
+  expect(await fetchExport(owner)).toMatchObject({ importJobs: [{ draft }] });
 });
 
 test('an export omits other members’ addresses and allergens', async () => {

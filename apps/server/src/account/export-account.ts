@@ -31,7 +31,7 @@ export async function exportAccount(context: ServerContext, userId: string): Pro
       .execute(),
     importJobs: await database
       .selectFrom('importJobs')
-      .select(['url', 'status', 'createdAt'])
+      .select(['url', 'status', 'draft', 'createdAt'])
       .where('userId', '=', userId)
       .execute(),
     personal: await readActiveRows(database, userId),
