@@ -21,6 +21,8 @@ declare global {
     preview: Preview;
     /** Set by browser tests, whose server listens on a free port. */
     previewApiUrl?: string;
+    /** Set by the screenshot tool: the phone's text size setting, where 2 is 200%. */
+    previewFontScale?: number;
   }
 }
 

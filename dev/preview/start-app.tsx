@@ -4,6 +4,7 @@ import { navigateBack } from '@weeknight/mobile/ui/navigate-back.ts';
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
 import { ControlPanel } from './control-panel/control-panel.tsx';
+import { emulateFontScale } from './emulate-font-scale.ts';
 import { CONTROL_PANEL_ID, PHONE_WINDOW_NAME } from './phone-frame.tsx';
 import { createPreview } from './preview.ts';
 import './styles/device.css';
@@ -19,6 +20,7 @@ export function startApp(): void {
   const preview = createPreview();
   const isFramed = window.name === PHONE_WINDOW_NAME;
   window.preview = preview;
+  if (window.previewFontScale) emulateFontScale(window.previewFontScale);
   document.documentElement.toggleAttribute('data-framed', isFramed);
   document.addEventListener('pointerdown', dismissSheetFromBackdrop);
 

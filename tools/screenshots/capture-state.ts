@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
-import { test, type Fixtures } from '../../test/acceptance/harness/fixtures.ts';
-import { emulateFontScale } from './emulate-font-scale.ts';
+import { test as baseTest, type Fixtures } from '../../test/acceptance/harness/fixtures.ts';
 import { FONT_SCALE, OUTPUT_DIRECTORY } from './options.ts';
 
 const RENDER_DELAY_MS = 350;
+
+const test = baseTest.extend({
+  page: async ({ page }, provide) => {
+    await page.addInitScript((fontScale) => (window.previewFontScale = fontScale), FONT_SCALE);
+    await provide(page);
+  },
+});
 
 /** Declares a state. `enterState` drives `device` to it and waits until it is visible. */
 export function captureState(
@@ -13,7 +19,6 @@ export function captureState(
   test(name, async ({ device, openDevice }) => {
     await enterState({ device, openDevice });
     const { page } = device;
-    if (FONT_SCALE !== 1) await emulateFontScale(page, FONT_SCALE);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await waitForRender(page);
