@@ -1,0 +1,91 @@
+import { readFileSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
+import { listAndroidPermissions, readNativeConfig } from './read-native-config.ts';
+
+const { infoPlist, entitlements, manifest } = readNativeConfig(
+  'apps/mobile',
+  'https://weeknight.example',
+);
+
+describe('iOS', () => {
+  test('asks only for the calendar, the camera and, in a debug build, the local network', () => {
+    const keys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+    expect(keys.toSorted()).toEqual([
+      'NSCalendarsFullAccessUsageDescription',
+      'NSCalendarsUsageDescription',
+      'NSCameraUsageDescription',
+      // expo-dev-launcher adds this key, and a build phase that removes it from a release build.
+      'NSLocalNetworkUsageDescription',
+    ]);
+  });
+
+  test('has the entitlements for sign-in, links, timers and the share extension', () => {
+    expect(entitlements).toEqual({
+      'com.apple.developer.applesignin': ['Default'],
+      'com.apple.developer.associated-domains': ['applinks:weeknight.example'],
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      'com.apple.security.application-groups': ['group.app.weeknight.planner'],
+    });
+  });
+});
+
+describe('Android', () => {
+  const [application] = manifest.application;
+
+  test('requests only the permissions that the app uses', () => {
+    expect(listAndroidPermissions(manifest)).toEqual([
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.CAMERA',
+      'android.permission.INTERNET',
+      'android.permission.MODIFY_AUDIO_SETTINGS',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.READ_CALENDAR',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_CALENDAR',
+      'com.android.vending.BILLING',
+    ]);
+  });
+
+  test('removes the advertising id permission that a Maven artifact may add', () => {
+    expect(manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': 'com.google.android.gms.permission.AD_ID', 'tools:node': 'remove' },
+    });
+  });
+
+  test('disables backups', () => {
+    expect(application.$['android:allowBackup']).toBe('false');
+  });
+
+  test('claims only the sign-in and invite links of the server', () => {
+    const links = application.activity[0]['intent-filter']
+      .flatMap((filter) => filter.data ?? [])
+      .map((element) => element.$)
+      .filter((attributes) => attributes['android:scheme'] === 'https');
+    expect(links).toMatchObject([
+      { 'android:host': 'weeknight.example', 'android:path': '/sign-in' },
+      { 'android:host': 'weeknight.example', 'android:pathPrefix': '/invite/' },
+    ]);
+  });
+});
+
+test('the development build declares the same Android permissions as the release build', () => {
+  const developmentManifest = readNativeConfig('dev/device').manifest;
+  expect(listAndroidPermissions(developmentManifest)).toEqual(listAndroidPermissions(manifest));
+});
+
+test('every installed Expo module has the major version of the SDK', () => {
+  const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));
+  const packages: Record<string, { version: string }> = readJson('package-lock.json').packages;
+  const sdkVersion = parseInt(packages['node_modules/expo']!.version);
+  const moduleNames = Object.keys(readJson('node_modules/expo/bundledNativeModules.json')).filter(
+    (name) => name.startsWith('expo-'),
+  );
+
+  const majorVersions = Object.entries(packages)
+    .filter(([path]) => moduleNames.includes(path.split('node_modules/').at(-1)!))
+    .map(([, { version }]) => parseInt(version));
+
+  expect(new Set(majorVersions)).toEqual(new Set([sdkVersion]));
+});
