@@ -29,7 +29,10 @@ function buildProject({ watchPlugins, passWithNoTests, ...preset }) {
 }
 
 export default {
-  projects: [buildProject(iosPreset), buildProject(androidPreset)],
+  projects: [
+    { ...buildProject(iosPreset), testPathIgnorePatterns: ['\\.android\\.test\\.'] },
+    buildProject(androidPreset),
+  ],
   globalSetup: '<rootDir>/src/test/global-setup.ts',
   globalTeardown: '<rootDir>/src/test/global-teardown.ts',
   // With a cold cache, the first test of a run also transpiles the app.

@@ -6,6 +6,7 @@ import { IconButton } from './icon-button.tsx';
 import { navigateBack } from './navigate-back.ts';
 import { Text } from './text.tsx';
 import { MIN_TARGET_SIZE, SPACING, type Tone } from './theme/tokens.ts';
+import { useAndroidBackButton } from './use-android-back-button.ts';
 
 const DISMISS_BUTTONS = {
   back: { icon: ChevronLeft, label: 'Back' },
@@ -19,6 +20,7 @@ interface NavigationHeaderProps {
   /** Tone of the leading button; `surface` over a picture. */
   tone?: Tone;
   trailing?: ReactNode;
+  /** Handles the leading button and Android's back button. */
   onDismiss?: () => void;
 }
 
@@ -29,6 +31,7 @@ export function NavigationHeader({
   trailing,
   onDismiss = navigateBack,
 }: NavigationHeaderProps): ReactElement {
+  useAndroidBackButton(onDismiss);
   return (
     <View style={styles.header}>
       <IconButton {...DISMISS_BUTTONS[variant]} tone={tone} onPress={() => onDismiss()} />

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { StepProgress } from '../../ui/step-progress.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { useAndroidBackButton } from '../../ui/use-android-back-button.ts';
 import type { CookSnapshot } from './session/cook-machine.ts';
 import { useCloseCookMode } from './use-exit-cook-mode.ts';
 
@@ -20,6 +21,7 @@ interface CookHeaderProps {
 export function CookHeader({ snapshot, toggle, children }: CookHeaderProps): ReactElement {
   const { value: phase, context: session } = snapshot;
   const closeCookMode = useCloseCookMode(snapshot);
+  useAndroidBackButton(closeCookMode);
   return (
     <View style={styles.header}>
       <View style={styles.controls}>
