@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../services/services-provider.tsx';
 import type { Services } from '../../services/services.ts';
+import { useDismissModals } from '../shell/dismiss-modals.ts';
 
 /** A share that waits for a sign-in, a purchase or the import screen. */
 interface PendingShare {
@@ -51,8 +52,11 @@ export function useSharePersistence(): void {
 export function useShareNavigation(): void {
   // Unlike the imported `router`, this one works in the first render, when a share starts the app.
   const router = useRouter();
+  const dismissModals = useDismissModals();
   useShareEffect((services) => {
     if (!claimShare(services)) return;
+    // iOS cannot push a route above a sheet or modal.
+    dismissModals();
     router.navigate({ pathname: '/import', params: { shareId: services.generateId() } });
   });
 }
