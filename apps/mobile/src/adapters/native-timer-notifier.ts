@@ -60,6 +60,18 @@ async function replaceNotifications(notifications: TimerNotification[]): Promise
   await Notifications.dismissAllNotificationsAsync();
 }
 
+function setForegroundAlertsEnabled(isEnabled: boolean): void {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: isEnabled,
+      shouldShowList: isEnabled,
+      shouldPlaySound: isEnabled,
+      shouldSetBadge: false,
+    }),
+  });
+}
+
+/** The subscriber also sounds the in-app alarm, so foreground notifications are silent while it exists. */
 function subscribeToTaps(listener: (target: NotificationTarget) => void): () => void {
   function consumeResponse(response: Notifications.NotificationResponse | null): void {
     const { sessionId, stepIndex } = response?.notification.request.content.data ?? {};
@@ -70,18 +82,14 @@ function subscribeToTaps(listener: (target: NotificationTarget) => void): () => 
 
   consumeResponse(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(consumeResponse);
-  return () => subscription.remove();
+  setForegroundAlertsEnabled(false);
+  return () => {
+    subscription.remove();
+    setForegroundAlertsEnabled(true);
+  };
 }
 
 export function createNativeTimerNotifier(): TimerNotifier {
-  Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: false,
-      shouldShowList: false,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
-  });
   let lastOperation = createChannel().catch(console.error);
   return {
     getPermission,
