@@ -3,6 +3,7 @@ import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
+jest.mock('expo-haptics');
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

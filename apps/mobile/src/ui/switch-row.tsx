@@ -26,7 +26,8 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native `Switch` ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

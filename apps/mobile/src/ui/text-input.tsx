@@ -1,7 +1,10 @@
 import type { ComponentPropsWithRef, ReactElement } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import { Platform, TextInput as NativeTextInput } from 'react-native';
 import { getMaxFontScale, TEXT_VARIANTS } from './theme/typography.ts';
 import { useTheme } from './theme/use-theme.ts';
+
+/** Android draws `selectionColor` as given behind the selected text; iOS adds its own transparency. */
+const SELECTION_ALPHA_HEX = Platform.OS === 'android' ? '4D' : 'FF';
 
 export type TextInputProps = ComponentPropsWithRef<typeof NativeTextInput>;
 
@@ -13,7 +16,9 @@ export function TextInput({ style, ...props }: TextInputProps): ReactElement {
     <NativeTextInput
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      cursorColor={colors.accent}
+      selectionColor={colors.accent + SELECTION_ALPHA_HEX}
+      selectionHandleColor={colors.accent}
       maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       style={[{ fontFamily, fontSize, color: colors.textPrimary }, style]}
       {...props}

@@ -42,6 +42,7 @@ export function CodeInput({ value, isInvalid, onChange }: CodeInputProps): React
         autoComplete="one-time-code"
         inputMode="numeric"
         selectionColor="transparent"
+        selectionHandleColor="transparent"
         style={styles.input}
         onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
       />

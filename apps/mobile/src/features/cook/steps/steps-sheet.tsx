@@ -1,6 +1,7 @@
 import { findTimer, getSteps } from '@weeknight/core/cooking/cook-session.ts';
 import { formatStepText } from '@weeknight/core/recipes/format-step-text.ts';
 import { Redirect, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Sheet } from '../../../ui/sheet.tsx';
@@ -42,6 +43,7 @@ export function StepsSheet(): ReactElement {
   return (
     <ColorSchemeOverride value="dark">
       <Stack.Screen options={SCREEN_OPTIONS} />
+      <StatusBar style="light" />
       <Sheet title="All steps" subtitle={snapshot.context.recipe.title}>
         <StepList snapshot={snapshot} />
       </Sheet>
