@@ -3,6 +3,7 @@ import { ApiError } from '@weeknight/core/api/api-error.ts';
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
 import { getAccount } from '../account/get-account.ts';
+import { PREPARED } from '../database/prepared-statements.ts';
 import type { ServerContext } from '../dependencies.ts';
 import { generateToken, hashToken } from './tokens.ts';
 
@@ -61,6 +62,7 @@ export function requireSession(server: FastifyInstance, { database, clock }: Ses
       .select('userId')
       .where('tokenHash', '=', tokenHash)
       .where('expiresAt', '>', new Date(clock.getTime()))
+      .modifyEnd(PREPARED)
       .executeTakeFirst();
     if (!session) throw new ApiError(401, 'unauthenticated', 'Sign in again to continue.');
     if (!session.userId) throw new ApiError(401, 'account_deleted', 'Your account is deleted.');

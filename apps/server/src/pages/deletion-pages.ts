@@ -80,7 +80,7 @@ export function buildDeletionSuccessPage(): Page {
   return buildFormPage(
     'Your account is deleted',
     html`<p class="lead">
-        Thanks for cooking with us. Uninstall the app to remove its offline copy from your phone.
+        Thanks for cooking with us. The app clears its offline copy the next time it connects.
       </p>
       ${SUBSCRIPTION_NOTICE}`,
   );

@@ -37,6 +37,7 @@ export async function readSubscribers(
     from sessions
     left join household_members as membership on membership.user_id = sessions.user_id
     where sessions.token_hash = any(${tokenHashes}) and sessions.expires_at > ${now}
+      and sessions.user_id is not null
   `.execute(database);
   return new Map(rows.map((subscriber) => [subscriber.tokenHash, subscriber]));
 }

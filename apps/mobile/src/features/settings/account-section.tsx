@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { useClient } from '../../hooks/use-client.ts';
 import { useConfirm } from '../../hooks/use-confirm.ts';
-import { useServices } from '../../services/services-provider.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { clearFileCaches } from './clear-file-caches.ts';
 
 function describeSignOut(pendingMutationCount: number): string {
   if (pendingMutationCount === 0)
@@ -17,7 +16,7 @@ function describeSignOut(pendingMutationCount: number): string {
 }
 
 export function AccountSection(): ReactElement {
-  const { client, fileSharer } = useServices();
+  const client = useClient();
   const confirm = useConfirm();
 
   async function confirmSignOut(): Promise<void> {
@@ -28,9 +27,7 @@ export function AccountSection(): ReactElement {
       confirmLabel: pendingMutationCount > 0 ? 'Sign out anyway' : 'Sign out',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await client.signOut();
-    await clearFileCaches(fileSharer);
+    if (isConfirmed) await client.signOut();
   }
 
   return (

@@ -8,9 +8,9 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useAsyncAction } from '../../hooks/use-async-action.ts';
+import { useClient } from '../../hooks/use-client.ts';
 import { useConfirm } from '../../hooks/use-confirm.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
-import { useServices } from '../../services/services-provider.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
@@ -20,7 +20,6 @@ import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 import { useManageSubscription } from '../subscription/use-manage-subscription.ts';
-import { clearFileCaches } from './clear-file-caches.ts';
 
 const CONFIRMATION = {
   title: 'Delete your account?',
@@ -41,7 +40,7 @@ function describeHouseholdOutcome({ members, ownerId }: Household, userId: strin
 }
 
 export function DeleteAccountScreen(): ReactElement {
-  const { client, fileSharer } = useServices();
+  const client = useClient();
   const { user, household, subscription } = useAccount();
   const isOnline = useIsOnline();
   const confirm = useConfirm();
@@ -51,7 +50,6 @@ export function DeleteAccountScreen(): ReactElement {
   const deletion = useAsyncAction(async () => {
     await client.deleteAccount();
     showToast({ message: 'Your account is deleted.' });
-    await clearFileCaches(fileSharer);
   });
 
   async function confirmDeletion(): Promise<void> {
@@ -96,7 +94,7 @@ export function DeleteAccountScreen(): ReactElement {
         <ListRow
           icon={Smartphone}
           title="Your phones"
-          subtitle="You’re signed out everywhere, and Weeknight’s data on this phone is cleared."
+          subtitle="You’re signed out everywhere, and Weeknight’s data is cleared from each phone."
         />
       </ListGroup>
       {subscription?.willRenew && !hasEnded(subscription) && (

@@ -8,6 +8,7 @@ import { useSharePersistence } from '../import/pending-share.ts';
 import { isVersionSupported } from './is-version-supported.ts';
 import { useClientLifecycle } from './use-client-lifecycle.ts';
 import { useImagePrefetch } from './use-image-prefetch.ts';
+import { useSignOutCleanup } from './use-sign-out-cleanup.ts';
 
 void preventAutoHideAsync();
 
@@ -26,6 +27,7 @@ function getEntryRoute(
 
 export function RootStack(): ReactElement | null {
   useClientLifecycle();
+  useSignOutCleanup();
   useImagePrefetch();
   useSharePersistence();
   const { appVersion } = useServices();

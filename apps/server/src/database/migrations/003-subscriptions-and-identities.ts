@@ -15,7 +15,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key (store, id)
     );
     create index on subscriptions (user_id);
-    create index on subscriptions (expires_at);
     create index on subscriptions (store, replaced_id) where replaced_id is not null;
 
     create table identities (

@@ -6,18 +6,16 @@ import { CookStoreContext } from './use-cook-session.ts';
 
 /** Wraps every signed-in route, so that timers run whichever screen is showing. */
 export function CookSessionProvider({ children }: PropsWithChildren): ReactElement {
-  const { client, clock, storage, timerNotifier } = useServices();
+  const { client, clock, storage } = useServices();
   const [store] = useState(() => new CookSessionStore({ storage, clock }));
 
   // Unmounting is not the signal: timers outlive an expired sign-in and a destroyed Android activity.
   useEffect(
     () =>
       client.store.subscribe(({ sessionStatus }) => {
-        if (sessionStatus !== 'signedOut') return;
-        store.deleteSession();
-        timerNotifier.replaceNotifications([]);
+        if (sessionStatus === 'signedOut') store.deleteSession();
       }),
-    [client, store, timerNotifier],
+    [client, store],
   );
 
   return (
