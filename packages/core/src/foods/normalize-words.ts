@@ -5,6 +5,7 @@ const SEPARATOR_PATTERN = /[\s!-/:-@[-_{-~\u2010-\u2027]+/;
 
 /** Regional spellings, and plurals that `pluralize` reduces incorrectly. */
 const CANONICAL_SPELLINGS = new Map([
+  ['avocadoes', 'avocado'],
   ['barbeque', 'barbecue'],
   ['bbq', 'barbecue'],
   ['brioches', 'brioche'],

@@ -8,7 +8,7 @@ function buildAlternation(words: string): string {
 /** Words that state the size of an item or the fullness of a measure. */
 export const SIZE_PATTERN = buildAlternation(`
   extra-large medium-large medium-small medium-sized? small-sized? large-sized? good-sized?
-  thumb-sized? bite-sized? large medium small big jumbo tiny plump lg md med sm xl
+  thumb-sized? bite-sized? large medium small big jumbo tiny plump lg lrg md med sm xl
   heaping heaped level rounded scant generous
 `);
 

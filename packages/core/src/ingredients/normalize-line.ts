@@ -7,13 +7,15 @@ const PICTOGRAPHS = /[\u2190-\u21ff\u2300-\u2bff\u{1f000}-\u{1faff}]|\ufe0f|\u20
 const LIST_MARKER = /^(?:[-–—•·‣⁃*+> ]|\[[ x]?\]){1,8}|^\d{1,2}[.)] (?=\D|\d{1,4}\b|\d{1,4}[a-z])/i;
 const FOOD_PART =
   /^(?:the )?((?:[a-z]+ ){0,2}(?:juice|zest|rind|peel|seeds|leaves|kernels)(?: (?:and|&) (?:[a-z]+ ){0,2}(?:juice|zest|rind))?) (?:of|from) (?=[\d¼-¾⅐-⅞]|(?:half|an?|one|two|three) )/i;
+const PURPOSE_LABEL =
+  /^((?:optional )?(?:garnish(?:es)?|toppings?|to (?:serve|garnish|finish)|serve with|for [a-z ]{1,25})): (?=\S)/i;
 const TRAILING_AMOUNT = new RegExp(
-  String.raw`( ?[:,–-] | [x×] ?| \(x?| )(${RANGE_PATTERN} ?((?:fl )?[a-z]{1,12})?)[.)]?$`,
+  String.raw`( ?[:,–-] | [x×] ?| \(x?| )(${RANGE_PATTERN} ?((?:fl )?[a-z]{1,12})?)[.)]?(?=$|, [a-z]| \([a-z])`,
   'i',
 );
 
 /** Removes bullets, emoji and irregular whitespace. */
-export function cleanLine(text: string): string {
+export function normalizeLine(text: string): string {
   return text
     .replace(PICTOGRAPHS, ' ')
     .replace(/\s+/g, ' ')
@@ -22,6 +24,12 @@ export function cleanLine(text: string): string {
     .replace(/(\d) ?[/⁄∕] ?(\d)/g, '$1/$2')
     .replace(/\(\(|\[/g, '(')
     .replace(/\]/g, ')');
+}
+
+/** Rewrites "To serve: lime wedges" as "lime wedges (to serve)". */
+export function movePurposeToEnd(line: string): string {
+  const [label, purpose = ''] = PURPOSE_LABEL.exec(line) ?? [];
+  return label ? `${line.slice(label.length)} (${purpose.toLowerCase()})` : line;
 }
 
 /** Rewrites "milk x2", "rice 500g" and "juice of 1 lemon" so that the amount comes first. */
@@ -36,5 +44,5 @@ export function moveAmountToFront(line: string): string {
   const isAmount = unitText
     ? unitText === 'x' || findUnit(unitText) !== null
     : separator !== ' ' || isFoodName(name);
-  return isAmount ? `${amountText} ${name}` : line;
+  return isAmount ? `${amountText} ${name}${line.slice(match.index + match[0].length)}` : line;
 }

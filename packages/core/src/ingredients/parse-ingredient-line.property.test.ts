@@ -13,8 +13,8 @@ const recipeLikeLine = fc
   .map((pairs) => pairs.flat().join(''));
 const anyLine = fc.oneof(recipeLikeLine, fc.string({ unit: 'binary' }));
 
-it('returns a name for any text that is not blank', () => {
-  fc.assert(
+it('returns a name for any text that is not blank', async () => {
+  await fc.assert(
     fc.property(anyLine, (line) => {
       expect(parseIngredientLine(line).name === '').toBe(line.trim() === '');
     }),
@@ -22,8 +22,8 @@ it('returns a name for any text that is not blank', () => {
   );
 });
 
-it('returns a null or a positive finite quantity for any text', () => {
-  fc.assert(
+it('returns a null or a positive finite quantity for any text', async () => {
+  await fc.assert(
     fc.property(anyLine, (line) => {
       const { quantity } = parseIngredientLine(line);
 
@@ -33,8 +33,8 @@ it('returns a null or a positive finite quantity for any text', () => {
   );
 });
 
-it('returns amounts that can be scaled and formatted for any text', () => {
-  fc.assert(
+it('returns amounts that can be scaled and formatted for any text', async () => {
+  await fc.assert(
     fc.property(anyLine, fc.constantFrom('us', 'metric'), (line, unitSystem) => {
       const { amountText } = formatIngredient(parseIngredientLine(line), {
         scaleFactor: 1 / 12,
@@ -47,10 +47,10 @@ it('returns amounts that can be scaled and formatted for any text', () => {
   );
 });
 
-it('ignores bullets, emoji and irregular whitespace', () => {
+it('ignores bullets, emoji and irregular whitespace', async () => {
   const marker = fc.constantFrom('', '-', '•', '*', '▢', '[ ]', '3.', '🥕', '✔️');
   const whitespace = fc.constantFrom(' ', '   ', '\t', '\u00a0', ' \r');
-  fc.assert(
+  await fc.assert(
     fc.property(marker, whitespace, (prefix, separator) => {
       const line = [prefix, '1', '1/2', 'cups', 'carrots,', 'grated', ''].join(separator);
 

@@ -164,3 +164,19 @@ describe('aisle', () => {
 it('puts a can of lentils in Cans and Jars', () => {
   expect(parseIngredientLine('2 (15 oz) cans lentils').aisle).toBe('Cans and Jars');
 });
+
+it('a leading purpose is a note, not the name', () => {
+  expect(parseIngredientLine('To serve: peanuts')).toMatchObject({
+    name: 'peanuts',
+    note: 'to serve',
+  });
+});
+
+it('reads an amount between the name and its note', () => {
+  expect(parseIngredientLine('Leeks 200 g, sliced')).toMatchObject({
+    name: 'Leeks',
+    quantity: 200,
+    unit: 'g',
+    note: 'sliced',
+  });
+});

@@ -2,7 +2,7 @@ import { findFood } from '../foods/find-food.ts';
 import { findUnit } from '../quantities/unit-names.ts';
 import type { Aisle } from './aisles.ts';
 import type { ParsedIngredient } from './ingredient.ts';
-import { cleanLine, moveAmountToFront } from './normalize-line.ts';
+import { normalizeLine, moveAmountToFront, movePurposeToEnd } from './normalize-line.ts';
 import { parseSecondaryAmount } from './read-amount.ts';
 import {
   applySecondaryAmount,
@@ -69,8 +69,8 @@ function extractTrailingUnit(ingredient: ParsedIngredient): ParsedIngredient {
  * found becomes the name, without a quantity. The name is empty only for a line without text.
  */
 export function parseIngredientLine(text: string): ParsedIngredient {
-  const line = cleanLine(text) || text.trim();
-  const state = readAmountAtEitherEnd(line);
+  const line = normalizeLine(text) || text.trim();
+  const state = readAmountAtEitherEnd(movePurposeToEnd(line));
   const description = splitDescription(state.rest, state.unit === 'can');
   const name = trimPunctuation(description.name);
   if (name === '') return buildIngredient(line, createLineState(''));

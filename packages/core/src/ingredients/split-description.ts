@@ -31,7 +31,7 @@ const NOTE_START = new RegExp(
 );
 /** Adjectives that authors separate from the noun with a comma: "boneless, skinless thighs". */
 const ADJECTIVE_END =
-  /(?:^| )(?:boneless|skinless|bone-in|skin-on|ripe|firm|fresh|raw|cold|whole|plain|unsalted|unsweetened|lean|thin|thick|soft|dry|dried|organic|natural|creamy|smooth|sweet|long)$/i;
+  /(?:^| )(?:boneless|skinless|bone-in|skin-on|ripe|firm|fresh|raw|cold|whole|plain|unsalted|unsweetened|lean|thin|thick|soft|dry|dried|organic|natural|creamy|smooth|sweet|long|red|yellow)$/i;
 
 /** Returns `text` without its parenthesized parts, and the content of each part. */
 function extractParentheses(text: string): Description {

@@ -1,3 +1,4 @@
+import pluralize from 'pluralize';
 import type { UnitSystem } from './amount.ts';
 import { formatAmount, formatScaledAmount } from './format-amount.ts';
 import { convertLengths } from './length.ts';
@@ -29,12 +30,19 @@ const SCALED_COUNT_UNITS = new Set<string | null>(['clove', 'sprig']);
 const NUMBER_START = /(?<![\w.]|\d[/⁄])\.?[\d¼-¾⅐-⅞]/g;
 const NUMBERS = new RegExp(NUMBER_PATTERN, 'g');
 const TEMPERATURE =
-  /^(\d{2,3})(?:°?(?: ?[-–] ?| to )(\d{2,3}))?( ?[°º˚]| deg(?:rees?)?\b)?(?: ?(f|c|fahrenheit|celsius)\b)?/i;
+  /^(\d{2,3})(?:°?(?: ?[-–] ?| to )(\d{2,3}))?( ?[°º˚]| deg(?:rees?)?\b)?(?: ?(f|c|fahrenheit|celsius)\b(?: degrees)?)?/i;
 const LENGTH = new RegExp(
   String.raw`^((?:${NUMBER_PATTERN}[- ]{0,2}(?:x|×|by|to|[-–])[- ]?){0,2}?${NUMBER_PATTERN})([- ]?)((?:inch(?:es)?|cm|mm|(?<! )in)\b|["”])`,
   'i',
 );
 const AMOUNT = new RegExp(String.raw`^${RANGE_PATTERN}([- ]?)((?:fl\.? |fluid )?[a-z]+)`, 'i');
+/** Foods that a step counts whole. Cuts of meat are left out: "2 thighs" is often a batch size. */
+const COUNTED_FOOD = new RegExp(
+  String.raw`^(${NUMBER_PATTERN}) ((?:(?:large|medium|small|whole|beaten|chopped|diced|minced|sliced) )?(?:egg(?: yolk| white)?|yolk|garlic clove|lemon|lime|orange|onion|shallot|scallion|carrot|avocado|banana|apple|tomatoe?|potatoe?|bay lea(?:f|ve))s?)\b(?! (?:wedge|slice|half|halves|piece|ring|roll|noodle))`,
+  'i',
+);
+/** A range, a cut, a step number, or a sentence about each portion. */
+const FIXED_COUNT_PREFIX = /(?:\d ?(?:[-–]|to|or) ?|\b(?:into|step) |\beach\b[^.]*)$/i;
 const CONTAINER_SUFFIX =
   /^\.?\)? (?:baking |mixing |measuring )?(?:can|tin|jar|bag|box|bottle|carton|pack|packet|package|block|pan|saucepan|pot|skillet|dish|casserole|dutch oven|slow cooker|bowl|ramekin|measure|scoop|ladle|portion|ball)s?\b(?! (?:juice|dripping|sauce|liquid))/i;
 const PER_PORTION_SUFFIX =
@@ -100,14 +108,36 @@ function matchAmount(window: string): MeasurementMatch | null {
   return { text, system, format };
 }
 
-/** Returns the measurements of `text` in order. Durations and bare counts are not measurements. */
+function matchCount(window: string, precedingText: string): MeasurementMatch | null {
+  const [text, count = '', name = ''] = COUNTED_FOOD.exec(window) ?? [];
+  if (
+    !text ||
+    FIXED_COUNT_PREFIX.test(precedingText) ||
+    PER_PORTION_SUFFIX.test(window.slice(text.length))
+  )
+    return null;
+  const format = ({ scaleFactor, unitSystem }: DisplayOptions): string => {
+    const quantity = parseNumber(count) * scaleFactor;
+    const scaledName = pluralize(name, Math.ceil(quantity));
+    return scaleFactor === 1
+      ? text
+      : `${formatAmount({ quantity, unit: null }, unitSystem)} ${scaledName}`;
+  };
+  return { text, system: null, format };
+}
+
+/** Returns the measurements of `text` in order. Durations are not measurements. */
 export function findMeasurements(text: string): Measurement[] {
   const measurements: Measurement[] = [];
   let endIndex = 0;
   for (const { index } of text.matchAll(NUMBER_START)) {
     if (index < endIndex) continue;
     const window = text.slice(index, index + WINDOW_LENGTH);
-    const match = matchTemperature(window) ?? matchLength(window) ?? matchAmount(window);
+    const match =
+      matchTemperature(window) ??
+      matchLength(window) ??
+      matchAmount(window) ??
+      matchCount(window, text.slice(Math.max(0, index - WINDOW_LENGTH), index));
     if (!match) continue;
     measurements.push({ ...match, index });
     endIndex = index + match.text.length;

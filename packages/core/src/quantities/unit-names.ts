@@ -3,7 +3,7 @@ import pluralize from 'pluralize';
 import { isMeasuringUnit } from './units.ts';
 
 const PACKAGE_UNITS = new Set(
-  'bag bar block bottle box can carton container envelope jar package pouch sachet tub tube'.split(
+  'bag bar block bottle box can carton container envelope jar package pouch punnet sachet tub tube'.split(
     ' ',
   ),
 );
@@ -46,6 +46,7 @@ const ALIASES_BY_UNIT = {
   can: ['tin'],
   package: ['pack', 'packet', 'pkg', 'pkt'],
   fillet: ['filet'],
+  piece: ['pc'],
   leaf: ['leaves'],
   loaf: ['loaves'],
 };

@@ -77,14 +77,23 @@ describe('conversion', () => {
   });
 });
 
-it('returns any text without numbers unchanged', () => {
+it('returns any text without numbers unchanged', async () => {
   const textWithoutNumbers = fc
     .string({ unit: 'binary' })
     .map((text) => text.replace(/\p{N}/gu, ''));
-  fc.assert(
+  await fc.assert(
     fc.property(textWithoutNumbers, (text) => {
       expect(formatStepText(text, { scaleFactor: 3, unitSystem: 'metric' })).toBe(text);
     }),
     { seed: 20270109 },
   );
+});
+
+it.each([
+  ['Beat 1 large egg with 2 egg yolks.', 'Beat 2 large eggs with 4 egg yolks.'],
+  ['Crack 1 egg into each well.', 'Crack 1 egg into each well.'],
+  ['Top each bowl with 1 egg.', 'Top each bowl with 1 egg.'],
+  ['Serve with 4 lemon wedges.', 'Serve with 4 lemon wedges.'],
+])('doubles only the counts of whole foods in "%s"', (text, expectedText) => {
+  expect(formatStepText(text, { scaleFactor: 2, unitSystem: 'us' })).toBe(expectedText);
 });

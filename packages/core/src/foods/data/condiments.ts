@@ -7,8 +7,8 @@ export const CONDIMENTS: FoodGroup[] = [
     isStaple: true,
     foods: [
       'olive oil | extra-virgin olive oil | evoo',
-      'vegetable oil | neutral oil | canola oil | canola | rapeseed oil | cooking oil | oil',
-      'cooking spray | nonstick cooking spray | nonstick spray | oil spray | vegetable oil spray | olive oil spray',
+      'vegetable oil | neutral oil | veg oil | canola oil | canola | rapeseed oil | cooking oil | oil',
+      'cooking spray | nonstick cooking spray | nonstick spray | oil spray | cooking oil spray | vegetable oil spray | olive oil spray',
     ],
   },
   {

@@ -32,6 +32,7 @@ export const FRUITS: FoodGroup[] = [
       'pink lady apples',
       'sour cherries | tart cherries',
       'pears',
+      'anjou pears',
       'bosc pears',
       'bartlett pears',
       'asian pears',

@@ -55,7 +55,7 @@ export const MEATS: FoodGroup[] = [
       'beef',
       'ground beef | beef mince | minced beef | mince | lean ground beef | ground chuck | hamburger meat',
       'steak | beef steak',
-      'flank steak',
+      'flank steak | flank',
       'skirt steak',
       'flat iron steak',
       'hanger steak',

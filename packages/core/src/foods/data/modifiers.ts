@@ -9,6 +9,7 @@ export const DESCRIPTORS = `
   scrubbed washed rinsed drained cleaned beaten melted softened sifted squeezed packed
   finely thinly roughly coarsely thickly lightly loosely firmly
   cold chilled warm lukewarm room-temperature optional to-taste
+  pasture-raised cage-free diamond-crystal morton king-arthur plenty-of squeeze-of bit-of
 `;
 
 /**
@@ -43,6 +44,10 @@ export const QUALIFIERS = `
   portion link joint outer inner leafy meaty grainy flaky heavy bulk well diet original multicolored
   cured oil-cured oil-packed preserved candied concentrated sprouted blended infused stone-ground
   unbaked deep-dish farm-raised heritage kosher halal combination variety
+  favourite preferred desired but larger smaller sized taco-size burrito-size burrito-sized colored
+  neutral neutral-tasting non-stick frying solid starchy hearty cultured rendered melting packaged
+  old-fashioned oven-ready country-style semi-sweet sodium-reduced naturally-brewed filtered demi
+  dutch california chilean kashmiri needle nest wheel rod shot thumb serving
 `;
 
 export const CONJUNCTIONS = 'and or';

@@ -51,7 +51,7 @@ export const SEAFOOD: FoodGroup[] = [
     contains: ['shellfish'],
     mainProtein: 'shellfish',
     foods: [
-      'shrimp | prawns | king prawns | tiger prawns | raw shrimp',
+      'shrimp | prawns | king prawns | tiger prawns | tiger shrimp | raw shrimp',
       'scallops | sea scallops',
       'bay scallops',
       'mussels',

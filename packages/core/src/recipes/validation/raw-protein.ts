@@ -14,7 +14,7 @@ const ANIMAL_PROTEINS = new Set<MainProtein | null>([
 ]);
 const RAW_AISLES = new Set(['Meat and Seafood', 'Dairy and Eggs', 'Frozen']);
 const COOKED_OR_CURED =
-  /\b(?:cooked|precooked|boiled|rotisserie|roast beef|smoked|cured|deli|bacon|pancetta|guanciale|prosciutto|ham|salami|soppressata|pepperoni|mortadella|pastrami|kielbasa|andouille|spanish chorizo|nduja|hot dogs?|lox|crab ?meat)\b/i;
+  /\b(?:cooked|precooked|boiled|rotisserie|pulled|leftover|roast beef|smoked|cured|deli|bacon|pancetta|guanciale|prosciutto|ham|salami|soppressata|pepperoni|mortadella|pastrami|kielbasa|andouille|spanish chorizo|nduja|hot dogs?|lox|crab ?meat)\b/i;
 
 /** Returns the kind of raw meat, seafood or egg that `ingredient` is, or null for any other food. */
 export function getRawProtein({ name, aisle, note }: Ingredient): MainProtein | null {
