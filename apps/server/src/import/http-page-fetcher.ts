@@ -1,4 +1,4 @@
-import fetch from 'node-fetch';
+import fetch, { isRedirect } from 'node-fetch';
 import { type RequestFilteringAgentOptions, useAgent } from 'request-filtering-agent';
 import type { FetchedResource, PageFetcher } from './page-fetcher.ts';
 import { isPublicAddress } from './public-address.ts';
@@ -55,7 +55,7 @@ export class HttpPageFetcher implements PageFetcher {
       signal,
     });
     const location = response.headers.get('location');
-    if (location && !response.ok)
+    if (location && isRedirect(response.status))
       return this.#followRedirects(new URL(location, url), signal, redirectCount + 1);
     if (!response.ok) throw new Error(`${url.host} responded with status ${response.status}`);
     return {

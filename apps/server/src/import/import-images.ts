@@ -7,6 +7,7 @@ import { parseInput } from '../http/parse-input.ts';
 
 export const IMAGE_PATH_PREFIX = '/import-images/';
 const MAX_IMAGE_SIZE = 1080;
+const DECODE_TIMEOUT_SECONDS = 3;
 const MAX_SOURCE_PIXEL_COUNT = 40_000_000;
 /** The leading bytes, in hexadecimal, of JPEG, PNG and WebP. No other format reaches a decoder. */
 const IMAGE_SIGNATURE = /^(?:ffd8ff|89504e47|52494646.{8}57454250)/;
@@ -22,6 +23,7 @@ export async function storeImportImage(
     throw new Error('source is not a JPEG, PNG or WebP image');
   }
   const content = await sharp(source, { limitInputPixels: MAX_SOURCE_PIXEL_COUNT })
+    .timeout({ seconds: DECODE_TIMEOUT_SECONDS })
     .autoOrient()
     .resize(MAX_IMAGE_SIZE, MAX_IMAGE_SIZE, { fit: 'inside', withoutEnlargement: true })
     .webp({ quality: 75 })

@@ -3,7 +3,7 @@ import { parsePage } from '../html/parse-page.ts';
 import { findJsonLdNodes } from './json-ld.ts';
 import { findMicrodataRecipeNode } from './microdata.ts';
 import { removeRepetitions } from './remove-repetitions.ts';
-import { isRecipeNode, readSchemaRecipe } from './schema-recipe.ts';
+import { hasIngredients, isRecipeNode, readSchemaRecipe } from './schema-recipe.ts';
 import { extractStructureRecipe } from './structure/extract-structure-recipe.ts';
 
 const MAX_RECIPE_NODE_COUNT = 5;
@@ -62,8 +62,9 @@ function mergeRecipes(preferred: ExtractedRecipe, fallback: ExtractedRecipe): Ex
  */
 export async function extractPageRecipe(html: string): Promise<ExtractedRecipe | null> {
   const nodes = findJsonLdNodes(html);
-  const jsonLdRecipes = nodes
-    .filter(isRecipeNode)
+  const recipeNodes = nodes.filter(isRecipeNode);
+  // Teasers and rating widgets add `Recipe` nodes that have little more than a name.
+  const jsonLdRecipes = [...new Set([...recipeNodes.filter(hasIngredients), ...recipeNodes])]
     .slice(0, MAX_RECIPE_NODE_COUNT)
     .map((node) => readSchemaRecipe(node, nodes));
   const completeRecipe = jsonLdRecipes.find(isComplete);

@@ -1,4 +1,5 @@
 import { parseJson } from './parse-json.ts';
+import { repairJson } from './repair-json.ts';
 import { isSchemaNode, type SchemaNode } from './schema-values.ts';
 
 const SCRIPT_TYPE = /application\/ld(?:\+|&#x2b;|&#0?43;|&plus;)json[^<>]{0,500}>/gi;
@@ -17,17 +18,11 @@ function findScriptTexts(html: string): string[] {
     const endIndex = endTag.exec(html)?.index;
     if (endIndex === undefined || scriptTexts.length === MAX_SCRIPT_COUNT) break;
     const text = html.slice(startIndex, endIndex);
-    if (totalLength + text.length > MAX_TOTAL_LENGTH || !/recipe/i.test(text)) continue;
+    if (totalLength + text.length > MAX_TOTAL_LENGTH || !/recipe|howto/i.test(text)) continue;
     totalLength += text.length;
     scriptTexts.push(text);
   }
   return scriptTexts;
-}
-
-/** Repairs what hand-written templates get wrong: wrappers, raw line breaks, trailing commas. */
-function repairJson(text: string): string {
-  const objectsText = text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1);
-  return `[${objectsText.replace(/\s+/g, ' ').replace(/, ?([\]}])/g, '$1')}]`;
 }
 
 /** Returns every object in the page's JSON-LD, at any depth, outermost first. */

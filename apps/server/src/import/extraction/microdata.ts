@@ -16,7 +16,7 @@ function readPropertyValue(page: Page, element: PageElement): string {
 /** Collects the properties of the page's first microdata `Recipe` into the shape of JSON-LD. */
 export function findMicrodataRecipeNode(page: Page): SchemaNode | null {
   const scope = page.elements.find(({ attributes }) =>
-    /\/recipe\/?$/i.test(attributes.itemtype ?? ''),
+    /\/recipe\/?(?:\s|$)/i.test(attributes.itemtype ?? ''),
   );
   if (!scope) return null;
   const properties = new Map<string, PageElement[]>();

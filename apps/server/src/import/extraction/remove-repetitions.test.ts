@@ -33,3 +33,12 @@ test('drops a second copy of the steps', () => {
   const stepTexts = ['Boil.', 'Drain.', 'Boil.', 'Drain.'];
   expect(removeRepetitions({ ...RECIPE, stepTexts }).stepTexts).toEqual(['Boil.', 'Drain.']);
 });
+
+test('keeps the first of two batch sizes', () => {
+  const ingredientLines = ['1 cup rice', '2 cups water', '3 cups rice', '6 cups water'];
+  const stepTexts = ['Rinse the rice.', 'Boil 12 minutes.', 'Rinse the rice.', 'Boil 15 minutes.'];
+  expect(removeRepetitions({ ...RECIPE, ingredientLines, stepTexts })).toMatchObject({
+    ingredientLines: ['1 cup rice', '2 cups water'],
+    stepTexts: ['Rinse the rice.', 'Boil 12 minutes.'],
+  });
+});

@@ -1,9 +1,12 @@
 import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
+import { parseIngredientLine } from '@weeknight/core/ingredients/parse-ingredient-line.ts';
 
 const METRIC_AMOUNT = /^[^a-wyz]{1,12}(?:g|kg|ml|l)\b/i;
 const US_AMOUNT = /^[^a-wyz]{1,12}(?:oz|fl|lbs?|cups?|ounces?|pounds?)\b/i;
+const STEP_PREFIX_LENGTH = 40;
 const MIN_MATCH_FRACTION = 0.6;
-const MAX_STEP_COUNT = 200;
+/** The search for repeats is quadratic, so longer lists are cut first. */
+const MAX_LINE_COUNT = 200;
 
 function isConversion(line: string, other: string): boolean {
   return (
@@ -42,14 +45,14 @@ function isRepeated(lines: string[], startIndex: number, length: number): boolea
 }
 
 function removeRepeatedLines(allLines: string[]): string[] {
-  let lines = allLines;
+  let lines = allLines.slice(0, MAX_LINE_COUNT);
   let startIndex = 0;
   while (startIndex < lines.length) {
     const firstLine = lines[startIndex] ?? '';
     const repeatIndex = lines.findIndex(
       (line, index) =>
         index > startIndex + 1 &&
-        isEquivalent(firstLine, line) &&
+        (startIndex === 0 ? isCounterpart(line, firstLine) : isEquivalent(firstLine, line)) &&
         isRepeated(lines, startIndex, index - startIndex),
     );
     if (repeatIndex < 0) {
@@ -65,11 +68,30 @@ function removeRepeatedLines(allLines: string[]): string[] {
   return lines;
 }
 
+function splitInHalf<Item>(items: Item[]): [Item[], Item[]] {
+  return [items.slice(0, items.length / 2), items.slice(items.length / 2)];
+}
+
+/** Keeps the first of two batch sizes: the same foods in the same order, and steps that restart. */
+function removeSecondSize(recipe: ExtractedRecipe): ExtractedRecipe {
+  const [stepTexts, laterTexts] = splitInHalf(recipe.stepTexts);
+  const restarts =
+    stepTexts.length > 1 &&
+    laterTexts[0]?.slice(0, STEP_PREFIX_LENGTH) === stepTexts[0]?.slice(0, STEP_PREFIX_LENGTH);
+  if (!restarts) return recipe;
+  const [ingredientLines, laterLines] = splitInHalf(recipe.ingredientLines);
+  const listNames = (lines: string[]): string =>
+    lines.map((line) => parseIngredientLine(line).name.toLowerCase()).join();
+  return listNames(ingredientLines) === listNames(laterLines)
+    ? { ...recipe, ingredientLines, stepTexts }
+    : recipe;
+}
+
 /** Pages list a recipe twice for a metric and a US tab, or for a phone and a desktop layout. */
 export function removeRepetitions(recipe: ExtractedRecipe): ExtractedRecipe {
-  return {
+  return removeSecondSize({
     ...recipe,
     ingredientLines: removeRepeatedLines(recipe.ingredientLines),
-    stepTexts: removeRepeatedLines(recipe.stepTexts.slice(0, MAX_STEP_COUNT)),
-  };
+    stepTexts: removeRepeatedLines(recipe.stepTexts),
+  });
 }

@@ -1,65 +1,42 @@
 import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
-import { removeStepNumber } from '@weeknight/core/import/text/clean-line.ts';
 import { findServings } from '@weeknight/core/import/text/find-metadata.ts';
+import { readIngredientLines } from './schema-ingredients.ts';
+import { readStepTexts } from './schema-steps.ts';
 import {
-  attachGroupHeadings,
-  findSectionName,
-  isGroupHeading,
-  type StepLine,
-} from '@weeknight/core/import/text/section-headings.ts';
-import {
+  findProperty,
   isSchemaNode,
   listValues,
-  readLines,
   readMinutes,
   readText,
   type SchemaNode,
 } from './schema-values.ts';
 
-const MAX_SECTION_DEPTH = 4;
-/** The "(s)" of "2 cup(s)", which an ingredient parser would take for a note. */
-const OPTIONAL_PLURAL = /(?<=[a-z])\((e?s)\)/;
+// The standard names come first, then superseded and commonly misspelled ones.
+const INGREDIENTS_PROPERTIES = [
+  'recipeIngredient',
+  'ingredients',
+  'recipeIngredients',
+  'ingredient',
+];
+const STEPS_PROPERTIES = ['recipeInstructions', 'step', 'recipeInstruction', 'instructions'];
+/** A yield that does not count portions: "2 cups", "1 loaf", "one 9-inch pie". */
+const BULK_YIELD =
+  /\d[ -]?(?:cups?|pints?|quarts?|lit(?:er|re)s?|ml|g|grams|kg|oz|ounces?|lbs?|pounds?|inch|loaf|loaves|batch|cake|pie|jars?|dozen)\b/i;
 
 export function isRecipeNode(node: SchemaNode): boolean {
   return listValues(node['@type']).some(
-    (type) => typeof type === 'string' && /(?:^|[/:])recipe$/i.test(type),
+    (type) => typeof type === 'string' && /(?:^|[/:])recipe\/?$/i.test(type),
   );
 }
 
-/** Returns a step's or section's name, unless it only numbers the step or repeats its text. */
-function readHeading(node: SchemaNode, firstLine: string): StepLine[] {
-  const text = removeStepNumber(readText(node.name));
-  const isRedundant = firstLine.includes(text.replace(/[.…]{1,3}$/, '').slice(0, 30));
-  return isRedundant || /^\d*$|step \d+$/i.test(text) ? [] : [{ text, isHeading: true }];
-}
-
-/** Flattens text, `HowToStep`, `HowToSection` and `ItemList` values in order. */
-function readStepLines(instructions: unknown, depth: number): StepLine[] {
-  if (depth > MAX_SECTION_DEPTH) return [];
-  return listValues(instructions).flatMap((value) => {
-    if (!isSchemaNode(value)) {
-      return readLines(value).map((text) => ({ text, isHeading: isGroupHeading(text) }));
-    }
-    const content =
-      value.itemListElement || value.text || value.description || value.item || value.name;
-    const lines = readStepLines(content, depth + 1);
-    return lines[0] ? [...readHeading(value, lines[0].text), ...lines] : [];
-  });
-}
-
-function readIngredientLines(ingredients: unknown): string[] {
-  const values = listValues(ingredients).map((value) =>
-    isSchemaNode(value) ? (value.text ?? value.name) : value,
-  );
-  const lines = values.length === 1 ? readLines(values[0]) : values.map(readText);
-  return lines
-    .map((line) => line.replace(OPTIONAL_PLURAL, /^1 |^\d\/\d /.test(line) ? '' : '$1'))
-    .filter((line) => line !== '' && !isGroupHeading(line) && !findSectionName(line));
+export function hasIngredients(node: SchemaNode): boolean {
+  return findProperty(node, INGREDIENTS_PROPERTIES) !== undefined;
 }
 
 function readServings(recipeYield: unknown): number | null {
   const text = listValues(recipeYield).map(readText).join(', ');
-  return findServings(text) ?? (Number(/\d+/.exec(text)?.[0]) || null);
+  const count = BULK_YIELD.test(text) ? null : Number(/\d+/.exec(text)?.[0]) || null;
+  return findServings(text) ?? count;
 }
 
 function readTotalMinutes(node: SchemaNode): number | null {
@@ -79,11 +56,11 @@ function readImageUrl(images: unknown, nodes: SchemaNode[]): string | null {
 /** Reads a schema.org `Recipe` from JSON-LD or microdata. Its lists may be empty. */
 export function readSchemaRecipe(node: SchemaNode, nodes: SchemaNode[]): ExtractedRecipe {
   return {
-    title: readText(node.name ?? node.headline),
-    servings: readServings(node.recipeYield),
+    title: readText(findProperty(node, ['name', 'headline'])),
+    servings: readServings(findProperty(node, ['recipeYield', 'yield'])),
     totalMinutes: readTotalMinutes(node),
-    ingredientLines: readIngredientLines(node.recipeIngredient ?? node.ingredients),
-    stepTexts: attachGroupHeadings(readStepLines(node.recipeInstructions, 0)),
+    ingredientLines: readIngredientLines(findProperty(node, INGREDIENTS_PROPERTIES)),
+    stepTexts: readStepTexts(findProperty(node, STEPS_PROPERTIES), nodes),
     imageUrl: readImageUrl(node.image, nodes),
   };
 }

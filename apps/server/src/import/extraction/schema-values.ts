@@ -15,7 +15,14 @@ export function isSchemaNode(value: unknown): value is SchemaNode {
 
 /** Returns a property's values, whether it holds none, one or an array. */
 export function listValues(value: unknown): unknown[] {
-  return [value ?? []].flat(3).slice(0, MAX_VALUE_COUNT);
+  // PHP writes an array with a gap as an object with numeric keys.
+  const isSparseArray = isSchemaNode(value) && /^\d+$/.test(Object.keys(value)[0] ?? '');
+  return [isSparseArray ? Object.values(value) : (value ?? [])].flat(3).slice(0, MAX_VALUE_COUNT);
+}
+
+/** Returns the value of the first of `names` that is not missing or empty in `node`. */
+export function findProperty(node: SchemaNode, names: string[]): unknown {
+  return names.map((name) => node[name]).find((value) => listValues(value).some(Boolean));
 }
 
 /** Returns the non-empty lines of a text value. Sites embed HTML, sometimes escaped twice. */
@@ -29,12 +36,15 @@ export function readLines(value: unknown): string[] {
 
 /** Returns a property's first value as one line. */
 export function readText(value: unknown): string {
-  return readLines(listValues(value)[0]).join(' ');
+  const [firstValue] = listValues(value);
+  return readLines(
+    isSchemaNode(firstValue) ? findProperty(firstValue, ['@value', 'value', 'name']) : firstValue,
+  ).join(' ');
 }
 
 /** Reads an ISO 8601 duration, written words, or the upper bound of a range object. */
 export function readMinutes(value: unknown): number | null {
-  const text = readText(isSchemaNode(value) ? (value.maxValue ?? value.minValue) : value);
+  const text = readText(isSchemaNode(value) ? (value.maxValue ?? value.minValue ?? value) : value);
   const [days = 0, hours = 0, minutes = 0, seconds = 0] = (ISO_DURATION.exec(text) ?? [])
     .slice(1)
     .map((part) => Number(part) || 0);

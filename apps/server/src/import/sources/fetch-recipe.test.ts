@@ -40,6 +40,14 @@ test('follows the link that a description calls the recipe before its other link
   expect(recipe?.title).toBe('Leek soup');
 });
 
+test("ignores a linked recipe that lacks the food in the video's title", async () => {
+  const watchPage = buildWatchPage(`More dinners: ${BLOG_URL}`).replace(
+    'Dinner video',
+    'Fried chicken',
+  );
+  expect(await fetchFrom(WATCH_URL, { [WATCH_URL]: watchPage, [BLOG_URL]: BLOG_PAGE })).toBeNull();
+});
+
 test('reads the captions when the description has no recipe', async () => {
   const baseUrl = 'https://www.youtube.com/api/timedtext';
   const recipe = await fetchFrom(WATCH_URL, {

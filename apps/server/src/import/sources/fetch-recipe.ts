@@ -1,3 +1,5 @@
+import { normalizeWords } from '@weeknight/core/foods/normalize-words.ts';
+import { tokenizeName } from '@weeknight/core/foods/tokenize-name.ts';
 import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
 import { findLinks } from '@weeknight/core/import/text/find-links.ts';
 import {
@@ -39,6 +41,15 @@ function findRecipeLinks(caption: string): string[] {
     .slice(0, MAX_FOLLOWED_LINK_COUNT);
 }
 
+/** A description also links to its author's other recipes, which lack the food in its title. */
+function isSameDish(postTitle: string, recipe: ExtractedRecipe): boolean {
+  const foodWords = tokenizeName(postTitle).flatMap(({ kind, words }) =>
+    kind === 'food' ? words : [],
+  );
+  const recipeWords = new Set([recipe.title, ...recipe.ingredientLines].flatMap(normalizeWords));
+  return foodWords.length === 0 || foodWords.some((word) => recipeWords.has(word));
+}
+
 async function readPostRecipe(post: Post, fetchText: TextFetcher): Promise<ExtractedRecipe | null> {
   const [postTitle] = splitTextLines(post.title.slice(0, MAX_TITLE_LENGTH));
   const addPostDetails = (recipe: ExtractedRecipe | null): ExtractedRecipe | null =>
@@ -48,7 +59,8 @@ async function readPostRecipe(post: Post, fetchText: TextFetcher): Promise<Extra
   if (captionRecipe) return addPostDetails(captionRecipe);
   for (const link of findRecipeLinks(post.caption)) {
     const linkedRecipe = await readPageRecipe(await fetchText(link));
-    if (linkedRecipe) return linkedRecipe;
+    if (linkedRecipe && isSameDish(postTitle ?? '', linkedRecipe))
+      return { ...linkedRecipe, imageUrl: linkedRecipe.imageUrl ?? post.imageUrl };
   }
   return addPostDetails(parseTranscript((await post.fetchTranscript?.()) ?? ''));
 }
