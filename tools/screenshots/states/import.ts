@@ -62,6 +62,14 @@ captureState('import--draft', ({ device }) =>
   importLink(device, SAMPLE_LINKS.blog, 'Review recipe'),
 );
 
+captureState('import--draft-guessed-servings', ({ device }) =>
+  importLink(
+    device,
+    'Pea toast\n1 cup peas\n2 slices rye\nBoil the peas for 3 minutes.',
+    'A guess',
+  ),
+);
+
 captureState('import--draft-ingredient', async ({ device }) => {
   await importLink(device, SAMPLE_LINKS.blog, 'Review recipe');
   await pressButton(device, '1/4 tsp nutmeg');

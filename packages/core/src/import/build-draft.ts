@@ -2,10 +2,14 @@ import { formatIngredientLine } from '../ingredients/format-ingredient.ts';
 import type { Recipe } from '../recipes/recipe.ts';
 import type { ExtractedRecipe } from './extracted-recipe.ts';
 import { DRAFT_LIMITS, type DraftStep, type RecipeDraft } from './recipe-draft.ts';
+import { splitFoodList } from './split-food-list.ts';
 import { extractTimers } from './steps/extract-timers.ts';
 import { splitStepText } from './steps/split-step-text.ts';
 
 export const DEFAULT_DRAFT_SERVINGS = 4;
+
+const UNATTENDED_WAIT = /\b(?:marinate|chill|refrigerat\w+|fridge|freezer?|rise|rest|soak)\b/i;
+const OPTIONAL_WAIT = /\b(?:if|can|may|optional\w*|ideally|store|leftovers?)\b/i;
 
 /** A recipe that splitting would take over the limit keeps its author's paragraphs. */
 function buildDraftSteps(paragraphs: string[]): DraftStep[] {
@@ -27,18 +31,32 @@ function keepWithinLimit(value: number | null, limit: number): number | null {
   return value !== null && value <= limit ? value : null;
 }
 
+/** Authors often leave marinating and chilling out of the total. A longer wait cannot be in it. */
+function addOmittedWaits(statedMinutes: number, steps: DraftStep[]): number {
+  return steps
+    .filter(({ text }) => UNATTENDED_WAIT.test(text) && !OPTIONAL_WAIT.test(text))
+    .map(({ timerSeconds }) => Math.ceil((timerSeconds ?? 0) / 60))
+    .filter((waitMinutes) => waitMinutes > statedMinutes)
+    .reduce((sum, waitMinutes) => sum + waitMinutes, statedMinutes);
+}
+
 export function buildDraft(
   recipe: ExtractedRecipe,
   source: Pick<RecipeDraft, 'sourceUrl' | 'imagePath'>,
 ): RecipeDraft {
+  const steps = buildDraftSteps(recipe.stepTexts.slice(0, DRAFT_LIMITS.stepCount));
+  const servings = keepWithinLimit(recipe.servings, DRAFT_LIMITS.servings);
+  const totalMinutes = recipe.totalMinutes && addOmittedWaits(recipe.totalMinutes, steps);
   return {
     title: cleanTitle(recipe.title),
-    servings: keepWithinLimit(recipe.servings, DRAFT_LIMITS.servings) ?? DEFAULT_DRAFT_SERVINGS,
-    totalMinutes: keepWithinLimit(recipe.totalMinutes, DRAFT_LIMITS.totalMinutes),
+    servings: servings ?? DEFAULT_DRAFT_SERVINGS,
+    isServingsGuessed: servings === null,
+    totalMinutes: keepWithinLimit(totalMinutes, DRAFT_LIMITS.totalMinutes),
     ingredients: recipe.ingredientLines
       .slice(0, DRAFT_LIMITS.ingredientCount)
-      .map((line) => line.slice(0, DRAFT_LIMITS.ingredientLength)),
-    steps: buildDraftSteps(recipe.stepTexts.slice(0, DRAFT_LIMITS.stepCount)),
+      .flatMap((line) => splitFoodList(line.slice(0, DRAFT_LIMITS.ingredientLength)))
+      .slice(0, DRAFT_LIMITS.ingredientCount),
+    steps,
     ...source,
   };
 }

@@ -39,7 +39,7 @@ test('a recipe that is opened for editing and saved is unchanged', () => {
   expect(buildImportedRecipe(convertRecipeToDraft(recipe), IDENTITY)).toEqual(recipe);
 });
 
-test('any text gives no recipe, or one that the server accepts', () => {
+test('any text gives no recipe, or one that the server accepts', async () => {
   const word = fc.oneof(
     fc.constantFrom(
       '\n',
@@ -73,5 +73,5 @@ test('any text gives no recipe, or one that the server accepts', () => {
     const importedRecipe = buildImportedRecipe(recipeDraftSchema.validateSync(draft), IDENTITY);
     expect(() => importedRecipeSchema.validateSync(importedRecipe)).not.toThrow();
   });
-  fc.assert(property, { seed: 20270109, numRuns: 500 });
+  await fc.assert(property, { seed: 20270109, numRuns: 500 });
 });

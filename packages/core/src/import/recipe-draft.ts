@@ -1,4 +1,4 @@
-import { array, number, object, type ObjectSchema, string } from 'yup';
+import { array, boolean, number, object, type ObjectSchema, string } from 'yup';
 import { buildTextSchema } from '../api/field-schemas.ts';
 import { LIMITS } from '../api/limits.ts';
 import { MAX_TIMER_SECONDS } from './steps/extract-timers.ts';
@@ -22,6 +22,8 @@ export interface DraftStep {
 export interface RecipeDraft {
   title: string;
   servings: number;
+  /** True while `servings` is a default, because the source states none. */
+  isServingsGuessed?: boolean;
   totalMinutes: number | null;
   ingredients: string[];
   steps: DraftStep[];
@@ -53,6 +55,7 @@ export const recipeDraftSchema: ObjectSchema<RecipeDraft> = object({
     .min(1, SERVINGS_MESSAGE)
     .max(DRAFT_LIMITS.servings, SERVINGS_MESSAGE)
     .required(SERVINGS_MESSAGE),
+  isServingsGuessed: boolean(),
   totalMinutes: number()
     .typeError(MINUTES_MESSAGE)
     .integer(MINUTES_MESSAGE)

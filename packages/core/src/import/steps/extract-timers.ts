@@ -5,10 +5,10 @@ const CONTEXT_LENGTH = 40;
 
 /** Words before a duration that make it an interval, a checkpoint or an upper limit. */
 const NON_TIMER_PREFIX =
-  /\b(?:every|after|last|final|first|at the|up to|no (?:more|longer) than|(?:keeps?|lasts?|store) for)(?: about| around| the)? $/i;
+  /\b(?:every|after|last|final|first|at the|end of|up to|no (?:more|longer) than|(?:keeps?|lasts?|store) for)(?: about| around| the| those)? $/i;
 /** Words after a duration that make it an interval or an offset from another event. */
 const NON_TIMER_SUFFIX =
-  /^\.? (?:increments?|intervals?|bursts?|mark|at a time|ahead|in advance|prior|early|earlier|less|shy|short|left|remaining|into|or two before|(?:is|are) up|ha(?:s|ve) passed)\b/i;
+  /^\.? (?:increments?|intervals?|bursts?|mark|per (?:pound|lb|kg|kilo|inch)|at a time|ahead|in advance|prior|early|earlier|less|shy|short|left|remaining|into|or two before|(?:is|are) up|ha(?:s|ve) passed)\b/i;
 /** "Rest for 5 minutes before slicing" is a timer; "20 minutes before serving, ..." is not. */
 const WAITING_PREFIX =
   /\b(?:for|least|rest|sit|stand|cool|chill|wait|set|cook|bake|simmer|marinate|refrigerate|another|further)\b[^.]*$/i;

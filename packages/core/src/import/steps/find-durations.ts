@@ -29,7 +29,7 @@ const DURATION = new RegExp(
 const COMPOUND_SEPARATOR = /^\.?,? ?(?:and |& |plus )?$/i;
 const RANGE_SEPARATOR = /^\.?,? ?(?:[-–—]|to|or|(?:and |or )?(?:for )?up to) ?$/i;
 
-function parseNumber(text: string): number {
+function parseWrittenNumber(text: string): number {
   const [mainText = '', halfSuffix] = text.toLowerCase().split(/( and a half)/);
   const halfValue = halfSuffix ? 0.5 : 0;
   const wordValue = NUMBER_WORDS[mainText];
@@ -50,7 +50,9 @@ export function findDurations(text: string): DurationMatch[] {
     // "A second bowl" is an ordinal.
     if (/^(?:a|another|one) second$/i.test(matchText)) continue;
     const unitSeconds = UNIT_SECONDS[unit.charAt(0).toLowerCase()] ?? 0;
-    const seconds = Math.round((parseNumber(numberText) + (halfSuffix ? 0.5 : 0)) * unitSeconds);
+    const seconds = Math.round(
+      (parseWrittenNumber(numberText) + (halfSuffix ? 0.5 : 0)) * unitSeconds,
+    );
     const endIndex = match.index + matchText.length;
     const previous = durations.at(-1);
     const separator = previous ? text.slice(previous.endIndex, match.index) : '';

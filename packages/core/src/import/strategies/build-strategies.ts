@@ -1,11 +1,26 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
-import type { Recipe } from '../../recipes/recipe.ts';
+import { countEquipmentByKind } from '../../recipes/equipment.ts';
+import type { Recipe, Strategy } from '../../recipes/recipe.ts';
 import { buildStrategy } from '../../recipes/timeline.ts';
 import type { RecipeDraft } from '../recipe-draft.ts';
-import { linkEquipment } from './link-equipment.ts';
+import { type BoardPlan, linkBoards } from './link-boards.ts';
+import { type EquippedStep, linkEquipment } from './link-equipment.ts';
 import { linkIngredients } from './link-ingredients.ts';
 import { reuseEquipment } from './reuse-equipment.ts';
 import { moveWarmUpsFirst, scheduleSteps } from './schedule-steps.ts';
+import { shareBoard } from './share-board.ts';
+import { skipColander } from './skip-colander.ts';
+import { trackRawProtein } from './track-raw-protein.ts';
+
+function estimateMinutes(steps: EquippedStep[]): number {
+  return buildStrategy(scheduleSteps(steps)).totalMinutes;
+}
+
+function completeStrategy(plan: BoardPlan, totalMinutes: number | null): Strategy {
+  const steps = scheduleSteps(plan.steps);
+  const names = [...plan.prepBoards, ...steps.flatMap((step) => step.equipment)];
+  return { steps, totalMinutes, equipment: countEquipmentByKind(names) };
+}
 
 /**
  * Builds both strategies. The timeline of an import is an estimate, so Quickest takes the draft's
@@ -15,15 +30,18 @@ export function buildStrategies(
   { steps: draftSteps, totalMinutes }: RecipeDraft,
   ingredients: Ingredient[],
 ): Recipe['strategies'] {
-  const steps = moveWarmUpsFirst(linkEquipment(linkIngredients(draftSteps, ingredients)));
-  const quickest = buildStrategy(scheduleSteps(steps));
-  const dishSaver = buildStrategy(scheduleSteps(reuseEquipment(steps)));
-  const extraMinutes = Math.max(0, dishSaver.totalMinutes - quickest.totalMinutes);
+  const linkedSteps = trackRawProtein(linkIngredients(draftSteps, ingredients));
+  const quickestSteps = moveWarmUpsFirst(linkEquipment(linkedSteps));
+  const dishSaverSteps = skipColander(reuseEquipment(quickestSteps));
+  const extraMinutes = Math.max(
+    0,
+    estimateMinutes(dishSaverSteps) - estimateMinutes(quickestSteps),
+  );
   return {
-    quickest: { ...quickest, totalMinutes },
-    dishSaver: {
-      ...dishSaver,
-      totalMinutes: totalMinutes === null ? null : totalMinutes + extraMinutes,
-    },
+    quickest: completeStrategy(linkBoards(quickestSteps, ingredients), totalMinutes),
+    dishSaver: completeStrategy(
+      shareBoard(dishSaverSteps, ingredients) ?? linkBoards(dishSaverSteps, ingredients),
+      totalMinutes === null ? null : totalMinutes + extraMinutes,
+    ),
   };
 }

@@ -11,7 +11,7 @@ interface Candidate {
 }
 
 /** Returns, for each food that `text` names, the ingredients that it may refer to. */
-type MentionFinder = (text: string) => Ingredient[][];
+export type MentionFinder = (text: string) => Ingredient[][];
 
 /** Words with which steps refer to a whole class of food. */
 const CLASS_WORDS: [RegExp, (food: Food) => boolean][] = [
@@ -27,17 +27,23 @@ const CLASS_WORDS: [RegExp, (food: Food) => boolean][] = [
   [/^yolk$/, (food) => food.mainProtein === 'egg'],
 ];
 
-/** Tries the same food, then the last word of a name, then any word of it, then a class word. */
+/**
+ * Tries the same food, the end of a name, any word of it, a class word, the animal ("beef"
+ * for chuck roast) and the whole fruit ("lime juice" for limes), in this order.
+ */
 function matchToken(token: NameToken, candidates: Candidate[]): Candidate[] {
   const phrase = token.words.join(' ');
   const tokenFood = token.kind === 'food' ? token.food : null;
   const isInClass = CLASS_WORDS.find(([pattern]) => pattern.test(phrase))?.[1];
   const rules: ((candidate: Candidate) => boolean)[] = [
     ({ food }) => food !== null && food.name === tokenFood?.name,
-    ({ food, words }) => (tokenFood !== null || food === null) && words.at(-1) === phrase,
+    ({ food, words }) =>
+      (tokenFood !== null || food === null) && ` ${words.join(' ')}`.endsWith(` ${phrase}`),
     ({ food, words }) =>
       food?.aisle === tokenFood?.aisle && food !== null && words.includes(phrase),
     ({ food }) => food !== null && isInClass !== undefined && isInClass(food),
+    ({ food }) => food?.aisle === 'Meat and Seafood' && food.mainProtein === phrase,
+    ({ words }) => words.at(-1) === phrase.replace(/ (?:juice|zest)$/, ''),
   ];
   const rule = rules.find((candidateRule) => candidates.some(candidateRule));
   return rule ? candidates.filter(rule) : [];
@@ -51,7 +57,7 @@ export function createMentionFinder(ingredients: Ingredient[]): MentionFinder {
   }));
   const matchesByPhrase = new Map<string, Ingredient[]>();
   return (text) =>
-    tokenizeName(text)
+    tokenizeName(text.replace(/\bsalt (?:and|&) /gi, 'salt, '))
       .map((token) => {
         const phrase = token.words.join(' ');
         const matches =

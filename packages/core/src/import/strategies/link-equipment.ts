@@ -1,10 +1,23 @@
-import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { EQUIPMENT, type EquipmentName } from '../../recipes/equipment.ts';
-import { getRawProtein } from '../../recipes/validation/raw-protein.ts';
+import { listInstructions } from '../steps/list-instructions.ts';
 import { findWarmUpKind, type WarmUpKind } from '../steps/warm-up.ts';
 import { findImperatives } from '../text/cooking-verbs.ts';
-import type { LinkedStep } from './link-ingredients.ts';
-import { findVesselMentions, type VesselMention } from './vessel-mentions.ts';
+import {
+  hasVerb,
+  KNIFE_VERBS,
+  MIXING_VERBS,
+  OVEN_VERBS,
+  POT_VERBS,
+  STOVE_VERBS,
+} from './step-verbs.ts';
+import type { TrackedStep } from './track-raw-protein.ts';
+import {
+  findVesselMentions,
+  OVEN_PANS,
+  POTS,
+  STOVE_PANS,
+  type VesselMention,
+} from './vessel-mentions.ts';
 
 export interface EquipmentUse {
   name: EquipmentName;
@@ -12,119 +25,85 @@ export interface EquipmentUse {
   mentionText: string | null;
 }
 
-export interface EquippedStep extends LinkedStep {
-  verbs: string[];
+export interface EquippedStep extends TrackedStep {
   warmUpKind: WarmUpKind | null;
   equipmentUses: EquipmentUse[];
-  /** True when the step leaves raw meat, fish or egg on its equipment. */
-  handlesRawProtein: boolean;
 }
 
-export const KNIFE_VERBS = ['chop', 'cut', 'dice', 'halve', 'mince', 'slice', 'trim'];
-export const OVEN_VERBS = ['bake', 'broil', 'roast'];
-const STOVE_VERBS = [
-  'boil',
-  'brown',
-  'cook',
-  'fry',
-  'heat',
-  'poach',
-  'saute',
-  'sauté',
-  'scramble',
-  'sear',
-  'simmer',
-  'stir-fry',
-];
-export const MIXING_VERBS = ['beat', 'combine', 'marinate', 'mix', 'toss', 'whisk'];
-const POTS: EquipmentName[] = ['large pot', 'saucepan', 'second saucepan'];
-const STOVE_PANS: EquipmentName[] = [
-  'large skillet',
-  'second skillet',
-  'wok',
-  'grill pan',
-  ...POTS,
-];
-const OVEN_PANS: EquipmentName[] = ['sheet pan', 'second sheet pan', 'baking dish'];
 const BOILING =
-  /\b(?:boil|cook) (?:the |your )?(?:pasta|noodles|rice)\b|\b(?:in|to the) (?:salted )?boiling (?:salted )?water\b|\bpack(?:age|aging|et)? (?:directions|instructions)\b/i;
+  /\b(?:boil|cook) (?:the |your )?(?:pasta|noodles|rice)\b|\b(?:in|to the) (?:salted )?boiling (?:salted )?water\b|\b(?:boil|cook)\b.{0,60}\bpack(?:age|aging|et)? (?:directions|instructions)\b/i;
+/** Draining a pot, as opposed to pouring off fat or draining a can. */
+export const DRAINING =
+  /\bdrain\b(?![^.]{0,30}\b(?:fat|grease|oil|excess|paper|rack|cans?|tofu|beans|chickpeas|tuna)\b)/i;
 
-export function hasVerb({ verbs }: { verbs: string[] }, expectedVerbs: string[]): boolean {
-  return verbs.some((verb) => expectedVerbs.includes(verb));
+export function usesEquipment(step: EquippedStep, name: EquipmentName): boolean {
+  return step.equipmentUses.some((use) => use.name === name);
 }
 
 /** `history` lists the items used so far, most recent first. */
 function resolveVessel(
   { candidates, isNew, text }: VesselMention,
   history: EquipmentName[],
-): EquipmentName[] {
-  const usedNames = /small|medium|large/i.test(text)
-    ? candidates.filter((name) => history.includes(name))
-    : history.filter((name) => candidates.includes(name));
-  const unusedNames = candidates.filter((name) => !history.includes(name));
-  return (isNew ? [...unusedNames, ...usedNames] : [...usedNames, ...unusedNames]).slice(0, 1);
+): EquipmentName | undefined {
+  const usedName = /small|medium|large/i.test(text)
+    ? candidates.find((name) => history.includes(name))
+    : history.find((name) => candidates.includes(name));
+  const unusedName = candidates.find((name) => !history.includes(name));
+  return isNew ? (unusedName ?? usedName) : (usedName ?? unusedName);
 }
 
-/** Returns the item that a step without a named vessel most likely continues in. */
-function inferVessel(
-  step: Pick<EquippedStep, 'text' | 'verbs' | 'warmUpKind'>,
-  history: EquipmentName[],
-): EquipmentName[] {
-  const selectRecent = (candidates: EquipmentName[]): EquipmentName[] =>
-    resolveVessel({ candidates, isNew: false, text: '' }, history);
-  if (step.warmUpKind === 'oven') return ['oven'];
-  if (/\bkettle\b/i.test(step.text)) return ['kettle'];
-  if (step.warmUpKind || step.verbs[0] === 'boil' || BOILING.test(step.text))
-    return selectRecent(POTS);
-  if (hasVerb(step, OVEN_VERBS)) return selectRecent(OVEN_PANS);
-  if (hasVerb(step, STOVE_VERBS)) return selectRecent(STOVE_PANS);
-  if (hasVerb(step, KNIFE_VERBS) && !hasVerb(step, ['add', ...MIXING_VERBS])) return [];
-  const vessel = history.find((name) => ['pan', 'bowl'].includes(EQUIPMENT[name].kind));
-  if (vessel) return [vessel];
-  return hasVerb(step, MIXING_VERBS) ? ['medium bowl'] : [];
+/** Returns the pans in which a sentence may heat its food, most likely first. */
+function listHeatedPans(text: string, verbs: string[]): EquipmentName[] {
+  if (
+    /\b(?:microwave|grill|air.fryer|pressure|(?:slow|rice) cooker|on (?:high|low) for [^.]{1,12} hours)\b/i.test(
+      text,
+    )
+  )
+    return [];
+  if (BOILING.test(text)) return POTS;
+  if (hasVerb({ verbs }, OVEN_VERBS)) return OVEN_PANS;
+  if (hasVerb({ verbs }, POT_VERBS)) return [...POTS, ...STOVE_PANS];
+  return hasVerb({ verbs }, STOVE_VERBS) ? STOVE_PANS : [];
 }
 
-/** Gives each step the equipment that it names or implies. Raw protein gets a board of its own. */
-export function linkEquipment(steps: LinkedStep[]): EquippedStep[] {
-  const cookedKeys = new Set<string>();
+/** Returns the item that a sentence without a named vessel most likely continues in. */
+function inferVessel(text: string, history: EquipmentName[]): EquipmentName | undefined {
+  const verbs = findImperatives(text);
+  const pans = listHeatedPans(text, verbs);
+  const lastPan = history.find((name) => EQUIPMENT[name].kind === 'pan');
+  // A skillet may go into the oven, and a roast may "cook", but pasta needs a pot.
+  const fallbackPan = pans === POTS ? pans[0] : (lastPan ?? pans[0]);
+  if (pans.length > 0) return history.find((name) => pans.includes(name)) ?? fallbackPan;
+  const isMixing = hasVerb({ verbs }, MIXING_VERBS);
+  if (verbs.length === 0 || (hasVerb({ verbs }, KNIFE_VERBS) && !isMixing)) return undefined;
+  return history.find((name) => name !== 'colander') ?? (isMixing ? 'medium bowl' : undefined);
+}
+
+/** Gives each step the pans and bowls that it names or implies. */
+export function linkEquipment(steps: TrackedStep[]): EquippedStep[] {
   let history: EquipmentName[] = [];
-  let handledFoods: Ingredient[] = [];
-  let isFirstBoardRaw: boolean | undefined;
-
-  return steps.map((linkedStep) => {
-    const step = {
-      ...linkedStep,
-      verbs: findImperatives(linkedStep.text),
-      warmUpKind: findWarmUpKind(linkedStep.text),
-    };
-    // A step such as "Cut it into strips" continues with the previous step's food.
-    if (step.mentions.length > 0)
-      handledFoods = /\b(?:it|them)\b/i.test(step.text)
-        ? [...new Set([...handledFoods, ...step.mentions])]
-        : step.mentions;
-    const handlesRawProtein = handledFoods.some(
-      (ingredient) => !cookedKeys.has(ingredient.key) && getRawProtein(ingredient) !== null,
-    );
-    if (hasVerb(step, [...STOVE_VERBS, ...OVEN_VERBS, 'grill']) && step.timerSeconds !== null) {
-      for (const { key } of handledFoods) cookedKeys.add(key);
-    }
-
+  return steps.map((step) => {
+    const warmUpKind = findWarmUpKind(step.text);
     const equipmentUses: EquipmentUse[] = [];
-    function addUses(names: EquipmentName[], mentionText: string | null): void {
-      equipmentUses.push(...names.map((name) => ({ name, mentionText })));
-      history = [...new Set([...names, ...history])];
+    function addUse(name: EquipmentName | undefined, mentionText: string | null = null): void {
+      if (!name) return;
+      equipmentUses.push({ name, mentionText });
+      if (EQUIPMENT[name].kind !== 'appliance') history = [...new Set([name, ...history])];
     }
-    const mentions = findVesselMentions(step.text);
-    if (mentions.length === 0 || step.warmUpKind === 'oven')
-      addUses(inferVessel(step, history), null);
-    for (const mention of mentions) addUses(resolveVessel(mention, history), mention.text);
-    if (hasVerb(step, KNIFE_VERBS)) {
-      isFirstBoardRaw ??= handlesRawProtein;
-      addUses(
-        [handlesRawProtein === isFirstBoardRaw ? 'cutting board' : 'second cutting board'],
-        null,
-      );
+
+    if (warmUpKind === 'oven') addUse('oven');
+    if (warmUpKind === 'water' && /\bkettle\b/i.test(step.text)) addUse('kettle');
+    for (const sentence of listInstructions(step.text)) {
+      const mentions = findVesselMentions(sentence);
+      const drainedPot = DRAINING.test(sentence)
+        ? history.find((name) => POTS.includes(name))
+        : undefined;
+      addUse(drainedPot);
+      for (const mention of mentions) addUse(resolveVessel(mention, history), mention.text);
+      if (drainedPot) addUse('colander');
+      else if (mentions.length === 0 && !warmUpKind) addUse(inferVessel(sentence, history));
     }
-    return { ...step, equipmentUses, handlesRawProtein };
+    if (warmUpKind === 'water' && equipmentUses.length === 0) addUse('large pot');
+    return { ...step, warmUpKind, equipmentUses };
   });
 }

@@ -1,6 +1,19 @@
 import type { EquipmentName } from '../../recipes/equipment.ts';
-import type { EquipmentUse, EquippedStep } from './link-equipment.ts';
-import { canReuse, INTERCHANGEABLE_GROUPS, usesEquipment } from './reuse-rules.ts';
+import { capitalizeSentences } from '../text/letter-case.ts';
+import { type EquipmentUse, type EquippedStep, usesEquipment } from './link-equipment.ts';
+import { canReuse, CONCURRENT_CLAUSE, INTERCHANGEABLE_GROUPS } from './reuse-rules.ts';
+
+const ARTICLE = /^(?:an?|another|separate|second|the|your) /i;
+/** The rest of "a skillet or large pot". */
+const ALTERNATIVE_VESSEL = /^ or (?:[\w-]+ ){0,3}?(?:pot|pan|saucepan|skillet|wok|dutch oven)\b/i;
+
+/** A bare "pan", as in "remove from pan", stays true and is left as written. */
+function replaceMention(text: string, mentionText: string, replacement: string): string {
+  const index = text.indexOf(mentionText);
+  if (index < 0 || !ARTICLE.test(mentionText)) return text;
+  const followingText = text.slice(index + mentionText.length).replace(ALTERNATIVE_VESSEL, '');
+  return text.slice(0, index) + replacement + followingText;
+}
 
 /** Makes `step` use `replacement` instead of `name`, in its equipment and in its words. */
 function replaceEquipment(
@@ -8,15 +21,32 @@ function replaceEquipment(
   name: EquipmentName,
   replacement: EquipmentUse & { mentionText: string },
 ): EquippedStep {
-  const mentionText = step.equipmentUses.find((use) => use.name === name)?.mentionText;
+  const text = step.equipmentUses
+    .flatMap((use) => (use.name === name ? (use.mentionText ?? []) : []))
+    .reduce((result, words) => replaceMention(result, words, replacement.mentionText), step.text);
   return {
     ...step,
-    text: mentionText ? step.text.replace(mentionText, replacement.mentionText) : step.text,
+    text,
     equipmentUses: step.equipmentUses.map((use) =>
       use.name === name
         ? { ...replacement, mentionText: use.mentionText && replacement.mentionText }
         : use,
     ),
+  };
+}
+
+/** Tells the cook to take the emptied item, which rules out working on it "meanwhile". */
+function announceReuse(
+  step: EquippedStep,
+  name: EquipmentName,
+  sharedName: EquipmentName,
+): EquippedStep {
+  const mentionText = `the same ${sharedName}${sharedName.endsWith('bowl') ? ' (wiped clean)' : ''}`;
+  const changedStep = replaceEquipment(step, name, { name: sharedName, mentionText });
+  const text = capitalizeSentences(changedStep.text.replace(CONCURRENT_CLAUSE, ''));
+  return {
+    ...changedStep,
+    text: text.includes(mentionText) ? text : `Use ${mentionText}. ${text}`,
   };
 }
 
@@ -30,14 +60,12 @@ function mergeEquipment(
   const firstStep = steps.find((step) => usesEquipment(step, earlierName));
   const reusingStep = steps.find((step) => usesEquipment(step, laterName));
   return steps.map((step) => {
-    if (usesEquipment(step, laterName)) {
-      const mentionText = `${step === reusingStep ? 'the same' : 'the'} ${sharedName}`;
-      const changedStep = replaceEquipment(step, laterName, { name: sharedName, mentionText });
-      const isUnstated = step === reusingStep && changedStep.text === step.text;
-      return isUnstated
-        ? { ...changedStep, text: `Use ${mentionText}. ${step.text}` }
-        : changedStep;
-    }
+    if (step === reusingStep) return announceReuse(step, laterName, sharedName);
+    if (usesEquipment(step, laterName))
+      return replaceEquipment(step, laterName, {
+        name: sharedName,
+        mentionText: `the ${sharedName}`,
+      });
     if (sharedName === earlierName) return step;
     const mentionText = `${step === firstStep ? 'a' : 'the'} ${sharedName}`;
     return replaceEquipment(step, earlierName, { name: sharedName, mentionText });

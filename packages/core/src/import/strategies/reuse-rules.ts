@@ -1,85 +1,69 @@
 import { EQUIPMENT, type EquipmentName } from '../../recipes/equipment.ts';
-import { type EquippedStep, hasVerb, MIXING_VERBS } from './link-equipment.ts';
+import { isEmptyAfter } from './emptied-equipment.ts';
+import { isRawMeat } from './link-boards.ts';
+import { type EquippedStep, usesEquipment } from './link-equipment.ts';
 import { CONCURRENT_STEP } from './schedule-steps.ts';
+import { hasVerb, MIXING_VERBS } from './step-verbs.ts';
+import { NEW_VESSEL, STOVE_PANS } from './vessel-mentions.ts';
 
 /** Items that can do each other's job. Each group lists the largest first. */
 export const INTERCHANGEABLE_GROUPS: EquipmentName[][] = [
   ['large bowl', 'medium bowl', 'small bowl'],
-  ['cutting board', 'second cutting board'],
   ['wok', 'large skillet', 'second skillet'],
   ['large pot', 'saucepan', 'second saucepan'],
   ['sheet pan', 'second sheet pan'],
   ['large pot', 'large skillet'],
 ];
 
-const MOVES_FOOD_OUT =
-  /\b(?:transfer|remove|tip|pour|scrape|slide)\b[^.]{0,60}\b(?:in|on)?to (?:an?|the) [^.]{0,30}(?:plate|platter|bowl|board|rack|dish)|\bremove\b[^.]{0,40}\b(?:from (?:the )?(?:pan|skillet|pot|wok)|(?<!heat )and (?:set aside|keep warm))|\bdrain\b(?! (?:off|any|excess|(?:the )?(?:excess )?(?:fat|grease|oil)))/i;
-const LEAVES_FOOD_BEHIND =
-  /\b(?:return|back|half|some|third|most|reserv\w+|leav\w+|(?:cups?|tbsp|tablespoons?|little|bit) of)\b/i;
-const ADDS_FOOD = /\b(?:add|pour|tip|scrape|transfer|spread|arrange|(?:stir|fold|whisk|mix) in)\b/i;
+/** Cooked food waits no longer than this for a job that the author runs alongside it. */
+const MAX_DELAY_SECONDS = 15 * 60;
+export const CONCURRENT_CLAUSE =
+  /^(?:(?:meanwhile|in the meantime),?|(?:while|whilst) [^,.]{1,50},) /i;
+const NEEDS_SKILLET = /\b(?:sear|crisp|flip|non-?stick|oven|broil|side)/i;
+const DEEP_FRYING = /\bdeep.fr|\binch(?:es)? of (?:\w+ )?oil|\boil\b[^.]{0,60}\b[13]\d\d\b/i;
 /** Such a step may use any of the bowls without naming it. */
 const COATS_FOOD = /\b(?:marina[dt]|coat|dredge|dip|toss|mixture)/i;
-const NEEDS_SKILLET = /\b(?:sear|fry|crisp|flip|non-?stick|oven|broil|side)/i;
-const MIXTURE = /\bthe (?:mixture|sauce|dressing|marinade|batter|slurry|glaze)\b/i;
 
-export function usesEquipment(step: EquippedStep, name: EquipmentName): boolean {
-  return step.equipmentUses.some((use) => use.name === name);
-}
-
-/** True when `step` adds the bowl's contents, as "the eggs" or "the flour mixture", elsewhere. */
-function emptiesBowl(step: EquippedStep, bowlSteps: EquippedStep[], name: EquipmentName): boolean {
-  const hasDestination = step.equipmentUses.some(
-    (use) => use.name !== name && EQUIPMENT[use.name].kind !== 'board',
-  );
-  if (!hasDestination || !ADDS_FOOD.test(step.text) || LEAVES_FOOD_BEHIND.test(step.text))
-    return false;
-  const fillingSteps = bowlSteps.filter((bowlStep) => bowlStep !== step);
-  const contentKeys = fillingSteps.flatMap(({ ingredients }) =>
-    ingredients.filter(({ fraction }) => fraction === 1).map(({ key }) => key),
-  );
-  const mixtureName = MIXTURE.exec(step.text)?.[0].toLowerCase();
+/** True when the text introduces the item exactly once, so that its words can be replaced. */
+function isIntroducedOnce(steps: EquippedStep[], name: EquipmentName): boolean {
+  const [firstText = '', ...laterTexts] = steps
+    .flatMap((step) => step.equipmentUses.filter((use) => use.name === name))
+    .flatMap((use) => use.mentionText ?? []);
+  const isImpliedPot = firstText === '' && name === 'large pot';
   return (
-    step.mentions.some(({ key, quantity }) => quantity !== null && contentKeys.includes(key)) ||
-    fillingSteps.some(
-      ({ text }) => mixtureName !== undefined && text.toLowerCase().includes(mixtureName),
-    )
+    (isImpliedPot || NEW_VESSEL.test(firstText)) &&
+    !laterTexts.some((text) => NEW_VESSEL.test(text))
   );
 }
 
-/** A pan or bowl is free only once the text says that its food has moved on. */
-function isEmptyAfter(steps: EquippedStep[], name: EquipmentName): boolean {
-  const ownSteps = steps.filter((step) => usesEquipment(step, name));
-  const lastStep = ownSteps.at(-1);
-  if (!lastStep) return false;
-  switch (EQUIPMENT[name].kind) {
-    case 'pan':
-      return MOVES_FOOD_OUT.test(lastStep.text) && !LEAVES_FOOD_BEHIND.test(lastStep.text);
-    case 'bowl':
-      return steps.slice(steps.indexOf(lastStep)).some((step) => emptiesBowl(step, ownSteps, name));
-    default:
-      return true;
-  }
-}
-
-/** Heat makes a pan safe again. A board or bowl that held raw protein is never reused. */
+/**
+ * Heat makes a stove pan safe again. Any other item is unsafe if it may have held raw egg or flour,
+ * or if raw meat was handled since its first use: authors rarely say which bowl the meat goes into.
+ */
 function isContaminated(steps: EquippedStep[], name: EquipmentName): boolean {
-  const isBowl = EQUIPMENT[name].kind === 'bowl';
-  const ownSteps = steps.filter(
-    (step) => usesEquipment(step, name) || (isBowl && COATS_FOOD.test(step.text)),
-  );
-  const isHeated = EQUIPMENT[name].kind === 'pan' && !name.includes('sheet');
-  return !isHeated && ownSteps.some((step) => step.handlesRawProtein);
+  if (STOVE_PANS.includes(name)) return false;
+  return steps.slice(steps.findIndex((step) => usesEquipment(step, name))).some((step) => {
+    const mayUseItem = usesEquipment(step, name) || COATS_FOOD.test(step.text);
+    const leavesRawFlour =
+      usesEquipment(step, name) && /\b(?:flour|batter|dough)\b/i.test(step.text);
+    return leavesRawFlour || step.rawFoods.some((food) => mayUseItem || isRawMeat(food));
+  });
 }
 
-/** Rules out serving in a mixing bowl, searing in a pot, and a pan that is needed "meanwhile". */
+/** Rules out serving in a mixing bowl, and delaying a long "meanwhile" job. */
 function canTakeOver(laterSteps: EquippedStep[], names: EquipmentName[]): boolean {
-  const text = laterSteps.map((step) => step.text).join(' ');
-  if (names.includes('cutting board')) return true;
   if (names.some((name) => EQUIPMENT[name].kind === 'bowl'))
     return laterSteps.some((step) => hasVerb(step, MIXING_VERBS));
-  if (names.includes('large pot') && names.includes('large skillet') && NEEDS_SKILLET.test(text))
-    return false;
-  return !CONCURRENT_STEP.test(text);
+  const text = laterSteps.map((step) => step.text).join(' ');
+  const timerSeconds = laterSteps.reduce((sum, step) => sum + (step.timerSeconds ?? 0), 0);
+  return (
+    !CONCURRENT_STEP.test(text) ||
+    (CONCURRENT_CLAUSE.test(text) && timerSeconds <= MAX_DELAY_SECONDS)
+  );
+}
+
+function hasJob(steps: EquippedStep[], name: EquipmentName, jobPattern: RegExp): boolean {
+  return steps.some((step) => usesEquipment(step, name) && jobPattern.test(step.text));
 }
 
 /** True when `earlierName` is free and safe from the first step that needs `laterName` onward. */
@@ -91,8 +75,20 @@ export function canReuse(
   const firstIndex = steps.findIndex((step) => usesEquipment(step, laterName));
   if (firstIndex < 0 || steps.slice(firstIndex).some((step) => usesEquipment(step, earlierName)))
     return false;
-  const laterSteps = steps.filter((step) => usesEquipment(step, laterName));
-  if (!canTakeOver(laterSteps, [earlierName, laterName])) return false;
+  const names = [earlierName, laterName];
+  const searsInPot =
+    names.includes('large pot') &&
+    names.includes('large skillet') &&
+    hasJob(steps, 'large skillet', NEEDS_SKILLET);
+  if (searsInPot || hasJob(steps, earlierName, DEEP_FRYING)) return false;
   const earlierSteps = steps.slice(0, firstIndex);
-  return isEmptyAfter(earlierSteps, earlierName) && !isContaminated(earlierSteps, earlierName);
+  return (
+    names.every((name) => isIntroducedOnce(steps, name)) &&
+    canTakeOver(
+      steps.filter((step) => usesEquipment(step, laterName)),
+      names,
+    ) &&
+    isEmptyAfter(earlierSteps, earlierName) &&
+    !isContaminated(earlierSteps, earlierName)
+  );
 }

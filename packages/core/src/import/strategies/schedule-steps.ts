@@ -1,20 +1,17 @@
 import type { Step } from '../../recipes/recipe.ts';
-import { findDurations } from '../steps/find-durations.ts';
 import { WARM_UP_SECONDS } from '../steps/warm-up.ts';
-import { findImperatives } from '../text/cooking-verbs.ts';
-import { capitalizeSentences } from '../text/letter-case.ts';
-import { type EquippedStep, hasVerb, KNIFE_VERBS, OVEN_VERBS } from './link-equipment.ts';
+import { buildStepLabel } from './build-step-label.ts';
+import type { EquippedStep } from './link-equipment.ts';
+import { hasVerb, KNIFE_VERBS, OVEN_VERBS } from './step-verbs.ts';
 
 const SECONDS_PER_ACTION = 20;
 const SECONDS_PER_CHOPPED_FOOD = 60;
 /** An oven is not left on through a wait longer than this, such as marinating. */
 const MAX_IDLE_SECONDS = 30 * 60;
 export const CONCURRENT_STEP =
-  /^(?:[^.:]{1,40}: )?(?:meanwhile|in the meantime|while|whilst|as the)\b/i;
-const WARM_UP_LABELS = { oven: 'Heat oven', water: 'Boil water' };
-const WEAK_VERBS = ['add', 'allow', 'continue', 'leave', 'let', 'place', 'put', 'take', 'use'];
+  /^(?:[^.:]{1,40}: )?(?:meanwhile|in the meantime|while|whilst|as the|as \w+ (?:cook|bake|roast)s?)\b/i;
 
-function isLongWait(step: EquippedStep): boolean {
+export function isLongWait(step: EquippedStep): boolean {
   return (step.timerSeconds ?? 0) > MAX_IDLE_SECONDS || /\bovernight\b/i.test(step.text);
 }
 
@@ -30,23 +27,9 @@ export function moveWarmUpsFirst(authorSteps: EquippedStep[]): EquippedStep[] {
   return steps;
 }
 
-/** Names a timed step after the verb that its duration belongs to, any other after its first. */
-function buildLabel(step: EquippedStep): string {
-  if (step.warmUpKind) return WARM_UP_LABELS[step.warmUpKind];
-  const [duration] = findDurations(step.text);
-  const verbs = duration
-    ? findImperatives(step.text.slice(0, duration.startIndex)).reverse()
-    : step.verbs;
-  const defaultVerb = step.timerSeconds === null ? 'prep' : 'wait';
-  return capitalizeSentences(
-    verbs.find((verb) => !WEAK_VERBS.includes(verb)) ??
-      (verbs.includes('add') ? 'add' : defaultVerb),
-  );
-}
-
 function estimateActiveSeconds(step: EquippedStep): number {
   const choppedCount = hasVerb(step, KNIFE_VERBS)
-    ? Math.min(Math.max(step.mentions.length, 1), 5)
+    ? Math.min(Math.max(step.cutFoods.length, 1), 5)
     : 0;
   return (
     Math.max(step.verbs.length, 1) * SECONDS_PER_ACTION + choppedCount * SECONDS_PER_CHOPPED_FOOD
@@ -75,7 +58,7 @@ function mustWaitFor(step: EquippedStep, earlierStep: EquippedStep, isAdjacent: 
 export function scheduleSteps(steps: EquippedStep[]): Step[] {
   return steps.map((step, index) => ({
     order: index + 1,
-    label: buildLabel(step),
+    label: buildStepLabel(step),
     text: step.text,
     activeSeconds: estimateActiveSeconds(step),
     timerSeconds: step.timerSeconds ?? (step.warmUpKind && WARM_UP_SECONDS[step.warmUpKind]),

@@ -12,46 +12,68 @@ export interface VesselMention {
 const SKILLETS: EquipmentName[] = ['large skillet', 'second skillet'];
 const SAUCEPANS: EquipmentName[] = ['saucepan', 'second saucepan'];
 const SHEET_PANS: EquipmentName[] = ['sheet pan', 'second sheet pan'];
+export const POTS: EquipmentName[] = ['large pot', ...SAUCEPANS];
+export const STOVE_PANS: EquipmentName[] = [
+  ...SKILLETS,
+  ...SAUCEPANS,
+  'large pot',
+  'wok',
+  'grill pan',
+];
+export const OVEN_PANS: EquipmentName[] = [...SHEET_PANS, 'baking dish'];
+
+export const NEW_VESSEL = /^(?:an?|another|separate|second) /i;
 
 /** The first matching rule applies. */
 const VESSEL_RULES: [RegExp, EquipmentName[]][] = [
   [/(?:serving|each|soup|individual) (?:bowl|dish)$/, []],
+  [/(?:immersion|stick|hand) blender$/, []],
   [/blender$|processor$/, ['blender']],
   [/colander$|strainer$|sieve$/, ['colander']],
   [/(?:small|little) .*bowl$/, ['small bowl', 'medium bowl', 'large bowl']],
   [/(?:large|big) .*bowl$/, ['large bowl', 'medium bowl', 'small bowl']],
+  [/^the bowl$/, ['medium bowl', 'large bowl', 'small bowl', 'blender']],
   [/bowl$/, ['medium bowl', 'large bowl', 'small bowl']],
+  [/prepared pan$/, ['baking dish', ...SHEET_PANS, ...SKILLETS]],
   [/wok$/, ['wok']],
   [/grill pan$|griddle/, ['grill pan']],
   [/(?:baking|cookie) sheet$|sheet pan$|tray$/, SHEET_PANS],
   [
-    /(?:baking|casserole|roasting|cake|loaf|pie|muffin|springform|proof|prepared|\dx\S+|inch) (?:dish|pan|tin)$/,
+    /(?:baking|casserole|roasting|cake|loaf|pie|muffin|springform|bundt|tart|roll|square|round|lined|greased|proof|prepared|\d\S*|inch) (?:dish|pan|tin)$/,
     ['baking dish'],
   ],
   [/(?:sheet|dish|tin)$/, []],
   [/sauce ?pan$|(?:small|medium) .*pot$/, [...SAUCEPANS, 'large pot']],
-  [/pot$|dutch oven$/, ['large pot', ...SAUCEPANS]],
+  [/pot$|dutch oven$/, POTS],
   [/skillet$|(?:fry|frying|saut[eé]) ?pan$/, SKILLETS],
-  [/pan$/, [...SKILLETS, ...SAUCEPANS, 'large pot', 'wok', ...SHEET_PANS, 'baking dish']],
+  [/pan$/, [...STOVE_PANS, ...OVEN_PANS]],
 ];
 
-const ADJECTIVE = String.raw`(?:separate|second|clean|same|small|little|medium|large|big|wide|deep|shallow|heavy|hot|dry|mixing|serving|soup|individual|glass|rimmed|lined|greased|prepared|non-?stick|cast|iron|(?:oven|heat)-?(?:proof|safe)|sized?|bottomed|based|baking|cookie|sheet|casserole|roasting|cake|loaf|pie|muffin|springform|sauce|frying|fry|saut[eé]|grill|griddle|food|inch|\d[\dx×"”.]{0,8})`;
+const ADJECTIVE = String.raw`(?:immersion|stick|hand|separate|second|clean|same|small|little|medium|large|big|wide|deep|shallow|heavy|hot|dry|mixing|serving|soup|individual|glass|rimmed|lined|greased|prepared|non-?stick|cast|iron|(?:oven|heat)-?(?:proof|safe)|sized?|bottomed|based|baking|cookie|sheet|casserole|roasting|cake|loaf|pie|muffin|springform|bundt|tart|jelly|roll|square|round|stainless|steel|stock|bottom|sauce|frying|fry|saut[eé]|grill|griddle|food|inch|\d[\dx×"”.]{0,8})`;
 const NOUN =
-  'bowl|skillet|saucepan|frypan|pan|stockpot|pot|dutch oven|wok|griddle|sheet|tray|dish|tin|blender|processor|colander|strainer|sieve';
+  'bowl|skillet|saucepan|frypan|pans?|stockpot|pot|dutch oven|wok|griddle|sheets?|trays?|dish|tins?|blender|processor|colander|strainer|sieve';
 const VESSEL = new RegExp(
   String.raw`\b(?:(?:an?|another|the|your|each) )?(?:${ADJECTIVE},?[ -]){0,5}(?:${NOUN})\b(?!-| juices| sauce| of (?:a|the|your) food)`,
   'gi',
 );
 
+/** Text that ends within parentheses, or just after "or". */
+const ALTERNATIVE_PREFIX = /\([^()]*$|\bor $/;
+
+function findCandidates(mentionText: string, followingText: string): EquipmentName[] {
+  const words = mentionText.toLowerCase().replace(/s$/, '');
+  if (/ pan$/.test(words) && /^ of [a-z, ]{0,25}water/i.test(followingText)) return POTS;
+  return VESSEL_RULES.find(([pattern]) => pattern.test(words))?.[1] ?? [];
+}
+
 /** Finds the pans and bowls that `text` names. Of "a wok or skillet", only the first counts. */
 export function findVesselMentions(text: string): VesselMention[] {
   return [...text.matchAll(VESSEL)]
-    .filter((match) => !text.slice(0, match.index).endsWith('or '))
-    .map(([mentionText]) => ({
+    .filter((match) => !ALTERNATIVE_PREFIX.test(text.slice(0, match.index)))
+    .map(({ 0: mentionText, index }) => ({
       text: mentionText,
-      candidates:
-        VESSEL_RULES.find(([pattern]) => pattern.test(mentionText.toLowerCase()))?.[1] ?? [],
-      isNew: /^(?:an?|another) |separate|second/i.test(mentionText),
+      candidates: findCandidates(mentionText, text.slice(index + mentionText.length)),
+      isNew: NEW_VESSEL.test(mentionText),
     }))
     .filter((mention) => mention.candidates.length > 0);
 }

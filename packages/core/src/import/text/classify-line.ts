@@ -17,11 +17,12 @@ const MAX_INGREDIENT_WORD_COUNT = 45;
 const UNIT = String.raw`(?:cups?|c|tsps?|tbsps?|tbs|tbl|t|teaspoons?|tablespoons?|g|gr|grams?|kg|ml|l|lit(?:er|re)s?|oz|ounces?|lbs?|pounds?|cloves?|cans?|tins?|pinch|dash|bunch|handful|slices?|sprigs?|sticks?|packages?|pints?|quarts?)\b`;
 const LEADING_QUANTITY =
   /^(?:about |approx\.? |~ ?)?(?:\.?\d|[¼-¾⅐-⅞]|(?:one|two|three|four|half|(?:an? )?(?:small |large |big |good )?(?:pinch|dash|handful|splash|bunch|few|knob))\b|(?:juice|zest) (?:of|from|and)\b)/i;
-const MEASURE = new RegExp(String.raw`[\d¼-¾⅐-⅞] ?${UNIT}`, 'i');
-/** "10-minute noodles", "3 ingredient pancakes", "Chili with 40 g protein". */
-const NUMBERED_TITLE = /^\d{1,2}[ -](?:min|ingredient)(?:ute)?s? |(?:recipes?|protein)$/i;
+export const MEASURE = new RegExp(String.raw`[\d¼-¾⅐-⅞] ?${UNIT}`, 'i');
+/** "10-minute noodles", "3 ingredient pancakes", "One pan orzo", "Chili with 40 g protein". */
+const NUMBERED_TITLE =
+  /^\d{1,2}[ -](?:min|ingredient)(?:ute)?s? |^(?:one|1)[ -](?:pan|pot|bowl|tray|skillet) (?!of )|(?:recipes?|protein)$/i;
 const METADATA =
-  /^(?:(?:prep(?:aration)?|cook(?:ing)?|total|active|rest(?:ing)?|chill(?:ing)?|bak(?:e|ing))(?: time\b| ?: ?\d)|(?:serves|servings?|serving size|yields?|makes|feeds|portions?|ready in|time)\b:? ?(?:about )?(?:\d|$)|(?:calories|kcal|protein|carbs|carbohydrates?|(?:total |saturated )?fat|fib(?:er|re)|sodium|cholesterol|macros)\b:? ?(?:\d|$)|[\d.,/ –-]{1,12}(?:(?:min(?:ute)?|h(?:ou)?r|serving|portion|person|comment|review|rating|vote|star|share|calorie|k?cal)s?|people|from \d+ \w+)(?: \d+ min\w*)?$|[\d.]{1,6} ?m?g (?:of )?(?:protein|carbs?|fat|fib(?:er|re)|sodium)$|(?:[\d./½]{1,3}x ?)+$)/i;
+  /^(?:(?:prep(?:aration)?|cook(?:ing)?|total|active|rest(?:ing)?|chill(?:ing)?|bak(?:e|ing))(?: time\b| ?: ?\d)|(?:serves|servings?|serving size|yields?|makes|feeds|portions?|ready in|time)\b:? ?(?:about )?(?:\d|$)|(?:calories|kcal|protein|carbs|carbohydrates?|(?:total |saturated )?fat|fib(?:er|re)|sodium|cholesterol|(?:macros )?per serving|macros)\b:? ?(?:\d|$)|[\d.,/ –-]{1,12}(?:(?:min(?:ute)?|h(?:ou)?r|serving|portion|person|comment|review|rating|vote|star|share|calorie|k?cal)s?|people|from \d+ \w+)(?: \d+ min\w*)?$|[\d.]{1,6} ?m?g (?:of )?(?:protein|carbs?|fat|fib(?:er|re)|sodium)$|(?:[\d./½]{1,3}x ?)+$)/i;
 
 export function startsWithQuantity(line: string): boolean {
   return LEADING_QUANTITY.test(line);

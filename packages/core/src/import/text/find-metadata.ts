@@ -3,7 +3,7 @@ import { findDurations } from '../steps/find-durations.ts';
 const SERVINGS_PATTERNS = [
   /\b(?:serves|servings?|yields?|feeds|portions?)\b[\s:-]{0,3}(?:about )?(\d{1,2})(?!\.?\d| ?(?:g|oz|cups?)\b)/i,
   /\b(\d{1,2})(?: ?(?:[-–]|to) ?\d{1,2})? (?:servings|portions|people|persons)\b/i,
-  /\b(?:makes|ingredients \(?for):? (?:about )?(\d{1,2})\b/i,
+  /\b(?:makes|ingredients \(?for):? (?:about )?(\d{1,2})\b(?![ -](?:cups?|pints?|quarts?|loaf|loaves|inch|dozen)\b)/i,
 ];
 const TOTAL_TIME_LABEL = /\b(?:total(?: time)?|ready in|takes)\b[\s:-]{0,3}|^time:\s?/gim;
 const PREP_TIME_LABEL = /\bprep(?:aration)?(?: time\b[\s:-]{0,3}|:?\s)/gi;

@@ -1,4 +1,5 @@
 import { tokenizeName } from '../../foods/tokenize-name.ts';
+import { inflectName } from '../../ingredients/inflect-name.ts';
 import type { ExtractedRecipe } from '../extracted-recipe.ts';
 import { extractTimers } from '../steps/extract-timers.ts';
 import { splitSentences } from '../steps/split-step-text.ts';
@@ -17,7 +18,7 @@ const TRANSITION = / (?:(?:and|so) )?(?:now|next|then|after that|first|finally),
 const SPOKEN_PREFIX =
   /^(?:(?:so|and|now|next|then|first|finally|okay|ok|just|go ahead and|let['’]s|(?:i|we|you)(?:['’](?:m|re|ll)| am| are| will)?(?: just)?(?: going to| gonna| want to| need to| can)?),? ){1,6}/i;
 const SPOKEN_AMOUNT =
-  / ((?:\d[\d./]{0,5}|[¼½¾]|one|two|three|four|five|six|half an?|an?(?= \w+ of))(?: (?:cups?|(?:tea|table)spoons?|grams?|g|ml|ounces?|pounds?|cloves?|cans?|slices?|pinch|bunch))?)(?: of)? /i;
+  / ((?:\d[\d./]{0,5}|[¼½¾]|one|two|three|four|five|six|half an?|an?(?= \w+ of))(?: (?:cups?|(?:tea|table)spoons?|tb?sp|oz|lbs?|grams?|g|ml|ounces?|pounds?|cloves?|cans?|slices?|pinch|bunch))?)(?: of)? /i;
 
 interface FoodMention {
   foodName: string;
@@ -41,6 +42,11 @@ function findFoodMentions(text: string): FoodMention[] {
       return [{ foodName: token.food.name, amount }];
     });
   });
+}
+
+function formatMention({ amount, foodName }: FoodMention): string {
+  if (!amount) return foodName;
+  return `${amount} ${/^(?:1|one|half an?)$/i.test(amount) ? inflectName(foodName, 1) : foodName}`;
 }
 
 /** Reads a recipe from the captions of a cook who talks through it, or returns null. */
@@ -67,7 +73,7 @@ export function parseTranscript(transcript: string): ExtractedRecipe | null {
     title: '',
     servings: findServings(speech),
     totalMinutes: null,
-    ingredientLines: mentions.map(({ amount = '', foodName }) => `${amount} ${foodName}`.trim()),
+    ingredientLines: mentions.map(formatMention),
     stepTexts: steps.map((step) => capitalizeSentences(step.text)),
     imageUrl: null,
   };

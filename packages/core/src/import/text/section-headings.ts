@@ -25,7 +25,7 @@ const HEADING_PATTERNS: [SectionName, RegExp][] = [
   ],
   [
     'other',
-    /^(?:(?:(?:recipe|cook['’]?s|chef['’]?s|top|pro|expert|special|recommended|reader|additional) )?(?:(?:foot)?notes?|tips?|equipment|tools|utensils|video|comments?|reviews?|variations?|storage|substitutions|products|tags|faqs?)(?: (?:and|&) \w+)?|nutrition(?:al)?\b(?! yeast).{0,30}|tips (?:for|to) .*|per serving|\d+ (?:comments|reviews)|(?:did you|have you) (?:make|made|try|tried|like|enjoy).*|(?:tried|made|like|love|rate|share|enjoyed) (?:this|the recipe).*|leave a .*|you (?:may|might)(?: also)? .*|(?:related|similar|more)\b.* (?:recipes|posts)\b.*|related)[ :.!?-]*$/i,
+    /^(?:(?:(?:my|recipe|cook['’]?s|chef['’]?s|top|pro|expert|special|recommended|reader|additional) )?(?:(?:foot)?notes?|tips?|equipment|tools|utensils|video|comments?|reviews?|variations?|storage|substitutions|products|tags|faqs?|gear|chapters|timestamps|music|credits|links|socials|macros)(?: (?:and|&) \w+)?|nutrition(?:al)?\b(?! yeast).{0,30}|tips (?:for|to) .*|per serving|\d+ (?:comments|reviews)|(?:did you|have you) (?:make|made|try|tried|like|enjoy).*|(?:tried|made|like|love|rate|share|enjoyed) (?:this|the recipe).*|leave a .*|you (?:may|might)(?: also)? .*|(?:related|similar|more)\b.* (?:recipes|posts)\b.*|related)[ :.!?-]*$/i,
   ],
 ];
 
@@ -40,7 +40,7 @@ export function isGroupHeading(line: string): boolean {
   if (countWords(line) > 8 || /^\d/.test(line)) return false;
   return (
     line.endsWith(':') ||
-    /^(?:for (?:the )?[^,.:\d]+|to (?:serve|garnish|finish)|sauce|dressing|marinade|toppings?|filling|garnish|glaze|optional)$/i.test(
+    /^(?:for (?:the )?[^,.:\d]+|to (?:serve|garnish|finish)|sauce|dressing|marinade|toppings?|filling|garnish|glaze|optional|[a-z]+ ingredients)$/i.test(
       line,
     )
   );

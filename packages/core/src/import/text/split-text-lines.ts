@@ -1,7 +1,8 @@
 import { splitSentences } from '../steps/split-step-text.ts';
-import { cleanLine, PICTOGRAPHS } from './clean-line.ts';
+import { cleanLine } from './clean-line.ts';
 import { hasLink } from './find-links.ts';
 import { normalizeLetterCase } from './letter-case.ts';
+import { restoreLineBreaks } from './restore-line-breaks.ts';
 import { INGREDIENTS_HEADING_WORDS, STEPS_HEADING_WORDS } from './section-headings.ts';
 
 const LINE_BREAK = /[\r\n\v\f\u0085\u2028\u2029]/;
@@ -9,26 +10,28 @@ const INLINE_HEADING = new RegExp(
   String.raw`\b(?:${INGREDIENTS_HEADING_WORDS}|${STEPS_HEADING_WORDS})(?: ?\([^()]{1,30}\))? ?:`,
   'gi',
 );
-/** A bullet, a dash that is not part of a range, or the space before a step number. */
-const INLINE_SEPARATOR =
-  /[•·‣|]|(?<!\d) [-–*] ?(?=[\w¼-¾])| {2,}|(?<!step) (?=(?:step \d{1,2}\b|\d{1,2}[.)] [a-z]))/gi;
 const HASHTAG = /(?:^|\s)#[a-z][^\s#]*(?:#[^\s#]+)*/gi;
+const USER_HANDLE = / @[a-z][\w.]{0,30}\w/gi;
 const CHAPTER_MARKER = /^[([]?\d{1,2}:\d{2}\b| \d{1,2}:\d{2}$/;
 const PROMOTION =
-  /\b(?:follow (?:me|us|for|along|@)|subscribe|(?:link|recipe) (?:is )?in (?:my |our |the )?bio|save this (?:recipe|post|one|for later)|tag (?:me|us|a friend|someone)|comment below|in the comments|use (?:my )?code|check out (?:my|our)|let (?:me|us) know|turn on notifications)/i;
+  /\b(?:follow (?:me|us|for|along|@)|subscribe|(?:link|recipe) (?:is )?in (?:my |our |the )?bio|save this\b|sponsor|affiliate|qualifying purchases|thanks for watching|like (?:and|&) share|leave a (?:like|comment)|\d% off\b|tag (?:me|us|a friend|someone)|comment below|in the comments|use (?:my )?code|check out (?:my|our)|let (?:me|us) know|turn on notifications)/i;
 
-/** Restores the line breaks of a caption that a social site has flattened to one line. */
-function restoreLineBreaks(text: string): string {
+/** Bold and italic letters from Unicode's mathematical alphabets, which captions use as fonts. */
+const STYLED_LETTERS = /[\u{1D400}-\u{1D7FF}]+/gu;
+const STEP_SYMBOL = /(?:\d\uFE0F?\u20E3|[①-⑳]) ?/g;
+
+function replaceSymbols(text: string): string {
   return text
-    .replace(/(\d)\uFE0F?\u20E3 ?/g, '\n$1. ')
-    .replace(PICTOGRAPHS, '\n')
-    .replace(INLINE_SEPARATOR, '\n');
+    .normalize('NFC')
+    .replace(STYLED_LETTERS, (letters) => letters.normalize('NFKC'))
+    .replace(STEP_SYMBOL, (symbol) => ` ${symbol.charAt(0).normalize('NFKC')}. `);
 }
 
 function removePromotions(line: string): string {
   return splitSentences(line)
     .filter((sentence) => !PROMOTION.test(sentence))
-    .join(' ');
+    .join(' ')
+    .replace(USER_HANDLE, '');
 }
 
 function isRecipeLine(line: string): boolean {
@@ -37,7 +40,7 @@ function isRecipeLine(line: string): boolean {
 
 /** Splits pasted text or a caption into clean lines, without links, hashtags and promotions. */
 export function splitTextLines(text: string): string[] {
-  const trimmedText = text.normalize('NFC').replace(HASHTAG, '').trim();
+  const trimmedText = replaceSymbols(text).replace(HASHTAG, '').trim();
   return (LINE_BREAK.test(trimmedText) ? trimmedText : restoreLineBreaks(trimmedText))
     .replace(INLINE_HEADING, '\n$&\n')
     .split(LINE_BREAK)

@@ -51,9 +51,10 @@ export function DraftDetails({ draft, errors, onChange }: DraftDetailsProps): Re
         <NumberField
           label="Servings"
           value={draft.servings}
+          hint={draft.isServingsGuessed ? 'A guess. Please check.' : undefined}
           error={errors.servings}
           maxLength={2}
-          onChange={(servings) => onChange({ servings })}
+          onChange={(servings) => onChange({ servings, isServingsGuessed: false })}
         />
         <NumberField
           label="Total minutes"

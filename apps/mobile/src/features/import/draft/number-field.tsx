@@ -8,6 +8,7 @@ interface NumberFieldProps {
   value: number;
   maxLength: number;
   placeholder?: string;
+  hint?: string;
   error?: string;
   onChange: (value: number) => void;
 }

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { buildTestDraft } from './test/build-test-import.ts';
+
+test('marks the servings as a guess when the source states none', () => {
+  expect(buildTestDraft({ servings: null })).toMatchObject({
+    servings: 4,
+    isServingsGuessed: true,
+  });
+});
+
+test('does not mark stated servings as a guess', () => {
+  expect(buildTestDraft({ servings: 6 })).toMatchObject({ servings: 6, isServingsGuessed: false });
+});
+
+test.each([
+  ['Marinate for 2 hours.', 140],
+  ['Marinate for 10 minutes.', 20],
+  ['You can marinate it for 2 hours.', 20],
+])('a stated 20 minutes with "%s" is %i minutes', (stepText, expectedMinutes) => {
+  expect(buildTestDraft({ totalMinutes: 20, stepTexts: [stepText] }).totalMinutes).toBe(
+    expectedMinutes,
+  );
+});
+
+test('gives each food of a garnish line its own line', () => {
+  const { ingredients } = buildTestDraft({
+    ingredientLines: ['Mint, chopped peanuts, limes, to serve'],
+  });
+  expect(ingredients).toEqual(['Mint', 'chopped peanuts', 'limes, to serve']);
+});
+
+test.each(['Parsley, finely chopped', 'Kale, chard or spinach', 'Flour, for the chicken'])(
+  'keeps "%s" as one line',
+  (line) => {
+    expect(buildTestDraft({ ingredientLines: [line] }).ingredients).toEqual([line]);
+  },
+);
