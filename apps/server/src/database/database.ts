@@ -1,13 +1,20 @@
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { enablePreparedStatements } from './prepared-statements.ts';
 import type { Tables } from './tables.ts';
 
 /** A connection pool or a transaction. */
 export type Database = Kysely<Tables>;
 
 const POOL_SIZE = 10;
-export const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** TCP keepalive detects a database host that disappears without closing its connections. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10 * SECOND_MS,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND_MS,
+};
 
 /** Releases the locks of an instance that stalls or loses its network in mid-transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30 * SECOND_MS;
@@ -20,16 +27,15 @@ function ignoreConnectionError(): void {}
 
 export function createDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    keepAlive: true,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -4,7 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import { CONNECTION_TIMEOUT_MS, type Database } from '../database/database.ts';
+import { CONNECTION_OPTIONS, type Database } from '../database/database.ts';
 
 const CHANNEL_NAME = 'instance_events';
 const RECONNECT_DELAY_MS = SECOND_MS;
@@ -48,11 +48,7 @@ export class InstanceChannel {
   /** Connects the listener, and reconnects whenever its connection ends until `close` is called. */
   async listen(): Promise<void> {
     const { databaseUrl, logger, onListening } = this.options;
-    const listener = new pg.Client({
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-    });
+    const listener = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: databaseUrl });
     this.listener = listener;
     listener.on('notification', ({ payload }) =>
       this.receivePayload(JSON.parse(payload ?? '') as NotificationPayload),

@@ -10,6 +10,7 @@ import {
 import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
+import { PREPARED } from '../database/prepared-statements.ts';
 
 export interface StoredRow {
   tableName: TableName;
@@ -35,6 +36,7 @@ export function lockScope(
     .set((builder) => ({ version: builder('version', '+', 1) }))
     .where('id', '=', scopeId)
     .returning(['epoch', 'version'])
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 
@@ -57,6 +59,7 @@ export async function writeScopeRows(
     (changes[name] ?? []).map((data) => ({ name, data })),
   );
   await sql`
+    ${PREPARED}
     insert into scope_rows (scope_id, id, table_name, version, data)
     select scopes.id, records.data ->> 'id', records.name, scopes.version, records.data
     from scopes, jsonb_to_recordset(${JSON.stringify(records)}::jsonb) as records (name text, data jsonb)

@@ -2,6 +2,7 @@ import type { MutationTargets } from '@weeknight/core/sync/mutation-targets.ts';
 import type { Acknowledgement, Rejection, ScopeCursor } from '@weeknight/core/sync/protocol.ts';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
+import { PREPARED } from '../database/prepared-statements.ts';
 import type { StoredRow } from './scope-repository.ts';
 
 export interface DeviceKey {
@@ -14,7 +15,7 @@ export interface SyncState extends ScopeCursor {
   memberIds: string[];
   lastSequenceNumber: number;
   rejections: Rejection[];
-  /** The rows that changed after the cursor, and the rows that `targets` name. */
+  /** The rows that changed after the cursor, and the rows that `targets` name. A row may repeat. */
   rows: (StoredRow & { isAfterCursor: boolean })[];
 }
 
@@ -31,6 +32,7 @@ export async function readSyncState(
   const targetIds = targets.flatMap((target) => target.ids);
   const targetDates = targets.flatMap((target) => target.planDate ?? []);
   const { rows } = await sql<SyncState>`
+    ${PREPARED}
     select
       scopes.epoch,
       scopes.version,
@@ -45,9 +47,16 @@ export async function readSyncState(
         select coalesce(json_agg(json_build_object(
           'tableName', table_name, 'data', data, 'isAfterCursor', version > cursor_version
         )), '[]')
-        from scope_rows
-        where scope_id = scopes.id
-          and (version > cursor_version or id = any(${targetIds}) or plan_date = any(${targetDates}))
+        from (
+          select table_name, data, version from scope_rows
+          where scope_id = scopes.id and version > cursor_version
+          union all
+          select table_name, data, version from scope_rows
+          where scope_id = scopes.id and id = any(${targetIds})
+          union all
+          select table_name, data, version from scope_rows
+          where scope_id = scopes.id and plan_date = any(${targetDates})
+        ) as selected_rows
       ) as rows
     from scopes
     cross join lateral (
@@ -72,5 +81,6 @@ export async function saveAcknowledgement(
     .onConflict((conflict) =>
       conflict.columns(['scopeId', 'userId', 'deviceId']).doUpdateSet(progress),
     )
+    .modifyEnd(PREPARED)
     .execute();
 }
