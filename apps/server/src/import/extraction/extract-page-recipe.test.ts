@@ -42,6 +42,16 @@ test.each([
     'an assembly guide',
     '<h2>You will need</h2><ul><li>4 screws<li>2 planks<li>1 hammer<li>8 dowels</ul><h2>Instructions</h2><p>Place the planks side by side.</p>',
   ],
+  ['a menu', '<ul><li>8 oz sirloin $24<li>12 oz ribeye $32</ul><p>Add shrimp to any steak.</p>'],
+  [
+    'a conversion table',
+    '<ul><li>1 cup flour = 120 g<li>1 cup sugar = 200 g</ul><p>Spoon the flour into the cup.</p>',
+  ],
+  ['a diet plan', '<ul><li>2 eggs<li>150 g chicken</ul><p>Keep your chicken portions small.</p>'],
+  [
+    'a workout',
+    '<h2>What you need</h2><ul><li>20 lb dumbbells<li>2 l water</ul><p>Lower into a squat for 30 seconds.</p>',
+  ],
   [
     'ingredients without steps',
     '<h2>Ingredients</h2><ul><li>1 lb peas<li>2 cups stock</ul><p>Members can read on.</p>',

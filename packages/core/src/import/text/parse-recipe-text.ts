@@ -16,6 +16,7 @@ export const MAX_RECIPE_TEXT_LENGTH = 20_000;
 /** A line of this length that ends in mid-sentence was wrapped by an editor or a mail program. */
 const MIN_WRAPPED_LINE_LENGTH = 60;
 
+const KITCHEN_WORD = /\b(?:store|fridge|refrigerator|freezer|oven|mixture|serve)\b/i;
 const LIST_COMMA = /[,;] (?![^()]{0,60}\))(?:and )?/;
 /** The "and" before a list's last item, when the item before it is measured. */
 const FINAL_CONJUNCTION = /(, [\d¼-¾][^,]{1,40})(?<!half) and (?=[^,]{1,40}$)/i;
@@ -67,6 +68,7 @@ function removeClosingRemarks(texts: string[]): string[] {
     hasStepNumber(text) ||
     classifyLine(text) === 'instruction' ||
     extractTimers(text).length > 0 ||
+    KITCHEN_WORD.test(text) ||
     (namesFood(text) && !/[!?]$/.test(text));
   return texts.slice(0, texts.map(isStep).lastIndexOf(true) + 1);
 }

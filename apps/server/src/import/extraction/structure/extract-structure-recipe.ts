@@ -1,6 +1,8 @@
+import { findFood } from '@weeknight/core/foods/find-food.ts';
 import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
 import { extractTimers } from '@weeknight/core/import/steps/extract-timers.ts';
 import { namesFood } from '@weeknight/core/import/text/classify-line.ts';
+import { hasKitchenVerb } from '@weeknight/core/import/text/cooking-verbs.ts';
 import { findServings, findTotalMinutes } from '@weeknight/core/import/text/find-metadata.ts';
 import { attachGroupHeadings } from '@weeknight/core/import/text/section-headings.ts';
 import { findMetaContent, type Page } from '../../html/page.ts';
@@ -15,6 +17,9 @@ import { findStepLines } from './step-lines.ts';
 
 const MIN_RUN_SCORE = 5;
 const MAX_CANDIDATE_COUNT = 5;
+const MIN_FOOD_FRACTION = 1 / 3;
+const MAX_NAME_LENGTH = 100;
+const PRICE_OR_EQUATION = /[$£€][\d.,]{1,8}$| = \d{1,4} ?[a-z]{1,6}$/;
 /** How many lines above the ingredients are searched for the servings and the total time. */
 const METADATA_LINE_COUNT = 40;
 
@@ -32,7 +37,18 @@ function findCookingSteps(lines: PageLine[], fromIndex: number): PageLine[] {
       kind === 'instruction' &&
       (namesFood(text) || /ingredients/i.test(text) || extractTimers(text).length > 0),
   );
-  return isCooking ? stepLines : [];
+  return isCooking && stepLines.some(({ text }) => hasKitchenVerb(text)) ? stepLines : [];
+}
+
+/** Tells ingredients from a list of tools, a menu with prices or a conversion table. */
+function isFoodList(lines: PageLine[]): boolean {
+  const foodLines = lines.filter(({ text }) => {
+    const food = findFood(text.slice(0, MAX_NAME_LENGTH));
+    return (
+      food && food.aisle !== 'Household' && !food.isNeverListed && !PRICE_OR_EQUATION.test(text)
+    );
+  });
+  return foodLines.length >= MIN_FOOD_FRACTION * lines.length;
 }
 
 /** The steps follow the ingredients, except in a layout with the ingredients in a sidebar. */
@@ -55,7 +71,8 @@ function findBestCandidate(lines: PageLine[]): Candidate | undefined {
       run,
       ingredientLines: selectIngredientLines(lines, run),
       stepLines: findRunSteps(lines, run),
-    }));
+    }))
+    .filter(({ ingredientLines }) => isFoodList(ingredientLines));
   return candidates.find(({ stepLines }) => stepLines.length > 0) ?? candidates[0];
 }
 
