@@ -1,4 +1,4 @@
-title: Chana Chaat With Mango
+title: Chana Chaat with Mango
 description: Warm cumin chickpeas tumbled with mango, cucumber and sweet-sour tamarind. Crushed potato chips stand in for the street vendor's crunch.
 cuisine: Indian
 form: salad

@@ -1,4 +1,4 @@
-title: Chicken Adobo With Green Beans
+title: Chicken Adobo with Green Beans
 description: Thighs braised in vinegar, soy, garlic and bay until the sharpness mellows into a dark, peppery sauce made for rice.
 cuisine: Filipino
 form: skillet

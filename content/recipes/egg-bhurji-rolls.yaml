@@ -1,4 +1,4 @@
-title: Egg Bhurji With Buttered Rolls
+title: Egg Bhurji with Buttered Rolls
 description: Mumbai's late-night scramble, loud with green chile, tomato and garam masala, scooped up with soft rolls toasted in butter.
 cuisine: Indian
 form: eggs

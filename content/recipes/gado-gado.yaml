@@ -1,4 +1,4 @@
-title: Gado-Gado With Peanut Sauce
+title: Gado-Gado with Peanut Sauce
 description: Warm potatoes, jammy eggs and crisp vegetables around a pool of Javanese peanut sauce that is sweet, hot and sharp with lime.
 cuisine: Indonesian
 form: salad

@@ -1,4 +1,4 @@
-title: Green Curry With Tofu and Eggplant
+title: Green Curry with Tofu and Eggplant
 description: Eggplant turns to silk in a fragrant green coconut curry, joined by golden tofu, sweet pepper and a heap of Thai basil.
 cuisine: Thai
 form: curry

@@ -1,4 +1,4 @@
-title: Lamb Keema With Peas
+title: Lamb Keema with Peas
 description: Ground lamb fried in its own fat with ginger and warm spices until rich and nearly dry, studded with sweet peas and cooled with minted yogurt.
 cuisine: Indian
 form: skillet

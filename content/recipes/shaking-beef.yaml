@@ -1,4 +1,4 @@
-title: Shaking Beef With Watercress
+title: Shaking Beef with Watercress
 description: Crusty, rosy cubes of steak tossed in garlic butter and tipped over peppery watercress, with a lime, salt and pepper dip.
 cuisine: Vietnamese
 form: stir-fry

@@ -1,4 +1,4 @@
-title: Soba Salad With Carrot-Ginger Dressing
+title: Soba Salad with Carrot-Ginger Dressing
 description: The bright orange dressing from the sushi counter, made by the cupful for cold buckwheat noodles, edamame and crisp romaine.
 cuisine: Japanese
 form: salad

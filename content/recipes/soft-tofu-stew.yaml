@@ -1,4 +1,4 @@
-title: Korean Soft Tofu Stew With Shrimp
+title: Korean Soft Tofu Stew with Shrimp
 description: Sundubu jjigae comes to the table still bubbling, with clouds of tofu, shrimp and a poached egg each in a fiery kimchi broth.
 cuisine: Korean
 form: soup

@@ -1,4 +1,4 @@
-title: Velvet Chicken With Asparagus
+title: Velvet Chicken with Asparagus
 description: Chicken breast as slippery and tender as at a Cantonese banquet, in a clear ginger glaze with asparagus and shiitakes.
 cuisine: Chinese
 form: stir-fry
