@@ -11,6 +11,7 @@ import type { GroceryEntry, GroceryEntryFields } from './grocery-entry.ts';
 import { buildRemovalMutations, omitEmptyMutations } from './item-mutations.ts';
 import { getBaseUnit } from './merge-key.ts';
 import { isStaple, listPurchasableIngredients } from './purchasable-ingredients.ts';
+import { resolvePlanGroceryEntries } from './recipe-entries.ts';
 
 function listPlanGroceryEntries(rows: ScopeRows, planEntryId: string): GroceryEntry[] {
   return listActiveRows(rows.groceryEntries).filter(
@@ -71,10 +72,9 @@ function reconcilePlanEntry(rows: ScopeRows, planEntry: PlanEntry, recipe: Recip
   );
 
   const editedEntries = new Map<string, GroceryEntryFields>();
-  for (const ingredient of listPurchasableIngredients(recipe)) {
-    const entry = createPlanGroceryEntry(planEntry.id, recipe, ingredient);
+  for (const { ingredient, fields } of resolvePlanGroceryEntries(rows, planEntry.id, recipe)) {
     const isNewPurchase = !previousKeys.has(ingredient.key) && !isStaple(ingredient);
-    if (listedIds.has(entry.id) || isNewPurchase) editedEntries.set(entry.id, entry);
+    if (listedIds.has(fields.id) || isNewPurchase) editedEntries.set(fields.id, fields);
   }
   const obsoletePortions = listedEntries
     .filter(({ id }) => !editedEntries.has(id))

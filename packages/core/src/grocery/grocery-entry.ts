@@ -40,6 +40,12 @@ export interface GroceryEntry extends GroceryEntryFields, SyncedRow {
   clearedQuantity: number;
 }
 
+/** Returns the fields of `entry` that `addGroceryEntries` writes. */
+export function getEntryFields(entry: GroceryEntry): GroceryEntryFields {
+  const { id, name, foodKey, aisle, unit, packageSize, source } = entry;
+  return { id, name, foodKey, aisle, unit, packageSize, source };
+}
+
 /** The aisle that the list uses for a food in place of the lookup's. The id is the food key. */
 export interface AisleCorrection extends SyncedRow {
   aisle: Aisle;

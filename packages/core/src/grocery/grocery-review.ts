@@ -1,7 +1,7 @@
 import type { Mutation } from '../sync/mutation.ts';
 import type { ScopeRows } from '../sync/scope-rows.ts';
 import { arrangeItems } from './aisle-order.ts';
-import type { GroceryEntryFields } from './grocery-entry.ts';
+import { getEntryFields, type GroceryEntryFields } from './grocery-entry.ts';
 import type { EntryPortion, GroceryItem } from './grocery-item.ts';
 import { omitEmptyMutations } from './item-mutations.ts';
 import { mergePortions } from './merge-portions.ts';
@@ -52,11 +52,7 @@ export function isSelectedByDefault(item: ReviewItem): boolean {
 }
 
 function listEntryFields(items: ReviewItem[]): GroceryEntryFields[] {
-  return items.flatMap((item) =>
-    item.portions.map(({ entry: { id, name, foodKey, aisle, unit, packageSize, source } }) => {
-      return { id, name, foodKey, aisle, unit, packageSize, source };
-    }),
-  );
+  return items.flatMap((item) => item.portions.map(({ entry }) => getEntryFields(entry)));
 }
 
 /**

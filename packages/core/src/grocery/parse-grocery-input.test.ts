@@ -7,6 +7,8 @@ describe('parseItemsInput', () => {
     ['500g rice', [{ name: 'rice', quantity: 500, unit: 'g' }]],
     ['- 2 lemons\r\n\r\n• foil\n', [{ name: 'lemons', quantity: 2 }, { name: 'foil' }]],
     ['milk, 6 eggs, bread', [{ name: 'milk' }, { name: 'eggs', quantity: 6 }, { name: 'bread' }]],
+    ['milk,eggs', [{ name: 'milk' }, { name: 'eggs' }]],
+    ['1,000 g rice', [{ name: 'rice', quantity: 1000 }]],
     ['eggs, large', [{ name: 'eggs', note: 'large' }]],
     [
       'Produce:\n- Lemons, 2\n\nDairy and Eggs:\n- Milk, 490 ml',

@@ -11,6 +11,8 @@ import type { GroceryItem } from './grocery-item.ts';
 const MAX_ITEMS_PER_INPUT = 200;
 const MAX_TYPED_QUANTITY = 100_000;
 const MIN_TYPED_QUANTITY = 0.001;
+/** A comma before a digit belongs to a number, as in "1,000 g". */
+const ITEM_SEPARATOR = /,(?!\d)/;
 /** Completes an amount to an ingredient line. */
 const PLACEHOLDER_NAME = 'item';
 
@@ -26,7 +28,7 @@ function getQuantityError({ quantity, quantityMax }: ParsedIngredient): string |
 
 /** Reads "milk, eggs, bread" as three items and "eggs, large" as one. */
 function parseLine(line: string): ParsedIngredient[] {
-  const parts = line.split(', ').map(parseIngredientLine);
+  const parts = line.split(ITEM_SEPARATOR).map(parseIngredientLine);
   return parts.every((part) => isFoodName(part.name)) ? parts : [parseIngredientLine(line)];
 }
 

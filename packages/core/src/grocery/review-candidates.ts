@@ -1,14 +1,11 @@
 import type { Ingredient } from '../ingredients/ingredient.ts';
 import type { Recipe } from '../recipes/recipe.ts';
 import type { ScopeRows } from '../sync/scope-rows.ts';
-import {
-  createPlanGroceryEntry,
-  createRecipeGroceryEntry,
-  scalePurchaseQuantity,
-} from './create-grocery-entries.ts';
+import { createRecipeGroceryEntry, scalePurchaseQuantity } from './create-grocery-entries.ts';
 import { QUANTITY_EPSILON, resolveSource } from './entry-portions.ts';
 import type { GroceryEntryFields } from './grocery-entry.ts';
 import { isStaple, listPurchasableIngredients } from './purchasable-ingredients.ts';
+import { deriveRecipeEntryId, resolvePlanGroceryEntries } from './recipe-entries.ts';
 
 /** A recipe to add to the list. Without `planEntryId` its quantities are fixed at `servings`. */
 export interface ReviewSource {
@@ -27,14 +24,6 @@ export interface ReviewCandidate {
   recipeId: string;
   quantity: number | null;
   status: ReviewStatus;
-}
-
-/** The id is the same until the entry is bought and cleared, after which it can be added again. */
-function deriveRecipeEntryId(rows: ScopeRows, recipe: Recipe, { key }: Ingredient): string {
-  let generation = 1;
-  while (rows.groceryEntries.get(`${recipe.id}/${generation}/${key}`)?.clearedQuantity)
-    generation += 1;
-  return `${recipe.id}/${generation}/${key}`;
 }
 
 /** An entry that is listed with another quantity than the reviewed `quantity` is needed again. */
@@ -57,15 +46,13 @@ function listSourceCandidates(
   rows: ScopeRows,
   { recipe, servings, planEntryId }: ReviewSource,
 ): ReviewCandidate[] {
-  return listPurchasableIngredients(recipe).map((ingredient) => {
-    const fields = planEntryId
-      ? createPlanGroceryEntry(planEntryId, recipe, ingredient)
-      : createRecipeGroceryEntry(
-          deriveRecipeEntryId(rows, recipe, ingredient),
-          recipe,
-          ingredient,
-          servings,
-        );
+  const entries = planEntryId
+    ? resolvePlanGroceryEntries(rows, planEntryId, recipe)
+    : listPurchasableIngredients(recipe).map((ingredient) => {
+        const id = deriveRecipeEntryId(rows, recipe, ingredient);
+        return { ingredient, fields: createRecipeGroceryEntry(id, recipe, ingredient, servings) };
+      });
+  return entries.map(({ ingredient, fields }) => {
     const quantity = scalePurchaseQuantity(ingredient, servings / recipe.servings);
     const status = getStatus(rows, fields.id, ingredient, quantity);
     return { fields, recipeId: recipe.id, quantity, status };
@@ -73,8 +60,8 @@ function listSourceCandidates(
 }
 
 /**
- * Lists a candidate per ingredient of each source. A recipe that was listed before it was planned
- * counts as the listing of its first plan entry without grocery entries, so it is not added twice.
+ * Lists a candidate per ingredient of each source. An unplanned listing of a recipe, such as one
+ * from an offline device, counts for its first plan entry without grocery entries.
  */
 export function listReviewCandidates(rows: ScopeRows, sources: ReviewSource[]): ReviewCandidate[] {
   const listedRecipeIds = new Set<string>();

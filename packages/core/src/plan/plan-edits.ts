@@ -1,5 +1,6 @@
 import { buildReplacementMutations } from '../grocery/follow-plan.ts';
-import type { CatalogRecipe } from '../recipes/recipe.ts';
+import { buildLinkMutations } from '../grocery/recipe-entries.ts';
+import type { CatalogRecipe, Recipe } from '../recipes/recipe.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import type { ScopeRows } from '../sync/scope-rows.ts';
 import { findPlanEntryByDate, type PlanEntryFields } from './plan-entry.ts';
@@ -16,7 +17,19 @@ export function createManualEntry({
   return { id, date, kind, recipeId, strategy, servings, nightLoad: 'manual', locked: true };
 }
 
-/** Adds `entry` in place of the entry on its date, and lists `recipe` if that entry was listed. */
+/** Links `recipe` if it is on the list already, or else lists it if the replaced entry was. */
+function buildGroceryMutations(
+  rows: ScopeRows,
+  planEntryId: string,
+  recipe: Recipe,
+  replacedEntryId: string | null,
+): Mutation[] {
+  const linkMutations = buildLinkMutations(rows, planEntryId, recipe);
+  if (linkMutations.length > 0 || replacedEntryId === null) return linkMutations;
+  return buildReplacementMutations(rows, replacedEntryId, { planEntryId, recipe });
+}
+
+/** Adds `entry` in place of the entry on its date, and updates the grocery list to match. */
 export function buildAddEntryMutations(
   rows: ScopeRows,
   entry: PlanEntryFields,
@@ -24,8 +37,8 @@ export function buildAddEntryMutations(
 ): Mutation[] {
   const replacedEntryId = findPlanEntryByDate(rows.planEntries, entry.date)?.id ?? null;
   const groceryMutations =
-    replacedEntryId && recipe && !recipe.requiresEntitlement
-      ? buildReplacementMutations(rows, replacedEntryId, { planEntryId: entry.id, recipe })
+    recipe && !recipe.requiresEntitlement
+      ? buildGroceryMutations(rows, entry.id, recipe, replacedEntryId)
       : [];
   const isProposed = entry.nightLoad !== 'manual';
   return [{ type: 'addPlanEntry', entry, replacedEntryId, isProposed }, ...groceryMutations];

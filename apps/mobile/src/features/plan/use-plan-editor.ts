@@ -1,3 +1,4 @@
+import { buildUnlinkMutations } from '@weeknight/core/grocery/recipe-entries.ts';
 import {
   buildAddEntryMutations,
   buildRestoreEntryMutation,
@@ -48,9 +49,13 @@ export function usePlanEditor({ entriesByDate, recipesById, today }: Plan): Plan
         ? buildRestoreEntryMutation(replacedEntry, id)
         : { type: 'deletePlanEntry', id };
     });
+    const unlinkMutations = entries.flatMap(({ recipeId }) => {
+      const recipe = recipesById.get(recipeId ?? '');
+      return recipe && !recipe.requiresEntitlement ? buildUnlinkMutations(sharedRows, recipe) : [];
+    });
     const names = entries.map(({ date }) => formatNightName(date, today));
     const message = `Planned for ${names.length === 1 ? names[0] : `${names.length} nights`}`;
-    applyEdit(message, mutations, undoMutations);
+    applyEdit(message, mutations, [...undoMutations, ...unlinkMutations]);
   }
 
   function moveEntry({ id, date: previousDate }: PlanEntry, date: CalendarDate): void {
