@@ -19,6 +19,8 @@ import { useDinnerCaption } from './use-dinner-caption.ts';
 
 /** Below this width at the default text size, the button wraps under the labels. */
 const MIN_LABELS_WIDTH = 160;
+/** A longer title is set smaller, so that it takes two lines beside the button. */
+const MAX_LARGE_TITLE_LENGTH = 28;
 
 interface DinnerCardProps {
   entry: PlanEntry;
@@ -42,7 +44,10 @@ export function DinnerCard({ entry, recipe }: DinnerCardProps): ReactElement {
           onPress={openDetail}
         >
           {recipe.requiresEntitlement && <SignatureBadge requiresEntitlement />}
-          <Text variant="heading" numberOfLines={3}>
+          <Text
+            variant={recipe.title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'heading'}
+            numberOfLines={3}
+          >
             {recipe.title}
           </Text>
           <Text variant="small" color="textSecondary">

@@ -1,31 +1,22 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAsyncAction } from '../../hooks/use-async-action.ts';
-import { useClient, useClientState } from '../../hooks/use-client.ts';
+import { useClientState } from '../../hooks/use-client.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
-import { Button } from '../../ui/button.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
+import { ConnectionError } from '../shell/connection-error.tsx';
 
 /** Shown until the first load after sign-in: a skeleton, or a retry if the server is unreachable. */
 export function HomePlaceholder(): ReactElement {
-  const client = useClient();
   const isOnline = useIsOnline();
   const catalogStatus = useClientState((state) => state.catalogStatus);
-  const retry = useAsyncAction(() => client.synchronize());
 
   if (!isOnline || catalogStatus === 'failed') {
     return (
-      <EmptyState
-        icon={CloudOff}
-        tone="highlight"
-        title="Can’t load your plan"
+      <ConnectionError
+        title="Couldn’t load your plan"
         message="Check your connection. Once it has loaded, your plan works offline too."
-      >
-        <Button label="Try again" isLoading={retry.isPending} onPress={() => void retry.run()} />
-      </EmptyState>
+      />
     );
   }
   return (

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
 import { restartApp } from '../../test/render-app.tsx';
 import { setTimeZone } from '../../test/set-time-zone.ts';
 import { buildAddMutation, TODAY, TOMORROW } from '../plan/test/plan-scenario.ts';
-import { renderPlan } from '../plan/test/render-plan.ts';
+import { getEntry, renderPlan } from '../plan/test/render-plan.ts';
 
 const SALMON_TONIGHT = buildAddMutation(TODAY, 'miso-salmon-bowl');
 
@@ -84,6 +84,13 @@ test('a dinner whose recipe was deleted offers another', async () => {
   expect(await screen.findByText('Replace dinner')).toBeOnTheScreen();
 });
 
+test('a suggestion for an empty night is planned with one press', async () => {
+  const app = await renderPlan({ mutations: [SALMON_TONIGHT] });
+  await pressControl('button', 'Next week');
+  await userEvent.press(screen.getAllByRole('button', { name: /^Plan (?!my week)/ })[0]!);
+  expect(getEntry(app, '2027-01-17')).toMatchObject({ kind: 'recipe', locked: true });
+});
+
 test('Plan my week opens the Paywall for a free user', async () => {
   await renderPlan();
   await pressControl('button', 'Plan my week');
@@ -98,6 +105,6 @@ test('a plan that cannot load offers a retry instead of the first-use prompt', a
       await client.startSession(await fakes.devApi.createSession({}));
     },
   });
-  expect(await screen.findByText('Can’t load your plan')).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t load your plan')).toBeOnTheScreen();
   expect(screen.queryByText('Plan your first dinner')).toBeNull();
 });

@@ -9,27 +9,25 @@ import type { Plan } from '../plan/use-plan.ts';
 import { DietaryWarnings } from '../recipe-detail/dietary-warnings.tsx';
 import { DinnerCard } from './dinner-card.tsx';
 import { EditNightButton } from './edit-night-button.tsx';
+import { EmptyNightCard } from './empty-night-card.tsx';
 import { NoRecipeCard } from './no-recipe-card.tsx';
 
 /** The selected night's card, with its date and edit button over the top edge. */
 export function NightCard({ plan, date }: { plan: Plan; date: CalendarDate }): ReactElement {
-  const night = getPlannedNight(plan, date);
-  const { entry, recipe } = night;
+  const { entry, recipe } = getPlannedNight(plan, date);
+  if (!entry) return <EmptyNightCard plan={plan} date={date} />;
+
   const tone = recipe ? 'surface' : 'neutral';
   return (
     <View style={styles.column}>
-      {entry && recipe ? (
-        <DinnerCard entry={entry} recipe={recipe} />
-      ) : (
-        <NoRecipeCard night={night} />
-      )}
+      {recipe ? <DinnerCard entry={entry} recipe={recipe} /> : <NoRecipeCard entry={entry} />}
       {/* Restrictions can change after planning, and Cook skips Recipe Detail. */}
       {recipe && !satisfiesRestrictions(recipe.dietaryProfile, plan.restrictions) && (
         <DietaryWarnings recipe={recipe} />
       )}
       <View style={styles.overlay}>
         <Badge label={formatNightLabel(date, plan.today)} tone={tone} style={styles.badge} />
-        {entry && <EditNightButton entry={entry} tone={tone} />}
+        <EditNightButton entry={entry} tone={tone} />
       </View>
     </View>
   );

@@ -1,14 +1,10 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAsyncAction } from '../../hooks/use-async-action.ts';
-import { useClient } from '../../hooks/use-client.ts';
-import { Button } from '../../ui/button.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
+import { ConnectionError } from '../shell/connection-error.tsx';
 
 export function LoadingStep(): ReactElement {
   return (
@@ -26,18 +22,12 @@ export function LoadingStep(): ReactElement {
 }
 
 export function OfflineStep(): ReactElement {
-  const client = useClient();
-  const retry = useAsyncAction(() => client.synchronize());
   return (
     <Screen header={<NavigationHeader variant="close" />}>
-      <EmptyState
-        icon={CloudOff}
-        tone="highlight"
+      <ConnectionError
         title="You’re offline"
-        message="Plan my week needs a connection to check your latest plan. You can still add dinners one by one."
-      >
-        <Button label="Try again" isLoading={retry.isPending} onPress={() => void retry.run()} />
-      </EmptyState>
+        message="Planning a whole week needs a connection. You can still add dinners one by one."
+      />
     </Screen>
   );
 }

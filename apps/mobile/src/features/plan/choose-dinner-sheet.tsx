@@ -13,13 +13,16 @@ import { SearchField } from '../../ui/search-field.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { useRecipeSearch } from '../browse/use-recipe-search.ts';
 import { openPaywall } from '../paywall/open-paywall.ts';
 import { NIGHT_APPEARANCES } from './planned-night.ts';
 import { useDateParam } from './use-date-param.ts';
 import { useDietaryWarning } from './use-dietary-warning.ts';
-import { useDinnerChoices } from './use-dinner-choices.ts';
 import { usePlanEditor } from './use-plan-editor.ts';
 import { usePlan } from './use-plan.ts';
+import { useSuggestedDinners } from './use-suggested-dinners.ts';
+
+const SUGGESTION_COUNT = 30;
 
 export function ChooseDinnerSheet(): ReactElement {
   const date = useDateParam();
@@ -28,7 +31,8 @@ export function ChooseDinnerSheet(): ReactElement {
   const { confirmRecipes } = useDietaryWarning();
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
-  const recipes = useDinnerChoices(plan, date, query);
+  const matches = useRecipeSearch(query);
+  const suggestions = useSuggestedDinners(plan, date, SUGGESTION_COUNT);
   const replacedEntry = plan.entriesByDate.get(date);
 
   function addEntry(kind: PlanEntry['kind'], recipeId: string | null): void {
@@ -57,7 +61,7 @@ export function ChooseDinnerSheet(): ReactElement {
         />
       </View>
       <FlashList
-        data={recipes}
+        data={query === '' ? suggestions : matches}
         keyExtractor={(recipe) => recipe.id}
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useClient, useClientState } from '../../../hooks/use-client.ts';
+import { useClientState } from '../../../hooks/use-client.ts';
 import { useIsOnline } from '../../../hooks/use-is-online.ts';
 import { useRefreshControl } from '../../../hooks/use-refresh-control.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { DishFan } from '../../../ui/recipes/dish-fan.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
+import { ConnectionError } from '../../shell/connection-error.tsx';
 import { ListSkeleton } from '../list-skeleton.tsx';
 import { GroceryTitle } from './grocery-title.tsx';
 import { OfflineBanner } from './offline-banner.tsx';
@@ -34,18 +34,13 @@ export function EmptyList(): ReactElement {
 }
 
 function LoadingState(): ReactElement {
-  const client = useClient();
   const isOnline = useIsOnline();
   if (isOnline) return <ListSkeleton />;
   return (
-    <EmptyState
-      icon={CloudOff}
-      tone="highlight"
-      title="Your list hasn’t loaded"
+    <ConnectionError
+      title="Couldn’t load your list"
       message="It will appear when you’re back online. You can already add items."
-    >
-      <Button label="Try again" variant="secondary" onPress={() => client.reconnect()} />
-    </EmptyState>
+    />
   );
 }
 

@@ -64,13 +64,13 @@ export function ReviewForm({ params }: { params: ReviewParams }): ReactElement {
       {restrictedTitles.length > 0 && (
         <Banner
           icon={Lock}
-          message={`Not included without a subscription: ${formatList(restrictedTitles)}.`}
+          message={`Not included without Weeknight Plus: ${formatList(restrictedTitles)}.`}
         />
       )}
       {statuses.has('listed') && !statuses.has('needed') && (
         <Banner tone="success" icon={Check} message="Your list is up to date." />
       )}
-      {items.length === 0 && (
+      {items.length === 0 && restrictedTitles.length === 0 && (
         <EmptyState
           icon={CalendarPlus}
           title="Nothing to add"
