@@ -9,6 +9,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { toggleItem } from '../../ui/toggle-item.ts';
+import { EveningExamples } from './evening-examples.tsx';
 
 interface CalendarsStepProps {
   calendars: DeviceCalendar[];
@@ -56,6 +57,7 @@ export function CalendarsStep({
           />
         ))}
       </ListGroup>
+      <EveningExamples />
     </Screen>
   );
 }

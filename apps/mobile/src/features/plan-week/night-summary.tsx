@@ -4,7 +4,6 @@ import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Badge } from '../../ui/badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { NightThumbnail } from '../plan/night-thumbnail.tsx';
@@ -12,11 +11,7 @@ import { getNightTitle, getPlannedNight } from '../plan/planned-night.ts';
 import type { Plan } from '../plan/use-plan.ts';
 import { EveningBar } from './evening-bar.tsx';
 import { getNightNote } from './get-night-note.ts';
-
-const LOAD_BADGES = {
-  busy: { label: 'Busy', tone: 'accent' },
-  light: { label: 'Light', tone: 'success' },
-} as const;
+import { NightLoadBadge } from './night-load-badge.tsx';
 
 interface NightSummaryProps {
   plan: Plan;
@@ -41,7 +36,7 @@ export function NightSummary({ plan, night, evening }: NightSummaryProps): React
           <Text variant="eyebrow" color="textSecondary">
             {formatCalendarDate(date, 'weekdayAndDay')}
           </Text>
-          <Badge {...LOAD_BADGES[nightLoad]} style={styles.badge} />
+          <NightLoadBadge nightLoad={nightLoad} />
         </View>
         <Text variant="subheading" numberOfLines={3}>
           {getNightTitle(shownNight)}
@@ -75,5 +70,4 @@ const styles = StyleSheet.create({
     columnGap: 6,
     minHeight: 18,
   },
-  badge: { paddingVertical: 1 },
 });

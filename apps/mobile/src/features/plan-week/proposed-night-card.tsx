@@ -17,8 +17,8 @@ import { NightOptions } from './night-options.tsx';
 import { NightSummary } from './night-summary.tsx';
 import type { Proposal } from './use-proposal.ts';
 
-/** Below this width at the default text size, the buttons wrap under the summary. */
-const MIN_SUMMARY_WIDTH = 176;
+/** From this text size on, the buttons form a row under the summary instead of a column beside it. */
+const LARGE_FONT_SCALE = 1.5;
 
 interface ProposedNightCardProps {
   plan: Plan;
@@ -34,7 +34,7 @@ export function ProposedNightCard({
   evening,
 }: ProposedNightCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const { recipe, status } = night;
   const weekday = formatCalendarDate(night.date, 'weekday');
   const isLocked = status === 'locked' || status === 'fixed';
@@ -42,15 +42,15 @@ export function ProposedNightCard({
 
   return (
     <Card isPadded={false}>
-      <View style={styles.row}>
+      <View style={[styles.content, !hasLargeText && styles.row]}>
         <Pressable
           disabled={isReadOnly}
-          style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
+          style={[styles.summary, !hasLargeText && styles.inlineSummary]}
           onPress={() => (recipe ? openRecipe(recipe) : setIsExpanded(!isExpanded))}
         >
           <NightSummary plan={plan} night={night} evening={evening} />
         </Pressable>
-        <View style={styles.buttons}>
+        <View style={hasLargeText ? styles.buttonRow : styles.buttonColumn}>
           {!isLocked && (
             <IconButton
               icon={isExpanded ? ChevronUp : RefreshCw}
@@ -84,16 +84,11 @@ export function ProposedNightCard({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingVertical: SPACING.sm,
-    paddingLeft: 10,
-    paddingRight: SPACING.xs,
-  },
+  content: { paddingVertical: SPACING.sm, paddingLeft: 10, paddingRight: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
   // A read-only night is information, so it is not dimmed like a disabled control.
-  summary: { flexGrow: 1, flexShrink: 1, opacity: 1 },
-  buttons: { flexDirection: 'row' },
+  summary: { opacity: 1 },
+  inlineSummary: { flex: 1 },
+  buttonRow: { flexDirection: 'row', justifyContent: 'flex-end' },
+  buttonColumn: { marginVertical: -SPACING.xs },
 });
