@@ -1,13 +1,13 @@
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
 import { useState, type ReactElement } from 'react';
+import { useClientState } from '../../hooks/use-client.ts';
+import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { DraftScreen } from './draft/draft-screen.tsx';
 import { FailedScreen, OfflineScreen, PausedScreen } from './interruption-screens.tsx';
 import { LinkScreen } from './link-screen.tsx';
 import { PasteScreen } from './paste-screen.tsx';
 import { ProgressScreen } from './progress-screen.tsx';
 import { SavedScreen } from './saved-screen.tsx';
-import { useClientState } from '../../hooks/use-client.ts';
-import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { useImportMachine } from './use-import-machine.ts';
 import { useSaveRecipe } from './use-save-recipe.ts';
 

@@ -10,11 +10,11 @@ import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { EntryAlternatives } from './entry-alternatives.tsx';
+import { ImportIllustration } from './import-illustration.tsx';
 import type { SendImportEvent } from './import-machine.ts';
 
 export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
@@ -35,10 +35,8 @@ export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
   }
 
   return (
-    <Screen header={<NavigationHeader />}>
-      <View style={styles.illustration}>
-        <DishFan names={['tacos', 'linguine', 'salmon']} />
-      </View>
+    <Screen header={<NavigationHeader />} contentStyle={styles.content}>
+      <ImportIllustration />
       <LargeTitle
         title="Import a recipe"
         subtitle="From a blog, YouTube, TikTok, Instagram or Pinterest. You get clean steps with timers."
@@ -80,6 +78,6 @@ export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignSelf: 'center', width: 250, marginBottom: -SPACING.sm },
+  content: { gap: SPACING.md },
   form: { gap: SPACING.md },
 });

@@ -1,6 +1,7 @@
 import { getEquipmentCount } from '@weeknight/core/recipes/equipment.ts';
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
 import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Droplets from 'lucide-react-native/icons/droplets';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -22,14 +23,21 @@ import { SPACING } from '../../ui/theme/tokens.ts';
 export function SavedScreen({ recipe }: { recipe: Recipe }): ReactElement {
   const { defaultServings } = useAccount().user;
   const { quickest, dishSaver } = recipe.strategies;
-  const savedCount = getEquipmentCount(quickest.equipment) - getEquipmentCount(dishSaver.equipment);
+  const savedDishCount =
+    getEquipmentCount(quickest.equipment) - getEquipmentCount(dishSaver.equipment);
   return (
     <Screen
       header={<NavigationHeader variant="close" />}
       footer={
         <>
           <Button
+            label="Add to plan"
+            icon={CalendarPlus}
+            onPress={() => router.push(`/plan/add?recipeId=${recipe.id}`)}
+          />
+          <Button
             label="Add to grocery list"
+            variant="secondary"
             icon={ShoppingBasket}
             onPress={() =>
               router.push(`/grocery-review?recipeId=${recipe.id}&servings=${defaultServings}`)
@@ -57,10 +65,10 @@ export function SavedScreen({ recipe }: { recipe: Recipe }): ReactElement {
       </Card>
       <Banner
         icon={Droplets}
-        tone={savedCount > 0 ? 'success' : 'neutral'}
+        tone={savedDishCount > 0 ? 'success' : 'neutral'}
         message={
-          savedCount > 0
-            ? `Dish Saver leaves ${savedCount} fewer to wash.`
+          savedDishCount > 0
+            ? `Dish Saver leaves ${savedDishCount} fewer to wash.`
             : 'Dish Saver can save nothing here.'
         }
       />
@@ -69,6 +77,6 @@ export function SavedScreen({ recipe }: { recipe: Recipe }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: 1.5 },
+  image: { aspectRatio: 1.6 },
   caption: { gap: SPACING.xs, padding: SPACING.lg },
 });

@@ -31,8 +31,9 @@ export function useImportMachine(
     const share = getPendingShare(storage).read();
     if (!share) return;
     getPendingShare(storage).remove();
+    const hasUnsavedInput = progress.draft !== null || Boolean(progress.text?.trim());
     const canStart =
-      progress.draft === null ||
+      !hasUnsavedInput ||
       (await confirm({
         title: 'Replace your unsaved draft?',
         message: 'Importing what you just shared discards the draft you were working on.',

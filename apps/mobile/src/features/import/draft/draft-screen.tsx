@@ -49,6 +49,7 @@ export function DraftScreen({
 }: DraftScreenProps): ReactElement {
   const { title, saveLabel, discardLabel, discardIcon } = PURPOSES[purpose];
   const confirm = useConfirm();
+  const [isBlankAtStart] = useState(draft.ingredients.length + draft.steps.length === 0);
   const [showsErrors, setShowsErrors] = useState(false);
   const errors = showsErrors ? validateDraft(draft).errors : {};
   const invalidFields = Object.keys(errors).map((name) => FIELD_LABELS[name] ?? name);
@@ -68,7 +69,7 @@ export function DraftScreen({
     <Screen
       header={
         <NavigationHeader
-          title={title}
+          title={isBlankAtStart ? 'New recipe' : title}
           trailing={
             onDiscard && (
               <IconButton icon={discardIcon} label={discardLabel} onPress={discardDraft} />

@@ -18,7 +18,7 @@ export function StepList(props: ListProps<DraftStep>): ReactElement {
       header={<SectionHeader title="Steps" />}
       itemName="step"
       blankItem={BLANK_STEP}
-      renderItem={(step, index) => <StepRow step={step} order={index + 1} />}
+      renderItem={(step, index) => <StepRow step={step} stepNumber={index + 1} />}
       renderFields={(step, replaceItem) => (
         <StepFields step={step} onChange={(changedStep) => replaceItem([changedStep])} />
       )}

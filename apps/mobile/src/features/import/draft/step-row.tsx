@@ -9,15 +9,15 @@ import { SPACING } from '../../../ui/theme/tokens.ts';
 
 export const StepRow = memo(function StepRow({
   step,
-  order,
+  stepNumber,
 }: {
   step: DraftStep;
-  order: number;
+  stepNumber: number;
 }): ReactElement {
   return (
     <View style={styles.row}>
-      <Text variant="subheading" color="accent" style={styles.order}>
-        {order}
+      <Text variant="subheading" color="accent" style={styles.stepNumber}>
+        {stepNumber}
       </Text>
       <View style={styles.content}>
         {step.text.trim() === '' ? (
@@ -35,6 +35,6 @@ export const StepRow = memo(function StepRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  order: { minWidth: 20 },
+  stepNumber: { minWidth: 20 },
   content: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm },
 });
