@@ -22,7 +22,7 @@ function getNextLabel({ value: phase, context: session }: CookSnapshot): string 
 
 function getNextHint(session: CookSession): string | undefined {
   const blockingTimer = findBlockingTimer(session);
-  if (blockingTimer) return `Wait for ${blockingTimer.name}`;
+  if (blockingTimer) return `After ${blockingTimer.name} timer`;
   return session.isHandsFree ? 'Wink right' : undefined;
 }
 

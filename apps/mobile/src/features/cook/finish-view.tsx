@@ -4,33 +4,14 @@ import { getEquipmentCount } from '@weeknight/core/recipes/equipment.ts';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { Card } from '../../ui/card.tsx';
 import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
-import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography.ts';
 import { useCookingHistory } from './history/use-cooking-history.ts';
+import { StatisticsCard } from './statistics-card.tsx';
 import { useReadAloud } from './steps/use-read-aloud.ts';
 
 const IMAGE_HEIGHT_RATIO = 0.3;
-
-function Statistic({ value, label }: { value: number; label: string }): ReactElement {
-  return (
-    <View accessible style={styles.statistic}>
-      <Text variant="title" color="accent">
-        {value}
-      </Text>
-      <Text
-        variant="small"
-        color="textSecondary"
-        align="center"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 /** The page after the last step. */
 export function FinishView({ session }: { session: CookSession }): ReactElement {
@@ -65,17 +46,13 @@ export function FinishView({ session }: { session: CookSession }): ReactElement 
           {message}
         </Text>
       </View>
-      <Card style={styles.statistics}>
-        <Statistic value={servings} label={servings === 1 ? 'serving' : 'servings'} />
-        <Statistic
-          value={getEquipmentCount(recipe.strategies[strategyName].equipment)}
-          label="to wash"
-        />
-        <Statistic
-          value={cookedCount}
-          label={cookedCount === 1 ? 'dinner so far' : 'dinners so far'}
-        />
-      </Card>
+      <StatisticsCard
+        statistics={[
+          { value: servings, label: 'servings', singularLabel: 'serving' },
+          { value: getEquipmentCount(recipe.strategies[strategyName].equipment), label: 'to wash' },
+          { value: cookedCount, label: 'dinners so far', singularLabel: 'dinner so far' },
+        ]}
+      />
     </ScrollView>
   );
 }
@@ -89,6 +66,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.screen,
   },
   labels: { alignSelf: 'stretch', gap: SPACING.xs },
-  statistics: { flexDirection: 'row', alignSelf: 'stretch' },
-  statistic: { flex: 1, alignItems: 'center' },
 });

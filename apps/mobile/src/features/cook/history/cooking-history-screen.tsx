@@ -1,9 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { HOUR_MS } from '@weeknight/core/time/durations.ts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentTime } from '../../../hooks/use-current-time.ts';
 import { Button } from '../../../ui/button.tsx';
@@ -14,6 +12,7 @@ import { DishFan } from '../../../ui/recipes/dish-fan.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 import { CookingRecordRow } from './cooking-record-row.tsx';
+import { HistoryHeader } from './history-header.tsx';
 import { useCookingHistory } from './use-cooking-history.ts';
 
 export function CookingHistoryScreen(): ReactElement {
@@ -36,16 +35,13 @@ export function CookingHistoryScreen(): ReactElement {
     );
   }
 
-  const subtitle = `${formatCount(records.length, 'dinner')} cooked with this phone`;
   return (
     <Screen header={<NavigationHeader />} isScrollable={false}>
       <FlashList
         data={records}
         keyExtractor={(record) => record.id}
         renderItem={({ item }) => <CookingRecordRow record={item} currentTime={currentTime} />}
-        ListHeaderComponent={
-          <LargeTitle title="Cooking history" subtitle={subtitle} style={styles.title} />
-        }
+        ListHeaderComponent={<HistoryHeader records={records} currentTime={currentTime} />}
         contentContainerStyle={{
           paddingHorizontal: SPACING.screen,
           paddingBottom: insets.bottom + SPACING.lg,
@@ -54,5 +50,3 @@ export function CookingHistoryScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ title: { marginBottom: SPACING.md } });
