@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../../test/press-control.ts';
 import { setAppState } from '../../test/set-app-state.ts';
 import {
   enableHandsFree,
   findStepHeading,
   isCameraRunning,
-  pressButton,
   pressDialogButton,
   renderCookMode,
   toggleHandsFree,
@@ -23,7 +23,7 @@ test('acceptance 5: with the camera denied, the settings hint shows and the butt
   await toggleHandsFree();
   expect(await screen.findByText('Enable camera in settings')).toBeVisible();
 
-  await pressButton('Next');
+  await pressControl('button', 'Next');
   expect(await findStepHeading(3)).toBeVisible();
 });
 
@@ -31,7 +31,7 @@ test('the settings hint opens the system settings', async () => {
   const { fakes } = await renderWithDeniedCamera();
   await toggleHandsFree();
 
-  await pressButton('Enable camera in settings');
+  await pressControl('button', 'Enable camera in settings');
 
   expect(fakes.linkOpener.getOpenedUrl()).toBe('app-settings:');
 });
@@ -78,7 +78,7 @@ test('leaving Cook Mode stops the camera', async () => {
   const app = await renderCookMode({ stepNumber: 2 });
   await enableHandsFree(app);
 
-  await pressButton('Leave Cook Mode');
+  await pressControl('button', 'Leave Cook Mode');
   await pressDialogButton(app, 'Finish later');
 
   await waitFor(() => expect(isCameraRunning(app)).toBe(false));

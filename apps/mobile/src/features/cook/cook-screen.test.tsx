@@ -1,12 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp } from '../../test/render-app.tsx';
-import {
-  findStepHeading,
-  pressButton,
-  pressDialogButton,
-  renderCookMode,
-} from './test/render-cook-mode.ts';
+import { findStepHeading, pressDialogButton, renderCookMode } from './test/render-cook-mode.ts';
 
 test('the preparation page lists the equipment and the scaled ingredients', async () => {
   await renderCookMode({ servings: 6 });
@@ -18,7 +14,7 @@ test('the preparation page lists the equipment and the scaled ingredients', asyn
 test('a step shows its ingredient amounts for 7 servings', async () => {
   await renderCookMode({ servings: 7 });
 
-  await pressButton('Let’s cook');
+  await pressControl('button', 'Let’s cook');
 
   await findStepHeading(1);
   expect(screen.getByText('350 g spaghetti')).toBeVisible();
@@ -46,7 +42,7 @@ test.each([
 ])('$label on step 2 shows step $expectedStepNumber', async ({ label, expectedStepNumber }) => {
   await renderCookMode({ stepNumber: 2 });
 
-  await pressButton(label);
+  await pressControl('button', label);
 
   expect(await findStepHeading(expectedStepNumber)).toBeVisible();
 });
@@ -70,15 +66,15 @@ test.each([
 test('the all-steps sheet opens the chosen step', async () => {
   await renderCookMode({ stepNumber: 1 });
 
-  await pressButton('All steps');
-  await pressButton(/^Step 4\./);
+  await pressControl('button', 'All steps');
+  await pressControl('button', /^Step 4\./);
 
   expect(await findStepHeading(4)).toBeVisible();
 });
 
 test('the screen stays awake only while Cook Mode is open', async () => {
   const app = await renderCookMode({ stepNumber: 1 });
-  await pressButton('Leave Cook Mode');
+  await pressControl('button', 'Leave Cook Mode');
   expect(app.fakes.wakeLock.isHeld).toBe(true);
 
   await pressDialogButton(app, 'Finish later');
@@ -97,7 +93,7 @@ test('read aloud speaks the step and its amounts', async () => {
   const { fakes } = await renderCookMode();
   await fireEvent(await screen.findByLabelText('Read steps aloud'), 'valueChange', true);
 
-  await pressButton('Let’s cook');
+  await pressControl('button', 'Let’s cook');
 
   expect(fakes.speechSynthesizer.store.getState().spokenText).toBe(
     'Step 1. Boil the spaghetti. You need 200 g spaghetti.',

@@ -1,29 +1,25 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
 import { CookSessionStore } from './session/cook-session-store.ts';
-import {
-  findStepHeading,
-  pressButton,
-  pressDialogButton,
-  renderCookMode,
-} from './test/render-cook-mode.ts';
+import { findStepHeading, pressDialogButton, renderCookMode } from './test/render-cook-mode.ts';
 
 const RECIPE_PATH = '/recipe/burst-tomato-spaghetti';
 
 async function cookToEnd() {
-  await pressButton('Let’s cook');
-  while (screen.queryByRole('button', { name: 'Next' })) await pressButton('Next');
-  await pressButton('Finish');
-  await pressButton('Mark cooked');
+  await pressControl('button', 'Let’s cook');
+  while (screen.queryByRole('button', { name: 'Next' })) await pressControl('button', 'Next');
+  await pressControl('button', 'Finish');
+  await pressControl('button', 'Mark cooked');
 }
 
 test('after a restart Home resumes the unfinished step', async () => {
   const app = await renderCookMode({ stepNumber: 2 });
-  await pressButton('Next');
+  await pressControl('button', 'Next');
 
   await restartApp(app);
-  await pressButton(/Resume cooking/);
+  await pressControl('button', /Resume cooking/);
 
   expect(await findStepHeading(3)).toBeVisible();
 });
@@ -31,7 +27,7 @@ test('after a restart Home resumes the unfinished step', async () => {
 test('"Keep cooking" stays on the step', async () => {
   const app = await renderCookMode({ stepNumber: 2 });
 
-  await pressButton('Leave Cook Mode');
+  await pressControl('button', 'Leave Cook Mode');
   await pressDialogButton(app, 'Keep cooking');
 
   expect(await findStepHeading(2)).toBeVisible();
@@ -39,9 +35,9 @@ test('"Keep cooking" stays on the step', async () => {
 
 test('"Stop cooking" deletes the session and its notifications', async () => {
   const app = await renderCookMode({ stepNumber: 1 });
-  await pressButton('Start timer');
+  await pressControl('button', 'Start timer');
 
-  await pressButton('Leave Cook Mode');
+  await pressControl('button', 'Leave Cook Mode');
   await pressDialogButton(app, 'Stop cooking');
 
   await waitFor(() => expect(app.fakes.timerNotifier.getNotifications()).toEqual([]));
@@ -50,7 +46,7 @@ test('"Stop cooking" deletes the session and its notifications', async () => {
 
 test('an abandoned session is not in the history', async () => {
   const app = await renderCookMode({ stepNumber: 2 });
-  await pressButton('Leave Cook Mode');
+  await pressControl('button', 'Leave Cook Mode');
   await pressDialogButton(app, 'Stop cooking');
 
   await act(() => router.navigate('/cooking-history'));
@@ -66,7 +62,7 @@ test.each([
   async ({ choice, expectedHeading }) => {
     const app = await renderCookMode({ stepNumber: 2, path: RECIPE_PATH });
 
-    await pressButton('Start cooking');
+    await pressControl('button', 'Start cooking');
     await pressDialogButton(app, choice);
 
     expect(await screen.findByRole('heading', { name: expectedHeading })).toBeVisible();
@@ -78,7 +74,7 @@ test('"Mark cooked" returns to Recipe Detail, which shows the date', async () =>
     path: RECIPE_PATH,
     prepare: ({ fakes }) => fakes.clock.setTime(new Date(2027, 0, 12, 18).getTime()),
   });
-  await pressButton('Start cooking');
+  await pressControl('button', 'Start cooking');
 
   await cookToEnd();
 
@@ -87,9 +83,9 @@ test('"Mark cooked" returns to Recipe Detail, which shows the date', async () =>
 
 test('"Mark cooked" opens Recipe Detail for a session that was resumed from Home', async () => {
   const app = await renderApp({ path: RECIPE_PATH });
-  await pressButton('Start cooking');
+  await pressControl('button', 'Start cooking');
   await restartApp(app);
-  await pressButton(/Resume cooking/);
+  await pressControl('button', /Resume cooking/);
 
   await cookToEnd();
 
@@ -108,10 +104,10 @@ test('the history lists a cooked dinner after a restart', async () => {
 
 test('"Mark cooked" asks first while a timer runs', async () => {
   const { fakes } = await renderCookMode({ stepNumber: 4 });
-  await pressButton('Start timer');
-  await pressButton('Finish');
+  await pressControl('button', 'Start timer');
+  await pressControl('button', 'Finish');
 
-  await pressButton('Mark cooked');
+  await pressControl('button', 'Mark cooked');
 
   expect(fakes.dialogPresenter.getDialog()?.title).toBe('The Rest timer is still running');
 });

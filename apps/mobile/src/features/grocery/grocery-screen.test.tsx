@@ -1,16 +1,16 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp, startClient } from '../../test/render-app.tsx';
+import { buildAddMutation } from '../plan/test/plan-scenario.ts';
 import {
   findCheckbox,
   getAisleHeadings,
   listAisleNames,
-  pressButton,
-  pressCheckbox,
   queryCheckbox,
   renderGroceries,
   submitItem,
 } from './test/render-groceries.ts';
-import { buildAddItems, buildPlanRecipe } from './test/sample-mutations.ts';
+import { buildAddItems } from './test/sample-mutations.ts';
 import { selectGroceryItems } from './use-grocery-items.ts';
 
 describe('without items', () => {
@@ -23,8 +23,8 @@ describe('without items', () => {
 
   it('offers next week when this week has no recipe left', async () => {
     await renderGroceries([
-      buildPlanRecipe('gyudon', '2027-03-08'),
-      buildPlanRecipe('gyudon', '2027-03-15'),
+      buildAddMutation('2027-03-08', 'gyudon'),
+      buildAddMutation('2027-03-15', 'gyudon'),
     ]);
     expect(await screen.findByRole('button', { name: 'Add next week' })).toBeOnTheScreen();
   });
@@ -41,15 +41,15 @@ describe('with apples, lemons and milk', () => {
 
   it('checks an item and updates the count', async () => {
     await renderList();
-    await pressCheckbox('Lemons, 2');
+    await pressControl('checkbox', 'Lemons, 2');
     expect(await findCheckbox('Lemons, 2')).toBeChecked();
     expect(screen.getByText('2 to buy')).toBeOnTheScreen();
   });
 
   it('unchecks an item on a second press', async () => {
     await renderList();
-    await pressCheckbox('Lemons, 2');
-    await pressCheckbox('Lemons, 2');
+    await pressControl('checkbox', 'Lemons, 2');
+    await pressControl('checkbox', 'Lemons, 2');
     expect(await findCheckbox('Lemons, 2')).not.toBeChecked();
   });
 
@@ -61,7 +61,7 @@ describe('with apples, lemons and milk', () => {
     // A render gives a host element a new `style` array.
     const previousStyles = new Set(listCells().map((cell) => cell.props.style));
 
-    await pressCheckbox('Lemons, 2');
+    await pressControl('checkbox', 'Lemons, 2');
     await waitFor(() => expect(client.store.getState().pendingMutationCount).toBe(0));
 
     const renderedCells = listCells().filter((cell) => !previousStyles.has(cell.props.style));
@@ -70,8 +70,8 @@ describe('with apples, lemons and milk', () => {
 
   it('clears only the checked items', async () => {
     await renderList();
-    await pressCheckbox('Lemons, 2');
-    await pressButton('Clear checked');
+    await pressControl('checkbox', 'Lemons, 2');
+    await pressControl('button', 'Clear checked');
     await screen.findByText('1 item cleared');
     expect(queryCheckbox('Lemons, 2')).toBeNull();
     expect(queryCheckbox('Apples')).toBeOnTheScreen();
@@ -79,9 +79,9 @@ describe('with apples, lemons and milk', () => {
 
   it('restores cleared items on Undo', async () => {
     await renderList();
-    await pressCheckbox('Lemons, 2');
-    await pressButton('Clear checked');
-    await pressButton('Undo');
+    await pressControl('checkbox', 'Lemons, 2');
+    await pressControl('button', 'Clear checked');
+    await pressControl('button', 'Undo');
     expect(await findCheckbox('Lemons, 2')).toBeChecked();
   });
 
@@ -96,8 +96,8 @@ describe('with apples, lemons and milk', () => {
 
   it('shares the unchecked items as text', async () => {
     const { fakes } = await renderList();
-    await pressCheckbox('Apples');
-    await pressButton('Share list');
+    await pressControl('checkbox', 'Apples');
+    await pressControl('button', 'Share list');
     expect(fakes.textSharer.getSharedText()).toBe(
       'Produce:\n- Lemons, 2\n\nDairy and Eggs:\n- Milk, 1 l',
     );
@@ -107,7 +107,7 @@ describe('with apples, lemons and milk', () => {
 describe('after the last item is checked', () => {
   beforeEach(async () => {
     await renderGroceries([buildAddItems('foil')]);
-    await pressCheckbox('Foil');
+    await pressControl('checkbox', 'Foil');
   });
 
   it('reports that the shopping is done', async () => {
@@ -115,7 +115,7 @@ describe('after the last item is checked', () => {
   });
 
   it('shows the empty state once it is cleared', async () => {
-    await pressButton('Clear checked');
+    await pressControl('button', 'Clear checked');
     expect(await screen.findByRole('heading', { name: 'Nothing to buy' })).toBeOnTheScreen();
   });
 });
@@ -140,7 +140,7 @@ describe('offline', () => {
   it('marks only the items with a queued edit', async () => {
     const { fakes } = await renderGroceries([buildAddItems('apples', 'foil')]);
     fakes.networkMonitor.setOnline(false);
-    await pressCheckbox('Foil');
+    await pressControl('checkbox', 'Foil');
     expect(
       await screen.findByRole('button', { name: 'Edit Foil, not synced yet' }),
     ).toBeOnTheScreen();

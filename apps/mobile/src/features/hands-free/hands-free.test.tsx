@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { getOppositeField } from '@weeknight/core/gestures/eye-sample.ts';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp, type TestApp } from '../../test/render-app.tsx';
 import {
   emitWink,
   enableHandsFree,
   findStepHeading,
-  pressButton,
   renderCookMode,
   toggleHandsFree,
   waitForCamera,
@@ -59,7 +59,7 @@ describe('calibration', () => {
     await renderCookMode({ stepNumber: 2 });
     await toggleHandsFree();
 
-    await pressButton('Close');
+    await pressControl('button', 'Close');
 
     expect(await screen.findByRole('switch', { name: 'Hands-free' })).not.toBeChecked();
   });
@@ -69,7 +69,7 @@ describe('hands-free settings', () => {
   test('a completed calibration can be repeated', async () => {
     const app = await renderApp({ path: '/hands-free' });
 
-    await pressButton(/^Calibrate/);
+    await pressControl('button', /^Calibrate/);
     await performCalibration(app);
 
     expect(await screen.findByRole('button', { name: /^Calibrate again/ })).toBeVisible();
@@ -81,7 +81,7 @@ describe('hands-free settings', () => {
       prepare: ({ fakes }) => fakes.camera.store.setState({ isAllowed: false }),
     });
 
-    await pressButton(/^Calibrate/);
+    await pressControl('button', /^Calibrate/);
 
     expect(await screen.findByText('Enable camera in settings')).toBeVisible();
   });

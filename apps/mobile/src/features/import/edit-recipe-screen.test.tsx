@@ -2,9 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createPlanGroceryEntry } from '@weeknight/core/grocery/create-grocery-entries.ts';
 import { mergeGroceryEntries } from '@weeknight/core/grocery/merge-grocery-entries.ts';
 import { buildImportedRecipe } from '@weeknight/core/import/build-imported-recipe.ts';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
+import { buildAddMutation } from '../plan/test/plan-scenario.ts';
 import { createEmptyDraft } from './import-progress.ts';
-import { pressButton, SUBSCRIBER } from './test/import-actions.ts';
+import { SUBSCRIBER } from './test/import-actions.ts';
 
 const DRAFT = {
   ...createEmptyDraft(null),
@@ -12,19 +14,11 @@ const DRAFT = {
   ingredients: ['200 g kale'],
   steps: [{ text: 'Steam.', timerSeconds: null }],
 };
-const ENTRY = {
-  date: '2099-01-01',
-  kind: 'recipe',
-  strategy: 'quickest',
-  servings: 4,
-  nightLoad: 'manual',
-  locked: true,
-} as const;
 
 /** Opens the editor of an import that is planned and on the grocery list. */
 async function openEditor() {
   const recipe = buildImportedRecipe(DRAFT, { id: crypto.randomUUID(), ownerId: null });
-  const entry = { ...ENTRY, id: crypto.randomUUID(), recipeId: recipe.id };
+  const planEntryId = crypto.randomUUID();
   const path = `/import?recipeId=${recipe.id}`;
   const app = await renderApp({
     path,
@@ -32,10 +26,10 @@ async function openEditor() {
     prepare: ({ client }) =>
       client.applyMutations([
         { type: 'saveRecipe', recipe },
-        { type: 'addPlanEntry', entry, replacedEntryId: null, isProposed: false },
+        buildAddMutation('2099-01-01', recipe.id, { id: planEntryId }),
         {
           type: 'addGroceryEntries',
-          entries: [createPlanGroceryEntry(entry.id, recipe, recipe.ingredients[0]!)],
+          entries: [createPlanGroceryEntry(planEntryId, recipe, recipe.ingredients[0]!)],
         },
       ]),
   });
@@ -44,9 +38,9 @@ async function openEditor() {
 
 test('replacing kale with chard in a planned import replaces it on the grocery list', async () => {
   const { app } = await openEditor();
-  await pressButton('200 g kale');
+  await pressControl('button', '200 g kale');
   await fireEvent.changeText(screen.getByLabelText('Ingredient'), '200 g chard');
-  await pressButton('Save changes');
+  await pressControl('button', 'Save changes');
   expect(mergeGroceryEntries(app.client.store.getState().sharedRows)).toMatchObject([
     { name: expect.stringMatching(/chard/i) },
   ]);

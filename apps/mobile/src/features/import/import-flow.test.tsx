@@ -1,14 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { SAMPLE_LINKS } from '../../../../../dev/fakes/sample-links.ts';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
-import {
-  listImports,
-  openDraft,
-  PEA_TOAST,
-  pressButton,
-  SUBSCRIBER,
-} from './test/import-actions.ts';
+import { listImports, openDraft, PEA_TOAST, SUBSCRIBER } from './test/import-actions.ts';
 
 function openImport() {
   return renderApp({ path: '/import', session: SUBSCRIBER });
@@ -16,13 +11,13 @@ function openImport() {
 
 async function submitLink(link: string) {
   await fireEvent.changeText(await screen.findByLabelText('Recipe link'), link);
-  await pressButton('Import recipe');
+  await pressControl('button', 'Import recipe');
 }
 
 async function submitPastedText(text: string) {
-  await pressButton(/^Paste text/);
+  await pressControl('button', /^Paste text/);
   await fireEvent.changeText(screen.getByLabelText('Recipe text'), text);
-  await pressButton('Read recipe');
+  await pressControl('button', 'Read recipe');
 }
 
 test('acceptance 8: a link gives a draft with timers, and saving lists it under Collections', async () => {
@@ -31,7 +26,7 @@ test('acceptance 8: a link gives a draft with timers, and saving lists it under 
   expect(
     await screen.findByRole('button', { name: /Cook the linguine.*9 min$/ }),
   ).toBeOnTheScreen();
-  await pressButton('Save recipe');
+  await pressControl('button', 'Save recipe');
   await act(() => router.replace('/collection/imported'));
   expect(
     await screen.findByRole('button', { name: /^Garlic Shrimp Pesto Linguine/ }),
@@ -49,7 +44,7 @@ test('a blocked post fails, and its pasted caption keeps the link as the source'
   await submitLink(SAMPLE_LINKS.signInWall);
   await screen.findByText("Couldn't find a recipe here");
   await submitPastedText(PEA_TOAST);
-  await pressButton('Save recipe');
+  await pressControl('button', 'Save recipe');
   expect(listImports(app)).toMatchObject([
     { title: 'Pea toast', sourceUrl: SAMPLE_LINKS.signInWall },
   ]);
@@ -89,14 +84,22 @@ test('importing is shown as paused while import_enabled is off', async () => {
 
 test('a saved recipe says when Dish Saver can save nothing', async () => {
   await openDraft();
-  await pressButton('Save recipe');
+  await pressControl('button', 'Save recipe');
   expect(screen.getByText('Dish Saver can save nothing here.')).toBeOnTheScreen();
 });
 
 test("a saved recipe's ingredients can be added to the grocery list", async () => {
   const { client } = await openDraft();
-  await pressButton('Save recipe');
-  await pressButton('Add to grocery list');
-  await pressButton('Add 2 items');
+  await pressControl('button', 'Save recipe');
+  await pressControl('button', 'Add to grocery list');
+  await pressControl('button', 'Add 2 items');
   expect(client.store.getState().sharedRows.groceryEntries.size).toBe(2);
+});
+
+test('a saved recipe can be added to the plan', async () => {
+  const { client } = await openDraft();
+  await pressControl('button', 'Save recipe');
+  await pressControl('button', 'Add to plan');
+  await pressControl('button', 'Add to tonight');
+  expect(client.store.getState().sharedRows.planEntries.size).toBe(1);
 });

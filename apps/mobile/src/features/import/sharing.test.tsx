@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Fakes } from '../../../../../dev/fakes/app/fakes.ts';
 import { SAMPLE_LINKS } from '../../../../../dev/fakes/sample-links.ts';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
-import { openDraft, pressButton, shareText, SUBSCRIBER } from './test/import-actions.ts';
+import { openDraft, shareText, SUBSCRIBER } from './test/import-actions.ts';
 
 const PAYWALL_HEADING = 'One subscription feeds the whole household';
 const BLOG_TITLE = 'Garlic Shrimp Pesto Linguine';
@@ -18,8 +19,8 @@ test('acceptance 7: a free user who shares a link sees the Paywall, and no job i
 test("a free user's link is imported after the purchase", async () => {
   const app = await renderApp();
   await shareText(app, SAMPLE_LINKS.blog);
-  await pressButton('Start 14-day free trial');
-  await pressButton('Continue');
+  await pressControl('button', 'Start 14-day free trial');
+  await pressControl('button', 'Continue');
   expect(await screen.findByDisplayValue(BLOG_TITLE)).toBeOnTheScreen();
 });
 
@@ -48,4 +49,13 @@ test.each([
   await shareText(app, SAMPLE_LINKS.blog);
   await act(() => app.fakes.dialogPresenter.pressButton(buttonLabel));
   expect(await screen.findByDisplayValue(expectedTitle)).toBeOnTheScreen();
+});
+
+test('a share asks before it replaces pasted text', async () => {
+  const app = await renderApp({ path: '/import', session: SUBSCRIBER });
+  await pressControl('button', /^Paste text/);
+  await fireEvent.changeText(screen.getByLabelText('Recipe text'), 'Pea soup');
+  await shareText(app, SAMPLE_LINKS.blog);
+  await act(() => app.fakes.dialogPresenter.pressButton('Keep draft'));
+  expect(await screen.findByDisplayValue('Pea soup')).toBeOnTheScreen();
 });

@@ -32,10 +32,6 @@ export function renderCookMode({
   });
 }
 
-export async function pressButton(name: string | RegExp) {
-  await pressControl('button', name);
-}
-
 export async function pressDialogButton({ fakes }: TestApp, label: string) {
   await act(() => fakes.dialogPresenter.pressButton(label));
 }
@@ -59,7 +55,7 @@ export async function waitForCamera(app: TestApp) {
 /** Turns hands-free on for the first time and skips the calibration. */
 export async function enableHandsFree(app: TestApp) {
   await toggleHandsFree();
-  await pressButton('Skip for now');
+  await pressControl('button', 'Skip for now');
   await screen.findByText('Hands-free · camera on');
   await waitForCamera(app);
 }

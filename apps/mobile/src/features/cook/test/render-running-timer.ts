@@ -1,4 +1,5 @@
-import { pressButton, renderCookMode } from './render-cook-mode.ts';
+import { pressControl } from '../../../test/press-control.ts';
+import { renderCookMode } from './render-cook-mode.ts';
 
 /** Starts the 480-second "Spaghetti" timer of step 1, on a clock that only the test advances. */
 export async function renderRunningTimer() {
@@ -8,6 +9,6 @@ export async function renderRunningTimer() {
   const setElapsedSeconds = (seconds: number) =>
     void getTime.mockReturnValue(startTime + seconds * 1000);
   setElapsedSeconds(0);
-  await pressButton('Start timer');
+  await pressControl('button', 'Start timer');
   return { app, startTime, setElapsedSeconds };
 }

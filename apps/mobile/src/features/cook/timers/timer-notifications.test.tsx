@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { NotificationPermission } from '../../../services/timer-notifier.ts';
+import { pressControl } from '../../../test/press-control.ts';
 import { renderApp, restartApp } from '../../../test/render-app.tsx';
 import { setAppState } from '../../../test/set-app-state.ts';
-import { findStepHeading, pressButton, renderCookMode } from '../test/render-cook-mode.ts';
+import { findStepHeading, renderCookMode } from '../test/render-cook-mode.ts';
 import { renderRunningTimer } from '../test/render-running-timer.ts';
 
 function renderWithPermission(permission: NotificationPermission) {
@@ -41,7 +42,7 @@ describe('a 480-second timer in an app that is terminated at 60 seconds', () => 
 test('pausing a timer cancels its notification', async () => {
   const { app } = await renderRunningTimer();
 
-  await pressButton('Pause timer');
+  await pressControl('button', 'Pause timer');
 
   expect(app.fakes.timerNotifier.getNotifications()).toEqual([]);
 });
@@ -49,7 +50,7 @@ test('pausing a timer cancels its notification', async () => {
 test('extending a timer moves its notification', async () => {
   const { app, startTime } = await renderRunningTimer();
 
-  await pressButton('Add 1 minute');
+  await pressControl('button', 'Add 1 minute');
 
   expect(app.fakes.timerNotifier.getNotifications()).toMatchObject([
     { dueTime: startTime + 540_000 },
@@ -67,7 +68,7 @@ test('signing out cancels every notification', async () => {
 test('a tapped notification opens its step from Home', async () => {
   const { app } = await renderRunningTimer();
   const { timerNotifier } = app.fakes;
-  await pressButton('Next');
+  await pressControl('button', 'Next');
   await restartApp(app);
   await screen.findByText('Resume cooking');
 
@@ -79,7 +80,7 @@ test('a tapped notification opens its step from Home', async () => {
 test('a notification that launches the app opens its step', async () => {
   const { app, setElapsedSeconds } = await renderRunningTimer();
   const { timerNotifier } = app.fakes;
-  await pressButton('Next');
+  await pressControl('button', 'Next');
   await screen.unmount();
 
   setElapsedSeconds(600);
@@ -93,7 +94,7 @@ test('denied notifications are explained, with a link to the system settings', a
   const { fakes } = await renderWithPermission('denied');
   await screen.findByText('Notifications are off, so timers only ring while Weeknight is open.');
 
-  await pressButton('Turn on');
+  await pressControl('button', 'Turn on');
 
   expect(fakes.linkOpener.getOpenedUrl()).toBe('app-settings:');
 });
@@ -102,7 +103,7 @@ test('the exact alarm explanation disappears on return from granting the permiss
   await renderWithPermission('inexact');
   await screen.findByText(/timers can ring late/);
 
-  await pressButton('Allow');
+  await pressControl('button', 'Allow');
   await setAppState('active');
 
   await waitFor(() => expect(screen.queryByText(/timers can ring late/)).toBeNull());

@@ -1,16 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../../../test/press-control.ts';
 import { restartApp } from '../../../test/render-app.tsx';
 import { setAppState } from '../../../test/set-app-state.ts';
-import { findStepHeading, pressButton, pressDialogButton } from '../test/render-cook-mode.ts';
+import { findStepHeading, pressDialogButton } from '../test/render-cook-mode.ts';
 import { renderRunningTimer } from '../test/render-running-timer.ts';
 
 test('a paused timer keeps its remaining time', async () => {
   const { setElapsedSeconds } = await renderRunningTimer();
   setElapsedSeconds(80);
-  await pressButton('Pause timer');
+  await pressControl('button', 'Pause timer');
   setElapsedSeconds(400);
 
-  await pressButton('Resume timer');
+  await pressControl('button', 'Resume timer');
 
   expect(screen.getByText('6:40')).toBeVisible();
 });
@@ -23,17 +24,17 @@ test.each([
   setElapsedSeconds(80);
   await screen.findByText('6:40');
 
-  await pressButton(label);
+  await pressControl('button', label);
 
   expect(screen.getByText(expected)).toBeVisible();
 });
 
 test('two timers run at once and show by name on a later step', async () => {
   const { setElapsedSeconds } = await renderRunningTimer();
-  await pressButton('Next');
-  await pressButton('Next');
-  await pressButton('Start timer');
-  await pressButton('Next');
+  await pressControl('button', 'Next');
+  await pressControl('button', 'Next');
+  await pressControl('button', 'Start timer');
+  await pressControl('button', 'Next');
 
   setElapsedSeconds(60);
 
@@ -43,27 +44,27 @@ test('two timers run at once and show by name on a later step', async () => {
 
 test('Next names the timer that the next step must wait for', async () => {
   await renderRunningTimer();
-  await pressButton('Next');
+  await pressControl('button', 'Next');
 
-  await pressButton('Next');
+  await pressControl('button', 'Next');
 
-  expect(screen.getByRole('button', { name: 'Next' })).toHaveTextContent(/Wait for Spaghetti/);
+  expect(screen.getByRole('button', { name: 'Next' })).toHaveTextContent(/After Spaghetti timer/);
 });
 
 test("the bar on the tabs opens its timer's step", async () => {
   const { app } = await renderRunningTimer();
-  await pressButton('Next');
-  await pressButton('Leave Cook Mode');
+  await pressControl('button', 'Next');
+  await pressControl('button', 'Leave Cook Mode');
   await pressDialogButton(app, 'Finish later');
 
-  await pressButton('Spaghetti timer, 8:00');
+  await pressControl('button', 'Spaghetti timer, 8:00');
 
   expect(await findStepHeading(1)).toBeVisible();
 });
 
 test('a timer chimes while a tab is showing', async () => {
   const { app, setElapsedSeconds } = await renderRunningTimer();
-  await pressButton('Leave Cook Mode');
+  await pressControl('button', 'Leave Cook Mode');
   await pressDialogButton(app, 'Finish later');
 
   setElapsedSeconds(480);
@@ -113,10 +114,10 @@ test('a timer that expired minutes ago shows without a chime', async () => {
 
 test('dismissing an expired timer removes it from other steps', async () => {
   const { setElapsedSeconds } = await renderRunningTimer();
-  await pressButton('Next');
+  await pressControl('button', 'Next');
   setElapsedSeconds(480);
 
-  await pressButton('Dismiss Spaghetti timer');
+  await pressControl('button', 'Dismiss Spaghetti timer');
 
   await waitFor(() => expect(screen.queryByText('Time’s up')).toBeNull());
 });

@@ -1,10 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import {
-  findCheckbox,
-  pressButton,
-  renderGroceries,
-  submitItem,
-} from '../test/render-groceries.ts';
+import { pressControl } from '../../../test/press-control.ts';
+import { findCheckbox, renderGroceries, submitItem } from '../test/render-groceries.ts';
 
 const findInput = () => screen.findByLabelText('Add an item');
 
@@ -19,7 +15,7 @@ it('adds a typed item, names its aisle and empties the field', async () => {
 
 it('adds a suggestion with the typed quantity', async () => {
   await userEvent.type(await findInput(), '2 lem');
-  await pressButton('Add 2 lemons');
+  await pressControl('button', 'Add 2 lemons');
   expect(await findCheckbox('Lemons, 2')).toBeOnTheScreen();
 });
 
@@ -31,7 +27,7 @@ it('adds each pasted line as an item', async () => {
 
 it('removes pasted items on Undo', async () => {
   await userEvent.paste(await findInput(), 'rice\nfoil');
-  await pressButton('Undo');
+  await pressControl('button', 'Undo');
   expect(await screen.findByRole('heading', { name: 'Nothing to buy' })).toBeOnTheScreen();
 });
 

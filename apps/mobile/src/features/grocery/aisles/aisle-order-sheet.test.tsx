@@ -1,19 +1,15 @@
+import { pressControl } from '../../../test/press-control.ts';
 import { restartApp } from '../../../test/render-app.tsx';
-import {
-  findCheckbox,
-  listAisleNames,
-  pressButton,
-  renderGroceries,
-} from '../test/render-groceries.ts';
+import { findCheckbox, listAisleNames, renderGroceries } from '../test/render-groceries.ts';
 import { buildAddItems } from '../test/sample-mutations.ts';
 
 it('keeps Frozen last after a restart', async () => {
   const app = await renderGroceries([buildAddItems('frozen peas', 'foil', 'zorblax')]);
-  await pressButton('Reorder aisles');
-  await pressButton('Move Frozen down');
-  await pressButton('Move Frozen down');
-  await pressButton('Move Frozen down');
-  await pressButton('Done');
+  await pressControl('button', 'Reorder aisles');
+  await pressControl('button', 'Move Frozen down');
+  await pressControl('button', 'Move Frozen down');
+  await pressControl('button', 'Move Frozen down');
+  await pressControl('button', 'Done');
 
   await restartApp(app, '/groceries');
 

@@ -1,41 +1,37 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import {
-  findCheckbox,
-  listAisleNames,
-  pressButton,
-  renderGroceries,
-} from '../test/render-groceries.ts';
+import { pressControl } from '../../../test/press-control.ts';
+import { findCheckbox, listAisleNames, renderGroceries } from '../test/render-groceries.ts';
 import { buildAddItems } from '../test/sample-mutations.ts';
 
 describe('for 500 g of rice', () => {
   beforeEach(async () => {
     await renderGroceries([buildAddItems('500g rice')]);
-    await pressButton('Edit Rice');
+    await pressControl('button', 'Edit Rice');
   });
 
   it('reads a number without a unit in the unit shown', async () => {
     await userEvent.paste(await screen.findByLabelText('Amount'), '375');
-    await pressButton('Save');
+    await pressControl('button', 'Save');
     expect(await findCheckbox('Rice, 375 g')).toBeOnTheScreen();
   });
 
   it('shows an error for text that is not an amount', async () => {
     await userEvent.paste(await screen.findByLabelText('Amount'), 'lots');
-    await pressButton('Save');
+    await pressControl('button', 'Save');
     expect(await screen.findByText('Enter an amount above zero, like “500 g”.')).toBeOnTheScreen();
   });
 
   it('moves the item to another aisle', async () => {
-    await pressButton('Aisle: Pasta and Grains');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Frozen' }));
-    await pressButton('Save');
+    await pressControl('button', 'Aisle: Pasta and Grains');
+    await pressControl('radio', 'Frozen');
+    await pressControl('button', 'Save');
     await waitFor(() => expect(listAisleNames()).toEqual(['Frozen']));
   });
 
   it('deletes the item and restores it on Undo', async () => {
-    await pressButton('Delete');
+    await pressControl('button', 'Delete');
     await screen.findByRole('heading', { name: 'Nothing to buy' });
-    await pressButton('Undo');
+    await pressControl('button', 'Undo');
     expect(await findCheckbox('Rice, 500 g')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,5 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
-import { pressControl } from '../../../test/press-control.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 
 /** Renders the app at `path` for a metric user on Tuesday, 2027-03-09, after `mutations`. */
@@ -22,14 +21,6 @@ export function findCheckbox(name: string | RegExp) {
 
 export function queryCheckbox(name: string | RegExp) {
   return screen.queryByRole('checkbox', { name });
-}
-
-export async function pressButton(name: string | RegExp) {
-  await pressControl('button', name);
-}
-
-export async function pressCheckbox(name: string | RegExp) {
-  await pressControl('checkbox', name);
 }
 
 export async function submitItem(text: string) {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../test/press-control.ts';
 import { renderApp, restartApp } from '../../../test/render-app.tsx';
-import { listImports, openDraft, pressButton, SUBSCRIBER } from '../test/import-actions.ts';
+import { listImports, openDraft, SUBSCRIBER } from '../test/import-actions.ts';
 
 test('a tree-nut allergy flags pesto and not nutmeg', async () => {
   await openDraft('Dip\n3 tbsp pesto\n1/4 tsp nutmeg\nStir well.', { allergens: ['tree-nut'] });
@@ -10,8 +11,8 @@ test('a tree-nut allergy flags pesto and not nutmeg', async () => {
 
 test('saving an empty draft shows an error for each missing part', async () => {
   await renderApp({ path: '/import', session: SUBSCRIBER });
-  await pressButton(/^Enter manually/);
-  await pressButton('Save recipe');
+  await pressControl('button', /^Enter manually/);
+  await pressControl('button', 'Save recipe');
   expect(screen.getByText('Give the recipe a name.')).toBeOnTheScreen();
   expect(screen.getByText('Add at least one ingredient.')).toBeOnTheScreen();
   expect(screen.getByText('Add at least one step.')).toBeOnTheScreen();
@@ -19,26 +20,26 @@ test('saving an empty draft shows an error for each missing part', async () => {
 
 test('an ingredient can be moved', async () => {
   const app = await openDraft();
-  await pressButton('100 g peas');
-  await pressButton('Move ingredient down');
-  await pressButton('Save recipe');
+  await pressControl('button', '100 g peas');
+  await pressControl('button', 'Move ingredient down');
+  await pressControl('button', 'Save recipe');
   expect(listImports(app)[0]!.ingredients.map(({ name }) => name)).toEqual(['rye', 'peas']);
 });
 
 test('a removed ingredient comes back with Undo', async () => {
   await openDraft();
-  await pressButton('100 g peas');
-  await pressButton('Remove ingredient');
+  await pressControl('button', '100 g peas');
+  await pressControl('button', 'Remove ingredient');
   expect(screen.queryByText('100 g peas')).toBeNull();
-  await pressButton('Undo');
+  await pressControl('button', 'Undo');
   expect(screen.getByText('100 g peas')).toBeOnTheScreen();
 });
 
 test('a pasted list becomes one ingredient per line', async () => {
   const app = await openDraft();
-  await pressButton('Add ingredient');
+  await pressControl('button', 'Add ingredient');
   await fireEvent.changeText(screen.getByLabelText('Ingredient'), '1 lemon\nmint\n');
-  await pressButton('Save recipe');
+  await pressControl('button', 'Save recipe');
   expect(listImports(app)[0]!.ingredients.map(({ name }) => name)).toEqual([
     'peas',
     'rye',
@@ -49,17 +50,17 @@ test('a pasted list becomes one ingredient per line', async () => {
 
 test('a new step takes its timer from its text', async () => {
   await openDraft();
-  await pressButton('Add step');
+  await pressControl('button', 'Add step');
   await fireEvent.changeText(screen.getByLabelText('Step'), 'Toast for 40 seconds');
   expect(screen.getByLabelText('Timer seconds')).toHaveDisplayValue('40');
 });
 
 test('a timer that the user set survives a change to the text', async () => {
   const app = await openDraft();
-  await pressButton(/Boil peas/);
+  await pressControl('button', /Boil peas/);
   await fireEvent.changeText(screen.getByLabelText('Timer minutes'), '5');
   await fireEvent.changeText(screen.getByLabelText('Step'), 'Boil peas 3 minutes or more.');
-  await pressButton('Save recipe');
+  await pressControl('button', 'Save recipe');
   expect(listImports(app)[0]!.strategies.quickest.steps[0]!.timerSeconds).toBe(300);
 });
 
@@ -72,7 +73,7 @@ test('an edited draft survives a restart', async () => {
 
 test('a draft is discarded after a confirmation', async () => {
   const { fakes } = await openDraft();
-  await pressButton('Discard draft');
+  await pressControl('button', 'Discard draft');
   await act(() => fakes.dialogPresenter.pressButton('Discard'));
   expect(await screen.findByLabelText('Recipe link')).toBeOnTheScreen();
 });

@@ -1,13 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
 import { renderApp, type TestApp } from '../../../test/render-app.tsx';
 
 export const SUBSCRIBER = { isSubscribed: true };
 export const PEA_TOAST = 'Pea toast\n100 g peas\n2 slices rye\nBoil peas 3 minutes.';
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function shareText({ fakes }: TestApp, text: string) {
   await act(() => fakes.shareReceiver.shareText(text));
