@@ -23,11 +23,14 @@ declare global {
     previewApiUrl?: string;
     /** Set by the screenshot tool: the phone's text size setting, where 2 is 200%. */
     previewFontScale?: number;
+    /** Set by the screenshot tool: the clock's time at launch, in epoch milliseconds. */
+    previewStartTime?: number;
   }
 }
 
 export function createPreview(): Preview {
   const fakes = new Fakes(window.previewApiUrl ?? DEFAULT_API_URL);
+  if (window.previewStartTime) fakes.clock.setTime(window.previewStartTime);
   fakes.storage = new BrowserStorage();
   fakes.secureStorage = new BrowserStorage();
   fakes.deviceLocale = getNativeDeviceLocale();

@@ -4,12 +4,14 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useIsOnline } from '@weeknight/mobile/hooks/use-is-online.ts';
 import { useCurrentTime } from '@weeknight/mobile/hooks/use-current-time.ts';
-import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import type { ReactElement } from 'react';
+
+/** Short, so that the status bar follows a change of the fake clock. */
+const CLOCK_INTERVAL_MS = 250;
 
 export function SystemBars(): ReactElement {
   const NetworkIcon = useIsOnline() ? Wifi : WifiOff;
-  const currentTime = useCurrentTime(MINUTE_MS);
+  const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
   return (
     <div aria-hidden>
       <div className="status-bar">

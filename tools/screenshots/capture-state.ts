@@ -1,12 +1,16 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { test as baseTest, type Fixtures } from '../../test/acceptance/harness/fixtures.ts';
 import { FONT_SCALE, OUTPUT_DIRECTORY } from './options.ts';
 
 const RENDER_DELAY_MS = 350;
+const ERROR_BOUNDARY_TITLE = 'Something boiled over';
+/** Early evening of the machine's date, which the server also uses. */
+const START_TIME = new Date().setHours(17, 48, 0, 0);
 
 const test = baseTest.extend({
   page: async ({ page }, provide) => {
     await page.addInitScript((fontScale) => (window.previewFontScale = fontScale), FONT_SCALE);
+    await page.addInitScript((time) => (window.previewStartTime = time), START_TIME);
     await provide(page);
   },
 });
@@ -22,6 +26,8 @@ export function captureState(
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await waitForRender(page);
+      if (!name.startsWith('app--'))
+        await expect(page.getByText(ERROR_BOUNDARY_TITLE)).toBeHidden();
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${name}--${colorScheme}.png`,
         animations: 'disabled',

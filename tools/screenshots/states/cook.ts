@@ -42,11 +42,15 @@ async function runTwoTimers(device: Device): Promise<Page> {
   return page;
 }
 
+async function returnToHome(page: Page): Promise<void> {
+  await page.evaluate(() => window.preview.router.dismissTo('/'));
+  await page.getByRole('heading', { name: 'This Week' }).waitFor();
+}
+
 async function leaveToHome(device: Device): Promise<void> {
   await pressButton(device.page, 'Leave Cook Mode');
   await pressButton(device.page, 'Finish later');
-  await device.page.evaluate(() => window.preview.router.dismissTo('/'));
-  await device.page.getByRole('heading', { name: 'This Week' }).waitFor();
+  await returnToHome(device.page);
 }
 
 async function openFinishPage(page: Page): Promise<void> {
@@ -178,7 +182,8 @@ captureState('cooking-history--full', async ({ device }) => {
     await openFinishPage(device.page);
     await pressButton(device.page, 'Mark cooked');
     await device.page.getByRole('button', { name: 'Start cooking' }).waitFor();
+    await returnToHome(device.page);
   }
   await device.navigate('/cooking-history');
-  await device.page.getByText('3 dinners cooked').waitFor();
+  await device.page.getByText('this month').waitFor();
 });

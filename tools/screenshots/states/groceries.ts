@@ -1,11 +1,10 @@
 import { listFoods } from '@weeknight/core/foods/list-foods.ts';
 import { addCalendarDays, getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
-import {
-  buildAddItems,
-  buildPlanRecipe,
-} from '@weeknight/mobile/features/grocery/test/sample-mutations.ts';
+import { buildAddItems } from '@weeknight/mobile/features/grocery/test/sample-mutations.ts';
+import { buildAddMutation } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
+import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 const RECIPE_IDS = [
   'shakshuka-with-feta',
@@ -36,7 +35,7 @@ async function completeShopping(device: Device): Promise<void> {
 async function openWeekReview(device: Device, recipeIds: string[]): Promise<void> {
   const today = getCalendarDate(Date.now());
   await device.applyMutations(
-    recipeIds.map((id, index) => buildPlanRecipe(id, addCalendarDays(today, index))),
+    recipeIds.map((id, index) => buildAddMutation(addCalendarDays(today, index), id)),
   );
   await device.navigate('/groceries');
   await device.page.getByRole('heading', { name: 'Groceries', exact: true }).waitFor();
@@ -44,10 +43,8 @@ async function openWeekReview(device: Device, recipeIds: string[]): Promise<void
   await device.page.getByRole('heading', { name: 'Add to groceries' }).waitFor();
 }
 
-/** Signs in without waiting for the rows, whose request the caller intercepts. */
 async function openUnloadedList(device: Device): Promise<void> {
-  const session = await device.devApi.createSession({});
-  await device.page.evaluate((value) => window.preview.client.startSession(value), session);
+  await startUnloadedSession(device);
   await device.page.getByRole('tab', { name: 'Groceries' }).click();
 }
 
@@ -63,7 +60,7 @@ captureState('groceries--load-failed', async ({ device }) => {
   await device.page.route('**/sync', (route) => route.abort());
   await openUnloadedList(device);
   await device.setOnline(false);
-  await device.page.getByText('Your list hasn’t loaded').waitFor();
+  await device.page.getByText('Couldn’t load your list').waitFor();
 });
 
 captureState('groceries--full', async ({ device }) => {
@@ -130,6 +127,12 @@ captureState('grocery-item--error-and-aisles', async ({ device }) => {
   await device.page.getByRole('button', { name: /^Aisle/ }).click();
 });
 
+captureState('grocery-item--removed', async ({ device }) => {
+  await openManualList(device, ['foil']);
+  await device.navigate('/grocery-item?itemId=removed');
+  await device.page.getByText('No longer on the list').waitFor();
+});
+
 captureState('grocery-aisles--default', async ({ device }) => {
   await openManualList(device, ['foil']);
   await device.page.getByRole('button', { name: 'Reorder aisles' }).click();
@@ -154,4 +157,9 @@ captureState('grocery-review--up-to-date', async ({ device }) => {
 captureState('grocery-review--empty', async ({ device }) => {
   await device.signIn();
   await openWeekReview(device, []);
+});
+
+captureState('grocery-review--signature-locked', async ({ device }) => {
+  await device.signIn();
+  await openWeekReview(device, ['brown-butter-scallops']);
 });

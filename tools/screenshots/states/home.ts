@@ -6,6 +6,7 @@ import {
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
 import { openPlan, openSamplePlan } from '../support/open-plan.ts';
+import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 captureState('home--first-use', async ({ device }) => {
   await openPlan(device, []);
@@ -50,19 +51,21 @@ captureState('home--deleted-recipe', async ({ device }) => {
   await openPlan(device, [buildAddMutation(TODAY, 'deleted-import')]);
 });
 
-async function startSessionWithoutLoading(device: Device): Promise<void> {
-  const session = await device.devApi.createSession({});
-  await device.page.evaluate((value) => window.preview.client.startSession(value), session);
-}
+captureState('home--long-titles', ({ device }) =>
+  openPlan(device, [
+    buildAddMutation(TODAY, 'soba-salad-with-carrot-dressing'),
+    buildAddMutation(TOMORROW, 'greek-butter-beans'),
+  ]),
+);
 
 captureState('home--loading', async ({ device }) => {
   await device.page.route('**/v1/recipes', () => {});
-  await startSessionWithoutLoading(device);
+  await startUnloadedSession(device);
   await device.page.getByLabel('Loading your plan').waitFor();
 });
 
 captureState('home--load-failed', async ({ device }) => {
   await device.setOnline(false);
-  await startSessionWithoutLoading(device);
-  await device.page.getByText('Can’t load your plan').waitFor();
+  await startUnloadedSession(device);
+  await device.page.getByText('Couldn’t load your plan').waitFor();
 });

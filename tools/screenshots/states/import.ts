@@ -1,10 +1,7 @@
 import { SAMPLE_LINKS } from '../../../dev/fakes/sample-links.ts';
+import { pressButton } from '../../../test/acceptance/harness/cook-mode.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
-
-function pressButton({ page }: Device, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 async function openImport(device: Device): Promise<void> {
   await device.signIn({ isSubscribed: true, profile: { allergens: ['tree-nut'] } });
@@ -23,7 +20,7 @@ captureState('import--start', ({ device }) => openImport(device));
 captureState('import--invalid-link', async ({ device }) => {
   await openImport(device);
   await device.page.getByLabel('Recipe link').fill('pea soup');
-  await pressButton(device, 'Import recipe');
+  await pressButton(device.page, 'Import recipe');
 });
 
 captureState('import--in-progress', ({ device }) =>
@@ -51,7 +48,7 @@ captureState('import--paused', async ({ device }) => {
 
 captureState('import--paste', async ({ device }) => {
   await openImport(device);
-  await pressButton(device, 'Paste text');
+  await device.page.getByText('Paste text').click();
 });
 
 captureState('import--paste-without-recipe', ({ device }) =>
@@ -72,34 +69,34 @@ captureState('import--draft-guessed-servings', ({ device }) =>
 
 captureState('import--draft-ingredient', async ({ device }) => {
   await importLink(device, SAMPLE_LINKS.blog, 'Review recipe');
-  await pressButton(device, '1/4 tsp nutmeg');
+  await pressButton(device.page, '1/4 tsp nutmeg');
 });
 
 captureState('import--draft-step', async ({ device }) => {
   await importLink(device, SAMPLE_LINKS.blog, 'Review recipe');
-  await pressButton(device, 'Cook the linguine');
+  await device.page.getByText('Cook the linguine').click();
 });
 
 captureState('import--manual-invalid', async ({ device }) => {
   await openImport(device);
-  await pressButton(device, 'Enter manually');
-  await pressButton(device, 'Save recipe');
+  await device.page.getByText('Enter manually').click();
+  await pressButton(device.page, 'Save recipe');
 });
 
 captureState('import--saved', async ({ device }) => {
   await importLink(device, SAMPLE_LINKS.blog, 'Review recipe');
-  await pressButton(device, 'Save recipe');
+  await pressButton(device.page, 'Save recipe');
 });
 
 captureState('import--saved-without-picture', async ({ device }) => {
   await importLink(device, SAMPLE_LINKS.pageWithoutMarkup, 'Review recipe');
-  await pressButton(device, 'Save recipe');
+  await pressButton(device.page, 'Save recipe');
 });
 
 captureState('import--edit', async ({ device }) => {
   await importLink(device, SAMPLE_LINKS.pageWithoutMarkup, 'Review recipe');
-  await pressButton(device, 'Save recipe');
-  await pressButton(device, 'View recipe');
-  await pressButton(device, 'Edit');
+  await pressButton(device.page, 'Save recipe');
+  await pressButton(device.page, 'View recipe');
+  await device.page.getByRole('button', { name: 'Edit' }).click();
   await device.page.getByLabel('Total minutes').fill('20');
 });

@@ -8,6 +8,7 @@ import type { FakeCalendarState } from '../../../dev/fakes/app/fake-calendar-rea
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
 import { openPlan } from '../support/open-plan.ts';
+import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 async function openPlanWeek(
   device: Device,
@@ -82,4 +83,16 @@ captureState('plan-week--offline', async ({ device }) => {
   await openPlan(device, [], { isSubscribed: true });
   await device.setOnline(false);
   await device.navigate('/plan-week');
+});
+
+captureState('plan-week--proposal-offline', async ({ device }) => {
+  await openProposal(device);
+  await device.setOnline(false);
+});
+
+captureState('plan-week--loading', async ({ device }) => {
+  await device.page.route('**/v1/recipes', () => {});
+  await startUnloadedSession(device, { isSubscribed: true });
+  await device.navigate('/plan-week');
+  await device.page.getByLabel('Planning your week').waitFor();
 });

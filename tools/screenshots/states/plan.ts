@@ -18,6 +18,11 @@ captureState('night--default', async ({ device }) => {
   await device.page.getByRole('button', { name: 'Edit Tuesday' }).click();
 });
 
+captureState('night--removed', async ({ device }) => {
+  await openSamplePlan(device);
+  await device.navigate('/plan/night?planEntryId=removed');
+});
+
 captureState('move-dinner--swap', async ({ device }) => {
   await openSamplePlan(device);
   await device.page.getByRole('button', { name: 'Edit Tuesday' }).click();
