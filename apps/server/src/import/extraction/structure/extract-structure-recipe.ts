@@ -45,7 +45,7 @@ function isFoodList(lines: PageLine[]): boolean {
   const foodLines = lines.filter(({ text }) => {
     const food = findFood(text.slice(0, MAX_NAME_LENGTH));
     return (
-      food && food.aisle !== 'Household' && !food.isNeverListed && !PRICE_OR_EQUATION.test(text)
+      food && food.aisle !== 'Household' && food.name !== 'water' && !PRICE_OR_EQUATION.test(text)
     );
   });
   return foodLines.length >= MIN_FOOD_FRACTION * lines.length;
