@@ -68,18 +68,18 @@ dishSaver:
   - label: Sear chicken
     text: Heat the oil in a large pot on medium-high. Lay in the whole thighs, sprinkle with the salt and brown deeply on one side. Wash your hands.
     activeSeconds: 120
-    timerSeconds: 390
+    timerSeconds: 360
     equipment: [large pot]
     uses: [vegetable oil, boneless skinless chicken thighs, salt]
   - label: Chop
-    text: Slice the scallions and set them aside. Dice the onion, bell pepper and celery, then slice the andouille.
-    activeSeconds: 390
+    text: Dice the onion, bell pepper and celery, then slice the andouille.
+    activeSeconds: 360
     equipment: [cutting board]
-    uses: [scallions, yellow onion, green bell pepper, celery, andouille sausage]
+    uses: [yellow onion, green bell pepper, celery, andouille sausage]
   - label: Trinity
-    text: Turn the chicken. Add the sausage and diced vegetables, and cook until the onion is golden.
+    text: Turn the chicken. Add the sausage and diced vegetables and cook on high, stirring twice, until the onion softens.
     activeSeconds: 45
-    timerSeconds: 360
+    timerSeconds: 240
     equipment: [large pot]
   - label: Add rice
     text: Stir in the tomato paste, Cajun seasoning and rice until coated. Add the broth, scrape the bottom well and bring to a boil.
@@ -90,15 +90,15 @@ dishSaver:
   - label: Simmer
     text: Cover and cook on low, without stirring, until the rice is tender and the chicken is at least 165°F.
     activeSeconds: 10
-    timerSeconds: 1200
+    timerSeconds: 1140
     equipment: [large pot]
-  - label: Rest
-    text: Leave covered off the heat so that the grains firm up.
-    activeSeconds: 10
-    timerSeconds: 300
-    equipment: [large pot]
+  - label: Scallions
+    text: Thinly slice the scallions.
+    activeSeconds: 60
+    equipment: [cutting board]
+    uses: [scallions]
   - label: Shred
-    text: Pull the chicken apart in the pot with two forks. Fluff with the hot sauce and scallions.
+    text: Off the heat, pull the chicken apart in the pot with two forks. Fluff with the hot sauce and scallions.
     activeSeconds: 120
     equipment: [large pot]
     uses: [hot sauce]

@@ -76,30 +76,39 @@ dishSaver:
     activeSeconds: 15
     timerSeconds: 240
     equipment: [broiler]
-  - label: Burn
-    text: Prick each eggplant several times. Broil on a foil-lined sheet pan, turning them twice, until black all over and collapsed.
-    activeSeconds: 75
-    timerSeconds: 1680
-    equipment: [sheet pan]
+  - label: Soften
+    text: Prick each eggplant several times so that it cannot burst. Microwave them right on the turntable until they give when pressed.
+    activeSeconds: 60
+    timerSeconds: 420
+    equipment: [microwave]
     uses: [eggplants]
-    dependsOn: [Heat broiler]
   - label: Chermoula
     text: Snip the cilantro finely into a bowl and grate in the garlic. Stir in the cumin, lemon juice, 4 tbsp oil and 1/2 tsp salt.
     activeSeconds: 360
     equipment: [small bowl]
     uses: [cilantro, garlic, ground cumin, lemons, 4 tbsp olive oil, 1/2 tsp salt]
-  - label: Chickpeas
-    text: Lift off the foil and wrap the eggplants in it. Toss the well-dried chickpeas on the pan with 3 tbsp oil, the paprika and 1/4 tsp salt. Roast at 450°F until crisp.
-    activeSeconds: 200
-    timerSeconds: 900
+  - label: Burn
+    text: Set the eggplants at one end of a sheet pan and broil until black on top.
+    activeSeconds: 30
+    timerSeconds: 540
     equipment: [sheet pan]
-    uses: [chickpeas, 3 tbsp olive oil, paprika, 1/4 tsp salt]
+    dependsOn: [Heat broiler, Soften]
+  - label: Dry chickpeas
+    text: Roll the chickpeas in a towel until they are completely dry.
+    activeSeconds: 120
+    uses: [chickpeas]
+  - label: Chickpeas
+    text: Turn the eggplants. Toss the chickpeas beside them with 3 tbsp oil and 1/4 tsp salt. Broil, stirring once, until they are crisp and the eggplants collapse. A few may pop.
+    activeSeconds: 90
+    timerSeconds: 480
+    equipment: [sheet pan]
+    uses: [3 tbsp olive oil, 1/4 tsp salt]
   - label: Peel
-    text: Warm the pitas in the switched-off oven. Pour the juice out of the foil and slip the loosened skins off the eggplants.
-    activeSeconds: 210
-    uses: [pitas]
-    dependsOn: [Chickpeas]
+    text: Stir the paprika into the chickpeas. Warm the pitas in the switched-off oven. Lift the eggplants onto the plates, slit them, minding the steam, and pull off the skins.
+    activeSeconds: 300
+    equipment: [sheet pan]
+    uses: [paprika, pitas]
   - label: Plate
-    text: Fan the eggplants on plates and work in the tahini and 1/2 tsp salt with a fork. Spoon on the chermoula and chickpeas.
+    text: Tip the juice off each plate. Work the tahini and 1/2 tsp salt into the eggplants with a fork. Spoon on the chermoula and chickpeas.
     activeSeconds: 150
     uses: [tahini, 1/2 tsp salt]

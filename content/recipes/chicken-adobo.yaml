@@ -61,6 +61,11 @@ dishSaver:
     timerSeconds: 300
     equipment: [large pot]
     uses: [vegetable oil, boneless skinless chicken thighs]
+  - label: Kettle
+    text: Boil 2 cups water in a kettle.
+    activeSeconds: 30
+    timerSeconds: 240
+    equipment: [kettle]
   - label: Garlic
     text: Crack the garlic cloves under the heel of your hand and peel them.
     activeSeconds: 135
@@ -72,11 +77,12 @@ dishSaver:
     equipment: [large pot]
     uses: [garlic, apple cider vinegar, soy sauce, brown sugar, bay leaves, black pepper]
   - label: Adobo rice
-    text: Add the rice and 2 cups water, pushing every grain under. Bring to a boil, lay the beans on top, cover and cook on low until the rice is tender.
-    activeSeconds: 210
+    text: Add the rice and the boiling water, pushing every grain under. As soon as it bubbles, lay the beans on top, cover and cook on low until the rice is tender.
+    activeSeconds: 90
     timerSeconds: 1140
     equipment: [large pot]
     uses: [jasmine rice, green beans]
+    dependsOn: [Kettle]
   - label: Rest
     text: Check that the chicken is past 165°F, then let the pot stand, covered, off the heat.
     activeSeconds: 20

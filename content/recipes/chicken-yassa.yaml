@@ -85,32 +85,44 @@ dishSaver:
     equipment: [large pot]
     uses: [2 tbsp vegetable oil, boneless skinless chicken thighs, 3/4 tsp salt]
   - label: Slice
-    text: Thinly slice the onions, chop the garlic, quarter the lemons and cut one small slit in the habanero.
-    activeSeconds: 400
+    text: Thinly slice the onions from root to tip.
+    activeSeconds: 330
     equipment: [cutting board]
-    uses: [yellow onions, garlic, lemons, habanero]
-  - label: Steam onions
-    text: Lift the chicken into a bowl. Add the onions, 2 tbsp oil, 1/2 tsp salt and 1/3 cup water to the pot. Cover and cook until collapsed.
+    uses: [yellow onions]
+  - label: Smother
+    text: Turn the chicken and bury it in the onions with 2 tbsp oil, 1/4 tsp salt and 1/3 cup water. Cover and cook until they collapse and the chicken is at least 165°F.
     activeSeconds: 70
-    timerSeconds: 390
-    equipment: [large pot, medium bowl]
-    uses: [2 tbsp vegetable oil, 1/2 tsp salt]
+    timerSeconds: 510
+    equipment: [large pot]
+    uses: [2 tbsp vegetable oil, 1/4 tsp salt]
+  - label: Boil rice
+    text: Put the rice, 2 cups water and 1/4 tsp salt in a saucepan and bring to a boil on high.
+    activeSeconds: 60
+    timerSeconds: 210
+    equipment: [saucepan]
+    uses: [long-grain white rice, 1/4 tsp salt]
+  - label: Aromatics
+    text: Chop the garlic, quarter the lemons and cut one small slit in the habanero.
+    activeSeconds: 130
+    equipment: [cutting board]
+    uses: [garlic, lemons, habanero]
+  - label: Rice
+    text: Cover the rice and cook on low until tender, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 1020
+    equipment: [saucepan]
   - label: Caramelize
-    text: Uncover. Each time the pot browns, add 2 tbsp water and scrape it clean. Repeat until the onions are amber.
-    activeSeconds: 600
-    equipment: [large pot]
-  - label: Add rice
-    text: Stir in the garlic, mustard, rice, broth, olives and 1 1/4 cups water. Bring to a boil.
-    activeSeconds: 75
-    timerSeconds: 150
-    equipment: [large pot]
-    uses: [Dijon mustard, long-grain white rice, chicken broth, pitted green olives]
+    text: Lift the cooked chicken onto the board. Boil the onions dry. Each time the pot browns, add 2 tbsp water and scrape it clean. Repeat until they are amber.
+    activeSeconds: 640
+    equipment: [large pot, cutting board]
   - label: Braise
-    text: Lay the chicken, its juices and the habanero on top. Cover and cook on low until the rice is tender and the chicken is at least 165°F.
-    activeSeconds: 40
-    timerSeconds: 1260
+    text: Stir in the garlic, habanero, mustard, broth, olives and 1/4 cup lemon juice. Return the chicken, dark side up, and simmer on medium until jammy.
+    activeSeconds: 110
+    timerSeconds: 240
     equipment: [large pot]
-  - label: Finish
-    text: Discard the habanero. Sprinkle with 1/4 cup lemon juice and fluff the rice around the chicken.
-    activeSeconds: 90
+    uses: [Dijon mustard, chicken broth, pitted green olives]
+  - label: Serve
+    text: Discard the habanero. Spoon the chicken and onions over the rice and serve with any remaining lemon.
+    activeSeconds: 75
     equipment: [large pot]
+    dependsOn: [Rice]

@@ -69,18 +69,12 @@ quickest:
     uses: [basil]
     dependsOn: [Flip, Succotash]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 450°F.
-    activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
   - label: Succotash
-    text: Put the corn, limas, whole tomatoes, butter, salt and 1/3 cup water on a rimmed sheet pan. Seal with foil and bake until the beans are nearly tender.
-    activeSeconds: 110
-    timerSeconds: 960
-    equipment: [sheet pan]
-    uses: [frozen corn, frozen lima beans, cherry tomatoes, butter, salt]
-    dependsOn: [Heat oven]
+    text: Put the corn, limas, butter, salt and 1/3 cup water in a large broiler-safe skillet. Cover and simmer on medium-low until nearly tender.
+    activeSeconds: 75
+    timerSeconds: 780
+    equipment: [large skillet]
+    uses: [frozen corn, frozen lima beans, butter, salt]
   - label: Mince shrimp
     text: Cut the lemon into wedges and move them to the plates. Mince the shrimp, then smear it with the flat of the knife until it is a paste. Wash your hands.
     activeSeconds: 300
@@ -91,18 +85,26 @@ dishSaver:
     activeSeconds: 270
     equipment: [large bowl]
     uses: [heavy cream, Dijon mustard, Old Bay seasoning, lump crabmeat]
-  - label: Mound
-    text: Uncover the hot pan and clear one end. Spoon on two mounds of crab per person. Stir the panko and oil in the empty bowl and pat it on top. Wash your hands.
-    activeSeconds: 260
-    equipment: [sheet pan, large bowl]
-    uses: [panko, vegetable oil]
-  - label: Bake
-    text: Bake until the crumbs are golden and the cakes are opaque and 145°F in the center.
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack in the middle.
     activeSeconds: 15
-    timerSeconds: 750
-    equipment: [sheet pan]
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Mound
+    text: Stir the whole tomatoes into the skillet. Spoon two firm mounds of crab per person on top and wash your hands. Cover and steam until they hold their shape.
+    activeSeconds: 200
+    timerSeconds: 300
+    equipment: [large skillet, large bowl]
+    uses: [cherry tomatoes]
+  - label: Broil
+    text: Stir the panko and oil in the empty bowl and spoon it onto the cakes. Broil uncovered, watching closely, until they are deep gold, opaque and 145°F in the center.
+    activeSeconds: 120
+    timerSeconds: 240
+    equipment: [large skillet, large bowl]
+    uses: [panko, vegetable oil]
+    dependsOn: [Heat broiler]
   - label: Plate
-    text: Stir torn basil through the succotash, crushing the tomatoes. Serve under the crab cakes, with the lemon.
+    text: Minding the hot handle, lift the cakes onto the plates. Stir torn basil through the succotash, crushing the tomatoes, and spoon it alongside.
     activeSeconds: 90
-    equipment: [sheet pan]
+    equipment: [large skillet]
     uses: [basil]

@@ -70,17 +70,31 @@ quickest:
     equipment: [colander, large pot]
     dependsOn: [Flip]
 dishSaver:
-  - label: Potatoes
-    text: Simmer the whole potatoes in a 1/2-inch depth of salted water in a large covered nonstick skillet until tender.
-    activeSeconds: 50
-    timerSeconds: 1080
+  - label: Boil water
+    text: Bring a 1/2-inch depth of salted water to a boil in a large covered nonstick skillet.
+    activeSeconds: 40
+    timerSeconds: 210
     equipment: [large skillet]
-    uses: [baby potatoes]
   - label: Heat oven
     text: Heat the oven to 200°F, to keep the vegetables warm later.
     activeSeconds: 15
     timerSeconds: 600
     equipment: [oven]
+  - label: Slice
+    text: Slice the potatoes 1/2 inch thick.
+    activeSeconds: 150
+    equipment: [cutting board]
+    uses: [baby potatoes]
+  - label: Potatoes
+    text: Spread the potatoes in the skillet, cover and simmer until almost tender.
+    activeSeconds: 15
+    timerSeconds: 540
+    equipment: [large skillet]
+  - label: Mince
+    text: Finely mince the shallot and chives.
+    activeSeconds: 150
+    equipment: [cutting board]
+    uses: [shallot, chives]
   - label: Snap peas
     text: Scatter in the snap peas, cover and steam until bright.
     activeSeconds: 15
@@ -103,13 +117,13 @@ dishSaver:
     activeSeconds: 130
     equipment: [large skillet]
   - label: Reduce
-    text: Off the heat, grate in the shallot and add the wine and vinegar. Boil down to about 2 tbsp, which is fast in a wide pan.
-    activeSeconds: 80
+    text: Off the heat, add the shallot, wine and vinegar. Boil down to about 2 tbsp, which is fast in a wide pan.
+    activeSeconds: 40
     timerSeconds: 110
     equipment: [large skillet]
-    uses: [shallot, dry white wine, white wine vinegar]
+    uses: [dry white wine, white wine vinegar]
   - label: Mount
-    text: Off the heat, spear the whole piece of cold butter on a fork and swirl it around the pan until it melts into a sauce. Add 1/4 tsp salt and snipped chives.
+    text: Off the heat, spear the whole piece of cold butter on a fork and swirl it around the pan until it melts into a sauce. Add 1/4 tsp salt and the chives and spoon around the fish.
     activeSeconds: 190
     equipment: [large skillet]
-    uses: [butter, 1/4 tsp salt, chives]
+    uses: [butter, 1/4 tsp salt]

@@ -62,31 +62,61 @@ quickest:
     uses: [red wine vinegar]
     dependsOn: [Rice, Beans]
 dishSaver:
-  - label: Chop
-    text: Dice the onion and bell pepper, mince the garlic and quarter the lime. Peel and thickly slice the plantains.
-    activeSeconds: 430
-    equipment: [cutting board]
-    uses: [yellow onion, green bell pepper, garlic, lime, plantains]
+  - label: Slice
+    text: Set the oil over medium heat in a wide pot while you peel the plantains and cut them into 1/2-inch slices.
+    activeSeconds: 130
+    equipment: [cutting board, large pot]
+    uses: [olive oil, plantains]
   - label: Plantains
-    text: Heat the oil in a wide pot on medium. Fry the plantains until caramel brown on both sides, then lift them into a bowl.
-    activeSeconds: 450
-    equipment: [large pot, medium bowl]
-    uses: [olive oil]
-  - label: Sofrito
-    text: In the same oil, cook the onion, bell pepper and garlic with the cumin, oregano and salt until soft.
-    activeSeconds: 45
-    timerSeconds: 330
+    text: Fry the plantains until caramel brown underneath.
+    activeSeconds: 40
+    timerSeconds: 190
     equipment: [large pot]
+  - label: Dice onion
+    text: Dice the onion and mince the garlic.
+    activeSeconds: 180
+    equipment: [cutting board]
+    uses: [yellow onion, garlic]
+  - label: Flip
+    text: Turn the plantains and brown the other side.
+    activeSeconds: 45
+    timerSeconds: 180
+    equipment: [large pot]
+  - label: Dice pepper
+    text: Dice the bell pepper and quarter the lime.
+    activeSeconds: 140
+    equipment: [cutting board]
+    uses: [green bell pepper, lime]
+  - label: Sofrito
+    text: Lift the plantains into a bowl. In the same oil, cook the onion, bell pepper and garlic with the cumin, oregano and salt on medium-high until soft.
+    activeSeconds: 80
+    timerSeconds: 300
+    equipment: [large pot, medium bowl]
     uses: [ground cumin, dried oregano, salt]
-  - label: Simmer
-    text: Drain the beans and stir them in with the rice and 2 1/4 cups water. Bring to a boil, cover and cook on low until the rice is tender.
+  - label: Kettle
+    text: Boil 2 1/4 cups water in a kettle.
+    activeSeconds: 30
+    timerSeconds: 240
+    equipment: [kettle]
+  - label: Boil rice
+    text: Drain the beans against their lids. Stir them into the pot with the rice and boiling water and bring back to a boil.
     activeSeconds: 100
-    timerSeconds: 1320
+    timerSeconds: 60
     equipment: [large pot]
     uses: [black beans, long-grain white rice]
-  - label: Rest
-    text: Off the heat, sprinkle with the vinegar and lay the plantains on top. Cover to rewarm them, then fluff and serve with the lime.
-    activeSeconds: 45
-    timerSeconds: 240
+    dependsOn: [Kettle]
+  - label: Simmer
+    text: Cover and cook on low until the water is absorbed.
+    activeSeconds: 10
+    timerSeconds: 900
+    equipment: [large pot]
+  - label: Steam
+    text: Quickly lay the plantains on top, cover again and cook until the rice is tender.
+    activeSeconds: 30
+    timerSeconds: 210
+    equipment: [large pot]
+  - label: Serve
+    text: Off the heat, sprinkle with the vinegar, fluff and serve with the lime.
+    activeSeconds: 60
     equipment: [large pot]
     uses: [red wine vinegar]

@@ -52,31 +52,42 @@ quickest:
     uses: [red wine vinegar, dill, pitted kalamata olives]
     dependsOn: [Zucchini]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 450°F.
-    activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
-  - label: Cut
-    text: Thinly slice the onion and garlic. Cut the zucchini into 3/4-inch chunks.
-    activeSeconds: 280
+  - label: Dice
+    text: Set 4 tbsp oil over medium heat in a large broiler-safe skillet while you finely dice the onion.
+    activeSeconds: 140
+    equipment: [cutting board, large skillet]
+    uses: [4 tbsp olive oil, yellow onion]
+  - label: Onion
+    text: Cook the onion with 1/2 tsp salt until soft and turning gold.
+    activeSeconds: 20
+    timerSeconds: 300
+    equipment: [large skillet]
+    uses: [1/2 tsp salt]
+  - label: Slice
+    text: Slice the garlic. Cut the zucchini into 1/4-inch coins.
+    activeSeconds: 240
     equipment: [cutting board]
-    uses: [yellow onion, garlic, zucchini]
-  - label: Roast
-    text: Toss the onion and zucchini with 4 tbsp oil and the salt in a large metal baking dish. Roast until softened.
-    activeSeconds: 50
-    timerSeconds: 780
-    equipment: [baking dish]
-    uses: [4 tbsp olive oil, salt]
-    dependsOn: [Heat oven]
-  - label: Bake
-    text: Stir in the beans, tomatoes, garlic, olives, oregano and 1/2 cup hot water. Pour 2 tbsp oil over and bake until the top beans split and crust.
+    uses: [garlic, zucchini]
+  - label: Beans
+    text: Stir in the garlic and oregano, then the beans, tomatoes, olives and 1/3 cup water. Bring to a steady simmer.
     activeSeconds: 130
-    timerSeconds: 1080
-    equipment: [baking dish]
-    uses: [butter beans, crushed tomatoes, pitted kalamata olives, dried oregano, 2 tbsp olive oil]
+    timerSeconds: 300
+    equipment: [large skillet]
+    uses: [dried oregano, butter beans, crushed tomatoes, pitted kalamata olives]
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack about 6 inches below it.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Broil
+    text: Shingle the zucchini over the beans and top with 2 tbsp oil and 1/4 tsp salt. Broil until it is tender and golden and the edges crust.
+    activeSeconds: 120
+    timerSeconds: 540
+    equipment: [large skillet]
+    uses: [2 tbsp olive oil, 1/4 tsp salt]
+    dependsOn: [Heat broiler]
   - label: Finish
-    text: Sprinkle with the vinegar and tear the dill over the top.
+    text: Take out the skillet with mitts. Sprinkle with the vinegar and tear the dill over the top.
     activeSeconds: 50
-    equipment: [baking dish]
+    equipment: [large skillet]
     uses: [red wine vinegar, dill]

@@ -59,30 +59,37 @@ quickest:
     activeSeconds: 60
     dependsOn: [Salmon, Flip polenta]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 450°F with a rack at the bottom.
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack about 6 inches below it.
     activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
+    timerSeconds: 240
+    equipment: [broiler]
   - label: Slice
     text: Quarter the lemon. Cut the polenta into 1/2-inch rounds and pat them very dry.
     activeSeconds: 130
     equipment: [cutting board]
     uses: [lemon, polenta]
-  - label: Roast
-    text: Coat the polenta and beans with the oil and 1/2 tsp salt, each on its own half of a sheet pan. Roast until the beans wrinkle.
-    activeSeconds: 90
-    timerSeconds: 840
+  - label: Polenta
+    text: Coat the polenta with 2 tbsp oil on one half of a sheet pan. Broil until dry and golden at the edges.
+    activeSeconds: 60
+    timerSeconds: 480
     equipment: [sheet pan]
-    uses: [trimmed green beans, olive oil, 1/2 tsp salt]
-    dependsOn: [Heat oven]
+    uses: [2 tbsp olive oil]
+    dependsOn: [Heat broiler]
+  - label: Beans
+    text: Flip the polenta. With tongs, toss the beans with 2 tbsp oil and 1/2 tsp salt on the other half. Broil until they begin to blister.
+    activeSeconds: 110
+    timerSeconds: 300
+    equipment: [sheet pan]
+    uses: [trimmed green beans, 2 tbsp olive oil, 1/2 tsp salt]
   - label: Salmon
-    text: Flip the polenta and lay the salmon on the beans. Top it with 3/4 tsp salt, the hot sauce, honey and pepper flakes. Roast until it flakes easily.
+    text: Nestle the salmon among the beans and wash your hands. Top it with 3/4 tsp salt, the hot sauce and 1 tbsp honey. Broil until it flakes easily.
     activeSeconds: 140
-    timerSeconds: 660
+    timerSeconds: 450
     equipment: [sheet pan]
-    uses: [salmon fillets, 3/4 tsp salt, hot sauce, honey, red pepper flakes]
+    uses: [salmon fillets, 3/4 tsp salt, hot sauce, 1 tbsp honey]
   - label: Serve
-    text: Turn the beans through the honeyed juices and squeeze the lemon over everything.
-    activeSeconds: 45
-    dependsOn: [Salmon]
+    text: Drizzle 2 tbsp honey over the hot pan and add the pepper flakes. Turn the beans through the juices and squeeze the lemon over everything.
+    activeSeconds: 60
+    equipment: [sheet pan]
+    uses: [2 tbsp honey, red pepper flakes]

@@ -59,35 +59,40 @@ quickest:
     activeSeconds: 135
     uses: [cilantro]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 425°F.
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack about 6 inches below it.
     activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
-  - label: Marinate
-    text: Mince the lemongrass core. Mix on a lined sheet pan with the soy sauce, oil and 1 tbsp sugar. Slice the tofu into slabs, press dry and coat them.
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Coat
+    text: Mince the lemongrass core. Mix on a sheet pan with the soy sauce, oil and 1 tbsp sugar. Cut the tofu into 1/2-inch slabs, press dry and coat them.
     activeSeconds: 360
     equipment: [sheet pan, cutting board]
     uses: [lemongrass, soy sauce, vegetable oil, 1 tbsp sugar, extra-firm tofu]
-  - label: Bake
-    text: Bake until the marinade has dried to a glaze and the tofu is chewy at the edges.
+  - label: Broil
+    text: Set the slabs close together over the marinade and broil until browned at the edges.
     activeSeconds: 15
-    timerSeconds: 1140
+    timerSeconds: 360
     equipment: [sheet pan]
-    dependsOn: [Heat oven]
+    dependsOn: [Heat broiler]
   - label: Ribbons
     text: Shave the carrots and cucumber into ribbons and slice the jalapeño. Rub them on the board with the salt and 1 tbsp sugar and let them wilt.
     activeSeconds: 270
     timerSeconds: 480
     equipment: [cutting board]
     uses: [carrots, English cucumber, jalapeño, salt, 1 tbsp sugar]
+  - label: Flip
+    text: Turn the tofu and scrape the lemongrass on top. Broil, watching that it does not blacken, until the marinade dries to a glaze.
+    activeSeconds: 60
+    timerSeconds: 300
+    equipment: [sheet pan]
   - label: Crisp bread
-    text: Take out the tofu and put the baguette on the oven rack until it crackles.
+    text: Take out the tofu and switch off the broiler. Put the baguette on a low rack until it crackles.
     activeSeconds: 20
     timerSeconds: 150
-    equipment: [oven]
+    equipment: [broiler]
     uses: [baguette]
-    dependsOn: [Bake]
+    dependsOn: [Flip]
   - label: Fill
     text: Squeeze the ribbons dry and sprinkle with the vinegar. Split the loaf, fill with the mayonnaise, tofu, ribbons and cilantro and cut into portions.
     activeSeconds: 240

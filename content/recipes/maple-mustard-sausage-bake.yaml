@@ -47,26 +47,26 @@ quickest:
     equipment: [sheet pan, second sheet pan]
 dishSaver:
   - label: Heat oven
-    text: Heat the oven to 425°F.
+    text: Heat the oven to 450°F with a rack at the bottom.
     activeSeconds: 15
     timerSeconds: 600
     equipment: [oven]
   - label: Cut
-    text: Halve the sprouts, cut the sweet potatoes into 1-inch chunks and the apples into wedges. Slash the whole kielbasa all along its length.
-    activeSeconds: 480
+    text: Halve the sprouts, cut the sweet potatoes into 1/2-inch cubes and the apples into wedges. Slash the whole kielbasa all along its length.
+    activeSeconds: 510
     equipment: [cutting board]
     uses: [Brussels sprouts, sweet potatoes, apples, kielbasa]
   - label: Vegetables
     text: Toss the sprouts and sweet potatoes with the oil and salt right on a sheet pan. Roast until they start to brown.
     activeSeconds: 60
-    timerSeconds: 900
+    timerSeconds: 600
     equipment: [sheet pan]
     uses: [olive oil, salt]
     dependsOn: [Heat oven]
   - label: Sausage
     text: Stir in the apples and lay the kielbasa on top. Spoon the mustard and syrup into its cuts. Roast until browned, sticky and hot through.
     activeSeconds: 90
-    timerSeconds: 900
+    timerSeconds: 780
     equipment: [sheet pan]
     uses: [whole-grain mustard, maple syrup]
   - label: Finish

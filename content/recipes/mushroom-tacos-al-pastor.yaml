@@ -63,40 +63,50 @@ quickest:
     activeSeconds: 90
     dependsOn: [Tortillas]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 475°F.
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack about 4 inches below it.
     activeSeconds: 15
-    timerSeconds: 660
-    equipment: [oven]
+    timerSeconds: 240
+    equipment: [broiler]
   - label: Toss
-    text: Toss the mushrooms and pineapple chunks with the oil and salt on a sheet pan. Save the pineapple juice.
+    text: Toss the mushrooms and pineapple chunks with the oil and salt on a rimmed sheet pan. Leave the juice in the can.
     activeSeconds: 120
     equipment: [sheet pan]
     uses: [sliced mushrooms, pineapple chunks, vegetable oil, salt]
-  - label: Roast
-    text: Roast until the liquid has cooked away and the mushrooms are brown and chewy at the edges.
+  - label: Broil
+    text: Broil until the mushrooms shrink and most of their liquid has cooked away.
     activeSeconds: 15
-    timerSeconds: 1140
+    timerSeconds: 480
     equipment: [sheet pan]
-    dependsOn: [Heat oven]
+    dependsOn: [Heat broiler]
   - label: Chop
     text: Finely chop the onion and cilantro together.
     activeSeconds: 150
     equipment: [cutting board]
     uses: [white onion, cilantro]
+  - label: Char
+    text: Stir, spread out again and broil until the mushrooms are chewy at the edges and the pineapple is charred in spots.
+    activeSeconds: 30
+    timerSeconds: 420
+    equipment: [sheet pan]
   - label: Toast spices
-    text: Toss the ancho, oregano and garlic powder through the hot mushrooms and roast until fragrant.
-    activeSeconds: 60
-    timerSeconds: 90
+    text: Take out the pan and toss the ancho, oregano and garlic powder through the sizzling mushrooms until fragrant.
+    activeSeconds: 75
     equipment: [sheet pan]
     uses: [ancho chile powder, dried oregano, garlic powder]
   - label: Glaze
-    text: Stir in the beans, vinegar and pineapple juice, scraping the pan. Roast until sticky, with the foil-wrapped tortillas alongside.
+    text: Stir in the beans, vinegar and pineapple juice, scraping the pan. Broil until sticky.
     activeSeconds: 120
-    timerSeconds: 300
+    timerSeconds: 210
     equipment: [sheet pan]
-    uses: [pinto beans, apple cider vinegar, corn tortillas]
+    uses: [pinto beans, apple cider vinegar]
+  - label: Tortillas
+    text: Wrap the tortillas in a damp towel and microwave until steaming.
+    activeSeconds: 30
+    timerSeconds: 75
+    equipment: [microwave]
+    uses: [corn tortillas]
   - label: Fill
     text: Spoon into the tortillas and scatter with the onion and cilantro.
     activeSeconds: 90
-    dependsOn: [Glaze]
+    dependsOn: [Glaze, Tortillas]

@@ -56,31 +56,41 @@ quickest:
     activeSeconds: 75
     dependsOn: [Broil]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 425°F.
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack about 6 inches below it.
     activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Slice
+    text: Slice the potatoes into 1/4-inch coins.
+    activeSeconds: 210
+    equipment: [cutting board]
+    uses: [baby potatoes]
   - label: Potatoes
-    text: Roll the whole potatoes in 2 tbsp oil and 1/2 tsp salt on a sheet pan. Roast until tender.
-    activeSeconds: 50
-    timerSeconds: 1260
-    equipment: [sheet pan]
-    uses: [baby potatoes, 2 tbsp olive oil, 1/2 tsp salt]
-    dependsOn: [Heat oven]
-  - label: Smash
-    text: Flatten the potatoes with a spatula and push them to one end. Snap the ends off the asparagus and add it with the salmon, 2 tbsp oil and 1/2 tsp salt. Wash your hands.
-    activeSeconds: 240
-    equipment: [sheet pan]
-    uses: [asparagus, salmon fillets, 2 tbsp olive oil, 1/2 tsp salt]
-  - label: Roast
-    text: Spread the fish with 3 tbsp mustard and sprinkle it with the sugar. Roast until it flakes and the potatoes have crisp edges.
+    text: Toss the potatoes with 2 tbsp oil and 1/2 tsp salt on a sheet pan. Broil in one layer until golden and nearly tender.
     activeSeconds: 60
-    timerSeconds: 660
+    timerSeconds: 720
+    equipment: [sheet pan]
+    uses: [2 tbsp olive oil, 1/2 tsp salt]
+    dependsOn: [Heat broiler]
+  - label: Trim
+    text: Trim the asparagus and chop the dill.
+    activeSeconds: 120
+    equipment: [cutting board]
+    uses: [asparagus, dill]
+  - label: Arrange
+    text: Flip the potatoes toward one end. Add the asparagus and salmon and top them with 2 tbsp oil and 1/2 tsp salt. Wash your hands.
+    activeSeconds: 150
+    equipment: [sheet pan]
+    uses: [salmon fillets, 2 tbsp olive oil, 1/2 tsp salt]
+  - label: Broil
+    text: Spoon 3 tbsp mustard and the sugar onto the fish and spread them together. Broil until spotted brown and the salmon flakes at its thickest part.
+    activeSeconds: 60
+    timerSeconds: 450
     equipment: [sheet pan]
     uses: [3 tbsp Dijon mustard, brown sugar]
   - label: Finish
-    text: Toss the potatoes on the pan with the vinegar and 1 tbsp mustard. Snip the dill thickly over everything.
-    activeSeconds: 90
+    text: With a clean spoon, toss the potatoes on the pan with the vinegar and 1 tbsp mustard. Scatter the dill thickly over everything.
+    activeSeconds: 75
     equipment: [sheet pan]
-    uses: [white wine vinegar, 1 tbsp Dijon mustard, dill]
+    uses: [white wine vinegar, 1 tbsp Dijon mustard]

@@ -50,34 +50,37 @@ quickest:
     uses: [baguette]
     dependsOn: [Steam beans]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 425°F.
+  - label: Steam beans
+    text: Put the beans, salt and 1/2 cup water in a large broiler-safe skillet. Cover and cook on medium-high until nearly tender.
+    activeSeconds: 45
+    timerSeconds: 420
+    equipment: [large skillet]
+    uses: [trimmed green beans, salt]
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack about 6 inches below it.
     activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
+    timerSeconds: 240
+    equipment: [broiler]
   - label: Slice
     text: Slice the garlic and half the lemon. Keep the rest of the lemon for juice.
     activeSeconds: 130
     equipment: [cutting board]
     uses: [garlic, lemon]
-  - label: Fill dish
-    text: Put the beans, garlic, lemon slices, rosemary, Cajun seasoning, pepper, salt and 1/4 cup water in a large baking dish. Dot with the butter.
-    activeSeconds: 120
-    equipment: [baking dish]
-    uses: [trimmed green beans, rosemary, Cajun seasoning, black pepper, salt, butter]
-  - label: Braise beans
-    text: Cover with foil and bake until the butter bubbles and the beans are nearly tender.
-    activeSeconds: 40
-    timerSeconds: 1020
-    equipment: [baking dish]
-    dependsOn: [Heat oven]
-  - label: Bake shrimp
-    text: Stir in the shrimp and Worcestershire. Bake uncovered until the shrimp are pink and opaque, warming the baguette alongside near the end.
-    activeSeconds: 60
-    timerSeconds: 540
-    equipment: [baking dish]
-    uses: [peeled shrimp, Worcestershire sauce, baguette]
+  - label: Butter
+    text: Uncover and add the butter, garlic, lemon slices, rosemary, Cajun seasoning, pepper and Worcestershire. Let it melt and bubble.
+    activeSeconds: 90
+    timerSeconds: 120
+    equipment: [large skillet]
+    uses: [butter, rosemary, Cajun seasoning, black pepper, Worcestershire sauce]
+  - label: Broil shrimp
+    text: Turn the shrimp in the butter and spread them over the beans. Wash your hands. Broil, turning once, until pink and opaque.
+    activeSeconds: 90
+    timerSeconds: 300
+    equipment: [large skillet]
+    uses: [peeled shrimp]
+    dependsOn: [Heat broiler]
   - label: Serve
-    text: Squeeze in the lemon, stir hard to bring the sauce together and take the dish to the table with the bread.
-    activeSeconds: 45
-    dependsOn: [Bake shrimp]
+    text: Take out the skillet with mitts. Squeeze in the lemon, stir hard to bring the sauce together and serve with the torn baguette.
+    activeSeconds: 60
+    equipment: [large skillet]
+    uses: [baguette]

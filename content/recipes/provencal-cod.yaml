@@ -46,32 +46,36 @@ quickest:
     equipment: [large skillet]
     uses: [1 tbsp olive oil]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 425°F.
-    activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
   - label: Cut
-    text: Cut the fennel into slim wedges, saving the fronds. Smash and peel the garlic. Zest and halve the orange.
+    text: Cut the fennel into 1/2-inch wedges, saving the fronds. Smash and peel the garlic. Zest and halve the orange.
     activeSeconds: 220
     equipment: [cutting board]
     uses: [fennel bulb, garlic, orange]
-  - label: Roast fennel
-    text: Toss the fennel and garlic with 3 tbsp oil and 1/4 tsp salt in a large metal baking dish. Roast until starting to caramelize.
-    activeSeconds: 50
-    timerSeconds: 840
-    equipment: [baking dish]
+  - label: Sear fennel
+    text: Heat 3 tbsp oil in a large broiler-safe skillet on medium-high. Sear the fennel with 1/4 tsp salt, turning once, until caramelized.
+    activeSeconds: 80
+    timerSeconds: 300
+    equipment: [large skillet]
     uses: [3 tbsp olive oil, 1/4 tsp salt]
-    dependsOn: [Heat oven]
-  - label: Sauce
-    text: Stir in the tomatoes, beans, olives, herbs and orange juice. Bake until bubbling at the edges.
-    activeSeconds: 100
-    timerSeconds: 420
-    equipment: [baking dish]
+  - label: Braise
+    text: Stir in the garlic, then the tomatoes, beans, olives, herbs, orange zest and juice. Cover and simmer on medium-low until the fennel is nearly tender.
+    activeSeconds: 120
+    timerSeconds: 480
+    equipment: [large skillet]
     uses: [crushed tomatoes, cannellini beans, pitted kalamata olives, herbes de Provence]
-  - label: Bake cod
-    text: Lay the cod on the sauce and top with the zest, 1 tbsp oil and 1/2 tsp salt. Wash your hands. Bake until opaque and flaking. Serve with the fronds.
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack about 6 inches below it.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Broil cod
+    text: Lay the cod on the sauce and wash your hands. Top with 1 tbsp oil and 1/2 tsp salt. Broil uncovered until opaque and flaking.
     activeSeconds: 100
-    timerSeconds: 690
-    equipment: [baking dish]
+    timerSeconds: 480
+    equipment: [large skillet]
     uses: [cod fillets, 1 tbsp olive oil, 1/2 tsp salt]
+    dependsOn: [Heat broiler]
+  - label: Serve
+    text: Take out the skillet with mitts and scatter with the fennel fronds.
+    activeSeconds: 40
+    equipment: [large skillet]

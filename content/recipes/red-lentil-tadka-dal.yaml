@@ -64,11 +64,16 @@ quickest:
     uses: [lemon, cilantro]
     dependsOn: [Steam rice]
 dishSaver:
+  - label: Kettle
+    text: Boil 6 cups water in a kettle.
+    activeSeconds: 30
+    timerSeconds: 450
+    equipment: [kettle]
   - label: Chop
-    text: Chop the tomatoes and cilantro, mince the ginger, thinly slice the garlic and cut the lemon into wedges.
-    activeSeconds: 420
+    text: Chop the tomatoes, mince the ginger and thinly slice the garlic.
+    activeSeconds: 330
     equipment: [cutting board]
-    uses: [tomatoes, cilantro, ginger, garlic, lemon]
+    uses: [tomatoes, ginger, garlic]
   - label: Tadka
     text: Fry the cumin and garlic in the coconut oil in a large pot on medium until golden. Lift the garlic onto a corner of the board.
     activeSeconds: 210
@@ -81,16 +86,22 @@ dishSaver:
     equipment: [large pot]
     uses: [tomatoes, ginger, ground turmeric, red pepper flakes, salt]
   - label: Boil
-    text: Stir in the lentils, rice and 8 cups water and bring to a boil on high.
+    text: Stir in the lentils, rice, the boiling water and 2 cups more from the tap. Bring back to a boil on high.
     activeSeconds: 60
-    timerSeconds: 600
+    timerSeconds: 240
     equipment: [large pot]
     uses: [red lentils, basmati rice]
+    dependsOn: [Kettle]
   - label: Khichdi
     text: Skim, cover and cook on low, stirring twice, until the rice and lentils melt together like a soft risotto.
     activeSeconds: 40
     timerSeconds: 1020
     equipment: [large pot]
+  - label: Garnishes
+    text: Chop the cilantro and cut the lemon into wedges.
+    activeSeconds: 90
+    equipment: [cutting board]
+    uses: [cilantro, lemon]
   - label: Serve
     text: Loosen with hot water if it is stiff. Top with the fried garlic and cilantro and serve with the lemon.
     activeSeconds: 75

@@ -65,36 +65,52 @@ quickest:
     uses: [feta]
     dependsOn: [Eggs, Pitas]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 425°F.
-    activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
   - label: Slice
-    text: Thinly slice the onion, bell pepper and garlic. Chop the parsley.
-    activeSeconds: 320
+    text: Thinly slice the onion and bell pepper.
+    activeSeconds: 190
     equipment: [cutting board]
-    uses: [yellow onion, red bell pepper, garlic, parsley]
-  - label: Roast
-    text: Toss the onion, pepper and garlic with the oil, cumin, paprika and pepper flakes in a large baking dish. Roast until soft.
-    activeSeconds: 75
-    timerSeconds: 780
-    equipment: [baking dish]
-    uses: [olive oil, ground cumin, paprika, red pepper flakes]
-    dependsOn: [Heat oven]
+    uses: [yellow onion, red bell pepper]
+  - label: Soften
+    text: Heat the oil in a large broiler-safe skillet on medium-high. Cook the onion and pepper until soft and browned in spots.
+    activeSeconds: 70
+    timerSeconds: 300
+    equipment: [large skillet]
+    uses: [olive oil]
+  - label: Chop
+    text: Slice the garlic and chop the parsley.
+    activeSeconds: 130
+    equipment: [cutting board]
+    uses: [garlic, parsley]
   - label: Sauce
-    text: Stir in the tomatoes and 1/2 tsp salt, and break the feta over in big pieces. Bake until bubbling in the middle.
-    activeSeconds: 75
-    timerSeconds: 660
-    equipment: [baking dish]
-    uses: [crushed tomatoes, 1/2 tsp salt, feta]
-  - label: Eggs
-    text: Crack the eggs into wells and add 1/4 tsp salt. Bake until the whites are just set, with the foil-wrapped pitas alongside.
-    activeSeconds: 120
+    text: Stir in the garlic, cumin, paprika and pepper flakes until fragrant. Add the tomatoes and 1/2 tsp salt and simmer on medium until a spoon leaves a trail.
+    activeSeconds: 100
     timerSeconds: 480
-    equipment: [baking dish]
-    uses: [eggs, 1/4 tsp salt, pitas]
-  - label: Serve
-    text: Scatter with the parsley and serve at once, before the hot dish firms the yolks.
+    equipment: [large skillet]
+    uses: [ground cumin, paprika, red pepper flakes, crushed tomatoes, 1/2 tsp salt]
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack about 6 inches below it.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Eggs
+    text: Break the feta over in big pieces. Crack the eggs into wells, wash your hands and add 1/4 tsp salt. Simmer uncovered until the whites set underneath.
+    activeSeconds: 140
+    timerSeconds: 180
+    equipment: [large skillet]
+    uses: [feta, eggs, 1/4 tsp salt]
+  - label: Pitas
+    text: Warm the pitas in the toaster.
     activeSeconds: 30
-    dependsOn: [Eggs]
+    timerSeconds: 150
+    equipment: [toaster]
+    uses: [pitas]
+  - label: Broil
+    text: Broil, watching closely, until the whites are just set on top and the feta is toasted at the tips.
+    activeSeconds: 15
+    timerSeconds: 150
+    equipment: [large skillet]
+    dependsOn: [Heat broiler]
+  - label: Serve
+    text: Take out the skillet with mitts. Scatter with the parsley and serve at once, before the hot pan firms the yolks.
+    activeSeconds: 30
+    dependsOn: [Broil, Pitas]

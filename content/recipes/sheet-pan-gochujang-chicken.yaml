@@ -57,22 +57,26 @@ dishSaver:
     timerSeconds: 600
     equipment: [oven]
   - label: Cut
-    text: Cut the sweet potatoes into 1-inch chunks and halve the radishes. Toss on a sheet pan with the oil and salt. Slice the scallions and mince the ginger.
-    activeSeconds: 420
+    text: Cut the sweet potatoes into 1/2-inch half-moons and halve the radishes. Toss on a sheet pan with the oil and salt. Mince the ginger.
+    activeSeconds: 390
     equipment: [cutting board, sheet pan]
-    uses: [sweet potatoes, radishes, vegetable oil, salt, scallions, ginger]
-  - label: Vegetables
-    text: Roast the potatoes and radishes until they begin to brown.
-    activeSeconds: 15
-    timerSeconds: 600
-    equipment: [sheet pan]
-    dependsOn: [Heat oven]
-  - label: Chicken
-    text: Clear the middle of the hot pan and mix the gochujang, soy sauce, honey, ginger and 1/4 cup water there. Turn the whole thighs in it with tongs and roast to 165°F.
-    activeSeconds: 180
-    timerSeconds: 1200
+    uses: [sweet potatoes, radishes, vegetable oil, salt, ginger]
+  - label: Coat
+    text: Clear the middle of the pan and mix the gochujang, soy sauce, honey, ginger and 2 tbsp water there. Turn the whole thighs in it and lay them flat. Wash your hands.
+    activeSeconds: 200
     equipment: [sheet pan]
     uses: [gochujang, soy sauce, honey, ginger, boneless skinless chicken thighs]
+  - label: Roast
+    text: Roast until the potatoes are tender and the chicken is sticky and at least 165°F.
+    activeSeconds: 15
+    timerSeconds: 1500
+    equipment: [sheet pan]
+    dependsOn: [Heat oven]
+  - label: Scallions
+    text: Thinly slice the scallions.
+    activeSeconds: 75
+    equipment: [cutting board]
+    uses: [scallions]
   - label: Deglaze
     text: Splash the vinegar on the hot pan and turn everything in the loosened glaze. Add the scallions and sesame seeds.
     activeSeconds: 75

@@ -81,39 +81,49 @@ quickest:
     uses: [butter, hot sauce]
     dependsOn: [Rice]
 dishSaver:
-  - label: Chop
-    text: Finely dice the onion, bell pepper and celery, mince the garlic and slice the scallions. Keep the board beside the stove.
-    activeSeconds: 510
-    equipment: [cutting board]
-    uses: [yellow onion, green bell pepper, celery, garlic, scallions]
-  - label: Toast flour
-    text: For a dry roux, stir the flour alone in a heavy pot on medium until it is the color of cinnamon and smells like popcorn.
-    activeSeconds: 600
-    equipment: [large pot]
-    uses: [all-purpose flour]
-  - label: Trinity
-    text: Stir in the oil, which turns it dark at once, then all the vegetables but the scallions. Cook on medium-low until soft.
-    activeSeconds: 60
-    timerSeconds: 330
-    equipment: [large pot]
-    uses: [vegetable oil]
   - label: Boil rice
     text: Bring the rice, 2 cups water and the salt to a boil in a covered saucepan.
     activeSeconds: 60
     timerSeconds: 270
     equipment: [saucepan]
     uses: [long-grain white rice, salt]
+  - label: Chop
+    text: Finely dice the onion and bell pepper.
+    activeSeconds: 270
+    equipment: [cutting board]
+    uses: [yellow onion, green bell pepper]
   - label: Rice
     text: Turn the rice to low and cook until tender, then leave it covered off the heat.
     activeSeconds: 10
     timerSeconds: 960
     equipment: [saucepan]
+  - label: Celery
+    text: Finely dice the celery and mince the garlic. Keep the board beside the stove.
+    activeSeconds: 180
+    equipment: [cutting board]
+    uses: [celery, garlic]
+  - label: Toast flour
+    text: For a dry roux, stir the flour alone in a heavy pot on medium until it is the color of cinnamon and smells like popcorn.
+    activeSeconds: 600
+    equipment: [large pot]
+    uses: [all-purpose flour]
+  - label: Trinity
+    text: Stir in the oil, which turns it dark at once, then the chopped vegetables. Cook on medium, stirring now and then, until soft.
+    activeSeconds: 60
+    timerSeconds: 240
+    equipment: [large pot]
+    uses: [vegetable oil]
   - label: Simmer
-    text: Add the tomato paste and Cajun seasoning to the roux, then the stock in a slow stream. Simmer until thick and mellow.
+    text: Add the tomato paste and Cajun seasoning, then the stock in a slow stream. Boil on medium-high, stirring now and then, until it coats a spoon.
     activeSeconds: 80
-    timerSeconds: 780
+    timerSeconds: 420
     equipment: [large pot]
     uses: [tomato paste, Cajun seasoning, seafood stock]
+  - label: Scallions
+    text: Thinly slice the scallions.
+    activeSeconds: 60
+    equipment: [cutting board]
+    uses: [scallions]
   - label: Smother
     text: Bury the shrimp in the gravy, cover and leave on the lowest heat until they are pink and opaque.
     activeSeconds: 20

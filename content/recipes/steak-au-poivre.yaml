@@ -77,12 +77,22 @@ quickest:
     activeSeconds: 60
     dependsOn: [Cream]
 dishSaver:
+  - label: Quarter
+    text: Quarter the potatoes.
+    activeSeconds: 150
+    equipment: [cutting board]
+    uses: [baby potatoes]
   - label: Potatoes
-    text: Put the potatoes, 1 1/2 cups water, 1 tbsp butter and 1/4 tsp salt in a large skillet. Cover and simmer until nearly tender.
+    text: Put the potatoes, 1 1/4 cups water, 1 tbsp butter and 1/4 tsp salt in a large skillet. Cover and boil on medium-high until they begin to soften.
     activeSeconds: 60
-    timerSeconds: 900
+    timerSeconds: 510
     equipment: [large skillet]
-    uses: [baby potatoes, 1 tbsp butter, 1/4 tsp salt]
+    uses: [1 tbsp butter, 1/4 tsp salt]
+  - label: Heat oven
+    text: Heat the oven to 200°F, to keep the vegetables warm later.
+    activeSeconds: 15
+    timerSeconds: 600
+    equipment: [oven]
   - label: Prep
     text: Trim the beans and mince the shallot. Crack the peppercorns coarsely on the board under a heavy pan.
     activeSeconds: 320
@@ -99,14 +109,19 @@ dishSaver:
     activeSeconds: 160
     equipment: [cutting board]
     uses: [black peppercorns, filet mignon, 1 tsp salt]
+  - label: Keep warm
+    text: Divide the vegetables among ovenproof dinner plates and put them in the oven. Wipe the skillet.
+    activeSeconds: 60
+    equipment: [large skillet]
+    dependsOn: [Heat oven]
   - label: Sear
-    text: Move the vegetables to the plates and keep them in a low oven. Wipe the pan, heat the oil on medium-high and sear the steaks, turning once, to 130°F for medium-rare.
-    activeSeconds: 140
+    text: Heat the oil on medium-high and sear the steaks, turning once, until crusty and 130°F for medium-rare or 145°F for medium.
+    activeSeconds: 90
     timerSeconds: 540
     equipment: [large skillet]
     uses: [vegetable oil]
   - label: Deglaze
-    text: Plate the steaks, turn off the burner and pour off the oil. Let the pan cool a little, then add the brandy, standing back as it can flame. Scrape, add the broth and boil until syrupy.
+    text: Move the steaks to the hot plates. Turn off the burner, pour off the oil and let the pan cool a little. Add the brandy, standing back as it can flame. Scrape, add the broth and boil until syrupy.
     activeSeconds: 150
     timerSeconds: 180
     equipment: [large skillet]

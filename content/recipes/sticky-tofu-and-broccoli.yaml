@@ -62,40 +62,40 @@ quickest:
     uses: [sesame seeds]
     dependsOn: [Broccoli, Rice]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 450°F.
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack about 6 inches below it.
     activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
+    timerSeconds: 240
+    equipment: [broiler]
   - label: Tear tofu
     text: Squeeze the tofu dry in a towel and tear it into craggy bites on a sheet pan. Toss with the cornstarch, then 2 tbsp oil.
     activeSeconds: 240
     equipment: [sheet pan]
     uses: [extra-firm tofu, cornstarch, 2 tbsp vegetable oil]
-  - label: Roast tofu
-    text: Roast until the undersides are golden and release from the pan.
+  - label: Broil tofu
+    text: Spread the tofu out and broil until the tops are golden and crisp.
     activeSeconds: 15
-    timerSeconds: 780
+    timerSeconds: 540
     equipment: [sheet pan]
-    dependsOn: [Heat oven]
+    dependsOn: [Heat broiler]
   - label: Broccoli
-    text: Flip the tofu. Add the broccoli, toss it with 1 tbsp oil and salt everything. Roast until the florets char at the tips.
-    activeSeconds: 90
-    timerSeconds: 600
+    text: Flip the tofu. Add the broccoli, snapping large florets in two. Toss it with 1 tbsp oil and salt everything. Broil until the tips char.
+    activeSeconds: 120
+    timerSeconds: 390
     equipment: [sheet pan]
     uses: [broccoli florets, 1 tbsp vegetable oil, salt]
-  - label: Glaze
-    text: Push it all to the center and grate the garlic over. Toss with the soy sauce, maple syrup, vinegar and sriracha. Roast until sticky.
-    activeSeconds: 150
-    timerSeconds: 240
-    equipment: [sheet pan]
-    uses: [garlic, soy sauce, maple syrup, rice vinegar, sriracha]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
     timerSeconds: 180
     equipment: [microwave]
     uses: [cooked rice]
+  - label: Glaze
+    text: Push it all to the center and grate the garlic over. Toss with the soy sauce, maple syrup, vinegar and sriracha. Broil, watching closely, until sticky.
+    activeSeconds: 150
+    timerSeconds: 150
+    equipment: [sheet pan]
+    uses: [garlic, soy sauce, maple syrup, rice vinegar, sriracha]
   - label: Serve
     text: Turn the tofu through the glaze once more, pile it on the rice with the broccoli and add the sesame seeds.
     activeSeconds: 60

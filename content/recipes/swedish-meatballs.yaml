@@ -62,11 +62,6 @@ quickest:
     uses: [lingonberry jam]
     dependsOn: [Gravy]
 dishSaver:
-  - label: Slice
-    text: Slice the cucumber onto the dinner plates and sprinkle with the vinegar and 1/4 tsp salt. Cut the potatoes into 1/4-inch coins.
-    activeSeconds: 320
-    equipment: [cutting board]
-    uses: [English cucumber, white wine vinegar, 1/4 tsp salt, baby potatoes]
   - label: Mix
     text: Grate the onion into a cold, deep skillet. Knead in the panko, allspice, beef, 1/4 cup cream and 3/4 tsp salt. Roll into walnut-size balls.
     activeSeconds: 570
@@ -78,6 +73,11 @@ dishSaver:
     timerSeconds: 480
     equipment: [large skillet]
     uses: [butter]
+  - label: Slice
+    text: Slice the cucumber onto the dinner plates and sprinkle with the vinegar and 1/4 tsp salt. Cut the potatoes into 1/4-inch coins.
+    activeSeconds: 320
+    equipment: [cutting board]
+    uses: [English cucumber, white wine vinegar, 1/4 tsp salt, baby potatoes]
   - label: Braise
     text: Stir in the flour, then the broth and 3/4 cup water. Tuck in the potatoes. Cover and simmer, stirring twice, until they are tender and the meat is 160°F.
     activeSeconds: 130

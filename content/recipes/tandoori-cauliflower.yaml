@@ -72,15 +72,15 @@ quickest:
     dependsOn: [Broil]
 dishSaver:
   - label: Heat oven
-    text: Heat the oven to 450°F.
+    text: Heat the oven to 475°F with a rack at the bottom.
     activeSeconds: 15
-    timerSeconds: 600
+    timerSeconds: 660
     equipment: [oven]
   - label: Cut
-    text: Cut the onion into thick wedges, mince the garlic and quarter the lemon.
-    activeSeconds: 165
+    text: Cut the florets into 1-inch pieces with flat sides. Cut the onion into thick wedges, mince the garlic and quarter the lemon.
+    activeSeconds: 330
     equipment: [cutting board]
-    uses: [red onion, garlic, lemon]
+    uses: [cauliflower florets, red onion, garlic, lemon]
   - label: Rub
     text: On a sheet pan, mix 1/2 cup yogurt with the garlic, oil, spices and 1 tsp salt. Rub it into the raw cauliflower, chickpeas and onion.
     activeSeconds: 255
@@ -99,7 +99,7 @@ dishSaver:
   - label: Roast
     text: Roast on the bottom rack until the florets are tender and deeply browned underneath.
     activeSeconds: 15
-    timerSeconds: 1500
+    timerSeconds: 1140
     equipment: [sheet pan]
     dependsOn: [Heat oven]
   - label: Naan

@@ -55,28 +55,44 @@ quickest:
     activeSeconds: 60
     uses: [crusty bread]
 dishSaver:
-  - label: Chop
-    text: Mince the onion, finely grate the carrots and quarter the lemon. Cut this small, the vegetables melt without a blender.
-    activeSeconds: 340
+  - label: Mince
+    text: Mince the onion. Cut this small, it melts without a blender.
+    activeSeconds: 150
     equipment: [cutting board]
-    uses: [yellow onion, carrots, lemon]
+    uses: [yellow onion]
   - label: Mint oil
     text: Warm 3 tbsp oil in a large pot on medium. Let the Aleppo pepper and mint fizz in it, then spoon it into the empty soup bowls.
     activeSeconds: 130
     equipment: [large pot]
     uses: [3 tbsp olive oil, Aleppo pepper, dried mint]
   - label: Soften
-    text: Add 3 tbsp oil, the onion, carrots and salt to the pot. Cook until soft.
+    text: Add 3 tbsp oil, the onion and salt to the pot. Cook until soft.
     activeSeconds: 30
-    timerSeconds: 330
+    timerSeconds: 270
     equipment: [large pot]
     uses: [3 tbsp olive oil, salt]
-  - label: Simmer
-    text: Fry the tomato paste and cumin briefly. Add the lentils, broth and 2 cups water. Boil, then simmer covered until the lentils dissolve.
+  - label: Kettle
+    text: Boil 2 cups water in a kettle.
+    activeSeconds: 30
+    timerSeconds: 240
+    equipment: [kettle]
+  - label: Grate
+    text: Finely grate the carrots and quarter the lemon.
+    activeSeconds: 190
+    equipment: [cutting board]
+    uses: [carrots, lemon]
+  - label: Boil
+    text: Fry the carrots, tomato paste and cumin briefly with the onion. Add the lentils, broth and boiling water and bring to a boil on high.
     activeSeconds: 120
-    timerSeconds: 1620
+    timerSeconds: 330
     equipment: [large pot]
     uses: [tomato paste, ground cumin, red lentils, vegetable broth]
+    dependsOn: [Kettle]
+  - label: Simmer
+    text: Turn to medium-low and simmer, partly covered, until the lentils dissolve.
+    activeSeconds: 15
+    timerSeconds: 1140
+    equipment: [large pot]
   - label: Whisk
     text: Whisk hard until creamy. Ladle into the bowls, where the red oil will rise. Serve with the lemon and bread.
     activeSeconds: 130

@@ -69,10 +69,15 @@ dishSaver:
     timerSeconds: 360
     equipment: [large pot, cutting board]
     uses: [yellow onion, ginger]
-  - label: Poach
-    text: Add the star anise, cinnamon, broth, 2 cups water, the fish sauce, sugar and chicken. Wash your hands. Bring to a simmer and poach until the chicken is 165°F.
+  - label: Kettle
+    text: Boil 2 cups water in a kettle.
+    activeSeconds: 30
+    timerSeconds: 240
+    equipment: [kettle]
+  - label: Heat broth
+    text: Add the star anise, cinnamon, broth, boiling water, fish sauce, sugar and chicken. Wash your hands. Cover and bring to a simmer on high.
     activeSeconds: 100
-    timerSeconds: 1380
+    timerSeconds: 600
     equipment: [large pot]
     uses:
       [
@@ -83,11 +88,17 @@ dishSaver:
         sugar,
         boneless skinless chicken thighs,
       ]
+    dependsOn: [Kettle]
   - label: Garnishes
     text: Slice the jalapeño, chop the cilantro and quarter the lime.
     activeSeconds: 135
     equipment: [cutting board]
     uses: [jalapeño, cilantro, lime]
+  - label: Poach
+    text: Skim, lower the heat and poach gently until the chicken is 165°F.
+    activeSeconds: 15
+    timerSeconds: 660
+    equipment: [large pot]
   - label: Noodles
     text: Lift out the chicken and discard the aromatics. Rinse the dry noodles under the tap, then simmer them in the broth until just tender.
     activeSeconds: 100

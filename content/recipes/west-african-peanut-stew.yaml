@@ -63,26 +63,36 @@ quickest:
     uses: [roasted peanuts]
     dependsOn: [Simmer]
 dishSaver:
-  - label: Chop
-    text: Cut the sweet potatoes into 1 1/2-inch chunks. Dice the onion and mince the ginger.
-    activeSeconds: 350
+  - label: Cube
+    text: Scrub the sweet potatoes and cut them into 1-inch chunks.
+    activeSeconds: 240
     equipment: [cutting board]
-    uses: [sweet potatoes, yellow onion, ginger]
+    uses: [sweet potatoes]
   - label: Brown
-    text: Heat the oil in a large pot on medium-high. Brown the sweet potatoes and onion with the salt, stirring twice.
+    text: Heat the oil in a large pot on medium-high. Add the sweet potatoes and salt and leave them to brown underneath.
     activeSeconds: 70
-    timerSeconds: 390
+    timerSeconds: 200
     equipment: [large pot]
     uses: [vegetable oil, salt]
+  - label: Chop
+    text: Dice the onion and mince the ginger.
+    activeSeconds: 190
+    equipment: [cutting board]
+    uses: [yellow onion, ginger]
+  - label: Onion
+    text: Stir in the onion and cook until it turns gold.
+    activeSeconds: 20
+    timerSeconds: 220
+    equipment: [large pot]
   - label: Collards
-    text: Strip the collards from their stems and cut into wide ribbons. Halve the lime.
-    activeSeconds: 150
+    text: Strip the collards from their stems, roll them up and cut into thin ribbons. Halve the lime.
+    activeSeconds: 190
     equipment: [cutting board]
     uses: [collard greens, lime]
   - label: Braise
     text: Fry the ginger, tomato paste and cayenne in the pot. Add the broth and collards, cover and simmer until the sweet potatoes are tender.
     activeSeconds: 120
-    timerSeconds: 1020
+    timerSeconds: 840
     equipment: [large pot]
     uses: [tomato paste, cayenne, vegetable broth]
   - label: Thicken

@@ -55,19 +55,19 @@ quickest:
     uses: [za'atar, pomegranate seeds, mint]
 dishSaver:
   - label: Heat oven
-    text: Heat the oven to 450°F with a rack at the bottom.
+    text: Heat the oven to 475°F with a rack at the bottom.
     activeSeconds: 15
-    timerSeconds: 600
+    timerSeconds: 660
     equipment: [oven]
   - label: Toss
-    text: Snap any large florets in two. Toss on your largest sheet pan with the well-dried chickpeas, oil and 3/4 tsp salt.
-    activeSeconds: 240
+    text: Snap the florets into 1-inch pieces. Toss on your largest sheet pan with the well-dried chickpeas, oil and 3/4 tsp salt.
+    activeSeconds: 360
     equipment: [sheet pan]
     uses: [cauliflower florets, chickpeas, olive oil, 3/4 tsp salt]
   - label: Roast
     text: Roast without stirring until the cauliflower is tender and dark underneath.
     activeSeconds: 15
-    timerSeconds: 1500
+    timerSeconds: 1200
     equipment: [sheet pan]
     dependsOn: [Heat oven]
   - label: Tahini
@@ -78,7 +78,7 @@ dishSaver:
   - label: Glaze
     text: Toss with the za'atar, pour half the tahini over and roast until it sets into a toasty coat.
     activeSeconds: 60
-    timerSeconds: 240
+    timerSeconds: 210
     equipment: [sheet pan]
     uses: [za'atar]
   - label: Finish
