@@ -3,6 +3,7 @@ import { ServicesProvider } from '@weeknight/mobile/services/services-provider.t
 import { navigateBack } from '@weeknight/mobile/ui/navigate-back.ts';
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
+import { AccessibilityInfo } from 'react-native';
 import { ControlPanel } from './control-panel/control-panel.tsx';
 import { emulateFontScale } from './emulate-font-scale.ts';
 import { CONTROL_PANEL_ID, PHONE_WINDOW_NAME } from './phone-frame.tsx';
@@ -21,6 +22,8 @@ export function startApp(): void {
   const isFramed = window.name === PHONE_WINDOW_NAME;
   window.preview = preview;
   if (window.previewFontScale) emulateFontScale(window.previewFontScale);
+  // react-native-web always reports a screen reader, because a browser cannot detect one.
+  Object.assign(AccessibilityInfo, { isScreenReaderEnabled: async () => false });
   document.documentElement.toggleAttribute('data-framed', isFramed);
   document.addEventListener('pointerdown', dismissSheetFromBackdrop);
 

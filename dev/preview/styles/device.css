@@ -23,6 +23,11 @@ body > div[style*='safe-area-inset'] {
   scrollbar-width: none;
 }
 
+/* Yoga, unlike CSS, lets a text shrink below its longest word. */
+:where(#root [dir='auto']) {
+  min-width: 0;
+}
+
 #root :is(input, textarea) {
   outline: none;
 }

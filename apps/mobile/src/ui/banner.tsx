@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { PinnedContent } from './font-scale.tsx';
 import { Icon } from './icon.tsx';
 import { InlineAction, type Action } from './inline-action.tsx';
 import { Text } from './text.tsx';
 import { RADII, SPACING, TONES, type Tone } from './theme/tokens.ts';
-import { MAX_CONTROL_FONT_SCALE, MAX_FONT_SCALE } from './theme/typography.ts';
 import { useTheme } from './theme/use-theme.ts';
 import { useAnnouncement } from './use-announcement.ts';
 
@@ -32,24 +32,23 @@ export function Banner({
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const isAlert = tone === 'danger';
-  const maxFontScale = isPinned ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE;
   useAnnouncement(isAlert ? message : null);
 
-  return (
+  const banner = (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon icon={icon} size={18} color={foreground} />
       <Text
         role={isAlert ? 'alert' : undefined}
         variant="smallStrong"
         color={foreground}
-        maxFontSizeMultiplier={maxFontScale}
         style={styles.message}
       >
         {message}
       </Text>
-      {action && <InlineAction {...action} color={foreground} maxFontScale={maxFontScale} />}
+      {action && <InlineAction {...action} color={foreground} />}
     </View>
   );
+  return isPinned ? <PinnedContent>{banner}</PinnedContent> : banner;
 }
 
 const styles = StyleSheet.create({

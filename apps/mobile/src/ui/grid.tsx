@@ -1,13 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useHasLargeText } from './font-scale.tsx';
 import { SPACING } from './theme/tokens.ts';
 
 export const GRID_GAP = 14;
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
-/** Returns two, or one when the text is too large for a long word to fit in half of the screen. */
 export function useColumnCount(): number {
-  return useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  return useHasLargeText() ? 1 : 2;
 }
 
 /** Spaces the item at `index` in a full-width grid of `useColumnCount()` columns. */

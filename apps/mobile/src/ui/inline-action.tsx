@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Pressable } from './pressable.tsx';
 import { Text } from './text.tsx';
 import { MIN_TARGET_SIZE, type ColorName } from './theme/tokens.ts';
-import { FONTS, MAX_FONT_SCALE } from './theme/typography.ts';
+import { FONTS } from './theme/typography.ts';
 
 export interface Action {
   label: string;
@@ -15,17 +15,10 @@ export function InlineAction({
   label,
   onPress,
   color,
-  maxFontScale = MAX_FONT_SCALE,
-}: Action & { color: ColorName; maxFontScale?: number }): ReactElement {
+}: Action & { color: ColorName }): ReactElement {
   return (
     <Pressable onPress={() => onPress()} style={styles.target}>
-      <Text
-        variant="smallStrong"
-        color={color}
-        align="center"
-        maxFontSizeMultiplier={maxFontScale}
-        style={styles.label}
-      >
+      <Text variant="smallStrong" color={color} align="center" style={styles.label}>
         {label}
       </Text>
     </Pressable>

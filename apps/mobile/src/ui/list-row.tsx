@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from './font-scale.tsx';
 import { IconCircle } from './icon-circle.tsx';
 import { Icon } from './icon.tsx';
 import { Pressable, type PressableProps } from './pressable.tsx';
@@ -13,6 +14,9 @@ interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   subtitle?: string;
   /** The current setting, shown at the trailing edge. */
   value?: string;
+  /** Follows the title, and wraps below it when both do not fit on one line. */
+  badge?: ReactNode;
+  /** Decorative, so large text takes its space. */
   icon?: LucideIcon;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; `null` removes it. */
@@ -24,20 +28,31 @@ export function ListRow({
   title,
   subtitle,
   value,
+  badge,
   icon,
   leading,
   trailing,
   isDestructive = false,
   ...pressableProps
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {leading}
-      {icon && <IconCircle icon={icon} size={36} tone={isDestructive ? 'danger' : 'neutral'} />}
+      {icon && !hasLargeText && (
+        <IconCircle icon={icon} size={36} tone={isDestructive ? 'danger' : 'neutral'} />
+      )}
       <View style={styles.labels}>
-        <Text variant="bodyMedium" color={isDestructive ? 'danger' : 'textPrimary'}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text
+            variant="bodyMedium"
+            color={isDestructive ? 'danger' : 'textPrimary'}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {badge}
+        </View>
         {subtitle !== undefined && (
           <Text variant="small" color="textSecondary">
             {subtitle}
@@ -72,5 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   labels: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flexShrink: 1 },
   value: { maxWidth: '42%' },
 });

@@ -2,6 +2,7 @@ import { nameSchema } from '@weeknight/core/api/field-schemas.ts';
 import { LIMITS } from '@weeknight/core/api/limits.ts';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAsyncAction } from '../hooks/use-async-action.ts';
+import { useCloseSheet } from '../hooks/use-close-sheet.ts';
 import { Button } from './button.tsx';
 import { Sheet } from './sheet.tsx';
 import { TextField } from './text-field.tsx';
@@ -12,7 +13,7 @@ interface NameSheetProps {
   placeholder?: string;
   submitLabel: string;
   /** Receives a valid name. The message of a rejection appears below the field. */
-  onSubmit: (name: string) => unknown;
+  onSubmit: (name: string, closeSheet: () => void) => unknown;
   children?: ReactNode;
 }
 
@@ -26,11 +27,12 @@ export function NameSheet({
   children,
 }: NameSheetProps): ReactElement {
   const [name, setName] = useState(initialName);
+  const closeSheet = useCloseSheet(name !== initialName);
   // The sheet stays on screen while it closes, and a second press must not submit again.
   const [isSubmitted, setIsSubmitted] = useState(false);
   const submission = useAsyncAction(async () => {
     if (isSubmitted) return;
-    await onSubmit(nameSchema.validateSync(name));
+    await onSubmit(nameSchema.validateSync(name), closeSheet);
     setIsSubmitted(true);
   });
 
@@ -48,6 +50,7 @@ export function NameSheet({
         error={submission.errorMessage}
         maxLength={LIMITS.nameLength}
         autoFocus
+        selectTextOnFocus
         autoCapitalize="sentences"
         autoComplete="off"
         enterKeyHint="done"

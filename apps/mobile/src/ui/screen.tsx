@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PinnedContent } from './font-scale.tsx';
 import { createThemedStyles } from './theme/create-themed-styles.ts';
 import { SPACING } from './theme/tokens.ts';
 
@@ -39,7 +40,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, hasTopInset && { paddingTop: insets.top }]}>
-      {header}
+      <PinnedContent>{header}</PinnedContent>
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FIELD_CLEARANCE}
@@ -66,7 +67,7 @@ export function Screen({
             style={styles.footerContent}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <PinnedContent>{footer}</PinnedContent>
           </View>
         </KeyboardStickyView>
       )}

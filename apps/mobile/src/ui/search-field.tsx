@@ -7,6 +7,7 @@ import { Icon } from './icon.tsx';
 import { TextInput, type TextInputProps } from './text-input.tsx';
 import { createThemedStyles } from './theme/create-themed-styles.ts';
 import { RADII, SPACING } from './theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from './theme/typography.ts';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name. */
@@ -27,6 +28,7 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactElement
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.input}
         {...props}
       />

@@ -6,6 +6,7 @@ import { Pressable } from './pressable.tsx';
 import { Text } from './text.tsx';
 import { createThemedStyles } from './theme/create-themed-styles.ts';
 import { MIN_TARGET_SIZE, RADII, SPACING } from './theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from './theme/typography.ts';
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
@@ -47,6 +48,7 @@ export function SegmentedControl<Value extends string>({
           <Text
             variant="smallStrong"
             align="center"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             color={option.value === value ? 'textPrimary' : 'textSecondary'}
           >
             {option.label}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PinnedContent } from './font-scale.tsx';
 import { IconButton } from './icon-button.tsx';
 import { navigateBack } from './navigate-back.ts';
 import { SectionHeader } from './section-header.tsx';
@@ -47,7 +48,9 @@ export function Sheet({
       style={[styles.sheet, { maxHeight, paddingBottom }, !isScrollable && { height: maxHeight }]}
     >
       <View style={styles.header}>
-        <SectionHeader title={title} subtitle={subtitle} style={styles.fill} />
+        <PinnedContent>
+          <SectionHeader title={title} subtitle={subtitle} style={styles.fill} />
+        </PinnedContent>
         <IconButton icon={X} label="Close" size={36} onPress={() => onDismiss()} />
       </View>
       {isScrollable ? (
@@ -62,7 +65,11 @@ export function Sheet({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <PinnedContent>{footer}</PinnedContent>
+        </View>
+      )}
     </View>
   );
 }

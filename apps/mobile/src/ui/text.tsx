@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useMaxFontScale } from './font-scale.tsx';
 import type { ColorName } from './theme/tokens.ts';
-import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from './theme/typography.ts';
+import { TEXT_VARIANTS, type TextVariant } from './theme/typography.ts';
 import { useTheme } from './theme/use-theme.ts';
 
 interface TextProps extends NativeTextProps {
@@ -22,9 +23,10 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const variantStyle = TEXT_VARIANTS[variant];
+  const maxFontScale = useMaxFontScale(variantStyle.fontSize);
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         variantStyle,
         { color: colors[color], textAlign: align },

@@ -5,6 +5,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account.ts';
+import { PinnedContent } from '../../ui/font-scale.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
@@ -30,40 +31,42 @@ export function BrowseHeader({ query, onChangeQuery }: BrowseHeaderProps): React
 
   return (
     <View>
-      <View style={styles.top}>
-        <LargeTitle
-          eyebrow="30 minutes or less"
-          title="Browse"
-          trailing={
-            <>
-              <IconButton icon={Link} label="Import from a link" onPress={openImport} />
-              <IconButton
-                icon={SlidersHorizontal}
-                label={activeFilterCount > 0 ? `Filters, ${activeFilterCount} on` : 'Filters'}
-                tone={activeFilterCount > 0 ? 'inverse' : 'neutral'}
-                onPress={openFilterSheet}
-              />
-            </>
-          }
-        />
-        <SearchField
-          label="Search recipes"
-          placeholder="Dish, ingredient or cuisine"
-          value={query}
-          onChangeText={onChangeQuery}
-        />
-      </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        <DietChips diets={diets} />
-        <LimitChips filterName="maxMinutes" />
-        <LimitChips filterName="maxEquipmentCount" />
-        <DietChips diets={DIETS.filter((diet) => !diets.includes(diet))} />
-      </ScrollView>
+      <PinnedContent>
+        <View style={styles.top}>
+          <LargeTitle
+            eyebrow="30 minutes or less"
+            title="Browse"
+            trailing={
+              <>
+                <IconButton icon={Link} label="Import from a link" onPress={openImport} />
+                <IconButton
+                  icon={SlidersHorizontal}
+                  label={activeFilterCount > 0 ? `Filters, ${activeFilterCount} on` : 'Filters'}
+                  tone={activeFilterCount > 0 ? 'inverse' : 'neutral'}
+                  onPress={openFilterSheet}
+                />
+              </>
+            }
+          />
+          <SearchField
+            label="Search recipes"
+            placeholder="Dish or ingredient"
+            value={query}
+            onChangeText={onChangeQuery}
+          />
+        </View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          <DietChips diets={diets} />
+          <LimitChips filterName="maxMinutes" />
+          <LimitChips filterName="maxEquipmentCount" />
+          <DietChips diets={DIETS.filter((diet) => !diets.includes(diet))} />
+        </ScrollView>
+      </PinnedContent>
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { createImportedRecipe } from '../../../../../test/support/imported-recipes.ts';
 import { pressControl } from '../../test/press-control.ts';
-import { renderApp, startClient } from '../../test/render-app.tsx';
+import { renderApp } from '../../test/render-app.tsx';
+import { addMember, getHousehold } from '../household/test/test-household.ts';
 
 async function enterQuery(query: string) {
   await userEvent.paste(await screen.findByLabelText('Search recipes'), query);
@@ -93,13 +94,9 @@ test('a recipe with satay sauce is hidden from a user with a peanut allergy', as
 });
 
 test('the notice names the household member whose allergen hides recipes', async () => {
-  const { client } = await renderApp({ path: '/browse', session: { sampleStartDate: true } });
-  const member = await startClient({ profile: { displayName: 'Casey', allergens: ['sesame'] } });
+  const app = await renderApp({ path: '/browse', session: { sampleStartDate: true } });
 
-  await member.client.households.joinHousehold(
-    client.store.getState().account!.household!.inviteCode,
-    false,
-  );
+  await addMember(getHousehold(app).inviteCode, { displayName: 'Casey', allergens: ['sesame'] });
 
   expect(
     await screen.findByText(/^Hidden for Casey: \d+ dinners that may contain sesame/),

@@ -58,7 +58,7 @@ export function FilterSheet(): ReactElement {
         <Banner
           tone="neutral"
           icon={EyeOff}
-          message={`Dinners with ${formatAllergens(filters.allergens, 'or')} stay hidden. Each person sets their allergens in Settings.`}
+          message={`Dinners with ${formatAllergens(filters.allergens, 'or')} stay hidden. Each person sets their allergies in Settings.`}
         />
       )}
     </Sheet>

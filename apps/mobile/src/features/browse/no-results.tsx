@@ -42,8 +42,8 @@ function NoResultsMessage({ query, results, onChangeQuery }: NoResultsProps): Re
     return (
       <EmptyState
         icon={SlidersHorizontal}
-        title="Nothing fits these filters"
-        message={`Clear them to see ${formatCount(results.unfilteredCount, 'dinner')}.`}
+        title="No dinners fit"
+        message={`Clear the filters to see ${formatCount(results.unfilteredCount, 'dinner')}.`}
       >
         <Button label="Clear filters" onPress={clearFilters} />
       </EmptyState>

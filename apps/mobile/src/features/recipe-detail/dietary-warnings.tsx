@@ -1,4 +1,7 @@
-import { describeDietaryConflicts } from '@weeknight/core/diets/describe-diets.ts';
+import {
+  describeDietaryConflicts,
+  describeUnknownIngredients,
+} from '@weeknight/core/diets/describe-diets.ts';
 import { findDietaryConflicts } from '@weeknight/core/diets/find-dietary-conflicts.ts';
 import { satisfiesRestrictions } from '@weeknight/core/diets/restrictions.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
@@ -28,7 +31,7 @@ export const DietaryWarnings = memo(function DietaryWarnings({
 
   const conflicts = findDietaryConflicts(recipe, members).filter(({ kind }) => kind !== 'unknown');
   const hasAllergen = conflicts.some(({ kind }) => kind === 'allergen');
-  const unknownNames = recipe.dietaryProfile.unknownIngredientNames.map((name) => `“${name}”`);
+  const unknownNames = recipe.dietaryProfile.unknownIngredientNames;
   return (
     <>
       {conflicts.length > 0 && (
@@ -38,11 +41,7 @@ export const DietaryWarnings = memo(function DietaryWarnings({
           message={describeDietaryConflicts(conflicts).join('\n')}
         />
       )}
-      {unknownNames.length > 0 && (
-        <Banner
-          message={`We can’t check ${formatList(unknownNames, 'or')} for diets or allergens. Read the label.`}
-        />
-      )}
+      {unknownNames.length > 0 && <Banner message={describeUnknownIngredients(unknownNames)} />}
     </>
   );
 });

@@ -51,7 +51,7 @@ function MissingRecipeMessage({ recipeId }: { recipeId: string }): ReactElement 
   return (
     <EmptyState
       illustration={<DishFan />}
-      title="We can’t find that recipe"
+      title="Recipe not found"
       message="It may belong to another household, or have left the library."
     >
       <Button label="Browse dinners" onPress={() => router.dismissTo('/browse')} />

@@ -2,7 +2,8 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 import { createManualEntry } from '@weeknight/core/plan/plan-edits.ts';
 import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { pressControl } from '../../test/press-control.ts';
-import { renderApp, startClient, type TestApp } from '../../test/render-app.tsx';
+import { renderApp, type TestApp } from '../../test/render-app.tsx';
+import { createHousehold } from '../household/test/test-household.ts';
 
 const PASTA_PATH = '/recipe/pasta-e-ceci';
 const SIGNATURE_PATH = '/recipe/steak-au-poivre';
@@ -114,9 +115,9 @@ describe('a recipe for 4 that is planned for 7', () => {
 
 describe('a tahini recipe in a household where Casey avoids sesame', () => {
   async function openTahiniRecipe() {
-    const owner = await startClient({ profile: { displayName: 'Casey', allergens: ['sesame'] } });
-    await owner.client.households.createHousehold('Home', false);
-    const { inviteCode } = owner.client.store.getState().account!.household!;
+    const inviteCode = await createHousehold({
+      profile: { displayName: 'Casey', allergens: ['sesame'] },
+    });
     await renderApp({
       path: '/recipe/ful-medames',
       prepare: ({ client }) => client.households.joinHousehold(inviteCode, false),

@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../../ui/theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography.ts';
 
 const HERO_HEIGHT_RATIO = 0.42;
 const BAR_HEIGHT = 56;
@@ -67,7 +68,12 @@ export function RecipeLayout({
           aria-hidden
           style={[StyleSheet.absoluteFill, styles.bar, { paddingTop: insets.top }, barStyle]}
         >
-          <Text variant="subheading" align="center" numberOfLines={1}>
+          <Text
+            variant="subheading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {recipe.title}
           </Text>
         </Animated.View>

@@ -19,6 +19,7 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography.ts';
 import { useTheme } from '../../ui/theme/use-theme.ts';
 
 export type StrategyTone = 'accent' | 'success';
@@ -95,14 +96,21 @@ function StrategyLabels({
     <>
       <View style={styles.name}>
         <Icon icon={STRATEGY_ICONS[name]} size={16} color={STRATEGY_TONES[name]} />
-        <Text variant="smallStrong" color={STRATEGY_TONES[name]} style={styles.nameText}>
+        <Text
+          variant="smallStrong"
+          color={STRATEGY_TONES[name]}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.nameText}
+        >
           {STRATEGY_LABELS[name]}
         </Text>
       </View>
       {strategy.totalMinutes !== null && (
-        <Text variant="heading">{formatDuration(strategy.totalMinutes * 60)}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {formatDuration(strategy.totalMinutes * 60)}
+        </Text>
       )}
-      <Text variant="small" color="textSecondary">
+      <Text variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {describeEquipment(strategy.equipment)}
       </Text>
     </>

@@ -7,6 +7,7 @@ import { useAccount } from '../../hooks/use-account.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
@@ -27,10 +28,11 @@ function describeAccess(account: Account): string {
 
 export function SubscriptionCard(): ReactElement {
   const account = useAccount();
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <IconCircle icon={ChefHat} tone="highlight" />
+        {!hasLargeText && <IconCircle icon={ChefHat} tone="highlight" />}
         <View style={styles.labels}>
           <View style={styles.titleRow}>
             <Text role="heading" variant="subheading">

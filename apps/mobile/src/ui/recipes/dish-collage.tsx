@@ -3,7 +3,6 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACING } from '../theme/tokens.ts';
 import type { BundledDishName } from './bundled-dishes.ts';
 import { DishTile } from './dish-tile.tsx';
-import { StatusBarScrim } from './status-bar-scrim.tsx';
 
 const TILE_SIZE = 156;
 const ROWS: BundledDishName[][] = [
@@ -25,7 +24,6 @@ export function DishCollage({ style }: { style: StyleProp<ViewStyle> }): ReactEl
           </View>
         ))}
       </View>
-      <StatusBarScrim />
     </View>
   );
 }

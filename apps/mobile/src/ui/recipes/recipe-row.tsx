@@ -1,6 +1,7 @@
 import type { CatalogRecipe, StrategyName } from '@weeknight/core/recipes/recipe.ts';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../font-scale.tsx';
 import { Pressable, type PressableProps } from '../pressable.tsx';
 import { Text } from '../text.tsx';
 import { RADII, SPACING } from '../theme/tokens.ts';
@@ -12,6 +13,8 @@ interface RecipeRowProps extends Omit<PressableProps, 'children'> {
   recipe: CatalogRecipe;
   strategyName?: StrategyName;
   eyebrow?: string;
+  /** Shows the row's state, such as a check mark, inside the pressable area. */
+  indicator?: ReactNode;
   /** Rendered beside the pressable area, so that a screen reader reaches its buttons. */
   trailing?: ReactNode;
 }
@@ -20,21 +23,23 @@ export function RecipeRow({
   recipe,
   strategyName = 'quickest',
   eyebrow,
+  indicator,
   trailing,
   style,
   ...props
 }: RecipeRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.row, style]}>
       <Pressable style={styles.target} {...props}>
-        <RecipeImage image={recipe.image} style={styles.image} />
+        {!hasLargeText && <RecipeImage image={recipe.image} style={styles.image} />}
         <View style={styles.labels}>
           {eyebrow !== undefined && (
             <Text variant="eyebrow" color="textSecondary">
               {eyebrow}
             </Text>
           )}
-          <Text variant="subheading" numberOfLines={2}>
+          <Text variant="subheading" numberOfLines={4}>
             {recipe.title}
           </Text>
           <View style={styles.details}>
@@ -42,6 +47,7 @@ export function RecipeRow({
             {recipe.requiresEntitlement && <SignatureBadge requiresEntitlement />}
           </View>
         </View>
+        {indicator}
       </Pressable>
       {trailing}
     </View>

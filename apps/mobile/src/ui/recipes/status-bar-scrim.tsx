@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { useTheme } from '../theme/use-theme.ts';
@@ -10,7 +10,7 @@ export function StatusBarScrim(): ReactElement {
   const insets = useSafeAreaInsets();
   const gradientId = useId();
   return (
-    <View>
+    <View style={styles.scrim}>
       <Svg width="100%" height={insets.top + 48}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
@@ -23,3 +23,7 @@ export function StatusBarScrim(): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', top: 0, zIndex: 1, width: '100%', pointerEvents: 'none' },
+});

@@ -62,5 +62,6 @@ export const MAX_CONTROL_FONT_SCALE = 1.3;
 
 /** Titles scale less than body text, as the system's do, so that a word still fits on a line. */
 export function getMaxFontScale(fontSize: number): number {
-  return fontSize >= TEXT_VARIANTS.title.fontSize ? 1.4 : MAX_FONT_SCALE;
+  if (fontSize >= TEXT_VARIANTS.title.fontSize) return 1.4;
+  return fontSize >= TEXT_VARIANTS.heading.fontSize ? 1.6 : MAX_FONT_SCALE;
 }

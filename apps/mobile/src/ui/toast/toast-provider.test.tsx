@@ -1,4 +1,5 @@
 import { act, renderHook, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { ToastProvider, useShowToast } from './toast-provider.tsx';
 import type { Toast } from './toast-view.tsx';
 
@@ -34,3 +35,18 @@ test('a toast without an action disappears after four seconds', async () => {
 
   expect(toast).not.toBeOnTheScreen();
 });
+
+test.each([
+  [false, 0],
+  [true, 1],
+])(
+  'with isScreenReaderEnabled %s, %i actions remain after 30 seconds',
+  async (isEnabled, expectedCount) => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(isEnabled);
+    await showToasts({ message: 'Milk deleted', action: { label: 'Undo', onPress: jest.fn() } });
+
+    await act(() => jest.advanceTimersByTime(30_000));
+
+    expect(screen.queryAllByRole('button', { name: 'Undo' })).toHaveLength(expectedCount);
+  },
+);

@@ -20,13 +20,18 @@ export interface Toast {
 
 interface ToastViewProps {
   toast: Toast;
+  hasTabBar: boolean;
   onDismiss: () => void;
 }
 
 /** Floats above the tab bar or keyboard, and above the footer that a screen may pin there. */
-export function ToastView({ toast: { message, action }, onDismiss }: ToastViewProps): ReactElement {
+export function ToastView({
+  toast: { message, action },
+  hasTabBar,
+  onDismiss,
+}: ToastViewProps): ReactElement {
   const styles = useStyles();
-  const tabBarOffset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
+  const tabBarOffset = useSafeAreaInsets().bottom + (hasTabBar ? TAB_BAR_HEIGHT : 0);
   useAnnouncement(message);
 
   function runAction(): void {
