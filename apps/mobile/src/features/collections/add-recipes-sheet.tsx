@@ -2,17 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import { CheckCircle } from '../../ui/check-circle.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
-import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
+import { RecipeRow } from '../../ui/recipes/recipe-row.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import { Text } from '../../ui/text.tsx';
-import { RADII, SPACING } from '../../ui/theme/tokens.ts';
+import { SPACING } from '../../ui/theme/tokens.ts';
 import { useRecipeSearch } from '../browse/use-recipe-search.ts';
 import { useScrollReset } from '../browse/use-scroll-reset.ts';
 import { MissingCollectionSheet } from './missing-collection-sheet.tsx';
@@ -38,7 +38,7 @@ export function AddRecipesSheet(): ReactElement {
       <View style={styles.search}>
         <SearchField
           label="Search dinners to add"
-          placeholder="Dish, ingredient or cuisine"
+          placeholder="Dish or ingredient"
           value={query}
           onChangeText={setQuery}
         />
@@ -49,9 +49,11 @@ export function AddRecipesSheet(): ReactElement {
 
         renderItem={({ item }) => <RecipeOption recipe={item} collection={collection} />}
         ListEmptyComponent={
-          <Text color="textSecondary" align="center" style={styles.noResults}>
-            Nothing matches “{deferredQuery}”. Try one ingredient, or a cuisine.
-          </Text>
+          <EmptyState
+            icon={SearchX}
+            title="No dinners found"
+            message={`Nothing matches “${deferredQuery}”. Try one ingredient, or a cuisine.`}
+          />
         }
         maintainVisibleContentPosition={{ disabled: true }}
         nestedScrollEnabled
@@ -72,24 +74,19 @@ function RecipeOption({
   const { setRecipeIncluded } = useCollectionEditor();
   const isIncluded = includesRecipe(collection, recipe.id);
   return (
-    <View style={styles.option}>
-      <ListRow
-        role="checkbox"
-        aria-checked={isIncluded}
-        title={recipe.title}
-        subtitle={recipe.cuisine ?? 'Imported'}
-        leading={<RecipeImage image={recipe.image} style={styles.image} />}
-        // The key keeps a recycled row from animating its check.
-        trailing={<CheckCircle key={recipe.id} isChecked={isIncluded} />}
-        onPress={() => setRecipeIncluded(collection, recipe.id, !isIncluded)}
-      />
-    </View>
+    <RecipeRow
+      role="checkbox"
+      aria-checked={isIncluded}
+      recipe={recipe}
+      // The key keeps a recycled row from animating its check.
+      indicator={<CheckCircle key={recipe.id} isChecked={isIncluded} />}
+      style={styles.option}
+      onPress={() => setRecipeIncluded(collection, recipe.id, !isIncluded)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
-  option: { paddingHorizontal: SPACING.xs },
-  image: { width: 56, height: 56, borderRadius: RADII.control },
-  noResults: { padding: SPACING.xxl },
+  option: { paddingHorizontal: SPACING.screen, paddingVertical: 6 },
 });

@@ -39,7 +39,7 @@ export function CollectionCard({
   return (
     <Pressable onPress={() => router.push(`/collection/${id}`)}>
       <CollectionCover recipes={recipes} icon={icon} />
-      <Text variant="subheading" numberOfLines={2} style={styles.name}>
+      <Text variant="subheading" numberOfLines={3} style={styles.name}>
         {name}
       </Text>
       <Text variant="small" color="textSecondary">

@@ -13,7 +13,7 @@ const TILE_GAP = 2;
 
 interface CollectionCoverProps {
   recipes: CatalogRecipe[];
-  /** Shown when `recipes` is empty. */
+  /** Shown on an empty plate when `recipes` is empty. */
   icon?: LucideIcon;
   style?: StyleProp<ViewStyle>;
 }
@@ -28,7 +28,11 @@ export function CollectionCover({
   if (recipes.length === 0) {
     return (
       <View style={[styles.cover, styles.empty, style]}>
-        <Icon icon={icon} size={28} color="borderStrong" strokeWidth={1.6} />
+        <View style={styles.plate}>
+          <View style={styles.plateCenter}>
+            <Icon icon={icon} size={22} color="accent" />
+          </View>
+        </View>
       </View>
     );
   }
@@ -51,7 +55,7 @@ export function CollectionCover({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   cover: {
     flexDirection: 'row',
     gap: TILE_GAP,
@@ -60,7 +64,25 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.card,
     overflow: 'hidden',
   },
-  empty: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.fill },
+  empty: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accentSubtle },
+  plate: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: '72%',
+    aspectRatio: 1,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  plateCenter: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: '76%',
+    aspectRatio: 1,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.pill,
+  },
   column: { flex: 1, gap: TILE_GAP },
   tile: { flex: 1 },
 }));

@@ -11,6 +11,7 @@ import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { PinnedContent } from '../../ui/font-scale.tsx';
 import { GridSkeleton } from '../../ui/grid-skeleton.tsx';
 import { GridCell, useColumnCount } from '../../ui/grid.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -36,12 +37,14 @@ export function CollectionsScreen(): ReactElement {
   const isOnline = useIsOnline();
   return (
     <TabScreen>
-      <LargeTitle
-        eyebrow="Your cookbook"
-        title="Collections"
-        style={styles.title}
-        trailing={<IconButton icon={Plus} label="New collection" onPress={openNewCollection} />}
-      />
+      <PinnedContent>
+        <LargeTitle
+          eyebrow="Your cookbook"
+          title="Collections"
+          style={styles.title}
+          trailing={<IconButton icon={Plus} label="New collection" onPress={openNewCollection} />}
+        />
+      </PinnedContent>
       {hasLoadedRows && <CollectionGrid />}
       {!hasLoadedRows && isOnline && <GridSkeleton label="Loading collections" />}
       {!hasLoadedRows && !isOnline && <DownloadError subject="your collections" />}

@@ -3,7 +3,7 @@ import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
 import type { DevSessionRequest } from '../../../../../dev/dev-api.ts';
 import { createImportedRecipe } from '../../../../../test/support/imported-recipes.ts';
 import { pressControl } from '../../test/press-control.ts';
-import { renderApp, startClient, type TestApp } from '../../test/render-app.tsx';
+import { renderApp, type TestApp } from '../../test/render-app.tsx';
 
 const SOUPS_ID = '3d1c0a52-8f0b-4a6e-b1c4-6f2e9d7a5c10';
 const SOUPS_PATH = `/collection/${SOUPS_ID}`;
@@ -50,6 +50,15 @@ test('a blank name is rejected', async () => {
   await pressControl('button', 'Create collection');
 
   expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+});
+
+test('closing the sheet asks before it discards a typed name', async () => {
+  const { fakes } = await renderApp({ path: '/new-collection' });
+  await enterName('Soups');
+
+  await pressControl('button', 'Close');
+
+  expect(fakes.dialogPresenter.getDialog()?.title).toBe('Discard your changes?');
 });
 
 test('a collection can be created for the household', async () => {
@@ -114,21 +123,37 @@ test('Recipe Detail starts a first collection with its recipe', async () => {
   expect(getRecipeIdsByName(app)).toEqual({ Favorites: ['pasta-e-ceci'] });
 });
 
-test('sharing moves a personal collection to every member', async () => {
-  const app = await renderWithSoups(SOUPS_PATH, { sampleStartDate: true });
-  const member = await startClient();
-  await member.client.households.joinHousehold(
-    app.client.store.getState().account!.household!.inviteCode,
-    false,
-  );
+describe('sharing a personal collection', () => {
+  async function shareCollection({ fakes }: TestApp) {
+    await pressControl('button', 'Share with household');
+    fakes.dialogPresenter.pressButton('Share');
+  }
 
-  await pressControl('button', 'Share with household');
-  app.fakes.dialogPresenter.pressButton('Share');
+  test('moves it to the household', async () => {
+    const app = await renderWithSoups(SOUPS_PATH, { sampleStartDate: true });
 
-  await waitFor(() =>
-    expect(getRecipeIdsByName(member, 'sharedRows')).toMatchObject({ Soups: ['pasta-e-ceci'] }),
-  );
-  expect(getRecipeIdsByName(app)).toEqual({});
+    await shareCollection(app);
+
+    await waitFor(() => expect(getRecipeIdsByName(app)).toEqual({}));
+    expect(getRecipeIdsByName(app, 'sharedRows')).toMatchObject({ Soups: ['pasta-e-ceci'] });
+  });
+
+  test('keeps it if the server rejects the household’s copy', async () => {
+    const app = await renderWithSoups(SOUPS_PATH, { sampleStartDate: true });
+    await app.client.synchronize();
+    const realFetch = fetch;
+    const fetchWithBlankName = jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation((url, init) =>
+        realFetch(url, { ...init, body: (init?.body as string | undefined)?.replace('Soups', '') }),
+      );
+
+    await shareCollection(app);
+    await screen.findByText('That change couldn’t be saved, so it was undone.');
+    fetchWithBlankName.mockRestore();
+
+    expect(getRecipeIdsByName(app)).toEqual({ Soups: ['pasta-e-ceci'] });
+  });
 });
 
 test('Imported lists the imported recipes', async () => {

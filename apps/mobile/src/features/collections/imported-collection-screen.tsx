@@ -24,7 +24,7 @@ export function ImportedCollectionScreen(): ReactElement {
         recipes={recipes}
         header={
           <LargeTitle
-            eyebrow={recipes.length > 0 ? formatCount(recipes.length, 'recipe') : 'Empty'}
+            eyebrow={recipes.length > 0 ? formatCount(recipes.length, 'recipe') : 'From any link'}
             title="Imported"
           />
         }

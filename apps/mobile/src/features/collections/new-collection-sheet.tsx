@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { NameSheet } from '../../ui/name-sheet.tsx';
-import { navigateBack } from '../../ui/navigate-back.ts';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 import { useCollectionEditor } from './use-collection-editor.ts';
@@ -16,13 +15,13 @@ export function NewCollectionSheet({ recipeId }: { recipeId?: string }): ReactEl
   const showToast = useShowToast();
   const [isShared, setIsShared] = useState(false);
 
-  function createCollection(name: string): void {
+  function createCollection(name: string, closeSheet: () => void): void {
     const collectionId = editor.createCollection(
       name,
       isShared ? 'shared' : 'personal',
       recipeId ? [recipeId] : [],
     );
-    navigateBack();
+    closeSheet();
     if (recipeId) showToast({ message: `Saved to “${name}”` });
     else router.push(`/collection/${collectionId}`);
   }

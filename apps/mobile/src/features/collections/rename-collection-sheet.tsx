@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NameSheet } from '../../ui/name-sheet.tsx';
-import { navigateBack } from '../../ui/navigate-back.ts';
 import { MissingCollectionSheet } from './missing-collection-sheet.tsx';
 import { useCollectionEditor } from './use-collection-editor.ts';
 import { useCollection } from './use-collections.ts';
@@ -17,9 +16,9 @@ export function RenameCollectionSheet(): ReactElement {
       title="Rename collection"
       initialName={collection.name}
       submitLabel="Save"
-      onSubmit={(name) => {
+      onSubmit={(name, closeSheet) => {
         renameCollection(collection, name);
-        navigateBack();
+        closeSheet();
       }}
     />
   );

@@ -13,7 +13,10 @@ interface CollectionEditor {
     recipeId: string,
     isIncluded: boolean,
   ) => void;
-  /** Moves a personal collection to the household's scope under the same id. */
+  /**
+   * Copies a personal collection to the household's scope under the same id. The original remains
+   * until the server accepts the copy; see `useSharedCollectionCleanup`.
+   */
   shareCollection: (collection: ResolvedCollection) => void;
 }
 
@@ -35,10 +38,9 @@ export function useCollectionEditor(): CollectionEditor {
       playSelectionHaptic();
       client.applyMutations([{ type: 'setCollectionRecipe', id, recipeId, isIncluded }], scopeName);
     },
-    shareCollection({ id, name, recipes }) {
-      const recipeIds = recipes.map((recipe) => recipe.id).reverse();
+    shareCollection({ id, name }) {
+      const recipeIds = client.store.getState().personalRows.collections.get(id)?.recipeIds ?? [];
       client.applyMutations([{ type: 'createCollection', id, name, recipeIds }], 'shared');
-      client.applyMutations([{ type: 'setCollectionDeleted', id, deleted: true }], 'personal');
     },
   };
 }

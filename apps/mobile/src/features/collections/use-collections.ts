@@ -39,8 +39,13 @@ export function useCollections(): ResolvedCollection[] {
         scopeName,
         recipes: recipeIds.flatMap((recipeId) => recipesById.get(recipeId) ?? []).reverse(),
       }));
-    const sharedCollections = hasHousehold ? resolveTable(sharedTable, 'shared') : [];
-    return [...sharedCollections, ...resolveTable(personalTable, 'personal')];
+    const personalCollections = resolveTable(personalTable, 'personal');
+    if (!hasHousehold) return personalCollections;
+    return [
+      ...resolveTable(sharedTable, 'shared'),
+      // A collection that is being shared is in both tables.
+      ...personalCollections.filter(({ id }) => !sharedTable.has(id)),
+    ];
   }, [hasHousehold, sharedTable, personalTable, recipesById]);
 }
 

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BrowseFiltersProvider } from '../browse/browse-filters-provider.tsx';
+import { useSharedCollectionCleanup } from '../collections/use-shared-collection-cleanup.ts';
 import { CookSessionProvider } from '../cook/session/cook-session-provider.tsx';
 import { useInviteNavigation } from '../household/pending-invite.ts';
 import { useShareNavigation } from '../import/pending-share.ts';
@@ -12,6 +13,7 @@ import { getScreenOptions } from './get-screen-options.ts';
 export function AppStack(): ReactElement {
   useShareNavigation();
   useInviteNavigation();
+  useSharedCollectionCleanup();
   useDismissModalsOnBlur();
   return (
     <CookSessionProvider>
