@@ -5,6 +5,7 @@ import {
   type Allergen,
   type Diet,
   type DietaryProfile,
+  type DietaryRestrictions,
 } from './diets.ts';
 import type { DietaryConflict } from './find-dietary-conflicts.ts';
 
@@ -35,6 +36,13 @@ export function describeDietaryProfile({ diets, allergens }: DietaryProfile): st
   return phrases.join(' · ');
 }
 
+/** Produces "Vegan · Avoids sesame" for a person. */
+export function describeRestrictions({ diets, allergens }: DietaryRestrictions): string {
+  const phrases = diets.map((diet) => DIET_LABELS[diet]);
+  if (allergens.length > 0) phrases.push(`Avoids ${formatAllergens(allergens)}`);
+  return phrases.join(' · ') || 'No diets or allergies';
+}
+
 /** Returns one sentence per member and restriction. Unknown ingredients are omitted. */
 export function describeDietaryConflicts(conflicts: readonly DietaryConflict[]): string[] {
   const namesByRestriction = new Map<string, Set<string>>();
@@ -51,4 +59,9 @@ export function describeDietaryConflicts(conflicts: readonly DietaryConflict[]):
     namesByRestriction,
     ([restriction, names]) => `${restriction}: this has ${formatList([...names])}.`,
   );
+}
+
+export function describeUnknownIngredients(names: readonly string[]): string {
+  const quotedNames = names.map((name) => `“${name}”`);
+  return `We can’t check ${formatList(quotedNames, 'or')} for diets or allergens. Read the label.`;
 }

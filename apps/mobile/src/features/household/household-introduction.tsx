@@ -26,7 +26,7 @@ export function HouseholdIntroduction(): ReactElement {
       <OfflineNotice />
       <HouseholdHero
         title="Dinner is a team effort"
-        message={`Plan, shop and cook together. It’s free for up to ${LIMITS.householdMembers} people.`}
+        message={`Plan, shop and cook together.\nIt’s free for up to ${LIMITS.householdMembers} people.`}
       />
       <HouseholdBenefits />
     </Screen>

@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/use-async-action.ts';
 import { useClient } from '../../hooks/use-client.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
+import { ListGroup } from '../../ui/list-group.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
 import { HouseholdHero } from './household-hero.tsx';
 import { InviteCodeTiles } from './invite-code-tiles.tsx';
 import { ListAndPlanSwitch } from './list-and-plan-switch.tsx';
@@ -38,9 +41,13 @@ export function InviteForm({ inviteCode }: { inviteCode: string }): ReactElement
     >
       <HouseholdHero
         title="Join this household?"
-        message="You’ll share one plan and one list. Members see your name, diets, allergens and imported recipes."
+        message="You’ll share one plan and one list. Members see your name, diets, allergies and imported recipes."
       />
-      <InviteCodeTiles code={inviteCode} />
+      <ListGroup title="Your invite">
+        <View style={styles.code}>
+          <InviteCodeTiles code={inviteCode} />
+        </View>
+      </ListGroup>
       <ListAndPlanSwitch
         action="join"
         value={includesListAndPlan}
@@ -49,3 +56,5 @@ export function InviteForm({ inviteCode }: { inviteCode: string }): ReactElement
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ code: { padding: SPACING.md } });

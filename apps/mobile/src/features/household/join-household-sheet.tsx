@@ -2,17 +2,17 @@ import { inviteCodeSchema } from '@weeknight/core/account/invite-code.ts';
 import { useState, type ReactElement } from 'react';
 import { useAsyncAction } from '../../hooks/use-async-action.ts';
 import { useClient } from '../../hooks/use-client.ts';
+import { useCloseSheet } from '../../hooks/use-close-sheet.ts';
 import { Button } from '../../ui/button.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { Sheet } from '../../ui/sheet.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { ListAndPlanSwitch } from './list-and-plan-switch.tsx';
-import { useCloseSheet } from './use-close-sheet.ts';
 
 export function JoinHouseholdSheet(): ReactElement {
   const client = useClient();
-  const closeSheet = useCloseSheet();
   const [inviteCode, setInviteCode] = useState('');
+  const closeSheet = useCloseSheet(inviteCode !== '');
   const [includesListAndPlan, setIncludesListAndPlan] = useState(true);
   const submission = useAsyncAction(async () => {
     await client.households.joinHousehold(

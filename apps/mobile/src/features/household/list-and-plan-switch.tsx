@@ -22,7 +22,7 @@ export function ListAndPlanSwitch({
     ? INCLUDED_OUTCOMES[action]
     : 'Yours are put away, and come back if you leave.';
   return (
-    <ListGroup footnote={`${outcome} You only choose this once.`}>
+    <ListGroup footnote={`${outcome} You can’t change this later.`}>
       <SwitchRow title="Bring my list and plan" value={value} onChange={onChange} />
     </ListGroup>
   );

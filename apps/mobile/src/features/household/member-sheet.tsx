@@ -4,12 +4,12 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useClient } from '../../hooks/use-client.ts';
+import { useCloseSheet } from '../../hooks/use-close-sheet.ts';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ConfirmedActionRow } from './confirmed-action-row.tsx';
 import { MemberRow } from './member-row.tsx';
-import { useCloseSheet } from './use-close-sheet.ts';
 
 /** The owner's actions on another member. */
 export function MemberSheet(): ReactElement {

@@ -3,14 +3,12 @@ import { useClient } from '../../hooks/use-client.ts';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { NameSheet } from '../../ui/name-sheet.tsx';
 import { ListAndPlanSwitch } from './list-and-plan-switch.tsx';
-import { useCloseSheet } from './use-close-sheet.ts';
 
 export function NewHouseholdSheet(): ReactElement {
   const client = useClient();
-  const closeSheet = useCloseSheet();
   const [includesListAndPlan, setIncludesListAndPlan] = useState(true);
 
-  async function createHousehold(name: string): Promise<void> {
+  async function createHousehold(name: string, closeSheet: () => void): Promise<void> {
     await client.households.createHousehold(name, includesListAndPlan);
     playSuccessHaptic();
     closeSheet();
@@ -19,7 +17,7 @@ export function NewHouseholdSheet(): ReactElement {
   return (
     <NameSheet
       title="Name your household"
-      placeholder="Our kitchen"
+      initialName="Our kitchen"
       submitLabel="Create household"
       onSubmit={createHousehold}
     >

@@ -2,18 +2,16 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useClient } from '../../hooks/use-client.ts';
 import { NameSheet } from '../../ui/name-sheet.tsx';
-import { useCloseSheet } from './use-close-sheet.ts';
 
 export function RenameHouseholdSheet(): ReactElement {
   const client = useClient();
   const { household } = useAccount();
-  const closeSheet = useCloseSheet();
   return (
     <NameSheet
       title="Rename household"
       initialName={household?.name}
       submitLabel="Save"
-      onSubmit={(name) => client.households.renameHousehold(name).then(closeSheet)}
+      onSubmit={(name, closeSheet) => client.households.renameHousehold(name).then(closeSheet)}
     />
   );
 }

@@ -1,16 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useClient } from '../../hooks/use-client.ts';
 import { useConfirm } from '../../hooks/use-confirm.ts';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { SectionHeader } from '../../ui/section-header.tsx';
-import { SPACING } from '../../ui/theme/tokens.ts';
-import { AllergenPicker } from '../preferences/allergen-picker.tsx';
-import { DietPicker } from '../preferences/diet-picker.tsx';
+import { RestrictionPickers } from '../preferences/restriction-pickers.tsx';
 import { OnboardingHeader } from './onboarding-header.tsx';
 
 export function DietsStepScreen(): ReactElement {
@@ -36,21 +32,7 @@ export function DietsStepScreen(): ReactElement {
         title="How do you eat?"
         subtitle="Pick any that apply, or none. You can change this later in Settings."
       />
-      <DietPicker value={user.diets} onChange={(diets) => client.updateProfile({ diets })} />
-      <View style={styles.section}>
-        <SectionHeader
-          title="Any allergies?"
-          subtitle="We’ll hide dinners made with these. Always check the labels on what you buy."
-        />
-        <AllergenPicker
-          value={user.allergens}
-          onChange={(allergens) => client.updateProfile({ allergens })}
-        />
-      </View>
+      <RestrictionPickers />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: SPACING.sm, paddingTop: SPACING.xs },
-});

@@ -75,9 +75,7 @@ function FloatingHeader(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <>
-      <View style={styles.scrim}>
-        <StatusBarScrim />
-      </View>
+      <StatusBarScrim />
       <View style={[styles.header, { top: insets.top }]}>
         <NavigationHeader variant="close" tone="surface" />
       </View>
@@ -99,7 +97,6 @@ function SuspendedSubscriptionBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', zIndex: 1, width: '100%', pointerEvents: 'none' },
   header: { position: 'absolute', zIndex: 1 },
   content: { gap: SPACING.lg },
   actions: { gap: SPACING.sm, marginTop: SPACING.sm, marginBottom: -SPACING.lg },

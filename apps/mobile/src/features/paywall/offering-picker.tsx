@@ -1,6 +1,6 @@
 import { BILLING_PERIODS, type BillingPeriod } from '@weeknight/core/billing/subscription.ts';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Offering } from '../../services/billing-client.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { playSelectionHaptic } from '../../ui/haptics.ts';
@@ -13,6 +13,8 @@ import { PERIOD_LABELS } from '../subscription/describe-subscription.ts';
 import { formatRecurringPrice, getAnnualSavingsPercent } from './describe-offering.ts';
 
 const OPTION_HEIGHT = 56;
+/** The window width that fits a name, its badge and its price on one line at the default text size. */
+const MIN_INLINE_WIDTH = 360;
 
 interface OfferingPickerProps {
   offerings: Offering[];
@@ -22,6 +24,8 @@ interface OfferingPickerProps {
 
 export function OfferingPicker({ offerings, value, onChange }: OfferingPickerProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width >= MIN_INLINE_WIDTH * fontScale;
   const savingsPercent = getAnnualSavingsPercent(offerings);
 
   function selectPeriod(period: BillingPeriod): void {
@@ -43,7 +47,7 @@ export function OfferingPicker({ offerings, value, onChange }: OfferingPickerPro
             onPress={() => selectPeriod(period)}
           >
             <View style={[styles.radio, isSelected && styles.selectedRadio]} />
-            <View style={styles.labels}>
+            <View style={[styles.labels, isInline && styles.inlineLabels]}>
               <View style={styles.name}>
                 <Text variant="bodyStrong">{PERIOD_LABELS[period]}</Text>
                 {period === 'annual' && savingsPercent > 0 && (
@@ -92,8 +96,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
   },
   selectedRadio: { borderWidth: 6, borderColor: colors.accent },
-  labels: {
-    flex: 1,
+  labels: { flex: 1 },
+  inlineLabels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

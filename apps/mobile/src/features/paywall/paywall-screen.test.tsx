@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, startClient, type TestApp } from '../../test/render-app.tsx';
+import { createHousehold } from '../household/test/test-household.ts';
 import { createUnredeemedPurchase } from '../subscription/test/create-unredeemed-purchase.ts';
 
 type BillingState = ReturnType<TestApp['fakes']['billingClient']['store']['getState']>;
@@ -131,9 +132,10 @@ test('Restore reports a purchase that belongs to another account', async () => {
 });
 
 test('a member whose household has a subscriber is told that they are covered', async () => {
-  const subscriber = await startClient({ isSubscribed: true, profile: { displayName: 'Blair' } });
-  await subscriber.client.households.createHousehold('Home', false);
-  const { inviteCode } = subscriber.client.store.getState().account!.household!;
+  const inviteCode = await createHousehold({
+    isSubscribed: true,
+    profile: { displayName: 'Blair' },
+  });
 
   await renderApp({
     path: '/paywall',

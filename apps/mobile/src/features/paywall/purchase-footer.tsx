@@ -9,6 +9,10 @@ import { SPACING } from '../../ui/theme/tokens.ts';
 import { formatRecurringPrice } from './describe-offering.ts';
 import type { PurchaseState } from './use-purchase.ts';
 
+function describePurchase({ trialDayCount }: Offering): string {
+  return trialDayCount ? `Start ${trialDayCount}-day free trial` : 'Subscribe';
+}
+
 function describeTerms(offering: Offering): string {
   const price = formatRecurringPrice(offering);
   return `${offering.trialDayCount ? 'Then renews' : 'Renews'} at ${price} until canceled.\nCancel any time in your store account.`;
@@ -24,9 +28,7 @@ export function PurchaseButton({ offering, purchase }: PurchaseButtonProps): Rea
   return (
     <>
       <Button
-        label={
-          offering?.trialDayCount ? `Start ${offering.trialDayCount}-day free trial` : 'Subscribe'
-        }
+        label={offering ? describePurchase(offering) : 'Loading plans…'}
         isLoading={purchase.isPurchasing}
         disabled={!offering || purchase.isRestoring || purchase.isAwaitingApproval}
         onPress={() => offering && purchase.purchaseOffering(offering)}

@@ -8,7 +8,7 @@ import MilkOff from 'lucide-react-native/icons/milk-off';
 import Sprout from 'lucide-react-native/icons/sprout';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { playSelectionHaptic } from '../../ui/haptics.ts';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
@@ -26,6 +26,10 @@ const DIET_ICONS: Record<Diet, LucideIcon> = {
   'no-pork': Ham,
 };
 
+/** The width of the longest label at the default text size, and of the padding around it. */
+const LABEL_WIDTH = 76;
+const CELL_PADDING = 19;
+
 interface DietPickerProps {
   value: Diet[];
   onChange: (diets: Diet[]) => void;
@@ -33,6 +37,7 @@ interface DietPickerProps {
 
 export function DietPicker({ value, onChange }: DietPickerProps): ReactElement {
   const styles = useStyles();
+  const flexBasis = LABEL_WIDTH * useWindowDimensions().fontScale + CELL_PADDING;
 
   function toggleDiet(diet: Diet): void {
     playSelectionHaptic();
@@ -44,7 +49,7 @@ export function DietPicker({ value, onChange }: DietPickerProps): ReactElement {
       {DIETS.map((diet) => {
         const isSelected = value.includes(diet);
         return (
-          <View key={diet} style={styles.cell}>
+          <View key={diet} style={[styles.cell, { flexBasis }]}>
             <Pressable
               role="checkbox"
               aria-checked={isSelected}
@@ -74,7 +79,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.lg,
     borderWidth: 1.5,
     borderColor: colors.border,

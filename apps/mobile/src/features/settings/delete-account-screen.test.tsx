@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, type TestApp } from '../../test/render-app.tsx';
 
@@ -49,4 +49,12 @@ test('an owner is told who becomes the owner', async () => {
   await renderApp({ path, session: { sampleStartDate: true } });
 
   expect(await screen.findByText(/^Blair becomes the owner/)).toBeOnTheScreen();
+});
+
+test('the data can be exported before the deletion', async () => {
+  const { fakes } = await renderApp({ path });
+
+  await pressControl('button', 'Export my data');
+
+  await waitFor(() => expect(fakes.fileSharer.contentsByFileName.size).toBe(1));
 });

@@ -20,6 +20,7 @@ import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 import { useManageSubscription } from '../subscription/use-manage-subscription.ts';
+import { ExportRow } from './export-row.tsx';
 
 const CONFIRMATION = {
   title: 'Delete your account?',
@@ -76,9 +77,9 @@ export function DeleteAccountScreen(): ReactElement {
     >
       <LargeTitle
         title="Delete account"
-        subtitle={`This permanently deletes the account for ${user.email}.`}
+        subtitle={`Permanently deletes the account for\n${user.email}`}
       />
-      <ListGroup footnote="Want a copy first? Go back and choose Export my data.">
+      <ListGroup>
         <ListRow
           icon={UserRound}
           title="Your data"
@@ -104,6 +105,9 @@ export function DeleteAccountScreen(): ReactElement {
           action={{ label: 'Manage', onPress: () => manageSubscription(subscription) }}
         />
       )}
+      <ListGroup title="Want a copy first?">
+        <ExportRow />
+      </ListGroup>
     </Screen>
   );
 }

@@ -1,31 +1,17 @@
 import type { ReactElement } from 'react';
-import { useAccount } from '../../hooks/use-account.ts';
-import { useClient } from '../../hooks/use-client.ts';
 import { Button } from '../../ui/button.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
-import { SectionHeader } from '../../ui/section-header.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import { AllergenPicker } from '../preferences/allergen-picker.tsx';
-import { DietPicker } from '../preferences/diet-picker.tsx';
+import { RestrictionPickers } from '../preferences/restriction-pickers.tsx';
 
 export function DietsSheet(): ReactElement {
-  const client = useClient();
-  const { user } = useAccount();
   return (
     <Sheet
-      title="Diets"
-      subtitle="Browse and Plan my week follow these."
+      title="How do you eat?"
+      subtitle="Browse and your weekly plans follow this."
       footer={<Button label="Done" onPress={navigateBack} />}
     >
-      <DietPicker value={user.diets} onChange={(diets) => client.updateProfile({ diets })} />
-      <SectionHeader
-        title="Allergens"
-        subtitle="Dinners with these are hidden for your household."
-      />
-      <AllergenPicker
-        value={user.allergens}
-        onChange={(allergens) => client.updateProfile({ allergens })}
-      />
+      <RestrictionPickers />
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
-import { formatAllergens } from '@weeknight/core/diets/describe-diets.ts';
-import { DIET_LABELS, type DietaryRestrictions } from '@weeknight/core/diets/diets.ts';
+import { describeRestrictions } from '@weeknight/core/diets/describe-diets.ts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
@@ -10,19 +9,13 @@ import { DefaultServingsRow } from '../preferences/default-servings-row.tsx';
 import { DinnerTimeRow } from '../preferences/dinner-time-row.tsx';
 import { UnitsRow } from '../preferences/units-row.tsx';
 
-function describeRestrictions({ diets, allergens }: DietaryRestrictions): string {
-  const labels = diets.map((diet) => DIET_LABELS[diet]);
-  if (allergens.length > 0) labels.push(`No ${formatAllergens(allergens, 'or')}`);
-  return labels.join(' · ') || 'You eat everything';
-}
-
 export function DinnerSection(): ReactElement {
   const client = useClient();
   const { user } = useAccount();
   return (
     <ListGroup title="Dinner">
       <ListRow
-        title="Diets and allergens"
+        title="How you eat"
         subtitle={describeRestrictions(user)}
         onPress={() => router.push('/your-diets')}
       />

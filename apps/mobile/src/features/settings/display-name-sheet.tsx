@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useClient } from '../../hooks/use-client.ts';
 import { NameSheet } from '../../ui/name-sheet.tsx';
-import { navigateBack } from '../../ui/navigate-back.ts';
 
 export function DisplayNameSheet(): ReactElement {
   const client = useClient();
   const { user } = useAccount();
 
-  function saveName(displayName: string): void {
+  function saveName(displayName: string, closeSheet: () => void): void {
     client.updateProfile({ displayName });
-    navigateBack();
+    closeSheet();
   }
 
   return (

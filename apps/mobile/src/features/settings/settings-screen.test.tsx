@@ -25,11 +25,11 @@ test('a changed name is shown after saving', async () => {
 test('chosen diets and allergens are summarized', async () => {
   await renderApp({ path, session: { profile: { allergens: ['sesame'] } } });
 
-  await pressControl('button', /^Diets and allergens/);
+  await pressControl('button', /^How you eat/);
   await pressControl('checkbox', 'Vegetarian');
   await pressControl('button', 'Done');
 
-  expect(await screen.findByText('Vegetarian · No sesame')).toBeOnTheScreen();
+  expect(await screen.findByText('Vegetarian · Avoids sesame')).toBeOnTheScreen();
 });
 
 test.each([

@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/services-provider.tsx';
+import { LargeTitle } from '../../ui/large-title.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { SPACING } from '../../ui/theme/tokens.ts';
 import { SubscriptionCard } from '../subscription/subscription-card.tsx';
 import { AccountSection } from './account-section.tsx';
 import { DinnerSection } from './dinner-section.tsx';
@@ -19,7 +18,8 @@ import { ProfileSection } from './profile-section.tsx';
 export function SettingsScreen(): ReactElement {
   const { appVersion } = useServices();
   return (
-    <Screen header={<NavigationHeader title="Settings" />} contentStyle={styles.content}>
+    <Screen header={<NavigationHeader />}>
+      <LargeTitle title="Settings" />
       <ProfileSection />
       <SubscriptionCard />
       <DinnerSection />
@@ -44,5 +44,3 @@ export function SettingsScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingTop: SPACING.sm } });

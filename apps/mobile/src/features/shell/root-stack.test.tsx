@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
 
 test('a signed-out user who opens a tab gets the sign-in screen', async () => {
@@ -38,7 +39,7 @@ test('a version below minimum_app_version is sent to the store', async () => {
     },
   });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Update Weeknight' }));
+  await pressControl('button', 'Update Weeknight');
 
   expect(fakes.linkOpener.getOpenedUrl()).toBe('app-store:');
 });
@@ -46,7 +47,7 @@ test('a version below minimum_app_version is sent to the store', async () => {
 test('an unknown link offers the way back to Home', async () => {
   await renderApp({ path: '/no/such/page' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Back to Weeknight' }));
+  await pressControl('button', 'Back to Weeknight');
 
   expect(await screen.findByRole('heading', { name: 'This Week' })).toBeOnTheScreen();
 });

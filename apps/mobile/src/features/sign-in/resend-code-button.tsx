@@ -7,6 +7,7 @@ import { useCurrentTime } from '../../hooks/use-current-time.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FieldError } from '../../ui/field-error.tsx';
+import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 
@@ -32,14 +33,20 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
     onSent();
   });
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text variant="smallStrong" color="textSecondary" hasTabularDigits>
+        You can ask for a new code in {remainingSeconds}s
+      </Text>
+    );
+  }
   return (
     <View style={styles.container}>
       <Button
-        label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds}s` : 'Send a new code'}
+        label="Send a new code"
         variant="secondary"
         size="small"
         icon={RotateCw}
-        disabled={remainingSeconds > 0}
         isLoading={codeRequest.isPending}
         onPress={codeRequest.run}
       />

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp } from '../../test/render-app.tsx';
 
 async function renderCodeScreen() {
@@ -45,15 +46,17 @@ test('submitting an incomplete code asks for all six digits', async () => {
   await renderCodeScreen();
   await enterCode('123');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await pressControl('button', 'Sign in');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/6-digit code/);
 });
 
-test('resending is disabled right after a code was sent', async () => {
+test('a new code cannot be requested right after one was sent', async () => {
   await renderCodeScreen();
 
-  expect(await screen.findByRole('button', { name: /Send a new code in/ })).toBeDisabled();
+  await screen.findByText(/^You can ask for a new code in/);
+
+  expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 });
 
 test('a new code can be requested after 30 seconds', async () => {
@@ -61,7 +64,7 @@ test('a new code can be requested after 30 seconds', async () => {
   await screen.findByLabelText('Sign-in code');
   fakes.clock.advanceTime(30_000);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+  await pressControl('button', 'Send a new code');
 
   expect(await screen.findByText('A new code is on its way.')).toBeOnTheScreen();
 });

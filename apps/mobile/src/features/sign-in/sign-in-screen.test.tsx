@@ -1,10 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp, startClient } from '../../test/render-app.tsx';
 
 async function submitEmail(emailText: string) {
   await userEvent.paste(await screen.findByLabelText('Email'), emailText);
-  await userEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
+  await pressControl('button', 'Email me a code');
 }
 
 async function requestLinkToken() {
@@ -48,7 +49,7 @@ test('a request that failed offline can be retried without retyping', async () =
   await screen.findByText(/Can’t reach Weeknight/);
 
   fakes.networkMonitor.setOnline(true);
-  await userEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
+  await pressControl('button', 'Email me a code');
 
   expect(await screen.findByText('Check your email')).toBeOnTheScreen();
 });
@@ -78,7 +79,7 @@ test('a link opened offline can be retried', async () => {
 test('an expired link leads back to the email form', async () => {
   await renderApp({ session: null, path: '/sign-in?token=expired' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Get a new link' }));
+  await pressControl('button', 'Get a new link');
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { emailSchema } from '@weeknight/core/account/account-schemas.ts';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type TextInputInstance } from 'react-native';
 import { useAsyncAction } from '../../hooks/use-async-action.ts';
 import { useClient, useClientState } from '../../hooks/use-client.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
@@ -10,13 +10,14 @@ import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { DishCollage } from '../../ui/recipes/dish-collage.tsx';
+import { StatusBarScrim } from '../../ui/recipes/status-bar-scrim.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { PlatformSignInButtons } from './platform-sign-in-buttons.tsx';
 
 const FIRST_USE_TEXT = {
-  title: 'Good dinners in 30\u00a0minutes or less',
+  title: 'Good dinners in 30\u00a0minutes',
   subtitle: 'Plan the week, share one grocery list and cook without touching your phone.',
 };
 
@@ -31,8 +32,11 @@ export function WelcomeScreen(): ReactElement {
   const isOnline = useIsOnline();
   const isSessionExpired = useClientState((state) => state.sessionStatus === 'expired');
   const [emailText, setEmailText] = useState('');
+  const emailInputRef = useRef<TextInputInstance>(null);
 
   const codeRequest = useAsyncAction(async () => {
+    // On a small screen the field and its error may be out of view; focusing scrolls to them.
+    if (emailText === '') emailInputRef.current?.focus();
     const email = emailSchema.validateSync(emailText);
     await client.auth.requestSignInCode(email);
     router.push({ pathname: '/sign-in/code', params: { email } });
@@ -41,6 +45,7 @@ export function WelcomeScreen(): ReactElement {
   return (
     <Screen
       hasTopInset={false}
+      header={<StatusBarScrim />}
       contentStyle={styles.content}
       footer={
         <Button
@@ -60,6 +65,7 @@ export function WelcomeScreen(): ReactElement {
       )}
       <PlatformSignInButtons />
       <TextField
+        ref={emailInputRef}
         label="Email"
         placeholder="name@example.com"
         hint="No password needed. No ads, ever."
