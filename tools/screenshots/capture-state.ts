@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { test as baseTest, type Fixtures } from '../../test/acceptance/harness/fixtures.ts';
 import { FONT_SCALE, OUTPUT_DIRECTORY } from './options.ts';
 
-const RENDER_DELAY_MS = 350;
+const RENDER_DELAY_MS = 250;
 const ERROR_BOUNDARY_TITLE = 'Something boiled over';
 /** Early evening of the machine's date, which the server also uses. */
 const START_TIME = new Date().setHours(17, 48, 0, 0);
@@ -37,6 +37,8 @@ export function captureState(
 }
 
 async function waitForRender(page: Page): Promise<void> {
+  // A deferred render may still add images.
+  await page.waitForTimeout(RENDER_DELAY_MS);
   await page.waitForFunction(() =>
     Array.from(document.images).every((image) => {
       const { top, right, bottom, left } = image.getBoundingClientRect();

@@ -1,6 +1,7 @@
 import type { DevSessionRequest } from '../../../dev/dev-api.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
+import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 const RESTRICTED_USER: DevSessionRequest = {
   profile: { diets: ['vegetarian'], allergens: ['peanut', 'sesame'] },
@@ -16,13 +17,9 @@ async function openBrowse(
   await device.page.getByRole('searchbox').fill(query);
 }
 
-/** Signs in without waiting for the catalog. */
-async function openBrowseWithoutCatalog({ page, devApi }: Device): Promise<void> {
-  await page.evaluate(
-    (session) => window.preview.client.startSession(session),
-    await devApi.createSession({}),
-  );
-  await page.getByRole('tab', { name: 'Browse' }).click();
+async function openBrowseWithoutCatalog(device: Device): Promise<void> {
+  await startUnloadedSession(device);
+  await device.navigate('/browse');
 }
 
 captureState('browse--themed-rows', async ({ device }) => {
@@ -63,7 +60,7 @@ captureState('browse--no-results', async ({ device }) => {
 
 captureState('browse--no-results-for-filters', async ({ device }) => {
   await openBrowse(device, RESTRICTED_USER, 'salmon');
-  await device.page.getByText('Nothing fits these filters').waitFor();
+  await device.page.getByText('No dinners fit').waitFor();
 });
 
 captureState('browse--no-results-for-allergens', async ({ device }) => {

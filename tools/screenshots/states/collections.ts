@@ -2,6 +2,7 @@ import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { createImportedRecipe } from '../../../test/support/imported-recipes.ts';
 import { captureState } from '../capture-state.ts';
+import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 const PERSONAL_COLLECTIONS = {
   'Dinners to try when the in-laws finally come to stay': [],
@@ -33,6 +34,21 @@ captureState('collections--empty', async ({ device }) => {
   await device.navigate('/collections');
 });
 
+captureState('collections--loading', async ({ device }) => {
+  await device.page.route('**/sync', () => {});
+  await startUnloadedSession(device);
+  await device.navigate('/collections');
+  await device.page.getByLabel('Loading collections').waitFor();
+});
+
+captureState('collections--failed', async ({ device }) => {
+  await device.page.route('**/sync', (route) => route.abort());
+  await startUnloadedSession(device);
+  await device.setOnline(false);
+  await device.navigate('/collections');
+  await device.page.getByText('Couldn’t load your collections').waitFor();
+});
+
 captureState('collections--full', ({ device }) => openCollections(device));
 
 captureState('collections--new', ({ device }) => openCollections(device, 'New collection'));
@@ -60,6 +76,13 @@ captureState('collection--empty', ({ device }) => openCollections(device, 'Dinne
 captureState('collection--add-dinners', async ({ device }) => {
   await openCollections(device, 'House favorites', 'Add dinners');
   await device.page.getByLabel('Search dinners to add').fill('tomato');
+  await device.page.getByRole('checkbox', { name: 'Burst Tomato Spaghetti' }).waitFor();
+});
+
+captureState('collection--add-dinners-no-results', async ({ device }) => {
+  await openCollections(device, 'House favorites', 'Add dinners');
+  await device.page.getByLabel('Search dinners to add').fill('wellington');
+  await device.page.getByText('No dinners found').waitFor();
 });
 
 captureState('collection--imported', async ({ device }) => {

@@ -88,3 +88,9 @@ captureState('paywall--covered-by-household', async ({ device, openDevice }) => 
   await simulateStoreEvent(subscriber, 'trial');
   await device.page.getByText('Covered by your household').waitFor();
 });
+
+captureState('paywall--nothing-to-restore', async ({ device }) => {
+  await openPaywall(device);
+  await device.page.getByRole('button', { name: 'Restore' }).click();
+  await device.page.getByText('no active subscription').waitFor();
+});

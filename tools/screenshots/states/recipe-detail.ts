@@ -3,6 +3,7 @@ import type { DevSessionRequest } from '../../../dev/dev-api.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { createImportedRecipe } from '../../../test/support/imported-recipes.ts';
 import { captureState } from '../capture-state.ts';
+import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 const SUBSCRIBER = { isSubscribed: true };
 
@@ -129,3 +130,17 @@ captureState('recipe--deleted', async ({ device }) => {
 });
 
 captureState('recipe--missing', ({ device }) => openRecipe(device, 'unknown'));
+
+captureState('recipe--loading', async ({ device }) => {
+  await device.page.route('**/v1/recipes', () => {});
+  await startUnloadedSession(device);
+  await device.navigate('/recipe/burst-tomato-spaghetti');
+  await device.page.getByLabel('Loading the recipe').waitFor();
+});
+
+captureState('recipe--failed', async ({ device }) => {
+  await device.page.route('**/v1/recipes', (route) => route.abort());
+  await startUnloadedSession(device);
+  await device.navigate('/recipe/burst-tomato-spaghetti');
+  await device.page.getByRole('heading', { name: 'Couldn’t load the recipes' }).waitFor();
+});

@@ -17,6 +17,12 @@ async function pressRow(device: Device, name: string): Promise<void> {
   await device.page.getByRole('button', { name }).click();
 }
 
+/** Waits for `text`, and for the toast that announces paid access to disappear. */
+async function waitForSubscription({ page }: Device, text: string): Promise<void> {
+  await page.getByText(text).waitFor();
+  await page.getByText('You now have Weeknight Plus').waitFor({ state: 'hidden' });
+}
+
 captureState('settings--free', ({ device }) => openSettings(device));
 
 const SUBSCRIPTION_STATES: [string, StoreEventName, string][] = [
@@ -31,7 +37,7 @@ for (const [stateName, eventName, text] of SUBSCRIPTION_STATES) {
   captureState(`settings--${stateName}`, async ({ device }) => {
     await openSettings(device);
     await simulateStoreEvent(device, eventName);
-    await device.page.getByText(text).waitFor();
+    await waitForSubscription(device, text);
   });
 }
 
@@ -40,11 +46,11 @@ captureState('settings--covered-by-household', async ({ device, openDevice }) =>
   await signInToNewHousehold(device, subscriber);
   await device.navigate('/settings');
   await simulateStoreEvent(subscriber, 'trial');
-  await device.page.getByText('covers your household').waitFor();
+  await waitForSubscription(device, 'covers your household');
 });
 
 captureState('settings--name', ({ device }) => pressRow(device, 'Alex'));
-captureState('settings--diets', ({ device }) => pressRow(device, 'Diets and allergens'));
+captureState('settings--diets', ({ device }) => pressRow(device, 'How you eat'));
 captureState('settings--sign-out', ({ device }) => pressRow(device, 'Sign out'));
 
 captureState('settings--export-offline', async ({ device }) => {
