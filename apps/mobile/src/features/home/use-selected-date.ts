@@ -4,9 +4,11 @@ import {
   listWeekDates,
   type CalendarDate,
 } from '@weeknight/core/time/calendar-date.ts';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useServices } from '../../services/services-provider.tsx';
 import { playSelectionHaptic } from '../../ui/haptics.ts';
+import { useDateParam } from '../plan/use-date-param.ts';
 import type { Plan } from '../plan/use-plan.ts';
 import type { WeekOffset } from '../plan/week-switcher.tsx';
 
@@ -18,10 +20,20 @@ export interface DateSelection {
   changeWeek: (weekOffset: WeekOffset) => void;
 }
 
-/** A selection expires at midnight, so that an app left open shows the new day's dinner. */
+/**
+ * A selection expires at midnight, so that an app left open shows the new day's dinner. Each new
+ * `requestId` route parameter selects the `date` parameter once.
+ */
 export function useSelectedDate({ entriesByDate, today }: Plan): DateSelection {
   const { firstWeekday } = useServices().deviceLocale;
   const [selection, setSelection] = useState({ date: today, selectedOn: today });
+  const requestedDate = useDateParam();
+  const { requestId } = useLocalSearchParams<{ requestId?: string }>();
+  const [handledRequestId, setHandledRequestId] = useState<string>();
+  if (requestId !== undefined && requestId !== handledRequestId) {
+    setHandledRequestId(requestId);
+    setSelection({ date: requestedDate, selectedOn: today });
+  }
   const selectedDate = selection.selectedOn === today ? selection.date : today;
 
   function selectDate(date: CalendarDate): void {

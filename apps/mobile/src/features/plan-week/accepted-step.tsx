@@ -5,9 +5,9 @@ import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../services/services-provider.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { navigateBack } from '../../ui/navigate-back.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { NightThumbnail } from '../plan/night-thumbnail.tsx';
@@ -21,9 +21,20 @@ interface AcceptedStepProps {
 
 /** Reads the live plan, so a night that the server rejects is shown as it really is. */
 export function AcceptedStep({ plan, weekDates }: AcceptedStepProps): ReactElement {
+  const { generateId } = useServices();
   const nights = weekDates
     .map((date) => getPlannedNight(plan, date))
     .filter(({ date, recipe }) => recipe && date >= plan.today);
+
+  function showWeekOnHome(): void {
+    router.dismissTo({ pathname: '/', params: { date: nights[0]?.date, requestId: generateId() } });
+  }
+
+  function openGroceryReview(): void {
+    showWeekOnHome();
+    router.push(`/grocery-review?weekStart=${weekDates[0]}`);
+  }
+
   return (
     <Screen
       footer={
@@ -31,9 +42,9 @@ export function AcceptedStep({ plan, weekDates }: AcceptedStepProps): ReactEleme
           <Button
             label="Add this week to the list"
             icon={ShoppingBasket}
-            onPress={() => router.replace(`/grocery-review?weekStart=${weekDates[0]}`)}
+            onPress={openGroceryReview}
           />
-          <Button label="Not now" variant="text" onPress={navigateBack} />
+          <Button label="Not now" variant="text" onPress={showWeekOnHome} />
         </>
       }
     >

@@ -50,5 +50,5 @@ test('a free user is redirected to the Paywall', async () => {
 
 test('says that it needs a connection when opened offline', async () => {
   await renderPlanWeek({}, { prepare: ({ fakes }) => fakes.networkMonitor.setOnline(false) });
-  expect(await screen.findByText(/^Plan my week needs a connection/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Planning a whole week needs a connection/)).toBeOnTheScreen();
 });

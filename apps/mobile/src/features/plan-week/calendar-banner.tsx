@@ -1,10 +1,10 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
+import type { ConfirmDiscard } from '../../hooks/use-discard-confirmation.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import type { Action } from '../../ui/inline-action.tsx';
 import type { CalendarAccess } from './use-calendar-access.ts';
-import type { ConfirmDiscard } from './use-discard-confirmation.ts';
 
 interface CalendarBannerProps {
   access: CalendarAccess;

@@ -4,6 +4,7 @@ import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { NightThumbnail } from '../plan/night-thumbnail.tsx';
@@ -22,6 +23,7 @@ interface NightSummaryProps {
 export function NightSummary({ plan, night, evening }: NightSummaryProps): ReactElement {
   const { date, recipe, status, nightLoad } = night;
   const isNarrow = useWindowDimensions().width < 360;
+  const hasLargeText = useHasLargeText();
   const shownNight =
     status === 'fixed' ? getPlannedNight(plan, date) : { date, entry: null, recipe };
   const totalMinutes =
@@ -30,7 +32,7 @@ export function NightSummary({ plan, night, evening }: NightSummaryProps): React
 
   return (
     <View style={styles.summary}>
-      <NightThumbnail night={shownNight} size={isNarrow ? 48 : 76} />
+      {!hasLargeText && <NightThumbnail night={shownNight} size={isNarrow ? 48 : 76} />}
       <View style={styles.labels}>
         <View style={styles.line}>
           <Text variant="eyebrow" color="textSecondary">

@@ -4,7 +4,7 @@ import { pressControl } from '../../test/press-control.ts';
 import type { TestApp } from '../../test/render-app.tsx';
 import { buildAddMutation } from '../plan/test/plan-scenario.ts';
 import { addMember, getEntry } from '../plan/test/render-plan.ts';
-import { MONDAY, renderProposal, TUESDAY } from './test/render-plan-week.ts';
+import { MONDAY, renderPlanWeek, renderProposal, TUESDAY } from './test/render-plan-week.ts';
 
 /** Chooses Monday's first alternative and returns its title. */
 async function swapMonday() {
@@ -101,3 +101,16 @@ test('an accepted week leads to the grocery review', async () => {
   await pressControl('button', 'Add this week to the list');
   expect(await screen.findByText(/^Add \d+ items$/)).toBeOnTheScreen();
 });
+
+test.each(['Not now', 'Add this week to the list'])(
+  'after "%s", Home shows the accepted week',
+  async (buttonLabel) => {
+    await renderPlanWeek({ permission: 'denied' }, { path: '/' });
+    await pressControl('button', 'Plan my week');
+    await screen.findByText('Your week, planned');
+    await pressControl('button', 'Next week');
+    await pressControl('button', 'Accept 7 dinners');
+    await pressControl('button', buttonLabel);
+    expect(await screen.findByText('Next Week', { includeHiddenElements: true })).toBeOnTheScreen();
+  },
+);

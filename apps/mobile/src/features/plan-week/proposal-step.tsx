@@ -7,6 +7,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -22,7 +23,6 @@ import { CalendarBanner } from './calendar-banner.tsx';
 import { ProposalBanners } from './proposal-banners.tsx';
 import { ProposedNightCard } from './proposed-night-card.tsx';
 import type { CalendarAccess } from './use-calendar-access.ts';
-import { useDiscardConfirmation } from './use-discard-confirmation.ts';
 import { useProposal } from './use-proposal.ts';
 
 export interface ProposalStepProps {
@@ -46,7 +46,10 @@ export function ProposalStep({
 }: ProposalStepProps): ReactElement {
   const isOnline = useIsOnline();
   const proposal = useProposal(plan, weekDates, busyIntervals);
-  const confirmDiscard = useDiscardConfirmation(proposal.isEdited);
+  const { confirmDiscard } = useDiscardConfirmation(
+    proposal.isEdited,
+    'These dinners aren’t in your plan until you accept them.',
+  );
   const nights = proposal.nights.filter(({ date }) => date >= plan.today);
   const dinnerCount = nights.filter(({ recipe, status }) => recipe && status !== 'fixed').length;
 

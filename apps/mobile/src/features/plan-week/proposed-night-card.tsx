@@ -6,8 +6,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card.tsx';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
@@ -16,9 +17,6 @@ import { openRecipe } from '../recipe-detail/open-recipe.ts';
 import { NightOptions } from './night-options.tsx';
 import { NightSummary } from './night-summary.tsx';
 import type { Proposal } from './use-proposal.ts';
-
-/** From this text size on, the buttons form a row under the summary instead of a column beside it. */
-const LARGE_FONT_SCALE = 1.5;
 
 interface ProposedNightCardProps {
   plan: Plan;
@@ -34,7 +32,7 @@ export function ProposedNightCard({
   evening,
 }: ProposedNightCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const { recipe, status } = night;
   const weekday = formatCalendarDate(night.date, 'weekday');
   const isLocked = status === 'locked' || status === 'fixed';
@@ -45,7 +43,7 @@ export function ProposedNightCard({
       <View style={[styles.content, !hasLargeText && styles.row]}>
         <Pressable
           disabled={isReadOnly}
-          style={[styles.summary, !hasLargeText && styles.inlineSummary]}
+          style={[styles.summary, hasLargeText ? styles.stackedSummary : styles.inlineSummary]}
           onPress={() => (recipe ? openRecipe(recipe) : setIsExpanded(!isExpanded))}
         >
           <NightSummary plan={plan} night={night} evening={evening} />
@@ -88,6 +86,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   // A read-only night is information, so it is not dimmed like a disabled control.
   summary: { opacity: 1 },
+  stackedSummary: { paddingHorizontal: SPACING.sm },
   inlineSummary: { flex: 1 },
   buttonRow: { flexDirection: 'row', justifyContent: 'flex-end' },
   buttonColumn: { marginVertical: -SPACING.xs },

@@ -10,8 +10,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../../hooks/use-account.ts';
 import { useClient } from '../../../hooks/use-client.ts';
+import { useCloseSheet } from '../../../hooks/use-close-sheet.ts';
 import { Button } from '../../../ui/button.tsx';
-import { navigateBack } from '../../../ui/navigate-back.ts';
 import { Sheet } from '../../../ui/sheet.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
@@ -39,6 +39,8 @@ export function ItemForm({ item, rows }: ItemFormProps): ReactElement {
   const [amountText, setAmountText] = useState(text.amountText);
   const [aisle, setAisle] = useState(item.aisle);
   const [error, setError] = useState<string | null>(null);
+  const isAmountEdited = amountText.trim() !== text.amountText;
+  const closeSheet = useCloseSheet(isAmountEdited || aisle !== item.aisle);
 
   function changeAmountText(value: string): void {
     setAmountText(value);
@@ -46,7 +48,7 @@ export function ItemForm({ item, rows }: ItemFormProps): ReactElement {
   }
 
   function saveChanges(): void {
-    if (amountText.trim() !== text.amountText) {
+    if (isAmountEdited) {
       const result = parseAmountInput(amountText, item, account.user.units);
       if (result.error !== undefined) return setError(result.error);
       client.applyMutations(buildAmountEditMutations(rows, item, result.value));
@@ -54,12 +56,12 @@ export function ItemForm({ item, rows }: ItemFormProps): ReactElement {
     if (aisle !== item.aisle) {
       client.applyMutations([{ type: 'setFoodAisle', foodKey: item.foodKey, aisle }]);
     }
-    navigateBack();
+    closeSheet();
   }
 
   function deleteItem(): void {
     removeItems([item], `${text.name} deleted`);
-    navigateBack();
+    closeSheet();
   }
 
   return (

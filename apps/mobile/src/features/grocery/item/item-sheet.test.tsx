@@ -40,3 +40,11 @@ it('says so when the item does not exist', async () => {
   await renderGroceries([], '/grocery-item?itemId=unknown');
   expect(await screen.findByRole('heading', { name: 'No longer on the list' })).toBeOnTheScreen();
 });
+
+it('asks before closing discards a typed amount', async () => {
+  const { fakes } = await renderGroceries([buildAddItems('500g rice')]);
+  await pressControl('button', 'Edit Rice');
+  await userEvent.paste(await screen.findByLabelText('Amount'), '375');
+  await pressControl('button', 'Close');
+  expect(fakes.dialogPresenter.getDialog()?.title).toBe('Discard your changes?');
+});

@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../../hooks/use-account.ts';
 import { useClientState } from '../../../hooks/use-client.ts';
 import { useRecipe } from '../../../hooks/use-recipes.ts';
+import { useHasLargeText } from '../../../ui/font-scale.tsx';
 import { ListGroup } from '../../../ui/list-group.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { RecipeImage } from '../../../ui/recipes/recipe-image.tsx';
@@ -57,6 +58,7 @@ function SourceRow({
 }): ReactElement {
   const recipe = useRecipe(portion.recipeId ?? '');
   const shareText = formatShare(portion, useAccount().user.units);
+  const hasLargeText = useHasLargeText();
   const { type } = portion.entry.source;
   if (type === 'manual') return <ListRow title="Added by hand" icon={Plus} value={shareText} />;
   if (type === 'adjustment')
@@ -65,7 +67,7 @@ function SourceRow({
     <ListRow
       title={recipe?.title ?? 'A deleted recipe'}
       subtitle={date && formatCalendarDate(date, 'full')}
-      leading={<RecipeImage image={recipe?.image ?? null} style={styles.image} />}
+      leading={!hasLargeText && <RecipeImage image={recipe?.image ?? null} style={styles.image} />}
       value={shareText}
     />
   );
