@@ -21,10 +21,10 @@ describe('without items', () => {
     ).toBeOnTheScreen();
   });
 
-  it('offers next week when this week has no recipe left', async () => {
+  it('offers next week when the next seven nights have no recipe', async () => {
     await renderGroceries([
       buildAddMutation('2027-03-08', 'gyudon'),
-      buildAddMutation('2027-03-15', 'gyudon'),
+      buildAddMutation('2027-03-16', 'gyudon'),
     ]);
     expect(await screen.findByRole('button', { name: 'Add next week' })).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { listWeekDates, parseCalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { listUpcomingDates } from '@weeknight/core/plan/upcoming-dates.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
@@ -24,9 +24,7 @@ export function ComingUp({
 }: ComingUpProps): ReactElement {
   const { today } = plan;
   const isPastWeek = weekDates.every((date) => date < today);
-  const dates = weekDates.includes(today)
-    ? listWeekDates(today, parseCalendarDate(today).getDay())
-    : weekDates;
+  const dates = isPastWeek ? weekDates : listUpcomingDates(weekDates[0] ?? today, today);
   const plannedDates = dates.filter(
     (date) => date !== selectedDate && plan.entriesByDate.has(date),
   );

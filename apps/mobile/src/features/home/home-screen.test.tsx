@@ -54,6 +54,13 @@ test('paging forward selects the first dinner of next week', async () => {
   expect(screen.getByLabelText('View Miso Salmon Bowl')).toBeOnTheScreen();
 });
 
+test('Coming up includes a dinner of next week that is within seven nights', async () => {
+  await renderPlan({
+    mutations: [SALMON_TONIGHT, buildAddMutation('2027-01-18', 'shakshuka-with-feta')],
+  });
+  expect(await screen.findByRole('button', { name: /^Monday.*Shakshuka/ })).toBeOnTheScreen();
+});
+
 test('a dinner opens with its planned servings', async () => {
   await renderPlan({ mutations: [buildAddMutation(TODAY, 'miso-salmon-bowl', { servings: 7 })] });
   await pressControl('button', 'View Miso Salmon Bowl');

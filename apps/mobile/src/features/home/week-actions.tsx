@@ -1,3 +1,4 @@
+import { listUpcomingDates } from '@weeknight/core/plan/upcoming-dates.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
@@ -19,10 +20,11 @@ export function WeekActions({
   weekDates,
 }: WeekActionsProps): ReactElement {
   const uncheckedItemCount = useUncheckedItemCount();
-  const [weekStart] = weekDates;
-  const remainingEntries = weekDates
-    .filter((date) => date >= today)
-    .map((date) => entriesByDate.get(date));
+  const [weekStart = today] = weekDates;
+  const hasUpcomingRecipe = listUpcomingDates(weekStart, today).some(
+    (date) => entriesByDate.get(date)?.kind === 'recipe',
+  );
+  const hasOpenNight = weekDates.some((date) => date >= today && !entriesByDate.has(date));
 
   return (
     <ListGroup>
@@ -32,14 +34,14 @@ export function WeekActions({
         value={uncheckedItemCount > 0 ? `${uncheckedItemCount} to buy` : undefined}
         onPress={() => router.navigate('/groceries')}
       />
-      {remainingEntries.some((entry) => entry?.kind === 'recipe') && (
+      {hasUpcomingRecipe && (
         <ListRow
           icon={ListPlus}
           title="Add this week to the list"
           onPress={() => router.push(`/grocery-review?weekStart=${weekStart}`)}
         />
       )}
-      {remainingEntries.includes(undefined) && (
+      {hasOpenNight && (
         <ListRow
           icon={Copy}
           title="Copy a past week"

@@ -11,7 +11,7 @@ import { useToday } from '../../../hooks/use-today.ts';
 import { useServices } from '../../../services/services-provider.tsx';
 import type { Action } from '../../../ui/inline-action.tsx';
 
-/** Returns the action that reviews this week, or next week once this one has no recipe left. */
+/** Returns the action that reviews the next seven nights, or next week if they have no recipe. */
 export function useWeekReviewAction(): Action | null {
   const today = useToday();
   const { firstWeekday } = useServices().deviceLocale;

@@ -30,12 +30,12 @@ it('acceptance 3: merges 1 cup and 250 ml of milk into 490 ml with both sources'
   expect(screen.getByText(/Chowder/)).toBeOnTheScreen();
 });
 
-it('merges the recipes of the week from today on', async () => {
+it('merges the recipes of the seven nights from today, across the end of the week', async () => {
   await renderGroceries([
     buildAddMutation('2027-03-08', CHOWDER_ID),
     buildAddMutation('2027-03-09', CHOWDER_ID),
-    buildAddMutation('2027-03-13', CHOWDER_ID),
-    buildAddMutation('2027-03-14', CHOWDER_ID),
+    buildAddMutation('2027-03-15', CHOWDER_ID),
+    buildAddMutation('2027-03-16', CHOWDER_ID),
   ]);
   await pressControl('button', 'Add this week');
   expect(await findCheckbox('Milk, 500 ml')).toBeChecked();
