@@ -70,6 +70,10 @@ captureState('cook--step', async ({ device }) => {
   await openStep(await openPreparationPage(device), 3);
 });
 
+captureState('cook--short-step', async ({ device }) => {
+  await openStep(await openPreparationPage(device), 2);
+});
+
 captureState('cook--timers', async ({ device }) => {
   await enableHandsFree(await runTwoTimers(device));
 });

@@ -3,7 +3,6 @@ import {
   TODAY,
   TOMORROW,
 } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
-import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
 import { openPlan, openSamplePlan } from '../support/open-plan.ts';
 import { startUnloadedSession } from '../support/start-unloaded-session.ts';

@@ -79,6 +79,13 @@ captureState('plan-week--accepted', async ({ device }) => {
   await device.page.getByRole('button', { name: /^Accept/ }).click();
 });
 
+captureState('grocery-review--accepted-week', async ({ device }) => {
+  await openProposal(device);
+  await device.page.getByRole('button', { name: /^Accept/ }).click();
+  await device.page.getByRole('button', { name: 'Add this week to the list' }).click();
+  await device.page.getByText('For 7 upcoming dinners').waitFor();
+});
+
 captureState('plan-week--offline', async ({ device }) => {
   await openPlan(device, [], { isSubscribed: true });
   await device.setOnline(false);

@@ -6,7 +6,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CheckCircle } from '../../ui/check-circle.tsx';
-import { ChipGroup } from '../../ui/chip.tsx';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
@@ -48,6 +48,7 @@ function IngredientRow({ amountText, name, note }: FormattedIngredient): ReactEl
 export function PreparationView({ session }: { session: CookSession }): ReactElement {
   const styles = useStyles();
   const displayOptions = useDisplayOptions(session);
+  const hasLargeText = useHasLargeText();
   const { recipe } = session;
   const equipmentNames = [...new Set(getSteps(session).flatMap((step) => step.equipment))];
 
@@ -64,18 +65,18 @@ export function PreparationView({ session }: { session: CookSession }): ReactEle
           </Text>
           <FinishTime session={session} />
         </View>
-        <RecipeImage image={recipe.image} style={styles.image} />
+        {!hasLargeText && <RecipeImage image={recipe.image} style={styles.image} />}
       </View>
       {equipmentNames.length > 0 && (
         <View style={styles.section}>
           <SectionHeader title="Equipment" size="small" />
-          <ChipGroup>
+          <View style={styles.equipmentList}>
             {equipmentNames.map((name) => (
               <View key={name} style={styles.equipment}>
                 <Text variant="bodyMedium">{name}</Text>
               </View>
             ))}
-          </ChipGroup>
+          </View>
         </View>
       )}
       <View style={styles.section}>
@@ -100,6 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   ingredientText: { flex: 1 },
   image: { width: 100, height: 100, borderRadius: RADII.card },
   section: { gap: SPACING.sm },
+  equipmentList: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   equipment: {
     paddingHorizontal: 14,
     paddingVertical: 7,

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
@@ -21,17 +22,18 @@ function describeProgress({ value: phase, context: session }: CookSnapshot): str
 /** Reopens the unfinished session. It is dark in both color schemes, like Cook Mode. */
 export function ResumeCookingCard(): ReactElement | null {
   const snapshot = useCookSnapshot();
+  const hasLargeText = useHasLargeText();
   if (!snapshot) return null;
   const { recipe } = snapshot.context;
   return (
     <ColorSchemeOverride value="dark">
       <Pressable onPress={() => router.navigate('/cook')} style={styles.card}>
-        <RecipeImage image={recipe.image} style={styles.image} />
+        {!hasLargeText && <RecipeImage image={recipe.image} style={styles.image} />}
         <View style={styles.labels}>
           <Text variant="eyebrow" color="accent">
             Resume cooking
           </Text>
-          <Text variant="subheading" numberOfLines={2}>
+          <Text variant="subheading" numberOfLines={3}>
             {recipe.title}
           </Text>
           <Text variant="small" color="textSecondary">

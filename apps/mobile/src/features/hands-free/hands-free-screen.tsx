@@ -4,6 +4,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClientState } from '../../hooks/use-client.ts';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
@@ -34,13 +35,14 @@ const SENSITIVITY_HINTS: Record<Sensitivity, string> = {
 export function HandsFreeScreen(): ReactElement {
   const { settings, updateSettings } = useHandsFreeSettings();
   const defaultField = useClientState((state) => getDefaultRightEyeField(state.config));
+  const hasLargeText = useHasLargeText();
   const swappedField = getOppositeField(defaultField);
 
   return (
     <Screen header={<NavigationHeader />}>
       <LargeTitle title="Hands-free" />
       <View style={styles.introduction}>
-        <FaceIllustration expression="winking" size={88} />
+        {!hasLargeText && <FaceIllustration expression="winking" size={88} />}
         <Text color="textSecondary" style={styles.fill}>
           In Cook Mode, wink your right eye for the next step and your left eye to go back.
         </Text>

@@ -72,7 +72,7 @@ export function HandsFreeToggle({
 const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
     flexShrink: 1,
-    width: 216,
+    width: 240,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

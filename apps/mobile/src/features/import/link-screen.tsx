@@ -78,6 +78,6 @@ export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md },
+  content: { gap: SPACING.lg },
   form: { gap: SPACING.md },
 });

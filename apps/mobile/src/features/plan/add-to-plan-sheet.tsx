@@ -2,7 +2,7 @@ import { servingsSchema } from '@weeknight/core/api/field-schemas.ts';
 import { STRATEGY_NAMES } from '@weeknight/core/recipes/recipe.ts';
 import { addCalendarDays, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useLocalSearchParams } from 'expo-router';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -59,7 +59,7 @@ export function AddToPlanSheet(): ReactElement {
       subtitle={recipe.title}
       footer={<Button label={label} onPress={addRecipe} />}
     >
-      {warning !== '' && <Banner tone="danger" icon={TriangleAlert} message={warning} />}
+      {warning !== '' && <Banner tone="danger" icon={ShieldAlert} message={warning} />}
       <NightPicker plan={plan} selectedDate={date} onSelectDate={setDate} />
     </Sheet>
   );

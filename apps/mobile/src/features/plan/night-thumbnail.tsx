@@ -10,7 +10,7 @@ interface NightThumbnailProps {
   night: PlannedNight;
   size: number;
   isRound?: boolean;
-  /** When false, an empty night is blank instead of showing a plus. */
+  /** When false, an empty night is an outline instead of a plus. */
   canAdd?: boolean;
 }
 
@@ -23,16 +23,19 @@ export function NightThumbnail({
   const { colors } = useTheme();
   const frame = { width: size, height: size, borderRadius: isRound ? RADII.pill : RADII.control };
   if (night.recipe) return <RecipeImage image={night.recipe.image} style={frame} />;
+  if (!night.entry && !canAdd)
+    return <View style={[frame, styles.outline, { borderColor: colors.borderStrong }]} />;
 
   const { icon, tone } = getNightAppearance(night);
   const { foreground, background } = TONES[tone];
   return (
     <View style={[frame, styles.center, { backgroundColor: colors[background] }]}>
-      {(night.entry || canAdd) && (
-        <Icon icon={icon} size={size * 0.42} color={night.entry ? foreground : 'textSecondary'} />
-      )}
+      <Icon icon={icon} size={size * 0.42} color={night.entry ? foreground : 'textSecondary'} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ center: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  outline: { borderWidth: 1, borderStyle: 'dashed', opacity: 0.5 },
+  center: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,7 +1,9 @@
-import { describeDietaryConflicts } from '@weeknight/core/diets/describe-diets.ts';
+import {
+  describeDietaryConflicts,
+  describeUnknownIngredients,
+} from '@weeknight/core/diets/describe-diets.ts';
 import { findDietaryConflicts } from '@weeknight/core/diets/find-dietary-conflicts.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
-import { formatList } from '@weeknight/core/text/format-text.ts';
 import { useMembers } from '../../hooks/use-account.ts';
 import { useConfirm } from '../../hooks/use-confirm.ts';
 
@@ -27,8 +29,7 @@ export function useDietaryWarning(): DietaryWarning {
         .filter(({ kind }) => kind === 'unknown')
         .map(({ ingredientName }) => ingredientName),
     );
-    if (unknownNames.size > 0)
-      sentences.push(`We couldn’t check ${formatList([...unknownNames])} for diets or allergens.`);
+    if (unknownNames.size > 0) sentences.push(describeUnknownIngredients([...unknownNames]));
     return sentences.join('\n');
   }
 

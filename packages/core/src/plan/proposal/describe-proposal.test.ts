@@ -35,3 +35,9 @@ test('makes no claim when the servings need a second package', () => {
 test('makes no claim when no package is shared', () => {
   expect(describeDinners(['1/2 bunch cilantro', '1/2 bunch dill'])).toBe('No busy nights.');
 });
+
+test('keeps the capital of a proper noun', () => {
+  expect(describeDinners(['1/2 bunch Thai basil', '1/2 bunch Thai basil'])).toContain(
+    'One bunch of Thai basil',
+  );
+});

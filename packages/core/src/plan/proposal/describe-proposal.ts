@@ -17,6 +17,14 @@ function getPackageUnit(foodName: string): string {
   return packageSize?.unit ?? 'package';
 }
 
+/** The lookup's names are lowercase, so a proper noun takes its capital from a recipe. */
+function findWrittenName(nights: readonly ProposedNight[], foodName: string): string {
+  const ingredients = nights.flatMap(({ recipe }) =>
+    recipe && !recipe.requiresEntitlement ? recipe.ingredients : [],
+  );
+  return ingredients.find(({ name }) => name.toLowerCase() === foodName)?.name ?? foodName;
+}
+
 /** Names the perishable of which a single package covers the most dinners, if that is two or more. */
 function describeSharedPackage(nights: readonly ProposedNight[]): string | null {
   const foodNames = nights.flatMap(({ recipe }) =>
@@ -34,7 +42,8 @@ function describeSharedPackage(nights: readonly ProposedNight[]): string | null 
 
   const { foodName, dinnerCount } = sharedPackage;
   const countWord = COUNT_WORDS[dinnerCount]?.toLowerCase();
-  return `One ${getPackageUnit(foodName)} of ${foodName} covers ${countWord} dinners.`;
+  const writtenName = findWrittenName(nights, foodName);
+  return `One ${getPackageUnit(foodName)} of ${writtenName} covers ${countWord} dinners.`;
 }
 
 /** Example: "Two busy nights. One bunch of cilantro covers three dinners." */

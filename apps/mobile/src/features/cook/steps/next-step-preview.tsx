@@ -5,11 +5,13 @@ import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 
 const MIN_HEIGHT = 100;
+const MIN_EXPANDED_HEIGHT = 180;
 
 /** Shows the start of the next step, if the current one leaves enough height for it. */
 export function NextStepPreview({ text }: { text: string }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [availableHeight, setAvailableHeight] = useState(0);
+  const lineCount = availableHeight >= MIN_EXPANDED_HEIGHT * fontScale ? 5 : 2;
   return (
     <View
       style={styles.area}
@@ -21,7 +23,7 @@ export function NextStepPreview({ text }: { text: string }): ReactElement {
           <Text variant="eyebrow" color="textSecondary" style={styles.label}>
             Up next
           </Text>
-          <Text color="textSecondary" numberOfLines={2}>
+          <Text color="textSecondary" numberOfLines={lineCount}>
             {text}
           </Text>
         </>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Text as NativeText, ScrollView, View } from 'react-native';
+import { Text as NativeText, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
@@ -9,6 +9,11 @@ import type { FormattedStep } from './format-step.ts';
 const MIN_FONT_SIZE = 20;
 const FONT_SIZES = [TEXT_VARIANTS.cookStep.fontSize, 27, 24, 22];
 const LINE_HEIGHT_RATIO = 1.26;
+/** Larger sizes for a short step without a timer, on a screen that fits their longest words. */
+const ENLARGEMENTS = [
+  { fontSize: 42, maxTextLength: 80, minWidth: 375 },
+  { fontSize: 36, maxTextLength: 130, minWidth: 340 },
+];
 
 /** The no-break space keeps each quantity on one line with its unit. */
 function joinAmounts(amounts: string[]): string {
@@ -18,14 +23,26 @@ function joinAmounts(amounts: string[]): string {
 interface StepInstructionsProps {
   step: FormattedStep;
   availableHeight: number;
+  canEnlarge: boolean;
 }
 
 /** A hands-free cook cannot scroll, so the text takes the largest size that fits `availableHeight`. */
-export function StepInstructions({ step, availableHeight }: StepInstructionsProps): ReactElement {
+export function StepInstructions({
+  step,
+  availableHeight,
+  canEnlarge,
+}: StepInstructionsProps): ReactElement {
   const styles = useStyles();
   const [heightsByFontSize, setHeightsByFontSize] = useState<Record<number, number>>({});
+  const { width, fontScale } = useWindowDimensions();
+  const enlargedSizes = ENLARGEMENTS.filter(
+    ({ maxTextLength, minWidth }) =>
+      canEnlarge && step.text.length <= maxTextLength && width >= minWidth * fontScale,
+  ).map((enlargement) => enlargement.fontSize);
   const fontSize =
-    FONT_SIZES.find((size) => (heightsByFontSize[size] ?? 0) <= availableHeight) ?? MIN_FONT_SIZE;
+    [...enlargedSizes, ...FONT_SIZES].find(
+      (size) => (heightsByFontSize[size] ?? 0) <= availableHeight,
+    ) ?? MIN_FONT_SIZE;
   const isDense = fontSize < TEXT_VARIANTS.cookStep.fontSize;
   const isMinimal = fontSize === MIN_FONT_SIZE;
   const isOverflowing = (heightsByFontSize[fontSize] ?? 0) > availableHeight;

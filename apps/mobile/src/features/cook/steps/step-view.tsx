@@ -47,6 +47,7 @@ export function StepView({ session, step }: { session: CookSession; step: Step }
       >
         <StepInstructions
           step={formattedStep}
+          canEnlarge={!timer}
           availableHeight={bodyHeight - (timer ? MIN_TIMER_PANEL_HEIGHT : 0)}
         />
         {timer && <TimerPanel timer={timer} />}

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { CheckCircle } from '../../../ui/check-circle.tsx';
 import { Divider } from '../../../ui/divider.tsx';
+import { useHasLargeText } from '../../../ui/font-scale.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Pressable } from '../../../ui/pressable.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -17,8 +18,6 @@ import { SwipeToDelete } from './swipe-to-delete.tsx';
 import { useRowActions } from './use-row-actions.ts';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
-/** From this text size on, the amount wraps below a name that needs the row's width. */
-const LARGE_FONT_SCALE = 1.3;
 const NARROW_WINDOW_WIDTH = 360;
 
 interface GroceryRowProps {
@@ -43,9 +42,10 @@ function getEditLabel({ text, recipeIds, isPending }: GroceryRowProps): string {
 function GroceryRowContent(props: GroceryRowProps): ReactElement {
   const { id, text, checked, recipeIds, isPending, isFirst, isLast } = props;
   const { setChecked, deleteItem, openSheet } = useRowActions(id, text.name);
-  const { fontScale, width } = useWindowDimensions();
-  const hasLargeText = fontScale >= LARGE_FONT_SCALE;
-  const alignsThumbnails = recipeIds.length > 0 && width > NARROW_WINDOW_WIDTH;
+  const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const hasThumbnails = recipeIds.length > 0 && !hasLargeText;
+  const alignsThumbnails = hasThumbnails && width > NARROW_WINDOW_WIDTH;
   return (
     <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>
       <SwipeToDelete onDelete={deleteItem}>
@@ -71,7 +71,7 @@ function GroceryRowContent(props: GroceryRowProps): ReactElement {
             style={[styles.editButton, !hasLargeText && styles.inlineEditButton]}
           >
             <View style={styles.summary}>
-              {recipeIds.length > 0 && <SourceThumbnails recipeIds={recipeIds} />}
+              {hasThumbnails && <SourceThumbnails recipeIds={recipeIds} />}
               <Text
                 variant="bodyStrong"
                 color={checked ? 'textSecondary' : 'textPrimary'}

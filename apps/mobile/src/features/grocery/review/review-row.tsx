@@ -26,7 +26,11 @@ export const ReviewRow = memo(function ReviewRow({
   const description = (
     <View style={styles.description}>
       <ItemLabel text={text} />
-      <Text variant="bodyStrong" color={isSelected ? 'textPrimary' : 'textSecondary'}>
+      <Text
+        variant="bodyStrong"
+        color={isSelected ? 'textPrimary' : 'textSecondary'}
+        style={styles.amount}
+      >
         {text.amountText}
       </Text>
     </View>
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
+  amount: { marginLeft: 'auto' },
   description: {
     flex: 1,
     flexDirection: 'row',

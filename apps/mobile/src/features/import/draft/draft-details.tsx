@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_VARIANTS.subheading.fontFamily,
     fontSize: TEXT_VARIANTS.subheading.fontSize,
   },
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
 });

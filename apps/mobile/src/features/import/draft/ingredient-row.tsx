@@ -4,7 +4,7 @@ import {
   findDietaryConflicts,
 } from '@weeknight/core/diets/find-dietary-conflicts.ts';
 import { parseDraftIngredient } from '@weeknight/core/import/build-imported-recipe.ts';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMembers } from '../../../hooks/use-account.ts';
@@ -48,7 +48,7 @@ export const IngredientRow = memo(function IngredientRow({ line }: { line: strin
         <Badge
           key={label}
           label={label}
-          icon={TriangleAlert}
+          icon={ShieldAlert}
           tone={kind === 'allergen' ? 'danger' : 'highlight'}
           style={styles.badge}
         />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../../ui/font-scale.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 
 interface NumberFieldProps {
@@ -13,10 +14,11 @@ interface NumberFieldProps {
   onChange: (value: number) => void;
 }
 
-/** A whole-number field that shares a row equally with its siblings. */
+/** A whole-number field that shares a wrapping row equally, or fills it when text is large. */
 export function NumberField({ value, onChange, ...fieldProps }: NumberFieldProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.column}>
+    <View style={hasLargeText ? styles.fullWidth : styles.column}>
       <TextField
         {...fieldProps}
         inputMode="numeric"
@@ -28,4 +30,4 @@ export function NumberField({ value, onChange, ...fieldProps }: NumberFieldProps
   );
 }
 
-const styles = StyleSheet.create({ column: { flex: 1 } });
+const styles = StyleSheet.create({ column: { flex: 1 }, fullWidth: { width: '100%' } });

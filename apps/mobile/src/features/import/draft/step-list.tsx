@@ -74,4 +74,6 @@ function StepFields({
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACING.md } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+});
