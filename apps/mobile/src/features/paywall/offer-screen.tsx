@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   actions: { gap: SPACING.sm, marginTop: SPACING.sm, marginBottom: -SPACING.lg },
   collage: {
     flexGrow: 1,
-    minHeight: 150,
+    minHeight: 128,
     marginHorizontal: -SPACING.screen,
     marginBottom: -SPACING.sm,
   },

@@ -88,5 +88,5 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingBottom: SPACING.xs },
-  collage: { flexGrow: 1, minHeight: 160, marginHorizontal: -SPACING.screen },
+  collage: { flexGrow: 1, minHeight: 136, marginHorizontal: -SPACING.screen },
 });
