@@ -37,4 +37,6 @@ export default {
   globalTeardown: '<rootDir>/src/test/global-teardown.ts',
   // With a cold cache, the first test of a run also transpiles the app.
   testTimeout: 180_000,
+  // Each test file loads the whole app, and a worker does not release all of it afterwards.
+  workerIdleMemoryLimit: '1500MB',
 };
