@@ -15,7 +15,7 @@ import { historyArbitrary, runHistory } from './sync-history.ts';
 
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 40);
 const TIMEOUT_PER_HISTORY_MS = 10_000;
-const SEED = 20_270_109;
+const SEED = Number(process.env.SYNC_HISTORY_SEED ?? 1);
 
 const server = await startTestServer();
 const { database, databaseUrl } = server.context;

@@ -3,10 +3,12 @@ import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import { CONNECTION_OPTIONS, type Database } from '../database/database.ts';
 
 const CHANNEL_NAME = 'instance_events';
+const MIN_NOTIFY_INTERVAL_MS = 5;
 const RECONNECT_DELAY_MS = SECOND_MS;
 
 /** Keeps a payload below PostgreSQL's limit of 8,000 bytes. */
@@ -68,7 +70,7 @@ export class InstanceChannel {
     }
   }
 
-  /** Events published while a `NOTIFY` is in flight share the next one. */
+  /** Events published during a `NOTIFY` or just after it share the next one. */
   publishEvent(event: InstanceEvent): void {
     this.pendingEvents.push(event);
     this.flushPromise ??= this.flushEvents();
@@ -96,6 +98,7 @@ export class InstanceChannel {
       await sql`select pg_notify(${CHANNEL_NAME}, ${JSON.stringify(payload)})`
         .execute(this.options.database)
         .catch((error: unknown) => this.options.logger.warn({ err: error }, 'NOTIFY failed'));
+      await delay(MIN_NOTIFY_INTERVAL_MS);
     }
     this.flushPromise = null;
   }

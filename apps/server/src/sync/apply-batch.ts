@@ -22,7 +22,7 @@ export type ParsedMutation = QueuedMutation<Mutation | null>;
 
 /**
  * Applies `batch` in order to `targetRows` in memory. A rejected mutation changes nothing and does
- * not affect the ones behind it. `context.database` is the transaction that holds the scope's lock.
+ * not affect the ones behind it.
  */
 export async function applyBatch(
   context: Pick<ServerContext, 'database' | 'clock'>,

@@ -1,4 +1,3 @@
-import type { ScopeCursor } from '@weeknight/core/sync/protocol.ts';
 import {
   applyRowChanges,
   EMPTY_SCOPE_ROWS,
@@ -8,9 +7,8 @@ import {
   type TableName,
 } from '@weeknight/core/sync/scope-rows.ts';
 import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
-import { PREPARED } from '../database/prepared-statements.ts';
 
 export interface StoredRow {
   tableName: TableName;
@@ -24,20 +22,16 @@ export function groupStoredRows(storedRows: StoredRow[]): RowChanges {
 }
 
 /**
- * Locks the scope until `transaction` ends and returns its next version, or undefined if it does
- * not exist. Every change to a scope's rows or members takes this lock, so versions commit in order.
+ * Locks the scope until `transaction` ends and returns whether it exists. Every change to a scope's
+ * rows or members increments its version, which makes a batch that read the earlier state start over.
  */
-export function lockScope(
-  transaction: Database,
-  scopeId: string,
-): Promise<ScopeCursor | undefined> {
-  return transaction
+export async function lockScope(transaction: Database, scopeId: string): Promise<boolean> {
+  const { numUpdatedRows } = await transaction
     .updateTable('scopes')
     .set((builder) => ({ version: builder('version', '+', 1) }))
     .where('id', '=', scopeId)
-    .returning(['epoch', 'version'])
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
 }
 
 export async function readScopeRows(database: Database, scopeId: string): Promise<ScopeRows> {
@@ -49,22 +43,28 @@ export async function readScopeRows(database: Database, scopeId: string): Promis
   return applyRowChanges(EMPTY_SCOPE_ROWS, groupStoredRows(storedRows));
 }
 
+/** Builds the upsert of `changes`. It reads `id` and `version` from a query named `locked_scope`. */
+export function buildRowUpsert(changes: RowChanges): RawBuilder<unknown> {
+  const records = TABLE_NAMES.flatMap((name) =>
+    (changes[name] ?? []).map((data) => ({ name, data })),
+  );
+  return sql`
+    insert into scope_rows (scope_id, id, table_name, version, data)
+    select locked_scope.id, records.data ->> 'id', records.name, locked_scope.version, records.data
+    from locked_scope, jsonb_to_recordset(${JSON.stringify(records)}::jsonb) as records (name text, data jsonb)
+    on conflict (scope_id, id, table_name) do update set version = excluded.version, data = excluded.data
+  `;
+}
+
 /** Upserts `changes`, stamped with the scope's version. The caller holds the scope's lock. */
 export async function writeScopeRows(
   transaction: Database,
   scopeId: string,
   changes: RowChanges,
 ): Promise<void> {
-  const records = TABLE_NAMES.flatMap((name) =>
-    (changes[name] ?? []).map((data) => ({ name, data })),
-  );
   await sql`
-    ${PREPARED}
-    insert into scope_rows (scope_id, id, table_name, version, data)
-    select scopes.id, records.data ->> 'id', records.name, scopes.version, records.data
-    from scopes, jsonb_to_recordset(${JSON.stringify(records)}::jsonb) as records (name text, data jsonb)
-    where scopes.id = ${scopeId}
-    on conflict (scope_id, id, table_name) do update set version = excluded.version, data = excluded.data
+    with locked_scope as (select id, version from scopes where id = ${scopeId})
+    ${buildRowUpsert(changes)}
   `.execute(transaction);
 }
 

@@ -1,9 +1,9 @@
 import type { MutationTargets } from '@weeknight/core/sync/mutation-targets.ts';
-import type { Acknowledgement, Rejection, ScopeCursor } from '@weeknight/core/sync/protocol.ts';
+import type { Rejection, ScopeCursor, ScopeUpdate } from '@weeknight/core/sync/protocol.ts';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import { PREPARED } from '../database/prepared-statements.ts';
-import type { StoredRow } from './scope-repository.ts';
+import { buildRowUpsert, type StoredRow } from './scope-repository.ts';
 
 export interface DeviceKey {
   scopeId: string;
@@ -69,18 +69,28 @@ export async function readSyncState(
   return rows[0];
 }
 
-export async function saveAcknowledgement(
-  transaction: Database,
-  device: DeviceKey,
-  { lastSequenceNumber, rejections }: Acknowledgement,
-): Promise<void> {
-  const progress = { lastSequenceNumber, rejections: JSON.stringify(rejections) };
-  await transaction
-    .insertInto('scopeDevices')
-    .values({ ...device, ...progress })
-    .onConflict((conflict) =>
-      conflict.columns(['scopeId', 'userId', 'deviceId']).doUpdateSet(progress),
-    )
-    .modifyEnd(PREPARED)
-    .execute();
+/**
+ * Stores the rows, acknowledgement and version of `update` in one statement, and so atomically.
+ * Returns false and stores nothing unless the scope is still at the preceding version.
+ */
+export async function commitUpdate(
+  database: Database,
+  { scopeId, userId, deviceId }: DeviceKey,
+  { cursor, changes, acknowledgement }: ScopeUpdate,
+): Promise<boolean> {
+  const { lastSequenceNumber, rejections } = acknowledgement;
+  const { numAffectedRows } = await sql`
+    ${PREPARED}
+    with locked_scope as (
+      update scopes set version = version + 1
+      where id = ${scopeId} and version = ${cursor.version - 1}
+      returning id, version
+    ),
+    written_rows as (${buildRowUpsert(changes)})
+    insert into scope_devices (scope_id, user_id, device_id, last_sequence_number, rejections)
+    select id, ${userId}, ${deviceId}, ${lastSequenceNumber}, ${JSON.stringify(rejections)} from locked_scope
+    on conflict (scope_id, user_id, device_id) do update
+    set last_sequence_number = excluded.last_sequence_number, rejections = excluded.rejections
+  `.execute(database);
+  return numAffectedRows === 1n;
 }

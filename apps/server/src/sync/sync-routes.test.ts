@@ -14,6 +14,7 @@ import {
   sendRequest,
   startTestServer,
 } from '../../../../test/support/test-server.ts';
+import { readScopeRows } from './scope-repository.ts';
 
 const server = await startTestServer();
 const RECIPE_ID = randomUUID();
@@ -165,4 +166,28 @@ test('a batch above the limit is rejected with its cause', async () => {
   expect(response.body.error.message).toBe(
     'mutations field must have less than or equal to 100 items',
   );
+});
+
+test('concurrent batches from twenty devices all change one row', async () => {
+  const { token, account } = await createTestSession(server);
+  function sendFromNewDevice(mutation: unknown) {
+    const body = {
+      deviceId: randomUUID(),
+      mutations: [{ sequenceNumber: 1, editedAt: Date.now(), mutation }],
+    };
+    return sendRequest(server, 'POST', `/v1/scopes/${account.user.id}/sync`, { token, body });
+  }
+  await sendFromNewDevice(buildCreateCollection('Ours'));
+  await Promise.all(
+    Array.from({ length: 20 }, (_, index) =>
+      sendFromNewDevice({
+        type: 'setCollectionRecipe',
+        id: 'Ours',
+        recipeId: `recipe-${index}`,
+        isIncluded: true,
+      }),
+    ),
+  );
+  const { collections } = await readScopeRows(server.context.database, account.user.id);
+  expect(collections.get('Ours')?.recipeIds).toHaveLength(20);
 });

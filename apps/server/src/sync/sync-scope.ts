@@ -5,13 +5,8 @@ import type { ScopeCursor, ScopeUpdate } from '@weeknight/core/sync/protocol.ts'
 import { applyRowChanges, EMPTY_SCOPE_ROWS, listAllRows } from '@weeknight/core/sync/scope-rows.ts';
 import type { ServerContext } from '../dependencies.ts';
 import { applyBatch, type ParsedMutation } from './apply-batch.ts';
-import { groupStoredRows, lockScope, writeScopeRows } from './scope-repository.ts';
-import {
-  readSyncState,
-  saveAcknowledgement,
-  type DeviceKey,
-  type SyncState,
-} from './sync-repository.ts';
+import { groupStoredRows } from './scope-repository.ts';
+import { commitUpdate, readSyncState, type DeviceKey, type SyncState } from './sync-repository.ts';
 
 /** A missing scope and another user's scope give the same error. */
 function requireMembership(
@@ -38,46 +33,30 @@ export async function pullScope(
   };
 }
 
-/** Returns the state before the batch, and the update that the batch alone made. */
-function commitBatch(
-  { database, clock }: ServerContext,
+/** Computes the scope's next version from `state`, skipping the mutations that it already includes. */
+async function buildUpdate(
+  context: ServerContext,
   device: DeviceKey,
-  cursor: ScopeCursor | null,
+  state: SyncState,
   batch: ParsedMutation[],
-): Promise<{ state: SyncState; update: ScopeUpdate }> {
-  const targets = batch.flatMap(({ mutation }) => (mutation ? getMutationTargets(mutation) : []));
+): Promise<ScopeUpdate> {
   const sequenceNumbers = batch.map((queued) => queued.sequenceNumber);
-
-  return database.transaction().execute(async (transaction) => {
-    // Membership is read after the lock, so a concurrent removal is either seen or waits.
-    await lockScope(transaction, device.scopeId);
-    const state = await readSyncState(transaction, device, cursor, targets);
-    requireMembership(state, device.userId);
-
-    const newMutations = batch.filter((queued) => queued.sequenceNumber > state.lastSequenceNumber);
-    const targetRows = applyRowChanges(EMPTY_SCOPE_ROWS, groupStoredRows(state.rows));
-    const { changes, rejections } = await applyBatch(
-      { database: transaction, clock },
-      device,
-      targetRows,
-      newMutations,
-    );
-    // A batch starts at the head of the queue, so rejections from there on may not have arrived.
-    const unseenRejections = state.rejections.filter(
-      (rejection) => rejection.sequenceNumber >= Math.min(...sequenceNumbers),
-    );
-    const acknowledgement = {
+  const newMutations = batch.filter((queued) => queued.sequenceNumber > state.lastSequenceNumber);
+  const targetRows = applyRowChanges(EMPTY_SCOPE_ROWS, groupStoredRows(state.rows));
+  const { changes, rejections } = await applyBatch(context, device, targetRows, newMutations);
+  // A batch starts at the head of the queue, so rejections from there on may not have arrived.
+  const unseenRejections = state.rejections.filter(
+    (rejection) => rejection.sequenceNumber >= Math.min(...sequenceNumbers),
+  );
+  return {
+    cursor: { epoch: state.epoch, version: state.version + 1 },
+    changes,
+    acknowledgement: {
       deviceId: device.deviceId,
       lastSequenceNumber: Math.max(state.lastSequenceNumber, ...sequenceNumbers),
       rejections: [...unseenRejections, ...rejections].slice(-LIMITS.mutationsPerBatch),
-    };
-    await writeScopeRows(transaction, device.scopeId, changes);
-    await saveAcknowledgement(transaction, device, acknowledgement);
-    return {
-      state,
-      update: { cursor: { epoch: state.epoch, version: state.version }, changes, acknowledgement },
-    };
-  });
+    },
+  };
 }
 
 /** Applies `batch`, broadcasts the result, and returns the rows that changed after `cursor`. */
@@ -87,7 +66,13 @@ export async function pushMutations(
   cursor: ScopeCursor | null,
   batch: ParsedMutation[],
 ): Promise<ScopeUpdate> {
-  const { state, update } = await commitBatch(context, device, cursor, batch);
+  const targets = batch.flatMap(({ mutation }) => (mutation ? getMutationTargets(mutation) : []));
+  const state = await readSyncState(context.database, device, cursor, targets);
+  requireMembership(state, device.userId);
+  const update = await buildUpdate(context, device, state, batch);
+  const isCommitted = await commitUpdate(context.database, device, update);
+  // Another batch or a change of members committed after the read, so this batch starts over.
+  if (!isCommitted) return pushMutations(context, device, cursor, batch);
   context.events.publishScopeUpdate(device.scopeId, state.memberIds, update);
 
   const earlierRows = applyRowChanges(
