@@ -9,6 +9,8 @@ export interface Connection {
   socket: WebSocket;
   subscriber: Subscriber;
   isAwaitingPong: boolean;
+  /** A value of `performance.now()`. */
+  lastHeartbeatTime: number;
 }
 
 export function sendMessage({ socket }: Connection, message: SocketMessage): void {

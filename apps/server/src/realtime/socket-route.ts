@@ -33,7 +33,12 @@ export async function registerSocketRoute(
     const subscriber = await authenticateSocket(dependencies, socket);
     if (!subscriber || socket.readyState !== socket.OPEN) return socket.close();
 
-    const connection = { socket, subscriber, isAwaitingPong: false };
+    const connection = {
+      socket,
+      subscriber,
+      isAwaitingPong: false,
+      lastHeartbeatTime: performance.now(),
+    };
     socket.on('pong', () => (connection.isAwaitingPong = false));
     registry.addConnection(connection);
     sendMessage(connection, { type: 'ready' });

@@ -6,10 +6,14 @@ import { InstanceChannel, type InstanceEvent } from './instance-channel.ts';
 import { revalidateConnections } from './revalidate-connections.ts';
 import { sendMessage, type Connection, type SocketRegistry } from './socket-registry.ts';
 
+/** Each connection has its own schedule, since one heartbeat for all would delay edits meanwhile. */
+const HEARTBEAT_POLL_INTERVAL_MS = 200;
+
 /** Terminates a connection that did not answer the previous ping. */
 function pingConnection(connection: Connection): void {
   if (connection.isAwaitingPong) return connection.socket.terminate();
   connection.isAwaitingPong = true;
+  connection.lastHeartbeatTime = performance.now();
   connection.socket.ping();
 }
 
@@ -41,9 +45,13 @@ export async function startRealtime(
   await channel.listen();
 
   const heartbeatTimer = setInterval(() => {
-    registry.listAllConnections().forEach(pingConnection);
-    startRevalidation(registry.listAllConnections());
-  }, HEARTBEAT_INTERVAL_MS);
+    const cutoffTime = performance.now() - HEARTBEAT_INTERVAL_MS;
+    const dueConnections = registry
+      .listAllConnections()
+      .filter((connection) => connection.lastHeartbeatTime <= cutoffTime);
+    dueConnections.forEach(pingConnection);
+    startRevalidation(dueConnections);
+  }, HEARTBEAT_POLL_INTERVAL_MS);
 
   server.addHook('onClose', async () => {
     clearInterval(heartbeatTimer);
