@@ -2,8 +2,9 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import rootPackage from '../../package.json' with { type: 'json' };
 
-const PRODUCTION_ENTRY_PATH = path.resolve(import.meta.dirname, '../../apps/server/src/main.ts');
+const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
 export interface ServerProcess {
   url: string;
@@ -12,12 +13,17 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Runs the script at `entryPath` on a free loopback port and waits until it prints its URL. */
+/**
+ * Runs `command` in the repository's root with a free loopback port, and waits until it prints its
+ * URL. The command must start with `exec`, so that signals reach the server and not its shell.
+ */
 export async function spawnServer(
-  entryPath: string,
+  command: string,
   environment: NodeJS.ProcessEnv,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [entryPath], {
+  const child = spawn(command, {
+    shell: true,
+    cwd: REPOSITORY_DIRECTORY,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -36,7 +42,7 @@ export async function spawnServer(
     child.stdout.resume();
     return { url, child, stop };
   }
-  throw new Error(`${entryPath} exited before it printed a URL`);
+  throw new Error(`${command} exited before it printed a URL`);
 }
 
 /** Runs what `npm start` runs, without mail or store credentials. */
@@ -44,7 +50,7 @@ export function spawnProductionServer(
   databaseUrl: string,
   environment: NodeJS.ProcessEnv = {},
 ): Promise<ServerProcess> {
-  return spawnServer(PRODUCTION_ENTRY_PATH, {
+  return spawnServer(rootPackage.scripts.start, {
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: 'http://localhost',
     SMTP_URL: 'smtp://mail.invalid',

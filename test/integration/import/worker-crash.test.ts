@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { SAMPLE_LINKS } from '../../../dev/fakes/sample-links.ts';
 import { FakePageFetcher } from '../../../dev/fakes/server/fake-page-fetcher.ts';
@@ -10,12 +9,10 @@ import { startDevServer } from '../../../dev/server/start-dev-server.ts';
 import { requestImport, waitForJobStatus } from '../../support/import-requests.ts';
 import { createTestSession } from '../../support/test-server.ts';
 
-const DEV_ENTRY_PATH = path.join(import.meta.dirname, '../../../dev/server.ts');
-
 test('another instance finishes the job of a worker that is killed in mid-import', async () => {
   const { databaseUrl, drop } = await createTemporaryDatabase();
   onTestFinished(drop);
-  const firstServer = await spawnServer(DEV_ENTRY_PATH, { DATABASE_URL: databaseUrl });
+  const firstServer = await spawnServer('exec node dev/server.ts', { DATABASE_URL: databaseUrl });
   onTestFinished(() => firstServer.stop());
   const { token } = await createTestSession(firstServer, { isSubscribed: true });
   const { body: job } = await requestImport(firstServer, token, SAMPLE_LINKS.unresponsivePage);
