@@ -35,6 +35,18 @@ test('a phone restored from its own earlier backup saves new edits', async () =>
   expect(listItemIds(device)).toEqual(['eggs', 'foil', 'milk']);
 });
 
+test('a phone restored from its own earlier backup saves the edits that it makes offline', async () => {
+  const device = await createSignedInDevice(server);
+  const backup = new Map(device.storage.values);
+  await device.commitMutations(buildAddItem('milk'));
+  device.disconnect();
+  await restoreStorage(device, backup);
+  device.client.applyMutations([buildAddItem('eggs'), buildAddItem('foil')]);
+  await device.restart();
+  await device.reconnect();
+  expect(listItemIds(device)).toEqual(['eggs', 'foil', 'milk']);
+});
+
 test('an add that was queued in a backup does not restore the item deleted since', async () => {
   const device = await createSignedInDevice(server);
   device.client.applyMutations([buildAddItem('foil')]);

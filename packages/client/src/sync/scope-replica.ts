@@ -2,7 +2,11 @@ import { LIMITS } from '@weeknight/core/api/limits.ts';
 import { applyMutation } from '@weeknight/core/sync/apply-mutation.ts';
 import { getLatestTargetEditTime } from '@weeknight/core/sync/mutation-targets.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
-import type { Acknowledgement, ScopeUpdate } from '@weeknight/core/sync/protocol.ts';
+import type {
+  Acknowledgement,
+  QueuedMutation,
+  ScopeUpdate,
+} from '@weeknight/core/sync/protocol.ts';
 import { MutationRejectedError } from '@weeknight/core/sync/rejection.ts';
 import {
   applyRowChanges,
@@ -53,6 +57,13 @@ export class ScopeReplica {
     this.visibleRows = applyRowChanges(this.visibleRows, changes);
   }
 
+  /** Must be called before `batch` is sent. */
+  markBatchSent(batch: QueuedMutation[]): void {
+    const lastSentSequenceNumber = batch.at(-1)?.sequenceNumber ?? 0;
+    if (lastSentSequenceNumber > this.queue.lastSentSequenceNumber)
+      this.saveQueue({ ...this.queue, lastSentSequenceNumber });
+  }
+
   /** `update` holds every row after the confirmed cursor, or a snapshot if its epoch differs. */
   applyUpdate({ cursor, changes, acknowledgement }: ScopeUpdate): void {
     const { confirmedState: previousState, queue: previousQueue } = this;
@@ -86,7 +97,12 @@ export class ScopeReplica {
 
   private createQueue(): MutationQueue {
     if (this.storage.queue.exists()) this.context.emitNotice(UNREADABLE_QUEUE_NOTICE);
-    const queue = { deviceId: this.context.generateId(), lastSequenceNumber: 0, mutations: [] };
+    const queue = {
+      deviceId: this.context.generateId(),
+      lastSequenceNumber: 0,
+      lastSentSequenceNumber: 0,
+      mutations: [],
+    };
     this.storage.queue.write(queue);
     return queue;
   }
@@ -98,7 +114,7 @@ export class ScopeReplica {
 
   /** An acknowledgement can arrive twice; only the rejections of still-queued mutations are reported. */
   private applyAcknowledgement({ lastSequenceNumber, rejections }: Acknowledgement): void {
-    if (lastSequenceNumber > this.queue.lastSequenceNumber) return this.regenerateDeviceId();
+    if (lastSequenceNumber > this.queue.lastSentSequenceNumber) return this.regenerateDeviceId();
     const firstSequenceNumber = this.queue.mutations[0]?.sequenceNumber ?? Infinity;
     if (firstSequenceNumber > lastSequenceNumber) return;
     this.saveQueue({

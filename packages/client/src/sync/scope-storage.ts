@@ -14,6 +14,8 @@ import { StoredValue } from '../storage/stored-value.ts';
 export interface MutationQueue {
   deviceId: string;
   lastSequenceNumber: number;
+  /** The highest number that was put in a request, whether or not it arrived. */
+  lastSentSequenceNumber: number;
   mutations: QueuedMutation[];
 }
 

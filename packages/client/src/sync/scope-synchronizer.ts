@@ -40,6 +40,8 @@ export class ScopeSynchronizer {
   private readonly context: ClientContext;
   private readonly options: ScopeSynchronizerOptions;
   private usesLongTimeout = false;
+  /** The first request is a pull, whose acknowledgement reveals a queue restored from a backup. */
+  private hasPulled = false;
 
   constructor(context: ClientContext, options: ScopeSynchronizerOptions) {
     this.context = context;
@@ -76,6 +78,7 @@ export class ScopeSynchronizer {
       if (signal.aborted) return;
       this.options.serverClock.recordServerTime(response.serverTime, requestTime);
       this.applyUpdate(response);
+      this.hasPulled = true;
     } while (this.replica.queue.mutations.length > 0);
   }
 
@@ -88,8 +91,9 @@ export class ScopeSynchronizer {
     const body: SyncRequest = {
       deviceId: queue.deviceId,
       cursor: confirmedState.cursor,
-      mutations: selectBatch(queue.mutations),
+      mutations: this.hasPulled ? selectBatch(queue.mutations) : [],
     };
+    this.replica.markBatchSent(body.mutations);
     const timeoutMs = this.usesLongTimeout ? LARGE_TRANSFER_TIMEOUT_MS : undefined;
     this.usesLongTimeout = !this.usesLongTimeout;
     const response = await this.context.api.requestJson<SyncResponse>(
