@@ -29,7 +29,7 @@ export async function spawnServer(
   });
   const exited = once(child, 'exit');
 
-  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+  async function stopProcess(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
     child.kill(signal);
     await exited;
   }
@@ -40,7 +40,7 @@ export async function spawnServer(
     if (!url) continue;
     lines.close();
     child.stdout.resume();
-    return { url, child, stop };
+    return { url, child, stop: stopProcess };
   }
   throw new Error(`${command} exited before it printed a URL`);
 }

@@ -22,7 +22,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   // A second tap can arrive before `isPending` has rendered.
   const isRunningRef = useRef(false);
 
-  async function run(...actionArguments: Arguments): Promise<void> {
+  async function runAction(...actionArguments: Arguments): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsPending(true);
@@ -37,7 +37,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   }
 
   return {
-    run,
+    run: runAction,
     isPending,
     errorMessage: error === null ? null : getErrorMessage(error),
     errorCode: error instanceof ApiError ? error.code : null,

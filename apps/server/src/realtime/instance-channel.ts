@@ -88,7 +88,7 @@ export class InstanceChannel {
     for (const event of events) this.options.onEvent(event);
   }
 
-  /** Runs outside the write transaction, where `NOTIFY` would serialize all commits. */
+  /** Runs after the commit, because a `NOTIFY` inside the write would serialize all commits. */
   private async flushEvents(): Promise<void> {
     while (this.pendingEvents.length > 0) {
       const payload: NotificationPayload = {

@@ -8,7 +8,7 @@ function getUser({ client }: TestApp) {
   return client.store.getState().account!.user;
 }
 
-function disconnect({ fakes }: TestApp) {
+function disconnectNetwork({ fakes }: TestApp) {
   fakes.networkMonitor.setOnline(false);
 }
 
@@ -82,7 +82,7 @@ test('an export shares a file with the server’s data and the cooking history',
 });
 
 test('an export while offline reports the connection', async () => {
-  await renderApp({ path, prepare: disconnect });
+  await renderApp({ path, prepare: disconnectNetwork });
 
   await pressControl('button', 'Export my data');
 
@@ -93,7 +93,7 @@ test('signing out warns about a queued edit', async () => {
   const { fakes } = await renderApp({
     path,
     prepare: (app) => {
-      disconnect(app);
+      disconnectNetwork(app);
       app.client.applyMutations([
         { type: 'createCollection', id: 'id', name: 'Soups', recipeIds: [] },
       ]);
