@@ -1,4 +1,4 @@
-import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { expect, test } from 'vitest';
 import {
   buildAddItem,

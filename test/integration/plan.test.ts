@@ -7,7 +7,7 @@ import {
   MONDAY,
   TUESDAY,
 } from '@weeknight/core/plan/test/plan-fixtures.ts';
-import { REJECTION_MESSAGES } from '@weeknight/core/sync/rejection.ts';
+import { REJECTION_MESSAGES } from '@weeknight/core/rows/rejection.ts';
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createHouseholdDevices } from '../support/test-device.ts';

@@ -1,7 +1,7 @@
 import { ScopeStorage } from '@weeknight/client/sync/scope-storage.ts';
 import { mergeGroceryEntries } from '@weeknight/core/grocery/merge-grocery-entries.ts';
 import { parseMutation } from '@weeknight/core/sync/parse-mutation.ts';
-import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { listImportTitles } from '../support/mutations.ts';

@@ -1,4 +1,4 @@
-import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { readScopeRows } from '@weeknight/server/sync/scope-repository.ts';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';

@@ -1,6 +1,6 @@
 import { findPlanEntryByDate } from '@weeknight/core/plan/plan-entry.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
-import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { HOUR_MS } from '@weeknight/core/time/durations.ts';
 import * as fc from 'fast-check';
 import { setTimeout } from 'node:timers/promises';

@@ -1,7 +1,7 @@
 import { createManualGroceryEntry } from '@weeknight/core/grocery/create-grocery-entries.ts';
 import { parseIngredientLine } from '@weeknight/core/ingredients/parse-ingredient-line.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
-import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { CONTENT_DIRECTORY } from '@weeknight/server/catalog/content-directory.ts';
 import { loadRecipe } from '@weeknight/server/catalog/load-content.ts';
 import { randomUUID } from 'node:crypto';

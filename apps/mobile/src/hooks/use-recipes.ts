@@ -1,6 +1,6 @@
 import type { ClientState } from '@weeknight/client/client-state.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
-import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { useMemo } from 'react';
 import { useClientState } from './use-client.ts';
 

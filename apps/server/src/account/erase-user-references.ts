@@ -1,4 +1,5 @@
-import { listActiveRows, type ScopeRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
+import { type ScopeRows } from '@weeknight/core/sync/scope-rows.ts';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import {

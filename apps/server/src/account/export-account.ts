@@ -1,5 +1,6 @@
-import { listActiveRows, TABLE_NAMES, type RowChanges } from '@weeknight/core/sync/scope-rows.ts';
-import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
+import { TABLE_NAMES, type RowChanges } from '@weeknight/core/sync/scope-rows.ts';
+import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import type { Database } from '../database/database.ts';
 import type { ServerContext } from '../dependencies.ts';
 import { readScopeRows } from '../sync/scope-repository.ts';

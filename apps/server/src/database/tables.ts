@@ -5,7 +5,7 @@ import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.
 import type { Subscription } from '@weeknight/core/billing/subscription.ts';
 import type { Rejection } from '@weeknight/core/sync/protocol.ts';
 import type { TableName } from '@weeknight/core/sync/scope-rows.ts';
-import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
+import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 /** A scope has the id of its user or household. */

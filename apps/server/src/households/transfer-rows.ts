@@ -1,12 +1,12 @@
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
+import type { ImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import {
   applyRowChanges,
-  listActiveRows,
   listAllRows,
-  type ImportedRecipe,
   type RowChanges,
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
-import { getFieldEditTime, type SyncedRow } from '@weeknight/core/sync/synced-row.ts';
+import { getFieldEditTime, type SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 
 function listMissingRows<Row extends SyncedRow>(
   source: ReadonlyMap<string, Row>,

@@ -4,7 +4,7 @@ import { applyMutation } from '@weeknight/core/sync/apply-mutation.ts';
 import { getLatestTargetEditTime } from '@weeknight/core/sync/mutation-targets.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import type { QueuedMutation, Rejection } from '@weeknight/core/sync/protocol.ts';
-import { MutationRejectedError, REJECTION_MESSAGES } from '@weeknight/core/sync/rejection.ts';
+import { MutationRejectedError, REJECTION_MESSAGES } from '@weeknight/core/rows/rejection.ts';
 import {
   EMPTY_SCOPE_ROWS,
   listAllRows,

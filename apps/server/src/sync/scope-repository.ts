@@ -6,7 +6,7 @@ import {
   type ScopeRows,
   type TableName,
 } from '@weeknight/core/sync/scope-rows.ts';
-import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
+import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
 

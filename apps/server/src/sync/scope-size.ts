@@ -1,5 +1,5 @@
 import { TABLE_NAMES, type RowChanges, type ScopeRows } from '@weeknight/core/sync/scope-rows.ts';
-import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
+import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 

@@ -7,14 +7,14 @@ import type {
   QueuedMutation,
   ScopeUpdate,
 } from '@weeknight/core/sync/protocol.ts';
-import { MutationRejectedError } from '@weeknight/core/sync/rejection.ts';
+import { MutationRejectedError } from '@weeknight/core/rows/rejection.ts';
 import {
   applyRowChanges,
   EMPTY_SCOPE_ROWS,
   ScopeRowsBuilder,
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
-import type { EditContext } from '@weeknight/core/sync/synced-row.ts';
+import type { EditContext } from '@weeknight/core/rows/synced-row.ts';
 import type { ClientContext } from '../client-context.ts';
 import { buildSupersededNotice, UNREADABLE_QUEUE_NOTICE } from './notices.ts';
 import { ScopeStorage, type ConfirmedState, type MutationQueue } from './scope-storage.ts';

@@ -1,7 +1,7 @@
 import type { Household } from '@weeknight/core/account/account.ts';
 import { getMutationTargets } from '@weeknight/core/sync/mutation-targets.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
-import { MutationRejectedError, REJECTION_MESSAGES } from '@weeknight/core/sync/rejection.ts';
+import { MutationRejectedError, REJECTION_MESSAGES } from '@weeknight/core/rows/rejection.ts';
 import type { RetryingTask } from '../api/retrying-task.ts';
 import type { ClientContext } from '../client-context.ts';
 import { buildHouseholdEndedNotice } from './notices.ts';

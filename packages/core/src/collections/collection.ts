@@ -1,4 +1,4 @@
-import type { SyncedRow } from '../sync/synced-row.ts';
+import type { SyncedRow } from '../rows/synced-row.ts';
 
 /** A named list of recipes. The scope that holds it makes it personal or shared. */
 export interface Collection extends SyncedRow {

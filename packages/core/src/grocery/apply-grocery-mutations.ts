@@ -1,25 +1,31 @@
-import type { Mutation } from '../sync/mutation.ts';
-import type { RowChanges, ScopeRows } from '../sync/scope-rows.ts';
+import type { Table } from '../rows/table.ts';
 import {
   createRow,
   updateField,
   updateRow,
   updateRowById,
   type EditContext,
-} from '../sync/synced-row.ts';
+} from '../rows/synced-row.ts';
 import { SECOND_MS } from '../time/durations.ts';
-import { LIST_SETTINGS_ID, type GroceryEntry } from './grocery-entry.ts';
+import type { Aisle } from '../ingredients/aisles.ts';
+import {
+  LIST_SETTINGS_ID,
+  type AisleCorrection,
+  type GroceryEntry,
+  type GroceryEntryFields,
+  type ListSettings,
+} from './grocery-entry.ts';
 
 /** A check wins over another device's uncheck that is at most this much later. */
 const CHECK_PRIORITY_WINDOW_MS = 5 * SECOND_MS;
 
 export function addGroceryEntries(
-  rows: ScopeRows,
-  { entries }: Mutation<'addGroceryEntries'>,
+  table: Table<GroceryEntry>,
+  { entries }: { entries: GroceryEntryFields[] },
   context: EditContext,
-): RowChanges {
+): GroceryEntry[] {
   const groceryEntries = entries.map((fields): GroceryEntry => {
-    const existingEntry = rows.groceryEntries.get(fields.id);
+    const existingEntry = table.get(fields.id);
     if (!existingEntry)
       return createRow({ ...fields, checks: [], checkedQuantity: 0, clearedQuantity: 0 }, context);
     return updateRow(
@@ -28,7 +34,7 @@ export function addGroceryEntries(
       context,
     );
   });
-  return { groceryEntries };
+  return groceryEntries;
 }
 
 /**
@@ -59,58 +65,50 @@ function recordCheck(
 }
 
 export function setGroceryEntriesChecked(
-  rows: ScopeRows,
-  { entries }: Mutation<'setGroceryEntriesChecked'>,
+  table: Table<GroceryEntry>,
+  { entries }: { entries: { id: string; checkedQuantity: number }[] },
   context: EditContext,
-): RowChanges {
+): GroceryEntry[] {
   const groceryEntries = entries.flatMap(({ id, checkedQuantity }) => {
-    const entry = rows.groceryEntries.get(id);
+    const entry = table.get(id);
     return entry ? [recordCheck(entry, checkedQuantity, context)] : [];
   });
-  return { groceryEntries };
+  return groceryEntries;
 }
 
 export function setGroceryEntriesCleared(
-  rows: ScopeRows,
-  { entries }: Mutation<'setGroceryEntriesCleared'>,
+  table: Table<GroceryEntry>,
+  { entries }: { entries: { id: string; clearedQuantity: number }[] },
   context: EditContext,
-): RowChanges {
-  return {
-    groceryEntries: entries.flatMap(({ id, clearedQuantity }) =>
-      updateRowById(rows.groceryEntries, id, { clearedQuantity }, context),
-    ),
-  };
+): GroceryEntry[] {
+  return entries.flatMap(({ id, clearedQuantity }) =>
+    updateRowById(table, id, { clearedQuantity }, context),
+  );
 }
 
 export function setGroceryEntriesDeleted(
-  rows: ScopeRows,
-  { ids, deleted }: Mutation<'setGroceryEntriesDeleted'>,
+  table: Table<GroceryEntry>,
+  { ids, deleted }: { ids: string[]; deleted: boolean },
   context: EditContext,
-): RowChanges {
-  return {
-    groceryEntries: ids.flatMap((id) =>
-      updateRowById(rows.groceryEntries, id, { deleted }, context),
-    ),
-  };
+): GroceryEntry[] {
+  return ids.flatMap((id) => updateRowById(table, id, { deleted }, context));
 }
 
 export function setFoodAisle(
-  rows: ScopeRows,
-  { foodKey, aisle }: Mutation<'setFoodAisle'>,
+  table: Table<AisleCorrection>,
+  { foodKey, aisle }: { foodKey: string; aisle: Aisle },
   context: EditContext,
-): RowChanges {
-  const correction =
-    rows.aisleCorrections.get(foodKey) ?? createRow({ id: foodKey, aisle }, context);
-  return { aisleCorrections: [updateRow(correction, { aisle }, context)] };
+): AisleCorrection[] {
+  const correction = table.get(foodKey) ?? createRow({ id: foodKey, aisle }, context);
+  return [updateRow(correction, { aisle }, context)];
 }
 
 export function setAisleOrder(
-  rows: ScopeRows,
-  { aisleOrder }: Mutation<'setAisleOrder'>,
+  table: Table<ListSettings>,
+  { aisleOrder }: { aisleOrder: Aisle[] },
   context: EditContext,
-): RowChanges {
+): ListSettings[] {
   const settings =
-    rows.listSettings.get(LIST_SETTINGS_ID) ??
-    createRow({ id: LIST_SETTINGS_ID, aisleOrder }, context);
-  return { listSettings: [updateRow(settings, { aisleOrder }, context)] };
+    table.get(LIST_SETTINGS_ID) ?? createRow({ id: LIST_SETTINGS_ID, aisleOrder }, context);
+  return [updateRow(settings, { aisleOrder }, context)];
 }

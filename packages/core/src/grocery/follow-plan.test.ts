@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { applyRowChanges } from '../sync/scope-rows.ts';
-import { createRow } from '../sync/synced-row.ts';
+import { createRow } from '../rows/synced-row.ts';
 import { buildRecipeEditMutations, buildReplacementMutations } from './follow-plan.ts';
 import { createRecipe, TestList, TODAY } from './test/test-list.ts';
 

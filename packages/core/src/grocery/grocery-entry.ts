@@ -1,6 +1,6 @@
 import type { Aisle } from '../ingredients/aisles.ts';
 import type { Amount } from '../quantities/amount.ts';
-import type { SyncedRow } from '../sync/synced-row.ts';
+import type { SyncedRow } from '../rows/synced-row.ts';
 
 /** Where an entry's amount comes from. A null quantity is an item without one, such as "foil". */
 export type GrocerySource =

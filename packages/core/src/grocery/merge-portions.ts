@@ -1,4 +1,4 @@
-import { getLatestEditTime } from '../sync/synced-row.ts';
+import { getLatestEditTime } from '../rows/synced-row.ts';
 import type { GroceryEntry, GrocerySource } from './grocery-entry.ts';
 import type { EntryPortion, GroceryItem } from './grocery-item.ts';
 import { getBaseUnit, getMergeKey } from './merge-key.ts';

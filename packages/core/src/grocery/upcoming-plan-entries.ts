@@ -1,6 +1,6 @@
 import type { PlanEntry } from '../plan/plan-entry.ts';
 import { listUpcomingDates } from '../plan/upcoming-dates.ts';
-import { listActiveRows } from '../sync/scope-rows.ts';
+import { listActiveRows } from '../rows/table.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 
 /** Lists the week's plan entries that still need groceries: its upcoming recipes, by date. */

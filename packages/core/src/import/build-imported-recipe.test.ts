@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatIngredient } from '../ingredients/format-ingredient.ts';
 import { formatStepText } from '../recipes/format-step-text.ts';
-import { importedRecipeSchema } from '../sync/imported-recipe-schema.ts';
+import { importedRecipeSchema } from './imported-recipe-schema.ts';
 import { buildDraft, convertRecipeToDraft } from './build-draft.ts';
 import { buildImportedRecipe } from './build-imported-recipe.ts';
 import { type RecipeDraft, recipeDraftSchema } from './recipe-draft.ts';

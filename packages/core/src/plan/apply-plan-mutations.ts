@@ -1,6 +1,5 @@
-import type { Mutation } from '../sync/mutation.ts';
-import { MutationRejectedError } from '../sync/rejection.ts';
-import type { RowChanges, ScopeRows } from '../sync/scope-rows.ts';
+import { MutationRejectedError } from '../rows/rejection.ts';
+import type { Table } from '../rows/table.ts';
 import {
   createRow,
   getFieldEditTime,
@@ -8,8 +7,8 @@ import {
   updateRow,
   updateRowById,
   type EditContext,
-} from '../sync/synced-row.ts';
-import { findPlanEntryByDate, type PlanEntry } from './plan-entry.ts';
+} from '../rows/synced-row.ts';
+import { findPlanEntryByDate, type PlanEntry, type PlanEntryFields } from './plan-entry.ts';
 
 /** Applies `changes` regardless of edit times, which keeps the invariant of one entry per date. */
 function overwriteEntry(
@@ -41,60 +40,68 @@ function assertUnlocked(entry: PlanEntry | undefined): void {
 }
 
 export function addPlanEntry(
-  rows: ScopeRows,
-  { entry: fields, replacedEntryId, isProposed }: Mutation<'addPlanEntry'>,
+  table: Table<PlanEntry>,
+  {
+    entry: fields,
+    replacedEntryId,
+    isProposed,
+  }: { entry: PlanEntryFields; replacedEntryId: string | null; isProposed: boolean },
   context: EditContext,
-): RowChanges {
-  const existingEntry = rows.planEntries.get(fields.id);
+): PlanEntry[] {
+  const existingEntry = table.get(fields.id);
   if (
     existingEntry &&
     (!existingEntry.deleted || getFieldEditTime(existingEntry, 'deleted') > context.editedAt)
   )
-    return {};
+    return [];
   const addedEntry = createRow({ ...fields, superseded: false }, context);
 
-  const conflictingEntry = findPlanEntryByDate(rows.planEntries, fields.date);
-  if (!conflictingEntry) return { planEntries: [addedEntry] };
+  const conflictingEntry = findPlanEntryByDate(table, fields.date);
+  if (!conflictingEntry) return [addedEntry];
   if (isProposed) assertUnlocked(conflictingEntry);
   const deletedEntry =
     conflictingEntry.id === replacedEntryId
       ? overwriteEntry(conflictingEntry, { deleted: true }, context)
       : supersedeEntry(conflictingEntry, context);
-  return { planEntries: [deletedEntry, addedEntry] };
+  return [deletedEntry, addedEntry];
 }
 
 export function movePlanEntry(
-  rows: ScopeRows,
-  { id, date, swappedEntryId }: Mutation<'movePlanEntry'>,
+  table: Table<PlanEntry>,
+  { id, date, swappedEntryId }: { id: string; date: string; swappedEntryId: string | null },
   context: EditContext,
-): RowChanges {
-  const entry = rows.planEntries.get(id);
-  if (!entry || entry.deleted || getFieldEditTime(entry, 'date') > context.editedAt) return {};
+): PlanEntry[] {
+  const entry = table.get(id);
+  if (!entry || entry.deleted || getFieldEditTime(entry, 'date') > context.editedAt) return [];
   const movedEntry = updateRow(entry, { date }, context);
 
-  const conflictingEntry = findPlanEntryByDate(rows.planEntries, date);
-  if (!conflictingEntry || conflictingEntry.id === id) return { planEntries: [movedEntry] };
+  const conflictingEntry = findPlanEntryByDate(table, date);
+  if (!conflictingEntry || conflictingEntry.id === id) return [movedEntry];
   const displacedEntry =
     conflictingEntry.id === swappedEntryId
       ? overwriteEntry(conflictingEntry, { date: entry.date }, context)
       : supersedeEntry(conflictingEntry, context);
-  return { planEntries: [displacedEntry, movedEntry] };
+  return [displacedEntry, movedEntry];
 }
 
 export function updatePlanEntry(
-  rows: ScopeRows,
-  { id, changes, isProposed }: Mutation<'updatePlanEntry'>,
+  table: Table<PlanEntry>,
+  {
+    id,
+    changes,
+    isProposed,
+  }: { id: string; changes: Partial<PlanEntryFields>; isProposed?: boolean },
   context: EditContext,
-): RowChanges {
-  if (isProposed) assertUnlocked(rows.planEntries.get(id));
-  return { planEntries: updateRowById(rows.planEntries, id, changes, context) };
+): PlanEntry[] {
+  if (isProposed) assertUnlocked(table.get(id));
+  return updateRowById(table, id, changes, context);
 }
 
 export function deletePlanEntry(
-  rows: ScopeRows,
-  { id, isProposed }: Mutation<'deletePlanEntry'>,
+  table: Table<PlanEntry>,
+  { id, isProposed }: { id: string; isProposed?: boolean },
   context: EditContext,
-): RowChanges {
-  if (isProposed) assertUnlocked(rows.planEntries.get(id));
-  return { planEntries: updateRowById(rows.planEntries, id, { deleted: true }, context) };
+): PlanEntry[] {
+  if (isProposed) assertUnlocked(table.get(id));
+  return updateRowById(table, id, { deleted: true }, context);
 }

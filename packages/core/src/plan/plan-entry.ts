@@ -1,6 +1,6 @@
 import type { StrategyName } from '../recipes/recipe.ts';
-import { listActiveRows } from '../sync/scope-rows.ts';
-import type { SyncedRow } from '../sync/synced-row.ts';
+import { listActiveRows } from '../rows/table.ts';
+import type { SyncedRow } from '../rows/synced-row.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 
 export const PLAN_ENTRY_KINDS = ['recipe', 'leftovers', 'eatingOut'] as const;

@@ -1,6 +1,6 @@
 import { listEntryPortions } from '../grocery/entry-portions.ts';
 import { TABLE_NAMES, type RowChanges, type ScopeRows } from './scope-rows.ts';
-import { getLatestEditTime, type SyncedRow } from './synced-row.ts';
+import { getLatestEditTime, type SyncedRow } from '../rows/synced-row.ts';
 
 /**
  * Selects the rows that no screen shows and that nobody edited since `cutoffTime`: tombstones, and

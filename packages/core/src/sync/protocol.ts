@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../time/durations.ts';
 import type { Mutation } from './mutation.ts';
-import type { RejectionCode } from './rejection.ts';
+import type { RejectionCode } from '../rows/rejection.ts';
 import type { RowChanges } from './scope-rows.ts';
 
 export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;

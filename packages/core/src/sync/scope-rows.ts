@@ -1,12 +1,8 @@
 import type { Collection } from '../collections/collection.ts';
 import type { AisleCorrection, GroceryEntry, ListSettings } from '../grocery/grocery-entry.ts';
+import type { ImportedRecipe } from '../import/imported-recipe.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
-import type { Recipe } from '../recipes/recipe.ts';
-import type { SyncedRow } from './synced-row.ts';
-
-export interface ImportedRecipe extends SyncedRow {
-  recipe: Recipe;
-}
+import type { SyncedRow } from '../rows/synced-row.ts';
 
 export interface RowTypes {
   groceryEntries: GroceryEntry;
@@ -66,11 +62,6 @@ export function applyRowChanges(rows: ScopeRows, changes: RowChanges): ScopeRows
   const builder = new ScopeRowsBuilder(rows);
   builder.applyChanges(changes);
   return builder.rows;
-}
-
-/** Lists the rows of `table` that are not deleted. */
-export function listActiveRows<Row extends SyncedRow>(table: ReadonlyMap<string, Row>): Row[] {
-  return Array.from(table.values()).filter((row) => !row.deleted);
 }
 
 /** Lists every row by table, tombstones included. Empty tables are omitted. */

@@ -1,5 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import type { DevSessionRequest } from '../../../../../dev/dev-api.ts';
 import { createImportedRecipe } from '../../../../../test/support/imported-recipes.ts';
 import { pressControl } from '../../test/press-control.ts';

@@ -1,8 +1,8 @@
 import type { ScopeName } from '@weeknight/client/sync/sync-client.ts';
 import type { Collection } from '@weeknight/core/collections/collection.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
-import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
-import type { SyncedRow } from '@weeknight/core/sync/synced-row.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
+import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import { useMemo } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useClientState } from '../../hooks/use-client.ts';

@@ -1,5 +1,5 @@
 import type { ClientState } from '@weeknight/client/client-state.ts';
-import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { useEffect } from 'react';
 import { useClient, useClientState } from '../../hooks/use-client.ts';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
-import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { createImportedRecipe } from '../../../../../test/support/imported-recipes.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, type TestApp } from '../../test/render-app.tsx';

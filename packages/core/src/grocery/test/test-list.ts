@@ -6,7 +6,7 @@ import { applyMutation } from '../../sync/apply-mutation.ts';
 import type { Mutation } from '../../sync/mutation.ts';
 import { parseMutation } from '../../sync/parse-mutation.ts';
 import { applyRowChanges, EMPTY_SCOPE_ROWS } from '../../sync/scope-rows.ts';
-import type { EditContext } from '../../sync/synced-row.ts';
+import type { EditContext } from '../../rows/synced-row.ts';
 import { addCalendarDays } from '../../time/calendar-date.ts';
 import { createManualGroceryEntry } from '../create-grocery-entries.ts';
 import { buildAmountEditMutations } from '../edit-amount.ts';

@@ -2,7 +2,8 @@ import { calendarDateSchema, servingsSchema } from '@weeknight/core/api/field-sc
 import type { ReviewSource } from '@weeknight/core/grocery/review-candidates.ts';
 import { listUpcomingPlanEntries } from '@weeknight/core/grocery/upcoming-plan-entries.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
-import { listActiveRows, type ScopeRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
+import { type ScopeRows } from '@weeknight/core/sync/scope-rows.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 
 /** The route's parameters: either `weekStart`, or `recipeId` with the optional others. */

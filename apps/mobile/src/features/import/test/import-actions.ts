@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { listActiveRows } from '@weeknight/core/sync/scope-rows.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { renderApp, type TestApp } from '../../../test/render-app.tsx';
 
 export const SUBSCRIBER = { isSubscribed: true };

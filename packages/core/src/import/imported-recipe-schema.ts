@@ -1,4 +1,4 @@
-import { array, boolean, mixed, number, object, string } from 'yup';
+import { array, boolean, mixed, number, object, string, type ObjectSchema } from 'yup';
 import {
   buildTextSchema,
   keySchema,
@@ -10,7 +10,7 @@ import {
 import { ALLERGENS, DIETS } from '../diets/diets.ts';
 import { AISLES } from '../ingredients/aisles.ts';
 import { EQUIPMENT, type EquipmentName } from '../recipes/equipment.ts';
-import { MAIN_PROTEINS, RECIPE_FORMS } from '../recipes/recipe.ts';
+import { MAIN_PROTEINS, RECIPE_FORMS, type Recipe } from '../recipes/recipe.ts';
 
 // These bounds are above those of the draft form, so a valid draft is never rejected here.
 const MAX_LIST_LENGTH = 500;
@@ -63,7 +63,7 @@ const strategySchema = object({
 });
 
 /** Validates a recipe that one device sends and the other members' devices will render. */
-export const importedRecipeSchema = object({
+export const importedRecipeSchema: ObjectSchema<Recipe> = object({
   id: uuidSchema,
   source: string()
     .oneOf(['import'] as const)

@@ -1,0 +1,54 @@
+import { array, boolean, object } from 'yup';
+import { keySchema, nameSchema } from '../api/field-schemas.ts';
+import { LIMITS } from '../api/limits.ts';
+import { defineMutation } from '../rows/define-mutation.ts';
+import { MutationRejectedError } from '../rows/rejection.ts';
+import { createRow, updateField, updateRowById } from '../rows/synced-row.ts';
+import type { Table } from '../rows/table.ts';
+import type { Collection } from './collection.ts';
+
+export const COLLECTION_MUTATIONS = {
+  createCollection: defineMutation({
+    tableName: 'collections',
+    schema: object({
+      id: keySchema,
+      name: nameSchema,
+      recipeIds: array(keySchema).max(LIMITS.recipesPerCollection).required(),
+    }),
+    listTargetIds: ({ id }) => [id],
+    apply: (collections: Table<Collection>, { id, name, recipeIds }, context) =>
+      collections.has(id) ? [] : [createRow({ id, name, recipeIds }, context)],
+  }),
+
+  renameCollection: defineMutation({
+    tableName: 'collections',
+    schema: object({ id: keySchema, name: nameSchema }),
+    listTargetIds: ({ id }) => [id],
+    apply: (collections: Table<Collection>, { id, name }, context) =>
+      updateRowById(collections, id, { name }, context),
+  }),
+
+  setCollectionDeleted: defineMutation({
+    tableName: 'collections',
+    schema: object({ id: keySchema, deleted: boolean().required() }),
+    listTargetIds: ({ id }) => [id],
+    apply: (collections: Table<Collection>, { id, deleted }, context) =>
+      updateRowById(collections, id, { deleted }, context),
+  }),
+
+  /** Each recipe's membership is its own last-write-wins field, so concurrent additions all survive. */
+  setCollectionRecipe: defineMutation({
+    tableName: 'collections',
+    schema: object({ id: keySchema, recipeId: keySchema, isIncluded: boolean().required() }),
+    listTargetIds: ({ id }) => [id],
+    apply(collections: Table<Collection>, { id, recipeId, isIncluded }, context) {
+      const collection = collections.get(id);
+      if (!collection) return [];
+      const otherRecipeIds = collection.recipeIds.filter((otherId) => otherId !== recipeId);
+      const recipeIds = isIncluded ? [...otherRecipeIds, recipeId] : otherRecipeIds;
+      if (recipeIds.length > LIMITS.recipesPerCollection)
+        throw new MutationRejectedError('collection_full');
+      return [updateField(collection, `recipeIds/${recipeId}`, { recipeIds }, context)];
+    },
+  }),
+};
