@@ -1,9 +1,9 @@
-// Usage: npm run parse -- <pages|ingredients|timers>, with one JSON object per line on stdin.
+// Usage: npm run parse -- <task>, with one JSON object per line on stdin.
 import { readJsonLines } from './read-json-lines.ts';
 
 type ParseRow = (row: unknown) => object | Promise<object>;
 
-const TASK_NAMES = ['pages', 'ingredients', 'timers'];
+const TASK_NAMES = ['pages', 'ingredients', 'timers', 'recipes'];
 
 const taskName = process.argv[2] ?? '';
 if (!TASK_NAMES.includes(taskName)) {

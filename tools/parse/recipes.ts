@@ -1,0 +1,25 @@
+import { buildDraft } from '@weeknight/core/import/build-draft.ts';
+import { buildImportedRecipe } from '@weeknight/core/import/build-imported-recipe.ts';
+import { parseRecipeText } from '@weeknight/core/import/text/parse-recipe-text.ts';
+import { extractPageRecipe } from '@weeknight/server/import/extraction/extract-page-recipe.ts';
+import { listGroceries } from './list-groceries.ts';
+
+/** Imports a text or a page, saves its draft unedited, and reports what the user ends up with. */
+export async function parseRow(row: { text: string } | { html: string }): Promise<object> {
+  const extractedRecipe =
+    'html' in row ? await extractPageRecipe(row.html) : parseRecipeText(row.text);
+  if (!extractedRecipe) return {};
+  const draft = buildDraft(extractedRecipe, { sourceUrl: null, imagePath: null });
+  const recipe = buildImportedRecipe(draft, { id: 'recipe', ownerId: null });
+  const { diets, allergens, unknownIngredientNames } = recipe.dietaryProfile;
+  return {
+    title: recipe.title,
+    ingredients: draft.ingredients,
+    steps: draft.steps.map((step) => step.text),
+    timers: draft.steps.flatMap((step) => step.timerSeconds ?? []),
+    diets,
+    allergens,
+    unknownIngredients: unknownIngredientNames,
+    groceries: listGroceries(recipe),
+  };
+}
