@@ -21,6 +21,7 @@ const MUTATIONS: Record<TableName, Mutation> = {
   planEntries: buildAddPlanEntry('tacos', '2027-03-10'),
   collections: buildCreateCollection('Ours'),
   importedRecipes: buildSaveRecipe('Pea toast'),
+  foodDeclarations: { type: 'declareFood', id: 'house rub', name: 'house rub', components: [] },
 };
 
 describe.each(['non-member', 'removed member'])('a %s', (role) => {

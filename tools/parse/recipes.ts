@@ -1,3 +1,4 @@
+import { deriveLabels } from '@weeknight/core/diets/derive-labels.ts';
 import { buildDraft } from '@weeknight/core/import/build-draft.ts';
 import { buildImportedRecipe } from '@weeknight/core/import/build-imported-recipe.ts';
 import { parseRecipeText } from '@weeknight/core/import/text/parse-recipe-text.ts';
@@ -11,7 +12,7 @@ export async function parseRow(row: { text: string } | { html: string }): Promis
   if (!extractedRecipe) return {};
   const draft = buildDraft(extractedRecipe, { sourceUrl: null, imagePath: null });
   const recipe = buildImportedRecipe(draft, { id: 'recipe', ownerId: null });
-  const { diets, allergens, unknownIngredientNames } = recipe.dietaryProfile;
+  const { diets, allergens, unknownIngredientNames } = deriveLabels(recipe.dietaryProfile.mentions);
   return {
     title: recipe.title,
     ingredients: draft.ingredients,

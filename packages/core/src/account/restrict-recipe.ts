@@ -11,6 +11,7 @@ export function restrictRecipe(recipe: CatalogRecipe): CatalogRecipe {
   return {
     ...summary,
     requiresEntitlement: true,
+    dietaryProfile: { ...summary.dietaryProfile, mentions: [] },
     strategies: {
       quickest: summarizeStrategy(strategies.quickest),
       dishSaver: summarizeStrategy(strategies.dishSaver),

@@ -1,25 +1,9 @@
 import { SUBSTITUTE_COMPONENTS } from '../foods/data/dietary-claims.ts';
 import type { FoodComponent } from '../foods/food.ts';
 import { type NameToken, tokenizeName } from '../foods/tokenize-name.ts';
-import { ALLERGENS, type Allergen, type Diet, DIETS } from './diets.ts';
-
-const EXCLUDED_COMPONENTS: Record<Diet, FoodComponent[]> = {
-  vegetarian: ['meat', 'pork', 'fish', 'shellfish'],
-  vegan: ['meat', 'pork', 'fish', 'shellfish', 'milk', 'egg', 'honey'],
-  pescatarian: ['meat', 'pork'],
-  'gluten-free': ['wheat', 'gluten'],
-  'dairy-free': ['milk'],
-  'no-pork': ['pork'],
-};
+import type { FoodMention } from './diets.ts';
 
 const NUMBER_PATTERN = /^\d+$/;
-
-interface IngredientAnalysis {
-  allergens: Allergen[];
-  violatedDiets: Diet[];
-  /** When false, `allergens` and `violatedDiets` cover only the recognized part of the name. */
-  isKnown: boolean;
-}
 
 function applyClaims(components: FoodComponent[], removed: FoodComponent[]): FoodComponent[] {
   const substitutes = components
@@ -63,14 +47,11 @@ function hasAmbiguousAlternative(tokens: NameToken[], components: Set<FoodCompon
  * Takes the union of every food in `name`. One unrecognized word makes the ingredient unknown,
  * because it may imply further allergens: "chicken kiev" is more than chicken.
  */
-export function analyzeIngredient(name: string): IngredientAnalysis {
+export function analyzeIngredient(name: string): Pick<FoodMention, 'components' | 'isKnown'> {
   const tokens = tokenizeName(name);
   const components = collectComponents(tokens);
   return {
-    allergens: ALLERGENS.filter((allergen) => components.has(allergen)),
-    violatedDiets: DIETS.filter((diet) =>
-      EXCLUDED_COMPONENTS[diet].some((component) => components.has(component)),
-    ),
+    components: [...components],
     isKnown:
       tokens.some((token) => token.kind === 'food') &&
       tokens.every(isRecognized) &&

@@ -1,14 +1,14 @@
+import type { ParsedIngredient } from '../ingredients/ingredient.ts';
 import { analyzeIngredient } from './analyze-ingredient.ts';
-import { ALLERGENS, type DietaryProfile, DIETS } from './diets.ts';
+import { buildDietaryProfile } from './derive-labels.ts';
+import type { DietaryProfile } from './diets.ts';
 
-export function deriveDietaryProfile(ingredients: readonly { name: string }[]): DietaryProfile {
-  const analyses = ingredients.map(({ name }) => ({ name, ...analyzeIngredient(name) }));
-  const allergens = new Set(analyses.flatMap((analysis) => analysis.allergens));
-  const violatedDiets = new Set(analyses.flatMap((analysis) => analysis.violatedDiets));
-  const unknownNames = new Set(analyses.filter(({ isKnown }) => !isKnown).map(({ name }) => name));
-  return {
-    diets: unknownNames.size > 0 ? [] : DIETS.filter((diet) => !violatedDiets.has(diet)),
-    allergens: ALLERGENS.filter((allergen) => allergens.has(allergen)),
-    unknownIngredientNames: [...unknownNames],
-  };
+export function deriveDietaryProfile(
+  ingredients: readonly (Partial<ParsedIngredient> & { name: string })[],
+): DietaryProfile {
+  return buildDietaryProfile(
+    ingredients
+      .map(({ name, isOptional = false }) => ({ name, isOptional, ...analyzeIngredient(name) }))
+      .filter(({ components, isKnown }) => components.length > 0 || !isKnown),
+  );
 }

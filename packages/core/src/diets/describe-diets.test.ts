@@ -17,15 +17,33 @@ describe('describeDietaryProfile', () => {
 describe('describeDietaryConflicts', () => {
   it('names the member, the allergen and the ingredient', () => {
     const sentences = describeDietaryConflicts([
-      { memberName: 'Blair', ingredientName: 'tahini', kind: 'allergen', allergen: 'sesame' },
+      {
+        memberName: 'Blair',
+        ingredientName: 'tahini',
+        isOptional: false,
+        kind: 'allergen',
+        allergen: 'sesame',
+      },
     ]);
     expect(sentences).toEqual(['Blair avoids sesame: this has tahini.']);
   });
 
   it('combines the ingredients that violate one restriction', () => {
     const sentences = describeDietaryConflicts([
-      { memberName: 'Blair', ingredientName: 'feta', kind: 'diet', diet: 'vegan' },
-      { memberName: 'Blair', ingredientName: 'eggs', kind: 'diet', diet: 'vegan' },
+      {
+        memberName: 'Blair',
+        ingredientName: 'feta',
+        isOptional: false,
+        kind: 'diet',
+        diet: 'vegan',
+      },
+      {
+        memberName: 'Blair',
+        ingredientName: 'eggs',
+        isOptional: false,
+        kind: 'diet',
+        diet: 'vegan',
+      },
     ]);
     expect(sentences).toEqual(['Blair eats vegan: this has feta and eggs.']);
   });

@@ -1,11 +1,11 @@
 import { formatList } from '../text/format-text.ts';
 import {
-  ALLERGEN_LABELS,
-  DIET_LABELS,
   type Allergen,
   type Diet,
-  type DietaryProfile,
+  type DietaryLabels,
   type DietaryRestrictions,
+  getAllergenLabel,
+  getDietLabel,
 } from './diets.ts';
 import type { DietaryConflict } from './find-dietary-conflicts.ts';
 
@@ -22,43 +22,41 @@ export function formatAllergens(
   conjunction?: 'and' | 'or',
 ): string {
   return formatList(
-    allergens.map((allergen) => ALLERGEN_LABELS[allergen].toLowerCase()),
+    allergens.map((allergen) => getAllergenLabel(allergen).toLowerCase()),
     conjunction,
   );
 }
 
 /** Produces "Vegan · Contains wheat", without the diets that a stricter one implies. */
-export function describeDietaryProfile({ diets, allergens }: DietaryProfile): string {
+export function describeDietaryProfile({ diets, allergens }: DietaryLabels): string {
   const phrases = diets
     .filter((diet) => !diets.some((otherDiet) => otherDiet === STRICTER_DIETS[diet]))
-    .map((diet) => DIET_LABELS[diet]);
+    .map(getDietLabel);
   if (allergens.length > 0) phrases.push(`Contains ${formatAllergens(allergens)}`);
   return phrases.join(' · ');
 }
 
 /** Produces "Vegan · Avoids sesame" for a person. */
 export function describeRestrictions({ diets, allergens }: DietaryRestrictions): string {
-  const phrases = diets.map((diet) => DIET_LABELS[diet]);
+  const phrases = diets.map(getDietLabel);
   if (allergens.length > 0) phrases.push(`Avoids ${formatAllergens(allergens)}`);
   return phrases.join(' · ') || 'No diets or allergies';
 }
 
-/** Returns one sentence per member and restriction. Unknown ingredients are omitted. */
+/** Returns one sentence per member, restriction and `isOptional`. Unknown foods are omitted. */
 export function describeDietaryConflicts(conflicts: readonly DietaryConflict[]): string[] {
-  const namesByRestriction = new Map<string, Set<string>>();
+  const namesByPrefix = new Map<string, Set<string>>();
   for (const conflict of conflicts) {
     if (conflict.kind === 'unknown') continue;
     const restriction =
       conflict.kind === 'allergen'
         ? `${conflict.memberName} avoids ${formatAllergens([conflict.allergen])}`
-        : `${conflict.memberName} eats ${DIET_LABELS[conflict.diet].toLowerCase()}`;
-    const names = namesByRestriction.get(restriction) ?? new Set();
-    namesByRestriction.set(restriction, names.add(conflict.ingredientName));
+        : `${conflict.memberName} eats ${getDietLabel(conflict.diet).toLowerCase()}`;
+    const prefix = `${restriction}: ${conflict.isOptional ? 'skip the optional' : 'this has'}`;
+    const names = namesByPrefix.get(prefix) ?? new Set();
+    namesByPrefix.set(prefix, names.add(conflict.ingredientName));
   }
-  return Array.from(
-    namesByRestriction,
-    ([restriction, names]) => `${restriction}: this has ${formatList([...names])}.`,
-  );
+  return Array.from(namesByPrefix, ([prefix, names]) => `${prefix} ${formatList([...names])}.`);
 }
 
 export function describeUnknownIngredients(names: readonly string[]): string {

@@ -1,3 +1,5 @@
+import type { FoodComponent } from '../foods/food.ts';
+
 export const DIETS = [
   'vegetarian',
   'vegan',
@@ -18,7 +20,7 @@ export const ALLERGENS = [
   'fish',
   'shellfish',
   'sesame',
-] as const;
+] as const satisfies FoodComponent[];
 export type Allergen = (typeof ALLERGENS)[number];
 
 export const DIET_LABELS: Record<Diet, string> = {
@@ -42,17 +44,48 @@ export const ALLERGEN_LABELS: Record<Allergen, string> = {
   sesame: 'Sesame',
 };
 
-/** The diets that a user follows and the allergens that they avoid. */
+/** Produces "Sulfur dioxide" for an identifier that only a newer server knows. */
+function formatIdentifier(identifier: string): string {
+  return identifier.charAt(0).toUpperCase() + identifier.slice(1).replaceAll('-', ' ');
+}
+
+export function getDietLabel(diet: Diet): string {
+  return DIETS.includes(diet) ? DIET_LABELS[diet] : formatIdentifier(diet);
+}
+
+export function getAllergenLabel(allergen: Allergen): string {
+  return ALLERGENS.includes(allergen) ? ALLERGEN_LABELS[allergen] : formatIdentifier(allergen);
+}
+
+/**
+ * The diets that a user follows and the allergens that they avoid. A newer server may send values
+ * that are not in `DIETS` or `ALLERGENS`.
+ */
 export interface DietaryRestrictions {
   diets: Diet[];
   allergens: Allergen[];
 }
 
-/** Derived from a recipe's ingredients through the food lookup. */
-export interface DietaryProfile {
-  /** Diets that the recipe satisfies. Empty when any ingredient is unknown. */
+/** A food that a recipe names in an ingredient, a step or its title. */
+export interface FoodMention {
+  name: string;
+  /** When `isKnown` is false, these cover only the recognized part of `name`. */
+  components: FoodComponent[];
+  isKnown: boolean;
+  /** True for an optional ingredient, an alternative and a suggestion. */
+  isOptional: boolean;
+}
+
+export interface DietaryLabels {
+  /** Diets that the foods satisfy. Empty when any food is unknown. */
   diets: Diet[];
-  /** Allergens of the known ingredients. Incomplete when any ingredient is unknown. */
+  /** Allergens of the known foods. Incomplete when any food is unknown. */
   allergens: Allergen[];
   unknownIngredientNames: string[];
+}
+
+/** The labels of the foods that a recipe requires. Optional foods are in `mentions` only. */
+export interface DietaryProfile extends DietaryLabels {
+  /** Each food that has a component or is unknown. Empty for a recipe without entitlement. */
+  mentions: FoodMention[];
 }

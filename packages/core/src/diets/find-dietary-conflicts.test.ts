@@ -1,32 +1,51 @@
 import { expect, test } from 'vitest';
+import { deriveDietaryProfile } from './derive-dietary-profile.ts';
 import { findDietaryConflicts } from './find-dietary-conflicts.ts';
 
 test('an allergen conflict names the member and the ingredient', () => {
   const conflicts = findDietaryConflicts(
-    { ingredients: [{ name: 'chickpeas' }, { name: 'tahini' }] },
+    { dietaryProfile: deriveDietaryProfile([{ name: 'chickpeas' }, { name: 'tahini' }]) },
     [
       { displayName: 'A', diets: [], allergens: [] },
       { displayName: 'B', diets: [], allergens: ['sesame'] },
     ],
   );
   expect(conflicts).toEqual([
-    { memberName: 'B', ingredientName: 'tahini', kind: 'allergen', allergen: 'sesame' },
+    {
+      memberName: 'B',
+      ingredientName: 'tahini',
+      isOptional: false,
+      kind: 'allergen',
+      allergen: 'sesame',
+    },
   ]);
 });
 
 test('a diet conflict names the diet', () => {
-  const conflicts = findDietaryConflicts({ ingredients: [{ name: 'pancetta' }] }, [
-    { displayName: 'A', diets: ['no-pork', 'gluten-free'], allergens: [] },
-  ]);
+  const conflicts = findDietaryConflicts(
+    { dietaryProfile: deriveDietaryProfile([{ name: 'pancetta' }]) },
+    [{ displayName: 'A', diets: ['no-pork', 'gluten-free'], allergens: [] }],
+  );
   expect(conflicts).toEqual([
-    { memberName: 'A', ingredientName: 'pancetta', kind: 'diet', diet: 'no-pork' },
+    {
+      memberName: 'A',
+      ingredientName: 'pancetta',
+      isOptional: false,
+      kind: 'diet',
+      diet: 'no-pork',
+    },
   ]);
 });
 
 test('an unknown ingredient conflicts only for members with restrictions', () => {
-  const conflicts = findDietaryConflicts({ ingredients: [{ name: 'secret sauce' }] }, [
-    { displayName: 'A', diets: [], allergens: [] },
-    { displayName: 'B', diets: [], allergens: ['egg'] },
+  const conflicts = findDietaryConflicts(
+    { dietaryProfile: deriveDietaryProfile([{ name: 'secret sauce' }]) },
+    [
+      { displayName: 'A', diets: [], allergens: [] },
+      { displayName: 'B', diets: [], allergens: ['egg'] },
+    ],
+  );
+  expect(conflicts).toEqual([
+    { memberName: 'B', ingredientName: 'secret sauce', isOptional: false, kind: 'unknown' },
   ]);
-  expect(conflicts).toEqual([{ memberName: 'B', ingredientName: 'secret sauce', kind: 'unknown' }]);
 });

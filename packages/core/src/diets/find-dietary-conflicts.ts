@@ -1,39 +1,53 @@
-import { analyzeIngredient } from './analyze-ingredient.ts';
-import type { Allergen, Diet, DietaryRestrictions } from './diets.ts';
+import { violatesDiet } from './derive-labels.ts';
+import {
+  type Allergen,
+  type Diet,
+  type DietaryProfile,
+  type DietaryRestrictions,
+  DIETS,
+  type FoodMention,
+} from './diets.ts';
 
 type ConflictCause =
   { kind: 'allergen'; allergen: Allergen } | { kind: 'diet'; diet: Diet } | { kind: 'unknown' };
 
-/** An `unknown` conflict is an ingredient that cannot be checked for a member with restrictions. */
-export type DietaryConflict = { memberName: string; ingredientName: string } & ConflictCause;
+/**
+ * An `unknown` conflict is a food that cannot be checked for a member with restrictions. When
+ * `isOptional` is true, the recipe can be cooked without the food.
+ */
+export type DietaryConflict = {
+  memberName: string;
+  ingredientName: string;
+  isOptional: boolean;
+} & ConflictCause;
 
 function findCauses(
-  ingredientName: string,
+  { components, isKnown }: FoodMention,
   { diets, allergens }: DietaryRestrictions,
 ): ConflictCause[] {
   if (diets.length === 0 && allergens.length === 0) return [];
 
-  const analysis = analyzeIngredient(ingredientName);
   const causes: ConflictCause[] = [];
   for (const allergen of allergens) {
-    if (analysis.allergens.includes(allergen)) causes.push({ kind: 'allergen', allergen });
+    if (components.includes(allergen)) causes.push({ kind: 'allergen', allergen });
   }
   for (const diet of diets) {
-    if (analysis.violatedDiets.includes(diet)) causes.push({ kind: 'diet', diet });
+    if (DIETS.includes(diet) && violatesDiet(components, diet)) causes.push({ kind: 'diet', diet });
   }
-  return causes.length === 0 && !analysis.isKnown ? [{ kind: 'unknown' }] : causes;
+  return causes.length === 0 && !isKnown ? [{ kind: 'unknown' }] : causes;
 }
 
-/** Returns the conflicts of `recipe`, ordered by member and then by ingredient. */
+/** Returns the conflicts of `recipe`, ordered by member and then by food. */
 export function findDietaryConflicts(
-  recipe: { ingredients: readonly { name: string }[] },
+  recipe: { dietaryProfile: DietaryProfile },
   members: readonly ({ displayName: string } & DietaryRestrictions)[],
 ): DietaryConflict[] {
   return members.flatMap((member) =>
-    recipe.ingredients.flatMap(({ name }) =>
-      findCauses(name, member).map((cause) => ({
+    recipe.dietaryProfile.mentions.flatMap((mention) =>
+      findCauses(mention, member).map((cause) => ({
         memberName: member.displayName,
-        ingredientName: name,
+        ingredientName: mention.name,
+        isOptional: mention.isOptional,
         ...cause,
       })),
     ),

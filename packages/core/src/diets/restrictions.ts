@@ -1,25 +1,39 @@
-import { ALLERGENS, type DietaryProfile, type DietaryRestrictions, DIETS } from './diets.ts';
+import { ALLERGENS, type DietaryLabels, type DietaryRestrictions, DIETS } from './diets.ts';
 
-/** A `profile` with unknown ingredients satisfies only empty `restrictions`. */
+/** False if `restrictions` has a diet or an allergen that only a newer server knows. */
+export function canCheckRestrictions({ diets, allergens }: DietaryRestrictions): boolean {
+  return (
+    diets.every((diet) => DIETS.includes(diet)) &&
+    allergens.every((allergen) => ALLERGENS.includes(allergen))
+  );
+}
+
+/** `labels` with unknown ingredients satisfy only empty `restrictions`. */
 export function satisfiesRestrictions(
-  profile: DietaryProfile,
+  labels: DietaryLabels,
   restrictions: DietaryRestrictions,
 ): boolean {
   const { diets, allergens } = restrictions;
   if (diets.length === 0 && allergens.length === 0) return true;
   return (
-    profile.unknownIngredientNames.length === 0 &&
-    diets.every((diet) => profile.diets.includes(diet)) &&
-    !allergens.some((allergen) => profile.allergens.includes(allergen))
+    labels.unknownIngredientNames.length === 0 &&
+    diets.every((diet) => labels.diets.includes(diet)) &&
+    !allergens.some((allergen) => labels.allergens.includes(allergen)) &&
+    canCheckRestrictions(restrictions)
   );
+}
+
+/** Returns the distinct `values` in the order of `knownValues`, followed by any others. */
+function sortDistinctValues<Value>(values: Value[], knownValues: readonly Value[]): Value[] {
+  return [...new Set([...knownValues.filter((value) => values.includes(value)), ...values])];
 }
 
 /** Returns the union of the diets and allergens of `members`. */
 export function combineRestrictions(members: readonly DietaryRestrictions[]): DietaryRestrictions {
+  const diets = members.flatMap((member) => member.diets);
+  const allergens = members.flatMap((member) => member.allergens);
   return {
-    diets: DIETS.filter((diet) => members.some((member) => member.diets.includes(diet))),
-    allergens: ALLERGENS.filter((allergen) =>
-      members.some((member) => member.allergens.includes(allergen)),
-    ),
+    diets: sortDistinctValues(diets, DIETS),
+    allergens: sortDistinctValues(allergens, ALLERGENS),
   };
 }

@@ -1,13 +1,27 @@
-import type { Allergen } from '../diets/diets.ts';
 import type { Aisle } from '../ingredients/aisles.ts';
 import type { Amount } from '../quantities/amount.ts';
 import type { MainProtein } from '../recipes/recipe.ts';
 
 /**
- * A constituent that an allergy or a diet excludes. `meat` is any land animal product other than
+ * The constituents that an allergy or a diet excludes. `meat` is any land animal product other than
  * pork. `gluten` is gluten from a source other than wheat: barley, rye or uncertified oats.
  */
-export type FoodComponent = Allergen | 'meat' | 'pork' | 'gluten' | 'honey';
+export const FOOD_COMPONENTS = [
+  'peanut',
+  'tree-nut',
+  'egg',
+  'milk',
+  'soy',
+  'wheat',
+  'fish',
+  'shellfish',
+  'sesame',
+  'meat',
+  'pork',
+  'gluten',
+  'honey',
+] as const;
+export type FoodComponent = (typeof FOOD_COMPONENTS)[number];
 
 export interface Food {
   /** The canonical name, lowercase. */

@@ -8,6 +8,7 @@ import {
   uuidSchema,
 } from '../api/field-schemas.ts';
 import { ALLERGENS, DIETS } from '../diets/diets.ts';
+import { FOOD_COMPONENTS } from '../foods/food.ts';
 import { AISLES } from '../ingredients/aisles.ts';
 import { EQUIPMENT, type EquipmentName } from '../recipes/equipment.ts';
 import { MAIN_PROTEINS, RECIPE_FORMS, type Recipe } from '../recipes/recipe.ts';
@@ -34,6 +35,7 @@ const ingredientSchema = object({
   packageSize: optionalAmountSchema,
   alternativeAmount: optionalAmountSchema,
   note: nullableTextSchema,
+  isOptional: boolean().default(false),
   aisle: string().oneOf(AISLES).required(),
 });
 
@@ -78,6 +80,16 @@ export const importedRecipeSchema: ObjectSchema<Recipe> = object({
   dietaryProfile: object({
     diets: array(string().oneOf(DIETS).required()).max(DIETS.length).required(),
     allergens: array(string().oneOf(ALLERGENS).required()).max(ALLERGENS.length).required(),
+    mentions: array(
+      object({
+        name: textSchema.required(),
+        components: array(string().oneOf(FOOD_COMPONENTS).required()).required(),
+        isKnown: boolean().required(),
+        isOptional: boolean().required(),
+      }),
+    )
+      .max(MAX_LIST_LENGTH)
+      .default([]),
     unknownIngredientNames: array(textSchema.required()).max(MAX_LIST_LENGTH).required(),
   }),
   flavorTags: array(textSchema.required()).max(0).required(),

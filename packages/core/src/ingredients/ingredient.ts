@@ -16,6 +16,8 @@ export interface ParsedIngredient {
   alternativeAmount: Amount | null;
   /** Size, preparation and remarks: "large, thinly sliced". */
   note: string | null;
+  /** True for "optional", "if desired" and a serving suggestion. The words stay in `note`. */
+  isOptional: boolean;
   aisle: Aisle;
 }
 

@@ -1,9 +1,5 @@
 import { NUMBER_PATTERN } from '../quantities/parse-number.ts';
-
-/** Returns regular expression source that matches any of the whitespace-separated `words`. */
-function buildAlternation(words: string): string {
-  return `(?:${words.trim().split(/\s+/).join('|').replaceAll('-', '[- ]')})`;
-}
+import { buildAlternation } from '../text/word-lists.ts';
 
 /** Words that state the size of an item or the fullness of a measure. */
 export const SIZE_PATTERN = buildAlternation(`

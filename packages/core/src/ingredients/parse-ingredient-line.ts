@@ -49,6 +49,7 @@ function buildIngredient(name: string, { notes, rest, ...amounts }: LineState): 
     name,
     ...amounts,
     note: notes.map(trimPunctuation).filter(Boolean).join(', ') || null,
+    isOptional: notes.some((note) => /\boptional\b/i.test(note)),
     aisle: isCannedFood ? 'Cans and Jars' : (food?.aisle ?? 'Other'),
   };
 }

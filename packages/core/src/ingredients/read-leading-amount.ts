@@ -11,7 +11,10 @@ import {
 } from './read-amount.ts';
 
 /** The fields read so far, and the unread `rest` of the line. */
-export interface LineState extends Omit<ParsedIngredient, 'name' | 'note' | 'aisle'> {
+export interface LineState extends Omit<
+  ParsedIngredient,
+  'name' | 'note' | 'isOptional' | 'aisle'
+> {
   notes: string[];
   rest: string;
 }

@@ -1,5 +1,6 @@
 import type { AnyObjectSchema } from 'yup';
 import { COLLECTION_MUTATIONS } from '../collections/collection-mutations.ts';
+import { FOOD_DECLARATION_MUTATIONS } from '../diets/food-declaration-mutations.ts';
 import { GROCERY_MUTATIONS } from '../grocery/grocery-mutations.ts';
 import { RECIPE_MUTATIONS } from '../import/recipe-mutations.ts';
 import { PLAN_MUTATIONS } from '../plan/plan-mutations.ts';
@@ -17,6 +18,7 @@ const MUTATION_DEFINITIONS = {
   ...PLAN_MUTATIONS,
   ...COLLECTION_MUTATIONS,
   ...RECIPE_MUTATIONS,
+  ...FOOD_DECLARATION_MUTATIONS,
 } satisfies Record<string, TableMutationDefinition>;
 
 export type MutationType = keyof typeof MUTATION_DEFINITIONS;

@@ -1,4 +1,5 @@
 import type { Collection } from '../collections/collection.ts';
+import type { FoodDeclaration } from '../diets/food-declaration.ts';
 import type { AisleCorrection, GroceryEntry, ListSettings } from '../grocery/grocery-entry.ts';
 import type { ImportedRecipe } from '../import/imported-recipe.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
@@ -11,6 +12,7 @@ export interface RowTypes {
   planEntries: PlanEntry;
   collections: Collection;
   importedRecipes: ImportedRecipe;
+  foodDeclarations: FoodDeclaration;
 }
 export type TableName = keyof RowTypes;
 
@@ -27,6 +29,7 @@ export const EMPTY_SCOPE_ROWS: ScopeRows = {
   planEntries: new Map(),
   collections: new Map(),
   importedRecipes: new Map(),
+  foodDeclarations: new Map(),
 };
 
 export const TABLE_NAMES = Object.keys(EMPTY_SCOPE_ROWS) as TableName[];

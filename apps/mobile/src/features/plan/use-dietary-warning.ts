@@ -19,10 +19,9 @@ export function useDietaryWarning(): DietaryWarning {
   const confirm = useConfirm();
 
   function getWarning(recipes: CatalogRecipe[]): string {
-    const ingredients = recipes.flatMap((recipe) =>
-      recipe.requiresEntitlement ? [] : recipe.ingredients,
-    );
-    const conflicts = findDietaryConflicts({ ingredients }, members);
+    const conflicts = recipes
+      .flatMap((recipe) => findDietaryConflicts(recipe, members))
+      .filter(({ isOptional }) => !isOptional);
     const sentences = describeDietaryConflicts(conflicts);
     const unknownNames = new Set(
       conflicts

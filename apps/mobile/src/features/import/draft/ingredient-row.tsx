@@ -1,3 +1,4 @@
+import { deriveDietaryProfile } from '@weeknight/core/diets/derive-dietary-profile.ts';
 import { ALLERGEN_LABELS, DIET_LABELS } from '@weeknight/core/diets/diets.ts';
 import {
   type DietaryConflict,
@@ -34,7 +35,10 @@ export const IngredientRow = memo(function IngredientRow({ line }: { line: strin
   const ingredient = parseDraftIngredient(line);
   const amountLength =
     ingredient.quantity === null ? 0 : Math.max(line.indexOf(ingredient.name), 0);
-  const conflicts = findDietaryConflicts({ ingredients: [ingredient] }, members);
+  const conflicts = findDietaryConflicts(
+    { dietaryProfile: deriveDietaryProfile([ingredient]) },
+    members,
+  );
   const kindsByLabel = new Map(
     conflicts.map((conflict) => [describeConflict(conflict), conflict.kind]),
   );
