@@ -1,0 +1,18 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import type { CalendarDate } from './calendar-date.ts';
+
+/** A time as `YYYY-MM-DDTHH:mm:ss`, without a time zone. Such strings sort chronologically. */
+export type LocalDateTime = string;
+
+/** Returns `time` in the device's time zone. */
+export function getLocalDateTime(time: number | Date): LocalDateTime {
+  return lightFormat(time, "yyyy-MM-dd'T'HH:mm:ss");
+}
+
+export function getDatePart(dateTime: LocalDateTime): CalendarDate {
+  return dateTime.slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function getEndOfDate(date: CalendarDate): LocalDateTime {
+  return `${date}T23:59:59`;
+}
