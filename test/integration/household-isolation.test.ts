@@ -16,6 +16,7 @@ const server = await startTestServer({ logLevel: 'silent' });
 
 const MUTATIONS: Record<TableName, Mutation> = {
   groceryEntries: buildAddItem('milk'),
+  recipeFeedback: { type: 'setRecipeFeedback', id: 'tacos', rating: 'loved' },
   aisleCorrections: { type: 'setFoodAisle', foodKey: 'milk', aisle: 'Drinks' },
   listSettings: { type: 'setAisleOrder', aisleOrder: ['Frozen'] },
   planEntries: buildAddPlanEntry('tacos', '2027-03-10'),

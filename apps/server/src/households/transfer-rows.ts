@@ -52,15 +52,18 @@ export function selectRowsOnJoin(
     importedRecipes: listActiveRows(personalRows.importedRecipes).map((row) =>
       selectLaterImport(row, householdRows),
     ),
+    recipeFeedback: listMissingRows(personalRows.recipeFeedback, householdRows.recipeFeedback),
   };
 }
 
 /** Selects the household's rows that are copied to the personal scope of a member who leaves. */
 export function selectRowsOnLeave(householdRows: ScopeRows, userId: string): RowChanges {
+  const importedRecipes = listActiveRows(householdRows.importedRecipes).filter(
+    (row) => row.recipe.ownerId === userId,
+  );
   return {
-    importedRecipes: listActiveRows(householdRows.importedRecipes).filter(
-      (row) => row.recipe.ownerId === userId,
-    ),
+    importedRecipes,
+    recipeFeedback: importedRecipes.flatMap(({ id }) => householdRows.recipeFeedback.get(id) ?? []),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { AnyObjectSchema } from 'yup';
 import { COLLECTION_MUTATIONS } from '../collections/collection-mutations.ts';
 import { FOOD_DECLARATION_MUTATIONS } from '../diets/food-declaration-mutations.ts';
+import { FEEDBACK_MUTATIONS } from '../feedback/feedback-mutations.ts';
 import { GROCERY_MUTATIONS } from '../grocery/grocery-mutations.ts';
 import { RECIPE_MUTATIONS } from '../import/recipe-mutations.ts';
 import { PLAN_MUTATIONS } from '../plan/plan-mutations.ts';
@@ -18,6 +19,7 @@ const MUTATION_DEFINITIONS = {
   ...PLAN_MUTATIONS,
   ...COLLECTION_MUTATIONS,
   ...RECIPE_MUTATIONS,
+  ...FEEDBACK_MUTATIONS,
   ...FOOD_DECLARATION_MUTATIONS,
 } satisfies Record<string, TableMutationDefinition>;
 

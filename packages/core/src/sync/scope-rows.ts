@@ -1,5 +1,6 @@
 import type { Collection } from '../collections/collection.ts';
 import type { FoodDeclaration } from '../diets/food-declaration.ts';
+import type { RecipeFeedback } from '../feedback/recipe-feedback.ts';
 import type { AisleCorrection, GroceryEntry, ListSettings } from '../grocery/grocery-entry.ts';
 import type { ImportedRecipe } from '../import/imported-recipe.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
@@ -12,6 +13,7 @@ export interface RowTypes {
   planEntries: PlanEntry;
   collections: Collection;
   importedRecipes: ImportedRecipe;
+  recipeFeedback: RecipeFeedback;
   foodDeclarations: FoodDeclaration;
 }
 export type TableName = keyof RowTypes;
@@ -29,6 +31,7 @@ export const EMPTY_SCOPE_ROWS: ScopeRows = {
   planEntries: new Map(),
   collections: new Map(),
   importedRecipes: new Map(),
+  recipeFeedback: new Map(),
   foodDeclarations: new Map(),
 };
 

@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { applyMutation } from '../sync/apply-mutation.ts';
+import { applyRowChanges, EMPTY_SCOPE_ROWS } from '../sync/scope-rows.ts';
+import type { RecipeFeedback } from './recipe-feedback.ts';
+
+type FeedbackChanges = Partial<Pick<RecipeFeedback, 'rating' | 'note'>>;
+
+/** Applies the edits in the given order and returns the row. */
+function applyEdits(...edits: [editedAt: number, changes: FeedbackChanges][]) {
+  let rows = EMPTY_SCOPE_ROWS;
+  for (const [editedAt, changes] of edits) {
+    const mutation = { type: 'setRecipeFeedback', id: 'tacos', ...changes } as const;
+    const context = { userId: 'user', deviceId: 'device', editedAt };
+    rows = applyRowChanges(rows, applyMutation(rows, mutation, context));
+  }
+  return rows.recipeFeedback.get('tacos');
+}
+
+test('the later rating wins when it arrives first', () => {
+  expect(applyEdits([2, { rating: 'loved' }], [1, { rating: 'never' }])?.rating).toBe('loved');
+});
+
+test('an earlier note is kept when a later rating creates the row', () => {
+  expect(applyEdits([2, { rating: 'loved' }], [1, { note: 'Less salt' }])).toMatchObject({
+    rating: 'loved',
+    note: 'Less salt',
+  });
+});
+
+test('null clears the rating and keeps the note', () => {
+  expect(
+    applyEdits([1, { rating: 'fine', note: 'Less salt' }], [2, { rating: null }]),
+  ).toMatchObject({ rating: null, note: 'Less salt' });
+});

@@ -1,0 +1,13 @@
+import type { SyncedRow } from '../rows/synced-row.ts';
+
+/** `loved` recipes are the household's favorites. */
+export const RATINGS = ['loved', 'fine', 'never'] as const;
+export type Rating = (typeof RATINGS)[number];
+
+export const MAX_FEEDBACK_NOTE_LENGTH = 1000;
+
+/** A household's opinion of a library, signature or imported recipe. `id` is the recipe's id. */
+export interface RecipeFeedback extends SyncedRow {
+  rating: Rating | null;
+  note: string | null;
+}
