@@ -1,5 +1,5 @@
 import { isValid } from 'date-fns/isValid';
-import { number, object, string, type StringSchema } from 'yup';
+import { array, number, object, string, type StringSchema } from 'yup';
 import { MAX_SERVINGS, MIN_SERVINGS } from '../recipes/recipe.ts';
 import { parseCalendarDate } from '../time/calendar-date.ts';
 import { LIMITS } from './limits.ts';
@@ -25,14 +25,17 @@ export const uuidSchema = string().uuid().required();
 /** Row ids and keys may embed a food name. */
 export const keySchema = buildTextSchema(2 * LIMITS.itemNameLength).required();
 
+export const keyListSchema = array(keySchema).max(LIMITS.entriesPerMutation).required();
+
 export const calendarDateSchema = string()
   .required()
   .matches(/^\d{4}-\d{2}-\d{2}$/)
-  .test(
-    'exists',
-    '${path} is not an existing date',
-    (date) => typeof date === 'string' && isValid(parseCalendarDate(date)),
-  );
+  .test({
+    name: 'exists',
+    message: '${path} is not an existing date',
+    skipAbsent: true,
+    test: (date) => isValid(parseCalendarDate(date)),
+  });
 
 export const servingsSchema = number().integer().min(MIN_SERVINGS).max(MAX_SERVINGS);
 

@@ -7,3 +7,8 @@ export type Table<Row extends SyncedRow> = ReadonlyMap<string, Row>;
 export function listActiveRows<Row extends SyncedRow>(table: Table<Row>): Row[] {
   return Array.from(table.values()).filter((row) => !row.deleted);
 }
+
+/** Lists the rows with `ids` that exist, tombstones included. */
+export function listRowsByIds<Row extends SyncedRow>(table: Table<Row>, ids: string[]): Row[] {
+  return ids.flatMap((id) => table.get(id) ?? []);
+}

@@ -1,4 +1,7 @@
+import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { string } from 'yup';
 import type { CalendarDate } from './calendar-date.ts';
 
 /** A time as `YYYY-MM-DDTHH:mm:ss`, without a time zone. Such strings sort chronologically. */
@@ -16,3 +19,13 @@ export function getDatePart(dateTime: LocalDateTime): CalendarDate {
 export function getEndOfDate(date: CalendarDate): LocalDateTime {
   return `${date}T23:59:59`;
 }
+
+export const localDateTimeSchema = string()
+  .required()
+  .matches(/^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}$/)
+  .test({
+    name: 'exists',
+    message: '${path} is not an existing time',
+    skipAbsent: true,
+    test: (dateTime) => isValid(parseISO(dateTime)),
+  });
