@@ -25,15 +25,20 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30 * SECOND_MS;
  */
 function ignoreConnectionError(): void {}
 
+async function configureConnection(client: pg.ClientBase): Promise<void> {
+  client.on('error', ignoreConnectionError);
+  // Not a startup parameter, because PgBouncer rejects those that it does not track.
+  await client.query(`set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`);
+}
+
 export function createDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
     ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
     max: POOL_SIZE,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    onConnect: configureConnection,
   });
   pool.on('error', ignoreConnectionError);
-  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
