@@ -47,12 +47,15 @@ function createEnvironment(environment: Environment, rootCertificate: Buffer, se
 /** Simulates the App Store Server API, and returns the real verifier connected to it. */
 export async function startAppStoreSimulator({
   isResponding = true,
+  isAppReleased = true,
   timeoutMs = VENDOR_TIMEOUT_MS,
 } = {}) {
   const { rootCertificate, signPayload } = createAppStoreSigner();
   const responses = new Map<string, object>();
   const url = await startLoopbackServer(async (path) => {
     if (!isResponding) await new Promise(() => {});
+    if (!isAppReleased && path.startsWith(`/${Environment.PRODUCTION}/`))
+      return { statusCode: 401 };
     return responses.has(path) ? { body: responses.get(path) } : { statusCode: 404 };
   });
 

@@ -25,10 +25,13 @@ const ENVIRONMENT_MISMATCHES = [
   VerificationStatus.INVALID_APP_IDENTIFIER,
 ];
 
+/** Production answers 404 for a Sandbox id, and 401 for every id until the app's first release. */
+const MISMATCH_STATUS_CODES = [401, 404];
+
 const notificationSchema = object({ signedPayload: string().required() });
 
 function isEnvironmentMismatch(error: unknown): boolean {
-  if (error instanceof APIException) return error.httpStatusCode === 404;
+  if (error instanceof APIException) return MISMATCH_STATUS_CODES.includes(error.httpStatusCode);
   return error instanceof VerificationException && ENVIRONMENT_MISMATCHES.includes(error.status);
 }
 

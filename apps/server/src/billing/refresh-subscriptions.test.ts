@@ -13,6 +13,10 @@ import {
 import { refreshExpiringSubscriptions } from './refresh-subscriptions.ts';
 
 const appStore = await startAppStoreSimulator();
+const prereleaseAppStore = await startAppStoreSimulator({ isAppReleased: false });
+const prereleaseServer = await startTestServer({
+  purchaseVerifiers: { appStore: prereleaseAppStore.verifier },
+});
 const googlePlay = await startGooglePlaySimulator();
 const server = await startTestServer({
   purchaseVerifiers: { appStore: appStore.verifier, googlePlay: googlePlay.verifier },
@@ -36,6 +40,19 @@ test.each(['Production', 'Sandbox'])(
     expect((await fetchAccount(server, session)).entitlementActive).toBe(true);
   },
 );
+
+test('a Sandbox renewal is recorded while Production answers 401 for an unreleased app', async () => {
+  const session = await createTestSession(prereleaseServer);
+  const transaction = buildTransaction({
+    environment: 'Sandbox',
+    expiresDate: Date.now() - DAY_MS,
+  });
+  const purchaseToken = await prereleaseAppStore.setSubscription(transaction);
+  await submitPurchase(prereleaseServer, session, 'appStore', purchaseToken);
+  await prereleaseAppStore.setSubscription({ ...transaction, expiresDate: Date.now() + DAY_MS });
+  await refreshExpiringSubscriptions(prereleaseServer.context, logger);
+  expect((await fetchAccount(prereleaseServer, session)).entitlementActive).toBe(true);
+});
 
 test('a Google Play renewal is recorded without a notification', async () => {
   const session = await createTestSession(server);
