@@ -59,7 +59,11 @@ export async function startDevServer({
       googlePlay: new FakePurchaseVerifier(clock),
     },
     identityVerifiers: { apple: new FakeIdentityVerifier(), google: new FakeIdentityVerifier() },
-    site: { appIdentifier: DEFAULT_APP_IDENTIFIER },
+    site: {
+      appIdentifier: DEFAULT_APP_IDENTIFIER,
+      developerName: 'Example Ltd',
+      supportEmail: 'support@example.com',
+    },
     publicUrl: `http://localhost:${port}`,
     appConfig: DEFAULT_APP_CONFIG,
     recipes: [],

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseConfig } from './config.ts';
+import { buildReviewAccount, buildSiteConfig, parseConfig } from './config.ts';
 import { buildGestureFlags } from './gesture-config.ts';
 
 const REQUIRED_VARIABLES = {
@@ -48,4 +48,35 @@ test('a closed threshold above the open threshold is rejected', () => {
   expect(() => parseConfig({ ...REQUIRED_VARIABLES, GESTURE_CLOSED_PROBABILITY: '0.8' })).toThrow(
     'GESTURE_CLOSED_PROBABILITY must be less than 0.7',
   );
+});
+
+test('there is no review account by default', () => {
+  expect(buildReviewAccount(parseConfig(REQUIRED_VARIABLES))).toBeUndefined();
+});
+
+test('the review account’s address is normalized like a typed one', () => {
+  const config = parseConfig({
+    ...REQUIRED_VARIABLES,
+    REVIEW_ACCOUNT_EMAIL: 'Review@Example.com',
+    REVIEW_ACCOUNT_CODE: '048213',
+  });
+  expect(buildReviewAccount(config)).toEqual({ email: 'review@example.com', code: '048213' });
+});
+
+test.each([undefined, '1234', 'abcdef'])(
+  'a review account with the code %s is rejected',
+  (code) => {
+    const variables = { REVIEW_ACCOUNT_EMAIL: 'review@example.com', REVIEW_ACCOUNT_CODE: code };
+    expect(() => parseConfig({ ...REQUIRED_VARIABLES, ...variables })).toThrow(
+      'REVIEW_ACCOUNT_CODE',
+    );
+  },
+);
+
+test('the developer’s name and address default to the mail sender’s', () => {
+  const config = parseConfig({ ...REQUIRED_VARIABLES, MAIL_FROM: 'Example Ltd <hi@example.com>' });
+  expect(buildSiteConfig(config)).toMatchObject({
+    developerName: 'Example Ltd',
+    supportEmail: 'hi@example.com',
+  });
 });

@@ -1,6 +1,9 @@
 import { DEFAULT_APP_CONFIG } from '@weeknight/core/api/app-config.ts';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { boolean, number, string, ValidationError, type InferType, type StringSchema } from 'yup';
+import type { ServerDependencies } from './dependencies.ts';
 import { gestureConfigSchema } from './gesture-config.ts';
+import type { SiteConfig } from './pages/site-config.ts';
 import { vendorConfigSchema } from './vendor-config.ts';
 
 /** The message omits the value, since a URL may contain a password. */
@@ -44,4 +47,24 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
       ? new Error(`Invalid configuration: ${error.errors.join('; ')}`)
       : error;
   }
+}
+
+/** The developer's name and address default to those of the mail sender. */
+export function buildSiteConfig(config: Config): SiteConfig {
+  const [sender] = parseAddresses(config.MAIL_FROM, { flatten: true });
+  return {
+    appIdentifier: config.APP_IDENTIFIER,
+    developerName: config.DEVELOPER_NAME || sender?.name || 'Weeknight',
+    supportEmail: config.SUPPORT_EMAIL || sender?.address || config.MAIL_FROM,
+    appleTeamId: config.APPLE_TEAM_ID,
+    appStoreAppId: config.APP_STORE_APP_ID,
+    androidCertificateFingerprints: config.ANDROID_CERTIFICATE_FINGERPRINTS,
+  };
+}
+
+export function buildReviewAccount({
+  REVIEW_ACCOUNT_EMAIL: email,
+  REVIEW_ACCOUNT_CODE: code,
+}: Config): ServerDependencies['reviewAccount'] {
+  return email && code ? { email, code } : undefined;
 }

@@ -24,6 +24,8 @@ export interface ServerDependencies {
   /** A store or provider without a verifier is reported as unavailable. */
   purchaseVerifiers: Partial<Record<StoreName, PurchaseVerifier>>;
   identityVerifiers: Partial<Record<IdentityProvider, IdentityVerifier>>;
+  /** The stores' reviewers sign in with this address and fixed code, and get paid access. */
+  reviewAccount?: { email: string; code: string };
   site: SiteConfig;
   pageFetcher: PageFetcher;
   /** Defaults to 20 seconds. */

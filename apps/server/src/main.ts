@@ -4,7 +4,7 @@ import { createPurchaseVerifiers } from './billing/create-purchase-verifiers.ts'
 import { buildServer } from './build-server.ts';
 import { CONTENT_DIRECTORY } from './catalog/content-directory.ts';
 import { loadContent } from './catalog/load-content.ts';
-import { parseConfig } from './config.ts';
+import { buildReviewAccount, buildSiteConfig, parseConfig } from './config.ts';
 import { createDatabase } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { buildGestureFlags } from './gesture-config.ts';
@@ -24,13 +24,8 @@ const { server } = await buildServer({
   pageFetcher: new HttpPageFetcher(),
   purchaseVerifiers: createPurchaseVerifiers(config, config.PUBLIC_URL),
   identityVerifiers: createIdentityVerifiers(config),
-  site: {
-    appIdentifier: config.APP_IDENTIFIER,
-    supportEmail: config.SUPPORT_EMAIL,
-    appleTeamId: config.APPLE_TEAM_ID,
-    appStoreAppId: config.APP_STORE_APP_ID,
-    androidCertificateFingerprints: config.ANDROID_CERTIFICATE_FINGERPRINTS,
-  },
+  reviewAccount: buildReviewAccount(config),
+  site: buildSiteConfig(config),
   publicUrl: config.PUBLIC_URL,
   appConfig: {
     ...DEFAULT_APP_CONFIG,

@@ -1,3 +1,4 @@
+import { SIGN_IN_CODE_LENGTH } from '@weeknight/core/account/account-schemas.ts';
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import { array, number, object, string, type InferType, type Schema } from 'yup';
 import { DEFAULT_APP_IDENTIFIER } from './pages/site-config.ts';
@@ -24,6 +25,7 @@ function requireWith<VariableSchema extends Schema>(
 /** The variables of Apple's and Google's services. Each service is off until its first variable is set. */
 export const vendorConfigSchema = object({
   APP_IDENTIFIER: string().default(DEFAULT_APP_IDENTIFIER),
+  DEVELOPER_NAME: string().trim(),
   SUPPORT_EMAIL: string().email(),
   ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedListSchema,
 
@@ -41,6 +43,12 @@ export const vendorConfigSchema = object({
   APPLE_TEAM_ID: requireWith('APPLE_SIGN_IN_KEY_FILE', string()),
 
   GOOGLE_SIGN_IN_CLIENT_IDS: commaSeparatedListSchema,
+
+  REVIEW_ACCOUNT_EMAIL: string().trim().lowercase().email(),
+  REVIEW_ACCOUNT_CODE: requireWith(
+    'REVIEW_ACCOUNT_EMAIL',
+    string().length(SIGN_IN_CODE_LENGTH).matches(/^\d+$/, '${path} must contain only digits'),
+  ),
 });
 
 export type VendorConfig = InferType<typeof vendorConfigSchema>;

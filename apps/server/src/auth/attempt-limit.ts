@@ -11,6 +11,10 @@ export interface AttemptLimit {
   message: string;
 }
 
+function getKeyHash(limit: AttemptLimit, subject: string): string {
+  return hashToken(`${limit.name}:${subject}`);
+}
+
 /**
  * Counts one attempt by `subject` (an email address, a user id or an IP address) in a fixed window
  * that all server instances share.
@@ -27,7 +31,7 @@ export async function recordAttempt(
   const { attemptCount } = await database
     .insertInto('attemptCounters')
     .values({
-      keyHash: hashToken(`${limit.name}:${subject}`),
+      keyHash: getKeyHash(limit, subject),
       attemptCount: 1,
       expiresAt: new Date(now + limit.windowMs),
     })
@@ -41,4 +45,17 @@ export async function recordAttempt(
     .executeTakeFirstOrThrow();
   if (attemptCount > limit.maxAttemptCount)
     throw new ApiError(429, 'too_many_attempts', limit.message);
+}
+
+/** Reverts `recordAttempt` for an attempt that had no effect. */
+export async function revertAttempt(
+  { database }: ServerContext,
+  limit: AttemptLimit,
+  subject: string,
+): Promise<void> {
+  await database
+    .updateTable('attemptCounters')
+    .set((builder) => ({ attemptCount: builder('attemptCount', '-', 1) }))
+    .where('keyHash', '=', getKeyHash(limit, subject))
+    .execute();
 }

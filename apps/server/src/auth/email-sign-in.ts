@@ -8,7 +8,7 @@ import { randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import type { ServerContext } from '../dependencies.ts';
 import { recordAttempt, type AttemptLimit } from './attempt-limit.ts';
-import { generateToken, hashToken } from './tokens.ts';
+import { hashToken } from './tokens.ts';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 
@@ -26,13 +26,15 @@ async function hashCode(code: string, salt: string): Promise<string> {
   return codeHash.toString('hex');
 }
 
-/** Stores a new code and link for `email` in place of earlier ones. */
-export async function issueSignInCode(
-  { database, clock, publicUrl }: ServerContext,
-  email: string,
-): Promise<{ code: string; link: string }> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const linkToken = generateToken();
+export function generateSignInCode(): string {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+}
+
+/** Makes `code` and `linkToken` valid for `email`, in place of earlier ones. */
+export async function saveSignInCode(
+  { database, clock }: ServerContext,
+  { email, code, linkToken }: { email: string; code: string; linkToken: string },
+): Promise<void> {
   const linkTokenHash = hashToken(linkToken);
   const values = {
     email,
@@ -46,7 +48,6 @@ export async function issueSignInCode(
     .values(values)
     .onConflict((conflict) => conflict.column('email').doUpdateSet(values))
     .execute();
-  return { code, link: `${publicUrl}/sign-in?token=${linkToken}` };
 }
 
 /** Consumes the code, which proves control of `email`. @throws ApiError if it is not valid. */
@@ -81,18 +82,34 @@ export async function redeemSignInCode(
     );
 }
 
+function buildLinkExpiredError(): ApiError {
+  return new ApiError(400, 'link_expired', 'That link no longer works. Ask for a new one.');
+}
+
+/** Returns the link's email address without consuming it. @throws ApiError if it is not valid. */
+export async function getSignInLinkEmail(
+  { database, clock }: ServerContext,
+  linkToken: string,
+): Promise<string> {
+  const { email } = await database
+    .selectFrom('signInCodes')
+    .select('email')
+    .where('linkTokenHash', '=', hashToken(linkToken))
+    .where('expiresAt', '>', new Date(clock.getTime()))
+    .executeTakeFirstOrThrow(buildLinkExpiredError);
+  return email;
+}
+
 /** Consumes the link's token and returns its email address. @throws ApiError if it is not valid. */
 export async function redeemSignInLink(
   { database, clock }: ServerContext,
   linkToken: string,
 ): Promise<string> {
-  const storedCode = await database
+  const { email } = await database
     .deleteFrom('signInCodes')
     .where('linkTokenHash', '=', hashToken(linkToken))
     .where('expiresAt', '>', new Date(clock.getTime()))
     .returning('email')
-    .executeTakeFirst();
-  if (!storedCode)
-    throw new ApiError(400, 'link_expired', 'That link no longer works. Ask for a new one.');
-  return storedCode.email;
+    .executeTakeFirstOrThrow(buildLinkExpiredError);
+  return email;
 }

@@ -2,14 +2,14 @@ interface CodeEmailContent {
   heading: string;
   instruction: string;
   code: string;
-  /** Adds a sign-in button, and pictures from the same origin. */
+  /** Adds a sign-in button, and images from the same origin. */
   link?: string;
   footer: string;
 }
 
 const SERIF_FONTS = 'Fraunces, Georgia, serif';
 const SANS_FONTS = 'Figtree, -apple-system, Roboto, Helvetica, Arial, sans-serif';
-const PICTURED_RECIPE_IDS = ['smoky-chicken-tacos', 'shakshuka-with-feta', 'miso-salmon-bowl'];
+const FEATURED_RECIPE_IDS = ['smoky-chicken-tacos', 'shakshuka-with-feta', 'miso-salmon-bowl'];
 
 /** The light colors are inline, because some mail clients remove style sheets. */
 const DARK_STYLES = `@media (prefers-color-scheme: dark) {
@@ -21,8 +21,8 @@ const DARK_STYLES = `@media (prefers-color-scheme: dark) {
   .button { background: #FF8A5C !important; color: #22110A !important }
 }`;
 
-function renderPictures(link: string): string {
-  const cells = PICTURED_RECIPE_IDS.map(
+function renderImages(link: string): string {
+  const cells = FEATURED_RECIPE_IDS.map(
     (id) =>
       `<td width="33%" style="padding: 0 4px 24px"><img src="${new URL(`/images/${id}-small.webp`, link)}" alt="" width="120" style="display: block; width: 100%; border-radius: 16px"></td>`,
   );
@@ -53,7 +53,7 @@ export function renderCodeEmail({
     <table role="presentation" align="center" width="100%" style="max-width: 440px; text-align: center">
       <tr><td class="wordmark" style="padding-bottom: 20px; color: #BC3812; font: 600 22px ${SERIF_FONTS}">Weeknight</td></tr>
       <tr><td class="card" style="padding: 24px 20px; background: #FFFFFF; border: 1px solid #E8E0D3; border-radius: 22px">
-        ${link ? renderPictures(link) : ''}
+        ${link ? renderImages(link) : ''}
         <h1 style="margin: 0 0 8px; font: 600 26px/1.2 ${SERIF_FONTS}">${heading}</h1>
         <p class="secondary" style="margin: 0 0 24px; color: #6F655A">${instruction}</p>
         <p class="code" style="margin: 0; padding: 16px 0 16px 8px; background: #F1EADF; border-radius: 16px; font-size: 36px; font-weight: 700; letter-spacing: 8px">${code}</p>

@@ -3,6 +3,7 @@ import {
   isEntitledStatus,
   type Subscription,
 } from '@weeknight/core/billing/subscription.ts';
+import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { ServerContext } from '../dependencies.ts';
 
@@ -45,11 +46,27 @@ export async function findSubscription(
 /** The only writer of `users.entitlementExpiresAt`. The caller holds the lock on the user's row. */
 export async function deriveEntitlement(transaction: Database, userId: string): Promise<void> {
   const subscription = await findCurrentSubscription(transaction, userId);
-  const entitlementExpiresAt =
+  const expiresAt =
     subscription && isEntitledStatus(subscription.status) ? new Date(subscription.expiresAt) : null;
   await transaction
     .updateTable('users')
-    .set({ entitlementExpiresAt })
+    .set({ entitlementExpiresAt: sql`greatest(${expiresAt}, complimentary_access_expires_at)` })
     .where('id', '=', userId)
     .execute();
+}
+
+/** Entitles the user until `expiresAt`, whatever happens to their subscriptions. */
+export function grantComplimentaryAccess(
+  database: Database,
+  userId: string,
+  expiresAt: Date,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('users')
+      .set({ complimentaryAccessExpiresAt: expiresAt })
+      .where('id', '=', userId)
+      .execute();
+    await deriveEntitlement(transaction, userId);
+  });
 }

@@ -41,7 +41,9 @@ interface UsersTable {
   id: string;
   email: string;
   profile: JSONColumnType<Profile>;
-  /** Derived from `subscriptions` by `deriveEntitlement`. */
+  /** The end of paid access without a subscription, which only the review account has. */
+  complimentaryAccessExpiresAt: Date | null;
+  /** Derived from `subscriptions` and `complimentaryAccessExpiresAt` by `deriveEntitlement`. */
   entitlementExpiresAt: Date | null;
   createdAt: Date;
 }

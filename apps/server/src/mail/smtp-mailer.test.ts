@@ -45,13 +45,23 @@ function requestMail(email: string) {
   return sendRequest(server, 'POST', '/v1/auth/email', { body: { email } });
 }
 
-async function signInBySmtp(email: string) {
-  await requestMail(email);
+async function redeemLatestCode(email: string) {
   const code = /^Subject: (\d{6})/m.exec(latestMail)![1]!;
   return {
     code,
     response: await sendRequest(server, 'POST', '/v1/auth/code', { body: { email, code } }),
   };
+}
+
+async function signInBySmtp(email: string) {
+  await requestMail(email);
+  return redeemLatestCode(email);
+}
+
+async function failSecondMail(email: string) {
+  await requestMail(email);
+  isSmtpAvailable = false;
+  await requestMail(email);
 }
 
 test('the code sent over SMTP signs the user in', async () => {
@@ -67,11 +77,24 @@ test('an SMTP outage is reported to the user', async () => {
   });
 });
 
-test('sign-in succeeds after an SMTP outage ends', async () => {
+test('sign-in succeeds after an SMTP outage that failed five mails', async () => {
   isSmtpAvailable = false;
-  await requestMail('retry@example.com');
+  for (let index = 0; index < 5; index++) await requestMail('retry@example.com');
   isSmtpAvailable = true;
   expect((await signInBySmtp('retry@example.com')).response.statusCode).toBe(200);
+});
+
+test('a code stays valid when the next mail fails', async () => {
+  await failSecondMail('first-code@example.com');
+  expect((await redeemLatestCode('first-code@example.com')).response.statusCode).toBe(200);
+});
+
+test('a link stays valid when the next mail fails', async () => {
+  await failSecondMail('first-link@example.com');
+  // The body is quoted-printable, which wraps lines with "=" and encodes that sign as "=3D".
+  const token = /token=3D([\w-]+)/.exec(latestMail.replaceAll('=\r\n', ''))![1];
+  const response = await sendRequest(server, 'POST', '/v1/auth/link', { body: { token } });
+  expect(response.statusCode).toBe(200);
 });
 
 test('the logs of a sign-in hold no token, code or email address', async () => {

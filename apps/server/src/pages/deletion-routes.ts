@@ -35,6 +35,7 @@ function buildFormOptions(
   };
 }
 
+/** Each accepted form redirects to the next page, so that a reload does not submit it again. */
 export async function registerDeletionRoutes(
   server: FastifyInstance,
   context: ServerContext,
@@ -52,8 +53,14 @@ export async function registerDeletionRoutes(
     async (request, reply) => {
       const { email } = parseInput(emailFormSchema, request.body);
       await sendCodeEmail(context, { email, ipAddress: request.ip }, buildDeletionEmail);
-      return sendPage(reply, buildDeletionCodePage(email));
+      return reply.redirect(`/delete-account/confirm?${new URLSearchParams({ email })}`, 303);
     },
+  );
+
+  server.get('/delete-account/confirm', ({ query }, reply) =>
+    emailFormSchema.isValidSync(query)
+      ? sendPage(reply, buildDeletionCodePage(query.email))
+      : reply.redirect('/delete-account', 303),
   );
 
   server.post(
@@ -66,7 +73,11 @@ export async function registerDeletionRoutes(
       if (!userId)
         return sendPage(reply, buildDeletionEmailPage(email, 'No account uses this address.'), 404);
       await deleteAccount(context, userId);
-      return sendPage(reply, buildDeletionSuccessPage());
+      return reply.redirect('/delete-account/done', 303);
     },
+  );
+
+  server.get('/delete-account/done', (_request, reply) =>
+    sendPage(reply, buildDeletionSuccessPage()),
   );
 }

@@ -19,7 +19,7 @@ export function renderDocument({ title, content }: Page): string {
         <header>Weeknight</header>
         <main>${content}</main>
         <footer>
-          <a href="/privacy">Privacy</a>
+          <a href="/privacy">Privacy policy</a>
           <a href="/terms">Terms</a>
           <a href="/delete-account">Delete account</a>
         </footer>

@@ -4,7 +4,7 @@ import type { Page } from './layout.ts';
 import type { SiteConfig } from './site-config.ts';
 
 const APP_SCHEME = 'weeknight';
-const PICTURED_RECIPE_IDS = [
+const FEATURED_RECIPE_IDS = [
   'chickpea-coconut-curry',
   'shakshuka-with-feta',
   'lemon-garlic-shrimp-linguine',
@@ -26,11 +26,11 @@ function renderStoreLinks({
 }
 
 function buildLinkPage(site: SiteConfig, title: string, body: Html): Page {
-  const pictures = PICTURED_RECIPE_IDS.map(
+  const images = FEATURED_RECIPE_IDS.map(
     (id) => html`<img src="/images/${id}-small.webp" alt="" />`,
   );
   const content = html`<section class="centered">
-    <div class="pictures">${pictures}</div>
+    <div class="images">${images}</div>
     <h1>${title}</h1>
     ${body} ${renderStoreLinks(site)}
   </section>`;

@@ -8,6 +8,8 @@ import {
 const server = await startTestServer({
   site: {
     appIdentifier: 'app.test',
+    developerName: 'Example & Sons',
+    supportEmail: 'help@example.com',
     appleTeamId: 'TEAM',
     androidCertificateFingerprints: ['AB:CD'],
   },
@@ -19,6 +21,15 @@ async function fetchPage(path: string, form?: Record<string, string>) {
     form && { method: 'POST', body: new URLSearchParams(form) },
   );
   return response.text();
+}
+
+/** Submits `form`, then loads the resulting address again, as a browser's reload does. */
+async function submitAndReload(path: string, form: Record<string, string>) {
+  const { url } = await fetch(server.url + path, {
+    method: 'POST',
+    body: new URLSearchParams(form),
+  });
+  return (await fetch(url)).text();
 }
 
 async function requestDeletionCode(email: string) {
@@ -74,11 +85,35 @@ test.each(['/privacy', '/terms', '/assets/site.css', '/assets/Fraunces_600SemiBo
   },
 );
 
+test.each([
+  '<h1>Privacy policy</h1>',
+  'Example &amp; Sons',
+  'mailto:help@example.com',
+  'How we protect your data',
+])('the privacy policy contains %s, which Google Play requires', async (markup) => {
+  expect(await fetchPage('/privacy')).toContain(markup);
+});
+
 test('the emailed code deletes the account', async () => {
   const { token } = await createTestSession(server, { email: 'delete@example.com' });
   const code = await requestDeletionCode('delete@example.com');
   await fetchPage('/delete-account/confirm', { email: 'delete@example.com', code });
   expect((await sendRequest(server, 'GET', '/v1/account', { token })).statusCode).toBe(401);
+});
+
+test('reloading the page after a deletion shows the same page', async () => {
+  const email = 'reload@example.com';
+  await createTestSession(server, { email });
+  const code = await requestDeletionCode(email);
+  expect(await submitAndReload('/delete-account/confirm', { email, code })).toContain(
+    '<h1>Your account is deleted</h1>',
+  );
+});
+
+test('reloading the code page keeps the address', async () => {
+  expect(await submitAndReload('/delete-account', { email: 'a+b@example.com' })).toContain(
+    '<strong>a+b@example.com</strong>',
+  );
 });
 
 test('a code for another address deletes nothing', async () => {

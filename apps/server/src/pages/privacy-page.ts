@@ -5,7 +5,7 @@ import type { SiteConfig } from './site-config.ts';
 
 export function buildPrivacyPage(site: SiteConfig): Page {
   const content = html`<article>
-    <h1>Privacy</h1>
+    <h1>Privacy policy</h1>
     <p class="lead">
       We add no ads, analytics or tracking to Weeknight, and we don’t sell your data.
     </p>
@@ -34,6 +34,24 @@ export function buildPrivacyPage(site: SiteConfig): Page {
       collections.
     </p>
 
+    <h2>Who else receives data</h2>
+    <p>
+      Our hosting provider stores this data for us, and our email provider gets your address to
+      deliver your codes. Apple or Google gets a random account number with a purchase, so that we
+      can tell whose it is.
+    </p>
+
+    <h2>How we protect your data</h2>
+    <ul>
+      <li>Everything between the app and our server is encrypted in transit with HTTPS.</li>
+      <li>There are no passwords. We store sign-in codes, links and sessions only as hashes.</li>
+      <li>
+        Your phone keeps your session in its secure storage, and signing out erases the app’s data
+        from it.
+      </li>
+      <li>The server checks your session and your household membership on every request.</li>
+    </ul>
+
     <h2>Your camera</h2>
     <p>
       Hands-free cooking reads winks on your phone. Camera frames stay in memory and are never
@@ -48,9 +66,10 @@ export function buildPrivacyPage(site: SiteConfig): Page {
       are never stored or sent. Your plan keeps only whether each night was busy or light.
     </p>
 
-    <h2>Exporting and deleting</h2>
+    <h2>Keeping, exporting and deleting</h2>
     <p>
-      In Settings you can export your data as a file or delete your account. You can also
+      We keep your data until you delete it or your account. In Settings you can export your data as
+      a file or delete your account. You can also
       <a href="/delete-account">delete it here</a>, without the app. Deletion is immediate. Your
       household keeps its plan, list and collections, and the recipes you imported that it uses,
       with nothing that names you. Pictures of your other imports are removed within 31 days.
@@ -58,5 +77,5 @@ export function buildPrivacyPage(site: SiteConfig): Page {
 
     ${renderContactSection(site)}
   </article>`;
-  return { title: 'Privacy', content };
+  return { title: 'Privacy policy', content };
 }

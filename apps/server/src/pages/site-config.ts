@@ -2,7 +2,9 @@
 export interface SiteConfig {
   /** The iOS bundle identifier and the Android package name. */
   appIdentifier: string;
-  supportEmail?: string;
+  /** As the store listings name the developer. */
+  developerName: string;
+  supportEmail: string;
   appleTeamId?: string;
   appStoreAppId?: number;
   /** SHA-256 fingerprints of the certificates that sign the Android app. */
