@@ -45,6 +45,7 @@ quickest:
     activeSeconds: 120
     timerSeconds: 300
     equipment: [large pot]
+    batchServings: 4
     uses: [vegetable oil, salt]
   - label: Trinity
     text: On medium-high, stir in the diced vegetables, tomato paste and 2 tsp Cajun seasoning. Cook until the paste darkens.
@@ -70,6 +71,7 @@ dishSaver:
     activeSeconds: 120
     timerSeconds: 360
     equipment: [large pot]
+    batchServings: 6
     uses: [vegetable oil, boneless skinless chicken thighs, salt]
   - label: Chop
     text: Dice the onion, bell pepper and celery, then slice the andouille.

@@ -23,7 +23,7 @@ quickest:
     timerSeconds: 240
     equipment: [broiler]
   - label: Cut
-    text: Trim the broccolini and split any thick stems. Slice half the lemon very thinly. Pat the feta dry and cut it into one slab per person.
+    text: Trim the broccolini and split any thick stems. Slice half the lemon very thinly and save the rest. Pat the feta dry and cut it into one slab per person.
     activeSeconds: 200
     equipment: [cutting board]
     uses: [broccolini, lemon, feta]
@@ -31,12 +31,14 @@ quickest:
     text: Toss the broccolini and lemon slices with 3 tbsp oil and the salt on a sheet pan. Nestle in the feta, turning it once in the oil.
     activeSeconds: 80
     equipment: [sheet pan]
+    batchServings: 6
     uses: [3 tbsp olive oil, salt]
   - label: Broil
     text: Broil until the florets are frizzled and the stems are bright green.
     activeSeconds: 10
     timerSeconds: 300
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Broiler]
   - label: Chickpeas
     text: Fry the chickpeas and olives in 1 tbsp oil in a large skillet over medium heat, with the oregano and pepper flakes, until lightly golden.
@@ -49,6 +51,7 @@ quickest:
     activeSeconds: 60
     timerSeconds: 180
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [honey]
   - label: Pitas
     text: Warm the pitas briefly in the toaster, tearing them in half to fit.

@@ -28,6 +28,7 @@ quickest:
     activeSeconds: 80
     timerSeconds: 300
     equipment: [large skillet]
+    batchServings: 6
     uses: [3 tbsp vegetable oil]
   - label: Slaw
     text: Whisk the vinegar, mustard, sugar, salt and 1 tbsp oil. Add the coleslaw mix and scrunch until it softens.
@@ -40,10 +41,12 @@ quickest:
     activeSeconds: 45
     timerSeconds: 270
     equipment: [large skillet]
+    continuesBatch: true
     uses: [soy sauce, smoked paprika]
   - label: Toast buns
     text: Toast the buns cut side down in a second skillet on medium until golden.
     activeSeconds: 200
+    prepSeconds: 160
     equipment: [second skillet]
     uses: [hamburger buns]
   - label: Sauce

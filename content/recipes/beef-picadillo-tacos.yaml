@@ -34,6 +34,7 @@ quickest:
     activeSeconds: 90
     timerSeconds: 180
     equipment: [large skillet]
+    batchServings: 8
     uses: [vegetable oil, ground beef, salt]
   - label: Chop
     text: Dice the onion and mince the garlic.
@@ -61,6 +62,7 @@ quickest:
   - label: Tortillas
     text: Toast the tortillas in a second, dry skillet on high until pliable and freckled.
     activeSeconds: 240
+    prepSeconds: 200
     equipment: [second skillet]
     uses: [corn tortillas]
   - label: Fill

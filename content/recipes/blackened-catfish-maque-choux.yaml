@@ -46,6 +46,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 180
     equipment: [large skillet]
+    batchServings: 4
   - label: Cream
     text: Pour the cream into the corn and simmer on medium-low until it coats the kernels.
     activeSeconds: 20
@@ -57,6 +58,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 180
     equipment: [large skillet]
+    continuesBatch: true
   - label: Serve
     text: Set the fish on the corn. Scatter with scallion greens and serve with the lemon.
     activeSeconds: 60
@@ -98,6 +100,7 @@ dishSaver:
     activeSeconds: 15
     timerSeconds: 480
     equipment: [large skillet]
+    batchServings: 6
     dependsOn: [Heat broiler]
   - label: Serve
     text: Scatter with scallion greens and serve from the skillet with the lemon. Mind the hot handle.

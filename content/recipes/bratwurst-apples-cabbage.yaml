@@ -31,6 +31,7 @@ quickest:
     activeSeconds: 70
     timerSeconds: 210
     equipment: [large skillet]
+    batchServings: 8
     uses: [1 tbsp olive oil, bratwurst]
   - label: Roast
     text: Turn the apples and bread in 2 tbsp oil on the hot pan. Add the sausages and roast until they reach 160°F and the bread is crisp.

@@ -35,6 +35,7 @@ quickest:
   - label: Dry
     text: Peel the small, tough muscle off the side of each scallop. Leave them pressed between layers of paper towel and wash your hands.
     activeSeconds: 200
+    prepSeconds: 170
     uses: [sea scallops]
   - label: Purée
     text: Blend the peas and their water with 2 tbsp butter and most of the mint, lid vented, until silky. Return to the saucepan and cover.
@@ -46,11 +47,13 @@ quickest:
     activeSeconds: 160
     timerSeconds: 120
     equipment: [large skillet]
+    batchServings: 4
     uses: [vegetable oil, sea scallops, 1/2 tsp salt]
   - label: Baste
     text: Flip, turn the heat to medium and add 4 tbsp butter and the nuts. Tilt the pan and spoon the foam over until the scallops are springy and just opaque.
     activeSeconds: 120
     equipment: [large skillet]
+    continuesBatch: true
     uses: [4 tbsp butter]
   - label: Plate
     text: Set the scallops on pools of purée. Off the heat, add the capers and 1 tbsp lemon juice to the brown butter and spoon it over. Serve with the remaining mint and the bread.
@@ -61,17 +64,20 @@ dishSaver:
   - label: Dry
     text: Pull the side muscle off each scallop and leave them between paper towels. Wash your hands, then crack the hazelnuts in a bag under the skillet.
     activeSeconds: 270
+    prepSeconds: 220
     uses: [sea scallops, hazelnuts]
   - label: Sear
     text: Heat the oil in a large skillet on high until it just smokes. Season the scallops with 1/2 tsp salt and sear, untouched, until crusted.
     activeSeconds: 160
     timerSeconds: 120
     equipment: [large skillet]
+    batchServings: 4
     uses: [vegetable oil, sea scallops, 1/2 tsp salt]
   - label: Baste
     text: Flip and lower the heat. Add 4 tbsp butter, the nuts and capers, and baste until just opaque. Spoon it all onto a dinner plate and tent with foil.
     activeSeconds: 170
     equipment: [large skillet]
+    continuesBatch: true
     uses: [4 tbsp butter, capers]
   - label: Pan peas
     text: Add the peas, 1/2 cup water and 1/2 tsp salt to the skillet, scraping up the scallop glaze. Cover and cook on high until tender.

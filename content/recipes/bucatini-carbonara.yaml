@@ -21,7 +21,7 @@ quickest:
     text: Beat the eggs with three quarters of the pecorino until no streaks of white remain.
     activeSeconds: 150
     equipment: [medium bowl]
-    uses: [eggs, pecorino romano]
+    uses: [eggs, 2 1/4 oz pecorino romano]
   - label: Bucatini
     text: Drop the bucatini into the boiling water, stir well and cook until al dente.
     activeSeconds: 20
@@ -44,6 +44,7 @@ quickest:
     text: Whisk 1/2 cup hot pasta water into the eggs. Pour over the pasta and toss on the lowest heat until thick as custard, 160°F. Top with the remaining pecorino.
     activeSeconds: 150
     equipment: [large skillet, medium bowl]
+    uses: [3/4 oz pecorino romano]
 dishSaver:
   - label: Render
     text: Cook the pancetta in the oil in a wide pot over medium heat until crisp.

@@ -23,6 +23,7 @@ quickest:
     activeSeconds: 240
     timerSeconds: 330
     equipment: [large skillet]
+    batchServings: 6
     uses: [butter, rotisserie chicken]
   - label: Chop
     text: Chop the romaine, thinly slice the celery and carrots, and halve the lemon.
@@ -48,6 +49,7 @@ dishSaver:
   - label: Shred
     text: Shred the chicken into a saucepan. Add the butter, hot sauce, honey, garlic powder and 1/4 cup water.
     activeSeconds: 270
+    prepSeconds: 220
     equipment: [saucepan]
     uses: [rotisserie chicken, butter, hot sauce, honey, garlic powder]
   - label: Simmer

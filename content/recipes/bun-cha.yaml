@@ -36,6 +36,7 @@ quickest:
   - label: Patties
     text: Mix the pork, shallot, garlic, pepper, 1 tbsp fish sauce and 2 tbsp brown sugar. Pat into thin 2-inch patties on an oiled sheet pan. Wash your hands.
     activeSeconds: 300
+    prepSeconds: 200
     equipment: [large bowl, sheet pan]
     uses: [ground pork, black pepper, 1 tbsp fish sauce, 2 tbsp brown sugar, vegetable oil]
   - label: Broil
@@ -43,6 +44,7 @@ quickest:
     activeSeconds: 15
     timerSeconds: 510
     equipment: [sheet pan]
+    batchServings: 6
     dependsOn: [Heat broiler]
   - label: Dressing
     text: Dissolve 3 tbsp brown sugar in 1 cup warm water. Add 3 tbsp fish sauce, the juice of the limes and the carrots.
@@ -84,6 +86,7 @@ dishSaver:
     text: Dry the skillet and heat the oil on medium-high. Fry the patties, turning once, until dark brown and 160°F inside. Spoon off the fat.
     activeSeconds: 510
     equipment: [large skillet]
+    batchServings: 4
     uses: [vegetable oil]
   - label: Warm broth
     text: Add the carrots, 1 1/4 cups water, 3 tbsp fish sauce and 4 tbsp brown sugar. Scrape until it steams, then squeeze in the limes off the heat.

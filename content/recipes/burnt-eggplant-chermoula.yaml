@@ -43,12 +43,14 @@ quickest:
     activeSeconds: 30
     timerSeconds: 840
     equipment: [sheet pan]
+    batchServings: 6
     dependsOn: [Heat broiler, Soften]
   - label: Chickpeas
     text: Dry the chickpeas well. Fry in 3 tbsp oil on medium-high, shaking now and then, until crisp. Toss with the paprika and 1/4 tsp salt off the heat.
     activeSeconds: 170
     timerSeconds: 540
     equipment: [large skillet]
+    batchServings: 6
     uses: [chickpeas, 3 tbsp olive oil, paprika, 1/4 tsp salt]
   - label: Tahini
     text: Whisk the tahini with the remaining lemon juice, 1/4 tsp salt and 1/4 cup water. Spread it on the plates.
@@ -64,6 +66,7 @@ quickest:
   - label: Peel
     text: Slit the eggplants, minding the steam, and lift off the skins with tongs. Keep the stems on and tilt the pan to drain the juice.
     activeSeconds: 270
+    prepSeconds: 220
     equipment: [sheet pan]
   - label: Plate
     text: Fan the eggplants over the tahini with a fork and season with 1/2 tsp salt. Spoon on the chermoula and chickpeas, and serve with pita.
@@ -92,6 +95,7 @@ dishSaver:
     activeSeconds: 30
     timerSeconds: 540
     equipment: [sheet pan]
+    batchServings: 4
     dependsOn: [Heat broiler, Soften]
   - label: Dry chickpeas
     text: Roll the chickpeas in a towel until they are completely dry.
@@ -102,6 +106,7 @@ dishSaver:
     activeSeconds: 90
     timerSeconds: 480
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [3 tbsp olive oil, 1/4 tsp salt]
   - label: Peel
     text: Stir the paprika into the chickpeas. Warm the pitas in the switched-off oven. Lift the eggplants onto the plates, slit them, minding the steam, and pull off the skins.

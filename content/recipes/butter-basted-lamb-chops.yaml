@@ -28,6 +28,7 @@ quickest:
     activeSeconds: 140
     timerSeconds: 360
     equipment: [large skillet]
+    batchServings: 4
     uses: [lamb rib chops, black pepper, 3/4 tsp salt]
   - label: Mint sauce
     text: Finely chop the mint leaves and capers with the sugar. Stir with the vinegar and 2 tbsp oil. Smash the garlic in its skins.
@@ -45,10 +46,12 @@ quickest:
     activeSeconds: 30
     timerSeconds: 160
     equipment: [large skillet]
+    continuesBatch: true
   - label: Baste
     text: Flip, spoon off the fat and turn to medium. Add the butter, garlic and thyme. Spoon the foam over the chops until they are 130°F for medium-rare.
     activeSeconds: 180
     equipment: [large skillet]
+    continuesBatch: true
     uses: [butter, thyme]
   - label: Rest
     text: Move the chops to the board, pour a little of the butter over them and let them rest.
@@ -69,16 +72,19 @@ dishSaver:
     activeSeconds: 140
     timerSeconds: 360
     equipment: [large skillet]
+    batchServings: 4
     uses: [lamb rib chops, black pepper, 3/4 tsp salt]
   - label: Sear
     text: Lay them flat and brown one side on high while you smash and peel the garlic.
     activeSeconds: 190
     equipment: [large skillet]
+    continuesBatch: true
     uses: [garlic]
   - label: Baste
     text: Flip and spoon off the fat. Add the butter, garlic and thyme and baste on medium to 130°F for medium-rare. Rest the chops on the dinner plates.
     activeSeconds: 210
     equipment: [large skillet]
+    continuesBatch: true
     uses: [butter, thyme]
   - label: Pan beans
     text: Deglaze the buttery pan with the vinegar, sugar and 2/3 cup water. Add the beans, capers and 1/4 tsp salt and simmer until glazed and creamy.

@@ -84,6 +84,7 @@ dishSaver:
     text: With tongs, turn the whole fillets in the hot syrup until stained on both sides. Lift them, still raw inside, into a bowl.
     activeSeconds: 150
     equipment: [large pot, medium bowl]
+    batchServings: 6
     uses: [catfish fillets]
   - label: Caramel rice
     text: Stir the rice, coconut water and 1 1/4 cups water into the pot. Bring to a boil, cover and cook on low until the surface looks dry.

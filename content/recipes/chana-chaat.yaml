@@ -25,6 +25,7 @@ quickest:
     activeSeconds: 150
     timerSeconds: 480
     equipment: [large skillet]
+    batchServings: 6
     uses: [chickpeas, vegetable oil, ground cumin, cayenne, 1/4 tsp salt]
   - label: Dice
     text: Peel and dice the mango. Dice the cucumber, finely chop the onion and cilantro and halve the lime.

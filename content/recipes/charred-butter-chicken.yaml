@@ -34,6 +34,7 @@ quickest:
     text: Mix the yogurt, 2 tsp garam masala, 2 tsp paprika and 1 tsp salt. Coat the thighs, lay them flat on a foil-lined sheet pan and wash your hands.
     activeSeconds: 225
     equipment: [large bowl, sheet pan]
+    batchServings: 6
     uses:
       [
         Greek yogurt,
@@ -47,6 +48,7 @@ quickest:
     activeSeconds: 15
     timerSeconds: 780
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Heat broiler]
   - label: Chop
     text: Roughly chop the garlic, ginger and cilantro.
@@ -102,6 +104,7 @@ dishSaver:
     text: In a large stainless skillet, mix the yogurt, 2 tsp garam masala, 2 tsp paprika and 1 tsp salt. Turn the thighs in it with tongs and lay them flat.
     activeSeconds: 195
     equipment: [large skillet]
+    batchServings: 4
     uses:
       [
         Greek yogurt,
@@ -115,6 +118,7 @@ dishSaver:
     activeSeconds: 15
     timerSeconds: 870
     equipment: [large skillet]
+    continuesBatch: true
     dependsOn: [Heat broiler]
   - label: Drippings
     text: Move the chicken to a dinner plate. On medium, add 2 tbsp butter to the drippings, grate in the garlic and ginger and stir until it sizzles.

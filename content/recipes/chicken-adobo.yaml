@@ -27,10 +27,12 @@ quickest:
     activeSeconds: 120
     timerSeconds: 270
     equipment: [large skillet]
+    batchServings: 4
     uses: [vegetable oil, boneless skinless chicken thighs]
   - label: Garlic
     text: Smash the garlic with the side of a knife and slip off the skins.
     activeSeconds: 120
+    prepSeconds: 100
     equipment: [cutting board]
     uses: [garlic]
   - label: Steam rice
@@ -60,6 +62,7 @@ dishSaver:
     activeSeconds: 120
     timerSeconds: 300
     equipment: [large pot]
+    batchServings: 4
     uses: [vegetable oil, boneless skinless chicken thighs]
   - label: Kettle
     text: Boil 2 cups water in a kettle.
@@ -69,6 +72,7 @@ dishSaver:
   - label: Garlic
     text: Crack the garlic cloves under the heel of your hand and peel them.
     activeSeconds: 135
+    prepSeconds: 110
     uses: [garlic]
   - label: Mellow
     text: Flip the chicken. Add the garlic, vinegar, soy sauce, brown sugar, bay and pepper and boil until reduced by half.

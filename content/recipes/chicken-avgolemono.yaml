@@ -32,6 +32,7 @@ quickest:
     activeSeconds: 150
     timerSeconds: 660
     equipment: [large skillet]
+    batchServings: 6
     uses: [olive oil, boneless skinless chicken thighs, 1/2 tsp salt]
   - label: Rice
     text: Add the scallions to the pot, turn the heat to low and simmer, covered, until the rice is soft.

@@ -33,6 +33,7 @@ quickest:
     activeSeconds: 60
     timerSeconds: 420
     equipment: [sheet pan]
+    batchServings: 6
     uses: [2 tbsp olive oil, 1/4 tsp salt]
     dependsOn: [Broiler]
   - label: Sear
@@ -40,12 +41,14 @@ quickest:
     activeSeconds: 130
     timerSeconds: 300
     equipment: [large skillet]
+    batchServings: 4
     uses: [1 tbsp olive oil, boneless skinless chicken thighs, smoked paprika, 1/2 tsp salt]
   - label: Broil
     text: Stir the chorizo and olives into the peppers. Lay the chicken on top, pale side up, and broil until browned and 165°F inside.
     activeSeconds: 70
     timerSeconds: 360
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [pitted green olives]
     dependsOn: [Sear]
   - label: Alioli

@@ -27,6 +27,7 @@ quickest:
     activeSeconds: 210
     timerSeconds: 270
     equipment: [large skillet]
+    batchServings: 4
     uses: [2 tbsp butter, boneless skinless chicken thighs, salt]
   - label: Slice
     text: Finely dice the onion, cut the pepper into thin strips and chop the parsley.

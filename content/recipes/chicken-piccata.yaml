@@ -32,6 +32,7 @@ quickest:
     activeSeconds: 100
     timerSeconds: 330
     equipment: [large skillet, second skillet]
+    batchServings: 4
     uses: [olive oil]
   - label: Reduce
     text: Move the chicken to the dinner plates. In the larger pan, boil the broth, capers, lemon rounds and 3 tbsp lemon juice until reduced by half.

@@ -27,6 +27,7 @@ quickest:
     text: Grate two thirds of the garlic onto a sheet pan. Add the oil, oregano, paprika and 1 tsp salt, rub it all over the chicken and lay the thighs flat. Wash your hands.
     activeSeconds: 240
     equipment: [sheet pan]
+    batchServings: 6
     uses:
       [
         2 cloves garlic,
@@ -41,6 +42,7 @@ quickest:
     activeSeconds: 15
     timerSeconds: 690
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Broiler]
   - label: Tzatziki
     text: Grate the cucumber and squeeze it dry. Stir into the yogurt with the remaining garlic, grated, and 1/4 tsp salt.
@@ -55,6 +57,7 @@ quickest:
   - label: Pitas
     text: Warm the pitas in a dry skillet over medium-high heat until soft and freckled. Stack them in a towel.
     activeSeconds: 240
+    prepSeconds: 200
     equipment: [large skillet]
     uses: [pitas]
   - label: Wrap
@@ -77,6 +80,7 @@ dishSaver:
     activeSeconds: 100
     timerSeconds: 480
     equipment: [large skillet]
+    batchServings: 4
     uses: [olive oil]
   - label: Steam pitas
     text: Stir in the garlic, oregano, paprika and lemon juice. Lay the pitas on top, cover and cook on low until they are soft and the chicken is 165°F.

@@ -31,6 +31,7 @@ quickest:
     activeSeconds: 75
     timerSeconds: 780
     equipment: [large skillet]
+    batchServings: 4
   - label: Chop
     text: Wash the escarole and cut it into wide ribbons. Slice the garlic and the ciabatta.
     activeSeconds: 280
@@ -47,6 +48,7 @@ quickest:
     activeSeconds: 80
     timerSeconds: 360
     equipment: [large skillet]
+    continuesBatch: true
     uses: [red grapes, rosemary]
   - label: Sauce
     text: Set the chicken on the escarole. Crush a few grapes into the pan with the vinegar and 2 tbsp water. Spoon around the crisp skin and serve with the bread.
@@ -59,12 +61,14 @@ dishSaver:
     text: Dry the thighs and season with 1 1/4 tsp salt. Lay them skin down in a cold large skillet with 1 tbsp oil. Wash your hands.
     activeSeconds: 150
     equipment: [large skillet]
+    batchServings: 4
     uses: [bone-in chicken thighs, 1 1/4 tsp salt, 1 tbsp olive oil]
   - label: Press
     text: Top with foil and a brick or heavy pot. Set over medium heat and let the fat render slowly until the skin is deep brown.
     activeSeconds: 40
     timerSeconds: 1080
     equipment: [large skillet]
+    continuesBatch: true
   - label: Tear
     text: Wash the escarole and tear it onto the dinner plates. Sprinkle with 1/4 tsp salt. Smash and peel the garlic.
     activeSeconds: 270
@@ -74,6 +78,7 @@ dishSaver:
     activeSeconds: 60
     timerSeconds: 420
     equipment: [large skillet]
+    continuesBatch: true
     uses: [red grapes, rosemary]
   - label: Croutons
     text: Lift the chicken and grapes onto the escarole. Tear the ciabatta into the drippings and toss until golden.

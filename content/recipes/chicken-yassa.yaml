@@ -59,6 +59,7 @@ quickest:
     activeSeconds: 130
     timerSeconds: 720
     equipment: [sheet pan]
+    batchServings: 6
     uses:
       [boneless skinless chicken thighs, 1 tbsp Dijon mustard, 1 tbsp vegetable oil, 3/4 tsp salt]
     dependsOn: [Heat broiler]
@@ -83,6 +84,7 @@ dishSaver:
     activeSeconds: 130
     timerSeconds: 400
     equipment: [large pot]
+    batchServings: 4
     uses: [2 tbsp vegetable oil, boneless skinless chicken thighs, 3/4 tsp salt]
   - label: Slice
     text: Thinly slice the onions from root to tip.

@@ -56,7 +56,7 @@ quickest:
     text: Fold in the spinach until wilted and squeeze in half the lime. Ladle over the rice and add the cilantro and remaining wedges.
     activeSeconds: 135
     equipment: [large skillet]
-    uses: [baby spinach, limes, cilantro]
+    uses: [baby spinach, cilantro]
     dependsOn: [Rice]
 dishSaver:
   - label: Grate

@@ -34,6 +34,7 @@ quickest:
     activeSeconds: 90
     timerSeconds: 480
     equipment: [large skillet]
+    batchServings: 8
     uses: [pitas, 3 tbsp olive oil, 1/4 tsp salt]
   - label: Chop
     text: Cut the romaine, cucumber and tomatoes into bite-size pieces. Slice the radishes and pick the mint leaves.

@@ -31,12 +31,14 @@ quickest:
     text: Pat the cod dry. On a sheet pan, rub it with the oil, chili powder, coriander and 3/4 tsp salt. Wash your hands.
     activeSeconds: 150
     equipment: [sheet pan]
+    batchServings: 6
     uses: [cod fillets, olive oil, chili powder, ground coriander, 3/4 tsp salt]
   - label: Broil
     text: Broil without turning until the cod is dark at the edges, opaque inside and flakes easily.
     activeSeconds: 15
     timerSeconds: 420
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Heat broiler]
   - label: Slaw
     text: Toss the coleslaw mix with the mayonnaise, jalapeños, 1/4 tsp salt and the juice of half the lime wedges.
@@ -73,12 +75,14 @@ dishSaver:
     activeSeconds: 150
     timerSeconds: 180
     equipment: [large skillet]
+    batchServings: 4
     uses: [olive oil, cod fillets, chili powder, ground coriander, 3/4 tsp salt]
   - label: Flip
     text: Turn the cod and cook until it is opaque and flakes easily.
     activeSeconds: 30
     timerSeconds: 180
     equipment: [large skillet]
+    continuesBatch: true
   - label: Fill
     text: Flake the fish into the tortillas. Top with slaw and radishes, and serve with the remaining lime.
     activeSeconds: 120

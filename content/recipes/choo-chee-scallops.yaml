@@ -28,7 +28,7 @@ quickest:
     activeSeconds: 60
     timerSeconds: 360
     equipment: [saucepan]
-    uses: [coconut milk, 1 tbsp coconut oil]
+    uses: [1/2 can coconut milk, 1 tbsp coconut oil]
   - label: Sliver
     text: String the snap peas, cut the chile into fine slivers and zest and quarter the lime.
     activeSeconds: 225
@@ -48,7 +48,7 @@ quickest:
     activeSeconds: 45
     timerSeconds: 240
     equipment: [saucepan]
-    uses: [fish sauce, brown sugar, snap peas]
+    uses: [fish sauce, brown sugar, snap peas, 1/2 can coconut milk]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
@@ -59,6 +59,7 @@ quickest:
     text: Heat 2 tbsp coconut oil in a large skillet on high. Salt the scallops and sear until deep gold, then flip and cook until just opaque in the center.
     activeSeconds: 345
     equipment: [large skillet]
+    batchServings: 4
     uses: [2 tbsp coconut oil, salt, sea scallops]
   - label: Plate
     text: Stir the lime zest and basil leaves into the curry and spoon it onto plates. Set the scallops on top with the chile. Serve with the rice and lime.
@@ -74,18 +75,19 @@ dishSaver:
     text: Heat the coconut oil in a large skillet on high. Sear the scallops on one side only until deep gold, then lift them into a bowl.
     activeSeconds: 270
     equipment: [large skillet, medium bowl]
+    batchServings: 4
     uses: [coconut oil]
   - label: Crack cream
     text: On medium, add the thick top half of the coconut milk, standing back. Scrape up the crust and boil until it looks curdled and oil pools.
     activeSeconds: 60
     timerSeconds: 240
     equipment: [large skillet]
-    uses: [coconut milk]
+    uses: [1/2 can coconut milk]
   - label: Fry paste
     text: Fry the curry paste in the split cream until red oil seeps out. Stir in the remaining coconut milk, fish sauce, brown sugar and snap peas.
     activeSeconds: 210
     equipment: [large skillet]
-    uses: [red curry paste, fish sauce, brown sugar, snap peas]
+    uses: [red curry paste, fish sauce, brown sugar, snap peas, 1/2 can coconut milk]
   - label: Poach
     text: When it simmers, nestle in the scallops, crust up. Let them finish in the curry until just opaque in the center.
     activeSeconds: 105

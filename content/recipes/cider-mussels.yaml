@@ -37,6 +37,7 @@ quickest:
   - label: Clean
     text: Rinse the mussels and pull off any beards. Discard those that are cracked or stay open when tapped.
     activeSeconds: 420
+    prepSeconds: 380
     equipment: [colander]
     uses: [mussels]
   - label: Steam
@@ -44,6 +45,7 @@ quickest:
     activeSeconds: 20
     timerSeconds: 390
     equipment: [large pot]
+    batchServings: 6
     uses: [mussels]
   - label: Leek cream
     text: Stir the crème fraîche, mustard and pepper into the leeks until hot.
@@ -59,6 +61,7 @@ dishSaver:
   - label: Clean
     text: Rinse the mussels in a colander and pull off any beards. Discard those that are cracked or stay open when tapped. Wash your hands.
     activeSeconds: 420
+    prepSeconds: 380
     equipment: [colander]
     uses: [mussels]
   - label: Braise leeks
@@ -72,6 +75,7 @@ dishSaver:
     activeSeconds: 90
     timerSeconds: 390
     equipment: [large pot]
+    batchServings: 6
     uses: [crème fraîche, whole-grain mustard, black pepper, mussels]
   - label: Serve
     text: Tear in the parsley, stir from the bottom and bring the pot to the table with the baguette.

@@ -28,6 +28,7 @@ quickest:
     activeSeconds: 75
     timerSeconds: 270
     equipment: [large skillet]
+    batchServings: 8
     uses: [ground lamb, salt]
   - label: Chop
     text: Finely dice the onion, chop the garlic and shred the mint leaves.

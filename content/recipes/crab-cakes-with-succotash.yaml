@@ -44,6 +44,7 @@ quickest:
   - label: Shape
     text: Pack into two 1-inch-thick cakes per person. Spread the panko in a shallow bowl and press both faces into it. Wash your hands.
     activeSeconds: 270
+    prepSeconds: 220
     equipment: [large bowl, medium bowl]
     uses: [panko]
   - label: Fry
@@ -51,6 +52,7 @@ quickest:
     activeSeconds: 130
     timerSeconds: 240
     equipment: [large skillet]
+    batchServings: 4
     uses: [vegetable oil]
   - label: Cut
     text: Halve the tomatoes and cut the lemon into wedges.
@@ -62,6 +64,7 @@ quickest:
     activeSeconds: 45
     timerSeconds: 240
     equipment: [large skillet]
+    continuesBatch: true
   - label: Plate
     text: Stir the tomatoes, torn basil and a squeeze of lemon into the succotash. Top with the crab cakes and remaining wedges.
     activeSeconds: 110
@@ -101,6 +104,7 @@ dishSaver:
     activeSeconds: 120
     timerSeconds: 240
     equipment: [large skillet, large bowl]
+    batchServings: 6
     uses: [panko, vegetable oil]
     dependsOn: [Heat broiler]
   - label: Plate

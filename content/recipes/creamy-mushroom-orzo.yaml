@@ -41,6 +41,7 @@ quickest:
     activeSeconds: 80
     timerSeconds: 450
     equipment: [large skillet]
+    batchServings: 6
     uses: [olive oil, cremini mushrooms]
   - label: Make creamy
     text: Add the milk to the orzo and stir until hot and tender. Wilt in the spinach by the handful, then beat in the parmesan and pepper off the heat.
@@ -58,6 +59,7 @@ dishSaver:
     activeSeconds: 210
     timerSeconds: 540
     equipment: [large pot]
+    batchServings: 8
     uses: [olive oil, cremini mushrooms, salt]
   - label: Toast orzo
     text: Grate in the garlic. Add the butter, thyme sprigs and orzo and stir until it smells nutty.

@@ -47,6 +47,7 @@ quickest:
     activeSeconds: 190
     timerSeconds: 390
     equipment: [large skillet]
+    batchServings: 4
     uses: [salmon fillets, 1 tsp salt, vegetable oil]
   - label: Mount
     text: On the lowest heat, whisk the butter into the reduction two cubes at a time, adding more as they vanish. Add 1/4 tsp salt and take it off the heat.
@@ -64,6 +65,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 90
     equipment: [large skillet]
+    continuesBatch: true
   - label: Plate
     text: Drain the vegetables. Stir the chives into the sauce, pool it on the plates and add the vegetables and the salmon, skin up.
     activeSeconds: 130
@@ -111,11 +113,13 @@ dishSaver:
     activeSeconds: 170
     timerSeconds: 420
     equipment: [large skillet]
+    batchServings: 4
     uses: [salmon fillets, 1 tsp salt, vegetable oil]
   - label: Flip
     text: When the skin is crisp, turn the fish and cook until it just flakes. Take out the plates with mitts, add the fish, skin up, and wipe out the pan.
     activeSeconds: 130
     equipment: [large skillet]
+    continuesBatch: true
   - label: Reduce
     text: Off the heat, add the shallot, wine and vinegar. Boil down to about 2 tbsp, which is fast in a wide pan.
     activeSeconds: 40

@@ -50,6 +50,7 @@ quickest:
     activeSeconds: 170
     timerSeconds: 360
     equipment: [large skillet]
+    batchServings: 4
     uses: [1 tbsp vegetable oil, salmon fillets, 3/4 tsp salt]
   - label: Tortillas
     text: Microwave the tortillas in a damp towel until steaming.
@@ -62,6 +63,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 75
     equipment: [large skillet]
+    continuesBatch: true
   - label: Plate
     text: Pool the sauce on plates and set the salmon on it skin side up. Scatter with the radishes and reserved seeds, and serve with the tortillas.
     activeSeconds: 100
@@ -87,6 +89,7 @@ dishSaver:
     activeSeconds: 180
     timerSeconds: 390
     equipment: [large skillet]
+    batchServings: 4
     uses: [vegetable oil, salmon fillets, 3/4 tsp salt]
   - label: Blend
     text: Add the cilantro, broth, cumin and 1/2 tsp salt to the blender and run it, lid vented, until very smooth.
@@ -97,6 +100,7 @@ dishSaver:
     text: Turn the salmon and cook just until it flakes. Rest it skin side up on a dinner plate.
     activeSeconds: 100
     equipment: [large skillet]
+    continuesBatch: true
   - label: Fry sauce
     text: Pour the purée into the hot salmon fat, minding the spatter. Stir until it thickens, then simmer on low.
     activeSeconds: 100

@@ -30,6 +30,7 @@ quickest:
   - label: Fill
     text: Spread half of each tortilla with beans, top with cheese and fold.
     activeSeconds: 270
+    prepSeconds: 240
     equipment: [medium bowl]
     uses: [shredded pepper jack]
     dependsOn: [Soften]
@@ -37,11 +38,13 @@ quickest:
     text: Heat the oil in two skillets on medium-high. Fry half the tacos, turning once, until golden with crisp cheese at the edges.
     activeSeconds: 360
     equipment: [large skillet, second skillet]
+    batchServings: 4
     uses: [vegetable oil]
   - label: Second batch
     text: Fry the rest the same way. The pans are hotter now, so lower the heat if the cheese darkens fast.
     activeSeconds: 240
     equipment: [large skillet, second skillet]
+    continuesBatch: true
   - label: Serve
     text: Tear the romaine small and tuck it into the tacos. Serve with the sour cream and remaining salsa.
     activeSeconds: 90
@@ -66,6 +69,7 @@ dishSaver:
   - label: Fill
     text: Pour the oil onto a sheet pan and swipe each tortilla through it. Fill with beans and cheese, fold and lay in snug rows.
     activeSeconds: 330
+    prepSeconds: 280
     equipment: [sheet pan]
     uses: [vegetable oil, shredded pepper jack]
     dependsOn: [Soften]

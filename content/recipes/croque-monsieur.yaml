@@ -32,11 +32,13 @@ quickest:
     text: Butter one side of the bread and lay it buttered side up on a sheet pan.
     activeSeconds: 120
     equipment: [sheet pan]
+    batchServings: 6
     uses: [butter, white bread]
   - label: Toast
     text: Broil until golden, watching closely. Flip, spread with the mustard and divide the ham and the plain Gruyère over all the slices.
     activeSeconds: 270
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [Dijon mustard, deli ham, 4 oz Gruyère]
     dependsOn: [Broiler]
   - label: Melt
@@ -44,11 +46,13 @@ quickest:
     activeSeconds: 10
     timerSeconds: 80
     equipment: [sheet pan]
+    continuesBatch: true
   - label: Gratinate
     text: Close the slices in pairs. Spread the cheese cream over the tops, right to the crusts, and broil until bubbling and spotted brown.
     activeSeconds: 100
     timerSeconds: 170
     equipment: [sheet pan]
+    continuesBatch: true
   - label: Salad
     text: Whisk the vinegar, oil and salt in a large bowl. Tear in the lettuce and toss.
     activeSeconds: 140
@@ -68,11 +72,13 @@ dishSaver:
   - label: Stack
     text: Butter half the bread and lay it buttered side down on a sheet pan. Layer with the mustard, ham, half the Gruyère and the remaining bread.
     activeSeconds: 240
+    prepSeconds: 200
     equipment: [sheet pan]
     uses: [butter, white bread, Dijon mustard, deli ham, 4 oz Gruyère]
   - label: Top
     text: Spread the crème fraîche on top, straight from the tub. Dust with the nutmeg and press on the remaining Gruyère.
     activeSeconds: 120
+    prepSeconds: 90
     equipment: [sheet pan]
     uses: [crème fraîche, ground nutmeg, 4 oz Gruyère]
   - label: Bake

@@ -55,6 +55,7 @@ quickest:
     text: Fry the plantains in 3 tbsp oil in a nonstick skillet on medium, turning once, until caramel brown.
     activeSeconds: 420
     equipment: [large skillet]
+    batchServings: 4
     uses: [3 tbsp olive oil]
   - label: Serve
     text: Stir the vinegar into the beans. Ladle them beside the rice and add the plantains and lime.
@@ -72,6 +73,7 @@ dishSaver:
     activeSeconds: 40
     timerSeconds: 190
     equipment: [large pot]
+    batchServings: 4
   - label: Dice onion
     text: Dice the onion and mince the garlic.
     activeSeconds: 180
@@ -82,6 +84,7 @@ dishSaver:
     activeSeconds: 45
     timerSeconds: 180
     equipment: [large pot]
+    continuesBatch: true
   - label: Dice pepper
     text: Dice the bell pepper and quarter the lime.
     activeSeconds: 140

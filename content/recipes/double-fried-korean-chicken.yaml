@@ -64,6 +64,7 @@ quickest:
     text: Lower all the chicken back in, a scoop at a time. Fry until deep gold, hard to the tap and at least 165°F. Turn off the heat.
     activeSeconds: 225
     equipment: [large pot]
+    batchServings: 4
   - label: Toss
     text: Lift the chicken from the oil straight into the glaze and toss with the sesame seeds. Serve with the rice and pickled daikon.
     activeSeconds: 105
@@ -110,6 +111,7 @@ dishSaver:
     text: Fry each batch again until deep gold, hard to the tap and at least 165°F. Drain on fresh paper towels and turn off the heat.
     activeSeconds: 330
     equipment: [wok]
+    batchServings: 2
   - label: Brush
     text: Brush the cutlets with the glaze and add the sesame seeds. Spoon rice beside the daikon and snip the chicken over it in strips.
     activeSeconds: 180

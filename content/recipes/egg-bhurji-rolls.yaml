@@ -49,6 +49,7 @@ quickest:
     activeSeconds: 90
     timerSeconds: 150
     equipment: [second skillet]
+    batchServings: 4
     uses: [2 tbsp butter, dinner rolls]
   - label: Scramble
     text: Pour the eggs into the masala and stir briskly until set in small, moist curds.
@@ -69,6 +70,7 @@ dishSaver:
     text: Tear the rolls into chunks and fry in 2 tbsp butter in a large nonstick skillet on medium-high until golden. Tip onto dinner plates.
     activeSeconds: 270
     equipment: [large skillet]
+    batchServings: 6
     uses: [dinner rolls, 2 tbsp butter]
   - label: Masala
     text: Add 2 tbsp butter, the onion, tomatoes, serrano, garam masala, turmeric and salt. Cook, stirring twice, until thick and soft.

@@ -48,6 +48,7 @@ quickest:
     text: Add the shrimp and snow peas to the skillet and toss on high until the shrimp are pink and opaque.
     activeSeconds: 255
     equipment: [large skillet]
+    batchServings: 6
     uses: [shrimp, snow peas]
   - label: Serve
     text: Spoon over the rice with every drop of sauce. Add the scallions and a squeeze of lime.

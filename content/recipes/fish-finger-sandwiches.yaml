@@ -35,6 +35,7 @@ quickest:
   - label: Crumb
     text: Set the oil over medium-low heat in a large skillet. Mix the panko and paprika in a bowl and press the fish firmly into it. Wash your hands.
     activeSeconds: 240
+    prepSeconds: 170
     equipment: [medium bowl, large skillet]
     uses: [vegetable oil, panko, sweet paprika]
   - label: Fry
@@ -42,6 +43,7 @@ quickest:
     activeSeconds: 50
     timerSeconds: 330
     equipment: [large skillet]
+    batchServings: 4
   - label: Close
     text: Blot the fingers on paper towels, line them up on the lettuce and squeeze the remaining lemon over. Close and press gently.
     activeSeconds: 90
@@ -71,6 +73,7 @@ dishSaver:
   - label: Coat
     text: With tongs, roll the fish fingers in the crumbs on the hot pan.
     activeSeconds: 180
+    prepSeconds: 150
     equipment: [sheet pan]
   - label: Bake
     text: Space the fingers out, heap the loose crumbs on top and bake until the fish is opaque and flakes easily.

@@ -38,17 +38,20 @@ quickest:
     activeSeconds: 150
     timerSeconds: 150
     equipment: [large skillet, second skillet]
+    batchServings: 4
     uses: [ground beef, black pepper, 3/4 tsp salt]
   - label: Flip
     text: Scrape under the crust and flip onion side down. Cook until the onions are well browned.
     activeSeconds: 45
     timerSeconds: 150
     equipment: [large skillet, second skillet]
+    continuesBatch: true
   - label: Steam buns
     text: Top with the cheese, then stack the buns on the patties to steam. Cook until the cheese melts and the beef is 160°F.
     activeSeconds: 40
     timerSeconds: 60
     equipment: [large skillet, second skillet]
+    continuesBatch: true
     uses: [American cheese, hamburger buns]
   - label: Build
     text: Slide the patties into the buns with mustard and pickles. Serve with the slaw.

@@ -53,6 +53,7 @@ quickest:
   - label: Peel
     text: Cool the eggs under cold running water, then peel them.
     activeSeconds: 270
+    prepSeconds: 200
     equipment: [saucepan]
   - label: Beans
     text: Add the beans to the potatoes and boil until crisp-tender.

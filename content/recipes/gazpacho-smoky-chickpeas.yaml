@@ -21,6 +21,7 @@ quickest:
     activeSeconds: 160
     timerSeconds: 570
     equipment: [large skillet]
+    batchServings: 6
     uses: [3 tbsp olive oil, chickpeas]
   - label: Chop
     text: Finely dice a third of the cucumber for the top. Cut the rest into chunks, along with the cored tomatoes and pepper. Peel the garlic.
@@ -50,11 +51,13 @@ dishSaver:
   - label: Tomatoes
     text: Hold a box grater over the bowl and rub the tomatoes through the large holes until only the skins and cores are left.
     activeSeconds: 300
+    prepSeconds: 270
     equipment: [large bowl]
     uses: [tomatoes]
   - label: Grate
     text: Grate in the cucumber, then the sides of the pepper, stopping short of the seeds.
     activeSeconds: 180
+    prepSeconds: 150
     equipment: [large bowl]
     uses: [English cucumber, red bell pepper]
   - label: Chill

@@ -26,6 +26,7 @@ quickest:
     activeSeconds: 75
     timerSeconds: 480
     equipment: [large skillet]
+    batchServings: 6
     uses: [cod fillets, salt]
   - label: Sliver
     text: Cut the ginger and scallions into the finest slivers you can.

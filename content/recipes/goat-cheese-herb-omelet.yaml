@@ -36,17 +36,20 @@ quickest:
     text: Foam the butter in two nonstick skillets over medium heat. Divide the eggs between them and stir each in turn until they form small, wet curds.
     activeSeconds: 220
     equipment: [large skillet, second skillet]
+    batchServings: 4
     uses: [butter]
   - label: Set
     text: Spread the eggs flat and crumble the goat cheese down the middle. Leave on low until just set, with no browning.
     activeSeconds: 50
     timerSeconds: 60
     equipment: [large skillet, second skillet]
+    continuesBatch: true
     uses: [goat cheese]
   - label: Fold
     text: Fold each omelet in thirds, roll it out of the pan and cut it in half. Toss the salad and serve with the bread.
     activeSeconds: 120
     equipment: [large skillet, second skillet]
+    continuesBatch: true
 dishSaver:
   - label: Broiler
     text: Heat the broiler with a rack in the middle of the oven.
@@ -57,18 +60,21 @@ dishSaver:
     text: Barely melt the butter in a large, well-seasoned cast-iron skillet. Off the heat, crack in the eggs and beat with the mustard and 3/4 tsp salt. Snip in the herbs.
     activeSeconds: 300
     equipment: [large skillet]
+    batchServings: 6
     uses: [butter, eggs, Dijon mustard, 3/4 tsp salt, chives, tarragon]
   - label: Cook base
     text: Set over medium-low heat and stir slowly until curds form. Smooth the top, dot with the goat cheese and cook until the edge is firm.
     activeSeconds: 210
     timerSeconds: 180
     equipment: [large skillet]
+    continuesBatch: true
     uses: [goat cheese]
   - label: Puff
     text: Broil until the omelet is puffed and set in the center. Use a mitt on the hot handle.
     activeSeconds: 15
     timerSeconds: 180
     equipment: [large skillet]
+    continuesBatch: true
     dependsOn: [Broiler]
   - label: Serve
     text: Serve in wedges, each under a heap of greens sprinkled with the oil, vinegar and 1/4 tsp salt. Tear the baguette at the table.

@@ -44,6 +44,7 @@ quickest:
     activeSeconds: 100
     timerSeconds: 420
     equipment: [second skillet]
+    batchServings: 4
     uses: [2 tbsp olive oil, zucchini, 1/4 tsp salt]
   - label: Finish
     text: Fold the vinegar and half the dill into the beans. Top with the zucchini, olives and remaining dill.
@@ -84,6 +85,7 @@ dishSaver:
     activeSeconds: 120
     timerSeconds: 540
     equipment: [large skillet]
+    batchServings: 6
     uses: [2 tbsp olive oil, 1/4 tsp salt]
     dependsOn: [Heat broiler]
   - label: Finish

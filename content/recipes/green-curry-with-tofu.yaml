@@ -35,20 +35,21 @@ quickest:
     timerSeconds: 900
     equipment: [saucepan]
   - label: Fry paste
-    text: Fry the curry paste in 1 tbsp oil in a large pot on medium-high, adding a spoonful of the coconut milk, until very fragrant.
+    text: Fry the curry paste in 1 tbsp oil in a large pot on medium-high, adding a quarter of the coconut milk, until very fragrant.
     activeSeconds: 150
     equipment: [large pot]
-    uses: [green curry paste, 1 tbsp vegetable oil]
+    uses: [green curry paste, 1 tbsp vegetable oil, 1/4 can coconut milk]
   - label: Simmer
     text: Add the rest of the coconut milk, 1 cup water, the fish sauce, brown sugar, eggplant and pepper. Cover and simmer until the eggplant is soft.
     activeSeconds: 75
     timerSeconds: 630
     equipment: [large pot]
-    uses: [coconut milk, fish sauce, brown sugar, Japanese eggplant, red bell pepper]
+    uses: [3/4 can coconut milk, fish sauce, brown sugar, Japanese eggplant, red bell pepper]
   - label: Tofu
     text: Fry the tofu with the salt in 2 tbsp oil in a large nonstick skillet on medium-high, turning it, until golden.
     activeSeconds: 480
     equipment: [large skillet]
+    batchServings: 6
     uses: [extra-firm tofu, salt, 2 tbsp vegetable oil]
   - label: Finish
     text: Stir the tofu and basil leaves into the curry and add lime juice to taste. Serve over the rice.

@@ -65,6 +65,7 @@ dishSaver:
     text: Heat a large nonstick skillet on medium-high. Sear the beef in its own fat until browned in spots and no longer pink.
     activeSeconds: 330
     equipment: [large skillet]
+    batchServings: 4
     uses: [shaved beef]
   - label: Onions
     text: Stir the onions, broth, soy sauce, mirin and sugar into the beef. Simmer uncovered until the onions are soft and the liquid has reduced by half.

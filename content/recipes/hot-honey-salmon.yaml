@@ -30,12 +30,14 @@ quickest:
     activeSeconds: 100
     timerSeconds: 390
     equipment: [large skillet]
+    batchServings: 4
     uses: [2 tbsp olive oil]
   - label: Beans
     text: Toss the green beans with 2 tbsp oil and 1/2 tsp salt on a foil-lined sheet pan. Broil until they begin to blister.
     activeSeconds: 60
     timerSeconds: 240
     equipment: [sheet pan]
+    batchServings: 4
     uses: [trimmed green beans, 2 tbsp olive oil, 1/2 tsp salt]
     dependsOn: [Heat broiler]
   - label: Hot honey
@@ -48,12 +50,14 @@ quickest:
     activeSeconds: 100
     timerSeconds: 420
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [salmon fillets, 3/4 tsp salt]
   - label: Flip polenta
     text: Turn the polenta and crisp the second side.
     activeSeconds: 45
     timerSeconds: 330
     equipment: [large skillet]
+    continuesBatch: true
   - label: Serve
     text: Add the polenta to the sheet pan. Drizzle everything with the remaining hot honey and squeeze the lemon over.
     activeSeconds: 60
@@ -74,6 +78,7 @@ dishSaver:
     activeSeconds: 60
     timerSeconds: 480
     equipment: [sheet pan]
+    batchServings: 4
     uses: [2 tbsp olive oil]
     dependsOn: [Heat broiler]
   - label: Beans
@@ -81,12 +86,14 @@ dishSaver:
     activeSeconds: 110
     timerSeconds: 300
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [trimmed green beans, 2 tbsp olive oil, 1/2 tsp salt]
   - label: Salmon
     text: Nestle the salmon among the beans and wash your hands. Top it with 3/4 tsp salt, the hot sauce and 1 tbsp honey. Broil until it flakes easily.
     activeSeconds: 140
     timerSeconds: 450
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [salmon fillets, 3/4 tsp salt, hot sauce, 1 tbsp honey]
   - label: Serve
     text: Drizzle 2 tbsp honey over the hot pan and add the pepper flakes. Turn the beans through the juices and squeeze the lemon over everything.

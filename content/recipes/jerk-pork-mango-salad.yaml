@@ -38,6 +38,7 @@ quickest:
     activeSeconds: 100
     timerSeconds: 210
     equipment: [large skillet]
+    batchServings: 4
     uses: [vegetable oil]
   - label: Mangoes
     text: Slice the cheeks off the mangoes, score them into cubes and cut the cubes from the skin.
@@ -49,6 +50,7 @@ quickest:
     activeSeconds: 20
     timerSeconds: 240
     equipment: [large skillet]
+    continuesBatch: true
   - label: Chop
     text: Dice the cucumber, slice the scallions and quarter the limes.
     activeSeconds: 180
@@ -59,6 +61,7 @@ quickest:
     activeSeconds: 40
     timerSeconds: 180
     equipment: [large skillet]
+    continuesBatch: true
   - label: Salad
     text: Toss the mango, cucumber, scallions and beans with 1/2 tsp salt and the juice of half the lime wedges.
     activeSeconds: 140
@@ -83,6 +86,7 @@ dishSaver:
     text: On a sheet pan, stir the oil, allspice, thyme, garlic powder, cayenne, sugar and 3/4 tsp salt to a paste. Smear the chops through it. Wash your hands.
     activeSeconds: 230
     equipment: [sheet pan]
+    batchServings: 6
     uses:
       [
         vegetable oil,
@@ -99,12 +103,14 @@ dishSaver:
     activeSeconds: 15
     timerSeconds: 300
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Heat broiler]
   - label: Add beans
     text: Flip the chops. Stir the beans, scallions, 1/4 tsp salt and 1/4 cup water into the drippings. Broil until the pork is 145°F.
     activeSeconds: 75
     timerSeconds: 240
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [black beans, 1/4 tsp salt]
   - label: Rest
     text: Let the chops rest. Season the mango and cucumber with lime juice and 1/4 tsp salt, then add the pork and warm beans to the plates.

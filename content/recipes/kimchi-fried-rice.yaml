@@ -38,11 +38,13 @@ quickest:
     activeSeconds: 135
     timerSeconds: 210
     equipment: [large skillet]
+    batchServings: 4
     uses: [vegetable oil, eggs]
   - label: Fry rice
     text: Crumble the unheated rice into the wok. Add the soy sauce and kimchi juice and toss on high until hot and evenly red.
     activeSeconds: 225
     equipment: [wok]
+    batchServings: 6
     uses: [cooked rice, soy sauce]
   - label: Serve
     text: Stir in the sesame oil. Top each bowl with an egg, scallions and torn nori.

@@ -34,6 +34,7 @@ quickest:
     activeSeconds: 120
     timerSeconds: 180
     equipment: [wok]
+    batchServings: 4
     uses: [vegetable oil]
   - label: Sauce
     text: Stir together the vinegar, brown sugar, 3 tbsp soy sauce, 1 tsp cornstarch and 3 tbsp water.

@@ -24,6 +24,7 @@ quickest:
     activeSeconds: 60
     timerSeconds: 330
     equipment: [large skillet]
+    batchServings: 6
     uses: [ground lamb]
   - label: Chop
     text: Finely dice the onion and mince the garlic and ginger.

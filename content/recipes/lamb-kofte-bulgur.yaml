@@ -42,6 +42,7 @@ quickest:
   - label: Shape
     text: Add the panko, cumin, Aleppo pepper, 1 tsp salt and lamb to the bowl and knead until tacky. Shape three flat ovals per person. Wash your hands.
     activeSeconds: 300
+    prepSeconds: 210
     equipment: [large bowl]
     uses: [ground lamb, panko, ground cumin, Aleppo pepper, 1 tsp salt]
   - label: Sear
@@ -49,6 +50,7 @@ quickest:
     activeSeconds: 110
     timerSeconds: 210
     equipment: [large skillet]
+    batchServings: 4
   - label: Cucumber
     text: Slice the cucumber on a slant.
     activeSeconds: 75
@@ -59,6 +61,7 @@ quickest:
     activeSeconds: 45
     timerSeconds: 210
     equipment: [large skillet]
+    continuesBatch: true
   - label: Serve
     text: Fluff the bulgur with a spoonful of drippings. Top with the köfte, cucumber, yogurt and remaining parsley.
     activeSeconds: 90
@@ -74,12 +77,14 @@ dishSaver:
     text: Put the onion, panko, spices, 1 tsp salt and half the parsley in a large cold skillet. Knead in the lamb, shape plump ovals and space them in the pan. Wash your hands.
     activeSeconds: 330
     equipment: [large skillet]
+    batchServings: 6
     uses: [ground lamb, panko, ground cumin, Aleppo pepper, 1 tsp salt]
   - label: Brown
     text: Set over medium-high heat and cook until the fat runs and the undersides are well browned.
     activeSeconds: 10
     timerSeconds: 390
     equipment: [large skillet]
+    continuesBatch: true
   - label: Toast bulgur
     text: Flip the köfte, push them aside and spoon off most of the fat. Stir the butter, tomato paste and bulgur in the gap until toasty.
     activeSeconds: 170

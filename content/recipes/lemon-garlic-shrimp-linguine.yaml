@@ -41,6 +41,7 @@ quickest:
     text: Heat the oil in a large skillet over medium-high. Sear the shrimp until pink and opaque, about 90 seconds a side. Lift onto a dinner plate.
     activeSeconds: 270
     equipment: [large skillet]
+    batchServings: 4
     uses: [olive oil]
   - label: Sauce
     text: On medium-low, stir the garlic in 1 tbsp butter until fragrant. Off the heat, add the wine and 1/4 tsp salt, then simmer until reduced by half.

@@ -34,6 +34,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 240
     equipment: [large skillet]
+    batchServings: 4
   - label: Cut
     text: Peel the lemongrass to its tender core and mince it finely. Thinly slice the cucumber and jalapeño.
     activeSeconds: 240
@@ -44,6 +45,7 @@ quickest:
     activeSeconds: 35
     timerSeconds: 180
     equipment: [large skillet]
+    continuesBatch: true
   - label: Bread
     text: Cut the baguette into one length per person, split each and spread with the mayonnaise.
     activeSeconds: 135
@@ -74,6 +76,7 @@ dishSaver:
     activeSeconds: 15
     timerSeconds: 360
     equipment: [sheet pan]
+    batchServings: 8
     dependsOn: [Heat broiler]
   - label: Ribbons
     text: Shave the carrots and cucumber into ribbons and slice the jalapeño. Rub them on the board with the salt and 1 tbsp sugar and let them wilt.
@@ -86,6 +89,7 @@ dishSaver:
     activeSeconds: 60
     timerSeconds: 300
     equipment: [sheet pan]
+    continuesBatch: true
   - label: Crisp bread
     text: Take out the tofu and switch off the broiler. Put the baguette on a low rack until it crackles.
     activeSeconds: 20

@@ -58,7 +58,7 @@ quickest:
     uses: [frozen French fries]
     dependsOn: [Heat oven]
   - label: Sear beef
-    text: Heat 2 tbsp oil in a wok until smoking. Sear a third of the beef until browned but pink inside, and move to a bowl. Let the wok smoke again and repeat.
+    text: Heat 2 tbsp oil in a wok until smoking. Sear the beef in three batches until browned but pink inside, moving it to a bowl. Let the wok smoke again each time.
     activeSeconds: 480
     equipment: [wok, medium bowl]
     uses: [2 tbsp vegetable oil]
@@ -66,6 +66,7 @@ quickest:
     text: Add 1 tbsp oil and char the onion and jalapeño, keeping their crunch. Toss in the garlic and tomatoes just until the edges soften.
     activeSeconds: 200
     equipment: [wok]
+    batchServings: 6
     uses: [1 tbsp vegetable oil]
   - label: Sauce
     text: Return the beef. Pour the soy sauce and vinegar down the hot side of the wok, toss until glossy and take off the heat.
@@ -88,6 +89,7 @@ dishSaver:
     activeSeconds: 80
     timerSeconds: 600
     equipment: [large skillet]
+    batchServings: 4
     uses: [2 tbsp vegetable oil, frozen French fries]
   - label: Rice
     text: Cover the rice and cook on low until tender, then leave it covered off the heat.
@@ -104,6 +106,7 @@ dishSaver:
     activeSeconds: 100
     timerSeconds: 420
     equipment: [large skillet]
+    batchServings: 6
     uses: [sirloin steak, 1/2 tsp salt, 1 tbsp vegetable oil]
   - label: Char onion
     text: Rest the steak on the board. Let the pan smoke, then char the onion and jalapeño. Toss in the garlic, cumin and tomatoes, and turn off the heat.

@@ -26,12 +26,14 @@ quickest:
     text: Stir the miso, mirin and honey until smooth. Pat the salmon dry, set it on a foil-lined sheet pan and spread the glaze on top. Wash your hands.
     activeSeconds: 210
     equipment: [small bowl, sheet pan]
+    batchServings: 8
     uses: [white miso, mirin, honey, salmon fillets]
   - label: Salmon
     text: Broil until the glaze is charred in spots and the salmon flakes when pressed. Move it down a rack if it darkens too fast.
     activeSeconds: 15
     timerSeconds: 480
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Heat broiler]
   - label: Edamame
     text: Microwave the edamame with 2 tbsp water in a covered large bowl until hot.
@@ -82,6 +84,7 @@ dishSaver:
     activeSeconds: 60
     timerSeconds: 420
     equipment: [large skillet]
+    batchServings: 6
     uses: [salmon fillets]
   - label: Slice
     text: Thinly slice the cucumber and avocado and sprinkle them with 1/4 tsp salt.

@@ -23,6 +23,7 @@ quickest:
     activeSeconds: 120
     timerSeconds: 330
     equipment: [large skillet, second skillet]
+    batchServings: 6
     uses: [vegetable oil, sliced mushrooms]
   - label: Adobo
     text: Drain the pineapple juice into a bowl. Stir in the ancho, oregano, garlic powder, salt and vinegar.
@@ -47,6 +48,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 240
     equipment: [large skillet, second skillet]
+    continuesBatch: true
   - label: Tortillas
     text: Wrap the tortillas in a damp towel and microwave until steaming.
     activeSeconds: 30
@@ -72,12 +74,14 @@ dishSaver:
     text: Toss the mushrooms and pineapple chunks with the oil and salt on a rimmed sheet pan. Leave the juice in the can.
     activeSeconds: 120
     equipment: [sheet pan]
+    batchServings: 6
     uses: [sliced mushrooms, pineapple chunks, vegetable oil, salt]
   - label: Broil
     text: Broil until the mushrooms shrink and most of their liquid has cooked away.
     activeSeconds: 15
     timerSeconds: 480
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Heat broiler]
   - label: Chop
     text: Finely chop the onion and cilantro together.
@@ -89,6 +93,7 @@ dishSaver:
     activeSeconds: 30
     timerSeconds: 420
     equipment: [sheet pan]
+    continuesBatch: true
   - label: Toast spices
     text: Take out the pan and toss the ancho, oregano and garlic powder through the sizzling mushrooms until fragrant.
     activeSeconds: 75
@@ -99,6 +104,7 @@ dishSaver:
     activeSeconds: 120
     timerSeconds: 210
     equipment: [sheet pan]
+    batchServings: 12
     uses: [pinto beans, apple cider vinegar]
   - label: Tortillas
     text: Wrap the tortillas in a damp towel and microwave until steaming.

@@ -32,6 +32,7 @@ quickest:
     activeSeconds: 75
     timerSeconds: 210
     equipment: [wok]
+    batchServings: 6
     uses: [vegetable oil, shiitake mushrooms]
   - label: Loosen udon
     text: Cover the udon with boiling water in a large bowl, tease the strands apart and drain.
@@ -43,11 +44,13 @@ quickest:
     text: Add the coleslaw mix and scallions to the wok and toss until wilted but still crunchy.
     activeSeconds: 150
     equipment: [wok]
+    continuesBatch: true
     uses: [coleslaw mix, scallions]
   - label: Fry udon
     text: Add the udon, soy sauce, mirin and pepper. Toss until the wok is dry and the noodles begin to catch.
     activeSeconds: 180
     equipment: [wok]
+    continuesBatch: true
     uses: [soy sauce, mirin, black pepper]
   - label: Serve
     text: Drizzle with the sesame oil and top with the pickled ginger and torn nori.
@@ -59,17 +62,20 @@ dishSaver:
     activeSeconds: 240
     timerSeconds: 330
     equipment: [wok]
+    batchServings: 6
     uses: [shiitake mushrooms, vegetable oil]
   - label: Steam udon
     text: Layer on the coleslaw mix, then the blocks of udon. Add the mirin and 1/3 cup water, cover and steam until the noodles fall apart.
     activeSeconds: 75
     timerSeconds: 240
     equipment: [wok]
+    continuesBatch: true
     uses: [coleslaw mix, udon noodles, mirin]
   - label: Fry dry
     text: Uncover and snip in the scallions. Add the soy sauce and pepper and toss on high until the liquid is gone and the noodles sizzle.
     activeSeconds: 300
     equipment: [wok]
+    continuesBatch: true
     uses: [scallions, soy sauce, black pepper]
   - label: Serve
     text: Drizzle with the sesame oil and top with the pickled ginger and torn nori.

@@ -40,12 +40,14 @@ quickest:
     text: Rub the asparagus, then the salmon, with 1 tbsp oil and the salt on a sheet pan. Wash your hands. Pour a third of the sauce over the fish.
     activeSeconds: 130
     equipment: [sheet pan]
+    batchServings: 6
     uses: [salmon fillets, 1 tbsp olive oil, salt]
   - label: Broil
     text: Broil until the glaze is spotted brown and the salmon flakes at its thickest part.
     activeSeconds: 10
     timerSeconds: 450
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Boil water]
   - label: Drain
     text: Drain the potatoes against the lid and turn them in half the remaining sauce.
@@ -71,6 +73,7 @@ dishSaver:
     activeSeconds: 60
     timerSeconds: 720
     equipment: [sheet pan]
+    batchServings: 4
     uses: [2 tbsp olive oil, 1/2 tsp salt]
     dependsOn: [Heat broiler]
   - label: Trim
@@ -82,12 +85,14 @@ dishSaver:
     text: Flip the potatoes toward one end. Add the asparagus and salmon and top them with 2 tbsp oil and 1/2 tsp salt. Wash your hands.
     activeSeconds: 150
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [salmon fillets, 2 tbsp olive oil, 1/2 tsp salt]
   - label: Broil
     text: Spoon 3 tbsp mustard and the sugar onto the fish and spread them together. Broil until spotted brown and the salmon flakes at its thickest part.
     activeSeconds: 60
     timerSeconds: 450
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [3 tbsp Dijon mustard, brown sugar]
   - label: Finish
     text: With a clean spoon, toss the potatoes on the pan with the vinegar and 1 tbsp mustard. Scatter the dill thickly over everything.

@@ -77,6 +77,7 @@ dishSaver:
     activeSeconds: 90
     timerSeconds: 300
     equipment: [large skillet]
+    batchServings: 6
     uses: [peeled shrimp]
     dependsOn: [Heat broiler]
   - label: Serve

@@ -42,6 +42,7 @@ quickest:
     text: Heat 2 tbsp oil in a wok on high. Sear the chicken, then toss until it reaches 165°F. Lift it into a bowl.
     activeSeconds: 330
     equipment: [wok, medium bowl]
+    batchServings: 6
     uses: [2 tbsp vegetable oil, boneless skinless chicken breasts]
   - label: Drain
     text: Drain the noodles, rinse briefly and shake them very dry.
@@ -56,6 +57,7 @@ quickest:
     text: Scramble the eggs in 2 tbsp oil in the wok. Toss in the noodles and sauce, then let them sit until they scorch. Flip and scorch again.
     activeSeconds: 270
     equipment: [wok]
+    batchServings: 4
     uses: [eggs, 2 tbsp vegetable oil]
   - label: Serve
     text: Toss the chicken and broccolini back in. Dust with the white pepper and sprinkle each plate with vinegar.
@@ -72,21 +74,25 @@ dishSaver:
     text: Sear the chicken in 2 tbsp oil in a wok on high until it reaches 165°F. Add the garlic, scramble in the eggs and tip it all into a bowl.
     activeSeconds: 450
     equipment: [wok, medium bowl]
+    batchServings: 6
     uses: [2 tbsp vegetable oil, garlic, eggs]
   - label: Boil sauce
     text: Bring 3 cups water, the oyster sauce, brown sugar and 2 tbsp soy sauce to a boil in the wok.
     activeSeconds: 60
     timerSeconds: 240
     equipment: [wok]
+    batchServings: 6
     uses: [oyster sauce, brown sugar, 2 tbsp soy sauce]
   - label: Noodles
     text: Add the dry noodles and turn them until they bend. Add the broccolini and simmer, stirring now and then, until the liquid is absorbed.
     activeSeconds: 120
     timerSeconds: 330
     equipment: [wok]
+    continuesBatch: true
     uses: [wide rice noodles, broccolini]
   - label: Char
     text: Pour 2 tbsp oil around the edge and let the noodles brown underneath. Toss with the chicken, eggs, white pepper and vinegar.
     activeSeconds: 210
     equipment: [wok]
+    continuesBatch: true
     uses: [2 tbsp vegetable oil, white pepper, rice vinegar]

@@ -35,12 +35,13 @@ quickest:
     activeSeconds: 90
     timerSeconds: 540
     equipment: [large pot]
-    uses: [ditalini, salt, chickpeas]
+    uses: [ditalini, salt, 1 can chickpeas]
     dependsOn: [Kettle]
   - label: Mash
     text: Mash the remaining chickpeas with a ladle of broth from the pot until they make a rough paste.
     activeSeconds: 150
     equipment: [medium bowl]
+    uses: [1 can chickpeas]
   - label: Thicken
     text: Stir the paste into the pot and bubble until creamy but spoonable. Add the vinegar and serve with 1 tbsp oil drizzled over.
     activeSeconds: 150

@@ -49,6 +49,7 @@ quickest:
     activeSeconds: 150
     timerSeconds: 120
     equipment: [sheet pan]
+    batchServings: 8
     uses: [sourdough bread, Dijon mustard, sharp cheddar]
     dependsOn: [Broiler]
   - label: Blend
@@ -63,6 +64,7 @@ dishSaver:
     activeSeconds: 150
     timerSeconds: 420
     equipment: [large pot]
+    batchServings: 4
     uses: [Dijon mustard, sharp cheddar, sourdough bread, 1 tbsp butter]
   - label: Scallions
     text: Keep the toasties crisp on the rack of a low oven. Wipe out the pot, melt 2 tbsp butter, snip in the scallions finely and stir until soft.

@@ -21,6 +21,7 @@ quickest:
     activeSeconds: 130
     timerSeconds: 540
     equipment: [large skillet]
+    batchServings: 4
     uses: [ciabatta, 3 tbsp olive oil, 1/4 tsp salt]
   - label: Cut
     text: Cut the tomatoes and pitted peaches into wedges. Slice the shallot very thinly.

@@ -59,6 +59,7 @@ dishSaver:
     activeSeconds: 60
     timerSeconds: 420
     equipment: [large skillet]
+    batchServings: 6
     uses: [3 tbsp olive oil, potato gnocchi]
   - label: Pine nuts
     text: Clear a space and add 3 tbsp oil and the pine nuts. Stir until pale gold, then grate in the garlic.

@@ -36,6 +36,7 @@ quickest:
     activeSeconds: 20
     timerSeconds: 180
     equipment: [large skillet, second skillet]
+    batchServings: 4
   - label: Tomatoes
     text: Cut the tomatoes into wedges and sprinkle with the salt and pepper. Cut the remaining pickles into spears.
     activeSeconds: 100
@@ -46,6 +47,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 150
     equipment: [large skillet, second skillet]
+    continuesBatch: true
   - label: Serve
     text: Halve on the diagonal and serve with the tomatoes and pickle spears.
     activeSeconds: 45

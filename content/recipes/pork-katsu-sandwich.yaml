@@ -32,6 +32,7 @@ quickest:
     activeSeconds: 150
     timerSeconds: 210
     equipment: [large skillet]
+    batchServings: 4
     uses: [vegetable oil]
   - label: Sauce
     text: Stir together the ketchup, Worcestershire and mustard and spread it on every slice of bread.
@@ -43,6 +44,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 210
     equipment: [large skillet]
+    continuesBatch: true
   - label: Rest
     text: Rest the cutlets on paper towels so the juices settle.
     activeSeconds: 20

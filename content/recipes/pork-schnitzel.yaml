@@ -42,11 +42,13 @@ quickest:
   - label: Bread
     text: Beat the eggs until frothy. Heap the flour and crumbs on a sheet pan. Coat each cutlet in flour, egg, then crumbs, without pressing. Wash your hands.
     activeSeconds: 330
+    prepSeconds: 260
     equipment: [medium bowl, sheet pan]
     uses: [eggs, all-purpose flour, breadcrumbs]
   - label: Fry
     text: Fry one at a time, turning once and spooning hot oil over the top. When puffed, gold and 145°F, drain on paper towels.
     activeSeconds: 630
+    prepSeconds: 600
     equipment: [large pot]
   - label: Salad
     text: Squeeze the cucumbers and toss with the sour cream, vinegar and dill. Serve beside the schnitzel, with the lemon and jam.
@@ -78,6 +80,7 @@ dishSaver:
   - label: Fry
     text: Fry two at a time, spooning hot oil over the tops and turning once, until rippled, golden and 145°F. Drain on paper towels.
     activeSeconds: 600
+    prepSeconds: 570
     equipment: [large pot]
   - label: Serve
     text: Pour the brine off the cucumbers and fold in the sour cream and torn dill. Serve with the schnitzels, jam and lemon.

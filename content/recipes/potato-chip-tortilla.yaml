@@ -26,12 +26,14 @@ quickest:
     activeSeconds: 150
     timerSeconds: 140
     equipment: [large skillet, cutting board]
+    batchServings: 4
     uses: [scallions, 3 tbsp olive oil]
   - label: First side
     text: Pour in the eggs and stir until they start to thicken. Smooth the top, tuck in the edge and cook on medium-low until only the center is wet.
     activeSeconds: 60
     timerSeconds: 300
     equipment: [large skillet]
+    continuesBatch: true
     dependsOn: [Soak]
   - label: Salad
     text: Cut the tomatoes into chunks and the peppers into strips. Toss with the vinegar, paprika, 2 tbsp oil and 1/2 tsp salt.
@@ -51,6 +53,7 @@ quickest:
     activeSeconds: 60
     timerSeconds: 180
     equipment: [large skillet]
+    continuesBatch: true
   - label: Serve
     text: Slide it onto a clean plate, cut into wedges and serve with the salad and its juices.
     activeSeconds: 70

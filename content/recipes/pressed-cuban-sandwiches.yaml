@@ -27,6 +27,7 @@ quickest:
   - label: Build
     text: Split the rolls and spread with mustard. Layer in the cheese, pickles and ham, and spoon a little mojo over the ham.
     activeSeconds: 240
+    prepSeconds: 200
     equipment: [cutting board]
     uses: [hoagie rolls, yellow mustard, sliced Swiss cheese, dill pickle chips, deli ham]
   - label: Press
@@ -34,6 +35,7 @@ quickest:
     activeSeconds: 120
     timerSeconds: 210
     equipment: [large skillet, second skillet]
+    batchServings: 4
     uses: [1 1/2 tbsp butter]
   - label: Oranges
     text: Cut the peel off the remaining oranges and slice them into half-moons.
@@ -45,6 +47,7 @@ quickest:
     activeSeconds: 60
     timerSeconds: 180
     equipment: [large skillet, second skillet]
+    continuesBatch: true
     uses: [1 1/2 tbsp butter]
   - label: Salad
     text: Toss the watercress and oranges in the remaining mojo.
@@ -69,6 +72,7 @@ dishSaver:
   - label: Build
     text: Split the rolls and fill with the mustard, cheese, pickles and ham. Smear the outsides with garlic butter and line them up on a sheet pan.
     activeSeconds: 330
+    prepSeconds: 270
     equipment: [cutting board, sheet pan]
     uses: [hoagie rolls, yellow mustard, sliced Swiss cheese, dill pickle chips, deli ham]
   - label: Bake

@@ -56,6 +56,7 @@ dishSaver:
     activeSeconds: 80
     timerSeconds: 300
     equipment: [large skillet]
+    batchServings: 6
     uses: [3 tbsp olive oil, 1/4 tsp salt]
   - label: Braise
     text: Stir in the garlic, then the tomatoes, beans, olives, herbs, orange zest and juice. Cover and simmer on medium-low until the fennel is nearly tender.
@@ -73,6 +74,7 @@ dishSaver:
     activeSeconds: 100
     timerSeconds: 480
     equipment: [large skillet]
+    batchServings: 6
     uses: [cod fillets, 1 tbsp olive oil, 1/2 tsp salt]
     dependsOn: [Heat broiler]
   - label: Serve

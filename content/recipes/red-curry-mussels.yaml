@@ -44,6 +44,7 @@ quickest:
   - label: Rinse
     text: Rinse the mussels and pull off any beards. Discard any that are cracked or stay open when tapped. Wash your hands.
     activeSeconds: 420
+    prepSeconds: 380
     equipment: [colander]
     uses: [mussels]
   - label: Mussels
@@ -51,11 +52,13 @@ quickest:
     activeSeconds: 25
     timerSeconds: 390
     equipment: [large pot]
+    batchServings: 6
     uses: [mussels]
   - label: Toast
     text: Drizzle the bread with 1 tbsp oil on a sheet pan and broil, watching closely, until golden.
     activeSeconds: 180
     equipment: [sheet pan]
+    batchServings: 12
     uses: [baguette, 1 tbsp vegetable oil]
     dependsOn: [Heat broiler]
   - label: Serve
@@ -77,6 +80,7 @@ dishSaver:
   - label: Rinse
     text: Rinse the mussels and pull off any beards. Discard any that are cracked or stay open when tapped. Wash your hands.
     activeSeconds: 420
+    prepSeconds: 380
     equipment: [colander]
     uses: [mussels]
   - label: Roast base

@@ -33,6 +33,7 @@ quickest:
     text: Cube the paneer. Fry it with 1/4 tsp salt in 1 tbsp ghee in a nonstick skillet on medium-high until golden on two sides.
     activeSeconds: 345
     equipment: [large skillet, cutting board]
+    batchServings: 6
     uses: [paneer, 1/4 tsp salt, 1 tbsp ghee]
   - label: Wilt
     text: Stir the garam masala, 1 tsp salt and 1/2 cup water into the onion. Add the spinach by the handful and turn it until just wilted.
@@ -48,7 +49,7 @@ quickest:
     activeSeconds: 40
     timerSeconds: 180
     equipment: [large pot]
-    uses: [heavy cream]
+    uses: [1/4 cup heavy cream]
   - label: Naan
     text: Tear the naan in half and warm the pieces in the toaster.
     activeSeconds: 180
@@ -57,6 +58,7 @@ quickest:
   - label: Serve
     text: Swirl in the last of the cream and serve with the naan.
     activeSeconds: 45
+    uses: [4 tsp heavy cream]
     dependsOn: [Simmer]
 dishSaver:
   - label: Chop

@@ -49,6 +49,7 @@ quickest:
     activeSeconds: 170
     timerSeconds: 210
     equipment: [large skillet, cutting board]
+    batchServings: 8
     uses: [asparagus, 1 tbsp olive oil, 1/4 tsp salt]
   - label: Stir
     text: Now stir the rice constantly, adding broth by the ladle, until it is soupy and tender with a faint bite. Save a last ladle.

@@ -27,6 +27,7 @@ quickest:
     activeSeconds: 90
     timerSeconds: 390
     equipment: [large skillet]
+    batchServings: 6
     uses: [thick-cut bacon]
   - label: Cut
     text: Mince the shallot and chives, and cut the bread into 3/4-inch cubes.
@@ -48,6 +49,7 @@ quickest:
     text: Spoon the bacon onto the greens. Toss the bread in the fat until golden and add it to the bowl too.
     activeSeconds: 170
     equipment: [large skillet]
+    batchServings: 6
   - label: Dressing
     text: Off the heat, stir the shallot and oil in the hot skillet until it softens. Add the vinegar, which will spit, and the mustard.
     activeSeconds: 90
@@ -56,6 +58,7 @@ quickest:
   - label: Peel
     text: Run cold water into the saucepan until you can hold the eggs, then peel them under the water.
     activeSeconds: 330
+    prepSeconds: 270
     equipment: [saucepan]
   - label: Serve
     text: Toss the salad with the warm dressing. Split the eggs over each plate and season them with the salt, pepper and chives.

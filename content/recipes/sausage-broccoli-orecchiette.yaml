@@ -36,6 +36,7 @@ quickest:
     activeSeconds: 210
     timerSeconds: 360
     equipment: [large skillet]
+    batchServings: 8
     uses: [olive oil, Italian sausage]
   - label: Garlic
     text: Turn the heat to low and stir in the garlic, red pepper flakes and salt until the garlic softens.

@@ -49,6 +49,7 @@ quickest:
     text: Heat 1 tbsp oil in a wok until it smokes. Add half the beef and leave it until crusted, then shake to brown the other sides. Tip into a large bowl.
     activeSeconds: 270
     equipment: [wok, large bowl]
+    batchServings: 4
     uses: [1 tbsp vegetable oil]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
@@ -60,6 +61,7 @@ quickest:
     text: Let the wok smoke again, add 1 tbsp oil and sear the rest of the beef the same way.
     activeSeconds: 210
     equipment: [wok]
+    continuesBatch: true
     uses: [1 tbsp vegetable oil]
   - label: Shake
     text: Return all the beef with the sauce and butter. Shake until lacquered and springy, 130°F for medium-rare or 145°F for medium.
@@ -81,12 +83,14 @@ dishSaver:
     activeSeconds: 150
     timerSeconds: 210
     equipment: [large skillet]
+    batchServings: 6
     uses: [vegetable oil, sirloin steak, 1/4 tsp salt]
   - label: Second side
     text: Flip the steak and scatter the onion around it. Sear until crusted but still rare, about 120°F.
     activeSeconds: 25
     timerSeconds: 180
     equipment: [large skillet]
+    continuesBatch: true
     uses: [red onion]
   - label: Rest
     text: Turn off the heat and rest the steak on the board, away from the limes.

@@ -109,6 +109,7 @@ dishSaver:
     activeSeconds: 15
     timerSeconds: 150
     equipment: [large skillet]
+    batchServings: 6
     dependsOn: [Heat broiler]
   - label: Serve
     text: Take out the skillet with mitts. Scatter with the parsley and serve at once, before the hot pan firms the yolks.

@@ -34,12 +34,14 @@ quickest:
     text: Move the onion and remaining garlic to a sheet pan. Cut the chicken into 1/2-inch strips and add it.
     activeSeconds: 210
     equipment: [cutting board, sheet pan]
+    batchServings: 6
     uses: [boneless skinless chicken thighs]
   - label: Broil
     text: Toss it all with the tomatoes, spices, oil and 1 tsp salt, spread out and wash your hands. Broil until charred on top.
     activeSeconds: 140
     timerSeconds: 420
     equipment: [sheet pan]
+    continuesBatch: true
     uses:
       [
         cherry tomatoes,
@@ -61,6 +63,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 300
     equipment: [sheet pan]
+    continuesBatch: true
   - label: Pitas
     text: Warm the pitas in the toaster.
     activeSeconds: 30

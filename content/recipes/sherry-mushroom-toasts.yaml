@@ -20,6 +20,7 @@ quickest:
     activeSeconds: 90
     timerSeconds: 510
     equipment: [large skillet]
+    batchServings: 6
     uses: [3 tbsp olive oil, cremini mushrooms]
   - label: Beans
     text: Put the beans in a saucepan with 2 tbsp oil, 1/4 tsp salt and 1/3 cup water. Cover and simmer over medium heat until soft and hot.
@@ -57,12 +58,14 @@ dishSaver:
     text: Fry the bread in 2 tbsp oil in a large skillet over medium heat until golden on both sides. Move it to the dinner plates.
     activeSeconds: 330
     equipment: [large skillet]
+    batchServings: 4
     uses: [sourdough bread, 2 tbsp olive oil]
   - label: Mushrooms
     text: Add 4 tbsp oil and the mushrooms. Cook on high, stirring now and then, until well browned.
     activeSeconds: 30
     timerSeconds: 480
     equipment: [large skillet]
+    batchServings: 6
     uses: [4 tbsp olive oil, cremini mushrooms]
   - label: Stew
     text: Lower the heat, grate in the garlic and stir in the paprika. Add the beans, salt and 1 cup water and simmer, crushing some beans, until saucy.

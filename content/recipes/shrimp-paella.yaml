@@ -55,6 +55,7 @@ quickest:
     text: Dry the shrimp, season with 1/4 tsp salt and wash your hands. Sear in 1 tbsp oil in a second skillet on high until pink and opaque. Take off the heat.
     activeSeconds: 330
     equipment: [second skillet]
+    batchServings: 4
     uses: [large shrimp, 1/4 tsp salt, 1 tbsp olive oil]
   - label: Socarrat
     text: Raise the heat under the rice to medium-high and listen for a steady crackle. Stop when it smells toasty and a spoon meets a firm crust.

@@ -28,6 +28,7 @@ quickest:
     activeSeconds: 110
     timerSeconds: 130
     equipment: [large skillet, second skillet]
+    batchServings: 4
     uses: [butter, white bread]
   - label: Dill cream
     text: Stir together the mayonnaise, sour cream, horseradish, lemon zest, pepper, 1/4 tsp salt and most of the dill.
@@ -39,6 +40,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 110
     equipment: [large skillet, second skillet]
+    continuesBatch: true
   - label: Shrimp
     text: Press the cooked shrimp very dry in paper towels and fold them into the cream with a squeeze of lemon.
     activeSeconds: 100

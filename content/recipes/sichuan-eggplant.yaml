@@ -93,6 +93,7 @@ dishSaver:
     text: Uncover and let the skillet dry. Sprinkle in the cornstarch, tossing, then add 4 tbsp oil. Fry, turning seldom, until crusty.
     activeSeconds: 510
     equipment: [large skillet]
+    batchServings: 4
     uses: [cornstarch, 4 tbsp vegetable oil]
   - label: Red oil
     text: Clear the center and fry the doubanjiang, garlic and ginger there in 1 tbsp oil until the oil is red.

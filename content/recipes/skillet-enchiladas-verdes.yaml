@@ -19,7 +19,7 @@ quickest:
     text: Blend the salsa, spinach, cumin, 1/2 cup sour cream, 1/2 cup water and most of the cilantro until bright green.
     activeSeconds: 150
     equipment: [blender]
-    uses: [salsa verde, baby spinach, ground cumin, 1/2 cup sour cream, cilantro]
+    uses: [salsa verde, baby spinach, ground cumin, 1/2 cup sour cream, 1/3 bunch cilantro]
   - label: Warm sauce
     text: Bring the sauce to a gentle simmer in a large broiler-safe skillet, not nonstick, over medium heat.
     activeSeconds: 20
@@ -28,6 +28,7 @@ quickest:
   - label: Shred
     text: Pull the chicken into shreds in a microwave-safe bowl.
     activeSeconds: 180
+    prepSeconds: 160
     equipment: [medium bowl]
     uses: [rotisserie chicken]
   - label: Warm chicken
@@ -44,6 +45,7 @@ quickest:
   - label: Fold
     text: Fold each tortilla around some chicken and overlap them in the sauce. Spoon sauce over and cover with the cheese.
     activeSeconds: 270
+    prepSeconds: 220
     equipment: [large skillet]
     uses: [shredded Monterey Jack]
     dependsOn: [Warm chicken]
@@ -52,6 +54,7 @@ quickest:
     activeSeconds: 15
     timerSeconds: 240
     equipment: [large skillet]
+    batchServings: 6
     dependsOn: [Heat broiler]
   - label: Slice onion
     text: Slice the onion paper-thin.
@@ -61,7 +64,7 @@ quickest:
   - label: Serve
     text: Top with the onion and the remaining sour cream and cilantro. Mind the hot handle.
     activeSeconds: 45
-    uses: [1/4 cup sour cream]
+    uses: [1/4 cup sour cream, 1/6 bunch cilantro]
     dependsOn: [Broil]
 dishSaver:
   - label: Toast

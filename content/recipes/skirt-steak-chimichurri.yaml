@@ -21,6 +21,7 @@ quickest:
     activeSeconds: 60
     timerSeconds: 840
     equipment: [second skillet]
+    batchServings: 8
     uses: [mini sweet peppers, 1 tbsp olive oil, 1/4 tsp salt]
   - label: Chop
     text: Finely chop the parsley and garlic, and scrape them into a bowl.
@@ -32,6 +33,7 @@ quickest:
     activeSeconds: 180
     timerSeconds: 170
     equipment: [large skillet]
+    batchServings: 4
     uses: [1 tbsp olive oil, skirt steak, 3/4 tsp salt]
   - label: Chimichurri
     text: Stir the oregano, pepper flakes, vinegar, 1/2 tsp salt and 2 tbsp warm water into the parsley, then 6 tbsp oil.
@@ -43,6 +45,7 @@ quickest:
     activeSeconds: 20
     timerSeconds: 130
     equipment: [large skillet]
+    continuesBatch: true
   - label: Rest
     text: Rest the steak on the board under a spoonful of chimichurri.
     activeSeconds: 20
@@ -66,6 +69,7 @@ dishSaver:
     activeSeconds: 45
     timerSeconds: 300
     equipment: [sheet pan]
+    batchServings: 6
     uses: [mini sweet peppers, 1 tbsp olive oil, 1/4 tsp salt]
     dependsOn: [Heat broiler]
   - label: Board sauce
@@ -78,6 +82,7 @@ dishSaver:
     activeSeconds: 120
     timerSeconds: 360
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [skirt steak, 1 tbsp olive oil, 3/4 tsp salt]
   - label: Rest
     text: Rest the cooked steak right on the herbs, so that its heat blooms the garlic.

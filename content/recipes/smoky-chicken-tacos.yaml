@@ -32,6 +32,7 @@ quickest:
     activeSeconds: 100
     timerSeconds: 240
     equipment: [large skillet]
+    batchServings: 4
     uses: [vegetable oil, boneless skinless chicken thighs, 1 tsp salt]
   - label: Tortillas
     text: Toast the tortillas a few at a time in a second, dry skillet on high until soft and spotted. Stack them in a towel.

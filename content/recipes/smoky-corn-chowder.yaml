@@ -39,6 +39,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 420
     equipment: [large skillet]
+    batchServings: 8
   - label: Toast corn
     text: Lift the bacon onto paper towels. Fry the onion, paprika and remaining corn in its fat until golden.
     activeSeconds: 60

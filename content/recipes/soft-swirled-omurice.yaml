@@ -68,6 +68,7 @@ quickest:
   - label: Drape
     text: When the pleats are softly set and still glossy, slide the omelet onto a dome of rice. Repeat for each plate.
     activeSeconds: 315
+    prepSeconds: 315
     equipment: [second skillet]
   - label: Serve
     text: Ladle the gravy around each omelet and sprinkle with the parsley.
@@ -112,9 +113,11 @@ dishSaver:
     text: Melt 1 tbsp butter and add half the egg. When the rim sets, drag two chopsticks from opposite edges to the center. Hold them there and turn the pan.
     activeSeconds: 135
     equipment: [large skillet]
+    batchServings: 4
     uses: [1 tbsp butter]
   - label: Drape
     text: When softly set, divide the omelet with a spatula and drape it over half the mounds. Repeat with 1 tbsp butter and the remaining egg, then add the parsley.
     activeSeconds: 240
     equipment: [large skillet]
+    continuesBatch: true
     uses: [1 tbsp butter, parsley]

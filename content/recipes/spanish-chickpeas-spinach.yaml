@@ -48,6 +48,7 @@ dishSaver:
     text: Tear the bread into small, rough crumbs. Fry in 4 tbsp oil in a large skillet over medium heat until crunchy, then tip into a bowl.
     activeSeconds: 510
     equipment: [large skillet, medium bowl]
+    batchServings: 6
     uses: [sourdough bread, 4 tbsp olive oil]
   - label: Spices
     text: Add 2 tbsp oil and grate in the garlic. Stir in the tomato paste, paprika and cumin until the oil turns red.

@@ -23,6 +23,7 @@ quickest:
     activeSeconds: 140
     timerSeconds: 270
     equipment: [large skillet]
+    batchServings: 8
     uses: [1 tbsp olive oil, ground beef, 3/4 tsp salt]
   - label: Salad
     text: Dice the tomatoes and cucumber. Toss with 1 tbsp oil, 1/4 tsp salt and the juice of half the lemon.
@@ -60,12 +61,14 @@ dishSaver:
     text: On a sheet pan, knead the beef with the allspice, cumin, cinnamon and 3/4 tsp salt. Pinch into small, rough nuggets. Wash your hands.
     activeSeconds: 280
     equipment: [sheet pan]
+    batchServings: 8
     uses: [ground beef, ground allspice, ground cumin, ground cinnamon, 3/4 tsp salt]
   - label: Broil
     text: Broil until the nuggets are crusty on top and 160°F inside.
     activeSeconds: 15
     timerSeconds: 360
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Heat broiler]
   - label: Bowls
     text: Swirl the hummus into shallow bowls. Dice the tomatoes and cucumber, heap them at the side and dress with the lemon juice, oil and 1/4 tsp salt.
@@ -76,6 +79,7 @@ dishSaver:
     text: Push the beef aside and add the pine nuts and pitas to the drippings. Broil, watching closely, until just golden.
     activeSeconds: 100
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [pine nuts, pitas]
   - label: Serve
     text: Spoon the beef, nuts and drippings over the hummus. Tear the pitas for scooping.

@@ -44,6 +44,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 540
     equipment: [large skillet]
+    batchServings: 6
     uses: [vegetable oil]
   - label: Shallot
     text: Rest the steaks on the dinner plates. Pour off the oil, keeping the brown film, and soften the shallot in 1 tbsp butter over medium heat.
@@ -119,6 +120,7 @@ dishSaver:
     activeSeconds: 90
     timerSeconds: 540
     equipment: [large skillet]
+    batchServings: 6
     uses: [vegetable oil]
   - label: Deglaze
     text: Move the steaks to the hot plates. Turn off the burner, pour off the oil and let the pan cool a little. Add the brandy, standing back as it can flame. Scrape, add the broth and boil until syrupy.

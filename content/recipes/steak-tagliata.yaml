@@ -27,6 +27,7 @@ quickest:
     activeSeconds: 60
     timerSeconds: 450
     equipment: [large skillet]
+    batchServings: 6
     uses: [1 tbsp olive oil]
   - label: Cut
     text: Halve the tomatoes. Smash and peel the garlic.

@@ -33,6 +33,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 240
     equipment: [large skillet]
+    batchServings: 4
   - label: Broccoli
     text: Microwave the broccoli with 3 tbsp water in a covered large bowl until bright green and barely tender.
     activeSeconds: 40
@@ -49,6 +50,7 @@ quickest:
     activeSeconds: 60
     timerSeconds: 210
     equipment: [large skillet]
+    continuesBatch: true
   - label: Rice
     text: Take out the broccoli and microwave the vented rice pouches until hot.
     activeSeconds: 25
@@ -71,18 +73,21 @@ dishSaver:
     text: Squeeze the tofu dry in a towel and tear it into craggy bites on a sheet pan. Toss with the cornstarch, then 2 tbsp oil.
     activeSeconds: 240
     equipment: [sheet pan]
+    batchServings: 6
     uses: [extra-firm tofu, cornstarch, 2 tbsp vegetable oil]
   - label: Broil tofu
     text: Spread the tofu out and broil until the tops are golden and crisp.
     activeSeconds: 15
     timerSeconds: 540
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Heat broiler]
   - label: Broccoli
     text: Flip the tofu. Add the broccoli, snapping large florets in two. Toss it with 1 tbsp oil and salt everything. Broil until the tips char.
     activeSeconds: 120
     timerSeconds: 390
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [broccoli florets, 1 tbsp vegetable oil, salt]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
@@ -95,6 +100,7 @@ dishSaver:
     activeSeconds: 150
     timerSeconds: 150
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [garlic, soy sauce, maple syrup, rice vinegar, sriracha]
   - label: Serve
     text: Turn the tofu through the glaze once more, pile it on the rice with the broccoli and add the sesame seeds.

@@ -22,6 +22,7 @@ quickest:
     activeSeconds: 90
     timerSeconds: 540
     equipment: [large skillet]
+    batchServings: 6
     uses: [2 tbsp vegetable oil, frozen corn]
   - label: Chop
     text: Chop the romaine, slice the scallions and halve the limes.
@@ -37,6 +38,7 @@ quickest:
     text: Heat 1 tbsp oil in a second skillet on medium-high. Sear the shrimp with the chili powder and 1/4 tsp salt, turning once, until pink and opaque. Wash your hands.
     activeSeconds: 330
     equipment: [second skillet]
+    batchServings: 4
     uses: [1 tbsp vegetable oil, peeled shrimp, chili powder, 1/4 tsp salt]
   - label: Toss
     text: Stir the corn and scallions into the dressing, then fold in the romaine. Top with the shrimp and crumble the cotija over.
@@ -55,6 +57,7 @@ dishSaver:
     activeSeconds: 60
     timerSeconds: 600
     equipment: [sheet pan]
+    batchServings: 6
     uses: [frozen corn, 2 tbsp vegetable oil, 1/4 tsp salt]
     dependsOn: [Heat broiler]
   - label: Chop
@@ -67,6 +70,7 @@ dishSaver:
     activeSeconds: 105
     timerSeconds: 270
     equipment: [sheet pan]
+    continuesBatch: true
     uses: [peeled shrimp, 1 tbsp vegetable oil, chili powder, 1/4 tsp salt]
   - label: Dress
     text: On the pan, stir the mayonnaise, sour cream, scallions and lime juice into the corn. Spoon over the romaine with the shrimp and cotija.

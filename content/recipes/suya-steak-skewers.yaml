@@ -46,18 +46,21 @@ quickest:
   - label: Thread
     text: Weave the ribbons onto metal skewers, stretched flat, and lay them on a sheet pan. Wash your hands.
     activeSeconds: 330
+    prepSeconds: 300
     equipment: [sheet pan]
   - label: Plantains
     text: Heat 3 tbsp oil in a large nonstick skillet on medium. Fry the plantains with 1/4 tsp salt, turning once, until deep gold.
     activeSeconds: 100
     timerSeconds: 420
     equipment: [large skillet]
+    batchServings: 4
     uses: [3 tbsp vegetable oil, 1/4 tsp salt]
   - label: Broil
     text: Broil the skewers, turning them halfway, until the beef is browned and the crust is toasted and charring at the edges.
     activeSeconds: 20
     timerSeconds: 360
     equipment: [sheet pan]
+    batchServings: 6
     dependsOn: [Heat broiler]
   - label: Dust
     text: Lift the hot skewers with a mitt and dust them with the reserved yaji. Serve with the plantains, onion, tomatoes and lime.
@@ -96,6 +99,7 @@ dishSaver:
     activeSeconds: 70
     timerSeconds: 390
     equipment: [sheet pan]
+    batchServings: 6
   - label: Dust
     text: Lift the hot skewers with a mitt and dust them with the reserved yaji. Serve with the plantains, onion, tomatoes and lime.
     activeSeconds: 80

@@ -33,12 +33,14 @@ quickest:
   - label: Roll
     text: With wet hands, roll the mixture into walnut-size balls. Wash your hands well.
     activeSeconds: 330
+    prepSeconds: 300
     equipment: [large bowl]
   - label: Brown
     text: Foam 2 tbsp butter in a large skillet over medium-high. Fry the meatballs, shaking the pan now and then, until browned all over.
     activeSeconds: 100
     timerSeconds: 360
     equipment: [large skillet]
+    batchServings: 4
     uses: [2 tbsp butter]
   - label: Cucumber
     text: Slice the cucumber very thinly and toss it with the vinegar and 1/4 tsp salt.
@@ -65,13 +67,16 @@ dishSaver:
   - label: Mix
     text: Grate the onion into a cold, deep skillet. Knead in the panko, allspice, beef, 1/4 cup cream and 3/4 tsp salt. Roll into walnut-size balls.
     activeSeconds: 570
+    prepSeconds: 380
     equipment: [large skillet]
+    batchServings: 4
     uses: [yellow onion, panko, ground allspice, ground beef, 1/4 cup heavy cream, 3/4 tsp salt]
   - label: Brown
     text: Wash your hands. Dot the butter between the meatballs, set the pan over medium-high heat and brown them on two sides.
     activeSeconds: 60
     timerSeconds: 480
     equipment: [large skillet]
+    continuesBatch: true
     uses: [butter]
   - label: Slice
     text: Slice the cucumber onto the dinner plates and sprinkle with the vinegar and 1/4 tsp salt. Cut the potatoes into 1/4-inch coins.

@@ -27,6 +27,7 @@ quickest:
     activeSeconds: 25
     timerSeconds: 420
     equipment: [large skillet]
+    batchServings: 6
     uses: [tempeh, salt]
   - label: Beans
     text: Snap the beans in half into a bowl. Add 2 tbsp water, cover and microwave until crisp-tender.
@@ -84,5 +85,6 @@ dishSaver:
     text: Add the oil and fry on medium, turning gently, until the tempeh is mahogany at the edges. Lift it out of the oil onto the rice with the beans.
     activeSeconds: 300
     equipment: [large skillet]
+    batchServings: 6
     uses: [vegetable oil]
     dependsOn: [Rice]

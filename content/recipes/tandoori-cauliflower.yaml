@@ -53,12 +53,14 @@ quickest:
     text: Pour the water off the cauliflower. Toss it with the chickpeas, onion and marinade and spread on a sheet pan.
     activeSeconds: 105
     equipment: [large bowl, sheet pan]
+    batchServings: 6
     uses: [chickpeas, red onion]
   - label: Broil
     text: Broil, stirring once, until the coating is dry and blackened in spots.
     activeSeconds: 15
     timerSeconds: 660
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Heat broiler]
   - label: Mint yogurt
     text: Chop the mint leaves and stir into 1 cup yogurt with 1/4 tsp salt, a squeeze of lemon and 2 tbsp water.

@@ -23,6 +23,7 @@ quickest:
     activeSeconds: 105
     timerSeconds: 300
     equipment: [wok]
+    batchServings: 6
     uses: [vegetable oil, ground chicken]
   - label: Chop
     text: Chop the garlic and chiles together. Cut the beans, a handful at a time, into 1/2-inch pieces. Quarter the lime.
@@ -62,14 +63,17 @@ dishSaver:
     text: Heat the oil in a wok on high and fry the beans until wrinkled and spotted. Stir in the garlic and chiles.
     activeSeconds: 240
     equipment: [wok]
+    batchServings: 6
     uses: [vegetable oil, green beans, garlic, Fresno chiles]
   - label: Chicken
     text: Add the chicken, fish sauce and brown sugar. Chop and stir until the wok is dry and the chicken reaches 165°F.
     activeSeconds: 330
     equipment: [wok]
+    continuesBatch: true
     uses: [ground chicken, fish sauce, brown sugar]
   - label: Fry rice
     text: Crumble in the unheated rice, add the oyster sauce and soy sauce and toss until hot and toasty. Wilt in the basil and serve with the lime.
     activeSeconds: 270
     equipment: [wok]
+    continuesBatch: true
     uses: [cooked rice, oyster sauce, soy sauce, Thai basil]

@@ -30,6 +30,7 @@ quickest:
     text: Add 2 tbsp oil, then the eggs. Fold into large, still-glossy curds and slide them into a clean bowl.
     activeSeconds: 120
     equipment: [wok, large bowl]
+    batchServings: 6
     uses: [2 tbsp vegetable oil]
   - label: Tomatoes
     text: Add 1 tbsp oil, the tomatoes, half the scallions, the ketchup, sugar and 1/2 tsp salt. Cook until slumped and saucy.

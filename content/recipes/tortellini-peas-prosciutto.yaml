@@ -24,6 +24,7 @@ quickest:
     text: Heat the oil in a large skillet over medium-high. Fry the prosciutto, turning once, until dark and wrinkled. Let it crisp on paper towels.
     activeSeconds: 270
     equipment: [large skillet]
+    batchServings: 4
     uses: [olive oil, prosciutto]
   - label: Tortellini
     text: Pour the kettle into the pot. Add the tortellini and peas, return to a boil and cook until the pasta floats and its seams are tender.
@@ -54,6 +55,7 @@ dishSaver:
     activeSeconds: 30
     timerSeconds: 150
     equipment: [large skillet]
+    batchServings: 6
     uses: [cheese tortellini]
   - label: Steam
     text: Add the peas and 1 1/4 cups water. Cover and steam on medium-high until the tortellini are plump and tender.

@@ -56,9 +56,9 @@ dishSaver:
     text: Push the beans aside. Mash a third of the tuna with the oil into the pooled juices to make a creamy dressing, then stir it through.
     activeSeconds: 150
     equipment: [large bowl]
-    uses: [tuna, olive oil]
+    uses: [1 can tuna, olive oil]
   - label: Fill leaves
     text: Fold in the remaining tuna and torn parsley. Pull the radicchio into whole leaves and spoon the salad into them.
     activeSeconds: 180
     equipment: [large bowl]
-    uses: [parsley, radicchio]
+    uses: [parsley, radicchio, 2 cans tuna]

@@ -29,6 +29,7 @@ quickest:
     activeSeconds: 120
     timerSeconds: 300
     equipment: [large skillet]
+    batchServings: 6
     uses: [vegetable oil, ground turkey]
   - label: Slice
     text: Thinly slice the shallots and cucumber, roughly chop the cilantro and halve the limes.

@@ -25,6 +25,7 @@ quickest:
     activeSeconds: 130
     timerSeconds: 360
     equipment: [large pot]
+    batchServings: 8
     uses: [olive oil, ground turkey, salt]
   - label: Chop
     text: Seed and dice the poblanos, slice the scallions, chop the garlic and halve the lime.
@@ -41,12 +42,13 @@ quickest:
     text: Blend half the beans with the green chiles and broth until smooth.
     activeSeconds: 150
     equipment: [blender]
-    uses: [cannellini beans, diced green chiles, chicken broth]
+    uses: [1 can cannellini beans, diced green chiles, chicken broth]
   - label: Simmer
     text: Add the purée and the whole beans. Bring to a boil and simmer briskly, stirring now and then, until creamy and the turkey is 165°F.
     activeSeconds: 30
     timerSeconds: 600
     equipment: [large pot]
+    uses: [1 can cannellini beans]
   - label: Serve
     text: Squeeze in the lime. Top each bowl with sour cream, scallion greens and broken chips.
     activeSeconds: 90
@@ -68,13 +70,13 @@ dishSaver:
     text: Add the garlic, cumin, oregano and half the beans. Fry and crush them with your spoon to a rough paste.
     activeSeconds: 180
     equipment: [large pot]
-    uses: [ground cumin, dried oregano, cannellini beans]
+    uses: [ground cumin, dried oregano, 1 can cannellini beans]
   - label: Boil
     text: Stir in the broth, green chiles, salt and remaining beans, and bring to a boil.
     activeSeconds: 60
     timerSeconds: 270
     equipment: [large pot]
-    uses: [chicken broth, diced green chiles, salt]
+    uses: [chicken broth, diced green chiles, salt, 1 can cannellini beans]
   - label: Poach turkey
     text: Pinch the turkey into the pot in small nuggets and wash your hands. Simmer gently until the chili is thick and the turkey is 165°F.
     activeSeconds: 180

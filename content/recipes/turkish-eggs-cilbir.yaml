@@ -39,6 +39,7 @@ quickest:
   - label: Strain eggs
     text: Crack each egg into a fine sieve, let the watery white drip away and slip it into one shared bowl. Wash your hands.
     activeSeconds: 270
+    prepSeconds: 230
     equipment: [colander, small bowl]
     uses: [eggs]
   - label: Asparagus
@@ -52,6 +53,7 @@ quickest:
     activeSeconds: 80
     timerSeconds: 210
     equipment: [large pot]
+    batchServings: 4
     uses: [white wine vinegar]
   - label: Toast
     text: Toast the bread until well browned.
@@ -75,6 +77,7 @@ dishSaver:
     activeSeconds: 120
     timerSeconds: 360
     equipment: [large skillet]
+    batchServings: 6
     uses: [asparagus, 1 tbsp butter, 1/4 tsp salt]
   - label: Kettle
     text: Boil a full kettle.
@@ -92,6 +95,7 @@ dishSaver:
     activeSeconds: 300
     timerSeconds: 120
     equipment: [large skillet]
+    batchServings: 4
     uses: [white wine vinegar, eggs]
     dependsOn: [Kettle]
   - label: Lift eggs

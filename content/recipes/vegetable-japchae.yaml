@@ -34,6 +34,7 @@ quickest:
     activeSeconds: 90
     timerSeconds: 210
     equipment: [large skillet]
+    batchServings: 8
     uses: [vegetable oil, shiitake mushrooms, yellow onion]
   - label: Noodles
     text: Boil the noodles until clear and chewy.

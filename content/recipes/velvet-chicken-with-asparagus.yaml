@@ -73,6 +73,7 @@ quickest:
     text: Heat 2 tbsp oil in a wok on high. Toss the ginger, shiitakes and asparagus until the asparagus is bright and crisp-tender.
     activeSeconds: 255
     equipment: [wok]
+    batchServings: 6
     uses: [2 tbsp vegetable oil, ginger, shiitake mushrooms, asparagus]
   - label: Glaze
     text: Add the chicken and the restirred sauce. Fold until the glaze turns clear and the chicken reaches 165°F. Serve with the rice.
@@ -95,6 +96,7 @@ dishSaver:
     text: Stir-fry the ginger, shiitakes and asparagus with 1/4 tsp salt in 2 tbsp oil in a wok on high until crisp-tender. Return them to their bowl.
     activeSeconds: 270
     equipment: [wok, large bowl]
+    batchServings: 6
     uses: [1/4 tsp salt, 2 tbsp vegetable oil]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
@@ -107,6 +109,7 @@ dishSaver:
     text: Bring the broth, 1/2 cup water and 1 tbsp sherry to a bare simmer in the wok. Slip in the slices, let the coating set, then stir gently until 165°F.
     activeSeconds: 390
     equipment: [wok]
+    batchServings: 6
     uses: [chicken broth, 1 tbsp dry sherry]
   - label: Glaze
     text: Add the oyster sauce, white pepper and vegetables. Bubble until the starch from the chicken thickens the broth. Serve with the rice.

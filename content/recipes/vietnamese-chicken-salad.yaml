@@ -31,6 +31,7 @@ quickest:
   - label: Shred
     text: Pull the cooked chicken into long shreds in a large bowl. Add the coleslaw mix and tear in the mint leaves.
     activeSeconds: 300
+    prepSeconds: 240
     equipment: [large bowl]
     uses: [rotisserie chicken, coleslaw mix, mint]
   - label: Toss

@@ -57,6 +57,7 @@ dishSaver:
     activeSeconds: 100
     timerSeconds: 330
     equipment: [large skillet]
+    batchServings: 4
     uses: [2 tbsp olive oil, thyme]
   - label: Pan dressing
     text: Push them aside and lower the heat. Fry the walnuts and shallot in 3 tbsp oil until gold, then stir in the vinegar, mustard, salt and pepper.

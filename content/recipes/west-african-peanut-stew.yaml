@@ -73,6 +73,7 @@ dishSaver:
     activeSeconds: 70
     timerSeconds: 200
     equipment: [large pot]
+    batchServings: 12
     uses: [vegetable oil, salt]
   - label: Chop
     text: Dice the onion and mince the ginger.

@@ -54,13 +54,13 @@ dishSaver:
     text: Snip in the tomatoes with scissors. Add a third of the beans and mash them into the oil along with the garlic.
     activeSeconds: 210
     equipment: [large pot]
-    uses: [sun-dried tomatoes, cannellini beans]
+    uses: [sun-dried tomatoes, 1 can cannellini beans]
   - label: Boil
     text: Stir in the broth, salt and remaining beans. Cover and bring to a boil.
     activeSeconds: 45
     timerSeconds: 360
     equipment: [large pot]
-    uses: [vegetable broth, salt]
+    uses: [vegetable broth, salt, 2 cans cannellini beans]
   - label: Stew kale
     text: Tear the kale leaves off their stems into the pot. Simmer, half covered, until dark and silky.
     activeSeconds: 150

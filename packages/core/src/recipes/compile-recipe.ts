@@ -5,7 +5,8 @@ import { assignIngredientKeys } from '../ingredients/assign-ingredient-keys.ts';
 import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
 import { compileSteps } from './compile-steps.ts';
 import { type RecipeFile, recipeFileSchema } from './recipe-file-schema.ts';
-import type { Recipe } from './recipe.ts';
+import type { Recipe, Step, Strategy } from './recipe.ts';
+import { listMinutesByServings } from './total-minutes.ts';
 import { buildStrategy } from './timeline.ts';
 
 export class RecipeFileError extends Error {
@@ -29,6 +30,10 @@ function validateStructure(slug: string, data: unknown): RecipeFile {
     if (!(error instanceof ValidationError)) throw error;
     throw new RecipeFileError(slug, error.inner.map(describeSchemaError));
   }
+}
+
+function compileStrategy(steps: Step[], servings: number): Strategy {
+  return { ...buildStrategy(steps), minutesByServings: listMinutesByServings(steps, servings) };
 }
 
 /**
@@ -61,8 +66,8 @@ export function compileRecipe(slug: string, data: unknown): Recipe {
     requiresEntitlement: false,
     ingredients,
     strategies: {
-      quickest: buildStrategy(quickest.steps),
-      dishSaver: buildStrategy(dishSaver.steps),
+      quickest: compileStrategy(quickest.steps, file.servings),
+      dishSaver: compileStrategy(dishSaver.steps, file.servings),
     },
   };
 }

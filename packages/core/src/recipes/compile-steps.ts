@@ -80,6 +80,9 @@ export function compileSteps(
         fileSteps.slice(0, index),
         createReporter('dependsOn'),
       ),
+      prepSeconds: step.prepSeconds,
+      batchServings: step.batchServings,
+      continuesBatch: step.continuesBatch,
     };
   });
   return { steps, problems };

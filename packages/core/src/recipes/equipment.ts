@@ -1,5 +1,10 @@
 export type EquipmentKind = 'pan' | 'board' | 'bowl' | 'appliance';
 
+interface Equipment {
+  kind: EquipmentKind;
+  shortLabel: string;
+}
+
 /** Every item that a step can occupy. Appliances are not washed, so they are not counted. */
 export const EQUIPMENT = {
   'large pot': { kind: 'pan', shortLabel: 'Pot' },
@@ -24,8 +29,15 @@ export const EQUIPMENT = {
   microwave: { kind: 'appliance', shortLabel: 'Microwave' },
   kettle: { kind: 'appliance', shortLabel: 'Kettle' },
   toaster: { kind: 'appliance', shortLabel: 'Toaster' },
-} as const satisfies Record<string, { kind: EquipmentKind; shortLabel: string }>;
+} as const satisfies Record<string, Equipment>;
 export type EquipmentName = keyof typeof EQUIPMENT;
+
+/** A newer server may send a `name` that this release lacks. It is shown and is not counted. */
+export function getEquipment(name: string): Equipment {
+  if (Object.hasOwn(EQUIPMENT, name)) return EQUIPMENT[name as EquipmentName];
+  const words = name.replaceAll('-', ' ');
+  return { kind: 'appliance', shortLabel: words.charAt(0).toUpperCase() + words.slice(1) };
+}
 
 export interface EquipmentCounts {
   pans: number;
@@ -35,7 +47,7 @@ export interface EquipmentCounts {
 
 /** Counts the distinct items to wash, by kind. */
 export function countEquipmentByKind(names: EquipmentName[]): EquipmentCounts {
-  const kinds = [...new Set(names)].map((name) => EQUIPMENT[name].kind);
+  const kinds = [...new Set(names)].map((name) => getEquipment(name).kind);
   return {
     pans: kinds.filter((kind) => kind === 'pan').length,
     boards: kinds.filter((kind) => kind === 'board').length,

@@ -1,17 +1,21 @@
-import { array, type InferType, number, object, string } from 'yup';
+import { array, boolean, type InferType, number, object, ref, string } from 'yup';
 
 import { EQUIPMENT, type EquipmentName } from './equipment.ts';
 import { MAIN_PROTEINS, MAX_SERVINGS, MIN_SERVINGS, RECIPE_FORMS } from './recipe.ts';
 
 const textList = array(string().required());
 const seconds = number().integer().positive();
+const servings = number().integer().min(MIN_SERVINGS).max(MAX_SERVINGS);
 const intensity = number().integer().min(0).max(5).required();
 
 const stepSchema = object({
   label: string().required(),
   text: string().required(),
   activeSeconds: seconds.required(),
+  prepSeconds: number().integer().min(0).max(ref('activeSeconds')),
   timerSeconds: seconds,
+  batchServings: servings,
+  continuesBatch: boolean(),
   equipment: array(
     string()
       .oneOf(Object.keys(EQUIPMENT) as EquipmentName[])
@@ -44,7 +48,7 @@ export const recipeFileSchema = object({
   cuisine: string().required(),
   form: string().oneOf(RECIPE_FORMS).required(),
   mainProtein: string().oneOf(MAIN_PROTEINS).required(),
-  servings: number().integer().min(MIN_SERVINGS).max(MAX_SERVINGS).required(),
+  servings: servings.required(),
   signature: signatureSchema.optional(),
   ingredients: textList.min(1).required(),
   quickest: array(stepSchema).min(1).required(),

@@ -72,11 +72,19 @@ export interface Step {
   ingredients: StepIngredient[];
   /** `order` of each earlier step that must finish first. */
   dependsOn: number[];
+  /** The part of `activeSeconds` that is proportional to the servings. Derived if absent. */
+  prepSeconds?: number;
+  /** The servings that the step's pan holds at once. Derived if absent. */
+  batchServings?: number;
+  /** Whether the step repeats for each batch of the previous step in its pan. Derived if absent. */
+  continuesBatch?: boolean;
 }
 
 export interface StrategySummary {
-  /** Null only for an import whose source states no time. */
+  /** At the recipe's own servings. Null only for an import whose source states no time. */
   totalMinutes: number | null;
+  /** The total at 1 to `MAX_SERVINGS` servings, precomputed for the catalog. See `getTotalMinutes`. */
+  minutesByServings?: number[];
   equipment: EquipmentCounts;
 }
 

@@ -1,4 +1,4 @@
-import { countEquipmentByKind, type EquipmentName } from './equipment.ts';
+import { countEquipmentByKind } from './equipment.ts';
 import type { Step, Strategy } from './recipe.ts';
 
 export interface TimelineEntry {
@@ -16,34 +16,43 @@ export interface Timeline {
   totalSeconds: number;
 }
 
-/**
- * Schedules `steps` in order for one cook. A step starts when the cook and its equipment are free
- * and its `dependsOn` steps have finished.
- */
+/** Whether `step` cannot start until `earlierStep` has finished, its timer included. */
+export function isPrerequisite(earlierStep: Step, step: Step): boolean {
+  return (
+    step.dependsOn.includes(earlierStep.order) ||
+    step.equipment.some((name) => earlierStep.equipment.includes(name))
+  );
+}
+
+/** Schedules `step` after `entries`, for when the cook is free and its prerequisites have ended. */
+export function scheduleStep(step: Step, entries: TimelineEntry[]): TimelineEntry {
+  let startSeconds = entries.at(-1)?.activeEndSeconds ?? 0;
+  for (const entry of entries) {
+    if (entry.endSeconds > startSeconds && isPrerequisite(entry.step, step))
+      startSeconds = entry.endSeconds;
+  }
+  const activeEndSeconds = startSeconds + step.activeSeconds;
+  const endSeconds = activeEndSeconds + (step.timerSeconds ?? 0);
+  return { step, startSeconds, activeEndSeconds, endSeconds };
+}
+
+/** Schedules `steps` in order for one cook. */
 export function buildTimeline(steps: Step[]): Timeline {
   const entries: TimelineEntry[] = [];
-  const endSecondsByOrder = new Map<number, number>();
-  const endSecondsByEquipment = new Map<EquipmentName, number>();
-  for (const step of steps) {
-    const startSeconds = Math.max(
-      entries.at(-1)?.activeEndSeconds ?? 0,
-      ...step.equipment.map((name) => endSecondsByEquipment.get(name) ?? 0),
-      ...step.dependsOn.map((order) => endSecondsByOrder.get(order) ?? 0),
-    );
-    const activeEndSeconds = startSeconds + step.activeSeconds;
-    const endSeconds = activeEndSeconds + (step.timerSeconds ?? 0);
-    entries.push({ step, startSeconds, activeEndSeconds, endSeconds });
-    endSecondsByOrder.set(step.order, endSeconds);
-    for (const name of step.equipment) endSecondsByEquipment.set(name, endSeconds);
-  }
+  for (const step of steps) entries.push(scheduleStep(step, entries));
   return { entries, totalSeconds: Math.max(0, ...entries.map((entry) => entry.endSeconds)) };
 }
 
-/** Derives the total time, rounded up to a minute, and the equipment counts from `steps`. */
+/** Returns the duration of the timeline of `steps`, rounded up to a minute. */
+export function getTimelineMinutes(steps: Step[]): number {
+  return Math.ceil(buildTimeline(steps).totalSeconds / 60);
+}
+
+/** Derives the total time and the equipment counts from `steps`. */
 export function buildStrategy(steps: Step[]): Strategy & { totalMinutes: number } {
   return {
     steps,
-    totalMinutes: Math.ceil(buildTimeline(steps).totalSeconds / 60),
+    totalMinutes: getTimelineMinutes(steps),
     equipment: countEquipmentByKind(steps.flatMap((step) => step.equipment)),
   };
 }

@@ -2,18 +2,11 @@ import { describe, expect, it } from 'vitest';
 
 import { compileRecipe } from './compile-recipe.ts';
 import type { RecipeFile, RecipeFileStep } from './recipe-file-schema.ts';
-import { compileWithSteps, createFileSteps, createRecipeFile } from './test/recipe-file.ts';
+import { createFileSteps, createRecipeFile, validateSteps } from './test/recipe-file.ts';
 import { validateRecipe } from './validate-recipe.ts';
 
 function validateFile(overrides: Partial<RecipeFile>) {
   return validateRecipe(compileRecipe('sample', createRecipeFile(overrides)));
-}
-
-/** Returns the problems of one strategy, without those from comparing the two strategies. */
-function validateSteps(ingredients: string[], ...steps: Partial<RecipeFileStep>[]) {
-  return validateRecipe(compileWithSteps(ingredients, steps)).filter((problem) =>
-    problem.startsWith('quickest:'),
-  );
 }
 
 it('accepts a recipe that follows every rule', () => {

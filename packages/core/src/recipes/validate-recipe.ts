@@ -1,9 +1,11 @@
 import { getEquipmentCount } from './equipment.ts';
 import { type Recipe, STRATEGY_NAMES } from './recipe.ts';
 import { buildStrategy } from './timeline.ts';
+import { checkBatches } from './validation/batch-rule.ts';
 import { checkContamination } from './validation/contamination-rule.ts';
 import { checkDoneness } from './validation/doneness-rule.ts';
 import { checkIngredientList, checkIngredientUsage } from './validation/ingredient-rules.ts';
+import { checkPortions } from './validation/portion-rule.ts';
 import type { StrategyRule } from './validation/strategy-rule.ts';
 import { checkStepTexts, checkTitle } from './validation/text-rules.ts';
 import {
@@ -19,6 +21,8 @@ const MAX_QUICKEST_MINUTES = 30;
 const STRATEGY_RULES: StrategyRule[] = [
   checkStepTexts,
   checkIngredientUsage,
+  checkPortions,
+  checkBatches,
   checkContamination,
   checkDoneness,
   checkKettleTime,

@@ -1,5 +1,6 @@
 import { compileRecipe } from '../compile-recipe.ts';
 import type { RecipeFile, RecipeFileStep } from '../recipe-file-schema.ts';
+import { validateRecipe } from '../validate-recipe.ts';
 
 export function createFileSteps(steps: Partial<RecipeFileStep>[]): RecipeFileStep[] {
   return steps.map((step, index) => ({
@@ -34,5 +35,12 @@ export function compileWithSteps(ingredients: string[], steps: Partial<RecipeFil
   return compileRecipe(
     'sample',
     createRecipeFile({ ingredients, quickest: fileSteps, dishSaver: fileSteps }),
+  );
+}
+
+/** Returns the problems of one strategy, without those from comparing the two strategies. */
+export function validateSteps(ingredients: string[], ...steps: Partial<RecipeFileStep>[]) {
+  return validateRecipe(compileWithSteps(ingredients, steps)).filter((problem) =>
+    problem.startsWith('quickest:'),
   );
 }

@@ -1,0 +1,32 @@
+import { type CatalogRecipe, MAX_SERVINGS, type Step, type StrategyName } from './recipe.ts';
+import { scaleSteps } from './scale-steps.ts';
+import { getTimelineMinutes } from './timeline.ts';
+
+/** Returns the value of `minutesByServings` for a strategy with `steps`. */
+export function listMinutesByServings(steps: Step[], recipeServings: number): number[] {
+  return Array.from({ length: MAX_SERVINGS }, (_, index) =>
+    getTimelineMinutes(scaleSteps(steps, recipeServings, index + 1)),
+  );
+}
+
+/**
+ * Returns the time from start to plate at `servings`, or null if it is unknown. An import keeps the
+ * time that its source states, plus the change in its estimated timeline.
+ */
+export function getTotalMinutes(
+  recipe: CatalogRecipe,
+  strategyName: StrategyName,
+  servings: number,
+): number | null {
+  const { totalMinutes, minutesByServings } = recipe.strategies[strategyName];
+  if (totalMinutes === null || servings === recipe.servings) return totalMinutes;
+  if (minutesByServings || recipe.requiresEntitlement)
+    return minutesByServings?.[servings - 1] ?? totalMinutes;
+
+  const { steps } = recipe.strategies[strategyName];
+  const estimate = getTimelineMinutes(steps);
+  const scaledEstimate = getTimelineMinutes(scaleSteps(steps, recipe.servings, servings));
+  // An estimate above the stated time is reduced to it, and its change in the same ratio.
+  const weight = estimate > totalMinutes ? totalMinutes / estimate : 1;
+  return totalMinutes + Math.ceil((scaledEstimate - estimate) * weight);
+}
