@@ -6,6 +6,10 @@ export class BrowserStorage extends FakeStorage {
     return localStorage.getItem(key) ?? undefined;
   }
 
+  override getAllKeys(): string[] {
+    return Object.keys(localStorage);
+  }
+
   override set(key: string, value: string): void {
     localStorage.setItem(key, value);
   }

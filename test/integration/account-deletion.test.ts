@@ -1,3 +1,4 @@
+import { IMPORT_ENDPOINTS } from '@weeknight/core/import/import-endpoints.ts';
 import { linkIdentity } from '@weeknight/server/identity/identity-repository.ts';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -77,7 +78,8 @@ test('no table contains the id or email of a deleted user who used every feature
   author.client.applyMutations([buildCreateCollection('Favorites')], 'personal');
   await author.client.synchronize();
   await author.client.auth.requestSignInCode(email);
-  await author.client.api.requestJson('PUT', `/v1/import-jobs/${randomUUID()}`, {
+  await author.client.api.requestJson(IMPORT_ENDPOINTS.createJob, {
+    params: { id: randomUUID() },
     body: { url: SAMPLE_LINKS.blog },
   });
   await linkIdentity(server.context, 'apple', {

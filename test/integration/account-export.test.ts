@@ -1,3 +1,4 @@
+import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import { expect, test } from 'vitest';
 import { SAMPLE_LINKS } from '../../dev/fakes/sample-links.ts';
 import { requestImport, waitForJobStatus } from '../support/import-requests.ts';
@@ -9,7 +10,7 @@ const server = await startTestServer();
 
 async function fetchExport({ client }: TestDevice) {
   await client.synchronize();
-  return client.api.requestJson('GET', '/v1/account/export');
+  return client.api.requestJson(ACCOUNT_ENDPOINTS.exportAccount);
 }
 
 test('an export contains the profile, subscription, personal rows and household rows', async () => {

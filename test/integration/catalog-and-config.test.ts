@@ -29,7 +29,7 @@ test('an unchanged catalog is downloaded once, also across a restart', async () 
 
 test('a catalog with an outdated ETag is replaced', async () => {
   const device = await createSignedInDevice(server);
-  device.storage.set('v1.catalog', JSON.stringify({ etag: 'W/"outdated"', recipes: [] }));
+  device.storage.set('v2.catalog', JSON.stringify({ etag: 'W/"outdated"', recipes: [] }));
   await device.restart();
   await device.client.synchronize();
   expect(device.state.catalog).toEqual(recipes);
@@ -66,7 +66,7 @@ test('the server’s flags apply after an offline restart', async () => {
 test('a flag that the cached config lacks has its bundled value', async () => {
   const device = new TestDevice(server.url);
   device.disconnect();
-  device.storage.set('v1.config', '{"import_enabled":false}');
+  device.storage.set('v2.config', '{"import_enabled":false}');
   await device.restart();
   expect(device.state.config).toEqual({ ...DEFAULT_APP_CONFIG, import_enabled: false });
 });
@@ -74,8 +74,8 @@ test('a flag that the cached config lacks has its bundled value', async () => {
 test('an unchanged config keeps its identity after a refresh', async () => {
   const device = await createDeviceWithServerConfig();
   const previousConfig = device.state.config;
-  device.storage.remove('v1.config');
+  device.storage.remove('v2.config');
   device.client.reconnect();
-  await expect.poll(() => device.storage.getString('v1.config')).toBeDefined();
+  await expect.poll(() => device.storage.getString('v2.config')).toBeDefined();
   expect(device.state.config).toBe(previousConfig);
 });

@@ -67,7 +67,7 @@ test('an unreadable cache is reloaded without losing the queue', async () => {
 
 test('an unreadable queue is reported to the user', async () => {
   const device = await createDeviceWithQueue();
-  device.storage.set(`v1.scope.${device.userId}.queue`, '{"truncated');
+  device.storage.set(`v2.scope.${device.userId}.queue`, '{"truncated');
   await device.restart();
   expect(device.notices).toEqual([expect.stringContaining('couldn’t be read')]);
 });

@@ -78,7 +78,9 @@ test('format v1 keeps the imports', async () => {
 
 test('the 17 mutations queued in format v1 pass validation unchanged', async () => {
   const device = await openSampleOffline();
-  const queue = new ScopeStorage(device.storage, device.household.id).queue.read()!;
+  const queue = device.client.storage.read(
+    new ScopeStorage(device.client.storage, device.household.id).queue,
+  )!;
   const mutations = queue.mutations.map(({ mutation }) => mutation);
   expect(device.state.pendingMutationCount).toBe(17);
   expect(mutations.map(parseMutation)).toEqual(mutations);

@@ -16,6 +16,7 @@ export class TestDevice {
   readonly clock = new FakeClock();
   readonly network = new FakeNetwork({ fetch, createSocket: (url) => new WebSocket(url) });
   readonly notices: string[] = [];
+  readonly reportedErrors: unknown[] = [];
   /** Takes effect on the next restart. */
   apiUrl: string;
   client: AppClient;
@@ -37,7 +38,7 @@ export class TestDevice {
   }
 
   get token(): string {
-    return this.secureStorage.getString('v1.session')!;
+    return this.secureStorage.getString('v2.session')!;
   }
 
   get household() {
@@ -78,6 +79,7 @@ export class TestDevice {
       generateId: randomUUID,
       fetch: network.fetch,
       createSocket: network.createSocket,
+      reportError: (error) => this.reportedErrors.push(error),
       ...this.options,
     });
     client.subscribeToNotices((message) => this.notices.push(message));

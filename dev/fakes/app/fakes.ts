@@ -31,7 +31,7 @@ export class Fakes implements PlatformServices {
   });
   readonly camera = new FakeCamera();
   alertPlayer = new FakeAlertPlayer();
-  appVersion = '1.0.0';
+  appVersion = '2.0.0';
   cameraPermission = this.camera;
   clock = new FakeClock();
   createSocket = this.network.createSocket;
@@ -45,6 +45,7 @@ export class Fakes implements PlatformServices {
   linkOpener = new FakeLinkOpener();
   networkMonitor = new FakeNetworkMonitor(this.network);
   platformSignIns = createFakePlatformSignIns(this.dialogPresenter);
+  reportError = (error: unknown): void => console.error(error);
   secureStorage = new FakeStorage();
   shareReceiver = new FakeShareReceiver();
   storage = new FakeStorage();

@@ -3,12 +3,19 @@ import type { KeyValueStorage, SecureStorage } from '@weeknight/client/storage/s
 /** In-memory storage that serves as either storage interface. */
 export class FakeStorage implements KeyValueStorage, SecureStorage {
   readonly values = new Map<string, string>();
+  /** While true, every write fails. */
+  isFull = false;
 
   getString(key: string): string | undefined {
     return this.values.get(key);
   }
 
+  getAllKeys(): string[] {
+    return [...this.values.keys()];
+  }
+
   set(key: string, value: string): void {
+    if (this.isFull) throw new Error(`FakeStorage has no space for key ${key}`);
     this.values.set(key, value);
   }
 

@@ -1,3 +1,4 @@
+import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import type { Profile, Session } from '@weeknight/core/account/account.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { createStore } from 'zustand/vanilla';
@@ -8,23 +9,35 @@ import type { RetryingTask } from './api/retrying-task.ts';
 import type { ClientOptions } from './client-options.ts';
 import { INITIAL_STATE, type ClientState } from './client-state.ts';
 import { loadAppConfig } from './config-cache.ts';
+import { migrateStorage } from './format-1/migrate-storage.ts';
+import { NoticeEmitter } from './notice-emitter.ts';
 import { SessionManager } from './session-manager.ts';
+import { DeviceStorage } from './storage/device-storage.ts';
 import type { ScopeName } from './sync/sync-client.ts';
 import type { UserSession } from './user-session.ts';
+
+const STORAGE_FULL_NOTICE =
+  'This phone’s storage is full. Free up some space so your changes are kept.';
 
 /** The app's whole data layer: session, caches, sync and API. It does not depend on React. */
 export class AppClient {
   readonly store = createStore<ClientState>(() => INITIAL_STATE);
   readonly apiUrl: string;
+  readonly storage: DeviceStorage;
   readonly api: ApiClient;
   readonly auth: AuthClient;
   readonly households: HouseholdClient;
   private readonly sessionManager: SessionManager;
   private readonly configTask: RetryingTask;
-  private readonly noticeListeners = new Set<(message: string) => void>();
+  private readonly notices = new NoticeEmitter();
 
   constructor(options: ClientOptions) {
     this.apiUrl = options.apiUrl;
+    this.storage = new DeviceStorage(options.storage, {
+      reportError: options.reportError,
+      onFull: () => this.notices.emitNotice(STORAGE_FULL_NOTICE),
+    });
+    migrateStorage(this.storage, options.reportError);
     this.api = new ApiClient({
       apiUrl: options.apiUrl,
       fetch: options.fetch,
@@ -34,10 +47,10 @@ export class AppClient {
     });
     const context = {
       ...options,
+      storage: this.storage,
       api: this.api,
       store: this.store,
-      emitNotice: (message: string) =>
-        this.noticeListeners.forEach((listener) => listener(message)),
+      emitNotice: (message: string) => this.notices.emitNotice(message),
     };
     this.auth = options.authClient ?? createHttpAuthClient(this.api);
     this.households = new HouseholdClient(this.api, () => this.requireSession());
@@ -59,8 +72,7 @@ export class AppClient {
 
   /** Subscribes to messages for the user, such as a rejected edit. Returns the unsubscribe function. */
   subscribeToNotices(listener: (message: string) => void): () => void {
-    this.noticeListeners.add(listener);
-    return () => void this.noticeListeners.delete(listener);
+    return this.notices.subscribe(listener);
   }
 
   /** Signs in with a session that `auth` returned. */
@@ -71,13 +83,13 @@ export class AppClient {
   /** Deletes everything on the device, queued edits included, without waiting for the server. */
   async signOut(): Promise<void> {
     // If the request fails, the token is still deleted here and expires on the server.
-    this.api.requestJson('DELETE', '/v1/account/session').catch(() => {});
+    this.api.requestJson(ACCOUNT_ENDPOINTS.deleteSession).catch(() => {});
     await this.sessionManager.clearSession();
   }
 
   /** Deletes the account on the server, then everything on the device. Rejects when offline. */
   async deleteAccount(): Promise<void> {
-    await this.api.requestJson('DELETE', '/v1/account');
+    await this.api.requestJson(ACCOUNT_ENDPOINTS.deleteAccount);
     await this.sessionManager.clearSession();
   }
 
@@ -96,9 +108,10 @@ export class AppClient {
     await this.requireSession().synchronize();
   }
 
-  /** Replaces the socket and catches up. Call it on return to the foreground or a network change. */
+  /** Replaces the socket and every request in flight. Call it on return to the foreground or a network change. */
   reconnect(): void {
-    this.configTask.schedule();
+    this.storage.flush();
+    this.configTask.restart();
     this.sessionManager.session?.reconnect();
   }
 

@@ -1,3 +1,4 @@
+import type { ErrorReporter } from '@weeknight/core/api/error-reporter.ts';
 import type { Clock } from '@weeknight/core/time/clock.ts';
 import type { FetchFunction } from './api/api-client.ts';
 import type { AuthClient } from './api/auth-client.ts';
@@ -22,6 +23,7 @@ export interface ClientOptions {
   generateId(): string;
   fetch: FetchFunction;
   createSocket(url: string): ClientSocket;
+  reportError: ErrorReporter;
   /** Defaults to the server's sign-in routes. */
   authClient?: AuthClient;
 }

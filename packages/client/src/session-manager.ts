@@ -1,39 +1,45 @@
-import type { Account, Session } from '@weeknight/core/account/account.ts';
+import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
+import type { Session } from '@weeknight/core/account/account.ts';
 import type { ApiError } from '@weeknight/core/api/api-error.ts';
-import { getStoredAccount } from './account/account-cache.ts';
+import { ACCOUNT_KEY } from './account/account-cache.ts';
+import { isTransientError } from './api/errors.ts';
 import type { ClientContext } from './client-context.ts';
 import { SIGNED_OUT_STATE } from './client-state.ts';
-import { STORAGE_KEY_PREFIX, StoredValue } from './storage/stored-value.ts';
+import {
+  deleteSessionToken,
+  readSessionToken,
+  writeSessionToken,
+} from './storage/session-token.ts';
+import { defineStorageKey } from './storage/storage-key.ts';
 import { UserSession } from './user-session.ts';
 
-const TOKEN_KEY = `${STORAGE_KEY_PREFIX}session`;
+/** The user whose data is in `storage`. It outlives the token of an expired session. */
+const OWNER_ID_KEY = defineStorageKey<string>('storageOwnerId');
 
 /** Starts, restores and ends the signed-in user's session. */
 export class SessionManager {
   token: string | null = null;
   session: UserSession | null = null;
   private readonly context: ClientContext;
-  /** The user whose data is in `storage`. It outlives the token of an expired session. */
-  private readonly storageOwnerId: StoredValue<string>;
 
   constructor(context: ClientContext) {
     this.context = context;
-    this.storageOwnerId = new StoredValue(context.storage, 'storageOwnerId');
   }
 
   /** Restores the stored session. It contacts the server only if the cached account is missing. */
   async restoreSession(): Promise<void> {
-    const { storage, secureStorage, api } = this.context;
+    const { storage, secureStorage, api, reportError } = this.context;
     try {
       // The iOS keychain survives an uninstall, so a token without stored data is stale.
-      if (!this.storageOwnerId.exists()) return await this.expireSession();
-      const token = await secureStorage.getItem(TOKEN_KEY);
+      if (!storage.has(OWNER_ID_KEY)) return await this.expireSession();
+      const token = await readSessionToken(secureStorage);
       if (!token) return this.closeSession();
       this.token = token;
       const account =
-        getStoredAccount(storage).read() ?? (await api.requestJson<Account>('GET', '/v1/account'));
+        storage.read(ACCOUNT_KEY) ?? (await api.requestJson(ACCOUNT_ENDPOINTS.getAccount));
       this.openSession({ token, account });
-    } catch {
+    } catch (error) {
+      if (!isTransientError(error)) reportError(error);
       // Signing in again recovers from an unreadable token or a missing account, and keeps the queues.
       this.closeSession();
     }
@@ -41,12 +47,14 @@ export class SessionManager {
 
   /** Starts `session`. The stored data of a different user is deleted first. */
   async startSession(session: Session): Promise<void> {
-    const ownerId = this.storageOwnerId.read();
+    const { storage, secureStorage, reportError } = this.context;
+    const ownerId = storage.read(OWNER_ID_KEY);
     if (ownerId && ownerId !== session.account.user.id) await this.clearSession();
-    await this.context.secureStorage.setItem(TOKEN_KEY, session.token);
+    // On a full device the session lasts until the app is terminated.
+    await writeSessionToken(secureStorage, session.token).catch(reportError);
     if (this.session) this.closeSession();
     this.openSession(session);
-    // A phone that was set up from another's backup has its queues, and always has to sign in.
+    // A device that was set up from another's backup has its queues, and always has to sign in.
     this.session?.syncClient.regenerateDeviceIds();
   }
 
@@ -65,11 +73,11 @@ export class SessionManager {
 
   private async expireSession(): Promise<void> {
     this.closeSession();
-    await this.context.secureStorage.deleteItem(TOKEN_KEY);
+    await deleteSessionToken(this.context.secureStorage);
   }
 
   private openSession(session: Session): void {
-    this.storageOwnerId.write(session.account.user.id);
+    this.context.storage.write(OWNER_ID_KEY, session.account.user.id);
     this.token = session.token;
     this.session = new UserSession(this.context, session);
     this.context.store.setState({ sessionStatus: 'signedIn' });
@@ -81,7 +89,7 @@ export class SessionManager {
     this.token = null;
     this.context.store.setState({
       ...SIGNED_OUT_STATE,
-      sessionStatus: this.storageOwnerId.exists() ? 'expired' : 'signedOut',
+      sessionStatus: this.context.storage.has(OWNER_ID_KEY) ? 'expired' : 'signedOut',
     });
   }
 }

@@ -1,6 +1,6 @@
 import { hasPaidAccess, type Account, type Session } from '@weeknight/core/account/account.ts';
 import type { SocketMessage } from '@weeknight/core/sync/protocol.ts';
-import { AccountCache, getStoredAccount } from './account/account-cache.ts';
+import { ACCOUNT_KEY, AccountCache } from './account/account-cache.ts';
 import type { RetryingTask } from './api/retrying-task.ts';
 import { CatalogCache } from './catalog-cache.ts';
 import type { ClientContext } from './client-context.ts';
@@ -21,7 +21,7 @@ export class UserSession {
     this.catalogCache = new CatalogCache(context);
     this.syncClient = new SyncClient(context, account.user.id);
     // If the user was removed while their session was expired, `setAccount` drops this household.
-    this.syncClient.setHousehold(getStoredAccount(context.storage).read()?.household ?? null);
+    this.syncClient.setHousehold(context.storage.read(ACCOUNT_KEY)?.household ?? null);
     this.accountCache = new AccountCache(context, account, (changedAccount) =>
       this.handleAccountChange(changedAccount),
     );
@@ -49,7 +49,7 @@ export class UserSession {
 
   reconnect(): void {
     this.socket.connect();
-    this.scheduleTasks();
+    for (const task of this.listTasks()) task.restart();
   }
 
   stop(): void {

@@ -57,7 +57,7 @@ captureState('settings--export-offline', async ({ device }) => {
   await openSettings(device);
   await device.setOnline(false);
   await device.page.getByRole('button', { name: 'Export my data' }).click();
-  await device.page.getByText('Weeknight 1.0.0').scrollIntoViewIfNeeded();
+  await device.page.getByText('Weeknight 2.0.0').scrollIntoViewIfNeeded();
 });
 
 captureState('delete-account--subscribed-owner', async ({ device }) => {

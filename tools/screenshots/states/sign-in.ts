@@ -1,3 +1,4 @@
+import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import { randomInt } from 'node:crypto';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
@@ -31,10 +32,10 @@ captureState('sign-in--offline', async ({ device }) => {
 
 captureState('sign-in--session-expired', async ({ device }) => {
   await device.signIn();
-  await device.page.evaluate(async () => {
-    await window.preview.client.api.requestJson('DELETE', '/v1/account/session');
+  await device.page.evaluate(async (endpoint) => {
+    await window.preview.client.api.requestJson(endpoint);
     window.preview.client.reconnect();
-  });
+  }, ACCOUNT_ENDPOINTS.deleteSession);
   await device.page.getByText('Welcome back').waitFor();
 });
 

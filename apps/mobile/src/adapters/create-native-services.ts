@@ -41,6 +41,8 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     linkOpener: nativeLinkOpener,
     networkMonitor: createNativeNetworkMonitor(),
     platformSignIns: createNativePlatformSignIns(),
+    // The system log only: the app sends no diagnostics.
+    reportError: (error) => console.error(error),
     secureStorage: nativeSecureStorage,
     shareReceiver: nativeShareReceiver,
     storage: createMMKV(),

@@ -1,34 +1,26 @@
-import { STORAGE_KEY_PREFIX, StoredValue } from '@weeknight/client/storage/stored-value.ts';
-import { useMemo, useSyncExternalStore } from 'react';
+import type { StorageKey } from '@weeknight/client/storage/storage-key.ts';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useServices } from '../services/services-provider.tsx';
-
-const listeners = new Set<() => void>();
-
-function subscribeToWrites(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
 
 type UpdateValue<Value> = (update: (value: Value) => Value) => void;
 
-/** Like `useState`, but shared by every caller with the same `name` and kept until sign-out. */
+/** Like `useState`, but shared by every reader and writer of `key` and kept until sign-out. */
 export function useStoredState<Value>(
-  name: string,
-  defaultValue: Value,
+  key: StorageKey<Value>,
+  defaultValue: NoInfer<Value>,
 ): [Value, UpdateValue<Value>] {
   const { storage } = useServices();
-  const storedValue = useMemo(() => new StoredValue<Value>(storage, name), [storage, name]);
-  const json = useSyncExternalStore(subscribeToWrites, () =>
-    storage.getString(STORAGE_KEY_PREFIX + name),
+  const subscribe = useCallback(
+    (listener: () => void) => storage.subscribe(key, listener),
+    [storage, key],
   );
+  const json = useSyncExternalStore(subscribe, () => storage.readJson(key));
   const value = useMemo(
-    () => (json === undefined ? null : storedValue.read()),
-    [json, storedValue],
+    () => (json === undefined ? null : storage.read(key)),
+    [json, storage, key],
   );
 
-  const updateValue: UpdateValue<Value> = (update) => {
-    storedValue.write(update(storedValue.read() ?? defaultValue));
-    listeners.forEach((listener) => listener());
-  };
+  const updateValue: UpdateValue<Value> = (update) =>
+    storage.write(key, update(storage.read(key) ?? defaultValue));
   return [value ?? defaultValue, updateValue];
 }

@@ -1,5 +1,6 @@
 import { AppClient } from '@weeknight/client/app-client.ts';
 import type { ClientOptions } from '@weeknight/client/client-options.ts';
+import type { DeviceStorage } from '@weeknight/client/storage/device-storage.ts';
 import type { ComponentType } from 'react';
 import type { AlertPlayer } from './alert-player.ts';
 import type { BillingClient } from './billing-client.ts';
@@ -40,10 +41,12 @@ export interface PlatformServices extends ClientOptions {
   wakeLock: WakeLock;
 }
 
-export interface Services extends PlatformServices {
+export interface Services extends Omit<PlatformServices, 'storage'> {
   client: AppClient;
+  storage: DeviceStorage;
 }
 
 export function createServices(platformServices: PlatformServices): Services {
-  return { ...platformServices, client: new AppClient(platformServices) };
+  const client = new AppClient(platformServices);
+  return { ...platformServices, client, storage: client.storage };
 }

@@ -51,7 +51,7 @@ export async function renderApp({
   await prepare?.(app);
   // `renderRouter` would install fake timers, which stall real requests.
   await render(
-    <ServicesProvider services={{ ...app.fakes, client: app.client }}>
+    <ServicesProvider services={{ ...app.fakes, client: app.client, storage: app.client.storage }}>
       <ExpoRoot context={getMockContext(`${__dirname}/../app`)} location={path} />
     </ServicesProvider>,
   );

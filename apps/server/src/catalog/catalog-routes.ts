@@ -1,6 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import { hasPaidAccess } from '@weeknight/core/account/account.ts';
 import { restrictRecipe } from '@weeknight/core/account/restrict-recipe.ts';
+import { CATALOG_ENDPOINT } from '@weeknight/core/catalog/catalog-endpoint.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { FastifyInstance } from 'fastify';
 import { hash } from 'node:crypto';
@@ -18,7 +19,7 @@ export function registerCatalogRoutes(server: FastifyInstance, context: ServerCo
   const paidCatalog = serializeCatalog(context.recipes);
   const freeCatalog = serializeCatalog(context.recipes.map(restrictRecipe));
 
-  server.get('/v1/recipes', async (request, reply) => {
+  server.get(CATALOG_ENDPOINT.path, async (request, reply) => {
     const account = await getAccount(context, request.userId);
     const { body, etag } = hasPaidAccess(account) ? paidCatalog : freeCatalog;
     reply.header('etag', etag);

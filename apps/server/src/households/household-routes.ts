@@ -1,15 +1,13 @@
 import type { Account } from '@weeknight/core/account/account.ts';
-import { inviteCodeSchema } from '@weeknight/core/account/invite-code.ts';
-import { nameSchema, uuidSchema } from '@weeknight/core/api/field-schemas.ts';
+import { HOUSEHOLD_ENDPOINTS } from '@weeknight/core/account/household-endpoints.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
-import { boolean, object } from 'yup';
 import { getAccount } from '../account/get-account.ts';
 import { publishAccount } from '../account/publish-account.ts';
 import { recordAttempt, type AttemptLimit } from '../auth/attempt-limit.ts';
 import type { Database } from '../database/database.ts';
 import type { ServerContext } from '../dependencies.ts';
-import { parseInput } from '../http/parse-input.ts';
+import { registerEndpoint } from '../http/register-endpoint.ts';
 import { buildHouseholdError } from './household-errors.ts';
 import {
   generateInviteCode,
@@ -30,14 +28,6 @@ const JOINS_PER_IP_ADDRESS: AttemptLimit = {
   name: 'join-by-ip-address',
   maxAttemptCount: 200,
 };
-
-const renameRequestSchema = object({ name: nameSchema });
-const createRequestSchema = object({ name: nameSchema, includesListAndPlan: boolean().required() });
-const joinRequestSchema = object({
-  inviteCode: inviteCodeSchema,
-  includesListAndPlan: boolean().required(),
-});
-const memberSchema = object({ memberId: uuidSchema });
 
 type HouseholdChange = (transaction: Database, household: LockedHousehold) => Promise<void>;
 
@@ -70,8 +60,8 @@ function runAsOwner(
 
 /** Every route responds with the caller's account after the change. */
 export function registerHouseholdRoutes(server: FastifyInstance, context: ServerContext): void {
-  server.post('/v1/household', async ({ userId, body }) => {
-    const { name, includesListAndPlan } = parseInput(createRequestSchema, body);
+  registerEndpoint(server, HOUSEHOLD_ENDPOINTS.createHousehold, async ({ userId, body }) => {
+    const { name, includesListAndPlan } = body;
     await context.database
       .transaction()
       .execute((transaction) =>
@@ -80,8 +70,8 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     return publishAccount(context, userId);
   });
 
-  server.post('/v1/household/join', async ({ userId, body, ip }) => {
-    const { inviteCode, includesListAndPlan } = parseInput(joinRequestSchema, body);
+  registerEndpoint(server, HOUSEHOLD_ENDPOINTS.joinHousehold, async ({ userId, body, ip }) => {
+    const { inviteCode, includesListAndPlan } = body;
     await recordAttempt(context, JOINS_PER_USER, userId);
     await recordAttempt(context, JOINS_PER_IP_ADDRESS, ip);
     await context.database
@@ -92,35 +82,35 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     return publishAccount(context, userId);
   });
 
-  server.post('/v1/household/leave', ({ userId }) =>
+  registerEndpoint(server, HOUSEHOLD_ENDPOINTS.leaveHousehold, ({ userId }) =>
     runAsMember(context, userId, (transaction, household) =>
       removeMember(transaction, household, userId),
     ),
   );
 
-  server.patch('/v1/household', ({ userId, body }) => {
-    const { name } = parseInput(renameRequestSchema, body);
+  registerEndpoint(server, HOUSEHOLD_ENDPOINTS.renameHousehold, ({ userId, body }) => {
+    const { name } = body;
     return runAsOwner(context, userId, (transaction, { id }) =>
       updateHousehold(transaction, id, { name }),
     );
   });
 
-  server.post('/v1/household/invite-code', ({ userId }) =>
+  registerEndpoint(server, HOUSEHOLD_ENDPOINTS.regenerateInviteCode, ({ userId }) =>
     runAsOwner(context, userId, async (transaction, { id }) =>
       updateHousehold(transaction, id, { inviteCode: await generateInviteCode(transaction) }),
     ),
   );
 
-  server.put('/v1/household/owner', ({ userId, body }) => {
-    const { memberId } = parseInput(memberSchema, body);
+  registerEndpoint(server, HOUSEHOLD_ENDPOINTS.transferOwnership, ({ userId, body }) => {
+    const { memberId } = body;
     return runAsOwner(context, userId, (transaction, { id, memberIds }) => {
       if (!memberIds.includes(memberId)) throw buildHouseholdError('member_unknown');
       return updateHousehold(transaction, id, { ownerId: memberId });
     });
   });
 
-  server.delete('/v1/household/members/:memberId', ({ userId, params }) => {
-    const { memberId } = parseInput(memberSchema, params);
+  registerEndpoint(server, HOUSEHOLD_ENDPOINTS.removeMember, ({ userId, params }) => {
+    const { memberId } = params;
     return runAsOwner(context, userId, async (transaction, household) => {
       await removeMember(transaction, household, memberId);
       // The removed member knows the current code and could otherwise join again.

@@ -1,10 +1,11 @@
 import { IDENTITY_PROVIDERS } from '@weeknight/core/account/platform-sign-in.ts';
 import { ApiError } from '@weeknight/core/api/api-error.ts';
-import type { AppConfig } from '@weeknight/core/api/app-config.ts';
+import { CONFIG_ENDPOINT } from '@weeknight/core/api/app-config.ts';
 import { STORE_NAMES } from '@weeknight/core/billing/subscription.ts';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { ServerContext } from '../dependencies.ts';
+import { registerEndpoint } from './register-endpoint.ts';
 
 export function registerStatusRoutes(
   server: FastifyInstance,
@@ -17,7 +18,7 @@ export function registerStatusRoutes(
     return { status: 'ok' };
   });
 
-  server.get('/v1/config', (): AppConfig => ({
+  registerEndpoint(server, CONFIG_ENDPOINT, () => ({
     ...appConfig,
     purchase_stores: STORE_NAMES.filter((store) => purchaseVerifiers[store]),
     sign_in_providers: IDENTITY_PROVIDERS.filter((provider) => identityVerifiers[provider]),

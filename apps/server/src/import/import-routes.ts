@@ -1,15 +1,13 @@
 import { hasPaidAccess } from '@weeknight/core/account/account.ts';
 import { ApiError } from '@weeknight/core/api/api-error.ts';
-import { buildTextSchema, uuidSchema } from '@weeknight/core/api/field-schemas.ts';
+import { IMPORT_ENDPOINTS } from '@weeknight/core/import/import-endpoints.ts';
 import type { ImportJob } from '@weeknight/core/import/import-job.ts';
-import { MAX_URL_LENGTH } from '@weeknight/core/import/text/find-links.ts';
 import { HOUR_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
-import { object } from 'yup';
 import { getAccount } from '../account/get-account.ts';
 import { type AttemptLimit, recordAttempt } from '../auth/attempt-limit.ts';
 import type { ServerContext } from '../dependencies.ts';
-import { parseInput } from '../http/parse-input.ts';
+import { registerEndpoint } from '../http/register-endpoint.ts';
 import { createImportJob, findImportJob } from './import-job-repository.ts';
 
 const IMPORTS_PER_USER: AttemptLimit = {
@@ -18,15 +16,6 @@ const IMPORTS_PER_USER: AttemptLimit = {
   windowMs: HOUR_MS,
   message: 'That’s 60 imports in an hour. Try again later, or paste the recipe as text.',
 };
-
-const parametersSchema = object({ id: uuidSchema });
-const requestSchema = object({
-  url: buildTextSchema(MAX_URL_LENGTH)
-    .required('Enter a link.')
-    .test('web-link', 'That doesn’t look like a web link.', (url) =>
-      /^https?:$/.test(URL.parse(String(url))?.protocol ?? ''),
-    ),
-});
 
 async function getImportJob(
   context: ServerContext,
@@ -49,10 +38,9 @@ async function requireImportAccess(context: ServerContext, userId: string): Prom
 }
 
 export function registerImportRoutes(server: FastifyInstance, context: ServerContext): void {
-  // The device chooses the id, so repeating a request whose response was lost creates one job.
-  server.put('/v1/import-jobs/:id', async ({ params, body, userId }) => {
-    const { id } = parseInput(parametersSchema, params);
-    const { url } = parseInput(requestSchema, body);
+  registerEndpoint(server, IMPORT_ENDPOINTS.createJob, async ({ params, body, userId }) => {
+    const { id } = params;
+    const { url } = body;
     const existingJob = await findImportJob(context, id, userId);
     if (existingJob) return existingJob;
     await requireImportAccess(context, userId);
@@ -60,7 +48,7 @@ export function registerImportRoutes(server: FastifyInstance, context: ServerCon
     return getImportJob(context, id, userId);
   });
 
-  server.get('/v1/import-jobs/:id', ({ params, userId }) =>
-    getImportJob(context, parseInput(parametersSchema, params).id, userId),
+  registerEndpoint(server, IMPORT_ENDPOINTS.getJob, ({ params, userId }) =>
+    getImportJob(context, params.id, userId),
   );
 }

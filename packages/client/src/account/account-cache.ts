@@ -1,13 +1,12 @@
+import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import { profileChangesSchema } from '@weeknight/core/account/account-schemas.ts';
 import type { Account, Profile } from '@weeknight/core/account/account.ts';
 import { RetryingTask } from '../api/retrying-task.ts';
 import type { ClientContext } from '../client-context.ts';
-import type { KeyValueStorage } from '../storage/storage.ts';
-import { StoredValue } from '../storage/stored-value.ts';
+import { defineStorageKey } from '../storage/storage-key.ts';
 
-export function getStoredAccount(storage: KeyValueStorage): StoredValue<Account> {
-  return new StoredValue(storage, 'account');
-}
+export const ACCOUNT_KEY = defineStorageKey<Account>('account');
+const PENDING_CHANGES_KEY = defineStorageKey<Partial<Profile> | null>('pendingProfileChanges');
 
 /** Applies `changes` to the user and to their entry in the household's member list. */
 function applyProfileChanges(account: Account, changes: Partial<Profile>): Account {
@@ -25,10 +24,9 @@ function applyProfileChanges(account: Account, changes: Partial<Profile>): Accou
 /** The cached account, with the profile changes that the server has not yet confirmed. */
 export class AccountCache {
   /** Sends pending profile changes and reloads the account. */
-  readonly task = new RetryingTask((signal) => this.fetchAccount(signal));
+  readonly task: RetryingTask;
   private readonly context: ClientContext;
   private readonly onChange: (account: Account) => void;
-  private readonly storedChanges: StoredValue<Partial<Profile> | null>;
   private confirmedAccount: Account;
   private pendingChanges: Partial<Profile> | null;
 
@@ -36,13 +34,13 @@ export class AccountCache {
     this.context = context;
     this.onChange = onChange;
     this.confirmedAccount = account;
-    this.storedChanges = new StoredValue(context.storage, 'pendingProfileChanges');
-    this.pendingChanges = this.storedChanges.read();
+    this.task = new RetryingTask((signal) => this.fetchAccount(signal), context.reportError);
+    this.pendingChanges = context.storage.read(PENDING_CHANGES_KEY);
   }
 
   setAccount(account: Account): void {
     this.confirmedAccount = account;
-    getStoredAccount(this.context.storage).write(account);
+    this.context.storage.write(ACCOUNT_KEY, account);
     this.publishAccount();
   }
 
@@ -57,7 +55,7 @@ export class AccountCache {
   }
 
   private savePendingChanges(changes: Partial<Profile> | null): void {
-    this.storedChanges.write(changes);
+    this.context.storage.write(PENDING_CHANGES_KEY, changes);
     this.pendingChanges = changes;
   }
 
@@ -69,8 +67,8 @@ export class AccountCache {
     const { api } = this.context;
     const { pendingChanges: sentChanges, confirmedAccount: accountBeforeRequest } = this;
     const account = sentChanges
-      ? await api.requestJson<Account>('PATCH', '/v1/account/profile', { body: sentChanges })
-      : await api.requestJson<Account>('GET', '/v1/account');
+      ? await api.requestJson(ACCOUNT_ENDPOINTS.updateProfile, { body: sentChanges, signal })
+      : await api.requestJson(ACCOUNT_ENDPOINTS.getAccount, { signal });
     if (signal.aborted) return;
     // Another request set the account in the meantime, so this response may be the older one.
     if (this.confirmedAccount !== accountBeforeRequest) return this.fetchAccount(signal);

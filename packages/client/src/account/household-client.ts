@@ -1,4 +1,5 @@
 import type { Account } from '@weeknight/core/account/account.ts';
+import { HOUSEHOLD_ENDPOINTS } from '@weeknight/core/account/household-endpoints.ts';
 import type { ApiClient } from '../api/api-client.ts';
 import type { UserSession } from '../user-session.ts';
 
@@ -13,47 +14,57 @@ export class HouseholdClient {
   }
 
   createHousehold(name: string, includesListAndPlan: boolean): Promise<void> {
-    return this.changeMembership('/v1/household', { name, includesListAndPlan });
+    return this.changeMembership(() =>
+      this.api.requestJson(HOUSEHOLD_ENDPOINTS.createHousehold, {
+        body: { name, includesListAndPlan },
+      }),
+    );
   }
 
   joinHousehold(inviteCode: string, includesListAndPlan: boolean): Promise<void> {
-    return this.changeMembership('/v1/household/join', { inviteCode, includesListAndPlan });
+    return this.changeMembership(() =>
+      this.api.requestJson(HOUSEHOLD_ENDPOINTS.joinHousehold, {
+        body: { inviteCode, includesListAndPlan },
+      }),
+    );
   }
 
   leaveHousehold(): Promise<void> {
-    return this.changeMembership('/v1/household/leave');
+    return this.changeMembership(() => this.api.requestJson(HOUSEHOLD_ENDPOINTS.leaveHousehold));
   }
 
   renameHousehold(name: string): Promise<void> {
-    return this.sendChange('PATCH', '/v1/household', { name });
+    return this.sendChange(() =>
+      this.api.requestJson(HOUSEHOLD_ENDPOINTS.renameHousehold, { body: { name } }),
+    );
   }
 
   regenerateInviteCode(): Promise<void> {
-    return this.sendChange('POST', '/v1/household/invite-code');
+    return this.sendChange(() => this.api.requestJson(HOUSEHOLD_ENDPOINTS.regenerateInviteCode));
   }
 
   transferOwnership(memberId: string): Promise<void> {
-    return this.sendChange('PUT', '/v1/household/owner', { memberId });
+    return this.sendChange(() =>
+      this.api.requestJson(HOUSEHOLD_ENDPOINTS.transferOwnership, { body: { memberId } }),
+    );
   }
 
   /** Also regenerates the invite code. */
   removeMember(memberId: string): Promise<void> {
-    return this.sendChange('DELETE', `/v1/household/members/${memberId}`);
+    return this.sendChange(() =>
+      this.api.requestJson(HOUSEHOLD_ENDPOINTS.removeMember, { params: { memberId } }),
+    );
   }
 
   /** Drains the queues first, because the change moves rows between scopes or ends a scope. */
-  private async changeMembership(path: string, body?: object): Promise<void> {
+  private async changeMembership(sendRequest: () => Promise<Account>): Promise<void> {
     await this.getSession().synchronize();
-    await this.sendChange('POST', path, body);
+    await this.sendChange(sendRequest);
   }
 
-  private async sendChange(
-    method: 'POST' | 'PUT' | 'PATCH' | 'DELETE',
-    path: string,
-    body?: object,
-  ): Promise<void> {
+  private async sendChange(sendRequest: () => Promise<Account>): Promise<void> {
     const session = this.getSession();
-    const account = await this.api.requestJson<Account>(method, path, { body });
+    const account = await sendRequest();
     if (session === this.getSession()) session.accountCache.setAccount(account);
   }
 }

@@ -1,4 +1,5 @@
 import { ApiError, type ApiErrorBody } from '@weeknight/core/api/api-error.ts';
+import type { Endpoint } from '@weeknight/core/api/endpoint.ts';
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import { NetworkError } from './errors.ts';
 
@@ -7,7 +8,7 @@ const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
 /** For transfers that can take long on a weak connection: the catalog, snapshots, large batches. */
 export const LARGE_TRANSFER_TIMEOUT_MS = 90 * SECOND_MS;
 
-type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+const PATH_PARAMETER_PATTERN = /:(\w+)/g;
 
 /** The subset of `fetch` that the client uses. */
 export type FetchFunction = (
@@ -19,11 +20,26 @@ export type FetchFunction = (
   json(): Promise<unknown>;
 }>;
 
-interface RequestOptions {
-  body?: unknown;
+interface TransportOptions {
   headers?: Record<string, string>;
   timeoutMs?: number;
+  /** Cancels the request, which then rejects with a NetworkError. */
+  signal?: AbortSignal;
 }
+
+interface RequestOptions extends TransportOptions {
+  params?: Record<string, string>;
+  body?: unknown;
+}
+
+type RequiredOption<Name extends string, Value> = [Value] extends [undefined]
+  ? unknown
+  : Record<Name, Value>;
+
+/** The options are required if the endpoint has path parameters or a body. */
+type RequestArguments<Params, Body> = [Params, Body] extends [undefined, undefined]
+  ? [options?: TransportOptions]
+  : [options: TransportOptions & RequiredOption<'params', Params> & RequiredOption<'body', Body>];
 
 interface ApiResponse<Body> {
   statusCode: number;
@@ -54,29 +70,27 @@ export class ApiClient {
    *
    * @throws ApiError if the server rejects it, NetworkError if the server does not answer.
    */
-  async requestJson<Body>(
-    method: HttpMethod,
-    path: string,
-    options: RequestOptions = {},
-  ): Promise<Body> {
-    return (await this.sendRequest<Body>(method, path, options)).body;
+  async requestJson<Params, Body, Response>(
+    endpoint: Endpoint<Params, Body, Response>,
+    ...options: NoInfer<RequestArguments<Params, Body>>
+  ): Promise<Response> {
+    return (await this.sendRequest(endpoint, ...options)).body;
   }
 
   /** Like `requestJson`, with the response's status and ETag. */
-  async sendRequest<Body>(
-    method: HttpMethod,
-    path: string,
-    options: RequestOptions,
-  ): Promise<ApiResponse<Body>> {
+  async sendRequest<Params, Body, Response>(
+    endpoint: Endpoint<Params, Body, Response>,
+    ...[options = {}]: NoInfer<RequestArguments<Params, Body>>
+  ): Promise<ApiResponse<Response>> {
     const token = this.options.getToken();
     try {
-      const response = await this.fetchResponse(method, path, token, options);
+      const response = await this.fetchResponse(endpoint, token, options);
       this.options.onReachability(true);
-      return response as ApiResponse<Body>;
+      return response as ApiResponse<Response>;
     } catch (error) {
       const isApiError = error instanceof ApiError;
-      this.options.onReachability(isApiError);
-      if (!isApiError) throw new NetworkError(method, path, error);
+      if (!options.signal?.aborted) this.options.onReachability(isApiError);
+      if (!isApiError) throw new NetworkError(endpoint.method, endpoint.path, error);
       if (error.statusCode === 401 && token && token === this.options.getToken())
         this.options.onUnauthenticated(error);
       throw error;
@@ -85,20 +99,26 @@ export class ApiClient {
 
   /** A page from a proxy or a captive portal fails to parse, so it is not mistaken for a rejection. */
   private async fetchResponse(
-    method: HttpMethod,
-    path: string,
+    { method, path }: Endpoint,
     token: string | null,
     options: RequestOptions,
   ): Promise<ApiResponse<unknown>> {
     const { apiUrl, fetch } = this.options;
+    const url =
+      apiUrl +
+      path.replace(PATH_PARAMETER_PATTERN, (_, name: string) =>
+        encodeURIComponent(options.params?.[name] ?? ''),
+      );
     const headers = { ...options.headers };
     if (token) headers.authorization = `Bearer ${token}`;
     if (options.body !== undefined) headers['content-type'] = 'application/json';
 
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+    const abortRequest = (): void => controller.abort();
+    const timer = setTimeout(abortRequest, options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+    options.signal?.addEventListener('abort', abortRequest);
     try {
-      const response = await fetch(apiUrl + path, {
+      const response = await fetch(url, {
         method,
         headers,
         body: JSON.stringify(options.body),
@@ -112,6 +132,7 @@ export class ApiClient {
       return { statusCode: response.status, etag: response.headers.get('etag'), body };
     } finally {
       clearTimeout(timer);
+      options.signal?.removeEventListener('abort', abortRequest);
     }
   }
 }

@@ -1,4 +1,5 @@
 import type { Session } from '@weeknight/core/account/account.ts';
+import { AUTH_ENDPOINTS } from '@weeknight/core/account/auth-endpoints.ts';
 import type {
   AuthorizationGrant,
   IdentityProvider,
@@ -21,12 +22,12 @@ export interface AuthClient {
 
 export function createHttpAuthClient(api: ApiClient): AuthClient {
   return {
-    requestSignInCode: (email) => api.requestJson('POST', '/v1/auth/email', { body: { email } }),
+    requestSignInCode: (email) => api.requestJson(AUTH_ENDPOINTS.requestCode, { body: { email } }),
     redeemSignInCode: (email, code) =>
-      api.requestJson('POST', '/v1/auth/code', { body: { email, code } }),
-    redeemSignInLink: (token) => api.requestJson('POST', '/v1/auth/link', { body: { token } }),
-    requestNonce: () => api.requestJson('POST', '/v1/auth/nonce'),
+      api.requestJson(AUTH_ENDPOINTS.redeemCode, { body: { email, code } }),
+    redeemSignInLink: (token) => api.requestJson(AUTH_ENDPOINTS.redeemLink, { body: { token } }),
+    requestNonce: () => api.requestJson(AUTH_ENDPOINTS.requestNonce),
     redeemGrant: (provider, grant, nonce) =>
-      api.requestJson('POST', '/v1/auth/platform', { body: { provider, grant, nonce } }),
+      api.requestJson(AUTH_ENDPOINTS.redeemGrant, { body: { provider, grant, nonce } }),
   };
 }

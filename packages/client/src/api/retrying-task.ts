@@ -1,25 +1,35 @@
+import type { ErrorReporter } from '@weeknight/core/api/error-reporter.ts';
+import { isTransientError } from './errors.ts';
 import { getRetryDelayMs } from './retry-delay.ts';
+
+type Operation = (signal: AbortSignal) => Promise<void>;
 
 function ignoreResult(): void {}
 
 /** Runs an asynchronous operation, never concurrently with itself, and retries it until it succeeds. */
 export class RetryingTask {
-  private readonly operation: (signal: AbortSignal) => Promise<void>;
-  private readonly controller = new AbortController();
+  private readonly operation: Operation;
+  private readonly reportError: ErrorReporter;
+  private controller = new AbortController();
   private currentRun: Promise<void> = Promise.resolve();
   private nextRun: Promise<void> | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
+  private isStopped = false;
 
-  /** `operation` must discard its result once `signal` is aborted. */
-  constructor(operation: (signal: AbortSignal) => Promise<void>) {
+  /** `operation` must pass `signal` to its requests, and discard its result once it is aborted. */
+  constructor(operation: Operation, reportError: ErrorReporter) {
     this.operation = operation;
+    this.reportError = reportError;
   }
 
   /** Returns the result of a run that starts after this call. Calls made before it starts share it. */
   run(): Promise<void> {
     if (!this.nextRun) {
-      this.nextRun = this.currentRun.then(() => this.executeOperation());
+      this.nextRun = this.currentRun.then(() => {
+        this.nextRun = null;
+        return this.executeOperation();
+      });
       this.currentRun = this.nextRun.catch(ignoreResult);
     }
     return this.nextRun;
@@ -30,24 +40,34 @@ export class RetryingTask {
     void this.run();
   }
 
+  /** Like `schedule`, but a run in progress, whose request may have stalled, starts over at once. */
+  restart(): void {
+    this.controller.abort();
+    this.schedule();
+  }
+
   stop(): void {
+    this.isStopped = true;
     this.controller.abort();
     clearTimeout(this.retryTimer);
   }
 
   private async executeOperation(): Promise<void> {
-    const { signal } = this.controller;
-    this.nextRun = null;
     clearTimeout(this.retryTimer);
-    if (signal.aborted) return;
+    if (this.isStopped) return;
+    this.controller = new AbortController();
+    const { signal } = this.controller;
     try {
       await this.operation(signal);
       this.failureCount = 0;
     } catch (error) {
-      if (!signal.aborted)
+      if (!isTransientError(error)) this.reportError(error);
+      if (!signal.aborted) {
         this.retryTimer = setTimeout(() => this.schedule(), getRetryDelayMs(this.failureCount));
-      this.failureCount += 1;
-      throw error;
+        this.failureCount += 1;
+        throw error;
+      }
     }
+    if (signal.aborted) await this.executeOperation();
   }
 }

@@ -1,6 +1,8 @@
 /** Synchronous, persistent storage. Signing out clears all of it. */
 export interface KeyValueStorage {
   getString(key: string): string | undefined;
+  getAllKeys(): string[];
+  /** @throws Error if the device has no space left. */
   set(key: string, value: string): void;
   remove(key: string): void;
   clearAll(): void;

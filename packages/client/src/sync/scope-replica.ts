@@ -34,7 +34,7 @@ export class ScopeReplica {
     this.userId = userId;
     this.storage = new ScopeStorage(context.storage, scopeId);
     this.confirmedState = this.storage.readConfirmedState();
-    this.queue = this.storage.queue.read() ?? this.createQueue();
+    this.queue = context.storage.read(this.storage.queue) ?? this.createQueue();
     this.visibleRows = this.replayQueue();
   }
 
@@ -96,19 +96,20 @@ export class ScopeReplica {
   }
 
   private createQueue(): MutationQueue {
-    if (this.storage.queue.exists()) this.context.emitNotice(UNREADABLE_QUEUE_NOTICE);
+    if (this.context.storage.has(this.storage.queue))
+      this.context.emitNotice(UNREADABLE_QUEUE_NOTICE);
     const queue = {
       deviceId: this.context.generateId(),
       lastSequenceNumber: 0,
       lastSentSequenceNumber: 0,
       mutations: [],
     };
-    this.storage.queue.write(queue);
+    this.context.storage.write(this.storage.queue, queue);
     return queue;
   }
 
   private saveQueue(queue: MutationQueue): void {
-    this.storage.queue.write(queue);
+    this.context.storage.write(this.storage.queue, queue);
     this.queue = queue;
   }
 

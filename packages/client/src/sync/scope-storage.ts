@@ -7,8 +7,8 @@ import {
   type TableName,
 } from '@weeknight/core/sync/scope-rows.ts';
 import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
-import type { KeyValueStorage } from '../storage/storage.ts';
-import { StoredValue } from '../storage/stored-value.ts';
+import type { DeviceStorage } from '../storage/device-storage.ts';
+import { defineStorageKey, type StorageKey } from '../storage/storage-key.ts';
 
 /** One stored value, so that a device id is never paired with another queue's sequence numbers. */
 export interface MutationQueue {
@@ -32,21 +32,26 @@ const EMPTY_CONFIRMED_STATE: ConfirmedState = { cursor: null, rows: EMPTY_SCOPE_
  * unreadable table costs a snapshot but no queued edit.
  */
 export class ScopeStorage {
-  readonly queue: StoredValue<MutationQueue>;
-  private readonly cursor: StoredValue<ScopeCursor | null>;
-  private readonly tables: Map<TableName, StoredValue<SyncedRow[]>>;
+  readonly queue: StorageKey<MutationQueue>;
+  private readonly storage: DeviceStorage;
+  private readonly cursor: StorageKey<ScopeCursor | null>;
+  private readonly tables: Map<TableName, StorageKey<SyncedRow[]>>;
 
-  constructor(storage: KeyValueStorage, scopeId: string) {
-    this.queue = new StoredValue(storage, `scope.${scopeId}.queue`);
-    this.cursor = new StoredValue(storage, `scope.${scopeId}.cursor`);
+  constructor(storage: DeviceStorage, scopeId: string) {
+    this.storage = storage;
+    this.queue = defineStorageKey(`scope.${scopeId}.queue`);
+    this.cursor = defineStorageKey(`scope.${scopeId}.cursor`);
     this.tables = new Map(
-      TABLE_NAMES.map((name) => [name, new StoredValue(storage, `scope.${scopeId}.${name}`)]),
+      TABLE_NAMES.map((name) => [name, defineStorageKey(`scope.${scopeId}.${name}`)]),
     );
   }
 
   readConfirmedState(): ConfirmedState {
-    const cursor = this.cursor.read();
-    const tables = Array.from(this.tables, ([name, table]) => [name, table.read()] as const);
+    const cursor = this.storage.read(this.cursor);
+    const tables = Array.from(
+      this.tables,
+      ([name, table]) => [name, this.storage.read(table)] as const,
+    );
     if (!cursor || !tables.every(([, rows]) => Array.isArray(rows))) return EMPTY_CONFIRMED_STATE;
     return { cursor, rows: applyRowChanges(EMPTY_SCOPE_ROWS, Object.fromEntries(tables)) };
   }
@@ -55,12 +60,13 @@ export class ScopeStorage {
   writeConfirmedState(state: ConfirmedState, previousState: ConfirmedState): void {
     for (const [name, table] of this.tables) {
       if (previousState.cursor && state.rows[name] === previousState.rows[name]) continue;
-      table.write(Array.from<SyncedRow>(state.rows[name].values()));
+      this.storage.write(table, Array.from<SyncedRow>(state.rows[name].values()));
     }
-    this.cursor.write(state.cursor);
+    this.storage.write(this.cursor, state.cursor);
   }
 
   removeAll(): void {
-    for (const value of [this.cursor, this.queue, ...this.tables.values()]) value.remove();
+    for (const value of [this.cursor, this.queue, ...this.tables.values()])
+      this.storage.remove(value);
   }
 }

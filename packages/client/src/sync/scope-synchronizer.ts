@@ -6,6 +6,7 @@ import type {
   SyncRequest,
   SyncResponse,
 } from '@weeknight/core/sync/protocol.ts';
+import { SYNC_ENDPOINT } from '@weeknight/core/sync/sync-endpoints.ts';
 import { LARGE_TRANSFER_TIMEOUT_MS } from '../api/api-client.ts';
 import { RetryingTask } from '../api/retrying-task.ts';
 import type { ClientContext } from '../client-context.ts';
@@ -36,7 +37,7 @@ export class ScopeSynchronizer {
   readonly scopeId: string;
   readonly replica: ScopeReplica;
   /** Sends the whole queue and pulls the scope's changes. */
-  readonly task = new RetryingTask((signal) => this.drainQueue(signal));
+  readonly task: RetryingTask;
   private readonly context: ClientContext;
   private readonly options: ScopeSynchronizerOptions;
   private usesLongTimeout = false;
@@ -46,6 +47,7 @@ export class ScopeSynchronizer {
   constructor(context: ClientContext, options: ScopeSynchronizerOptions) {
     this.context = context;
     this.options = options;
+    this.task = new RetryingTask((signal) => this.drainQueue(signal), context.reportError);
     this.scopeId = options.scopeId;
     this.replica = new ScopeReplica(context, options.scopeId, options.userId);
   }
@@ -74,7 +76,7 @@ export class ScopeSynchronizer {
   private async drainQueue(signal: AbortSignal): Promise<void> {
     do {
       const requestTime = this.context.clock.getTime();
-      const response = await this.sendBatch();
+      const response = await this.sendBatch(signal);
       if (signal.aborted) return;
       this.options.serverClock.recordServerTime(response.serverTime, requestTime);
       this.applyUpdate(response);
@@ -86,7 +88,7 @@ export class ScopeSynchronizer {
    * Retries alternate between the default timeout, which abandons a dead connection early, and the
    * long one, which lets a snapshot or a large batch finish on a slow connection.
    */
-  private async sendBatch(): Promise<SyncResponse> {
+  private async sendBatch(signal: AbortSignal): Promise<SyncResponse> {
     const { queue, confirmedState } = this.replica;
     const body: SyncRequest = {
       deviceId: queue.deviceId,
@@ -96,11 +98,12 @@ export class ScopeSynchronizer {
     this.replica.markBatchSent(body.mutations);
     const timeoutMs = this.usesLongTimeout ? LARGE_TRANSFER_TIMEOUT_MS : undefined;
     this.usesLongTimeout = !this.usesLongTimeout;
-    const response = await this.context.api.requestJson<SyncResponse>(
-      'POST',
-      `/v1/scopes/${this.scopeId}/sync`,
-      { body, timeoutMs },
-    );
+    const response = await this.context.api.requestJson(SYNC_ENDPOINT, {
+      params: { scopeId: this.scopeId },
+      body,
+      timeoutMs,
+      signal,
+    });
     this.usesLongTimeout = false;
     return response;
   }

@@ -1,17 +1,19 @@
 import type { Clock } from '@weeknight/core/time/clock.ts';
-import type { KeyValueStorage } from '../storage/storage.ts';
-import { StoredValue } from '../storage/stored-value.ts';
+import type { DeviceStorage } from '../storage/device-storage.ts';
+import { defineStorageKey } from '../storage/storage-key.ts';
+
+const OFFSET_KEY = defineStorageKey<number>('clockOffsetMs');
 
 /** The device's clock, corrected by its last known offset from the server's. */
 export class ServerClock implements Clock {
   private readonly deviceClock: Clock;
-  private readonly storedOffsetMs: StoredValue<number>;
+  private readonly storage: DeviceStorage;
   private offsetMs: number;
 
-  constructor(deviceClock: Clock, storage: KeyValueStorage) {
+  constructor(deviceClock: Clock, storage: DeviceStorage) {
     this.deviceClock = deviceClock;
-    this.storedOffsetMs = new StoredValue(storage, 'clockOffsetMs');
-    this.offsetMs = this.storedOffsetMs.read() ?? 0;
+    this.storage = storage;
+    this.offsetMs = storage.read(OFFSET_KEY) ?? 0;
   }
 
   getTime(): number {
@@ -28,6 +30,6 @@ export class ServerClock implements Clock {
     const maxOffsetMs = serverTime - requestTime;
     if (this.offsetMs >= minOffsetMs && this.offsetMs <= maxOffsetMs) return;
     this.offsetMs = Math.round((minOffsetMs + maxOffsetMs) / 2);
-    this.storedOffsetMs.write(this.offsetMs);
+    this.storage.write(OFFSET_KEY, this.offsetMs);
   }
 }

@@ -6,8 +6,9 @@ import {
 
 import type { IdentityProvider } from '../account/platform-sign-in.ts';
 import type { StoreName } from '../billing/subscription.ts';
+import { defineEndpoint } from './endpoint.ts';
 
-/** Flags served by `GET /v1/config`. The keys are part of the API. */
+/** The server's flags. The keys are part of the API. */
 export interface AppConfig {
   import_enabled: boolean;
   minimum_app_version: string;
@@ -23,9 +24,11 @@ export interface AppConfig {
 /** Used until the config endpoint has answered once, and for keys that its response lacks. */
 export const DEFAULT_APP_CONFIG: AppConfig = {
   import_enabled: true,
-  minimum_app_version: '1.0.0',
+  minimum_app_version: '2.0.0',
   purchase_stores: [],
   sign_in_providers: [],
   gesture_thresholds: DEFAULT_GESTURE_THRESHOLDS,
   right_eye_field: { ios: 'rightEyeOpenProbability', android: 'leftEyeOpenProbability' },
 };
+
+export const CONFIG_ENDPOINT = defineEndpoint('GET', '/v1/config').withResponse<AppConfig>();

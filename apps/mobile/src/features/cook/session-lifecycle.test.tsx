@@ -41,7 +41,9 @@ test('"Stop cooking" deletes the session and its notifications', async () => {
   await pressDialogButton(app, 'Stop cooking');
 
   await waitFor(() => expect(app.fakes.timerNotifier.getNotifications()).toEqual([]));
-  expect(new CookSessionStore(app.fakes).getSession()).toBeUndefined();
+  expect(
+    new CookSessionStore({ ...app.fakes, storage: app.client.storage }).getSession(),
+  ).toBeUndefined();
 });
 
 test('an abandoned session is not in the history', async () => {

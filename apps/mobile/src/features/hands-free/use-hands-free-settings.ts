@@ -1,3 +1,4 @@
+import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
 import type { EyeField } from '@weeknight/core/gestures/eye-sample.ts';
 import type { Sensitivity } from '@weeknight/core/gestures/gesture-thresholds.ts';
 import { useStoredState } from '../../hooks/use-stored-state.ts';
@@ -13,6 +14,8 @@ interface HandsFreeSettings {
   isReadAloudEnabled: boolean;
 }
 
+const SETTINGS_KEY = defineStorageKey<HandsFreeSettings>('handsFreeSettings');
+
 const DEFAULT_SETTINGS: HandsFreeSettings = {
   sensitivity: 'standard',
   rightEyeField: null,
@@ -25,7 +28,7 @@ export function useHandsFreeSettings(): {
   settings: HandsFreeSettings;
   updateSettings: (changes: Partial<HandsFreeSettings>) => void;
 } {
-  const [settings, updateValue] = useStoredState('handsFreeSettings', DEFAULT_SETTINGS);
+  const [settings, updateValue] = useStoredState(SETTINGS_KEY, DEFAULT_SETTINGS);
   return {
     settings,
     updateSettings: (changes) => updateValue((current) => ({ ...current, ...changes })),

@@ -15,7 +15,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { HouseholdBenefits } from './household-benefits.tsx';
 import { HouseholdHero } from './household-hero.tsx';
 import { InviteForm } from './invite-form.tsx';
-import { getPendingInviteCode } from './pending-invite.ts';
+import { PENDING_INVITE_CODE_KEY } from './pending-invite.ts';
 
 /** The target of an invite link. Its route is unprotected, so it also opens without a session. */
 export function InviteScreen(): ReactElement {
@@ -81,7 +81,7 @@ function DeferredInvite({
   isSignedIn: boolean;
 }): ReactElement {
   const { storage } = useServices();
-  useEffect(() => getPendingInviteCode(storage).write(inviteCode), [storage, inviteCode]);
+  useEffect(() => storage.write(PENDING_INVITE_CODE_KEY, inviteCode), [storage, inviteCode]);
 
   return (
     <Screen

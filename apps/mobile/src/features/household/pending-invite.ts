@@ -1,23 +1,19 @@
-import type { KeyValueStorage } from '@weeknight/client/storage/storage.ts';
-import { StoredValue } from '@weeknight/client/storage/stored-value.ts';
+import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useServices } from '../../services/services-provider.tsx';
 
 /** The code of an invite link that waits for sign-in and onboarding, which may restart the app. */
-export function getPendingInviteCode(storage: KeyValueStorage): StoredValue<string> {
-  return new StoredValue(storage, 'pendingInviteCode');
-}
+export const PENDING_INVITE_CODE_KEY = defineStorageKey<string>('pendingInviteCode');
 
 /** Reopens a pending invite once. For signed-in, onboarded users only. */
 export function useInviteNavigation(): void {
   const { storage } = useServices();
   const router = useRouter();
   useEffect(() => {
-    const pendingInviteCode = getPendingInviteCode(storage);
-    const code = pendingInviteCode.read();
+    const code = storage.read(PENDING_INVITE_CODE_KEY);
     if (code === null) return;
-    pendingInviteCode.remove();
+    storage.remove(PENDING_INVITE_CODE_KEY);
     router.push(`/invite/${code}`);
   }, [router, storage]);
 }

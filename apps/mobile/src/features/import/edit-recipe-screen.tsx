@@ -1,4 +1,4 @@
-import { StoredValue } from '@weeknight/client/storage/stored-value.ts';
+import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
 import { convertRecipeToDraft } from '@weeknight/core/import/build-draft.ts';
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -19,17 +19,15 @@ export function EditRecipeScreen({ recipeId }: { recipeId: string }): ReactEleme
   const recipe = useRecipe(recipeId);
   const saveRecipe = useSaveRecipe();
   const showToast = useShowToast();
-  const [storedDraft] = useState(
-    () => new StoredValue<RecipeDraft>(storage, `recipeDraft.${recipeId}`),
-  );
-  const [editedDraft, setEditedDraft] = useState(() => storedDraft.read());
+  const draftKey = defineStorageKey<RecipeDraft>(`recipeDraft.${recipeId}`);
+  const [editedDraft, setEditedDraft] = useState(() => storage.read(draftKey));
 
   useEffect(() => {
-    if (editedDraft) storedDraft.write(editedDraft);
-  }, [editedDraft, storedDraft]);
+    if (editedDraft) storage.write(draftKey, editedDraft);
+  }, [editedDraft, draftKey, storage]);
 
   function closeEditor(): void {
-    storedDraft.remove();
+    storage.remove(draftKey);
     navigateBack();
   }
 

@@ -1,5 +1,6 @@
 import type { AppClient } from '@weeknight/client/app-client.ts';
 import { getErrorMessage, NetworkError } from '@weeknight/client/api/errors.ts';
+import { IMPORT_ENDPOINTS } from '@weeknight/core/import/import-endpoints.ts';
 import type { ImportJob } from '@weeknight/core/import/import-job.ts';
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import { type ActorRefFrom, assign, fromPromise, setup } from 'xstate';
@@ -31,7 +32,10 @@ export const importMachine = setup({
   actors: {
     // The request is idempotent, so it creates the job, polls it, and resumes it after a restart.
     requestJob: fromPromise<ImportJob, ImportContext>(({ input: { api, progress } }) =>
-      api.requestJson('PUT', `/v1/import-jobs/${progress.jobId}`, { body: { url: progress.url } }),
+      api.requestJson(IMPORT_ENDPOINTS.createJob, {
+        params: { id: progress.jobId ?? '' },
+        body: { url: progress.url ?? '' },
+      }),
     ),
   },
   actions: {

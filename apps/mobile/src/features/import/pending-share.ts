@@ -1,5 +1,4 @@
-import type { KeyValueStorage } from '@weeknight/client/storage/storage.ts';
-import { StoredValue } from '@weeknight/client/storage/stored-value.ts';
+import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
 import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../services/services-provider.tsx';
@@ -13,23 +12,20 @@ interface PendingShare {
   hasOpenedImport: boolean;
 }
 
-export function getPendingShare(storage: KeyValueStorage): StoredValue<PendingShare> {
-  return new StoredValue(storage, 'pendingShare');
-}
+export const PENDING_SHARE_KEY = defineStorageKey<PendingShare>('pendingShare');
 
 function storeShare({ shareReceiver, storage }: Services): void {
   const text = shareReceiver.getSharedText();
-  if (text !== null) getPendingShare(storage).write({ text, hasOpenedImport: false });
+  if (text !== null) storage.write(PENDING_SHARE_KEY, { text, hasOpenedImport: false });
 }
 
 /** Takes over the received share. Returns true once per share, when it should open the import. */
 function claimShare(services: Services): boolean {
   storeShare(services);
   services.shareReceiver.clearSharedText();
-  const pendingShare = getPendingShare(services.storage);
-  const share = pendingShare.read();
+  const share = services.storage.read(PENDING_SHARE_KEY);
   if (!share || share.hasOpenedImport) return false;
-  pendingShare.write({ ...share, hasOpenedImport: true });
+  services.storage.write(PENDING_SHARE_KEY, { ...share, hasOpenedImport: true });
   return true;
 }
 

@@ -1,4 +1,4 @@
-import { StoredValue } from '@weeknight/client/storage/stored-value.ts';
+import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
 import { useMachine } from '@xstate/react';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { SnapshotFrom } from 'xstate';
@@ -6,7 +6,9 @@ import { useConfirm } from '../../hooks/use-confirm.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { importMachine, type SendImportEvent } from './import-machine.ts';
 import { type ImportProgress, NO_PROGRESS } from './import-progress.ts';
-import { getPendingShare } from './pending-share.ts';
+import { PENDING_SHARE_KEY } from './pending-share.ts';
+
+const PROGRESS_KEY = defineStorageKey<ImportProgress>('importProgress');
 
 /** Runs the machine from its stored progress, and feeds it the pending share of each `shareId`. */
 export function useImportMachine(
@@ -14,23 +16,20 @@ export function useImportMachine(
 ): [SnapshotFrom<typeof importMachine>, SendImportEvent] {
   const { client, generateId, storage } = useServices();
   const confirm = useConfirm();
-  const [storedProgress] = useState(
-    () => new StoredValue<ImportProgress>(storage, 'importProgress'),
-  );
   const [input] = useState(() => ({
     api: client.api,
     generateId,
-    progress: storedProgress.read() ?? NO_PROGRESS,
+    progress: storage.read(PROGRESS_KEY) ?? NO_PROGRESS,
   }));
   const [snapshot, send] = useMachine(importMachine, { input });
   const { progress } = snapshot.context;
 
-  useEffect(() => storedProgress.write(progress), [progress, storedProgress]);
+  useEffect(() => storage.write(PROGRESS_KEY, progress), [progress, storage]);
 
   const importPendingShare = useEffectEvent(async () => {
-    const share = getPendingShare(storage).read();
+    const share = storage.read(PENDING_SHARE_KEY);
     if (!share) return;
-    getPendingShare(storage).remove();
+    storage.remove(PENDING_SHARE_KEY);
     const hasUnsavedInput = progress.draft !== null || Boolean(progress.text?.trim());
     const canStart =
       !hasUnsavedInput ||

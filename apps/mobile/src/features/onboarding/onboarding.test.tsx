@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import type { Account } from '@weeknight/core/account/account.ts';
+import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp } from '../../test/render-app.tsx';
 
@@ -18,7 +18,7 @@ test('finishing saves every choice on the server', async () => {
   await pressControl('button', 'Start planning');
   await client.synchronize();
 
-  const { user } = await client.api.requestJson<Account>('GET', '/v1/account');
+  const { user } = await client.api.requestJson(ACCOUNT_ENDPOINTS.getAccount);
   expect(user).toMatchObject({
     displayName: 'Sam',
     diets: ['vegetarian', 'gluten-free'],

@@ -1,9 +1,11 @@
-import { StoredValue } from '@weeknight/client/storage/stored-value.ts';
+import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
 import { useState } from 'react';
 import { useForegroundEffect } from '../../hooks/use-foreground-effect.ts';
 import type { CalendarPermission, DeviceCalendar } from '../../services/calendar-reader.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { useLoadedValue } from './use-loaded-value.ts';
+
+const SELECTED_IDS_KEY = defineStorageKey<string[]>('selectedCalendarIds');
 
 export interface CalendarAccess {
   status: CalendarPermission | 'loading' | 'failed';
@@ -18,8 +20,7 @@ export interface CalendarAccess {
 /** Reloads on return to the foreground, since the permission can change in the system settings. */
 export function useCalendarAccess(): CalendarAccess {
   const { calendarReader, storage } = useServices();
-  const storedIds = new StoredValue<string[]>(storage, 'selectedCalendarIds');
-  const [selectedIds, setSelectedIds] = useState(() => storedIds.read());
+  const [selectedIds, setSelectedIds] = useState(() => storage.read(SELECTED_IDS_KEY));
   const { value, hasFailed, reload } = useLoadedValue(async () => {
     const permission = await calendarReader.getPermission();
     return {
@@ -36,7 +37,7 @@ export function useCalendarAccess(): CalendarAccess {
     selectedIds:
       selectedIds?.filter((id) => calendars.some((calendar) => calendar.id === id)) ?? null,
     selectCalendars: (calendarIds) => {
-      storedIds.write(calendarIds);
+      storage.write(SELECTED_IDS_KEY, calendarIds);
       setSelectedIds(calendarIds);
     },
     requestPermission: () => calendarReader.requestPermission().finally(reload),

@@ -1,3 +1,4 @@
+import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, type TestApp } from '../../test/render-app.tsx';
@@ -25,7 +26,9 @@ test('a canceled deletion keeps the account', async () => {
 
   await answerConfirmation(app, 'Cancel');
 
-  await expect(app.client.api.requestJson('GET', '/v1/account')).resolves.toHaveProperty('user');
+  await expect(app.client.api.requestJson(ACCOUNT_ENDPOINTS.getAccount)).resolves.toHaveProperty(
+    'user',
+  );
 });
 
 test('a deletion while offline reports the connection', async () => {

@@ -1,4 +1,5 @@
 import { LARGE_TRANSFER_TIMEOUT_MS } from '@weeknight/client/api/api-client.ts';
+import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -19,7 +20,7 @@ export function ExportRow(): ReactElement {
   const cookingHistory = useCookingHistory();
 
   const dataExport = useAsyncAction(async () => {
-    const serverData = await client.api.requestJson<object>('GET', '/v1/account/export', {
+    const serverData = await client.api.requestJson(ACCOUNT_ENDPOINTS.exportAccount, {
       timeoutMs: LARGE_TRANSFER_TIMEOUT_MS,
     });
     await fileSharer.shareJsonFile(

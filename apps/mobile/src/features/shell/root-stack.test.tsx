@@ -1,3 +1,4 @@
+import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import { screen, userEvent } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
@@ -26,7 +27,7 @@ test('the session survives a restart while the server is unreachable', async () 
 test('a session revoked by the server returns to sign-in with an explanation', async () => {
   const { client } = await renderApp();
 
-  await client.api.requestJson('DELETE', '/v1/account/session');
+  await client.api.requestJson(ACCOUNT_ENDPOINTS.deleteSession);
   client.reconnect();
 
   expect(await screen.findByText(/Your sign-in has expired/)).toBeOnTheScreen();

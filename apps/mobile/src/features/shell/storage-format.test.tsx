@@ -8,8 +8,8 @@ import { renderApp } from '../../test/render-app.tsx';
 import { useCookingHistory } from '../cook/history/use-cooking-history.ts';
 import { CookSessionStore } from '../cook/session/cook-session-store.ts';
 import { useHandsFreeSettings } from '../hands-free/use-hands-free-settings.ts';
-import { getPendingInviteCode } from '../household/pending-invite.ts';
-import { getPendingShare } from '../import/pending-share.ts';
+import { PENDING_INVITE_CODE_KEY } from '../household/pending-invite.ts';
+import { PENDING_SHARE_KEY } from '../import/pending-share.ts';
 import { useCalendarAccess } from '../plan-week/use-calendar-access.ts';
 
 const sample = readFileSync(`${__dirname}/../../../../../test/support/storage-v1.tsv`, 'utf8');
@@ -29,7 +29,7 @@ function renderSampleHook<Result>(useHook: () => Result, fakes = createSampleFak
 }
 
 test('format v1 keeps the cook session and its running timer', () => {
-  const { actor } = new CookSessionStore(createSampleFakes()).state.getState();
+  const { actor } = new CookSessionStore(createServices(createSampleFakes())).state.getState();
   expect(actor?.getSnapshot()).toMatchObject({
     value: 'cooking',
     context: {
@@ -58,11 +58,13 @@ test('format v1 keeps the selected calendars', async () => {
 });
 
 test('format v1 keeps a pending invite', () => {
-  expect(getPendingInviteCode(createSampleFakes().storage).read()).toBe('ACDE3467');
+  expect(createServices(createSampleFakes()).storage.read(PENDING_INVITE_CODE_KEY)).toBe(
+    'ACDE3467',
+  );
 });
 
 test('format v1 keeps a pending share', () => {
-  expect(getPendingShare(createSampleFakes().storage).read()?.text).toBe(
+  expect(createServices(createSampleFakes()).storage.read(PENDING_SHARE_KEY)?.text).toBe(
     'https://example.com/pea-toast',
   );
 });
@@ -72,7 +74,7 @@ test.each([
   ['Unsaved edit', '/import?recipeId=ef910be3-4d21-4944-9139-9dfd3ca2915f'],
 ])('format v1 keeps the draft "%s"', async (title, path) => {
   const fakes = createSampleFakes();
-  getPendingInviteCode(fakes.storage).remove();
+  fakes.storage.remove('v1.pendingInviteCode');
   await renderApp({ session: null, fakes, path });
   expect(await screen.findByDisplayValue(title)).toBeOnTheScreen();
 });

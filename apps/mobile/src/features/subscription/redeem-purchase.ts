@@ -1,4 +1,4 @@
-import type { Account } from '@weeknight/core/account/account.ts';
+import { PURCHASE_ENDPOINT } from '@weeknight/core/account/purchase-endpoint.ts';
 import type { StorePurchase } from '../../services/billing-client.ts';
 import type { Services } from '../../services/services.ts';
 
@@ -8,7 +8,7 @@ export async function redeemPurchase(
   { purchaseToken, finishTransaction }: StorePurchase,
 ): Promise<boolean> {
   const body = { store: billingClient.storeName, purchaseToken };
-  const account = await client.api.requestJson<Account>('POST', '/v1/billing/purchases', { body });
+  const account = await client.api.requestJson(PURCHASE_ENDPOINT, { body });
   await Promise.all([finishTransaction(), client.synchronize()]);
   return account.entitlementActive;
 }

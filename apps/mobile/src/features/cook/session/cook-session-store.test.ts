@@ -1,10 +1,14 @@
+import { DeviceStorage } from '@weeknight/client/storage/device-storage.ts';
 import { FakeClock } from '../../../../../../dev/fakes/client/fake-clock.ts';
 import { FakeStorage } from '../../../../../../dev/fakes/client/fake-storage.ts';
 import { SAMPLE_RECIPE } from '../test/sample-recipe.ts';
 import { CookSessionStore } from './cook-session-store.ts';
 
 function startSession() {
-  const services = { storage: new FakeStorage(), clock: new FakeClock() };
+  const services = {
+    storage: new DeviceStorage(new FakeStorage(), { reportError: console.error, onFull: () => {} }),
+    clock: new FakeClock(),
+  };
   const store = new CookSessionStore(services);
   store.startSession({ recipe: SAMPLE_RECIPE, strategyName: 'quickest', servings: 7 });
   return { store, services };

@@ -1,4 +1,5 @@
-import { StoredValue } from '@weeknight/client/storage/stored-value.ts';
+import type { DeviceStorage } from '@weeknight/client/storage/device-storage.ts';
+import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
 import {
   createCookSession,
   hasDueTimer,
@@ -13,16 +14,18 @@ import { cookMachine, type CookActor, type CookEvent } from './cook-machine.ts';
 
 type PersistedSnapshot = Snapshot<unknown> & { context: CookSession };
 
+const SESSION_KEY = defineStorageKey<PersistedSnapshot>('cookSession');
+
 /** Runs the one unfinished session, persists each of its states, and restores it after a restart. */
 export class CookSessionStore {
   readonly state = createStore<{ actor: CookActor | undefined }>(() => ({ actor: undefined }));
   private readonly clock: Clock;
-  private readonly storedSnapshot: StoredValue<PersistedSnapshot>;
+  private readonly storage: DeviceStorage;
 
   constructor({ storage, clock }: Pick<Services, 'storage' | 'clock'>) {
     this.clock = clock;
-    this.storedSnapshot = new StoredValue(storage, 'cookSession');
-    const snapshot = this.storedSnapshot.read();
+    this.storage = storage;
+    const snapshot = storage.read(SESSION_KEY);
     if (snapshot) this.startActor(createActor(cookMachine, { input: snapshot.context, snapshot }));
   }
 
@@ -52,13 +55,13 @@ export class CookSessionStore {
 
   deleteSession(): void {
     this.state.getState().actor?.stop();
-    this.storedSnapshot.remove();
+    this.storage.remove(SESSION_KEY);
     this.state.setState({ actor: undefined });
   }
 
   private startActor(actor: CookActor): void {
     actor.subscribe(() =>
-      this.storedSnapshot.write(actor.getPersistedSnapshot() as PersistedSnapshot),
+      this.storage.write(SESSION_KEY, actor.getPersistedSnapshot() as PersistedSnapshot),
     );
     this.state.setState({ actor: actor.start() });
   }

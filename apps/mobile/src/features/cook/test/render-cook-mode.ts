@@ -25,7 +25,7 @@ export function renderCookMode({
     session: { profile: { units: 'metric' } },
     prepare: async (app) => {
       await prepare?.(app);
-      const store = new CookSessionStore(app.fakes);
+      const store = new CookSessionStore({ ...app.fakes, storage: app.client.storage });
       store.startSession({ recipe: SAMPLE_RECIPE, strategyName: 'quickest', servings });
       if (stepNumber) store.sendEvent({ type: 'openStep', stepIndex: stepNumber - 1 });
     },

@@ -1,0 +1,45 @@
+import type { ErrorReporter } from '@weeknight/core/api/error-reporter.ts';
+import type { DeviceStorage } from '../storage/device-storage.ts';
+import { defineStorageKey } from '../storage/storage-key.ts';
+import { buildFormat1Key, listFormat1Names } from './format-1-keys.ts';
+import { VALUE_CONVERTERS } from './value-converters.ts';
+
+/** Exists while the format 1 keys are being removed, after all of their conversions are persisted. */
+const IS_CONVERTED_KEY = defineStorageKey<true>('isFormat1Converted');
+
+function migrateValue(storage: DeviceStorage, name: string): void {
+  const key = defineStorageKey<unknown>(name);
+  if (storage.has(key)) return;
+  const json = storage.readJson(buildFormat1Key(name)) ?? 'null';
+  const [converterName = ''] = name.split('.');
+  const convertValue = VALUE_CONVERTERS[converterName];
+  if (!convertValue || json === 'null') return storage.writeJson(key, json);
+
+  const value = convertValue(JSON.parse(json) as never, {
+    name,
+    readValue: (otherName) => storage.read(buildFormat1Key(otherName)),
+  });
+  if (value !== null) storage.write(key, value);
+}
+
+/**
+ * Converts every value of format 1, and removes the originals only once all results are persisted.
+ * After a crash, or on a full device, the next launch converts the values that are still missing.
+ */
+export function migrateStorage(storage: DeviceStorage, reportError: ErrorReporter): void {
+  const names = listFormat1Names(storage);
+  if (names.length === 0) return;
+  if (!storage.has(IS_CONVERTED_KEY)) {
+    for (const name of names) {
+      try {
+        migrateValue(storage, name);
+      } catch (cause) {
+        reportError(new Error(`The format 1 value ${name} is unreadable`, { cause }));
+      }
+    }
+    if (!storage.flush()) return;
+    storage.write(IS_CONVERTED_KEY, true);
+  }
+  for (const name of names) storage.remove(buildFormat1Key(name));
+  storage.remove(IS_CONVERTED_KEY);
+}

@@ -1,0 +1,15 @@
+interface ConversionContext {
+  /** The key without its format prefix, such as `recipeDraft.<recipe id>`. */
+  name: string;
+  /** Returns the format 1 value with another name, or null. */
+  readValue(name: string): unknown;
+}
+
+/** Returns the format 2 value for a format 1 value, or null to drop it. It declares the type of `value`. */
+type ValueConverter = (value: never, context: ConversionContext) => unknown;
+
+/**
+ * The converters of the values whose shape changed, by the first segment of their name. A value
+ * without one is copied unchanged.
+ */
+export const VALUE_CONVERTERS: Partial<Record<string, ValueConverter>> = {};

@@ -1,0 +1,39 @@
+import { object, string } from 'yup';
+import { defineEndpoint } from '../api/endpoint.ts';
+import { emailSchema, signInCodeSchema } from './account-schemas.ts';
+import type { Session } from './account.ts';
+import { IDENTITY_PROVIDERS } from './platform-sign-in.ts';
+
+const emailRequestSchema = object({ email: emailSchema });
+const codeRequestSchema = object({ email: emailSchema, code: signInCodeSchema });
+const linkRequestSchema = object({ token: string().required() });
+
+const parameterSchema = string().max(2000);
+const grantRequestSchema = object({
+  provider: string().oneOf(IDENTITY_PROVIDERS).required(),
+  nonce: parameterSchema.required(),
+  grant: object({
+    authorizationCode: parameterSchema.required(),
+    givenName: parameterSchema,
+    clientId: parameterSchema,
+    redirectUri: parameterSchema,
+    codeVerifier: parameterSchema,
+  }),
+});
+
+export const AUTH_ENDPOINTS = {
+  requestCode: defineEndpoint(
+    'POST',
+    '/v1/auth/email',
+    emailRequestSchema,
+  ).withResponse<undefined>(),
+  redeemCode: defineEndpoint('POST', '/v1/auth/code', codeRequestSchema).withResponse<Session>(),
+  /** Only POST redeems a link, because mail scanners open links with GET. */
+  redeemLink: defineEndpoint('POST', '/v1/auth/link', linkRequestSchema).withResponse<Session>(),
+  requestNonce: defineEndpoint('POST', '/v1/auth/nonce').withResponse<{ nonce: string }>(),
+  redeemGrant: defineEndpoint(
+    'POST',
+    '/v1/auth/platform',
+    grantRequestSchema,
+  ).withResponse<Session>(),
+};

@@ -1,0 +1,37 @@
+import type { AnyObjectSchema, InferType } from 'yup';
+
+type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+type ParameterName<Path extends string> = Path extends `${infer Segment}/${infer Rest}`
+  ? ParameterName<Segment> | ParameterName<Rest>
+  : Path extends `:${infer Name}`
+    ? Name
+    : never;
+
+type PathParameters<Path extends string> = [ParameterName<Path>] extends [never]
+  ? undefined
+  : Record<ParameterName<Path>, string>;
+
+type InferBody<Schema> = Schema extends AnyObjectSchema ? InferType<Schema> : undefined;
+
+/** One route of the API, which the server registers and the client requests. */
+export interface Endpoint<Params = unknown, Body = unknown, Response = unknown> {
+  method: HttpMethod;
+  /** Each `:name` segment is a UUID. */
+  path: string;
+  bodySchema: AnyObjectSchema | undefined;
+  /** Never set. It carries the type parameters. */
+  types?: { params: Params; body: Body; response: Response };
+}
+
+/** Infers the request's types from `path` and `bodySchema`. A `Response` of undefined is status 204. */
+export function defineEndpoint<
+  Path extends string,
+  Schema extends AnyObjectSchema | undefined = undefined,
+>(
+  method: HttpMethod,
+  path: Path,
+  bodySchema?: Schema,
+): { withResponse<Response>(): Endpoint<PathParameters<Path>, InferBody<Schema>, Response> } {
+  return { withResponse: () => ({ method, path, bodySchema }) };
+}
