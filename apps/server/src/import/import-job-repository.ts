@@ -3,6 +3,7 @@ import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import { fromKysely } from 'pg-boss';
 import type { ServerContext } from '../dependencies.ts';
+import { wakeWorkers } from '../jobs/job-queue.ts';
 
 export const IMPORT_QUEUE_NAME = 'import';
 /** By this age every retry is used up, so an unfinished job counts as failed. */
@@ -23,6 +24,7 @@ export async function createImportJob(
     if (!insertedRow) return;
     await jobQueue.send(IMPORT_QUEUE_NAME, null, { id: job.id, db: fromKysely(transaction) });
   });
+  wakeWorkers(jobQueue, IMPORT_QUEUE_NAME);
 }
 
 /** Returns null for a job that does not exist or that belongs to another user. */

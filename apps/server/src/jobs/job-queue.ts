@@ -12,11 +12,18 @@ export async function startJobQueue(server: FastifyInstance, databaseUrl: string
   const jobQueue = new PgBoss({
     connectionString: databaseUrl,
     max: POOL_SIZE,
-    useListenNotify: true,
     superviseIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
     monitorIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
   });
   jobQueue.on('error', (error) => server.log.error(error, 'Job queue error'));
   server.addHook('onClose', () => jobQueue.stop({ timeout: SHUTDOWN_TIMEOUT_MS }));
   return jobQueue.start();
+}
+
+/**
+ * Makes this instance's workers fetch from `queueName` before their next poll. pg-boss's own
+ * `useListenNotify` crashes the process when PgBouncer reports a lost connection a second time.
+ */
+export function wakeWorkers(jobQueue: PgBoss, queueName: string): void {
+  jobQueue.drain(queueName).catch((error: Error) => jobQueue.emit('error', error));
 }
