@@ -49,9 +49,9 @@ async function writeSharedRows(device: TestDevice) {
     buildDeleteItem('eggs'),
     buildSaveRecipe('Unused'),
     plannedImport,
-    buildAddPlanEntry(plannedImport.recipe.id, '2027-01-11'),
+    buildAddPlanEntry(plannedImport.id, '2027-01-11'),
     deletedImport,
-    { type: 'setRecipeDeleted', id: deletedImport.recipe.id, deleted: true },
+    { type: 'setRecipeDeleted', id: deletedImport.id, deleted: true },
   ]);
   await device.client.synchronize();
 }
@@ -131,7 +131,7 @@ test('the household keeps only the planned import, without an owner', async () =
   await author.client.deleteAccount();
   await expect
     .poll(() => [...owner.state.sharedRows.importedRecipes.values()])
-    .toMatchObject([{ recipe: { title: 'Planned', ownerId: null } }]);
+    .toMatchObject([{ title: 'Planned', ownerId: null }]);
 });
 
 test.each(['shared', 'personal'] as const)(
@@ -147,7 +147,7 @@ test.each(['shared', 'personal'] as const)(
           type: 'createCollection',
           id: 'id',
           name: 'Favorites',
-          recipeIds: [savedImport.recipe.id],
+          recipeIds: [savedImport.id],
         },
       ],
       scopeName,

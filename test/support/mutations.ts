@@ -2,12 +2,8 @@ import { createManualGroceryEntry } from '@weeknight/core/grocery/create-grocery
 import { parseIngredientLine } from '@weeknight/core/ingredients/parse-ingredient-line.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
-import { CONTENT_DIRECTORY } from '@weeknight/server/catalog/content-directory.ts';
-import { loadRecipe } from '@weeknight/server/catalog/load-content.ts';
-import { randomUUID } from 'node:crypto';
+import { buildCreateRecipe } from './imported-recipes.ts';
 import type { TestDevice } from './test-device.ts';
-
-const sampleRecipe = await loadRecipe(CONTENT_DIRECTORY, 'burst-tomato-spaghetti');
 
 /** Adds a manual grocery entry whose id is `line`. */
 export function buildAddItem(line: string): Mutation {
@@ -57,8 +53,8 @@ export function buildCreateCollection(name: string): Mutation {
   return { type: 'createCollection', id: name, name, recipeIds: [] };
 }
 
-export function buildSaveRecipe(title: string, id: string = randomUUID()): Mutation<'saveRecipe'> {
-  return { type: 'saveRecipe', recipe: { ...sampleRecipe, id, title, source: 'import' } };
+export function buildSaveRecipe(title: string, id?: string) {
+  return buildCreateRecipe({ title }, id);
 }
 
 /** Lists the ids of the grocery entries that are neither deleted nor cleared, sorted. */
@@ -85,6 +81,6 @@ export function getRecipeIdsByDate(device: TestDevice) {
 
 export function listImportTitles(device: TestDevice) {
   return listActiveRows(device.state.sharedRows.importedRecipes)
-    .map((row) => row.recipe.title)
+    .map((row) => row.title)
     .sort();
 }

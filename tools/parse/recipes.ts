@@ -1,6 +1,8 @@
 import { deriveLabels } from '@weeknight/core/diets/derive-labels.ts';
 import { buildDraft } from '@weeknight/core/import/build-draft.ts';
 import { buildImportedRecipe } from '@weeknight/core/import/build-imported-recipe.ts';
+import { readGroupName } from '@weeknight/core/import/ingredient-groups.ts';
+import { listStepTimers } from '@weeknight/core/import/steps/timed-steps.ts';
 import { parseRecipeText } from '@weeknight/core/import/text/parse-recipe-text.ts';
 import { extractPageRecipe } from '@weeknight/server/import/extraction/extract-page-recipe.ts';
 import { listGroceries } from './list-groceries.ts';
@@ -10,14 +12,14 @@ export async function parseRow(row: { text: string } | { html: string }): Promis
   const extractedRecipe =
     'html' in row ? await extractPageRecipe(row.html) : parseRecipeText(row.text);
   if (!extractedRecipe) return {};
-  const draft = buildDraft(extractedRecipe, { sourceUrl: null, imagePath: null });
-  const recipe = buildImportedRecipe(draft, { id: 'recipe', ownerId: null });
+  const draft = buildDraft(extractedRecipe);
+  const recipe = buildImportedRecipe({ ...draft, id: 'recipe', ownerId: null });
   const { diets, allergens, unknownIngredientNames } = deriveLabels(recipe.dietaryProfile.mentions);
   return {
     title: recipe.title,
-    ingredients: draft.ingredients,
+    ingredients: draft.ingredients.map(({ text }) => text).filter((text) => !readGroupName(text)),
     steps: draft.steps.map((step) => step.text),
-    timers: draft.steps.flatMap((step) => step.timerSeconds ?? []),
+    timers: draft.steps.flatMap(listStepTimers),
     diets,
     allergens,
     unknownIngredients: unknownIngredientNames,

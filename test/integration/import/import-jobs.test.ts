@@ -1,3 +1,4 @@
+import { listStepTimers } from '@weeknight/core/import/steps/timed-steps.ts';
 import { expect, test } from 'vitest';
 import { SAMPLE_LINKS } from '../../../dev/fakes/sample-links.ts';
 import { FakePageFetcher } from '../../../dev/fakes/server/fake-page-fetcher.ts';
@@ -27,13 +28,17 @@ test('a recipe page becomes a draft with timers', async () => {
     totalMinutes: 25,
     sourceUrl: SAMPLE_LINKS.blog,
   });
-  expect(draft!.steps.map((step) => step.timerSeconds)).toEqual([null, 180, null, 540, 120, null]);
+  expect(draft!.steps.flatMap(listStepTimers)).toEqual([180, 540, 120]);
 });
 
 test('a video description gives its ingredients and steps without chapter markers', async () => {
   const { draft } = await runImport(server, SAMPLE_LINKS.video);
-  expect(draft!.ingredients).toEqual(['2 cups marinara', '4 eggs', '2 oz feta']);
-  expect(draft!.steps.map((step) => step.timerSeconds)).toEqual([300, 360]);
+  expect(draft!.ingredients.map(({ text }) => text)).toEqual([
+    '2 cups marinara',
+    '4 eggs',
+    '2 oz feta',
+  ]);
+  expect(draft!.steps.flatMap(listStepTimers)).toEqual([300, 360]);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { buildImportedRecipe } from '@weeknight/core/import/build-imported-recipe.ts';
+import { getImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import { deleteExpiredImports } from '@weeknight/server/import/import-cleanup.ts';
 import { randomUUID } from 'node:crypto';
@@ -14,8 +15,11 @@ const { database } = server.context;
 async function saveImport() {
   const { draft } = await runImport(server, SAMPLE_LINKS.blog);
   const device = await createSignedInDevice(server, { isSubscribed: true });
-  const recipe = buildImportedRecipe(draft!, { id: randomUUID(), ownerId: device.userId });
-  device.client.applyMutations([{ type: 'saveRecipe', recipe }], 'shared');
+  const recipe = buildImportedRecipe({ ...draft!, id: randomUUID(), ownerId: device.userId });
+  device.client.applyMutations(
+    [{ type: 'createRecipe', id: recipe.id, content: draft! }],
+    'shared',
+  );
   await device.client.synchronize();
   return { device, recipe };
 }
@@ -36,7 +40,7 @@ test('a new device reads an import after access has ended', async () => {
     .execute();
   const { state } = await createSignedInDevice(server, { email: device.state.account!.user.email });
   expect(state.account!.entitlementActive).toBe(false);
-  expect(state.sharedRows.importedRecipes.get(recipe.id)?.recipe).toEqual(recipe);
+  expect(getImportedRecipe(state.sharedRows.importedRecipes.get(recipe.id)!)).toEqual(recipe);
 });
 
 test('cleanup deletes a job after 30 days', async () => {

@@ -1,6 +1,6 @@
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
-import { createImportedRecipe } from '../../../test/support/imported-recipes.ts';
+import { buildCreateRecipe } from '../../../test/support/imported-recipes.ts';
 import { captureState } from '../capture-state.ts';
 import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
@@ -88,11 +88,8 @@ captureState('collection--add-dinners-no-results', async ({ device }) => {
 captureState('collection--imported', async ({ device }) => {
   await device.signIn({ isSubscribed: true });
   await device.applyMutations([
-    { type: 'saveRecipe', recipe: createImportedRecipe() },
-    {
-      type: 'saveRecipe',
-      recipe: createImportedRecipe({ title: 'Sunday Short Ribs', totalMinutes: 250 }),
-    },
+    buildCreateRecipe(),
+    buildCreateRecipe({ title: 'Sunday Short Ribs', totalMinutes: 250 }),
   ]);
   await device.navigate('/collection/imported');
 });

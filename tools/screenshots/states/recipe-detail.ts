@@ -1,13 +1,13 @@
-import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
+import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import type { DevSessionRequest } from '../../../dev/dev-api.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
-import { createImportedRecipe } from '../../../test/support/imported-recipes.ts';
+import { buildCreateRecipe } from '../../../test/support/imported-recipes.ts';
 import { captureState } from '../capture-state.ts';
 import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 const SUBSCRIBER = { isSubscribed: true };
 
-const LONG_IMPORT = createImportedRecipe({
+const LONG_IMPORT = buildCreateRecipe({
   title: 'The Very Best Sunday Red Wine Braised Short Ribs with Creamy Polenta',
   totalMinutes: 250,
   sourceUrl: 'https://blog.example.com/short-ribs',
@@ -20,16 +20,13 @@ const LONG_IMPORT = createImportedRecipe({
     'parsley',
   ],
   steps: [
-    { text: 'Preheat the oven to 325°F.', timerSeconds: null },
-    { text: 'Chop the onions.', timerSeconds: null },
-    { text: 'Sear the short ribs in a large pot for 12 minutes.', timerSeconds: 720 },
-    { text: 'Add the onions, wine and umami dust and simmer for 10 minutes.', timerSeconds: 600 },
-    { text: 'Braise in the oven for 3 hours.', timerSeconds: 10_800 },
-    {
-      text: 'Whisk the polenta into a saucepan of water and cook for 25 minutes.',
-      timerSeconds: 1500,
-    },
-    { text: 'Serve with parsley.', timerSeconds: null },
+    'Preheat the oven to 325°F.',
+    'Chop the onions.',
+    'Sear the short ribs in a large pot for 12 minutes.',
+    'Add the onions, wine and umami dust and simmer for 10 minutes.',
+    'Braise in the oven for 3 hours.',
+    'Whisk the polenta into a saucepan of water and cook for 25 minutes.',
+    'Serve with parsley.',
   ],
 });
 
@@ -43,10 +40,10 @@ async function openRecipe(
   await device.page.getByRole('button', { name: 'Back' }).waitFor();
 }
 
-async function openImport(device: Device, recipe: Recipe): Promise<void> {
-  await openRecipe(device, recipe.id, SUBSCRIBER);
-  await device.applyMutations([{ type: 'saveRecipe', recipe }]);
-  await device.page.getByRole('heading', { name: recipe.title }).waitFor();
+async function openImport(device: Device, creation: Mutation<'createRecipe'>): Promise<void> {
+  await openRecipe(device, creation.id, SUBSCRIBER);
+  await device.applyMutations([creation]);
+  await device.page.getByRole('heading', { name: creation.content.title }).waitFor();
 }
 
 /** Scrolls until the heading is `offset` points below the top of the screen. */
@@ -116,7 +113,7 @@ captureState('recipe--import-timeline', async ({ device }) => {
 });
 
 captureState('recipe--import-without-time', async ({ device }) => {
-  await openImport(device, createImportedRecipe());
+  await openImport(device, buildCreateRecipe());
 });
 
 captureState('recipe--import-actions', async ({ device }) => {

@@ -1,17 +1,15 @@
 import type { ClientState } from '@weeknight/client/client-state.ts';
+import { getImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
-import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { useMemo } from 'react';
 import { useClientState } from './use-client.ts';
+import { useImportedRecipes } from './use-imported-recipes.ts';
 
 /** Returns the library, signature and imported recipes. */
 export function useRecipes(): CatalogRecipe[] {
   const catalog = useClientState((state) => state.catalog);
-  const importedRecipes = useClientState((state) => state.sharedRows.importedRecipes);
-  return useMemo(
-    () => [...catalog, ...listActiveRows(importedRecipes).map((row) => row.recipe)],
-    [catalog, importedRecipes],
-  );
+  const importedRecipes = useImportedRecipes();
+  return useMemo(() => [...catalog, ...importedRecipes], [catalog, importedRecipes]);
 }
 
 /** Builds an index, so call it once per screen. A single row calls `useRecipe`. */
@@ -29,6 +27,6 @@ function findRecipe(
   recipeId: string,
 ): CatalogRecipe | undefined {
   const importedRow = sharedRows.importedRecipes.get(recipeId);
-  if (importedRow && !importedRow.deleted) return importedRow.recipe;
+  if (importedRow && !importedRow.deleted) return getImportedRecipe(importedRow);
   return catalog.find((recipe) => recipe.id === recipeId);
 }

@@ -13,7 +13,7 @@ import {
 async function listReferencingScopeIds(database: Database, userId: string): Promise<string[]> {
   const { rows } = await sql<{ scopeId: string }>`
     select scope_id from scope_rows
-    where data ->> 'updatedBy' = ${userId} or data -> 'recipe' ->> 'ownerId' = ${userId}
+    where data ->> 'updatedBy' = ${userId} or data ->> 'ownerId' = ${userId}
     group by scope_id
     order by exists (select from users where users.id = scope_id)
   `.execute(database);
@@ -47,12 +47,10 @@ async function releaseImports(
   const usedIds = new Set(
     [rows, ...(await readMemberRows(transaction, scopeId))].flatMap(listUsedRecipeIds),
   );
-  const ownedRows = [...rows.importedRecipes.values()].filter(
-    (row) => row.recipe.ownerId === userId,
-  );
+  const ownedRows = [...rows.importedRecipes.values()].filter((row) => row.ownerId === userId);
   const keptRows = ownedRows
     .filter((row) => !row.deleted && usedIds.has(row.id))
-    .map((row) => ({ ...row, recipe: { ...row.recipe, ownerId: null } }));
+    .map((row) => ({ ...row, ownerId: null }));
   await purgeScopeRows(transaction, scopeId, { importedRecipes: ownedRows });
   await writeScopeRows(transaction, scopeId, { importedRecipes: keptRows });
 }

@@ -6,7 +6,7 @@ import {
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
 import { expect, test } from 'vitest';
-import { buildSaveRecipe } from '../../../../test/support/mutations.ts';
+import { buildCreateRecipe, buildUpdateRecipe } from '../../../../test/support/imported-recipes.ts';
 import { selectRowsOnJoin } from './transfer-rows.ts';
 
 function editRows(rows: ScopeRows, mutation: Mutation, editedAt: number) {
@@ -14,7 +14,7 @@ function editRows(rows: ScopeRows, mutation: Mutation, editedAt: number) {
   return applyRowChanges(rows, applyMutation(rows, mutation, context));
 }
 
-const rowsOnLeave = editRows(EMPTY_SCOPE_ROWS, buildSaveRecipe('Toast', 'toast'), 1);
+const rowsOnLeave = editRows(EMPTY_SCOPE_ROWS, buildCreateRecipe({}, 'toast'), 1);
 
 test.each([
   { householdEditTime: 2, expectedTitle: 'My toast' },
@@ -22,14 +22,18 @@ test.each([
 ])(
   'the later edit of an import wins when its author rejoins: $expectedTitle',
   ({ householdEditTime, expectedTitle }) => {
-    const personalRows = editRows(rowsOnLeave, buildSaveRecipe('My toast', 'toast'), 3);
+    const personalRows = editRows(
+      rowsOnLeave,
+      buildUpdateRecipe('toast', { title: 'My toast' }),
+      3,
+    );
     const householdRows = editRows(
       rowsOnLeave,
-      buildSaveRecipe('Our toast', 'toast'),
+      buildUpdateRecipe('toast', { title: 'Our toast' }),
       householdEditTime,
     );
     expect(selectRowsOnJoin(personalRows, householdRows, false).importedRecipes).toMatchObject([
-      { recipe: { title: expectedTitle } },
+      { title: expectedTitle },
     ]);
   },
 );

@@ -6,7 +6,7 @@ import {
   type RowChanges,
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
-import { getFieldEditTime, type SyncedRow } from '@weeknight/core/rows/synced-row.ts';
+import { getLatestEditTime, type SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 
 function listMissingRows<Row extends SyncedRow>(
   source: ReadonlyMap<string, Row>,
@@ -36,7 +36,7 @@ function selectListAndPlan(source: ScopeRows, target: ScopeRows): RowChanges {
 function selectLaterImport(personalRow: ImportedRecipe, householdRows: ScopeRows): ImportedRecipe {
   const householdRow = householdRows.importedRecipes.get(personalRow.id);
   if (!householdRow || householdRow.deleted) return personalRow;
-  return getFieldEditTime(householdRow, 'recipe') > getFieldEditTime(personalRow, 'recipe')
+  return getLatestEditTime(householdRow) > getLatestEditTime(personalRow)
     ? householdRow
     : personalRow;
 }
@@ -59,7 +59,7 @@ export function selectRowsOnJoin(
 /** Selects the household's rows that are copied to the personal scope of a member who leaves. */
 export function selectRowsOnLeave(householdRows: ScopeRows, userId: string): RowChanges {
   const importedRecipes = listActiveRows(householdRows.importedRecipes).filter(
-    (row) => row.recipe.ownerId === userId,
+    (row) => row.ownerId === userId,
   );
   return {
     importedRecipes,

@@ -17,7 +17,7 @@ export async function deleteExpiredImports({ database, clock }: ServerContext): 
     where created_at < ${cutoffTime} and not exists (
       select from scope_rows
       where table_name = 'importedRecipes' and data ->> 'deleted' = 'false'
-        and data #>> '{recipe,image,largePath}' = ${IMAGE_PATH_PREFIX} || import_images.id
+        and data ->> 'imagePath' = ${IMAGE_PATH_PREFIX} || import_images.id
     )
   `.execute(database);
 }

@@ -1,5 +1,6 @@
 import { buildDraft } from '@weeknight/core/import/build-draft.ts';
-import { type RecipeDraft, recipeDraftSchema } from '@weeknight/core/import/recipe-draft.ts';
+import { recipeContentSchema } from '@weeknight/core/import/recipe-content.ts';
+import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import { decodeBuffer } from 'encoding-sniffer';
 import type { FastifyBaseLogger } from 'fastify';
@@ -52,7 +53,7 @@ async function fetchDraft(
       .then(({ body }) => storeImportImage(context, body))
       .catch(logFetchError));
   // Casting removes the characters that PostgreSQL cannot store.
-  return recipeDraftSchema.cast(buildDraft(recipe, { sourceUrl, imagePath: imagePath || null }));
+  return recipeContentSchema.cast(buildDraft(recipe, { sourceUrl, imagePath: imagePath || null }));
 }
 
 export async function startImportWorker(

@@ -38,7 +38,7 @@ export async function applyBatch(
   async function authorizeGrowth(mutation: Mutation, growth: ScopeSize): Promise<void> {
     // Deleting and restoring add only an edit time, and must work in a full scope.
     if (growth.byteCount === 0 || 'deleted' in mutation) return;
-    const createsRecipe = mutation.type === 'saveRecipe' && growth.rowCount > 0;
+    const createsRecipe = mutation.type === 'createRecipe' && growth.rowCount > 0;
     if (createsRecipe && !hasPaidAccess(await getAccount(context, userId)))
       throw new MutationRejectedError('entitlement_required');
 

@@ -3,6 +3,7 @@ import { HOUR_MS } from '@weeknight/core/time/durations.ts';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { buildUpdateRecipe } from '../../../../test/support/imported-recipes.ts';
 import {
   buildAddItem,
   buildCheckItem,
@@ -135,7 +136,11 @@ async function fillToByteLimit(scopeId: string) {
 
 test.each([
   ['a new row', buildAddItem('eggs'), ['storage_full']],
-  ['a longer recipe', buildSaveRecipe('Pea toast with mint', RECIPE_ID), ['storage_full']],
+  [
+    'a longer recipe',
+    buildUpdateRecipe(RECIPE_ID, { title: 'Pea toast with mint' }),
+    ['storage_full'],
+  ],
   ['a check', buildCheckItem('milk'), []],
   ['a deletion', { type: 'setRecipeDeleted', id: RECIPE_ID, deleted: true }, []],
 ])(

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { buildTestDraft } from '../import/test/build-test-import.ts';
 import { applyRowChanges } from '../sync/scope-rows.ts';
 import { createRow } from '../rows/synced-row.ts';
 import { buildRecipeEditMutations, buildReplacementMutations } from './follow-plan.ts';
@@ -40,7 +41,10 @@ describe('buildReplacementMutations', () => {
 describe('buildRecipeEditMutations', () => {
   function planImport(ingredientLines: string[]) {
     const recipe = createRecipe('import', ingredientLines);
-    const row = createRow({ id: recipe.id, recipe }, { userId: 'a', deviceId: 'a', editedAt: 0 });
+    const row = createRow(
+      { ...buildTestDraft({ ingredientLines }), id: recipe.id, ownerId: null },
+      { userId: 'a', deviceId: 'a', editedAt: 0 },
+    );
     list.rows = applyRowChanges(list.rows, { importedRecipes: [row] });
     return list.planRecipe(recipe);
   }

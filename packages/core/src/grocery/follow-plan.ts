@@ -1,3 +1,4 @@
+import { getImportedRecipe } from '../import/imported-recipe.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
 import { convertAmount } from '../quantities/units.ts';
 import type { Recipe } from '../recipes/recipe.ts';
@@ -68,9 +69,8 @@ function reconcilePlanEntry(rows: ScopeRows, planEntry: PlanEntry, recipe: Recip
   const listedEntries = listPlanGroceryEntries(rows, planEntry.id);
   if (listedEntries.length === 0) return [];
   const listedIds = new Set(listedEntries.map(({ id }) => id));
-  const previousKeys = new Set(
-    rows.importedRecipes.get(recipe.id)?.recipe.ingredients.map(({ key }) => key),
-  );
+  const row = rows.importedRecipes.get(recipe.id);
+  const previousKeys = new Set(row && getImportedRecipe(row).ingredients.map(({ key }) => key));
 
   const editedEntries = new Map<string, GroceryEntryFields>();
   for (const { ingredient, fields } of resolvePlanGroceryEntries(rows, planEntry.id, recipe)) {

@@ -2,14 +2,17 @@ import { expect, test } from 'vitest';
 import { buildTestDraft } from './test/build-test-import.ts';
 
 test('marks the servings as a guess when the source states none', () => {
-  expect(buildTestDraft({ servings: null })).toMatchObject({
+  expect(buildTestDraft({ yieldText: null })).toMatchObject({
     servings: 4,
     isServingsGuessed: true,
   });
 });
 
 test('does not mark stated servings as a guess', () => {
-  expect(buildTestDraft({ servings: 6 })).toMatchObject({ servings: 6, isServingsGuessed: false });
+  expect(buildTestDraft({ yieldText: '6' })).toMatchObject({
+    servings: 6,
+    isServingsGuessed: false,
+  });
 });
 
 test.each([
@@ -21,17 +24,3 @@ test.each([
     expectedMinutes,
   );
 });
-
-test('gives each food of a garnish line its own line', () => {
-  const { ingredients } = buildTestDraft({
-    ingredientLines: ['Mint, chopped peanuts, limes, to serve'],
-  });
-  expect(ingredients).toEqual(['Mint', 'chopped peanuts', 'limes, to serve']);
-});
-
-test.each(['Parsley, finely chopped', 'Kale, chard or spinach', 'Flour, for the chicken'])(
-  'keeps "%s" as one line',
-  (line) => {
-    expect(buildTestDraft({ ingredientLines: [line] }).ingredients).toEqual([line]);
-  },
-);

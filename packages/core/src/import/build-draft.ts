@@ -1,76 +1,80 @@
-import { formatIngredientLine } from '../ingredients/format-ingredient.ts';
-import type { Recipe } from '../recipes/recipe.ts';
+import { buildAlternation } from '../text/word-lists.ts';
 import type { ExtractedRecipe } from './extracted-recipe.ts';
-import { DRAFT_LIMITS, type DraftStep, type RecipeDraft } from './recipe-draft.ts';
-import { splitFoodList } from './split-food-list.ts';
+import { parseYield } from './parse-yield.ts';
+import { createLines, RECIPE_LIMITS, type RecipeContent } from './recipe-content.ts';
+import { createEmptyDraft, type RecipeDraft } from './recipe-draft.ts';
 import { extractTimers } from './steps/extract-timers.ts';
 import { splitStepText } from './steps/split-step-text.ts';
 
-export const DEFAULT_DRAFT_SERVINGS = 4;
+const MAX_OMITTED_LINE_COUNT = 200;
 
-const UNATTENDED_WAIT = /\b(?:marinate|chill|refrigerat\w+|fridge|freezer?|rise|rest|soak)\b/i;
-const OPTIONAL_WAIT = /\b(?:if|can|may|optional\w*|ideally|store|leftovers?)\b/i;
+const UNATTENDED_WAIT_PATTERN = new RegExp(
+  String.raw`\b${buildAlternation('marinate chill refrigerate refrigerator fridge freezer? rise rest soak')}\b`,
+  'i',
+);
+const OPTIONAL_WAIT_PATTERN = /\b(?:if|can|may|optional\w*|ideally|store|leftovers?)\b/i;
+
+/** Splits `text` into parts of at most `maxLength` characters, between words where possible. */
+function splitAtLength(text: string, maxLength: number): string[] {
+  if (text.length <= maxLength) return [text];
+  const partPattern = new RegExp(String.raw`\S[^]{0,${maxLength - 1}}(?!\S)|\S{${maxLength}}`, 'g');
+  return text.match(partPattern) ?? [];
+}
 
 /** A recipe that splitting would take over the limit keeps its author's paragraphs. */
-function buildDraftSteps(paragraphs: string[]): DraftStep[] {
-  const isOversized = paragraphs.join('').length > DRAFT_LIMITS.stepCount * DRAFT_LIMITS.stepLength;
-  const splitTexts = isOversized ? paragraphs : paragraphs.flatMap(splitStepText);
-  return (splitTexts.length > DRAFT_LIMITS.stepCount ? paragraphs : splitTexts).map((text) => ({
-    text: text.slice(0, DRAFT_LIMITS.stepLength),
-    timerSeconds: extractTimers(text)[0] ?? null,
-  }));
+function splitParagraphs(stepTexts: string[]): string[] {
+  const paragraphs = stepTexts.flatMap((text) => splitAtLength(text, RECIPE_LIMITS.stepLength));
+  if (paragraphs.length > RECIPE_LIMITS.lineCount) return paragraphs;
+  const splitTexts = paragraphs.flatMap(splitStepText);
+  return splitTexts.length > RECIPE_LIMITS.lineCount ? paragraphs : splitTexts;
 }
 
 /** Drops what a site adds for search engines: "Pea Soup Recipe | Example Kitchen". */
 function cleanTitle(title: string): string {
   const [dishName = ''] = title.split(' | ', 1);
-  return dishName.replace(/(?<= \S{1,40}) recipe$/i, '').slice(0, DRAFT_LIMITS.titleLength);
-}
-
-function keepWithinLimit(value: number | null, limit: number): number | null {
-  return value !== null && value <= limit ? value : null;
+  return dishName.replace(/(?<= \S{1,40}) recipe$/i, '').slice(0, RECIPE_LIMITS.titleLength);
 }
 
 /** Authors often leave marinating and chilling out of the total. A longer wait cannot be in it. */
-function addOmittedWaits(statedMinutes: number, steps: DraftStep[]): number {
-  return steps
-    .filter(({ text }) => UNATTENDED_WAIT.test(text) && !OPTIONAL_WAIT.test(text))
-    .map(({ timerSeconds }) => Math.ceil((timerSeconds ?? 0) / 60))
+function addOmittedWaits(statedMinutes: number, stepTexts: string[]): number {
+  return stepTexts
+    .filter((text) => UNATTENDED_WAIT_PATTERN.test(text) && !OPTIONAL_WAIT_PATTERN.test(text))
+    .map((text) => Math.ceil((extractTimers(text)[0] ?? 0) / 60))
     .filter((waitMinutes) => waitMinutes > statedMinutes)
     .reduce((sum, waitMinutes) => sum + waitMinutes, statedMinutes);
 }
 
+/** Builds the draft of a recipe from any source. Text beyond `RECIPE_LIMITS` joins `omittedLines`. */
 export function buildDraft(
   recipe: ExtractedRecipe,
-  source: Pick<RecipeDraft, 'sourceUrl' | 'imagePath'>,
+  source: Partial<RecipeContent> = {},
 ): RecipeDraft {
-  const steps = buildDraftSteps(recipe.stepTexts.slice(0, DRAFT_LIMITS.stepCount));
-  const servings = keepWithinLimit(recipe.servings, DRAFT_LIMITS.servings);
-  const totalMinutes = recipe.totalMinutes && addOmittedWaits(recipe.totalMinutes, steps);
-  return {
-    title: cleanTitle(recipe.title),
-    servings: servings ?? DEFAULT_DRAFT_SERVINGS,
-    isServingsGuessed: servings === null,
-    totalMinutes: keepWithinLimit(totalMinutes, DRAFT_LIMITS.totalMinutes),
-    ingredients: recipe.ingredientLines
-      .slice(0, DRAFT_LIMITS.ingredientCount)
-      .flatMap((line) => splitFoodList(line.slice(0, DRAFT_LIMITS.ingredientLength)))
-      .slice(0, DRAFT_LIMITS.ingredientCount),
-    steps,
-    ...source,
-  };
-}
+  const omittedLines: string[] = [];
+  function takeLines(texts: string[], maxCount: number): string[] {
+    omittedLines.push(...texts.slice(maxCount, maxCount + MAX_OMITTED_LINE_COUNT));
+    return texts.slice(0, maxCount);
+  }
+  function takeText(text: string, maxLength: number): string {
+    return takeLines(splitAtLength(text, maxLength), 1).join('');
+  }
 
-/** Turns a saved import back into a draft for editing. */
-export function convertRecipeToDraft(recipe: Recipe): RecipeDraft {
-  const { steps, totalMinutes } = recipe.strategies.quickest;
+  const ingredientLines = takeLines(recipe.ingredientLines, RECIPE_LIMITS.lineCount).map((line) =>
+    takeText(line, RECIPE_LIMITS.ingredientLength),
+  );
+  const stepTexts = takeLines(splitParagraphs(recipe.stepTexts), RECIPE_LIMITS.lineCount);
+  const totalMinutes = recipe.totalMinutes && addOmittedWaits(recipe.totalMinutes, stepTexts);
   return {
-    title: recipe.title,
-    servings: recipe.servings,
-    totalMinutes,
-    ingredients: recipe.ingredients.map(formatIngredientLine),
-    steps: steps.map(({ text, timerSeconds }) => ({ text, timerSeconds })),
-    sourceUrl: recipe.sourceUrl,
-    imagePath: recipe.image?.largePath ?? null,
+    ...createEmptyDraft(),
+    ...parseYield(recipe.yieldText),
+    title: cleanTitle(recipe.title),
+    description: takeText(recipe.description ?? '', RECIPE_LIMITS.descriptionLength),
+    notes: takeText(recipe.notes ?? '', RECIPE_LIMITS.notesLength),
+    totalMinutes: totalMinutes && totalMinutes <= RECIPE_LIMITS.totalMinutes ? totalMinutes : null,
+    ingredients: createLines('ingredients', ingredientLines),
+    steps: createLines('steps', stepTexts),
+    omittedLines: [...new Set([...omittedLines, ...(recipe.omittedLines ?? [])])]
+      .flatMap((line) => splitAtLength(line, RECIPE_LIMITS.stepLength))
+      .slice(0, MAX_OMITTED_LINE_COUNT),
+    ...source,
   };
 }

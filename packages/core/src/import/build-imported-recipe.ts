@@ -2,16 +2,11 @@ import { deriveDietaryProfile } from '../diets/derive-dietary-profile.ts';
 import { findFood } from '../foods/find-food.ts';
 import { assignIngredientKeys } from '../ingredients/assign-ingredient-keys.ts';
 import type { ParsedIngredient } from '../ingredients/ingredient.ts';
-import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
 import { MAIN_PROTEINS, type MainProtein, type Recipe } from '../recipes/recipe.ts';
-import type { RecipeDraft } from './recipe-draft.ts';
+import { parseIngredientList } from './ingredient-groups.ts';
+import type { RecipeContent } from './recipe-content.ts';
+import { listTimedSteps } from './steps/timed-steps.ts';
 import { buildStrategies } from './strategies/build-strategies.ts';
-
-/** Parses a draft's line. A line with an amount only, such as "2 cups", is its own name. */
-export function parseDraftIngredient(line: string): ParsedIngredient {
-  const ingredient = parseIngredientLine(line);
-  return ingredient.name === '' ? { ...parseIngredientLine(''), name: line } : ingredient;
-}
 
 /** `MAIN_PROTEINS` lists meat first and cheese last, so a garnish never outranks the main food. */
 function findMainProtein(ingredients: ParsedIngredient[]): MainProtein | null {
@@ -19,29 +14,36 @@ function findMainProtein(ingredients: ParsedIngredient[]): MainProtein | null {
   return MAIN_PROTEINS.find((protein) => proteins.has(protein)) ?? null;
 }
 
-/** Derives a full recipe from a valid draft. */
+/** Derives a full recipe from valid content, whether that was typed, pasted or fetched. */
 export function buildImportedRecipe(
-  draft: RecipeDraft,
-  identity: Pick<Recipe, 'id' | 'ownerId'>,
+  content: RecipeContent & Pick<Recipe, 'id' | 'ownerId'>,
 ): Recipe {
-  const ingredients = assignIngredientKeys(draft.ingredients.map(parseDraftIngredient));
+  const lines = content.ingredients.map(({ text }) => text);
+  const ingredients = assignIngredientKeys(parseIngredientList(lines));
+  const steps = content.steps.flatMap(listTimedSteps);
   return {
-    ...identity,
+    id: content.id,
+    ownerId: content.ownerId,
     source: 'import',
-    title: draft.title,
-    description: null,
+    title: content.title,
+    description: content.description || null,
     cuisine: null,
     form: null,
     mainProtein: findMainProtein(ingredients),
-    servings: draft.servings,
+    servings: content.servings,
     dietaryProfile: deriveDietaryProfile(ingredients),
     flavorTags: [],
     flavorProfile: null,
     technique: null,
-    image: draft.imagePath ? { smallPath: draft.imagePath, largePath: draft.imagePath } : null,
-    sourceUrl: draft.sourceUrl,
+    image: content.imagePath
+      ? { smallPath: content.imagePath, largePath: content.imagePath }
+      : null,
+    sourceUrl: content.sourceUrl,
+    sourceName: content.sourceName,
+    notes: content.notes,
+    yieldText: content.yieldText,
     requiresEntitlement: false,
     ingredients,
-    strategies: buildStrategies(draft, ingredients),
+    strategies: buildStrategies(steps, ingredients, content.totalMinutes),
   };
 }

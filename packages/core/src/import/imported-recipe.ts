@@ -1,6 +1,18 @@
 import type { Recipe } from '../recipes/recipe.ts';
 import type { SyncedRow } from '../rows/synced-row.ts';
+import { buildImportedRecipe } from './build-imported-recipe.ts';
+import type { RecipeContent } from './recipe-content.ts';
 
-export interface ImportedRecipe extends SyncedRow {
-  recipe: Recipe;
+export interface ImportedRecipe extends SyncedRow, RecipeContent {
+  /** The user who created it. Null after their account is deleted. */
+  ownerId: string | null;
+}
+
+const recipesByRow = new WeakMap<ImportedRecipe, Recipe>();
+
+/** Derives the recipe once per `row`. That takes milliseconds, so never call it for a whole table. */
+export function getImportedRecipe(row: ImportedRecipe): Recipe {
+  const recipe = recipesByRow.get(row) ?? buildImportedRecipe(row);
+  recipesByRow.set(row, recipe);
+  return recipe;
 }

@@ -1,24 +1,31 @@
 import { boolean, object } from 'yup';
-import { keySchema } from '../api/field-schemas.ts';
+import { keySchema, uuidSchema } from '../api/field-schemas.ts';
 import { defineMutation } from '../rows/define-mutation.ts';
-import { createRow, updateRow, updateRowById } from '../rows/synced-row.ts';
+import { createRow, updateRowById } from '../rows/synced-row.ts';
 import type { Table } from '../rows/table.ts';
-import { importedRecipeSchema } from './imported-recipe-schema.ts';
 import type { ImportedRecipe } from './imported-recipe.ts';
+import { mergeRecipeEdit } from './merge-recipe-edit.ts';
+import { recipeContentSchema } from './recipe-content.ts';
+import { recipeEditSchema } from './recipe-edit.ts';
 
 export const RECIPE_MUTATIONS = {
-  /** Creating a recipe requires paid access; editing one does not. The first author stays its owner. */
-  saveRecipe: defineMutation({
+  /** Requires paid access. Changes nothing if a row with `id` exists, even a deleted one. */
+  createRecipe: defineMutation({
     tableName: 'importedRecipes',
-    schema: object({ recipe: importedRecipeSchema }),
-    listTargetIds: ({ recipe }) => [recipe.id],
-    apply(recipes: Table<ImportedRecipe>, { recipe }, context): ImportedRecipe[] {
-      const row = recipes.get(recipe.id);
-      if (row)
-        return [updateRow(row, { recipe: { ...recipe, ownerId: row.recipe.ownerId } }, context)];
-      return [
-        createRow({ id: recipe.id, recipe: { ...recipe, ownerId: context.userId } }, context),
-      ];
+    schema: object({ id: uuidSchema, content: recipeContentSchema }),
+    listTargetIds: ({ id }) => [id],
+    apply: (recipes: Table<ImportedRecipe>, { id, content }, context): ImportedRecipe[] =>
+      recipes.has(id) ? [] : [createRow({ ...content, id, ownerId: context.userId }, context)],
+  }),
+
+  /** Neither restores a deleted recipe nor creates a purged one. */
+  updateRecipe: defineMutation({
+    tableName: 'importedRecipes',
+    schema: object({ id: uuidSchema, edit: recipeEditSchema }),
+    listTargetIds: ({ id }) => [id],
+    apply(recipes: Table<ImportedRecipe>, { id, edit }, context): ImportedRecipe[] {
+      const row = recipes.get(id);
+      return row ? [mergeRecipeEdit(row, edit, context)] : [];
     },
   }),
 

@@ -19,6 +19,8 @@ export interface ParsedIngredient {
   /** True for "optional", "if desired" and a serving suggestion. The words stay in `note`. */
   isOptional: boolean;
   aisle: Aisle;
+  /** The heading above the line, in an import that has groups: "For the sauce". */
+  group?: string;
 }
 
 export interface Ingredient extends ParsedIngredient {

@@ -124,7 +124,12 @@ export interface Recipe extends RecipeSummary {
   requiresEntitlement: false;
   /** Present on signature recipes only. */
   technique: { name: string; whyItWorks: string } | null;
+  /** These three are present on imports only. */
+  notes?: string;
+  yieldText?: string;
+  sourceName?: string;
   ingredients: Ingredient[];
+  /** An import may have no steps. */
   strategies: Record<StrategyName, Strategy>;
 }
 

@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
-import { createImportedRecipe } from '../../../../test/support/imported-recipes.ts';
+import { buildCreateRecipe } from '../../../../test/support/imported-recipes.ts';
 import { LIMITS } from '../api/limits.ts';
 import {
   createManualGroceryEntry,
   createPlanGroceryEntry,
 } from '../grocery/create-grocery-entries.ts';
+import { buildTestImport } from '../import/test/build-test-import.ts';
 import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
 import { parseMutation } from './parse-mutation.ts';
 
@@ -24,18 +25,17 @@ test.each(ACCEPTED_LINES)('a typed item with %s is valid', (_description, line) 
 });
 
 test.each(ACCEPTED_LINES)('an import with %s is valid', (_description, line) => {
-  const recipe = createImportedRecipe({ ingredients: [line] });
-  expect(parseMutation({ type: 'saveRecipe', recipe })).not.toBeNull();
+  expect(parseMutation(buildCreateRecipe({ ingredients: [line] }))).not.toBeNull();
 });
 
 test.each(ACCEPTED_LINES)('a planned ingredient with %s is valid', (_description, line) => {
-  const recipe = createImportedRecipe({ ingredients: [line] });
+  const recipe = buildTestImport({ ingredientLines: [line] });
   const entries = [createPlanGroceryEntry(crypto.randomUUID(), recipe, recipe.ingredients[0]!)];
   expect(parseMutation({ type: 'addGroceryEntries', entries })).not.toBeNull();
 });
 
 test('every property of an import is kept', () => {
-  const mutation = { type: 'saveRecipe', recipe: createImportedRecipe() };
+  const mutation = buildCreateRecipe();
   expect(parseMutation(mutation)).toEqual(mutation);
 });
 

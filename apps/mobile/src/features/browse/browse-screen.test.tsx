@@ -1,5 +1,5 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { createImportedRecipe } from '../../../../../test/support/imported-recipes.ts';
+import { buildCreateRecipe } from '../../../../../test/support/imported-recipes.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp } from '../../test/render-app.tsx';
 import { addMember, getHousehold } from '../household/test/test-household.ts';
@@ -75,14 +75,14 @@ test('a filter chosen in the sheet applies to Browse', async () => {
 });
 
 test('a recipe with satay sauce is hidden from a user with a peanut allergy', async () => {
-  const recipe = createImportedRecipe({
+  const creation = buildCreateRecipe({
     title: 'Friday Skewers',
     ingredients: ['3 tbsp satay sauce'],
   });
   await renderApp({
     path: '/browse',
     session: { isSubscribed: true, profile: { allergens: ['peanut'] } },
-    prepare: ({ client }) => client.applyMutations([{ type: 'saveRecipe', recipe }]),
+    prepare: ({ client }) => client.applyMutations([creation]),
   });
 
   await enterQuery('friday skewers');

@@ -9,6 +9,7 @@ import { useAccount } from '../../hooks/use-account.ts';
 import { useClientState } from '../../hooks/use-client.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
+import { useImportedRecipes } from '../../hooks/use-imported-recipes.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { PinnedContent } from '../../ui/font-scale.tsx';
@@ -26,7 +27,7 @@ import {
   describeCollection,
   type CollectionCardProps,
 } from './collection-card.tsx';
-import { useCollections, useImportedRecipes } from './use-collections.ts';
+import { useCollections } from './use-collections.ts';
 
 function openNewCollection(): void {
   router.push('/new-collection');

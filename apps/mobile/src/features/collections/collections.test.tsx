@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import type { DevSessionRequest } from '../../../../../dev/dev-api.ts';
-import { createImportedRecipe } from '../../../../../test/support/imported-recipes.ts';
+import { buildCreateRecipe } from '../../../../../test/support/imported-recipes.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, type TestApp } from '../../test/render-app.tsx';
 
@@ -157,11 +157,11 @@ describe('sharing a personal collection', () => {
 });
 
 test('Imported lists the imported recipes', async () => {
-  const recipe = createImportedRecipe({ title: 'Pea toast' });
+  const creation = buildCreateRecipe({ title: 'Pea toast' });
   await renderApp({
     path: '/collections',
     session: { isSubscribed: true },
-    prepare: ({ client }) => client.applyMutations([{ type: 'saveRecipe', recipe }]),
+    prepare: ({ client }) => client.applyMutations([creation]),
   });
 
   await pressControl('button', /^Imported/);

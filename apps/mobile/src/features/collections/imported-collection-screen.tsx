@@ -1,6 +1,7 @@
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
+import { useImportedRecipes } from '../../hooks/use-imported-recipes.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
@@ -9,7 +10,6 @@ import { DishFan } from '../../ui/recipes/dish-fan.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useOpenImport } from '../browse/use-open-import.ts';
 import { CollectionList } from './collection-list.tsx';
-import { useImportedRecipes } from './use-collections.ts';
 
 export function ImportedCollectionScreen(): ReactElement {
   const recipes = useImportedRecipes();

@@ -53,11 +53,6 @@ export function useCollection(collectionId: string): ResolvedCollection | undefi
   return useCollections().find(({ id }) => id === collectionId);
 }
 
-export function useImportedRecipes(): CatalogRecipe[] {
-  const table = useClientState((state) => state.sharedRows.importedRecipes);
-  return useMemo(() => listNewestFirst(table).map(({ recipe }) => recipe), [table]);
-}
-
 export function includesRecipe({ recipes }: ResolvedCollection, recipeId: string): boolean {
   return recipes.some(({ id }) => id === recipeId);
 }

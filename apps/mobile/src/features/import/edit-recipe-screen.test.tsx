@@ -2,22 +2,21 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createPlanGroceryEntry } from '@weeknight/core/grocery/create-grocery-entries.ts';
 import { mergeGroceryEntries } from '@weeknight/core/grocery/merge-grocery-entries.ts';
 import { buildImportedRecipe } from '@weeknight/core/import/build-imported-recipe.ts';
+import { buildRecipeContent } from '../../../../../test/support/imported-recipes.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
 import { buildAddMutation } from '../plan/test/plan-scenario.ts';
-import { createEmptyDraft } from './import-progress.ts';
 import { SUBSCRIBER } from './test/import-actions.ts';
 
-const DRAFT = {
-  ...createEmptyDraft(null),
+const CONTENT = buildRecipeContent({
   title: 'Greens',
   ingredients: ['200 g kale'],
-  steps: [{ text: 'Steam.', timerSeconds: null }],
-};
+  steps: ['Steam.'],
+});
 
 /** Opens the editor of an import that is planned and on the grocery list. */
 async function openEditor() {
-  const recipe = buildImportedRecipe(DRAFT, { id: crypto.randomUUID(), ownerId: null });
+  const recipe = buildImportedRecipe({ ...CONTENT, id: crypto.randomUUID(), ownerId: null });
   const planEntryId = crypto.randomUUID();
   const path = `/import?recipeId=${recipe.id}`;
   const app = await renderApp({
@@ -25,7 +24,7 @@ async function openEditor() {
     session: SUBSCRIBER,
     prepare: ({ client }) =>
       client.applyMutations([
-        { type: 'saveRecipe', recipe },
+        { type: 'createRecipe', id: recipe.id, content: CONTENT },
         buildAddMutation('2099-01-01', recipe.id, { id: planEntryId }),
         {
           type: 'addGroceryEntries',

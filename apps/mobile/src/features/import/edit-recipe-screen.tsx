@@ -1,37 +1,47 @@
-import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
-import { convertRecipeToDraft } from '@weeknight/core/import/build-draft.ts';
-import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
+import { buildRecipeEditMutations } from '@weeknight/core/grocery/follow-plan.ts';
+import { buildImportedRecipe } from '@weeknight/core/import/build-imported-recipe.ts';
+import {
+  applyRecipeEdit,
+  diffRecipeContent,
+  isEmptyEdit,
+  type RecipeEdit,
+} from '@weeknight/core/import/recipe-edit.ts';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useRecipe } from '../../hooks/use-recipes.ts';
+import { useClientState } from '../../hooks/use-client.ts';
+import { useToday } from '../../hooks/use-today.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 import { DraftScreen } from './draft/draft-screen.tsx';
-import { useSaveRecipe } from './use-save-recipe.ts';
+import { getUnsavedEditKey } from './draft/unsaved-edit-key.ts';
 
-/** Edits a saved import. Unsaved changes are stored, so leaving the screen loses nothing. */
+/**
+ * Edits a saved import. Only the unsaved changes are stored, and they are shown over the current
+ * row, so another member's edit appears in an open editor and survives its save.
+ */
 export function EditRecipeScreen({ recipeId }: { recipeId: string }): ReactElement {
-  const { storage } = useServices();
-  const recipe = useRecipe(recipeId);
-  const saveRecipe = useSaveRecipe();
+  const { client, storage } = useServices();
+  const row = useClientState((state) => state.sharedRows.importedRecipes.get(recipeId));
+  const today = useToday();
   const showToast = useShowToast();
-  const draftKey = defineStorageKey<RecipeDraft>(`recipeDraft.${recipeId}`);
-  const [editedDraft, setEditedDraft] = useState(() => storage.read(draftKey));
+  const editKey = getUnsavedEditKey(recipeId);
+  const [unsavedEdit, setUnsavedEdit] = useState(() => storage.read(editKey));
 
   useEffect(() => {
-    if (editedDraft) storage.write(draftKey, editedDraft);
-  }, [editedDraft, draftKey, storage]);
+    if (unsavedEdit) storage.write(getUnsavedEditKey(recipeId), unsavedEdit);
+  }, [unsavedEdit, recipeId, storage]);
 
   function closeEditor(): void {
-    storage.remove(draftKey);
+    storage.remove(editKey);
     navigateBack();
   }
 
-  if (recipe?.source !== 'import' || recipe.requiresEntitlement) {
+  if (!row || row.deleted) {
     return (
       <Screen header={<NavigationHeader />}>
         <EmptyState
@@ -42,16 +52,27 @@ export function EditRecipeScreen({ recipeId }: { recipeId: string }): ReactEleme
       </Screen>
     );
   }
-  const draft = editedDraft ?? convertRecipeToDraft(recipe);
+  const buildDraft = (edit: RecipeEdit | null): typeof row =>
+    edit ? applyRecipeEdit(row, edit) : row;
   return (
     <DraftScreen
       purpose="edit"
-      draft={draft}
-      onUpdate={(update) => setEditedDraft((current) => update(current ?? draft))}
-      onDiscard={editedDraft ? closeEditor : undefined}
-      onSave={(validDraft) => {
-        saveRecipe(validDraft, recipeId);
-        showToast({ message: 'Recipe updated' });
+      draft={buildDraft(unsavedEdit)}
+      onUpdate={(update) =>
+        setUnsavedEdit((edit) => diffRecipeContent(row, update(buildDraft(edit))))
+      }
+      onDiscard={unsavedEdit && !isEmptyEdit(unsavedEdit) ? closeEditor : undefined}
+      onSave={(content) => {
+        const edit = diffRecipeContent(row, content);
+        const recipe = buildImportedRecipe({ ...row, ...content });
+        if (!isEmptyEdit(edit)) {
+          client.applyMutations([
+            { type: 'updateRecipe', id: recipeId, edit },
+            ...buildRecipeEditMutations(client.store.getState().sharedRows, recipe, today),
+          ]);
+          playSuccessHaptic();
+          showToast({ message: 'Recipe updated' });
+        }
         closeEditor();
       }}
     />

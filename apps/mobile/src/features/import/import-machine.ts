@@ -2,19 +2,12 @@ import type { AppClient } from '@weeknight/client/app-client.ts';
 import { getErrorMessage, NetworkError } from '@weeknight/client/api/errors.ts';
 import { IMPORT_ENDPOINTS } from '@weeknight/core/import/import-endpoints.ts';
 import type { ImportJob } from '@weeknight/core/import/import-job.ts';
-import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
+import { createEmptyDraft, type DraftUpdate } from '@weeknight/core/import/recipe-draft.ts';
 import { type ActorRefFrom, assign, fromPromise, setup } from 'xstate';
-import {
-  createEmptyDraft,
-  type ImportProgress,
-  NO_PROGRESS,
-  readSubmittedText,
-} from './import-progress.ts';
+import { type ImportProgress, NO_PROGRESS, readSubmittedText } from './import-progress.ts';
 
 const POLL_INTERVAL_MS = 300;
 const OFFLINE_RETRY_INTERVAL_MS = 2000;
-
-export type DraftUpdate = (draft: RecipeDraft) => RecipeDraft;
 
 interface ImportContext {
   api: AppClient['api'];
@@ -69,7 +62,7 @@ export const importMachine = setup({
         type: 'updateProgress',
         params: ({ context }) => ({
           ...NO_PROGRESS,
-          draft: createEmptyDraft(context.progress.url),
+          draft: { ...createEmptyDraft(), sourceUrl: context.progress.url },
         }),
       },
     },

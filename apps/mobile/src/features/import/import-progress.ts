@@ -1,4 +1,4 @@
-import { buildDraft, DEFAULT_DRAFT_SERVINGS } from '@weeknight/core/import/build-draft.ts';
+import { buildDraft } from '@weeknight/core/import/build-draft.ts';
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import { findLinks } from '@weeknight/core/import/text/find-links.ts';
 import {
@@ -25,18 +25,6 @@ export const NO_PROGRESS: ImportProgress = {
   errorMessage: null,
   draft: null,
 };
-
-export function createEmptyDraft(sourceUrl: string | null): RecipeDraft {
-  return {
-    title: '',
-    servings: DEFAULT_DRAFT_SERVINGS,
-    totalMinutes: null,
-    ingredients: [],
-    steps: [],
-    sourceUrl,
-    imagePath: null,
-  };
-}
 
 /**
  * Reads shared or pasted `text` as a recipe, or else as a link to fetch under `jobId`.

@@ -1,23 +1,23 @@
 import { screen } from '@testing-library/react-native';
-import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
-import { createImportedRecipe } from '../../../../../test/support/imported-recipes.ts';
+import {
+  buildCreateRecipe,
+  type RecipeFields,
+} from '../../../../../test/support/imported-recipes.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, type TestApp } from '../../test/render-app.tsx';
 
-function renderImport(overrides: Partial<RecipeDraft>) {
-  const recipe = createImportedRecipe(overrides);
+function renderImport(overrides: RecipeFields) {
+  const creation = buildCreateRecipe(overrides);
   return renderApp({
-    path: `/recipe/${recipe.id}`,
+    path: `/recipe/${creation.id}`,
     session: { isSubscribed: true },
-    prepare: ({ client }) => client.applyMutations([{ type: 'saveRecipe', recipe }]),
+    prepare: ({ client }) => client.applyMutations([creation]),
   });
 }
 
 function listImportTitles({ client }: TestApp) {
-  return listActiveRows(client.store.getState().sharedRows.importedRecipes).map(
-    ({ recipe }) => recipe.title,
-  );
+  return listActiveRows(client.store.getState().sharedRows.importedRecipes).map((row) => row.title);
 }
 
 test('an unknown ingredient is named', async () => {
@@ -29,7 +29,7 @@ test('an unknown ingredient is named', async () => {
 });
 
 test('a recipe with one pan says that Dish Saver saves nothing', async () => {
-  await renderImport({ steps: [{ text: 'Boil the peas in a saucepan.', timerSeconds: null }] });
+  await renderImport({ steps: ['Boil the peas in a saucepan.'] });
 
   expect(await screen.findByText(/^Dish Saver can save nothing here/)).toBeOnTheScreen();
 });

@@ -37,7 +37,7 @@ function MissingRecipeMessage({ recipeId }: { recipeId: string }): ReactElement 
         icon={Trash}
         tone="neutral"
         title="This recipe was deleted"
-        message={`You can still bring back “${deletedRow.recipe.title}”.`}
+        message={`You can still bring back “${deletedRow.title}”.`}
       >
         <Button
           label="Restore recipe"

@@ -48,7 +48,7 @@ function mergeRecipes(preferred: ExtractedRecipe, fallback: ExtractedRecipe): Ex
     getStepsLength(fallback) >= REPLACEMENT_RATIO * getStepsLength(preferred);
   return {
     title: preferred.title || fallback.title,
-    servings: preferred.servings ?? fallback.servings,
+    yieldText: preferred.yieldText ?? fallback.yieldText,
     totalMinutes: preferred.totalMinutes ?? fallback.totalMinutes,
     ingredientLines: (replacesIngredients ? fallback : preferred).ingredientLines,
     stepTexts: (replacesSteps ? fallback : preferred).stepTexts,

@@ -70,11 +70,10 @@ test.each([
 });
 
 test.each([
-  [6, 6],
-  ['Serves 4-6', 4],
-  ['2 quarts (8 servings)', 8],
-])('reads the yield %j as %i servings', async (recipeYield, expectedServings) => {
-  expect((await extractWith({ recipeYield })).servings).toBe(expectedServings);
+  [6, '6'],
+  [['40', '40 meatballs'], '40 meatballs'],
+])('reads the yield %j as "%s"', async (recipeYield, expectedText) => {
+  expect((await extractWith({ recipeYield })).yieldText).toBe(expectedText);
 });
 
 test('resolves an image reference within a graph', async () => {

@@ -3,7 +3,7 @@ import { removeRepetitions } from './remove-repetitions.ts';
 
 const RECIPE = {
   title: '',
-  servings: null,
+  yieldText: null,
   totalMinutes: null,
   ingredientLines: [],
   stepTexts: [],

@@ -1,5 +1,4 @@
 import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
-import { findServings } from '@weeknight/core/import/text/find-metadata.ts';
 import { readIngredientLines } from './schema-ingredients.ts';
 import { readStepTexts } from './schema-steps.ts';
 import {
@@ -19,9 +18,6 @@ const INGREDIENTS_PROPERTIES = [
   'ingredient',
 ];
 const STEPS_PROPERTIES = ['recipeInstructions', 'step', 'recipeInstruction', 'instructions'];
-/** A yield that does not count portions: "2 cups", "1 loaf", "one 9-inch pie". */
-const BULK_YIELD =
-  /\d[ -]?(?:cups?|pints?|quarts?|lit(?:er|re)s?|ml|g|grams|kg|oz|ounces?|lbs?|pounds?|inch|loaf|loaves|batch|cake|pie|jars?|dozen)\b/i;
 
 export function isRecipeNode(node: SchemaNode): boolean {
   return listValues(node['@type']).some(
@@ -33,10 +29,10 @@ export function hasIngredients(node: SchemaNode): boolean {
   return findProperty(node, INGREDIENTS_PROPERTIES) !== undefined;
 }
 
-function readServings(recipeYield: unknown): number | null {
-  const text = listValues(recipeYield).map(readText).join(', ');
-  const count = BULK_YIELD.test(text) ? null : Number(/\d+/.exec(text)?.[0]) || null;
-  return findServings(text) ?? count;
+/** Recipe plugins give the bare number and then the whole yield: `["40", "40 meatballs"]`. */
+function readYieldText(recipeYield: unknown): string | null {
+  const texts = listValues(recipeYield).map(readText);
+  return texts.sort((left, right) => right.length - left.length)[0] || null;
 }
 
 function readTotalMinutes(node: SchemaNode): number | null {
@@ -57,7 +53,7 @@ function readImageUrl(images: unknown, nodes: SchemaNode[]): string | null {
 export function readSchemaRecipe(node: SchemaNode, nodes: SchemaNode[]): ExtractedRecipe {
   return {
     title: readText(findProperty(node, ['name', 'headline'])),
-    servings: readServings(findProperty(node, ['recipeYield', 'yield'])),
+    yieldText: readYieldText(findProperty(node, ['recipeYield', 'yield'])),
     totalMinutes: readTotalMinutes(node),
     ingredientLines: readIngredientLines(findProperty(node, INGREDIENTS_PROPERTIES)),
     stepTexts: readStepTexts(findProperty(node, STEPS_PROPERTIES), nodes),

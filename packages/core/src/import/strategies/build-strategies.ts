@@ -2,7 +2,7 @@ import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { countEquipmentByKind } from '../../recipes/equipment.ts';
 import type { Recipe, Strategy } from '../../recipes/recipe.ts';
 import { buildStrategy } from '../../recipes/timeline.ts';
-import type { RecipeDraft } from '../recipe-draft.ts';
+import type { TimedStep } from '../steps/timed-steps.ts';
 import { type BoardPlan, linkBoards } from './link-boards.ts';
 import { type EquippedStep, linkEquipment } from './link-equipment.ts';
 import { linkIngredients } from './link-ingredients.ts';
@@ -23,14 +23,15 @@ function completeStrategy(plan: BoardPlan, totalMinutes: number | null): Strateg
 }
 
 /**
- * Builds both strategies. The timeline of an import is an estimate, so Quickest takes the draft's
- * total time, and Dish Saver adds to it only the time spent waiting for reused equipment.
+ * Builds both strategies. The timeline of an import is an estimate, so Quickest takes the stated
+ * `totalMinutes`, and Dish Saver adds to it only the time spent waiting for reused equipment.
  */
 export function buildStrategies(
-  { steps: draftSteps, totalMinutes }: RecipeDraft,
+  steps: TimedStep[],
   ingredients: Ingredient[],
+  totalMinutes: number | null,
 ): Recipe['strategies'] {
-  const linkedSteps = trackRawProtein(linkIngredients(draftSteps, ingredients));
+  const linkedSteps = trackRawProtein(linkIngredients(steps, ingredients));
   const quickestSteps = moveWarmUpsFirst(linkEquipment(linkedSteps));
   const dishSaverSteps = skipColander(reuseEquipment(quickestSteps));
   const extraMinutes = Math.max(

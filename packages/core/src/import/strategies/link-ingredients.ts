@@ -1,7 +1,7 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
 import type { StepIngredient } from '../../recipes/recipe.ts';
-import type { DraftStep } from '../recipe-draft.ts';
 import { listInstructions } from '../steps/list-instructions.ts';
+import type { TimedStep } from '../steps/timed-steps.ts';
 import { findImperatives } from '../text/cooking-verbs.ts';
 import { createMentionFinder, type MentionFinder } from './find-mentions.ts';
 import {
@@ -12,7 +12,7 @@ import {
 } from './stated-portion.ts';
 import { KNIFE_VERBS } from './step-verbs.ts';
 
-export interface LinkedStep extends DraftStep {
+export interface LinkedStep extends TimedStep {
   verbs: string[];
   /** What the step brings into the dish. */
   ingredients: StepIngredient[];
@@ -102,7 +102,7 @@ function takePortions(uses: FoodUse[], remainders: Map<Ingredient, number>): Ste
 }
 
 /** Gives each step the foods that it names. An amount that cannot be worked out is left off. */
-export function linkIngredients(steps: DraftStep[], ingredients: Ingredient[]): LinkedStep[] {
+export function linkIngredients(steps: TimedStep[], ingredients: Ingredient[]): LinkedStep[] {
   const findMentions = createMentionFinder(ingredients);
   const listFoods = (texts: string[]): Ingredient[] => [
     ...new Set(texts.flatMap(findMentions).flat()),

@@ -6,7 +6,7 @@ import type { RecipeDraft } from '../recipe-draft.ts';
 
 const EMPTY_RECIPE: ExtractedRecipe = {
   title: 'Dinner',
-  servings: 4,
+  yieldText: '4',
   totalMinutes: null,
   ingredientLines: [],
   stepTexts: [],
@@ -14,9 +14,9 @@ const EMPTY_RECIPE: ExtractedRecipe = {
 };
 
 export function buildTestDraft(fields: Partial<ExtractedRecipe>): RecipeDraft {
-  return buildDraft({ ...EMPTY_RECIPE, ...fields }, { sourceUrl: null, imagePath: null });
+  return buildDraft({ ...EMPTY_RECIPE, ...fields });
 }
 
 export function buildTestImport(fields: Partial<ExtractedRecipe>): Recipe {
-  return buildImportedRecipe(buildTestDraft(fields), { id: 'id', ownerId: null });
+  return buildImportedRecipe({ ...buildTestDraft(fields), id: 'id', ownerId: null });
 }

@@ -1,21 +1,19 @@
 import { findDurations } from '../steps/find-durations.ts';
 
-const SERVINGS_PATTERNS = [
-  /\b(?:serves|servings?|yields?|feeds|portions?)\b[\s:-]{0,3}(?:about )?(\d{1,2})(?!\.?\d| ?(?:g|oz|cups?)\b)/i,
+/** The group is the yield. A number of servings outranks a number of pieces. */
+const YIELD_PATTERNS = [
+  /\b(?:serves|servings?|feeds|portions?)\b[\s:-]{0,3}(?:about )?(\d{1,2}(?!\.?\d| ?(?:g|oz|cups?)\b))/i,
   /\b(\d{1,2})(?: ?(?:[-–]|to) ?\d{1,2})? (?:servings|portions|people|persons)\b/i,
-  /\b(?:makes|ingredients \(?for):? (?:about )?(\d{1,2})\b(?![ -](?:cups?|pints?|quarts?|loaf|loaves|inch|dozen)\b)/i,
+  /\bingredients \(?for:? (\d{1,2})\b/i,
+  /\b(?:makes|yields?)\b[\s:-]{1,3}((?:about |around |~ ?)?\d[^\n,;|.(]{0,40})/i,
 ];
 const TOTAL_TIME_LABEL = /\b(?:total(?: time)?|ready in|takes)\b[\s:-]{0,3}|^time:\s?/gim;
 const PREP_TIME_LABEL = /\bprep(?:aration)?(?: time\b[\s:-]{0,3}|:?\s)/gi;
 const COOK_TIME_LABEL = /\bcook(?:ing)?(?: time\b[\s:-]{0,3}|:\s?|\n)/gi;
 
-/** Finds a statement such as "Serves 4" or "4 servings". A range gives its lower bound. */
-export function findServings(text: string): number | null {
-  for (const pattern of SERVINGS_PATTERNS) {
-    const servings = Number(pattern.exec(text)?.[1]);
-    if (servings > 0) return servings;
-  }
-  return null;
+/** Finds a statement such as "Serves 4" or "Makes 40 meatballs", and returns it without its label. */
+export function findYieldText(text: string): string | null {
+  return YIELD_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean) ?? null;
 }
 
 function findLabeledMinutes(text: string, label: RegExp): number | null {

@@ -1,12 +1,20 @@
 import { expect, test } from 'vitest';
 import { buildDraft } from '../build-draft.ts';
+import { listTimedSteps } from '../steps/timed-steps.ts';
 import { parseRecipeText } from './parse-recipe-text.ts';
 
 const LINES = ['Pea toast', '100 g peas', '2 slices rye', 'Boil peas 3 minutes.'];
 const TEXT = LINES.join('\n');
 
 function parseDraft(text: string) {
-  return buildDraft(parseRecipeText(text)!, { sourceUrl: null, imagePath: null });
+  const { title, servings, totalMinutes, ingredients, steps } = buildDraft(parseRecipeText(text)!);
+  return {
+    title,
+    servings,
+    totalMinutes,
+    ingredients: ingredients.map((line) => line.text),
+    steps: steps.flatMap(listTimedSteps),
+  };
 }
 
 test('reads a title, ingredients and a timed step without any heading', () => {

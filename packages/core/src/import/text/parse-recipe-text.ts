@@ -4,7 +4,7 @@ import { classifyLine, namesFood, startsWithQuantity } from './classify-line.ts'
 import { hasStepNumber, removeStepNumber } from './clean-line.ts';
 import { hasKitchenVerb } from './cooking-verbs.ts';
 import { hasLink } from './find-links.ts';
-import { findServings, findTotalMinutes } from './find-metadata.ts';
+import { findYieldText, findTotalMinutes } from './find-metadata.ts';
 import { capitalizeSentences } from './letter-case.ts';
 import { parseTranscript } from './parse-transcript.ts';
 import { readTitle } from './read-title.ts';
@@ -90,7 +90,7 @@ export function parseRecipeText(fullText: string): ExtractedRecipe | null {
   const metadataText = texts.filter((line) => !stepLines.has(line)).join('\n');
   return {
     title: readTitle(introduction),
-    servings: findServings(metadataText),
+    yieldText: findYieldText(metadataText),
     totalMinutes: findTotalMinutes(metadataText),
     ingredientLines,
     stepTexts,

@@ -5,7 +5,7 @@ import { extractTimers } from '../steps/extract-timers.ts';
 import { splitSentences } from '../steps/split-step-text.ts';
 import { collapseWhitespace } from './clean-line.ts';
 import { startsWithImperative } from './cooking-verbs.ts';
-import { findServings } from './find-metadata.ts';
+import { findYieldText } from './find-metadata.ts';
 import { capitalizeSentences } from './letter-case.ts';
 
 const MAX_TRANSCRIPT_LENGTH = 30_000;
@@ -71,7 +71,7 @@ export function parseTranscript(transcript: string): ExtractedRecipe | null {
   if (steps.length < MIN_STEP_COUNT || measuredCount < MIN_MEASURED_INGREDIENT_COUNT) return null;
   return {
     title: '',
-    servings: findServings(speech),
+    yieldText: findYieldText(speech),
     totalMinutes: null,
     ingredientLines: mentions.map(formatMention),
     stepTexts: steps.map((step) => capitalizeSentences(step.text)),

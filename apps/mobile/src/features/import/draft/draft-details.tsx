@@ -1,4 +1,5 @@
-import { DRAFT_LIMITS, type RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
+import { RECIPE_LIMITS } from '@weeknight/core/import/recipe-content.ts';
+import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import { getSiteName } from '@weeknight/core/import/text/find-links.ts';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
@@ -11,13 +12,18 @@ import { TEXT_VARIANTS } from '../../../ui/theme/typography.ts';
 import { NumberField } from './number-field.tsx';
 import type { DraftErrors } from './validate-draft.ts';
 
-interface DraftDetailsProps {
+export interface DraftFieldsProps {
   draft: RecipeDraft;
   errors: DraftErrors;
   onChange: (changes: Partial<RecipeDraft>) => void;
 }
 
-export function DraftDetails({ draft, errors, onChange }: DraftDetailsProps): ReactElement {
+function describeYield({ yieldText, isServingsGuessed }: RecipeDraft): string | undefined {
+  if (!isServingsGuessed) return yieldText ? `Makes ${yieldText}.` : undefined;
+  return yieldText ? `A guess for ${yieldText}. Please check.` : 'A guess. Please check.';
+}
+
+export function DraftDetails({ draft, errors, onChange }: DraftFieldsProps): ReactElement {
   const { imagePath, sourceUrl } = draft;
   const sourceBadge = sourceUrl !== null && (
     <Badge
@@ -41,17 +47,26 @@ export function DraftDetails({ draft, errors, onChange }: DraftDetailsProps): Re
         placeholder="Name this dinner"
         value={draft.title}
         error={errors.title}
-        maxLength={DRAFT_LIMITS.titleLength}
+        maxLength={RECIPE_LIMITS.titleLength}
         autoCapitalize="words"
         enterKeyHint="done"
         style={styles.title}
         onChangeText={(title) => onChange({ title })}
       />
+      <TextField
+        label="Description"
+        placeholder="Optional"
+        value={draft.description}
+        error={errors.description}
+        multiline
+        style={draft.description === '' && styles.singleLine}
+        onChangeText={(description) => onChange({ description })}
+      />
       <View style={styles.row}>
         <NumberField
           label="Servings"
           value={draft.servings}
-          hint={draft.isServingsGuessed ? 'A guess. Please check.' : undefined}
+          hint={describeYield(draft)}
           error={errors.servings}
           maxLength={2}
           onChange={(servings) => onChange({ servings, isServingsGuessed: false })}
@@ -77,5 +92,6 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_VARIANTS.subheading.fontFamily,
     fontSize: TEXT_VARIANTS.subheading.fontSize,
   },
+  singleLine: { minHeight: 54 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
 });

@@ -1,4 +1,5 @@
-import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
+import type { RecipeContent } from '@weeknight/core/import/recipe-content.ts';
+import type { DraftUpdate, RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import { formatList } from '@weeknight/core/text/format-text.ts';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,10 +10,12 @@ import { FieldError } from '../../../ui/field-error.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { NavigationHeader } from '../../../ui/navigation-header.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import type { DraftUpdate } from '../import-machine.ts';
 import { DraftDetails } from './draft-details.tsx';
+import { DraftNotes } from './draft-notes.tsx';
 import { IngredientList } from './ingredient-list.tsx';
+import { OmittedText } from './omitted-text.tsx';
 import { StepList } from './step-list.tsx';
+import { useLineEditor } from './use-line-editor.ts';
 import { validateDraft } from './validate-draft.ts';
 
 const PURPOSES = {
@@ -37,7 +40,7 @@ interface DraftScreenProps {
   onUpdate: (update: DraftUpdate) => void;
   /** Omitted while there is nothing to discard. */
   onDiscard?: () => void;
-  onSave: (validDraft: RecipeDraft) => void;
+  onSave: (content: RecipeContent) => void;
 }
 
 export function DraftScreen({
@@ -49,14 +52,19 @@ export function DraftScreen({
 }: DraftScreenProps): ReactElement {
   const { title, saveLabel, discardLabel, discardIcon } = PURPOSES[purpose];
   const confirm = useConfirm();
+  const editor = useLineEditor(onUpdate);
   const [isBlankAtStart] = useState(draft.ingredients.length + draft.steps.length === 0);
   const [showsErrors, setShowsErrors] = useState(false);
   const errors = showsErrors ? validateDraft(draft).errors : {};
   const invalidFields = Object.keys(errors).map((name) => FIELD_LABELS[name] ?? name);
 
+  function changeFields(changes: Partial<RecipeDraft>): void {
+    onUpdate((current) => ({ ...current, ...changes }));
+  }
+
   function saveDraft(): void {
-    const { validDraft } = validateDraft(draft);
-    if (validDraft) onSave(validDraft);
+    const { content } = validateDraft(draft);
+    if (content) onSave(content);
     else setShowsErrors(true);
   }
 
@@ -86,23 +94,11 @@ export function DraftScreen({
         </>
       }
     >
-      <DraftDetails
-        draft={draft}
-        errors={errors}
-        onChange={(changes) => onUpdate((current) => ({ ...current, ...changes }))}
-      />
-      <IngredientList
-        items={draft.ingredients}
-        errorMessage={errors.ingredients}
-        onUpdate={(update) =>
-          onUpdate((current) => ({ ...current, ingredients: update(current.ingredients) }))
-        }
-      />
-      <StepList
-        items={draft.steps}
-        errorMessage={errors.steps}
-        onUpdate={(update) => onUpdate((current) => ({ ...current, steps: update(current.steps) }))}
-      />
+      <DraftDetails draft={draft} errors={errors} onChange={changeFields} />
+      <IngredientList lines={draft.ingredients} editor={editor} errorMessage={errors.ingredients} />
+      <StepList lines={draft.steps} editor={editor} errorMessage={errors.steps} />
+      <OmittedText lines={draft.omittedLines ?? []} editor={editor} onUpdate={onUpdate} />
+      <DraftNotes draft={draft} errors={errors} onChange={changeFields} />
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
+import type { ListName, RecipeLine } from '@weeknight/core/import/recipe-content.ts';
+import { splitTypedLines } from '@weeknight/core/import/text/split-typed-lines.ts';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../ui/card.tsx';
 import { FieldError } from '../../../ui/field-error.tsx';
@@ -10,100 +12,118 @@ import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 import { useShowToast } from '../../../ui/toast/toast-provider.tsx';
 import { RowEditor } from './row-editor.tsx';
+import type { LineEditor } from './use-line-editor.ts';
 
-export interface ListProps<Item> {
-  items: Item[];
+/** A line that changes lists goes to the end that is nearest on the screen. */
+const LISTS = {
+  ingredients: { itemName: 'ingredient', otherListName: 'steps', otherListIndex: 0 },
+  steps: { itemName: 'step', otherListName: 'ingredients', otherListIndex: Infinity },
+} as const;
+
+export interface ListProps {
+  lines: RecipeLine[];
+  editor: LineEditor;
   errorMessage: string | undefined;
-  onUpdate: (update: (items: Item[]) => Item[]) => void;
 }
 
-interface EditableListProps<Item> extends ListProps<Item> {
+interface EditableListProps extends ListProps {
+  listName: ListName;
   header: ReactNode;
-  /** Lowercase and singular, for labels: "step". */
-  itemName: string;
-  blankItem: Item;
-  renderItem: (item: Item, index: number) => ReactNode;
-  /** Replacing the item with several moves the editor to the last of them. */
-  renderFields: (item: Item, replaceItem: (replacements: Item[]) => void) => ReactNode;
+  renderLine: (line: RecipeLine, index: number) => ReactNode;
+  renderFields: (line: RecipeLine, changeText: (text: string) => void) => ReactNode;
+  /** Returns the texts that replace a line when the user presses Done. */
+  splitLine?: (line: RecipeLine) => string[];
 }
 
-function spliceItems<Item>(
-  items: Item[],
-  index: number,
-  removedCount: number,
-  insertedItems: Item[],
-): Item[] {
-  return [...items.slice(0, index), ...insertedItems, ...items.slice(index + removedCount)];
-}
-
-/** Shows items as text. Tapping one opens it for editing, moving and removing. */
-export function EditableList<Item>({
+/** Shows lines as text. Tapping one opens it for editing, moving and removing. */
+export function EditableList({
+  listName,
   header,
-  items,
-  itemName,
-  blankItem,
+  lines,
+  editor,
   errorMessage,
-  onUpdate,
-  renderItem,
+  renderLine,
   renderFields,
-}: EditableListProps<Item>): ReactElement {
+  splitLine = (line) => [line.text],
+}: EditableListProps): ReactElement {
   const styles = useStyles();
   const showToast = useShowToast();
-  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const { itemName, otherListName, otherListIndex } = LISTS[listName];
 
-  function replaceItem(index: number, replacements: Item[]): void {
-    onUpdate((current) => spliceItems(current, index, 1, replacements));
-    setEditedIndex(replacements.length === 0 ? null : index + replacements.length - 1);
+  /** The first of `texts` keeps the line's id. Returns the resulting lines. */
+  function replaceText(line: RecipeLine, texts: string[]): RecipeLine[] {
+    const replacements = texts.map((text, index) =>
+      index === 0 ? { ...line, text } : editor.createLine(text),
+    );
+    editor.replaceLine(line.id, replacements);
+    return replacements;
   }
 
-  function moveItem(item: Item, index: number, targetIndex: number): void {
-    onUpdate((current) => spliceItems(spliceItems(current, index, 1, []), targetIndex, 0, [item]));
-    setEditedIndex(targetIndex);
+  /** Return starts the next line, and a pasted list becomes one line for each of its own. */
+  function changeText(line: RecipeLine, text: string): void {
+    editor.openLine(replaceText(line, splitTypedLines(text)).at(-1)?.id ?? null);
   }
 
-  function removeItem(item: Item, index: number): void {
-    replaceItem(index, []);
-    const restoreItem = (): void => onUpdate((current) => spliceItems(current, index, 0, [item]));
+  function closeLine(line: RecipeLine): void {
+    replaceText(line, line.text.trim() === '' ? [] : splitLine(line));
+    editor.openLine(null);
+  }
+
+  function addLine(): void {
+    const line = editor.createLine('');
+    editor.placeLine(line, listName);
+    editor.openLine(line.id);
+  }
+
+  function removeLine(line: RecipeLine, index: number): void {
+    editor.replaceLine(line.id, []);
+    editor.openLine(null);
     showToast({
       message: `Removed the ${itemName}`,
-      action: { label: 'Undo', onPress: restoreItem },
+      action: { label: 'Undo', onPress: () => editor.placeLine(line, listName, index) },
     });
+  }
+
+  function renderEditor(line: RecipeLine, index: number): ReactElement {
+    const moveLine = (offset: number) => () => editor.placeLine(line, listName, index + offset);
+    return (
+      // The constant key keeps the input mounted, and the keyboard open, while the row moves.
+      <RowEditor
+        key="editor"
+        itemName={itemName}
+        otherListName={otherListName}
+        onMoveUp={index > 0 ? moveLine(-1) : undefined}
+        onMoveDown={index < lines.length - 1 ? moveLine(1) : undefined}
+        onMoveToOtherList={() =>
+          editor.placeLine({ id: line.id, text: line.text }, otherListName, otherListIndex)
+        }
+        onRemove={() => removeLine(line, index)}
+        onDone={() => closeLine(line)}
+      >
+        {renderFields(line, (text) => changeText(line, text))}
+      </RowEditor>
+    );
   }
 
   return (
     <View style={styles.section}>
       {header}
       <Card isPadded={false}>
-        {items.map((item, index) =>
-          index === editedIndex ? (
-            // The constant key keeps the input mounted, and the keyboard open, while the row moves.
-            <RowEditor
-              key="editor"
-              itemName={itemName}
-              onMoveUp={index > 0 ? () => moveItem(item, index, index - 1) : undefined}
-              onMoveDown={
-                index < items.length - 1 ? () => moveItem(item, index, index + 1) : undefined
-              }
-              onRemove={() => removeItem(item, index)}
-              onDone={() => (item === blankItem ? replaceItem(index, []) : setEditedIndex(null))}
-            >
-              {renderFields(item, (replacements) => replaceItem(index, replacements))}
-            </RowEditor>
+        {lines.map((line, index) =>
+          line.id === editor.openLineId ? (
+            renderEditor(line, index)
           ) : (
             <Pressable
-              key={index}
+              key={line.id}
               accessibilityHint={`Edits the ${itemName}`}
               style={[styles.row, styles.divided]}
-              onPress={() => setEditedIndex(index)}
+              onPress={() => editor.openLine(line.id)}
             >
-              {renderItem(item, index)}
+              {renderLine(line, index)}
             </Pressable>
           ),
         )}
-        <Pressable
-          style={[styles.row, styles.addRow]}
-          onPress={() => replaceItem(items.length, [blankItem])}
-        >
+        <Pressable style={[styles.row, styles.addRow]} onPress={addLine}>
           <Icon icon={Plus} size={18} color="accent" />
           <Text variant="bodyStrong" color="accent">{`Add ${itemName}`}</Text>
         </Pressable>

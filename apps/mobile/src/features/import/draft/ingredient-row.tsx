@@ -4,7 +4,7 @@ import {
   type DietaryConflict,
   findDietaryConflicts,
 } from '@weeknight/core/diets/find-dietary-conflicts.ts';
-import { parseDraftIngredient } from '@weeknight/core/import/build-imported-recipe.ts';
+import { parseIngredientList, readGroupName } from '@weeknight/core/import/ingredient-groups.ts';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,11 +32,14 @@ export const IngredientRow = memo(function IngredientRow({ line }: { line: strin
   const members = useMembers();
   if (line.trim() === '') return <Text color="textSecondary">Empty ingredient</Text>;
 
-  const ingredient = parseDraftIngredient(line);
-  const amountLength =
-    ingredient.quantity === null ? 0 : Math.max(line.indexOf(ingredient.name), 0);
+  const groupName = readGroupName(line);
+  if (groupName !== null) return <Text variant="subheading">{groupName}</Text>;
+
+  const ingredients = parseIngredientList([line]);
+  const [first] = ingredients;
+  const amountLength = first?.quantity ? Math.max(line.indexOf(first.name), 0) : 0;
   const conflicts = findDietaryConflicts(
-    { dietaryProfile: deriveDietaryProfile([ingredient]) },
+    { dietaryProfile: deriveDietaryProfile(ingredients) },
     members,
   );
   const kindsByLabel = new Map(

@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,10 +11,12 @@ import { SPACING } from '../../../ui/theme/tokens.ts';
 
 interface RowEditorProps {
   itemName: string;
+  otherListName: string;
   /** Omitted for the first row. */
   onMoveUp?: () => void;
   /** Omitted for the last row. */
   onMoveDown?: () => void;
+  onMoveToOtherList: () => void;
   onRemove: () => void;
   onDone: () => void;
   children: ReactNode;
@@ -21,8 +24,10 @@ interface RowEditorProps {
 
 export function RowEditor({
   itemName,
+  otherListName,
   onMoveUp,
   onMoveDown,
+  onMoveToOtherList,
   onRemove,
   onDone,
   children,
@@ -31,6 +36,14 @@ export function RowEditor({
   return (
     <View style={styles.editor}>
       {children}
+      <Button
+        label={`Move to ${otherListName}`}
+        variant="text"
+        size="small"
+        icon={ArrowUpDown}
+        style={styles.listButton}
+        onPress={onMoveToOtherList}
+      />
       <View style={styles.toolbar}>
         <IconButton
           icon={ArrowUp}
@@ -62,5 +75,6 @@ export function RowEditor({
 const useStyles = createThemedStyles(({ colors }) => ({
   editor: { gap: SPACING.md, padding: SPACING.lg, backgroundColor: colors.fill },
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  listButton: { alignSelf: 'flex-start' },
   lastTool: { marginRight: 'auto' },
 }));

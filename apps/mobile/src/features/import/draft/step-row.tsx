@@ -1,4 +1,5 @@
-import type { DraftStep } from '@weeknight/core/import/recipe-draft.ts';
+import type { RecipeLine } from '@weeknight/core/import/recipe-content.ts';
+import { listStepTimers } from '@weeknight/core/import/steps/timed-steps.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement } from 'react';
@@ -11,7 +12,7 @@ export const StepRow = memo(function StepRow({
   step,
   stepNumber,
 }: {
-  step: DraftStep;
+  step: RecipeLine;
   stepNumber: number;
 }): ReactElement {
   return (
@@ -25,9 +26,9 @@ export const StepRow = memo(function StepRow({
         ) : (
           <Text>{step.text}</Text>
         )}
-        {step.timerSeconds !== null && (
-          <Badge icon={Timer} tone="highlight" label={formatDuration(step.timerSeconds)} />
-        )}
+        {listStepTimers(step).map((timerSeconds, index) => (
+          <Badge key={index} icon={Timer} tone="highlight" label={formatDuration(timerSeconds)} />
+        ))}
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { getImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { renderApp, type TestApp } from '../../../test/render-app.tsx';
 
@@ -18,7 +19,5 @@ export async function openDraft(text = PEA_TOAST, profile = {}) {
 }
 
 export function listImports({ client }: TestApp) {
-  return listActiveRows(client.store.getState().sharedRows.importedRecipes).map(
-    (row) => row.recipe,
-  );
+  return listActiveRows(client.store.getState().sharedRows.importedRecipes).map(getImportedRecipe);
 }

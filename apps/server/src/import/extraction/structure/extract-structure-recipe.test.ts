@@ -82,5 +82,5 @@ test('servings and time are read from the lines above the ingredients', async ()
   const recipe = await extractRecipe(
     `<p>Serves 3<p>Prep time: 5 mins<p>Cook time: 1 hour</p>${INGREDIENTS}${STEPS}`,
   );
-  expect(recipe).toMatchObject({ servings: 3, totalMinutes: 65 });
+  expect(recipe).toMatchObject({ yieldText: '3', totalMinutes: 65 });
 });

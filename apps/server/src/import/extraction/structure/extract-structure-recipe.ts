@@ -3,7 +3,7 @@ import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts
 import { extractTimers } from '@weeknight/core/import/steps/extract-timers.ts';
 import { namesFood } from '@weeknight/core/import/text/classify-line.ts';
 import { hasKitchenVerb } from '@weeknight/core/import/text/cooking-verbs.ts';
-import { findServings, findTotalMinutes } from '@weeknight/core/import/text/find-metadata.ts';
+import { findYieldText, findTotalMinutes } from '@weeknight/core/import/text/find-metadata.ts';
 import { attachGroupHeadings } from '@weeknight/core/import/text/section-headings.ts';
 import { findMetaContent, type Page } from '../../html/page.ts';
 import {
@@ -87,7 +87,7 @@ export function extractStructureRecipe(page: Page): ExtractedRecipe {
     .join('\n');
   return {
     title: findPageTitle(page, lines.slice(0, run?.startIndex)),
-    servings: findServings(metadataText),
+    yieldText: findYieldText(metadataText),
     totalMinutes: findTotalMinutes(metadataText),
     ingredientLines: ingredientLines.map((line) => line.text),
     stepTexts: attachGroupHeadings(stepLines),
