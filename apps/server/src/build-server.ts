@@ -18,13 +18,15 @@ import { registerHouseholdRoutes } from './households/household-routes.ts';
 import { drainConnectionsOnClose } from './http/drain-connections.ts';
 import { registerErrorHandler } from './http/error-handler.ts';
 import { buildLoggerOptions } from './http/logger-options.ts';
+import { acceptUploads } from './http/register-endpoint.ts';
 import { registerStatusRoutes } from './http/status-routes.ts';
 import { registerIdentityRoutes } from './identity/identity-routes.ts';
 import { startTokenRevocationWorker } from './identity/token-revocation.ts';
 import { scheduleImportCleanup } from './import/import-cleanup.ts';
-import { registerImportImageRoute } from './import/import-images.ts';
+import { registerImportImageRoutes } from './import/import-images.ts';
 import { registerImportRoutes } from './import/import-routes.ts';
 import { startImportWorker } from './import/import-worker.ts';
+import { ParserPool } from './import/parser-pool.ts';
 import { startJobQueue } from './jobs/job-queue.ts';
 import { registerPageRoutes } from './pages/page-routes.ts';
 import { SocketRegistry } from './realtime/socket-registry.ts';
@@ -47,7 +49,7 @@ async function registerPublicRoutes(
   registerIdentityRoutes(server, context);
   registerStoreNotificationRoutes(server, context);
   await registerPageRoutes(server, context);
-  registerImportImageRoute(server, context);
+  registerImportImageRoutes(server, context);
 }
 
 /** Routes that check the session on every request, rate-limited by user. */
@@ -65,6 +67,7 @@ async function registerSessionRoutes(
     'onRequest',
     async (_request, reply) => void reply.header('cache-control', 'no-store'),
   );
+  acceptUploads(server);
   registerAccountRoutes(server, context);
   registerCatalogRoutes(server, context);
   registerHouseholdRoutes(server, context);
@@ -83,8 +86,12 @@ export async function buildServer(
     trustProxy: dependencies.trustedProxies,
   });
   const sockets = new SocketRegistry();
+  const parserPool = new ParserPool();
+  // These hooks run in reverse order, so the pool outlives the jobs that use it.
+  server.addHook('onClose', () => parserPool.close());
   const context = {
     ...dependencies,
+    parserPool,
     events: await startRealtime(server, dependencies, sockets),
     jobQueue: await startJobQueue(server, dependencies.databaseUrl),
   };

@@ -9,6 +9,7 @@ import type { PurchaseVerifier } from './billing/purchase-verifier.ts';
 import type { Database } from './database/database.ts';
 import type { IdentityVerifier } from './identity/identity-verifier.ts';
 import type { PageFetcher } from './import/page-fetcher.ts';
+import type { ParserPool } from './import/parser-pool.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { SiteConfig } from './pages/site-config.ts';
 import type { EventPublisher } from './realtime/event-publisher.ts';
@@ -30,6 +31,7 @@ export interface ServerDependencies {
   pageFetcher: PageFetcher;
   /** Defaults to 20 seconds. */
   importTimeoutMs?: number;
+  youtubeApiKey?: string;
   /** The origin that links in email point to, without a trailing slash. */
   publicUrl: string;
   appConfig: AppConfig;
@@ -45,4 +47,5 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   events: EventPublisher;
   jobQueue: PgBoss;
+  parserPool: ParserPool;
 }

@@ -22,6 +22,7 @@ const { server } = await buildServer({
   clock: systemClock,
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   pageFetcher: new HttpPageFetcher(),
+  youtubeApiKey: config.YOUTUBE_API_KEY,
   purchaseVerifiers: createPurchaseVerifiers(config, config.PUBLIC_URL),
   identityVerifiers: createIdentityVerifiers(config),
   reviewAccount: buildReviewAccount(config),

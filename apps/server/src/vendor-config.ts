@@ -44,6 +44,8 @@ export const vendorConfigSchema = object({
 
   GOOGLE_SIGN_IN_CLIENT_IDS: commaSeparatedListSchema,
 
+  YOUTUBE_API_KEY: string(),
+
   REVIEW_ACCOUNT_EMAIL: string().trim().lowercase().email(),
   REVIEW_ACCOUNT_CODE: requireWith(
     'REVIEW_ACCOUNT_EMAIL',

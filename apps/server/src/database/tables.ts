@@ -1,5 +1,5 @@
 import type { Profile } from '@weeknight/core/account/account.ts';
-import type { ImportJob } from '@weeknight/core/import/import-job.ts';
+import type { ImportFailure, ImportJob } from '@weeknight/core/import/import-job.ts';
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.ts';
 import type { Subscription } from '@weeknight/core/billing/subscription.ts';
@@ -88,6 +88,7 @@ interface ImportJobsTable {
   url: string;
   status: ImportJob['status'];
   draft: JSONColumnType<RecipeDraft | null, undefined>;
+  failure: JSONColumnType<ImportFailure | null, undefined>;
   createdAt: Date;
 }
 
@@ -95,6 +96,8 @@ interface ImportImagesTable {
   id: Generated<string>;
   /** A WebP file. */
   content: Buffer;
+  /** A smaller WebP file. Null until it is first requested. */
+  thumbnail: Buffer | null;
   createdAt: Date;
 }
 

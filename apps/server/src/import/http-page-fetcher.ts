@@ -1,10 +1,9 @@
-import fetch, { isRedirect } from 'node-fetch';
+import { MAX_RESOURCE_BYTES } from '@weeknight/core/import/import-job.ts';
+import fetch, { isRedirect, type Response } from 'node-fetch';
 import { type RequestFilteringAgentOptions, useAgent } from 'request-filtering-agent';
-import type { FetchedResource, PageFetcher } from './page-fetcher.ts';
+import { type FetchedResource, HttpStatusError, type PageFetcher } from './page-fetcher.ts';
 import { isPublicAddress } from './public-address.ts';
 
-/** Applies after decompression. */
-export const MAX_RESOURCE_BYTES = 5_000_000;
 const MAX_REDIRECT_COUNT = 5;
 
 const REQUEST_HEADERS = {
@@ -26,42 +25,42 @@ export class HttpPageFetcher implements PageFetcher {
     this.#filterOptions = { allowPrivateIPAddress: true, filter: isAllowedAddress };
   }
 
-  async fetchResource(url: string, signal: AbortSignal): Promise<FetchedResource> {
+  async fetchResource(
+    url: string,
+    signal: AbortSignal,
+    onRedirect?: (url: string) => void,
+  ): Promise<FetchedResource> {
     // Aborting on exit closes the sockets of responses whose body was not read to its end.
     const controller = new AbortController();
+    const requestSignal = AbortSignal.any([signal, controller.signal]);
     try {
-      return await this.#followRedirects(
-        new URL(url),
-        AbortSignal.any([signal, controller.signal]),
-      );
+      let response = await this.#sendRequest(new URL(url), requestSignal);
+      for (let redirectCount = 0; redirectCount < MAX_REDIRECT_COUNT; redirectCount += 1) {
+        const location = response.headers.get('location');
+        if (!location || !isRedirect(response.status)) break;
+        const targetUrl = new URL(location, response.url);
+        onRedirect?.(targetUrl.href);
+        response = await this.#sendRequest(targetUrl, requestSignal);
+      }
+      if (!response.ok) throw new HttpStatusError(response.status);
+      return {
+        url: response.url,
+        contentType: response.headers.get('content-type') ?? '',
+        body: Buffer.from(await response.arrayBuffer()),
+      };
     } finally {
       controller.abort();
     }
   }
 
-  async #followRedirects(
-    url: URL,
-    signal: AbortSignal,
-    redirectCount = 0,
-  ): Promise<FetchedResource> {
+  async #sendRequest(url: URL, signal: AbortSignal): Promise<Response> {
     if (!/^https?:$/.test(url.protocol)) throw new Error(`Protocol ${url.protocol} is not allowed`);
-    if (redirectCount > MAX_REDIRECT_COUNT)
-      throw new Error(`More than ${MAX_REDIRECT_COUNT} redirects`);
-    const response = await fetch(url, {
+    return fetch(url, {
       agent: useAgent(url.href, this.#filterOptions),
       headers: REQUEST_HEADERS,
       redirect: 'manual',
       size: MAX_RESOURCE_BYTES,
       signal,
     });
-    const location = response.headers.get('location');
-    if (location && isRedirect(response.status))
-      return this.#followRedirects(new URL(location, url), signal, redirectCount + 1);
-    if (!response.ok) throw new Error(`${url.host} responded with status ${response.status}`);
-    return {
-      url: url.href,
-      contentType: response.headers.get('content-type') ?? '',
-      body: Buffer.from(await response.arrayBuffer()),
-    };
   }
 }

@@ -1,5 +1,9 @@
-import { type ImportJob, NO_RECIPE_MESSAGE } from '@weeknight/core/import/import-job.ts';
-import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
+import {
+  type ImportFailure,
+  type ImportJob,
+  type ImportResult,
+  NO_RECIPE_MESSAGE,
+} from '@weeknight/core/import/import-job.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import { fromKysely } from 'pg-boss';
 import type { ServerContext } from '../dependencies.ts';
@@ -42,11 +46,14 @@ export async function findImportJob(
   if (!row) return null;
   const isAbandoned = !row.draft && clock.getTime() - row.createdAt.getTime() > MAX_JOB_AGE_MS;
   const status = isAbandoned ? 'failed' : row.status;
+  const failure: ImportFailure | null =
+    status === 'failed' ? (row.failure ?? { reason: 'timeout', url: row.url }) : null;
   return {
     id,
     url: row.url,
     status,
-    error: status === 'failed' ? NO_RECIPE_MESSAGE : null,
+    error: failure && NO_RECIPE_MESSAGE,
+    failure,
     draft: row.draft,
   };
 }
@@ -69,11 +76,15 @@ export async function startImportJob(
 export async function finishImportJob(
   { database }: ServerContext,
   id: string,
-  draft: RecipeDraft | null,
+  { draft, failure }: ImportResult,
 ): Promise<void> {
   await database
     .updateTable('importJobs')
-    .set(draft ? { status: 'draft', draft: JSON.stringify(draft) } : { status: 'failed' })
+    .set(
+      draft
+        ? { status: 'draft', draft: JSON.stringify(draft) }
+        : { status: 'failed', failure: JSON.stringify(failure) },
+    )
     .where('id', '=', id)
     .execute();
 }

@@ -1,5 +1,5 @@
 import { ApiError, type ApiErrorBody } from '@weeknight/core/api/api-error.ts';
-import type { Endpoint } from '@weeknight/core/api/endpoint.ts';
+import { type Endpoint, UPLOAD_CONTENT_TYPE } from '@weeknight/core/api/endpoint.ts';
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import { NetworkError } from './errors.ts';
 
@@ -13,7 +13,12 @@ const PATH_PARAMETER_PATTERN = /:(\w+)/g;
 /** The subset of `fetch` that the client uses. */
 export type FetchFunction = (
   url: string,
-  init: { method: string; headers: Record<string, string>; body?: string; signal: AbortSignal },
+  init: {
+    method: string;
+    headers: Record<string, string>;
+    body?: string | Uint8Array<ArrayBuffer>;
+    signal: AbortSignal;
+  },
 ) => Promise<{
   status: number;
   headers: { get(name: string): string | null };
@@ -58,6 +63,25 @@ interface ApiClientOptions {
   onReachability(isReachable: boolean): void;
 }
 
+interface EncodedBody {
+  query: string;
+  contentType: string;
+  content: string | Uint8Array<ArrayBuffer>;
+}
+
+function encodeBody({ maxContentBytes }: Endpoint, body: unknown): EncodedBody {
+  if (!maxContentBytes)
+    return { query: '', contentType: 'application/json', content: JSON.stringify(body) };
+  const { content, ...fields } = body as { content: Uint8Array<ArrayBuffer> };
+  return { query: `?${new URLSearchParams(fields)}`, contentType: UPLOAD_CONTENT_TYPE, content };
+}
+
+/** A GET request for a native downloader, which writes the response to a file. */
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+}
+
 export class ApiClient {
   private readonly options: ApiClientOptions;
 
@@ -97,31 +121,37 @@ export class ApiClient {
     }
   }
 
+  buildDownloadRequest(path: string): DownloadRequest {
+    const { apiUrl, getToken } = this.options;
+    return { url: apiUrl + path, headers: { authorization: `Bearer ${getToken()}` } };
+  }
+
   /** A page from a proxy or a captive portal fails to parse, so it is not mistaken for a rejection. */
   private async fetchResponse(
-    { method, path }: Endpoint,
+    endpoint: Endpoint,
     token: string | null,
     options: RequestOptions,
   ): Promise<ApiResponse<unknown>> {
     const { apiUrl, fetch } = this.options;
     const url =
       apiUrl +
-      path.replace(PATH_PARAMETER_PATTERN, (_, name: string) =>
+      endpoint.path.replace(PATH_PARAMETER_PATTERN, (_, name: string) =>
         encodeURIComponent(options.params?.[name] ?? ''),
       );
     const headers = { ...options.headers };
     if (token) headers.authorization = `Bearer ${token}`;
-    if (options.body !== undefined) headers['content-type'] = 'application/json';
+    const { query, contentType, content } = encodeBody(endpoint, options.body);
+    if (options.body !== undefined) headers['content-type'] = contentType;
 
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     const timer = setTimeout(abortRequest, options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
     options.signal?.addEventListener('abort', abortRequest);
     try {
-      const response = await fetch(url, {
-        method,
+      const response = await fetch(url + query, {
+        method: endpoint.method,
         headers,
-        body: JSON.stringify(options.body),
+        body: content,
         signal: controller.signal,
       });
       const body = [204, 304].includes(response.status) ? undefined : await response.json();

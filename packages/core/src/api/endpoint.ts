@@ -1,5 +1,7 @@
 import type { AnyObjectSchema, InferType } from 'yup';
 
+export const UPLOAD_CONTENT_TYPE = 'application/octet-stream';
+
 type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 type ParameterName<Path extends string> = Path extends `${infer Segment}/${infer Rest}`
@@ -20,6 +22,8 @@ export interface Endpoint<Params = unknown, Body = unknown, Response = unknown> 
   /** Each `:name` segment is a UUID. */
   path: string;
   bodySchema: AnyObjectSchema | undefined;
+  /** Set for an upload. */
+  maxContentBytes?: number;
   /** Never set. It carries the type parameters. */
   types?: { params: Params; body: Body; response: Response };
 }
@@ -34,4 +38,19 @@ export function defineEndpoint<
   bodySchema?: Schema,
 ): { withResponse<Response>(): Endpoint<PathParameters<Path>, InferBody<Schema>, Response> } {
   return { withResponse: () => ({ method, path, bodySchema }) };
+}
+
+/** An upload sends its body's `content` as bytes, and the fields of `schema` in the query string. */
+export function defineUploadEndpoint<Path extends string, Schema extends AnyObjectSchema>(
+  path: Path,
+  schema: Schema,
+  maxContentBytes: number,
+): {
+  withResponse<Response>(): Endpoint<
+    PathParameters<Path>,
+    InferType<Schema> & { content: Uint8Array<ArrayBuffer> },
+    Response
+  >;
+} {
+  return { withResponse: () => ({ method: 'POST', path, bodySchema: schema, maxContentBytes }) };
 }

@@ -1,8 +1,7 @@
 import { findMetaContent, type Page, type PageElement } from '../html/page.ts';
-import { parsePage } from '../html/parse-page.ts';
 import type { Post, PostSource } from './post.ts';
 
-const POST_PATH = /^(?!\/share\/).*?\/(?:p|reels?|tv)\/([\w-]+)/;
+const POST_PATH_PATTERN = /^(?!\/share\/).*?\/(?:p|reels?|tv)\/([\w-]+)/;
 
 function findByClass(page: Page, className: string): PageElement | undefined {
   return page.elements.find(({ attributes }) => attributes.class?.split(' ').includes(className));
@@ -15,7 +14,12 @@ function readEmbed(page: Page): Post | null {
   const startOffset = findByClass(page, 'CaptionUsername')?.endOffset ?? caption.startOffset;
   const endOffset = findByClass(page, 'CaptionComments')?.startOffset ?? caption.endOffset;
   const imageUrl = findByClass(page, 'EmbeddedMediaImage')?.attributes.src ?? null;
-  return { title: '', caption: page.text.slice(startOffset, endOffset), imageUrl };
+  return {
+    title: '',
+    caption: page.text.slice(startOffset, endOffset),
+    imageUrl,
+    isComplete: true,
+  };
 }
 
 /** The description has the form `12 likes - name on May 1: "caption".` */
@@ -24,23 +28,17 @@ function readLinkPreview(page: Page): Post | null {
   const startIndex = description.indexOf(': "');
   if (startIndex < 0) return null;
   const caption = description.slice(startIndex + ': "'.length).replace(/"\.?$/, '');
-  return { title: '', caption, imageUrl: findMetaContent(page, 'og:image') };
+  return { title: '', caption, imageUrl: findMetaContent(page, 'og:image'), isComplete: true };
 }
 
 export const instagramSource: PostSource = {
   hostPattern: /(?:^|\.)instagram\.com$/,
 
-  async fetchPost(url, fetchText) {
-    const postPage = await fetchText(url.href);
-    const [, shortcode] =
-      POST_PATH.exec(url.pathname) ?? POST_PATH.exec(new URL(postPage?.url ?? url).pathname) ?? [];
+  listResourceUrls(url) {
+    const shortcode = POST_PATH_PATTERN.exec(url.pathname)?.[1];
     // The embed is often readable when the post itself asks for a sign-in.
-    const embed = shortcode
-      ? await fetchText(`https://www.instagram.com/p/${shortcode}/embed/captioned/`)
-      : null;
-    return (
-      readEmbed(await parsePage(embed?.text ?? '')) ??
-      readLinkPreview(await parsePage(postPage?.text ?? ''))
-    );
+    return shortcode ? [`https://www.instagram.com/p/${shortcode}/embed/captioned/`, url.href] : [];
   },
+
+  readPost: (_text, page) => readEmbed(page) ?? readLinkPreview(page),
 };

@@ -1,11 +1,4 @@
-export interface TextResource {
-  /** The address after redirects. */
-  url: string;
-  text: string;
-}
-
-/** Fetches and decodes a resource. Resolves to null when it cannot be fetched. */
-export type TextFetcher = (url: string) => Promise<TextResource | null>;
+import type { Page } from '../html/page.ts';
 
 /** What a video or a social post offers in place of a recipe page. */
 export interface Post {
@@ -13,10 +6,21 @@ export interface Post {
   /** The caption or description. It may hold the recipe, or a link to it. */
   caption: string;
   imageUrl: string | null;
-  fetchTranscript?: () => Promise<string>;
+  /** The address of a video's timed text. */
+  captionsUrl?: string;
+  /** False if the site may have withheld a part, such as the captions or the end of the text. */
+  isComplete: boolean;
+}
+
+export interface SourceOptions {
+  /** A key for the YouTube Data API, which answers a server that the watch page rejects. */
+  youtubeApiKey?: string;
 }
 
 export interface PostSource {
   hostPattern: RegExp;
-  fetchPost(url: URL, fetchText: TextFetcher): Promise<Post | null>;
+  /** Lists the resources that may hold the post at `url`, best first. Empty for a short link. */
+  listResourceUrls(url: URL, options: SourceOptions): string[];
+  /** Reads one of those resources, or the post's own page. `page` is `text` parsed as HTML. */
+  readPost(text: string, page: Page, postUrl: URL): Post | null;
 }

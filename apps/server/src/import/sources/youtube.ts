@@ -1,12 +1,17 @@
-import { array, object, string } from 'yup';
+import { array, type InferType, number, object, string, type Schema } from 'yup';
 import { parseJson } from '../extraction/parse-json.ts';
-import { convertHtmlToText } from '../html/parse-page.ts';
-import type { PostSource, TextFetcher } from './post.ts';
+import type { Post, PostSource } from './post.ts';
+import { findNestedProperty, readPageVariable } from './youtube-page-data.ts';
 
-const PLAYER_RESPONSE_START = /ytInitialPlayerResponse ?= ?(?=\{)/;
-const PLAYER_RESPONSE_END = /\};\s{0,9}(?:var \w+ ?=|<\/script)/;
-const VIDEO_PATH = /^\/(?:(?:shorts|embed|live)\/)?([\w-]{11})\/?$/;
-const MAX_CAPTIONS_LENGTH = 300_000;
+type Video = Omit<Post, 'imageUrl'>;
+
+const VIDEO_PATH_PATTERN = /^\/(?:(?:shorts|embed|live)\/)?([\w-]{11})\/?$/;
+
+const videoListSchema = object({
+  items: array(
+    object({ snippet: object({ title: string().required(), description: string().default('') }) }),
+  ).required(),
+});
 
 const playerResponseSchema = object({
   videoDetails: object({ title: string().required(), shortDescription: string().default('') }),
@@ -19,35 +24,93 @@ const playerResponseSchema = object({
   }),
 });
 
-async function fetchCaptionText(url: string, fetchText: TextFetcher): Promise<string> {
-  const xml = (await fetchText(url))?.text.slice(0, MAX_CAPTIONS_LENGTH) ?? '';
-  // The text of each cue is escaped twice.
-  return convertHtmlToText(convertHtmlToText(xml.replaceAll('</text>', ' </text>')));
+const attributedTextSchema = object({
+  content: string().required(),
+  commandRuns: array(
+    object({
+      startIndex: number().default(0),
+      length: number().default(0),
+      onTap: object({ innertubeCommand: object({ urlEndpoint: object({ url: string() }) }) }),
+    }),
+  ).default([]),
+});
+
+const headerSchema = object({
+  title: object({ runs: array(object({ text: string().default('') })).default([]) }),
+});
+
+function castIfValid<Value>(schema: Schema<Value>, value: unknown): Value | null {
+  return schema.isValidSync(value) ? schema.cast(value) : null;
+}
+
+function findVideoId(url: URL): string | undefined {
+  return url.searchParams.get('v') ?? VIDEO_PATH_PATTERN.exec(url.pathname)?.[1];
+}
+
+/** Reads a response of the Data API's `videos.list`, which has no captions. */
+function readVideoList(text: string): Video | null {
+  const snippet = castIfValid(videoListSchema, parseJson(text))?.items[0]?.snippet;
+  return snippet ? { title: snippet.title, caption: snippet.description, isComplete: false } : null;
+}
+
+function readPlayerResponse(html: string, postUrl: URL): Video | null {
+  const response = castIfValid(
+    playerResponseSchema,
+    readPageVariable(html, 'ytInitialPlayerResponse'),
+  );
+  if (!response) return null;
+  const tracks = response.captions.playerCaptionsTracklistRenderer.captionTracks.filter((track) =>
+    track.languageCode.startsWith('en'),
+  );
+  // The kind "asr" marks automatic speech recognition.
+  const track = tracks.find(({ kind }) => kind !== 'asr') ?? tracks[0];
+  return {
+    title: response.videoDetails.title,
+    caption: response.videoDetails.shortDescription,
+    captionsUrl: track && URL.parse(track.baseUrl, postUrl.href)?.href,
+    isComplete: true,
+  };
+}
+
+/** The content has each link truncated. Its run has the whole address inside a redirect URL. */
+function restoreLinks({ content, commandRuns }: InferType<typeof attributedTextSchema>): string {
+  return commandRuns.reduceRight((text, { startIndex, length, onTap }) => {
+    const link = URL.parse(onTap.innertubeCommand.urlEndpoint.url ?? '')?.searchParams.get('q');
+    return link ? text.slice(0, startIndex) + link + text.slice(startIndex + length) : text;
+  }, content);
+}
+
+/** A page that asks for a sign-in has no `videoDetails`, but still has the description panel. */
+function readInitialData(html: string): Video | null {
+  const data = readPageVariable(html, 'ytInitialData');
+  const description = castIfValid(
+    attributedTextSchema,
+    findNestedProperty(data, 'attributedDescriptionBodyText'),
+  );
+  if (!description) return null;
+  const header = castIfValid(
+    headerSchema,
+    findNestedProperty(data, 'videoDescriptionHeaderRenderer'),
+  );
+  const title = header?.title.runs.map((run) => run.text).join('') ?? '';
+  return { title, caption: restoreLinks(description), isComplete: false };
 }
 
 export const youtubeSource: PostSource = {
   hostPattern: /(?:^|\.)(?:youtube\.com|youtu\.be)$/,
 
-  async fetchPost(url, fetchText) {
-    const videoId = encodeURIComponent(
-      url.searchParams.get('v') ?? VIDEO_PATH.exec(url.pathname)?.[1] ?? '',
-    );
-    const page = videoId ? await fetchText(`https://www.youtube.com/watch?v=${videoId}`) : null;
-    const [, script = ''] = page?.text.split(PLAYER_RESPONSE_START, 2) ?? [];
-    const playerResponse = parseJson(script.slice(0, script.search(PLAYER_RESPONSE_END) + 1));
-    if (!playerResponseSchema.isValidSync(playerResponse)) return null;
+  listResourceUrls(url, { youtubeApiKey }) {
+    const id = findVideoId(url);
+    if (!id) return [];
+    const watchUrl = `https://www.youtube.com/watch?${new URLSearchParams({ v: id })}`;
+    if (!youtubeApiKey) return [watchUrl];
+    const query = new URLSearchParams({ part: 'snippet', id, key: youtubeApiKey });
+    return [`https://www.googleapis.com/youtube/v3/videos?${query}`, watchUrl];
+  },
 
-    const { videoDetails, captions } = playerResponseSchema.cast(playerResponse);
-    const tracks = captions.playerCaptionsTracklistRenderer.captionTracks.filter((track) =>
-      track.languageCode.startsWith('en'),
-    );
-    // The kind "asr" marks automatic speech recognition.
-    const track = tracks.find(({ kind }) => kind !== 'asr') ?? tracks[0];
-    return {
-      title: videoDetails.title,
-      caption: videoDetails.shortDescription,
-      imageUrl: `https://i.ytimg.com/vi/${videoId}/hqdefault.jpg`,
-      fetchTranscript: track && (() => fetchCaptionText(track.baseUrl, fetchText)),
-    };
+  readPost(text, _page, postUrl) {
+    const video = readVideoList(text) ?? readPlayerResponse(text, postUrl) ?? readInitialData(text);
+    const id = encodeURIComponent(findVideoId(postUrl) ?? '');
+    return video && { ...video, imageUrl: `https://i.ytimg.com/vi/${id}/hqdefault.jpg` };
   },
 };
