@@ -1,4 +1,4 @@
-import { findIngredientMentions } from '../recipes/ingredient-mentions.ts';
+import { findIngredientMentions } from '../ingredients/ingredient-mentions.ts';
 
 export interface TextSegment {
   text: string;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatIngredient } from '../ingredients/format-ingredient.ts';
-import { formatStepText } from '../recipes/format-step-text.ts';
+import { formatStepText } from '../ingredients/format-step-text.ts';
 import { buildDraft } from './build-draft.ts';
 import { buildImportedRecipe } from './build-imported-recipe.ts';
 import { recipeContentSchema } from './recipe-content.ts';

@@ -81,6 +81,8 @@ describe('formatIngredient', () => {
     ['2 limes', 0.25, '½ lime'],
     ['1 red onion', 1.5, '1½ red onions'],
     ['2 green chillies', 0.5, '1 green chilli'],
+    ['5 eggs', 0.25, '1 egg'],
+    ['3 eggs', 0.5, '2 eggs'],
     ['1 jalapeño', 3, '3 jalapeños'],
     ['1 baby bok choy', 2, '2 baby bok choy'],
     ['1 rack of lamb', 2, '2 racks of lamb'],

@@ -1,9 +1,15 @@
 import type { AmountRange } from '../quantities/amount.ts';
-import { formatExactAmount, formatScaledAmount } from '../quantities/format-amount.ts';
+import {
+  formatExactAmount,
+  formatScaledAmount,
+  isShownAsWritten,
+} from '../quantities/format-amount.ts';
+import { roundAmount } from '../quantities/round-amount.ts';
 import type { DisplayOptions } from '../quantities/scale.ts';
 import { isPackageUnit } from '../quantities/unit-names.ts';
 import { getUnitSystem } from '../quantities/units.ts';
-import { formatStepText } from '../recipes/format-step-text.ts';
+import { formatStepText } from './format-step-text.ts';
+import { getFoodMeasure } from './get-food-measure.ts';
 import type { ParsedIngredient } from './ingredient.ts';
 import { scaleIngredient } from './scale-ingredient.ts';
 
@@ -56,11 +62,21 @@ function formatAmountText(ingredient: ParsedIngredient, options: DisplayOptions)
       : `${alternative} (${main})`;
   }
   const texts = {
-    main: formatScaledAmount(amount, options),
+    main: formatScaledAmount(amount, options, getFoodMeasure(ingredient.name)),
     packageSize: packageSize && formatScaledAmount(packageSize, { ...options, scaleFactor: 1 }),
     alternative: alternativeAmount && formatScaledAmount(alternativeAmount, options),
   };
   return joinAmountTexts(texts, unit);
+}
+
+/** The name agrees with the count that is shown: 1¼ eggs are "1 egg". */
+function formatName(ingredient: ParsedIngredient, options: DisplayOptions): string {
+  const { name, unit } = ingredient;
+  const count = ingredient.quantityMax ?? ingredient.quantity;
+  if (!count || unit !== null || isShownAsWritten(unit, options)) return name;
+  const amount = { quantity: count * options.scaleFactor, unit };
+  const [rounded] = roundAmount(amount, options.unitSystem, getFoodMeasure(name));
+  return scaleIngredient(ingredient, rounded.quantity / count).name;
 }
 
 /** Formats `ingredient` for display at the user's servings and in the user's unit system. */
@@ -70,7 +86,7 @@ export function formatIngredient(
 ): FormattedIngredient {
   return {
     amountText: formatAmountText(ingredient, options),
-    name: scaleIngredient(ingredient, options.scaleFactor).name,
+    name: formatName(ingredient, options),
     note: ingredient.note && formatStepText(ingredient.note, options),
   };
 }

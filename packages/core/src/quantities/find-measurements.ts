@@ -1,8 +1,11 @@
 import pluralize from 'pluralize';
-import type { UnitSystem } from './amount.ts';
+import { buildAlternation } from '../text/word-lists.ts';
+import type { Amount, UnitSystem } from './amount.ts';
+import { type FoodMeasure, isIndivisibleFood } from './food-measure.ts';
 import { formatAmount, formatScaledAmount } from './format-amount.ts';
 import { convertLengths } from './length.ts';
 import { NUMBER_PATTERN, parseNumber, RANGE_PATTERN } from './parse-number.ts';
+import { roundAmount } from './round-amount.ts';
 import type { DisplayOptions } from './scale.ts';
 import { formatConvertedTemperature } from './temperature.ts';
 import { findUnit } from './unit-names.ts';
@@ -12,7 +15,9 @@ interface MeasurementMatch {
   text: string;
   /** Null for spoons and counts. */
   system: UnitSystem | null;
-  format: (options: DisplayOptions) => string;
+  /** Present for a mass or a volume that scales with the servings. */
+  amount?: Amount;
+  format: (options: DisplayOptions, food?: FoodMeasure) => string;
 }
 
 /** An amount, a temperature or a length that starts at `index` of a sentence. */
@@ -27,29 +32,53 @@ const MIN_IMPLIED_FAHRENHEIT = 300;
 /** Other counts often describe a cut ("into 8 slices"), which must not scale. */
 const SCALED_COUNT_UNITS = new Set<string | null>(['clove', 'sprig']);
 
-const NUMBER_START = /(?<![\w.]|\d[/⁄])\.?[\d¼-¾⅐-⅞]/g;
-const NUMBERS = new RegExp(NUMBER_PATTERN, 'g');
-const TEMPERATURE =
-  /^(\d{2,3})(?:°?(?: ?[-–] ?| to )(\d{2,3}))?( ?[°º˚]| deg(?:rees?)?\b)?(?: ?(f|c|fahrenheit|celsius)\b(?: degrees)?)?/i;
-const LENGTH = new RegExp(
-  String.raw`^((?:${NUMBER_PATTERN}[- ]{0,2}(?:x|×|by|to|[-–])[- ]?){0,2}?${NUMBER_PATTERN})([- ]?)((?:inch(?:es)?|cm|mm|(?<! )in)\b|["”])`,
+const COUNTED_FOOD_ADJECTIVE = buildAlternation(
+  'large medium small whole beaten chopped diced minced sliced',
+);
+/** Foods that a step counts whole. Cuts of meat are left out: "2 thighs" is often a batch size. */
+const COUNTED_FOOD_NAME = buildAlternation(`
+  egg-yolk egg-white egg yolk garlic-clove lemon lime orange onion shallot scallion carrot avocado
+  banana apple tomatoe? potatoe? bay-leaf bay-leave`);
+const CUT_NAME = buildAlternation('wedge slice half halves piece ring roll noodle');
+const CONTAINER_NAME = buildAlternation(`
+  can tin jar bag box bottle carton pack packet package block pan saucepan pot skillet dish
+  casserole dutch-oven slow-cooker bowl ramekin measure scoop ladle portion ball`);
+const PER_PORTION_PHRASE = '(?:per|at a time|apiece|(?:into|onto|in|on|over|for|to) each(?! side))';
+
+const NUMBER_START_PATTERN = /(?<![\w.]|\d[/⁄])\.?[\d¼-¾⅐-⅞]/g;
+const NUMBERS_PATTERN = new RegExp(NUMBER_PATTERN, 'g');
+const TEMPERATURE_PATTERN = new RegExp(
+  String.raw`^(\d{2,3})(?:°?(?: ?[-–] ?| to )(\d{2,3}))?( ?[°º˚]| deg(?:rees?)?\b)?` +
+    String.raw`(?: ?(f|c|fahrenheit|celsius)\b(?: degrees)?)?`,
   'i',
 );
-const AMOUNT = new RegExp(String.raw`^${RANGE_PATTERN}([- ]?)((?:fl\.? |fluid )?[a-z]+)`, 'i');
-/** Foods that a step counts whole. Cuts of meat are left out: "2 thighs" is often a batch size. */
-const COUNTED_FOOD = new RegExp(
-  String.raw`^(${NUMBER_PATTERN}) ((?:(?:large|medium|small|whole|beaten|chopped|diced|minced|sliced) )?(?:egg(?: yolk| white)?|yolk|garlic clove|lemon|lime|orange|onion|shallot|scallion|carrot|avocado|banana|apple|tomatoe?|potatoe?|bay lea(?:f|ve))s?)\b(?! (?:wedge|slice|half|halves|piece|ring|roll|noodle))`,
+const LENGTH_PATTERN = new RegExp(
+  String.raw`^((?:${NUMBER_PATTERN}[- ]{0,2}(?:x|×|by|to|[-–])[- ]?){0,2}?${NUMBER_PATTERN})` +
+    String.raw`([- ]?)((?:inch(?:es)?|cm|mm|(?<! )in)\b|["”])`,
+  'i',
+);
+const AMOUNT_PATTERN = new RegExp(
+  String.raw`^${RANGE_PATTERN}([- ]?)((?:fl\.? |fluid )?[a-z]+)`,
+  'i',
+);
+const COUNTED_FOOD_PATTERN = new RegExp(
+  String.raw`^(${NUMBER_PATTERN}) ((?:${COUNTED_FOOD_ADJECTIVE} )?${COUNTED_FOOD_NAME}s?)\b(?! ${CUT_NAME})`,
   'i',
 );
 /** A range, a cut, a step number, or a sentence about each portion. */
-const FIXED_COUNT_PREFIX = /(?:\d ?(?:[-–]|to|or) ?|\b(?:into|step) |\beach\b[^.]*)$/i;
-const CONTAINER_SUFFIX =
-  /^\.?\)? (?:baking |mixing |measuring )?(?:can|tin|jar|bag|box|bottle|carton|pack|packet|package|block|pan|saucepan|pot|skillet|dish|casserole|dutch oven|slow cooker|bowl|ramekin|measure|scoop|ladle|portion|ball)s?\b(?! (?:juice|dripping|sauce|liquid))/i;
-const PER_PORTION_SUFFIX =
-  /^(?: of)?(?: (?!and |then )[a-z]+){0,3}? (?:per|at a time|apiece|(?:into|onto|in|on|over|for|to) each(?! side))\b|^ each(?: ?[.,;)]|$)/i;
+const FIXED_COUNT_PREFIX_PATTERN = /(?:\d ?(?:[-–]|to|or) ?|\b(?:into|step) |\beach\b[^.]*)$/i;
+const CONTAINER_SUFFIX_PATTERN = new RegExp(
+  String.raw`^\.?\)? (?:baking |mixing |measuring )?${CONTAINER_NAME}s?\b(?! (?:juice|dripping|sauce|liquid))`,
+  'i',
+);
+const PER_PORTION_SUFFIX_PATTERN = new RegExp(
+  String.raw`^(?: of)?(?: (?!and |then )[a-z]+){0,3}? ${PER_PORTION_PHRASE}\b|^ each(?: ?[.,;)]|$)`,
+  'i',
+);
 
 function matchTemperature(window: string): MeasurementMatch | null {
-  const [text = '', lowerBound, upperBound, degreeSign, scale] = TEMPERATURE.exec(window) ?? [];
+  const [text = '', lowerBound, upperBound, degreeSign, scale] =
+    TEMPERATURE_PATTERN.exec(window) ?? [];
   const bounds = [lowerBound, upperBound].filter(Boolean).map(Number);
   const isImpliedFahrenheit = degreeSign && Number(lowerBound) >= MIN_IMPLIED_FAHRENHEIT;
   if (!scale && !isImpliedFahrenheit) return null;
@@ -64,14 +93,14 @@ function matchTemperature(window: string): MeasurementMatch | null {
 
 function formatConvertedLength(dimensions: string, separator: string, unitText: string): string {
   const sourceUnit = unitText === 'cm' || unitText === 'mm' ? unitText : 'inch';
-  const lengths = (dimensions.match(NUMBERS) ?? []).map(parseNumber);
+  const lengths = (dimensions.match(NUMBERS_PATTERN) ?? []).map(parseNumber);
   const { lengthTexts, unit } = convertLengths(lengths, sourceUnit);
-  const converted = dimensions.replace(NUMBERS, () => lengthTexts.shift() ?? '');
+  const converted = dimensions.replace(NUMBERS_PATTERN, () => lengthTexts.shift() ?? '');
   return `${converted}${unit === 'inch' && separator === '-' ? '-' : ' '}${unit}`;
 }
 
 function matchLength(window: string): MeasurementMatch | null {
-  const match = LENGTH.exec(window);
+  const match = LENGTH_PATTERN.exec(window);
   if (!match) return null;
   const [text, dimensions = '', separator = '', unitText = ''] = match;
   const system = /^[cm]m$/i.test(unitText) ? 'metric' : 'us';
@@ -87,7 +116,7 @@ function matchLength(window: string): MeasurementMatch | null {
 
 function matchAmount(window: string): MeasurementMatch | null {
   const [text = '', lowerBound = '', upperBound, separator, unitText = ''] =
-    AMOUNT.exec(window) ?? [];
+    AMOUNT_PATTERN.exec(window) ?? [];
   const unit = findUnit(unitText);
   if (!isMeasuringUnit(unit) && !SCALED_COUNT_UNITS.has(unit)) return null;
   const amount = {
@@ -98,30 +127,31 @@ function matchAmount(window: string): MeasurementMatch | null {
   // An equivalent may stand between the amount and its container: "400 g (14 oz) can".
   const suffix = window.slice(text.length).replace(/^ ?[(/] ?[\d.]+ ?[a-z]+/i, '');
   const isFixed =
-    separator === '-' || CONTAINER_SUFFIX.test(suffix) || PER_PORTION_SUFFIX.test(suffix);
+    separator === '-' ||
+    CONTAINER_SUFFIX_PATTERN.test(suffix) ||
+    PER_PORTION_SUFFIX_PATTERN.test(suffix);
   const system = getUnitSystem(unit);
-  const format = (options: DisplayOptions): string => {
-    if (!isFixed) return formatScaledAmount(amount, options);
+  const format = (options: DisplayOptions, food?: FoodMeasure): string => {
+    if (!isFixed) return formatScaledAmount(amount, options, food);
     const needsConversion = system !== null && system !== options.unitSystem;
     return needsConversion ? formatAmount(amount, options.unitSystem) : text;
   };
-  return { text, system, format };
+  return { text, system, format, ...(!isFixed && isMeasuringUnit(unit) && { amount }) };
 }
 
 function matchCount(window: string, precedingText: string): MeasurementMatch | null {
-  const [text, count = '', name = ''] = COUNTED_FOOD.exec(window) ?? [];
+  const [text, count = '', name = ''] = COUNTED_FOOD_PATTERN.exec(window) ?? [];
   if (
     !text ||
-    FIXED_COUNT_PREFIX.test(precedingText) ||
-    PER_PORTION_SUFFIX.test(window.slice(text.length))
+    FIXED_COUNT_PREFIX_PATTERN.test(precedingText) ||
+    PER_PORTION_SUFFIX_PATTERN.test(window.slice(text.length))
   )
     return null;
   const format = ({ scaleFactor, unitSystem }: DisplayOptions): string => {
-    const quantity = parseNumber(count) * scaleFactor;
-    const scaledName = pluralize(name, Math.ceil(quantity));
-    return scaleFactor === 1
-      ? text
-      : `${formatAmount({ quantity, unit: null }, unitSystem)} ${scaledName}`;
+    if (scaleFactor === 1) return text;
+    const amount = { quantity: parseNumber(count) * scaleFactor, unit: null };
+    const [rounded] = roundAmount(amount, unitSystem, { isIndivisible: isIndivisibleFood(name) });
+    return `${formatAmount(rounded, unitSystem)} ${pluralize(name, Math.ceil(rounded.quantity))}`;
   };
   return { text, system: null, format };
 }
@@ -130,7 +160,7 @@ function matchCount(window: string, precedingText: string): MeasurementMatch | n
 export function findMeasurements(text: string): Measurement[] {
   const measurements: Measurement[] = [];
   let endIndex = 0;
-  for (const { index } of text.matchAll(NUMBER_START)) {
+  for (const { index } of text.matchAll(NUMBER_START_PATTERN)) {
     if (index < endIndex) continue;
     const window = text.slice(index, index + WINDOW_LENGTH);
     const match =

@@ -1,69 +1,101 @@
-import type { AmountRange, UnitSystem } from './amount.ts';
+import type { Amount, AmountRange, UnitSystem } from './amount.ts';
+import type { FoodMeasure } from './food-measure.ts';
 import { formatDecimal, formatFraction, isKitchenFraction } from './format-number.ts';
-import { parseNumber } from './parse-number.ts';
-import { selectPracticalUnit } from './practical-unit.ts';
+import { MAX_FRACTIONAL_OUNCES, roundAmount, type RoundedAmount } from './round-amount.ts';
 import { type DisplayOptions, scaleAmount } from './scale.ts';
 import { pluralizeUnit } from './unit-names.ts';
-import { convertAmount, getUnitSystem } from './units.ts';
+import { convertAmount, getUnitSystem, toBaseAmount } from './units.ts';
 
-type QuantityFormatter = (quantity: number, unit: string | null) => string;
+type QuantityFormatter = (amount: Amount) => string;
 
-const US_DECIMAL_UNITS = new Set<string | null>(['oz', 'lb', 'fl oz']);
-const MAX_FRACTIONAL_OUNCES = 3;
 const ROUNDED_FIGURES = 2;
 const EXACT_FIGURES = 9;
 
-function formatRoundedQuantity(quantity: number, unit: string | null): string {
-  const isDecimal = getUnitSystem(unit) === 'metric' || US_DECIMAL_UNITS.has(unit);
-  return isDecimal ? formatDecimal(quantity, ROUNDED_FIGURES) : formatFraction(quantity);
+/** Packages print ounces as decimals (13.5 oz); recipes write small weights as fractions (1½ oz). */
+function isDecimalAmount({ quantity, unit }: Amount): boolean {
+  if (unit?.endsWith('oz')) return quantity > MAX_FRACTIONAL_OUNCES;
+  return getUnitSystem(unit) === 'metric';
 }
 
-function formatExactQuantity(quantity: number, unit: string | null): string {
-  // Packages print ounces as decimals (13.5 oz); recipes write small weights as fractions (1½ oz).
-  const isDecimal =
-    getUnitSystem(unit) === 'metric' || (unit?.endsWith('oz') && quantity > MAX_FRACTIONAL_OUNCES);
-  if (!isDecimal && isKitchenFraction(quantity)) return formatFraction(quantity);
+function formatRoundedQuantity(amount: Amount): string {
+  return isDecimalAmount(amount) || amount.unit === 'lb'
+    ? formatDecimal(amount.quantity, ROUNDED_FIGURES)
+    : formatFraction(amount.quantity);
+}
+
+function formatExactQuantity(amount: Amount): string {
+  const { quantity } = amount;
+  if (!isDecimalAmount(amount) && isKitchenFraction(quantity)) return formatFraction(quantity);
   const decimal = formatDecimal(quantity, EXACT_FIGURES);
   // Four or more decimal places come from a division, not from the recipe's author.
-  return /\.\d{4}/.test(decimal) ? formatRoundedQuantity(quantity, unit) : decimal;
+  return /\.\d{4}/.test(decimal) ? formatRoundedQuantity(amount) : decimal;
 }
 
-function formatInUnit(
-  amount: AmountRange,
-  unit: string | null,
+function formatSum(amounts: Amount[], formatQuantity: QuantityFormatter): string {
+  return amounts
+    .map((amount) => {
+      const { quantity, unit } = amount;
+      if (unit === null) return formatQuantity(amount);
+      return `${formatQuantity(amount)} ${quantity > 1 ? pluralizeUnit(unit) : unit}`;
+    })
+    .join(' + ');
+}
+
+function formatBounds(
+  lowerBound: RoundedAmount,
+  upperBound: RoundedAmount,
   formatQuantity: QuantityFormatter,
 ): string {
-  const formatBound = (quantity: number): string =>
-    formatQuantity(convertAmount({ quantity, unit: amount.unit }, unit).quantity, unit);
-  const lowerBound = formatBound(amount.quantity);
-  const upperBound = amount.quantityMax ? formatBound(amount.quantityMax) : lowerBound;
-  const quantityText = lowerBound === upperBound ? lowerBound : `${lowerBound}–${upperBound}`;
-  if (unit === null) return quantityText;
-  return `${quantityText} ${parseNumber(upperBound) > 1 ? pluralizeUnit(unit) : unit}`;
+  const lowerText = formatSum(lowerBound, formatQuantity);
+  const upperText = formatSum(upperBound, formatQuantity);
+  if (lowerText === upperText) return lowerText;
+  const sharesUnit = lowerBound[0].unit === upperBound[0].unit;
+  return `${sharesUnit ? formatQuantity(lowerBound[0]) : lowerText}–${upperText}`;
 }
 
-/**
- * Formats `amount` in a practical unit of `unitSystem`. Cups, spoons and counts are rounded to the
- * nearest kitchen fraction, and other units to two significant figures.
- */
-export function formatAmount(amount: AmountRange, unitSystem: UnitSystem): string {
-  return formatInUnit(amount, selectPracticalUnit(amount, unitSystem), formatRoundedQuantity);
+/** Formats the amount nearest to `amount` that a cook can measure in `unitSystem`. */
+export function formatAmount(
+  { quantity, quantityMax, unit }: AmountRange,
+  unitSystem: UnitSystem,
+  food: FoodMeasure = {},
+): string {
+  if (!quantityMax)
+    return formatSum(roundAmount({ quantity, unit }, unitSystem, food), formatRoundedQuantity);
+  const roundBound = (bound: number): RoundedAmount =>
+    roundAmount({ quantity: bound, unit }, unitSystem, { ...food, isRatioSensitive: false });
+  return formatBounds(roundBound(quantity), roundBound(quantityMax), formatRoundedQuantity);
 }
 
 /** Formats `amount` as written, without rounding. Less than 1 l or 1 kg is shown in ml or g. */
 export function formatExactAmount(amount: AmountRange): string {
   const isMetricFraction = getUnitSystem(amount.unit) === 'metric' && amount.quantity < 1;
-  const unit = isMetricFraction ? selectPracticalUnit(amount, 'metric') : amount.unit;
-  return formatInUnit(amount, unit, formatExactQuantity);
+  const { unit } = isMetricFraction ? toBaseAmount(amount) : amount;
+  const convertBound = (quantity: number): RoundedAmount => [
+    convertAmount({ quantity, unit: amount.unit }, unit),
+  ];
+  return formatBounds(
+    convertBound(amount.quantity),
+    convertBound(amount.quantityMax ?? amount.quantity),
+    formatExactQuantity,
+  );
+}
+
+/** Whether a recipe's amount in `unit` is neither scaled nor converted. */
+export function isShownAsWritten(
+  unit: string | null,
+  { scaleFactor, unitSystem }: DisplayOptions,
+): boolean {
+  return scaleFactor === 1 && (getUnitSystem(unit) ?? unitSystem) === unitSystem;
 }
 
 /** Formats a recipe's `amount`: as written if neither scaled nor converted, otherwise rounded. */
 export function formatScaledAmount(
   amount: AmountRange,
-  { scaleFactor, unitSystem }: DisplayOptions,
+  options: DisplayOptions,
+  food: FoodMeasure = {},
 ): string {
-  const isInUnitSystem = (getUnitSystem(amount.unit) ?? unitSystem) === unitSystem;
-  if (scaleFactor === 1 && isInUnitSystem) return formatExactAmount(amount);
+  if (isShownAsWritten(amount.unit, options)) return formatExactAmount(amount);
+  const { scaleFactor, unitSystem } = options;
   const quantityMax = amount.quantityMax ? amount.quantityMax * scaleFactor : null;
-  return formatAmount({ ...scaleAmount(amount, scaleFactor), quantityMax }, unitSystem);
+  return formatAmount({ ...scaleAmount(amount, scaleFactor), quantityMax }, unitSystem, food);
 }

@@ -1,7 +1,7 @@
 import type { Ingredient } from '../ingredients/ingredient.ts';
 import { scaleIngredient } from '../ingredients/scale-ingredient.ts';
-import { selectPracticalUnit } from '../quantities/practical-unit.ts';
-import { convertAmount, getUnitSystem } from '../quantities/units.ts';
+import { roundAmount } from '../quantities/round-amount.ts';
+import { convertAmount, getUnitSystem, toBaseAmount } from '../quantities/units.ts';
 import type { Recipe, Step } from './recipe.ts';
 
 /** Returns `fraction` of `ingredient` in a practical unit: a quarter of ¼ cup is 1 tbsp. */
@@ -9,7 +9,9 @@ function getPortion(ingredient: Ingredient, fraction: number): Ingredient {
   const portion = scaleIngredient(ingredient, fraction);
   if (fraction === 1 || portion.quantity === null) return ingredient;
   const amount = { quantity: portion.quantity, unit: portion.unit };
-  const unit = selectPracticalUnit(amount, getUnitSystem(amount.unit) ?? 'us');
+  const [rounded] = roundAmount(amount, getUnitSystem(amount.unit) ?? 'us');
+  // A pinch cannot be converted to.
+  const { unit } = toBaseAmount(rounded).unit === toBaseAmount(amount).unit ? rounded : amount;
   const convertQuantity = (quantity: number): number =>
     convertAmount({ ...amount, quantity }, unit).quantity;
   return {

@@ -1,6 +1,6 @@
 import { getEquipment } from './equipment.ts';
 import type { Step } from './recipe.ts';
-import { buildWordPattern } from './word-pattern.ts';
+import { buildWordPattern } from '../text/word-pattern.ts';
 
 /** How a step responds to a change of servings. */
 export interface StepTraits {

@@ -1,5 +1,5 @@
 import type { DisplayOptions } from '@weeknight/core/quantities/scale.ts';
-import { formatStepText } from '@weeknight/core/recipes/format-step-text.ts';
+import { formatStepText } from '@weeknight/core/ingredients/format-step-text.ts';
 import type { Step } from '@weeknight/core/recipes/recipe.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import Timer from 'lucide-react-native/icons/timer';

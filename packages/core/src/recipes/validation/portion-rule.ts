@@ -2,7 +2,10 @@ import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { NUMBER_PATTERN, parseNumber } from '../../quantities/parse-number.ts';
 import { findUnit } from '../../quantities/unit-names.ts';
 import { toBaseAmount } from '../../quantities/units.ts';
-import { findIngredientMentions, type IngredientMention } from '../ingredient-mentions.ts';
+import {
+  findIngredientMentions,
+  type IngredientMention,
+} from '../../ingredients/ingredient-mentions.ts';
 import type { Step } from '../recipe.ts';
 import { describeStep } from './strategy-rule.ts';
 

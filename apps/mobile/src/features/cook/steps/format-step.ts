@@ -4,7 +4,7 @@ import {
 } from '@weeknight/core/cooking/highlight-ingredients.ts';
 import { formatIngredient } from '@weeknight/core/ingredients/format-ingredient.ts';
 import type { DisplayOptions } from '@weeknight/core/quantities/scale.ts';
-import { formatStepText } from '@weeknight/core/recipes/format-step-text.ts';
+import { formatStepText } from '@weeknight/core/ingredients/format-step-text.ts';
 import type { Recipe, Step } from '@weeknight/core/recipes/recipe.ts';
 import { getStepIngredients } from '@weeknight/core/recipes/step-ingredients.ts';
 

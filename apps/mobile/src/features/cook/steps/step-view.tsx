@@ -1,6 +1,6 @@
 import { findTimer, getSteps, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
 import { EQUIPMENT } from '@weeknight/core/recipes/equipment.ts';
-import { formatStepText } from '@weeknight/core/recipes/format-step-text.ts';
+import { formatStepText } from '@weeknight/core/ingredients/format-step-text.ts';
 import type { Step } from '@weeknight/core/recipes/recipe.ts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

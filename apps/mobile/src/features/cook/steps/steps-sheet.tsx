@@ -1,5 +1,5 @@
 import { findTimer, getSteps } from '@weeknight/core/cooking/cook-session.ts';
-import { formatStepText } from '@weeknight/core/recipes/format-step-text.ts';
+import { formatStepText } from '@weeknight/core/ingredients/format-step-text.ts';
 import { Redirect, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';

@@ -14,13 +14,19 @@ export interface IngredientMention {
   endIndex: number;
 }
 
+const phrasesByName = new Map<string, string[][]>();
+
 /** Returns the word sequences that can stand for `name`: its suffixes, with and without the cut. */
 function listPhrases(name: string): string[][] {
+  const cachedPhrases = phrasesByName.get(name);
+  if (cachedPhrases) return cachedPhrases;
   const words = normalizeWords(name);
   const variants = CUT_WORDS.has(words.at(-1) ?? '') ? [words, words.slice(0, -1)] : [words];
-  return variants.flatMap((variant) =>
+  const phrases = variants.flatMap((variant) =>
     variant.flatMap((word, index) => (CONNECTIVES.has(word) ? [] : [variant.slice(index)])),
   );
+  phrasesByName.set(name, phrases);
+  return phrases;
 }
 
 /**

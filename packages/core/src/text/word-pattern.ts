@@ -1,4 +1,4 @@
-import { buildAlternation } from '../text/word-lists.ts';
+import { buildAlternation } from './word-lists.ts';
 
 /** Builds a case-insensitive pattern that finds any item of `wordList` as whole words. */
 export function buildWordPattern(wordList: string): RegExp {
