@@ -7,7 +7,9 @@ const TRANSPILED_PACKAGES = [
   '@?expo',
   '@shopify/flash-list',
   'lucide-react-native',
+  'marked',
   'standard-navigation',
+  'yaml',
 ];
 
 // Keeps Node's fetch, which reaches the test server, from being replaced by Expo's native one.

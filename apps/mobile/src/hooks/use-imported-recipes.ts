@@ -1,17 +1,47 @@
-import { getImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
+import { DerivedRecipeCache } from '@weeknight/client/recipes/derived-recipe-cache.ts';
+import type { DeviceStorage } from '@weeknight/client/storage/device-storage.ts';
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useServices } from '../services/services-provider.tsx';
 import { useClientState } from './use-client.ts';
 
-/** Returns the household's imports, newest first. */
+/** The recipes of this many of the latest plan entries never wait for the background. */
+const REQUIRED_PLAN_ENTRY_COUNT = 30;
+
+const cachesByStorage = new WeakMap<DeviceStorage, DerivedRecipeCache>();
+
+function getRecipeCache(storage: DeviceStorage, appVersion: string): DerivedRecipeCache {
+  const cache = cachesByStorage.get(storage) ?? new DerivedRecipeCache(storage, appVersion);
+  cachesByStorage.set(storage, cache);
+  return cache;
+}
+
+function usePlannedRecipeIds(): ReadonlySet<string | null> {
+  const planEntries = useClientState((state) => state.sharedRows.planEntries);
+  return useMemo(() => {
+    const latestEntries = listActiveRows(planEntries)
+      .sort((first, second) => (first.date < second.date ? 1 : -1))
+      .slice(0, REQUIRED_PLAN_ENTRY_COUNT);
+    return new Set(latestEntries.map(({ recipeId }) => recipeId));
+  }, [planEntries]);
+}
+
+/** Returns the household's imports, newest first. A long list fills in shortly after launch. */
 export function useImportedRecipes(): Recipe[] {
+  const { storage, appVersion } = useServices();
+  const cache = getRecipeCache(storage, appVersion);
   const table = useClientState((state) => state.sharedRows.importedRecipes);
-  return useMemo(
-    () =>
-      listActiveRows(table)
-        .sort((first, second) => second.createdAt - first.createdAt)
-        .map(getImportedRecipe),
+  const plannedIds = usePlannedRecipeIds();
+  const rows = useMemo(
+    () => listActiveRows(table).sort((first, second) => second.createdAt - first.createdAt),
     [table],
+  );
+  useEffect(() => cache.startLoading(rows), [cache, rows]);
+  return useStore(
+    cache.progress,
+    useShallow(() => cache.listRecipes(rows, plannedIds)),
   );
 }

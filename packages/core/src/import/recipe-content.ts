@@ -96,3 +96,10 @@ export type ListName = (typeof LIST_NAMES)[number];
 export function createLines(listName: ListName, texts: string[]): RecipeLine[] {
   return texts.map((text, index) => ({ id: `${listName.charAt(0)}${index}`, text }));
 }
+
+const PROPERTY_NAMES = Object.keys({ ...recipeContentSchema.fields, ...stepLineSchema.fields });
+
+/** Returns equal text for equal content, whatever the order of its properties. */
+export function serializeRecipeContent(content: RecipeContent): string {
+  return JSON.stringify(content, PROPERTY_NAMES);
+}
