@@ -40,6 +40,10 @@ export class FakeAuthClient implements AuthClient {
     return SESSION;
   }
 
+  async getSignInLinkEmail(): Promise<{ email: string }> {
+    return { email: SESSION.account.user.email };
+  }
+
   async redeemSignInLink(): Promise<Session> {
     return SESSION;
   }

@@ -7,7 +7,7 @@ import type {
 /** Treats the authorization code as a verified email address. */
 export class FakeIdentityVerifier implements IdentityVerifier {
   async verifyGrant({
-    authorizationCode: email,
+    authorizationCode: email = '',
     givenName,
   }: AuthorizationGrant): Promise<VerifiedIdentity> {
     return { subject: email, verifiedEmail: email, givenName, refreshToken: undefined };

@@ -26,6 +26,7 @@ export async function startIdentityProviderSimulator() {
 
   return {
     url,
+    signer: trustedSigner,
     tokenRequests,
     revokedTokens,
     /** Returns an authorization code that the token endpoint exchanges for an ID token with `claims`. */

@@ -76,6 +76,13 @@ test('opening the link with GET does not redeem it', async () => {
   expect((await redeemLink(linkToken)).statusCode).toBe(200);
 });
 
+test('reading a link’s address does not redeem it', async () => {
+  const { linkToken: token } = await receiveMail('owner@example.com');
+  const { body } = await sendRequest(server, 'POST', '/v1/auth/link/email', { body: { token } });
+  expect(body).toEqual({ email: 'owner@example.com' });
+  expect((await redeemLink(token)).statusCode).toBe(200);
+});
+
 test('a code and its link expire after 15 minutes', async () => {
   const { email, code, linkToken } = await receiveMail('expired@example.com');
   server.clock.advanceTime(15 * MINUTE_MS);

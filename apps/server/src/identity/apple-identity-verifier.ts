@@ -1,7 +1,9 @@
 import { createRemoteJWKSet, SignJWT } from 'jose';
 import type { KeyObject } from 'node:crypto';
 import { exchangeCode, postForm } from './exchange-code.ts';
+import { buildIdentityError } from './identity-errors.ts';
 import type { IdentityVerifier, VerifiedIdentity } from './identity-verifier.ts';
+import { verifyIdToken } from './verify-id-token.ts';
 
 interface AppleIdentityOptions {
   /** The origin of Apple's endpoints and the issuer of its tokens. */
@@ -28,18 +30,17 @@ async function buildClientCredentials({
 }
 
 export function createAppleIdentityVerifier(options: AppleIdentityOptions): IdentityVerifier {
-  const { issuer } = options;
+  const { issuer, bundleId } = options;
   const keySet = createRemoteJWKSet(new URL('/auth/keys', issuer));
 
   return {
     async verifyGrant({ authorizationCode, givenName }, nonce): Promise<VerifiedIdentity> {
-      const { claims, refreshToken } = await exchangeCode({
-        tokenUrl: `${issuer}/auth/token`,
-        parameters: { ...(await buildClientCredentials(options)), code: authorizationCode },
-        keySet,
-        issuer,
-        nonce,
+      if (!authorizationCode) throw buildIdentityError('grant_invalid');
+      const { idToken, refreshToken } = await exchangeCode(`${issuer}/auth/token`, {
+        ...(await buildClientCredentials(options)),
+        code: authorizationCode,
       });
+      const claims = await verifyIdToken(idToken, { keySet, issuer, audience: bundleId, nonce });
       // Apple sends this claim as a boolean or as a string.
       const isEmailVerified = String(claims.email_verified) === 'true';
       const verifiedEmail = isEmailVerified ? (claims.email ?? null) : null;

@@ -1,20 +1,5 @@
-import { jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
 import { VENDOR_TIMEOUT_MS } from '../vendor-config.ts';
 import { buildIdentityError } from './identity-errors.ts';
-
-interface CodeExchange {
-  tokenUrl: string;
-  parameters: { client_id: string; code: string } & Record<string, string>;
-  keySet: JWTVerifyGetKey;
-  issuer: string | string[];
-  nonce: string;
-}
-
-interface IdTokenClaims extends JWTPayload {
-  sub: string;
-  email?: string;
-  given_name?: string;
-}
 
 export function postForm(url: string, parameters: Record<string, string>): Promise<Response> {
   return fetch(url, {
@@ -24,14 +9,11 @@ export function postForm(url: string, parameters: Record<string, string>): Promi
   });
 }
 
-/** Redeems an OpenID Connect authorization code and verifies the ID token in the response. */
-export async function exchangeCode({
-  tokenUrl,
-  parameters,
-  keySet,
-  issuer,
-  nonce,
-}: CodeExchange): Promise<{ claims: IdTokenClaims; refreshToken: string | undefined }> {
+/** Redeems an OpenID Connect authorization code. The caller verifies the ID token. */
+export async function exchangeCode(
+  tokenUrl: string,
+  parameters: { client_id: string; code: string } & Record<string, string>,
+): Promise<{ idToken: string; refreshToken: string | undefined }> {
   const response = await postForm(tokenUrl, {
     ...parameters,
     grant_type: 'authorization_code',
@@ -49,14 +31,5 @@ export async function exchangeCode({
   }
 
   const tokens = (await response.json()) as { id_token: string; refresh_token?: string };
-  const { payload: claims } = await jwtVerify<IdTokenClaims>(tokens.id_token, keySet, {
-    issuer,
-    audience: parameters.client_id,
-    algorithms: ['RS256'],
-    requiredClaims: ['sub', 'exp'],
-  }).catch((error: unknown) => {
-    throw buildIdentityError('grant_invalid', error);
-  });
-  if (claims.nonce !== nonce) throw buildIdentityError('grant_invalid');
-  return { claims, refreshToken: tokens.refresh_token };
+  return { idToken: tokens.id_token, refreshToken: tokens.refresh_token };
 }

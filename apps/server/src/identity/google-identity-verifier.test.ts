@@ -1,6 +1,6 @@
 import { createRemoteJWKSet, type JWTPayload } from 'jose';
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { fetchNonce } from '../../../../test/support/account-requests.ts';
 import { sendRequest, startTestServer } from '../../../../test/support/test-server.ts';
 import { startIdentityProviderSimulator } from '../../../../test/support/vendors/identity-provider-simulator.ts';
@@ -14,13 +14,13 @@ const google = await startIdentityProviderSimulator();
 const verifier = createGoogleIdentityVerifier({
   tokenUrl: `${google.url}/auth/token`,
   keySet: createRemoteJWKSet(new URL('/auth/keys', google.url)),
-  clientIds: ['ios-client', 'android-client'],
+  clientIds: ['ios-client', 'web-client'],
 });
 const server = await startTestServer({ identityVerifiers: { google: verifier } });
 
 async function signIn(
   claims: JWTPayload,
-  { clientId = 'android-client', signer }: { clientId?: string; signer?: TokenSigner } = {},
+  { clientId = 'ios-client', signer }: { clientId?: string; signer?: TokenSigner } = {},
 ) {
   const nonce = await fetchNonce(server);
   const identity = {
@@ -93,4 +93,63 @@ test('a forged ID token is rejected', async () => {
   expect((await signIn({}, { signer: await createTokenSigner() })).error.code).toBe(
     'grant_invalid',
   );
+});
+
+describe('an ID token from Credential Manager', () => {
+  async function buildRequestBody(claims: JWTPayload = {}, signer = google.signer) {
+    const nonce = await fetchNonce(server);
+    const idToken = await signer.signToken({
+      iss: 'https://accounts.google.com',
+      aud: 'web-client',
+      azp: 'android-client',
+      sub: randomUUID(),
+      email: 'android@gmail.com',
+      email_verified: true,
+      nonce,
+      ...claims,
+    });
+    return { provider: 'google', nonce, grant: { idToken } };
+  }
+
+  async function sendSignIn(body: object) {
+    return (await sendRequest(server, 'POST', '/v1/auth/platform', { body })).body;
+  }
+
+  test('signs in', async () => {
+    const { account } = await sendSignIn(await buildRequestBody());
+    expect(account.user.email).toBe('android@gmail.com');
+  });
+
+  test.each([
+    { exp: 1 },
+    { aud: 'other-client' },
+    { iss: 'https://other.example' },
+    { nonce: 'other' },
+    { nonce: undefined },
+  ])('is rejected with %o', async (claims) => {
+    expect((await sendSignIn(await buildRequestBody(claims))).error.code).toBe('grant_invalid');
+  });
+
+  test('is rejected with another signature', async () => {
+    const body = await buildRequestBody({}, await createTokenSigner());
+    expect((await sendSignIn(body)).error.code).toBe('grant_invalid');
+  });
+
+  test('is rejected the second time', async () => {
+    const body = await buildRequestBody();
+    await sendSignIn(body);
+    expect((await sendSignIn(body)).error.code).toBe('grant_invalid');
+  });
+
+  test('reports Google as unavailable when its keys cannot be fetched', async () => {
+    const verifierWithoutKeys = createGoogleIdentityVerifier({
+      tokenUrl: `${google.url}/auth/token`,
+      keySet: createRemoteJWKSet(new URL('/missing', google.url)),
+      clientIds: ['web-client'],
+    });
+    const { grant, nonce } = await buildRequestBody();
+    await expect(verifierWithoutKeys.verifyGrant(grant, nonce)).rejects.toMatchObject({
+      code: 'provider_unavailable',
+    });
+  });
 });

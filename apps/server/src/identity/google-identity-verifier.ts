@@ -1,7 +1,9 @@
+import type { AuthorizationGrant } from '@weeknight/core/account/platform-sign-in.ts';
 import type { JWTVerifyGetKey } from 'jose';
 import { exchangeCode } from './exchange-code.ts';
 import { buildIdentityError } from './identity-errors.ts';
 import type { IdentityVerifier, VerifiedIdentity } from './identity-verifier.ts';
+import { verifyIdToken } from './verify-id-token.ts';
 
 export const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 export const GOOGLE_KEY_SET_URL = new URL('https://www.googleapis.com/oauth2/v3/certs');
@@ -11,31 +13,33 @@ const GMAIL_PATTERN = /@(gmail|googlemail)\.com$/i;
 interface GoogleIdentityOptions {
   tokenUrl: string;
   keySet: JWTVerifyGetKey;
-  /** The app's iOS and Android OAuth clients. They are public clients, so they have no secret. */
+  /** The iOS OAuth client, and the web client that Android's ID tokens are issued to. */
   clientIds: string[];
 }
 
-export function createGoogleIdentityVerifier({
-  tokenUrl,
-  keySet,
-  clientIds,
-}: GoogleIdentityOptions): IdentityVerifier {
+async function requestIdToken(
+  { tokenUrl, clientIds }: GoogleIdentityOptions,
+  { authorizationCode, clientId = '', redirectUri, codeVerifier }: AuthorizationGrant,
+): Promise<string> {
+  if (!authorizationCode || !clientIds.includes(clientId) || !redirectUri || !codeVerifier)
+    throw buildIdentityError('grant_invalid');
+  const { idToken } = await exchangeCode(tokenUrl, {
+    client_id: clientId,
+    code: authorizationCode,
+    code_verifier: codeVerifier,
+    redirect_uri: redirectUri,
+  });
+  return idToken;
+}
+
+export function createGoogleIdentityVerifier(options: GoogleIdentityOptions): IdentityVerifier {
   return {
     async verifyGrant(grant, nonce): Promise<VerifiedIdentity> {
-      const { authorizationCode, clientId = '', redirectUri, codeVerifier } = grant;
-      if (!clientIds.includes(clientId) || !redirectUri || !codeVerifier)
-        throw buildIdentityError('grant_invalid');
-
-      const { claims } = await exchangeCode({
-        tokenUrl,
-        parameters: {
-          client_id: clientId,
-          code: authorizationCode,
-          code_verifier: codeVerifier,
-          redirect_uri: redirectUri,
-        },
-        keySet,
+      const idToken = grant.idToken ?? (await requestIdToken(options, grant));
+      const claims = await verifyIdToken(idToken, {
+        keySet: options.keySet,
         issuer: GOOGLE_ISSUERS,
+        audience: options.clientIds,
         nonce,
       });
       // Outside Gmail and Workspace (`hd`), an address may have changed owner since Google verified it.

@@ -4,7 +4,7 @@ import type { PlatformSignIn } from '../services/platform-sign-in.ts';
 import { GoogleSignInButton } from '../ui/google-sign-in-button.tsx';
 
 /** Requests an authorization code with PKCE in the system browser. The server exchanges it. */
-export function createNativeGoogleSignIn(clientId: string, appIdentifier: string): PlatformSignIn {
+export function createIosGoogleSignIn(clientId: string, appIdentifier: string): PlatformSignIn {
   const redirectUri = `${appIdentifier}:/oauthredirect`;
   return {
     provider: 'google',
