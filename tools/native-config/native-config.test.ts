@@ -1,6 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { listAndroidPermissions, readNativeConfig } from './read-native-config.ts';
+import {
+  generateMainActivity,
+  listAndroidPermissions,
+  listLinkedLibraries,
+  readNativeConfig,
+} from './read-native-config.ts';
 
 const { infoPlist, entitlements, manifest } = readNativeConfig(
   'apps/mobile',
@@ -8,7 +13,7 @@ const { infoPlist, entitlements, manifest } = readNativeConfig(
 );
 
 describe('iOS', () => {
-  test('asks only for the calendar, the camera and, in a debug build, the local network', () => {
+  test('has a purpose string for each protected API that it links', () => {
     const keys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
     expect(keys.toSorted()).toEqual([
       'NSCalendarsFullAccessUsageDescription',
@@ -16,6 +21,9 @@ describe('iOS', () => {
       'NSCameraUsageDescription',
       // expo-dev-launcher adds this key, and a build phase that removes it from a release build.
       'NSLocalNetworkUsageDescription',
+      // The app never asks for reminders, but App Store Connect checks what expo-calendar links.
+      'NSRemindersFullAccessUsageDescription',
+      'NSRemindersUsageDescription',
     ]);
   });
 
@@ -54,6 +62,14 @@ describe('Android', () => {
     });
   });
 
+  test('discards the intent of a restored or from-history launch before modules read it', () => {
+    const [sourceBeforeModules] = generateMainActivity().split('super.onCreate(null)');
+    expect(sourceBeforeModules).toContain('FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY');
+    expect(sourceBeforeModules).toMatch(
+      /savedInstanceState != null \|\| isFromHistory\) \{\s+intent = /,
+    );
+  });
+
   test('disables backups', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
@@ -74,6 +90,14 @@ test('the development build declares the same Android permissions as the release
   const developmentManifest = readNativeConfig('dev/device').manifest;
   expect(listAndroidPermissions(developmentManifest)).toEqual(listAndroidPermissions(manifest));
 });
+
+test.each(['apps/mobile', 'dev/device'])(
+  '%s links Google’s sign-in SDK on Android only',
+  (workspace) => {
+    expect(listLinkedLibraries(workspace, 'android')).toContain('react-native-nitro-google-signin');
+    expect(listLinkedLibraries(workspace, 'ios')).not.toContain('react-native-nitro-google-signin');
+  },
+);
 
 test('every installed Expo module has the major version of the SDK', () => {
   const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));

@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { globSync, readFileSync } from 'node:fs';
+import { cpSync, globSync, mkdtempDisposableSync, readFileSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
 
-const PERMISSION_ELEMENT = /<uses-permission[^>]*?android:name="([^"]+)"/g;
+const PERMISSION_ELEMENT_PATTERN = /<uses-permission[^>]*?android:name="([^"]+)"/g;
 
 interface ManifestElement {
   $: Record<string, string>;
@@ -30,14 +32,41 @@ interface NativeConfig {
   manifest: AndroidManifest;
 }
 
-/** Returns the native files that `expo prebuild` would write for `workspace`. */
-export function readNativeConfig(workspace: string, apiUrl = ''): NativeConfig {
-  const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-    cwd: workspace,
+function runTool(directory: string, toolArguments: string[], apiUrl = ''): string {
+  return execFileSync('npx', ['--no', '--', ...toolArguments], {
+    cwd: directory,
     encoding: 'utf8',
     stdio: 'pipe',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: apiUrl },
   });
+}
+
+/** Generates the Android project in a temporary directory, because introspection omits source files. */
+export function generateMainActivity(): string {
+  using directory = mkdtempDisposableSync(join(tmpdir(), 'weeknight-'));
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
+    cpSync(join('apps/mobile', name), join(directory.path, name), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(directory.path, 'node_modules'));
+  runTool(directory.path, ['expo', 'prebuild', '--platform', 'android', '--no-install']);
+  const [sourcePath = ''] = globSync(join(directory.path, 'android/**/MainActivity.kt'));
+  return readFileSync(sourcePath, 'utf8');
+}
+
+/** Lists the React Native libraries whose native code a build of `workspace` contains. */
+export function listLinkedLibraries(workspace: string, platform: 'ios' | 'android'): string[] {
+  const output = runTool(workspace, [
+    'expo-modules-autolinking',
+    'react-native-config',
+    '--json',
+    '--platform',
+    platform,
+  ]);
+  return Object.keys((JSON.parse(output) as { dependencies: object }).dependencies);
+}
+
+/** Returns the native files that `expo prebuild` would write for `workspace`. */
+export function readNativeConfig(workspace: string, apiUrl = ''): NativeConfig {
+  const output = runTool(workspace, ['expo', 'config', '--type', 'introspect', '--json'], apiUrl);
   const { ios, android } = (JSON.parse(output) as IntrospectedConfig)._internal.modResults;
   return {
     infoPlist: ios.infoPlist,
@@ -48,7 +77,7 @@ export function readNativeConfig(workspace: string, apiUrl = ''): NativeConfig {
 
 function listLibraryPermissions(): (string | undefined)[] {
   return globSync('node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml').flatMap((path) =>
-    Array.from(readFileSync(path, 'utf8').matchAll(PERMISSION_ELEMENT), ([, name]) => name),
+    Array.from(readFileSync(path, 'utf8').matchAll(PERMISSION_ELEMENT_PATTERN), ([, name]) => name),
   );
 }
 

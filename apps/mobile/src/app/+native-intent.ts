@@ -1,1 +1,1 @@
-export { redirectSystemPath } from '../features/import/redirect-system-path.ts';
+export { redirectSystemPath } from '../features/shell/redirect-system-path.ts';
