@@ -23,9 +23,9 @@ async function findHousehold(context: AccountContext, userId: string): Promise<H
   if (!memberRows[0]) return null;
 
   const { id, name, ownerId, inviteCode } = memberRows[0];
-  const subscriber = memberRows.find((row) =>
-    isEntitlementActive(context, row.entitlementExpiresAt),
-  );
+  const subscriberIds = memberRows
+    .filter((row) => isEntitlementActive(context, row.entitlementExpiresAt))
+    .map((row) => row.userId);
   return {
     id,
     name,
@@ -38,8 +38,9 @@ async function findHousehold(context: AccountContext, userId: string): Promise<H
       allergens: row.profile.allergens,
       joinedAt: row.joinedAt.toISOString(),
     })),
-    entitlementActive: subscriber !== undefined,
-    entitlementSourceUserId: subscriber?.userId ?? null,
+    entitlementActive: subscriberIds.length > 0,
+    entitlementSourceUserId: subscriberIds[0] ?? null,
+    subscriberIds,
   };
 }
 

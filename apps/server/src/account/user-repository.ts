@@ -1,4 +1,8 @@
-import { DEFAULT_PROFILE, type Profile } from '@weeknight/core/account/account.ts';
+import { DEFAULT_PROFILE } from '@weeknight/core/account/account.ts';
+import {
+  applyProfileChanges,
+  type ProfileChanges,
+} from '@weeknight/core/account/profile-changes.ts';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/database.ts';
@@ -39,14 +43,22 @@ export function findOrCreateUser(
   });
 }
 
-export async function updateProfile(
+export function updateProfile(
   database: Database,
   userId: string,
-  changes: Partial<Profile>,
+  changes: ProfileChanges,
 ): Promise<void> {
-  await database
-    .updateTable('users')
-    .set({ profile: sql`profile || ${JSON.stringify(changes)}::jsonb` })
-    .where('id', '=', userId)
-    .execute();
+  return database.transaction().execute(async (transaction) => {
+    const { profile } = await transaction
+      .selectFrom('users')
+      .select('profile')
+      .where('id', '=', userId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    await transaction
+      .updateTable('users')
+      .set({ profile: JSON.stringify(applyProfileChanges(profile, changes)) })
+      .where('id', '=', userId)
+      .execute();
+  });
 }

@@ -1,30 +1,45 @@
 import fastifyStatic from '@fastify/static';
 import { hasPaidAccess } from '@weeknight/core/account/account.ts';
 import { restrictRecipe } from '@weeknight/core/account/restrict-recipe.ts';
-import { CATALOG_ENDPOINT } from '@weeknight/core/catalog/catalog-endpoint.ts';
-import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
-import type { FastifyInstance } from 'fastify';
-import { hash } from 'node:crypto';
+import { CATALOG_ENDPOINTS, selectionSchema } from '@weeknight/core/catalog/catalog-endpoints.ts';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import path from 'node:path';
 import { getAccount } from '../account/get-account.ts';
 import type { ServerContext } from '../dependencies.ts';
+import { parseInput } from '../http/parse-input.ts';
+import { CatalogResponses, type PreparedResponse } from './catalog-responses.ts';
 import { CONTENT_DIRECTORY } from './content-directory.ts';
 
-function serializeCatalog(recipes: CatalogRecipe[]): { body: string; etag: string } {
-  const body = JSON.stringify({ recipes });
-  return { body, etag: `W/"${hash('sha256', body, 'base64url')}"` };
+async function sendResponse(
+  reply: FastifyReply,
+  { json, etag, gzippedJson }: PreparedResponse,
+): Promise<void> {
+  const { headers } = reply.request;
+  reply.type('application/json').headers({ etag, vary: 'accept-encoding' });
+  if (headers['if-none-match'] === etag) return reply.status(304).send();
+  if (!headers['accept-encoding']?.includes('gzip')) return reply.send(json);
+  return reply.header('content-encoding', 'gzip').send(await gzippedJson);
 }
 
 export function registerCatalogRoutes(server: FastifyInstance, context: ServerContext): void {
-  const paidCatalog = serializeCatalog(context.recipes);
-  const freeCatalog = serializeCatalog(context.recipes.map(restrictRecipe));
+  const paidResponses = new CatalogResponses(context.recipes);
+  const freeResponses = new CatalogResponses(context.recipes.map(restrictRecipe));
 
-  server.get(CATALOG_ENDPOINT.path, async (request, reply) => {
-    const account = await getAccount(context, request.userId);
-    const { body, etag } = hasPaidAccess(account) ? paidCatalog : freeCatalog;
-    reply.header('etag', etag);
-    if (request.headers['if-none-match'] === etag) return reply.status(304).send();
-    return reply.type('application/json').send(body);
+  async function getResponses(userId: string): Promise<CatalogResponses> {
+    return hasPaidAccess(await getAccount(context, userId)) ? paidResponses : freeResponses;
+  }
+
+  server.get(CATALOG_ENDPOINTS.getIndex.path, async ({ userId }, reply) =>
+    sendResponse(reply, (await getResponses(userId)).getIndex()),
+  );
+
+  server.get(CATALOG_ENDPOINTS.getAllRecipes.path, async ({ userId }, reply) =>
+    sendResponse(reply, (await getResponses(userId)).getAllRecipes()),
+  );
+
+  server.post(CATALOG_ENDPOINTS.getSelection.path, async ({ userId, body }, reply) => {
+    const { ids } = parseInput(selectionSchema, body);
+    return sendResponse(reply, (await getResponses(userId)).getSelection(ids));
   });
 }
 

@@ -10,6 +10,7 @@ import type { ServerContext } from '../dependencies.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { buildHouseholdError } from './household-errors.ts';
 import {
+  findHouseholdId,
   generateInviteCode,
   lockUserHousehold,
   updateHousehold,
@@ -58,7 +59,7 @@ function runAsOwner(
   });
 }
 
-/** Every route responds with the caller's account after the change. */
+/** A change that has already happened succeeds, because a device repeats a request whose response is lost. */
 export function registerHouseholdRoutes(server: FastifyInstance, context: ServerContext): void {
   registerEndpoint(server, HOUSEHOLD_ENDPOINTS.createHousehold, async ({ userId, body }) => {
     const { name, includesListAndPlan } = body;
@@ -82,11 +83,12 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     return publishAccount(context, userId);
   });
 
-  registerEndpoint(server, HOUSEHOLD_ENDPOINTS.leaveHousehold, ({ userId }) =>
-    runAsMember(context, userId, (transaction, household) =>
+  registerEndpoint(server, HOUSEHOLD_ENDPOINTS.leaveHousehold, async ({ userId }) => {
+    if (!(await findHouseholdId(context.database, userId))) return getAccount(context, userId);
+    return runAsMember(context, userId, (transaction, household) =>
       removeMember(transaction, household, userId),
-    ),
-  );
+    );
+  });
 
   registerEndpoint(server, HOUSEHOLD_ENDPOINTS.renameHousehold, ({ userId, body }) => {
     const { name } = body;
@@ -103,15 +105,18 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
 
   registerEndpoint(server, HOUSEHOLD_ENDPOINTS.transferOwnership, ({ userId, body }) => {
     const { memberId } = body;
-    return runAsOwner(context, userId, (transaction, { id, memberIds }) => {
+    return runAsMember(context, userId, async (transaction, { id, ownerId, memberIds }) => {
+      if (ownerId === memberId) return;
+      if (ownerId !== userId) throw buildHouseholdError('owner_required');
       if (!memberIds.includes(memberId)) throw buildHouseholdError('member_unknown');
-      return updateHousehold(transaction, id, { ownerId: memberId });
+      await updateHousehold(transaction, id, { ownerId: memberId });
     });
   });
 
   registerEndpoint(server, HOUSEHOLD_ENDPOINTS.removeMember, ({ userId, params }) => {
     const { memberId } = params;
     return runAsOwner(context, userId, async (transaction, household) => {
+      if (!household.memberIds.includes(memberId)) return;
       await removeMember(transaction, household, memberId);
       // The removed member knows the current code and could otherwise join again.
       await updateHousehold(transaction, household.id, {

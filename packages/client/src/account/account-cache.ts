@@ -1,16 +1,24 @@
 import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
-import { profileChangesSchema } from '@weeknight/core/account/account-schemas.ts';
 import type { Account, Profile } from '@weeknight/core/account/account.ts';
+import {
+  applyProfileChanges,
+  diffProfile,
+  mergeProfileChanges,
+  profileChangesSchema,
+  type ProfileChanges,
+} from '@weeknight/core/account/profile-changes.ts';
 import { RetryingTask } from '../api/retrying-task.ts';
 import type { ClientContext } from '../client-context.ts';
 import { defineStorageKey } from '../storage/storage-key.ts';
 
 export const ACCOUNT_KEY = defineStorageKey<Account>('account');
-const PENDING_CHANGES_KEY = defineStorageKey<Partial<Profile> | null>('pendingProfileChanges');
+export const PENDING_PROFILE_CHANGES_KEY = defineStorageKey<ProfileChanges | null>(
+  'pendingProfileChanges',
+);
 
 /** Applies `changes` to the user and to their entry in the household's member list. */
-function applyProfileChanges(account: Account, changes: Partial<Profile>): Account {
-  const user = { ...account.user, ...changes };
+function applyAccountChanges(account: Account, changes: ProfileChanges): Account {
+  const user = applyProfileChanges(account.user, changes);
   const { id, displayName, diets, allergens } = user;
   const household = account.household && {
     ...account.household,
@@ -28,14 +36,14 @@ export class AccountCache {
   private readonly context: ClientContext;
   private readonly onChange: (account: Account) => void;
   private confirmedAccount: Account;
-  private pendingChanges: Partial<Profile> | null;
+  private pendingChanges: ProfileChanges | null;
 
   constructor(context: ClientContext, account: Account, onChange: (account: Account) => void) {
     this.context = context;
     this.onChange = onChange;
     this.confirmedAccount = account;
     this.task = new RetryingTask((signal) => this.fetchAccount(signal), context.reportError);
-    this.pendingChanges = context.storage.read(PENDING_CHANGES_KEY);
+    this.pendingChanges = context.storage.read(PENDING_PROFILE_CHANGES_KEY);
   }
 
   setAccount(account: Account): void {
@@ -44,23 +52,23 @@ export class AccountCache {
     this.publishAccount();
   }
 
-  /** @throws ValidationError if `changes` is invalid. */
-  updateProfile(changes: Partial<Profile>): void {
-    this.savePendingChanges({
-      ...this.pendingChanges,
-      ...profileChangesSchema.validateSync(changes),
-    });
+  /** Queues the difference between the shown profile and `fields`. @throws ValidationError if it is invalid. */
+  updateProfile(fields: Partial<Profile>): void {
+    const earlierChanges = this.pendingChanges ?? {};
+    const shownProfile = applyProfileChanges(this.confirmedAccount.user, earlierChanges);
+    const changes = profileChangesSchema.validateSync(diffProfile(shownProfile, fields));
+    this.savePendingChanges(mergeProfileChanges(earlierChanges, changes));
     this.publishAccount();
     this.task.schedule();
   }
 
-  private savePendingChanges(changes: Partial<Profile> | null): void {
-    this.context.storage.write(PENDING_CHANGES_KEY, changes);
+  private savePendingChanges(changes: ProfileChanges | null): void {
+    this.context.storage.write(PENDING_PROFILE_CHANGES_KEY, changes);
     this.pendingChanges = changes;
   }
 
   private publishAccount(): void {
-    this.onChange(applyProfileChanges(this.confirmedAccount, this.pendingChanges ?? {}));
+    this.onChange(applyAccountChanges(this.confirmedAccount, this.pendingChanges ?? {}));
   }
 
   private async fetchAccount(signal: AbortSignal): Promise<void> {

@@ -17,6 +17,7 @@ function migrateValue(storage: DeviceStorage, name: string): void {
 
   const value = convertValue(JSON.parse(json) as never, {
     name,
+    storage,
     readValue: (otherName) => storage.read(buildFormat1Key(otherName)),
   });
   if (value !== null) storage.write(key, value);

@@ -1,8 +1,14 @@
+import type { DeviceStorage } from '../storage/device-storage.ts';
+import { convertAccount, convertProfileChanges } from './convert-account.ts';
+import { convertCatalog } from './convert-catalog.ts';
+
 interface ConversionContext {
   /** The key without its format prefix, such as `recipeDraft.<recipe id>`. */
   name: string;
   /** Returns the format 1 value with another name, or null. */
   readValue(name: string): unknown;
+  /** For a value that becomes several. */
+  storage: DeviceStorage;
 }
 
 /** Returns the format 2 value for a format 1 value, or null to drop it. It declares the type of `value`. */
@@ -12,4 +18,8 @@ type ValueConverter = (value: never, context: ConversionContext) => unknown;
  * The converters of the values whose shape changed, by the first segment of their name. A value
  * without one is copied unchanged.
  */
-export const VALUE_CONVERTERS: Partial<Record<string, ValueConverter>> = {};
+export const VALUE_CONVERTERS: Partial<Record<string, ValueConverter>> = {
+  account: convertAccount,
+  catalog: convertCatalog,
+  pendingProfileChanges: convertProfileChanges,
+};

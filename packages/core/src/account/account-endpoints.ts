@@ -1,6 +1,6 @@
 import { defineEndpoint } from '../api/endpoint.ts';
-import { profileChangesSchema } from './account-schemas.ts';
 import type { Account } from './account.ts';
+import { profileChangesSchema } from './profile-changes.ts';
 
 export const ACCOUNT_ENDPOINTS = {
   getAccount: defineEndpoint('GET', '/v1/account').withResponse<Account>(),

@@ -1,7 +1,5 @@
-import { array, boolean, object, string } from 'yup';
-import { buildTextSchema, nameSchema, servingsSchema } from '../api/field-schemas.ts';
-import { ALLERGENS, DIETS } from '../diets/diets.ts';
-import { UNIT_SYSTEMS } from '../quantities/amount.ts';
+import { string } from 'yup';
+import { buildTextSchema } from '../api/field-schemas.ts';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 15;
@@ -19,13 +17,3 @@ export const signInCodeSchema = string()
   .transform((value: unknown) => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
   .required(CODE_MESSAGE)
   .matches(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), CODE_MESSAGE);
-
-export const profileChangesSchema = object({
-  displayName: nameSchema.optional().min(1, 'Enter a name.'),
-  diets: array(string().oneOf(DIETS).required()).max(DIETS.length),
-  allergens: array(string().oneOf(ALLERGENS).required()).max(ALLERGENS.length),
-  units: string().oneOf(UNIT_SYSTEMS),
-  defaultServings: servingsSchema,
-  dinnerTime: string().matches(/^([01]\d|2[0-3]):[0-5]\d$/),
-  isOnboarded: boolean(),
-});

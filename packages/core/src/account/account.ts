@@ -43,6 +43,8 @@ export interface Household {
   members: HouseholdMember[];
   entitlementActive: boolean;
   entitlementSourceUserId: string | null;
+  /** Every member with an entitlement of their own. The first is `entitlementSourceUserId`. */
+  subscriberIds: string[];
 }
 
 export interface Account {
@@ -62,4 +64,14 @@ export interface Session {
 /** The access rule for every paid feature. */
 export function hasPaidAccess(account: Account): boolean {
   return account.entitlementActive || (account.household?.entitlementActive ?? false);
+}
+
+/** Lists who loses paid access once `memberId` is out of `household`: that member, the others or nobody. */
+export function listMembersLosingAccess(
+  { members, subscriberIds }: Household,
+  memberId: string,
+): HouseholdMember[] {
+  if (subscriberIds.length === 0) return [];
+  if (!subscriberIds.includes(memberId)) return members.filter(({ id }) => id === memberId);
+  return subscriberIds.length === 1 ? members.filter(({ id }) => id !== memberId) : [];
 }

@@ -1,7 +1,11 @@
 import type { CatalogRecipe, StrategySummary } from '../recipes/recipe.ts';
 
-function summarizeStrategy({ totalMinutes, equipment }: StrategySummary): StrategySummary {
-  return { totalMinutes, equipment };
+function summarizeStrategy({
+  totalMinutes,
+  minutesByServings,
+  equipment,
+}: StrategySummary): StrategySummary {
+  return { totalMinutes, minutesByServings, equipment };
 }
 
 /** Returns `recipe` as a user without paid access may read it. */
