@@ -6,17 +6,22 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useRegisterPress } from './double-tap-guard.tsx';
 
 export interface PressableProps extends Omit<NativePressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: the button role, and the pressed and disabled appearances. */
-export function Pressable({ style, disabled, ...props }: PressableProps): ReactElement {
+export function Pressable({ style, disabled, onPress, ...props }: PressableProps): ReactElement {
+  const registerPress = useRegisterPress();
   return (
     <NativePressable
       role="button"
       disabled={disabled}
+      onPress={(event) => {
+        if (registerPress()) onPress?.(event);
+      }}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />

@@ -3,6 +3,7 @@ import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'reac
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PinnedContent } from './font-scale.tsx';
+import { ScreenAccessory } from './screen-accessory.tsx';
 import { createThemedStyles } from './theme/create-themed-styles.ts';
 import { SPACING } from './theme/tokens.ts';
 
@@ -58,6 +59,7 @@ export function Screen({
       ) : (
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
+      <ScreenAccessory style={[styles.accessory, !footer && { paddingBottom: bottomInset }]} />
       {footer && (
         <KeyboardStickyView
           offset={{ opened: bottomInset - SPACING.md }}
@@ -79,6 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   scrollContent: { flexGrow: 1, gap: SPACING.screen, paddingHorizontal: SPACING.screen },
   fixedContent: { flex: 1 },
+  accessory: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.sm },
   footer: { backgroundColor: colors.background },
   footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingTop: SPACING.md },
 }));

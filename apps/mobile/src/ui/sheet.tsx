@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PinnedContent } from './font-scale.tsx';
 import { IconButton } from './icon-button.tsx';
 import { navigateBack } from './navigate-back.ts';
+import { ScreenAccessory } from './screen-accessory.tsx';
 import { SectionHeader } from './section-header.tsx';
 import { createThemedStyles } from './theme/create-themed-styles.ts';
 import { SPACING } from './theme/tokens.ts';
@@ -65,6 +66,7 @@ export function Sheet({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
+      <ScreenAccessory style={styles.footer} />
       {footer && (
         <View style={styles.footer}>
           <PinnedContent>{footer}</PinnedContent>

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInLeft, FadeInRight } from 'react-native-reanimated';
 import { useServices } from '../../services/services-provider.tsx';
+import { ScreenAccessoryContext } from '../../ui/screen-accessory.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { CalibrationView } from '../hands-free/calibration-view.tsx';
 import { CameraErrorBanner } from '../hands-free/camera-error-banner.tsx';
@@ -54,18 +55,21 @@ export function CookSessionView({ actor }: { actor: CookActor }): ReactElement {
     </CookHeader>
   );
   return (
-    <Screen
-      isScrollable={false}
-      header={header}
-      footer={<CookFooter snapshot={snapshot} winkDirection={winkDirection} onMove={moveStep} />}
-      contentStyle={styles.content}
-    >
-      <SwipeArea onSwipe={moveStep}>
-        <Animated.View key={pageIndex} entering={PAGE_TRANSITIONS[direction]} style={styles.page}>
-          <CookPage snapshot={snapshot} />
-        </Animated.View>
-      </SwipeArea>
-    </Screen>
+    // The footer shows the expired timers itself.
+    <ScreenAccessoryContext value={null}>
+      <Screen
+        isScrollable={false}
+        header={header}
+        footer={<CookFooter snapshot={snapshot} winkDirection={winkDirection} onMove={moveStep} />}
+        contentStyle={styles.content}
+      >
+        <SwipeArea onSwipe={moveStep}>
+          <Animated.View key={pageIndex} entering={PAGE_TRANSITIONS[direction]} style={styles.page}>
+            <CookPage snapshot={snapshot} />
+          </Animated.View>
+        </SwipeArea>
+      </Screen>
+    </ScreenAccessoryContext>
   );
 }
 

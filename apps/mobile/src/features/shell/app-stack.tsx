@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { DoubleTapGuard } from '../../ui/double-tap-guard.tsx';
 import { BrowseFiltersProvider } from '../browse/browse-filters-provider.tsx';
 import { useSharedCollectionCleanup } from '../collections/use-shared-collection-cleanup.ts';
 import { CookSessionProvider } from '../cook/session/cook-session-provider.tsx';
@@ -19,6 +20,7 @@ export function AppStack(): ReactElement {
     <CookSessionProvider>
       <BrowseFiltersProvider>
         <Stack
+          screenLayout={(props) => <DoubleTapGuard {...props} />}
           screenOptions={({ route }) => ({ headerShown: false, ...getScreenOptions(route.name) })}
         />
       </BrowseFiltersProvider>

@@ -1,5 +1,7 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useServices } from '../../../services/services-provider.tsx';
+import { ScreenAccessoryContext } from '../../../ui/screen-accessory.tsx';
+import { ExpiredTimersBar } from '../timers/expired-timers-bar.tsx';
 import { TimerRunner } from '../timers/timer-runner.ts';
 import { CookSessionStore } from './cook-session-store.ts';
 import { CookStoreContext } from './use-cook-session.ts';
@@ -20,7 +22,7 @@ export function CookSessionProvider({ children }: PropsWithChildren): ReactEleme
 
   return (
     <CookStoreContext value={store}>
-      {children}
+      <ScreenAccessoryContext value={ExpiredTimersBar}>{children}</ScreenAccessoryContext>
       <TimerRunner />
     </CookStoreContext>
   );

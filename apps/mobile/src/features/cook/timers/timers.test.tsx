@@ -72,14 +72,19 @@ test('a timer chimes while a tab is showing', async () => {
   await waitFor(() => expect(app.fakes.alertPlayer.chimeCount).toBeGreaterThan(0));
 });
 
-test('a timer that expires on a screen without the bar shows a toast', async () => {
-  const { app, setElapsedSeconds } = await renderRunningTimer();
-  await restartApp(app, '/cooking-history');
+test.each(['/recipe/chicken-adobo', '/filters'])(
+  'a timer that expires shows on %s',
+  async (path) => {
+    const { app, setElapsedSeconds } = await renderRunningTimer();
+    await restartApp(app, path);
 
-  setElapsedSeconds(480);
+    setElapsedSeconds(480);
 
-  expect(await screen.findByText('Spaghetti: time’s up')).toBeOnTheScreen();
-});
+    expect(
+      await screen.findByRole('button', { name: 'Dismiss Spaghetti timer' }),
+    ).toBeOnTheScreen();
+  },
+);
 
 test('a timer that expired in the background does not chime again on return', async () => {
   const { app, setElapsedSeconds } = await renderRunningTimer();
@@ -92,7 +97,7 @@ test('a timer that expired in the background does not chime again on return', as
   expect(app.fakes.alertPlayer.chimeCount).toBe(0);
 });
 
-test('a late return to a screen without the bar shows a toast for the expired timer', async () => {
+test('a late return to a screen without the bar shows the expired timer', async () => {
   const { app, setElapsedSeconds } = await renderRunningTimer();
   await restartApp(app, '/cooking-history');
   await setAppState('background');
@@ -100,7 +105,7 @@ test('a late return to a screen without the bar shows a toast for the expired ti
 
   await setAppState('active');
 
-  expect(await screen.findByText('Spaghetti: time’s up')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Dismiss Spaghetti timer' })).toBeOnTheScreen();
 });
 
 test('a timer that expired minutes ago shows without a chime', async () => {

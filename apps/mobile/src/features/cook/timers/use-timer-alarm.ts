@@ -1,20 +1,15 @@
 import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
 import type { StepTimer } from '@weeknight/core/cooking/step-timer.ts';
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
-import { useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useForegroundEffect } from '../../../hooks/use-foreground-effect.ts';
 import { useServices } from '../../../services/services-provider.tsx';
 import { playSuccessHaptic } from '../../../ui/haptics.ts';
-import { useShowToast } from '../../../ui/toast/toast-provider.tsx';
-import { useOpenStep } from '../session/use-open-step.ts';
 import { describeExpiry } from './describe-expiry.ts';
 
 const REPEAT_INTERVAL_MS = 8 * SECOND_MS;
 const ALARM_DURATION_MS = 30 * SECOND_MS;
-/** Routes that show the timers themselves. Every other route gets a toast. */
-const SEGMENTS_WITH_TIMERS = ['cook', '(tabs)'];
 
 function getExpiryTime({ state }: StepTimer): number {
   return state.status === 'expired' ? state.endTime : -Infinity;
@@ -23,9 +18,6 @@ function getExpiryTime({ state }: StepTimer): number {
 /** Announces the latest expired timer, and sounds until it is dismissed or `ALARM_DURATION_MS` has passed. */
 export function useTimerAlarm(session: CookSession | undefined): void {
   const { alertPlayer, clock } = useServices();
-  const showToast = useShowToast();
-  const openStep = useOpenStep();
-  const areTimersVisible = useSegments().some((segment) => SEGMENTS_WITH_TIMERS.includes(segment));
   const announcedExpiryTime = useRef(0);
   const [foregroundTime, setForegroundTime] = useState(() => clock.getTime());
   useForegroundEffect(() => setForegroundTime(clock.getTime()));
@@ -41,14 +33,7 @@ export function useTimerAlarm(session: CookSession | undefined): void {
 
   const announceExpiry = useEffectEvent(() => {
     const timer = timers.find((candidate) => getExpiryTime(candidate) === expiryTime);
-    if (!timer) return;
-    const message = describeExpiry(timer);
-    if (areTimersVisible) AccessibilityInfo.announceForAccessibility(message);
-    else
-      showToast({
-        message,
-        action: { label: 'View step', onPress: () => openStep(timer.stepIndex) },
-      });
+    if (timer) AccessibilityInfo.announceForAccessibility(describeExpiry(timer));
   });
 
   useEffect(() => {

@@ -1,0 +1,19 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { ScreenAccessoryProps } from '../../../ui/screen-accessory.tsx';
+import { ColorSchemeOverride } from '../../../ui/theme/use-theme.ts';
+import { useCookSession } from '../session/use-cook-session.ts';
+import { TimerChips } from './timer-chips.tsx';
+
+/** Shows each expired timer, until it is dismissed, on a route that has no timers of its own. */
+export function ExpiredTimersBar({ style }: ScreenAccessoryProps): ReactElement | null {
+  const session = useCookSession();
+  const isFocused = useIsFocused();
+  if (!session || !isFocused) return null;
+  const expiredTimers = session.timers.filter((timer) => timer.state.status === 'expired');
+  return (
+    <ColorSchemeOverride value="dark">
+      <TimerChips timers={expiredTimers} style={style} />
+    </ColorSchemeOverride>
+  );
+}
