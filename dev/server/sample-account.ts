@@ -9,7 +9,7 @@ import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { addCalendarDays, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { findOrCreateUser, updateProfile } from '@weeknight/server/account/user-repository.ts';
 import type { ServerContext } from '@weeknight/server/dependencies.ts';
-import { pushMutations } from '@weeknight/server/sync/sync-scope.ts';
+import { pushGroups } from '@weeknight/server/sync/push-groups.ts';
 import { randomUUID } from 'node:crypto';
 import { seedHousehold } from './seed-household.ts';
 
@@ -93,16 +93,15 @@ export async function createSampleAccount(
   const memberId = await createSampleUser(context, 'Blair');
   const householdId = await seedHousehold(context, [ownerId, memberId]);
 
-  const batch = buildSampleMutations(recipes, today).map((mutation, index) => ({
-    sequenceNumber: index + 1,
-    editedAt: clock.getTime(),
-    mutation,
-  }));
-  await pushMutations(
-    context,
-    { scopeId: householdId, userId: ownerId, deviceId: randomUUID() },
-    null,
-    batch,
-  );
+  await pushGroups(context, { userId: ownerId, deviceId: randomUUID() }, [
+    {
+      id: randomUUID(),
+      scopeName: 'shared',
+      householdId,
+      editedAt: clock.getTime(),
+      mutations: buildSampleMutations(recipes, today),
+      isValid: true,
+    },
+  ]);
   return ownerId;
 }

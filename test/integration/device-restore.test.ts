@@ -13,8 +13,8 @@ async function restoreStorage(device: TestDevice, backup: Map<string, string>) {
   await device.restart();
 }
 
-test('a new phone restored from a backup and the old phone both save their edits', async () => {
-  const email = 'two-phones@example.com';
+test('a new device restored from a backup and the old device both save their edits', async () => {
+  const email = 'two-devices@example.com';
   const oldDevice = await createSignedInDevice(server, { email });
   const newDevice = new TestDevice(server.url);
   await restoreStorage(newDevice, oldDevice.storage.values);
@@ -26,7 +26,7 @@ test('a new phone restored from a backup and the old phone both save their edits
   expect(listItemIds(newDevice)).toEqual(['foil', 'milk']);
 });
 
-test('a phone restored from its own earlier backup saves new edits', async () => {
+test('a device restored from its own earlier backup saves new edits', async () => {
   const device = await createSignedInDevice(server);
   const backup = new Map(device.storage.values);
   await device.commitMutations(buildAddItem('eggs'), buildAddItem('milk'));
@@ -35,7 +35,7 @@ test('a phone restored from its own earlier backup saves new edits', async () =>
   expect(listItemIds(device)).toEqual(['eggs', 'foil', 'milk']);
 });
 
-test('a phone restored from its own earlier backup saves the edits that it makes offline', async () => {
+test('a device restored from its own earlier backup saves the edits that it makes offline', async () => {
   const device = await createSignedInDevice(server);
   const backup = new Map(device.storage.values);
   await device.commitMutations(buildAddItem('milk'));

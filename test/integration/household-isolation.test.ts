@@ -1,6 +1,5 @@
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { TABLE_NAMES, type TableName } from '@weeknight/core/sync/scope-rows.ts';
-import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import {
   buildAddItem,
@@ -8,6 +7,7 @@ import {
   buildCreateCollection,
   buildSaveRecipe,
 } from '../support/mutations.ts';
+import { buildGroup, sendPull, sendPush } from '../support/sync-requests.ts';
 import { createOwnerDevice } from '../support/test-device.ts';
 import { createTestSession, sendRequest, startTestServer } from '../support/test-server.ts';
 import { openTestSocket } from '../support/test-socket.ts';
@@ -26,8 +26,8 @@ const MUTATIONS: Record<TableName, Mutation> = {
 };
 
 describe.each(['non-member', 'removed member'])('a %s', (role) => {
-  /** The outsider's socket is opened before any removal. */
-  async function createOutsider() {
+  /** The user's socket is opened before any removal. */
+  async function createNonMember() {
     const owner = await createOwnerDevice(server, { isSubscribed: true });
     const { token, account } = await createTestSession(server, { isSubscribed: true });
     const body = { inviteCode: owner.household.inviteCode, includesListAndPlan: false };
@@ -36,42 +36,33 @@ describe.each(['non-member', 'removed member'])('a %s', (role) => {
     const socket = await openTestSocket(server, token);
     if (role === 'removed member') await owner.client.households.removeMember(account.user.id);
 
-    function syncHouseholdScope(mutations: Mutation[]) {
-      const queued = mutations.map((mutation) => ({
-        sequenceNumber: 1,
-        editedAt: Date.now(),
-        mutation,
-      }));
-      return sendRequest(server, 'POST', `/v1/scopes/${owner.household.id}/sync`, {
-        token,
-        body: { deviceId: randomUUID(), cursor: null, mutations: queued },
-      });
-    }
-    return { owner, token, socket, syncHouseholdScope };
+    return { owner, token, socket };
   }
 
   describe.each(TABLE_NAMES)('and %s', (tableName) => {
     test('cannot read them over HTTP', async () => {
-      const { owner, syncHouseholdScope } = await createOutsider();
+      const { owner, token } = await createNonMember();
       await owner.commitMutations(MUTATIONS[tableName]);
-      expect(await syncHouseholdScope([])).toEqual({
+      expect(await sendPull(server, token, owner.household.id)).toEqual({
         statusCode: 403,
         body: { error: { code: 'not_a_member', message: expect.any(String) } },
       });
     });
 
     test('cannot change them over HTTP or the socket', async () => {
-      const { owner, socket, syncHouseholdScope } = await createOutsider();
+      const { owner, token, socket } = await createNonMember();
       socket.socket.send(
         JSON.stringify({ scopeId: owner.household.id, mutation: MUTATIONS[tableName] }),
       );
-      await syncHouseholdScope([MUTATIONS[tableName]]);
+      await sendPush(server, token, [
+        { ...buildGroup(MUTATIONS[tableName]), householdId: owner.household.id },
+      ]);
       await owner.client.synchronize();
       expect(owner.state.sharedRows[tableName].size).toBe(0);
     });
 
     test('does not receive them over the socket', async () => {
-      const { owner, socket } = await createOutsider();
+      const { owner, socket } = await createNonMember();
       const ownerSocket = await openTestSocket(server, owner.token);
       await owner.commitMutations(MUTATIONS[tableName]);
       await expect.poll(() => JSON.stringify(ownerSocket.messages)).toContain(tableName);
@@ -80,7 +71,7 @@ describe.each(['non-member', 'removed member'])('a %s', (role) => {
   });
 
   test('cannot read the household’s name, code or members', async () => {
-    const { token } = await createOutsider();
+    const { token } = await createNonMember();
     expect((await sendRequest(server, 'GET', '/v1/account', { token })).body.household).toBeNull();
   });
 
@@ -90,7 +81,7 @@ describe.each(['non-member', 'removed member'])('a %s', (role) => {
     ['PUT', '/v1/household/owner'],
     ['DELETE', '/v1/household/members/:memberId'],
   ])('cannot %s %s', async (method, path) => {
-    const { owner, token } = await createOutsider();
+    const { owner, token } = await createNonMember();
     const body = { name: 'Renamed', memberId: owner.userId };
     expect(
       (await sendRequest(server, method, path.replace(':memberId', owner.userId), { token, body }))

@@ -50,8 +50,10 @@ test.each([
     recipe,
   };
   const tuesday = { ...monday, date: TUESDAY, recipe: createRecipe('tacos') };
-  owner.client.applyMutations(
-    buildAcceptMutations(owner.state.sharedRows, [monday, tuesday], randomUUID),
+  owner.client.applyMutationGroups(
+    [monday, tuesday].map((proposal) =>
+      buildAcceptMutations(owner.state.sharedRows, [proposal], randomUUID),
+    ),
   );
   await owner.reconnect();
 

@@ -32,7 +32,7 @@ async function startBlockedWrite() {
   await owner.commitMutations(buildAddItem('milk'));
 
   const transaction = await database.startTransaction().execute();
-  await sql`lock table scope_devices in exclusive mode`.execute(transaction);
+  await sql`lock table processed_groups in exclusive mode`.execute(transaction);
   owner.client.applyMutations([buildAddItem('foil')]);
   await expect.poll(countBlockedQueries).toBe(1);
   return { owner, member, instance, unblockWrite: () => transaction.rollback().execute() };

@@ -18,7 +18,6 @@ test('after a restore a device has the backup’s rows and its own queued edits'
 
   await sql`delete from scope_rows where version > ${backup.version}`.execute(database);
   await sql`update scopes set version = ${backup.version}`.execute(database);
-  await sql`update scope_devices set last_sequence_number = 1`.execute(database);
   await resetEpochs(database);
 
   await device.reconnect();

@@ -57,7 +57,7 @@ test('signing out deletes everything on the device', async () => {
 test('an unreadable cache is reloaded without losing the queue', async () => {
   const device = await createDeviceWithQueue();
   for (const key of device.storage.values.keys()) {
-    if (!key.endsWith('.queue')) device.storage.set(key, '{"truncated');
+    if (!key.startsWith('v2.queue.')) device.storage.set(key, '{"truncated');
   }
   device.network.setMode('online');
   await device.restart();
@@ -67,7 +67,7 @@ test('an unreadable cache is reloaded without losing the queue', async () => {
 
 test('an unreadable queue is reported to the user', async () => {
   const device = await createDeviceWithQueue();
-  device.storage.set(`v2.scope.${device.userId}.queue`, '{"truncated');
+  device.storage.set('v2.queue.group-id', '{"truncated');
   await device.restart();
   expect(device.notices).toEqual([expect.stringContaining('couldn’t be read')]);
 });

@@ -1,4 +1,4 @@
-import { ScopeStorage } from '@weeknight/client/sync/scope-storage.ts';
+import { GroupQueue } from '@weeknight/client/sync/group-queue.ts';
 import { mergeGroceryEntries } from '@weeknight/core/grocery/merge-grocery-entries.ts';
 import { parseMutation } from '@weeknight/core/sync/parse-mutation.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
@@ -78,10 +78,8 @@ test('format v1 keeps the imports', async () => {
 
 test('the 17 mutations queued in format v1 pass validation unchanged', async () => {
   const device = await openSampleOffline();
-  const queue = device.client.storage.read(
-    new ScopeStorage(device.client.storage, device.household.id).queue,
-  )!;
-  const mutations = queue.mutations.map(({ mutation }) => mutation);
+  const queue = new GroupQueue({ storage: device.client.storage, emitNotice: () => {} });
+  const mutations = queue.groups.flatMap((group) => group.mutations);
   expect(device.state.pendingMutationCount).toBe(17);
   expect(mutations.map(parseMutation)).toEqual(mutations);
 });

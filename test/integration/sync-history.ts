@@ -130,7 +130,7 @@ export async function runHistory(devices: TestDevice[], history: HistoryStep[]) 
     const edit = buildEdit(device, step, `edit${index}`, expected);
     if (edit) {
       expected.markerIds.push(MARKER_PREFIX + index);
-      device.client.applyMutations([edit, buildAddItem(MARKER_PREFIX + index)]);
+      device.client.applyMutationGroups([[edit], [buildAddItem(MARKER_PREFIX + index)]]);
     }
     // Lets the request start, so that the event can interrupt it.
     await setTimeout(0);

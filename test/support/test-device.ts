@@ -2,7 +2,7 @@ import { AppClient } from '@weeknight/client/app-client.ts';
 import type { ClientOptions } from '@weeknight/client/client-options.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { randomUUID } from 'node:crypto';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { FakeClock } from '../../dev/fakes/client/fake-clock.ts';
 import { FakeNetwork } from '../../dev/fakes/client/fake-network.ts';
 import { FakeStorage } from '../../dev/fakes/client/fake-storage.ts';
@@ -15,6 +15,8 @@ export class TestDevice {
   readonly secureStorage = new FakeStorage();
   readonly clock = new FakeClock();
   readonly network = new FakeNetwork({ fetch, createSocket: (url) => new WebSocket(url) });
+  /** Records the requests, and lets a test delay or replace their responses. */
+  readonly fetch = vi.fn(this.network.fetch);
   readonly notices: string[] = [];
   readonly reportedErrors: unknown[] = [];
   /** Takes effect on the next restart. */
@@ -77,7 +79,7 @@ export class TestDevice {
       secureStorage,
       clock,
       generateId: randomUUID,
-      fetch: network.fetch,
+      fetch: this.fetch,
       createSocket: network.createSocket,
       reportError: (error) => this.reportedErrors.push(error),
       ...this.options,
@@ -95,6 +97,11 @@ export async function createSignedInDevice(
   await device.client.startSession(await createTestSession(server, request));
   await device.client.synchronize();
   return device;
+}
+
+/** Signs in the user of `device` on another device. */
+export function createSecondDevice(server: { url: string }, device: TestDevice) {
+  return createSignedInDevice(server, { email: device.state.account!.user.email });
 }
 
 /** Signs in a new user on a new device and joins them to the household of `owner`. */

@@ -44,9 +44,9 @@ test('the bundled flags apply while the config endpoint is unreachable', async (
   expect(device.state.config).toEqual(DEFAULT_APP_CONFIG);
 });
 
-test('a mutation that no batch can hold is reported instead of queued', async () => {
+test('a group that no batch can hold is reported instead of queued', async () => {
   const device = await createDeviceWithResponse(502, '');
-  device.client.applyMutations([buildCreateCollection('x'.repeat(LIMITS.batchCharacters))]);
+  device.client.applyMutations([buildCreateCollection('x'.repeat(LIMITS.groupCharacters))]);
   expect(device.state.pendingMutationCount).toBe(0);
   expect(device.notices).toEqual(['That’s too much to save at once, so nothing was changed.']);
 });

@@ -1,6 +1,8 @@
 import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import type { Profile, Session } from '@weeknight/core/account/account.ts';
+import type { GroupReceipt } from '@weeknight/core/sync/group-outcome.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import type { ScopeName } from '@weeknight/core/sync/protocol.ts';
 import { createStore } from 'zustand/vanilla';
 import { HouseholdClient } from './account/household-client.ts';
 import { ApiClient } from './api/api-client.ts';
@@ -13,7 +15,6 @@ import { migrateStorage } from './format-1/migrate-storage.ts';
 import { NoticeEmitter } from './notice-emitter.ts';
 import { SessionManager } from './session-manager.ts';
 import { DeviceStorage } from './storage/device-storage.ts';
-import type { ScopeName } from './sync/sync-client.ts';
 import type { UserSession } from './user-session.ts';
 
 const STORAGE_FULL_NOTICE =
@@ -37,7 +38,6 @@ export class AppClient {
       reportError: options.reportError,
       onFull: () => this.notices.emitNotice(STORAGE_FULL_NOTICE),
     });
-    migrateStorage(this.storage, options.reportError);
     this.api = new ApiClient({
       apiUrl: options.apiUrl,
       fetch: options.fetch,
@@ -52,6 +52,7 @@ export class AppClient {
       store: this.store,
       emitNotice: (message: string) => this.notices.emitNotice(message),
     };
+    migrateStorage(context);
     this.auth = options.authClient ?? createHttpAuthClient(this.api);
     this.households = new HouseholdClient(this.api, () => this.requireSession());
     this.sessionManager = new SessionManager(context);
@@ -93,9 +94,22 @@ export class AppClient {
     await this.sessionManager.clearSession();
   }
 
-  /** Persists and shows `mutations` at once, and sends them as soon as the server is reachable. */
-  applyMutations(mutations: Mutation[], scopeName: ScopeName = 'shared'): void {
-    this.requireSession().syncClient.enqueueMutations(mutations, scopeName);
+  /**
+   * Persists and shows `mutations` at once as one atomic group, and sends them as soon as the server
+   * is reachable. A rejection reverts all of them, emits a notice and adds to `rejectedGroups`.
+   */
+  applyMutations(mutations: Mutation[], scopeName: ScopeName = 'shared'): GroupReceipt {
+    return this.requireSession().syncClient.enqueueGroup(mutations, scopeName);
+  }
+
+  /** Like `applyMutations` for each of `groups`, with one update of the store. */
+  applyMutationGroups(groups: Mutation[][], scopeName: ScopeName = 'shared'): GroupReceipt[] {
+    return this.requireSession().syncClient.enqueueGroups(groups, scopeName);
+  }
+
+  /** Removes an entry of `rejectedGroups`, once its input has been given back or discarded. */
+  dismissRejectedGroup(id: string): void {
+    this.requireSession().syncClient.dismissRejectedGroup(id);
   }
 
   /** Like `applyMutations`, for the profile. @throws ValidationError if `changes` is invalid. */

@@ -1,6 +1,7 @@
 import type { Account } from '@weeknight/core/account/account.ts';
 import { DEFAULT_APP_CONFIG, type AppConfig } from '@weeknight/core/api/app-config.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import type { RejectedGroup } from '@weeknight/core/sync/group-outcome.ts';
 import { EMPTY_SCOPE_ROWS, type ScopeRows } from '@weeknight/core/sync/scope-rows.ts';
 
 /** Everything that screens render. A field keeps its identity until its content changes. */
@@ -21,9 +22,12 @@ export interface ClientState {
   personalRows: ScopeRows;
   /** False until `sharedRows` has been loaded from the cache or the server. */
   hasLoadedRows: boolean;
+  /** The number of queued mutation groups, each of which is one user action. */
   pendingMutationCount: number;
   /** Ids of the rows in `sharedRows` that a queued mutation targets. */
   pendingRowIds: ReadonlySet<string>;
+  /** Oldest first. Each stays, also across restarts, until `dismissRejectedGroup`. */
+  rejectedGroups: readonly RejectedGroup[];
 }
 
 export const SIGNED_OUT_STATE = {
@@ -35,6 +39,7 @@ export const SIGNED_OUT_STATE = {
   hasLoadedRows: false,
   pendingMutationCount: 0,
   pendingRowIds: new Set(),
+  rejectedGroups: [],
 } satisfies Partial<ClientState>;
 
 export const INITIAL_STATE: ClientState = {

@@ -11,6 +11,7 @@ import {
   writeSessionToken,
 } from './storage/session-token.ts';
 import { defineStorageKey } from './storage/storage-key.ts';
+import { DEVICE_ID_KEY } from './sync/sync-client.ts';
 import { UserSession } from './user-session.ts';
 
 /** The user whose data is in `storage`. It outlives the token of an expired session. */
@@ -53,9 +54,9 @@ export class SessionManager {
     // On a full device the session lasts until the app is terminated.
     await writeSessionToken(secureStorage, session.token).catch(reportError);
     if (this.session) this.closeSession();
+    // A device that was set up from another's backup has its id, and always has to sign in.
+    storage.remove(DEVICE_ID_KEY);
     this.openSession(session);
-    // A device that was set up from another's backup has its queues, and always has to sign in.
-    this.session?.syncClient.regenerateDeviceIds();
   }
 
   /** Ends the session. The cache and the queues stay, unless the account was deleted. */

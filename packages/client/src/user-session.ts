@@ -14,6 +14,7 @@ export class UserSession {
   readonly socket: SocketConnection;
   private readonly context: ClientContext;
   private readonly catalogCache: CatalogCache;
+  private hasSocketFailed = false;
 
   /** Publishes the cached state synchronously and starts to refresh it. */
   constructor(context: ClientContext, { token, account }: Session) {
@@ -41,13 +42,11 @@ export class UserSession {
   /** Sends every queued change and pulls every scope. Rejects if a request fails. */
   async synchronize(): Promise<void> {
     await this.accountCache.task.run();
-    await Promise.all([
-      this.catalogCache.task.run(),
-      ...this.syncClient.listTasks().map((task) => task.run()),
-    ]);
+    await Promise.all([this.catalogCache.task.run(), this.syncClient.synchronize()]);
   }
 
   reconnect(): void {
+    this.hasSocketFailed = false;
     this.socket.connect();
     for (const task of this.listTasks()) task.restart();
   }
@@ -61,8 +60,16 @@ export class UserSession {
     return [this.accountCache.task, this.catalogCache.task, ...this.syncClient.listTasks()];
   }
 
-  private scheduleTasks(): void {
-    for (const task of this.listTasks()) task.schedule();
+  /**
+   * Catches up on the changes that were made before the socket was subscribed. A request that was
+   * sent while the previous socket was failing may have stalled, so it is replaced.
+   */
+  private handleSocketReady(): void {
+    for (const task of this.listTasks()) {
+      if (this.hasSocketFailed) task.restart();
+      else task.schedule();
+    }
+    this.hasSocketFailed = false;
   }
 
   private handleAccountChange(account: Account): void {
@@ -78,6 +85,7 @@ export class UserSession {
    * The pulls keep the rows current on a network that blocks sockets.
    */
   private handleSocketFailure(): void {
+    this.hasSocketFailed = true;
     this.accountCache.task.schedule();
     for (const task of this.syncClient.listTasks()) task.schedule();
   }
@@ -87,14 +95,13 @@ export class UserSession {
     if (!this.context.store.getState().isOnline) this.accountCache.task.schedule();
     switch (message.type) {
       case 'ready':
-        // Catches up on the changes that were made before the socket was subscribed.
-        return this.scheduleTasks();
+        return this.handleSocketReady();
       case 'accountChanged':
         return this.accountCache.task.schedule();
       case 'scopeUpdated':
-        return this.syncClient.findScope(message.scopeId)?.receiveUpdate(message.update);
+        return this.syncClient.receiveUpdate(message.update);
       case 'cursor':
-        return this.syncClient.findScope(message.scopeId)?.receiveCursor(message.cursor);
+        return this.syncClient.receiveCursor(message.scopeId, message.cursor);
     }
   }
 }

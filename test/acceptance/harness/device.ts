@@ -64,6 +64,9 @@ export class Device {
   }
 
   applyMutations(mutations: Mutation[]): Promise<void> {
-    return this.page.evaluate((values) => window.preview.client.applyMutations(values), mutations);
+    return this.page.evaluate(
+      (values) => void window.preview.client.applyMutations(values),
+      mutations,
+    );
   }
 }

@@ -35,14 +35,14 @@ captureState('collections--empty', async ({ device }) => {
 });
 
 captureState('collections--loading', async ({ device }) => {
-  await device.page.route('**/sync', () => {});
+  await device.page.route('**/pull', () => {});
   await startUnloadedSession(device);
   await device.navigate('/collections');
   await device.page.getByLabel('Loading collections').waitFor();
 });
 
 captureState('collections--failed', async ({ device }) => {
-  await device.page.route('**/sync', (route) => route.abort());
+  await device.page.route('**/pull', (route) => route.abort());
   await startUnloadedSession(device);
   await device.setOnline(false);
   await device.navigate('/collections');

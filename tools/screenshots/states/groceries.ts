@@ -51,13 +51,13 @@ async function openUnloadedList(device: Device): Promise<void> {
 captureState('groceries--first-use', ({ device }) => openManualList(device, []));
 
 captureState('groceries--loading', async ({ device }) => {
-  await device.page.route('**/sync', () => {});
+  await device.page.route('**/pull', () => {});
   await openUnloadedList(device);
   await device.page.getByLabel('Loading groceries').waitFor();
 });
 
 captureState('groceries--load-failed', async ({ device }) => {
-  await device.page.route('**/sync', (route) => route.abort());
+  await device.page.route('**/pull', (route) => route.abort());
   await openUnloadedList(device);
   await device.setOnline(false);
   await device.page.getByText('Couldn’t load your list').waitFor();

@@ -7,6 +7,7 @@ import {
   type LockedHousehold,
 } from '../households/household-repository.ts';
 import { enqueueTokenRevocations } from '../identity/token-revocation.ts';
+import { incrementScopeVersion } from '../sync/scope-repository.ts';
 import { eraseUserReferences } from './erase-user-references.ts';
 
 /** Transfers the user's ownership to the oldest other member. Without one, the household is deleted. */
@@ -18,9 +19,11 @@ async function releaseHousehold(
   const oldestMemberId = household.memberIds.find((memberId) => memberId !== userId);
   if (!oldestMemberId) {
     await transaction.deleteFrom('scopes').where('id', '=', household.id).execute();
-  } else if (household.ownerId === userId) {
-    await updateHousehold(transaction, household.id, { ownerId: oldestMemberId });
+    return;
   }
+  await incrementScopeVersion(transaction, household.id);
+  if (household.ownerId === userId)
+    await updateHousehold(transaction, household.id, { ownerId: oldestMemberId });
 }
 
 async function deleteUser(transaction: Database, userId: string): Promise<void> {

@@ -3,6 +3,7 @@ import { type ScopeRows } from '@weeknight/core/sync/scope-rows.ts';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import {
+  incrementScopeVersion,
   lockScope,
   purgeScopeRows,
   readScopeRows,
@@ -60,11 +61,11 @@ async function eraseFromScope(
   scopeId: string,
   userId: string,
 ): Promise<void> {
-  await lockScope(transaction, scopeId);
+  if (!(await lockScope(transaction, scopeId))) return;
   await releaseImports(transaction, scopeId, userId);
-  // The purge started a new epoch, so devices pull these rows whatever their version.
+  const version = await incrementScopeVersion(transaction, scopeId);
   await sql`
-    update scope_rows set data = data || '{"updatedBy": null}'
+    update scope_rows set version = ${version}, data = data || '{"updatedBy": null}'
     where scope_id = ${scopeId} and data ->> 'updatedBy' = ${userId}
   `.execute(transaction);
 }

@@ -2,8 +2,9 @@ import type { Session } from '@weeknight/core/account/account.ts';
 import { ApiError } from '@weeknight/core/api/api-error.ts';
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
 import { getAccount } from '../account/get-account.ts';
-import { PREPARED } from '../database/prepared-statements.ts';
+import { executePreparedStatement } from '../database/prepared-statements.ts';
 import type { ServerContext } from '../dependencies.ts';
 import { generateToken, hashToken } from './tokens.ts';
 
@@ -57,13 +58,14 @@ export function requireSession(server: FastifyInstance, { database, clock }: Ses
   server.decorateRequest('sessionTokenHash', '');
   server.addHook('onRequest', async (request) => {
     const tokenHash = hashToken(request.headers.authorization?.replace(/^Bearer /, '') ?? '');
-    const session = await database
-      .selectFrom('sessions')
-      .select('userId')
-      .where('tokenHash', '=', tokenHash)
-      .where('expiresAt', '>', new Date(clock.getTime()))
-      .modifyEnd(PREPARED)
-      .executeTakeFirst();
+    const { rows } = await executePreparedStatement(
+      database,
+      sql<{ userId: string | null }>`
+        select user_id from sessions
+        where token_hash = ${tokenHash} and expires_at > ${new Date(clock.getTime())}
+      `,
+    );
+    const [session] = rows;
     if (!session) throw new ApiError(401, 'unauthenticated', 'Sign in again to continue.');
     if (!session.userId) throw new ApiError(401, 'account_deleted', 'Your account is deleted.');
     request.userId = session.userId;

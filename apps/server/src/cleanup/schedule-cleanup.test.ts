@@ -11,7 +11,7 @@ import {
 } from '../../../../test/support/mutations.ts';
 import { createSignedInDevice } from '../../../../test/support/test-device.ts';
 import { createTestSession, startTestServer } from '../../../../test/support/test-server.ts';
-import { compactScopePage, deleteExpiredCredentials } from './schedule-cleanup.ts';
+import { compactScopePage, deleteExpiredRecords } from './schedule-cleanup.ts';
 
 const server = await startTestServer();
 
@@ -62,7 +62,7 @@ test('only expired sessions are deleted', async () => {
   await createTestSession(server);
   server.clock.advanceTime(366 * DAY_MS);
   const { account } = await createTestSession(server);
-  await deleteExpiredCredentials(server.context);
+  await deleteExpiredRecords(server.context);
   expect(await server.context.database.selectFrom('sessions').select('userId').execute()).toEqual([
     { userId: account.user.id },
   ]);

@@ -12,8 +12,14 @@ interface CompactionJob {
   afterScopeId: string;
 }
 
-export async function deleteExpiredCredentials({ database, clock }: ServerContext): Promise<void> {
-  for (const tableName of ['sessions', 'signInCodes', 'signInNonces', 'attemptCounters'] as const) {
+export async function deleteExpiredRecords({ database, clock }: ServerContext): Promise<void> {
+  for (const tableName of [
+    'sessions',
+    'signInCodes',
+    'signInNonces',
+    'attemptCounters',
+    'processedGroups',
+  ] as const) {
     await database
       .deleteFrom(tableName)
       .where('expiresAt', '<', new Date(clock.getTime()))
@@ -47,7 +53,7 @@ export async function scheduleCleanup(context: ServerContext): Promise<void> {
   const { jobQueue } = context;
   await jobQueue.createQueue(EXPIRY_QUEUE_NAME);
   await jobQueue.schedule(EXPIRY_QUEUE_NAME, HOURLY_SCHEDULE);
-  await jobQueue.work(EXPIRY_QUEUE_NAME, WORKER_OPTIONS, () => deleteExpiredCredentials(context));
+  await jobQueue.work(EXPIRY_QUEUE_NAME, WORKER_OPTIONS, () => deleteExpiredRecords(context));
 
   await jobQueue.createQueue(COMPACTION_QUEUE_NAME);
   await jobQueue.schedule(COMPACTION_QUEUE_NAME, WEEKLY_SCHEDULE);

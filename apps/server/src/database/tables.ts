@@ -3,16 +3,25 @@ import type { ImportFailure, ImportJob } from '@weeknight/core/import/import-job
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.ts';
 import type { Subscription } from '@weeknight/core/billing/subscription.ts';
-import type { Rejection } from '@weeknight/core/sync/protocol.ts';
+import type { RejectionCode } from '@weeknight/core/rows/rejection.ts';
 import type { TableName } from '@weeknight/core/sync/scope-rows.ts';
 import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+
+export type QuotaName = 'recipes' | 'otherRows';
+
+/** The JSON size of a scope's rows. `totalBytes` includes tombstones. */
+export type ScopeUsage = Record<QuotaName, { activeBytes: number; totalBytes: number }>;
 
 /** A scope has the id of its user or household. */
 interface ScopesTable {
   id: string;
   epoch: Generated<string>;
   version: Generated<number>;
+  /** The version of the latest purge marker that has expired. An earlier cursor needs a snapshot. */
+  minCursorVersion: Generated<number>;
+  /** Kept current by each batch. Any other write resets it to null, and the next batch measures it. */
+  usage: JSONColumnType<ScopeUsage | null, undefined, null>;
 }
 
 interface ScopeRowsTable {
@@ -21,20 +30,22 @@ interface ScopeRowsTable {
   tableName: TableName;
   /** The scope's version when the row last changed. */
   version: number;
-  data: JSONColumnType<SyncedRow>;
+  /** Null makes the row a purge marker, which tells devices to remove their copy. */
+  data: JSONColumnType<SyncedRow | null, string, null>;
+  /** Set on a purge marker by the scope's next compaction. */
+  markerExpiresAt: Date | null;
   /** The date of a plan entry that is not deleted. */
   planDate: GeneratedAlways<string | null>;
   /** The size of `data` as JSON text. */
-  byteCount: GeneratedAlways<number>;
+  byteCount: GeneratedAlways<number | null>;
 }
 
-interface ScopeDevicesTable {
-  scopeId: string;
+/** A group that is sent again gets its recorded result. */
+interface ProcessedGroupsTable {
   userId: string;
-  deviceId: string;
-  lastSequenceNumber: number;
-  /** The rejections of the latest batch, repeated if the device sends that batch again. */
-  rejections: JSONColumnType<Rejection[]>;
+  id: string;
+  rejectionCode: RejectionCode | null;
+  expiresAt: Date;
 }
 
 interface UsersTable {
@@ -59,6 +70,8 @@ interface HouseholdMembersTable {
   userId: string;
   householdId: string;
   joinedAt: Generated<Date>;
+  /** Whether the member brought their list and plan. */
+  includesListAndPlan: boolean;
 }
 
 interface SessionsTable {
@@ -124,7 +137,7 @@ interface SignInNoncesTable {
 export interface Tables {
   scopes: ScopesTable;
   scopeRows: ScopeRowsTable;
-  scopeDevices: ScopeDevicesTable;
+  processedGroups: ProcessedGroupsTable;
   users: UsersTable;
   households: HouseholdsTable;
   householdMembers: HouseholdMembersTable;

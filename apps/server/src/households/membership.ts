@@ -3,12 +3,13 @@ import { listAllRows } from '@weeknight/core/sync/scope-rows.ts';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/database.ts';
 import {
+  incrementScopeVersion,
   lockScope,
   purgeScopeRows,
   readScopeRows,
   writeScopeRows,
 } from '../sync/scope-repository.ts';
-import { readScopeSize } from '../sync/scope-size.ts';
+import { isAboveQuota, measureScopeUsage } from '../sync/scope-usage.ts';
 import { buildHouseholdError } from './household-errors.ts';
 import {
   findHouseholdId,
@@ -30,12 +31,13 @@ async function addMember(
   householdId: string,
   { userId, includesListAndPlan }: NewMember,
 ): Promise<void> {
-  const personalSize = await readScopeSize(transaction, userId);
-  const householdSize = await readScopeSize(transaction, householdId);
-  if (personalSize.byteCount + householdSize.byteCount > LIMITS.bytesPerScope)
+  if (isAboveQuota(await measureScopeUsage(transaction, [userId, householdId])))
     throw buildHouseholdError('household_storage_full');
 
-  await transaction.insertInto('householdMembers').values({ userId, householdId }).execute();
+  await transaction
+    .insertInto('householdMembers')
+    .values({ userId, householdId, includesListAndPlan })
+    .execute();
   const movedRows = selectRowsOnJoin(
     await readScopeRows(transaction, userId),
     await readScopeRows(transaction, householdId),
@@ -97,6 +99,7 @@ export async function removeMember(
   if (hasOtherMembers) {
     await writeScopeRows(transaction, userId, selectRowsOnLeave(householdRows, userId));
     await transaction.deleteFrom('householdMembers').where('userId', '=', userId).execute();
+    await incrementScopeVersion(transaction, household.id);
     return;
   }
   const personalRows = await readScopeRows(transaction, userId);

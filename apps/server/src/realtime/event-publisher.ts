@@ -6,7 +6,7 @@ import type { ScopeUpdate } from '@weeknight/core/sync/protocol.ts';
  */
 export interface EventPublisher {
   /** Only the sockets of `memberIds` receive the rows. */
-  publishScopeUpdate(scopeId: string, memberIds: string[], update: ScopeUpdate): void;
+  publishScopeUpdate(update: ScopeUpdate, memberIds: string[]): void;
   /** Makes the devices of a user or a household reload their accounts. */
   publishAccountChange(scopeId: string): void;
 }

@@ -14,7 +14,7 @@ const RECONNECT_DELAY_MS = SECOND_MS;
 /** Keeps a payload below PostgreSQL's limit of 8,000 bytes. */
 const MAX_EVENTS_PER_NOTIFICATION = 50;
 
-/** Events carry no rows: a device that hears of a newer cursor pulls them. */
+/** Events carry no rows: a device that receives a newer cursor pulls them. */
 export type InstanceEvent =
   | { type: 'cursor'; scopeId: string; cursor: ScopeCursor }
   | { type: 'accountChanged'; scopeId: string };

@@ -59,12 +59,13 @@ export async function startRealtime(
   });
 
   return {
-    publishScopeUpdate(scopeId, memberIds, update): void {
+    publishScopeUpdate(update, memberIds): void {
+      const { scopeId, cursor } = update;
       for (const connection of registry.listScopeConnections(scopeId)) {
         if (memberIds.includes(connection.subscriber.userId))
-          sendMessage(connection, { type: 'scopeUpdated', scopeId, update });
+          sendMessage(connection, { type: 'scopeUpdated', update });
       }
-      channel.publishEvent({ type: 'cursor', scopeId, cursor: update.cursor });
+      channel.publishEvent({ type: 'cursor', scopeId, cursor });
     },
     publishAccountChange(scopeId): void {
       deliverEvent({ type: 'accountChanged', scopeId });

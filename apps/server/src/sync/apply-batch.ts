@@ -1,80 +1,79 @@
 import { hasPaidAccess } from '@weeknight/core/account/account.ts';
-import { LIMITS } from '@weeknight/core/api/limits.ts';
-import { applyMutation } from '@weeknight/core/sync/apply-mutation.ts';
+import {
+  MutationRejectedError,
+  REJECTION_MESSAGES,
+  type RejectionCode,
+} from '@weeknight/core/rows/rejection.ts';
+import type { EditAuthor } from '@weeknight/core/rows/synced-row.ts';
+import { applyMutationGroup } from '@weeknight/core/sync/apply-mutation.ts';
 import { getLatestTargetEditTime } from '@weeknight/core/sync/mutation-targets.ts';
-import type { Mutation } from '@weeknight/core/sync/mutation.ts';
-import type { QueuedMutation, Rejection } from '@weeknight/core/sync/protocol.ts';
-import { MutationRejectedError, REJECTION_MESSAGES } from '@weeknight/core/rows/rejection.ts';
 import {
   EMPTY_SCOPE_ROWS,
   listAllRows,
   ScopeRowsBuilder,
-  type RowChanges,
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
 import { getAccount } from '../account/get-account.ts';
 import type { ServerContext } from '../dependencies.ts';
-import { measureGrowth, readScopeSize, type ScopeSize } from './scope-size.ts';
-import type { DeviceKey } from './sync-repository.ts';
-
-/** A null `mutation` failed validation. */
-export type ParsedMutation = QueuedMutation<Mutation | null>;
+import type { BatchResult, BatchState } from './batch-repository.ts';
+import { groupStoredRows } from './scope-repository.ts';
+import { addChangesToUsage, measureScopeUsage } from './scope-usage.ts';
+import type { Batch, ParsedGroup } from './select-batch.ts';
 
 /**
- * Applies `batch` in order to `targetRows` in memory. A rejected mutation changes nothing and does
- * not affect the ones behind it.
+ * Applies the groups of `batch` in order and in memory, skipping those processed earlier. A rejected
+ * group changes nothing and does not affect the ones behind it.
  */
 export async function applyBatch(
   context: Pick<ServerContext, 'database' | 'clock'>,
-  { scopeId, userId, deviceId }: DeviceKey,
-  targetRows: ScopeRows,
-  batch: ParsedMutation[],
-): Promise<{ changes: RowChanges; rejections: Rejection[] }> {
-  const currentRows = new ScopeRowsBuilder(targetRows);
+  author: EditAuthor,
+  batch: Batch,
+  state: BatchState,
+): Promise<BatchResult & { targetRows: ScopeRows }> {
+  const targetRows = new ScopeRowsBuilder(EMPTY_SCOPE_ROWS);
+  targetRows.applyChanges(groupStoredRows(state.targetRows));
   const changedRows = new ScopeRowsBuilder(EMPTY_SCOPE_ROWS);
-  const rejections: Rejection[] = [];
-  let scopeSize: ScopeSize | undefined;
+  let usage = state.usage ?? (await measureScopeUsage(context.database, [batch.scopeId]));
+  let canCreateRecipes: boolean | undefined;
 
-  async function authorizeGrowth(mutation: Mutation, growth: ScopeSize): Promise<void> {
-    // Deleting and restoring add only an edit time, and must work in a full scope.
-    if (growth.byteCount === 0 || 'deleted' in mutation) return;
-    const createsRecipe = mutation.type === 'createRecipe' && growth.rowCount > 0;
-    if (createsRecipe && !hasPaidAccess(await getAccount(context, userId)))
-      throw new MutationRejectedError('entitlement_required');
-
-    scopeSize ??= await readScopeSize(context.database, scopeId);
-    const rowCount = scopeSize.rowCount + growth.rowCount;
-    const byteCount = scopeSize.byteCount + growth.byteCount;
-    if (growth.rowCount > 0 && rowCount > LIMITS.rowsPerScope)
-      throw new MutationRejectedError('scope_full');
-    if (byteCount > LIMITS.bytesPerScope) throw new MutationRejectedError('storage_full');
-    scopeSize = { rowCount, byteCount };
+  async function applyGroup({ isValid, mutations, editedAt }: ParsedGroup): Promise<void> {
+    if (!isValid) throw new MutationRejectedError('invalid_mutation');
+    const { rows } = targetRows;
+    // Clamps a future time, but never below a time that an instance with a faster clock stored.
+    const maxEditTime = Math.max(context.clock.getTime(), getLatestTargetEditTime(rows, mutations));
+    const changes = applyMutationGroup(rows, mutations, {
+      ...author,
+      editedAt: Math.min(editedAt, maxEditTime),
+    });
+    if (changes.importedRecipes?.some((row) => !rows.importedRecipes.has(row.id))) {
+      canCreateRecipes ??= hasPaidAccess(await getAccount(context, author.userId));
+      if (!canCreateRecipes) throw new MutationRejectedError('entitlement_required');
+    }
+    usage = addChangesToUsage(usage, rows, changes);
+    targetRows.applyChanges(changes);
+    changedRows.applyChanges(changes);
   }
 
-  for (const { sequenceNumber, editedAt, mutation } of batch) {
+  async function processGroup(group: ParsedGroup): Promise<RejectionCode | null> {
     try {
-      if (!mutation) throw new MutationRejectedError('invalid_mutation');
-      // Clamps a future time, but never below a time that an instance with a faster clock stored.
-      const maxEditTime = Math.max(
-        context.clock.getTime(),
-        getLatestTargetEditTime(currentRows.rows, mutation),
-      );
-      const changes = applyMutation(currentRows.rows, mutation, {
-        userId,
-        deviceId,
-        editedAt: Math.min(editedAt, maxEditTime),
-      });
-      await authorizeGrowth(mutation, measureGrowth(currentRows.rows, changes));
-      currentRows.applyChanges(changes);
-      changedRows.applyChanges(changes);
+      await applyGroup(group);
+      return null;
     } catch (error) {
-      if (!(error instanceof MutationRejectedError)) throw error;
-      rejections.push({
-        sequenceNumber,
-        code: error.code,
-        message: REJECTION_MESSAGES[error.code],
-      });
+      if (error instanceof MutationRejectedError) return error.code;
+      throw error;
     }
   }
-  return { changes: listAllRows(changedRows.rows), rejections };
+
+  const rejectionCodes = new Map(
+    state.processedGroups.map(({ id, rejectionCode }) => [id, rejectionCode]),
+  );
+  for (const group of batch.groups) {
+    if (!rejectionCodes.has(group.id)) rejectionCodes.set(group.id, await processGroup(group));
+  }
+  const results = batch.groups.map(({ id }) => {
+    const rejectionCode = rejectionCodes.get(id) ?? null;
+    const notice = rejectionCode ? REJECTION_MESSAGES[rejectionCode] : batch.notice;
+    return { groupId: id, rejectionCode, notice };
+  });
+  return { changes: listAllRows(changedRows.rows), results, usage, targetRows: targetRows.rows };
 }

@@ -1,3 +1,4 @@
+import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import {
   applyRowChanges,
   EMPTY_SCOPE_ROWS,
@@ -6,8 +7,7 @@ import {
   type ScopeRows,
   type TableName,
 } from '@weeknight/core/sync/scope-rows.ts';
-import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type NotNull, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
 
 export interface StoredRow {
@@ -21,17 +21,32 @@ export function groupStoredRows(storedRows: StoredRow[]): RowChanges {
   return changes as RowChanges;
 }
 
-/**
- * Locks the scope until `transaction` ends and returns whether it exists. Every change to a scope's
- * rows or members increments its version, which makes a batch that read the earlier state start over.
- */
+/** Blocks other writers of the scope until `transaction` ends. Returns whether the scope exists. */
 export async function lockScope(transaction: Database, scopeId: string): Promise<boolean> {
-  const { numUpdatedRows } = await transaction
-    .updateTable('scopes')
-    .set((builder) => ({ version: builder('version', '+', 1) }))
+  const scope = await transaction
+    .selectFrom('scopes')
+    .select('id')
     .where('id', '=', scopeId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return scope !== undefined;
+}
+
+/**
+ * Starts the scope's next version and returns it. Every change to its rows or members needs one,
+ * which makes a batch that read the earlier state start over.
+ */
+export async function incrementScopeVersion(
+  transaction: Database,
+  scopeId: string,
+): Promise<number> {
+  const { version } = await transaction
+    .updateTable('scopes')
+    .set((builder) => ({ version: builder('version', '+', 1), usage: null }))
+    .where('id', '=', scopeId)
+    .returning('version')
     .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0n;
+  return version;
 }
 
 export async function readScopeRows(database: Database, scopeId: string): Promise<ScopeRows> {
@@ -39,57 +54,60 @@ export async function readScopeRows(database: Database, scopeId: string): Promis
     .selectFrom('scopeRows')
     .select(['tableName', 'data'])
     .where('scopeId', '=', scopeId)
+    .where('data', 'is not', null)
+    .$narrowType<{ data: NotNull }>()
     .execute();
   return applyRowChanges(EMPTY_SCOPE_ROWS, groupStoredRows(storedRows));
 }
 
-/** Builds the upsert of `changes`. It reads `id` and `version` from a query named `locked_scope`. */
-export function buildRowUpsert(changes: RowChanges): RawBuilder<unknown> {
+/**
+ * Builds the upsert of `changes`. `scopeQuery` selects the scope's `id` and the `version` of the
+ * rows. If it selects nothing, nothing is written.
+ */
+export function buildRowUpsert(
+  scopeQuery: RawBuilder<unknown>,
+  changes: RowChanges,
+): RawBuilder<unknown> {
   const records = TABLE_NAMES.flatMap((name) =>
     (changes[name] ?? []).map((data) => ({ name, data })),
   );
   return sql`
     insert into scope_rows (scope_id, id, table_name, version, data)
-    select locked_scope.id, records.data ->> 'id', records.name, locked_scope.version, records.data
-    from locked_scope, jsonb_to_recordset(${JSON.stringify(records)}::jsonb) as records (name text, data jsonb)
-    on conflict (scope_id, id, table_name) do update set version = excluded.version, data = excluded.data
+    select scope.id, records.data ->> 'id', records.name, scope.version, records.data
+    from (${scopeQuery}) as scope,
+      jsonb_to_recordset(${JSON.stringify(records)}::jsonb) as records (name text, data jsonb)
+    on conflict (scope_id, id, table_name) do update
+    set version = excluded.version, data = excluded.data, marker_expires_at = null
   `;
 }
 
-/** Upserts `changes`, stamped with the scope's version. The caller holds the scope's lock. */
+/** Upserts `changes` as the scope's next version. */
 export async function writeScopeRows(
   transaction: Database,
   scopeId: string,
   changes: RowChanges,
 ): Promise<void> {
-  await sql`
-    with locked_scope as (select id, version from scopes where id = ${scopeId})
-    ${buildRowUpsert(changes)}
-  `.execute(transaction);
+  const version = await incrementScopeVersion(transaction, scopeId);
+  const scopeQuery = sql`select ${scopeId}::uuid as id, ${version}::integer as version`;
+  await buildRowUpsert(scopeQuery, changes).execute(transaction);
 }
 
-/**
- * Removes `rows` without leaving tombstones and starts a new epoch, which makes every device pull a
- * snapshot. The caller holds the scope's lock.
- */
+/** Replaces `rows` with purge markers as the scope's next version. A marker keeps only its row's id. */
 export async function purgeScopeRows(
   transaction: Database,
   scopeId: string,
   rows: RowChanges,
 ): Promise<void> {
+  const version = await incrementScopeVersion(transaction, scopeId);
   for (const tableName of TABLE_NAMES) {
     const ids = rows[tableName]?.map((row) => row.id) ?? [];
     if (ids.length === 0) continue;
     await transaction
-      .deleteFrom('scopeRows')
+      .updateTable('scopeRows')
+      .set({ version, data: null })
       .where('scopeId', '=', scopeId)
       .where('tableName', '=', tableName)
       .where('id', '=', sql<string>`any(${ids})`)
       .execute();
   }
-  await transaction
-    .updateTable('scopes')
-    .set({ epoch: sql`gen_random_uuid()` })
-    .where('id', '=', scopeId)
-    .execute();
 }

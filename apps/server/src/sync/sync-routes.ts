@@ -1,23 +1,23 @@
 import { parseMutation } from '@weeknight/core/sync/parse-mutation.ts';
-import { SYNC_ENDPOINT } from '@weeknight/core/sync/sync-endpoints.ts';
+import { SYNC_ENDPOINTS } from '@weeknight/core/sync/sync-endpoints.ts';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../dependencies.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
-import { pullScope, pushMutations } from './sync-scope.ts';
+import { pullPage } from './pull-page.ts';
+import { pushGroups } from './push-groups.ts';
 
 export function registerSyncRoutes(server: FastifyInstance, context: ServerContext): void {
-  registerEndpoint(server, SYNC_ENDPOINT, async (request) => {
-    const { scopeId } = request.params;
-    const { deviceId, cursor, mutations } = request.body;
-    const device = { scopeId, userId: request.userId, deviceId };
-    const batch = mutations.map((queued) => ({
-      ...queued,
-      mutation: parseMutation(queued.mutation),
-    }));
-    const update =
-      batch.length === 0
-        ? await pullScope(context, device, cursor)
-        : await pushMutations(context, device, cursor, batch);
+  registerEndpoint(server, SYNC_ENDPOINTS.pushGroups, async ({ userId, body }) => {
+    const groups = body.groups.map((group) => {
+      const mutations = group.mutations.flatMap((input) => parseMutation(input) ?? []);
+      return { ...group, mutations, isValid: mutations.length === group.mutations.length };
+    });
+    const update = await pushGroups(context, { userId, deviceId: body.deviceId }, groups);
     return { ...update, serverTime: context.clock.getTime() };
+  });
+
+  registerEndpoint(server, SYNC_ENDPOINTS.pullPage, async ({ userId, params, body }) => {
+    const page = await pullPage(context.database, { userId, ...params, ...body });
+    return { ...page, serverTime: context.clock.getTime() };
   });
 }

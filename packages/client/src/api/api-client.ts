@@ -5,7 +5,7 @@ import { NetworkError } from './errors.ts';
 
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
 
-/** For transfers that can take long on a weak connection: the catalog, snapshots, large batches. */
+/** For transfers that can take long on a weak connection: the catalog, full pages, large batches. */
 export const LARGE_TRANSFER_TIMEOUT_MS = 90 * SECOND_MS;
 
 const PATH_PARAMETER_PATTERN = /:(\w+)/g;
@@ -147,6 +147,7 @@ export class ApiClient {
     const abortRequest = (): void => controller.abort();
     const timer = setTimeout(abortRequest, options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
     options.signal?.addEventListener('abort', abortRequest);
+    if (options.signal?.aborted) abortRequest();
     try {
       const response = await fetch(url + query, {
         method: endpoint.method,

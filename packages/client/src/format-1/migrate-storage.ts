@@ -1,8 +1,11 @@
-import type { ErrorReporter } from '@weeknight/core/api/error-reporter.ts';
+import type { ClientContext } from '../client-context.ts';
 import type { DeviceStorage } from '../storage/device-storage.ts';
 import { defineStorageKey } from '../storage/storage-key.ts';
 import { buildFormat1Key, listFormat1Names } from './format-1-keys.ts';
+import { migrateScope } from './migrate-scope.ts';
 import { VALUE_CONVERTERS } from './value-converters.ts';
+
+type MigrationContext = Pick<ClientContext, 'storage' | 'emitNotice' | 'reportError'>;
 
 /** Exists while the format 1 keys are being removed, after all of their conversions are persisted. */
 const IS_CONVERTED_KEY = defineStorageKey<true>('isFormat1Converted');
@@ -23,17 +26,25 @@ function migrateValue(storage: DeviceStorage, name: string): void {
   if (value !== null) storage.write(key, value);
 }
 
+function migrateKey(context: MigrationContext, name: string): void {
+  const [category, scopeId = '', partName] = name.split('.');
+  if (category !== 'scope') migrateValue(context.storage, name);
+  // Every scope has a queue, and its other keys are converted along with it.
+  else if (partName === 'queue') migrateScope(context, scopeId);
+}
+
 /**
  * Converts every value of format 1, and removes the originals only once all results are persisted.
  * After a crash, or on a full device, the next launch converts the values that are still missing.
  */
-export function migrateStorage(storage: DeviceStorage, reportError: ErrorReporter): void {
+export function migrateStorage(context: MigrationContext): void {
+  const { storage, reportError } = context;
   const names = listFormat1Names(storage);
   if (names.length === 0) return;
   if (!storage.has(IS_CONVERTED_KEY)) {
     for (const name of names) {
       try {
-        migrateValue(storage, name);
+        migrateKey(context, name);
       } catch (cause) {
         reportError(new Error(`The format 1 value ${name} is unreadable`, { cause }));
       }

@@ -1,159 +1,143 @@
-import { LIMITS } from '@weeknight/core/api/limits.ts';
-import { applyMutation } from '@weeknight/core/sync/apply-mutation.ts';
-import { getLatestTargetEditTime } from '@weeknight/core/sync/mutation-targets.ts';
-import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import type {
-  Acknowledgement,
-  QueuedMutation,
+  PullCursor,
+  PullPage,
+  ScopeCursor,
   ScopeUpdate,
 } from '@weeknight/core/sync/protocol.ts';
-import { MutationRejectedError } from '@weeknight/core/rows/rejection.ts';
-import {
-  applyRowChanges,
-  EMPTY_SCOPE_ROWS,
-  ScopeRowsBuilder,
-  type ScopeRows,
-} from '@weeknight/core/sync/scope-rows.ts';
-import type { EditContext } from '@weeknight/core/rows/synced-row.ts';
-import type { ClientContext } from '../client-context.ts';
-import { buildSupersededNotice, UNREADABLE_QUEUE_NOTICE } from './notices.ts';
-import { ScopeStorage, type ConfirmedState, type MutationQueue } from './scope-storage.ts';
+import type { ScopeRows } from '@weeknight/core/sync/scope-rows.ts';
+import type { DeviceStorage } from '../storage/device-storage.ts';
+import { defineStorageKey, type StorageKey } from '../storage/storage-key.ts';
+import { RowCache } from './row-cache.ts';
 
-/** The device's persistent copy of one scope. It does no networking. */
+type RowUpdate = Pick<ScopeUpdate, 'cursor' | 'changes'>;
+
+interface ReplicaState {
+  /** Which of the scope's two caches, 0 or 1, is in use. The other one receives snapshots. */
+  activeCacheIndex: number;
+  /** Null until the first snapshot is complete. */
+  cursor: PullCursor | null;
+  /** Null unless a snapshot is in progress. */
+  snapshotCursor: PullCursor | null;
+}
+
+const INITIAL_STATE: ReplicaState = { activeCacheIndex: 0, cursor: null, snapshotCursor: null };
+
+/**
+ * The device's persistent copy of the rows that the server has confirmed for one scope. A snapshot
+ * replaces them only once it is complete. It does no networking.
+ */
 export class ScopeReplica {
-  confirmedState: ConfirmedState;
-  queue: MutationQueue;
-  /** The confirmed rows with the queue applied. */
-  visibleRows: ScopeRows;
-  private readonly context: ClientContext;
-  private readonly userId: string;
-  private readonly storage: ScopeStorage;
+  private readonly storage: DeviceStorage;
+  private readonly stateKey: StorageKey<ReplicaState>;
+  private state: ReplicaState;
+  private activeCache: RowCache;
+  private snapshotCache: RowCache;
+  /** Updates that arrived before some earlier version did, in order. Their rows are already shown. */
+  private earlyUpdates: RowUpdate[] = [];
 
-  constructor(context: ClientContext, scopeId: string, userId: string) {
-    this.context = context;
-    this.userId = userId;
-    this.storage = new ScopeStorage(context.storage, scopeId);
-    this.confirmedState = this.storage.readConfirmedState();
-    this.queue = context.storage.read(this.storage.queue) ?? this.createQueue();
-    this.visibleRows = this.replayQueue();
+  constructor(storage: DeviceStorage, scopeId: string) {
+    this.storage = storage;
+    this.stateKey = defineStorageKey(`scope.${scopeId}`);
+    this.state = storage.read(this.stateKey) ?? INITIAL_STATE;
+    const { activeCacheIndex, snapshotCursor } = this.state;
+    this.activeCache = new RowCache(storage, `scope.${scopeId}.${activeCacheIndex}`);
+    this.snapshotCache = new RowCache(storage, `scope.${scopeId}.${1 - activeCacheIndex}`);
+    const isReadable =
+      this.activeCache.loadRows() && (!snapshotCursor || this.snapshotCache.loadRows());
+    if (!isReadable) this.removeAllRows();
   }
 
-  /**
-   * Persists `mutation` and then shows it. Its time is always later than the edits it replaces.
-   *
-   * @throws MutationRejectedError if it is too large or conflicts with the visible rows.
-   */
-  enqueueMutation(mutation: Mutation, currentTime: number): void {
-    if (JSON.stringify(mutation).length > LIMITS.batchCharacters)
-      throw new MutationRejectedError('mutation_too_large');
-    const editedAt = Math.max(currentTime, getLatestTargetEditTime(this.visibleRows, mutation) + 1);
-    const changes = applyMutation(this.visibleRows, mutation, this.buildEditContext(editedAt));
-    const sequenceNumber = this.queue.lastSequenceNumber + 1;
-    this.saveQueue({
-      ...this.queue,
-      lastSequenceNumber: sequenceNumber,
-      mutations: [...this.queue.mutations, { sequenceNumber, editedAt, mutation }],
-    });
-    this.visibleRows = applyRowChanges(this.visibleRows, changes);
+  get rows(): ScopeRows {
+    return this.activeCache.rows;
   }
 
-  /** Must be called before `batch` is sent. */
-  markBatchSent(batch: QueuedMutation[]): void {
-    const lastSentSequenceNumber = batch.at(-1)?.sequenceNumber ?? 0;
-    if (lastSentSequenceNumber > this.queue.lastSentSequenceNumber)
-      this.saveQueue({ ...this.queue, lastSentSequenceNumber });
+  get isLoaded(): boolean {
+    return this.state.cursor !== null;
   }
 
-  /** `update` holds every row after the confirmed cursor, or a snapshot if its epoch differs. */
-  applyUpdate({ cursor, changes, acknowledgement }: ScopeUpdate): void {
-    const { confirmedState: previousState, queue: previousQueue } = this;
-    const isSnapshot = cursor.epoch !== previousState.cursor?.epoch;
-    if (isSnapshot || cursor.version > (previousState.cursor?.version ?? 0)) {
-      const state = {
-        cursor,
-        rows: applyRowChanges(isSnapshot ? EMPTY_SCOPE_ROWS : previousState.rows, changes),
-      };
-      this.storage.writeConfirmedState(state, previousState);
-      this.confirmedState = state;
-      this.reportSupersededEntries(changes);
+  /** The cursor for the next pull request. */
+  get pullCursor(): PullCursor | null {
+    return this.state.snapshotCursor ?? this.state.cursor;
+  }
+
+  /** Returns whether `rows` include every change up to `version`. */
+  includesVersion({ epoch, version }: ScopeCursor): boolean {
+    const { cursor } = this.state;
+    if (cursor?.epoch !== epoch) return false;
+    return cursor.lastRow ? version < cursor.lastRow.version : version <= cursor.version;
+  }
+
+  /** Shows the rows of `update` at once. The cursor advances only if no earlier version is missing. */
+  applyUpdate(update: RowUpdate): void {
+    if (this.includesVersion(update.cursor)) return;
+    this.earlyUpdates = [...this.earlyUpdates, update].sort(
+      (left, right) => left.cursor.version - right.cursor.version,
+    );
+    this.replayEarlyUpdates(update.cursor.version);
+    this.saveState();
+  }
+
+  /** `page` is the response to a request with `pullCursor`. */
+  applyPage(page: PullPage): void {
+    this.earlyUpdates = this.earlyUpdates.filter(
+      ({ cursor }) => cursor.epoch === page.cursor.epoch,
+    );
+    if (page.startsSnapshot || this.state.snapshotCursor) return this.applySnapshotPage(page);
+    // Updates may have overtaken the response.
+    if (this.includesVersion({ epoch: page.cursor.epoch, version: page.scopeVersion })) return;
+    this.activeCache.applyChanges(page.changes, page.purgedIds);
+    this.state = { ...this.state, cursor: page.cursor };
+    this.replayEarlyUpdates(page.scopeVersion + 1);
+    this.saveState();
+  }
+
+  removeAllRows(): void {
+    this.storage.remove(this.stateKey);
+    this.state = { ...this.state, cursor: null, snapshotCursor: null };
+    this.activeCache.removeAllRows();
+    this.snapshotCache.removeAllRows();
+  }
+
+  private applySnapshotPage({
+    cursor,
+    scopeVersion,
+    startsSnapshot,
+    changes,
+    purgedIds,
+  }: PullPage): void {
+    if (startsSnapshot) this.snapshotCache.removeAllRows();
+    this.snapshotCache.applyChanges(changes, purgedIds);
+    if (cursor.lastRow) {
+      this.state = { ...this.state, snapshotCursor: cursor };
+      return this.saveState();
     }
-    if (acknowledgement.deviceId === this.queue.deviceId)
-      this.applyAcknowledgement(acknowledgement);
-    if (this.confirmedState !== previousState || this.queue !== previousQueue)
-      this.visibleRows = this.replayQueue();
-  }
-
-  /**
-   * A queue that was restored from a phone's backup repeats sequence numbers, and the server would
-   * skip its new mutations as duplicates. Under a new id it skips none.
-   */
-  regenerateDeviceId(): void {
-    this.saveQueue({ ...this.queue, deviceId: this.context.generateId() });
-  }
-
-  deleteStoredData(): void {
-    this.storage.removeAll();
-  }
-
-  private createQueue(): MutationQueue {
-    if (this.context.storage.has(this.storage.queue))
-      this.context.emitNotice(UNREADABLE_QUEUE_NOTICE);
-    const queue = {
-      deviceId: this.context.generateId(),
-      lastSequenceNumber: 0,
-      lastSentSequenceNumber: 0,
-      mutations: [],
+    [this.activeCache, this.snapshotCache] = [this.snapshotCache, this.activeCache];
+    this.state = {
+      activeCacheIndex: 1 - this.state.activeCacheIndex,
+      cursor,
+      snapshotCursor: null,
     };
-    this.context.storage.write(this.storage.queue, queue);
-    return queue;
+    this.replayEarlyUpdates(scopeVersion + 1);
+    this.saveState();
+    if (this.storage.flush()) this.snapshotCache.removeAllRows();
   }
 
-  private saveQueue(queue: MutationQueue): void {
-    this.context.storage.write(this.storage.queue, queue);
-    this.queue = queue;
-  }
-
-  /** An acknowledgement can arrive twice; only the rejections of still-queued mutations are reported. */
-  private applyAcknowledgement({ lastSequenceNumber, rejections }: Acknowledgement): void {
-    if (lastSequenceNumber > this.queue.lastSentSequenceNumber) return this.regenerateDeviceId();
-    const firstSequenceNumber = this.queue.mutations[0]?.sequenceNumber ?? Infinity;
-    if (firstSequenceNumber > lastSequenceNumber) return;
-    this.saveQueue({
-      ...this.queue,
-      mutations: this.queue.mutations.filter(
-        (queued) => queued.sequenceNumber > lastSequenceNumber,
-      ),
-    });
-    const messages = rejections
-      .filter((rejection) => rejection.sequenceNumber >= firstSequenceNumber)
-      .map((rejection) => rejection.message);
-    for (const message of new Set(messages)) this.context.emitNotice(message);
-  }
-
-  private reportSupersededEntries({ planEntries = [] }: ScopeUpdate['changes']): void {
-    for (const entry of planEntries) {
-      const wasVisible = this.visibleRows.planEntries.get(entry.id)?.deleted === false;
-      if (wasVisible && entry.superseded && entry.updatedBy === this.userId)
-        this.context.emitNotice(buildSupersededNotice(entry));
+  /** Reapplies the updates from `minVersion` on, whose rows an older version may have overwritten. */
+  private replayEarlyUpdates(minVersion: number): void {
+    for (const { cursor, changes } of this.earlyUpdates) {
+      if (cursor.version >= minVersion) this.activeCache.applyChanges(changes);
+      if (this.isNextVersion(cursor)) this.state = { ...this.state, cursor };
     }
+    this.earlyUpdates = this.earlyUpdates.filter(({ cursor }) => !this.includesVersion(cursor));
   }
 
-  private replayQueue(): ScopeRows {
-    const builder = new ScopeRowsBuilder(this.confirmedState.rows);
-    for (const { mutation, editedAt } of this.queue.mutations) {
-      try {
-        builder.applyChanges(
-          applyMutation(builder.rows, mutation, this.buildEditContext(editedAt)),
-        );
-      } catch (error) {
-        // The mutation stays queued: only the server's rejection removes it.
-        if (!(error instanceof MutationRejectedError)) throw error;
-      }
-    }
-    return builder.rows;
+  private isNextVersion({ epoch, version }: ScopeCursor): boolean {
+    const cursor = this.pullCursor;
+    return cursor?.epoch === epoch && !cursor.lastRow && cursor.version + 1 === version;
   }
 
-  private buildEditContext(editedAt: number): EditContext {
-    return { userId: this.userId, deviceId: this.queue.deviceId, editedAt };
+  /** A cursor is persisted only after its rows, so a crash or a full device merely repeats a pull. */
+  private saveState(): void {
+    if (this.storage.flush()) this.storage.write(this.stateKey, this.state);
   }
 }

@@ -6,7 +6,7 @@ const OFFSET_KEY = defineStorageKey<number>('clockOffsetMs');
 
 /** The device's clock, corrected by its last known offset from the server's. */
 export class ServerClock implements Clock {
-  private readonly deviceClock: Clock;
+  readonly deviceClock: Clock;
   private readonly storage: DeviceStorage;
   private offsetMs: number;
 

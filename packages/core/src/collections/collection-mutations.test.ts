@@ -56,17 +56,24 @@ test('a rename and a concurrent addition are both kept', () => {
   expect(collection).toMatchObject({ name: 'Best', recipeIds: ['tacos'] });
 });
 
-test.each([buildCreation(), buildInclusion('tacos', true)])(
-  '$type does not restore a deleted collection',
-  (mutation) => {
-    const collection = applyEdits(
+test('a repeated creation does not restore a deleted collection', () => {
+  const collection = applyEdits(
+    [1, buildCreation()],
+    [2, { type: 'setCollectionDeleted', id, deleted: true }],
+    [3, buildCreation()],
+  );
+  expect(collection?.deleted).toBe(true);
+});
+
+test('an addition to a deleted collection is rejected', () => {
+  expect(() =>
+    applyEdits(
       [1, buildCreation()],
       [2, { type: 'setCollectionDeleted', id, deleted: true }],
-      [3, mutation],
-    );
-    expect(collection?.deleted).toBe(true);
-  },
-);
+      [3, buildInclusion('tacos', true)],
+    ),
+  ).toThrow('collection_deleted');
+});
 
 test('undoing a deletion restores the collection with its recipes', () => {
   const collection = applyEdits(
@@ -77,8 +84,8 @@ test('undoing a deletion restores the collection with its recipes', () => {
   expect(collection).toMatchObject({ deleted: false, recipeIds: ['tacos'] });
 });
 
-test('an addition to a missing collection changes nothing', () => {
-  expect(applyEdits([1, buildInclusion('tacos', true)])).toBeUndefined();
+test('an addition to a purged collection is rejected', () => {
+  expect(() => applyEdits([1, buildInclusion('tacos', true)])).toThrow('collection_deleted');
 });
 
 test('an addition to a full collection is rejected', () => {

@@ -43,6 +43,8 @@ export const COLLECTION_MUTATIONS = {
     listTargetIds: ({ id }) => [id],
     apply(collections: Table<Collection>, { id, recipeId, isIncluded }, context) {
       const collection = collections.get(id);
+      if (isIncluded && (!collection || collection.deleted))
+        throw new MutationRejectedError('collection_deleted');
       if (!collection) return [];
       const otherRecipeIds = collection.recipeIds.filter((otherId) => otherId !== recipeId);
       const recipeIds = isIncluded ? [...otherRecipeIds, recipeId] : otherRecipeIds;

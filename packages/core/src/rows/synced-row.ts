@@ -10,10 +10,13 @@ export interface SyncedRow {
   editedAt: Record<string, number>;
 }
 
-/** Who made a mutation, and when. */
-export interface EditContext {
+export interface EditAuthor {
   userId: string;
   deviceId: string;
+}
+
+/** Who made a mutation, and when. */
+export interface EditContext extends EditAuthor {
   editedAt: number;
 }
 

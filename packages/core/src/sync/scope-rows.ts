@@ -24,6 +24,8 @@ export type ScopeRows = { readonly [Name in TableName]: ReadonlyMap<string, RowT
 /** New versions of rows, by table. */
 export type RowChanges = { [Name in TableName]?: RowTypes[Name][] };
 
+export type RowIds = { [Name in TableName]?: string[] };
+
 export const EMPTY_SCOPE_ROWS: ScopeRows = {
   groceryEntries: new Map(),
   aisleCorrections: new Map(),
@@ -55,12 +57,20 @@ export class ScopeRowsBuilder {
 
   applyChanges(changes: RowChanges): void {
     for (const tableName of TABLE_NAMES) {
-      const changedRows = changes[tableName];
-      if (!changedRows?.length) continue;
-      const table = (this.copiedTables[tableName] ??= new Map(this.tables[tableName]));
-      for (const row of changedRows) table.set(row.id, row);
-      this.tables[tableName] = table;
+      for (const row of changes[tableName] ?? []) this.getWritableTable(tableName).set(row.id, row);
     }
+  }
+
+  removeRows(rowIds: RowIds): void {
+    for (const tableName of TABLE_NAMES) {
+      for (const id of rowIds[tableName] ?? []) this.getWritableTable(tableName).delete(id);
+    }
+  }
+
+  private getWritableTable(tableName: TableName): Map<string, SyncedRow> {
+    const table = (this.copiedTables[tableName] ??= new Map(this.tables[tableName]));
+    this.tables[tableName] = table;
+    return table;
   }
 }
 

@@ -1,29 +1,56 @@
-import { array, mixed, number, object } from 'yup';
+import { array, number, object, string } from 'yup';
 import { defineEndpoint } from '../api/endpoint.ts';
-import { uuidSchema } from '../api/field-schemas.ts';
+import { buildTextSchema, uuidSchema } from '../api/field-schemas.ts';
 import { LIMITS } from '../api/limits.ts';
-import type { SyncResponse } from './protocol.ts';
+import { SCOPE_NAMES, type PullResponse, type PushResponse } from './protocol.ts';
 
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
-const counterSchema = number().integer().min(0).max(MAX_POSTGRES_INTEGER).required();
+/** Above what an entry of PostgreSQL's index can hold. */
+const MAX_ROW_KEY_LENGTH = 3000;
 
-const syncRequestSchema = object({
+const versionSchema = number().integer().min(0).lessThan(MAX_POSTGRES_INTEGER).required();
+const rowKeySchema = buildTextSchema(MAX_ROW_KEY_LENGTH).required();
+
+const pushRequestSchema = object({
   deviceId: uuidSchema,
-  cursor: object({ epoch: uuidSchema, version: counterSchema }).nullable().default(null),
-  mutations: array(
+  groups: array(
     object({
-      sequenceNumber: counterSchema,
+      id: uuidSchema,
+      scopeName: string().oneOf(SCOPE_NAMES).required(),
+      householdId: uuidSchema.nullable(),
       editedAt: number().min(0).required(),
-      // Validated separately, so that an invalid mutation is rejected without failing its batch.
-      mutation: mixed().nullable(),
+      // Validated separately, so that an invalid group is rejected without failing its batch.
+      mutations: array().required(),
     }),
   )
-    .max(LIMITS.mutationsPerBatch)
+    .min(1)
+    .max(LIMITS.groupsPerBatch)
     .required(),
 });
 
-export const SYNC_ENDPOINT = defineEndpoint(
-  'POST',
-  '/v1/scopes/:scopeId/sync',
-  syncRequestSchema,
-).withResponse<SyncResponse>();
+const pullRequestSchema = object({
+  /** Null requests a snapshot. */
+  cursor: object({
+    epoch: uuidSchema,
+    version: versionSchema,
+    lastRow: object({ version: versionSchema, id: rowKeySchema, tableName: rowKeySchema })
+      .optional()
+      .default(undefined),
+  })
+    .nullable()
+    .default(null),
+});
+
+export const SYNC_ENDPOINTS = {
+  /** The server derives the scope from the user's membership, so a request cannot name another. */
+  pushGroups: defineEndpoint(
+    'POST',
+    '/v1/mutation-groups',
+    pushRequestSchema,
+  ).withResponse<PushResponse>(),
+  pullPage: defineEndpoint(
+    'POST',
+    '/v1/scopes/:scopeId/pull',
+    pullRequestSchema,
+  ).withResponse<PullResponse>(),
+};

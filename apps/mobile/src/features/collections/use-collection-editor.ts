@@ -1,4 +1,4 @@
-import type { ScopeName } from '@weeknight/client/sync/sync-client.ts';
+import type { ScopeName } from '@weeknight/core/sync/protocol.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { playSelectionHaptic } from '../../ui/haptics.ts';
 import type { ResolvedCollection } from './use-collections.ts';

@@ -1,4 +1,4 @@
-import type { ScopeName } from '@weeknight/client/sync/sync-client.ts';
+import type { ScopeName } from '@weeknight/core/sync/protocol.ts';
 import type { Collection } from '@weeknight/core/collections/collection.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';

@@ -33,7 +33,7 @@ export function useAddItemForm(): AddItemForm {
   function offerUndo(entries: GroceryEntryFields[]): void {
     const ids = entries.map(({ id }) => id);
     const deleteEntries = (): void =>
-      client.applyMutations([{ type: 'setGroceryEntriesDeleted', ids, deleted: true }]);
+      void client.applyMutations([{ type: 'setGroceryEntriesDeleted', ids, deleted: true }]);
     showToast({
       message: `${formatCount(ids.length, 'item')} added`,
       action: { label: 'Undo', onPress: deleteEntries },

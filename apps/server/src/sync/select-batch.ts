@@ -1,0 +1,82 @@
+import { getMutationDefinition, type Mutation } from '@weeknight/core/sync/mutation.ts';
+import type { MutationGroup } from '@weeknight/core/sync/protocol.ts';
+import type { TableName } from '@weeknight/core/sync/scope-rows.ts';
+
+/** The tables whose rows follow a new member into the household whatever they choose. */
+const ALWAYS_TRANSFERRED_TABLES: TableName[] = [
+  'importedRecipes',
+  'recipeFeedback',
+  'foodDeclarations',
+];
+
+const NOT_TRANSFERRED_NOTICE =
+  'Your unsent changes stayed with your own list and plan, which you didn’t bring to the household.';
+
+export interface Membership {
+  householdId: string | null;
+  includesListAndPlan: boolean;
+}
+
+export interface ParsedGroup extends MutationGroup {
+  /** If false, a mutation failed validation and `mutations` lacks it. */
+  isValid: boolean;
+}
+
+/** Consecutive groups that belong to one scope. */
+export interface Batch {
+  scopeId: string;
+  groups: ParsedGroup[];
+  /** Set if the groups are applied where their author no longer looks. */
+  notice: string | null;
+}
+
+/** A group that was queued before its author joined or left a household follows their rows. */
+function selectDestination(
+  group: MutationGroup,
+  userId: string,
+  { householdId, includesListAndPlan }: Membership,
+): Omit<Batch, 'groups'> {
+  if (!householdId || group.scopeName === 'personal') return { scopeId: userId, notice: null };
+  if (group.householdId === householdId) return { scopeId: householdId, notice: null };
+
+  const tableNames = group.mutations.map(({ type }) => getMutationDefinition(type).tableName);
+  if (tableNames.every((name) => name === 'collections')) return { scopeId: userId, notice: null };
+  return includesListAndPlan || tableNames.some((name) => ALWAYS_TRANSFERRED_TABLES.includes(name))
+    ? { scopeId: householdId, notice: null }
+    : { scopeId: userId, notice: NOT_TRANSFERRED_NOTICE };
+}
+
+function rewriteForTransfer(mutation: Mutation, sourceScopeId: string): Mutation {
+  const definition = getMutationDefinition(mutation.type);
+  return { ...mutation, ...definition.rewriteForTransfer?.(mutation, sourceScopeId) };
+}
+
+function transferGroup(group: ParsedGroup, userId: string, scopeId: string): ParsedGroup {
+  const sourceScopeId = group.scopeName === 'shared' ? (group.householdId ?? userId) : userId;
+  if (sourceScopeId === scopeId) return group;
+  return {
+    ...group,
+    mutations: group.mutations.map((mutation) => rewriteForTransfer(mutation, sourceScopeId)),
+  };
+}
+
+/**
+ * Selects the leading `groups` that were made in one household and have one destination, which is
+ * always the user's own scope or that of `membership`.
+ */
+export function selectBatch(groups: ParsedGroup[], userId: string, membership: Membership): Batch {
+  const [firstGroup] = groups;
+  if (!firstGroup) throw new RangeError('groups must not be empty');
+  const batch: Batch = { ...selectDestination(firstGroup, userId, membership), groups: [] };
+  for (const group of groups) {
+    const { scopeId, notice } = selectDestination(group, userId, membership);
+    if (
+      group.householdId !== firstGroup.householdId ||
+      scopeId !== batch.scopeId ||
+      notice !== batch.notice
+    )
+      break;
+    batch.groups.push(transferGroup(group, userId, scopeId));
+  }
+  return batch;
+}

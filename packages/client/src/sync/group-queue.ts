@@ -1,0 +1,82 @@
+import { REJECTION_MESSAGES, type RejectionCode } from '@weeknight/core/rows/rejection.ts';
+import type {
+  GroupOutcome,
+  GroupReceipt,
+  RejectedGroup,
+} from '@weeknight/core/sync/group-outcome.ts';
+import type { GroupResult, MutationGroup } from '@weeknight/core/sync/protocol.ts';
+import type { ClientContext } from '../client-context.ts';
+import { StoredList } from '../storage/stored-list.ts';
+import { UNREADABLE_QUEUE_NOTICE } from './notices.ts';
+
+/** The groups that await the server's result, for all scopes, and the groups that were rejected. */
+export class GroupQueue {
+  private readonly queuedList: StoredList<MutationGroup>;
+  private readonly rejectedList: StoredList<RejectedGroup>;
+  private readonly outcomeResolvers = new Map<string, (outcome: GroupOutcome) => void>();
+  private readonly emitNotice: (message: string) => void;
+
+  constructor({ storage, emitNotice }: Pick<ClientContext, 'storage' | 'emitNotice'>) {
+    this.emitNotice = emitNotice;
+    this.queuedList = new StoredList(storage, 'queue');
+    this.rejectedList = new StoredList(storage, 'rejectedGroups');
+    if (this.queuedList.hasUnreadableItems) emitNotice(UNREADABLE_QUEUE_NOTICE);
+  }
+
+  get groups(): readonly MutationGroup[] {
+    return this.queuedList.items;
+  }
+
+  get rejectedGroups(): readonly RejectedGroup[] {
+    return this.rejectedList.items;
+  }
+
+  enqueueGroup(group: MutationGroup): GroupReceipt {
+    this.queuedList.appendItem(group);
+    const outcome = new Promise<GroupOutcome>((resolve) =>
+      this.outcomeResolvers.set(group.id, resolve),
+    );
+    return { isQueued: true, outcome };
+  }
+
+  /** Rejects a group that was never queued. */
+  rejectGroup(group: MutationGroup, rejectionCode: RejectionCode): GroupReceipt {
+    const notice = REJECTION_MESSAGES[rejectionCode];
+    const outcome = this.recordResult(group, { groupId: group.id, rejectionCode, notice });
+    this.emitNotice(notice);
+    return { isQueued: false, outcome: Promise.resolve(outcome) };
+  }
+
+  /** Removes the groups that `results` name. A result may be another device's, or arrive twice. */
+  settleGroups(results: GroupResult[]): void {
+    const resultsByGroupId = new Map(results.map((result) => [result.groupId, result]));
+    const notices = new Set<string>();
+    for (const group of this.groups) {
+      const result = resultsByGroupId.get(group.id);
+      if (!result) continue;
+      const outcome = this.recordResult(group, result);
+      this.outcomeResolvers.get(group.id)?.(outcome);
+      this.outcomeResolvers.delete(group.id);
+      if (result.notice) notices.add(result.notice);
+    }
+    this.queuedList.removeItems([...resultsByGroupId.keys()]);
+    for (const notice of notices) this.emitNotice(notice);
+  }
+
+  dismissRejectedGroup(id: string): void {
+    this.rejectedList.removeItems([id]);
+  }
+
+  private recordResult(
+    { id, mutations }: MutationGroup,
+    { rejectionCode, notice }: GroupResult,
+  ): GroupOutcome {
+    if (!rejectionCode) return { status: 'accepted' };
+    const rejection = {
+      code: rejectionCode,
+      message: notice ?? REJECTION_MESSAGES.invalid_mutation,
+    };
+    this.rejectedList.appendItem({ id, mutations, ...rejection });
+    return { status: 'rejected', ...rejection };
+  }
+}

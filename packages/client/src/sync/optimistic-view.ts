@@ -1,0 +1,86 @@
+import { MutationRejectedError } from '@weeknight/core/rows/rejection.ts';
+import type { EditAuthor, SyncedRow } from '@weeknight/core/rows/synced-row.ts';
+import { applyMutationGroup } from '@weeknight/core/sync/apply-mutation.ts';
+import { getLatestTargetEditTime, listTargetRows } from '@weeknight/core/sync/mutation-targets.ts';
+import type { MutationGroup } from '@weeknight/core/sync/protocol.ts';
+import {
+  EMPTY_SCOPE_ROWS,
+  ScopeRowsBuilder,
+  type RowChanges,
+  type ScopeRows,
+} from '@weeknight/core/sync/scope-rows.ts';
+
+function hasSameItems<Item>(left: readonly Item[], right: readonly Item[]): boolean {
+  return left.length === right.length && left.every((item, index) => item === right[index]);
+}
+
+/** One scope's confirmed rows with its queued groups applied. */
+export class OptimisticView {
+  private readonly author: EditAuthor;
+  private confirmedRows = EMPTY_SCOPE_ROWS;
+  private groups: MutationGroup[] = [];
+  private publishedRows = EMPTY_SCOPE_ROWS;
+  /** Holds the changes since `publishedRows`, so that many groups copy a table once. */
+  private builder: ScopeRowsBuilder | null = null;
+  /** Screens memoize by row, so a replay reuses the rows of a group whose targets are unchanged. */
+  private readonly lastResults = new WeakMap<
+    MutationGroup,
+    { targetRows: SyncedRow[]; changes: RowChanges }
+  >();
+
+  constructor(author: EditAuthor) {
+    this.author = author;
+  }
+
+  /** Returns an immutable value, which keeps its identity until the view changes. */
+  buildRows(): ScopeRows {
+    this.publishedRows = this.builder?.rows ?? this.publishedRows;
+    this.builder = null;
+    return this.publishedRows;
+  }
+
+  /**
+   * Applies a new group. Returns it with an `editedAt` that is later than the edits that it replaces.
+   *
+   * @throws MutationRejectedError if it conflicts with the visible rows.
+   */
+  appendGroup(newGroup: MutationGroup): MutationGroup {
+    const builder = (this.builder ??= new ScopeRowsBuilder(this.publishedRows));
+    const editedAt = Math.max(
+      newGroup.editedAt,
+      getLatestTargetEditTime(builder.rows, newGroup.mutations) + 1,
+    );
+    const group = { ...newGroup, editedAt };
+    this.applyGroup(builder, group);
+    this.groups.push(group);
+    return group;
+  }
+
+  /** Replays `groups` on `confirmedRows`, unless the view already shows exactly that. */
+  rebaseGroups(confirmedRows: ScopeRows, groups: MutationGroup[]): void {
+    if (confirmedRows === this.confirmedRows && hasSameItems(groups, this.groups)) return;
+    this.confirmedRows = confirmedRows;
+    this.groups = groups;
+    this.builder = new ScopeRowsBuilder(confirmedRows);
+    for (const group of groups) {
+      try {
+        this.applyGroup(this.builder, group);
+      } catch (error) {
+        // The group stays queued: only the server's result removes it.
+        if (!(error instanceof MutationRejectedError)) throw error;
+      }
+    }
+  }
+
+  private applyGroup(builder: ScopeRowsBuilder, group: MutationGroup): void {
+    const { mutations, editedAt } = group;
+    const targetRows = listTargetRows(builder.rows, mutations);
+    const lastResult = this.lastResults.get(group);
+    const changes =
+      lastResult && hasSameItems(lastResult.targetRows, targetRows)
+        ? lastResult.changes
+        : applyMutationGroup(builder.rows, mutations, { ...this.author, editedAt });
+    this.lastResults.set(group, { targetRows, changes });
+    builder.applyChanges(changes);
+  }
+}
