@@ -1,60 +1,80 @@
-import { SUBSTITUTE_COMPONENTS } from '../foods/data/dietary-claims.ts';
-import type { FoodComponent } from '../foods/food.ts';
+import { correctSpelling } from '../foods/correct-spelling.ts';
+import { COMPOUND_WORDS, DERIVED_FOOD_WORDS, ROLE_WORDS } from '../foods/data/compound-words.ts';
 import { type NameToken, tokenizeName } from '../foods/tokenize-name.ts';
+import { findUnit } from '../quantities/unit-names.ts';
+import { collectComponents } from './collect-components.ts';
 import type { FoodMention } from './diets.ts';
 
-const NUMBER_PATTERN = /^\d+$/;
+/** More unrecognized words than this are a sentence or another language, not a brand. */
+const MAX_BRAND_WORD_COUNT = 3;
+/** A number, an adverb or a participle: "400g", "diagonally", "browned". */
+const NON_FOOD_WORD_PATTERN = /^[\d¼-¾⅐-⅞]|^(?:x|inch|cm|mm)$|[a-z]{3}(?:ly|wise|ed)$/;
 
-function applyClaims(components: FoodComponent[], removed: FoodComponent[]): FoodComponent[] {
-  const substitutes = components
-    .filter((component) => removed.includes(component))
-    .flatMap((component) => SUBSTITUTE_COMPONENTS[component] ?? []);
-  return [...components, ...substitutes].filter((component) => !removed.includes(component));
+/** True for a word outside the lookup that may name or imply a food. */
+function isUnexplained({ kind, words: [word = ''] }: NameToken): boolean {
+  if (kind !== 'unknown' || ROLE_WORDS.has(word) || findUnit(word) !== null) return false;
+  return COMPOUND_WORDS.has(word) || !NON_FOOD_WORD_PATTERN.test(word);
 }
 
-/** A claim applies up to the next conjunction or boundary: "vegan butter or ghee" has milk. */
-function collectComponents(tokens: NameToken[]): Set<FoodComponent> {
-  const components: FoodComponent[] = [];
-  let removed: FoodComponent[] = [];
-  for (const token of tokens) {
-    if (token.kind === 'claim') removed = [...new Set([...removed, ...token.claim.removes])];
-    if (token.kind === 'conjunction' || token.kind === 'boundary') removed = [];
-    if (token.kind === 'food') components.push(...applyClaims(token.food.contains, removed));
-  }
-  return new Set(components);
-}
-
-function isRecognized(token: NameToken): boolean {
-  return token.kind !== 'unknown' || NUMBER_PATTERN.test(token.words.join(''));
-}
-
-/**
- * Detects an alternative that may share only the final noun of the next one: "whole or almond
- * milk" may be whole milk, whose components are missing from `components`.
- */
-function hasAmbiguousAlternative(tokens: NameToken[], components: Set<FoodComponent>): boolean {
-  const foodIndex = tokens.findIndex((token) => token.kind === 'food');
-  const finalNoun = tokens[foodIndex]?.words.at(-1);
-  if (!finalNoun || !tokens.slice(0, foodIndex).some((token) => token.kind === 'conjunction')) {
-    return false;
-  }
-  return [...collectComponents(tokenizeName(finalNoun))].some(
-    (component) => !components.has(component),
+/** True if `tokens[index]` modifies a plain food that follows it, as in "Salanova lettuce". */
+function isBrandOrVariety(tokens: NameToken[], index: number): boolean {
+  const [word = ''] = tokens[index]?.words ?? [];
+  const endIndex = tokens.findIndex(
+    ({ kind }, otherIndex) => otherIndex > index && (kind === 'conjunction' || kind === 'boundary'),
+  );
+  const headToken = tokens.slice(index, endIndex).findLast(({ kind }) => kind === 'food');
+  return (
+    /^[a-z]/.test(word) &&
+    !COMPOUND_WORDS.has(word) &&
+    headToken !== undefined &&
+    !DERIVED_FOOD_WORDS.has(headToken.words.join(' '))
   );
 }
 
+/** True if `tokens[index]` adds nothing to the food before it: "cashew paste", "gochujang sauce". */
+function isProductForm(tokens: NameToken[], index: number): boolean {
+  const previousToken = tokens[index - 1];
+  if (previousToken?.kind !== 'food') return false;
+  const { aisle, contains } = previousToken.food;
+  switch (tokens[index]?.words[0]) {
+    case 'paste':
+    case 'liqueur':
+      return aisle !== 'Spices';
+    case 'sauce':
+      return contains.length > 1 && (aisle === 'Oils and Condiments' || aisle === 'Cans and Jars');
+    case 'mix':
+      return aisle === 'Spices' || aisle === 'Bakery';
+    default:
+      return false;
+  }
+}
+
+function isKnownName(tokens: NameToken[]): boolean {
+  const indexes = tokens.flatMap((token, index) => (isUnexplained(token) ? [index] : []));
+  return (
+    tokens.some(({ kind, words: [word = ''] }) => kind === 'food' || ROLE_WORDS.has(word)) &&
+    indexes.length <= MAX_BRAND_WORD_COUNT &&
+    indexes.every((index) => isBrandOrVariety(tokens, index) || isProductForm(tokens, index))
+  );
+}
+
+function tokenizeCorrectedName(name: string): NameToken[] {
+  const tokens = tokenizeName(name);
+  const unexplainedCount = tokens.filter(isUnexplained).length;
+  if (unexplainedCount === 0 || unexplainedCount > MAX_BRAND_WORD_COUNT) return tokens;
+  const phrases = tokens.map((token) => {
+    const phrase = token.words.join(' ') || ',';
+    return isUnexplained(token) && !COMPOUND_WORDS.has(phrase) ? correctSpelling(phrase) : phrase;
+  });
+  return tokenizeName(phrases.join(' '));
+}
+
 /**
- * Takes the union of every food in `name`. One unrecognized word makes the ingredient unknown,
- * because it may imply further allergens: "chicken kiev" is more than chicken.
+ * Takes the union of every food in `name`. An unrecognized word before a plain food is read as its
+ * brand or variety. Any other makes the name unknown, because it may imply further allergens:
+ * "chicken kiev" is more than chicken.
  */
 export function analyzeIngredient(name: string): Pick<FoodMention, 'components' | 'isKnown'> {
-  const tokens = tokenizeName(name);
-  const components = collectComponents(tokens);
-  return {
-    components: [...components],
-    isKnown:
-      tokens.some((token) => token.kind === 'food') &&
-      tokens.every(isRecognized) &&
-      !hasAmbiguousAlternative(tokens, components),
-  };
+  const tokens = tokenizeCorrectedName(name);
+  return { components: collectComponents(tokens), isKnown: isKnownName(tokens) };
 }

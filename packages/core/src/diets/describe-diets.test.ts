@@ -12,6 +12,13 @@ describe('describeDietaryProfile', () => {
       expected,
     );
   });
+
+  it('names an optional food that adds an allergen', () => {
+    const profile = deriveDietaryProfile([{ name: 'rice' }, { name: 'feta', isOptional: true }]);
+    expect(describeDietaryProfile(profile)).toBe(
+      'Vegan · Gluten-free · Optional feta would add milk',
+    );
+  });
 });
 
 describe('describeDietaryConflicts', () => {

@@ -44,6 +44,14 @@ export const ALLERGEN_LABELS: Record<Allergen, string> = {
   sesame: 'Sesame',
 };
 
+export const COMPONENT_LABELS: Record<FoodComponent, string> = {
+  ...ALLERGEN_LABELS,
+  meat: 'Meat',
+  pork: 'Pork',
+  gluten: 'Gluten',
+  honey: 'Honey',
+};
+
 /** Produces "Sulfur dioxide" for an identifier that only a newer server knows. */
 function formatIdentifier(identifier: string): string {
   return identifier.charAt(0).toUpperCase() + identifier.slice(1).replaceAll('-', ' ');
@@ -74,6 +82,8 @@ export interface FoodMention {
   isKnown: boolean;
   /** True for an optional ingredient, an alternative and a suggestion. */
   isOptional: boolean;
+  /** True when `components` come from the household's declaration. */
+  isDeclared?: boolean;
 }
 
 export interface DietaryLabels {

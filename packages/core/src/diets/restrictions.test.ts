@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { deriveDietaryProfile } from './derive-dietary-profile.ts';
+import type { Allergen } from './diets.ts';
 import { combineRestrictions, satisfiesRestrictions } from './restrictions.ts';
 
 test('satay sauce does not satisfy a peanut allergy', () => {
@@ -36,4 +37,14 @@ test('combined restrictions are the union over all members', () => {
       { diets: ['vegetarian'], allergens: ['peanut', 'sesame'] },
     ]),
   ).toEqual({ diets: ['vegetarian', 'no-pork'], allergens: ['peanut', 'sesame'] });
+});
+
+test('an allergen from a newer server is satisfied by no profile', () => {
+  const restrictions = combineRestrictions([{ diets: [], allergens: ['mustard' as Allergen] }]);
+  expect(satisfiesRestrictions(deriveDietaryProfile([{ name: 'rice' }]), restrictions)).toBe(false);
+});
+
+test('an optional food does not violate an allergy', () => {
+  const profile = deriveDietaryProfile([{ name: 'peanuts', isOptional: true }]);
+  expect(satisfiesRestrictions(profile, { diets: [], allergens: ['peanut'] })).toBe(true);
 });

@@ -45,6 +45,6 @@ export interface FoodGroup {
   mainProtein?: MainProtein;
   isStaple?: true;
   isNeverListed?: true;
-  /** Each item is `canonical name | alias | alias`. Aliases merge on the grocery list. */
-  foods: string[];
+  /** Comma-separated entries, each `canonical name | alias | alias`. Aliases are one purchase. */
+  foods: string;
 }

@@ -37,7 +37,7 @@ const FOOD_GROUPS = [
 let foods: Food[] | undefined;
 
 function createFood(group: FoodGroup, entry: string): Food {
-  const [name = entry, ...aliases] = entry.split(' | ');
+  const [name = entry, ...aliases] = entry.split('|').map((text) => text.trim());
   return {
     name,
     aliases,
@@ -56,7 +56,7 @@ function createFood(group: FoodGroup, entry: string): Food {
 /** Returns every food of the lookup, in data file order. */
 export function listFoods(): Food[] {
   foods ??= FOOD_GROUPS.flat().flatMap((group) =>
-    group.foods.map((entry) => createFood(group, entry)),
+    group.foods.split(',').map((entry) => createFood(group, entry)),
   );
   return foods;
 }

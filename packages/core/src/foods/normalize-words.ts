@@ -2,6 +2,7 @@ import pluralize from 'pluralize';
 
 const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'’‘`®™]/g;
 const SEPARATOR_PATTERN = /[\s!-/:-@[-_{-~\u2010-\u2027]+/;
+const REGULAR_PLURAL_PATTERN = /[bdgklmnprt]e?s$/;
 
 /** Regional spellings, and plurals that `pluralize` reduces incorrectly. */
 const CANONICAL_SPELLINGS = new Map([
@@ -14,12 +15,19 @@ const CANONICAL_SPELLINGS = new Map([
   ['chilies', 'chili'],
   ['chilli', 'chili'],
   ['chillies', 'chili'],
+  ['chilly', 'chili'],
+  ['colour', 'color'],
+  ['coloured', 'colored'],
   ['colouring', 'coloring'],
   ['cookies', 'cookie'],
   ['filet', 'fillet'],
+  ['flavour', 'flavor'],
+  ['flavouring', 'flavoring'],
+  ['flavourless', 'flavorless'],
   ['flavoured', 'flavored'],
   ['molasses', 'molasses'],
   ['quiches', 'quiche'],
+  ['savoury', 'savory'],
   ['tinned', 'canned'],
   ['veggies', 'veggie'],
   ['whisky', 'whiskey'],
@@ -37,10 +45,15 @@ export function splitWords(text: string): string[] {
     .filter((word) => word !== '');
 }
 
+/** `pluralize` tries dozens of regular expressions, so the endings that need none skip it. */
+function removePluralEnding(word: string): string {
+  return REGULAR_PLURAL_PATTERN.test(word) ? word.slice(0, -1) : pluralize.singular(word);
+}
+
 /** Returns the singular US spelling of a lowercase `word`. */
 export function singularizeWord(word: string): string {
   const isPluralCandidate = word.length > 2 && word.endsWith('s') && !CANONICAL_SPELLINGS.has(word);
-  const singular = isPluralCandidate ? pluralize.singular(word) : word;
+  const singular = isPluralCandidate ? removePluralEnding(word) : word;
   return CANONICAL_SPELLINGS.get(singular) ?? singular;
 }
 

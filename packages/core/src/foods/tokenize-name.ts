@@ -1,3 +1,5 @@
+import { splitWordList } from '../text/word-lists.ts';
+import { BRANDS } from './data/brands.ts';
 import { DIETARY_CLAIMS, type DietaryClaim } from './data/dietary-claims.ts';
 import { CONJUNCTIONS, DESCRIPTORS, PREPOSITIONS, QUALIFIERS } from './data/modifiers.ts';
 import type { Food } from './food.ts';
@@ -15,13 +17,16 @@ const FOOD_NAME_BY_PLURAL = new Map([
   ['bitters', 'angostura bitters'],
 ]);
 
+/** `phrase` is the name or alias of `food` that matched, as the lookup spells it. */
 type Term =
-  | { kind: 'food'; food: Food }
+  | { kind: 'food'; food: Food; phrase: string }
   | { kind: 'claim'; claim: DietaryClaim }
   | { kind: 'descriptor' | 'qualifier' | 'conjunction' | 'boundary' | 'unknown' };
 
 /** A `boundary` is a preposition or punctuation mark that ends a clause. */
 export type NameToken = Term & { words: string[] };
+
+export type FoodToken = NameToken & { kind: 'food' };
 
 interface TrieNode {
   term?: Term;
@@ -44,19 +49,18 @@ function insertPhrases(root: TrieNode, phrases: string[], term: Term): void {
   }
 }
 
-function splitPhrases(phraseList: string): string[] {
-  return phraseList.trim().split(/\s+/);
-}
-
 function buildTrie(): TrieNode {
   const root: TrieNode = {};
-  insertPhrases(root, splitPhrases(QUALIFIERS), { kind: 'qualifier' });
-  insertPhrases(root, splitPhrases(DESCRIPTORS), { kind: 'descriptor' });
-  insertPhrases(root, splitPhrases(CONJUNCTIONS), { kind: 'conjunction' });
-  insertPhrases(root, splitPhrases(PREPOSITIONS), { kind: 'boundary' });
+  insertPhrases(root, splitWordList(QUALIFIERS), { kind: 'qualifier' });
+  insertPhrases(root, splitWordList(DESCRIPTORS), { kind: 'descriptor' });
+  insertPhrases(root, splitWordList(BRANDS), { kind: 'descriptor' });
+  insertPhrases(root, splitWordList(CONJUNCTIONS), { kind: 'conjunction' });
+  insertPhrases(root, splitWordList(PREPOSITIONS), { kind: 'boundary' });
   for (const claim of DIETARY_CLAIMS) insertPhrases(root, claim.phrases, { kind: 'claim', claim });
   for (const food of listFoods()) {
-    insertPhrases(root, [food.name, ...food.aliases], { kind: 'food', food });
+    for (const phrase of [food.name, ...food.aliases]) {
+      insertPhrases(root, [phrase], { kind: 'food', food, phrase });
+    }
   }
   return root;
 }
@@ -77,13 +81,27 @@ function readToken(words: string[], startIndex: number): NameToken {
   return { ...term, words: words.slice(startIndex, endIndex) };
 }
 
+/** Like `readToken`, but reads "red chili sauce" as "red" and "chili sauce", leaving no word unknown. */
+function readTokenWithLookahead(words: string[], startIndex: number): NameToken {
+  const token = readToken(words, startIndex);
+  const endIndex = startIndex + token.words.length;
+  const splitsLongerName =
+    token.words.length > 1 &&
+    endIndex < words.length &&
+    readToken(words, endIndex).kind === 'unknown' &&
+    readToken(words, endIndex - 1).words.length > 1;
+  if (!splitsLongerName) return token;
+  const firstToken = readToken(words.slice(startIndex, endIndex - 1), 0);
+  return firstToken.kind === 'qualifier' ? firstToken : token;
+}
+
 function tokenizeClause(clause: string): NameToken[] {
   const typedWords = splitWords(clause);
   const words = typedWords.map(singularizeWord);
   const tokens: NameToken[] = [];
   let index = 0;
   while (index < words.length) {
-    const token = readToken(words, index);
+    const token = readTokenWithLookahead(words, index);
     const pluralName = token.words.length === 1 && FOOD_NAME_BY_PLURAL.get(typedWords[index] ?? '');
     tokens.push(pluralName ? readToken(normalizeWords(pluralName), 0) : token);
     index += token.words.length;
@@ -100,4 +118,13 @@ export function tokenizeName(name: string): NameToken[] {
   if (tokenCache.size >= MAX_CACHE_SIZE) tokenCache.clear();
   tokenCache.set(name, tokens);
   return tokens;
+}
+
+export function listFoodTokens(name: string): FoodToken[] {
+  return tokenizeName(name).filter((token) => token.kind === 'food');
+}
+
+/** True if no word of `text` can be a food: "roasted and salted". */
+export function hasOnlyModifiers(text: string): boolean {
+  return tokenizeName(text).every(({ kind }) => kind !== 'food' && kind !== 'unknown');
 }

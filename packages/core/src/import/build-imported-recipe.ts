@@ -31,7 +31,10 @@ export function buildImportedRecipe(
     form: null,
     mainProtein: findMainProtein(ingredients),
     servings: content.servings,
-    dietaryProfile: deriveDietaryProfile(ingredients),
+    dietaryProfile: deriveDietaryProfile(ingredients, {
+      title: content.title,
+      stepTexts: content.steps.map(({ text }) => text),
+    }),
     flavorTags: [],
     flavorProfile: null,
     technique: null,

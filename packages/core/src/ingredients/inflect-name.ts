@@ -1,13 +1,13 @@
 import pluralize from 'pluralize';
 
 /** Foods whose name is the same for one and for several. */
-const INVARIANT_NOUN =
+const INVARIANT_NOUN_PATTERN =
   /^(?:anise|asparagus|broccoli|celery|choi|choy|corn|couscous|garlic|hummus|molasses|naan|squash|zucchini)$/i;
-const CHILI = /^(chill?i)(?:e?s)?$/i;
+const CHILI_PATTERN = /^(chill?i)(?:e?s)?$/i;
 
 function inflectNoun(noun: string, isPlural: boolean): string {
-  if (INVARIANT_NOUN.test(noun) || /[^a-zà-ÿ-]/i.test(noun)) return noun;
-  if (CHILI.test(noun)) return noun.replace(CHILI, isPlural ? '$1es' : '$1');
+  if (INVARIANT_NOUN_PATTERN.test(noun) || /[^a-zà-ÿ-]/i.test(noun)) return noun;
+  if (CHILI_PATTERN.test(noun)) return noun.replace(CHILI_PATTERN, isPlural ? '$1es' : '$1');
   return isPlural ? pluralize.plural(noun) : pluralize.singular(noun);
 }
 

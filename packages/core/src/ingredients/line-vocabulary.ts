@@ -4,7 +4,7 @@ import { buildAlternation } from '../text/word-lists.ts';
 /** Words that state the size of an item or the fullness of a measure. */
 export const SIZE_PATTERN = buildAlternation(`
   extra-large medium-large medium-small medium-sized? small-sized? large-sized? good-sized?
-  thumb-sized? bite-sized? large medium small big jumbo tiny plump lg lrg md med sm xl
+  thumb-sized? bite-sized? large medium(?!-(?:dry|fat|grain|firm|sweet|hot))  small big jumbo tiny plump lg lrg md med sm xl
   heaping heaped level rounded scant generous
 `);
 
@@ -30,9 +30,11 @@ export const ADVERB_PATTERN = buildAlternation(`
 
 /** Words that start a remark when they follow the name without punctuation. */
 export const REMARK_PATTERN = buildAlternation(String.raw`
-  for per plus such-as like preferably ideally optional divided as if at about approximately
-  cut-into cut-in broken-into mixed-with dissolved of-your of-choice with-their with-its
+  for per plus such-as like e\.g\.? preferably ideally optional divided as if at about approximately
+  cut-into cut-in broken-into mixed-with dissolved of-your of-choice (?:with|in)-(?:their|its)
   from-(?:the|an?|about|\d+) or-(?:more|less|to|as|a|\d+)
   to-(?:taste|serve|garnish|finish|decorate|dust|coat|cover|top|drizzle|sprinkle|grease)
+  to-(?:add|thicken|equal|mix|soak|boil|line|dip|seal|dredge|deglaze|loosen|bind|fill|accompany)
+  (?:i|we|you)-[\w']+ can-be which that aka also-(?:known|called) depending according
   to-(?:glaze|season|fry|make|thin|use|yield|brush)
 `);

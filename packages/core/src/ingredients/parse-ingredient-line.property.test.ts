@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 
 import { formatIngredient } from './format-ingredient.ts';
 import { parseIngredientLine } from './parse-ingredient-line.ts';
+import { parseIngredients } from './parse-ingredients.ts';
 
 const RUN_OPTIONS = { seed: 20270109, numRuns: 2000 };
 const FRAGMENTS = `0 1 12 999999 .001 1/2 1/0 ½ 0,75 1,200 - to x a half dozen cup g oz tsp can
@@ -18,6 +19,18 @@ it('returns a name for any text that is not blank', async () => {
     fc.property(anyLine, (line) => {
       expect(parseIngredientLine(line).name === '').toBe(line.trim() === '');
     }),
+    RUN_OPTIONS,
+  );
+});
+
+it('splits any text that is not blank into named ingredients', async () => {
+  await fc.assert(
+    fc.property(
+      anyLine.filter((line) => line.trim() !== ''),
+      (line) => {
+        expect(parseIngredients(line).map(({ name }) => name)).not.toContain('');
+      },
+    ),
     RUN_OPTIONS,
   );
 });

@@ -1,6 +1,7 @@
 import type { Amount } from '../quantities/amount.ts';
+import { NUMBER_WORDS_PATTERN, parseWrittenNumber } from '../quantities/number-words.ts';
 import { parseNumber, RANGE_PATTERN } from '../quantities/parse-number.ts';
-import { findUnit } from '../quantities/unit-names.ts';
+import { findUnit, UNIT_PATTERN } from '../quantities/unit-names.ts';
 import {
   convertAmount,
   getUnitSystem,
@@ -16,38 +17,46 @@ interface QuantityRange {
   quantityMax: number | null;
 }
 
-const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const NUMBER_WORD = `(${NUMBER_WORDS.join('|')})`;
-const NUMBER_WORD_RANGE = new RegExp(`^${NUMBER_WORD}(?: (?:or|to) ${NUMBER_WORD})?(?= )`, 'i');
-const NUMBER_WORD_BEFORE_DIGIT = new RegExp(String.raw`^${NUMBER_WORD} (?=[\d¼-¾⅐-⅞])`, 'i');
+const NUMBER_WORD_RANGE_PATTERN = new RegExp(
+  `^(${NUMBER_WORDS_PATTERN})(?: (?:or|to) (${NUMBER_WORDS_PATTERN}))?(?: |-(?=${UNIT_PATTERN}|dozen|inch))`,
+  'i',
+);
+const HALF_AND_HALF_PATTERN = /^half[- ](?:and|&|n)[- ]half/i;
+const STARTS_WITH_NUMBER_PATTERN = /^[\d¼-¾⅐-⅞]/;
 const QUANTITY_PHRASES: [RegExp, string][] = [
-  [/^(\d+) and a half /i, '$1 1/2 '],
-  [/^(?:a |1 |one-)?half[- ](?!(?:and|&|n)[- ]half)/i, '1/2 '],
-  [/^(?:a |1 |one-)quarter /i, '1/4 '],
-  [/^(?:a )?couple /i, '2 '],
+  [/^(?:a )?(?:couple|pair) /i, '2 '],
   [/^an? (?=[\d¼-¾⅐-⅞])/i, ''],
   [/^(?:an? (?!few |little |bit )|(?=dozen ))/i, '1 '],
+  [new RegExp(String.raw`^(\d+) (${UNIT_PATTERN}) and a half\b`, 'i'), '$1 1/2 $2'],
+  [new RegExp(String.raw`^(\d+) (${UNIT_PATTERN}) and a quarter\b`, 'i'), '$1 1/4 $2'],
 ];
-const QUANTITY = new RegExp(`^${RANGE_PATTERN}((?: an?)? dozen\\b)?(?: (?:of )?an?(?= ))?`, 'i');
-const UNIT_WORD = /^-?((?:fl\.? ?|fluid )?[a-z]+)(?:\(e?s\))?\.?(?=$|[ ,;:/()|+]|[-–]\d)/i;
+const QUANTITY_PATTERN = new RegExp(
+  `^${RANGE_PATTERN}((?: an?)? dozen\\b)?(?: (?:of )?an?(?= ))?`,
+  'i',
+);
+const UNIT_WORD_PATTERN =
+  /^-?((?:fluid |fl\.? ?)?[a-z]+)(?:\(e?s\))?[.*?]{0,2}(?: weight)?(?=$|[ ,;:/()|+]|[-–]\d)/i;
+
+function replaceNumberWords(text: string): string {
+  const [matchedText, ...bounds] = NUMBER_WORD_RANGE_PATTERN.exec(text) ?? [];
+  if (!matchedText || HALF_AND_HALF_PATTERN.test(text)) return text;
+  const rest = text.slice(matchedText.length);
+  const digits = bounds.filter(Boolean).map(parseWrittenNumber).join('-');
+  // The multiplication sign keeps "one ½-pound steak" from reading as 1½ pounds.
+  return STARTS_WITH_NUMBER_PATTERN.test(rest) ? `${digits} x ${rest}` : `${digits} ${rest}`;
+}
 
 function replaceQuantityWords(text: string): string {
-  const toDigits = (word: string): number => NUMBER_WORDS.indexOf(word.toLowerCase()) + 1;
-  // The multiplication sign keeps "one ½-pound steak" from reading as 1½ pounds.
-  const separated = text.replace(NUMBER_WORD_BEFORE_DIGIT, '$1 x ');
-  const withDigits = separated.replace(NUMBER_WORD_RANGE, (_, lower: string, upper?: string) =>
-    upper ? `${toDigits(lower)}-${toDigits(upper)}` : String(toDigits(lower)),
-  );
   return QUANTITY_PHRASES.reduce(
     (result, [pattern, digits]) => result.replace(pattern, digits),
-    withDigits,
+    replaceNumberWords(text),
   );
 }
 
 /** Reads "1 1/2", "4-5", "two" or "half a dozen". */
 export function readQuantity(text: string): ReadResult<QuantityRange> | null {
   const normalized = replaceQuantityWords(text);
-  const match = QUANTITY.exec(normalized);
+  const match = QUANTITY_PATTERN.exec(normalized);
   if (!match) return null;
   const [matchedText, lowerBound = '', upperBound, dozen] = match;
   const multiplier = dozen ? 12 : 1;
@@ -60,7 +69,7 @@ export function readQuantity(text: string): ReadResult<QuantityRange> | null {
 
 /** Reads a whole word that names a unit, so the "l" of "limes" is not a liter. */
 export function readUnit(text: string): ReadResult<{ unit: string }> | null {
-  const [matchedText = '', word = ''] = UNIT_WORD.exec(text) ?? [];
+  const [matchedText = '', word = ''] = UNIT_WORD_PATTERN.exec(text) ?? [];
   const unit = findUnit(word);
   return unit ? { unit, rest: text.slice(matchedText.length).trim() } : null;
 }
@@ -71,7 +80,8 @@ function readSingleMeasure(text: string): ReadResult<Amount & QuantityRange> | n
   return unit && isMeasuringUnit(unit.unit) ? { ...range, ...unit } : null;
 }
 
-function isAddend(first: Amount, second: Amount): boolean {
+/** True if `second` converts to the unit of `first` and is not its equivalent in the other system. */
+export function isAddend(first: Amount, second: Amount): boolean {
   const firstSystem = getUnitSystem(first.unit);
   const isSameSystem = (getUnitSystem(second.unit) ?? firstSystem) === firstSystem;
   return isSameSystem && toBaseAmount(first).unit === toBaseAmount(second).unit;

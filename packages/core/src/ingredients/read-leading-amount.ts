@@ -1,8 +1,12 @@
-import { isPackageUnit } from '../quantities/unit-names.ts';
-import { isMeasuringUnit } from '../quantities/units.ts';
+import { listFoodTokens } from '../foods/tokenize-name.ts';
+import { scaleAmount } from '../quantities/scale.ts';
+import { isPackageUnit, UNIT_PATTERN } from '../quantities/unit-names.ts';
+import { convertAmount, isMeasuringUnit } from '../quantities/units.ts';
+import { buildAlternation } from '../text/word-lists.ts';
 import type { ParsedIngredient } from './ingredient.ts';
 import { LENGTH_PATTERN, SIZE_PATTERN } from './line-vocabulary.ts';
 import {
+  isAddend,
   parseSecondaryAmount,
   readMeasure,
   readQuantity,
@@ -26,16 +30,22 @@ type Reader = (state: LineState) => LineState | null;
 const MAX_ELEMENT_COUNT = 8;
 
 const SIZE_RANGE = `(?:very )?${SIZE_PATTERN}(?:[- ](?:or|to)[- ]${SIZE_PATTERN})?`;
-const SIZE = new RegExp(
+const LEADING_SIZE_PATTERN = new RegExp(
   `^(?:${LENGTH_PATTERN}(?:/${LENGTH_PATTERN})?|${SIZE_RANGE})[.,]?(?= )`,
   'i',
 );
-const UNIT_MODIFIER =
+const UNIT_MODIFIER_PATTERN =
   /^(?:(?:very |firmly |lightly |loosely |tightly )?(?:packed|thin|thick)|good|whole|full|fat|long|fresh)(?= )/i;
-const VAGUE_QUANTITY = /^(?:(?:a )?few|several|some|a little|a bit)(?= )/i;
-const FILLER = /^(?:(?:about|around|approx\w*\.?|up to|of|either|each) |[~×,]|x(?=[ \d]))/i;
+const VAGUE_QUANTITY_PATTERN = /^(?:(?:a )?few|several|some|a little|a bit)(?= )/i;
+const FILLER = buildAlternation(
+  String.raw`another about around approx\w* up-to of either or-(?:so|more|less) each ea ct nos items? units?`,
+);
+const FILLER_PATTERN = new RegExp(
+  String.raw`^(?:${FILLER}(?:[.:]|\(s\))? |or ${UNIT_PATTERN} |[~×,:]|x(?=[ \d]))`,
+  'i',
+);
 /** Numbers that belong to the name. */
-const NAME_NUMBERS = [
+const NAME_NUMBER_PATTERNS = [
   /^[\d.]{1,6} ?(?:%|percent)/i, // 2% milk
   /^\d{1,4}(?:-[a-z]|(?!x)[a-z]{1,2}\b)/i, // 7-grain bread, 7up
   /^\d\d\/\d\d? /, // 80/20 ground beef
@@ -43,7 +53,7 @@ const NAME_NUMBERS = [
   /^(?:4|6|8|12|18|24|six) pack\b/i, // 6 pack of beer
 ];
 /** Nouns that turn a unit into part of the name: "strip steaks", "can opener". */
-const COMPOUND_NOUN = /^(?:steak|eye|roast|chop|opener|pan|liner|pasta|mix|noodle)s?\b/i;
+const COMPOUND_NOUN_PATTERN = /^(?:steak|eye|roast|chop|opener|pan|liner|pasta|mix|noodle)s?\b/i;
 /** Units that mean one of them without a number or "of": "pinch salt". */
 const IMPLICIT_QUANTITY_UNITS = new Set([
   'bunch',
@@ -75,26 +85,35 @@ function readNote(state: LineState, pattern: RegExp): LineState | null {
 }
 
 const skipFiller: Reader = (state) =>
-  FILLER.test(state.rest) ? { ...state, rest: state.rest.replace(FILLER, '').trim() } : null;
+  FILLER_PATTERN.test(state.rest)
+    ? { ...state, rest: state.rest.replace(FILLER_PATTERN, '').trim() }
+    : null;
 
-const readSize: Reader = (state) => readNote(state, SIZE) ?? readNote(state, VAGUE_QUANTITY);
+const readSize: Reader = (state) =>
+  readNote(state, LEADING_SIZE_PATTERN) ?? readNote(state, VAGUE_QUANTITY_PATTERN);
 
 /** "Thin" describes the unit in "2 thin slices", but is part of the name in "thin spaghetti". */
 const readUnitModifier: Reader = (state) => {
-  const next = readNote(state, UNIT_MODIFIER);
+  const next = readNote(state, UNIT_MODIFIER_PATTERN);
   return next && readMainUnit(next);
 };
 
 const readMainQuantity: Reader = (state) => {
   if (state.quantity !== null) return null;
-  const isPartOfName = NAME_NUMBERS.some((pattern) => pattern.test(state.rest));
+  const isPartOfName = NAME_NUMBER_PATTERNS.some((pattern) => pattern.test(state.rest));
   const amount = readMeasure(state.rest) ?? (isPartOfName ? null : readQuantity(state.rest));
   return amount && { ...state, ...amount };
 };
 
+/** False after the "cloves" of "3 cloves, crushed", true after the "clove" of "1 clove, garlic". */
+function hasName(textAfterUnit: string): boolean {
+  if (!textAfterUnit.startsWith(',')) return textAfterUnit !== '';
+  return listFoodTokens(textAfterUnit.split(/,|\(| (?:or|for|in|into|with) /)[1] ?? '').length > 0;
+}
+
 const readMainUnit: Reader = (state) => {
   const result = readUnit(state.rest);
-  if (!result || /^(?:$|,)/.test(result.rest) || COMPOUND_NOUN.test(result.rest)) return null;
+  if (!result || !hasName(result.rest) || COMPOUND_NOUN_PATTERN.test(result.rest)) return null;
   if (state.quantity === null) {
     const followsSize = state.notes.length > 0;
     const isUnit =
@@ -137,11 +156,28 @@ const readParenthesis: Reader = (state) => {
 };
 
 const readSecondaryMeasure: Reader = (state) => {
-  const measure = readMeasure(state.rest.replace(/^(?:[-/|]|or ) ?/, ''));
+  const measure = readMeasure(state.rest.replace(/^(?:[-/|]|or ) ?~?/, ''));
   if (!measure || state.quantity === null) return null;
   const next = { ...state, rest: measure.rest };
   const amount = { quantity: measure.quantity, unit: measure.unit };
   return applyLeadingAmount(next, { amount, scope: null }) ?? next;
+};
+
+/** Adds the measure of "plus 2 tbsp" to the quantity, if it converts to the unit. */
+export const readAddedMeasure: Reader = (state) => {
+  const { quantity, quantityMax, unit, alternativeAmount } = state;
+  const [prefix] = /^(?:plus |\+ ?)/i.exec(state.rest) ?? [];
+  const measure = prefix ? readMeasure(state.rest.slice(prefix.length)) : null;
+  if (!measure || quantity === null || !isAddend({ quantity, unit }, measure)) return null;
+  const addedQuantity = convertAmount(measure, unit).quantity;
+  return {
+    ...state,
+    quantity: quantity + addedQuantity,
+    quantityMax: quantityMax && quantityMax + addedQuantity,
+    alternativeAmount:
+      alternativeAmount && scaleAmount(alternativeAmount, 1 + addedQuantity / quantity),
+    rest: measure.rest.replace(/^(?:more|extra)$/i, ''),
+  };
 };
 
 const READERS = [
@@ -152,6 +188,7 @@ const READERS = [
   readMainUnit,
   readParenthesis,
   readSecondaryMeasure,
+  readAddedMeasure,
 ];
 
 export function createLineState(rest: string): LineState {

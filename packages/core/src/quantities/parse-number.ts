@@ -10,13 +10,16 @@ export const NUMBER_PATTERN = String.raw`(?:${SLASH_FRACTION}|${GLYPH_FRACTION}|
 /** Regular expression source for a number or a range. It captures the lower and the upper bound. */
 export const RANGE_PATTERN = `(${NUMBER_PATTERN})(?:(?: ?[-–—] ?|-? (?:to|or) |-to-)(${NUMBER_PATTERN}))?`;
 
-const GROUPED_NUMBER = new RegExp(`^${GROUPED_THOUSANDS}$`);
+const GROUPED_NUMBER_PATTERN = new RegExp(`^${GROUPED_THOUSANDS}$`);
+const FRACTION_PATTERN = /^(?:(\d+)\D+)?(\d+)[/⁄](\d+)$/;
+/** "11/2" is 1½ whose superscript was lost when the text was copied. */
+const JOINED_FRACTION_PATTERN = /^([1-9])(1(?=.[2348])|2(?=.3)|3(?=.[48]))[/⁄](\d)$/;
 
 /** Returns the value of `text`, which must match `NUMBER_PATTERN`: "1 1/2", "1½", "0,75", "1,200". */
 export function parseNumber(text: string): number {
-  if (GROUPED_NUMBER.test(text)) return Number(text.replace(',', ''));
+  if (GROUPED_NUMBER_PATTERN.test(text)) return Number(text.replace(',', ''));
   const expanded = text.replace(/[¼-¾⅐-⅞]/, (glyph) => ` ${glyph.normalize('NFKD')}`);
-  const fraction = /^(?:(\d+)\D+)?(\d+)[/⁄](\d+)$/.exec(expanded.trim());
+  const fraction = JOINED_FRACTION_PATTERN.exec(text) ?? FRACTION_PATTERN.exec(expanded.trim());
   if (!fraction) return Number(text.replace(',', '.'));
   const [, whole = 0, numerator, denominator] = fraction;
   return Number(whole) + Number(numerator) / Number(denominator);

@@ -7,8 +7,9 @@ export interface DietaryClaim {
 }
 
 export const DIETARY_CLAIMS: DietaryClaim[] = [
-  { phrases: ['gluten-free'], removes: ['wheat', 'gluten'] },
-  { phrases: ['dairy-free', 'non-dairy', 'nondairy'], removes: ['milk'] },
+  { phrases: ['gluten-free', 'glutenfree', 'gf'], removes: ['wheat', 'gluten'] },
+  { phrases: ['wheat-free'], removes: ['wheat'] },
+  { phrases: ['dairy-free', 'non-dairy', 'nondairy', 'milk-free'], removes: ['milk'] },
   { phrases: ['egg-free', 'eggless'], removes: ['egg'] },
   { phrases: ['nut-free'], removes: ['tree-nut'] },
   { phrases: ['peanut-free'], removes: ['peanut'] },
@@ -19,7 +20,16 @@ export const DIETARY_CLAIMS: DietaryClaim[] = [
     removes: ['meat', 'pork', 'fish', 'shellfish'],
   },
   {
-    phrases: ['vegan', 'plant-based'],
+    phrases: [
+      'vegan',
+      'plant-based',
+      'impossible',
+      'beyond',
+      'tofurky',
+      'violife',
+      'daiya',
+      'earth-balance',
+    ],
     removes: ['meat', 'pork', 'fish', 'shellfish', 'milk', 'egg', 'honey'],
   },
 ];

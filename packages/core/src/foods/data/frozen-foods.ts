@@ -4,92 +4,90 @@ export const FROZEN_FOODS: FoodGroup[] = [
   {
     aisle: 'Frozen',
     contains: [],
-    foods: [
-      'frozen peas | peas | green peas | garden peas | petits pois | sweet peas',
-      'frozen corn | corn kernels | frozen corn kernels',
-      'frozen spinach | frozen chopped spinach',
-      'frozen lima beans | frozen baby lima beans',
-      'frozen mixed vegetables | frozen vegetables | mixed vegetables',
-      'frozen peas and carrots | peas and carrots',
-      'frozen berries | frozen mixed berries',
-      'hash browns | hash brown potatoes',
-      'tater tots',
-      'sorbet',
-      'ice pops | popsicles | ice lollies',
-      'orange juice concentrate',
-    ],
+    foods: `
+      frozen peas | peas | green peas | garden peas | petits pois | sweet peas,
+      frozen corn | corn kernels | frozen corn kernels, frozen spinach | frozen chopped spinach,
+      frozen lima beans | frozen baby lima beans,
+      frozen mixed vegetables | frozen vegetables | mixed vegetables | vegetable mix,
+      frozen peas and carrots | peas and carrots, frozen berries | frozen mixed berries | berry mix,
+      hash browns | hash brown potatoes | hashbrowns | rösti, tater tots, sorbet,
+      ice pops | popsicles | ice lollies, orange juice concentrate
+    `,
   },
   {
     aisle: 'Frozen',
     contains: ['soy'],
     mainProtein: 'legume',
-    foods: [
-      'edamame | shelled edamame | frozen edamame | frozen shelled edamame | edamame beans | soybeans | soya beans | soy beans',
-    ],
+    foods: `
+      edamame | shelled edamame | frozen edamame | frozen shelled edamame | edamame beans |
+        soybeans | soya beans | soy beans
+    `,
   },
   {
     aisle: 'Frozen',
     contains: ['wheat'],
-    foods: [
-      'french fries | frozen french fries | fries | oven chips',
-      'phyllo dough | phyllo | filo | filo pastry | phyllo pastry',
-    ],
+    foods: `
+      french fries | frozen french fries | fries | oven chips | french-fried potatoes,
+      phyllo dough | phyllo | filo | filo pastry | phyllo pastry | fillo | filo dough,
+      sweet potato fries, brik pastry
+    `,
   },
   {
     aisle: 'Frozen',
     contains: ['wheat', 'milk', 'soy'],
-    foods: ['puff pastry', 'shortcrust pastry | pastry'],
+    foods: 'puff pastry, shortcrust pastry | pastry',
   },
   {
     aisle: 'Frozen',
     contains: ['wheat', 'milk', 'soy', 'pork'],
-    foods: ['pie crust | pie shells | pie dough | piecrust | pastry shells'],
+    foods: `
+      pie crust | pie shells | pie dough | piecrust | pastry shells | pie pastry | tart shells |
+        pastry cases
+    `,
   },
   {
     aisle: 'Frozen',
     contains: ['milk', 'egg'],
-    foods: ['ice cream', 'vanilla ice cream', 'gelato', 'frozen yogurt', 'sherbet'],
+    foods: 'ice cream, vanilla ice cream, gelato, frozen yogurt, sherbet',
   },
-  { aisle: 'Frozen', contains: ['milk', 'soy'], foods: ['whipped topping | cool whip'] },
+  { aisle: 'Frozen', contains: ['milk', 'soy'], foods: 'whipped topping | cool whip' },
   {
     aisle: 'Frozen',
     contains: ['wheat', 'milk', 'egg', 'soy'],
-    foods: [
-      'waffles',
-      'pierogi | pierogies',
-      'garlic bread',
-      'onion rings',
-      'mozzarella sticks',
-      'veggie burgers',
-    ],
+    foods: `
+      waffles, pierogi | pierogies, garlic bread, onion rings, mozzarella sticks, veggie burgers
+    `,
   },
   {
     aisle: 'Frozen',
     contains: ['wheat', 'milk', 'soy', 'meat', 'pork'],
-    foods: ['frozen pizza | pizza'],
+    foods: 'frozen pizza | pizza, empanadas, samosas, tamales, taquitos',
   },
   {
     aisle: 'Frozen',
     contains: ['wheat', 'egg', 'soy', 'sesame', 'meat', 'pork', 'shellfish'],
-    foods: ['dumplings | potstickers | gyoza', 'wontons', 'egg rolls', 'spring rolls'],
+    foods: `
+      dumplings | potstickers | gyoza, wontons, egg rolls, spring rolls, mandu, momos, lumpia,
+      shumai
+    `,
   },
   {
     aisle: 'Frozen',
     contains: ['wheat', 'egg', 'milk', 'soy', 'meat'],
     mainProtein: 'chicken',
-    foods: ['chicken nuggets'],
+    foods: 'chicken nuggets, breaded chicken, fried chicken, popcorn chicken',
   },
   {
     aisle: 'Frozen',
     contains: ['meat'],
     mainProtein: 'beef',
-    foods: ['burger patties | burgers | hamburgers | beef patties | hamburger patties'],
+    foods: 'burger patties | burgers | hamburgers | beef patties | hamburger patties',
   },
   {
     aisle: 'Frozen',
     contains: ['wheat', 'egg', 'milk', 'soy', 'fish'],
     mainProtein: 'fish',
-    foods: ['fish sticks | fish fingers', 'fish cakes'],
+    foods: 'fish sticks | fish fingers, fish cakes | fishcakes | kamaboko | narutomaki',
   },
-  { aisle: 'Frozen', contains: ['wheat', 'sesame'], mainProtein: 'legume', foods: ['falafel'] },
+  { aisle: 'Frozen', contains: ['wheat', 'sesame'], mainProtein: 'legume', foods: 'falafel' },
 ];

@@ -1,0 +1,111 @@
+import { describe, expect, test } from 'vitest';
+import { parseIngredients } from '../ingredients/parse-ingredients.ts';
+import { deriveDietaryProfile } from './derive-dietary-profile.ts';
+import { listMissingFoods } from './list-missing-foods.ts';
+
+function deriveProfile(lines: string[], stepText = '', title = '') {
+  return deriveDietaryProfile(lines.flatMap(parseIngredients), { title, stepTexts: [stepText] });
+}
+
+describe('ingredient lines', () => {
+  test.each([
+    ['3 tbsp oil (peanut)', 'peanut'],
+    ['stock (shrimp)', 'shellfish'],
+    ['olives, stuffed with anchovies', 'fish'],
+    ['2 tbsp oil + 1 tbsp butter', 'milk'],
+    ['1 tsp each cumin, paprika, sesame seeds', 'sesame'],
+    ['cilantro, peanuts, fried egg', 'egg'],
+    ['1 tsp cornstarch, mixed with 1 tbsp soy sauce', 'soy'],
+    ['1 cup whole or almond milk', 'milk'],
+    ['9 oz mushroom or cheese ravioli', 'wheat'],
+  ])('"%s" requires %s', (line, expected) => {
+    expect(deriveProfile([line]).allergens).toContain(expected);
+  });
+
+  test.each([
+    ['2 tbsp olive oil or butter', 'butter'],
+    ['2 cups vegetable or chicken stock', 'chicken stock'],
+    ['2 tbsp coconut aminos (sub soy sauce)', 'soy sauce'],
+    ['1 cup rice milk (or milk)', 'milk'],
+    ['1 tbsp maple syrup (honey works too)', 'honey'],
+    ['2 tbsp peanuts (optional)', 'peanuts'],
+  ])('"%s" names %s as optional only', (line, name) => {
+    expect(deriveProfile([line]).mentions).toMatchObject([{ name, isOptional: true }]);
+  });
+
+  test.each([
+    '2 tbsp oil (not butter)',
+    '1 piece ginger, the size of a walnut',
+    'salt, a sprinkle',
+  ])('the note of "%s" names no food', (line) => {
+    expect(deriveProfile([line]).mentions).toEqual([]);
+  });
+
+  test('a claim covers the example in the note', () => {
+    expect(deriveProfile(['8 oz gluten-free pasta (I use penne)']).diets).toContain('gluten-free');
+  });
+});
+
+describe('steps and title', () => {
+  test.each([
+    ['Stir in the shrimp and serve.', 'shellfish'],
+    ['Tip in the prawns.', 'shellfish'],
+    ['Add a can of tuna.', 'fish'],
+    ['Butter the dish.', 'milk'],
+    ['Spoon into a serving dish and top with peanuts.', 'peanut'],
+    ['Finish with sesame oil.', 'sesame'],
+  ])('"%s" requires %s', (stepText, expected) => {
+    expect(deriveProfile(['1 cup butter beans', 'oil'], stepText).allergens).toEqual([expected]);
+  });
+
+  test.each([
+    ['Serve with bread.', 'bread'],
+    ['Sprinkle with feta, if you like.', 'feta'],
+    ['You can also add chicken.', 'chicken'],
+  ])('"%s" suggests %s', (stepText, name) => {
+    expect(deriveProfile(['1 cup lentils'], stepText)).toMatchObject({
+      allergens: [],
+      mentions: [{ name, isOptional: true }],
+    });
+  });
+
+  test.each([
+    ['1 can coconut milk', 'Pour in the milk.'],
+    ['8 oz rice vermicelli', 'Drain the noodles.'],
+    ['2 cups basil', 'Spoon the pesto on top.'],
+    ['1 can black beans', 'Fry the burgers.'],
+    ['1 cauliflower', 'Pulse until it resembles coarse breadcrumbs.'],
+    ['2 potatoes', 'Shape into walnut-sized balls and turn with a fish slice.'],
+    ['1 cup sugar', 'Cream the sugar until pale.'],
+    ['1 cup rice', 'Toast the rice without butter.'],
+  ])('with "%s", "%s" names no other food', (line, stepText) => {
+    expect(deriveProfile([line], stepText).mentions).toEqual([]);
+  });
+
+  test('a meat that only the title names is required', () => {
+    expect(deriveProfile(['1 tbsp cumin'], '', 'Cumin Lamb').diets).not.toContain('vegetarian');
+  });
+
+  test.each(['Vegan Tuna Salad', 'Dry Rub for Chicken', 'Cauliflower Steaks'])(
+    'the title "%s" requires no animal',
+    (title) => {
+      expect(deriveProfile(['1 cauliflower'], '', title).diets).toContain('vegan');
+    },
+  );
+});
+
+describe('listMissingFoods', () => {
+  test.each([
+    [
+      ['1 cup rice'],
+      'Fry the shrimp with the garlic. Add the shrimp to the rice.',
+      ['shrimp', 'garlic'],
+    ],
+    [['2 cups chicken stock'], 'Poach the chicken in the stock.', ['chicken']],
+    [['1 cup rice'], 'Boil in water with salt, pepper and oil.', []],
+    [['1 cup rice'], 'Serve with naan.', []],
+    [['1 lemon', '8 oz penne', '2 oz pecorino'], 'Toss the pasta with lemon juice and cheese.', []],
+  ])('with %j, "%s" lacks %j', (lines, stepText, expected) => {
+    expect(listMissingFoods(lines.flatMap(parseIngredients), [stepText])).toEqual(expected);
+  });
+});
