@@ -1,15 +1,20 @@
 import type { ClientState } from '@weeknight/client/client-state.ts';
+import { applyDeclarations } from '@weeknight/core/diets/apply-declarations.ts';
 import { getImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import { useMemo } from 'react';
 import { useClientState } from './use-client.ts';
 import { useImportedRecipes } from './use-imported-recipes.ts';
 
-/** Returns the library, signature and imported recipes. */
+/** Returns the library, signature and imported recipes, with the household's food declarations. */
 export function useRecipes(): CatalogRecipe[] {
   const catalog = useClientState((state) => state.catalog);
   const importedRecipes = useImportedRecipes();
-  return useMemo(() => [...catalog, ...importedRecipes], [catalog, importedRecipes]);
+  const declarations = useClientState((state) => state.sharedRows.foodDeclarations);
+  return useMemo(
+    () => [...catalog, ...importedRecipes.map((recipe) => applyDeclarations(recipe, declarations))],
+    [catalog, importedRecipes, declarations],
+  );
 }
 
 /** Builds an index, so call it once per screen. A single row calls `useRecipe`. */
@@ -19,7 +24,9 @@ export function useRecipesById(): ReadonlyMap<string, CatalogRecipe> {
 }
 
 export function useRecipe(recipeId: string): CatalogRecipe | undefined {
-  return useClientState((state) => findRecipe(state, recipeId));
+  const recipe = useClientState((state) => findRecipe(state, recipeId));
+  const declarations = useClientState((state) => state.sharedRows.foodDeclarations);
+  return useMemo(() => recipe && applyDeclarations(recipe, declarations), [recipe, declarations]);
 }
 
 function findRecipe(

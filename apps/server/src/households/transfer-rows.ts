@@ -53,6 +53,10 @@ export function selectRowsOnJoin(
       selectLaterImport(row, householdRows),
     ),
     recipeFeedback: listMissingRows(personalRows.recipeFeedback, householdRows.recipeFeedback),
+    foodDeclarations: listMissingRows(
+      personalRows.foodDeclarations,
+      householdRows.foodDeclarations,
+    ),
   };
 }
 
@@ -64,6 +68,7 @@ export function selectRowsOnLeave(householdRows: ScopeRows, userId: string): Row
   return {
     importedRecipes,
     recipeFeedback: importedRecipes.flatMap(({ id }) => householdRows.recipeFeedback.get(id) ?? []),
+    foodDeclarations: listActiveRows(householdRows.foodDeclarations),
   };
 }
 

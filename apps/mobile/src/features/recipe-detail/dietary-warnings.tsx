@@ -1,17 +1,51 @@
 import {
+  describeDeclaredFoods,
   describeDietaryConflicts,
   describeUnknownIngredients,
 } from '@weeknight/core/diets/describe-diets.ts';
 import { findDietaryConflicts } from '@weeknight/core/diets/find-dietary-conflicts.ts';
-import { satisfiesRestrictions } from '@weeknight/core/diets/restrictions.ts';
+import { canCheckRestrictions, satisfiesRestrictions } from '@weeknight/core/diets/restrictions.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import { formatList } from '@weeknight/core/text/format-text.ts';
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Tag from 'lucide-react-native/icons/tag';
 import { memo, type ReactElement } from 'react';
 import { useMembers } from '../../hooks/use-account.ts';
 import { Banner } from '../../ui/banner.tsx';
 
-/** Names the ingredients that conflict with a member's restrictions or cannot be checked. */
+/** Names the foods that the lookup lacks, and leads to the household's declarations of them. */
+function UnknownFoodBanners({ recipe }: { recipe: CatalogRecipe }): ReactElement {
+  const { mentions } = recipe.dietaryProfile;
+  const unknownNames = mentions.filter(({ isKnown }) => !isKnown).map(({ name }) => name);
+  const declaredFoods = mentions.filter(({ isDeclared }) => isDeclared);
+
+  function openDeclarations(): void {
+    router.push({ pathname: '/unknown-foods', params: { recipeId: recipe.id } });
+  }
+
+  return (
+    <>
+      {unknownNames.length > 0 && (
+        <Banner
+          message={describeUnknownIngredients(unknownNames)}
+          action={{ label: 'Tell us', onPress: openDeclarations }}
+        />
+      )}
+      {declaredFoods.length > 0 && (
+        <Banner
+          tone="neutral"
+          icon={Tag}
+          message={describeDeclaredFoods(declaredFoods)}
+          action={{ label: 'Change', onPress: openDeclarations }}
+        />
+      )}
+    </>
+  );
+}
+
+/** Names the foods that conflict with a member's restrictions or cannot be checked. */
 export const DietaryWarnings = memo(function DietaryWarnings({
   recipe,
 }: {
@@ -30,18 +64,30 @@ export const DietaryWarnings = memo(function DietaryWarnings({
   }
 
   const conflicts = findDietaryConflicts(recipe, members).filter(({ kind }) => kind !== 'unknown');
-  const hasAllergen = conflicts.some(({ kind }) => kind === 'allergen');
-  const unknownNames = recipe.dietaryProfile.unknownIngredientNames;
+  const requiredConflicts = conflicts.filter(({ isOptional }) => !isOptional);
+  const optionalConflicts = conflicts.filter(({ isOptional }) => isOptional);
+  const uncheckedNames = members
+    .filter((member) => !canCheckRestrictions(member))
+    .map(({ displayName }) => displayName);
   return (
     <>
-      {conflicts.length > 0 && (
+      {requiredConflicts.length > 0 && (
         <Banner
-          tone={hasAllergen ? 'danger' : 'highlight'}
+          tone={requiredConflicts.some(({ kind }) => kind === 'allergen') ? 'danger' : 'highlight'}
           icon={ShieldAlert}
-          message={describeDietaryConflicts(conflicts).join('\n')}
+          message={describeDietaryConflicts(requiredConflicts).join('\n')}
         />
       )}
-      {unknownNames.length > 0 && <Banner message={describeUnknownIngredients(unknownNames)} />}
+      {optionalConflicts.length > 0 && (
+        <Banner icon={Info} message={describeDietaryConflicts(optionalConflicts).join('\n')} />
+      )}
+      {uncheckedNames.length > 0 && (
+        <Banner
+          icon={ShieldAlert}
+          message={`Update the app to check this dinner for ${formatList(uncheckedNames)}.`}
+        />
+      )}
+      <UnknownFoodBanners recipe={recipe} />
     </>
   );
 });

@@ -1,0 +1,1 @@
+export { FoodDeclarationsSheet as default } from '../../../features/food-declarations/food-declarations-sheet.tsx';

@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import {
+  buildCreateRecipe,
+  type RecipeFields,
+} from '../../../../../test/support/imported-recipes.ts';
+import { pressControl } from '../../test/press-control.ts';
+import { renderApp } from '../../test/render-app.tsx';
+
+const SESAME_DECLARATION: Mutation = {
+  type: 'declareFood',
+  id: 'zorblax',
+  name: 'zorblax',
+  components: ['sesame'],
+};
+
+function renderImport(fields: RecipeFields, mutations: Mutation[] = []) {
+  const creation = buildCreateRecipe({ ingredients: ['100 g peas', '1 tbsp zorblax'], ...fields });
+  return renderApp({
+    path: `/recipe/${creation.id}`,
+    session: { isSubscribed: true, profile: { allergens: ['sesame'] } },
+    prepare: ({ client }) => client.applyMutations([creation, ...mutations]),
+  });
+}
+
+test('a declared allergen becomes a warning', async () => {
+  await renderImport({});
+  await pressControl('button', 'Tell us');
+
+  await pressControl('checkbox', 'Sesame');
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText(/avoids sesame: this has zorblax\.$/)).toBeOnTheScreen();
+});
+
+test('Save is disabled until an answer is chosen', async () => {
+  await renderImport({});
+
+  await pressControl('button', 'Tell us');
+
+  expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('a changed declaration changes the labels', async () => {
+  await renderImport({}, [SESAME_DECLARATION]);
+  await pressControl('button', 'Change');
+
+  await pressControl('checkbox', 'None of these');
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText('Your note: “zorblax” suits every diet.')).toBeOnTheScreen();
+  expect(screen.getByText('Vegan · Gluten-free')).toBeOnTheScreen();
+});
+
+test('a removed declaration makes the food unknown again', async () => {
+  await renderImport({}, [SESAME_DECLARATION]);
+  await pressControl('button', 'Change');
+
+  await pressControl('button', 'Remove note');
+
+  expect(await screen.findByText(/^We can’t check “zorblax”/)).toBeOnTheScreen();
+});
+
+test('saving one of several foods returns to their list', async () => {
+  await renderImport({ ingredients: ['1 tbsp zorblax', '1 tsp quuxwort'] });
+  await pressControl('button', 'Tell us');
+  await pressControl('button', /^quuxwort/);
+
+  await pressControl('checkbox', 'Milk');
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText('It contains milk')).toBeOnTheScreen();
+  expect(screen.getByText('Not checked yet')).toBeOnTheScreen();
+});
+
+test('a suggested food is a hint rather than an alert', async () => {
+  await renderImport({ ingredients: ['100 g peas'], steps: ['Boil the peas. Serve with tahini.'] });
+
+  expect(await screen.findByText(/avoids sesame: skip the optional tahini\.$/)).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
