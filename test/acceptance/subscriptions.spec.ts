@@ -65,6 +65,7 @@ test('signature recipes lock when the subscriber leaves', async ({
   await subscriber.navigate('/household');
   await subscriber.page.getByRole('button', { name: 'Leave household' }).click();
   await subscriber.page.getByRole('alertdialog').getByRole('button', { name: 'Leave' }).click();
+  await freeMember.page.getByRole('alertdialog').getByRole('button', { name: 'Not now' }).click();
 
   await expectBadge(freeMember, 'Signature, locked');
 });

@@ -38,7 +38,7 @@ export class Device {
       await window.preview.client.startSession(newSession);
       await window.preview.client.synchronize();
     }, session);
-    await this.page.waitForURL(({ pathname }) => pathname !== '/sign-in');
+    await this.page.waitForURL(({ pathname }) => pathname !== '/welcome');
     return session.account;
   }
 

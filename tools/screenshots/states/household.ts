@@ -81,6 +81,23 @@ captureState('household--full', async ({ device }) => {
   await device.page.getByText('This household is full').waitFor();
 });
 
+captureState('household--subscriber-left', async ({ device }) => {
+  const { household } = await device.signIn({ sampleStartDate: true });
+  await device.navigate('/household');
+  const { token } = await device.devApi.createSession({
+    isSubscribed: true,
+    profile: { displayName: 'Casey' },
+  });
+  const options = {
+    headers: { authorization: `Bearer ${token}` },
+    data: { inviteCode: household?.inviteCode, includesListAndPlan: false },
+  };
+  await device.page.request.post(`${process.env.API_URL}/v1/household/join`, options);
+  await device.page.getByText('thanks to Casey').waitFor();
+  await device.page.request.post(`${process.env.API_URL}/v1/household/leave`, options);
+  await device.page.getByRole('alertdialog').waitFor();
+});
+
 captureState('household--offline', async ({ device }) => {
   await openHousehold(device, OWNER);
   await device.setOnline(false);

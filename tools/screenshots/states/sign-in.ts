@@ -60,3 +60,30 @@ captureState('sign-in-link--expired', async ({ device }) => {
   await device.launch('/sign-in?token=expired');
   await device.page.getByText('Couldn’t sign you in').waitFor();
 });
+
+captureState('sign-in--code-pending', async ({ device }) => {
+  await submitEmail(device);
+  await device.page.getByRole('button', { name: 'Back' }).click();
+  await device.page.getByRole('button', { name: 'Enter your code' }).waitFor();
+});
+
+async function openLink(device: Device, email: string): Promise<void> {
+  await device.page.evaluate(
+    (address) => window.preview.client.auth.requestSignInCode(address),
+    email,
+  );
+  const mail = await device.devApi.findSignInMail(email);
+  await device.navigate(`/sign-in?token=${mail?.linkToken}`);
+}
+
+captureState('sign-in-link--other-account', async ({ device }) => {
+  await device.signIn();
+  await openLink(device, `robin${randomInt(10_000)}@example.com`);
+  await device.page.getByText('Switch account?').waitFor();
+});
+
+captureState('sign-in-link--same-account', async ({ device }) => {
+  const { user } = await device.signIn();
+  await openLink(device, user.email);
+  await device.page.getByText('You’re already signed in').waitFor();
+});

@@ -23,9 +23,12 @@ export function formatDateRange(dates: readonly CalendarDate[]): string {
   return `${formatCalendarDate(firstDate, 'monthAndDay')} – ${lastText}`;
 }
 
-/** Formats epoch milliseconds for the device's locale, without the implied "PM": "6:10" or "18:10". */
+/** Formats epoch milliseconds for the device's locale: "6:10 PM" or "18:10". */
+export function formatTimeOfDay(time: number): string {
+  return new Date(time).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+}
+
+/** Like `formatTimeOfDay`, without the "PM" that the context implies: "6:10" or "18:10". */
 export function formatClockTime(time: number): string {
-  return new Date(time)
-    .toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
-    .replace(/\sPM$/i, '');
+  return formatTimeOfDay(time).replace(/\sPM$/i, '');
 }

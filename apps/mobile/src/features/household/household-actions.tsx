@@ -4,10 +4,12 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
+import { useAccount } from '../../hooks/use-account.ts';
 import { useClient } from '../../hooks/use-client.ts';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { ConfirmedActionRow } from './confirmed-action-row.tsx';
+import { describeLeaving } from './describe-departure.ts';
 
 export function HouseholdActions({
   household,
@@ -17,6 +19,7 @@ export function HouseholdActions({
   isOwner: boolean;
 }): ReactElement {
   const { households } = useClient();
+  const { user } = useAccount();
   const hasOtherMembers = household.members.length > 1;
   const canLeave = !isOwner || !hasOtherMembers;
 
@@ -55,9 +58,7 @@ export function HouseholdActions({
         disabled={!canLeave}
         confirmation={{
           title: `Leave ${household.name}?`,
-          message: hasOtherMembers
-            ? 'The plan, the list and shared collections stay with the household. You keep your own collections and the recipes you imported.'
-            : 'You’re the only member, so this ends the household. You keep its plan, list and collections.',
+          message: describeLeaving(household, user.id),
           confirmLabel: 'Leave',
         }}
         sendRequest={() => households.leaveHousehold()}

@@ -48,11 +48,7 @@ export function InviteForm({ inviteCode }: { inviteCode: string }): ReactElement
           <InviteCodeTiles code={inviteCode} />
         </View>
       </ListGroup>
-      <ListAndPlanSwitch
-        action="join"
-        value={includesListAndPlan}
-        onChange={setIncludesListAndPlan}
-      />
+      <ListAndPlanSwitch value={includesListAndPlan} onChange={setIncludesListAndPlan} />
     </Screen>
   );
 }

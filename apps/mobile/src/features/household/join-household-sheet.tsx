@@ -46,11 +46,7 @@ export function JoinHouseholdSheet(): ReactElement {
           submission.clearError();
         }}
       />
-      <ListAndPlanSwitch
-        action="join"
-        value={includesListAndPlan}
-        onChange={setIncludesListAndPlan}
-      />
+      <ListAndPlanSwitch value={includesListAndPlan} onChange={setIncludesListAndPlan} />
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import { ListGroup } from '../../ui/list-group.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ConfirmedActionRow } from './confirmed-action-row.tsx';
+import { describeRemoval } from './describe-departure.ts';
 import { MemberRow } from './member-row.tsx';
 
 /** The owner's actions on another member. */
@@ -52,8 +53,7 @@ export function MemberSheet(): ReactElement {
           isDestructive
           confirmation={{
             title: `Remove ${name}?`,
-            message:
-              'They lose the shared plan, list and collections, and the invite code changes.',
+            message: describeRemoval(household, member),
             confirmLabel: 'Remove',
           }}
           sendRequest={() => households.removeMember(memberId).then(closeSheet)}

@@ -21,11 +21,7 @@ export function NewHouseholdSheet(): ReactElement {
       submitLabel="Create household"
       onSubmit={createHousehold}
     >
-      <ListAndPlanSwitch
-        action="create"
-        value={includesListAndPlan}
-        onChange={setIncludesListAndPlan}
-      />
+      <ListAndPlanSwitch value={includesListAndPlan} onChange={setIncludesListAndPlan} />
     </NameSheet>
   );
 }

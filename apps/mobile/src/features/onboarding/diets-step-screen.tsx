@@ -2,30 +2,26 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useClient } from '../../hooks/use-client.ts';
-import { useConfirm } from '../../hooks/use-confirm.ts';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { RestrictionPickers } from '../preferences/restriction-pickers.tsx';
+import { useConfirmSignOut } from '../sign-in/use-confirm-sign-out.ts';
 import { OnboardingHeader } from './onboarding-header.tsx';
 
 export function DietsStepScreen(): ReactElement {
   const client = useClient();
-  const confirm = useConfirm();
+  const confirmSignOut = useConfirmSignOut();
   const { user } = useAccount();
 
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Use a different account?',
-      message: `You’re signed in as ${user.email}.`,
-      confirmLabel: 'Sign out',
-    });
-    if (isConfirmed) await client.signOut();
+  async function signOut(): Promise<void> {
+    if (await confirmSignOut('Use a different account?', `You’re signed in as ${user.email}.`))
+      await client.signOut();
   }
 
   return (
     <Screen
-      header={<OnboardingHeader stepIndex={0} onBack={confirmSignOut} />}
+      header={<OnboardingHeader stepIndex={0} onBack={signOut} />}
       footer={<Button label="Continue" onPress={() => router.navigate('/onboarding/profile')} />}
     >
       <LargeTitle

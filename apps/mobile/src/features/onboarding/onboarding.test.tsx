@@ -75,3 +75,14 @@ test('going back from the first step signs out after a confirmation', async () =
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 });
+
+test('the name is kept after going back a step', async () => {
+  await renderApp({ session: NEW_USER });
+  await pressControl('button', 'Continue');
+  await userEvent.paste(await screen.findByLabelText('Your name'), 'Sam');
+
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Continue');
+
+  expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Sam');
+});

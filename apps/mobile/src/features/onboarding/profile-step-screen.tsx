@@ -1,8 +1,11 @@
+import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
+import type { Profile } from '@weeknight/core/account/account.ts';
 import { LIMITS } from '@weeknight/core/api/limits.ts';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useAsyncAction } from '../../hooks/use-async-action.ts';
+import { useStoredState } from '../../hooks/use-stored-state.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
@@ -15,15 +18,24 @@ import { DefaultServingsRow } from '../preferences/default-servings-row.tsx';
 import { UnitsRow } from '../preferences/units-row.tsx';
 import { OnboardingHeader } from './onboarding-header.tsx';
 
+/** Keeps the form's values when the user goes back a step. */
+const DRAFT_KEY =
+  defineStorageKey<Pick<Profile, 'displayName' | 'defaultServings' | 'units'>>('onboardingDraft');
+
 export function ProfileStepScreen(): ReactElement {
   const { client, deviceLocale } = useServices();
   const { user } = useAccount();
-  const [displayName, setDisplayName] = useState(user.displayName);
-  const [defaultServings, setDefaultServings] = useState(user.defaultServings);
-  const [units, setUnits] = useState(deviceLocale.unitSystem);
-  const submission = useAsyncAction(() =>
-    client.updateProfile({ displayName, defaultServings, units, isOnboarded: true }),
-  );
+  const [draft, updateDraft] = useStoredState(DRAFT_KEY, {
+    displayName: user.displayName,
+    defaultServings: user.defaultServings,
+    units: deviceLocale.unitSystem,
+  });
+  const submission = useAsyncAction(() => client.updateProfile({ ...draft, isOnboarded: true }));
+
+  function changeDraft(fields: Partial<typeof draft>): void {
+    updateDraft((previousDraft) => ({ ...previousDraft, ...fields }));
+    submission.clearError();
+  }
 
   return (
     <Screen
@@ -36,20 +48,20 @@ export function ProfileStepScreen(): ReactElement {
         placeholder="First name"
         hint="Only your household sees it."
         error={submission.errorMessage}
-        value={displayName}
+        value={draft.displayName}
         maxLength={LIMITS.nameLength}
         autoComplete="given-name"
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
-        onChangeText={(text) => {
-          setDisplayName(text);
-          submission.clearError();
-        }}
+        onChangeText={(displayName) => changeDraft({ displayName })}
       />
       <ListGroup>
-        <DefaultServingsRow value={defaultServings} onChange={setDefaultServings} />
-        <UnitsRow value={units} onChange={setUnits} />
+        <DefaultServingsRow
+          value={draft.defaultServings}
+          onChange={(defaultServings) => changeDraft({ defaultServings })}
+        />
+        <UnitsRow value={draft.units} onChange={(units) => changeDraft({ units })} />
       </ListGroup>
       <View style={styles.illustration}>
         <DishFan names={['tacos', 'spaghetti', 'salmon']} />

@@ -1,4 +1,4 @@
-import { ALLERGEN_LABELS, ALLERGENS, type Allergen } from '@weeknight/core/diets/diets.ts';
+import { ALLERGENS, getAllergenLabel, type Allergen } from '@weeknight/core/diets/diets.ts';
 import type { ReactElement } from 'react';
 import { Chip, ChipGroup } from '../../ui/chip.tsx';
 import { playSelectionHaptic } from '../../ui/haptics.ts';
@@ -10,6 +10,9 @@ interface AllergenPickerProps {
 }
 
 export function AllergenPicker({ value, onChange }: AllergenPickerProps): ReactElement {
+  // `value` may contain an allergen that only a newer server knows.
+  const options = [...new Set([...ALLERGENS, ...value])];
+
   function toggleAllergen(allergen: Allergen): void {
     playSelectionHaptic();
     onChange(toggleItem(value, allergen));
@@ -17,10 +20,10 @@ export function AllergenPicker({ value, onChange }: AllergenPickerProps): ReactE
 
   return (
     <ChipGroup>
-      {ALLERGENS.map((allergen) => (
+      {options.map((allergen) => (
         <Chip
           key={allergen}
-          label={ALLERGEN_LABELS[allergen]}
+          label={getAllergenLabel(allergen)}
           isSelected={value.includes(allergen)}
           onPress={() => toggleAllergen(allergen)}
         />

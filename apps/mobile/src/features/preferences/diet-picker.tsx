@@ -1,4 +1,4 @@
-import { DIET_LABELS, DIETS, type Diet } from '@weeknight/core/diets/diets.ts';
+import { DIETS, getDietLabel, type Diet } from '@weeknight/core/diets/diets.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import Carrot from 'lucide-react-native/icons/carrot';
 import Check from 'lucide-react-native/icons/check';
@@ -38,6 +38,8 @@ interface DietPickerProps {
 export function DietPicker({ value, onChange }: DietPickerProps): ReactElement {
   const styles = useStyles();
   const flexBasis = LABEL_WIDTH * useWindowDimensions().fontScale + CELL_PADDING;
+  // `value` may contain a diet that only a newer server knows.
+  const options = [...new Set([...DIETS, ...value])];
 
   function toggleDiet(diet: Diet): void {
     playSelectionHaptic();
@@ -46,7 +48,7 @@ export function DietPicker({ value, onChange }: DietPickerProps): ReactElement {
 
   return (
     <View style={styles.grid}>
-      {DIETS.map((diet) => {
+      {options.map((diet) => {
         const isSelected = value.includes(diet);
         return (
           <View key={diet} style={[styles.cell, { flexBasis }]}>
@@ -62,7 +64,7 @@ export function DietPicker({ value, onChange }: DietPickerProps): ReactElement {
                 size={40}
               />
               <Text variant="smallStrong" color={isSelected ? 'accent' : 'textPrimary'}>
-                {DIET_LABELS[diet]}
+                {getDietLabel(diet)}
               </Text>
             </Pressable>
           </View>

@@ -1,4 +1,4 @@
-import { formatClockTime } from '@weeknight/core/time/format-date.ts';
+import { formatTimeOfDay } from '@weeknight/core/time/format-date.ts';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { ControlRow } from '../../ui/control-row.tsx';
@@ -33,7 +33,7 @@ export function DinnerTimeRow({ value, onChange }: DinnerTimeRowProps): ReactEle
         min={0}
         max={LAST_MINUTE_OF_DAY}
         step={STEP_MINUTES}
-        formatValue={(minuteOfDay) => formatClockTime(convertToTime(minuteOfDay))}
+        formatValue={(minuteOfDay) => formatTimeOfDay(convertToTime(minuteOfDay))}
         onChange={(minuteOfDay) => onChange(format(convertToTime(minuteOfDay), 'HH:mm'))}
       />
     </ControlRow>

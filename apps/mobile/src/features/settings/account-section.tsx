@@ -3,36 +3,21 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useClient } from '../../hooks/use-client.ts';
-import { useConfirm } from '../../hooks/use-confirm.ts';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-
-function describeSignOut(pendingMutationCount: number): string {
-  if (pendingMutationCount === 0)
-    return 'Your plan, list and recipes stay in your account. Timers and cooking history are only on this phone and will be erased.';
-  const subject =
-    pendingMutationCount === 1 ? '1 change hasn’t' : `${pendingMutationCount} changes haven’t`;
-  return `${subject} synced yet and will be lost. To keep your changes, connect to the internet first.`;
-}
+import { useConfirmSignOut } from '../sign-in/use-confirm-sign-out.ts';
 
 export function AccountSection(): ReactElement {
   const client = useClient();
-  const confirm = useConfirm();
+  const confirmSignOut = useConfirmSignOut();
 
-  async function confirmSignOut(): Promise<void> {
-    const { pendingMutationCount } = client.store.getState();
-    const isConfirmed = await confirm({
-      title: 'Sign out?',
-      message: describeSignOut(pendingMutationCount),
-      confirmLabel: pendingMutationCount > 0 ? 'Sign out anyway' : 'Sign out',
-      isDestructive: true,
-    });
-    if (isConfirmed) await client.signOut();
+  async function signOut(): Promise<void> {
+    if (await confirmSignOut('Sign out?')) await client.signOut();
   }
 
   return (
     <ListGroup title="Account">
-      <ListRow icon={LogOut} title="Sign out" trailing={null} onPress={confirmSignOut} />
+      <ListRow icon={LogOut} title="Sign out" trailing={null} onPress={signOut} />
       <ListRow
         icon={Trash}
         title="Delete account"

@@ -1,5 +1,6 @@
 import type { Household } from '@weeknight/core/account/account.ts';
 import { hasEnded } from '@weeknight/core/billing/subscription.ts';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import House from 'lucide-react-native/icons/house';
@@ -19,6 +20,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
+import { describeAccessLoss } from '../subscription/describe-access-loss.ts';
 import { useManageSubscription } from '../subscription/use-manage-subscription.ts';
 import { ExportRow } from './export-row.tsx';
 
@@ -47,6 +49,9 @@ export function DeleteAccountScreen(): ReactElement {
   const confirm = useConfirm();
   const showToast = useShowToast();
   const manageSubscription = useManageSubscription();
+  const accessLoss =
+    household?.subscriberIds.includes(user.id) &&
+    describeAccessLoss(household, { memberId: user.id, userId: user.id });
 
   const deletion = useAsyncAction(async () => {
     await client.deleteAccount();
@@ -92,6 +97,7 @@ export function DeleteAccountScreen(): ReactElement {
             subtitle={describeHouseholdOutcome(household, user.id)}
           />
         )}
+        {accessLoss && <ListRow icon={ChefHat} title="Your subscription" subtitle={accessLoss} />}
         <ListRow
           icon={Smartphone}
           title="Your phones"

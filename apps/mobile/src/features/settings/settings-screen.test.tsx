@@ -44,6 +44,12 @@ test.each([
   expect(getUser(app)).toMatchObject(expectedProfile);
 });
 
+test('the time for dinnerTime names its half of the day', async () => {
+  await renderApp({ path });
+
+  expect(await screen.findByText(/^(6:30\sPM|18:30)$/i)).toBeOnTheScreen();
+});
+
 test('a purchase from Settings returns to Settings', async () => {
   await renderApp({ path });
 
@@ -99,6 +105,17 @@ test('signing out warns about a queued edit', async () => {
       ]);
     },
   });
+
+  await pressControl('button', 'Sign out');
+
+  expect(fakes.dialogPresenter.getDialog()?.message).toMatch(/^1 change hasn’t synced yet/);
+});
+
+test('signing out warns about an allergen added offline', async () => {
+  const { fakes } = await renderApp({ path, prepare: disconnectNetwork });
+  await pressControl('button', /^How you eat/);
+  await pressControl('checkbox', 'Sesame');
+  await pressControl('button', 'Done');
 
   await pressControl('button', 'Sign out');
 

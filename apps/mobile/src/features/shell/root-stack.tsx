@@ -12,7 +12,7 @@ import { useSignOutCleanup } from './use-sign-out-cleanup.ts';
 
 void preventAutoHideAsync();
 
-type EntryRoute = 'update-required' | 'sign-in/index' | 'onboarding/index' | '(app)';
+type EntryRoute = 'update-required' | 'welcome' | 'onboarding/index' | '(app)';
 
 /** Returns the first route of the only section that may show, or null while the session loads. */
 function getEntryRoute(
@@ -21,7 +21,7 @@ function getEntryRoute(
 ): EntryRoute | null {
   if (sessionStatus === 'loading') return null;
   if (!isVersionSupported(appVersion, config.minimum_app_version)) return 'update-required';
-  if (sessionStatus !== 'signedIn') return 'sign-in/index';
+  if (sessionStatus !== 'signedIn') return 'welcome';
   return account?.user.isOnboarded ? '(app)' : 'onboarding/index';
 }
 
@@ -43,8 +43,8 @@ export function RootStack(): ReactElement | null {
       <Stack.Protected guard={entryRoute === '(app)'} redirectTo={entryRoute}>
         <Stack.Screen name="(app)" />
       </Stack.Protected>
-      <Stack.Protected guard={entryRoute === 'sign-in/index'} redirectTo={entryRoute}>
-        <Stack.Screen name="sign-in/index" />
+      <Stack.Protected guard={entryRoute === 'welcome'} redirectTo={entryRoute}>
+        <Stack.Screen name="welcome" />
         <Stack.Screen name="sign-in/code" />
       </Stack.Protected>
       <Stack.Protected guard={entryRoute === 'onboarding/index'} redirectTo={entryRoute}>

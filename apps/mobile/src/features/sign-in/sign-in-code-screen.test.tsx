@@ -1,16 +1,18 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { pressControl } from '../../test/press-control.ts';
-import { renderApp } from '../../test/render-app.tsx';
+import { renderApp, restartApp } from '../../test/render-app.tsx';
 
 async function renderCodeScreen() {
   const email = `${randomUUID()}@example.com`;
-  const { fakes } = await renderApp({
-    session: null,
-    path: `/sign-in/code?email=${email}`,
-    prepare: ({ client }) => client.auth.requestSignInCode(email),
-  });
-  return { fakes, getLatestCode: async () => (await fakes.devApi.findSignInMail(email))!.code };
+  const app = await renderApp({ session: null });
+  await userEvent.paste(await screen.findByLabelText('Email'), email);
+  await pressControl('button', 'Email me a code');
+  await screen.findByText('Check your email');
+  return {
+    ...app,
+    getLatestCode: async () => (await app.fakes.devApi.findSignInMail(email))!.code,
+  };
 }
 
 async function enterCode(code: string) {
@@ -67,4 +69,27 @@ test('a new code can be requested after 30 seconds', async () => {
   await pressControl('button', 'Send a new code');
 
   expect(await screen.findByText('A new code is on its way.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['going back', () => pressControl('button', 'Back')],
+  ['a restart', restartApp],
+])('the first code still signs in after %s', async (_description, leaveScreen) => {
+  const app = await renderCodeScreen();
+  const code = await app.getLatestCode();
+  await leaveScreen(app);
+
+  await pressControl('button', 'Enter your code');
+  await enterCode(code);
+
+  expect(await screen.findByText('How do you eat?')).toBeOnTheScreen();
+});
+
+test('an expired code is not offered after a restart', async () => {
+  const app = await renderCodeScreen();
+  app.fakes.clock.advanceTime(15 * 60_000);
+
+  await restartApp(app);
+
+  expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ export function SignInCodeScreen(): ReactElement {
     if (nextCode.length === SIGN_IN_CODE_LENGTH) void signIn.run(nextCode);
   }
 
-  if (!email) return <Redirect href="/sign-in" />;
+  if (!email) return <Redirect href="/" />;
   return (
     <Screen
       header={<NavigationHeader />}

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { randomUUID } from 'node:crypto';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, startClient } from '../../test/render-app.tsx';
@@ -8,8 +9,7 @@ async function submitEmail(emailText: string) {
   await pressControl('button', 'Email me a code');
 }
 
-async function requestLinkToken() {
-  const email = `${randomUUID()}@example.com`;
+async function requestLinkToken(email = `${randomUUID()}@example.com`) {
   const { client, fakes } = await startClient(null);
   await client.auth.requestSignInCode(email);
   return (await fakes.devApi.findSignInMail(email))!.linkToken;
@@ -82,4 +82,66 @@ test('an expired link leads back to the email form', async () => {
   await pressControl('button', 'Get a new link');
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('a link opened over the code screen signs in and leaves no sign-in screen behind', async () => {
+  const email = `${randomUUID()}@example.com`;
+  await startClient({ email });
+  await renderApp({ session: null });
+  await submitEmail(email);
+  await screen.findByText('Check your email');
+  const token = await requestLinkToken(email);
+
+  await act(() => router.navigate(`/sign-in?token=${token}`));
+
+  await screen.findByRole('heading', { name: 'This Week' });
+  expect(router.canGoBack()).toBe(false);
+});
+
+describe('a link opened during a session', () => {
+  async function openLink({ isSameAccount = false } = {}) {
+    const email = `${randomUUID()}@example.com`;
+    const linkEmail = isSameAccount ? email : `other-${email}`;
+    const token = await requestLinkToken(linkEmail);
+    const app = await renderApp({ session: { email } });
+    await screen.findByRole('heading', { name: 'This Week' });
+    await act(() => router.navigate(`/sign-in?token=${token}`));
+    return { ...app, email, linkEmail, token };
+  }
+
+  test('switches to its account after a confirmation', async () => {
+    const { client, fakes, linkEmail } = await openLink();
+
+    await pressControl('button', 'Switch account');
+    fakes.dialogPresenter.pressButton('Sign out');
+
+    await screen.findByText('How do you eat?');
+    expect(client.store.getState().account?.user.email).toBe(linkEmail);
+  });
+
+  test('stays valid if the user declines', async () => {
+    const { client, token } = await openLink();
+
+    await pressControl('button', 'Stay signed in');
+
+    await screen.findByRole('heading', { name: 'This Week' });
+    await expect(client.auth.redeemSignInLink(token)).resolves.toHaveProperty('token');
+  });
+
+  test('keeps the session if the switch fails', async () => {
+    const { client, fakes, email } = await openLink();
+    await pressControl('button', 'Switch account');
+    fakes.network.setMode('offline');
+
+    fakes.dialogPresenter.pressButton('Sign out');
+
+    await screen.findByText(/^Can’t reach Weeknight/);
+    expect(client.store.getState().account?.user.email).toBe(email);
+  });
+
+  test('says so if it is for the same account', async () => {
+    await openLink({ isSameAccount: true });
+
+    expect(await screen.findByText('You’re already signed in')).toBeOnTheScreen();
+  });
 });

@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInputInstance } from 'react-native';
 import { useAsyncAction } from '../../hooks/use-async-action.ts';
-import { useClient, useClientState } from '../../hooks/use-client.ts';
+import { useClientState } from '../../hooks/use-client.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { PlatformSignInButtons } from './platform-sign-in-buttons.tsx';
+import { usePendingCode } from './use-pending-code.ts';
 
 const FIRST_USE_TEXT = {
   title: 'Good dinners in 30\u00a0minutes',
@@ -28,17 +29,18 @@ const EXPIRED_SESSION_TEXT = {
 };
 
 export function WelcomeScreen(): ReactElement {
-  const client = useClient();
   const isOnline = useIsOnline();
   const isSessionExpired = useClientState((state) => state.sessionStatus === 'expired');
-  const [emailText, setEmailText] = useState('');
+  const [pendingCode, requestCode] = usePendingCode();
+  const [emailText, setEmailText] = useState(pendingCode?.email ?? '');
+  const hasPendingCode = emailSchema.cast(emailText) === pendingCode?.email;
   const emailInputRef = useRef<TextInputInstance>(null);
 
   const codeRequest = useAsyncAction(async () => {
     // On a small screen the field and its error may be out of view; focusing scrolls to them.
     if (emailText === '') emailInputRef.current?.focus();
     const email = emailSchema.validateSync(emailText);
-    await client.auth.requestSignInCode(email);
+    if (!hasPendingCode) await requestCode(email);
     router.push({ pathname: '/sign-in/code', params: { email } });
   });
 
@@ -49,7 +51,7 @@ export function WelcomeScreen(): ReactElement {
       contentStyle={styles.content}
       footer={
         <Button
-          label="Email me a code"
+          label={hasPendingCode ? 'Enter your code' : 'Email me a code'}
           isLoading={codeRequest.isPending}
           onPress={codeRequest.run}
         />
@@ -68,7 +70,11 @@ export function WelcomeScreen(): ReactElement {
         ref={emailInputRef}
         label="Email"
         placeholder="name@example.com"
-        hint="No password needed. No ads, ever."
+        hint={
+          hasPendingCode
+            ? 'We’ve emailed a code to this address.'
+            : 'No password needed. No ads, ever.'
+        }
         error={codeRequest.errorMessage}
         value={emailText}
         inputMode="email"

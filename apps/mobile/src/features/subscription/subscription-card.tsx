@@ -19,6 +19,7 @@ import { useManageSubscription } from './use-manage-subscription.ts';
 function describeAccess(account: Account): string {
   const { subscription } = account;
   if (subscription && !hasEnded(subscription)) return describeSubscription(subscription);
+  if (account.entitlementActive) return 'Included with this account.';
   if (hasPaidAccess(account))
     return `${getSubscriberName(account)}’s subscription covers your household.`;
   return subscription
