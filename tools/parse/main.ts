@@ -3,7 +3,7 @@ import { readJsonLines } from './read-json-lines.ts';
 
 type ParseRow = (row: unknown) => object | Promise<object>;
 
-const TASK_NAMES = ['pages', 'ingredients', 'timers', 'recipes'];
+const TASK_NAMES = ['pages', 'ingredients', 'timers', 'recipes', 'archives'];
 
 const taskName = process.argv[2] ?? '';
 if (!TASK_NAMES.includes(taskName)) {

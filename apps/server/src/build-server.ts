@@ -4,6 +4,8 @@ import { LIMITS } from '@weeknight/core/api/limits.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import fastify, { type FastifyInstance } from 'fastify';
 import { registerAccountRoutes } from './account/account-routes.ts';
+import { registerArchiveRoutes } from './archives/archive-routes.ts';
+import { startArchiveWorker } from './archives/archive-worker.ts';
 import { requireSession } from './auth/sessions.ts';
 import { registerSignInRoutes } from './auth/sign-in-routes.ts';
 import {
@@ -69,6 +71,7 @@ async function registerSessionRoutes(
   );
   acceptUploads(server);
   registerAccountRoutes(server, context);
+  registerArchiveRoutes(server, context);
   registerCatalogRoutes(server, context);
   registerHouseholdRoutes(server, context);
   registerImportRoutes(server, context);
@@ -96,6 +99,7 @@ export async function buildServer(
     jobQueue: await startJobQueue(server, dependencies.databaseUrl),
   };
   await startImportWorker(context, server.log);
+  await startArchiveWorker(context, server.log);
   await scheduleImportCleanup(context);
   await scheduleCleanup(context);
   await scheduleSubscriptionRefresh(context, server.log);

@@ -4,6 +4,6 @@ export class FakeImageCache implements ImageCache {
   prefetchedUrls: string[] = [];
 
   prefetchImages(urls: string[]): void {
-    this.prefetchedUrls = urls;
+    this.prefetchedUrls.push(...urls);
   }
 }

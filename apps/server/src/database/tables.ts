@@ -7,6 +7,7 @@ import type { RejectionCode } from '@weeknight/core/rows/rejection.ts';
 import type { TableName } from '@weeknight/core/sync/scope-rows.ts';
 import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+import type { ArchiveTables } from './archive-tables.ts';
 
 export type QuotaName = 'recipes' | 'otherRows';
 
@@ -134,7 +135,7 @@ interface SignInNoncesTable {
   expiresAt: Date;
 }
 
-export interface Tables {
+export interface Tables extends ArchiveTables {
   scopes: ScopesTable;
   scopeRows: ScopeRowsTable;
   processedGroups: ProcessedGroupsTable;

@@ -14,7 +14,9 @@ export interface SearchContext extends SourceOptions {
   signal: AbortSignal;
 }
 
-type SearchResult = { recipe: ExtractedRecipe } | { recipe: null; failure: ImportFailure };
+/** `sourceUrl` is the address of the page or post, to which a short link has been resolved. */
+type SearchResult =
+  { recipe: ExtractedRecipe; sourceUrl: string } | { recipe: null; failure: ImportFailure };
 
 function buildFailure(reason: ImportFailure['reason'], url: string): SearchResult {
   return { recipe: null, failure: { reason, url } };
@@ -31,7 +33,7 @@ async function searchPost(
     const { resource, failureReason, visitedUrls } = await loadResource(url);
     const recipe =
       resource && (await parserPool.runTask('readLinkedPage', { resource, post }, signal));
-    if (recipe) return { recipe };
+    if (recipe) return { recipe, sourceUrl: postUrl };
     // The device requests `rejectedUrl`, so it must be this post's recipe and not a sponsor's page.
     if (failureReason === 'rejected' && isLabeled && isSameDish(post.title, visitedUrls))
       rejectedUrl ??= url;
@@ -40,7 +42,7 @@ async function searchPost(
     const { resource } = await loadResource(post.captionsUrl);
     const recipe =
       resource && (await parserPool.runTask('readCaptions', { resource, post }, signal));
-    if (recipe) return { recipe };
+    if (recipe) return { recipe, sourceUrl: postUrl };
     if (!resource) rejectedUrl ??= postUrl;
   }
   return rejectedUrl ? buildFailure('rejected', rejectedUrl) : buildFailure('no_recipe', postUrl);
@@ -85,8 +87,8 @@ export async function findRecipe(
       { postUrl, resource },
       signal,
     );
-    if (recipe) return { recipe };
-    result = await searchPost(context, post, link);
+    if (recipe) return { recipe, sourceUrl: postUrl };
+    result = await searchPost(context, post, postUrl);
     if (result.recipe || result.failure.reason === 'rejected') return result;
     if (post.isComplete || !findPostSource(postUrl)) break;
     // A social site rejects a request with a sign-in page or a teaser, and a success status.

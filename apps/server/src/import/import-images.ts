@@ -1,5 +1,6 @@
 import { ApiError } from '@weeknight/core/api/api-error.ts';
 import { uuidSchema } from '@weeknight/core/api/field-schemas.ts';
+import { UPLOADED_IMAGE_PATH_PREFIX } from '@weeknight/core/import/recipe-image.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { object } from 'yup';
@@ -8,7 +9,6 @@ import type { ServerContext } from '../dependencies.ts';
 import { parseInput } from '../http/parse-input.ts';
 import { scaleImage } from './scale-image.ts';
 
-export const IMAGE_PATH_PREFIX = '/import-images/';
 const MAX_IMAGE_SIZE = 1080;
 const MAX_THUMBNAIL_SIZE = 540;
 /** A new device downloads the thumbnails of a whole collection at once. */
@@ -28,7 +28,7 @@ export async function storeImportImage(
     .values({ content, createdAt: new Date(clock.getTime()) })
     .returning('id')
     .executeTakeFirstOrThrow();
-  return IMAGE_PATH_PREFIX + id;
+  return UPLOADED_IMAGE_PATH_PREFIX + id;
 }
 
 async function readImageColumn(
@@ -68,13 +68,17 @@ export function registerImportImageRoutes(
   server: FastifyInstance,
   { database }: ServerContext,
 ): void {
-  server.get(`${IMAGE_PATH_PREFIX}:id`, ROUTE_OPTIONS, async ({ params }, reply) => {
+  server.get(`${UPLOADED_IMAGE_PATH_PREFIX}:id`, ROUTE_OPTIONS, async ({ params }, reply) => {
     const { id } = parseInput(parametersSchema, params);
     return sendImage(reply, await readImageColumn(database, id, 'content'));
   });
 
-  server.get(`${IMAGE_PATH_PREFIX}:id/thumbnail`, ROUTE_OPTIONS, async ({ params }, reply) => {
-    const { id } = parseInput(parametersSchema, params);
-    return sendImage(reply, await readThumbnail(database, id));
-  });
+  server.get(
+    `${UPLOADED_IMAGE_PATH_PREFIX}:id/thumbnail`,
+    ROUTE_OPTIONS,
+    async ({ params }, reply) => {
+      const { id } = parseInput(parametersSchema, params);
+      return sendImage(reply, await readThumbnail(database, id));
+    },
+  );
 }

@@ -1,4 +1,5 @@
 import type { ImportFailure, ImportResult } from '@weeknight/core/import/import-job.ts';
+import { MAX_URL_LENGTH } from '@weeknight/core/import/text/find-links.ts';
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyBaseLogger } from 'fastify';
 import type { ServerContext } from '../dependencies.ts';
@@ -30,7 +31,7 @@ async function importImage(
 
 async function buildResult(
   context: ServerContext,
-  { url: sourceUrl, uploadedPage, logger }: ImportRequest,
+  { url: link, uploadedPage, logger }: ImportRequest,
   signal: AbortSignal,
 ): Promise<ImportResult> {
   const { pageFetcher, parserPool, youtubeApiKey } = context;
@@ -44,11 +45,12 @@ async function buildResult(
 
   const result = await findRecipe(
     { youtubeApiKey, loadResource: loadOnce, parserPool, signal },
-    sourceUrl,
+    link,
     uploadedPage,
   );
   if (!result.recipe) return { draft: null, failure: result.failure };
   const { recipe } = result;
+  const sourceUrl = result.sourceUrl.length > MAX_URL_LENGTH ? link : result.sourceUrl;
   const draft = await parserPool.runTask('buildStorableDraft', { recipe, sourceUrl }, signal);
   const imagePath = recipe.imageUrl
     ? await importImage(context, { url: recipe.imageUrl, logger }, signal)

@@ -5,6 +5,8 @@ import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts
 import { RECIPE_LIMITS, recipeContentSchema } from '@weeknight/core/import/recipe-content.ts';
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import { array } from 'yup';
+import { readArchiveRecipe } from './archive-formats/read-archive-recipe.ts';
+import { readManifest } from './archive-formats/weeknight.ts';
 import { readCaptions, readLinkedPage, readResource } from './sources/read-resource.ts';
 
 /** Casting removes the characters that PostgreSQL cannot store. */
@@ -18,7 +20,14 @@ function buildStorableDraft(input: { recipe: ExtractedRecipe; sourceUrl: string 
 }
 
 /** Each task takes one input. The input and the result are copied between threads. */
-export const PARSER_TASKS = { buildStorableDraft, readCaptions, readLinkedPage, readResource };
+export const PARSER_TASKS = {
+  buildStorableDraft,
+  readArchiveRecipe,
+  readCaptions,
+  readLinkedPage,
+  readManifest,
+  readResource,
+};
 
 export default function runTask(task: { name: keyof typeof PARSER_TASKS; input: never }): unknown {
   return PARSER_TASKS[task.name](task.input);

@@ -5,6 +5,7 @@ import type { ParsedIngredient } from '../ingredients/ingredient.ts';
 import { MAIN_PROTEINS, type MainProtein, type Recipe } from '../recipes/recipe.ts';
 import { parseIngredientList } from './ingredient-groups.ts';
 import type { RecipeContent } from './recipe-content.ts';
+import { buildRecipeImage } from './recipe-image.ts';
 import { listTimedSteps } from './steps/timed-steps.ts';
 import { buildStrategies } from './strategies/build-strategies.ts';
 
@@ -38,9 +39,7 @@ export function buildImportedRecipe(
     flavorTags: [],
     flavorProfile: null,
     technique: null,
-    image: content.imagePath
-      ? { smallPath: content.imagePath, largePath: content.imagePath }
-      : null,
+    image: buildRecipeImage(content),
     sourceUrl: content.sourceUrl,
     sourceName: content.sourceName,
     notes: content.notes,

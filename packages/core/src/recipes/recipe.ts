@@ -93,12 +93,18 @@ export interface Strategy extends StrategySummary {
 }
 
 /** Immutable paths relative to the server's origin. */
-export interface RecipeImage {
+interface ImagePaths {
   smallPath: string;
   largePath: string;
   /** Name of an illustration's backdrop color. Browse keeps equal colors apart. */
   backdropColor?: string;
+  placeholderSeed?: never;
 }
+
+/** An own recipe without a photo has no paths. The app draws the placeholder of its seed. */
+export type RecipeImage =
+  | ImagePaths
+  | { placeholderSeed: string; smallPath?: never; largePath?: never; backdropColor?: never };
 
 /** The fields that every user may read, whatever their entitlement. */
 export interface RecipeSummary {

@@ -30,8 +30,10 @@ export function RecipeImage({
 
   return (
     <View style={[styles.frame, style]}>
-      {(!image || path === failedPath) && <RecipePlaceholder />}
-      {image && path !== undefined && (
+      {(path === undefined || path === failedPath) && (
+        <RecipePlaceholder seed={image?.placeholderSeed ?? image?.largePath ?? ''} />
+      )}
+      {image?.smallPath !== undefined && path !== undefined && (
         <Image
           source={apiUrl + path}
           placeholder={resolution === 'large' ? apiUrl + image.smallPath : null}
