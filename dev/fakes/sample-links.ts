@@ -5,5 +5,7 @@ export const SAMPLE_LINKS = {
   video: 'https://www.youtube.com/watch?v=sampleVideo',
   pageWithoutRecipe: 'https://blog.example.com/about',
   signInWall: 'https://www.instagram.com/p/samplePost/',
+  deviceOnlyPage: 'https://kitchen.example.com/miso-noodles',
+  browserOnlyPage: 'https://members.example.com/miso-noodles',
   unresponsivePage: 'https://slow.example.com/sunday-ragu',
 } as const;

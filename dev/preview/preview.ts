@@ -3,7 +3,9 @@ import { getNativeDeviceLocale } from '@weeknight/mobile/adapters/native-device-
 import { createServices, type Services } from '@weeknight/mobile/services/services.ts';
 import { router, type ImperativeRouter } from 'expo-router';
 import { Fakes } from '../fakes/app/fakes.ts';
+import { chooseBrowserFile, saveBrowserFile } from './browser-files.ts';
 import { BrowserStorage } from './browser-storage.ts';
+import { FramePageBrowser } from './frame-page-browser.tsx';
 
 const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000';
 const CAMERA_INTERVAL_MS = 100;
@@ -34,6 +36,9 @@ export function createPreview(): Preview {
   fakes.storage = new BrowserStorage();
   fakes.secureStorage = new BrowserStorage();
   fakes.deviceLocale = getNativeDeviceLocale();
+  fakes.filePicker.chooseFile = chooseBrowserFile;
+  fakes.fileSharer.onDownload = saveBrowserFile;
+  fakes.PageBrowser = FramePageBrowser;
   setInterval(() => fakes.camera.emitOpenEyes(CAMERA_INTERVAL_MS), CAMERA_INTERVAL_MS);
   window.addEventListener('online', () => fakes.networkMonitor.setOnline(true));
   window.addEventListener('offline', () => fakes.networkMonitor.setOnline(false));

@@ -10,6 +10,7 @@ import { buildFakeReceipt } from '../fakes/fake-receipt.ts';
 import type { FakeMailer } from '../fakes/server/fake-mailer.ts';
 import { convertFakeReceipt } from '../fakes/server/fake-purchase-verifier.ts';
 import { createSampleAccount } from './sample-account.ts';
+import { buildSampleArchive } from './sample-archive.ts';
 
 async function createUser(
   context: ServerContext,
@@ -40,6 +41,8 @@ export function registerDevRoutes(
   server.get<{ Querystring: { email?: string } }>('/dev/sign-in-mail', (request) => ({
     mail: mailer.findLatestMail(request.query.email),
   }));
+
+  server.get('/dev/sample.paprikarecipes', buildSampleArchive);
 
   server.post<{ Body: DevSessionRequest }>('/dev/sessions', async ({ body }) => {
     const userId = await createUser(context, body);

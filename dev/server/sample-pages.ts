@@ -18,6 +18,8 @@ export const SAMPLE_PAGES: Record<string, FakeResponse> = {
   [SAMPLE_LINKS.video]: servePage('video.html'),
   [SAMPLE_LINKS.pageWithoutRecipe]: '<h1>About</h1><p>This blog is about quick dinners.</p>',
   [SAMPLE_LINKS.signInWall]: '<title>Log in</title><h1>Log in to see this post</h1>',
+  [SAMPLE_LINKS.deviceOnlyPage]: { statusCode: 403 },
+  [SAMPLE_LINKS.browserOnlyPage]: { statusCode: 402 },
   [SAMPLE_LINKS.unresponsivePage]: null,
   'https://blog.example.com/linguine.webp': serveImage('lemon-garlic-shrimp-linguine'),
   'https://i.ytimg.com/vi/sampleVideo/hqdefault.jpg': serveImage('shakshuka-with-feta'),

@@ -21,6 +21,7 @@ describe('iOS', () => {
       'NSCameraUsageDescription',
       // expo-dev-launcher adds this key, and a build phase that removes it from a release build.
       'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryUsageDescription',
       // The app never asks for reminders, but App Store Connect checks what expo-calendar links.
       'NSRemindersFullAccessUsageDescription',
       'NSRemindersUsageDescription',

@@ -9,6 +9,7 @@ import { FakeBillingClient } from './fake-billing-client.ts';
 import { createFakeEyeTracker, FakeCamera } from './fake-camera.ts';
 import { FakeCalendarReader } from './fake-calendar-reader.ts';
 import { FakeDialogPresenter } from './fake-dialog-presenter.ts';
+import { FakeFilePicker } from './fake-file-picker.ts';
 import { FakeFileSharer } from './fake-file-sharer.ts';
 import { FakeImageCache } from './fake-image-cache.ts';
 import { FakeLinkOpener } from './fake-link-opener.ts';
@@ -19,6 +20,7 @@ import { FakeSpeechSynthesizer } from './fake-speech-synthesizer.ts';
 import { FakeTextSharer } from './fake-text-sharer.ts';
 import { FakeTimerNotifier } from './fake-timer-notifier.ts';
 import { FakeWakeLock } from './fake-wake-lock.ts';
+import { downloadFakePage, FakePageBrowser } from './fake-web.ts';
 
 /** One fake device, connected to the real dev server at `apiUrl`. */
 export class Fakes implements PlatformServices {
@@ -38,12 +40,15 @@ export class Fakes implements PlatformServices {
   deviceLocale: DeviceLocale = { firstWeekday: 0, unitSystem: 'us' };
   dialogPresenter = new FakeDialogPresenter();
   calendarReader = new FakeCalendarReader(this.dialogPresenter);
+  downloadPage = downloadFakePage;
   EyeTracker = createFakeEyeTracker(this.camera);
   fetch = this.network.fetch;
+  filePicker = new FakeFilePicker();
   generateId = (): string => crypto.randomUUID();
   imageCache = new FakeImageCache();
   linkOpener = new FakeLinkOpener();
   networkMonitor = new FakeNetworkMonitor(this.network);
+  PageBrowser: PlatformServices['PageBrowser'] = FakePageBrowser;
   platformSignIns = createFakePlatformSignIns(this.dialogPresenter);
   reportError = (error: unknown): void => console.error(error);
   secureStorage = new FakeStorage();

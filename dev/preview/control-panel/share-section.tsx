@@ -9,10 +9,12 @@ const SHARED_TEXTS = {
   Text: 'Pea toast\n100 g peas\n2 slices rye bread\nBoil the peas for 3 minutes.',
   'No recipe': SAMPLE_LINKS.pageWithoutRecipe,
   'Blocked post': SAMPLE_LINKS.signInWall,
+  'Blocks servers': SAMPLE_LINKS.deviceOnlyPage,
+  'Browser only': SAMPLE_LINKS.browserOnlyPage,
   'Slow site': SAMPLE_LINKS.unresponsivePage,
 };
 
-export function ShareSection({ fakes: { shareReceiver } }: Preview): ReactElement {
+export function ShareSection({ fakes: { apiUrl, shareReceiver } }: Preview): ReactElement {
   return (
     <section>
       <h2>Share to Weeknight</h2>
@@ -21,6 +23,9 @@ export function ShareSection({ fakes: { shareReceiver } }: Preview): ReactElemen
           {label}
         </button>
       ))}
+      <p>
+        <a href={`${apiUrl}/dev/sample.paprikarecipes`}>Download a sample Paprika export</a>
+      </p>
     </section>
   );
 }

@@ -12,6 +12,13 @@ export const nativeFileSharer: FileSharer = {
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
 
+  async shareZipDownload(fileName, { url, headers }) {
+    const file = new File(Paths.cache, DIRECTORY_NAME, fileName);
+    file.parentDirectory.create({ idempotent: true });
+    await File.downloadFileAsync(url, file, { headers, idempotent: true });
+    await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+  },
+
   deleteSharedFiles() {
     const directory = new Directory(Paths.cache, DIRECTORY_NAME);
     if (directory.exists) directory.delete();

@@ -2,15 +2,19 @@ import { FlashList } from '@shopify/flash-list';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { GridCell, useColumnCount } from '../../ui/grid.tsx';
 import { RecipeCard } from '../../ui/recipes/recipe-card.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { useScrollReset } from '../browse/use-scroll-reset.ts';
 import { openRecipe } from '../recipe-detail/open-recipe.ts';
 
 interface CollectionListProps {
   recipes: CatalogRecipe[];
-  header: ReactNode;
+  header?: ReactNode;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
   emptyState: ReactNode;
   /** Renders a button over a corner of a recipe's picture. */
   renderAction?: (recipe: CatalogRecipe) => ReactNode;
@@ -19,13 +23,17 @@ interface CollectionListProps {
 export function CollectionList({
   recipes,
   header,
+  scrollResetKey = '',
   emptyState,
   renderAction,
 }: CollectionListProps): ReactElement {
   const columnCount = useColumnCount();
   const refreshControl = useRefreshControl();
+  const listRef = useScrollReset<CatalogRecipe>(scrollResetKey);
+  const insets = useSafeAreaInsets();
   return (
     <FlashList
+      ref={listRef}
       data={recipes}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
@@ -37,9 +45,12 @@ export function CollectionList({
           </View>
         </GridCell>
       )}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
     />
   );

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useClientState } from '../../hooks/use-client.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
@@ -27,6 +27,7 @@ import {
   describeCollection,
   type CollectionCardProps,
 } from './collection-card.tsx';
+import { PendingImports } from './pending-imports.tsx';
 import { useCollections } from './use-collections.ts';
 
 function openNewCollection(): void {
@@ -62,20 +63,23 @@ function CollectionGrid(): ReactElement {
   if (collections.length === 0 && importedRecipes.length === 0) return <NoCollections />;
 
   const importedSubtitle =
-    importedRecipes.length > 0 ? formatCount(importedRecipes.length, 'recipe') : 'From any link';
-  const cards: CollectionCardProps[] = [
-    ...collections.map((collection) => ({
-      ...collection,
-      subtitle: describeCollection(collection, hasHousehold),
-    })),
-    {
-      id: 'imported',
-      name: 'Imported',
-      subtitle: importedSubtitle,
-      recipes: importedRecipes,
-      icon: Link,
-    },
-  ];
+    importedRecipes.length > 0 ? formatCount(importedRecipes.length, 'recipe') : 'Your own recipes';
+  const importedCard = {
+    id: 'imported',
+    name: 'Imported',
+    subtitle: importedSubtitle,
+    recipes: importedRecipes,
+    icon: Link,
+  };
+  const collectionCards = collections.map((collection) => ({
+    ...collection,
+    subtitle: describeCollection(collection, hasHousehold),
+  }));
+  // An archive can add dozens of collections, which must not hide the list of all its recipes.
+  const cards: CollectionCardProps[] =
+    importedRecipes.length > 0
+      ? [importedCard, ...collectionCards]
+      : [...collectionCards, importedCard];
   return (
     <FlashList
       data={cards}
@@ -86,6 +90,7 @@ function CollectionGrid(): ReactElement {
           <CollectionCard {...item} />
         </GridCell>
       )}
+      ListHeaderComponent={<PendingImports />}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
     />
@@ -95,20 +100,25 @@ function CollectionGrid(): ReactElement {
 function NoCollections(): ReactElement {
   const openImport = useOpenImport();
   return (
-    <ScrollView contentContainerStyle={styles.emptyContent}>
-      <EmptyState
-        illustration={<DishFan names={['spaghetti', 'salmon', 'tacos']} />}
-        title="Keep the ones you love"
-        message="Gather favorites, dinners to try and recipes from around the web."
-      >
-        <Button label="Start a collection" onPress={openNewCollection} />
-        <Button label="Import a recipe" variant="text" onPress={openImport} />
-      </EmptyState>
+    <ScrollView contentContainerStyle={styles.scrollContent}>
+      <PendingImports />
+      <View style={styles.emptyContent}>
+        {' '}
+        <EmptyState
+          illustration={<DishFan names={['spaghetti', 'salmon', 'tacos']} />}
+          title="Keep the ones you love"
+          message="Gather favorites, dinners to try and recipes from around the web."
+        >
+          <Button label="Start a collection" onPress={openNewCollection} />
+          <Button label="Import a recipe" variant="text" onPress={openImport} />
+        </EmptyState>
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.md },
+  scrollContent: { flexGrow: 1 },
   emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.screen },
 });

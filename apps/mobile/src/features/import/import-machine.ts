@@ -1,8 +1,14 @@
 import type { AppClient } from '@weeknight/client/app-client.ts';
 import { getErrorMessage, NetworkError } from '@weeknight/client/api/errors.ts';
+import type { PageDownloader } from '@weeknight/client/import/device-page.ts';
+import { retryThroughDevice } from '@weeknight/client/import/import-page.ts';
 import { IMPORT_ENDPOINTS } from '@weeknight/core/import/import-endpoints.ts';
-import type { ImportJob } from '@weeknight/core/import/import-job.ts';
-import { createEmptyDraft, type DraftUpdate } from '@weeknight/core/import/recipe-draft.ts';
+import type { ImportResult } from '@weeknight/core/import/import-job.ts';
+import {
+  createEmptyDraft,
+  type DraftUpdate,
+  type RecipeDraft,
+} from '@weeknight/core/import/recipe-draft.ts';
 import { type ActorRefFrom, assign, fromPromise, setup } from 'xstate';
 import { type ImportProgress, NO_PROGRESS, readSubmittedText } from './import-progress.ts';
 
@@ -11,6 +17,9 @@ const OFFLINE_RETRY_INTERVAL_MS = 2000;
 
 interface ImportContext {
   api: AppClient['api'];
+  downloadPage: PageDownloader;
+  /** Whether the household already has a recipe from `url`. */
+  hasImported: (url: string) => boolean;
   generateId: () => string;
   progress: ImportProgress;
 }
@@ -18,18 +27,33 @@ interface ImportContext {
 type ImportEvent =
   | { type: 'submitText' | 'changeText'; text: string }
   | { type: 'updateDraft'; update: DraftUpdate }
-  | { type: 'discardText' | 'enterManually' | 'reset' | 'save' };
+  | { type: 'openDraft'; draft: RecipeDraft }
+  | { type: 'discardText' | 'enterManually' | 'reset' | 'save' }
+  | { type: 'allowDuplicate' | 'openPage' | 'closePage' | 'retry' };
+
+/**
+ * Resolves to null while the job runs. The request is idempotent, so it creates the job, polls it,
+ * and resumes it after a restart.
+ */
+async function requestResult(context: ImportContext): Promise<ImportResult | null> {
+  const { jobId, url } = context.progress;
+  const job = await context.api.requestJson(IMPORT_ENDPOINTS.createJob, {
+    params: { id: jobId ?? '' },
+    body: { url: url ?? '' },
+  });
+  return ['queued', 'parsing'].includes(job.status) ? null : retryThroughDevice(context, job);
+}
+
+/** A short link shows to be a duplicate only in its draft, which has the resolved address. */
+function isDuplicate({ progress, hasImported }: ImportContext): boolean {
+  const { url, draft, text, allowsDuplicate } = progress;
+  return url !== null && text === null && !allowsDuplicate && hasImported(draft?.sourceUrl ?? url);
+}
 
 export const importMachine = setup({
   types: { context: {} as ImportContext, input: {} as ImportContext, events: {} as ImportEvent },
   actors: {
-    // The request is idempotent, so it creates the job, polls it, and resumes it after a restart.
-    requestJob: fromPromise<ImportJob, ImportContext>(({ input: { api, progress } }) =>
-      api.requestJson(IMPORT_ENDPOINTS.createJob, {
-        params: { id: progress.jobId ?? '' },
-        body: { url: progress.url ?? '' },
-      }),
-    ),
+    requestResult: fromPromise(({ input }: { input: ImportContext }) => requestResult(input)),
   },
   actions: {
     updateProgress: assign(({ context }, changes: Partial<ImportProgress>) => ({
@@ -53,7 +77,7 @@ export const importMachine = setup({
       target: '.pastingText',
       actions: {
         type: 'updateProgress',
-        params: ({ event }) => ({ text: event.text, jobId: null, errorMessage: null }),
+        params: ({ event }) => ({ text: event.text, errorMessage: null }),
       },
     },
     enterManually: {
@@ -66,11 +90,16 @@ export const importMachine = setup({
         }),
       },
     },
+    openDraft: {
+      target: '.routing',
+      actions: { type: 'updateProgress', params: ({ event }) => ({ draft: event.draft }) },
+    },
     reset: { target: '.enteringLink', actions: { type: 'updateProgress', params: NO_PROGRESS } },
   },
   states: {
     routing: {
       always: [
+        { guard: ({ context }) => isDuplicate(context), target: 'duplicate' },
         { guard: ({ context }) => context.progress.draft !== null, target: 'editing' },
         { guard: ({ context }) => context.progress.text !== null, target: 'pastingText' },
         { guard: ({ context }) => context.progress.jobId !== null, target: 'fetching' },
@@ -79,11 +108,27 @@ export const importMachine = setup({
       ],
     },
     enteringLink: {},
+    duplicate: {
+      on: {
+        allowDuplicate: {
+          target: 'routing',
+          actions: { type: 'updateProgress', params: { allowsDuplicate: true } },
+        },
+      },
+    },
     pastingText: {
       on: {
         discardText: {
           target: 'routing',
-          actions: { type: 'updateProgress', params: { text: null, errorMessage: null } },
+          actions: {
+            type: 'updateProgress',
+            // A link that has not failed continues to be fetched.
+            params: ({ context: { progress, generateId } }) => ({
+              text: null,
+              errorMessage: null,
+              jobId: progress.url && !progress.failure ? (progress.jobId ?? generateId()) : null,
+            }),
+          },
         },
       },
     },
@@ -92,11 +137,11 @@ export const importMachine = setup({
       states: {
         requesting: {
           invoke: {
-            src: 'requestJob',
+            src: 'requestResult',
             input: ({ context }) => context,
             onDone: [
               {
-                guard: ({ event }) => ['queued', 'parsing'].includes(event.output.status),
+                guard: ({ event }) => event.output === null,
                 target: 'waitingForServer',
               },
               {
@@ -105,8 +150,8 @@ export const importMachine = setup({
                   type: 'updateProgress',
                   params: ({ event: { output } }) => ({
                     jobId: null,
-                    draft: output.draft,
-                    errorMessage: output.error,
+                    draft: output?.draft ?? null,
+                    failure: output?.failure ?? null,
                   }),
                 },
               },
@@ -133,7 +178,23 @@ export const importMachine = setup({
         waitingForNetwork: { after: { [OFFLINE_RETRY_INTERVAL_MS]: 'requesting' } },
       },
     },
-    failed: {},
+    failed: {
+      on: {
+        openPage: 'browsing',
+        retry: {
+          target: 'fetching',
+          actions: {
+            type: 'updateProgress',
+            params: ({ context }) => ({
+              jobId: context.generateId(),
+              failure: null,
+              errorMessage: null,
+            }),
+          },
+        },
+      },
+    },
+    browsing: { on: { closePage: 'failed' } },
     editing: {
       on: {
         updateDraft: {

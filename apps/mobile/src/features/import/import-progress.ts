@@ -1,3 +1,4 @@
+import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
 import { buildDraft } from '@weeknight/core/import/build-draft.ts';
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import { findLinks } from '@weeknight/core/import/text/find-links.ts';
@@ -5,7 +6,7 @@ import {
   MAX_RECIPE_TEXT_LENGTH,
   parseRecipeText,
 } from '@weeknight/core/import/text/parse-recipe-text.ts';
-import { NO_RECIPE_MESSAGE } from '@weeknight/core/import/import-job.ts';
+import { type ImportFailure, NO_RECIPE_MESSAGE } from '@weeknight/core/import/import-job.ts';
 
 /** The machine's context. It is stored on every change, and the state is derived from it. */
 export interface ImportProgress {
@@ -14,15 +15,25 @@ export interface ImportProgress {
   jobId: string | null;
   /** Set while the user pastes a recipe. */
   text: string | null;
+  /** Why `text` has no recipe, or why the server did not start the job. */
   errorMessage: string | null;
+  /** Set once `url` has been fetched without a result. */
+  failure: ImportFailure | null;
+  /** Whether the user chose to import `url` although the household has its recipe. */
+  allowsDuplicate: boolean;
   draft: RecipeDraft | null;
 }
+
+/** A field that the stored value lacks has its value from `NO_PROGRESS`. */
+export const IMPORT_PROGRESS_KEY = defineStorageKey<Partial<ImportProgress>>('importProgress');
 
 export const NO_PROGRESS: ImportProgress = {
   url: null,
   jobId: null,
   text: null,
   errorMessage: null,
+  failure: null,
+  allowsDuplicate: false,
   draft: null,
 };
 
@@ -34,11 +45,10 @@ export function readSubmittedText(
   text: string,
   jobId: string,
   failedUrl: string | null,
-): ImportProgress {
-  const rejection = { ...NO_PROGRESS, url: failedUrl, text };
+): Partial<ImportProgress> {
   if (text.length > MAX_RECIPE_TEXT_LENGTH) {
     return {
-      ...rejection,
+      text,
       errorMessage: 'That’s too much text. Paste only the ingredients and steps.',
     };
   }
@@ -51,7 +61,7 @@ export function readSubmittedText(
     };
   if (link) return { ...NO_PROGRESS, url: link, jobId };
   return {
-    ...rejection,
+    text,
     errorMessage: `${NO_RECIPE_MESSAGE}. Include both ingredients and steps.`,
   };
 }

@@ -1,7 +1,9 @@
 import { findLinks } from '@weeknight/core/import/text/find-links.ts';
 import { getStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +11,7 @@ import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';
@@ -39,7 +42,7 @@ export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
       <ImportIllustration />
       <LargeTitle
         title="Import a recipe"
-        subtitle="From a blog, YouTube, TikTok, Instagram or Pinterest. You get clean steps with timers."
+        subtitle="From a recipe site, or a post or video with the recipe in its caption."
       />
       {!isOnline && (
         <Banner icon={CloudOff} message="You’re offline. Importing a link needs a connection." />
@@ -67,7 +70,14 @@ export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
           <Button label="Import recipe" onPress={submitLink} />
         )}
       </View>
-      <EntryAlternatives send={send} />
+      <EntryAlternatives send={send}>
+        <ListRow
+          icon={FolderInput}
+          title="Bring a whole collection"
+          subtitle="Paprika, Mela, Crouton or Recipe Keeper"
+          onPress={() => router.push('/import-archive')}
+        />
+      </EntryAlternatives>
       <Banner
         tone="neutral"
         icon={Share}

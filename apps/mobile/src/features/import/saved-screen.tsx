@@ -6,19 +6,14 @@ import Check from 'lucide-react-native/icons/check';
 import Droplets from 'lucide-react-native/icons/droplets';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
-import { Card } from '../../ui/card.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
-import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
-import { RecipeMeta } from '../../ui/recipes/recipe-meta.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { Text } from '../../ui/text.tsx';
-import { SPACING } from '../../ui/theme/tokens.ts';
+import { RecipePreview } from './recipe-preview.tsx';
 
 export function SavedScreen({ recipe }: { recipe: Recipe }): ReactElement {
   const { defaultServings } = useAccount().user;
@@ -56,13 +51,7 @@ export function SavedScreen({ recipe }: { recipe: Recipe }): ReactElement {
         subtitle="Find it in Collections, under Imported."
         trailing={<IconCircle icon={Check} tone="success" />}
       />
-      <Card isPadded={false}>
-        <RecipeImage image={recipe.image} resolution="large" style={styles.image} />
-        <View style={styles.caption}>
-          <Text variant="heading">{recipe.title}</Text>
-          <RecipeMeta strategy={quickest} />
-        </View>
-      </Card>
+      <RecipePreview recipe={recipe} />
       <Banner
         icon={Droplets}
         tone={savedDishCount > 0 ? 'success' : 'neutral'}
@@ -75,8 +64,3 @@ export function SavedScreen({ recipe }: { recipe: Recipe }): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  image: { aspectRatio: 1.6 },
-  caption: { gap: SPACING.xs, padding: SPACING.lg },
-});

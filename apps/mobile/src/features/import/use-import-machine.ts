@@ -1,50 +1,72 @@
-import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
-import { useMachine } from '@xstate/react';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { copyRecipeContent } from '@weeknight/core/import/copy-recipe.ts';
+import { findRecipeBySource } from '@weeknight/core/import/source-key.ts';
+import { useActorRef, useSelector } from '@xstate/react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import type { SnapshotFrom } from 'xstate';
 import { useConfirm } from '../../hooks/use-confirm.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { importMachine, type SendImportEvent } from './import-machine.ts';
-import { type ImportProgress, NO_PROGRESS } from './import-progress.ts';
+import { IMPORT_PROGRESS_KEY, NO_PROGRESS } from './import-progress.ts';
 import { PENDING_SHARE_KEY } from './pending-share.ts';
 
-const PROGRESS_KEY = defineStorageKey<ImportProgress>('importProgress');
+/** `shareId` changes with each share. `originalRecipeId` and `strategy` name a recipe to copy. */
+export type ImportParameters = Partial<Record<'shareId' | 'originalRecipeId' | 'strategy', string>>;
 
-/** Runs the machine from its stored progress, and feeds it the pending share of each `shareId`. */
-export function useImportMachine(
-  shareId: string | undefined,
-): [SnapshotFrom<typeof importMachine>, SendImportEvent] {
-  const { client, generateId, storage } = useServices();
+/** Runs the machine from its stored progress, and starts the import that `parameters` request. */
+export function useImportMachine({
+  shareId,
+  originalRecipeId,
+  strategy,
+}: ImportParameters): [SnapshotFrom<typeof importMachine>, SendImportEvent] {
+  const { client, downloadPage, generateId, storage } = useServices();
   const confirm = useConfirm();
   const [input] = useState(() => ({
     api: client.api,
+    downloadPage,
+    hasImported: (url: string) =>
+      findRecipeBySource(client.store.getState().sharedRows.importedRecipes, url) !== undefined,
     generateId,
-    progress: storage.read(PROGRESS_KEY) ?? NO_PROGRESS,
+    progress: { ...NO_PROGRESS, ...storage.read(IMPORT_PROGRESS_KEY) },
   }));
-  const [snapshot, send] = useMachine(importMachine, { input });
-  const { progress } = snapshot.context;
+  // Unlike an effect, the observer also stores an event that is sent as the screen closes.
+  const storeProgress = useCallback(
+    ({ context }: SnapshotFrom<typeof importMachine>) =>
+      storage.write(IMPORT_PROGRESS_KEY, context.progress),
+    [storage],
+  );
+  const actor = useActorRef(importMachine, { input }, storeProgress);
+  const snapshot = useSelector(actor, (state) => state);
+  const { send } = actor;
 
-  useEffect(() => storage.write(PROGRESS_KEY, progress), [progress, storage]);
-
-  const importPendingShare = useEffectEvent(async () => {
-    const share = storage.read(PENDING_SHARE_KEY);
-    if (!share) return;
-    storage.remove(PENDING_SHARE_KEY);
-    const hasUnsavedInput = progress.draft !== null || Boolean(progress.text?.trim());
+  async function restartWith(event: Parameters<SendImportEvent>[0]): Promise<void> {
+    const { draft, text } = snapshot.context.progress;
     const canStart =
-      !hasUnsavedInput ||
+      (draft === null && !text?.trim()) ||
       (await confirm({
         title: 'Replace your unsaved draft?',
-        message: 'Importing what you just shared discards the draft you were working on.',
+        message: 'Starting this recipe discards the draft you were working on.',
         confirmLabel: 'Replace',
         cancelLabel: 'Keep draft',
         isDestructive: true,
       }));
     if (!canStart) return;
     send({ type: 'reset' });
-    send({ type: 'submitText', text: share.text });
+    send(event);
+  }
+
+  const startRequestedImport = useEffectEvent(async () => {
+    const original = client.store.getState().catalog.find(({ id }) => id === originalRecipeId);
+    const share = storage.read(PENDING_SHARE_KEY);
+    if (!shareId && original?.source === 'library' && !original.requiresEntitlement) {
+      if (snapshot.context.progress.draft?.originalRecipeId === original.id) return;
+      const content = copyRecipeContent(original, strategy === 'dishSaver' ? strategy : 'quickest');
+      await restartWith({ type: 'openDraft', draft: { ...content, title: `My ${content.title}` } });
+    } else if (share) {
+      storage.remove(PENDING_SHARE_KEY);
+      await restartWith({ type: 'submitText', text: share.text });
+    }
   });
-  useEffect(() => void importPendingShare(), [shareId]);
+  useEffect(() => void startRequestedImport(), [shareId, originalRecipeId]);
 
   return [snapshot, send];
 }

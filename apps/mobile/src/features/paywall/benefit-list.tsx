@@ -17,8 +17,8 @@ const BENEFITS = [
   {
     path: '/import',
     icon: Link,
-    title: 'Import any recipe',
-    detail: 'From a post, a video or a blog',
+    title: 'Bring your own recipes',
+    detail: 'From sites, captions and other recipe apps',
   },
   {
     path: '/recipe',

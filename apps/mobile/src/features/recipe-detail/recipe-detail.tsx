@@ -8,6 +8,7 @@ import { DietaryWarnings } from './dietary-warnings.tsx';
 import { FlavorCard } from './flavor-card.tsx';
 import { ImportActions } from './import-actions.tsx';
 import { IngredientList } from './ingredient-list.tsx';
+import { LibraryActions } from './library-actions.tsx';
 import { PlanEntryBanner } from './plan-entry-banner.tsx';
 import { RecipeActions } from './recipe-actions.tsx';
 import { RecipeHeading } from './recipe-heading.tsx';
@@ -74,6 +75,9 @@ export function RecipeDetail({ recipe }: { recipe: CatalogRecipe }): ReactElemen
             displayOptions={displayOptions}
           />
           {recipe.source === 'import' && <ImportActions recipe={recipe} />}
+          {recipe.source === 'library' && (
+            <LibraryActions recipe={recipe} strategyName={strategyName} />
+          )}
         </>
       )}
     </RecipeLayout>

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DoubleTapGuard } from '../../ui/double-tap-guard.tsx';
+import { useArchiveImportRunner } from '../archive-import/use-archive-import-runner.ts';
 import { BrowseFiltersProvider } from '../browse/browse-filters-provider.tsx';
 import { useSharedCollectionCleanup } from '../collections/use-shared-collection-cleanup.ts';
 import { CookSessionProvider } from '../cook/session/cook-session-provider.tsx';
@@ -13,6 +14,7 @@ import { getScreenOptions } from './get-screen-options.ts';
 /** The routes of a signed-in, onboarded user. */
 export function AppStack(): ReactElement {
   useShareNavigation();
+  useArchiveImportRunner();
   useInviteNavigation();
   useSharedCollectionCleanup();
   useDismissModalsOnBlur();

@@ -7,16 +7,17 @@ import { useServices } from '../../services/services-provider.tsx';
  * sign-out, after an account deletion on any device, and before another user's sign-in.
  */
 export function useSignOutCleanup(): void {
-  const { client, fileSharer, timerNotifier } = useServices();
+  const { client, filePicker, fileSharer, timerNotifier } = useServices();
 
   useEffect(
     () =>
       client.store.subscribe(({ sessionStatus }, previousState) => {
         if (sessionStatus !== 'signedOut' || previousState.sessionStatus === 'signedOut') return;
         timerNotifier.replaceNotifications([]);
+        filePicker.deletePickedFiles();
         fileSharer.deleteSharedFiles();
         void Image.clearDiskCache();
       }),
-    [client, fileSharer, timerNotifier],
+    [client, filePicker, fileSharer, timerNotifier],
   );
 }

@@ -1,14 +1,11 @@
 import { RECIPE_LIMITS } from '@weeknight/core/import/recipe-content.ts';
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
-import { getSiteName } from '@weeknight/core/import/text/find-links.ts';
-import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../ui/badge.tsx';
-import { RecipeImage } from '../../../ui/recipes/recipe-image.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
-import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
+import { SPACING } from '../../../ui/theme/tokens.ts';
 import { TEXT_VARIANTS } from '../../../ui/theme/typography.ts';
+import { DraftImage } from './draft-image.tsx';
 import { NumberField } from './number-field.tsx';
 import type { DraftErrors } from './validate-draft.ts';
 
@@ -24,24 +21,9 @@ function describeYield({ yieldText, isServingsGuessed }: RecipeDraft): string | 
 }
 
 export function DraftDetails({ draft, errors, onChange }: DraftFieldsProps): ReactElement {
-  const { imagePath, sourceUrl } = draft;
-  const sourceBadge = sourceUrl !== null && (
-    <Badge
-      icon={Link}
-      tone={imagePath ? 'surface' : 'neutral'}
-      label={getSiteName(sourceUrl)}
-      style={styles.badge}
-    />
-  );
   return (
     <View style={styles.details}>
-      {imagePath ? (
-        <RecipeImage image={{ smallPath: imagePath, largePath: imagePath }} style={styles.image}>
-          {sourceBadge}
-        </RecipeImage>
-      ) : (
-        sourceBadge
-      )}
+      <DraftImage draft={draft} onChange={(imagePath) => onChange({ imagePath })} />
       <TextField
         label="Title"
         placeholder="Name this dinner"
@@ -86,8 +68,6 @@ export function DraftDetails({ draft, errors, onChange }: DraftFieldsProps): Rea
 
 const styles = StyleSheet.create({
   details: { gap: SPACING.lg, paddingTop: SPACING.sm },
-  image: { aspectRatio: 2.2, padding: SPACING.md, borderRadius: RADII.card },
-  badge: { alignSelf: 'flex-start', maxWidth: '100%' },
   title: {
     fontFamily: TEXT_VARIANTS.subheading.fontFamily,
     fontSize: TEXT_VARIANTS.subheading.fontSize,

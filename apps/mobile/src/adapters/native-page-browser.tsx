@@ -1,0 +1,70 @@
+import {
+  CAPTURE_PAGE_EXPRESSION,
+  parseCapturedPage,
+} from '@weeknight/client/import/capture-page.ts';
+import { SECOND_MS } from '@weeknight/core/time/durations.ts';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { WebView } from 'react-native-webview';
+import type { PageBrowserProps } from '../services/page-browser.ts';
+
+const CAPTURE_TIMEOUT_MS = 10 * SECOND_MS;
+/** Tells the capture from the messages that a page's own scripts post. */
+const MESSAGE_PREFIX = 'weeknight-page:';
+const CAPTURE_SCRIPT = `window.ReactNativeWebView.postMessage('${MESSAGE_PREFIX}' + ${CAPTURE_PAGE_EXPRESSION}); true;`;
+/** Android ignores `mediaCapturePermissionGrantType`, and lends a page the app's camera permission. */
+const DISABLE_CAMERA_SCRIPT =
+  'for (const name of ["mediaDevices", "getUserMedia", "webkitGetUserMedia"]) delete Navigator.prototype[name]; true;';
+const WEB_URL_PATTERN = /^(?:https?|about):/i;
+
+export function NativePageBrowser({
+  ref,
+  initialUrl,
+  onStateChange,
+}: PageBrowserProps): ReactElement {
+  const webViewRef = useRef<WebView<object>>(null);
+  const resolveCaptureRef = useRef<(json: string) => void>(null);
+  const reportFailure = (): void => onStateChange({ status: 'failed' });
+
+  useImperativeHandle(ref, () => ({
+    goBack: () => webViewRef.current?.goBack(),
+    capturePage: () =>
+      new Promise<string>((resolve, reject) => {
+        resolveCaptureRef.current = resolve;
+        setTimeout(
+          () => reject(new Error(`The page posted no capture within ${CAPTURE_TIMEOUT_MS} ms`)),
+          CAPTURE_TIMEOUT_MS,
+        );
+        webViewRef.current?.injectJavaScript(CAPTURE_SCRIPT);
+      }).then(parseCapturedPage),
+  }));
+
+  return (
+    <WebView<object>
+      ref={webViewRef}
+      source={{ uri: initialUrl }}
+      // A URL outside this list would open another app without a tap. The next prop blocks it.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={({ url }) => WEB_URL_PATTERN.test(url)}
+      onOpenWindow={({ nativeEvent: { targetUrl } }) => {
+        if (/^https?:/i.test(targetUrl))
+          webViewRef.current?.injectJavaScript(
+            `location.assign(${JSON.stringify(targetUrl)}); true;`,
+          );
+      }}
+      allowsInlineMediaPlayback
+      decelerationRate="normal"
+      mediaCapturePermissionGrantType="deny"
+      injectedJavaScriptBeforeContentLoaded={DISABLE_CAMERA_SCRIPT}
+      injectedJavaScript={DISABLE_CAMERA_SCRIPT}
+      onNavigationStateChange={({ url, canGoBack }) => onStateChange({ url, canGoBack })}
+      onLoad={() => onStateChange({ status: 'loaded' })}
+      onError={reportFailure}
+      onContentProcessDidTerminate={reportFailure}
+      onRenderProcessGone={reportFailure}
+      onMessage={({ nativeEvent: { data } }) => {
+        if (data.startsWith(MESSAGE_PREFIX))
+          resolveCaptureRef.current?.(data.slice(MESSAGE_PREFIX.length));
+      }}
+    />
+  );
+}
