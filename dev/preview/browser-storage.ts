@@ -11,11 +11,13 @@ export class BrowserStorage extends FakeStorage {
   }
 
   override set(key: string, value: string): void {
+    if (this.isFull) throw new Error(`BrowserStorage has no space for key ${key}`);
     localStorage.setItem(key, value);
   }
 
-  override remove(key: string): void {
-    localStorage.removeItem(key);
+  override remove(key: string): boolean {
+    if (!this.isFull) localStorage.removeItem(key);
+    return !this.isFull;
   }
 
   override clearAll(): void {

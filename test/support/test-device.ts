@@ -7,6 +7,7 @@ import { FakeClock } from '../../dev/fakes/client/fake-clock.ts';
 import { FakeNetwork } from '../../dev/fakes/client/fake-network.ts';
 import { FakeStorage } from '../../dev/fakes/client/fake-storage.ts';
 import type { DevSessionRequest } from '../../dev/dev-api.ts';
+import { stallRequest } from './stall-request.ts';
 import { createTestSession } from './test-server.ts';
 
 /** The real client on in-memory storage, with a switchable network. It stops when the test ends. */
@@ -62,6 +63,20 @@ export class TestDevice {
 
   disconnect() {
     this.network.setMode('offline');
+  }
+
+  /** Leaves the requests whose URL ends with `pathSuffix` unanswered, until `fetch` is reset. */
+  stallRequests(pathSuffix: string) {
+    this.fetch.mockImplementation((url, init) =>
+      url.endsWith(pathSuffix) ? stallRequest(url, init) : this.network.fetch(url, init),
+    );
+  }
+
+  /** Lists the bodies of the requests whose URL ends with `pathSuffix`. */
+  listRequestBodies(pathSuffix: string) {
+    return this.fetch.mock.calls
+      .filter(([url]) => url.endsWith(pathSuffix))
+      .map(([, { body }]) => JSON.parse(String(body)));
   }
 
   /** Restores the network and waits until the device is in sync. */

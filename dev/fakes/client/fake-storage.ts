@@ -3,7 +3,7 @@ import type { KeyValueStorage, SecureStorage } from '@weeknight/client/storage/s
 /** In-memory storage that serves as either storage interface. */
 export class FakeStorage implements KeyValueStorage, SecureStorage {
   readonly values = new Map<string, string>();
-  /** While true, every write fails. */
+  /** While true, every write and removal fails. */
   isFull = false;
 
   getString(key: string): string | undefined {
@@ -19,8 +19,8 @@ export class FakeStorage implements KeyValueStorage, SecureStorage {
     this.values.set(key, value);
   }
 
-  remove(key: string): void {
-    this.values.delete(key);
+  remove(key: string): boolean {
+    return !this.isFull && this.values.delete(key);
   }
 
   clearAll(): void {

@@ -41,7 +41,7 @@ export class SessionManager {
       this.openSession({ token, account });
     } catch (error) {
       if (!isTransientError(error)) reportError(error);
-      // Signing in again recovers from an unreadable token or a missing account, and keeps the queues.
+      // Signing in again recovers from an unreadable token or a missing account, and keeps the queue.
       this.closeSession();
     }
   }
@@ -59,7 +59,7 @@ export class SessionManager {
     this.openSession(session);
   }
 
-  /** Ends the session. The cache and the queues stay, unless the account was deleted. */
+  /** Ends the session. The cache and the queue stay, unless the account was deleted. */
   async handleTokenRejection({ code, message }: ApiError): Promise<void> {
     if (code !== 'account_deleted') return this.expireSession();
     this.context.emitNotice(message);

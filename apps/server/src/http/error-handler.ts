@@ -23,7 +23,9 @@ function convertToApiError(error: FastifyError): ApiError {
 export function reportError(error: FastifyError, request: FastifyRequest): ApiError {
   const apiError = convertToApiError(error);
   const { statusCode, code, cause } = apiError;
-  if (statusCode === 500) request.log.error({ err: error }, 'request failed');
+  // A device cancels its requests when its network changes, which ends a compressed response early.
+  const isCancelled = error.code === 'ERR_STREAM_PREMATURE_CLOSE' && request.socket.destroyed;
+  if (statusCode === 500 && !isCancelled) request.log.error({ err: error }, 'request failed');
   if (cause) request.log[statusCode >= 500 ? 'error' : 'warn']({ err: cause }, code);
   return apiError;
 }

@@ -53,5 +53,5 @@ export function migrateStorage(context: MigrationContext): void {
     storage.write(IS_CONVERTED_KEY, true);
   }
   for (const name of names) storage.remove(buildFormat1Key(name));
-  storage.remove(IS_CONVERTED_KEY);
+  if (storage.flush()) storage.remove(IS_CONVERTED_KEY);
 }

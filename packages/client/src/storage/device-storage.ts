@@ -9,13 +9,14 @@ interface DeviceStorageOptions {
 }
 
 /**
- * Typed JSON values on the device. No method throws: a value that a full device cannot persist is
+ * Typed JSON values on the device. No method throws: a change that a full device cannot persist is
  * kept in memory, where reads find it, until `flush` succeeds.
  */
 export class DeviceStorage {
   private readonly storage: KeyValueStorage;
   private readonly options: DeviceStorageOptions;
-  private readonly unsavedValues = new Map<string, string>();
+  /** Undefined stands for a removal. */
+  private readonly unsavedValues = new Map<string, string | undefined>();
   private readonly listeners = new Set<(key: string | null) => void>();
 
   constructor(storage: KeyValueStorage, options: DeviceStorageOptions) {
@@ -34,7 +35,7 @@ export class DeviceStorage {
   }
 
   readJson(key: StorageKey<unknown>): string | undefined {
-    return this.unsavedValues.get(key) ?? this.storage.getString(key);
+    return this.unsavedValues.has(key) ? this.unsavedValues.get(key) : this.storage.getString(key);
   }
 
   has(key: StorageKey<unknown>): boolean {
@@ -44,7 +45,8 @@ export class DeviceStorage {
   /** Lists the keys that start with `prefix`, in no particular order. */
   listKeys<Value>(prefix: StorageKey<Value>): StorageKey<Value>[] {
     const savedKeys = this.storage.getAllKeys().filter((key) => !this.unsavedValues.has(key));
-    return [...savedKeys, ...this.unsavedValues.keys()].filter((key): key is StorageKey<Value> =>
+    const unsavedKeys = [...this.unsavedValues].flatMap(([key, json]) => (json ? [key] : []));
+    return [...savedKeys, ...unsavedKeys].filter((key): key is StorageKey<Value> =>
       key.startsWith(prefix),
     );
   }
@@ -53,8 +55,20 @@ export class DeviceStorage {
     this.writeJson(key, JSON.stringify(value));
   }
 
-  writeJson(key: StorageKey<unknown>, json: string): void {
+  /** Like `write`, but `value` is persisted only once every earlier change is. */
+  writeInOrder<Value>(key: StorageKey<Value>, value: NoInfer<Value>): void {
+    if (this.flush()) return this.write(key, value);
+    // Moves `key` to the end of the order in which `flush` retries.
+    this.unsavedValues.delete(key);
+    this.unsavedValues.set(key, JSON.stringify(value));
+    this.notifyListeners(key);
+  }
+
+  /** An undefined `json` removes the value. */
+  writeJson(key: StorageKey<unknown>, json: string | undefined): void {
     if (json === this.readJson(key)) return;
+    // If there is space again, the earlier changes are persisted first.
+    this.flush();
     try {
       this.persistValue(key, json);
     } catch (error) {
@@ -69,9 +83,7 @@ export class DeviceStorage {
   }
 
   remove(key: StorageKey<unknown>): void {
-    this.unsavedValues.delete(key);
-    this.storage.remove(key);
-    this.notifyListeners(key);
+    this.writeJson(key, undefined);
   }
 
   clearAll(): void {
@@ -100,8 +112,10 @@ export class DeviceStorage {
     return () => void this.listeners.delete(handleChange);
   }
 
-  private persistValue(key: string, json: string): void {
-    this.storage.set(key, json);
+  private persistValue(key: string, json: string | undefined): void {
+    if (json !== undefined) this.storage.set(key, json);
+    else if (this.storage.getString(key) !== undefined && !this.storage.remove(key))
+      throw new Error(`Failed to remove the value of ${key}`);
     this.unsavedValues.delete(key);
   }
 

@@ -4,7 +4,8 @@ export interface KeyValueStorage {
   getAllKeys(): string[];
   /** @throws Error if the device has no space left. */
   set(key: string, value: string): void;
-  remove(key: string): void;
+  /** Returns whether it removed a value. MMKV appends each removal, so a full device fails it too. */
+  remove(key: string): boolean;
   clearAll(): void;
 }
 

@@ -1,3 +1,4 @@
+import type { ErrorReporter } from '@weeknight/core/api/error-reporter.ts';
 import { MutationRejectedError } from '@weeknight/core/rows/rejection.ts';
 import type { EditAuthor, SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import { applyMutationGroup } from '@weeknight/core/sync/apply-mutation.ts';
@@ -17,6 +18,7 @@ function hasSameItems<Item>(left: readonly Item[], right: readonly Item[]): bool
 /** One scope's confirmed rows with its queued groups applied. */
 export class OptimisticView {
   private readonly author: EditAuthor;
+  private readonly reportError: ErrorReporter;
   private confirmedRows = EMPTY_SCOPE_ROWS;
   private groups: MutationGroup[] = [];
   private publishedRows = EMPTY_SCOPE_ROWS;
@@ -28,8 +30,9 @@ export class OptimisticView {
     { targetRows: SyncedRow[]; changes: RowChanges }
   >();
 
-  constructor(author: EditAuthor) {
+  constructor(author: EditAuthor, reportError: ErrorReporter) {
     this.author = author;
+    this.reportError = reportError;
   }
 
   /** Returns an immutable value, which keeps its identity until the view changes. */
@@ -67,7 +70,7 @@ export class OptimisticView {
         this.applyGroup(this.builder, group);
       } catch (error) {
         // The group stays queued: only the server's result removes it.
-        if (!(error instanceof MutationRejectedError)) throw error;
+        if (!(error instanceof MutationRejectedError)) this.reportError(error);
       }
     }
   }

@@ -138,6 +138,6 @@ export class ScopeReplica {
 
   /** A cursor is persisted only after its rows, so a crash or a full device merely repeats a pull. */
   private saveState(): void {
-    if (this.storage.flush()) this.storage.write(this.stateKey, this.state);
+    this.storage.writeInOrder(this.stateKey, this.state);
   }
 }

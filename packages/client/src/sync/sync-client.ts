@@ -161,7 +161,7 @@ export class SyncClient {
       onPage: () => this.publishState(),
     });
     puller.task.schedule();
-    return { puller, view: new OptimisticView(this.author) };
+    return { puller, view: new OptimisticView(this.author, this.context.reportError) };
   }
 
   private buildVisibleRows(scope: OpenScope): ScopeRows {
