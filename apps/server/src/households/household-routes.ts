@@ -10,7 +10,6 @@ import type { ServerContext } from '../dependencies.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { buildHouseholdError } from './household-errors.ts';
 import {
-  findHouseholdId,
   generateInviteCode,
   lockUserHousehold,
   updateHousehold,
@@ -63,6 +62,8 @@ function runAsOwner(
 export function registerHouseholdRoutes(server: FastifyInstance, context: ServerContext): void {
   registerEndpoint(server, HOUSEHOLD_ENDPOINTS.createHousehold, async ({ userId, body }) => {
     const { name, includesListAndPlan } = body;
+    const account = await getAccount(context, userId);
+    if (account.household?.ownerId === userId && account.household.name === name) return account;
     await context.database
       .transaction()
       .execute((transaction) =>
@@ -73,6 +74,8 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
 
   registerEndpoint(server, HOUSEHOLD_ENDPOINTS.joinHousehold, async ({ userId, body, ip }) => {
     const { inviteCode, includesListAndPlan } = body;
+    const account = await getAccount(context, userId);
+    if (account.household?.inviteCode === inviteCode) return account;
     await recordAttempt(context, JOINS_PER_USER, userId);
     await recordAttempt(context, JOINS_PER_IP_ADDRESS, ip);
     await context.database
@@ -84,7 +87,8 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
   });
 
   registerEndpoint(server, HOUSEHOLD_ENDPOINTS.leaveHousehold, async ({ userId }) => {
-    if (!(await findHouseholdId(context.database, userId))) return getAccount(context, userId);
+    const account = await getAccount(context, userId);
+    if (!account.household) return account;
     return runAsMember(context, userId, (transaction, household) =>
       removeMember(transaction, household, userId),
     );

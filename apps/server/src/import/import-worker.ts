@@ -13,13 +13,12 @@ export async function startImportWorker(
 ): Promise<void> {
   const { jobQueue } = context;
   await jobQueue.createQueue(IMPORT_QUEUE_NAME, {
-    notify: true,
     expireInSeconds: JOB_EXPIRY_SECONDS,
     retryLimit: 2,
   });
   await jobQueue.work(
     IMPORT_QUEUE_NAME,
-    { localConcurrency: CONCURRENT_JOB_COUNT, notifyPollingIntervalSeconds: 2 },
+    { localConcurrency: CONCURRENT_JOB_COUNT },
     async (jobs) => {
       for (const { id } of jobs) {
         const url = await startImportJob(context, id);
