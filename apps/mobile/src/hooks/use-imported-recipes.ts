@@ -30,7 +30,7 @@ function usePlannedRecipeIds(): ReadonlySet<string | null> {
 }
 
 /** Returns the household's imports, newest first. A long list fills in shortly after launch. */
-export function useImportedRecipes(): Recipe[] {
+export function useAllImportedRecipes(): Recipe[] {
   const { storage, appVersion } = useServices();
   const cache = getRecipeCache(storage, appVersion);
   const table = useClientState((state) => state.sharedRows.importedRecipes);
@@ -43,5 +43,16 @@ export function useImportedRecipes(): Recipe[] {
   return useStore(
     cache.progress,
     useShallow(() => cache.listRecipes(rows, plannedIds)),
+  );
+}
+
+/** Like `useAllImportedRecipes`, without the recipes that remain only for another member. */
+export function useImportedRecipes(): Recipe[] {
+  const recipes = useAllImportedRecipes();
+  const table = useClientState((state) => state.sharedRows.importedRecipes);
+  const userId = useClientState((state) => state.account?.user.id);
+  return useMemo(
+    () => recipes.filter(({ id, ownerId }) => ownerId === userId || !table.get(id)?.isOwnerOnly),
+    [recipes, table, userId],
   );
 }

@@ -1,15 +1,13 @@
 import type { ClientState } from '@weeknight/client/client-state.ts';
 import { applyDeclarations } from '@weeknight/core/diets/apply-declarations.ts';
 import { getImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
-import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import type { CatalogRecipe, Recipe } from '@weeknight/core/recipes/recipe.ts';
 import { useMemo } from 'react';
 import { useClientState } from './use-client.ts';
-import { useImportedRecipes } from './use-imported-recipes.ts';
+import { useAllImportedRecipes, useImportedRecipes } from './use-imported-recipes.ts';
 
-/** Returns the library, signature and imported recipes, with the household's food declarations. */
-export function useRecipes(): CatalogRecipe[] {
+function useCatalogAndImports(importedRecipes: Recipe[]): CatalogRecipe[] {
   const catalog = useClientState((state) => state.catalog);
-  const importedRecipes = useImportedRecipes();
   const declarations = useClientState((state) => state.sharedRows.foodDeclarations);
   return useMemo(
     () => [...catalog, ...importedRecipes.map((recipe) => applyDeclarations(recipe, declarations))],
@@ -17,9 +15,14 @@ export function useRecipes(): CatalogRecipe[] {
   );
 }
 
+/** Returns the library, signature and imported recipes, with the household's food declarations. */
+export function useRecipes(): CatalogRecipe[] {
+  return useCatalogAndImports(useImportedRecipes());
+}
+
 /** Builds an index, so call it once per screen. A single row calls `useRecipe`. */
 export function useRecipesById(): ReadonlyMap<string, CatalogRecipe> {
-  const recipes = useRecipes();
+  const recipes = useCatalogAndImports(useAllImportedRecipes());
   return useMemo(() => new Map(recipes.map((recipe) => [recipe.id, recipe])), [recipes]);
 }
 

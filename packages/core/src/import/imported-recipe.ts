@@ -6,6 +6,8 @@ import type { RecipeContent } from './recipe-content.ts';
 export interface ImportedRecipe extends SyncedRow, RecipeContent {
   /** The user who created it. Null after their account is deleted. */
   ownerId: string | null;
+  /** True after another member removed it. Only its owner still finds it; plans and collections keep it. */
+  isOwnerOnly?: boolean;
 }
 
 const recipesByRow = new WeakMap<ImportedRecipe, Recipe>();

@@ -101,7 +101,12 @@ test('an edit does not create a purged recipe', () => {
 });
 
 test('an edit does not restore a deleted recipe', () => {
-  const deletion: Mutation = { type: 'setRecipeDeleted', id: CREATION.id, deleted: true };
+  const deletion: Mutation = {
+    type: 'setRecipeDeleted',
+    id: CREATION.id,
+    deleted: true,
+    hasOwnerLeft: true,
+  };
   expect(applyMutations([CREATION, deletion, buildUpdate({ title: 'Stew' })])?.deleted).toBe(true);
 });
 

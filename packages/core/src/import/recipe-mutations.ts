@@ -29,11 +29,21 @@ export const RECIPE_MUTATIONS = {
     },
   }),
 
+  /** Another user's recipe becomes `isOwnerOnly` instead, unless its owner has left with a copy. */
   setRecipeDeleted: defineMutation({
     tableName: 'importedRecipes',
-    schema: object({ id: keySchema, deleted: boolean().required() }),
+    schema: object({ id: keySchema, deleted: boolean().required(), hasOwnerLeft: boolean() }),
     listTargetIds: ({ id }) => [id],
-    apply: (recipes: Table<ImportedRecipe>, { id, deleted }, context) =>
-      updateRowById(recipes, id, { deleted }, context),
+    apply(
+      recipes: Table<ImportedRecipe>,
+      { id, deleted, hasOwnerLeft },
+      context,
+    ): ImportedRecipe[] {
+      const ownerId = recipes.get(id)?.ownerId ?? context.userId;
+      const canDelete = ownerId === context.userId || hasOwnerLeft;
+      const changes =
+        deleted && !canDelete ? { isOwnerOnly: true } : { deleted, isOwnerOnly: false };
+      return updateRowById(recipes, id, changes, context);
+    },
   }),
 };
