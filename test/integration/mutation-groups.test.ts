@@ -75,6 +75,15 @@ test('a recipe that is rejected after the subscription ends is kept across resta
   ]);
 });
 
+test('a rejected recipe comes with the edits that were queued behind it', async () => {
+  const device = await createSignedInDevice(server);
+  const creation = buildCreateRecipe();
+  const edit = buildUpdateRecipe(creation.id, { title: 'Minted pea toast' });
+  device.client.applyMutationGroups([[creation], [buildAddItem('mint')], [edit]]);
+  await device.client.synchronize();
+  expect(device.state.rejectedGroups).toMatchObject([{ laterMutations: [edit] }]);
+});
+
 test('a dismissed rejection does not return after a restart', async () => {
   const { device } = await createDeviceWithRejectedRecipe();
   device.client.dismissRejectedGroup(device.state.rejectedGroups[0]!.id);

@@ -4,10 +4,31 @@ import type {
   GroupReceipt,
   RejectedGroup,
 } from '@weeknight/core/sync/group-outcome.ts';
+import { getMutationTargets } from '@weeknight/core/sync/mutation-targets.ts';
+import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import type { GroupResult, MutationGroup } from '@weeknight/core/sync/protocol.ts';
 import type { ClientContext } from '../client-context.ts';
 import { StoredList } from '../storage/stored-list.ts';
 import { UNREADABLE_QUEUE_NOTICE } from './notices.ts';
+
+function listTargetKeys(mutation: Mutation): string[] {
+  const { tableName, ids } = getMutationTargets(mutation);
+  return ids.map((id) => `${tableName}/${id}`);
+}
+
+/** Lists the mutations behind `group` in `queuedGroups` that target any of its rows. */
+function listLaterMutations(
+  queuedGroups: readonly MutationGroup[],
+  group: MutationGroup,
+): Mutation[] {
+  const index = queuedGroups.indexOf(group);
+  if (index === -1) return [];
+  const targetKeys = new Set(group.mutations.flatMap(listTargetKeys));
+  return queuedGroups
+    .slice(index + 1)
+    .flatMap((laterGroup) => laterGroup.mutations)
+    .filter((mutation) => listTargetKeys(mutation).some((key) => targetKeys.has(key)));
+}
 
 /** The groups that await the server's result, for all scopes, and the groups that were rejected. */
 export class GroupQueue {
@@ -67,16 +88,18 @@ export class GroupQueue {
     this.rejectedList.removeItems([id]);
   }
 
-  private recordResult(
-    { id, mutations }: MutationGroup,
-    { rejectionCode, notice }: GroupResult,
-  ): GroupOutcome {
+  private recordResult(group: MutationGroup, { rejectionCode, notice }: GroupResult): GroupOutcome {
     if (!rejectionCode) return { status: 'accepted' };
     const rejection = {
       code: rejectionCode,
       message: notice ?? REJECTION_MESSAGES.invalid_mutation,
     };
-    this.rejectedList.appendItem({ id, mutations, ...rejection });
+    this.rejectedList.appendItem({
+      ...rejection,
+      id: group.id,
+      mutations: group.mutations,
+      laterMutations: listLaterMutations(this.groups, group),
+    });
     return { status: 'rejected', ...rejection };
   }
 }

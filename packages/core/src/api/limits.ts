@@ -8,7 +8,7 @@ export const LIMITS = {
   groupsPerBatch: 100,
   /** JSON length of a group's mutations. A character takes at most three bytes of the body. */
   groupCharacters: 600_000,
-  entriesPerMutation: 1000,
+  entriesPerMutation: 20_000,
   /** JSON size of a scope's imported recipes, and separately of its other rows. Excludes tombstones. */
   activeBytesPerQuota: 32_000_000,
   /** Includes tombstones, which bounds repeated adding and deleting. */

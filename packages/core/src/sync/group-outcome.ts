@@ -21,4 +21,6 @@ export interface GroupReceipt {
 export interface RejectedGroup extends Rejection {
   id: string;
   mutations: Mutation[];
+  /** The edits of the same rows that were queued behind it. They miss any row that it would create. */
+  laterMutations: Mutation[];
 }
