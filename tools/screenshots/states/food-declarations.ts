@@ -34,7 +34,7 @@ captureState('unknown-food--declared', async ({ device }) => {
   await pressButton(device.page, 'Tell us');
   await selectSesameAndSoy(device);
   await pressButton(device.page, 'Save');
-  await device.page.getByText('Your note').waitFor();
+  await device.page.getByText('You said').waitFor();
 });
 
 captureState('unknown-food--change', async ({ device }) => {

@@ -27,15 +27,22 @@ export function applyClaims(
 
 /**
  * Returns the distinct components of the foods in `tokens`. A claim applies up to the next
- * conjunction or boundary: "vegan butter and ghee" has milk.
+ * conjunction or boundary after a food: "vegan butter and ghee" has milk.
  */
 export function collectComponents(tokens: readonly NameToken[]): FoodComponent[] {
   const components: FoodComponent[] = [];
   let removed: FoodComponent[] = [];
+  let followsFood = false;
   for (const token of tokens) {
-    if (token.kind === 'claim') removed = [...new Set([...removed, ...token.claim.removes])];
-    if (token.kind === 'conjunction' || token.kind === 'boundary') removed = [];
-    if (token.kind === 'food') components.push(...applyClaims(token.food.contains, removed));
+    if (token.kind === 'claim') {
+      removed = [...new Set([...removed, ...token.claim.removes])];
+    } else if (token.kind === 'food') {
+      components.push(...applyClaims(token.food.contains, removed));
+      followsFood = true;
+    } else if (followsFood && (token.kind === 'conjunction' || token.kind === 'boundary')) {
+      removed = [];
+      followsFood = false;
+    }
   }
   return [...new Set(components)];
 }

@@ -81,6 +81,10 @@ describe('dietary claims', () => {
     expect(deriveProfile('nut-free vegan pesto').allergens).toEqual(['soy']);
   });
 
+  test('claims that a comma separates both apply', () => {
+    expect(deriveProfile('egg-free, gluten-free egg noodles').allergens).toEqual(['soy']);
+  });
+
   test('a claim ends at a conjunction', () => {
     expect(deriveProfile('dairy-free yogurt and sour cream').allergens).toContain('milk');
   });

@@ -16,7 +16,7 @@ describe('describeDietaryProfile', () => {
   it('names an optional food that adds an allergen', () => {
     const profile = deriveDietaryProfile([{ name: 'rice' }, { name: 'feta', isOptional: true }]);
     expect(describeDietaryProfile(profile)).toBe(
-      'Vegan · Gluten-free · Optional feta would add milk',
+      'Vegan · Gluten-free\nOptional feta would add milk',
     );
   });
 });

@@ -52,7 +52,7 @@ export function describeDietaryProfile(profile: DietaryProfile): string {
     .filter((diet) => !diets.some((otherDiet) => otherDiet === STRICTER_DIETS[diet]))
     .map(getDietLabel);
   if (allergens.length > 0) phrases.push(`Contains ${formatAllergens(allergens)}`);
-  return [...phrases, describeOptionalAllergens(profile)].filter(Boolean).join(' · ');
+  return [phrases.join(' · '), describeOptionalAllergens(profile)].filter(Boolean).join('\n');
 }
 
 /** Produces "Vegan · Avoids sesame" for a person. */
@@ -93,12 +93,12 @@ export function describeComponents(components: readonly FoodComponent[]): string
   return labels.length > 0 ? `contains ${formatList(labels)}` : 'suits every diet';
 }
 
-/** Produces "Your note: “house rub” contains soy." `mentions` must not be empty. */
+/** Produces "You said “house rub” contains soy." `mentions` must not be empty. */
 export function describeDeclaredFoods(mentions: readonly FoodMention[]): string {
   if (mentions.length > MAX_LISTED_FOOD_COUNT)
-    return `You noted what ${mentions.length} ingredients contain.`;
+    return `You said what ${mentions.length} ingredients contain.`;
   const clauses = mentions.map(
     ({ name, components }) => `“${name}” ${describeComponents(components)}`,
   );
-  return `Your note: ${clauses.join('; ')}.`;
+  return `You said ${clauses.join('; ')}.`;
 }

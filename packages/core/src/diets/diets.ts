@@ -1,4 +1,4 @@
-import type { FoodComponent } from '../foods/food.ts';
+import { ALLERGEN_COMPONENTS, type FoodComponent } from '../foods/food.ts';
 
 export const DIETS = [
   'vegetarian',
@@ -10,17 +10,7 @@ export const DIETS = [
 ] as const;
 export type Diet = (typeof DIETS)[number];
 
-export const ALLERGENS = [
-  'peanut',
-  'tree-nut',
-  'egg',
-  'milk',
-  'soy',
-  'wheat',
-  'fish',
-  'shellfish',
-  'sesame',
-] as const satisfies FoodComponent[];
+export const ALLERGENS = ALLERGEN_COMPONENTS;
 export type Allergen = (typeof ALLERGENS)[number];
 
 export const DIET_LABELS: Record<Diet, string> = {

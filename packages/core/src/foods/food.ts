@@ -2,11 +2,7 @@ import type { Aisle } from '../ingredients/aisles.ts';
 import type { Amount } from '../quantities/amount.ts';
 import type { MainProtein } from '../recipes/recipe.ts';
 
-/**
- * The constituents that an allergy or a diet excludes. `meat` is any land animal product other than
- * pork. `gluten` is gluten from a source other than wheat: barley, rye or uncertified oats.
- */
-export const FOOD_COMPONENTS = [
+export const ALLERGEN_COMPONENTS = [
   'peanut',
   'tree-nut',
   'egg',
@@ -16,11 +12,13 @@ export const FOOD_COMPONENTS = [
   'fish',
   'shellfish',
   'sesame',
-  'meat',
-  'pork',
-  'gluten',
-  'honey',
 ] as const;
+
+/**
+ * The constituents that an allergy or a diet excludes. `meat` is any land animal product other than
+ * pork. `gluten` is gluten from a source other than wheat: barley, rye or uncertified oats.
+ */
+export const FOOD_COMPONENTS = [...ALLERGEN_COMPONENTS, 'meat', 'pork', 'gluten', 'honey'] as const;
 export type FoodComponent = (typeof FOOD_COMPONENTS)[number];
 
 export interface Food {

@@ -35,6 +35,6 @@ export const REMARK_PATTERN = buildAlternation(String.raw`
   from-(?:the|an?|about|\d+) or-(?:more|less|to|as|a|\d+)
   to-(?:taste|serve|garnish|finish|decorate|dust|coat|cover|top|drizzle|sprinkle|grease)
   to-(?:add|thicken|equal|mix|soak|boil|line|dip|seal|dredge|deglaze|loosen|bind|fill|accompany)
-  (?:i|we|you)-[\w']+ can-be which that aka also-(?:known|called) depending according
+  (?:i|we|you)-[\w']+ can-be which that aka also-(?:known|called) depending according \w+-free$
   to-(?:glaze|season|fry|make|thin|use|yield|brush)
 `);

@@ -1,3 +1,4 @@
+import { findFood } from '../foods/find-food.ts';
 import { NUMBER_WORDS_PATTERN } from '../quantities/number-words.ts';
 import { RANGE_PATTERN } from '../quantities/parse-number.ts';
 import { findUnit } from '../quantities/unit-names.ts';
@@ -23,6 +24,7 @@ const PURPOSE_LABEL_PATTERN = new RegExp(
   String.raw`^(${PURPOSE})(?::|,? such as|,? like) (?=\S)`,
   'i',
 );
+const GROUP_LABEL_PATTERN = /^([a-z ]{1,25}): (?=([\d¼-¾⅐-⅞][^,(]*))/i;
 const TRAILING_AMOUNT_PATTERN = new RegExp(
   String.raw`( ?[:,–-] | [x×] ?| \(x?| )(${RANGE_PATTERN} ?((?:fl )?[a-z]{1,12})?)[.)]?(?=$|, [a-z]| \()`,
   'i',
@@ -36,9 +38,17 @@ export function normalizeLine(text: string): string {
     .replace(/\]/g, ')');
 }
 
+/** Matches a label that is no food before text that names one: "Dressing: 2 tbsp tahini". */
+function matchGroupLabel(line: string): RegExpExecArray | null {
+  const match = GROUP_LABEL_PATTERN.exec(line);
+  if (!match) return null;
+  const [, label = '', firstClause = ''] = match;
+  return findFood(label) === null && findFood(firstClause) !== null ? match : null;
+}
+
 /** Rewrites "To serve: lime wedges" as "lime wedges (to serve)". */
 export function movePurposeToEnd(line: string): string {
-  const [label, purpose = ''] = PURPOSE_LABEL_PATTERN.exec(line) ?? [];
+  const [label, purpose = ''] = PURPOSE_LABEL_PATTERN.exec(line) ?? matchGroupLabel(line) ?? [];
   return label ? `${line.slice(label.length)} (${purpose.toLowerCase()})` : line;
 }
 

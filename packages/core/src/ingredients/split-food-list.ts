@@ -32,6 +32,9 @@ const REMARK_START_PATTERN = new RegExp(
 );
 /** The amount of "1 tsp each cumin, paprika" or "a pinch each of salt and pepper", and its foods. */
 const EACH_PATTERN = /^(.{1,30}?),? \(?each\)?[:,]? (?:of )?(.+)$/i;
+/** The foods of "cumin, paprika (1 tsp each)", and their amount. */
+const TRAILING_EACH_PATTERN =
+  /^([a-z]\D{1,200}?)(?: \(|[,:] | - )([\d¼-¾⅐-⅞][^,()]{1,15}) each\)?$/i;
 
 /** The leading amount stays in the first part, even if it ends in a comma: "1 clove, garlic". */
 function splitParts(text: string): Part[] {
@@ -157,7 +160,8 @@ function splitItems(text: string): string[] {
 export function splitFoodList(line: string): string[] {
   const mayListFoods = listFoodTokens(line).length > 1 || / (?:and|&) /i.test(line);
   if (!mayListFoods) return [line];
-  const [, amountText = '', foodsText = ''] = EACH_PATTERN.exec(line) ?? [];
+  const [, amountText = '', foodsText = ''] =
+    EACH_PATTERN.exec(line.replace(TRAILING_EACH_PATTERN, '$2 each $1')) ?? [];
   const amount = readLeadingAmount(`${amountText} ${foodsText}`);
   return amount.quantity !== null && amount.rest === foodsText
     ? splitItems(foodsText).map((item) => `${amountText} ${item}`)

@@ -62,13 +62,13 @@ export function FoodDeclarationForm({ food, onBack }: FoodDeclarationFormProps):
   return (
     <Sheet
       title={`What’s in “${food.name}”?`}
-      subtitle="Tell us once, and every recipe that uses it follows."
+      subtitle="Applies to every recipe that uses it."
       onDismiss={onBack}
       footer={
         <>
           <Button label="Save" disabled={!selection} onPress={handleSave} />
           {food.isDeclared && (
-            <Button label="Remove note" variant="text" size="small" onPress={handleDelete} />
+            <Button label="Remove answer" variant="text" size="small" onPress={handleDelete} />
           )}
         </>
       }
@@ -88,11 +88,7 @@ export function FoodDeclarationForm({ food, onBack }: FoodDeclarationFormProps):
           onPress={() => changeSelection(hasNoComponents ? null : [])}
         />
       </ChipGroup>
-      <Banner
-        tone={selection ? 'success' : 'surface'}
-        icon={Tag}
-        message={describeSelection(food, selection)}
-      />
+      <Banner tone="surface" icon={Tag} message={describeSelection(food, selection)} />
     </Sheet>
   );
 }

@@ -37,7 +37,7 @@ export function FoodDeclarationsSheet(): ReactElement {
       title="What’s in these?"
       subtitle={
         foods.length > 0
-          ? 'Tell us once, and every recipe that uses them follows.'
+          ? 'Answer once for all your recipes.'
           : 'There’s nothing to add for this recipe.'
       }
       footer={<Button label="Done" onPress={navigateBack} />}

@@ -48,7 +48,7 @@ test('a changed declaration changes the labels', async () => {
   await pressControl('checkbox', 'None of these');
   await pressControl('button', 'Save');
 
-  expect(await screen.findByText('Your note: “zorblax” suits every diet.')).toBeOnTheScreen();
+  expect(await screen.findByText('You said “zorblax” suits every diet.')).toBeOnTheScreen();
   expect(screen.getByText('Vegan · Gluten-free')).toBeOnTheScreen();
 });
 
@@ -56,7 +56,7 @@ test('a removed declaration makes the food unknown again', async () => {
   await renderImport({}, [SESAME_DECLARATION]);
   await pressControl('button', 'Change');
 
-  await pressControl('button', 'Remove note');
+  await pressControl('button', 'Remove answer');
 
   expect(await screen.findByText(/^We can’t check “zorblax”/)).toBeOnTheScreen();
 });

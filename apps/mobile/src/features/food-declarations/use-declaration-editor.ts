@@ -27,7 +27,7 @@ export function useDeclarationEditor(name: string): DeclarationEditor {
     if (!declaration) return;
     client.applyMutations([{ type: 'deleteFoodDeclaration', id }]);
     showToast({
-      message: `Removed your note on “${name}”`,
+      message: `Removed your answer for “${name}”`,
       action: { label: 'Undo', onPress: () => saveDeclaration(declaration.components) },
     });
   }

@@ -109,7 +109,8 @@ export const CONDIMENTS: FoodGroup[] = [
       doubanjiang | chili bean paste | chili bean sauce | toban djan | broad bean paste |
         spicy bean paste | pixian bean paste,
       black bean sauce | black bean garlic sauce, fermented black beans | douchi,
-      plum sauce | duck sauce, sweet and sour sauce, mushroom soy sauce, soup soy sauce,
+      plum sauce | duck sauce, sweet and sour sauce | sweet and sour,
+      mushroom soy sauce, soup soy sauce,
       maggi seasoning | maggi sauce | seasoning sauce | golden mountain sauce,
       sweet bean sauce | tianmianjiang, black bean paste | chunjang,
       yellow bean sauce | yellow bean paste | taucheo,

@@ -14,6 +14,8 @@ test.each([
   ['Chill for 1/2 an hour.', [1800]],
   ['Chill for three quarters of an hour.', [2700]],
   ['Braise for 1h30.', [5400]],
+  ['Braise for 1:30 hours.', [5400]],
+  ['Blend for 30s.', [30]],
   ['Braise for 1h30m.', [5400]],
   ['Braise for 1 hr. 10 min.', [4200]],
   ['Braise for 1 & 1/2 hours.', [5400]],
@@ -36,6 +38,7 @@ test.each([
   'About 10 minutes before serving, warm the plates.',
   'The dressing holds for up to 6 hours.',
   'Add 2 minced shallots and 1 habanero.',
+  'Pipe with a 1M tip.',
   '0:45 intro',
 ])('"%s" has no timer', (text) => {
   expect(extractTimers(text)).toEqual([]);

@@ -13,11 +13,11 @@ const UNIT_SECONDS: Record<string, number> = { h: 3600, m: 60, s: 1 };
 
 const NUMBER = `(?:${NUMBER_WORDS_PATTERN}|${NUMBER_PATTERN})`;
 const RANGE_WORD = String.raw`(?: ?[-–—~] ?|-?[ -](?:to|or|and|up to)[ -])`;
-/** Captures the lower bound. An article, as in "an hour", captures nothing. */
-const AMOUNT = String.raw`(?:(${NUMBER})(?:${RANGE_WORD}${NUMBER})?(?:-?ish| (?:of )?an?\b)?|(?:another|an?)\b)`;
+/** Captures the lower bound and the sixtieths of "1:30 hours". "An hour" captures neither. */
+const AMOUNT = String.raw`(?:(${NUMBER})(?::([0-5]\d))?(?:${RANGE_WORD}${NUMBER})?(?:-?ish| (?:of )?an?\b)?|(?:another|an?)\b)`;
 const FILLER = buildAlternation('more additional extra further full good long or-so or-more');
-/** A one-letter minute or second follows its digits directly: "10m", "30s". */
-const UNIT = String.raw`(hours?|hrs?|h|minutes?|mins?|seconds?|secs?|(?<=(?<!\d)\d{1,3})[ms])(?![a-z])`;
+/** A one-letter minute or second counts in "for 30s" and "1h 10m", not in "the 70s". */
+const UNIT = String.raw`(hours?|hrs?|h|minutes?|mins?|seconds?|secs?|(?<=(?:for |\dh ?)\d{1,3})[ms])(?![a-z])`;
 /** Captures the fraction of "an hour and a half", or the minutes of "1h30". */
 const REMAINDER = String.raw`(?: and (a half|a quarter)\b|(?:(?<=h|hr)|(?<=h) )([0-5]\d)(?!\d|°| ?m(?:in|\b)))?`;
 const DURATION_PATTERN = new RegExp(
@@ -35,11 +35,19 @@ export function findDurations(text: string): DurationMatch[] {
   let previousUnitSeconds = 0;
   let isUpperBound = false;
   for (const match of text.matchAll(DURATION_PATTERN)) {
-    const [matchText, numberText = '1', unit = '', fractionText = '0', minutesText = '0'] = match;
+    const [
+      matchText,
+      numberText = '1',
+      sixtieths = '0',
+      unit = '',
+      fractionText = '0',
+      minutes = '0',
+    ] = match;
     if (ORDINAL_PATTERN.test(matchText)) continue;
     const unitSeconds = UNIT_SECONDS[unit.charAt(0).toLowerCase()] ?? 0;
-    const unitCount = parseWrittenNumber(numberText) + parseWrittenNumber(fractionText);
-    const seconds = Math.round(unitCount * unitSeconds) + Number(minutesText) * 60;
+    const unitCount =
+      parseWrittenNumber(numberText) + Number(sixtieths) / 60 + parseWrittenNumber(fractionText);
+    const seconds = Math.round(unitCount * unitSeconds) + Number(minutes) * 60;
     const endIndex = match.index + matchText.length;
     const previous = durations.at(-1);
     const separator = previous ? text.slice(previous.endIndex, match.index) : '';
