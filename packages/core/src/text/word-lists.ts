@@ -7,3 +7,8 @@ export function splitWordList(wordList: string): string[] {
 export function buildAlternation(wordList: string): string {
   return `(?:${splitWordList(wordList).join('|').replaceAll('-', '[- ]')})`;
 }
+
+/** Returns a pattern that finds any item of `wordList` as whole words, in any letter case. */
+export function buildWordPattern(wordList: string, flags = 'i'): RegExp {
+  return new RegExp(String.raw`\b${buildAlternation(wordList)}(?![a-zà-ÿ\d])`, flags);
+}

@@ -1,6 +1,9 @@
 import { findFood } from '../../foods/find-food.ts';
+import { UNIT_PATTERN } from '../../quantities/unit-names.ts';
+import { buildAlternation } from '../../text/word-lists.ts';
 import { countWords, hasStepNumber, removeStepNumber } from './clean-line.ts';
 import { findImperatives, startsWithImperative } from './cooking-verbs.ts';
+import { isMetadata } from './find-metadata.ts';
 
 /**
  * - `measured-food`: a quantity with a unit or a known food ("2 leeks").
@@ -13,44 +16,72 @@ export type LineKind = 'measured-food' | 'food' | 'instruction' | 'metadata' | '
 
 const MAX_PHRASE_WORD_COUNT = 12;
 const MAX_INGREDIENT_WORD_COUNT = 45;
+const MAX_NAME_WORD_COUNT = 5;
+const MAX_NAME_LENGTH = 100;
+const MAX_AMOUNT_LENGTH = 20;
 
-const UNIT = String.raw`(?:cups?|c|tsps?|tbsps?|tbs|tbl|t|teaspoons?|tablespoons?|g|gr|grams?|kg|ml|l|lit(?:er|re)s?|oz|ounces?|lbs?|pounds?|cloves?|cans?|tins?|pinch|dash|bunch|handful|slices?|sprigs?|sticks?|packages?|pints?|quarts?)\b`;
-const LEADING_QUANTITY =
-  /^(?:about |approx\.? |~ ?)?(?:\.?\d|[¼-¾⅐-⅞]|(?:one|two|three|four|half|(?:an? )?(?:small |large |big |good )?(?:pinch|dash|handful|splash|bunch|few|knob))\b|(?:juice|zest) (?:of|from|and)\b)/i;
-export const MEASURE = new RegExp(String.raw`[\d¼-¾⅐-⅞] ?${UNIT}`, 'i');
+export const DIGIT = String.raw`[\d¼-¾⅐-⅞]`;
+const COUNT_WORD = buildAlternation('one two three four five six eight twelve half');
+const SIZE_WORD = buildAlternation('small large big good');
+const VAGUE_AMOUNT = `(?:an? )?(?:${SIZE_WORD} )?${buildAlternation('pinch dash handful splash bunch few knob')}`;
+const WORDED_AMOUNT = String.raw`(?:${COUNT_WORD}|${VAGUE_AMOUNT}|an? ${UNIT_PATTERN} of|(?:juice|zest) (?:of|from|and))\b`;
+const LEADING_QUANTITY_PATTERN = new RegExp(
+  String.raw`^(?:about |approx\.? |~ ?)?(?:\.?${DIGIT}|${WORDED_AMOUNT})`,
+  'i',
+);
+export const MEASURE_PATTERN = new RegExp(`${DIGIT} ?${UNIT_PATTERN}`, 'i');
+
+const VESSEL = buildAlternation('pan pot bowl tray skillet');
 /** "10-minute noodles", "3 ingredient pancakes", "One pan orzo", "Chili with 40 g protein". */
-const NUMBERED_TITLE =
-  /^\d{1,2}[ -](?:min|ingredient)(?:ute)?s? |^(?:one|1)[ -](?:pan|pot|bowl|tray|skillet) (?!of )|(?:recipes?|protein)$/i;
-const METADATA =
-  /^(?:(?:prep(?:aration)?|cook(?:ing)?|total|active|rest(?:ing)?|chill(?:ing)?|bak(?:e|ing))(?: time\b| ?: ?\d)|(?:serves|servings?|serving size|yields?|makes|feeds|portions?|ready in|time)\b:? ?(?:about )?(?:\d|$)|(?:calories|kcal|protein|carbs|carbohydrates?|(?:total |saturated )?fat|fib(?:er|re)|sodium|cholesterol|(?:macros )?per serving|macros)\b:? ?(?:\d|$)|[\d.,/ –-]{1,12}(?:(?:min(?:ute)?|h(?:ou)?r|serving|portion|person|comment|review|rating|vote|star|share|calorie|k?cal)s?|people|from \d+ \w+)(?: \d+ min\w*)?$|[\d.]{1,6} ?m?g (?:of )?(?:protein|carbs?|fat|fib(?:er|re)|sodium)$|(?:[\d./½]{1,3}x ?)+$)/i;
+const NUMBERED_TITLE_PATTERN = new RegExp(
+  String.raw`^\d{1,2}[ -](?:min|minute|ingredient)s? |^(?:one|1)[ -]${VESSEL} (?!of )|(?:recipes?|protein)$`,
+  'i',
+);
+/** The time of day in a baker's schedule: "8am - Mix the dough". */
+const CLOCK_TIME_PATTERN = /^(?:at )?\d{1,2}(?:(?:[:.]\d\d)? ?[ap]\.?m\b\.?|:\d\d\b)[ ,:–—-]*/i;
+/** Verbs that also start the name of a food: "Brown sugar", "Spray oil". */
+const NAME_VERB = buildAlternation('brown warm roast cool top spray stir-fry');
+const OBJECT_WORD = buildAlternation(`
+  the an? it them your in into with on onto over for until at each all everything together well and
+  to off out down through thinly finely
+`);
+const VERBAL_NAME_PATTERN = new RegExp(String.raw`^${NAME_VERB} (?!${OBJECT_WORD}\b)`, 'i');
+export const VERB_WITH_OBJECT_PATTERN = new RegExp(String.raw`^\S+(?: fry)? ${OBJECT_WORD}\b`, 'i');
 
 export function startsWithQuantity(line: string): boolean {
-  return LEADING_QUANTITY.test(line);
+  return LEADING_QUANTITY_PATTERN.test(line);
 }
 
 export function namesFood(line: string): boolean {
-  return findFood(line.slice(0, 100)) !== null;
+  return findFood(line.slice(0, MAX_NAME_LENGTH)) !== null;
+}
+
+export function startsWithClockTime(line: string): boolean {
+  return CLOCK_TIME_PATTERN.test(line);
+}
+
+/** Removes what may precede a step's verb: its number and its time of day. */
+export function removeStepPrefix(line: string): string {
+  return removeStepNumber(line).replace(CLOCK_TIME_PATTERN, '');
 }
 
 /** Classifies a line that `cleanLine` returned, by its words alone. Letter case is ignored. */
 export function classifyLine(line: string): LineKind {
-  if (METADATA.test(line)) return 'metadata';
-  const text = removeStepNumber(line);
+  if (isMetadata(line)) return 'metadata';
+  const text = removeStepPrefix(line);
   const wordCount = countWords(text);
   const isShort = countWords(text.replace(/ \([^()]*\)/g, '')) <= MAX_PHRASE_WORD_COUNT;
-  if (isShort && NUMBERED_TITLE.test(text)) return 'phrase';
-  if (startsWithQuantity(text) && wordCount <= MAX_INGREDIENT_WORD_COUNT) {
-    if (MEASURE.test(text.slice(0, 20)) || (isShort && namesFood(text))) return 'measured-food';
+  const hasLeadingMeasure = MEASURE_PATTERN.test(text.slice(0, MAX_AMOUNT_LENGTH));
+  if (isShort && !hasLeadingMeasure && NUMBERED_TITLE_PATTERN.test(text)) return 'phrase';
+  if (startsWithQuantity(text) && (isShort || wordCount <= MAX_INGREDIENT_WORD_COUNT)) {
+    if (hasLeadingMeasure || (isShort && namesFood(text))) return 'measured-food';
     if (isShort) return 'food';
   }
   const isSentence = /[.!]$/.test(text) || hasStepNumber(line);
-  // "Brown sugar" and "Warm water" start with a verb too.
-  const startsWithAdjective = /^(?:brown|warm|roast|cool|top) /i.test(text) && !isSentence;
-  if (startsWithImperative(text) && wordCount > 1 && !(startsWithAdjective && wordCount < 6)) {
-    return 'instruction';
-  }
+  const isName = VERBAL_NAME_PATTERN.test(text) && !isSentence && wordCount <= MAX_NAME_WORD_COUNT;
+  if (startsWithImperative(text) && wordCount > 1 && !isName) return 'instruction';
   if ((isSentence || !isShort) && findImperatives(text).length > 0) return 'instruction';
   if (!isShort || /[!?]$/.test(text)) return 'prose';
   if (!namesFood(text)) return 'phrase';
-  return MEASURE.test(text) ? 'measured-food' : 'food';
+  return MEASURE_PATTERN.test(text) ? 'measured-food' : 'food';
 }

@@ -1,99 +1,94 @@
 import type { ExtractedRecipe } from '../extracted-recipe.ts';
-import { extractTimers } from '../steps/extract-timers.ts';
-import { classifyLine, namesFood, startsWithQuantity } from './classify-line.ts';
-import { hasStepNumber, removeStepNumber } from './clean-line.ts';
+import { namesFood, removeStepPrefix } from './classify-line.ts';
+import { classifyWording } from './classify-wording.ts';
+import { removeListNumber, removeStepNumber } from './clean-line.ts';
 import { hasKitchenVerb } from './cooking-verbs.ts';
 import { hasLink } from './find-links.ts';
-import { findYieldText, findTotalMinutes } from './find-metadata.ts';
+import { findTotalMinutes, findYieldText } from './find-metadata.ts';
+import { joinWrappedLines } from './join-wrapped-lines.ts';
 import { capitalizeSentences } from './letter-case.ts';
-import { parseTranscript } from './parse-transcript.ts';
+import { parseProse } from './parse-prose.ts';
+import { type OutlineLine, readOutline } from './read-outline.ts';
 import { readTitle } from './read-title.ts';
-import { attachGroupHeadings, isGroupHeading } from './section-headings.ts';
-import { splitSections, type TextLine } from './split-sections.ts';
-import { splitTextLines } from './split-text-lines.ts';
+import { restoreLineBreaks } from './restore-line-breaks.ts';
+import { attachGroupHeadings, formatGroupHeading, type StepLine } from './section-headings.ts';
+import { splitIngredientList } from './split-ingredient-list.ts';
+import { splitSections } from './split-sections.ts';
+import { listSourceLines, readTextLines } from './split-text-lines.ts';
 
 export const MAX_RECIPE_TEXT_LENGTH = 20_000;
-/** A line of this length that ends in mid-sentence was wrapped by an editor or a mail program. */
-const MIN_WRAPPED_LINE_LENGTH = 60;
 
-const KITCHEN_WORD = /\b(?:store|fridge|refrigerator|freezer|oven|mixture|serve)\b/i;
-const LIST_COMMA = /[,;] (?![^()]{0,60}\))(?:and )?/;
-/** The "and" before a list's last item, when the item before it is measured. */
-const FINAL_CONJUNCTION = /(, [\d¼-¾][^,]{1,40})(?<!half) and (?=[^,]{1,40}$)/i;
-const SPACE_BEFORE_QUANTITY =
-  /(?<=[a-z)])(?<!\b(?:to|or|of|x|plus|about|into)) (?=[\d¼-¾⅐-⅞])(?![^()]{0,60}\))/i;
+/** A line that says no more than the draft's own fields do. */
+const STATED_FIELD_PATTERN = /^(?:serves|servings?|makes|yields?|total|time|\d+ servings)\b.{0,20}$/i;
+const DESCRIPTION_LABEL_PATTERN = /^(?:description|summary|about|intro|introduction)(?:: |:?$)/i;
 
-/** Splits "2 eggs, 1 leek, salt" but not "1 leek, sliced". */
-function splitIngredientList(text: string, isOnlyLine: boolean): string[] {
-  const parts =
-    isOnlyLine && !text.includes(', ')
-      ? text.split(SPACE_BEFORE_QUANTITY)
-      : text.replace(FINAL_CONJUNCTION, '$1, ').split(LIST_COMMA);
-  if (!isOnlyLine && parts.filter(startsWithQuantity).length < 3) return [text];
-  const items: string[] = [];
-  for (const part of parts) {
-    const isNote = items.length > 0 && !classifyLine(part).endsWith('food');
-    items.push(isNote ? `${items.pop()}, ${part}` : part);
-  }
-  return items;
+function readIngredientLines(lines: OutlineLine[]): string[] {
+  return lines.flatMap(({ text, headings }) => [
+    ...headings.slice(-1).map(removeStepNumber).filter(Boolean).map(formatGroupHeading),
+    ...splitIngredientList(removeListNumber(text).replace(/[.,;]$/, ''), lines.length === 1),
+  ]);
 }
 
-function readIngredientLines(lines: TextLine[]): string[] {
-  return lines
-    .filter((line) => line.kind !== 'prose' || !/[!?]$/.test(line.text))
-    .filter((line) => !isGroupHeading(line.text))
-    .flatMap((line) =>
-      splitIngredientList(removeStepNumber(line.text).replace(/[.,;]$/, ''), lines.length === 1),
-    );
-}
-
-function readStepTexts(lines: TextLine[]): string[] {
-  const isPunctuated = lines.some((line) => line.text.endsWith('.'));
-  const texts: string[] = [];
-  let isWrapped = false;
-  for (const { text } of lines) {
-    texts.push(isWrapped && !hasStepNumber(text) ? `${texts.pop()} ${text}` : text);
-    isWrapped = isPunctuated && text.length >= MIN_WRAPPED_LINE_LENGTH && !/[.!?:)]$/.test(text);
-  }
-  const stepLines = removeClosingRemarks(texts).map((text) => ({
-    text,
-    isHeading: isGroupHeading(text),
-  }));
+/** An instruction that introduces ingredients, such as "Whisk together:", is a step as well. */
+function readStepTexts(outline: OutlineLine[], steps: OutlineLine[]): string[] {
+  const stepLines = outline.flatMap((line): StepLine[] => {
+    if (steps.includes(line)) {
+      const headings = line.headings.map((text) => ({ text, isHeading: true }));
+      return [...headings, { text: line.text, isHeading: false }];
+    }
+    return line.headings
+      .filter((text) => line.sectionName !== 'notes' && classifyWording(text.replace(/:$/, '')) === 'command')
+      .map((text) => ({ text, isHeading: false }));
+  });
   return attachGroupHeadings(stepLines).map(capitalizeSentences);
 }
 
-/** Drops the sign-off and credits that follow the last step of a caption. */
-function removeClosingRemarks(texts: string[]): string[] {
-  const isStep = (text: string): boolean =>
-    hasStepNumber(text) ||
-    classifyLine(text) === 'instruction' ||
-    extractTimers(text).length > 0 ||
-    KITCHEN_WORD.test(text) ||
-    (namesFood(text) && !/[!?]$/.test(text));
-  return texts.slice(0, texts.map(isStep).lastIndexOf(true) + 1);
+function listTexts(lines: OutlineLine[]): string[] {
+  return lines.flatMap(({ headings, text }) => [...headings, text]);
+}
+
+/** Reads a recipe that has an ingredient list and steps, or returns null. */
+function parseLists(sourceLines: string[]): ExtractedRecipe | null {
+  const { lines, omittedLines } = readTextLines(sourceLines);
+  const { title, otherLines } = readTitle(joinWrappedLines(lines), omittedLines);
+  const outline = readOutline(otherLines);
+  const { description, ingredients, steps, notes, other } = splitSections(outline);
+  const ingredientLines = readIngredientLines(ingredients);
+  const stepTexts = readStepTexts(outline, steps);
+  const hasCooking = stepTexts.map(removeStepPrefix).some(hasKitchenVerb);
+  if (!ingredientLines.some(namesFood) || !hasCooking) return null;
+
+  const stepText = listTexts(steps).join('\n');
+  const metadataText = lines
+    .map(({ text }) => text)
+    .filter((text) => !stepText.includes(text))
+    .join('\n');
+  return {
+    title,
+    description: listTexts(description)
+      .map((text) => text.replace(DESCRIPTION_LABEL_PATTERN, ''))
+      .join('\n')
+      .trim(),
+    notes: listTexts(notes).join('\n'),
+    yieldText: findYieldText(metadataText) ?? findYieldText(steps.at(-1)?.text ?? ''),
+    totalMinutes: findTotalMinutes(metadataText),
+    ingredientLines,
+    stepTexts,
+    omittedLines: [...listTexts(other), ...omittedLines].filter(
+      (text) => !STATED_FIELD_PATTERN.test(text),
+    ),
+    imageUrl: null,
+  };
 }
 
 /** Reads a recipe from pasted text, a caption or a video description, or returns null. */
 export function parseRecipeText(fullText: string): ExtractedRecipe | null {
   const text = fullText.slice(0, MAX_RECIPE_TEXT_LENGTH);
-  const texts = splitTextLines(text);
-  const { introduction, ingredients, steps } = splitSections(texts);
-  // Steps that state their own amounts read like speech. A linked page is the better source.
-  if (ingredients.length === 0)
-    return hasLink(text)
-      ? null
-      : parseTranscript(texts.map((line) => line.replace(/[.!?]?$/, '.')).join(' '));
-  const ingredientLines = readIngredientLines(ingredients);
-  const stepTexts = readStepTexts(steps);
-  if (!ingredientLines.some(namesFood) || !stepTexts.some(hasKitchenVerb)) return null;
-  const stepLines = new Set(steps.map((line) => line.text));
-  const metadataText = texts.filter((line) => !stepLines.has(line)).join('\n');
-  return {
-    title: readTitle(introduction),
-    yieldText: findYieldText(metadataText),
-    totalMinutes: findTotalMinutes(metadataText),
-    ingredientLines,
-    stepTexts,
-    imageUrl: null,
-  };
+  const sourceLines = listSourceLines(text);
+  return (
+    parseLists(sourceLines) ??
+    parseLists(sourceLines.flatMap(restoreLineBreaks)) ??
+    // A linked page is a better source than the sentences that summarize it.
+    (hasLink(text) ? null : parseProse(sourceLines))
+  );
 }

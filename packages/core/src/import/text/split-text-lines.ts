@@ -1,49 +1,124 @@
 import { splitSentences } from '../steps/split-step-text.ts';
-import { cleanLine } from './clean-line.ts';
-import { hasLink } from './find-links.ts';
-import { normalizeLetterCase } from './letter-case.ts';
+import { classifyLine } from './classify-line.ts';
+import { cleanLine, collapseWhitespace, hasStepNumber } from './clean-line.ts';
+import { expandFrontMatter } from './expand-front-matter.ts';
+import { hasLink, removeLinks } from './find-links.ts';
+import { isInCapitals, normalizeLetterCase } from './letter-case.ts';
+import { isOffTopicSentence, isTechnicalLine } from './off-topic-text.ts';
+import { removeChatPrefixes } from './remove-chat-prefixes.ts';
+import { removeMarkup } from './remove-markup.ts';
 import { restoreLineBreaks } from './restore-line-breaks.ts';
-import { INGREDIENTS_HEADING_WORDS, STEPS_HEADING_WORDS } from './section-headings.ts';
+import { INGREDIENTS_HEADING, STEPS_HEADING } from './section-headings.ts';
 
-const LINE_BREAK = /[\r\n\v\f\u0085\u2028\u2029]/;
-const INLINE_HEADING = new RegExp(
-  String.raw`\b(?:${INGREDIENTS_HEADING_WORDS}|${STEPS_HEADING_WORDS})(?: ?\([^()]{1,30}\))? ?:`,
-  'gi',
+/** A clean line, with the layout that its author gave it. */
+export interface TextLine {
+  text: string;
+  marker: 'bullet' | 'number' | null;
+  /** 1 to 6 for a Markdown heading, `EMPHASIS_LEVEL` for a bold or capitalized line. */
+  headingLevel: number | null;
+  startsParagraph: boolean;
+  isIndented: boolean;
+}
+
+export const EMPHASIS_LEVEL = 7;
+
+const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]|<br ?\/?>\n?|<\/(?:li|p|h\d)>\n?/gi;
+/** A section's heading with its content on the same line: "Method: Boil the peas." */
+const LEADING_HEADING_PATTERN = new RegExp(
+  String.raw`^[ *_#]{0,8}(?:${INGREDIENTS_HEADING}|${STEPS_HEADING})(?: ?\([^()]{1,30}\))?[ *_]{0,3}:[ *_]{0,8}(?=[^\s*_])(?!\d+ min)`,
+  'gim',
 );
-const HASHTAG = /(?:^|\s)#[a-z][^\s#]*(?:#[^\s#]+)*/gi;
-const USER_HANDLE = / @[a-z][\w.]{0,30}\w/gi;
-const CHAPTER_MARKER = /^[([]?\d{1,2}:\d{2}\b| \d{1,2}:\d{2}$/;
-const PROMOTION =
-  /\b(?:follow (?:me|us|for|along|@)|subscribe|(?:link|recipe) (?:is )?in (?:my |our |the )?bio|save this\b|sponsor|affiliate|qualifying purchases|thanks for watching|like (?:and|&) share|leave a (?:like|comment)|\d% off\b|tag (?:me|us|a friend|someone)|comment below|in the comments|use (?:my )?code|check out (?:my|our)|let (?:me|us) know|turn on notifications)/i;
-
 /** Bold and italic letters from Unicode's mathematical alphabets, which captions use as fonts. */
-const STYLED_LETTERS = /[\u{1D400}-\u{1D7FF}]+/gu;
-const STEP_SYMBOL = /(?:\d\uFE0F?\u20E3|[①-⑳]) ?/g;
+const STYLED_LETTER_PATTERN = /[\u{1D400}-\u{1D7FF}]+/gu;
+const STEP_SYMBOL_PATTERN = /(?:\d\uFE0F?\u20E3|[①-⑳]) ?/g;
+const HASH_HEADING_PATTERN = /^ {0,3}(#{1,6}|={1,6})(?: (?=.*\w)|(?=[A-Z][^#]*#*$))/;
+const UNDERLINE_PATTERN = /^ {0,3}(?:={3,}|-{3,}|~{3,}) *$/;
+const EMPHASIZED_LINE_PATTERN = /^\s*(?:[-+*] )?([*_]{1,3})[^\s*_][^*_]*\1:?\s*$/;
+const HASHTAG_PATTERN = /(?:^|\s)#[a-z][^\s#]*(?:#[^\s#]+)*/gi;
+const USER_HANDLE_PATTERN = / @[a-z][\w.]{0,30}\w/gi;
+const FIRST_CHAPTER_PATTERN = /(?:^|[\s([])0?0:\d\d\b/;
+const CHAPTER_PATTERN = /^[([]?\d{1,2}:\d{2}\b| \d{1,2}:\d{2}$/;
 
-function replaceSymbols(text: string): string {
-  return text
+/** Returns the lines of `text` as typed, without the wrapping of a file or a conversation. */
+export function listSourceLines(text: string): string[] {
+  const plainText = text
     .normalize('NFC')
-    .replace(STYLED_LETTERS, (letters) => letters.normalize('NFKC'))
-    .replace(STEP_SYMBOL, (symbol) => ` ${symbol.charAt(0).normalize('NFKC')}. `);
+    .replace(LINE_BREAK_PATTERN, '\n')
+    .replace(STYLED_LETTER_PATTERN, (letters) => letters.normalize('NFKC'))
+    .replace(STEP_SYMBOL_PATTERN, (symbol) => ` ${symbol.charAt(0).normalize('NFKC')}. `)
+    .trim();
+  return removeChatPrefixes(expandFrontMatter(plainText))
+    .replace(/^(?:> ?)+/gm, '')
+    .replace(LEADING_HEADING_PATTERN, '$&\n')
+    .split('\n');
 }
 
-function removePromotions(line: string): string {
-  return splitSentences(line)
-    .filter((sentence) => !PROMOTION.test(sentence))
-    .join(' ')
-    .replace(USER_HANDLE, '');
+function readText(sourceLine: string): string {
+  const cells = sourceLine.trim().startsWith('|') ? sourceLine.replaceAll('|', ' ') : sourceLine;
+  const text = cells.replace(HASH_HEADING_PATTERN, '').replace(HASHTAG_PATTERN, '');
+  return cleanLine(removeMarkup(text)).replace(/ ?(?<!\d)[#=]{1,6}$/, '');
 }
 
-function isRecipeLine(line: string): boolean {
-  return /[\p{L}\d]/u.test(line) && !hasLink(line) && !CHAPTER_MARKER.test(line);
+function findMarker(sourceLine: string, text: string): TextLine['marker'] {
+  if (hasStepNumber(text)) return 'number';
+  const start = collapseWhitespace(sourceLine).slice(0, 4);
+  const isMarkup = /^(?:#|[*_]{2}|[*_]\p{L})/u.test(start);
+  return !isMarkup && !cleanLine(start).startsWith(start.charAt(0)) ? 'bullet' : null;
 }
 
-/** Splits pasted text or a caption into clean lines, without links, hashtags and promotions. */
+function findHeadingLevel(sourceLine: string, underline: string): number | null {
+  const hashes = HASH_HEADING_PATTERN.exec(sourceLine)?.[1];
+  if (hashes) return hashes.length;
+  if (UNDERLINE_PATTERN.test(underline)) return underline.includes('=') ? 1 : 2;
+  return EMPHASIZED_LINE_PATTERN.test(sourceLine) ? EMPHASIS_LEVEL : null;
+}
+
+/** Separates the recipe's text in `line` from links, promotions and pleasantries. */
+function separateOffTopicText(line: string): { text: string; offTopicTexts: string[] } {
+  const text = removeLinks(line);
+  const isAboutLink = hasLink(line) && !['measured-food', 'instruction'].includes(classifyLine(text));
+  if (isAboutLink || isTechnicalLine(line)) return { text: '', offTopicTexts: [line] };
+  const sentences = splitSentences(text);
+  return {
+    text: sentences.filter((sentence) => !isOffTopicSentence(sentence)).join(' '),
+    offTopicTexts: sentences.filter(isOffTopicSentence),
+  };
+}
+
+/** Cleans `sourceLines`. Text that is not about the recipe is returned as `omittedLines`. */
+export function readTextLines(sourceLines: string[]): { lines: TextLine[]; omittedLines: string[] } {
+  const lines: TextLine[] = [];
+  const omittedLines: string[] = [];
+  const hasChapters = sourceLines.some((line) => FIRST_CHAPTER_PATTERN.test(line));
+  const hasFewCapitals = 2 * sourceLines.filter(isInCapitals).length < sourceLines.filter(Boolean).length;
+  let startsParagraph = true;
+  for (const [index, sourceLine] of sourceLines.entries()) {
+    const wholeText = readText(sourceLine);
+    const { text, offTopicTexts } =
+      hasChapters && CHAPTER_PATTERN.test(wholeText)
+        ? { text: '', offTopicTexts: [wholeText] }
+        : separateOffTopicText(wholeText);
+    omittedLines.push(...offTopicTexts);
+    if (!/[\p{L}\d]/u.test(text)) {
+      startsParagraph = true;
+      continue;
+    }
+    const underline = startsParagraph ? (sourceLines[index + 1] ?? '') : '';
+    const capitalsLevel = hasFewCapitals && isInCapitals(text) ? EMPHASIS_LEVEL : null;
+    lines.push({
+      text: normalizeLetterCase(text.replace(USER_HANDLE_PATTERN, '')),
+      marker: findMarker(sourceLine, text),
+      headingLevel: findHeadingLevel(sourceLine, underline) ?? capitalsLevel,
+      startsParagraph,
+      isIndented: /^(?: {2}|\t)/.test(sourceLine),
+    });
+    startsParagraph = false;
+  }
+  return { lines, omittedLines };
+}
+
+/** Splits a caption or a post's title into clean lines, without links, hashtags and promotions. */
 export function splitTextLines(text: string): string[] {
-  const trimmedText = replaceSymbols(text).replace(HASHTAG, '').trim();
-  return (LINE_BREAK.test(trimmedText) ? trimmedText : restoreLineBreaks(trimmedText))
-    .replace(INLINE_HEADING, '\n$&\n')
-    .split(LINE_BREAK)
-    .map((line) => normalizeLetterCase(removePromotions(cleanLine(line))))
-    .filter(isRecipeLine);
+  const sourceLines = listSourceLines(text).flatMap(restoreLineBreaks);
+  return readTextLines(sourceLines).lines.map((line) => line.text);
 }

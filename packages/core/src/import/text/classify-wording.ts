@@ -1,0 +1,88 @@
+import { buildAlternation, buildWordPattern } from '../../text/word-lists.ts';
+import { extractTimers } from '../steps/extract-timers.ts';
+import {
+  classifyLine,
+  type LineKind,
+  MEASURE_PATTERN,
+  namesFood,
+  removeStepPrefix,
+  startsWithClockTime,
+  startsWithQuantity,
+  VERB_WITH_OBJECT_PATTERN,
+} from './classify-line.ts';
+import { countWords } from './clean-line.ts';
+import { findImperatives, hasKitchenVerb, startsWithImperative } from './cooking-verbs.ts';
+
+/**
+ * Refines `LineKind` for text, which has no markup to confirm it.
+ * - `command`: an instruction that cannot be read as an ingredient.
+ * - `ambiguous`: reads as either ("Brown beef", "Toast").
+ */
+export type Wording = LineKind | 'command' | 'ambiguous';
+
+const MAX_NAME_WORD_COUNT = 7;
+/** Verbs that are also foods, amounts or adjectives. */
+const AMBIGUOUS_VERB_PATTERN = new RegExp(
+  String.raw`^${buildAlternation(`
+    brown chop cool crumble cube cut dip dollop drizzle drop garnish grill mash mince mix pat pop
+    pound roast roll rub scoop slice spray spread sprinkle squeeze stir-fry toast top warm whip wrap
+  `)}\b`,
+  'i',
+);
+const SUGGESTION_PATTERN = /^(?:serve|garnish|top|season) (?:with|to taste)\b/i;
+const SENTENCE_WORD_PATTERN = buildWordPattern(`
+  i we you my our this these it they is are was were will can-be should here heres
+`);
+const CLAUSE_START_PATTERN = new RegExp(
+  `^${buildAlternation('when while once after before as if in into to with using meanwhile')} `,
+  'i',
+);
+export const OVEN_SETTING_PATTERN = /\boven\b.{0,12}\b\d{3}|\b\d{3} ?(?:°|degrees|[cf]\b)|\bgas mark\b/i;
+
+/** Returns the words before any note or second sentence. */
+function getFirstClause(text: string): string {
+  return text.split(/[,(:;]|[.?!] [A-Z]| [-–—] /, 1).join('');
+}
+
+/** True when `text` opens with a subject and a verb, as no ingredient does. */
+export function isStatement(text: string): boolean {
+  return SENTENCE_WORD_PATTERN.test(getFirstClause(text).replace(/ (?:if|that|which) .*/, ''));
+}
+
+/** True for a cook's shorthand such as "oven at 350" or "20 min covered". */
+function isSetting(text: string): boolean {
+  return OVEN_SETTING_PATTERN.test(text) || extractTimers(text).length > 0;
+}
+
+function classifyImperative(text: string): Wording {
+  const isOnlyInstruction =
+    !AMBIGUOUS_VERB_PATTERN.test(text) ||
+    VERB_WITH_OBJECT_PATTERN.test(text) ||
+    /\.$|\buntil\b/.test(text) ||
+    findImperatives(text).length > 1 ||
+    extractTimers(text).length > 0;
+  if (!isOnlyInstruction) return classifyLine(text).endsWith('food') ? 'food' : 'ambiguous';
+  return hasKitchenVerb(text) && !SUGGESTION_PATTERN.test(text) ? 'command' : 'instruction';
+}
+
+export function classifyWording(line: string): Wording {
+  const kind = classifyLine(line);
+  const text = removeStepPrefix(line);
+  if (kind === 'metadata') return kind;
+  if (startsWithClockTime(line)) return 'command';
+  if (startsWithImperative(text)) return classifyImperative(text);
+
+  const name = getFirstClause(text);
+  const isQuantified = /^(?:about |~ ?)?[\d¼-¾⅐-⅞]/i.test(text) || (startsWithQuantity(text) && !isStatement(text));
+  if (isQuantified && (namesFood(name) || MEASURE_PATTERN.test(name)) && !isSetting(name))
+    return 'measured-food';
+  if (isSetting(name) || (!isQuantified && hasKitchenVerb(name))) return 'instruction';
+  if (isStatement(text) && !isQuantified) return kind === 'instruction' ? kind : 'prose';
+
+  const isSentence = /[.!]$/.test(text);
+  const startsWithName = countWords(name) <= MAX_NAME_WORD_COUNT && namesFood(name);
+  if (startsWithName && !isSentence && !CLAUSE_START_PATTERN.test(name))
+    return MEASURE_PATTERN.test(text) ? 'measured-food' : 'food';
+  if (!isQuantified && hasKitchenVerb(text)) return 'instruction';
+  return isSentence && !isQuantified && kind === 'food' ? 'phrase' : kind;
+}

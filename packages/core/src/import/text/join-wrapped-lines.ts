@@ -1,0 +1,52 @@
+import { buildAlternation } from '../../text/word-lists.ts';
+import { startsWithQuantity } from './classify-line.ts';
+import { removeStepNumber } from './clean-line.ts';
+import { findSectionName } from './section-headings.ts';
+import type { TextLine } from './split-text-lines.ts';
+
+/** A line of this length that ends in mid-sentence was wrapped by an editor or a mail program. */
+const MIN_WRAPPED_LINE_LENGTH = 55;
+const SENTENCE_END_PATTERN = /[.!?:][)"”]?$/;
+const FUNCTION_WORD = buildAlternation('the an? and or of to with into until for then');
+const OPEN_END_PATTERN = new RegExp(` ${FUNCTION_WORD}$`);
+
+function canContinue(line: TextLine | undefined): line is TextLine {
+  if (!line || line.startsParagraph || line.marker || line.headingLevel) return false;
+  return findSectionName(line.text) === null;
+}
+
+/** Notes without punctuation have long lines too, but no sentence of theirs ever ends. */
+function reachesSentenceEnd(lines: TextLine[], index: number): boolean {
+  const line = lines[index];
+  if (!canContinue(line)) return false;
+  if (/[.!?]\)?(?: [A-Z]|$)/.test(line.text)) return true;
+  return line.text.length >= MIN_WRAPPED_LINE_LENGTH && reachesSentenceEnd(lines, index + 1);
+}
+
+/** `joinedLine` ends with the line before `index`. */
+function continuesLine(joinedLine: TextLine, lines: TextLine[], index: number): boolean {
+  const line = lines[index];
+  const previousText = lines[index - 1]?.text ?? '';
+  if (!canContinue(line) || joinedLine.headingLevel || previousText.endsWith(':')) return false;
+  const isHanging = joinedLine.marker !== null && line.isIndented;
+  if (OPEN_END_PATTERN.test(previousText) || (isHanging && !startsWithQuantity(line.text)))
+    return true;
+  return (
+    previousText.length >= MIN_WRAPPED_LINE_LENGTH &&
+    !SENTENCE_END_PATTERN.test(previousText) &&
+    !startsWithQuantity(removeStepNumber(joinedLine.text)) &&
+    !/^[A-Z][a-z]* (?:the|an?|in|with) /.test(line.text) &&
+    reachesSentenceEnd(lines, index)
+  );
+}
+
+/** Joins the lines of each list item or sentence that was wrapped. */
+export function joinWrappedLines(lines: TextLine[]): TextLine[] {
+  const joinedLines: TextLine[] = [];
+  for (const [index, line] of lines.entries()) {
+    const joinedLine = joinedLines.at(-1);
+    if (joinedLine && continuesLine(joinedLine, lines, index)) joinedLine.text += ` ${line.text}`;
+    else joinedLines.push({ ...line });
+  }
+  return joinedLines;
+}

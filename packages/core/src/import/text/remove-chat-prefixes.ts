@@ -1,0 +1,23 @@
+const DATE = String.raw`\d{1,4}[./-]\d{1,2}(?:[./-]\d{1,4})?`;
+const TIME = String.raw`\d{1,2}[:.]\d\d(?::\d\d)?(?:\s?[ap]\.?m\.?)?`;
+const DAY = String.raw`(?:${DATE}|today|yesterday)(?:,| at)?`;
+const TIMESTAMP = `(?:${DAY} )?${TIME}(?:, ${DATE})?`;
+const SENDER = String.raw`[^\s:]{1,20}(?: [^\s:]{1,20}){0,3}`;
+
+/** What a messenger puts before each message, on the same line or on one of its own. */
+const PREFIX_PATTERNS = [
+  String.raw`\[?${TIMESTAMP}\]?(?: [-–])? (?:${SENDER}:|<${SENDER}>)(?: |$)`,
+  String.raw`${SENDER},? [([]${TIMESTAMP}[)\]](?:: ?|$)`,
+  String.raw`${SENDER}(?: [-–—])? {1,3}${TIMESTAMP}$`,
+].map((source) => new RegExp(String.raw`^\u200E?${source}\n?`, 'gim'));
+/** A single line of such a form may be part of a recipe, unless it has a date or brackets. */
+const CERTAIN_PREFIX_PATTERN = new RegExp(String.raw`\[|${DATE},? `);
+
+/** Removes the time and the sender from each message of a copied conversation. */
+export function removeChatPrefixes(text: string): string {
+  return PREFIX_PATTERNS.reduce((result, pattern) => {
+    const [firstPrefix = '', secondPrefix] = result.match(pattern) ?? [];
+    const isConversation = secondPrefix !== undefined || CERTAIN_PREFIX_PATTERN.test(firstPrefix);
+    return isConversation ? result.replace(pattern, '') : result;
+  }, text);
+}

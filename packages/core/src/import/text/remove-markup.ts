@@ -1,0 +1,23 @@
+import { decodeHTMLStrict } from 'entities';
+import { Lexer, type Token } from 'marked';
+
+const MARKUP_PATTERN = /[*_`[<\\&]|~~/;
+/** The lexer's time is quadratic in the worst case, and longer lines are not Markdown. */
+const MAX_MARKUP_LENGTH = 2000;
+/** "[text][1]" needs its definition, which a single line lacks, and "[[text]]" is a wiki's. */
+const REFERENCE_LINK_PATTERN = /\[([^[\]]+)\]\[[^[\]]*\]|\[\[([^[\]]+)\]\]/g;
+
+function getTokenText(token: Token): string {
+  if (token.type === 'image' || token.type === 'html') return '';
+  // A single tilde means "about": "~5 minutes or ~1 cup".
+  if (token.type === 'del') return token.raw.startsWith('~~') ? '' : token.raw;
+  if ('tokens' in token && token.tokens) return token.tokens.map(getTokenText).join('');
+  return 'text' in token ? token.text : token.raw;
+}
+
+/** Returns the text of one line without its Markdown and HTML: emphasis, links, images and tags. */
+export function removeMarkup(line: string): string {
+  if (!MARKUP_PATTERN.test(line) || line.length > MAX_MARKUP_LENGTH) return line;
+  const tokens = Lexer.lexInline(line.replace(REFERENCE_LINK_PATTERN, '$1$2'));
+  return decodeHTMLStrict(tokens.map(getTokenText).join(''));
+}
