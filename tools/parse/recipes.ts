@@ -1,7 +1,7 @@
 import { deriveLabels } from '@weeknight/core/diets/derive-labels.ts';
 import { buildDraft } from '@weeknight/core/import/build-draft.ts';
 import { buildImportedRecipe } from '@weeknight/core/import/build-imported-recipe.ts';
-import { readGroupName } from '@weeknight/core/import/ingredient-groups.ts';
+import { isGroupLine } from '@weeknight/core/import/ingredient-groups.ts';
 import { listStepTimers } from '@weeknight/core/import/steps/timed-steps.ts';
 import { parseRecipeText } from '@weeknight/core/import/text/parse-recipe-text.ts';
 import { extractPageRecipe } from '@weeknight/server/import/extraction/extract-page-recipe.ts';
@@ -17,7 +17,7 @@ export async function parseRow(row: { text: string } | { html: string }): Promis
   const { diets, allergens, unknownIngredientNames } = deriveLabels(recipe.dietaryProfile.mentions);
   return {
     title: recipe.title,
-    ingredients: draft.ingredients.map(({ text }) => text).filter((text) => !readGroupName(text)),
+    ingredients: draft.ingredients.map(({ text }) => text).filter((text) => !isGroupLine(text)),
     steps: draft.steps.map((step) => step.text),
     timers: draft.steps.flatMap(listStepTimers),
     diets,

@@ -10,6 +10,10 @@ export function readGroupName(line: string): string | null {
   return name !== undefined && parseIngredientLine(name).quantity === null ? name : null;
 }
 
+export function isGroupLine(line: string): boolean {
+  return readGroupName(line) !== null;
+}
+
 /** Parses an ingredient list. Each ingredient belongs to the nearest heading above it. */
 export function parseIngredientList(lines: string[]): ParsedIngredient[] {
   const ingredients: ParsedIngredient[] = [];

@@ -1,13 +1,14 @@
 import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
 import { parsePage } from '../html/parse-page.ts';
+import { completeIngredients } from './complete-ingredients.ts';
 import { findJsonLdNodes } from './json-ld.ts';
 import { findMicrodataRecipeNode } from './microdata.ts';
-import { removeRepetitions } from './remove-repetitions.ts';
+import { removeEmptyGroups, removeRepetitions } from './remove-repetitions.ts';
 import { hasIngredients, isRecipeNode, readSchemaRecipe } from './schema-recipe.ts';
 import { extractStructureRecipe } from './structure/extract-structure-recipe.ts';
 
 const MAX_RECIPE_NODE_COUNT = 5;
-/** Markup with less than this is often a teaser or a garbled list, so the page is read too. */
+/** Markup with less than this is often a teaser or a garbled list, which the page may replace. */
 const MIN_TRUSTED_QUANTITY_COUNT = 4;
 const MIN_TRUSTED_STEPS_LENGTH = 150;
 /** How many times longer a later source's list must be to replace a short one. */
@@ -48,10 +49,13 @@ function mergeRecipes(preferred: ExtractedRecipe, fallback: ExtractedRecipe): Ex
     getStepsLength(fallback) >= REPLACEMENT_RATIO * getStepsLength(preferred);
   return {
     title: preferred.title || fallback.title,
+    description: preferred.description || fallback.description,
+    notes: preferred.notes || fallback.notes,
     yieldText: preferred.yieldText ?? fallback.yieldText,
     totalMinutes: preferred.totalMinutes ?? fallback.totalMinutes,
     ingredientLines: (replacesIngredients ? fallback : preferred).ingredientLines,
     stepTexts: (replacesSteps ? fallback : preferred).stepTexts,
+    omittedLines: (replacesIngredients ? fallback : preferred).omittedLines,
     imageUrl: preferred.imageUrl ?? fallback.imageUrl,
   };
 }
@@ -67,14 +71,22 @@ export async function extractPageRecipe(html: string): Promise<ExtractedRecipe |
   const jsonLdRecipes = [...new Set([...recipeNodes.filter(hasIngredients), ...recipeNodes])]
     .slice(0, MAX_RECIPE_NODE_COUNT)
     .map((node) => readSchemaRecipe(node, nodes));
-  const completeRecipe = jsonLdRecipes.find(isComplete);
-  if (completeRecipe) return removeRepetitions(completeRecipe);
-
   const page = await parsePage(html);
-  const recipe = [
-    ...jsonLdRecipes.slice(0, 1),
-    readSchemaRecipe(findMicrodataRecipeNode(page) ?? {}, []),
-    extractStructureRecipe(page),
-  ].reduce(mergeRecipes);
-  return hasBothLists(recipe) ? removeRepetitions(recipe) : null;
+  const { recipe: structureRecipe, ingredientLists } = extractStructureRecipe(page);
+  const recipe = removeRepetitions(
+    [
+      ...[...jsonLdRecipes.filter(isComplete), ...jsonLdRecipes].slice(0, 1),
+      readSchemaRecipe(findMicrodataRecipeNode(page) ?? {}, []),
+      structureRecipe,
+    ].reduce(mergeRecipes),
+  );
+  if (!hasBothLists(recipe)) return null;
+
+  // Markup has no groups, and it may lack an ingredient that the page shows.
+  const { ingredientLines, omittedLines } = completeIngredients(recipe.ingredientLines, ingredientLists);
+  return {
+    ...recipe,
+    ingredientLines: removeEmptyGroups(ingredientLines),
+    omittedLines: [...(recipe.omittedLines ?? []), ...omittedLines],
+  };
 }

@@ -53,9 +53,9 @@ test('reads steps from escaped HTML', async () => {
   expect((await extractWith({ recipeInstructions })).stepTexts).toEqual(['Sauté.', 'Serve.']);
 });
 
-test('leaves group headings out of the ingredients', async () => {
-  const recipeIngredient = ['For the soup:', '1 lb peas'];
-  expect((await extractWith({ recipeIngredient })).ingredientLines).toEqual(['1 lb peas']);
+test('keeps the headings of groups', async () => {
+  const recipeIngredient = ['BASE', '1 lb peas', '<h4>Broth</h4>', '2 cups stock', 'To serve', 'mint'];
+  expect((await extractWith({ recipeIngredient })).ingredientLines).toEqual(['Base:', '1 lb peas', 'Broth:', '2 cups stock', 'To serve:', 'mint']);
 });
 
 test.each([

@@ -1,8 +1,8 @@
 import { parseJson } from './parse-json.ts';
-import { repairJson } from './repair-json.ts';
+import { parseInvalidJson } from './repair-json.ts';
 import { isSchemaNode, type SchemaNode } from './schema-values.ts';
 
-const SCRIPT_TYPE = /application\/ld(?:\+|&#x2b;|&#0?43;|&plus;)json[^<>]{0,500}>/gi;
+const SCRIPT_TYPE_PATTERN = /application\/ld(?:\+|&#x2b;|&#0?43;|&plus;)json[^<>]{0,500}>/gi;
 const MAX_TOTAL_LENGTH = 600_000;
 const MAX_SCRIPT_COUNT = 100;
 
@@ -11,7 +11,7 @@ function findScriptTexts(html: string): string[] {
   const scriptTexts: string[] = [];
   let totalLength = 0;
   const endTag = /<\/script/gi;
-  for (const match of html.matchAll(SCRIPT_TYPE)) {
+  for (const match of html.matchAll(SCRIPT_TYPE_PATTERN)) {
     if (match.index < endTag.lastIndex) continue;
     const startIndex = match.index + match[0].length;
     endTag.lastIndex = startIndex;
@@ -28,7 +28,7 @@ function findScriptTexts(html: string): string[] {
 /** Returns every object in the page's JSON-LD, at any depth, outermost first. */
 export function findJsonLdNodes(html: string): SchemaNode[] {
   const values = findScriptTexts(html).map(
-    (text) => parseJson(text) ?? parseJson(repairJson(text)),
+    (text) => parseJson(text) ?? parseInvalidJson(text),
   );
   // The loop also visits the values that it appends.
   for (const value of values) {

@@ -1,18 +1,24 @@
 import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
+import { isGroupLine } from '@weeknight/core/import/ingredient-groups.ts';
 import { parseIngredientLine } from '@weeknight/core/ingredients/parse-ingredient-line.ts';
+import { findUnit, MEASURING_UNIT_PATTERN } from '@weeknight/core/quantities/unit-names.ts';
+import { getUnitSystem } from '@weeknight/core/quantities/units.ts';
 
-const METRIC_AMOUNT = /^[^a-wyz]{1,12}(?:g|kg|ml|l)\b/i;
-const US_AMOUNT = /^[^a-wyz]{1,12}(?:oz|fl|lbs?|cups?|ounces?|pounds?)\b/i;
+/** The group is the unit of a line's leading amount. */
+const LEADING_UNIT_PATTERN = new RegExp(`^[^a-wyz]{1,12}(${MEASURING_UNIT_PATTERN})`, 'i');
 const STEP_PREFIX_LENGTH = 40;
 const MIN_MATCH_FRACTION = 0.6;
 /** The search for repeats is quadratic, so longer lists are cut first. */
 const MAX_LINE_COUNT = 200;
 
+function findUnitSystem(line: string): string | null {
+  const spelling = LEADING_UNIT_PATTERN.exec(line)?.[1];
+  return spelling ? getUnitSystem(findUnit(spelling)) : null;
+}
+
 function isConversion(line: string, other: string): boolean {
-  return (
-    (METRIC_AMOUNT.test(line) && US_AMOUNT.test(other)) ||
-    (US_AMOUNT.test(line) && METRIC_AMOUNT.test(other))
-  );
+  const system = findUnitSystem(line);
+  return system !== null && (findUnitSystem(other) ?? system) !== system;
 }
 
 function isEquivalent(line: string, other = ''): boolean {
@@ -87,11 +93,28 @@ function removeSecondSize(recipe: ExtractedRecipe): ExtractedRecipe {
     : recipe;
 }
 
-/** Pages list a recipe twice for a metric and a US tab, or for a phone and a desktop layout. */
+/** Keeps each heading of `allLines` whose first ingredient is in `keptLines`, unless it heads them all. */
+function restoreHeadings(keptLines: string[], allLines: string[]): string[] {
+  const lines: string[] = [];
+  let keptCount = 0;
+  for (const [index, line] of allLines.entries()) {
+    if (line !== keptLines[keptCount]) continue;
+    lines.push(...allLines.slice(Math.max(index - 1, 0), index).filter(isGroupLine), line);
+    keptCount += 1;
+  }
+  return lines.slice(1).some(isGroupLine) ? lines : keptLines;
+}
+
+/** Pages list a recipe twice for a metric and a US tab, or for a narrow and a wide layout. */
 export function removeRepetitions(recipe: ExtractedRecipe): ExtractedRecipe {
-  return removeSecondSize({
+  const { ingredientLines, stepTexts } = removeSecondSize({
     ...recipe,
-    ingredientLines: removeRepeatedLines(recipe.ingredientLines),
+    ingredientLines: removeRepeatedLines(recipe.ingredientLines.filter((line) => !isGroupLine(line))),
     stepTexts: removeRepeatedLines(recipe.stepTexts),
   });
+  return { ...recipe, ingredientLines: restoreHeadings(ingredientLines, recipe.ingredientLines), stepTexts };
+}
+
+export function removeEmptyGroups(lines: string[]): string[] {
+  return restoreHeadings(lines.filter((line) => !isGroupLine(line)), lines);
 }

@@ -5,6 +5,7 @@ import {
   findProperty,
   isSchemaNode,
   listValues,
+  readLines,
   readMinutes,
   readText,
   type SchemaNode,
@@ -18,6 +19,7 @@ const INGREDIENTS_PROPERTIES = [
   'ingredient',
 ];
 const STEPS_PROPERTIES = ['recipeInstructions', 'step', 'recipeInstruction', 'instructions'];
+const NOTES_PROPERTIES = ['recipeNotes', 'notes'];
 
 export function isRecipeNode(node: SchemaNode): boolean {
   return listValues(node['@type']).some(
@@ -53,6 +55,8 @@ function readImageUrl(images: unknown, nodes: SchemaNode[]): string | null {
 export function readSchemaRecipe(node: SchemaNode, nodes: SchemaNode[]): ExtractedRecipe {
   return {
     title: readText(findProperty(node, ['name', 'headline'])),
+    description: readText(node.description),
+    notes: listValues(findProperty(node, NOTES_PROPERTIES)).flatMap(readLines).join('\n'),
     yieldText: readYieldText(findProperty(node, ['recipeYield', 'yield'])),
     totalMinutes: readTotalMinutes(node),
     ingredientLines: readIngredientLines(findProperty(node, INGREDIENTS_PROPERTIES)),

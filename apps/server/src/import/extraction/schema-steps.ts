@@ -25,9 +25,9 @@ const CONTENT_PROPERTIES = [
   '@value',
 ];
 /** The start of the next step in "1. Boil. 2. Drain." */
-const INLINE_STEP_NUMBER = /(?<=[.!)]) ?(?=(?:Step )?\d{1,2}[.):] [A-Z])/;
+const INLINE_STEP_NUMBER_PATTERN = /(?<=[.!)]) ?(?=(?:Step )?\d{1,2}[.):] [A-Z])/;
 /** A sentence end that lost its space, or gained a comma, when a site joined its paragraphs. */
-const JOINED_SENTENCE_END = /(?<=[a-z]{2}[.!]),?(?=[A-Z][a-z])/g;
+const JOINED_SENTENCE_END_PATTERN = /(?<=[a-z]{2}[.!]),?(?=[A-Z][a-z])/g;
 
 /** Returns a step's or section's name, unless it only numbers the step or repeats its text. */
 function readHeading(node: SchemaNode, firstLine: string): StepLine[] {
@@ -39,9 +39,9 @@ function readHeading(node: SchemaNode, firstLine: string): StepLine[] {
 
 function readTextLines(value: unknown): StepLine[] {
   return readLines(value)
-    .flatMap((line) => (hasStepNumber(line) ? line.split(INLINE_STEP_NUMBER) : line))
+    .flatMap((line) => (hasStepNumber(line) ? line.split(INLINE_STEP_NUMBER_PATTERN) : line))
     .map((line) => ({
-      text: line.replace(JOINED_SENTENCE_END, ' '),
+      text: line.replace(JOINED_SENTENCE_END_PATTERN, ' '),
       isHeading: isGroupHeading(line),
     }));
 }

@@ -7,7 +7,7 @@ export type SchemaNode = Record<string, unknown>;
 
 const MAX_TEXT_LENGTH = 20_000;
 const MAX_VALUE_COUNT = 200;
-const ISO_DURATION = /^P(?:0+Y)?(?:0+M)?(?:(\d+)D)?T?(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?$/i;
+const ISO_DURATION_PATTERN = /^P(?:0+Y)?(?:0+M)?(?:(\d+)D)?T?(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?$/i;
 
 export function isSchemaNode(value: unknown): value is SchemaNode {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -45,7 +45,7 @@ export function readText(value: unknown): string {
 /** Reads an ISO 8601 duration, written words, or the upper bound of a range object. */
 export function readMinutes(value: unknown): number | null {
   const text = readText(isSchemaNode(value) ? (value.maxValue ?? value.minValue ?? value) : value);
-  const [days = 0, hours = 0, minutes = 0, seconds = 0] = (ISO_DURATION.exec(text) ?? [])
+  const [days = 0, hours = 0, minutes = 0, seconds = 0] = (ISO_DURATION_PATTERN.exec(text) ?? [])
     .slice(1)
     .map((part) => Number(part) || 0);
   const isoSeconds = ((days * 24 + hours) * 60 + minutes) * 60 + seconds;

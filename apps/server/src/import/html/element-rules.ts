@@ -9,7 +9,7 @@ const BLOCK_TAG_NAMES = new Set(
 const UNREADABLE_TAG_NAMES = new Set(
   'script style noscript template svg select textarea iframe video audio canvas'.split(' '),
 );
-const SCREEN_READER_CLASS = /sr-only|screen-reader|visually-?hidden/i;
+const SCREEN_READER_CLASS_PATTERN = /sr-only|screen-reader|visually-?hidden/i;
 
 /** Returns the whitespace that separates the element's text from the text around it. */
 export function getSeparator(tagName: string): string {
@@ -19,7 +19,7 @@ export function getSeparator(tagName: string): string {
 
 /** True for an element whose text a sighted reader never sees as page content. */
 export function isUnreadable({ tagName, attributes }: PageElement): boolean {
-  return UNREADABLE_TAG_NAMES.has(tagName) || SCREEN_READER_CLASS.test(attributes.class ?? '');
+  return UNREADABLE_TAG_NAMES.has(tagName) || SCREEN_READER_CLASS_PATTERN.test(attributes.class ?? '');
 }
 
 type Tag = Pick<PageElement, 'tagName' | 'attributes'>;

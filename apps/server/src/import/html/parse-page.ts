@@ -13,6 +13,7 @@ function createPageParser(page: Page): Parser {
   const openElements: PageElement[] = [];
   let unreadableElement: PageElement | null = null;
   let lastClosedElement: PageElement | undefined;
+  let endsWithDigit = false;
 
   const parser: Parser = new Parser({
     onopentag(tagName, attributes): void {
@@ -30,7 +31,11 @@ function createPageParser(page: Page): Parser {
       }
     },
     ontext(text): void {
-      if (!unreadableElement) page.text += text.replace(/\s+/g, ' ');
+      if (unreadableElement) return;
+      // The numerator in "1<sup>1</sup>/<sub>2</sub>" must not join the whole number.
+      const isNumerator = endsWithDigit && openElements.at(-1)?.tagName === 'sup' && /^\d/.test(text);
+      page.text += (isNumerator ? ' ' : '') + text.replace(/\s+/g, ' ');
+      endsWithDigit = /\d/.test(text.slice(-1));
     },
     onclosetag(tagName): void {
       lastClosedElement = openElements.pop();

@@ -73,8 +73,9 @@ export function classifyLine(line: string): LineKind {
   const isShort = countWords(text.replace(/ \([^()]*\)/g, '')) <= MAX_PHRASE_WORD_COUNT;
   const hasLeadingMeasure = MEASURE_PATTERN.test(text.slice(0, MAX_AMOUNT_LENGTH));
   if (isShort && !hasLeadingMeasure && NUMBERED_TITLE_PATTERN.test(text)) return 'phrase';
-  if (startsWithQuantity(text) && (isShort || wordCount <= MAX_INGREDIENT_WORD_COUNT)) {
-    if (hasLeadingMeasure || (isShort && namesFood(text))) return 'measured-food';
+  if (startsWithQuantity(text) && wordCount <= MAX_INGREDIENT_WORD_COUNT) {
+    const name = isShort ? text : (/^[^,]{1,40}(?=,)/.exec(text)?.[0] ?? '');
+    if (hasLeadingMeasure || namesFood(name)) return 'measured-food';
     if (isShort) return 'food';
   }
   const isSentence = /[.!]$/.test(text) || hasStepNumber(line);

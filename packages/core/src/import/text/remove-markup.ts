@@ -8,6 +8,8 @@ const MAX_MARKUP_LENGTH = 2000;
 const REFERENCE_LINK_PATTERN = /\[([^[\]]+)\]\[[^[\]]*\]|\[\[([^[\]]+)\]\]/g;
 
 function getTokenText(token: Token): string {
+  // The numerator in "1<sup>1</sup>/<sub>2</sub>" must not join the whole number.
+  if (token.raw === '<sup>') return ' ';
   if (token.type === 'image' || token.type === 'html') return '';
   // A single tilde means "about": "~5 minutes or ~1 cup".
   if (token.type === 'del') return token.raw.startsWith('~~') ? '' : token.raw;

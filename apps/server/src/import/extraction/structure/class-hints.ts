@@ -5,10 +5,10 @@ export type ClassHint = 'ingredients' | 'steps' | 'other' | 'control' | 'comment
 
 const CONTROL_TAG_NAMES = new Set(['nav', 'button', 'figcaption', 'title']);
 const PAGE_TAG_NAMES = new Set(['html', 'body', 'main', 'article']);
-const COMMENTS_NAME = /(?:^| )(?:comments?|comment-?list|comments-area|reviews)(?: |$)/;
-const INGREDIENTS_NAME = /ingredient/;
-const STEPS_NAME = /instruction|(?<!flex-)direction|method|preparation|(?<![a-z])steps?(?![a-z])/;
-const OTHER_NAME = /nutrition|equipment|(?<![a-z])(?:notes|tips?)(?![a-z])/;
+const COMMENTS_NAME_PATTERN = /(?:^| )(?:comments?|comment-?list|comments-area|reviews)(?: |$)/;
+const INGREDIENTS_NAME_PATTERN = /ingredient/;
+const STEPS_NAME_PATTERN = /instruction|(?<!flex-)direction|method|preparation|(?<![a-z])steps?(?![a-z])/;
+const OTHER_NAME_PATTERN = /nutrition|equipment|(?<![a-z])(?:notes|tips?)(?![a-z])/;
 
 function getOwnHint(
   { tagName, attributes }: PageElement,
@@ -20,12 +20,12 @@ function getOwnHint(
   const names = `${attributes.class ?? ''} ${attributes.id ?? ''}`
     .replace(/([a-z])([A-Z])/g, '$1-$2')
     .toLowerCase();
-  if (COMMENTS_NAME.test(names)) return 'comments';
-  const namesIngredients = INGREDIENTS_NAME.test(names);
+  if (COMMENTS_NAME_PATTERN.test(names)) return 'comments';
+  const namesIngredients = INGREDIENTS_NAME_PATTERN.test(names);
   // Within the steps, "instruction-ingredients" is the list of one step's ingredients.
-  const namesSteps = parentHint !== 'steps' && STEPS_NAME.test(names);
+  const namesSteps = parentHint !== 'steps' && STEPS_NAME_PATTERN.test(names);
   if (namesIngredients !== namesSteps) return namesIngredients ? 'ingredients' : 'steps';
-  return OTHER_NAME.test(names) ? 'other' : null;
+  return OTHER_NAME_PATTERN.test(names) ? 'other' : null;
 }
 
 /** Maps each element to its own hint, or else to that of its nearest ancestor with one. */

@@ -6,7 +6,7 @@ const INGREDIENTS = '<ul><li>1 lb peas</li><li>2 cups stock</li><li>Salt</li></u
 const STEPS = '<ol><li>Simmer the peas in the stock.</li><li>Blend until smooth.</li></ol>';
 
 async function extractRecipe(body: string) {
-  return extractStructureRecipe(await parsePage(`<body>${body}</body>`));
+  return extractStructureRecipe(await parsePage(`<body>${body}</body>`)).recipe;
 }
 
 describe('ingredients', () => {
@@ -25,7 +25,6 @@ describe('ingredients', () => {
       'adjacent spans',
       '<ul><li><span>1</span><span>lb</span><span>peas</span><li>2 cups stock<li>Salt</ul>',
     ],
-    ['groups', '<ul><li>1 lb peas</ul><h4>Broth</h4><ul><li>2 cups stock<li>Salt</ul>'],
     [
       'a list with an advertisement',
       '<h2>Ingredients</h2><ul><li>1 lb peas</ul><div>Advertisement</div><ul><li>2 cups stock<li>Salt</ul>',

@@ -6,12 +6,10 @@ import { hasKitchenVerb } from '@weeknight/core/import/text/cooking-verbs.ts';
 import { findYieldText, findTotalMinutes } from '@weeknight/core/import/text/find-metadata.ts';
 import { attachGroupHeadings } from '@weeknight/core/import/text/section-headings.ts';
 import { findMetaContent, type Page } from '../../html/page.ts';
-import {
-  findIngredientRuns,
-  type IngredientRun,
-  selectIngredientLines,
-} from './ingredient-runs.ts';
+import { type IngredientList, readIngredientList } from './ingredient-list.ts';
+import { findIngredientRuns, type IngredientRun } from './ingredient-runs.ts';
 import { getPageLines, type PageLine } from './page-lines.ts';
+import { findPageNotes } from './page-notes.ts';
 import { findPageTitle } from './page-title.ts';
 import { findStepLines } from './step-lines.ts';
 
@@ -19,13 +17,13 @@ const MIN_RUN_SCORE = 5;
 const MAX_CANDIDATE_COUNT = 5;
 const MIN_FOOD_FRACTION = 1 / 3;
 const MAX_NAME_LENGTH = 100;
-const PRICE_OR_EQUATION = /[$£€][\d.,]{1,8}$| = \d{1,4} ?[a-z]{1,6}$/;
+const PRICE_OR_EQUATION_PATTERN = /[$£€][\d.,]{1,8}$| = \d{1,4} ?[a-z]{1,6}$/;
 /** How many lines above the ingredients are searched for the servings and the total time. */
 const METADATA_LINE_COUNT = 40;
+const TRAILING_LINE_COUNT = 15;
 
-interface Candidate {
+interface Candidate extends IngredientList {
   run: IngredientRun;
-  ingredientLines: PageLine[];
   stepLines: PageLine[];
 }
 
@@ -45,7 +43,7 @@ function isFoodList(lines: PageLine[]): boolean {
   const foodLines = lines.filter(({ text }) => {
     const food = findFood(text.slice(0, MAX_NAME_LENGTH));
     return (
-      food && food.aisle !== 'Household' && food.name !== 'water' && !PRICE_OR_EQUATION.test(text)
+      food && food.aisle !== 'Household' && food.name !== 'water' && !PRICE_OR_EQUATION_PATTERN.test(text)
     );
   });
   return foodLines.length >= MIN_FOOD_FRACTION * lines.length;
@@ -61,36 +59,54 @@ function findRunSteps(lines: PageLine[], run: IngredientRun): PageLine[] {
   return headingIndex < 0 ? [] : findCookingSteps(precedingLines, headingIndex);
 }
 
-/** Returns the strongest ingredient list that steps follow, or else the strongest one. */
-function findBestCandidate(lines: PageLine[]): Candidate | undefined {
-  const candidates = findIngredientRuns(lines)
+/** Lists the page's ingredient lists, strongest first. */
+function listCandidates(lines: PageLine[]): Candidate[] {
+  return findIngredientRuns(lines)
     .filter((run) => run.score >= MIN_RUN_SCORE)
     .sort((left, right) => right.score - left.score)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map((run) => ({
       run,
-      ingredientLines: selectIngredientLines(lines, run),
+      ...readIngredientList(lines, run),
       stepLines: findRunSteps(lines, run),
     }))
     .filter(({ ingredientLines }) => isFoodList(ingredientLines));
-  return candidates.find(({ stepLines }) => stepLines.length > 0) ?? candidates[0];
 }
 
-/** Reads a recipe from headings, class names and wording. Its lists may be empty. */
-export function extractStructureRecipe(page: Page): ExtractedRecipe {
+/** Lists the measured foods and instructions among and just below the steps that are not steps. */
+function listSkippedTexts(lines: PageLine[], { run, stepLines }: Candidate): string[] {
+  const endIndex = lines.findLastIndex((line) => stepLines.includes(line)) + TRAILING_LINE_COUNT;
+  return lines
+    .slice(run.endIndex, endIndex)
+    .filter((line) => !stepLines.includes(line) && !line.isLink && line.hint !== 'other')
+    .filter(({ kind }) => kind === 'measured-food' || kind === 'instruction')
+    .map(({ text }) => text);
+}
+
+/**
+ * Reads a recipe from headings, class names and wording. Its lists may be empty. `ingredientLists`
+ * has every list of foods on the page.
+ */
+export function extractStructureRecipe(page: Page): { recipe: ExtractedRecipe; ingredientLists: string[][] } {
   const lines = getPageLines(page);
-  const { run, ingredientLines = [], stepLines = [] } = findBestCandidate(lines) ?? {};
+  const candidates = listCandidates(lines);
+  const best = candidates.find((candidate) => candidate.stepLines.length > 0) ?? candidates[0];
+  const { run, ingredientLines = [], stepLines = [] } = best ?? {};
   const firstIndex = ingredientLines[0] ? lines.indexOf(ingredientLines[0]) : lines.length;
   const metadataText = lines
     .slice(Math.max(0, firstIndex - METADATA_LINE_COUNT), run?.endIndex)
     .map((line) => line.text)
     .join('\n');
-  return {
+  const recipe = {
     title: findPageTitle(page, lines.slice(0, run?.startIndex)),
+    description: findMetaContent(page, 'og:description') ?? '',
+    notes: run ? findPageNotes(lines, run.endIndex).join('\n') : '',
     yieldText: findYieldText(metadataText),
     totalMinutes: findTotalMinutes(metadataText),
-    ingredientLines: ingredientLines.map((line) => line.text),
+    ingredientLines: best?.texts ?? [],
     stepTexts: attachGroupHeadings(stepLines),
+    omittedLines: best ? [...best.omittedTexts, ...listSkippedTexts(lines, best)] : [],
     imageUrl: findMetaContent(page, 'og:image'),
   };
+  return { recipe, ingredientLists: candidates.map(({ texts }) => texts) };
 }

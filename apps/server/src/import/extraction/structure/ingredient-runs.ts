@@ -22,6 +22,8 @@ const SECTION_HEADING_SCORE = 4;
 const GROUP_HEADING_SCORE = -0.5;
 const CLASS_HINT_SCORE = 1;
 const SAME_STYLE_SCORE = 0.5;
+/** An item in a list of ingredients is one, however it is worded. */
+const MIN_LIST_ITEM_SCORE = 0.1;
 /** A run ends once its score has fallen this far below its peak. */
 const MAX_SCORE_DROP = 6.5;
 const MAX_RUN_LINE_COUNT = 150;
@@ -32,8 +34,7 @@ function scoreLine(line: PageLine, lastIngredient: PageLine | undefined): number
   if (line.isHeading) return GROUP_HEADING_SCORE;
   const score = KIND_SCORES[line.kind] + (line.hint === 'ingredients' ? CLASS_HINT_SCORE : 0);
   if (!lastIngredient || lastIngredient.sectionName) return score;
-  // An item in a list of ingredients is one, however it is worded.
-  if (isSameList(line, lastIngredient)) return Math.max(score, 0.1);
+  if (isSameList(line, lastIngredient)) return Math.max(score, MIN_LIST_ITEM_SCORE);
   if (lastIngredient.hint === 'ingredients' && line.hint !== 'ingredients') {
     return Math.min(score, 0) - CLASS_HINT_SCORE;
   }
@@ -82,17 +83,4 @@ export function findIngredientRuns(lines: PageLine[]): IngredientRun[] {
     startIndex = Math.max(run.endIndex, startIndex + 1);
   }
   return runs;
-}
-
-/** Drops the run's headings, and the lines styled unlike its ingredients. */
-export function selectIngredientLines(lines: PageLine[], run: IngredientRun): PageLine[] {
-  const candidates = lines
-    .slice(run.startIndex, run.endIndex)
-    .filter((line) => !line.sectionName && !line.isHeading && line.kind !== 'metadata');
-  const measuredLines = candidates.filter((line) => line.kind === 'measured-food');
-  const foodLines = candidates.filter((line) => line.kind === 'food');
-  const typicalLines =
-    foodLines.length > 2 * measuredLines.length ? [...measuredLines, ...foodLines] : measuredLines;
-  const styles = new Set(typicalLines.map(getLineStyle));
-  return candidates.filter((line) => styles.has(getLineStyle(line)));
 }

@@ -34,7 +34,8 @@ function isPageLink({ tagName, attributes }: PageElement): boolean {
 function describeBlock(block: TextBlock, hint: ClassHint | null): PageLine {
   const text = cleanLine(block.text);
   const kind = classifyLine(text);
-  const canBeHeading = kind !== 'measured-food' && countWords(text) <= MAX_HEADING_WORD_COUNT;
+  const isFoodItem = kind === 'food' && block.listItem !== null && text.includes(',');
+  const canBeHeading = kind !== 'measured-food' && !isFoodItem && countWords(text) <= MAX_HEADING_WORD_COUNT;
   return {
     ...block,
     text,

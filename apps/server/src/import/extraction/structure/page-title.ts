@@ -10,12 +10,15 @@ import type { PageLine } from './page-lines.ts';
 
 /** How many lines above the ingredients a recipe card's title may be. */
 const MAX_CARD_DISTANCE = 60;
-const CARD_TITLE_CLASS = /recipe[\w-]{0,20}(?:name|title)|title[\w-]{0,3}recipe/i;
+const MAX_TITLE_LENGTH = 300;
+/** The fraction of its words that a line must share with the document's title, by its markup. */
+const MIN_OVERLAPS = { titleClass: 0.3, headline: 0.3, subheading: 0.75 };
+const CARD_TITLE_CLASS_PATTERN = /recipe[\w-]{0,20}(?:name|title)|title[\w-]{0,3}recipe/i;
 
 function getWords(text: string): string[] {
   return (
     text
-      .slice(0, 300)
+      .slice(0, MAX_TITLE_LENGTH)
       .toLowerCase()
       .match(/\p{L}{3,}/gu) ?? []
   );
@@ -41,7 +44,7 @@ function hasTag(line: PageLine, tagPattern: RegExp): boolean {
 
 function hasCardTitleClass({ element }: PageLine): boolean {
   return [element, element.parent].some((candidate) =>
-    CARD_TITLE_CLASS.test(candidate?.attributes.class ?? ''),
+    CARD_TITLE_CLASS_PATTERN.test(candidate?.attributes.class ?? ''),
   );
 }
 
@@ -69,19 +72,19 @@ export function findPageTitle(page: Page, precedingLines: PageLine[]): string {
     getWordOverlap(line.text, documentTitle) >= minOverlap;
   const headlines = candidates.filter((line) => hasTag(line, /^h1$/));
   const cardHeadings = cardLines.filter(
-    (line) => hasTag(line, /^h[1-3]$/) && matchesDocument(line, 0.75) && line.text.includes(' '),
+    (line) => hasTag(line, /^h[1-3]$/) && matchesDocument(line, MIN_OVERLAPS.subheading) && line.text.includes(' '),
   );
   const titleLine =
-    cardLines.findLast((line) => hasCardTitleClass(line) && matchesDocument(line, 0.3)) ??
+    cardLines.findLast((line) => hasCardTitleClass(line) && matchesDocument(line, MIN_OVERLAPS.titleClass)) ??
     cardHeadings.findLast(isInRecipeCard) ??
-    headlines.findLast((line) => matchesDocument(line, 0.3)) ??
+    headlines.findLast((line) => matchesDocument(line, MIN_OVERLAPS.headline)) ??
     cardHeadings.at(-1);
-  const titleParts = documentTitle.slice(0, 300).split(/ [|–—•·-] /);
+  const titleParts = documentTitle.slice(0, MAX_TITLE_LENGTH).split(/ [|–—•·-] /);
   const titleWithoutSiteName =
     titleParts.find((part) => cardLines.some((line) => line.isHeading && line.text === part)) ??
     titleParts[0];
   return (
-    titleLine?.text.replace(/^(?:get the )?recipe: /i, '') ??
+    titleLine?.text.replace(/^recipe: /i, '') ??
     (titleWithoutSiteName || (candidates.findLast((line) => line.isHeading)?.text ?? ''))
   );
 }

@@ -55,7 +55,7 @@ export function findStepLines(lines: PageLine[], fromIndex: number): PageLine[] 
   let uncertainLines: PageLine[] = [];
   let lastStepIndex = Infinity;
   for (const [index, line] of section.entries()) {
-    // A page with separate phone and desktop layouts lists its steps twice.
+    // A page with separate narrow and wide layouts lists its steps twice.
     const isRepetition =
       line !== typicalStep && line.text === typicalStep.text && !isSameList(line, typicalStep);
     if (isRepetition || index - lastStepIndex > MAX_GAP_LINE_COUNT + 1) break;

@@ -5,6 +5,8 @@ import type { PageLine } from './page-lines.ts';
 const MAX_LABELED_DISTANCE = 80;
 const MAX_UNLABELED_DISTANCE = 8;
 const MAX_SECTION_LINE_COUNT = 230;
+/** A heading that follows more listed instructions than this does not label the first steps. */
+const MAX_SKIPPED_STEP_COUNT = 2;
 
 export function isInstruction(line: PageLine): boolean {
   return line.kind === 'instruction' && !line.isHeading && !line.isLink && !line.sectionName;
@@ -20,14 +22,14 @@ function findLabelIndex(lines: PageLine[]): number {
   const skippedInstructions = skippedLines.filter(
     (line) => isInstruction(line) && (line.hint ?? 'steps') === 'steps',
   );
-  const skipsSteps = skippedInstructions.filter((line) => line.listItem).length > 2;
+  const skipsSteps = skippedInstructions.filter((line) => line.listItem).length > MAX_SKIPPED_STEP_COUNT;
   if (headingIndex >= 0 && !skipsSteps) return headingIndex;
   const hasHint = skippedInstructions.some((line) => line.hint === 'steps');
   return hasHint ? nearbyLines.findIndex((line) => line.hint === 'steps') : -1;
 }
 
 function endsSection(line: PageLine): boolean {
-  return !line.listItem && (line.sectionName === 'other' || /^notes:/i.test(line.text));
+  return !line.listItem && (line.sectionName === 'other' || line.sectionName === 'notes' || /^notes:/i.test(line.text));
 }
 
 /**

@@ -1,3 +1,4 @@
+import { UNIT_PATTERN } from '@weeknight/core/quantities/unit-names.ts';
 import { findClosest, type Page, type PageElement } from '../../html/page.ts';
 
 export interface TextBlock {
@@ -13,8 +14,10 @@ const MAX_TEXT_LENGTH = 300_000;
 const MAX_BLOCK_COUNT = 5_000;
 const MAX_ROW_LENGTH = 120;
 const MAX_LIST_ITEM_LENGTH = 2_000;
-const BARE_AMOUNT =
-  /^[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞ ./⁄–-]{0,12}(?:x|g|kg|ml|l|oz|lbs?|tsps?|tbsps?|cups?|(?:tea|table)spoons?|ounces?|pounds?|grams?|cloves?|slices?|cm|bunch|pinch|each)?\.?(?:, [a-z ]{1,30})?$/i;
+const BARE_AMOUNT_PATTERN = new RegExp(
+  String.raw`^[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞ ./⁄–-]{0,12}(?:x|cm|each|${UNIT_PATTERN})?\.?(?:, [a-z ]{1,30})?$`,
+  'i',
+);
 
 /** A longer item or row is page layout rather than one entry of a list. */
 function isListItem(element: PageElement): boolean {
@@ -29,11 +32,11 @@ function getTextLength(element: PageElement | null): number {
 function continuesBlock(previous: TextBlock, block: TextBlock): boolean {
   if (previous.listItem !== block.listItem) return false;
   if (getTextLength(block.listItem) <= MAX_ROW_LENGTH) return true;
-  if (BARE_AMOUNT.test(previous.text)) return block.listItem !== null || /^[a-z]/i.test(block.text);
+  if (BARE_AMOUNT_PATTERN.test(previous.text)) return block.listItem !== null || /^[a-z]/i.test(block.text);
   // A name and then its amount, alone in one element.
   const row = findClosest(block.element, ({ startOffset }) => startOffset <= previous.startOffset);
   return (
-    BARE_AMOUNT.test(block.text) &&
+    BARE_AMOUNT_PATTERN.test(block.text) &&
     !/^\d/.test(previous.text) &&
     getTextLength(row) <= MAX_ROW_LENGTH
   );
