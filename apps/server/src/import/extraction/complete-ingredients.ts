@@ -1,7 +1,7 @@
 import { findFood } from '@weeknight/core/foods/find-food.ts';
 import { normalizeWords } from '@weeknight/core/foods/normalize-words.ts';
 import { isGroupLine } from '@weeknight/core/import/ingredient-groups.ts';
-import { startsWithQuantity } from '@weeknight/core/import/text/classify-line.ts';
+import { namesFood, startsWithQuantity } from '@weeknight/core/import/text/classify-line.ts';
 import { findUnit } from '@weeknight/core/quantities/unit-names.ts';
 import { diffArrays } from 'diff';
 
@@ -51,6 +51,11 @@ function alignLists(markupLines: string[], pageLines: string[]): AlignedLine[] {
   );
 }
 
+function hasFood(lines: string[], text: string): boolean {
+  const foodName = findFood(text)?.name;
+  return lines.some((line) => findFood(line)?.name === foodName);
+}
+
 function countLines(lines: AlignedLine[], source: AlignedLine['source']): number {
   return lines.filter((line) => line.source === source && !isGroupLine(line.text)).length;
 }
@@ -67,23 +72,33 @@ export function completeIngredients(
     .map((pageLines) => alignLists(markupLines, pageLines))
     .sort((left, right) => countLines(right, 'both') - countLines(left, 'both'));
   const commonCount = countLines(lines, 'both');
-  if (commonCount === 0 || commonCount < MIN_MATCH_FRACTION * (commonCount + countLines(lines, 'markup')))
+  if (
+    commonCount === 0 ||
+    commonCount < MIN_MATCH_FRACTION * (commonCount + countLines(lines, 'markup'))
+  )
     return { ingredientLines: markupLines, omittedLines: [] };
 
-  const markupFoodNames = new Set(markupLines.map((line) => findFood(line)?.name));
-  const pageOnlyLines = lines.filter(({ text, source }) => source === 'page' && findFood(text) && !isGroupLine(text));
-  const newFoodLines = pageOnlyLines.filter(({ text }) => !markupFoodNames.has(findFood(text)?.name));
-  // Many further lines of the same foods are the list in other units or for another batch size.
-  const hasRepetition = 2 * (pageOnlyLines.length - newFoodLines.length) >= commonCount;
-  const isPageComplete = !hasRepetition && countLines(lines, 'markup') === 0;
-  const addedLines = isPageComplete ? pageOnlyLines : [];
-  const keptLines = lines.filter(
-    (line) => line.source !== 'page' || isGroupLine(line.text) || addedLines.includes(line),
+  const unmatchedTexts = lines.filter(({ source }) => source === 'markup').map(({ text }) => text);
+  const extraLines = lines.filter(
+    ({ text, source }) =>
+      source === 'page' && namesFood(text) && !isGroupLine(text) && !hasFood(unmatchedTexts, text),
   );
+  const newFoodLines = extraLines.filter(({ text }) => !hasFood(markupLines, text));
+  // Many further lines of the same foods are the list in other units or for another batch size.
+  const hasRepetition = 2 * (extraLines.length - newFoodLines.length) > commonCount;
+  // A line that takes the position of an unmatched one may be the same food in other words.
+  const doubtfulLines = hasRepetition
+    ? newFoodLines
+    : extraLines.filter((line) => lines[lines.indexOf(line) - 1]?.source === 'markup');
+  const addedLines = hasRepetition
+    ? []
+    : extraLines.filter((line) => !doubtfulLines.includes(line));
   return {
-    ingredientLines: keptLines.map(({ text }) => text),
-    omittedLines: (hasRepetition ? newFoodLines : lines)
-      .filter((line) => !keptLines.includes(line))
+    ingredientLines: lines
+      .filter(
+        (line) => line.source !== 'page' || isGroupLine(line.text) || addedLines.includes(line),
+      )
       .map(({ text }) => text),
+    omittedLines: doubtfulLines.map(({ text }) => text),
   };
 }

@@ -83,10 +83,16 @@ export async function extractPageRecipe(html: string): Promise<ExtractedRecipe |
   if (!hasBothLists(recipe)) return null;
 
   // Markup has no groups, and it may lack an ingredient that the page shows.
-  const { ingredientLines, omittedLines } = completeIngredients(recipe.ingredientLines, ingredientLists);
+  const { ingredientLines, omittedLines } = completeIngredients(
+    recipe.ingredientLines,
+    ingredientLists,
+  );
+  const keptText = [...ingredientLines, ...recipe.stepTexts, recipe.notes].join('\n');
   return {
     ...recipe,
     ingredientLines: removeEmptyGroups(ingredientLines),
-    omittedLines: [...(recipe.omittedLines ?? []), ...omittedLines],
+    omittedLines: [...(recipe.omittedLines ?? []), ...omittedLines].filter(
+      (line) => !keptText.includes(line),
+    ),
   };
 }

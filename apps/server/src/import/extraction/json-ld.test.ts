@@ -54,8 +54,22 @@ test('reads steps from escaped HTML', async () => {
 });
 
 test('keeps the headings of groups', async () => {
-  const recipeIngredient = ['BASE', '1 lb peas', '<h4>Broth</h4>', '2 cups stock', 'To serve', 'mint'];
-  expect((await extractWith({ recipeIngredient })).ingredientLines).toEqual(['Base:', '1 lb peas', 'Broth:', '2 cups stock', 'To serve:', 'mint']);
+  const recipeIngredient = [
+    'BASE',
+    '1 lb peas',
+    '<h4>Broth</h4>',
+    '2 cups stock',
+    'To serve',
+    'mint',
+  ];
+  expect((await extractWith({ recipeIngredient })).ingredientLines).toEqual([
+    'Base:',
+    '1 lb peas',
+    'Broth:',
+    '2 cups stock',
+    'To serve:',
+    'mint',
+  ]);
 });
 
 test.each([

@@ -27,9 +27,7 @@ function findScriptTexts(html: string): string[] {
 
 /** Returns every object in the page's JSON-LD, at any depth, outermost first. */
 export function findJsonLdNodes(html: string): SchemaNode[] {
-  const values = findScriptTexts(html).map(
-    (text) => parseJson(text) ?? parseInvalidJson(text),
-  );
+  const values = findScriptTexts(html).map((text) => parseJson(text) ?? parseInvalidJson(text));
   // The loop also visits the values that it appends.
   for (const value of values) {
     for (const child of Object.values(value instanceof Object ? value : {})) {

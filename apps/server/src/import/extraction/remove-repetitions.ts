@@ -109,12 +109,21 @@ function restoreHeadings(keptLines: string[], allLines: string[]): string[] {
 export function removeRepetitions(recipe: ExtractedRecipe): ExtractedRecipe {
   const { ingredientLines, stepTexts } = removeSecondSize({
     ...recipe,
-    ingredientLines: removeRepeatedLines(recipe.ingredientLines.filter((line) => !isGroupLine(line))),
+    ingredientLines: removeRepeatedLines(
+      recipe.ingredientLines.filter((line) => !isGroupLine(line)),
+    ),
     stepTexts: removeRepeatedLines(recipe.stepTexts),
   });
-  return { ...recipe, ingredientLines: restoreHeadings(ingredientLines, recipe.ingredientLines), stepTexts };
+  return {
+    ...recipe,
+    ingredientLines: restoreHeadings(ingredientLines, recipe.ingredientLines),
+    stepTexts,
+  };
 }
 
 export function removeEmptyGroups(lines: string[]): string[] {
-  return restoreHeadings(lines.filter((line) => !isGroupLine(line)), lines);
+  return restoreHeadings(
+    lines.filter((line) => !isGroupLine(line)),
+    lines,
+  );
 }

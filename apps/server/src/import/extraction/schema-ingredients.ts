@@ -1,5 +1,9 @@
 import { namesFood, startsWithQuantity } from '@weeknight/core/import/text/classify-line.ts';
-import { findSectionName, formatGroupHeading, isGroupHeading } from '@weeknight/core/import/text/section-headings.ts';
+import {
+  findSectionName,
+  formatGroupHeading,
+  isGroupHeading,
+} from '@weeknight/core/import/text/section-headings.ts';
 import {
   findProperty,
   isSchemaNode,
@@ -12,7 +16,8 @@ import {
 /** The "(s)" of "2 cup(s)", which an ingredient parser would take for a note. */
 const OPTIONAL_PLURAL_PATTERN = /(?<=[a-z])\((e?s)\)/;
 /** A whole value in a heading tag, or between dashes. */
-const MARKED_HEADING_PATTERN = /^(?:<h\d[^<>]{0,100}>[^<>\d]{1,60}<\/h\d>|[-=]{2,5}\D{1,60}[-=]{2})$/i;
+const MARKED_HEADING_PATTERN =
+  /^(?:<h\d[^<>]{0,100}>[^<>\d]{1,60}<\/h\d>|[-=]{2,5}\D{1,60}[-=]{2})$/i;
 const COMMA_BEFORE_QUANTITY_PATTERN = /(?<!\d), ?(?=[\d¼-¾⅐-⅞])/;
 
 /** Reads a `PropertyValue`, whose amount, unit and name are separate properties. */
@@ -31,7 +36,8 @@ function readValueLines(value: unknown, isOnlyValue: boolean): string[] {
   if (typeof value === 'string' && MARKED_HEADING_PATTERN.test(value))
     return [formatGroupHeading(readText(value).replace(/^=+ ?/, ''))];
   const lines = readLines(value);
-  if (isOnlyValue) return lines.length === 1 ? lines.join('').split(COMMA_BEFORE_QUANTITY_PATTERN) : lines;
+  if (isOnlyValue)
+    return lines.length === 1 ? lines.join('').split(COMMA_BEFORE_QUANTITY_PATTERN) : lines;
   const isList =
     lines.length > 1 &&
     lines.filter((line) => startsWithQuantity(line) && namesFood(line)).length > 1;

@@ -7,7 +7,8 @@ export type SchemaNode = Record<string, unknown>;
 
 const MAX_TEXT_LENGTH = 20_000;
 const MAX_VALUE_COUNT = 200;
-const ISO_DURATION_PATTERN = /^P(?:0+Y)?(?:0+M)?(?:(\d+)D)?T?(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?$/i;
+const ISO_DURATION_PATTERN =
+  /^P(?:0+Y)?(?:0+M)?(?:(\d+)D)?T?(?:([\d.]+)H)?(?:([\d.]+)M)?(?:([\d.]+)S)?$/i;
 
 export function isSchemaNode(value: unknown): value is SchemaNode {
   return typeof value === 'object' && value !== null && !Array.isArray(value);

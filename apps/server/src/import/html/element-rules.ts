@@ -19,7 +19,9 @@ export function getSeparator(tagName: string): string {
 
 /** True for an element whose text a sighted reader never sees as page content. */
 export function isUnreadable({ tagName, attributes }: PageElement): boolean {
-  return UNREADABLE_TAG_NAMES.has(tagName) || SCREEN_READER_CLASS_PATTERN.test(attributes.class ?? '');
+  return (
+    UNREADABLE_TAG_NAMES.has(tagName) || SCREEN_READER_CLASS_PATTERN.test(attributes.class ?? '')
+  );
 }
 
 type Tag = Pick<PageElement, 'tagName' | 'attributes'>;

@@ -33,7 +33,8 @@ function createPageParser(page: Page): Parser {
     ontext(text): void {
       if (unreadableElement) return;
       // The numerator in "1<sup>1</sup>/<sub>2</sub>" must not join the whole number.
-      const isNumerator = endsWithDigit && openElements.at(-1)?.tagName === 'sup' && /^\d/.test(text);
+      const isNumerator =
+        endsWithDigit && openElements.at(-1)?.tagName === 'sup' && /^\d/.test(text);
       page.text += (isNumerator ? ' ' : '') + text.replace(/\s+/g, ' ');
       endsWithDigit = /\d/.test(text.slice(-1));
     },

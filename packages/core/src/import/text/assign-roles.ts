@@ -10,7 +10,7 @@ const WORDING_SCORES: Record<Wording, Scores> = {
   food: { description: -0.5, ingredients: 1, steps: -1 },
   phrase: { description: 0, ingredients: 0, steps: -0.3 },
   metadata: { description: 0, ingredients: 0, steps: 0 },
-  ambiguous: { description: -1, ingredients: -0.5, steps: 1 },
+  ambiguous: { description: -1, ingredients: -0.5, steps: 1.2 },
   prose: { description: 0.5, ingredients: -2, steps: 0.5 },
   instruction: { description: 0, ingredients: -3, steps: 2.5 },
   command: { description: -1.5, ingredients: -Infinity, steps: 3 },
@@ -24,8 +24,8 @@ const NUMBERED_STEP_SCORE = 1;
 const LAYOUT_SCORES = { same: 0.5, different: -2.5 };
 /** The costs of a change of role between two lines. */
 const CHANGE_COSTS = { betweenParagraphs: 0.5, withinParagraph: 2, withinList: 3 };
-/** Advice above the ingredients is rarely the first step. */
-const EARLY_STEPS_COST = 12;
+/** Advice above the first ingredient is rarely a step. */
+const EARLY_STEP_SCORE = -6;
 
 function describeLayout(line: OutlineLine, nextLine: OutlineLine | undefined): string {
   const isAlone = line.startsParagraph && (nextLine?.startsParagraph ?? true);
@@ -62,9 +62,9 @@ function getChangeCost(from: Role, to: Role, line: OutlineLine, previous?: Outli
   if (from === to) return 0;
   if (to === 'description') return Infinity;
   const opensSection = line.sectionName !== (previous?.sectionName ?? null);
-  if (from === 'description' && to === 'steps' && !opensSection) return EARLY_STEPS_COST;
   if (!previous || opensSection || line.headings.length > 0) return 0;
-  if (line.startsParagraph || line.marker !== previous.marker) return CHANGE_COSTS.betweenParagraphs;
+  if (line.startsParagraph || line.marker !== previous.marker)
+    return CHANGE_COSTS.betweenParagraphs;
   return line.marker ? CHANGE_COSTS.withinList : CHANGE_COSTS.withinParagraph;
 }
 
@@ -85,16 +85,24 @@ function selectBestPath(paths: Path[]): Path {
  */
 export function assignRoles(lines: OutlineLine[]): Role[] {
   const hasIngredientLayout = compareLayouts(lines);
+  const firstListIndex = lines.findIndex(
+    ({ wording, sectionName, marker }) =>
+      wording === 'measured-food' || sectionName || (marker && wording === 'food'),
+  );
   let paths: Path[] = [{ role: 'description', score: 0, previous: null }];
   for (const [index, line] of lines.entries()) {
     const scores = scoreLine(line, hasIngredientLayout[index] ?? false);
+    if (index < firstListIndex) scores.steps += EARLY_STEP_SCORE;
     const extendPath = (previous: Path, role: Role): Path => ({
       role,
-      score: previous.score + scores[role] - getChangeCost(previous.role, role, line, lines[index - 1]),
+      score:
+        previous.score + scores[role] - getChangeCost(previous.role, role, line, lines[index - 1]),
       previous,
     });
     const previousPaths = paths;
-    paths = ROLES.map((role) => selectBestPath(previousPaths.map((path) => extendPath(path, role))));
+    paths = ROLES.map((role) =>
+      selectBestPath(previousPaths.map((path) => extendPath(path, role))),
+    );
   }
   const roles: Role[] = [];
   for (let path = selectBestPath(paths); path.previous; path = path.previous) roles.push(path.role);

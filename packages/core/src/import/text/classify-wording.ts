@@ -29,15 +29,17 @@ const AMBIGUOUS_VERB_PATTERN = new RegExp(
   `)}\b`,
   'i',
 );
+const UTENSIL_PATTERN = buildWordPattern('fork knife pan skillet wok bowl blender fridge until');
 const SUGGESTION_PATTERN = /^(?:serve|garnish|top|season) (?:with|to taste)\b/i;
 const SENTENCE_WORD_PATTERN = buildWordPattern(`
   i we you my our this these it they is are was were will can-be should here heres
 `);
-const CLAUSE_START_PATTERN = new RegExp(
-  `^${buildAlternation('when while once after before as if in into to with using meanwhile')} `,
+export const CLAUSE_START_PATTERN = new RegExp(
+  `^${buildAlternation('when while once after before in into on onto using meanwhile then next now finally')},? `,
   'i',
 );
-export const OVEN_SETTING_PATTERN = /\boven\b.{0,12}\b\d{3}|\b\d{3} ?(?:°|degrees|[cf]\b)|\bgas mark\b/i;
+export const OVEN_SETTING_PATTERN =
+  /\boven\b.{0,12}\b\d{3}|\b\d{3} ?(?:°|degrees|[cf]\b)|\bgas mark\b/i;
 
 /** Returns the words before any note or second sentence. */
 function getFirstClause(text: string): string {
@@ -50,15 +52,26 @@ export function isStatement(text: string): boolean {
 }
 
 /** True for a cook's shorthand such as "oven at 350" or "20 min covered". */
-function isSetting(text: string): boolean {
+export function isSetting(text: string): boolean {
   return OVEN_SETTING_PATTERN.test(text) || extractTimers(text).length > 0;
+}
+
+/** True for shorthand with a verb or a utensil in any position: "onions fry in butter". */
+function describesWork(text: string): boolean {
+  const [mainText = ''] = text.split(/ (?:for|to) /, 1);
+  const hasVerb = mainText.split(' ').some((word) => hasKitchenVerb(word));
+  return (
+    CLAUSE_START_PATTERN.test(text) ||
+    UTENSIL_PATTERN.test(mainText) ||
+    (hasVerb && / (?:the|all|in|into|with|on) /.test(mainText))
+  );
 }
 
 function classifyImperative(text: string): Wording {
   const isOnlyInstruction =
     !AMBIGUOUS_VERB_PATTERN.test(text) ||
     VERB_WITH_OBJECT_PATTERN.test(text) ||
-    /\.$|\buntil\b/.test(text) ||
+    /\.$|\b(?:until|till?)\b/.test(text) ||
     findImperatives(text).length > 1 ||
     extractTimers(text).length > 0;
   if (!isOnlyInstruction) return classifyLine(text).endsWith('food') ? 'food' : 'ambiguous';
@@ -68,21 +81,27 @@ function classifyImperative(text: string): Wording {
 export function classifyWording(line: string): Wording {
   const kind = classifyLine(line);
   const text = removeStepPrefix(line);
-  if (kind === 'metadata') return kind;
+  if (kind === 'metadata' || (kind === 'phrase' && /^(?:one|1)\b/i.test(text))) return kind;
   if (startsWithClockTime(line)) return 'command';
   if (startsWithImperative(text)) return classifyImperative(text);
 
   const name = getFirstClause(text);
-  const isQuantified = /^(?:about |~ ?)?[\d¼-¾⅐-⅞]/i.test(text) || (startsWithQuantity(text) && !isStatement(text));
+  const isQuantified =
+    /^(?:about |~ ?)?[\d¼-¾⅐-⅞]/i.test(text) || (startsWithQuantity(text) && !isStatement(text));
   if (isQuantified && (namesFood(name) || MEASURE_PATTERN.test(name)) && !isSetting(name))
     return 'measured-food';
   if (isSetting(name) || (!isQuantified && hasKitchenVerb(name))) return 'instruction';
   if (isStatement(text) && !isQuantified) return kind === 'instruction' ? kind : 'prose';
 
+  if (!isQuantified && !MEASURE_PATTERN.test(name) && describesWork(name))
+    return hasKitchenVerb(text) ? 'instruction' : 'ambiguous';
+
   const isSentence = /[.!]$/.test(text);
-  const startsWithName = countWords(name) <= MAX_NAME_WORD_COUNT && namesFood(name);
-  if (startsWithName && !isSentence && !CLAUSE_START_PATTERN.test(name))
-    return MEASURE_PATTERN.test(text) ? 'measured-food' : 'food';
+  const startsWithName =
+    countWords(name) <= MAX_NAME_WORD_COUNT &&
+    namesFood(name) &&
+    !/^(?:to|with|if|as|for) /i.test(name);
+  if (startsWithName && !isSentence) return MEASURE_PATTERN.test(text) ? 'measured-food' : 'food';
   if (!isQuantified && hasKitchenVerb(text)) return 'instruction';
   return isSentence && !isQuantified && kind === 'food' ? 'phrase' : kind;
 }

@@ -20,7 +20,8 @@ const EVERYDAY_VERBS = `
   pull raise repeat rest start switch take turn use wait work
 `;
 /** Words that are verbs only before an object: "Cream the butter", but not "Cream cheese". */
-const NOUN_VERBS = 'butter cream dry flour frost glaze juice oil quarter salt seal shell sieve zest';
+const NOUN_VERBS =
+  'butter cream dry flour frost glaze juice oil quarter salt seal shell sieve zest';
 const OBJECT = buildAlternation('the an? your it them each both together');
 
 const CLAUSE_START = String.raw`^|[.,;:!)] |\b(?:then|and|now|just|next|first) `;

@@ -3,6 +3,7 @@ import { buildWordPattern } from '../../text/word-lists.ts';
 
 const FRONT_MATTER_PATTERN = /^(---|\+\+\+) *\n([^]*?)\n\1 *(?:\n|$)/;
 const TOML_ASSIGNMENT_PATTERN = /^(\w+) ?= ?/gm;
+const TOML_TABLE_PATTERN = /^\[[\w.]+\]$/gm;
 /** The keys whose lists belong to the recipe. Any other list, such as `tags`, stays on one line. */
 const LIST_KEY_PATTERN = buildWordPattern('ingredients directions instructions steps method notes');
 
@@ -24,7 +25,9 @@ function listNodeLines(node: unknown, isNested: boolean): string[] {
 /** Rewrites the front matter of a Markdown file as the plain lines that an author would type. */
 export function expandFrontMatter(text: string): string {
   return text.replace(FRONT_MATTER_PATTERN, (frontMatter, _fence, source: string) => {
-    const yamlSource = source.replace(TOML_ASSIGNMENT_PATTERN, '$1: ');
+    const yamlSource = source
+      .replace(TOML_ASSIGNMENT_PATTERN, '$1: ')
+      .replace(TOML_TABLE_PATTERN, '');
     const { contents, errors } = parseDocument(yamlSource, { schema: 'failsafe' });
     if (errors.length > 0 || !isMap(contents)) return frontMatter;
     return `${listNodeLines(contents, false).join('\n')}\n\n`;

@@ -13,7 +13,9 @@ function trimPunctuation(link: string): string {
 /** Returns the http and https links in `text`, in order. A missing scheme becomes https. */
 export function findLinks(text: string): string[] {
   const trimmedText = text.trim();
-  const links = BARE_ADDRESS_PATTERN.test(trimmedText) ? [trimmedText] : (text.match(LINK_PATTERN) ?? []);
+  const links = BARE_ADDRESS_PATTERN.test(trimmedText)
+    ? [trimmedText]
+    : (text.match(LINK_PATTERN) ?? []);
   return links
     .map(trimPunctuation)
     .map((link) => (/^https?:/i.test(link) ? link : `https://${link}`))

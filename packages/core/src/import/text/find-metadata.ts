@@ -36,6 +36,7 @@ const YIELD_PATTERNS = [
 const TOTAL_TIME_PATTERN = /\b(?:total(?: time)?|ready in|takes)\b[\s:-]{0,3}|^time:\s?/gim;
 const PREP_TIME_PATTERN = /\bprep(?:aration)?(?: time\b[\s:-]{0,3}|:?\s)/gi;
 const COOK_TIME_PATTERN = /\bcook(?:ing)?(?: time\b[\s:-]{0,3}|:\s?|\n)/gi;
+const APPROXIMATION_PATTERN = /^(?:about|around|approx\.?|[~≈]) ?/i;
 const MAX_DURATION_LENGTH = 30;
 
 /** True for a line that states a yield, a time, a rating or a nutrition figure. */
@@ -53,7 +54,9 @@ function findLabeledMinutes(text: string, labelPattern: RegExp): number | null {
   for (const match of text.matchAll(labelPattern)) {
     const startIndex = match.index + match[0].length;
     const durationText = text.slice(startIndex, startIndex + MAX_DURATION_LENGTH);
-    const [duration] = findDurations(durationText.replace(/\n/g, ' '));
+    const [duration] = findDurations(
+      durationText.replace(APPROXIMATION_PATTERN, '').replace(/\n/g, ' '),
+    );
     if (duration?.startIndex === 0) return Math.ceil(duration.seconds / 60);
   }
   return null;

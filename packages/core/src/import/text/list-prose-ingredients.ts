@@ -5,7 +5,9 @@ import { NUMBER_PATTERN } from '../../quantities/parse-number.ts';
 import { UNIT_PATTERN } from '../../quantities/unit-names.ts';
 import { buildAlternation } from '../../text/word-lists.ts';
 
-const COUNT_WORD = buildAlternation('one two three four five six eight ten twelve half-an? a-couple-of a-few an?');
+const COUNT_WORD = buildAlternation(
+  'one two three four five six eight ten twelve half-an? a-couple-of a-few an?',
+);
 /** The words that end the name of a food in a sentence. */
 const STOP_WORD = buildAlternation(`
   and or to in into with for then until till on onto over at that which so now the an? if when as
@@ -20,17 +22,20 @@ const MEASURED_FOOD_PATTERN = new RegExp(
  * Lists the ingredients of a recipe without a list: each measured food in its author's words, then
  * the other foods that `sentences` name.
  */
-export function listProseIngredients(sentences: string[]): Record<'measured' | 'unmeasured', string[]> {
+export function listProseIngredients(
+  sentences: string[],
+): Record<'measured' | 'unmeasured', string[]> {
   const measured = sentences
     .flatMap((sentence) => sentence.match(MEASURED_FOOD_PATTERN) ?? [])
     .filter((phrase) => (findFood(phrase)?.aisle ?? 'Household') !== 'Household');
-  const unmeasured: string[] = [];
+  const unmeasured = new Set<string>();
+  let isListed = createReferenceMatcher(measured);
   for (const sentence of sentences) {
-    const isListed = createReferenceMatcher([...measured, ...unmeasured]);
-    const foods = findProseFoods(sentence, isListed).filter(
-      ({ food }) => !food.isNeverListed && food.aisle !== 'Household',
-    );
-    unmeasured.push(...foods.map(({ mention }) => mention.name + (mention.isOptional ? ' (optional)' : '')));
+    for (const { token, mention } of findProseFoods(sentence, ({ food }) => food.isNeverListed)) {
+      if (isListed(token)) continue;
+      unmeasured.add(mention.isOptional ? `${mention.name} (optional)` : mention.name);
+      isListed = createReferenceMatcher([...measured, ...unmeasured]);
+    }
   }
-  return { measured, unmeasured: [...new Set(unmeasured)] };
+  return { measured, unmeasured: [...unmeasured] };
 }

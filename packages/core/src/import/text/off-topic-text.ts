@@ -12,7 +12,9 @@ const SIGN_OFF = buildAlternation(`
   love lots-of-love love-you hugs cheers thanks thank-you thx regards best-regards kind-regards
   best-wishes best xo xoxo xx+
 `);
-const REPLY = buildAlternation('ok okay sure yes yeah yep of-course here-you-go here-it-is lol haha');
+const REPLY = buildAlternation(
+  'ok okay sure yes yeah yep of-course here-you-go here-it-is lol haha',
+);
 const PLEASANTRY_PATTERN = new RegExp(
   String.raw`^(?:${GREETING}(?:,? \S+){0,2}[,!]|${GREETING}(?: \S+)?|${SIGN_OFF}(?:,(?: \S+){1,2})?|(?:${REPLY}\W*){1,3})\W*$`,
   'i',

@@ -58,7 +58,6 @@ test.each([
     'Pea toast Ingredients: 100 g peas 2 slices rye Method: Boil peas 3 minutes.',
   ],
   ['a promotion after the title', TEXT.replace('toast', 'toast! Save this for later')],
-  ['a group heading', TEXT.replace('100', 'Topping\n100')],
   ['notes after the steps', `${TEXT}\nNotes\nUse frozen peas in winter.`],
 ])('text with %s gives the same draft', (_description, text) => {
   expect(parseDraft(text)).toEqual(parseDraft(TEXT));

@@ -1,6 +1,6 @@
 import type { ExtractedRecipe } from '../extracted-recipe.ts';
 import { namesFood, removeStepPrefix } from './classify-line.ts';
-import { classifyWording } from './classify-wording.ts';
+import { classifyWording, isSetting } from './classify-wording.ts';
 import { removeListNumber, removeStepNumber } from './clean-line.ts';
 import { hasKitchenVerb } from './cooking-verbs.ts';
 import { hasLink } from './find-links.ts';
@@ -19,7 +19,8 @@ import { listSourceLines, readTextLines } from './split-text-lines.ts';
 export const MAX_RECIPE_TEXT_LENGTH = 20_000;
 
 /** A line that says no more than the draft's own fields do. */
-const STATED_FIELD_PATTERN = /^(?:serves|servings?|makes|yields?|total|time|\d+ servings)\b.{0,20}$/i;
+const STATED_FIELD_PATTERN =
+  /^(?:serves|servings?|makes|yields?|total|time|\d+ servings)\b.{0,20}$/i;
 const DESCRIPTION_LABEL_PATTERN = /^(?:description|summary|about|intro|introduction)(?:: |:?$)/i;
 
 function readIngredientLines(lines: OutlineLine[]): string[] {
@@ -37,7 +38,10 @@ function readStepTexts(outline: OutlineLine[], steps: OutlineLine[]): string[] {
       return [...headings, { text: line.text, isHeading: false }];
     }
     return line.headings
-      .filter((text) => line.sectionName !== 'notes' && classifyWording(text.replace(/:$/, '')) === 'command')
+      .filter(
+        (text) =>
+          line.sectionName !== 'notes' && classifyWording(text.replace(/:$/, '')) === 'command',
+      )
       .map((text) => ({ text, isHeading: false }));
   });
   return attachGroupHeadings(stepLines).map(capitalizeSentences);
@@ -55,7 +59,9 @@ function parseLists(sourceLines: string[]): ExtractedRecipe | null {
   const { description, ingredients, steps, notes, other } = splitSections(outline);
   const ingredientLines = readIngredientLines(ingredients);
   const stepTexts = readStepTexts(outline, steps);
-  const hasCooking = stepTexts.map(removeStepPrefix).some(hasKitchenVerb);
+  const hasCooking = stepTexts
+    .map(removeStepPrefix)
+    .some((text) => hasKitchenVerb(text) || isSetting(text));
   if (!ingredientLines.some(namesFood) || !hasCooking) return null;
 
   const stepText = listTexts(steps).join('\n');

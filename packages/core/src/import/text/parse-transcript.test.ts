@@ -16,8 +16,8 @@ test('takes the spoken instructions as steps', () => {
 
 test('lists each food once, with its spoken amount', () => {
   expect(parseTranscript(TRANSCRIPT)?.ingredientLines).toEqual([
-    'two tablespoons butter',
-    '200 grams mushrooms',
+    'two tablespoons of butter',
+    '200 grams of mushrooms',
     'salt',
   ]);
 });

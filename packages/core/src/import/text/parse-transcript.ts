@@ -16,10 +16,15 @@ const MIN_MEASURED_INGREDIENT_COUNT = 2;
 
 /** Automatic captions have no punctuation, so these words mark where a step starts. */
 const TRANSITION_PATTERN = / (?:(?:and|so) )?(?:now|next|then|after that|first|finally),? /i;
-const FILLER = buildAlternation(`so and now next then first finally okay ok just go-ahead-and let['’]s`);
+const FILLER = buildAlternation(
+  `so and now next then first finally okay ok just go-ahead-and let['’]s`,
+);
 const SUBJECT = "(?:i|we|you)(?:['’](?:m|re|ll)| am| are| will)?(?: just)?";
 const INTENTION = buildAlternation('going-to gonna want-to need-to can');
-const SPOKEN_PREFIX_PATTERN = new RegExp(`^(?:(?:${FILLER}|${SUBJECT}(?: ${INTENTION})?),? ){1,6}`, 'i');
+const SPOKEN_PREFIX_PATTERN = new RegExp(
+  `^(?:(?:${FILLER}|${SUBJECT}(?: ${INTENTION})?),? ){1,6}`,
+  'i',
+);
 
 function isStep(clause: string): boolean {
   const object = clause.slice(clause.indexOf(' '));
@@ -37,7 +42,8 @@ export function parseTranscript(transcript: string): ExtractedRecipe | null {
     .map(capitalizeSentences);
   const stepTexts = clauses.filter(isStep);
   const { measured, unmeasured } = listProseIngredients(stepTexts);
-  if (stepTexts.length < MIN_STEP_COUNT || measured.length < MIN_MEASURED_INGREDIENT_COUNT) return null;
+  if (stepTexts.length < MIN_STEP_COUNT || measured.length < MIN_MEASURED_INGREDIENT_COUNT)
+    return null;
   return {
     title: '',
     yieldText: findYieldText(speech),

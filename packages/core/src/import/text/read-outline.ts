@@ -1,5 +1,6 @@
 import { isFoodName } from '../../ingredients/is-food-name.ts';
 import { buildAlternation } from '../../text/word-lists.ts';
+import { startsWithQuantity } from './classify-line.ts';
 import { classifyWording, type Wording } from './classify-wording.ts';
 import { countWords, removeStepNumber } from './clean-line.ts';
 import {
@@ -24,9 +25,15 @@ export interface OutlineLine extends TextLine {
 const MAX_HEADING_WORD_COUNT = 8;
 const MAX_UNMARKED_HEADING_WORD_COUNT = 4;
 const COMPONENT_NAME_PATTERN = new RegExp(`\\b${COMPONENT}$`, 'i');
-const CREDIT = buildAlternation('adapted-from inspired-by recipe-from recipe-by courtesy-of based-on');
+const REMARKS = buildAlternation(
+  'recommendations ideas suggestions thoughts results log history background',
+);
+const REMARKS_HEADING_PATTERN = new RegExp(String.raw`\b(?:${NOTES_HEADING}|${REMARKS}):?$`, 'i');
+const CREDIT = buildAlternation(
+  'adapted-from inspired-by recipe-from recipe-by courtesy-of based-on',
+);
 const NOTE_PATTERN = new RegExp(
-  String.raw`^\(?(?:(?:pro )?(?:${NOTES_HEADING}|comments?|author|credit|n\.?b\.?) ?(?::| - )|p\.?s\b|${CREDIT} )`,
+  String.raw`^\(?(?:(?:pro )?(?:${NOTES_HEADING}|comments?|author|credit|n\.?b\.?) ?(?::| - )|p\.?s\b|by \S+(?: \S+)?$|${CREDIT} )`,
   'i',
 );
 
@@ -38,8 +45,10 @@ function isHeading(line: TextLine, wording: Wording, nextLine: TextLine | undefi
   if (text.endsWith(':') || removeStepNumber(text) === '') return true;
   if (headingLevel) return startsParagraph || !isFoodName(text);
   if (wording === 'command' || countWords(text) > MAX_UNMARKED_HEADING_WORD_COUNT + 1) return false;
-  if (isGroupHeading(text)) return true;
-  if (marker || countWords(text) > MAX_UNMARKED_HEADING_WORD_COUNT || /[\d:]/.test(text)) return false;
+  const namesStage = marker === 'number' && !nextLine.marker && startsWithQuantity(nextLine.text);
+  if (isGroupHeading(text) || namesStage) return true;
+  if (marker || countWords(text) > MAX_UNMARKED_HEADING_WORD_COUNT || /[\d:]/.test(text))
+    return false;
   const opensParagraph = startsParagraph && !nextLine.startsParagraph;
   return (
     nextLine.marker === 'bullet' ||
@@ -73,13 +82,15 @@ export function readOutline(lines: TextLine[]): OutlineLine[] {
     if (isHeading(line, wording, lines[index + 1])) {
       const level = line.headingLevel ?? EMPHASIS_LEVEL;
       if (level <= sectionLevel && level < EMPHASIS_LEVEL) sectionName = null;
+      if (hasSteps && REMARKS_HEADING_PATTERN.test(line.text)) sectionName = 'notes';
       headings.push(line.text);
       continue;
     }
     const nextListName = sectionNames.slice(index).find(isListName) ?? null;
     // A recipe without headings of its own may follow a section such as "Equipment".
     const isRecipeContent = wording === 'command' || wording === 'measured-food';
-    if (!isListName(sectionName) && isRecipeContent && !hasSteps && !nextListName) sectionName = null;
+    if (!isListName(sectionName) && isRecipeContent && !hasSteps && !nextListName)
+      sectionName = null;
     hasSteps ||= sectionName === 'steps' || wording === 'command';
     const isNote = line.marker !== 'number' && NOTE_PATTERN.test(line.text);
     outline.push({

@@ -1,7 +1,13 @@
+import { findFood } from '../../foods/find-food.ts';
 import { isFoodName } from '../../ingredients/is-food-name.ts';
 import { buildAlternation, buildWordPattern } from '../../text/word-lists.ts';
 import { splitSentences } from '../steps/split-step-text.ts';
-import { MEASURE_PATTERN, namesFood, startsWithClockTime, VERB_WITH_OBJECT_PATTERN } from './classify-line.ts';
+import {
+  MEASURE_PATTERN,
+  namesFood,
+  startsWithClockTime,
+  VERB_WITH_OBJECT_PATTERN,
+} from './classify-line.ts';
 import { classifyWording, OVEN_SETTING_PATTERN } from './classify-wording.ts';
 import { countWords } from './clean-line.ts';
 import { startsWithImperative } from './cooking-verbs.ts';
@@ -12,21 +18,26 @@ import { EMPHASIS_LEVEL, type TextLine } from './split-text-lines.ts';
 
 const MAX_TITLE_WORD_COUNT = 14;
 const LABEL_PATTERN = /^(?:recipe(?: name| title)?|title|name|ad) ?[:|] ?(?=\S)/i;
-const ANNOUNCEMENT_PATTERN = /^(?:(?:today )?(?:we['’]re|i['’]m) making |let['’]?s make |recipe for )/i;
+const ANNOUNCEMENT_PATTERN =
+  /^(?:(?:today )?(?:we['’]re|i['’]m) making |let['’]?s make |recipe for )/i;
 const SUFFIX_PATTERN = /(?: \((?:makes|serves|for \d)[^()]{0,20}\))?[ :!.]{0,5}$/i;
 const SUBJECT_PATTERN = /^subject: ?(?:(?:re|fwd?): ?)*(.+)/i;
 const PROPERTY_PATTERN = /^(?:by |[a-z]+(?: [a-z]+)?: )/;
 const REMARK_PATTERN = buildWordPattern(`i we you is are was here heres it['’]s`);
 /** What a title counts in the singular: "3 Bean Chili", "7 layer dip". */
-const COUNTED_NOUN = buildAlternation('bean cheese layer spice ingredient minute hour day grain meat way island');
+const COUNTED_NOUN = buildAlternation(
+  'bean cheese layer spice ingredient minute hour day grain meat way island',
+);
 const COUNTING_TITLE_PATTERN = new RegExp(String.raw`^\w+[ -]${COUNTED_NOUN} (?!powder)[a-z]`, 'i');
 
-const DETERMINER = "(?:(?:the|my|that|those|our|your) )";
+const DETERMINER = '(?:(?:the|my|that|those|our|your) )';
+const DISH = '([^.,!?:]{3,40}?)(?= (?:you|that|i|we|from) |[.,!?:]|$)';
 /** The group is the dish in "Here is my lentil soup recipe" or "the recipe for lentil soup". */
 const MENTION_PATTERNS = [
-  new RegExp(`recipe for ${DETERMINER}?([^.,!?:]{3,40}?)(?= (?:you|that|i|we|from) |[.,!?:]|$)`, 'i'),
+  new RegExp(`^to make ${DETERMINER}?([^.,!?:]{3,40}),`, 'i'),
+  new RegExp(`recipe for ${DETERMINER}?${DISH}`, 'i'),
   new RegExp(String.raw`.*\b${DETERMINER}([^.,!?:]{3,40}?) recipe\b`, 'i'),
-  new RegExp(`here(?:['’]?s| is) ${DETERMINER}(?!recipe)([^.,!?:]{3,40}?)(?= (?:you|that|i|we|from) |[.,!?:]|$)`, 'i'),
+  new RegExp(`here(?:['’]?s| is) ${DETERMINER}(?!recipe)${DISH}`, 'i'),
 ];
 
 function cleanTitle(text: string): string {
@@ -51,9 +62,12 @@ function isTitleText(text: string): boolean {
     countWords(title) <= MAX_TITLE_WORD_COUNT &&
     !text.endsWith('?') &&
     (!/[.!]$/.test(text) || namesFood(title) || countWords(title) <= 2) &&
-    ![REMARK_PATTERN, PROPERTY_PATTERN, OVEN_SETTING_PATTERN].some((pattern) => pattern.test(title)) &&
+    ![REMARK_PATTERN, PROPERTY_PATTERN, OVEN_SETTING_PATTERN].some((pattern) =>
+      pattern.test(title),
+    ) &&
     ![isGroupHeading, isMetadata, startsWithClockTime].some((isOther) => isOther(title)) &&
-    !isInstruction
+    !isInstruction &&
+    !(isFoodName(title) && findFood(title)?.isStaple)
   );
 }
 
@@ -85,7 +99,8 @@ function findTitleLine(lines: TextLine[]): TextLine | undefined {
   );
 }
 
-function findMentionedTitle(texts: string[]): string {
+/** Returns the dish that one of `texts` says it is about, or an empty string. */
+export function findMentionedTitle(texts: string[]): string {
   const titles = [...MENTION_PATTERNS, SUBJECT_PATTERN].flatMap((pattern) =>
     texts.flatMap((text) => pattern.exec(text.slice(0, 200))?.[1] ?? []),
   );
@@ -101,14 +116,19 @@ export function readTitle(
   omittedLines: string[],
 ): { title: string; otherLines: TextLine[] } {
   const titleLine = findTitleLine(lines);
-  if (!titleLine) {
+  const hasSubject = omittedLines.some((line) => SUBJECT_PATTERN.test(line) && namesFood(line));
+  if (!titleLine || (hasSubject && !namesFood(titleLine.text))) {
     const openingTexts = lines.slice(0, 2).map(({ text }) => text);
     return { title: findMentionedTitle([...openingTexts, ...omittedLines]), otherLines: lines };
   }
-  const titleText = LABEL_PATTERN.test(titleLine.text) ? titleLine.text : getFirstSentence(titleLine);
+  const titleText = LABEL_PATTERN.test(titleLine.text)
+    ? titleLine.text
+    : getFirstSentence(titleLine);
   const remainder = { ...titleLine, text: titleLine.text.slice(titleText.length).trim() };
   return {
     title: cleanTitle(titleText),
-    otherLines: lines.map((line) => (line === titleLine ? remainder : line)).filter(({ text }) => text),
+    otherLines: lines
+      .map((line) => (line === titleLine ? remainder : line))
+      .filter(({ text }) => text),
   };
 }

@@ -13,11 +13,24 @@ const PREFIX_PATTERNS = [
 /** A single line of such a form may be part of a recipe, unless it has a date or brackets. */
 const CERTAIN_PREFIX_PATTERN = new RegExp(String.raw`\[|${DATE},? `);
 
+const SENDER_PATTERN = /^(?!Step|Note|Tip|Optional)[A-Z][a-z]{1,15}(?: [A-Z][a-z]{1,15})?: /gm;
+const MIN_REPETITION_COUNT = 3;
+
+/** A label that starts several lines is a sender. Then so is any other label. */
+function removeSenders(text: string): string {
+  const labels: string[] = text.match(SENDER_PATTERN) ?? [];
+  const repetitionCount = labels.length - new Set(labels).size;
+  const isConversation =
+    repetitionCount >= MIN_REPETITION_COUNT && text.startsWith(labels[0] ?? '');
+  return isConversation ? text.replace(SENDER_PATTERN, '') : text;
+}
+
 /** Removes the time and the sender from each message of a copied conversation. */
 export function removeChatPrefixes(text: string): string {
-  return PREFIX_PATTERNS.reduce((result, pattern) => {
+  const messages = PREFIX_PATTERNS.reduce((result, pattern) => {
     const [firstPrefix = '', secondPrefix] = result.match(pattern) ?? [];
     const isConversation = secondPrefix !== undefined || CERTAIN_PREFIX_PATTERN.test(firstPrefix);
     return isConversation ? result.replace(pattern, '') : result;
   }, text);
+  return removeSenders(messages);
 }

@@ -13,7 +13,9 @@ const INLINE_HEADING_PATTERN = new RegExp(
 const INLINE_BULLET_PATTERN = /[•·‣|]|(?<!\d) (?:[-–*] ?|\/ )(?=[\w¼-¾])| {2,}/g;
 const STEP_NUMBER_START_PATTERN = /(?<!step) (?=(?:step \d{1,2}\b|\d{1,2}[.)] ?[a-z]))/gi;
 const LIST_INTRODUCTION_PATTERN = /\b(?:all )?you(?:['’]ll| will)? need(?: is| are)? (?=[\d¼-¾])/i;
-const FIRST_VERB = buildAlternation('air-fry bake blend boil combine cook fry mix roast simmer toss whisk');
+const FIRST_VERB = buildAlternation(
+  'air-fry bake blend boil combine cook fry mix roast simmer toss whisk',
+);
 /** Where the steps start in a caption without punctuation: "8 oz pasta bake at 400". */
 const UNPUNCTUATED_STEP_PATTERN = new RegExp(
   String.raw`(?<!\b(?:and|then)) (?=${FIRST_VERB} (?:at|for|the|it|all|everything|together)\b)`,

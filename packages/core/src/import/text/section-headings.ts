@@ -17,7 +17,7 @@ export const STEPS_HEADING = buildAlternation(`
 `);
 export const NOTES_HEADING = buildAlternation(`
   footnotes? notes? tips? hints variations? storage substitutions serving-suggestions? leftovers
-  make-ahead sources?
+  make-ahead sources? references? based-on adapted-from
 `);
 const OTHER_HEADING = buildAlternation(`
   equipment tools utensils hardware video comments? reviews? products tags faqs? gear chapters

@@ -1,84 +1,94 @@
 import { findFood } from '../../foods/find-food.ts';
-import { buildWordPattern } from '../../text/word-lists.ts';
 import { extractTimers } from '../steps/extract-timers.ts';
-import { splitSentences } from '../steps/split-step-text.ts';
 import { assignRoles, compareLayouts, type Role } from './assign-roles.ts';
 import { namesFood } from './classify-line.ts';
 import { isStatement, OVEN_SETTING_PATTERN } from './classify-wording.ts';
-import { findImperatives, startsWithImperative } from './cooking-verbs.ts';
+import { listClosingRemarks } from './closing-remarks.ts';
 import type { OutlineLine } from './read-outline.ts';
+import { isGroupHeading } from './section-headings.ts';
 
-export type Sections = Record<Role | 'notes' | 'other', OutlineLine[]>;
+type Section = Role | 'notes' | 'other';
 
-const KITCHEN_WORD_PATTERN = buildWordPattern('store fridge refrigerator freezer oven pan mixture serve done');
 /** A property that the recipe has no field for: "difficulty: easy". */
 const PROPERTY_PATTERN = /^(?!description|summary)\w+(?: \w+)?: \S+(?: \S+){0,3}$/i;
+/** A duration that continues the steps, as opposed to "Prep time: 5 minutes". */
+const TIMED_STEP_PATTERN = /^(?:\d|bake|chill|rest)/i;
+/** A question to the reader, a signature or a word of farewell. */
+const SIGN_OFF_PATTERN = /\?$|^\S+(?: \S+)?$/;
 
-/** False for a remark, a credit or a sign-off that follows the steps. */
-function canEndSteps(line: OutlineLine, previous: OutlineLine | undefined): boolean {
-  const { text, marker, wording, startsParagraph } = line;
-  if (!previous || marker === 'number' || wording === 'command' || startsWithImperative(text)) return true;
-  if (!startsParagraph) {
-    if (marker === previous.marker && marker !== null) return true;
-    return wording === 'instruction' || KITCHEN_WORD_PATTERN.test(text) || (namesFood(text) && !/[!?]$/.test(text));
-  }
-  if (previous.marker !== marker) return false;
-  const [firstSentence = ''] = splitSentences(text);
-  return (
-    extractTimers(text).length > 0 ||
-    findImperatives(firstSentence).length > 0 ||
-    findImperatives(text).length > 1
-  );
-}
-
-function selectSection(line: OutlineLine, role: Role, hasIngredientLayout: boolean): keyof Sections {
-  const { text, wording, marker } = line;
+function selectSection(line: OutlineLine, role: Role, hasIngredientLayout: boolean): Section {
+  const { text, wording } = line;
   if (wording === 'metadata') {
-    const isTimedStep = role === 'steps' && (marker === 'number' || /^(?:\d|bake|chill|rest)/i.test(text));
-    return isTimedStep && extractTimers(text).length > 0 ? 'steps' : 'other';
+    const isTimedStep = TIMED_STEP_PATTERN.test(text) && extractTimers(text).length > 0;
+    return role === 'steps' && isTimedStep ? 'steps' : 'other';
   }
   if (role === 'description') {
-    if (OVEN_SETTING_PATTERN.test(text) && !isStatement(text)) return 'steps';
+    const isWork = wording === 'command' || OVEN_SETTING_PATTERN.test(text);
+    if (isWork && !isStatement(text) && !text.endsWith('!')) return 'steps';
     return PROPERTY_PATTERN.test(text) || text.endsWith('?') ? 'other' : role;
   }
   const isSentence = wording === 'prose' || wording === 'instruction';
-  const isRemark = role === 'ingredients' && isSentence && !(hasIngredientLayout && namesFood(text));
+  const isRemark =
+    role === 'ingredients' && isSentence && !(hasIngredientLayout && namesFood(text));
   return isRemark ? 'notes' : role;
 }
 
-/** True when the steps only repeat, as lists of their own, foods that the ingredients have. */
-function repeatsIngredients(ingredients: OutlineLine[]): boolean {
-  const listFoodNames = (isInSteps: boolean): (string | undefined)[] =>
-    ingredients
-      .filter(({ sectionName }) => (sectionName === 'steps') === isInSteps)
-      .map(({ text }) => findFood(text)?.name);
-  const listedNames = listFoodNames(false);
-  return listFoodNames(true).every((name) => listedNames.includes(name));
+/** Lists the lines under a steps heading, if they only repeat foods that the other lines have. */
+function listRepetitions(ingredients: OutlineLine[]): OutlineLine[] {
+  const stepLines = ingredients.filter(({ sectionName }) => sectionName === 'steps');
+  const listedNames = ingredients
+    .filter(({ sectionName }) => sectionName !== 'steps')
+    .map(({ text }) => findFood(text)?.name);
+  return stepLines.every(({ text }) => listedNames.includes(findFood(text)?.name)) ? stepLines : [];
+}
+
+/** Lists the paragraphs that only look like ingredients, such as a byline or a list of sources. */
+function listAsides(
+  outline: OutlineLine[],
+  ingredients: OutlineLine[],
+  lastStep?: OutlineLine,
+): OutlineLine[] {
+  const paragraphs: OutlineLine[][] = [];
+  for (const line of ingredients.filter(({ sectionName }) => sectionName !== 'ingredients')) {
+    if (paragraphs.length === 0 || line.startsParagraph || line.headings.length > 0)
+      paragraphs.push([]);
+    paragraphs.at(-1)?.push(line);
+  }
+  const firstMeasuredIndex = outline.findIndex(({ wording }) => wording === 'measured-food');
+  const leadingLines = new Set(outline.slice(0, Math.max(firstMeasuredIndex, 0)));
+  const trailingLines = new Set(lastStep ? outline.slice(outline.indexOf(lastStep)) : []);
+  const isIngredient = (line: OutlineLine): boolean =>
+    line.wording === 'measured-food' ||
+    line.headings.some(isGroupHeading) ||
+    (!trailingLines.has(line) && (!leadingLines.has(line) || namesFood(line.text)));
+  return paragraphs.filter((lines) => !lines.some(isIngredient)).flat();
 }
 
 /** Assigns each line to a section, by its headings, its wording, its layout and its neighbors. */
-export function splitSections(outline: OutlineLine[]): Sections {
-  const lines = outline.filter(({ sectionName }) => sectionName !== 'notes' && sectionName !== 'other');
+export function splitSections(outline: OutlineLine[]): Record<Section, OutlineLine[]> {
+  const lines = outline.filter(
+    ({ sectionName }) => sectionName !== 'notes' && sectionName !== 'other',
+  );
   const roles = assignRoles(lines);
   const hasIngredientLayout = compareLayouts(lines);
-  const isRepetition = repeatsIngredients(lines.filter((_line, index) => roles[index] === 'ingredients'));
   const sectionsByLine = new Map(
-    lines.map((line, index) => {
-      const role = isRepetition && line.sectionName === 'steps' ? 'steps' : (roles[index] ?? 'description');
-      return [line, selectSection(line, role, hasIngredientLayout[index] ?? false)];
-    }),
+    lines.map((line, index) => [
+      line,
+      selectSection(line, roles[index] ?? 'description', hasIngredientLayout[index] ?? false),
+    ]),
   );
-  const listLines = (name: keyof Sections): OutlineLine[] =>
-    outline.filter((line) => (sectionsByLine.get(line) ?? line.sectionName) === name);
+  const listLines = (section: Section): OutlineLine[] =>
+    outline.filter((line) => (sectionsByLine.get(line) ?? line.sectionName) === section);
 
-  const steps = listLines('steps');
-  const stepCount = steps.map((line, index) => canEndSteps(line, steps[index - 1])).lastIndexOf(true) + 1;
-  for (const line of steps.slice(stepCount))
-    sectionsByLine.set(line, /\?$|^\S+(?: \S+)?$/.test(line.text) ? 'other' : 'notes');
+  for (const line of listRepetitions(listLines('ingredients'))) sectionsByLine.set(line, 'steps');
+  for (const line of listAsides(outline, listLines('ingredients'), listLines('steps').at(-1)))
+    sectionsByLine.set(line, 'notes');
+  for (const line of listClosingRemarks(listLines('steps')))
+    sectionsByLine.set(line, SIGN_OFF_PATTERN.test(line.text) ? 'other' : 'notes');
   return {
     description: listLines('description'),
     ingredients: listLines('ingredients'),
-    steps: steps.slice(0, stepCount),
+    steps: listLines('steps'),
     notes: listLines('notes'),
     other: listLines('other'),
   };

@@ -31,6 +31,8 @@ const LEADING_HEADING_PATTERN = new RegExp(
 /** Bold and italic letters from Unicode's mathematical alphabets, which captions use as fonts. */
 const STYLED_LETTER_PATTERN = /[\u{1D400}-\u{1D7FF}]+/gu;
 const STEP_SYMBOL_PATTERN = /(?:\d\uFE0F?\u20E3|[①-⑳]) ?/g;
+const WORD_PROCESSOR_BULLET_PATTERN = /^[ \t]{0,12}[o§][ \t]/gm;
+const TABLE_HEADER_PATTERN = /^[^\d\n|]*\|[^\d\n]*\n\|? ?:?-{2}[-+|: ]*$/gm;
 const HASH_HEADING_PATTERN = /^ {0,3}(#{1,6}|={1,6})(?: (?=.*\w)|(?=[A-Z][^#]*#*$))/;
 const UNDERLINE_PATTERN = /^ {0,3}(?:={3,}|-{3,}|~{3,}) *$/;
 const EMPHASIZED_LINE_PATTERN = /^\s*(?:[-+*] )?([*_]{1,3})[^\s*_][^*_]*\1:?\s*$/;
@@ -49,6 +51,8 @@ export function listSourceLines(text: string): string[] {
     .trim();
   return removeChatPrefixes(expandFrontMatter(plainText))
     .replace(/^(?:> ?)+/gm, '')
+    .replace(WORD_PROCESSOR_BULLET_PATTERN, '- ')
+    .replace(TABLE_HEADER_PATTERN, (header) => (/ingredient/i.test(header) ? 'Ingredients' : ''))
     .replace(LEADING_HEADING_PATTERN, '$&\n')
     .split('\n');
 }
@@ -76,7 +80,8 @@ function findHeadingLevel(sourceLine: string, underline: string): number | null 
 /** Separates the recipe's text in `line` from links, promotions and pleasantries. */
 function separateOffTopicText(line: string): { text: string; offTopicTexts: string[] } {
   const text = removeLinks(line);
-  const isAboutLink = hasLink(line) && !['measured-food', 'instruction'].includes(classifyLine(text));
+  const isAboutLink =
+    hasLink(line) && !['measured-food', 'instruction'].includes(classifyLine(text));
   if (isAboutLink || isTechnicalLine(line)) return { text: '', offTopicTexts: [line] };
   const sentences = splitSentences(text);
   return {
@@ -86,11 +91,15 @@ function separateOffTopicText(line: string): { text: string; offTopicTexts: stri
 }
 
 /** Cleans `sourceLines`. Text that is not about the recipe is returned as `omittedLines`. */
-export function readTextLines(sourceLines: string[]): { lines: TextLine[]; omittedLines: string[] } {
+export function readTextLines(sourceLines: string[]): {
+  lines: TextLine[];
+  omittedLines: string[];
+} {
   const lines: TextLine[] = [];
   const omittedLines: string[] = [];
   const hasChapters = sourceLines.some((line) => FIRST_CHAPTER_PATTERN.test(line));
-  const hasFewCapitals = 2 * sourceLines.filter(isInCapitals).length < sourceLines.filter(Boolean).length;
+  const hasFewCapitals =
+    2 * sourceLines.filter(isInCapitals).length < sourceLines.filter(Boolean).length;
   let startsParagraph = true;
   for (const [index, sourceLine] of sourceLines.entries()) {
     const wholeText = readText(sourceLine);

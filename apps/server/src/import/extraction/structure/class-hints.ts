@@ -7,7 +7,8 @@ const CONTROL_TAG_NAMES = new Set(['nav', 'button', 'figcaption', 'title']);
 const PAGE_TAG_NAMES = new Set(['html', 'body', 'main', 'article']);
 const COMMENTS_NAME_PATTERN = /(?:^| )(?:comments?|comment-?list|comments-area|reviews)(?: |$)/;
 const INGREDIENTS_NAME_PATTERN = /ingredient/;
-const STEPS_NAME_PATTERN = /instruction|(?<!flex-)direction|method|preparation|(?<![a-z])steps?(?![a-z])/;
+const STEPS_NAME_PATTERN =
+  /instruction|(?<!flex-)direction|method|preparation|(?<![a-z])steps?(?![a-z])/;
 const OTHER_NAME_PATTERN = /nutrition|equipment|(?<![a-z])(?:notes|tips?)(?![a-z])/;
 
 function getOwnHint(

@@ -83,3 +83,24 @@ test('servings and time are read from the lines above the ingredients', async ()
   );
   expect(recipe).toMatchObject({ yieldText: '3', totalMinutes: 65 });
 });
+
+test('a raised numerator does not join the whole number', async () => {
+  const html = INGREDIENTS.replace('2 cups', '1<sup>1</sup>/<sub>2</sub> cups');
+  expect((await extractRecipe(html + STEPS)).ingredientLines[1]).toBe('1 1/2 cups stock');
+});
+
+test('a second list with steps of its own becomes a group', async () => {
+  const croutons =
+    '<h3>Croutons</h3><ul><li>2 slices bread<li>1 tbsp butter</ul><ol><li>Fry the bread.</ol>';
+  expect(await extractRecipe(INGREDIENTS + STEPS + croutons)).toMatchObject({
+    ingredientLines: [
+      '1 lb peas',
+      '2 cups stock',
+      'Salt',
+      'Croutons:',
+      '2 slices bread',
+      '1 tbsp butter',
+    ],
+    stepTexts: ['Simmer the peas in the stock.', 'Blend until smooth.', 'Croutons: Fry the bread.'],
+  });
+});

@@ -4,7 +4,10 @@ import { extractTimers } from '@weeknight/core/import/steps/extract-timers.ts';
 import { namesFood } from '@weeknight/core/import/text/classify-line.ts';
 import { hasKitchenVerb } from '@weeknight/core/import/text/cooking-verbs.ts';
 import { findYieldText, findTotalMinutes } from '@weeknight/core/import/text/find-metadata.ts';
-import { attachGroupHeadings } from '@weeknight/core/import/text/section-headings.ts';
+import {
+  attachGroupHeadings,
+  formatGroupHeading,
+} from '@weeknight/core/import/text/section-headings.ts';
 import { findMetaContent, type Page } from '../../html/page.ts';
 import { type IngredientList, readIngredientList } from './ingredient-list.ts';
 import { findIngredientRuns, type IngredientRun } from './ingredient-runs.ts';
@@ -43,7 +46,10 @@ function isFoodList(lines: PageLine[]): boolean {
   const foodLines = lines.filter(({ text }) => {
     const food = findFood(text.slice(0, MAX_NAME_LENGTH));
     return (
-      food && food.aisle !== 'Household' && food.name !== 'water' && !PRICE_OR_EQUATION_PATTERN.test(text)
+      food &&
+      food.aisle !== 'Household' &&
+      food.name !== 'water' &&
+      !PRICE_OR_EQUATION_PATTERN.test(text)
     );
   });
   return foodLines.length >= MIN_FOOD_FRACTION * lines.length;
@@ -73,13 +79,43 @@ function listCandidates(lines: PageLine[]): Candidate[] {
     .filter(({ ingredientLines }) => isFoodList(ingredientLines));
 }
 
+function findEndIndex(lines: PageLine[], { stepLines }: Candidate): number {
+  return lines.findLastIndex((line) => stepLines.includes(line)) + TRAILING_LINE_COUNT;
+}
+
+/** Adds each list of mostly new foods that follows with steps of its own, such as a sauce's. */
+function appendComponents(lines: PageLine[], first: Candidate, candidates: Candidate[]): Candidate {
+  let recipe = first;
+  for (const component of candidates.toSorted(
+    (left, right) => left.run.startIndex - right.run.startIndex,
+  )) {
+    const { run, texts, stepLines } = component;
+    const foodNames = recipe.texts.map((text) => findFood(text)?.name);
+    const newCount = texts.filter((text) => !foodNames.includes(findFood(text)?.name)).length;
+    const follows =
+      run.startIndex >= first.run.endIndex && run.startIndex < findEndIndex(lines, recipe);
+    if (!follows || stepLines.length === 0 || 2 * newCount <= texts.length) continue;
+    const heading = lines
+      .slice(0, run.startIndex)
+      .findLast((line) => line.isHeading && !line.sectionName);
+    recipe = {
+      ...recipe,
+      texts: [...recipe.texts, formatGroupHeading(heading?.text ?? 'Also'), ...texts],
+      stepLines: [...new Set([...recipe.stepLines, ...stepLines])].filter(
+        (line) => !component.ingredientLines.includes(line),
+      ),
+    };
+  }
+  return recipe;
+}
+
 /** Lists the measured foods and instructions among and just below the steps that are not steps. */
-function listSkippedTexts(lines: PageLine[], { run, stepLines }: Candidate): string[] {
-  const endIndex = lines.findLastIndex((line) => stepLines.includes(line)) + TRAILING_LINE_COUNT;
+function listSkippedTexts(lines: PageLine[], candidate: Candidate): string[] {
+  const { run, stepLines } = candidate;
   return lines
-    .slice(run.endIndex, endIndex)
+    .slice(run.endIndex, findEndIndex(lines, candidate))
     .filter((line) => !stepLines.includes(line) && !line.isLink && line.hint !== 'other')
-    .filter(({ kind }) => kind === 'measured-food' || kind === 'instruction')
+    .filter(({ kind, text }) => kind === 'measured-food' || hasKitchenVerb(text))
     .map(({ text }) => text);
 }
 
@@ -87,10 +123,14 @@ function listSkippedTexts(lines: PageLine[], { run, stepLines }: Candidate): str
  * Reads a recipe from headings, class names and wording. Its lists may be empty. `ingredientLists`
  * has every list of foods on the page.
  */
-export function extractStructureRecipe(page: Page): { recipe: ExtractedRecipe; ingredientLists: string[][] } {
+export function extractStructureRecipe(page: Page): {
+  recipe: ExtractedRecipe;
+  ingredientLists: string[][];
+} {
   const lines = getPageLines(page);
   const candidates = listCandidates(lines);
-  const best = candidates.find((candidate) => candidate.stepLines.length > 0) ?? candidates[0];
+  const strongest = candidates.find((candidate) => candidate.stepLines.length > 0) ?? candidates[0];
+  const best = strongest && appendComponents(lines, strongest, candidates);
   const { run, ingredientLines = [], stepLines = [] } = best ?? {};
   const firstIndex = ingredientLines[0] ? lines.indexOf(ingredientLines[0]) : lines.length;
   const metadataText = lines

@@ -23,13 +23,18 @@ function selectIngredientLines(runLines: PageLine[]): PageLine[] {
   const measuredLines = candidates.filter((line) => line.kind === 'measured-food');
   const foodLines = candidates.filter((line) => line.kind === 'food');
   const isUnmeasuredList = foodLines.length > UNMEASURED_LIST_RATIO * measuredLines.length;
-  const styles = new Set([...measuredLines, ...(isUnmeasuredList ? foodLines : [])].map(getLineStyle));
+  const styles = new Set(
+    [...measuredLines, ...(isUnmeasuredList ? foodLines : [])].map(getLineStyle),
+  );
   return candidates.filter((line) => styles.has(getLineStyle(line)));
 }
 
 function namesGroup(line: PageLine, firstIngredient: PageLine): boolean {
   const isShortName = line.kind === 'food' && countWords(line.text) <= MAX_GROUP_NAME_WORD_COUNT;
-  return line.isHeading || (isShortName && firstIngredient.listItem !== null);
+  return (
+    (line.isHeading && /\p{L}{3}/u.test(line.text)) ||
+    (isShortName && firstIngredient.listItem !== null)
+  );
 }
 
 export function readIngredientList(lines: PageLine[], run: IngredientRun): IngredientList {

@@ -35,7 +35,8 @@ function describeBlock(block: TextBlock, hint: ClassHint | null): PageLine {
   const text = cleanLine(block.text);
   const kind = classifyLine(text);
   const isFoodItem = kind === 'food' && block.listItem !== null && text.includes(',');
-  const canBeHeading = kind !== 'measured-food' && !isFoodItem && countWords(text) <= MAX_HEADING_WORD_COUNT;
+  const canBeHeading =
+    kind !== 'measured-food' && !isFoodItem && countWords(text) <= MAX_HEADING_WORD_COUNT;
   return {
     ...block,
     text,

@@ -72,10 +72,15 @@ export function findPageTitle(page: Page, precedingLines: PageLine[]): string {
     getWordOverlap(line.text, documentTitle) >= minOverlap;
   const headlines = candidates.filter((line) => hasTag(line, /^h1$/));
   const cardHeadings = cardLines.filter(
-    (line) => hasTag(line, /^h[1-3]$/) && matchesDocument(line, MIN_OVERLAPS.subheading) && line.text.includes(' '),
+    (line) =>
+      hasTag(line, /^h[1-3]$/) &&
+      matchesDocument(line, MIN_OVERLAPS.subheading) &&
+      line.text.includes(' '),
   );
   const titleLine =
-    cardLines.findLast((line) => hasCardTitleClass(line) && matchesDocument(line, MIN_OVERLAPS.titleClass)) ??
+    cardLines.findLast(
+      (line) => hasCardTitleClass(line) && matchesDocument(line, MIN_OVERLAPS.titleClass),
+    ) ??
     cardHeadings.findLast(isInRecipeCard) ??
     headlines.findLast((line) => matchesDocument(line, MIN_OVERLAPS.headline)) ??
     cardHeadings.at(-1);
@@ -84,7 +89,7 @@ export function findPageTitle(page: Page, precedingLines: PageLine[]): string {
     titleParts.find((part) => cardLines.some((line) => line.isHeading && line.text === part)) ??
     titleParts[0];
   return (
-    titleLine?.text.replace(/^recipe: /i, '') ??
+    titleLine?.text.replace(/^(?:\w+ ){0,2}recipe: /i, '') ??
     (titleWithoutSiteName || (candidates.findLast((line) => line.isHeading)?.text ?? ''))
   );
 }

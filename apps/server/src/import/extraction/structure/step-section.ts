@@ -22,14 +22,18 @@ function findLabelIndex(lines: PageLine[]): number {
   const skippedInstructions = skippedLines.filter(
     (line) => isInstruction(line) && (line.hint ?? 'steps') === 'steps',
   );
-  const skipsSteps = skippedInstructions.filter((line) => line.listItem).length > MAX_SKIPPED_STEP_COUNT;
+  const skipsSteps =
+    skippedInstructions.filter((line) => line.listItem).length > MAX_SKIPPED_STEP_COUNT;
   if (headingIndex >= 0 && !skipsSteps) return headingIndex;
   const hasHint = skippedInstructions.some((line) => line.hint === 'steps');
   return hasHint ? nearbyLines.findIndex((line) => line.hint === 'steps') : -1;
 }
 
 function endsSection(line: PageLine): boolean {
-  return !line.listItem && (line.sectionName === 'other' || line.sectionName === 'notes' || /^notes:/i.test(line.text));
+  return (
+    !line.listItem &&
+    (line.sectionName === 'other' || line.sectionName === 'notes' || /^notes:/i.test(line.text))
+  );
 }
 
 /**

@@ -32,7 +32,8 @@ function getTextLength(element: PageElement | null): number {
 function continuesBlock(previous: TextBlock, block: TextBlock): boolean {
   if (previous.listItem !== block.listItem) return false;
   if (getTextLength(block.listItem) <= MAX_ROW_LENGTH) return true;
-  if (BARE_AMOUNT_PATTERN.test(previous.text)) return block.listItem !== null || /^[a-z]/i.test(block.text);
+  if (BARE_AMOUNT_PATTERN.test(previous.text))
+    return block.listItem !== null || /^[a-z]/i.test(block.text);
   // A name and then its amount, alone in one element.
   const row = findClosest(block.element, ({ startOffset }) => startOffset <= previous.startOffset);
   return (
