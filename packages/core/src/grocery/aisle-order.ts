@@ -1,39 +1,44 @@
+import { findFood } from '../foods/find-food.ts';
+import { listFoods } from '../foods/list-foods.ts';
 import { AISLES, type Aisle } from '../ingredients/aisles.ts';
-import type { ScopeRows } from '../sync/scope-rows.ts';
-import { LIST_SETTINGS_ID } from './grocery-entry.ts';
-import type { GroceryItem } from './grocery-item.ts';
+import { compareText } from '../text/compare-text.ts';
+import { LIST_SETTINGS_ID, type GroceryRows, type ListedFood } from './grocery-rows.ts';
+
+const lookupIndexesByFoodKey = new Map<string, number>();
 
 /** Lists every aisle once: the saved order, then the aisles that it lacks. */
-export function getAisleOrder({ listSettings }: Pick<ScopeRows, 'listSettings'>): Aisle[] {
+export function getAisleOrder({ listSettings }: Pick<GroceryRows, 'listSettings'>): Aisle[] {
   const savedOrder = listSettings.get(LIST_SETTINGS_ID)?.aisleOrder ?? [];
   return [...new Set([...savedOrder, ...AISLES])];
 }
 
-/**
- * Applies the aisle corrections, then sorts by aisle and name. All items of one food sort under the
- * same name, so they are adjacent even if they use different aliases.
- */
-export function arrangeItems(items: GroceryItem[], rows: ScopeRows): GroceryItem[] {
-  const aisleOrder = getAisleOrder(rows);
-  const namesByFoodKey = new Map<string, string>();
-  for (const item of items) {
-    const name = item.name.toLowerCase();
-    const otherName = namesByFoodKey.get(item.foodKey);
-    if (otherName === undefined || name < otherName) namesByFoodKey.set(item.foodKey, name);
-  }
+/** The lookup lists similar foods next to each other. An unknown food comes after all of them. */
+function getLookupIndex(foodKey: string): number {
+  const foods = listFoods();
+  if (lookupIndexesByFoodKey.size === 0)
+    foods.forEach((food, index) => lookupIndexesByFoodKey.set(food.name, index));
+  const index =
+    lookupIndexesByFoodKey.get(foodKey) ??
+    lookupIndexesByFoodKey.get(findFood(foodKey)?.name ?? foodKey) ??
+    foods.length;
+  lookupIndexesByFoodKey.set(foodKey, index);
+  return index;
+}
 
+/** Sorts by aisle, then similar foods together. Items of one food keep their order. */
+export function sortByAisle<Item extends ListedFood>(items: Item[], aisleOrder: Aisle[]): Item[] {
   return items
-    .map((item) => {
-      const aisle = rows.aisleCorrections.get(item.foodKey)?.aisle ?? item.aisle;
-      return {
-        item: aisle === item.aisle ? item : { ...item, aisle },
-        aisleIndex: aisleOrder.indexOf(aisle),
-        sortKey: `${namesByFoodKey.get(item.foodKey)}\n${item.id}`,
-      };
-    })
+    .map((item) => ({
+      item,
+      aisleIndex: aisleOrder.indexOf(item.aisle),
+      lookupIndex: getLookupIndex(item.foodKey),
+    }))
     .sort(
       (left, right) =>
-        left.aisleIndex - right.aisleIndex || (left.sortKey < right.sortKey ? -1 : 1),
+        left.aisleIndex - right.aisleIndex ||
+        compareText(left.item.aisle, right.item.aisle) ||
+        left.lookupIndex - right.lookupIndex ||
+        compareText(left.item.foodKey, right.item.foodKey),
     )
     .map(({ item }) => item);
 }

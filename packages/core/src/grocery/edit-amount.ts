@@ -1,106 +1,85 @@
-import { inflectName } from '../ingredients/inflect-name.ts';
+import { findProduct } from '../products/find-product.ts';
 import type { Amount } from '../quantities/amount.ts';
-import { toBaseAmount } from '../quantities/units.ts';
-import type { Mutation } from '../sync/mutation.ts';
-import type { ScopeRows } from '../sync/scope-rows.ts';
-import { QUANTITY_EPSILON } from './entry-portions.ts';
-import type { GroceryEntryFields } from './grocery-entry.ts';
-import type { EntryPortion, GroceryItem } from './grocery-item.ts';
-import { omitEmptyMutations } from './item-mutations.ts';
-import { getBaseUnit } from './merge-key.ts';
-import { sumBaseQuantities } from './sum-portions.ts';
+import { getDatePart } from '../time/local-date-time.ts';
+import type { GroceryItem } from './grocery-item.ts';
+import { omitEmptyMutations, type GroceryMutation } from './grocery-mutations.ts';
+import { buildSettingsMutation } from './item-actions.ts';
+import { buildPurchaseMutation, getNextPurchaseId, type ActionContext } from './record-purchase.ts';
+import { findStockAmount, fromStockQuantity, QUANTITY_EPSILON, sumQuantities, toStockAmount } from './stock-amount.ts';
 
-function isConvertible({ entry, quantity }: EntryPortion, unit: string | null): boolean {
-  return quantity === null || getBaseUnit(entry.unit) === getBaseUnit(unit);
+interface TypedAmount {
+  amount: Amount;
+  packageSize: Amount | null;
 }
 
-/** A quantity from a recipe follows its servings, so its item accepts only convertible units. */
+/** "3 cans" on an item of 15 oz cans means three of those. */
+function addPackageSize(item: GroceryItem, amount: Amount): TypedAmount {
+  return { amount, packageSize: amount.unit === item.amount?.unit ? item.packageSize : null };
+}
+
+/** An amount that recipes state must stay comparable, so its item accepts only convertible units. */
 export function canEditInUnit(item: GroceryItem, unit: string | null): boolean {
-  return item.portions.every(
-    (portion) => portion.recipeId === null || isConvertible(portion, unit),
-  );
+  const typedAmount = findStockAmount(addPackageSize(item, { quantity: 1, unit }), findProduct(item.foodKey));
+  return item.needs.every(({ amount }) => amount === null || amount.unit === typedAmount?.unit);
 }
 
-/** An adjustment that was partly bought is kept, because another item depends on its quantity. */
-function isReplaceable(portion: EntryPortion): boolean {
-  const { source } = portion.entry;
-  return source.type === 'adjustment' && source.quantity === portion.quantity;
+/** Gives the first manual item `share` and deletes the others. A null `share` deletes all. */
+function buildManualShareMutations(item: GroceryItem, share: TypedAmount | null): GroceryMutation[] {
+  const ids = item.manualItems.map(({ id }) => id);
+  const keptIds = share ? ids.slice(0, 1) : [];
+  return [
+    { type: 'updateManualItems', ids: keptIds, changes: { ...share } },
+    { type: 'updateManualItems', ids: ids.slice(keptIds.length), changes: { deleted: true } },
+  ];
 }
 
-/** Devices with the same rows derive the same id, so their edits overwrite instead of adding up. */
-function deriveAdjustmentId(rows: ScopeRows, mergeKey: string): string {
-  let generation = 1;
-  while (rows.groceryEntries.has(`adjustment/${generation}/${mergeKey}`)) generation += 1;
-  return `adjustment/${generation}/${mergeKey}`;
+/** Replaces the purchase, because another device's larger check of the same row would win. */
+function buildCorrectionMutations(item: GroceryItem, share: TypedAmount, { rows }: ActionContext): GroceryMutation[] {
+  const [firstLot] = item.lots;
+  if (!firstLot) return [];
+  return [
+    { type: 'voidPurchases', ids: item.lots.map(({ purchase }) => purchase.id) },
+    {
+      type: 'recordPurchase',
+      id: getNextPurchaseId(rows, `${item.foodKey}/${firstLot.details.purchasedAt}`),
+      food: item.food,
+      details: { ...firstLot.details, ...share, isAmountTyped: true },
+      isCleared: false,
+    },
+  ];
 }
 
-/** Removes a manual entry's quantity, after which the entry takes the unit of its adjustment. */
-function removeQuantity({ entry }: EntryPortion): GroceryEntryFields {
-  const { id, name, foodKey, aisle, source } = entry;
-  const note = source.type === 'manual' ? source.note : null;
-  return {
-    id,
-    name,
-    foodKey,
-    aisle,
-    unit: null,
-    packageSize: null,
-    source: { type: 'manual', quantity: null, note },
-  };
-}
+/** A `share` below the need means that the rest is in stock. */
+function buildPlannedShareMutations(item: GroceryItem, share: TypedAmount, context: ActionContext): GroceryMutation[] {
+  if (item.checked) return buildCorrectionMutations(item, share, context);
+  const product = findProduct(item.foodKey);
+  const lastNeededDate = getDatePart(item.needs.at(-1)?.group.consumedAt ?? context.now);
+  const minimumMutation = buildSettingsMutation(item, { minimumQuantity: { ...share, lastNeededDate } });
+  const { quantity, unit } = toStockAmount(share.amount, share.packageSize, product);
+  const ownedQuantity = sumQuantities(item.needs.map((need) => need.amount)) - quantity;
+  if (ownedQuantity <= QUANTITY_EPSILON || product?.coversAnyAmount) return [minimumMutation];
 
-function describeAdjustment(
-  item: GroceryItem,
-  amount: Amount,
-): Omit<GroceryEntryFields, 'id' | 'source'> {
-  const unit = getBaseUnit(amount.unit);
-  const keepsUnit = item.amount !== null && getBaseUnit(item.amount.unit) === unit;
-  return {
-    name: keepsUnit && unit === null ? inflectName(item.name, amount.quantity) : item.name,
-    foodKey: item.foodKey,
-    aisle: item.aisle,
-    unit,
-    packageSize: keepsUnit ? item.packageSize : null,
-  };
-}
-
-function getDifference(amount: Amount, portions: EntryPortion[]): number {
-  const convertiblePortions = portions.filter((portion) => isConvertible(portion, amount.unit));
-  const difference = toBaseAmount(amount).quantity - sumBaseQuantities(convertiblePortions);
-  return Math.abs(difference) <= QUANTITY_EPSILON ? 0 : difference;
+  const ownedAmount = { amount: { quantity: ownedQuantity, unit }, packageSize: null, isAmountTyped: false };
+  return [minimumMutation, buildPurchaseMutation(item, ownedAmount, 'owned', context)];
 }
 
 /**
- * Sets the total of `item` to `typedAmount` by writing the item's single adjustment entry. The item
- * keeps its sources and checked state. `canEditInUnit` must be true for the amount's unit.
+ * Sets the total of `item` to `amount`, for whose unit `canEditInUnit` must be true. Manual items
+ * take the part above the plan's share, and otherwise the plan's share changes.
  */
-export function buildAmountEditMutations(
-  rows: ScopeRows,
-  item: GroceryItem,
-  typedAmount: Amount,
-): Mutation[] {
-  const [reusedId, ...obsoleteIds] = item.portions
-    .filter(isReplaceable)
-    .map(({ entry }) => entry.id);
-  const id = reusedId ?? deriveAdjustmentId(rows, item.mergeKey);
-  const keptPortions = item.portions.filter((portion) => !isReplaceable(portion));
-  const adjustedEntryIds = keptPortions.map(({ entry }) => entry.id);
-  const quantity = getDifference(typedAmount, keptPortions);
-  const adjustment: GroceryEntryFields = {
-    id,
-    ...describeAdjustment(item, typedAmount),
-    source: { type: 'adjustment', adjustedEntryIds, quantity, typedAmount },
-  };
-  const inconvertibleEntries = keptPortions
-    .filter((portion) => !isConvertible(portion, typedAmount.unit))
-    .map(removeQuantity);
+export function buildAmountEditMutations(item: GroceryItem, amount: Amount, context: ActionContext): GroceryMutation[] {
+  const total = addPackageSize(item, amount);
+  if (!item.plannedAmount) return omitEmptyMutations(buildManualShareMutations(item, total));
 
+  const product = findProduct(item.foodKey);
+  const manualQuantity =
+    sumQuantities([findStockAmount(total, product)]) - sumQuantities([findStockAmount(item.plannedAmount, product)]);
+  if (item.manualItems.length > 0 && manualQuantity > QUANTITY_EPSILON) {
+    const manualAmount = fromStockQuantity(manualQuantity, amount.unit, total.packageSize, product);
+    return omitEmptyMutations(buildManualShareMutations(item, { ...total, amount: manualAmount }));
+  }
   return omitEmptyMutations([
-    { type: 'setGroceryEntriesDeleted', ids: obsoleteIds, deleted: true },
-    { type: 'addGroceryEntries', entries: [adjustment, ...inconvertibleEntries] },
-    {
-      type: 'setGroceryEntriesChecked',
-      entries: item.checked ? [{ id, checkedQuantity: quantity > 0 ? quantity : 1 }] : [],
-    },
+    ...buildManualShareMutations(item, null),
+    ...buildPlannedShareMutations(item, total, context),
   ]);
 }

@@ -1,43 +1,60 @@
-import type { Aisle } from '../ingredients/aisles.ts';
+import type { PlanGroup } from '../plan/plan-groups.ts';
 import type { Amount } from '../quantities/amount.ts';
-import type { GroceryEntry } from './grocery-entry.ts';
+import type { CalendarDate } from '../time/calendar-date.ts';
+import type { UpcomingNeed } from './demand.ts';
+import type { ListedFood, ManualGroceryItem } from './grocery-rows.ts';
+import type { ItemAmount } from './item-amount.ts';
+import type { PurchasedLot } from './stock.ts';
 
-/** The checked or the unchecked part of one entry. */
-export interface EntryPortion {
-  entry: GroceryEntry;
-  /** The recipe that the entry came from, directly or through its plan entry. */
-  recipeId: string | null;
-  checked: boolean;
-  /** The size of this part in the entry's unit. Negative for an adjustment that subtracts. */
-  quantity: number | null;
-  /** The value that `checkedQuantity` or `clearedQuantity` must have to cover this part. */
-  cumulativeQuantity: number;
+/** `name` and `aisle` include the household's changes. */
+export interface FoodDemand extends ListedFood {
+  /** The food as its recipe or manual item names it. */
+  food: ListedFood;
+  /** The upcoming needs that this item is for, by consumption time. */
+  needs: UpcomingNeed[];
+  /** The sum of `needs`, in the recipes' unit. */
+  neededAmount: Amount | null;
+  sourceRecipeIds: string[];
 }
 
-/** The fields of an item that its text is formatted from. */
-export interface ItemDescription {
-  name: string;
-  /** What users typed besides the name and amount, such as "large". */
-  note: string | null;
-  /** Exact for masses, volumes and typed amounts; other counts are rounded up. */
-  amount: Amount | null;
-  /** Whether a user typed `amount`, in which case it is neither converted nor rounded. */
-  isAmountTyped: boolean;
-  packageSize: Amount | null;
-}
-
-/** One line of the list, merged from the portions with the same `mergeKey` and checked state. */
-export interface GroceryItem extends ItemDescription {
+/** One line of the list. A checked line is the result of one check. */
+export interface GroceryItem extends FoodDemand, ItemAmount {
   /** Unique in the list. Checking an item keeps its id. */
   id: string;
-  /** Identifies the food, base unit and package size. A checked and an unchecked item can share it. */
-  mergeKey: string;
-  foodKey: string;
-  aisle: Aisle;
   checked: boolean;
-  sourceRecipeIds: string[];
-  /** The user and time of the latest edit of any of the item's entries. */
+  /** What users wrote about the food, such as a brand. */
+  note: string | null;
+  /** The part of the amount that is for the plan. Null if the item has only manual items. */
+  plannedAmount: ItemAmount | null;
+  manualItems: ManualGroceryItem[];
+  /** Empty unless the item is checked. */
+  lots: PurchasedLot[];
+  /** The user and time of the latest edit of the item's rows. Null and 0 if it has none. */
   updatedBy: string | null;
   updatedAt: number;
-  portions: EntryPortion[];
+}
+
+/** A food that upcoming entries need and that the household should already have. */
+export interface StockItem extends FoodDemand {
+  isAlwaysInStock: boolean;
+  /** The date of the latest purchase that `needs` draw on. Null if the food is always in stock. */
+  purchaseDate: CalendarDate | null;
+  /** The purchases that "Need it" marks as depleted. */
+  purchaseIds: string[];
+}
+
+export interface FoodItems {
+  /** The items to buy and the checked items. */
+  items: GroceryItem[];
+  /** The items for entries that are more than nine days away. */
+  laterItems: GroceryItem[];
+  /** The needs that stock covers, other than those on a checked item. */
+  stockItems: StockItem[];
+}
+
+/** Items are in display order, and groups in order of consumption. */
+export interface GroceryList extends FoodItems {
+  listedGroups: PlanGroup[];
+  /** The upcoming groups whose ingredients are unavailable. */
+  unavailableGroups: PlanGroup[];
 }

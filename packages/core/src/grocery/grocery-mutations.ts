@@ -1,125 +1,119 @@
-import {
-  array,
-  boolean,
-  lazy,
-  object,
-  string,
-  type AnyObject,
-  type AnyObjectSchema,
-  type ArraySchema,
-  type ISchema,
-  type Lazy,
-} from 'yup';
-import {
-  buildTextSchema,
-  keySchema,
-  optionalAmountSchema,
-  quantitySchema,
-  unitSchema,
-} from '../api/field-schemas.ts';
+import { array, boolean, object } from 'yup';
+import { keyListSchema, keySchema } from '../api/field-schemas.ts';
 import { LIMITS } from '../api/limits.ts';
 import { AISLES } from '../ingredients/aisles.ts';
-import { defineMutation } from '../rows/define-mutation.ts';
-import {
-  addGroceryEntries,
-  setAisleOrder,
-  setFoodAisle,
-  setGroceryEntriesChecked,
-  setGroceryEntriesCleared,
-  setGroceryEntriesDeleted,
-} from './apply-grocery-mutations.ts';
-import { LIST_SETTINGS_ID, type GrocerySource } from './grocery-entry.ts';
-
-/** Builds the schema of a union whose `type` property selects one of `variants`. */
-function buildUnionSchema(variants: Record<string, AnyObjectSchema>): Lazy<GrocerySource> {
-  const typeSchema = object({ type: string().oneOf(Object.keys(variants)).required() });
-  const schemasByType = new Map<unknown, AnyObjectSchema>(
-    Object.entries(variants).map(([type, schema]) => [type, schema.concat(typeSchema)]),
-  );
-  return lazy(
-    (value: { type?: unknown } | null | undefined): ISchema<unknown> =>
-      schemasByType.get(value?.type) ?? typeSchema,
-  ) as Lazy<GrocerySource>;
-}
-
-function buildListSchema<Item>(itemSchema: ISchema<Item>): ArraySchema<Item[], AnyObject> {
-  return array(itemSchema).max(LIMITS.entriesPerMutation).required();
-}
-
-const aisleSchema = string().oneOf(AISLES).required();
-const flagSchema = boolean().required();
-const nonNegativeQuantitySchema = quantitySchema.min(0).required();
-const nullableQuantitySchema = nonNegativeQuantitySchema.nullable();
-
-const groceryEntrySchema = object({
-  id: keySchema,
-  name: buildTextSchema(LIMITS.itemNameLength).required(),
-  foodKey: keySchema,
-  aisle: aisleSchema,
-  unit: unitSchema,
-  packageSize: optionalAmountSchema,
-  source: buildUnionSchema({
-    plan: object({
-      planEntryId: keySchema,
-      ingredientKey: keySchema,
-      quantityPerServing: nullableQuantitySchema,
-    }),
-    recipe: object({ recipeId: keySchema, quantity: nullableQuantitySchema }),
-    manual: object({
-      quantity: nullableQuantitySchema,
-      note: buildTextSchema(LIMITS.itemNameLength).nullable().default(null),
-    }),
-    adjustment: object({
-      adjustedEntryIds: buildListSchema(keySchema),
-      quantity: quantitySchema.required(),
-      typedAmount: optionalAmountSchema.nonNullable(),
-    }),
-  }),
-});
+import type { PlanMutation } from '../plan/plan-mutations.ts';
+import { defineMutation, type InferMutation } from '../rows/define-mutation.ts';
+import { createRow, updateRow } from '../rows/synced-row.ts';
+import { listRowsByIds, type Table } from '../rows/table.ts';
+import { localDateTimeSchema } from '../time/local-date-time.ts';
+import { recordCheck } from './check-state.ts';
+import { aisleSchema, DEFAULT_FOOD_SETTINGS, foodSettingsSchema, LIST_SETTINGS_ID, listedFoodSchema, manualItemSchema, purchaseDetailsSchema, type FoodSettings, type ListSettings, type ManualGroceryItem, type Purchase } from './grocery-rows.ts';
 
 export const GROCERY_MUTATIONS = {
-  addGroceryEntries: defineMutation({
-    tableName: 'groceryEntries',
-    schema: object({ entries: buildListSchema(groceryEntrySchema) }),
-    listTargetIds: ({ entries }) => entries.map(({ id }) => id),
-    apply: addGroceryEntries,
-  }),
-  setGroceryEntriesChecked: defineMutation({
-    tableName: 'groceryEntries',
+  recordPurchase: defineMutation({
+    tableName: 'purchases',
     schema: object({
-      entries: buildListSchema(
-        object({ id: keySchema, checkedQuantity: nonNegativeQuantitySchema }),
-      ),
+      id: keySchema,
+      food: listedFoodSchema,
+      details: purchaseDetailsSchema,
+      isCleared: boolean().required(),
     }),
-    listTargetIds: ({ entries }) => entries.map(({ id }) => id),
-    apply: setGroceryEntriesChecked,
+    listTargetIds: ({ id }) => [id],
+    apply(purchases: Table<Purchase>, { id, food, details, isCleared }, context) {
+      const purchase: Purchase =
+        purchases.get(id) ??
+        createRow({ id, ...food, checks: [], isCleared, depletedAt: null }, context);
+      const changes = { isCleared, depletedAt: null, deleted: false };
+      return [recordCheck(updateRow(purchase, changes, context), details, context)];
+    },
   }),
-  setGroceryEntriesCleared: defineMutation({
-    tableName: 'groceryEntries',
-    schema: object({
-      entries: buildListSchema(
-        object({ id: keySchema, clearedQuantity: nonNegativeQuantitySchema }),
-      ),
-    }),
-    listTargetIds: ({ entries }) => entries.map(({ id }) => id),
-    apply: setGroceryEntriesCleared,
-  }),
-  setGroceryEntriesDeleted: defineMutation({
-    tableName: 'groceryEntries',
-    schema: object({ ids: buildListSchema(keySchema), deleted: flagSchema }),
+
+  voidPurchases: defineMutation({
+    tableName: 'purchases',
+    schema: object({ ids: keyListSchema }),
     listTargetIds: ({ ids }) => ids,
-    apply: setGroceryEntriesDeleted,
+    apply: (purchases: Table<Purchase>, { ids }, context) =>
+      listRowsByIds(purchases, ids).map((purchase) => recordCheck(purchase, null, context)),
   }),
-  setFoodAisle: defineMutation({
-    tableName: 'aisleCorrections',
-    schema: object({ foodKey: keySchema, aisle: aisleSchema }),
+
+  updatePurchases: defineMutation({
+    tableName: 'purchases',
+    schema: object({
+      ids: keyListSchema,
+      changes: object({ isCleared: boolean(), depletedAt: localDateTimeSchema.nullable().optional() }),
+    }),
+    listTargetIds: ({ ids }) => ids,
+    apply: (purchases: Table<Purchase>, { ids, changes }, context) =>
+      listRowsByIds(purchases, ids).map((purchase) => updateRow(purchase, changes, context)),
+  }),
+
+  addManualItems: defineMutation({
+    tableName: 'manualItems',
+    schema: object({ items: array(manualItemSchema).max(LIMITS.entriesPerMutation).required() }),
+    listTargetIds: ({ items }) => items.map(({ id }) => id),
+    apply: (manualItems: Table<ManualGroceryItem>, { items }, context): ManualGroceryItem[] =>
+      items
+        .filter(({ id }) => !manualItems.has(id))
+        .map((item) => createRow({ ...item, checks: [], isCleared: false }, context)),
+  }),
+
+  /** A null `checkedAt` unchecks the items. */
+  setManualItemsChecked: defineMutation({
+    tableName: 'manualItems',
+    schema: object({ ids: keyListSchema, checkedAt: localDateTimeSchema.nullable() }),
+    listTargetIds: ({ ids }) => ids,
+    apply: (manualItems: Table<ManualGroceryItem>, { ids, checkedAt }, context) =>
+      listRowsByIds(manualItems, ids).map((item) =>
+        recordCheck(updateRow(item, { isCleared: false }, context), checkedAt, context),
+      ),
+  }),
+
+  updateManualItems: defineMutation({
+    tableName: 'manualItems',
+    schema: object({
+      ids: keyListSchema,
+      changes: manualItemSchema.omit(['id']).partial().shape({ isCleared: boolean(), deleted: boolean() }),
+    }),
+    listTargetIds: ({ ids }) => ids,
+    apply: (manualItems: Table<ManualGroceryItem>, { ids, changes }, context) =>
+      listRowsByIds(manualItems, ids).map((item) => updateRow(item, changes, context)),
+  }),
+
+  updateFoodSettings: defineMutation({
+    tableName: 'foodSettings',
+    schema: object({ foodKey: keySchema, changes: foodSettingsSchema.partial() }),
     listTargetIds: ({ foodKey }) => [foodKey],
-    apply: setFoodAisle,
+    apply(foodSettings: Table<FoodSettings>, { foodKey, changes }, context) {
+      // The defaults have time 0, so that an earlier edit of another field applies if it arrives later.
+      const settings =
+        foodSettings.get(foodKey) ??
+        createRow({ id: foodKey, ...DEFAULT_FOOD_SETTINGS }, { ...context, editedAt: 0 });
+      return [updateRow(settings, { ...changes, deleted: false }, context)];
+    },
   }),
+
   setAisleOrder: defineMutation({
     tableName: 'listSettings',
     schema: object({ aisleOrder: array(aisleSchema).max(AISLES.length).required() }),
     listTargetIds: () => [LIST_SETTINGS_ID],
-    apply: setAisleOrder,
+    apply(listSettings: Table<ListSettings>, { aisleOrder }, context) {
+      const settings =
+        listSettings.get(LIST_SETTINGS_ID) ?? createRow({ id: LIST_SETTINGS_ID, aisleOrder }, context);
+      return [updateRow(settings, { aisleOrder, deleted: false }, context)];
+    },
   }),
 };
+
+/** A mutation of any table that the list is derived from. */
+export type GroceryMutation = InferMutation<typeof GROCERY_MUTATIONS> | PlanMutation;
+
+export interface UndoableMutations {
+  mutations: GroceryMutation[];
+  undoMutations: GroceryMutation[];
+}
+
+/** Omits the mutations whose `ids` is empty. */
+export function omitEmptyMutations(mutations: GroceryMutation[]): GroceryMutation[] {
+  return mutations.filter((mutation) => !('ids' in mutation) || mutation.ids.length > 0);
+}

@@ -1,42 +1,52 @@
-import type { StrategyName } from '../recipes/recipe.ts';
-import { listActiveRows } from '../rows/table.ts';
+import { array, boolean, number, object, string, type InferType } from 'yup';
+import { buildTextSchema, calendarDateSchema, keySchema, servingsSchema, unitSchema } from '../api/field-schemas.ts';
+import { LIMITS } from '../api/limits.ts';
+import { STRATEGY_NAMES } from '../recipes/recipe.ts';
 import type { SyncedRow } from '../rows/synced-row.ts';
-import type { CalendarDate } from '../time/calendar-date.ts';
+import { localDateTimeSchema, type LocalDateTime } from '../time/local-date-time.ts';
 
-export const PLAN_ENTRY_KINDS = ['recipe', 'leftovers', 'eatingOut'] as const;
-export const NIGHT_LOADS = ['busy', 'light', 'manual'] as const;
+const PLAN_ENTRY_KINDS = ['recipe', 'leftovers', 'eatingOut', 'text'] as const;
+const NIGHT_LOADS = ['busy', 'light', 'manual'] as const;
 
-export interface PlanEntryFields {
-  id: string;
-  date: CalendarDate;
-  kind: (typeof PLAN_ENTRY_KINDS)[number];
-  /** Null unless `kind` is `recipe`. */
-  recipeId: string | null;
-  strategy: StrategyName;
-  servings: number;
-  nightLoad: (typeof NIGHT_LOADS)[number];
-  locked: boolean;
-}
+export const planEntrySchema = object({
+  id: keySchema,
+  /** Null for a recipe that is on the list and has no date yet. */
+  date: calendarDateSchema.nullable(),
+  kind: string().oneOf(PLAN_ENTRY_KINDS).required(),
+  /** The recipe to cook, or the recipe that leftovers come from. */
+  recipeId: keySchema.nullable(),
+  /** Null unless `kind` is `text`. */
+  text: buildTextSchema(LIMITS.nameLength).nullable().defined(),
+  strategy: string().oneOf(STRATEGY_NAMES).required(),
+  servings: servingsSchema.required(),
+  nightLoad: string().oneOf(NIGHT_LOADS).required(),
+  locked: boolean().required(),
+  /** False if the entry needs no shopping. It then adds no demand and uses no stock. */
+  isListed: boolean().required(),
+  /** The foods that a user deleted from the list. They add no demand and use no stock. */
+  excludedFoodKeys: array(keySchema).max(LIMITS.entriesPerMutation).required(),
+  /** When `date` was last set. */
+  plannedAt: localDateTimeSchema,
+  cookedAt: localDateTimeSchema.nullable(),
+});
+
+export type PlanEntryFields = InferType<typeof planEntrySchema>;
+
+/** What a consumed entry needed, recorded when its recipe changed or became unavailable. */
+export const consumptionRecordSchema = object({
+  /** The record applies only while this is the entry's consumption time. */
+  consumedAt: localDateTimeSchema,
+  amountsPerServing: array(
+    object({ foodKey: keySchema, quantity: number().min(0).required(), unit: unitSchema }),
+  )
+    .max(LIMITS.entriesPerMutation)
+    .required(),
+});
+
+export type ConsumptionRecord = InferType<typeof consumptionRecordSchema>;
 
 export interface PlanEntry extends PlanEntryFields, SyncedRow {
-  /** Whether the entry was deleted by a later entry for its date whose author had not seen it. */
-  superseded: boolean;
-}
-
-/** Finds the entry for `date`. At most one entry per date is not deleted. */
-export function findPlanEntryByDate(
-  planEntries: ReadonlyMap<string, PlanEntry>,
-  date: CalendarDate,
-): PlanEntry | undefined {
-  for (const entry of planEntries.values()) {
-    if (entry.date === date && !entry.deleted) return entry;
-  }
-  return undefined;
-}
-
-/** Indexes the entries that are not deleted. */
-export function indexPlanEntriesByDate(
-  planEntries: ReadonlyMap<string, PlanEntry>,
-): ReadonlyMap<CalendarDate, PlanEntry> {
-  return new Map(listActiveRows(planEntries).map((entry) => [entry.date, entry]));
+  consumptionRecord?: ConsumptionRecord;
+  /** When the entry was copied from another scope. */
+  transferredAt?: LocalDateTime;
 }

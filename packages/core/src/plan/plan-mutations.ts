@@ -1,66 +1,61 @@
-import { boolean, object, string } from 'yup';
-import { calendarDateSchema, keySchema, servingsSchema } from '../api/field-schemas.ts';
-import { STRATEGY_NAMES } from '../recipes/recipe.ts';
-import { defineMutation } from '../rows/define-mutation.ts';
-import {
-  addPlanEntry,
-  deletePlanEntry,
-  movePlanEntry,
-  updatePlanEntry,
-} from './apply-plan-mutations.ts';
-import { NIGHT_LOADS, PLAN_ENTRY_KINDS } from './plan-entry.ts';
+import { boolean, object } from 'yup';
+import { keyListSchema, keySchema } from '../api/field-schemas.ts';
+import { defineMutation, type InferMutation } from '../rows/define-mutation.ts';
+import { createRow, updateField, updateRow } from '../rows/synced-row.ts';
+import { listRowsByIds, type Table } from '../rows/table.ts';
+import { consumptionRecordSchema, planEntrySchema, type PlanEntry } from './plan-entry.ts';
 
-const flagSchema = boolean().required();
-
-const planEntrySettingsSchema = object({
-  strategy: string().oneOf(STRATEGY_NAMES).required(),
-  servings: servingsSchema.required(),
-  nightLoad: string().oneOf(NIGHT_LOADS).required(),
-  locked: flagSchema,
-});
-
-const planEntrySchema = planEntrySettingsSchema.shape({
-  id: keySchema,
-  date: calendarDateSchema,
-  kind: string().oneOf(PLAN_ENTRY_KINDS).required(),
-  recipeId: keySchema.nullable(),
-});
-
+/** An action on a `PlanGroup` passes the group's `ids`. */
 export const PLAN_MUTATIONS = {
   addPlanEntry: defineMutation({
     tableName: 'planEntries',
-    schema: object({
-      entry: planEntrySchema,
-      replacedEntryId: keySchema.nullable(),
-      isProposed: flagSchema,
-    }),
+    schema: object({ entry: planEntrySchema }),
     listTargetIds: ({ entry }) => [entry.id],
-    apply: addPlanEntry,
+    apply: (entries: Table<PlanEntry>, { entry }, context): PlanEntry[] =>
+      entries.has(entry.id) ? [] : [createRow(entry, context)],
   }),
-  movePlanEntry: defineMutation({
+
+  updatePlanEntries: defineMutation({
     tableName: 'planEntries',
     schema: object({
-      id: keySchema,
-      date: calendarDateSchema,
-      swappedEntryId: keySchema.nullable(),
+      ids: keyListSchema,
+      changes: planEntrySchema
+        .omit(['id', 'kind', 'excludedFoodKeys'])
+        .shape({ deleted: boolean().required() })
+        .partial(),
+      /** A proposed change skips locked entries. */
+      isProposed: boolean(),
     }),
-    listTargetIds: ({ id }) => [id],
-    apply: movePlanEntry,
+    listTargetIds: ({ ids }) => ids,
+    apply: (entries: Table<PlanEntry>, { ids, changes, isProposed }, context) =>
+      listRowsByIds(entries, ids)
+        .filter((entry) => !(isProposed && entry.locked))
+        .map((entry) => updateRow(entry, changes, context)),
   }),
-  updatePlanEntry: defineMutation({
+
+  /** Each food is its own last-write-wins field, so concurrent exclusions all survive. */
+  setFoodExcluded: defineMutation({
     tableName: 'planEntries',
-    schema: object({
-      id: keySchema,
-      changes: planEntrySettingsSchema.partial(),
-      isProposed: flagSchema.optional(),
-    }),
-    listTargetIds: ({ id }) => [id],
-    apply: updatePlanEntry,
+    schema: object({ ids: keyListSchema, foodKey: keySchema, isExcluded: boolean().required() }),
+    listTargetIds: ({ ids }) => ids,
+    apply: (entries: Table<PlanEntry>, { ids, foodKey, isExcluded }, context) =>
+      listRowsByIds(entries, ids).map((entry) => {
+        const otherKeys = entry.excludedFoodKeys.filter((key) => key !== foodKey);
+        const excludedFoodKeys = isExcluded ? [...otherKeys, foodKey] : otherKeys;
+        return updateField(entry, `excludedFoodKeys/${foodKey}`, { excludedFoodKeys }, context);
+      }),
   }),
-  deletePlanEntry: defineMutation({
+
+  /** The first record for a consumption time is kept, since it precedes every change of the recipe. */
+  recordConsumption: defineMutation({
     tableName: 'planEntries',
-    schema: object({ id: keySchema, isProposed: flagSchema.optional() }),
+    schema: object({ id: keySchema, record: consumptionRecordSchema }),
     listTargetIds: ({ id }) => [id],
-    apply: deletePlanEntry,
+    apply: (entries: Table<PlanEntry>, { id, record }, context) =>
+      listRowsByIds(entries, [id])
+        .filter((entry) => entry.consumptionRecord?.consumedAt !== record.consumedAt)
+        .map((entry) => updateRow(entry, { consumptionRecord: record }, context)),
   }),
 };
+
+export type PlanMutation = InferMutation<typeof PLAN_MUTATIONS>;

@@ -10,4 +10,6 @@ export interface Product {
   purchaseUnit?: string;
   /** Whether one purchase covers every need until it expires, as a jar of a spice does. */
   coversAnyAmount?: true;
+  /** The default of `FoodSettings.isAlwaysInStock`. */
+  isAlwaysInStock?: true;
 }

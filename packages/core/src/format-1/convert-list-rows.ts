@@ -1,0 +1,72 @@
+import { DEFAULT_FOOD_SETTINGS, type FoodSettings, type FoodSettingsFields, type ManualGroceryItem, type Purchase } from '../grocery/grocery-rows.ts';
+import { getListedFood } from '../grocery/recipe-needs.ts';
+import type { PlanEntry } from '../plan/plan-entry.ts';
+import { getDatePart, getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
+import { convertGroceryItem, type ConvertedItem } from './convert-grocery-item.ts';
+import { groupPortionsByItem } from './list-portions.ts';
+import type { Format1GroceryEntry, Format1ListRows, Format1PlanEntry } from './list-rows.ts';
+
+/** Format 1 left these off the list unless a user selected them. They are not always in stock in format 2. */
+const DESELECTED_FOOD_KEYS = ['all-purpose flour', 'sugar', 'butter', 'salted butter'];
+
+export interface ConvertedListRows {
+  planEntries: PlanEntry[];
+  purchases: Purchase[];
+  manualItems: ManualGroceryItem[];
+  foodSettings: FoodSettings[];
+}
+
+function listExcludedFoodKeys(groceryEntries: Format1GroceryEntry[]): string[] {
+  if (groceryEntries.length === 0) return [];
+  const entriesByFoodKey = Map.groupBy(groceryEntries, (entry) => getListedFood(entry).foodKey);
+  return [...new Set([...entriesByFoodKey.keys(), ...DESELECTED_FOOD_KEYS])].filter((foodKey) =>
+    (entriesByFoodKey.get(foodKey) ?? []).every((entry) => entry.deleted),
+  );
+}
+
+function convertPlanEntry(entry: Format1PlanEntry, groceryEntries: Format1GroceryEntry[], now: LocalDateTime): PlanEntry {
+  const { id, date, kind, recipeId, strategy, servings, nightLoad, locked } = entry;
+  const { deleted, updatedBy, createdAt, editedAt } = entry;
+  return {
+    ...{ id, date, kind, recipeId, strategy, servings, nightLoad, locked },
+    ...{ deleted, updatedBy, createdAt, editedAt },
+    text: null,
+    isListed: groceryEntries.length > 0,
+    excludedFoodKeys: listExcludedFoodKeys(groceryEntries),
+    plannedAt: date < getDatePart(now) ? getEndOfDate(date) : now,
+    cookedAt: null,
+  };
+}
+
+function convertFoodSettings({ aisleCorrections, groceryEntries }: Format1ListRows, items: ConvertedItem[]): FoodSettings[] {
+  const settingsByFoodKey = new Map<string, FoodSettings>();
+  function updateSettings(id: string, changes: Partial<FoodSettingsFields>): void {
+    const defaults = { id, ...DEFAULT_FOOD_SETTINGS, deleted: false, updatedBy: null, createdAt: 0, editedAt: {} };
+    settingsByFoodKey.set(id, { ...defaults, ...settingsByFoodKey.get(id), ...changes });
+  }
+
+  for (const { id, aisle } of aisleCorrections) {
+    // The lookup may give the food's name another key than it did in format 1.
+    const entry = groceryEntries.find(({ foodKey }) => foodKey === id);
+    updateSettings(entry ? getListedFood(entry).foodKey : id, { aisle });
+  }
+  for (const { foodKey, minimumQuantity } of items) if (minimumQuantity) updateSettings(foodKey, { minimumQuantity });
+  return [...settingsByFoodKey.values()];
+}
+
+/**
+ * Converts the plan and the list. Every purchase and check is dated `now`, so past entries draw on
+ * none of them. Ids do not depend on `now`, so a device and the server derive the same ones.
+ */
+export function convertListRows(rows: Format1ListRows, now: LocalDateTime): ConvertedListRows {
+  const entriesByPlanEntryId = Map.groupBy(rows.groceryEntries, ({ source }) => (source.type === 'plan' ? source.planEntryId : null));
+  const items = [...groupPortionsByItem(rows)].flatMap(([itemKey, [firstPortion, ...otherPortions]]) =>
+    firstPortion ? convertGroceryItem(itemKey, [firstPortion, ...otherPortions], now) : [],
+  );
+  return {
+    planEntries: rows.planEntries.map((entry) => convertPlanEntry(entry, entriesByPlanEntryId.get(entry.id) ?? [], now)),
+    purchases: items.flatMap((item) => item.purchases),
+    manualItems: items.flatMap((item) => item.manualItems),
+    foodSettings: convertFoodSettings(rows, items),
+  };
+}

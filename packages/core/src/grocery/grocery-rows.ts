@@ -1,0 +1,100 @@
+import { boolean, object, string, type InferType } from 'yup';
+import { buildTextSchema, calendarDateSchema, keySchema, quantitySchema, unitSchema } from '../api/field-schemas.ts';
+import { LIMITS } from '../api/limits.ts';
+import { AISLES, type Aisle } from '../ingredients/aisles.ts';
+import type { PlanEntry } from '../plan/plan-entry.ts';
+import type { SyncedRow } from '../rows/synced-row.ts';
+import type { Table } from '../rows/table.ts';
+import { localDateTimeSchema, type LocalDateTime } from '../time/local-date-time.ts';
+import type { CheckableRow } from './check-state.ts';
+
+export const aisleSchema = string().oneOf(AISLES).required();
+const textSchema = buildTextSchema(LIMITS.itemNameLength);
+const amountSchema = object({ quantity: quantitySchema.positive().required(), unit: unitSchema })
+  // Without this, yup replaces an omitted object with an empty one.
+  .default(undefined)
+  .required();
+
+export const listedFoodSchema = object({
+  /** The result of `getFoodKey(name)`. */
+  foodKey: keySchema,
+  name: textSchema.required(),
+  aisle: aisleSchema,
+});
+export type ListedFood = InferType<typeof listedFoodSchema>;
+
+export const purchaseDetailsSchema = object({
+  /** Null for a food that was listed without an amount. */
+  amount: amountSchema.nullable(),
+  packageSize: amountSchema.nullable(),
+  isAmountTyped: boolean().required(),
+  purchasedAt: localDateTimeSchema,
+  /** The date of the last plan entry that the food was bought for. */
+  lastNeededDate: calendarDateSchema,
+  expiryDate: calendarDateSchema,
+});
+export type PurchaseDetails = InferType<typeof purchaseDetailsSchema>;
+
+/** One check of a food that the plan needs. It is void while no device has it checked. */
+export interface Purchase extends ListedFood, CheckableRow<PurchaseDetails> {
+  /** A cleared purchase is stock, but not a checked item. */
+  isCleared: boolean;
+  /** When a user reported that none of it is left. */
+  depletedAt: LocalDateTime | null;
+  /** When the purchase was copied from another scope. */
+  transferredAt?: LocalDateTime;
+}
+
+export const manualItemSchema = listedFoodSchema.shape({
+  id: keySchema,
+  amount: amountSchema.nullable(),
+  packageSize: amountSchema.nullable(),
+  /** The rest of the typed text: the "large" of "6 large eggs". */
+  note: textSchema.nullable().defined(),
+});
+export type ManualItemFields = InferType<typeof manualItemSchema>;
+
+/** A typed item. The value of a check is its time. */
+export interface ManualGroceryItem extends ManualItemFields, CheckableRow<LocalDateTime> {
+  isCleared: boolean;
+}
+
+/** A null field uses the default. */
+export const foodSettingsSchema = object({
+  aisle: aisleSchema.nullable(),
+  displayName: textSchema.min(1).nullable().defined(),
+  note: textSchema.nullable().defined(),
+  isAlwaysInStock: boolean().nullable().defined(),
+  /** A raised amount. It applies while the plan needs the food, up to `lastNeededDate`. */
+  minimumQuantity: object({ amount: amountSchema, packageSize: amountSchema.nullable(), lastNeededDate: calendarDateSchema })
+    .default(undefined)
+    .nullable()
+    .defined(),
+});
+export type FoodSettingsFields = InferType<typeof foodSettingsSchema>;
+
+export const DEFAULT_FOOD_SETTINGS: FoodSettingsFields = {
+  aisle: null,
+  displayName: null,
+  note: null,
+  isAlwaysInStock: null,
+  minimumQuantity: null,
+};
+
+/** The id is the food key. */
+export interface FoodSettings extends FoodSettingsFields, SyncedRow {}
+
+export const LIST_SETTINGS_ID = 'default';
+
+export interface ListSettings extends SyncedRow {
+  aisleOrder: Aisle[];
+}
+
+/** The tables that the list is derived from. */
+export interface GroceryRows {
+  planEntries: Table<PlanEntry>;
+  purchases: Table<Purchase>;
+  manualItems: Table<ManualGroceryItem>;
+  foodSettings: Table<FoodSettings>;
+  listSettings: Table<ListSettings>;
+}

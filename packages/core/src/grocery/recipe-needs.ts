@@ -1,0 +1,53 @@
+import { LIMITS } from '../api/limits.ts';
+import { findFood } from '../foods/find-food.ts';
+import { getFoodKey } from '../foods/get-food-key.ts';
+import type { Ingredient, ParsedIngredient } from '../ingredients/ingredient.ts';
+import { findProduct } from '../products/find-product.ts';
+import type { Amount } from '../quantities/amount.ts';
+import type { Recipe } from '../recipes/recipe.ts';
+import type { ListedFood } from './grocery-rows.ts';
+import { toStockAmount } from './stock-amount.ts';
+
+/** Units without a definite size. A need in one of them has no amount. */
+const INDEFINITE_UNITS = new Set<string | null>(['dash', 'dollop', 'drizzle', 'drop', 'handful', 'pinch', 'splash']);
+
+/** One ingredient of a recipe, as the list counts it. */
+export interface RecipeNeed {
+  food: ListedFood;
+  ingredient: Ingredient;
+  /** In the stock unit. Null for an ingredient such as "parsley, to serve". */
+  amountPerServing: Amount | null;
+}
+
+const needsByRecipe = new WeakMap<Recipe, RecipeNeed[]>();
+
+export function getListedFood({ name, aisle }: Pick<ParsedIngredient, 'name' | 'aisle'>): ListedFood {
+  // An imported ingredient's name may be longer than the server accepts for an item.
+  const listedName = name.slice(0, LIMITS.itemNameLength);
+  return { foodKey: getFoodKey(listedName), name: listedName, aisle };
+}
+
+/** A shopper buys the upper bound of a range. */
+export function getPurchaseAmount({ quantity, quantityMax, unit }: ParsedIngredient): Amount | null {
+  const upperBound = quantityMax ?? quantity;
+  return upperBound ? { quantity: upperBound, unit } : null;
+}
+
+function buildRecipeNeed(ingredient: Ingredient, servings: number): RecipeNeed {
+  const food = getListedFood(ingredient);
+  const amount = getPurchaseAmount(ingredient);
+  if (!amount || INDEFINITE_UNITS.has(amount.unit)) return { food, ingredient, amountPerServing: null };
+  const { quantity, unit } = toStockAmount(amount, ingredient.packageSize, findProduct(food.foodKey));
+  return { food, ingredient, amountPerServing: { quantity: quantity / servings, unit } };
+}
+
+/** Lists the ingredients of `recipe` except water and ice. The result is cached for each recipe. */
+export function listRecipeNeeds(recipe: Recipe): RecipeNeed[] {
+  const needs =
+    needsByRecipe.get(recipe) ??
+    recipe.ingredients
+      .filter(({ name }) => !findFood(name)?.isNeverListed)
+      .map((ingredient) => buildRecipeNeed(ingredient, recipe.servings));
+  needsByRecipe.set(recipe, needs);
+  return needs;
+}

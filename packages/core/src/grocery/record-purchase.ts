@@ -1,0 +1,45 @@
+import { findProduct } from '../products/find-product.ts';
+import type { LocalDateTime } from '../time/local-date-time.ts';
+import { listCheckValues } from './check-state.ts';
+import type { GroceryItem } from './grocery-item.ts';
+import type { GroceryMutation } from './grocery-mutations.ts';
+import type { GroceryRows } from './grocery-rows.ts';
+import type { ItemAmount } from './item-amount.ts';
+import { buildPurchaseDetails } from './stock.ts';
+
+/** The device's rows and local time when the user acts. */
+export interface ActionContext {
+  rows: GroceryRows;
+  now: LocalDateTime;
+}
+
+/** Appends the first sequence number whose purchase is absent or void. */
+export function getNextPurchaseId({ purchases }: GroceryRows, idPrefix: string): string {
+  for (let sequenceNumber = 1; ; sequenceNumber += 1) {
+    const id = `${idPrefix}/${sequenceNumber}`;
+    const purchase = purchases.get(id);
+    if (!purchase || listCheckValues(purchase).length === 0) return id;
+  }
+}
+
+/**
+ * Records `itemAmount` as bought for the needs of `item`. The id names the first of them, so two
+ * devices that check one line write one row, and two that shop for different entries write two.
+ */
+export function buildPurchaseMutation(
+  item: GroceryItem,
+  itemAmount: ItemAmount,
+  origin: 'checked' | 'owned',
+  { rows, now }: ActionContext,
+): Extract<GroceryMutation, { type: 'recordPurchase' }> {
+  const [firstNeed] = item.needs;
+  const { date, recipeId } = firstNeed?.group ?? {};
+  const idPrefix = [item.foodKey, firstNeed?.amount?.unit, date, recipeId, origin].join('/');
+  return {
+    type: 'recordPurchase',
+    id: getNextPurchaseId(rows, idPrefix),
+    food: item.food,
+    details: buildPurchaseDetails(itemAmount, item.needs, now, findProduct(item.foodKey)),
+    isCleared: origin === 'owned',
+  };
+}
