@@ -20,11 +20,19 @@ export interface ConvertedItem {
 }
 
 function sumPortions(portions: Portion[]): number {
-  return sumQuantities(portions.map(({ entry, quantity }) => toBaseAmount({ quantity: quantity ?? 0, unit: entry.unit })));
+  return sumQuantities(
+    portions.map(({ entry, quantity }) =>
+      toBaseAmount({ quantity: quantity ?? 0, unit: entry.unit }),
+    ),
+  );
 }
 
 /** The fields and the check have time 0, so that every edit that a device still has queued applies. */
-function createCheckableRow<Value>(id: string, entry: Format1GroceryEntry, value: Value | null): CheckableRow<Value> {
+function createCheckableRow<Value>(
+  id: string,
+  entry: Format1GroceryEntry,
+  value: Value | null,
+): CheckableRow<Value> {
   return {
     id,
     checks: value === null ? [] : [{ deviceId: 'format-1', editedAt: 0, value }],
@@ -35,11 +43,20 @@ function createCheckableRow<Value>(id: string, entry: Format1GroceryEntry, value
   };
 }
 
-function createManualItem({ entry, state }: Portion, amount: Amount | null, now: LocalDateTime): ManualGroceryItem {
+function createManualItem(
+  { entry, state }: Portion,
+  amount: Amount | null,
+  now: LocalDateTime,
+): ManualGroceryItem {
   const { source, packageSize, checkedQuantity, clearedQuantity } = entry;
-  const isRemainder = state !== 'cleared' && (clearedQuantity > 0 || (state === 'unchecked' && checkedQuantity > 0));
+  const isRemainder =
+    state !== 'cleared' && (clearedQuantity > 0 || (state === 'unchecked' && checkedQuantity > 0));
   return {
-    ...createCheckableRow(isRemainder ? `${entry.id}/${state}` : entry.id, entry, state === 'unchecked' ? null : now),
+    ...createCheckableRow(
+      isRemainder ? `${entry.id}/${state}` : entry.id,
+      entry,
+      state === 'unchecked' ? null : now,
+    ),
     ...getListedFood(entry),
     amount: amount && source.type !== 'manual' ? roundUpCount(amount) : amount,
     packageSize,
@@ -52,49 +69,88 @@ function createManualItem({ entry, state }: Portion, amount: Amount | null, now:
  * Converts one item of the list. Its share for upcoming entries is derived in format 2, so only what
  * was bought or edited of it is kept. Every other share becomes a manual item.
  */
-export function convertGroceryItem(itemKey: string, portions: [Portion, ...Portion[]], now: LocalDateTime): ConvertedItem {
+export function convertGroceryItem(
+  itemKey: string,
+  portions: [Portion, ...Portion[]],
+  now: LocalDateTime,
+): ConvertedItem {
   const [{ entry, state }] = portions;
   const food = getListedFood(entry);
   const { packageSize } = entry;
   const { unit } = toBaseAmount({ quantity: 1, unit: entry.unit });
-  const plannedPortions = portions.filter(({ planEntry }) => planEntry && planEntry.date >= getDatePart(now));
+  const plannedPortions = portions.filter(
+    ({ planEntry }) => planEntry && planEntry.date >= getDatePart(now),
+  );
   const otherPortions = portions.filter((portion) => !plannedPortions.includes(portion));
   const manualPortions = otherPortions.filter(({ entry: { source } }) =>
     state === 'cleared' ? source.type === 'manual' : source.type !== 'adjustment',
   );
-  const typedAmount = portions.flatMap(({ entry: { source } }) => (source.type === 'adjustment' ? source.typedAmount : [])).at(-1);
-  const lastNeededDate = plannedPortions.flatMap(({ planEntry }) => planEntry?.date ?? []).sort().at(-1);
+  const typedAmount = portions
+    .flatMap(({ entry: { source } }) => (source.type === 'adjustment' ? source.typedAmount : []))
+    .at(-1);
+  const lastNeededDate = plannedPortions
+    .flatMap(({ planEntry }) => planEntry?.date ?? [])
+    .sort()
+    .at(-1);
   /** The part of the item's total that is above the need of upcoming entries. */
   const extraQuantity = sumPortions(otherPortions);
 
   function getAmount(quantity: number): Amount | null {
     if (quantity <= QUANTITY_EPSILON) return null;
-    const isTyped = typedAmount && Math.abs(toBaseAmount(typedAmount).quantity - quantity) <= QUANTITY_EPSILON;
+    const isTyped =
+      typedAmount && Math.abs(toBaseAmount(typedAmount).quantity - quantity) <= QUANTITY_EPSILON;
     return isTyped ? typedAmount : { quantity, unit };
   }
 
   function listManualItems(): ManualGroceryItem[] {
     if (!typedAmount)
       return manualPortions.map((portion) =>
-        createManualItem(portion, portion.quantity ? { quantity: portion.quantity, unit: portion.entry.unit } : null, now),
+        createManualItem(
+          portion,
+          portion.quantity ? { quantity: portion.quantity, unit: portion.entry.unit } : null,
+          now,
+        ),
       );
-    const portion = lastNeededDate || state === 'cleared' ? manualPortions[0] : (manualPortions[0] ?? portions[0]);
+    const portion =
+      lastNeededDate || state === 'cleared'
+        ? manualPortions[0]
+        : (manualPortions[0] ?? portions[0]);
     const amount = getAmount(extraQuantity);
     return portion && amount ? [createManualItem(portion, amount, now)] : [];
   }
 
   const manualItems = listManualItems();
-  const item: ConvertedItem = { foodKey: food.foodKey, manualItems, purchases: [], minimumQuantity: null };
+  const item: ConvertedItem = {
+    foodKey: food.foodKey,
+    manualItems,
+    purchases: [],
+    minimumQuantity: null,
+  };
   if (!lastNeededDate) return item;
 
   const editedQuantity = manualItems.length > 0 || !typedAmount ? 0 : extraQuantity;
   const plannedAmount = getAmount(sumPortions(plannedPortions) + Math.max(0, editedQuantity));
-  const purchasedAmount = state === 'unchecked' ? getAmount(-editedQuantity) : plannedAmount && roundUpCount(plannedAmount);
+  const purchasedAmount =
+    state === 'unchecked'
+      ? getAmount(-editedQuantity)
+      : plannedAmount && roundUpCount(plannedAmount);
   if (state !== 'unchecked' || purchasedAmount) {
     const expiryDate = getExpiryDate(now, lastNeededDate, findProduct(food.foodKey));
     const isAmountTyped = purchasedAmount === typedAmount;
-    const details = { amount: purchasedAmount, packageSize, isAmountTyped, purchasedAt: now, lastNeededDate, expiryDate };
-    item.purchases.push({ ...createCheckableRow(itemKey, entry, details), ...food, isCleared: state !== 'checked', depletedAt: null });
+    const details = {
+      amount: purchasedAmount,
+      packageSize,
+      isAmountTyped,
+      purchasedAt: now,
+      lastNeededDate,
+      expiryDate,
+    };
+    item.purchases.push({
+      ...createCheckableRow(itemKey, entry, details),
+      ...food,
+      isCleared: state !== 'checked',
+      depletedAt: null,
+    });
   } else if (plannedAmount && editedQuantity > 0) {
     item.minimumQuantity = { amount: plannedAmount, packageSize, lastNeededDate };
   }

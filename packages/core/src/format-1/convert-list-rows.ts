@@ -1,4 +1,10 @@
-import { DEFAULT_FOOD_SETTINGS, type FoodSettings, type FoodSettingsFields, type ManualGroceryItem, type Purchase } from '../grocery/grocery-rows.ts';
+import {
+  DEFAULT_FOOD_SETTINGS,
+  type FoodSettings,
+  type FoodSettingsFields,
+  type ManualGroceryItem,
+  type Purchase,
+} from '../grocery/grocery-rows.ts';
 import { getListedFood } from '../grocery/recipe-needs.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
 import { getDatePart, getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
@@ -24,7 +30,11 @@ function listExcludedFoodKeys(groceryEntries: Format1GroceryEntry[]): string[] {
   );
 }
 
-function convertPlanEntry(entry: Format1PlanEntry, groceryEntries: Format1GroceryEntry[], now: LocalDateTime): PlanEntry {
+function convertPlanEntry(
+  entry: Format1PlanEntry,
+  groceryEntries: Format1GroceryEntry[],
+  now: LocalDateTime,
+): PlanEntry {
   const { id, date, kind, recipeId, strategy, servings, nightLoad, locked } = entry;
   const { deleted, updatedBy, createdAt, editedAt } = entry;
   return {
@@ -38,10 +48,20 @@ function convertPlanEntry(entry: Format1PlanEntry, groceryEntries: Format1Grocer
   };
 }
 
-function convertFoodSettings({ aisleCorrections, groceryEntries }: Format1ListRows, items: ConvertedItem[]): FoodSettings[] {
+function convertFoodSettings(
+  { aisleCorrections, groceryEntries }: Format1ListRows,
+  items: ConvertedItem[],
+): FoodSettings[] {
   const settingsByFoodKey = new Map<string, FoodSettings>();
   function updateSettings(id: string, changes: Partial<FoodSettingsFields>): void {
-    const defaults = { id, ...DEFAULT_FOOD_SETTINGS, deleted: false, updatedBy: null, createdAt: 0, editedAt: {} };
+    const defaults = {
+      id,
+      ...DEFAULT_FOOD_SETTINGS,
+      deleted: false,
+      updatedBy: null,
+      createdAt: 0,
+      editedAt: {},
+    };
     settingsByFoodKey.set(id, { ...defaults, ...settingsByFoodKey.get(id), ...changes });
   }
 
@@ -50,7 +70,8 @@ function convertFoodSettings({ aisleCorrections, groceryEntries }: Format1ListRo
     const entry = groceryEntries.find(({ foodKey }) => foodKey === id);
     updateSettings(entry ? getListedFood(entry).foodKey : id, { aisle });
   }
-  for (const { foodKey, minimumQuantity } of items) if (minimumQuantity) updateSettings(foodKey, { minimumQuantity });
+  for (const { foodKey, minimumQuantity } of items)
+    if (minimumQuantity) updateSettings(foodKey, { minimumQuantity });
   return [...settingsByFoodKey.values()];
 }
 
@@ -59,12 +80,17 @@ function convertFoodSettings({ aisleCorrections, groceryEntries }: Format1ListRo
  * none of them. Ids do not depend on `now`, so a device and the server derive the same ones.
  */
 export function convertListRows(rows: Format1ListRows, now: LocalDateTime): ConvertedListRows {
-  const entriesByPlanEntryId = Map.groupBy(rows.groceryEntries, ({ source }) => (source.type === 'plan' ? source.planEntryId : null));
-  const items = [...groupPortionsByItem(rows)].flatMap(([itemKey, [firstPortion, ...otherPortions]]) =>
-    firstPortion ? convertGroceryItem(itemKey, [firstPortion, ...otherPortions], now) : [],
+  const entriesByPlanEntryId = Map.groupBy(rows.groceryEntries, ({ source }) =>
+    source.type === 'plan' ? source.planEntryId : null,
+  );
+  const items = [...groupPortionsByItem(rows)].flatMap(
+    ([itemKey, [firstPortion, ...otherPortions]]) =>
+      firstPortion ? convertGroceryItem(itemKey, [firstPortion, ...otherPortions], now) : [],
   );
   return {
-    planEntries: rows.planEntries.map((entry) => convertPlanEntry(entry, entriesByPlanEntryId.get(entry.id) ?? [], now)),
+    planEntries: rows.planEntries.map((entry) =>
+      convertPlanEntry(entry, entriesByPlanEntryId.get(entry.id) ?? [], now),
+    ),
     purchases: items.flatMap((item) => item.purchases),
     manualItems: items.flatMap((item) => item.manualItems),
     foodSettings: convertFoodSettings(rows, items),

@@ -1,25 +1,51 @@
 import { listCheckValues } from '../grocery/check-state.ts';
 import type { GroceryMutation } from '../grocery/grocery-mutations.ts';
-import { DEFAULT_FOOD_SETTINGS, manualItemSchema, type FoodSettings, type ManualGroceryItem, type Purchase } from '../grocery/grocery-rows.ts';
+import {
+  DEFAULT_FOOD_SETTINGS,
+  manualItemSchema,
+  type FoodSettings,
+  type ManualGroceryItem,
+  type Purchase,
+} from '../grocery/grocery-rows.ts';
 import { planEntrySchema, type PlanEntry } from '../plan/plan-entry.ts';
 import type { SyncedRow } from '../rows/synced-row.ts';
 import type { ConvertedListRows } from './convert-list-rows.ts';
 
 /** Returns the fields of `after` that are named in `fieldNames` and differ from `before`, or null if none does. */
-function findChanges<Row, Name extends keyof Row>(before: Pick<Row, Name>, after: Row, fieldNames: Name[]): Partial<Pick<Row, Name>> | null {
-  const changedNames = fieldNames.filter((name) => JSON.stringify(before[name]) !== JSON.stringify(after[name]));
+function findChanges<Row, Name extends keyof Row>(
+  before: Pick<Row, Name>,
+  after: Row,
+  fieldNames: Name[],
+): Partial<Pick<Row, Name>> | null {
+  const changedNames = fieldNames.filter(
+    (name) => JSON.stringify(before[name]) !== JSON.stringify(after[name]),
+  );
   if (changedNames.length === 0) return null;
-  return Object.fromEntries(changedNames.map((name) => [name, after[name]])) as Partial<Pick<Row, Name>>;
+  return Object.fromEntries(changedNames.map((name) => [name, after[name]])) as Partial<
+    Pick<Row, Name>
+  >;
 }
 
 function diffPlanEntry(id: string, before?: PlanEntry, after?: PlanEntry): GroceryMutation[] {
   if (!after) return [];
-  if (!before) return [{ type: 'addPlanEntry', entry: planEntrySchema.cast(after, { stripUnknown: true }) }];
-  const changes = findChanges(before, after, ['date', 'strategy', 'servings', 'nightLoad', 'locked', 'isListed', 'deleted']);
-  const mutations: GroceryMutation[] = changes ? [{ type: 'updatePlanEntries', ids: [id], changes }] : [];
+  if (!before)
+    return [{ type: 'addPlanEntry', entry: planEntrySchema.cast(after, { stripUnknown: true }) }];
+  const changes = findChanges(before, after, [
+    'date',
+    'strategy',
+    'servings',
+    'nightLoad',
+    'locked',
+    'isListed',
+    'deleted',
+  ]);
+  const mutations: GroceryMutation[] = changes
+    ? [{ type: 'updatePlanEntries', ids: [id], changes }]
+    : [];
   for (const foodKey of new Set([...before.excludedFoodKeys, ...after.excludedFoodKeys])) {
     const isExcluded = after.excludedFoodKeys.includes(foodKey);
-    if (isExcluded !== before.excludedFoodKeys.includes(foodKey)) mutations.push({ type: 'setFoodExcluded', ids: [id], foodKey, isExcluded });
+    if (isExcluded !== before.excludedFoodKeys.includes(foodKey))
+      mutations.push({ type: 'setFoodExcluded', ids: [id], foodKey, isExcluded });
   }
   return mutations;
 }
@@ -29,22 +55,47 @@ function diffPurchase(id: string, before?: Purchase, after?: Purchase): GroceryM
   const mutations: GroceryMutation[] = before ? [{ type: 'voidPurchases', ids: [id] }] : [];
   if (!after) return mutations;
   const { foodKey, name, aisle, isCleared } = after;
-  for (const details of listCheckValues(after)) mutations.push({ type: 'recordPurchase', id, food: { foodKey, name, aisle }, details, isCleared });
+  for (const details of listCheckValues(after))
+    mutations.push({
+      type: 'recordPurchase',
+      id,
+      food: { foodKey, name, aisle },
+      details,
+      isCleared,
+    });
   return mutations;
 }
 
-function diffManualItem(id: string, before?: ManualGroceryItem, after?: ManualGroceryItem): GroceryMutation[] {
+function diffManualItem(
+  id: string,
+  before?: ManualGroceryItem,
+  after?: ManualGroceryItem,
+): GroceryMutation[] {
   if (!after) return [{ type: 'updateManualItems', ids: [id], changes: { deleted: true } }];
-  const mutations: GroceryMutation[] = before ? [] : [{ type: 'addManualItems', items: [manualItemSchema.cast(after, { stripUnknown: true })] }];
+  const mutations: GroceryMutation[] = before
+    ? []
+    : [{ type: 'addManualItems', items: [manualItemSchema.cast(after, { stripUnknown: true })] }];
   // An item that is new here may be a tombstone of an earlier queued deletion.
   const previous = before ?? { ...after, checks: [], isCleared: false, deleted: true };
-  if (findChanges(previous, after, ['checks'])) mutations.push({ type: 'setManualItemsChecked', ids: [id], checkedAt: listCheckValues(after)[0] ?? null });
+  if (findChanges(previous, after, ['checks']))
+    mutations.push({
+      type: 'setManualItemsChecked',
+      ids: [id],
+      checkedAt: listCheckValues(after)[0] ?? null,
+    });
   const changes = findChanges(previous, after, ['amount', 'packageSize', 'isCleared', 'deleted']);
   return changes ? [...mutations, { type: 'updateManualItems', ids: [id], changes }] : mutations;
 }
 
-function diffFoodSettings(foodKey: string, before?: FoodSettings, after?: FoodSettings): GroceryMutation[] {
-  const changes = findChanges(before ?? DEFAULT_FOOD_SETTINGS, after ?? DEFAULT_FOOD_SETTINGS, ['aisle', 'minimumQuantity']);
+function diffFoodSettings(
+  foodKey: string,
+  before?: FoodSettings,
+  after?: FoodSettings,
+): GroceryMutation[] {
+  const changes = findChanges(before ?? DEFAULT_FOOD_SETTINGS, after ?? DEFAULT_FOOD_SETTINGS, [
+    'aisle',
+    'minimumQuantity',
+  ]);
   return changes ? [{ type: 'updateFoodSettings', foodKey, changes }] : [];
 }
 
@@ -60,7 +111,10 @@ function diffRows<Row extends SyncedRow>(
 }
 
 /** Builds the mutations that turn `before` into `after`. */
-export function diffListRows(before: ConvertedListRows, after: ConvertedListRows): GroceryMutation[] {
+export function diffListRows(
+  before: ConvertedListRows,
+  after: ConvertedListRows,
+): GroceryMutation[] {
   return [
     ...diffRows(before.planEntries, after.planEntries, diffPlanEntry),
     ...diffRows(before.purchases, after.purchases, diffPurchase),

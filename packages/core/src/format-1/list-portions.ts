@@ -12,12 +12,18 @@ export interface Portion {
   quantity: number | null;
 }
 
-function getQuantity({ source }: Format1GroceryEntry, planEntry: Format1PlanEntry | undefined): number | null {
+function getQuantity(
+  { source }: Format1GroceryEntry,
+  planEntry: Format1PlanEntry | undefined,
+): number | null {
   if (source.type !== 'plan') return source.quantity;
   return source.quantityPerServing && source.quantityPerServing * (planEntry?.servings ?? 0);
 }
 
-function splitEntry(entry: Format1GroceryEntry, planEntry: Format1PlanEntry | undefined): Portion[] {
+function splitEntry(
+  entry: Format1GroceryEntry,
+  planEntry: Format1PlanEntry | undefined,
+): Portion[] {
   const { checkedQuantity, clearedQuantity } = entry;
   const quantity = getQuantity(entry, planEntry);
   // A missing or negative quantity was checked and cleared as one unit.
@@ -40,8 +46,13 @@ function getItemKey({ entry: { foodKey, unit, packageSize }, state }: Portion): 
 }
 
 /** Groups the portions as format 1 merged them into items. */
-export function groupPortionsByItem({ planEntries, groceryEntries }: Format1ListRows): Map<string, Portion[]> {
-  const planEntriesById = new Map(planEntries.filter((entry) => !entry.deleted).map((entry) => [entry.id, entry]));
+export function groupPortionsByItem({
+  planEntries,
+  groceryEntries,
+}: Format1ListRows): Map<string, Portion[]> {
+  const planEntriesById = new Map(
+    planEntries.filter((entry) => !entry.deleted).map((entry) => [entry.id, entry]),
+  );
   const portions = groceryEntries
     .filter((entry) => !entry.deleted)
     .sort((left, right) => left.createdAt - right.createdAt || compareText(left.id, right.id))

@@ -4,7 +4,10 @@ import type { Amount } from '../quantities/amount.ts';
 import { createRow, updateRow, type EditContext, type SyncedRow } from '../rows/synced-row.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 
-type Format1PlanFields = Pick<PlanEntryFields, 'id' | 'kind' | 'recipeId' | 'strategy' | 'servings' | 'nightLoad' | 'locked'> & { date: CalendarDate };
+type Format1PlanFields = Pick<
+  PlanEntryFields,
+  'id' | 'kind' | 'recipeId' | 'strategy' | 'servings' | 'nightLoad' | 'locked'
+> & { date: CalendarDate };
 
 export type Format1PlanEntry = Format1PlanFields & SyncedRow;
 
@@ -73,7 +76,9 @@ export function applyFormat1Mutation(
   const { planEntries, groceryEntries, aisleCorrections } = rows;
   switch (mutation.type) {
     case 'addGroceryEntries': {
-      const newRows = mutation.entries.map((entry) => createRow({ ...entry, checkedQuantity: 0, clearedQuantity: 0 }, context));
+      const newRows = mutation.entries.map((entry) =>
+        createRow({ ...entry, checkedQuantity: 0, clearedQuantity: 0 }, context),
+      );
       const updates = mutation.entries.map((entry) => ({ ...entry, deleted: false }));
       return { groceryEntries: updateRows(groceryEntries, updates, context, newRows) };
     }
@@ -86,20 +91,38 @@ export function applyFormat1Mutation(
     }
     case 'setFoodAisle': {
       const fields = { id: mutation.foodKey, aisle: mutation.aisle };
-      return { aisleCorrections: updateRows(aisleCorrections, [fields], context, [createRow(fields, context)]) };
+      return {
+        aisleCorrections: updateRows(aisleCorrections, [fields], context, [
+          createRow(fields, context),
+        ]),
+      };
     }
     case 'addPlanEntry': {
-      const updates = [{ id: mutation.replacedEntryId, deleted: true }, { ...mutation.entry, deleted: false }];
-      return { planEntries: updateRows(planEntries, updates, context, [createRow(mutation.entry, context)]) };
+      const updates = [
+        { id: mutation.replacedEntryId, deleted: true },
+        { ...mutation.entry, deleted: false },
+      ];
+      return {
+        planEntries: updateRows(planEntries, updates, context, [
+          createRow(mutation.entry, context),
+        ]),
+      };
     }
     case 'movePlanEntry': {
       const previousDate = planEntries.find(({ id }) => id === mutation.id)?.date;
-      const updates = [{ id: mutation.id, date: mutation.date }, { id: mutation.swappedEntryId, date: previousDate }];
+      const updates = [
+        { id: mutation.id, date: mutation.date },
+        { id: mutation.swappedEntryId, date: previousDate },
+      ];
       return { planEntries: updateRows(planEntries, updates, context) };
     }
     case 'updatePlanEntry':
-      return { planEntries: updateRows(planEntries, [{ ...mutation.changes, id: mutation.id }], context) };
+      return {
+        planEntries: updateRows(planEntries, [{ ...mutation.changes, id: mutation.id }], context),
+      };
     case 'deletePlanEntry':
-      return { planEntries: updateRows(planEntries, [{ id: mutation.id, deleted: true }], context) };
+      return {
+        planEntries: updateRows(planEntries, [{ id: mutation.id, deleted: true }], context),
+      };
   }
 }

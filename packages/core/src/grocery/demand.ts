@@ -43,12 +43,16 @@ export function listAmountsPerServing(
 ): ConsumptionRecord['amountsPerServing'] {
   if (!recipe || recipe.requiresEntitlement) return [];
   return listRecipeNeeds(recipe).flatMap(({ food: { foodKey }, amountPerServing }) =>
-    amountPerServing ? { foodKey, quantity: amountPerServing.quantity, unit: amountPerServing.unit } : [],
+    amountPerServing
+      ? { foodKey, quantity: amountPerServing.quantity, unit: amountPerServing.unit }
+      : [],
   );
 }
 
 export function findConsumptionRecord(group: PlanGroup): ConsumptionRecord | undefined {
-  return group.consumptionRecord?.consumedAt === group.consumedAt ? group.consumptionRecord : undefined;
+  return group.consumptionRecord?.consumedAt === group.consumedAt
+    ? group.consumptionRecord
+    : undefined;
 }
 
 function listConsumedNeeds(group: PlanGroup, resolveRecipe: RecipeResolver): Need[] {
@@ -80,7 +84,12 @@ export function deriveDemand(
   resolveRecipe: RecipeResolver,
   today: CalendarDate,
 ): Demand {
-  const demand: Demand = { upcomingNeeds: [], consumedNeeds: [], listedGroups: [], unavailableGroups: [] };
+  const demand: Demand = {
+    upcomingNeeds: [],
+    consumedNeeds: [],
+    listedGroups: [],
+    unavailableGroups: [],
+  };
   for (const group of groups.filter(isListedRecipe)) {
     if (!isUpcoming(group, today)) {
       demand.consumedNeeds.push(...listConsumedNeeds(group, resolveRecipe).filter(isIncluded));

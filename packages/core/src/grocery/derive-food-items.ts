@@ -7,9 +7,28 @@ import type { Need, UpcomingNeed } from './demand.ts';
 import type { FoodItems, GroceryItem, StockItem } from './grocery-item.ts';
 import type { FoodSettingsFields, ManualGroceryItem, Purchase } from './grocery-rows.ts';
 import { getAmountToBuy } from './item-amount.ts';
-import { assignItemIds, buildFoodDemand, mergeItemParts, type FoodContext, type ItemPart } from './merge-item-parts.ts';
-import { findStockAmount, groupByStockUnit, QUANTITY_EPSILON, sumQuantities, toStockAmount } from './stock-amount.ts';
-import { allocateStock, buildPurchaseDetails, createLot, listPurchasedLots, type Allocation, type PurchasedLot } from './stock.ts';
+import {
+  assignItemIds,
+  buildFoodDemand,
+  mergeItemParts,
+  type FoodContext,
+  type ItemPart,
+} from './merge-item-parts.ts';
+import {
+  findStockAmount,
+  groupByStockUnit,
+  QUANTITY_EPSILON,
+  sumQuantities,
+  toStockAmount,
+} from './stock-amount.ts';
+import {
+  allocateStock,
+  buildPurchaseDetails,
+  createLot,
+  listPurchasedLots,
+  type Allocation,
+  type PurchasedLot,
+} from './stock.ts';
 
 const CHECKED_ITEM_LIFETIME_DAYS = 2;
 const SHOPPING_HORIZON_DAYS = 9;
@@ -53,9 +72,14 @@ export function isManualItemShown(item: ManualGroceryItem, dates: ListDates): bo
   return checkTime === undefined || checkTime >= dates.firstShownCheckDate;
 }
 
-export function isPurchaseShown({ deleted, isCleared, checks }: Purchase, dates: ListDates): boolean {
+export function isPurchaseShown(
+  { deleted, isCleared, checks }: Purchase,
+  dates: ListDates,
+): boolean {
   if (deleted || isCleared) return false;
-  return checks.some(({ value }) => value !== null && value.purchasedAt >= dates.firstShownCheckDate);
+  return checks.some(
+    ({ value }) => value !== null && value.purchasedAt >= dates.firstShownCheckDate,
+  );
 }
 
 function buildManualPart(manualItem: ManualGroceryItem): ItemPart {
@@ -71,7 +95,11 @@ function buildShortfallParts(shortfalls: UpcomingNeed[], { product }: FoodContex
 }
 
 /** Replaces the amount of `part` with the amount that a user typed, for as long as that is enough. */
-function applyMinimum(part: ItemPart, { product, settings }: FoodContext, today: CalendarDate): ItemPart {
+function applyMinimum(
+  part: ItemPart,
+  { product, settings }: FoodContext,
+  today: CalendarDate,
+): ItemPart {
   if (!settings.minimumQuantity || settings.minimumQuantity.lastNeededDate < today) return part;
   const { amount, packageSize } = settings.minimumQuantity;
   const minimum = toStockAmount(amount, packageSize, product);
@@ -100,7 +128,9 @@ function buildCheckedItems(
     const checkTime = findCheckTime(item);
     return checkTime ? { ...buildManualPart(item), checkTime } : [];
   });
-  const parts = [...lotParts, ...manualParts].sort((left, right) => compareText(left.checkTime, right.checkTime));
+  const parts = [...lotParts, ...manualParts].sort((left, right) =>
+    compareText(left.checkTime, right.checkTime),
+  );
   return [...Map.groupBy(parts, (part) => part.checkTime).values()].flatMap((group) =>
     mergeItemParts(group, true, context),
   );
@@ -129,14 +159,21 @@ function buildUncheckedItems(
   const manualParts = manualItems.filter((item) => !findCheckTime(item)).map(buildManualPart);
   return {
     items: mergeItemParts([...plannedLots.map((lot) => lot.part), ...manualParts], false, context),
-    laterItems: mergeItemParts(buildShortfallParts(laterAllocation.shortfalls, context), false, context),
+    laterItems: mergeItemParts(
+      buildShortfallParts(laterAllocation.shortfalls, context),
+      false,
+      context,
+    ),
   };
 }
 
 function buildStockItems(lots: PurchasedLot[], draws: Draws, context: FoodContext): StockItem[] {
   const lotDraws = draws.filter((draw) => lots.includes(draw.lot));
   const needs = lotDraws.map((draw) => draw.need);
-  const purchaseTime = lotDraws.map((draw) => draw.lot.details.purchasedAt).sort().at(-1);
+  const purchaseTime = lotDraws
+    .map((draw) => draw.lot.details.purchasedAt)
+    .sort()
+    .at(-1);
   if (!needs[0] || !purchaseTime) return [];
   return [
     {
@@ -149,7 +186,10 @@ function buildStockItems(lots: PurchasedLot[], draws: Draws, context: FoodContex
 }
 
 /** A manual item means that the food has run out, so it is then on the list instead. */
-function buildAlwaysInStockItems({ upcomingNeeds, manualItems }: FoodState, context: FoodContext): StockItem[] {
+function buildAlwaysInStockItems(
+  { upcomingNeeds, manualItems }: FoodState,
+  context: FoodContext,
+): StockItem[] {
   if (!upcomingNeeds[0] || manualItems.length > 0) return [];
   const demand = buildFoodDemand(upcomingNeeds[0].food, upcomingNeeds, context);
   return [{ ...demand, isAlwaysInStock: true, purchaseDate: null, purchaseIds: [] }];
@@ -168,7 +208,10 @@ export function deriveFoodItems(foodKey: string, state: FoodState, dates: ListDa
 
   const shownLots = lots.filter((lot) => isPurchaseShown(lot.purchase, dates));
   const hiddenLots = lots.filter(
-    (lot) => !shownLots.includes(lot) && lot.purchase.depletedAt === null && lot.availableUntil > dates.today,
+    (lot) =>
+      !shownLots.includes(lot) &&
+      lot.purchase.depletedAt === null &&
+      lot.availableUntil > dates.today,
   );
   const checkedItems = buildCheckedItems(shownLots, draws, manualItems, context);
   const { items, laterItems } = buildUncheckedItems(shortfalls, manualItems, context, dates);

@@ -5,7 +5,13 @@ import type { GroceryItem } from './grocery-item.ts';
 import { omitEmptyMutations, type GroceryMutation } from './grocery-mutations.ts';
 import { buildSettingsMutation } from './item-actions.ts';
 import { buildPurchaseMutation, getNextPurchaseId, type ActionContext } from './record-purchase.ts';
-import { findStockAmount, fromStockQuantity, QUANTITY_EPSILON, sumQuantities, toStockAmount } from './stock-amount.ts';
+import {
+  findStockAmount,
+  fromStockQuantity,
+  QUANTITY_EPSILON,
+  sumQuantities,
+  toStockAmount,
+} from './stock-amount.ts';
 
 interface TypedAmount {
   amount: Amount;
@@ -19,12 +25,18 @@ function addPackageSize(item: GroceryItem, amount: Amount): TypedAmount {
 
 /** An amount that recipes state must stay comparable, so its item accepts only convertible units. */
 export function canEditInUnit(item: GroceryItem, unit: string | null): boolean {
-  const typedAmount = findStockAmount(addPackageSize(item, { quantity: 1, unit }), findProduct(item.foodKey));
+  const typedAmount = findStockAmount(
+    addPackageSize(item, { quantity: 1, unit }),
+    findProduct(item.foodKey),
+  );
   return item.needs.every(({ amount }) => amount === null || amount.unit === typedAmount?.unit);
 }
 
 /** Gives the first manual item `share` and deletes the others. A null `share` deletes all. */
-function buildManualShareMutations(item: GroceryItem, share: TypedAmount | null): GroceryMutation[] {
+function buildManualShareMutations(
+  item: GroceryItem,
+  share: TypedAmount | null,
+): GroceryMutation[] {
   const ids = item.manualItems.map(({ id }) => id);
   const keptIds = share ? ids.slice(0, 1) : [];
   return [
@@ -34,7 +46,11 @@ function buildManualShareMutations(item: GroceryItem, share: TypedAmount | null)
 }
 
 /** Replaces the purchase, because another device's larger check of the same row would win. */
-function buildCorrectionMutations(item: GroceryItem, share: TypedAmount, { rows }: ActionContext): GroceryMutation[] {
+function buildCorrectionMutations(
+  item: GroceryItem,
+  share: TypedAmount,
+  { rows }: ActionContext,
+): GroceryMutation[] {
   const [firstLot] = item.lots;
   if (!firstLot) return [];
   return [
@@ -50,16 +66,26 @@ function buildCorrectionMutations(item: GroceryItem, share: TypedAmount, { rows 
 }
 
 /** A `share` below the need means that the rest is in stock. */
-function buildPlannedShareMutations(item: GroceryItem, share: TypedAmount, context: ActionContext): GroceryMutation[] {
+function buildPlannedShareMutations(
+  item: GroceryItem,
+  share: TypedAmount,
+  context: ActionContext,
+): GroceryMutation[] {
   if (item.checked) return buildCorrectionMutations(item, share, context);
   const product = findProduct(item.foodKey);
   const lastNeededDate = getDatePart(item.needs.at(-1)?.group.consumedAt ?? context.now);
-  const minimumMutation = buildSettingsMutation(item, { minimumQuantity: { ...share, lastNeededDate } });
+  const minimumMutation = buildSettingsMutation(item, {
+    minimumQuantity: { ...share, lastNeededDate },
+  });
   const { quantity, unit } = toStockAmount(share.amount, share.packageSize, product);
   const ownedQuantity = sumQuantities(item.needs.map((need) => need.amount)) - quantity;
   if (ownedQuantity <= QUANTITY_EPSILON || product?.coversAnyAmount) return [minimumMutation];
 
-  const ownedAmount = { amount: { quantity: ownedQuantity, unit }, packageSize: null, isAmountTyped: false };
+  const ownedAmount = {
+    amount: { quantity: ownedQuantity, unit },
+    packageSize: null,
+    isAmountTyped: false,
+  };
   return [minimumMutation, buildPurchaseMutation(item, ownedAmount, 'owned', context)];
 }
 
@@ -67,13 +93,18 @@ function buildPlannedShareMutations(item: GroceryItem, share: TypedAmount, conte
  * Sets the total of `item` to `amount`, for whose unit `canEditInUnit` must be true. Manual items
  * take the part above the plan's share, and otherwise the plan's share changes.
  */
-export function buildAmountEditMutations(item: GroceryItem, amount: Amount, context: ActionContext): GroceryMutation[] {
+export function buildAmountEditMutations(
+  item: GroceryItem,
+  amount: Amount,
+  context: ActionContext,
+): GroceryMutation[] {
   const total = addPackageSize(item, amount);
   if (!item.plannedAmount) return omitEmptyMutations(buildManualShareMutations(item, total));
 
   const product = findProduct(item.foodKey);
   const manualQuantity =
-    sumQuantities([findStockAmount(total, product)]) - sumQuantities([findStockAmount(item.plannedAmount, product)]);
+    sumQuantities([findStockAmount(total, product)]) -
+    sumQuantities([findStockAmount(item.plannedAmount, product)]);
   if (item.manualItems.length > 0 && manualQuantity > QUANTITY_EPSILON) {
     const manualAmount = fromStockQuantity(manualQuantity, amount.unit, total.packageSize, product);
     return omitEmptyMutations(buildManualShareMutations(item, { ...total, amount: manualAmount }));

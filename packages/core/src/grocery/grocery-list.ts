@@ -4,10 +4,28 @@ import { listActiveRows } from '../rows/table.ts';
 import { compareText } from '../text/compare-text.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 import { getAisleOrder, sortByAisle } from './aisle-order.ts';
-import { deriveDemand, type Demand, type Need, type RecipeResolver, type UpcomingNeed } from './demand.ts';
-import { deriveFoodItems, getListDates, isManualItemShown, isPurchaseShown, type FoodState, type ListDates } from './derive-food-items.ts';
+import {
+  deriveDemand,
+  type Demand,
+  type Need,
+  type RecipeResolver,
+  type UpcomingNeed,
+} from './demand.ts';
+import {
+  deriveFoodItems,
+  getListDates,
+  isManualItemShown,
+  isPurchaseShown,
+  type FoodState,
+  type ListDates,
+} from './derive-food-items.ts';
 import type { FoodItems, GroceryList } from './grocery-item.ts';
-import { DEFAULT_FOOD_SETTINGS, type GroceryRows, type ManualGroceryItem, type Purchase } from './grocery-rows.ts';
+import {
+  DEFAULT_FOOD_SETTINGS,
+  type GroceryRows,
+  type ManualGroceryItem,
+  type Purchase,
+} from './grocery-rows.ts';
 
 export type GroceryListSelector = (
   rows: GroceryRows,
@@ -41,12 +59,17 @@ function indexPurchases(table: GroceryRows['purchases'], dates: ListDates): Purc
       if (value && value.purchasedAt < historyStartTime) historyStartTime = value.purchasedAt;
   return {
     purchasesByFoodKey: groupByFoodKey(purchases),
-    shownFoodKeys: purchases.filter((purchase) => isPurchaseShown(purchase, dates)).map(({ foodKey }) => foodKey),
+    shownFoodKeys: purchases
+      .filter((purchase) => isPurchaseShown(purchase, dates))
+      .map(({ foodKey }) => foodKey),
     historyStartTime,
   };
 }
 
-function indexManualItems(table: GroceryRows['manualItems'], dates: ListDates): Map<string, ManualGroceryItem[]> {
+function indexManualItems(
+  table: GroceryRows['manualItems'],
+  dates: ListDates,
+): Map<string, ManualGroceryItem[]> {
   const items = Array.from(table.values())
     .filter((item) => isManualItemShown(item, dates))
     .sort((left, right) => left.createdAt - right.createdAt || compareText(left.id, right.id));
@@ -59,7 +82,9 @@ function indexDemand(
   today: CalendarDate,
   historyStartTime: string,
 ): DemandIndex {
-  const groups = listPlanGroups(planEntries).filter((group) => group.consumedAt >= historyStartTime);
+  const groups = listPlanGroups(planEntries).filter(
+    (group) => group.consumedAt >= historyStartTime,
+  );
   const { upcomingNeeds, consumedNeeds, ...demand } = deriveDemand(groups, resolveRecipe, today);
   return {
     ...demand,
@@ -93,7 +118,10 @@ export function createGroceryListSelector(): GroceryListSelector {
 
   return lruMemoize<GroceryListSelector>((rows, resolveRecipe, today) => {
     const dates = selectDates(today);
-    const { purchasesByFoodKey, shownFoodKeys, historyStartTime } = selectPurchases(rows.purchases, dates);
+    const { purchasesByFoodKey, shownFoodKeys, historyStartTime } = selectPurchases(
+      rows.purchases,
+      dates,
+    );
     const manualItemsByFoodKey = selectManualItems(rows.manualItems, dates);
     const demand = selectDemand(rows.planEntries, resolveRecipe, today, historyStartTime);
 
@@ -112,13 +140,26 @@ export function createGroceryListSelector(): GroceryListSelector {
       return foodItems;
     }
 
-    const foodKeys = new Set([...demand.upcomingNeedsByFoodKey.keys(), ...manualItemsByFoodKey.keys(), ...shownFoodKeys]);
+    const foodKeys = new Set([
+      ...demand.upcomingNeedsByFoodKey.keys(),
+      ...manualItemsByFoodKey.keys(),
+      ...shownFoodKeys,
+    ]);
     const foods = Array.from(foodKeys, selectFoodItems);
     const aisleOrder = getAisleOrder(rows);
     return {
-      items: sortByAisle(foods.flatMap((food) => food.items), aisleOrder),
-      laterItems: sortByAisle(foods.flatMap((food) => food.laterItems), aisleOrder),
-      stockItems: sortByAisle(foods.flatMap((food) => food.stockItems), aisleOrder),
+      items: sortByAisle(
+        foods.flatMap((food) => food.items),
+        aisleOrder,
+      ),
+      laterItems: sortByAisle(
+        foods.flatMap((food) => food.laterItems),
+        aisleOrder,
+      ),
+      stockItems: sortByAisle(
+        foods.flatMap((food) => food.stockItems),
+        aisleOrder,
+      ),
       listedGroups: demand.listedGroups,
       unavailableGroups: demand.unavailableGroups,
     };
@@ -126,6 +167,10 @@ export function createGroceryListSelector(): GroceryListSelector {
 }
 
 /** Derives the list once: the plan's demand minus the stock. */
-export function deriveGroceryList(rows: GroceryRows, resolveRecipe: RecipeResolver, today: CalendarDate): GroceryList {
+export function deriveGroceryList(
+  rows: GroceryRows,
+  resolveRecipe: RecipeResolver,
+  today: CalendarDate,
+): GroceryList {
   return createGroceryListSelector()(rows, resolveRecipe, today);
 }

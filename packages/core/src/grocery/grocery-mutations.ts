@@ -8,7 +8,19 @@ import { createRow, updateRow } from '../rows/synced-row.ts';
 import { listRowsByIds, type Table } from '../rows/table.ts';
 import { localDateTimeSchema } from '../time/local-date-time.ts';
 import { recordCheck } from './check-state.ts';
-import { aisleSchema, DEFAULT_FOOD_SETTINGS, foodSettingsSchema, LIST_SETTINGS_ID, listedFoodSchema, manualItemSchema, purchaseDetailsSchema, type FoodSettings, type ListSettings, type ManualGroceryItem, type Purchase } from './grocery-rows.ts';
+import {
+  aisleSchema,
+  DEFAULT_FOOD_SETTINGS,
+  foodSettingsSchema,
+  LIST_SETTINGS_ID,
+  listedFoodSchema,
+  manualItemSchema,
+  purchaseDetailsSchema,
+  type FoodSettings,
+  type ListSettings,
+  type ManualGroceryItem,
+  type Purchase,
+} from './grocery-rows.ts';
 
 export const GROCERY_MUTATIONS = {
   recordPurchase: defineMutation({
@@ -41,7 +53,10 @@ export const GROCERY_MUTATIONS = {
     tableName: 'purchases',
     schema: object({
       ids: keyListSchema,
-      changes: object({ isCleared: boolean(), depletedAt: localDateTimeSchema.nullable().optional() }),
+      changes: object({
+        isCleared: boolean(),
+        depletedAt: localDateTimeSchema.nullable().optional(),
+      }),
     }),
     listTargetIds: ({ ids }) => ids,
     apply: (purchases: Table<Purchase>, { ids, changes }, context) =>
@@ -73,7 +88,10 @@ export const GROCERY_MUTATIONS = {
     tableName: 'manualItems',
     schema: object({
       ids: keyListSchema,
-      changes: manualItemSchema.omit(['id']).partial().shape({ isCleared: boolean(), deleted: boolean() }),
+      changes: manualItemSchema
+        .omit(['id'])
+        .partial()
+        .shape({ isCleared: boolean(), deleted: boolean() }),
     }),
     listTargetIds: ({ ids }) => ids,
     apply: (manualItems: Table<ManualGroceryItem>, { ids, changes }, context) =>
@@ -99,7 +117,8 @@ export const GROCERY_MUTATIONS = {
     listTargetIds: () => [LIST_SETTINGS_ID],
     apply(listSettings: Table<ListSettings>, { aisleOrder }, context) {
       const settings =
-        listSettings.get(LIST_SETTINGS_ID) ?? createRow({ id: LIST_SETTINGS_ID, aisleOrder }, context);
+        listSettings.get(LIST_SETTINGS_ID) ??
+        createRow({ id: LIST_SETTINGS_ID, aisleOrder }, context);
       return [updateRow(settings, { aisleOrder, deleted: false }, context)];
     },
   }),

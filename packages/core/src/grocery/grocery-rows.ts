@@ -1,5 +1,11 @@
 import { boolean, object, string, type InferType } from 'yup';
-import { buildTextSchema, calendarDateSchema, keySchema, quantitySchema, unitSchema } from '../api/field-schemas.ts';
+import {
+  buildTextSchema,
+  calendarDateSchema,
+  keySchema,
+  quantitySchema,
+  unitSchema,
+} from '../api/field-schemas.ts';
 import { LIMITS } from '../api/limits.ts';
 import { AISLES, type Aisle } from '../ingredients/aisles.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
@@ -66,7 +72,11 @@ export const foodSettingsSchema = object({
   note: textSchema.nullable().defined(),
   isAlwaysInStock: boolean().nullable().defined(),
   /** A raised amount. It applies while the plan needs the food, up to `lastNeededDate`. */
-  minimumQuantity: object({ amount: amountSchema, packageSize: amountSchema.nullable(), lastNeededDate: calendarDateSchema })
+  minimumQuantity: object({
+    amount: amountSchema,
+    packageSize: amountSchema.nullable(),
+    lastNeededDate: calendarDateSchema,
+  })
     .default(undefined)
     .nullable()
     .defined(),

@@ -1,7 +1,11 @@
 import { findFood } from '../foods/find-food.ts';
 import type { Aisle } from '../ingredients/aisles.ts';
 import type { GroceryItem, StockItem } from './grocery-item.ts';
-import { omitEmptyMutations, type GroceryMutation, type UndoableMutations } from './grocery-mutations.ts';
+import {
+  omitEmptyMutations,
+  type GroceryMutation,
+  type UndoableMutations,
+} from './grocery-mutations.ts';
 import type { FoodSettingsFields, ListedFood } from './grocery-rows.ts';
 import { getListedFood } from './recipe-needs.ts';
 import { buildPurchaseMutation, type ActionContext } from './record-purchase.ts';
@@ -22,7 +26,9 @@ export function buildSettingsMutation(
 }
 
 /** `buildMutations` returns the action for true, and its Undo for false. */
-function buildUndoable(buildMutations: (isApplied: boolean) => GroceryMutation[]): UndoableMutations {
+function buildUndoable(
+  buildMutations: (isApplied: boolean) => GroceryMutation[],
+): UndoableMutations {
   return {
     mutations: omitEmptyMutations(buildMutations(true)),
     undoMutations: omitEmptyMutations(buildMutations(false)),
@@ -35,7 +41,9 @@ function buildCheckMutations(item: GroceryItem, context: ActionContext): Grocery
   return [
     { type: 'setManualItemsChecked', ids: listManualItemIds(item), checkedAt: context.now },
     ...(plannedAmount ? [buildPurchaseMutation(item, plannedAmount, 'checked', context)] : []),
-    ...(plannedAmount?.isAmountTyped ? [buildSettingsMutation(item, { minimumQuantity: null })] : []),
+    ...(plannedAmount?.isAmountTyped
+      ? [buildSettingsMutation(item, { minimumQuantity: null })]
+      : []),
   ];
 }
 
@@ -53,7 +61,9 @@ function buildUncheckMutations(item: GroceryItem): GroceryMutation[] {
 }
 
 export function buildToggleMutations(item: GroceryItem, context: ActionContext): GroceryMutation[] {
-  return omitEmptyMutations(item.checked ? buildUncheckMutations(item) : buildCheckMutations(item, context));
+  return omitEmptyMutations(
+    item.checked ? buildUncheckMutations(item) : buildCheckMutations(item, context),
+  );
 }
 
 /** Hides the checked ones among `items`. What was bought remains stock. */
@@ -61,7 +71,11 @@ export function buildClearMutations(items: GroceryItem[]): UndoableMutations {
   const checkedItems = items.filter((item) => item.checked);
   return buildUndoable((isCleared) => [
     { type: 'updatePurchases', ids: checkedItems.flatMap(listPurchaseIds), changes: { isCleared } },
-    { type: 'updateManualItems', ids: checkedItems.flatMap(listManualItemIds), changes: { isCleared } },
+    {
+      type: 'updateManualItems',
+      ids: checkedItems.flatMap(listManualItemIds),
+      changes: { isCleared },
+    },
   ]);
 }
 
@@ -76,8 +90,13 @@ export function buildDeleteMutations(item: GroceryItem): UndoableMutations {
 }
 
 /** "I have this": the plan's share of an unchecked item becomes stock without showing as checked. */
-export function buildInStockMutations(item: GroceryItem, context: ActionContext): UndoableMutations {
-  const purchases = item.plannedAmount ? [buildPurchaseMutation(item, item.plannedAmount, 'owned', context)] : [];
+export function buildInStockMutations(
+  item: GroceryItem,
+  context: ActionContext,
+): UndoableMutations {
+  const purchases = item.plannedAmount
+    ? [buildPurchaseMutation(item, item.plannedAmount, 'owned', context)]
+    : [];
   const voidMutation = { type: 'voidPurchases', ids: purchases.map(({ id }) => id) } as const;
   return buildUndoable((isInStock) => [
     ...(isInStock ? purchases : [voidMutation]),
@@ -96,7 +115,11 @@ export function buildOutOfStockMutations(
 ): UndoableMutations {
   if (!isAlwaysInStock) {
     return buildUndoable((isDepleted) => [
-      { type: 'updatePurchases', ids: purchaseIds, changes: { depletedAt: isDepleted ? now : null } },
+      {
+        type: 'updatePurchases',
+        ids: purchaseIds,
+        changes: { depletedAt: isDepleted ? now : null },
+      },
     ]);
   }
   const manualItem = { id: manualItemId, ...food, amount: null, packageSize: null, note: null };
@@ -111,7 +134,11 @@ export function buildRenameMutation(item: GroceryItem, name: string): GroceryMut
   if (item.plannedAmount || item.name !== item.food.name)
     return buildSettingsMutation(item, { displayName: name });
   const changes = getListedFood({ name, aisle: findFood(name)?.aisle ?? item.aisle });
-  return { type: 'updateManualItems', ids: listManualItemIds(item), changes: { ...changes, note: item.note } };
+  return {
+    type: 'updateManualItems',
+    ids: listManualItemIds(item),
+    changes: { ...changes, note: item.note },
+  };
 }
 
 /** The note stays with the food, and replaces the notes that were typed with its manual items. */

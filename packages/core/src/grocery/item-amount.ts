@@ -2,7 +2,14 @@ import type { Product } from '../products/product.ts';
 import type { Amount } from '../quantities/amount.ts';
 import { isMeasuringUnit, toBaseAmount } from '../quantities/units.ts';
 import type { UpcomingNeed } from './demand.ts';
-import { findStockAmount, fromStockQuantity, QUANTITY_EPSILON, sumQuantities, toStockAmount, type PackagedAmount } from './stock-amount.ts';
+import {
+  findStockAmount,
+  fromStockQuantity,
+  QUANTITY_EPSILON,
+  sumQuantities,
+  toStockAmount,
+  type PackagedAmount,
+} from './stock-amount.ts';
 
 export interface ItemAmount extends PackagedAmount {
   /** Whether a user typed `amount`, in which case it is neither converted nor rounded for display. */
@@ -47,7 +54,10 @@ function selectPurchaseUnit(
     .flatMap(({ amount, ingredient: { unit, packageSize } }) =>
       amount && packageSize ? { unit, packageSize } : [],
     )
-    .sort((left, right) => toBaseAmount(right.packageSize).quantity - toBaseAmount(left.packageSize).quantity);
+    .sort(
+      (left, right) =>
+        toBaseAmount(right.packageSize).quantity - toBaseAmount(left.packageSize).quantity,
+    );
   if (largestPackage) return largestPackage;
 
   const isWeighable = toStockAmount(totalNeed, null, product).unit === 'g';
@@ -77,13 +87,19 @@ export function getAmountToBuy(needs: MeasuredNeed[], product: Product | undefin
 /** Sums `parts`, which have one stock unit, in the unit of the first. A count is rounded up. */
 export function sumItemAmounts(parts: ItemAmount[], product: Product | undefined): ItemAmount {
   const measuredParts = parts.filter((part) => part.amount !== null);
-  const { amount = null, packageSize = null, isAmountTyped = false } = measuredParts[0] ?? parts[0] ?? {};
+  const {
+    amount = null,
+    packageSize = null,
+    isAmountTyped = false,
+  } = measuredParts[0] ?? parts[0] ?? {};
   if (!amount || measuredParts.length === 1) return { amount, packageSize, isAmountTyped };
 
   const stockQuantity = sumQuantities(measuredParts.map((part) => findStockAmount(part, product)));
   return {
     amount: roundUpCount(fromStockQuantity(stockQuantity, amount.unit, packageSize, product)),
     packageSize,
-    isAmountTyped: measuredParts.every((part) => part.isAmountTyped && part.amount?.unit === amount.unit),
+    isAmountTyped: measuredParts.every(
+      (part) => part.isAmountTyped && part.amount?.unit === amount.unit,
+    ),
   };
 }

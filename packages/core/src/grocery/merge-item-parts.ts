@@ -52,8 +52,15 @@ function buildItem(parts: ItemPart[], context: FoodContext): Omit<GroceryItem, '
   if (!food) return [];
   return [
     {
-      ...buildFoodDemand(food, parts.flatMap((part) => part.needs), context),
-      ...sumItemAmounts(parts.map((part) => part.itemAmount), product),
+      ...buildFoodDemand(
+        food,
+        parts.flatMap((part) => part.needs),
+        context,
+      ),
+      ...sumItemAmounts(
+        parts.map((part) => part.itemAmount),
+        product,
+      ),
       plannedAmount: plannedAmounts.length > 0 ? sumItemAmounts(plannedAmounts, product) : null,
       note: [...notes].join(', ') || null,
       manualItems,

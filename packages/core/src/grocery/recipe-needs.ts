@@ -9,7 +9,15 @@ import type { ListedFood } from './grocery-rows.ts';
 import { toStockAmount } from './stock-amount.ts';
 
 /** Units without a definite size. A need in one of them has no amount. */
-const INDEFINITE_UNITS = new Set<string | null>(['dash', 'dollop', 'drizzle', 'drop', 'handful', 'pinch', 'splash']);
+const INDEFINITE_UNITS = new Set<string | null>([
+  'dash',
+  'dollop',
+  'drizzle',
+  'drop',
+  'handful',
+  'pinch',
+  'splash',
+]);
 
 /** One ingredient of a recipe, as the list counts it. */
 export interface RecipeNeed {
@@ -21,14 +29,21 @@ export interface RecipeNeed {
 
 const needsByRecipe = new WeakMap<Recipe, RecipeNeed[]>();
 
-export function getListedFood({ name, aisle }: Pick<ParsedIngredient, 'name' | 'aisle'>): ListedFood {
+export function getListedFood({
+  name,
+  aisle,
+}: Pick<ParsedIngredient, 'name' | 'aisle'>): ListedFood {
   // An imported ingredient's name may be longer than the server accepts for an item.
   const listedName = name.slice(0, LIMITS.itemNameLength);
   return { foodKey: getFoodKey(listedName), name: listedName, aisle };
 }
 
 /** A shopper buys the upper bound of a range. */
-export function getPurchaseAmount({ quantity, quantityMax, unit }: ParsedIngredient): Amount | null {
+export function getPurchaseAmount({
+  quantity,
+  quantityMax,
+  unit,
+}: ParsedIngredient): Amount | null {
   const upperBound = quantityMax ?? quantity;
   return upperBound ? { quantity: upperBound, unit } : null;
 }
@@ -36,8 +51,13 @@ export function getPurchaseAmount({ quantity, quantityMax, unit }: ParsedIngredi
 function buildRecipeNeed(ingredient: Ingredient, servings: number): RecipeNeed {
   const food = getListedFood(ingredient);
   const amount = getPurchaseAmount(ingredient);
-  if (!amount || INDEFINITE_UNITS.has(amount.unit)) return { food, ingredient, amountPerServing: null };
-  const { quantity, unit } = toStockAmount(amount, ingredient.packageSize, findProduct(food.foodKey));
+  if (!amount || INDEFINITE_UNITS.has(amount.unit))
+    return { food, ingredient, amountPerServing: null };
+  const { quantity, unit } = toStockAmount(
+    amount,
+    ingredient.packageSize,
+    findProduct(food.foodKey),
+  );
   return { food, ingredient, amountPerServing: { quantity: quantity / servings, unit } };
 }
 

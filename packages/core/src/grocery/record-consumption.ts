@@ -2,7 +2,12 @@ import { isUpcoming, listPlanGroups, type PlanGroup } from '../plan/plan-groups.
 import type { PlanMutation } from '../plan/plan-mutations.ts';
 import { listActiveRows } from '../rows/table.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
-import { findConsumptionRecord, isListedRecipe, listAmountsPerServing, type RecipeResolver } from './demand.ts';
+import {
+  findConsumptionRecord,
+  isListedRecipe,
+  listAmountsPerServing,
+  type RecipeResolver,
+} from './demand.ts';
 import type { GroceryRows } from './grocery-rows.ts';
 
 export interface RecipeChange {
@@ -30,10 +35,19 @@ export function buildConsumptionMutations(rows: GroceryRows, change: RecipeChang
   const purchasedFoodKeys = new Set(listActiveRows(rows.purchases).map(({ foodKey }) => foodKey));
 
   return groups.flatMap((group: PlanGroup): PlanMutation[] => {
-    const [previousAmounts = [], currentAmounts] = [change.resolvePreviousRecipe, change.resolveCurrentRecipe].map(
-      (resolveRecipe) => listAmountsPerServing(resolveRecipe(group)).filter(({ foodKey }) => purchasedFoodKeys.has(foodKey)),
+    const [previousAmounts = [], currentAmounts] = [
+      change.resolvePreviousRecipe,
+      change.resolveCurrentRecipe,
+    ].map((resolveRecipe) =>
+      listAmountsPerServing(resolveRecipe(group)).filter(({ foodKey }) =>
+        purchasedFoodKeys.has(foodKey),
+      ),
     );
-    if (previousAmounts.length === 0 || JSON.stringify(previousAmounts) === JSON.stringify(currentAmounts)) return [];
+    if (
+      previousAmounts.length === 0 ||
+      JSON.stringify(previousAmounts) === JSON.stringify(currentAmounts)
+    )
+      return [];
     const record = { consumedAt: group.consumedAt, amountsPerServing: previousAmounts };
     return [{ type: 'recordConsumption', id: group.id, record }];
   });

@@ -62,5 +62,7 @@ export function groupByStockUnit<Value>(
 ): Value[][] {
   const amounts = values.map(getStockAmount);
   const firstAmount = amounts.find((amount) => amount !== null);
-  return [...Map.groupBy(values, (_value, index) => (amounts[index] ?? firstAmount)?.unit).values()];
+  return [
+    ...Map.groupBy(values, (_value, index) => (amounts[index] ?? firstAmount)?.unit).values(),
+  ];
 }

@@ -35,7 +35,11 @@ export interface Allocation<AllocatedNeed extends Need, Lot extends StockLot> {
   shortfalls: AllocatedNeed[];
 }
 
-export function getExpiryDate(purchasedAt: LocalDateTime, lastNeededDate: CalendarDate, product: Product | undefined): CalendarDate {
+export function getExpiryDate(
+  purchasedAt: LocalDateTime,
+  lastNeededDate: CalendarDate,
+  product: Product | undefined,
+): CalendarDate {
   const minExpiryDate = addCalendarDays(lastNeededDate, EXPIRY_MARGIN_DAYS);
   const shelfLifeEndDate = addCalendarDays(
     getDatePart(purchasedAt),
@@ -79,7 +83,10 @@ function listPurchaseLots(purchase: Purchase, product: Product | undefined): Pur
 }
 
 /** Lists the lots of one food, earliest expiry first. */
-export function listPurchasedLots(purchases: Purchase[], product: Product | undefined): PurchasedLot[] {
+export function listPurchasedLots(
+  purchases: Purchase[],
+  product: Product | undefined,
+): PurchasedLot[] {
   return purchases
     .flatMap((purchase) => listPurchaseLots(purchase, product))
     .sort(
@@ -137,7 +144,8 @@ export function allocateStock<AllocatedNeed extends Need, Lot extends StockLot>(
     const { unit } = need.amount;
     let missingQuantity = need.amount.quantity;
     for (const lot of availableLots) {
-      const quantity = lot.stockUnit === unit ? Math.min(missingQuantity, lot.remainingQuantity) : 0;
+      const quantity =
+        lot.stockUnit === unit ? Math.min(missingQuantity, lot.remainingQuantity) : 0;
       if (quantity <= QUANTITY_EPSILON) continue;
       lot.remainingQuantity -= quantity;
       missingQuantity -= quantity;

@@ -1,5 +1,11 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
-import { buildTextSchema, calendarDateSchema, keySchema, servingsSchema, unitSchema } from '../api/field-schemas.ts';
+import {
+  buildTextSchema,
+  calendarDateSchema,
+  keySchema,
+  servingsSchema,
+  unitSchema,
+} from '../api/field-schemas.ts';
 import { LIMITS } from '../api/limits.ts';
 import { STRATEGY_NAMES } from '../recipes/recipe.ts';
 import type { SyncedRow } from '../rows/synced-row.ts';
