@@ -1,0 +1,98 @@
+import { expect, test } from 'vitest';
+import { canEditInUnit } from './edit-amount.ts';
+import { TestList } from './test/test-list.ts';
+
+function createRaisedList() {
+  const list = new TestList();
+  const entryId = list.planIngredients(['340 g orzo']);
+  list.editAmount('Orzo, 340 g', 1, 'kg');
+  return { list, entryId };
+}
+
+test('a raised amount that was bought covers a larger need', () => {
+  const { list, entryId } = createRaisedList();
+  list.checkAllItems();
+  list.updateEntry(entryId, { servings: 6 });
+  expect(list.describeItems()).toEqual(['[x] Orzo, 1 kg']);
+});
+
+test('a raised amount leaves with its demand', () => {
+  const { list, entryId } = createRaisedList();
+  list.updateEntry(entryId, { deleted: true });
+  expect(list.describeItems()).toEqual([]);
+});
+
+test('a raised amount does not apply to the next week', () => {
+  const { list } = createRaisedList();
+  list.advanceDays(7);
+  list.planIngredients(['200 g orzo']);
+  expect(list.describeItems()).toEqual(['Orzo, 200 g']);
+});
+
+test('a raised amount ends with the check', () => {
+  const { list } = createRaisedList();
+  list.checkAllItems();
+  list.planIngredients(['800 g orzo']);
+  expect(list.describeItemsToBuy()).toEqual(['Orzo, 140 g']);
+});
+
+test('a raised amount returns with an uncheck', () => {
+  const { list } = createRaisedList();
+  list.checkAllItems();
+  list.toggleItem('[x] Orzo, 1 kg');
+  expect(list.describeItems()).toEqual(['Orzo, 1 kg']);
+});
+
+test('a need above a raised amount replaces it', () => {
+  const { list } = createRaisedList();
+  list.planIngredients(['860 g orzo']);
+  expect(list.describeItems()).toEqual(['Orzo, 1.2 kg']);
+});
+
+test('the rest of a lowered amount is in stock', () => {
+  const list = new TestList();
+  list.planIngredients(['8 eggs']);
+  list.editAmount('Eggs, 8', 3);
+  expect(list.list).toMatchObject({
+    items: [{ amount: { quantity: 3 }, sourceRecipeIds: [expect.any(String)] }],
+    stockItems: [{ neededAmount: { quantity: 5 } }],
+  });
+});
+
+test('a lowered amount still follows the servings', () => {
+  const list = new TestList();
+  const entryId = list.planIngredients(['8 eggs']);
+  list.editAmount('Eggs, 8', 3);
+  list.updateEntry(entryId, { servings: 6 });
+  expect(list.describeItems()).toEqual(['Eggs, 7']);
+});
+
+test('correcting a checked amount downwards lists the rest', () => {
+  const list = new TestList();
+  list.planIngredients(['8 eggs']);
+  list.checkAllItems();
+  list.editAmount('[x] Eggs, 8', 6);
+  expect(list.describeItems()).toEqual(['[x] Eggs, 6', 'Eggs, 2']);
+});
+
+test('the manual share of an edited item outlives the plan’s', () => {
+  const list = new TestList();
+  const entryId = list.planIngredients(['8 eggs']);
+  list.addManualItems('2 eggs');
+  list.editAmount('Eggs, 10', 12);
+  list.updateEntry(entryId, { deleted: true });
+  expect(list.describeItems()).toEqual(['Eggs, 4']);
+});
+
+test('a manual item accepts any unit', () => {
+  const list = new TestList();
+  list.addManualItems('3 apples');
+  list.editAmount('Apples, 3', 2, 'bag');
+  expect(list.describeItems()).toEqual(['Apples, 2 bags']);
+});
+
+test('a recipe’s amount accepts no unit that it cannot be compared with', () => {
+  const list = new TestList();
+  list.planIngredients(['340 g orzo']);
+  expect(canEditInUnit(list.getItem('Orzo, 340 g'), 'sprig')).toBe(false);
+});
