@@ -21,7 +21,7 @@ export const planEntrySchema = object({
   kind: string().oneOf(PLAN_ENTRY_KINDS).required(),
   /** The recipe to cook, or the recipe that leftovers come from. */
   recipeId: keySchema.nullable(),
-  /** Null unless `kind` is `text`. */
+  /** The text of a `text` entry, or the title of a cooked recipe, which outlives the recipe. */
   text: buildTextSchema(LIMITS.nameLength).nullable().defined(),
   strategy: string().oneOf(STRATEGY_NAMES).required(),
   servings: servingsSchema.required(),

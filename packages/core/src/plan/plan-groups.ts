@@ -56,7 +56,7 @@ function compareAges(left: PlanEntry, right: PlanEntry): number {
 function groupEntries(entries: PlanEntry[]): PlanGroup[] {
   const datedGroups = new Map<string, PlanGroup>();
   for (const entry of entries.filter(({ date }) => date !== null)) {
-    const key = `${entry.date}/${entry.kind}/${entry.recipeId}/${entry.text}`;
+    const key = `${entry.date}/${entry.kind}/${entry.recipeId ?? entry.text}`;
     const group = datedGroups.get(key);
     if (group) addDatedEntry(group, entry);
     else datedGroups.set(key, createGroup(entry));
