@@ -1,5 +1,5 @@
 import type { CheckableRow } from '../grocery/check-state.ts';
-import type { FoodSettingsFields, ManualGroceryItem, Purchase } from '../grocery/grocery-rows.ts';
+import type { FoodSettingsFields, ManualGroceryItem, Purchase, PurchaseDetails } from '../grocery/grocery-rows.ts';
 import { roundUpCount } from '../grocery/item-amount.ts';
 import { getListedFood } from '../grocery/recipe-needs.ts';
 import { QUANTITY_EPSILON, sumQuantities } from '../grocery/stock-amount.ts';
@@ -137,7 +137,8 @@ export function convertGroceryItem(
   if (state !== 'unchecked' || purchasedAmount) {
     const expiryDate = getExpiryDate(now, lastNeededDate, findProduct(food.foodKey));
     const isAmountTyped = purchasedAmount === typedAmount;
-    const details = {
+    const details: PurchaseDetails = {
+ origin: state === 'unchecked' ? 'owned' : 'checked',
       amount: purchasedAmount,
       packageSize,
       isAmountTyped,

@@ -30,7 +30,8 @@ export function sortByAisle<Item extends ListedFood>(items: Item[], aisleOrder: 
   return items
     .map((item) => ({
       item,
-      aisleIndex: aisleOrder.indexOf(item.aisle),
+      // An aisle that only a newer server knows comes last.
+      aisleIndex: [...aisleOrder, item.aisle].indexOf(item.aisle),
       lookupIndex: getLookupIndex(item.foodKey),
     }))
     .sort(

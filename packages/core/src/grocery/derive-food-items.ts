@@ -170,16 +170,14 @@ function buildUncheckedItems(
 function buildStockItems(lots: PurchasedLot[], draws: Draws, context: FoodContext): StockItem[] {
   const lotDraws = draws.filter((draw) => lots.includes(draw.lot));
   const needs = lotDraws.map((draw) => draw.need);
-  const purchaseTime = lotDraws
-    .map((draw) => draw.lot.details.purchasedAt)
-    .sort()
-    .at(-1);
-  if (!needs[0] || !purchaseTime) return [];
+  const [latestDetails] = lotDraws.map((draw) => draw.lot.details).sort((left, right) => compareText(right.purchasedAt, left.purchasedAt));
+  if (!needs[0] || !latestDetails) return [];
   return [
     {
       ...buildFoodDemand(needs[0].food, needs, context),
       isAlwaysInStock: false,
-      purchaseDate: getDatePart(purchaseTime),
+      purchaseDate: getDatePart(latestDetails.purchasedAt),
+ origin: latestDetails.origin,
       purchaseIds: lots.map((lot) => lot.purchase.id),
     },
   ];
@@ -192,7 +190,7 @@ function buildAlwaysInStockItems(
 ): StockItem[] {
   if (!upcomingNeeds[0] || manualItems.length > 0) return [];
   const demand = buildFoodDemand(upcomingNeeds[0].food, upcomingNeeds, context);
-  return [{ ...demand, isAlwaysInStock: true, purchaseDate: null, purchaseIds: [] }];
+  return [{ ...demand, isAlwaysInStock: true, purchaseDate: null, origin: null, purchaseIds: [] }];
 }
 
 /** Subtracts the stock of one food from its demand. */

@@ -2,7 +2,7 @@ import type { PlanGroup } from '../plan/plan-groups.ts';
 import type { Amount } from '../quantities/amount.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 import type { UpcomingNeed } from './demand.ts';
-import type { ListedFood, ManualGroceryItem } from './grocery-rows.ts';
+import type { ListedFood, ManualGroceryItem, PurchaseDetails } from './grocery-rows.ts';
 import type { ItemAmount } from './item-amount.ts';
 import type { PurchasedLot } from './stock.ts';
 
@@ -39,6 +39,8 @@ export interface StockItem extends FoodDemand {
   isAlwaysInStock: boolean;
   /** The date of the latest purchase that `needs` draw on. Null if the food is always in stock. */
   purchaseDate: CalendarDate | null;
+  /** The origin of that purchase. */
+  origin: PurchaseDetails['origin'] | null;
   /** The purchases that "Need it" marks as depleted. */
   purchaseIds: string[];
 }

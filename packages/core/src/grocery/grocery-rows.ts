@@ -30,6 +30,8 @@ export const listedFoodSchema = object({
 export type ListedFood = InferType<typeof listedFoodSchema>;
 
 export const purchaseDetailsSchema = object({
+  /** `owned` if a user said that the food is at home already. */
+  origin: string().oneOf(['checked', 'owned'] as const).required(),
   /** Null for a food that was listed without an amount. */
   amount: amountSchema.nullable(),
   packageSize: amountSchema.nullable(),

@@ -89,13 +89,13 @@ export function buildDeleteMutations(item: GroceryItem): UndoableMutations {
   ]);
 }
 
-/** "I have this": the plan's share of an unchecked item becomes stock without showing as checked. */
+/** "I have this": the need of an unchecked item becomes stock without showing as checked. */
 export function buildInStockMutations(
   item: GroceryItem,
   context: ActionContext,
 ): UndoableMutations {
-  const purchases = item.plannedAmount
-    ? [buildPurchaseMutation(item, item.plannedAmount, 'owned', context)]
+  const ownedAmount = { amount: item.neededAmount, packageSize: null, isAmountTyped: false };
+  const purchases = item.plannedAmount ? [buildPurchaseMutation(item, ownedAmount, 'owned', context)]
     : [];
   const voidMutation = { type: 'voidPurchases', ids: purchases.map(({ id }) => id) } as const;
   return buildUndoable((isInStock) => [

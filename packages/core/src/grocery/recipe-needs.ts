@@ -33,8 +33,10 @@ export function getListedFood({
   name,
   aisle,
 }: Pick<ParsedIngredient, 'name' | 'aisle'>): ListedFood {
+  // A can of tomatoes is another purchase than tomatoes, and only its aisle says so.
+  const isCanned = aisle === 'Cans and Jars' && (findFood(name)?.aisle ?? aisle) !== aisle;
   // An imported ingredient's name may be longer than the server accepts for an item.
-  const listedName = name.slice(0, LIMITS.itemNameLength);
+  const listedName = (isCanned ? `canned ${name}` : name).slice(0, LIMITS.itemNameLength);
   return { foodKey: getFoodKey(listedName), name: listedName, aisle };
 }
 

@@ -3,7 +3,7 @@ import type { LocalDateTime } from '../time/local-date-time.ts';
 import { listCheckValues } from './check-state.ts';
 import type { GroceryItem } from './grocery-item.ts';
 import type { GroceryMutation } from './grocery-mutations.ts';
-import type { GroceryRows } from './grocery-rows.ts';
+import type { GroceryRows, PurchaseDetails } from './grocery-rows.ts';
 import type { ItemAmount } from './item-amount.ts';
 import { buildPurchaseDetails } from './stock.ts';
 
@@ -29,7 +29,7 @@ export function getNextPurchaseId({ purchases }: GroceryRows, idPrefix: string):
 export function buildPurchaseMutation(
   item: GroceryItem,
   itemAmount: ItemAmount,
-  origin: 'checked' | 'owned',
+  origin: PurchaseDetails['origin'],
   { rows, now }: ActionContext,
 ): Extract<GroceryMutation, { type: 'recordPurchase' }> {
   const [firstNeed] = item.needs;
@@ -39,7 +39,7 @@ export function buildPurchaseMutation(
     type: 'recordPurchase',
     id: getNextPurchaseId(rows, idPrefix),
     food: item.food,
-    details: buildPurchaseDetails(itemAmount, item.needs, now, findProduct(item.foodKey)),
+    details: { ...buildPurchaseDetails(itemAmount, item.needs, now, findProduct(item.foodKey)), origin },
     isCleared: origin === 'owned',
   };
 }

@@ -1,5 +1,6 @@
 import type { PlanGroup } from '../plan/plan-groups.ts';
 import type { Product } from '../products/product.ts';
+import { isMeasuringUnit } from '../quantities/units.ts';
 import { compareText } from '../text/compare-text.ts';
 import { addCalendarDays, type CalendarDate } from '../time/calendar-date.ts';
 import { getDatePart, getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
@@ -7,7 +8,7 @@ import { listCheckValues } from './check-state.ts';
 import type { Need } from './demand.ts';
 import type { Purchase, PurchaseDetails } from './grocery-rows.ts';
 import type { ItemAmount } from './item-amount.ts';
-import { findStockAmount, QUANTITY_EPSILON } from './stock-amount.ts';
+import { findStockAmount, QUANTITY_EPSILON, toStockAmount } from './stock-amount.ts';
 
 const DEFAULT_SHELF_LIFE_DAYS = 7;
 /** A purchase lasts at least this long after the last entry that it was bought for. */
@@ -57,7 +58,7 @@ export function buildPurchaseDetails(
 ): PurchaseDetails {
   const lastNeededDate = getDatePart(needs.at(-1)?.group.consumedAt ?? purchasedAt);
   const expiryDate = getExpiryDate(purchasedAt, lastNeededDate, product);
-  return { amount, packageSize, isAmountTyped, purchasedAt, lastNeededDate, expiryDate };
+  return { origin: 'checked', amount, packageSize, isAmountTyped, purchasedAt, lastNeededDate, expiryDate };
 }
 
 export function createLot(details: PurchaseDetails, product: Product | undefined): StockLot {
@@ -122,6 +123,15 @@ function coversUnmeasuredNeed({ remainingQuantity, details }: StockLot, { group 
   );
 }
 
+/** Discards the rest of an opened container once it has spoiled. Sealed containers remain. */
+function discardSpoiledRemainder(lot: StockLot, { group }: Need, product: Product | undefined): void {
+  const { amount, packageSize, lastNeededDate } = lot.details;
+  if (!product?.openedShelfLifeDays || !amount || isMeasuringUnit(amount.unit)) return;
+  if (getDatePart(group.consumedAt) <= addCalendarDays(lastNeededDate, product.openedShelfLifeDays)) return;
+  const containerSize = toStockAmount({ ...amount, quantity: 1 }, packageSize, product).quantity;
+  lot.remainingQuantity = Math.floor(lot.remainingQuantity / containerSize + QUANTITY_EPSILON) * containerSize;
+}
+
 /**
  * Lets each of `needs`, in order, draw on the `lots` of its food that are available at its
  * consumption time. It reduces their `remainingQuantity`.
@@ -144,6 +154,7 @@ export function allocateStock<AllocatedNeed extends Need, Lot extends StockLot>(
     const { unit } = need.amount;
     let missingQuantity = need.amount.quantity;
     for (const lot of availableLots) {
+      discardSpoiledRemainder(lot, need, product);
       const quantity =
         lot.stockUnit === unit ? Math.min(missingQuantity, lot.remainingQuantity) : 0;
       if (quantity <= QUANTITY_EPSILON) continue;

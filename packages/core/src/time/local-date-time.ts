@@ -12,6 +12,11 @@ export function getLocalDateTime(time: number | Date): LocalDateTime {
   return lightFormat(time, "yyyy-MM-dd'T'HH:mm:ss");
 }
 
+/** Returns `time` in the time zone that is `utcOffsetMs` ahead of UTC. */
+export function getZonedDateTime(time: number, utcOffsetMs: number): LocalDateTime {
+  return new Date(time + utcOffsetMs).toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
+}
+
 export function getDatePart(dateTime: LocalDateTime): CalendarDate {
   return dateTime.slice(0, 'YYYY-MM-DD'.length);
 }

@@ -1,0 +1,50 @@
+import type { SyncedRow } from '../rows/synced-row.ts';
+import { listActiveRows, type Table } from '../rows/table.ts';
+import { HOUR_MS } from '../time/durations.ts';
+import { getZonedDateTime } from '../time/local-date-time.ts';
+import type { FoodSettings, GroceryRows } from './grocery-rows.ts';
+
+/** The server does not know the members' time zones, so it uses the latest local time on Earth. */
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
+const SCOPE_ID_PREFIX_LENGTH = 8;
+
+export interface RowTransfer {
+  sourceScopeId: string;
+  time: number;
+}
+
+type RowLists<Tables> = { [Name in keyof Tables]: Tables[Name] extends Table<infer Row extends SyncedRow> ? Row[] : never };
+
+/** Purchase ids are derived, so two scopes may use one id for different purchases. */
+export function getTransferredPurchaseId(id: string, sourceScopeId: string): string {
+  return `${sourceScopeId.slice(0, SCOPE_ID_PREFIX_LENGTH)}/${id}`;
+}
+
+/** `target` keeps each setting that it has. */
+function mergeFoodSettings(source: FoodSettings, target: FoodSettings = source): FoodSettings {
+  return {
+    ...target,
+    aisle: target.aisle ?? source.aisle,
+    displayName: target.displayName ?? source.displayName,
+    note: [...new Set([target.note, source.note])].filter(Boolean).join(', ') || null,
+    isAlwaysInStock: target.isAlwaysInStock ?? source.isAlwaysInStock,
+    minimumQuantity:
+      (target.minimumQuantity?.lastNeededDate ?? '') >= (source.minimumQuantity?.lastNeededDate ?? '') ? target.minimumQuantity : source.minimumQuantity,
+  };
+}
+
+/** Returns the rows that add the plan and the list of `source` to those of `target`. */
+export function transferGroceryRows(source: GroceryRows, target: GroceryRows, { sourceScopeId, time }: RowTransfer): RowLists<GroceryRows> {
+  const transferredAt = getZonedDateTime(time, MAX_UTC_OFFSET_MS);
+  return {
+    planEntries: listActiveRows(source.planEntries).map((entry) => ({ ...entry, transferredAt })),
+    purchases: listActiveRows(source.purchases).map((purchase) => ({
+      ...purchase,
+      id: getTransferredPurchaseId(purchase.id, sourceScopeId),
+      transferredAt,
+    })),
+    manualItems: listActiveRows(source.manualItems),
+    foodSettings: listActiveRows(source.foodSettings).map((settings) => mergeFoodSettings(settings, target.foodSettings.get(settings.id))),
+    listSettings: listActiveRows(source.listSettings).filter(({ id }) => !target.listSettings.has(id)),
+  };
+}
