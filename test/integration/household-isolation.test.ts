@@ -5,6 +5,7 @@ import {
   buildAddItem,
   buildAddPlanEntry,
   buildCreateCollection,
+  buildPurchase,
   buildSaveRecipe,
 } from '../support/mutations.ts';
 import { buildGroup, sendPull, sendPush } from '../support/sync-requests.ts';
@@ -15,9 +16,10 @@ import { openTestSocket } from '../support/test-socket.ts';
 const server = await startTestServer({ logLevel: 'silent' });
 
 const MUTATIONS: Record<TableName, Mutation> = {
-  groceryEntries: buildAddItem('milk'),
+  purchases: buildPurchase('lemons'),
+  manualItems: buildAddItem('milk'),
   recipeFeedback: { type: 'setRecipeFeedback', id: 'tacos', rating: 'loved' },
-  aisleCorrections: { type: 'setFoodAisle', foodKey: 'milk', aisle: 'Drinks' },
+  foodSettings: { type: 'updateFoodSettings', foodKey: 'milk', changes: { aisle: 'Drinks' } },
   listSettings: { type: 'setAisleOrder', aisleOrder: ['Frozen'] },
   planEntries: buildAddPlanEntry('tacos', '2027-03-10'),
   collections: buildCreateCollection('Ours'),

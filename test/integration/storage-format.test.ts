@@ -1,5 +1,6 @@
 import { GroupQueue } from '@weeknight/client/sync/group-queue.ts';
-import { mergeGroceryEntries } from '@weeknight/core/grocery/merge-grocery-entries.ts';
+import { selectGroceryList } from '@weeknight/client/grocery/select-grocery-list.ts';
+import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { parseMutation } from '@weeknight/core/sync/parse-mutation.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { readFile } from 'node:fs/promises';
@@ -44,7 +45,8 @@ test('format v1 keeps the catalog and the config', async () => {
 
 test('format v1 keeps the grocery list', async () => {
   const device = await openSampleOffline();
-  const items = mergeGroceryEntries(device.state.sharedRows);
+  const list = selectGroceryList(device.state, getCalendarDate(device.clock.getTime()));
+  const items = [...list.items, ...list.laterItems].filter((item) => item.manualItems.length > 0 || item.name === 'spaghetti');
   expect(items.toSorted((left, right) => left.name.localeCompare(right.name))).toMatchObject([
     { name: 'foil', checked: false },
     { name: 'milk', checked: true, aisle: 'Produce' },

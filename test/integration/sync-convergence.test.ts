@@ -1,10 +1,12 @@
+import { HISTORY_RECIPES } from '@weeknight/core/grocery/test/list-history.ts';
+import { LIST_PROPERTIES } from '@weeknight/core/grocery/test/list-properties.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { readScopeRows } from '@weeknight/server/sync/scope-repository.ts';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { startDevServer } from '../../dev/server/start-dev-server.ts';
-import { buildCreateCollection, listItemIds } from '../support/mutations.ts';
+import { readList } from '../support/device-list.ts';
 import {
   createHouseholdDevices,
   createMemberDevice,
@@ -17,24 +19,24 @@ const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 40);
 const TIMEOUT_PER_HISTORY_MS = 10_000;
 const SEED = Number(process.env.SYNC_HISTORY_SEED ?? 1);
 
-const server = await startTestServer();
+const server = await startTestServer({ recipes: HISTORY_RECIPES });
 const { database, databaseUrl } = server.context;
-const secondServer = await startDevServer({ databaseUrl });
+const secondServer = await startDevServer({ databaseUrl, recipes: HISTORY_RECIPES });
 afterAll(() => secondServer.stop());
 
 // Most mutations are idempotent, so only a log of row writes can show one that is applied twice.
 await sql`
-  create table row_writes (id text);
+  create table row_writes (scope_id uuid, id text);
   create function log_row_write() returns trigger language plpgsql
-    as 'begin insert into row_writes values (new.id); return null; end';
+    as 'begin insert into row_writes values (new.scope_id, new.id); return null; end';
   create trigger log_row_write after insert or update on scope_rows
     for each row execute function log_row_write();
 `.execute(database);
 
-async function listWrittenIds(ids: string[]) {
+async function listWrittenIds(scopeId: string, ids: string[]) {
   const { rows } = await sql<{
     id: string;
-  }>`select id from row_writes where id = any(${ids})`.execute(database);
+  }>`select id from row_writes where scope_id = ${scopeId} and id = any(${ids})`.execute(database);
   return rows.map((row) => row.id).sort();
 }
 
@@ -49,30 +51,31 @@ async function createDevices() {
   await sql`delete from attempt_counters; delete from row_writes`.execute(database);
   const { owner, member } = await createHouseholdDevices(server);
   const devices = [owner, member, await createMemberDevice(secondServer, owner)];
-  for (const device of devices)
-    device.client.applyMutations([buildCreateCollection(device.userId)]);
   await synchronizeDevices(devices);
   return devices;
 }
 
 test(
-  'three devices converge through disconnects, lost acknowledgements, restarts and clock skew',
+  'three devices converge on a correct list through disconnects, lost acknowledgements, restarts, clock skew, joins and leaves',
   { timeout: HISTORY_COUNT * TIMEOUT_PER_HISTORY_MS },
   async () => {
     const property = fc.asyncProperty(historyArbitrary, async (history) => {
       const devices = await createDevices();
-      const { markerIds, listedItemIds, collectionNames } = await runHistory(devices, history);
+      const { markerIds, activeRowIds } = await runHistory(devices, history);
       await synchronizeDevices(devices);
       for (const device of devices) device.client.stop();
 
-      const serverRows = await readScopeRows(database, devices[0]!.household.id);
-      const plannedDates = listActiveRows(serverRows.planEntries).map((entry) => entry.date);
-      const storedNames = listActiveRows(serverRows.collections).map(({ id, name }) => [id, name]);
+      const householdId = devices[0]!.household.id;
+      const serverRows = await readScopeRows(database, householdId);
+      const activeRows = [...listActiveRows(serverRows.planEntries), ...listActiveRows(serverRows.manualItems)];
       for (const device of devices) expect(device.state.sharedRows).toEqual(serverRows);
-      expect(await listWrittenIds(markerIds)).toEqual(markerIds.toSorted());
-      expect(listItemIds(devices[0]!)).toEqual([...listedItemIds, ...markerIds].sort());
-      expect(Object.fromEntries(storedNames)).toMatchObject(collectionNames);
-      expect(plannedDates).toEqual([...new Set(plannedDates)]);
+      expect(await listWrittenIds(householdId, markerIds)).toEqual(markerIds.toSorted());
+      expect(activeRows.map((row) => row.id).sort()).toEqual([...activeRowIds].sort());
+
+      const time = Date.now();
+      const lists = devices.map((device) => Object.assign(readList(device), { time }));
+      for (const list of lists) expect(list.describeItems()).toEqual(lists[0]!.describeItems());
+      for (const assertProperty of Object.values(LIST_PROPERTIES)) assertProperty(lists[0]!, HISTORY_RECIPES[0]!);
     });
     await fc.assert(property, { seed: SEED, numRuns: HISTORY_COUNT, endOnFailure: true });
   },

@@ -1,50 +1,55 @@
-import { createManualGroceryEntry } from '@weeknight/core/grocery/create-grocery-entries.ts';
+import { listCheckValues } from '@weeknight/core/grocery/check-state.ts';
+import { createManualItem } from '@weeknight/core/grocery/create-manual-item.ts';
+import { getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
 import { parseIngredientLine } from '@weeknight/core/ingredients/parse-ingredient-line.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { buildCreateRecipe } from './imported-recipes.ts';
 import type { TestDevice } from './test-device.ts';
 
-/** Adds a manual grocery entry whose id is `line`. */
+/** Adds a manual item whose id is `line`. */
 export function buildAddItem(line: string): Mutation {
-  return {
-    type: 'addGroceryEntries',
-    entries: [createManualGroceryEntry(line, parseIngredientLine(line))],
-  };
+  return { type: 'addManualItems', items: [createManualItem(line, parseIngredientLine(line))] };
 }
 
-export function buildCheckItem(id: string, checkedQuantity = 1): Mutation {
-  return { type: 'setGroceryEntriesChecked', entries: [{ id, checkedQuantity }] };
+export function buildCheckItem(id: string, isChecked = true): Mutation {
+  return { type: 'setManualItemsChecked', ids: [id], checkedAt: isChecked ? getLocalDateTime(Date.now()) : null };
 }
 
 export function buildClearItem(id: string): Mutation {
-  return { type: 'setGroceryEntriesCleared', entries: [{ id, clearedQuantity: 1 }] };
+  return { type: 'updateManualItems', ids: [id], changes: { isCleared: true } };
 }
 
 export function buildDeleteItem(id: string): Mutation {
-  return { type: 'setGroceryEntriesDeleted', ids: [id], deleted: true };
+  return { type: 'updateManualItems', ids: [id], changes: { deleted: true } };
 }
 
-/** Adds a plan entry whose id is `recipeId`. */
-export function buildAddPlanEntry(
-  recipeId: string,
-  date: string,
-  replacedEntryId: string | null = null,
-): Mutation {
+/** Checks `quantity` lemons. */
+export function buildPurchase(id: string, quantity = 2): Mutation {
+  return {
+    type: 'recordPurchase',
+    id,
+    food: { foodKey: 'lemons', name: 'lemons', aisle: 'Produce' },
+    details: {
+      origin: 'checked',
+      amount: { quantity, unit: null },
+      packageSize: null,
+      isAmountTyped: false,
+      purchasedAt: '2027-01-09T10:00:00',
+      lastNeededDate: '2027-01-14',
+      expiryDate: '2027-01-23',
+    },
+    isCleared: false,
+  };
+}
+
+export function buildAddPlanEntry(recipeId: string, date: string | null, id = recipeId): Mutation {
   return {
     type: 'addPlanEntry',
     entry: {
-      id: recipeId,
-      date,
-      kind: 'recipe',
-      recipeId,
-      strategy: 'quickest',
-      servings: 4,
-      nightLoad: 'manual',
-      locked: true,
+      id, date, kind: 'recipe', recipeId, text: null, strategy: 'quickest', servings: 4, nightLoad: 'manual', locked: true,
+      isListed: true, excludedFoodKeys: [], plannedAt: getLocalDateTime(Date.now()), cookedAt: null,
     },
-    replacedEntryId,
-    isProposed: false,
   };
 }
 
@@ -57,17 +62,15 @@ export function buildSaveRecipe(title: string, id?: string) {
   return buildCreateRecipe({ title }, id);
 }
 
-/** Lists the ids of the grocery entries that are neither deleted nor cleared, sorted. */
+/** Lists the ids of the manual items that are neither deleted nor cleared, sorted. */
 export function listItemIds(device: TestDevice) {
-  const entries = listActiveRows(device.state.sharedRows.groceryEntries);
-  return entries
-    .filter((entry) => entry.clearedQuantity === 0)
-    .map((entry) => entry.id)
+  return listActiveRows(device.state.sharedRows.manualItems).filter((item) => !item.isCleared).map((item) => item.id)
     .sort();
 }
 
 export function isItemChecked(device: TestDevice, id: string) {
-  return (device.state.sharedRows.groceryEntries.get(id)?.checkedQuantity ?? 0) > 0;
+  const item = device.state.sharedRows.manualItems.get(id);
+  return item !== undefined && listCheckValues(item).length > 0;
 }
 
 export function getRecipeIdsByDate(device: TestDevice) {

@@ -4,6 +4,7 @@ import { ACCOUNT_KEY, AccountCache } from './account/account-cache.ts';
 import type { RetryingTask } from './api/retrying-task.ts';
 import { CatalogCache } from './catalog-cache.ts';
 import type { ClientContext } from './client-context.ts';
+import { buildRecipeChangeMutations } from './grocery/follow-recipe-changes.ts';
 import { SocketConnection } from './sync/socket-connection.ts';
 import { SyncClient } from './sync/sync-client.ts';
 
@@ -14,6 +15,7 @@ export class UserSession {
   readonly socket: SocketConnection;
   private readonly context: ClientContext;
   private readonly catalogCache: CatalogCache;
+  private readonly unsubscribeFromStore: () => void;
   private hasSocketFailed = false;
 
   /** Publishes the cached state synchronously and starts to refresh it. */
@@ -23,6 +25,10 @@ export class UserSession {
     this.syncClient = new SyncClient(context, account.user.id);
     // If the user was removed while their session was expired, `setAccount` drops this household.
     this.syncClient.setHousehold(context.storage.read(ACCOUNT_KEY)?.household ?? null);
+    this.unsubscribeFromStore = context.store.subscribe((state, previousState) => {
+      const mutations = buildRecipeChangeMutations(previousState, state, context.clock.getTime());
+      if (mutations.length > 0) this.syncClient.enqueueGroups([mutations], 'shared');
+    });
     this.accountCache = new AccountCache(context, account, (changedAccount) =>
       this.handleAccountChange(changedAccount),
     );
@@ -52,6 +58,7 @@ export class UserSession {
   }
 
   stop(): void {
+    this.unsubscribeFromStore();
     this.socket.disconnect();
     for (const task of this.listTasks()) task.stop();
   }

@@ -4,18 +4,17 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../dependencies.ts';
 import { lockScope, purgeScopeRows, readScopeRows } from '../sync/scope-repository.ts';
 
-const OBSOLETE_ROW_RETENTION_MS = 90 * DAY_MS;
 /** A device that syncs at least this often never needs a snapshot. */
 const PURGE_MARKER_RETENTION_MS = 90 * DAY_MS;
 
-type CompactionContext = Pick<ServerContext, 'database' | 'clock'>;
+type CompactionContext = Pick<ServerContext, 'database' | 'clock' | 'recipes'>;
 
 async function purgeObsoleteRows(
-  { database, clock }: CompactionContext,
+  { database, clock, recipes }: CompactionContext,
   scopeId: string,
 ): Promise<void> {
-  const cutoffTime = clock.getTime() - OBSOLETE_ROW_RETENTION_MS;
-  const candidateRows = selectObsoleteRows(await readScopeRows(database, scopeId), cutoffTime);
+  const currentTime = clock.getTime();
+  const candidateRows = selectObsoleteRows(await readScopeRows(database, scopeId), recipes, currentTime);
   if (Object.values(candidateRows).every((rows) => rows.length === 0)) return;
 
   await database.transaction().execute(async (transaction) => {
@@ -24,7 +23,7 @@ async function purgeObsoleteRows(
     await purgeScopeRows(
       transaction,
       scopeId,
-      selectObsoleteRows(await readScopeRows(transaction, scopeId), cutoffTime),
+      selectObsoleteRows(await readScopeRows(transaction, scopeId), recipes, currentTime),
     );
   });
 }

@@ -67,7 +67,7 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     await context.database
       .transaction()
       .execute((transaction) =>
-        createHousehold(transaction, name, { userId, includesListAndPlan }),
+        createHousehold(transaction, name, { userId, includesListAndPlan, joinTime: context.clock.getTime() }),
       );
     return publishAccount(context, userId);
   });
@@ -81,7 +81,7 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     await context.database
       .transaction()
       .execute((transaction) =>
-        joinHousehold(transaction, inviteCode, { userId, includesListAndPlan }),
+        joinHousehold(transaction, inviteCode, { userId, includesListAndPlan, joinTime: context.clock.getTime() }),
       );
     return publishAccount(context, userId);
   });
@@ -90,7 +90,7 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     const account = await getAccount(context, userId);
     if (!account.household) return account;
     return runAsMember(context, userId, (transaction, household) =>
-      removeMember(transaction, household, userId),
+      removeMember(transaction, household, userId, context.clock.getTime()),
     );
   });
 
@@ -121,7 +121,7 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     const { memberId } = params;
     return runAsOwner(context, userId, async (transaction, household) => {
       if (!household.memberIds.includes(memberId)) return;
-      await removeMember(transaction, household, memberId);
+      await removeMember(transaction, household, memberId, context.clock.getTime());
       // The removed member knows the current code and could otherwise join again.
       await updateHousehold(transaction, household.id, {
         inviteCode: await generateInviteCode(transaction),

@@ -1,3 +1,4 @@
+import { transferGroceryRows } from '@weeknight/core/grocery/transfer-grocery-rows.ts';
 import { LIMITS } from '@weeknight/core/api/limits.ts';
 import { listAllRows } from '@weeknight/core/sync/scope-rows.ts';
 import { randomUUID } from 'node:crypto';
@@ -18,18 +19,19 @@ import {
   lockHousehold,
   type LockedHousehold,
 } from './household-repository.ts';
-import { mergeRowsOnDissolution, selectRowsOnJoin, selectRowsOnLeave } from './transfer-rows.ts';
+import { mergeRowsOnDissolution, selectListAndPlan, selectRowsOnJoin, selectRowsOnLeave } from './transfer-rows.ts';
 
 interface NewMember {
   userId: string;
   includesListAndPlan: boolean;
+  joinTime: number;
 }
 
 /** The caller holds the household's lock. */
 async function addMember(
   transaction: Database,
   householdId: string,
-  { userId, includesListAndPlan }: NewMember,
+  { userId, includesListAndPlan, joinTime }: NewMember,
 ): Promise<void> {
   if (isAboveQuota(await measureScopeUsage(transaction, [userId, householdId])))
     throw buildHouseholdError('household_storage_full');
@@ -38,13 +40,16 @@ async function addMember(
     .insertInto('householdMembers')
     .values({ userId, householdId, includesListAndPlan })
     .execute();
-  const movedRows = selectRowsOnJoin(
-    await readScopeRows(transaction, userId),
-    await readScopeRows(transaction, householdId),
-    includesListAndPlan,
-  );
+  const personalRows = await readScopeRows(transaction, userId);
+  const householdRows = await readScopeRows(transaction, householdId);
+  const movedRows = selectRowsOnJoin(personalRows, householdRows);
   await writeScopeRows(transaction, householdId, movedRows);
   await purgeScopeRows(transaction, userId, movedRows);
+  if (!includesListAndPlan) return;
+
+  const transfer = { sourceScopeId: userId, time: joinTime };
+  await writeScopeRows(transaction, householdId, transferGroceryRows(personalRows, householdRows, transfer));
+  await purgeScopeRows(transaction, userId, selectListAndPlan(personalRows));
 }
 
 async function lockUserWithoutHousehold(transaction: Database, userId: string): Promise<void> {
@@ -88,6 +93,7 @@ export async function removeMember(
   transaction: Database,
   household: LockedHousehold,
   userId: string,
+  time: number,
 ): Promise<void> {
   if (!household.memberIds.includes(userId)) throw buildHouseholdError('member_unknown');
   const hasOtherMembers = household.memberIds.length > 1;
@@ -104,6 +110,6 @@ export async function removeMember(
   }
   const personalRows = await readScopeRows(transaction, userId);
   await purgeScopeRows(transaction, userId, listAllRows(personalRows));
-  await writeScopeRows(transaction, userId, mergeRowsOnDissolution(householdRows, personalRows));
+  await writeScopeRows(transaction, userId, mergeRowsOnDissolution(householdRows, personalRows, { sourceScopeId: household.id, time }));
   await transaction.deleteFrom('scopes').where('id', '=', household.id).execute();
 }

@@ -32,7 +32,7 @@ test.each([
       buildUpdateRecipe('toast', { title: 'Our toast' }),
       householdEditTime,
     );
-    expect(selectRowsOnJoin(personalRows, householdRows, false).importedRecipes).toMatchObject([
+    expect(selectRowsOnJoin(personalRows, householdRows).importedRecipes).toMatchObject([
       { title: expectedTitle },
     ]);
   },
@@ -44,7 +44,7 @@ test('a member who rejoins keeps an import that the household deleted in the mea
     { type: 'setRecipeDeleted', id: 'toast', deleted: true },
     2,
   );
-  expect(selectRowsOnJoin(rowsOnLeave, householdRows, false).importedRecipes).toMatchObject([
+  expect(selectRowsOnJoin(rowsOnLeave, householdRows).importedRecipes).toMatchObject([
     { id: 'toast', deleted: false },
   ]);
 });

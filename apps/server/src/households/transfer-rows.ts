@@ -1,3 +1,4 @@
+import { transferGroceryRows, type RowTransfer } from '@weeknight/core/grocery/transfer-grocery-rows.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import type { ImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import {
@@ -15,23 +16,6 @@ function listMissingRows<Row extends SyncedRow>(
   return listActiveRows(source).filter((row) => !target.has(row.id));
 }
 
-/** Selects the list and plan of `source` that fit into `target`, whose entry wins a shared date. */
-function selectListAndPlan(source: ScopeRows, target: ScopeRows): RowChanges {
-  const plannedDates = new Set(listActiveRows(target.planEntries).map((entry) => entry.date));
-  const planEntries = listActiveRows(source.planEntries).filter(
-    (entry) => !plannedDates.has(entry.date),
-  );
-  const planEntryIds = new Set(planEntries.map((entry) => entry.id));
-  return {
-    planEntries,
-    groceryEntries: listMissingRows(source.groceryEntries, target.groceryEntries).filter(
-      (entry) => entry.source.type !== 'plan' || planEntryIds.has(entry.source.planEntryId),
-    ),
-    aisleCorrections: listMissingRows(source.aisleCorrections, target.aisleCorrections),
-    listSettings: listMissingRows(source.listSettings, target.listSettings),
-  };
-}
-
 /** A member who left with a copy of an import may rejoin the household that has the original. */
 function selectLaterImport(personalRow: ImportedRecipe, householdRows: ScopeRows): ImportedRecipe {
   const householdRow = householdRows.importedRecipes.get(personalRow.id);
@@ -41,14 +25,9 @@ function selectLaterImport(personalRow: ImportedRecipe, householdRows: ScopeRows
     : personalRow;
 }
 
-/** Selects the personal rows that move to the household when their user joins it. */
-export function selectRowsOnJoin(
-  personalRows: ScopeRows,
-  householdRows: ScopeRows,
-  includesListAndPlan: boolean,
-): RowChanges {
+/** Selects the personal rows that move to the household whenever their user joins it. */
+export function selectRowsOnJoin(personalRows: ScopeRows, householdRows: ScopeRows): RowChanges {
   return {
-    ...(includesListAndPlan ? selectListAndPlan(personalRows, householdRows) : {}),
     importedRecipes: listActiveRows(personalRows.importedRecipes).map((row) =>
       selectLaterImport(row, householdRows),
     ),
@@ -76,11 +55,27 @@ export function selectRowsOnLeave(householdRows: ScopeRows, userId: string): Row
 export function mergeRowsOnDissolution(
   householdRows: ScopeRows,
   personalRows: ScopeRows,
+  transfer: RowTransfer,
 ): RowChanges {
-  return listAllRows(
-    applyRowChanges(householdRows, {
-      ...selectRowsOnJoin(personalRows, householdRows, true),
-      collections: listActiveRows(personalRows.collections),
-    }),
-  );
+  const { planEntries, purchases, manualItems } = transferGroceryRows(householdRows, personalRows, transfer);
+  // The household's settings are the more recent, so they take precedence.
+  const { foodSettings, listSettings } = transferGroceryRows(personalRows, householdRows, transfer);
+  const mergedRows = applyRowChanges(householdRows, {
+    ...selectRowsOnJoin(personalRows, householdRows),
+    collections: listActiveRows(personalRows.collections),
+    foodSettings,
+    listSettings,
+  });
+  return {
+    ...listAllRows(mergedRows),
+    planEntries: [...listActiveRows(personalRows.planEntries), ...planEntries],
+    purchases: [...listActiveRows(personalRows.purchases), ...purchases],
+    manualItems: [...listActiveRows(personalRows.manualItems), ...manualItems],
+  };
+}
+
+/** Selects the plan and the list, tombstones included. */
+export function selectListAndPlan(rows: ScopeRows): RowChanges {
+  const { planEntries, purchases, manualItems, foodSettings, listSettings } = listAllRows(rows);
+  return { planEntries, purchases, manualItems, foodSettings, listSettings };
 }

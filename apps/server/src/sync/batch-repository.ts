@@ -58,14 +58,9 @@ export async function readBatchState(
         ) as processed_groups,
         (
           select coalesce(json_agg(json_build_object('tableName', table_name, 'data', data)), '[]')
-          from (
-            select table_name, data from scope_rows
-            where scope_id = scopes.id and id = any(${targets.flatMap((target) => target.ids)})
-            union all
-            select table_name, data from scope_rows
-            where scope_id = scopes.id and plan_date = any(${targets.flatMap((target) => target.planDate ?? [])})
-          ) as selected_rows
-          where data is not null
+          from scope_rows
+          where scope_id = scopes.id and id = any(${targets.flatMap((target) => target.ids)})
+            and data is not null
         ) as target_rows
       from users
       left join household_members as membership on membership.user_id = users.id

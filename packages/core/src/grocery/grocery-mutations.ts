@@ -21,6 +21,11 @@ import {
   type ManualGroceryItem,
   type Purchase,
 } from './grocery-rows.ts';
+import { getTransferredPurchaseId } from './transfer-grocery-rows.ts';
+
+function rewritePurchaseIds<Parameters extends { ids: string[] }>(parameters: Parameters, sourceScopeId: string): Parameters {
+  return { ...parameters, ids: parameters.ids.map((id) => getTransferredPurchaseId(id, sourceScopeId)) };
+}
 
 export const GROCERY_MUTATIONS = {
   recordPurchase: defineMutation({
@@ -36,9 +41,10 @@ export const GROCERY_MUTATIONS = {
       const purchase: Purchase =
         purchases.get(id) ??
         createRow({ id, ...food, checks: [], isCleared, depletedAt: null }, context);
-      const changes = { isCleared, depletedAt: null, deleted: false };
+      const changes = { isCleared, depletedAt: null };
       return [recordCheck(updateRow(purchase, changes, context), details, context)];
     },
+    rewriteForTransfer: (parameters, sourceScopeId) => ({ ...parameters, id: getTransferredPurchaseId(parameters.id, sourceScopeId) }),
   }),
 
   voidPurchases: defineMutation({
@@ -47,6 +53,7 @@ export const GROCERY_MUTATIONS = {
     listTargetIds: ({ ids }) => ids,
     apply: (purchases: Table<Purchase>, { ids }, context) =>
       listRowsByIds(purchases, ids).map((purchase) => recordCheck(purchase, null, context)),
+    rewriteForTransfer: rewritePurchaseIds,
   }),
 
   updatePurchases: defineMutation({
@@ -61,6 +68,7 @@ export const GROCERY_MUTATIONS = {
     listTargetIds: ({ ids }) => ids,
     apply: (purchases: Table<Purchase>, { ids, changes }, context) =>
       listRowsByIds(purchases, ids).map((purchase) => updateRow(purchase, changes, context)),
+    rewriteForTransfer: rewritePurchaseIds,
   }),
 
   addManualItems: defineMutation({
@@ -107,7 +115,7 @@ export const GROCERY_MUTATIONS = {
       const settings =
         foodSettings.get(foodKey) ??
         createRow({ id: foodKey, ...DEFAULT_FOOD_SETTINGS }, { ...context, editedAt: 0 });
-      return [updateRow(settings, { ...changes, deleted: false }, context)];
+      return [updateRow(settings, changes, context)];
     },
   }),
 
@@ -119,7 +127,7 @@ export const GROCERY_MUTATIONS = {
       const settings =
         listSettings.get(LIST_SETTINGS_ID) ??
         createRow({ id: LIST_SETTINGS_ID, aisleOrder }, context);
-      return [updateRow(settings, { aisleOrder, deleted: false }, context)];
+      return [updateRow(settings, { aisleOrder }, context)];
     },
   }),
 };

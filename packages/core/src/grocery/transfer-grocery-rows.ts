@@ -1,11 +1,8 @@
 import type { SyncedRow } from '../rows/synced-row.ts';
 import { listActiveRows, type Table } from '../rows/table.ts';
-import { HOUR_MS } from '../time/durations.ts';
-import { getZonedDateTime } from '../time/local-date-time.ts';
+import { getEarliestLocalDateTime } from '../time/local-date-time.ts';
 import type { FoodSettings, GroceryRows } from './grocery-rows.ts';
 
-/** The server does not know the members' time zones, so it uses the latest local time on Earth. */
-const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 const SCOPE_ID_PREFIX_LENGTH = 8;
 
 export interface RowTransfer {
@@ -35,7 +32,7 @@ function mergeFoodSettings(source: FoodSettings, target: FoodSettings = source):
 
 /** Returns the rows that add the plan and the list of `source` to those of `target`. */
 export function transferGroceryRows(source: GroceryRows, target: GroceryRows, { sourceScopeId, time }: RowTransfer): RowLists<GroceryRows> {
-  const transferredAt = getZonedDateTime(time, MAX_UTC_OFFSET_MS);
+  const transferredAt = getEarliestLocalDateTime(time);
   return {
     planEntries: listActiveRows(source.planEntries).map((entry) => ({ ...entry, transferredAt })),
     purchases: listActiveRows(source.purchases).map((purchase) => ({

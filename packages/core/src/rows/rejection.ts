@@ -8,8 +8,6 @@ export const REJECTION_MESSAGES = {
   storage_full: 'There’s no room to save more. What you delete makes room after 90 days.',
   collection_full: `A collection holds up to ${LIMITS.recipesPerCollection} recipes.`,
   collection_deleted: 'That collection was deleted, so the recipe wasn’t added to it.',
-  date_conflict: 'That night was just planned on another phone, so that dinner stays.',
-  date_locked: 'A night was locked in the meantime, so its dinner stays.',
   entitlement_required: 'Saving a new recipe needs a subscription.',
 } as const;
 export type RejectionCode = keyof typeof REJECTION_MESSAGES;

@@ -1,5 +1,3 @@
-import { findPlanEntryByDate } from '../plan/plan-entry.ts';
-import type { CalendarDate } from '../time/calendar-date.ts';
 import { getMutationDefinition, type Mutation } from './mutation.ts';
 import {
   EMPTY_SCOPE_ROWS,
@@ -14,24 +12,18 @@ import { getLatestEditTime, type SyncedRow } from '../rows/synced-row.ts';
 interface MutationTargets {
   tableName: TableName;
   ids: string[];
-  /** Also targets the plan entry on this date. */
-  planDate?: CalendarDate;
 }
 
 export function getMutationTargets(mutation: Mutation): MutationTargets {
   const { tableName, listTargetIds } = getMutationDefinition(mutation.type);
-  const targets = { tableName, ids: listTargetIds(mutation) };
-  if (mutation.type === 'addPlanEntry') return { ...targets, planDate: mutation.entry.date };
-  return mutation.type === 'movePlanEntry' ? { ...targets, planDate: mutation.date } : targets;
+  return { tableName, ids: listTargetIds(mutation) };
 }
 
 /** Selects the rows that `mutations` read or write. */
 export function selectTargetRows(rows: ScopeRows, mutations: Mutation[]): ScopeRows {
   const builder = new ScopeRowsBuilder(EMPTY_SCOPE_ROWS);
-  for (const { tableName, ids, planDate } of mutations.map(getMutationTargets)) {
+  for (const { tableName, ids } of mutations.map(getMutationTargets)) {
     builder.applyChanges({ [tableName]: ids.flatMap((id) => rows[tableName].get(id) ?? []) });
-    const planEntry = planDate && findPlanEntryByDate(rows.planEntries, planDate);
-    if (planEntry) builder.applyChanges({ planEntries: [planEntry] });
   }
   return builder.rows;
 }

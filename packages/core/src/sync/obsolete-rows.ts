@@ -1,24 +1,26 @@
-import { listEntryPortions } from '../grocery/entry-portions.ts';
-import { TABLE_NAMES, type RowChanges, type ScopeRows } from './scope-rows.ts';
+import { selectObsoleteManualItems, selectObsoletePurchases } from '../grocery/obsolete-grocery-rows.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { getLatestEditTime, type SyncedRow } from '../rows/synced-row.ts';
+import { getCalendarDate } from '../time/calendar-date.ts';
+import { DAY_MS } from '../time/durations.ts';
+import { createRecipeResolver } from './recipe-resolver.ts';
+import { TABLE_NAMES, type RowChanges, type ScopeRows } from './scope-rows.ts';
 
-/**
- * Selects the rows that no screen shows and that nobody edited since `cutoffTime`: tombstones, and
- * grocery entries that were cleared or whose plan entry is gone.
- */
-export function selectObsoleteRows(rows: ScopeRows, cutoffTime: number): RowChanges {
-  function listOldRows<Row extends SyncedRow>(table: ReadonlyMap<string, Row>): Row[] {
-    return Array.from(table.values()).filter((row) => getLatestEditTime(row) < cutoffTime);
-  }
+const OBSOLETE_ROW_RETENTION_MS = 90 * DAY_MS;
 
-  const tombstones = TABLE_NAMES.map((name) => [
-    name,
-    listOldRows<SyncedRow>(rows[name]).filter((row) => row.deleted),
-  ]);
+/** Selects the old rows that no screen depends on: tombstones, expired purchases and checked manual items. */
+export function selectObsoleteRows(rows: ScopeRows, catalog: CatalogRecipe[], currentTime: number): RowChanges {
+  const cutoffTime = currentTime - OBSOLETE_ROW_RETENTION_MS;
+  const tombstones: RowChanges = Object.fromEntries(
+    TABLE_NAMES.map((name) => [
+      name,
+      Array.from<SyncedRow>(rows[name].values()).filter((row) => row.deleted && getLatestEditTime(row) < cutoffTime),
+    ]),
+  );
+  const resolveRecipe = createRecipeResolver(catalog, rows.importedRecipes);
   return {
-    ...Object.fromEntries(tombstones),
-    groceryEntries: listOldRows(rows.groceryEntries).filter(
-      (entry) => listEntryPortions(entry, rows.planEntries).length === 0,
-    ),
+    ...tombstones,
+    purchases: selectObsoletePurchases(rows, resolveRecipe, cutoffTime, getCalendarDate(currentTime)),
+    manualItems: [...(tombstones.manualItems ?? []), ...selectObsoleteManualItems(rows, cutoffTime)],
   };
 }

@@ -1,12 +1,8 @@
 import { expect, test } from 'vitest';
 import { buildCreateRecipe } from '../../../../test/support/imported-recipes.ts';
 import { LIMITS } from '../api/limits.ts';
-import {
-  createManualGroceryEntry,
-  createPlanGroceryEntry,
-} from '../grocery/create-grocery-entries.ts';
+import { TestList } from '../grocery/test/test-list.ts';
 import { buildTestImport } from '../import/test/build-test-import.ts';
-import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
 import { parseMutation } from './parse-mutation.ts';
 
 /** Lines that the forms accept. The last two grow when they are normalized to a food key. */
@@ -19,19 +15,22 @@ const ACCEPTED_LINES = [
   ['many ampersands', '&'.repeat(LIMITS.itemNameLength)],
 ];
 
-test.each(ACCEPTED_LINES)('a typed item with %s is valid', (_description, line) => {
-  const entries = [createManualGroceryEntry('id', parseIngredientLine(line))];
-  expect(parseMutation({ type: 'addGroceryEntries', entries })).not.toBeNull();
+test.each(ACCEPTED_LINES)('a typed item with %s can be checked', (_description, line) => {
+  const list = new TestList();
+  list.addManualItems(line);
+  list.checkAllItems();
+  expect(list.list.items).toMatchObject([{ checked: true }]);
 });
 
 test.each(ACCEPTED_LINES)('an import with %s is valid', (_description, line) => {
   expect(parseMutation(buildCreateRecipe({ ingredients: [line] }))).not.toBeNull();
 });
 
-test.each(ACCEPTED_LINES)('a planned ingredient with %s is valid', (_description, line) => {
-  const recipe = buildTestImport({ ingredientLines: [line] });
-  const entries = [createPlanGroceryEntry(crypto.randomUUID(), recipe, recipe.ingredients[0]!)];
-  expect(parseMutation({ type: 'addGroceryEntries', entries })).not.toBeNull();
+test.each(ACCEPTED_LINES)('a planned ingredient with %s can be checked', (_description, line) => {
+  const list = new TestList();
+  list.planRecipe(buildTestImport({ ingredientLines: [line] }));
+  list.checkAllItems();
+  expect(list.list.items).toMatchObject([{ checked: true }]);
 });
 
 test('every property of an import is kept', () => {

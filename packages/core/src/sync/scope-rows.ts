@@ -1,14 +1,15 @@
 import type { Collection } from '../collections/collection.ts';
 import type { FoodDeclaration } from '../diets/food-declaration.ts';
 import type { RecipeFeedback } from '../feedback/recipe-feedback.ts';
-import type { AisleCorrection, GroceryEntry, ListSettings } from '../grocery/grocery-entry.ts';
+import type { FoodSettings, ListSettings, ManualGroceryItem, Purchase } from '../grocery/grocery-rows.ts';
 import type { ImportedRecipe } from '../import/imported-recipe.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
 import type { SyncedRow } from '../rows/synced-row.ts';
 
 export interface RowTypes {
-  groceryEntries: GroceryEntry;
-  aisleCorrections: AisleCorrection;
+  purchases: Purchase;
+  manualItems: ManualGroceryItem;
+  foodSettings: FoodSettings;
   listSettings: ListSettings;
   planEntries: PlanEntry;
   collections: Collection;
@@ -27,8 +28,9 @@ export type RowChanges = { [Name in TableName]?: RowTypes[Name][] };
 export type RowIds = { [Name in TableName]?: string[] };
 
 export const EMPTY_SCOPE_ROWS: ScopeRows = {
-  groceryEntries: new Map(),
-  aisleCorrections: new Map(),
+  purchases: new Map(),
+  manualItems: new Map(),
+  foodSettings: new Map(),
   listSettings: new Map(),
   planEntries: new Map(),
   collections: new Map(),

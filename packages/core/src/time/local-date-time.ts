@@ -3,6 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { string } from 'yup';
 import type { CalendarDate } from './calendar-date.ts';
+import { HOUR_MS } from './durations.ts';
 
 /** A time as `YYYY-MM-DDTHH:mm:ss`, without a time zone. Such strings sort chronologically. */
 export type LocalDateTime = string;
@@ -12,9 +13,12 @@ export function getLocalDateTime(time: number | Date): LocalDateTime {
   return lightFormat(time, "yyyy-MM-dd'T'HH:mm:ss");
 }
 
-/** Returns `time` in the time zone that is `utcOffsetMs` ahead of UTC. */
-export function getZonedDateTime(time: number, utcOffsetMs: number): LocalDateTime {
-  return new Date(time + utcOffsetMs).toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
+/**
+ * Returns `time` in UTC-12, for a server that does not know its users' time zones. Whatever is
+ * upcoming on any device is later than the result.
+ */
+export function getEarliestLocalDateTime(time: number): LocalDateTime {
+  return new Date(time - 12 * HOUR_MS).toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
 }
 
 export function getDatePart(dateTime: LocalDateTime): CalendarDate {
