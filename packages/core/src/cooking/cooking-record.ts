@@ -1,31 +1,26 @@
+import type { PlanGroup } from '../plan/plan-groups.ts';
 import type { StrategyName } from '../recipes/recipe.ts';
-import type { CookSession } from './cook-session.ts';
+import type { CalendarDate } from '../time/calendar-date.ts';
+import { getDatePart } from '../time/local-date-time.ts';
 
-/** An ended session. Times are milliseconds since the Unix epoch. */
+/** A plan group that was marked cooked. */
 export interface CookingRecord {
   id: string;
   recipeId: string;
-  recipeTitle: string;
+  /** The title when the recipe was cooked. */
+  recipeTitle: string | null;
   strategyName: StrategyName;
   servings: number;
-  status: 'done' | 'abandoned';
-  startedAt: number;
-  finishedAt: number;
+  cookedDate: CalendarDate;
 }
 
-export function createCookingRecord(
-  { id, recipe, strategyName, servings, startedAt }: CookSession,
-  status: CookingRecord['status'],
-  finishedAt: number,
-): CookingRecord {
-  return {
-    id,
-    recipeId: recipe.id,
-    recipeTitle: recipe.title,
-    strategyName,
-    servings,
-    status,
-    startedAt,
-    finishedAt,
-  };
+/** Lists the cooked ones among `groups`, newest first. */
+export function listCookingRecords(groups: readonly PlanGroup[]): CookingRecord[] {
+  return groups
+    .flatMap(({ id, recipeId, text, strategy, servings, cookedAt }) => {
+      if (cookedAt === null || recipeId === null) return [];
+      const cookedDate = getDatePart(cookedAt);
+      return { id, recipeId, recipeTitle: text, strategyName: strategy, servings, cookedDate };
+    })
+    .reverse();
 }

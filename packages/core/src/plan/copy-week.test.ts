@@ -2,7 +2,9 @@ import { describe, expect, test } from 'vitest';
 import { restrictRecipe } from '../account/restrict-recipe.ts';
 import { listWeekDates } from '../time/calendar-date.ts';
 import { listEntryCopies, listPlannedWeeks } from './copy-week.ts';
+import { buildCreateMutation } from './plan-edits.ts';
 import { createContext, createEntry, createRecipe } from './test/plan-fixtures.ts';
+import { TestPlan } from './test/test-plan.ts';
 
 describe('listEntryCopies', () => {
   const soup = createRecipe('soup');
@@ -10,7 +12,7 @@ describe('listEntryCopies', () => {
   const targetDates = listWeekDates('2027-01-25', 1);
   const sourceEntry = createEntry({ date: '2027-01-04', recipeId: 'soup' });
 
-  test('copies five dinners forward 21 days with their weekdays, servings and strategies', () => {
+  test('copies five recipes forward 21 days with their weekdays, servings and strategies', () => {
     const entries = [
       createEntry({ date: '2027-01-04', servings: 2, strategy: 'quickest' }),
       createEntry({ date: '2027-01-05', servings: 3, strategy: 'dishSaver' }),
@@ -29,13 +31,43 @@ describe('listEntryCopies', () => {
     ]);
   });
 
-  test('copies a Leftovers night', () => {
+  test('copies leftovers', () => {
     const context = createContext([], {
       entries: [{ ...sourceEntry, kind: 'leftovers', recipeId: null }],
     });
     expect(listEntryCopies(context, sourceDates, targetDates)).toMatchObject([
       { date: '2027-01-25', kind: 'leftovers' },
     ]);
+  });
+
+  test('copies every entry of a date', () => {
+    const textEntry = createEntry({ date: '2027-01-04', kind: 'text', recipeId: null, text: 'Pie' });
+    const context = createContext([soup], { entries: [sourceEntry, textEntry] });
+    expect(listEntryCopies(context, sourceDates, targetDates)).toMatchObject([
+      { date: '2027-01-25', recipeId: 'soup' },
+      { date: '2027-01-25', text: 'Pie' },
+    ]);
+  });
+
+  test('a copy is uncooked, listed and without exclusions', () => {
+    const fields = { cookedAt: '2027-01-04T18:00:00', isListed: false, excludedFoodKeys: ['leek'] };
+    const context = createContext([soup], { entries: [{ ...sourceEntry, ...fields }] });
+    const [copy] = listEntryCopies(context, sourceDates, targetDates);
+    expect(buildCreateMutation(new TestPlan().context, copy!)).toMatchObject({
+      entry: { cookedAt: null, isListed: true, excludedFoodKeys: [] },
+    });
+  });
+
+  test.each([
+    { today: '2027-01-25', expectedRecipeId: 'soup' },
+    { today: '2027-01-26', expectedRecipeId: null },
+  ])('on $today, copied leftovers of Monday name $expectedRecipeId', (testCase) => {
+    const leftovers = createEntry({ date: '2027-01-05', kind: 'leftovers', recipeId: 'soup' });
+    const context = createContext([soup], { entries: [sourceEntry, leftovers], today: testCase.today });
+    expect(listEntryCopies(context, sourceDates, targetDates).at(-1)).toMatchObject({
+      kind: 'leftovers',
+      recipeId: testCase.expectedRecipeId,
+    });
   });
 
   test('omits a target date that is planned', () => {
@@ -67,6 +99,6 @@ test('listPlannedWeeks lists each earlier week with an entry once, newest first'
   const entries = ['2026-12-23', '2027-01-05', '2027-01-07', '2027-01-19'].map((date) =>
     createEntry({ date }),
   );
-  const weeks = listPlannedWeeks(createContext([], { entries }).entriesByDate, '2027-01-18', 1, 10);
+  const weeks = listPlannedWeeks(createContext([], { entries }).groupsByDate, '2027-01-18', 10);
   expect(weeks.map((dates) => dates[0])).toEqual(['2027-01-04', '2026-12-21']);
 });

@@ -1,22 +1,26 @@
 import type { CatalogRecipe } from '../recipes/recipe.ts';
-import { listWeekDates, type CalendarDate } from '../time/calendar-date.ts';
-import { createManualEntry } from './plan-edits.ts';
-import type { PlanEntryFields } from './plan-entry.ts';
+import { listWeekDates, parseCalendarDate, type CalendarDate } from '../time/calendar-date.ts';
+import type { NewEntry } from './plan-edits.ts';
+import type { PlanGroup } from './plan-groups.ts';
+import { listDateGroups, type GroupsByDate } from './plan-queries.ts';
 
 interface CopyContext {
-  entriesByDate: ReadonlyMap<CalendarDate, PlanEntryFields>;
+  groupsByDate: GroupsByDate;
   recipesById: ReadonlyMap<string, CatalogRecipe>;
   today: CalendarDate;
 }
 
-/** Lists the dates of up to `limit` weeks that have an entry before `weekStart`, newest first. */
+/**
+ * Lists the dates of up to `limit` weeks that have an entry before `weekStart`, newest first. Each
+ * starts on the weekday of `weekStart`.
+ */
 export function listPlannedWeeks(
-  entriesByDate: CopyContext['entriesByDate'],
+  groupsByDate: GroupsByDate,
   weekStart: CalendarDate,
-  firstWeekday: number,
   limit: number,
 ): CalendarDate[][] {
-  const dates = [...entriesByDate.keys()].filter((date) => date < weekStart);
+  const firstWeekday = parseCalendarDate(weekStart).getDay();
+  const dates = [...groupsByDate.keys()].filter((date) => date < weekStart);
   const weeks: CalendarDate[][] = [];
   for (const date of dates.sort().reverse()) {
     if (weeks.length === limit) break;
@@ -25,22 +29,38 @@ export function listPlannedWeeks(
   return weeks;
 }
 
+/** A kind that only a newer server knows is not copied, since it may have fields of its own. */
+function canCopyGroup({ recipesById }: CopyContext, { kind, recipeId }: PlanGroup): boolean {
+  if (kind === 'recipe') return recipesById.get(recipeId ?? '')?.requiresEntitlement === false;
+  return ['leftovers', 'eatingOut', 'text'].includes(kind);
+}
+
 /**
- * Returns the entries of `sourceDates`, each moved to the same weekday of `targetDates`. It omits a
+ * Returns the entries of `sourceDates`, each moved to the same index of `targetDates`. It omits a
  * target date that is past or planned, and a recipe that is deleted or requires an entitlement.
- * The copies keep their source's id; the caller assigns new ones.
+ * Leftovers name their recipe only if that is copied too.
  */
 export function listEntryCopies(
-  { entriesByDate, recipesById, today }: CopyContext,
+  context: CopyContext,
   sourceDates: CalendarDate[],
   targetDates: CalendarDate[],
-): PlanEntryFields[] {
-  return sourceDates.flatMap((sourceDate, index) => {
-    const entry = entriesByDate.get(sourceDate);
+): NewEntry[] {
+  const copies = sourceDates.flatMap((sourceDate, index) => {
     const date = targetDates[index];
-    if (!entry || !date || date < today || entriesByDate.has(date)) return [];
-    const isAvailable =
-      entry.recipeId === null || recipesById.get(entry.recipeId)?.requiresEntitlement === false;
-    return isAvailable ? [createManualEntry({ ...entry, date })] : [];
+    if (!date || date < context.today || context.groupsByDate.has(date)) return [];
+    return listDateGroups(context, sourceDate)
+      .filter((group) => canCopyGroup(context, group))
+      .map(({ kind, recipeId, text, strategy, servings }) => ({
+        date,
+        kind,
+        recipeId,
+        text: kind === 'text' ? text : null,
+        strategy,
+        servings,
+      }));
   });
+  const recipeIds = copies.filter(({ kind }) => kind === 'recipe').map(({ recipeId }) => recipeId);
+  return copies.map((copy) =>
+    recipeIds.includes(copy.recipeId) ? copy : { ...copy, recipeId: null },
+  );
 }

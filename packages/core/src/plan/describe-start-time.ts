@@ -2,7 +2,7 @@ import { getCalendarDate, getLocalTime } from '../time/calendar-date.ts';
 import { MINUTE_MS } from '../time/durations.ts';
 import { formatClockTime } from '../time/format-date.ts';
 
-/** Says when to start tonight's dinner to eat at `dinnerTime` (`HH:mm`), or as soon after as possible. */
+/** Says when to start cooking today to eat at `dinnerTime` (`HH:mm`), or as soon after as possible. */
 export function describeStartTime(
   totalMinutes: number,
   dinnerTime: string,

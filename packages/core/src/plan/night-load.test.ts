@@ -14,11 +14,11 @@ function buildTuesdayEvening(...ranges: [start: string, end: string][]) {
   return buildEvening('2027-01-19', intervals);
 }
 
-test('89 busy minutes make a light night', () => {
+test('89 busy minutes are light', () => {
   expect(buildTuesdayEvening(['17:00', '18:29']).nightLoad).toBe('light');
 });
 
-test('90 busy minutes make a busy night', () => {
+test('90 busy minutes are busy', () => {
   expect(buildTuesdayEvening(['17:00', '18:30']).nightLoad).toBe('busy');
 });
 

@@ -1,58 +1,161 @@
-import { buildReplacementMutations } from '../grocery/follow-plan.ts';
-import { buildLinkMutations } from '../grocery/recipe-entries.ts';
-import type { CatalogRecipe, Recipe } from '../recipes/recipe.ts';
-import type { Mutation } from '../sync/mutation.ts';
-import type { ScopeRows } from '../sync/scope-rows.ts';
-import { findPlanEntryByDate, type PlanEntryFields } from './plan-entry.ts';
+import { getDatePart, type LocalDateTime } from '../time/local-date-time.ts';
+import { findLeftoversSource, listLeftovers } from './leftovers.ts';
+import type { PlanEntryFields } from './plan-entry.ts';
+import type { PlanGroup } from './plan-groups.ts';
+import type { PlanMutation } from './plan-mutations.ts';
+import { listUpcomingRecipeGroups } from './plan-queries.ts';
 
-/** A dinner that the user picked is locked, so that no proposal replaces it. */
-export function createManualEntry({
-  id,
-  date,
-  kind,
-  recipeId,
-  strategy,
-  servings,
-}: Omit<PlanEntryFields, 'nightLoad' | 'locked'>): PlanEntryFields {
-  return { id, date, kind, recipeId, strategy, servings, nightLoad: 'manual', locked: true };
+/** The plan and the device's local time when the user acts. */
+export interface PlanEditContext {
+  groups: readonly PlanGroup[];
+  now: LocalDateTime;
+  defaultServings: number;
+  generateId: () => string;
 }
 
-/** Links `recipe` if it is on the list already, or else lists it if the replaced entry was. */
-function buildGroceryMutations(
-  rows: ScopeRows,
-  planEntryId: string,
-  recipe: Recipe,
-  replacedEntryId: string | null,
-): Mutation[] {
-  const linkMutations = buildLinkMutations(rows, planEntryId, recipe);
-  if (linkMutations.length > 0 || replacedEntryId === null) return linkMutations;
-  return buildReplacementMutations(rows, replacedEntryId, { planEntryId, recipe });
-}
+export type NewEntry = Pick<PlanEntryFields, 'date' | 'kind'> & Partial<PlanEntryFields>;
 
-/** Adds `entry` in place of the entry on its date, and updates the grocery list to match. */
-export function buildAddEntryMutations(
-  rows: ScopeRows,
-  entry: PlanEntryFields,
-  recipe: CatalogRecipe | null,
-): Mutation[] {
-  const replacedEntryId = findPlanEntryByDate(rows.planEntries, entry.date)?.id ?? null;
-  const groceryMutations =
-    recipe && !recipe.requiresEntitlement
-      ? buildGroceryMutations(rows, entry.id, recipe, replacedEntryId)
-      : [];
-  const isProposed = entry.nightLoad !== 'manual';
-  return [{ type: 'addPlanEntry', entry, replacedEntryId, isProposed }, ...groceryMutations];
-}
+export type ListedRecipe = Pick<PlanEntryFields, 'servings' | 'strategy'> & { recipeId: string };
 
-/** Restores a removed or replaced `entry` under its id, which also restores its grocery items. */
-export function buildRestoreEntryMutation(
-  entry: PlanEntryFields,
-  replacedEntryId: string | null,
-): Mutation {
+type UpdateMutation = Extract<PlanMutation, { type: 'updatePlanEntries' }>;
+export type EntryChanges = UpdateMutation['changes'];
+
+/** The defaults are those of an entry that the user picked: listed, and locked against proposals. */
+export function buildCreateMutation(
+  { now, defaultServings, generateId }: Omit<PlanEditContext, 'groups'>,
+  newEntry: NewEntry,
+): PlanMutation {
   return {
     type: 'addPlanEntry',
-    entry: { ...createManualEntry(entry), nightLoad: entry.nightLoad, locked: entry.locked },
-    replacedEntryId,
-    isProposed: false,
+    entry: {
+      id: generateId(),
+      recipeId: null,
+      text: null,
+      strategy: 'quickest',
+      servings: defaultServings,
+      nightLoad: 'manual',
+      locked: true,
+      isListed: true,
+      excludedFoodKeys: [],
+      plannedAt: now,
+      cookedAt: null,
+      ...newEntry,
+    },
   };
+}
+
+export function buildUpdateMutation({ ids }: PlanGroup, changes: EntryChanges): UpdateMutation {
+  return { type: 'updatePlanEntries', ids, changes };
+}
+
+/** Lists the leftovers that would not exist without `sources`. */
+export function listDependentLeftovers(
+  groups: readonly PlanGroup[],
+  sources: readonly PlanGroup[],
+): PlanGroup[] {
+  return sources
+    .filter((source) => source.cookedAt === null)
+    .flatMap((source) => listLeftovers(groups, source));
+}
+
+/** Removes `removedGroups`, and the leftovers of the uncooked ones. */
+export function buildRemoveMutations(
+  groups: readonly PlanGroup[],
+  removedGroups: readonly PlanGroup[],
+): PlanMutation[] {
+  return [...removedGroups, ...listDependentLeftovers(groups, removedGroups)].map((group) =>
+    buildUpdateMutation(group, { deleted: true }),
+  );
+}
+
+/** Locks the recipe that `leftovers` names, so that no proposal replaces it. */
+export function buildSourceLockMutations(
+  groups: readonly PlanGroup[],
+  { kind, date, recipeId = null }: NewEntry,
+): PlanMutation[] {
+  const source = findLeftoversSource(groups, { kind, date, recipeId });
+  return source && !source.locked ? [buildUpdateMutation(source, { locked: true })] : [];
+}
+
+function findReusableGroup(
+  { groups, now }: PlanEditContext,
+  { kind, recipeId, date }: NewEntry,
+): PlanGroup | undefined {
+  if (kind !== 'recipe' || !recipeId) return undefined;
+  return listUpcomingRecipeGroups(groups, recipeId, getDatePart(now)).find(
+    (group) => group.date === null || group.date === date,
+  );
+}
+
+function buildReuseMutations(
+  { now }: PlanEditContext,
+  group: PlanGroup,
+  { date, servings, strategy, nightLoad, excludedFoodKeys = [] }: NewEntry,
+): PlanMutation[] {
+  const changes = { date, plannedAt: now, servings, strategy, nightLoad, locked: true };
+  return [
+    buildUpdateMutation(group, changes),
+    ...excludedFoodKeys.map((foodKey) => buildExclusionMutation(group, foodKey, true)),
+  ];
+}
+
+/** The leftovers of a replaced recipe come from its replacement, if that is a recipe. */
+function buildDisplaceMutations(
+  groups: readonly PlanGroup[],
+  replacedGroups: readonly PlanGroup[],
+  { kind, recipeId }: NewEntry,
+): PlanMutation[] {
+  if (kind !== 'recipe') return buildRemoveMutations(groups, replacedGroups);
+  return [
+    ...replacedGroups.map((group) => buildUpdateMutation(group, { deleted: true })),
+    ...listDependentLeftovers(groups, replacedGroups).map((leftovers) =>
+      buildUpdateMutation(leftovers, { recipeId }),
+    ),
+  ];
+}
+
+/**
+ * Adds `newEntry` in place of `replacedGroups`. It inherits their exclusions, and their servings
+ * unless it has its own. A recipe that is upcoming on that date or without a date is updated instead.
+ */
+export function buildAddMutations(
+  context: PlanEditContext,
+  newEntry: NewEntry,
+  replacedGroups: readonly PlanGroup[] = [],
+): PlanMutation[] {
+  const excludedFoodKeys = [...new Set(replacedGroups.flatMap((group) => group.excludedFoodKeys))];
+  const servings = replacedGroups[0]?.servings ?? context.defaultServings;
+  const reusedGroup = findReusableGroup(context, newEntry);
+  const displacedGroups = replacedGroups.filter((group) => group.id !== reusedGroup?.id);
+  return [
+    ...buildDisplaceMutations(context.groups, displacedGroups, newEntry),
+    ...(reusedGroup
+      ? buildReuseMutations(context, reusedGroup, { ...newEntry, excludedFoodKeys })
+      : [buildCreateMutation(context, { servings, excludedFoodKeys, ...newEntry })]),
+    ...buildSourceLockMutations(context.groups, newEntry),
+  ];
+}
+
+export function buildExclusionMutation(
+  { ids }: PlanGroup,
+  foodKey: string,
+  isExcluded: boolean,
+): PlanMutation {
+  return { type: 'setFoodExcluded', ids, foodKey, isExcluded };
+}
+
+/**
+ * "Add to grocery list". It adds an undated entry, or lists the recipe's unlisted upcoming entry. It
+ * returns no mutation if the recipe is on the list already.
+ */
+export function buildListRecipeMutations(
+  context: PlanEditContext,
+  listedRecipe: ListedRecipe,
+): PlanMutation[] {
+  const today = getDatePart(context.now);
+  const groups = listUpcomingRecipeGroups(context.groups, listedRecipe.recipeId, today);
+  if (groups.some((group) => group.isListed)) return [];
+  return groups[0]
+    ? [buildUpdateMutation(groups[0], { isListed: true })]
+    : [buildCreateMutation(context, { date: null, kind: 'recipe', locked: false, ...listedRecipe })];
 }

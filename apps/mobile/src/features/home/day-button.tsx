@@ -1,4 +1,5 @@
-import { DAYS_PER_WEEK } from '@weeknight/core/time/calendar-date.ts';
+import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
+import { DAYS_PER_WEEK, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -6,40 +7,43 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING, type ColorName } from '../../ui/theme/tokens.ts';
-import { NightThumbnail } from '../plan/night-thumbnail.tsx';
-import { getNightTitle, type PlannedNight } from '../plan/planned-night.ts';
+import { getDateAppearance } from '../plan/entry-appearance.ts';
+import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
+import type { Plan } from '../plan/use-plan.ts';
 
 const MAX_THUMBNAIL_SIZE = 42;
-/** Seven columns leave no room for larger text. The night's card repeats the date at full size. */
+/** Seven columns leave no room for larger text. The card and the list repeat the days at full size. */
 const MAX_FONT_SCALE = 1.2;
 
 interface DayButtonProps {
-  night: PlannedNight;
+  plan: Plan;
+  date: CalendarDate;
   isSelected: boolean;
-  isToday: boolean;
   canAdd: boolean;
   onPress: () => void;
 }
 
 export function DayButton({
-  night,
+  plan,
+  date,
   isSelected,
-  isToday,
   canAdd,
   onPress,
 }: DayButtonProps): ReactElement {
   const styles = useStyles();
+  const appearance = getDateAppearance(plan, date);
+  const groupCount = listDateGroups(plan, date).length;
   const columnWidth = (useWindowDimensions().width - 2 * SPACING.lg) / DAYS_PER_WEEK;
   const thumbnailSize = Math.min(MAX_THUMBNAIL_SIZE, Math.floor(columnWidth) - 2 * SPACING.xs);
 
   function getTextColor(defaultColor: ColorName): ColorName {
     if (isSelected) return 'background';
-    return isToday ? 'accent' : defaultColor;
+    return date === plan.today ? 'accent' : defaultColor;
   }
 
   return (
     <Pressable
-      aria-label={`${formatCalendarDate(night.date, 'full')}: ${getNightTitle(night)}`}
+      aria-label={`${formatCalendarDate(date, 'full')}: ${appearance.title}`}
       aria-selected={isSelected}
       style={styles.column}
       onPress={onPress}
@@ -50,7 +54,7 @@ export function DayButton({
           color={getTextColor('textSecondary')}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {formatCalendarDate(night.date, 'shortWeekday')}
+          {formatCalendarDate(date, 'shortWeekday')}
         </Text>
         <Text
           variant="bodyStrong"
@@ -58,9 +62,20 @@ export function DayButton({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.day}
         >
-          {formatCalendarDate(night.date, 'day')}
+          {formatCalendarDate(date, 'day')}
         </Text>
-        <NightThumbnail night={night} size={thumbnailSize} isRound canAdd={canAdd} />
+        {groupCount > 0 || canAdd ? (
+          <EntryThumbnail appearance={appearance} size={thumbnailSize} isRound />
+        ) : (
+          <View style={[styles.outline, { width: thumbnailSize, height: thumbnailSize }]} />
+        )}
+        {groupCount > 1 && (
+          <View style={styles.count}>
+            <Text variant="captionStrong" maxFontSizeMultiplier={1}>
+              {groupCount}
+            </Text>
+          </View>
+        )}
       </View>
     </Pressable>
   );
@@ -71,10 +86,28 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
     alignItems: 'center',
     padding: SPACING.xs,
-    paddingTop: 10,
+    paddingTop: SPACING.sm,
     borderRadius: RADII.pill,
     backgroundColor: colors.background,
   },
   selectedPill: { backgroundColor: colors.textPrimary },
-  day: { marginBottom: SPACING.xs },
+  day: { marginBottom: 2 },
+  outline: {
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    opacity: 0.5,
+  },
+  count: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    minWidth: 18,
+    alignItems: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -1,8 +1,3 @@
-import {
-  addCalendarDays,
-  DAYS_PER_WEEK,
-  type CalendarDate,
-} from '@weeknight/core/time/calendar-date.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,36 +8,31 @@ import { WeekSwitcher } from '../plan/week-switcher.tsx';
 import { AccountButton } from '../shell/account-button.tsx';
 import type { DateSelection } from './use-selected-date.ts';
 
-function getWeekTitle(weekDates: CalendarDate[], today: CalendarDate): string {
-  if (weekDates.includes(today)) return 'This Week';
-  if (weekDates.includes(addCalendarDays(today, DAYS_PER_WEEK))) return 'Next Week';
-  if (weekDates.includes(addCalendarDays(today, -DAYS_PER_WEEK))) return 'Last Week';
-  return formatCalendarDate(weekDates[0] ?? today, 'month');
+function getWeekTitle({ pageIndex, selectedDate }: DateSelection): string {
+  if (pageIndex === 0) return 'This Week';
+  if (pageIndex === 1) return 'Next Week';
+  if (pageIndex === -1) return 'Last Week';
+  return formatCalendarDate(selectedDate, 'month');
 }
 
-interface HomeHeaderProps {
-  selection: DateSelection;
-  today: CalendarDate;
-}
-
-export function HomeHeader({ selection, today }: HomeHeaderProps): ReactElement {
-  const { weekDates, selectDate, changeWeek } = selection;
+export function HomeHeader({ selection }: { selection: DateSelection }): ReactElement {
+  const { weekDates, pageIndex, selectToday, changeWeek } = selection;
   return (
     <View>
       <View style={styles.navigation}>
         <WeekSwitcher dates={weekDates} onChangeWeek={changeWeek} />
-        {!weekDates.includes(today) && (
+        {pageIndex !== 0 && (
           <Button
             label="Today"
             variant="text"
             size="small"
             style={styles.todayButton}
-            onPress={() => selectDate(today)}
+            onPress={selectToday}
           />
         )}
       </View>
       <LargeTitle
-        title={getWeekTitle(weekDates, today)}
+        title={getWeekTitle(selection)}
         trailing={<AccountButton />}
         style={styles.title}
       />

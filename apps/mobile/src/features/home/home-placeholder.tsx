@@ -21,23 +21,11 @@ export function HomePlaceholder(): ReactElement {
   }
   return (
     <View accessible role="progressbar" aria-label="Loading your plan" style={styles.column}>
-      <Skeleton aspectRatio={1.08} borderRadius={RADII.card} />
-      <Skeleton width="40%" height={26} />
-      {[0, 1].map((index) => (
-        <View key={index} style={styles.row}>
-          <Skeleton width={68} height={68} borderRadius={RADII.control} />
-          <View style={styles.labels}>
-            <Skeleton width="35%" height={12} />
-            <Skeleton width="80%" height={18} />
-          </View>
-        </View>
-      ))}
+      <Skeleton height={176} borderRadius={RADII.card} />
+      <Skeleton width="40%" height={32} />
+      <Skeleton height={264} borderRadius={RADII.card} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  column: { gap: SPACING.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  labels: { flex: 1, gap: SPACING.sm },
-});
+const styles = StyleSheet.create({ column: { gap: SPACING.lg } });

@@ -9,13 +9,14 @@ import { TabScreen } from '../../ui/tab-screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { ResumeCookingCard } from '../cook/resume-cooking-card.tsx';
 import { useHasLoadedPlan, usePlan, type Plan } from '../plan/use-plan.ts';
-import { ComingUp } from './coming-up.tsx';
+import { DateCard } from './date-card.tsx';
 import { HomeHeader } from './home-header.tsx';
 import { HomePlaceholder } from './home-placeholder.tsx';
-import { NightCard } from './night-card.tsx';
 import { PlanWeekButton } from './plan-week-button.tsx';
+import { UndatedEntries } from './undated-entries.tsx';
 import { useSelectedDate, type DateSelection } from './use-selected-date.ts';
 import { WeekActions } from './week-actions.tsx';
+import { WeekList } from './week-list.tsx';
 import { WeekStrip } from './week-strip.tsx';
 
 export function HomeScreen(): ReactElement {
@@ -27,7 +28,7 @@ export function HomeScreen(): ReactElement {
   return (
     <TabScreen>
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-        <HomeHeader selection={selection} today={plan.today} />
+        <HomeHeader selection={selection} />
         <WeekStrip plan={plan} selection={selection} />
         <ResumeCookingCard />
         {hasLoadedPlan ? <HomeContent plan={plan} selection={selection} /> : <HomePlaceholder />}
@@ -37,7 +38,7 @@ export function HomeScreen(): ReactElement {
 }
 
 function HomeContent({ plan, selection }: { plan: Plan; selection: DateSelection }): ReactElement {
-  if (plan.entriesByDate.size === 0) {
+  if (plan.groups.length === 0) {
     return (
       <EmptyState
         illustration={<DishFan />}
@@ -51,9 +52,10 @@ function HomeContent({ plan, selection }: { plan: Plan; selection: DateSelection
   }
   return (
     <>
-      <NightCard plan={plan} date={selection.selectedDate} />
-      <ComingUp plan={plan} selection={selection} />
-      <WeekActions plan={plan} weekDates={selection.weekDates} />
+      <DateCard plan={plan} date={selection.selectedDate} />
+      <WeekList plan={plan} selection={selection} />
+<UndatedEntries plan={plan} />
+      <WeekActions plan={plan} selection={selection} />
     </>
   );
 }

@@ -1,9 +1,5 @@
-import {
-  addCalendarDays,
-  DAYS_PER_WEEK,
-  listWeekDates,
-  type CalendarDate,
-} from '@weeknight/core/time/calendar-date.ts';
+import { getPageIndex, listPageDates } from '@weeknight/core/plan/week-pages.ts';
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useServices } from '../../services/services-provider.tsx';
@@ -14,46 +10,54 @@ import type { WeekOffset } from '../plan/week-switcher.tsx';
 
 export interface DateSelection {
   selectedDate: CalendarDate;
+  /** 0 for the seven dates from today, and negative for past weeks. */
+  pageIndex: number;
   weekDates: CalendarDate[];
+  /** `date` is one of `weekDates`. */
   selectDate: (date: CalendarDate) => void;
-  /** Selects today if the week contains it, else its first planned date, else its first date. */
+  selectToday: () => void;
   changeWeek: (weekOffset: WeekOffset) => void;
 }
 
 /**
- * A selection expires at midnight, so that an app left open shows the new day's dinner. Each new
+ * A selection expires at midnight, so that an app left open shows the new date's entries. Each new
  * `requestId` route parameter selects the `date` parameter once.
  */
-export function useSelectedDate({ entriesByDate, today }: Plan): DateSelection {
+export function useSelectedDate({ groupsByDate, today }: Plan): DateSelection {
   const { firstWeekday } = useServices().deviceLocale;
-  const [selection, setSelection] = useState({ date: today, selectedOn: today });
+  const todaySelection = { date: today, pageIndex: 0, selectedOn: today };
+  const [selection, setSelection] = useState(todaySelection);
   const requestedDate = useDateParam();
   const { requestId } = useLocalSearchParams<{ requestId?: string }>();
   const [handledRequestId, setHandledRequestId] = useState<string>();
-  if (requestId !== undefined && requestId !== handledRequestId) {
+  if (requestId !== undefined && requestId !== handledRequestId && requestedDate >= today) {
+    const requestedIndex = getPageIndex(requestedDate, today, firstWeekday);
     setHandledRequestId(requestId);
-    setSelection({ date: requestedDate, selectedOn: today });
+    setSelection({ date: requestedDate, pageIndex: requestedIndex, selectedOn: today });
   }
-  const selectedDate = selection.selectedOn === today ? selection.date : today;
+  const { date: selectedDate, pageIndex } =
+    selection.selectedOn === today ? selection : todaySelection;
 
-  function selectDate(date: CalendarDate): void {
+  function updateSelection(date: CalendarDate, nextPageIndex: number): void {
     playSelectionHaptic();
-    setSelection({ date, selectedOn: today });
+    setSelection({ date, pageIndex: nextPageIndex, selectedOn: today });
   }
 
+  /** Selects today on its page. On another, selects the planned date that is nearest to today. */
   function changeWeek(weekOffset: WeekOffset): void {
-    const dates = listWeekDates(
-      addCalendarDays(selectedDate, weekOffset * DAYS_PER_WEEK),
-      firstWeekday,
-    );
-    const firstDate = dates.find((date) => entriesByDate.has(date)) ?? dates[0] ?? today;
-    selectDate(dates.includes(today) ? today : firstDate);
+    const nextPageIndex = pageIndex + weekOffset;
+    const dates = listPageDates(nextPageIndex, today, firstWeekday);
+    if (nextPageIndex < 0) dates.reverse();
+    const nearestDate = dates.find((date) => groupsByDate.has(date)) ?? dates[0] ?? today;
+    updateSelection(nextPageIndex === 0 ? today : nearestDate, nextPageIndex);
   }
 
   return {
     selectedDate,
-    weekDates: listWeekDates(selectedDate, firstWeekday),
-    selectDate,
+    pageIndex,
+    weekDates: listPageDates(pageIndex, today, firstWeekday),
+    selectDate: (date) => updateSelection(date, pageIndex),
+    selectToday: () => updateSelection(today, 0),
     changeWeek,
   };
 }

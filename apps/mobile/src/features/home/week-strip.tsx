@@ -6,7 +6,6 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SPACING } from '../../ui/theme/tokens.ts';
-import { getPlannedNight } from '../plan/planned-night.ts';
 import { useHasLoadedPlan, type Plan } from '../plan/use-plan.ts';
 import { DayButton } from './day-button.tsx';
 import type { DateSelection } from './use-selected-date.ts';
@@ -21,7 +20,7 @@ interface WeekStripProps {
   selection: DateSelection;
 }
 
-/** The seven nights of the selected week. A horizontal swipe changes the week. */
+/** The seven dates of the selected week. A horizontal swipe changes the week. */
 export function WeekStrip({ plan, selection }: WeekStripProps): ReactElement {
   const { selectedDate, weekDates, selectDate, changeWeek } = selection;
   const hasLoadedPlan = useHasLoadedPlan();
@@ -45,7 +44,7 @@ export function WeekStrip({ plan, selection }: WeekStripProps): ReactElement {
   });
 
   const canAdd = (date: CalendarDate): boolean =>
-    hasLoadedPlan && date >= plan.today && !plan.entriesByDate.has(date);
+    hasLoadedPlan && date >= plan.today && !plan.groupsByDate.has(date);
 
   return (
     <GestureDetector gesture={swipeGesture}>
@@ -53,9 +52,9 @@ export function WeekStrip({ plan, selection }: WeekStripProps): ReactElement {
         {weekDates.map((date) => (
           <DayButton
             key={date}
-            night={getPlannedNight(plan, date)}
+            plan={plan}
+ date={date}
             isSelected={date === selectedDate}
-            isToday={date === plan.today}
             canAdd={canAdd(date)}
             onPress={() => {
               selectDate(date);

@@ -1,3 +1,5 @@
+import { isUpcoming } from '@weeknight/core/plan/plan-groups.ts';
+import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { formatDateRange } from '@weeknight/core/time/format-date.ts';
@@ -10,8 +12,8 @@ import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
-import { NightThumbnail } from '../plan/night-thumbnail.tsx';
-import { getPlannedNight } from '../plan/planned-night.ts';
+import { getEntryAppearance } from '../plan/entry-appearance.ts';
+import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
 import type { Plan } from '../plan/use-plan.ts';
 
 interface AcceptedStepProps {
@@ -19,42 +21,38 @@ interface AcceptedStepProps {
   weekDates: CalendarDate[];
 }
 
-/** Reads the live plan, so a night that the server rejects is shown as it really is. */
 export function AcceptedStep({ plan, weekDates }: AcceptedStepProps): ReactElement {
   const { generateId } = useServices();
-  const nights = weekDates
-    .map((date) => getPlannedNight(plan, date))
-    .filter(({ date, recipe }) => recipe && date >= plan.today);
+  const groups = weekDates
+    .flatMap((date) => listDateGroups(plan, date))
+    .filter((group) => group.kind === 'recipe' && isUpcoming(group, plan.today));
 
   function showWeekOnHome(): void {
-    router.dismissTo({ pathname: '/', params: { date: nights[0]?.date, requestId: generateId() } });
+    const date = groups[0]?.date ?? plan.today;
+    router.dismissTo({ pathname: '/', params: { date, requestId: generateId() } });
   }
 
-  function openGroceryReview(): void {
+  function openGroceries(): void {
     showWeekOnHome();
-    router.push(`/grocery-review?weekStart=${weekDates[0]}`);
+    router.navigate('/groceries');
   }
 
   return (
     <Screen
       footer={
         <>
-          <Button
-            label="Add this week to the list"
-            icon={ShoppingBasket}
-            onPress={openGroceryReview}
-          />
-          <Button label="Not now" variant="text" onPress={showWeekOnHome} />
+          <Button label="See the grocery list" icon={ShoppingBasket} onPress={openGroceries} />
+          <Button label="Done" variant="text" onPress={showWeekOnHome} />
         </>
       }
     >
       <EmptyState
         title="Your week is set"
-        message={`${formatCount(nights.length, 'dinner')} planned for ${formatDateRange(weekDates)}. Next, turn the plan into one grocery list.`}
+        message={`${formatCount(groups.length, 'dinner')} planned for ${formatDateRange(weekDates)}, and the grocery list is written.`}
         illustration={
           <View style={styles.dishes}>
-            {nights.map((night) => (
-              <NightThumbnail key={night.date} night={night} size={80} />
+            {groups.map((group) => (
+              <EntryThumbnail key={group.id} appearance={getEntryAppearance(plan, group)} size={80} />
             ))}
           </View>
         }

@@ -12,7 +12,7 @@ interface CalendarBannerProps {
   confirmDiscard: ConfirmDiscard;
 }
 
-/** Explains why every night is light. Renders nothing when a calendar was read. */
+/** Explains why every slot is light. Renders nothing when a calendar was read. */
 export function CalendarBanner({
   access,
   confirmDiscard,

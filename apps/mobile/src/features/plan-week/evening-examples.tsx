@@ -1,5 +1,5 @@
 import { buildEvening } from '@weeknight/core/plan/night-load.ts';
-import { MAX_BUSY_NIGHT_MINUTES } from '@weeknight/core/plan/proposal/hard-rules.ts';
+import { MAX_BUSY_TOTAL_MINUTES } from '@weeknight/core/plan/proposal/hard-rules.ts';
 import { getLocalTime } from '@weeknight/core/time/calendar-date.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ const EXAMPLES = [
     dishName: 'tacos',
     eventStart: '17:00',
     eventEnd: '19:30',
-    caption: `Dinner in ${MAX_BUSY_NIGHT_MINUTES} minutes or less`,
+    caption: `Dinner in ${MAX_BUSY_TOTAL_MINUTES} minutes or less`,
   },
   {
     dishName: 'shakshuka',

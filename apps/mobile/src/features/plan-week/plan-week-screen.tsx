@@ -11,19 +11,20 @@ import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { buildPaywallHref } from '../paywall/open-paywall.ts';
 import { useDateParam } from '../plan/use-date-param.ts';
-import { useHasLoadedPlan, usePlan } from '../plan/use-plan.ts';
+import { useHasLoadedPlan } from '../plan/use-plan.ts';
 import { AcceptedStep } from './accepted-step.tsx';
 import { CalendarsStep } from './calendars-step.tsx';
 import { PermissionStep } from './permission-step.tsx';
 import { ProposalLoader } from './proposal-loader.tsx';
 import { LoadingStep, OfflineStep } from './status-steps.tsx';
 import { useCalendarAccess } from './use-calendar-access.ts';
+import { useProposalPlan } from './use-proposal-plan.ts';
 
-/** With fewer nights left in the current week, the flow opens on the next one. */
-const MIN_REMAINING_NIGHT_COUNT = 3;
+/** With fewer dates left in the current week, the flow opens on the next one. */
+const MIN_REMAINING_DATE_COUNT = 3;
 
 function getInitialDate(requestedDate: CalendarDate, today: CalendarDate): CalendarDate {
-  const minDate = addCalendarDays(today, MIN_REMAINING_NIGHT_COUNT - 1);
+  const minDate = addCalendarDays(today, MIN_REMAINING_DATE_COUNT - 1);
   return requestedDate > minDate ? requestedDate : minDate;
 }
 
@@ -43,7 +44,7 @@ export function PlanWeekScreen(): ReactElement {
 
 function PlanWeekFlow({ requestedDate }: { requestedDate: CalendarDate }): ReactElement {
   const { firstWeekday } = useServices().deviceLocale;
-  const plan = usePlan();
+  const plan = useProposalPlan();
   const access = useCalendarAccess();
   const [date, setDate] = useState(() => getInitialDate(requestedDate, plan.today));
   const [step, setStep] = useState<'proposal' | 'calendars' | 'accepted'>('proposal');

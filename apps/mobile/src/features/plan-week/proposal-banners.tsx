@@ -1,3 +1,4 @@
+import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import Lock from 'lucide-react-native/icons/lock';
@@ -16,7 +17,7 @@ export function ProposalBanners({ plan, proposal }: ProposalBannersProps): React
   const { user, household } = useAccount();
 
   function describeLock(date: CalendarDate): string {
-    const editorId = plan.entriesByDate.get(date)?.updatedBy;
+    const editorId = listDateGroups(plan, date).find((group) => group.locked)?.updatedBy;
     const member = household?.members.find(({ id }) => id === editorId);
     const name = editorId === user.id ? 'You' : member?.displayName || 'Someone';
     return `${name} just locked ${formatCalendarDate(date, 'weekday')}, so that dinner stays.`;
@@ -27,7 +28,7 @@ export function ProposalBanners({ plan, proposal }: ProposalBannersProps): React
       {proposal.newlyLockedDates.map((date) => (
         <Banner key={date} icon={Lock} message={describeLock(date)} />
       ))}
-      {proposal.nights.some(({ status, recipe }) => status === 'open' && !recipe) && (
+      {proposal.slots.some(({ status, recipe }) => status === 'open' && !recipe) && (
         <Banner message="Too few recipes suit everyone to fill the week. Import a favorite, or add leftovers later." />
       )}
     </>

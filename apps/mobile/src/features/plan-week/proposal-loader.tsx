@@ -16,7 +16,7 @@ function getQueryRange(dates: CalendarDate[]): TimeInterval {
   };
 }
 
-/** Reads the busy intervals on mount, then shows the proposal. A failed read gives light nights. */
+/** Reads the busy intervals on mount, then shows the proposal. A failed read gives light slots. */
 export function ProposalLoader(props: Omit<ProposalStepProps, 'busyIntervals'>): ReactElement {
   const { access, weekDates } = props;
   const { calendarReader } = useServices();

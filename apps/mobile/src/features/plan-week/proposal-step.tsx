@@ -21,7 +21,7 @@ import type { Plan } from '../plan/use-plan.ts';
 import { WeekSwitcher, type WeekOffset } from '../plan/week-switcher.tsx';
 import { CalendarBanner } from './calendar-banner.tsx';
 import { ProposalBanners } from './proposal-banners.tsx';
-import { ProposedNightCard } from './proposed-night-card.tsx';
+import { SlotCard } from './slot-card.tsx';
 import type { CalendarAccess } from './use-calendar-access.ts';
 import { useProposal } from './use-proposal.ts';
 
@@ -50,8 +50,8 @@ export function ProposalStep({
     proposal.isEdited,
     'These dinners aren’t in your plan until you accept them.',
   );
-  const nights = proposal.nights.filter(({ date }) => date >= plan.today);
-  const dinnerCount = nights.filter(({ recipe, status }) => recipe && status !== 'fixed').length;
+  const slots = proposal.slots.filter(({ date }) => date >= plan.today);
+  const recipeCount = slots.filter(({ recipe, status }) => recipe && status !== 'fixed').length;
 
   const calendarsButton = access.calendars.length > 0 && (
     <Chip
@@ -72,14 +72,14 @@ export function ProposalStep({
         />
         <Button
           label={
-            dinnerCount > 0
-              ? `Accept ${formatCount(dinnerCount, 'dinner')}`
+            recipeCount > 0
+              ? `Accept ${formatCount(recipeCount, 'dinner')}`
               : 'No dinners to accept'
           }
-          disabled={dinnerCount === 0 || !isOnline}
+          disabled={recipeCount === 0 || !isOnline}
           style={styles.acceptButton}
           onPress={() => {
-            proposal.acceptNights();
+            proposal.acceptSlots();
             onAccepted();
           }}
         />
@@ -101,19 +101,19 @@ export function ProposalStep({
         />
         <LargeTitle
           title="Your week, planned"
-          subtitle={describeProposal(nights)}
+          subtitle={describeProposal(slots)}
           style={styles.title}
         />
       </View>
       <CalendarBanner access={access} confirmDiscard={confirmDiscard} />
       <ProposalBanners plan={plan} proposal={proposal} />
-      {nights.map((night) => (
-        <ProposedNightCard
-          key={night.date}
+      {slots.map((slot) => (
+        <SlotCard
+          key={slot.date}
           plan={plan}
           proposal={proposal}
-          night={night}
-          evening={buildEvening(night.date, busyIntervals)}
+          slot={slot}
+          evening={buildEvening(slot.date, busyIntervals)}
         />
       ))}
     </Screen>

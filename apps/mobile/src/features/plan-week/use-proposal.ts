@@ -1,10 +1,12 @@
 import { buildEvening, type TimeInterval } from '@weeknight/core/plan/night-load.ts';
+import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
 import { buildAcceptMutations } from '@weeknight/core/plan/proposal/accept-proposal.ts';
 import {
-  createOpenNight,
-  reconcileNights,
-  updateNight,
-  type ProposedNight,
+  createOpenSlot,
+  reconcileSlots,
+  toggleSlotLock,
+  updateSlot,
+  type PlanSlot,
 } from '@weeknight/core/plan/proposal/proposal.ts';
 import { proposeWeek } from '@weeknight/core/plan/proposal/propose-week.ts';
 import { refreshRecipes } from '@weeknight/core/plan/proposal/refresh-recipes.ts';
@@ -14,19 +16,20 @@ import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useState } from 'react';
 import { useServices } from '../../services/services-provider.tsx';
 import { playSelectionHaptic, playSuccessHaptic } from '../../ui/haptics.ts';
+import { usePlanEditor } from '../plan/use-plan-editor.ts';
 import type { Plan } from '../plan/use-plan.ts';
 
 export interface Proposal {
-  nights: ProposedNight[];
+  slots: PlanSlot[];
   isEdited: boolean;
   /** Dates that were locked on another device since the user last changed the proposal. */
   newlyLockedDates: CalendarDate[];
   proposeAgain: () => void;
-  /** A null `recipe` clears the night. */
-  setRecipe: (night: ProposedNight, recipe: CatalogRecipe | null) => void;
-  toggleLoad: (night: ProposedNight) => void;
-  toggleLock: (night: ProposedNight) => void;
-  acceptNights: () => void;
+  /** A null `recipe` clears the slot. */
+  setRecipe: (slot: PlanSlot, recipe: CatalogRecipe | null) => void;
+  toggleLoad: (slot: PlanSlot) => void;
+  toggleLock: (slot: PlanSlot) => void;
+  acceptSlots: () => void;
 }
 
 /** Holds the proposal for `weekDates`, which must not change while the caller is mounted. */
@@ -35,48 +38,41 @@ export function useProposal(
   weekDates: CalendarDate[],
   busyIntervals: TimeInterval[],
 ): Proposal {
-  const { client, clock, generateId } = useServices();
-  const [draftNights, setDraftNights] = useState(() => {
-    const openNights = weekDates.map((date) =>
-      createOpenNight(plan, date, buildEvening(date, busyIntervals).nightLoad),
+  const { clock } = useServices();
+  const { applyEdit } = usePlanEditor();
+  const [draftSlots, setDraftSlots] = useState(() => {
+    const openSlots = weekDates.map((date) =>
+      createOpenSlot(plan, date, buildEvening(date, busyIntervals).nightLoad),
     );
-    return proposeWeek(plan, openNights, clock.getTime());
+    return proposeWeek(plan, openSlots, clock.getTime());
   });
   const [isEdited, setIsEdited] = useState(false);
-  const nights = refreshRecipes(plan, reconcileNights(plan, draftNights));
+  const slots = refreshRecipes(plan, reconcileSlots(plan, draftSlots));
 
-  function updateDraft(nextNights: ProposedNight[]): void {
+  function updateDraft(nextSlots: PlanSlot[]): void {
     playSelectionHaptic();
-    setDraftNights(nextNights);
+    setDraftSlots(nextSlots);
     setIsEdited(true);
   }
 
-  /** The lock of a fixed night belongs to its plan entry. Any other belongs to the proposal. */
-  function toggleLock({ date, status }: ProposedNight): void {
-    const entry = plan.entriesByDate.get(date);
-    if (status === 'fixed' && entry) {
-      client.applyMutations([
-        { type: 'updatePlanEntry', id: entry.id, changes: { locked: false } },
-      ]);
-    }
-    updateDraft(updateNight(nights, date, { status: status === 'open' ? 'locked' : 'open' }));
+  function isNewlyLocked({ date, status, unlockedEntryIds }: PlanSlot): boolean {
+    return (
+      status !== 'fixed' &&
+      listDateGroups(plan, date).some(({ id, locked }) => locked && !unlockedEntryIds.includes(id))
+    );
   }
 
   return {
-    nights,
+    slots,
     isEdited,
-    newlyLockedDates: draftNights
-      .filter(({ date, status }) => status !== 'fixed' && plan.entriesByDate.get(date)?.locked)
-      .map(({ date }) => date),
-    proposeAgain: () => updateDraft(proposeWeek(plan, nights, clock.getTime())),
+    newlyLockedDates: draftSlots.filter(isNewlyLocked).map(({ date }) => date),
+    proposeAgain: () => updateDraft(proposeWeek(plan, slots, clock.getTime())),
     setRecipe: ({ date }, recipe) =>
-      updateDraft(updateNight(nights, date, { recipe, status: recipe ? 'open' : 'cleared' })),
-    toggleLoad: (night) => updateDraft(toggleNightLoad(plan, nights, night)),
-    toggleLock,
-    acceptNights: () => {
-      client.applyMutations(
-        buildAcceptMutations(client.store.getState().sharedRows, nights, generateId),
-      );
+      updateDraft(updateSlot(slots, date, { recipe, status: recipe ? 'open' : 'cleared' })),
+    toggleLoad: (slot) => updateDraft(toggleNightLoad(plan, slots, slot)),
+    toggleLock: (slot) => updateDraft(toggleSlotLock(plan, slots, slot)),
+    acceptSlots: () => {
+      applyEdit((context) => buildAcceptMutations(context, slots));
       playSuccessHaptic();
     },
   };

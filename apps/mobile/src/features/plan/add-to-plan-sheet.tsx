@@ -1,31 +1,26 @@
 import { servingsSchema } from '@weeknight/core/api/field-schemas.ts';
+import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
+import { findFirstEmptyDate, listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
 import { STRATEGY_NAMES } from '@weeknight/core/recipes/recipe.ts';
-import { addCalendarDays, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useLocalSearchParams } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
-import { navigateBack } from '../../ui/navigate-back.ts';
 import { Sheet } from '../../ui/sheet.tsx';
-import { NightPicker } from './night-picker.tsx';
-import { formatNightName } from './planned-night.ts';
+import { describeGroups, getEntryAppearance } from './entry-appearance.ts';
+import { formatDateName } from './format-plan-date.ts';
+import { PlanDatePicker } from './plan-date-picker.tsx';
 import { useDietaryWarning } from './use-dietary-warning.ts';
 import { usePlanEditor } from './use-plan-editor.ts';
-import { usePlan, type Plan } from './use-plan.ts';
-
-function findFirstEmptyDate({ entriesByDate, today }: Plan): CalendarDate {
-  let date = today;
-  while (entriesByDate.has(date)) date = addCalendarDays(date, 1);
-  return date;
-}
+import { usePlanSheet } from './use-plan-sheet.ts';
 
 export function AddToPlanSheet(): ReactElement {
   const params = useLocalSearchParams<{ recipeId: string; servings?: string; strategy?: string }>();
-  const plan = usePlan();
-  const { addEntries } = usePlanEditor(plan);
+  const { plan, submitSheet } = usePlanSheet();
+  const { addEntry } = usePlanEditor();
   const { getWarning } = useDietaryWarning();
-  const [date, setDate] = useState(() => findFirstEmptyDate(plan));
+  const [date, setDate] = useState(() => findFirstEmptyDate(plan.groups, plan.today));
   const recipe = plan.recipesById.get(params.recipeId);
 
   if (!recipe || recipe.requiresEntitlement) {
@@ -36,31 +31,43 @@ export function AddToPlanSheet(): ReactElement {
     );
   }
 
-  function addRecipe(): void {
+  function addRecipe(replacedGroups: PlanGroup[]): void {
     const servings = Number(params.servings);
-    navigateBack();
-    addEntries([
-      {
-        date,
-        kind: 'recipe',
-        recipeId: params.recipeId,
-        strategy: STRATEGY_NAMES.find((name) => name === params.strategy) ?? 'quickest',
-        servings: servingsSchema.isValidSync(servings) ? servings : plan.defaultServings,
-      },
-    ]);
+    const strategy = STRATEGY_NAMES.find((name) => name === params.strategy);
+    const settings = {
+      ...(strategy && { strategy }),
+      ...(servingsSchema.isValidSync(servings) && { servings }),
+    };
+    submitSheet(() =>
+      addEntry({ date, kind: 'recipe', recipeId: params.recipeId, ...settings }, replacedGroups),
+    );
   }
 
   const warning = getWarning([recipe]);
-  const verb = plan.entriesByDate.has(date) ? 'Replace' : 'Add to';
-  const label = `${verb} ${formatNightName(date, plan.today)}${warning && ' anyway'}`;
+  const replaceableGroups = listDateGroups(plan, date).filter(
+    (group) => group.cookedAt === null && getEntryAppearance(plan, group).recipe !== recipe,
+  );
+  const isOccupied = replaceableGroups.length > 0;
+  const dateName = formatDateName(date, plan.today);
+  const footer = (
+    <>
+      {isOccupied && (
+        <Button
+          label={`Replace ${describeGroups(plan, replaceableGroups)}`}
+          onPress={() => addRecipe(replaceableGroups)}
+        />
+      )}
+      <Button
+        label={isOccupied ? `Add to ${dateName} as well` : `Add to ${dateName}${warning && ' anyway'}`}
+        variant={isOccupied ? 'secondary' : 'primary'}
+        onPress={() => addRecipe([])}
+      />
+    </>
+  );
   return (
-    <Sheet
-      title="Add to plan"
-      subtitle={recipe.title}
-      footer={<Button label={label} onPress={addRecipe} />}
-    >
+    <Sheet title="Add to plan" subtitle={recipe.title} footer={footer}>
       {warning !== '' && <Banner tone="danger" icon={ShieldAlert} message={warning} />}
-      <NightPicker plan={plan} selectedDate={date} onSelectDate={setDate} />
+      <PlanDatePicker plan={plan} selectedDate={date} onSelectDate={setDate} />
     </Sheet>
   );
 }

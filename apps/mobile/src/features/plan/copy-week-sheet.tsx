@@ -1,43 +1,41 @@
 import { listEntryCopies, listPlannedWeeks } from '@weeknight/core/plan/copy-week.ts';
+import { buildCreateMutation } from '@weeknight/core/plan/plan-edits.ts';
+import { listWeekFrom } from '@weeknight/core/plan/week-pages.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
-import { listWeekDates } from '@weeknight/core/time/calendar-date.ts';
 import { formatDateRange } from '@weeknight/core/time/format-date.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import { useServices } from '../../services/services-provider.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { navigateBack } from '../../ui/navigate-back.ts';
 import { Sheet } from '../../ui/sheet.tsx';
 import { PastWeekCard } from './past-week-card.tsx';
-import { getPlannedNight } from './planned-night.ts';
 import { useDateParam } from './use-date-param.ts';
 import { useDietaryWarning } from './use-dietary-warning.ts';
 import { usePlanEditor } from './use-plan-editor.ts';
-import { usePlan } from './use-plan.ts';
+import { usePlanSheet } from './use-plan-sheet.ts';
 
 const MAX_WEEK_COUNT = 12;
 
 export function CopyWeekSheet(): ReactElement {
-  const { firstWeekday } = useServices().deviceLocale;
-  const targetDates = listWeekDates(useDateParam(), firstWeekday);
-  const plan = usePlan();
-  const { addEntries } = usePlanEditor(plan);
+  const weekStart = useDateParam();
+  const targetDates = listWeekFrom(weekStart);
+  const { plan, submitSheet } = usePlanSheet();
+  const { applyEdit } = usePlanEditor();
   const { confirmRecipes } = useDietaryWarning();
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const weeks = listPlannedWeeks(
-    plan.entriesByDate,
-    targetDates[0] ?? plan.today,
-    firstWeekday,
-    MAX_WEEK_COUNT,
-  );
+  const weeks = listPlannedWeeks(plan.groupsByDate, weekStart, MAX_WEEK_COUNT);
   const copies = listEntryCopies(plan, weeks[selectedIndex] ?? [], targetDates);
+  const dateCountText = formatCount(new Set(copies.map(({ date }) => date)).size, 'night');
 
   async function copyWeek(): Promise<void> {
     const recipes = copies.flatMap(({ recipeId }) => plan.recipesById.get(recipeId ?? '') ?? []);
     if (!(await confirmRecipes(recipes))) return;
-    navigateBack();
-    addEntries(copies);
+    submitSheet(() =>
+      applyEdit(
+        (context) => copies.map((copy) => buildCreateMutation(context, copy)),
+        `Copied ${dateCountText}`,
+      ),
+    );
   }
 
   if (weeks.length === 0) {
@@ -59,7 +57,7 @@ export function CopyWeekSheet(): ReactElement {
         <Button
           label={
             copies.length > 0
-              ? `Copy ${formatCount(copies.length, 'night')}`
+              ? `Copy ${dateCountText}`
               : 'No open nights for these dinners'
           }
           disabled={copies.length === 0}
@@ -70,7 +68,8 @@ export function CopyWeekSheet(): ReactElement {
       {weeks.map((dates, index) => (
         <PastWeekCard
           key={dates[0]}
-          nights={dates.map((date) => getPlannedNight(plan, date))}
+          plan={plan}
+ dates={dates}
           isSelected={index === selectedIndex}
           onSelect={() => setSelectedIndex(index)}
         />

@@ -1,4 +1,10 @@
-import type { PlanEntry } from '@weeknight/core/plan/plan-entry.ts';
+import {
+  buildCookDoubleMutations,
+  findDoubleBatch,
+  type DoubleBatch,
+} from '@weeknight/core/plan/cook-double.ts';
+import { listLeftovers } from '@weeknight/core/plan/leftovers.ts';
+import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import {
   MAX_SERVINGS,
   MIN_SERVINGS,
@@ -6,60 +12,89 @@ import {
   STRATEGY_NAMES,
   type CatalogRecipe,
 } from '@weeknight/core/recipes/recipe.ts';
-import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
+import { formatList } from '@weeknight/core/text/format-text.ts';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useClient } from '../../hooks/use-client.ts';
 import { ControlRow } from '../../ui/control-row.tsx';
+import { IconCircle } from '../../ui/icon-circle.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
 import { RecipeMeta } from '../../ui/recipes/recipe-meta.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
-import { SwitchRow } from '../../ui/switch-row.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { formatDateName } from './format-plan-date.ts';
+import { usePlanEditor } from './use-plan-editor.ts';
+import type { Plan } from './use-plan.ts';
 
 const STRATEGY_OPTIONS = STRATEGY_NAMES.map((value) => ({ value, label: STRATEGY_LABELS[value] }));
 
 interface EntrySettingsProps {
-  entry: PlanEntry;
+  plan: Plan;
+  group: PlanGroup;
   recipe: CatalogRecipe;
+  submitSheet: (applyAction: () => void) => void;
 }
 
-export function EntrySettings({ entry, recipe }: EntrySettingsProps): ReactElement {
-  const client = useClient();
+/** How the recipe is cooked: strategy, servings and "Cook double". */
+export function EntrySettings({
+  plan: { groups, today },
+  group,
+  recipe,
+  submitSheet,
+}: EntrySettingsProps): ReactElement {
+  const { applyEdit, updateGroup } = usePlanEditor();
+  const totalMinutes = getTotalMinutes(recipe, group.strategy, group.servings);
+  const doubleBatch = findDoubleBatch(groups, group, today);
+  const leftoversDateNames = listLeftovers(groups, group).flatMap(({ date }) =>
+    date === null ? [] : formatDateName(date, today),
+  );
 
-  function updateEntry(changes: Mutation<'updatePlanEntry'>['changes']): void {
-    client.applyMutations([{ type: 'updatePlanEntry', id: entry.id, changes }]);
+  function renderCookDouble({ servings, leftoversDate }: DoubleBatch): ReactElement {
+    const summary = `${servings} servings, with leftovers on ${formatDateName(leftoversDate, today)}`;
+    const cookDouble = (): void =>
+      applyEdit((context) => buildCookDoubleMutations(context, group), summary);
+    return (
+      <ListRow
+        title={servings === 2 * group.servings ? 'Cook double' : 'Cook extra'}
+        subtitle={summary}
+        trailing={<IconCircle icon={CopyPlus} size={36} />}
+        onPress={() => submitSheet(cookDouble)}
+      />
+    );
   }
 
   return (
-    <ListGroup>
+    <ListGroup
+      footnote={
+        leftoversDateNames.length > 0
+          ? `Includes the leftovers for ${formatList(leftoversDateNames)}.`
+          : undefined
+      }
+    >
       <View style={styles.strategy}>
         <SegmentedControl
           label="Cooking strategy"
           options={STRATEGY_OPTIONS}
-          value={entry.strategy}
-          onChange={(strategy) => updateEntry({ strategy })}
+          value={group.strategy}
+          onChange={(strategy) => updateGroup(group, { strategy })}
         />
         <View style={styles.meta}>
-          <RecipeMeta strategy={recipe.strategies[entry.strategy]} />
+          <RecipeMeta strategy={{ ...recipe.strategies[group.strategy], totalMinutes }} />
         </View>
       </View>
       <ControlRow title="Servings">
         <Stepper
           label="servings"
-          value={entry.servings}
+          value={group.servings}
           min={MIN_SERVINGS}
           max={MAX_SERVINGS}
-          onChange={(servings) => updateEntry({ servings })}
+          onChange={(servings) => updateGroup(group, { servings })}
         />
       </ControlRow>
-      <SwitchRow
-        title="Lock this night"
-        subtitle="Plan my week won’t replace it."
-        value={entry.locked}
-        onChange={(locked) => updateEntry({ locked })}
-      />
+      {doubleBatch && renderCookDouble(doubleBatch)}
     </ListGroup>
   );
 }

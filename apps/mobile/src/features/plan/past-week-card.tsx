@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { formatDateRange } from '@weeknight/core/time/format-date.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,32 +8,34 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
-import { NightThumbnail } from './night-thumbnail.tsx';
-import { getNightTitle, type PlannedNight } from './planned-night.ts';
+import { getDateAppearance } from './entry-appearance.ts';
+import { EntryThumbnail } from './entry-thumbnail.tsx';
+import type { Plan } from './use-plan.ts';
 
 interface PastWeekCardProps {
-  nights: PlannedNight[];
+  plan: Plan;
+  dates: CalendarDate[];
   isSelected: boolean;
   onSelect: () => void;
 }
 
-export function PastWeekCard({ nights, isSelected, onSelect }: PastWeekCardProps): ReactElement {
-  const plannedNights = nights.filter((night) => night.entry);
+export function PastWeekCard({ plan, dates, isSelected, onSelect }: PastWeekCardProps): ReactElement {
+  const plannedDates = dates.filter((date) => plan.groupsByDate.has(date));
   return (
     <Pressable role="radio" aria-checked={isSelected} onPress={onSelect}>
       <Card style={styles.card}>
         <SectionHeader
           size="small"
-          title={formatDateRange(nights.map((night) => night.date))}
+          title={formatDateRange(dates)}
           trailing={<CheckCircle isChecked={isSelected} />}
         />
         <View style={styles.thumbnails}>
-          {plannedNights.map((night) => (
-            <NightThumbnail key={night.date} night={night} size={40} isRound />
+          {plannedDates.map((date) => (
+            <EntryThumbnail key={date} appearance={getDateAppearance(plan, date)} size={40} isRound />
           ))}
         </View>
         <Text variant="small" color="textSecondary" numberOfLines={2}>
-          {plannedNights.map(getNightTitle).join(', ')}
+          {plannedDates.map((date) => getDateAppearance(plan, date).title).join(', ')}
         </Text>
       </Card>
     </Pressable>

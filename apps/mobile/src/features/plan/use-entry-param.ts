@@ -1,10 +1,9 @@
-import type { PlanEntry } from '@weeknight/core/plan/plan-entry.ts';
+import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { useLocalSearchParams } from 'expo-router';
-import { useClientState } from '../../hooks/use-client.ts';
+import { usePlanGroups } from './use-plan.ts';
 
-/** Returns the entry of the route's `planEntryId` parameter, or null once it is deleted. */
-export function useEntryParam(): PlanEntry | null {
+/** Returns the group of the route's `planEntryId` parameter, or null once it is deleted. */
+export function useEntryParam(): PlanGroup | null {
   const { planEntryId } = useLocalSearchParams<{ planEntryId: string }>();
-  const entry = useClientState((state) => state.sharedRows.planEntries.get(planEntryId));
-  return entry && !entry.deleted ? entry : null;
+  return usePlanGroups().findLast((group) => group.ids.includes(planEntryId)) ?? null;
 }

@@ -1,79 +1,58 @@
-import { buildUnlinkMutations } from '@weeknight/core/grocery/recipe-entries.ts';
 import {
-  buildAddEntryMutations,
-  buildRestoreEntryMutation,
-  createManualEntry,
+  buildAddMutations,
+  buildUpdateMutation,
+  type EntryChanges,
+  type NewEntry,
+  type PlanEditContext,
 } from '@weeknight/core/plan/plan-edits.ts';
-import type { PlanEntry } from '@weeknight/core/plan/plan-entry.ts';
-import type { Mutation } from '@weeknight/core/sync/mutation.ts';
-import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { listPlanGroups, type PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
+import type { PlanMutation } from '@weeknight/core/plan/plan-mutations.ts';
+import { buildUndoMutations } from '@weeknight/core/plan/undo-mutations.ts';
+import { getCalendarDate, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
+import { useAccount } from '../../hooks/use-account.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { playImpactHaptic } from '../../ui/haptics.ts';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
-import { formatNightName } from './planned-night.ts';
-import type { Plan } from './use-plan.ts';
-
-type NewEntry = Omit<Parameters<typeof createManualEntry>[0], 'id'>;
+import { formatDateName } from './format-plan-date.ts';
 
 interface PlanEditor {
-  /** Each entry replaces the one on its date. */
-  addEntries: (newEntries: NewEntry[]) => void;
-  /** Swaps with the entry on `date`, if there is one. */
-  moveEntry: (entry: PlanEntry, date: CalendarDate) => void;
-  removeEntry: (entry: PlanEntry) => void;
+  /** Applies one user action to the current plan. With `message`, a toast offers Undo. */
+  applyEdit: (
+    buildMutations: (context: PlanEditContext) => PlanMutation[],
+    message?: string,
+  ) => void;
+  addEntry: (entry: NewEntry & { date: CalendarDate }, replacedGroups?: PlanGroup[]) => void;
+  /** For a setting whose control shows the result, so there is no toast. */
+  updateGroup: (group: PlanGroup, changes: EntryChanges) => void;
 }
 
-/** Returns the manual edits of the plan. Each shows a toast with Undo. */
-export function usePlanEditor({ entriesByDate, recipesById, today }: Plan): PlanEditor {
-  const { client, generateId } = useServices();
+export function usePlanEditor(): PlanEditor {
+  const { client, clock, generateId } = useServices();
+  const { defaultServings } = useAccount().user;
   const showToast = useShowToast();
 
-  function applyEdit(message: string, mutations: Mutation[], undoMutations: Mutation[]): void {
+  const applyEdit: PlanEditor['applyEdit'] = (buildMutations, message) => {
+    const { planEntries } = client.store.getState().sharedRows;
+    const now = getLocalDateTime(clock.getTime());
+    const groups = listPlanGroups(planEntries);
+    const mutations = buildMutations({ groups, now, defaultServings, generateId });
+    if (mutations.length === 0) return;
     client.applyMutations(mutations);
+    if (message === undefined) return;
+    const undoEdit = (): void =>
+      void client.applyMutations(buildUndoMutations(planEntries, mutations));
     playImpactHaptic();
-    showToast({
-      message,
-      action: { label: 'Undo', onPress: () => client.applyMutations(undoMutations) },
-    });
-  }
+    showToast({ message, action: { label: 'Undo', onPress: undoEdit } });
+  };
 
-  function addEntries(newEntries: NewEntry[]): void {
-    const { sharedRows } = client.store.getState();
-    const entries = newEntries.map((entry) => createManualEntry({ ...entry, id: generateId() }));
-    const mutations = entries.flatMap((entry) =>
-      buildAddEntryMutations(sharedRows, entry, recipesById.get(entry.recipeId ?? '') ?? null),
-    );
-    const undoMutations = entries.map(({ id, date }): Mutation => {
-      const replacedEntry = entriesByDate.get(date);
-      return replacedEntry
-        ? buildRestoreEntryMutation(replacedEntry, id)
-        : { type: 'deletePlanEntry', id };
-    });
-    const unlinkMutations = entries.flatMap(({ recipeId }) => {
-      const recipe = recipesById.get(recipeId ?? '');
-      return recipe && !recipe.requiresEntitlement ? buildUnlinkMutations(sharedRows, recipe) : [];
-    });
-    const names = entries.map(({ date }) => formatNightName(date, today));
-    const message = `Planned for ${names.length === 1 ? names[0] : `${names.length} nights`}`;
-    applyEdit(message, mutations, [...undoMutations, ...unlinkMutations]);
-  }
-
-  function moveEntry({ id, date: previousDate }: PlanEntry, date: CalendarDate): void {
-    const swappedEntryId = entriesByDate.get(date)?.id ?? null;
-    applyEdit(
-      `Moved to ${formatNightName(date, today)}`,
-      [{ type: 'movePlanEntry', id, date, swappedEntryId }],
-      [{ type: 'movePlanEntry', id, date: previousDate, swappedEntryId }],
-    );
-  }
-
-  function removeEntry(entry: PlanEntry): void {
-    applyEdit(
-      `Removed from ${formatNightName(entry.date, today)}`,
-      [{ type: 'deletePlanEntry', id: entry.id }],
-      [buildRestoreEntryMutation(entry, null)],
-    );
-  }
-
-  return { addEntries, moveEntry, removeEntry };
+  return {
+    applyEdit,
+    addEntry: (entry, replacedGroups = []) =>
+      applyEdit(
+        (context) => buildAddMutations(context, entry, replacedGroups),
+        `Planned for ${formatDateName(entry.date, getCalendarDate(clock.getTime()))}`,
+      ),
+    updateGroup: (group, changes) => applyEdit(() => [buildUpdateMutation(group, changes)]),
+  };
 }

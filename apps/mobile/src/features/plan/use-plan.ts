@@ -1,7 +1,7 @@
 import { combineRestrictions } from '@weeknight/core/diets/restrictions.ts';
-import { indexPlanEntriesByDate, type PlanEntry } from '@weeknight/core/plan/plan-entry.ts';
+import { listPlanGroups, type PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
+import { indexGroupsByDate } from '@weeknight/core/plan/plan-queries.ts';
 import type { ProposalContext } from '@weeknight/core/plan/proposal/proposal.ts';
-import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useMemo } from 'react';
 import { useAccount, useMembers } from '../../hooks/use-account.ts';
 import { useClientState } from '../../hooks/use-client.ts';
@@ -9,25 +9,30 @@ import { useRecipesById } from '../../hooks/use-recipes.ts';
 import { useToday } from '../../hooks/use-today.ts';
 
 export interface Plan extends ProposalContext {
-  entriesByDate: ReadonlyMap<CalendarDate, PlanEntry>;
+  groups: readonly PlanGroup[];
+}
+
+export function usePlanGroups(): readonly PlanGroup[] {
+  return useClientState((state) => listPlanGroups(state.sharedRows.planEntries));
 }
 
 /** Builds indexes, so call it once per screen. */
 export function usePlan(): Plan {
-  const planEntries = useClientState((state) => state.sharedRows.planEntries);
+  const groups = usePlanGroups();
   const recipesById = useRecipesById();
   const members = useMembers();
   const { defaultServings } = useAccount().user;
   const today = useToday();
   return useMemo(
     () => ({
-      entriesByDate: indexPlanEntriesByDate(planEntries),
+      groups,
+      groupsByDate: indexGroupsByDate(groups),
       restrictions: combineRestrictions(members),
       recipesById,
       defaultServings,
       today,
     }),
-    [planEntries, members, recipesById, defaultServings, today],
+    [groups, members, recipesById, defaultServings, today],
   );
 }
 

@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useActiveRecipeId } from '../cook/use-active-recipe-id.ts';
 import { useStartCooking } from '../cook/use-start-cooking.ts';
+import { useListRecipe } from '../plan/use-list-recipe.ts';
 import type { RecipeSelection } from './use-recipe-selection.ts';
 
 const ICON_BUTTON_SIZE = 54;
@@ -22,19 +23,13 @@ export function RecipeActions({
 }): ReactElement {
   const startCooking = useStartCooking();
   const isCooking = useActiveRecipeId() === recipe.id;
-  const { planEntry, servings, strategyName } = selection;
+  const listRecipe = useListRecipe();
+  const { servings, strategyName } = selection;
 
   function openAddToPlan(): void {
     router.push({
       pathname: '/plan/add',
       params: { recipeId: recipe.id, servings, strategy: strategyName },
-    });
-  }
-
-  function openGroceryReview(): void {
-    router.push({
-      pathname: '/grocery-review',
-      params: { recipeId: recipe.id, servings, planEntryId: planEntry?.id },
     });
   }
 
@@ -50,13 +45,13 @@ export function RecipeActions({
         icon={ShoppingBasket}
         label="Add to grocery list"
         size={ICON_BUTTON_SIZE}
-        onPress={openGroceryReview}
+        onPress={() => listRecipe({ recipeId: recipe.id, servings, strategy: strategyName })}
       />
-      <Button
+      {recipe.strategies[strategyName].steps.length === 0 ? (<Button label="Add steps" style={styles.mainButton} onPress={() => router.push({ pathname: '/import', params: { recipeId: recipe.id } })} />) : (<Button
         label={isCooking ? 'Resume cooking' : 'Start cooking'}
         style={styles.mainButton}
         onPress={() => startCooking({ recipe, strategyName, servings })}
-      />
+      />)}
     </View>
   );
 }

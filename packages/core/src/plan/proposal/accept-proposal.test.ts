@@ -1,70 +1,69 @@
 import { expect, test } from 'vitest';
-import type { ScopeRows } from '../../sync/scope-rows.ts';
-import {
-  applyMutations,
-  createEntry,
-  createRecipe,
-  createRows,
-  getEntry,
-  MONDAY,
-} from '../test/plan-fixtures.ts';
+import { createContext, createRecipe, MONDAY } from '../test/plan-fixtures.ts';
+import { TestPlan } from '../test/test-plan.ts';
 import { buildAcceptMutations } from './accept-proposal.ts';
-import type { ProposedNight } from './proposal.ts';
+import { createOpenSlot, type PlanSlot } from './proposal.ts';
 
-function buildMutations(rows: ScopeRows, overrides: Partial<ProposedNight> = {}) {
-  const night: ProposedNight = {
-    date: MONDAY,
-    nightLoad: 'busy',
-    status: 'open',
-    recipe: createRecipe('dal'),
-    servings: 3,
-    ...overrides,
-  };
-  return buildAcceptMutations(rows, [night], () => 'new');
+function buildMutations(plan: TestPlan, overrides: Partial<PlanSlot> = {}) {
+  const slot = createOpenSlot(createContext([]), MONDAY, 'busy');
+  return buildAcceptMutations(plan.context, [
+    { ...slot, recipe: createRecipe('dal'), servings: 3, ...overrides },
+  ]);
 }
 
-function acceptNight(rows: ScopeRows, overrides: Partial<ProposedNight> = {}) {
-  return getEntry(applyMutations(rows, buildMutations(rows, overrides)), MONDAY);
+function acceptDal(plan: TestPlan, overrides: Partial<PlanSlot> = {}) {
+  plan.applyMutations(buildMutations(plan, overrides));
+  return plan;
 }
 
-test('writes an unlocked Quickest entry with its night load', () => {
-  expect(acceptNight(createRows())).toMatchObject({
-    recipeId: 'dal',
-    strategy: 'quickest',
-    servings: 3,
-    nightLoad: 'busy',
-    locked: false,
-  });
+test('writes an unlocked Quickest entry with its nightLoad', () => {
+  expect(acceptDal(new TestPlan()).groups).toMatchObject([
+    { recipeId: 'dal', strategy: 'quickest', servings: 3, nightLoad: 'busy', locked: false },
+  ]);
 });
 
-test('locks the entry of a night that the user locked', () => {
-  expect(acceptNight(createRows(), { status: 'locked' })?.locked).toBe(true);
+test('locks the entry of a slot that the user locked', () => {
+  expect(acceptDal(new TestPlan(), { status: 'locked' }).groups).toMatchObject([{ locked: true }]);
 });
 
-test('replaces an unlocked entry', () => {
-  expect(acceptNight(createRows(createEntry({ recipeId: 'soup' })))?.recipeId).toBe('dal');
+test('replaces every unlocked entry of the date', () => {
+  const plan = new TestPlan({ recipeId: 'soup' }, { recipeId: 'salad' });
+  expect(acceptDal(plan).describeGroups()).toEqual(['Mon 18 dal']);
 });
 
-test('keeps the id of an entry whose recipe is unchanged', () => {
-  expect(acceptNight(createRows(createEntry({ id: 'old', recipeId: 'dal' })))?.id).toBe('old');
+test('the replacement inherits the exclusions', () => {
+  const plan = new TestPlan({ recipeId: 'soup', excludedFoodKeys: ['cilantro'] });
+  expect(acceptDal(plan).getGroup('dal').excludedFoodKeys).toEqual(['cilantro']);
 });
 
-test('removes the entry of a cleared night', () => {
-  expect(
-    acceptNight(createRows(createEntry()), { status: 'cleared', recipe: null }),
-  ).toBeUndefined();
+test('keeps the entries of a date whose recipe is unchanged', () => {
+  const plan = new TestPlan({ id: 'a', recipeId: 'dal' }, { id: 'b', recipeId: 'salad' });
+  expect(acceptDal(plan).groups).toMatchObject([{ ids: ['a'] }, { ids: ['b'] }]);
 });
 
-test('writes nothing for a fixed night', () => {
-  const rows = createRows(createEntry({ kind: 'leftovers', recipeId: null }));
-  expect(buildMutations(rows, { status: 'fixed', recipe: null })).toEqual([]);
+test('dates an undated entry of the recipe, at its own servings', () => {
+  const plan = new TestPlan({ id: 'a', date: null, recipeId: 'dal', servings: 6 });
+  expect(acceptDal(plan).groups).toMatchObject([{ ids: ['a'], date: MONDAY, servings: 6 }]);
 });
 
-test.each(['soup', 'dal'])(
-  'dal is rejected for a night of %s that another member locked in the meantime',
-  (recipeId) => {
-    const mutations = buildMutations(createRows(createEntry({ recipeId, locked: false })));
-    const serverRows = createRows(createEntry({ recipeId, locked: true }));
-    expect(() => applyMutations(serverRows, mutations)).toThrow('date_locked');
-  },
-);
+test('replaces a locked entry that the user unlocked in the proposal', () => {
+  const plan = new TestPlan({ id: 'a', recipeId: 'soup', locked: true });
+  expect(acceptDal(plan, { unlockedEntryIds: ['a'] }).describeGroups()).toEqual(['Mon 18 dal']);
+});
+
+test('removes the entry of a cleared slot', () => {
+  const plan = new TestPlan({ recipeId: 'soup' });
+  expect(acceptDal(plan, { status: 'cleared', recipe: null }).groups).toEqual([]);
+});
+
+test('writes nothing for a fixed slot', () => {
+  const plan = new TestPlan({ kind: 'leftovers', recipeId: null });
+  expect(buildMutations(plan, { status: 'fixed', recipe: null })).toEqual([]);
+});
+
+test('keeps an entry that another member locked in the meantime', () => {
+  const mutations = buildMutations(new TestPlan({ id: 'a', recipeId: 'soup', locked: false }));
+  const serverPlan = new TestPlan({ id: 'a', recipeId: 'soup', locked: true });
+  serverPlan.applyMutations(mutations);
+  expect(serverPlan.describeGroups()).toEqual(['Mon 18 soup', 'Mon 18 dal']);
+});

@@ -1,51 +1,62 @@
-import type { Mutation } from '../../sync/mutation.ts';
-import type { ScopeRows } from '../../sync/scope-rows.ts';
-import { buildAddEntryMutations } from '../plan-edits.ts';
-import { findPlanEntryByDate, type PlanEntry } from '../plan-entry.ts';
-import type { ProposedNight } from './proposal.ts';
+import { getDatePart } from '../../time/local-date-time.ts';
+import {
+  buildAddMutations,
+  buildRemoveMutations,
+  buildUpdateMutation,
+  type NewEntry,
+  type PlanEditContext,
+} from '../plan-edits.ts';
+import type { PlanGroup } from '../plan-groups.ts';
+import type { PlanMutation } from '../plan-mutations.ts';
+import { listUndatedGroups } from '../plan-queries.ts';
+import type { PlanSlot } from './proposal.ts';
 
-/** Never writes `locked: false`, which would override a lock that an offline member has queued. */
-function buildUpdateMutation(entry: PlanEntry, { nightLoad, status }: ProposedNight): Mutation {
-  return {
-    type: 'updatePlanEntry',
-    id: entry.id,
-    changes: { nightLoad, strategy: 'quickest', ...(status === 'locked' && { locked: true }) },
-    isProposed: true,
+/** A date that keeps one of its recipes keeps all of its entries. Otherwise all are replaced. */
+function buildContentMutations(
+  context: PlanEditContext,
+  dateGroups: PlanGroup[],
+  { date, recipe, servings, nightLoad, status }: PlanSlot,
+): PlanMutation[] {
+  if (!recipe) return buildRemoveMutations(context.groups, dateGroups);
+  const locked = status === 'locked';
+  const hasRecipe = (group: PlanGroup): boolean => group.recipeId === recipe.id;
+  const keptGroup = dateGroups.find(hasRecipe);
+  if (keptGroup) {
+    // `locked: false` would override a lock that an offline member has queued.
+    const changes = { nightLoad, strategy: 'quickest', ...(locked && { locked }) } as const;
+    return [buildUpdateMutation(keptGroup, changes)];
+  }
+  const undatedGroup = listUndatedGroups(context.groups, getDatePart(context.now)).find(hasRecipe);
+  const newEntry: NewEntry = {
+    date,
+    kind: 'recipe',
+    recipeId: recipe.id,
+    strategy: 'quickest',
+    servings: undatedGroup?.servings ?? servings,
+    nightLoad,
+    locked,
   };
+  return buildAddMutations(context, newEntry, dateGroups);
 }
 
-function buildNightMutations(
-  rows: ScopeRows,
-  night: ProposedNight,
-  generateId: () => string,
-): Mutation[] {
-  const { date, recipe, servings, nightLoad, status } = night;
-  const entry = findPlanEntryByDate(rows.planEntries, date);
-  if (!recipe) return entry ? [{ type: 'deletePlanEntry', id: entry.id, isProposed: true }] : [];
-  if (entry?.recipeId === recipe.id) return [buildUpdateMutation(entry, night)];
-  return buildAddEntryMutations(
-    rows,
-    {
-      id: generateId(),
-      date,
-      kind: 'recipe',
-      recipeId: recipe.id,
-      strategy: 'quickest',
-      servings,
-      nightLoad,
-      locked: status === 'locked',
-    },
-    recipe,
-  );
+function markProposed(mutation: PlanMutation): PlanMutation {
+  return mutation.type === 'updatePlanEntries' ? { ...mutation, isProposed: true } : mutation;
 }
 
-/** Returns the mutations that make the plan equal to `nights`. Fixed nights are not written. */
+function buildSlotMutations(context: PlanEditContext, slot: PlanSlot): PlanMutation[] {
+  const dateGroups = context.groups.filter((group) => group.date === slot.date);
+  const unlockMutations = dateGroups
+    .filter(({ id, locked }) => locked && slot.unlockedEntryIds.includes(id))
+    .map((group) => buildUpdateMutation(group, { locked: false }));
+  return [...unlockMutations, ...buildContentMutations(context, dateGroups, slot).map(markProposed)];
+}
+
+/** Returns the mutations that make the plan equal to `slots`. Fixed slots are not written. */
 export function buildAcceptMutations(
-  rows: ScopeRows,
-  nights: readonly ProposedNight[],
-  generateId: () => string,
-): Mutation[] {
-  return nights
-    .filter((night) => night.status !== 'fixed')
-    .flatMap((night) => buildNightMutations(rows, night, generateId));
+  context: PlanEditContext,
+  slots: readonly PlanSlot[],
+): PlanMutation[] {
+  return slots
+    .filter((slot) => slot.status !== 'fixed')
+    .flatMap((slot) => buildSlotMutations(context, slot));
 }

@@ -7,12 +7,12 @@ import { sampleItems, type Random } from './random.ts';
 
 /** Bounds the search, so that its duration does not grow with the catalog. */
 const MAX_CANDIDATE_COUNT = 100;
-/** Recent recipes fill a shorter list to this length, which leaves a choice for every night. */
+/** Recent recipes fill a shorter list to this length, which leaves a choice for every slot. */
 const MIN_CANDIDATE_COUNT = 30;
 
 export type Candidates = Record<NightLoad, CatalogRecipe[]>;
 
-/** Samples the recipes that satisfy rules 1 and 2 for each night load. */
+/** Samples the recipes that satisfy rules 1 and 2 for each `nightLoad`. */
 export function sampleCandidates(
   context: ProposalContext,
   { recentRecipeIds }: PlanHistory,

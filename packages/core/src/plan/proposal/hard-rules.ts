@@ -3,10 +3,10 @@ import type { CatalogRecipe } from '../../recipes/recipe.ts';
 import type { NightLoad } from '../night-load.ts';
 import type { ProposalContext } from './proposal.ts';
 
-export const MAX_BUSY_NIGHT_MINUTES = 20;
+export const MAX_BUSY_TOTAL_MINUTES = 20;
 
-/** The hard rule that left a night without a recipe. */
-export type EmptyReason = 'restrictions' | 'busyNightTime' | 'noRepeat';
+/** The hard rule that left a slot without a recipe. */
+export type EmptyReason = 'restrictions' | 'timeLimit' | 'noRepeat';
 
 /** Rule 1: the household has access to the recipe, and it suits every member. */
 export function isRecipeAllowed(recipe: CatalogRecipe, { restrictions }: ProposalContext): boolean {
@@ -17,10 +17,10 @@ export function listAllowedRecipes(context: ProposalContext): CatalogRecipe[] {
   return [...context.recipesById.values()].filter((recipe) => isRecipeAllowed(recipe, context));
 }
 
-/** Rule 2: on a busy night the Quickest time is known and at most `MAX_BUSY_NIGHT_MINUTES`. */
+/** Rule 2: in a busy slot the Quickest time is known and at most `MAX_BUSY_TOTAL_MINUTES`. */
 export function fitsNightLoad(recipe: CatalogRecipe, nightLoad: NightLoad): boolean {
   const { totalMinutes } = recipe.strategies.quickest;
-  return nightLoad === 'light' || (totalMinutes !== null && totalMinutes <= MAX_BUSY_NIGHT_MINUTES);
+  return nightLoad === 'light' || (totalMinutes !== null && totalMinutes <= MAX_BUSY_TOTAL_MINUTES);
 }
 
 /** Rule 3: a recipe appears once in a week. */
@@ -28,9 +28,9 @@ export function isNewToWeek(recipe: CatalogRecipe, weekRecipeIds: ReadonlySet<st
   return !weekRecipeIds.has(recipe.id);
 }
 
-/** Explains an open night that `proposeWeek` left empty. */
+/** Explains an open slot that `proposeWeek` left empty. */
 export function getEmptyReason(context: ProposalContext, nightLoad: NightLoad): EmptyReason {
   const recipes = listAllowedRecipes(context);
   if (recipes.length === 0) return 'restrictions';
-  return recipes.some((recipe) => fitsNightLoad(recipe, nightLoad)) ? 'noRepeat' : 'busyNightTime';
+  return recipes.some((recipe) => fitsNightLoad(recipe, nightLoad)) ? 'noRepeat' : 'timeLimit';
 }

@@ -1,18 +1,18 @@
 import { expect, test } from 'vitest';
-import { createContext, createNights, createRecipe } from '../test/plan-fixtures.ts';
+import { createContext, createSlots, createRecipe } from '../test/plan-fixtures.ts';
 import { listAlternatives } from './list-alternatives.ts';
 
 /** The first two of `recipes` are Monday's and Tuesday's; Tuesday is busy. */
 function listTuesdayAlternativeIds(recipes: ReturnType<typeof createRecipe>[]) {
   const context = createContext(recipes);
-  const nights = createNights(context, ['light', 'busy']).map((night, index) => ({
-    ...night,
+  const slots = createSlots(context, ['light', 'busy']).map((slot, index) => ({
+    ...slot,
     recipe: recipes[index]!,
   }));
-  return listAlternatives(context, nights, nights[1]!, 4).map((recipe) => recipe.id);
+  return listAlternatives(context, slots, slots[1]!, 4).map((recipe) => recipe.id);
 }
 
-test('omits the recipes of the week and those too slow for the night', () => {
+test('omits the recipes of the week and those too slow for the slot', () => {
   const recipes = [
     createRecipe('monday'),
     createRecipe('tuesday'),

@@ -1,38 +1,42 @@
-import type { MainProtein } from '../../recipes/recipe.ts';
+import type { CatalogRecipe, MainProtein } from '../../recipes/recipe.ts';
 import { addCalendarDays, DAYS_PER_WEEK } from '../../time/calendar-date.ts';
-import { findPlannedRecipe, type ProposalContext, type ProposedNight } from './proposal.ts';
+import { listPlannedRecipes, type ProposalContext, type PlanSlot } from './proposal.ts';
 
 const RECENT_DAY_COUNT = 3 * DAYS_PER_WEEK;
 
-/** What the plan holds outside the proposed nights. */
+/** What the plan holds outside the proposed slots. */
 export interface PlanHistory {
   /** The recipes of the last three weeks, and those of the proposal that is being replaced. */
   recentRecipeIds: ReadonlySet<string>;
-  /** Main proteins of the two nights before the first proposed night, in date order. */
+  /** Main proteins of the two dates before the first proposed slot, in date order. */
   precedingProteins: (MainProtein | null)[];
-  /** Main proteins of the two nights after the last proposed night, in date order. */
+  /** Main proteins of the two dates after the last proposed slot, in date order. */
   followingProteins: (MainProtein | null)[];
 }
 
-/** `nights` are consecutive dates. */
+function getMainProtein([mainRecipe]: CatalogRecipe[]): MainProtein | null {
+  return mainRecipe?.mainProtein ?? null;
+}
+
+/** `slots` are consecutive dates. */
 export function buildPlanHistory(
   context: ProposalContext,
-  nights: readonly ProposedNight[],
+  slots: readonly PlanSlot[],
 ): PlanHistory {
-  const firstDate = nights[0]?.date ?? context.today;
-  const listRecipes = (dayOffset: number, length: number): ProposedNight['recipe'][] =>
-    Array.from({ length }, (_, index) =>
-      findPlannedRecipe(context, addCalendarDays(firstDate, dayOffset + index)),
+  const firstDate = slots[0]?.date ?? context.today;
+  const listRecipesByDay = (dayOffset: number, length: number): CatalogRecipe[][] =>
+    Array.from({ length }, (_, index) => addCalendarDays(firstDate, dayOffset + index)).map((date) =>
+      listPlannedRecipes(context, date).map(({ recipe }) => recipe),
     );
-  const recentRecipes = listRecipes(-RECENT_DAY_COUNT, RECENT_DAY_COUNT);
-  const replacedRecipes = nights
+  const recentRecipes = listRecipesByDay(-RECENT_DAY_COUNT, RECENT_DAY_COUNT);
+  const replacedRecipes = slots
     .filter(({ status }) => status === 'open')
     .map(({ recipe }) => recipe);
   return {
     recentRecipeIds: new Set(
-      [...recentRecipes, ...replacedRecipes].flatMap((recipe) => recipe?.id ?? []),
+      [...recentRecipes.flat(), ...replacedRecipes].flatMap((recipe) => recipe?.id ?? []),
     ),
-    precedingProteins: recentRecipes.slice(-2).map((recipe) => recipe?.mainProtein ?? null),
-    followingProteins: listRecipes(nights.length, 2).map((recipe) => recipe?.mainProtein ?? null),
+    precedingProteins: recentRecipes.slice(-2).map(getMainProtein),
+    followingProteins: listRecipesByDay(slots.length, 2).map(getMainProtein),
   };
 }

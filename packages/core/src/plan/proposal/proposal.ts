@@ -2,74 +2,119 @@ import type { DietaryRestrictions } from '../../diets/diets.ts';
 import type { CatalogRecipe } from '../../recipes/recipe.ts';
 import type { CalendarDate } from '../../time/calendar-date.ts';
 import type { NightLoad } from '../night-load.ts';
-import type { Dinner } from '../perishables.ts';
-import type { PlanEntryFields } from '../plan-entry.ts';
+import type { PlanGroup } from '../plan-groups.ts';
+import { listDateGroups, type GroupsByDate } from '../plan-queries.ts';
 
 export interface ProposalContext {
   /** Library, signature and imported recipes. */
   recipesById: ReadonlyMap<string, CatalogRecipe>;
   /** The whole plan, earlier weeks included. */
-  entriesByDate: ReadonlyMap<CalendarDate, PlanEntryFields>;
+  groupsByDate: GroupsByDate;
+  /** The groups for which something was bought. They count as locked. */
+  shoppedEntryIds?: readonly string[];
   /** The combined restrictions of every household member. */
   restrictions: DietaryRestrictions;
   defaultServings: number;
   today: CalendarDate;
 }
 
-/** One night of a week that the user has not accepted yet. */
-export interface ProposedNight extends Dinner {
+export interface PlannedRecipe {
+  recipe: CatalogRecipe;
+  servings: number;
+}
+
+/** One date of a week that the user has not accepted yet. */
+export interface PlanSlot {
   date: CalendarDate;
   nightLoad: NightLoad;
   /**
-   * `proposeWeek` fills only `open` nights. `locked` and `cleared` are the user's choices within the
-   * proposal. A `fixed` night mirrors the plan: it is past, or its entry must stay.
+   * `proposeWeek` fills only `open` slots. `locked` and `cleared` are the user's choices within the
+   * proposal. A `fixed` slot mirrors the plan: it is past, or one of its entries must stay.
    */
   status: 'open' | 'locked' | 'cleared' | 'fixed';
+  recipe: CatalogRecipe | null;
+  servings: number;
+  /** The date's recipes other than `recipe`, which stay in the plan. */
+  additionalRecipes: PlannedRecipe[];
+  /** The groups that the user unlocked within the proposal. */
+  unlockedEntryIds: string[];
 }
 
-export function findPlannedRecipe(
-  { entriesByDate, recipesById }: ProposalContext,
-  date: CalendarDate,
-): CatalogRecipe | null {
-  const recipeId = entriesByDate.get(date)?.recipeId;
-  return recipeId ? (recipesById.get(recipeId) ?? null) : null;
-}
-
-export function createOpenNight(
-  context: ProposalContext,
-  date: CalendarDate,
-  nightLoad: NightLoad,
-): ProposedNight {
-  const servings = context.entriesByDate.get(date)?.servings ?? context.defaultServings;
-  return { date, nightLoad, status: 'open', recipe: null, servings };
-}
-
-function isDateFixed({ entriesByDate, today }: ProposalContext, date: CalendarDate): boolean {
-  const entry = entriesByDate.get(date);
-  return date < today || (entry !== undefined && (entry.locked || entry.kind !== 'recipe'));
-}
-
-/** Fixes each night that the current plan does not allow to change, and opens those that it does. */
-export function reconcileNights(
-  context: ProposalContext,
-  nights: readonly ProposedNight[],
-): ProposedNight[] {
-  return nights.map((night) => {
-    if (!isDateFixed(context, night.date)) {
-      return night.status === 'fixed' ? { ...night, status: 'open' } : night;
-    }
-    return {
-      ...createOpenNight(context, night.date, night.nightLoad),
-      status: 'fixed',
-      recipe: findPlannedRecipe(context, night.date),
-    };
+/** Lists the available recipes that are cooked on `date`, the main one first. */
+export function listPlannedRecipes(context: ProposalContext, date: CalendarDate): PlannedRecipe[] {
+  return listDateGroups(context, date).flatMap(({ kind, recipeId, servings }) => {
+    const recipe = kind === 'recipe' && context.recipesById.get(recipeId ?? '');
+    return recipe ? { recipe, servings } : [];
   });
 }
 
-export function updateNight(
-  nights: readonly ProposedNight[],
+export function createOpenSlot(
+  context: ProposalContext,
   date: CalendarDate,
-  changes: Partial<ProposedNight>,
-): ProposedNight[] {
-  return nights.map((night) => (night.date === date ? { ...night, ...changes } : night));
+  nightLoad: NightLoad,
+): PlanSlot {
+  return {
+    date,
+    nightLoad,
+    status: 'open',
+    recipe: null,
+    servings: listDateGroups(context, date)[0]?.servings ?? context.defaultServings,
+    additionalRecipes: [],
+    unlockedEntryIds: [],
+  };
+}
+
+export function createFixedSlot(
+  context: ProposalContext,
+  date: CalendarDate,
+  nightLoad: NightLoad,
+): PlanSlot {
+  const [mainRecipe, ...additionalRecipes] = listPlannedRecipes(context, date);
+  const slot = createOpenSlot(context, date, nightLoad);
+  return { ...slot, ...mainRecipe, additionalRecipes, status: 'fixed' };
+}
+
+/** A proposal replaces only uncooked recipes. */
+function isReplaceable({ kind, cookedAt }: PlanGroup): boolean {
+  return kind === 'recipe' && cookedAt === null;
+}
+
+function isSlotFixed(context: ProposalContext, { date, unlockedEntryIds }: PlanSlot): boolean {
+  const { shoppedEntryIds = [], today } = context;
+  const isLocked = ({ id, locked }: PlanGroup): boolean =>
+    (locked || shoppedEntryIds.includes(id)) && !unlockedEntryIds.includes(id);
+  const groups = listDateGroups(context, date);
+  return date < today || groups.some((group) => !isReplaceable(group) || isLocked(group));
+}
+
+/** Fixes each slot that the current plan does not allow to change, and opens those that it does. */
+export function reconcileSlots(context: ProposalContext, slots: readonly PlanSlot[]): PlanSlot[] {
+  return slots.map((slot) => {
+    if (isSlotFixed(context, slot)) return createFixedSlot(context, slot.date, slot.nightLoad);
+    return slot.status === 'fixed' ? { ...slot, status: 'open', additionalRecipes: [] } : slot;
+  });
+}
+
+export function updateSlot(
+  slots: readonly PlanSlot[],
+  date: CalendarDate,
+  changes: Partial<PlanSlot>,
+): PlanSlot[] {
+  return slots.map((slot) => (slot.date === date ? { ...slot, ...changes } : slot));
+}
+
+export function canToggleLock(context: ProposalContext, { date, recipe }: PlanSlot): boolean {
+  return recipe !== null && listDateGroups(context, date).every(isReplaceable);
+}
+
+/** Unlocking a fixed slot leaves the plan unchanged until the proposal is accepted. */
+export function toggleSlotLock(
+  context: ProposalContext,
+  slots: readonly PlanSlot[],
+  { date, status }: PlanSlot,
+): PlanSlot[] {
+  if (status !== 'fixed')
+    return updateSlot(slots, date, { status: status === 'open' ? 'locked' : 'open' });
+  const unlockedEntryIds = listDateGroups(context, date).map((group) => group.id);
+  return reconcileSlots(context, updateSlot(slots, date, { unlockedEntryIds }));
 }

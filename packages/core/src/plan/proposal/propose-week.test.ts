@@ -4,8 +4,9 @@ import type { NightLoad } from '../night-load.ts';
 import {
   createContext,
   createEntry,
-  createNights,
+  createSlots,
   createRecipe,
+  MONDAY,
   TUESDAY,
 } from '../test/plan-fixtures.ts';
 import { getEmptyReason } from './hard-rules.ts';
@@ -13,13 +14,13 @@ import type { ProposalContext } from './proposal.ts';
 import { proposeWeek } from './propose-week.ts';
 
 function proposeRecipeIds(context: ProposalContext, nightLoads: NightLoad[], seed = 1) {
-  return proposeWeek(context, createNights(context, nightLoads), seed).map(
-    (night) => night.recipe?.id ?? null,
+  return proposeWeek(context, createSlots(context, nightLoads), seed).map(
+    (slot) => slot.recipe?.id ?? null,
   );
 }
 
 describe('hard rules', () => {
-  test('a busy night gets a recipe of 20 minutes or less', () => {
+  test('a busy slot gets a recipe of 20 minutes or less', () => {
     const context = createContext([
       createRecipe('slow', { minutes: 21 }),
       createRecipe('fast', { minutes: 20 }),
@@ -27,12 +28,12 @@ describe('hard rules', () => {
     expect(proposeRecipeIds(context, ['busy', 'busy'])).toEqual(['fast', null]);
   });
 
-  test('an import with an unknown time is proposed for a light night only', () => {
+  test('an import with an unknown time is proposed for a light slot only', () => {
     const context = createContext([createRecipe('import', { source: 'import', minutes: null })]);
     expect(proposeRecipeIds(context, ['busy', 'light'])).toEqual([null, 'import']);
   });
 
-  test('a diet is not relaxed to fill a night', () => {
+  test('a diet is not relaxed to fill a slot', () => {
     const context = createContext([createRecipe('burger', { lines: ['1 lb ground beef'] })], {
       restrictions: { diets: ['vegetarian'], allergens: [] },
     });
@@ -61,24 +62,44 @@ describe('hard rules', () => {
     expect(proposeRecipeIds(context, ['light', 'light'])).toEqual([null, 'soup']);
   });
 
-  test('a Leftovers night stays', () => {
+  test('a Leftovers slot stays', () => {
     const context = createContext([createRecipe('soup')], {
       entries: [createEntry({ kind: 'leftovers', recipeId: null })],
     });
-    expect(proposeWeek(context, createNights(context, ['light']), 1)).toMatchObject([
+    expect(proposeWeek(context, createSlots(context, ['light']), 1)).toMatchObject([
       { status: 'fixed', recipe: null },
     ]);
   });
 
-  test('a past night stays empty', () => {
+  test.each([
+    { description: 'cooked', fields: { cookedAt: `${MONDAY}T12:00:00` } },
+    { description: 'shopped', fields: { id: 'shopped' } },
+  ])('an unlocked $description entry stays', ({ fields }) => {
+    const context = createContext([createRecipe('soup'), createRecipe('dal')], {
+      entries: [createEntry({ recipeId: 'soup', locked: false, ...fields })],
+      shoppedEntryIds: ['shopped'],
+    });
+    expect(proposeWeek(context, createSlots(context, ['light']), 1)).toMatchObject([
+      { status: 'fixed', recipe: { id: 'soup' } },
+    ]);
+  });
+
+  test('the second recipe of a locked date is not repeated', () => {
+    const context = createContext([createRecipe('soup'), createRecipe('salad')], {
+      entries: [createEntry({ recipeId: 'soup' }), createEntry({ recipeId: 'salad', locked: true })],
+    });
+    expect(proposeRecipeIds(context, ['light', 'light'])).toEqual(['soup', null]);
+  });
+
+  test('a past slot stays empty', () => {
     const context = createContext([createRecipe('soup')], { today: TUESDAY });
     expect(proposeRecipeIds(context, ['light'])).toEqual([null]);
   });
 
-  test.each(['locked', 'cleared'] as const)('a night that the user %s is unchanged', (status) => {
+  test.each(['locked', 'cleared'] as const)('a slot that the user %s is unchanged', (status) => {
     const context = createContext([createRecipe('soup')]);
-    const nights = createNights(context, ['light']).map((night) => ({ ...night, status }));
-    expect(proposeWeek(context, nights, 1)).toEqual(nights);
+    const slots = createSlots(context, ['light']).map((slot) => ({ ...slot, status }));
+    expect(proposeWeek(context, slots, 1)).toEqual(slots);
   });
 });
 
@@ -105,7 +126,17 @@ describe('scores', () => {
     expect(proposeRecipeIds(context, ['light'])).toEqual(['soup']);
   });
 
-  test('prefers a longer dinner on a light night', () => {
+  test('a busy slot for 8 gets the recipe that stays shortest', () => {
+    const recipes = [35, 22, 30].map((minutes) => {
+      const recipe = createRecipe(`${minutes} minutes`);
+      const quickest = { ...recipe.strategies.quickest, minutesByServings: Array(12).fill(minutes) };
+      return { ...recipe, strategies: { ...recipe.strategies, quickest } };
+    });
+    const context = createContext(recipes, { defaultServings: 8 });
+    expect(proposeRecipeIds(context, ['busy'])).toEqual(['22 minutes']);
+  });
+
+  test('prefers a longer recipe on a light slot', () => {
     const context = createContext([
       createRecipe('fast', { minutes: 15 }),
       createRecipe('slow', { minutes: 30 }),
@@ -114,7 +145,7 @@ describe('scores', () => {
   });
 
   test.each([{ mainProtein: 'fish' }, { cuisine: 'Thai' }] as const)(
-    'avoids a second dinner with %o',
+    'avoids a second recipe with %o',
     (attributes) => {
       const recipes = [
         createRecipe('locked', attributes),
@@ -127,7 +158,7 @@ describe('scores', () => {
     },
   );
 
-  test('repeats a recent recipe rather than extend a two-night protein run from the previous week', () => {
+  test('repeats a recent recipe rather than extend a two-day protein run from the previous week', () => {
     const recipes = [
       ...['saturday', 'sunday', 'third'].map((id) => createRecipe(id, { mainProtein: 'chicken' })),
       createRecipe('tofu', { mainProtein: 'tofu' }),
@@ -140,7 +171,7 @@ describe('scores', () => {
     expect(proposeRecipeIds(createContext(recipes, { entries }), ['light'])).toEqual(['tofu']);
   });
 
-  test('prefers the dinner that finishes an opened perishable', () => {
+  test('prefers the recipe that finishes an opened perishable', () => {
     const recipes = [
       createRecipe('locked', { lines: ['1/2 bunch cilantro'] }),
       createRecipe('dill', { lines: ['1/2 bunch dill'] }),
@@ -171,10 +202,10 @@ describe('seed', () => {
     );
   });
 
-  test('proposing again replaces every open dinner', () => {
-    const firstWeek = proposeWeek(context, createNights(context, nightLoads), 7);
+  test('proposing again replaces every open recipe', () => {
+    const firstWeek = proposeWeek(context, createSlots(context, nightLoads), 7);
     const secondWeek = proposeWeek(context, firstWeek, 7);
-    expect(new Set([...firstWeek, ...secondWeek].map((night) => night.recipe)).size).toBe(6);
+    expect(new Set([...firstWeek, ...secondWeek].map((slot) => slot.recipe)).size).toBe(6);
   });
 });
 
@@ -187,7 +218,7 @@ describe('getEmptyReason', () => {
   });
 
   test('names the time limit when no allowed recipe is fast enough', () => {
-    expect(getEmptyReason(createContext([burger]), 'busy')).toBe('busyNightTime');
+    expect(getEmptyReason(createContext([burger]), 'busy')).toBe('timeLimit');
   });
 
   test('names the repeat rule when a recipe would otherwise fit', () => {

@@ -1,22 +1,22 @@
 import type { CatalogRecipe } from '../../recipes/recipe.ts';
 import { sampleCandidates, type Candidates } from './candidates.ts';
 import { isNewToWeek } from './hard-rules.ts';
-import { buildNightSlot, type NightSlot } from './night-slot.ts';
+import { buildScoringContext, type ScoringContext } from './scoring-context.ts';
 import { buildPlanHistory, type PlanHistory } from './plan-history.ts';
 import {
-  reconcileNights,
-  updateNight,
+  reconcileSlots,
+  updateSlot,
   type ProposalContext,
-  type ProposedNight,
+  type PlanSlot,
 } from './proposal.ts';
 import { createRandom, sampleItems, type Random } from './random.ts';
 import { scoreRecipe } from './scores.ts';
 
 const ROUND_COUNT = 24;
-const NIGHTS_PER_ROUND = 3;
+const SLOTS_PER_ROUND = 3;
 const PERTURBATION_SAMPLE_SIZE = 12;
-/** Below the score of any week of recipes, so that no round trades a dinner for an empty night. */
-const EMPTY_NIGHT_SCORE = -10_000;
+/** Below the score of any week of recipes, so that no round trades a recipe for an empty slot. */
+const EMPTY_SLOT_SCORE = -10_000;
 
 interface Search {
   candidates: Candidates;
@@ -24,20 +24,20 @@ interface Search {
   random: Random;
 }
 
-function listOpenNights(nights: ProposedNight[]): ProposedNight[] {
-  return nights.filter((night) => night.status === 'open');
+function listOpenSlots(slots: PlanSlot[]): PlanSlot[] {
+  return slots.filter((slot) => slot.status === 'open');
 }
 
-function removeRecipes(nights: ProposedNight[], targetNights: ProposedNight[]): ProposedNight[] {
-  return targetNights.reduce((week, { date }) => updateNight(week, date, { recipe: null }), nights);
+function removeRecipes(slots: PlanSlot[], targetSlots: PlanSlot[]): PlanSlot[] {
+  return targetSlots.reduce((week, { date }) => updateSlot(week, date, { recipe: null }), slots);
 }
 
-function findBestRecipe(recipes: CatalogRecipe[], slot: NightSlot): CatalogRecipe | null {
+function findBestRecipe(recipes: CatalogRecipe[], scoring: ScoringContext): CatalogRecipe | null {
   let bestRecipe: CatalogRecipe | null = null;
   let bestScore = -Infinity;
   for (const recipe of recipes) {
-    if (!isNewToWeek(recipe, slot.weekRecipeIds)) continue;
-    const score = scoreRecipe(recipe, slot);
+    if (!isNewToWeek(recipe, scoring.weekRecipeIds)) continue;
+    const score = scoreRecipe(recipe, scoring);
     if (score <= bestScore) continue;
     bestRecipe = recipe;
     bestScore = score;
@@ -46,45 +46,45 @@ function findBestRecipe(recipes: CatalogRecipe[], slot: NightSlot): CatalogRecip
 }
 
 /**
- * Gives each of `targetNights` in turn its best recipe. The first chooses from a small random
+ * Gives each of `targetSlots` in turn its best recipe. The first chooses from a small random
  * sample, which moves the search out of a local optimum.
  */
-function fillNights(
-  nights: ProposedNight[],
-  targetNights: ProposedNight[],
+function fillSlots(
+  slots: PlanSlot[],
+  targetSlots: PlanSlot[],
   { candidates, history, random }: Search,
-): ProposedNight[] {
-  let week = removeRecipes(nights, targetNights);
-  targetNights.forEach((night, index) => {
-    const recipes = candidates[night.nightLoad];
+): PlanSlot[] {
+  let week = removeRecipes(slots, targetSlots);
+  targetSlots.forEach((slot, index) => {
+    const recipes = candidates[slot.nightLoad];
     const choices = index === 0 ? sampleItems(recipes, PERTURBATION_SAMPLE_SIZE, random) : recipes;
-    const recipe = findBestRecipe(choices, buildNightSlot(week, night, history));
-    week = updateNight(week, night.date, { recipe });
+    const recipe = findBestRecipe(choices, buildScoringContext(week, slot, history));
+    week = updateSlot(week, slot.date, { recipe });
   });
   return week;
 }
 
-/** Adds the open nights one by one, so that each pair of dinners is scored once. */
-function scoreWeek(nights: ProposedNight[], history: PlanHistory): number {
-  const openNights = listOpenNights(nights);
-  let week = removeRecipes(nights, openNights);
+/** Adds the open slots one by one, so that each pair of recipes is scored once. */
+function scoreWeek(slots: PlanSlot[], history: PlanHistory): number {
+  const openSlots = listOpenSlots(slots);
+  let week = removeRecipes(slots, openSlots);
   let score = 0;
-  for (const night of openNights) {
-    score += night.recipe
-      ? scoreRecipe(night.recipe, buildNightSlot(week, night, history))
-      : EMPTY_NIGHT_SCORE;
-    week = updateNight(week, night.date, night);
+  for (const slot of openSlots) {
+    score += slot.recipe
+      ? scoreRecipe(slot.recipe, buildScoringContext(week, slot, history))
+      : EMPTY_SLOT_SCORE;
+    week = updateSlot(week, slot.date, slot);
   }
   return score;
 }
 
-/** Refills a few random nights in each round, and keeps the result if the week scores higher. */
-function improveWeek(nights: ProposedNight[], search: Search): ProposedNight[] {
-  let bestWeek = nights;
-  let bestScore = scoreWeek(nights, search.history);
+/** Refills a few random slots in each round, and keeps the result if the week scores higher. */
+function improveWeek(slots: PlanSlot[], search: Search): PlanSlot[] {
+  let bestWeek = slots;
+  let bestScore = scoreWeek(slots, search.history);
   for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) {
-    const targetNights = sampleItems(listOpenNights(nights), NIGHTS_PER_ROUND, search.random);
-    const week = fillNights(bestWeek, targetNights, search);
+    const targetSlots = sampleItems(listOpenSlots(slots), SLOTS_PER_ROUND, search.random);
+    const week = fillSlots(bestWeek, targetSlots, search);
     const score = scoreWeek(week, search.history);
     if (score <= bestScore) continue;
     bestWeek = week;
@@ -94,23 +94,23 @@ function improveWeek(nights: ProposedNight[], search: Search): ProposedNight[] {
 }
 
 /**
- * Chooses a recipe for every open night of `currentNights`, which are consecutive dates. The result
- * satisfies the rules in hard-rules.ts and seeks the highest total of scores.ts. A night that no
+ * Chooses a recipe for every open slot of `currentSlots`, which are consecutive dates. The result
+ * satisfies the rules in hard-rules.ts and seeks the highest total of scores.ts. A slot that no
  * recipe fits stays empty. Equal arguments give an equal result.
  */
 export function proposeWeek(
   context: ProposalContext,
-  currentNights: readonly ProposedNight[],
+  currentSlots: readonly PlanSlot[],
   seed: number,
-): ProposedNight[] {
-  const nights = reconcileNights(context, currentNights);
+): PlanSlot[] {
+  const slots = reconcileSlots(context, currentSlots);
   const random = createRandom(seed);
-  const history = buildPlanHistory(context, nights);
+  const history = buildPlanHistory(context, slots);
   const search = { candidates: sampleCandidates(context, history, random), history, random };
 
-  // Busy nights choose first, since a light night could otherwise take the last fast recipe.
-  const targetNights = ['busy', 'light'].flatMap((nightLoad) =>
-    listOpenNights(nights).filter((night) => night.nightLoad === nightLoad),
+  // Busy slots choose first, since a light slot could otherwise take the last fast recipe.
+  const targetSlots = ['busy', 'light'].flatMap((nightLoad) =>
+    listOpenSlots(slots).filter((slot) => slot.nightLoad === nightLoad),
   );
-  return improveWeek(fillNights(nights, targetNights, search), search);
+  return improveWeek(fillSlots(slots, targetSlots, search), search);
 }

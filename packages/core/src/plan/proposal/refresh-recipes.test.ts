@@ -1,16 +1,16 @@
 import { expect, test } from 'vitest';
 import type { Recipe } from '../../recipes/recipe.ts';
 import { createContext, createRecipe, MONDAY } from '../test/plan-fixtures.ts';
-import { createOpenNight } from './proposal.ts';
+import { createOpenSlot } from './proposal.ts';
 import { refreshRecipes } from './refresh-recipes.ts';
 
-/** Refreshes a busy night with dal for a household that avoids peanuts. Soup is the alternative. */
+/** Refreshes a busy slot with dal for a household that avoids peanuts. Soup is the alternative. */
 function refreshDal(currentDal: Recipe | null) {
   const context = createContext([createRecipe('soup'), ...(currentDal ? [currentDal] : [])], {
     restrictions: { diets: [], allergens: ['peanut'] },
   });
-  const night = { ...createOpenNight(context, MONDAY, 'busy'), recipe: createRecipe('dal') };
-  return refreshRecipes(context, [night])[0]!.recipe;
+  const slot = { ...createOpenSlot(context, MONDAY, 'busy'), recipe: createRecipe('dal') };
+  return refreshRecipes(context, [slot])[0]!.recipe;
 }
 
 test('keeps a renamed recipe, with its new title', () => {
@@ -25,6 +25,6 @@ test('replaces a recipe that gained a member’s allergen', () => {
   expect(refreshDal(createRecipe('dal', { lines: ['50 g peanuts'] }))?.id).toBe('soup');
 });
 
-test('replaces a recipe that became too long for a busy night', () => {
+test('replaces a recipe that became too long for a busy slot', () => {
   expect(refreshDal(createRecipe('dal', { minutes: 21 }))?.id).toBe('soup');
 });

@@ -1,24 +1,24 @@
 import { fitsNightLoad, isRecipeAllowed } from './hard-rules.ts';
 import { listAlternatives } from './list-alternatives.ts';
-import { updateNight, type ProposalContext, type ProposedNight } from './proposal.ts';
+import { updateSlot, type ProposalContext, type PlanSlot } from './proposal.ts';
 
 function refreshRecipe(
   context: ProposalContext,
-  nights: ProposedNight[],
-  night: ProposedNight,
-): ProposedNight[] {
-  const recipe = night.recipe && context.recipesById.get(night.recipe.id);
-  if (recipe === night.recipe) return nights;
-  if (recipe && isRecipeAllowed(recipe, context) && fitsNightLoad(recipe, night.nightLoad))
-    return updateNight(nights, night.date, { recipe });
-  const [alternative = null] = listAlternatives(context, nights, night, 1);
-  return updateNight(nights, night.date, { recipe: alternative, status: 'open' });
+  slots: PlanSlot[],
+  slot: PlanSlot,
+): PlanSlot[] {
+  const recipe = slot.recipe && context.recipesById.get(slot.recipe.id);
+  if (recipe === slot.recipe) return slots;
+  if (recipe && isRecipeAllowed(recipe, context) && fitsNightLoad(recipe, slot.nightLoad))
+    return updateSlot(slots, slot.date, { recipe });
+  const [alternative = null] = listAlternatives(context, slots, slot, 1);
+  return updateSlot(slots, slot.date, { recipe: alternative, status: 'open' });
 }
 
 /**
  * Follows the recipes that changed after they were proposed. One that was deleted or now breaks a
  * hard rule is replaced by its best alternative.
  */
-export function refreshRecipes(context: ProposalContext, nights: ProposedNight[]): ProposedNight[] {
-  return nights.reduce((week, night) => refreshRecipe(context, week, night), nights);
+export function refreshRecipes(context: ProposalContext, slots: PlanSlot[]): PlanSlot[] {
+  return slots.reduce((week, slot) => refreshRecipe(context, week, slot), slots);
 }

@@ -1,7 +1,8 @@
 import type { CatalogRecipe } from '../../recipes/recipe.ts';
+import { getTotalMinutes } from '../../recipes/total-minutes.ts';
 import { countBoughtPackages, listPerishableUses } from '../perishables.ts';
-import { fitsNightLoad } from './hard-rules.ts';
-import type { NightSlot } from './night-slot.ts';
+import { fitsNightLoad, MAX_BUSY_TOTAL_MINUTES } from './hard-rules.ts';
+import type { ScoringContext } from './scoring-context.ts';
 
 /** One point is one perishable package bought. The first two outweigh all others together. */
 const WEIGHTS = {
@@ -10,36 +11,50 @@ const WEIGHTS = {
   sameProtein: -0.25,
   sameCuisine: -0.2,
   sameForm: -0.1,
-  longerDinnerOnLightNight: 0.25,
+  longerRecipeInLightSlot: 0.25,
+  /** In a busy slot, for each minute that the recipe exceeds the limit at the slot's servings. */
+  excessMinute: -0.1,
   boughtPackage: -1,
-  /** Above 1, so that the best dinner finishes fresh food instead of having none. */
+  /** Above 1, so that the best recipe finishes fresh food instead of having none. */
   usedPackage: 1.2,
 };
 
-function scoreRepeat(recipe: CatalogRecipe, slot: NightSlot): number {
-  return slot.recentRecipeIds.has(recipe.id) ? WEIGHTS.recentRepeat : 0;
+const excessMinutesByRecipe = new WeakMap<CatalogRecipe, number[]>();
+
+function scoreRepeat(recipe: CatalogRecipe, context: ScoringContext): number {
+  return context.recentRecipeIds.has(recipe.id) ? WEIGHTS.recentRepeat : 0;
 }
 
-function scoreVariety({ mainProtein, cuisine, form }: CatalogRecipe, slot: NightSlot): number {
+function scoreVariety({ mainProtein, cuisine, form }: CatalogRecipe, context: ScoringContext): number {
   return (
-    WEIGHTS.proteinRun * (slot.proteinRunCounts.get(mainProtein) ?? 0) +
-    WEIGHTS.sameProtein * (slot.proteinCounts.get(mainProtein) ?? 0) +
-    WEIGHTS.sameCuisine * (slot.cuisineCounts.get(cuisine) ?? 0) +
-    WEIGHTS.sameForm * (slot.formCounts.get(form) ?? 0)
+    WEIGHTS.proteinRun * (context.proteinRunCounts.get(mainProtein) ?? 0) +
+    WEIGHTS.sameProtein * (context.proteinCounts.get(mainProtein) ?? 0) +
+    WEIGHTS.sameCuisine * (context.cuisineCounts.get(cuisine) ?? 0) +
+    WEIGHTS.sameForm * (context.formCounts.get(form) ?? 0)
   );
 }
 
-function scoreDuration(recipe: CatalogRecipe, slot: NightSlot): number {
-  return slot.nightLoad === 'light' && !fitsNightLoad(recipe, 'busy')
-    ? WEIGHTS.longerDinnerOnLightNight
-    : 0;
+/** Cached, since the time of an import at other servings takes two timelines to compute. */
+function getExcessMinutes(recipe: CatalogRecipe, servings: number): number {
+  const minutesByServings = excessMinutesByRecipe.get(recipe) ?? [];
+  excessMinutesByRecipe.set(recipe, minutesByServings);
+  minutesByServings[servings] ??= Math.max(
+    0,
+    (getTotalMinutes(recipe, 'quickest', servings) ?? 0) - MAX_BUSY_TOTAL_MINUTES,
+  );
+  return minutesByServings[servings];
 }
 
-function scorePerishables(recipe: CatalogRecipe, slot: NightSlot): number {
+function scoreDuration(recipe: CatalogRecipe, { nightLoad, servings }: ScoringContext): number {
+  if (nightLoad === 'busy') return WEIGHTS.excessMinute * getExcessMinutes(recipe, servings);
+  return fitsNightLoad(recipe, 'busy') ? 0 : WEIGHTS.longerRecipeInLightSlot;
+}
+
+function scorePerishables(recipe: CatalogRecipe, context: ScoringContext): number {
   let score = 0;
   for (const { foodName, packagesPerServing } of listPerishableUses(recipe)) {
-    const usedByOthers = slot.usedPackages.get(foodName) ?? 0;
-    const usedByRecipe = packagesPerServing * slot.servings;
+    const usedByOthers = context.usedPackages.get(foodName) ?? 0;
+    const usedByRecipe = packagesPerServing * context.servings;
     const addedPackageCount =
       countBoughtPackages(usedByOthers + usedByRecipe) - countBoughtPackages(usedByOthers);
     score += WEIGHTS.boughtPackage * addedPackageCount + WEIGHTS.usedPackage * usedByRecipe;
@@ -47,12 +62,12 @@ function scorePerishables(recipe: CatalogRecipe, slot: NightSlot): number {
   return score;
 }
 
-/** Returns how much `recipe` in `slot` adds to the score of the week. Higher is better. */
-export function scoreRecipe(recipe: CatalogRecipe, slot: NightSlot): number {
+/** Returns how much `recipe` adds to the score of the week. Higher is better. */
+export function scoreRecipe(recipe: CatalogRecipe, context: ScoringContext): number {
   return (
-    scoreRepeat(recipe, slot) +
-    scoreVariety(recipe, slot) +
-    scoreDuration(recipe, slot) +
-    scorePerishables(recipe, slot)
+    scoreRepeat(recipe, context) +
+    scoreVariety(recipe, context) +
+    scoreDuration(recipe, context) +
+    scorePerishables(recipe, context)
   );
 }

@@ -1,17 +1,17 @@
 import { fitsNightLoad } from './hard-rules.ts';
 import { listAlternatives } from './list-alternatives.ts';
-import { updateNight, type ProposalContext, type ProposedNight } from './proposal.ts';
+import { updateSlot, type ProposalContext, type PlanSlot } from './proposal.ts';
 
-/** Switches `night` between busy and light. An open night then gets a recipe that fits, if it has none. */
+/** Switches `slot` between busy and light. An open slot then gets a recipe that fits, if it has none. */
 export function toggleNightLoad(
   context: ProposalContext,
-  nights: readonly ProposedNight[],
-  night: ProposedNight,
-): ProposedNight[] {
-  const nightLoad = night.nightLoad === 'busy' ? 'light' : 'busy';
-  if (night.status !== 'open' || (night.recipe && fitsNightLoad(night.recipe, nightLoad))) {
-    return updateNight(nights, night.date, { nightLoad });
+  slots: readonly PlanSlot[],
+  slot: PlanSlot,
+): PlanSlot[] {
+  const nightLoad = slot.nightLoad === 'busy' ? 'light' : 'busy';
+  if (slot.status !== 'open' || (slot.recipe && fitsNightLoad(slot.recipe, nightLoad))) {
+    return updateSlot(slots, slot.date, { nightLoad });
   }
-  const [recipe = null] = listAlternatives(context, nights, { ...night, nightLoad }, 1);
-  return updateNight(nights, night.date, { nightLoad, recipe });
+  const [recipe = null] = listAlternatives(context, slots, { ...slot, nightLoad }, 1);
+  return updateSlot(slots, slot.date, { nightLoad, recipe });
 }

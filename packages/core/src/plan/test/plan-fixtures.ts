@@ -4,16 +4,18 @@ import { parseIngredientLine } from '../../ingredients/parse-ingredient-line.ts'
 import { compileRecipe } from '../../recipes/compile-recipe.ts';
 import type { CatalogRecipe, Recipe } from '../../recipes/recipe.ts';
 import { createRecipeFile } from '../../recipes/test/recipe-file.ts';
-import { applyMutation } from '../../sync/apply-mutation.ts';
-import type { Mutation } from '../../sync/mutation.ts';
-import { applyRowChanges, EMPTY_SCOPE_ROWS, type ScopeRows } from '../../sync/scope-rows.ts';
+import { createRow } from '../../rows/synced-row.ts';
 import { addCalendarDays } from '../../time/calendar-date.ts';
 import type { NightLoad } from '../night-load.ts';
-import { indexPlanEntriesByDate, type PlanEntryFields } from '../plan-entry.ts';
-import { createOpenNight, type ProposalContext } from '../proposal/proposal.ts';
+import type { PlanEntry, PlanEntryFields } from '../plan-entry.ts';
+import { listPlanGroups } from '../plan-groups.ts';
+import { indexGroupsByDate } from '../plan-queries.ts';
+import { createOpenSlot, type ProposalContext } from '../proposal/proposal.ts';
 
+export const SUNDAY = '2027-01-17';
 export const MONDAY = '2027-01-18';
 export const TUESDAY = '2027-01-19';
+export const WEDNESDAY = '2027-01-20';
 
 const BASE_RECIPE = compileRecipe('base', createRecipeFile());
 
@@ -38,39 +40,31 @@ export function createRecipe(id: string, options: RecipeOptions = {}): Recipe {
 
 export function createEntry(overrides: Partial<PlanEntryFields> = {}): PlanEntryFields {
   return {
-    id: 'entry',
+    id: crypto.randomUUID(),
     date: MONDAY,
     kind: 'recipe',
     recipeId: 'soup',
+    text: null,
     strategy: 'quickest',
     servings: 4,
     nightLoad: 'manual',
     locked: false,
+    isListed: true,
+    excludedFoodKeys: [],
+    plannedAt: `${SUNDAY}T09:00:00`,
+    cookedAt: null,
     ...overrides,
   };
 }
 
-export function applyMutations(rows: ScopeRows, mutations: Mutation[], editedAt = 2000) {
-  const context = { userId: 'user', deviceId: 'device', editedAt };
-  return mutations.reduce(
-    (current, mutation) => applyRowChanges(current, applyMutation(current, mutation, context)),
-    rows,
+/** The entries are created in order, at times 0, 1, 2 and so on. */
+export function createEntryTable(entries: PlanEntryFields[]): Map<string, PlanEntry> {
+  return new Map(
+    entries.map((entry, editedAt) => [
+      entry.id,
+      createRow(entry, { userId: 'user', deviceId: 'device', editedAt }),
+    ]),
   );
-}
-
-/** Returns rows with `entries`, all edited at time 1000. */
-export function createRows(...entries: PlanEntryFields[]) {
-  const mutations = entries.map((entry): Mutation => ({
-    type: 'addPlanEntry',
-    entry,
-    replacedEntryId: null,
-    isProposed: false,
-  }));
-  return applyMutations(EMPTY_SCOPE_ROWS, mutations, 1000);
-}
-
-export function getEntry(rows: ScopeRows, date: string) {
-  return indexPlanEntriesByDate(rows.planEntries).get(date);
 }
 
 export function createContext(
@@ -79,7 +73,7 @@ export function createContext(
 ): ProposalContext {
   return {
     recipesById: new Map(recipes.map((recipe) => [recipe.id, recipe])),
-    entriesByDate: new Map(entries.map((entry) => [entry.date, entry])),
+    groupsByDate: indexGroupsByDate(listPlanGroups(createEntryTable(entries))),
     restrictions: { diets: [], allergens: [] },
     defaultServings: 4,
     today: MONDAY,
@@ -87,9 +81,9 @@ export function createContext(
   };
 }
 
-/** Returns one open night per load, from `MONDAY` on. */
-export function createNights(context: ProposalContext, nightLoads: NightLoad[]) {
+/** Returns one open slot per load, from `MONDAY` on. */
+export function createSlots(context: ProposalContext, nightLoads: NightLoad[]) {
   return nightLoads.map((nightLoad, index) =>
-    createOpenNight(context, addCalendarDays(MONDAY, index), nightLoad),
+    createOpenSlot(context, addCalendarDays(MONDAY, index), nightLoad),
   );
 }

@@ -9,7 +9,7 @@ export const NEXT_WEEK_START = '2027-01-17';
 
 /** Adds a locked entry whose id is `entry-<date>`. */
 export function buildAddMutation(
-  date: string,
+  date: string | null,
   recipeId: string | null,
   overrides: Partial<PlanEntryFields> = {},
 ): Mutation {
@@ -20,13 +20,16 @@ export function buildAddMutation(
       date,
       kind: 'recipe',
       recipeId,
+      text: null,
       strategy: 'quickest',
       servings: 4,
       nightLoad: 'manual',
       locked: true,
+      isListed: true,
+      excludedFoodKeys: [],
+      plannedAt: `${TODAY}T09:00:00`,
+      cookedAt: null,
       ...overrides,
     },
-    replacedEntryId: null,
-    isProposed: false,
   };
 }

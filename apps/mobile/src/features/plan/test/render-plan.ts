@@ -1,6 +1,6 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import type { Profile } from '@weeknight/core/account/account.ts';
-import { findPlanEntryByDate } from '@weeknight/core/plan/plan-entry.ts';
+import { listPlanGroups } from '@weeknight/core/plan/plan-groups.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { renderApp, startClient, type TestApp } from '../../../test/render-app.tsx';
 import { CURRENT_TIME } from './plan-scenario.ts';
@@ -21,8 +21,13 @@ export function renderPlan({ mutations = [], prepare, ...options }: RenderPlanOp
   });
 }
 
-export function getEntry({ client }: TestApp, date: string) {
-  return findPlanEntryByDate(client.store.getState().sharedRows.planEntries, date);
+export function listEntries({ client }: TestApp, date: string | null) {
+  const groups = listPlanGroups(client.store.getState().sharedRows.planEntries);
+  return groups.filter((group) => group.date === date);
+}
+
+export function getEntry(app: TestApp, date: string) {
+  return listEntries(app, date)[0];
 }
 
 export async function pressInSheet(role: 'button' | 'radio', name: string | RegExp) {

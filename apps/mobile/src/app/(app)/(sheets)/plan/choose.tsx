@@ -1,1 +1,1 @@
-export { ChooseDinnerSheet as default } from '../../../../features/plan/choose-dinner-sheet.tsx';
+export { ChooseEntrySheet as default } from '../../../../features/plan/choose-entry-sheet.tsx';

@@ -1,1 +1,0 @@
-export { NightSheet as default } from '../../../../features/plan/night-sheet.tsx';

@@ -1,0 +1,1 @@
+export { TextEntrySheet as default } from '../../../../features/plan/text-entry-sheet.tsx';

@@ -1,0 +1,97 @@
+import { buildGroupCookedMutation } from '@weeknight/core/plan/mark-cooked.ts';
+import { buildUpdateMutation } from '@weeknight/core/plan/plan-edits.ts';
+import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
+import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button.tsx';
+import { CheckCircle } from '../../ui/check-circle.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { Pressable } from '../../ui/pressable.tsx';
+import { Text } from '../../ui/text.tsx';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens.ts';
+import { useActiveRecipeId } from '../cook/use-active-recipe-id.ts';
+import { useStartCooking } from '../cook/use-start-cooking.ts';
+import { buildEntryHref } from '../plan/build-entry-href.ts';
+import { usePlanEditor } from '../plan/use-plan-editor.ts';
+import { openEntry } from './open-entry.ts';
+
+interface EntryButtonsProps {
+  group: PlanGroup;
+  /** Null if it was deleted. */
+  recipe: CatalogRecipe | null;
+  date: CalendarDate;
+  today: CalendarDate;
+}
+
+/** The main action of a planned recipe, and from its date on, marking it cooked. */
+export function EntryButtons(props: EntryButtonsProps): ReactElement {
+  const { group, recipe, date, today } = props;
+  const { applyEdit } = usePlanEditor();
+  const mainAction = useMainAction(props);
+
+  function markCooked({ title }: CatalogRecipe): void {
+    applyEdit((context) => [buildGroupCookedMutation(context, group, title)], 'Marked as cooked');
+  }
+
+  function markUncooked(): void {
+    applyEdit(() => [buildUpdateMutation(group, { cookedAt: null })], 'Marked as not cooked');
+  }
+
+  if (group.cookedAt !== null) {
+    return (
+      <Pressable role="checkbox" aria-checked style={styles.row} onPress={markUncooked}>
+        <CheckCircle isChecked />
+        <Text variant="bodyStrong" color="success">
+          Cooked
+        </Text>
+      </Pressable>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <Button {...mainAction} style={styles.button} />
+      {recipe && !recipe.requiresEntitlement && date <= today && (
+        <IconButton icon={Check} label="Mark as cooked" onPress={() => markCooked(recipe)} />
+      )}
+    </View>
+  );
+}
+
+function useMainAction({
+  group,
+  recipe,
+  date,
+  today,
+}: EntryButtonsProps): ComponentProps<typeof Button> {
+  const startCooking = useStartCooking();
+  const activeRecipeId = useActiveRecipeId();
+  const { strategy: strategyName, servings } = group;
+
+  if (!recipe || recipe.requiresEntitlement) {
+    const href = buildEntryHref('choose', group);
+    return { label: 'Swap', icon: RefreshCw, onPress: () => router.push(href) };
+  }
+  if (date < today) {
+    const href = buildEntryHref('move', group);
+    return { label: 'Move', icon: CalendarDays, variant: 'subtle', onPress: () => router.push(href) };
+  }
+  if (recipe.strategies[strategyName].steps.length === 0)
+    return { label: 'View', onPress: () => openEntry(group, recipe) };
+  return {
+    label: activeRecipeId === recipe.id ? 'Resume' : 'Cook',
+    icon: activeRecipeId === recipe.id ? undefined : Play,
+    onPress: () => startCooking({ recipe, strategyName, servings }),
+  };
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TARGET_SIZE },
+  button: { flex: 1, minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,83 @@
+import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
+import { Pressable } from '../../ui/pressable.tsx';
+import { SignatureBadge } from '../../ui/recipes/signature-badge.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import { getEntryAppearance } from '../plan/entry-appearance.ts';
+import { EntryImage } from '../plan/entry-thumbnail.tsx';
+import type { Plan } from '../plan/use-plan.ts';
+import { EditEntryButton } from './edit-entry-button.tsx';
+import { EntryButtons } from './entry-buttons.tsx';
+import { openEntry } from './open-entry.ts';
+import { useEntryCaption } from './use-entry-caption.ts';
+
+/** A longer title is set smaller, so that it takes two lines beside the image. */
+const MAX_LARGE_TITLE_LENGTH = 22;
+
+interface MainEntryProps {
+  plan: Plan;
+  group: PlanGroup;
+  date: CalendarDate;
+}
+
+/** The first entry of the selected date. Its image is beside the labels, or above large text. */
+export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
+  const appearance = getEntryAppearance(plan, group);
+  const { title, recipe } = appearance;
+  const caption = useEntryCaption(group, recipe);
+  const hasLargeText = useHasLargeText();
+  const isToday = date === plan.today;
+
+  return (
+    <View style={!hasLargeText && styles.row}>
+      <Pressable
+        aria-label={`View ${title}`}
+        style={hasLargeText ? styles.topImage : styles.sideImage}
+        onPress={() => openEntry(group, recipe)}
+      >
+        <EntryImage
+          appearance={appearance}
+          iconSize={52}
+          resolution="large"
+          style={StyleSheet.absoluteFill}
+        />
+        {recipe?.requiresEntitlement && <SignatureBadge requiresEntitlement />}
+      </Pressable>
+      <View style={[styles.details, !hasLargeText && styles.sideDetails]}>
+        <Pressable style={styles.labels} onPress={() => openEntry(group, recipe)}>
+          <Text variant="eyebrow" color={isToday ? 'accent' : 'textSecondary'}>
+            {isToday ? 'Tonight' : formatCalendarDate(date, 'weekday')}
+          </Text>
+          <Text
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'heading'}
+            numberOfLines={4}
+          >
+            {title}
+          </Text>
+          <Text variant="small" color="textSecondary">
+            {caption}
+          </Text>
+        </Pressable>
+        {group.kind === 'recipe' && (
+          <EntryButtons group={group} recipe={recipe} date={date} today={plan.today} />
+        )}
+        <EditEntryButton group={group} title={title} style={styles.editButton} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  sideImage: { width: '43%', minHeight: 176, alignItems: 'flex-start', padding: 10 },
+  topImage: { aspectRatio: 2, alignItems: 'flex-start', padding: 10 },
+  details: { justifyContent: 'space-between', gap: SPACING.sm, padding: SPACING.md },
+  sideDetails: { flex: 1 },
+  labels: { gap: 2, paddingTop: 2 },
+  editButton: { position: 'absolute', top: 0, right: SPACING.xs },
+});

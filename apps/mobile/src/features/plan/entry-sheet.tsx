@@ -1,0 +1,86 @@
+import {
+  buildRemoveMutations,
+  buildSourceLockMutations,
+  buildUpdateMutation,
+  listDependentLeftovers,
+} from '@weeknight/core/plan/plan-edits.ts';
+import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
+import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactElement } from 'react';
+import { Banner } from '../../ui/banner.tsx';
+import { ListGroup } from '../../ui/list-group.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { buildEntryHref } from './build-entry-href.ts';
+import { EntryActions } from './entry-actions.tsx';
+import { getEntryAppearance } from './entry-appearance.ts';
+import { EntrySettings } from './entry-settings.tsx';
+import { EntrySwitches } from './entry-switches.tsx';
+import { ExcludedFoods } from './excluded-foods.tsx';
+import { UNDATED_LABEL } from './format-plan-date.ts';
+import { LeftoversSources, listLeftoversRecipes } from './leftovers-sources.tsx';
+import { RemovedEntrySheet } from './removed-entry-sheet.tsx';
+import { useDietaryWarning } from './use-dietary-warning.ts';
+import { usePlanEditor } from './use-plan-editor.ts';
+import { usePlanSheet } from './use-plan-sheet.ts';
+
+export function EntrySheet(): ReactElement {
+  const { plan, group, submitSheet } = usePlanSheet();
+  const { applyEdit } = usePlanEditor();
+  const { getWarning } = useDietaryWarning();
+  if (!group) return <RemovedEntrySheet />;
+
+  const { title, recipe } = getEntryAppearance(plan, group);
+  const warning = getWarning(recipe ? [recipe] : []);
+
+  function removeGroup(removedGroup: PlanGroup): void {
+    const hasLeftovers = listDependentLeftovers(plan.groups, [removedGroup]).length > 0;
+    applyEdit(
+      ({ groups }) => buildRemoveMutations(groups, [removedGroup]),
+      `Removed ${title}${hasLeftovers ? ' and its leftovers' : ''}`,
+    );
+  }
+
+  function nameLeftovers(leftovers: PlanGroup, recipeId: string | null): void {
+    applyEdit(({ groups }) => [
+      buildUpdateMutation(leftovers, { recipeId }),
+      ...buildSourceLockMutations(groups, { ...leftovers, recipeId }),
+    ]);
+  }
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={group.date === null ? UNDATED_LABEL : formatCalendarDate(group.date, 'full')}
+    >
+      {warning !== '' && <Banner tone="danger" icon={ShieldAlert} message={warning} />}
+      <EntryActions group={group} onRemove={() => submitSheet(() => removeGroup(group))} />
+      {recipe && (
+        <>
+          <EntrySettings plan={plan} group={group} recipe={recipe} submitSheet={submitSheet} />
+          <EntrySwitches group={group} recipe={recipe} today={plan.today} />
+          <ExcludedFoods group={group} recipe={recipe} today={plan.today} />
+        </>
+      )}
+      {group.kind === 'leftovers' && group.date !== null && (
+        <LeftoversSources
+          recipes={listLeftoversRecipes(plan, group.date)}
+          selectedRecipeId={group.recipeId}
+          onSelect={(recipeId) => nameLeftovers(group, recipeId)}
+        />
+      )}
+      {group.kind === 'text' && (
+        <ListGroup>
+          <ListRow
+            icon={Pencil}
+            title="Rename"
+            onPress={() => router.replace(buildEntryHref('text', group))}
+          />
+        </ListGroup>
+      )}
+    </Sheet>
+  );
+}
