@@ -4,7 +4,7 @@ import {
   TOMORROW,
 } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
 import { captureState } from '../capture-state.ts';
-import { openPlan, openSamplePlan } from '../support/open-plan.ts';
+import { openMixedPlan, openPlan, openSamplePlan } from '../support/open-plan.ts';
 import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 captureState('home--first-use', async ({ device }) => {
@@ -17,15 +17,26 @@ captureState('home--planned', async ({ device }) => {
   await device.page.getByText(/^Start by/).waitFor();
 });
 
+captureState('home--several-entries', ({ device }) => openMixedPlan(device));
+
 captureState('home--week-actions', async ({ device }) => {
-  await openSamplePlan(device);
+  await openMixedPlan(device);
   await device.page.getByRole('button', { name: 'Copy a past week' }).scrollIntoViewIfNeeded();
 });
 
-captureState('home--empty-week', async ({ device }) => {
+captureState('home--cooked', async ({ device }) => {
   await openSamplePlan(device);
-  await device.page.getByRole('button', { name: 'Next week' }).click();
+  await device.page.getByRole('button', { name: 'Mark as cooked' }).click();
 });
+
+captureState('home--last-week', async ({ device }) => {
+  await openMixedPlan(device);
+  await device.page.getByRole('button', { name: 'Previous week' }).click();
+});
+
+captureState('home--empty-week', ({ device }) =>
+  openPlan(device, [buildAddMutation(null, 'cold-sesame-noodles')]),
+);
 
 captureState('home--leftovers', async ({ device }) => {
   await openPlan(device, [

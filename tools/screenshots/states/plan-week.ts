@@ -64,7 +64,7 @@ captureState('plan-week--too-few-recipes', async ({ device }) => {
   await device.page.evaluate(() =>
     window.preview.client.store.setState(({ catalog }) => ({ catalog: catalog.slice(0, 30) })),
   );
-  await device.applyMutations([{ type: 'deletePlanEntry', id: 'entry-2027-01-20' }]);
+  await device.applyMutations([{ type: 'updatePlanEntries', ids: ['entry-2027-01-20'], changes: { deleted: true } }]);
   await device.page.getByRole('button', { name: 'Plan around these' }).click();
   await device.page.getByText(/^Too few recipes/).waitFor();
 });
@@ -79,11 +79,14 @@ captureState('plan-week--accepted', async ({ device }) => {
   await device.page.getByRole('button', { name: /^Accept/ }).click();
 });
 
-captureState('grocery-review--accepted-week', async ({ device }) => {
+captureState('plan-week--shopped', async ({ device }) => {
+  const { page } = device;
   await openProposal(device);
-  await device.page.getByRole('button', { name: /^Accept/ }).click();
-  await device.page.getByRole('button', { name: 'Add this week to the list' }).click();
-  await device.page.getByText('For 7 upcoming dinners').waitFor();
+  await page.getByRole('button', { name: /^Accept/ }).click();
+  await page.getByRole('button', { name: 'See the grocery list' }).click();
+  await page.getByRole('checkbox').first().click();
+  await device.navigate(`/plan-week?date=${NEXT_WEEK_START}`);
+  await page.getByText('Already shopped for').first().scrollIntoViewIfNeeded();
 });
 
 captureState('plan-week--offline', async ({ device }) => {

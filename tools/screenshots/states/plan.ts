@@ -1,6 +1,6 @@
 import { NEXT_WEEK_START } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
 import { captureState } from '../capture-state.ts';
-import { openSamplePlan } from '../support/open-plan.ts';
+import { openMixedPlan, openSamplePlan } from '../support/open-plan.ts';
 
 captureState('add-to-plan--default', async ({ device }) => {
   await openSamplePlan(device);
@@ -13,29 +13,57 @@ captureState('add-to-plan--conflict', async ({ device }) => {
   await device.navigate('/plan/add?recipeId=cold-sesame-noodles');
 });
 
-captureState('night--default', async ({ device }) => {
+captureState('add-to-plan--occupied', async ({ device }) => {
   await openSamplePlan(device);
-  await device.page.getByRole('button', { name: 'Edit Tuesday' }).click();
+  await device.navigate('/plan/add?recipeId=burst-tomato-spaghetti');
+  await device.page.getByRole('radio', { name: /^Tonight/ }).click();
 });
 
-captureState('night--removed', async ({ device }) => {
-  await openSamplePlan(device);
-  await device.navigate('/plan/night?planEntryId=removed');
+const ENTRY_IDS = {
+  recipe: 'entry-2027-01-12',
+  doubled: 'entry-2027-01-13',
+  leftovers: 'entry-2027-01-14',
+  text: 'entry-2027-01-15',
+  undated: 'entry-null',
+  removed: 'removed',
+};
+
+for (const [name, id] of Object.entries(ENTRY_IDS)) {
+  captureState(`plan-entry--${name}`, async ({ device }) => {
+    await openMixedPlan(device);
+    await device.navigate(`/plan/entry?planEntryId=${id}`);
+  });
+}
+
+captureState('move-entry--swap', async ({ device }) => {
+  await openMixedPlan(device);
+  await device.navigate(`/plan/move?planEntryId=${ENTRY_IDS.recipe}`);
+  await device.page.getByRole('radio', { name: /^Friday/ }).click();
 });
 
-captureState('move-dinner--swap', async ({ device }) => {
-  await openSamplePlan(device);
-  await device.page.getByRole('button', { name: 'Edit Tuesday' }).click();
-  await device.page.getByRole('button', { name: 'Move to another night' }).click();
-  await device.page.getByRole('radio', { name: /^Thursday/ }).click();
+captureState('move-entry--skipped', async ({ device }) => {
+  await openMixedPlan(device);
+  await device.page.getByRole('button', { name: /^Skipped last night/ }).click();
+  await device.page.getByRole('radio', { name: /^Friday/ }).click();
 });
 
-captureState('choose-dinner--suggestions', async ({ device }) => {
-  await openSamplePlan(device);
+captureState('choose-entry--leftovers', async ({ device }) => {
+  await openMixedPlan(device);
+  await device.navigate('/plan/choose?date=2027-01-16');
+  await device.page.getByRole('button', { name: 'Leftovers', exact: true }).click();
+});
+
+captureState('choose-entry--text', async ({ device }) => {
+  await openMixedPlan(device);
+  await device.navigate('/plan/text?date=2027-01-16');
+});
+
+captureState('choose-entry--suggestions', async ({ device }) => {
+  await openMixedPlan(device);
   await device.page.getByRole('button', { name: /^Saturday, Jan 16/ }).click();
 });
 
-captureState('choose-dinner--no-results', async ({ device }) => {
+captureState('choose-entry--no-results', async ({ device }) => {
   await openSamplePlan(device);
   await device.navigate('/plan/choose');
   await device.page.getByLabel('Search dinners').fill('xylophone');

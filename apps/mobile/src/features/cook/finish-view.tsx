@@ -7,7 +7,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
-import { useCookingHistory } from './history/use-cooking-history.ts';
+import { useCookedCountIncluding } from './history/use-cooking-history.ts';
 import { StatisticsCard } from './statistics-card.tsx';
 import { useReadAloud } from './steps/use-read-aloud.ts';
 
@@ -17,7 +17,7 @@ const IMAGE_HEIGHT_RATIO = 0.3;
 export function FinishView({ session }: { session: CookSession }): ReactElement {
   const { recipe, strategyName, servings, timers } = session;
   const imageSize = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
-  const cookedCount = useCookingHistory().filter((record) => record.id !== session.id).length + 1;
+  const cookedCount = useCookedCountIncluding(recipe.id);
   const isWaiting = timers.some(isTimerPending);
   const title = isWaiting ? 'Almost there' : 'Dinner is ready';
   const message = isWaiting

@@ -1,5 +1,3 @@
-import { buildRecipeEditMutations } from '@weeknight/core/grocery/follow-plan.ts';
-import { buildImportedRecipe } from '@weeknight/core/import/build-imported-recipe.ts';
 import {
   applyRecipeEdit,
   diffRecipeContent,
@@ -9,7 +7,6 @@ import {
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useClientState } from '../../hooks/use-client.ts';
-import { useToday } from '../../hooks/use-today.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
@@ -27,7 +24,6 @@ import { getUnsavedEditKey } from './draft/unsaved-edit-key.ts';
 export function EditRecipeScreen({ recipeId }: { recipeId: string }): ReactElement {
   const { client, storage } = useServices();
   const row = useClientState((state) => state.sharedRows.importedRecipes.get(recipeId));
-  const today = useToday();
   const showToast = useShowToast();
   const editKey = getUnsavedEditKey(recipeId);
   const [unsavedEdit, setUnsavedEdit] = useState(() => storage.read(editKey));
@@ -64,11 +60,9 @@ export function EditRecipeScreen({ recipeId }: { recipeId: string }): ReactEleme
       onDiscard={unsavedEdit && !isEmptyEdit(unsavedEdit) ? closeEditor : undefined}
       onSave={(content) => {
         const edit = diffRecipeContent(row, content);
-        const recipe = buildImportedRecipe({ ...row, ...content });
         if (!isEmptyEdit(edit)) {
           client.applyMutations([
             { type: 'updateRecipe', id: recipeId, edit },
-            ...buildRecipeEditMutations(client.store.getState().sharedRows, recipe, today),
           ]);
           playSuccessHaptic();
           showToast({ message: 'Recipe updated' });

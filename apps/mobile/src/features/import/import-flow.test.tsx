@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { SAMPLE_LINKS } from '../../../../../dev/fakes/sample-links.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
+import { getGroceryList } from '../plan/test/plan-groceries.ts';
 import { listImports, openDraft, PEA_TOAST, SUBSCRIBER } from './test/import-actions.ts';
 
 function openImport() {
@@ -89,11 +90,10 @@ test('a saved recipe says when Dish Saver can save nothing', async () => {
 });
 
 test("a saved recipe's ingredients can be added to the grocery list", async () => {
-  const { client } = await openDraft();
+  const app = await openDraft();
   await pressControl('button', 'Save recipe');
   await pressControl('button', 'Add to grocery list');
-  await pressControl('button', 'Add 2 items');
-  expect(client.store.getState().sharedRows.groceryEntries.size).toBe(2);
+  expect(getGroceryList(app).items).toHaveLength(2);
 });
 
 test('a saved recipe can be added to the plan', async () => {

@@ -24,11 +24,17 @@ test('explains calendar access before the system prompt', async () => {
   expect(fakes.dialogPresenter.getDialog()).toBeNull();
 });
 
+test('Continue is the only way out of the explanation', async () => {
+  await renderPlanWeek({ permission: 'undetermined' });
+  await screen.findByText('Only busy or free');
+  expect(screen.getByRole('button')).toHaveTextContent('Continue');
+});
+
 test.each([
   { calendarState: { permission: 'denied' as const }, expected: 'Calendar access is off' },
   { calendarState: { calendars: [] }, expected: 'This phone has no calendars' },
   { calendarState: { isFailing: true }, expected: 'Your calendar couldn’t be read' },
-])('every night is light under the banner "$expected"', async ({ calendarState, expected }) => {
+])('every slot is light under the banner "$expected"', async ({ calendarState, expected }) => {
   await renderPlanWeek({ permission: 'granted', ...calendarState });
   expect(await screen.findByText(`${expected}, so every night starts as light.`)).toBeOnTheScreen();
   expect(screen.getAllByText('Light')).toHaveLength(7);

@@ -1,7 +1,8 @@
+import { useNavigation } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Zap from 'lucide-react-native/icons/zap';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/use-async-action.ts';
 import { Banner } from '../../ui/banner.tsx';
@@ -10,7 +11,6 @@ import { IconCircle } from '../../ui/icon-circle.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { DishFan } from '../../ui/recipes/dish-fan.tsx';
 import { Screen } from '../../ui/screen.tsx';
 
@@ -32,12 +32,18 @@ const EXPLANATIONS = [
   },
 ];
 
-/** Explains calendar access before the system prompt. */
+/** Explains calendar access. App Store guideline 5.1.1 requires that it always leads to the system prompt. */
 export function PermissionStep({ onContinue }: { onContinue: () => Promise<void> }): ReactElement {
   const request = useAsyncAction(onContinue);
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+
   return (
     <Screen
-      header={<NavigationHeader variant="close" />}
+      contentStyle={styles.content}
       footer={
         <>
           {request.errorMessage !== null && <Banner tone="danger" message={request.errorMessage} />}
@@ -65,4 +71,4 @@ export function PermissionStep({ onContinue }: { onContinue: () => Promise<void>
   );
 }
 
-const styles = StyleSheet.create({ illustration: { alignSelf: 'center', width: '84%' } });
+const styles = StyleSheet.create({ content: { justifyContent: 'center' }, illustration: { alignSelf: 'center', width: '84%' } });

@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import { pressControl } from '../../test/press-control.ts';
 import type { TestApp } from '../../test/render-app.tsx';
+import { checkAllItems, getGroceryList, listUncheckedItems } from '../plan/test/plan-groceries.ts';
 import { buildAddMutation } from '../plan/test/plan-scenario.ts';
 import { addMember, getEntry } from '../plan/test/render-plan.ts';
 import { MONDAY, renderPlanWeek, renderProposal, TUESDAY } from './test/render-plan-week.ts';
@@ -23,7 +24,7 @@ async function filterCatalog({ client }: TestApp, predicate: (recipe: CatalogRec
   await act(() => client.store.setState(({ catalog }) => ({ catalog: catalog.filter(predicate) })));
 }
 
-test('a swapped and locked night survives proposing again', async () => {
+test('a swapped and locked slot survives proposing again', async () => {
   await renderProposal();
   const title = await swapMonday();
   await pressControl('button', 'Lock Monday');
@@ -31,7 +32,7 @@ test('a swapped and locked night survives proposing again', async () => {
   expect(getMondayCard()).toHaveTextContent(title, { exact: false });
 });
 
-test('a cleared night is not planned', async () => {
+test('a cleared slot is not planned', async () => {
   const app = await renderProposal();
   await pressControl('button', 'Swap Monday');
   await pressControl('button', 'Clear night');
@@ -39,14 +40,14 @@ test('a cleared night is not planned', async () => {
   expect(getEntry(app, MONDAY)).toBeUndefined();
 });
 
-test('a light night can be marked as busy', async () => {
+test('a light slot can be marked as busy', async () => {
   await renderProposal();
   await pressControl('button', 'Swap Monday');
   await pressControl('button', 'Mark as busy');
   expect(screen.getByText(/^Two busy nights\./)).toBeOnTheScreen();
 });
 
-test('a Leftovers night stays', async () => {
+test('a Leftovers slot stays', async () => {
   const app = await renderProposal({
     mutations: [buildAddMutation(MONDAY, null, { kind: 'leftovers' })],
   });
@@ -54,7 +55,7 @@ test('a Leftovers night stays', async () => {
   expect(getEntry(app, MONDAY)?.kind).toBe('leftovers');
 });
 
-test('a night that another member locks meanwhile shows their dinner', async () => {
+test('a slot that another member locks meanwhile shows their entry', async () => {
   let member!: TestApp;
   await renderProposal({
     prepare: async (app) => {
@@ -68,7 +69,7 @@ test('a night that another member locks meanwhile shows their dinner', async () 
   expect(getMondayCard()).toHaveTextContent(/Eating out/);
 });
 
-test('nights that no recipe fits stay empty and say why', async () => {
+test('slots that no recipe fits stay empty and say why', async () => {
   await filterCatalog(await renderProposal(), ({ id }) => id === 'miso-salmon-bowl');
   await pressControl('button', 'Propose again');
   expect(screen.getAllByText('Every recipe that fits is already in this week.')).toHaveLength(6);
@@ -79,7 +80,7 @@ test('recipes that are deleted meanwhile leave the proposal', async () => {
   expect(screen.getByRole('button', { name: 'Accept 1 dinner' })).toBeOnTheScreen();
 });
 
-test('a night that no recipe fits names the planned dinner that accepting removes', async () => {
+test('a slot that no recipe fits names the planned entry that accepting removes', async () => {
   const app = await renderProposal({
     mutations: [buildAddMutation(TUESDAY, 'miso-salmon-bowl', { locked: false })],
     session: { isSubscribed: true, profile: { allergens: ['fish'] } },
@@ -95,22 +96,62 @@ test('losing the connection keeps the proposal and disables Accept', async () =>
   expect(screen.getByRole('button', { name: 'Accept 7 dinners' })).toBeDisabled();
 });
 
-test('an accepted week leads to the grocery review', async () => {
-  await renderProposal();
+test('on a Friday, accepting next week lists its 7 recipes', async () => {
+  const app = await renderProposal({
+    path: '/plan-week',
+    prepare: ({ fakes }) => fakes.clock.setTime(Date.parse('2027-01-15T17:00')),
+  });
   await pressControl('button', 'Accept 7 dinners');
-  await pressControl('button', 'Add this week to the list');
-  expect(await screen.findByText(/^Add \d+ items$/)).toBeOnTheScreen();
+  const recipeIds = getGroceryList(app).items.flatMap((item) => item.sourceRecipeIds);
+  expect(new Set(recipeIds).size).toBe(7);
 });
 
-test.each(['Not now', 'Add this week to the list'])(
-  'after "%s", Home shows the accepted week',
-  async (buttonLabel) => {
-    await renderPlanWeek({ permission: 'denied' }, { path: '/' });
-    await pressControl('button', 'Plan my week');
-    await screen.findByText('Your week, planned');
-    await pressControl('button', 'Next week');
-    await pressControl('button', 'Accept 7 dinners');
-    await pressControl('button', buttonLabel);
-    expect(await screen.findByText('Next Week', { includeHiddenElements: true })).toBeOnTheScreen();
-  },
-);
+test('an accepted week leads to the grocery list', async () => {
+  await renderProposal();
+  await pressControl('button', 'Accept 7 dinners');
+  await pressControl('button', 'See the grocery list');
+  expect(await screen.findByRole('heading', { name: 'Groceries' })).toBeOnTheScreen();
+});
+
+test('after Done, Home shows the accepted week', async () => {
+  await renderPlanWeek({ permission: 'denied' }, { path: '/' });
+  await pressControl('button', 'Plan my week');
+  await screen.findByText('Your week, planned');
+  await pressControl('button', 'Next week');
+  await pressControl('button', 'Accept 7 dinners');
+  await pressControl('button', 'Done');
+  expect(await screen.findByText('Next Week')).toBeOnTheScreen();
+});
+
+test('unlocking a planned entry leaves it locked until the proposal is accepted', async () => {
+  const app = await renderProposal({ mutations: [buildAddMutation(MONDAY, 'miso-salmon-bowl')] });
+  await pressControl('button', 'Unlock Monday');
+  expect(getEntry(app, MONDAY)?.locked).toBe(true);
+});
+
+describe('an unlocked entry that was shopped for', () => {
+  function renderShoppedProposal() {
+    return renderProposal({
+      prepare: (app) => {
+        app.client.applyMutations([
+          buildAddMutation(MONDAY, 'smoky-chicken-tacos', { locked: false }),
+        ]);
+        checkAllItems(app);
+      },
+    });
+  }
+
+  test('starts locked, and says why', async () => {
+    await renderShoppedProposal();
+    expect(getMondayCard()).toHaveTextContent(/Smoky Chicken Tacos.*Already shopped for/);
+  });
+
+  test('keeps its purchases when a proposal replaces it', async () => {
+    const app = await renderShoppedProposal();
+    await pressControl('button', 'Unlock Monday');
+    await filterCatalog(app, ({ id }) => id === 'chile-lime-fish-tacos');
+    await pressControl('button', 'Accept 1 dinner');
+    expect(getGroceryList(app).listedGroups).toMatchObject([{ recipeId: 'chile-lime-fish-tacos' }]);
+    expect(listUncheckedItems(app, /tortilla/i)).toEqual([]);
+  });
+});

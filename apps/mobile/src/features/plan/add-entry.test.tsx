@@ -1,13 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
+import { getGroceryList } from './test/plan-groceries.ts';
 import { buildAddMutation, NEXT_WEEK_START, TODAY, TOMORROW } from './test/plan-scenario.ts';
-import { addMember, getEntry, pressInSheet, renderPlan } from './test/render-plan.ts';
+import { addMember, getEntry, listEntries, pressInSheet, renderPlan } from './test/render-plan.ts';
 
 describe('Add to plan', () => {
   const path = '/plan/add?recipeId=miso-salmon-bowl&servings=6&strategy=dishSaver';
   const mutations = [buildAddMutation(TODAY, 'smoky-chicken-tacos')];
 
-  test('adds a locked dinner with its servings and strategy to the first empty night', async () => {
+  test('adds a locked entry with its servings and strategy to the first empty date', async () => {
     const app = await renderPlan({ path, mutations });
     await pressInSheet('button', 'Add to Wednesday');
     expect(getEntry(app, TOMORROW)).toMatchObject({
@@ -18,7 +19,7 @@ describe('Add to plan', () => {
     });
   });
 
-  test('adds to a night of a later week', async () => {
+  test('adds to a date of a later week', async () => {
     const app = await renderPlan({ path });
     await pressInSheet('button', 'Next week');
     await pressInSheet('radio', /^Friday, Jan 22/);
@@ -26,12 +27,19 @@ describe('Add to plan', () => {
     expect(getEntry(app, '2027-01-22')?.recipeId).toBe('miso-salmon-bowl');
   });
 
-  test('Undo restores a replaced dinner', async () => {
+  test('Undo restores a replaced entry', async () => {
     const app = await renderPlan({ path, mutations });
     await pressInSheet('radio', /Smoky Chicken Tacos/);
-    await pressInSheet('button', 'Replace tonight');
+    await pressInSheet('button', 'Replace Smoky Chicken Tacos');
     await pressControl('button', 'Undo');
     expect(getEntry(app, TODAY)?.recipeId).toBe('smoky-chicken-tacos');
+  });
+
+  test('an occupied date can take the recipe as well', async () => {
+    const app = await renderPlan({ path, mutations });
+    await pressInSheet('radio', /Smoky Chicken Tacos/);
+    await pressInSheet('button', 'Add to tonight as well');
+    expect(listEntries(app, TODAY)).toHaveLength(2);
   });
 
   test('warns with the name of the member and of the ingredient', async () => {
@@ -43,23 +51,47 @@ describe('Add to plan', () => {
   });
 });
 
-describe('Choose a dinner', () => {
-  test('an empty night on Home can be set to Leftovers, which adds no groceries', async () => {
+describe('the choice sheet', () => {
+  test('an empty date on Home can be set to Leftovers, which adds no groceries', async () => {
     const app = await renderPlan();
     await pressControl('button', 'Thursday, Jan 14: Nothing planned');
     await pressInSheet('button', 'Leftovers');
     expect(getEntry(app, '2027-01-14')?.kind).toBe('leftovers');
-    expect(app.client.store.getState().sharedRows.groceryEntries.size).toBe(0);
+    expect(getGroceryList(app).items).toEqual([]);
   });
 
-  test('plans a dinner found by search', async () => {
+  test('leftovers can name a recent recipe', async () => {
+    await renderPlan({ mutations: [buildAddMutation(TODAY, 'miso-salmon-bowl')] });
+    await pressControl('button', 'Add a dinner for Thursday');
+    await pressInSheet('button', 'Leftovers');
+    await pressInSheet('radio', 'Miso Salmon Bowl');
+    expect(await screen.findByLabelText('Thursday, Leftover Miso Salmon Bowl')).toBeOnTheScreen();
+  });
+
+  test('the search text can be planned as free text', async () => {
+    const app = await renderPlan({ path: `/plan/choose?date=${TOMORROW}` });
+    await fireEvent.changeText(await screen.findByLabelText('Search dinners'), 'Pizza night ');
+    await pressInSheet('button', /^Plan “Pizza night”/);
+    expect(getEntry(app, TOMORROW)).toMatchObject({ kind: 'text', text: 'Pizza night' });
+  });
+
+  test('Other plans free text', async () => {
+    await renderPlan();
+    await pressControl('button', 'Thursday, Jan 14: Nothing planned');
+    await pressInSheet('button', 'Other');
+    await fireEvent.changeText(await screen.findByLabelText('Name'), 'At Grandma’s');
+    await pressControl('button', 'Plan for Thursday');
+    expect(await screen.findByLabelText('Thursday, Jan 14: At Grandma’s')).toBeOnTheScreen();
+  });
+
+  test('plans a recipe found by search', async () => {
     const app = await renderPlan({ path: `/plan/choose?date=${TOMORROW}` });
     await fireEvent.changeText(await screen.findByLabelText('Search dinners'), 'miso salmon');
     await pressInSheet('button', /^Miso Salmon Bowl/);
     expect(getEntry(app, TOMORROW)?.recipeId).toBe('miso-salmon-bowl');
   });
 
-  test('does not plan a conflicting dinner when its warning is canceled', async () => {
+  test('does not plan a conflicting recipe when its warning is canceled', async () => {
     const app = await renderPlan({
       path: `/plan/choose?date=${TOMORROW}`,
       session: { profile: { allergens: ['fish'] } },
@@ -71,7 +103,7 @@ describe('Choose a dinner', () => {
   });
 });
 
-test('Copy a past week plans its dinners on the same weekdays', async () => {
+test('Copy a past week plans its entries on the same weekdays', async () => {
   const app = await renderPlan({
     path: `/plan/copy?date=${NEXT_WEEK_START}`,
     mutations: [

@@ -1,25 +1,18 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
-import { createManualEntry } from '@weeknight/core/plan/plan-edits.ts';
 import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, type TestApp } from '../../test/render-app.tsx';
 import { createHousehold } from '../household/test/test-household.ts';
+import { buildAddMutation } from '../plan/test/plan-scenario.ts';
 
 const PASTA_PATH = '/recipe/pasta-e-ceci';
 const SIGNATURE_PATH = '/recipe/steak-au-poivre';
 const PLAN_ENTRY_ID = '7b0e1c1e-5a3f-4c57-9d55-0f6a3c2b8e41';
 
 function planPastaForSeven({ client, fakes }: TestApp) {
-  const entry = createManualEntry({
-    id: PLAN_ENTRY_ID,
-    date: getCalendarDate(fakes.clock.getTime()),
-    kind: 'recipe',
-    recipeId: 'pasta-e-ceci',
-    strategy: 'dishSaver',
-    servings: 7,
-  });
+  const today = getCalendarDate(fakes.clock.getTime());
   client.applyMutations([
-    { type: 'addPlanEntry', entry, replacedEntryId: null, isProposed: false },
+    buildAddMutation(today, 'pasta-e-ceci', { id: PLAN_ENTRY_ID, strategy: 'dishSaver', servings: 7 }),
   ]);
 }
 

@@ -13,6 +13,8 @@ function toggleSlot(overrides: Partial<PlanSlot>) {
     status: 'open',
     recipe: null,
     servings: 4,
+    additionalRecipes: [],
+    unlockedEntryIds: [],
     ...overrides,
   };
   return toggleNightLoad(createContext([slowRecipe, fastRecipe]), [slot], slot)[0];

@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { HOUR_MS } from '@weeknight/core/time/durations.ts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCurrentTime } from '../../../hooks/use-current-time.ts';
+import { useToday } from '../../../hooks/use-today.ts';
 import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { LargeTitle } from '../../../ui/large-title.tsx';
@@ -17,7 +16,7 @@ import { useCookingHistory } from './use-cooking-history.ts';
 
 export function CookingHistoryScreen(): ReactElement {
   const records = useCookingHistory();
-  const currentTime = useCurrentTime(HOUR_MS);
+  const today = useToday();
   const insets = useSafeAreaInsets();
 
   if (records.length === 0) {
@@ -40,8 +39,8 @@ export function CookingHistoryScreen(): ReactElement {
       <FlashList
         data={records}
         keyExtractor={(record) => record.id}
-        renderItem={({ item }) => <CookingRecordRow record={item} currentTime={currentTime} />}
-        ListHeaderComponent={<HistoryHeader records={records} currentTime={currentTime} />}
+        renderItem={({ item }) => <CookingRecordRow record={item} today={today} />}
+        ListHeaderComponent={<HistoryHeader records={records} today={today} />}
         contentContainerStyle={{
           paddingHorizontal: SPACING.screen,
           paddingBottom: insets.bottom + SPACING.lg,

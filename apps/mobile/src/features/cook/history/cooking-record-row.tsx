@@ -1,4 +1,5 @@
 import type { CookingRecord } from '@weeknight/core/cooking/cooking-record.ts';
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecipe } from '../../../hooks/use-recipes.ts';
@@ -12,21 +13,21 @@ import { formatCookedDate } from './format-cooked-date.ts';
 
 interface CookingRecordRowProps {
   record: CookingRecord;
-  currentTime: number;
+  today: CalendarDate;
 }
 
 /** The row of a deleted recipe keeps its title and does not open. */
-export function CookingRecordRow({ record, currentTime }: CookingRecordRowProps): ReactElement {
+export function CookingRecordRow({ record, today }: CookingRecordRowProps): ReactElement {
   const recipe = useRecipe(record.recipeId);
   const content = (
     <>
       <RecipeImage image={recipe?.image ?? null} style={styles.image} />
       <View style={styles.labels}>
         <Text variant="eyebrow" color="textSecondary">
-          {formatCookedDate(record.finishedAt, currentTime)}
+          {formatCookedDate(record.cookedDate, today)}
         </Text>
         <Text variant="subheading" numberOfLines={2}>
-          {record.recipeTitle}
+          {recipe?.title ?? record.recipeTitle}
         </Text>
         <Text variant="small" color="textSecondary">
           {describeCookRequest(record)}

@@ -1,4 +1,5 @@
 import type { CookingRecord } from '@weeknight/core/cooking/cooking-record.ts';
+import { parseCalendarDate, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,15 +9,15 @@ import { StatisticsCard } from '../statistics-card.tsx';
 
 interface HistoryHeaderProps {
   records: CookingRecord[];
-  currentTime: number;
+  today: CalendarDate;
 }
 
-export function HistoryHeader({ records, currentTime }: HistoryHeaderProps): ReactElement {
+export function HistoryHeader({ records, today }: HistoryHeaderProps): ReactElement {
   const recipeCount = new Set(records.map((record) => record.recipeId)).size;
-  const monthRecords = records.filter((record) => isSameMonth(record.finishedAt, currentTime));
+  const monthRecords = records.filter((record) => isSameMonth(parseCalendarDate(record.cookedDate), parseCalendarDate(today)));
   return (
     <View style={styles.header}>
-      <LargeTitle title="Cooking history" subtitle="Dinners you cooked with this phone." />
+      <LargeTitle title="Cooking history" subtitle="Every dinner that was marked cooked." />
       <StatisticsCard
         statistics={[
           { value: records.length, label: 'dinners', singularLabel: 'dinner' },

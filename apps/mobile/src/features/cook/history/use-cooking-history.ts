@@ -1,23 +1,23 @@
-import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
-import type { CookingRecord } from '@weeknight/core/cooking/cooking-record.ts';
+import { listCookingRecords, type CookingRecord } from '@weeknight/core/cooking/cooking-record.ts';
 import { useMemo } from 'react';
-import { useStoredState } from '../../../hooks/use-stored-state.ts';
+import { useToday } from '../../../hooks/use-today.ts';
+import { usePlanGroups } from '../../plan/use-plan.ts';
 
-const HISTORY_KEY = defineStorageKey<CookingRecord[]>('cookingHistory');
-const MAX_RECORD_COUNT = 1000;
-const NO_RECORDS: CookingRecord[] = [];
-
-/** Returns the sessions that were marked cooked, newest first. */
+/** Returns the plan entries that were marked cooked, newest first. */
 export function useCookingHistory(): CookingRecord[] {
-  const [records] = useStoredState(HISTORY_KEY, NO_RECORDS);
-  return useMemo(() => records.filter((record) => record.status === 'done'), [records]);
+  const groups = usePlanGroups();
+  return useMemo(() => listCookingRecords(groups), [groups]);
 }
 
 export function useRecipeCookingHistory(recipeId: string): CookingRecord[] {
   return useCookingHistory().filter((record) => record.recipeId === recipeId);
 }
 
-export function useAddCookingRecord(): (record: CookingRecord) => void {
-  const [, updateRecords] = useStoredState(HISTORY_KEY, NO_RECORDS);
-  return (record) => updateRecords((records) => [record, ...records].slice(0, MAX_RECORD_COUNT));
+/** Returns the length of the history once `recipeId` is marked cooked today. */
+export function useCookedCountIncluding(recipeId: string): number {
+  const today = useToday();
+  const otherRecords = useCookingHistory().filter(
+    (record) => record.recipeId !== recipeId || record.cookedDate !== today,
+  );
+  return otherRecords.length + 1;
 }
