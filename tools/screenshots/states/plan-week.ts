@@ -64,7 +64,9 @@ captureState('plan-week--too-few-recipes', async ({ device }) => {
   await device.page.evaluate(() =>
     window.preview.client.store.setState(({ catalog }) => ({ catalog: catalog.slice(0, 30) })),
   );
-  await device.applyMutations([{ type: 'updatePlanEntries', ids: ['entry-2027-01-20'], changes: { deleted: true } }]);
+  await device.applyMutations([
+    { type: 'updatePlanEntries', ids: ['entry-2027-01-20'], changes: { deleted: true } },
+  ]);
   await device.page.getByRole('button', { name: 'Plan around these' }).click();
   await device.page.getByText(/^Too few recipes/).waitFor();
 });

@@ -41,7 +41,12 @@ describe('listEntryCopies', () => {
   });
 
   test('copies every entry of a date', () => {
-    const textEntry = createEntry({ date: '2027-01-04', kind: 'text', recipeId: null, text: 'Pie' });
+    const textEntry = createEntry({
+      date: '2027-01-04',
+      kind: 'text',
+      recipeId: null,
+      text: 'Pie',
+    });
     const context = createContext([soup], { entries: [sourceEntry, textEntry] });
     expect(listEntryCopies(context, sourceDates, targetDates)).toMatchObject([
       { date: '2027-01-25', recipeId: 'soup' },
@@ -63,7 +68,10 @@ describe('listEntryCopies', () => {
     { today: '2027-01-26', expectedRecipeId: null },
   ])('on $today, copied leftovers of Monday name $expectedRecipeId', (testCase) => {
     const leftovers = createEntry({ date: '2027-01-05', kind: 'leftovers', recipeId: 'soup' });
-    const context = createContext([soup], { entries: [sourceEntry, leftovers], today: testCase.today });
+    const context = createContext([soup], {
+      entries: [sourceEntry, leftovers],
+      today: testCase.today,
+    });
     expect(listEntryCopies(context, sourceDates, targetDates).at(-1)).toMatchObject({
       kind: 'leftovers',
       recipeId: testCase.expectedRecipeId,

@@ -76,5 +76,10 @@ export function buildGroupCookedMutation(
   const { date, plannedAt, consumedAt } = group;
   const cookedAt = consumedAt < now ? consumedAt : now;
   // `date` is written too, since the group may include an undated entry.
-  return buildUpdateMutation(group, { date, plannedAt, cookedAt, text: getCookedText(recipeTitle) });
+  return buildUpdateMutation(group, {
+    date,
+    plannedAt,
+    cookedAt,
+    text: getCookedText(recipeTitle),
+  });
 }

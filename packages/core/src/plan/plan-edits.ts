@@ -157,5 +157,12 @@ export function buildListRecipeMutations(
   if (groups.some((group) => group.isListed)) return [];
   return groups[0]
     ? [buildUpdateMutation(groups[0], { isListed: true })]
-    : [buildCreateMutation(context, { date: null, kind: 'recipe', locked: false, ...listedRecipe })];
+    : [
+        buildCreateMutation(context, {
+          date: null,
+          kind: 'recipe',
+          locked: false,
+          ...listedRecipe,
+        }),
+      ];
 }

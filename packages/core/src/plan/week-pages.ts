@@ -26,7 +26,11 @@ export function listPageDates(
 }
 
 /** Returns the page of the calendar week of `date`, which is not before `today`. */
-export function getPageIndex(date: CalendarDate, today: CalendarDate, firstWeekday: number): number {
+export function getPageIndex(
+  date: CalendarDate,
+  today: CalendarDate,
+  firstWeekday: number,
+): number {
   const [weekStart = today] = listWeekDates(today, firstWeekday);
   const dayCount = differenceInCalendarDays(parseCalendarDate(date), parseCalendarDate(weekStart));
   return Math.floor(dayCount / DAYS_PER_WEEK);

@@ -80,7 +80,12 @@ function useMainAction({
   }
   if (date < today) {
     const href = buildEntryHref('move', group);
-    return { label: 'Move', icon: CalendarDays, variant: 'subtle', onPress: () => router.push(href) };
+    return {
+      label: 'Move',
+      icon: CalendarDays,
+      variant: 'subtle',
+      onPress: () => router.push(href),
+    };
   }
   if (recipe.strategies[strategyName].steps.length === 0)
     return { label: 'View', onPress: () => openEntry(group, recipe) };

@@ -59,7 +59,10 @@ export function EntryRow({ plan, group, leading, action }: EntryRowProps): React
         style={[styles.target, !hasLargeText && styles.inlineTarget]}
         onPress={() => openEntry(group, recipe)}
       >
-        {leading ?? (!hasLargeText && <EntryThumbnail appearance={appearance} size={LEADING_WIDTH} isRound />)}
+        {leading ??
+          (!hasLargeText && (
+            <EntryThumbnail appearance={appearance} size={LEADING_WIDTH} isRound />
+          ))}
         <View style={styles.labels}>
           <Text variant="bodyMedium" numberOfLines={3} style={styles.title}>
             {title}

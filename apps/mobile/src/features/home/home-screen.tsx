@@ -54,7 +54,7 @@ function HomeContent({ plan, selection }: { plan: Plan; selection: DateSelection
     <>
       <DateCard plan={plan} date={selection.selectedDate} />
       <WeekList plan={plan} selection={selection} />
-<UndatedEntries plan={plan} />
+      <UndatedEntries plan={plan} />
       <WeekActions plan={plan} selection={selection} />
     </>
   );

@@ -53,7 +53,7 @@ export function WeekStrip({ plan, selection }: WeekStripProps): ReactElement {
           <DayButton
             key={date}
             plan={plan}
- date={date}
+            date={date}
             isSelected={date === selectedDate}
             canAdd={canAdd(date)}
             onPress={() => {

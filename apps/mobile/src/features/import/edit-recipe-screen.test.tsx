@@ -17,9 +17,7 @@ async function openEditor() {
     path,
     session: SUBSCRIBER,
     prepare: ({ client }) =>
-      client.applyMutations([
-        { type: 'createRecipe', id: recipe.id, content: CONTENT },
-      ]),
+      client.applyMutations([{ type: 'createRecipe', id: recipe.id, content: CONTENT }]),
   });
   return { app, path, recipe };
 }

@@ -61,9 +61,7 @@ export function EditRecipeScreen({ recipeId }: { recipeId: string }): ReactEleme
       onSave={(content) => {
         const edit = diffRecipeContent(row, content);
         if (!isEmptyEdit(edit)) {
-          client.applyMutations([
-            { type: 'updateRecipe', id: recipeId, edit },
-          ]);
+          client.applyMutations([{ type: 'updateRecipe', id: recipeId, edit }]);
           playSuccessHaptic();
           showToast({ message: 'Recipe updated' });
         }

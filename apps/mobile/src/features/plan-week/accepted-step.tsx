@@ -52,7 +52,11 @@ export function AcceptedStep({ plan, weekDates }: AcceptedStepProps): ReactEleme
         illustration={
           <View style={styles.dishes}>
             {groups.map((group) => (
-              <EntryThumbnail key={group.id} appearance={getEntryAppearance(plan, group)} size={80} />
+              <EntryThumbnail
+                key={group.id}
+                appearance={getEntryAppearance(plan, group)}
+                size={80}
+              />
             ))}
           </View>
         }

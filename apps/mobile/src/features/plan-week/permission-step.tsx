@@ -71,4 +71,7 @@ export function PermissionStep({ onContinue }: { onContinue: () => Promise<void>
   );
 }
 
-const styles = StyleSheet.create({ content: { justifyContent: 'center' }, illustration: { alignSelf: 'center', width: '84%' } });
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  illustration: { alignSelf: 'center', width: '84%' },
+});

@@ -25,12 +25,7 @@ interface SlotCardProps {
   evening: Evening;
 }
 
-export function SlotCard({
-  plan,
-  proposal,
-  slot,
-  evening,
-}: SlotCardProps): ReactElement {
+export function SlotCard({ plan, proposal, slot, evening }: SlotCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const hasLargeText = useHasLargeText();
   const { recipe, status } = slot;

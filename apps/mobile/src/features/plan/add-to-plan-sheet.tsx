@@ -58,7 +58,9 @@ export function AddToPlanSheet(): ReactElement {
         />
       )}
       <Button
-        label={isOccupied ? `Add to ${dateName} as well` : `Add to ${dateName}${warning && ' anyway'}`}
+        label={
+          isOccupied ? `Add to ${dateName} as well` : `Add to ${dateName}${warning && ' anyway'}`
+        }
         variant={isOccupied ? 'secondary' : 'primary'}
         onPress={() => addRecipe([])}
       />

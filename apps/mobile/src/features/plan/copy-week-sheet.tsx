@@ -55,11 +55,7 @@ export function CopyWeekSheet(): ReactElement {
       subtitle={`Fills the open nights of ${formatDateRange(targetDates)}`}
       footer={
         <Button
-          label={
-            copies.length > 0
-              ? `Copy ${dateCountText}`
-              : 'No open nights for these dinners'
-          }
+          label={copies.length > 0 ? `Copy ${dateCountText}` : 'No open nights for these dinners'}
           disabled={copies.length === 0}
           onPress={() => void copyWeek()}
         />
@@ -69,7 +65,7 @@ export function CopyWeekSheet(): ReactElement {
         <PastWeekCard
           key={dates[0]}
           plan={plan}
- dates={dates}
+          dates={dates}
           isSelected={index === selectedIndex}
           onSelect={() => setSelectedIndex(index)}
         />

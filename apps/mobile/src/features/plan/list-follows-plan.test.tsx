@@ -68,7 +68,10 @@ describe('a listed import', () => {
       path: `/recipe/${id}`,
       session: { isSubscribed: true },
       mutations: [
-        buildCreateRecipe({ title: 'Caesar', ingredients: ['200 g romaine'], steps: ['Toss.'] }, id),
+        buildCreateRecipe(
+          { title: 'Caesar', ingredients: ['200 g romaine'], steps: ['Toss.'] },
+          id,
+        ),
         buildAddMutation(TOMORROW, id),
       ],
     });

@@ -19,7 +19,12 @@ interface PastWeekCardProps {
   onSelect: () => void;
 }
 
-export function PastWeekCard({ plan, dates, isSelected, onSelect }: PastWeekCardProps): ReactElement {
+export function PastWeekCard({
+  plan,
+  dates,
+  isSelected,
+  onSelect,
+}: PastWeekCardProps): ReactElement {
   const plannedDates = dates.filter((date) => plan.groupsByDate.has(date));
   return (
     <Pressable role="radio" aria-checked={isSelected} onPress={onSelect}>
@@ -31,7 +36,12 @@ export function PastWeekCard({ plan, dates, isSelected, onSelect }: PastWeekCard
         />
         <View style={styles.thumbnails}>
           {plannedDates.map((date) => (
-            <EntryThumbnail key={date} appearance={getDateAppearance(plan, date)} size={40} isRound />
+            <EntryThumbnail
+              key={date}
+              appearance={getDateAppearance(plan, date)}
+              size={40}
+              isRound
+            />
           ))}
         </View>
         <Text variant="small" color="textSecondary" numberOfLines={2}>

@@ -8,32 +8,20 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-provider.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { navigateBack } from '../../ui/navigate-back.ts';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
+import { useDeleteImport } from './use-delete-import.ts';
 
 export function ImportActions({
   recipe: { id, title, sourceUrl },
 }: {
   recipe: Recipe;
 }): ReactElement {
-  const { client, linkOpener } = useServices();
+  const { linkOpener } = useServices();
   const showToast = useShowToast();
+  const deleteImport = useDeleteImport({ id, title });
 
   function openSource(url: string): void {
     linkOpener.openUrl(url).catch(() => showToast({ message: 'Couldn’t open that link.' }));
-  }
-
-  function setDeleted(deleted: boolean): void {
-    client.applyMutations([{ type: 'setRecipeDeleted', id, deleted }]);
-  }
-
-  function deleteRecipe(): void {
-    navigateBack();
-    setDeleted(true);
-    showToast({
-      message: `Deleted “${title}”`,
-      action: { label: 'Undo', onPress: () => setDeleted(false) },
-    });
   }
 
   return (
@@ -57,7 +45,7 @@ export function ImportActions({
         title="Delete recipe"
         isDestructive
         trailing={null}
-        onPress={deleteRecipe}
+        onPress={() => void deleteImport()}
       />
     </ListGroup>
   );

@@ -35,7 +35,9 @@ export function PlanEntryBanner({
     <Banner
       tone="neutral"
       icon={CalendarCheck}
-      message={date === null ? 'In your plan, no night yet' : `Planned for ${formatDateName(date, today)}`}
+      message={
+        date === null ? 'In your plan, no night yet' : `Planned for ${formatDateName(date, today)}`
+      }
       action={
         hasChanges ? { label: 'Update plan', onPress: () => updatePlanEntry(planEntry) } : undefined
       }

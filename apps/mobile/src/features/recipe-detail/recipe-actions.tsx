@@ -47,11 +47,19 @@ export function RecipeActions({
         size={ICON_BUTTON_SIZE}
         onPress={() => listRecipe({ recipeId: recipe.id, servings, strategy: strategyName })}
       />
-      {recipe.strategies[strategyName].steps.length === 0 ? (<Button label="Add steps" style={styles.mainButton} onPress={() => router.push({ pathname: '/import', params: { recipeId: recipe.id } })} />) : (<Button
-        label={isCooking ? 'Resume cooking' : 'Start cooking'}
-        style={styles.mainButton}
-        onPress={() => startCooking({ recipe, strategyName, servings })}
-      />)}
+      {recipe.strategies[strategyName].steps.length === 0 ? (
+        <Button
+          label="Add steps"
+          style={styles.mainButton}
+          onPress={() => router.push({ pathname: '/import', params: { recipeId: recipe.id } })}
+        />
+      ) : (
+        <Button
+          label={isCooking ? 'Resume cooking' : 'Start cooking'}
+          style={styles.mainButton}
+          onPress={() => startCooking({ recipe, strategyName, servings })}
+        />
+      )}
     </View>
   );
 }

@@ -12,7 +12,11 @@ const PLAN_ENTRY_ID = '7b0e1c1e-5a3f-4c57-9d55-0f6a3c2b8e41';
 function planPastaForSeven({ client, fakes }: TestApp) {
   const today = getCalendarDate(fakes.clock.getTime());
   client.applyMutations([
-    buildAddMutation(today, 'pasta-e-ceci', { id: PLAN_ENTRY_ID, strategy: 'dishSaver', servings: 7 }),
+    buildAddMutation(today, 'pasta-e-ceci', {
+      id: PLAN_ENTRY_ID,
+      strategy: 'dishSaver',
+      servings: 7,
+    }),
   ]);
 }
 

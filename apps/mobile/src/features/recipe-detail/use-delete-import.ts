@@ -14,7 +14,9 @@ import { formatDateName } from '../plan/format-plan-date.ts';
 import { usePlanGroups } from '../plan/use-plan.ts';
 
 function describePlanChange(groups: PlanGroup[], today: CalendarDate): string {
-  const dateNames = groups.flatMap(({ date }) => (date === null ? [] : formatDateName(date, today)));
+  const dateNames = groups.flatMap(({ date }) =>
+    date === null ? [] : formatDateName(date, today),
+  );
   const usage = dateNames.length > 0 ? `planned for ${formatList(dateNames)}` : 'in your plan';
   return `It’s ${usage}. Deleting it also takes it off the plan and the grocery list.`;
 }

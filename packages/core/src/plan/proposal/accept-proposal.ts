@@ -48,7 +48,10 @@ function buildSlotMutations(context: PlanEditContext, slot: PlanSlot): PlanMutat
   const unlockMutations = dateGroups
     .filter(({ id, locked }) => locked && slot.unlockedEntryIds.includes(id))
     .map((group) => buildUpdateMutation(group, { locked: false }));
-  return [...unlockMutations, ...buildContentMutations(context, dateGroups, slot).map(markProposed)];
+  return [
+    ...unlockMutations,
+    ...buildContentMutations(context, dateGroups, slot).map(markProposed),
+  ];
 }
 
 /** Returns the mutations that make the plan equal to `slots`. Fixed slots are not written. */

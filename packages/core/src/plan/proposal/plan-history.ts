@@ -25,8 +25,8 @@ export function buildPlanHistory(
 ): PlanHistory {
   const firstDate = slots[0]?.date ?? context.today;
   const listRecipesByDay = (dayOffset: number, length: number): CatalogRecipe[][] =>
-    Array.from({ length }, (_, index) => addCalendarDays(firstDate, dayOffset + index)).map((date) =>
-      listPlannedRecipes(context, date).map(({ recipe }) => recipe),
+    Array.from({ length }, (_, index) => addCalendarDays(firstDate, dayOffset + index)).map(
+      (date) => listPlannedRecipes(context, date).map(({ recipe }) => recipe),
     );
   const recentRecipes = listRecipesByDay(-RECENT_DAY_COUNT, RECENT_DAY_COUNT);
   const replacedRecipes = slots

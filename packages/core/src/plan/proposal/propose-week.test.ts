@@ -86,7 +86,10 @@ describe('hard rules', () => {
 
   test('the second recipe of a locked date is not repeated', () => {
     const context = createContext([createRecipe('soup'), createRecipe('salad')], {
-      entries: [createEntry({ recipeId: 'soup' }), createEntry({ recipeId: 'salad', locked: true })],
+      entries: [
+        createEntry({ recipeId: 'soup' }),
+        createEntry({ recipeId: 'salad', locked: true }),
+      ],
     });
     expect(proposeRecipeIds(context, ['light', 'light'])).toEqual(['soup', null]);
   });
@@ -129,7 +132,10 @@ describe('scores', () => {
   test('a busy slot for 8 gets the recipe that stays shortest', () => {
     const recipes = [35, 22, 30].map((minutes) => {
       const recipe = createRecipe(`${minutes} minutes`);
-      const quickest = { ...recipe.strategies.quickest, minutesByServings: Array(12).fill(minutes) };
+      const quickest = {
+        ...recipe.strategies.quickest,
+        minutesByServings: Array(12).fill(minutes),
+      };
       return { ...recipe, strategies: { ...recipe.strategies, quickest } };
     });
     const context = createContext(recipes, { defaultServings: 8 });

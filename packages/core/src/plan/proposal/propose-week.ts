@@ -3,12 +3,7 @@ import { sampleCandidates, type Candidates } from './candidates.ts';
 import { isNewToWeek } from './hard-rules.ts';
 import { buildScoringContext, type ScoringContext } from './scoring-context.ts';
 import { buildPlanHistory, type PlanHistory } from './plan-history.ts';
-import {
-  reconcileSlots,
-  updateSlot,
-  type ProposalContext,
-  type PlanSlot,
-} from './proposal.ts';
+import { reconcileSlots, updateSlot, type ProposalContext, type PlanSlot } from './proposal.ts';
 import { createRandom, sampleItems, type Random } from './random.ts';
 import { scoreRecipe } from './scores.ts';
 

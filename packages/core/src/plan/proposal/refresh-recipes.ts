@@ -2,11 +2,7 @@ import { fitsNightLoad, isRecipeAllowed } from './hard-rules.ts';
 import { listAlternatives } from './list-alternatives.ts';
 import { updateSlot, type ProposalContext, type PlanSlot } from './proposal.ts';
 
-function refreshRecipe(
-  context: ProposalContext,
-  slots: PlanSlot[],
-  slot: PlanSlot,
-): PlanSlot[] {
+function refreshRecipe(context: ProposalContext, slots: PlanSlot[], slot: PlanSlot): PlanSlot[] {
   const recipe = slot.recipe && context.recipesById.get(slot.recipe.id);
   if (recipe === slot.recipe) return slots;
   if (recipe && isRecipeAllowed(recipe, context) && fitsNightLoad(recipe, slot.nightLoad))

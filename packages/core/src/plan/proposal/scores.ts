@@ -25,7 +25,10 @@ function scoreRepeat(recipe: CatalogRecipe, context: ScoringContext): number {
   return context.recentRecipeIds.has(recipe.id) ? WEIGHTS.recentRepeat : 0;
 }
 
-function scoreVariety({ mainProtein, cuisine, form }: CatalogRecipe, context: ScoringContext): number {
+function scoreVariety(
+  { mainProtein, cuisine, form }: CatalogRecipe,
+  context: ScoringContext,
+): number {
   return (
     WEIGHTS.proteinRun * (context.proteinRunCounts.get(mainProtein) ?? 0) +
     WEIGHTS.sameProtein * (context.proteinCounts.get(mainProtein) ?? 0) +

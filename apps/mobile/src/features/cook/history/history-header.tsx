@@ -14,7 +14,9 @@ interface HistoryHeaderProps {
 
 export function HistoryHeader({ records, today }: HistoryHeaderProps): ReactElement {
   const recipeCount = new Set(records.map((record) => record.recipeId)).size;
-  const monthRecords = records.filter((record) => isSameMonth(parseCalendarDate(record.cookedDate), parseCalendarDate(today)));
+  const monthRecords = records.filter((record) =>
+    isSameMonth(parseCalendarDate(record.cookedDate), parseCalendarDate(today)),
+  );
   return (
     <View style={styles.header}>
       <LargeTitle title="Cooking history" subtitle="Every dinner that was marked cooked." />
