@@ -1,45 +1,88 @@
+import { getFoodMeasure } from '../ingredients/get-food-measure.ts';
 import { inflectName } from '../ingredients/inflect-name.ts';
-import type { UnitSystem } from '../quantities/amount.ts';
-import {
-  formatAmount,
-  formatExactAmount,
-  formatScaledAmount,
-} from '../quantities/format-amount.ts';
-import type { GroceryItem, ItemDescription } from './grocery-item.ts';
+import { getProduct } from '../products/get-product.ts';
+import type { Amount, UnitSystem } from '../quantities/amount.ts';
+import { formatAmount, formatExactAmount, formatScaledAmount } from '../quantities/format-amount.ts';
+import type { FoodDemand, GroceryItem } from './grocery-item.ts';
+import type { ManualItemFields } from './grocery-rows.ts';
+import { roundUpCount } from './item-amount.ts';
+import { listPurchaseNotes } from './purchase-notes.ts';
+import { fromStockQuantity, sumQuantities } from './stock-amount.ts';
 
 export interface FormattedItem {
   name: string;
-  /** Empty for an item without a quantity. */
+  /** What to buy: "2 heads". Empty for an item without a quantity. */
   amountText: string;
-  /** The package size and the note, such as "15 oz each, low sodium". Empty if there is neither. */
+  /** The need, the package size and the notes: "1½ cans needed, 15 oz each, low-sodium". May be empty. */
   detailText: string;
 }
 
-function formatName({ name, amount, isAmountTyped }: ItemDescription): string {
-  const isDerivedCount = amount?.unit === null && !isAmountTyped;
-  const text = isDerivedCount ? inflectName(name, amount.quantity) : name;
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function formatItemAmount(
-  { amount, isAmountTyped }: ItemDescription,
-  unitSystem: UnitSystem,
-): string {
+/** Names the food in the number in which it is sold: "Tomatoes" for a recipe's "1 tomato". */
+export function formatFoodName({ name, food, foodKey, needs }: FoodDemand): string {
+  const isRecipeName = name === food.name && needs.length > 0;
+  const isSoldInPlural = inflectName(foodKey, 1) !== foodKey;
+  const isCounted = needs[0]?.ingredient.unit === null;
+  return capitalizeText(isRecipeName && isSoldInPlural && isCounted ? inflectName(name, 2) : name);
+}
+
+function formatName(item: GroceryItem): string {
+  const { name, food, amount, isAmountTyped } = item;
+  const isDerivedCount = amount?.unit === null && !isAmountTyped && name === food.name;
+  return isDerivedCount ? capitalizeText(inflectName(name, amount.quantity)) : formatFoodName(item);
+}
+
+/** Formats what recipes take of a food. A part of an egg takes the whole egg. */
+export function formatFoodAmount(amount: Amount, foodKey: string, unitSystem: UnitSystem): string {
+  const measure = getFoodMeasure(foodKey);
+  const isWhole = measure.isIndivisible && amount.unit === null;
+  return formatAmount(isWhole ? roundUpCount(amount) : amount, unitSystem, { ...measure, isRatioSensitive: false });
+}
+
+function formatItemAmount({ amount, isAmountTyped, foodKey }: GroceryItem, unitSystem: UnitSystem): string {
   if (!amount) return '';
-  return isAmountTyped ? formatExactAmount(amount) : formatAmount(amount, unitSystem);
+  return isAmountTyped ? formatExactAmount(amount) : formatFoodAmount(amount, foodKey, unitSystem);
 }
 
-function formatPackageSize({ packageSize }: ItemDescription, unitSystem: UnitSystem): string {
-  return packageSize
-    ? `${formatScaledAmount(packageSize, { scaleFactor: 1, unitSystem })} each`
-    : '';
+/** The need of an item with a package size is counted in those packages. */
+function getNeededAmount({ foodKey, amount, packageSize, needs, neededAmount }: GroceryItem): Amount | null {
+  if (!neededAmount || !amount || !packageSize) return neededAmount;
+  const stockQuantity = sumQuantities(needs.map((need) => need.amount));
+  return fromStockQuantity(stockQuantity, amount.unit, packageSize, getProduct(foodKey));
 }
 
-export function formatGroceryItem(item: ItemDescription, unitSystem: UnitSystem): FormattedItem {
+function formatNeed(item: GroceryItem, amountText: string, unitSystem: UnitSystem): string {
+  const neededAmount = getNeededAmount(item);
+  if (!neededAmount) return '';
+  const neededText = formatFoodAmount(neededAmount, item.foodKey, unitSystem);
+  if (item.manualItems.length > 0) return `${neededText} for dinners`;
+  return neededText === amountText ? '' : `${neededText} needed`;
+}
+
+function formatPackageSize({ amount, packageSize }: GroceryItem, unitSystem: UnitSystem): string {
+  if (!packageSize) return '';
+  const text = formatScaledAmount(packageSize, { scaleFactor: 1, unitSystem });
+  return amount?.quantity === 1 ? text : `${text} each`;
+}
+
+export function formatGroceryItem(item: GroceryItem, unitSystem: UnitSystem): FormattedItem {
+  const name = formatName(item);
+  const amountText = formatItemAmount(item, unitSystem);
+  // "Milk" that someone typed must not pass for the 250 ml that a recipe needs.
+  const hasUnmeasuredShare = Boolean(item.plannedAmount?.amount) && item.manualItems.length > 0 && item.manualItems.every(({ amount }) => amount === null);
+  const details = [
+    formatNeed(item, amountText, unitSystem),
+    formatPackageSize(item, unitSystem),
+    ...listPurchaseNotes(item.needs.map((need) => need.ingredient), name),
+    item.note,
+  ];
   return {
-    name: formatName(item),
-    amountText: formatItemAmount(item, unitSystem),
-    detailText: [formatPackageSize(item, unitSystem), item.note].filter(Boolean).join(', '),
+    name,
+    amountText: hasUnmeasuredShare ? `${amountText} + extra` : amountText,
+    detailText: [...new Set(details)].filter(Boolean).join(', '),
   };
 }
 
@@ -47,6 +90,16 @@ export function formatGroceryItem(item: ItemDescription, unitSystem: UnitSystem)
 export function joinItemText({ name, amountText, detailText }: FormattedItem): string {
   const description = detailText ? `${name} (${detailText})` : name;
   return amountText ? `${description}, ${amountText}` : description;
+}
+
+/** Formats a typed item as text that parses to the same item: "2 cans (15 oz) chickpeas (organic)". */
+export function formatManualItem({ name, amount, packageSize, note }: ManualItemFields): string {
+  return [
+    amount && formatExactAmount(amount),
+    packageSize && `(${formatExactAmount(packageSize)})`,
+    name,
+    note && `(${note})`,
+  ].filter(Boolean).join(' ');
 }
 
 /** Formats the unchecked `items`, which are in display order, as plain text with aisle headings. */

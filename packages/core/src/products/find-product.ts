@@ -1,10 +1,29 @@
 import { getFoodKey } from '../foods/get-food-key.ts';
-import { PRODUCE } from './data/produce.ts';
+import { tokenizeName } from '../foods/tokenize-name.ts';
+import { buildWordPattern } from '../text/word-pattern.ts';
+import { listProducts } from './list-products.ts';
 import type { Product } from './product.ts';
 
-const PRODUCTS_BY_FOOD_KEY = new Map(Object.entries({ ...PRODUCE }));
+/** Words that change a food's weight, package or shelf life. */
+const OTHER_FORM_PATTERN = buildWordPattern(`
+  bottled candied canned cooked crushed dehydrated dried dry frozen granulated ground jarred
+  leftover pickled powdered precooked preserved steamed
+`);
+
+const PRODUCTS_BY_FOOD_KEY = new Map(listProducts());
+
+/** A variety ("low-sodium vegetable broth") is sold and stored like the food that ends its name. */
+function findVarietyProduct(foodKey: string): Product | undefined {
+  const tokens = tokenizeName(foodKey).filter(({ words }) => words.length > 0);
+  const lastToken = tokens.at(-1);
+  const prefix = tokens.slice(0, -1).flatMap(({ words }) => words).join(' ');
+  if (lastToken?.kind !== 'food' || OTHER_FORM_PATTERN.test(prefix)) return undefined;
+  const product = PRODUCTS_BY_FOOD_KEY.get(lastToken.food.name);
+  return product && { ...product, isAlwaysInStock: undefined };
+}
 
 /** `name` is an ingredient's name or its food key. */
 export function findProduct(name: string): Product | undefined {
-  return PRODUCTS_BY_FOOD_KEY.get(name) ?? PRODUCTS_BY_FOOD_KEY.get(getFoodKey(name));
+  const foodKey = PRODUCTS_BY_FOOD_KEY.has(name) ? name : getFoodKey(name);
+  return PRODUCTS_BY_FOOD_KEY.get(foodKey) ?? findVarietyProduct(foodKey);
 }

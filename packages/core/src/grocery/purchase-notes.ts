@@ -1,0 +1,49 @@
+import type { Aisle } from '../ingredients/aisles.ts';
+import type { ParsedIngredient } from '../ingredients/ingredient.ts';
+import { buildAlternation } from '../text/word-lists.ts';
+
+/** Properties that distinguish one product on a shelf from the next. */
+const PROPERTY = buildAlternation(String.raw`
+  (?:low|lower|reduced|no)-(?:sodium|salt|fat)(?:-added)? (?:full|non)-fat nonfat fat-free part-skim
+  whole-milk unsalted salted unsweetened sweetened (?:extra-)?sharp extra-virgin
+  (?:oil|dry|water)-packed packed-in-(?:olive-)?(?:oil|water) boneless skinless bone-in
+  (?:skin|shell|tail)-on (?:\d+%-)?lean (?:thin|thick|center)-cut seedless (?:very-)?ripe
+  in-a-(?:block|tube) in-one-piece with-fronds precooked prerinsed cayenne-style pourable
+  microwave-pouch(?:es)? meat-only weighed-without-bones red-and-yellow
+`);
+const PROPERTY_PATTERN = new RegExp(String.raw`\b${PROPERTY}\b`, 'gi');
+/** A clause that speaks of the purchase as a whole: "bought trimmed", "not diet". */
+const PURCHASE_CLAUSE_PATTERN = /^(?:bought (.+)|((?:preferably|such as|not) (?!drained|rinsed|peeled|thawed).+))$/i;
+/** Clauses that name a product in one aisle, and a size or a preparation of no concern elsewhere. */
+const CLAUSE_PATTERNS_BY_AISLE: Partial<Record<Aisle, RegExp>> = {
+  'Dairy and Eggs': /^(?:shredded|sliced)$/i,
+  'Meat and Seafood': /^(?:small|medium|large|extra[- ]large|jumbo|about .+ thick)$/i,
+  'Cans and Jars': /^pitted$/i,
+  Bakery: /^(?:small|large|\d+[- ]inch)$/i,
+};
+
+function listProperties(text: string): string[] {
+  return text.toLowerCase().match(PROPERTY_PATTERN) ?? [];
+}
+
+function listClauseNotes(clause: string, aisle: Aisle): string[] {
+  if (CLAUSE_PATTERNS_BY_AISLE[aisle]?.test(clause)) return [clause.toLowerCase()];
+  const [, boughtText, preferenceText] = PURCHASE_CLAUSE_PATTERN.exec(clause) ?? [];
+  const text = boughtText ?? preferenceText;
+  return text ? [text] : listProperties(clause);
+}
+
+function normalizeNote(note: string): string {
+  return note.toLowerCase().replaceAll('-', ' ');
+}
+
+/** Lists what the names and notes of `ingredients` say about the product, and `itemName` does not. */
+export function listPurchaseNotes(ingredients: ParsedIngredient[], itemName: string): string[] {
+  const notes = ingredients.flatMap(({ name, note, aisle }) => [
+    ...listProperties(name),
+    ...(note?.split(', ') ?? []).flatMap((clause) => listClauseNotes(clause, aisle)),
+  ]);
+  const notesByText = new Map(notes.map((note) => [normalizeNote(note), note]));
+  const nameText = ` ${normalizeNote(itemName)}`;
+  return [...notesByText].filter(([text]) => !nameText.includes(` ${text}`)).map(([, note]) => note);
+}
