@@ -1,6 +1,8 @@
-import { getFoodKey } from '@weeknight/core/foods/get-food-key.ts';
-import { getBaseUnit, getMergeKey } from '@weeknight/core/grocery/merge-key.ts';
-import { listPurchasableIngredients } from '@weeknight/core/grocery/purchasable-ingredients.ts';
+import { sumNeeds } from '@weeknight/core/grocery/item-amount.ts';
+import { listRecipeNeeds } from '@weeknight/core/grocery/recipe-needs.ts';
+import { groupByStockUnit } from '@weeknight/core/grocery/stock-amount.ts';
+import { getProduct } from '@weeknight/core/products/get-product.ts';
+import { scaleAmount } from '@weeknight/core/quantities/scale.ts';
 import { toBaseAmount } from '@weeknight/core/quantities/units.ts';
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
 
@@ -12,20 +14,15 @@ interface Grocery {
 
 /** Lists the merged need of `recipe` at its own servings, before rounding to packages. */
 export function listGroceries(recipe: Recipe): Grocery[] {
-  const groceriesByMergeKey = new Map<string, Grocery>();
-  for (const ingredient of listPurchasableIngredients(recipe)) {
-    const { unit, packageSize } = ingredient;
-    const foodKey = getFoodKey(ingredient.name);
-    const mergeKey = getMergeKey({ foodKey, unit, packageSize });
-    const grocery = groceriesByMergeKey.get(mergeKey) ?? {
-      name: foodKey,
-      quantity: null,
-      unit: getBaseUnit(unit),
-    };
-    const quantity = ingredient.quantityMax ?? ingredient.quantity;
-    if (quantity !== null)
-      grocery.quantity = (grocery.quantity ?? 0) + toBaseAmount({ quantity, unit }).quantity;
-    groceriesByMergeKey.set(mergeKey, grocery);
-  }
-  return [...groceriesByMergeKey.values()];
+  const needs = listRecipeNeeds(recipe).map(({ food, ingredient, amountPerServing }) => ({
+    foodKey: food.foodKey,
+    ingredient,
+    amount: amountPerServing && scaleAmount(amountPerServing, recipe.servings),
+  }));
+  return [...Map.groupBy(needs, (need) => need.foodKey)].flatMap(([name, foodNeeds]) =>
+    groupByStockUnit(foodNeeds, (need) => need.amount).map((unitNeeds) => {
+      const amount = sumNeeds(unitNeeds, getProduct(name));
+      return { name, ...(amount ? toBaseAmount(amount) : { quantity: null, unit: null }) };
+    }),
+  );
 }

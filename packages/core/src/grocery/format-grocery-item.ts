@@ -3,11 +3,12 @@ import { inflectName } from '../ingredients/inflect-name.ts';
 import { getProduct } from '../products/get-product.ts';
 import type { Amount, UnitSystem } from '../quantities/amount.ts';
 import { formatAmount, formatExactAmount, formatScaledAmount } from '../quantities/format-amount.ts';
+import type { UpcomingNeed } from './demand.ts';
 import type { FoodDemand, GroceryItem } from './grocery-item.ts';
 import type { ManualItemFields } from './grocery-rows.ts';
-import { roundUpCount } from './item-amount.ts';
+import { roundUpCount, sumNeeds } from './item-amount.ts';
 import { listPurchaseNotes } from './purchase-notes.ts';
-import { fromStockQuantity, sumQuantities } from './stock-amount.ts';
+import { fromStockQuantity, groupByStockUnit, sumQuantities } from './stock-amount.ts';
 
 export interface FormattedItem {
   name: string;
@@ -36,7 +37,7 @@ function formatName(item: GroceryItem): string {
 }
 
 /** Formats what recipes take of a food. A part of an egg takes the whole egg. */
-export function formatFoodAmount(amount: Amount, foodKey: string, unitSystem: UnitSystem): string {
+function formatFoodAmount(amount: Amount, foodKey: string, unitSystem: UnitSystem): string {
   const measure = getFoodMeasure(foodKey);
   const isWhole = measure.isIndivisible && amount.unit === null;
   return formatAmount(isWhole ? roundUpCount(amount) : amount, unitSystem, { ...measure, isRatioSensitive: false });
@@ -47,17 +48,27 @@ function formatItemAmount({ amount, isAmountTyped, foodKey }: GroceryItem, unitS
   return isAmountTyped ? formatExactAmount(amount) : formatFoodAmount(amount, foodKey, unitSystem);
 }
 
-/** The need of an item with a package size is counted in those packages. */
-function getNeededAmount({ foodKey, amount, packageSize, needs, neededAmount }: GroceryItem): Amount | null {
-  if (!neededAmount || !amount || !packageSize) return neededAmount;
-  const stockQuantity = sumQuantities(needs.map((need) => need.amount));
-  return fromStockQuantity(stockQuantity, amount.unit, packageSize, getProduct(foodKey));
+/** Sums `needs`, which have one stock unit. They are counted in packages if all name the same one. */
+function formatNeedSum(needs: UpcomingNeed[], unitSystem: UnitSystem): string {
+  const [firstNeed] = needs;
+  if (!firstNeed) return '';
+  const { foodKey, ingredient: { unit, packageSize } } = firstNeed;
+  const product = getProduct(foodKey);
+  const sharesPackage = packageSize !== null && needs.every((need) => need.ingredient.packageSize?.quantity === packageSize.quantity);
+  const amount = sharesPackage
+    ? fromStockQuantity(sumQuantities(needs.map((need) => need.amount)), unit, packageSize, product)
+    : sumNeeds(needs, product);
+  return amount ? formatFoodAmount(amount, foodKey, unitSystem) : '';
 }
 
-function formatNeed(item: GroceryItem, amountText: string, unitSystem: UnitSystem): string {
-  const neededAmount = getNeededAmount(item);
-  if (!neededAmount) return '';
-  const neededText = formatFoodAmount(neededAmount, item.foodKey, unitSystem);
+/** Formats the `needs` of one food in the recipes' own unit: "22 cloves". Empty if none has an amount. */
+export function formatNeeds(needs: UpcomingNeed[], unitSystem: UnitSystem): string {
+  return groupByStockUnit(needs, (need) => need.amount).map((unitNeeds) => formatNeedSum(unitNeeds, unitSystem)).join(' + ');
+}
+
+function describeNeed(item: GroceryItem, amountText: string, unitSystem: UnitSystem): string {
+  const neededText = formatNeeds(item.needs, unitSystem);
+  if (neededText === '') return '';
   if (item.manualItems.length > 0) return `${neededText} for dinners`;
   return neededText === amountText ? '' : `${neededText} needed`;
 }
@@ -74,7 +85,7 @@ export function formatGroceryItem(item: GroceryItem, unitSystem: UnitSystem): Fo
   // "Milk" that someone typed must not pass for the 250 ml that a recipe needs.
   const hasUnmeasuredShare = Boolean(item.plannedAmount?.amount) && item.manualItems.length > 0 && item.manualItems.every(({ amount }) => amount === null);
   const details = [
-    formatNeed(item, amountText, unitSystem),
+    describeNeed(item, amountText, unitSystem),
     formatPackageSize(item, unitSystem),
     ...listPurchaseNotes(item.needs.map((need) => need.ingredient), name),
     item.note,

@@ -1,8 +1,9 @@
+import { selectGroceryList } from '@weeknight/client/grocery/select-grocery-list.ts';
 import { useClientState } from '../../hooks/use-client.ts';
-import { selectGroceryItems } from './use-grocery-items.ts';
+import { useToday } from '../../hooks/use-today.ts';
 
+/** Counts the items to buy, without those under "Later". */
 export function useUncheckedItemCount(): number {
-  return useClientState(
-    (state) => selectGroceryItems(state).filter((item) => !item.checked).length,
-  );
+  const today = useToday();
+  return useClientState((state) => selectGroceryList(state, today).items.filter((item) => !item.checked).length);
 }

@@ -1,8 +1,11 @@
+import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../ui/banner.tsx';
+import { PinnedContent } from '../../../ui/font-scale.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { TextInput } from '../../../ui/text-input.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
@@ -10,8 +13,10 @@ import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 import { useAnnouncement } from '../../../ui/use-announcement.ts';
 import { SuggestionChips } from './suggestion-chips.tsx';
 import { useAddItemForm } from './use-add-item-form.ts';
+import { usePastItems } from './use-past-items.ts';
 
-export function AddItemBar(): ReactElement {
+/** `status` is shown above the field while it is empty. */
+export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const { text, error, confirmation, changeText, submitText, clearConfirmation } = useAddItemForm();
@@ -20,18 +25,11 @@ export function AddItemBar(): ReactElement {
 
   return (
     <View style={styles.bar}>
-      {error !== undefined && (
-        <Banner isPinned tone="danger" message={error} style={styles.message} />
-      )}
-      {confirmation !== undefined && (
-        <Banner
-          isPinned
-          tone="success"
-          icon={Check}
-          message={confirmation}
-          style={styles.message}
-        />
-      )}
+      <PinnedContent>
+        {text === '' && status}
+        {error !== undefined && <Banner tone="danger" message={error} />}
+        {confirmation !== undefined && <Banner tone="success" icon={Check} message={confirmation} />}
+      </PinnedContent>
       {text !== '' && error === undefined && <SuggestionChips text={text} onSelect={submitText} />}
       <View style={styles.field}>
         <TextInput
@@ -50,6 +48,7 @@ export function AddItemBar(): ReactElement {
           onBlur={clearConfirmation}
           style={styles.input}
         />
+        {text === '' && <PastItemsButton />}
         <IconButton
           icon={Plus}
           label="Add item"
@@ -62,20 +61,24 @@ export function AddItemBar(): ReactElement {
   );
 }
 
+function PastItemsButton(): ReactNode {
+  if (usePastItems().length === 0) return null;
+  return <IconButton icon={History} label="Buy again" tone="plain" onPress={() => router.push('/grocery-history')} />;
+}
+
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   /** The shadow fades out the rows that scroll behind the bar. */
   bar: {
-    gap: SPACING.xs,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
     backgroundColor: colors.background,
     boxShadow: `0 -8px 10px ${colors.background}`,
   },
-  message: { marginHorizontal: SPACING.screen, marginBottom: SPACING.xs },
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: SPACING.screen,
     paddingRight: 2,
     borderWidth: 1,
     borderColor: colors.border,
@@ -85,7 +88,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   input: {
     flex: 1,
-    minWidth: 0,
     maxHeight: 120,
     paddingLeft: 18,
     paddingTop: 14,

@@ -1,5 +1,5 @@
-import { createManualGroceryEntry } from '@weeknight/core/grocery/create-grocery-entries.ts';
-import type { GroceryEntryFields } from '@weeknight/core/grocery/grocery-entry.ts';
+import { createManualItem } from '@weeknight/core/grocery/create-manual-item.ts';
+import type { ManualItemFields } from '@weeknight/core/grocery/grocery-rows.ts';
 import { parseItemsInput } from '@weeknight/core/grocery/parse-grocery-input.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { useState } from 'react';
@@ -25,18 +25,18 @@ export function useAddItemForm(): AddItemForm {
   const showToast = useShowToast();
   const [state, setState] = useState<FormState>({ text: '' });
 
-  function confirmEntry({ name, foodKey, aisle }: GroceryEntryFields): void {
-    const correction = client.store.getState().sharedRows.aisleCorrections.get(foodKey);
-    setState({ text: '', confirmation: `Added ${name} to ${correction?.aisle ?? aisle}` });
+  function confirmItem({ name, foodKey, aisle }: ManualItemFields): void {
+    const settings = client.store.getState().sharedRows.foodSettings.get(foodKey);
+    setState({ text: '', confirmation: `Added ${name} to ${settings?.aisle ?? aisle}` });
   }
 
-  function offerUndo(entries: GroceryEntryFields[]): void {
-    const ids = entries.map(({ id }) => id);
-    const deleteEntries = (): void =>
-      void client.applyMutations([{ type: 'setGroceryEntriesDeleted', ids, deleted: true }]);
+  function offerUndo(items: ManualItemFields[]): void {
+    const ids = items.map(({ id }) => id);
+    const deleteItems = (): void =>
+      void client.applyMutations([{ type: 'updateManualItems', ids, changes: { deleted: true } }]);
     showToast({
       message: `${formatCount(ids.length, 'item')} added`,
-      action: { label: 'Undo', onPress: deleteEntries },
+      action: { label: 'Undo', onPress: deleteItems },
     });
   }
 
@@ -45,15 +45,15 @@ export function useAddItemForm(): AddItemForm {
     if (result.error !== undefined) return setState({ text: text.trim(), error: result.error });
     setState({ text: '' });
 
-    const entries = result.value.map((ingredient) =>
-      createManualGroceryEntry(generateId(), ingredient),
+    const items = result.value.map((ingredient) =>
+      createManualItem(generateId(), ingredient),
     );
-    const [firstEntry] = entries;
-    if (!firstEntry) return;
-    client.applyMutations([{ type: 'addGroceryEntries', entries }]);
+    const [firstItem] = items;
+    if (!firstItem) return;
+    client.applyMutations([{ type: 'addManualItems', items }]);
     playImpactHaptic();
-    if (entries.length === 1) confirmEntry(firstEntry);
-    else offerUndo(entries);
+    if (items.length === 1) confirmItem(firstItem);
+    else offerUndo(items);
   }
 
   /** Pasted lines are submitted at once, except while the user is correcting a rejected paste. */

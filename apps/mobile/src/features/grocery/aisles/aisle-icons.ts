@@ -15,7 +15,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import SprayCan from 'lucide-react-native/icons/spray-can';
 import Wheat from 'lucide-react-native/icons/wheat';
 
-export const AISLE_ICONS: Record<Aisle, LucideIcon> = {
+const AISLE_ICONS: Record<Aisle, LucideIcon> = {
   Produce: Carrot,
   'Dairy and Eggs': Milk,
   'Meat and Seafood': Beef,
@@ -31,3 +31,8 @@ export const AISLE_ICONS: Record<Aisle, LucideIcon> = {
   Household: SprayCan,
   Other: ShoppingBasket,
 };
+
+/** An aisle that only a newer server knows has the icon of "Other". */
+export function getAisleIcon(aisle: Aisle): LucideIcon {
+  return Object.hasOwn(AISLE_ICONS, aisle) ? AISLE_ICONS[aisle] : AISLE_ICONS.Other;
+}

@@ -16,7 +16,7 @@ import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
-import { AISLE_ICONS } from './aisle-icons.ts';
+import { getAisleIcon } from './aisle-icons.ts';
 
 export function AisleOrderSheet(): ReactElement {
   const styles = useStyles();
@@ -41,7 +41,7 @@ export function AisleOrderSheet(): ReactElement {
       <View style={styles.rows}>
         {aisles.map((aisle, index) => (
           <Animated.View key={aisle} layout={LinearTransition.duration(180)} style={styles.row}>
-            <Icon icon={AISLE_ICONS[aisle]} color="success" />
+            <Icon icon={getAisleIcon(aisle)} color="success" />
             <Text
               variant="bodyMedium"
               maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}

@@ -9,7 +9,7 @@ import { Icon } from '../../../ui/icon.tsx';
 import { ListGroup } from '../../../ui/list-group.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
-import { AISLE_ICONS } from '../aisles/aisle-icons.ts';
+import { getAisleIcon } from '../aisles/aisle-icons.ts';
 
 interface AislePickerProps {
   value: Aisle;
@@ -29,7 +29,7 @@ export function AislePicker({ value, onChange }: AislePickerProps): ReactElement
     <ListGroup title="Aisle">
       <ListRow
         title={value}
-        icon={AISLE_ICONS[value]}
+        icon={getAisleIcon(value)}
         aria-label={`Aisle: ${value}`}
         aria-expanded={isExpanded}
         trailing={

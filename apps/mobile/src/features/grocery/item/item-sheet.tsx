@@ -1,22 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useClient } from '../../../hooks/use-client.ts';
-import { Button } from '../../../ui/button.tsx';
-import { navigateBack } from '../../../ui/navigate-back.ts';
-import { Sheet } from '../../../ui/sheet.tsx';
-import { Text } from '../../../ui/text.tsx';
-import { findGroceryItem } from '../use-grocery-items.ts';
+import { useGroceryList } from '../use-grocery-list.ts';
 import { ItemForm } from './item-form.tsx';
+import { MissingItemSheet } from './missing-item-sheet.tsx';
 
-/** Edits a snapshot of the item, so that another member's change cannot alter the open form. */
+/** The form stays open if another member removes the item, so that nothing typed is lost. */
 export function ItemSheet(): ReactElement {
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
-  const [snapshot] = useState(useClient().store.getState);
-  const item = findGroceryItem(snapshot, itemId);
-  if (item) return <ItemForm item={item} rows={snapshot.sharedRows} />;
-  return (
-    <Sheet title="No longer on the list" footer={<Button label="Done" onPress={navigateBack} />}>
-      <Text color="textSecondary">This item was bought or deleted.</Text>
-    </Sheet>
-  );
+  const { items, laterItems } = useGroceryList();
+  const item = [...items, ...laterItems].find(({ id }) => id === itemId);
+  const [initialItem] = useState(item);
+  return initialItem ? <ItemForm item={item ?? initialItem} /> : <MissingItemSheet />;
 }

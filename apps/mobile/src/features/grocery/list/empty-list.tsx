@@ -10,14 +10,16 @@ import { EmptyState } from '../../../ui/empty-state.tsx';
 import { DishFan } from '../../../ui/recipes/dish-fan.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 import { ConnectionError } from '../../shell/connection-error.tsx';
-import { ListSkeleton } from '../list-skeleton.tsx';
-import { GroceryTitle } from './grocery-title.tsx';
-import { OfflineBanner } from './offline-banner.tsx';
-import { useWeekReviewAction } from './use-week-review-action.ts';
+import { useGroceryList } from '../use-grocery-list.ts';
+import { ListHeader } from './list-header.tsx';
+import { ListSkeleton } from './list-skeleton.tsx';
 
 /** The states without items: loading, not loaded while offline, first use and empty. */
 export function EmptyList(): ReactElement {
   const hasLoadedRows = useClientState((state) => state.hasLoadedRows);
+  const isCatalogLoading = useClientState((state) => state.catalogStatus === 'loading');
+  const lacksRecipes = useGroceryList().unavailableGroups.length > 0;
+  const isLoaded = hasLoadedRows && !(isCatalogLoading && lacksRecipes);
   const refreshControl = useRefreshControl();
   return (
     <ScrollView
@@ -26,9 +28,8 @@ export function EmptyList(): ReactElement {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <GroceryTitle />
-      {hasLoadedRows && <OfflineBanner />}
-      {hasLoadedRows ? <NoItemsState /> : <LoadingState />}
+      <ListHeader />
+      {isLoaded ? <NoItemsState /> : <LoadingState />}
     </ScrollView>
   );
 }
@@ -45,25 +46,16 @@ function LoadingState(): ReactElement {
 }
 
 function NoItemsState(): ReactElement {
-  const isFirstUse = useClientState((state) => state.sharedRows.groceryEntries.size === 0);
-  const weekReviewAction = useWeekReviewAction();
-  const message = isFirstUse
-    ? 'Add your dinners and we’ll total what they need, or type an item below.'
-    : 'You’re all stocked up. Add more dinners, or type an item below.';
-
+  const isFirstUse = useClientState(({ sharedRows }) => sharedRows.manualItems.size + sharedRows.purchases.size === 0);
   return (
     <EmptyState
-      title={isFirstUse ? 'A list that writes itself' : 'Nothing to buy'}
-      message={message}
+      title={isFirstUse ? 'A list that writes itself' : 'Your list is empty'}
+      message="Plan a dinner and what it needs shows up here. Type anything else below."
       illustration={isFirstUse && <DishFan names={['tacos', 'salmon', 'spaghetti']} />}
       icon={isFirstUse ? undefined : ShoppingBasket}
       tone="success"
     >
-      {weekReviewAction ? (
-        <Button {...weekReviewAction} />
-      ) : (
-        <Button label="Find a dinner" onPress={() => router.navigate('/browse')} />
-      )}
+      <Button label="Find a dinner" onPress={() => router.navigate('/browse')} />
     </EmptyState>
   );
 }

@@ -1,138 +1,93 @@
-import { joinItemText, type FormattedItem } from '@weeknight/core/grocery/format-grocery-item.ts';
-import { formatCount } from '@weeknight/core/text/format-text.ts';
+import { formatGroceryItem, joinItemText } from '@weeknight/core/grocery/format-grocery-item.ts';
+import type { GroceryItem } from '@weeknight/core/grocery/grocery-item.ts';
+import type { UnitSystem } from '@weeknight/core/quantities/amount.ts';
+import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
+import { StyleSheet, View } from 'react-native';
 import { CheckCircle } from '../../../ui/check-circle.tsx';
-import { Divider } from '../../../ui/divider.tsx';
 import { useHasLargeText } from '../../../ui/font-scale.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Pressable } from '../../../ui/pressable.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
-import { ItemLabel } from '../item-label.tsx';
-import { SourceThumbnails } from './source-thumbnails.tsx';
-import { SwipeToDelete } from './swipe-to-delete.tsx';
-import { useRowActions } from './use-row-actions.ts';
+import { MIN_TARGET_SIZE, SPACING } from '../../../ui/theme/tokens.ts';
+import { useItemActions } from '../use-item-actions.ts';
+import { RowFrame, type RowPosition } from './row-frame.tsx';
+import { SwipeActions } from './swipe-actions.tsx';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
-const NARROW_WINDOW_WIDTH = 360;
+const DELETE_ACTION = { name: 'delete', label: 'Delete' };
+const IN_STOCK_ACTION = { name: 'markInStock', label: 'I have this' };
 
-interface GroceryRowProps {
-  id: string;
-  text: FormattedItem;
-  checked: boolean;
-  recipeIds: string[];
+interface GroceryRowProps extends RowPosition {
+  item: GroceryItem;
+  unitSystem: UnitSystem;
   /** Whether the item has an edit that is waiting for a connection. */
   isPending: boolean;
-  /** The first and last rows of an aisle round the corners of its card. */
-  isFirst: boolean;
-  isLast: boolean;
 }
 
-function getEditLabel({ text, recipeIds, isPending }: GroceryRowProps): string {
-  const sourceText = recipeIds.length > 0 && `for ${formatCount(recipeIds.length, 'dinner')}`;
-  return [`Edit ${text.name}`, sourceText, isPending && 'not synced yet']
-    .filter(Boolean)
-    .join(', ');
-}
-
-function GroceryRowContent(props: GroceryRowProps): ReactElement {
-  const { id, text, checked, recipeIds, isPending, isFirst, isLast } = props;
-  const { setChecked, deleteItem, openSheet } = useRowActions(id, text.name);
-  const { width } = useWindowDimensions();
+/** Neither a check nor `isPending` changes the layout, so the rows below stay where they are. */
+export const GroceryRow = memo(function GroceryRow({ item, unitSystem, isPending, ...position }: GroceryRowProps): ReactElement {
+  const { toggleItem, deleteItem, markInStock } = useItemActions();
   const hasLargeText = useHasLargeText();
-  const hasThumbnails = recipeIds.length > 0 && !hasLargeText;
-  const alignsThumbnails = hasThumbnails && width > NARROW_WINDOW_WIDTH;
+  const text = formatGroceryItem(item, unitSystem);
+  const color = item.checked ? 'textSecondary' : 'textPrimary';
+  const canMarkInStock = !item.checked && item.plannedAmount !== null;
+
   return (
-    <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>
-      <SwipeToDelete onDelete={deleteItem}>
-        {!isFirst && <Divider style={styles.divider} />}
-        <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
+    <RowFrame {...position}>
+      <SwipeActions onDelete={() => deleteItem(item)} onMarkInStock={canMarkInStock ? () => markInStock(item) : undefined}>
+        <View style={styles.row}>
           <Pressable
             role="checkbox"
-            aria-checked={checked}
+            aria-checked={item.checked}
             aria-label={joinItemText(text)}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={deleteItem}
-            onPress={() => setChecked(!checked)}
+            accessibilityActions={canMarkInStock ? [IN_STOCK_ACTION, DELETE_ACTION] : [DELETE_ACTION]}
+            onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+              if (actionName === DELETE_ACTION.name) deleteItem(item);
+              if (actionName === IN_STOCK_ACTION.name) markInStock(item);
+            }}
+            onPress={() => toggleItem(item)}
             style={styles.checkbox}
           >
             {/* The key keeps a recycled row from animating to its new item's state. */}
-            <CheckCircle key={id} isChecked={checked} />
-            <ItemLabel text={text} hasStrikethrough={checked} />
-            {isPending && <Icon icon={CloudUpload} size={15} color="highlight" />}
+            <CheckCircle key={item.id} isChecked={item.checked} />
+            <View style={styles.labels}>
+              <View style={!hasLargeText && styles.mainLine}>
+                <Text variant="listItem" color={color} style={[styles.name, item.checked && styles.checkedName]}>
+                  {text.name}
+                </Text>
+                {text.amountText !== '' && (
+                  <Text variant="listItemStrong" color={color} style={!hasLargeText && styles.amount}>
+                    {text.amountText}
+                  </Text>
+                )}
+              </View>
+              {text.detailText !== '' && (
+                <Text variant="small" color="textSecondary">{text.detailText}</Text>
+              )}
+            </View>
           </Pressable>
           <Pressable
-            aria-label={getEditLabel(props)}
-            onPress={openSheet}
-            style={[styles.editButton, !hasLargeText && styles.inlineEditButton]}
+            aria-label={isPending ? `Edit ${text.name}, not synced yet` : `Edit ${text.name}`}
+            onPress={() => router.push({ pathname: '/grocery-item', params: { itemId: item.id } })}
+            style={styles.editButton}
           >
-            <View style={styles.summary}>
-              {hasThumbnails && <SourceThumbnails recipeIds={recipeIds} />}
-              <Text
-                variant="bodyStrong"
-                color={checked ? 'textSecondary' : 'textPrimary'}
-                align="right"
-                style={[styles.amount, alignsThumbnails && styles.alignedAmount]}
-              >
-                {text.amountText}
-              </Text>
-            </View>
-            <Icon icon={ChevronRight} size={14} color="borderStrong" />
+            {isPending ? <Icon icon={CloudUpload} size={18} color="highlight" /> : <Icon icon={ChevronRight} size={18} color="borderStrong" />}
           </Pressable>
         </View>
-      </SwipeToDelete>
-    </View>
+      </SwipeActions>
+    </RowFrame>
   );
-}
-
-/** Every merge creates new `text` and `recipeIds` objects, so they are compared by content. */
-function arePropsEqual(
-  { text: leftText, recipeIds: leftIds, ...leftProps }: GroceryRowProps,
-  { text: rightText, recipeIds: rightIds, ...rightProps }: GroceryRowProps,
-): boolean {
-  return (
-    shallow(leftProps, rightProps) && shallow(leftText, rightText) && shallow(leftIds, rightIds)
-  );
-}
-
-export const GroceryRow = memo(GroceryRowContent, arePropsEqual);
+});
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
-  first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-  divider: { marginLeft: 14 },
-  row: { flexDirection: 'row', minHeight: 52 },
-  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  checkbox: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingLeft: 14,
-    paddingVertical: SPACING.sm,
-  },
-  editButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    padding: SPACING.sm,
-  },
-  inlineEditButton: { maxWidth: '56%' },
-  summary: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.xs,
-  },
-  amount: { flexShrink: 1, minWidth: SPACING.xl },
-  /** Wide enough for most amounts, so that the thumbnails form a column. */
-  alignedAmount: { minWidth: 64 },
+  row: { flexDirection: 'row', minHeight: 56 },
+  checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
+  labels: { flex: 1 },
+  mainLine: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  name: { flexShrink: 1 },
+  checkedName: { textDecorationLine: 'line-through' },
+  amount: { maxWidth: '55%', textAlign: 'right' },
+  editButton: { alignItems: 'center', justifyContent: 'center', width: MIN_TARGET_SIZE },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../ui/card.tsx';
-import { Skeleton } from '../../ui/skeleton.tsx';
-import { RADII, SPACING } from '../../ui/theme/tokens.ts';
+import { Card } from '../../../ui/card.tsx';
+import { Skeleton } from '../../../ui/skeleton.tsx';
+import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 
 const NAME_WIDTHS_BY_SECTION = [
   [96, 132, 72, 112],

@@ -1,0 +1,1 @@
+export { ListedEntriesSheet as default } from '../../../features/grocery/entries/listed-entries-sheet.tsx';

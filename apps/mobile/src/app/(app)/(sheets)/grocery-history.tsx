@@ -1,0 +1,1 @@
+export { PastItemsSheet as default } from '../../../features/grocery/add/past-items-sheet.tsx';

@@ -1,0 +1,1 @@
+export { ListOptionsSheet as default } from '../../../features/grocery/options/list-options-sheet.tsx';

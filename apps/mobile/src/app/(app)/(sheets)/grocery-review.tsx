@@ -1,1 +1,0 @@
-export { ReviewSheet as default } from '../../../features/grocery/review/review-sheet.tsx';

@@ -1,0 +1,1 @@
+export { StockSheet as default } from '../../../features/grocery/item/stock-sheet.tsx';

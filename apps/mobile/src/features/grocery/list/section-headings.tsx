@@ -1,0 +1,62 @@
+import type { GroceryItem } from '@weeknight/core/grocery/grocery-item.ts';
+import type { Aisle } from '@weeknight/core/ingredients/aisles.ts';
+import { formatCount } from '@weeknight/core/text/format-text.ts';
+import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../../ui/icon.tsx';
+import { ListRow } from '../../../ui/list-row.tsx';
+import { SectionHeader } from '../../../ui/section-header.tsx';
+import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
+import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
+import { getAisleIcon } from '../aisles/aisle-icons.ts';
+
+export const AisleHeading = memo(function AisleHeading({ aisle }: { aisle: Aisle }): ReactElement {
+  const styles = useStyles();
+  return <SectionHeader title={aisle} size="small" icon={getAisleIcon(aisle)} style={styles.aisle} />;
+});
+
+interface LaterHeadingProps {
+  items: GroceryItem[];
+  isExpanded: boolean;
+  onChange: (isExpanded: boolean) => void;
+}
+
+function describeLaterItems(items: GroceryItem[]): string {
+  const [firstDate] = items.flatMap((item) => item.needs[0]?.group.date ?? []).sort();
+  const countText = formatCount(items.length, 'item');
+  return firstDate ? `${countText}, not needed until ${formatCalendarDate(firstDate, 'monthAndDay')}` : countText;
+}
+
+export function LaterHeading({ items, isExpanded, onChange }: LaterHeadingProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.laterCell}>
+      <View style={styles.laterCard}>
+        <ListRow
+          title="Later"
+          subtitle={describeLaterItems(items)}
+          leading={<Icon icon={CalendarClock} size={22} color="textSecondary" />}
+          trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />}
+          aria-expanded={isExpanded}
+          onPress={() => onChange(!isExpanded)}
+        />
+      </View>
+    </View>
+  );
+}
+
+export const StockHeading = memo(function StockHeading(): ReactElement {
+  const styles = useStyles();
+  return <SectionHeader title="At home" subtitle="Your dinners use these, and you should have them." style={styles.stock} />;
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  aisle: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.xs },
+  laterCell: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  laterCard: { borderRadius: RADII.card, backgroundColor: colors.fill },
+  stock: { paddingTop: SPACING.xl, paddingBottom: SPACING.md, paddingHorizontal: SPACING.xs },
+}));
