@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Switch } from 'react-native';
 import { ListRow } from './list-row.tsx';
 import { THEMES } from './theme/tokens.ts';
@@ -9,6 +9,7 @@ interface SwitchRowProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;
+  leading?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;

@@ -1,5 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
-import { formatGroceryList } from './format-grocery-item.ts';
+import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
+import { createManualItem } from './create-manual-item.ts';
+import { formatGroceryItem, formatGroceryList, formatManualItem } from './format-grocery-item.ts';
 import { TestList } from './test/test-list.ts';
 
 let list: TestList;
@@ -9,21 +11,75 @@ beforeEach(() => {
 
 it('formats the list as text with aisle headings', () => {
   list.addManualItems('2 lemons', 'apples', '6 large eggs');
-  expect(formatGroceryList(list.listItems(), 'metric')).toBe(
-    'Produce:\n- Apples\n- Lemons, 2\n\nDairy and Eggs:\n- Eggs (large), 6',
+  expect(formatGroceryList(list.list.items, 'metric')).toBe(
+    'Produce:\n- Lemons, 2\n- Apples\n\nDairy and Eggs:\n- Eggs (large), 6',
   );
 });
 
 it('omits checked items from the text', () => {
   list.addManualItems('apples', 'milk');
   list.toggleItem('Apples');
-  expect(formatGroceryList(list.listItems(), 'metric')).toBe('Dairy and Eggs:\n- Milk');
+  expect(formatGroceryList(list.list.items, 'metric')).toBe('Dairy and Eggs:\n- Milk');
 });
 
 it.each([
   ['56 oz squash', 'Squash, 1.6 kg'],
   ['1 1/2 lb turkey', 'Turkey, 680 g'],
 ])('shows "%s" from a recipe in a practical metric unit', (line, expected) => {
-  list.addPlannedItems(line);
+  list.planIngredients([line]);
   expect(list.describeItems('metric')).toEqual([expected]);
+});
+
+function formatItems() {
+  return list.list.items.map((item) => Object.values(formatGroceryItem(item, 'us')));
+}
+
+it.each([
+  [['12 cloves garlic', '10 cloves garlic'], ['Garlic', '2 heads', '22 cloves needed']],
+  [['15 cups cooked rice, from microwave pouches'], ['Cooked rice', '8 pouches', '15 cups needed, microwave pouches']],
+  [['3 tbsp grated ginger'], ['Ginger', '1 piece', '3 tbsp needed']],
+  [['4 tbsp brown sugar', '2 tsp brown sugar'], ['Brown sugar', '1 bag', '4½ tbsp needed']],
+  [['2 (15 oz) cans chickpeas'], ['Chickpeas', '2 cans', '15 oz each']],
+  [['1 1/2 (15 oz) cans chickpeas'], ['Chickpeas', '2 cans', '1½ cans needed, 15 oz each']],
+  [['1 (28 oz) can crushed tomatoes'], ['Crushed tomatoes', '1 can', '28 oz']],
+  [['1 scallion'], ['Scallions', '1 bunch', '1 needed']],
+  [['1 onion', '1 cup diced onion'], ['Onions', '2', '1¾ needed']],
+  [['2 1/4 eggs'], ['Eggs', '3', '']],
+  [['1 lb ground beef'], ['Ground beef', '1 lb', '']],
+])('shows what to buy for %j, and the need where it differs', (lines, expected) => {
+  list.planIngredients(lines);
+  expect(formatItems()).toEqual([expected]);
+});
+
+it.each([
+  ['2 (15 oz) cans black beans, low-sodium, drained and rinsed', '15 oz each, low-sodium'],
+  ['1 lb large shrimp, bought peeled and deveined', 'large, peeled and deveined'],
+  ['2 large avocados, very ripe, pitted and sliced', 'very ripe'],
+  ['6 oz sharp cheddar, shredded', 'shredded'],
+  ['2 carrots, shredded', ''],
+  ['12 oz feta, in a block', 'in a block'],
+  ['8 oz mozzarella, not low-fat', 'not low-fat'],
+  ['1 lb boneless skinless chicken thighs, cut into strips', ''],
+])('keeps only the notes of "%s" that affect the purchase', (line, expected) => {
+  list.planIngredients([line]);
+  expect(formatItems()[0]?.[2]).toBe(expected);
+});
+
+it('keeps a property that only the name in a second recipe has', () => {
+  list.planIngredients(['2 cups chicken broth'], 1);
+  list.planIngredients(['1 cup low-sodium chicken broth'], 2);
+  expect(formatItems()).toEqual([['Chicken broth', '1 carton', '3 cups needed, low-sodium']]);
+});
+
+it.each([
+  ['milk', ['Milk', '1 cup + extra', '1 cup for dinners']],
+  ['4 cups milk', ['Milk', '5 cups', '1 cup for dinners']],
+])('shows that the typed "%s" shares the line of a recipe', (line, expected) => {
+  list.planIngredients(['1 cup milk']);
+  list.addManualItems(line);
+  expect(formatItems()).toEqual([expected]);
+});
+
+it.each(['foil', '6 eggs (large)', '2 cans (15 oz) chickpeas (organic)'])('formats the typed "%s" as the same text', (text) => {
+  expect(formatManualItem(createManualItem('id', parseIngredientLine(text)))).toBe(text);
 });

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { formatGroceryList } from './format-grocery-item.ts';
 import { parseAmountInput, parseItemsInput } from './parse-grocery-input.ts';
 import { TestList } from './test/test-list.ts';
 
@@ -23,6 +24,69 @@ describe('parseItemsInput', () => {
   });
 
   it.each([
+    ['milk, Cheerios, bread', ['milk', 'Cheerios', 'bread']],
+    ['Zorblax, Quuxies; foil,', ['Zorblax', 'Quuxies', 'foil']],
+    ['milk, eggs and bread', ['milk', 'eggs', 'bread']],
+    ['milk, eggs, and Zorblax', ['milk', 'eggs', 'Zorblax']],
+    ['milk,6 eggs', ['milk', 'eggs']],
+    ['eggs, large, milk, 2 l, bread', ['eggs', 'milk', 'bread']],
+    ['apples, the crisp kind, foil', ['apples', 'foil']],
+    ['coffee, any brand', ['coffee']],
+    ['cereal (Zorblax, Quuxies), milk', ['cereal', 'milk']],
+    ['milk, boneless, skinless chicken thighs', ['milk', 'boneless, skinless chicken thighs']],
+    ['2 lb boneless, skinless chicken thighs', ['boneless, skinless chicken thighs']],
+    ['half and half', ['half and half']],
+    ['salt and vinegar chips', ['salt and vinegar chips']],
+    ['milk, juice, wings, bread', ['milk', 'juice', 'wings', 'bread']],
+    ['bread, 2% milk', ['bread', '2% milk']],
+  ])('splits %j into its items', (text, names) => {
+    expect(parseItemsInput(text)).toMatchObject({ value: names.map((name) => ({ name })) });
+  });
+
+  it.each([
+    ['13 gallon trash bags', '13 gallon trash bags', null],
+    ['trash bags, 13 gallon', '13 gallon trash bags', null],
+    ['2 boxes 13-gallon trash bags', '13-gallon trash bags', 2],
+    ['16 oz paper cups', '16 oz paper cups', null],
+    ['60 watt bulbs', '60 watt bulbs', null],
+    ['4 60W light bulbs', '60W light bulbs', 4],
+    ['9 volt battery', '9 volt battery', null],
+    ['2 ply toilet paper', '2 ply toilet paper', null],
+    ['ibuprofen 200 mg', '200 mg ibuprofen', null],
+    ['diapers size 4', 'diapers size 4', null],
+    ['2% milk', '2% milk', null],
+    ['0% yogurt', '0% yogurt', null],
+    ['1 gallon 2% milk', '2% milk', 1],
+    ['1 gallon bleach', 'bleach', 1],
+    ['0.5 kg rice', 'rice', 0.5],
+  ])('tells a number in the name from the quantity in %j', (text, name, quantity) => {
+    expect(parseItemsInput(text)).toMatchObject({ value: [{ name, quantity }] });
+  });
+
+  it('reads a hyphen before a number as a bullet in a pasted list', () => {
+    expect(parseItemsInput('-2 lemons\n-foil')).toMatchObject({ value: [{ quantity: 2 }, { name: 'foil' }] });
+  });
+
+  it('parses the text of a shared list', () => {
+    const list = new TestList();
+    list.planIngredients(['22 cloves garlic', '2 (15 oz) cans chickpeas, low-sodium', '4 cups cooked rice, from microwave pouches', '3 tbsp lemon juice', '3 limes']);
+    expect(parseItemsInput(formatGroceryList(list.list.items, 'us'))).toMatchObject({
+      value: [
+        { name: 'Garlic', quantity: 2, unit: 'head' },
+        { name: 'Lemon juice', note: '3 tbsp needed, 1 lemon' },
+        { name: 'Limes', quantity: 3 },
+        { name: 'Cooked rice', quantity: 2, unit: 'pouch', note: '4 cups needed, microwave pouches' },
+        { name: 'Chickpeas', quantity: 2, unit: 'can', packageSize: { quantity: 15, unit: 'oz' }, note: 'low-sodium' },
+      ],
+    });
+  });
+
+  it.each([
+    ['a negative number', '-2', 'Use an amount above zero, like “2 lemons”.'],
+    ['a negative quantity', '-2 lemons', 'Use an amount above zero, like “2 lemons”.'],
+    ['a trailing negative quantity', 'lemons, -2', 'Use an amount above zero, like “2 lemons”.'],
+    ['a quantity of zero', '0 lemons', 'Use an amount above zero, like “2 lemons”.'],
+    ['an amount without a name', '500 g', 'Say what to buy, like “2 lemons”.'],
     ['a very small quantity', '0.0001 g rice', 'That amount is too small.'],
     ['a very large quantity', '999999 kg rice', 'That amount is too large.'],
     ['a very long line', 'a'.repeat(301), 'Use at most 300 characters for an item.'],
@@ -34,7 +98,7 @@ describe('parseItemsInput', () => {
 
 describe('parseAmountInput for 500 ml of planned milk', () => {
   const list = new TestList();
-  list.addPlannedItems('500 ml milk');
+  list.planIngredients(['500 ml milk']);
   const item = list.getItem('Milk, 500 ml');
 
   it.each([
@@ -50,9 +114,17 @@ describe('parseAmountInput for 500 ml of planned milk', () => {
     ['', 'Enter an amount above zero, like “500 ml”.'],
     ['lots', 'Enter an amount above zero, like “500 ml”.'],
     ['2 buckets', 'Enter an amount above zero, like “500 ml”.'],
+    ['-2', 'Enter an amount above zero, like “500 ml”.'],
+    ['− 2 l', 'Enter an amount above zero, like “500 ml”.'],
     ['0', 'Enter an amount above zero, like “500 ml”.'],
     ['2 cartons', 'Your dinners measure this differently. Use a unit that converts to “500 ml”.'],
   ])('rejects "%s"', (text, error) => {
     expect(parseAmountInput(text, item, 'metric')).toEqual({ error });
   });
+});
+
+it.each(['3', '3 lemons'])('parses "%s" in the purchase unit of lemon juice', (text) => {
+  const list = new TestList();
+  list.planIngredients(['3 tbsp lemon juice']);
+  expect(parseAmountInput(text, list.getItem('Lemon juice, 1 lemon'), 'us')).toEqual({ value: { quantity: 3, unit: 'lemon' } });
 });

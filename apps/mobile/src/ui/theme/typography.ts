@@ -36,6 +36,8 @@ export const TEXT_VARIANTS = {
   heading: { fontFamily: FONTS.serifSemiBold, fontSize: 22, lineHeight: 28 },
   subheading: { fontFamily: FONTS.serifSemiBold, fontSize: 17, lineHeight: 22 },
   cookStep: { fontFamily: FONTS.serifMedium, fontSize: 30, lineHeight: 38, letterSpacing: -0.3 },
+  listItem: { fontFamily: FONTS.medium, fontSize: 18, lineHeight: 24 },
+  listItemStrong: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 },
   button: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
   bodyMedium: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 22 },

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../ui/banner.tsx';
@@ -63,7 +63,7 @@ export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
 
 function PastItemsButton(): ReactNode {
   if (usePastItems().length === 0) return null;
-  return <IconButton icon={History} label="Buy again" tone="plain" onPress={() => router.push('/grocery-history')} />;
+  return <IconButton icon={RotateCcwClock} label="Buy again" tone="plain" onPress={() => router.push('/grocery-history')} />;
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
