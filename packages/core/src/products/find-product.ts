@@ -6,9 +6,11 @@ import type { Product } from './product.ts';
 
 /** Words that change a food's weight, package or shelf life. */
 const OTHER_FORM_PATTERN = buildWordPattern(`
-  bottled candied canned cooked crushed dehydrated dried dry frozen granulated ground jarred
-  leftover pickled powdered precooked preserved steamed
+  bottled candied canned crushed dehydrated dried dry frozen granulated ground jarred
+  pickled powdered preserved
 `);
+/** Cooking multiplies the weight of a grain. */
+const COOKED_FORM_PATTERN = buildWordPattern('boiled cooked leftover precooked steamed');
 
 const PRODUCTS_BY_FOOD_KEY = new Map(listProducts());
 
@@ -18,6 +20,7 @@ function findVarietyProduct(foodKey: string): Product | undefined {
   const lastToken = tokens.at(-1);
   const prefix = tokens.slice(0, -1).flatMap(({ words }) => words).join(' ');
   if (lastToken?.kind !== 'food' || OTHER_FORM_PATTERN.test(prefix)) return undefined;
+  if (lastToken.food.aisle === 'Pasta and Grains' && COOKED_FORM_PATTERN.test(prefix)) return undefined;
   const product = PRODUCTS_BY_FOOD_KEY.get(lastToken.food.name);
   return product && { ...product, isAlwaysInStock: undefined };
 }

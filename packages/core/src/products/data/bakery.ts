@@ -9,7 +9,6 @@ export const BAKERY: ProductGroup[] = [
 { shelfLifeDays: 6, purchaseUnit: 'loaf', foods: {
 'bread, whole wheat bread': { loaf: 570, slice: 30, piece: 30, cup: 40 },
 'rye bread, brioche, challah, gluten-free bread': { loaf: 454, slice: 32, cup: 40 },
-'texas toast': { loaf: 600, slice: 40 },
 }},
 { shelfLifeDays: 6, foods: {
 pitas: { count: 60, package: 360 },

@@ -19,7 +19,7 @@ sardines: { can: 106 },
 }},
 { shelfLifeDays: 180, openedShelfLifeDays: 4, isLiquid: true, purchaseUnit: 'can', foods: {
 'coconut milk, light coconut milk, coconut cream': { can: 385, cup: 226 },
-'enchilada sauce, green enchilada sauce': { can: 284, cup: 245 },
+'enchilada sauce': { can: 284, cup: 245 },
 'evaporated milk': { can: 378, cup: 252 },
 }},
 { shelfLifeDays: 180, openedShelfLifeDays: 10, purchaseUnit: 'can', foods: {

@@ -6,7 +6,7 @@ export const DAIRY: ProductGroup[] = [
 'plant milk, soy milk, almond milk, oat milk': { cup: 240 },
 }},
 { shelfLifeDays: 14, isLiquid: true, purchaseUnit: 'carton', foods: {
-'heavy cream, light cream, half-and-half, oat cream': { carton: 480, cup: 240 },
+'heavy cream, light cream, half-and-half': { carton: 480, cup: 240 },
 buttermilk: { carton: 980, cup: 245 },
 }},
 { shelfLifeDays: 14, purchaseUnit: 'tub', foods: {

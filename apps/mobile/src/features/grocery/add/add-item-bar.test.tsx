@@ -28,10 +28,20 @@ it('adds each pasted line as an item', async () => {
 it('removes pasted items on Undo', async () => {
   await userEvent.paste(await findInput(), 'rice\nfoil');
   await pressControl('button', 'Undo');
-  expect(await screen.findByRole('heading', { name: 'Nothing to buy' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Your list is empty' })).toBeOnTheScreen();
 });
 
-it('keeps rejected text and names the cause', async () => {
+it('adds a bought item again in one tap', async () => {
+  await submitItem('6 bananas');
+  await pressControl('checkbox', 'Bananas, 6');
+  await pressControl('button', 'Clear checked');
+  await pressControl('button', 'Buy again');
+  await pressControl('checkbox', '6 bananas');
+  await pressControl('button', 'Done');
+  expect(await findCheckbox('Bananas, 6')).not.toBeChecked();
+});
+
+it('keeps invalid text and names the cause', async () => {
   await submitItem('999999 eggs');
   expect(await screen.findByText('That amount is too large.')).toBeOnTheScreen();
   expect(await findInput()).toHaveDisplayValue('999999 eggs');

@@ -5,6 +5,7 @@ import { buildAddItems } from '../test/sample-mutations.ts';
 
 it('keeps Frozen last after a restart', async () => {
   const app = await renderGroceries([buildAddItems('frozen peas', 'foil', 'zorblax')]);
+  await pressControl('button', 'List options');
   await pressControl('button', 'Reorder aisles');
   await pressControl('button', 'Move Frozen down');
   await pressControl('button', 'Move Frozen down');

@@ -21,6 +21,19 @@ describe('for 500 g of rice', () => {
     expect(await screen.findByText('Enter an amount above zero, like “500 g”.')).toBeOnTheScreen();
   });
 
+  it('saves a new name and a note', async () => {
+    await userEvent.paste(await screen.findByLabelText('Name'), 'Sushi rice');
+    await userEvent.paste(screen.getByLabelText('Note'), 'the blue bag');
+    await pressControl('button', 'Save');
+    expect(await findCheckbox('Sushi rice (the blue bag), 500 g')).toBeOnTheScreen();
+  });
+
+  it('shows an error for an empty name', async () => {
+    await userEvent.clear(await screen.findByLabelText('Name'));
+    await pressControl('button', 'Save');
+    expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+  });
+
   it('moves the item to another aisle', async () => {
     await pressControl('button', 'Aisle: Pasta and Grains');
     await pressControl('radio', 'Frozen');
@@ -30,7 +43,7 @@ describe('for 500 g of rice', () => {
 
   it('deletes the item and restores it on Undo', async () => {
     await pressControl('button', 'Delete');
-    await screen.findByRole('heading', { name: 'Nothing to buy' });
+    await screen.findByRole('heading', { name: 'Your list is empty' });
     await pressControl('button', 'Undo');
     expect(await findCheckbox('Rice, 500 g')).toBeOnTheScreen();
   });

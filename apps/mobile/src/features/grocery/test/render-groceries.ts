@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 
@@ -26,6 +26,10 @@ export function queryCheckbox(name: string | RegExp) {
 export async function submitItem(text: string) {
   const input = await screen.findByLabelText('Add an item');
   await userEvent.type(input, text, { submitEditing: true, skipBlur: true });
+}
+
+export async function setSwitch(name: string, value: boolean) {
+  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
 }
 
 export function getAisleHeadings() {
