@@ -6,12 +6,9 @@ import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
 import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
-const RECIPE_IDS = [
-  'shakshuka-with-feta',
-  'chickpea-coconut-curry',
-  'smoky-chicken-tacos',
-  'miso-salmon-bowl',
-];
+function clickButton({ page }: Device, name: string): Promise<void> {
+  return page.getByRole('button', { name }).click();
+}
 
 async function openSampleList(device: Device): Promise<void> {
   await device.signInToSampleAccount({ profile: { units: 'metric' } });
@@ -32,15 +29,27 @@ async function completeShopping(device: Device): Promise<void> {
   for (const index of lines.keys()) await device.page.getByRole('checkbox').nth(index).click();
 }
 
-async function openWeekReview(device: Device, recipeIds: string[]): Promise<void> {
-  const today = getCalendarDate(Date.now());
-  await device.applyMutations(
-    recipeIds.map((id, index) => buildAddMutation(addCalendarDays(today, index), id)),
-  );
-  await device.navigate('/groceries');
-  await device.page.getByRole('heading', { name: 'Groceries', exact: true }).waitFor();
-  await device.navigate(`/grocery-review?weekStart=${today}`);
-  await device.page.getByRole('heading', { name: 'Add to groceries' }).waitFor();
+function planRecipe(device: Device, recipeId: string, dayOffset: number): Promise<void> {
+  const date = addCalendarDays(getCalendarDate(Date.now()), dayOffset);
+  return device.applyMutations([buildAddMutation(date, recipeId)]);
+}
+
+async function dragRow({ page }: Device, distance: number): Promise<void> {
+  const box = await page.getByRole('checkbox').nth(1).boundingBox();
+  if (!box) throw new Error('The second row is not visible');
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + distance, y, { steps: 10 });
+}
+
+/** The list is virtualized, so the heading exists only once it is near. */
+async function scrollToHeading({ page }: Device, name: string): Promise<void> {
+  const heading = page.getByRole('heading', { name });
+  await page.getByRole('checkbox').first().hover();
+  while (!(await heading.isVisible())) await page.mouse.wheel(0, 200);
+  await heading.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await page.mouse.wheel(0, -160);
 }
 
 async function openUnloadedList(device: Device): Promise<void> {
@@ -99,32 +108,77 @@ captureState('groceries--item-added', async ({ device }) => {
   await device.page.getByLabel('Add an item').press('Enter');
 });
 
-captureState('groceries--swipe', async ({ device }) => {
+captureState('groceries--swipe-to-delete', async ({ device }) => {
   await openSampleList(device);
-  await device.page.getByRole('button', { name: /^Edit/ }).nth(1).hover();
-  const box = await device.page.getByRole('checkbox').nth(1).boundingBox();
-  await device.page.mouse.down();
-  await device.page.mouse.move(170, (box?.y ?? 0) + 26, { steps: 10 });
+  await dragRow(device, -130);
+});
+
+captureState('groceries--swipe-to-stock', async ({ device }) => {
+  await openSampleList(device);
+  await dragRow(device, 150);
 });
 
 captureState('groceries--all-done', ({ device }) => completeShopping(device));
 
 captureState('groceries--empty', async ({ device }) => {
   await completeShopping(device);
-  await device.page.getByRole('button', { name: 'Clear checked' }).click();
+  await clickButton(device, 'Clear checked');
+});
+
+captureState('groceries--stock-and-later', async ({ device }) => {
+  await openSampleList(device);
+  await planRecipe(device, 'gyudon', 12);
+  await scrollToHeading(device, 'At home');
+});
+
+captureState('groceries--later-expanded', async ({ device }) => {
+  await openManualList(device, []);
+  await planRecipe(device, 'gyudon', 12);
+  await clickButton(device, 'Later');
+});
+
+captureState('groceries--ingredients-missing', async ({ device }) => {
+  await openSampleList(device);
+  await planRecipe(device, 'brown-butter-scallops', 5);
+  await device.page.getByText('See why').waitFor();
+});
+
+captureState('grocery-entries--default', async ({ device }) => {
+  await openSampleList(device);
+  await planRecipe(device, 'brown-butter-scallops', 5);
+  await clickButton(device, 'Edit Scallions');
+  await clickButton(device, 'Delete');
+  await clickButton(device, 'See why');
+});
+
+captureState('grocery-options--default', async ({ device }) => {
+  await openSampleList(device);
+  await clickButton(device, 'List options');
+});
+
+captureState('grocery-history--default', async ({ device }) => {
+  await openSampleList(device);
+  await clickButton(device, 'Buy again');
+  await device.page.getByRole('checkbox', { name: 'coffee' }).click();
+});
+
+captureState('grocery-stock--default', async ({ device }) => {
+  await openSampleList(device);
+  await device.navigate('/grocery-stock?foodKey=ground%20cumin');
+  await device.page.getByText('I always have this').waitFor();
 });
 
 captureState('grocery-item--sources', async ({ device }) => {
   await openSampleList(device);
-  await device.page.getByRole('button', { name: 'Edit Garlic' }).first().click();
+  await clickButton(device, 'Edit Scallions');
 });
 
 captureState('grocery-item--error-and-aisles', async ({ device }) => {
   await openManualList(device, ['500g rice']);
-  await device.page.getByRole('button', { name: 'Edit Rice' }).click();
-  await device.page.getByLabel('Amount').fill('lots');
-  await device.page.getByRole('button', { name: 'Save' }).click();
-  await device.page.getByRole('button', { name: /^Aisle/ }).click();
+  await clickButton(device, 'Edit Rice');
+  await device.page.getByLabel('Amount').fill('-2');
+  await clickButton(device, 'Save');
+  await clickButton(device, 'Aisle:');
 });
 
 captureState('grocery-item--removed', async ({ device }) => {
@@ -135,31 +189,6 @@ captureState('grocery-item--removed', async ({ device }) => {
 
 captureState('grocery-aisles--default', async ({ device }) => {
   await openManualList(device, ['foil']);
-  await device.page.getByRole('button', { name: 'Reorder aisles' }).click();
-});
-
-captureState('grocery-review--week', async ({ device }) => {
-  await device.signIn();
-  await openWeekReview(device, RECIPE_IDS);
-});
-
-captureState('grocery-review--recipe', async ({ device }) => {
-  await openManualList(device, []);
-  await device.navigate('/grocery-review?recipeId=burst-tomato-spaghetti&servings=2');
-  await device.page.getByText('You probably have').waitFor();
-});
-
-captureState('grocery-review--up-to-date', async ({ device }) => {
-  await device.signInToSampleAccount();
-  await openWeekReview(device, []);
-});
-
-captureState('grocery-review--empty', async ({ device }) => {
-  await device.signIn();
-  await openWeekReview(device, []);
-});
-
-captureState('grocery-review--signature-locked', async ({ device }) => {
-  await device.signIn();
-  await openWeekReview(device, ['brown-butter-scallops']);
+  await clickButton(device, 'List options');
+  await clickButton(device, 'Reorder aisles');
 });

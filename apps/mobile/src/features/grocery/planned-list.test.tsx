@@ -5,10 +5,11 @@ import { findCheckbox, queryCheckbox, renderGroceries, setSwitch } from './test/
 import { buildAddItems } from './test/sample-mutations.ts';
 
 const GARLIC_LABEL = 'Garlic (4 cloves needed), 1 head';
+const OTHER_FOOD_KEYS = ['eggs', 'crushed tomatoes', 'red bell peppers', 'onions', 'ground cumin', 'paprika', 'red pepper flakes', 'feta', 'parsley', 'pitas'];
 
 /** Plans Shakshuka with only its garlic, so that the virtualized list renders every section. */
 function buildGarlicEntry(date: string) {
-  return buildAddMutation(date, 'shakshuka-with-feta', { excludedFoodKeys: EXCLUDED });
+  return buildAddMutation(date, 'shakshuka-with-feta', { excludedFoodKeys: OTHER_FOOD_KEYS });
 }
 
 describe('with garlic for tomorrow', () => {
