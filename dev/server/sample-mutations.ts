@@ -7,7 +7,11 @@ import { applyMutation } from '@weeknight/core/sync/apply-mutation.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { createRecipeResolver } from '@weeknight/core/sync/recipe-resolver.ts';
 import { applyRowChanges, EMPTY_SCOPE_ROWS } from '@weeknight/core/sync/scope-rows.ts';
-import { addCalendarDays, DAYS_PER_WEEK, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import {
+  addCalendarDays,
+  DAYS_PER_WEEK,
+  type CalendarDate,
+} from '@weeknight/core/time/calendar-date.ts';
 import { randomUUID } from 'node:crypto';
 
 interface SampleWeek {
@@ -16,37 +20,88 @@ interface SampleWeek {
 }
 
 const PREVIOUS_WEEK: SampleWeek = {
-  recipeIds: ['chickpea-coconut-curry', 'beef-picadillo-tacos', 'black-pepper-beef', 'burst-tomato-spaghetti'],
-  manualItemLines: ['2% milk', 'coffee', 'Cheerios', '4 apples', 'dish soap', 'orange juice', 'dog food'],
+  recipeIds: [
+    'chickpea-coconut-curry',
+    'beef-picadillo-tacos',
+    'black-pepper-beef',
+    'burst-tomato-spaghetti',
+  ],
+  manualItemLines: [
+    '2% milk',
+    'coffee',
+    'Cheerios',
+    '4 apples',
+    'dish soap',
+    'orange juice',
+    'dog food',
+  ],
 };
 const CURRENT_WEEK: SampleWeek = {
-  recipeIds: ['miso-salmon-bowl', 'shakshuka-with-feta', 'sticky-tofu-and-broccoli', 'smoky-chicken-tacos'],
+  recipeIds: [
+    'miso-salmon-bowl',
+    'shakshuka-with-feta',
+    'sticky-tofu-and-broccoli',
+    'smoky-chicken-tacos',
+  ],
   manualItemLines: ['6 bananas', 'paper towels'],
 };
-const FAVORITE_RECIPE_IDS = ['burst-tomato-spaghetti', 'chickpea-coconut-curry', 'lemon-garlic-shrimp-linguine', 'shakshuka-with-feta'];
+const FAVORITE_RECIPE_IDS = [
+  'burst-tomato-spaghetti',
+  'chickpea-coconut-curry',
+  'lemon-garlic-shrimp-linguine',
+  'shakshuka-with-feta',
+];
 
 /** Plans one recipe a day from `startDate`. Those before `today` are cooked. */
-function buildWeekMutations({ recipeIds, manualItemLines }: SampleWeek, startDate: CalendarDate, today: CalendarDate): Mutation[] {
+function buildWeekMutations(
+  { recipeIds, manualItemLines }: SampleWeek,
+  startDate: CalendarDate,
+  today: CalendarDate,
+): Mutation[] {
   const planMutations = recipeIds.map((recipeId, index): Mutation => {
     const date = addCalendarDays(startDate, index);
     return {
       type: 'addPlanEntry',
       entry: {
-        id: randomUUID(), date, kind: 'recipe', recipeId, text: null, strategy: 'quickest', servings: 4, nightLoad: 'manual', locked: true, isListed: true, excludedFoodKeys: [],
+        id: randomUUID(),
+        date,
+        kind: 'recipe',
+        recipeId,
+        text: null,
+        strategy: 'quickest',
+        servings: 4,
+        nightLoad: 'manual',
+        locked: true,
+        isListed: true,
+        excludedFoodKeys: [],
         plannedAt: `${startDate}T00:00:00`,
         cookedAt: date < today ? `${date}T18:30:00` : null,
       },
     };
   });
-  const items = manualItemLines.map((line) => createManualItem(randomUUID(), parseIngredientLine(line)));
+  const items = manualItemLines.map((line) =>
+    createManualItem(randomUUID(), parseIngredientLine(line)),
+  );
   return [...planMutations, { type: 'addManualItems', items }];
 }
 
 /** Checks, on `date`, every item of the list that `mutations` produce. */
-function buildPurchaseMutations(mutations: Mutation[], recipes: Recipe[], date: CalendarDate): Mutation[] {
+function buildPurchaseMutations(
+  mutations: Mutation[],
+  recipes: Recipe[],
+  date: CalendarDate,
+): Mutation[] {
   const editContext = { userId: 'sample', deviceId: 'sample', editedAt: 0 };
-  const rows = mutations.reduce((currentRows, mutation) => applyRowChanges(currentRows, applyMutation(currentRows, mutation, editContext)), EMPTY_SCOPE_ROWS);
-  const { items } = deriveGroceryList(rows, createRecipeResolver(recipes, rows.importedRecipes), date);
+  const rows = mutations.reduce(
+    (currentRows, mutation) =>
+      applyRowChanges(currentRows, applyMutation(currentRows, mutation, editContext)),
+    EMPTY_SCOPE_ROWS,
+  );
+  const { items } = deriveGroceryList(
+    rows,
+    createRecipeResolver(recipes, rows.importedRecipes),
+    date,
+  );
   return items.flatMap((item) => buildToggleMutations(item, { rows, now: `${date}T10:00:00` }));
 }
 
@@ -58,6 +113,11 @@ export function buildSampleMutations(recipes: Recipe[], today: CalendarDate): Mu
     ...previousMutations,
     ...buildPurchaseMutations(previousMutations, recipes, previousStartDate),
     ...buildWeekMutations(CURRENT_WEEK, today, today),
-    { type: 'createCollection', id: randomUUID(), name: 'House favorites', recipeIds: FAVORITE_RECIPE_IDS },
+    {
+      type: 'createCollection',
+      id: randomUUID(),
+      name: 'House favorites',
+      recipeIds: FAVORITE_RECIPE_IDS,
+    },
   ];
 }

@@ -6,13 +6,23 @@ import { loadContent } from '@weeknight/server/catalog/load-content.ts';
 import { expect, it } from 'vitest';
 import { CONTENT_DIRECTORY } from './content-directory.ts';
 
-const PACKAGED_AISLES = ['Cans and Jars', 'Oils and Condiments', 'Spices', 'Baking', 'Snacks and Nuts'];
+const PACKAGED_AISLES = [
+  'Cans and Jars',
+  'Oils and Condiments',
+  'Spices',
+  'Baking',
+  'Snacks and Nuts',
+];
 const PORTION_UNITS = ['clove', 'sprig', 'leaf', 'sheet', 'rib', 'tsp', 'tbsp', 'cup'];
 
 const needs = (await loadContent(CONTENT_DIRECTORY)).flatMap(listRecipeNeeds);
 
 function describeNeeds(invalidNeeds: typeof needs) {
-  return [...new Set(invalidNeeds.map(({ food, ingredient }) => `${food.foodKey} (${ingredient.unit ?? 'count'})`))];
+  return [
+    ...new Set(
+      invalidNeeds.map(({ food, ingredient }) => `${food.foodKey} (${ingredient.unit ?? 'count'})`),
+    ),
+  ];
 }
 
 it('has product data for every food of the library', () => {
@@ -20,17 +30,26 @@ it('has product data for every food of the library', () => {
 });
 
 it('converts every amount of the library to grams', () => {
-  expect(describeNeeds(needs.filter(({ amountPerServing }) => amountPerServing && amountPerServing.unit !== 'g'))).toEqual([]);
+  expect(
+    describeNeeds(
+      needs.filter(({ amountPerServing }) => amountPerServing && amountPerServing.unit !== 'g'),
+    ),
+  ).toEqual([]);
 });
 
 it('has a purchase unit for every packaged food of the library', () => {
   const packagedNeeds = needs.filter(({ food }) => PACKAGED_AISLES.includes(food.aisle));
-  expect(describeNeeds(packagedNeeds.filter(({ food }) => !getProduct(food.foodKey).purchaseUnit))).toEqual([]);
+  expect(
+    describeNeeds(packagedNeeds.filter(({ food }) => !getProduct(food.foodKey).purchaseUnit)),
+  ).toEqual([]);
 });
 
 it('lists no food of the library in a unit that cannot be bought', () => {
   const portionedNeeds = needs.filter(({ food, ingredient, amountPerServing }) => {
-    const { amount } = getAmountToBuy([{ ingredient, amount: amountPerServing }], getProduct(food.foodKey));
+    const { amount } = getAmountToBuy(
+      [{ ingredient, amount: amountPerServing }],
+      getProduct(food.foodKey),
+    );
     return PORTION_UNITS.includes(amount?.unit ?? '');
   });
   expect(describeNeeds(portionedNeeds)).toEqual([]);

@@ -13,7 +13,12 @@ function editItem(description: string, edit: ItemEdit) {
 
 it('applies every field of an edit that makes a typed item another food', () => {
   list.addManualItems('6 large eggs');
-  const edit = { name: 'Zorblax', amount: { quantity: 2, unit: 'box' }, note: 'family size', aisle: 'Frozen' } as const;
+  const edit = {
+    name: 'Zorblax',
+    amount: { quantity: 2, unit: 'box' },
+    note: 'family size',
+    aisle: 'Frozen',
+  } as const;
   editItem('Eggs, 6', edit);
   expect(list.list.items).toMatchObject([edit]);
 });

@@ -14,14 +14,22 @@ export interface ItemEdit {
   aisle?: Aisle;
 }
 
-function buildAmountMutations(item: GroceryItem, amount: Amount | null, context: ActionContext): GroceryMutation[] {
+function buildAmountMutations(
+  item: GroceryItem,
+  amount: Amount | null,
+  context: ActionContext,
+): GroceryMutation[] {
   if (amount) return buildAmountEditMutations(item, amount, context);
   const ids = item.manualItems.map(({ id }) => id);
   return [{ type: 'updateManualItems', ids, changes: { amount: null, packageSize: null } }];
 }
 
 /** A new name may make a typed item another food, which then gets the note and the aisle. */
-export function buildItemEditMutations(item: GroceryItem, { name, amount, note, aisle }: ItemEdit, context: ActionContext): GroceryMutation[] {
+export function buildItemEditMutations(
+  item: GroceryItem,
+  { name, amount, note, aisle }: ItemEdit,
+  context: ActionContext,
+): GroceryMutation[] {
   const renameMutation = name === undefined ? undefined : buildRenameMutation(item, name);
   const renamedFood = renameMutation?.type === 'updateManualItems' ? renameMutation.changes : item;
   const renamedItem = { ...item, foodKey: renamedFood.foodKey ?? item.foodKey };

@@ -35,15 +35,27 @@ function formatItems() {
 }
 
 it.each([
-  [['12 cloves garlic', '10 cloves garlic'], ['Garlic', '2 heads', '22 cloves needed']],
-  [['15 cups cooked rice, from microwave pouches'], ['Cooked rice', '8 pouches', '15 cups needed, microwave pouches']],
+  [
+    ['12 cloves garlic', '10 cloves garlic'],
+    ['Garlic', '2 heads', '22 cloves needed'],
+  ],
+  [
+    ['15 cups cooked rice, from microwave pouches'],
+    ['Cooked rice', '8 pouches', '15 cups needed, microwave pouches'],
+  ],
   [['3 tbsp grated ginger'], ['Ginger', '1 piece', '3 tbsp needed']],
-  [['4 tbsp brown sugar', '2 tsp brown sugar'], ['Brown sugar', '1 bag', '4½ tbsp needed']],
+  [
+    ['4 tbsp brown sugar', '2 tsp brown sugar'],
+    ['Brown sugar', '1 bag', '4½ tbsp needed'],
+  ],
   [['2 (15 oz) cans chickpeas'], ['Chickpeas', '2 cans', '15 oz each']],
   [['1 1/2 (15 oz) cans chickpeas'], ['Chickpeas', '2 cans', '1½ cans needed, 15 oz each']],
   [['1 (28 oz) can crushed tomatoes'], ['Crushed tomatoes', '1 can', '28 oz']],
   [['1 scallion'], ['Scallions', '1 bunch', '1 needed']],
-  [['1 onion', '1 cup diced onion'], ['Onions', '2', '1¾ needed']],
+  [
+    ['1 onion', '1 cup diced onion'],
+    ['Onions', '2', '1¾ needed'],
+  ],
   [['2 1/4 eggs'], ['Eggs', '3', '']],
   [['1 lb ground beef'], ['Ground beef', '1 lb', '']],
 ])('shows what to buy for %j, and the need where it differs', (lines, expected) => {
@@ -80,6 +92,9 @@ it.each([
   expect(formatItems()).toEqual([expected]);
 });
 
-it.each(['foil', '6 eggs (large)', '2 cans (15 oz) chickpeas (organic)'])('formats the typed "%s" as the same text', (text) => {
-  expect(formatManualItem(createManualItem('id', parseIngredientLine(text)))).toBe(text);
-});
+it.each(['foil', '6 eggs (large)', '2 cans (15 oz) chickpeas (organic)'])(
+  'formats the typed "%s" as the same text',
+  (text) => {
+    expect(formatManualItem(createManualItem('id', parseIngredientLine(text)))).toBe(text);
+  },
+);

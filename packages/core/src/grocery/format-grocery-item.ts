@@ -2,7 +2,11 @@ import { getFoodMeasure } from '../ingredients/get-food-measure.ts';
 import { inflectName } from '../ingredients/inflect-name.ts';
 import { getProduct } from '../products/get-product.ts';
 import type { Amount, UnitSystem } from '../quantities/amount.ts';
-import { formatAmount, formatExactAmount, formatScaledAmount } from '../quantities/format-amount.ts';
+import {
+  formatAmount,
+  formatExactAmount,
+  formatScaledAmount,
+} from '../quantities/format-amount.ts';
 import type { UpcomingNeed } from './demand.ts';
 import type { FoodDemand, GroceryItem } from './grocery-item.ts';
 import type { ManualItemFields } from './grocery-rows.ts';
@@ -40,10 +44,16 @@ function formatName(item: GroceryItem): string {
 function formatFoodAmount(amount: Amount, foodKey: string, unitSystem: UnitSystem): string {
   const measure = getFoodMeasure(foodKey);
   const isWhole = measure.isIndivisible && amount.unit === null;
-  return formatAmount(isWhole ? roundUpCount(amount) : amount, unitSystem, { ...measure, isRatioSensitive: false });
+  return formatAmount(isWhole ? roundUpCount(amount) : amount, unitSystem, {
+    ...measure,
+    isRatioSensitive: false,
+  });
 }
 
-function formatItemAmount({ amount, isAmountTyped, foodKey }: GroceryItem, unitSystem: UnitSystem): string {
+function formatItemAmount(
+  { amount, isAmountTyped, foodKey }: GroceryItem,
+  unitSystem: UnitSystem,
+): string {
   if (!amount) return '';
   return isAmountTyped ? formatExactAmount(amount) : formatFoodAmount(amount, foodKey, unitSystem);
 }
@@ -52,9 +62,14 @@ function formatItemAmount({ amount, isAmountTyped, foodKey }: GroceryItem, unitS
 function formatNeedSum(needs: UpcomingNeed[], unitSystem: UnitSystem): string {
   const [firstNeed] = needs;
   if (!firstNeed) return '';
-  const { foodKey, ingredient: { unit, packageSize } } = firstNeed;
+  const {
+    foodKey,
+    ingredient: { unit, packageSize },
+  } = firstNeed;
   const product = getProduct(foodKey);
-  const sharesPackage = packageSize !== null && needs.every((need) => need.ingredient.packageSize?.quantity === packageSize.quantity);
+  const sharesPackage =
+    packageSize !== null &&
+    needs.every((need) => need.ingredient.packageSize?.quantity === packageSize.quantity);
   const amount = sharesPackage
     ? fromStockQuantity(sumQuantities(needs.map((need) => need.amount)), unit, packageSize, product)
     : sumNeeds(needs, product);
@@ -63,7 +78,9 @@ function formatNeedSum(needs: UpcomingNeed[], unitSystem: UnitSystem): string {
 
 /** Formats the `needs` of one food in the recipes' own unit: "22 cloves". Empty if none has an amount. */
 export function formatNeeds(needs: UpcomingNeed[], unitSystem: UnitSystem): string {
-  return groupByStockUnit(needs, (need) => need.amount).map((unitNeeds) => formatNeedSum(unitNeeds, unitSystem)).join(' + ');
+  return groupByStockUnit(needs, (need) => need.amount)
+    .map((unitNeeds) => formatNeedSum(unitNeeds, unitSystem))
+    .join(' + ');
 }
 
 function describeNeed(item: GroceryItem, amountText: string, unitSystem: UnitSystem): string {
@@ -83,11 +100,17 @@ export function formatGroceryItem(item: GroceryItem, unitSystem: UnitSystem): Fo
   const name = formatName(item);
   const amountText = formatItemAmount(item, unitSystem);
   // "Milk" that someone typed must not pass for the 250 ml that a recipe needs.
-  const hasUnmeasuredShare = Boolean(item.plannedAmount?.amount) && item.manualItems.length > 0 && item.manualItems.every(({ amount }) => amount === null);
+  const hasUnmeasuredShare =
+    Boolean(item.plannedAmount?.amount) &&
+    item.manualItems.length > 0 &&
+    item.manualItems.every(({ amount }) => amount === null);
   const details = [
     describeNeed(item, amountText, unitSystem),
     formatPackageSize(item, unitSystem),
-    ...listPurchaseNotes(item.needs.map((need) => need.ingredient), name),
+    ...listPurchaseNotes(
+      item.needs.map((need) => need.ingredient),
+      name,
+    ),
     item.note,
   ];
   return {
@@ -110,7 +133,9 @@ export function formatManualItem({ name, amount, packageSize, note }: ManualItem
     packageSize && `(${formatExactAmount(packageSize)})`,
     name,
     note && `(${note})`,
-  ].filter(Boolean).join(' ');
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Formats the unchecked `items`, which are in display order, as plain text with aisle headings. */

@@ -64,19 +64,38 @@ describe('parseItemsInput', () => {
   });
 
   it('reads a hyphen before a number as a bullet in a pasted list', () => {
-    expect(parseItemsInput('-2 lemons\n-foil')).toMatchObject({ value: [{ quantity: 2 }, { name: 'foil' }] });
+    expect(parseItemsInput('-2 lemons\n-foil')).toMatchObject({
+      value: [{ quantity: 2 }, { name: 'foil' }],
+    });
   });
 
   it('parses the text of a shared list', () => {
     const list = new TestList();
-    list.planIngredients(['22 cloves garlic', '2 (15 oz) cans chickpeas, low-sodium', '4 cups cooked rice, from microwave pouches', '3 tbsp lemon juice', '3 limes']);
+    list.planIngredients([
+      '22 cloves garlic',
+      '2 (15 oz) cans chickpeas, low-sodium',
+      '4 cups cooked rice, from microwave pouches',
+      '3 tbsp lemon juice',
+      '3 limes',
+    ]);
     expect(parseItemsInput(formatGroceryList(list.list.items, 'us'))).toMatchObject({
       value: [
         { name: 'Garlic', quantity: 2, unit: 'head' },
         { name: 'Lemon juice', note: '3 tbsp needed, 1 lemon' },
         { name: 'Limes', quantity: 3 },
-        { name: 'Cooked rice', quantity: 2, unit: 'pouch', note: '4 cups needed, microwave pouches' },
-        { name: 'Chickpeas', quantity: 2, unit: 'can', packageSize: { quantity: 15, unit: 'oz' }, note: 'low-sodium' },
+        {
+          name: 'Cooked rice',
+          quantity: 2,
+          unit: 'pouch',
+          note: '4 cups needed, microwave pouches',
+        },
+        {
+          name: 'Chickpeas',
+          quantity: 2,
+          unit: 'can',
+          packageSize: { quantity: 15, unit: 'oz' },
+          note: 'low-sodium',
+        },
       ],
     });
   });
@@ -126,5 +145,7 @@ describe('parseAmountInput for 500 ml of planned milk', () => {
 it.each(['3', '3 lemons'])('parses "%s" in the purchase unit of lemon juice', (text) => {
   const list = new TestList();
   list.planIngredients(['3 tbsp lemon juice']);
-  expect(parseAmountInput(text, list.getItem('Lemon juice, 1 lemon'), 'us')).toEqual({ value: { quantity: 3, unit: 'lemon' } });
+  expect(parseAmountInput(text, list.getItem('Lemon juice, 1 lemon'), 'us')).toEqual({
+    value: { quantity: 3, unit: 'lemon' },
+  });
 });

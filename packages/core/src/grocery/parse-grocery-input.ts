@@ -18,8 +18,14 @@ const MIN_TYPED_QUANTITY = 0.001;
 /** Completes an amount to an ingredient line. */
 const PLACEHOLDER_NAME = 'item';
 
-const RATING_PATTERN = new RegExp(String.raw`(?<!\S)${NUMBER_PATTERN}[- ]?${RATING_UNIT_PATTERN}(?![^\s,])`, 'i');
-const MEASURE_PATTERN = new RegExp(String.raw`(?<!\S)${NUMBER_PATTERN}[- ]?${MEASURING_UNIT_PATTERN}\.?`, 'i');
+const RATING_PATTERN = new RegExp(
+  String.raw`(?<!\S)${NUMBER_PATTERN}[- ]?${RATING_UNIT_PATTERN}(?![^\s,])`,
+  'i',
+);
+const MEASURE_PATTERN = new RegExp(
+  String.raw`(?<!\S)${NUMBER_PATTERN}[- ]?${MEASURING_UNIT_PATTERN}\.?`,
+  'i',
+);
 const CONTAINER_NAME = buildAlternation(`
   bag baggie bin bottle bowl bucket container cup jar liner pan pot ziploc(?:k)?
 `);
@@ -43,13 +49,20 @@ function parseTypedItem(text: string): ParsedIngredient {
   const specification = rating ?? MEASURE_PATTERN.exec(text)?.[0];
   if (!specification) return parseIngredientLine(text);
   const item = parseIngredientLine(text.replace(specification, ''));
-  const isContainer = (item.aisle === 'Household' || item.aisle === 'Other') && CONTAINER_NAME_PATTERN.test(item.name);
-  return rating || isContainer ? { ...item, name: `${specification} ${item.name}` } : parseIngredientLine(text);
+  const isContainer =
+    (item.aisle === 'Household' || item.aisle === 'Other') &&
+    CONTAINER_NAME_PATTERN.test(item.name);
+  return rating || isContainer
+    ? { ...item, name: `${specification} ${item.name}` }
+    : parseIngredientLine(text);
 }
 
 /** Parses typed or pasted items. Blank lines and headings ("Produce:") are skipped. */
 export function parseItemsInput(text: string): ParseResult<ParsedIngredient[]> {
-  const lines = text.split(/[\r\n]/).map((line) => line.replace(/\s+/g, ' ').trim()).filter((line) => line !== '');
+  const lines = text
+    .split(/[\r\n]/)
+    .map((line) => line.replace(/\s+/g, ' ').trim())
+    .filter((line) => line !== '');
   if (lines.some((line) => line.length > LIMITS.itemNameLength)) {
     return { error: `Use at most ${LIMITS.itemNameLength} characters for an item.` };
   }
@@ -61,7 +74,10 @@ export function parseItemsInput(text: string): ParseResult<ParsedIngredient[]> {
     return { error: `Add up to ${MAX_ITEMS_PER_INPUT} items at a time.` };
   }
   // In a pasted list, a hyphen before a number is a bullet.
-  if (lines.length === 1 && itemTexts.some((itemText) => NON_POSITIVE_NUMBER_PATTERN.test(itemText))) {
+  if (
+    lines.length === 1 &&
+    itemTexts.some((itemText) => NON_POSITIVE_NUMBER_PATTERN.test(itemText))
+  ) {
     return { error: 'Use an amount above zero, like “2 lemons”.' };
   }
   if (itemTexts.some(isAmountText)) return { error: 'Say what to buy, like “2 lemons”.' };
@@ -75,14 +91,22 @@ function parseAmountText(text: string): ParsedIngredient {
 }
 
 /** Returns the unit that `words` after a number mean for `item`, or undefined if they mean none. */
-function findImpliedUnit(words: string, item: GroceryItem, amountText: string): Amount['unit'] | undefined {
+function findImpliedUnit(
+  words: string,
+  item: GroceryItem,
+  amountText: string,
+): Amount['unit'] | undefined {
   const shownUnit = parseAmountText(amountText).unit ?? item.amount?.unit ?? null;
   if (words === '' || pluralize.singular(words.toLowerCase()) === shownUnit) return shownUnit;
   return getFoodKey(words) === item.foodKey ? null : undefined;
 }
 
 /** Parses a new amount for `item`. A number without a unit is in the unit that the item shows. */
-export function parseAmountInput(text: string, item: GroceryItem, unitSystem: UnitSystem): ParseResult<Amount> {
+export function parseAmountInput(
+  text: string,
+  item: GroceryItem,
+  unitSystem: UnitSystem,
+): ParseResult<Amount> {
   const { amountText } = formatGroceryItem({ ...item, manualItems: [] }, unitSystem);
   const parsed = parseAmountText(text);
   const otherWords = parsed.name.slice(0, -PLACEHOLDER_NAME.length).trim();
@@ -96,5 +120,7 @@ export function parseAmountInput(text: string, item: GroceryItem, unitSystem: Un
 
   const unit = parsed.unit ?? impliedUnit;
   if (canEditInUnit(item, unit)) return { value: { quantity, unit } };
-  return { error: `Your dinners measure this differently. Use a unit that converts to “${amountText}”.` };
+  return {
+    error: `Your dinners measure this differently. Use a unit that converts to “${amountText}”.`,
+  };
 }

@@ -11,10 +11,20 @@ function isPurchased(item: ManualGroceryItem): boolean {
  * Each food appears once, as it was last typed.
  */
 export function listPastItems(manualItems: GroceryRows['manualItems']): ManualItemFields[] {
-  const newestFirst = listActiveRows(manualItems).sort((left, right) => right.createdAt - left.createdAt);
+  const newestFirst = listActiveRows(manualItems).sort(
+    (left, right) => right.createdAt - left.createdAt,
+  );
   return [...Map.groupBy(newestFirst, (item) => item.foodKey).values()]
     .filter((items) => items.every(isPurchased))
     .sort((left, right) => right.length - left.length)
     .flatMap((items) => items.slice(0, 1))
-    .map(({ id, foodKey, name, aisle, amount, packageSize, note }) => ({ id, foodKey, name, aisle, amount, packageSize, note }));
+    .map(({ id, foodKey, name, aisle, amount, packageSize, note }) => ({
+      id,
+      foodKey,
+      name,
+      aisle,
+      amount,
+      packageSize,
+      note,
+    }));
 }

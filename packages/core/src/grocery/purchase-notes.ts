@@ -13,7 +13,8 @@ const PROPERTY = buildAlternation(String.raw`
 `);
 const PROPERTY_PATTERN = new RegExp(String.raw`\b${PROPERTY}\b`, 'gi');
 /** A clause that speaks of the purchase as a whole: "bought trimmed", "not diet". */
-const PURCHASE_CLAUSE_PATTERN = /^(?:bought (.+)|((?:preferably|such as|not) (?!drained|rinsed|peeled|thawed).+))$/i;
+const PURCHASE_CLAUSE_PATTERN =
+  /^(?:bought (.+)|((?:preferably|such as|not) (?!drained|rinsed|peeled|thawed).+))$/i;
 /** Clauses that name a product in one aisle, and a size or a preparation of no concern elsewhere. */
 const CLAUSE_PATTERNS_BY_AISLE: Partial<Record<Aisle, RegExp>> = {
   'Dairy and Eggs': /^(?:shredded|sliced)$/i,
@@ -45,5 +46,7 @@ export function listPurchaseNotes(ingredients: ParsedIngredient[], itemName: str
   ]);
   const notesByText = new Map(notes.map((note) => [normalizeNote(note), note]));
   const nameText = ` ${normalizeNote(itemName)}`;
-  return [...notesByText].filter(([text]) => !nameText.includes(` ${text}`)).map(([, note]) => note);
+  return [...notesByText]
+    .filter(([text]) => !nameText.includes(` ${text}`))
+    .map(([, note]) => note);
 }

@@ -6,19 +6,27 @@ import { UNIT_PATTERN } from '../quantities/unit-names.ts';
 import { buildAlternation } from '../text/word-lists.ts';
 
 /** Regular expression source for a unit that rates a product rather than measuring a purchase. */
-export const RATING_UNIT_PATTERN = buildAlternation('w watts? v volts? amp lumens? ply mg mcg iu spf gb mm gauge proof');
+export const RATING_UNIT_PATTERN = buildAlternation(
+  'w watts? v volts? amp lumens? ply mg mcg iu spf gb mm gauge proof',
+);
 
 /** Outside parentheses. A comma between digits belongs to a number, as in "1,000 g". */
 const SEPARATOR_PATTERN = /(?:;|(?<!\d),|,(?!\d))(?![^()]*\))/;
 const CONJUNCTION_PATTERN = / (?:and|&) (?![^()]*\))/i;
 /** A line of a shared list: "- Lemon juice (3 tbsp needed), 1 lemon". */
 const SHARED_LINE_PATTERN = /^- [^,(]+(?:\(.*\))?, [\d¼-¾⅐-⅞][^,]*$/;
-const AMOUNT_PATTERN = new RegExp(`^[-−x×]? ?${RANGE_PATTERN} ?(?:x|%|dozen|${UNIT_PATTERN}|${RATING_UNIT_PATTERN})?$`, 'i');
+const AMOUNT_PATTERN = new RegExp(
+  `^[-−x×]? ?${RANGE_PATTERN} ?(?:x|%|dozen|${UNIT_PATTERN}|${RATING_UNIT_PATTERN})?$`,
+  'i',
+);
 const REMARK_START = buildAlternation(`
   about any anything at but either for from if in just like no not on only or preferably size the to
   whatever whichever with without
 `);
-const REMARK_PATTERN = new RegExp(`^${REMARK_START} |\\b(?:brand|kind|please|size|unscented)$`, 'i');
+const REMARK_PATTERN = new RegExp(
+  `^${REMARK_START} |\\b(?:brand|kind|please|size|unscented)$`,
+  'i',
+);
 
 export function isAmountText(text: string): boolean {
   return AMOUNT_PATTERN.test(text);
@@ -51,12 +59,16 @@ function splitConjunction(text: string): string[] {
 /** Splits a typed line into its items: three for "milk, Cheerios, bread" and one for "eggs, large". */
 export function splitTypedItems(line: string): string[] {
   if (SHARED_LINE_PATTERN.test(line)) return [line];
-  const parts = line.split(SEPARATOR_PATTERN).map((part) => part.trim().replace(/^(?:and|&) /i, '')).filter(Boolean);
+  const parts = line
+    .split(SEPARATOR_PATTERN)
+    .map((part) => part.trim().replace(/^(?:and|&) /i, ''))
+    .filter(Boolean);
   const items: string[][] = [];
   for (const [index, part] of parts.entries()) {
     const previousParts = items.at(-1);
     const describesPrevious = isDescription(part) && !startsNextName(part, parts[index + 1]);
-    if (previousParts && (describesPrevious || previousParts.every(isNamePrefix))) previousParts.push(part);
+    if (previousParts && (describesPrevious || previousParts.every(isNamePrefix)))
+      previousParts.push(part);
     else items.push([part]);
   }
   return items.flatMap((itemParts) => splitConjunction(itemParts.join(', ')));

@@ -9,7 +9,10 @@ it.each([
 });
 
 it('ranks a past item before the foods of the lookup', () => {
-  expect(suggestItems('lem', [{ name: 'Lemon Zorblax', aisle: 'Other' }])[0]).toEqual({ completedText: 'Lemon Zorblax', aisle: 'Other' });
+  expect(suggestItems('lem', [{ name: 'Lemon Zorblax', aisle: 'Other' }])[0]).toEqual({
+    completedText: 'Lemon Zorblax',
+    aisle: 'Other',
+  });
 });
 
 it('suggests a past item that the lookup also has once', () => {

@@ -32,5 +32,8 @@ export function suggestItems(text: string, pastItems: FoodSuggestion[]): ItemSug
   return matches
     .filter(({ name }, index) => searchTexts.indexOf(getSearchText(name)) === index)
     .slice(0, SUGGESTION_COUNT)
-    .map(({ name, aisle }) => ({ completedText: text.slice(0, nameIndex) + name + text.slice(nameIndex + typedName.length), aisle }));
+    .map(({ name, aisle }) => ({
+      completedText: text.slice(0, nameIndex) + name + text.slice(nameIndex + typedName.length),
+      aisle,
+    }));
 }

@@ -18,9 +18,13 @@ const PRODUCTS_BY_FOOD_KEY = new Map(listProducts());
 function findVarietyProduct(foodKey: string): Product | undefined {
   const tokens = tokenizeName(foodKey).filter(({ words }) => words.length > 0);
   const lastToken = tokens.at(-1);
-  const prefix = tokens.slice(0, -1).flatMap(({ words }) => words).join(' ');
+  const prefix = tokens
+    .slice(0, -1)
+    .flatMap(({ words }) => words)
+    .join(' ');
   if (lastToken?.kind !== 'food' || OTHER_FORM_PATTERN.test(prefix)) return undefined;
-  if (lastToken.food.aisle === 'Pasta and Grains' && COOKED_FORM_PATTERN.test(prefix)) return undefined;
+  if (lastToken.food.aisle === 'Pasta and Grains' && COOKED_FORM_PATTERN.test(prefix))
+    return undefined;
   const product = PRODUCTS_BY_FOOD_KEY.get(lastToken.food.name);
   return product && { ...product, isAlwaysInStock: undefined };
 }

@@ -10,9 +10,12 @@ it.each([
   expect(findProduct(name)?.purchaseUnit).toBe(purchaseUnit);
 });
 
-it.each(['dried lemongrass', 'frozen mango', 'cooked quinoa', 'basil plant'])('has no data for "%s", which is another form of a food', (name) => {
-  expect(findProduct(name)).toBeUndefined();
-});
+it.each(['dried lemongrass', 'frozen mango', 'cooked quinoa', 'basil plant'])(
+  'has no data for "%s", which is another form of a food',
+  (name) => {
+    expect(findProduct(name)).toBeUndefined();
+  },
+);
 
 it('does not count on a special salt being in stock', () => {
   expect(getProduct('zorblax salt').isAlwaysInStock).toBeUndefined();

@@ -13,13 +13,31 @@ const PRODUCTS_BY_AISLE: Partial<Record<Food['aisle'], Product>> = {
   'Meat and Seafood': { shelfLifeDays: 2, gramsPerUnit: { cup: 140 } },
   Bakery: { shelfLifeDays: 4, gramsPerUnit: {} },
   'Pasta and Grains': { shelfLifeDays: 90, gramsPerUnit: {} },
-  'Cans and Jars': { shelfLifeDays: 90, openedShelfLifeDays: 5, purchaseUnit: 'jar', gramsPerUnit: { jar: 340, can: 425, cup: 240 } },
-  'Oils and Condiments': { ...STAPLE_FIELDS, purchaseUnit: 'bottle', gramsPerUnit: { bottle: 250, jar: 250, cup: 250 } },
+  'Cans and Jars': {
+    shelfLifeDays: 90,
+    openedShelfLifeDays: 5,
+    purchaseUnit: 'jar',
+    gramsPerUnit: { jar: 340, can: 425, cup: 240 },
+  },
+  'Oils and Condiments': {
+    ...STAPLE_FIELDS,
+    purchaseUnit: 'bottle',
+    gramsPerUnit: { bottle: 250, jar: 250, cup: 250 },
+  },
   Spices: { ...STAPLE_FIELDS, purchaseUnit: 'jar', gramsPerUnit: { jar: 50, cup: 100 } },
   Baking: { shelfLifeDays: 90, purchaseUnit: 'package', gramsPerUnit: { package: 340, cup: 150 } },
-  'Snacks and Nuts': { shelfLifeDays: 14, purchaseUnit: 'package', gramsPerUnit: { package: 200, cup: 120 } },
+  'Snacks and Nuts': {
+    shelfLifeDays: 14,
+    purchaseUnit: 'package',
+    gramsPerUnit: { package: 200, cup: 120 },
+  },
   Frozen: { shelfLifeDays: 60, purchaseUnit: 'package', gramsPerUnit: { package: 340, cup: 150 } },
-  Drinks: { shelfLifeDays: 14, isLiquid: true, purchaseUnit: 'bottle', gramsPerUnit: { bottle: 750, cup: 237 } },
+  Drinks: {
+    shelfLifeDays: 14,
+    isLiquid: true,
+    purchaseUnit: 'bottle',
+    gramsPerUnit: { bottle: 750, cup: 237 },
+  },
 };
 
 /** Produce in one of these forms is sold and stored like a spice. */

@@ -19,7 +19,9 @@ it('lists each food once', () => {
 });
 
 it('has the weight of every purchase unit', () => {
-  expect(listNamesWhere(({ purchaseUnit, gramsPerUnit }) => purchaseUnit && !gramsPerUnit[purchaseUnit])).toEqual([]);
+  expect(
+    listNamesWhere(({ purchaseUnit, gramsPerUnit }) => purchaseUnit && !gramsPerUnit[purchaseUnit]),
+  ).toEqual([]);
 });
 
 it('has no shelf life above 180 days', () => {
@@ -27,5 +29,12 @@ it('has no shelf life above 180 days', () => {
 });
 
 it('has only salt, cooking oil and pepper always in stock', () => {
-  expect(listNamesWhere(({ isAlwaysInStock }) => isAlwaysInStock)).toEqual(['olive oil', 'vegetable oil', 'cooking spray', 'salt', 'black pepper', 'salt and pepper']);
+  expect(listNamesWhere(({ isAlwaysInStock }) => isAlwaysInStock)).toEqual([
+    'olive oil',
+    'vegetable oil',
+    'cooking spray',
+    'salt',
+    'black pepper',
+    'salt and pepper',
+  ]);
 });

@@ -14,7 +14,19 @@ import { VEGETABLES } from './data/vegetables.ts';
 import type { Product } from './product.ts';
 
 const PRODUCT_GROUPS = [
-  VEGETABLES, FRUITS, DAIRY, MEATS, BAKERY, GRAINS, CANNED_GOODS, CONDIMENTS, SPICES, BAKING, SNACKS, FROZEN_FOODS, DRINKS,
+  VEGETABLES,
+  FRUITS,
+  DAIRY,
+  MEATS,
+  BAKERY,
+  GRAINS,
+  CANNED_GOODS,
+  CONDIMENTS,
+  SPICES,
+  BAKING,
+  SNACKS,
+  FROZEN_FOODS,
+  DRINKS,
 ];
 
 export function listProducts(): [foodName: string, product: Product][] {

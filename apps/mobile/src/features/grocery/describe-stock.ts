@@ -6,7 +6,9 @@ import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 
 function formatPastDate(date: CalendarDate, today: CalendarDate): string {
   if (date === today) return 'today';
-  return date === addCalendarDays(today, -1) ? 'yesterday' : formatCalendarDate(date, 'monthAndDay');
+  return date === addCalendarDays(today, -1)
+    ? 'yesterday'
+    : formatCalendarDate(date, 'monthAndDay');
 }
 
 function describeOrigin({ purchaseDate }: StockItem, today: CalendarDate): string {
@@ -15,7 +17,11 @@ function describeOrigin({ purchaseDate }: StockItem, today: CalendarDate): strin
 }
 
 /** Example: "Bought Jan 2 · uses 6 cloves". */
-export function describeStock(item: StockItem, today: CalendarDate, unitSystem: UnitSystem): string {
+export function describeStock(
+  item: StockItem,
+  today: CalendarDate,
+  unitSystem: UnitSystem,
+): string {
   const originText = describeOrigin(item, today);
   const needText = formatNeeds(item.needs, unitSystem);
   return needText ? `${originText} · uses ${needText}` : originText;

@@ -92,7 +92,10 @@ describe('with apples, lemons and milk', () => {
     await pressControl('button', 'Close');
     await pressControl('checkbox', 'Apples');
     expect(queryCheckbox('Apples')).toBeChecked();
-    await waitFor(() => expect(queryCheckbox('Apples')).not.toBeOnTheScreen(), { timeout: 10_000, interval: 500 });
+    await waitFor(() => expect(queryCheckbox('Apples')).not.toBeOnTheScreen(), {
+      timeout: 10_000,
+      interval: 500,
+    });
   });
 
   it('shares the unchecked items as text', async () => {

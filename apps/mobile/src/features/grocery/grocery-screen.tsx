@@ -14,7 +14,11 @@ export function GroceryScreen(): ReactElement {
   const topOffset = useSafeAreaInsets().top;
   return (
     <TabScreen>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={topOffset} style={styles.column}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={topOffset}
+        style={styles.column}
+      >
         <ListContent />
         <AddItemBar status={<ListStatus />} />
       </KeyboardAvoidingView>

@@ -1,11 +1,27 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
 import { buildAddMutation } from '../plan/test/plan-scenario.ts';
-import { findCheckbox, queryCheckbox, renderGroceries, setSwitch } from './test/render-groceries.ts';
+import {
+  findCheckbox,
+  queryCheckbox,
+  renderGroceries,
+  setSwitch,
+} from './test/render-groceries.ts';
 import { buildAddItems } from './test/sample-mutations.ts';
 
 const GARLIC_LABEL = 'Garlic (4 cloves needed), 1 head';
-const OTHER_FOOD_KEYS = ['eggs', 'crushed tomatoes', 'red bell peppers', 'onions', 'ground cumin', 'paprika', 'red pepper flakes', 'feta', 'parsley', 'pitas'];
+const OTHER_FOOD_KEYS = [
+  'eggs',
+  'crushed tomatoes',
+  'red bell peppers',
+  'onions',
+  'ground cumin',
+  'paprika',
+  'red pepper flakes',
+  'feta',
+  'parsley',
+  'pitas',
+];
 
 /** Plans Shakshuka with only its garlic, so that the virtualized list renders every section. */
 function buildGarlicEntry(date: string) {
@@ -76,7 +92,12 @@ it('keeps the items of an entry in two weeks under a collapsed "Later"', async (
 });
 
 describe('with a signature recipe and no entitlement', () => {
-  beforeEach(() => renderGroceries([buildAddMutation('2027-03-10', 'brown-butter-scallops'), buildAddItems('foil')]));
+  beforeEach(() =>
+    renderGroceries([
+      buildAddMutation('2027-03-10', 'brown-butter-scallops'),
+      buildAddItems('foil'),
+    ]),
+  );
 
   it('explains why the ingredients are missing', async () => {
     await pressControl('button', 'See why');

@@ -2,7 +2,14 @@ import { buildItemEditMutations, type ItemEdit } from '@weeknight/core/grocery/e
 import { formatFoodName } from '@weeknight/core/grocery/format-grocery-item.ts';
 import type { GroceryItem, StockItem } from '@weeknight/core/grocery/grocery-item.ts';
 import type { UndoableMutations } from '@weeknight/core/grocery/grocery-mutations.ts';
-import { buildClearMutations, buildDeleteMutations, buildInStockMutations, buildOutOfStockMutations, buildSettingsMutation, buildToggleMutations } from '@weeknight/core/grocery/item-actions.ts';
+import {
+  buildClearMutations,
+  buildDeleteMutations,
+  buildInStockMutations,
+  buildOutOfStockMutations,
+  buildSettingsMutation,
+  buildToggleMutations,
+} from '@weeknight/core/grocery/item-actions.ts';
 import type { ActionContext } from '@weeknight/core/grocery/record-purchase.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
@@ -32,7 +39,10 @@ export function useItemActions(): ItemActions {
   function applyWithUndo({ mutations, undoMutations }: UndoableMutations, message: string): void {
     playImpactHaptic();
     client.applyMutations(mutations);
-    showToast({ message, action: { label: 'Undo', onPress: () => client.applyMutations(undoMutations) } });
+    showToast({
+      message,
+      action: { label: 'Undo', onPress: () => client.applyMutations(undoMutations) },
+    });
   }
 
   return {
@@ -51,10 +61,16 @@ export function useItemActions(): ItemActions {
       applyWithUndo(buildClearMutations(items), `${formatCount(checkedCount, 'item')} cleared`);
     },
     markInStock(item) {
-      applyWithUndo(buildInStockMutations(item, getContext()), `${formatFoodName(item)} moved to At home`);
+      applyWithUndo(
+        buildInStockMutations(item, getContext()),
+        `${formatFoodName(item)} moved to At home`,
+      );
     },
     markOutOfStock(item) {
-      applyWithUndo(buildOutOfStockMutations(item, generateId(), getContext()), `${formatFoodName(item)} added to the list`);
+      applyWithUndo(
+        buildOutOfStockMutations(item, generateId(), getContext()),
+        `${formatFoodName(item)} added to the list`,
+      );
     },
     markAlwaysInStock(item) {
       applyWithUndo(

@@ -5,5 +5,7 @@ import { useToday } from '../../hooks/use-today.ts';
 /** Counts the items to buy, without those under "Later". */
 export function useUncheckedItemCount(): number {
   const today = useToday();
-  return useClientState((state) => selectGroceryList(state, today).items.filter((item) => !item.checked).length);
+  return useClientState(
+    (state) => selectGroceryList(state, today).items.filter((item) => !item.checked).length,
+  );
 }

@@ -1,15 +1,22 @@
 import type { ProductGroup } from '../product.ts';
 
 export const FROZEN_FOODS: ProductGroup[] = [
-{ shelfLifeDays: 90, purchaseUnit: 'bag', foods: {
-'frozen peas, frozen corn, frozen berries': { bag: 454, package: 454, cup: 140 },
-'frozen mixed vegetables, frozen peas and carrots': { bag: 454, package: 454, cup: 140 },
-'edamame, frozen lima beans, frozen spinach': { bag: 341, package: 341, cup: 160 },
-'french fries, sweet potato fries, hash browns, tater tots': { bag: 794, cup: 120 },
-}},
-{ shelfLifeDays: 90, foods: {
-'puff pastry': { sheet: 245, count: 245, package: 490 },
-'pie crust': { count: 200 },
-'dumplings, pierogi': { count: 30 },
-}},
+  {
+    shelfLifeDays: 90,
+    purchaseUnit: 'bag',
+    foods: {
+      'frozen peas, frozen corn, frozen berries': { bag: 454, package: 454, cup: 140 },
+      'frozen mixed vegetables, frozen peas and carrots': { bag: 454, package: 454, cup: 140 },
+      'edamame, frozen lima beans, frozen spinach': { bag: 341, package: 341, cup: 160 },
+      'french fries, sweet potato fries, hash browns, tater tots': { bag: 794, cup: 120 },
+    },
+  },
+  {
+    shelfLifeDays: 90,
+    foods: {
+      'puff pastry': { sheet: 245, count: 245, package: 490 },
+      'pie crust': { count: 200 },
+      'dumplings, pierogi': { count: 30 },
+    },
+  },
 ];

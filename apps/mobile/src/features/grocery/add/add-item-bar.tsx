@@ -28,7 +28,9 @@ export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
       <PinnedContent>
         {text === '' && status}
         {error !== undefined && <Banner tone="danger" message={error} />}
-        {confirmation !== undefined && <Banner tone="success" icon={Check} message={confirmation} />}
+        {confirmation !== undefined && (
+          <Banner tone="success" icon={Check} message={confirmation} />
+        )}
       </PinnedContent>
       {text !== '' && error === undefined && <SuggestionChips text={text} onSelect={submitText} />}
       <View style={styles.field}>
@@ -63,7 +65,14 @@ export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
 
 function PastItemsButton(): ReactNode {
   if (usePastItems().length === 0) return null;
-  return <IconButton icon={RotateCcwClock} label="Buy again" tone="plain" onPress={() => router.push('/grocery-history')} />;
+  return (
+    <IconButton
+      icon={RotateCcwClock}
+      label="Buy again"
+      tone="plain"
+      onPress={() => router.push('/grocery-history')}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({

@@ -19,11 +19,17 @@ export function PastItemsSheet(): ReactElement {
   return (
     <Sheet
       title="Buy again"
-      subtitle={pastItems.length > 0 ? 'Tap what you need. The usual things come first.' : 'Things you type and buy will show up here.'}
+      subtitle={
+        pastItems.length > 0
+          ? 'Tap what you need. The usual things come first.'
+          : 'Things you type and buy will show up here.'
+      }
       footer={<Button label="Done" onPress={navigateBack} />}
     >
       <ChipGroup>
-        {pastItems.slice(0, MAX_ITEM_COUNT).map((item) => <PastItemChip key={item.id} item={item} />)}
+        {pastItems.slice(0, MAX_ITEM_COUNT).map((item) => (
+          <PastItemChip key={item.id} item={item} />
+        ))}
       </ChipGroup>
     </Sheet>
   );
@@ -50,5 +56,12 @@ function PastItemChip({ item }: { item: ManualItemFields }): ReactElement {
     else addItem();
   }
 
-  return <Chip label={formatManualItem(item)} icon={addedItemId ? Check : Plus} isSelected={addedItemId !== null} onPress={toggleItem} />;
+  return (
+    <Chip
+      label={formatManualItem(item)}
+      icon={addedItemId ? Check : Plus}
+      isSelected={addedItemId !== null}
+      onPress={toggleItem}
+    />
+  );
 }

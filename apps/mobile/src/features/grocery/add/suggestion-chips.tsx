@@ -16,9 +16,21 @@ export function SuggestionChips({ text, onSelect }: SuggestionChipsProps): React
   if (suggestions.length === 0) return null;
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always" style={styles.scrollView} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
       {suggestions.map(({ completedText, aisle }) => (
-        <Chip key={completedText} label={completedText} aria-label={`Add ${completedText}`} icon={getAisleIcon(aisle)} onPress={() => onSelect(completedText)} />
+        <Chip
+          key={completedText}
+          label={completedText}
+          aria-label={`Add ${completedText}`}
+          icon={getAisleIcon(aisle)}
+          onPress={() => onSelect(completedText)}
+        />
       ))}
     </ScrollView>
   );

@@ -45,9 +45,7 @@ export function useAddItemForm(): AddItemForm {
     if (result.error !== undefined) return setState({ text: text.trim(), error: result.error });
     setState({ text: '' });
 
-    const items = result.value.map((ingredient) =>
-      createManualItem(generateId(), ingredient),
-    );
+    const items = result.value.map((ingredient) => createManualItem(generateId(), ingredient));
     const [firstItem] = items;
     if (!firstItem) return;
     client.applyMutations([{ type: 'addManualItems', items }]);

@@ -19,5 +19,11 @@ function describeGroups(groups: PlanGroup[]): string {
 export function ListedEntriesChip(): ReactNode {
   const { listedGroups } = useGroceryList();
   if (useUpcomingGroups().length === 0) return null;
-  return <Chip label={describeGroups(listedGroups)} icon={Utensils} onPress={() => router.push('/grocery-entries')} />;
+  return (
+    <Chip
+      label={describeGroups(listedGroups)}
+      icon={Utensils}
+      onPress={() => router.push('/grocery-entries')}
+    />
+  );
 }

@@ -18,7 +18,9 @@ import { useUpcomingGroups } from './use-upcoming-groups.ts';
 
 export function ListedEntriesSheet(): ReactElement {
   const { listedGroups, unavailableGroups } = useGroceryList();
-  const otherGroups = useUpcomingGroups().filter(({ id }) => !unavailableGroups.some((group) => group.id === id));
+  const otherGroups = useUpcomingGroups().filter(
+    ({ id }) => !unavailableGroups.some((group) => group.id === id),
+  );
   return (
     <Sheet
       title="Shopping for"
@@ -27,12 +29,16 @@ export function ListedEntriesSheet(): ReactElement {
     >
       {unavailableGroups.length > 0 && (
         <ListGroup title="Ingredients missing">
-          {unavailableGroups.map((group) => <UnavailableRow key={group.id} group={group} />)}
+          {unavailableGroups.map((group) => (
+            <UnavailableRow key={group.id} group={group} />
+          ))}
         </ListGroup>
       )}
       {otherGroups.length > 0 && (
         <ListGroup>
-          {otherGroups.map((group) => <GroupSwitch key={group.id} group={group} />)}
+          {otherGroups.map((group) => (
+            <GroupSwitch key={group.id} group={group} />
+          ))}
         </ListGroup>
       )}
       <ExcludedFoods groups={listedGroups} />
@@ -47,7 +53,11 @@ function GroupSwitch({ group }: { group: PlanGroup }): ReactElement {
     <SwitchRow
       {...rowProps}
       value={group.isListed}
-      onChange={(isListed) => client.applyMutations([{ type: 'updatePlanEntries', ids: group.ids, changes: { isListed } }])}
+      onChange={(isListed) =>
+        client.applyMutations([
+          { type: 'updatePlanEntries', ids: group.ids, changes: { isListed } },
+        ])
+      }
     />
   );
 }
@@ -69,13 +79,24 @@ function UnavailableRow({ group }: { group: PlanGroup }): ReactElement {
 /** Offers to restore the lines that were deleted for `groups`, after their Undo has gone. */
 function ExcludedFoods({ groups }: { groups: PlanGroup[] }): ReactNode {
   const client = useClient();
-  const exclusions = groups.flatMap(({ ids, excludedFoodKeys }) => excludedFoodKeys.map((foodKey) => ({ ids, foodKey })));
+  const exclusions = groups.flatMap(({ ids, excludedFoodKeys }) =>
+    excludedFoodKeys.map((foodKey) => ({ ids, foodKey })),
+  );
   if (exclusions.length === 0) return null;
 
   function restoreFoods(): void {
-    client.applyMutations(exclusions.map((exclusion) => ({ type: 'setFoodExcluded', ...exclusion, isExcluded: false })));
+    client.applyMutations(
+      exclusions.map((exclusion) => ({ type: 'setFoodExcluded', ...exclusion, isExcluded: false })),
+    );
   }
 
   const foodKeys = [...new Set(exclusions.map(({ foodKey }) => foodKey))];
-  return <Banner tone="neutral" icon={Trash2} message={`Deleted from the list: ${formatList(foodKeys)}.`} action={{ label: 'Put back', onPress: restoreFoods }} />;
+  return (
+    <Banner
+      tone="neutral"
+      icon={Trash2}
+      message={`Deleted from the list: ${formatList(foodKeys)}.`}
+      action={{ label: 'Put back', onPress: restoreFoods }}
+    />
+  );
 }

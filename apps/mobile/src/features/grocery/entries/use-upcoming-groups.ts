@@ -7,5 +7,11 @@ import { useToday } from '../../../hooks/use-today.ts';
 export function useUpcomingGroups(): PlanGroup[] {
   const planEntries = useClientState((state) => state.sharedRows.planEntries);
   const today = useToday();
-  return useMemo(() => listPlanGroups(planEntries).filter((group) => group.kind === 'recipe' && isUpcoming(group, today)), [planEntries, today]);
+  return useMemo(
+    () =>
+      listPlanGroups(planEntries).filter(
+        (group) => group.kind === 'recipe' && isUpcoming(group, today),
+      ),
+    [planEntries, today],
+  );
 }

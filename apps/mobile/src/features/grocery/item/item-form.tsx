@@ -29,7 +29,10 @@ export function ItemForm({ item }: { item: GroceryItem }): ReactElement {
   const account = useAccount();
   const actions = useItemActions();
   const { name, detailText } = formatGroceryItem(item, account.user.units);
-  const { values, errors, isEdited, changeValues, validateEdit } = useItemForm(item, account.user.units);
+  const { values, errors, isEdited, changeValues, validateEdit } = useItemForm(
+    item,
+    account.user.units,
+  );
   const closeSheet = useCloseSheet(isEdited);
   const canMarkInStock = !item.checked && item.plannedAmount !== null;
 
@@ -57,10 +60,18 @@ export function ItemForm({ item }: { item: GroceryItem }): ReactElement {
   return (
     <Sheet
       title={name}
-      subtitle={[detailText, describeLatestEdit(item, account)].filter(Boolean).join(' · ') || undefined}
+      subtitle={
+        [detailText, describeLatestEdit(item, account)].filter(Boolean).join(' · ') || undefined
+      }
       footer={
         <View style={styles.buttons}>
-          <Button label="Delete" variant="destructive" icon={Trash2} style={styles.deleteButton} onPress={deleteItem} />
+          <Button
+            label="Delete"
+            variant="destructive"
+            icon={Trash2}
+            style={styles.deleteButton}
+            onPress={deleteItem}
+          />
           <Button label="Save" style={styles.saveButton} onPress={saveChanges} />
         </View>
       }
@@ -68,7 +79,11 @@ export function ItemForm({ item }: { item: GroceryItem }): ReactElement {
       {canMarkInStock && (
         <ChipGroup>
           <Chip label="I have this" icon={House} onPress={() => moveToStock(actions.markInStock)} />
-          <Chip label="I always have this" icon={InfinityIcon} onPress={() => moveToStock(actions.markAlwaysInStock)} />
+          <Chip
+            label="I always have this"
+            icon={InfinityIcon}
+            onPress={() => moveToStock(actions.markAlwaysInStock)}
+          />
         </ChipGroup>
       )}
       <TextField

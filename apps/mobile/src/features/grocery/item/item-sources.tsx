@@ -23,7 +23,12 @@ export function ItemSources({ needs, manualItems = [] }: ItemSourcesProps): Reac
         <SourceRow key={group.id} group={group} needs={groupNeeds} />
       ))}
       {manualItems.map(({ id, amount }) => (
-        <ListRow key={id} title="Added by hand" icon={Pencil} value={amount ? formatExactAmount(amount) : 'Extra'} />
+        <ListRow
+          key={id}
+          title="Added by hand"
+          icon={Pencil}
+          value={amount ? formatExactAmount(amount) : 'Extra'}
+        />
       ))}
     </ListGroup>
   );

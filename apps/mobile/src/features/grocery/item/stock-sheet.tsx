@@ -43,7 +43,9 @@ export function StockSheet(): ReactElement {
           title="I always have this"
           subtitle="It stays off the list until you need it."
           value={item?.isAlwaysInStock ?? false}
-          onChange={(isAlwaysInStock) => client.applyMutations([buildSettingsMutation(initialItem, { isAlwaysInStock })])}
+          onChange={(isAlwaysInStock) =>
+            client.applyMutations([buildSettingsMutation(initialItem, { isAlwaysInStock })])
+          }
         />
       </ListGroup>
       <ItemSources needs={initialItem.needs} />

@@ -33,7 +33,8 @@ export function useItemForm(item: GroceryItem, unitSystem: UnitSystem): ItemForm
   const [initialValues] = useState(() => getFormValues(item, unitSystem));
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState<FormErrors>({});
-  const isChanged = (field: keyof FormValues): boolean => values[field].trim() !== initialValues[field];
+  const isChanged = (field: keyof FormValues): boolean =>
+    values[field].trim() !== initialValues[field];
 
   function changeValues(changes: Partial<FormValues>): void {
     setValues((currentValues) => ({ ...currentValues, ...changes }));

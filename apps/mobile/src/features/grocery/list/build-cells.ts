@@ -14,7 +14,12 @@ function getPosition(index: number, rowCount: number): RowPosition {
 }
 
 function buildItemCells(items: GroceryItem[]): Cell[] {
-  return items.map((item, index) => ({ type: 'item', key: item.id, item, position: getPosition(index, items.length) }));
+  return items.map((item, index) => ({
+    type: 'item',
+    key: item.id,
+    item,
+    position: getPosition(index, items.length),
+  }));
 }
 
 function buildAisleCells(items: GroceryItem[]): Cell[] {
@@ -27,15 +32,30 @@ function buildAisleCells(items: GroceryItem[]): Cell[] {
 
 function buildLaterCells(items: GroceryItem[], isExpanded: boolean): Cell[] {
   if (items.length === 0) return [];
-  return [{ type: 'laterHeading', key: 'laterHeading' }, ...buildItemCells(isExpanded ? items : [])];
+  return [
+    { type: 'laterHeading', key: 'laterHeading' },
+    ...buildItemCells(isExpanded ? items : []),
+  ];
 }
 
 function buildStockCells(items: StockItem[]): Cell[] {
   if (items.length === 0) return [];
-  const rows = items.map((item, index): Cell => ({ type: 'stockItem', key: `stock:${item.foodKey}`, item, position: getPosition(index, items.length) }));
+  const rows = items.map((item, index): Cell => ({
+    type: 'stockItem',
+    key: `stock:${item.foodKey}`,
+    item,
+    position: getPosition(index, items.length),
+  }));
   return [{ type: 'stockHeading', key: 'stockHeading' }, ...rows];
 }
 
-export function buildCells({ items, laterItems, stockItems }: FoodItems, isLaterExpanded: boolean): Cell[] {
-  return [...buildAisleCells(items), ...buildLaterCells(laterItems, isLaterExpanded), ...buildStockCells(stockItems)];
+export function buildCells(
+  { items, laterItems, stockItems }: FoodItems,
+  isLaterExpanded: boolean,
+): Cell[] {
+  return [
+    ...buildAisleCells(items),
+    ...buildLaterCells(laterItems, isLaterExpanded),
+    ...buildStockCells(stockItems),
+  ];
 }

@@ -46,7 +46,9 @@ function LoadingState(): ReactElement {
 }
 
 function NoItemsState(): ReactElement {
-  const isFirstUse = useClientState(({ sharedRows }) => sharedRows.manualItems.size + sharedRows.purchases.size === 0);
+  const isFirstUse = useClientState(
+    ({ sharedRows }) => sharedRows.manualItems.size + sharedRows.purchases.size === 0,
+  );
   return (
     <EmptyState
       title={isFirstUse ? 'A list that writes itself' : 'Your list is empty'}

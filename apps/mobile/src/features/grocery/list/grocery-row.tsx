@@ -27,7 +27,12 @@ interface GroceryRowProps extends RowPosition {
 }
 
 /** Neither a check nor `isPending` changes the layout, so the rows below stay where they are. */
-export const GroceryRow = memo(function GroceryRow({ item, unitSystem, isPending, ...position }: GroceryRowProps): ReactElement {
+export const GroceryRow = memo(function GroceryRow({
+  item,
+  unitSystem,
+  isPending,
+  ...position
+}: GroceryRowProps): ReactElement {
   const { toggleItem, deleteItem, markInStock } = useItemActions();
   const hasLargeText = useHasLargeText();
   const text = formatGroceryItem(item, unitSystem);
@@ -36,13 +41,18 @@ export const GroceryRow = memo(function GroceryRow({ item, unitSystem, isPending
 
   return (
     <RowFrame {...position}>
-      <SwipeActions onDelete={() => deleteItem(item)} onMarkInStock={canMarkInStock ? () => markInStock(item) : undefined}>
+      <SwipeActions
+        onDelete={() => deleteItem(item)}
+        onMarkInStock={canMarkInStock ? () => markInStock(item) : undefined}
+      >
         <View style={styles.row}>
           <Pressable
             role="checkbox"
             aria-checked={item.checked}
             aria-label={joinItemText(text)}
-            accessibilityActions={canMarkInStock ? [IN_STOCK_ACTION, DELETE_ACTION] : [DELETE_ACTION]}
+            accessibilityActions={
+              canMarkInStock ? [IN_STOCK_ACTION, DELETE_ACTION] : [DELETE_ACTION]
+            }
             onAccessibilityAction={({ nativeEvent: { actionName } }) => {
               if (actionName === DELETE_ACTION.name) deleteItem(item);
               if (actionName === IN_STOCK_ACTION.name) markInStock(item);
@@ -54,17 +64,27 @@ export const GroceryRow = memo(function GroceryRow({ item, unitSystem, isPending
             <CheckCircle key={item.id} isChecked={item.checked} />
             <View style={styles.labels}>
               <View style={!hasLargeText && styles.mainLine}>
-                <Text variant="listItem" color={color} style={[styles.name, item.checked && styles.checkedName]}>
+                <Text
+                  variant="listItem"
+                  color={color}
+                  style={[styles.name, item.checked && styles.checkedName]}
+                >
                   {text.name}
                 </Text>
                 {text.amountText !== '' && (
-                  <Text variant="listItemStrong" color={color} style={!hasLargeText && styles.amount}>
+                  <Text
+                    variant="listItemStrong"
+                    color={color}
+                    style={!hasLargeText && styles.amount}
+                  >
                     {text.amountText}
                   </Text>
                 )}
               </View>
               {text.detailText !== '' && (
-                <Text variant="small" color="textSecondary">{text.detailText}</Text>
+                <Text variant="small" color="textSecondary">
+                  {text.detailText}
+                </Text>
               )}
             </View>
           </Pressable>
@@ -73,7 +93,11 @@ export const GroceryRow = memo(function GroceryRow({ item, unitSystem, isPending
             onPress={() => router.push({ pathname: '/grocery-item', params: { itemId: item.id } })}
             style={styles.editButton}
           >
-            {isPending ? <Icon icon={CloudUpload} size={18} color="highlight" /> : <Icon icon={ChevronRight} size={18} color="borderStrong" />}
+            {isPending ? (
+              <Icon icon={CloudUpload} size={18} color="highlight" />
+            ) : (
+              <Icon icon={ChevronRight} size={18} color="borderStrong" />
+            )}
           </Pressable>
         </View>
       </SwipeActions>
@@ -83,7 +107,14 @@ export const GroceryRow = memo(function GroceryRow({ item, unitSystem, isPending
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: 56 },
-  checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
+  checkbox: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
   labels: { flex: 1 },
   mainLine: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
   name: { flexShrink: 1 },

@@ -31,7 +31,12 @@ export function ListHeader(): ReactElement {
         eyebrow={items.length > 0 ? describeProgress(items) : (household?.name ?? 'Your list')}
         trailing={
           <>
-            <IconButton icon={Ellipsis} label="List options" size={36} onPress={() => router.push('/grocery-options')} />
+            <IconButton
+              icon={Ellipsis}
+              label="List options"
+              size={36}
+              onPress={() => router.push('/grocery-options')}
+            />
             <AccountButton />
           </>
         }
@@ -39,7 +44,11 @@ export function ListHeader(): ReactElement {
       <ChipGroup>
         <ListedEntriesChip />
         {items.length > 0 && (
-          <Chip label="Clear checked" disabled={!items.some((item) => item.checked)} onPress={() => clearCheckedItems(items)} />
+          <Chip
+            label="Clear checked"
+            disabled={!items.some((item) => item.checked)}
+            onPress={() => clearCheckedItems(items)}
+          />
         )}
       </ChipGroup>
       <UnavailableBanner />

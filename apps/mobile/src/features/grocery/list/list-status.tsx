@@ -14,7 +14,8 @@ export function ListStatus(): ReactNode {
   const hasLoadedRows = useClientState((state) => state.hasLoadedRows);
   const isOnline = useIsOnline();
   const { items, unavailableGroups } = useGroceryList();
-  const isComplete = items.length > 0 && items.every((item) => item.checked) && unavailableGroups.length === 0;
+  const isComplete =
+    items.length > 0 && items.every((item) => item.checked) && unavailableGroups.length === 0;
   if (!hasLoadedRows) return null;
   return (
     <>
@@ -29,11 +30,21 @@ function CompletionBanner(): ReactElement {
   const { clearCheckedItems } = useItemActions();
   const message = laterItems.length > 0 ? 'The shopping is done for now.' : 'The shopping is done.';
   useAnnouncement(message);
-  return <Banner tone="success" icon={PartyPopper} message={message} action={{ label: 'Clear list', onPress: () => clearCheckedItems(items) }} />;
+  return (
+    <Banner
+      tone="success"
+      icon={PartyPopper}
+      message={message}
+      action={{ label: 'Clear list', onPress: () => clearCheckedItems(items) }}
+    />
+  );
 }
 
 function OfflineBanner(): ReactElement {
   const pendingCount = useClientState((state) => state.pendingMutationCount);
-  const message = pendingCount === 0 ? 'Offline. Your list still works.' : `Offline. ${formatCount(pendingCount, 'change')} will sync when you’re back.`;
+  const message =
+    pendingCount === 0
+      ? 'Offline. Your list still works.'
+      : `Offline. ${formatCount(pendingCount, 'change')} will sync when you’re back.`;
   return <Banner icon={CloudOff} message={message} />;
 }

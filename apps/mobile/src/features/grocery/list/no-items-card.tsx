@@ -11,7 +11,9 @@ import { SPACING } from '../../../ui/theme/tokens.ts';
 function describeCause({ items, laterItems, unavailableGroups }: GroceryList): string {
   if (unavailableGroups.length > 0) return 'That leaves out the ingredients we couldn’t list.';
   if (items.length > 0) return `${formatCount(items.length, 'checked item')} hidden.`;
-  return laterItems.length > 0 ? 'The rest can wait for a later trip.' : 'Everything for your dinners is at home.';
+  return laterItems.length > 0
+    ? 'The rest can wait for a later trip.'
+    : 'Everything for your dinners is at home.';
 }
 
 /** Replaces the aisles of a list that shows no item to buy. */
@@ -20,8 +22,12 @@ export function NoItemsCard({ list }: { list: GroceryList }): ReactElement {
     <View style={styles.cell}>
       <Card style={styles.card}>
         <IconCircle icon={ShoppingBasket} tone="success" size={56} />
-        <Text role="heading" variant="heading" align="center">Nothing to buy</Text>
-        <Text color="textSecondary" align="center">{describeCause(list)}</Text>
+        <Text role="heading" variant="heading" align="center">
+          Nothing to buy
+        </Text>
+        <Text color="textSecondary" align="center">
+          {describeCause(list)}
+        </Text>
       </Card>
     </View>
   );

@@ -10,7 +10,11 @@ export interface RowPosition {
 }
 
 /** Draws the consecutive rows of a virtualized list as one card. */
-export function RowFrame({ isFirst, isLast, children }: PropsWithChildren<RowPosition>): ReactElement {
+export function RowFrame({
+  isFirst,
+  isLast,
+  children,
+}: PropsWithChildren<RowPosition>): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>

@@ -16,7 +16,9 @@ import { getAisleIcon } from '../aisles/aisle-icons.ts';
 
 export const AisleHeading = memo(function AisleHeading({ aisle }: { aisle: Aisle }): ReactElement {
   const styles = useStyles();
-  return <SectionHeader title={aisle} size="small" icon={getAisleIcon(aisle)} style={styles.aisle} />;
+  return (
+    <SectionHeader title={aisle} size="small" icon={getAisleIcon(aisle)} style={styles.aisle} />
+  );
 });
 
 interface LaterHeadingProps {
@@ -28,7 +30,9 @@ interface LaterHeadingProps {
 function describeLaterItems(items: GroceryItem[]): string {
   const [firstDate] = items.flatMap((item) => item.needs[0]?.group.date ?? []).sort();
   const countText = formatCount(items.length, 'item');
-  return firstDate ? `${countText}, not needed until ${formatCalendarDate(firstDate, 'monthAndDay')}` : countText;
+  return firstDate
+    ? `${countText}, not needed until ${formatCalendarDate(firstDate, 'monthAndDay')}`
+    : countText;
 }
 
 export function LaterHeading({ items, isExpanded, onChange }: LaterHeadingProps): ReactElement {
@@ -51,7 +55,13 @@ export function LaterHeading({ items, isExpanded, onChange }: LaterHeadingProps)
 
 export const StockHeading = memo(function StockHeading(): ReactElement {
   const styles = useStyles();
-  return <SectionHeader title="At home" subtitle="Your dinners use these, and you should have them." style={styles.stock} />;
+  return (
+    <SectionHeader
+      title="At home"
+      subtitle="Your dinners use these, and you should have them."
+      style={styles.stock}
+    />
+  );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({

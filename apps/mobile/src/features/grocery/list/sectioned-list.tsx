@@ -38,10 +38,23 @@ export function SectionedList({ list }: { list: GroceryList }): ReactElement {
         return <AisleHeading aisle={cell.aisle} />;
       case 'item': {
         const isPending = listRowIds(cell.item).some((id) => pendingRowIds?.has(id));
-        return <GroceryRow item={cell.item} unitSystem={units} isPending={isPending} {...cell.position} />;
+        return (
+          <GroceryRow
+            item={cell.item}
+            unitSystem={units}
+            isPending={isPending}
+            {...cell.position}
+          />
+        );
       }
       case 'laterHeading':
-        return <LaterHeading items={list.laterItems} isExpanded={isLaterExpanded} onChange={setIsLaterExpanded} />;
+        return (
+          <LaterHeading
+            items={list.laterItems}
+            isExpanded={isLaterExpanded}
+            onChange={setIsLaterExpanded}
+          />
+        );
       case 'stockHeading':
         return <StockHeading />;
       case 'stockItem':

@@ -19,7 +19,12 @@ interface StockRowProps extends RowPosition {
   today: CalendarDate;
 }
 
-export const StockRow = memo(function StockRow({ item, unitSystem, today, ...position }: StockRowProps): ReactElement {
+export const StockRow = memo(function StockRow({
+  item,
+  unitSystem,
+  today,
+  ...position
+}: StockRowProps): ReactElement {
   const { markOutOfStock } = useItemActions();
   const hasLargeText = useHasLargeText();
   const name = formatFoodName(item);
@@ -31,10 +36,17 @@ export const StockRow = memo(function StockRow({ item, unitSystem, today, ...pos
             title={name}
             subtitle={describeStock(item, today, unitSystem)}
             trailing={null}
-            onPress={() => router.push({ pathname: '/grocery-stock', params: { foodKey: item.foodKey } })}
+            onPress={() =>
+              router.push({ pathname: '/grocery-stock', params: { foodKey: item.foodKey } })
+            }
           />
         </View>
-        <Chip label="Need it" aria-label={`Need it: ${name}`} style={hasLargeText && styles.stackedChip} onPress={() => markOutOfStock(item)} />
+        <Chip
+          label="Need it"
+          aria-label={`Need it: ${name}`}
+          style={hasLargeText && styles.stackedChip}
+          onPress={() => markOutOfStock(item)}
+        />
       </View>
     </RowFrame>
   );

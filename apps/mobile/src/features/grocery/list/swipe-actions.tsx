@@ -3,7 +3,10 @@ import House from 'lucide-react-native/icons/house';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
-import Swipeable, { SwipeDirection, type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -20,7 +23,11 @@ interface SwipeActionsProps {
   onMarkInStock?: () => void;
 }
 
-export function SwipeActions({ onDelete, onMarkInStock, children }: PropsWithChildren<SwipeActionsProps>): ReactElement {
+export function SwipeActions({
+  onDelete,
+  onMarkInStock,
+  children,
+}: PropsWithChildren<SwipeActionsProps>): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -38,8 +45,15 @@ export function SwipeActions({ onDelete, onMarkInStock, children }: PropsWithChi
       rightThreshold={ACTION_DISTANCE}
       onSwipeableWillOpen={completeSwipe}
       childrenContainerStyle={styles.content}
-      renderLeftActions={onMarkInStock && ((progress) => <ActionLabel label="I have this" icon={House} progress={progress} style={styles.stock} />)}
-      renderRightActions={(progress) => <ActionLabel label="Delete" icon={Trash2} progress={progress} style={styles.delete} />}
+      renderLeftActions={
+        onMarkInStock &&
+        ((progress) => (
+          <ActionLabel label="I have this" icon={House} progress={progress} style={styles.stock} />
+        ))
+      }
+      renderRightActions={(progress) => (
+        <ActionLabel label="Delete" icon={Trash2} progress={progress} style={styles.delete} />
+      )}
     >
       {children}
     </Swipeable>
@@ -60,14 +74,22 @@ function ActionLabel({ label, icon, progress, style }: ActionLabelProps): ReactE
   return (
     <Animated.View aria-hidden style={[styles.action, style, visibilityStyle]}>
       <Icon icon={icon} size={18} color="surface" />
-      <Text variant="smallStrong" color="surface">{label}</Text>
+      <Text variant="smallStrong" color="surface">
+        {label}
+      </Text>
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { backgroundColor: colors.surface },
-  action: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  action: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
   stock: { backgroundColor: colors.success },
   delete: { justifyContent: 'flex-end', backgroundColor: colors.danger },
 }));

@@ -21,8 +21,17 @@ export function ListOptionsSheet(): ReactElement {
   return (
     <Sheet title="List options">
       <ListGroup>
-        <SwitchRow title="Hide checked items" icon={EyeOff} value={hidesCheckedItems} onChange={setHidesCheckedItems} />
-        <ListRow title="Reorder aisles" icon={ArrowUpDown} onPress={() => router.replace('/grocery-aisles')} />
+        <SwitchRow
+          title="Hide checked items"
+          icon={EyeOff}
+          value={hidesCheckedItems}
+          onChange={setHidesCheckedItems}
+        />
+        <ListRow
+          title="Reorder aisles"
+          icon={ArrowUpDown}
+          onPress={() => router.replace('/grocery-aisles')}
+        />
         <ListRow
           title="Share list"
           icon={Share}
