@@ -78,6 +78,8 @@ function useMainAction({
     const href = buildEntryHref('choose', group);
     return { label: 'Swap', icon: RefreshCw, onPress: () => router.push(href) };
   }
+  if (activeRecipeId === recipe.id)
+    return { label: 'Resume', onPress: () => router.navigate('/cook') };
   if (date < today) {
     const href = buildEntryHref('move', group);
     return {
@@ -90,8 +92,8 @@ function useMainAction({
   if (recipe.strategies[strategyName].steps.length === 0)
     return { label: 'View', onPress: () => openEntry(group, recipe) };
   return {
-    label: activeRecipeId === recipe.id ? 'Resume' : 'Cook',
-    icon: activeRecipeId === recipe.id ? undefined : Play,
+    label: 'Cook',
+    icon: Play,
     onPress: () => startCooking({ recipe, strategyName, servings }),
   };
 }

@@ -57,7 +57,9 @@ export function RecipeActions({
         <Button
           label={isCooking ? 'Resume cooking' : 'Start cooking'}
           style={styles.mainButton}
-          onPress={() => startCooking({ recipe, strategyName, servings })}
+          onPress={() =>
+            isCooking ? router.navigate('/cook') : startCooking({ recipe, strategyName, servings })
+          }
         />
       )}
     </View>

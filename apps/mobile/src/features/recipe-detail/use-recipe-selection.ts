@@ -1,31 +1,42 @@
-import type { PlanEntry } from '@weeknight/core/plan/plan-entry.ts';
+import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { STRATEGY_NAMES, type StrategyName } from '@weeknight/core/recipes/recipe.ts';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
-import { useEntryParam } from '../plan/use-entry-param.ts';
+import { useCookSession } from '../cook/session/use-cook-session.ts';
+import { useRecipeEntry } from '../plan/use-recipe-entry.ts';
 
 export interface RecipeSelection {
-  planEntry: PlanEntry | null;
+  planEntry: PlanGroup | null;
   servings: number;
   strategyName: StrategyName;
   setServings: (servings: number) => void;
   setStrategyName: (strategyName: StrategyName) => void;
 }
 
-/** Until the user changes them, the values follow the plan entry, then the route and the profile. */
+/**
+ * Until the user changes them, the values follow the recipe's unfinished cook session, then the
+ * route, the plan entry and the profile.
+ */
 export function useRecipeSelection(): RecipeSelection {
-  const { strategy } = useLocalSearchParams<{ strategy?: string }>();
+  const { id, strategy } = useLocalSearchParams<{ id: string; strategy?: string }>();
+  const cookSession = useCookSession();
+  const session = cookSession?.recipe.id === id ? cookSession : undefined;
   const { defaultServings } = useAccount().user;
-  const planEntry = useEntryParam();
+  const planEntry = useRecipeEntry(id);
   const [servings, setServings] = useState<number | null>(null);
   const [strategyName, setStrategyName] = useState<StrategyName | null>(null);
   const routeStrategyName = STRATEGY_NAMES.find((name) => name === strategy);
 
   return {
     planEntry,
-    servings: servings ?? planEntry?.servings ?? defaultServings,
-    strategyName: strategyName ?? planEntry?.strategy ?? routeStrategyName ?? 'quickest',
+    servings: servings ?? session?.servings ?? planEntry?.servings ?? defaultServings,
+    strategyName:
+      strategyName ??
+      session?.strategyName ??
+      routeStrategyName ??
+      planEntry?.strategy ??
+      'quickest',
     setServings,
     setStrategyName,
   };

@@ -1,17 +1,16 @@
-import { createCookingRecord, type CookingRecord } from '@weeknight/core/cooking/cooking-record.ts';
 import { useServices } from '../../../services/services-provider.tsx';
-import { useAddCookingRecord } from '../history/use-cooking-history.ts';
+import { useRecordCooking } from '../../plan/use-record-cooking.ts';
 import { useCookStore } from './use-cook-session.ts';
 
-/** Returns a function that records the unfinished session, if there is one, and deletes it. */
-export function useEndSession(): (status: CookingRecord['status']) => void {
+/** Returns a function that deletes the unfinished session. A `done` one is marked cooked in the plan. */
+export function useEndSession(): (status: 'done' | 'abandoned') => void {
   const { clock } = useServices();
   const store = useCookStore();
-  const addRecord = useAddCookingRecord();
+  const recordCooking = useRecordCooking();
   return (status) => {
     const session = store.getSession();
     if (!session) return;
-    addRecord(createCookingRecord(session, status, clock.getTime()));
+    if (status === 'done') recordCooking(session, clock.getTime());
     store.deleteSession();
   };
 }
