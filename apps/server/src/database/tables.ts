@@ -35,8 +35,6 @@ interface ScopeRowsTable {
   data: JSONColumnType<SyncedRow | null, string, null>;
   /** Set on a purge marker by the scope's next compaction. */
   markerExpiresAt: Date | null;
-  /** The date of a plan entry that is not deleted. */
-  planDate: GeneratedAlways<string | null>;
   /** The size of `data` as JSON text. */
   byteCount: GeneratedAlways<number | null>;
 }

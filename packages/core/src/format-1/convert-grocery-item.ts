@@ -4,7 +4,7 @@ import { roundUpCount } from '../grocery/item-amount.ts';
 import { getListedFood } from '../grocery/recipe-needs.ts';
 import { QUANTITY_EPSILON, sumQuantities } from '../grocery/stock-amount.ts';
 import { getExpiryDate } from '../grocery/stock.ts';
-import { findProduct } from '../products/find-product.ts';
+import { getProduct } from '../products/get-product.ts';
 import type { Amount } from '../quantities/amount.ts';
 import { toBaseAmount } from '../quantities/units.ts';
 import { getLatestEditTime } from '../rows/synced-row.ts';
@@ -135,7 +135,7 @@ export function convertGroceryItem(
       ? getAmount(-editedQuantity)
       : plannedAmount && roundUpCount(plannedAmount);
   if (state !== 'unchecked' || purchasedAmount) {
-    const expiryDate = getExpiryDate(now, lastNeededDate, findProduct(food.foodKey));
+    const expiryDate = getExpiryDate(now, lastNeededDate, getProduct(food.foodKey));
     const isAmountTyped = purchasedAmount === typedAmount;
     const details: PurchaseDetails = {
  origin: state === 'unchecked' ? 'owned' : 'checked',

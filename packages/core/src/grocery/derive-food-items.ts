@@ -1,4 +1,4 @@
-import { findProduct } from '../products/find-product.ts';
+import { getProduct } from '../products/get-product.ts';
 import { compareText } from '../text/compare-text.ts';
 import { addCalendarDays, type CalendarDate } from '../time/calendar-date.ts';
 import { getDatePart, getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
@@ -196,9 +196,9 @@ function buildAlwaysInStockItems(
 /** Subtracts the stock of one food from its demand. */
 export function deriveFoodItems(foodKey: string, state: FoodState, dates: ListDates): FoodItems {
   const { upcomingNeeds, consumedNeeds, purchases, manualItems, settings } = state;
-  const product = findProduct(foodKey);
+  const product = getProduct(foodKey);
   const context = { product, settings };
-  const isAlwaysInStock = settings.isAlwaysInStock ?? product?.isAlwaysInStock ?? false;
+  const isAlwaysInStock = settings.isAlwaysInStock ?? product.isAlwaysInStock ?? false;
 
   const lots = listPurchasedLots(purchases, product);
   allocateStock(consumedNeeds, lots, product);

@@ -1,4 +1,4 @@
-import { findProduct } from '../products/find-product.ts';
+import { getProduct } from '../products/get-product.ts';
 import type { Amount } from '../quantities/amount.ts';
 import { getDatePart } from '../time/local-date-time.ts';
 import type { GroceryItem } from './grocery-item.ts';
@@ -27,7 +27,7 @@ function addPackageSize(item: GroceryItem, amount: Amount): TypedAmount {
 export function canEditInUnit(item: GroceryItem, unit: string | null): boolean {
   const typedAmount = findStockAmount(
     addPackageSize(item, { quantity: 1, unit }),
-    findProduct(item.foodKey),
+    getProduct(item.foodKey),
   );
   return item.needs.every(({ amount }) => amount === null || amount.unit === typedAmount?.unit);
 }
@@ -72,14 +72,14 @@ function buildPlannedShareMutations(
   context: ActionContext,
 ): GroceryMutation[] {
   if (item.checked) return buildCorrectionMutations(item, share, context);
-  const product = findProduct(item.foodKey);
+  const product = getProduct(item.foodKey);
   const lastNeededDate = getDatePart(item.needs.at(-1)?.group.consumedAt ?? context.now);
   const minimumMutation = buildSettingsMutation(item, {
     minimumQuantity: { ...share, lastNeededDate },
   });
   const { quantity, unit } = toStockAmount(share.amount, share.packageSize, product);
   const ownedQuantity = sumQuantities(item.needs.map((need) => need.amount)) - quantity;
-  if (ownedQuantity <= QUANTITY_EPSILON || product?.coversAnyAmount) return [minimumMutation];
+  if (ownedQuantity <= QUANTITY_EPSILON || product.coversAnyAmount) return [minimumMutation];
 
   const ownedAmount = {
     amount: { quantity: ownedQuantity, unit },
@@ -101,7 +101,7 @@ export function buildAmountEditMutations(
   const total = addPackageSize(item, amount);
   if (!item.plannedAmount) return omitEmptyMutations(buildManualShareMutations(item, total));
 
-  const product = findProduct(item.foodKey);
+  const product = getProduct(item.foodKey);
   const manualQuantity =
     sumQuantities([findStockAmount(total, product)]) -
     sumQuantities([findStockAmount(item.plannedAmount, product)]);

@@ -35,7 +35,7 @@ export function roundUpCount({ quantity, unit }: Amount): Amount {
 }
 
 /** Sums `needs`, which have one stock unit, in the recipes' own unit: "22 cloves". */
-export function sumNeeds(needs: MeasuredNeed[], product: Product | undefined): Amount | null {
+export function sumNeeds(needs: MeasuredNeed[], product: Product): Amount | null {
   const measuredNeeds = needs.filter((need) => need.amount !== null);
   const stockUnit = measuredNeeds[0]?.amount?.unit;
   if (stockUnit === undefined) return null;
@@ -48,7 +48,7 @@ export function sumNeeds(needs: MeasuredNeed[], product: Product | undefined): A
 function selectPurchaseUnit(
   needs: MeasuredNeed[],
   totalNeed: Amount,
-  product: Product | undefined,
+  product: Product,
 ): { unit: string | null; packageSize: Amount | null } {
   const [largestPackage] = needs
     .flatMap(({ amount, ingredient: { unit, packageSize } }) =>
@@ -61,7 +61,7 @@ function selectPurchaseUnit(
   if (largestPackage) return largestPackage;
 
   const isWeighable = toStockAmount(totalNeed, null, product).unit === 'g';
-  if (!product || !isWeighable) return { unit: totalNeed.unit, packageSize: null };
+  if (!isWeighable) return { unit: totalNeed.unit, packageSize: null };
   if (product.purchaseUnit) return { unit: getPurchaseUnit(product), packageSize: null };
   if (!isMeasuringUnit(totalNeed.unit)) return { unit: totalNeed.unit, packageSize: null };
   return { unit: product.isLiquid && product.gramsPerUnit.cup ? 'ml' : 'g', packageSize: null };
@@ -72,10 +72,10 @@ function getPurchaseUnit({ purchaseUnit = 'count' }: Product): string | null {
 }
 
 /** Returns what to buy for `needs`, which have one stock unit: "2 heads". */
-export function getAmountToBuy(needs: MeasuredNeed[], product: Product | undefined): ItemAmount {
+export function getAmountToBuy(needs: MeasuredNeed[], product: Product): ItemAmount {
   const totalNeed = sumNeeds(needs, product);
   if (!totalNeed) {
-    const amount = product?.purchaseUnit ? { quantity: 1, unit: getPurchaseUnit(product) } : null;
+    const amount = product.purchaseUnit ? { quantity: 1, unit: getPurchaseUnit(product) } : null;
     return { amount, packageSize: null, isAmountTyped: false };
   }
   const { unit, packageSize } = selectPurchaseUnit(needs, totalNeed, product);
@@ -85,7 +85,7 @@ export function getAmountToBuy(needs: MeasuredNeed[], product: Product | undefin
 }
 
 /** Sums `parts`, which have one stock unit, in the unit of the first. A count is rounded up. */
-export function sumItemAmounts(parts: ItemAmount[], product: Product | undefined): ItemAmount {
+export function sumItemAmounts(parts: ItemAmount[], product: Product): ItemAmount {
   const measuredParts = parts.filter((part) => part.amount !== null);
   const {
     amount = null,

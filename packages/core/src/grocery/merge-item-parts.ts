@@ -8,7 +8,7 @@ import { findStockAmount, groupByStockUnit } from './stock-amount.ts';
 import type { PurchasedLot } from './stock.ts';
 
 export interface FoodContext {
-  product: Product | undefined;
+  product: Product;
   settings: FoodSettingsFields;
 }
 
@@ -86,7 +86,7 @@ export function mergeItemParts(
 export function assignItemIds(
   items: Omit<GroceryItem, 'id'>[],
   idPrefix: string,
-  product: Product | undefined,
+  product: Product,
 ): GroceryItem[] {
   const itemsByUnit = Map.groupBy(items, (item) => findStockAmount(item, product)?.unit ?? 'count');
   return [...itemsByUnit].flatMap(([unit, unitItems]) =>

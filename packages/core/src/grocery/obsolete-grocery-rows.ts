@@ -1,5 +1,5 @@
 import { listPlanGroups } from '../plan/plan-groups.ts';
-import { findProduct } from '../products/find-product.ts';
+import { getProduct } from '../products/get-product.ts';
 import { getLatestEditTime } from '../rows/synced-row.ts';
 import { listActiveRows } from '../rows/table.ts';
 import { addCalendarDays, getCalendarDate, type CalendarDate } from '../time/calendar-date.ts';
@@ -13,7 +13,7 @@ const PRESERVED_STOCK_DAYS = 30;
 
 /** Serializes what is left, after `needs`, of the lots that last until `date` or longer. */
 function serializeStock(foodKey: string, purchases: Purchase[], needs: Need[], date: CalendarDate): string {
-  const product = findProduct(foodKey);
+  const product = getProduct(foodKey);
   const lots = listPurchasedLots(purchases, product);
   allocateStock(needs, lots, product);
   return lots

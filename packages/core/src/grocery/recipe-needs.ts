@@ -2,7 +2,7 @@ import { LIMITS } from '../api/limits.ts';
 import { findFood } from '../foods/find-food.ts';
 import { getFoodKey } from '../foods/get-food-key.ts';
 import type { Ingredient, ParsedIngredient } from '../ingredients/ingredient.ts';
-import { findProduct } from '../products/find-product.ts';
+import { getProduct } from '../products/get-product.ts';
 import type { Amount } from '../quantities/amount.ts';
 import type { Recipe } from '../recipes/recipe.ts';
 import type { ListedFood } from './grocery-rows.ts';
@@ -58,7 +58,7 @@ function buildRecipeNeed(ingredient: Ingredient, servings: number): RecipeNeed {
   const { quantity, unit } = toStockAmount(
     amount,
     ingredient.packageSize,
-    findProduct(food.foodKey),
+    getProduct(food.foodKey),
   );
   return { food, ingredient, amountPerServing: { quantity: quantity / servings, unit } };
 }

@@ -1,4 +1,4 @@
-import { findProduct } from '../products/find-product.ts';
+import { getProduct } from '../products/get-product.ts';
 import type { LocalDateTime } from '../time/local-date-time.ts';
 import { listCheckValues } from './check-state.ts';
 import type { GroceryItem } from './grocery-item.ts';
@@ -39,7 +39,7 @@ export function buildPurchaseMutation(
     type: 'recordPurchase',
     id: getNextPurchaseId(rows, idPrefix),
     food: item.food,
-    details: { ...buildPurchaseDetails(itemAmount, item.needs, now, findProduct(item.foodKey)), origin },
+    details: { ...buildPurchaseDetails(itemAmount, item.needs, now, getProduct(item.foodKey)), origin },
     isCleared: origin === 'owned',
   };
 }

@@ -11,9 +11,9 @@ export interface PackagedAmount {
   packageSize: Amount | null;
 }
 
-function getGramsPerUnit(unit: string | null, product: Product | undefined): number | undefined {
-  if (unit !== 'ml') return product?.gramsPerUnit[unit ?? 'count'];
-  const gramsPerCup = product?.gramsPerUnit.cup;
+function getGramsPerUnit(unit: string | null, product: Product): number | undefined {
+  if (unit !== 'ml') return product.gramsPerUnit[unit ?? 'count'];
+  const gramsPerCup = product.gramsPerUnit.cup;
   return gramsPerCup && gramsPerCup * convertAmount({ quantity: 1, unit }, 'cup').quantity;
 }
 
@@ -24,7 +24,7 @@ function getGramsPerUnit(unit: string | null, product: Product | undefined): num
 export function toStockAmount(
   amount: Amount,
   packageSize: Amount | null,
-  product: Product | undefined,
+  product: Product,
 ): Amount {
   const { quantity, unit } = toBaseAmount(
     packageSize ? { ...packageSize, quantity: amount.quantity * packageSize.quantity } : amount,
@@ -38,7 +38,7 @@ export function fromStockQuantity(
   stockQuantity: number,
   unit: string | null,
   packageSize: Amount | null,
-  product: Product | undefined,
+  product: Product,
 ): Amount {
   const unitSize = toStockAmount({ quantity: 1, unit }, packageSize, product).quantity;
   return { quantity: stockQuantity / unitSize, unit };
@@ -46,7 +46,7 @@ export function fromStockQuantity(
 
 export function findStockAmount(
   { amount, packageSize }: PackagedAmount,
-  product: Product | undefined,
+  product: Product,
 ): Amount | null {
   return amount && toStockAmount(amount, packageSize, product);
 }

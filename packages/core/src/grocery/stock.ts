@@ -10,7 +10,6 @@ import type { Purchase, PurchaseDetails } from './grocery-rows.ts';
 import type { ItemAmount } from './item-amount.ts';
 import { findStockAmount, QUANTITY_EPSILON, toStockAmount } from './stock-amount.ts';
 
-const DEFAULT_SHELF_LIFE_DAYS = 7;
 /** A purchase lasts at least this long after the last entry that it was bought for. */
 const EXPIRY_MARGIN_DAYS = 2;
 
@@ -39,12 +38,12 @@ export interface Allocation<AllocatedNeed extends Need, Lot extends StockLot> {
 export function getExpiryDate(
   purchasedAt: LocalDateTime,
   lastNeededDate: CalendarDate,
-  product: Product | undefined,
+  product: Product,
 ): CalendarDate {
   const minExpiryDate = addCalendarDays(lastNeededDate, EXPIRY_MARGIN_DAYS);
   const shelfLifeEndDate = addCalendarDays(
     getDatePart(purchasedAt),
-    product?.shelfLifeDays ?? DEFAULT_SHELF_LIFE_DAYS,
+    product.shelfLifeDays,
   );
   return shelfLifeEndDate > minExpiryDate ? shelfLifeEndDate : minExpiryDate;
 }
@@ -54,14 +53,14 @@ export function buildPurchaseDetails(
   { amount, packageSize, isAmountTyped }: ItemAmount,
   needs: Pick<Need, 'group'>[],
   purchasedAt: LocalDateTime,
-  product: Product | undefined,
+  product: Product,
 ): PurchaseDetails {
   const lastNeededDate = getDatePart(needs.at(-1)?.group.consumedAt ?? purchasedAt);
   const expiryDate = getExpiryDate(purchasedAt, lastNeededDate, product);
   return { origin: 'checked', amount, packageSize, isAmountTyped, purchasedAt, lastNeededDate, expiryDate };
 }
 
-export function createLot(details: PurchaseDetails, product: Product | undefined): StockLot {
+export function createLot(details: PurchaseDetails, product: Product): StockLot {
   const amount = findStockAmount(details, product);
   return {
     details,
@@ -72,7 +71,7 @@ export function createLot(details: PurchaseDetails, product: Product | undefined
 }
 
 /** Returns no lot for a void purchase. Of several devices' checks, the largest counts. */
-function listPurchaseLots(purchase: Purchase, product: Product | undefined): PurchasedLot[] {
+function listPurchaseLots(purchase: Purchase, product: Product): PurchasedLot[] {
   const [lot] = listCheckValues(purchase)
     .map((details) => createLot(details, product))
     .sort((left, right) => right.remainingQuantity - left.remainingQuantity);
@@ -86,7 +85,7 @@ function listPurchaseLots(purchase: Purchase, product: Product | undefined): Pur
 /** Lists the lots of one food, earliest expiry first. */
 export function listPurchasedLots(
   purchases: Purchase[],
-  product: Product | undefined,
+  product: Product,
 ): PurchasedLot[] {
   return purchases
     .flatMap((purchase) => listPurchaseLots(purchase, product))
@@ -124,9 +123,9 @@ function coversUnmeasuredNeed({ remainingQuantity, details }: StockLot, { group 
 }
 
 /** Discards the rest of an opened container once it has spoiled. Sealed containers remain. */
-function discardSpoiledRemainder(lot: StockLot, { group }: Need, product: Product | undefined): void {
+function discardSpoiledRemainder(lot: StockLot, { group }: Need, product: Product): void {
   const { amount, packageSize, lastNeededDate } = lot.details;
-  if (!product?.openedShelfLifeDays || !amount || isMeasuringUnit(amount.unit)) return;
+  if (!product.openedShelfLifeDays || !amount || isMeasuringUnit(amount.unit)) return;
   if (getDatePart(group.consumedAt) <= addCalendarDays(lastNeededDate, product.openedShelfLifeDays)) return;
   const containerSize = toStockAmount({ ...amount, quantity: 1 }, packageSize, product).quantity;
   lot.remainingQuantity = Math.floor(lot.remainingQuantity / containerSize + QUANTITY_EPSILON) * containerSize;
@@ -139,12 +138,12 @@ function discardSpoiledRemainder(lot: StockLot, { group }: Need, product: Produc
 export function allocateStock<AllocatedNeed extends Need, Lot extends StockLot>(
   needs: AllocatedNeed[],
   lots: Lot[],
-  product: Product | undefined,
+  product: Product,
 ): Allocation<AllocatedNeed, Lot> {
   const { draws, shortfalls }: Allocation<AllocatedNeed, Lot> = { draws: [], shortfalls: [] };
   for (const need of needs) {
     const availableLots = lots.filter((lot) => isAvailable(lot, need.group));
-    if (!need.amount || product?.coversAnyAmount) {
+    if (!need.amount || product.coversAnyAmount) {
       const lot = availableLots.find((candidate) => coversUnmeasuredNeed(candidate, need));
       if (lot) draws.push({ lot, need });
       else shortfalls.push(need);

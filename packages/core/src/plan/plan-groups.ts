@@ -31,6 +31,7 @@ function addDatedEntry(group: PlanGroup, entry: PlanEntry): void {
   group.locked ||= entry.locked;
   group.isListed ||= entry.isListed;
   group.excludedFoodKeys = [...new Set([...group.excludedFoodKeys, ...entry.excludedFoodKeys])];
+  group.text ??= entry.text;
   group.cookedAt ??= entry.cookedAt;
   group.consumedAt = getConsumptionTime(group);
 }
