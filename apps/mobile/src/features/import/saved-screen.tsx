@@ -13,10 +13,12 @@ import { IconCircle } from '../../ui/icon-circle.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { useListRecipe } from '../plan/use-list-recipe.ts';
 import { RecipePreview } from './recipe-preview.tsx';
 
 export function SavedScreen({ recipe }: { recipe: Recipe }): ReactElement {
   const { defaultServings } = useAccount().user;
+  const listRecipe = useListRecipe();
   const { quickest, dishSaver } = recipe.strategies;
   const savedDishCount =
     getEquipmentCount(quickest.equipment) - getEquipmentCount(dishSaver.equipment);
@@ -35,7 +37,7 @@ export function SavedScreen({ recipe }: { recipe: Recipe }): ReactElement {
             variant="secondary"
             icon={ShoppingBasket}
             onPress={() =>
-              router.push(`/grocery-review?recipeId=${recipe.id}&servings=${defaultServings}`)
+              listRecipe({ recipeId: recipe.id, servings: defaultServings, strategy: 'quickest' })
             }
           />
           <Button
