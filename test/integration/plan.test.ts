@@ -1,20 +1,19 @@
+import { listPlanGroups } from '@weeknight/core/plan/plan-groups.ts';
 import { buildAcceptMutations } from '@weeknight/core/plan/proposal/accept-proposal.ts';
-import type { ProposedNight } from '@weeknight/core/plan/proposal/proposal.ts';
+import { createOpenSlot } from '@weeknight/core/plan/proposal/proposal.ts';
 import {
+  createContext,
   createEntry,
   createRecipe,
-  getEntry,
   MONDAY,
   TUESDAY,
 } from '@weeknight/core/plan/test/plan-fixtures.ts';
-import { REJECTION_MESSAGES } from '@weeknight/core/rows/rejection.ts';
-import { randomUUID } from 'node:crypto';
+import { TestPlan } from '@weeknight/core/plan/test/test-plan.ts';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createHouseholdDevices } from '../support/test-device.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
-const ADDITION = { type: 'addPlanEntry', replacedEntryId: null, isProposed: false } as const;
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -24,41 +23,31 @@ test.each([
 ])('the API returns $date unchanged in $timeZone', async ({ timeZone, date }) => {
   vi.stubEnv('TZ', timeZone);
   const { owner, member } = await createHouseholdDevices(server);
-  await owner.commitMutations({ ...ADDITION, entry: createEntry({ id: 'entry', date }) });
+  await owner.commitMutations({ type: 'addPlanEntry', entry: createEntry({ id: 'entry', date }) });
   await member.client.synchronize();
   expect(member.state.sharedRows.planEntries.get('entry')?.date).toBe(date);
 });
 
 test.each([
-  { action: 'replaces', recipe: createRecipe('dal') },
-  { action: 'clears', recipe: null },
-])('the server keeps a newly locked night that an accepted week $action', async ({ recipe }) => {
+  { action: 'replaces', recipe: createRecipe('dal'), expectedIds: ['soup', 'dal', 'tacos'] },
+  { action: 'clears', recipe: null, expectedIds: ['soup', 'tacos'] },
+])('a newly locked entry outlasts an accepted week that $action it', async (testCase) => {
   const { owner, member } = await createHouseholdDevices(server);
-  await owner.commitMutations({
-    ...ADDITION,
-    entry: createEntry({ id: 'entry', recipeId: 'soup' }),
-  });
+  const entry = createEntry({ id: 'entry', recipeId: 'soup' });
+  await owner.commitMutations({ type: 'addPlanEntry', entry });
   await member.client.synchronize();
   owner.disconnect();
-  await member.commitMutations({ type: 'updatePlanEntry', id: 'entry', changes: { locked: true } });
+  await member.commitMutations({
+    type: 'updatePlanEntries',
+    ids: ['entry'],
+    changes: { locked: true },
+  });
 
-  const monday: ProposedNight = {
-    date: MONDAY,
-    nightLoad: 'light',
-    status: 'open',
-    servings: 4,
-    recipe,
-  };
+  const monday = { ...createOpenSlot(createContext([]), MONDAY, 'light'), recipe: testCase.recipe };
   const tuesday = { ...monday, date: TUESDAY, recipe: createRecipe('tacos') };
-  owner.client.applyMutationGroups(
-    [monday, tuesday].map((proposal) =>
-      buildAcceptMutations(owner.state.sharedRows, [proposal], randomUUID),
-    ),
-  );
+  owner.client.applyMutations(buildAcceptMutations(new TestPlan(entry).context, [monday, tuesday]));
   await owner.reconnect();
 
-  expect([MONDAY, TUESDAY].map((date) => getEntry(owner.state.sharedRows, date)?.recipeId)).toEqual(
-    ['soup', 'tacos'],
-  );
-  expect(owner.notices).toEqual([REJECTION_MESSAGES.date_locked]);
+  const groups = listPlanGroups(owner.state.sharedRows.planEntries);
+  expect(groups.map((group) => group.recipeId)).toEqual(testCase.expectedIds);
 });

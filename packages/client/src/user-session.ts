@@ -4,6 +4,7 @@ import { ACCOUNT_KEY, AccountCache } from './account/account-cache.ts';
 import type { RetryingTask } from './api/retrying-task.ts';
 import { CatalogCache } from './catalog-cache.ts';
 import type { ClientContext } from './client-context.ts';
+import { migrateCookingHistory } from './format-1/migrate-cooking-history.ts';
 import { buildRecipeChangeMutations } from './grocery/follow-recipe-changes.ts';
 import { SocketConnection } from './sync/socket-connection.ts';
 import { SyncClient } from './sync/sync-client.ts';
@@ -34,6 +35,9 @@ export class UserSession {
     );
     this.accountCache.setAccount(account);
     this.accountCache.task.schedule();
+    migrateCookingHistory(context.storage, (mutations) =>
+      this.syncClient.enqueueGroup(mutations, 'shared'),
+    );
 
     this.socket = new SocketConnection({
       token,
