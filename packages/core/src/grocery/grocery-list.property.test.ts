@@ -16,15 +16,19 @@ const historyArbitrary = fc.array(
   { minLength: 5, maxLength: 30, size: 'max' },
 );
 
-test.each(Object.entries(LIST_PROPERTIES))('%s', (_name, assertProperty) => {
-  const property = fc.property(historyArbitrary, fc.constantFrom(...HISTORY_RECIPES), (history, otherRecipe) => {
-    const device = new TestList();
-    for (const { action, elapsedDayCount, utcOffsetHours } of history) {
-      device.advanceDays(elapsedDayCount);
-      device.utcOffsetMs = utcOffsetHours * HOUR_MS;
-      runListAction(device, action);
-    }
-    assertProperty(device, otherRecipe);
-  });
-  fc.assert(property, { seed: 1, numRuns: HISTORY_COUNT });
+test.each(Object.entries(LIST_PROPERTIES))('%s', async (_name, assertProperty) => {
+  const property = fc.property(
+    historyArbitrary,
+    fc.constantFrom(...HISTORY_RECIPES),
+    (history, otherRecipe) => {
+      const device = new TestList();
+      for (const { action, elapsedDayCount, utcOffsetHours } of history) {
+        device.advanceDays(elapsedDayCount);
+        device.utcOffsetMs = utcOffsetHours * HOUR_MS;
+        runListAction(device, action);
+      }
+      assertProperty(device, otherRecipe);
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: HISTORY_COUNT });
 });

@@ -2,6 +2,7 @@ import { boolean, object, string, type InferType } from 'yup';
 import {
   buildTextSchema,
   calendarDateSchema,
+  keyListSchema,
   keySchema,
   quantitySchema,
   unitSchema,
@@ -31,7 +32,9 @@ export type ListedFood = InferType<typeof listedFoodSchema>;
 
 export const purchaseDetailsSchema = object({
   /** `owned` if a user said that the food is at home already. */
-  origin: string().oneOf(['checked', 'owned'] as const).required(),
+  origin: string()
+    .oneOf(['checked', 'owned'] as const)
+    .required(),
   /** Null for a food that was listed without an amount. */
   amount: amountSchema.nullable(),
   packageSize: amountSchema.nullable(),
@@ -40,6 +43,8 @@ export const purchaseDetailsSchema = object({
   /** The date of the last plan entry that the food was bought for. */
   lastNeededDate: calendarDateSchema,
   expiryDate: calendarDateSchema,
+  /** Entries that were cooked before the purchase, although another device's clock dated them later. */
+  precedingEntryIds: keyListSchema.optional(),
 });
 export type PurchaseDetails = InferType<typeof purchaseDetailsSchema>;
 

@@ -1,3 +1,4 @@
+import { listPlanGroups } from '../plan/plan-groups.ts';
 import { getProduct } from '../products/get-product.ts';
 import type { LocalDateTime } from '../time/local-date-time.ts';
 import { listCheckValues } from './check-state.ts';
@@ -35,11 +36,18 @@ export function buildPurchaseMutation(
   const [firstNeed] = item.needs;
   const { date, recipeId } = firstNeed?.group ?? {};
   const idPrefix = [item.foodKey, firstNeed?.amount?.unit, date, recipeId, origin].join('/');
+  const precedingEntryIds = listPlanGroups(rows.planEntries)
+    .filter((group) => group.cookedAt !== null && group.consumedAt >= now)
+    .map((group) => group.id);
   return {
     type: 'recordPurchase',
     id: getNextPurchaseId(rows, idPrefix),
     food: item.food,
-    details: { ...buildPurchaseDetails(itemAmount, item.needs, now, getProduct(item.foodKey)), origin },
+    details: {
+      ...buildPurchaseDetails(itemAmount, item.needs, now, getProduct(item.foodKey)),
+      origin,
+      precedingEntryIds,
+    },
     isCleared: origin === 'owned',
   };
 }

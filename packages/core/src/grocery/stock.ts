@@ -41,10 +41,7 @@ export function getExpiryDate(
   product: Product,
 ): CalendarDate {
   const minExpiryDate = addCalendarDays(lastNeededDate, EXPIRY_MARGIN_DAYS);
-  const shelfLifeEndDate = addCalendarDays(
-    getDatePart(purchasedAt),
-    product.shelfLifeDays,
-  );
+  const shelfLifeEndDate = addCalendarDays(getDatePart(purchasedAt), product.shelfLifeDays);
   return shelfLifeEndDate > minExpiryDate ? shelfLifeEndDate : minExpiryDate;
 }
 
@@ -57,7 +54,15 @@ export function buildPurchaseDetails(
 ): PurchaseDetails {
   const lastNeededDate = getDatePart(needs.at(-1)?.group.consumedAt ?? purchasedAt);
   const expiryDate = getExpiryDate(purchasedAt, lastNeededDate, product);
-  return { origin: 'checked', amount, packageSize, isAmountTyped, purchasedAt, lastNeededDate, expiryDate };
+  return {
+    origin: 'checked',
+    amount,
+    packageSize,
+    isAmountTyped,
+    purchasedAt,
+    lastNeededDate,
+    expiryDate,
+  };
 }
 
 export function createLot(details: PurchaseDetails, product: Product): StockLot {
@@ -83,10 +88,7 @@ function listPurchaseLots(purchase: Purchase, product: Product): PurchasedLot[] 
 }
 
 /** Lists the lots of one food, earliest expiry first. */
-export function listPurchasedLots(
-  purchases: Purchase[],
-  product: Product,
-): PurchasedLot[] {
+export function listPurchasedLots(purchases: Purchase[], product: Product): PurchasedLot[] {
   return purchases
     .flatMap((purchase) => listPurchaseLots(purchase, product))
     .sort(
@@ -109,6 +111,7 @@ function isAvailable(lot: StockLot, group: PlanGroup): boolean {
   return (
     group.consumedAt <= lot.availableUntil &&
     lot.details.purchasedAt <= group.consumedAt &&
+    !lot.details.precedingEntryIds?.includes(group.id) &&
     isFromSameScope(lot, group)
   );
 }
@@ -126,9 +129,11 @@ function coversUnmeasuredNeed({ remainingQuantity, details }: StockLot, { group 
 function discardSpoiledRemainder(lot: StockLot, { group }: Need, product: Product): void {
   const { amount, packageSize, lastNeededDate } = lot.details;
   if (!product.openedShelfLifeDays || !amount || isMeasuringUnit(amount.unit)) return;
-  if (getDatePart(group.consumedAt) <= addCalendarDays(lastNeededDate, product.openedShelfLifeDays)) return;
+  if (getDatePart(group.consumedAt) <= addCalendarDays(lastNeededDate, product.openedShelfLifeDays))
+    return;
   const containerSize = toStockAmount({ ...amount, quantity: 1 }, packageSize, product).quantity;
-  lot.remainingQuantity = Math.floor(lot.remainingQuantity / containerSize + QUANTITY_EPSILON) * containerSize;
+  lot.remainingQuantity =
+    Math.floor(lot.remainingQuantity / containerSize + QUANTITY_EPSILON) * containerSize;
 }
 
 /**

@@ -41,9 +41,9 @@ test('every property of an import is kept', () => {
 test('unknown properties are dropped', () => {
   expect(
     parseMutation({
-      type: 'updatePlanEntry',
-      id: 'a',
-      changes: { servings: 2, date: '2027-03-10' },
+      type: 'updatePlanEntries',
+      ids: ['a'],
+      changes: { servings: 2, color: 'red' },
     }),
-  ).toEqual({ type: 'updatePlanEntry', id: 'a', changes: { servings: 2 } });
+  ).toEqual({ type: 'updatePlanEntries', ids: ['a'], changes: { servings: 2 } });
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { createManualGroceryEntry } from '@weeknight/core/grocery/create-grocery-entries.ts';
+import { createManualItem } from '@weeknight/core/grocery/create-manual-item.ts';
 import { parseIngredientLine } from '@weeknight/core/ingredients/parse-ingredient-line.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
@@ -20,8 +20,8 @@ test.each([
     const { client } = await renderApp({ path: '/household' });
     client.applyMutations([
       {
-        type: 'addGroceryEntries',
-        entries: [createManualGroceryEntry(crypto.randomUUID(), parseIngredientLine('foil'))],
+        type: 'addManualItems',
+        items: [createManualItem(crypto.randomUUID(), parseIngredientLine('foil'))],
       },
     ]);
     await pressControl('button', 'Start a household');
@@ -32,7 +32,7 @@ test.each([
 
     await screen.findByRole('heading', { name: 'Flat 4' });
     await client.synchronize();
-    expect(client.store.getState().sharedRows.groceryEntries.size).toBe(expectedEntryCount);
+    expect(client.store.getState().sharedRows.manualItems.size).toBe(expectedEntryCount);
   },
 );
 
