@@ -1,6 +1,7 @@
 import { DerivedRecipeCache } from '@weeknight/client/recipes/derived-recipe-cache.ts';
 import type { DeviceStorage } from '@weeknight/client/storage/device-storage.ts';
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
+import { listPlanGroups } from '@weeknight/core/plan/plan-groups.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -22,9 +23,7 @@ function getRecipeCache(storage: DeviceStorage, appVersion: string): DerivedReci
 function usePlannedRecipeIds(): ReadonlySet<string | null> {
   const planEntries = useClientState((state) => state.sharedRows.planEntries);
   return useMemo(() => {
-    const latestEntries = listActiveRows(planEntries)
-      .sort((first, second) => (first.date < second.date ? 1 : -1))
-      .slice(0, REQUIRED_PLAN_ENTRY_COUNT);
+    const latestEntries = listPlanGroups(planEntries).slice(-REQUIRED_PLAN_ENTRY_COUNT);
     return new Set(latestEntries.map(({ recipeId }) => recipeId));
   }, [planEntries]);
 }

@@ -34,7 +34,7 @@ test.each([
     );
     await compactAfterDays(dayCount);
     await device.client.synchronize();
-    expect([...device.state.sharedRows.groceryEntries.keys()].sort()).toEqual(expectedIds);
+    expect([...device.state.sharedRows.manualItems.keys()].sort()).toEqual(expectedIds);
   },
 );
 

@@ -5,7 +5,7 @@ import { buildFormat1Key, listFormat1Names } from './format-1-keys.ts';
 import { migrateScope } from './migrate-scope.ts';
 import { VALUE_CONVERTERS } from './value-converters.ts';
 
-type MigrationContext = Pick<ClientContext, 'storage' | 'emitNotice' | 'reportError'>;
+type MigrationContext = Pick<ClientContext, 'storage' | 'clock' | 'emitNotice' | 'reportError'>;
 
 /** Exists while the format 1 keys are being removed, after all of their conversions are persisted. */
 const IS_CONVERTED_KEY = defineStorageKey<true>('isFormat1Converted');
