@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { RECIPE_LIMITS } from './recipe-content.ts';
 import { buildTestDraft } from './test/build-test-import.ts';
 
 test('marks the servings as a guess when the source states none', () => {
@@ -23,4 +24,15 @@ test.each([
   expect(buildTestDraft({ totalMinutes: 20, stepTexts: [stepText] }).totalMinutes).toBe(
     expectedMinutes,
   );
+});
+
+test('a step over the length limit loses no word', () => {
+  const stepText = Array(300).fill('stir').join(' ');
+  const { steps } = buildTestDraft({ stepTexts: [stepText] });
+  expect(steps.map(({ text }) => text).join(' ')).toBe(stepText);
+});
+
+test('an ingredient over the line limit is listed as omitted', () => {
+  const ingredientLines = [...Array(RECIPE_LIMITS.lineCount).fill('salt'), 'peanuts'];
+  expect(buildTestDraft({ ingredientLines }).omittedLines).toEqual(['peanuts']);
 });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { buildRecipeContent } from '../../../../test/support/imported-recipes.ts';
 import { formatIngredient } from '../ingredients/format-ingredient.ts';
 import { formatStepText } from '../ingredients/format-step-text.ts';
 import { buildDraft } from './build-draft.ts';
@@ -26,6 +27,25 @@ test("a step's amounts scale, and its duration and temperature do not", () => {
   expect(formatStepText(step!.text, { scaleFactor: 2, unitSystem: 'metric' })).toBe(
     'Stir in 300 ml stock; bake 12 minutes at 200 C',
   );
+});
+
+test('a typed step with two durations gives two timers', () => {
+  const content = buildRecipeContent({ steps: ['Fry for 2 minutes. Simmer for 10 minutes.'] });
+  const { steps } = buildImportedRecipe({ ...content, id: 'id', ownerId: null }).strategies
+    .quickest;
+  expect(steps.map((step) => step.timerSeconds)).toEqual([120, 600]);
+});
+
+test('an ingredient under "Optional toppings:" is optional and in that group', () => {
+  const recipe = buildTestImport({ ingredientLines: ['1 leek', 'Optional toppings:', 'peanuts'] });
+  expect(recipe.ingredients).toMatchObject([
+    { name: 'leek', isOptional: false, group: undefined },
+    { name: 'peanuts', isOptional: true, group: 'Optional toppings' },
+  ]);
+});
+
+test('a recipe may have no steps', () => {
+  expect(buildTestImport({ ingredientLines: ['1 leek'] }).strategies.dishSaver.steps).toEqual([]);
 });
 
 test('any text gives no recipe, or one that the server accepts', async () => {

@@ -44,3 +44,25 @@ test('a long paragraph becomes short steps without losing a word', () => {
   expect(stepTexts).toHaveLength(3);
   expect(stepTexts.join(' ')).toBe(paragraph);
 });
+
+test.each([
+  [
+    'Bake 20 minutes covered and 10 minutes uncovered.',
+    ['Bake 20 minutes covered.', 'Bake 10 minutes uncovered.'],
+  ],
+  [
+    'Fry 3 minutes, add the peas and cook 2 minutes.',
+    ['Fry 3 minutes.', 'Add the peas and cook 2 minutes.'],
+  ],
+  ['Boil 5 minutes; stir; simmer 9 minutes.', ['Boil 5 minutes; stir.', 'Simmer 9 minutes.']],
+])('"%s" gives a step for each duration', (text, expectedSteps) => {
+  expect(splitStepText(text)).toEqual(expectedSteps);
+});
+
+test.each([
+  'Cook 4 hours on high or 8 hours on low.',
+  'Sear 3 minutes for rare, 5 minutes for medium.',
+  'Sear 3 minutes a side, about 6 minutes in all.',
+])('"%s" states one wait', (text) => {
+  expect(splitStepText(text)).toEqual([text]);
+});

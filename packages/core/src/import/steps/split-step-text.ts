@@ -1,29 +1,38 @@
+import { findFood } from '../../foods/find-food.ts';
+import { UNIT_PATTERN } from '../../quantities/unit-names.ts';
+import { startsWithImperative } from './cooking-verbs.ts';
 import { extractTimers } from './extract-timers.ts';
+import { hasOpenParenthesis, splitTimedClauses } from './split-timed-clauses.ts';
 import { findWarmUpKind } from './warm-up.ts';
 
 /** About as much as a cook can read from across the counter. */
 const MAX_STEP_LENGTH = 220;
-const SENTENCE_END = /[.!?][)"”]? /g;
-const ABBREVIATION =
-  /(?:\b(?:tsp|tbsp|tbs|oz|lbs?|approx|pkg|qt|pt|fl|deg|e\.g|i\.e|vs|no|st|dr)|[\d¼-¾][ -](?:in|c|t))\.$/i;
-const TIME_ABBREVIATION = /\b(?:mins?|hrs?|secs?)\. (?:or|until|per|on|each|and|to|more|longer)\b/i;
-const CLAUSE_BOUNDARY = /; (?:then,? )?|,? (?:and )?then,? /i;
+const SENTENCE_END_PATTERN = /[.!?][)"”]? /g;
+const ABBREVIATION_PATTERN = /(?:\b(?:approx|fl|deg|e\.g|i\.e|vs|no|st|dr)|[\d¼-¾][ -]in)\.$/i;
+const UNIT_END_PATTERN = new RegExp(
+  String.raw`[\d¼-¾] ?(?:${UNIT_PATTERN}|mins?|hrs?|secs?)\.$`,
+  'i',
+);
 
-function hasOpenParenthesis(text: string): boolean {
-  return text.lastIndexOf('(') > text.lastIndexOf(')');
+/** After "1 tsp." the sentence continues with "salt" or "Dijon mustard", but not with "Stir". */
+function startsSentence(text: string): boolean {
+  const isCapitalized = /^[A-Z]/.test(text);
+  const namesFood = findFood(text.split(' ', 2).join(' ')) !== null;
+  const startsWithVerb = startsWithImperative(text) && (isCapitalized || !namesFood);
+  return startsWithVerb || (isCapitalized && !namesFood);
 }
 
 /** Splits at sentence ends, but not after an abbreviation or within parentheses. */
 export function splitSentences(text: string): string[] {
   const sentences: string[] = [];
   let startIndex = 0;
-  for (const match of text.matchAll(SENTENCE_END)) {
+  for (const match of text.matchAll(SENTENCE_END_PATTERN)) {
     const endIndex = match.index + match[0].length - 1;
     const ending = text.slice(Math.max(startIndex, endIndex - MAX_STEP_LENGTH), endIndex);
-    const surroundings = text.slice(Math.max(0, endIndex - 6), endIndex + 8);
     if (
-      ABBREVIATION.test(ending.slice(-8)) ||
-      TIME_ABBREVIATION.test(surroundings) ||
+      ABBREVIATION_PATTERN.test(ending.slice(-8)) ||
+      (UNIT_END_PATTERN.test(ending.slice(-12)) &&
+        !startsSentence(text.slice(endIndex + 1, endIndex + 40))) ||
       hasOpenParenthesis(ending)
     )
       continue;
@@ -35,16 +44,6 @@ export function splitSentences(text: string): string[] {
 
 function hasTimer(text: string): boolean {
   return extractTimers(text).length > 0;
-}
-
-/** Splits "Sear 3 minutes, then simmer 10 minutes" so that each duration gets its own timer. */
-function splitTimedClauses(sentence: string): string[] {
-  const clauses = sentence.split(CLAUSE_BOUNDARY);
-  if (clauses.length < 2 || !clauses.every(hasTimer) || clauses.some(hasOpenParenthesis))
-    return [sentence];
-  return clauses.map(
-    (clause) => clause.charAt(0).toUpperCase() + clause.slice(1).replace(/[.!]?$/, '.'),
-  );
 }
 
 function canJoin(stepText: string, sentence: string): boolean {

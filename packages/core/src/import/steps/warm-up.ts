@@ -1,20 +1,27 @@
+import { buildAlternation, buildWordPattern } from '../../text/word-lists.ts';
+
 /** A step that only needs starting, and that later steps wait for. */
 export type WarmUpKind = 'oven' | 'water';
 
 export const WARM_UP_SECONDS: Record<WarmUpKind, number> = { oven: 600, water: 480 };
 
 const MAX_WARM_UP_LENGTH = 200;
-const PREHEAT =
+const PREHEAT_PATTERN =
   /\bpre-?heat\b(?:.{0,30}\b(?:oven|broiler)\b| to \d)|\b(?:heat|set|turn on) (?:the |your |an )?oven\b/i;
-const BOIL_WATER =
-  /\b(?:bring|put|set|place) (?:[\w-]+ ){0,4}(?:pot|pan|saucepan|kettle|quarts|lit(?:er|re)s) (?:of |with )?(?:[\w-]+ ){0,3}water\b.{0,30}\bboil\b|\bboil (?:[\w-]+ ){0,3}(?:kettle|(?:pot|pan|saucepan) of (?:[\w-]+ ){0,2}water)\b/i;
+const VESSEL = buildAlternation('pot pan saucepan kettle');
+const WORDS = String.raw`(?:[\w-]+ ){0,4}`;
+const BOIL_WATER_PATTERNS = [
+  String.raw`\b(?:bring|put|set|place) ${WORDS}(?:${VESSEL}|quarts|lit(?:er|re)s) ${WORDS}water\b.{0,30}\bboil\b`,
+  String.raw`\bboil ${WORDS}(?:kettle|${VESSEL} of ${WORDS}water)\b`,
+].map((source) => new RegExp(source, 'i'));
 /** Words that tie a sentence to its position, or that give it a second job. */
-const OTHER_WORK =
-  /\b(?:add|cook|bake|roast|toss|mix|stir|combine|remove|drop|blanch|before|dutch)\b/i;
+const OTHER_WORK_PATTERN = buildWordPattern(
+  'add cook bake roast toss mix stir combine remove drop blanch before dutch',
+);
 
 /** Recognizes a sentence that does nothing but preheat the oven or bring water to a boil. */
 export function findWarmUpKind(text: string): WarmUpKind | null {
-  if (text.length > MAX_WARM_UP_LENGTH || OTHER_WORK.test(text)) return null;
-  if (PREHEAT.test(text)) return 'oven';
-  return BOIL_WATER.test(text) ? 'water' : null;
+  if (text.length > MAX_WARM_UP_LENGTH || OTHER_WORK_PATTERN.test(text)) return null;
+  if (PREHEAT_PATTERN.test(text)) return 'oven';
+  return BOIL_WATER_PATTERNS.some((pattern) => pattern.test(text)) ? 'water' : null;
 }

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { STRATEGY_NAMES } from '../../recipes/recipe.ts';
 import { buildTimeline } from '../../recipes/timeline.ts';
 import { buildTestImport } from '../test/build-test-import.ts';
 
@@ -17,11 +18,45 @@ function buildFromSteps(stepTexts: string[], totalMinutes: number | null = null)
 }
 
 test.each([
+  ['Heat the oil, add the chicken and cook for 8 minutes.', 'Chicken'],
+  ['Simmer the sauce for 5 minutes.', 'Sauce'],
   ['Cover and let it simmer for 5 minutes.', 'Simmer'],
   ['Make the sauce: Whisk the honey.', 'Whisk'],
   ['The sauce thickens as it cools.', 'Note'],
 ])('labels "%s" as %s', (stepText, expectedLabel) => {
   expect(buildFromSteps([stepText]).quickest.steps[0]!.label).toBe(expectedLabel);
+});
+
+test('a timer without a food of its own is named after the food in its pan', () => {
+  const { strategies } = buildTestImport({
+    ingredientLines: ['1 onion', '1 cup basmati rice'],
+    stepTexts: ['Fry the onion in a saucepan and add the rice.', 'Cover and cook for 12 minutes.'],
+  });
+  expect(strategies.quickest.steps[1]!.label).toBe('Rice');
+});
+
+describe.each(STRATEGY_NAMES)('food safety in %s', (strategyName) => {
+  const GRILL_CHICKEN = ['Toss the chicken in a large bowl.', 'Grill it.'];
+
+  test.each([
+    ['after', [...GRILL_CHICKEN, 'Toss the cucumber.']],
+    ['before', GRILL_CHICKEN.toSpliced(1, 0, 'Toss the cucumber.')],
+  ])('a salad that is tossed %s the grilling gets a clean bowl', (_order, stepTexts) => {
+    const { steps } = buildFromSteps(stepTexts)[strategyName];
+    expect(steps.find(({ text }) => text.includes('cucumber'))!.equipment).toEqual(['medium bowl']);
+  });
+
+  test('a bowl that the author reuses after raw meat is washed first', () => {
+    const { steps } = buildFromSteps([...GRILL_CHICKEN, 'Return it to the bowl.'])[strategyName];
+    expect(steps[2]!.text).toMatch(/^Wash the large bowl first/);
+  });
+
+  test('a marinade continues in the bowl that holds its meat', () => {
+    const { steps } = buildFromSteps(GRILL_CHICKEN.toSpliced(1, 0, 'Stir in the yogurt.'))[
+      strategyName
+    ];
+    expect(steps[1]).toMatchObject({ text: 'Stir in the yogurt.', equipment: ['large bowl'] });
+  });
 });
 
 describe('Quickest', () => {
@@ -40,7 +75,7 @@ describe('Quickest', () => {
       'Slice the cucumber.',
       'Preheat the oven to 400°F.',
     ]).quickest;
-    expect(steps.map((step) => step.label)).toEqual(['Marinate', 'Heat oven', 'Slice']);
+    expect(steps.map((step) => step.label)).toEqual(['Chicken', 'Heat oven', 'Slice']);
   });
 
   test('roasts only after the oven is hot', () => {

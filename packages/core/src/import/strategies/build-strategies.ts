@@ -6,6 +6,7 @@ import type { TimedStep } from '../steps/timed-steps.ts';
 import { type BoardPlan, linkBoards } from './link-boards.ts';
 import { type EquippedStep, linkEquipment } from './link-equipment.ts';
 import { linkIngredients } from './link-ingredients.ts';
+import { preventContamination } from './prevent-contamination.ts';
 import { reuseEquipment } from './reuse-equipment.ts';
 import { moveWarmUpsFirst, scheduleSteps } from './schedule-steps.ts';
 import { shareBoard } from './share-board.ts';
@@ -16,8 +17,12 @@ function estimateMinutes(steps: EquippedStep[]): number {
   return buildStrategy(scheduleSteps(steps)).totalMinutes;
 }
 
-function completeStrategy(plan: BoardPlan, totalMinutes: number | null): Strategy {
-  const steps = scheduleSteps(plan.steps);
+function completeStrategy(
+  plan: BoardPlan,
+  ingredients: Ingredient[],
+  totalMinutes: number | null,
+): Strategy {
+  const steps = scheduleSteps(preventContamination(plan.steps, ingredients));
   const names = [...plan.prepBoards, ...steps.flatMap((step) => step.equipment)];
   return { steps, totalMinutes, equipment: countEquipmentByKind(names) };
 }
@@ -31,17 +36,18 @@ export function buildStrategies(
   ingredients: Ingredient[],
   totalMinutes: number | null,
 ): Recipe['strategies'] {
-  const linkedSteps = trackRawProtein(linkIngredients(steps, ingredients));
-  const quickestSteps = moveWarmUpsFirst(linkEquipment(linkedSteps));
+  const equippedSteps = linkEquipment(linkIngredients(steps, ingredients));
+  const quickestSteps = moveWarmUpsFirst(trackRawProtein(equippedSteps, ingredients));
   const dishSaverSteps = skipColander(reuseEquipment(quickestSteps));
   const extraMinutes = Math.max(
     0,
     estimateMinutes(dishSaverSteps) - estimateMinutes(quickestSteps),
   );
   return {
-    quickest: completeStrategy(linkBoards(quickestSteps, ingredients), totalMinutes),
+    quickest: completeStrategy(linkBoards(quickestSteps, ingredients), ingredients, totalMinutes),
     dishSaver: completeStrategy(
       shareBoard(dishSaverSteps, ingredients) ?? linkBoards(dishSaverSteps, ingredients),
+      ingredients,
       totalMinutes === null ? null : totalMinutes + extraMinutes,
     ),
   };

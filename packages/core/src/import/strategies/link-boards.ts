@@ -1,6 +1,6 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
 import type { EquipmentName } from '../../recipes/equipment.ts';
-import { getRawProtein } from '../../recipes/validation/raw-protein.ts';
+import { isRawMeat } from '../../recipes/validation/raw-protein.ts';
 import type { EquippedStep } from './link-equipment.ts';
 import { hasVerb, KNIFE_VERBS } from './step-verbs.ts';
 
@@ -10,17 +10,14 @@ export interface BoardPlan {
   prepBoards: EquipmentName[];
 }
 
-const KNIFE_NOTE = /\b(?:chopped|cubed|cut|diced|halved|julienned|minced|quartered|sliced)\b/i;
-
-export function isRawMeat(ingredient: Ingredient): boolean {
-  return ![null, 'egg'].includes(getRawProtein(ingredient));
-}
+const KNIFE_NOTE_PATTERN =
+  /\b(?:chopped|cubed|cut|diced|halved|julienned|minced|quartered|sliced)\b/i;
 
 /** Returns the produce and raw meat that the ingredient list describes as cut. */
 export function listPrepFoods(
   ingredients: Ingredient[],
 ): Record<'produce' | 'rawMeats', Ingredient[]> {
-  const cutFoods = ingredients.filter(({ note }) => KNIFE_NOTE.test(note ?? ''));
+  const cutFoods = ingredients.filter(({ note }) => KNIFE_NOTE_PATTERN.test(note ?? ''));
   return {
     produce: cutFoods.filter(({ aisle }) => aisle === 'Produce'),
     // Minced meat is bought that way.

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { formatIngredientLine } from '../../ingredients/format-ingredient.ts';
 import { getStepIngredients } from '../../recipes/step-ingredients.ts';
 import { buildTestImport } from '../test/build-test-import.ts';
@@ -60,4 +60,37 @@ test('of two lines for one food, takes the one listed beside the other foods of 
   expect(listStepIngredients(lines, ['Whisk the oil and honey.'])).toEqual([
     ['1 tsp oil', '2 tsp honey'],
   ]);
+});
+
+test.each([
+  'Melt all but 1 tbsp of the butter.',
+  'Melt all except 1 tbsp of the butter.',
+  'Melt the butter, reserving 1 tbsp for the top.',
+])('"%s" takes the rest', (stepText) => {
+  expect(listStepIngredients(['6 tbsp butter'], [stepText, 'Dot with the butter.'])).toEqual([
+    ['5 tbsp butter'],
+    ['1 tbsp butter'],
+  ]);
+});
+
+describe('groups', () => {
+  const MARINADE = ['1 lb beef', '1 tsp cornstarch'];
+  const SAUCE = ['2 tbsp soy sauce', '1 tbsp cornstarch'];
+  const LINES = ['Marinade:', ...MARINADE, 'For the brown sauce:', ...SAUCE];
+
+  test.each([
+    ['Combine the sauce ingredients.', SAUCE],
+    ['Mix all the ingredients for the sauce.', SAUCE],
+    ['Make the sauce: Whisk all the ingredients.', SAUCE],
+    ['Mix the sauce ingredients except the cornstarch.', ['2 tbsp soy sauce']],
+    ['For the sauce, dissolve the cornstarch.', ['1 tbsp cornstarch']],
+    ['Combine the marinade ingredients.', MARINADE],
+  ])('"%s" takes %j', (stepText, expectedLines) => {
+    expect(listStepIngredients(LINES, [stepText])).toEqual([expectedLines]);
+  });
+});
+
+test('"the remaining ingredients" are those that no step has taken', () => {
+  const stepTexts = ['Fry the leek.', 'Add the remaining ingredients.'];
+  expect(listStepIngredients(['1 leek', '2 eggs'], stepTexts)).toEqual([['1 leek'], ['2 eggs']]);
 });

@@ -1,12 +1,14 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
 import type { StepIngredient } from '../../recipes/recipe.ts';
+import { extractTimers } from '../steps/extract-timers.ts';
 import { listInstructions } from '../steps/list-instructions.ts';
 import type { TimedStep } from '../steps/timed-steps.ts';
-import { findImperatives } from '../text/cooking-verbs.ts';
+import { findImperatives } from '../steps/cooking-verbs.ts';
+import { findGroupMentions, findNamedGroup } from './find-group-mentions.ts';
 import { createMentionFinder, type MentionFinder } from './find-mentions.ts';
 import {
   type Portion,
-  PORTION_START,
+  PORTION_START_PATTERN,
   readStatedPortion,
   type StatedPortion,
 } from './stated-portion.ts';
@@ -20,6 +22,8 @@ export interface LinkedStep extends TimedStep {
   mentions: Ingredient[];
   /** The mentions that are the object of a knife verb. */
   cutFoods: Ingredient[];
+  /** The mentions in the sentence that states the timer. */
+  timedFoods: Ingredient[];
 }
 
 interface FoodUse {
@@ -29,25 +33,68 @@ interface FoodUse {
 }
 
 const MIN_FRACTION = 0.01;
-const ALL_INGREDIENTS = /\b(?:all (?:of )?(?:the )?|remaining |rest of the )ingredients\b/i;
-const KNIFE_OBJECT = new RegExp(
+/** How many lines further away a used-up line counts, when two lines have the same food. */
+const USED_UP_DISTANCE = 2.5;
+/** The words before an amount that the step leaves out: "all but 1 tbsp of the butter". */
+const EXCLUSION_PATTERN = /\b(?:all but|except|reserving|saving|minus)(?: for)?(?: about)?$/i;
+/** The heading or the purpose that opens a step: "Sauce: " or "To make the sauce, ". */
+const STEP_TOPIC_PATTERN =
+  /^(?:[^.,:]{1,45}:|(?:for|to make|to prepare|make|prepare) [^.,:]{1,40})/i;
+const KNIFE_OBJECT_PATTERN = new RegExp(
   String.raw`\b(?:${KNIFE_VERBS.join('|')}) (?:(?!\b(?:into|in|then|add|with|on|to)\b)[^.;]){1,80}`,
   'gi',
 );
 /** Words that name a food without using its listed amount. */
-const INCIDENTAL_MENTION =
-  /\bgrease\b[^.;,]{0,100}|\b(?:butter|oil|flour) (?:an?|the|your) |\b(?:(?:pot|pan|bowl) (?:of|with)|under|(?:rinse|wash|soak)\b[^.]{0,30} (?:in|with)) [a-z ]{0,25}water\b|\b(?:pasta|cooking|salted) water\b|\b[a-z]{1,20} mixture\b|\bexcept\b[^.,;]{0,60}/gi;
+const INCIDENTAL_MENTION_PATTERN = new RegExp(
+  [
+    'grease [^.;,]{0,100}',
+    '(?:butter|oil|flour) (?:an?|the|your) ',
+    '(?:(?:pot|pan|bowl) (?:of|with)|under) [a-z ]{0,25}water',
+    '(?:rinse|wash|soak)[^.]{0,30} (?:in|with) [a-z ]{0,25}water',
+    '(?:pasta|cooking|salted) water',
+    '[a-z]{1,20} (?:mixture|ingredients)',
+    String.raw`except (?!(?:for )?(?:about )?[\d¼-¾])[^.,;]{0,60}`,
+  ]
+    .map((source) => String.raw`\b${source}`)
+    .join('|'),
+  'gi',
+);
+
+function excludePortion({ name, getPortion }: StatedPortion): StatedPortion {
+  return {
+    name,
+    getPortion(ingredient): Portion {
+      const portion = getPortion(ingredient);
+      return typeof portion === 'number' ? 1 - portion : 'unknown';
+    },
+  };
+}
 
 function findFoodUses(sentence: string, findMentions: MentionFinder): FoodUse[] {
-  const phrases = sentence.replace(INCIDENTAL_MENTION, ',').split(PORTION_START);
-  return phrases.flatMap((phrase) => {
-    const statedPortion = readStatedPortion(phrase);
-    const measuredCount = statedPortion ? findMentions(statedPortion.name).length : 0;
-    return findMentions(phrase).map((candidates, index) => ({
-      candidates,
-      statedPortion: index === 0 && measuredCount > 0 ? statedPortion : null,
-    }));
-  });
+  const phrases = sentence.replace(INCIDENTAL_MENTION_PATTERN, ',').split(PORTION_START_PATTERN);
+  const uses: FoodUse[] = [];
+  for (const [index, phrase] of phrases.entries()) {
+    const portion = readStatedPortion(phrase);
+    const isExcluded = EXCLUSION_PATTERN.test(phrases[index - 1] ?? '');
+    const statedPortion = portion && isExcluded ? excludePortion(portion) : portion;
+    const namesFood = portion !== null && findMentions(portion.name).length > 0;
+    // In "Add the cheese, reserving 2 tbsp", the amount belongs to the food before it.
+    const previousUse = uses.at(-1);
+    if (previousUse && isExcluded && portion?.name === '')
+      previousUse.statedPortion = statedPortion;
+    for (const [mentionIndex, candidates] of findMentions(phrase).entries())
+      uses.push({
+        candidates,
+        statedPortion: mentionIndex === 0 && namesFood ? statedPortion : null,
+      });
+  }
+  return uses;
+}
+
+/** Of several lines for one food, a step under "Sauce:" means the one in that group. */
+function preferGroup(use: FoodUse, group: Ingredient[]): FoodUse {
+  const candidates = use.candidates.filter((candidate) => group.includes(candidate));
+  return candidates.length > 0 ? { ...use, candidates } : use;
 }
 
 /**
@@ -67,7 +114,7 @@ function selectCandidate(
   const anchorIndexes = anchors.map((anchor) => ingredients.indexOf(anchor));
   const distances = candidates.map((candidate) => {
     const index = ingredients.indexOf(candidate);
-    const usedUpPenalty = remainders.get(candidate) === 0 ? 2.5 : 0;
+    const usedUpPenalty = remainders.get(candidate) === 0 ? USED_UP_DISTANCE : 0;
     return (
       usedUpPenalty + Math.min(...anchorIndexes.map((anchorIndex) => Math.abs(anchorIndex - index)))
     );
@@ -92,7 +139,7 @@ function takePortions(uses: FoodUse[], remainders: Map<Ingredient, number>): Ste
     const remainder = remainders.get(ingredient) ?? 0;
     const portion =
       use.statedPortion?.getPortion(ingredient) ?? getImpliedPortion(ingredient, remainder);
-    const fraction = typeof portion === 'number' ? Math.min(portion, remainder) : 0;
+    const fraction = typeof portion === 'number' ? Math.max(0, Math.min(portion, remainder)) : 0;
     fractions.set(ingredient.key, Math.min(1, (fractions.get(ingredient.key) ?? 0) + fraction));
     remainders.set(ingredient, portion === 'unknown' ? 0 : remainder - fraction);
   }
@@ -101,22 +148,39 @@ function takePortions(uses: FoodUse[], remainders: Map<Ingredient, number>): Ste
     .map(([key, fraction]) => ({ key, fraction }));
 }
 
+function listCandidates(uses: FoodUse[]): Ingredient[] {
+  return uses.flatMap(({ candidates }) => candidates);
+}
+
 /** Gives each step the foods that it names. An amount that cannot be worked out is left off. */
 export function linkIngredients(steps: TimedStep[], ingredients: Ingredient[]): LinkedStep[] {
   const findMentions = createMentionFinder(ingredients);
-  const listFoods = (texts: string[]): Ingredient[] => [
-    ...new Set(texts.flatMap(findMentions).flat()),
-  ];
+  const listFoods = (text: string): Ingredient[] => [...new Set(findMentions(text).flat())];
   const remainders = new Map(ingredients.map((ingredient) => [ingredient, 1]));
   return steps.map((step) => {
     const sentences = listInstructions(step.text);
-    const uses = sentences.flatMap((sentence) => findFoodUses(sentence, findMentions));
+    const group = findNamedGroup(STEP_TOPIC_PATTERN.exec(step.text)?.[0] ?? '', ingredients);
+    const usesBySentence = sentences.map((sentence): FoodUse[] => {
+      const groupMentions = findGroupMentions(sentence, ingredients, group, listFoods);
+      return [
+        ...findFoodUses(removeGroupNames(sentence, ingredients), findMentions).map((use) =>
+          preferGroup(use, [...group, ...groupMentions]),
+        ),
+        ...groupMentions.map((ingredient) => ({ candidates: [ingredient], statedPortion: null })),
+      ];
+    });
+    const timedIndex =
+      step.timerSeconds === null
+        ? -1
+        : sentences.findIndex((text) => extractTimers(text).length > 0);
+    const uses = usesBySentence.flat();
     return {
       ...step,
       verbs: sentences.flatMap(findImperatives),
       ingredients: takePortions(uses, remainders),
-      mentions: ALL_INGREDIENTS.test(step.text) ? ingredients : listFoods([step.text]),
-      cutFoods: listFoods(step.text.match(KNIFE_OBJECT) ?? []),
+      mentions: [...new Set([...listFoods(step.text), ...listCandidates(uses)])],
+      cutFoods: listFoods((step.text.match(KNIFE_OBJECT_PATTERN) ?? []).join(', ')),
+      timedFoods: listCandidates(usesBySentence[timedIndex] ?? []),
     };
   });
 }

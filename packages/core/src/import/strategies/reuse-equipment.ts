@@ -1,17 +1,20 @@
 import type { EquipmentName } from '../../recipes/equipment.ts';
 import { capitalizeSentences } from '../text/letter-case.ts';
 import { type EquipmentUse, type EquippedStep, usesEquipment } from './link-equipment.ts';
-import { canReuse, CONCURRENT_CLAUSE, INTERCHANGEABLE_GROUPS } from './reuse-rules.ts';
+import { canReuse, CONCURRENT_CLAUSE_PATTERN, INTERCHANGEABLE_GROUPS } from './reuse-rules.ts';
 
-const ARTICLE = /^(?:an?|another|separate|second|the|your) /i;
+const ARTICLE_PATTERN = /^(?:an?|another|separate|second|the|your) /i;
 /** The rest of "a skillet or large pot". */
-const ALTERNATIVE_VESSEL = /^ or (?:[\w-]+ ){0,3}?(?:pot|pan|saucepan|skillet|wok|dutch oven)\b/i;
+const ALTERNATIVE_VESSEL_PATTERN =
+  /^ or (?:[\w-]+ ){0,3}?(?:pot|pan|saucepan|skillet|wok|dutch oven)\b/i;
 
 /** A bare "pan", as in "remove from pan", stays true and is left as written. */
 function replaceMention(text: string, mentionText: string, replacement: string): string {
   const index = text.indexOf(mentionText);
-  if (index < 0 || !ARTICLE.test(mentionText)) return text;
-  const followingText = text.slice(index + mentionText.length).replace(ALTERNATIVE_VESSEL, '');
+  if (index < 0 || !ARTICLE_PATTERN.test(mentionText)) return text;
+  const followingText = text
+    .slice(index + mentionText.length)
+    .replace(ALTERNATIVE_VESSEL_PATTERN, '');
   return text.slice(0, index) + replacement + followingText;
 }
 
@@ -43,7 +46,7 @@ function announceReuse(
 ): EquippedStep {
   const mentionText = `the same ${sharedName}${sharedName.endsWith('bowl') ? ' (wiped clean)' : ''}`;
   const changedStep = replaceEquipment(step, name, { name: sharedName, mentionText });
-  const text = capitalizeSentences(changedStep.text.replace(CONCURRENT_CLAUSE, ''));
+  const text = capitalizeSentences(changedStep.text.replace(CONCURRENT_CLAUSE_PATTERN, ''));
   return {
     ...changedStep,
     text: text.includes(mentionText) ? text : `Use ${mentionText}. ${text}`,

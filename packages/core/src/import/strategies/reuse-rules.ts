@@ -1,10 +1,10 @@
 import { EQUIPMENT, type EquipmentName } from '../../recipes/equipment.ts';
+import { isRawMeat } from '../../recipes/validation/raw-protein.ts';
 import { isEmptyAfter } from './emptied-equipment.ts';
-import { isRawMeat } from './link-boards.ts';
 import { type EquippedStep, usesEquipment } from './link-equipment.ts';
-import { CONCURRENT_STEP } from './schedule-steps.ts';
+import { CONCURRENT_STEP_PATTERN } from './schedule-steps.ts';
 import { hasVerb, MIXING_VERBS } from './step-verbs.ts';
-import { NEW_VESSEL, STOVE_PANS } from './vessel-mentions.ts';
+import { NEW_VESSEL_PATTERN, STOVE_PANS } from './vessel-mentions.ts';
 
 /** Items that can do each other's job. Each group lists the largest first. */
 export const INTERCHANGEABLE_GROUPS: EquipmentName[][] = [
@@ -17,12 +17,13 @@ export const INTERCHANGEABLE_GROUPS: EquipmentName[][] = [
 
 /** Cooked food waits no longer than this for a job that the author runs alongside it. */
 const MAX_DELAY_SECONDS = 15 * 60;
-export const CONCURRENT_CLAUSE =
+export const CONCURRENT_CLAUSE_PATTERN =
   /^(?:(?:meanwhile|in the meantime),?|(?:while|whilst) [^,.]{1,50},) /i;
-const NEEDS_SKILLET = /\b(?:sear|crisp|flip|non-?stick|oven|broil|side)/i;
-const DEEP_FRYING = /\bdeep.fr|\binch(?:es)? of (?:\w+ )?oil|\boil\b[^.]{0,60}\b[13]\d\d\b/i;
+const NEEDS_SKILLET_PATTERN = /\b(?:sear|crisp|flip|non-?stick|oven|broil|side)/i;
+const DEEP_FRYING_PATTERN =
+  /\bdeep.fr|\binch(?:es)? of (?:\w+ )?oil|\boil\b[^.]{0,60}\b[13]\d\d\b/i;
 /** Such a step may use any of the bowls without naming it. */
-const COATS_FOOD = /\b(?:marina[dt]|coat|dredge|dip|toss|mixture)/i;
+const COATS_FOOD_PATTERN = /\b(?:marina[dt]|coat|dredge|dip|toss|mixture)/i;
 
 /** True when the text introduces the item exactly once, so that its words can be replaced. */
 function isIntroducedOnce(steps: EquippedStep[], name: EquipmentName): boolean {
@@ -31,8 +32,8 @@ function isIntroducedOnce(steps: EquippedStep[], name: EquipmentName): boolean {
     .flatMap((use) => use.mentionText ?? []);
   const isImpliedPot = firstText === '' && name === 'large pot';
   return (
-    (isImpliedPot || NEW_VESSEL.test(firstText)) &&
-    !laterTexts.some((text) => NEW_VESSEL.test(text))
+    (isImpliedPot || NEW_VESSEL_PATTERN.test(firstText)) &&
+    !laterTexts.some((text) => NEW_VESSEL_PATTERN.test(text))
   );
 }
 
@@ -43,7 +44,7 @@ function isIntroducedOnce(steps: EquippedStep[], name: EquipmentName): boolean {
 function isContaminated(steps: EquippedStep[], name: EquipmentName): boolean {
   if (STOVE_PANS.includes(name)) return false;
   return steps.slice(steps.findIndex((step) => usesEquipment(step, name))).some((step) => {
-    const mayUseItem = usesEquipment(step, name) || COATS_FOOD.test(step.text);
+    const mayUseItem = usesEquipment(step, name) || COATS_FOOD_PATTERN.test(step.text);
     const leavesRawFlour =
       usesEquipment(step, name) && /\b(?:flour|batter|dough)\b/i.test(step.text);
     return leavesRawFlour || step.rawFoods.some((food) => mayUseItem || isRawMeat(food));
@@ -57,8 +58,8 @@ function canTakeOver(laterSteps: EquippedStep[], names: EquipmentName[]): boolea
   const text = laterSteps.map((step) => step.text).join(' ');
   const timerSeconds = laterSteps.reduce((sum, step) => sum + (step.timerSeconds ?? 0), 0);
   return (
-    !CONCURRENT_STEP.test(text) ||
-    (CONCURRENT_CLAUSE.test(text) && timerSeconds <= MAX_DELAY_SECONDS)
+    !CONCURRENT_STEP_PATTERN.test(text) ||
+    (CONCURRENT_CLAUSE_PATTERN.test(text) && timerSeconds <= MAX_DELAY_SECONDS)
   );
 }
 
@@ -79,8 +80,8 @@ export function canReuse(
   const searsInPot =
     names.includes('large pot') &&
     names.includes('large skillet') &&
-    hasJob(steps, 'large skillet', NEEDS_SKILLET);
-  if (searsInPot || hasJob(steps, earlierName, DEEP_FRYING)) return false;
+    hasJob(steps, 'large skillet', NEEDS_SKILLET_PATTERN);
+  if (searsInPot || hasJob(steps, earlierName, DEEP_FRYING_PATTERN)) return false;
   const earlierSteps = steps.slice(0, firstIndex);
   return (
     names.every((name) => isIntroducedOnce(steps, name)) &&

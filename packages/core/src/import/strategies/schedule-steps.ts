@@ -8,7 +8,7 @@ const SECONDS_PER_ACTION = 20;
 const SECONDS_PER_CHOPPED_FOOD = 60;
 /** An oven is not left on through a wait longer than this, such as marinating. */
 const MAX_IDLE_SECONDS = 30 * 60;
-export const CONCURRENT_STEP =
+export const CONCURRENT_STEP_PATTERN =
   /^(?:[^.:]{1,40}: )?(?:meanwhile|in the meantime|while|whilst|as the|as \w+ (?:cook|bake|roast)s?)\b/i;
 
 export function isLongWait(step: EquippedStep): boolean {
@@ -43,7 +43,7 @@ function mustWaitFor(step: EquippedStep, earlierStep: EquippedStep, isAdjacent: 
   if (
     earlierStep.warmUpKind ||
     earlierStep.timerSeconds === null ||
-    CONCURRENT_STEP.test(step.text)
+    CONCURRENT_STEP_PATTERN.test(step.text)
   )
     return false;
   return (
@@ -58,7 +58,7 @@ function mustWaitFor(step: EquippedStep, earlierStep: EquippedStep, isAdjacent: 
 export function scheduleSteps(steps: EquippedStep[]): Step[] {
   return steps.map((step, index) => ({
     order: index + 1,
-    label: buildStepLabel(step),
+    label: buildStepLabel(step, steps.slice(0, index)),
     text: step.text,
     activeSeconds: estimateActiveSeconds(step),
     timerSeconds: step.timerSeconds ?? (step.warmUpKind && WARM_UP_SECONDS[step.warmUpKind]),
@@ -71,7 +71,7 @@ export function scheduleSteps(steps: EquippedStep[]): Step[] {
       const endsRecipe =
         index === steps.length - 1 &&
         earlierStep.timerSeconds !== null &&
-        !CONCURRENT_STEP.test(step.text);
+        !CONCURRENT_STEP_PATTERN.test(step.text);
       return endsRecipe || mustWaitFor(step, earlierStep, earlierIndex === index - 1)
         ? [earlierIndex + 1]
         : [];

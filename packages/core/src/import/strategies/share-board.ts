@@ -35,6 +35,7 @@ function createBoardStep(text: string, produce: Ingredient[]): EquippedStep {
     ingredients: [],
     mentions: produce,
     cutFoods: produce,
+    timedFoods: [],
     rawFoods: [],
     warmUpKind: null,
     equipmentUses: [],

@@ -1,47 +1,53 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
-import { getRawProtein } from '../../recipes/validation/raw-protein.ts';
-import type { LinkedStep } from './link-ingredients.ts';
-import { hasVerb, OVEN_VERBS, STOVE_VERBS } from './step-verbs.ts';
+import type { EquipmentName } from '../../recipes/equipment.ts';
+import {
+  type HandlingStep,
+  isCookingStep,
+  listRawProteins,
+} from '../../recipes/validation/raw-protein.ts';
+import { removeHeadings } from '../steps/list-instructions.ts';
+import type { EquippedStep } from './link-equipment.ts';
+import { hasVerb, OVEN_VERBS } from './step-verbs.ts';
 
-export interface TrackedStep extends LinkedStep {
-  /** The meat, fish and egg that the step handles and that no earlier step has cooked. */
-  rawFoods: Ingredient[];
-}
+const PRONOUN_PATTERN = /\b(?:it|them|mixture|batter|dough)\b/i;
 
-const COOKING_VERBS = [...STOVE_VERBS, ...OVEN_VERBS, 'grill'].filter((verb) => verb !== 'heat');
-
-/** Heating oil cooks nothing, and "meanwhile" brings in food that is not in the pan. */
-function cooksFood(step: LinkedStep): boolean {
-  const hasEnd = step.timerSeconds !== null || /\buntil\b/i.test(step.text);
-  return hasEnd && hasVerb(step, COOKING_VERBS) && !/while\b/i.test(step.text);
-}
-
-/** "Sear for 3 minutes" continues with `handledFoods`, and "Bake for 30" cooks the whole dish. */
-function listHeatedFoods(
-  earlierSteps: LinkedStep[],
-  step: LinkedStep,
-  handledFoods: Ingredient[],
-): Ingredient[] {
-  if (step.mentions.length > 0) return step.mentions;
-  return hasVerb(step, OVEN_VERBS)
-    ? earlierSteps.flatMap(({ mentions }) => mentions)
-    : handledFoods;
-}
-
-export function trackRawProtein(steps: LinkedStep[]): TrackedStep[] {
+/**
+ * Describes `steps` as the food-safety rules read them. Authors name a food once and then imply it,
+ * so a step also handles what its bowl still holds, what "it" refers to, and all that it bakes.
+ */
+export function buildHandlingSteps(steps: EquippedStep[]): HandlingStep[] {
+  const namedFoods = new Set<Ingredient>();
   const cookedFoods = new Set<Ingredient>();
-  let handledFoods: Ingredient[] = [];
-  return steps.map((step, index) => {
-    // A step such as "Cut it into strips" continues with the previous step's food.
-    const isContinuation = step.mentions.length === 0 || /\b(?:it|them)\b/i.test(step.text);
-    handledFoods = [...new Set([...(isContinuation ? handledFoods : []), ...step.mentions])];
-    const rawFoods = handledFoods.filter(
-      (food) => !cookedFoods.has(food) && getRawProtein(food) !== null,
-    );
-    if (cooksFood(step))
-      listHeatedFoods(steps.slice(0, index), step, handledFoods).forEach((food) =>
-        cookedFoods.add(food),
-      );
-    return { ...step, rawFoods };
+  const foodsByEquipment = new Map<EquipmentName, Ingredient[]>();
+  let foods: Ingredient[] = [];
+  return steps.map((step) => {
+    const { timerSeconds, mentions } = step;
+    const text = removeHeadings(step.text);
+    const equipment = [...new Set(step.equipmentUses.map(({ name }) => name))];
+    if (step.warmUpKind) return { text, timerSeconds, equipment, ingredients: [] };
+
+    mentions.forEach((food) => namedFoods.add(food));
+    const vessels = equipment.filter((name) => !name.endsWith('board'));
+    const heldFoods = vessels.flatMap((name) => foodsByEquipment.get(name) ?? []);
+    const isContinuation = mentions.length === 0 || PRONOUN_PATTERN.test(text);
+    const bakesDish = mentions.length === 0 && hasVerb(step, OVEN_VERBS);
+    foods = [
+      ...new Set([
+        ...(bakesDish ? namedFoods : mentions),
+        ...(isContinuation ? foods : []),
+        ...heldFoods.filter((food) => !cookedFoods.has(food)),
+      ]),
+    ];
+    for (const name of vessels) foodsByEquipment.set(name, foods);
+
+    const ingredients = foods.map(({ key }) => ({ key, fraction: 1 }));
+    const handlingStep = { text, timerSeconds, equipment, ingredients };
+    if (isCookingStep(handlingStep)) foods.forEach((food) => cookedFoods.add(food));
+    return handlingStep;
   });
+}
+
+export function trackRawProtein(steps: EquippedStep[], ingredients: Ingredient[]): EquippedStep[] {
+  const rawProteins = listRawProteins(buildHandlingSteps(steps), ingredients);
+  return steps.map((step, index) => ({ ...step, rawFoods: rawProteins[index] ?? [] }));
 }

@@ -1,4 +1,5 @@
 import type { EquipmentName } from '../../recipes/equipment.ts';
+import { buildAlternation } from '../../text/word-lists.ts';
 
 export interface VesselMention {
   /** The words in the step, with their article: "a separate small bowl". */
@@ -9,6 +10,7 @@ export interface VesselMention {
   isNew: boolean;
 }
 
+export const BOWLS: EquipmentName[] = ['medium bowl', 'large bowl', 'small bowl'];
 const SKILLETS: EquipmentName[] = ['large skillet', 'second skillet'];
 const SAUCEPANS: EquipmentName[] = ['saucepan', 'second saucepan'];
 const SHEET_PANS: EquipmentName[] = ['sheet pan', 'second sheet pan'];
@@ -22,7 +24,12 @@ export const STOVE_PANS: EquipmentName[] = [
 ];
 export const OVEN_PANS: EquipmentName[] = [...SHEET_PANS, 'baking dish'];
 
-export const NEW_VESSEL = /^(?:an?|another|separate|second) /i;
+export const NEW_VESSEL_PATTERN = /^(?:an?|another|separate|second) /i;
+
+const BAKEWARE_WORD = buildAlternation(`
+  baking casserole roasting cake loaf pie muffin springform bundt tart roll square round lined
+  greased prepared inch
+`);
 
 /** The first matching rule applies. */
 const VESSEL_RULES: [RegExp, EquipmentName[]][] = [
@@ -32,16 +39,13 @@ const VESSEL_RULES: [RegExp, EquipmentName[]][] = [
   [/colander$|strainer$|sieve$/, ['colander']],
   [/(?:small|little) .*bowl$/, ['small bowl', 'medium bowl', 'large bowl']],
   [/(?:large|big) .*bowl$/, ['large bowl', 'medium bowl', 'small bowl']],
-  [/^the bowl$/, ['medium bowl', 'large bowl', 'small bowl', 'blender']],
-  [/bowl$/, ['medium bowl', 'large bowl', 'small bowl']],
+  [/^the bowl$/, [...BOWLS, 'blender']],
+  [/bowl$/, BOWLS],
   [/prepared pan$/, ['baking dish', ...SHEET_PANS, ...SKILLETS]],
   [/wok$/, ['wok']],
   [/grill pan$|griddle/, ['grill pan']],
   [/(?:baking|cookie) sheet$|sheet pan$|tray$/, SHEET_PANS],
-  [
-    /(?:baking|casserole|roasting|cake|loaf|pie|muffin|springform|bundt|tart|roll|square|round|lined|greased|proof|prepared|\d\S*|inch) (?:dish|pan|tin)$/,
-    ['baking dish'],
-  ],
+  [new RegExp(String.raw`(?:${BAKEWARE_WORD}|proof|\d\S*) (?:dish|pan|tin)$`), ['baking dish']],
   [/(?:sheet|dish|tin)$/, []],
   [/sauce ?pan$|(?:small|medium) .*pot$/, [...SAUCEPANS, 'large pot']],
   [/pot$|dutch oven$/, POTS],
@@ -49,16 +53,24 @@ const VESSEL_RULES: [RegExp, EquipmentName[]][] = [
   [/pan$/, [...STOVE_PANS, ...OVEN_PANS]],
 ];
 
-const ADJECTIVE = String.raw`(?:immersion|stick|hand|separate|second|clean|same|small|little|medium|large|big|wide|deep|shallow|heavy|hot|dry|mixing|serving|soup|individual|glass|rimmed|lined|greased|prepared|non-?stick|cast|iron|(?:oven|heat)-?(?:proof|safe)|sized?|bottomed|based|baking|cookie|sheet|casserole|roasting|cake|loaf|pie|muffin|springform|bundt|tart|jelly|roll|square|round|stainless|steel|stock|bottom|sauce|frying|fry|saut[eé]|grill|griddle|food|inch|\d[\dx×"”.]{0,8})`;
-const NOUN =
-  'bowl|skillet|saucepan|frypan|pans?|stockpot|pot|dutch oven|wok|griddle|sheets?|trays?|dish|tins?|blender|processor|colander|strainer|sieve';
-const VESSEL = new RegExp(
+const VESSEL_WORD = buildAlternation(`
+  immersion stick hand separate second clean same small little medium large big wide deep shallow
+  heavy hot dry mixing serving soup individual glass rimmed non-?stick cast iron
+  (?:oven|heat)-?(?:proof|safe) sized? bottomed based cookie sheet jelly stainless steel stock bottom
+  sauce frying fry saut[eé] grill griddle food
+`);
+const ADJECTIVE = String.raw`(?:${VESSEL_WORD}|${BAKEWARE_WORD}|\d[\dx×"”.]{0,8})`;
+const NOUN = buildAlternation(`
+  bowl skillet saucepan frypan pans? stockpot pot dutch-oven wok griddle sheets? trays? dish tins?
+  blender processor colander strainer sieve
+`);
+const VESSEL_PATTERN = new RegExp(
   String.raw`\b(?:(?:an?|another|the|your|each) )?(?:${ADJECTIVE},?[ -]){0,5}(?:${NOUN})\b(?!-| juices| sauce| of (?:a|the|your) food)`,
   'gi',
 );
 
 /** Text that ends within parentheses, or just after "or". */
-const ALTERNATIVE_PREFIX = /\([^()]*$|\bor $/;
+const ALTERNATIVE_PREFIX_PATTERN = /\([^()]*$|\bor $/;
 
 function findCandidates(mentionText: string, followingText: string): EquipmentName[] {
   const words = mentionText.toLowerCase().replace(/s$/, '');
@@ -68,12 +80,12 @@ function findCandidates(mentionText: string, followingText: string): EquipmentNa
 
 /** Finds the pans and bowls that `text` names. Of "a wok or skillet", only the first counts. */
 export function findVesselMentions(text: string): VesselMention[] {
-  return [...text.matchAll(VESSEL)]
-    .filter((match) => !ALTERNATIVE_PREFIX.test(text.slice(0, match.index)))
+  return [...text.matchAll(VESSEL_PATTERN)]
+    .filter((match) => !ALTERNATIVE_PREFIX_PATTERN.test(text.slice(0, match.index)))
     .map(({ 0: mentionText, index }) => ({
       text: mentionText,
       candidates: findCandidates(mentionText, text.slice(index + mentionText.length)),
-      isNew: NEW_VESSEL.test(mentionText),
+      isNew: NEW_VESSEL_PATTERN.test(mentionText),
     }))
     .filter((mention) => mention.candidates.length > 0);
 }

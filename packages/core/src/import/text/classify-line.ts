@@ -2,7 +2,7 @@ import { findFood } from '../../foods/find-food.ts';
 import { UNIT_PATTERN } from '../../quantities/unit-names.ts';
 import { buildAlternation } from '../../text/word-lists.ts';
 import { countWords, hasStepNumber, removeStepNumber } from './clean-line.ts';
-import { findImperatives, startsWithImperative } from './cooking-verbs.ts';
+import { findImperatives, startsWithImperative } from '../steps/cooking-verbs.ts';
 import { isMetadata } from './find-metadata.ts';
 
 /**

@@ -11,7 +11,7 @@ import {
   VERB_WITH_OBJECT_PATTERN,
 } from './classify-line.ts';
 import { countWords } from './clean-line.ts';
-import { findImperatives, hasKitchenVerb, startsWithImperative } from './cooking-verbs.ts';
+import { findImperatives, hasKitchenVerb, startsWithImperative } from '../steps/cooking-verbs.ts';
 
 /**
  * Refines `LineKind` for text, which has no markup to confirm it.

@@ -2,7 +2,7 @@ import { buildWordPattern } from '../../text/word-lists.ts';
 import { splitSentences } from '../steps/split-step-text.ts';
 import { namesFood } from './classify-line.ts';
 import { CLAUSE_START_PATTERN, isSetting } from './classify-wording.ts';
-import { findImperatives } from './cooking-verbs.ts';
+import { findImperatives } from '../steps/cooking-verbs.ts';
 import type { OutlineLine } from './read-outline.ts';
 
 const KITCHEN_WORD_PATTERN = buildWordPattern(

@@ -2,7 +2,7 @@ import type { ExtractedRecipe } from '../extracted-recipe.ts';
 import { splitSentences } from '../steps/split-step-text.ts';
 import { MEASURE_PATTERN } from './classify-line.ts';
 import { removeStepNumber } from './clean-line.ts';
-import { findImperatives, hasKitchenVerb, startsWithImperative } from './cooking-verbs.ts';
+import { findImperatives, hasKitchenVerb, startsWithImperative } from '../steps/cooking-verbs.ts';
 import { findTotalMinutes, findYieldText, isMetadata } from './find-metadata.ts';
 import { joinWrappedLines } from './join-wrapped-lines.ts';
 import { capitalizeSentences } from './letter-case.ts';

@@ -2,7 +2,7 @@ import type { ExtractedRecipe } from '../extracted-recipe.ts';
 import { namesFood, removeStepPrefix } from './classify-line.ts';
 import { classifyWording, isSetting } from './classify-wording.ts';
 import { removeListNumber, removeStepNumber } from './clean-line.ts';
-import { hasKitchenVerb } from './cooking-verbs.ts';
+import { hasKitchenVerb } from '../steps/cooking-verbs.ts';
 import { hasLink } from './find-links.ts';
 import { findTotalMinutes, findYieldText } from './find-metadata.ts';
 import { joinWrappedLines } from './join-wrapped-lines.ts';

@@ -4,7 +4,7 @@ import { extractTimers } from '../steps/extract-timers.ts';
 import { splitSentences } from '../steps/split-step-text.ts';
 import { namesFood } from './classify-line.ts';
 import { collapseWhitespace } from './clean-line.ts';
-import { startsWithImperative } from './cooking-verbs.ts';
+import { startsWithImperative } from '../steps/cooking-verbs.ts';
 import { findYieldText } from './find-metadata.ts';
 import { capitalizeSentences } from './letter-case.ts';
 import { listProseIngredients } from './list-prose-ingredients.ts';

@@ -10,7 +10,7 @@ import {
 } from './classify-line.ts';
 import { classifyWording, OVEN_SETTING_PATTERN } from './classify-wording.ts';
 import { countWords } from './clean-line.ts';
-import { startsWithImperative } from './cooking-verbs.ts';
+import { startsWithImperative } from '../steps/cooking-verbs.ts';
 import { isMetadata } from './find-metadata.ts';
 import { capitalizeSentences } from './letter-case.ts';
 import { findSectionName, isGroupHeading } from './section-headings.ts';

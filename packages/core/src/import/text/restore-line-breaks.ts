@@ -2,7 +2,7 @@ import { buildAlternation } from '../../text/word-lists.ts';
 import { splitSentences } from '../steps/split-step-text.ts';
 import { DIGIT, MEASURE_PATTERN, startsWithQuantity } from './classify-line.ts';
 import { PICTOGRAPH_PATTERN, removeStepNumber } from './clean-line.ts';
-import { findImperatives, startsWithImperative } from './cooking-verbs.ts';
+import { findImperatives, startsWithImperative } from '../steps/cooking-verbs.ts';
 import { INGREDIENTS_HEADING, STEPS_HEADING } from './section-headings.ts';
 
 const INLINE_HEADING_PATTERN = new RegExp(

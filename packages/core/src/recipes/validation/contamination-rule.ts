@@ -1,31 +1,22 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { EQUIPMENT, type EquipmentName } from '../equipment.ts';
 import type { Step, StepIngredient } from '../recipe.ts';
-import { getRawProtein } from './raw-protein.ts';
+import {
+  COOKING_VERB_PATTERN,
+  type HandlingStep,
+  isBoardOrBowl,
+  isCookingStep,
+  listRawProteins,
+} from './raw-protein.ts';
 import { describeStep, usesIngredient } from './strategy-rule.ts';
 
 const SEASONING_AISLES = new Set(['Spices', 'Oils and Condiments', 'Baking']);
-const COOKING_VERB =
-  /\b(?:cook|fry|sear|saut[eé]|simmer|boil|roast|bake|broil|grill|steam|poach|brown|char|sizzl|wilt|soften|scrambl|blister|toast|until)/i;
 
-function isBoardOrBowl(name: EquipmentName): boolean {
-  return EQUIPMENT[name].kind === 'board' || EQUIPMENT[name].kind === 'bowl';
-}
-
-/** A pan step without a timer or a cooking verb only garnishes or serves. */
-function isCookingStep(step: Step): boolean {
-  const usesHeat = !step.equipment.every(isBoardOrBowl);
-  return usesHeat && (step.timerSeconds !== null || COOKING_VERB.test(step.text));
-}
-
-/** True if `step` handles meat, seafood or egg that no step has cooked yet. */
-function handlesRawProtein(step: Step, steps: Step[], ingredients: Ingredient[]): boolean {
-  return ingredients.some((ingredient) => {
-    if (!usesIngredient(step, ingredient) || getRawProtein(ingredient) === null) return false;
-    return !steps
-      .slice(0, step.order)
-      .some((other) => usesIngredient(other, ingredient) && isCookingStep(other));
-  });
+/** `step` puts food that is not cooked afterward into the item that `rawStep` used for raw food. */
+interface Contamination<StepType> {
+  equipmentName: EquipmentName;
+  rawStep: StepType;
+  step: StepType;
 }
 
 /**
@@ -34,7 +25,7 @@ function handlesRawProtein(step: Step, steps: Step[], ingredients: Ingredient[])
  */
 function isCookedLater(
   { key, fraction }: StepIngredient,
-  laterSteps: Step[],
+  laterSteps: HandlingStep[],
   isMixedIn: boolean,
 ): boolean {
   const laterUses = laterSteps.filter((step) => usesIngredient(step, { key }));
@@ -42,9 +33,12 @@ function isCookedLater(
   return (followsMixture ? laterSteps : laterUses).some(isCookingStep);
 }
 
-function isSafeReuse(step: Step, steps: Step[], ingredients: Ingredient[]): boolean {
+function isSafeReuse(
+  step: HandlingStep,
+  laterSteps: HandlingStep[],
+  ingredients: Ingredient[],
+): boolean {
   if (isCookingStep(step)) return true;
-  const laterSteps = steps.slice(step.order);
   if (!laterSteps.some(isCookingStep)) return false;
   const usesBoard = step.equipment.some((name) => EQUIPMENT[name].kind === 'board');
   return step.ingredients.every((reference) => {
@@ -55,21 +49,42 @@ function isSafeReuse(step: Step, steps: Step[], ingredients: Ingredient[]): bool
   });
 }
 
+/** True for "Toss it in a bowl, then grill it", and false for "Fry it, then move it to a bowl". */
+function isUsedBeforeCooking(step: HandlingStep, name: EquipmentName): boolean {
+  const verbIndex = Math.max(step.text.search(COOKING_VERB_PATTERN), 0);
+  return !isCookingStep(step) || step.text.slice(0, verbIndex).includes(EQUIPMENT[name].kind);
+}
+
+/** The start of a step that cleans the item before it uses it. */
+export function describeWashing(name: EquipmentName): string {
+  return `Wash the ${name}`;
+}
+
 /** After a board or bowl has held raw meat, seafood or egg, all food on it must still be cooked. */
-export function checkContamination(steps: Step[], ingredients: Ingredient[]): string[] {
-  const problems: string[] = [];
-  const rawStepsByEquipment = new Map<EquipmentName, Step>();
-  for (const step of steps) {
-    for (const name of step.equipment.filter(isBoardOrBowl)) {
-      const rawStep = rawStepsByEquipment.get(name);
-      if (handlesRawProtein(step, steps, ingredients)) {
-        rawStepsByEquipment.set(name, step);
-      } else if (rawStep && !isSafeReuse(step, steps, ingredients)) {
-        problems.push(
-          `${describeStep(step)}: the ${name} held raw meat, fish or egg in ${describeStep(rawStep)}, and this step's food is not cooked afterwards`,
-        );
-      }
+export function findContaminations<StepType extends HandlingStep>(
+  steps: StepType[],
+  ingredients: Ingredient[],
+): Contamination<StepType>[] {
+  const contaminations: Contamination<StepType>[] = [];
+  const rawProteins = listRawProteins(steps, ingredients);
+  const rawStepsByEquipment = new Map<EquipmentName, StepType>();
+  for (const [index, step] of steps.entries()) {
+    for (const equipmentName of step.equipment.filter(isBoardOrBowl)) {
+      if (step.text.includes(describeWashing(equipmentName)))
+        rawStepsByEquipment.delete(equipmentName);
+      const rawStep = rawStepsByEquipment.get(equipmentName);
+      if (rawProteins[index]?.length && isUsedBeforeCooking(step, equipmentName))
+        rawStepsByEquipment.set(equipmentName, step);
+      else if (rawStep && !isSafeReuse(step, steps.slice(index + 1), ingredients))
+        contaminations.push({ equipmentName, rawStep, step });
     }
   }
-  return problems;
+  return contaminations;
+}
+
+export function checkContamination(steps: Step[], ingredients: Ingredient[]): string[] {
+  return findContaminations(steps, ingredients).map(
+    ({ equipmentName, rawStep, step }) =>
+      `${describeStep(step)}: the ${equipmentName} held raw meat, fish or egg in ${describeStep(rawStep)}, and this step's food is not cooked afterwards`,
+  );
 }

@@ -8,6 +8,9 @@ export function describeStep({ order, label }: Step): string {
   return `step ${order} "${label}"`;
 }
 
-export function usesIngredient(step: Step, { key }: Pick<Ingredient, 'key'>): boolean {
+export function usesIngredient(
+  step: Pick<Step, 'ingredients'>,
+  { key }: Pick<Ingredient, 'key'>,
+): boolean {
   return step.ingredients.some((reference) => reference.key === key);
 }

@@ -2,7 +2,7 @@ import { findFood } from '@weeknight/core/foods/find-food.ts';
 import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
 import { extractTimers } from '@weeknight/core/import/steps/extract-timers.ts';
 import { namesFood } from '@weeknight/core/import/text/classify-line.ts';
-import { hasKitchenVerb } from '@weeknight/core/import/text/cooking-verbs.ts';
+import { hasKitchenVerb } from '@weeknight/core/import/steps/cooking-verbs.ts';
 import { findYieldText, findTotalMinutes } from '@weeknight/core/import/text/find-metadata.ts';
 import {
   attachGroupHeadings,
