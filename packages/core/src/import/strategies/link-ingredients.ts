@@ -4,7 +4,7 @@ import { extractTimers } from '../steps/extract-timers.ts';
 import { listInstructions } from '../steps/list-instructions.ts';
 import type { TimedStep } from '../steps/timed-steps.ts';
 import { findImperatives } from '../steps/cooking-verbs.ts';
-import { findGroupMentions, findNamedGroup } from './find-group-mentions.ts';
+import { findGroupMentions, findNamedGroup, removeGroupNames } from './find-group-mentions.ts';
 import { createMentionFinder, type MentionFinder } from './find-mentions.ts';
 import {
   type Portion,

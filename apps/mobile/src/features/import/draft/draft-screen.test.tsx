@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../../../test/press-control.ts';
 import { renderApp, restartApp } from '../../../test/render-app.tsx';
-import { listImports, openDraft, SUBSCRIBER } from '../test/import-actions.ts';
+import { listImports, openDraft, PEA_TOAST, SUBSCRIBER } from '../test/import-actions.ts';
 
 test('a tree-nut allergy flags pesto and not nutmeg', async () => {
   await openDraft('Dip\n3 tbsp pesto\n1/4 tsp nutmeg\nStir well.', { allergens: ['tree-nut'] });
@@ -75,4 +75,37 @@ test('a draft is discarded after a confirmation', async () => {
   await pressControl('button', 'Discard draft');
   await act(() => fakes.dialogPresenter.pressButton('Discard'));
   expect(await screen.findByLabelText('Recipe link')).toBeOnTheScreen();
+});
+
+test('a row moves from the ingredients to the steps', async () => {
+  const app = await openDraft();
+  await pressControl('button', '2 slices rye');
+  await pressControl('button', 'Move to steps');
+  await pressControl('button', 'Save recipe');
+  expect(listImports(app)[0]).toMatchObject({
+    ingredients: [{ name: 'peas' }],
+    strategies: { quickest: { steps: [{ text: '2 slices rye' }, { timerSeconds: 180 }] } },
+  });
+});
+
+test('a food that only the steps name is added with one press', async () => {
+  const app = await openDraft(`${PEA_TOAST}\nFry the shrimp.`);
+  await pressControl('button', 'Add shrimp to ingredients');
+  await pressControl('button', 'Save recipe');
+  expect(listImports(app)[0]!.ingredients.at(-1)?.name).toBe('shrimp');
+});
+
+test('text that was left out can be added to the notes', async () => {
+  await openDraft(`${PEA_TOAST}\nCalories: 320`);
+  await pressControl('button', /^Text we left out/);
+  await pressControl('button', 'Add to notes: Calories: 320');
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Calories: 320');
+});
+
+test('a typed step with two durations becomes two rows', async () => {
+  await openDraft();
+  await pressControl('button', 'Add step');
+  await fireEvent.changeText(screen.getByLabelText('Step'), 'Toast 2 minutes, then rest 1 minute.');
+  await pressControl('button', 'Done');
+  expect(screen.getByRole('button', { name: /^3\s*Rest 1 minute/ })).toBeOnTheScreen();
 });

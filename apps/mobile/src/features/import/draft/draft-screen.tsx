@@ -13,6 +13,7 @@ import { Screen } from '../../../ui/screen.tsx';
 import { DraftDetails } from './draft-details.tsx';
 import { DraftNotes } from './draft-notes.tsx';
 import { IngredientList } from './ingredient-list.tsx';
+import { MissingFoods } from './missing-foods.tsx';
 import { OmittedText } from './omitted-text.tsx';
 import { StepList } from './step-list.tsx';
 import { useLineEditor } from './use-line-editor.ts';
@@ -96,6 +97,7 @@ export function DraftScreen({
     >
       <DraftDetails draft={draft} errors={errors} onChange={changeFields} />
       <IngredientList lines={draft.ingredients} editor={editor} errorMessage={errors.ingredients} />
+      <MissingFoods draft={draft} editor={editor} />
       <StepList lines={draft.steps} editor={editor} errorMessage={errors.steps} />
       <OmittedText lines={draft.omittedLines ?? []} editor={editor} onUpdate={onUpdate} />
       <DraftNotes draft={draft} errors={errors} onChange={changeFields} />
