@@ -8,7 +8,10 @@ const SERVING_WORD = buildAlternation(`
 `);
 const COUNT = String.raw`(\d{1,3})(?:\.0+)?(?: ?(?:[-–—/]|to|or) ?\d{1,3})?`;
 const SERVINGS_PATTERNS = [
-  new RegExp(String.raw`(?<![\d.])${COUNT} ?(?:[a-z-]+ ){0,2}${SERVING_WORD}\b(?!:? \d)`, 'i'),
+  new RegExp(
+    String.raw`(?<![\d.])${COUNT} ?(?:\(.*\) )?(?:[a-z-]+ ){0,2}${SERVING_WORD}\b(?!:? \d)`,
+    'i',
+  ),
   new RegExp(String.raw`\b(?:serves|feeds|for)\b\D{0,10}${COUNT}`, 'i'),
   new RegExp(String.raw`^(?!makes)\D*${COUNT}(?: ?\(.*\)| as .*)?\W*$`, 'i'),
 ];
@@ -16,10 +19,11 @@ const PIECE_COUNT_PATTERN = new RegExp(`${COUNT}( dozen)?`, 'i');
 
 /** How many of each kind of piece make one serving. The first match applies. */
 const PIECES_PER_SERVING = [
-  { pieceCount: 6, words: 'meatball ball dumpling gyoza wonton wing nugget bite cracker falafel' },
+  { pieceCount: 6, words: 'meatball ball dumpling gyoza wonton pierog wing nugget bite falafel' },
   { pieceCount: 3, words: 'taco pancake crepe fritter tender samosa' },
   { pieceCount: 2, words: 'cookie biscuit slider skewer kebab enchilada roll waffle tortilla cup' },
-  { pieceCount: 1, words: 'burger patt sandwich wrap burrito muffin scone bun bar square slice' },
+  { pieceCount: 1, words: 'burger patt sandwich wrap burrito salad drink cocktail bun naan slice' },
+  { pieceCount: 1, words: 'muffin cupcake scone donut doughnut croissant brownie bar square' },
   { pieceCount: 1 / 2, words: 'pizza pint' },
   { pieceCount: 1 / 4, words: 'quart liter litre' },
   { pieceCount: 1 / 8, words: 'loaf loave' },

@@ -5,6 +5,7 @@ import { findJsonLdNodes } from './json-ld.ts';
 import { findMicrodataRecipeNode } from './microdata.ts';
 import { removeEmptyGroups, removeRepetitions } from './remove-repetitions.ts';
 import { hasIngredients, isRecipeNode, readSchemaRecipe } from './schema-recipe.ts';
+import { sliceRecipeCard } from './slice-recipe-card.ts';
 import { extractStructureRecipe } from './structure/extract-structure-recipe.ts';
 
 const MAX_RECIPE_NODE_COUNT = 5;
@@ -71,11 +72,12 @@ export async function extractPageRecipe(html: string): Promise<ExtractedRecipe |
   const jsonLdRecipes = [...new Set([...recipeNodes.filter(hasIngredients), ...recipeNodes])]
     .slice(0, MAX_RECIPE_NODE_COUNT)
     .map((node) => readSchemaRecipe(node, nodes));
-  const page = await parsePage(html);
+  const completeRecipe = jsonLdRecipes.find(isComplete);
+  const page = await parsePage(completeRecipe?.yieldText ? sliceRecipeCard(html) : html);
   const { recipe: structureRecipe, ingredientLists } = extractStructureRecipe(page);
   const recipe = removeRepetitions(
     [
-      ...[...jsonLdRecipes.filter(isComplete), ...jsonLdRecipes].slice(0, 1),
+      ...(completeRecipe ? [completeRecipe] : jsonLdRecipes.slice(0, 1)),
       readSchemaRecipe(findMicrodataRecipeNode(page) ?? {}, []),
       structureRecipe,
     ].reduce(mergeRecipes),

@@ -1,5 +1,5 @@
-import { findFood } from '../../foods/find-food.ts';
 import { isFoodName } from '../../ingredients/is-food-name.ts';
+import { findProduct } from '../../products/find-product.ts';
 import { buildAlternation, buildWordPattern } from '../../text/word-lists.ts';
 import { splitSentences } from '../steps/split-step-text.ts';
 import {
@@ -67,7 +67,7 @@ function isTitleText(text: string): boolean {
     ) &&
     ![isGroupHeading, isMetadata, startsWithClockTime].some((isOther) => isOther(title)) &&
     !isInstruction &&
-    !(isFoodName(title) && findFood(title)?.isStaple)
+    !(isFoodName(title) && findProduct(title)?.isAlwaysInStock)
   );
 }
 

@@ -5,6 +5,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useConfirm } from '../../../hooks/use-confirm.ts';
+import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { FieldError } from '../../../ui/field-error.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
@@ -38,6 +39,7 @@ const FIELD_LABELS: Record<string, string> = { totalMinutes: 'time' };
 interface DraftScreenProps {
   purpose: keyof typeof PURPOSES;
   draft: RecipeDraft;
+  notice?: string;
   onUpdate: (update: DraftUpdate) => void;
   /** Omitted while there is nothing to discard. */
   onDiscard?: () => void;
@@ -47,6 +49,7 @@ interface DraftScreenProps {
 export function DraftScreen({
   purpose,
   draft,
+  notice,
   onUpdate,
   onDiscard,
   onSave,
@@ -95,6 +98,7 @@ export function DraftScreen({
         </>
       }
     >
+      {notice !== undefined && <Banner message={notice} />}
       <DraftDetails draft={draft} errors={errors} onChange={changeFields} />
       <IngredientList lines={draft.ingredients} editor={editor} errorMessage={errors.ingredients} />
       <MissingFoods draft={draft} editor={editor} />
