@@ -44,3 +44,34 @@ test('acceptance 5: with the camera denied, the settings hint shows and the butt
   await pressButton(page, 'Back');
   await expect(getStepHeading(page, 2)).toBeVisible();
 });
+
+test('a double tap on Finish does not mark the recipe cooked', async ({ device }) => {
+  const { page } = device;
+  await device.signIn();
+  await startCooking(device);
+  await pressButton(page, 'All steps');
+  await page
+    .getByRole('button', { name: /^Step \d+\./ })
+    .last()
+    .click();
+
+  await page.getByRole('button', { name: 'Finish' }).dblclick({ delay: 60 });
+
+  await expect(page.getByRole('heading', { name: 'Dinner is ready' })).toBeVisible();
+});
+
+test("a double tap on a sheet's button does not press the button beneath it", async ({
+  device,
+}) => {
+  const { page } = device;
+  await device.signIn();
+  await startCooking(device);
+  await pressButton(page, 'Let’s cook');
+  await pressButton(page, 'Start timer');
+  await pressButton(page, 'Next');
+  await page.getByRole('button', { name: /^Boil water timer/ }).click();
+
+  await page.getByRole('button', { name: 'Back to cooking' }).dblclick({ delay: 60 });
+
+  await expect(getStepHeading(page, 2)).toBeVisible();
+});

@@ -1,5 +1,5 @@
 const DEFAULT_WIDTH = 390;
-const HEIGHTS_BY_WIDTH: Record<number, number> = { 320: 693, 390: 844, 430: 932 };
+const HEIGHTS_BY_WIDTH: Record<number, number> = { 320: 693, 375: 667, 390: 844, 430: 932 };
 
 const width = Number(process.env.WIDTH ?? DEFAULT_WIDTH);
 const height = HEIGHTS_BY_WIDTH[width];

@@ -1,6 +1,5 @@
 import type {
   NotificationPermission,
-  NotificationTarget,
   TimerNotification,
   TimerNotifier,
 } from '@weeknight/mobile/services/timer-notifier.ts';
@@ -8,6 +7,8 @@ import { createStore } from 'zustand/vanilla';
 
 interface NotifierState {
   permission: NotificationPermission;
+  obeysSilentMode: boolean;
+  areForegroundAlertsEnabled: boolean;
   notifications: TimerNotification[];
 }
 
@@ -15,10 +16,16 @@ interface NotifierState {
 export class FakeTimerNotifier implements TimerNotifier {
   readonly store = createStore<NotifierState>(() => ({
     permission: 'granted',
+    obeysSilentMode: true,
+    areForegroundAlertsEnabled: true,
     notifications: [],
   }));
-  private tapListener: ((target: NotificationTarget) => void) | null = null;
-  private launchTarget: NotificationTarget | null = null;
+  private tapListener: ((sessionId: string) => void) | null = null;
+  private launchSessionId: string | null = null;
+
+  get obeysSilentMode(): boolean {
+    return this.store.getState().obeysSilentMode;
+  }
 
   async getPermission(): Promise<NotificationPermission> {
     return this.store.getState().permission;
@@ -36,9 +43,13 @@ export class FakeTimerNotifier implements TimerNotifier {
     this.store.setState({ notifications });
   }
 
-  subscribeToTaps(listener: (target: NotificationTarget) => void): () => void {
-    if (this.launchTarget) listener(this.launchTarget);
-    this.launchTarget = null;
+  setForegroundAlertsEnabled(areForegroundAlertsEnabled: boolean): void {
+    this.store.setState({ areForegroundAlertsEnabled });
+  }
+
+  subscribeToTaps(listener: (sessionId: string) => void): () => void {
+    if (this.launchSessionId) listener(this.launchSessionId);
+    this.launchSessionId = null;
     this.tapListener = listener;
     return () => {
       this.tapListener = null;
@@ -50,8 +61,8 @@ export class FakeTimerNotifier implements TimerNotifier {
   }
 
   /** While the app is terminated, the tap is kept for its next launch. */
-  tapNotification({ target }: TimerNotification): void {
-    if (this.tapListener) this.tapListener(target);
-    else this.launchTarget = target;
+  tapNotification({ sessionId }: TimerNotification): void {
+    if (this.tapListener) this.tapListener(sessionId);
+    else this.launchSessionId = sessionId;
   }
 }

@@ -36,10 +36,7 @@ export function TimerSection({
       ))}
       <button onClick={() => clock.advanceTime(MINUTE_MS)}>Skip 1 minute</button>
       {notifications.map((notification) => (
-        <button
-          key={notification.target.stepIndex}
-          onClick={() => timerNotifier.tapNotification(notification)}
-        >
+        <button key={notification.body} onClick={() => timerNotifier.tapNotification(notification)}>
           Tap “{notification.title}”
         </button>
       ))}

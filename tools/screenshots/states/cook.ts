@@ -79,10 +79,68 @@ captureState('cook--timers', async ({ device }) => {
 });
 
 captureState('cook--timer-scheduled', async ({ device }) => {
-  const page = await runTwoTimers(device);
+  const page = await openPreparationPage(device);
   await enableHandsFree(page);
   await emitWink(page, 'right');
   await page.getByText('Timer starts in').waitFor();
+});
+
+async function waitForWater(device: Device): Promise<Page> {
+  const page = await runTwoTimers(device);
+  await enableHandsFree(page);
+  await emitWink(page, 'right');
+  await page.getByText('Wait for the Boil water timer').waitFor();
+  return page;
+}
+
+captureState('cook--waiting', async ({ device }) => {
+  await waitForWater(device);
+});
+
+captureState('cook--ringing', async ({ device }) => {
+  const page = await waitForWater(device);
+  await advanceClock(page, 240);
+  await page.getByText('Wink either eye').waitFor();
+});
+
+captureState('cook--reading-ahead', async ({ device }) => {
+  const page = await openPreparationPage(device);
+  await enableHandsFree(page);
+  await openStep(page, 3);
+});
+
+captureState('cook--batch', async ({ device }) => {
+  await device.signIn({ profile: { defaultServings: 12 } });
+  await startCooking(device, 'chicken-adobo');
+  await openStep(device.page, 2);
+});
+
+captureState('cook--ingredients', async ({ device }) => {
+  await pressButton(await runTwoTimers(device), 'All ingredients');
+  await device.page.getByRole('checkbox').first().click();
+});
+
+captureState('cook--timer-sheet', async ({ device }) => {
+  const page = await runTwoTimers(device);
+  await page.getByRole('button', { name: /^Boil water timer/ }).click();
+  await page.getByRole('button', { name: 'Back to cooking' }).waitFor();
+});
+
+async function expireTimerOnRecipe(device: Device): Promise<Page> {
+  const page = await runTwoTimers(device);
+  await pressButton(page, 'Leave Cook Mode');
+  await pressButton(page, 'Finish later');
+  await advanceClock(page, 240);
+  await page.getByRole('button', { name: 'Dismiss Boil water timer' }).waitFor();
+  return page;
+}
+
+captureState('recipe--timer-expired', async ({ device }) => {
+  await expireTimerOnRecipe(device);
+});
+
+captureState('recipe--timer-expired-in-sheet', async ({ device }) => {
+  await pressButton(await expireTimerOnRecipe(device), 'Add to plan');
 });
 
 captureState('cook--timers-expired', async ({ device }) => {
@@ -140,7 +198,7 @@ for (const permission of ['denied', 'inexact'] as const) {
       (state) => window.preview.fakes.timerNotifier.store.setState(state),
       { permission },
     );
-    await runTwoTimers(device);
+    await openPreparationPage(device);
   });
 }
 
@@ -169,7 +227,7 @@ captureState('home--cooking', async ({ device }) => {
 captureState('home--timer-expired', async ({ device }) => {
   const page = await runTwoTimers(device);
   await leaveToHome(device);
-  await advanceClock(page, 230);
+  await advanceClock(page, 240);
   await page.getByRole('button', { name: 'Dismiss Boil water timer' }).waitFor();
 });
 

@@ -73,6 +73,13 @@ captureState('recipe--steps', async ({ device }) => {
   await scrollToHeading(device, 'Steps');
 });
 
+for (const heading of ['Timeline', 'Steps']) {
+  captureState(`recipe--batches-${heading.toLowerCase()}`, async ({ device }) => {
+    await openRecipe(device, 'chicken-adobo', { profile: { defaultServings: 12 } });
+    await scrollToHeading(device, heading);
+  });
+}
+
 captureState('recipe--dietary-conflict', ({ device }) =>
   openRecipe(device, 'shakshuka-with-feta', { profile: { diets: ['vegan'], allergens: ['egg'] } }),
 );

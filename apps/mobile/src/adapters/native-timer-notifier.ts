@@ -1,31 +1,21 @@
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import type {
   NotificationPermission,
-  NotificationTarget,
   TimerNotification,
   TimerNotifier,
 } from '../services/timer-notifier.ts';
-
-const CHANNEL_ID = 'timers';
-/** Bundled by the expo-notifications plugin in app.json. */
-const SOUND_FILE_NAME = 'timer_chime.wav';
-
-/** Does nothing on iOS. Android ignores later changes to anything but the name. */
-async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Cooking timers',
-    importance: Notifications.AndroidImportance.HIGH,
-    sound: SOUND_FILE_NAME,
-    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
-    enableVibrate: true,
-  });
-}
+import {
+  areNotificationsAllowed,
+  CHIME_ID,
+  createChannels,
+  SOUND_FILE_NAME,
+  TIMER_CHANNEL_ID,
+} from './notification-channels.ts';
 
 async function getPermission(): Promise<NotificationPermission> {
-  // On Android only `status`, not `granted`, reflects notifications that are disabled for the app.
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status !== 'granted') return 'denied';
+  if (!(await areNotificationsAllowed())) return 'denied';
   return (await Notifications.getExactAlarmPermissionsAsync()).granted ? 'granted' : 'inexact';
 }
 
@@ -33,7 +23,7 @@ async function scheduleNotification({
   dueTime,
   title,
   body,
-  target,
+  sessionId,
 }: TimerNotification): Promise<void> {
   // iOS truncates the date to whole seconds and rejects one that has passed.
   const date = Math.ceil(Math.max(dueTime, Date.now() + SECOND_MS) / SECOND_MS) * SECOND_MS;
@@ -41,14 +31,14 @@ async function scheduleNotification({
     content: {
       title,
       body,
-      data: { ...target },
+      data: { sessionId },
       sound: SOUND_FILE_NAME,
       interruptionLevel: 'timeSensitive',
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date,
-      channelId: CHANNEL_ID,
+      channelId: TIMER_CHANNEL_ID,
       delivery: 'alarmClock',
     },
   });
@@ -57,41 +47,43 @@ async function scheduleNotification({
 async function replaceNotifications(notifications: TimerNotification[]): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
   for (const notification of notifications) await scheduleNotification(notification);
-  await Notifications.dismissAllNotificationsAsync();
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    if (request.identifier !== CHIME_ID)
+      await Notifications.dismissNotificationAsync(request.identifier);
+  }
 }
 
 function setForegroundAlertsEnabled(isEnabled: boolean): void {
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: isEnabled,
-      shouldShowList: isEnabled,
-      shouldPlaySound: isEnabled,
-      shouldSetBadge: false,
-    }),
+    handleNotification: async ({ request }) => {
+      const shouldAlert = isEnabled || request.identifier === CHIME_ID;
+      return {
+        shouldShowBanner: shouldAlert,
+        shouldShowList: shouldAlert,
+        shouldPlaySound: shouldAlert,
+        shouldSetBadge: false,
+      };
+    },
   });
 }
 
-/** The subscriber also sounds the in-app alarm, so foreground notifications are silent while it exists. */
-function subscribeToTaps(listener: (target: NotificationTarget) => void): () => void {
+function subscribeToTaps(listener: (sessionId: string) => void): () => void {
   function consumeResponse(response: Notifications.NotificationResponse | null): void {
-    const { sessionId, stepIndex } = response?.notification.request.content.data ?? {};
-    if (typeof sessionId !== 'string' || typeof stepIndex !== 'number') return;
+    const sessionId = response?.notification.request.content.data?.sessionId;
+    if (typeof sessionId !== 'string') return;
     Notifications.clearLastNotificationResponse();
-    listener({ sessionId, stepIndex });
+    listener(sessionId);
   }
 
   consumeResponse(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(consumeResponse);
-  setForegroundAlertsEnabled(false);
-  return () => {
-    subscription.remove();
-    setForegroundAlertsEnabled(true);
-  };
+  return () => subscription.remove();
 }
 
 export function createNativeTimerNotifier(): TimerNotifier {
-  let lastOperation = createChannel().catch(console.error);
+  let lastOperation = createChannels().catch(console.error);
   return {
+    obeysSilentMode: Platform.OS === 'ios',
     getPermission,
     requestPermission: async () => {
       await Notifications.requestPermissionsAsync();
@@ -105,6 +97,7 @@ export function createNativeTimerNotifier(): TimerNotifier {
         .then(() => replaceNotifications(notifications))
         .catch(console.error);
     },
+    setForegroundAlertsEnabled,
     subscribeToTaps,
   };
 }

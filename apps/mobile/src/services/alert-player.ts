@@ -1,4 +1,5 @@
 export interface AlertPlayer {
-  /** Plays the timer chime once, also in silent mode. */
+  /** Plays the timer chime once, also in silent mode. Android plays it at the alarm volume. */
   playChime(): Promise<void>;
+  stopChime(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import type { DeviceStorage } from '../storage/device-storage.ts';
 import { convertAccount, convertProfileChanges } from './convert-account.ts';
 import { convertCatalog } from './convert-catalog.ts';
+import { convertCookSession } from './convert-cook-session.ts';
 
 interface ConversionContext {
   /** The key without its format prefix, such as `recipeDraft.<recipe id>`. */
@@ -21,5 +22,6 @@ type ValueConverter = (value: never, context: ConversionContext) => unknown;
 export const VALUE_CONVERTERS: Partial<Record<string, ValueConverter>> = {
   account: convertAccount,
   catalog: convertCatalog,
+  cookSession: convertCookSession,
   pendingProfileChanges: convertProfileChanges,
 };

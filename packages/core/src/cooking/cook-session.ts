@@ -1,5 +1,6 @@
-import type { Recipe, Step, StrategyName } from '../recipes/recipe.ts';
-import { advanceTimer, createTimers, type StepTimer } from './step-timer.ts';
+import type { Recipe, StrategyName } from '../recipes/recipe.ts';
+import { type CookStep, type ScaledStrategy, scaleStrategy } from '../recipes/scale-strategy.ts';
+import { advanceTimer, createTimers, getPendingEndTime, type StepTimer } from './step-timer.ts';
 
 export interface CookRequest {
   recipe: Recipe;
@@ -11,27 +12,55 @@ export interface CookRequest {
 export interface CookSession extends CookRequest {
   id: string;
   startedAt: number;
+  /** When the last step and its timers ended. Null until the cook has passed the last step. */
+  finishedAt: number | null;
+  strategy: ScaledStrategy;
   stepIndex: number;
   timers: StepTimer[];
+  checkedIngredientKeys: string[];
+  /** Whether Cook Mode is closed. No timer starts by itself meanwhile. */
+  isSuspended: boolean;
   isHandsFree: boolean;
+  /** The step at which hands-free was turned on. Unstarted timers before it are ignored. */
+  firstHandsFreeIndex: number;
   /** The latest timer that started because a hands-free cook moved to the next step. */
   lastAutoStart: { stepIndex: number; time: number } | null;
 }
 
 export function createCookSession(request: CookRequest, time: number): CookSession {
+  const strategy = scaleStrategy(request.recipe, request.strategyName, request.servings);
   return {
     ...request,
     id: `${request.recipe.id}:${time}`,
     startedAt: time,
+    finishedAt: null,
+    strategy,
     stepIndex: 0,
-    timers: createTimers(getSteps(request)),
+    timers: createTimers(strategy.steps),
+    checkedIngredientKeys: [],
+    isSuspended: false,
     isHandsFree: false,
+    firstHandsFreeIndex: 0,
     lastAutoStart: null,
   };
 }
 
-export function getSteps({ recipe, strategyName }: CookRequest): Step[] {
-  return recipe.strategies[strategyName].steps;
+export function getSteps(session: CookSession): CookStep[] {
+  return session.strategy.steps;
+}
+
+export function finishSession(session: CookSession, time: number): CookSession {
+  const endTimes = session.timers.map((timer) => getPendingEndTime(timer) ?? time);
+  return { ...session, finishedAt: Math.max(time, ...endTimes) };
+}
+
+/** Returns the time to record for a session that is marked cooked at `currentTime`. */
+export function getCookedTime({ finishedAt }: CookSession, currentTime: number): number {
+  return Math.min(finishedAt ?? currentTime, currentTime);
+}
+
+export function listExpiredTimers({ timers }: CookSession): StepTimer[] {
+  return timers.filter((timer) => timer.state.status === 'expired');
 }
 
 export function findTimer(session: CookSession, stepIndex: number): StepTimer | undefined {

@@ -1,7 +1,13 @@
 import { buildTimeline } from '../recipes/timeline.ts';
 import { SECOND_MS } from '../time/durations.ts';
 import { findTimer, getSteps, type CookSession } from './cook-session.ts';
-import { getRemainingMs, isTimerActive } from './step-timer.ts';
+import { getPendingEndTime, getRemainingMs, isTimerActive } from './step-timer.ts';
+
+/** The stated total over the timeline's: a rounding for the library, the source's time for an import. */
+function getStatedTimeFactor({ strategy }: CookSession): number {
+  const { totalSeconds } = buildTimeline(strategy.steps);
+  return strategy.totalMinutes === null ? 1 : (strategy.totalMinutes * 60) / totalSeconds;
+}
 
 /** Returns when the last step ends if the remaining work starts at `time`. */
 export function estimateFinishTime(session: CookSession, time: number): number {
@@ -15,5 +21,9 @@ export function estimateFinishTime(session: CookSession, time: number): number {
     const delayMs = timer.state.status === 'scheduled' ? timer.state.startTime - time : 0;
     return { ...step, activeSeconds: delayMs / SECOND_MS, timerSeconds, dependsOn: [] };
   });
-  return time + buildTimeline(remainingSteps).totalSeconds * SECOND_MS;
+  const remainingMs = buildTimeline(remainingSteps).totalSeconds * SECOND_MS;
+  return Math.max(
+    time + Math.round(remainingMs * getStatedTimeFactor(session)),
+    ...session.timers.map((timer) => getPendingEndTime(timer) ?? time),
+  );
 }

@@ -1,37 +1,59 @@
 import { SECOND_MS } from '../time/durations.ts';
 import { findTimer, getSteps, updateTimer, type CookSession } from './cook-session.ts';
-import { applyTimerCommand, type StepTimer, type TimerStatus } from './step-timer.ts';
+import { findBlockingTimer } from './find-blocking-timer.ts';
+import { applyTimerCommand, type StepTimer, wasTimerStarted } from './step-timer.ts';
 
-const MIN_AUTO_START_DELAY_SECONDS = 10;
+/** A step that is open for less than this was read rather than done. */
+const MIN_STEP_MS = 10 * SECOND_MS;
 const AUTO_START_UNDO_MS = 5 * SECOND_MS;
-/** Minimum duration for which an expired timer stays on screen. */
-const MIN_EXPIRED_MS = 5 * SECOND_MS;
 
-function getCurrentStatus(session: CookSession): TimerStatus | undefined {
-  return findTimer(session, session.stepIndex)?.state.status;
+function getCurrentState(session: CookSession): StepTimer['state'] | undefined {
+  return findTimer(session, session.stepIndex)?.state;
 }
 
 function setCurrentState(session: CookSession, state: StepTimer['state']): CookSession {
   return updateTimer(session, session.stepIndex, (timer) => ({ ...timer, state }));
 }
 
-/** Schedules the current step's unstarted timer for the end of the step's hands-on time. */
-export function scheduleAutoStart(session: CookSession, time: number): CookSession {
-  const step = getSteps(session)[session.stepIndex];
-  if (!step || !session.isHandsFree || getCurrentStatus(session) !== 'unstarted') return session;
-  const delayMs = Math.max(step.activeSeconds, MIN_AUTO_START_DELAY_SECONDS) * SECOND_MS;
-  return setCurrentState(session, { status: 'scheduled', startTime: time + delayMs });
+function getAutoStartDelayMs(session: CookSession): number {
+  const activeSeconds = getSteps(session)[session.stepIndex]?.activeSeconds ?? 0;
+  return Math.max(activeSeconds * SECOND_MS, MIN_STEP_MS);
+}
+
+/** Returns the first timer that a hands-free cook has passed without starting it, by reading ahead. */
+export function findSkippedTimer(session: CookSession, pageIndex: number): StepTimer | undefined {
+  if (!session.isHandsFree) return undefined;
+  // A later timer that was started by touch shows that the cook did not only read.
+  const lastStartedTimer = session.timers.findLast(wasTimerStarted);
+  const firstIndex = Math.max(session.firstHandsFreeIndex, (lastStartedTimer?.stepIndex ?? -1) + 1);
+  return session.timers.find(({ stepIndex }) => stepIndex >= firstIndex && stepIndex < pageIndex);
+}
+
+/**
+ * Schedules the current step's unstarted timer for the end of the step's hands-on time, counted from
+ * `time`, or cancels that schedule, according to whether the step can be done now.
+ */
+export function updateAutoStart(session: CookSession, time: number): CookSession {
+  const { isHandsFree, isSuspended, stepIndex } = session;
+  const isBlocked = findSkippedTimer(session, stepIndex) ?? findBlockingTimer(session, stepIndex);
+  if (!isHandsFree || isSuspended || isBlocked) return cancelScheduledStart(session);
+  if (getCurrentState(session)?.status !== 'unstarted') return session;
+  const startTime = time + getAutoStartDelayMs(session);
+  return setCurrentState(session, { status: 'scheduled', startTime });
 }
 
 export function cancelScheduledStart(session: CookSession): CookSession {
-  return getCurrentStatus(session) === 'scheduled'
+  return getCurrentState(session)?.status === 'scheduled'
     ? setCurrentState(session, { status: 'unstarted' })
     : session;
 }
 
-/** Starts the current step's scheduled timer at `time` instead of its scheduled time. */
+/** On a move to the next step, starts the scheduled timer at `time` unless its step was only read. */
 export function startScheduledTimer(session: CookSession, time: number): CookSession {
-  if (getCurrentStatus(session) !== 'scheduled') return session;
+  const state = getCurrentState(session);
+  if (state?.status !== 'scheduled') return session;
+  const scheduledAt = state.startTime - getAutoStartDelayMs(session);
+  if (time - scheduledAt < MIN_STEP_MS) return cancelScheduledStart(session);
   const { stepIndex } = session;
   return {
     ...updateTimer(session, stepIndex, (timer) => applyTimerCommand(timer, 'start', time)),
@@ -47,13 +69,9 @@ export function undoAutoStart(session: CookSession, time: number): CookSession {
   return { ...setCurrentState(session, { status: 'unstarted' }), lastAutoStart: null };
 }
 
-/** A hands-free cook cannot tap an expired timer, so a move forward or back dismisses it. */
 export function dismissExpiredTimers(session: CookSession, time: number): CookSession {
-  if (!session.isHandsFree) return session;
   const timers = session.timers.map((timer) =>
-    timer.state.status === 'expired' && time - timer.state.endTime >= MIN_EXPIRED_MS
-      ? applyTimerCommand(timer, 'dismiss', time)
-      : timer,
+    timer.state.status === 'expired' ? applyTimerCommand(timer, 'dismiss', time) : timer,
   );
   return { ...session, timers };
 }

@@ -53,6 +53,10 @@ export function isTimerPending(timer: StepTimer): boolean {
   return getPendingEndTime(timer) !== null;
 }
 
+export function wasTimerStarted({ state }: StepTimer): boolean {
+  return state.status !== 'unstarted' && state.status !== 'scheduled';
+}
+
 /** Whether the timer is shown outside its own step. */
 export function isTimerActive({ state }: StepTimer): boolean {
   return ['scheduled', 'running', 'paused', 'expired'].includes(state.status);

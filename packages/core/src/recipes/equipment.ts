@@ -28,6 +28,7 @@ export const EQUIPMENT = {
   broiler: { kind: 'appliance', shortLabel: 'Broiler' },
   microwave: { kind: 'appliance', shortLabel: 'Microwave' },
   kettle: { kind: 'appliance', shortLabel: 'Kettle' },
+  sink: { kind: 'appliance', shortLabel: 'Sink' },
   toaster: { kind: 'appliance', shortLabel: 'Toaster' },
 } as const satisfies Record<string, Equipment>;
 export type EquipmentName = keyof typeof EQUIPMENT;
@@ -37,6 +38,10 @@ export function getEquipment(name: string): Equipment {
   if (Object.hasOwn(EQUIPMENT, name)) return EQUIPMENT[name as EquipmentName];
   const words = name.replaceAll('-', ' ');
   return { kind: 'appliance', shortLabel: words.charAt(0).toUpperCase() + words.slice(1) };
+}
+
+export function isOvenPan(name: string): boolean {
+  return /sheet pan|baking dish/.test(name);
 }
 
 export interface EquipmentCounts {

@@ -5,6 +5,8 @@ import { isPrerequisite, scheduleStep, type TimelineEntry } from './timeline.ts'
 
 /** A step at the chosen servings. Its `order` and `dependsOn` count the repeated steps too. */
 export interface ScaledStep extends Step {
+  /** The `order` of the step in the recipe. */
+  sourceOrder: number;
   /** The factor for the amounts in `text` and `ingredients`. A repeated step has its batch's share. */
   scaleFactor: number;
   batchCount: number;
@@ -47,6 +49,7 @@ function scaleStep(
   const batchText = batchCount === 1 ? 'one batch' : `${batchCount} batches`;
   return Array.from({ length: copyCount }, (_, index) => ({
     ...step,
+    sourceOrder: step.order,
     text: batchFactor === 1 ? step.text : step.text.replace(STATED_BATCHES_PATTERN, batchText),
     activeSeconds: Math.round(fixedSeconds + prepSeconds * scaleFactor),
     timerSeconds: scaleTimer(step, scaleFactor),

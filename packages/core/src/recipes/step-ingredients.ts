@@ -1,7 +1,13 @@
 import type { Ingredient } from '../ingredients/ingredient.ts';
 import { scaleIngredient } from '../ingredients/scale-ingredient.ts';
+import { findProduct } from '../products/find-product.ts';
 import { roundAmount } from '../quantities/round-amount.ts';
-import { convertAmount, getUnitSystem, toBaseAmount } from '../quantities/units.ts';
+import {
+  convertAmount,
+  getUnitSystem,
+  isMeasuringUnit,
+  toBaseAmount,
+} from '../quantities/units.ts';
 import type { Recipe, Step } from './recipe.ts';
 
 /** Returns `fraction` of `ingredient` in a practical unit: a quarter of ¼ cup is 1 tbsp. */
@@ -28,4 +34,15 @@ export function getStepIngredients(recipe: Pick<Recipe, 'ingredients'>, step: St
     const ingredient = recipe.ingredients.find((candidate) => candidate.key === key);
     return ingredient ? [getPortion(ingredient, fraction)] : [];
   });
+}
+
+/** Returns the approximate total weight, taking a milliliter for a gram and an unknown count for none. */
+export function estimateGrams(ingredients: Ingredient[]): number {
+  return ingredients.reduce((total, { name, quantity, unit, packageSize }) => {
+    const unitSize = toBaseAmount(packageSize ?? { quantity: 1, unit });
+    const unitGrams = isMeasuringUnit(unitSize.unit)
+      ? unitSize.quantity
+      : findProduct(name)?.gramsPerUnit[unit ?? 'count'];
+    return total + (quantity ?? 0) * (unitGrams ?? 0);
+  }, 0);
 }

@@ -1,4 +1,4 @@
-import { getEquipment } from './equipment.ts';
+import { getEquipment, isOvenPan } from './equipment.ts';
 import type { Step } from './recipe.ts';
 import { buildWordPattern } from '../text/word-pattern.ts';
 
@@ -67,7 +67,7 @@ function isTimerProportional({ text, equipment }: Step): boolean {
 function needsSingleLayer({ text, equipment: [mainEquipment] }: Step): boolean {
   if (!mainEquipment || getEquipment(mainEquipment).kind !== 'pan') return false;
   // An oven takes several pans at once, but a broiler only one.
-  if (/sheet pan|baking dish/.test(mainEquipment)) return /\bbroil\b/i.test(text);
+  if (isOvenPan(mainEquipment)) return /\bbroil\b/i.test(text);
   return SINGLE_LAYER_PATTERN.test(text) && HEATING_PATTERN.test(text);
 }
 

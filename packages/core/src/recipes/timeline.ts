@@ -1,4 +1,4 @@
-import { countEquipmentByKind } from './equipment.ts';
+import { countEquipmentByKind, getEquipment } from './equipment.ts';
 import type { Step, Strategy } from './recipe.ts';
 
 export interface TimelineEntry {
@@ -14,6 +14,11 @@ export interface Timeline {
   /** One entry per step, in the order of the steps. */
   entries: TimelineEntry[];
   totalSeconds: number;
+}
+
+/** Returns the title of the chart row that shows `step`. */
+export function getRowTitle({ equipment: [name] }: Step): string {
+  return name ? getEquipment(name).shortLabel : 'Counter';
 }
 
 /** Whether `step` cannot start until `earlierStep` has finished, its timer included. */

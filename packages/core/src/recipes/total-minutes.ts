@@ -1,6 +1,10 @@
+import { listPrecutIngredients } from './precut-ingredients.ts';
 import { type CatalogRecipe, MAX_SERVINGS, type Step, type StrategyName } from './recipe.ts';
 import { scaleSteps } from './scale-steps.ts';
 import { getTimelineMinutes } from './timeline.ts';
+
+/** The time that cutting one ingredient takes at the recipe's own servings. */
+const CUTTING_MINUTES = 1;
 
 /** Returns the value of `minutesByServings` for a strategy with `steps`. */
 export function listMinutesByServings(steps: Step[], recipeServings: number): number[] {
@@ -24,8 +28,11 @@ export function getTotalMinutes(
     return minutesByServings?.[servings - 1] ?? totalMinutes;
 
   const { steps } = recipe.strategies[strategyName];
-  const estimate = getTimelineMinutes(steps);
-  const scaledEstimate = getTimelineMinutes(scaleSteps(steps, recipe.servings, servings));
+  const cuttingMinutes = listPrecutIngredients(recipe).length * CUTTING_MINUTES;
+  const estimate = getTimelineMinutes(steps) + cuttingMinutes;
+  const scaledEstimate =
+    getTimelineMinutes(scaleSteps(steps, recipe.servings, servings)) +
+    (cuttingMinutes * servings) / recipe.servings;
   // An estimate above the stated time is reduced to it, and its change in the same ratio.
   const weight = estimate > totalMinutes ? totalMinutes / estimate : 1;
   return totalMinutes + Math.ceil((scaledEstimate - estimate) * weight);

@@ -1,17 +1,23 @@
-import { getSteps, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import {
+  getSteps,
+  listExpiredTimers,
+  type CookSession,
+} from '@weeknight/core/cooking/cook-session.ts';
 import { findBlockingTimer } from '@weeknight/core/cooking/find-blocking-timer.ts';
+import { formatList } from '@weeknight/core/text/format-text.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui/text.tsx';
 import { NavigationButton } from './navigation-button.tsx';
-import type { CookSnapshot } from './session/cook-machine.ts';
+import type { CookSnapshot, Direction } from '@weeknight/core/cooking/cook-machine.ts';
 import { getPageIndex } from './session/get-page-index.ts';
 import { TimerChips } from './timers/timer-chips.tsx';
 import { useMarkCooked } from './use-exit-cook-mode.ts';
-import type { Direction } from './use-step-navigation.ts';
+import type { WinkFeedback } from './use-step-navigation.ts';
 
 interface CookFooterProps {
   snapshot: CookSnapshot;
-  winkDirection: Direction | null;
+  winkFeedback: WinkFeedback | null;
   onMove: (direction: Direction) => void;
 }
 
@@ -20,28 +26,47 @@ function getNextLabel({ value: phase, context: session }: CookSnapshot): string 
   return session.stepIndex === getSteps(session).length - 1 ? 'Finish' : 'Next';
 }
 
-function getNextHint(session: CookSession): string | undefined {
-  const blockingTimer = findBlockingTimer(session);
-  if (blockingTimer) return `After ${blockingTimer.name} timer`;
-  return session.isHandsFree ? 'Wink right' : undefined;
+function describeNextWait(snapshot: CookSnapshot): string | undefined {
+  const blockingTimer = findBlockingTimer(snapshot.context, getPageIndex(snapshot) + 1);
+  return blockingTimer && `After ${blockingTimer.name} timer`;
+}
+
+function SilencingHint({
+  session,
+  winkFeedback,
+}: {
+  session: CookSession;
+  winkFeedback: WinkFeedback | null;
+}): ReactElement | null {
+  const isRinging = listExpiredTimers(session).length > 0;
+  const silencedNames = winkFeedback?.silencedTimerNames ?? [];
+  if (!isRinging && silencedNames.length === 0) return null;
+  return (
+    <Text variant="button" color={isRinging ? 'highlight' : 'success'} align="center">
+      {isRinging ? 'Wink either eye to silence it' : `${formatList(silencedNames)}: silenced`}
+    </Text>
+  );
 }
 
 /** The timers of the other steps, above the Back and Next buttons. */
-export function CookFooter({ snapshot, winkDirection, onMove }: CookFooterProps): ReactElement {
+export function CookFooter({ snapshot, winkFeedback, onMove }: CookFooterProps): ReactElement {
   const { value: phase, context: session } = snapshot;
   const markCooked = useMarkCooked(session);
+  const isMovedByWink = session.isHandsFree && listExpiredTimers(session).length === 0;
   return (
     <>
       <TimerChips
         timers={session.timers.filter((timer) => timer.stepIndex !== getPageIndex(snapshot))}
       />
-      <View style={styles.buttons}>
+      {session.isHandsFree && <SilencingHint session={session} winkFeedback={winkFeedback} />}
+      {/* The key remounts the buttons, so that the second tap of a double tap is blocked. */}
+      <View key={phase} style={styles.buttons}>
         {phase !== 'preparing' && (
           <NavigationButton
             label="Back"
             tone="neutral"
-            hint={session.isHandsFree ? 'Wink left' : undefined}
-            isWinked={winkDirection === 'back'}
+            hint={isMovedByWink ? 'Wink left' : undefined}
+            isWinked={winkFeedback?.direction === 'back'}
             onPress={() => onMove('back')}
             style={styles.back}
           />
@@ -57,8 +82,8 @@ export function CookFooter({ snapshot, winkDirection, onMove }: CookFooterProps)
           <NavigationButton
             label={getNextLabel(snapshot)}
             tone="primary"
-            hint={getNextHint(session)}
-            isWinked={winkDirection === 'next'}
+            hint={describeNextWait(snapshot) ?? (isMovedByWink ? 'Wink right' : undefined)}
+            isWinked={winkFeedback?.direction === 'next'}
             onPress={() => onMove('next')}
             style={styles.next}
           />

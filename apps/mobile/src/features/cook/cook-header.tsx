@@ -1,6 +1,7 @@
 import { getSteps } from '@weeknight/core/cooking/cook-session.ts';
 import { router } from 'expo-router';
-import List from 'lucide-react-native/icons/list';
+import Carrot from 'lucide-react-native/icons/carrot';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { StepProgress } from '../../ui/step-progress.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useAndroidBackButton } from '../../ui/use-android-back-button.ts';
-import type { CookSnapshot } from './session/cook-machine.ts';
+import type { CookSnapshot } from '@weeknight/core/cooking/cook-machine.ts';
 import { useCloseCookMode } from './use-exit-cook-mode.ts';
 
 interface CookHeaderProps {
@@ -27,7 +28,16 @@ export function CookHeader({ snapshot, toggle, children }: CookHeaderProps): Rea
       <View style={styles.controls}>
         <IconButton icon={X} label="Leave Cook Mode" onPress={closeCookMode} />
         {toggle}
-        <IconButton icon={List} label="All steps" onPress={() => router.navigate('/cook-steps')} />
+        <IconButton
+          icon={Carrot}
+          label="All ingredients"
+          onPress={() => router.navigate('/cook-ingredients')}
+        />
+        <IconButton
+          icon={ListOrdered}
+          label="All steps"
+          onPress={() => router.navigate('/cook-steps')}
+        />
       </View>
       {phase !== 'preparing' && (
         <StepProgress stepIndex={session.stepIndex} stepCount={getSteps(session).length} />
@@ -42,12 +52,12 @@ const styles = StyleSheet.create({
     gap: 14,
     paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.lg,
+    paddingBottom: SPACING.md,
   },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.xs,
+    gap: 6,
   },
 });

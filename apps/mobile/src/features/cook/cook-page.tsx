@@ -2,7 +2,7 @@ import { getSteps } from '@weeknight/core/cooking/cook-session.ts';
 import type { ReactElement } from 'react';
 import { FinishView } from './finish-view.tsx';
 import { PreparationView } from './preparation-view.tsx';
-import type { CookSnapshot } from './session/cook-machine.ts';
+import type { CookSnapshot } from '@weeknight/core/cooking/cook-machine.ts';
 import { StepView } from './steps/step-view.tsx';
 
 export function CookPage({

@@ -11,6 +11,24 @@ test('the preparation page lists the equipment and the scaled ingredients', asyn
   expect(screen.getByText('large skillet')).toBeVisible();
 });
 
+test('a checked ingredient stays checked after "Let’s cook" and Back', async () => {
+  await renderCookMode();
+  await pressControl('checkbox', /spaghetti/);
+
+  await pressControl('button', 'Let’s cook');
+  await pressControl('button', 'Back');
+
+  expect(screen.getByRole('checkbox', { name: /spaghetti/ })).toBeChecked();
+});
+
+test('one tap on a step shows every ingredient', async () => {
+  await renderCookMode({ stepNumber: 3, servings: 6 });
+
+  await pressControl('button', 'All ingredients');
+
+  expect(await screen.findByRole('checkbox', { name: /6\s+tomatoes/ })).toBeVisible();
+});
+
 test('a step shows its ingredient amounts for 7 servings', async () => {
   await renderCookMode({ servings: 7 });
 

@@ -1,5 +1,4 @@
 import { useSelector } from '@xstate/react';
-import { findTimer } from '@weeknight/core/cooking/cook-session.ts';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInLeft, FadeInRight } from 'react-native-reanimated';
@@ -13,11 +12,10 @@ import { WinkListener } from '../hands-free/wink-listener.tsx';
 import { CookFooter } from './cook-footer.tsx';
 import { CookHeader } from './cook-header.tsx';
 import { CookPage } from './cook-page.tsx';
-import type { CookActor } from './session/cook-machine.ts';
+import type { CookActor } from '@weeknight/core/cooking/cook-machine.ts';
 import { getPageIndex } from './session/get-page-index.ts';
+import { useCookStore } from './session/use-cook-session.ts';
 import { SwipeArea } from './steps/swipe-area.tsx';
-import { NotificationBanner } from './timers/notification-banner.tsx';
-import { useNotificationPermission } from './timers/use-notification-permission.ts';
 import { useHandsFree } from './use-hands-free.ts';
 import { useStepNavigation } from './use-step-navigation.ts';
 
@@ -26,18 +24,21 @@ const PAGE_TRANSITIONS = { next: FadeInRight.duration(220), back: FadeInLeft.dur
 export function CookSessionView({ actor }: { actor: CookActor }): ReactElement {
   const { wakeLock } = useServices();
   const snapshot = useSelector(actor, (current) => current);
-  const { value: phase, context: session } = snapshot;
-  const { direction, winkDirection, moveStep, handleWink } = useStepNavigation();
+  const store = useCookStore();
+  const session = snapshot.context;
+  const { direction, winkFeedback, moveStep, handleWink } = useStepNavigation();
   const { status, enableHandsFree, disableHandsFree, handleCameraError } = useHandsFree(
     session.isHandsFree,
   );
-  const notificationPermission = useNotificationPermission(session.timers.length > 0);
   useEffect(() => wakeLock.acquireLock(), [wakeLock]);
+  useEffect(() => {
+    store.sendEvent({ type: 'setSuspended', isSuspended: false });
+    return () => store.sendEvent({ type: 'setSuspended', isSuspended: true });
+  }, [store]);
 
   if (status === 'calibrating') return <CalibrationView onCancel={disableHandsFree} />;
 
   const pageIndex = getPageIndex(snapshot);
-  const hasTimer = findTimer(session, pageIndex) !== undefined;
   const header = (
     <CookHeader
       snapshot={snapshot}
@@ -49,9 +50,6 @@ export function CookSessionView({ actor }: { actor: CookActor }): ReactElement {
       {status === 'failed' && (
         <CameraErrorBanner action={{ label: 'OK', onPress: disableHandsFree }} />
       )}
-      {(phase === 'preparing' || hasTimer) && (
-        <NotificationBanner permission={notificationPermission} />
-      )}
     </CookHeader>
   );
   return (
@@ -60,7 +58,7 @@ export function CookSessionView({ actor }: { actor: CookActor }): ReactElement {
       <Screen
         isScrollable={false}
         header={header}
-        footer={<CookFooter snapshot={snapshot} winkDirection={winkDirection} onMove={moveStep} />}
+        footer={<CookFooter snapshot={snapshot} winkFeedback={winkFeedback} onMove={moveStep} />}
         contentStyle={styles.content}
       >
         <SwipeArea onSwipe={moveStep}>

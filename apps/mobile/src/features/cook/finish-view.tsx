@@ -1,6 +1,7 @@
 import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
 import { isTimerPending } from '@weeknight/core/cooking/step-timer.ts';
-import { getEquipmentCount } from '@weeknight/core/recipes/equipment.ts';
+import { describeCleanup } from '@weeknight/core/recipes/format-step.ts';
+import { countRemainingEquipment } from '@weeknight/core/recipes/scale-strategy.ts';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -9,19 +10,21 @@ import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
 import { useCookedCountIncluding } from './history/use-cooking-history.ts';
 import { StatisticsCard } from './statistics-card.tsx';
+import { WaitNotice } from './steps/step-notices.tsx';
 import { useReadAloud } from './steps/use-read-aloud.ts';
 
 const IMAGE_HEIGHT_RATIO = 0.3;
 
 /** The page after the last step. */
 export function FinishView({ session }: { session: CookSession }): ReactElement {
-  const { recipe, strategyName, servings, timers } = session;
+  const { recipe, strategy, servings, timers } = session;
   const imageSize = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
   const cookedCount = useCookedCountIncluding(recipe.id);
   const isWaiting = timers.some(isTimerPending);
+  const cleanup = strategy.cleanups.find(({ stepIndex }) => stepIndex === session.stepIndex);
   const title = isWaiting ? 'Almost there' : 'Dinner is ready';
   const message = isWaiting
-    ? `Set the table. ${recipe.title} is done when the last timer rings.`
+    ? `${cleanup ? describeCleanup(cleanup) : 'Set the table.'} ${recipe.title} is done when the last timer rings.`
     : `You made ${recipe.title}. Enjoy it.`;
   useReadAloud(`${title}. ${message}`);
 
@@ -46,10 +49,11 @@ export function FinishView({ session }: { session: CookSession }): ReactElement 
           {message}
         </Text>
       </View>
+      <WaitNotice session={session} pageIndex={session.stepIndex + 1} />
       <StatisticsCard
         statistics={[
           { value: servings, label: 'servings', singularLabel: 'serving' },
-          { value: getEquipmentCount(recipe.strategies[strategyName].equipment), label: 'to wash' },
+          { value: countRemainingEquipment(strategy), label: 'left to wash' },
           { value: cookedCount, label: 'dinners so far', singularLabel: 'dinner so far' },
         ]}
       />

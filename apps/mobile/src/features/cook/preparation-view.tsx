@@ -1,14 +1,9 @@
 import { getSteps, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
-import {
-  formatIngredient,
-  type FormattedIngredient,
-} from '@weeknight/core/ingredients/format-ingredient.ts';
-import { useState, type ReactElement } from 'react';
+import { formatDuration } from '@weeknight/core/time/format-duration.ts';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { CheckCircle } from '../../ui/check-circle.tsx';
 import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
-import { Pressable } from '../../ui/pressable.tsx';
 import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -16,40 +11,15 @@ import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
 import { ReadAloudRow } from '../hands-free/read-aloud-row.tsx';
 import { describeCookRequest } from './describe-cook-request.ts';
+import { IngredientChecklist } from './ingredient-checklist.tsx';
 import { FinishTime } from './steps/finish-time.tsx';
-import { useDisplayOptions } from './use-display-options.ts';
-
-function IngredientRow({ amountText, name, note }: FormattedIngredient): ReactElement {
-  const styles = useStyles();
-  const [isChecked, setIsChecked] = useState(false);
-  return (
-    <Pressable
-      role="checkbox"
-      aria-checked={isChecked}
-      onPress={() => setIsChecked(!isChecked)}
-      style={styles.ingredient}
-    >
-      <CheckCircle isChecked={isChecked} />
-      <Text color={isChecked ? 'textSecondary' : 'textPrimary'} style={styles.ingredientText}>
-        {amountText !== '' && (
-          <Text
-            variant="bodyStrong"
-            color={isChecked ? 'textSecondary' : 'accent'}
-          >{`${amountText} `}</Text>
-        )}
-        {name}
-        {note !== null && <Text color="textSecondary">, {note}</Text>}
-      </Text>
-    </Pressable>
-  );
-}
+import { TimerAlertNotice } from './timers/timer-alert-notice.tsx';
 
 /** The page before the first step: what to take out. */
 export function PreparationView({ session }: { session: CookSession }): ReactElement {
   const styles = useStyles();
-  const displayOptions = useDisplayOptions(session);
   const hasLargeText = useHasLargeText();
-  const { recipe } = session;
+  const { recipe, strategy } = session;
   const equipmentNames = [...new Set(getSteps(session).flatMap((step) => step.equipment))];
 
   return (
@@ -62,18 +32,20 @@ export function PreparationView({ session }: { session: CookSession }): ReactEle
           <Text variant="bodyStrong">{recipe.title}</Text>
           <Text variant="small" color="textSecondary">
             {describeCookRequest(session)}
+            {strategy.totalMinutes !== null && ` · ${formatDuration(strategy.totalMinutes * 60)}`}
           </Text>
           <FinishTime session={session} />
         </View>
         {!hasLargeText && <RecipeImage image={recipe.image} style={styles.image} />}
       </View>
+      {session.timers.length > 0 && <TimerAlertNotice />}
       {equipmentNames.length > 0 && (
         <View style={styles.section}>
           <SectionHeader title="Equipment" size="small" />
           <View style={styles.equipmentList}>
             {equipmentNames.map((name) => (
               <View key={name} style={styles.equipment}>
-                <Text variant="bodyMedium">{name}</Text>
+                <Text variant="bodyMedium">{name.replaceAll('-', ' ')}</Text>
               </View>
             ))}
           </View>
@@ -81,11 +53,7 @@ export function PreparationView({ session }: { session: CookSession }): ReactEle
       )}
       <View style={styles.section}>
         <SectionHeader title="Ingredients" size="small" />
-        <ListGroup>
-          {recipe.ingredients.map((ingredient) => (
-            <IngredientRow key={ingredient.key} {...formatIngredient(ingredient, displayOptions)} />
-          ))}
-        </ListGroup>
+        <IngredientChecklist session={session} />
       </View>
       <ListGroup>
         <ReadAloudRow />
@@ -98,7 +66,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: SPACING.screen, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   labels: { flex: 1, gap: 2 },
-  ingredientText: { flex: 1 },
   image: { width: 100, height: 100, borderRadius: RADII.card },
   section: { gap: SPACING.sm },
   equipmentList: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
@@ -107,13 +74,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 7,
     borderRadius: RADII.field,
     backgroundColor: colors.fill,
-  },
-  ingredient: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 48,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
   },
 }));

@@ -10,7 +10,7 @@ import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING, THEMES } from '../../ui/theme/tokens.ts';
 import { ColorSchemeOverride } from '../../ui/theme/use-theme.ts';
-import type { CookSnapshot } from './session/cook-machine.ts';
+import type { CookSnapshot } from '@weeknight/core/cooking/cook-machine.ts';
 import { useCookSnapshot } from './session/use-cook-session.ts';
 
 function describeProgress({ value: phase, context: session }: CookSnapshot): string {

@@ -7,10 +7,14 @@ import { findStepHeading, pressDialogButton, renderCookMode } from './test/rende
 
 const RECIPE_PATH = '/recipe/burst-tomato-spaghetti';
 
-async function cookToEnd() {
+async function finishSteps() {
   await pressControl('button', 'Let’s cook');
   while (screen.queryByRole('button', { name: 'Next' })) await pressControl('button', 'Next');
   await pressControl('button', 'Finish');
+}
+
+async function cookToEnd() {
+  await finishSteps();
   await pressControl('button', 'Mark cooked');
 }
 
@@ -112,4 +116,48 @@ test('"Mark cooked" asks first while a timer runs', async () => {
   await pressControl('button', 'Mark cooked');
 
   expect(fakes.dialogPresenter.getDialog()?.title).toBe('The Rest timer is still running');
+});
+
+test('after a restart Recipe Detail resumes a session for 6 with its servings', async () => {
+  const app = await renderApp({ path: RECIPE_PATH });
+  await pressControl('button', 'Increase servings');
+  await pressControl('button', 'Increase servings');
+  await pressControl('button', 'Start cooking');
+  await restartApp(app, RECIPE_PATH);
+  await screen.findByText('6 servings');
+
+  await pressControl('button', 'Resume cooking');
+
+  expect(await screen.findByText(/Quickest · 6 servings/)).toBeVisible();
+});
+
+describe('a session that was finished on January 12 and left open until the next day', () => {
+  async function finishYesterday() {
+    const app = await renderApp({
+      path: RECIPE_PATH,
+      prepare: ({ fakes }) => fakes.clock.setTime(new Date(2027, 0, 12, 18).getTime()),
+    });
+    await pressControl('button', 'Start cooking');
+    await finishSteps();
+    app.fakes.clock.setTime(new Date(2027, 0, 13, 18).getTime());
+    return app;
+  }
+
+  test('is marked cooked on January 12', async () => {
+    await finishYesterday();
+
+    await pressControl('button', 'Mark cooked');
+
+    expect(await screen.findByText('Cooked on Jan 12')).toBeVisible();
+  });
+
+  test('can be marked cooked when another starts', async () => {
+    const app = await restartApp(await finishYesterday(), '/recipe/chicken-adobo');
+
+    await pressControl('button', 'Start cooking');
+    await pressDialogButton(app, 'Mark cooked');
+
+    await restartApp(app, RECIPE_PATH);
+    expect(await screen.findByText('Cooked on Jan 12')).toBeVisible();
+  });
 });

@@ -5,8 +5,19 @@ import { useConfirm } from '../../hooks/use-confirm.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { navigateBack } from '../../ui/navigate-back.ts';
-import type { CookSnapshot } from './session/cook-machine.ts';
+import type { CookSnapshot } from '@weeknight/core/cooking/cook-machine.ts';
+import { useCookStore } from './session/use-cook-session.ts';
 import { useEndSession } from './session/use-end-session.ts';
+
+const LEAVE_DIALOG = {
+  title: 'Leave Cook Mode?',
+  message: 'Finish later keeps your step and your timers running. Stop cooking clears them.',
+  actions: [
+    { label: 'Finish later', value: 'suspended' as const },
+    { label: 'Stop cooking', value: 'abandoned' as const, isDestructive: true },
+  ],
+  cancelLabel: 'Keep cooking',
+};
 
 /** Returns the close button's handler. It asks first unless the cook has made no progress. */
 export function useCloseCookMode({
@@ -14,25 +25,19 @@ export function useCloseCookMode({
   context: session,
 }: CookSnapshot): () => Promise<void> {
   const { dialogPresenter } = useServices();
+  const store = useCookStore();
   const endSession = useEndSession();
 
-  function askToLeave(): Promise<'suspend' | 'abandon' | null> {
-    return dialogPresenter.showDialog({
-      title: 'Leave Cook Mode?',
-      message: 'Finish later keeps your step and your timers running. Stop cooking clears them.',
-      actions: [
-        { label: 'Finish later', value: 'suspend' },
-        { label: 'Stop cooking', value: 'abandon', isDestructive: true },
-      ],
-      cancelLabel: 'Keep cooking',
-    });
-  }
-
   return async () => {
-    const hasProgress = phase !== 'preparing' || session.timers.some(isTimerActive);
-    const choice = hasProgress ? await askToLeave() : 'abandon';
-    if (choice === 'abandon') endSession('abandoned');
+    const hasProgress =
+      phase !== 'preparing' ||
+      session.timers.some(isTimerActive) ||
+      session.checkedIngredientKeys.length > 0;
+    store.sendEvent({ type: 'setSuspended', isSuspended: true });
+    const choice = hasProgress ? await dialogPresenter.showDialog(LEAVE_DIALOG) : 'abandoned';
+    if (choice === 'abandoned') endSession('abandoned');
     if (choice) navigateBack();
+    else store.sendEvent({ type: 'setSuspended', isSuspended: false });
   };
 }
 

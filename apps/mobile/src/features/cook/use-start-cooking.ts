@@ -1,4 +1,5 @@
 import type { CookRequest } from '@weeknight/core/cooking/cook-session.ts';
+import { isTimerPending } from '@weeknight/core/cooking/step-timer.ts';
 import { router } from 'expo-router';
 import { useServices } from '../../services/services-provider.tsx';
 import { describeCookRequest } from './describe-cook-request.ts';
@@ -19,8 +20,11 @@ export function useStartCooking(): (request: CookRequest) => void {
   const store = useCookStore();
   const endSession = useEndSession();
 
-  function startSession(request: CookRequest): void {
-    endSession('abandoned');
+  function startSession(
+    request: CookRequest,
+    previousStatus: 'done' | 'abandoned' = 'abandoned',
+  ): void {
+    endSession(previousStatus);
     store.startSession(request);
     router.navigate('/cook');
   }
@@ -39,10 +43,28 @@ export function useStartCooking(): (request: CookRequest) => void {
     if (choice === 'replace') startSession(request);
   }
 
+  async function resolveFinishedSession(
+    finished: CookRequest,
+    request: CookRequest,
+  ): Promise<void> {
+    const status = await dialogPresenter.showDialog<'done' | 'abandoned'>({
+      title: `Did you cook ${finished.recipe.title}?`,
+      message: 'You finished its steps but didn’t mark it cooked.',
+      actions: [
+        { label: 'Mark cooked', value: 'done' },
+        { label: 'Didn’t cook it', value: 'abandoned', isDestructive: true },
+      ],
+      cancelLabel: 'Cancel',
+    });
+    if (status) startSession(request, status);
+  }
+
   return (request) => {
     const unfinished = store.getSession();
     if (!unfinished) startSession(request);
     else if (isSameRequest(unfinished, request)) router.navigate('/cook');
+    else if (unfinished.finishedAt !== null && !unfinished.timers.some(isTimerPending))
+      void resolveFinishedSession(unfinished, request);
     else void resolveConflict(unfinished, request);
   };
 }

@@ -71,8 +71,7 @@ export function HandsFreeToggle({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
-    flexShrink: 1,
-    width: 240,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

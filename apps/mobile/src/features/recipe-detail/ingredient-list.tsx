@@ -1,9 +1,14 @@
-import { formatIngredient } from '@weeknight/core/ingredients/format-ingredient.ts';
-import type { DisplayOptions } from '@weeknight/core/quantities/scale.ts';
+import {
+  formatIngredient,
+  type FormattedIngredient,
+} from '@weeknight/core/ingredients/format-ingredient.ts';
+import { groupIngredients } from '@weeknight/core/ingredients/group-ingredients.ts';
+import { getScaleFactor } from '@weeknight/core/quantities/scale.ts';
 import { MAX_SERVINGS, MIN_SERVINGS, type Recipe } from '@weeknight/core/recipes/recipe.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAccount } from '../../hooks/use-account.ts';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -11,25 +16,34 @@ import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import type { RecipeSelection } from './use-recipe-selection.ts';
 
-/** From this scale on, the food no longer fits the recipe's pans and times. */
-const LARGE_BATCH_SCALE_FACTOR = 2;
-
 interface IngredientListProps {
   recipe: Recipe;
   selection: RecipeSelection;
-  displayOptions: DisplayOptions;
 }
 
-export function IngredientList({
-  recipe,
-  selection,
-  displayOptions,
-}: IngredientListProps): ReactElement {
+function IngredientRow({ amountText, name, note }: FormattedIngredient): ReactElement {
+  return (
+    <View accessible role="listitem" style={useStyles().row}>
+      <Text>
+        {amountText !== '' && <Text variant="bodyStrong" color="accent">{`${amountText} `}</Text>}
+        <Text variant="bodyMedium">{name}</Text>
+        {note !== null && <Text color="textSecondary">, {note}</Text>}
+      </Text>
+    </View>
+  );
+}
+
+export function IngredientList({ recipe, selection }: IngredientListProps): ReactElement {
   const styles = useStyles();
+  const displayOptions = {
+    scaleFactor: getScaleFactor(recipe.servings, selection.servings),
+    unitSystem: useAccount().user.units,
+  };
   return (
     <View style={styles.section}>
       <SectionHeader
         title="Ingredients"
+        subtitle={displayOptions.scaleFactor === 1 ? recipe.yieldText : undefined}
         trailing={
           <Stepper
             label="servings"
@@ -42,32 +56,28 @@ export function IngredientList({
         }
       />
       <View role="list" aria-label="Ingredients">
-        {recipe.ingredients.map((ingredient) => {
-          const { amountText, name, note } = formatIngredient(ingredient, displayOptions);
-          return (
-            <View key={ingredient.key} accessible role="listitem" style={styles.row}>
-              <Text>
-                {amountText !== '' && (
-                  <Text variant="bodyStrong" color="accent">{`${amountText} `}</Text>
-                )}
-                <Text variant="bodyMedium">{name}</Text>
-                {note !== null && <Text color="textSecondary">, {note}</Text>}
+        {groupIngredients(recipe.ingredients).map(({ heading, ingredients }, index) => (
+          <Fragment key={index}>
+            {heading !== undefined && (
+              <Text role="heading" variant="eyebrow" color="textSecondary" style={styles.group}>
+                {heading}
               </Text>
-            </View>
-          );
-        })}
+            )}
+            {ingredients.map((ingredient) => (
+              <IngredientRow
+                key={ingredient.key}
+                {...formatIngredient(ingredient, displayOptions)}
+              />
+            ))}
+          </Fragment>
+        ))}
       </View>
-      {displayOptions.scaleFactor >= LARGE_BATCH_SCALE_FACTOR && (
-        <Text variant="small" color="textSecondary">
-          The times are for {formatCount(recipe.servings, 'serving')}. Use your largest pans or cook
-          in batches, and allow a little longer.
-        </Text>
-      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  section: { gap: SPACING.sm, marginTop: SPACING.sm },
+  section: { gap: 2, marginBottom: SPACING.sm },
+  group: { marginTop: SPACING.lg },
   row: { paddingVertical: 10, borderBottomWidth: 1, borderColor: colors.border },
 }));

@@ -62,6 +62,29 @@ describe('servings and strategy', () => {
     expect(await screen.findByText(/^Ready at (6|18):07/)).toBeOnTheScreen();
   });
 
+  test('Recipe Detail and Cook Mode agree on the ready time for 12', async () => {
+    await renderApp({
+      path: '/recipe/chicken-adobo',
+      session: { profile: { defaultServings: 12 } },
+      prepare: ({ fakes }) => jest.spyOn(fakes.clock, 'getTime').mockReturnValue(Date.now()),
+    });
+    const readyText = (await screen.findByText(/^Ready at/)).children.join('');
+
+    await pressControl('button', 'Start cooking');
+    await screen.findByText('Get ready');
+
+    expect(screen.getAllByText(/^Ready at/).at(-1)).toHaveTextContent(readyText);
+  });
+
+  test('a step that 12 servings do not fit says "In 3 batches"', async () => {
+    await renderApp({
+      path: '/recipe/chicken-adobo',
+      session: { profile: { defaultServings: 12 } },
+    });
+
+    expect((await screen.findAllByText('In 3 batches'))[0]).toBeOnTheScreen();
+  });
+
   test('an invalid strategy parameter selects Quickest', async () => {
     await renderApp({ path: `${PASTA_PATH}?strategy=slowest` });
 

@@ -8,9 +8,10 @@ import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { CookedSummary } from '../cook/history/cooked-summary.tsx';
 
-function describeOrigin({ source, sourceUrl, cuisine }: CatalogRecipe): string | null {
-  if (source !== 'import') return cuisine;
-  return sourceUrl ? `From ${getSiteName(sourceUrl)}` : 'Your recipe';
+function describeOrigin(recipe: CatalogRecipe): string | null {
+  if (recipe.source !== 'import' || recipe.requiresEntitlement) return recipe.cuisine;
+  const sourceName = recipe.sourceName || (recipe.sourceUrl && getSiteName(recipe.sourceUrl));
+  return sourceName ? `From ${sourceName}` : 'Your recipe';
 }
 
 /** `children` are the banners below the description. */
@@ -35,7 +36,11 @@ export function RecipeHeading({
           {recipe.title}
         </Text>
       </View>
-      {recipe.description !== null && <Text color="textSecondary">{recipe.description}</Text>}
+      {recipe.description !== null && (
+        <Text variant="small" color="textSecondary">
+          {recipe.description}
+        </Text>
+      )}
       {dietaryText !== '' && <Text variant="smallStrong">{dietaryText}</Text>}
       {children}
     </View>
@@ -43,7 +48,7 @@ export function RecipeHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.sm },
+  heading: { gap: 6 },
   title: { gap: SPACING.xs },
   origin: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

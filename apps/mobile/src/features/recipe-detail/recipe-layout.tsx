@@ -17,7 +17,7 @@ import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography.ts';
 
-const HERO_HEIGHT_RATIO = 0.42;
+const HERO_HEIGHT_RATIO = 0.31;
 const BAR_HEIGHT = 56;
 const BAR_FADE_DISTANCE = 48;
 
@@ -28,7 +28,7 @@ interface RecipeLayoutProps {
   children: ReactNode;
 }
 
-/** A page that scrolls over the recipe's picture, under a navigation bar that fades in. */
+/** A page that scrolls over the recipe's image, under a navigation bar that fades in. */
 export function RecipeLayout({
   recipe,
   trailing,
@@ -42,7 +42,7 @@ export function RecipeLayout({
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  // The picture scrolls at half speed, and grows to fill an overscroll.
+  // The image scrolls at half speed, and grows to fill an overscroll.
   const heroStyle = useAnimatedStyle(() => ({
     transform: [
       { translateY: scrollOffset.get() / 2 },

@@ -1,10 +1,12 @@
-import type { DisplayOptions } from '@weeknight/core/quantities/scale.ts';
-import { formatStepText } from '@weeknight/core/ingredients/format-step-text.ts';
-import type { Step } from '@weeknight/core/recipes/recipe.ts';
+import { describeDivision, formatInstructions } from '@weeknight/core/recipes/format-step.ts';
+import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
+import type { CookStep } from '@weeknight/core/recipes/scale-strategy.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
+import Layers from 'lucide-react-native/icons/layers';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../hooks/use-account.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -12,32 +14,48 @@ import { SPACING } from '../../ui/theme/tokens.ts';
 import type { StrategyTone } from './strategy-switch.tsx';
 
 interface StepListProps {
-  steps: Step[];
+  recipe: Recipe;
+  steps: CookStep[];
   tone: StrategyTone;
-  displayOptions: DisplayOptions;
 }
 
-export function StepList({ steps, tone, displayOptions }: StepListProps): ReactElement {
+function StepItem({
+  recipe,
+  step,
+  tone,
+}: Omit<StepListProps, 'steps'> & { step: CookStep }): ReactElement {
+  const { units } = useAccount().user;
+  const divisionText = describeDivision(step);
+  return (
+    <View accessible role="listitem" style={styles.step}>
+      <Text variant="heading" color={tone} style={styles.number}>
+        {step.sourceOrder}
+      </Text>
+      <View style={styles.body}>
+        <View style={styles.labels}>
+          <Text variant="subheading">{step.label}</Text>
+          {step.timerSeconds !== null && (
+            <Badge label={formatDuration(step.timerSeconds)} tone={tone} icon={Timer} />
+          )}
+          {divisionText !== null && <Badge label={divisionText} tone="highlight" icon={Layers} />}
+        </View>
+        <Text>{formatInstructions(recipe, step, units)}</Text>
+      </View>
+    </View>
+  );
+}
+
+/** A step that is repeated for each batch is listed once. */
+export function StepList({ recipe, steps, tone }: StepListProps): ReactElement {
   return (
     <View style={styles.section}>
       <SectionHeader title="Steps" />
       <View role="list" aria-label="Steps" style={styles.list}>
-        {steps.map((step) => (
-          <View key={step.order} accessible role="listitem" style={styles.step}>
-            <Text variant="heading" color={tone} style={styles.number}>
-              {step.order}
-            </Text>
-            <View style={styles.body}>
-              <View style={styles.labels}>
-                <Text variant="subheading">{step.label}</Text>
-                {step.timerSeconds !== null && (
-                  <Badge label={formatDuration(step.timerSeconds)} tone={tone} icon={Timer} />
-                )}
-              </View>
-              <Text>{formatStepText(step.text, displayOptions)}</Text>
-            </View>
-          </View>
-        ))}
+        {steps
+          .filter(({ batchNumber }) => (batchNumber ?? 1) === 1)
+          .map((step) => (
+            <StepItem key={step.sourceOrder} recipe={recipe} step={step} tone={tone} />
+          ))}
       </View>
     </View>
   );
@@ -54,6 +72,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
+    rowGap: 2,
     minHeight: 30,
   },
 });

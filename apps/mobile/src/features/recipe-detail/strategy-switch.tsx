@@ -6,6 +6,7 @@ import {
   type StrategyName,
   type StrategySummary,
 } from '@weeknight/core/recipes/recipe.ts';
+import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import Droplets from 'lucide-react-native/icons/droplets';
@@ -21,6 +22,7 @@ import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography.ts';
 import { useTheme } from '../../ui/theme/use-theme.ts';
+import type { RecipeSelection } from './use-recipe-selection.ts';
 
 export type StrategyTone = 'accent' | 'success';
 export const STRATEGY_TONES: Record<StrategyName, StrategyTone> = {
@@ -32,8 +34,9 @@ const TIMING = { duration: 220 };
 
 interface StrategySwitchProps {
   recipe: CatalogRecipe;
-  value: StrategyName;
-  onChange: (strategyName: StrategyName) => void;
+  selection: RecipeSelection;
+  /** The equipment at the selected servings. */
+  strategies: Record<StrategyName, { equipment: EquipmentCounts }>;
 }
 
 function describeEquipment({ pans, boards, bowls }: EquipmentCounts): string {
@@ -43,8 +46,13 @@ function describeEquipment({ pans, boards, bowls }: EquipmentCounts): string {
   return phrases.join(', ') || 'No pans or bowls';
 }
 
-export function StrategySwitch({ recipe, value, onChange }: StrategySwitchProps): ReactElement {
+export function StrategySwitch({
+  recipe,
+  selection,
+  strategies,
+}: StrategySwitchProps): ReactElement {
   const styles = useStyles();
+  const value = selection.strategyName;
   const borderColor = useTheme().colors[STRATEGY_TONES[value]];
   const thumbStyle = useAnimatedStyle(() => ({
     left: withTiming(value === 'quickest' ? '0%' : '50%', TIMING),
@@ -56,7 +64,7 @@ export function StrategySwitch({ recipe, value, onChange }: StrategySwitchProps)
 
   function selectStrategy(strategyName: StrategyName): void {
     playSelectionHaptic();
-    onChange(strategyName);
+    selection.setStrategyName(strategyName);
   }
 
   return (
@@ -71,7 +79,13 @@ export function StrategySwitch({ recipe, value, onChange }: StrategySwitchProps)
             style={styles.option}
             onPress={() => selectStrategy(name)}
           >
-            <StrategyLabels name={name} strategy={recipe.strategies[name]} />
+            <StrategyLabels
+              name={name}
+              strategy={{
+                equipment: strategies[name].equipment,
+                totalMinutes: getTotalMinutes(recipe, name, selection.servings),
+              }}
+            />
           </Pressable>
         ))}
       </View>
@@ -134,7 +148,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     width: '50%',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
-    paddingVertical: SPACING.md,
+    paddingVertical: 10,
   },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   nameText: { flexShrink: 1 },

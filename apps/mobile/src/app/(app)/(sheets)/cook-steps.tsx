@@ -1,1 +1,1 @@
-export { StepsSheet as default } from '../../../features/cook/steps/steps-sheet.tsx';
+export { StepsSheet as default } from '../../../features/cook/steps-sheet.tsx';

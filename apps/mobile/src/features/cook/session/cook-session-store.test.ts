@@ -1,7 +1,7 @@
 import { DeviceStorage } from '@weeknight/client/storage/device-storage.ts';
 import { FakeClock } from '../../../../../../dev/fakes/client/fake-clock.ts';
 import { FakeStorage } from '../../../../../../dev/fakes/client/fake-storage.ts';
-import { SAMPLE_RECIPE } from '../test/sample-recipe.ts';
+import { SAMPLE_RECIPE } from '@weeknight/core/cooking/test/sample-recipe.ts';
 import { CookSessionStore } from './cook-session-store.ts';
 
 function startSession() {

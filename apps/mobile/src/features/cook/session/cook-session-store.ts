@@ -7,10 +7,14 @@ import {
   type CookSession,
 } from '@weeknight/core/cooking/cook-session.ts';
 import type { Clock } from '@weeknight/core/time/clock.ts';
-import { createActor, type Snapshot } from 'xstate';
+import type { Snapshot } from 'xstate';
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '../../../services/services.ts';
-import { cookMachine, type CookActor, type CookEvent } from './cook-machine.ts';
+import {
+  createCookActor,
+  type CookActor,
+  type CookEvent,
+} from '@weeknight/core/cooking/cook-machine.ts';
 
 type PersistedSnapshot = Snapshot<unknown> & { context: CookSession };
 
@@ -26,13 +30,13 @@ export class CookSessionStore {
     this.clock = clock;
     this.storage = storage;
     const snapshot = storage.read(SESSION_KEY);
-    if (snapshot) this.startActor(createActor(cookMachine, { input: snapshot.context, snapshot }));
+    if (!snapshot) return;
+    this.startActor(createCookActor(snapshot.context, snapshot));
+    this.sendEvent({ type: 'setSuspended', isSuspended: true });
   }
 
   startSession(request: CookRequest): void {
-    this.startActor(
-      createActor(cookMachine, { input: createCookSession(request, this.clock.getTime()) }),
-    );
+    this.startActor(createCookActor(createCookSession(request, this.clock.getTime())));
   }
 
   getSession(): CookSession | undefined {

@@ -1,4 +1,4 @@
-import type { CookSnapshot } from './cook-machine.ts';
+import type { CookSnapshot } from '@weeknight/core/cooking/cook-machine.ts';
 
 /** Returns the step index, extended by -1 for the preparation page and the step count for the finish page. */
 export function getPageIndex({ value: phase, context: session }: CookSnapshot): number {

@@ -2,7 +2,7 @@ import { useSelector } from '@xstate/react';
 import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
-import type { CookActor, CookSnapshot } from './cook-machine.ts';
+import type { CookActor, CookSnapshot } from '@weeknight/core/cooking/cook-machine.ts';
 import type { CookSessionStore } from './cook-session-store.ts';
 
 export const CookStoreContext = createContext<CookSessionStore | null>(null);

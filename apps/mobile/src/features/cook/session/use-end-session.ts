@@ -1,3 +1,4 @@
+import { getCookedTime } from '@weeknight/core/cooking/cook-session.ts';
 import { useServices } from '../../../services/services-provider.tsx';
 import { useRecordCooking } from '../../plan/use-record-cooking.ts';
 import { useCookStore } from './use-cook-session.ts';
@@ -10,7 +11,7 @@ export function useEndSession(): (status: 'done' | 'abandoned') => void {
   return (status) => {
     const session = store.getSession();
     if (!session) return;
-    if (status === 'done') recordCooking(session, clock.getTime());
+    if (status === 'done') recordCooking(session, getCookedTime(session, clock.getTime()));
     store.deleteSession();
   };
 }

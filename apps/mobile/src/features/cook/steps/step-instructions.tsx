@@ -1,94 +1,111 @@
-import { useState, type ReactElement } from 'react';
-import { Text as NativeText, ScrollView, useWindowDimensions, View } from 'react-native';
+import { highlightIngredients } from '@weeknight/core/cooking/highlight-ingredients.ts';
+import type { FormattedIngredient } from '@weeknight/core/ingredients/format-ingredient.ts';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Text as NativeText, ScrollView, useWindowDimensions } from 'react-native';
 import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
-import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
-import { MAX_CONTROL_FONT_SCALE, TEXT_VARIANTS } from '../../../ui/theme/typography.ts';
-import type { FormattedStep } from './format-step.ts';
+import { SPACING } from '../../../ui/theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
+import { StepAmounts, type AmountsLayout } from './step-amounts.tsx';
 
-const MIN_FONT_SIZE = 20;
-const FONT_SIZES = [TEXT_VARIANTS.cookStep.fontSize, 27, 24, 22];
-const LINE_HEIGHT_RATIO = 1.26;
-/** Larger sizes for a short step without a timer, on a screen that fits their longest words. */
-const ENLARGEMENTS = [
-  { fontSize: 42, maxTextLength: 80, minWidth: 375 },
-  { fontSize: 36, maxTextLength: 130, minWidth: 340 },
-];
-
-/** The no-break space keeps each quantity on one line with its unit. */
-function joinAmounts(amounts: string[]): string {
-  return amounts.map((amount) => amount.replace(' ', '\u00A0')).join(' · ');
+interface Layout {
+  fontSize: number;
+  amountsLayout: AmountsLayout;
 }
+
+const LINE_HEIGHT_RATIO = 1.26;
+/** The height that an enlarged layout leaves for the timeline below it. */
+const OUTLOOK_HEIGHT = 130;
+/** For a step without a timer, on a screen that fits the longest words of a short text. */
+const ENLARGED_LAYOUTS: (Layout & { maxTextLength: number; minWidth: number })[] = [
+  { fontSize: 38, amountsLayout: 'tiles', maxTextLength: 80, minWidth: 360 },
+  { fontSize: 30, amountsLayout: 'tiles', maxTextLength: Infinity, minWidth: 0 },
+  { fontSize: 27, amountsLayout: 'tiles', maxTextLength: Infinity, minWidth: 0 },
+];
+const LAYOUTS: Layout[] = [
+  { fontSize: 30, amountsLayout: 'chips' },
+  { fontSize: 27, amountsLayout: 'denseChips' },
+  { fontSize: 24, amountsLayout: 'denseChips' },
+  { fontSize: 22, amountsLayout: 'denseChips' },
+];
+const SMALLEST_LAYOUT: Layout = { fontSize: 20, amountsLayout: 'inline' };
 
 interface StepInstructionsProps {
-  step: FormattedStep;
+  text: string;
+  divisionText: string | null;
+  amounts: FormattedIngredient[];
   availableHeight: number;
   canEnlarge: boolean;
+  /** Called if even the smallest layout exceeds `availableHeight`. */
+  onOverflow: () => void;
 }
 
-/** A hands-free cook cannot scroll, so the text takes the largest size that fits `availableHeight`. */
+/** A hands-free cook cannot scroll, so this takes the largest layout that fits `availableHeight`. */
 export function StepInstructions({
-  step,
+  text,
+  divisionText,
+  amounts,
   availableHeight,
   canEnlarge,
+  onOverflow,
 }: StepInstructionsProps): ReactElement {
   const styles = useStyles();
-  const [heightsByFontSize, setHeightsByFontSize] = useState<Record<number, number>>({});
+  const [heights, setHeights] = useState(new Map<Layout, number>());
   const { width, fontScale } = useWindowDimensions();
-  const enlargedSizes = ENLARGEMENTS.filter(
-    ({ maxTextLength, minWidth }) =>
-      canEnlarge && step.text.length <= maxTextLength && width >= minWidth * fontScale,
-  ).map((enlargement) => enlargement.fontSize);
-  const fontSize =
-    [...enlargedSizes, ...FONT_SIZES].find(
-      (size) => (heightsByFontSize[size] ?? 0) <= availableHeight,
-    ) ?? MIN_FONT_SIZE;
-  const isDense = fontSize < TEXT_VARIANTS.cookStep.fontSize;
-  const isMinimal = fontSize === MIN_FONT_SIZE;
-  const isOverflowing = (heightsByFontSize[fontSize] ?? 0) > availableHeight;
-  const hasAmounts = step.amounts.length > 0;
+  const getHeight = (candidate: Layout): number => heights.get(candidate) ?? 0;
+  const layout =
+    ENLARGED_LAYOUTS.find(
+      (candidate) =>
+        canEnlarge &&
+        text.length <= candidate.maxTextLength &&
+        width >= candidate.minWidth * fontScale &&
+        getHeight(candidate) <= availableHeight - OUTLOOK_HEIGHT,
+    ) ??
+    LAYOUTS.find((candidate) => getHeight(candidate) <= availableHeight) ??
+    SMALLEST_LAYOUT;
+  const { fontSize, amountsLayout } = layout;
+  const isOverflowing = getHeight(layout) > availableHeight;
+  useEffect(() => {
+    if (isOverflowing) onOverflow();
+  }, [isOverflowing, onOverflow]);
+  const segments = highlightIngredients(
+    text,
+    amounts.map(({ name }) => name),
+  );
 
   return (
     <ScrollView
+      // Each layout is measured, also one whose height equals the previous one's.
+      key={`${fontSize} ${amountsLayout}`}
       alwaysBounceVertical={false}
       indicatorStyle="white"
       persistentScrollbar
       onContentSizeChange={(_width, height) =>
-        setHeightsByFontSize((heights) => ({ ...heights, [fontSize]: height }))
+        setHeights((current) => new Map(current).set(layout, height))
       }
       style={[styles.scroll, isOverflowing && styles.overflowing]}
       contentContainerStyle={styles.content}
     >
+      {divisionText !== null && (
+        <Text variant="bodyStrong" color="highlight" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {divisionText}
+        </Text>
+      )}
       <Text
         variant="cookStep"
         style={{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }}
       >
-        {step.segments.map(({ text, isIngredient }, index) =>
-          isIngredient ? (
+        {segments.map((segment, index) =>
+          segment.isIngredient ? (
             <NativeText key={index} style={styles.ingredient}>
-              {text}
+              {segment.text}
             </NativeText>
           ) : (
-            text
+            segment.text
           ),
         )}
       </Text>
-      {hasAmounts && isMinimal && (
-        <Text variant="smallStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {joinAmounts(step.amounts)}
-        </Text>
-      )}
-      {hasAmounts && !isMinimal && (
-        <View style={styles.amounts}>
-          {step.amounts.map((amount, index) => (
-            <View key={index} style={[styles.amount, isDense && styles.denseAmount]}>
-              <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-                {amount}
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
+      {amounts.length > 0 && <StepAmounts amounts={amounts} layout={amountsLayout} />}
     </ScrollView>
   );
 }
@@ -98,13 +115,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   overflowing: { borderBottomWidth: 1, borderColor: colors.border },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
   ingredient: { color: colors.accent },
-  amounts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  amount: {
-    flexShrink: 1,
-    paddingHorizontal: 14,
-    paddingVertical: 7,
-    borderRadius: RADII.field,
-    backgroundColor: colors.fill,
-  },
-  denseAmount: { paddingHorizontal: 10, paddingVertical: 3 },
 }));

@@ -1,72 +1,89 @@
 import { findTimer, getSteps, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
-import { EQUIPMENT } from '@weeknight/core/recipes/equipment.ts';
-import { formatStepText } from '@weeknight/core/ingredients/format-step-text.ts';
-import type { Step } from '@weeknight/core/recipes/recipe.ts';
+import { getEquipment } from '@weeknight/core/recipes/equipment.ts';
+import {
+  describeDivisionInstruction,
+  formatInstructions,
+  formatStepAmounts,
+} from '@weeknight/core/recipes/format-step.ts';
+import type { CookStep } from '@weeknight/core/recipes/scale-strategy.ts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../../hooks/use-account.ts';
 import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
 import { MIN_TIMER_PANEL_HEIGHT, TimerPanel } from '../timers/timer-panel.tsx';
-import { useDisplayOptions } from '../use-display-options.ts';
 import { FinishTime } from './finish-time.tsx';
-import { formatStep } from './format-step.ts';
-import { NextStepPreview } from './next-step-preview.tsx';
+import { describeAmount } from './step-amounts.tsx';
 import { StepInstructions } from './step-instructions.tsx';
+import { CleanupNotice, WaitNotice } from './step-notices.tsx';
+import { StepOutlook } from './step-outlook.tsx';
 import { useReadAloud } from './use-read-aloud.ts';
 
-export function StepView({ session, step }: { session: CookSession; step: Step }): ReactElement {
+export function StepView({
+  session,
+  step,
+}: {
+  session: CookSession;
+  step: CookStep;
+}): ReactElement {
   const [bodyHeight, setBodyHeight] = useState(Infinity);
-  const displayOptions = useDisplayOptions(session);
-  const formattedStep = formatStep(session.recipe, step, displayOptions);
-  const nextStep = getSteps(session)[session.stepIndex + 1];
+  const [isCrowded, setIsCrowded] = useState(false);
+  const { units } = useAccount().user;
+  const text = formatInstructions(session.recipe, step, units);
+  const amounts = formatStepAmounts(session.recipe, step, units);
+  const divisionText = describeDivisionInstruction(step);
   const timer = findTimer(session, session.stepIndex);
-  const stepNumber = session.stepIndex + 1;
   const [equipmentName] = step.equipment;
-  const spokenAmounts =
-    formattedStep.amounts.length > 0 ? ` You need ${formattedStep.amounts.join(', ')}.` : '';
-  useReadAloud(`Step ${stepNumber}. ${formattedStep.text}${spokenAmounts}`);
+  const spokenAmounts = amounts.length > 0 && `You need ${amounts.map(describeAmount).join(', ')}.`;
+  useReadAloud(
+    [`Step ${step.order}.`, divisionText, text, spokenAmounts].filter(Boolean).join(' '),
+  );
 
   return (
     <>
-      <View style={styles.heading}>
-        <Text
-          role="heading"
-          variant="eyebrow"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        >
-          Step {stepNumber} of {getSteps(session).length}
-          {equipmentName && ` · ${EQUIPMENT[equipmentName].shortLabel}`}
-        </Text>
-        <FinishTime session={session} />
+      <View style={styles.header}>
+        <View style={styles.heading}>
+          <Text
+            role="heading"
+            variant="eyebrow"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
+            Step {step.order} of {getSteps(session).length}
+            {equipmentName && ` · ${getEquipment(equipmentName).shortLabel}`}
+          </Text>
+          <FinishTime session={session} />
+        </View>
+        <WaitNotice session={session} pageIndex={session.stepIndex} />
       </View>
       <View
         style={styles.body}
         onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
       >
         <StepInstructions
-          step={formattedStep}
+          text={text}
+          divisionText={divisionText}
+          amounts={amounts}
           canEnlarge={!timer}
           availableHeight={bodyHeight - (timer ? MIN_TIMER_PANEL_HEIGHT : 0)}
+          onOverflow={() => setIsCrowded(true)}
         />
-        {timer && <TimerPanel timer={timer} />}
-        {!timer && nextStep && (
-          <NextStepPreview text={formatStepText(nextStep.text, displayOptions)} />
-        )}
+        {timer ? <TimerPanel timer={timer} /> : <StepOutlook session={session} />}
       </View>
+      {!isCrowded && <CleanupNotice session={session} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
-    paddingHorizontal: SPACING.screen,
   },
   body: { flex: 1 },
 });

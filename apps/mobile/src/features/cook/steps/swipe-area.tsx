@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Direction } from '../use-step-navigation.ts';
+import type { Direction } from '@weeknight/core/cooking/cook-machine.ts';
 
 const ACTIVATION_DISTANCE = 20;
 const MIN_SWIPE_DISTANCE = 56;

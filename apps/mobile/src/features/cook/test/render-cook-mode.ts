@@ -3,7 +3,7 @@ import type { Eye } from '@weeknight/core/gestures/wink-detector.ts';
 import { pressControl } from '../../../test/press-control.ts';
 import { renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { CookSessionStore } from '../session/cook-session-store.ts';
-import { SAMPLE_RECIPE } from './sample-recipe.ts';
+import { SAMPLE_RECIPE } from '@weeknight/core/cooking/test/sample-recipe.ts';
 
 interface CookModeOptions {
   /** Without it, the session is on the preparation page. */

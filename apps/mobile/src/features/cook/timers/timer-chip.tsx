@@ -1,5 +1,6 @@
 import { formatCountdown } from '@weeknight/core/cooking/format-countdown.ts';
 import type { StepTimer, TimerStatus } from '@weeknight/core/cooking/step-timer.ts';
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -16,7 +17,6 @@ import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
 import { useCookStore } from '../session/use-cook-session.ts';
-import { useOpenStep } from '../session/use-open-step.ts';
 import { useRemainingSeconds } from './use-remaining-seconds.ts';
 
 const STATUS_ICONS: Partial<Record<TimerStatus, LucideIcon>> = {
@@ -31,11 +31,10 @@ interface TimerChipProps {
   isNarrow: boolean;
 }
 
-/** A timer outside its own step. It opens that step. */
+/** A timer outside its own step. It opens the timer's sheet. */
 export function TimerChip({ timer, isNarrow }: TimerChipProps): ReactElement {
   const styles = useStyles();
   const store = useCookStore();
-  const openStep = useOpenStep();
   const remainingSeconds = useRemainingSeconds(timer);
   const { name, stepIndex, state } = timer;
   const isExpired = state.status === 'expired';
@@ -47,7 +46,7 @@ export function TimerChip({ timer, isNarrow }: TimerChipProps): ReactElement {
     <View style={[styles.chip, isExpired && styles.expired]}>
       <Pressable
         aria-label={`${name} timer, ${value}${state.status === 'paused' ? ', paused' : ''}`}
-        onPress={() => openStep(stepIndex)}
+        onPress={() => router.navigate({ pathname: '/cook-timer', params: { stepIndex } })}
         style={[styles.content, isStacked && styles.stacked]}
       >
         <View style={styles.label}>

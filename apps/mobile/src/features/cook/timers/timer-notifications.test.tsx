@@ -65,7 +65,7 @@ test('signing out cancels every notification', async () => {
   expect(app.fakes.timerNotifier.getNotifications()).toEqual([]);
 });
 
-test('a tapped notification opens its step from Home', async () => {
+test('a tapped notification opens the current step from Home', async () => {
   const { app } = await renderRunningTimer();
   const { timerNotifier } = app.fakes;
   await pressControl('button', 'Next');
@@ -74,10 +74,10 @@ test('a tapped notification opens its step from Home', async () => {
 
   await act(() => timerNotifier.tapNotification(timerNotifier.getNotifications()[0]!));
 
-  expect(await findStepHeading(1)).toBeVisible();
+  expect(await findStepHeading(2)).toBeVisible();
 });
 
-test('a notification that launches the app opens its step', async () => {
+test('a notification that launches the app opens the current step', async () => {
   const { app, setElapsedSeconds } = await renderRunningTimer();
   const { timerNotifier } = app.fakes;
   await pressControl('button', 'Next');
@@ -87,12 +87,12 @@ test('a notification that launches the app opens its step', async () => {
   timerNotifier.tapNotification(timerNotifier.getNotifications()[0]!);
   await renderApp({ session: null, fakes: app.fakes });
 
-  expect(await findStepHeading(1)).toBeVisible();
+  expect(await findStepHeading(2)).toBeVisible();
 });
 
 test('denied notifications are explained, with a link to the system settings', async () => {
   const { fakes } = await renderWithPermission('denied');
-  await screen.findByText('Notifications are off, so timers only ring while Weeknight is open.');
+  await screen.findByText(/^Notifications are off/);
 
   await pressControl('button', 'Turn on');
 
@@ -107,4 +107,30 @@ test('the exact alarm explanation disappears on return from granting the permiss
   await setAppState('active');
 
   await waitFor(() => expect(screen.queryByText(/timers can ring late/)).toBeNull());
+});
+
+test('the explanation of denied notifications leaves the steps uncovered', async () => {
+  await renderWithPermission('denied');
+  await screen.findByText(/^Notifications are off/);
+
+  await pressControl('button', 'Let’s cook');
+
+  expect(screen.queryByText(/^Notifications are off/)).toBeNull();
+});
+
+test('silent mode is explained only once', async () => {
+  const app = await renderWithPermission('granted');
+  await screen.findByText(/^On silent/);
+  await pressControl('button', 'Got it');
+
+  await restartApp(app, '/cook');
+  await pressControl('checkbox', /spaghetti/);
+
+  expect(screen.queryByText(/^On silent/)).toBeNull();
+});
+
+test('notifications do not alert in the foreground while the app sounds its own alarm', async () => {
+  const { app } = await renderRunningTimer();
+
+  expect(app.fakes.timerNotifier.store.getState().areForegroundAlertsEnabled).toBe(false);
 });

@@ -51,15 +51,28 @@ test('Next names the timer that the next step must wait for', async () => {
   expect(screen.getByRole('button', { name: 'Next' })).toHaveTextContent(/After Spaghetti timer/);
 });
 
-test("the bar on the tabs opens its timer's step", async () => {
+test("a timer's chip opens its controls and keeps the step", async () => {
+  await renderRunningTimer();
+  await pressControl('button', 'Next');
+
+  await pressControl('button', 'Spaghetti timer, 8:00');
+  await pressControl('button', 'Add 1 minute');
+  await pressControl('button', 'Back to cooking');
+
+  expect(await findStepHeading(2)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Spaghetti timer, 9:00' })).toBeVisible();
+});
+
+test('the bar on the tabs leads back to the current step', async () => {
   const { app } = await renderRunningTimer();
   await pressControl('button', 'Next');
   await pressControl('button', 'Leave Cook Mode');
   await pressDialogButton(app, 'Finish later');
 
   await pressControl('button', 'Spaghetti timer, 8:00');
+  await pressControl('button', 'Back to cooking');
 
-  expect(await findStepHeading(1)).toBeVisible();
+  expect(await findStepHeading(2)).toBeVisible();
 });
 
 test('a timer chimes while a tab is showing', async () => {

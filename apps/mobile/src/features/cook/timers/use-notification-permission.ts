@@ -3,14 +3,14 @@ import { useForegroundEffect } from '../../../hooks/use-foreground-effect.ts';
 import { useServices } from '../../../services/services-provider.tsx';
 import type { NotificationPermission } from '../../../services/timer-notifier.ts';
 
-/** Requests the permission on mount if `isRequired`. Returns null until then, or if it is not required. */
-export function useNotificationPermission(isRequired: boolean): NotificationPermission | null {
+/** Requests the permission on mount. Returns null until it is known. */
+export function useNotificationPermission(): NotificationPermission | null {
   const { timerNotifier } = useServices();
   const [permission, setPermission] = useState<NotificationPermission | null>(null);
 
   useEffect(() => {
-    if (isRequired) void timerNotifier.requestPermission().then(setPermission);
-  }, [isRequired, timerNotifier]);
+    void timerNotifier.requestPermission().then(setPermission);
+  }, [timerNotifier]);
 
   useForegroundEffect(() => {
     if (permission) void timerNotifier.getPermission().then(setPermission);

@@ -17,7 +17,7 @@ function getExpiryTime({ state }: StepTimer): number {
 
 /** Announces the latest expired timer, and sounds until it is dismissed or `ALARM_DURATION_MS` has passed. */
 export function useTimerAlarm(session: CookSession | undefined): void {
-  const { alertPlayer, clock } = useServices();
+  const { alertPlayer, clock, timerNotifier } = useServices();
   const announcedExpiryTime = useRef(0);
   const [foregroundTime, setForegroundTime] = useState(() => clock.getTime());
   useForegroundEffect(() => setForegroundTime(clock.getTime()));
@@ -46,4 +46,16 @@ export function useTimerAlarm(session: CookSession | undefined): void {
     const intervalId = setInterval(() => soundAlarm(), REPEAT_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [clock, expiryTime]);
+
+  const hasExpiredTimer = expiryTime > 0;
+  useEffect(
+    () => (hasExpiredTimer ? () => void alertPlayer.stopChime() : undefined),
+    [alertPlayer, hasExpiredTimer],
+  );
+
+  // While this alarm is mounted, a notification in the foreground would sound the same timer twice.
+  useEffect(() => {
+    timerNotifier.setForegroundAlertsEnabled(false);
+    return () => timerNotifier.setForegroundAlertsEnabled(true);
+  }, [timerNotifier]);
 }

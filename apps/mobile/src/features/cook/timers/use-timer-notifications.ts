@@ -3,8 +3,8 @@ import { getPendingEndTime } from '@weeknight/core/cooking/step-timer.ts';
 import { useEffect, useEffectEvent } from 'react';
 import { useForegroundEffect } from '../../../hooks/use-foreground-effect.ts';
 import { useServices } from '../../../services/services-provider.tsx';
-import type { NotificationTarget, TimerNotification } from '../../../services/timer-notifier.ts';
-import { useOpenStep } from '../session/use-open-step.ts';
+import type { TimerNotification } from '../../../services/timer-notifier.ts';
+import { useOpenCookMode } from '../session/use-open-cook-mode.ts';
 import { describeExpiry } from './describe-expiry.ts';
 
 function listNotifications(session: CookSession, currentTime: number): TimerNotification[] {
@@ -15,15 +15,15 @@ function listNotifications(session: CookSession, currentTime: number): TimerNoti
       dueTime,
       title: describeExpiry(timer),
       body: `${session.recipe.title}, step ${timer.stepIndex + 1}`,
-      target: { sessionId: session.id, stepIndex: timer.stepIndex },
+      sessionId: session.id,
     };
   });
 }
 
-/** Keeps one notification per running or scheduled timer, and opens the step of a tapped one. */
+/** Keeps one notification per running or scheduled timer, and opens Cook Mode for a tapped one. */
 export function useTimerNotifications(session: CookSession | undefined): void {
   const { clock, timerNotifier } = useServices();
-  const openStep = useOpenStep();
+  const openCookMode = useOpenCookMode();
 
   function scheduleNotifications(): void {
     timerNotifier.replaceNotifications(session ? listNotifications(session, clock.getTime()) : []);
@@ -34,8 +34,8 @@ export function useTimerNotifications(session: CookSession | undefined): void {
   // A permission that was granted meanwhile applies only to notifications scheduled afterwards.
   useForegroundEffect(scheduleNotifications);
 
-  const handleTap = useEffectEvent(({ sessionId, stepIndex }: NotificationTarget) => {
-    if (sessionId === session?.id) openStep(stepIndex);
+  const handleTap = useEffectEvent((sessionId: string) => {
+    if (sessionId === session?.id) openCookMode();
   });
   useEffect(() => timerNotifier.subscribeToTaps((target) => handleTap(target)), [timerNotifier]);
 }

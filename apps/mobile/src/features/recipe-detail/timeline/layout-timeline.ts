@@ -1,5 +1,8 @@
-import { EQUIPMENT } from '@weeknight/core/recipes/equipment.ts';
-import type { Timeline, TimelineEntry } from '@weeknight/core/recipes/timeline.ts';
+import {
+  getRowTitle,
+  type Timeline,
+  type TimelineEntry,
+} from '@weeknight/core/recipes/timeline.ts';
 
 const MIN_BAR_WIDTH = 6;
 const MAX_TITLE_WIDTH = 66;
@@ -76,21 +79,16 @@ function addBar(lanes: ChartBar[][], layouts: ChartBar[]): void {
   else lanes.push(layouts.slice(0, 1));
 }
 
-function getRowTitle({ step }: TimelineEntry): string {
-  const [equipmentName] = step.equipment;
-  return equipmentName ? EQUIPMENT[equipmentName].shortLabel : 'Counter';
-}
-
 /** Returns the width of the column of row titles at the default text size. */
 export function getTitleWidth({ entries }: Timeline): number {
-  const characterCount = Math.max(...entries.map((entry) => getRowTitle(entry).length));
+  const characterCount = Math.max(...entries.map((entry) => getRowTitle(entry.step).length));
   return Math.min(MAX_TITLE_WIDTH, (characterCount + 1) * CHARACTER_WIDTH);
 }
 
 export function layoutTimeline({ entries, totalSeconds }: Timeline, size: ChartSize): ChartRow[] {
   const lanesByTitle = new Map<string, ChartBar[][]>();
   for (const entry of entries) {
-    const title = getRowTitle(entry);
+    const title = getRowTitle(entry.step);
     const lanes = lanesByTitle.get(title) ?? [];
     addBar(lanes, listBarLayouts(entry, totalSeconds, size));
     lanesByTitle.set(title, lanes);

@@ -1,4 +1,5 @@
-import type { Strategy } from '@weeknight/core/recipes/recipe.ts';
+import { addCleanupEntries } from '@weeknight/core/recipes/cleanup.ts';
+import type { ScaledStrategy } from '@weeknight/core/recipes/scale-strategy.ts';
 import { buildTimeline } from '@weeknight/core/recipes/timeline.ts';
 import { MINUTE_MS, SECOND_MS } from '@weeknight/core/time/durations.ts';
 import { formatClockTime } from '@weeknight/core/time/format-date.ts';
@@ -12,12 +13,13 @@ import { Text } from '../../../ui/text.tsx';
 import { SPACING, TONES, type ColorName } from '../../../ui/theme/tokens.ts';
 import { useTheme } from '../../../ui/theme/use-theme.ts';
 import type { StrategyTone } from '../strategy-switch.tsx';
+import { CleanupSummary } from './cleanup-summary.tsx';
 import { TimelineChart } from './timeline-chart.tsx';
 
 const CLOCK_INTERVAL_MS = 15 * SECOND_MS;
 
 interface TimelineCardProps {
-  strategy: Strategy;
+  strategy: ScaledStrategy;
   tone: StrategyTone;
   /** An import's steps have estimated durations, which need not add up to `totalMinutes`. */
   isEstimate: boolean;
@@ -39,7 +41,10 @@ export const TimelineCard = memo(function TimelineCard({
       />
       <LayoutAnimationConfig skipEntering>
         <Animated.View key={tone} entering={FadeIn.duration(220)}>
-          <TimelineChart timeline={buildTimeline(strategy.steps)} tone={tone} />
+          <TimelineChart
+            timeline={addCleanupEntries(buildTimeline(strategy.steps), strategy.cleanups)}
+            tone={tone}
+          />
         </Animated.View>
       </LayoutAnimationConfig>
       <View style={styles.legend}>
@@ -51,6 +56,7 @@ export const TimelineCard = memo(function TimelineCard({
           </Text>
         )}
       </View>
+      <CleanupSummary strategy={strategy} />
     </Card>
   );
 });

@@ -1,22 +1,37 @@
 import {
   advanceTimers,
+  finishSession,
   getSteps,
+  listExpiredTimers,
   updateTimer,
   type CookSession,
-} from '@weeknight/core/cooking/cook-session.ts';
+} from './cook-session.ts';
 import {
   cancelScheduledStart,
   dismissExpiredTimers,
-  scheduleAutoStart,
   startScheduledTimer,
   undoAutoStart,
-} from '@weeknight/core/cooking/hands-free-timers.ts';
-import { applyTimerCommand, type TimerCommand } from '@weeknight/core/cooking/step-timer.ts';
-import { assign, setup, type Actor, type SnapshotFrom } from 'xstate';
+  updateAutoStart,
+} from './hands-free-timers.ts';
+import { applyTimerCommand, type TimerCommand } from './step-timer.ts';
+import {
+  assign,
+  createActor,
+  raise,
+  setup,
+  type Actor,
+  type Snapshot,
+  type SnapshotFrom,
+} from 'xstate';
+
+export type Direction = 'next' | 'back';
 
 export type CookEvent =
   | { type: 'next' }
   | { type: 'back' }
+  | { type: 'wink'; direction: Direction }
+  | { type: 'setSuspended'; isSuspended: boolean }
+  | { type: 'setCheckedIngredients'; keys: string[] }
   | { type: 'openStep'; stepIndex: number }
   | { type: 'enableHandsFree' }
   | { type: 'disableHandsFree' }
@@ -24,19 +39,25 @@ export type CookEvent =
   | { type: 'advanceTimers' };
 
 /** Every event carries the clock's `time`, which keeps the machine deterministic. */
-export const cookMachine = setup({
+const cookMachine = setup({
   types: {} as { context: CookSession; input: CookSession; events: CookEvent & { time: number } },
   guards: {
     hasNextStep: ({ context }) => context.stepIndex < getSteps(context).length - 1,
+    isAutoStartOutdated: ({ context, event }) => updateAutoStart(context, event.time) !== context,
     hasPreviousStep: ({ context }) => context.stepIndex > 0,
+    hasExpiredTimer: ({ context }) => listExpiredTimers(context).length > 0,
   },
   actions: {
     incrementStep: assign({ stepIndex: ({ context }) => context.stepIndex + 1 }),
     decrementStep: assign({ stepIndex: ({ context }) => context.stepIndex - 1 }),
-    enableHandsFree: assign({ isHandsFree: true }),
+    enableHandsFree: assign({
+      isHandsFree: true,
+      firstHandsFreeIndex: ({ context }) => context.stepIndex,
+    }),
     disableHandsFree: assign({ isHandsFree: false }),
     advanceTimers: assign(({ context, event }) => advanceTimers(context, event.time)),
-    scheduleAutoStart: assign(({ context, event }) => scheduleAutoStart(context, event.time)),
+    finishSession: assign(({ context, event }) => finishSession(context, event.time)),
+    updateAutoStart: assign(({ context, event }) => updateAutoStart(context, event.time)),
     cancelScheduledStart: assign(({ context }) => cancelScheduledStart(context)),
     startScheduledTimer: assign(({ context, event }) => startScheduledTimer(context, event.time)),
     undoAutoStart: assign(({ context, event }) => undoAutoStart(context, event.time)),
@@ -49,43 +70,36 @@ export const cookMachine = setup({
   states: {
     preparing: { on: { next: 'cooking' } },
     cooking: {
-      entry: 'scheduleAutoStart',
+      always: { guard: 'isAutoStartOutdated', actions: 'updateAutoStart' },
       on: {
         next: [
-          {
-            guard: 'hasNextStep',
-            target: 'cooking',
-            reenter: true,
-            actions: ['dismissExpiredTimers', 'startScheduledTimer', 'incrementStep'],
-          },
-          { target: 'finishing', actions: ['dismissExpiredTimers', 'startScheduledTimer'] },
+          { guard: 'hasNextStep', actions: ['startScheduledTimer', 'incrementStep'] },
+          { target: 'finishing', actions: ['startScheduledTimer', 'finishSession'] },
         ],
         back: [
           {
             guard: 'hasPreviousStep',
-            target: 'cooking',
-            reenter: true,
-            actions: [
-              'dismissExpiredTimers',
-              'cancelScheduledStart',
-              'decrementStep',
-              'undoAutoStart',
-            ],
+            actions: ['cancelScheduledStart', 'decrementStep', 'undoAutoStart'],
           },
-          { target: 'preparing', actions: ['dismissExpiredTimers', 'cancelScheduledStart'] },
+          { target: 'preparing', actions: 'cancelScheduledStart' },
         ],
-        enableHandsFree: { actions: ['enableHandsFree', 'scheduleAutoStart'] },
       },
     },
     // No event ends the session, so that a wink cannot.
     finishing: {
-      on: {
-        back: { target: 'cooking', actions: 'undoAutoStart' },
-        next: { actions: 'dismissExpiredTimers' },
-      },
+      exit: assign({ finishedAt: null }),
+      on: { back: { target: 'cooking', actions: 'undoAutoStart' } },
     },
   },
   on: {
+    wink: [
+      { guard: 'hasExpiredTimer', actions: 'dismissExpiredTimers' },
+      { actions: raise(({ event }) => ({ type: event.direction, time: event.time })) },
+    ],
+    setSuspended: { actions: assign({ isSuspended: ({ event }) => event.isSuspended }) },
+    setCheckedIngredients: {
+      actions: assign({ checkedIngredientKeys: ({ event }) => event.keys }),
+    },
     openStep: {
       target: '.cooking',
       actions: ['cancelScheduledStart', assign({ stepIndex: ({ event }) => event.stepIndex })],
@@ -105,3 +119,8 @@ export const cookMachine = setup({
 
 export type CookActor = Actor<typeof cookMachine>;
 export type CookSnapshot = SnapshotFrom<typeof cookMachine>;
+
+/** Creates an unstarted actor for `session`, in the state of a persisted `snapshot` if one is given. */
+export function createCookActor(session: CookSession, snapshot?: Snapshot<unknown>): CookActor {
+  return createActor(cookMachine, { input: session, snapshot });
+}

@@ -1,4 +1,4 @@
-import { compileWithSteps } from '@weeknight/core/recipes/test/recipe-file.ts';
+import { compileWithSteps } from '../../recipes/test/recipe-file.ts';
 
 /** Four servings in four steps. All but the second have a timer. */
 export const SAMPLE_RECIPE = compileWithSteps(

@@ -1,0 +1,1 @@
+export { IngredientsSheet as default } from '../../../features/cook/ingredients-sheet.tsx';

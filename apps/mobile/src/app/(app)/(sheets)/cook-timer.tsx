@@ -1,0 +1,1 @@
+export { TimerSheet as default } from '../../../features/cook/timer-sheet.tsx';

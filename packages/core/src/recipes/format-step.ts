@@ -1,0 +1,60 @@
+import { type FormattedIngredient, formatIngredient } from '../ingredients/format-ingredient.ts';
+import { formatStepText } from '../ingredients/format-step-text.ts';
+import type { UnitSystem } from '../quantities/amount.ts';
+import { formatAmount } from '../quantities/format-amount.ts';
+import { formatList } from '../text/format-text.ts';
+import type { Cleanup } from './cleanup.ts';
+import { isOvenPan } from './equipment.ts';
+import type { Recipe } from './recipe.ts';
+import type { CookStep } from './scale-strategy.ts';
+import { getStepIngredients } from './step-ingredients.ts';
+
+/** Returns the text of `step` with its amounts scaled and converted. */
+export function formatInstructions(recipe: Recipe, step: CookStep, unitSystem: UnitSystem): string {
+  const { scaleFactor, waterScaleFactor, extraWaterMl } = step;
+  // The step's own ingredients come first, so that "oil" is the oil that it uses.
+  const ingredientNames = [...getStepIngredients(recipe, step), ...recipe.ingredients].map(
+    ({ name }) => name,
+  );
+  const options = { scaleFactor, waterScaleFactor, unitSystem, ingredientNames };
+  const text = formatStepText(step.text, options);
+  if (!extraWaterMl) return text;
+  const waterText = formatAmount({ quantity: extraWaterMl, unit: 'ml' }, unitSystem);
+  return `${text} Add ${waterText} water too, as a small amount boils down faster.`;
+}
+
+export function formatStepAmounts(
+  recipe: Recipe,
+  step: CookStep,
+  unitSystem: UnitSystem,
+): FormattedIngredient[] {
+  return getStepIngredients(recipe, step).map((ingredient) =>
+    formatIngredient(ingredient, { scaleFactor: step.scaleFactor, unitSystem }),
+  );
+}
+
+/** Says how food that exceeds one pan is divided: "In 2 batches", "On 3 sheet pans". */
+export function describeDivision({ batchCount, panCount, equipment }: CookStep): string | null {
+  const [pan = ''] = equipment;
+  if (batchCount > 1) return `In ${batchCount} batches`;
+  if (panCount === 1) return null;
+  if (pan === 'baking dish') return `In ${panCount} baking dishes`;
+  return isOvenPan(pan) ? `On ${panCount} sheet pans` : `In ${panCount} pans or a wide pot`;
+}
+
+/** The instruction that goes with `describeDivision` while the step is cooked. */
+export function describeDivisionInstruction(step: CookStep): string | null {
+  const { batchNumber, batchCount } = step;
+  const division = describeDivision(step)?.toLowerCase();
+  if (!division) return null;
+  if (batchNumber === null) return `Do this ${division}.`;
+  return batchNumber === 1
+    ? `Do this ${division}. The amounts are for the first.`
+    : `Batch ${batchNumber} of ${batchCount}. The others wait on a plate until all are done.`;
+}
+
+export function describeCleanup({ equipment, remainingFoods }: Cleanup): string {
+  const foodText =
+    remainingFoods.length > 0 ? `set aside the ${formatList(remainingFoods)}, then ` : '';
+  return `While you wait, ${foodText}wash the ${formatList(equipment)}.`;
+}
