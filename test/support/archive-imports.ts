@@ -1,4 +1,7 @@
-import { type ArchiveImportOptions, importArchive } from '@weeknight/client/import/import-archive.ts';
+import {
+  type ArchiveImportOptions,
+  importArchive,
+} from '@weeknight/client/import/import-archive.ts';
 import type { ArchiveImport } from '@weeknight/core/archives/archive-import.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { randomUUID } from 'node:crypto';

@@ -14,11 +14,14 @@ export function isServerRequest({ headers }: IncomingMessage) {
  * Serves https URLs from one loopback server, for one test file. The returned fetcher and
  * downloader are the real ones, with each URL rewritten to that server.
  */
-export async function startLoopbackWeb(pagesByUrl: Record<string, string | Buffer | RequestListener>) {
+export async function startLoopbackWeb(
+  pagesByUrl: Record<string, string | Buffer | RequestListener>,
+) {
   const server = createServer((request, response) => {
     const page = pagesByUrl[`https:/${request.url}`];
     if (typeof page === 'function') page(request, response);
-    else response.writeHead(page === undefined ? 404 : 200, { 'content-type': 'text/html' }).end(page);
+    else
+      response.writeHead(page === undefined ? 404 : 200, { 'content-type': 'text/html' }).end(page);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   afterAll(() => server.close().closeAllConnections());
@@ -27,7 +30,10 @@ export async function startLoopbackWeb(pagesByUrl: Record<string, string | Buffe
   const getLoopbackUrl = (url: string) => url.replace(/^https?:\//, origin);
   const httpFetcher = new HttpPageFetcher((address) => address === '127.0.0.1');
   const pageFetcher: PageFetcher = {
-    fetchResource: async (url, signal) => ({ ...(await httpFetcher.fetchResource(getLoopbackUrl(url), signal)), url }),
+    fetchResource: async (url, signal) => ({
+      ...(await httpFetcher.fetchResource(getLoopbackUrl(url), signal)),
+      url,
+    }),
   };
   const downloadLoopbackPage: PageDownloader = async (url) => {
     const page = await downloadPage(getLoopbackUrl(url));

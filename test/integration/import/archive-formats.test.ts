@@ -56,7 +56,11 @@ const CROUTON_JSON = JSON.stringify({
     { order: 1, ingredient: { name: 'stock' }, quantity: { amount: 1.5, quantityType: 'CUP' } },
     { order: 0, ingredient: { name: 'leeks' }, quantity: { amount: 2, quantityType: 'ITEM' } },
     { order: 2, ingredient: { name: 'Topping' }, quantity: { quantityType: 'SECTION' } },
-    { order: 3, ingredient: { name: 'cream' }, quantity: { amount: 2, quantityType: 'TABLESPOON' } },
+    {
+      order: 3,
+      ingredient: { name: 'cream' },
+      quantity: { amount: 2, quantityType: 'TABLESPOON' },
+    },
   ],
   steps: [
     { order: 0, step: 'Slice the leeks.' },
@@ -98,9 +102,21 @@ test.each([
   ['Export.melarecipes', await buildZip({ 'Soup.melarecipe': JSON.stringify(MELA_RECIPE) })],
   ['Soup.melarecipe', `\uFEFF${JSON.stringify(MELA_RECIPE)}`],
   ['Soup.crumb', CROUTON_JSON],
-  ['Crouton, zipped on a Mac.zip', await buildZip({ 'Export/Soup.crumb': CROUTON_JSON, '__MACOSX/Export/._Soup.crumb': '\0' })],
-  ['RecipeKeeper.zip', await buildZip({ 'recipes.html': RECIPE_KEEPER_HTML, 'images/leek_0.jpg': IMAGE })],
-  ['RecipeKeeper, zipped again.zip', await buildZip({ 'Export/recipes.html': RECIPE_KEEPER_HTML, 'Export/images/leek_0.jpg': IMAGE })],
+  [
+    'Crouton, zipped on a Mac.zip',
+    await buildZip({ 'Export/Soup.crumb': CROUTON_JSON, '__MACOSX/Export/._Soup.crumb': '\0' }),
+  ],
+  [
+    'RecipeKeeper.zip',
+    await buildZip({ 'recipes.html': RECIPE_KEEPER_HTML, 'images/leek_0.jpg': IMAGE }),
+  ],
+  [
+    'RecipeKeeper, zipped again.zip',
+    await buildZip({
+      'Export/recipes.html': RECIPE_KEEPER_HTML,
+      'Export/images/leek_0.jpg': IMAGE,
+    }),
+  ],
 ])('%s gives the whole recipe', async (fileName, content) => {
   expect(await importRecipes(fileName, content)).toMatchObject([
     {
@@ -135,7 +151,9 @@ test.each([
 
 test('a source that is not a link is kept as a name', async () => {
   const json = JSON.stringify({ ...MELA_RECIPE, link: 'The blue binder' });
-  expect(await importRecipes('Soup.melarecipe', json)).toMatchObject([{ sourceUrl: null, sourceName: 'The blue binder' }]);
+  expect(await importRecipes('Soup.melarecipe', json)).toMatchObject([
+    { sourceUrl: null, sourceName: 'The blue binder' },
+  ]);
 });
 
 test("Paprika's large photo is preferred to its thumbnail", async () => {

@@ -8,7 +8,12 @@ import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { buildPaprikaArchive, buildZip } from '../../../dev/server/sample-archive.ts';
 import { importFile, listRecipes } from '../../support/archive-imports.ts';
-import { createMemberDevice, createOwnerDevice, createSignedInDevice, type TestDevice } from '../../support/test-device.ts';
+import {
+  createMemberDevice,
+  createOwnerDevice,
+  createSignedInDevice,
+  type TestDevice,
+} from '../../support/test-device.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const server = await startTestServer({ logLevel: 'silent' });
@@ -55,16 +60,26 @@ test.each([
   ['too_large', gzipSync(Buffer.alloc(ARCHIVE_LIMITS.entryBytes + 1))],
   ['too_large', Buffer.alloc(ARCHIVE_LIMITS.entryBytes + 1)],
 ])('an entry is skipped as %s, and the next is added', async (skipReason, content) => {
-  const archive = await buildZip({ 'Stew.paprikarecipe': content, 'Soup.paprikarecipe': SOUP_FILE });
+  const archive = await buildZip({
+    'Stew.paprikarecipe': content,
+    'Soup.paprikarecipe': SOUP_FILE,
+  });
   const { items } = await importFile(await createSubscriber(), 'Export.paprikarecipes', archive);
-  expect(items).toMatchObject([{ title: 'Stew', skipReason }, { title: 'Leek soup', skipReason: null }]);
+  expect(items).toMatchObject([
+    { title: 'Stew', skipReason },
+    { title: 'Leek soup', skipReason: null },
+  ]);
 });
 
 test.each([
   ['Cut.paprikarecipes', 'damaged', LARGE_ARCHIVE.subarray(0, 5000)],
   ['Photos.zip', 'unknown_format', await buildZip({ 'beach.jpg': 'sand' })],
   ['Zipped.zip', 'nested_archive', await buildZip({ 'Export.paprikarecipes': 'PK' })],
-  ['Many.zip', 'too_many_recipes', await buildZip({ 'recipes.html': '<div class="recipe-details"></div>'.repeat(5001) })],
+  [
+    'Many.zip',
+    'too_many_recipes',
+    await buildZip({ 'recipes.html': '<div class="recipe-details"></div>'.repeat(5001) }),
+  ],
 ] as const)('%s fails as %s', async (fileName, errorCode, content) => {
   expect(await importFile(await createSubscriber(), fileName, content)).toMatchObject({
     status: 'failed',
@@ -82,17 +97,23 @@ test('a file of another type fails at its first chunk', async () => {
 
 test('an oversized file is rejected before its upload', async () => {
   const byteCount = ARCHIVE_LIMITS.fileBytes + 1;
-  await expect(importFile(await createSubscriber(), 'Export.zip', '', { byteCount })).rejects.toThrow(ARCHIVE_ERROR_MESSAGES.too_large);
+  await expect(
+    importFile(await createSubscriber(), 'Export.zip', '', { byteCount }),
+  ).rejects.toThrow(ARCHIVE_ERROR_MESSAGES.too_large);
 });
 
 test("a free user's import is rejected", async () => {
-  await expect(importRecipes(await createSignedInDevice(server), SOUP)).rejects.toMatchObject({ code: 'entitlement_required' });
+  await expect(importRecipes(await createSignedInDevice(server), SOUP)).rejects.toMatchObject({
+    code: 'entitlement_required',
+  });
 });
 
 test("another user's import is not revealed", async () => {
   const id = randomUUID();
   await importFile(await createSubscriber(), 'Soup.paprikarecipe', SOUP_FILE, { id });
-  await expect(importFile(await createSubscriber(), 'Soup.paprikarecipe', SOUP_FILE, { id })).rejects.toMatchObject({ statusCode: 404 });
+  await expect(
+    importFile(await createSubscriber(), 'Soup.paprikarecipe', SOUP_FILE, { id }),
+  ).rejects.toMatchObject({ statusCode: 404 });
 });
 
 test('a second import skips a recipe that was edited since, and keeps the edit', async () => {
@@ -116,7 +137,11 @@ test("a second member's import of the same file adds nothing", async () => {
 test('a deleted recipe is added again by the next import, and not by the one after', async () => {
   const device = await createSubscriber();
   const { items } = await importRecipes(device, SOUP);
-  await device.commitMutations({ type: 'setRecipeDeleted', id: items[0]!.recipeId!, deleted: true });
+  await device.commitMutations({
+    type: 'setRecipeDeleted',
+    id: items[0]!.recipeId!,
+    deleted: true,
+  });
   await importRecipes(device, SOUP);
   await importRecipes(device, SOUP);
   expect(listRecipes(device)).toHaveLength(1);
@@ -130,7 +155,12 @@ test('two different recipes with one title are both added', async () => {
 
 test('a category joins the existing collection of that name', async () => {
   const device = await createSubscriber();
-  await device.commitMutations({ type: 'createCollection', id: 'own', name: 'SOUPS', recipeIds: [] });
+  await device.commitMutations({
+    type: 'createCollection',
+    id: 'own',
+    name: 'SOUPS',
+    recipeIds: [],
+  });
   await importRecipes(device, SOUP);
   expect(listRecipes(device)).toMatchObject([{ collections: ['SOUPS'] }]);
 });
@@ -169,14 +199,24 @@ test('a job that fails between saving and recording a batch adds each recipe onc
   `.execute(database);
   await server.context.jobQueue.updateQueue(ARCHIVE_QUEUE_NAME, { retryDelay: 0 });
   const device = await createSubscriber();
-  const recipes = Array.from({ length: 25 }, (_, index) => ({ ...SOUP, uid: '', name: `Soup ${index}` }));
+  const recipes = Array.from({ length: 25 }, (_, index) => ({
+    ...SOUP,
+    uid: '',
+    name: `Soup ${index}`,
+  }));
   const { items } = await importRecipes(device, ...recipes);
   expect(items.map(({ skipReason }) => skipReason)).toEqual(Array(25).fill(null));
-  expect(listRecipes(device)).toMatchObject(recipes.map(({ name }) => ({ title: name, collections: ['Soups'] })));
+  expect(listRecipes(device)).toMatchObject(
+    recipes.map(({ name }) => ({ title: name, collections: ['Soups'] })),
+  );
 });
 
 function listChunks(importId: string) {
-  return database.selectFrom('archiveChunks').select('startOffset').where('importId', '=', importId).execute();
+  return database
+    .selectFrom('archiveChunks')
+    .select('startOffset')
+    .where('importId', '=', importId)
+    .execute();
 }
 
 test('the file is deleted once its import is done', async () => {

@@ -9,11 +9,16 @@ import { isServerRequest, startLoopbackWeb } from '../../support/loopback-web.ts
 import { createSignedInDevice } from '../../support/test-device.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
-const RECIPE_PAGE = '<h1>Leek soup</h1><ul><li>2 leeks<li>½ cup stock</ul><p>Simmer the leeks in the stock.</p>';
+const RECIPE_PAGE =
+  '<h1>Leek soup</h1><ul><li>2 leeks<li>½ cup stock</ul><p>Simmer the leeks in the stock.</p>';
 const CAPTIONED_VIDEO_URL = 'https://www.youtube.com/watch?v=withCaption';
 const LINKING_VIDEO_URL = 'https://www.youtube.com/watch?v=withLinkOut';
 
-function serveToDeviceOnly(statusCode: number, body: string | Buffer, contentType = 'text/html'): RequestListener {
+function serveToDeviceOnly(
+  statusCode: number,
+  body: string | Buffer,
+  contentType = 'text/html',
+): RequestListener {
   return (request, response) =>
     isServerRequest(request)
       ? response.writeHead(statusCode).end()
@@ -34,14 +39,23 @@ const web = await startLoopbackWeb({
   'https://example.com/leek-soup': serveToDeviceOnly(403, RECIPE_PAGE),
   'https://example.com/reset': (request, response) =>
     isServerRequest(request) ? request.socket.resetAndDestroy() : response.end(RECIPE_PAGE),
-  'https://example.com/latin-1': serveToDeviceOnly(403, Buffer.from(RECIPE_PAGE, 'latin1'), 'text/html; charset=iso-8859-1'),
+  'https://example.com/latin-1': serveToDeviceOnly(
+    403,
+    Buffer.from(RECIPE_PAGE, 'latin1'),
+    'text/html; charset=iso-8859-1',
+  ),
   'https://example.com/oversized': serveToDeviceOnly(403, RECIPE_PAGE.padEnd(MAX_RESOURCE_BYTES)),
   'https://example.com/members': (_request, response) => response.writeHead(403).end(),
   'https://example.com/hanging': (_request, response) => response.write('<p>'),
   'https://example.com/about': '<h1>About us</h1>',
-  [CAPTIONED_VIDEO_URL]: buildWatchPage('Enjoy!', [{ baseUrl: '/api/timedtext', languageCode: 'en' }]),
+  [CAPTIONED_VIDEO_URL]: buildWatchPage('Enjoy!', [
+    { baseUrl: '/api/timedtext', languageCode: 'en' },
+  ]),
   'https://www.youtube.com/api/timedtext': '',
-  [LINKING_VIDEO_URL]: serveToDeviceOnly(429, buildWatchPage('Recipe: https://example.com/leek-soup')),
+  [LINKING_VIDEO_URL]: serveToDeviceOnly(
+    429,
+    buildWatchPage('Recipe: https://example.com/leek-soup'),
+  ),
 });
 const logLines: string[] = [];
 const server = await startTestServer({
@@ -62,14 +76,19 @@ async function uploadHtml(html: string, isSubscribed = true) {
   return uploadPage(client.api, { url: 'https://example.com/members', contentType: '', content });
 }
 
-test.each(['402', '403', 'reset'])('a site that answers the server with %s is imported through the device', async (path) => {
-  const { draft } = await importLink(`https://example.com/${path}`);
-  expect(draft).toMatchObject({ title: 'Leek soup', sourceUrl: `https://example.com/${path}` });
-});
+test.each(['402', '403', 'reset'])(
+  'a site that answers the server with %s is imported through the device',
+  async (path) => {
+    const { draft } = await importLink(`https://example.com/${path}`);
+    expect(draft).toMatchObject({ title: 'Leek soup', sourceUrl: `https://example.com/${path}` });
+  },
+);
 
 test('the status of a rejection is logged without the URL', async () => {
   await runImport(server, 'https://example.com/402');
-  expect(logLines).toContainEqual(expect.stringContaining('"failureReason":"rejected","statusCode":402'));
+  expect(logLines).toContainEqual(
+    expect.stringContaining('"failureReason":"rejected","statusCode":402'),
+  );
   expect(logLines.join()).not.toContain('example.com');
 });
 
@@ -84,10 +103,13 @@ test.each([
   expect(downloadPage).not.toHaveBeenCalled();
 });
 
-test.each(['members', 'oversized'])('the rejection stands when the device cannot get /%s', async (path) => {
-  const url = `https://example.com/${path}`;
-  expect((await importLink(url)).failure).toEqual({ reason: 'rejected', url });
-});
+test.each(['members', 'oversized'])(
+  'the rejection stands when the device cannot get /%s',
+  async (path) => {
+    const url = `https://example.com/${path}`;
+    expect((await importLink(url)).failure).toEqual({ reason: 'rejected', url });
+  },
+);
 
 test('empty captions are a rejection', async () => {
   const { failure } = await runImport(server, CAPTIONED_VIDEO_URL);
@@ -111,14 +133,20 @@ test("an uploaded page is decoded with its response's charset", async () => {
 
 test('an uploaded page is in no table and no log', async () => {
   await uploadHtml(`${RECIPE_PAGE}<footer>member-4711</footer>`);
-  const { rows } = await sql<{ dump: string }>`select database_to_xml(true, true, '')::text as dump`.execute(server.context.database);
+  const { rows } = await sql<{
+    dump: string;
+  }>`select database_to_xml(true, true, '')::text as dump`.execute(server.context.database);
   expect(rows[0]!.dump + logLines.join()).not.toContain('member-4711');
 });
 
 test('a page upload over the size limit is rejected', async () => {
-  await expect(uploadHtml(' '.repeat(MAX_RESOURCE_BYTES + 1))).rejects.toMatchObject({ statusCode: 413 });
+  await expect(uploadHtml(' '.repeat(MAX_RESOURCE_BYTES + 1))).rejects.toMatchObject({
+    statusCode: 413,
+  });
 });
 
 test("a free user's page upload is rejected", async () => {
-  await expect(uploadHtml(RECIPE_PAGE, false)).rejects.toMatchObject({ code: 'entitlement_required' });
+  await expect(uploadHtml(RECIPE_PAGE, false)).rejects.toMatchObject({
+    code: 'entitlement_required',
+  });
 });

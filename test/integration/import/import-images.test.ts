@@ -16,7 +16,9 @@ function createImage(size: number) {
 const web = await startLoopbackWeb({
   [PAGE_URL]: `<meta property="og:image" content="/peas.jpg"><h1>Peas</h1>
     <ul><li>1 cup peas<li>1 tbsp butter</ul><p>Boil the peas for 3 minutes.</p>`,
-  'https://example.com/peas.jpg': await createImage(6000).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer(),
+  'https://example.com/peas.jpg': await createImage(6000)
+    .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
+    .toBuffer(),
 });
 const server = await startTestServer({ pageFetcher: web.pageFetcher });
 
@@ -47,10 +49,15 @@ test("a free user's photo is served at 1080 pixels, with a thumbnail of 540", as
 });
 
 test("a photo's EXIF data is not served", async () => {
-  const photo = await createImage(100).withExif({ IFD0: { Artist: 'A cook' } }).jpeg().toBuffer();
+  const photo = await createImage(100)
+    .withExif({ IFD0: { Artist: 'A cook' } })
+    .jpeg()
+    .toBuffer();
   expect((await fetchMetadata((await uploadImage(photo)).largePath)).exif).toBeUndefined();
 });
 
 test('a file that is not an image is rejected with its cause', async () => {
-  await expect(uploadImage(Buffer.from('%PDF-1.7'))).rejects.toThrow('We couldn’t read that photo.');
+  await expect(uploadImage(Buffer.from('%PDF-1.7'))).rejects.toThrow(
+    'We couldn’t read that photo.',
+  );
 });

@@ -1,5 +1,8 @@
 import { chromium, type Page } from '@playwright/test';
-import { CAPTURE_PAGE_EXPRESSION, parseCapturedPage } from '@weeknight/client/import/capture-page.ts';
+import {
+  CAPTURE_PAGE_EXPRESSION,
+  parseCapturedPage,
+} from '@weeknight/client/import/capture-page.ts';
 import { uploadPage } from '@weeknight/client/import/import-page.ts';
 import { afterAll, expect, test } from 'vitest';
 import playwrightConfig from '../../acceptance/playwright.config.ts';
@@ -8,7 +11,8 @@ import { startLoopbackWeb } from '../../support/loopback-web.ts';
 import { createSignedInDevice } from '../../support/test-device.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
-const RECIPE_HTML = '<h1>Leek soup</h1><ul><li>2 leeks<li>2 cups stock</ul><p>Simmer the leeks in the stock.</p>';
+const RECIPE_HTML =
+  '<h1>Leek soup</h1><ul><li>2 leeks<li>2 cups stock</ul><p>Simmer the leeks in the stock.</p>';
 const CAPTION = 'Pea toast\n100 g peas\n2 slices rye bread\nBoil the peas for 3 minutes.';
 const SCRIPTED_URL = 'https://example.com/scripted';
 const MEMBERS_URL = 'https://example.com/members';
@@ -27,8 +31,12 @@ function buildSegment(text: string) {
 
 const web = await startLoopbackWeb({
   [SCRIPTED_URL]: `<body><script>document.body.innerHTML = ${JSON.stringify(RECIPE_HTML)}</script>`,
-  [POST_URL]: buildExpandablePage(`<div><span style="white-space: pre-wrap">${CAPTION}</span></div>`),
-  [VIDEO_URL]: buildExpandablePage(['boil 100 grams of peas', 'then add two eggs'].map(buildSegment).join('')),
+  [POST_URL]: buildExpandablePage(
+    `<div><span style="white-space: pre-wrap">${CAPTION}</span></div>`,
+  ),
+  [VIDEO_URL]: buildExpandablePage(
+    ['boil 100 grams of peas', 'then add two eggs'].map(buildSegment).join(''),
+  ),
   [MEMBERS_URL]: ({ headers }, response) =>
     response.writeHead(200, { 'content-type': 'text/html' }).end(
       headers.cookie
@@ -90,5 +98,8 @@ test('a caption that the user has opened is imported', async () => {
 
 test('a transcript that the user has opened is imported without its times', async () => {
   const draft = await importCapturedPage(VIDEO_URL, pressButton);
-  expect(draft?.steps.map(({ text }) => text)).toEqual(['Boil 100 grams of peas.', 'Add two eggs.']);
+  expect(draft?.steps.map(({ text }) => text)).toEqual([
+    'Boil 100 grams of peas.',
+    'Add two eggs.',
+  ]);
 });

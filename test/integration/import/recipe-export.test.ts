@@ -6,7 +6,11 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { importFile, listRecipes } from '../../support/archive-imports.ts';
 import { buildCreateRecipe, buildRecipeContent } from '../../support/imported-recipes.ts';
-import { createOwnerDevice, createSignedInDevice, type TestDevice } from '../../support/test-device.ts';
+import {
+  createOwnerDevice,
+  createSignedInDevice,
+  type TestDevice,
+} from '../../support/test-device.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const server = await startTestServer();
@@ -71,7 +75,10 @@ test('ratings and notes read back for own and library recipes', async () => {
   );
   const device = await readExportBack(author);
   const { recipeFeedback } = device.state.sharedRows;
-  expect(recipeFeedback.get(listRecipes(device)[0]!.id)).toMatchObject({ rating: 'loved', note: 'Double it' });
+  expect(recipeFeedback.get(listRecipes(device)[0]!.id)).toMatchObject({
+    rating: 'loved',
+    note: 'Double it',
+  });
   expect(recipeFeedback.get('tacos')?.rating).toBe('never');
 });
 
@@ -96,7 +103,12 @@ test('a personal collection reads back as personal', async () => {
 
 test('a food declaration reads back', async () => {
   const author = await createAuthor();
-  await author.commitMutations({ type: 'declareFood', id: 'mix', name: 'Mix', components: ['peanut'] });
+  await author.commitMutations({
+    type: 'declareFood',
+    id: 'mix',
+    name: 'Mix',
+    components: ['peanut'],
+  });
   const { state } = await readExportBack(author);
   expect(state.sharedRows.foodDeclarations.get('mix')?.components).toEqual(['peanut']);
 });
@@ -109,13 +121,20 @@ test('a deleted recipe is not exported', async () => {
 
 test('250 recipes all read back', async () => {
   const author = await createOwnerDevice(server, { isSubscribed: true });
-  await author.commitMutations(...Array.from({ length: 250 }, (_, index) => buildCreateRecipe({ title: `Toast ${index}` })));
+  await author.commitMutations(
+    ...Array.from({ length: 250 }, (_, index) => buildCreateRecipe({ title: `Toast ${index}` })),
+  );
   expect(listRecipes(await readExportBack(author))).toHaveLength(250);
 });
 
 test('reading an export into its own household adds nothing', async () => {
   const author = await createAuthor();
-  await author.commitMutations({ type: 'createCollection', id: 'a', name: 'Weekend', recipeIds: [RECIPE_ID] });
+  await author.commitMutations({
+    type: 'createCollection',
+    id: 'a',
+    name: 'Weekend',
+    recipeIds: [RECIPE_ID],
+  });
   await readExportBack(author, author);
   expect(listRecipes(author)).toMatchObject([{ id: RECIPE_ID, collections: ['Weekend'] }]);
 });
