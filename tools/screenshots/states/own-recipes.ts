@@ -28,7 +28,7 @@ async function chooseArchive(device: Device, byteCount = Infinity): Promise<void
 async function openImported(device: Device): Promise<void> {
   await chooseArchive(device);
   await pressButton(device.page, 'See your recipes');
-  await device.page.getByText('8 recipes', { exact: true }).waitFor();
+  await device.page.getByLabel('Search imported recipes').waitFor();
 }
 
 captureState('blocked-site--rejected', ({ device }) =>
@@ -63,7 +63,7 @@ captureState('archive--importing', async ({ device }) => {
     return route.fulfill({ json, headers: { 'access-control-allow-origin': '*' } });
   });
   await chooseArchive(device);
-  await device.page.getByText('90 of 312').waitFor();
+  await device.page.getByText('You can close the app').waitFor();
 });
 
 captureState('archive--damaged', async ({ device }) => {
@@ -85,7 +85,7 @@ captureState('own-recipes--no-results', async ({ device }) => {
 
 captureState('own-recipes--actions', async ({ device }) => {
   await openImported(device);
-  await device.page.getByText('Coconut Rice').click();
+  await device.page.getByRole('button', { name: 'Coconut Rice' }).click();
   await device.page.getByText('Delete recipe').scrollIntoViewIfNeeded();
 });
 
@@ -100,7 +100,7 @@ captureState('own-recipes--duplicate', async ({ device }) => {
   await shareLink(device, SAMPLE_LINKS.deviceOnlyPage, 'Review recipe');
   await pressButton(device.page, 'Save recipe');
   await device.shareText(SAMPLE_LINKS.deviceOnlyPage);
-  await device.page.getByText('You already have this one').waitFor();
+  await device.page.getByText('Already imported').waitFor();
 });
 
 captureState('own-recipes--library-copy', async ({ device }) => {

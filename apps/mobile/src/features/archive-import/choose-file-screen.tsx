@@ -14,6 +14,7 @@ import { navigateBack } from '../../ui/navigate-back.ts';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { DishFan } from '../../ui/recipes/dish-fan.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
 import { openPaywall } from '../paywall/open-paywall.ts';
 import type { StoredImport } from './stored-import.ts';
 
@@ -69,7 +70,7 @@ export function ChooseFileScreen({
     >
       {failedImport ? (
         <>
-          <LargeTitle title="Couldn’t import that file" subtitle={failedImport.file.fileName} />
+          <LargeTitle title="Couldn’t import it" subtitle={failedImport.file.fileName} />
           <Banner tone="danger" message={failedImport.errorMessage ?? ''} />
         </>
       ) : (
@@ -83,7 +84,7 @@ export function ChooseFileScreen({
           />
         </>
       )}
-      <ListGroup footnote="Photos, notes and favorites come along, and categories become collections. Nothing is added twice.">
+      <ListGroup footnote="Each recipe keeps its main photo, notes and rating. Categories become collections, and nothing that you already have is added twice.">
         {Object.entries(FILE_TYPES_BY_APP).map(([appName, fileType]) => (
           <ListRow key={appName} title={appName} value={fileType} />
         ))}
@@ -92,4 +93,6 @@ export function ChooseFileScreen({
   );
 }
 
-const styles = StyleSheet.create({ illustration: { alignSelf: 'center', width: 230 } });
+const styles = StyleSheet.create({
+  illustration: { alignSelf: 'center', width: 230, paddingTop: SPACING.sm },
+});

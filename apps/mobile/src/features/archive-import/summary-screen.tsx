@@ -31,7 +31,7 @@ interface SummaryScreenProps {
 }
 
 function describeOutcome(addedCount: number, warningCount: number): string {
-  if (addedCount === 0) return 'Every recipe in the file was skipped.';
+  if (addedCount === 0) return 'No recipe was added from this file.';
   return warningCount > 0
     ? 'They’re in Collections, under Imported. Some are worth a look before you cook.'
     : 'Find everything in Collections, under Imported.';

@@ -44,8 +44,8 @@ export function DuplicateScreen({
     >
       <LargeTitle
         eyebrow={getSiteName(url)}
-        title="You already have this one"
-        subtitle="It’s in Collections, under Imported."
+        title="Already imported"
+        subtitle="This recipe is in Collections, under Imported."
       />
       {row && <RecipePreview recipe={getImportedRecipe(row)} />}
     </Screen>

@@ -74,7 +74,7 @@ export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
         <ListRow
           icon={FolderInput}
           title="Bring a whole collection"
-          subtitle="Paprika, Mela, Crouton or Recipe Keeper"
+          subtitle="From Paprika, Mela and others"
           onPress={() => router.push('/import-archive')}
         />
       </EntryAlternatives>

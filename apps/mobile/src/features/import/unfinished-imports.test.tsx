@@ -14,7 +14,7 @@ async function shareImportedLink() {
       ]),
   });
   await shareText(app, SAMPLE_LINKS.blog);
-  await screen.findByText('You already have this one');
+  await screen.findByText('Already imported');
   return app;
 }
 

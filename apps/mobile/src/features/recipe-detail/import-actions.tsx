@@ -2,7 +2,6 @@ import { diffRecipeContent } from '@weeknight/core/import/recipe-edit.ts';
 import { getSiteName } from '@weeknight/core/import/text/find-links.ts';
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
 import { router } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -20,7 +19,7 @@ import { ShareRecipeRow } from './share-recipe-row.tsx';
 import { useDeleteImport } from './use-delete-import.ts';
 
 export function ImportActions({
-  recipe: { id, title, sourceUrl, sourceName },
+  recipe: { id, title, sourceUrl },
 }: {
   recipe: Recipe;
 }): ReactElement {
@@ -51,7 +50,6 @@ export function ImportActions({
           onPress={() => openSource(sourceUrl)}
         />
       )}
-      {sourceUrl === null && Boolean(sourceName) && <ListRow icon={BookOpen} title={`From ${sourceName}`} />}
       <ListRow
         icon={Pencil}
         title="Edit recipe"
