@@ -119,6 +119,15 @@ test('the only member’s deletion deletes the household', async () => {
   expect(await listTablesContaining(householdId)).toEqual([]);
 });
 
+test('an import that is only on the household’s list is kept', async () => {
+  const { owner, author } = await createHouseholdWithAuthor();
+  const listedImport = buildSaveRecipe('Listed');
+  await author.commitMutations(listedImport, buildAddPlanEntry(listedImport.id, null));
+  await author.client.deleteAccount();
+  await owner.client.synchronize();
+  expect(listImportTitles(owner)).toContain('Listed');
+});
+
 test('ownership passes to the oldest member', async () => {
   const { owner, member: oldestMember } = await createHouseholdDevices(server);
   const newestMember = await createMemberDevice(server, owner);

@@ -85,5 +85,5 @@ captureState('sign-in-link--other-account', async ({ device }) => {
 captureState('sign-in-link--same-account', async ({ device }) => {
   const { user } = await device.signIn();
   await openLink(device, user.email);
-  await device.page.getByText('You’re already signed in').waitFor();
+  await device.page.getByText('Already signed in').waitFor();
 });

@@ -1,4 +1,7 @@
-import { transferGroceryRows, type RowTransfer } from '@weeknight/core/grocery/transfer-grocery-rows.ts';
+import {
+  transferGroceryRows,
+  type RowTransfer,
+} from '@weeknight/core/grocery/transfer-grocery-rows.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import type { ImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import {
@@ -41,9 +44,9 @@ export function selectRowsOnJoin(personalRows: ScopeRows, householdRows: ScopeRo
 
 /** Selects the household's rows that are copied to the personal scope of a member who leaves. */
 export function selectRowsOnLeave(householdRows: ScopeRows, userId: string): RowChanges {
-  const importedRecipes = listActiveRows(householdRows.importedRecipes).filter(
-    (row) => row.ownerId === userId,
-  );
+  const importedRecipes = listActiveRows(householdRows.importedRecipes)
+    .filter((row) => row.ownerId === userId)
+    .map(({ isOwnerOnly, ...row }) => row);
   return {
     importedRecipes,
     recipeFeedback: importedRecipes.flatMap(({ id }) => householdRows.recipeFeedback.get(id) ?? []),
@@ -57,7 +60,11 @@ export function mergeRowsOnDissolution(
   personalRows: ScopeRows,
   transfer: RowTransfer,
 ): RowChanges {
-  const { planEntries, purchases, manualItems } = transferGroceryRows(householdRows, personalRows, transfer);
+  const { planEntries, purchases, manualItems } = transferGroceryRows(
+    householdRows,
+    personalRows,
+    transfer,
+  );
   // The household's settings are the more recent, so they take precedence.
   const { foodSettings, listSettings } = transferGroceryRows(personalRows, householdRows, transfer);
   const mergedRows = applyRowChanges(householdRows, {

@@ -17,7 +17,10 @@ export function buildPrivacyPage(site: SiteConfig): Page {
         way.
       </li>
       <li>Your diets, allergens, units, usual servings and dinner time.</li>
-      <li>Your household, dinner plan, grocery list, collections and imported recipes.</li>
+      <li>
+        Your household, dinner plan, cooking history, grocery list, collections, ratings and notes,
+        and the recipes and photos you add.
+      </li>
       <li>The links you ask us to import, for 30 days.</li>
       <li>
         Your subscription’s plan, status and dates. Apple or Google takes the payment, and we never

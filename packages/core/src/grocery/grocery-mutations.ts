@@ -1,7 +1,6 @@
 import { array, boolean, object } from 'yup';
 import { keyListSchema, keySchema } from '../api/field-schemas.ts';
 import { LIMITS } from '../api/limits.ts';
-import { AISLES } from '../ingredients/aisles.ts';
 import type { PlanMutation } from '../plan/plan-mutations.ts';
 import { defineMutation, type InferMutation } from '../rows/define-mutation.ts';
 import { createRow, updateRow } from '../rows/synced-row.ts';
@@ -23,8 +22,14 @@ import {
 } from './grocery-rows.ts';
 import { getTransferredPurchaseId } from './transfer-grocery-rows.ts';
 
-function rewritePurchaseIds<Parameters extends { ids: string[] }>(parameters: Parameters, sourceScopeId: string): Parameters {
-  return { ...parameters, ids: parameters.ids.map((id) => getTransferredPurchaseId(id, sourceScopeId)) };
+function rewritePurchaseIds<Parameters extends { ids: string[] }>(
+  parameters: Parameters,
+  sourceScopeId: string,
+): Parameters {
+  return {
+    ...parameters,
+    ids: parameters.ids.map((id) => getTransferredPurchaseId(id, sourceScopeId)),
+  };
 }
 
 export const GROCERY_MUTATIONS = {
@@ -44,7 +49,10 @@ export const GROCERY_MUTATIONS = {
       const changes = { isCleared, depletedAt: null };
       return [recordCheck(updateRow(purchase, changes, context), details, context)];
     },
-    rewriteForTransfer: (parameters, sourceScopeId) => ({ ...parameters, id: getTransferredPurchaseId(parameters.id, sourceScopeId) }),
+    rewriteForTransfer: (parameters, sourceScopeId) => ({
+      ...parameters,
+      id: getTransferredPurchaseId(parameters.id, sourceScopeId),
+    }),
   }),
 
   voidPurchases: defineMutation({
@@ -121,7 +129,7 @@ export const GROCERY_MUTATIONS = {
 
   setAisleOrder: defineMutation({
     tableName: 'listSettings',
-    schema: object({ aisleOrder: array(aisleSchema).max(AISLES.length).required() }),
+    schema: object({ aisleOrder: array(aisleSchema).max(LIMITS.entriesPerMutation).required() }),
     listTargetIds: () => [LIST_SETTINGS_ID],
     apply(listSettings: Table<ListSettings>, { aisleOrder }, context) {
       const settings =

@@ -1,21 +1,23 @@
-import { boolean, object, string, type InferType } from 'yup';
+import { boolean, object, string, type InferType, type StringSchema } from 'yup';
 import {
   buildTextSchema,
   calendarDateSchema,
   keyListSchema,
   keySchema,
+  nameSchema,
   quantitySchema,
   unitSchema,
 } from '../api/field-schemas.ts';
 import { LIMITS } from '../api/limits.ts';
-import { AISLES, type Aisle } from '../ingredients/aisles.ts';
+import type { Aisle } from '../ingredients/aisles.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
 import type { SyncedRow } from '../rows/synced-row.ts';
 import type { Table } from '../rows/table.ts';
 import { localDateTimeSchema, type LocalDateTime } from '../time/local-date-time.ts';
 import type { CheckableRow } from './check-state.ts';
 
-export const aisleSchema = string().oneOf(AISLES).required();
+/** Accepts any name, because an edit repeats the aisles that it received from a newer server. */
+export const aisleSchema = nameSchema as StringSchema<Aisle>;
 const textSchema = buildTextSchema(LIMITS.itemNameLength);
 const amountSchema = object({ quantity: quantitySchema.positive().required(), unit: unitSchema })
   // Without this, yup replaces an omitted object with an empty one.

@@ -47,3 +47,8 @@ test('unknown properties are dropped', () => {
     }),
   ).toEqual({ type: 'updatePlanEntries', ids: ['a'], changes: { servings: 2 } });
 });
+
+test('an aisle order may repeat an aisle from a newer server', () => {
+  const mutation = { type: 'setAisleOrder', aisleOrder: ['Farm Stand', 'Produce'] };
+  expect(parseMutation(mutation)).toEqual(mutation);
+});

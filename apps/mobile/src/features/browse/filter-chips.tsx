@@ -1,4 +1,4 @@
-import { DIET_LABELS, type Diet } from '@weeknight/core/diets/diets.ts';
+import { getDietLabel, type Diet } from '@weeknight/core/diets/diets.ts';
 import type { ReactElement } from 'react';
 import { Chip } from '../../ui/chip.tsx';
 import { playSelectionHaptic } from '../../ui/haptics.ts';
@@ -52,7 +52,7 @@ export function DietChips({ diets }: { diets: readonly Diet[] }): ReactElement[]
   return diets.map((diet) => (
     <Chip
       key={diet}
-      label={DIET_LABELS[diet]}
+      label={getDietLabel(diet)}
       isSelected={filters.diets.includes(diet)}
       onPress={() => toggleDiet(diet)}
     />

@@ -5,6 +5,7 @@ import { buildUndoMutations } from '@weeknight/core/plan/undo-mutations.ts';
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
 import { formatList } from '@weeknight/core/text/format-text.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { useAccount } from '../../hooks/use-account.ts';
 import { useClient } from '../../hooks/use-client.ts';
 import { useConfirm } from '../../hooks/use-confirm.ts';
 import { useToday } from '../../hooks/use-today.ts';
@@ -21,21 +22,32 @@ function describePlanChange(groups: PlanGroup[], today: CalendarDate): string {
   return `It’s ${usage}. Deleting it also takes it off the plan and the grocery list.`;
 }
 
-/** Returns a function that deletes an import with Undo. For an upcoming one it asks first. */
+/** Returns a function that deletes an import with Undo. It asks first if that affects the plan or its author. */
 export function useDeleteImport({ id, title }: Pick<Recipe, 'id' | 'title'>): () => Promise<void> {
   const client = useClient();
   const confirm = useConfirm();
   const showToast = useShowToast();
   const today = useToday();
   const groups = usePlanGroups();
+  const { user, household } = useAccount();
 
   return async () => {
     const upcomingGroups = listUpcomingRecipeGroups(groups, id, today);
+    const { importedRecipes } = client.store.getState().sharedRows;
+    const owner = household?.members.find(
+      (member) => member.id === importedRecipes.get(id)?.ownerId,
+    );
+    const consequences: string[] = [];
+    if (owner && owner.id !== user.id)
+      consequences.push(
+        `${owner.displayName} added it and keeps it. It’s removed from everyone else’s recipes.`,
+      );
+    if (upcomingGroups.length > 0) consequences.push(describePlanChange(upcomingGroups, today));
     const isConfirmed =
-      upcomingGroups.length === 0 ||
+      consequences.length === 0 ||
       (await confirm({
         title: `Delete “${title}”?`,
-        message: describePlanChange(upcomingGroups, today),
+        message: consequences.join('\n\n'),
         confirmLabel: 'Delete',
         isDestructive: true,
       }));
@@ -51,7 +63,10 @@ export function useDeleteImport({ id, title }: Pick<Recipe, 'id' | 'title'>): ()
     }
 
     navigateBack();
-    client.applyMutations([{ type: 'setRecipeDeleted', id, deleted: true }, ...planMutations]);
+    client.applyMutations([
+      { type: 'setRecipeDeleted', id, deleted: true, hasOwnerLeft: !owner },
+      ...planMutations,
+    ]);
     showToast({ message: `Deleted “${title}”`, action: { label: 'Undo', onPress: undoDeletion } });
   };
 }

@@ -10,23 +10,18 @@ import { Banner } from '../../ui/banner.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useTheme } from '../../ui/theme/use-theme.ts';
-import { useCookingHistory } from '../cook/history/use-cooking-history.ts';
 
 /** A `ListGroup` row that shares the user's data as a JSON file. */
 export function ExportRow(): ReactElement {
   const { colors } = useTheme();
   const { client, fileSharer } = useServices();
   const today = useToday();
-  const cookingHistory = useCookingHistory();
 
   const dataExport = useAsyncAction(async () => {
-    const serverData = await client.api.requestJson(ACCOUNT_ENDPOINTS.exportAccount, {
+    const accountData = await client.api.requestJson(ACCOUNT_ENDPOINTS.exportAccount, {
       timeoutMs: LARGE_TRANSFER_TIMEOUT_MS,
     });
-    await fileSharer.shareJsonFile(
-      `weeknight-${today}.json`,
-      JSON.stringify({ ...serverData, cookingHistory }, null, 2),
-    );
+    await fileSharer.shareJsonFile(`weeknight-${today}.json`, JSON.stringify(accountData, null, 2));
   });
 
   return (

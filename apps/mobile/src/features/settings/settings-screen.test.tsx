@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildCreateRecipe } from '../../../../../test/support/imported-recipes.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, type TestApp } from '../../test/render-app.tsx';
 
@@ -44,7 +45,7 @@ test.each([
   expect(getUser(app)).toMatchObject(expectedProfile);
 });
 
-test('the time for dinnerTime names its half of the day', async () => {
+test('dinnerTime shows AM or PM in a 12-hour locale', async () => {
   await renderApp({ path });
 
   expect(await screen.findByText(/^(6:30\sPM|18:30)$/i)).toBeOnTheScreen();
@@ -77,14 +78,14 @@ test('a subscription from the other platform’s store is managed on the web', a
   expect(fakes.linkOpener.getOpenedUrl()).toBe('https://apps.apple.com/account/subscriptions');
 });
 
-test('an export shares a file with the server’s data and the cooking history', async () => {
+test('an export shares a file with the account’s data', async () => {
   const app = await renderApp({ path });
 
   await pressControl('button', 'Export my data');
 
   await waitFor(() => expect(app.fakes.fileSharer.contentsByFileName.size).toBe(1));
   const [content] = app.fakes.fileSharer.contentsByFileName.values();
-  expect(JSON.parse(content!)).toMatchObject({ user: getUser(app), cookingHistory: [] });
+  expect(JSON.parse(content!)).toMatchObject({ user: getUser(app) });
 });
 
 test('an export while offline reports the connection', async () => {
@@ -120,6 +121,17 @@ test('signing out warns about an allergen added offline', async () => {
   await pressControl('button', 'Sign out');
 
   expect(fakes.dialogPresenter.getDialog()?.message).toMatch(/^1 change hasn’t synced yet/);
+});
+
+test('signing out warns about a recipe that the server rejected', async () => {
+  const { fakes } = await renderApp({
+    path,
+    prepare: ({ client }) => client.applyMutations([buildCreateRecipe()]).outcome,
+  });
+
+  await pressControl('button', 'Sign out');
+
+  expect(fakes.dialogPresenter.getDialog()?.message).toBe('1 unsaved recipe draft will be lost.');
 });
 
 test('signing out leaves no stored data or exported file', async () => {

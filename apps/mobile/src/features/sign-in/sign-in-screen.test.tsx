@@ -142,6 +142,6 @@ describe('a link opened during a session', () => {
   test('says so if it is for the same account', async () => {
     await openLink({ isSameAccount: true });
 
-    expect(await screen.findByText('You’re already signed in')).toBeOnTheScreen();
+    expect(await screen.findByText('Already signed in')).toBeOnTheScreen();
   });
 });

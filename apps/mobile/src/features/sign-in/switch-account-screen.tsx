@@ -54,8 +54,8 @@ export function SwitchAccountScreen({ token, currentEmail }: SwitchAccountProps)
       <EmptyState
         icon={Check}
         tone="success"
-        title="You’re already signed in"
-        message={`This phone uses ${currentEmail}. To sign in on another one, type the emailed code there.`}
+        title="Already signed in"
+        message={`${currentEmail}\nTo sign in on another phone, type the emailed code there.`}
       />
     </Screen>
   );

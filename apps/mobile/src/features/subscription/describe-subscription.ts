@@ -20,7 +20,7 @@ export function describeSubscription({
         : `Free trial until ${date}. You won’t be charged.`;
     case 'active':
       return willRenew
-        ? `${PERIOD_LABELS[period]} plan. Renews ${date}.`
+        ? `${PERIOD_LABELS[period] ?? 'Plus'} plan. Renews ${date}.`
         : `Canceled. You keep Plus until ${date}.`;
     case 'gracePeriod':
       return `Your payment failed. Update it by ${date} to keep Plus.`;
@@ -31,5 +31,8 @@ export function describeSubscription({
     case 'expired':
     case 'revoked':
       return `Your subscription ended ${date}.`;
+    // A status that only a newer server knows.
+    default:
+      return 'Your store account has the details.';
   }
 }

@@ -1,5 +1,5 @@
 import { deriveDietaryProfile } from '@weeknight/core/diets/derive-dietary-profile.ts';
-import { ALLERGEN_LABELS, DIET_LABELS } from '@weeknight/core/diets/diets.ts';
+import { getAllergenLabel, getDietLabel } from '@weeknight/core/diets/diets.ts';
 import {
   type DietaryConflict,
   findDietaryConflicts,
@@ -16,10 +16,10 @@ import { SPACING } from '../../../ui/theme/tokens.ts';
 function describeConflict(conflict: DietaryConflict): string {
   switch (conflict.kind) {
     case 'allergen':
-      return `${ALLERGEN_LABELS[conflict.allergen]} · ${conflict.memberName}`;
+      return `${getAllergenLabel(conflict.allergen)} · ${conflict.memberName}`;
     case 'diet': {
       const label =
-        conflict.diet === 'no-pork' ? 'Pork' : `Not ${DIET_LABELS[conflict.diet].toLowerCase()}`;
+        conflict.diet === 'no-pork' ? 'Pork' : `Not ${getDietLabel(conflict.diet).toLowerCase()}`;
       return `${label} · ${conflict.memberName}`;
     }
     case 'unknown':
