@@ -128,6 +128,20 @@ captureState('recipe--import-actions', async ({ device }) => {
   await device.page.getByRole('button', { name: 'Delete recipe' }).scrollIntoViewIfNeeded();
 });
 
+captureState('recipe--removed-by-member', async ({ device, openDevice }) => {
+  const { household } = await device.signIn({ ...SUBSCRIBER, sampleStartDate: true });
+  await device.applyMutations([LONG_IMPORT]);
+  await device.navigate(`/recipe/${LONG_IMPORT.id}`);
+  const member = await openDevice();
+  await member.signIn();
+  await member.page.evaluate(
+    (inviteCode) => window.preview.client.households.joinHousehold(inviteCode, false),
+    household?.inviteCode ?? '',
+  );
+  await member.applyMutations([{ type: 'setRecipeDeleted', id: LONG_IMPORT.id, deleted: true }]);
+  await device.page.getByRole('button', { name: 'Put back' }).waitFor();
+});
+
 captureState('recipe--deleted', async ({ device }) => {
   await openImport(device, LONG_IMPORT);
   await device.applyMutations([{ type: 'setRecipeDeleted', id: LONG_IMPORT.id, deleted: true }]);

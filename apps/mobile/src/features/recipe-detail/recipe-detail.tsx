@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SaveRecipeButton } from '../collections/save-recipe-button.tsx';
 import { DietaryWarnings } from './dietary-warnings.tsx';
 import { FlavorCard } from './flavor-card.tsx';
+import { OwnerOnlyBanner } from './owner-only-banner.tsx';
 import { PlanEntryBanner } from './plan-entry-banner.tsx';
 import { RecipeActions } from './recipe-actions.tsx';
 import { RecipeBody } from './recipe-body.tsx';
@@ -30,6 +31,7 @@ export function RecipeDetail({ recipe }: { recipe: CatalogRecipe }): ReactElemen
       <RecipeHeading recipe={recipe}>
         <DietaryWarnings recipe={recipe} />
         <PlanEntryBanner selection={selection} />
+        <OwnerOnlyBanner recipeId={recipe.id} />
       </RecipeHeading>
       {recipe.requiresEntitlement ? (
         <>
