@@ -7,12 +7,13 @@ import {
   formatExactAmount,
   formatScaledAmount,
 } from '../quantities/format-amount.ts';
+import { convertAmount, toBaseAmount } from '../quantities/units.ts';
 import type { UpcomingNeed } from './demand.ts';
 import type { FoodDemand, GroceryItem } from './grocery-item.ts';
 import type { ManualItemFields } from './grocery-rows.ts';
 import { roundUpCount, sumNeeds } from './item-amount.ts';
 import { listPurchaseNotes } from './purchase-notes.ts';
-import { fromStockQuantity, groupByStockUnit, sumQuantities } from './stock-amount.ts';
+import { fromStockQuantity, groupByStockUnit, QUANTITY_EPSILON, sumQuantities } from './stock-amount.ts';
 
 export interface FormattedItem {
   name: string;
@@ -40,8 +41,18 @@ function formatName(item: GroceryItem): string {
   return isDerivedCount ? capitalizeText(inflectName(name, amount.quantity)) : formatFoodName(item);
 }
 
+/** Returns `amount` in pounds if it is 1 lb or more in whole quarters, as a counter sells it. */
+function findQuarterPounds(amount: Amount): Amount | null {
+  if (toBaseAmount(amount).unit !== 'g') return null;
+  const pounds = convertAmount(amount, 'lb').quantity;
+  const quantity = Math.round(pounds * 4) / 4;
+  return quantity >= 1 && Math.abs(pounds - quantity) < QUANTITY_EPSILON ? { quantity, unit: 'lb' } : null;
+}
+
 /** Formats what recipes take of a food. A part of an egg takes the whole egg. */
 function formatFoodAmount(amount: Amount, foodKey: string, unitSystem: UnitSystem): string {
+  const pounds = unitSystem === 'us' && findQuarterPounds(amount);
+  if (pounds) return formatExactAmount(pounds);
   const measure = getFoodMeasure(foodKey);
   const isWhole = measure.isIndivisible && amount.unit === null;
   return formatAmount(isWhole ? roundUpCount(amount) : amount, unitSystem, {
@@ -83,11 +94,13 @@ export function formatNeeds(needs: UpcomingNeed[], unitSystem: UnitSystem): stri
     .join(' + ');
 }
 
+/** Empty where the amount says it all, as it does for 3 limes of which 2½ are needed. */
 function describeNeed(item: GroceryItem, amountText: string, unitSystem: UnitSystem): string {
   const neededText = formatNeeds(item.needs, unitSystem);
   if (neededText === '') return '';
   if (item.manualItems.length > 0) return `${neededText} for dinners`;
-  return neededText === amountText ? '' : `${neededText} needed`;
+  const isRoundedCount = item.amount?.unit === null && !item.isAmountTyped;
+  return isRoundedCount || neededText === amountText ? '' : `${neededText} needed`;
 }
 
 function formatPackageSize({ amount, packageSize }: GroceryItem, unitSystem: UnitSystem): string {

@@ -14,7 +14,7 @@ export const RATING_UNIT_PATTERN = buildAlternation(
 const SEPARATOR_PATTERN = /(?:;|(?<!\d),|,(?!\d))(?![^()]*\))/;
 const CONJUNCTION_PATTERN = / (?:and|&) (?![^()]*\))/i;
 /** A line of a shared list: "- Lemon juice (3 tbsp needed), 1 lemon". */
-const SHARED_LINE_PATTERN = /^- [^,(]+(?:\(.*\))?, [\d¼-¾⅐-⅞][^,]*$/;
+const SHARED_LINE_PATTERN = /^- ([^,(]+(?:\(.*\))?), ([\d¼-¾⅐-⅞][^,]*)$/;
 const AMOUNT_PATTERN = new RegExp(
   `^[-−x×]? ?${RANGE_PATTERN} ?(?:x|%|dozen|${UNIT_PATTERN}|${RATING_UNIT_PATTERN})?$`,
   'i',
@@ -58,7 +58,8 @@ function splitConjunction(text: string): string[] {
 
 /** Splits a typed line into its items: three for "milk, Cheerios, bread" and one for "eggs, large". */
 export function splitTypedItems(line: string): string[] {
-  if (SHARED_LINE_PATTERN.test(line)) return [line];
+  const [, description, amountText] = SHARED_LINE_PATTERN.exec(line) ?? [];
+  if (amountText) return [isAmountText(amountText) ? `${amountText} ${description}` : line];
   const parts = line
     .split(SEPARATOR_PATTERN)
     .map((part) => part.trim().replace(/^(?:and|&) /i, ''))
