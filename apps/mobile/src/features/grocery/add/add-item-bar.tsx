@@ -11,6 +11,7 @@ import { TextInput } from '../../../ui/text-input.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 import { useAnnouncement } from '../../../ui/use-announcement.ts';
+import { RejectedInputBanner } from './rejected-input-banner.tsx';
 import { SuggestionChips } from './suggestion-chips.tsx';
 import { useAddItemForm } from './use-add-item-form.ts';
 import { usePastItems } from './use-past-items.ts';
@@ -19,7 +20,7 @@ import { usePastItems } from './use-past-items.ts';
 export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const { text, error, confirmation, changeText, submitText, clearConfirmation } = useAddItemForm();
+  const { text, error, confirmation, changeText, submitText, restoreText, clearConfirmation } = useAddItemForm();
   const { fontScale } = useWindowDimensions();
   useAnnouncement(confirmation ?? null);
 
@@ -27,6 +28,7 @@ export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
     <View style={styles.bar}>
       <PinnedContent>
         {text === '' && status}
+        {text === '' && <RejectedInputBanner onRestore={restoreText} />}
         {error !== undefined && <Banner tone="danger" message={error} />}
         {confirmation !== undefined && (
           <Banner tone="success" icon={Check} message={confirmation} />

@@ -17,6 +17,7 @@ interface FormState {
 interface AddItemForm extends FormState {
   changeText: (text: string) => void;
   submitText: (text: string) => void;
+  restoreText: (text: string) => void;
   clearConfirmation: () => void;
 }
 
@@ -64,6 +65,7 @@ export function useAddItemForm(): AddItemForm {
     ...state,
     changeText,
     submitText,
+    restoreText: (text) => setState({ text }),
     clearConfirmation: () => setState(({ text, error }) => ({ text, error })),
   };
 }
