@@ -1,44 +1,51 @@
-import { findFood } from '../foods/find-food.ts';
+import { getFoodKey } from '../foods/get-food-key.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
-import type { Amount } from '../quantities/amount.ts';
-import { toBaseAmount } from '../quantities/units.ts';
+import { findProduct } from '../products/find-product.ts';
+import type { Product } from '../products/product.ts';
+import { toStockAmount } from '../grocery/stock-amount.ts';
 import type { CatalogRecipe, Recipe } from '../recipes/recipe.ts';
 
 /** Absorbs floating-point error, so that three thirds of a package do not open a second one. */
 const PACKAGE_TOLERANCE = 1e-6;
+/** The rest of a package that keeps for longer is not wasted. */
+const MAX_PERISHABLE_DAYS = 28;
+/** A food that is sold in one of these units comes loose, unless it has a usual `package`. */
+const LOOSE_UNITS = ['count', 'stalk'];
 
 interface PerishableUse {
-  /** The lookup's canonical name. */
+  /** The food key. */
   foodName: string;
+  /** What a package is called: `bunch`, `can` or `package`. */
+  packageUnit: string;
   packagesPerServing: number;
 }
 
-export interface Dinner {
+interface ScaledRecipe {
   recipe: CatalogRecipe | null;
   servings: number;
 }
 
 const usesByRecipe = new WeakMap<Recipe, PerishableUse[]>();
 
-/** Lists the ways to express the amount of `ingredient`: "2 (14 oz) cans" is 2 cans or 28 oz. */
-function listEquivalentAmounts({ quantity, quantityMax, unit, packageSize }: Ingredient): Amount[] {
-  if (quantity === null) return [];
-  const amount = { quantity: quantityMax ?? quantity, unit };
-  if (!packageSize) return [amount];
-  return [amount, { quantity: amount.quantity * packageSize.quantity, unit: packageSize.unit }];
+function isPerishable({ shelfLifeDays, openedShelfLifeDays = shelfLifeDays }: Product): boolean {
+  return openedShelfLifeDays <= MAX_PERISHABLE_DAYS;
 }
 
-function findPerishableUse(ingredient: Ingredient, servings: number): PerishableUse | null {
-  const food = findFood(ingredient.name);
-  if (!food?.packageSizes.length) return null;
-  const packageSizes = food.packageSizes.map(toBaseAmount);
-  for (const amount of listEquivalentAmounts(ingredient).map(toBaseAmount)) {
-    const packageSize = packageSizes.find(({ unit }) => unit === amount.unit);
-    if (!packageSize) continue;
-    const packagesPerServing = amount.quantity / packageSize.quantity / servings;
-    return { foodName: food.name, packagesPerServing };
-  }
-  return null;
+function getPackageUnit({ purchaseUnit = 'package' }: Product): string {
+  return LOOSE_UNITS.includes(purchaseUnit) ? 'package' : purchaseUnit;
+}
+
+function findPerishableUse({ name, quantity, quantityMax, unit, packageSize }: Ingredient, servings: number): PerishableUse | null {
+  const foodName = getFoodKey(name);
+  const product = findProduct(foodName);
+  if (quantity === null || !product || !isPerishable(product)) return null;
+  const packageUnit = getPackageUnit(product);
+  const packageGrams = product.gramsPerUnit[packageUnit];
+  const amount = toStockAmount({ quantity: quantityMax ?? quantity, unit }, packageSize, product);
+  if (!packageGrams || amount.unit !== 'g') return null;
+  // A recipe's own can is the package, whatever its size.
+  const packageCount = unit === packageUnit ? (quantityMax ?? quantity) : amount.quantity / packageGrams;
+  return { foodName, packageUnit, packagesPerServing: packageCount / servings };
 }
 
 /** Lists how much of a usual package `recipe` takes of each perishable, one item per food. */
@@ -59,10 +66,10 @@ export function listPerishableUses(recipe: CatalogRecipe | null): PerishableUse[
   return uses;
 }
 
-/** Sums the fractional packages that `dinners` use, by food name. */
-export function sumUsedPackages(dinners: readonly Dinner[]): Map<string, number> {
+/** Sums the fractional packages that `recipes` use, by food name. */
+export function sumUsedPackages(recipes: readonly ScaledRecipe[]): Map<string, number> {
   const usedPackages = new Map<string, number>();
-  for (const { recipe, servings } of dinners) {
+  for (const { recipe, servings } of recipes) {
     for (const { foodName, packagesPerServing } of listPerishableUses(recipe)) {
       usedPackages.set(foodName, (usedPackages.get(foodName) ?? 0) + packagesPerServing * servings);
     }
