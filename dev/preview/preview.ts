@@ -5,6 +5,7 @@ import { router, type ImperativeRouter } from 'expo-router';
 import { Fakes } from '../fakes/app/fakes.ts';
 import { chooseBrowserFile, saveBrowserFile } from './browser-files.ts';
 import { BrowserStorage } from './browser-storage.ts';
+import { persistClockOffset } from './clock-offset.ts';
 import { FramePageBrowser } from './frame-page-browser.tsx';
 
 const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000';
@@ -33,6 +34,7 @@ declare global {
 export function createPreview(): Preview {
   const fakes = new Fakes(window.previewApiUrl ?? DEFAULT_API_URL);
   if (window.previewStartTime) fakes.clock.setTime(window.previewStartTime);
+  else persistClockOffset(fakes.clock);
   fakes.storage = new BrowserStorage();
   fakes.secureStorage = new BrowserStorage();
   fakes.deviceLocale = getNativeDeviceLocale();

@@ -3,6 +3,7 @@ import type { Preview } from '../preview.ts';
 import { AccountSection } from './account-section.tsx';
 import { CameraSection } from './camera-section.tsx';
 import { CalendarSection } from './calendar-section.tsx';
+import { DateSection } from './date-section.tsx';
 import { MailSection } from './mail-section.tsx';
 import { NetworkSection } from './network-section.tsx';
 import { ShareSection } from './share-section.tsx';
@@ -18,6 +19,7 @@ export function ControlPanel(preview: Preview): ReactElement {
       </header>
       <AccountSection {...preview} />
       <MailSection {...preview} />
+      <DateSection {...preview} />
       <NetworkSection {...preview} />
       <ShareSection {...preview} />
       <SubscriptionSection {...preview} />

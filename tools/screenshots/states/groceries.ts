@@ -1,4 +1,6 @@
 import { listFoods } from '@weeknight/core/foods/list-foods.ts';
+import { createManualItem } from '@weeknight/core/grocery/create-manual-item.ts';
+import { parseIngredientLine } from '@weeknight/core/ingredients/parse-ingredient-line.ts';
 import { addCalendarDays, getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { buildAddItems } from '@weeknight/mobile/features/grocery/test/sample-mutations.ts';
 import { buildAddMutation } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
@@ -106,6 +108,13 @@ captureState('groceries--item-added', async ({ device }) => {
   await openSampleList(device);
   await device.page.getByLabel('Add an item').fill('500g rice');
   await device.page.getByLabel('Add an item').press('Enter');
+});
+
+captureState('groceries--item-rejected', async ({ device }) => {
+  await openSampleList(device);
+  const itemWithoutId = createManualItem('', parseIngredientLine('2 boxes Cheerios'));
+  await device.applyMutations([{ type: 'addManualItems', items: [itemWithoutId] }]);
+  await device.page.getByText('Couldn’t add').waitFor();
 });
 
 captureState('groceries--swipe-to-delete', async ({ device }) => {

@@ -81,7 +81,7 @@ describe('parseItemsInput', () => {
     expect(parseItemsInput(formatGroceryList(list.list.items, 'us'))).toMatchObject({
       value: [
         { name: 'Garlic', quantity: 2, unit: 'head' },
-        { name: 'Lemon juice', note: '3 tbsp needed, 1 lemon' },
+        { name: 'Lemon juice', note: '1 lemon, 3 tbsp needed' },
         { name: 'Limes', quantity: 3 },
         {
           name: 'Cooked rice',
@@ -93,8 +93,7 @@ describe('parseItemsInput', () => {
           name: 'Chickpeas',
           quantity: 2,
           unit: 'can',
-          packageSize: { quantity: 15, unit: 'oz' },
-          note: 'low-sodium',
+          note: '15 oz each, low-sodium',
         },
       ],
     });

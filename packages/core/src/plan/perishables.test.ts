@@ -24,6 +24,10 @@ test('uses the stated package size when the lookup lacks the unit', () => {
   expect(getUsedPackages(['1 (10 oz) bag spinach'])).toEqual({ spinach: expect.closeTo(2) });
 });
 
+test('counts a can that is used in part, and not one that is used whole', () => {
+  expect(getUsedPackages(['3 oz tomato paste', '1 (15 oz) can chickpeas'])).toEqual({ 'tomato paste': expect.closeTo(0.5) });
+});
+
 test('ignores foods that are not perishables', () => {
   expect(getUsedPackages(['200 g spaghetti'])).toEqual({});
 });

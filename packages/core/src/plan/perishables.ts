@@ -15,8 +15,6 @@ const LOOSE_UNITS = ['count', 'stalk'];
 interface PerishableUse {
   /** The food key. */
   foodName: string;
-  /** What a package is called: `bunch`, `can` or `package`. */
-  packageUnit: string;
   packagesPerServing: number;
 }
 
@@ -31,7 +29,8 @@ function isPerishable({ shelfLifeDays, openedShelfLifeDays = shelfLifeDays }: Pr
   return openedShelfLifeDays <= MAX_PERISHABLE_DAYS;
 }
 
-function getPackageUnit({ purchaseUnit = 'package' }: Product): string {
+/** Returns the key of `gramsPerUnit` for one package: `bunch`, `can` or `package`. */
+export function getPackageUnit({ purchaseUnit = 'package' }: Product): string {
   return LOOSE_UNITS.includes(purchaseUnit) ? 'package' : purchaseUnit;
 }
 
@@ -43,9 +42,11 @@ function findPerishableUse({ name, quantity, quantityMax, unit, packageSize }: I
   const packageGrams = product.gramsPerUnit[packageUnit];
   const amount = toStockAmount({ quantity: quantityMax ?? quantity, unit }, packageSize, product);
   if (!packageGrams || amount.unit !== 'g') return null;
-  // A recipe's own can is the package, whatever its size.
-  const packageCount = unit === packageUnit ? (quantityMax ?? quantity) : amount.quantity / packageGrams;
-  return { foodName, packageUnit, packagesPerServing: packageCount / servings };
+  const packageCount = amount.quantity / packageGrams;
+  // A can or pouch that is used whole is never open, and keeps until then.
+  const isUsedWhole = unit === packageUnit || Number.isInteger(packageCount);
+  if (isUsedWhole && product.shelfLifeDays > MAX_PERISHABLE_DAYS) return null;
+  return { foodName, packagesPerServing: packageCount / servings };
 }
 
 /** Lists how much of a usual package `recipe` takes of each perishable, one item per food. */

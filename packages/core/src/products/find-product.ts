@@ -6,11 +6,14 @@ import type { Product } from './product.ts';
 
 /** Words that change a food's weight, package or shelf life. */
 const OTHER_FORM_PATTERN = buildWordPattern(`
-  bottled candied canned crushed dehydrated dried dry frozen granulated ground jarred
+  bottled candied crushed dehydrated dried dry frozen granulated ground jarred
   pickled powdered preserved
 `);
 /** Cooking multiplies the weight of a grain. */
 const COOKED_FORM_PATTERN = buildWordPattern('boiled cooked leftover precooked steamed');
+
+/** Any canned food without data of its own comes in the standard 15 oz can. */
+const CANNED_PRODUCT: Product = { shelfLifeDays: 180, openedShelfLifeDays: 4, purchaseUnit: 'can', gramsPerUnit: { can: 426, cup: 245 } };
 
 const PRODUCTS_BY_FOOD_KEY = new Map(listProducts());
 
@@ -22,6 +25,7 @@ function findVarietyProduct(foodKey: string): Product | undefined {
     .slice(0, -1)
     .flatMap(({ words }) => words)
     .join(' ');
+  if (prefix.includes('canned')) return CANNED_PRODUCT;
   if (lastToken?.kind !== 'food' || OTHER_FORM_PATTERN.test(prefix)) return undefined;
   if (lastToken.food.aisle === 'Pasta and Grains' && COOKED_FORM_PATTERN.test(prefix))
     return undefined;

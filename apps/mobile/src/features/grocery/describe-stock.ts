@@ -11,9 +11,9 @@ function formatPastDate(date: CalendarDate, today: CalendarDate): string {
     : formatCalendarDate(date, 'monthAndDay');
 }
 
-function describeOrigin({ purchaseDate }: StockItem, today: CalendarDate): string {
+function describeOrigin({ purchaseDate, origin }: StockItem, today: CalendarDate): string {
   if (purchaseDate === null) return 'Always at home';
-  return `Bought ${formatPastDate(purchaseDate, today)}`;
+  return `${origin === 'owned' ? 'You had it' : 'Bought'} ${formatPastDate(purchaseDate, today)}`;
 }
 
 /** Example: "Bought Jan 2 · uses 6 cloves". */

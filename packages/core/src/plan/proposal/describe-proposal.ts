@@ -1,20 +1,13 @@
-import { findFood } from '../../foods/find-food.ts';
-import { countBoughtPackages, listPerishableUses, sumUsedPackages } from '../perishables.ts';
+import { getProduct } from '../../products/get-product.ts';
+import { countBoughtPackages, getPackageUnit, listPerishableUses, sumUsedPackages } from '../perishables.ts';
 import type { PlanSlot } from './proposal.ts';
 
 const COUNT_WORDS = ['No', 'One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven'];
-const CONTAINER_UNITS = ['bunch', 'head', 'can', 'jar', 'block'];
+
 
 function describeBusySlots(slots: readonly PlanSlot[]): string {
   const busyCount = slots.filter((slot) => slot.nightLoad === 'busy').length;
   return `${COUNT_WORDS[busyCount]} busy ${busyCount === 1 ? 'night' : 'nights'}.`;
-}
-
-function getPackageUnit(foodName: string): string {
-  const packageSize = findFood(foodName)?.packageSizes.find(
-    ({ quantity, unit }) => quantity === 1 && unit !== null && CONTAINER_UNITS.includes(unit),
-  );
-  return packageSize?.unit ?? 'package';
 }
 
 /** The lookup's names are lowercase, so a proper noun takes its capital from a recipe. */
@@ -43,7 +36,7 @@ function describeSharedPackage(slots: readonly PlanSlot[]): string | null {
   const { foodName, recipeCount } = sharedPackage;
   const countWord = COUNT_WORDS[recipeCount]?.toLowerCase();
   const writtenName = findWrittenName(slots, foodName);
-  return `One ${getPackageUnit(foodName)} of ${writtenName} covers ${countWord} dinners.`;
+  return `One ${getPackageUnit(getProduct(foodName))} of ${writtenName} covers ${countWord} dinners.`;
 }
 
 /** Example: "Two busy slots. One bunch of cilantro covers three recipes." */

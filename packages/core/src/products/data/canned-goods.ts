@@ -9,7 +9,7 @@ export const CANNED_GOODS: ProductGroup[] = [
       // A cup of beans includes its share of the can's liquid.
       'chickpeas, black beans, pinto beans, kidney beans, white beans': { can: 426, cup: 260 },
       'beans, great northern beans, navy beans, butter beans': { can: 426, cup: 260 },
-      'black-eyed peas, fava beans, canned lentils, baked beans, hominy': { can: 426, cup: 260 },
+      'black-eyed peas, canned lentils, baked beans, hominy': { can: 426, cup: 260 },
       'refried beans, vegetarian refried beans': { can: 454, cup: 250 },
       'diced tomatoes, fire-roasted tomatoes, canned tomatoes': { can: 412, cup: 240 },
       'crushed tomatoes, tomato sauce, tomato purée, pumpkin purée': { can: 426, cup: 245 },

@@ -1,10 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { pressControl } from '../../../test/press-control.ts';
+import type { TestApp } from '../../../test/render-app.tsx';
 import { findCheckbox, renderGroceries, submitItem } from '../test/render-groceries.ts';
 
 const findInput = () => screen.findByLabelText('Add an item');
 
-beforeEach(() => renderGroceries());
+let app: TestApp;
+beforeEach(async () => {
+  app = await renderGroceries();
+});
 
 it('adds a typed item, names its aisle and empties the field', async () => {
   await submitItem('12 large eggs');
@@ -45,4 +49,12 @@ it('keeps invalid text and names the cause', async () => {
   await submitItem('999999 eggs');
   expect(await screen.findByText('That amount is too large.')).toBeOnTheScreen();
   expect(await findInput()).toHaveDisplayValue('999999 eggs');
+});
+
+it('gives back an item that the server rejects', async () => {
+  const itemWithoutKey = { id: 'eggs', foodKey: '', name: 'eggs', aisle: 'Other', amount: { quantity: 6, unit: null }, packageSize: null, note: 'large' } as const;
+  app.client.applyMutations([{ type: 'addManualItems', items: [itemWithoutKey] }]);
+  await screen.findByText('Couldn’t add “6 eggs (large)”.');
+  await pressControl('button', 'Edit');
+  expect(await findInput()).toHaveDisplayValue('6 eggs (large)');
 });

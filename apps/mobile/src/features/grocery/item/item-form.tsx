@@ -25,7 +25,12 @@ function describeLatestEdit({ updatedBy }: GroceryItem, { user, household }: Acc
   return `Last changed by ${editor.id === user.id ? 'you' : editor.displayName}`;
 }
 
-export function ItemForm({ item }: { item: GroceryItem }): ReactElement {
+interface ItemFormProps {
+  item: GroceryItem;
+  canEditAmount: boolean;
+}
+
+export function ItemForm({ item, canEditAmount }: ItemFormProps): ReactElement {
   const account = useAccount();
   const actions = useItemActions();
   const { name, detailText } = formatGroceryItem(item, account.user.units);
@@ -86,7 +91,7 @@ export function ItemForm({ item }: { item: GroceryItem }): ReactElement {
           />
         </ChipGroup>
       )}
-      <TextField
+      {canEditAmount && <TextField
         label="Amount"
         placeholder="Like “2” or “500 g”"
         hint={canMarkInStock ? 'Have some at home? Enter what’s left to buy.' : undefined}
@@ -100,7 +105,7 @@ export function ItemForm({ item }: { item: GroceryItem }): ReactElement {
         selectTextOnFocus
         onChangeText={(amountText) => changeValues({ amountText })}
         onSubmitEditing={saveChanges}
-      />
+      />}
       <TextField
         label="Name"
         error={errors.name}
