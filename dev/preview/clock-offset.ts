@@ -8,5 +8,7 @@ const STORAGE_KEY = 'preview.clockOffsetMs';
  */
 export function persistClockOffset(clock: FakeClock): void {
   clock.advanceTime(Number(localStorage.getItem(STORAGE_KEY)));
-  window.addEventListener('pagehide', () => localStorage.setItem(STORAGE_KEY, String(clock.getTime() - Date.now())));
+  window.addEventListener('pagehide', () =>
+    localStorage.setItem(STORAGE_KEY, String(clock.getTime() - Date.now())),
+  );
 }

@@ -52,11 +52,10 @@ const FAVORITE_RECIPE_IDS = [
   'shakshuka-with-feta',
 ];
 
-/** Plans one recipe a day from `startDate`. Those before `today` are cooked. */
+/** Plans one recipe a day from `startDate`. */
 function buildWeekMutations(
   { recipeIds, manualItemLines }: SampleWeek,
   startDate: CalendarDate,
-  today: CalendarDate,
 ): Mutation[] {
   const planMutations = recipeIds.map((recipeId, index): Mutation => {
     const date = addCalendarDays(startDate, index);
@@ -75,7 +74,7 @@ function buildWeekMutations(
         isListed: true,
         excludedFoodKeys: [],
         plannedAt: `${startDate}T00:00:00`,
-        cookedAt: date < today ? `${date}T18:30:00` : null,
+        cookedAt: null,
       },
     };
   });
@@ -105,14 +104,21 @@ function buildPurchaseMutations(
   return items.flatMap((item) => buildToggleMutations(item, { rows, now: `${date}T10:00:00` }));
 }
 
+function buildCookedMutations(mutation: Mutation): Mutation[] {
+  if (mutation.type !== 'addPlanEntry') return [];
+  const { id, date } = mutation.entry;
+  return [{ type: 'updatePlanEntries', ids: [id], changes: { cookedAt: `${date}T18:30:00` } }];
+}
+
 /** Builds a week that was bought and cooked, and a week from `today` that is still to buy. */
 export function buildSampleMutations(recipes: Recipe[], today: CalendarDate): Mutation[] {
   const previousStartDate = addCalendarDays(today, -DAYS_PER_WEEK);
-  const previousMutations = buildWeekMutations(PREVIOUS_WEEK, previousStartDate, today);
+  const previousMutations = buildWeekMutations(PREVIOUS_WEEK, previousStartDate);
   return [
     ...previousMutations,
     ...buildPurchaseMutations(previousMutations, recipes, previousStartDate),
-    ...buildWeekMutations(CURRENT_WEEK, today, today),
+    ...previousMutations.flatMap(buildCookedMutations),
+    ...buildWeekMutations(CURRENT_WEEK, today),
     {
       type: 'createCollection',
       id: randomUUID(),

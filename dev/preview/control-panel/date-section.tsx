@@ -20,7 +20,10 @@ export function DateSection({ fakes: { clock } }: Preview): ReactElement {
       <h2>Date</h2>
       <button onClick={() => setTime(clock.getTime() + DAY_MS)}>Skip a day</button>
       <button onClick={() => setTime(Date.now())}>Back to today</button>
-      <p>It is {formatCalendarDate(date, 'full')} on this phone. Other phones and the server keep their own date.</p>
+      <p>
+        It is {formatCalendarDate(date, 'full')} on this phone. Other phones and the server keep
+        their own date.
+      </p>
     </section>
   );
 }

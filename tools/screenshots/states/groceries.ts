@@ -45,13 +45,13 @@ async function dragRow({ page }: Device, distance: number): Promise<void> {
   await page.mouse.move(x + distance, y, { steps: 10 });
 }
 
-/** The list is virtualized, so the heading exists only once it is near. */
-async function scrollToHeading({ page }: Device, name: string): Promise<void> {
-  const heading = page.getByRole('heading', { name });
+/** The list is virtualized, so its length is known only once its last rows have rendered. */
+async function scrollToEnd({ page }: Device): Promise<void> {
   await page.getByRole('checkbox').first().hover();
-  while (!(await heading.isVisible())) await page.mouse.wheel(0, 200);
-  await heading.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-  await page.mouse.wheel(0, -160);
+  for (let scrollCount = 0; scrollCount < 4; scrollCount += 1) {
+    await page.mouse.wheel(0, 2000);
+    await page.waitForTimeout(300);
+  }
 }
 
 async function openUnloadedList(device: Device): Promise<void> {
@@ -134,10 +134,9 @@ captureState('groceries--empty', async ({ device }) => {
   await clickButton(device, 'Clear checked');
 });
 
-captureState('groceries--stock-and-later', async ({ device }) => {
+captureState('groceries--stock', async ({ device }) => {
   await openSampleList(device);
-  await planRecipe(device, 'gyudon', 12);
-  await scrollToHeading(device, 'At home');
+  await scrollToEnd(device);
 });
 
 captureState('groceries--later-expanded', async ({ device }) => {
@@ -155,7 +154,7 @@ captureState('groceries--ingredients-missing', async ({ device }) => {
 captureState('grocery-entries--default', async ({ device }) => {
   await openSampleList(device);
   await planRecipe(device, 'brown-butter-scallops', 5);
-  await clickButton(device, 'Edit Scallions');
+  await clickButton(device, 'Edit Garlic');
   await clickButton(device, 'Delete');
   await clickButton(device, 'See why');
 });
@@ -179,7 +178,7 @@ captureState('grocery-stock--default', async ({ device }) => {
 
 captureState('grocery-item--sources', async ({ device }) => {
   await openSampleList(device);
-  await clickButton(device, 'Edit Scallions');
+  await clickButton(device, 'Edit Garlic');
 });
 
 captureState('grocery-item--error-and-aisles', async ({ device }) => {

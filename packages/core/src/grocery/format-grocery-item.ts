@@ -13,7 +13,12 @@ import type { FoodDemand, GroceryItem } from './grocery-item.ts';
 import type { ManualItemFields } from './grocery-rows.ts';
 import { roundUpCount, sumNeeds } from './item-amount.ts';
 import { listPurchaseNotes } from './purchase-notes.ts';
-import { fromStockQuantity, groupByStockUnit, QUANTITY_EPSILON, sumQuantities } from './stock-amount.ts';
+import {
+  fromStockQuantity,
+  groupByStockUnit,
+  QUANTITY_EPSILON,
+  sumQuantities,
+} from './stock-amount.ts';
 
 export interface FormattedItem {
   name: string;
@@ -46,7 +51,9 @@ function findQuarterPounds(amount: Amount): Amount | null {
   if (toBaseAmount(amount).unit !== 'g') return null;
   const pounds = convertAmount(amount, 'lb').quantity;
   const quantity = Math.round(pounds * 4) / 4;
-  return quantity >= 1 && Math.abs(pounds - quantity) < QUANTITY_EPSILON ? { quantity, unit: 'lb' } : null;
+  return quantity >= 1 && Math.abs(pounds - quantity) < QUANTITY_EPSILON
+    ? { quantity, unit: 'lb' }
+    : null;
 }
 
 /** Formats what recipes take of a food. A part of an egg takes the whole egg. */

@@ -29,7 +29,10 @@ const REMARK_PATTERN = new RegExp(
 );
 
 /** The lookup knows these only as parts of other names, as in "chicken wings". */
-const PRODUCT_NOUN_PATTERN = new RegExp(String.raw`\b${buildAlternation('bag breast bulb cutlet juice leg powder seed sheet thigh wing')}s?$`, 'i');
+const PRODUCT_NOUN_PATTERN = new RegExp(
+  String.raw`\b${buildAlternation('bag breast bulb cutlet juice leg powder seed sheet thigh wing')}s?$`,
+  'i',
+);
 
 export function isAmountText(text: string): boolean {
   return AMOUNT_PATTERN.test(text);
@@ -37,7 +40,9 @@ export function isAmountText(text: string): boolean {
 
 /** Whether `text` describes the item before it: "large", "2 cans", "the crisp kind". */
 function isDescription(text: string): boolean {
-  const namesProduct = PRODUCT_NOUN_PATTERN.test(text) || tokenizeName(text).some(({ kind }) => kind === 'food' || kind === 'unknown');
+  const namesProduct =
+    PRODUCT_NOUN_PATTERN.test(text) ||
+    tokenizeName(text).some(({ kind }) => kind === 'food' || kind === 'unknown');
   return !namesProduct || isAmountText(text) || REMARK_PATTERN.test(text);
 }
 

@@ -25,7 +25,9 @@ test('uses the stated package size when the lookup lacks the unit', () => {
 });
 
 test('counts a can that is used in part, and not one that is used whole', () => {
-  expect(getUsedPackages(['3 oz tomato paste', '1 (15 oz) can chickpeas'])).toEqual({ 'tomato paste': expect.closeTo(0.5) });
+  expect(getUsedPackages(['3 oz tomato paste', '1 (15 oz) can chickpeas'])).toEqual({
+    'tomato paste': expect.closeTo(0.5),
+  });
 });
 
 test('ignores foods that are not perishables', () => {

@@ -34,7 +34,10 @@ export function getPackageUnit({ purchaseUnit = 'package' }: Product): string {
   return LOOSE_UNITS.includes(purchaseUnit) ? 'package' : purchaseUnit;
 }
 
-function findPerishableUse({ name, quantity, quantityMax, unit, packageSize }: Ingredient, servings: number): PerishableUse | null {
+function findPerishableUse(
+  { name, quantity, quantityMax, unit, packageSize }: Ingredient,
+  servings: number,
+): PerishableUse | null {
   const foodName = getFoodKey(name);
   const product = findProduct(foodName);
   if (quantity === null || !product || !isPerishable(product)) return null;

@@ -13,7 +13,12 @@ const OTHER_FORM_PATTERN = buildWordPattern(`
 const COOKED_FORM_PATTERN = buildWordPattern('boiled cooked leftover precooked steamed');
 
 /** Any canned food without data of its own comes in the standard 15 oz can. */
-const CANNED_PRODUCT: Product = { shelfLifeDays: 180, openedShelfLifeDays: 4, purchaseUnit: 'can', gramsPerUnit: { can: 426, cup: 245 } };
+const CANNED_PRODUCT: Product = {
+  shelfLifeDays: 180,
+  openedShelfLifeDays: 4,
+  purchaseUnit: 'can',
+  gramsPerUnit: { can: 426, cup: 245 },
+};
 
 const PRODUCTS_BY_FOOD_KEY = new Map(listProducts());
 

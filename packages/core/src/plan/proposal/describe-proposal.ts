@@ -1,9 +1,13 @@
 import { getProduct } from '../../products/get-product.ts';
-import { countBoughtPackages, getPackageUnit, listPerishableUses, sumUsedPackages } from '../perishables.ts';
+import {
+  countBoughtPackages,
+  getPackageUnit,
+  listPerishableUses,
+  sumUsedPackages,
+} from '../perishables.ts';
 import type { PlanSlot } from './proposal.ts';
 
 const COUNT_WORDS = ['No', 'One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven'];
-
 
 function describeBusySlots(slots: readonly PlanSlot[]): string {
   const busyCount = slots.filter((slot) => slot.nightLoad === 'busy').length;

@@ -52,7 +52,15 @@ it('keeps invalid text and names the cause', async () => {
 });
 
 it('gives back an item that the server rejects', async () => {
-  const itemWithoutKey = { id: 'eggs', foodKey: '', name: 'eggs', aisle: 'Other', amount: { quantity: 6, unit: null }, packageSize: null, note: 'large' } as const;
+  const itemWithoutKey = {
+    id: 'eggs',
+    foodKey: '',
+    name: 'eggs',
+    aisle: 'Other',
+    amount: { quantity: 6, unit: null },
+    packageSize: null,
+    note: 'large',
+  } as const;
   app.client.applyMutations([{ type: 'addManualItems', items: [itemWithoutKey] }]);
   await screen.findByText('Couldn’t add “6 eggs (large)”.');
   await pressControl('button', 'Edit');

@@ -20,7 +20,8 @@ import { usePastItems } from './use-past-items.ts';
 export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const { text, error, confirmation, changeText, submitText, restoreText, clearConfirmation } = useAddItemForm();
+  const { text, error, confirmation, changeText, submitText, restoreText, clearConfirmation } =
+    useAddItemForm();
   const { fontScale } = useWindowDimensions();
   useAnnouncement(confirmation ?? null);
 

@@ -26,9 +26,15 @@ function listTypedTexts({ mutations }: RejectedGroup): string[] {
 }
 
 /** Gives back what the server rejected. Items return to the field, one a line, through `onRestore`. */
-export function RejectedInputBanner({ onRestore }: { onRestore: (text: string) => void }): ReactNode {
+export function RejectedInputBanner({
+  onRestore,
+}: {
+  onRestore: (text: string) => void;
+}): ReactNode {
   const client = useClient();
-  const group = useClientState((state) => state.rejectedGroups).find((candidate) => listTypedTexts(candidate).length > 0);
+  const group = useClientState((state) => state.rejectedGroups).find(
+    (candidate) => listTypedTexts(candidate).length > 0,
+  );
   if (!group) return null;
 
   const { id, mutations } = group;
@@ -50,9 +56,17 @@ export function RejectedInputBanner({ onRestore }: { onRestore: (text: string) =
         action={{ label: addsItems ? 'Edit' : 'Try again', onPress: restoreInput }}
         style={styles.banner}
       />
-      <IconButton icon={X} label="Discard" tone="plain" onPress={() => client.dismissRejectedGroup(id)} />
+      <IconButton
+        icon={X}
+        label="Discard"
+        tone="plain"
+        onPress={() => client.dismissRejectedGroup(id)}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center' }, banner: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  banner: { flex: 1 },
+});

@@ -91,21 +91,23 @@ export function ItemForm({ item, canEditAmount }: ItemFormProps): ReactElement {
           />
         </ChipGroup>
       )}
-      {canEditAmount && <TextField
-        label="Amount"
-        placeholder="Like “2” or “500 g”"
-        hint={canMarkInStock ? 'Have some at home? Enter what’s left to buy.' : undefined}
-        error={errors.amountText}
-        value={values.amountText}
-        maxLength={LIMITS.nameLength}
-        keyboardType="numbers-and-punctuation"
-        enterKeyHint="done"
-        autoCapitalize="none"
-        autoCorrect={false}
-        selectTextOnFocus
-        onChangeText={(amountText) => changeValues({ amountText })}
-        onSubmitEditing={saveChanges}
-      />}
+      {canEditAmount && (
+        <TextField
+          label="Amount"
+          placeholder="Like “2” or “500 g”"
+          hint={canMarkInStock ? 'Have some at home? Enter what’s left to buy.' : undefined}
+          error={errors.amountText}
+          value={values.amountText}
+          maxLength={LIMITS.nameLength}
+          keyboardType="numbers-and-punctuation"
+          enterKeyHint="done"
+          autoCapitalize="none"
+          autoCorrect={false}
+          selectTextOnFocus
+          onChangeText={(amountText) => changeValues({ amountText })}
+          onSubmitEditing={saveChanges}
+        />
+      )}
       <TextField
         label="Name"
         error={errors.name}

@@ -10,5 +10,12 @@ export function ItemSheet(): ReactElement {
   const { items, laterItems } = useGroceryList();
   const item = [...items, ...laterItems].find(({ id }) => id === itemId);
   const [initialItem] = useState(item);
-  return initialItem ? <ItemForm item={item ?? initialItem} canEditAmount={!laterItems.some(({ id }) => id === itemId)} /> : <MissingItemSheet />;
+  return initialItem ? (
+    <ItemForm
+      item={item ?? initialItem}
+      canEditAmount={!laterItems.some(({ id }) => id === itemId)}
+    />
+  ) : (
+    <MissingItemSheet />
+  );
 }

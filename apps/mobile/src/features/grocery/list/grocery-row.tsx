@@ -62,28 +62,20 @@ export const GroceryRow = memo(function GroceryRow({
           >
             {/* The key keeps a recycled row from animating to its new item's state. */}
             <CheckCircle key={item.id} isChecked={item.checked} />
-            <View style={styles.labels}>
-              <View style={!hasLargeText && styles.mainLine}>
-                <Text
-                  variant="listItem"
-                  color={color}
-                  style={[styles.name, item.checked && styles.checkedName]}
-                >
+            <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
+              <View style={styles.labels}>
+                <Text variant="listItem" color={color} style={item.checked && styles.checkedName}>
                   {text.name}
                 </Text>
-                {text.amountText !== '' && (
-                  <Text
-                    variant="listItemStrong"
-                    color={color}
-                    style={!hasLargeText && styles.amount}
-                  >
-                    {text.amountText}
+                {text.detailText !== '' && (
+                  <Text variant="small" color="textSecondary">
+                    {text.detailText}
                   </Text>
                 )}
               </View>
-              {text.detailText !== '' && (
-                <Text variant="small" color="textSecondary">
-                  {text.detailText}
+              {text.amountText !== '' && (
+                <Text variant="listItemStrong" color={color} style={!hasLargeText && styles.amount}>
+                  {text.amountText}
                 </Text>
               )}
             </View>
@@ -115,9 +107,14 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  labels: { flex: 1 },
-  mainLine: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
-  name: { flexShrink: 1 },
+  content: { flex: 1 },
+  inlineContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  labels: { flexShrink: 1 },
   checkedName: { textDecorationLine: 'line-through' },
   amount: { maxWidth: '55%', textAlign: 'right' },
   editButton: { alignItems: 'center', justifyContent: 'center', width: MIN_TARGET_SIZE },
