@@ -1,6 +1,6 @@
 import { sumNeeds } from '@weeknight/core/grocery/item-amount.ts';
 import { listRecipeNeeds } from '@weeknight/core/grocery/recipe-needs.ts';
-import { groupByStockUnit } from '@weeknight/core/grocery/stock-amount.ts';
+import { groupByStockUnit } from '@weeknight/core/products/stock-amount.ts';
 import { getProduct } from '@weeknight/core/products/get-product.ts';
 import { scaleAmount } from '@weeknight/core/quantities/scale.ts';
 import { toBaseAmount } from '@weeknight/core/quantities/units.ts';

@@ -1,4 +1,5 @@
 import type { Food } from '../foods/food.ts';
+import { findProduct } from '../products/find-product.ts';
 import { createReferenceMatcher } from './create-reference-matcher.ts';
 import { findProseFoods } from './find-prose-foods.ts';
 import type { IngredientText } from './list-ingredient-mentions.ts';
@@ -6,7 +7,7 @@ import type { IngredientText } from './list-ingredient-mentions.ts';
 /** Authors leave water, salt, pepper and oil out on purpose. */
 function isWorthListing(food: Food): boolean {
   return (
-    !food.isNeverListed && !(food.isStaple && food.aisle !== 'Baking' && food.contains.length === 0)
+    !food.isNeverListed && !findProduct(food.name)?.isAlwaysInStock
   );
 }
 

@@ -28,15 +28,15 @@ function findQualifierAisle(tokens: NameToken[]): Aisle | undefined {
 }
 
 /** False as well when a token is unknown or a claim, since either can name another product. */
-function hasOnlyFoodsWith(tokens: NameToken[], flag: 'isStaple' | 'isNeverListed'): boolean {
+function hasOnlyNeverListedFoods(tokens: NameToken[]): boolean {
   return tokens.every((token) =>
-    token.kind === 'food' ? token.food[flag] : token.kind !== 'unknown' && token.kind !== 'claim',
+    token.kind === 'food' ? token.food.isNeverListed : token.kind !== 'unknown' && token.kind !== 'claim',
   );
 }
 
 /**
  * Returns the main food of `name` ("tuna in spring water" is tuna), adjusted for the rest of the
- * name: "frozen mango" is in the Frozen aisle, "garlic butter" is not a staple, and "vegan
+ * name: "frozen mango" is in the Frozen aisle, and "vegan
  * sausages" have no main protein.
  *
  * The match may be partial, so allergens must come from `deriveDietaryProfile`.
@@ -53,7 +53,6 @@ export function findFood(name: string): Food | null {
     ...food,
     aisle: findQualifierAisle(tokens) ?? food.aisle,
     mainProtein: isMeatFree ? null : food.mainProtein,
-    isStaple: hasOnlyFoodsWith(tokens, 'isStaple'),
-    isNeverListed: hasOnlyFoodsWith(tokens, 'isNeverListed'),
+    isNeverListed: hasOnlyNeverListedFoods(tokens),
   };
 }

@@ -1,5 +1,4 @@
 import type { Aisle } from '../ingredients/aisles.ts';
-import type { Amount } from '../quantities/amount.ts';
 import type { MainProtein } from '../recipes/recipe.ts';
 
 export const ALLERGEN_COMPONENTS = [
@@ -28,11 +27,8 @@ export interface Food {
   aisle: Aisle;
   contains: FoodComponent[];
   mainProtein: MainProtein | null;
-  isStaple: boolean;
   /** True for water and ice, which never appear on a grocery list. */
   isNeverListed: boolean;
-  /** One usual package, expressed in each unit family. Empty unless the food is a perishable. */
-  packageSizes: Amount[];
 }
 
 /** The record format of the data files: foods that share an aisle and their components. */
@@ -41,7 +37,6 @@ export interface FoodGroup {
   /** Includes what commercial versions of a compound food commonly contain. */
   contains: FoodComponent[];
   mainProtein?: MainProtein;
-  isStaple?: true;
   isNeverListed?: true;
   /** Comma-separated entries, each `canonical name | alias | alias`. Aliases are one purchase. */
   foods: string;

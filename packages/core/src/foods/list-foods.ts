@@ -9,7 +9,6 @@ import { FRUITS } from './data/fruits.ts';
 import { GRAINS } from './data/grains.ts';
 import { HOUSEHOLD_GOODS } from './data/household-goods.ts';
 import { MEATS } from './data/meats.ts';
-import { PACKAGE_SIZES } from './data/package-sizes.ts';
 import { SEAFOOD } from './data/seafood.ts';
 import { SNACKS } from './data/snacks.ts';
 import { SPICES } from './data/spices.ts';
@@ -44,12 +43,7 @@ function createFood(group: FoodGroup, entry: string): Food {
     aisle: group.aisle,
     contains: group.contains,
     mainProtein: group.mainProtein ?? null,
-    isStaple: group.isStaple ?? false,
     isNeverListed: group.isNeverListed ?? false,
-    packageSizes: Object.entries(PACKAGE_SIZES[name] ?? {}).map(([unit, quantity]) => ({
-      quantity,
-      unit: unit === 'count' ? null : unit,
-    })),
   };
 }
 

@@ -2,7 +2,7 @@ import type { CheckableRow } from '../grocery/check-state.ts';
 import type { FoodSettingsFields, ManualGroceryItem, Purchase, PurchaseDetails } from '../grocery/grocery-rows.ts';
 import { roundUpCount } from '../grocery/item-amount.ts';
 import { getListedFood } from '../grocery/recipe-needs.ts';
-import { QUANTITY_EPSILON, sumQuantities } from '../grocery/stock-amount.ts';
+import { QUANTITY_EPSILON, sumQuantities } from '../products/stock-amount.ts';
 import { getExpiryDate } from '../grocery/stock.ts';
 import { getProduct } from '../products/get-product.ts';
 import type { Amount } from '../quantities/amount.ts';

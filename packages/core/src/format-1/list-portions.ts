@@ -1,4 +1,4 @@
-import { QUANTITY_EPSILON } from '../grocery/stock-amount.ts';
+import { QUANTITY_EPSILON } from '../products/stock-amount.ts';
 import { toBaseAmount } from '../quantities/units.ts';
 import { compareText } from '../text/compare-text.ts';
 import type { Format1GroceryEntry, Format1ListRows, Format1PlanEntry } from './list-rows.ts';

@@ -20,7 +20,7 @@ import {
   QUANTITY_EPSILON,
   sumQuantities,
   toStockAmount,
-} from './stock-amount.ts';
+} from '../products/stock-amount.ts';
 import {
   allocateStock,
   buildPurchaseDetails,

@@ -11,7 +11,7 @@ import {
   QUANTITY_EPSILON,
   sumQuantities,
   toStockAmount,
-} from './stock-amount.ts';
+} from '../products/stock-amount.ts';
 
 interface TypedAmount {
   amount: Amount;

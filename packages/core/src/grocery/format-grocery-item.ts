@@ -18,7 +18,7 @@ import {
   groupByStockUnit,
   QUANTITY_EPSILON,
   sumQuantities,
-} from './stock-amount.ts';
+} from '../products/stock-amount.ts';
 
 export interface FormattedItem {
   name: string;

@@ -9,7 +9,7 @@ import {
   sumQuantities,
   toStockAmount,
   type PackagedAmount,
-} from './stock-amount.ts';
+} from '../products/stock-amount.ts';
 
 export interface ItemAmount extends PackagedAmount {
   /** Whether a user typed `amount`, in which case it is neither converted nor rounded for display. */

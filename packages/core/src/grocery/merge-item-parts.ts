@@ -4,7 +4,7 @@ import type { UpcomingNeed } from './demand.ts';
 import type { FoodDemand, GroceryItem } from './grocery-item.ts';
 import type { FoodSettingsFields, ListedFood, ManualGroceryItem } from './grocery-rows.ts';
 import { sumItemAmounts, sumNeeds, type ItemAmount } from './item-amount.ts';
-import { findStockAmount, groupByStockUnit } from './stock-amount.ts';
+import { findStockAmount, groupByStockUnit } from '../products/stock-amount.ts';
 import type { PurchasedLot } from './stock.ts';
 
 export interface FoodContext {

@@ -6,7 +6,7 @@ import { getProduct } from '../products/get-product.ts';
 import type { Amount } from '../quantities/amount.ts';
 import type { Recipe } from '../recipes/recipe.ts';
 import type { ListedFood } from './grocery-rows.ts';
-import { toStockAmount } from './stock-amount.ts';
+import { toStockAmount } from '../products/stock-amount.ts';
 
 /** Units without a definite size. A need in one of them has no amount. */
 const INDEFINITE_UNITS = new Set<string | null>([

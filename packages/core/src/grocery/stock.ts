@@ -8,7 +8,7 @@ import { listCheckValues } from './check-state.ts';
 import type { Need } from './demand.ts';
 import type { Purchase, PurchaseDetails } from './grocery-rows.ts';
 import type { ItemAmount } from './item-amount.ts';
-import { findStockAmount, QUANTITY_EPSILON, toStockAmount } from './stock-amount.ts';
+import { findStockAmount, QUANTITY_EPSILON, toStockAmount } from '../products/stock-amount.ts';
 
 /** A purchase lasts at least this long after the last entry that it was bought for. */
 const EXPIRY_MARGIN_DAYS = 2;

@@ -1,6 +1,7 @@
 import { findFood } from '../foods/find-food.ts';
 import { getFoodKey } from '../foods/get-food-key.ts';
 import { hasOnlyModifiers, listFoodTokens, tokenizeName } from '../foods/tokenize-name.ts';
+import { findProduct } from '../products/find-product.ts';
 import { buildAlternation } from '../text/word-lists.ts';
 import type { ParsedIngredient } from './ingredient.ts';
 import { isFoodName } from './is-food-name.ts';
@@ -56,7 +57,7 @@ function splitParts(text: string): Part[] {
 function joinsOneName(left: string, separator: string, right: string): boolean {
   if (!CONJUNCTION_PATTERN.test(separator)) return false;
   const phrase = `${left.split(' ').at(-1)}${separator}${right}`;
-  return listFoodTokens(phrase).some(({ food, words }) => words[1] === 'and' && !food.isStaple);
+  return listFoodTokens(phrase).some(({ food, words }) => words[1] === 'and' && !findProduct(food.name)?.isAlwaysInStock);
 }
 
 /** True if `text` can stand as an ingredient line: "chopped peanuts", but not "for the chicken". */
@@ -82,7 +83,7 @@ function isUnknownItem(text: string): boolean {
 
 function isSeasoning(text: string): boolean {
   const food = findFood(parseIngredientLine(text).name);
-  return food?.aisle === 'Spices' && food.isStaple;
+  return food?.aisle === 'Spices' && findProduct(food.name)?.isAlwaysInStock === true;
 }
 
 /** True if `second` gives the amount of `first` another way: "3 cups cooked rice, 1 cup dry rice". */

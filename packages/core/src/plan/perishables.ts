@@ -2,7 +2,7 @@ import { getFoodKey } from '../foods/get-food-key.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
 import { findProduct } from '../products/find-product.ts';
 import type { Product } from '../products/product.ts';
-import { toStockAmount } from '../grocery/stock-amount.ts';
+import { toStockAmount } from '../products/stock-amount.ts';
 import type { CatalogRecipe, Recipe } from '../recipes/recipe.ts';
 
 /** Absorbs floating-point error, so that three thirds of a package do not open a second one. */

@@ -1,6 +1,6 @@
 import { getFoodKey } from '../foods/get-food-key.ts';
 import { tokenizeName } from '../foods/tokenize-name.ts';
-import { buildWordPattern } from '../text/word-pattern.ts';
+import { buildWordPattern } from '../text/word-lists.ts';
 import { listProducts } from './list-products.ts';
 import type { Product } from './product.ts';
 

@@ -17,6 +17,10 @@ it.each(['dried lemongrass', 'frozen mango', 'cooked quinoa', 'basil plant'])(
   },
 );
 
+it.each(['coarse kosher salt', 'freshly ground black pepper', 'cracked black pepper', 'extra-virgin olive oil'])('counts on "%s" being in stock', (name) => {
+  expect(getProduct(name).isAlwaysInStock).toBe(true);
+});
+
 it('does not count on a special salt being in stock', () => {
   expect(getProduct('zorblax salt').isAlwaysInStock).toBeUndefined();
 });

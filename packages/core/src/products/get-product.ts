@@ -1,6 +1,6 @@
 import { findFood } from '../foods/find-food.ts';
 import type { Food } from '../foods/food.ts';
-import { buildWordPattern } from '../text/word-pattern.ts';
+import { buildWordPattern } from '../text/word-lists.ts';
 import { findProduct } from './find-product.ts';
 import { STAPLE_FIELDS, type Product } from './product.ts';
 

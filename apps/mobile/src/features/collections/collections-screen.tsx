@@ -103,7 +103,6 @@ function NoCollections(): ReactElement {
     <ScrollView contentContainerStyle={styles.scrollContent}>
       <PendingImports />
       <View style={styles.emptyContent}>
-        {' '}
         <EmptyState
           illustration={<DishFan names={['spaghetti', 'salmon', 'tacos']} />}
           title="Keep the ones you love"

@@ -4,7 +4,6 @@ export const BAKING: FoodGroup[] = [
   {
     aisle: 'Baking',
     contains: ['wheat'],
-    isStaple: true,
     foods: `
       all-purpose flour | flour | plain flour | white flour | ap flour | maida | wheat flour |
         all-purpose white flour
@@ -13,7 +12,6 @@ export const BAKING: FoodGroup[] = [
   {
     aisle: 'Baking',
     contains: [],
-    isStaple: true,
     foods: 'sugar | granulated sugar | white sugar',
   },
   {

@@ -4,7 +4,6 @@ export const CONDIMENTS: FoodGroup[] = [
   {
     aisle: 'Oils and Condiments',
     contains: [],
-    isStaple: true,
     foods: `
       olive oil | extra-virgin olive oil | evoo,
       vegetable oil | neutral oil | veg oil | canola oil | canola | rapeseed oil | cooking oil |

@@ -28,7 +28,6 @@ export const DAIRY: FoodGroup[] = [
   {
     aisle: 'Dairy and Eggs',
     contains: ['milk'],
-    isStaple: true,
     foods: 'butter | unsalted butter | sweet butter, salted butter',
   },
   { aisle: 'Oils and Condiments', contains: ['milk'], foods: 'ghee | clarified butter' },

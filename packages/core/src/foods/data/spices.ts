@@ -4,7 +4,6 @@ export const SPICES: FoodGroup[] = [
   {
     aisle: 'Spices',
     contains: [],
-    isStaple: true,
     foods: `
       salt | kosher salt | sea salt | table salt | fine salt | fine sea salt | coarse salt |
         iodized salt | cooking salt | rock salt | himalayan salt,

@@ -1,4 +1,4 @@
-import type { Product } from '../products/product.ts';
+import type { Product } from './product.ts';
 import type { Amount } from '../quantities/amount.ts';
 import { convertAmount, toBaseAmount } from '../quantities/units.ts';
 
