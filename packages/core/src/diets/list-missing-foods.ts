@@ -6,9 +6,7 @@ import type { IngredientText } from './list-ingredient-mentions.ts';
 
 /** Authors leave water, salt, pepper and oil out on purpose. */
 function isWorthListing(food: Food): boolean {
-  return (
-    !food.isNeverListed && !findProduct(food.name)?.isAlwaysInStock
-  );
+  return !food.isNeverListed && !findProduct(food.name)?.isAlwaysInStock;
 }
 
 /** Lists the names of the foods that `stepTexts` use and `ingredients` lack, without suggestions. */

@@ -30,7 +30,9 @@ function findQualifierAisle(tokens: NameToken[]): Aisle | undefined {
 /** False as well when a token is unknown or a claim, since either can name another product. */
 function hasOnlyNeverListedFoods(tokens: NameToken[]): boolean {
   return tokens.every((token) =>
-    token.kind === 'food' ? token.food.isNeverListed : token.kind !== 'unknown' && token.kind !== 'claim',
+    token.kind === 'food'
+      ? token.food.isNeverListed
+      : token.kind !== 'unknown' && token.kind !== 'claim',
   );
 }
 

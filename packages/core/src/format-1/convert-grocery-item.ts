@@ -1,5 +1,10 @@
 import type { CheckableRow } from '../grocery/check-state.ts';
-import type { FoodSettingsFields, ManualGroceryItem, Purchase, PurchaseDetails } from '../grocery/grocery-rows.ts';
+import type {
+  FoodSettingsFields,
+  ManualGroceryItem,
+  Purchase,
+  PurchaseDetails,
+} from '../grocery/grocery-rows.ts';
 import { roundUpCount } from '../grocery/item-amount.ts';
 import { getListedFood } from '../grocery/recipe-needs.ts';
 import { QUANTITY_EPSILON, sumQuantities } from '../products/stock-amount.ts';
@@ -138,7 +143,7 @@ export function convertGroceryItem(
     const expiryDate = getExpiryDate(now, lastNeededDate, getProduct(food.foodKey));
     const isAmountTyped = purchasedAmount === typedAmount;
     const details: PurchaseDetails = {
- origin: state === 'unchecked' ? 'owned' : 'checked',
+      origin: state === 'unchecked' ? 'owned' : 'checked',
       amount: purchasedAmount,
       packageSize,
       isAmountTyped,

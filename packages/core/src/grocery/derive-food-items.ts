@@ -170,14 +170,16 @@ function buildUncheckedItems(
 function buildStockItems(lots: PurchasedLot[], draws: Draws, context: FoodContext): StockItem[] {
   const lotDraws = draws.filter((draw) => lots.includes(draw.lot));
   const needs = lotDraws.map((draw) => draw.need);
-  const [latestDetails] = lotDraws.map((draw) => draw.lot.details).sort((left, right) => compareText(right.purchasedAt, left.purchasedAt));
+  const [latestDetails] = lotDraws
+    .map((draw) => draw.lot.details)
+    .sort((left, right) => compareText(right.purchasedAt, left.purchasedAt));
   if (!needs[0] || !latestDetails) return [];
   return [
     {
       ...buildFoodDemand(needs[0].food, needs, context),
       isAlwaysInStock: false,
       purchaseDate: getDatePart(latestDetails.purchasedAt),
- origin: latestDetails.origin,
+      origin: latestDetails.origin,
       purchaseIds: lots.map((lot) => lot.purchase.id),
     },
   ];

@@ -57,7 +57,9 @@ function splitParts(text: string): Part[] {
 function joinsOneName(left: string, separator: string, right: string): boolean {
   if (!CONJUNCTION_PATTERN.test(separator)) return false;
   const phrase = `${left.split(' ').at(-1)}${separator}${right}`;
-  return listFoodTokens(phrase).some(({ food, words }) => words[1] === 'and' && !findProduct(food.name)?.isAlwaysInStock);
+  return listFoodTokens(phrase).some(
+    ({ food, words }) => words[1] === 'and' && !findProduct(food.name)?.isAlwaysInStock,
+  );
 }
 
 /** True if `text` can stand as an ingredient line: "chopped peanuts", but not "for the chicken". */

@@ -17,7 +17,12 @@ it.each(['dried lemongrass', 'frozen mango', 'cooked quinoa', 'basil plant'])(
   },
 );
 
-it.each(['coarse kosher salt', 'freshly ground black pepper', 'cracked black pepper', 'extra-virgin olive oil'])('counts on "%s" being in stock', (name) => {
+it.each([
+  'coarse kosher salt',
+  'freshly ground black pepper',
+  'cracked black pepper',
+  'extra-virgin olive oil',
+])('counts on "%s" being in stock', (name) => {
   expect(getProduct(name).isAlwaysInStock).toBe(true);
 });
 
