@@ -15,7 +15,6 @@ import {
   type ItemPart,
 } from './merge-item-parts.ts';
 import {
-  findStockAmount,
   groupByStockUnit,
   QUANTITY_EPSILON,
   sumQuantities,

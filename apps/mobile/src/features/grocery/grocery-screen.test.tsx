@@ -34,7 +34,7 @@ describe('with apples, lemons and milk', () => {
     await renderList();
     await pressControl('checkbox', 'Lemons, 2');
     expect(await findCheckbox('Lemons, 2')).toBeChecked();
-    expect(screen.getByText('2 to buy')).toBeOnTheScreen();
+    expect(within(screen.getByTestId('grocery-list')).getByText('2 to buy')).toBeOnTheScreen();
   });
 
   it('unchecks an item on a second press', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
 import { buildAddMutation } from '../plan/test/plan-scenario.ts';
 import {
@@ -85,7 +85,7 @@ describe('with garlic for tomorrow', () => {
 
 it('keeps the items of an entry in two weeks under a collapsed "Later"', async () => {
   await renderGroceries([buildGarlicEntry('2027-03-23'), buildAddItems('foil')]);
-  await screen.findByText('1 to buy');
+  expect(within(await screen.findByTestId('grocery-list')).getByText('1 to buy')).toBeOnTheScreen();
   expect(queryCheckbox(GARLIC_LABEL)).toBeNull();
   await pressControl('button', /^Later.*1 item, not needed until Mar 23/);
   expect(await findCheckbox(GARLIC_LABEL)).toBeOnTheScreen();
