@@ -63,7 +63,7 @@ export function EntryRow({ plan, group, leading, action }: EntryRowProps): React
           (!hasLargeText && (
             <EntryThumbnail appearance={appearance} size={LEADING_WIDTH} isRound />
           ))}
-        <View style={styles.labels}>
+        <View style={[styles.labels, !hasLargeText && styles.inlineLabels]}>
           <Text variant="bodyMedium" numberOfLines={3} style={styles.title}>
             {title}
           </Text>
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
   },
   target: { flex: 1, minHeight: MIN_TARGET_SIZE, paddingVertical: SPACING.sm },
   inlineTarget: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  labels: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
+  labels: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  inlineLabels: { flex: 1 },
   title: { flexShrink: 1 },
 });

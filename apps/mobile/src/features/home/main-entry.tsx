@@ -31,18 +31,19 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
   const { title, recipe } = appearance;
   const caption = useEntryCaption(group, recipe);
   const hasLargeText = useHasLargeText();
+  const sideImageStyle = group.kind === 'recipe' ? styles.sideImage : styles.sideIcon;
   const isToday = date === plan.today;
 
   return (
     <View style={!hasLargeText && styles.row}>
       <Pressable
         aria-label={`View ${title}`}
-        style={hasLargeText ? styles.topImage : styles.sideImage}
+        style={[styles.image, hasLargeText ? styles.topImage : sideImageStyle]}
         onPress={() => openEntry(group, recipe)}
       >
         <EntryImage
           appearance={appearance}
-          iconSize={52}
+          iconSize={44}
           resolution="large"
           style={StyleSheet.absoluteFill}
         />
@@ -74,8 +75,10 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  sideImage: { width: '43%', minHeight: 176, alignItems: 'flex-start', padding: 10 },
-  topImage: { aspectRatio: 2, alignItems: 'flex-start', padding: 10 },
+  image: { alignItems: 'flex-start', padding: 10 },
+  sideIcon: { width: '32%', minHeight: 112 },
+  sideImage: { width: '43%', minHeight: 176 },
+  topImage: { aspectRatio: 2 },
   details: { justifyContent: 'space-between', gap: SPACING.sm, padding: SPACING.md },
   sideDetails: { flex: 1 },
   labels: { gap: 2, paddingTop: 2 },

@@ -94,7 +94,7 @@ function DateRows({ plan, date }: { plan: Plan; date: CalendarDate }): ReactElem
           key={group.id}
           plan={plan}
           group={group}
-          leading={renderLabel(index === 0 ? weekday : '+')}
+          leading={renderLabel(index === 0 ? weekday : 'and')}
         />
       ))}
     </View>

@@ -63,7 +63,7 @@ function ActionTile({ icon, label, color, onPress }: ActionTileProps): ReactElem
   const hasLargeText = useHasLargeText();
   return (
     <Pressable style={[styles.target, hasLargeText && styles.wideTarget]} onPress={onPress}>
-      <Card style={styles.tile}>
+      <Card isPadded={false} style={styles.tile}>
         <Icon icon={icon} color={color} />
         <Text variant="smallStrong" color={color} align="center">
           {label}
@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 0,
     paddingVertical: SPACING.md,
     borderRadius: RADII.field,
   },
