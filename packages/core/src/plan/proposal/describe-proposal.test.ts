@@ -32,6 +32,14 @@ test('makes no claim when the servings need a second package', () => {
   expect(describeRecipes(['1/2 bunch cilantro', '1/2 bunch cilantro'], 5)).toBe('No busy nights.');
 });
 
+test('counts every recipe of a date', () => {
+  const planned = { recipe: createRecipe('a', { lines: ['1/2 bunch cilantro'] }), servings: 4 };
+  const [slot] = createSlots(createContext([]), ['light']);
+  expect(describeProposal([{ ...slot!, ...planned, additionalRecipes: [planned] }])).toContain(
+    'One bunch of cilantro covers two dinners.',
+  );
+});
+
 test('makes no claim when no package is shared', () => {
   expect(describeRecipes(['1/2 bunch cilantro', '1/2 bunch dill'])).toBe('No busy nights.');
 });

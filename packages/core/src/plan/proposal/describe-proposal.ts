@@ -5,7 +5,7 @@ import {
   listPerishableUses,
   sumUsedPackages,
 } from '../perishables.ts';
-import type { PlanSlot } from './proposal.ts';
+import { listSlotRecipes, type PlannedRecipe, type PlanSlot } from './proposal.ts';
 
 const COUNT_WORDS = ['No', 'One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven'];
 
@@ -15,19 +15,19 @@ function describeBusySlots(slots: readonly PlanSlot[]): string {
 }
 
 /** The lookup's names are lowercase, so a proper noun takes its capital from a recipe. */
-function findWrittenName(slots: readonly PlanSlot[], foodName: string): string {
-  const ingredients = slots.flatMap(({ recipe }) =>
-    recipe && !recipe.requiresEntitlement ? recipe.ingredients : [],
+function findWrittenName(recipes: PlannedRecipe[], foodName: string): string {
+  const ingredients = recipes.flatMap(({ recipe }) =>
+    recipe.requiresEntitlement ? [] : recipe.ingredients,
   );
   return ingredients.find(({ name }) => name.toLowerCase() === foodName)?.name ?? foodName;
 }
 
 /** Names the perishable of which a single package covers the most recipes, if that is two or more. */
-function describeSharedPackage(slots: readonly PlanSlot[]): string | null {
-  const foodNames = slots.flatMap(({ recipe }) =>
+function describeSharedPackage(recipes: PlannedRecipe[]): string | null {
+  const foodNames = recipes.flatMap(({ recipe }) =>
     listPerishableUses(recipe).map((use) => use.foodName),
   );
-  const [sharedPackage] = [...sumUsedPackages(slots)]
+  const [sharedPackage] = [...sumUsedPackages(recipes)]
     .filter(([, usedPackages]) => countBoughtPackages(usedPackages) === 1)
     .map(([foodName, usedPackages]) => ({
       foodName,
@@ -38,12 +38,12 @@ function describeSharedPackage(slots: readonly PlanSlot[]): string | null {
   if (!sharedPackage || sharedPackage.recipeCount < 2) return null;
 
   const { foodName, recipeCount } = sharedPackage;
-  const countWord = COUNT_WORDS[recipeCount]?.toLowerCase();
-  const writtenName = findWrittenName(slots, foodName);
+  const countWord = COUNT_WORDS[recipeCount]?.toLowerCase() ?? recipeCount;
+  const writtenName = findWrittenName(recipes, foodName);
   return `One ${getPackageUnit(getProduct(foodName))} of ${writtenName} covers ${countWord} dinners.`;
 }
 
-/** Example: "Two busy slots. One bunch of cilantro covers three recipes." */
+/** Example: "Two busy nights. One bunch of cilantro covers three dinners." */
 export function describeProposal(slots: readonly PlanSlot[]): string {
-  return [describeBusySlots(slots), describeSharedPackage(slots)].filter(Boolean).join(' ');
+  return [describeBusySlots(slots), describeSharedPackage(listSlotRecipes(slots))].filter(Boolean).join(' ');
 }

@@ -48,6 +48,12 @@ export function listPlannedRecipes(context: ProposalContext, date: CalendarDate)
   });
 }
 
+export function listSlotRecipes(slots: readonly PlanSlot[]): PlannedRecipe[] {
+  return slots.flatMap(({ recipe, servings, additionalRecipes }) =>
+    recipe ? [{ recipe, servings }, ...additionalRecipes] : additionalRecipes,
+  );
+}
+
 export function createOpenSlot(
   context: ProposalContext,
   date: CalendarDate,

@@ -1,9 +1,8 @@
 import type { MainProtein } from '../../recipes/recipe.ts';
-import type { CalendarDate } from '../../time/calendar-date.ts';
 import type { NightLoad } from '../night-load.ts';
 import { sumUsedPackages } from '../perishables.ts';
 import type { PlanHistory } from './plan-history.ts';
-import type { PlannedRecipe, PlanSlot } from './proposal.ts';
+import { listSlotRecipes, updateSlot, type PlanSlot } from './proposal.ts';
 
 type ValueCounts = ReadonlyMap<string | null, number>;
 
@@ -46,20 +45,12 @@ function countProteinRuns(proteins: (MainProtein | null)[], index: number): Valu
   );
 }
 
-/** Lists the week's recipes except the main one of `date`. */
-function listOtherRecipes(slots: readonly PlanSlot[], date: CalendarDate): PlannedRecipe[] {
-  const otherRecipes = slots.flatMap((slot) => slot.additionalRecipes);
-  for (const { recipe, servings, date: slotDate } of slots)
-    if (recipe && slotDate !== date) otherRecipes.push({ recipe, servings });
-  return otherRecipes;
-}
-
 export function buildScoringContext(
   slots: readonly PlanSlot[],
   { date, nightLoad, servings }: PlanSlot,
   { recentRecipeIds, precedingProteins, followingProteins }: PlanHistory,
 ): ScoringContext {
-  const otherRecipes = listOtherRecipes(slots, date);
+  const otherRecipes = listSlotRecipes(updateSlot(slots, date, { recipe: null }));
   const recipes = otherRecipes.map(({ recipe }) => recipe);
   const weekProteins = slots.map((slot) => slot.recipe?.mainProtein ?? null);
   return {
