@@ -1,5 +1,5 @@
 import { useServices } from '../../services/services-provider.tsx';
-import { getUnsavedEditKey } from './draft/unsaved-edit-key.ts';
+import { getUnsavedEditKey } from './draft/use-unsaved-edit.ts';
 import { IMPORT_PROGRESS_KEY } from './import-progress.ts';
 import { useRejectedRecipes } from './use-rejected-recipes.ts';
 

@@ -1,4 +1,4 @@
-import { defineStorageKey } from '@weeknight/client/storage/storage-key.ts';
+import { defineStorageKey, type StorageKey } from '@weeknight/client/storage/storage-key.ts';
 import type { ImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import type { DraftUpdate, RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
 import {
@@ -18,13 +18,17 @@ interface UnsavedEdit {
   discardEdit: () => void;
 }
 
+export function getUnsavedEditKey(recipeId: string): StorageKey<RecipeEdit | null> {
+  return defineStorageKey(`recipeDraft.${recipeId}`);
+}
+
 /**
  * Stores only what the user changed, and applies it to the current `row`. Another member's edit
  * therefore appears in an open editor and survives its save.
  */
 export function useUnsavedEdit(row: ImportedRecipe): UnsavedEdit {
   const { client, storage } = useServices();
-  const editKey = defineStorageKey<RecipeEdit | null>(`recipeDraft.${row.id}`);
+  const editKey = getUnsavedEditKey(row.id);
   const [storedEdit, updateStoredEdit] = useStoredState(editKey, null);
   const rejections = useClientState((state) => state.rejectedGroups).flatMap((group) =>
     group.mutations.flatMap((mutation) =>
