@@ -75,11 +75,15 @@ export function createLot(details: PurchaseDetails, product: Product): StockLot 
   };
 }
 
-/** Returns no lot for a void purchase. Of several devices' checks, the largest counts. */
+/** Returns no lot for a void purchase. Of several devices' checks, the largest counts, and then the latest. */
 function listPurchaseLots(purchase: Purchase, product: Product): PurchasedLot[] {
   const [lot] = listCheckValues(purchase)
     .map((details) => createLot(details, product))
-    .sort((left, right) => right.remainingQuantity - left.remainingQuantity);
+    .sort(
+      (left, right) =>
+        right.remainingQuantity - left.remainingQuantity ||
+        compareText(right.details.purchasedAt, left.details.purchasedAt),
+    );
   if (!lot) return [];
   const { depletedAt, transferredAt } = purchase;
   const availableUntil =
