@@ -1,8 +1,7 @@
 import { findFood } from '../foods/find-food.ts';
 import { findProduct } from '../products/find-product.ts';
 import { type FoodMeasure, isIndivisibleFood } from '../quantities/food-measure.ts';
-import { buildAlternation } from '../text/word-lists.ts';
-import { buildWordPattern } from '../text/word-pattern.ts';
+import { buildAlternation, buildWordPattern } from '../text/word-lists.ts';
 
 /** For foods without product data. */
 const LIQUID_NAME_PATTERN = new RegExp(
@@ -19,8 +18,10 @@ const measuresByName = new Map<string, FoodMeasure>();
 
 function buildFoodMeasure(name: string): FoodMeasure {
   const food = findFood(name);
-  const product = findProduct(name) ?? (food ? findProduct(food.name) : undefined);
-  const isLiquid = product ? product.isLiquid === true : LIQUID_NAME_PATTERN.test(name);
+  const product = findProduct(name);
+  const isLiquid = product
+    ? product.isLiquid === true
+    : LIQUID_NAME_PATTERN.test(name) || food?.aisle === 'Drinks';
   return {
     ...((isLiquid || food) && { consistency: isLiquid ? 'liquid' : 'solid' }),
     gramsPerCup: product?.gramsPerUnit.cup,

@@ -1,6 +1,6 @@
 import { findMeasuredWater } from '../ingredients/format-step-text.ts';
 import { toBaseAmount } from '../quantities/units.ts';
-import { buildWordPattern } from '../text/word-pattern.ts';
+import { buildWordPattern } from '../text/word-lists.ts';
 import { getEquipment } from './equipment.ts';
 import type { Recipe, Step } from './recipe.ts';
 import { estimateGrams, getStepIngredients } from './step-ingredients.ts';

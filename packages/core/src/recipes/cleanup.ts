@@ -1,4 +1,4 @@
-import { buildWordPattern } from '../text/word-pattern.ts';
+import { buildWordPattern } from '../text/word-lists.ts';
 import type { EquipmentRelease } from './equipment-release.ts';
 import type { EquipmentName } from './equipment.ts';
 import type { ScaledStep } from './scale-steps.ts';

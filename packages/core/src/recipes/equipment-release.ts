@@ -1,7 +1,7 @@
 import { findIngredientMentions } from '../ingredients/ingredient-mentions.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
-import { buildAlternation } from '../text/word-lists.ts';
-import { type EquipmentName, getEquipment } from './equipment.ts';
+import { buildAlternation, buildWordPattern } from '../text/word-lists.ts';
+import { type EquipmentName, getEquipment, isOvenPan } from './equipment.ts';
 import { listPrecutIngredients } from './precut-ingredients.ts';
 import type { Recipe, Step, Strategy } from './recipe.ts';
 
@@ -36,6 +36,10 @@ const MIXTURE_PATTERN = new RegExp(
   String.raw`\b(?:the|its|their) (?!soy|fish|hot|oyster)(?:\w+ )?${MIXTURE_WORD}(?![a-z])`,
   'i',
 );
+/** Mixtures that can only be a bowl's, unlike a sauce. */
+const BOWL_MIXTURE_PATTERN = buildWordPattern('mixture batter dressing marinade');
+/** A step that mentions a food while it is still cooking elsewhere. */
+const CONCURRENT_STEP_PATTERN = buildWordPattern('while meanwhile');
 
 function listStepFoods(step: Step, ingredients: Ingredient[]): StepFoods {
   const names = ingredients.map(({ name }) => name);
@@ -95,7 +99,11 @@ function findBowlRelease(contents: Ingredient[], laterSteps: StepFoods[]): numbe
   const meats = contents.filter(({ aisle }) => aisle === 'Meat and Seafood');
   const foods = meats.length > 0 ? meats : contents;
   if (foods.length === 0) return findMixtureOrder(laterSteps);
-  return Math.max(...foods.map((food) => findRemovalOrder(food, laterSteps)));
+  const mixtureStep = laterSteps.findLast(({ text }) => BOWL_MIXTURE_PATTERN.test(text));
+  return Math.max(
+    mixtureStep?.order ?? 0,
+    ...foods.map((food) => findRemovalOrder(food, laterSteps)),
+  );
 }
 
 /** Cooked food waits in its pan until the last step that refers to it. */
@@ -104,7 +112,8 @@ function findPanRelease(contents: Ingredient[], laterSteps: StepFoods[]): number
     ({ takesMixture, namedFoods }) =>
       takesMixture || namedFoods.some((food) => contents.includes(food)),
   );
-  return !lastStep || lastStep === laterSteps.at(-1) ? Infinity : lastStep.order;
+  if (!lastStep || lastStep === laterSteps.at(-1)) return Infinity;
+  return CONCURRENT_STEP_PATTERN.test(lastStep.text) ? Infinity : lastStep.order;
 }
 
 function findRelease(
@@ -139,7 +148,8 @@ export function getEquipmentReleases(recipe: Recipe, strategy: Strategy): Equipm
   const names = new Set(strategy.steps.flatMap(({ equipment }) => equipment));
   if (precutFoods.length > 0 && strategy.equipment.boards > 0) names.add('cutting board');
   const releases = [...names]
-    .filter((name) => getEquipment(name).kind !== 'appliance')
+    // Food stays on an oven pan until it is served.
+    .filter((name) => getEquipment(name).kind !== 'appliance' && !isOvenPan(name))
     .map((name) => findRelease(name, steps, precutFoods));
   releasesByStrategy.set(strategy, releases);
   return releases;

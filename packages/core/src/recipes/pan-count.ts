@@ -1,4 +1,4 @@
-import { buildWordPattern } from '../text/word-pattern.ts';
+import { buildWordPattern } from '../text/word-lists.ts';
 import { type EquipmentName, isOvenPan } from './equipment.ts';
 import type { Recipe } from './recipe.ts';
 import type { ScaledStep } from './scale-steps.ts';

@@ -1,5 +1,5 @@
 import type { Ingredient } from '../ingredients/ingredient.ts';
-import { buildWordPattern } from '../text/word-pattern.ts';
+import { buildWordPattern } from '../text/word-lists.ts';
 import type { Recipe } from './recipe.ts';
 
 const CUT_PATTERN = buildWordPattern(

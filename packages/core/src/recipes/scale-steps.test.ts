@@ -106,6 +106,13 @@ describe('batches', () => {
     expect(steps).toMatchObject([{ text, activeSeconds }]);
   });
 
+  it.each(['Preheat the grill to high.', 'Push the beef to one side and cook the peppers.'])(
+    'are not derived for "%s"',
+    (text) => {
+      expect(listLabels(8, { ...SEAR, text, batchServings: undefined })).toEqual(['Sear']);
+    },
+  );
+
   it('are derived for steps without batch fields, as in an import', () => {
     const sear = { ...SEAR, text: 'Sear the tofu on one side.', batchServings: undefined };
     const flip = { ...FLIP, text: 'Flip and cook 4 minutes more.', continuesBatch: undefined };

@@ -1,6 +1,6 @@
 import { getEquipment, isOvenPan } from './equipment.ts';
 import type { Step } from './recipe.ts';
-import { buildWordPattern } from '../text/word-pattern.ts';
+import { buildWordPattern } from '../text/word-lists.ts';
 
 /** How a step responds to a change of servings. */
 export interface StepTraits {
@@ -26,18 +26,17 @@ const PIECEWORK_PATTERN = buildWordPattern(`
   roll sandwich scrub shape shave shingle shred slice sliver smash snap snip stem string strip stuff
   tear thread trim weave per-person fill-each fold-each spread-each fill-the-tortillas`);
 /** Phrases in which a piecework verb is a noun or means something else. */
-const NON_PIECEWORK_PATTERN = new RegExp(
-  buildWordPattern(`
-    a-quarter a-thread a-cube cut-side cut-faces each-chop each-slice orange-peel pick-out pull-out
-    snap-peas strip-steak the-peel`),
+const NON_PIECEWORK_PATTERN = buildWordPattern(
+  `a-quarter a-thread a-cube cut-side cut-faces each-chop each-slice orange-peel pick-out pull-out
+  snap-peas strip-steak the-peel`,
   'gi',
 );
 const ONE_BY_ONE_PATTERN = buildWordPattern(`
   one-at-a-time two-at-a-time a-few-at-a-time in-batches in-half-full-batches repeat-for-each`);
 const COOKING_PATTERN = buildWordPattern('until (?:on|over)-(?:low|medium|high)');
 const SINGLE_LAYER_PATTERN = buildWordPattern(`
-  sear broil grill deep-fry pan-fry stir-fry single-layer one-layer skin-down skin-side-down
-  (?:per|each|one|both|all|two)-sides? (?:gold|golden|brown|browned|crusty)-underneath`);
+  sear broil (?<=^|[.,]-|and-)grill deep-fry pan-fry stir-fry single-layer one-layer skin-down skin-side-down
+  (?:per|each|(?<!to-)one|both|all|two)-sides? (?:gold|golden|brown|browned|crusty)-underneath`);
 const HEATING_PATTERN = buildWordPattern('sear broil grill fry brown cook saute toast until');
 /** The step ends when its liquid boils: no cooking time follows. */
 const BRING_TO_BOIL_PATTERN =
@@ -71,7 +70,9 @@ function needsSingleLayer({ text, equipment: [mainEquipment] }: Step): boolean {
   return SINGLE_LAYER_PATTERN.test(text) && HEATING_PATTERN.test(text);
 }
 
-function readBatchCount(text: string): number {
+function readBatchCount({ text, equipment }: Step): number {
+  // In a bowl, "in two batches" is a way of mixing.
+  if (!equipment.some((name) => getEquipment(name).kind === 'pan')) return 1;
   const count = STATED_BATCHES_PATTERN.exec(text)?.[1]?.toLowerCase();
   return count ? (BATCH_COUNTS[count] ?? Number(count)) : 1;
 }
@@ -84,7 +85,7 @@ export function getStepTraits(step: Step): StepTraits {
     prepSeconds: step.prepSeconds ?? step.activeSeconds * getPrepShare(step),
     isTimerProportional: isTimerProportional(step),
     needsSingleLayer: needsSingleLayer(step),
-    statedBatchCount: readBatchCount(step.text),
+    statedBatchCount: readBatchCount(step),
   };
   traitsByStep.set(step, traits);
   return traits;

@@ -2,12 +2,15 @@ import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
 import { isTimerPending } from '@weeknight/core/cooking/step-timer.ts';
 import { describeCleanup } from '@weeknight/core/recipes/format-step.ts';
 import { countRemainingEquipment } from '@weeknight/core/recipes/scale-strategy.ts';
+import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
+import { useToday } from '../../hooks/use-today.ts';
 import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
+import { formatCookedDate } from './history/format-cooked-date.ts';
 import { useCookedCountIncluding } from './history/use-cooking-history.ts';
 import { StatisticsCard } from './statistics-card.tsx';
 import { WaitNotice } from './steps/step-notices.tsx';
@@ -22,10 +25,14 @@ export function FinishView({ session }: { session: CookSession }): ReactElement 
   const cookedCount = useCookedCountIncluding(recipe.id);
   const isWaiting = timers.some(isTimerPending);
   const cleanup = strategy.cleanups.find(({ stepIndex }) => stepIndex === session.stepIndex);
+  const today = useToday();
+  const cookedDate = session.finishedAt === null ? today : getCalendarDate(session.finishedAt);
+  const dateText =
+    cookedDate < today ? ` on ${formatCookedDate(cookedDate, today)}.` : '. Enjoy it.';
   const title = isWaiting ? 'Almost there' : 'Dinner is ready';
   const message = isWaiting
     ? `${cleanup ? describeCleanup(cleanup) : 'Set the table.'} ${recipe.title} is done when the last timer rings.`
-    : `You made ${recipe.title}. Enjoy it.`;
+    : `You made ${recipe.title}${dateText}`;
   useReadAloud(`${title}. ${message}`);
 
   return (

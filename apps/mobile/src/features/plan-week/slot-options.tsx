@@ -60,6 +60,7 @@ export function SlotOptions({ plan, proposal, slot, onClose }: SlotOptionsProps)
         <RecipeRow
           key={recipe.id}
           recipe={recipe}
+          servings={slot.servings}
           aria-label={`Choose ${recipe.title}`}
           onPress={() => chooseRecipe(recipe)}
         />

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
-import { useActiveRecipeId } from '../cook/use-active-recipe-id.ts';
 import { useStartCooking } from '../cook/use-start-cooking.ts';
 import { useListRecipe } from '../plan/use-list-recipe.ts';
 import type { RecipeSelection } from './use-recipe-selection.ts';
@@ -22,9 +21,8 @@ export function RecipeActions({
   selection: RecipeSelection;
 }): ReactElement {
   const startCooking = useStartCooking();
-  const isCooking = useActiveRecipeId() === recipe.id;
   const listRecipe = useListRecipe();
-  const { servings, strategyName } = selection;
+  const { isCooking, servings, strategyName } = selection;
 
   function openAddToPlan(): void {
     router.push({
@@ -57,9 +55,7 @@ export function RecipeActions({
         <Button
           label={isCooking ? 'Resume cooking' : 'Start cooking'}
           style={styles.mainButton}
-          onPress={() =>
-            isCooking ? router.navigate('/cook') : startCooking({ recipe, strategyName, servings })
-          }
+          onPress={() => startCooking({ recipe, strategyName, servings })}
         />
       )}
     </View>

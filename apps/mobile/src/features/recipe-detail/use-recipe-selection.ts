@@ -10,6 +10,8 @@ export interface RecipeSelection {
   planEntry: PlanGroup | null;
   servings: number;
   strategyName: StrategyName;
+  /** Whether the unfinished cook session has this recipe, `servings` and `strategyName`. */
+  isCooking: boolean;
   setServings: (servings: number) => void;
   setStrategyName: (strategyName: StrategyName) => void;
 }
@@ -37,6 +39,10 @@ export function useRecipeSelection(): RecipeSelection {
       routeStrategyName ??
       planEntry?.strategy ??
       'quickest',
+    isCooking:
+      session !== undefined &&
+      (servings ?? session.servings) === session.servings &&
+      (strategyName ?? session.strategyName) === session.strategyName,
     setServings,
     setStrategyName,
   };

@@ -4,6 +4,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { useEffect, type ReactElement } from 'react';
 import { useClientState } from '../../hooks/use-client.ts';
 import { useServices } from '../../services/services-provider.tsx';
+import { DoubleTapGuard } from '../../ui/double-tap-guard.tsx';
 import { useSharePersistence } from '../import/pending-share.ts';
 import { isVersionSupported } from './is-version-supported.ts';
 import { useClientLifecycle } from './use-client-lifecycle.ts';
@@ -39,7 +40,10 @@ export function RootStack(): ReactElement | null {
 
   if (!entryRoute) return null;
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack
+      screenLayout={(props) => <DoubleTapGuard {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Protected guard={entryRoute === '(app)'} redirectTo={entryRoute}>
         <Stack.Screen name="(app)" />
       </Stack.Protected>

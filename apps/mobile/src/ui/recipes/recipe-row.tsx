@@ -1,4 +1,5 @@
 import type { CatalogRecipe, StrategyName } from '@weeknight/core/recipes/recipe.ts';
+import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasLargeText } from '../font-scale.tsx';
@@ -12,6 +13,8 @@ import { SignatureBadge } from './signature-badge.tsx';
 interface RecipeRowProps extends Omit<PressableProps, 'children'> {
   recipe: CatalogRecipe;
   strategyName?: StrategyName;
+  /** The servings for which the time is shown. Defaults to the recipe's own. */
+  servings?: number;
   eyebrow?: string;
   /** Shows the row's state, such as a check mark, inside the pressable area. */
   indicator?: ReactNode;
@@ -22,6 +25,7 @@ interface RecipeRowProps extends Omit<PressableProps, 'children'> {
 export function RecipeRow({
   recipe,
   strategyName = 'quickest',
+  servings = recipe.servings,
   eyebrow,
   indicator,
   trailing,
@@ -29,6 +33,7 @@ export function RecipeRow({
   ...props
 }: RecipeRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const totalMinutes = getTotalMinutes(recipe, strategyName, servings);
   return (
     <View style={[styles.row, style]}>
       <Pressable style={styles.target} {...props}>
@@ -43,7 +48,7 @@ export function RecipeRow({
             {recipe.title}
           </Text>
           <View style={styles.details}>
-            <RecipeMeta strategy={recipe.strategies[strategyName]} />
+            <RecipeMeta strategy={{ ...recipe.strategies[strategyName], totalMinutes }} />
             {recipe.requiresEntitlement && <SignatureBadge requiresEntitlement />}
           </View>
         </View>

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAccount } from '../../../hooks/use-account.ts';
 import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
-import { getTimelineHeight, StepTimeline } from './step-timeline.tsx';
+import { getMinTimelineHeight, StepTimeline } from './step-timeline.tsx';
 
 const PREVIEW_HEIGHT = 80;
 
@@ -16,14 +16,19 @@ export function StepOutlook({ session }: { session: CookSession }): ReactElement
   const [availableHeight, setAvailableHeight] = useState(0);
   const steps = getSteps(session);
   const nextStep = steps[session.stepIndex + 1];
-  const spareHeight = availableHeight - getTimelineHeight(steps) - SPACING.sm;
+  const spareHeight = availableHeight - SPACING.md - getMinTimelineHeight(steps);
+  const previewHeight = PREVIEW_HEIGHT * fontScale;
+  const hasPreview = nextStep !== undefined && spareHeight >= previewHeight;
+  const timelineHeight = availableHeight - SPACING.md - (hasPreview ? previewHeight : 0);
   return (
     <View
       style={styles.area}
       onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
     >
-      {spareHeight >= 0 && <StepTimeline steps={steps} stepIndex={session.stepIndex} />}
-      {nextStep && spareHeight >= PREVIEW_HEIGHT * fontScale && (
+      {spareHeight >= 0 && (
+        <StepTimeline steps={steps} stepIndex={session.stepIndex} maxHeight={timelineHeight} />
+      )}
+      {hasPreview && (
         <View style={styles.preview}>
           <Text variant="eyebrow" color="textSecondary">
             Up next

@@ -6,38 +6,48 @@ import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 
-const ROW_HEIGHT = 18;
+const MIN_ROW_HEIGHT = 18;
+const MAX_ROW_HEIGHT = 34;
+const HEADING_HEIGHT = 22;
 
 function listRowTitles(steps: Step[]): string[] {
   return [...new Set(steps.map(getRowTitle))];
 }
 
-export function getTimelineHeight(steps: Step[]): number {
-  return listRowTitles(steps).length * ROW_HEIGHT;
+export function getMinTimelineHeight(steps: Step[]): number {
+  return HEADING_HEIGHT + listRowTitles(steps).length * MIN_ROW_HEIGHT;
 }
 
 /** The timeline without labels, with the step at `stepIndex` highlighted. */
 export function StepTimeline({
   steps,
   stepIndex,
+  maxHeight,
 }: {
   steps: Step[];
   stepIndex: number;
+  maxHeight: number;
 }): ReactElement {
   const styles = useStyles();
   const { entries, totalSeconds } = buildTimeline(steps);
   const currentEntry = entries[stepIndex];
   const currentTitle = currentEntry && getRowTitle(currentEntry.step);
   const minute = Math.round((currentEntry?.startSeconds ?? 0) / 60);
+  const titles = listRowTitles(steps);
+  const height = Math.min(MAX_ROW_HEIGHT, (maxHeight - HEADING_HEIGHT) / titles.length);
   const toPercentage = (seconds: number): `${number}%` => `${(100 * seconds) / totalSeconds}%`;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Timeline: minute ${minute} of ${Math.ceil(totalSeconds / 60)}`}
-    >
-      {listRowTitles(steps).map((title) => (
-        <View key={title} style={styles.row}>
+    <View accessible>
+      <Text
+        variant="eyebrow"
+        color="textSecondary"
+        maxFontSizeMultiplier={1}
+        style={styles.heading}
+      >
+        Minute {minute} of {Math.ceil(totalSeconds / 60)}
+      </Text>
+      {titles.map((title) => (
+        <View key={title} style={[styles.row, { height }]}>
           <Text
             variant={title === currentTitle ? 'captionStrong' : 'caption'}
             color={title === currentTitle ? 'accent' : 'textSecondary'}
@@ -72,9 +82,10 @@ export function StepTimeline({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, height: ROW_HEIGHT },
+  heading: { height: HEADING_HEIGHT },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { width: 68 },
-  track: { flex: 1, height: 14, borderRadius: 5, backgroundColor: colors.surface },
+  track: { flex: 1, height: '80%', borderRadius: 5, backgroundColor: colors.surface },
   bar: {
     position: 'absolute',
     height: '100%',

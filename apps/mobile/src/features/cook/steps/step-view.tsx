@@ -1,4 +1,5 @@
 import { findTimer, getSteps, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import { findBlockingTimer } from '@weeknight/core/cooking/find-blocking-timer.ts';
 import { getEquipment } from '@weeknight/core/recipes/equipment.ts';
 import {
   describeDivisionInstruction,
@@ -36,8 +37,12 @@ export function StepView({
   const timer = findTimer(session, session.stepIndex);
   const [equipmentName] = step.equipment;
   const spokenAmounts = amounts.length > 0 && `You need ${amounts.map(describeAmount).join(', ')}.`;
+  const blockingTimer = findBlockingTimer(session, session.stepIndex);
+  const spokenWait = blockingTimer && `Wait for the ${blockingTimer.name} timer first.`;
   useReadAloud(
-    [`Step ${step.order}.`, divisionText, text, spokenAmounts].filter(Boolean).join(' '),
+    [`Step ${step.order}.`, spokenWait, divisionText, text, spokenAmounts]
+      .filter(Boolean)
+      .join(' '),
   );
 
   return (

@@ -12,7 +12,7 @@ export function CleanupSummary({ strategy }: { strategy: ScaledStrategy }): Reac
   const washedNames = strategy.cleanups.flatMap(({ equipment }) => equipment);
   const remainingCount = countRemainingEquipment(strategy);
   const washingText =
-    washedNames.length > 0 ? `Wash the ${formatList(washedNames)} while you wait. ` : '';
+    washedNames.length > 0 ? `Wash the ${formatList(washedNames)} while you wait.\n` : '';
   const remainingText = remainingCount > 0 ? formatCount(remainingCount, 'item') : 'Nothing';
   return (
     <Banner
