@@ -1,9 +1,11 @@
+import { getTransferredPurchaseId } from '@weeknight/core/grocery/transfer-grocery-rows.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { expect, test } from 'vitest';
 import {
   buildAddItem,
   buildCheckItem,
   buildCreateCollection,
+  buildPurchase,
   buildSaveRecipe,
   isItemChecked,
   listImportTitles,
@@ -62,6 +64,25 @@ test('edits queued before a join with the list reach the household', async () =>
   const { owner, secondDevice } = await joinWithQueuedEdits(true);
   await secondDevice.reconnect();
   expect(await readEdits(owner)).toEqual(ALL_EDITS);
+});
+
+test('a queued edit of a purchase follows its row, not the household’s purchase with that id', async () => {
+  const [owner, device] = [await createOwnerDevice(server), await createSignedInDevice(server)];
+  await owner.commitMutations(buildPurchase('lemons/1'));
+  await device.commitMutations(buildPurchase('lemons/1'));
+  const secondDevice = await createSecondDevice(server, device);
+  secondDevice.disconnect();
+  secondDevice.client.applyMutations([
+    { type: 'updatePurchases', ids: ['lemons/1'], changes: { isCleared: true } },
+  ]);
+  await device.client.households.joinHousehold(owner.household.inviteCode, true);
+  await secondDevice.reconnect();
+  const clearedPurchases = listActiveRows(secondDevice.state.sharedRows.purchases).filter(
+    (purchase) => purchase.isCleared,
+  );
+  expect(clearedPurchases).toMatchObject([
+    { id: getTransferredPurchaseId('lemons/1', device.userId) },
+  ]);
 });
 
 test('edits reach the household even if their device has not learned of the join', async () => {

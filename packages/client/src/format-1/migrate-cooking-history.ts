@@ -8,9 +8,9 @@ import type { DeviceStorage } from '../storage/device-storage.ts';
 import { defineStorageKey } from '../storage/storage-key.ts';
 
 /** `migrateStorage` copies the format 1 value here, since no session exists yet when it runs. */
-const HISTORY_KEY = defineStorageKey<Format1CookingRecord[]>('cookingHistory');
+const HISTORY_KEY = defineStorageKey<Format1CookingRecord[] | null>('cookingHistory');
 
-/** Queues the device's cooking history as plan entries, and removes it once they are persisted. */
+/** Queues the device's cooking history as plan entries, and clears it once they are persisted. */
 export function migrateCookingHistory(
   storage: DeviceStorage,
   enqueueGroup: (mutations: Mutation[]) => GroupReceipt,
@@ -18,5 +18,5 @@ export function migrateCookingHistory(
   const records = storage.read(HISTORY_KEY);
   if (!records) return;
   const { isQueued } = enqueueGroup(convertCookingHistory(records));
-  if (isQueued && storage.flush()) storage.remove(HISTORY_KEY);
+  if (isQueued) storage.writeInOrder(HISTORY_KEY, null);
 }

@@ -1,4 +1,10 @@
-import { convertQueue, convertScopeRows, EMPTY_FORMAT_1_ROWS, type Format1QueuedMutation, type Format1Rows } from '@weeknight/core/format-1/convert-scope.ts';
+import {
+  convertQueue,
+  convertScopeRows,
+  EMPTY_FORMAT_1_ROWS,
+  type Format1QueuedMutation,
+  type Format1Rows,
+} from '@weeknight/core/format-1/convert-scope.ts';
 import type { ScopeCursor } from '@weeknight/core/sync/protocol.ts';
 import { getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
 import type { ClientContext } from '../client-context.ts';
@@ -6,6 +12,7 @@ import type { DeviceStorage } from '../storage/device-storage.ts';
 import { GroupQueue } from '../sync/group-queue.ts';
 import { UNREADABLE_QUEUE_NOTICE } from '../sync/notices.ts';
 import { ScopeReplica } from '../sync/scope-replica.ts';
+import { DEVICE_ID_KEY } from '../sync/sync-client.ts';
 import { buildFormat1Key } from './format-1-keys.ts';
 
 interface Format1Queue {
@@ -23,7 +30,9 @@ function readRows(storage: DeviceStorage, scopeId: string): Format1Rows | null {
   const tables = Object.keys(EMPTY_FORMAT_1_ROWS).map(
     (name) => [name, storage.read(buildFormat1Key(`scope.${scopeId}.${name}`))] as const,
   );
-  return tables.every(([, rows]) => Array.isArray(rows)) ? { ...EMPTY_FORMAT_1_ROWS, ...Object.fromEntries(tables) } : null;
+  return tables.every(([, rows]) => Array.isArray(rows))
+    ? { ...EMPTY_FORMAT_1_ROWS, ...Object.fromEntries(tables) }
+    : null;
 }
 
 /** Converts one scope's cached tables to rows, and each of its queued mutations to a group. */
@@ -44,6 +53,9 @@ export function migrateScope(
     const householdId = isPersonalScope ? (account?.household?.id ?? null) : scopeId;
     const scopeName = isPersonalScope && householdId ? 'personal' : 'shared';
     const groups = convertQueue(cachedRows ?? EMPTY_FORMAT_1_ROWS, queue.mutations, now);
+    // A device's queued uncheck replaces its own check only under the same id.
+    if (scopeName === 'shared' && !storage.has(DEVICE_ID_KEY))
+      storage.write(DEVICE_ID_KEY, queue.deviceId);
     const groupQueue = new GroupQueue(context);
     for (const [index, group] of groups.entries())
       groupQueue.enqueueGroup({ ...group, id: buildGroupId(queue, index), scopeName, householdId });

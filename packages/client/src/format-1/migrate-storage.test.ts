@@ -6,6 +6,7 @@ import { loadStorageSample } from '../../../../test/support/storage-sample.ts';
 import { TestDevice } from '../../../../test/support/test-device.ts';
 import { DeviceStorage } from '../storage/device-storage.ts';
 import { GroupQueue } from '../sync/group-queue.ts';
+import { DEVICE_ID_KEY } from '../sync/sync-client.ts';
 import { migrateStorage } from './migrate-storage.ts';
 
 const sample = await readFile(
@@ -13,7 +14,7 @@ const sample = await readFile(
   'utf8',
 );
 
-const SAMPLE_TIME = Date.parse('2027-01-09T12:00:00Z');
+const clock = { getTime: () => Date.parse('2027-01-09T12:00:00Z') };
 
 /** Records its values before every change, which is what a crash at that moment leaves. */
 class RecordingStorage extends FakeStorage {
@@ -31,7 +32,7 @@ class RecordingStorage extends FakeStorage {
 }
 
 function createSampleDevice() {
-  const device = new TestDevice('http://localhost', { generateId: () => 'new-id' });
+  const device = new TestDevice('http://localhost', { clock });
   device.disconnect();
   loadStorageSample(device, sample);
   return device;
@@ -44,7 +45,7 @@ function migrateValues(values: Map<string, string>) {
     reportError: vi.fn(),
     onFull: vi.fn(),
     emitNotice: vi.fn(),
-    clock: { getTime: () => SAMPLE_TIME },
+    clock,
   };
   migrateStorage({ storage: new DeviceStorage(disk, options), ...options });
   disk.values.delete('v2.isFormat1Converted');
@@ -61,6 +62,12 @@ test('no format 1 key remains', async () => {
   const device = createSampleDevice();
   await device.restart();
   expect(device.storage.getAllKeys().filter((key) => key.startsWith('v1.'))).toEqual([]);
+});
+
+test('the device keeps the id of its household queue', async () => {
+  const device = createSampleDevice();
+  await device.restart();
+  expect(device.client.storage.read(DEVICE_ID_KEY)).toBe('15ec6c78-1726-46e1-81a1-ce32d8de456e');
 });
 
 test('a migration that crashes before any one write gives the same result on the next launch', () => {

@@ -8,7 +8,7 @@ export const REJECTION_MESSAGES = {
   storage_full: 'There’s no room to save more. What you delete makes room after 90 days.',
   collection_full: `A collection holds up to ${LIMITS.recipesPerCollection} recipes.`,
   collection_deleted: 'That collection was deleted, so the recipe wasn’t added to it.',
-  entitlement_required: 'Saving a new recipe needs a subscription.',
+  entitlement_required: 'Saving a new recipe needs a subscription. Your draft is in Collections.',
 } as const;
 export type RejectionCode = keyof typeof REJECTION_MESSAGES;
 

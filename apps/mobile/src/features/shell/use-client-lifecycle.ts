@@ -9,7 +9,8 @@ export function useClientLifecycle(): void {
   const showToast = useShowToast();
 
   useEffect(
-    () => client.subscribeToNotices((message) => showToast({ message })),
+    // Deferred, so that the confirmation of the action that caused a notice does not replace it.
+    () => client.subscribeToNotices((message) => queueMicrotask(() => showToast({ message }))),
     [client, showToast],
   );
   useEffect(() => {
