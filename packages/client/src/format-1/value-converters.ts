@@ -1,3 +1,7 @@
+import {
+  convertImportProgress,
+  convertUnsavedEdit,
+} from '@weeknight/core/format-1/convert-imported-recipe.ts';
 import type { DeviceStorage } from '../storage/device-storage.ts';
 import { convertAccount, convertProfileChanges } from './convert-account.ts';
 import { convertCatalog } from './convert-catalog.ts';
@@ -23,5 +27,7 @@ export const VALUE_CONVERTERS: Partial<Record<string, ValueConverter>> = {
   account: convertAccount,
   catalog: convertCatalog,
   cookSession: convertCookSession,
+  importProgress: convertImportProgress,
   pendingProfileChanges: convertProfileChanges,
+  recipeDraft: convertUnsavedEdit,
 };

@@ -7,6 +7,7 @@ import { applyRowChanges, EMPTY_SCOPE_ROWS } from '../sync/scope-rows.ts';
 import {
   convertDraft,
   convertImportedRecipe,
+  convertImportProgress,
   convertSaveRecipe,
   convertUnsavedEdit,
   type Format1Draft,
@@ -101,5 +102,12 @@ test('an unsaved edit shows its own title and lines over the row', () => {
     title: 'Rice',
     ingredients: [{ text: '1 cup rice' }],
     steps: [],
+  });
+});
+
+test('an import in progress keeps its link and its draft', () => {
+  expect(convertImportProgress({ url: 'https://example.com', draft: DRAFT })).toMatchObject({
+    url: 'https://example.com',
+    draft: { title: 'Rice', notes: '', ingredients: [{ text: '1 cup rice' }] },
   });
 });

@@ -75,7 +75,6 @@ function convertSteps(steps: Format1Step[]): RecipeLine[] {
   });
 }
 
-/** Converts the draft of an import job, or of the device's import progress. */
 export function convertDraft(draft: Format1Draft): RecipeDraft {
   return {
     ...createEmptyDraft(),
@@ -83,6 +82,13 @@ export function convertDraft(draft: Format1Draft): RecipeDraft {
     ingredients: createLines('ingredients', draft.ingredients),
     steps: convertSteps(draft.steps),
   };
+}
+
+/** Converts an import job, or the device's import progress. Only their `draft` has changed. */
+export function convertImportProgress<Progress extends { draft: Format1Draft | null }>(
+  progress: Progress,
+): Omit<Progress, 'draft'> & { draft: RecipeDraft | null } {
+  return { ...progress, draft: progress.draft && convertDraft(progress.draft) };
 }
 
 /** Format 1 did not keep the author's ingredient lines, so they are written from their parts. */

@@ -3,6 +3,8 @@ import { startsWithImperative } from './cooking-verbs.ts';
 import { extractTimers } from './extract-timers.ts';
 import { findDurations } from './find-durations.ts';
 
+/** The search for a split is cubic in the number of durations. */
+const MAX_TIMER_COUNT = 6;
 /** Where one clause may end and the next begin, the strongest first. */
 const BOUNDARY_PATTERNS = [
   /; (?:then,? )?|,? (?:and )?then,? |,? followed by /gi,
@@ -43,7 +45,7 @@ function completeClause(clause: string, previousClause: string): string {
 /** Splits "Bake 20 minutes covered and 10 minutes uncovered" into one sentence for each timer. */
 export function splitTimedClauses(sentence: string): string[] {
   const timers = extractTimers(sentence);
-  if (timers.length < 2) return [sentence];
+  if (timers.length < 2 || timers.length > MAX_TIMER_COUNT) return [sentence];
   const splits = BOUNDARY_PATTERNS.flatMap((pattern) => [...sentence.matchAll(pattern)])
     .map(
       (match) =>

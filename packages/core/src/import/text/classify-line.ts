@@ -23,7 +23,7 @@ const MAX_AMOUNT_LENGTH = 20;
 export const DIGIT = String.raw`[\d¼-¾⅐-⅞]`;
 const COUNT_WORD = buildAlternation('one two three four five six eight twelve half');
 const SIZE_WORD = buildAlternation('small large big good');
-const VAGUE_AMOUNT = `(?:an? )?(?:${SIZE_WORD} )?${buildAlternation('pinch dash handful splash bunch few knob dozen couple')}`;
+const VAGUE_AMOUNT = `(?:an? )?(?:${SIZE_WORD} )?${buildAlternation('pinch(?!-off|-the) dash handful splash bunch few knob dozen couple')}`;
 const WORDED_AMOUNT = String.raw`(?:${COUNT_WORD}|${VAGUE_AMOUNT}|an? ${UNIT_PATTERN} of|(?:juice|zest) (?:of|from|and))\b`;
 const LEADING_QUANTITY_PATTERN = new RegExp(
   String.raw`^(?:about |approx\.? |~ ?)?(?:\.?${DIGIT}|${WORDED_AMOUNT})`,

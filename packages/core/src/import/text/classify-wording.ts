@@ -1,5 +1,6 @@
 import { buildAlternation, buildWordPattern } from '../../text/word-lists.ts';
 import { extractTimers } from '../steps/extract-timers.ts';
+import { findDurations } from '../steps/find-durations.ts';
 import {
   classifyLine,
   type LineKind,
@@ -32,7 +33,7 @@ const AMBIGUOUS_VERB_PATTERN = new RegExp(
 const UTENSIL_PATTERN = buildWordPattern('fork knife pan skillet wok bowl blender fridge until');
 const SUGGESTION_PATTERN = /^(?:serve|garnish|top|season) (?:with|to taste)\b/i;
 const SENTENCE_WORD_PATTERN = buildWordPattern(`
-  i we you my our this these it they is are was were will can-be should here heres
+  i we you this these it they is are was were will can-be should here heres
 `);
 export const CLAUSE_START_PATTERN = new RegExp(
   `^${buildAlternation('when while once after before in into on onto using meanwhile then next now finally')},? `,
@@ -53,7 +54,11 @@ export function isStatement(text: string): boolean {
 
 /** True for a cook's shorthand such as "oven at 350" or "20 min covered". */
 export function isSetting(text: string): boolean {
-  return OVEN_SETTING_PATTERN.test(text) || extractTimers(text).length > 0;
+  return (
+    OVEN_SETTING_PATTERN.test(text) ||
+    extractTimers(text).length > 0 ||
+    findDurations(text)[0]?.startIndex === 0
+  );
 }
 
 /** True for shorthand with a verb or a utensil in any position: "onions fry in butter". */
@@ -81,7 +86,8 @@ function classifyImperative(text: string): Wording {
 export function classifyWording(line: string): Wording {
   const kind = classifyLine(line);
   const text = removeStepPrefix(line);
-  if (kind === 'metadata' || (kind === 'phrase' && /^(?:one|1)\b/i.test(text))) return kind;
+  const isNumberedTitle = kind === 'phrase' && namesFood(text);
+  if (kind === 'metadata' || isNumberedTitle) return kind;
   if (startsWithClockTime(line)) return 'command';
   if (startsWithImperative(text)) return classifyImperative(text);
 

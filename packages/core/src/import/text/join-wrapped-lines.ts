@@ -1,11 +1,12 @@
 import { buildAlternation } from '../../text/word-lists.ts';
 import { startsWithQuantity } from './classify-line.ts';
-import { removeStepNumber } from './clean-line.ts';
+import { classifyWording } from './classify-wording.ts';
 import { findSectionName } from './section-headings.ts';
 import type { TextLine } from './split-text-lines.ts';
 
 /** A line of this length that ends in mid-sentence was wrapped by an editor or a mail program. */
 const MIN_WRAPPED_LINE_LENGTH = 55;
+const MAX_WRAPPED_LINE_LENGTH = 130;
 const SENTENCE_END_PATTERN = /[.!?:][)"”]?$/;
 const FUNCTION_WORD = buildAlternation('the an? and or of to with into until for then');
 const OPEN_END_PATTERN = new RegExp(` ${FUNCTION_WORD}$`);
@@ -33,8 +34,9 @@ function continuesLine(joinedLine: TextLine, lines: TextLine[], index: number): 
     return true;
   return (
     previousText.length >= MIN_WRAPPED_LINE_LENGTH &&
+    previousText.length <= MAX_WRAPPED_LINE_LENGTH &&
     !SENTENCE_END_PATTERN.test(previousText) &&
-    !startsWithQuantity(removeStepNumber(joinedLine.text)) &&
+    !classifyWording(joinedLine.text.slice(0, MAX_WRAPPED_LINE_LENGTH)).endsWith('food') &&
     !/^[A-Z][a-z]* (?:the|an?|in|with) /.test(line.text) &&
     reachesSentenceEnd(lines, index)
   );

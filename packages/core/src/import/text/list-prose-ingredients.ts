@@ -11,12 +11,11 @@ const COUNT_WORD = buildAlternation(
 /** The words that end the name of a food in a sentence. */
 const STOP_WORD = buildAlternation(`
   and or to in into with for then until till on onto over at that which so now the an? if when as
-  from till together minutes? mins? hours? seconds? degrees bowl pan pot skillet dish tray sheet
+  from together minutes? mins? hours? seconds? degrees bowl pan pot skillet dish tray sheet
 `);
-const MEASURED_FOOD_PATTERN = new RegExp(
-  String.raw`(?<![\w/.-])(?:${NUMBER_PATTERN}(?:-\d+)?|${COUNT_WORD}\b)(?: ?${UNIT_PATTERN}\.?)?(?: (?!${STOP_WORD}\b)[a-zà-ÿ'’-]+){1,5}`,
-  'gi',
-);
+const AMOUNT = String.raw`(?:${NUMBER_PATTERN}(?:-\d+)?|${COUNT_WORD}\b)(?: ?${UNIT_PATTERN}\.?)?`;
+const NAME = String.raw`(?: (?!${STOP_WORD}\b)[a-zà-ÿ'’-]+){1,5}`;
+const MEASURED_FOOD_PATTERN = new RegExp(String.raw`(?<![\w/.-])${AMOUNT}${NAME}`, 'gi');
 
 /**
  * Lists the ingredients of a recipe without a list: each measured food in its author's words, then

@@ -25,7 +25,7 @@ const DESCRIPTION_LABEL_PATTERN = /^(?:description|summary|about|intro|introduct
 
 function readIngredientLines(lines: OutlineLine[]): string[] {
   return lines.flatMap(({ text, headings }) => [
-    ...headings.slice(-1).map(removeStepNumber).filter(Boolean).map(formatGroupHeading),
+    ...[headings.map(removeStepNumber).join(' ').trim()].filter(Boolean).map(formatGroupHeading),
     ...splitIngredientList(removeListNumber(text).replace(/[.,;]$/, ''), lines.length === 1),
   ]);
 }
@@ -55,7 +55,7 @@ function listTexts(lines: OutlineLine[]): string[] {
 function parseLists(sourceLines: string[]): ExtractedRecipe | null {
   const { lines, omittedLines } = readTextLines(sourceLines);
   const { title, otherLines } = readTitle(joinWrappedLines(lines), omittedLines);
-  const outline = readOutline(otherLines);
+  const { outline, subtitles } = readOutline(otherLines);
   const { description, ingredients, steps, notes, other } = splitSections(outline);
   const ingredientLines = readIngredientLines(ingredients);
   const stepTexts = readStepTexts(outline, steps);
@@ -80,7 +80,7 @@ function parseLists(sourceLines: string[]): ExtractedRecipe | null {
     totalMinutes: findTotalMinutes(metadataText),
     ingredientLines,
     stepTexts,
-    omittedLines: [...listTexts(other), ...omittedLines].filter(
+    omittedLines: [...subtitles, ...listTexts(other), ...omittedLines].filter(
       (text) => !STATED_FIELD_PATTERN.test(text),
     ),
     imageUrl: null,

@@ -60,10 +60,12 @@ function isListName(sectionName: SectionName | null): boolean {
   return sectionName === 'ingredients' || sectionName === 'steps';
 }
 
-/** Resolves the headings among `lines`, and returns the other lines. */
-export function readOutline(lines: TextLine[]): OutlineLine[] {
+/** Resolves the headings among `lines`, and returns the other lines. `subtitles` head no line. */
+export function readOutline(lines: TextLine[]): { outline: OutlineLine[]; subtitles: string[] } {
   const sectionNames = lines.map(({ text }) => findSectionName(text));
+  const upcomingListNames = sectionNames.filter(isListName);
   const outline: OutlineLine[] = [];
+  const subtitles: string[] = [];
   let sectionName: SectionName | null = null;
   let sectionLevel = 0;
   let headings: string[] = [];
@@ -71,10 +73,12 @@ export function readOutline(lines: TextLine[]): OutlineLine[] {
   for (const [index, line] of lines.entries()) {
     const openedName = sectionNames[index];
     if (openedName) {
+      if (isListName(openedName)) upcomingListNames.shift();
       sectionName = openedName;
       sectionLevel = line.headingLevel ?? EMPHASIS_LEVEL;
       // Above one of several "Ingredients", a heading names a component. Otherwise it is a subtitle.
-      const isRepeated = sectionNames.filter((name) => name === openedName).length > 1;
+      const isRepeated = sectionNames.indexOf(openedName) !== sectionNames.lastIndexOf(openedName);
+      if (!isRepeated) subtitles.push(...headings);
       headings = isRepeated ? [...headings, ...(/\bfor \D+$/i.exec(line.text) ?? [])] : [];
       continue;
     }
@@ -86,7 +90,7 @@ export function readOutline(lines: TextLine[]): OutlineLine[] {
       headings.push(line.text);
       continue;
     }
-    const nextListName = sectionNames.slice(index).find(isListName) ?? null;
+    const nextListName = upcomingListNames[0] ?? null;
     // A recipe without headings of its own may follow a section such as "Equipment".
     const isRecipeContent = wording === 'command' || wording === 'measured-food';
     if (!isListName(sectionName) && isRecipeContent && !hasSteps && !nextListName)
@@ -102,5 +106,5 @@ export function readOutline(lines: TextLine[]): OutlineLine[] {
     });
     headings = [];
   }
-  return outline;
+  return { outline, subtitles };
 }

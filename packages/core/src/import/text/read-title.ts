@@ -17,6 +17,7 @@ import { findSectionName, isGroupHeading } from './section-headings.ts';
 import { EMPHASIS_LEVEL, type TextLine } from './split-text-lines.ts';
 
 const MAX_TITLE_WORD_COUNT = 14;
+const MIN_TITLE_CASE_WORD_COUNT = 5;
 const LABEL_PATTERN = /^(?:recipe(?: name| title)?|title|name|ad) ?[:|] ?(?=\S)/i;
 const ANNOUNCEMENT_PATTERN =
   /^(?:(?:today )?(?:we['’]re|i['’]m) making |let['’]?s make |recipe for )/i;
@@ -71,8 +72,15 @@ function isTitleText(text: string): boolean {
   );
 }
 
+function isInTitleCase(text: string): boolean {
+  return (
+    !/(?:^| )[a-z]{5}|[.!?:]$/.test(text) &&
+    (text.match(/\b[A-Z][a-z]{2}/g)?.length ?? 0) >= MIN_TITLE_CASE_WORD_COUNT
+  );
+}
+
 function getFirstSentence({ text, headingLevel }: TextLine): string {
-  return headingLevel === null ? (splitSentences(text)[0] ?? '') : text;
+  return headingLevel === null && !isInTitleCase(text) ? (splitSentences(text)[0] ?? '') : text;
 }
 
 function findTitleLine(lines: TextLine[]): TextLine | undefined {
@@ -93,7 +101,8 @@ function findTitleLine(lines: TextLine[]): TextLine | undefined {
     candidates.find(({ headingLevel }) => headingLevel === 1) ??
     candidates.find(
       (line, index) =>
-        (index === 0 && (line.headingLevel ?? Infinity) < EMPHASIS_LEVEL) ||
+        (index === 0 &&
+          ((line.headingLevel ?? Infinity) < EMPHASIS_LEVEL || isInTitleCase(line.text))) ||
         (isTitleText(getFirstSentence(line)) && (index === 0 || !isFoodName(line.text))),
     )
   );

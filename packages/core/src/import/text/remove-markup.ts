@@ -1,9 +1,9 @@
 import { decodeHTMLStrict } from 'entities';
 import { Lexer, type Token } from 'marked';
 
-const MARKUP_PATTERN = /[*_`[<\\&]|~~/;
-/** The lexer's time is quadratic in the worst case, and longer lines are not Markdown. */
-const MAX_MARKUP_LENGTH = 2000;
+const MARKUP_PATTERN = /[*_`[<\\&]|~~/g;
+/** The lexer's time is quadratic in the number of marks. */
+const MAX_MARK_COUNT = 120;
 /** "[text][1]" needs its definition, which a single line lacks, and "[[text]]" is a wiki's. */
 const REFERENCE_LINK_PATTERN = /\[([^[\]]+)\]\[[^[\]]*\]|\[\[([^[\]]+)\]\]/g;
 
@@ -19,7 +19,8 @@ function getTokenText(token: Token): string {
 
 /** Returns the text of one line without its Markdown and HTML: emphasis, links, images and tags. */
 export function removeMarkup(line: string): string {
-  if (!MARKUP_PATTERN.test(line) || line.length > MAX_MARKUP_LENGTH) return line;
+  const markCount = line.match(MARKUP_PATTERN)?.length ?? 0;
+  if (markCount === 0 || markCount > MAX_MARK_COUNT) return line;
   const tokens = Lexer.lexInline(line.replace(REFERENCE_LINK_PATTERN, '$1$2'));
   return decodeHTMLStrict(tokens.map(getTokenText).join(''));
 }

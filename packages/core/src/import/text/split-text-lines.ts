@@ -1,5 +1,6 @@
+import { startsWithImperative } from '../steps/cooking-verbs.ts';
 import { splitSentences } from '../steps/split-step-text.ts';
-import { classifyLine } from './classify-line.ts';
+import { classifyLine, VERB_WITH_OBJECT_PATTERN } from './classify-line.ts';
 import { cleanLine, collapseWhitespace, hasStepNumber } from './clean-line.ts';
 import { expandFrontMatter } from './expand-front-matter.ts';
 import { hasLink, removeLinks } from './find-links.ts';
@@ -32,6 +33,7 @@ const LEADING_HEADING_PATTERN = new RegExp(
 const STYLED_LETTER_PATTERN = /[\u{1D400}-\u{1D7FF}]+/gu;
 const STEP_SYMBOL_PATTERN = /(?:\d\uFE0F?\u20E3|[①-⑳]) ?/g;
 const WORD_PROCESSOR_BULLET_PATTERN = /^[ \t]{0,12}[o§][ \t]/gm;
+const BARE_NUMBER_PATTERN = /^(\d{1,2})[ \t]+([A-Z].{1,40})/gm;
 const TABLE_HEADER_PATTERN = /^[^\d\n|]*\|[^\d\n]*\n\|? ?:?-{2}[-+|: ]*$/gm;
 const HASH_HEADING_PATTERN = /^ {0,3}(#{1,6}|={1,6})(?: (?=.*\w)|(?=[A-Z][^#]*#*$))/;
 const UNDERLINE_PATTERN = /^ {0,3}(?:={3,}|-{3,}|~{3,}) *$/;
@@ -40,6 +42,12 @@ const HASHTAG_PATTERN = /(?:^|\s)#[a-z][^\s#]*(?:#[^\s#]+)*/gi;
 const USER_HANDLE_PATTERN = / @[a-z][\w.]{0,30}\w/gi;
 const FIRST_CHAPTER_PATTERN = /(?:^|[\s([])0?0:\d\d\b/;
 const CHAPTER_PATTERN = /^[([]?\d{1,2}:\d{2}\b| \d{1,2}:\d{2}$/;
+
+/** The number in "2 Add the rice" is not a quantity, but that in "1 Roast chicken" is. */
+function punctuateStepNumber(line: string, number: string, text: string): string {
+  const isStep = startsWithImperative(text) && VERB_WITH_OBJECT_PATTERN.test(text);
+  return isStep ? `${number}. ${text}` : line;
+}
 
 /** Returns the lines of `text` as typed, without the wrapping of a file or a conversation. */
 export function listSourceLines(text: string): string[] {
@@ -52,6 +60,7 @@ export function listSourceLines(text: string): string[] {
   return removeChatPrefixes(expandFrontMatter(plainText))
     .replace(/^(?:> ?)+/gm, '')
     .replace(WORD_PROCESSOR_BULLET_PATTERN, '- ')
+    .replace(BARE_NUMBER_PATTERN, punctuateStepNumber)
     .replace(TABLE_HEADER_PATTERN, (header) => (/ingredient/i.test(header) ? 'Ingredients' : ''))
     .replace(LEADING_HEADING_PATTERN, '$&\n')
     .split('\n');

@@ -146,6 +146,7 @@ test.each([
     'HTML',
     ['<h1>Rice pilaf</h1>', '<li>1&nbsp;cup rice</li><li>2 cups stock</li>', `<p>${STEP}</p>`],
   ],
+  ['a bare step number', ['Rice pilaf', ...LIST, `1 ${STEP}`]],
   ['a hanging indent', ['Rice pilaf', ...LIST, '1. Simmer for', '   18 minutes.']],
   [
     'a greeting',

@@ -1,3 +1,4 @@
+import { applyDeclarations } from '@weeknight/core/diets/apply-declarations.ts';
 import { deriveDietaryProfile } from '@weeknight/core/diets/derive-dietary-profile.ts';
 import { getAllergenLabel, getDietLabel } from '@weeknight/core/diets/diets.ts';
 import {
@@ -9,6 +10,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMembers } from '../../../hooks/use-account.ts';
+import { useClientState } from '../../../hooks/use-client.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
@@ -30,6 +32,7 @@ function describeConflict(conflict: DietaryConflict): string {
 /** An ingredient line, flagged for each household member who avoids it. */
 export const IngredientRow = memo(function IngredientRow({ line }: { line: string }): ReactElement {
   const members = useMembers();
+  const declarations = useClientState((state) => state.sharedRows.foodDeclarations);
   if (line.trim() === '') return <Text color="textSecondary">Empty ingredient</Text>;
 
   const groupName = readGroupName(line);
@@ -39,7 +42,7 @@ export const IngredientRow = memo(function IngredientRow({ line }: { line: strin
   const [first] = ingredients;
   const amountLength = first?.quantity ? Math.max(line.indexOf(first.name), 0) : 0;
   const conflicts = findDietaryConflicts(
-    { dietaryProfile: deriveDietaryProfile(ingredients) },
+    applyDeclarations({ dietaryProfile: deriveDietaryProfile(ingredients) }, declarations),
     members,
   );
   const kindsByLabel = new Map(

@@ -75,6 +75,6 @@ export function RowEditor({
 const useStyles = createThemedStyles(({ colors }) => ({
   editor: { gap: SPACING.md, padding: SPACING.lg, backgroundColor: colors.fill },
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  listButton: { alignSelf: 'flex-start' },
+  listButton: { alignSelf: 'flex-start', paddingHorizontal: SPACING.sm },
   lastTool: { marginRight: 'auto' },
 }));
