@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
+import { addCalendarDays, getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import { buildAddItems } from '@weeknight/mobile/features/grocery/test/sample-mutations.ts';
+import { buildAddMutation } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
 import type { Device } from './harness/device.ts';
 import { test } from './harness/fixtures.ts';
 
@@ -68,6 +71,31 @@ test('acceptance 12: an item added offline appears at once and syncs after recon
 
   await device.setOnline(true);
   await expect(otherDevice.page.getByRole('checkbox', { name: 'Foil' })).toBeVisible();
+});
+
+test('a week later, a second device is not asked for the rest of a purchase', async ({
+  device,
+  openDevice,
+}) => {
+  const today = getCalendarDate(Date.now());
+  const { user } = await device.signIn();
+  await device.applyMutations([buildAddMutation(today, 'shakshuka-with-feta')]);
+  await getGroceriesTab(device).click();
+  await device.page.getByRole('checkbox', { name: /^Garlic/ }).click();
+
+  const otherDevice = await openDevice();
+  await otherDevice.page.evaluate(
+    (durationMs) => window.preview.fakes.clock.advanceTime(durationMs),
+    7 * DAY_MS,
+  );
+  await otherDevice.signIn({ email: user.email });
+  await otherDevice.applyMutations([
+    buildAddMutation(addCalendarDays(today, 7), 'shakshuka-with-feta'),
+  ]);
+  await getGroceriesTab(otherDevice).click();
+
+  await expect(otherDevice.page.getByRole('checkbox', { name: 'Yellow onion, 1' })).toBeVisible();
+  await expect(otherDevice.page.getByRole('checkbox', { name: /^Garlic/ })).toBeHidden();
 });
 
 test('a swipe deletes an item, and the tab badge follows', async ({ device }) => {

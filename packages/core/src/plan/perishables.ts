@@ -9,8 +9,8 @@ import type { CatalogRecipe, Recipe } from '../recipes/recipe.ts';
 const PACKAGE_TOLERANCE = 1e-6;
 /** The rest of a package that keeps for longer is not wasted. */
 const MAX_PERISHABLE_DAYS = 28;
-/** A food that is sold in one of these units comes loose, unless it has a usual `package`. */
-const LOOSE_UNITS = ['count', 'stalk'];
+/** A household finishes a loaf, a bag of chips or a bottle of wine without a recipe. */
+const PACKAGE_UNITS = ['bunch', 'can', 'carton', 'head', 'jar', 'piece', 'tub'];
 
 interface PerishableUse {
   /** The food key. */
@@ -31,7 +31,7 @@ function isPerishable({ shelfLifeDays, openedShelfLifeDays = shelfLifeDays }: Pr
 
 /** Returns the key of `gramsPerUnit` for one package: `bunch`, `can` or `package`. */
 export function getPackageUnit({ purchaseUnit = 'package' }: Product): string {
-  return LOOSE_UNITS.includes(purchaseUnit) ? 'package' : purchaseUnit;
+  return PACKAGE_UNITS.includes(purchaseUnit) ? purchaseUnit : 'package';
 }
 
 function findPerishableUse(
@@ -45,11 +45,9 @@ function findPerishableUse(
   const packageGrams = product.gramsPerUnit[packageUnit];
   const amount = toStockAmount({ quantity: quantityMax ?? quantity, unit }, packageSize, product);
   if (!packageGrams || amount.unit !== 'g') return null;
-  const packageCount = amount.quantity / packageGrams;
-  // A can or pouch that is used whole is never open, and keeps until then.
-  const isUsedWhole = unit === packageUnit || Number.isInteger(packageCount);
-  if (isUsedWhole && product.shelfLifeDays > MAX_PERISHABLE_DAYS) return null;
-  return { foodName, packagesPerServing: packageCount / servings };
+  // A recipe that counts cans uses them whole, and they keep until then.
+  if (unit === packageUnit && product.shelfLifeDays > MAX_PERISHABLE_DAYS) return null;
+  return { foodName, packagesPerServing: amount.quantity / packageGrams / servings };
 }
 
 /** Lists how much of a usual package `recipe` takes of each perishable, one item per food. */

@@ -70,7 +70,7 @@ export const VEGETABLES: ProductGroup[] = [
       'bell peppers, red bell peppers, green bell peppers': { count: 160, cup: 150 },
       'yellow bell peppers, orange bell peppers': { count: 160, cup: 150 },
       'poblanos, anaheim peppers, cubanelle peppers': { count: 90, cup: 150 },
-      'english cucumbers, cucumbers': { count: 341, cup: 135 },
+      'english cucumbers, cucumbers': { count: 341, package: 341, cup: 135 },
       'zucchini, yellow squash': { count: 227, cup: 125 },
       fennel: { count: 300, bulb: 300, head: 300, cup: 90 },
     },
