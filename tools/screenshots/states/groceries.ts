@@ -154,7 +154,7 @@ captureState('groceries--ingredients-missing', async ({ device }) => {
 captureState('grocery-entries--default', async ({ device }) => {
   await openSampleList(device);
   await planRecipe(device, 'brown-butter-scallops', 5);
-  await clickButton(device, 'Edit Garlic');
+  await clickButton(device, 'Edit Red onion');
   await clickButton(device, 'Delete');
   await clickButton(device, 'See why');
 });
@@ -178,7 +178,7 @@ captureState('grocery-stock--default', async ({ device }) => {
 
 captureState('grocery-item--sources', async ({ device }) => {
   await openSampleList(device);
-  await clickButton(device, 'Edit Garlic');
+  await clickButton(device, 'Edit Red onion');
 });
 
 captureState('grocery-item--error-and-aisles', async ({ device }) => {

@@ -10,6 +10,7 @@ import { IconButton } from '../../../ui/icon-button.tsx';
 import { TextInput } from '../../../ui/text-input.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
 import { useAnnouncement } from '../../../ui/use-announcement.ts';
 import { RejectedInputBanner } from './rejected-input-banner.tsx';
 import { SuggestionChips } from './suggestion-chips.tsx';
@@ -43,6 +44,7 @@ export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
           placeholder={fontScale > 1 ? 'Add an item' : 'Add an item, like “2 lemons”'}
           // A single-line input would replace pasted line breaks with spaces.
           multiline
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           numberOfLines={1}
           submitBehavior="submit"
           enterKeyHint="done"

@@ -18,6 +18,8 @@ import { SwipeActions } from './swipe-actions.tsx';
 
 const DELETE_ACTION = { name: 'delete', label: 'Delete' };
 const IN_STOCK_ACTION = { name: 'markInStock', label: 'I have this' };
+/** A row's text stops growing at about the largest size of body text, so that a word fits on a line. */
+const MAX_NAME_FONT_SCALE = 1.75;
 
 interface GroceryRowProps extends RowPosition {
   item: GroceryItem;
@@ -64,7 +66,12 @@ export const GroceryRow = memo(function GroceryRow({
             <CheckCircle key={item.id} isChecked={item.checked} />
             <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
               <View style={styles.labels}>
-                <Text variant="listItem" color={color} style={item.checked && styles.checkedName}>
+                <Text
+                  variant="listItem"
+                  maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+                  color={color}
+                  style={item.checked && styles.checkedName}
+                >
                   {text.name}
                 </Text>
                 {text.detailText !== '' && (
@@ -74,7 +81,12 @@ export const GroceryRow = memo(function GroceryRow({
                 )}
               </View>
               {text.amountText !== '' && (
-                <Text variant="listItemStrong" color={color} style={!hasLargeText && styles.amount}>
+                <Text
+                  variant="listItemStrong"
+                  maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+                  color={color}
+                  style={!hasLargeText && styles.amount}
+                >
                   {text.amountText}
                 </Text>
               )}
