@@ -9,7 +9,7 @@ import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import { CheckCircle } from '../../ui/check-circle.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -21,6 +21,9 @@ import { useStartCooking } from '../cook/use-start-cooking.ts';
 import { buildEntryHref } from '../plan/build-entry-href.ts';
 import { usePlanEditor } from '../plan/use-plan-editor.ts';
 import { openEntry } from './open-entry.ts';
+
+/** In a narrower window, the main button has room for its label only. */
+const MIN_ICON_WINDOW_WIDTH = 360;
 
 interface EntryButtonsProps {
   group: PlanGroup;
@@ -34,7 +37,8 @@ interface EntryButtonsProps {
 export function EntryButtons(props: EntryButtonsProps): ReactElement {
   const { group, recipe, date, today } = props;
   const { applyEdit } = usePlanEditor();
-  const mainAction = useMainAction(props);
+  const { icon, ...mainAction } = useMainAction(props);
+  const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
 
   function markCooked({ title }: CatalogRecipe): void {
     applyEdit((context) => [buildGroupCookedMutation(context, group, title)], 'Marked as cooked');
@@ -56,7 +60,7 @@ export function EntryButtons(props: EntryButtonsProps): ReactElement {
   }
   return (
     <View style={styles.row}>
-      <Button {...mainAction} style={styles.button} />
+      <Button {...mainAction} icon={hasIcon ? icon : undefined} style={styles.button} />
       {recipe && !recipe.requiresEntitlement && date <= today && (
         <IconButton icon={Check} label="Mark as cooked" onPress={() => markCooked(recipe)} />
       )}

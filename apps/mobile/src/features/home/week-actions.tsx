@@ -34,7 +34,7 @@ export function WeekActions({
       <ListRow
         icon={ShoppingBasket}
         title="Grocery list"
-        value={uncheckedItemCount > 0 ? `${uncheckedItemCount} to buy` : undefined}
+        subtitle={uncheckedItemCount > 0 ? `${uncheckedItemCount} to buy` : undefined}
         onPress={() => router.navigate('/groceries')}
       />
       {pageIndex === 0 && skippedGroup && (
