@@ -1,4 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import { Fakes } from '../../../../../dev/fakes/app/fakes.ts';
 import {
   buildCreateRecipe,
   buildUpdateRecipe,
@@ -7,12 +9,19 @@ import { buildAddItem, buildCheckItem } from '../../../../../test/support/mutati
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp } from '../../test/render-app.tsx';
 
-test('checking an item on a full device says that the storage is full', async () => {
-  const { fakes } = await renderApp({
+async function renderListOnFullDevice(mutations: Mutation[]) {
+  const fakes = new Fakes(process.env.API_URL!);
+  fakes.reportError = jest.fn();
+  await renderApp({
+    fakes,
     path: '/groceries',
-    prepare: ({ client }) => client.applyMutations([buildAddItem('milk')]).outcome,
+    prepare: ({ client }) => client.applyMutations(mutations).outcome,
   });
   fakes.storage.isFull = true;
+}
+
+test('checking an item on a full device says that the storage is full', async () => {
+  await renderListOnFullDevice([buildAddItem('milk')]);
 
   await userEvent.press(await screen.findByRole('checkbox', { name: /milk/i }));
 
@@ -20,12 +29,7 @@ test('checking an item on a full device says that the storage is full', async ()
 });
 
 test('the confirmation of an action does not replace the notice of a full device', async () => {
-  const { fakes } = await renderApp({
-    path: '/groceries',
-    prepare: ({ client }) =>
-      client.applyMutations([buildAddItem('milk'), buildCheckItem('milk')]).outcome,
-  });
-  fakes.storage.isFull = true;
+  await renderListOnFullDevice([buildAddItem('milk'), buildCheckItem('milk')]);
 
   await pressControl('button', 'Clear checked');
 
