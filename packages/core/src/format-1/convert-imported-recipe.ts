@@ -84,7 +84,6 @@ export function convertDraft(draft: Format1Draft): RecipeDraft {
   };
 }
 
-/** Converts an import job, or the device's import progress. Only their `draft` has changed. */
 export function convertImportProgress<Progress extends { draft: Format1Draft | null }>(
   progress: Progress,
 ): Omit<Progress, 'draft'> & { draft: RecipeDraft | null } {

@@ -41,7 +41,7 @@ function estimateServings(yieldText: string): number {
 }
 
 /** Returns the number of servings that `yieldText` states. A range gives its lower bound. */
-export function findStatedServings(yieldText: string): number | null {
+function findStatedServings(yieldText: string): number | null {
   const counts = SERVINGS_PATTERNS.map((pattern) => Number(pattern.exec(yieldText)?.[1]));
   return counts.find((count) => count >= 1 && count <= RECIPE_LIMITS.servings) ?? null;
 }

@@ -1,6 +1,22 @@
+import {
+  convertDraft,
+  type Format1Draft,
+} from '@weeknight/core/format-1/convert-imported-recipe.ts';
 import { sql, type Kysely } from 'kysely';
 
+async function convertJobDrafts(database: Kysely<unknown>): Promise<void> {
+  const { rows } = await sql<{ id: string; draft: Format1Draft }>`
+    select id, draft from import_jobs where draft is not null
+  `.execute(database);
+  for (const { id, draft } of rows) {
+    await sql`
+      update import_jobs set draft = ${JSON.stringify(convertDraft(draft))} where id = ${id}
+    `.execute(database);
+  }
+}
+
 export async function up(database: Kysely<unknown>): Promise<void> {
+  await convertJobDrafts(database);
   await sql`
     alter table import_jobs add failure jsonb;
     alter table import_images add thumbnail bytea;
