@@ -1,3 +1,4 @@
+import { applySubstitutions } from '@weeknight/core/eaters/apply-substitutions.ts';
 import { getAmountToBuy } from '@weeknight/core/grocery/item-amount.ts';
 import { listRecipeNeeds } from '@weeknight/core/grocery/recipe-needs.ts';
 import { findProduct } from '@weeknight/core/products/find-product.ts';
@@ -15,7 +16,15 @@ const PACKAGED_AISLES = [
 ];
 const PORTION_UNITS = ['clove', 'sprig', 'leaf', 'sheet', 'rib', 'tsp', 'tbsp', 'cup'];
 
-const needs = (await loadContent(CONTENT_DIRECTORY)).flatMap(listRecipeNeeds);
+const recipes = await loadContent(CONTENT_DIRECTORY);
+const adaptedRecipes = recipes.flatMap((recipe) =>
+  recipe.ingredients.flatMap(({ key, substitutes = [] }) =>
+    substitutes.map((substitute) =>
+      applySubstitutions(recipe, [{ ingredientKey: key, substitute }]),
+    ),
+  ),
+);
+const needs = [...recipes, ...adaptedRecipes].flatMap(listRecipeNeeds);
 
 function describeNeeds(invalidNeeds: typeof needs) {
   return [

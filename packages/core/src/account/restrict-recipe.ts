@@ -1,3 +1,4 @@
+import { listPossibleLabels } from '../eaters/adapt-recipe.ts';
 import type { CatalogRecipe, StrategySummary } from '../recipes/recipe.ts';
 
 function summarizeStrategy({
@@ -16,6 +17,7 @@ export function restrictRecipe(recipe: CatalogRecipe): CatalogRecipe {
     ...summary,
     requiresEntitlement: true,
     dietaryProfile: { ...summary.dietaryProfile, mentions: [] },
+    possibleLabels: listPossibleLabels(recipe),
     strategies: {
       quickest: summarizeStrategy(strategies.quickest),
       dishSaver: summarizeStrategy(strategies.dishSaver),

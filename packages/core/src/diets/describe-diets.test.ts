@@ -25,7 +25,7 @@ describe('describeDietaryConflicts', () => {
   it('names the member, the allergen and the ingredient', () => {
     const sentences = describeDietaryConflicts([
       {
-        memberName: 'Blair',
+        eaterName: 'Blair',
         ingredientName: 'tahini',
         isOptional: false,
         kind: 'allergen',
@@ -38,14 +38,14 @@ describe('describeDietaryConflicts', () => {
   it('combines the ingredients that violate one restriction', () => {
     const sentences = describeDietaryConflicts([
       {
-        memberName: 'Blair',
+        eaterName: 'Blair',
         ingredientName: 'feta',
         isOptional: false,
         kind: 'diet',
         diet: 'vegan',
       },
       {
-        memberName: 'Blair',
+        eaterName: 'Blair',
         ingredientName: 'eggs',
         isOptional: false,
         kind: 'diet',

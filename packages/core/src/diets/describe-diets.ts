@@ -69,8 +69,8 @@ export function describeDietaryConflicts(conflicts: readonly DietaryConflict[]):
     if (conflict.kind === 'unknown') continue;
     const restriction =
       conflict.kind === 'allergen'
-        ? `${conflict.memberName} avoids ${formatAllergens([conflict.allergen])}`
-        : `${conflict.memberName} eats ${getDietLabel(conflict.diet).toLowerCase()}`;
+        ? `${conflict.eaterName} avoids ${formatAllergens([conflict.allergen])}`
+        : `${conflict.eaterName} eats ${getDietLabel(conflict.diet).toLowerCase()}`;
     const prefix = `${restriction}: ${conflict.isOptional ? 'skip the optional' : 'this has'}`;
     const names = namesByPrefix.get(prefix) ?? new Set();
     namesByPrefix.set(prefix, names.add(conflict.ingredientName));

@@ -12,7 +12,7 @@ test('an allergen conflict names the member and the ingredient', () => {
   );
   expect(conflicts).toEqual([
     {
-      memberName: 'B',
+      eaterName: 'B',
       ingredientName: 'tahini',
       isOptional: false,
       kind: 'allergen',
@@ -28,7 +28,7 @@ test('a diet conflict names the diet', () => {
   );
   expect(conflicts).toEqual([
     {
-      memberName: 'A',
+      eaterName: 'A',
       ingredientName: 'pancetta',
       isOptional: false,
       kind: 'diet',
@@ -46,6 +46,6 @@ test('an unknown ingredient conflicts only for members with restrictions', () =>
     ],
   );
   expect(conflicts).toEqual([
-    { memberName: 'B', ingredientName: 'secret sauce', isOptional: false, kind: 'unknown' },
+    { eaterName: 'B', ingredientName: 'secret sauce', isOptional: false, kind: 'unknown' },
   ]);
 });

@@ -12,11 +12,11 @@ type ConflictCause =
   { kind: 'allergen'; allergen: Allergen } | { kind: 'diet'; diet: Diet } | { kind: 'unknown' };
 
 /**
- * An `unknown` conflict is a food that cannot be checked for a member with restrictions. When
+ * An `unknown` conflict is a food that cannot be checked for an eater with restrictions. When
  * `isOptional` is true, the recipe can be cooked without the food.
  */
 export type DietaryConflict = {
-  memberName: string;
+  eaterName: string;
   ingredientName: string;
   isOptional: boolean;
 } & ConflictCause;
@@ -37,15 +37,15 @@ function findCauses(
   return causes.length === 0 && !isKnown ? [{ kind: 'unknown' }] : causes;
 }
 
-/** Returns the conflicts of `recipe`, ordered by member and then by food. */
+/** Returns the conflicts of `recipe`, ordered by eater and then by food. */
 export function findDietaryConflicts(
   recipe: { dietaryProfile: DietaryProfile },
-  members: readonly ({ displayName: string } & DietaryRestrictions)[],
+  eaters: readonly ({ displayName: string } & DietaryRestrictions)[],
 ): DietaryConflict[] {
-  return members.flatMap((member) =>
+  return eaters.flatMap((eater) =>
     recipe.dietaryProfile.mentions.flatMap((mention) =>
-      findCauses(mention, member).map((cause) => ({
-        memberName: member.displayName,
+      findCauses(mention, eater).map((cause) => ({
+        eaterName: eater.displayName,
         ingredientName: mention.name,
         isOptional: mention.isOptional,
         ...cause,

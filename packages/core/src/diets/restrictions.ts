@@ -28,10 +28,10 @@ function sortDistinctValues<Value>(values: Value[], knownValues: readonly Value[
   return [...new Set([...knownValues.filter((value) => values.includes(value)), ...values])];
 }
 
-/** Returns the union of the diets and allergens of `members`. */
-export function combineRestrictions(members: readonly DietaryRestrictions[]): DietaryRestrictions {
-  const diets = members.flatMap((member) => member.diets);
-  const allergens = members.flatMap((member) => member.allergens);
+/** Returns the union of the diets and allergens of `eaters`. */
+export function combineRestrictions(eaters: readonly DietaryRestrictions[]): DietaryRestrictions {
+  const diets = eaters.flatMap((eater) => eater.diets);
+  const allergens = eaters.flatMap((eater) => eater.allergens);
   return {
     diets: sortDistinctValues(diets, DIETS),
     allergens: sortDistinctValues(allergens, ALLERGENS),

@@ -3,6 +3,8 @@ import { findFood } from '../foods/find-food.ts';
 import { assignIngredientKeys } from '../ingredients/assign-ingredient-keys.ts';
 import type { ParsedIngredient } from '../ingredients/ingredient.ts';
 import { MAIN_PROTEINS, type MainProtein, type Recipe } from '../recipes/recipe.ts';
+import { deriveSpiceLevel } from '../spice/derive-spice-level.ts';
+import { attachSubstitutes } from '../substitutions/attach-substitutes.ts';
 import { parseIngredientList } from './ingredient-groups.ts';
 import type { RecipeContent } from './recipe-content.ts';
 import { buildRecipeImage } from './recipe-image.ts';
@@ -20,7 +22,7 @@ export function buildImportedRecipe(
   content: RecipeContent & Pick<Recipe, 'id' | 'ownerId'>,
 ): Recipe {
   const lines = content.ingredients.map(({ text }) => text);
-  const ingredients = assignIngredientKeys(parseIngredientList(lines));
+  const ingredients = attachSubstitutes(assignIngredientKeys(parseIngredientList(lines)), content);
   const steps = content.steps.flatMap(listTimedSteps);
   return {
     id: content.id,
@@ -36,6 +38,7 @@ export function buildImportedRecipe(
       title: content.title,
       stepTexts: content.steps.map(({ text }) => text),
     }),
+    spiceLevel: deriveSpiceLevel({ ingredients, servings: content.servings }),
     flavorTags: [],
     flavorProfile: null,
     technique: null,

@@ -14,3 +14,8 @@ export function assignIngredientKeys(ingredients: ParsedIngredient[]): Ingredien
     return { ...ingredient, key: count === 1 ? foodKey : `${foodKey}#${count}` };
   });
 }
+
+/** Returns the food key of `ingredient` without parsing its name again. */
+export function getIngredientFoodKey({ key }: Pick<Ingredient, 'key'>): string {
+  return key.split('#', 1)[0] ?? key;
+}

@@ -26,4 +26,6 @@ export interface ParsedIngredient {
 export interface Ingredient extends ParsedIngredient {
   /** Unique within the recipe and derived from the food's name. Steps and grocery entries refer to it. */
   key: string;
+  /** The foods that can replace it, in order of preference. Null means that it can be left out. */
+  substitutes?: (string | null)[];
 }

@@ -1,13 +1,20 @@
 import { ValidationError } from 'yup';
 
 import { deriveDietaryProfile } from '../diets/derive-dietary-profile.ts';
+import { getFoodKey } from '../foods/get-food-key.ts';
 import { assignIngredientKeys } from '../ingredients/assign-ingredient-keys.ts';
+import type { Ingredient } from '../ingredients/ingredient.ts';
 import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
+import { deriveSpiceLevel } from '../spice/derive-spice-level.ts';
+import { attachSubstitutes } from '../substitutions/attach-substitutes.ts';
 import { compileSteps } from './compile-steps.ts';
 import { type RecipeFile, recipeFileSchema } from './recipe-file-schema.ts';
 import type { Recipe, Step, Strategy } from './recipe.ts';
 import { listMinutesByServings } from './total-minutes.ts';
 import { buildStrategy } from './timeline.ts';
+
+/** The substitute by which a recipe file says that an ingredient can be left out. */
+const OMISSION_KEYWORD = 'nothing';
 
 export class RecipeFileError extends Error {
   override readonly name = 'RecipeFileError';
@@ -32,6 +39,21 @@ function validateStructure(slug: string, data: unknown): RecipeFile {
   }
 }
 
+function compileIngredients(file: RecipeFile): { ingredients: Ingredient[]; problems: string[] } {
+  const { substitutions = [] } = file;
+  const ingredients = assignIngredientKeys(file.ingredients.map(parseIngredientLine));
+  const overrides = new Map(
+    substitutions.map((substitution) => [
+      getFoodKey(substitution.replace),
+      substitution.with.map((name) => (name === OMISSION_KEYWORD ? null : name)),
+    ]),
+  );
+  const problems = substitutions
+    .filter(({ replace }) => !ingredients.some(({ key }) => key === getFoodKey(replace)))
+    .map(({ replace }) => `substitutions: "${replace}" is not in ingredients`);
+  return { ingredients: attachSubstitutes(ingredients, file, overrides), problems };
+}
+
 function compileStrategy(steps: Step[], servings: number): Strategy {
   return { ...buildStrategy(steps), minutesByServings: listMinutesByServings(steps, servings) };
 }
@@ -42,10 +64,10 @@ function compileStrategy(steps: Step[], servings: number): Strategy {
  */
 export function compileRecipe(slug: string, data: unknown): Recipe {
   const { signature, ...file } = validateStructure(slug, data);
-  const ingredients = assignIngredientKeys(file.ingredients.map(parseIngredientLine));
+  const { ingredients, problems: ingredientProblems } = compileIngredients(file);
   const quickest = compileSteps('quickest', file.quickest, ingredients);
   const dishSaver = compileSteps('dishSaver', file.dishSaver, ingredients);
-  const problems = [...quickest.problems, ...dishSaver.problems];
+  const problems = [...ingredientProblems, ...quickest.problems, ...dishSaver.problems];
   if (problems.length > 0) throw new RecipeFileError(slug, problems);
   return {
     id: slug,
@@ -58,6 +80,7 @@ export function compileRecipe(slug: string, data: unknown): Recipe {
     mainProtein: file.mainProtein,
     servings: file.servings,
     dietaryProfile: deriveDietaryProfile(ingredients),
+    spiceLevel: deriveSpiceLevel({ ingredients, servings: file.servings }),
     flavorTags: signature?.flavorTags ?? [],
     flavorProfile: signature?.flavorProfile ?? null,
     technique: signature ? { name: signature.technique, whyItWorks: signature.whyItWorks } : null,

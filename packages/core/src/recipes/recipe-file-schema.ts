@@ -25,6 +25,11 @@ const stepSchema = object({
   dependsOn: textList,
 }).noUnknown();
 
+const substitutionSchema = object({
+  replace: string().required(),
+  with: textList.required(),
+}).noUnknown();
+
 const signatureSchema = object({
   technique: string().required(),
   whyItWorks: string().required(),
@@ -51,6 +56,7 @@ export const recipeFileSchema = object({
   servings: servings.required(),
   signature: signatureSchema.optional(),
   ingredients: textList.min(1).required(),
+  substitutions: array(substitutionSchema),
   quickest: array(stepSchema).min(1).required(),
   dishSaver: array(stepSchema).min(1).required(),
 })

@@ -1,5 +1,7 @@
-import type { DietaryProfile } from '../diets/diets.ts';
+import type { DietaryLabels, DietaryProfile } from '../diets/diets.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
+import type { SpiceLevel } from '../spice/spice-level.ts';
+import type { Adaptation } from '../substitutions/substitution.ts';
 import type { EquipmentCounts, EquipmentName } from './equipment.ts';
 
 export const MIN_SERVINGS = 1;
@@ -119,6 +121,9 @@ export interface RecipeSummary {
   mainProtein: MainProtein | null;
   servings: number;
   dietaryProfile: DietaryProfile;
+  spiceLevel: SpiceLevel;
+  /** Present on a recipe with substitutions, whose other fields include them. */
+  adaptation?: Adaptation;
   flavorTags: string[];
   flavorProfile: FlavorProfile | null;
   image: RecipeImage | null;
@@ -142,6 +147,8 @@ export interface Recipe extends RecipeSummary {
 /** A signature recipe as served to a user without access: no ingredients and no steps. */
 export interface RestrictedRecipe extends RecipeSummary {
   requiresEntitlement: true;
+  /** Its own labels, then those that substitutions can give it. */
+  possibleLabels: DietaryLabels[];
 }
 
 export type CatalogRecipe = Recipe | RestrictedRecipe;

@@ -4,7 +4,12 @@ import { buildStrategy } from './timeline.ts';
 import { checkBatches } from './validation/batch-rule.ts';
 import { checkContamination } from './validation/contamination-rule.ts';
 import { checkDoneness } from './validation/doneness-rule.ts';
-import { checkIngredientList, checkIngredientUsage } from './validation/ingredient-rules.ts';
+import {
+  checkIngredientList,
+  checkIngredientUsage,
+  checkSeparateServing,
+  checkSubstitutes,
+} from './validation/ingredient-rules.ts';
 import { checkPortions } from './validation/portion-rule.ts';
 import type { StrategyRule } from './validation/strategy-rule.ts';
 import { checkStepTexts, checkTitle } from './validation/text-rules.ts';
@@ -21,6 +26,7 @@ const MAX_QUICKEST_MINUTES = 30;
 const STRATEGY_RULES: StrategyRule[] = [
   checkStepTexts,
   checkIngredientUsage,
+  checkSeparateServing,
   checkPortions,
   checkBatches,
   checkContamination,
@@ -66,6 +72,7 @@ export function validateRecipe(recipe: Recipe): string[] {
   return [
     ...checkTitle(recipe.title),
     ...checkIngredientList(recipe.ingredients),
+    ...checkSubstitutes(recipe.ingredients),
     ...compareStrategies(recipe),
     ...strategyProblems,
   ];

@@ -103,6 +103,7 @@ export const GRAINS: FoodGroup[] = [
         sotanghon | harusame | bean vermicelli | mung bean vermicelli,
       sweet potato noodles | sweet potato glass noodles | dangmyeon,
       rice paper | rice paper wrappers, korean rice cakes | tteok, gluten-free pasta,
+      gluten-free pasta shells,
       chickpea pasta, lentil pasta, brown rice pasta, quinoa, millet, buckwheat | kasha, amaranth,
       polenta, instant polenta | quick-cooking polenta, grits | stone-ground grits,
       quick grits | quick-cooking grits, black rice | forbidden rice, red rice,

@@ -8,7 +8,7 @@ export const GRAINS: ProductGroup[] = [
       'pasta, whole wheat pasta, penne, ziti, fusilli, gemelli': { box: 454, cup: 95 },
       'rigatoni, farfalle, orecchiette, cavatappi, pasta shells': { box: 454, cup: 85 },
       'macaroni, ditalini': { box: 454, cup: 113 },
-      'gluten-free pasta, chickpea pasta': { cup: 95 },
+      'gluten-free pasta, gluten-free pasta shells, chickpea pasta': { cup: 95 },
       'orzo, pastina': { box: 454, cup: 180 },
       'egg noodles, tagliatelle, pappardelle': { cup: 40 },
       'lasagna noodles': { count: 25, sheet: 25 },

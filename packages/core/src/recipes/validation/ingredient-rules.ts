@@ -2,6 +2,10 @@ import { findFood } from '../../foods/find-food.ts';
 import { getFoodKey } from '../../foods/get-food-key.ts';
 import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { isFoodName } from '../../ingredients/is-food-name.ts';
+import { isServedSeparately } from '../../ingredients/serving-notes.ts';
+import { findProduct } from '../../products/find-product.ts';
+import { isPungent } from '../../spice/derive-spice-level.ts';
+import { getSubstituteFood } from '../../substitutions/substitute-ingredient.ts';
 import type { Step } from '../recipe.ts';
 
 /** Forms in which any food of the lookup may be bought. */
@@ -16,6 +20,29 @@ export function checkIngredientList(ingredients: Ingredient[]): string[] {
     if (findFood(name)?.isNeverListed)
       return [`ingredient "${name}" belongs in the step text only`];
     return [];
+  });
+}
+
+export function checkSubstitutes(ingredients: Ingredient[]): string[] {
+  return ingredients.flatMap((ingredient) =>
+    (ingredient.substitutes ?? []).flatMap((name) => {
+      if (name === null) return [];
+      const food = getSubstituteFood(name);
+      if (!food.mention.isKnown) return [`substitute "${name}" is not in the food lookup`];
+      if (!findProduct(name)) return [`substitute "${name}" has no product data`];
+      if (isPungent(food) && !isPungent(ingredient))
+        return [`substitute "${name}" is hotter than "${ingredient.name}"`];
+      return [];
+    }),
+  );
+}
+
+/** An ingredient that is served separately counts as mild, so a step must keep it out of the dish. */
+export function checkSeparateServing(steps: Step[], ingredients: Ingredient[]): string[] {
+  return ingredients.filter(isServedSeparately).flatMap(({ name, key }) => {
+    const lastStep = steps.findLast((step) => step.ingredients.some((part) => part.key === key));
+    if (lastStep?.text.includes('at the table')) return [];
+    return [`the last step that uses "${name}" must say "at the table"`];
   });
 }
 

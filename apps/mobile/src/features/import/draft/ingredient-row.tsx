@@ -18,11 +18,11 @@ import { SPACING } from '../../../ui/theme/tokens.ts';
 function describeConflict(conflict: DietaryConflict): string {
   switch (conflict.kind) {
     case 'allergen':
-      return `${getAllergenLabel(conflict.allergen)} · ${conflict.memberName}`;
+      return `${getAllergenLabel(conflict.allergen)} · ${conflict.eaterName}`;
     case 'diet': {
       const label =
         conflict.diet === 'no-pork' ? 'Pork' : `Not ${getDietLabel(conflict.diet).toLowerCase()}`;
-      return `${label} · ${conflict.memberName}`;
+      return `${label} · ${conflict.eaterName}`;
     }
     case 'unknown':
       return 'Unknown food: check it';

@@ -1,0 +1,81 @@
+import { deriveLabels } from '../diets/derive-labels.ts';
+import { satisfiesRestrictions } from '../diets/restrictions.ts';
+import { splitAlternatives } from '../diets/split-alternatives.ts';
+import type { Ingredient } from '../ingredients/ingredient.ts';
+import type { Recipe } from '../recipes/recipe.ts';
+import { isPungent } from '../spice/derive-spice-level.ts';
+import { getSubstituteFood } from '../substitutions/substitute-ingredient.ts';
+import type { Substitution } from '../substitutions/substitution.ts';
+import type { EaterPreferences } from './eater-profile.ts';
+import {
+  findIngredientConflicts,
+  type IngredientConflict,
+  isDisliked,
+} from './find-eater-conflicts.ts';
+
+function isSuitable(substitute: string | null, preferences: EaterPreferences): boolean {
+  if (substitute === null) return true;
+  const food = getSubstituteFood(substitute);
+  return (
+    satisfiesRestrictions(deriveLabels([food.mention]), preferences) &&
+    !preferences.dislikedFoods.some((dislikedFood) => isDisliked(food, dislikedFood))
+  );
+}
+
+/** Returns null to leave `ingredient` out, and undefined if it has no suitable substitute. */
+function findSubstitute(
+  { isOptional, substitutes }: Ingredient,
+  preferences: EaterPreferences,
+): string | null | undefined {
+  return isOptional ? null : substitutes?.find((name) => isSuitable(name, preferences));
+}
+
+/** Identifies the diet, allergen, dislike or limit that `conflict` violates. */
+function getCauseKey(conflict: IngredientConflict): string {
+  const { eaterName, ingredientName, isOptional, ...cause } = conflict;
+  return Object.values(cause).join();
+}
+
+/** A dietary conflict names the first alternative of "feta or goat cheese". */
+function isSubject({ name, isOptional }: Ingredient, conflict: IngredientConflict): boolean {
+  const names = isOptional ? [name, ...splitAlternatives(name).slice(0, 1)] : [name];
+  return names.some((text) => text.toLowerCase() === conflict.ingredientName.toLowerCase());
+}
+
+/** Returns the substitutions that remove `conflict`, or null if there are none. */
+function resolveConflict(
+  recipe: Recipe,
+  conflict: IngredientConflict,
+  preferences: EaterPreferences,
+): Substitution[] | null {
+  const substitutions: Substitution[] = [];
+  for (const ingredient of recipe.ingredients) {
+    // A second, required line of the same food has a conflict of its own.
+    if ((conflict.isOptional && !ingredient.isOptional) || !isSubject(ingredient, conflict))
+      continue;
+    const substitute = findSubstitute(ingredient, preferences);
+    if (substitute === undefined) return null;
+    if (conflict.kind === 'spice' && substitute && isPungent(getSubstituteFood(substitute)))
+      return null;
+    substitutions.push({ ingredientKey: ingredient.key, substitute });
+  }
+  return substitutions.length > 0 || conflict.isOptional ? substitutions : null;
+}
+
+/**
+ * Returns the substitutions for each preference that `recipe` can satisfy in full, in the order of its
+ * ingredients. A chicken stew keeps its chicken broth for a vegetarian, but may become gluten-free.
+ */
+export function chooseSubstitutions(recipe: Recipe, preferences: EaterPreferences): Substitution[] {
+  if (!recipe.ingredients.some(({ isOptional, substitutes }) => isOptional || substitutes))
+    return [];
+  const conflicts = findIngredientConflicts(recipe, { ...preferences, displayName: '' });
+  const substitutions = [...Map.groupBy(conflicts, getCauseKey).values()].flatMap((group) => {
+    const resolutions = group.map((conflict) => resolveConflict(recipe, conflict, preferences));
+    return resolutions.every((resolution) => resolution !== null) ? resolutions.flat() : [];
+  });
+  if (substitutions.length === 0) return [];
+  return recipe.ingredients.flatMap(
+    ({ key }) => substitutions.find(({ ingredientKey }) => ingredientKey === key) ?? [],
+  );
+}

@@ -1,0 +1,53 @@
+import { expect, it } from 'vitest';
+import type { Allergen } from '../diets/diets.ts';
+import { describeConflicts, describeConflictsBriefly } from './describe-conflicts.ts';
+import type { EaterProfile } from './eater-profile.ts';
+import { findEaterConflicts, suitsEaters } from './find-eater-conflicts.ts';
+import { compileIngredients, createEater } from './test/eater-fixtures.ts';
+
+const RECIPE = compileIngredients([
+  '8 oz shiitake mushrooms',
+  '1/2 cup roasted peanuts',
+  '2 tbsp soy sauce',
+  '8 dried red chiles',
+  '1/4 tsp black pepper',
+  '1 bunch cilantro, at the table',
+]);
+
+const CASES: [Partial<EaterProfile>, string[]][] = [
+  [{}, []],
+  [{ allergens: ['peanut'] }, ['Mia avoids peanuts: this has roasted peanuts.']],
+  [{ diets: ['gluten-free'] }, ['Mia eats gluten-free: this has soy sauce.']],
+  [{ dislikedFoods: ['mushrooms'] }, ['Mia doesn’t like mushrooms: this has shiitake mushrooms.']],
+  [{ dislikedFoods: ['cilantro'] }, []],
+  [{ maxSpiceLevel: 0 }, ['Too spicy for Mia: this has dried red chiles.']],
+  [{ maxSpiceLevel: 2 }, []],
+  [{ allergens: ['mustard' as Allergen] }, ['Update the app to check this dinner for Mia.']],
+];
+
+it.each(CASES)('describes the conflicts with %o as %o', (preferences, expectedSentences) => {
+  expect(describeConflicts(findEaterConflicts(RECIPE, [createEater(preferences)]))).toEqual(
+    expectedSentences,
+  );
+});
+
+it.each(CASES)('suitsEaters agrees with the conflicts of %o', (preferences, sentences) => {
+  expect(suitsEaters(RECIPE, [createEater(preferences)])).toBe(sentences.length === 0);
+});
+
+it('says to skip an optional ingredient', () => {
+  const conflicts = findEaterConflicts(compileIngredients(['feta, optional']), [
+    createEater({ diets: ['vegan'] }),
+  ]);
+  expect(describeConflicts(conflicts)).toEqual(['Mia eats vegan: skip the optional feta.']);
+});
+
+it('puts an allergen before spice in the brief form', () => {
+  const eaters = [
+    createEater({ maxSpiceLevel: 0 }),
+    createEater({ displayName: 'Sam', allergens: ['peanut'] }),
+  ];
+  expect(describeConflictsBriefly(findEaterConflicts(RECIPE, eaters))).toBe(
+    'Not for Sam: roasted peanuts · Too spicy for Mia: dried red chiles',
+  );
+});

@@ -1,0 +1,81 @@
+import { describeUnknownIngredients, formatAllergens } from '../diets/describe-diets.ts';
+import { getDietLabel } from '../diets/diets.ts';
+import { formatList } from '../text/format-text.ts';
+import type { EaterConflict } from './find-eater-conflicts.ts';
+
+/** The most serious kind comes first. */
+const KIND_ORDER: EaterConflict['kind'][] = [
+  'allergen',
+  'diet',
+  'unknown',
+  'unsupported',
+  'restricted',
+  'dislike',
+  'spice',
+];
+
+function sortConflicts(conflicts: readonly EaterConflict[]): EaterConflict[] {
+  return [...conflicts].sort(
+    (left, right) => KIND_ORDER.indexOf(left.kind) - KIND_ORDER.indexOf(right.kind),
+  );
+}
+
+function listIngredientNames(conflicts: readonly EaterConflict[]): string[] {
+  return [
+    ...new Set(
+      conflicts.flatMap((conflict) =>
+        'ingredientName' in conflict ? conflict.ingredientName : [],
+      ),
+    ),
+  ];
+}
+
+function describeCause(conflict: EaterConflict): string {
+  const { eaterName } = conflict;
+  switch (conflict.kind) {
+    case 'allergen':
+      return `${eaterName} avoids ${formatAllergens([conflict.allergen])}`;
+    case 'diet':
+      return `${eaterName} eats ${getDietLabel(conflict.diet).toLowerCase()}`;
+    case 'dislike':
+      return `${eaterName} doesn’t like ${conflict.dislikedFood}`;
+    case 'spice':
+      return `Too spicy for ${eaterName}`;
+    case 'unknown':
+      return `Not checked for ${eaterName}`;
+    case 'unsupported':
+      return `Update the app to check this dinner for ${eaterName}`;
+    case 'restricted':
+      return `This dinner doesn’t suit ${eaterName}`;
+  }
+}
+
+/** Returns one sentence per eater and cause, and one for all unknown foods. */
+export function describeConflicts(conflicts: readonly EaterConflict[]): string[] {
+  const knownConflicts = sortConflicts(conflicts).filter(({ kind }) => kind !== 'unknown');
+  const groups = Map.groupBy(knownConflicts, describeCause);
+  const sentences = Array.from(groups, ([cause, group]) => {
+    const requiredNames = listIngredientNames(group.filter(({ isOptional }) => !isOptional));
+    const optionalNames = listIngredientNames(group.filter(({ isOptional }) => isOptional));
+    if (requiredNames.length > 0) return `${cause}: this has ${formatList(requiredNames)}.`;
+    if (optionalNames.length > 0)
+      return `${cause}: skip the optional ${formatList(optionalNames)}.`;
+    return `${cause}.`;
+  });
+  const unknownNames = listIngredientNames(conflicts.filter(({ kind }) => kind === 'unknown'));
+  return unknownNames.length > 0
+    ? [...sentences, describeUnknownIngredients(unknownNames)]
+    : sentences;
+}
+
+/** Produces "Not for Mia: roasted peanuts · Too spicy for Sam: harissa", for a row of a list. */
+export function describeConflictsBriefly(conflicts: readonly EaterConflict[]): string {
+  const groups = Map.groupBy(sortConflicts(conflicts), (conflict) =>
+    ['spice', 'unknown', 'unsupported'].includes(conflict.kind)
+      ? describeCause(conflict)
+      : `Not for ${conflict.eaterName}`,
+  );
+  return Array.from(groups, ([prefix, group]) =>
+    [prefix, listIngredientNames(group).join(', ')].filter(Boolean).join(': '),
+  ).join(' · ');
+}

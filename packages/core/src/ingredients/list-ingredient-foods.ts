@@ -1,0 +1,15 @@
+import type { Food } from '../foods/food.ts';
+import { listFoodTokens } from '../foods/tokenize-name.ts';
+import { getIngredientFoodKey } from './assign-ingredient-keys.ts';
+import type { Ingredient } from './ingredient.ts';
+
+const foodsByKey = new Map<string, Food[]>();
+
+/** Lists every food of the lookup that the name of `ingredient` has. The result is cached by key. */
+export function listIngredientFoods(ingredient: Pick<Ingredient, 'key'>): Food[] {
+  const cachedFoods = foodsByKey.get(ingredient.key);
+  if (cachedFoods) return cachedFoods;
+  const foods = listFoodTokens(getIngredientFoodKey(ingredient)).map(({ food }) => food);
+  foodsByKey.set(ingredient.key, foods);
+  return foods;
+}

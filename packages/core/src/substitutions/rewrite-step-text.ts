@@ -1,0 +1,135 @@
+import { findFood } from '../foods/find-food.ts';
+import { normalizeWords } from '../foods/normalize-words.ts';
+import { findIngredientMentions } from '../ingredients/ingredient-mentions.ts';
+import type { Ingredient } from '../ingredients/ingredient.ts';
+import { isMarkedOmitted, omitListItem, type TextRange } from './omit-list-item.ts';
+
+interface StepContext {
+  /** All ingredients of the original recipe. */
+  ingredients: readonly Ingredient[];
+  /** The keys of the ingredients that the step uses. */
+  usedKeys: readonly string[];
+  substitutesByKey: ReadonlyMap<string, string | null>;
+}
+
+/** A phrase of a step, and the ingredients that it may stand for. */
+interface Reference extends TextRange {
+  ingredients: Ingredient[];
+}
+
+/** Alone, these words name what the cook has made: "pour in the sauce". */
+const GENERIC_WORD_PATTERN = /^(?:sauce|paste|crisp|powder)$/i;
+const VERB_PATTERN = /^(?:bread|butter|cream|flour|oil)$/i;
+const VERB_OBJECT_PATTERN = /^ (?:the|an?(?! little)|both|it|them|together|your)\b/i;
+const SENTENCE_START_PATTERN = /(?:^|[.!?] )$/;
+
+/** False for "butter the bread", "honey-colored" and a generic word. */
+function meansIngredient(text: string, { startIndex, endIndex }: TextRange): boolean {
+  const phrase = text.slice(startIndex, endIndex);
+  const suffix = text.slice(endIndex);
+  const isVerb =
+    VERB_PATTERN.test(phrase) &&
+    (SENTENCE_START_PATTERN.test(text.slice(0, startIndex)) || VERB_OBJECT_PATTERN.test(suffix));
+  return !isVerb && !suffix.startsWith('-') && !GENERIC_WORD_PATTERN.test(phrase);
+}
+
+function normalizePhrase(text: string): string {
+  return normalizeWords(text).join(' ');
+}
+
+/** A step may drop the last word of a name if the rest is the same food: "the hoisin". */
+function listSpellings({ name }: Ingredient): string[] {
+  const shortName = name.split(' ').slice(0, -1).join(' ');
+  const food = findFood(shortName);
+  return food && food.name === findFood(name)?.name ? [name, shortName] : [name];
+}
+
+/** "Butter" is the butter rather than the peanut butter, and "the oil" is the oil that the step uses. */
+function selectCandidates(
+  phrase: string,
+  candidates: Ingredient[],
+  usedKeys: readonly string[],
+): Ingredient[] {
+  const exactMatches = candidates.filter(
+    ({ name }) => normalizePhrase(name) === normalizePhrase(phrase),
+  );
+  const usedMatches = candidates.filter(({ key }) => usedKeys.includes(key));
+  return [exactMatches, usedMatches].find((matches) => matches.length > 0) ?? candidates;
+}
+
+function findReferences(text: string, { ingredients, usedKeys }: StepContext): Reference[] {
+  const spellings = ingredients.map(listSpellings);
+  const mentions = findIngredientMentions(text, spellings.flat());
+  return mentions
+    .filter((mention, index) => mention.startIndex !== mentions[index - 1]?.startIndex)
+    .map(({ startIndex, endIndex }) => {
+      const names = mentions
+        .filter((other) => other.startIndex === startIndex)
+        .map(({ name }) => name);
+      const candidates = ingredients.filter((_, index) =>
+        spellings[index]?.some((name) => names.includes(name)),
+      );
+      const phrase = text.slice(startIndex, endIndex);
+      return { startIndex, endIndex, ingredients: selectCandidates(phrase, candidates, usedKeys) };
+    })
+    .filter((reference) => meansIngredient(text, reference));
+}
+
+/** Returns undefined unless every ingredient of `reference` has the same substitute. */
+function findSubstitute(reference: Reference, context: StepContext): string | null | undefined {
+  const substitutes = new Set(
+    reference.ingredients.map(({ key }) => context.substitutesByKey.get(key)),
+  );
+  return substitutes.size === 1 ? [...substitutes][0] : undefined;
+}
+
+/** Returns "gluten-free" for the phrase "pita" and the substitute "gluten-free pitas". */
+function findQualifier(phrase: string, substitute: string): string | undefined {
+  const words = substitute.split(' ');
+  const index = words.findIndex((_, startIndex) =>
+    `${normalizePhrase(words.slice(startIndex).join(' '))} `.startsWith(
+      `${normalizePhrase(phrase)} `,
+    ),
+  );
+  return index < 0 ? undefined : words.slice(0, index).join(' ');
+}
+
+/** A `phrase` that is true of `substitute` as well is qualified only where the food goes in. */
+function renamePhrase(phrase: string, substitute: string, isFirstUse: boolean): string {
+  const qualifier = findQualifier(phrase, substitute);
+  if (qualifier === undefined) return substitute;
+  return isFirstUse ? `${qualifier} ${phrase}`.trim() : phrase;
+}
+
+/** Returns `text` with the names of the substitutes, and without the omitted ingredients. */
+export function rewriteStepText(text: string, context: StepContext): string {
+  const references = findReferences(text, context);
+  const omittedIndex = references.findIndex(
+    (reference) => findSubstitute(reference, context) === null && !isMarkedOmitted(text, reference),
+  );
+  if (omittedIndex >= 0)
+    return rewriteStepText(omitListItem(text, references, omittedIndex), context);
+
+  // From the end, so that the earlier indexes stay valid.
+  return references.reduceRight((rewrittenText, reference) => {
+    const substitute = findSubstitute(reference, context);
+    if (!substitute) return rewrittenText;
+    const { startIndex, endIndex, ingredients } = reference;
+    const isFirstUse =
+      ingredients.some(({ key }) => context.usedKeys.includes(key)) &&
+      references.find((other) => findSubstitute(other, context) === substitute) === reference;
+    const phrase = renamePhrase(text.slice(startIndex, endIndex), substitute, isFirstUse);
+    return rewrittenText.slice(0, startIndex) + phrase + rewrittenText.slice(endIndex);
+  }, text);
+}
+
+/** A `label` that names a replaced food becomes the substitute's last word, so that it stays short. */
+export function rewriteStepLabel(label: string, context: StepContext): string {
+  const [reference] = findReferences(label, context);
+  const substitute = reference && findSubstitute(reference, context);
+  if (!substitute) return label;
+  const phrase = label.slice(reference.startIndex, reference.endIndex);
+  if (findQualifier(phrase, substitute) !== undefined) return label;
+  const noun = substitute.slice(substitute.lastIndexOf(' ') + 1);
+  return noun.charAt(0).toUpperCase() + noun.slice(1);
+}
