@@ -206,6 +206,13 @@ test('reads the whole caption from the Open Graph title of a Facebook reel', asy
   expect(recipe).toMatchObject({ title: 'Pea toast', ingredientLines: CAPTION_INGREDIENTS });
 });
 
+test("a Facebook post's recipe is not titled with its author's name", async () => {
+  const link = 'https://www.facebook.com/share/p/1/';
+  const page = `<meta property="og:title" content="Example Kitchen">
+    <meta property="og:description" content="${CAPTION}">`;
+  expect((await fetchRecipe(link, { [link]: page }))?.title).toBe('Pea toast');
+});
+
 test('ignores a truncated Open Graph description', async () => {
   const page = `<meta property="og:description" content="${CAPTION}\nMash with...">`;
   expect(await fetchRecipe(BLOG_URL, { [BLOG_URL]: page })).toBeNull();

@@ -25,8 +25,9 @@ function waitForDelay(delayMs: number): Promise<void> {
 }
 
 function isTransientError(error: unknown): boolean {
-  if (error instanceof ApiError) return error.statusCode >= 500 || error.code === 'rate_limited';
-  return error instanceof NetworkError;
+  if (!(error instanceof ApiError)) return error instanceof NetworkError;
+  // After status 401 the import continues once the user has signed in again.
+  return error.statusCode >= 500 || error.statusCode === 401 || error.code === 'rate_limited';
 }
 
 /** Uploads the next chunk if `current` expects one, and otherwise requests the current state. */

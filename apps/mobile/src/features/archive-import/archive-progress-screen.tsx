@@ -50,7 +50,7 @@ export function ArchiveProgressScreen({
         message={
           isUploading
             ? 'You can keep using Weeknight while the file uploads.'
-            : 'You can close the app. We’ll finish without you.'
+            : 'You can close the app while we finish.'
         }
       >
         <Card style={styles.card}>

@@ -4,12 +4,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Link from 'lucide-react-native/icons/link';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStoredState } from '../../hooks/use-stored-state.ts';
+import { useServices } from '../../services/services-provider.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 import { ARCHIVE_IMPORT_KEY, describeProgress } from '../archive-import/stored-import.ts';
 import { useOpenImport } from '../browse/use-open-import.ts';
 import {
@@ -41,9 +45,9 @@ function getRowContent({ draft, text, url }: Partial<ImportProgress>): RowConten
 
 /** Lists the drafts, links and files whose import the user has not finished. */
 export function PendingImports(): ReactElement | null {
-  const openImport = useOpenImport();
-  const [progress] = useStoredState(IMPORT_PROGRESS_KEY, NO_PROGRESS);
-  const [share] = useStoredState(PENDING_SHARE_KEY, NO_SHARE);
+  const { storage } = useServices();
+  const [progress, updateProgress] = useStoredState(IMPORT_PROGRESS_KEY, NO_PROGRESS);
+  const [share, updateShare] = useStoredState(PENDING_SHARE_KEY, NO_SHARE);
   const [archiveImport] = useStoredState(ARCHIVE_IMPORT_KEY, null);
   const rejectedRecipes = useRejectedRecipes();
   const [sharedUrl] = findLinks(share.text);
@@ -54,8 +58,20 @@ export function PendingImports(): ReactElement | null {
   return (
     <View style={styles.group}>
       <ListGroup title="Waiting for you">
-        {progressRow && <ListRow {...progressRow} onPress={openImport} />}
-        {shareRow && <ListRow {...shareRow} onPress={openImport} />}
+        {progressRow && (
+          <PendingRow
+            content={progressRow}
+            onRemove={() => storage.remove(IMPORT_PROGRESS_KEY)}
+            onRestore={() => updateProgress(() => progress)}
+          />
+        )}
+        {shareRow && (
+          <PendingRow
+            content={shareRow}
+            onRemove={() => storage.remove(PENDING_SHARE_KEY)}
+            onRestore={() => updateShare(() => share)}
+          />
+        )}
         {archiveImport && (
           <ListRow
             icon={FolderInput}
@@ -78,6 +94,36 @@ export function PendingImports(): ReactElement | null {
   );
 }
 
+interface PendingRowProps {
+  content: RowContent;
+  onRemove: () => void;
+  onRestore: () => void;
+}
+
+function PendingRow({ content, onRemove, onRestore }: PendingRowProps): ReactElement {
+  const openImport = useOpenImport();
+  const showToast = useShowToast();
+
+  function removeRow(): void {
+    onRemove();
+    showToast({
+      message: `Removed “${content.title}”`,
+      action: { label: 'Undo', onPress: onRestore },
+    });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.target}>
+        <ListRow {...content} trailing={null} onPress={openImport} />
+      </View>
+      <IconButton icon={X} tone="plain" label={`Remove ${content.title}`} onPress={removeRow} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.screen },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  target: { flex: 1 },
 });

@@ -17,6 +17,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { useTheme } from '../../ui/theme/use-theme.ts';
+import { useAndroidBackButton } from '../../ui/use-android-back-button.ts';
 import type { SendImportEvent } from './import-machine.ts';
 
 const NO_RECIPE_ADVICE = `${NO_RECIPE_MESSAGE}. Open the whole recipe, caption or transcript, then try again.`;
@@ -40,10 +41,16 @@ export function BrowserScreen({ initialUrl, send }: BrowserScreenProps): ReactEl
     setUrlWithoutRecipe(null);
     const page = await browserRef.current?.capturePage();
     const draft = page && (await uploadPage(client.api, page)).draft;
+    // The user has closed the browser, and may have started another draft.
+    if (!browserRef.current) return;
     if (draft) send({ type: 'openDraft', draft });
     else setUrlWithoutRecipe(url);
   });
   const errorMessage = urlWithoutRecipe === url ? NO_RECIPE_ADVICE : pageImport.errorMessage;
+
+  useAndroidBackButton(() =>
+    canGoBack && browserRef.current ? browserRef.current.goBack() : send({ type: 'closePage' }),
+  );
 
   const backButton = canGoBack && status !== 'failed' && (
     <IconButton

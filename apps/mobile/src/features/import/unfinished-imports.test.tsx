@@ -64,3 +64,11 @@ test('a rejected recipe opens from Collections, and is saved after a purchase', 
   expect(listImports(app)).toMatchObject([{ title: 'Pea toast' }]);
   expect(screen.queryByText('Waiting for you')).toBeNull();
 });
+
+test('a draft that is removed from Collections comes back with Undo', async () => {
+  await restartApp(await openDraft(), '/collections');
+  await pressControl('button', 'Remove Pea toast');
+  expect(screen.queryByText('Waiting for you')).toBeNull();
+  await pressControl('button', 'Undo');
+  expect(screen.getByText('Draft, not saved yet')).toBeOnTheScreen();
+});

@@ -9,6 +9,7 @@ import {
   recipeContentSchema,
 } from '@weeknight/core/import/recipe-content.ts';
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
+import { collapseWhitespace } from '@weeknight/core/import/text/clean-line.ts';
 import { findLinks } from '@weeknight/core/import/text/find-links.ts';
 import { readMinutes } from '../extraction/schema-values.ts';
 import { readIngredientLines, readStepTexts, removeMarkup } from './recipe-lines.ts';
@@ -81,7 +82,7 @@ export function buildArchiveRecipe(fields: ExportedFields): ArchiveRecipe | null
   const sourceName = sources.find((source) => source !== '' && findLinks(source).length === 0);
   const partMinutes = parseMinutes(fields.prepTime) + parseMinutes(fields.cookTime);
   // The user chose the title, so it replaces the draft's, which drops a site's suffixes.
-  const title = removeMarkup(fields.title).slice(0, RECIPE_LIMITS.titleLength);
+  const title = collapseWhitespace(removeMarkup(fields.title)).slice(0, RECIPE_LIMITS.titleLength);
   const draft = buildDraft(
     {
       title,

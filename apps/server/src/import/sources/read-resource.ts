@@ -81,7 +81,10 @@ async function readPost(text: string, url: string, source: PostSource): Promise<
     parseTranscript(readTranscriptPanel(page)) ??
     (sourcePost ? null : await extractPageRecipe(text)) ??
     parseWholeCaption(preview.caption);
-  return recipe ? { recipe: addPostDetails(recipe, post) } : { recipe, post };
+  if (!recipe) return { recipe, post };
+  // The title of a social site's link preview is often only the author's name.
+  const title = sourcePost ? post.title : recipe.title || post.title;
+  return { recipe: addPostDetails(recipe, { ...post, title }) };
 }
 
 /** Reads a web page, or one of the resources of the post at `postUrl`. */
