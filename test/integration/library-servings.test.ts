@@ -67,6 +67,25 @@ describe.each(UNIT_SYSTEMS)('the library at 1 to 12 servings in %s units', (unit
     ).toEqual([]);
   });
 
+  it("shows a part of an ingredient as the same amount in a step's text and below it", () => {
+    const mismatches = cases.flatMap(({ name: caseName, recipe, steps }) =>
+      steps.flatMap((step) => {
+        const ingredients = step.ingredients.filter(({ key, fraction }) => {
+          const food = recipe.ingredients.find((ingredient) => ingredient.key === key)!.name;
+          const measuredFood = String.raw`\d (?:tsp|tbsp|cups?) ${food.split(' ').at(-1)}\b(?! brine)`;
+          return fraction < 1 && step.text.match(new RegExp(measuredFood, 'g'))?.length === 1;
+        });
+        return formatStepAmounts(recipe, { ...step, ingredients }, unitSystem)
+          .filter(
+            ({ amountText }) => !formatInstructions(recipe, step, unitSystem).includes(amountText),
+          )
+          .map(({ amountText, name }) => `${caseName}, ${step.label}: ${amountText} ${name}`);
+      }),
+    );
+
+    expect(mismatches).toEqual([]);
+  });
+
   it('never gives a solid in quarts, gallons, milliliters or liters', () => {
     expect(listMatches(/^\S+ (?:quart|gallon|ml|l)s?\b/, solidLines)).toEqual([]);
   });

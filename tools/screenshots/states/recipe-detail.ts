@@ -48,12 +48,10 @@ async function openImport(device: Device, creation: Mutation<'createRecipe'>): P
 
 /** Scrolls until the heading is `offset` points below the top of the screen. */
 async function scrollToHeading({ page }: Device, name: string, offset = 135): Promise<void> {
-  const top = await page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.getBoundingClientRect().top);
-  await page
-    .getByTestId('recipe-detail')
-    .evaluate((view, distance) => (view.scrollTop += distance), top - offset);
+  await page.getByRole('heading', { name, exact: true }).evaluate((heading, margin) => {
+    heading.style.scrollMarginTop = `${margin}px`;
+    heading.scrollIntoView();
+  }, offset);
 }
 
 captureState('recipe--quickest', ({ device }) => openRecipe(device, 'burst-tomato-spaghetti'));

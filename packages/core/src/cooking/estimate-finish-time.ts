@@ -21,9 +21,11 @@ export function estimateFinishTime(session: CookSession, time: number): number {
     const delayMs = timer.state.status === 'scheduled' ? timer.state.startTime - time : 0;
     return { ...step, activeSeconds: delayMs / SECOND_MS, timerSeconds, dependsOn: [] };
   });
-  const remainingMs = buildTimeline(remainingSteps).totalSeconds * SECOND_MS;
-  return Math.max(
-    time + Math.round(remainingMs * getStatedTimeFactor(session)),
-    ...session.timers.map((timer) => getPendingEndTime(timer) ?? time),
+  const endTime = time + buildTimeline(remainingSteps).totalSeconds * SECOND_MS;
+  // A running timer is exact, so only the work after the last one is corrected.
+  const timersEndTime = Math.max(
+    time,
+    ...session.timers.map((timer) => getPendingEndTime(timer) ?? 0),
   );
+  return timersEndTime + Math.round((endTime - timersEndTime) * getStatedTimeFactor(session));
 }

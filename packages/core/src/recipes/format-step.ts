@@ -49,7 +49,7 @@ export function describeDivisionInstruction(step: CookStep): string | null {
   if (!division) return null;
   if (batchNumber === null) return `Do this ${division}.`;
   return batchNumber === 1
-    ? `Do this ${division}. The amounts are for the first.`
+    ? `Do this ${division}. Amounts are for one.`
     : `Batch ${batchNumber} of ${batchCount}. The others wait on a plate until all are done.`;
 }
 

@@ -18,8 +18,9 @@ function getPortion(ingredient: Ingredient, fraction: number): Ingredient {
   const [rounded] = roundAmount(amount, getUnitSystem(amount.unit) ?? 'us');
   // A pinch cannot be converted to.
   const { unit } = toBaseAmount(rounded).unit === toBaseAmount(amount).unit ? rounded : amount;
+  // Ten figures drop the rounding error of `fraction`, so that two thirds of 1½ cups are 1 cup.
   const convertQuantity = (quantity: number): number =>
-    convertAmount({ ...amount, quantity }, unit).quantity;
+    Number(convertAmount({ ...amount, quantity }, unit).quantity.toPrecision(10));
   return {
     ...portion,
     unit,

@@ -41,7 +41,7 @@ test('a step shows its ingredient amounts for 7 servings', async () => {
 test('an amount in the text of a step scales', async () => {
   await renderCookMode({ stepNumber: 3, servings: 8 });
 
-  expect(await screen.findByText('Simmer with 200 ml water.')).toBeVisible();
+  expect(await screen.findByText('Simmer with 200 ml wine.')).toBeVisible();
 });
 
 test('the finish time is the current time plus the remaining steps', async () => {

@@ -94,7 +94,7 @@ test('"Finish later" during the countdown starts no timer', async () => {
   expect(app.fakes.timerNotifier.getNotifications()).toEqual([]);
 });
 
-test('a wink never marks the dinner cooked', async () => {
+test('a wink never marks the recipe cooked', async () => {
   const app = await renderHandsFree(4);
   await emitWink(app, 'right');
   app.fakes.clock.advanceTime(60_000);

@@ -98,7 +98,7 @@ test('"Mark cooked" opens Recipe Detail for a session that was resumed from Home
   expect(await screen.findByRole('button', { name: 'Start cooking' })).toBeVisible();
 });
 
-test('the history lists a cooked dinner after a restart', async () => {
+test('the history lists a cooked recipe after a restart', async () => {
   const app = await renderCookMode({ servings: 6 });
   await cookToEnd();
 

@@ -1,5 +1,6 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { router } from 'expo-router';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, type TestApp } from '../../test/render-app.tsx';
 import { createHousehold } from '../household/test/test-household.ts';
@@ -91,11 +92,12 @@ describe('servings and strategy', () => {
     expect(await screen.findByRole('radio', { name: /Quickest/ })).toBeChecked();
   });
 
-  test('the grocery review uses the chosen servings', async () => {
+  test('the grocery list gets the chosen servings', async () => {
     await renderApp({ path: PASTA_PATH, session: { profile: { units: 'metric' } } });
     await pressControl('button', 'Increase servings');
 
     await pressControl('button', 'Add to grocery list');
+    await act(() => router.dismissTo('/groceries'));
 
     expect(await screen.findByRole('checkbox', { name: /Ditalini.*250 g/ })).toBeOnTheScreen();
   });

@@ -80,7 +80,6 @@ export function RecipeLayout({
         <NavigationHeader tone="surface" trailing={trailing} />
       </View>
       <Animated.ScrollView
-        testID="recipe-detail"
         scrollEventThrottle={16}
         onScroll={handleScroll}
         contentContainerStyle={styles.scrollContent}

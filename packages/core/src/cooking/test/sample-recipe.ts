@@ -20,7 +20,7 @@ export const SAMPLE_RECIPE = compileWithSteps(
     },
     {
       label: 'Sauce',
-      text: 'Simmer with 100 ml water.',
+      text: 'Simmer with 100 ml wine.',
       timerSeconds: 300,
       equipment: ['large skillet'],
     },

@@ -1,4 +1,5 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
+import { buildWordPattern } from '../../text/word-lists.ts';
 import type { MainProtein, Step } from '../recipe.ts';
 import { getRawProtein } from './raw-protein.ts';
 import { usesIngredient } from './strategy-rule.ts';
@@ -9,13 +10,14 @@ const WHOLE_PORK_FAHRENHEIT = 145;
 /** A higher temperature in a step describes the oven or the oil, not the food. */
 const MAX_DONENESS_FAHRENHEIT = 205;
 
-const GROUND_MEAT = /\b(?:ground|minced?|sausages?|chorizo|merguez|bratwursts?)\b/i;
-const SENSORY_CUE =
-  /\b(?:opaque|translucent|pink|rosy|medium-rare|cooked through|(?<!pepper |chili )flak(?:e|es|ing)|firm|springy|curl(?:s|ed)?|open(?:s|ed)?|browned|seared|no (?:longer )?(?:red|raw))\b|\b1\d\d ?°F/i;
+const GROUND_MEAT_PATTERN = /\b(?:ground|minced?|sausages?|chorizo|merguez|bratwursts?)\b/i;
+const SENSORY_CUE_PATTERN = buildWordPattern(String.raw`
+  opaque translucent pink rosy medium-rare cooked-through (?<!pepper-|chili-)flak(?:e|es|ing) firm
+  springy curl(?:s|ed)? open(?:s|ed)? browned seared no-(?:longer-)?(?:red|raw) 1\d\d-?°F`);
 
 function getRequiredFahrenheit(name: string, protein: MainProtein): number | null {
   if (protein === 'chicken' || protein === 'turkey') return POULTRY_FAHRENHEIT;
-  if (GROUND_MEAT.test(name)) return GROUND_MEAT_FAHRENHEIT;
+  if (GROUND_MEAT_PATTERN.test(name)) return GROUND_MEAT_FAHRENHEIT;
   return protein === 'pork' ? WHOLE_PORK_FAHRENHEIT : null;
 }
 
@@ -36,7 +38,7 @@ export function checkDoneness(steps: Step[], ingredients: Ingredient[]): string[
       .map((step) => step.text)
       .join(' ');
     const fahrenheit = getRequiredFahrenheit(ingredient.name, protein);
-    if (fahrenheit === null ? SENSORY_CUE.test(text) : statesTemperature(text, fahrenheit))
+    if (fahrenheit === null ? SENSORY_CUE_PATTERN.test(text) : statesTemperature(text, fahrenheit))
       return [];
     const cue =
       fahrenheit === null

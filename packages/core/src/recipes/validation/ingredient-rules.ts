@@ -9,11 +9,11 @@ import { getSubstituteFood } from '../../substitutions/substitute-ingredient.ts'
 import type { Step } from '../recipe.ts';
 
 /** Forms in which any food of the lookup may be bought. */
-const PRODUCT_FORM = /^(?:frozen|canned|jarred|cooked) /;
+const PRODUCT_FORM_PATTERN = /^(?:frozen|canned|jarred|cooked) /;
 
 export function checkIngredientList(ingredients: Ingredient[]): string[] {
   return ingredients.flatMap(({ name, key }) => {
-    if (!isFoodName(name.replace(PRODUCT_FORM, '')))
+    if (!isFoodName(name.replace(PRODUCT_FORM_PATTERN, '')))
       return [`ingredient "${name}" is not a name or alias in the food lookup`];
     if (key !== getFoodKey(name))
       return [`ingredient "${name}" repeats the food "${getFoodKey(name)}"`];

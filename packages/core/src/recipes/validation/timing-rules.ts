@@ -10,7 +10,8 @@ const POT_BOILING_SECONDS = 480;
 const RICE_COOKING_SECONDS = 900;
 const ONION_DICING_SECONDS = 120;
 
-const QUICK_RICE = /\b(?:cooked|precooked|microwav|instant|frozen|cauliflower|leftover|ready)/i;
+const QUICK_RICE_PATTERN =
+  /\b(?:cooked|precooked|microwav|instant|frozen|cauliflower|leftover|ready)/i;
 
 function checkDuration(step: Step, minSeconds: number, activity: string): string[] {
   const seconds = step.activeSeconds + (step.timerSeconds ?? 0);
@@ -45,7 +46,7 @@ export function checkBoilingTime(steps: Step[]): string[] {
 /** A spoonful of raw rice is a seasoning, toasted and ground rather than simmered. */
 function isRawRice({ name, note, unit }: Ingredient): boolean {
   const isSpoonful = unit === 'tbsp' || unit === 'tsp';
-  return /\brice$/i.test(name) && !isSpoonful && !QUICK_RICE.test(`${name} ${note ?? ''}`);
+  return /\brice$/i.test(name) && !isSpoonful && !QUICK_RICE_PATTERN.test(`${name} ${note ?? ''}`);
 }
 
 export function checkRiceTime(steps: Step[], ingredients: Ingredient[]): string[] {

@@ -9,7 +9,7 @@ import { useClockValue } from '../timers/use-clock-value.ts';
 
 export function FinishTime({ session }: { session: CookSession }): ReactElement {
   const finishMinute = useClockValue((currentTime) =>
-    Math.round(estimateFinishTime(session, currentTime) / MINUTE_MS),
+    Math.floor(estimateFinishTime(session, currentTime) / MINUTE_MS),
   );
   return (
     <Text
