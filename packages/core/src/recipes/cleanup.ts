@@ -68,7 +68,7 @@ export function addCleanupEntries(timeline: Timeline, cleanups: Cleanup[]): Time
   const cleanupEntries = cleanups.map(({ startSeconds, endSeconds }, index): TimelineEntry => ({
     step: {
       order: timeline.entries.length + index + 1,
-      label: 'Wash',
+      label: 'Wash up',
       text: '',
       activeSeconds: endSeconds - startSeconds,
       timerSeconds: null,

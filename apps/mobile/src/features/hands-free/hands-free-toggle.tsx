@@ -8,7 +8,9 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { MIN_TARGET_SIZE, RADII, SPACING, type ColorName } from '../../ui/theme/tokens.ts';
-import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography.ts';
+
+/** Two lines of a larger label do not fit between the header's buttons at 320 points. */
+const MAX_LABEL_FONT_SCALE = 1.1;
 
 export type HandsFreeStatus = 'off' | 'denied' | 'calibrating' | 'on' | 'failed';
 
@@ -23,7 +25,7 @@ function ToggleLabel({ color, children }: { color: ColorName; children: string }
     <Text
       variant="smallStrong"
       color={color}
-      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       style={useStyles().label}
     >
       {children}

@@ -27,8 +27,9 @@ const LAYOUTS: Layout[] = [
   { fontSize: 27, amountsLayout: 'denseChips' },
   { fontSize: 24, amountsLayout: 'denseChips' },
   { fontSize: 22, amountsLayout: 'denseChips' },
+  { fontSize: 20, amountsLayout: 'inline' },
 ];
-const SMALLEST_LAYOUT: Layout = { fontSize: 20, amountsLayout: 'inline' };
+const SMALLEST_LAYOUT: Layout = { fontSize: 17, amountsLayout: 'inline' };
 
 interface StepInstructionsProps {
   text: string;
