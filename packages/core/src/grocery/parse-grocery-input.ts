@@ -19,11 +19,11 @@ const MIN_TYPED_QUANTITY = 0.001;
 const PLACEHOLDER_NAME = 'item';
 
 const RATING_PATTERN = new RegExp(
-  String.raw`(?<!\S)${NUMBER_PATTERN}[- ]?${RATING_UNIT_PATTERN}(?![^\s,])`,
+  String.raw`(?<![^\s(])${NUMBER_PATTERN}[- ]?${RATING_UNIT_PATTERN}(?![^\s,)])`,
   'i',
 );
 const MEASURE_PATTERN = new RegExp(
-  String.raw`(?<!\S)${NUMBER_PATTERN}[- ]?${MEASURING_UNIT_PATTERN}\.?`,
+  String.raw`(?<![^\s(])${NUMBER_PATTERN}[- ]?${MEASURING_UNIT_PATTERN}\.?`,
   'i',
 );
 const CONTAINER_NAME = buildAlternation(`

@@ -7,7 +7,7 @@ import { buildAlternation } from '../text/word-lists.ts';
 
 /** Regular expression source for a unit that rates a product rather than measuring a purchase. */
 export const RATING_UNIT_PATTERN = buildAlternation(
-  'w watts? v volts? amp lumens? ply mg mcg iu spf gb mm gauge proof',
+  'w watts? v volts? amp lumens? ply mg mcg iu spf gb mm gauge proof count in-1',
 );
 
 /** Outside parentheses. A comma between digits belongs to a number, as in "1,000 g". */

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../../hooks/use-account.ts';
 import { Chip, ChipGroup } from '../../../ui/chip.tsx';
+import { PinnedContent } from '../../../ui/font-scale.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { LargeTitle } from '../../../ui/large-title.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
@@ -41,17 +42,19 @@ export function ListHeader(): ReactElement {
           </>
         }
       />
-      <ChipGroup>
-        <ListedEntriesChip />
-        {items.length > 0 && (
-          <Chip
-            label="Clear checked"
-            disabled={!items.some((item) => item.checked)}
-            onPress={() => clearCheckedItems(items)}
-          />
-        )}
-      </ChipGroup>
-      <UnavailableBanner />
+      <PinnedContent>
+        <ChipGroup>
+          <ListedEntriesChip />
+          {items.length > 0 && (
+            <Chip
+              label="Clear checked"
+              disabled={!items.some((item) => item.checked)}
+              onPress={() => clearCheckedItems(items)}
+            />
+          )}
+        </ChipGroup>
+        <UnavailableBanner />
+      </PinnedContent>
     </View>
   );
 }
