@@ -109,10 +109,20 @@ test('a new subscription downloads the signature recipes', async () => {
   await expect.poll(() => dumpDevice(device)).toContain(paidText);
 });
 
-test('paid content leaves even a full device when access ends', async () => {
+test('paid content leaves the device when access ends', async () => {
+  const device = await createSignedInDevice(server, { isSubscribed: true });
+  await endSubscription(device);
+  expect(dumpDevice(device)).not.toContain(paidText);
+});
+
+test('a full device hides paid content when access ends, and removes it once it has space', async () => {
   const device = await createSignedInDevice(server, { isSubscribed: true });
   device.storage.isFull = true;
   await endSubscription(device);
+  expect(JSON.stringify(device.state.catalog)).not.toContain(paidText);
+
+  device.storage.isFull = false;
+  await device.reconnect();
   expect(dumpDevice(device)).not.toContain(paidText);
 });
 
