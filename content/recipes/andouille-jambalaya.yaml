@@ -17,7 +17,7 @@ ingredients:
   - 3 tsp Cajun seasoning
   - 1/4 tsp salt
   - 2 tbsp vegetable oil
-  - 1 tbsp hot sauce
+  - 1 tbsp hot sauce, at the table
 quickest:
   - label: Boil rice
     text: Put the rice, 2 1/2 cups broth and 1 tsp Cajun seasoning in a saucepan and bring to a boil on medium-high.
@@ -60,7 +60,7 @@ quickest:
     equipment: [large pot]
     uses: [1/2 cup chicken broth]
   - label: Fold
-    text: Fold in the rice and hot sauce until every grain is red. Scatter with the scallions.
+    text: Fold in the rice until every grain is red. Scatter with the scallions. Pass the hot sauce at the table.
     activeSeconds: 90
     equipment: [large pot]
     uses: [hot sauce]
@@ -100,7 +100,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [scallions]
   - label: Shred
-    text: Off the heat, pull the chicken apart in the pot with two forks. Fluff with the hot sauce and scallions.
+    text: Off the heat, pull the chicken apart in the pot with two forks. Fluff with the scallions. Pass the hot sauce at the table.
     activeSeconds: 120
     equipment: [large pot]
     uses: [hot sauce]

@@ -14,8 +14,10 @@ ingredients:
   - 2 tbsp honey
   - 4 tbsp olive oil
   - 1 1/2 tsp dried oregano
-  - 1/2 tsp red pepper flakes
+  - 1/2 tsp red pepper flakes, at the table
   - 1/4 tsp salt
+substitutions:
+  - { replace: kalamata olives, with: [nothing] }
 quickest:
   - label: Broiler
     text: Heat the broiler with a rack about 6 inches from the heat.
@@ -41,11 +43,11 @@ quickest:
     continuesBatch: true
     dependsOn: [Broiler]
   - label: Chickpeas
-    text: Fry the chickpeas and olives in 1 tbsp oil in a large skillet over medium heat, with the oregano and pepper flakes, until lightly golden.
+    text: Fry the chickpeas and olives in 1 tbsp oil in a large skillet over medium heat, with the oregano, until lightly golden.
     activeSeconds: 100
     timerSeconds: 330
     equipment: [large skillet]
-    uses: [chickpeas, pitted kalamata olives, 1 tbsp olive oil, dried oregano, red pepper flakes]
+    uses: [chickpeas, pitted kalamata olives, 1 tbsp olive oil, dried oregano]
   - label: Honey
     text: Turn the broccolini. Spoon the honey over the feta and broil until it bubbles and browns.
     activeSeconds: 60
@@ -59,9 +61,10 @@ quickest:
     equipment: [toaster]
     uses: [pitas]
   - label: Serve
-    text: Scatter the chickpeas and olives over the pan and squeeze on the remaining lemon.
+    text: Scatter the chickpeas and olives over the pan and squeeze on the remaining lemon. Pass the pepper flakes at the table.
     activeSeconds: 50
     equipment: [sheet pan]
+    uses: [red pepper flakes]
     dependsOn: [Chickpeas]
 dishSaver:
   - label: Heat oven
@@ -75,10 +78,10 @@ dishSaver:
     equipment: [sheet pan]
     uses: [broccolini, chickpeas, pitted kalamata olives, 3 tbsp olive oil, dried oregano, salt]
   - label: Feta parcel
-    text: Set the feta on foil with the honey, pepper flakes and 1 tbsp oil. Grate the lemon zest over, seal the parcel and add it to the pan.
+    text: Set the feta on foil with the honey and 1 tbsp oil. Grate the lemon zest over, seal the parcel and add it to the pan.
     activeSeconds: 150
     equipment: [sheet pan]
-    uses: [feta, honey, red pepper flakes, 1 tbsp olive oil, lemon]
+    uses: [feta, honey, 1 tbsp olive oil, lemon]
   - label: Roast
     text: Roast until the broccolini is browned and tender and the parcel feels soft under a spoon.
     activeSeconds: 15
@@ -92,6 +95,7 @@ dishSaver:
     equipment: [sheet pan]
     uses: [pitas]
   - label: Serve
-    text: Squeeze the lemon over the vegetables and spoon on the soft feta and its hot honey.
+    text: Squeeze the lemon over the vegetables and spoon on the soft feta and its warm honey. Pass the pepper flakes at the table.
     activeSeconds: 60
     equipment: [sheet pan]
+    uses: [red pepper flakes]

@@ -16,7 +16,7 @@ ingredients:
   - 1 (8 oz) can tomato sauce
   - 1 cup frozen peas
   - 1 romaine heart
-  - 1/4 cup pickled jalapeños
+  - 1/4 cup pickled jalapeños, at the table
   - 12 corn tortillas
 quickest:
   - label: Dice potatoes
@@ -66,7 +66,7 @@ quickest:
     equipment: [second skillet]
     uses: [corn tortillas]
   - label: Fill
-    text: Stir 1 tbsp jalapeño brine into the beef. Spoon into the tortillas and top with romaine and jalapeños.
+    text: Stir 1 tbsp jalapeño brine into the beef. Spoon into the tortillas and top with romaine. Pass the jalapeños at the table.
     activeSeconds: 100
     uses: [pickled jalapeños]
     dependsOn: [Simmer]
@@ -101,7 +101,7 @@ dishSaver:
     equipment: [microwave]
     uses: [corn tortillas]
   - label: Fill
-    text: Stir 1 tbsp jalapeño brine into the beef. Spoon into the tortillas and top with romaine and jalapeños.
+    text: Stir 1 tbsp jalapeño brine into the beef. Spoon into the tortillas and top with romaine. Pass the jalapeños at the table.
     activeSeconds: 100
     uses: [pickled jalapeños]
     dependsOn: [Reduce, Tortillas]

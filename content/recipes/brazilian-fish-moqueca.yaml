@@ -19,6 +19,8 @@ ingredients:
   - 3 tbsp olive oil
   - 1 1/2 tsp salt
   - 4 cups cooked rice, from microwave pouches
+substitutions:
+  - { replace: cayenne, with: [nothing] }
 quickest:
   - label: Slice
     text: Thinly slice the onion and both peppers.

@@ -20,6 +20,8 @@ ingredients:
   - 1/2 baguette
   - 2 tbsp vegetable oil
   - 1 tsp salt
+substitutions:
+  - { replace: hazelnuts, with: [pumpkin seeds] }
 quickest:
   - label: Peas
     text: Put the peas, 3/4 cup water and 1/2 tsp salt in a saucepan. Cover and cook on high until boiling and just tender.

@@ -9,10 +9,12 @@ ingredients:
   - 1 1/2 lb cherry tomatoes
   - 4 cloves garlic
   - 4 tbsp olive oil
-  - 1/4 tsp red pepper flakes
+  - 1/4 tsp red pepper flakes, at the table
   - 1 tsp salt
   - 1/2 bunch basil
   - 2 oz parmesan, finely grated
+substitutions:
+  - { replace: parmesan, with: [nothing] }
 quickest:
   - label: Boil water
     text: Put a large covered pot of well-salted water over high heat.
@@ -25,10 +27,10 @@ quickest:
     equipment: [cutting board]
     uses: [garlic, basil]
   - label: Garlic
-    text: Warm the olive oil in a large skillet over medium heat. Stir the garlic and red pepper flakes until pale gold.
+    text: Warm the olive oil in a large skillet over medium heat. Stir the garlic until pale gold.
     activeSeconds: 150
     equipment: [large skillet]
-    uses: [olive oil, garlic, red pepper flakes]
+    uses: [olive oil, garlic]
   - label: Tomatoes
     text: Add the tomatoes and salt. Cover and cook on medium-high until the skins split, then turn the heat to low.
     activeSeconds: 30
@@ -42,17 +44,17 @@ quickest:
     equipment: [large pot]
     uses: [spaghetti]
   - label: Toss
-    text: Crush the tomatoes, lift the spaghetti in with tongs and toss with 1/2 cup pasta water. Finish with the basil and parmesan.
+    text: Crush the tomatoes, lift the spaghetti in with tongs and toss with 1/2 cup pasta water. Finish with the basil and parmesan. Pass the pepper flakes at the table.
     activeSeconds: 90
     equipment: [large skillet]
-    uses: [basil, parmesan]
+    uses: [basil, parmesan, red pepper flakes]
     dependsOn: [Spaghetti]
 dishSaver:
   - label: Garlic
-    text: Smash and peel the garlic. Sizzle it with 3 tbsp olive oil and the red pepper flakes in a large pot over medium heat until gold.
+    text: Smash and peel the garlic. Sizzle it with 3 tbsp olive oil in a large pot over medium heat until gold.
     activeSeconds: 210
     equipment: [large pot]
-    uses: [garlic, 3 tbsp olive oil, red pepper flakes]
+    uses: [garlic, 3 tbsp olive oil]
   - label: Blister
     text: Add the tomatoes and salt. Cover and cook on high until the first skins split.
     activeSeconds: 30
@@ -71,7 +73,7 @@ dishSaver:
     equipment: [large pot]
     uses: [spaghetti]
   - label: Finish
-    text: Off the heat, crush any whole tomatoes and toss with the parmesan and 1 tbsp olive oil. Tear the basil over.
+    text: Off the heat, crush any whole tomatoes and toss with 1 tbsp olive oil and the parmesan. Tear the basil over. Pass the pepper flakes at the table.
     activeSeconds: 90
     equipment: [large pot]
-    uses: [parmesan, 1 tbsp olive oil, basil]
+    uses: [parmesan, 1 tbsp olive oil, basil, red pepper flakes]

@@ -16,7 +16,7 @@ ingredients:
   - 1 cup coconut water
   - 2 shallots
   - 2 tbsp ginger
-  - 1 Fresno chile
+  - 1 Fresno chile, at the table
   - 3 scallions
   - 1 English cucumber
   - 2 tbsp vegetable oil
@@ -30,7 +30,7 @@ quickest:
     equipment: [saucepan]
     uses: [jasmine rice]
   - label: Slice
-    text: Slice the cucumber and scallions and set them aside in a small bowl. Thinly slice the shallots and chile and sliver the ginger.
+    text: Slice the cucumber, scallions and chile and set them aside in a small bowl. Thinly slice the shallots and sliver the ginger.
     activeSeconds: 315
     equipment: [cutting board, small bowl]
     uses: [English cucumber, scallions, shallots, Fresno chile, ginger]
@@ -50,7 +50,7 @@ quickest:
     equipment: [large skillet]
     uses: [sugar, vegetable oil]
   - label: Stop caramel
-    text: Off the heat, add the shallots, ginger and chile, then the coconut water. Stand back, as it spits. Boil until the hard caramel dissolves.
+    text: Off the heat, add the shallots and ginger, then the coconut water. Stand back, as it spits. Boil until the hard caramel dissolves.
     activeSeconds: 120
     equipment: [large skillet]
     uses: [coconut water]
@@ -60,9 +60,10 @@ quickest:
     timerSeconds: 510
     equipment: [large skillet]
   - label: Baste
-    text: Raise the heat and spoon the sauce over the fish until syrupy. Top with the scallions and serve with the rice and cucumber.
+    text: Raise the heat and spoon the sauce over the fish until syrupy. Top with the scallions and serve with the rice and cucumber. Pass the chile at the table.
     activeSeconds: 210
     equipment: [large skillet]
+    uses: [Fresno chile]
     dependsOn: [Steam rice]
 dishSaver:
   - label: Slice
@@ -76,7 +77,7 @@ dishSaver:
     equipment: [large pot]
     uses: [sugar, vegetable oil]
   - label: Stop caramel
-    text: Off the heat, add the shallots, ginger, chile, fish sauce and pepper. Stand back, as it spits. Stir on low until it is a smooth syrup.
+    text: Off the heat, add the shallots, ginger, fish sauce and pepper. Stand back, as it spits. Stir on low until it is a smooth syrup.
     activeSeconds: 135
     equipment: [large pot]
     uses: [fish sauce, black pepper]
@@ -98,6 +99,7 @@ dishSaver:
     timerSeconds: 690
     equipment: [large pot]
   - label: Serve
-    text: Top with the scallions and serve with the cucumber, scraping up the sticky rice from the bottom.
+    text: Top with the scallions and serve with the cucumber, scraping up the sticky rice from the bottom. Pass the chile at the table.
     activeSeconds: 60
     equipment: [large pot]
+    uses: [Fresno chile]

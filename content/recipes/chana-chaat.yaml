@@ -16,17 +16,19 @@ ingredients:
   - 1 lime
   - 2 tbsp vegetable oil
   - 2 tsp ground cumin
-  - 1/4 tsp cayenne
+  - 1/4 tsp cayenne, at the table
   - 3/4 tsp salt
   - 3 oz potato chips
+substitutions:
+  - { replace: cilantro, with: [mint] }
 quickest:
   - label: Chickpeas
-    text: Stir the chickpeas, oil, cumin, cayenne and 1/4 tsp salt in a large skillet on medium. Leave to sizzle, shaking once, until hot and toasty.
+    text: Stir the chickpeas, oil, cumin and 1/4 tsp salt in a large skillet on medium. Leave to sizzle, shaking once, until hot and toasty.
     activeSeconds: 150
     timerSeconds: 480
     equipment: [large skillet]
     batchServings: 6
-    uses: [chickpeas, vegetable oil, ground cumin, cayenne, 1/4 tsp salt]
+    uses: [chickpeas, vegetable oil, ground cumin, 1/4 tsp salt]
   - label: Dice
     text: Peel and dice the mango. Dice the cucumber, finely chop the onion and cilantro and halve the lime.
     activeSeconds: 390
@@ -38,26 +40,25 @@ quickest:
     equipment: [large bowl]
     uses: [tamarind paste, brown sugar, lime, 1/2 tsp salt]
   - label: Toss
-    text: Toss in the warm chickpeas and everything on the board. Top with the pomegranate seeds and crush the chips over at the last moment.
+    text: Toss in the warm chickpeas and everything on the board. Top with the pomegranate seeds and crush the chips over at the last moment. Pass the cayenne at the table.
     activeSeconds: 120
     equipment: [large bowl]
-    uses: [pomegranate seeds, potato chips]
+    uses: [pomegranate seeds, potato chips, cayenne]
     dependsOn: [Chickpeas]
 dishSaver:
   - label: Stew
-    text: Simmer the chickpeas with the oil, cumin, cayenne, tamarind, brown sugar, 1/2 tsp salt and 1 cup water in a saucepan until syrupy.
+    text: Simmer the chickpeas with the oil, cumin, tamarind, brown sugar, 1/2 tsp salt and 1 cup water in a saucepan until syrupy.
     activeSeconds: 195
     timerSeconds: 660
     equipment: [saucepan]
-    uses:
-      [chickpeas, vegetable oil, ground cumin, cayenne, tamarind paste, brown sugar, 1/2 tsp salt]
+    uses: [chickpeas, vegetable oil, ground cumin, tamarind paste, brown sugar, 1/2 tsp salt]
   - label: Relish
     text: Dice the mango, cucumber and onion and chop the cilantro. Mound them on the board and season with the lime juice and 1/4 tsp salt.
     activeSeconds: 435
     equipment: [cutting board]
     uses: [mango, English cucumber, red onion, cilantro, lime, 1/4 tsp salt]
   - label: Layer
-    text: Lightly crush the chickpeas and spoon into dinner bowls. Heap on the cold relish, pomegranate seeds and crushed chips.
+    text: Lightly crush the chickpeas and spoon into dinner bowls. Heap on the cold relish, pomegranate seeds and crushed chips. Pass the cayenne at the table.
     activeSeconds: 135
     equipment: [saucepan]
-    uses: [pomegranate seeds, potato chips]
+    uses: [pomegranate seeds, potato chips, cayenne]

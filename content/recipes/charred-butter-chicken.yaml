@@ -24,6 +24,8 @@ ingredients:
   - 2 tsp honey
   - 1/4 bunch cilantro
   - 4 naan
+substitutions:
+  - { replace: cayenne, with: [nothing] }
 quickest:
   - label: Heat broiler
     text: Set a rack 4 inches below the broiler and turn it to high.
@@ -132,7 +134,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [2 tsp garam masala, 1 tsp paprika, cayenne, crushed tomatoes, 1/2 tsp salt]
   - label: Steep
-    text: Stir in the cream, honey and 1/3 cup water and snip in the chicken. Simmer on low while the naan warms in the turned-off oven.
+    text: Stir in the cream, honey and 1/3 cup water and snip in the chicken. Simmer on low, and warm the naan in the turned-off oven.
     activeSeconds: 150
     timerSeconds: 180
     equipment: [large skillet]

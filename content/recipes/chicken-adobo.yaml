@@ -15,6 +15,8 @@ ingredients:
   - 1 tsp black pepper, coarsely ground
   - 2 tbsp vegetable oil
   - 1 1/2 cups jasmine rice
+substitutions:
+  - { replace: soy sauce, with: [tamari] }
 quickest:
   - label: Boil rice
     text: Rinse the rice in a saucepan and pour off the water. Add 2 1/4 cups fresh water and bring to a boil.

@@ -17,6 +17,8 @@ ingredients:
   - 1 tbsp sherry vinegar
   - 2 tsp smoked paprika
   - 3/4 tsp salt
+substitutions:
+  - { replace: green olives, with: [nothing] }
 quickest:
   - label: Broiler
     text: Heat the broiler with a rack about 5 inches below it.

@@ -18,7 +18,7 @@ ingredients:
   - 8 oz ciabatta
   - 2 tbsp red wine vinegar
   - 3 tbsp olive oil
-  - 1/4 tsp red pepper flakes
+  - 1/4 tsp red pepper flakes, at the table
   - 1 1/2 tsp salt
 quickest:
   - label: Flatten
@@ -38,11 +38,11 @@ quickest:
     equipment: [cutting board]
     uses: [escarole, garlic, ciabatta]
   - label: Escarole
-    text: In a second skillet, sizzle the garlic and pepper flakes in 2 tbsp oil. Add the escarole and 1/4 tsp salt and cook on medium until silky, then turn off the heat.
+    text: In a second skillet, sizzle the garlic in 2 tbsp oil. Add the escarole and 1/4 tsp salt and cook on medium until silky, then turn off the heat.
     activeSeconds: 150
     timerSeconds: 300
     equipment: [second skillet]
-    uses: [red pepper flakes, 2 tbsp olive oil, 1/4 tsp salt]
+    uses: [2 tbsp olive oil, 1/4 tsp salt]
   - label: Grapes
     text: Remove the weight, flip the chicken and spoon off most of the fat. Add the grapes and rosemary and cook until the meat is at least 165°F at the bone.
     activeSeconds: 80
@@ -51,10 +51,10 @@ quickest:
     continuesBatch: true
     uses: [red grapes, rosemary]
   - label: Sauce
-    text: Set the chicken on the escarole. Crush a few grapes into the pan with the vinegar and 2 tbsp water. Spoon around the crisp skin and serve with the bread.
+    text: Set the chicken on the escarole. Crush a few grapes into the pan with the vinegar and 2 tbsp water. Spoon around the crisp skin and serve with the bread. Pass the pepper flakes at the table.
     activeSeconds: 130
     equipment: [large skillet]
-    uses: [red wine vinegar]
+    uses: [red wine vinegar, red pepper flakes]
     dependsOn: [Escarole]
 dishSaver:
   - label: Cold start
@@ -86,7 +86,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [ciabatta]
   - label: Hot dressing
-    text: Off the heat, add 2 tbsp oil, the pepper flakes, vinegar and 3 tbsp water. Stand back, as it spits. Scrape the pan and spoon it all over the leaves to wilt them.
+    text: Off the heat, add 2 tbsp oil, the vinegar and 3 tbsp water. Stand back, as it spits. Scrape the pan and spoon it all over the leaves to wilt them. Pass the pepper flakes at the table.
     activeSeconds: 80
     equipment: [large skillet]
-    uses: [2 tbsp olive oil, red pepper flakes, red wine vinegar]
+    uses: [2 tbsp olive oil, red wine vinegar, red pepper flakes]

@@ -14,13 +14,15 @@ ingredients:
   - 3 yellow onions
   - 4 cloves garlic
   - 2 lemons
-  - 1 habanero
+  - 1 habanero, left whole
   - 3 tbsp Dijon mustard
   - 3/4 cup chicken broth
   - 1/2 cup pitted green olives
   - 4 tbsp vegetable oil
   - 1 1/4 tsp salt
   - 1 1/4 cups long-grain white rice
+substitutions:
+  - { replace: green olives, with: [nothing] }
 quickest:
   - label: Slice
     text: Thinly slice the onions from root to tip.

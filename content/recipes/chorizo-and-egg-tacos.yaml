@@ -10,10 +10,12 @@ ingredients:
   - 1/4 tsp salt
   - 3 plum tomatoes
   - 3 scallions
-  - 1 jalapeño
+  - 1 jalapeño, at the table
   - 1 lime
   - 8 small flour tortillas
   - 2 oz cotija
+substitutions:
+  - { replace: flour tortillas, with: [corn tortillas] }
 quickest:
   - label: Chorizo
     text: Squeeze the chorizo from its casing into a nonstick skillet on medium and wash your hands. Break it up and fry until crisp at the edges and 160°F.
@@ -22,7 +24,7 @@ quickest:
     equipment: [large skillet]
     uses: [Mexican chorizo]
   - label: Salsa
-    text: Dice the tomatoes and thinly slice the scallions and jalapeño. Toss with the juice of the lime and the salt.
+    text: Dice the tomatoes and slice the scallions. Toss with the juice of the lime and the salt. Thinly slice the jalapeño and keep it apart.
     activeSeconds: 300
     equipment: [cutting board, small bowl]
     uses: [plum tomatoes, scallions, jalapeño, lime, salt]
@@ -42,9 +44,9 @@ quickest:
     activeSeconds: 150
     equipment: [large skillet]
   - label: Fill
-    text: Pile into the tortillas, spoon on the salsa and crumble the cotija over.
+    text: Pile into the tortillas, spoon on the salsa and crumble the cotija over. Pass the jalapeño at the table.
     activeSeconds: 90
-    uses: [cotija]
+    uses: [cotija, jalapeño]
     dependsOn: [Tortillas]
 dishSaver:
   - label: Chorizo
@@ -59,7 +61,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [plum tomatoes, scallions, jalapeño, lime]
   - label: Cook salsa
-    text: Add the tomatoes, scallions, jalapeño and salt to the chorizo. Cook until jammy and nearly dry.
+    text: Add the tomatoes, scallions and salt to the chorizo. Cook until jammy and nearly dry.
     activeSeconds: 30
     timerSeconds: 240
     equipment: [large skillet]
@@ -76,7 +78,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [eggs]
   - label: Fill
-    text: Pile into the tortillas, crumble the cotija over and finish with a squeeze of lime.
+    text: Pile into the tortillas, crumble the cotija over and finish with a squeeze of lime. Pass the jalapeño at the table.
     activeSeconds: 90
-    uses: [cotija]
+    uses: [cotija, jalapeño]
     dependsOn: [Tortillas]

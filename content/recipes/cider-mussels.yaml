@@ -16,6 +16,8 @@ ingredients:
   - 1 baguette
   - 1/4 tsp salt
   - 1/2 tsp black pepper
+substitutions:
+  - { replace: crème fraîche, with: [] }
 quickest:
   - label: Slice
     text: Split and rinse the leeks, then thinly slice the pale parts. Chop the parsley.

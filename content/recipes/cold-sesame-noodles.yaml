@@ -15,8 +15,11 @@ ingredients:
   - 4 tsp sugar
   - 1 clove garlic
   - 1 English cucumber
-  - 1 tbsp chili crisp
+  - 1 tbsp chili crisp, at the table
   - 1 tbsp sesame seeds
+substitutions:
+  - { replace: peanut butter, with: [sunflower seed butter] }
+  - { replace: chili crisp, with: [nothing] }
 quickest:
   - label: Boil water
     text: Put a large covered pot of water over high heat.
@@ -44,10 +47,10 @@ quickest:
     activeSeconds: 60
     equipment: [colander, large pot]
   - label: Toss
-    text: Toss the noodles and edamame with the sauce. Top with the cucumber, chili crisp and sesame seeds.
+    text: Toss the noodles and edamame with the sauce. Top with the cucumber and sesame seeds. Pass the chili crisp at the table.
     activeSeconds: 75
     equipment: [large bowl]
-    uses: [chili crisp, sesame seeds]
+    uses: [sesame seeds, chili crisp]
 dishSaver:
   - label: Boil water
     text: Put a large covered pot of water over high heat.
@@ -75,7 +78,7 @@ dishSaver:
     equipment: [large pot]
     uses: [garlic, tahini, peanut butter, soy sauce, rice vinegar, sugar]
   - label: Toss
-    text: Toss everything with the cucumber. Serve with the chili crisp and sesame seeds.
+    text: Toss everything with the cucumber and sesame seeds. Pass the chili crisp at the table.
     activeSeconds: 60
     equipment: [large pot]
-    uses: [chili crisp, sesame seeds]
+    uses: [sesame seeds, chili crisp]

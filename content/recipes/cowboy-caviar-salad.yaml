@@ -9,7 +9,7 @@ ingredients:
   - 1 (15 oz) can black beans
   - 1 1/2 cups frozen corn
   - 1 red bell pepper
-  - 1 jalapeño
+  - 1 jalapeño, at the table
   - 4 scallions
   - 2 avocados
   - 1/2 bunch cilantro
@@ -38,23 +38,23 @@ quickest:
     equipment: [large bowl]
     dependsOn: [Sizzle corn]
   - label: Dice
-    text: Dice the bell pepper and avocados to the size of the beans. Finely chop the jalapeño, scallions and cilantro.
+    text: Dice the bell pepper and avocados to the size of the beans. Finely chop the scallions and cilantro. Mince the jalapeño and keep it apart.
     activeSeconds: 450
     equipment: [cutting board]
     uses: [red bell pepper, avocados, jalapeño, scallions, cilantro]
   - label: Fold
-    text: Fold the vegetables into the beans. Spoon into bowls and ring with chips for scooping.
+    text: Fold the vegetables into the beans. Spoon into bowls and ring with chips for scooping. Pass the jalapeño at the table.
     activeSeconds: 90
     equipment: [large bowl]
-    uses: [tortilla chips]
+    uses: [tortilla chips, jalapeño]
 dishSaver:
   - label: Chop
-    text: Finely dice the bell pepper and jalapeño and slice the scallions.
+    text: Finely dice the bell pepper and slice the scallions. Mince the jalapeño and keep it apart.
     activeSeconds: 240
     equipment: [cutting board]
     uses: [red bell pepper, jalapeño, scallions]
   - label: Quick pickle
-    text: Stir them in a microwave-safe serving bowl with the corn, vinegar, cumin, sugar and salt. Microwave until steaming.
+    text: Stir the bell pepper and scallions in a microwave-safe serving bowl with the corn, vinegar, cumin, sugar and salt. Microwave until steaming.
     activeSeconds: 75
     timerSeconds: 180
     equipment: [microwave, large bowl]
@@ -76,7 +76,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [avocados, cilantro]
   - label: Fold
-    text: Fold in the avocado and cilantro, and serve with the chips for scooping.
+    text: Fold in the avocado and cilantro, and serve with the chips for scooping. Pass the jalapeño at the table.
     activeSeconds: 60
     equipment: [large bowl]
-    uses: [tortilla chips]
+    uses: [tortilla chips, jalapeño]

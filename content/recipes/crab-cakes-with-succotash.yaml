@@ -24,6 +24,8 @@ ingredients:
   - 1/2 tsp salt
   - 1 lemon
   - 1/4 bunch basil
+substitutions:
+  - { replace: heavy cream, with: [] }
 quickest:
   - label: Succotash
     text: Simmer the limas and corn with the butter, salt and 1/2 cup water in a covered saucepan on medium-low until tender. Leave off the heat.

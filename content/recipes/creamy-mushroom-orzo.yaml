@@ -18,6 +18,8 @@ ingredients:
   - 2 tsp sherry vinegar
   - 3/4 tsp salt
   - 1/2 tsp black pepper
+substitutions:
+  - { replace: orzo, with: [] }
 quickest:
   - label: Heat broth
     text: Bring the broth, 1/2 cup water and 1/4 tsp salt to a boil in a large covered saucepan.

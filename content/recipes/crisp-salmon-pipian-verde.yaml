@@ -23,6 +23,8 @@ ingredients:
   - 3 tbsp vegetable oil
   - 6 radishes
   - 8 corn tortillas
+substitutions:
+  - { replace: jalapeño, with: [nothing] }
 quickest:
   - label: Toast seeds
     text: Shake the pumpkin seeds in a deep saucepan on medium until they swell and pop. Set a spoonful aside and tip the rest into the blender.
@@ -75,7 +77,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [pumpkin seeds]
   - label: Cut
-    text: Husk, rinse and halve the tomatillos. Thickly slice the onion, peel the garlic and stem the jalapeño. Thinly slice the radishes.
+    text: Husk, rinse and halve the tomatillos. Peel the garlic and thickly slice the onion and jalapeño. Thinly slice the radishes.
     activeSeconds: 250
     equipment: [cutting board]
     uses: [tomatillos, white onion, garlic, jalapeño, radishes]

@@ -23,6 +23,8 @@ ingredients:
   - 1 tbsp sugar
   - 1 tbsp sesame seeds
   - 4 cups cooked rice, from microwave pouches
+substitutions:
+  - { replace: sesame seeds, with: [nothing] }
 quickest:
   - label: Heat oil
     text: Heat the oil to 350°F on medium-high in a large heavy pot, no more than half full. Stay beside it, watch the thermometer and turn to low when it gets there.
@@ -66,7 +68,7 @@ quickest:
     equipment: [large pot]
     batchServings: 4
   - label: Toss
-    text: Lift the chicken from the oil straight into the glaze and toss with the sesame seeds. Serve with the rice and pickled daikon.
+    text: Lift the chicken from the oil straight into the glaze and toss. Scatter with the sesame seeds. Serve with the rice and pickled daikon.
     activeSeconds: 105
     equipment: [large skillet]
     uses: [sesame seeds]
@@ -113,7 +115,7 @@ dishSaver:
     equipment: [wok]
     batchServings: 2
   - label: Brush
-    text: Brush the cutlets with the glaze and add the sesame seeds. Spoon rice beside the daikon and snip the chicken over it in strips.
+    text: Brush the cutlets with the glaze. Scatter with the sesame seeds. Spoon rice beside the daikon and snip the chicken over it in strips.
     activeSeconds: 180
     uses: [sesame seeds]
     dependsOn: [Rice]

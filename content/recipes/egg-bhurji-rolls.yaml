@@ -1,5 +1,5 @@
 title: Egg Bhurji with Buttered Rolls
-description: Mumbai's late-night scramble, loud with green chile, tomato and garam masala, scooped up with soft rolls toasted in butter.
+description: Mumbai's late-night scramble, loud with onion, tomato and garam masala, scooped up with soft rolls toasted in butter.
 cuisine: Indian
 form: eggs
 mainProtein: egg
@@ -8,7 +8,7 @@ ingredients:
   - 10 eggs
   - 1 red onion
   - 8 oz tomatoes
-  - 1 serrano chile
+  - 1 serrano chile, at the table
   - 1/4 bunch cilantro
   - 1 lime
   - 4 tbsp butter
@@ -29,16 +29,16 @@ quickest:
     equipment: [large skillet]
     uses: [red onion]
   - label: Chop
-    text: Chop the tomatoes, serrano and cilantro and quarter the lime.
+    text: Chop the tomatoes and cilantro and quarter the lime. Mince the serrano and keep it apart.
     activeSeconds: 210
     equipment: [cutting board]
     uses: [tomatoes, serrano chile, cilantro, lime]
   - label: Masala
-    text: Stir in the tomatoes, serrano, garam masala and turmeric and cook until pulpy.
+    text: Stir in the tomatoes, garam masala and turmeric and cook until pulpy.
     activeSeconds: 35
     timerSeconds: 180
     equipment: [large skillet]
-    uses: [tomatoes, serrano chile, garam masala, ground turmeric]
+    uses: [tomatoes, garam masala, ground turmeric]
   - label: Beat
     text: Beat the eggs with the salt.
     activeSeconds: 110
@@ -56,13 +56,13 @@ quickest:
     activeSeconds: 165
     equipment: [large skillet]
   - label: Serve
-    text: Scatter with the cilantro and serve with the rolls and lime.
+    text: Scatter with the cilantro and serve with the rolls and lime. Pass the serrano at the table.
     activeSeconds: 50
-    uses: [cilantro, lime]
+    uses: [cilantro, lime, serrano chile]
     dependsOn: [Rolls]
 dishSaver:
   - label: Chop
-    text: Finely chop the onion, tomatoes, serrano and cilantro and quarter the lime.
+    text: Finely chop the onion, tomatoes and cilantro and quarter the lime. Mince the serrano and keep it apart.
     activeSeconds: 300
     equipment: [cutting board]
     uses: [red onion, tomatoes, serrano chile, cilantro, lime]
@@ -73,17 +73,17 @@ dishSaver:
     batchServings: 6
     uses: [dinner rolls, 2 tbsp butter]
   - label: Masala
-    text: Add 2 tbsp butter, the onion, tomatoes, serrano, garam masala, turmeric and salt. Cook, stirring twice, until thick and soft.
+    text: Add 2 tbsp butter, the onion, tomatoes, garam masala, turmeric and salt. Cook, stirring twice, until thick and soft.
     activeSeconds: 50
     timerSeconds: 390
     equipment: [large skillet]
-    uses: [2 tbsp butter, red onion, tomatoes, serrano chile, garam masala, ground turmeric, salt]
+    uses: [2 tbsp butter, red onion, tomatoes, garam masala, ground turmeric, salt]
   - label: Scramble
     text: On medium heat, crack the eggs straight into the skillet and stir. When half set, fold in the fried bread and cook until no liquid egg remains.
     activeSeconds: 255
     equipment: [large skillet]
     uses: [eggs]
   - label: Serve
-    text: Finish with the cilantro and a hard squeeze of lime.
+    text: Finish with the cilantro and a hard squeeze of lime. Pass the serrano at the table.
     activeSeconds: 45
-    uses: [cilantro, lime]
+    uses: [cilantro, lime, serrano chile]

@@ -16,6 +16,8 @@ ingredients:
   - 5 tbsp vegetable oil
   - 1 tsp sweet paprika
   - 3/4 tsp salt
+substitutions:
+  - { replace: white bread, with: [gluten-free bread] }
 quickest:
   - label: Tartar sauce
     text: Chop the cornichons and capers. Stir into 5 tbsp mayonnaise with the juice of half the lemon. Keep the other half off the board.

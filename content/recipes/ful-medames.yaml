@@ -12,7 +12,7 @@ ingredients:
   - 3 cloves garlic
   - 2 lemons
   - 3 tomatoes
-  - 1 jalapeño
+  - 1 jalapeño, at the table
   - 1/2 bunch parsley
   - 4 tbsp tahini
   - 4 pitas
@@ -24,7 +24,7 @@ quickest:
     equipment: [large skillet]
     uses: [fava beans, ground cumin, 2 tbsp olive oil, 1/2 tsp salt]
   - label: Lemon garlic
-    text: Mince the garlic and jalapeño. Steep them in a small bowl with the juice of the lemons.
+    text: Mince the garlic and steep it in a small bowl with the juice of the lemons. Thinly slice the jalapeño.
     activeSeconds: 200
     equipment: [cutting board, small bowl]
     uses: [garlic, jalapeño, lemons]
@@ -44,9 +44,9 @@ quickest:
     activeSeconds: 80
     equipment: [large skillet]
   - label: Serve
-    text: Spread in shallow bowls. Drizzle with the tahini and 2 tbsp oil, heap on the salad and scoop with pita.
+    text: Spread in shallow bowls. Drizzle with the tahini and 2 tbsp oil, heap on the salad and scoop with pita. Pass the jalapeño at the table.
     activeSeconds: 80
-    uses: [tahini, 2 tbsp olive oil]
+    uses: [tahini, 2 tbsp olive oil, jalapeño]
     dependsOn: [Pitas]
 dishSaver:
   - label: Chop
@@ -55,7 +55,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [garlic, jalapeño, tomatoes]
   - label: Fry
-    text: Sizzle the garlic, jalapeño and cumin in 3 tbsp oil in a saucepan on medium. Add half the tomatoes and cook until they collapse.
+    text: Sizzle the garlic and cumin in 3 tbsp oil in a saucepan on medium. Add half the tomatoes and cook until they collapse.
     activeSeconds: 130
     timerSeconds: 180
     equipment: [saucepan]
@@ -78,8 +78,8 @@ dishSaver:
     equipment: [toaster]
     uses: [pitas]
   - label: Mash
-    text: Mash the tahini and lemon juice into the beans. Top each bowl with salad and the remaining oil, and scoop with pita.
+    text: Mash the tahini and lemon juice into the beans. Top each bowl with salad and the remaining oil, and scoop with pita. Pass the jalapeño at the table.
     activeSeconds: 170
     equipment: [saucepan]
-    uses: [tahini, 2 tbsp olive oil]
+    uses: [tahini, 2 tbsp olive oil, jalapeño]
     dependsOn: [Pitas]

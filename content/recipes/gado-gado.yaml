@@ -1,5 +1,5 @@
 title: Gado-Gado with Peanut Sauce
-description: Warm potatoes, jammy eggs and crisp vegetables around a pool of Javanese peanut sauce that is sweet, hot and sharp with lime.
+description: Warm potatoes, jammy eggs and crisp vegetables around a pool of Javanese peanut sauce that is sweet, salty and sharp with lime.
 cuisine: Indonesian
 form: salad
 mainProtein: egg
@@ -13,7 +13,7 @@ ingredients:
   - 2/3 cup peanut butter
   - 3 tbsp tamari
   - 3 tbsp brown sugar
-  - 1 tbsp sambal oelek
+  - 1 tbsp sambal oelek, at the table
   - 1 clove garlic
   - 2 limes
   - 1 tbsp salt, for the cooking water
@@ -46,10 +46,10 @@ quickest:
     equipment: [saucepan]
     uses: [eggs]
   - label: Sauce
-    text: Whisk the peanut butter, tamari, brown sugar, sambal, garlic and lime juice with 1/2 cup hot water until pourable.
+    text: Whisk the peanut butter, tamari, brown sugar, garlic and lime juice with 1/2 cup hot water until pourable.
     activeSeconds: 225
     equipment: [medium bowl]
-    uses: [peanut butter, tamari, brown sugar, sambal oelek, garlic, limes]
+    uses: [peanut butter, tamari, brown sugar, garlic, limes]
   - label: Peel
     text: Cool the eggs under cold running water, then peel them.
     activeSeconds: 270
@@ -67,8 +67,9 @@ quickest:
     equipment: [large pot, colander]
     uses: [bean sprouts]
   - label: Serve
-    text: Arrange the cooked vegetables, cucumber and halved eggs in piles and spoon on plenty of sauce.
+    text: Arrange the cooked vegetables, cucumber and halved eggs in piles and spoon on plenty of sauce. Pass the sambal at the table.
     activeSeconds: 135
+    uses: [sambal oelek]
 dishSaver:
   - label: Potatoes
     text: Put the whole potatoes and salt in a large pot with 1 inch of water. Cover, bring to a boil and cook until a knife goes halfway in.
@@ -93,10 +94,11 @@ dishSaver:
     equipment: [large pot]
     uses: [bean sprouts]
   - label: Warm sauce
-    text: In the empty pot, stir the peanut butter, tamari, brown sugar, sambal, garlic and 3/4 cup water on medium until it bubbles. Add the lime juice.
+    text: In the empty pot, stir the peanut butter, tamari, brown sugar, garlic and 3/4 cup water on medium until it bubbles. Add the lime juice.
     activeSeconds: 255
     equipment: [large pot]
-    uses: [peanut butter, tamari, brown sugar, sambal oelek, garlic, limes]
+    uses: [peanut butter, tamari, brown sugar, garlic, limes]
   - label: Serve
-    text: Peel and halve the eggs and crack the potatoes with a fork. Add the cucumber and pour the warm sauce over it all.
+    text: Peel and halve the eggs and crack the potatoes with a fork. Add the cucumber and pour the warm sauce over it all. Pass the sambal at the table.
     activeSeconds: 240
+    uses: [sambal oelek]

@@ -16,6 +16,8 @@ ingredients:
   - 6 tbsp olive oil
   - 2 tsp red wine vinegar
   - 3/4 tsp salt
+substitutions:
+  - { replace: kalamata olives, with: [nothing] }
 quickest:
   - label: Dice
     text: Set 4 tbsp oil over medium heat in a large skillet while you finely dice the onion.

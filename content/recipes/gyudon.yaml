@@ -15,6 +15,8 @@ ingredients:
   - 1 tbsp sugar
   - 3 tbsp pickled ginger
   - 4 cups cooked rice, from microwave pouches
+substitutions:
+  - { replace: soy sauce, with: [tamari] }
 quickest:
   - label: Broth
     text: Bring the broth, soy sauce, mirin and sugar to a simmer in a large skillet on medium.

@@ -15,6 +15,8 @@ ingredients:
   - 1/4 tsp salt
   - 1/2 cup pitted green olives
   - 1 lemon
+substitutions:
+  - { replace: green olives, with: [nothing] }
 quickest:
   - label: Steam kale
     text: Microwave the kale with the salt and 1/4 cup water in a large covered bowl until dark and tender.
@@ -40,7 +42,7 @@ quickest:
     uses: [cannellini beans]
     dependsOn: [Steam kale]
   - label: Finish
-    text: Tear the olives over, drizzle with 2 tbsp oil and serve with the lemon to squeeze.
+    text: Drizzle with 2 tbsp oil. Scatter the olives over. Serve with the lemon to squeeze.
     activeSeconds: 75
     equipment: [large skillet]
     uses: [pitted green olives, 2 tbsp olive oil]

@@ -18,6 +18,8 @@ ingredients:
   - 1 cup plain yogurt
   - 1/2 bunch mint
   - 4 naan
+substitutions:
+  - { replace: cayenne, with: [nothing] }
 quickest:
   - label: Lamb
     text: Press the lamb into a large dry skillet over medium-high and leave it to render and brown. Wash your hands.

@@ -17,6 +17,8 @@ ingredients:
   - 1 1/2 tsp salt
   - 1 English cucumber
   - 1 cup Greek yogurt
+substitutions:
+  - { replace: Aleppo pepper, with: [sweet paprika] }
 quickest:
   - label: Fry paste
     text: Melt the butter in a saucepan on medium-high. Stir the tomato paste in it until the butter turns orange.

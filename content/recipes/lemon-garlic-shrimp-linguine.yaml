@@ -13,7 +13,7 @@ ingredients:
   - 1/2 cup dry white wine
   - 3 tbsp butter
   - 2 tbsp olive oil
-  - 1/2 tsp red pepper flakes
+  - 1/2 tsp red pepper flakes, at the table
   - 3/4 tsp salt
 quickest:
   - label: Boil water
@@ -27,10 +27,10 @@ quickest:
     equipment: [cutting board]
     uses: [garlic, parsley, lemon]
   - label: Season
-    text: Put the lemon zest, red pepper flakes and 1/2 tsp salt in a bowl. Pat the shrimp dry, toss them in it and wash your hands.
+    text: Put the lemon zest and 1/2 tsp salt in a bowl. Pat the shrimp dry, toss them in it and wash your hands.
     activeSeconds: 120
     equipment: [medium bowl]
-    uses: [large shrimp, 1/2 tsp salt, red pepper flakes]
+    uses: [large shrimp, 1/2 tsp salt]
   - label: Linguine
     text: Stir the linguine into the boiling water and cook until it still has a firm center.
     activeSeconds: 20
@@ -50,17 +50,17 @@ quickest:
     equipment: [large skillet]
     uses: [garlic, 1 tbsp butter, dry white wine, 1/4 tsp salt]
   - label: Toss
-    text: Lift the linguine into the skillet. Toss with 2 tbsp butter and 1/2 cup pasta water until glossy, then add the shrimp, parsley and lemon juice.
+    text: Lift the linguine into the skillet. Toss with 2 tbsp butter and 1/2 cup pasta water until glossy, then add the shrimp, parsley and lemon juice. Pass the pepper flakes at the table.
     activeSeconds: 90
     equipment: [large skillet]
-    uses: [2 tbsp butter, parsley, lemon]
+    uses: [2 tbsp butter, parsley, lemon, red pepper flakes]
     dependsOn: [Linguine]
 dishSaver:
   - label: Garlic
-    text: Peel the garlic and grate it into a wide pot. Add the oil and red pepper flakes and stir over medium heat until fragrant.
+    text: Peel the garlic and grate it into a wide pot. Add the oil and stir over medium heat until fragrant.
     activeSeconds: 210
     equipment: [large pot]
-    uses: [garlic, olive oil, red pepper flakes]
+    uses: [garlic, olive oil]
   - label: Boil
     text: Add the wine, salt and 4 cups water. Cover and bring to a boil over high heat.
     activeSeconds: 40
@@ -80,7 +80,7 @@ dishSaver:
     equipment: [large pot]
     uses: [large shrimp]
   - label: Finish
-    text: Off the heat, grate in the lemon zest, squeeze in the juice and toss with the butter. Snip the parsley over with scissors.
+    text: Off the heat, grate in the lemon zest, squeeze in the juice and toss with the butter. Snip the parsley over with scissors. Pass the pepper flakes at the table.
     activeSeconds: 150
     equipment: [large pot]
-    uses: [lemon, butter, parsley]
+    uses: [lemon, butter, parsley, red pepper flakes]

@@ -10,7 +10,7 @@ ingredients:
   - 2 stalks lemongrass
   - 2 carrots
   - 1/2 English cucumber
-  - 1 jalapeño
+  - 1 jalapeño, at the table
   - 1/2 bunch cilantro
   - 2 tbsp soy sauce
   - 3 tbsp rice vinegar
@@ -18,6 +18,8 @@ ingredients:
   - 1/2 tsp salt
   - 3 tbsp vegetable oil
   - 5 tbsp mayonnaise
+substitutions:
+  - { replace: cilantro, with: [mint] }
 quickest:
   - label: Pickle
     text: Coarsely grate the carrots into a bowl and scrunch with the vinegar, 1 tbsp sugar and 1/4 tsp salt.
@@ -57,9 +59,9 @@ quickest:
     equipment: [large skillet]
     uses: [lemongrass, soy sauce, 1 tbsp sugar]
   - label: Fill
-    text: Fill the bread with the tofu and its lemongrass bits, the drained carrots, cucumber, jalapeño and cilantro sprigs.
+    text: Fill the bread with the tofu and its lemongrass bits, the drained carrots, cucumber and cilantro sprigs. Pass the jalapeño at the table.
     activeSeconds: 135
-    uses: [cilantro]
+    uses: [cilantro, jalapeño]
 dishSaver:
   - label: Heat broiler
     text: Heat the broiler to high with a rack about 6 inches below it.
@@ -79,7 +81,7 @@ dishSaver:
     batchServings: 8
     dependsOn: [Heat broiler]
   - label: Ribbons
-    text: Shave the carrots and cucumber into ribbons and slice the jalapeño. Rub them on the board with the salt and 1 tbsp sugar and let them wilt.
+    text: Slice the jalapeño and set it aside. Shave the carrots and cucumber into ribbons. Rub them on the board with the salt and 1 tbsp sugar and let them wilt.
     activeSeconds: 270
     timerSeconds: 480
     equipment: [cutting board]
@@ -98,8 +100,8 @@ dishSaver:
     uses: [baguette]
     dependsOn: [Flip]
   - label: Fill
-    text: Squeeze the ribbons dry and sprinkle with the vinegar. Split the loaf, fill with the mayonnaise, tofu, ribbons and cilantro and cut into portions.
+    text: Squeeze the ribbons dry and sprinkle with the vinegar. Split the loaf, fill with the mayonnaise, tofu, ribbons and cilantro and cut into portions. Pass the jalapeño at the table.
     activeSeconds: 240
     equipment: [cutting board]
-    uses: [rice vinegar, mayonnaise, cilantro]
+    uses: [rice vinegar, mayonnaise, cilantro, jalapeño]
     dependsOn: [Crisp bread]

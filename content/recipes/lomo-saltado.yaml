@@ -23,6 +23,9 @@ ingredients:
   - 3/4 tsp salt
   - 3 tbsp vegetable oil
   - 1/4 bunch cilantro
+substitutions:
+  - { replace: jalapeño, with: [nothing] }
+  - { replace: frozen French fries, with: [gluten-free French fries] }
 quickest:
   - label: Heat oven
     text: Heat the oven to 450°F.
@@ -36,7 +39,7 @@ quickest:
     equipment: [saucepan]
     uses: [long-grain white rice, 1/4 tsp salt]
   - label: Vegetables
-    text: Cut the onion and tomatoes into thick wedges. Seed and sliver the jalapeño, and chop the garlic and cilantro.
+    text: Cut the onion and tomatoes into thick wedges. Sliver the garlic and jalapeño and chop the cilantro.
     activeSeconds: 330
     equipment: [cutting board]
     uses: [red onion, plum tomatoes, jalapeño, garlic, cilantro]
@@ -63,7 +66,7 @@ quickest:
     equipment: [wok, medium bowl]
     uses: [2 tbsp vegetable oil]
   - label: Char onion
-    text: Add 1 tbsp oil and char the onion and jalapeño, keeping their crunch. Toss in the garlic and tomatoes just until the edges soften.
+    text: Add 1 tbsp oil and char the onion and jalapeño, keeping some crunch. Toss in the garlic and tomatoes just until the edges soften.
     activeSeconds: 200
     equipment: [wok]
     batchServings: 6
@@ -97,7 +100,7 @@ dishSaver:
     timerSeconds: 960
     equipment: [saucepan]
   - label: Vegetables
-    text: Cut the onion and tomatoes into thick wedges. Seed and sliver the jalapeño, and chop the garlic and cilantro.
+    text: Cut the onion and tomatoes into thick wedges. Sliver the garlic and jalapeño and chop the cilantro.
     activeSeconds: 330
     equipment: [cutting board]
     uses: [red onion, plum tomatoes, jalapeño, garlic, cilantro]

@@ -16,6 +16,8 @@ ingredients:
   - 3 tbsp rice vinegar
   - 1/2 tsp salt
   - 1 tbsp sesame seeds
+substitutions:
+  - { replace: sesame seeds, with: [nothing] }
 quickest:
   - label: Heat broiler
     text: Set a rack 6 inches below the broiler and turn it to high.
@@ -58,7 +60,7 @@ quickest:
     equipment: [large bowl]
     uses: [English cucumber, rice vinegar, salt]
   - label: Serve
-    text: Top the rice with the salmon, avocado and cucumber salad. Spoon the vinegar from the bowl over it and scatter with sesame seeds.
+    text: Top the rice with the salmon, avocado and cucumber salad. Spoon the vinegar from the bowl over it. Scatter with the sesame seeds.
     activeSeconds: 120
     uses: [avocado, sesame seeds]
     dependsOn: [Salmon, Rice]

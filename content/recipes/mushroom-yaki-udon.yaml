@@ -16,6 +16,8 @@ ingredients:
   - 1/2 tsp black pepper
   - 2 tbsp pickled ginger
   - 1 sheet nori
+substitutions:
+  - { replace: soy sauce, with: [tamari] }
 quickest:
   - label: Kettle
     text: Put a full kettle on to boil.

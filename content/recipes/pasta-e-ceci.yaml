@@ -11,7 +11,7 @@ ingredients:
   - 2 sprigs rosemary
   - 4 tbsp tomato paste
   - 5 tbsp olive oil
-  - 1/4 tsp red pepper flakes
+  - 1/4 tsp red pepper flakes, at the table
   - 1 1/4 tsp salt
   - 2 tsp red wine vinegar
 quickest:
@@ -26,10 +26,10 @@ quickest:
     equipment: [cutting board]
     uses: [garlic, rosemary]
   - label: Fry paste
-    text: Sizzle them in 4 tbsp oil in a large pot over medium heat. Add the tomato paste and red pepper flakes and stir until brick red.
+    text: Sizzle them in 4 tbsp oil in a large pot over medium heat. Add the tomato paste and stir until brick red.
     activeSeconds: 180
     equipment: [large pot]
-    uses: [4 tbsp olive oil, tomato paste, red pepper flakes]
+    uses: [4 tbsp olive oil, tomato paste]
   - label: Simmer
     text: Add the boiling water, ditalini, salt and half the chickpeas. Simmer briskly, scraping the bottom now and then, until almost tender.
     activeSeconds: 90
@@ -43,10 +43,10 @@ quickest:
     equipment: [medium bowl]
     uses: [1 can chickpeas]
   - label: Thicken
-    text: Stir the paste into the pot and bubble until creamy but spoonable. Add the vinegar and serve with 1 tbsp oil drizzled over.
+    text: Stir the paste into the pot and bubble until creamy but spoonable. Add the vinegar and serve with 1 tbsp oil drizzled over. Pass the pepper flakes at the table.
     activeSeconds: 150
     equipment: [large pot]
-    uses: [red wine vinegar, 1 tbsp olive oil]
+    uses: [red wine vinegar, 1 tbsp olive oil, red pepper flakes]
 dishSaver:
   - label: Infuse
     text: Smash and peel the garlic. Warm it with the whole rosemary sprigs and 4 tbsp oil in a large pot over medium heat until gold.
@@ -54,11 +54,11 @@ dishSaver:
     equipment: [large pot]
     uses: [garlic, rosemary, 4 tbsp olive oil]
   - label: Stew
-    text: Fry the tomato paste and red pepper flakes for a minute. Add the chickpeas, salt and 4 1/2 cups water. Cover and boil until the chickpeas are very soft.
+    text: Fry the tomato paste for a minute. Add the chickpeas, salt and 4 1/2 cups water. Cover and boil until the chickpeas are very soft.
     activeSeconds: 150
     timerSeconds: 600
     equipment: [large pot]
-    uses: [tomato paste, red pepper flakes, chickpeas, salt]
+    uses: [tomato paste, chickpeas, salt]
   - label: Crush
     text: Pull out the rosemary. Crush the garlic and about a third of the chickpeas against the side of the pot.
     activeSeconds: 90
@@ -70,7 +70,7 @@ dishSaver:
     equipment: [large pot]
     uses: [ditalini]
   - label: Serve
-    text: Stir in the vinegar, ladle into bowls and drizzle with 1 tbsp oil.
+    text: Stir in the vinegar, ladle into bowls and drizzle with 1 tbsp oil. Pass the pepper flakes at the table.
     activeSeconds: 60
     equipment: [large pot]
-    uses: [red wine vinegar, 1 tbsp olive oil]
+    uses: [red wine vinegar, 1 tbsp olive oil, red pepper flakes]

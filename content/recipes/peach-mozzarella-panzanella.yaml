@@ -15,6 +15,8 @@ ingredients:
   - 2 tbsp red wine vinegar
   - 1 tsp salt
   - 1/4 tsp black pepper
+substitutions:
+  - { replace: ciabatta, with: [] }
 quickest:
   - label: Fry bread
     text: Tear the ciabatta into a large skillet. Toss with 3 tbsp oil and 1/4 tsp salt and toast over medium heat, turning now and then, until golden.

@@ -11,12 +11,14 @@ ingredients:
   - 8 oz queso fresco
   - 10 oz cherry tomatoes
   - 1/2 red onion
-  - 1 jalapeño
+  - 1 jalapeño, at the table
   - 1/2 cup pitted Kalamata olives
   - 1/2 bunch mint
   - 3 tbsp red wine vinegar
   - 4 tbsp olive oil
   - 3/4 tsp salt
+substitutions:
+  - { replace: Kalamata olives, with: [nothing] }
 quickest:
   - label: Quinoa
     text: Bring the quinoa, lima beans, 1/2 tsp salt and 4 cups water to a boil in a saucepan. Boil like pasta until the grains show their tails.
@@ -25,7 +27,7 @@ quickest:
     equipment: [saucepan]
     uses: [quinoa, frozen lima beans, 1/2 tsp salt]
   - label: Pickle
-    text: Finely dice the onion and jalapeño. Leave them in a large bowl with the vinegar and 1/4 tsp salt to lose their bite.
+    text: Finely dice the onion and leave it in a large bowl with the vinegar and 1/4 tsp salt to lose its bite. Slice the jalapeño and keep it apart.
     activeSeconds: 190
     equipment: [cutting board, large bowl]
     uses: [red onion, jalapeño, red wine vinegar, 1/4 tsp salt]
@@ -46,10 +48,10 @@ quickest:
     equipment: [colander]
     dependsOn: [Corn]
   - label: Toss
-    text: Toss with the pickled onion and oil, then fold in the tomatoes, olives, cheese and mint.
+    text: Toss with the pickled onion and oil, then fold in the tomatoes, olives, cheese and mint. Pass the jalapeño at the table.
     activeSeconds: 75
     equipment: [large bowl]
-    uses: [olive oil]
+    uses: [olive oil, jalapeño]
 dishSaver:
   - label: Toast
     text: Stir the quinoa in 1 tbsp oil in a large pot on medium-high until it crackles and smells nutty.
@@ -68,13 +70,13 @@ dishSaver:
     equipment: [cutting board]
     uses: [red onion, jalapeño, cherry tomatoes, pitted Kalamata olives, queso fresco, mint]
   - label: Cool
-    text: Off the heat, fluff in the onion, jalapeño and vinegar. Leave uncovered until it stops steaming.
+    text: Off the heat, fluff in the onion and vinegar. Leave uncovered until it stops steaming.
     activeSeconds: 45
     timerSeconds: 300
     equipment: [large pot]
     uses: [red wine vinegar]
   - label: Toss
-    text: Fold in the tomatoes, olives, cheese, mint and 3 tbsp oil. Serve warm from the pot.
+    text: Fold in the tomatoes, olives, cheese, mint and 3 tbsp oil. Serve warm from the pot. Pass the jalapeño at the table.
     activeSeconds: 75
     equipment: [large pot]
-    uses: [3 tbsp olive oil]
+    uses: [3 tbsp olive oil, jalapeño]

@@ -19,6 +19,8 @@ ingredients:
   - 1 avocado
   - 1 lime
   - 1/4 bunch cilantro
+substitutions:
+  - { replace: ancho chile powder, with: [sweet paprika] }
 quickest:
   - label: Heat broth
     text: Bring the broth, beans and corn to a simmer in a covered saucepan over high heat.
@@ -27,7 +29,7 @@ quickest:
     equipment: [saucepan]
     uses: [vegetable broth, pinto beans, frozen corn]
   - label: Blend
-    text: Peel and roughly chop the onion and garlic. Blend with the tomatoes, ancho, cumin, salt and a handful of chips until smooth.
+    text: Peel and roughly chop the onion and garlic. Blend with the tomatoes, ancho chile powder, cumin, salt and a handful of chips until smooth.
     activeSeconds: 200
     equipment: [blender, cutting board]
     uses:
@@ -75,7 +77,7 @@ dishSaver:
     equipment: [large pot]
     uses: [vegetable oil]
   - label: Tomatoes
-    text: Stir in the ancho, cumin and salt, then the tomatoes. Mash with your spoon and cook down to a rough paste.
+    text: Stir in the ancho chile powder, cumin and salt, then the tomatoes. Mash with your spoon and cook down to a rough paste.
     activeSeconds: 90
     timerSeconds: 240
     equipment: [large pot]

@@ -16,6 +16,8 @@ ingredients:
   - 2 tsp Dijon mustard
   - 6 tbsp vegetable oil
   - 1 tsp salt
+substitutions:
+  - { replace: white bread, with: [] }
 quickest:
   - label: Slaw
     text: Shred the cabbage as finely as you can. Toss with the juice of half the lemon, 2 tbsp mayonnaise and 1/4 tsp salt. Cut the other half into wedges and set them on the plates.

@@ -15,6 +15,8 @@ ingredients:
   - 1 1/2 tsp herbes de Provence
   - 4 tbsp olive oil
   - 3/4 tsp salt
+substitutions:
+  - { replace: kalamata olives, with: [nothing] }
 quickest:
   - label: Slice
     text: Core the fennel and slice it as thinly as you can, saving the fronds. Slice the garlic. Pare three strips of peel from the orange and halve it.

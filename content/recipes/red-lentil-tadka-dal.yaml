@@ -1,5 +1,5 @@
 title: Red Lentil Tadka Dal
-description: Gentle, creamy lentils jolted awake by a spoonful of sizzling oil full of cumin seeds, golden garlic and chile.
+description: Gentle, creamy lentils jolted awake by a spoonful of sizzling oil full of cumin seeds and golden garlic.
 cuisine: Indian
 form: curry
 mainProtein: legume
@@ -14,7 +14,7 @@ ingredients:
   - 2 tsp salt
   - 4 tbsp coconut oil
   - 2 tsp cumin seeds
-  - 3/4 tsp red pepper flakes
+  - 3/4 tsp red pepper flakes, at the table
   - 1 lemon
   - 1/2 bunch cilantro
 quickest:
@@ -52,16 +52,16 @@ quickest:
     equipment: [cutting board]
     uses: [garlic, cilantro, lemon]
   - label: Tadka
-    text: Heat the coconut oil in a skillet on medium. Fry the cumin and garlic until the garlic is golden, then add the pepper flakes off the heat.
+    text: Heat the coconut oil in a skillet on medium. Fry the cumin and garlic until the garlic is golden, then turn off the heat.
     activeSeconds: 180
     equipment: [large skillet]
-    uses: [coconut oil, cumin seeds, garlic, red pepper flakes]
+    uses: [coconut oil, cumin seeds, garlic]
     dependsOn: [Simmer dal]
   - label: Finish
-    text: Whisk the dal until creamy and add lemon juice to taste. Pour on the hot tadka, which will spit. Add the cilantro and serve with the rice.
+    text: Whisk the dal until creamy and add lemon juice to taste. Pour on the hot tadka, which will spit. Add the cilantro and serve with the rice. Pass the pepper flakes at the table.
     activeSeconds: 120
     equipment: [large pot]
-    uses: [lemon, cilantro]
+    uses: [lemon, cilantro, red pepper flakes]
     dependsOn: [Steam rice]
 dishSaver:
   - label: Kettle
@@ -80,11 +80,11 @@ dishSaver:
     equipment: [large pot, cutting board]
     uses: [cumin seeds, garlic, coconut oil]
   - label: Masala
-    text: Add the tomatoes, ginger, turmeric, pepper flakes and salt and cook until the tomatoes collapse.
+    text: Add the tomatoes, ginger, turmeric and salt and cook until the tomatoes collapse.
     activeSeconds: 45
     timerSeconds: 180
     equipment: [large pot]
-    uses: [tomatoes, ginger, ground turmeric, red pepper flakes, salt]
+    uses: [tomatoes, ginger, ground turmeric, salt]
   - label: Boil
     text: Stir in the lentils, rice, the boiling water and 2 cups more from the tap. Bring back to a boil on high.
     activeSeconds: 60
@@ -103,7 +103,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [cilantro, lemon]
   - label: Serve
-    text: Loosen with hot water if it is stiff. Top with the fried garlic and cilantro and serve with the lemon.
+    text: Loosen with hot water if it is stiff. Top with the fried garlic and cilantro and serve with the lemon. Pass the pepper flakes at the table.
     activeSeconds: 75
     equipment: [large pot]
-    uses: [cilantro, lemon]
+    uses: [cilantro, lemon, red pepper flakes]

@@ -1,5 +1,5 @@
 title: Rigatoni alla Vodka
-description: A whole can of tomato paste, cooked dark and mellowed with cream, gives a gently spicy coral sauce. Cool ricotta goes on top.
+description: A whole can of tomato paste, cooked dark and mellowed with cream, gives a glossy coral sauce. Cool ricotta goes on top.
 cuisine: Italian
 form: pasta
 mainProtein: cheese
@@ -15,7 +15,7 @@ ingredients:
   - 4 oz ricotta
   - 1/2 bunch basil
   - 3 tbsp olive oil
-  - 1/2 tsp red pepper flakes
+  - 1/2 tsp red pepper flakes, at the table
   - 3/4 tsp salt
 quickest:
   - label: Boil water
@@ -41,10 +41,10 @@ quickest:
     equipment: [large pot]
     uses: [rigatoni]
   - label: Darken paste
-    text: Add the tomato paste and red pepper flakes to the skillet. Stir until the paste turns rust colored and starts to stick.
+    text: Add the tomato paste to the skillet. Stir until the paste turns rust colored and starts to stick.
     activeSeconds: 270
     equipment: [large skillet]
-    uses: [tomato paste, red pepper flakes]
+    uses: [tomato paste]
   - label: Vodka
     text: Off the heat, add the vodka and scrape the pan clean. Stir in the cream and simmer on low until the sharp smell fades.
     activeSeconds: 75
@@ -52,10 +52,10 @@ quickest:
     equipment: [large skillet]
     uses: [vodka, heavy cream]
   - label: Toss
-    text: Scoop in the rigatoni and toss with the parmesan and 1 cup pasta water until glossy. Top with spoonfuls of ricotta and torn basil.
+    text: Scoop in the rigatoni and toss with the parmesan and 1 cup pasta water until glossy. Top with spoonfuls of ricotta and torn basil. Pass the pepper flakes at the table.
     activeSeconds: 130
     equipment: [large skillet]
-    uses: [parmesan, ricotta, basil]
+    uses: [parmesan, ricotta, basil, red pepper flakes]
     dependsOn: [Rigatoni]
 dishSaver:
   - label: Grate
@@ -64,10 +64,10 @@ dishSaver:
     equipment: [large pot]
     uses: [shallots, garlic, olive oil, salt]
   - label: Fry paste
-    text: Sizzle over medium heat for a minute, then stir in the tomato paste and red pepper flakes until the paste darkens.
+    text: Sizzle over medium heat for a minute, then stir in the tomato paste until the paste darkens.
     activeSeconds: 300
     equipment: [large pot]
-    uses: [tomato paste, red pepper flakes]
+    uses: [tomato paste]
   - label: Tomato broth
     text: Off the heat, add the vodka, then 4 1/2 cups water. Stir smooth, cover and bring to a boil.
     activeSeconds: 60
@@ -81,7 +81,7 @@ dishSaver:
     equipment: [large pot]
     uses: [rigatoni]
   - label: Cream
-    text: Stir in the cream and bubble until it coats the pasta. Add the parmesan off the heat and top with the ricotta and torn basil.
+    text: Stir in the cream and bubble until it coats the pasta. Add the parmesan off the heat and top with the ricotta and torn basil. Pass the pepper flakes at the table.
     activeSeconds: 150
     equipment: [large pot]
-    uses: [heavy cream, parmesan, ricotta, basil]
+    uses: [heavy cream, parmesan, ricotta, basil, red pepper flakes]

@@ -17,6 +17,8 @@ ingredients:
   - 1 1/4 tsp salt
   - 1/3 cup heavy cream
   - 4 naan
+substitutions:
+  - { replace: serrano chile, with: [nothing] }
 quickest:
   - label: Chop
     text: Roughly chop the onion, garlic, ginger and serrano.

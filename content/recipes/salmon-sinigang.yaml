@@ -11,7 +11,7 @@ ingredients:
   - 1 yellow onion
   - 8 oz daikon
   - 6 oz green beans, bought trimmed
-  - 1 jalapeño
+  - 1 jalapeño, at the table
   - 5 oz baby spinach
   - 3 tbsp fish sauce
   - 1/2 tsp salt
@@ -35,12 +35,12 @@ quickest:
     equipment: [large pot]
     uses: [vegetable oil, yellow onion, tomatoes]
   - label: Slice
-    text: Peel the daikon and cut it into thin coins. Halve the beans and slit the jalapeño down one side.
+    text: Peel the daikon and cut it into thin coins. Halve the beans and thinly slice the jalapeño.
     activeSeconds: 180
     equipment: [cutting board]
     uses: [daikon, green beans, jalapeño]
   - label: Simmer
-    text: Add the boiling water, tamarind, fish sauce, daikon, beans and jalapeño. Simmer until the daikon is translucent.
+    text: Add the boiling water, tamarind, fish sauce, daikon and beans. Simmer until the daikon is translucent.
     activeSeconds: 60
     timerSeconds: 390
     equipment: [large pot]
@@ -64,17 +64,18 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Serve
-    text: Taste the broth, which should be boldly sour. Ladle into bowls and serve with the rice.
+    text: Taste the broth, which should be boldly sour. Ladle into bowls and serve with the rice. Pass the jalapeño at the table.
     activeSeconds: 75
+    uses: [jalapeño]
     dependsOn: [Poach, Rice]
 dishSaver:
   - label: Cut
-    text: Quarter the tomatoes and onion. Peel the daikon and cut it into thick coins. Slit the jalapeño.
+    text: Quarter the tomatoes and onion. Peel the daikon and cut it into thick coins. Slice the jalapeño and keep it apart.
     activeSeconds: 225
     equipment: [cutting board]
     uses: [tomatoes, yellow onion, daikon, jalapeño]
   - label: Broth
-    text: Put them in a large pot with 6 cups cold water, the oil, fish sauce and salt. Cover, bring to a boil and cook until the tomatoes collapse.
+    text: Put the tomatoes, onion and daikon in a large pot with 6 cups cold water, the oil, fish sauce and salt. Cover, bring to a boil and cook until the tomatoes collapse.
     activeSeconds: 60
     timerSeconds: 900
     equipment: [large pot]
@@ -98,6 +99,7 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Serve
-    text: Break the salmon into big flakes with the ladle and serve the soup over the rice.
+    text: Break the salmon into big flakes with the ladle and serve the soup over the rice. Pass the jalapeño at the table.
     activeSeconds: 75
+    uses: [jalapeño]
     dependsOn: [Steep salmon, Rice]

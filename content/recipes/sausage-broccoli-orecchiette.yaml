@@ -12,7 +12,7 @@ ingredients:
   - 1 lemon
   - 2 oz pecorino romano, finely grated
   - 3 tbsp olive oil
-  - 1/2 tsp red pepper flakes
+  - 1/2 tsp red pepper flakes, at the table
   - 1/4 tsp salt
 quickest:
   - label: Boil water
@@ -39,19 +39,19 @@ quickest:
     batchServings: 8
     uses: [olive oil, Italian sausage]
   - label: Garlic
-    text: Turn the heat to low and stir in the garlic, red pepper flakes and salt until the garlic softens.
+    text: Turn the heat to low and stir in the garlic and salt until the garlic softens.
     activeSeconds: 75
     equipment: [large skillet]
-    uses: [garlic, red pepper flakes, salt]
+    uses: [garlic, salt]
   - label: Drain
     text: Ladle 1 cup pasta water into the skillet, then drain the pasta and broccoli.
     activeSeconds: 45
     equipment: [colander, large pot]
   - label: Toss
-    text: Return them to the pot and scrape in everything from the skillet. Stir hard on high until the broccoli becomes a sauce. Off the heat, add the pecorino and lemon juice to taste.
+    text: Return them to the pot with everything from the skillet. Stir hard on high until the broccoli becomes a sauce. Off the heat, add the pecorino and lemon to taste. Pass the pepper flakes at the table.
     activeSeconds: 150
     equipment: [large pot, large skillet]
-    uses: [pecorino romano, lemon]
+    uses: [pecorino romano, lemon, red pepper flakes]
 dishSaver:
   - label: Sausage
     text: Squeeze the sausage out of its casings into a large pot with 2 tbsp oil and wash your hands. Break it up and brown it over medium-high heat to 160°F.
@@ -60,11 +60,11 @@ dishSaver:
     equipment: [large pot]
     uses: [Italian sausage, 2 tbsp olive oil]
   - label: Deglaze
-    text: Grate in the garlic and add the red pepper flakes. Pour in 4 cups water, add the salt, scrape up the browned bits, cover and bring to a boil.
+    text: Grate in the garlic. Pour in 4 cups water, add the salt, scrape up the browned bits, cover and bring to a boil.
     activeSeconds: 130
     timerSeconds: 300
     equipment: [large pot]
-    uses: [garlic, red pepper flakes, salt]
+    uses: [garlic, salt]
   - label: Pasta
     text: Add the orecchiette and simmer uncovered, stirring so that the pieces do not nest, until half cooked.
     activeSeconds: 30
@@ -78,7 +78,7 @@ dishSaver:
     equipment: [large pot]
     uses: [broccoli florets]
   - label: Finish
-    text: Uncover and stir until the liquid clings. Off the heat, add the pecorino, 1 tbsp oil and lemon juice to taste.
+    text: Uncover and stir until the liquid clings. Off the heat, add the pecorino, 1 tbsp oil and lemon juice to taste. Pass the pepper flakes at the table.
     activeSeconds: 120
     equipment: [large pot]
-    uses: [pecorino romano, 1 tbsp olive oil, lemon]
+    uses: [pecorino romano, 1 tbsp olive oil, lemon, red pepper flakes]

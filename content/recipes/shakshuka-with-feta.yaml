@@ -12,7 +12,7 @@ ingredients:
   - 4 cloves garlic
   - 2 tsp ground cumin
   - 2 tsp paprika
-  - 1/4 tsp red pepper flakes
+  - 1/4 tsp red pepper flakes, at the table
   - 3 tbsp olive oil
   - 3/4 tsp salt
   - 4 oz feta
@@ -42,10 +42,10 @@ quickest:
     equipment: [cutting board]
     uses: [garlic, parsley]
   - label: Spices
-    text: Stir the garlic, cumin, paprika and pepper flakes into the skillet until fragrant.
+    text: Stir the garlic, cumin and paprika into the skillet until fragrant.
     activeSeconds: 50
     equipment: [large skillet]
-    uses: [ground cumin, paprika, red pepper flakes]
+    uses: [ground cumin, paprika]
   - label: Eggs
     text: Stir in the hot tomatoes. Crack the eggs into wells and add 1/4 tsp salt. Cover and cook on medium-low until the whites are set.
     activeSeconds: 110
@@ -60,9 +60,9 @@ quickest:
     equipment: [toaster]
     uses: [pitas]
   - label: Serve
-    text: Crumble the feta over, scatter with the parsley and take the skillet to the table.
+    text: Crumble the feta over, scatter with the parsley and take the skillet to the table. Pass the pepper flakes at the table.
     activeSeconds: 60
-    uses: [feta]
+    uses: [feta, red pepper flakes]
     dependsOn: [Eggs, Pitas]
 dishSaver:
   - label: Slice
@@ -82,11 +82,11 @@ dishSaver:
     equipment: [cutting board]
     uses: [garlic, parsley]
   - label: Sauce
-    text: Stir in the garlic, cumin, paprika and pepper flakes until fragrant. Add the tomatoes and 1/2 tsp salt and simmer on medium until a spoon leaves a trail.
+    text: Stir in the garlic, cumin and paprika until fragrant. Add the tomatoes and 1/2 tsp salt and simmer on medium until a spoon leaves a trail.
     activeSeconds: 100
     timerSeconds: 480
     equipment: [large skillet]
-    uses: [ground cumin, paprika, red pepper flakes, crushed tomatoes, 1/2 tsp salt]
+    uses: [ground cumin, paprika, crushed tomatoes, 1/2 tsp salt]
   - label: Heat broiler
     text: Heat the broiler to high with a rack about 6 inches below it.
     activeSeconds: 15
@@ -112,6 +112,7 @@ dishSaver:
     batchServings: 6
     dependsOn: [Heat broiler]
   - label: Serve
-    text: Take out the skillet with mitts. Scatter with the parsley and serve at once, before the hot pan firms the yolks.
+    text: Take out the skillet with mitts. Scatter with the parsley and serve at once, before the hot pan firms the yolks. Pass the pepper flakes at the table.
     activeSeconds: 30
+    uses: [red pepper flakes]
     dependsOn: [Broil, Pitas]

@@ -17,6 +17,8 @@ ingredients:
   - 2 tbsp rice vinegar
   - 1/2 tsp salt
   - 1 tbsp sesame seeds
+substitutions:
+  - { replace: sesame seeds, with: [nothing] }
 quickest:
   - label: Heat oven
     text: Heat the oven to 475°F with racks at the top and bottom.

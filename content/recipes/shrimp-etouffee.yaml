@@ -24,7 +24,7 @@ ingredients:
   - 2 1/2 cups seafood stock
   - 1/2 tsp salt
   - 2 tbsp butter
-  - 1 tbsp hot sauce
+  - 1 tbsp hot sauce, at the table
 quickest:
   - label: Boil rice
     text: Bring the rice, 2 cups water and the salt to a boil in a covered saucepan.
@@ -75,7 +75,7 @@ quickest:
     equipment: [large pot]
     uses: [peeled shrimp]
   - label: Finish
-    text: Off the heat, swirl in the butter and hot sauce. Ladle around mounds of rice and scatter with the scallions.
+    text: Off the heat, swirl in the butter. Ladle around mounds of rice and scatter with the scallions. Pass the hot sauce at the table.
     activeSeconds: 60
     equipment: [large pot]
     uses: [butter, hot sauce]
@@ -131,7 +131,7 @@ dishSaver:
     equipment: [large pot]
     uses: [peeled shrimp]
   - label: Finish
-    text: Swirl in the butter and hot sauce. Ladle around mounds of rice and scatter with the scallions.
+    text: Swirl in the butter. Ladle around mounds of rice and scatter with the scallions. Pass the hot sauce at the table.
     activeSeconds: 75
     equipment: [large pot]
     uses: [butter, hot sauce]

@@ -10,7 +10,7 @@ ingredients:
   - 1 bunch parsley
   - 3 cloves garlic
   - 2 tsp dried oregano
-  - 1/2 tsp red pepper flakes
+  - 1/2 tsp red pepper flakes, at the table
   - 3 tbsp red wine vinegar
   - 8 tbsp olive oil
   - 1 1/2 tsp salt
@@ -36,10 +36,10 @@ quickest:
     batchServings: 4
     uses: [1 tbsp olive oil, skirt steak, 3/4 tsp salt]
   - label: Chimichurri
-    text: Stir the oregano, pepper flakes, vinegar, 1/2 tsp salt and 2 tbsp warm water into the parsley, then 6 tbsp oil.
+    text: Stir the oregano, vinegar, 1/2 tsp salt and 2 tbsp warm water into the parsley, then 6 tbsp oil.
     activeSeconds: 100
     equipment: [small bowl]
-    uses: [dried oregano, red pepper flakes, red wine vinegar, 1/2 tsp salt, 6 tbsp olive oil]
+    uses: [dried oregano, red wine vinegar, 1/2 tsp salt, 6 tbsp olive oil]
   - label: Flip
     text: Turn the steak and cook to 130°F for medium-rare.
     activeSeconds: 20
@@ -53,10 +53,10 @@ quickest:
     equipment: [cutting board]
     dependsOn: [Flip]
   - label: Slice
-    text: Slice thinly across the grain. Serve with the peppers, torn bread and the rest of the sauce.
+    text: Slice thinly across the grain. Serve with the peppers, torn bread and the rest of the sauce. Pass the pepper flakes at the table.
     activeSeconds: 110
     equipment: [cutting board]
-    uses: [baguette]
+    uses: [baguette, red pepper flakes]
     dependsOn: [Peppers]
 dishSaver:
   - label: Heat broiler
@@ -73,10 +73,10 @@ dishSaver:
     uses: [mini sweet peppers, 1 tbsp olive oil, 1/4 tsp salt]
     dependsOn: [Heat broiler]
   - label: Board sauce
-    text: On a large grooved board, mince the parsley and garlic with the oregano, pepper flakes and 1/2 tsp salt. Work in 3 tbsp oil.
+    text: On a large grooved board, mince the parsley and garlic with the oregano and 1/2 tsp salt. Work in 3 tbsp oil.
     activeSeconds: 330
     equipment: [cutting board]
-    uses: [parsley, garlic, dried oregano, red pepper flakes, 1/2 tsp salt, 3 tbsp olive oil]
+    uses: [parsley, garlic, dried oregano, 1/2 tsp salt, 3 tbsp olive oil]
   - label: Broil steak
     text: Push the peppers to the edges. Pat the steak dry, rub with 1 tbsp oil and 3/4 tsp salt and add it. Wash your hands. Broil without turning until charred and 130°F.
     activeSeconds: 120
@@ -91,7 +91,7 @@ dishSaver:
     equipment: [cutting board]
     dependsOn: [Broil steak]
   - label: Slice
-    text: Slice across the grain. Sprinkle with the vinegar and 3 tbsp oil and turn through the herbs. Serve with the peppers and bread.
+    text: Slice across the grain. Sprinkle with the vinegar and 3 tbsp oil and turn through the herbs. Serve with the peppers and bread. Pass the pepper flakes at the table.
     activeSeconds: 140
     equipment: [cutting board]
-    uses: [red wine vinegar, 3 tbsp olive oil, baguette]
+    uses: [red wine vinegar, 3 tbsp olive oil, baguette, red pepper flakes]

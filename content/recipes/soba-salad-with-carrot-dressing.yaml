@@ -17,6 +17,8 @@ ingredients:
   - 1 head romaine lettuce
   - 6 radishes
   - 1 tbsp sesame seeds
+substitutions:
+  - { replace: sesame seeds, with: [nothing] }
 quickest:
   - label: Boil water
     text: Put a large covered pot of unsalted water over high heat.
@@ -49,7 +51,7 @@ quickest:
     activeSeconds: 75
     equipment: [colander, large pot]
   - label: Toss
-    text: Toss the noodles, edamame, romaine and radishes with half the dressing. Spoon the rest on top and add the sesame seeds.
+    text: Toss the noodles, edamame, romaine and radishes with half the dressing. Spoon the rest on top. Scatter with the sesame seeds.
     activeSeconds: 90
     equipment: [large bowl]
     uses: [sesame seeds]

@@ -22,6 +22,8 @@ ingredients:
   - 2 tbsp butter
   - 2 tbsp vegetable oil
   - 1 1/4 tsp salt
+substitutions:
+  - { replace: heavy cream, with: [] }
 quickest:
   - label: Potatoes
     text: Cover the potatoes with salted water in a large pot. Put on the lid, bring to a boil and cook until nearly tender.

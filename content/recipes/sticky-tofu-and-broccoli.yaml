@@ -13,10 +13,12 @@ ingredients:
   - 4 tbsp soy sauce
   - 4 tbsp maple syrup
   - 2 tbsp rice vinegar
-  - 2 tsp sriracha
+  - 2 tsp sriracha, at the table
   - 3 cloves garlic
   - 4 cups cooked rice, from microwave pouches
   - 1 tbsp sesame seeds
+substitutions:
+  - { replace: sesame seeds, with: [nothing] }
 quickest:
   - label: Cube
     text: Press the tofu firmly between towels, then cut it into 1-inch cubes.
@@ -41,10 +43,10 @@ quickest:
     equipment: [microwave, large bowl]
     uses: [broccoli florets]
   - label: Sauce
-    text: Grate the garlic into the starchy tofu bowl. Stir in the soy sauce, maple syrup, vinegar, sriracha and 1/4 cup water.
+    text: Grate the garlic into the starchy tofu bowl. Stir in the soy sauce, maple syrup, vinegar and 1/4 cup water.
     activeSeconds: 150
     equipment: [medium bowl]
-    uses: [garlic, soy sauce, maple syrup, rice vinegar, sriracha]
+    uses: [garlic, soy sauce, maple syrup, rice vinegar]
   - label: Turn tofu
     text: Turn the cubes and fry until crisp on the second side.
     activeSeconds: 60
@@ -58,10 +60,10 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Glaze
-    text: Lift the broccoli into the skillet, add the sauce and toss until thick and shiny. Serve on the rice with the sesame seeds.
+    text: Lift the broccoli into the skillet, add the sauce and toss until thick and shiny. Serve on the rice. Scatter with the sesame seeds. Pass the sriracha at the table.
     activeSeconds: 180
     equipment: [large skillet]
-    uses: [sesame seeds]
+    uses: [sesame seeds, sriracha]
     dependsOn: [Broccoli, Rice]
 dishSaver:
   - label: Heat broiler
@@ -96,14 +98,14 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Glaze
-    text: Push it all to the center and grate the garlic over. Toss with the soy sauce, maple syrup, vinegar and sriracha. Broil, watching closely, until sticky.
+    text: Push it all to the center and grate the garlic over. Toss with the soy sauce, maple syrup and vinegar. Broil, watching closely, until sticky.
     activeSeconds: 150
     timerSeconds: 150
     equipment: [sheet pan]
     continuesBatch: true
-    uses: [garlic, soy sauce, maple syrup, rice vinegar, sriracha]
+    uses: [garlic, soy sauce, maple syrup, rice vinegar]
   - label: Serve
-    text: Turn the tofu through the glaze once more, pile it on the rice with the broccoli and add the sesame seeds.
+    text: Turn the tofu through the glaze once more and pile it on the rice with the broccoli. Scatter with the sesame seeds. Pass the sriracha at the table.
     activeSeconds: 60
-    uses: [sesame seeds]
+    uses: [sesame seeds, sriracha]
     dependsOn: [Glaze, Rice]

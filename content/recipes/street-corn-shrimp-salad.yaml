@@ -16,6 +16,8 @@ ingredients:
   - 1/4 cup mayonnaise
   - 1/4 cup sour cream
   - 3 oz cotija
+substitutions:
+  - { replace: chili powder, with: [smoked paprika] }
 quickest:
   - label: Char corn
     text: Heat 2 tbsp oil in a large skillet on high. Add the frozen corn and cook, stirring only twice, until it browns and pops. Turn off the heat.

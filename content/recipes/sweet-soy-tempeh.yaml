@@ -1,5 +1,5 @@
 title: Sweet Soy Tempeh and Green Beans
-description: Tempe orek, the Javanese lunch-counter staple. Nutty batons of tempeh are fried hard, then candied with shallots, chile and a tart edge of tamarind.
+description: Tempe orek, the Javanese lunch-counter staple. Nutty batons of tempeh are fried hard, then candied with shallots and a tart edge of tamarind.
 cuisine: Indonesian
 form: stir-fry
 mainProtein: tofu
@@ -9,7 +9,7 @@ ingredients:
   - 12 oz green beans, bought trimmed
   - 2 shallots
   - 3 cloves garlic
-  - 2 Fresno chiles
+  - 2 Fresno chiles, at the table
   - 3 tbsp tamari
   - 4 tbsp brown sugar
   - 1 tbsp tamarind paste, the pourable kind
@@ -36,7 +36,7 @@ quickest:
     equipment: [microwave, medium bowl]
     uses: [green beans]
   - label: Slice
-    text: Thinly slice the shallots, garlic and chiles.
+    text: Thinly slice the shallots and garlic. Slice the chiles and keep them apart.
     activeSeconds: 270
     equipment: [cutting board]
     uses: [shallots, garlic, Fresno chiles]
@@ -47,24 +47,24 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Aromatics
-    text: Push the tempeh to the side and fry the shallots, garlic and chiles until soft and fragrant.
+    text: Push the tempeh to the side and fry the shallots and garlic until soft and fragrant.
     activeSeconds: 135
     equipment: [large skillet]
-    uses: [shallots, garlic, Fresno chiles]
+    uses: [shallots, garlic]
   - label: Candy
-    text: Add the tamari, brown sugar, tamarind and 1/4 cup water. When it foams, add the drained beans and toss until sticky. Serve with the rice.
+    text: Add the tamari, brown sugar, tamarind and 1/4 cup water. When it foams, add the drained beans and toss until sticky. Serve with the rice. Pass the chiles at the table.
     activeSeconds: 240
     equipment: [large skillet]
-    uses: [tamari, brown sugar, tamarind paste]
+    uses: [tamari, brown sugar, tamarind paste, Fresno chiles]
     dependsOn: [Rice]
 dishSaver:
   - label: Slice
-    text: Cut the tempeh into finger-size batons. Slice the shallots, garlic and chiles.
+    text: Cut the tempeh into finger-size batons. Slice the shallots and garlic. Slice the chiles and keep them apart.
     activeSeconds: 330
     equipment: [cutting board]
     uses: [tempeh, shallots, garlic, Fresno chiles]
   - label: Braise
-    text: Put it all in a large nonstick skillet with the tamari, brown sugar, tamarind and 1 1/4 cups water. Boil until half the liquid is gone.
+    text: Put the tempeh, shallots and garlic in a large nonstick skillet with the tamari, brown sugar, tamarind and 1 1/4 cups water. Boil until half the liquid is gone.
     activeSeconds: 75
     timerSeconds: 480
     equipment: [large skillet]
@@ -82,9 +82,9 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Caramelize
-    text: Add the oil and fry on medium, turning gently, until the tempeh is mahogany at the edges. Lift it out of the oil onto the rice with the beans.
+    text: Add the oil and fry on medium, turning gently, until the tempeh is mahogany at the edges. Lift it out of the oil onto the rice with the beans. Pass the chiles at the table.
     activeSeconds: 300
     equipment: [large skillet]
     batchServings: 6
-    uses: [vegetable oil]
+    uses: [vegetable oil, Fresno chiles]
     dependsOn: [Rice]

@@ -1,5 +1,5 @@
 title: Tilapia Veracruz
-description: Mild fillets poached in a briny tomato sauce of green olives, capers and pickled jalapeños, with rice to catch it all.
+description: Mild fillets poached in a briny tomato sauce of green olives and capers, with rice to catch it all and pickled jalapeños on the side.
 cuisine: Mexican
 form: fish
 mainProtein: fish
@@ -12,7 +12,7 @@ ingredients:
   - 4 cloves garlic
   - 1/2 cup pitted green olives
   - 2 tbsp capers
-  - 1/4 cup pickled jalapeños
+  - 1/4 cup pickled jalapeños, at the table
   - 1 tsp dried oregano
   - 4 tbsp olive oil
   - 1/2 tsp salt
@@ -41,11 +41,11 @@ quickest:
     equipment: [large skillet]
     uses: [olive oil]
   - label: Sauce
-    text: Add the tomatoes, olives, capers, jalapeños and oregano. Boil until a spoon leaves a trail.
+    text: Add the tomatoes, olives, capers and oregano. Boil until a spoon leaves a trail.
     activeSeconds: 60
     timerSeconds: 330
     equipment: [large skillet]
-    uses: [diced tomatoes, capers, pickled jalapeños, dried oregano]
+    uses: [diced tomatoes, capers, dried oregano]
   - label: Poach
     text: Season the fish with 1/4 tsp salt, sink it into the sauce and wash your hands. Cover and cook on medium-low until it is opaque and flakes.
     activeSeconds: 90
@@ -53,8 +53,9 @@ quickest:
     equipment: [large skillet]
     uses: [tilapia fillets, 1/4 tsp salt]
   - label: Serve
-    text: Lift the fish onto the rice, spoon the sauce over and squeeze on the lime.
+    text: Lift the fish onto the rice, spoon the sauce over and squeeze on the lime. Pass the jalapeños at the table.
     activeSeconds: 60
+    uses: [pickled jalapeños]
     dependsOn: [Rice, Poach]
 dishSaver:
   - label: Chop
@@ -79,12 +80,13 @@ dishSaver:
     timerSeconds: 780
     equipment: [large pot]
   - label: Steam fish
-    text: Lay the fish on top with 1/4 tsp salt, the olives, capers and jalapeños. Wash your hands. Cover and steam until it is opaque and flakes.
+    text: Lay the fish on top with 1/4 tsp salt, the olives and capers. Wash your hands. Cover and steam until it is opaque and flakes.
     activeSeconds: 100
     timerSeconds: 540
     equipment: [large pot]
-    uses: [tilapia fillets, 1/4 tsp salt, capers, pickled jalapeños]
+    uses: [tilapia fillets, 1/4 tsp salt, capers]
   - label: Serve
-    text: Scoop out the fish with the tomato rice beneath it and squeeze on the lime.
+    text: Scoop out the fish with the tomato rice beneath it and squeeze on the lime. Pass the jalapeños at the table.
     activeSeconds: 60
+    uses: [pickled jalapeños]
     dependsOn: [Steam fish]

@@ -14,7 +14,7 @@ ingredients:
   - 2 tbsp capers
   - 1/2 bunch parsley
   - 4 tbsp olive oil
-  - 1/2 tsp red pepper flakes
+  - 1/2 tsp red pepper flakes, at the table
 quickest:
   - label: Boil water
     text: Cover a large pot of salted water and set it over high heat.
@@ -27,10 +27,10 @@ quickest:
     equipment: [cutting board]
     uses: [garlic, pitted kalamata olives, parsley]
   - label: Anchovies
-    text: Stir the oil, garlic, anchovies and red pepper flakes in a large skillet over medium heat until the anchovies dissolve.
+    text: Stir the oil, garlic and anchovies in a large skillet over medium heat until the anchovies dissolve.
     activeSeconds: 180
     equipment: [large skillet]
-    uses: [olive oil, garlic, anchovy fillets, red pepper flakes]
+    uses: [olive oil, garlic, anchovy fillets]
   - label: Sauce
     text: Add the tomatoes, olives and capers. Simmer until thick, with beads of orange oil on top.
     activeSeconds: 60
@@ -44,17 +44,17 @@ quickest:
     equipment: [large pot]
     uses: [penne]
   - label: Fold
-    text: Scoop the penne into the sauce with a slotted spoon and toss. Fold in the tuna and parsley gently, just until heated through.
+    text: Scoop the penne into the sauce with a slotted spoon and toss. Fold in the tuna and parsley gently, just until heated through. Pass the pepper flakes at the table.
     activeSeconds: 120
     equipment: [large skillet]
-    uses: [tuna, parsley]
+    uses: [tuna, parsley, red pepper flakes]
     dependsOn: [Penne]
 dishSaver:
   - label: Fry capers
-    text: Fry the capers in the oil in a large pot over medium heat until they open. Grate in the garlic, add the anchovies and pepper flakes and stir to a paste.
+    text: Fry the capers in the oil in a large pot over medium heat until they open. Grate in the garlic, add the anchovies and stir to a paste.
     activeSeconds: 270
     equipment: [large pot]
-    uses: [capers, olive oil, garlic, anchovy fillets, red pepper flakes]
+    uses: [capers, olive oil, garlic, anchovy fillets]
   - label: Boil
     text: Stir in the dry penne to coat it. Add the tomatoes, whole olives and 3 cups water. Cover and bring to a boil, stirring twice.
     activeSeconds: 90
@@ -67,8 +67,8 @@ dishSaver:
     timerSeconds: 750
     equipment: [large pot]
   - label: Tuna
-    text: Off the heat, flake the tuna on top and snip the parsley over. Cover until the tuna is heated through.
+    text: Off the heat, flake the tuna on top and snip the parsley over. Cover until the tuna is heated through. Pass the pepper flakes at the table.
     activeSeconds: 90
     timerSeconds: 90
     equipment: [large pot]
-    uses: [tuna, parsley]
+    uses: [tuna, parsley, red pepper flakes]

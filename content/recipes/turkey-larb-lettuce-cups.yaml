@@ -1,5 +1,5 @@
 title: Turkey Larb Lettuce Cups
-description: A warm salad that is sour, salty and hot all at once, with fistfuls of mint and the nutty crunch of toasted rice.
+description: A warm salad that is sour, salty and as hot as you like, with fistfuls of mint and the nutty crunch of toasted rice.
 cuisine: Thai
 form: salad
 mainProtein: turkey
@@ -11,12 +11,14 @@ ingredients:
   - 3 limes
   - 3 tbsp fish sauce
   - 2 tsp brown sugar
-  - 1 tsp red pepper flakes
+  - 1 tsp red pepper flakes, at the table
   - 1 tbsp vegetable oil
   - 1 bunch mint
   - 1/2 bunch cilantro
   - 2 heads butter lettuce
   - 1 English cucumber
+substitutions:
+  - { replace: cilantro, with: [Thai basil] }
 quickest:
   - label: Toast rice
     text: Toast the raw rice in a dry saucepan on medium, shaking it now and then, until deep gold. Take it off the heat.
@@ -42,10 +44,10 @@ quickest:
     timerSeconds: 210
     equipment: [large skillet]
   - label: Dressing
-    text: Juice the limes into a large bowl. Stir in the fish sauce, brown sugar, pepper flakes and shallots.
+    text: Juice the limes into a large bowl. Stir in the fish sauce, brown sugar and shallots.
     activeSeconds: 150
     equipment: [large bowl]
-    uses: [limes, fish sauce, brown sugar, red pepper flakes]
+    uses: [limes, fish sauce, brown sugar]
   - label: Leaves
     text: Separate, rinse and dry the lettuce leaves. Pick the mint.
     activeSeconds: 210
@@ -56,10 +58,10 @@ quickest:
     equipment: [blender]
     dependsOn: [Toast rice]
   - label: Toss
-    text: Toss the turkey and its juices with the dressing, rice powder, cilantro and mint. Spoon into the lettuce leaves and serve with the cucumber.
+    text: Toss the turkey and its juices with the dressing, rice powder, cilantro and mint. Spoon into the lettuce leaves and serve with the cucumber. Pass the pepper flakes at the table.
     activeSeconds: 135
     equipment: [large bowl]
-    uses: [cilantro, mint, butter lettuce]
+    uses: [cilantro, mint, butter lettuce, red pepper flakes]
     dependsOn: [Break up]
 dishSaver:
   - label: Toast rice
@@ -84,10 +86,11 @@ dishSaver:
     activeSeconds: 180
     equipment: [cutting board]
   - label: Season
-    text: Off the heat, stir in the fish sauce, brown sugar, pepper flakes, shallots and lime juice. Fold in the rice powder, cilantro and mint leaves.
+    text: Off the heat, stir in the fish sauce, brown sugar, shallots and lime juice. Fold in the rice powder, cilantro and mint leaves.
     activeSeconds: 270
     equipment: [large skillet]
-    uses: [fish sauce, brown sugar, red pepper flakes, limes, mint]
+    uses: [fish sauce, brown sugar, limes, mint]
   - label: Serve
-    text: Bring the skillet to the table and spoon the larb into the lettuce leaves.
+    text: Bring the skillet to the table and spoon the larb into the lettuce leaves. Pass the pepper flakes at the table.
     activeSeconds: 45
+    uses: [red pepper flakes]

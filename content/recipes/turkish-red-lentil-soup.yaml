@@ -17,6 +17,8 @@ ingredients:
   - 2 tsp dried mint
   - 1 lemon
   - 4 slices crusty bread
+substitutions:
+  - { replace: Aleppo pepper, with: [sweet paprika] }
 quickest:
   - label: Lentils
     text: Bring the lentils, broth, salt and 2 cups water to a boil in a large pot. Simmer briskly, partly covered, until the lentils fall apart.

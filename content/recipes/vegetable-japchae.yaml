@@ -18,6 +18,8 @@ ingredients:
   - 2 tbsp vegetable oil
   - 1/4 tsp salt
   - 2 tbsp sesame seeds
+substitutions:
+  - { replace: soy sauce, with: [tamari] }
 quickest:
   - label: Boil water
     text: Put a large covered pot of water over high heat.

@@ -8,7 +8,7 @@ ingredients:
   - 1 1/4 lb rotisserie chicken, weighed without bones
   - 14 oz coleslaw mix
   - 1/2 red onion
-  - 1 Fresno chile
+  - 1 Fresno chile, at the table
   - 1 clove garlic
   - 3 limes
   - 2 tbsp fish sauce
@@ -16,14 +16,16 @@ ingredients:
   - 2 tbsp vegetable oil
   - 1 bunch mint
   - 2/3 cup roasted peanuts
+substitutions:
+  - { replace: roasted peanuts, with: [roasted cashews, pumpkin seeds] }
 quickest:
   - label: Slice
-    text: Slice the onion paper-thin, mince the chile and garlic, halve the limes and roughly chop the peanuts.
+    text: Slice the onion paper-thin, mince the garlic, slice the chile, halve the limes and roughly chop the peanuts.
     activeSeconds: 300
     equipment: [cutting board]
     uses: [red onion, Fresno chile, garlic, limes, roasted peanuts]
   - label: Pickle
-    text: Juice the limes into a small bowl. Stir in the fish sauce, sugar, garlic, chile and onion and leave until the onion turns pink.
+    text: Juice the limes into a small bowl. Stir in the fish sauce, sugar, garlic and onion and leave until the onion turns pink.
     activeSeconds: 135
     timerSeconds: 240
     equipment: [small bowl]
@@ -35,14 +37,14 @@ quickest:
     equipment: [large bowl]
     uses: [rotisserie chicken, coleslaw mix, mint]
   - label: Toss
-    text: Add the onion with all its dressing and the oil. Toss with your hands, squeezing lightly, and top with the peanuts.
+    text: Add the onion with all its dressing and the oil. Toss with your hands, squeezing lightly, and top with the peanuts. Pass the chile at the table.
     activeSeconds: 90
     equipment: [large bowl]
-    uses: [vegetable oil, roasted peanuts]
+    uses: [vegetable oil, roasted peanuts, Fresno chile]
     dependsOn: [Pickle]
 dishSaver:
   - label: Marinade
-    text: Grate the garlic and onion into the serving bowl. Slice the chile, halve the limes and add the chile, lime juice, fish sauce and sugar.
+    text: Grate the garlic and onion into the serving bowl. Halve the limes and add their juice, the fish sauce and sugar. Slice the chile and keep it apart.
     activeSeconds: 300
     equipment: [large bowl, cutting board]
     uses: [garlic, red onion, Fresno chile, limes, fish sauce, sugar]
@@ -58,7 +60,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [roasted peanuts, rotisserie chicken]
   - label: Toss
-    text: Toss the chicken, oil and torn mint leaves through the cabbage and shower with the peanuts.
+    text: Toss the chicken, oil and torn mint leaves through the cabbage and shower with the peanuts. Pass the chile at the table.
     activeSeconds: 180
     equipment: [large bowl]
-    uses: [vegetable oil, mint]
+    uses: [vegetable oil, mint, Fresno chile]

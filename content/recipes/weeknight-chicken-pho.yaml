@@ -16,8 +16,10 @@ ingredients:
   - 2 tsp sugar
   - 6 oz bean sprouts
   - 1/2 bunch cilantro
-  - 1 jalapeño
+  - 1 jalapeño, at the table
   - 1 lime
+substitutions:
+  - { replace: cilantro, with: [Thai basil] }
 quickest:
   - label: Heat broth
     text: Put the broth, star anise, cinnamon, fish sauce and sugar in a large pot. Cover and bring to a boil.
@@ -58,9 +60,10 @@ quickest:
     equipment: [saucepan, colander]
     uses: [rice noodles, bean sprouts]
   - label: Serve
-    text: Slice the chicken and lay it on the noodles. Ladle in boiling broth, leaving the aromatics behind, and add the garnishes.
+    text: Slice the chicken and lay it on the noodles. Ladle in boiling broth, leaving the aromatics behind, and add the cilantro and lime. Pass the jalapeño at the table.
     activeSeconds: 210
     equipment: [cutting board]
+    uses: [jalapeño]
     dependsOn: [Poach]
 dishSaver:
   - label: Char
@@ -110,7 +113,7 @@ dishSaver:
     activeSeconds: 150
     equipment: [cutting board]
   - label: Serve
-    text: Stir in the bean sprouts and chicken and return to a boil. Divide among deep bowls right away and add the garnishes.
+    text: Stir in the bean sprouts and chicken and return to a boil. Divide among deep bowls right away and add the cilantro and lime. Pass the jalapeño at the table.
     activeSeconds: 150
     equipment: [large pot]
-    uses: [bean sprouts]
+    uses: [bean sprouts, jalapeño]

@@ -18,6 +18,8 @@ ingredients:
   - 1/2 tsp salt
   - 1 lime
   - 1/4 cup roasted peanuts
+substitutions:
+  - { replace: cayenne, with: [nothing] }
 quickest:
   - label: Cube
     text: Scrub the sweet potatoes and cut them into 3/4-inch cubes.

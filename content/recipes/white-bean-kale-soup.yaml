@@ -12,7 +12,7 @@ ingredients:
   - 5 cloves garlic
   - 1 sprig rosemary
   - 1 tsp fennel seeds
-  - 1/4 tsp red pepper flakes
+  - 1/4 tsp red pepper flakes, at the table
   - 5 tbsp olive oil
   - 1 tbsp red wine vinegar
   - 1/4 tsp salt
@@ -35,21 +35,21 @@ quickest:
     equipment: [large pot]
     uses: [lacinato kale]
   - label: Garlic oil
-    text: Warm the oil, garlic and fennel seeds in a skillet over medium heat until pale gold. Add the tomatoes and pepper flakes and turn off the heat.
+    text: Warm the oil, garlic and fennel seeds in a skillet over medium heat until pale gold. Add the tomatoes and turn off the heat.
     activeSeconds: 270
     equipment: [large skillet]
-    uses: [olive oil, garlic, fennel seeds, sun-dried tomatoes, red pepper flakes]
+    uses: [olive oil, garlic, fennel seeds, sun-dried tomatoes]
   - label: Finish
-    text: Discard the rosemary. Stir the vinegar and most of the garlic mixture into the soup, and spoon the rest over each bowl.
+    text: Discard the rosemary. Stir the vinegar and most of the garlic mixture into the soup, and spoon the rest over each bowl. Pass the pepper flakes at the table.
     activeSeconds: 90
     equipment: [large pot]
-    uses: [red wine vinegar]
+    uses: [red wine vinegar, red pepper flakes]
 dishSaver:
   - label: Aromatics
-    text: Smash and peel the garlic. Fry it in 4 tbsp oil in a large pot over medium heat with the fennel seeds, rosemary and pepper flakes until gold.
+    text: Smash and peel the garlic. Fry it in 4 tbsp oil in a large pot over medium heat with the fennel seeds and rosemary until gold.
     activeSeconds: 270
     equipment: [large pot]
-    uses: [garlic, 4 tbsp olive oil, fennel seeds, rosemary, red pepper flakes]
+    uses: [garlic, 4 tbsp olive oil, fennel seeds, rosemary]
   - label: Fry beans
     text: Snip in the tomatoes with scissors. Add a third of the beans and mash them into the oil along with the garlic.
     activeSeconds: 210
@@ -68,7 +68,7 @@ dishSaver:
     equipment: [large pot]
     uses: [lacinato kale]
   - label: Serve
-    text: Take out the rosemary, sharpen the soup with the vinegar and serve with 1 tbsp oil on top.
+    text: Take out the rosemary, sharpen the soup with the vinegar and serve with 1 tbsp oil on top. Pass the pepper flakes at the table.
     activeSeconds: 60
     equipment: [large pot]
-    uses: [red wine vinegar, 1 tbsp olive oil]
+    uses: [red wine vinegar, 1 tbsp olive oil, red pepper flakes]

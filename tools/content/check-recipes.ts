@@ -20,7 +20,12 @@ import {
 } from '@weeknight/server/catalog/load-content.ts';
 
 import { CONTENT_DIRECTORY } from './content-directory.ts';
-import { formatRecipe, formatSubstitutions, listDietsWithSubstitutions } from './format-recipe.ts';
+import {
+  checkOmissions,
+  formatRecipe,
+  formatSubstitutions,
+  listDietsWithSubstitutions,
+} from './format-recipe.ts';
 import { LIBRARY_TARGETS } from './library-targets.ts';
 
 interface CheckResult {
@@ -33,7 +38,7 @@ interface CheckResult {
 async function checkRecipe(slug: string): Promise<CheckResult> {
   try {
     const recipe = await loadRecipe(CONTENT_DIRECTORY, slug);
-    return { slug, recipe, problems: validateRecipe(recipe) };
+    return { slug, recipe, problems: [...validateRecipe(recipe), ...checkOmissions(recipe)] };
   } catch (error) {
     return { slug, recipe: null, problems: [String(error).replaceAll('\n', '\n    ')] };
   }

@@ -3,12 +3,13 @@ import { loadContent } from '@weeknight/server/catalog/load-content.ts';
 import { expect, it } from 'vitest';
 
 import { CONTENT_DIRECTORY } from './content-directory.ts';
+import { checkOmissions, formatRecipe, listDietsWithSubstitutions } from './format-recipe.ts';
 import { LIBRARY_TARGETS } from './library-targets.ts';
 
 const recipes = await loadContent(CONTENT_DIRECTORY);
 
 it.each(recipes)('$id follows every recipe rule', (recipe) => {
-  expect(validateRecipe(recipe)).toEqual([]);
+  expect([...validateRecipe(recipe), ...checkOmissions(recipe)]).toEqual([]);
 });
 
 it.each(LIBRARY_TARGETS)('has at least $minCount $description', ({ minCount, getCount }) => {
@@ -19,4 +20,29 @@ it('has no duplicate titles', () => {
   const titles = recipes.map(({ title }) => title);
 
   expect(titles).toEqual([...new Set(titles)]);
+});
+
+it('is at least 80% gluten-free with substitutions', () => {
+  const glutenFreeRecipes = recipes.filter((recipe) =>
+    listDietsWithSubstitutions(recipe).includes('gluten-free'),
+  );
+
+  expect(glutenFreeRecipes.length / recipes.length).toBeGreaterThanOrEqual(0.8);
+});
+
+it('formats a recipe at other servings and units', () => {
+  const recipe = recipes.find(({ id }) => id === 'kung-pao-chicken')!;
+
+  expect(formatRecipe(recipe, 2, 'metric')).toEqual({
+    id: 'kung-pao-chicken',
+    title: 'Kung Pao Chicken',
+    spiceLevel: 2,
+    dietsWithSubstitutions: ['gluten-free', 'dairy-free', 'no-pork'],
+    totalMinutes: recipe.strategies.quickest.minutesByServings![1],
+    ingredientTexts: expect.arrayContaining(['340 g boneless skinless chicken thighs']),
+    stepTexts: expect.arrayContaining([
+      expect.stringContaining('2 cm'),
+      expect.stringContaining('250°C'),
+    ]),
+  });
 });

@@ -10,6 +10,7 @@ import { formatInstructions } from '@weeknight/core/recipes/format-step.ts';
 import { type Recipe, STRATEGY_NAMES } from '@weeknight/core/recipes/recipe.ts';
 import { scaleStrategy } from '@weeknight/core/recipes/scale-strategy.ts';
 import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
+import { OMISSION_MARK } from '@weeknight/core/substitutions/omit-list-item.ts';
 
 interface FormattedRecipe extends Pick<Recipe, 'id' | 'title' | 'spiceLevel'> {
   dietsWithSubstitutions: Diet[];
@@ -71,4 +72,11 @@ export function formatSubstitutions(recipe: Recipe): string[] {
       ];
     }),
   );
+}
+
+/** Returns a problem for each step from which an ingredient that may be left out cannot be removed. */
+export function checkOmissions(recipe: Recipe): string[] {
+  return formatSubstitutions(recipe)
+    .filter((line) => line.includes(OMISSION_MARK))
+    .map((line) => `name the food in a list, or alone in "Scatter with the…": ${line.trim()}`);
 }

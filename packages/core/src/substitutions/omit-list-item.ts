@@ -3,7 +3,7 @@ export interface TextRange {
   endIndex: number;
 }
 
-const OMISSION_MARK = ' (left out)';
+export const OMISSION_MARK = ' (left out)';
 const SEPARATOR_PATTERN = /^(?:,|,? and) (?:the )?$/;
 /** Any other word after an item continues its name: "cilantro stems". */
 const ITEM_END_PATTERN = /^(?:$|[,.;]| (?:and|at|in|into|on|over|through|to|until|with)\b)/;

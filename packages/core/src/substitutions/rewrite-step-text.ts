@@ -19,7 +19,7 @@ interface Reference extends TextRange {
 
 /** Alone, these words name what the cook has made: "pour in the sauce". */
 const GENERIC_WORD_PATTERN = /^(?:sauce|paste|crisp|powder)$/i;
-const VERB_PATTERN = /^(?:bread|butter|cream|flour|oil)$/i;
+const VERB_PATTERN = /^(?:bread|butter|cream|flour|fry|oil)$/i;
 const VERB_OBJECT_PATTERN = /^ (?:the|an?(?! little)|both|it|them|together|your)\b/i;
 const SENTENCE_START_PATTERN = /(?:^|[.!?] )$/;
 
