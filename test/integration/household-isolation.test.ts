@@ -22,6 +22,7 @@ const MUTATIONS: Record<TableName, Mutation> = {
   foodSettings: { type: 'updateFoodSettings', foodKey: 'milk', changes: { aisle: 'Drinks' } },
   listSettings: { type: 'setAisleOrder', aisleOrder: ['Frozen'] },
   planEntries: buildAddPlanEntry('tacos', '2027-03-10'),
+  planSettings: { type: 'setCookingWeekdays', cookingWeekdays: [1, 2] },
   collections: buildCreateCollection('Ours'),
   importedRecipes: buildSaveRecipe('Pea toast'),
   foodDeclarations: { type: 'declareFood', id: 'house rub', name: 'house rub', components: [] },

@@ -1,13 +1,13 @@
 import { listPlanGroups } from '@weeknight/core/plan/plan-groups.ts';
-import { buildAcceptMutations } from '@weeknight/core/plan/proposal/accept-proposal.ts';
-import { createOpenSlot } from '@weeknight/core/plan/proposal/proposal.ts';
+import { buildAcceptMutations } from '@weeknight/core/proposal/accept-proposal.ts';
+import { createOpenSlot } from '@weeknight/core/proposal/proposal.ts';
 import {
-  createContext,
   createEntry,
   createRecipe,
   MONDAY,
   TUESDAY,
 } from '@weeknight/core/plan/test/plan-fixtures.ts';
+import { createContext } from '@weeknight/core/proposal/test/proposal-fixtures.ts';
 import { TestPlan } from '@weeknight/core/plan/test/test-plan.ts';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createHouseholdDevices } from '../support/test-device.ts';

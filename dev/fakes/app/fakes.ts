@@ -37,7 +37,7 @@ export class Fakes implements PlatformServices {
   cameraPermission = this.camera;
   clock = new FakeClock();
   createSocket = this.network.createSocket;
-  deviceLocale: DeviceLocale = { firstWeekday: 0, unitSystem: 'us' };
+  deviceLocale: DeviceLocale = { firstWeekday: 0, unitSystem: 'us', timeZone: 'America/New_York' };
   dialogPresenter = new FakeDialogPresenter();
   calendarReader = new FakeCalendarReader(this.dialogPresenter);
   downloadPage = downloadFakePage;

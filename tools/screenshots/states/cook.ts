@@ -243,6 +243,7 @@ captureState('cooking-history--full', async ({ device }) => {
     await startCooking(device, recipeId);
     await openFinishPage(device.page);
     await pressButton(device.page, 'Mark cooked');
+    await pressButton(device.page, 'Skip');
     await device.page.getByRole('button', { name: 'Start cooking' }).waitFor();
     await returnToHome(device.page);
   }

@@ -27,6 +27,7 @@ captureState('home--week-actions', async ({ device }) => {
 captureState('home--cooked', async ({ device }) => {
   await openSamplePlan(device);
   await device.page.getByRole('button', { name: 'Mark as cooked' }).click();
+  await device.page.getByRole('button', { name: 'Skip', exact: true }).click();
 });
 
 captureState('home--last-week', async ({ device }) => {

@@ -4,4 +4,6 @@ export interface DeviceLocale {
   /** 0 for Sunday. */
   firstWeekday: number;
   unitSystem: UnitSystem;
+  /** An IANA name, such as `Europe/Paris`. */
+  timeZone: string;
 }

@@ -34,6 +34,7 @@ export function selectRowsOnJoin(personalRows: ScopeRows, householdRows: ScopeRo
     importedRecipes: listActiveRows(personalRows.importedRecipes).map((row) =>
       selectLaterImport(row, householdRows),
     ),
+    planSettings: listMissingRows(personalRows.planSettings, householdRows.planSettings),
     recipeFeedback: listMissingRows(personalRows.recipeFeedback, householdRows.recipeFeedback),
     foodDeclarations: listMissingRows(
       personalRows.foodDeclarations,

@@ -5,6 +5,7 @@ import type { TableName } from '@weeknight/core/sync/scope-rows.ts';
 /** The tables whose rows follow a new member into the household whatever they choose. */
 const ALWAYS_TRANSFERRED_TABLES: TableName[] = [
   'importedRecipes',
+  'planSettings',
   'recipeFeedback',
   'foodDeclarations',
 ];

@@ -3,7 +3,7 @@ import { restrictRecipe } from '../account/restrict-recipe.ts';
 import { listWeekDates } from '../time/calendar-date.ts';
 import { listEntryCopies, listPlannedWeeks } from './copy-week.ts';
 import { buildCreateMutation } from './plan-edits.ts';
-import { createContext, createEntry, createRecipe } from './test/plan-fixtures.ts';
+import { createPlanState, createEntry, createRecipe } from './test/plan-fixtures.ts';
 import { TestPlan } from './test/test-plan.ts';
 
 describe('listEntryCopies', () => {
@@ -21,7 +21,7 @@ describe('listEntryCopies', () => {
       createEntry({ date: '2027-01-10', servings: 6, strategy: 'quickest' }),
     ];
     expect(
-      listEntryCopies(createContext([soup], { entries }), sourceDates, targetDates),
+      listEntryCopies(createPlanState([soup], { entries }), sourceDates, targetDates),
     ).toMatchObject([
       { date: '2027-01-25', servings: 2, strategy: 'quickest' },
       { date: '2027-01-26', servings: 3, strategy: 'dishSaver' },
@@ -32,7 +32,7 @@ describe('listEntryCopies', () => {
   });
 
   test('copies leftovers', () => {
-    const context = createContext([], {
+    const context = createPlanState([], {
       entries: [{ ...sourceEntry, kind: 'leftovers', recipeId: null }],
     });
     expect(listEntryCopies(context, sourceDates, targetDates)).toMatchObject([
@@ -47,7 +47,7 @@ describe('listEntryCopies', () => {
       recipeId: null,
       text: 'Pie',
     });
-    const context = createContext([soup], { entries: [sourceEntry, textEntry] });
+    const context = createPlanState([soup], { entries: [sourceEntry, textEntry] });
     expect(listEntryCopies(context, sourceDates, targetDates)).toMatchObject([
       { date: '2027-01-25', recipeId: 'soup' },
       { date: '2027-01-25', text: 'Pie' },
@@ -56,7 +56,7 @@ describe('listEntryCopies', () => {
 
   test('a copy is uncooked, listed and without exclusions', () => {
     const fields = { cookedAt: '2027-01-04T18:00:00', isListed: false, excludedFoodKeys: ['leek'] };
-    const context = createContext([soup], { entries: [{ ...sourceEntry, ...fields }] });
+    const context = createPlanState([soup], { entries: [{ ...sourceEntry, ...fields }] });
     const [copy] = listEntryCopies(context, sourceDates, targetDates);
     expect(buildCreateMutation(new TestPlan().context, copy!)).toMatchObject({
       entry: { cookedAt: null, isListed: true, excludedFoodKeys: [] },
@@ -68,7 +68,7 @@ describe('listEntryCopies', () => {
     { today: '2027-01-26', expectedRecipeId: null },
   ])('on $today, copied leftovers of Monday name $expectedRecipeId', (testCase) => {
     const leftovers = createEntry({ date: '2027-01-05', kind: 'leftovers', recipeId: 'soup' });
-    const context = createContext([soup], {
+    const context = createPlanState([soup], {
       entries: [sourceEntry, leftovers],
       today: testCase.today,
     });
@@ -79,24 +79,24 @@ describe('listEntryCopies', () => {
   });
 
   test('omits a target date that is planned', () => {
-    const context = createContext([soup], {
+    const context = createPlanState([soup], {
       entries: [sourceEntry, createEntry({ date: '2027-01-25' })],
     });
     expect(listEntryCopies(context, sourceDates, targetDates)).toEqual([]);
   });
 
   test('omits a target date that is past', () => {
-    const context = createContext([soup], { entries: [sourceEntry], today: '2027-01-26' });
+    const context = createPlanState([soup], { entries: [sourceEntry], today: '2027-01-26' });
     expect(listEntryCopies(context, sourceDates, targetDates)).toEqual([]);
   });
 
   test('omits a deleted recipe', () => {
-    const context = createContext([], { entries: [sourceEntry] });
+    const context = createPlanState([], { entries: [sourceEntry] });
     expect(listEntryCopies(context, sourceDates, targetDates)).toEqual([]);
   });
 
   test('omits a recipe that requires an entitlement', () => {
-    const context = createContext([restrictRecipe({ ...soup, source: 'signature' })], {
+    const context = createPlanState([restrictRecipe({ ...soup, source: 'signature' })], {
       entries: [sourceEntry],
     });
     expect(listEntryCopies(context, sourceDates, targetDates)).toEqual([]);
@@ -107,6 +107,6 @@ test('listPlannedWeeks lists each earlier week with an entry once, newest first'
   const entries = ['2026-12-23', '2027-01-05', '2027-01-07', '2027-01-19'].map((date) =>
     createEntry({ date }),
   );
-  const weeks = listPlannedWeeks(createContext([], { entries }).groupsByDate, '2027-01-18', 10);
+  const weeks = listPlannedWeeks(createPlanState([], { entries }).groupsByDate, '2027-01-18', 10);
   expect(weeks.map((dates) => dates[0])).toEqual(['2027-01-04', '2026-12-21']);
 });

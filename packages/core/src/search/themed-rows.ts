@@ -1,4 +1,4 @@
-import { createRandom, sampleItems } from '../plan/proposal/random.ts';
+import { createRandom, sampleItems } from '../random/random.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { diversifyMatches } from './diversify-matches.ts';
 import {

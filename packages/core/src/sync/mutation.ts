@@ -5,6 +5,7 @@ import { FEEDBACK_MUTATIONS } from '../feedback/feedback-mutations.ts';
 import { GROCERY_MUTATIONS } from '../grocery/grocery-mutations.ts';
 import { RECIPE_MUTATIONS } from '../import/recipe-mutations.ts';
 import { PLAN_MUTATIONS } from '../plan/plan-mutations.ts';
+import { PLAN_SETTINGS_MUTATIONS } from '../plan/plan-settings.ts';
 import type { InferMutation, MutationDefinition } from '../rows/define-mutation.ts';
 import type { SyncedRow } from '../rows/synced-row.ts';
 import type { RowTypes, TableName } from './scope-rows.ts';
@@ -17,6 +18,7 @@ type TableMutationDefinition = {
 const MUTATION_DEFINITIONS = {
   ...GROCERY_MUTATIONS,
   ...PLAN_MUTATIONS,
+  ...PLAN_SETTINGS_MUTATIONS,
   ...COLLECTION_MUTATIONS,
   ...RECIPE_MUTATIONS,
   ...FEEDBACK_MUTATIONS,

@@ -1,9 +1,15 @@
 import type { Collection } from '../collections/collection.ts';
 import type { FoodDeclaration } from '../diets/food-declaration.ts';
 import type { RecipeFeedback } from '../feedback/recipe-feedback.ts';
-import type { FoodSettings, ListSettings, ManualGroceryItem, Purchase } from '../grocery/grocery-rows.ts';
+import type {
+  FoodSettings,
+  ListSettings,
+  ManualGroceryItem,
+  Purchase,
+} from '../grocery/grocery-rows.ts';
 import type { ImportedRecipe } from '../import/imported-recipe.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
+import type { PlanSettings } from '../plan/plan-settings.ts';
 import type { SyncedRow } from '../rows/synced-row.ts';
 
 export interface RowTypes {
@@ -12,6 +18,7 @@ export interface RowTypes {
   foodSettings: FoodSettings;
   listSettings: ListSettings;
   planEntries: PlanEntry;
+  planSettings: PlanSettings;
   collections: Collection;
   importedRecipes: ImportedRecipe;
   recipeFeedback: RecipeFeedback;
@@ -33,6 +40,7 @@ export const EMPTY_SCOPE_ROWS: ScopeRows = {
   foodSettings: new Map(),
   listSettings: new Map(),
   planEntries: new Map(),
+  planSettings: new Map(),
   collections: new Map(),
   importedRecipes: new Map(),
   recipeFeedback: new Map(),

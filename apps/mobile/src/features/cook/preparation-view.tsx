@@ -9,6 +9,7 @@ import { SectionHeader } from '../../ui/section-header.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
+import { FeedbackNote } from '../feedback/feedback-card.tsx';
 import { ReadAloudRow } from '../hands-free/read-aloud-row.tsx';
 import { describeCookRequest } from './describe-cook-request.ts';
 import { IngredientChecklist } from './ingredient-checklist.tsx';
@@ -38,6 +39,7 @@ export function PreparationView({ session }: { session: CookSession }): ReactEle
         </View>
         {!hasLargeText && <RecipeImage image={recipe.image} style={styles.image} />}
       </View>
+      <FeedbackNote recipeId={recipe.id} />
       {session.timers.length > 0 && <TimerAlertNotice />}
       {equipmentNames.length > 0 && (
         <View style={styles.section}>

@@ -16,6 +16,8 @@ async function finishSteps() {
 async function cookToEnd() {
   await finishSteps();
   await pressControl('button', 'Mark cooked');
+  await screen.findByText('Make it again?');
+  await pressControl('button', 'Close');
 }
 
 test('after a restart Home resumes the unfinished step', async () => {
@@ -147,6 +149,7 @@ describe('a session that was finished on January 12 and left open until the next
     await finishYesterday();
 
     await pressControl('button', 'Mark cooked');
+    await pressControl('button', 'Skip');
 
     expect(await screen.findByText('Cooked on Jan 12')).toBeVisible();
   });

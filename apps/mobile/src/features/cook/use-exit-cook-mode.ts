@@ -6,6 +6,7 @@ import { useServices } from '../../services/services-provider.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import type { CookSnapshot } from '@weeknight/core/cooking/cook-machine.ts';
+import { openFeedback } from '../feedback/open-feedback.ts';
 import { useCookStore } from './session/use-cook-session.ts';
 import { useEndSession } from './session/use-end-session.ts';
 
@@ -41,7 +42,7 @@ export function useCloseCookMode({
   };
 }
 
-/** Returns the handler that records `session` as cooked and shows its Recipe Detail. */
+/** Returns the handler that records `session` as cooked and asks for a rating above its Recipe Detail. */
 export function useMarkCooked({ recipe, strategyName, timers }: CookSession): () => Promise<void> {
   const confirm = useConfirm();
   const endSession = useEndSession();
@@ -72,5 +73,6 @@ export function useMarkCooked({ recipe, strategyName, timers }: CookSession): ()
     playSuccessHaptic();
     endSession('done');
     showRecipeDetail();
+    openFeedback(recipe.id);
   };
 }

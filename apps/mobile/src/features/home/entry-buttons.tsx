@@ -18,6 +18,7 @@ import { Text } from '../../ui/text.tsx';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens.ts';
 import { useActiveRecipeId } from '../cook/use-active-recipe-id.ts';
 import { useStartCooking } from '../cook/use-start-cooking.ts';
+import { openFeedback } from '../feedback/open-feedback.ts';
 import { buildEntryHref } from '../plan/build-entry-href.ts';
 import { usePlanEditor } from '../plan/use-plan-editor.ts';
 import { openEntry } from './open-entry.ts';
@@ -40,8 +41,9 @@ export function EntryButtons(props: EntryButtonsProps): ReactElement {
   const { icon, ...mainAction } = useMainAction(props);
   const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
 
-  function markCooked({ title }: CatalogRecipe): void {
-    applyEdit((context) => [buildGroupCookedMutation(context, group, title)], 'Marked as cooked');
+  function markCooked({ id, title }: CatalogRecipe): void {
+    applyEdit((context) => [buildGroupCookedMutation(context, group, title)]);
+    openFeedback(id);
   }
 
   function markUncooked(): void {

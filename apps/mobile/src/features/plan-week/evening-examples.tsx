@@ -1,5 +1,5 @@
 import { buildEvening } from '@weeknight/core/plan/night-load.ts';
-import { MAX_BUSY_TOTAL_MINUTES } from '@weeknight/core/plan/proposal/hard-rules.ts';
+import { MAX_BUSY_TOTAL_MINUTES } from '@weeknight/core/proposal/hard-rules.ts';
 import { getLocalTime } from '@weeknight/core/time/calendar-date.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

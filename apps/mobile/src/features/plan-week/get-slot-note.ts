@@ -3,8 +3,8 @@ import {
   getEmptyReason,
   MAX_BUSY_TOTAL_MINUTES,
   type EmptyReason,
-} from '@weeknight/core/plan/proposal/hard-rules.ts';
-import type { PlanSlot } from '@weeknight/core/plan/proposal/proposal.ts';
+} from '@weeknight/core/proposal/hard-rules.ts';
+import type { PlanSlot, ProposalContext } from '@weeknight/core/proposal/proposal.ts';
 import { describeGroups } from '../plan/entry-appearance.ts';
 import type { Plan } from '../plan/use-plan.ts';
 
@@ -20,7 +20,7 @@ function describeRemoval(plan: Plan, { date, recipe }: PlanSlot): string | null 
   return `${recipe ? 'Replaces' : 'Removes'} ${describeGroups(plan, groups)}`;
 }
 
-function describeFixedSlot(plan: Plan, { date }: PlanSlot): string | null {
+function describeFixedSlot(plan: ProposalContext, { date }: PlanSlot): string | null {
   const groups = listDateGroups(plan, date);
   if (groups.some((group) => group.cookedAt !== null)) return 'Already cooked';
   return groups.some(({ id }) => plan.shoppedEntryIds?.includes(id)) ? 'Already shopped for' : null;

@@ -1,5 +1,5 @@
 import { buildEvening, type TimeInterval } from '@weeknight/core/plan/night-load.ts';
-import { describeProposal } from '@weeknight/core/plan/proposal/describe-proposal.ts';
+import { describeProposal } from '@weeknight/core/proposal/describe-proposal.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import Calendar from 'lucide-react-native/icons/calendar';

@@ -1,5 +1,5 @@
 import type { Evening } from '@weeknight/core/plan/night-load.ts';
-import { canToggleLock, type PlanSlot } from '@weeknight/core/plan/proposal/proposal.ts';
+import { canToggleLock, type PlanSlot } from '@weeknight/core/proposal/proposal.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Lock from 'lucide-react-native/icons/lock';

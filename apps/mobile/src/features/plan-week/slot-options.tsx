@@ -1,6 +1,6 @@
-import { getEmptyReason } from '@weeknight/core/plan/proposal/hard-rules.ts';
-import { listAlternatives } from '@weeknight/core/plan/proposal/list-alternatives.ts';
-import type { PlanSlot } from '@weeknight/core/plan/proposal/proposal.ts';
+import { getEmptyReason } from '@weeknight/core/proposal/hard-rules.ts';
+import { listAlternatives } from '@weeknight/core/proposal/list-alternatives.ts';
+import type { PlanSlot } from '@weeknight/core/proposal/proposal.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import Leaf from 'lucide-react-native/icons/leaf';
 import X from 'lucide-react-native/icons/x';

@@ -1,6 +1,6 @@
 import type { Evening } from '@weeknight/core/plan/night-load.ts';
 import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
-import type { PlanSlot } from '@weeknight/core/plan/proposal/proposal.ts';
+import type { PlanSlot } from '@weeknight/core/proposal/proposal.ts';
 import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';

@@ -1,16 +1,16 @@
 import { buildEvening, type TimeInterval } from '@weeknight/core/plan/night-load.ts';
 import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
-import { buildAcceptMutations } from '@weeknight/core/plan/proposal/accept-proposal.ts';
+import { buildAcceptMutations } from '@weeknight/core/proposal/accept-proposal.ts';
 import {
   createOpenSlot,
   reconcileSlots,
   toggleSlotLock,
   updateSlot,
   type PlanSlot,
-} from '@weeknight/core/plan/proposal/proposal.ts';
-import { proposeWeek } from '@weeknight/core/plan/proposal/propose-week.ts';
-import { refreshRecipes } from '@weeknight/core/plan/proposal/refresh-recipes.ts';
-import { toggleNightLoad } from '@weeknight/core/plan/proposal/toggle-night-load.ts';
+} from '@weeknight/core/proposal/proposal.ts';
+import { proposeWeek } from '@weeknight/core/proposal/propose-week.ts';
+import { refreshRecipes } from '@weeknight/core/proposal/refresh-recipes.ts';
+import { toggleNightLoad } from '@weeknight/core/proposal/toggle-night-load.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useState } from 'react';

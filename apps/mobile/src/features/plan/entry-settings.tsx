@@ -55,7 +55,7 @@ export function EntrySettings({
   function renderCookDouble({ servings, leftoversDate }: DoubleBatch): ReactElement {
     const summary = `${servings} servings, with leftovers on ${formatDateName(leftoversDate, today)}`;
     const cookDouble = (): void =>
-      applyEdit((context) => buildCookDoubleMutations(context, group), summary);
+      void applyEdit((context) => buildCookDoubleMutations(context, group), summary);
     return (
       <ListRow
         title={servings === 2 * group.servings ? 'Cook double' : 'Cook extra'}

@@ -17,11 +17,11 @@ import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 import { formatDateName } from './format-plan-date.ts';
 
 interface PlanEditor {
-  /** Applies one user action to the current plan. With `message`, a toast offers Undo. */
+  /** Applies one user action, and returns a function that undoes it. With `message`, a toast offers Undo. */
   applyEdit: (
     buildMutations: (context: PlanEditContext) => PlanMutation[],
     message?: string,
-  ) => void;
+  ) => () => void;
   addEntry: (entry: NewEntry & { date: CalendarDate }, replacedGroups?: PlanGroup[]) => void;
   /** For a setting whose control shows the result, so there is no toast. */
   updateGroup: (group: PlanGroup, changes: EntryChanges) => void;
@@ -37,13 +37,15 @@ export function usePlanEditor(): PlanEditor {
     const now = getLocalDateTime(clock.getTime());
     const groups = listPlanGroups(planEntries);
     const mutations = buildMutations({ groups, now, defaultServings, generateId });
-    if (mutations.length === 0) return;
+    if (mutations.length === 0) return () => undefined;
     client.applyMutations(mutations);
-    if (message === undefined) return;
     const undoEdit = (): void =>
       void client.applyMutations(buildUndoMutations(planEntries, mutations));
-    playImpactHaptic();
-    showToast({ message, action: { label: 'Undo', onPress: undoEdit } });
+    if (message !== undefined) {
+      playImpactHaptic();
+      showToast({ message, action: { label: 'Undo', onPress: undoEdit } });
+    }
+    return undoEdit;
   };
 
   return {

@@ -1,15 +1,22 @@
+import type { DietaryRestrictions } from '@weeknight/core/diets/diets.ts';
 import { combineRestrictions } from '@weeknight/core/diets/restrictions.ts';
 import { listPlanGroups, type PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
-import { indexGroupsByDate } from '@weeknight/core/plan/plan-queries.ts';
-import type { ProposalContext } from '@weeknight/core/plan/proposal/proposal.ts';
+import { indexGroupsByDate, type GroupsByDate } from '@weeknight/core/plan/plan-queries.ts';
+import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useMemo } from 'react';
 import { useAccount, useMembers } from '../../hooks/use-account.ts';
 import { useClientState } from '../../hooks/use-client.ts';
 import { useRecipesById } from '../../hooks/use-recipes.ts';
 import { useToday } from '../../hooks/use-today.ts';
 
-export interface Plan extends ProposalContext {
+export interface Plan {
   groups: readonly PlanGroup[];
+  groupsByDate: GroupsByDate;
+  recipesById: ReadonlyMap<string, CatalogRecipe>;
+  restrictions: DietaryRestrictions;
+  defaultServings: number;
+  today: CalendarDate;
 }
 
 export function usePlanGroups(): readonly PlanGroup[] {

@@ -1,7 +1,7 @@
 import { listDateGroups, listUndatedGroups } from '@weeknight/core/plan/plan-queries.ts';
-import { isRecipeAllowed } from '@weeknight/core/plan/proposal/hard-rules.ts';
-import { listAlternatives } from '@weeknight/core/plan/proposal/list-alternatives.ts';
-import { createFixedSlot, type PlanSlot } from '@weeknight/core/plan/proposal/proposal.ts';
+import { isRecipeAllowed } from '@weeknight/core/proposal/hard-rules.ts';
+import { listAlternatives } from '@weeknight/core/proposal/list-alternatives.ts';
+import { createFixedSlot, type PlanSlot } from '@weeknight/core/proposal/proposal.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import { listWeekDates, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useMemo } from 'react';

@@ -1,6 +1,7 @@
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { ReactElement } from 'react';
 import { SaveRecipeButton } from '../collections/save-recipe-button.tsx';
+import { AddFeedbackButton, FeedbackCard } from '../feedback/feedback-card.tsx';
 import { DietaryWarnings } from './dietary-warnings.tsx';
 import { FlavorCard } from './flavor-card.tsx';
 import { OwnerOnlyBanner } from './owner-only-banner.tsx';
@@ -32,6 +33,7 @@ export function RecipeDetail({ recipe }: { recipe: CatalogRecipe }): ReactElemen
         <DietaryWarnings recipe={recipe} />
         <PlanEntryBanner selection={selection} />
         <OwnerOnlyBanner recipeId={recipe.id} />
+        <FeedbackCard recipeId={recipe.id} />
       </RecipeHeading>
       {recipe.requiresEntitlement ? (
         <>
@@ -40,7 +42,10 @@ export function RecipeDetail({ recipe }: { recipe: CatalogRecipe }): ReactElemen
           <FlavorCard recipe={recipe} />
         </>
       ) : (
-        <RecipeBody recipe={recipe} selection={selection} />
+        <>
+          <RecipeBody recipe={recipe} selection={selection} />
+          <AddFeedbackButton recipeId={recipe.id} />
+        </>
       )}
     </RecipeLayout>
   );

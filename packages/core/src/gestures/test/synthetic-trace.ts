@@ -1,3 +1,4 @@
+import { createRandom, type Random } from '../../random/random.ts';
 import type { EyeSample } from '../eye-sample.ts';
 import type { Eye } from '../wink-detector.ts';
 import { createSample, type Pose } from './eye-samples.ts';
@@ -33,16 +34,15 @@ export class SyntheticTrace {
   time = 0;
   private frameIndex = 0;
   private readonly frameIntervalMs: number;
-  private randomState: number;
+  private readonly random: Random;
 
   constructor({ frameRate, seed }: { frameRate: number; seed: number }) {
     this.frameIntervalMs = 1000 / frameRate;
-    this.randomState = seed;
+    this.random = createRandom(seed);
   }
 
   getRandom(min = 0, max = 1) {
-    this.randomState = (Math.imul(this.randomState, 1664525) + 1013904223) >>> 0;
-    return min + (this.randomState / 2 ** 32) * (max - min);
+    return min + this.random() * (max - min);
   }
 
   addOpenEyes() {

@@ -5,12 +5,9 @@ import { compileRecipe } from '../../recipes/compile-recipe.ts';
 import type { CatalogRecipe, Recipe } from '../../recipes/recipe.ts';
 import { createRecipeFile } from '../../recipes/test/recipe-file.ts';
 import { createRow } from '../../rows/synced-row.ts';
-import { addCalendarDays } from '../../time/calendar-date.ts';
-import type { NightLoad } from '../night-load.ts';
 import type { PlanEntry, PlanEntryFields } from '../plan-entry.ts';
 import { listPlanGroups } from '../plan-groups.ts';
 import { indexGroupsByDate } from '../plan-queries.ts';
-import { createOpenSlot, type ProposalContext } from '../proposal/proposal.ts';
 
 export const SUNDAY = '2027-01-17';
 export const MONDAY = '2027-01-18';
@@ -67,23 +64,13 @@ export function createEntryTable(entries: PlanEntryFields[]): Map<string, PlanEn
   );
 }
 
-export function createContext(
+export function createPlanState(
   recipes: CatalogRecipe[],
-  { entries = [], ...overrides }: Partial<ProposalContext> & { entries?: PlanEntryFields[] } = {},
-): ProposalContext {
+  { entries = [], today = MONDAY }: { entries?: PlanEntryFields[]; today?: string } = {},
+) {
   return {
     recipesById: new Map(recipes.map((recipe) => [recipe.id, recipe])),
     groupsByDate: indexGroupsByDate(listPlanGroups(createEntryTable(entries))),
-    restrictions: { diets: [], allergens: [] },
-    defaultServings: 4,
-    today: MONDAY,
-    ...overrides,
+    today,
   };
-}
-
-/** Returns one open slot per load, from `MONDAY` on. */
-export function createSlots(context: ProposalContext, nightLoads: NightLoad[]) {
-  return nightLoads.map((nightLoad, index) =>
-    createOpenSlot(context, addCalendarDays(MONDAY, index), nightLoad),
-  );
 }

@@ -1,10 +1,10 @@
-import type { CatalogRecipe } from '../../recipes/recipe.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { sampleCandidates, type Candidates } from './candidates.ts';
 import { isNewToWeek } from './hard-rules.ts';
 import { buildScoringContext, type ScoringContext } from './scoring-context.ts';
 import { buildPlanHistory, type PlanHistory } from './plan-history.ts';
 import { reconcileSlots, updateSlot, type ProposalContext, type PlanSlot } from './proposal.ts';
-import { createRandom, sampleItems, type Random } from './random.ts';
+import { createRandom, sampleItems, type Random } from '../random/random.ts';
 import { scoreRecipe } from './scores.ts';
 
 const ROUND_COUNT = 24;

@@ -1,14 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { restrictRecipe } from '../../account/restrict-recipe.ts';
-import type { NightLoad } from '../night-load.ts';
-import {
-  createContext,
-  createEntry,
-  createSlots,
-  createRecipe,
-  MONDAY,
-  TUESDAY,
-} from '../test/plan-fixtures.ts';
+import { restrictRecipe } from '../account/restrict-recipe.ts';
+import type { NightLoad } from '../plan/night-load.ts';
+import { createEntry, createRecipe, MONDAY, TUESDAY } from '../plan/test/plan-fixtures.ts';
+import { createContext, createSlots } from './test/proposal-fixtures.ts';
 import { getEmptyReason } from './hard-rules.ts';
 import type { ProposalContext } from './proposal.ts';
 import { proposeWeek } from './propose-week.ts';

@@ -1,6 +1,6 @@
-import { satisfiesRestrictions } from '../../diets/restrictions.ts';
-import type { CatalogRecipe } from '../../recipes/recipe.ts';
-import type { NightLoad } from '../night-load.ts';
+import { satisfiesRestrictions } from '../diets/restrictions.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
+import type { NightLoad } from '../plan/night-load.ts';
 import type { ProposalContext } from './proposal.ts';
 
 export const MAX_BUSY_TOTAL_MINUTES = 20;

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { createContext, createRecipe, MONDAY } from '../test/plan-fixtures.ts';
-import { TestPlan } from '../test/test-plan.ts';
+import { createRecipe, MONDAY } from '../plan/test/plan-fixtures.ts';
+import { createContext } from './test/proposal-fixtures.ts';
+import { TestPlan } from '../plan/test/test-plan.ts';
 import { buildAcceptMutations } from './accept-proposal.ts';
 import { createOpenSlot, type PlanSlot } from './proposal.ts';
 

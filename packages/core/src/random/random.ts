@@ -1,15 +1,15 @@
+import { mersenne, unsafeUniformIntDistribution } from 'pure-rand';
+
+const VALUE_COUNT = 2 ** 32;
+
 /** Returns the next value of a pseudorandom sequence, at least 0 and below 1. */
 export type Random = () => number;
 
-/** A Weyl sequence passed through an integer hash, so that adjacent seeds are uncorrelated. */
+/** Uses the Mersenne Twister, whose first values are uncorrelated for adjacent seeds. */
 export function createRandom(seed: number): Random {
-  let state = seed >>> 0;
-  return () => {
-    state = (state + 0x9e3779b9) >>> 0;
-    let hash = Math.imul(state ^ (state >>> 16), 0x85ebca6b);
-    hash = Math.imul(hash ^ (hash >>> 13), 0xc2b2ae35);
-    return ((hash ^ (hash >>> 16)) >>> 0) / 2 ** 32;
-  };
+  const generator = mersenne(seed);
+  // In pure-rand, "unsafe" means that the call advances `generator` in place.
+  return () => unsafeUniformIntDistribution(0, VALUE_COUNT - 1, generator) / VALUE_COUNT;
 }
 
 /** Returns up to `count` distinct elements of `items` in random order. */

@@ -1,9 +1,9 @@
-import type { DietaryRestrictions } from '../../diets/diets.ts';
-import type { CatalogRecipe } from '../../recipes/recipe.ts';
-import type { CalendarDate } from '../../time/calendar-date.ts';
-import type { NightLoad } from '../night-load.ts';
-import type { PlanGroup } from '../plan-groups.ts';
-import { listDateGroups, type GroupsByDate } from '../plan-queries.ts';
+import type { DietaryRestrictions } from '../diets/diets.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
+import type { CalendarDate } from '../time/calendar-date.ts';
+import type { NightLoad } from '../plan/night-load.ts';
+import type { PlanGroup } from '../plan/plan-groups.ts';
+import { listDateGroups, type GroupsByDate } from '../plan/plan-queries.ts';
 
 export interface ProposalContext {
   /** Library, signature and imported recipes. */

@@ -1,9 +1,9 @@
-import type { CatalogRecipe } from '../../recipes/recipe.ts';
-import type { NightLoad } from '../night-load.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
+import type { NightLoad } from '../plan/night-load.ts';
 import { fitsNightLoad, listAllowedRecipes } from './hard-rules.ts';
 import type { PlanHistory } from './plan-history.ts';
 import type { ProposalContext } from './proposal.ts';
-import { sampleItems, type Random } from './random.ts';
+import { sampleItems, type Random } from '../random/random.ts';
 
 /** Bounds the search, so that its duration does not grow with the catalog. */
 const MAX_CANDIDATE_COUNT = 100;

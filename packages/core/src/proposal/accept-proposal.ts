@@ -1,14 +1,14 @@
-import { getDatePart } from '../../time/local-date-time.ts';
+import { getDatePart } from '../time/local-date-time.ts';
 import {
   buildAddMutations,
   buildRemoveMutations,
   buildUpdateMutation,
   type NewEntry,
   type PlanEditContext,
-} from '../plan-edits.ts';
-import type { PlanGroup } from '../plan-groups.ts';
-import type { PlanMutation } from '../plan-mutations.ts';
-import { listUndatedGroups } from '../plan-queries.ts';
+} from '../plan/plan-edits.ts';
+import type { PlanGroup } from '../plan/plan-groups.ts';
+import type { PlanMutation } from '../plan/plan-mutations.ts';
+import { listUndatedGroups } from '../plan/plan-queries.ts';
 import type { PlanSlot } from './proposal.ts';
 
 /** A date that keeps one of its recipes keeps all of its entries. Otherwise all are replaced. */

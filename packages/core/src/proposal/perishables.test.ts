@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { countBoughtPackages, sumUsedPackages } from './perishables.ts';
-import { createRecipe } from './test/plan-fixtures.ts';
+import { createRecipe } from '../plan/test/plan-fixtures.ts';
 
 function getUsedPackages(lines: string[], servings = 4) {
   return Object.fromEntries(sumUsedPackages([{ recipe: createRecipe('a', { lines }), servings }]));

@@ -1,10 +1,10 @@
-import type { CatalogRecipe } from '../../recipes/recipe.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { sampleCandidates } from './candidates.ts';
 import { isNewToWeek } from './hard-rules.ts';
 import { buildScoringContext } from './scoring-context.ts';
 import { buildPlanHistory } from './plan-history.ts';
 import type { ProposalContext, PlanSlot } from './proposal.ts';
-import { createRandom } from './random.ts';
+import { createRandom } from '../random/random.ts';
 import { scoreRecipe } from './scores.ts';
 
 /** Lists up to `limit` other recipes for `slot` by the rules and scores of `proposeWeek`, best first. */

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { createContext, createSlots, createRecipe } from '../test/plan-fixtures.ts';
+import { createRecipe } from '../plan/test/plan-fixtures.ts';
+import { createContext, createSlots } from './test/proposal-fixtures.ts';
 import { listAlternatives } from './list-alternatives.ts';
 
 /** The first two of `recipes` are Monday's and Tuesday's; Tuesday is busy. */

@@ -1,6 +1,6 @@
-import type { MainProtein } from '../../recipes/recipe.ts';
-import type { NightLoad } from '../night-load.ts';
-import { sumUsedPackages } from '../perishables.ts';
+import type { MainProtein } from '../recipes/recipe.ts';
+import type { NightLoad } from '../plan/night-load.ts';
+import { sumUsedPackages } from './perishables.ts';
 import type { PlanHistory } from './plan-history.ts';
 import { listSlotRecipes, updateSlot, type PlanSlot } from './proposal.ts';
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { createContext, createRecipe, MONDAY } from '../test/plan-fixtures.ts';
+import { createRecipe, MONDAY } from '../plan/test/plan-fixtures.ts';
+import { createContext } from './test/proposal-fixtures.ts';
 import type { PlanSlot } from './proposal.ts';
 import { toggleNightLoad } from './toggle-night-load.ts';
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import type { Recipe } from '../../recipes/recipe.ts';
-import { createContext, createRecipe, MONDAY } from '../test/plan-fixtures.ts';
+import type { Recipe } from '../recipes/recipe.ts';
+import { createRecipe, MONDAY } from '../plan/test/plan-fixtures.ts';
+import { createContext } from './test/proposal-fixtures.ts';
 import { createOpenSlot } from './proposal.ts';
 import { refreshRecipes } from './refresh-recipes.ts';
 

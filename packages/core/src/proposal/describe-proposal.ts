@@ -1,10 +1,10 @@
-import { getProduct } from '../../products/get-product.ts';
+import { getProduct } from '../products/get-product.ts';
 import {
   countBoughtPackages,
   getPackageUnit,
   listPerishableUses,
   sumUsedPackages,
-} from '../perishables.ts';
+} from './perishables.ts';
 import { listSlotRecipes, type PlannedRecipe, type PlanSlot } from './proposal.ts';
 
 const COUNT_WORDS = ['No', 'One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven'];

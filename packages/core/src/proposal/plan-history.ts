@@ -1,5 +1,5 @@
-import type { CatalogRecipe, MainProtein } from '../../recipes/recipe.ts';
-import { addCalendarDays, DAYS_PER_WEEK } from '../../time/calendar-date.ts';
+import type { CatalogRecipe, MainProtein } from '../recipes/recipe.ts';
+import { addCalendarDays, DAYS_PER_WEEK } from '../time/calendar-date.ts';
 import { listPlannedRecipes, type ProposalContext, type PlanSlot } from './proposal.ts';
 
 const RECENT_DAY_COUNT = 3 * DAYS_PER_WEEK;

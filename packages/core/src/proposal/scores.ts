@@ -1,6 +1,6 @@
-import type { CatalogRecipe } from '../../recipes/recipe.ts';
-import { getTotalMinutes } from '../../recipes/total-minutes.ts';
-import { countBoughtPackages, listPerishableUses } from '../perishables.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
+import { getTotalMinutes } from '../recipes/total-minutes.ts';
+import { countBoughtPackages, listPerishableUses } from './perishables.ts';
 import { fitsNightLoad, MAX_BUSY_TOTAL_MINUTES } from './hard-rules.ts';
 import type { ScoringContext } from './scoring-context.ts';
 

@@ -1,0 +1,1 @@
+export { FeedbackSheet as default } from '../../../features/feedback/feedback-sheet.tsx';
