@@ -3,11 +3,27 @@ napkin: { color: butter, pattern: ticking }
 vessel: { type: plate, color: navy, finish: speckled }
 props: [lime, herbs]
 layers:
-  - copies: [[-20, -205, -12], [0, 0, -12], [25, 205, -12]]
+  - copies: [[-35, -195, -12], [0, -10, -12], [35, 175, -12]]
+    scale: 1.05
     group:
-      - { place: taco-shell, scale: 0.97 }
-      - { heap: { cabbage-shred: 4, red-cabbage-shred: 1 }, radius: [240, 100], scale: 0.85 }
-      - { row: fish-chunk, count: 4, at: [-150, 0], to: [150, 0], fan: 200, scale: 1.1, sear: 0.32 }
-      - { scatter: { radish: 2, jalapeno: 3 }, radius: [240, 110], scale: 0.75 }
-  - { place: lime-wedge, at: [-315, 60], angle: 80 }
+      - { place: taco-back }
+      - {
+          heap: { cabbage-shred: 2, red-cabbage-shred: 3 },
+          at: [0, -10],
+          radius: [225, 118],
+          scale: 0.8,
+        }
+      - {
+          row: fish-chunk,
+          count: 4,
+          at: [-140, -40],
+          to: [140, -40],
+          curve: 35,
+          fan: 200,
+          scale: 0.85,
+          sear: 0.45,
+        }
+      - { scatter: { radish: 2, jalapeno: 3 }, at: [0, -68], radius: [190, 50], scale: 0.7 }
+      - { place: taco-front, at: [0, 46] }
+  - { place: lime-wedge, at: [-315, 70], angle: 80 }
   - { place: lime-wedge, at: [315, -60], angle: 260 }

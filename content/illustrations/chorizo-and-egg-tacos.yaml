@@ -3,10 +3,23 @@ napkin: { color: mustard, pattern: gingham }
 vessel: { type: plate, color: teal, finish: speckled }
 props: [lime, salsa]
 layers:
-  - copies: [[-135, -40, 112], [135, 40, 112]]
+  - copies: [[50, -135, 18], [-30, 115, 18]]
+    scale: 1.28
     group:
-      - { place: taco-shell, scale: 1.2, color: 0xfdf0d0 }
-      - { heap: { egg-curd: 1 }, radius: [310, 150] }
-      - { scatter: { ground-pork: 32 }, radius: [280, 125], coat: red-chile }
-      - { scatter: { tomato-dice: 9, scallion: 9, jalapeno: 2 }, radius: [260, 100] }
-      - { scatter: { crumbled-cheese: 26 }, radius: [250, 95], scale: 0.55 }
+      - { place: taco-back, color: 0xfdf0d0 }
+      - { heap: { egg-curd: 1 }, at: [0, -10], radius: [225, 118], scale: 0.8 }
+      - {
+          scatter: { ground-pork: 16 },
+          at: [0, -68],
+          radius: [190, 50],
+          coat: red-chile,
+          scale: 0.85,
+        }
+      - {
+          scatter: { tomato-dice: 4, scallion: 8, jalapeno: 2 },
+          at: [0, -68],
+          radius: [190, 50],
+          scale: 0.8,
+        }
+      - { scatter: { crumbled-cheese: 14 }, at: [0, -68], radius: [190, 50], scale: 0.45 }
+      - { place: taco-front, at: [0, 46], color: 0xfdf0d0 }

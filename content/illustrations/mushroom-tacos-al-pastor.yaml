@@ -3,11 +3,23 @@ napkin: { color: teal, pattern: windowpane }
 vessel: { type: plate, color: teal, finish: reactive }
 props: [cilantro, herbs]
 layers:
-  - copies: [[-165, -115, 0], [170, -105, 40], [0, 175, 90]]
+  - copies: [[75, -175, 24], [0, -5, 24], [-70, 165, 24]]
+    scale: 1.05
     group:
-      - { place: corn-tortilla, scale: 1.06 }
-      - { heap: { mushroom: 4, pinto-bean: 2 }, radius: 160, scale: 0.85, coat: red-chile }
-      - { scatter: { pineapple: 7 }, radius: 150 }
-      - { scatter: { onion-dice: 16, cilantro: 3, chopped-herbs: 12 }, radius: 145 }
-  - { heap: { pineapple: 1 }, at: [-275, 165], radius: 85 }
-  - { scatter: { cilantro: 7 }, at: [275, 165], radius: 85 }
+      - { place: taco-back }
+      - {
+          heap: { mushroom: 4, pinto-bean: 2 },
+          at: [0, -10],
+          radius: [225, 118],
+          scale: 0.8,
+          coat: red-chile,
+        }
+      - { scatter: { pineapple: 5 }, at: [0, -68], radius: [190, 50], scale: 0.85 }
+      - {
+          scatter: { onion-dice: 12, cilantro: 3, chopped-herbs: 12 },
+          at: [0, -68],
+          radius: [190, 50],
+          scale: 0.85,
+        }
+      - { place: taco-front, at: [0, 46] }
+  - { heap: { pineapple: 1 }, at: [-255, -150], radius: 85 }

@@ -3,12 +3,21 @@ napkin: { color: forest, pattern: ticking }
 vessel: { type: plate, color: cream, finish: scalloped }
 props: [cilantro, lime]
 layers:
-  - copies: [[-205, -55, 105], [0, 0, 105], [205, 50, 105]]
+  - copies: [[-95, -165, -30], [0, -5, -30], [90, 155, -30]]
+    scale: 1.08
     group:
-      - { place: taco-shell }
-      - { heap: { chicken-chunk: 1 }, radius: [250, 108], scale: 0.75, color: 0xf09a48, sear: 0.65 }
-      - { row: avocado-slice, count: 2, at: [-70, -62], to: [80, -58], scale: 0.8 }
-      - { scatter: { pickled-onion: 8 }, radius: [190, 60], scale: 0.85 }
-      - { scatter: { cilantro: 4, chopped-herbs: 14 }, radius: [190, 70], scale: 0.85 }
-  - { place: lime-wedge, at: [-90, 335], angle: 10 }
-  - { place: lime-wedge, at: [100, -335], angle: 195 }
+      - { place: taco-back }
+      - {
+          heap: { chicken-chunk: 1 },
+          at: [0, -10],
+          radius: [225, 118],
+          scale: 0.7,
+          color: 0xf09a48,
+          sear: 0.55,
+        }
+      - { row: avocado-slice, count: 2, at: [-70, -100], to: [80, -96], scale: 0.65 }
+      - { scatter: { pickled-onion: 6 }, at: [0, -68], radius: [190, 50], scale: 0.8 }
+      - { scatter: { cilantro: 3, chopped-herbs: 14 }, at: [0, -68], radius: [190, 50], scale: 0.8 }
+      - { place: taco-front, at: [0, 46] }
+  - { place: lime-wedge, at: [-245, 225], angle: 45 }
+  - { place: lime-wedge, at: [270, -185], angle: 235 }

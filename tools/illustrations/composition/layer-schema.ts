@@ -39,6 +39,7 @@ const styleSchema = object({
   scale: number().min(0.2).max(4),
   color: number().integer().min(0).max(0xffffff),
   coat: sauce,
+  topping: sauce,
   sear: number().min(0).max(1.5),
   immersion: number().min(0).max(1),
 });

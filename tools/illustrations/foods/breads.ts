@@ -1,5 +1,5 @@
 import type { Food, FoodFamily, Texel } from '../pieces/food.ts';
-import { brownColor, paintGrillMarks } from '../pieces/patterns.ts';
+import { brownColor, paintBlisters, paintGrillMarks } from '../pieces/patterns.ts';
 import {
   BOX,
   CAPSULE,
@@ -16,19 +16,12 @@ import { getDots } from '../raster/noise.ts';
 
 const CRUMB: [Color, Color] = [0xfdf2d4, 0xf5e0b0];
 const CRUST: [Color, Color] = [0xeab058, 0xd48a34];
-const MASA: [Color, Color] = [0xfae2a0, 0xf2cf7e];
-const FRIED_MASA: [Color, Color] = [0xfad272, 0xf0b648];
-
-function paintBlisters({ x, y, mottle, grain }: Texel, color: Color): Color {
-  const blister = getDots(x / 46 + 0.3 * mottle, y / 46 + 0.25 * grain, 0.8);
-  return brownColor(color, 0.1 + 0.24 * mottle + 0.12 * grain + 1.15 * blister);
-}
 
 function getCrumbHoles({ x, y, mottle, grain, inset }: Texel): number {
   return getDots(x / 27 + 0.6 * mottle, y / 20 + 0.15 * grain, 0.85) * smoothstep(10, 20, inset);
 }
 
-const FLATBREAD = {
+export const FLATBREAD = {
   material: 'dough',
   bevel: 9,
   wobble: 0.03,
@@ -59,39 +52,6 @@ function defineSlice(shape: Shape, size: Food['size'], toastLevel: number): Food
 }
 
 export const BREADS = {
-  'corn-tortilla': { ...FLATBREAD, shape: ELLIPSE, size: [380, 372, 10], colors: MASA },
-  'taco-shell': {
-    ...FLATBREAD,
-    shape: ELLIPSE,
-    size: [540, 290, 10],
-    colors: MASA,
-    emboss: ({ v }) => 50 * v * v,
-  },
-  'folded-tortilla': {
-    ...FLATBREAD,
-    shape: HALF_DISC,
-    size: [410, 195, 22],
-    colors: MASA,
-    bevel: 24,
-  },
-  tostada: {
-    ...FLATBREAD,
-    shape: ELLIPSE,
-    size: [390, 384, 14],
-    colors: FRIED_MASA,
-    material: 'roasted',
-    sear: 0.22,
-  },
-  'tortilla-chip': {
-    shape: TRIANGLE,
-    size: [135, 135, 9],
-    colors: FRIED_MASA,
-    material: 'dough',
-    bevel: 4,
-    sear: 0.14,
-    specks: 0xb9782c,
-    emboss: ({ v }) => 16 * v * v,
-  },
   pita: { ...FLATBREAD, shape: ELLIPSE, size: [400, 385, 20], colors: CRUMB, bevel: 22 },
   'pita-wedge': { ...FLATBREAD, shape: TRIANGLE, size: [205, 200, 20], colors: CRUMB, sear: 0.16 },
   naan: {

@@ -1,7 +1,9 @@
 import { UTENSILS } from '../table/utensils.ts';
 import { ALLIUMS } from './alliums.ts';
 import { BREADS } from './breads.ts';
+import { CURED_MEAT } from './cured-meat.ts';
 import { DAIRY } from './dairy.ts';
+import { DOUGHS } from './doughs.ts';
 import { EGGS } from './eggs.ts';
 import { FISH } from './fish.ts';
 import { FRUITS } from './fruits.ts';
@@ -17,13 +19,16 @@ import { POULTRY } from './poultry.ts';
 import { ROOTS } from './roots.ts';
 import { SEASONINGS } from './seasonings.ts';
 import { SHELLFISH } from './shellfish.ts';
+import { TORTILLAS } from './tortillas.ts';
 import { VEGETABLES } from './vegetables.ts';
 
 /** Every kind of piece that a composition can name. */
 export const FOODS = {
   ...ALLIUMS,
   ...BREADS,
+  ...CURED_MEAT,
   ...DAIRY,
+  ...DOUGHS,
   ...EGGS,
   ...FISH,
   ...FRUITS,
@@ -39,6 +44,7 @@ export const FOODS = {
   ...ROOTS,
   ...SEASONINGS,
   ...SHELLFISH,
+  ...TORTILLAS,
   ...VEGETABLES,
   ...UTENSILS,
 };

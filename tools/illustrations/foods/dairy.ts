@@ -1,10 +1,11 @@
 import type { FoodFamily } from '../pieces/food.ts';
-import { brownColor } from '../pieces/patterns.ts';
+import { brownColor, paintGrillMarks } from '../pieces/patterns.ts';
 import { BOX, ELLIPSE, POLYGON, TRIANGLE } from '../pieces/shapes.ts';
 import { CUBE } from '../pieces/solids.ts';
 import type { Color } from '../raster/color.ts';
 import { getLength, smoothstep } from '../raster/math.ts';
 import { getDots } from '../raster/noise.ts';
+import { defineStrip } from './cuts.ts';
 
 const FRESH_CHEESE: [Color, Color] = [0xfffef8, 0xfaf3e0];
 const AGED_CHEESE: [Color, Color] = [0xfff8dc, 0xf9e8b4];
@@ -96,5 +97,33 @@ export const DAIRY = {
     colors: [0xfff4d0, 0xfde4a8],
     material: 'roasted',
     sear: 0.36,
+  },
+  'shredded-cheddar': { ...defineStrip(62, 10, [0xfec440, 0xf8a424]), material: 'smooth' },
+  'melted-mozzarella': {
+    shape: ELLIPSE,
+    size: [140, 122, 13],
+    colors: FRESH_CHEESE,
+    material: 'skin',
+    bevel: 20,
+    wobble: 0.2,
+    paint: ({ x, y, mottle, grain }, color) =>
+      brownColor(color, 0.08 + 0.2 * grain + 0.9 * getDots(x / 40 + mottle, y / 40 + grain, 0.7)),
+    emboss: ({ mottle }) => 6 + 2 * mottle,
+  },
+  halloumi: {
+    shape: BOX,
+    size: [200, 104, 28],
+    colors: AGED_CHEESE,
+    material: 'roasted',
+    bevel: 10,
+    sear: 0.2,
+    paint: paintGrillMarks,
+  },
+  'butter-pat': {
+    shape: BOX,
+    size: [80, 72, 24],
+    colors: [0xfff0a8, 0xfde488],
+    material: 'skin',
+    bevel: 9,
   },
 } satisfies FoodFamily;

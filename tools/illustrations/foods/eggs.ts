@@ -131,4 +131,14 @@ export const EGGS = {
     wobble: 0.015,
     sear: 0.42,
   },
+  frittata: {
+    shape: ELLIPSE,
+    size: [660, 660, 36],
+    colors: BEATEN_EGG,
+    material: 'roasted',
+    bevel: 30,
+    wobble: 0.02,
+    sear: 0.24,
+    emboss: ({ mottle }) => 4 * mottle,
+  },
 } satisfies FoodFamily;

@@ -100,4 +100,12 @@ export const FISH = {
     bevel: 22,
     sear: 0.32,
   },
+  'crisp-white-fish': {
+    shape: TEARDROP,
+    size: [470, 220, 52],
+    colors: WHITE_FISH,
+    material: 'meat',
+    bevel: 28,
+    paint: paintCrispSkin,
+  },
 } satisfies FoodFamily;

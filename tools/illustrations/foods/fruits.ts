@@ -119,4 +119,19 @@ export const FRUITS = {
     colors: [0xe62238, 0xa80e24],
     material: 'skin',
   },
+  cherry: { shape: ELLIPSE, size: [58, 54, 40], colors: [0xa81428, 0x640a1c], material: 'skin' },
+  blueberry: {
+    shape: ELLIPSE,
+    size: [38, 37, 28],
+    colors: [0x4c5c9c, 0x2a3064],
+    material: 'smooth',
+  },
+  raisin: { shape: ELLIPSE, size: [36, 24, 16], colors: [0x74361e, 0x441c16], material: 'wilted' },
+  'dried-apricot': {
+    shape: ELLIPSE,
+    size: [84, 68, 26],
+    colors: [0xfca42c, 0xf08018],
+    material: 'blistered',
+    wobble: 0.1,
+  },
 } satisfies FoodFamily;

@@ -100,4 +100,13 @@ export const HERBS = {
     bevel: 4,
     bend: 16,
   },
+  sage: {
+    shape: LEAF,
+    size: [150, 56, 9],
+    colors: [0x84a068, 0x587c4c],
+    material: 'porous',
+    bevel: 4,
+    paint: paintVeins,
+    emboss: embossVeins,
+  },
 } satisfies FoodFamily;

@@ -1,4 +1,5 @@
 import type { Food, FoodFamily } from '../pieces/food.ts';
+import { createPeelPaint } from '../pieces/patterns.ts';
 import { BOX, CAPSULE, ELLIPSE, POLYGON } from '../pieces/shapes.ts';
 import { CUBE } from '../pieces/solids.ts';
 import { mixColors, type Color } from '../raster/color.ts';
@@ -90,5 +91,23 @@ export const LEGUMES = {
     material: 'ground',
     wobble: 0.3,
     sear: 0.3,
+  },
+  falafel: {
+    shape: ELLIPSE,
+    size: [132, 126, 56],
+    colors: [0xcc9440, 0xa06828],
+    material: 'breaded',
+    bevel: 36,
+    sear: 0.5,
+    specks: 0x4c7c24,
+  },
+  'falafel-half': {
+    shape: ELLIPSE,
+    size: [128, 116, 44],
+    colors: [0xb4c050, 0x7c9c34],
+    material: 'crumbly',
+    bevel: 10,
+    specks: 0xecd890,
+    paint: createPeelPaint(0x8c4c1a, 12),
   },
 } satisfies FoodFamily;

@@ -1,25 +1,20 @@
 import type { FoodFamily, Texel } from '../pieces/food.ts';
-import { createPeelPaint, paintGrillMarks } from '../pieces/patterns.ts';
+import {
+  defineCutFace,
+  defineFatCap,
+  embossCreases,
+  paintSearedRim,
+} from '../pieces/meat-patterns.ts';
+import { paintGrillMarks } from '../pieces/patterns.ts';
 import { BOX, CAPSULE, createLobedShape, ELLIPSE, POLYGON, TEARDROP } from '../pieces/shapes.ts';
 import { createClusterShape, CUBE } from '../pieces/solids.ts';
 import { mixColors, type Color } from '../raster/color.ts';
-import { getStripe, smoothstep } from '../raster/math.ts';
+import { smoothstep } from '../raster/math.ts';
 
-const BROWNED_BEEF: [Color, Color] = [0xbc763a, 0x8a4820];
+const BROWNED_BEEF: [Color, Color] = [0xac7044, 0x784226];
+const BEEF_CRUST: [Color, Color] = [0x8a4820, 0x3a1a0c];
+const COOKED_BEEF: Color = 0xb98462;
 const BROWNED_PORK: [Color, Color] = [0xdda565, 0xbd7a40];
-
-function paintMediumRare({ inset, grain, v }: Texel, color: Color): Color {
-  const cooked = mixColors(color, 0xb67c56, smoothstep(30, 10, inset + 4 * grain));
-  const crust = Math.max(
-    smoothstep(8, 4, inset + 3 * grain),
-    smoothstep(0.5, 0.62, v + 0.1 * grain),
-  );
-  return mixColors(cooked, mixColors(0x6e3618, 0x3a1a0c, 0.5 + grain), crust);
-}
-
-function paintFatStreaks({ y, mottle }: Texel, color: Color): Color {
-  return mixColors(color, 0xf6cfa2, 0.85 * getStripe(y + 9 * mottle + 8, 30, 7));
-}
 
 export const MEAT = {
   'ground-beef': {
@@ -84,63 +79,62 @@ export const MEAT = {
   },
   'steak-slice': {
     shape: CAPSULE,
-    size: [270, 90, 26],
-    colors: [0xe27a64, 0xc6483a],
-    material: 'juicy',
+    size: [270, 94, 26],
+    colors: [0xea8672, 0xcc4c44],
+    material: 'carved',
     bevel: 10,
     bend: 14,
-    wobble: 0.1,
-    paint: paintMediumRare,
-    emboss: ({ v }) => 9 * v,
+    wobble: 0.16,
+    ...defineCutFace(BEEF_CRUST, COOKED_BEEF, 0.45),
   },
   'beef-strip': {
     shape: POLYGON,
-    size: [165, 66, 30],
-    colors: BROWNED_BEEF,
-    material: 'meat',
-    bevel: 18,
+    size: [175, 76, 26],
+    colors: [0xd08a68, 0xb06c4c],
+    material: 'carved',
+    bevel: 9,
     bend: 18,
     wobble: 0.18,
-    sear: 0.55,
+    ...defineCutFace(BEEF_CRUST, 0xa06a44, -0.05),
   },
   'beef-cube': {
     shape: CUBE,
     size: [112, 102, 56],
-    colors: BROWNED_BEEF,
+    colors: [0xbc7c54, 0x8c5030],
     material: 'meat',
-    wobble: 0.1,
-    sear: 0.68,
+    wobble: 0.08,
+    sear: 0.8,
+    emboss: embossCreases,
   },
   'shaved-beef': {
     shape: POLYGON,
-    size: [160, 70, 18],
-    colors: [0xd6985a, 0x9c5828],
-    material: 'wilted',
-    bevel: 8,
+    size: [160, 74, 18],
+    colors: [0xc48c5c, 0x8c5230],
+    material: 'meat',
+    bevel: 6,
     bend: 26,
-    wobble: 0.3,
-    sear: 0.2,
+    wobble: 0.34,
+    paint: paintSearedRim,
+    emboss: ({ x, v, mottle }) => 4 + 5 * Math.sin(x / 12 + 2 * v + 3 * mottle),
   },
   'pork-chop': {
     shape: TEARDROP,
     size: [350, 255, 48],
-    colors: [0xdb9a50, 0xb8702f],
-    material: 'meat',
-    bevel: 22,
+    colors: [0xeab878, 0xd09452],
+    material: 'carved',
+    bevel: 14,
     bend: 26,
-    sear: 0.55,
     specks: 0x33200e,
-    paint: paintGrillMarks,
+    ...defineFatCap(28),
   },
   'lamb-chop': {
     shape: TEARDROP,
     size: [250, 180, 54],
-    colors: [0xc27a48, 0x9c5030],
-    material: 'meat',
-    bevel: 24,
-    bend: 20,
-    sear: 0.72,
-    specks: 0x33200e,
+    colors: [0xa85c44, 0x743424],
+    material: 'carved',
+    bevel: 13,
+    bend: 24,
+    ...defineFatCap(26),
   },
   'rib-bone': {
     shape: CAPSULE,
@@ -174,52 +168,51 @@ export const MEAT = {
         smoothstep(25, 19, inset + 4 * grain),
       ),
   },
-  sausage: {
-    shape: CAPSULE,
-    size: [330, 80, 60],
-    colors: [0xeca05c, 0xd87438],
-    material: 'skin',
-    bend: 34,
-    wobble: 0.01,
-    sear: 0.46,
-    paint: paintGrillMarks,
-  },
-  'sausage-coin': {
-    shape: ELLIPSE,
-    size: [86, 76, 22],
-    colors: [0xd26a48, 0xb04428],
-    material: 'meat',
-    bevel: 8,
-    sear: 0.4,
-    specks: 0xf0b488,
-    paint: createPeelPaint(0x7c2410, 6),
-  },
-  bacon: {
-    shape: BOX,
-    size: [52, 34, 17],
-    colors: [0xc04c2e, 0x93301a],
-    material: 'meat',
-    bevel: 8,
-    wobble: 0.2,
-    sear: 0.35,
-    paint: paintFatStreaks,
-  },
-  prosciutto: {
+  'pork-strip': {
     shape: POLYGON,
-    size: [125, 66, 14],
-    colors: [0xd45e3e, 0xa83620],
-    material: 'wilted',
-    bevel: 5,
-    wobble: 0.26,
-    paint: paintFatStreaks,
+    size: [170, 84, 22],
+    colors: [0xf2cc98, 0xdca468],
+    material: 'meat',
+    bevel: 8,
+    bend: 20,
+    wobble: 0.22,
+    sear: 0.3,
+    paint: paintSearedRim,
+    emboss: embossCreases,
   },
-  'ham-slice': {
+  'pork-medallion': {
+    shape: ELLIPSE,
+    size: [190, 150, 28],
+    colors: [0xfad4bc, 0xf0b8a0],
+    material: 'carved',
+    bevel: 10,
+    ...defineCutFace([0xd08a38, 0x74320e], 0xeed0a8, 0.55),
+  },
+  'pulled-pork': {
+    shape: POLYGON,
+    size: [116, 46, 24],
+    colors: BROWNED_PORK,
+    material: 'fibrous',
+    bevel: 10,
+    bend: 8,
+    wobble: 0.3,
+    sear: 0.25,
+    paint: paintSearedRim,
+  },
+  meatloaf: {
     shape: BOX,
-    size: [380, 130, 14],
-    colors: [0xf5ab9c, 0xe4857a],
-    material: 'wilted',
-    bevel: 7,
-    wobble: 0.18,
-    emboss: ({ x, mottle }) => 4 * Math.sin(x / 11 + 3 * mottle),
+    size: [290, 180, 76],
+    colors: BROWNED_BEEF,
+    material: 'ground',
+    bevel: 56,
+    sear: 0.55,
+  },
+  'thick-patty': {
+    shape: ELLIPSE,
+    size: [280, 220, 54],
+    colors: BROWNED_BEEF,
+    material: 'ground',
+    bevel: 30,
+    sear: 0.75,
   },
 } satisfies FoodFamily;

@@ -161,4 +161,15 @@ export const NIGHTSHADES = {
     emboss: ({ x, y, mottle }) => -9 * getSpokes(280 - x, y + 6 * mottle, 44, 0.035),
   },
   'eggplant-stem': { ...defineStrip(110, 30, [0x7c8438, 0x4e5424]), material: 'fibrous' },
+  'green-pepper-strip': defineStrip(170, 30, [0x62a830, 0x3a8022]),
+  'tomato-slice': {
+    ...defineCoin(170, [0xf4583a, 0xe03a24]),
+    material: 'juicy',
+    paint: ({ x, y, inset }, color) => {
+      const chamber =
+        smoothstep(14, 20, inset) * smoothstep(66, 58, inset) * (1 - getSpokes(x, y, 5, 0.3));
+      const pulp = mixColors(0xc42810, 0xf8c050, 4 * getDots(x / 13, y / 13, 0.8));
+      return mixColors(color, pulp, chamber);
+    },
+  },
 } satisfies FoodFamily;

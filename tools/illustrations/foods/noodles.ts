@@ -18,4 +18,6 @@ export const NOODLES = {
   'glass-noodles': { width: 10, thickness: 5, colors: [0xdba45e, 0xb97836], waviness: 2 },
   'rice-noodles': { width: 19, thickness: 5, colors: [0xfffaee, 0xf6ecd4] },
   vermicelli: { width: 8, thickness: 4, colors: [0xfffdf6, 0xf8f1df] },
+  fettuccine: { width: 26, thickness: 5.5, colors: [0xfde7a6, 0xf6d47e] },
+  ramen: { width: 11, thickness: 6, colors: [0xfde48c, 0xf6cc5c], waviness: 8 },
 } satisfies Record<string, Noodle>;

@@ -99,4 +99,24 @@ export const PASTA = {
     sear: 0.2,
     emboss: ({ x, v, mottle }) => 7 * Math.sin(x / 20 + v + mottle) + 6,
   },
+  'lasagna-noodle': {
+    shape: BOX,
+    size: [210, 116, 12],
+    colors: SEMOLINA,
+    material: 'smooth',
+    bevel: 5,
+    bend: 14,
+    wobble: 0.1,
+    emboss: ({ x, v, mottle }) =>
+      8 + 5 * mottle + 6 * Math.sin(x / 5.5) * smoothstep(0.45, 0.95, Math.abs(v)),
+  },
+  spaetzle: {
+    shape: CAPSULE,
+    size: [78, 24, 18],
+    colors: SEMOLINA,
+    material: 'smooth',
+    bend: 14,
+    wobble: 0.45,
+  },
+  fideo: { shape: CAPSULE, size: [96, 10, 8], colors: SEMOLINA, material: 'smooth', bend: 20 },
 } satisfies FoodFamily;

@@ -1,10 +1,12 @@
 import type { FoodFamily } from '../pieces/food.ts';
+import { defineCutFace, embossCreases, paintSearedRim } from '../pieces/meat-patterns.ts';
 import { paintGrillMarks } from '../pieces/patterns.ts';
-import { POLYGON, TEARDROP } from '../pieces/shapes.ts';
+import { CAPSULE, POLYGON, TEARDROP } from '../pieces/shapes.ts';
 import type { Color } from '../raster/color.ts';
 
 const POACHED: [Color, Color] = [0xfff2d6, 0xf4d8a4];
 const GOLDEN: [Color, Color] = [0xf8d896, 0xebb768];
+const BREADING: [Color, Color] = [0xf8c860, 0xe8a23a];
 
 export const POULTRY = {
   'chicken-chunk': {
@@ -13,8 +15,10 @@ export const POULTRY = {
     colors: GOLDEN,
     material: 'meat',
     bevel: 16,
-    wobble: 0.08,
-    sear: 0.55,
+    wobble: 0.1,
+    sear: 0.45,
+    paint: paintSearedRim,
+    emboss: embossCreases,
   },
   'grilled-chicken': {
     shape: POLYGON,
@@ -35,8 +39,10 @@ export const POULTRY = {
     bevel: 20,
     bend: 14,
     wobble: 0.16,
-    sear: 0.68,
+    sear: 0.5,
     specks: 0x7a2c10,
+    paint: paintSearedRim,
+    emboss: embossCreases,
   },
   'chicken-slice': {
     shape: POLYGON,
@@ -47,6 +53,7 @@ export const POULTRY = {
     bend: 14,
     wobble: 0.14,
     sear: 0.14,
+    emboss: embossCreases,
   },
   'chicken-shred': {
     shape: POLYGON,
@@ -66,6 +73,8 @@ export const POULTRY = {
     wobble: 0.1,
     sear: 0.6,
     specks: 0x45220e,
+    paint: paintSearedRim,
+    emboss: embossCreases,
   },
   'chicken-cutlet': {
     shape: TEARDROP,
@@ -76,6 +85,8 @@ export const POULTRY = {
     wobble: 0.1,
     sear: 0.48,
     specks: 0x6a3c16,
+    paint: paintSearedRim,
+    emboss: embossCreases,
   },
   'fried-chicken': {
     shape: POLYGON,
@@ -84,5 +95,57 @@ export const POULTRY = {
     material: 'breaded',
     wobble: 0.16,
     sear: 0.3,
+  },
+  'chicken-breast': {
+    shape: TEARDROP,
+    size: [390, 220, 62],
+    colors: GOLDEN,
+    material: 'meat',
+    bevel: 60,
+    bend: 22,
+    sear: 0.36,
+    specks: 0x505a1e,
+    paint: paintGrillMarks,
+    emboss: embossCreases,
+  },
+  'chicken-breast-slice': {
+    shape: CAPSULE,
+    size: [250, 92, 28],
+    colors: POACHED,
+    material: 'carved',
+    bevel: 10,
+    bend: 14,
+    wobble: 0.14,
+    ...defineCutFace([0xeca844, 0x9c4814], 0xf4dcae, 0.15),
+  },
+  'chicken-tender': {
+    shape: TEARDROP,
+    size: [330, 112, 48],
+    colors: BREADING,
+    material: 'breaded',
+    bevel: 36,
+    bend: 22,
+    wobble: 0.2,
+    sear: 0.32,
+    emboss: ({ mottle }) => 5 * mottle,
+  },
+  'breaded-cutlet': {
+    shape: TEARDROP,
+    size: [400, 260, 38],
+    colors: BREADING,
+    material: 'breaded',
+    bevel: 26,
+    wobble: 0.1,
+    sear: 0.38,
+  },
+  'duck-slice': {
+    shape: CAPSULE,
+    size: [230, 98, 26],
+    colors: [0xe07c74, 0xc04c50],
+    material: 'carved',
+    bevel: 10,
+    bend: 20,
+    wobble: 0.08,
+    ...defineCutFace([0xdc8c30, 0x7c340e], 0xe8c098, 0.5),
   },
 } satisfies FoodFamily;

@@ -1,15 +1,20 @@
-import type { FoodFamily } from '../pieces/food.ts';
+import type { FoodFamily, Texel } from '../pieces/food.ts';
 import { createPeelPaint, createRindPaint } from '../pieces/patterns.ts';
-import { BOX, ELLIPSE, HALF_DISC } from '../pieces/shapes.ts';
+import { BOX, ELLIPSE, HALF_DISC, TEARDROP } from '../pieces/shapes.ts';
 import { createClusterShape } from '../pieces/solids.ts';
 import { mixColors, type Color } from '../raster/color.ts';
-import { smoothstep } from '../raster/math.ts';
+import { getLength, smoothstep } from '../raster/math.ts';
 import { defineCoin, defineDice, defineSliver, defineStrip } from './cuts.ts';
 
 const POTATO: [Color, Color] = [0xfdeaa8, 0xf6d67e];
 const SWEET_POTATO: [Color, Color] = [0xfba03a, 0xee7c1e];
 const CARROT: [Color, Color] = [0xfc962c, 0xf0741a];
 const RADISH: [Color, Color] = [0xfffdf8, 0xf8efe6];
+
+/** Returns 1 on the flesh that shows through a baked potato's split skin. */
+function getSplitFlesh({ u, v, grain }: Texel): number {
+  return smoothstep(1, 0.92, (u / 0.88) ** 2 + Math.abs(v) / 0.64 + 0.12 * grain);
+}
 
 export const ROOTS = {
   'potato-cube': { ...defineDice(70, POTATO), material: 'roasted' },
@@ -79,4 +84,33 @@ export const ROOTS = {
   },
   'ginger-sliver': { ...defineStrip(90, 7, [0xfbe8a4, 0xf0d078]), bend: 8 },
   'pickled-ginger': defineSliver(70, 13, [0xf8607a, 0xe62e4c]),
+  mash: {
+    shape: ELLIPSE,
+    size: [380, 330, 64],
+    colors: [0xfff4cc, 0xfbe6a8],
+    material: 'dough',
+    wobble: 0.12,
+    emboss: ({ u, v, mottle }) =>
+      7 *
+      Math.sin(Math.atan2(v, u) + 15 * getLength(u, v) + 1.6 * mottle) *
+      smoothstep(0, 0.25, getLength(u, v)),
+  },
+  'baked-potato': {
+    shape: ELLIPSE,
+    size: [420, 290, 90],
+    colors: [0xc48c4c, 0x96602e],
+    material: 'crumbly',
+    bevel: 90,
+    paint: (texel, color) => mixColors(color, 0xfff0bc, getSplitFlesh(texel)),
+    emboss: (texel) => getSplitFlesh(texel) * (8 * texel.mottle - 10),
+  },
+  'carrot-dice': defineDice(34, CARROT),
+  'roasted-carrot': {
+    shape: TEARDROP,
+    size: [300, 54, 38],
+    colors: CARROT,
+    material: 'blistered',
+    bend: 10,
+    sear: 0.3,
+  },
 } satisfies FoodFamily;

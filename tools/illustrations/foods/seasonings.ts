@@ -1,4 +1,5 @@
 import type { FoodFamily } from '../pieces/food.ts';
+import { createPeelPaint } from '../pieces/patterns.ts';
 import { CAPSULE, ELLIPSE, LEAF, POLYGON, TEARDROP } from '../pieces/shapes.ts';
 import { createClusterShape } from '../pieces/solids.ts';
 import { defineSliver } from './cuts.ts';
@@ -78,5 +79,21 @@ export const SEASONINGS = {
     size: [14, 12, 7],
     colors: [0xf8dca4, 0xdba458],
     material: 'smooth',
+  },
+  cashew: {
+    shape: ELLIPSE,
+    size: [68, 28, 22],
+    colors: [0xf8e0ac, 0xecc480],
+    material: 'smooth',
+    bend: 26,
+    sear: 0.2,
+  },
+  'sliced-almond': {
+    shape: ELLIPSE,
+    size: [58, 30, 6],
+    colors: [0xfcecc4, 0xf0cc8c],
+    material: 'sliced',
+    bevel: 2,
+    paint: createPeelPaint(0xb06c2c, 3),
   },
 } satisfies FoodFamily;

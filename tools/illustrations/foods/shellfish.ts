@@ -106,4 +106,11 @@ export const SHELLFISH = {
     paint: ({ inset, grain, mottle }, color) =>
       brownColor(color, 0.6 * smoothstep(0, 30, inset) + 0.14 * (grain + mottle)),
   },
+  'clam-meat': {
+    shape: ELLIPSE,
+    size: [54, 40, 22],
+    colors: [0xf4d8b0, 0xd4a478],
+    material: 'blistered',
+    wobble: 0.3,
+  },
 } satisfies FoodFamily;

@@ -29,8 +29,10 @@ export function drawFood(
   transform: Transform,
 ): void {
   const food = getStyledFood(name, style);
-  const coat = style.coat && mixColors(...SAUCES[style.coat].colors, random(0, 1));
-  const piece = createPiece(food, random, coat);
+  const [coat, topping] = [style.coat, style.topping].map(
+    (sauce) => sauce && mixColors(...SAUCES[sauce].colors, random(0, 1)),
+  );
+  const piece = createPiece(food, random, { coat, topping });
   const immersion =
     style.immersion ?? (piece.thickness > MAX_FLOATING_THICKNESS ? DEFAULT_IMMERSION : 0);
   const scale = transform.scale * (style.scale ?? 1);

@@ -1,6 +1,7 @@
+import type { Surface } from '../raster/canvas.ts';
 import { coatColor, mixColors, type Color } from '../raster/color.ts';
 import type { Piece } from '../raster/draw-piece.ts';
-import { getDomeHeight, smoothstep } from '../raster/math.ts';
+import { getDomeHeight, getLength, lerp, smoothstep } from '../raster/math.ts';
 import { getDots, getFractalNoise, getNoise } from '../raster/noise.ts';
 import type { Random } from '../raster/random.ts';
 import type { Food, Texel } from './food.ts';
@@ -9,6 +10,13 @@ import { brownColor } from './patterns.ts';
 
 const DEFAULT_WOBBLE = 0.05;
 const COATED_GLOSS = 0.96;
+const TOPPING_DEPTH = 7;
+
+/** The colors of a sauce that a piece was tossed in, and of one that was spooned over it. */
+interface SauceColors {
+  coat?: Color;
+  topping?: Color;
+}
 
 function getGrain({ bumpSize, stretch = 1, isLumpy }: Material, x: number, y: number): number {
   const noise = getFractalNoise(x / (bumpSize * stretch), y / bumpSize);
@@ -41,8 +49,29 @@ function finishColor(
   return mixColors(color, food.specks, 3 * getDots(x / 10 + 0.5 * grain, y / 10 + mottle, 0.36));
 }
 
-/** Creates one random piece of `food`, optionally coated in a sauce of the color `coat`. */
-export function createPiece(food: Food, random: Random, coat?: Color): Piece {
+/** Covers the middle of a piece with an opaque sauce. `smoothHeight` excludes the piece's relief. */
+function applyTopping(
+  surface: Surface,
+  texel: Texel,
+  topping: Color,
+  smoothHeight: number,
+): Surface {
+  const inset = 0.7 + 0.42 * texel.mottle - getLength(texel.u, texel.v);
+  if (inset <= 0) return surface;
+  const depth = getDomeHeight(inset / 0.2);
+  return {
+    color: coatColor(surface.color, topping, depth * (0.92 - 0.14 * texel.grain)),
+    height: lerp(surface.height, smoothHeight + TOPPING_DEPTH + 4 * texel.mottle, 0.85 * depth),
+    gloss: COATED_GLOSS,
+  };
+}
+
+/** Creates one random piece of `food`. */
+export function createPiece(
+  food: Food,
+  random: Random,
+  { coat, topping }: SauceColors = {},
+): Piece {
   const [length, width, thickness] = food.size;
   const aspect = random(0.95, 1.05);
   const [radiusX, radiusY] = [(length * aspect) / 2, width / aspect / 2];
@@ -78,7 +107,10 @@ export function createPiece(food: Food, random: Random, coat?: Color): Piece {
         tone + 0.5 * mottle + 0.3 * grain,
       );
       const color = finishColor(food, texel, baseColor, profile, coat);
-      return { color, height: thickness * profile + relief, gloss };
+      const surface = { color, height: thickness * profile + relief, gloss };
+      return topping === undefined
+        ? surface
+        : applyTopping(surface, texel, topping, thickness * profile);
     },
   };
 }

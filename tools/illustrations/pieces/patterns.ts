@@ -1,5 +1,6 @@
 import { mixColors, tintColor, type Color } from '../raster/color.ts';
 import { FULL_TURN, getLength, getStripe, smoothstep } from '../raster/math.ts';
+import { getDots } from '../raster/noise.ts';
 import type { Texel } from './food.ts';
 
 type Paint = (texel: Texel, color: Color) => Color;
@@ -50,4 +51,9 @@ export function embossVeins({ x, y, u, v }: Texel): number {
 export function paintGrillMarks({ x, y, inset, grain, mottle }: Texel, color: Color): Color {
   const mark = getStripe(x + 0.6 * y + 3 * grain, 54, 17) * smoothstep(4, 20, inset);
   return brownColor(color, mark * (1.15 + 0.5 * mottle));
+}
+
+export function paintBlisters({ x, y, mottle, grain }: Texel, color: Color): Color {
+  const blister = getDots(x / 46 + 0.3 * mottle, y / 46 + 0.25 * grain, 0.8);
+  return brownColor(color, 0.1 + 0.24 * mottle + 0.12 * grain + 1.15 * blister);
 }

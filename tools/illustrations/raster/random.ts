@@ -1,15 +1,18 @@
 import { createHash } from 'node:crypto';
+import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 
 /** Returns the next number of a seeded sequence, in [min, max). */
 export type Random = (min: number, max: number) => number;
 
-/** Creates a linear congruential generator. Equal seeds give equal sequences. */
+const STEP_COUNT = 2 ** 30;
+
+/** Equal seeds give equal sequences. */
 export function createRandom(seed: string): Random {
-  let state = createHash('sha256').update(seed).digest().readUInt32BE();
-  return (min, max) => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return min + (state / 2 ** 32) * (max - min);
-  };
+  const digest = createHash('sha256').update(seed).digest();
+  const state = [0, 4, 8, 12].map((offset) => digest.readInt32BE(offset));
+  const generator = xoroshiro128plus.fromState(state);
+  return (min, max) =>
+    min + (unsafeUniformIntDistribution(0, STEP_COUNT - 1, generator) / STEP_COUNT) * (max - min);
 }
 
 export function shuffleItems<Item>(items: Item[], random: Random): Item[] {

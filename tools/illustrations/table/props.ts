@@ -54,5 +54,10 @@ export const PROPS = {
   salsa: defineSauceRamekin('tomato'),
   'green-sauce': defineSauceRamekin('green-herb'),
   yogurt: defineSauceRamekin('yogurt'),
+  ketchup: defineSauceRamekin('ketchup'),
+  guacamole: defineSauceRamekin('guacamole'),
+  'peanut-sauce': defineSauceRamekin('peanut'),
+  'maple-syrup': defineSauceRamekin('maple-syrup'),
+  'grilled-cheese': [{ place: 'grilled-cheese', at: [0, 10], angle: 90, scale: 0.95 }],
   mustard: defineSauceRamekin('mustard'),
 } satisfies Record<string, Layer[]>;
