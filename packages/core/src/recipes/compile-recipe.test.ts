@@ -28,6 +28,12 @@ it('compiles a file with a signature block as a signature recipe', () => {
   });
 });
 
+it('keeps the Dish Saver note', () => {
+  const file = createRecipeFile({ dishSaverNote: 'The tomatoes are softer.' });
+
+  expect(compileRecipe('sample', file).dishSaverNote).toBe('The tomatoes are softer.');
+});
+
 it('derives allergens from the ingredients', () => {
   expect(compileWithSteps(['2 tbsp tahini'], [{}]).dietaryProfile.allergens).toEqual(['sesame']);
 });

@@ -92,5 +92,6 @@ export function compileRecipe(slug: string, data: unknown): Recipe {
       quickest: compileStrategy(quickest.steps, file.servings),
       dishSaver: compileStrategy(dishSaver.steps, file.servings),
     },
+    dishSaverNote: file.dishSaverNote,
   };
 }

@@ -58,6 +58,7 @@ export const recipeFileSchema = object({
   ingredients: textList.min(1).required(),
   substitutions: array(substitutionSchema),
   quickest: array(stepSchema).min(1).required(),
+  dishSaverNote: string(),
   dishSaver: array(stepSchema).min(1).required(),
 })
   .noUnknown()

@@ -129,6 +129,8 @@ export interface RecipeSummary {
   image: RecipeImage | null;
   sourceUrl: string | null;
   strategies: Record<StrategyName, StrategySummary>;
+  /** How the result of Dish Saver differs from that of Quickest, if it does. */
+  dishSaverNote?: string;
 }
 
 export interface Recipe extends RecipeSummary {

@@ -89,6 +89,11 @@ export function StrategySwitch({
           </Pressable>
         ))}
       </View>
+      {value === 'dishSaver' && recipe.dishSaverNote !== undefined && (
+        <Text variant="small" color="textSecondary">
+          {recipe.dishSaverNote}
+        </Text>
+      )}
       {!savesEquipment && (
         <Text variant="small" color="textSecondary">
           Dish Saver can save nothing here: no pan, board or bowl is free and safe to reuse.
