@@ -6,6 +6,7 @@ import { PinnedContent } from './font-scale.tsx';
 import { ScreenAccessory } from './screen-accessory.tsx';
 import { createThemedStyles } from './theme/create-themed-styles.ts';
 import { SPACING } from './theme/tokens.ts';
+import { ToastOutlet } from './toast/toast-outlet.tsx';
 
 /** Space kept below the caret for the rest of the focused field and its error. */
 const FIELD_CLEARANCE = 64;
@@ -60,19 +61,17 @@ export function Screen({
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
       <ScreenAccessory style={[styles.accessory, !footer && { paddingBottom: bottomInset }]} />
-      {footer && (
-        <KeyboardStickyView
-          offset={{ opened: bottomInset - SPACING.md }}
-          style={[styles.footer, { paddingBottom: bottomInset }]}
-        >
+      <KeyboardStickyView offset={{ opened: bottomInset - SPACING.md }} style={styles.footer}>
+        <ToastOutlet style={[styles.accessory, !footer && { paddingBottom: bottomInset }]} />
+        {footer && (
           <View
-            style={styles.footerContent}
+            style={[styles.footerContent, { marginBottom: bottomInset }]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             <PinnedContent>{footer}</PinnedContent>
           </View>
-        </KeyboardStickyView>
-      )}
+        )}
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { ScreenAccessory } from './screen-accessory.tsx';
 import { SectionHeader } from './section-header.tsx';
 import { createThemedStyles } from './theme/create-themed-styles.ts';
 import { SPACING } from './theme/tokens.ts';
+import { ToastOutlet } from './toast/toast-outlet.tsx';
 
 interface SheetProps {
   title: string;
@@ -67,6 +68,7 @@ export function Sheet({
         <View style={styles.fill}>{children}</View>
       )}
       <ScreenAccessory style={styles.footer} />
+      <ToastOutlet style={styles.footer} />
       {footer && (
         <View style={styles.footer}>
           <PinnedContent>{footer}</PinnedContent>

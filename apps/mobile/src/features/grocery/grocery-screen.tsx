@@ -13,7 +13,7 @@ export function GroceryScreen(): ReactElement {
   // `automaticOffset` measures on layout, when a native tab may not be in the window yet.
   const topOffset = useSafeAreaInsets().top;
   return (
-    <TabScreen>
+    <TabScreen hasToastOutlet={false}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={topOffset}

@@ -1,6 +1,5 @@
 import { useFonts } from 'expo-font';
-import { useSegments } from 'expo-router';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -18,18 +17,12 @@ export function RootLayout(): ReactElement | null {
       <SafeAreaProvider>
         <KeyboardProvider>
           <NavigationTheme>
-            <RouteToastProvider>
+            <ToastProvider>
               <RootStack />
-            </RouteToastProvider>
+            </ToastProvider>
           </NavigationTheme>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
-}
-
-/** A component of its own, so that a route change does not render `RootLayout` again. */
-function RouteToastProvider({ children }: PropsWithChildren): ReactElement {
-  const hasTabBar = useSegments().includes('(tabs)');
-  return <ToastProvider hasTabBar={hasTabBar}>{children}</ToastProvider>;
 }

@@ -1,10 +1,17 @@
 import { act, renderHook, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { ToastProvider, useShowToast } from './toast-provider.tsx';
-import type { Toast } from './toast-view.tsx';
+import { ToastProvider, useShowToast, type Toast } from './toast-provider.tsx';
+import { ToastView } from './toast-view.tsx';
 
 async function showToasts(...toasts: Toast[]) {
-  const { result } = await renderHook(useShowToast, { wrapper: ToastProvider });
+  const { result } = await renderHook(useShowToast, {
+    wrapper: ({ children }) => (
+      <ToastProvider>
+        {children}
+        <ToastView />
+      </ToastProvider>
+    ),
+  });
   for (const toast of toasts) await act(() => result.current(toast));
 }
 

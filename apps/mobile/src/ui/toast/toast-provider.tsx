@@ -7,24 +7,30 @@ import {
   type ReactElement,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { ToastView, type Toast } from './toast-view.tsx';
+import type { Action } from '../inline-action.tsx';
+import { useAnnouncement } from '../use-announcement.ts';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 /** A screen reader's user has to move the focus through the screen to reach the action. */
 const SCREEN_READER_DURATION_MS = 60_000;
 
-type ShowToast = (toast: Toast) => void;
+export interface Toast {
+  message: string;
+  action?: Action;
+}
+
+/** Null dismisses the current toast. */
+type ShowToast = (toast: Toast | null) => void;
 
 const ShowToastContext = createContext<ShowToast | null>(null);
+export const ToastContext = createContext<Toast | null>(null);
 
-/** Shows one toast at a time above `children`; a new toast replaces the current one. */
-export function ToastProvider({
-  hasTabBar = false,
-  children,
-}: PropsWithChildren<{ hasTabBar?: boolean }>): ReactElement {
+/** Holds one toast at a time, which a `ToastOutlet` shows. A new toast replaces the current one. */
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const [usesScreenReader, setUsesScreenReader] = useState(false);
+  useAnnouncement(toast?.message ?? null);
 
   useEffect(() => {
     if (toast?.action) void AccessibilityInfo.isScreenReaderEnabled().then(setUsesScreenReader);
@@ -42,15 +48,7 @@ export function ToastProvider({
 
   return (
     <ShowToastContext value={setToast}>
-      {children}
-      {toast && (
-        <ToastView
-          key={toast.message}
-          toast={toast}
-          hasTabBar={hasTabBar}
-          onDismiss={() => setToast(null)}
-        />
-      )}
+      <ToastContext value={toast}>{children}</ToastContext>
     </ShowToastContext>
   );
 }

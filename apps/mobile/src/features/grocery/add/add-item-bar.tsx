@@ -11,6 +11,7 @@ import { TextInput } from '../../../ui/text-input.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
+import { ToastOutlet } from '../../../ui/toast/toast-outlet.tsx';
 import { useAnnouncement } from '../../../ui/use-announcement.ts';
 import { RejectedInputBanner } from './rejected-input-banner.tsx';
 import { SuggestionChips } from './suggestion-chips.tsx';
@@ -28,6 +29,7 @@ export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
 
   return (
     <View style={styles.bar}>
+      <ToastOutlet />
       <PinnedContent>
         {text === '' && status}
         {text === '' && <RejectedInputBanner onRestore={restoreText} />}
