@@ -5,10 +5,10 @@ props: [fork, cilantro]
 layers:
   - { heap: { french-fry: 1 }, at: [-160, 140], radius: [200, 175] }
   - { heap: { rice: 1 }, at: [-115, -190], radius: [185, 150] }
-  - { pour: soy, at: [110, 40], radius: [225, 260] }
-  - { heap: { beef-strip: 1 }, at: [110, 35], radius: [230, 275], coat: brown-sauce }
+  - { pour: teriyaki, at: [110, 40], radius: [205, 240] }
+  - { heap: { beef-strip: 4, french-fry: 1 }, at: [110, 35], radius: [230, 275], immersion: 0 }
   - {
-      scatter: { red-onion-sliver: 9, tomato-wedge: 6, french-fry: 3 },
+      scatter: { red-onion-sliver: 9, tomato-wedge: 5, beef-strip: 5 },
       at: [110, 35],
       radius: [235, 280],
       scale: 0.9,

@@ -10,13 +10,12 @@ layers:
       - { place: skewer, scale: 1.3 }
       - {
           row: beef-strip,
-          count: 14,
+          count: 11,
           at: [-270, 0],
           to: [270, 0],
           angle: 85,
           scale: 0.76,
-          color: 0xdc8438,
-          sear: 0.62,
+          sear: 0.12,
         }
       - { scatter: { crushed-peanut: 44 }, radius: [290, 45] }
   - { scatter: { red-onion-ring: 4 }, at: [270, 190], radius: [120, 80] }

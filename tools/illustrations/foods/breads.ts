@@ -1,14 +1,6 @@
 import type { Food, FoodFamily, Texel } from '../pieces/food.ts';
 import { brownColor, paintBlisters, paintGrillMarks } from '../pieces/patterns.ts';
-import {
-  BOX,
-  CAPSULE,
-  ELLIPSE,
-  HALF_DISC,
-  TEARDROP,
-  TRIANGLE,
-  type Shape,
-} from '../pieces/shapes.ts';
+import { BOX, CAPSULE, ELLIPSE, TEARDROP, TRIANGLE, type Shape } from '../pieces/shapes.ts';
 import { CUBE } from '../pieces/solids.ts';
 import { mixColors, tintColor, type Color } from '../raster/color.ts';
 import { getStripe, smoothstep } from '../raster/math.ts';

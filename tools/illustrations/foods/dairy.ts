@@ -101,14 +101,17 @@ export const DAIRY = {
   'shredded-cheddar': { ...defineStrip(62, 10, [0xfec440, 0xf8a424]), material: 'smooth' },
   'melted-mozzarella': {
     shape: ELLIPSE,
-    size: [140, 122, 13],
-    colors: FRESH_CHEESE,
+    size: [150, 128, 7],
+    colors: [0xfff8dc, 0xfdeab0],
     material: 'skin',
-    bevel: 20,
-    wobble: 0.2,
+    bevel: 26,
+    wobble: 0.16,
     paint: ({ x, y, mottle, grain }, color) =>
-      brownColor(color, 0.08 + 0.2 * grain + 0.9 * getDots(x / 40 + mottle, y / 40 + grain, 0.7)),
-    emboss: ({ mottle }) => 6 + 2 * mottle,
+      brownColor(
+        color,
+        0.1 + 0.25 * grain + 0.85 * getDots(x / 44 + 0.3 * mottle, y / 44 + 0.2 * grain, 0.9),
+      ),
+    emboss: ({ mottle }) => 3 + 2 * mottle,
   },
   halloumi: {
     shape: BOX,

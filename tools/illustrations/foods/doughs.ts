@@ -107,7 +107,7 @@ export const DOUGHS = {
   },
   'grilled-cheese': {
     shape: TRIANGLE,
-    size: [250, 440, 54],
+    size: [270, 440, 54],
     colors: ENRICHED_DOUGH,
     material: 'porous',
     bevel: 10,
@@ -121,6 +121,6 @@ export const DOUGHS = {
       );
       return mixColors(cutFace, brownColor(color, browning), smoothstep(-0.67, -0.63, u));
     },
-    emboss: ({ u }) => -20 * smoothstep(-0.64, -1, u),
+    emboss: ({ u }) => -10 * smoothstep(-0.62, -0.7, u),
   },
 } satisfies FoodFamily;

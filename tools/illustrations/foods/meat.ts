@@ -1,7 +1,7 @@
-import type { FoodFamily, Texel } from '../pieces/food.ts';
+import type { FoodFamily } from '../pieces/food.ts';
 import {
   defineCutFace,
-  defineFatCap,
+  defineChop,
   embossCreases,
   paintSearedRim,
 } from '../pieces/meat-patterns.ts';
@@ -11,8 +11,8 @@ import { createClusterShape, CUBE } from '../pieces/solids.ts';
 import { mixColors, type Color } from '../raster/color.ts';
 import { smoothstep } from '../raster/math.ts';
 
-const BROWNED_BEEF: [Color, Color] = [0xac7044, 0x784226];
-const BEEF_CRUST: [Color, Color] = [0x8a4820, 0x3a1a0c];
+const BROWNED_BEEF: [Color, Color] = [0xb87844, 0x804424];
+const BEEF_CRUST: [Color, Color] = [0x9c4e1e, 0x42190a];
 const COOKED_BEEF: Color = 0xb98462;
 const BROWNED_PORK: [Color, Color] = [0xdda565, 0xbd7a40];
 
@@ -90,26 +90,25 @@ export const MEAT = {
   'beef-strip': {
     shape: POLYGON,
     size: [175, 76, 26],
-    colors: [0xd08a68, 0xb06c4c],
+    colors: [0xdc8c68, 0xc06c48],
     material: 'carved',
     bevel: 9,
     bend: 18,
     wobble: 0.18,
-    ...defineCutFace(BEEF_CRUST, 0xa06a44, -0.05),
+    ...defineCutFace(BEEF_CRUST, 0xac6838, 0),
   },
   'beef-cube': {
     shape: CUBE,
     size: [112, 102, 56],
-    colors: [0xbc7c54, 0x8c5030],
-    material: 'meat',
+    colors: [0xdc8c68, 0xc06c48],
+    material: 'carved',
     wobble: 0.08,
-    sear: 0.8,
-    emboss: embossCreases,
+    ...defineCutFace(BEEF_CRUST, 0xb87444, -0.25),
   },
   'shaved-beef': {
     shape: POLYGON,
     size: [160, 74, 18],
-    colors: [0xc48c5c, 0x8c5230],
+    colors: [0xcc8c50, 0x92502a],
     material: 'meat',
     bevel: 6,
     bend: 26,
@@ -120,21 +119,21 @@ export const MEAT = {
   'pork-chop': {
     shape: TEARDROP,
     size: [350, 255, 48],
-    colors: [0xeab878, 0xd09452],
+    colors: [0xf0b868, 0xd48e44],
     material: 'carved',
     bevel: 14,
     bend: 26,
     specks: 0x33200e,
-    ...defineFatCap(28),
+    ...defineChop(0.66),
   },
   'lamb-chop': {
     shape: TEARDROP,
     size: [250, 180, 54],
-    colors: [0xa85c44, 0x743424],
+    colors: [0xd49464, 0xa05a38],
     material: 'carved',
     bevel: 13,
     bend: 24,
-    ...defineFatCap(26),
+    ...defineChop(0.84),
   },
   'rib-bone': {
     shape: CAPSULE,

@@ -119,8 +119,8 @@ export const POULTRY = {
     ...defineCutFace([0xeca844, 0x9c4814], 0xf4dcae, 0.15),
   },
   'chicken-tender': {
-    shape: TEARDROP,
-    size: [330, 112, 48],
+    shape: CAPSULE,
+    size: [320, 104, 48],
     colors: BREADING,
     material: 'breaded',
     bevel: 36,

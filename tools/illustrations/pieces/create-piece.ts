@@ -36,7 +36,8 @@ function finishColor(
   if (coat !== undefined) {
     // Sauce runs off the high points and gathers low down.
     const coverage = 1.02 - 0.56 * profile - 0.42 * mottle - 0.34 * grain;
-    color = coatColor(color, coat, coverage);
+    const { coatOpacity = 1 }: Material = MATERIALS[food.material];
+    color = coatColor(color, coat, coatOpacity * coverage);
   }
   if (food.sear) {
     const panContact = 0.25 + 0.75 * smoothstep(0.45, 0.95, profile);
@@ -49,19 +50,19 @@ function finishColor(
   return mixColors(color, food.specks, 3 * getDots(x / 10 + 0.5 * grain, y / 10 + mottle, 0.36));
 }
 
-/** Covers the middle of a piece with an opaque sauce. `smoothHeight` excludes the piece's relief. */
+/** Covers the middle of a piece with a thick sauce. `smoothHeight` excludes the piece's relief. */
 function applyTopping(
   surface: Surface,
   texel: Texel,
   topping: Color,
   smoothHeight: number,
 ): Surface {
-  const inset = 0.7 + 0.42 * texel.mottle - getLength(texel.u, texel.v);
+  const inset = 0.82 + 0.3 * texel.mottle - getLength(texel.u - 0.15, texel.v - 0.15);
   if (inset <= 0) return surface;
   const depth = getDomeHeight(inset / 0.2);
   return {
-    color: coatColor(surface.color, topping, depth * (0.92 - 0.14 * texel.grain)),
-    height: lerp(surface.height, smoothHeight + TOPPING_DEPTH + 4 * texel.mottle, 0.85 * depth),
+    color: coatColor(surface.color, topping, depth * (0.9 - 0.22 * texel.grain)),
+    height: lerp(surface.height, smoothHeight + TOPPING_DEPTH + 5 * texel.mottle, 0.65 * depth),
     gloss: COATED_GLOSS,
   };
 }

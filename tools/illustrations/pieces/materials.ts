@@ -7,6 +7,8 @@ export interface Material {
   stretch?: number;
   /** Folds the noise into rounded lumps with sharp creases. */
   isLumpy?: boolean;
+  /** Opacity of a coat of sauce, 1 by default. A lower value keeps the sear visible. */
+  coatOpacity?: number;
 }
 
 export const MATERIALS = {
@@ -17,8 +19,8 @@ export const MATERIALS = {
   juicy: { gloss: 0.8, bumpHeight: 0.9, bumpSize: 10 },
   sliced: { gloss: 0.6, bumpHeight: 0.35, bumpSize: 8 },
   roasted: { gloss: 0.6, bumpHeight: 1.6, bumpSize: 18 },
-  meat: { gloss: 0.93, bumpHeight: 2.2, bumpSize: 19, stretch: 1.6 },
-  carved: { gloss: 0.92, bumpHeight: 1.1, bumpSize: 13 },
+  meat: { gloss: 0.93, bumpHeight: 2.4, bumpSize: 18, stretch: 1.6, coatOpacity: 0.7 },
+  carved: { gloss: 0.96, bumpHeight: 1.3, bumpSize: 14, coatOpacity: 0.6 },
   fibrous: { gloss: 0.75, bumpHeight: 1.8, bumpSize: 8, stretch: 6 },
   ground: { gloss: 0.88, bumpHeight: 3, bumpSize: 22, isLumpy: true },
   breaded: { gloss: 0.4, bumpHeight: 2.6, bumpSize: 14, isLumpy: true },

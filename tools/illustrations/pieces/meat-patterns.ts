@@ -4,6 +4,8 @@ import { getNoise } from '../raster/noise.ts';
 import type { Food, Texel } from './food.ts';
 import { brownColor } from './patterns.ts';
 
+const FAT_CAP_WIDTH = 29;
+
 /** Returns 1 in the creases between muscle bundles, which run diagonally across a piece. */
 export function getCreases({ x, y, mottle }: Texel): number {
   const noise = getNoise((x + 0.6 * y) / 30 + 0.35 * mottle, (y - 0.6 * x) / 130);
@@ -11,7 +13,7 @@ export function getCreases({ x, y, mottle }: Texel): number {
 }
 
 export function embossCreases(texel: Texel): number {
-  return 2.5 * texel.mottle - 2.2 * getCreases(texel);
+  return 4.5 * texel.mottle - 2.8 * getCreases(texel);
 }
 
 /** Browns the rim, where meat caramelizes first. */
@@ -49,16 +51,16 @@ export function defineCutFace(
 }
 
 /** Defines a chop: a seared eye of meat, with a seam and a cap of rendered fat along its +y edge. */
-export function defineFatCap(capWidth: number): Pick<Food, 'paint' | 'emboss'> {
+export function defineChop(sear: number): Pick<Food, 'paint' | 'emboss'> {
   const getSeamDistance = ({ v, u, inset, mottle }: Texel): number =>
-    inset - capWidth * smoothstep(-0.5, 0.4, v + 0.5 * u) + 5 * mottle;
+    inset - FAT_CAP_WIDTH * smoothstep(-0.5, 0.4, v + 0.5 * u) + 5 * mottle + 5;
   return {
     paint: (texel, color) => {
       const { mottle, grain } = texel;
       const distance = getSeamDistance(texel);
-      const crust = 0.62 + 0.75 * mottle + 0.3 * grain + 0.55 * smoothstep(26, 0, distance);
-      const meat = mixColors(color, brownColor(color, crust), 1 - 0.6 * getCreases(texel));
-      const fat = brownColor(0xf8dca4, 0.42 + 0.45 * mottle + 0.3 * grain);
+      const crust = sear + 0.8 * mottle + 0.35 * grain + 0.45 * smoothstep(26, 0, distance);
+      const meat = mixColors(color, brownColor(color, crust), 0.95 - 0.5 * getCreases(texel));
+      const fat = brownColor(0xf4d098, 0.56 + 0.4 * mottle + 0.2 * grain);
       return mixColors(meat, fat, smoothstep(2, -4, distance));
     },
     emboss: (texel) =>
