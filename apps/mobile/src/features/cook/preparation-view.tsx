@@ -1,10 +1,12 @@
 import { getSteps, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import { listHandTools } from '@weeknight/core/recipes/hand-tools.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
+import { RiceAlternatives } from '../../ui/recipes/rice-alternatives.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
@@ -21,7 +23,10 @@ export function PreparationView({ session }: { session: CookSession }): ReactEle
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const { recipe, strategy } = session;
-  const equipmentNames = [...new Set(getSteps(session).flatMap((step) => step.equipment))];
+  const steps = getSteps(session);
+  const equipmentNames = [
+    ...new Set([...steps.flatMap((step) => step.equipment), ...listHandTools(steps)]),
+  ];
 
   return (
     <ScrollView indicatorStyle="white" contentContainerStyle={styles.content}>
@@ -56,6 +61,7 @@ export function PreparationView({ session }: { session: CookSession }): ReactEle
       <View style={styles.section}>
         <SectionHeader title="Ingredients" size="small" />
         <IngredientChecklist session={session} />
+        <RiceAlternatives request={session} />
       </View>
       <ListGroup>
         <ReadAloudRow />
