@@ -3,6 +3,7 @@ import { scaleStrategy } from '@weeknight/core/recipes/scale-strategy.ts';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { useMemo, type ReactElement } from 'react';
 import { Banner } from '../../ui/banner.tsx';
+import { RiceAlternatives } from '../../ui/recipes/rice-alternatives.tsx';
 import { FlavorCard } from './flavor-card.tsx';
 import { ImportActions } from './import-actions.tsx';
 import { IngredientList } from './ingredient-list.tsx';
@@ -38,6 +39,7 @@ export function RecipeBody({
     <>
       {hasSteps && <StrategySwitch recipe={recipe} selection={selection} strategies={strategies} />}
       <IngredientList recipe={recipe} selection={selection} />
+      <RiceAlternatives request={{ recipe, strategyName, servings }} />
       {hasSteps && (
         <TimelineCard strategy={strategy} tone={tone} isEstimate={recipe.source === 'import'} />
       )}

@@ -25,7 +25,6 @@ export function RiceAlternatives({ request }: { request: RiceRequest }): ReactEl
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     gap: SPACING.xs,
-    marginTop: SPACING.sm,
     padding: 14,
     borderRadius: RADII.control,
     backgroundColor: colors.fill,
