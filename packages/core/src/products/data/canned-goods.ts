@@ -19,6 +19,7 @@ export const CANNED_GOODS: ProductGroup[] = [
       'artichoke hearts': { can: 397, cup: 260 },
       'tuna, oil-packed tuna, canned salmon, canned clams': { can: 142, cup: 200 },
       sardines: { can: 106 },
+      spam: { can: 341, slice: 43 },
       'cream of chicken soup, cream of mushroom soup, tomato soup': { can: 298, cup: 250 },
     },
   },

@@ -54,7 +54,7 @@ export const MEATS: ProductGroup[] = [
   {
     shelfLifeDays: 2,
     foods: {
-      'fish, white fish, salmon, cod, haddock, halibut': { count: 170, fillet: 170 },
+      'fish, white fish, salmon, cod, black cod, haddock, halibut': { count: 170, fillet: 170 },
       'tilapia, catfish, trout, snapper, sea bass, mahi-mahi': { count: 170, fillet: 170 },
       'tuna steaks, swordfish': { count: 170 },
       shrimp: { count: 15, cup: 145 },
