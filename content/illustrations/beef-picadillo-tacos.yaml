@@ -15,4 +15,4 @@ layers:
           scale: 0.6,
         }
       - { scatter: { pea: 12, jalapeno: 2 }, at: [0, -68], radius: [190, 50], scale: 0.85 }
-      - { place: taco-front, at: [0, 46] }
+      - { place: taco-front, at: [0, 62], scale: 0.97 }

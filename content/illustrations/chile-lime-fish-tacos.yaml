@@ -24,6 +24,6 @@ layers:
           sear: 0.45,
         }
       - { scatter: { radish: 2, jalapeno: 3 }, at: [0, -68], radius: [190, 50], scale: 0.7 }
-      - { place: taco-front, at: [0, 46] }
+      - { place: taco-front, at: [0, 62], scale: 0.97 }
   - { place: lime-wedge, at: [-315, 70], angle: 80 }
   - { place: lime-wedge, at: [315, -60], angle: 260 }

@@ -22,4 +22,4 @@ layers:
           scale: 0.8,
         }
       - { scatter: { crumbled-cheese: 14 }, at: [0, -68], radius: [190, 50], scale: 0.45 }
-      - { place: taco-front, at: [0, 46], color: 0xfdf0d0 }
+      - { place: taco-front, at: [0, 62], scale: 0.97, color: 0xfdf0d0 }

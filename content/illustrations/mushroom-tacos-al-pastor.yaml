@@ -21,5 +21,5 @@ layers:
           radius: [190, 50],
           scale: 0.85,
         }
-      - { place: taco-front, at: [0, 46] }
+      - { place: taco-front, at: [0, 62], scale: 0.97 }
   - { heap: { pineapple: 1 }, at: [-255, -150], radius: 85 }

@@ -18,6 +18,6 @@ layers:
       - { row: avocado-slice, count: 2, at: [-70, -100], to: [80, -96], scale: 0.65 }
       - { scatter: { pickled-onion: 6 }, at: [0, -68], radius: [190, 50], scale: 0.8 }
       - { scatter: { cilantro: 3, chopped-herbs: 14 }, at: [0, -68], radius: [190, 50], scale: 0.8 }
-      - { place: taco-front, at: [0, 46] }
+      - { place: taco-front, at: [0, 62], scale: 0.97 }
   - { place: lime-wedge, at: [-245, 225], angle: 45 }
   - { place: lime-wedge, at: [270, -185], angle: 235 }

@@ -14,13 +14,17 @@ import { layerSchema } from './layer-schema.ts';
 
 const color = createNameField(PALETTE).required();
 
+export const backdropSchema = object({ color, texture: createNameField(TEXTURES).required() })
+  .required()
+  .noUnknown();
+
+export const napkinSchema = object({ color, pattern: createNameField(NAPKIN_PATTERNS).required() })
+  .required()
+  .noUnknown();
+
 const compositionSchema = object({
-  backdrop: object({ color, texture: createNameField(TEXTURES).required() })
-    .required()
-    .noUnknown(),
-  napkin: object({ color, pattern: createNameField(NAPKIN_PATTERNS).required() })
-    .required()
-    .noUnknown(),
+  backdrop: backdropSchema,
+  napkin: napkinSchema,
   vessel: object({
     type: createNameField(VESSELS).required(),
     color,

@@ -1,3 +1,5 @@
+import { STATIONERY } from '../table/stationery.ts';
+import { TABLEWARE } from '../table/tableware.ts';
 import { UTENSILS } from '../table/utensils.ts';
 import { ALLIUMS } from './alliums.ts';
 import { BREADS } from './breads.ts';
@@ -46,6 +48,8 @@ export const FOODS = {
   ...SHELLFISH,
   ...TORTILLAS,
   ...VEGETABLES,
+  ...STATIONERY,
+  ...TABLEWARE,
   ...UTENSILS,
 };
 

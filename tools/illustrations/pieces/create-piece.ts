@@ -74,7 +74,7 @@ export function createPiece(
   { coat, topping }: SauceColors = {},
 ): Piece {
   const [length, width, thickness] = food.size;
-  const aspect = random(0.95, 1.05);
+  const aspect = food.isManufactured ? 1 : random(0.95, 1.05);
   const [radiusX, radiusY] = [(length * aspect) / 2, width / aspect / 2];
   const { getInset, getProfile } = food.shape({ radiusX, radiusY }, random);
   const material: Material = MATERIALS[food.material];
@@ -90,6 +90,7 @@ export function createPiece(
     radiusX: radiusX + 0.7 * wobble,
     radiusY: radiusY + 0.7 * wobble + Math.abs(bend) / 2,
     thickness,
+    isLevel: food.isManufactured,
     getSurface: (localX, localY) => {
       const [noiseX, noiseY] = [localX + seedX, localY + seedY];
       const bendOffset = bend * ((localX * localX) / (radiusX * radiusX) - 0.5);

@@ -28,6 +28,8 @@ export interface Food {
   bevel?: number;
   /** Irregularity of the outline, as a fraction of the width. */
   wobble?: number;
+  /** Keeps the exact proportions of `size`, and rests level on the highest point below it. */
+  isManufactured?: boolean;
   /** Sideways offset of both ends, in scene units. */
   bend?: number;
   /** Browning, from 0 (none) to 1 (charred). */

@@ -13,6 +13,7 @@ export interface Material {
 
 export const MATERIALS = {
   polished: { gloss: 0.9, bumpHeight: 0, bumpSize: 60 },
+  matte: { gloss: 0.2, bumpHeight: 0, bumpSize: 60 },
   skin: { gloss: 0.95, bumpHeight: 0.7, bumpSize: 30 },
   blistered: { gloss: 0.9, bumpHeight: 2.2, bumpSize: 20, stretch: 1.8 },
   smooth: { gloss: 0.6, bumpHeight: 0.4, bumpSize: 24 },

@@ -6,6 +6,8 @@ import { mergeSurface } from './merge-surface.ts';
 /** One rigid object in local coordinates, with heights measured from its underside. */
 export interface Piece extends Extent {
   thickness: number;
+  /** Prevents the piece from tilting and from sinking into its support. */
+  isLevel?: boolean;
   getSurface: (x: number, y: number) => Surface | undefined;
 }
 
@@ -61,7 +63,9 @@ function fitSupportPlane(probes: Probe[], maxSlope: number, tolerance: number): 
 export function drawPiece(canvas: Canvas, piece: Piece, transform: Transform, immersion = 0): void {
   const probes = probeFootprint(canvas, piece, transform);
   const thickness = piece.thickness * transform.scale;
-  const plane = fitSupportPlane(probes, MAX_SLOPE * transform.scale, 0.75 * thickness + 2.5);
+  const plane = piece.isLevel
+    ? fitSupportPlane(probes, 0, 0)
+    : fitSupportPlane(probes, MAX_SLOPE * transform.scale, 0.75 * thickness + 2.5);
   const liquidFraction = getMean(probes, ({ isLiquid }) => Number(isLiquid));
   const baseHeight = plane.height - thickness * immersion * liquidFraction;
   forEachPixel(canvas, transform, piece, (index, x, y) => {

@@ -3,6 +3,7 @@ import { CAPSULE, ELLIPSE, getEllipseInset, type Shape } from '../pieces/shapes.
 import { mixColors } from '../raster/color.ts';
 import { getStripe, smoothMin, smoothstep } from '../raster/math.ts';
 
+const KNIFE_BLADE = { radiusX: 142, radiusY: 44 };
 const SPOON_BOWL = { radiusX: 66, radiusY: 45 };
 const SPOON_BOWL_X = 190;
 
@@ -15,6 +16,13 @@ const FORK: Shape = ({ radiusX }) => ({
     const headInset = Math.min(34 * smoothstep(60, 140, x) - Math.abs(y), 0.96 * radiusX - x);
     if (x < 160) return Math.max(headInset, getHandleInset(x, y, radiusX));
     return Math.min(headInset, 5 - 8 * getStripe(y, 19, 9) - (x - 160) / 40);
+  },
+});
+
+const KNIFE: Shape = ({ radiusX }) => ({
+  getInset: (x, y) => {
+    const bladeInset = Math.min(getEllipseInset(KNIFE_BLADE, x - 120, y + 6), y + 9);
+    return Math.max(bladeInset, getHandleInset(x, y, radiusX));
   },
 });
 
@@ -40,6 +48,7 @@ const BRASS = {
 /** Utensils are drawn like pieces of food, so that compositions can place them in any layer. */
 export const UTENSILS = {
   fork: { ...BRASS, shape: FORK },
+  knife: { ...BRASS, shape: KNIFE },
   spoon: {
     ...BRASS,
     shape: SPOON,
