@@ -1,4 +1,4 @@
-import type { Food, FoodFamily, Texel } from '../pieces/food.ts';
+import type { FoodFamily, Texel } from '../pieces/food.ts';
 import { getBoxInset, type Shape } from '../pieces/shapes.ts';
 import { mixColors, type Color } from '../raster/color.ts';
 import { getDomeHeight, getLength, getStripe } from '../raster/math.ts';

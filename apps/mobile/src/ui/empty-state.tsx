@@ -10,7 +10,7 @@ interface EmptyStateProps {
   message: string;
   icon?: LucideIcon;
   tone?: Tone;
-  /** A picture in place of `icon`, such as `DishFan`. */
+  /** An image in place of `icon`, such as a `Scene`. */
   illustration?: ReactNode;
   /** Buttons, the main action first. */
   children?: ReactNode;

@@ -9,7 +9,7 @@ import { Card } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
@@ -45,7 +45,7 @@ export function ArchiveProgressScreen({
         />
       )}
       <EmptyState
-        illustration={<DishFan names={['salmon', 'spaghetti', 'curry']} />}
+        illustration={<Scene name="recipeTransfer" />}
         title="Moving your recipes in"
         message={
           isUploading

@@ -12,7 +12,7 @@ import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { openPaywall } from '../paywall/open-paywall.ts';
@@ -76,7 +76,7 @@ export function ChooseFileScreen({
       ) : (
         <>
           <View style={styles.illustration}>
-            <DishFan names={['salmon', 'spaghetti', 'curry']} />
+            <Scene name="recipeBox" />
           </View>
           <LargeTitle
             title="Bring your recipes"

@@ -9,7 +9,7 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 import { CollectionActions } from './collection-actions.tsx';
@@ -69,7 +69,7 @@ function CollectionDetail({ collection }: { collection: ResolvedCollection }): R
         }
         emptyState={
           <EmptyState
-            illustration={<DishFan />}
+            illustration={<Scene name="bookmark" />}
             title="Nothing here yet"
             message="Add dinners below, or tap the bookmark on any recipe."
           />

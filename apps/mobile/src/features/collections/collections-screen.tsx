@@ -17,7 +17,7 @@ import { GridSkeleton } from '../../ui/grid-skeleton.tsx';
 import { GridCell, useColumnCount } from '../../ui/grid.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { DownloadError } from '../browse/download-error.tsx';
@@ -104,7 +104,7 @@ function NoCollections(): ReactElement {
       <PendingImports />
       <View style={styles.emptyContent}>
         <EmptyState
-          illustration={<DishFan names={['spaghetti', 'salmon', 'tacos']} />}
+          illustration={<Scene name="cookbook" />}
           title="Keep the ones you love"
           message="Gather favorites, dinners to try and recipes from around the web."
         >

@@ -14,7 +14,7 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
@@ -125,7 +125,7 @@ function NoImportedRecipes(): ReactElement {
     >
       <LargeTitle eyebrow="Your own recipes" title="Imported" />
       <EmptyState
-        illustration={<DishFan names={['tacos', 'linguine', 'curry']} />}
+        illustration={<Scene name="recipeImport" />}
         title="Bring your own recipes"
         message="Share a post, a video or a blog to Weeknight, and get clean steps with timers."
       />

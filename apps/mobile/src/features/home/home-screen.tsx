@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { ResumeCookingCard } from '../cook/resume-cooking-card.tsx';
@@ -41,7 +41,7 @@ function HomeContent({ plan, selection }: { plan: Plan; selection: DateSelection
   if (plan.groups.length === 0) {
     return (
       <EmptyState
-        illustration={<DishFan />}
+        illustration={<Scene name="firstMeal" />}
         title="Plan your first dinner"
         message="Pick something that takes 30 minutes or less. We’ll write the grocery list."
       >

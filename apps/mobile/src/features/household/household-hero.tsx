@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 
-/** A heading under a smaller `DishFan`, which leaves room for the content below it. */
+/** A heading under a smaller `Scene`, which leaves room for the content below it. */
 export function HouseholdHero({
   title,
   message,
@@ -17,7 +17,7 @@ export function HouseholdHero({
       message={message}
       illustration={
         <View style={styles.illustration}>
-          <DishFan names={['salmon', 'tacos', 'curry']} />
+          <Scene name="sharedPizza" />
         </View>
       }
     />

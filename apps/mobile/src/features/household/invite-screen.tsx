@@ -10,7 +10,7 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import type { Action } from '../../ui/inline-action.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { HouseholdBenefits } from './household-benefits.tsx';
 import { HouseholdHero } from './household-hero.tsx';
@@ -42,7 +42,7 @@ export function InviteScreen(): ReactElement {
   if (household.inviteCode === inviteCode) {
     return (
       <MessageScreen
-        illustration={<DishFan />}
+        illustration={<Scene name="sharedTable" />}
         title={`You’re in ${household.name}`}
         message="You share one plan and one grocery list, live on every phone."
         action={{ label: 'See this week', onPress: () => router.dismissTo('/') }}

@@ -10,7 +10,7 @@ import { Card } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { describeSubscription } from '../subscription/describe-subscription.ts';
@@ -51,7 +51,7 @@ export function AccessGrantedScreen({ destination }: { destination?: string }): 
         </>
       }
     >
-      <EmptyState illustration={<DishFan />} title={title} message={message} />
+      <EmptyState illustration={<Scene name="celebration" />} title={title} message={message} />
       <Card>
         <BenefitList destination={destination} />
       </Card>

@@ -11,7 +11,7 @@ import { IconCircle } from '../../ui/icon-circle.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 
 const EXPLANATIONS = [
@@ -56,7 +56,7 @@ export function PermissionStep({ onContinue }: { onContinue: () => Promise<void>
       }
     >
       <View style={styles.illustration}>
-        <DishFan names={['tacos', 'salmon', 'spaghetti']} />
+        <Scene name="calendar" />
       </View>
       <LargeTitle
         title="Dinners that fit your calendar"

@@ -5,7 +5,7 @@ import { useClient, useClientState } from '../../hooks/use-client.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { DownloadError } from '../browse/download-error.tsx';
 import { RecipeSkeleton } from './recipe-skeleton.tsx';
@@ -50,7 +50,7 @@ function MissingRecipeMessage({ recipeId }: { recipeId: string }): ReactElement 
   }
   return (
     <EmptyState
-      illustration={<DishFan />}
+      illustration={<Scene name="missingPage" />}
       title="Recipe not found"
       message="It may belong to another household, or have left the library."
     >

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-provider.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 
 export function UpdateRequiredScreen(): ReactElement {
@@ -10,7 +10,7 @@ export function UpdateRequiredScreen(): ReactElement {
   return (
     <Screen>
       <EmptyState
-        illustration={<DishFan names={['spaghetti', 'salmon', 'curry']} />}
+        illustration={<Scene name="timer" />}
         title="Time for an update"
         message="This version of Weeknight is no longer supported. Your plan and grocery list will be waiting in the new one."
       >

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import type { Action } from '../../ui/inline-action.tsx';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useTheme } from '../../ui/theme/use-theme.ts';
 
@@ -28,7 +28,7 @@ export function LinkStatusScreen({
     return (
       <Screen>
         <EmptyState
-          illustration={<DishFan />}
+          illustration={<Scene name="signIn" />}
           title={progressTitle}
           message="This only takes a moment."
         >

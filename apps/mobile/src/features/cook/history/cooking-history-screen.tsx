@@ -7,7 +7,7 @@ import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { LargeTitle } from '../../../ui/large-title.tsx';
 import { NavigationHeader } from '../../../ui/navigation-header.tsx';
-import { DishFan } from '../../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../../ui/scene.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 import { CookingRecordRow } from './cooking-record-row.tsx';
@@ -24,7 +24,7 @@ export function CookingHistoryScreen(): ReactElement {
       <Screen header={<NavigationHeader />}>
         <LargeTitle title="Cooking history" />
         <EmptyState
-          illustration={<DishFan />}
+          illustration={<Scene name="cleanPan" />}
           title="Nothing cooked yet"
           message="Every dinner that you mark cooked shows up here, ready to make again."
         >

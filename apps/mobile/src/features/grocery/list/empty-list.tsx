@@ -7,7 +7,7 @@ import { useIsOnline } from '../../../hooks/use-is-online.ts';
 import { useRefreshControl } from '../../../hooks/use-refresh-control.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
-import { DishFan } from '../../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../../ui/scene.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 import { ConnectionError } from '../../shell/connection-error.tsx';
 import { useGroceryList } from '../use-grocery-list.ts';
@@ -53,7 +53,7 @@ function NoItemsState(): ReactElement {
     <EmptyState
       title={isFirstUse ? 'A list that writes itself' : 'Your list is empty'}
       message="Plan a dinner and what it needs shows up here. Type anything else below."
-      illustration={isFirstUse && <DishFan names={['tacos', 'salmon', 'spaghetti']} />}
+      illustration={isFirstUse && <Scene name="groceryList" />}
       icon={isFirstUse ? undefined : ShoppingBasket}
       tone="success"
     >
