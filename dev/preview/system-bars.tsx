@@ -8,12 +8,14 @@ import type { ReactElement } from 'react';
 
 /** Short, so that the status bar follows a change of the fake clock. */
 const CLOCK_INTERVAL_MS = 250;
+/** The routes that are dark in either color scheme. */
+const DARK_ROUTE_PATTERN = /^\/(cook|calibration)\b/;
 
 export function SystemBars(): ReactElement {
   const NetworkIcon = useIsOnline() ? Wifi : WifiOff;
   const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
   return (
-    <div aria-hidden>
+    <div aria-hidden data-dark={DARK_ROUTE_PATTERN.test(location.pathname)}>
       <div className="status-bar">
         <time>{format(currentTime, 'h:mm')}</time>
         <NetworkIcon size={18} color="currentColor" strokeWidth={2.4} />

@@ -24,7 +24,7 @@ body > div[style*='safe-area-inset'] {
 }
 
 /* Yoga, unlike CSS, lets a text shrink below its longest word. */
-:where(#root [dir='auto']) {
+:where(#root [dir='auto'], #root input) {
   min-width: 0;
 }
 
@@ -39,7 +39,7 @@ body > div[style*='safe-area-inset'] {
   color: var(--textPrimary);
   pointer-events: none;
 
-  :root:has([data-testid='dark-screen']) & {
+  [data-dark='true'] > & {
     color: white;
   }
 }

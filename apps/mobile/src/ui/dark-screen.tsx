@@ -11,9 +11,7 @@ export function DarkScreen({ children }: PropsWithChildren): ReactElement {
   return (
     <ColorSchemeOverride value="dark">
       {isFocused && <StatusBar style="light" />}
-      <View testID="dark-screen" style={styles.screen}>
-        {children}
-      </View>
+      <View style={styles.screen}>{children}</View>
     </ColorSchemeOverride>
   );
 }

@@ -52,5 +52,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.fill,
   },
-  input: { flex: 1, minWidth: 0, minHeight: 46, padding: SPACING.sm },
+  input: { flex: 1, minHeight: 46, padding: SPACING.sm },
 }));

@@ -32,18 +32,25 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+function isSoldInPlural(foodKey: string): boolean {
+  return inflectName(foodKey, 1) !== foodKey;
+}
+
 /** Names the food in the number in which it is sold: "Tomatoes" for a recipe's "1 tomato". */
 export function formatFoodName({ name, food, foodKey, needs }: FoodDemand): string {
   const isRecipeName = name === food.name && needs.length > 0;
-  const isSoldInPlural = inflectName(foodKey, 1) !== foodKey;
   const isCounted = needs[0]?.ingredient.unit === null;
-  return capitalizeText(isRecipeName && isSoldInPlural && isCounted ? inflectName(name, 2) : name);
+  return capitalizeText(
+    isRecipeName && isSoldInPlural(foodKey) && isCounted ? inflectName(name, 2) : name,
+  );
 }
 
 function formatName(item: GroceryItem): string {
   const { name, food, amount, isAmountTyped } = item;
-  const isDerivedCount = amount?.unit === null && !isAmountTyped && name === food.name;
-  return isDerivedCount ? capitalizeText(inflectName(name, amount.quantity)) : formatFoodName(item);
+  if (amount?.unit !== null || name !== food.name) return formatFoodName(item);
+  // A typed count may be of packages, as in "2 milk" and "1 paper towels".
+  const countsPieces = !isAmountTyped || (amount.quantity > 1 && isSoldInPlural(food.foodKey));
+  return capitalizeText(countsPieces ? inflectName(name, amount.quantity) : name);
 }
 
 /** Returns `amount` in pounds if it is 1 lb or more in whole quarters, as a counter sells it. */
