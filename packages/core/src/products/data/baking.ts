@@ -40,6 +40,8 @@ export const BAKING: ProductGroup[] = [
       'gluten-free flour, rice flour, cornmeal': { bag: 680, cup: 150 },
       'almond flour, chickpea flour': { bag: 454, cup: 100 },
       'powdered sugar, masa harina': { bag: 908, cup: 118 },
+      'buckwheat flour': { bag: 624, cup: 120 },
+      masarepa: { bag: 1000, cup: 160 },
     },
   },
   {

@@ -11,6 +11,7 @@ export const GRAINS: ProductGroup[] = [
       'gluten-free pasta, gluten-free pasta shells, chickpea pasta': { cup: 95 },
       'orzo, pastina': { box: 454, cup: 180 },
       'egg noodles, tagliatelle, pappardelle': { cup: 40 },
+      spaetzle: { bag: 500, cup: 75 },
       'lasagna noodles': { count: 25, sheet: 25 },
       'noodles, udon, soba, lo mein noodles, chow mein noodles, yakisoba noodles': {},
       'rice noodles, wide rice noodles, rice vermicelli, glass noodles, sweet potato noodles': {},
