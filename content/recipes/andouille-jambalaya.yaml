@@ -60,11 +60,12 @@ quickest:
     equipment: [large pot]
     uses: [1/2 cup chicken broth]
   - label: Fold
-    text: Fold in the rice until every grain is red. Scatter with the scallions. Pass the hot sauce at the table.
+    text: Fold in the rice until every grain is red, and taste for salt. Scatter with the scallions. Pass the hot sauce at the table.
     activeSeconds: 90
     equipment: [large pot]
     uses: [hot sauce]
     dependsOn: [Rice]
+dishSaverNote: The rice cooks in the pot with the meat, so it comes out softer and smokier.
 dishSaver:
   - label: Sear chicken
     text: Heat the oil in a large pot on medium-high. Lay in the whole thighs, sprinkle with the salt and brown deeply on one side. Wash your hands.
@@ -100,7 +101,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [scallions]
   - label: Shred
-    text: Off the heat, pull the chicken apart in the pot with two forks. Fluff with the scallions. Pass the hot sauce at the table.
+    text: Off the heat, pull the chicken apart in the pot with two forks. Fluff with the scallions and taste for salt. Pass the hot sauce at the table.
     activeSeconds: 120
     equipment: [large pot]
     uses: [hot sauce]

@@ -66,36 +66,43 @@ quickest:
     equipment: [sheet pan]
     uses: [red pepper flakes]
     dependsOn: [Chickpeas]
+dishSaverNote: Everything roasts on one pan, so the chickpeas are softer and there are no charred lemon slices.
 dishSaver:
   - label: Heat oven
-    text: Heat the oven to 425°F.
+    text: Heat the oven to 425°F with a rack about 6 inches below the broiler.
     activeSeconds: 15
     timerSeconds: 600
     equipment: [oven]
   - label: Arrange
-    text: Snap the dry ends off the broccolini. Toss it on a sheet pan with the chickpeas, olives, 3 tbsp oil, oregano and salt.
+    text: Snap the dry ends off the broccolini. Toss it on a foil-lined sheet pan with the chickpeas, olives, 3 tbsp oil, oregano and salt.
     activeSeconds: 200
     equipment: [sheet pan]
     uses: [broccolini, chickpeas, pitted kalamata olives, 3 tbsp olive oil, dried oregano, salt]
-  - label: Feta parcel
-    text: Set the feta on foil with the honey and 1 tbsp oil. Grate the lemon zest over, seal the parcel and add it to the pan.
+  - label: Feta
+    text: Pat the feta dry, break it into one slab per person and nestle it in. Drizzle with 1 tbsp oil and grate the lemon zest over.
     activeSeconds: 150
     equipment: [sheet pan]
-    uses: [feta, honey, 1 tbsp olive oil, lemon]
+    uses: [feta, 1 tbsp olive oil, lemon]
   - label: Roast
-    text: Roast until the broccolini is browned and tender and the parcel feels soft under a spoon.
+    text: Roast until the broccolini is nearly tender and the feta gives under a spoon.
     activeSeconds: 15
-    timerSeconds: 960
+    timerSeconds: 780
     equipment: [sheet pan]
     dependsOn: [Heat oven]
-  - label: Pitas
-    text: Open the foil, minding the steam. Lay the pitas on the oven rack and bake everything until they are warm.
-    activeSeconds: 45
-    timerSeconds: 120
+  - label: Honey
+    text: Turn the broccolini and spoon the honey over the feta. Switch to the broiler and broil until it bubbles and browns.
+    activeSeconds: 60
+    timerSeconds: 210
     equipment: [sheet pan]
+    batchServings: 6
+    uses: [honey]
+  - label: Pitas
+    text: Warm the pitas briefly in the toaster, tearing them in half to fit.
+    activeSeconds: 160
+    equipment: [toaster]
     uses: [pitas]
   - label: Serve
-    text: Squeeze the lemon over the vegetables and spoon on the soft feta and its warm honey. Pass the pepper flakes at the table.
+    text: Squeeze the lemon over the pan and serve with the pitas. Pass the pepper flakes at the table.
     activeSeconds: 60
     equipment: [sheet pan]
     uses: [red pepper flakes]

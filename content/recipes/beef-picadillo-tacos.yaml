@@ -66,22 +66,27 @@ quickest:
     equipment: [second skillet]
     uses: [corn tortillas]
   - label: Fill
-    text: Stir 1 tbsp jalapeño brine into the beef. Spoon into the tortillas and top with romaine. Pass the jalapeños at the table.
+    text: Stir 1 tbsp jalapeño brine into the beef and taste for salt. Spoon into the tortillas and top with romaine. Pass the jalapeños at the table.
     activeSeconds: 100
     uses: [pickled jalapeños]
     dependsOn: [Simmer]
 dishSaver:
   - label: Chop
-    text: Shred the romaine and push it aside. Dice the onion, mince the garlic and cut the potatoes into 1/2-inch dice.
-    activeSeconds: 390
+    text: Dice the onion and mince the garlic.
+    activeSeconds: 150
     equipment: [cutting board]
-    uses: [romaine heart, yellow onion, garlic, Yukon Gold potatoes]
+    uses: [yellow onion, garlic]
   - label: Brown
     text: Heat the oil in a large skillet on medium-high. Crumble in the beef with the onion and salt, and cook until browned.
     activeSeconds: 120
     timerSeconds: 300
     equipment: [large skillet]
     uses: [vegetable oil, ground beef, salt]
+  - label: Potatoes
+    text: Wash your hands. Shred the romaine and push it aside, then cut the potatoes into 1/2-inch dice.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [romaine heart, Yukon Gold potatoes]
   - label: Braise
     text: Stir in the garlic and spices, then the potatoes, tomato sauce and 1 cup water. Cover and simmer on medium-low until the potatoes are tender.
     activeSeconds: 90
@@ -101,7 +106,7 @@ dishSaver:
     equipment: [microwave]
     uses: [corn tortillas]
   - label: Fill
-    text: Stir 1 tbsp jalapeño brine into the beef. Spoon into the tortillas and top with romaine. Pass the jalapeños at the table.
+    text: Stir 1 tbsp jalapeño brine into the beef and taste for salt. Spoon into the tortillas and top with romaine. Pass the jalapeños at the table.
     activeSeconds: 100
     uses: [pickled jalapeños]
     dependsOn: [Reduce, Tortillas]

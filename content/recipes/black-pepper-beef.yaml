@@ -54,41 +54,47 @@ quickest:
     equipment: [wok]
     uses: [dry sherry, oyster sauce]
   - label: Serve
-    text: Fluff the rice and spoon the beef over it.
+    text: Taste the sauce, which should be boldly peppery. Fluff the rice and spoon the beef over it.
     activeSeconds: 60
     dependsOn: [Steam rice]
 dishSaver:
-  - label: Slice
-    text: Thinly slice the onion and garlic and put them in a large heavy pot. Then slice the steak thinly across the grain and wash your hands.
-    activeSeconds: 420
-    equipment: [cutting board, large pot]
-    uses: [yellow onion, garlic, flank steak]
-  - label: Onion
-    text: Add 2 tbsp oil to the pot and cook over medium-high, stirring now and then, until the onion is golden.
-    activeSeconds: 30
-    timerSeconds: 300
-    equipment: [large pot]
-    uses: [2 tbsp vegetable oil]
-  - label: Season
-    text: On the board, knead the beef with the oyster sauce, cornstarch, black pepper and 1 tbsp oil. Wash your hands.
-    activeSeconds: 120
-    equipment: [cutting board]
-    uses: [flank steak, oyster sauce, cornstarch, black pepper, 1 tbsp vegetable oil]
-  - label: Rice
-    text: Stir the rice, sherry and 2 1/4 cups water into the pot. Bring to a boil, cover and cook on low until holes dot the surface.
-    activeSeconds: 210
-    timerSeconds: 420
-    equipment: [large pot]
-    uses: [jasmine rice, dry sherry]
-  - label: Steam beef
-    text: Spread the beef loosely over the rice, then the snap peas. Cover and cook until the beef is no longer pink and the rice is tender.
+  - label: Boil rice
+    text: Rinse the rice in a saucepan and pour off the water. Add 2 1/4 cups fresh water and bring to a boil.
     activeSeconds: 75
-    timerSeconds: 660
-    equipment: [large pot]
-    uses: [flank steak, snap peas]
-    dependsOn: [Season]
-  - label: Crisp
-    text: Pour the soy sauce around the edge and raise the heat to medium until the rice crackles. Stir up the crust and serve.
-    activeSeconds: 210
-    equipment: [large pot]
-    uses: [soy sauce]
+    timerSeconds: 270
+    equipment: [saucepan]
+    uses: [jasmine rice]
+  - label: Vegetables
+    text: Cut the onion into wide petals, slice the garlic thickly and pull any strings from the snap peas. Put them all in a cold wok.
+    activeSeconds: 270
+    equipment: [cutting board, wok]
+    uses: [yellow onion, garlic, snap peas]
+  - label: Steam rice
+    text: Cover the rice and cook on low until the water is absorbed, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 900
+    equipment: [saucepan]
+  - label: Slice beef
+    text: Slice the steak thinly across the grain. On the board, rub it with the soy sauce, cornstarch and 1 tsp black pepper. Wash your hands.
+    activeSeconds: 270
+    equipment: [cutting board]
+    uses: [flank steak, soy sauce, cornstarch, 1 tsp black pepper]
+  - label: Stir-fry
+    text: Add 1 tbsp oil and 1 tsp black pepper to the wok. Toss the vegetables on high until blistered, then tip them onto a dinner plate.
+    activeSeconds: 270
+    equipment: [wok]
+    uses: [1 tbsp vegetable oil, yellow onion, snap peas, garlic, 1 tsp black pepper]
+  - label: Sear
+    text: Heat 2 tbsp oil in the wok on high. Sear the beef in two batches until browned but pink inside, pushing each up the side when it is done.
+    activeSeconds: 360
+    equipment: [wok]
+    uses: [2 tbsp vegetable oil]
+  - label: Sauce
+    text: Off the heat, add the sherry, oyster sauce, 1/3 cup water and the vegetables. Toss on high until glossy and the beef is no longer pink.
+    activeSeconds: 90
+    equipment: [wok]
+    uses: [dry sherry, oyster sauce]
+  - label: Serve
+    text: Taste the sauce, which should be boldly peppery. Fluff the rice and spoon the beef over it.
+    activeSeconds: 60
+    dependsOn: [Steam rice]

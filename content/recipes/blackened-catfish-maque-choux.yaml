@@ -60,9 +60,10 @@ quickest:
     equipment: [large skillet]
     continuesBatch: true
   - label: Serve
-    text: Set the fish on the corn. Scatter with scallion greens and serve with the lemon.
+    text: Taste the corn for salt. Set the fish on the corn. Scatter with scallion greens and serve with the lemon.
     activeSeconds: 60
     dependsOn: [Cream, Flip]
+dishSaverNote: The fish is broiled on top of the corn, so it is crusted on one side only.
 dishSaver:
   - label: Chop
     text: Dice the bell pepper, slice the scallions and quarter the lemon.
@@ -81,7 +82,7 @@ dishSaver:
     timerSeconds: 240
     equipment: [broiler]
   - label: Season
-    text: Off the heat, stir in the cream. Dry the catfish and lay it on top. Cover it with the paprika, thyme, garlic powder, cayenne and 3/4 tsp salt, then the oil. Wash your hands.
+    text: Off the heat, stir in the cream and taste. Dry the catfish and lay it on top. Cover it with the paprika, thyme, garlic powder, cayenne and 3/4 tsp salt, then the oil. Wash your hands.
     activeSeconds: 200
     equipment: [large skillet]
     uses:

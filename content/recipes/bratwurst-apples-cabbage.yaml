@@ -47,11 +47,12 @@ quickest:
     equipment: [large skillet]
     uses: [1 tbsp olive oil, caraway seeds, apple cider vinegar, brown sugar, salt]
   - label: Serve
-    text: Spoon the cabbage around the sausages and take the pan to the table with the mustard.
+    text: Taste the cabbage, which should be both sweet and sour. Spoon it around the sausages and take the pan to the table with the mustard.
     activeSeconds: 60
     equipment: [sheet pan]
     uses: [whole-grain mustard]
     dependsOn: [Cabbage]
+dishSaverNote: The cabbage is roasted instead of braised, so it is chewier, with browned tips.
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 425°F.
@@ -81,7 +82,7 @@ dishSaver:
     equipment: [sheet pan]
     uses: [rye bread, 1 tbsp olive oil]
   - label: Serve
-    text: Splash the vinegar over the cabbage while the pan sizzles and toss. Serve with the mustard.
+    text: Splash the vinegar over the cabbage while the pan sizzles, toss and taste for salt. Serve with the mustard.
     activeSeconds: 60
     equipment: [sheet pan]
     uses: [apple cider vinegar, whole-grain mustard]

@@ -61,28 +61,34 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Serve
-    text: Ladle over the rice. Finish with the cilantro and remaining lime.
+    text: Taste the broth for salt. Ladle over the rice. Finish with the cilantro and remaining lime.
     activeSeconds: 60
     dependsOn: [Poach, Rice]
 dishSaver:
   - label: Slice
-    text: Cut the onion, peppers and tomatoes into thin rings. Chop the garlic and cilantro and halve the limes.
-    activeSeconds: 450
+    text: Thinly slice the onion and both peppers.
+    activeSeconds: 240
     equipment: [cutting board]
-    uses:
-      [yellow onion, red bell pepper, yellow bell pepper, plum tomatoes, garlic, cilantro, limes]
-  - label: Layer
-    text: In a cold, wide pot, layer the oil, onion, garlic, peppers and tomatoes with the paprika, cayenne and 3/4 tsp salt. Pour in the coconut milk.
-    activeSeconds: 130
+    uses: [yellow onion, red bell pepper, yellow bell pepper]
+  - label: Soften
+    text: Heat the oil in a wide pot on medium-high. Cook the onion and peppers with 3/4 tsp salt until they slump.
+    activeSeconds: 70
+    timerSeconds: 270
     equipment: [large pot]
-    uses: [olive oil, paprika, cayenne, 3/4 tsp salt, coconut milk]
-  - label: Stew
-    text: Cover and cook on medium, without stirring, until the vegetables are silky and the broth is orange.
-    activeSeconds: 10
-    timerSeconds: 900
+    uses: [olive oil, 3/4 tsp salt]
+  - label: Chop
+    text: Chop the tomatoes, garlic and cilantro. Halve the limes.
+    activeSeconds: 270
+    equipment: [cutting board]
+    uses: [plum tomatoes, garlic, cilantro, limes]
+  - label: Broth
+    text: Stir in the garlic, paprika and cayenne until the oil turns red. Add the tomatoes and coconut milk, and simmer on medium.
+    activeSeconds: 80
+    timerSeconds: 300
     equipment: [large pot]
+    uses: [paprika, cayenne, coconut milk]
   - label: Steam fish
-    text: Lay the whole fillets on top with 3/4 tsp salt and the juice of half the limes. Cover and simmer until opaque and flaking.
+    text: Lay the whole fillets on top and wash your hands. Add 3/4 tsp salt and the juice of half the limes. Cover and simmer gently until opaque and flaking.
     activeSeconds: 75
     timerSeconds: 480
     equipment: [large pot]
@@ -94,6 +100,6 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Serve
-    text: Break the fish into the broth and ladle over the rice. Finish with the cilantro and remaining lime.
+    text: Break the fish into the broth, taste for salt and ladle over the rice. Finish with the cilantro and remaining lime.
     activeSeconds: 75
     dependsOn: [Steam fish, Rice]

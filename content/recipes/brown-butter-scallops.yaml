@@ -40,7 +40,7 @@ quickest:
     prepSeconds: 170
     uses: [sea scallops]
   - label: Purée
-    text: Blend the peas and their water with 2 tbsp butter and most of the mint, lid vented, until silky. Return to the saucepan and cover.
+    text: Blend the peas and their water with 2 tbsp butter and most of the mint, lid vented, until silky. Taste for salt, return to the saucepan and cover.
     activeSeconds: 180
     equipment: [blender, saucepan]
     uses: [2 tbsp butter]
@@ -62,12 +62,24 @@ quickest:
     activeSeconds: 130
     equipment: [large skillet]
     uses: [capers]
+dishSaverNote: The peas are crushed in the pan, so the purée is coarse instead of silky.
 dishSaver:
+  - label: Pan peas
+    text: Put the peas, 1/2 cup water and 1/2 tsp salt in a large skillet. Cover and cook on medium-high until tender.
+    activeSeconds: 45
+    timerSeconds: 390
+    equipment: [large skillet]
+    uses: [frozen peas, 1/2 tsp salt]
   - label: Dry
-    text: Pull the side muscle off each scallop and leave them between paper towels. Wash your hands, then crack the hazelnuts in a bag under the skillet.
+    text: Crack the hazelnuts in a bag under a can. Pull the side muscle off each scallop, leave them between paper towels and wash your hands.
     activeSeconds: 270
     prepSeconds: 220
     uses: [sea scallops, hazelnuts]
+  - label: Crush
+    text: Crush the peas with 2 tbsp butter and the torn mint, and taste for salt. Mound on the plates and cover with foil. Rinse and dry the skillet.
+    activeSeconds: 270
+    equipment: [large skillet]
+    uses: [2 tbsp butter, mint]
   - label: Sear
     text: Heat the oil in a large skillet on high until it just smokes. Season the scallops with 1/2 tsp salt and sear, untouched, until crusted.
     activeSeconds: 160
@@ -76,19 +88,13 @@ dishSaver:
     batchServings: 4
     uses: [vegetable oil, sea scallops, 1/2 tsp salt]
   - label: Baste
-    text: Flip and lower the heat. Add 4 tbsp butter, the nuts and capers, and baste until just opaque. Spoon it all onto a dinner plate and tent with foil.
-    activeSeconds: 170
+    text: Flip and lower the heat. Add 4 tbsp butter, the nuts and capers, and baste until the scallops are springy and just opaque.
+    activeSeconds: 130
     equipment: [large skillet]
     continuesBatch: true
     uses: [4 tbsp butter, capers]
-  - label: Pan peas
-    text: Add the peas, 1/2 cup water and 1/2 tsp salt to the skillet, scraping up the scallop glaze. Cover and cook on high until tender.
-    activeSeconds: 45
-    timerSeconds: 270
+  - label: Plate
+    text: Set the scallops on the peas with their brown butter and a squeeze of lemon. Serve at once with the baguette.
+    activeSeconds: 60
     equipment: [large skillet]
-    uses: [frozen peas, 1/2 tsp salt]
-  - label: Crush
-    text: Crush the peas with 2 tbsp butter and the torn mint. Top with the scallops, their brown butter and a squeeze of lemon. Serve with the baguette.
-    activeSeconds: 190
-    equipment: [large skillet]
-    uses: [2 tbsp butter, mint, lemon, baguette]
+    uses: [lemon, baguette]

@@ -41,7 +41,7 @@ quickest:
     uses: [black pepper]
     dependsOn: [Bucatini]
   - label: Sauce
-    text: Whisk 1/2 cup hot pasta water into the eggs. Pour over the pasta and toss on the lowest heat until thick as custard, 160°F. Top with the remaining pecorino.
+    text: Whisk 1/2 cup hot pasta water into the eggs. Pour over the pasta and toss on the lowest heat until the sauce clings like custard. Taste for salt and top with the remaining pecorino.
     activeSeconds: 150
     equipment: [large skillet, medium bowl]
     uses: [3/4 oz pecorino romano]
@@ -52,12 +52,23 @@ dishSaver:
     timerSeconds: 450
     equipment: [large pot]
     uses: [pancetta, olive oil]
-  - label: Pepper broth
-    text: Spoon the pancetta onto a dinner plate. Toast the pepper in the fat, carefully add 4 1/2 cups water, cover and bring to a boil.
-    activeSeconds: 90
+  - label: Kettle
+    text: Boil 4 1/2 cups water in a kettle.
+    activeSeconds: 30
     timerSeconds: 330
+    equipment: [kettle]
+  - label: Beat eggs
+    text: Beat the eggs with three quarters of the pecorino until no streaks of white remain.
+    activeSeconds: 150
+    equipment: [medium bowl]
+    uses: [eggs, 2 1/4 oz pecorino romano]
+  - label: Pepper broth
+    text: Spoon the pancetta onto a dinner plate and toast the pepper in the fat. Off the heat, add the boiling water, standing back. Set on high until it bubbles.
+    activeSeconds: 90
+    timerSeconds: 45
     equipment: [large pot]
     uses: [black pepper]
+    dependsOn: [Kettle]
   - label: Bucatini
     text: Bend the bucatini into the pot. Boil uncovered, turning often, until al dente with about 1/2 cup starchy liquid left.
     activeSeconds: 60
@@ -69,8 +80,8 @@ dishSaver:
     activeSeconds: 15
     timerSeconds: 120
     equipment: [large pot]
-  - label: Eggs
-    text: Mound the pecorino on the pasta, crack the eggs onto it and break them up with a fork. Toss hard, on the lowest heat, until thick, 160°F. Add the pancetta.
+  - label: Sauce
+    text: Pour in the eggs and toss hard on the lowest heat until the sauce clings like custard. Add the pancetta, taste for salt and top with the remaining pecorino.
     activeSeconds: 180
-    equipment: [large pot]
-    uses: [pecorino romano, eggs]
+    equipment: [large pot, medium bowl]
+    uses: [3/4 oz pecorino romano]

@@ -41,33 +41,40 @@ quickest:
     equipment: [large bowl]
     uses: [2 oz blue cheese, Greek yogurt, garlic powder, salt]
   - label: Toss
-    text: Toss the vegetables in the dressing. Top with the hot chicken and crumble on the remaining blue cheese.
+    text: Toss the vegetables in the dressing and taste for salt. Top with the hot chicken and crumble on the remaining blue cheese.
     activeSeconds: 90
     equipment: [large bowl]
     uses: [2 oz blue cheese]
 dishSaver:
-  - label: Shred
-    text: Shred the chicken into a saucepan. Add the butter, hot sauce, honey, garlic powder and 1/4 cup water.
-    activeSeconds: 270
-    prepSeconds: 220
-    equipment: [saucepan]
-    uses: [rotisserie chicken, butter, hot sauce, honey, garlic powder]
-  - label: Simmer
-    text: Simmer on medium, stirring now and then, until the chicken has soaked up the sauce and reached 165°F.
-    activeSeconds: 15
-    timerSeconds: 450
-    equipment: [saucepan]
-  - label: Wedges
-    text: Quarter the romaine lengthwise and lay it on the plates. Thinly slice the celery and carrots, and halve the lemon.
+  - label: Crisp chicken
+    text: Melt the butter in a large skillet on medium, tearing the chicken into it in big pieces. Cook, turning once, until golden and 165°F.
     activeSeconds: 240
-    equipment: [cutting board]
-    uses: [romaine hearts, celery, carrots, lemon]
-  - label: Dress
-    text: Spread the yogurt over the cut faces of the romaine. Season with the lemon juice and salt, then mash half the blue cheese into it with a fork.
-    activeSeconds: 180
-    uses: [Greek yogurt, salt, 2 oz blue cheese]
-  - label: Top
-    text: Pile on the pulled chicken, celery and carrots. Crumble the remaining blue cheese over.
+    timerSeconds: 330
+    equipment: [large skillet]
+    batchServings: 6
+    uses: [butter, rotisserie chicken]
+  - label: Dressing
+    text: In a large bowl, mash half the blue cheese with the yogurt, the juice of the lemon, the garlic powder, salt and 2 tbsp water.
+    activeSeconds: 130
+    equipment: [large bowl]
+    uses: [2 oz blue cheese, Greek yogurt, lemon, garlic powder, salt]
+  - label: Snip
+    text: With scissors, snip the romaine and celery into the bowl in small pieces.
+    activeSeconds: 200
+    equipment: [large bowl]
+    uses: [romaine hearts, celery]
+  - label: Sauce
+    text: Off the heat, toss the chicken with the hot sauce and honey until glossy.
+    activeSeconds: 50
+    equipment: [large skillet]
+    uses: [hot sauce, honey]
+  - label: Carrots
+    text: Coarsely grate the carrots into the bowl.
+    activeSeconds: 120
+    equipment: [large bowl]
+    uses: [carrots]
+  - label: Toss
+    text: Toss the vegetables in the dressing and taste for salt. Top with the hot chicken and crumble on the remaining blue cheese.
     activeSeconds: 90
+    equipment: [large bowl]
     uses: [2 oz blue cheese]
-    dependsOn: [Simmer]

@@ -47,7 +47,7 @@ quickest:
     batchServings: 6
     dependsOn: [Heat broiler]
   - label: Dressing
-    text: Dissolve 3 tbsp brown sugar in 1 cup warm water. Add 3 tbsp fish sauce, the juice of the limes and the carrots.
+    text: Dissolve 3 tbsp brown sugar in 1 cup warm water. Add 3 tbsp fish sauce, the juice of the limes and the carrots. It should taste equally sweet, sour and salty.
     activeSeconds: 150
     equipment: [medium bowl]
     uses: [3 tbsp brown sugar, 3 tbsp fish sauce, limes, carrots]
@@ -61,6 +61,7 @@ quickest:
     activeSeconds: 180
     uses: [butter lettuce, mint]
     dependsOn: [Broil]
+dishSaverNote: The patties are pan-fried instead of charred, and the dressing is served warm.
 dishSaver:
   - label: Boil water
     text: Fill a large deep skillet halfway with water, cover and bring to a boil.
@@ -83,17 +84,21 @@ dishSaver:
     equipment: [cutting board]
     uses: [ground pork, black pepper, 1 tbsp fish sauce, 1 tbsp brown sugar]
   - label: Sear
-    text: Dry the skillet and heat the oil on medium-high. Fry the patties, turning once, until dark brown and 160°F inside. Spoon off the fat.
-    activeSeconds: 510
+    text: Dry the skillet and heat the oil on medium-high. Fry the patties, turning halfway, until dark brown and 160°F inside.
+    activeSeconds: 90
+    timerSeconds: 420
     equipment: [large skillet]
     batchServings: 4
     uses: [vegetable oil]
+  - label: Greens
+    text: Tear the lettuce and mint into the bowls beside the noodles.
+    activeSeconds: 105
+    uses: [butter lettuce, mint]
   - label: Warm broth
-    text: Add the carrots, 1 1/4 cups water, 3 tbsp fish sauce and 4 tbsp brown sugar. Scrape until it steams, then squeeze in the limes off the heat.
+    text: Spoon off the fat. Add the carrots, 1 1/4 cups water, 3 tbsp fish sauce and 4 tbsp brown sugar. Scrape until it steams, then squeeze in the limes off the heat.
     activeSeconds: 180
     equipment: [large skillet]
     uses: [carrots, 3 tbsp fish sauce, 4 tbsp brown sugar, limes]
   - label: Serve
-    text: Ladle the patties and warm broth over the noodles and tear in the lettuce and mint.
-    activeSeconds: 150
-    uses: [butter lettuce, mint]
+    text: Taste the broth, which should be equally sweet, sour and salty. Ladle it over the noodles with the patties.
+    activeSeconds: 60

@@ -34,12 +34,12 @@ quickest:
     equipment: [microwave]
     uses: [eggplants]
   - label: Chermoula
-    text: Finely chop the cilantro and garlic. Stir with the cumin, 4 tbsp oil, 1/4 tsp salt and the juice of half the lemons.
+    text: Finely chop the cilantro and garlic. Stir with the cumin, 4 tbsp oil, 1/4 tsp salt and the juice of half the lemons. It should taste sharp and salty.
     activeSeconds: 330
     equipment: [cutting board, small bowl]
     uses: [cilantro, garlic, ground cumin, 4 tbsp olive oil, 1/4 tsp salt, 1 lemon]
   - label: Burn
-    text: Broil the eggplants on a sheet pan, turning them halfway, until the skins are black and brittle and the flesh has collapsed.
+    text: Broil the eggplants on a foil-lined sheet pan, turning them halfway, until the skins are black and brittle and the flesh has collapsed.
     activeSeconds: 30
     timerSeconds: 840
     equipment: [sheet pan]
@@ -73,6 +73,7 @@ quickest:
     activeSeconds: 120
     uses: [1/2 tsp salt]
     dependsOn: [Chickpeas, Pitas]
+dishSaverNote: The eggplant is mashed on the plate with its sauce instead of fanned over it.
 dishSaver:
   - label: Heat broiler
     text: Heat the broiler to high with a rack in the upper third. Turn on the fan.
@@ -86,12 +87,12 @@ dishSaver:
     equipment: [microwave]
     uses: [eggplants]
   - label: Chermoula
-    text: Snip the cilantro finely into a bowl and grate in the garlic. Stir in the cumin, lemon juice, 4 tbsp oil and 1/2 tsp salt.
+    text: Snip the cilantro finely into a bowl and grate in the garlic. Stir in the cumin, lemon juice, 4 tbsp oil and 1/2 tsp salt. It should taste sharp and salty.
     activeSeconds: 360
     equipment: [small bowl]
     uses: [cilantro, garlic, ground cumin, lemons, 4 tbsp olive oil, 1/2 tsp salt]
   - label: Burn
-    text: Set the eggplants at one end of a sheet pan and broil until black on top.
+    text: Set the eggplants at one end of a foil-lined sheet pan and broil until black on top.
     activeSeconds: 30
     timerSeconds: 540
     equipment: [sheet pan]

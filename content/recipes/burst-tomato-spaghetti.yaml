@@ -44,11 +44,12 @@ quickest:
     equipment: [large pot]
     uses: [spaghetti]
   - label: Toss
-    text: Crush the tomatoes, lift the spaghetti in with tongs and toss with 1/2 cup pasta water. Finish with the basil and parmesan. Pass the pepper flakes at the table.
+    text: Crush the tomatoes, lift the spaghetti in with tongs and toss with 1/2 cup pasta water. Finish with the basil and parmesan. Taste for salt. Pass the pepper flakes at the table.
     activeSeconds: 90
     equipment: [large skillet]
     uses: [basil, parmesan, red pepper flakes]
     dependsOn: [Spaghetti]
+dishSaverNote: The pasta cooks in the sauce, which makes it thicker and a little less fresh-tasting.
 dishSaver:
   - label: Garlic
     text: Smash and peel the garlic. Sizzle it with 3 tbsp olive oil in a large pot over medium heat until gold.
@@ -73,7 +74,7 @@ dishSaver:
     equipment: [large pot]
     uses: [spaghetti]
   - label: Finish
-    text: Off the heat, crush any whole tomatoes and toss with 1 tbsp olive oil and the parmesan. Tear the basil over. Pass the pepper flakes at the table.
+    text: Off the heat, crush any whole tomatoes and toss with 1 tbsp olive oil and the parmesan. Tear the basil over. Taste for salt. Pass the pepper flakes at the table.
     activeSeconds: 90
     equipment: [large pot]
     uses: [parmesan, 1 tbsp olive oil, basil, red pepper flakes]

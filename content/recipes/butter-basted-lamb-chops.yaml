@@ -59,13 +59,14 @@ quickest:
     timerSeconds: 210
     equipment: [cutting board]
   - label: Crush
-    text: Slip the fried garlic out of its skins into the beans. Add a spoonful of the butter and crush to a rough mash.
+    text: Slip the fried garlic out of its skins into the beans. Add a spoonful of the butter and crush to a rough mash. Taste for salt.
     activeSeconds: 120
     equipment: [saucepan]
   - label: Plate
     text: Lean the chops on the beans and spoon the mint sauce over.
     activeSeconds: 70
     dependsOn: [Rest]
+dishSaverNote: The beans warm in the lamb's pan, so they are browner and richer.
 dishSaver:
   - label: Render
     text: Season the chops with the pepper and 3/4 tsp salt. Prop them on their fat edges in a large skillet over medium heat until golden. Wash your hands.
@@ -74,26 +75,30 @@ dishSaver:
     equipment: [large skillet]
     batchServings: 4
     uses: [lamb rib chops, black pepper, 3/4 tsp salt]
+  - label: Mint sauce
+    text: Snip the mint leaves and capers finely in a small bowl. Stir in the sugar, vinegar and 2 tbsp oil. Smash and peel the garlic.
+    activeSeconds: 300
+    equipment: [small bowl]
+    uses: [mint, capers, sugar, red wine vinegar, 2 tbsp olive oil, garlic]
   - label: Sear
-    text: Lay them flat and brown one side on high while you smash and peel the garlic.
-    activeSeconds: 190
+    text: Raise the heat to high and lay the chops flat in their own fat. Sear until deeply browned underneath.
+    activeSeconds: 30
+    timerSeconds: 160
     equipment: [large skillet]
     continuesBatch: true
-    uses: [garlic]
   - label: Baste
-    text: Flip and spoon off the fat. Add the butter, garlic and thyme and baste on medium to 130°F for medium-rare. Rest the chops on the dinner plates.
+    text: Flip and spoon off the fat. Add the butter, garlic and thyme and baste on medium to 130°F for medium-rare. Rest the chops on the dinner plates under foil.
     activeSeconds: 210
     equipment: [large skillet]
     continuesBatch: true
     uses: [butter, thyme]
   - label: Pan beans
-    text: Deglaze the buttery pan with the vinegar, sugar and 2/3 cup water. Add the beans, capers and 1/4 tsp salt and simmer until glazed and creamy.
-    activeSeconds: 110
-    timerSeconds: 300
+    text: Discard the thyme. Add the beans, 1 tbsp oil, 1/4 tsp salt and 1/2 cup water to the pan, standing back, and boil until creamy.
+    activeSeconds: 60
+    timerSeconds: 150
     equipment: [large skillet]
-    uses: [red wine vinegar, sugar, cannellini beans, capers, 1/4 tsp salt]
-  - label: Mint
-    text: Off the heat, discard the thyme, tear in the mint leaves and stir in the oil. Spoon the beans beside the chops.
-    activeSeconds: 140
+    uses: [cannellini beans, 1 tbsp olive oil, 1/4 tsp salt]
+  - label: Plate
+    text: Crush the beans and garlic roughly and taste for salt. Spoon them beside the chops and add the mint sauce.
+    activeSeconds: 100
     equipment: [large skillet]
-    uses: [mint, olive oil]

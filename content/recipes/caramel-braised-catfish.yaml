@@ -66,40 +66,41 @@ quickest:
     uses: [Fresno chile]
     dependsOn: [Steam rice]
 dishSaver:
+  - label: Boil rice
+    text: Rinse the rice in a saucepan and pour off the water. Add 2 1/4 cups fresh water and bring to a boil on medium-high.
+    activeSeconds: 75
+    timerSeconds: 300
+    equipment: [saucepan]
+    uses: [jasmine rice]
   - label: Slice
-    text: Thinly slice the shallots, chile, scallions and cucumber and sliver the ginger.
+    text: Slice the cucumber, scallions and chile and push them to one side. Thinly slice the shallots and sliver the ginger.
     activeSeconds: 315
     equipment: [cutting board]
-    uses: [shallots, Fresno chile, scallions, English cucumber, ginger]
+    uses: [English cucumber, scallions, shallots, Fresno chile, ginger]
+  - label: Steam rice
+    text: Cover the rice and cook on low until the water is absorbed, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 900
+    equipment: [saucepan]
   - label: Caramel
-    text: Melt the sugar in the oil in a large heavy pot on medium-high. Swirl, never stirring, until it is the color of black tea and just smoking.
-    activeSeconds: 285
-    equipment: [large pot]
+    text: Melt the sugar in the oil in a large stainless skillet on medium-high. Swirl, never stirring, until it is the color of black tea and just smoking.
+    activeSeconds: 255
+    equipment: [large skillet]
     uses: [sugar, vegetable oil]
   - label: Stop caramel
-    text: Off the heat, add the shallots, ginger, fish sauce and pepper. Stand back, as it spits. Stir on low until it is a smooth syrup.
-    activeSeconds: 135
-    equipment: [large pot]
-    uses: [fish sauce, black pepper]
-  - label: Lacquer
-    text: With tongs, turn the whole fillets in the hot syrup until stained on both sides. Lift them, still raw inside, into a bowl.
+    text: Off the heat, add the shallots and ginger, then the coconut water. Stand back, as it spits. Boil until the hard caramel dissolves.
+    activeSeconds: 120
+    equipment: [large skillet]
+    uses: [coconut water]
+  - label: Braise
+    text: Add the fish sauce and pepper. Snip in the catfish in 3-inch pieces, then wash the scissors and your hands. Simmer briskly, uncovered, turning once, until it is opaque and flakes.
     activeSeconds: 150
-    equipment: [large pot, medium bowl]
-    batchServings: 6
-    uses: [catfish fillets]
-  - label: Caramel rice
-    text: Stir the rice, coconut water and 1 1/4 cups water into the pot. Bring to a boil, cover and cook on low until the surface looks dry.
+    timerSeconds: 510
+    equipment: [large skillet]
+    uses: [fish sauce, black pepper, catfish fillets]
+  - label: Baste
+    text: Raise the heat and spoon the sauce over the fish until syrupy. Top with the scallions and serve with the rice and cucumber. Pass the chile at the table.
     activeSeconds: 210
-    timerSeconds: 480
-    equipment: [large pot]
-    uses: [jasmine rice, coconut water]
-  - label: Steam fish
-    text: Lay the fish and its juices on the rice. Cover and cook until the rice is tender and the fish is opaque and flakes.
-    activeSeconds: 45
-    timerSeconds: 690
-    equipment: [large pot]
-  - label: Serve
-    text: Top with the scallions and serve with the cucumber, scraping up the sticky rice from the bottom. Pass the chile at the table.
-    activeSeconds: 60
-    equipment: [large pot]
+    equipment: [large skillet]
     uses: [Fresno chile]
+    dependsOn: [Steam rice]

@@ -55,36 +55,44 @@ quickest:
     equipment: [colander, large pot]
     uses: [1 tbsp butter]
   - label: Combine
-    text: Stir the vinegar and pepper into the cabbage and fold it through the noodles. Serve with the sour cream and dill on top.
+    text: Stir the vinegar and pepper into the cabbage and fold it through the noodles. Taste for salt. Serve with the sour cream and dill on top.
     activeSeconds: 90
     equipment: [large pot]
     uses: [apple cider vinegar, black pepper, sour cream, dill]
     dependsOn: [Caramelize]
+dishSaverNote: The noodles cook in with the cabbage, so the dish is softer and saucier.
 dishSaver:
-  - label: Chop
-    text: Cut the cabbage into 1-inch squares and dice the onion.
+  - label: Shred
+    text: Core the cabbage and cut it into thin ribbons. Thinly slice the onion.
     activeSeconds: 270
     equipment: [cutting board]
     uses: [green cabbage, yellow onion]
-  - label: Brown
-    text: Melt the butter in a large pot over medium-high. Add the cabbage, onion, caraway and salt and cook, stirring now and then, until deep gold.
+  - label: Wilt
+    text: Melt the butter in a large pot over medium-high. Add the cabbage, onion and salt, cover and cook until collapsed.
     activeSeconds: 90
-    timerSeconds: 1020
+    timerSeconds: 300
     equipment: [large pot]
-    uses: [butter, caraway seeds, salt]
-  - label: Broth
-    text: Pour in 3 1/2 cups water, scrape the brown glaze off the bottom, cover and bring to a boil.
-    activeSeconds: 45
-    timerSeconds: 270
-    equipment: [large pot]
-  - label: Noodles
-    text: Press in the dry noodles. Cover and cook on medium, stirring twice, until they are tender and have soaked up the cabbage broth.
+    uses: [butter, green cabbage, yellow onion, salt]
+  - label: Caramelize
+    text: Uncover the cabbage and add the caraway. Cook until amber, stirring every few minutes and adding a spoonful of water if the pan darkens.
     activeSeconds: 30
-    timerSeconds: 510
+    timerSeconds: 660
+    equipment: [large pot]
+    uses: [caraway seeds]
+  - label: Kettle
+    text: Boil 3 1/2 cups water in a kettle.
+    activeSeconds: 30
+    timerSeconds: 270
+    equipment: [kettle]
+  - label: Noodles
+    text: Add the boiling water, scrape up the glaze and press in the dry noodles. Cover and cook on medium, stirring twice, until they are tender.
+    activeSeconds: 60
+    timerSeconds: 480
     equipment: [large pot]
     uses: [egg noodles]
+    dependsOn: [Kettle]
   - label: Enrich
-    text: Off the heat, stir in the vinegar, pepper and sour cream to make a light sauce. Tear the dill over.
+    text: Off the heat, stir in the vinegar, pepper and sour cream to make a light sauce, and taste for salt. Tear the dill over.
     activeSeconds: 90
     equipment: [large pot]
     uses: [apple cider vinegar, black pepper, sour cream, dill]

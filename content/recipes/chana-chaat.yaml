@@ -35,7 +35,7 @@ quickest:
     equipment: [cutting board]
     uses: [mango, English cucumber, red onion, cilantro, lime]
   - label: Dressing
-    text: In a large bowl, stir the tamarind, brown sugar, lime juice, 1/2 tsp salt and 2 tbsp water until smooth.
+    text: In a large bowl, stir the tamarind, brown sugar, lime juice, 1/2 tsp salt and 2 tbsp water until smooth. It should taste sweet, sour and salty at once.
     activeSeconds: 90
     equipment: [large bowl]
     uses: [tamarind paste, brown sugar, lime, 1/2 tsp salt]
@@ -45,6 +45,7 @@ quickest:
     equipment: [large bowl]
     uses: [pomegranate seeds, potato chips, cayenne]
     dependsOn: [Chickpeas]
+dishSaverNote: The chickpeas are stewed in the tamarind instead of toasted, with the salad piled on top.
 dishSaver:
   - label: Stew
     text: Simmer the chickpeas with the oil, cumin, tamarind, brown sugar, 1/2 tsp salt and 1 cup water in a saucepan until syrupy.
@@ -58,7 +59,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [mango, English cucumber, red onion, cilantro, lime, 1/4 tsp salt]
   - label: Layer
-    text: Lightly crush the chickpeas and spoon into dinner bowls. Heap on the cold relish, pomegranate seeds and crushed chips. Pass the cayenne at the table.
+    text: Lightly crush the chickpeas, taste for salt and spoon into dinner bowls. Heap on the cold relish, pomegranate seeds and crushed chips. Pass the cayenne at the table.
     activeSeconds: 135
     equipment: [saucepan]
     uses: [pomegranate seeds, potato chips, cayenne]

@@ -91,22 +91,23 @@ quickest:
     equipment: [broiler]
     uses: [naan]
   - label: Butter
-    text: Off the heat, swirl in 3 tbsp cold butter until the sauce shines. Add the cilantro and serve with the naan.
+    text: Off the heat, swirl in 3 tbsp cold butter until the sauce shines. Taste for salt. Add the cilantro and serve with the naan.
     activeSeconds: 90
     equipment: [large skillet]
     uses: [3 tbsp butter, cilantro]
     dependsOn: [Naan]
+dishSaverNote: The sauce is not blended, so it keeps some texture from the tomatoes.
 dishSaver:
   - label: Heat broiler
-    text: Set a rack 5 inches below the broiler and turn it to high.
+    text: Set a rack 4 inches below the broiler and turn it to high.
     activeSeconds: 20
     timerSeconds: 240
     equipment: [broiler]
   - label: Coat
-    text: In a large stainless skillet, mix the yogurt, 2 tsp garam masala, 2 tsp paprika and 1 tsp salt. Turn the thighs in it with tongs and lay them flat.
-    activeSeconds: 195
-    equipment: [large skillet]
-    batchServings: 4
+    text: On a foil-lined sheet pan, mix the yogurt, 2 tsp garam masala, 2 tsp paprika and 1 tsp salt. Coat the thighs, lay them flat and wash your hands.
+    activeSeconds: 225
+    equipment: [sheet pan]
+    batchServings: 6
     uses:
       [
         Greek yogurt,
@@ -116,31 +117,39 @@ dishSaver:
         boneless skinless chicken thighs,
       ]
   - label: Char
-    text: Broil in the skillet until blackened in patches and 165°F. The handle will stay very hot, so keep a mitt on it from here on.
+    text: Broil without turning until the tops are blackened in patches and the chicken reaches 165°F.
     activeSeconds: 15
-    timerSeconds: 870
-    equipment: [large skillet]
+    timerSeconds: 780
+    equipment: [sheet pan]
     continuesBatch: true
     dependsOn: [Heat broiler]
-  - label: Drippings
-    text: Move the chicken to a dinner plate. On medium, add 2 tbsp butter to the drippings, grate in the garlic and ginger and stir until it sizzles.
-    activeSeconds: 240
+  - label: Aromatics
+    text: Peel the garlic and ginger and grate them into a large skillet. Add 2 tbsp butter and stir on medium until fragrant.
+    activeSeconds: 300
     equipment: [large skillet]
-    uses: [2 tbsp butter, garlic, ginger]
+    uses: [garlic, ginger, 2 tbsp butter]
   - label: Sauce
-    text: Add 2 tsp garam masala, 1 tsp paprika, the cayenne, tomatoes and 1/2 tsp salt. Scrape up the char and simmer until thick.
+    text: Add 2 tsp garam masala, 1 tsp paprika, the cayenne, tomatoes and 1/2 tsp salt. Simmer, mashing any lumps, until thick and nearly smooth.
     activeSeconds: 75
-    timerSeconds: 480
+    timerSeconds: 570
     equipment: [large skillet]
     uses: [2 tsp garam masala, 1 tsp paprika, cayenne, crushed tomatoes, 1/2 tsp salt]
   - label: Steep
-    text: Stir in the cream, honey and 1/3 cup water and snip in the chicken. Simmer on low, and warm the naan in the turned-off oven.
-    activeSeconds: 150
-    timerSeconds: 180
-    equipment: [large skillet]
-    uses: [heavy cream, honey, naan]
+    text: Stir in the cream, honey and 1/3 cup water. Snip in the chicken and add its juices. Simmer on low until the sauce tastes smoky.
+    activeSeconds: 180
+    timerSeconds: 210
+    equipment: [large skillet, sheet pan]
+    uses: [heavy cream, honey]
+    dependsOn: [Char]
+  - label: Naan
+    text: Turn off the broiler and warm the naan on the rack in its leftover heat.
+    activeSeconds: 20
+    timerSeconds: 150
+    equipment: [broiler]
+    uses: [naan]
   - label: Butter
-    text: Off the heat, swirl in 3 tbsp cold butter. Tear the cilantro over and serve with the naan.
+    text: Off the heat, swirl in 3 tbsp cold butter. Taste for salt. Tear the cilantro over and serve with the naan.
     activeSeconds: 90
     equipment: [large skillet]
     uses: [3 tbsp butter, cilantro]
+    dependsOn: [Naan]

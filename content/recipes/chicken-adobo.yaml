@@ -55,46 +55,45 @@ quickest:
     equipment: [large skillet]
     uses: [green beans]
   - label: Serve
-    text: Pick out the bay leaves and spoon the chicken, beans and sauce over the rice.
+    text: Taste the sauce and add a splash of water if it is too sharp or salty. Pick out the bay leaves and spoon the chicken, beans and sauce over the rice.
     activeSeconds: 60
     dependsOn: [Reduce, Steam rice]
 dishSaver:
+  - label: Boil rice
+    text: Rinse the rice in a saucepan and pour off the water. Add 2 1/4 cups fresh water and bring to a boil.
+    activeSeconds: 75
+    timerSeconds: 240
+    equipment: [saucepan]
+    uses: [jasmine rice]
   - label: Brown
-    text: Heat the oil in a large heavy pot on medium-high. Pat the chicken dry and brown it well on one side. Wash your hands.
+    text: Heat the oil in a large skillet on medium-high. Pat the chicken dry and brown it well on one side. Wash your hands.
     activeSeconds: 120
-    timerSeconds: 300
-    equipment: [large pot]
+    timerSeconds: 270
+    equipment: [large skillet]
     batchServings: 4
     uses: [vegetable oil, boneless skinless chicken thighs]
-  - label: Kettle
-    text: Boil 2 cups water in a kettle.
-    activeSeconds: 30
-    timerSeconds: 240
-    equipment: [kettle]
   - label: Garlic
     text: Crack the garlic cloves under the heel of your hand and peel them.
-    activeSeconds: 135
-    prepSeconds: 110
+    activeSeconds: 120
     uses: [garlic]
-  - label: Mellow
-    text: Flip the chicken. Add the garlic, vinegar, soy sauce, brown sugar, bay and pepper and boil until reduced by half.
-    activeSeconds: 90
-    timerSeconds: 270
-    equipment: [large pot]
+  - label: Steam rice
+    text: Cover the rice and cook on low until the water is absorbed, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 900
+    equipment: [saucepan]
+  - label: Braise
+    text: Flip the chicken and sizzle the garlic beside it. Add the vinegar, soy sauce, brown sugar, bay, pepper and 1/2 cup water. Cover and simmer on medium.
+    activeSeconds: 135
+    timerSeconds: 360
+    equipment: [large skillet]
     uses: [garlic, apple cider vinegar, soy sauce, brown sugar, bay leaves, black pepper]
-  - label: Adobo rice
-    text: Add the rice and the boiling water, pushing every grain under. As soon as it bubbles, lay the beans on top, cover and cook on low until the rice is tender.
-    activeSeconds: 90
-    timerSeconds: 1140
-    equipment: [large pot]
-    uses: [jasmine rice, green beans]
-    dependsOn: [Kettle]
-  - label: Rest
-    text: Check that the chicken is past 165°F, then let the pot stand, covered, off the heat.
-    activeSeconds: 20
-    timerSeconds: 300
-    equipment: [large pot]
+  - label: Reduce
+    text: Tuck the beans into the sauce. Boil uncovered, turning everything once, until the beans are tender, the sauce is glossy and the chicken is past 165°F.
+    activeSeconds: 45
+    timerSeconds: 510
+    equipment: [large skillet]
+    uses: [green beans]
   - label: Serve
-    text: Pick out the bay leaves and fluff the rice, mashing the soft garlic into it.
+    text: Taste the sauce and add a splash of water if it is too sharp or salty. Pick out the bay leaves and spoon the chicken, beans and sauce over the rice.
     activeSeconds: 60
-    equipment: [large pot]
+    dependsOn: [Reduce, Steam rice]

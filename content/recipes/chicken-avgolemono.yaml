@@ -54,23 +54,23 @@ quickest:
     activeSeconds: 180
     equipment: [large pot, medium bowl]
   - label: Serve
-    text: Stir in the chicken with its juices, the dill and the pepper.
+    text: Stir in the chicken with its juices, the dill and the pepper. Taste for salt and lemon.
     activeSeconds: 45
     equipment: [large pot]
     uses: [dill, black pepper]
+dishSaverNote: The chicken is poached in the soup instead of browned, so it tastes milder.
 dishSaver:
   - label: Boil
-    text: Put the whole chicken thighs, broth and salt in a large pot. Snip in the scallions, cover and bring to a boil.
+    text: Put the broth, rice and salt in a large pot and snip in the scallions. Add the whole thighs and wash your hands. Cover and bring to a boil.
     activeSeconds: 120
     timerSeconds: 450
     equipment: [large pot]
-    uses: [boneless skinless chicken thighs, chicken broth, salt, scallions]
+    uses: [chicken broth, long-grain white rice, salt, scallions, boneless skinless chicken thighs]
   - label: Poach
-    text: Skim the foam and add the rice. Cover and simmer on low until the rice is soft and the chicken is at least 165°F.
-    activeSeconds: 45
-    timerSeconds: 960
+    text: Skim the foam. Cover and simmer on low until the rice is soft and the chicken is at least 165°F.
+    activeSeconds: 30
+    timerSeconds: 795
     equipment: [large pot]
-    uses: [long-grain white rice]
   - label: Beat
     text: Squeeze 1/3 cup lemon juice into a bowl, add the eggs and beat until frothy.
     activeSeconds: 180
@@ -85,6 +85,6 @@ dishSaver:
     activeSeconds: 180
     equipment: [large pot, medium bowl]
   - label: Serve
-    text: Ladle into bowls and finish with torn dill, the pepper and a thread of the oil.
+    text: Taste for salt and lemon. Ladle into bowls and finish with torn dill, the pepper and a thread of the oil.
     activeSeconds: 75
     uses: [dill, black pepper, olive oil]

@@ -63,35 +63,47 @@ quickest:
     activeSeconds: 70
     equipment: [sheet pan]
     uses: [sherry vinegar, baguette]
+dishSaverNote: The chicken is only broiled, so it has less of a crust.
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 450°F.
-    activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
-  - label: Cut
-    text: Cut the peppers into wide strips, the onion into wedges and the chorizo into thick chunks.
-    activeSeconds: 300
+  - label: Broiler
+    text: Heat the broiler with a rack about 5 inches below it.
+    activeSeconds: 20
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Slice
+    text: Cut the peppers and onion into thin strips and the chorizo into coins.
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [bell peppers, red onion, Spanish chorizo]
-  - label: Bread bed
-    text: Tear the baguette onto a sheet pan. Toss with the vegetables, chorizo, olives, oil and 1/4 tsp salt.
+  - label: Peppers
+    text: Toss the peppers and onion with 2 tbsp oil and 1/4 tsp salt on a foil-lined sheet pan. Broil until they start to soften.
+    activeSeconds: 60
+    timerSeconds: 300
+    equipment: [sheet pan]
+    batchServings: 6
+    uses: [2 tbsp olive oil, 1/4 tsp salt]
+    dependsOn: [Broiler]
+  - label: Chicken
+    text: Stir the peppers and lay the chicken flat on top. Wash your hands. Spoon on 1 tbsp oil, the paprika and 1/2 tsp salt and broil until browned.
     activeSeconds: 130
+    timerSeconds: 390
     equipment: [sheet pan]
-    uses: [baguette, pitted green olives, olive oil, 1/4 tsp salt]
-  - label: Coat chicken
-    text: Lay the chicken on top with tongs. Grate the garlic over it, add the mayonnaise, paprika and 1/2 tsp salt, and smear it all into an even coat.
-    activeSeconds: 180
+    continuesBatch: true
+    uses: [boneless skinless chicken thighs, 1 tbsp olive oil, smoked paprika, 1/2 tsp salt]
+  - label: Broil
+    text: Turn the chicken. Stir the chorizo and olives into the peppers. Broil until browned and 165°F inside.
+    activeSeconds: 70
+    timerSeconds: 360
     equipment: [sheet pan]
-    uses: [boneless skinless chicken thighs, garlic, mayonnaise, smoked paprika, 1/2 tsp salt]
-  - label: Roast
-    text: Roast until the chicken is bronzed and at least 165°F, and the bread is crisp on top and soaked below.
-    activeSeconds: 15
-    timerSeconds: 1440
-    equipment: [sheet pan]
-    dependsOn: [Heat oven]
+    continuesBatch: true
+    uses: [pitted green olives]
+  - label: Alioli
+    text: Grate the garlic into the mayonnaise and loosen it with 2 tsp water.
+    activeSeconds: 80
+    equipment: [small bowl]
+    uses: [garlic, mayonnaise]
   - label: Serve
-    text: Sprinkle with the vinegar and scrape up the stuck bits of bread as you serve.
-    activeSeconds: 50
+    text: Sprinkle the pan with the vinegar and spoon the red juices over the chicken. Serve with the alioli and torn baguette.
+    activeSeconds: 70
     equipment: [sheet pan]
-    uses: [sherry vinegar]
+    uses: [sherry vinegar, baguette]

@@ -39,7 +39,7 @@ quickest:
     equipment: [large pot]
     uses: [rotisserie chicken]
   - label: Egg ribbons
-    text: On low heat, pour in the eggs in a thin circle. Let them set, then stir once. Serve with the scallions and sesame oil.
+    text: On low heat, pour in the eggs in a thin circle. Let them set, then stir once and taste for salt. Serve with the scallions and sesame oil.
     activeSeconds: 150
     equipment: [large pot]
     uses: [scallions, toasted sesame oil]
@@ -55,14 +55,16 @@ dishSaver:
     timerSeconds: 480
     equipment: [large pot]
     uses: [rotisserie chicken]
-  - label: Poach eggs
-    text: Turn the heat to low and crack in the eggs, well apart. Cover and poach until the whites are firm.
-    activeSeconds: 60
-    timerSeconds: 270
-    equipment: [large pot]
+  - label: Beat
+    text: Beat the eggs in a bowl until no streaks remain.
+    activeSeconds: 75
+    equipment: [medium bowl]
     uses: [eggs]
+  - label: Egg ribbons
+    text: On low heat, pour in the eggs in a thin circle. Let them set into wisps, then stir once.
+    activeSeconds: 90
+    equipment: [large pot]
   - label: Serve
-    text: Ladle out the soup with one egg per person. Snip the scallions over with scissors and dot with the sesame oil.
+    text: Taste for salt and ladle out the soup. Snip the scallions over with scissors and dot with the sesame oil.
     activeSeconds: 120
     uses: [scallions, toasted sesame oil]
-    dependsOn: [Poach eggs]

@@ -57,36 +57,43 @@ quickest:
     equipment: [colander, large pot]
     uses: [1 tbsp butter]
   - label: Sour cream
-    text: Whisk a ladle of sauce into the sour cream, then stir it into the skillet off the heat. Spoon over the noodles and add the parsley.
+    text: Whisk a ladle of sauce into the sour cream, then stir it into the skillet off the heat. Taste for salt. Spoon over the noodles and add the parsley.
     activeSeconds: 130
     equipment: [large skillet, small bowl]
     uses: [sour cream, parsley]
+dishSaverNote: The noodles cook in the sauce instead of under it, so the dish is thicker.
 dishSaver:
+  - label: Brown
+    text: Foam the butter in a wide pot on medium-high. Snip in the chicken in large bites, add the salt and brown it. Wash the scissors and your hands.
+    activeSeconds: 210
+    timerSeconds: 270
+    equipment: [large pot]
+    batchServings: 4
+    uses: [butter, boneless skinless chicken thighs, salt]
   - label: Slice
-    text: Thinly slice the onion and pepper.
-    activeSeconds: 190
+    text: Finely dice the onion, cut the pepper into thin strips and chop the parsley.
+    activeSeconds: 260
     equipment: [cutting board]
-    uses: [yellow onion, red bell pepper]
-  - label: Onions
-    text: Cook them in the butter in a large pot over medium heat until soft and golden.
-    activeSeconds: 60
-    timerSeconds: 420
+    uses: [yellow onion, red bell pepper, parsley]
+  - label: Soften
+    text: Stir the onion and pepper into the chicken and cook until limp.
+    activeSeconds: 30
+    timerSeconds: 210
     equipment: [large pot]
-    uses: [butter]
-  - label: Braise
-    text: Stir in the paprika and tomato paste, then the whole thighs, broth and salt. Cover and simmer until the chicken is firm.
-    activeSeconds: 100
-    timerSeconds: 660
+  - label: Simmer
+    text: Off the heat, stir in the paprika and tomato paste. Add the broth and 1 1/2 cups hot water, cover and bring to a boil.
+    activeSeconds: 75
+    timerSeconds: 180
     equipment: [large pot]
-    uses: [sweet paprika, tomato paste, boneless skinless chicken thighs, chicken broth, salt]
+    uses: [sweet paprika, tomato paste, chicken broth]
   - label: Noodles
-    text: Add 1 1/2 cups hot water and push the dry noodles under. Cover and simmer, stirring twice, until they are tender and the chicken is past 165°F.
-    activeSeconds: 50
-    timerSeconds: 630
+    text: Push the dry noodles under. Cover and simmer, stirring twice, until they are tender and the chicken is past 165°F.
+    activeSeconds: 40
+    timerSeconds: 600
     equipment: [large pot]
     uses: [egg noodles]
   - label: Finish
-    text: Off the heat, break the chicken into chunks with a spoon. When the bubbling stops, fold in the sour cream and torn parsley.
-    activeSeconds: 160
+    text: Take the pot off the heat. When the bubbling stops, fold in the sour cream and parsley and taste for salt.
+    activeSeconds: 120
     equipment: [large pot]
     uses: [sour cream, parsley]

@@ -35,21 +35,26 @@ quickest:
     batchServings: 4
     uses: [olive oil]
   - label: Reduce
-    text: Move the chicken to the dinner plates. In the larger pan, boil the broth, capers, lemon rounds and 3 tbsp lemon juice until reduced by half.
+    text: Stack the chicken in one skillet, off the heat, and cover it. In the other, boil the broth, capers, lemon rounds and 3 tbsp lemon juice until reduced by half.
     activeSeconds: 80
     timerSeconds: 200
-    equipment: [large skillet]
+    equipment: [large skillet, second skillet]
     uses: [chicken broth, capers]
+  - label: Butter
+    text: On the lowest heat, swirl the cold butter into the sauce until creamy, and taste for salt. Turn the cutlets in it and leave them there to stay hot.
+    activeSeconds: 75
+    equipment: [large skillet]
+    uses: [butter]
   - label: Spinach
-    text: Sizzle the garlic in the other pan. Add the spinach by the handful with 1/4 tsp salt and toss until just wilted.
+    text: Sizzle the garlic in the empty pan on medium-high. Add the spinach by the handful with 1/4 tsp salt and toss until just wilted.
     activeSeconds: 180
     equipment: [second skillet]
     uses: [baby spinach, 1/4 tsp salt]
-  - label: Butter
-    text: Off the heat, swirl the cold butter into the sauce until creamy. Pour it over the chicken and serve with the spinach and ciabatta.
-    activeSeconds: 120
-    equipment: [large skillet]
-    uses: [butter, ciabatta]
+  - label: Serve
+    text: Serve the chicken and its sauce with the spinach and ciabatta.
+    activeSeconds: 45
+    uses: [ciabatta]
+dishSaverNote: The spinach wilts in the lemon sauce, and the cutlets are golden on one side only.
 dishSaver:
   - label: Flour
     text: Pat the cutlets dry and turn them in a bowl with the flour and 3/4 tsp salt. Wash your hands.
@@ -68,12 +73,12 @@ dishSaver:
     equipment: [large skillet]
     uses: [garlic, chicken broth, capers]
   - label: Wilt
-    text: Tear the ciabatta onto the plates and lay the chicken on it. Wilt the spinach in the sauce with 1/4 tsp salt.
-    activeSeconds: 220
+    text: Stack the chicken at one side of the pan, where it stays hot. Wilt the spinach in the sauce by the handful with 1/4 tsp salt.
+    activeSeconds: 200
     equipment: [large skillet]
-    uses: [ciabatta, baby spinach, 1/4 tsp salt]
+    uses: [baby spinach, 1/4 tsp salt]
   - label: Butter
-    text: Off the heat, stir in the butter, a little grated lemon zest and 3 tbsp juice. Spoon the saucy spinach over the chicken.
+    text: Off the heat, stir in the butter, a little grated lemon zest and 3 tbsp juice, and taste for salt. Spoon the spinach over the chicken and serve with the ciabatta.
     activeSeconds: 160
     equipment: [large skillet]
-    uses: [butter, lemons]
+    uses: [butter, lemons, ciabatta]

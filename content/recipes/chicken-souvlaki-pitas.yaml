@@ -64,6 +64,7 @@ quickest:
     text: Chop the cooked chicken and toss it in its pan juices with the lemon juice. Roll up in the pitas with the tzatziki, tomato and onion.
     activeSeconds: 220
     equipment: [cutting board, sheet pan]
+dishSaverNote: The chicken is pan-seared with the onion, and the cucumber is sliced instead of grated into the sauce.
 dishSaver:
   - label: Salad
     text: Slice the cucumber and tomatoes and divide among the dinner plates. In a small bowl, stir the yogurt with a third of the garlic, grated, and 1/4 tsp salt.

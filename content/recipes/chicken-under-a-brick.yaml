@@ -56,37 +56,37 @@ quickest:
     equipment: [large skillet]
     uses: [red wine vinegar, red pepper flakes]
     dependsOn: [Escarole]
+dishSaverNote: The escarole wilts briefly in the drippings, so it keeps more bite.
 dishSaver:
-  - label: Cold start
-    text: Dry the thighs and season with 1 1/4 tsp salt. Lay them skin down in a cold large skillet with 1 tbsp oil. Wash your hands.
-    activeSeconds: 150
+  - label: Flatten
+    text: Heat 1 tbsp oil in a large skillet on medium. Snip along each side of the bones so that the thighs lie flat. Dry them well and season with 1 1/4 tsp salt.
+    activeSeconds: 200
+    equipment: [large skillet]
+    uses: [1 tbsp olive oil, bone-in chicken thighs, 1 1/4 tsp salt]
+  - label: Press
+    text: Lay them in skin down and wash the scissors and your hands. Top with foil and a brick or your heaviest pot. Cook until the skin is mahogany.
+    activeSeconds: 75
+    timerSeconds: 780
     equipment: [large skillet]
     batchServings: 4
-    uses: [bone-in chicken thighs, 1 1/4 tsp salt, 1 tbsp olive oil]
-  - label: Press
-    text: Top with foil and a brick or heavy pot. Set over medium heat and let the fat render slowly until the skin is deep brown.
-    activeSeconds: 40
-    timerSeconds: 1080
-    equipment: [large skillet]
-    continuesBatch: true
   - label: Tear
-    text: Wash the escarole and tear it onto the dinner plates. Sprinkle with 1/4 tsp salt. Smash and peel the garlic.
+    text: Wash the escarole and tear it into small pieces on a clean towel. Smash and peel the garlic.
     activeSeconds: 270
-    uses: [escarole, 1/4 tsp salt, garlic]
+    uses: [escarole, garlic]
   - label: Flip
-    text: Remove the weight and turn the chicken. Add the garlic, grapes and rosemary and cook until the meat is at least 165°F at the bone.
-    activeSeconds: 60
-    timerSeconds: 420
+    text: Remove the weight, turn the chicken and spoon off most of the fat. Add the garlic, grapes and rosemary and cook until the meat is at least 165°F at the bone.
+    activeSeconds: 80
+    timerSeconds: 360
     equipment: [large skillet]
     continuesBatch: true
     uses: [red grapes, rosemary]
-  - label: Croutons
-    text: Lift the chicken and grapes onto the escarole. Tear the ciabatta into the drippings and toss until golden.
-    activeSeconds: 240
+  - label: Escarole
+    text: Rest the chicken, skin up, on the plates. On high, add 2 tbsp oil, 1/4 tsp salt and the escarole by the handful and toss until wilted.
+    activeSeconds: 220
     equipment: [large skillet]
-    uses: [ciabatta]
-  - label: Hot dressing
-    text: Off the heat, add 2 tbsp oil, the vinegar and 3 tbsp water. Stand back, as it spits. Scrape the pan and spoon it all over the leaves to wilt them. Pass the pepper flakes at the table.
-    activeSeconds: 80
+    uses: [2 tbsp olive oil, 1/4 tsp salt, escarole]
+  - label: Serve
+    text: Crush a few grapes, stir in the vinegar and taste for salt. Spoon around the chicken and serve with the torn ciabatta. Pass the pepper flakes at the table.
+    activeSeconds: 70
     equipment: [large skillet]
-    uses: [2 tbsp olive oil, red wine vinegar, red pepper flakes]
+    uses: [red wine vinegar, ciabatta, red pepper flakes]

@@ -76,10 +76,11 @@ quickest:
     equipment: [large pot]
     uses: [chicken broth, pitted green olives, 2 tbsp Dijon mustard]
   - label: Smother
-    text: Discard the habanero. Turn the chicken and its juices through the onions. Serve on the rice with any remaining lemon.
+    text: Discard the habanero and taste for salt. Turn the chicken and its juices through the onions. Serve on the rice with any remaining lemon.
     activeSeconds: 90
     equipment: [large pot]
     dependsOn: [Char chicken, Rice]
+dishSaverNote: The chicken is seared and braised instead of charred, so it is more tender and less smoky.
 dishSaver:
   - label: Sear chicken
     text: Heat 2 tbsp oil in a wide pot on medium-high. Season the thighs with 3/4 tsp salt and sear on one side until very dark. Wash your hands.
@@ -126,7 +127,7 @@ dishSaver:
     equipment: [large pot]
     uses: [Dijon mustard, chicken broth, pitted green olives]
   - label: Serve
-    text: Discard the habanero. Spoon the chicken and onions over the rice and serve with any remaining lemon.
+    text: Discard the habanero and taste for salt. Spoon the chicken and onions over the rice and serve with any remaining lemon.
     activeSeconds: 75
     equipment: [large pot]
     dependsOn: [Rice]

@@ -53,7 +53,7 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Finish
-    text: Fold in the spinach until wilted and squeeze in half the lime. Ladle over the rice and add the cilantro and remaining wedges.
+    text: Fold in the spinach until wilted and squeeze in half the lime. Taste for salt. Ladle over the rice and add the cilantro and remaining wedges.
     activeSeconds: 135
     equipment: [large skillet]
     uses: [baby spinach, cilantro]

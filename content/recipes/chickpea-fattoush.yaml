@@ -42,11 +42,12 @@ quickest:
     equipment: [cutting board]
     uses: [romaine heart, English cucumber, tomatoes, radishes, mint]
   - label: Toss
-    text: Toss the vegetables and mint with the chickpeas. Fold in the pita at the last moment and dust with 1 tsp sumac.
+    text: Toss the vegetables and mint with the chickpeas and taste for salt. Fold in the pita at the last moment and dust with 1 tsp sumac.
     activeSeconds: 80
     equipment: [large bowl]
     uses: [1 tsp sumac]
     dependsOn: [Fry pita]
+dishSaverNote: The chickpeas are roasted with the bread instead of marinated, so the salad is toasty and slightly warm.
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 425°F.
@@ -76,7 +77,7 @@ dishSaver:
     equipment: [sheet pan]
     uses: [maple syrup, sumac]
   - label: Toss
-    text: Pile the vegetables and mint on the pan. Dress with the lemon juice, 3 tbsp oil and 1/2 tsp salt, and toss with your hands.
+    text: Pile the vegetables and mint on the pan. Dress with the lemon juice, 3 tbsp oil and 1/2 tsp salt, toss with your hands and taste.
     activeSeconds: 110
     equipment: [sheet pan]
     uses: [3 tbsp olive oil, 1/2 tsp salt]

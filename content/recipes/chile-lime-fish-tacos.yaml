@@ -54,6 +54,7 @@ quickest:
     text: Break the fish into the tortillas. Top with slaw and radishes, and serve with the remaining lime.
     activeSeconds: 120
     dependsOn: [Broil]
+dishSaverNote: The fish is pan-seared instead of broiled, so it has more crust and breaks into smaller flakes.
 dishSaver:
   - label: Slice
     text: Thinly slice the radishes and quarter the limes.

@@ -42,6 +42,7 @@ quickest:
     activeSeconds: 135
     uses: [nori]
     dependsOn: [Rice]
+dishSaverNote: The tomatoes are cooked into a warm sauce instead of served raw.
 dishSaver:
   - label: Burst
     text: Put the whole tomatoes, tamari, sugar and 2 tbsp water in a saucepan and grate in the ginger. Cover and cook on medium until the skins split.

@@ -62,7 +62,7 @@ quickest:
     batchServings: 4
     uses: [2 tbsp coconut oil, salt, sea scallops]
   - label: Plate
-    text: Stir the lime zest and basil leaves into the curry and spoon it onto plates. Set the scallops on top with the chile. Serve with the rice and lime.
+    text: Stir the lime zest and basil leaves into the curry, taste for salt and spoon it onto plates. Set the scallops on top with the chile. Serve with the rice and lime.
     activeSeconds: 150
     uses: [Thai basil]
     dependsOn: [Simmer, Rice]
@@ -100,7 +100,7 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Finish
-    text: Off the heat, grate the lime zest over and snip in the chile and basil. Serve with the rice and a squeeze of lime.
+    text: Off the heat, grate the lime zest over and snip in the chile and basil. Add lime juice to taste and serve with the rice.
     activeSeconds: 150
     equipment: [large skillet]
     uses: [lime, Fresno chile, Thai basil]

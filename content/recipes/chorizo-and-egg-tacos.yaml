@@ -48,6 +48,7 @@ quickest:
     activeSeconds: 90
     uses: [cotija, jalapeño]
     dependsOn: [Tortillas]
+dishSaverNote: The salsa is cooked into the filling instead of spooned on fresh.
 dishSaver:
   - label: Chorizo
     text: Squeeze the chorizo from its casing into a nonstick skillet on medium-high and wash your hands. Crumble and fry until browned and 160°F.

@@ -55,7 +55,7 @@ quickest:
     equipment: [saucepan]
     uses: [crème fraîche, whole-grain mustard, black pepper]
   - label: Serve
-    text: Pour the leek cream over the mussels, add the parsley and turn with a big spoon. Ladle into bowls and pass the baguette.
+    text: Pour the leek cream over the mussels, add the parsley and turn with a big spoon. Taste the broth before adding any salt. Ladle into bowls and pass the baguette.
     activeSeconds: 110
     equipment: [large pot]
     uses: [parsley, baguette]
@@ -80,7 +80,7 @@ dishSaver:
     batchServings: 6
     uses: [crème fraîche, whole-grain mustard, black pepper, mussels]
   - label: Serve
-    text: Tear in the parsley, stir from the bottom and bring the pot to the table with the baguette.
+    text: Tear in the parsley, stir from the bottom and taste the broth before adding any salt. Bring the pot to the table with the baguette.
     activeSeconds: 80
     equipment: [large pot]
     uses: [parsley, baguette]

@@ -54,11 +54,12 @@ quickest:
     equipment: [large pot]
     uses: [elbow macaroni]
   - label: Combine
-    text: Thin the sauce with 1/2 cup pasta water. Drain the macaroni, stir it in, and top with crumbled feta and the mint.
+    text: Thin the sauce with 1/2 cup pasta water and taste for salt. Drain the macaroni, stir it in, and top with crumbled feta and the mint.
     activeSeconds: 130
     equipment: [large skillet, colander]
     uses: [feta, mint]
     dependsOn: [Macaroni]
+dishSaverNote: The pasta cooks in the meat sauce, so the dish is thicker and creamier.
 dishSaver:
   - label: Onion
     text: Peel the onion and garlic and coarsely grate them into a large pot.
@@ -71,19 +72,25 @@ dishSaver:
     timerSeconds: 480
     equipment: [large pot]
     uses: [ground lamb, salt]
+  - label: Kettle
+    text: Boil 3 1/4 cups water in a kettle.
+    activeSeconds: 30
+    timerSeconds: 270
+    equipment: [kettle]
   - label: Toast
     text: Spoon off most of the fat. Stir in the dry macaroni, tomato paste, cinnamon, allspice and oregano until fragrant.
     activeSeconds: 130
     equipment: [large pot]
     uses: [elbow macaroni, tomato paste, ground cinnamon, ground allspice, dried oregano]
   - label: Braise
-    text: Add the tomatoes and 3 1/4 cups water. Bring to a simmer, cover and cook on medium-low, stirring now and then, until the macaroni is tender.
+    text: Add the tomatoes and the boiling water. Cover and simmer on medium, stirring now and then, until the macaroni is tender.
     activeSeconds: 60
-    timerSeconds: 1020
+    timerSeconds: 720
     equipment: [large pot]
     uses: [crushed tomatoes]
+    dependsOn: [Kettle]
   - label: Finish
-    text: Crumble in half the feta and stir until it melts into the sauce. Top with the rest and torn mint leaves.
+    text: Crumble in half the feta and stir until it melts into the sauce. Taste for salt. Top with the rest and torn mint leaves.
     activeSeconds: 100
     equipment: [large pot]
     uses: [feta, mint]

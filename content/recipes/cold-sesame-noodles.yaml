@@ -47,10 +47,11 @@ quickest:
     activeSeconds: 60
     equipment: [colander, large pot]
   - label: Toss
-    text: Toss the noodles and edamame with the sauce. Top with the cucumber and sesame seeds. Pass the chili crisp at the table.
+    text: Toss the noodles and edamame with the sauce and taste for salt. Top with the cucumber and sesame seeds. Pass the chili crisp at the table.
     activeSeconds: 75
     equipment: [large bowl]
     uses: [sesame seeds, chili crisp]
+dishSaverNote: The cucumber is smashed into chunks instead of cut into matchsticks.
 dishSaver:
   - label: Boil water
     text: Put a large covered pot of water over high heat.
@@ -78,7 +79,7 @@ dishSaver:
     equipment: [large pot]
     uses: [garlic, tahini, peanut butter, soy sauce, rice vinegar, sugar]
   - label: Toss
-    text: Toss everything with the cucumber and sesame seeds. Pass the chili crisp at the table.
+    text: Taste the sauce for salt. Toss everything with the cucumber and sesame seeds. Pass the chili crisp at the table.
     activeSeconds: 60
     equipment: [large pot]
     uses: [sesame seeds, chili crisp]

@@ -43,10 +43,11 @@ quickest:
     equipment: [cutting board]
     uses: [red bell pepper, avocados, jalapeño, scallions, cilantro]
   - label: Fold
-    text: Fold the vegetables into the beans. Spoon into bowls and ring with chips for scooping. Pass the jalapeño at the table.
+    text: Fold the vegetables into the beans and taste for salt. Spoon into bowls and ring with chips for scooping. Pass the jalapeño at the table.
     activeSeconds: 90
     equipment: [large bowl]
     uses: [tortilla chips, jalapeño]
+dishSaverNote: The pepper and corn are lightly pickled, so the salad is softer and tangier.
 dishSaver:
   - label: Chop
     text: Finely dice the bell pepper and slice the scallions. Mince the jalapeño and keep it apart.
@@ -76,7 +77,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [avocados, cilantro]
   - label: Fold
-    text: Fold in the avocado and cilantro, and serve with the chips for scooping. Pass the jalapeño at the table.
+    text: Fold in the avocado and cilantro. Taste for salt and serve with the chips for scooping. Pass the jalapeño at the table.
     activeSeconds: 60
     equipment: [large bowl]
     uses: [tortilla chips, jalapeño]

@@ -68,18 +68,19 @@ quickest:
     equipment: [large skillet]
     continuesBatch: true
   - label: Plate
-    text: Stir the tomatoes, torn basil and a squeeze of lemon into the succotash. Top with the crab cakes and remaining wedges.
+    text: Stir the tomatoes, torn basil and a squeeze of lemon into the succotash and taste for salt. Top with the crab cakes and remaining wedges.
     activeSeconds: 110
     equipment: [saucepan]
     uses: [basil]
     dependsOn: [Flip, Succotash]
+dishSaverNote: The binder is chopped by hand, so the cakes are a little coarser and need gentle turning.
 dishSaver:
   - label: Succotash
-    text: Put the corn, limas, butter, salt and 1/3 cup water in a large broiler-safe skillet. Cover and simmer on medium-low until nearly tender.
+    text: Simmer the limas and corn with the butter, salt and 1/2 cup water in a covered saucepan on medium-low until tender. Leave off the heat.
     activeSeconds: 75
-    timerSeconds: 780
-    equipment: [large skillet]
-    uses: [frozen corn, frozen lima beans, butter, salt]
+    timerSeconds: 960
+    equipment: [saucepan]
+    uses: [frozen lima beans, frozen corn, butter, salt]
   - label: Mince shrimp
     text: Cut the lemon into wedges and move them to the plates. Mince the shrimp, then smear it with the flat of the knife until it is a paste. Wash your hands.
     activeSeconds: 300
@@ -90,27 +91,34 @@ dishSaver:
     activeSeconds: 270
     equipment: [large bowl]
     uses: [heavy cream, Dijon mustard, Old Bay seasoning, lump crabmeat]
-  - label: Heat broiler
-    text: Heat the broiler to high with a rack in the middle.
-    activeSeconds: 15
+  - label: Shape
+    text: Pack into two 1-inch-thick cakes per person. Spread the panko on a sheet of foil and press both faces into it. Wash your hands.
+    activeSeconds: 270
+    prepSeconds: 220
+    equipment: [large bowl]
+    uses: [panko]
+  - label: Fry
+    text: Heat the oil in a large nonstick skillet on medium. Fry the cakes without moving them until deep gold underneath.
+    activeSeconds: 130
     timerSeconds: 240
-    equipment: [broiler]
-  - label: Mound
-    text: Stir the whole tomatoes into the skillet. Spoon two firm mounds of crab per person on top and wash your hands. Cover and steam until they hold their shape.
-    activeSeconds: 200
-    timerSeconds: 300
-    equipment: [large skillet, large bowl]
-    uses: [cherry tomatoes]
-  - label: Broil
-    text: Stir the panko and oil in the empty bowl and spoon it onto the cakes. Broil uncovered, watching closely, until they are deep gold, opaque and 145°F in the center.
-    activeSeconds: 120
-    timerSeconds: 240
-    equipment: [large skillet, large bowl]
-    batchServings: 6
-    uses: [panko, vegetable oil]
-    dependsOn: [Heat broiler]
-  - label: Plate
-    text: Minding the hot handle, lift the cakes onto the plates. Stir torn basil through the succotash, crushing the tomatoes, and spoon it alongside.
-    activeSeconds: 90
     equipment: [large skillet]
-    uses: [basil]
+    batchServings: 4
+    uses: [vegetable oil]
+  - label: Tomatoes
+    text: Stir the whole tomatoes into the succotash. Cover and cook on low until their skins split.
+    activeSeconds: 30
+    timerSeconds: 300
+    equipment: [saucepan]
+    uses: [cherry tomatoes]
+  - label: Flip
+    text: Turn the cakes gently and cook until springy, opaque and 145°F in the center.
+    activeSeconds: 45
+    timerSeconds: 240
+    equipment: [large skillet]
+    continuesBatch: true
+  - label: Plate
+    text: Stir the torn basil and a squeeze of lemon into the succotash and taste for salt. Top with the crab cakes and remaining wedges.
+    activeSeconds: 110
+    equipment: [saucepan]
+    uses: [basil, lemon]
+    dependsOn: [Flip]

@@ -46,7 +46,7 @@ quickest:
     batchServings: 6
     uses: [olive oil, cremini mushrooms]
   - label: Make creamy
-    text: Add the milk to the orzo and stir until hot and tender. Wilt in the spinach by the handful, then beat in the parmesan and pepper off the heat.
+    text: Add the milk to the orzo and stir until hot and tender. Wilt in the spinach by the handful, then beat in the parmesan and pepper off the heat. Taste for salt.
     activeSeconds: 180
     equipment: [saucepan]
     uses: [milk, baby spinach, parmesan, black pepper]
@@ -55,11 +55,12 @@ quickest:
     activeSeconds: 120
     equipment: [large skillet]
     uses: [butter, garlic, thyme, 1/2 tsp salt, sherry vinegar]
+dishSaverNote: The mushrooms simmer with the pasta instead of going on top, so they are softer and the dish is darker.
 dishSaver:
   - label: Brown
-    text: Heat the oil in a large pot over medium-high. Break in the mushrooms by hand, add the salt and cook until their juices dry up and they brown.
+    text: Heat the oil in a wide pot over medium-high. Break in the mushrooms by hand, add the salt and cook on high until their juices dry up and they brown.
     activeSeconds: 210
-    timerSeconds: 540
+    timerSeconds: 450
     equipment: [large pot]
     batchServings: 8
     uses: [olive oil, cremini mushrooms, salt]
@@ -75,7 +76,7 @@ dishSaver:
     equipment: [large pot]
     uses: [vegetable broth, milk]
   - label: Finish
-    text: Remove the thyme. Fold in the spinach until wilted, then the parmesan, pepper and vinegar. Loosen with water until it flows.
+    text: Remove the thyme. Fold in the spinach until wilted, then the parmesan, pepper and vinegar. Loosen with water until it flows, and taste for salt.
     activeSeconds: 120
     equipment: [large pot]
     uses: [baby spinach, parmesan, black pepper, sherry vinegar]

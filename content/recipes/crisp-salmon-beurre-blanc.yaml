@@ -67,7 +67,7 @@ quickest:
     equipment: [large skillet]
     continuesBatch: true
   - label: Plate
-    text: Drain the vegetables. Stir the chives into the sauce, pool it on the plates and add the vegetables and the salmon, skin up.
+    text: Drain the vegetables. Stir the chives into the sauce and taste for salt. Pool it on the plates and add the vegetables and the salmon, skin up.
     activeSeconds: 130
     equipment: [colander, large pot]
     dependsOn: [Flip]
@@ -127,7 +127,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [dry white wine, white wine vinegar]
   - label: Mount
-    text: Off the heat, spear the whole piece of cold butter on a fork and swirl it around the pan until it melts into a sauce. Add 1/4 tsp salt and the chives and spoon around the fish.
+    text: Off the heat, spear the whole piece of cold butter on a fork and swirl it around the pan until it melts into a sauce. Add 1/4 tsp salt and the chives, taste and spoon around the fish.
     activeSeconds: 190
     equipment: [large skillet]
     uses: [butter, 1/4 tsp salt]

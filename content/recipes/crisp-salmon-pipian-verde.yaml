@@ -67,23 +67,25 @@ quickest:
     equipment: [large skillet]
     continuesBatch: true
   - label: Plate
-    text: Pool the sauce on plates and set the salmon on it skin side up. Scatter with the radishes and reserved seeds, and serve with the tortillas.
+    text: Taste the sauce for salt, pool it on plates and set the salmon on it skin side up. Scatter with the radishes and reserved seeds, and serve with the tortillas.
     activeSeconds: 100
     dependsOn: [Fry sauce, Flip, Tortillas]
+dishSaverNote: The vegetables are charred before blending, so the sauce is darker and smokier.
 dishSaver:
   - label: Toast seeds
-    text: Shake the pumpkin seeds in a large skillet on medium until they pop. Set a spoonful aside and tip the rest into the blender.
-    activeSeconds: 240
+    text: Toast the pumpkin seeds in a large skillet on medium, shaking it every minute, until they start to pop.
+    activeSeconds: 20
+    timerSeconds: 240
     equipment: [large skillet]
     uses: [pumpkin seeds]
   - label: Cut
     text: Husk, rinse and halve the tomatillos. Peel the garlic and thickly slice the onion and jalapeño. Thinly slice the radishes.
-    activeSeconds: 250
+    activeSeconds: 240
     equipment: [cutting board]
     uses: [tomatillos, white onion, garlic, jalapeño, radishes]
   - label: Char
-    text: Char the tomatillos, onion, garlic and jalapeño in the dry skillet on medium-high, turning once, until blotchy and soft.
-    activeSeconds: 40
+    text: Set a spoonful of seeds aside and tip the rest into the blender. Char the tomatillos, onion, garlic and jalapeño in the dry skillet on medium-high, turning once, until blotchy and soft.
+    activeSeconds: 50
     timerSeconds: 420
     equipment: [large skillet]
   - label: Crisp skin
@@ -115,6 +117,6 @@ dishSaver:
     equipment: [microwave]
     uses: [corn tortillas]
   - label: Plate
-    text: Pool the sauce on plates and set the salmon on it skin side up. Scatter with the radishes and reserved seeds, and serve with the tortillas.
+    text: Taste the sauce for salt, pool it on plates and set the salmon on it skin side up. Scatter with the radishes and reserved seeds, and serve with the tortillas.
     activeSeconds: 100
     dependsOn: [Fry sauce, Tortillas]

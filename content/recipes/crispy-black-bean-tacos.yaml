@@ -17,7 +17,7 @@ ingredients:
   - 1 romaine heart
 quickest:
   - label: Smash beans
-    text: Mash the beans with 1/4 cup salsa, the cumin, garlic powder and salt until they hold together but are still chunky.
+    text: Mash the beans with 1/4 cup salsa, the cumin, garlic powder and salt until they hold together but are still chunky. Taste for seasoning.
     activeSeconds: 180
     equipment: [medium bowl]
     uses: [black beans, 1/4 cup salsa verde, ground cumin, garlic powder, salt]
@@ -49,6 +49,7 @@ quickest:
     text: Tear the romaine small and tuck it into the tacos. Serve with the sour cream and remaining salsa.
     activeSeconds: 90
     uses: [romaine heart, sour cream, 3/4 cup salsa verde]
+dishSaverNote: The tacos are baked instead of fried, so they are crunchier and less rich.
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 450°F.
@@ -56,7 +57,7 @@ dishSaver:
     timerSeconds: 600
     equipment: [oven]
   - label: Smash beans
-    text: Coarsely mash the beans in a bowl with 1/4 cup salsa, the cumin, garlic powder and salt.
+    text: Coarsely mash the beans in a bowl with 1/4 cup salsa, the cumin, garlic powder and salt. Taste for seasoning.
     activeSeconds: 180
     equipment: [medium bowl]
     uses: [black beans, 1/4 cup salsa verde, ground cumin, garlic powder, salt]
@@ -67,7 +68,7 @@ dishSaver:
     equipment: [microwave]
     uses: [corn tortillas]
   - label: Fill
-    text: Pour the oil onto a sheet pan and swipe each tortilla through it. Fill with beans and cheese, fold and lay in snug rows.
+    text: Pour the oil onto a foil-lined sheet pan and swipe each tortilla through it. Fill with beans and cheese, fold and lay in snug rows.
     activeSeconds: 330
     prepSeconds: 280
     equipment: [sheet pan]
@@ -80,7 +81,7 @@ dishSaver:
     equipment: [sheet pan]
     dependsOn: [Heat oven]
   - label: Flip
-    text: Flip the tacos, scraping up the cheese with them, and bake until crisp.
+    text: Flip the tacos, lifting the cheese with them, and bake until crisp.
     activeSeconds: 60
     timerSeconds: 420
     equipment: [sheet pan]

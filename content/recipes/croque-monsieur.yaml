@@ -29,7 +29,7 @@ quickest:
     equipment: [small bowl]
     uses: [crème fraîche, ground nutmeg, 4 oz Gruyère]
   - label: Butter
-    text: Butter one side of the bread and lay it buttered side up on a sheet pan.
+    text: Butter one side of the bread and lay it buttered side up on a foil-lined sheet pan.
     activeSeconds: 120
     equipment: [sheet pan]
     batchServings: 6
@@ -63,6 +63,7 @@ quickest:
     activeSeconds: 50
     uses: [cornichons]
     dependsOn: [Gratinate]
+dishSaverNote: The sandwiches are baked whole, so they are softer in the middle.
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 450°F with a rack in the middle.
@@ -70,7 +71,7 @@ dishSaver:
     timerSeconds: 600
     equipment: [oven]
   - label: Stack
-    text: Butter half the bread and lay it buttered side down on a sheet pan. Layer with the mustard, ham, half the Gruyère and the remaining bread.
+    text: Butter half the bread and lay it buttered side down on a foil-lined sheet pan. Layer with the mustard, ham, half the Gruyère and the remaining bread.
     activeSeconds: 240
     prepSeconds: 200
     equipment: [sheet pan]

@@ -58,32 +58,44 @@ quickest:
     batchServings: 4
     uses: [3 tbsp olive oil]
   - label: Serve
-    text: Stir the vinegar into the beans. Ladle them beside the rice and add the plantains and lime.
+    text: Stir the vinegar into the beans and taste for salt. Ladle them beside the rice and add the plantains and lime.
     activeSeconds: 75
     uses: [red wine vinegar]
     dependsOn: [Rice, Beans]
+dishSaverNote: The plantains are fried first and rewarmed on the beans, so their edges are softer.
 dishSaver:
+  - label: Boil rice
+    text: Put the rice, 2 cups water and 1/2 tsp salt in a saucepan and bring to a boil on medium-high.
+    activeSeconds: 60
+    timerSeconds: 345
+    equipment: [saucepan]
+    uses: [long-grain white rice, 1/2 tsp salt]
   - label: Slice
-    text: Set the oil over medium heat in a wide pot while you peel the plantains and cut them into 1/2-inch slices.
+    text: Set the oil over medium heat in a large nonstick skillet while you peel the plantains and cut them into 1/2-inch slices.
     activeSeconds: 130
-    equipment: [cutting board, large pot]
+    equipment: [cutting board, large skillet]
     uses: [olive oil, plantains]
   - label: Plantains
     text: Fry the plantains until caramel brown underneath.
     activeSeconds: 40
     timerSeconds: 190
-    equipment: [large pot]
+    equipment: [large skillet]
     batchServings: 4
   - label: Dice onion
     text: Dice the onion and mince the garlic.
     activeSeconds: 180
     equipment: [cutting board]
     uses: [yellow onion, garlic]
+  - label: Rice
+    text: Cover the rice and cook on low until tender, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 960
+    equipment: [saucepan]
   - label: Flip
     text: Turn the plantains and brown the other side.
     activeSeconds: 45
     timerSeconds: 180
-    equipment: [large pot]
+    equipment: [large skillet]
     continuesBatch: true
   - label: Dice pepper
     text: Dice the bell pepper and quarter the lime.
@@ -91,35 +103,25 @@ dishSaver:
     equipment: [cutting board]
     uses: [green bell pepper, lime]
   - label: Sofrito
-    text: Lift the plantains into a bowl. In the same oil, cook the onion, bell pepper and garlic with the cumin, oregano and salt on medium-high until soft.
+    text: Lift the plantains onto a dinner plate. In the same oil, cook the onion, bell pepper and garlic with 1/2 tsp salt on medium-high until soft.
     activeSeconds: 80
     timerSeconds: 300
-    equipment: [large pot, medium bowl]
-    uses: [ground cumin, dried oregano, salt]
-  - label: Kettle
-    text: Boil 2 1/4 cups water in a kettle.
-    activeSeconds: 30
-    timerSeconds: 240
-    equipment: [kettle]
-  - label: Boil rice
-    text: Drain the beans against their lids. Stir them into the pot with the rice and boiling water and bring back to a boil.
-    activeSeconds: 100
-    timerSeconds: 60
-    equipment: [large pot]
-    uses: [black beans, long-grain white rice]
-    dependsOn: [Kettle]
-  - label: Simmer
-    text: Cover and cook on low until the water is absorbed.
-    activeSeconds: 10
-    timerSeconds: 900
-    equipment: [large pot]
-  - label: Steam
-    text: Quickly lay the plantains on top, cover again and cook until the rice is tender.
-    activeSeconds: 30
-    timerSeconds: 210
-    equipment: [large pot]
-  - label: Serve
-    text: Off the heat, sprinkle with the vinegar, fluff and serve with the lime.
-    activeSeconds: 60
-    equipment: [large pot]
+    equipment: [large skillet]
+    uses: [yellow onion, green bell pepper, garlic, 1/2 tsp salt]
+  - label: Beans
+    text: Stir in the cumin and oregano, then the beans with their liquid. Crush a few and simmer on medium until creamy.
+    activeSeconds: 90
+    timerSeconds: 420
+    equipment: [large skillet]
+    uses: [ground cumin, dried oregano, black beans]
+  - label: Rewarm
+    text: Stir in the vinegar and taste for salt. Lay the plantains on top and cover until they are hot again.
+    activeSeconds: 45
+    timerSeconds: 90
+    equipment: [large skillet]
     uses: [red wine vinegar]
+  - label: Serve
+    text: Spoon the plantains and beans beside the rice and add the lime.
+    activeSeconds: 60
+    uses: [lime]
+    dependsOn: [Rice, Rewarm]

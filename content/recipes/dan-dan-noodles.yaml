@@ -59,30 +59,42 @@ quickest:
     text: Pile the noodles and greens on the sauce and top with the pork and scallions. Stir well at the table.
     activeSeconds: 75
 dishSaver:
+  - label: Kettle
+    text: Boil a full kettle.
+    activeSeconds: 30
+    timerSeconds: 420
+    equipment: [kettle]
+  - label: Bok choy
+    text: Pull the bok choy into leaves and rinse them.
+    activeSeconds: 120
+    uses: [baby bok choy]
   - label: Pork
     text: Fry the pork in the oil in a large pot over medium-high, breaking it up small, until crisp and 160°F.
     activeSeconds: 420
     equipment: [large pot]
     uses: [vegetable oil, ground pork]
   - label: Season
-    text: Crush the peppercorns between two spoons and add them. Grate in the garlic, stir in the hoisin and spoon the pork into a small bowl.
+    text: Crush the peppercorns between two spoons and add them. Grate in the garlic and stir in the hoisin. Spoon the pork into a small bowl and cover it.
     activeSeconds: 180
     equipment: [large pot, small bowl]
     uses: [Sichuan peppercorns, garlic, hoisin sauce]
-  - label: Broth
-    text: Add 5 cups water and the soy sauce and scrape up the browned bits. Cover and bring to a boil.
-    activeSeconds: 60
-    timerSeconds: 360
-    equipment: [large pot]
-    uses: [soy sauce]
   - label: Noodles
-    text: Stir in the noodles. Pull the bok choy into leaves, rinse them and lay them on top. Simmer until the noodles are tender.
-    activeSeconds: 120
+    text: Wipe out the pot and empty the kettle into it. Add the noodles and boil on high until almost tender.
+    activeSeconds: 60
     timerSeconds: 210
     equipment: [large pot]
-    uses: [lo mein noodles, baby bok choy]
-  - label: Finish
-    text: Off the heat, stir in the tahini, chili crisp and vinegar until the broth turns creamy. Top with the pork and scissor-snipped scallions.
+    uses: [lo mein noodles]
+    dependsOn: [Kettle]
+  - label: Sauce
+    text: Divide the tahini, soy sauce, chili crisp and vinegar among the dinner bowls. Stir a small ladle of noodle water into each until smooth.
     activeSeconds: 180
+    uses: [tahini, soy sauce, chili crisp, rice vinegar]
+  - label: Greens
+    text: Push the bok choy in with the noodles. When it turns bright green, drain against the lid.
+    activeSeconds: 120
     equipment: [large pot]
-    uses: [tahini, chili crisp, rice vinegar, scallions]
+    uses: [baby bok choy]
+  - label: Serve
+    text: Pile the noodles and greens on the sauce, add the pork and snip the scallions over. Stir well at the table.
+    activeSeconds: 120
+    uses: [scallions]

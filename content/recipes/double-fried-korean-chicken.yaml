@@ -73,25 +73,26 @@ quickest:
     equipment: [large skillet]
     uses: [sesame seeds]
     dependsOn: [Rice]
+dishSaverNote: The daikon is shaved into ribbons instead of cubed, so it is less crunchy.
 dishSaver:
+  - label: Heat oil
+    text: Heat the oil to 350°F on medium-high in a steady, flat-bottomed wok, no more than half full. Stay beside it, watch the thermometer and turn to low when it gets there.
+    activeSeconds: 40
+    timerSeconds: 480
+    equipment: [wok]
+    uses: [vegetable oil]
   - label: Pickle
     text: Peel the daikon and shave it into ribbons over the dinner bowls. Sprinkle with the sugar, 3 tbsp vinegar and 1/2 tsp salt and set them aside.
     activeSeconds: 210
     uses: [daikon, sugar, 3 tbsp rice vinegar, 1/2 tsp salt]
-  - label: Heat oil
-    text: Heat the oil to 350°F on medium-high in a steady, flat-bottomed wok, no more than half full. Stay beside it, watch the thermometer and turn to low when it gets there.
-    activeSeconds: 40
-    timerSeconds: 420
-    equipment: [wok]
-    uses: [vegetable oil]
   - label: Dredge
-    text: Toss the whole thighs in a bowl with 3/4 tsp salt and 2 tbsp water, then with the cornstarch. Press them flat and wash your hands.
-    activeSeconds: 180
+    text: Snip the chicken into 1 1/2-inch pieces over a bowl. Toss with 3/4 tsp salt and 2 tbsp water, then squeeze on the cornstarch until craggy. Wash the scissors and your hands.
+    activeSeconds: 360
     equipment: [large bowl]
     uses: [boneless skinless chicken thighs, 3/4 tsp salt, cornstarch]
   - label: First fry
-    text: Fry the thighs as cutlets, in two batches, until pale gold and firm. Drain on a sheet pan lined with paper towels.
-    activeSeconds: 690
+    text: Fry in two batches, keeping the pieces apart, until pale gold and firm. Drain on a sheet pan lined with paper towels.
+    activeSeconds: 540
     equipment: [wok, sheet pan]
   - label: Rest
     text: Let the chicken steam off while the oil climbs to 375°F. Lower the heat as soon as it gets there.
@@ -99,7 +100,7 @@ dishSaver:
     timerSeconds: 240
     equipment: [wok]
   - label: Glaze
-    text: Grate the garlic into a bowl. Stir in the gochujang, honey, soy sauce and 1 tbsp vinegar and microwave until it bubbles.
+    text: Grate the garlic into a microwave-safe serving bowl. Stir in the gochujang, honey, soy sauce and 1 tbsp vinegar and microwave until it bubbles.
     activeSeconds: 195
     equipment: [medium bowl, microwave]
     uses: [garlic, gochujang, honey, soy sauce, 1 tbsp rice vinegar]
@@ -110,12 +111,13 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Second fry
-    text: Fry each batch again until deep gold, hard to the tap and at least 165°F. Drain on fresh paper towels and turn off the heat.
-    activeSeconds: 330
+    text: Lower all the chicken back in, a scoop at a time. Fry until deep gold, hard to the tap and at least 165°F. Turn off the heat.
+    activeSeconds: 225
     equipment: [wok]
-    batchServings: 2
-  - label: Brush
-    text: Brush the cutlets with the glaze. Scatter with the sesame seeds. Spoon rice beside the daikon and snip the chicken over it in strips.
-    activeSeconds: 180
+    batchServings: 4
+  - label: Toss
+    text: Lift the chicken from the oil straight into the glaze and toss. Scatter with the sesame seeds. Serve with the rice and pickled daikon.
+    activeSeconds: 105
+    equipment: [medium bowl]
     uses: [sesame seeds]
     dependsOn: [Rice]

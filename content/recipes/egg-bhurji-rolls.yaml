@@ -52,7 +52,7 @@ quickest:
     batchServings: 4
     uses: [2 tbsp butter, dinner rolls]
   - label: Scramble
-    text: Pour the eggs into the masala and stir briskly until set in small, moist curds.
+    text: Pour the eggs into the masala and stir briskly until set in small, moist curds. Taste for salt.
     activeSeconds: 165
     equipment: [large skillet]
   - label: Serve
@@ -66,24 +66,25 @@ dishSaver:
     activeSeconds: 300
     equipment: [cutting board]
     uses: [red onion, tomatoes, serrano chile, cilantro, lime]
-  - label: Croutons
-    text: Tear the rolls into chunks and fry in 2 tbsp butter in a large nonstick skillet on medium-high until golden. Tip onto dinner plates.
-    activeSeconds: 270
+  - label: Rolls
+    text: Melt 2 tbsp butter in a large nonstick skillet on medium. Pull the rolls open and toast them face down until golden.
+    activeSeconds: 90
+    timerSeconds: 150
     equipment: [large skillet]
-    batchServings: 6
-    uses: [dinner rolls, 2 tbsp butter]
+    batchServings: 4
+    uses: [2 tbsp butter, dinner rolls]
   - label: Masala
-    text: Add 2 tbsp butter, the onion, tomatoes, garam masala, turmeric and salt. Cook, stirring twice, until thick and soft.
-    activeSeconds: 50
+    text: Close the rolls and wrap them in foil. Add 2 tbsp butter, the onion, tomatoes, garam masala, turmeric and salt to the skillet. Cook on medium-high until thick and soft.
+    activeSeconds: 70
     timerSeconds: 390
     equipment: [large skillet]
     uses: [2 tbsp butter, red onion, tomatoes, garam masala, ground turmeric, salt]
   - label: Scramble
-    text: On medium heat, crack the eggs straight into the skillet and stir. When half set, fold in the fried bread and cook until no liquid egg remains.
+    text: On medium heat, crack the eggs straight into the skillet. Stir briskly until set in small, moist curds. Taste for salt.
     activeSeconds: 255
     equipment: [large skillet]
     uses: [eggs]
   - label: Serve
-    text: Finish with the cilantro and a hard squeeze of lime. Pass the serrano at the table.
+    text: Scatter with the cilantro and serve with the rolls and lime. Pass the serrano at the table.
     activeSeconds: 45
     uses: [cilantro, lime, serrano chile]

@@ -55,6 +55,7 @@ quickest:
     activeSeconds: 60
     uses: [scallions, lime]
     dependsOn: [Rice]
+dishSaverNote: The rice is fried with half the garlic instead of served plain.
 dishSaver:
   - label: Garlic butter
     text: Peel the garlic and squeeze it through a press into a large nonstick skillet. Add the butter and stir on medium until golden.

@@ -50,6 +50,7 @@ quickest:
     text: Blot the fingers on paper towels, line them up on the lettuce and squeeze the remaining lemon over. Close and press gently.
     activeSeconds: 90
     dependsOn: [Fry]
+dishSaverNote: The fish is baked in toasted crumbs instead of fried, so the crust is lighter.
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 450°F.
@@ -66,7 +67,7 @@ dishSaver:
     equipment: [medium bowl]
     uses: [cod fillets, salt, 3 tbsp mayonnaise]
   - label: Toast crumbs
-    text: Rub the panko with the oil and paprika on a sheet pan. Bake until light gold, checking early.
+    text: Rub the panko with the oil and paprika on a foil-lined sheet pan. Bake until light gold, checking early.
     activeSeconds: 60
     timerSeconds: 180
     equipment: [sheet pan]

@@ -58,43 +58,63 @@ quickest:
     activeSeconds: 75
     uses: [yellow mustard]
     dependsOn: [Steam buns]
+dishSaverNote: One skillet cooks the burgers in two rounds, and the first round waits in foil, which softens the buns.
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 500°F with a rack at the bottom.
-    activeSeconds: 15
-    timerSeconds: 720
-    equipment: [oven]
-  - label: Slice
-    text: Slice the pickles and thinly slice the onion.
-    activeSeconds: 180
+  - label: Shave onion
+    text: Slice the pickles. Shave the onion as thinly as you can and squeeze it dry in paper towels.
+    activeSeconds: 210
     equipment: [cutting board]
     uses: [dill pickles, yellow onion]
+  - label: Heat pan
+    text: Film a large heavy skillet with the oil and heat on medium-high until it just smokes.
+    activeSeconds: 20
+    timerSeconds: 120
+    equipment: [large skillet]
+    uses: [vegetable oil]
   - label: Slaw
-    text: Toss the coleslaw mix in a serving bowl with the mayonnaise, 3 tbsp pickle brine and 1/4 tsp salt.
+    text: Toss the coleslaw mix with the mayonnaise, 3 tbsp pickle brine and 1/4 tsp salt.
     activeSeconds: 90
     equipment: [large bowl]
     uses: [coleslaw mix, mayonnaise, 1/4 tsp salt]
-  - label: Roast onion
-    text: Toss the onion with the oil on a sheet pan and roast until the tips brown.
-    activeSeconds: 45
-    timerSeconds: 420
-    equipment: [sheet pan]
-    uses: [vegetable oil]
-    dependsOn: [Heat oven]
-  - label: Smash
-    text: Rake the onion into one pile per person. With a spatula, smash a ball of beef thinly onto each, season with the pepper and 3/4 tsp salt, and roast to 160°F. Wash your hands.
-    activeSeconds: 150
-    timerSeconds: 360
-    equipment: [sheet pan]
+  - label: Portion
+    text: Move the pickles to the plates. Roll the beef into one ball per person and season with the pepper and 3/4 tsp salt. Wash your hands.
+    activeSeconds: 75
+    equipment: [cutting board]
     uses: [ground beef, black pepper, 3/4 tsp salt]
-  - label: Melt
-    text: Top with the cheese and set the buns cut side down in the drippings. Roast until the cheese slumps.
+  - label: Smash
+    text: With a spatula, set two balls in the pan. Heap each with its share of onion, smash very thin and sear until lacy.
+    activeSeconds: 75
+    timerSeconds: 150
+    equipment: [large skillet]
+    batchServings: 4
+    uses: [yellow onion]
+  - label: Flip
+    text: Scrape under the crust and flip onion side down. Cook until the onions are well browned.
     activeSeconds: 45
+    timerSeconds: 150
+    equipment: [large skillet]
+    continuesBatch: true
+  - label: Steam buns
+    text: Top each patty with a slice of cheese and stack a bun on it to steam. Cook until the cheese melts and the beef is 160°F.
+    activeSeconds: 40
     timerSeconds: 60
-    equipment: [sheet pan]
+    equipment: [large skillet]
+    continuesBatch: true
     uses: [American cheese, hamburger buns]
+  - label: Second round
+    text: Slide the patties into their buns and wrap in foil. Scrape the pan clean, then smash and sear any other balls the same way.
+    activeSeconds: 120
+    timerSeconds: 150
+    equipment: [large skillet]
+    continuesBatch: true
+  - label: Flip again
+    text: Flip onion side down. When the onions brown, add cheese and buns as before and cook until the beef is 160°F.
+    activeSeconds: 45
+    timerSeconds: 210
+    equipment: [large skillet]
+    continuesBatch: true
   - label: Build
-    text: Stack the patties in the buns with mustard and pickles. Serve with the slaw.
+    text: Close the burgers with mustard and pickles inside. Serve with the slaw.
     activeSeconds: 75
     uses: [yellow mustard]
-    dependsOn: [Melt]
+    dependsOn: [Flip again]

@@ -44,10 +44,11 @@ quickest:
     activeSeconds: 80
     equipment: [large skillet]
   - label: Serve
-    text: Spread in shallow bowls. Drizzle with the tahini and 2 tbsp oil, heap on the salad and scoop with pita. Pass the jalapeño at the table.
+    text: Taste for salt. Spread in shallow bowls. Drizzle with the tahini and 2 tbsp oil, heap on the salad and scoop with pita. Pass the jalapeño at the table.
     activeSeconds: 80
     uses: [tahini, 2 tbsp olive oil, jalapeño]
     dependsOn: [Pitas]
+dishSaverNote: Half the tomatoes and the sauce are stewed into the beans, so they are creamier and less sharp.
 dishSaver:
   - label: Chop
     text: Slice the garlic and jalapeño and dice the tomatoes.
@@ -78,7 +79,7 @@ dishSaver:
     equipment: [toaster]
     uses: [pitas]
   - label: Mash
-    text: Mash the tahini and lemon juice into the beans. Top each bowl with salad and the remaining oil, and scoop with pita. Pass the jalapeño at the table.
+    text: Mash the tahini and lemon juice into the beans and taste for salt. Top each bowl with salad and the remaining oil, and scoop with pita. Pass the jalapeño at the table.
     activeSeconds: 170
     equipment: [saucepan]
     uses: [tahini, 2 tbsp olive oil, jalapeño]

@@ -46,7 +46,7 @@ quickest:
     equipment: [saucepan]
     uses: [eggs]
   - label: Sauce
-    text: Whisk the peanut butter, tamari, brown sugar, garlic and lime juice with 1/2 cup hot water until pourable.
+    text: Whisk the peanut butter, tamari, brown sugar, garlic and lime juice with 1/2 cup hot water until pourable. It should taste sweet, salty and sharp.
     activeSeconds: 225
     equipment: [medium bowl]
     uses: [peanut butter, tamari, brown sugar, garlic, limes]
@@ -71,10 +71,15 @@ quickest:
     activeSeconds: 135
     uses: [sambal oelek]
 dishSaver:
+  - label: Halve
+    text: Halve the potatoes, quartering any that are bigger than an egg.
+    activeSeconds: 120
+    equipment: [cutting board]
+    uses: [baby potatoes]
   - label: Potatoes
-    text: Put the whole potatoes and salt in a large pot with 1 inch of water. Cover, bring to a boil and cook until a knife goes halfway in.
+    text: Put the potatoes and salt in a large pot with 1 inch of water. Cover, bring to a boil and cook until a knife goes halfway in.
     activeSeconds: 45
-    timerSeconds: 840
+    timerSeconds: 600
     equipment: [large pot]
     uses: [baby potatoes, salt]
   - label: Slice
@@ -82,6 +87,11 @@ dishSaver:
     activeSeconds: 135
     equipment: [cutting board]
     uses: [English cucumber, garlic, limes]
+  - label: Sauce
+    text: Whisk the peanut butter, tamari, brown sugar, garlic and lime juice with 1/2 cup hot water until pourable. It should taste sweet, salty and sharp.
+    activeSeconds: 225
+    equipment: [medium bowl]
+    uses: [peanut butter, tamari, brown sugar, garlic, limes]
   - label: Steam
     text: Rest the beans and the eggs in their shells on top of the potatoes. Cover and steam until the beans are tender.
     activeSeconds: 40
@@ -93,12 +103,7 @@ dishSaver:
     activeSeconds: 210
     equipment: [large pot]
     uses: [bean sprouts]
-  - label: Warm sauce
-    text: In the empty pot, stir the peanut butter, tamari, brown sugar, garlic and 3/4 cup water on medium until it bubbles. Add the lime juice.
-    activeSeconds: 255
-    equipment: [large pot]
-    uses: [peanut butter, tamari, brown sugar, garlic, limes]
   - label: Serve
-    text: Peel and halve the eggs and crack the potatoes with a fork. Add the cucumber and pour the warm sauce over it all. Pass the sambal at the table.
+    text: Peel and halve the eggs. Add them to the plates with the cucumber and spoon on plenty of sauce. Pass the sambal at the table.
     activeSeconds: 240
     uses: [sambal oelek]

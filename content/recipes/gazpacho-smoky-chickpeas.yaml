@@ -39,33 +39,34 @@ quickest:
     equipment: [large skillet]
     uses: [smoked paprika, ground cumin, 1/4 tsp salt]
   - label: Serve
-    text: Pour the soup into shallow bowls and pile the hot chickpeas and diced cucumber in the middle.
+    text: Taste the soup for salt and vinegar, as cold dulls both. Pour it into shallow bowls and pile the hot chickpeas and diced cucumber in the middle.
     activeSeconds: 75
     dependsOn: [Spice]
+dishSaverNote: There is no diced cucumber on top, as all of it goes into the soup.
 dishSaver:
-  - label: Marinate
-    text: Grate the garlic into a large serving bowl. Stir in the oil, vinegar, paprika, cumin and salt. Add the chickpeas and crush a third with a fork.
-    activeSeconds: 240
-    equipment: [large bowl]
-    uses: [garlic, olive oil, sherry vinegar, smoked paprika, ground cumin, salt, chickpeas]
-  - label: Tomatoes
-    text: Hold a box grater over the bowl and rub the tomatoes through the large holes until only the skins and cores are left.
-    activeSeconds: 300
-    prepSeconds: 270
-    equipment: [large bowl]
-    uses: [tomatoes]
-  - label: Grate
-    text: Grate in the cucumber, then the sides of the pepper, stopping short of the seeds.
-    activeSeconds: 180
-    prepSeconds: 150
-    equipment: [large bowl]
-    uses: [English cucumber, red bell pepper]
-  - label: Chill
-    text: Stir in 1 1/2 cups ice and refrigerate until it has nearly melted. This gazpacho is the chunky, country kind.
-    activeSeconds: 30
-    timerSeconds: 600
-    equipment: [large bowl]
+  - label: Chickpeas
+    text: Heat 3 tbsp oil in a large skillet over medium heat. Pat the chickpeas dry and fry them, shaking now and then, until blistered and golden.
+    activeSeconds: 160
+    timerSeconds: 570
+    equipment: [large skillet]
+    batchServings: 6
+    uses: [3 tbsp olive oil, chickpeas]
+  - label: Tear
+    text: Over the blender, pull the tomatoes and pepper into chunks, leaving out the cores and the pepper's seeds. Snap in the cucumber and add the peeled garlic.
+    activeSeconds: 270
+    equipment: [blender]
+    uses: [tomatoes, red bell pepper, English cucumber, garlic]
+  - label: Blend
+    text: Add the vinegar, 5 tbsp oil and 1 1/4 tsp salt and blend until very smooth, in batches if needed. Blend in 1 1/2 cups ice to chill it.
+    activeSeconds: 270
+    equipment: [blender]
+    uses: [sherry vinegar, 5 tbsp olive oil, 1 1/4 tsp salt]
+  - label: Spice
+    text: Off the heat, toss the chickpeas with the paprika, cumin and 1/4 tsp salt.
+    activeSeconds: 40
+    equipment: [large skillet]
+    uses: [smoked paprika, ground cumin, 1/4 tsp salt]
   - label: Serve
-    text: Stir hard to bring the oil back in, taste for salt and ladle into bowls.
-    activeSeconds: 60
-    equipment: [large bowl]
+    text: Taste the soup for salt and vinegar, as cold dulls both. Pour it into shallow bowls and pile the hot chickpeas in the middle.
+    activeSeconds: 75
+    dependsOn: [Spice]

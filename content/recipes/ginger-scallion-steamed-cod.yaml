@@ -7,7 +7,7 @@ servings: 4
 ingredients:
   - 1 1/2 lb cod fillets, one per person
   - 1 lb baby bok choy
-  - 3 tbsp ginger
+  - 1 oz ginger, in one piece
   - 5 scallions
   - 3 tbsp tamari
   - 2 tsp sugar
@@ -55,30 +55,41 @@ quickest:
     uses: [vegetable oil]
     dependsOn: [Rice]
 dishSaver:
-  - label: Cut
-    text: Cut the ginger into matchsticks and the scallions into 2-inch lengths. Quarter and rinse the bok choy.
-    activeSeconds: 330
-    equipment: [cutting board]
-    uses: [ginger, scallions, baby bok choy]
-  - label: Frizzle
-    text: Fry the ginger and scallions in the vegetable oil over medium heat until golden. Lift half into a small bowl.
-    activeSeconds: 270
-    equipment: [large skillet, small bowl]
-    uses: [vegetable oil, ginger, scallions]
-  - label: Braise
-    text: Add the tamari, sugar and 1/2 cup water, then the cod. Tuck in the bok choy and salt it. Cover and simmer until the cod is opaque and flakes.
-    activeSeconds: 90
+  - label: Bok choy
+    text: Bring 1 cup water to a boil in a large skillet while you halve and rinse the bok choy.
+    activeSeconds: 180
+    equipment: [cutting board, large skillet]
+    uses: [baby bok choy]
+  - label: Steam
+    text: Lay the bok choy in the skillet with the cod on top and add the salt. Wash your hands. Cover and steam on medium until the cod is opaque and flakes.
+    activeSeconds: 75
     timerSeconds: 480
     equipment: [large skillet]
-    uses: [tamari, sugar, cod fillets, baby bok choy, salt]
+    batchServings: 6
+    uses: [cod fillets, salt]
+  - label: Sliver
+    text: Cut the ginger and scallions into the finest slivers you can.
+    activeSeconds: 330
+    equipment: [cutting board]
+    uses: [ginger, scallions]
   - label: Rice
     text: Microwave the vented rice pouches until steaming.
     activeSeconds: 20
     timerSeconds: 180
     equipment: [microwave]
     uses: [cooked rice]
-  - label: Serve
-    text: Spoon the fish, greens and broth over the rice. Top with the frizzled ginger and scallions and the sesame oil.
+  - label: Plate
+    text: Lift the cod and bok choy onto plates, leaving the water behind. Heap the ginger and scallions on the fish.
     activeSeconds: 75
-    uses: [toasted sesame oil]
-    dependsOn: [Braise, Rice]
+    dependsOn: [Steam]
+  - label: Sizzle
+    text: Empty the skillet and dry it well. Heat the vegetable oil in it until it shimmers, then spoon it over the slivers, standing back.
+    activeSeconds: 120
+    equipment: [large skillet]
+    uses: [vegetable oil]
+  - label: Sweet soy
+    text: Off the heat, wipe out the skillet. Swirl 1/4 cup water, the tamari, sugar and sesame oil in it. Pour around the fish and serve with the rice.
+    activeSeconds: 75
+    equipment: [large skillet]
+    uses: [tamari, sugar, toasted sesame oil]
+    dependsOn: [Rice]

@@ -50,34 +50,39 @@ quickest:
     activeSeconds: 120
     equipment: [large skillet, second skillet]
     continuesBatch: true
+dishSaverNote: The omelets cook one after the other, so serve the first as soon as it is folded.
 dishSaver:
-  - label: Broiler
-    text: Heat the broiler with a rack in the middle of the oven.
-    activeSeconds: 20
-    timerSeconds: 240
-    equipment: [broiler]
+  - label: Salad
+    text: Whisk the mustard, vinegar, oil and 1/4 tsp salt in a bowl. Heap the greens on the dinner plates and drizzle with it. Wipe out the bowl.
+    activeSeconds: 120
+    equipment: [medium bowl]
+    uses: [Dijon mustard, red wine vinegar, olive oil, 1/4 tsp salt, mixed greens]
   - label: Beat
-    text: Barely melt the butter in a large, well-seasoned cast-iron skillet. Off the heat, crack in the eggs and beat with the mustard and 3/4 tsp salt. Snip in the herbs.
-    activeSeconds: 300
+    text: Snip the chives and tarragon leaves finely into the bowl. Add the eggs and 3/4 tsp salt and beat until completely smooth.
+    activeSeconds: 240
+    equipment: [medium bowl]
+    uses: [chives, tarragon, eggs, 3/4 tsp salt]
+  - label: Stir
+    text: Foam half the butter in a large nonstick skillet over medium heat. Pour in half the mixture and stir until it forms small, wet curds.
+    activeSeconds: 170
     equipment: [large skillet]
-    batchServings: 6
-    uses: [butter, eggs, Dijon mustard, 3/4 tsp salt, chives, tarragon]
-  - label: Cook base
-    text: Set over medium-low heat and stir slowly until curds form. Smooth the top, dot with the goat cheese and cook until the edge is firm.
-    activeSeconds: 210
-    timerSeconds: 180
-    equipment: [large skillet]
-    continuesBatch: true
-    uses: [goat cheese]
-  - label: Puff
-    text: Broil until the omelet is puffed and set in the center. Use a mitt on the hot handle.
-    activeSeconds: 15
-    timerSeconds: 180
+    batchServings: 4
+    uses: [1 1/2 tbsp butter]
+  - label: Set
+    text: Spread the eggs flat and crumble half the goat cheese down the middle. Leave on low until just set, with no browning.
+    activeSeconds: 30
+    timerSeconds: 60
     equipment: [large skillet]
     continuesBatch: true
-    dependsOn: [Broiler]
-  - label: Serve
-    text: Serve in wedges, each under a heap of greens sprinkled with the oil, vinegar and 1/4 tsp salt. Tear the baguette at the table.
-    activeSeconds: 140
-    uses: [mixed greens, olive oil, red wine vinegar, 1/4 tsp salt, baguette]
-    dependsOn: [Puff]
+    uses: [2 oz goat cheese]
+  - label: Fold
+    text: Fold the omelet in thirds, divide it with the spatula and roll it onto the plates.
+    activeSeconds: 60
+    equipment: [large skillet]
+    continuesBatch: true
+  - label: Second omelet
+    text: Cook and fold a second omelet with the remaining butter and the remaining goat cheese. Tear the baguette at the table.
+    activeSeconds: 270
+    equipment: [large skillet]
+    continuesBatch: true
+    uses: [1 1/2 tbsp butter, 2 oz goat cheese, baguette]

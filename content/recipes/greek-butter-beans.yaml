@@ -49,11 +49,12 @@ quickest:
     batchServings: 4
     uses: [2 tbsp olive oil, zucchini, 1/4 tsp salt]
   - label: Finish
-    text: Fold the vinegar and half the dill into the beans. Top with the zucchini, olives and remaining dill.
+    text: Fold the vinegar and half the dill into the beans and taste for salt. Top with the zucchini, olives and remaining dill.
     activeSeconds: 70
     equipment: [large skillet]
     uses: [red wine vinegar, dill, pitted kalamata olives]
     dependsOn: [Zucchini]
+dishSaverNote: The zucchini is broiled on top of the beans, which gives them a baked crust.
 dishSaver:
   - label: Dice
     text: Set 4 tbsp oil over medium heat in a large broiler-safe skillet while you finely dice the onion.
@@ -72,7 +73,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [garlic, zucchini]
   - label: Beans
-    text: Stir in the garlic and oregano, then the beans, tomatoes, olives and 1/3 cup water. Bring to a steady simmer.
+    text: Stir in the garlic and oregano, then the beans, tomatoes, olives and 1/3 cup water. Taste, then bring to a steady simmer.
     activeSeconds: 130
     timerSeconds: 300
     equipment: [large skillet]

@@ -57,47 +57,44 @@ quickest:
     equipment: [large pot]
     uses: [Thai basil, lime]
     dependsOn: [Steam rice]
+dishSaverNote: The tofu simmers in the curry instead of being fried, so it is soft instead of golden.
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 450°F.
-    activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
-  - label: Coat
-    text: Cut the eggplant, pepper and dried-off tofu into chunks and halve the lime. In a large metal baking dish, stir the chunks with the oil, curry paste and salt.
-    activeSeconds: 390
-    equipment: [cutting board, baking dish]
-    uses:
-      [
-        Japanese eggplant,
-        red bell pepper,
-        extra-firm tofu,
-        lime,
-        vegetable oil,
-        green curry paste,
-        salt,
-      ]
-  - label: Roast
-    text: Roast until the eggplant slumps and the tofu browns at the corners.
-    activeSeconds: 15
-    timerSeconds: 1080
-    equipment: [baking dish]
-    dependsOn: [Heat oven]
-  - label: Rice
-    text: Rinse the rice in a saucepan and drain. Bring to a boil with 2 1/4 cups water, then cover and cook on low until tender. Leave it covered.
-    activeSeconds: 300
-    timerSeconds: 900
+  - label: Boil rice
+    text: Rinse the rice in a saucepan and pour off the water. Add 2 1/4 cups fresh water and bring to a boil on medium-high.
+    activeSeconds: 75
+    timerSeconds: 300
     equipment: [saucepan]
     uses: [jasmine rice]
-  - label: Bake curry
-    text: Stir the coconut milk, fish sauce, brown sugar and 3/4 cup hot water into the dish and bake until bubbling.
+  - label: Cut
+    text: Cut the eggplant into 1/2-inch half-moons and the pepper into strips. Halve the lime. Pat the tofu dry and cube it.
+    activeSeconds: 300
+    equipment: [cutting board]
+    uses: [Japanese eggplant, red bell pepper, lime, extra-firm tofu]
+  - label: Steam rice
+    text: Cover the rice and cook on low until the water is absorbed, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 900
+    equipment: [saucepan]
+  - label: Fry paste
+    text: Fry the curry paste in the oil in a large pot on medium-high, adding a quarter of the coconut milk, until very fragrant.
+    activeSeconds: 150
+    equipment: [large pot]
+    uses: [green curry paste, vegetable oil, 1/4 can coconut milk]
+  - label: Simmer
+    text: Add the rest of the coconut milk, 1 cup water, the fish sauce, brown sugar, eggplant and pepper. Cover and simmer until the eggplant starts to soften.
     activeSeconds: 75
-    timerSeconds: 480
-    equipment: [baking dish]
-    uses: [coconut milk, fish sauce, brown sugar]
+    timerSeconds: 330
+    equipment: [large pot]
+    uses: [3/4 can coconut milk, fish sauce, brown sugar, Japanese eggplant, red bell pepper]
+  - label: Tofu
+    text: Slide in the tofu and add the salt. Cover and simmer until the eggplant is silky.
+    activeSeconds: 30
+    timerSeconds: 300
+    equipment: [large pot]
+    uses: [extra-firm tofu, salt]
   - label: Finish
-    text: Stir in the basil leaves and lime juice to taste. Serve over the rice.
-    activeSeconds: 120
-    equipment: [baking dish]
+    text: Stir the basil leaves into the curry and add lime juice to taste. Serve over the rice.
+    activeSeconds: 135
+    equipment: [large pot]
     uses: [Thai basil, lime]
-    dependsOn: [Rice]
+    dependsOn: [Steam rice]

@@ -53,36 +53,47 @@ quickest:
     equipment: [large skillet]
     uses: [shaved beef]
   - label: Serve
-    text: Ladle the beef, onions and broth over the rice. Add the snow peas, scallions and pickled ginger.
+    text: Taste the broth and add a splash of water if it is too salty. Ladle the beef, onions and broth over the rice. Add the snow peas, scallions and pickled ginger.
     activeSeconds: 90
     uses: [scallions, pickled ginger]
     dependsOn: [Rice]
 dishSaver:
+  - label: Broth
+    text: Bring the broth, soy sauce, mirin and sugar to a simmer in a large skillet on medium.
+    activeSeconds: 75
+    timerSeconds: 270
+    equipment: [large skillet]
+    uses: [chicken broth, soy sauce, mirin, sugar]
   - label: Slice
-    text: Cut the onions into thin wedges and the scallions into 2-inch lengths.
-    activeSeconds: 240
+    text: Halve and thinly slice the onions. Slice the scallions.
+    activeSeconds: 270
     equipment: [cutting board]
     uses: [yellow onions, scallions]
-  - label: Sear beef
-    text: Heat a large nonstick skillet on medium-high. Sear the beef in its own fat until browned in spots and no longer pink.
-    activeSeconds: 330
-    equipment: [large skillet]
-    batchServings: 4
-    uses: [shaved beef]
   - label: Onions
-    text: Stir the onions, broth, soy sauce, mirin and sugar into the beef. Simmer uncovered until the onions are soft and the liquid has reduced by half.
-    activeSeconds: 75
-    timerSeconds: 540
+    text: Add the onions to the broth, cover and simmer on medium until limp and translucent.
+    activeSeconds: 15
+    timerSeconds: 330
     equipment: [large skillet]
-    uses: [yellow onions, chicken broth, soy sauce, mirin, sugar]
-  - label: Skillet rice
-    text: Crumble in the rice and stir. Top with the snow peas and scallions, cover and cook on medium until the broth is absorbed.
-    activeSeconds: 90
-    timerSeconds: 210
+    uses: [yellow onions]
+  - label: Rice
+    text: Microwave the vented rice pouches until steaming.
+    activeSeconds: 20
+    timerSeconds: 180
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Snow peas
+    text: Lay the snow peas on the onions, cover and steam until bright green.
+    activeSeconds: 20
+    timerSeconds: 90
     equipment: [large skillet]
-    uses: [cooked rice, snow peas, scallions]
+    uses: [snow peas]
+  - label: Beef
+    text: Lift the snow peas into the dinner bowls. Peel the beef slices apart into the skillet and wash your hands. Simmer gently, turning them, just until no longer pink.
+    activeSeconds: 270
+    equipment: [large skillet]
+    uses: [shaved beef]
   - label: Serve
-    text: Scatter with the pickled ginger and serve from the skillet.
-    activeSeconds: 40
-    equipment: [large skillet]
-    uses: [pickled ginger]
+    text: Taste the broth and add a splash of water if it is too salty. Add the rice to the bowls and ladle on the beef, onions and broth. Top with the scallions and pickled ginger.
+    activeSeconds: 90
+    uses: [scallions, pickled ginger]
+    dependsOn: [Rice]

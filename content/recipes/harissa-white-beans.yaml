@@ -42,7 +42,7 @@ quickest:
     uses: [cannellini beans]
     dependsOn: [Steam kale]
   - label: Finish
-    text: Drizzle with 2 tbsp oil. Scatter the olives over. Serve with the lemon to squeeze.
+    text: Taste for salt. Drizzle with 2 tbsp oil. Scatter the olives over. Serve with the lemon to squeeze.
     activeSeconds: 75
     equipment: [large skillet]
     uses: [pitted green olives, 2 tbsp olive oil]
@@ -71,7 +71,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [pitted green olives, cannellini beans]
   - label: Finish
-    text: Finish the beans with a good squeeze of lemon and drizzle with 2 tbsp oil.
+    text: Finish the beans with lemon juice to taste and drizzle with 2 tbsp oil.
     activeSeconds: 60
     equipment: [large skillet]
     uses: [lemon, 2 tbsp olive oil]

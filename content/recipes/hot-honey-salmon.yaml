@@ -62,6 +62,7 @@ quickest:
     text: Add the polenta to the sheet pan. Drizzle everything with the remaining hot honey and squeeze the lemon over.
     activeSeconds: 60
     dependsOn: [Salmon, Flip polenta]
+dishSaverNote: The polenta is broiled instead of fried, so it is less crisp.
 dishSaver:
   - label: Heat broiler
     text: Heat the broiler to high with a rack about 6 inches below it.
@@ -74,7 +75,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [lemon, polenta]
   - label: Polenta
-    text: Coat the polenta with 2 tbsp oil on one half of a sheet pan. Broil until dry and golden at the edges.
+    text: Coat the polenta with 2 tbsp oil on one half of a foil-lined sheet pan. Broil until dry and golden at the edges.
     activeSeconds: 60
     timerSeconds: 480
     equipment: [sheet pan]
@@ -84,7 +85,7 @@ dishSaver:
   - label: Beans
     text: Flip the polenta. With tongs, toss the beans with 2 tbsp oil and 1/2 tsp salt on the other half. Broil until they begin to blister.
     activeSeconds: 110
-    timerSeconds: 300
+    timerSeconds: 240
     equipment: [sheet pan]
     continuesBatch: true
     uses: [trimmed green beans, 2 tbsp olive oil, 1/2 tsp salt]

@@ -71,19 +71,15 @@ quickest:
     text: Pour the pan juices over the chops. Add the salad and remaining lime.
     activeSeconds: 45
     dependsOn: [Rest]
+dishSaverNote: The chops are broiled instead of seared, so they have charred spots and no pan glaze.
 dishSaver:
-  - label: Chop
-    text: Cut the mangoes and cucumber into spears and lay them on the plates. Slice the scallions and quarter the limes.
-    activeSeconds: 330
-    equipment: [cutting board]
-    uses: [mangoes, English cucumber, scallions, limes]
   - label: Heat broiler
     text: Heat the broiler to high with a rack in the upper third.
     activeSeconds: 15
     timerSeconds: 240
     equipment: [broiler]
   - label: Jerk paste
-    text: On a sheet pan, stir the oil, allspice, thyme, garlic powder, cayenne, sugar and 3/4 tsp salt to a paste. Smear the chops through it. Wash your hands.
+    text: On a foil-lined sheet pan, stir the oil, allspice, thyme, garlic powder, cayenne, sugar and 3/4 tsp salt to a paste. Smear the chops through it. Wash your hands.
     activeSeconds: 230
     equipment: [sheet pan]
     batchServings: 6
@@ -105,16 +101,33 @@ dishSaver:
     equipment: [sheet pan]
     continuesBatch: true
     dependsOn: [Heat broiler]
-  - label: Add beans
-    text: Flip the chops. Stir the beans, scallions, 1/4 tsp salt and 1/4 cup water into the drippings. Broil until the pork is 145°F.
-    activeSeconds: 75
+  - label: Mangoes
+    text: Slice the cheeks off the mangoes, score them into cubes and cut the cubes from the skin.
+    activeSeconds: 210
+    equipment: [cutting board]
+    uses: [mangoes]
+  - label: Flip
+    text: Flip the chops and broil until they are 145°F in the center.
+    activeSeconds: 30
     timerSeconds: 240
     equipment: [sheet pan]
     continuesBatch: true
-    uses: [black beans, 1/4 tsp salt]
+  - label: Chop
+    text: Dice the cucumber, slice the scallions and quarter the limes.
+    activeSeconds: 180
+    equipment: [cutting board]
+    uses: [English cucumber, scallions, limes]
   - label: Rest
-    text: Let the chops rest. Season the mango and cucumber with lime juice and 1/4 tsp salt, then add the pork and warm beans to the plates.
-    activeSeconds: 60
-    timerSeconds: 150
-    uses: [1/4 tsp salt]
-    dependsOn: [Add beans]
+    text: Take out the pan and let the chops rest on it.
+    activeSeconds: 15
+    timerSeconds: 180
+    equipment: [sheet pan]
+  - label: Salad
+    text: Divide the mango, cucumber, scallions and beans among the dinner plates. Toss with 1/2 tsp salt and the juice of half the lime wedges.
+    activeSeconds: 140
+    equipment: [cutting board]
+    uses: [black beans, 1/2 tsp salt]
+  - label: Serve
+    text: Set the chops beside the salad and pour their juices over. Add the remaining lime.
+    activeSeconds: 45
+    dependsOn: [Rest]

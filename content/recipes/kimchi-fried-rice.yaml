@@ -51,6 +51,7 @@ quickest:
     activeSeconds: 75
     uses: [toasted sesame oil, scallions, nori]
     dependsOn: [Eggs]
+dishSaverNote: The eggs steam in the rice instead of being fried, and the rice gets a crust underneath.
 dishSaver:
   - label: Bacon
     text: Snip the bacon into a large nonstick skillet, add the vegetable oil and fry on medium-high until crisp. Wash the scissors and your hands.
@@ -64,7 +65,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [kimchi, gochujang, soy sauce]
   - label: Press rice
-    text: Mix in the rice and sesame oil, press it flat and make one hollow per egg.
+    text: Mix in the unheated rice and sesame oil, press it flat and make one hollow per egg.
     activeSeconds: 135
     equipment: [large skillet]
     uses: [cooked rice, toasted sesame oil]

@@ -59,40 +59,42 @@ quickest:
     uses: [roasted peanuts]
     dependsOn: [Rice]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 475°F with a rack near the top.
-    activeSeconds: 20
-    timerSeconds: 720
-    equipment: [oven]
-  - label: Cut
-    text: Crush the peppercorns and mince the garlic. Cut the celery and bell pepper into 1-inch chunks, then the chicken.
-    activeSeconds: 480
+  - label: Vegetables
+    text: Dice the celery and bell pepper and slice the garlic. Lightly crush the peppercorns. Push it all to one end of the board.
+    activeSeconds: 240
     equipment: [cutting board]
-    uses: [Sichuan peppercorns, garlic, celery, red bell pepper, boneless skinless chicken thighs]
-  - label: Coat
-    text: Toss everything from the board on a sheet pan with the cornstarch, then the oil and 1 tbsp soy sauce. Spread it out. Wash your hands.
+    uses: [celery, red bell pepper, garlic, Sichuan peppercorns]
+  - label: Cube chicken
+    text: At the other end, cut the chicken into 3/4-inch cubes. Rub with 1 tbsp soy sauce and the cornstarch. Wash your hands.
+    activeSeconds: 330
+    equipment: [cutting board]
+    uses: [boneless skinless chicken thighs, 1 tbsp soy sauce, cornstarch]
+  - label: Sear
+    text: Turn on the fan and heat the oil in a wok on high. Spread in the chicken and leave it to brown.
     activeSeconds: 120
-    equipment: [sheet pan]
-    uses: [cornstarch, vegetable oil, 1 tbsp soy sauce]
-  - label: Roast
-    text: Roast until the chicken is browned at the edges.
-    activeSeconds: 15
-    timerSeconds: 720
-    equipment: [sheet pan]
-    dependsOn: [Heat oven]
-  - label: Glaze
-    text: Snap the chiles in half and stir them in with the peanuts, vinegar, brown sugar and 3 tbsp soy sauce. Roast until syrupy and the chicken is 165°F.
-    activeSeconds: 105
-    timerSeconds: 270
-    equipment: [sheet pan]
-    uses: [dried red chiles, roasted peanuts, rice vinegar, brown sugar, 3 tbsp soy sauce]
+    timerSeconds: 180
+    equipment: [wok]
+    batchServings: 4
+    uses: [vegetable oil]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
     timerSeconds: 180
     equipment: [microwave]
     uses: [cooked rice]
+  - label: Stir-fry
+    text: Push the chicken aside and scorch the chiles and peppercorns in the oil. Add the celery, bell pepper and garlic. Toss until crisp-tender and the chicken reaches 165°F.
+    activeSeconds: 300
+    equipment: [wok]
+    uses: [dried red chiles, Sichuan peppercorns, celery, red bell pepper, garlic]
+  - label: Glaze
+    text: On medium, add the vinegar, brown sugar, 3 tbsp soy sauce and 3 tbsp water. Toss until the sauce clings.
+    activeSeconds: 150
+    equipment: [wok]
+    uses: [rice vinegar, brown sugar, 3 tbsp soy sauce]
   - label: Serve
-    text: Scrape up the glaze with 3 tbsp water, toss and spoon over the rice. Eat around the chiles.
-    activeSeconds: 75
-    dependsOn: [Glaze, Rice]
+    text: Add the peanuts and serve with the rice. The chiles are for flavor, so eat around them.
+    activeSeconds: 45
+    equipment: [wok]
+    uses: [roasted peanuts]
+    dependsOn: [Rice]

@@ -61,9 +61,10 @@ quickest:
     equipment: [toaster]
     uses: [naan]
   - label: Serve
-    text: Top the keema with the yogurt and remaining mint and scoop it up with the naan.
+    text: Taste for salt. Top the keema with the yogurt and remaining mint and scoop it up with the naan.
     activeSeconds: 60
     dependsOn: [Simmer]
+dishSaverNote: The lamb is stewed before it is browned, so it is finer-grained, and the bread is steamed soft.
 dishSaver:
   - label: Cold mix
     text: Grate the onion, garlic and ginger into a cold large skillet. With a fork, mash in the lamb, tomato paste, spices, salt and 1/2 cup yogurt.
@@ -98,7 +99,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [frozen peas, naan]
   - label: Serve
-    text: Pile the keema on the soft naan and top with 1/2 cup yogurt and torn mint.
+    text: Taste for salt. Pile the keema on the soft naan and top with 1/2 cup yogurt and torn mint.
     activeSeconds: 105
     equipment: [large skillet]
     uses: [1/2 cup plain yogurt, mint]

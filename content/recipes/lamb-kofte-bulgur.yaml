@@ -65,41 +65,56 @@ quickest:
     equipment: [large skillet]
     continuesBatch: true
   - label: Serve
-    text: Fluff the bulgur with a spoonful of drippings. Top with the köfte, cucumber, yogurt and remaining parsley.
+    text: Fluff the bulgur with a spoonful of drippings and taste for salt. Top with the köfte, cucumber, yogurt and remaining parsley.
     activeSeconds: 90
     uses: [Greek yogurt]
     dependsOn: [Bulgur, Flip]
 dishSaver:
-  - label: Chop
-    text: Slice the cucumber and finely chop the parsley. Grate the onion and squeeze out its juice.
-    activeSeconds: 240
-    equipment: [cutting board]
-    uses: [English cucumber, parsley, yellow onion]
+  - label: Fry paste
+    text: Melt the butter in a saucepan on medium-high. Stir the tomato paste in it until the butter turns orange.
+    activeSeconds: 130
+    equipment: [saucepan]
+    uses: [butter, tomato paste]
+  - label: Boil
+    text: Add the bulgur, 1/2 tsp salt and 2 1/4 cups water and bring to a boil on high.
+    activeSeconds: 45
+    timerSeconds: 210
+    equipment: [saucepan]
+    uses: [bulgur, 1/2 tsp salt]
+  - label: Grate
+    text: Grate the onion into a large bowl, squeeze it and pour off the juice. Snip in the parsley finely, saving a few sprigs.
+    activeSeconds: 210
+    equipment: [large bowl]
+    uses: [yellow onion, parsley]
+  - label: Bulgur
+    text: Cover the bulgur and cook on low until tender and dry, then take it off the heat.
+    activeSeconds: 15
+    timerSeconds: 780
+    equipment: [saucepan]
   - label: Shape
-    text: Put the onion, panko, spices, 1 tsp salt and half the parsley in a large cold skillet. Knead in the lamb, shape plump ovals and space them in the pan. Wash your hands.
-    activeSeconds: 330
-    equipment: [large skillet]
-    batchServings: 6
+    text: Add the panko, cumin, Aleppo pepper, 1 tsp salt and lamb to the bowl and knead until tacky. Shape three flat ovals per person. Wash your hands.
+    activeSeconds: 300
+    prepSeconds: 210
+    equipment: [large bowl]
     uses: [ground lamb, panko, ground cumin, Aleppo pepper, 1 tsp salt]
-  - label: Brown
-    text: Set over medium-high heat and cook until the fat runs and the undersides are well browned.
-    activeSeconds: 10
-    timerSeconds: 390
+  - label: Sear
+    text: Heat a large dry skillet on medium-high. Lift in the köfte with a spatula and sear until deeply browned underneath.
+    activeSeconds: 110
+    timerSeconds: 210
+    equipment: [large skillet]
+    batchServings: 4
+  - label: Cucumber
+    text: With a peeler, shave the cucumber into ribbons over the dinner plates.
+    activeSeconds: 120
+    uses: [English cucumber]
+  - label: Flip
+    text: Turn the köfte and cook until springy and 160°F inside.
+    activeSeconds: 45
+    timerSeconds: 210
     equipment: [large skillet]
     continuesBatch: true
-  - label: Toast bulgur
-    text: Flip the köfte, push them aside and spoon off most of the fat. Stir the butter, tomato paste and bulgur in the gap until toasty.
-    activeSeconds: 170
-    equipment: [large skillet]
-    uses: [butter, tomato paste, bulgur]
-  - label: Steam
-    text: Add 2 1/4 cups water and 1/2 tsp salt. Bring to a boil, cover and cook on low until the bulgur is tender and the lamb is 160°F.
-    activeSeconds: 40
-    timerSeconds: 870
-    equipment: [large skillet]
-    uses: [1/2 tsp salt]
   - label: Serve
-    text: Scatter with the remaining parsley and serve with the cucumber and yogurt.
-    activeSeconds: 60
+    text: Fluff the bulgur with a spoonful of drippings and taste for salt. Top with the köfte, cucumber, yogurt and remaining parsley.
+    activeSeconds: 90
     uses: [Greek yogurt]
-    dependsOn: [Steam]
+    dependsOn: [Bulgur, Flip]

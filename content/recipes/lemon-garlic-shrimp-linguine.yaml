@@ -44,7 +44,7 @@ quickest:
     batchServings: 4
     uses: [olive oil]
   - label: Sauce
-    text: On medium-low, stir the garlic in 1 tbsp butter until fragrant. Off the heat, add the wine and 1/4 tsp salt, then simmer until reduced by half.
+    text: On medium-low, stir the garlic in 1 tbsp butter until fragrant. Off the heat, add the wine and 1/4 tsp salt, then simmer until reduced by half and it no longer tastes sharp.
     activeSeconds: 75
     timerSeconds: 195
     equipment: [large skillet]
@@ -55,6 +55,7 @@ quickest:
     equipment: [large skillet]
     uses: [2 tbsp butter, parsley, lemon, red pepper flakes]
     dependsOn: [Linguine]
+dishSaverNote: The shrimp are poached in the pasta instead of seared, and the sauce is creamier.
 dishSaver:
   - label: Garlic
     text: Peel the garlic and grate it into a wide pot. Add the oil and stir over medium heat until fragrant.
@@ -80,7 +81,7 @@ dishSaver:
     equipment: [large pot]
     uses: [large shrimp]
   - label: Finish
-    text: Off the heat, grate in the lemon zest, squeeze in the juice and toss with the butter. Snip the parsley over with scissors. Pass the pepper flakes at the table.
+    text: Off the heat, grate in the lemon zest, squeeze in the juice and toss with the butter. Snip the parsley over and taste for salt. Pass the pepper flakes at the table.
     activeSeconds: 150
     equipment: [large pot]
     uses: [lemon, butter, parsley, red pepper flakes]

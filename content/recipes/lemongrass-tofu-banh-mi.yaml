@@ -62,6 +62,7 @@ quickest:
     text: Fill the bread with the tofu and its lemongrass bits, the drained carrots, cucumber and cilantro sprigs. Pass the jalapeño at the table.
     activeSeconds: 135
     uses: [cilantro, jalapeño]
+dishSaverNote: The tofu is broiled instead of fried, so it is chewier and less sticky.
 dishSaver:
   - label: Heat broiler
     text: Heat the broiler to high with a rack about 6 inches below it.
@@ -69,7 +70,7 @@ dishSaver:
     timerSeconds: 240
     equipment: [broiler]
   - label: Coat
-    text: Mince the lemongrass core. Mix on a sheet pan with the soy sauce, oil and 1 tbsp sugar. Cut the tofu into 1/2-inch slabs, press dry and coat them.
+    text: Mince the lemongrass core. Mix on a foil-lined sheet pan with the soy sauce, oil and 1 tbsp sugar. Cut the tofu into 1/2-inch slabs, press dry and coat them.
     activeSeconds: 360
     equipment: [sheet pan, cutting board]
     uses: [lemongrass, soy sauce, vegetable oil, 1 tbsp sugar, extra-firm tofu]

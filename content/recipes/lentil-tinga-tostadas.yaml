@@ -46,10 +46,11 @@ quickest:
     equipment: [small bowl]
     uses: [1/4 tsp salt, tostada shells]
   - label: Top
-    text: Heap the lentils on the tostadas. Finish with the radishes and torn cilantro.
+    text: Taste the lentils for salt and heap them on the tostadas. Finish with the radishes and torn cilantro.
     activeSeconds: 90
     uses: [cilantro]
     dependsOn: [Simmer]
+dishSaverNote: The tinga is cooked in the microwave, so the onion is soft instead of browned.
 dishSaver:
   - label: Slice
     text: Thinly slice the onion and mince the chipotles.
@@ -74,7 +75,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [radishes, avocados, tostada shells, lime, 1/4 tsp salt]
   - label: Top
-    text: Stir the lentils and heap them on. Finish with the radishes and torn cilantro.
+    text: Stir the lentils, taste for salt and heap them on. Finish with the radishes and torn cilantro.
     activeSeconds: 90
     uses: [cilantro]
     dependsOn: [Lentils]

@@ -80,6 +80,7 @@ quickest:
     text: Fold in the cilantro and half the fries. Serve with the rice and the rest of the fries.
     activeSeconds: 75
     dependsOn: [Fries, Rice]
+dishSaverNote: The steak is seared whole and then sliced, and the fries are pan-fried, so they are softer.
 dishSaver:
   - label: Boil rice
     text: Put the rice, 1 3/4 cups water and 1/4 tsp salt in a saucepan and bring to a boil on high.
@@ -117,8 +118,8 @@ dishSaver:
     equipment: [large skillet, cutting board]
     uses: [ground cumin]
   - label: Sauce
-    text: Cut the steak into thick strips. Toss in the pan on high with the soy sauce, vinegar and cilantro. Spoon over the fries and add the rice.
-    activeSeconds: 200
+    text: Cut the steak into thick strips. Toss in the pan on high with the soy sauce and vinegar, then with the fries until they are hot again. Add the cilantro and serve with the rice.
+    activeSeconds: 230
     equipment: [large skillet, cutting board]
     uses: [soy sauce, red wine vinegar]
     dependsOn: [Rice]

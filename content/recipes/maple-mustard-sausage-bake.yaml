@@ -45,6 +45,7 @@ quickest:
     text: Scrape everything onto one pan, pour the glaze over and toss until it stops sizzling.
     activeSeconds: 60
     equipment: [sheet pan, second sheet pan]
+dishSaverNote: One pan holds everything, so the vegetables brown less, and the glaze is baked onto the sausage.
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 450°F with a rack at the bottom.
@@ -57,7 +58,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [Brussels sprouts, sweet potatoes, apples, kielbasa]
   - label: Vegetables
-    text: Toss the sprouts and sweet potatoes with the oil and salt right on a sheet pan. Roast until they start to brown.
+    text: Toss the sprouts and sweet potatoes with the oil and salt on a foil-lined sheet pan. Roast until they start to brown.
     activeSeconds: 60
     timerSeconds: 600
     equipment: [sheet pan]

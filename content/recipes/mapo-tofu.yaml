@@ -47,11 +47,12 @@ quickest:
     equipment: [microwave, small bowl]
     uses: [cooked rice, cornstarch]
   - label: Thicken
-    text: Nudge in the cornstarch mixture and scallions and bubble until the sauce clings. Serve on the rice with the remaining peppercorns.
+    text: Nudge in the cornstarch mixture and scallions and bubble until the sauce clings. Taste for salt. Serve on the rice with the remaining peppercorns.
     activeSeconds: 135
     equipment: [wok]
     uses: [scallions]
     dependsOn: [Rice]
+dishSaverNote: The peppercorns only flavor the oil, so the tingle is gentler.
 dishSaver:
   - label: Infuse oil
     text: Warm the whole peppercorns in the oil over medium heat until dark and fragrant, then spoon them out and discard them.
@@ -81,7 +82,7 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Serve
-    text: Snip the scallions into the wok with scissors, fold once and ladle over the rice.
+    text: Snip the scallions into the wok with scissors, fold once, taste for salt and ladle over the rice.
     activeSeconds: 100
     equipment: [wok]
     uses: [scallions]

@@ -61,9 +61,10 @@ quickest:
     equipment: [large skillet, second skillet]
     uses: [pinto beans]
   - label: Fill
-    text: Spoon into the tortillas and scatter with the onion and cilantro.
+    text: Taste for salt. Spoon into the tortillas and scatter with the onion and cilantro.
     activeSeconds: 90
     dependsOn: [Tortillas]
+dishSaverNote: The mushrooms are broiled instead of seared, so they are chewier.
 dishSaver:
   - label: Heat broiler
     text: Heat the broiler to high with a rack about 4 inches below it.
@@ -71,7 +72,7 @@ dishSaver:
     timerSeconds: 240
     equipment: [broiler]
   - label: Toss
-    text: Toss the mushrooms and pineapple chunks with the oil and salt on a rimmed sheet pan. Leave the juice in the can.
+    text: Toss the mushrooms and pineapple chunks with the oil and salt on a foil-lined sheet pan. Leave the juice in the can.
     activeSeconds: 120
     equipment: [sheet pan]
     batchServings: 6
@@ -113,6 +114,6 @@ dishSaver:
     equipment: [microwave]
     uses: [corn tortillas]
   - label: Fill
-    text: Spoon into the tortillas and scatter with the onion and cilantro.
+    text: Taste for salt. Spoon into the tortillas and scatter with the onion and cilantro.
     activeSeconds: 90
     dependsOn: [Glaze, Tortillas]

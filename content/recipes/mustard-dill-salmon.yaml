@@ -37,7 +37,7 @@ quickest:
     equipment: [small bowl]
     uses: [Dijon mustard, brown sugar, white wine vinegar, 3 tbsp olive oil, dill]
   - label: Arrange
-    text: Rub the asparagus, then the salmon, with 1 tbsp oil and the salt on a sheet pan. Wash your hands. Pour a third of the sauce over the fish.
+    text: Rub the asparagus, then the salmon, with 1 tbsp oil and the salt on a foil-lined sheet pan. Wash your hands. Pour a third of the sauce over the fish.
     activeSeconds: 130
     equipment: [sheet pan]
     batchServings: 6
@@ -57,6 +57,7 @@ quickest:
     text: Serve the salmon with the potatoes, asparagus and the last of the sauce.
     activeSeconds: 75
     dependsOn: [Broil]
+dishSaverNote: The potatoes are broiled golden instead of boiled, and there is no extra sauce on the side.
 dishSaver:
   - label: Heat broiler
     text: Heat the broiler to high with a rack about 6 inches below it.
@@ -69,7 +70,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [baby potatoes]
   - label: Potatoes
-    text: Toss the potatoes with 2 tbsp oil and 1/2 tsp salt on a sheet pan. Broil in one layer until golden and nearly tender.
+    text: Toss the potatoes with 2 tbsp oil and 1/2 tsp salt on a foil-lined sheet pan. Broil in one layer until golden and nearly tender.
     activeSeconds: 60
     timerSeconds: 720
     equipment: [sheet pan]

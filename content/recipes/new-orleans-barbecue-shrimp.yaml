@@ -40,7 +40,7 @@ quickest:
     equipment: [large skillet]
     uses: [peeled shrimp, Worcestershire sauce]
   - label: Butter
-    text: On low, swirl in 6 tbsp cold butter a few cubes at a time until the sauce is creamy. Squeeze in the lemon.
+    text: On low, swirl in 6 tbsp cold butter a few cubes at a time until the sauce is creamy. Squeeze in lemon to taste.
     activeSeconds: 110
     equipment: [large skillet]
     uses: [6 tbsp butter]
@@ -49,6 +49,7 @@ quickest:
     activeSeconds: 60
     uses: [baguette]
     dependsOn: [Steam beans]
+dishSaverNote: The shrimp are broiled in the sauce, which comes out thinner and less creamy.
 dishSaver:
   - label: Steam beans
     text: Put the beans, salt and 1/2 cup water in a large broiler-safe skillet. Cover and cook on medium-high until nearly tender.
@@ -81,7 +82,7 @@ dishSaver:
     uses: [peeled shrimp]
     dependsOn: [Heat broiler]
   - label: Serve
-    text: Take out the skillet with mitts. Squeeze in the lemon, stir hard to bring the sauce together and serve with the torn baguette.
+    text: Take out the skillet with mitts. Squeeze in lemon to taste, stir hard to bring the sauce together and serve with the torn baguette.
     activeSeconds: 60
     equipment: [large skillet]
     uses: [baguette]

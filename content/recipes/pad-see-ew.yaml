@@ -64,6 +64,7 @@ quickest:
     activeSeconds: 90
     equipment: [wok]
     uses: [white pepper, rice vinegar]
+dishSaverNote: The noodles cook in the sauce, so they are softer and less charred.
 dishSaver:
   - label: Slice
     text: Chop the garlic and cut the broccolini into 2-inch lengths. Then slice the chicken thinly and rub it with 1 tbsp soy sauce. Wash your hands.

@@ -43,22 +43,28 @@ quickest:
     equipment: [medium bowl]
     uses: [1 can chickpeas]
   - label: Thicken
-    text: Stir the paste into the pot and bubble until creamy but spoonable. Add the vinegar and serve with 1 tbsp oil drizzled over. Pass the pepper flakes at the table.
+    text: Stir the paste into the pot and bubble until creamy but spoonable. Add the vinegar, taste for salt and serve with 1 tbsp oil drizzled over. Pass the pepper flakes at the table.
     activeSeconds: 150
     equipment: [large pot]
     uses: [red wine vinegar, 1 tbsp olive oil, red pepper flakes]
 dishSaver:
+  - label: Kettle
+    text: Bring 4 1/2 cups water to a boil in the kettle.
+    activeSeconds: 30
+    timerSeconds: 270
+    equipment: [kettle]
   - label: Infuse
     text: Smash and peel the garlic. Warm it with the whole rosemary sprigs and 4 tbsp oil in a large pot over medium heat until gold.
     activeSeconds: 240
     equipment: [large pot]
     uses: [garlic, rosemary, 4 tbsp olive oil]
   - label: Stew
-    text: Fry the tomato paste for a minute. Add the chickpeas, salt and 4 1/2 cups water. Cover and boil until the chickpeas are very soft.
+    text: Fry the tomato paste for a minute. Add the chickpeas, salt and the boiling water. Cover and boil until the chickpeas are very soft.
     activeSeconds: 150
-    timerSeconds: 600
+    timerSeconds: 360
     equipment: [large pot]
     uses: [tomato paste, chickpeas, salt]
+    dependsOn: [Kettle]
   - label: Crush
     text: Pull out the rosemary. Crush the garlic and about a third of the chickpeas against the side of the pot.
     activeSeconds: 90
@@ -70,7 +76,7 @@ dishSaver:
     equipment: [large pot]
     uses: [ditalini]
   - label: Serve
-    text: Stir in the vinegar, ladle into bowls and drizzle with 1 tbsp oil. Pass the pepper flakes at the table.
+    text: Stir in the vinegar and taste for salt. Ladle into bowls and drizzle with 1 tbsp oil. Pass the pepper flakes at the table.
     activeSeconds: 60
     equipment: [large pot]
     uses: [red wine vinegar, 1 tbsp olive oil, red pepper flakes]

@@ -58,27 +58,43 @@ quickest:
     equipment: [blender, large pot, saucepan]
     uses: [mint, lemon]
     dependsOn: [Toasts]
+dishSaverNote: The soup is mashed instead of blended, so it is chunky.
 dishSaver:
-  - label: Toasties
-    text: Sandwich the mustard and cheddar between the bread. Fry in 1 tbsp butter in a wide covered pot over medium-low, turning once, until gold and molten.
-    activeSeconds: 150
-    timerSeconds: 420
-    equipment: [large pot]
-    batchServings: 4
-    uses: [Dijon mustard, sharp cheddar, sourdough bread, 1 tbsp butter]
   - label: Scallions
-    text: Keep the toasties crisp on the rack of a low oven. Wipe out the pot, melt 2 tbsp butter, snip in the scallions finely and stir until soft.
+    text: Melt the butter in a large pot over medium heat. Snip in the scallions finely and stir until soft.
     activeSeconds: 210
     equipment: [large pot]
-    uses: [2 tbsp butter, scallions]
+    uses: [butter, scallions]
   - label: Peas
     text: Add the broth, peas and salt. Cover, bring to a boil on high and cook until the peas squash easily.
     activeSeconds: 45
     timerSeconds: 720
     equipment: [large pot]
     uses: [vegetable broth, frozen peas, salt]
+  - label: Broiler
+    text: Heat the broiler with a rack in the upper third of the oven.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Top toasts
+    text: Broil the bread on a foil-lined sheet pan for a minute. Take it out, flip, spread with the mustard and cover with the cheddar.
+    activeSeconds: 180
+    equipment: [sheet pan]
+    batchServings: 8
+    uses: [sourdough bread, Dijon mustard, sharp cheddar]
+    dependsOn: [Broiler]
   - label: Crush
-    text: Work the soup with a potato masher until thick and nubbly. Snip in the mint leaves and add lemon juice to taste. Serve with half a toastie each.
+    text: On low heat, work the soup with a potato masher until thick and nubbly. Snip in the mint leaves and add lemon juice and salt to taste.
     activeSeconds: 240
     equipment: [large pot]
     uses: [mint, lemon]
+  - label: Melt
+    text: Broil the toasts until blistered.
+    activeSeconds: 10
+    timerSeconds: 120
+    equipment: [sheet pan]
+    continuesBatch: true
+  - label: Serve
+    text: Ladle the soup into bowls and serve with the toasts.
+    activeSeconds: 45
+    dependsOn: [Melt]

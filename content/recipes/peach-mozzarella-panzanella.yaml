@@ -43,34 +43,37 @@ quickest:
     uses: [3 tbsp olive oil]
     dependsOn: [Fry bread]
   - label: Finish
-    text: Tear the mozzarella and basil over the salad and add the pepper.
+    text: Tear the mozzarella and basil over the salad and add the pepper. Taste for salt and vinegar.
     activeSeconds: 100
     equipment: [large bowl]
     uses: [fresh mozzarella, basil, black pepper]
+dishSaverNote: The bread is toasted dry instead of fried, so it is lighter and softens sooner.
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 450°F for a warm, roasted panzanella.
-    activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
+  - label: Toast
+    text: Split the ciabatta into pieces that fit the toaster and toast until deep gold, in batches if needed.
+    activeSeconds: 90
+    timerSeconds: 300
+    equipment: [toaster]
+    uses: [ciabatta]
   - label: Cut
-    text: Cube the ciabatta. Cut the tomatoes and pitted peaches into thick wedges and slice the shallot.
+    text: Cut the tomatoes and pitted peaches into wedges. Slice the shallot very thinly.
     activeSeconds: 330
     equipment: [cutting board]
-    uses: [ciabatta, tomatoes, peaches, shallot]
-  - label: Arrange
-    text: Put the bread on one half of a sheet pan and the tomatoes, peaches and shallot on the other. Toss each side with half the oil and salt.
-    activeSeconds: 100
-    equipment: [sheet pan]
-    uses: [olive oil, salt]
-  - label: Roast
-    text: Roast until the bread is golden and the tomatoes have just started to slump.
-    activeSeconds: 15
-    timerSeconds: 540
-    equipment: [sheet pan]
-    dependsOn: [Heat oven]
-  - label: Toss
-    text: Splash the vinegar over the fruit and fold the bread through the pan juices. Tear on the mozzarella and basil and add the pepper.
+    uses: [tomatoes, peaches, shallot]
+  - label: Draw juices
+    text: Toss them in a large bowl with the vinegar and salt, squeezing a few tomato wedges. Leave until the juices pool.
+    activeSeconds: 50
+    timerSeconds: 180
+    equipment: [large bowl]
+    uses: [red wine vinegar, salt]
+  - label: Soak
+    text: Tear in the toast and add the oil. Turn everything with your hands until the bread is stained pink at the edges.
     activeSeconds: 150
-    equipment: [sheet pan]
-    uses: [red wine vinegar, fresh mozzarella, basil, black pepper]
+    equipment: [large bowl]
+    uses: [olive oil]
+    dependsOn: [Toast]
+  - label: Finish
+    text: Tear the mozzarella and basil over the salad and add the pepper. Taste for salt and vinegar.
+    activeSeconds: 100
+    equipment: [large bowl]
+    uses: [fresh mozzarella, basil, black pepper]

@@ -48,22 +48,18 @@ quickest:
     equipment: [colander]
     dependsOn: [Corn]
   - label: Toss
-    text: Toss with the pickled onion and oil, then fold in the tomatoes, olives, cheese and mint. Pass the jalapeño at the table.
+    text: Toss with the pickled onion and oil, then fold in the tomatoes, olives, cheese and mint. Taste for salt. Pass the jalapeño at the table.
     activeSeconds: 75
     equipment: [large bowl]
     uses: [olive oil, jalapeño]
+dishSaverNote: The quinoa is not rinsed cool, so the salad is served warm.
 dishSaver:
-  - label: Toast
-    text: Stir the quinoa in 1 tbsp oil in a large pot on medium-high until it crackles and smells nutty.
-    activeSeconds: 200
-    equipment: [large pot]
-    uses: [quinoa, 1 tbsp olive oil]
   - label: Simmer
-    text: Add 1 3/4 cups water, the salt, lima beans and corn. Bring to a boil, cover and cook on low until the water is gone.
-    activeSeconds: 60
+    text: Put the quinoa, 1 3/4 cups water, the salt, lima beans and corn in a large pot. Bring to a boil, cover and cook on low until the water is gone.
+    activeSeconds: 90
     timerSeconds: 1200
     equipment: [large pot]
-    uses: [salt, frozen lima beans, frozen corn]
+    uses: [quinoa, salt, frozen lima beans, frozen corn]
   - label: Chop
     text: Finely dice the onion and jalapeño. Halve the tomatoes and olives, cube the cheese and chop the mint.
     activeSeconds: 510
@@ -76,7 +72,7 @@ dishSaver:
     equipment: [large pot]
     uses: [red wine vinegar]
   - label: Toss
-    text: Fold in the tomatoes, olives, cheese, mint and 3 tbsp oil. Serve warm from the pot. Pass the jalapeño at the table.
+    text: Fold in the tomatoes, olives, cheese, mint and oil. Taste for salt. Pass the jalapeño at the table.
     activeSeconds: 75
     equipment: [large pot]
-    uses: [3 tbsp olive oil, jalapeño]
+    uses: [cherry tomatoes, pitted Kalamata olives, queso fresco, mint, olive oil, jalapeño]

@@ -43,31 +43,39 @@ quickest:
     equipment: [large pot]
     uses: [potato gnocchi]
   - label: Dress
-    text: Drain, leaving 1/4 cup water in the pot. Off the heat, fold everything with the pesto and a squeeze of lemon. Scatter with the remaining pine nuts.
+    text: Drain, leaving 1/4 cup water in the pot. Off the heat, fold everything with the pesto and lemon juice to taste. Scatter with the remaining pine nuts.
     activeSeconds: 110
     equipment: [large pot, colander]
     uses: [lemon, 2 tbsp pine nuts]
 dishSaver:
-  - label: Steam beans
-    text: Snap the beans into a large nonstick skillet, discarding the stems. Add 1/3 cup water and the salt, cover and cook on medium-high until dry.
+  - label: Boil water
+    text: Fill the kettle and boil it. Meanwhile heat 2 cups well-salted water in a large covered pot on high.
+    activeSeconds: 45
+    timerSeconds: 240
+    equipment: [kettle, large pot]
+  - label: Trim
+    text: Snap the stems off the green beans and break them into short lengths. Peel the garlic and pick the basil leaves.
+    activeSeconds: 300
+    uses: [green beans, garlic]
+  - label: Beans
+    text: Empty the kettle into the pot, add the beans and boil until bright green and starting to soften.
+    activeSeconds: 30
+    timerSeconds: 210
+    equipment: [large pot]
+    uses: [green beans]
+  - label: Pesto
+    text: Blend the basil leaves, garlic, parmesan, oil, salt, half the pine nuts and 3 tbsp cold water until nearly smooth.
     activeSeconds: 210
-    timerSeconds: 300
-    equipment: [large skillet]
-    uses: [green beans, salt]
-  - label: Crisp
-    text: Add 3 tbsp oil and the gnocchi, straight from the package. Cover and fry on medium, shaking twice, until golden and puffed.
-    activeSeconds: 60
-    timerSeconds: 420
-    equipment: [large skillet]
-    batchServings: 6
-    uses: [3 tbsp olive oil, potato gnocchi]
-  - label: Pine nuts
-    text: Clear a space and add 3 tbsp oil and the pine nuts. Stir until pale gold, then grate in the garlic.
-    activeSeconds: 150
-    equipment: [large skillet]
-    uses: [3 tbsp olive oil, pine nuts, garlic]
-  - label: Torn pesto
-    text: Off the heat, add 1/3 cup water and tear in the basil leaves, small. Toss with the parmesan and a squeeze of lemon until creamy.
-    activeSeconds: 210
-    equipment: [large skillet]
-    uses: [basil, parmesan, lemon]
+    equipment: [blender]
+    uses: [basil, garlic, parmesan, olive oil, salt, 2 tbsp pine nuts]
+  - label: Gnocchi
+    text: Add the gnocchi to the beans and cook until they all float.
+    activeSeconds: 20
+    timerSeconds: 180
+    equipment: [large pot]
+    uses: [potato gnocchi]
+  - label: Dress
+    text: Drain against the lid, leaving 1/4 cup water in the pot. Off the heat, fold everything with the pesto and lemon juice to taste. Scatter with the remaining pine nuts.
+    activeSeconds: 130
+    equipment: [large pot]
+    uses: [lemon, 2 tbsp pine nuts]

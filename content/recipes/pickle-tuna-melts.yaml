@@ -52,6 +52,7 @@ quickest:
     text: Halve on the diagonal and serve with the tomatoes and pickle spears.
     activeSeconds: 45
     dependsOn: [Flip]
+dishSaverNote: The sandwiches are baked open and then closed, so they are less crisp than griddled ones.
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 450°F with a rack at the bottom.
@@ -69,7 +70,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [celery, 2 dill pickles, tuna, Dijon mustard, 5 tbsp mayonnaise]
   - label: Lay out
-    text: Spread the bread with 3 tbsp mayonnaise and lay it spread side down on a sheet pan. Top half with tuna and half with cheddar.
+    text: Spread the bread with 3 tbsp mayonnaise and lay it spread side down on a foil-lined sheet pan. Top half with tuna and half with cheddar.
     activeSeconds: 160
     equipment: [sheet pan]
     uses: [rye bread, 3 tbsp mayonnaise, sliced cheddar]

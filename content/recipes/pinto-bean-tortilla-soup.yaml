@@ -60,10 +60,11 @@ quickest:
     equipment: [large pot]
     dependsOn: [Heat broth]
   - label: Serve
-    text: Ladle into bowls. Break the remaining chips over and add the avocado, cilantro and a good squeeze of lime.
+    text: Taste for salt and ladle into bowls. Break the remaining chips over and add the avocado, cilantro and a good squeeze of lime.
     activeSeconds: 75
     uses: [4 oz tortilla chips]
     dependsOn: [Simmer]
+dishSaverNote: Nothing is blended, so the broth is thinner, with pieces of tomato and onion.
 dishSaver:
   - label: Chop
     text: Finely dice the onion and mince the garlic.
@@ -94,7 +95,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [avocado, lime, cilantro]
   - label: Serve
-    text: Ladle into bowls. Break the remaining chips over and add the avocado, cilantro and a good squeeze of lime.
+    text: Taste for salt and ladle into bowls. Break the remaining chips over and add the avocado, cilantro and a good squeeze of lime.
     activeSeconds: 75
     uses: [4 oz tortilla chips]
     dependsOn: [Simmer]

@@ -56,6 +56,7 @@ quickest:
     text: Sandwich each cutlet with a handful of slaw, press gently and halve on the plate. Serve with the remaining slaw and lemon wedges.
     activeSeconds: 120
     dependsOn: [Rest]
+dishSaverNote: The cutlets are baked in toasted crumbs instead of fried, so the crust is lighter.
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 450°F.
@@ -73,7 +74,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [boneless pork chops, 3/4 tsp salt, 4 tbsp mayonnaise]
   - label: Toast panko
-    text: Rub the panko with 4 tbsp oil on a sheet pan and bake until light gold.
+    text: Rub the panko with 4 tbsp oil on a foil-lined sheet pan and bake until light gold.
     activeSeconds: 60
     timerSeconds: 180
     equipment: [sheet pan]
@@ -86,11 +87,16 @@ dishSaver:
     equipment: [sheet pan]
     uses: [2 tbsp vegetable oil]
   - label: Spread
-    text: While the cutlets rest, spread half the bread with the ketchup and the other half with the mustard and 2 tbsp mayonnaise.
-    activeSeconds: 180
+    text: Spread half the bread with the ketchup and the other half with the mustard and 2 tbsp mayonnaise. Pile some cabbage on the ketchup.
+    activeSeconds: 225
     uses: [white bread, ketchup, Dijon mustard, 2 tbsp mayonnaise]
-    dependsOn: [Bake]
+  - label: Rest
+    text: Take out the cutlets and let them rest so the juices settle.
+    activeSeconds: 10
+    timerSeconds: 170
+    equipment: [sheet pan]
   - label: Stack
-    text: Sprinkle the cutlets with the Worcestershire and sandwich each with a handful of cabbage. Press gently and halve.
-    activeSeconds: 120
+    text: Sprinkle the cutlets with the Worcestershire and close each in a sandwich. Press gently and halve on the plate.
+    activeSeconds: 75
     uses: [Worcestershire sauce]
+    dependsOn: [Rest]

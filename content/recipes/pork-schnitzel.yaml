@@ -14,7 +14,7 @@ ingredients:
   - 2 eggs
   - 1/2 cup all-purpose flour
   - 2 cups breadcrumbs, fine and dry
-  - 2 cups vegetable oil
+  - 2 cups vegetable oil, for frying
   - 2 English cucumbers
   - 1/3 cup sour cream
   - 1/2 bunch dill
@@ -62,25 +62,26 @@ dishSaver:
     equipment: [large bowl, cutting board]
     uses: [English cucumbers, white wine vinegar, 3/4 tsp salt, lemon]
   - label: Pound
-    text: Halve each chop and pound the pieces to a scant 1/4-inch thickness. Right on the board, sprinkle both sides with 3/4 tsp salt and the flour. Wash your hands.
-    activeSeconds: 420
+    text: Trim the pork and pound it between sheets of plastic to a scant 1/4-inch thickness. Season with 3/4 tsp salt.
+    activeSeconds: 330
     equipment: [cutting board]
-    uses: [boneless pork chops, all-purpose flour, 3/4 tsp salt]
+    uses: [boneless pork chops, 3/4 tsp salt]
   - label: Heat oil
-    text: Heat the oil to 360°F in a wide, deep pot over medium heat. Keep it in sight and never let it smoke.
-    activeSeconds: 30
-    timerSeconds: 420
+    text: Wash your hands. Heat the oil in a wide, deep pot on medium to 360°F, when a crumb sizzles at once. Keep it in sight and never let it smoke.
+    activeSeconds: 45
+    timerSeconds: 330
     equipment: [large pot]
     uses: [vegetable oil]
   - label: Bread
-    text: Stack the pork at one end of the board and heap the crumbs at the other. Beat the eggs in a bowl. Dip each piece in egg, then lightly in crumbs. Wash your hands.
-    activeSeconds: 420
-    equipment: [medium bowl, cutting board]
-    uses: [eggs, breadcrumbs]
+    text: Beat the eggs until frothy. Heap the flour and crumbs on two sheets of foil. Coat each cutlet in flour, egg, then crumbs, without pressing. Wash your hands.
+    activeSeconds: 330
+    prepSeconds: 260
+    equipment: [medium bowl]
+    uses: [eggs, all-purpose flour, breadcrumbs]
   - label: Fry
-    text: Fry two at a time, spooning hot oil over the tops and turning once, until rippled, golden and 145°F. Drain on paper towels.
-    activeSeconds: 600
-    prepSeconds: 570
+    text: Fry one at a time, turning once and spooning hot oil over the top. When puffed, gold and 145°F, drain on paper towels.
+    activeSeconds: 630
+    prepSeconds: 600
     equipment: [large pot]
   - label: Serve
     text: Pour the brine off the cucumbers and fold in the sour cream and torn dill. Serve with the schnitzels, jam and lemon.

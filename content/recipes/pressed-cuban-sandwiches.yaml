@@ -58,6 +58,7 @@ quickest:
     text: Cut the sandwiches on a long diagonal and serve with the salad.
     activeSeconds: 45
     dependsOn: [Flip]
+dishSaverNote: The sandwiches are pressed in the oven, with the garlic and orange on the crust instead of the ham.
 dishSaver:
   - label: Heat oven
     text: Put a heavy ovenproof pan in the oven to use as a press, and heat to 450°F.
@@ -70,7 +71,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [garlic, butter, ground cumin]
   - label: Build
-    text: Split the rolls and fill with the mustard, cheese, pickles and ham. Smear the outsides with garlic butter and line them up on a sheet pan.
+    text: Split the rolls and fill with the mustard, cheese, pickles and ham. Smear the outsides with garlic butter and line them up on a foil-lined sheet pan.
     activeSeconds: 330
     prepSeconds: 270
     equipment: [cutting board, sheet pan]

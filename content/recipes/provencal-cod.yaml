@@ -43,43 +43,36 @@ quickest:
     uses: [cod fillets, 1/2 tsp salt]
     dependsOn: [Sauce]
   - label: Serve
-    text: Pick out the peel. Finish with 1 tbsp oil and the fennel fronds.
+    text: Pick out the peel and taste the sauce for salt. Finish with 1 tbsp oil and the fennel fronds.
     activeSeconds: 50
     equipment: [large skillet]
     uses: [1 tbsp olive oil]
 dishSaver:
-  - label: Cut
-    text: Cut the fennel into 1/2-inch wedges, saving the fronds. Smash and peel the garlic. Zest and halve the orange.
-    activeSeconds: 220
+  - label: Slice
+    text: Core the fennel and slice it as thinly as you can, saving the fronds. Slice the garlic. Pare three strips of peel from the orange and halve it.
+    activeSeconds: 290
     equipment: [cutting board]
     uses: [fennel bulb, garlic, orange]
-  - label: Sear fennel
-    text: Heat 3 tbsp oil in a large broiler-safe skillet on medium-high. Sear the fennel with 1/4 tsp salt, turning once, until caramelized.
-    activeSeconds: 80
+  - label: Fennel
+    text: Heat 3 tbsp oil in a large skillet over medium-high. Cook the fennel with 1/4 tsp salt until limp and golden at the edges.
+    activeSeconds: 70
     timerSeconds: 300
     equipment: [large skillet]
-    batchServings: 6
     uses: [3 tbsp olive oil, 1/4 tsp salt]
-  - label: Braise
-    text: Stir in the garlic, then the tomatoes, beans, olives, herbs, orange zest and juice. Cover and simmer on medium-low until the fennel is nearly tender.
+  - label: Sauce
+    text: Stir in the garlic, then the tomatoes, beans, olives, herbs, orange peel and orange juice. Bring to a lively simmer.
     activeSeconds: 120
-    timerSeconds: 480
+    timerSeconds: 180
     equipment: [large skillet]
     uses: [crushed tomatoes, cannellini beans, pitted kalamata olives, herbes de Provence]
-  - label: Heat broiler
-    text: Heat the broiler to high with a rack about 6 inches below it.
-    activeSeconds: 15
-    timerSeconds: 240
-    equipment: [broiler]
-  - label: Broil cod
-    text: Lay the cod on the sauce and wash your hands. Top with 1 tbsp oil and 1/2 tsp salt. Broil uncovered until opaque and flaking.
+  - label: Poach
+    text: Season the cod with 1/2 tsp salt, nestle it into the sauce and wash your hands. Cover and simmer on medium-low until opaque and flaking.
     activeSeconds: 100
-    timerSeconds: 480
+    timerSeconds: 390
     equipment: [large skillet]
-    batchServings: 6
-    uses: [cod fillets, 1 tbsp olive oil, 1/2 tsp salt]
-    dependsOn: [Heat broiler]
+    uses: [cod fillets, 1/2 tsp salt]
   - label: Serve
-    text: Take out the skillet with mitts and scatter with the fennel fronds.
-    activeSeconds: 40
+    text: Pick out the peel and taste the sauce for salt. Finish with 1 tbsp oil and the fennel fronds.
+    activeSeconds: 50
     equipment: [large skillet]
+    uses: [1 tbsp olive oil]

@@ -62,42 +62,37 @@ quickest:
     uses: [baguette, 1 tbsp vegetable oil]
     dependsOn: [Heat broiler]
   - label: Serve
-    text: Squeeze in the lime, add the fish sauce and basil leaves and stir from the bottom. Ladle into wide bowls and serve with the toast.
+    text: Add the basil leaves, then the fish sauce and lime juice to taste, and stir from the bottom. Ladle into wide bowls and serve with the toast.
     activeSeconds: 120
     equipment: [large pot]
     uses: [lime, fish sauce, Thai basil]
+dishSaverNote: The bread is served plain instead of toasted.
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 475°F.
-    activeSeconds: 15
-    timerSeconds: 660
-    equipment: [oven]
-  - label: Cut
-    text: Cut the lemongrass into short lengths and bruise it with the back of the knife. Halve the lime.
-    activeSeconds: 90
-    equipment: [cutting board]
-    uses: [lemongrass, lime]
+  - label: Bruise
+    text: Trim the lemongrass with scissors. Bend and twist it until it cracks and smells of lemon, then snip it into short lengths.
+    activeSeconds: 150
+    uses: [lemongrass]
+  - label: Broth
+    text: Fry the curry paste and lemongrass in the oil in a large pot on medium until fragrant. Add the coconut milk, tomatoes and brown sugar and simmer on low.
+    activeSeconds: 150
+    timerSeconds: 420
+    equipment: [large pot]
+    uses: [red curry paste, lemongrass, vegetable oil, coconut milk, cherry tomatoes, brown sugar]
   - label: Rinse
     text: Rinse the mussels and pull off any beards. Discard any that are cracked or stay open when tapped. Wash your hands.
     activeSeconds: 420
     prepSeconds: 380
     equipment: [colander]
     uses: [mussels]
-  - label: Roast base
-    text: In a deep metal roasting pan, toss the tomatoes and lemongrass with the oil and curry paste. Roast until sizzling.
-    activeSeconds: 75
-    timerSeconds: 360
-    equipment: [baking dish]
-    uses: [cherry tomatoes, vegetable oil, red curry paste, lemongrass]
-    dependsOn: [Heat oven]
   - label: Mussels
-    text: Stir in the coconut milk and brown sugar, add the mussels and cover tightly with foil. Roast until the shells open. Discard any that stay shut.
-    activeSeconds: 100
-    timerSeconds: 900
-    equipment: [baking dish]
-    uses: [coconut milk, brown sugar, mussels]
+    text: Add the mussels to the pot, cover and cook on high, shaking once, until the shells open. Discard any that stay shut.
+    activeSeconds: 25
+    timerSeconds: 390
+    equipment: [large pot]
+    batchServings: 6
+    uses: [mussels]
   - label: Serve
-    text: Warm the baguette on the oven rack. Stir the lime juice, fish sauce and basil leaves into the mussels. Tear the bread at the table.
-    activeSeconds: 180
-    equipment: [baking dish]
-    uses: [baguette, lime, fish sauce, Thai basil]
+    text: Add the basil leaves, then the fish sauce and lime juice to taste, and stir from the bottom. Ladle into wide bowls and tear the baguette at the table.
+    activeSeconds: 150
+    equipment: [large pot]
+    uses: [Thai basil, fish sauce, lime, baguette]

@@ -52,12 +52,18 @@ quickest:
     equipment: [large skillet]
     uses: [vodka, heavy cream]
   - label: Toss
-    text: Scoop in the rigatoni and toss with the parmesan and 1 cup pasta water until glossy. Top with spoonfuls of ricotta and torn basil. Pass the pepper flakes at the table.
+    text: Scoop in the rigatoni and toss with the parmesan and 1 cup pasta water until glossy. Top with spoonfuls of ricotta and torn basil. Taste for salt. Pass the pepper flakes at the table.
     activeSeconds: 130
     equipment: [large skillet]
     uses: [parmesan, ricotta, basil, red pepper flakes]
     dependsOn: [Rigatoni]
+dishSaverNote: The pasta cooks in the sauce, which makes it thicker and less glossy.
 dishSaver:
+  - label: Kettle
+    text: Boil 4 1/2 cups water in a kettle.
+    activeSeconds: 30
+    timerSeconds: 330
+    equipment: [kettle]
   - label: Grate
     text: Peel the shallots and garlic and grate them into a large pot. Add the oil and salt.
     activeSeconds: 210
@@ -69,11 +75,12 @@ dishSaver:
     equipment: [large pot]
     uses: [tomato paste]
   - label: Tomato broth
-    text: Off the heat, add the vodka, then 4 1/2 cups water. Stir smooth, cover and bring to a boil.
+    text: Off the heat, add the vodka, then the boiling water. Stir smooth and set on high until it bubbles.
     activeSeconds: 60
-    timerSeconds: 330
+    timerSeconds: 60
     equipment: [large pot]
     uses: [vodka]
+    dependsOn: [Kettle]
   - label: Rigatoni
     text: Add the rigatoni and simmer uncovered, stirring often, until it is al dente and has drunk most of the broth.
     activeSeconds: 20
@@ -81,7 +88,7 @@ dishSaver:
     equipment: [large pot]
     uses: [rigatoni]
   - label: Cream
-    text: Stir in the cream and bubble until it coats the pasta. Add the parmesan off the heat and top with the ricotta and torn basil. Pass the pepper flakes at the table.
+    text: Stir in the cream and bubble until it coats the pasta. Add the parmesan off the heat and top with the ricotta and torn basil. Taste for salt. Pass the pepper flakes at the table.
     activeSeconds: 150
     equipment: [large pot]
     uses: [heavy cream, parmesan, ricotta, basil, red pepper flakes]

@@ -58,16 +58,17 @@ quickest:
     equipment: [toaster]
     uses: [naan]
   - label: Serve
-    text: Swirl in the last of the cream and serve with the naan.
+    text: Taste for salt. Swirl in the last of the cream and serve with the naan.
     activeSeconds: 45
     uses: [4 tsp heavy cream]
     dependsOn: [Simmer]
+dishSaverNote: The cubes are simmered instead of fried golden, and the spinach is shredded instead of puréed.
 dishSaver:
   - label: Chop
-    text: Finely dice the onion, mince the garlic, ginger and serrano and cube the paneer.
-    activeSeconds: 450
+    text: Finely dice the onion and mince the garlic, ginger and serrano.
+    activeSeconds: 360
     equipment: [cutting board]
-    uses: [yellow onion, garlic, ginger, serrano chile, paneer]
+    uses: [yellow onion, garlic, ginger, serrano chile]
   - label: Aromatics
     text: Sizzle the cumin in the ghee in a large pot on medium. Add the onion, garlic, ginger and serrano and cook, stirring now and then, until deep gold.
     activeSeconds: 90
@@ -75,10 +76,10 @@ dishSaver:
     equipment: [large pot]
     uses: [cumin seeds, ghee]
   - label: Shred
-    text: Gather the spinach into tight handfuls and slice it into fine shreds.
-    activeSeconds: 270
+    text: Cube the paneer. Gather the spinach into tight handfuls and slice it into fine shreds.
+    activeSeconds: 360
     equipment: [cutting board]
-    uses: [baby spinach]
+    uses: [paneer, baby spinach]
   - label: Braise
     text: Stir in the garam masala, salt, spinach and 1/4 cup water. Cover and cook until completely soft.
     activeSeconds: 105
@@ -97,6 +98,6 @@ dishSaver:
     equipment: [toaster]
     uses: [naan]
   - label: Serve
-    text: Spoon the saag into bowls and serve with the naan.
+    text: Taste for salt. Spoon the saag into bowls and serve with the naan.
     activeSeconds: 45
     dependsOn: [Poach paneer]

@@ -61,41 +61,38 @@ quickest:
     equipment: [large pot]
     uses: [butter, parmesan]
   - label: Plate
-    text: Spoon onto flat plates and tap them from below to spread it. Top with the asparagus and a squeeze of lemon.
+    text: Taste for salt. Spoon onto flat plates and tap them from below to spread it. Top with the asparagus and a squeeze of lemon.
     activeSeconds: 70
     uses: [lemon]
     dependsOn: [Asparagus]
+dishSaverNote: The asparagus simmers in the rice instead of being seared.
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 375°F.
-    activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
   - label: Toast rice
-    text: Grate the shallot into an ovenproof pot. Stir it with the oil, rice and salt over medium heat until the grains are hot, then boil away the wine.
+    text: Grate the shallot into a wide pot. Stir it with the oil, rice and salt over medium heat until the grains are hot, then boil away the wine.
     activeSeconds: 350
     equipment: [large pot]
     uses: [shallot, olive oil, arborio rice, salt, dry white wine]
   - label: Boil
-    text: Add all the broth, crumble in the saffron and bring to a boil.
+    text: Add all the broth, crumble in the saffron, cover and bring to a boil on high.
     activeSeconds: 30
     timerSeconds: 300
     equipment: [large pot]
     uses: [vegetable broth, saffron threads]
-  - label: Bake
-    text: Cover and bake, with no stirring, until the rice is still chalky in the center.
-    activeSeconds: 20
-    timerSeconds: 660
+  - label: Simmer
+    text: Uncover and keep at a lively bubble on medium, stirring every few minutes, until the rice is chalky only in the center.
+    activeSeconds: 15
+    timerSeconds: 540
     equipment: [large pot]
-    dependsOn: [Heat oven]
   - label: Asparagus
-    text: Lift the hot lid with a mitt. Snap the tender part of the asparagus into short lengths over the rice. Cover and bake until both are just tender.
+    text: Snap the tender part of the asparagus into short lengths.
     activeSeconds: 150
-    timerSeconds: 330
-    equipment: [large pot]
     uses: [asparagus]
+  - label: Stir
+    text: Add the asparagus and 1 cup hot water. Stir constantly until it is bright green and the rice is tender with a faint bite.
+    activeSeconds: 330
+    equipment: [large pot]
   - label: Beat
-    text: Add 1 cup hot water, the cold butter and the parmesan. Beat hard until creamy and flowing, minding the hot handles. Finish with a squeeze of lemon.
+    text: Off the heat, beat in the cold butter and parmesan, adding hot water until the rice flows. Add salt and lemon juice to taste.
     activeSeconds: 170
     equipment: [large pot]
     uses: [butter, parmesan, lemon]

@@ -66,38 +66,49 @@ quickest:
     equipment: [large bowl]
     uses: [salt, black pepper, chives]
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 425°F.
-    activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
-  - label: Vinaigrette
-    text: Grate the shallot into the serving bowl and stir in the vinegar, mustard and oil. Tear the frisée on top, without tossing yet.
-    activeSeconds: 270
-    equipment: [large bowl]
-    uses: [shallot, red wine vinegar, Dijon mustard, olive oil, frisée]
-  - label: Bacon
-    text: Snip the bacon onto a parchment-lined sheet pan and roast until the fat runs.
-    activeSeconds: 100
-    timerSeconds: 480
-    equipment: [sheet pan]
-    uses: [thick-cut bacon]
-    dependsOn: [Heat oven]
-  - label: Bread
-    text: Tear the bread onto the pan, turn it in the fat and roast until it begins to color.
-    activeSeconds: 90
-    timerSeconds: 240
-    equipment: [sheet pan]
-    uses: [sourdough bread]
-  - label: Bake eggs
-    text: Clear a gap for each egg and crack them in. Wash your hands. Season with the salt and pepper and bake until the whites are set.
-    activeSeconds: 150
-    timerSeconds: 330
-    equipment: [sheet pan]
-    uses: [eggs, salt, black pepper]
-  - label: Serve
-    text: Toss the salad with the loose bacon and croutons. Slide the eggs on top and tear the chives over.
+  - label: Boil water
+    text: Bring a 1/2-inch depth of water to a boil in a large, deep covered skillet.
+    activeSeconds: 30
+    timerSeconds: 180
+    equipment: [large skillet]
+  - label: Greens
+    text: Tear the frisée into a large bowl, leaving out the core and any tough dark tips.
     activeSeconds: 120
     equipment: [large bowl]
-    uses: [chives]
-    dependsOn: [Bake eggs]
+    uses: [frisée]
+  - label: Eggs
+    text: Lower the eggs into the skillet. Cover and keep at a steady boil for set whites and soft yolks.
+    activeSeconds: 30
+    timerSeconds: 420
+    equipment: [large skillet]
+    uses: [eggs]
+  - label: Cool
+    text: Run cold water into the skillet until you can hold the eggs, then lift them out. Dry the skillet.
+    activeSeconds: 90
+    equipment: [large skillet]
+  - label: Bacon
+    text: Snip the bacon into the skillet in short strips, then wash the scissors and your hands. Fry on medium-high until browned but still a little chewy.
+    activeSeconds: 90
+    timerSeconds: 390
+    equipment: [large skillet]
+    batchServings: 6
+    uses: [thick-cut bacon]
+  - label: Peel
+    text: Peel the eggs under a trickle of cold water.
+    activeSeconds: 270
+  - label: Croutons
+    text: Spoon the bacon onto the greens. Tear the bread into the fat, toss until golden and add it to the bowl too.
+    activeSeconds: 230
+    equipment: [large skillet]
+    batchServings: 6
+    uses: [sourdough bread]
+  - label: Dressing
+    text: Off the heat, grate the shallot into the hot skillet and stir it with the oil until it softens. Add the vinegar, which will spit, and the mustard.
+    activeSeconds: 150
+    equipment: [large skillet]
+    uses: [shallot, olive oil, red wine vinegar, Dijon mustard]
+  - label: Serve
+    text: Toss the salad with the warm dressing. Split the eggs over each plate, season them with the salt and pepper and snip the chives over.
+    activeSeconds: 140
+    equipment: [large bowl]
+    uses: [salt, black pepper, chives]

@@ -69,29 +69,40 @@ quickest:
     uses: [jalapeño]
     dependsOn: [Poach, Rice]
 dishSaver:
-  - label: Cut
-    text: Quarter the tomatoes and onion. Peel the daikon and cut it into thick coins. Slice the jalapeño and keep it apart.
-    activeSeconds: 225
-    equipment: [cutting board]
-    uses: [tomatoes, yellow onion, daikon, jalapeño]
-  - label: Broth
-    text: Put the tomatoes, onion and daikon in a large pot with 6 cups cold water, the oil, fish sauce and salt. Cover, bring to a boil and cook until the tomatoes collapse.
-    activeSeconds: 60
-    timerSeconds: 900
-    equipment: [large pot]
-    uses: [vegetable oil, fish sauce, salt]
-  - label: Sour
-    text: Crush the tomatoes against the pot. Add the tamarind and beans and boil until the beans are bright green.
-    activeSeconds: 60
-    timerSeconds: 180
-    equipment: [large pot]
-    uses: [tamarind paste, green beans]
-  - label: Steep salmon
-    text: Submerge the whole fillets and wash your hands. Return to a simmer, add the spinach and cover. Steep off the heat until the fish is opaque and flakes.
+  - label: Kettle
+    text: Put 6 cups water on to boil in a kettle.
+    activeSeconds: 25
+    timerSeconds: 330
+    equipment: [kettle]
+  - label: Wedges
+    text: Cut the onion and tomatoes into thin wedges.
     activeSeconds: 180
-    timerSeconds: 480
+    equipment: [cutting board]
+    uses: [yellow onion, tomatoes]
+  - label: Soften
+    text: Fry the onion and tomatoes in the oil in a large pot on medium-high until the tomatoes break down.
+    activeSeconds: 60
+    timerSeconds: 210
     equipment: [large pot]
-    uses: [salmon fillets, baby spinach]
+    uses: [vegetable oil, yellow onion, tomatoes]
+  - label: Slice
+    text: Peel the daikon and cut it into thin coins. Halve the beans and thinly slice the jalapeño.
+    activeSeconds: 180
+    equipment: [cutting board]
+    uses: [daikon, green beans, jalapeño]
+  - label: Simmer
+    text: Add the boiling water, tamarind, fish sauce, daikon and beans. Simmer until the daikon is translucent.
+    activeSeconds: 60
+    timerSeconds: 390
+    equipment: [large pot]
+    uses: [tamarind paste, fish sauce]
+    dependsOn: [Kettle]
+  - label: Poach
+    text: Add the salt, submerge the whole fillets and wash your hands. Pile the spinach on top. Cover and cook on low until the fish is opaque and flakes.
+    activeSeconds: 90
+    timerSeconds: 390
+    equipment: [large pot]
+    uses: [salt, salmon fillets, baby spinach]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
@@ -99,7 +110,7 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Serve
-    text: Break the salmon into big flakes with the ladle and serve the soup over the rice. Pass the jalapeño at the table.
+    text: Taste the broth, which should be boldly sour. Break the salmon into big flakes, ladle into bowls and serve with the rice. Pass the jalapeño at the table.
     activeSeconds: 75
     uses: [jalapeño]
-    dependsOn: [Steep salmon, Rice]
+    dependsOn: [Poach, Rice]

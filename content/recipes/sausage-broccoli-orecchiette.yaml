@@ -52,6 +52,7 @@ quickest:
     activeSeconds: 150
     equipment: [large pot, large skillet]
     uses: [pecorino romano, lemon, red pepper flakes]
+dishSaverNote: The sausage simmers with the pasta, so it is tender instead of crisp, and the broccoli stays in pieces.
 dishSaver:
   - label: Sausage
     text: Squeeze the sausage out of its casings into a large pot with 2 tbsp oil and wash your hands. Break it up and brown it over medium-high heat to 160°F.
@@ -59,12 +60,18 @@ dishSaver:
     timerSeconds: 360
     equipment: [large pot]
     uses: [Italian sausage, 2 tbsp olive oil]
-  - label: Deglaze
-    text: Grate in the garlic. Pour in 4 cups water, add the salt, scrape up the browned bits, cover and bring to a boil.
-    activeSeconds: 130
+  - label: Kettle
+    text: Boil 4 cups water in a kettle.
+    activeSeconds: 30
     timerSeconds: 300
+    equipment: [kettle]
+  - label: Deglaze
+    text: Grate in the garlic. Pour in the boiling water, standing back. Add the salt and scrape up the browned bits until it bubbles.
+    activeSeconds: 130
+    timerSeconds: 45
     equipment: [large pot]
     uses: [garlic, salt]
+    dependsOn: [Kettle]
   - label: Pasta
     text: Add the orecchiette and simmer uncovered, stirring so that the pieces do not nest, until half cooked.
     activeSeconds: 30

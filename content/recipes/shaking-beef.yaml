@@ -72,6 +72,7 @@ quickest:
     text: Tip the beef and its juices over the salad. Serve with the rice and the lime dip.
     activeSeconds: 60
     dependsOn: [Rice]
+dishSaverNote: The steak is seared whole and then cubed, so it has less crust, and the onion is cooked.
 dishSaver:
   - label: Cut
     text: Cut the onion, tomatoes and limes into wedges and mince the garlic. Spread the watercress and tomatoes on dinner plates.

@@ -47,7 +47,7 @@ quickest:
     equipment: [large skillet]
     uses: [ground cumin, paprika]
   - label: Eggs
-    text: Stir in the hot tomatoes. Crack the eggs into wells and add 1/4 tsp salt. Cover and cook on medium-low until the whites are set.
+    text: Stir in the hot tomatoes and taste the sauce. Crack the eggs into wells and add 1/4 tsp salt. Cover and cook on medium-low until the whites are set.
     activeSeconds: 110
     timerSeconds: 330
     equipment: [large skillet]
@@ -64,6 +64,7 @@ quickest:
     activeSeconds: 60
     uses: [feta, red pepper flakes]
     dependsOn: [Eggs, Pitas]
+dishSaverNote: The eggs finish under the broiler, so the top is toasted and the yolks set faster.
 dishSaver:
   - label: Slice
     text: Thinly slice the onion and bell pepper.
@@ -82,7 +83,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [garlic, parsley]
   - label: Sauce
-    text: Stir in the garlic, cumin and paprika until fragrant. Add the tomatoes and 1/2 tsp salt and simmer on medium until a spoon leaves a trail.
+    text: Stir in the garlic, cumin and paprika until fragrant. Add the tomatoes and 1/2 tsp salt and simmer on medium until a spoon leaves a trail. Taste the sauce.
     activeSeconds: 100
     timerSeconds: 480
     equipment: [large skillet]

@@ -31,7 +31,7 @@ quickest:
     equipment: [cutting board, small bowl]
     uses: [lemon, garlic, red onion]
   - label: Slice chicken
-    text: Move the onion and remaining garlic to a sheet pan. Cut the chicken into 1/2-inch strips and add it.
+    text: Move the onion and remaining garlic to a foil-lined sheet pan. Cut the chicken into 1/2-inch strips and add it.
     activeSeconds: 210
     equipment: [cutting board, sheet pan]
     batchServings: 6
@@ -75,26 +75,33 @@ quickest:
     activeSeconds: 75
     uses: [parsley]
     dependsOn: [Crisp, Pitas]
+dishSaverNote: All the garlic goes on the chicken, so the sauce is plain and cool.
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 450°F.
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack in the upper third.
     activeSeconds: 15
-    timerSeconds: 600
-    equipment: [oven]
+    timerSeconds: 240
+    equipment: [broiler]
   - label: Cut
-    text: Cut the onion into thick wedges, halve the lemon and chop the parsley.
-    activeSeconds: 140
+    text: Halve the lemon and set it aside, off the board. Mince the garlic and cut the onion into thin wedges.
+    activeSeconds: 240
     equipment: [cutting board]
-    uses: [red onion, lemon, parsley]
-  - label: Rub
-    text: On a sheet pan, rub the whole thighs, onion, tomatoes and unpeeled garlic with the spices, oil and 1 tsp salt. Wash your hands.
+    uses: [lemon, garlic, red onion]
+  - label: Slice chicken
+    text: Move the onion and garlic to a foil-lined sheet pan. Cut the chicken into 1/2-inch strips and add it.
     activeSeconds: 210
+    equipment: [cutting board, sheet pan]
+    batchServings: 6
+    uses: [red onion, garlic, boneless skinless chicken thighs]
+  - label: Broil
+    text: Toss it all with the tomatoes, spices, oil and 1 tsp salt, spread out and wash your hands. Broil until charred on top.
+    activeSeconds: 140
+    timerSeconds: 420
     equipment: [sheet pan]
+    continuesBatch: true
     uses:
       [
-        boneless skinless chicken thighs,
         cherry tomatoes,
-        garlic,
         ground cumin,
         ground coriander,
         ground turmeric,
@@ -102,19 +109,21 @@ dishSaver:
         olive oil,
         1 tsp salt,
       ]
-  - label: Roast
-    text: Roast until the chicken is well browned and at least 165°F.
-    activeSeconds: 15
-    timerSeconds: 1320
+    dependsOn: [Heat broiler]
+  - label: Crisp
+    text: Stir, spread out again and broil until the edges are crisp and the chicken is 165°F.
+    activeSeconds: 30
+    timerSeconds: 300
     equipment: [sheet pan]
-    dependsOn: [Heat oven]
-  - label: Garlic
-    text: Lay the pitas on the chicken to warm. Squeeze the roasted garlic onto the board and mash it with 1/4 tsp salt. Spread each pita with garlic, then yogurt.
-    activeSeconds: 210
-    equipment: [cutting board]
-    uses: [pitas, garlic, Greek yogurt, 1/4 tsp salt]
-    dependsOn: [Roast]
-  - label: Shave
-    text: Slice the cooked chicken thinly and toss it in the pan with the vegetables, parsley and lemon juice. Pile into the pitas.
-    activeSeconds: 170
-    equipment: [cutting board, sheet pan]
+    continuesBatch: true
+  - label: Pitas
+    text: Warm the pitas in the toaster.
+    activeSeconds: 30
+    timerSeconds: 150
+    equipment: [toaster]
+    uses: [pitas]
+  - label: Serve
+    text: Squeeze the lemon over the pan and tear on the parsley. Spread the pitas with the yogurt, sprinkle with 1/4 tsp salt and pile in the chicken.
+    activeSeconds: 150
+    uses: [lemon, parsley, Greek yogurt, 1/4 tsp salt]
+    dependsOn: [Crisp, Pitas]

@@ -52,6 +52,7 @@ quickest:
     activeSeconds: 75
     uses: [sesame seeds]
     dependsOn: [Roast]
+dishSaverNote: The thighs stay whole, and the radishes are roasted instead of pickled.
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 425°F.
@@ -59,7 +60,7 @@ dishSaver:
     timerSeconds: 600
     equipment: [oven]
   - label: Cut
-    text: Cut the sweet potatoes into 1/2-inch half-moons and halve the radishes. Toss on a sheet pan with the oil and salt. Mince the ginger.
+    text: Cut the sweet potatoes into 1/2-inch half-moons and halve the radishes. Toss on a foil-lined sheet pan with the oil and salt. Mince the ginger.
     activeSeconds: 390
     equipment: [cutting board, sheet pan]
     uses: [sweet potatoes, radishes, vegetable oil, salt, ginger]

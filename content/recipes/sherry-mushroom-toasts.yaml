@@ -50,31 +50,34 @@ quickest:
     equipment: [large skillet]
     uses: [1 tbsp olive oil, garlic, smoked paprika, parsley, 3 tsp sherry vinegar, 1/2 tsp salt]
   - label: Serve
-    text: Spread the beans thickly on the toast and spoon the mushrooms and their red oil over.
+    text: Taste the beans for salt. Spread them thickly on the toast and spoon the mushrooms and their red oil over.
     activeSeconds: 90
     dependsOn: [Toast]
 dishSaver:
-  - label: Fry bread
-    text: Fry the bread in 2 tbsp oil in a large skillet over medium heat until golden on both sides. Move it to the dinner plates.
-    activeSeconds: 330
-    equipment: [large skillet]
-    batchServings: 4
-    uses: [sourdough bread, 2 tbsp olive oil]
   - label: Mushrooms
-    text: Add 4 tbsp oil and the mushrooms. Cook on high, stirring now and then, until well browned.
-    activeSeconds: 30
-    timerSeconds: 480
+    text: Heat 3 tbsp oil in a large skillet on high. Add the mushrooms and cook, stirring now and then, until their liquid is gone and they brown.
+    activeSeconds: 90
+    timerSeconds: 510
     equipment: [large skillet]
     batchServings: 6
-    uses: [4 tbsp olive oil, cremini mushrooms]
-  - label: Stew
-    text: Lower the heat, grate in the garlic and stir in the paprika. Add the beans, salt and 1 cup water and simmer, crushing some beans, until saucy.
-    activeSeconds: 200
-    timerSeconds: 300
+    uses: [3 tbsp olive oil, cremini mushrooms]
+  - label: Toast
+    text: Toast the bread until well browned, in batches if needed.
+    activeSeconds: 30
+    timerSeconds: 330
+    equipment: [toaster]
+    uses: [sourdough bread]
+  - label: Garlic
+    text: On medium, add 1 tbsp oil, grate in the garlic and stir until fragrant. Snip in the parsley and add the paprika, 1 tbsp vinegar and 1/2 tsp salt.
+    activeSeconds: 240
     equipment: [large skillet]
-    uses: [garlic, smoked paprika, cannellini beans, salt]
-  - label: Ladle
-    text: Stir in the vinegar, snip in the parsley and ladle the stew over the fried bread.
-    activeSeconds: 100
+    uses: [1 tbsp olive oil, garlic, parsley, smoked paprika, 1 tbsp sherry vinegar, 1/2 tsp salt]
+  - label: Beans
+    text: Tip the mushrooms onto a dinner plate and cover. Mash the beans in the skillet with 2 tbsp oil, 1 tsp vinegar, 1/4 tsp salt and 1/3 cup water until hot.
+    activeSeconds: 270
     equipment: [large skillet]
-    uses: [sherry vinegar, parsley]
+    uses: [cannellini beans, 2 tbsp olive oil, 1 tsp sherry vinegar, 1/4 tsp salt]
+  - label: Serve
+    text: Taste the beans for salt. Spread them thickly on the toast and spoon the mushrooms and their red oil over.
+    activeSeconds: 90
+    dependsOn: [Toast]

@@ -75,7 +75,7 @@ quickest:
     equipment: [large pot]
     uses: [peeled shrimp]
   - label: Finish
-    text: Off the heat, swirl in the butter. Ladle around mounds of rice and scatter with the scallions. Pass the hot sauce at the table.
+    text: Off the heat, swirl in the butter and taste for salt. Ladle around mounds of rice and scatter with the scallions. Pass the hot sauce at the table.
     activeSeconds: 60
     equipment: [large pot]
     uses: [butter, hot sauce]
@@ -102,21 +102,20 @@ dishSaver:
     activeSeconds: 180
     equipment: [cutting board]
     uses: [celery, garlic]
-  - label: Toast flour
-    text: For a dry roux, stir the flour alone in a heavy pot on medium until it is the color of cinnamon and smells like popcorn.
-    activeSeconds: 600
+  - label: Roux
+    text: Heat the oil in a heavy pot on medium-high. Add the flour and whisk nonstop, without splashing, until it is the color of a penny.
+    activeSeconds: 390
     equipment: [large pot]
-    uses: [all-purpose flour]
+    uses: [vegetable oil, all-purpose flour]
   - label: Trinity
-    text: Stir in the oil, which turns it dark at once, then the chopped vegetables. Cook on medium, stirring now and then, until soft.
-    activeSeconds: 60
-    timerSeconds: 240
+    text: Tip in the vegetables at once, standing back from the steam. Stir well and cook on medium until they soften.
+    activeSeconds: 40
+    timerSeconds: 170
     equipment: [large pot]
-    uses: [vegetable oil]
   - label: Simmer
-    text: Add the tomato paste and Cajun seasoning, then the stock in a slow stream. Boil on medium-high, stirring now and then, until it coats a spoon.
-    activeSeconds: 80
-    timerSeconds: 420
+    text: Stir in the tomato paste and Cajun seasoning, then the stock in a slow stream. Boil on medium-high, stirring now and then, until it coats a spoon.
+    activeSeconds: 70
+    timerSeconds: 315
     equipment: [large pot]
     uses: [tomato paste, Cajun seasoning, seafood stock]
   - label: Scallions
@@ -124,15 +123,15 @@ dishSaver:
     activeSeconds: 60
     equipment: [cutting board]
     uses: [scallions]
-  - label: Smother
-    text: Bury the shrimp in the gravy, cover and leave on the lowest heat until they are pink and opaque.
+  - label: Shrimp
+    text: Stir in the shrimp, cover and simmer gently until they are pink and opaque.
     activeSeconds: 20
-    timerSeconds: 360
+    timerSeconds: 210
     equipment: [large pot]
     uses: [peeled shrimp]
   - label: Finish
-    text: Swirl in the butter. Ladle around mounds of rice and scatter with the scallions. Pass the hot sauce at the table.
-    activeSeconds: 75
+    text: Off the heat, swirl in the butter and taste for salt. Ladle around mounds of rice and scatter with the scallions. Pass the hot sauce at the table.
+    activeSeconds: 60
     equipment: [large pot]
     uses: [butter, hot sauce]
     dependsOn: [Rice]

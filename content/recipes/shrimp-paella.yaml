@@ -66,37 +66,32 @@ quickest:
     activeSeconds: 40
     timerSeconds: 180
     equipment: [large skillet]
+dishSaverNote: The shrimp steam in the rice instead of being seared.
 dishSaver:
   - label: Sofrito
     text: Grate the garlic into your widest skillet. Fry it with the oil and tomato paste over medium heat until dark red, then stir in the paprika.
     activeSeconds: 270
     equipment: [large skillet]
     uses: [garlic, olive oil, tomato paste, smoked paprika]
-  - label: Broth
-    text: Add the stock, saffron and 1/4 tsp salt and bring to a boil. In Valencia the broth is made in the pan like this, before the rice.
-    activeSeconds: 40
-    timerSeconds: 330
+  - label: Boil
+    text: Stir in the rice, stock, saffron and 1/4 tsp salt and shake level. Boil on medium-high, without stirring, until the grains show through the liquid.
+    activeSeconds: 60
+    timerSeconds: 750
     equipment: [large skillet]
-    uses: [seafood stock, saffron threads, 1/4 tsp salt]
-  - label: Rice
-    text: Rain in the rice evenly. Simmer on medium, without stirring, until the liquid sinks just below its surface.
-    activeSeconds: 30
-    timerSeconds: 720
-    equipment: [large skillet]
-    uses: [arborio rice]
+    uses: [arborio rice, seafood stock, saffron threads, 1/4 tsp salt]
   - label: Steam shrimp
     text: Add the peas and torn peppers. Press the shrimp into the rice and wash your hands. Sprinkle with 1/4 tsp salt, cover and cook on medium-low until pink and opaque.
     activeSeconds: 110
-    timerSeconds: 270
+    timerSeconds: 300
     equipment: [large skillet]
     uses: [frozen peas, roasted red peppers, large shrimp, 1/4 tsp salt]
   - label: Socarrat
     text: Uncover and turn the heat to medium-high. Rotate the pan until the bubbling becomes a crackle and the rice smells toasted.
-    activeSeconds: 150
+    activeSeconds: 130
     equipment: [large skillet]
   - label: Rest
     text: Squeeze the lemon over and leave off the heat until the crust releases from the pan.
-    activeSeconds: 30
-    timerSeconds: 180
+    activeSeconds: 20
+    timerSeconds: 160
     equipment: [large skillet]
     uses: [lemon]

@@ -42,7 +42,7 @@ quickest:
     equipment: [large skillet, second skillet]
     continuesBatch: true
   - label: Shrimp
-    text: Press the cooked shrimp very dry in paper towels and fold them into the cream with a squeeze of lemon.
+    text: Press the cooked shrimp very dry in paper towels and fold them into the cream with lemon juice to taste.
     activeSeconds: 100
     equipment: [large bowl]
     uses: [cooked shrimp]
@@ -50,6 +50,7 @@ quickest:
     text: Shingle the cucumber and radishes on the toasts and heap the shrimp on top. Finish with the remaining dill and lemon wedges.
     activeSeconds: 150
     dependsOn: [Flip]
+dishSaverNote: The bread is toasted instead of fried, and the vegetables are grated into the salad.
 dishSaver:
   - label: Grate
     text: Coarsely grate the cucumber and radishes into a large bowl. Toss with the salt and leave until they weep.

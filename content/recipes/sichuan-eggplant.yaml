@@ -67,11 +67,12 @@ quickest:
     equipment: [large skillet]
     uses: [doubanjiang, garlic, ginger, 1 tbsp vegetable oil, frozen shelled edamame]
   - label: Fold
-    text: Fold in the eggplant and scallions until the sauce thickens and shines. Serve at once with the rice.
+    text: Fold in the eggplant and scallions until the sauce thickens and shines. It should taste hot, sour and sweet. Serve at once with the rice.
     activeSeconds: 120
     equipment: [large skillet]
     uses: [scallions]
     dependsOn: [Rice]
+dishSaverNote: The eggplant braises in the sauce, so it is softer and loses its crust.
 dishSaver:
   - label: Batons
     text: Cut the eggplant into thumb-thick batons, each with some skin to hold it together.
@@ -113,7 +114,7 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Finish
-    text: Off the heat, fold in the vinegar and scallions. Serve with the rice.
+    text: Off the heat, fold in the vinegar and scallions. It should taste hot, sour and sweet. Serve with the rice.
     activeSeconds: 75
     equipment: [large skillet]
     uses: [Chinese black vinegar, scallions]

@@ -66,36 +66,50 @@ quickest:
     activeSeconds: 45
     uses: [1/4 cup sour cream, 1/6 bunch cilantro]
     dependsOn: [Broil]
+dishSaverNote: The spinach goes into the filling instead of a blender, so the sauce is paler and less smooth.
 dishSaver:
-  - label: Toast
-    text: Toast the tortillas in batches in a large dry skillet on medium-high until leathery and spotted. Tear them into quarters.
-    activeSeconds: 450
-    equipment: [large skillet]
+  - label: Chop
+    text: Slice the onion paper-thin and chop the cilantro. Shred the chicken.
+    activeSeconds: 330
+    equipment: [cutting board]
+    uses: [red onion, cilantro, rotisserie chicken]
+  - label: Filling
+    text: In a large broiler-safe skillet, not nonstick, toss the chicken, spinach and cumin with 1/2 cup salsa on medium until hot and wilted. Tip it back onto the board.
+    activeSeconds: 210
+    equipment: [large skillet, cutting board]
+    uses: [rotisserie chicken, baby spinach, ground cumin, 1/2 cup salsa verde]
+  - label: Heat broiler
+    text: Heat the broiler to high with a rack in the upper third.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [broiler]
+  - label: Soften
+    text: Microwave the tortillas in a damp towel until floppy.
+    activeSeconds: 20
+    timerSeconds: 60
+    equipment: [microwave]
     uses: [corn tortillas]
-  - label: Simmer
-    text: On medium, add the salsa, cumin and 1/2 cup water to the empty skillet. Shred in the chicken and simmer until it is 165°F.
-    activeSeconds: 220
-    timerSeconds: 180
-    equipment: [large skillet]
-    uses: [salsa verde, ground cumin, rotisserie chicken]
-  - label: Fold in
-    text: Turn the heat to low. Wilt in the spinach, then fold in 1/2 cup sour cream and the tortillas.
+  - label: Warm sauce
+    text: Stir 1 1/2 cups salsa, 1/2 cup sour cream and 1/2 cup water in the skillet on medium-low until steaming. Turn off the heat.
     activeSeconds: 120
     equipment: [large skillet]
-    uses: [baby spinach, 1/2 cup sour cream]
-  - label: Melt
-    text: Scatter the cheese over, cover and cook until molten.
-    activeSeconds: 30
-    timerSeconds: 240
+    uses: [1 1/2 cups salsa verde, 1/2 cup sour cream]
+  - label: Fold
+    text: Fold each tortilla around some chicken and overlap them in the sauce. Spoon sauce over and cover with the cheese.
+    activeSeconds: 270
+    prepSeconds: 220
     equipment: [large skillet]
     uses: [shredded Monterey Jack]
-  - label: Slice
-    text: Slice the onion paper-thin and chop the cilantro.
-    activeSeconds: 100
-    equipment: [cutting board]
-    uses: [red onion, cilantro]
+    dependsOn: [Soften]
+  - label: Broil
+    text: Broil until the cheese is blistered and the filling is 165°F.
+    activeSeconds: 15
+    timerSeconds: 240
+    equipment: [large skillet]
+    batchServings: 6
+    dependsOn: [Heat broiler]
   - label: Serve
-    text: Top with the onion, cilantro and remaining sour cream, and scoop from the skillet.
+    text: Top with the onion, cilantro and the remaining sour cream. Mind the hot handle.
     activeSeconds: 45
-    uses: [1/4 cup sour cream]
-    dependsOn: [Melt]
+    uses: [red onion, cilantro, 1/4 cup sour cream]
+    dependsOn: [Broil]

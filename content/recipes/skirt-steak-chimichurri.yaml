@@ -36,7 +36,7 @@ quickest:
     batchServings: 4
     uses: [1 tbsp olive oil, skirt steak, 3/4 tsp salt]
   - label: Chimichurri
-    text: Stir the oregano, vinegar, 1/2 tsp salt and 2 tbsp warm water into the parsley, then 6 tbsp oil.
+    text: Stir the oregano, vinegar, 1/2 tsp salt and 2 tbsp warm water into the parsley, then 6 tbsp oil. It should taste sharp and salty.
     activeSeconds: 100
     equipment: [small bowl]
     uses: [dried oregano, red wine vinegar, 1/2 tsp salt, 6 tbsp olive oil]
@@ -58,6 +58,7 @@ quickest:
     equipment: [cutting board]
     uses: [baguette, red pepper flakes]
     dependsOn: [Peppers]
+dishSaverNote: The steak is broiled, so it has less crust, and it is tossed in the chimichurri on the board.
 dishSaver:
   - label: Heat broiler
     text: Heat the broiler to high with a rack in the top position.
@@ -65,7 +66,7 @@ dishSaver:
     timerSeconds: 240
     equipment: [broiler]
   - label: Peppers
-    text: Roll the peppers in 1 tbsp oil and 1/4 tsp salt on a sheet pan. Broil until they start to blister.
+    text: Roll the peppers in 1 tbsp oil and 1/4 tsp salt on a foil-lined sheet pan. Broil until they start to blister.
     activeSeconds: 45
     timerSeconds: 300
     equipment: [sheet pan]

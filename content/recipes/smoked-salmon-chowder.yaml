@@ -53,37 +53,46 @@ quickest:
     uses: [milk, heavy cream]
     dependsOn: [Leek]
   - label: Salmon
-    text: Off the heat, flake in the salmon, leaving the skin. Stir gently until heated through, then add the dill and a squeeze of lemon.
+    text: Off the heat, flake in the salmon, leaving the skin. Stir gently until heated through, then add the dill, and lemon juice and salt to taste.
     activeSeconds: 120
     equipment: [large pot]
     uses: [hot-smoked salmon, dill, lemon]
 dishSaver:
-  - label: Chop
-    text: Split, rinse and slice the pale part of the leek. Slice the carrots and cut the potatoes into 3/4-inch chunks.
-    activeSeconds: 480
+  - label: Slice
+    text: Halve the leek lengthwise, rinse out the grit and thinly slice the pale part.
+    activeSeconds: 130
     equipment: [cutting board]
-    uses: [leek, carrots, Yukon Gold potatoes]
-  - label: Sweat
-    text: Melt the butter in a large pot over medium heat. Add all the vegetables, the allspice and salt, cover and let them soften in their own steam.
-    activeSeconds: 90
-    timerSeconds: 360
-    equipment: [large pot]
-    uses: [butter, ground allspice, salt]
-  - label: Simmer
-    text: Add the broth and the dill stems, saving the fronds. Cover and simmer until the potatoes fray at the edges.
+    uses: [leek]
+  - label: Leek
+    text: Melt the butter in a large pot over medium-low heat. Cook the leek with the allspice until silky but not browned.
     activeSeconds: 60
+    timerSeconds: 390
+    equipment: [large pot]
+    uses: [butter, leek, ground allspice]
+  - label: Dice
+    text: Cut the unpeeled potatoes into 1/2-inch cubes and the carrots into thin coins.
+    activeSeconds: 390
+    equipment: [cutting board]
+    uses: [Yukon Gold potatoes, carrots]
+  - label: Simmer
+    text: Add the potatoes, carrots, broth and salt. Cover, bring to a boil on high and boil gently until a cube crushes easily.
+    activeSeconds: 45
     timerSeconds: 840
     equipment: [large pot]
-    uses: [vegetable broth, dill]
-  - label: Cream
-    text: Remove the stems and stir hard to thicken the broth. Add the milk and cream and heat until steaming.
-    activeSeconds: 60
+    uses: [Yukon Gold potatoes, carrots, vegetable broth, salt]
+  - label: Dill
+    text: Chop the dill.
+    activeSeconds: 50
+    equipment: [cutting board]
+    uses: [dill]
+  - label: Thicken
+    text: Crush about a quarter of the potatoes in the pot. Add the milk and cream and heat until steaming, without boiling.
+    activeSeconds: 75
     timerSeconds: 120
     equipment: [large pot]
     uses: [milk, heavy cream]
-  - label: Steep
-    text: Turn off the heat. Break in the salmon, without its skin, and add the dill fronds and a squeeze of lemon. Cover until heated through.
-    activeSeconds: 90
-    timerSeconds: 120
+  - label: Salmon
+    text: Off the heat, flake in the salmon, leaving the skin. Stir gently until heated through, then add the dill, and lemon juice and salt to taste.
+    activeSeconds: 120
     equipment: [large pot]
-    uses: [hot-smoked salmon, lemon]
+    uses: [hot-smoked salmon, dill, lemon]

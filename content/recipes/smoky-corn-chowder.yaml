@@ -53,11 +53,12 @@ quickest:
     uses: [heavy cream]
     dependsOn: [Potatoes]
   - label: Finish
-    text: Stir the purée, toasted corn and vinegar into the pot. Ladle out, top with the bacon and snip the chives over.
+    text: Stir the purée, toasted corn and vinegar into the pot. Taste for salt. Ladle out, top with the bacon and snip the chives over.
     activeSeconds: 120
     equipment: [large pot]
     uses: [apple cider vinegar, chives]
     dependsOn: [Toast corn]
+dishSaverNote: The soup is mashed instead of blended, so it is chunkier, and the corn is less toasty.
 dishSaver:
   - label: Bacon
     text: Snip the bacon into a large pot and cook on medium until browned and crisp. Wash the scissors.
@@ -83,7 +84,7 @@ dishSaver:
     equipment: [large pot]
     uses: [chicken broth, thyme, salt]
   - label: Mash
-    text: Discard the thyme and mash right in the pot until thick. Stir in the cream, then the vinegar. Top with the bacon and chives.
+    text: Discard the thyme and mash right in the pot until thick. Stir in the cream, then the vinegar. Taste for salt. Top with the bacon and chives.
     activeSeconds: 150
     equipment: [large pot]
     uses: [heavy cream, apple cider vinegar]

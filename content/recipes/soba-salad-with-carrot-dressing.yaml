@@ -31,7 +31,7 @@ quickest:
     equipment: [cutting board]
     uses: [carrots, ginger]
   - label: Blend
-    text: Blend the carrots and ginger with the miso, vinegar, oil, soy sauce, sugar and 1/4 cup water until nearly smooth.
+    text: Blend the carrots and ginger with the miso, vinegar, oil, soy sauce, sugar and 1/4 cup water until nearly smooth. Taste for salt.
     activeSeconds: 210
     equipment: [blender]
     uses: [white miso, rice vinegar, vegetable oil, soy sauce, sugar]
@@ -55,6 +55,7 @@ quickest:
     activeSeconds: 90
     equipment: [large bowl]
     uses: [sesame seeds]
+dishSaverNote: The carrots are grated and softened instead of blended, so the dressing is chunky and mellow.
 dishSaver:
   - label: Boil water
     text: Put a large covered pot of unsalted water over high heat.
@@ -82,7 +83,7 @@ dishSaver:
     equipment: [large pot]
     uses: [vegetable oil, carrots, ginger]
   - label: Dress
-    text: Off the heat, stir in the miso, vinegar, soy sauce, sugar and 1/4 cup cold water. Spoon over the noodles and add the radishes and sesame seeds.
+    text: Off the heat, stir in the miso, vinegar, soy sauce, sugar and 1/4 cup cold water. Taste for salt. Spoon over the noodles and add the radishes and sesame seeds.
     activeSeconds: 150
     equipment: [large pot]
     uses: [white miso, rice vinegar, soy sauce, sugar, sesame seeds]

@@ -71,44 +71,49 @@ quickest:
     prepSeconds: 315
     equipment: [second skillet]
   - label: Serve
-    text: Ladle the gravy around each omelet and sprinkle with the parsley.
+    text: Taste the gravy for salt. Ladle it around each omelet and sprinkle with the parsley.
     activeSeconds: 60
     uses: [parsley]
     dependsOn: [Gravy]
+dishSaverNote: Two large omelets are shared out, so each plate gets part of a swirl.
 dishSaver:
   - label: Chop
     text: Finely dice the onion, slice the mushrooms and chop the parsley.
     activeSeconds: 360
     equipment: [cutting board]
     uses: [yellow onion, cremini mushrooms, parsley]
-  - label: Brown
-    text: Cook the mushrooms and onion with 1/4 tsp salt in 4 tbsp butter in a large nonstick skillet on medium-high until browned.
-    activeSeconds: 60
-    timerSeconds: 480
+  - label: Mushrooms
+    text: Cook the mushrooms in 2 tbsp butter in a saucepan on medium, stirring now and then, until dry and browned.
+    activeSeconds: 45
+    timerSeconds: 510
+    equipment: [saucepan]
+    uses: [cremini mushrooms, 2 tbsp butter]
+  - label: Onion
+    text: Soften the onion in 2 tbsp butter in a large nonstick skillet on medium-high.
+    activeSeconds: 45
+    timerSeconds: 210
     equipment: [large skillet]
-    uses: [cremini mushrooms, yellow onion, 1/4 tsp salt, 4 tbsp butter]
+    uses: [yellow onion, 2 tbsp butter]
   - label: Beat
-    text: Beat the eggs with 1/4 tsp salt until no streak of white remains.
+    text: Beat the eggs with 1/4 tsp salt until no streak of white remains. Streaks are where an omelet tears.
     activeSeconds: 210
     equipment: [medium bowl]
     uses: [eggs, 1/4 tsp salt]
-  - label: Hayashi sauce
-    text: Stir in the flour and ketchup until dark. Add the broth, soy sauce and peas and simmer to a thick stew.
-    activeSeconds: 135
-    timerSeconds: 300
+  - label: Ketchup rice
+    text: Fry 4 tbsp ketchup with the onion until it darkens. Add the unheated rice, peas and 1/4 tsp salt and toss until hot. Leave on low.
+    activeSeconds: 270
     equipment: [large skillet]
-    uses: [all-purpose flour, ketchup, vegetable broth, soy sauce, frozen peas]
-  - label: Rice
-    text: Microwave the vented rice pouches until hot.
-    activeSeconds: 20
-    timerSeconds: 180
-    equipment: [microwave]
-    uses: [cooked rice]
+    uses: [4 tbsp ketchup, cooked rice, frozen peas, 1/4 tsp salt]
+  - label: Gravy
+    text: Stir the flour into the mushrooms, then the broth, soy sauce and 2 tbsp ketchup. Simmer on medium-low until it coats a spoon.
+    activeSeconds: 90
+    timerSeconds: 420
+    equipment: [saucepan]
+    uses: [all-purpose flour, vegetable broth, soy sauce, 2 tbsp ketchup]
   - label: Mound
-    text: Mound the rice on the dinner plates and smother it with the stew. Rinse and dry the skillet and set it on medium-high.
-    activeSeconds: 165
+    text: Shape a dome of rice on each plate. Rinse and dry the skillet and set it on medium-high.
+    activeSeconds: 240
     equipment: [large skillet]
-    dependsOn: [Rice]
   - label: Big swirl
     text: Melt 1 tbsp butter and add half the egg. When the rim sets, drag two chopsticks from opposite edges to the center. Hold them there and turn the pan.
     activeSeconds: 135
@@ -116,8 +121,12 @@ dishSaver:
     batchServings: 4
     uses: [1 tbsp butter]
   - label: Drape
-    text: When softly set, divide the omelet with a spatula and drape it over half the mounds. Repeat with 1 tbsp butter and the remaining egg, then add the parsley.
+    text: When softly set, divide the omelet with a spatula and drape it over half the domes. Repeat with 1 tbsp butter and the remaining egg, then add the parsley.
     activeSeconds: 240
     equipment: [large skillet]
     continuesBatch: true
     uses: [1 tbsp butter, parsley]
+  - label: Serve
+    text: Taste the gravy for salt. Ladle it around each omelet.
+    activeSeconds: 45
+    dependsOn: [Gravy]

@@ -54,7 +54,7 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Serve
-    text: Ladle into bowls, top with the remaining scallions and serve the rice alongside.
+    text: Taste the broth for salt. Ladle into bowls, top with the remaining scallions and serve the rice alongside.
     activeSeconds: 75
     dependsOn: [Poach, Rice]
 dishSaver:
@@ -69,19 +69,25 @@ dishSaver:
     equipment: [large pot]
     uses: [kimchi, zucchini, toasted sesame oil, garlic, gochugaru]
   - label: Simmer
-    text: Add the broth, fish sauce and 2 cups water. Scoop in the tofu, cover and bring to a rolling boil.
+    text: Add the broth and fish sauce. Scoop in the tofu, cover and bring to a rolling boil.
     activeSeconds: 90
-    timerSeconds: 480
+    timerSeconds: 390
     equipment: [large pot]
     uses: [vegetable broth, fish sauce, silken tofu]
-  - label: Rice soup
-    text: Gently stir in the rice and shrimp and crack the eggs on top. Cover and simmer until the shrimp are pink and opaque and the whites are set.
-    activeSeconds: 100
-    timerSeconds: 330
-    equipment: [large pot]
-    uses: [cooked rice, shrimp, eggs]
-  - label: Serve
-    text: Add the scallions and ladle out right away, before the rice drinks the broth.
+  - label: Poach
+    text: Push in the shrimp and crack the eggs on top. Cover and simmer on medium until the shrimp are pink and opaque and the whites are set.
     activeSeconds: 60
+    timerSeconds: 270
     equipment: [large pot]
+    uses: [shrimp, eggs]
+  - label: Rice
+    text: Microwave the vented rice pouches until hot.
+    activeSeconds: 20
+    timerSeconds: 180
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Serve
+    text: Taste the broth for salt. Ladle into bowls, top with the scallions and serve the rice alongside.
+    activeSeconds: 75
     uses: [scallions]
+    dependsOn: [Poach, Rice]

@@ -39,10 +39,11 @@ quickest:
     equipment: [blender]
     uses: [smoked paprika, ground cumin, sherry vinegar]
   - label: Thicken
-    text: Stir the paste into the pot and bubble until it coats the chickpeas. Drizzle with 1 tbsp oil and serve with the fried bread.
+    text: Stir the paste into the pot and bubble until it coats the chickpeas. Taste for salt. Drizzle with 1 tbsp oil and serve with the fried bread.
     activeSeconds: 180
     equipment: [large pot]
     uses: [1 tbsp olive oil]
+dishSaverNote: The bread is fried as crumbs, which thicken the sauce and go on top instead of alongside.
 dishSaver:
   - label: Migas
     text: Tear the bread into small, rough crumbs. Fry in 4 tbsp oil in a large skillet over medium heat until crunchy, then tip into a bowl.
@@ -62,7 +63,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [chickpeas, salt]
   - label: Wilt
-    text: Fold in the spinach a handful at a time. Add the vinegar and cover the top with the remaining crumbs.
+    text: Fold in the spinach a handful at a time. Add the vinegar, taste for salt and cover the top with the remaining crumbs.
     activeSeconds: 200
     equipment: [large skillet]
     uses: [baby spinach, sherry vinegar]

@@ -48,39 +48,39 @@ quickest:
     equipment: [small bowl]
     uses: [hummus, 1/2 lemon]
   - label: Serve
-    text: Spoon the beef and its drippings into the wells. Add the salad and torn pita.
+    text: Taste the beef for salt. Spoon it and its drippings into the wells. Add the salad and torn pita.
     activeSeconds: 70
     dependsOn: [Spice, Pitas]
 dishSaver:
-  - label: Heat broiler
-    text: Heat the broiler to high with a rack in the upper third.
-    activeSeconds: 15
-    timerSeconds: 240
-    equipment: [broiler]
-  - label: Season beef
-    text: On a sheet pan, knead the beef with the allspice, cumin, cinnamon and 3/4 tsp salt. Pinch into small, rough nuggets. Wash your hands.
-    activeSeconds: 280
-    equipment: [sheet pan]
+  - label: Sear beef
+    text: Heat 1 tbsp oil in a large skillet on medium-high. Press in the beef in a thin layer and wash your hands. Add 3/4 tsp salt and leave it to crust.
+    activeSeconds: 140
+    timerSeconds: 270
+    equipment: [large skillet]
     batchServings: 8
-    uses: [ground beef, ground allspice, ground cumin, ground cinnamon, 3/4 tsp salt]
-  - label: Broil
-    text: Broil until the nuggets are crusty on top and 160°F inside.
-    activeSeconds: 15
-    timerSeconds: 360
-    equipment: [sheet pan]
-    continuesBatch: true
-    dependsOn: [Heat broiler]
-  - label: Bowls
-    text: Swirl the hummus into shallow bowls. Dice the tomatoes and cucumber, heap them at the side and dress with the lemon juice, oil and 1/4 tsp salt.
-    activeSeconds: 340
+    uses: [1 tbsp olive oil, ground beef, 3/4 tsp salt]
+  - label: Salad
+    text: Dice the tomatoes and cucumber. Season them on the board with 1 tbsp oil, 1/4 tsp salt and the juice of half the lemon.
+    activeSeconds: 260
     equipment: [cutting board]
-    uses: [hummus, tomatoes, English cucumber, lemon, olive oil, 1/4 tsp salt]
-  - label: Toast
-    text: Push the beef aside and add the pine nuts and pitas to the drippings. Broil, watching closely, until just golden.
-    activeSeconds: 100
-    equipment: [sheet pan]
-    continuesBatch: true
-    uses: [pine nuts, pitas]
+    uses: [tomatoes, English cucumber, 1 tbsp olive oil, 1/4 tsp salt, 1/2 lemon]
+  - label: Spice
+    text: Break up the beef with the pine nuts, allspice, cumin and cinnamon. Fry on medium until the nuts are golden and the beef is 160°F.
+    activeSeconds: 80
+    timerSeconds: 200
+    equipment: [large skillet]
+    uses: [pine nuts, ground allspice, ground cumin, ground cinnamon]
+  - label: Pitas
+    text: Toast the pitas until they puff.
+    activeSeconds: 30
+    timerSeconds: 150
+    equipment: [toaster]
+    uses: [pitas]
+  - label: Swirl
+    text: Spoon the hummus into shallow dinner bowls. Stir the remaining lemon juice into it and swirl, leaving a well.
+    activeSeconds: 130
+    uses: [hummus, 1/2 lemon]
   - label: Serve
-    text: Spoon the beef, nuts and drippings over the hummus. Tear the pitas for scooping.
-    activeSeconds: 60
+    text: Taste the beef for salt. Spoon it and its drippings into the wells. Add the salad and torn pita.
+    activeSeconds: 70
+    dependsOn: [Spice, Pitas]

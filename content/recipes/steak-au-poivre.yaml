@@ -49,7 +49,7 @@ quickest:
     batchServings: 6
     uses: [vegetable oil]
   - label: Shallot
-    text: Rest the steaks on the dinner plates. Pour off the oil, keeping the brown film, and soften the shallot in 1 tbsp butter over medium heat.
+    text: Rest the steaks on the dinner plates under foil. Pour off the oil, keeping the brown film, and soften the shallot in 1 tbsp butter over medium heat.
     activeSeconds: 110
     equipment: [large skillet]
     uses: [1 tbsp butter]
@@ -76,9 +76,10 @@ quickest:
     equipment: [colander, large pot]
     uses: [1 tbsp butter, 1/4 tsp salt]
   - label: Serve
-    text: Add the vegetables to the plates and spoon the sauce over and around the steaks.
+    text: Add the vegetables to the plates. Taste the sauce for salt and spoon it over and around the steaks.
     activeSeconds: 60
     dependsOn: [Cream]
+dishSaverNote: The shallot glazes the vegetables instead of going into the sauce.
 dishSaver:
   - label: Quarter
     text: Quarter the potatoes.
@@ -131,7 +132,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [brandy, beef broth]
   - label: Cream
-    text: Add the cream and mustard and stir until the sauce coats the spoon. Swirl in 1 tbsp butter and pour it over the steaks.
+    text: Add the cream and mustard and stir until the sauce coats the spoon. Swirl in 1 tbsp butter, taste for salt and pour it over the steaks.
     activeSeconds: 150
     equipment: [large skillet]
     uses: [heavy cream, Dijon mustard, 1 tbsp butter]

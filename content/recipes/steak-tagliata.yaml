@@ -46,33 +46,40 @@ quickest:
     equipment: [large skillet, cutting board]
     uses: [garlic, rosemary, 1 tbsp olive oil, cannellini beans]
   - label: Slice
-    text: Toss the beans, without the garlic and rosemary, into the salad. Slice the steak thinly, lay it on top with its juices and shave the parmesan over.
+    text: Toss the beans, without the garlic and rosemary, into the salad. Slice the steak thinly, lay it on top with its juices and shave the parmesan over with a peeler.
     activeSeconds: 180
     equipment: [cutting board, large bowl]
     uses: [parmesan]
 dishSaver:
-  - label: Cut strips
-    text: Smash and peel the garlic. Cut the raw steak across the grain into 3/4-inch strips, pat dry and season with the pepper and 1 tsp salt.
-    activeSeconds: 270
+  - label: Season
+    text: Set a large skillet over medium-high heat. Pat the steak very dry and season it with the pepper and 1 tsp salt.
+    activeSeconds: 120
+    equipment: [large skillet]
+    uses: [strip steak, black pepper, 1 tsp salt]
+  - label: Sear
+    text: Add 1 tbsp oil and the steak, then wash your hands. Sear, turning every 2 minutes, until crusty and 130°F for medium-rare or 145°F for medium.
+    activeSeconds: 60
+    timerSeconds: 450
+    equipment: [large skillet]
+    batchServings: 6
+    uses: [1 tbsp olive oil]
+  - label: Cut
+    text: Halve the tomatoes. Smash and peel the garlic.
+    activeSeconds: 170
     equipment: [cutting board]
-    uses: [garlic, strip steak, black pepper, 1 tsp salt]
-  - label: Plates
-    text: Wash your hands well and divide the arugula among the dinner plates.
-    activeSeconds: 75
-    uses: [arugula]
-  - label: Flash sear
-    text: Heat 2 tbsp oil in a large skillet on high. Sear the strips in two batches until browned outside and pink in the center. Lay them on the plates.
-    activeSeconds: 420
-    equipment: [large skillet]
-    uses: [2 tbsp olive oil]
-  - label: Blister
-    text: Turn the heat to medium. Add 2 tbsp oil, the whole tomatoes, garlic and rosemary. Cover and cook until the skins burst.
-    activeSeconds: 30
-    timerSeconds: 270
-    equipment: [large skillet]
-    uses: [2 tbsp olive oil, cherry tomatoes, rosemary]
-  - label: Warm dressing
-    text: Stir in the beans, vinegar and 1/4 tsp salt until hot. Spoon over the steak, leaving the rosemary behind, and shave the parmesan on top.
-    activeSeconds: 200
-    equipment: [large skillet]
-    uses: [cannellini beans, balsamic vinegar, 1/4 tsp salt, parmesan]
+    uses: [cherry tomatoes, garlic]
+  - label: Dressing
+    text: Divide the arugula and tomatoes among the dinner plates. Sprinkle with the vinegar, 2 tbsp oil and 1/4 tsp salt.
+    activeSeconds: 100
+    uses: [balsamic vinegar, 2 tbsp olive oil, 1/4 tsp salt, arugula]
+  - label: Rest
+    text: Rest the steak on the board. On low heat, sizzle the garlic and rosemary in the skillet with 1 tbsp oil, then add the beans and a splash of water.
+    activeSeconds: 90
+    timerSeconds: 210
+    equipment: [large skillet, cutting board]
+    uses: [garlic, rosemary, 1 tbsp olive oil, cannellini beans]
+  - label: Slice
+    text: Spoon the beans, without the garlic and rosemary, over the salad. Slice the steak thinly, lay it on top with its juices and shave the parmesan over with a peeler.
+    activeSeconds: 180
+    equipment: [cutting board]
+    uses: [parmesan]

@@ -66,31 +66,35 @@ quickest:
     uses: [sesame seeds, sriracha]
     dependsOn: [Broccoli, Rice]
 dishSaver:
-  - label: Heat broiler
-    text: Heat the broiler to high with a rack about 6 inches below it.
-    activeSeconds: 15
-    timerSeconds: 240
-    equipment: [broiler]
-  - label: Tear tofu
-    text: Squeeze the tofu dry in a towel and tear it into craggy bites on a sheet pan. Toss with the cornstarch, then 2 tbsp oil.
-    activeSeconds: 240
-    equipment: [sheet pan]
-    batchServings: 6
-    uses: [extra-firm tofu, cornstarch, 2 tbsp vegetable oil]
-  - label: Broil tofu
-    text: Spread the tofu out and broil until the tops are golden and crisp.
-    activeSeconds: 15
-    timerSeconds: 540
-    equipment: [sheet pan]
-    continuesBatch: true
-    dependsOn: [Heat broiler]
   - label: Broccoli
-    text: Flip the tofu. Add the broccoli, snapping large florets in two. Toss it with 1 tbsp oil and salt everything. Broil until the tips char.
-    activeSeconds: 120
-    timerSeconds: 390
-    equipment: [sheet pan]
+    text: Put the broccoli and 1/3 cup water in a large nonstick skillet. Cover and steam on medium-high until bright green and barely tender.
+    activeSeconds: 45
+    timerSeconds: 270
+    equipment: [large skillet]
+    uses: [broccoli florets]
+  - label: Tear tofu
+    text: Squeeze the tofu dry in a towel and tear it into craggy bites over a bowl. Toss with the cornstarch and salt.
+    activeSeconds: 240
+    equipment: [medium bowl]
+    uses: [extra-firm tofu, cornstarch, salt]
+  - label: Fry tofu
+    text: Tip the broccoli onto a dinner plate. Dry the skillet and heat the oil in it. Spread in the tofu and leave it until deep gold underneath.
+    activeSeconds: 105
+    timerSeconds: 240
+    equipment: [large skillet]
+    batchServings: 4
+    uses: [vegetable oil]
+  - label: Sauce
+    text: Grate the garlic into the starchy tofu bowl. Stir in the soy sauce, maple syrup, vinegar and 1/4 cup water.
+    activeSeconds: 150
+    equipment: [medium bowl]
+    uses: [garlic, soy sauce, maple syrup, rice vinegar]
+  - label: Turn tofu
+    text: Turn the cubes and fry until crisp on the second side.
+    activeSeconds: 60
+    timerSeconds: 210
+    equipment: [large skillet]
     continuesBatch: true
-    uses: [broccoli florets, 1 tbsp vegetable oil, salt]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
@@ -98,14 +102,8 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Glaze
-    text: Push it all to the center and grate the garlic over. Toss with the soy sauce, maple syrup and vinegar. Broil, watching closely, until sticky.
-    activeSeconds: 150
-    timerSeconds: 150
-    equipment: [sheet pan]
-    continuesBatch: true
-    uses: [garlic, soy sauce, maple syrup, rice vinegar]
-  - label: Serve
-    text: Turn the tofu through the glaze once more and pile it on the rice with the broccoli. Scatter with the sesame seeds. Pass the sriracha at the table.
-    activeSeconds: 60
+    text: Return the broccoli, add the sauce and toss until hot, thick and shiny. Serve on the rice. Scatter with the sesame seeds. Pass the sriracha at the table.
+    activeSeconds: 180
+    equipment: [large skillet]
     uses: [sesame seeds, sriracha]
-    dependsOn: [Glaze, Rice]
+    dependsOn: [Rice]

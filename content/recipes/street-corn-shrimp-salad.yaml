@@ -43,11 +43,12 @@ quickest:
     batchServings: 4
     uses: [1 tbsp vegetable oil, peeled shrimp, chili powder, 1/4 tsp salt]
   - label: Toss
-    text: Stir the corn and scallions into the dressing, then fold in the romaine. Top with the shrimp and crumble the cotija over.
+    text: Stir the corn and scallions into the dressing, then fold in the romaine and taste for salt. Top with the shrimp and crumble the cotija over.
     activeSeconds: 120
     equipment: [large bowl]
     uses: [cotija]
     dependsOn: [Char corn]
+dishSaverNote: The corn and shrimp are broiled instead of seared, and are spooned warm over the lettuce.
 dishSaver:
   - label: Heat broiler
     text: Heat the broiler to high with a rack in the top position.
@@ -55,7 +56,7 @@ dishSaver:
     timerSeconds: 240
     equipment: [broiler]
   - label: Broil corn
-    text: Toss the frozen corn with 2 tbsp oil and 1/4 tsp salt on a sheet pan. Broil, stirring once, until dry and speckled.
+    text: Toss the frozen corn with 2 tbsp oil and 1/4 tsp salt on a foil-lined sheet pan. Broil, stirring once, until dry and speckled.
     activeSeconds: 60
     timerSeconds: 600
     equipment: [sheet pan]
@@ -75,7 +76,7 @@ dishSaver:
     continuesBatch: true
     uses: [peeled shrimp, 1 tbsp vegetable oil, chili powder, 1/4 tsp salt]
   - label: Dress
-    text: On the pan, stir the mayonnaise, sour cream, scallions and lime juice into the corn. Spoon over the romaine with the shrimp and cotija.
+    text: On the pan, stir the mayonnaise, sour cream, scallions and lime juice into the corn and taste for salt. Spoon over the romaine with the shrimp and cotija.
     activeSeconds: 150
     equipment: [sheet pan]
     uses: [mayonnaise, sour cream, cotija]

@@ -44,7 +44,7 @@ quickest:
     equipment: [second cutting board]
     uses: [sirloin steak, 2 tbsp vegetable oil]
   - label: Thread
-    text: Weave the ribbons onto metal skewers, stretched flat, and lay them on a sheet pan. Wash your hands.
+    text: Weave the ribbons onto metal skewers, stretched flat, and lay them on a foil-lined sheet pan. Wash your hands.
     activeSeconds: 330
     prepSeconds: 300
     equipment: [sheet pan]
@@ -66,6 +66,7 @@ quickest:
     text: Lift the hot skewers with a mitt and dust them with the reserved yaji. Serve with the plantains, onion, tomatoes and lime.
     activeSeconds: 80
     dependsOn: [Broil, Plantains]
+dishSaverNote: The crust is coarser, and the plantains are roasted instead of fried.
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 475°F with a rack 6 inches below the broiler.
@@ -83,7 +84,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [red onion, tomatoes, lime, plantains]
   - label: Plantains
-    text: Toss the plantains with 3 tbsp oil and 1/4 tsp salt on a sheet pan. Roast until golden underneath.
+    text: Toss the plantains with 3 tbsp oil and 1/4 tsp salt on a foil-lined sheet pan. Roast until golden underneath.
     activeSeconds: 60
     timerSeconds: 660
     equipment: [sheet pan]

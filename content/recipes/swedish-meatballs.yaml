@@ -59,38 +59,51 @@ quickest:
     equipment: [saucepan]
     uses: [1 tbsp butter]
   - label: Serve
-    text: Spoon the meatballs and gravy over the potatoes, with the cucumber and jam on the side.
+    text: Taste the gravy for salt. Spoon the meatballs and gravy over the potatoes, with the cucumber and jam on the side.
     activeSeconds: 80
     uses: [lingonberry jam]
     dependsOn: [Gravy]
 dishSaver:
+  - label: Potatoes
+    text: Barely cover the potatoes with salted water in a saucepan. Cover, bring to a boil and cook until soft to the center.
+    activeSeconds: 60
+    timerSeconds: 1380
+    equipment: [saucepan]
+    uses: [baby potatoes]
   - label: Mix
-    text: Grate the onion into a cold, deep skillet. Knead in the panko, allspice, beef, 1/4 cup cream and 3/4 tsp salt. Roll into walnut-size balls.
-    activeSeconds: 570
-    prepSeconds: 380
+    text: Grate the onion into a large bowl. Stir in the panko, allspice, 1/4 cup cream and 3/4 tsp salt, then knead in the beef.
+    activeSeconds: 270
+    equipment: [large bowl]
+    uses: [yellow onion, panko, ground allspice, 1/4 cup heavy cream, 3/4 tsp salt, ground beef]
+  - label: Roll
+    text: With wet hands, roll the mixture into walnut-size balls. Wash your hands well.
+    activeSeconds: 330
+    prepSeconds: 300
+    equipment: [large bowl]
+  - label: Brown
+    text: Foam 2 tbsp butter in a large skillet over medium-high. Fry the meatballs, shaking the pan now and then, until browned all over.
+    activeSeconds: 100
+    timerSeconds: 360
     equipment: [large skillet]
     batchServings: 4
-    uses: [yellow onion, panko, ground allspice, ground beef, 1/4 cup heavy cream, 3/4 tsp salt]
-  - label: Brown
-    text: Wash your hands. Dot the butter between the meatballs, set the pan over medium-high heat and brown them on two sides.
-    activeSeconds: 60
-    timerSeconds: 480
-    equipment: [large skillet]
-    continuesBatch: true
-    uses: [butter]
-  - label: Slice
-    text: Slice the cucumber onto the dinner plates and sprinkle with the vinegar and 1/4 tsp salt. Cut the potatoes into 1/4-inch coins.
-    activeSeconds: 320
-    equipment: [cutting board]
-    uses: [English cucumber, white wine vinegar, 1/4 tsp salt, baby potatoes]
-  - label: Braise
-    text: Stir in the flour, then the broth and 3/4 cup water. Tuck in the potatoes. Cover and simmer, stirring twice, until they are tender and the meat is 160°F.
+    uses: [2 tbsp butter]
+  - label: Cucumber
+    text: With a peeler, shave the cucumber onto the dinner plates. Sprinkle with the vinegar and 1/4 tsp salt.
     activeSeconds: 130
-    timerSeconds: 960
+    uses: [English cucumber, white wine vinegar, 1/4 tsp salt]
+  - label: Gravy
+    text: Stir the flour into the fat around the meatballs. Gradually add the broth and 1/2 cup cream. Simmer until thick and the meatballs are 160°F.
+    activeSeconds: 130
+    timerSeconds: 300
     equipment: [large skillet]
-    uses: [all-purpose flour, beef broth]
-  - label: Cream
-    text: Swirl in 1/2 cup cream and let it bubble up once. Serve with the cucumber and jam.
-    activeSeconds: 110
-    equipment: [large skillet]
-    uses: [1/2 cup heavy cream, lingonberry jam]
+    uses: [all-purpose flour, beef broth, 1/2 cup heavy cream]
+  - label: Crush
+    text: Drain the potatoes against the lid and crush them roughly with 1 tbsp butter.
+    activeSeconds: 80
+    equipment: [saucepan]
+    uses: [1 tbsp butter]
+  - label: Serve
+    text: Taste the gravy for salt. Spoon the meatballs and gravy over the potatoes, with the cucumber and jam on the side.
+    activeSeconds: 80
+    uses: [lingonberry jam]
+    dependsOn: [Gravy]

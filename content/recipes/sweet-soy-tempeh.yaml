@@ -57,6 +57,7 @@ quickest:
     equipment: [large skillet]
     uses: [tamari, brown sugar, tamarind paste, Fresno chiles]
     dependsOn: [Rice]
+dishSaverNote: The tempeh is braised before it is fried, so it is tender instead of crisp.
 dishSaver:
   - label: Slice
     text: Cut the tempeh into finger-size batons. Slice the shallots and garlic. Slice the chiles and keep them apart.

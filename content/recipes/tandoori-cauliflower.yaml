@@ -72,21 +72,23 @@ quickest:
     activeSeconds: 135
     uses: [naan]
     dependsOn: [Broil]
+dishSaverNote: The cauliflower is broiled from raw, so it keeps more bite, and the sauce is left plain.
 dishSaver:
-  - label: Heat oven
-    text: Heat the oven to 475°F with a rack at the bottom.
-    activeSeconds: 15
-    timerSeconds: 660
-    equipment: [oven]
+  - label: Heat broiler
+    text: Set a rack in the middle of the oven and turn the broiler to high.
+    activeSeconds: 20
+    timerSeconds: 240
+    equipment: [broiler]
   - label: Cut
     text: Cut the florets into 1-inch pieces with flat sides. Cut the onion into thick wedges, mince the garlic and quarter the lemon.
     activeSeconds: 330
     equipment: [cutting board]
     uses: [cauliflower florets, red onion, garlic, lemon]
   - label: Rub
-    text: On a sheet pan, mix 1/2 cup yogurt with the garlic, oil, spices and 1 tsp salt. Rub it into the raw cauliflower, chickpeas and onion.
+    text: On a foil-lined sheet pan, mix 1/2 cup yogurt with the garlic, oil, spices and 1 tsp salt. Rub it into the raw cauliflower, chickpeas and onion.
     activeSeconds: 255
     equipment: [sheet pan]
+    batchServings: 6
     uses:
       [
         1/2 cup Greek yogurt,
@@ -98,20 +100,15 @@ dishSaver:
         cauliflower florets,
         chickpeas,
       ]
-  - label: Roast
-    text: Roast on the bottom rack until the florets are tender and deeply browned underneath.
+  - label: Broil
+    text: Broil, stirring twice, until the florets are tender and blackened in spots.
     activeSeconds: 15
-    timerSeconds: 1140
+    timerSeconds: 960
     equipment: [sheet pan]
-    dependsOn: [Heat oven]
-  - label: Naan
-    text: Lay the naan over the vegetables and return to the oven until soft and hot.
-    activeSeconds: 25
-    timerSeconds: 120
-    equipment: [sheet pan]
-    uses: [naan]
+    continuesBatch: true
+    dependsOn: [Heat broiler]
   - label: Fold
-    text: Spread the naan with 1 cup yogurt and sprinkle with 1/4 tsp salt. Pile on the vegetables and mint leaves, add lemon juice and fold.
-    activeSeconds: 165
-    uses: [1 cup Greek yogurt, 1/4 tsp salt, mint]
-    dependsOn: [Naan]
+    text: Warm the naan in the switched-off oven. Spread with 1 cup yogurt and sprinkle with 1/4 tsp salt. Pile on the vegetables and mint leaves, add lemon juice to taste and fold.
+    activeSeconds: 210
+    uses: [naan, 1 cup Greek yogurt, 1/4 tsp salt, mint, lemon]
+    dependsOn: [Broil]

@@ -48,32 +48,48 @@ quickest:
     equipment: [small bowl]
     uses: [oyster sauce, fish sauce, soy sauce, brown sugar]
   - label: Basil
-    text: Toss the sauce with the chicken until glossy. Off the heat, fold in the basil. Serve with the rice and lime.
+    text: Toss the sauce with the chicken until glossy. Off the heat, fold in the basil and taste for salt. Serve with the rice and lime.
     activeSeconds: 150
     equipment: [wok]
     uses: [Thai basil]
     dependsOn: [Rice]
 dishSaver:
-  - label: Chop
-    text: Slice the garlic and chiles, halve the beans and quarter the lime. Pick the basil leaves.
-    activeSeconds: 390
-    equipment: [cutting board]
-    uses: [garlic, Fresno chiles, green beans, lime, Thai basil]
-  - label: Blister
-    text: Heat the oil in a wok on high and fry the beans until wrinkled and spotted. Stir in the garlic and chiles.
-    activeSeconds: 240
+  - label: Sear
+    text: Heat the oil in a wok on medium-high. Press the chicken over the surface and leave it to brown. Wash your hands.
+    activeSeconds: 105
+    timerSeconds: 300
     equipment: [wok]
     batchServings: 6
-    uses: [vegetable oil, green beans, garlic, Fresno chiles]
-  - label: Chicken
-    text: Add the chicken, fish sauce and brown sugar. Chop and stir until the wok is dry and the chicken reaches 165°F.
-    activeSeconds: 330
+    uses: [vegetable oil, ground chicken]
+  - label: Chop
+    text: Chop the garlic and chiles together. Cut the beans, a handful at a time, into 1/2-inch pieces. Quarter the lime.
+    activeSeconds: 300
+    equipment: [cutting board]
+    uses: [garlic, Fresno chiles, green beans, lime]
+  - label: Stir-fry
+    text: Break up the chicken and stir in the garlic, chiles and beans. Fry on high until the beans are bright and the chicken reaches 165°F.
+    activeSeconds: 75
+    timerSeconds: 180
     equipment: [wok]
-    continuesBatch: true
-    uses: [ground chicken, fish sauce, brown sugar]
-  - label: Fry rice
-    text: Crumble in the unheated rice, add the oyster sauce and soy sauce and toss until hot and toasty. Wilt in the basil and serve with the lime.
-    activeSeconds: 270
+    uses: [garlic, Fresno chiles, green beans]
+  - label: Rice
+    text: Microwave the vented rice pouches until hot.
+    activeSeconds: 20
+    timerSeconds: 180
+    equipment: [microwave]
+    uses: [cooked rice]
+  - label: Pick basil
+    text: Strip the basil leaves from their stems.
+    activeSeconds: 90
+    uses: [Thai basil]
+  - label: Sauce
+    text: Add the oyster sauce, fish sauce, soy sauce, brown sugar and 1/4 cup water to the wok and toss until glossy.
+    activeSeconds: 120
     equipment: [wok]
-    continuesBatch: true
-    uses: [cooked rice, oyster sauce, soy sauce, Thai basil]
+    uses: [oyster sauce, fish sauce, soy sauce, brown sugar]
+  - label: Basil
+    text: Off the heat, fold in the basil and taste for salt. Serve with the rice and lime.
+    activeSeconds: 90
+    equipment: [wok]
+    uses: [Thai basil, lime]
+    dependsOn: [Rice]

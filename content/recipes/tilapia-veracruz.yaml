@@ -41,7 +41,7 @@ quickest:
     equipment: [large skillet]
     uses: [olive oil]
   - label: Sauce
-    text: Add the tomatoes, olives, capers and oregano. Boil until a spoon leaves a trail.
+    text: Add the tomatoes, olives, capers and oregano. Boil until a spoon leaves a trail, then taste for salt.
     activeSeconds: 60
     timerSeconds: 330
     equipment: [large skillet]
@@ -57,36 +57,44 @@ quickest:
     activeSeconds: 60
     uses: [pickled jalapeños]
     dependsOn: [Rice, Poach]
+dishSaverNote: The onion is grated, so it melts into the sauce.
 dishSaver:
-  - label: Chop
-    text: Dice the onion, slice the garlic, crush the olives and quarter the lime.
-    activeSeconds: 240
-    equipment: [cutting board]
-    uses: [white onion, garlic, pitted green olives, lime]
-  - label: Toast rice
-    text: In a wide pot on medium-high, stir the onion, garlic and rice in the oil until the grains turn chalky white.
+  - label: Boil rice
+    text: Bring the rice, 2 cups water and 1/4 tsp salt to a boil in a covered saucepan.
+    activeSeconds: 60
+    timerSeconds: 270
+    equipment: [saucepan]
+    uses: [long-grain white rice, 1/4 tsp salt]
+  - label: Grate
+    text: Peel the onion and garlic and coarsely grate them into a large skillet.
     activeSeconds: 270
-    equipment: [large pot]
-    uses: [olive oil, long-grain white rice]
-  - label: Boil
-    text: Stir in 1 1/4 cups water, the oregano and 1/4 tsp salt. Pour the tomatoes on top without stirring and bring to a boil.
-    activeSeconds: 60
-    timerSeconds: 210
-    equipment: [large pot]
-    uses: [dried oregano, 1/4 tsp salt, diced tomatoes]
-  - label: Simmer
-    text: Cover and cook on low until the rice is nearly tender.
+    equipment: [large skillet]
+    uses: [white onion, garlic]
+  - label: Rice
+    text: Turn the rice to low and cook until the water is absorbed, then leave it covered off the heat.
     activeSeconds: 10
-    timerSeconds: 780
-    equipment: [large pot]
-  - label: Steam fish
-    text: Lay the fish on top with 1/4 tsp salt, the olives and capers. Wash your hands. Cover and steam until it is opaque and flakes.
-    activeSeconds: 100
-    timerSeconds: 540
-    equipment: [large pot]
-    uses: [tilapia fillets, 1/4 tsp salt, capers]
+    timerSeconds: 960
+    equipment: [saucepan]
+  - label: Onion
+    text: Add the oil to the skillet and cook on medium-high until the onion is dry and soft.
+    activeSeconds: 30
+    timerSeconds: 270
+    equipment: [large skillet]
+    uses: [olive oil]
+  - label: Sauce
+    text: Add the tomatoes, capers and oregano and crush in the olives by hand. Boil until a spoon leaves a trail, then taste for salt.
+    activeSeconds: 90
+    timerSeconds: 330
+    equipment: [large skillet]
+    uses: [diced tomatoes, capers, dried oregano, pitted green olives]
+  - label: Poach
+    text: Season the fish with 1/4 tsp salt, sink it into the sauce and wash your hands. Cover and cook on medium-low until it is opaque and flakes.
+    activeSeconds: 90
+    timerSeconds: 330
+    equipment: [large skillet]
+    uses: [tilapia fillets, 1/4 tsp salt]
   - label: Serve
-    text: Scoop out the fish with the tomato rice beneath it and squeeze on the lime. Pass the jalapeños at the table.
+    text: Lift the fish onto the rice, spoon the sauce over and squeeze on the lime. Pass the jalapeños at the table.
     activeSeconds: 60
-    uses: [pickled jalapeños]
-    dependsOn: [Steam fish]
+    uses: [lime, pickled jalapeños]
+    dependsOn: [Rice, Poach]

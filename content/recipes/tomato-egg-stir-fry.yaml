@@ -45,36 +45,37 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Fold
-    text: Fold the eggs through the tomatoes until just set. Spoon over the rice and top with the remaining scallions.
+    text: Fold the eggs through the tomatoes until just set. Taste for salt and sugar. Spoon over the rice and top with the remaining scallions.
     activeSeconds: 90
     equipment: [wok]
     dependsOn: [Rice]
+dishSaverNote: The eggs are scrambled right in the pan, so the curds are marbled white and gold.
 dishSaver:
   - label: Cut
-    text: Roughly chop the tomatoes and slice the scallions.
+    text: Core the tomatoes and cut them into thin wedges. Slice the scallions.
     activeSeconds: 240
     equipment: [cutting board]
     uses: [tomatoes, scallions]
-  - label: Stew
-    text: Sizzle half the scallions in the vegetable oil over medium-high. Add the tomatoes, ketchup, sugar and 1/2 tsp salt and cook until jammy.
-    activeSeconds: 120
-    timerSeconds: 420
+  - label: Scramble
+    text: Heat 2 tbsp vegetable oil in a nonstick skillet on medium. Crack in the eggs, add the sesame oil, white pepper and 1/2 tsp salt and fold until just set. Slide onto a dinner plate.
+    activeSeconds: 270
     equipment: [large skillet]
-    uses: [vegetable oil, tomatoes, ketchup, sugar, 1/2 tsp salt]
-  - label: Marble eggs
-    text: Crack the eggs on top, add the white pepper and 1/2 tsp salt and drag a fork through the yolks. Cover and cook on medium-low until just set.
-    activeSeconds: 120
-    timerSeconds: 240
+    batchServings: 6
+    uses: [2 tbsp vegetable oil, eggs, toasted sesame oil, white pepper, 1/2 tsp salt]
+  - label: Tomatoes
+    text: Wash your hands. On high, add 1 tbsp oil, the tomatoes, half the scallions, the ketchup, sugar and 1/2 tsp salt. Cook until slumped and saucy.
+    activeSeconds: 60
+    timerSeconds: 270
     equipment: [large skillet]
-    uses: [eggs, white pepper, 1/2 tsp salt]
+    uses: [1 tbsp vegetable oil, tomatoes, ketchup, sugar, 1/2 tsp salt]
   - label: Rice
     text: Microwave the rice in its vented pouches until steaming.
     activeSeconds: 20
     timerSeconds: 180
     equipment: [microwave]
     uses: [cooked rice]
-  - label: Serve
-    text: Scoop big spoonfuls of egg and tomato over the rice. Finish with the sesame oil and remaining scallions.
-    activeSeconds: 60
-    uses: [toasted sesame oil]
-    dependsOn: [Marble eggs, Rice]
+  - label: Fold
+    text: Fold the eggs through the tomatoes until hot. Taste for salt and sugar. Spoon over the rice and top with the remaining scallions.
+    activeSeconds: 90
+    equipment: [large skillet]
+    dependsOn: [Rice]

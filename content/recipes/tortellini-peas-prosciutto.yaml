@@ -39,11 +39,12 @@ quickest:
     equipment: [large skillet]
     uses: [heavy cream, ground nutmeg, black pepper, lemon]
   - label: Toss
-    text: Scoop the tortellini and peas into the cream. Toss with the parmesan, 1/4 cup pasta water and a squeeze of lemon. Crumble the prosciutto over.
+    text: Scoop the tortellini and peas into the cream. Toss with the parmesan, 1/4 cup pasta water and a squeeze of lemon. Taste before adding any salt. Crumble the prosciutto over.
     activeSeconds: 120
     equipment: [large skillet]
     uses: [parmesan]
     dependsOn: [Tortellini]
+dishSaverNote: The tortellini are browned and then steamed, so they are chewier.
 dishSaver:
   - label: Prosciutto
     text: Tear the prosciutto into a large skillet with the oil. Stir over medium heat until crisp, then lift it onto paper towels.
@@ -70,7 +71,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [heavy cream, ground nutmeg, black pepper]
   - label: Finish
-    text: Off the heat, stir in the parmesan, the grated lemon zest and a squeeze of juice. Scatter the prosciutto on top.
+    text: Off the heat, stir in the parmesan, the grated lemon zest and a squeeze of juice. Taste before adding any salt. Scatter the prosciutto on top.
     activeSeconds: 90
     equipment: [large skillet]
     uses: [parmesan, lemon]

@@ -47,7 +47,7 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Finish
-    text: Mash a third of the chickpeas and wilt in the spinach. Spoon over the rice and top with relish.
+    text: Mash a third of the chickpeas and wilt in the spinach. Taste for salt. Spoon over the rice and top with relish.
     activeSeconds: 130
     equipment: [large pot]
     uses: [baby spinach]
@@ -81,7 +81,7 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Finish
-    text: Remove the habanero, mash a third of the chickpeas and wilt in the spinach. Spoon over the rice and top with cucumber.
+    text: Remove the habanero, mash a third of the chickpeas and wilt in the spinach. Taste for salt. Spoon over the rice and top with cucumber.
     activeSeconds: 130
     equipment: [large pot]
     uses: [baby spinach]

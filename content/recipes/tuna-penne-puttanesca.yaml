@@ -44,11 +44,12 @@ quickest:
     equipment: [large pot]
     uses: [penne]
   - label: Fold
-    text: Scoop the penne into the sauce with a slotted spoon and toss. Fold in the tuna and parsley gently, just until heated through. Pass the pepper flakes at the table.
+    text: Scoop the penne into the sauce with a slotted spoon and toss. Fold in the tuna and parsley gently, just until heated through. Taste before salting. Pass the pepper flakes at the table.
     activeSeconds: 120
     equipment: [large skillet]
     uses: [tuna, parsley, red pepper flakes]
     dependsOn: [Penne]
+dishSaverNote: The pasta cooks in the sauce, which makes it thicker, and the olives stay whole.
 dishSaver:
   - label: Fry capers
     text: Fry the capers in the oil in a large pot over medium heat until they open. Grate in the garlic, add the anchovies and stir to a paste.
@@ -67,7 +68,7 @@ dishSaver:
     timerSeconds: 750
     equipment: [large pot]
   - label: Tuna
-    text: Off the heat, flake the tuna on top and snip the parsley over. Cover until the tuna is heated through. Pass the pepper flakes at the table.
+    text: Off the heat, flake the tuna on top and snip the parsley over. Cover until the tuna is heated through. Taste before salting. Pass the pepper flakes at the table.
     activeSeconds: 90
     timerSeconds: 90
     equipment: [large pot]

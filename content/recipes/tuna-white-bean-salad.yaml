@@ -35,11 +35,12 @@ quickest:
     equipment: [large bowl, colander]
     uses: [cannellini beans, olive oil, lemon, capers, black pepper, 1/4 tsp salt]
   - label: Toss
-    text: Fold in the sliced vegetables, parsley and the onion with its vinegar. Break the tuna over the top in large pieces.
+    text: Fold in the sliced vegetables, parsley and the onion with its vinegar. Taste for salt. Break the tuna over the top in large pieces.
     activeSeconds: 210
     equipment: [large bowl]
     uses: [tuna]
     dependsOn: [Pickle onion]
+dishSaverNote: Some of the tuna is mashed into the dressing, so the salad is creamier, and it is served in radicchio leaves.
 dishSaver:
   - label: Dice
     text: Finely dice the onion and celery, so that the marinade can soften them. Halve the lemon.
@@ -58,7 +59,7 @@ dishSaver:
     equipment: [large bowl]
     uses: [1 can tuna, olive oil]
   - label: Fill leaves
-    text: Fold in the remaining tuna and torn parsley. Pull the radicchio into whole leaves and spoon the salad into them.
+    text: Fold in the remaining tuna and torn parsley. Taste for salt. Pull the radicchio into whole leaves and spoon the salad into them.
     activeSeconds: 180
     equipment: [large bowl]
     uses: [parsley, radicchio, 2 cans tuna]

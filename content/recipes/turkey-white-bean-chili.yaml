@@ -50,41 +50,43 @@ quickest:
     equipment: [large pot]
     uses: [1 can cannellini beans]
   - label: Serve
-    text: Squeeze in the lime. Top each bowl with sour cream, scallion greens and broken chips.
+    text: Squeeze in the lime and taste for salt. Top each bowl with sour cream, scallion greens and broken chips.
     activeSeconds: 90
     uses: [sour cream, tortilla chips]
     dependsOn: [Simmer]
+dishSaverNote: The beans are mashed instead of blended, so the broth is less smooth.
 dishSaver:
+  - label: Brown turkey
+    text: Heat the oil in a large pot on medium-high. Press in the turkey and wash your hands. Sprinkle with the salt and leave it to brown on one side.
+    activeSeconds: 130
+    timerSeconds: 360
+    equipment: [large pot]
+    batchServings: 8
+    uses: [olive oil, ground turkey, salt]
   - label: Chop
     text: Seed and dice the poblanos, slice the scallions, chop the garlic and halve the lime.
     activeSeconds: 360
     equipment: [cutting board]
     uses: [poblano peppers, scallions, garlic, lime]
-  - label: Blister
-    text: Heat the oil in a large pot on medium-high. Cook the poblanos and scallion whites until blistered.
-    activeSeconds: 75
-    timerSeconds: 270
-    equipment: [large pot]
-    uses: [olive oil]
-  - label: Fry beans
-    text: Add the garlic, cumin, oregano and half the beans. Fry and crush them with your spoon to a rough paste.
-    activeSeconds: 180
-    equipment: [large pot]
-    uses: [ground cumin, dried oregano, 1 can cannellini beans]
-  - label: Boil
-    text: Stir in the broth, green chiles, salt and remaining beans, and bring to a boil.
+  - label: Soften
+    text: Break up the turkey with the poblanos, garlic, cumin, oregano and scallion whites. Cook until the peppers soften.
     activeSeconds: 60
-    timerSeconds: 270
+    timerSeconds: 180
     equipment: [large pot]
-    uses: [chicken broth, diced green chiles, salt, 1 can cannellini beans]
-  - label: Poach turkey
-    text: Pinch the turkey into the pot in small nuggets and wash your hands. Simmer gently until the chili is thick and the turkey is 165°F.
-    activeSeconds: 180
-    timerSeconds: 720
+    uses: [ground cumin, dried oregano]
+  - label: Mash
+    text: Push everything aside, add half the beans and crush them to a rough paste with a potato masher.
+    activeSeconds: 150
     equipment: [large pot]
-    uses: [ground turkey]
+    uses: [1 can cannellini beans]
+  - label: Simmer
+    text: Stir in the broth, green chiles and the remaining beans. Bring to a boil and simmer briskly, stirring now and then, until creamy and the turkey is 165°F.
+    activeSeconds: 60
+    timerSeconds: 630
+    equipment: [large pot]
+    uses: [chicken broth, diced green chiles, 1 can cannellini beans]
   - label: Serve
-    text: Squeeze in the lime. Top each bowl with sour cream, scallion greens and broken chips.
+    text: Squeeze in the lime and taste for salt. Top each bowl with sour cream, scallion greens and broken chips.
     activeSeconds: 90
     uses: [sour cream, tortilla chips]
-    dependsOn: [Poach turkey]
+    dependsOn: [Simmer]

@@ -66,6 +66,7 @@ quickest:
     activeSeconds: 170
     uses: [1/2 tsp salt, dill]
     dependsOn: [Poach, Toast]
+dishSaverNote: The asparagus is seared instead of boiled.
 dishSaver:
   - label: Yogurt
     text: Grate the garlic into a bowl and beat in the yogurt, 1/2 tsp salt and 3 tbsp hot water. Spread in shallow bowls, making a hollow in each.

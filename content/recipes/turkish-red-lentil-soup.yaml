@@ -53,50 +53,48 @@ quickest:
     equipment: [blender]
     dependsOn: [Lentils]
   - label: Serve
-    text: Swirl the red oil over each bowl. Serve with the lemon and bread.
+    text: Taste for salt. Swirl the red oil over each bowl. Serve with the lemon and bread.
     activeSeconds: 60
     uses: [crusty bread]
+dishSaverNote: The soup is whisked instead of blended, so it keeps a little texture.
 dishSaver:
-  - label: Mince
-    text: Mince the onion. Cut this small, it melts without a blender.
-    activeSeconds: 150
-    equipment: [cutting board]
-    uses: [yellow onion]
-  - label: Mint oil
-    text: Warm 3 tbsp oil in a large pot on medium. Let the Aleppo pepper and mint fizz in it, then spoon it into the empty soup bowls.
-    activeSeconds: 130
-    equipment: [large pot]
-    uses: [3 tbsp olive oil, Aleppo pepper, dried mint]
-  - label: Soften
-    text: Add 3 tbsp oil, the onion and salt to the pot. Cook until soft.
-    activeSeconds: 30
-    timerSeconds: 270
-    equipment: [large pot]
-    uses: [3 tbsp olive oil, salt]
   - label: Kettle
     text: Boil 2 cups water in a kettle.
     activeSeconds: 30
     timerSeconds: 240
     equipment: [kettle]
   - label: Grate
-    text: Finely grate the carrots and quarter the lemon.
-    activeSeconds: 190
-    equipment: [cutting board]
-    uses: [carrots, lemon]
-  - label: Boil
-    text: Fry the carrots, tomato paste and cumin briefly with the onion. Add the lentils, broth and boiling water and bring to a boil on high.
-    activeSeconds: 120
-    timerSeconds: 330
+    text: Peel the onion and coarsely grate it into a large pot. Finely grate in the carrots.
+    activeSeconds: 240
     equipment: [large pot]
-    uses: [tomato paste, ground cumin, red lentils, vegetable broth]
+    uses: [yellow onion, carrots]
+  - label: Soften
+    text: Add 3 tbsp oil, the tomato paste, cumin and salt. Fry on medium-high, stirring often, until brick red.
+    activeSeconds: 45
+    timerSeconds: 180
+    equipment: [large pot]
+    uses: [3 tbsp olive oil, tomato paste, ground cumin, salt]
+  - label: Boil
+    text: Add the lentils, broth and boiling water. Cover and bring to a boil on high.
+    activeSeconds: 45
+    timerSeconds: 300
+    equipment: [large pot]
+    uses: [red lentils, vegetable broth]
     dependsOn: [Kettle]
   - label: Simmer
-    text: Turn to medium-low and simmer, partly covered, until the lentils dissolve.
+    text: Simmer briskly on medium, partly covered, stirring now and then, until the lentils fall apart.
     activeSeconds: 15
-    timerSeconds: 1140
+    timerSeconds: 810
     equipment: [large pot]
+  - label: Mint oil
+    text: Stir 3 tbsp oil with the Aleppo pepper and mint in a small bowl. Microwave just until fragrant.
+    activeSeconds: 60
+    timerSeconds: 30
+    equipment: [microwave, small bowl]
+    uses: [3 tbsp olive oil, Aleppo pepper, dried mint]
   - label: Whisk
-    text: Whisk hard until creamy. Ladle into the bowls, where the red oil will rise. Serve with the lemon and bread.
+    text: Whisk the soup hard until creamy and taste for salt. Ladle out, swirl the red oil over and serve with the bread and a squeeze of lemon.
     activeSeconds: 130
     equipment: [large pot]
-    uses: [crusty bread]
+    uses: [crusty bread, lemon]
+    dependsOn: [Mint oil]

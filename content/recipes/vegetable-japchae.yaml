@@ -55,11 +55,12 @@ quickest:
     equipment: [large skillet]
     uses: [carrots, red bell pepper, salt, baby spinach]
   - label: Toss
-    text: Drain the noodles and snip them a few times. Toss in the sauce until it is absorbed, then add the vegetables and sesame seeds.
+    text: Drain the noodles and snip them a few times. Toss in the sauce until it is absorbed and taste for salt, then add the vegetables and sesame seeds.
     activeSeconds: 180
     equipment: [large bowl, colander]
     uses: [sesame seeds]
     dependsOn: [Noodles]
+dishSaverNote: The vegetables steam under the noodles instead of being stir-fried, so they are softer.
 dishSaver:
   - label: Soak
     text: Cover the noodles with warm water in a large pot and leave them until they bend.
@@ -83,7 +84,7 @@ dishSaver:
     timerSeconds: 720
     equipment: [large pot]
   - label: Toss
-    text: Add the spinach and toss on high until the pot is dry. Stir in the sesame oil and sesame seeds.
+    text: Add the spinach and toss on high until the pot is dry, then taste for salt. Stir in the sesame oil and sesame seeds.
     activeSeconds: 150
     equipment: [large pot]
     uses: [baby spinach, toasted sesame oil, sesame seeds]

@@ -76,16 +76,17 @@ quickest:
     batchServings: 6
     uses: [2 tbsp vegetable oil, ginger, shiitake mushrooms, asparagus]
   - label: Glaze
-    text: Add the chicken and the restirred sauce. Fold until the glaze turns clear and the chicken reaches 165°F. Serve with the rice.
+    text: Add the chicken and the restirred sauce. Fold until the glaze turns clear and the chicken reaches 165°F. Taste for salt and serve with the rice.
     activeSeconds: 195
     equipment: [wok]
     dependsOn: [Rice]
+dishSaverNote: The chicken poaches in the sauce, which comes out cloudy instead of clear.
 dishSaver:
-  - label: Cut
-    text: Cut the asparagus into lengths, stem and slice the shiitakes, sliver the ginger and move them to a large bowl. Then slice the chicken 1/4-inch thick.
-    activeSeconds: 600
-    equipment: [cutting board, large bowl]
-    uses: [asparagus, shiitake mushrooms, ginger, boneless skinless chicken breasts]
+  - label: Slice chicken
+    text: Slice the chicken across the grain, 1/4-inch thick.
+    activeSeconds: 270
+    equipment: [cutting board]
+    uses: [boneless skinless chicken breasts]
   - label: Velvet
     text: Separate the egg. Massage the white into the chicken with the cornstarch, 1 tbsp sherry, 1 tbsp oil and 1/2 tsp salt. Wash your hands and let it stand.
     activeSeconds: 150
@@ -93,26 +94,31 @@ dishSaver:
     equipment: [medium bowl]
     uses: [egg, cornstarch, 1 tbsp dry sherry, 1 tbsp vegetable oil, 1/2 tsp salt]
   - label: Vegetables
-    text: Stir-fry the ginger, shiitakes and asparagus with 1/4 tsp salt in 2 tbsp oil in a wok on high until crisp-tender. Return them to their bowl.
+    text: Wash the cutting board and knife in hot, soapy water. Trim the asparagus and cut it on a long diagonal. Stem and slice the shiitakes and sliver the ginger.
+    activeSeconds: 390
+    equipment: [cutting board]
+    uses: [asparagus, shiitake mushrooms, ginger]
+  - label: Stir-fry
+    text: Stir-fry the ginger, shiitakes and asparagus with 1/4 tsp salt in 2 tbsp oil in a wok on high until crisp-tender. Tip them onto a dinner plate.
     activeSeconds: 270
-    equipment: [wok, large bowl]
+    equipment: [wok]
     batchServings: 6
-    uses: [1/4 tsp salt, 2 tbsp vegetable oil]
+    uses: [ginger, shiitake mushrooms, asparagus, 1/4 tsp salt, 2 tbsp vegetable oil]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
     timerSeconds: 180
     equipment: [microwave]
     uses: [cooked rice]
-    dependsOn: [Velvet]
   - label: Poach
     text: Bring the broth, 1/2 cup water and 1 tbsp sherry to a bare simmer in the wok. Slip in the slices, let the coating set, then stir gently until 165°F.
     activeSeconds: 390
     equipment: [wok]
     batchServings: 6
     uses: [chicken broth, 1 tbsp dry sherry]
+    dependsOn: [Velvet]
   - label: Glaze
-    text: Add the oyster sauce, white pepper and vegetables. Bubble until the starch from the chicken thickens the broth. Serve with the rice.
+    text: Add the oyster sauce, white pepper and vegetables. Bubble until the starch from the chicken thickens the broth. Taste for salt and serve with the rice.
     activeSeconds: 135
     equipment: [wok]
     uses: [oyster sauce, white pepper]

@@ -37,11 +37,12 @@ quickest:
     equipment: [large bowl]
     uses: [rotisserie chicken, coleslaw mix, mint]
   - label: Toss
-    text: Add the onion with all its dressing and the oil. Toss with your hands, squeezing lightly, and top with the peanuts. Pass the chile at the table.
+    text: Add the onion with all its dressing and the oil. Toss with your hands, squeezing lightly, and top with the peanuts. Taste for salt and lime. Pass the chile at the table.
     activeSeconds: 90
     equipment: [large bowl]
     uses: [vegetable oil, roasted peanuts, Fresno chile]
     dependsOn: [Pickle]
+dishSaverNote: The cabbage is lightly pickled in the dressing, so it is softer.
 dishSaver:
   - label: Marinade
     text: Grate the garlic and onion into the serving bowl. Halve the limes and add their juice, the fish sauce and sugar. Slice the chile and keep it apart.
@@ -60,7 +61,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [roasted peanuts, rotisserie chicken]
   - label: Toss
-    text: Toss the chicken, oil and torn mint leaves through the cabbage and shower with the peanuts. Pass the chile at the table.
+    text: Toss the chicken, oil and torn mint leaves through the cabbage and shower with the peanuts. Taste for salt and lime. Pass the chile at the table.
     activeSeconds: 180
     equipment: [large bowl]
     uses: [vegetable oil, mint, Fresno chile]

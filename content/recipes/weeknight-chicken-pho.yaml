@@ -9,7 +9,7 @@ ingredients:
   - 8 cups low-sodium chicken broth
   - 10 oz rice noodles
   - 1 yellow onion
-  - 3 tbsp ginger
+  - 2 oz ginger, in one piece
   - 3 star anise
   - 1 cinnamon stick
   - 3 tbsp fish sauce
@@ -60,60 +60,58 @@ quickest:
     equipment: [saucepan, colander]
     uses: [rice noodles, bean sprouts]
   - label: Serve
-    text: Slice the chicken and lay it on the noodles. Ladle in boiling broth, leaving the aromatics behind, and add the cilantro and lime. Pass the jalapeño at the table.
+    text: Slice the chicken and lay it on the noodles. Taste the boiling broth for salt and ladle it in, leaving the aromatics behind, and add the cilantro and lime. Pass the jalapeño at the table.
     activeSeconds: 210
     equipment: [cutting board]
     uses: [jalapeño]
     dependsOn: [Poach]
+dishSaverNote: The chicken is sliced before it is poached and the noodles cook in the broth, which turns cloudy.
 dishSaver:
-  - label: Char
-    text: Halve the onion and split the ginger. Set them cut side down in a dry large pot on medium-high until blackened.
+  - label: Slice
+    text: Set a dry large pot, not nonstick or enameled, over medium-high heat. Cut the onion into thick rings and the unpeeled ginger into coins.
     activeSeconds: 90
-    timerSeconds: 360
-    equipment: [large pot, cutting board]
+    equipment: [cutting board, large pot]
     uses: [yellow onion, ginger]
+  - label: Char
+    text: Lay the onion and ginger in the pot and let them blacken in patches, turning once.
+    activeSeconds: 20
+    timerSeconds: 300
+    equipment: [large pot]
   - label: Kettle
     text: Boil 2 cups water in a kettle.
     activeSeconds: 30
     timerSeconds: 240
     equipment: [kettle]
   - label: Heat broth
-    text: Add the star anise, cinnamon, broth, boiling water, fish sauce, sugar and chicken. Wash your hands. Cover and bring to a simmer on high.
-    activeSeconds: 100
-    timerSeconds: 600
+    text: Add the broth, standing back, and scrape the bottom. Add the boiling water, star anise, cinnamon, fish sauce and sugar. Cover and bring to a boil on high.
+    activeSeconds: 75
+    timerSeconds: 540
     equipment: [large pot]
-    uses:
-      [
-        star anise,
-        cinnamon stick,
-        low-sodium chicken broth,
-        fish sauce,
-        sugar,
-        boneless skinless chicken thighs,
-      ]
+    uses: [low-sodium chicken broth, star anise, cinnamon stick, fish sauce, sugar]
     dependsOn: [Kettle]
   - label: Garnishes
-    text: Slice the jalapeño, chop the cilantro and quarter the lime.
+    text: Slice the jalapeño, chop the cilantro and quarter the lime. Move them off the board.
     activeSeconds: 135
     equipment: [cutting board]
     uses: [jalapeño, cilantro, lime]
+  - label: Cut chicken
+    text: Slice the chicken into thin strips. Wash your hands.
+    activeSeconds: 240
+    equipment: [cutting board]
+    uses: [boneless skinless chicken thighs]
   - label: Poach
-    text: Skim, lower the heat and poach gently until the chicken is 165°F.
-    activeSeconds: 15
-    timerSeconds: 660
+    text: Slide the chicken into the broth and simmer gently until it is firm and 165°F.
+    activeSeconds: 30
+    timerSeconds: 270
     equipment: [large pot]
   - label: Noodles
-    text: Lift out the chicken and discard the aromatics. Rinse the dry noodles under the tap, then simmer them in the broth until just tender.
+    text: Pick out the onion, ginger and spices with tongs. Rinse the dry noodles under the tap, then simmer them in the broth until just tender.
     activeSeconds: 100
     timerSeconds: 270
     equipment: [large pot]
     uses: [rice noodles]
-  - label: Shred
-    text: Pull the chicken into shreds with two forks.
-    activeSeconds: 150
-    equipment: [cutting board]
   - label: Serve
-    text: Stir in the bean sprouts and chicken and return to a boil. Divide among deep bowls right away and add the cilantro and lime. Pass the jalapeño at the table.
-    activeSeconds: 150
+    text: Stir in the bean sprouts, return to a boil and taste for salt. Divide among deep bowls right away and add the cilantro and lime. Pass the jalapeño at the table.
+    activeSeconds: 100
     equipment: [large pot]
     uses: [bean sprouts, jalapeño]

@@ -60,52 +60,51 @@ quickest:
     uses: [kidney beans]
     dependsOn: [Steam]
   - label: Serve
-    text: Squeeze in the lime, ladle into bowls and scatter with the peanuts.
+    text: Squeeze in the lime and taste for salt. Ladle into bowls and scatter with the peanuts.
     activeSeconds: 60
     uses: [roasted peanuts]
     dependsOn: [Simmer]
 dishSaver:
-  - label: Cube
-    text: Scrub the sweet potatoes and cut them into 1-inch chunks.
-    activeSeconds: 240
-    equipment: [cutting board]
-    uses: [sweet potatoes]
-  - label: Brown
-    text: Heat the oil in a large pot on medium-high. Add the sweet potatoes and salt and leave them to brown underneath.
-    activeSeconds: 70
-    timerSeconds: 200
-    equipment: [large pot]
-    batchServings: 12
-    uses: [vegetable oil, salt]
   - label: Chop
     text: Dice the onion and mince the ginger.
     activeSeconds: 190
     equipment: [cutting board]
     uses: [yellow onion, ginger]
   - label: Onion
-    text: Stir in the onion and cook until it turns gold.
-    activeSeconds: 20
-    timerSeconds: 220
+    text: Heat the oil in a large pot on medium. Cook the onion and ginger with the salt until golden.
+    activeSeconds: 60
+    timerSeconds: 300
     equipment: [large pot]
+    uses: [vegetable oil, salt]
+  - label: Cube
+    text: Scrub the sweet potatoes and cut them into 3/4-inch cubes.
+    activeSeconds: 300
+    equipment: [cutting board]
+    uses: [sweet potatoes]
+  - label: Gravy
+    text: Fry the tomato paste and cayenne in the pot until rusty. Stir in the peanut butter, then the broth a little at a time.
+    activeSeconds: 160
+    equipment: [large pot]
+    uses: [tomato paste, cayenne, peanut butter, vegetable broth]
+  - label: Boil
+    text: Add the sweet potatoes, cover and bring to a boil on medium-high, stirring twice.
+    activeSeconds: 30
+    timerSeconds: 300
+    equipment: [large pot]
+    uses: [sweet potatoes]
   - label: Collards
-    text: Strip the collards from their stems, roll them up and cut into thin ribbons. Halve the lime.
+    text: Strip the collards from their stems, roll them up and cut into very thin ribbons. Halve the lime.
     activeSeconds: 190
     equipment: [cutting board]
     uses: [collard greens, lime]
-  - label: Braise
-    text: Fry the ginger, tomato paste and cayenne in the pot. Add the broth and collards, cover and simmer until the sweet potatoes are tender.
-    activeSeconds: 120
-    timerSeconds: 840
+  - label: Simmer
+    text: Add the collards and beans. Simmer on medium, stirring now and then, until the sweet potatoes and greens are tender.
+    activeSeconds: 60
+    timerSeconds: 630
     equipment: [large pot]
-    uses: [tomato paste, cayenne, vegetable broth]
-  - label: Thicken
-    text: Melt in the peanut butter by the spoonful and add the beans. Simmer uncovered on low until oil beads on top.
-    activeSeconds: 100
-    timerSeconds: 360
-    equipment: [large pot]
-    uses: [peanut butter, kidney beans]
+    uses: [collard greens, kidney beans]
   - label: Serve
-    text: Squeeze in the lime, ladle into bowls and scatter with the peanuts.
+    text: Squeeze in the lime and taste for salt. Ladle into bowls and scatter with the peanuts.
     activeSeconds: 60
     uses: [roasted peanuts]
-    dependsOn: [Thicken]
+    dependsOn: [Simmer]

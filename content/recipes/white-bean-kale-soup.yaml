@@ -40,7 +40,7 @@ quickest:
     equipment: [large skillet]
     uses: [olive oil, garlic, fennel seeds, sun-dried tomatoes]
   - label: Finish
-    text: Discard the rosemary. Stir the vinegar and most of the garlic mixture into the soup, and spoon the rest over each bowl. Pass the pepper flakes at the table.
+    text: Discard the rosemary. Stir the vinegar and most of the garlic mixture into the soup, and spoon the rest over each bowl. Taste for salt. Pass the pepper flakes at the table.
     activeSeconds: 90
     equipment: [large pot]
     uses: [red wine vinegar, red pepper flakes]
@@ -68,7 +68,7 @@ dishSaver:
     equipment: [large pot]
     uses: [lacinato kale]
   - label: Serve
-    text: Take out the rosemary, sharpen the soup with the vinegar and serve with 1 tbsp oil on top. Pass the pepper flakes at the table.
+    text: Take out the rosemary, sharpen the soup with the vinegar and serve with 1 tbsp oil on top. Taste for salt. Pass the pepper flakes at the table.
     activeSeconds: 60
     equipment: [large pot]
     uses: [red wine vinegar, 1 tbsp olive oil, red pepper flakes]

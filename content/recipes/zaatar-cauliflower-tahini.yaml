@@ -44,7 +44,7 @@ quickest:
     uses: [2 tbsp olive oil, 1/4 tsp salt]
     dependsOn: [Heat oven, Head start]
   - label: Tahini
-    text: Grate the garlic into the empty bowl. Whisk with the lemon juice, tahini, 1/4 tsp salt and 1/3 cup water until pale and pourable.
+    text: Grate the garlic into the empty bowl. Whisk with the lemon juice, tahini, 1/4 tsp salt and 1/3 cup water until pale and pourable. It should taste sharp.
     activeSeconds: 200
     equipment: [large bowl]
     uses: [garlic, tahini, 1/4 tsp salt]
@@ -53,6 +53,7 @@ quickest:
     activeSeconds: 100
     equipment: [sheet pan, second sheet pan]
     uses: [za'atar, pomegranate seeds, mint]
+dishSaverNote: One pan holds everything, so the chickpeas are less crisp.
 dishSaver:
   - label: Heat oven
     text: Heat the oven to 475°F with a rack at the bottom.
@@ -71,18 +72,12 @@ dishSaver:
     equipment: [sheet pan]
     dependsOn: [Heat oven]
   - label: Tahini
-    text: Grate the garlic into a small bowl. Stir in the juice of the lemons, the tahini, 1/4 tsp salt and 1/2 cup water.
+    text: Grate the garlic into a small bowl. Stir in the juice of the lemons, the tahini, 1/4 tsp salt and 1/3 cup water until pale and pourable. It should taste sharp.
     activeSeconds: 210
     equipment: [small bowl]
     uses: [garlic, lemons, tahini, 1/4 tsp salt]
-  - label: Glaze
-    text: Toss with the za'atar, pour half the tahini over and roast until it sets into a toasty coat.
-    activeSeconds: 60
-    timerSeconds: 210
-    equipment: [sheet pan]
-    uses: [za'atar]
   - label: Finish
-    text: Drizzle with the remaining tahini and scatter with pomegranate and torn mint.
-    activeSeconds: 60
-    uses: [pomegranate seeds, mint]
-    dependsOn: [Glaze]
+    text: Toss the vegetables with the za'atar. Drizzle with tahini and scatter with pomegranate and torn mint.
+    activeSeconds: 75
+    equipment: [sheet pan]
+    uses: [za'atar, pomegranate seeds, mint]

@@ -28,7 +28,7 @@ test('acceptance 6: Dish Saver changes the steps, equipment and total time', asy
 
   await page.getByRole('radio', { name: 'Dish Saver' }).click();
 
-  await expect(selectedStrategy).toHaveText('Dish Saver31 min1 pan');
+  await expect(selectedStrategy).toHaveText('Dish Saver28 min1 pan');
   await expect(steps).toContainText('Smash and peel the garlic');
   await expect(steps).not.toContainText('Finely chop the garlic');
 });

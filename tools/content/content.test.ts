@@ -42,7 +42,7 @@ it('formats a recipe at other servings and units', () => {
     ingredientTexts: expect.arrayContaining(['340 g boneless skinless chicken thighs']),
     stepTexts: expect.arrayContaining([
       expect.stringContaining('2 cm'),
-      expect.stringContaining('250°C'),
+      expect.stringContaining('74°C'),
     ]),
   });
 });

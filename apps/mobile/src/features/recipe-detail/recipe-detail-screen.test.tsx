@@ -40,7 +40,7 @@ describe('servings and strategy', () => {
 
     await pressControl('radio', /Dish Saver/);
 
-    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/31 min1 pan$/);
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/28 min1 pan$/);
     expect(screen.getByText(/^Smash and peel the garlic/)).toBeOnTheScreen();
     expect(screen.queryByText(/^Finely chop the garlic/)).not.toBeOnTheScreen();
   });
