@@ -8,6 +8,8 @@ export const FROZEN_FOODS: ProductGroup[] = [
       'frozen peas, frozen corn, frozen berries': { bag: 454, package: 454, cup: 140 },
       'frozen mixed vegetables, frozen peas and carrots': { bag: 454, package: 454, cup: 140 },
       'edamame, frozen lima beans, frozen spinach': { bag: 341, package: 341, cup: 160 },
+      'frozen broccoli': { bag: 454, package: 454, cup: 90 },
+      'frozen cherries': { bag: 454, package: 454, cup: 155 },
       'french fries, sweet potato fries, hash browns, tater tots': { bag: 794, cup: 120 },
     },
   },

@@ -12,6 +12,7 @@ export const MEATS: ProductGroup[] = [
       'chicken drumsticks': { count: 120 },
       'chicken tenders': { count: 55 },
       'chicken wings': { count: 90 },
+      'duck breasts': { count: 227 },
       'ground beef, ground pork, ground lamb, ground chicken, ground turkey': { cup: 227 },
       'sausages, italian sausage, hot italian sausage, bratwurst': { count: 110, link: 110 },
       'mexican chorizo, chorizo, chicken sausages, turkey sausages': { count: 85, link: 85 },
