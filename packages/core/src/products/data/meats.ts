@@ -25,7 +25,7 @@ export const MEATS: ProductGroup[] = [
       'rotisserie chicken': { count: 570, cup: 140 },
       'beef, stew beef, shaved beef, chuck roast, short ribs, flank steak, skirt steak': {},
       'steak, sirloin steak, strip steak, ribeye steak, flat iron steak': { count: 340 },
-      'beef tenderloin, cube steak': { count: 170 },
+      'beef tenderloin, cube steak, round steak': { count: 170 },
       'pork, pork loin, pork shoulder, pork belly, pork ribs, lamb': {},
       'pork chops': { count: 170 },
       'bone-in pork chops': { count: 227 },
