@@ -1,6 +1,7 @@
 import { LIMITS } from '../api/limits.ts';
 import { findFood } from '../foods/find-food.ts';
 import { getFoodKey } from '../foods/get-food-key.ts';
+import { isFryingOil } from '../ingredients/frying-oil.ts';
 import type { Ingredient, ParsedIngredient } from '../ingredients/ingredient.ts';
 import { getProduct } from '../products/get-product.ts';
 import type { Amount } from '../quantities/amount.ts';
@@ -23,7 +24,7 @@ const INDEFINITE_UNITS = new Set<string | null>([
 export interface RecipeNeed {
   food: ListedFood;
   ingredient: Ingredient;
-  /** In the stock unit. Null for an ingredient such as "parsley, to serve". */
+  /** In the stock unit. Null if the servings set no amount, as for frying oil or "parsley, to serve". */
   amountPerServing: Amount | null;
 }
 
@@ -53,7 +54,7 @@ export function getPurchaseAmount({
 function buildRecipeNeed(ingredient: Ingredient, servings: number): RecipeNeed {
   const food = getListedFood(ingredient);
   const amount = getPurchaseAmount(ingredient);
-  if (!amount || INDEFINITE_UNITS.has(amount.unit))
+  if (!amount || INDEFINITE_UNITS.has(amount.unit) || isFryingOil(ingredient))
     return { food, ingredient, amountPerServing: null };
   const { quantity, unit } = toStockAmount(
     amount,

@@ -9,6 +9,7 @@ import type { DisplayOptions } from '../quantities/scale.ts';
 import { isPackageUnit } from '../quantities/unit-names.ts';
 import { getUnitSystem } from '../quantities/units.ts';
 import { formatStepText } from './format-step-text.ts';
+import { isFryingOil } from './frying-oil.ts';
 import { getFoodMeasure } from './get-food-measure.ts';
 import type { ParsedIngredient } from './ingredient.ts';
 import { scaleIngredient } from './scale-ingredient.ts';
@@ -84,8 +85,9 @@ export function formatIngredient(
   ingredient: ParsedIngredient,
   options: DisplayOptions,
 ): FormattedIngredient {
+  const scaleFactor = isFryingOil(ingredient) ? 1 : options.scaleFactor;
   return {
-    amountText: formatAmountText(ingredient, options),
+    amountText: formatAmountText(ingredient, { ...options, scaleFactor }),
     name: formatName(ingredient, options),
     note: ingredient.note && formatStepText(ingredient.note, options),
   };

@@ -1,14 +1,18 @@
 import { findMeasurements, type Measurement } from '../quantities/find-measurements.ts';
 import type { FoodMeasure } from '../quantities/food-measure.ts';
 import type { DisplayOptions } from '../quantities/scale.ts';
+import { OIL_PATTERN } from './frying-oil.ts';
 import { getFoodMeasure } from './get-food-measure.ts';
 import { findIngredientMentions } from './ingredient-mentions.ts';
+import type { ParsedIngredient } from './ingredient.ts';
 
 interface StepTextOptions extends DisplayOptions {
   /** The foods that the text may measure, so that it shows them as the ingredient list does. */
   ingredientNames?: string[];
   /** Replaces `scaleFactor` for the result of `findMeasuredWater`. */
   waterScaleFactor?: number;
+  /** The ingredient that satisfies `isFryingOil`. Its amount in the text does not scale. */
+  fryingOil?: ParsedIngredient;
 }
 
 const LIQUID: FoodMeasure = { consistency: 'liquid', isRatioSensitive: true };
@@ -47,9 +51,30 @@ function isWater(text: string, measurement: Measurement): boolean {
   return WATER_SUFFIX_PATTERN.test(text.slice(getEndIndex(measurement)));
 }
 
+function getFoodSuffix(text: string, measurement: Measurement): string {
+  return FOOD_SUFFIX_PATTERN.exec(text.slice(getEndIndex(measurement)))?.[0] ?? '';
+}
+
+/** Returns the scale factor for a `group` of equivalent measurements in `text`. */
+function getGroupScaleFactor(
+  text: string,
+  group: Measurement[],
+  { scaleFactor, waterScaleFactor, fryingOil }: StepTextOptions,
+): number {
+  if (waterScaleFactor && group[0]?.index === findMeasuredWater(text)?.index)
+    return waterScaleFactor;
+  const measuresFryingOil =
+    fryingOil !== undefined &&
+    group.some(
+      ({ amount }) => amount?.quantity === fryingOil.quantity && amount.unit === fryingOil.unit,
+    ) &&
+    group.some((measurement) => OIL_PATTERN.test(getFoodSuffix(text, measurement)));
+  return measuresFryingOil ? 1 : scaleFactor;
+}
+
 function findMeasuredFood(text: string, measurement: Measurement, names: string[]): FoodMeasure {
   if (isWater(text, measurement)) return LIQUID;
-  const [suffix = ''] = FOOD_SUFFIX_PATTERN.exec(text.slice(getEndIndex(measurement))) ?? [];
+  const suffix = getFoodSuffix(text, measurement);
   if (suffix.includes(' juice')) return LIQUID;
   const [mention] = findIngredientMentions(suffix, names);
   return mention ? getFoodMeasure(mention.name) : {};
@@ -61,14 +86,12 @@ function findMeasuredFood(text: string, measurement: Measurement, names: string[
  * A measurement that the author also gives in `unitSystem` is not converted.
  */
 export function formatStepText(text: string, options: StepTextOptions): string {
-  const { unitSystem, ingredientNames = [], waterScaleFactor } = options;
-  const waterIndex = waterScaleFactor && findMeasuredWater(text)?.index;
+  const { unitSystem, ingredientNames = [] } = options;
   let formatted = '';
   let endIndex = 0;
   for (const group of groupEquivalents(text)) {
     const needsConversion = group.every(({ system }) => system !== null && system !== unitSystem);
-    const scaleFactor =
-      waterScaleFactor && group[0]?.index === waterIndex ? waterScaleFactor : options.scaleFactor;
+    const scaleFactor = getGroupScaleFactor(text, group, options);
     for (const measurement of group) {
       const system = needsConversion ? unitSystem : (measurement.system ?? unitSystem);
       const isFood = measurement.amount && group.length === 1;

@@ -1,5 +1,6 @@
 import { type FormattedIngredient, formatIngredient } from '../ingredients/format-ingredient.ts';
 import { formatStepText } from '../ingredients/format-step-text.ts';
+import { isFryingOil } from '../ingredients/frying-oil.ts';
 import type { UnitSystem } from '../quantities/amount.ts';
 import { formatAmount } from '../quantities/format-amount.ts';
 import { formatList } from '../text/format-text.ts';
@@ -16,7 +17,8 @@ export function formatInstructions(recipe: Recipe, step: CookStep, unitSystem: U
   const ingredientNames = [...getStepIngredients(recipe, step), ...recipe.ingredients].map(
     ({ name }) => name,
   );
-  const options = { scaleFactor, waterScaleFactor, unitSystem, ingredientNames };
+  const fryingOil = recipe.ingredients.find(isFryingOil);
+  const options = { scaleFactor, waterScaleFactor, unitSystem, ingredientNames, fryingOil };
   const text = formatStepText(step.text, options);
   if (!extraWaterMl) return text;
   const waterText = formatAmount({ quantity: extraWaterMl, unit: 'ml' }, unitSystem);

@@ -6,6 +6,7 @@ const HAND_TOOLS = Object.entries({
   grater: 'grate grating grater microplane zest (?<=,-)grated',
   scissors: 'snip snipping snipped scissors shears',
   peeler: 'peeler peel-the-(?:carrots?|daikon|(?:sweet-)?potato(?:es)?)',
+  'garlic press': 'garlic-press through-a-press',
   whisk: 'whisk whisking',
   tongs: 'tongs',
   masher: 'masher',
