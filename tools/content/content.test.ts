@@ -30,6 +30,12 @@ it('is at least 80% gluten-free with substitutions', () => {
   expect(glutenFreeRecipes.length / recipes.length).toBeGreaterThanOrEqual(0.8);
 });
 
+it('has at most 12 Dish Savers of over 30 minutes', () => {
+  const slowRecipes = recipes.filter(({ strategies }) => strategies.dishSaver.totalMinutes! > 30);
+
+  expect(slowRecipes.length).toBeLessThanOrEqual(12);
+});
+
 it('formats a recipe at other servings and units', () => {
   const recipe = recipes.find(({ id }) => id === 'kung-pao-chicken')!;
 

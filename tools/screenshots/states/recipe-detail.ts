@@ -1,5 +1,6 @@
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import type { DevSessionRequest } from '../../../dev/dev-api.ts';
+import { startCooking } from '../../../test/acceptance/harness/cook-mode.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { buildCreateRecipe } from '../../../test/support/imported-recipes.ts';
 import { captureState } from '../capture-state.ts';
@@ -59,6 +60,20 @@ captureState('recipe--quickest', ({ device }) => openRecipe(device, 'burst-tomat
 captureState('recipe--dish-saver', async ({ device }) => {
   await openRecipe(device, 'burst-tomato-spaghetti?strategy=dishSaver');
   await scrollToHeading(device, 'Timeline', 250);
+});
+
+captureState('recipe--dish-saver-note', ({ device }) =>
+  openRecipe(device, 'weeknight-chicken-pho?strategy=dishSaver'),
+);
+
+captureState('recipe--rice-alternatives', async ({ device }) => {
+  await openRecipe(device, 'gyudon');
+  await scrollToHeading(device, 'Timeline', 560);
+});
+
+captureState('recipe--hand-tools', async ({ device }) => {
+  await device.signIn();
+  await startCooking(device, 'mapo-tofu?strategy=dishSaver');
 });
 
 captureState('recipe--crowded-timeline', async ({ device }) => {

@@ -4,6 +4,16 @@ import { renderApp } from '../../test/render-app.tsx';
 
 const RECIPE_PATH = '/recipe/sticky-tofu-and-broccoli';
 
+test('choosing Dish Saver shows how its result differs', async () => {
+  await renderApp({ path: '/recipe/crispy-black-bean-tacos' });
+  await screen.findByRole('radio', { name: /Dish Saver/ });
+  expect(screen.queryByText(/baked instead of fried/)).not.toBeOnTheScreen();
+
+  await pressControl('radio', /Dish Saver/);
+
+  expect(screen.getByText(/baked instead of fried/)).toBeOnTheScreen();
+});
+
 test('the alternatives to rice pouches are for the chosen servings', async () => {
   await renderApp({ path: RECIPE_PATH, session: { profile: { defaultServings: 6, units: 'us' } } });
 
