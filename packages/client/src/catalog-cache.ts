@@ -4,6 +4,7 @@ import {
   MAX_SELECTION_SIZE,
   type VersionedRecipes,
 } from '@weeknight/core/catalog/catalog-endpoints.ts';
+import { hasSameElements } from '@weeknight/core/rows/has-same-elements.ts';
 import { LARGE_TRANSFER_TIMEOUT_MS } from './api/api-client.ts';
 import { RetryingTask } from './api/retrying-task.ts';
 import {
@@ -23,13 +24,9 @@ function restrictEntry(entry: CatalogEntry): CatalogEntry {
   return recipe === entry.recipe ? entry : { recipe, version: null };
 }
 
-function areEntriesEqual(left: CatalogEntry[], right: CatalogEntry[]): boolean {
-  return left.length === right.length && left.every((entry, index) => entry === right[index]);
-}
-
 function restrictCatalog(catalog: Catalog): Catalog {
   const entries = catalog.entries.map(restrictEntry);
-  return areEntriesEqual(entries, catalog.entries) ? catalog : { etag: null, entries };
+  return hasSameElements(entries, catalog.entries) ? catalog : { etag: null, entries };
 }
 
 /** The cached library and signature recipes. */
@@ -64,7 +61,7 @@ export class CatalogCache {
     const previousEntries = this.catalog?.entries;
     this.catalog = this.hasPaidAccess ? catalog : restrictCatalog(catalog);
     writeCatalog(this.context.storage, this.catalog, previousEntries);
-    if (!previousEntries || !areEntriesEqual(previousEntries, this.catalog.entries))
+    if (!previousEntries || !hasSameElements(previousEntries, this.catalog.entries))
       this.publishCatalog(this.catalog);
   }
 

@@ -44,7 +44,22 @@ test('its author deletes an import for everyone', async () => {
 test('the household can delete its copy after the author has left with theirs', async () => {
   const { author, otherMember, deletion } = await createSharedImport();
   await author.client.households.leaveHousehold();
-  await otherMember.commitMutations({ ...deletion, hasOwnerLeft: true });
+  await otherMember.commitMutations(deletion);
   await author.client.synchronize();
   expect([listImportTitles(otherMember), listImportTitles(author)]).toEqual([[], ['Pea toast']]);
+});
+
+test('a device that missed the author’s return cannot delete their import', async () => {
+  const { author, otherMember, deletion } = await createSharedImport();
+  const { inviteCode } = author.state.account!.household!;
+  await author.client.households.leaveHousehold();
+  await otherMember.client.synchronize();
+  otherMember.disconnect();
+  await author.client.households.joinHousehold(inviteCode, false);
+  otherMember.client.applyMutations([deletion]);
+
+  await otherMember.reconnect();
+  await author.client.synchronize();
+
+  expect(listImportTitles(author)).toEqual(['Pea toast']);
 });

@@ -43,6 +43,7 @@ export async function applyBatch(
     const maxEditTime = Math.max(context.clock.getTime(), getLatestTargetEditTime(rows, mutations));
     const changes = applyMutationGroup(rows, mutations, {
       ...author,
+      memberIds: state.memberIds,
       editedAt: Math.min(editedAt, maxEditTime),
     });
     if (changes.importedRecipes?.some((row) => !rows.importedRecipes.has(row.id))) {

@@ -1,4 +1,5 @@
 import type { ErrorReporter } from '@weeknight/core/api/error-reporter.ts';
+import { hasSameElements } from '@weeknight/core/rows/has-same-elements.ts';
 import { MutationRejectedError } from '@weeknight/core/rows/rejection.ts';
 import type { EditAuthor, SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import { applyMutationGroup } from '@weeknight/core/sync/apply-mutation.ts';
@@ -11,12 +12,10 @@ import {
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
 
-function hasSameItems<Item>(left: readonly Item[], right: readonly Item[]): boolean {
-  return left.length === right.length && left.every((item, index) => item === right[index]);
-}
-
 /** One scope's confirmed rows with its queued groups applied. */
 export class OptimisticView {
+  /** The users who share the scope, as far as the device knows. */
+  memberIds: readonly string[];
   private readonly author: EditAuthor;
   private readonly reportError: ErrorReporter;
   private confirmedRows = EMPTY_SCOPE_ROWS;
@@ -32,6 +31,7 @@ export class OptimisticView {
 
   constructor(author: EditAuthor, reportError: ErrorReporter) {
     this.author = author;
+    this.memberIds = [author.userId];
     this.reportError = reportError;
   }
 
@@ -61,7 +61,7 @@ export class OptimisticView {
 
   /** Replays `groups` on `confirmedRows`, unless the view already shows exactly that. */
   rebaseGroups(confirmedRows: ScopeRows, groups: MutationGroup[]): void {
-    if (confirmedRows === this.confirmedRows && hasSameItems(groups, this.groups)) return;
+    if (confirmedRows === this.confirmedRows && hasSameElements(groups, this.groups)) return;
     this.confirmedRows = confirmedRows;
     this.groups = groups;
     this.builder = new ScopeRowsBuilder(confirmedRows);
@@ -77,12 +77,13 @@ export class OptimisticView {
 
   private applyGroup(builder: ScopeRowsBuilder, group: MutationGroup): void {
     const { mutations, editedAt } = group;
+    const context = { ...this.author, memberIds: this.memberIds, editedAt };
     const targetRows = listTargetRows(builder.rows, mutations);
     const lastResult = this.lastResults.get(group);
     const changes =
-      lastResult && hasSameItems(lastResult.targetRows, targetRows)
+      lastResult && hasSameElements(lastResult.targetRows, targetRows)
         ? lastResult.changes
-        : applyMutationGroup(builder.rows, mutations, { ...this.author, editedAt });
+        : applyMutationGroup(builder.rows, mutations, context);
     this.lastResults.set(group, { targetRows, changes });
     builder.applyChanges(changes);
   }

@@ -68,8 +68,10 @@ export class SyncClient {
       this.context.emitNotice(buildHouseholdEndedNotice(name, hasQueuedGroups));
     }
     if (household) {
-      const { id, name } = household;
-      this.household = { id, name, scope: this.household?.scope ?? this.openScope(id) };
+      const { id, name, members } = household;
+      const scope = this.household?.scope ?? this.openScope(id);
+      scope.view.memberIds = members.map((member) => member.id);
+      this.household = { id, name, scope };
     }
     this.publishState();
   }

@@ -1,5 +1,6 @@
 import { lruMemoize } from 'reselect';
 import { listPlanGroups } from '../plan/plan-groups.ts';
+import { hasSameElements } from '../rows/has-same-elements.ts';
 import { listActiveRows } from '../rows/table.ts';
 import { compareText } from '../text/compare-text.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
@@ -92,10 +93,6 @@ function indexDemand(
     consumedNeedsByFoodKey: groupByFoodKey(consumedNeeds),
     resultsByFoodKey: new Map(),
   };
-}
-
-function hasSameElements(left: unknown[], right: unknown[]): boolean {
-  return left.length === right.length && left.every((element, index) => element === right[index]);
 }
 
 function hasSameRows(left: FoodState, right: FoodState): boolean {

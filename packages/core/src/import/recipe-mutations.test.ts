@@ -26,7 +26,13 @@ function buildUpdate(changes: Partial<RecipeContent>): Mutation {
 /** Validates and applies `mutations` as the server does, and returns the recipe's row. */
 function applyMutations(mutations: Mutation[], editTimes = [1, 2, 3]) {
   const rows = mutations.reduce((currentRows, mutation, index) => {
-    const context = { userId: `user-${index}`, deviceId: 'device', editedAt: editTimes[index]! };
+    const userId = `user-${index}`;
+    const context = {
+      userId,
+      deviceId: 'device',
+      editedAt: editTimes[index]!,
+      memberIds: [userId],
+    };
     const changes = applyMutation(currentRows, parseMutation(mutation)!, context);
     return applyRowChanges(currentRows, changes);
   }, EMPTY_SCOPE_ROWS);
@@ -102,12 +108,7 @@ test('an edit does not create a purged recipe', () => {
 });
 
 test('an edit does not restore a deleted recipe', () => {
-  const deletion: Mutation = {
-    type: 'setRecipeDeleted',
-    id: CREATION.id,
-    deleted: true,
-    hasOwnerLeft: true,
-  };
+  const deletion: Mutation = { type: 'setRecipeDeleted', id: CREATION.id, deleted: true };
   expect(applyMutations([CREATION, deletion, buildUpdate({ title: 'Stew' })])?.deleted).toBe(true);
 });
 

@@ -32,14 +32,11 @@ export const RECIPE_MUTATIONS = {
   /** Another user's recipe becomes `isOwnerOnly` instead, unless its owner has left with a copy. */
   setRecipeDeleted: defineMutation({
     tableName: 'importedRecipes',
-    schema: object({ id: keySchema, deleted: boolean().required(), hasOwnerLeft: boolean() }),
+    schema: object({ id: keySchema, deleted: boolean().required() }),
     listTargetIds: ({ id }) => [id],
-    apply(
-      recipes: Table<ImportedRecipe>,
-      { id, deleted, hasOwnerLeft },
-      context,
-    ): ImportedRecipe[] {
+    apply(recipes: Table<ImportedRecipe>, { id, deleted }, context): ImportedRecipe[] {
       const ownerId = recipes.get(id)?.ownerId ?? context.userId;
+      const hasOwnerLeft = context.memberIds?.includes(ownerId) === false;
       const canDelete = ownerId === context.userId || hasOwnerLeft;
       const changes =
         deleted && !canDelete ? { isOwnerOnly: true } : { deleted, isOwnerOnly: false };

@@ -18,6 +18,8 @@ export interface EditAuthor {
 /** Who made a mutation, and when. */
 export interface EditContext extends EditAuthor {
   editedAt: number;
+  /** The users who share the scope. If it is omitted, no user counts as having left. */
+  memberIds?: readonly string[];
 }
 
 export function createRow<Fields extends { id: string }>(

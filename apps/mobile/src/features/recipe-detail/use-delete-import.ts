@@ -63,10 +63,7 @@ export function useDeleteImport({ id, title }: Pick<Recipe, 'id' | 'title'>): ()
     }
 
     navigateBack();
-    client.applyMutations([
-      { type: 'setRecipeDeleted', id, deleted: true, hasOwnerLeft: !owner },
-      ...planMutations,
-    ]);
+    client.applyMutations([{ type: 'setRecipeDeleted', id, deleted: true }, ...planMutations]);
     showToast({ message: `Deleted “${title}”`, action: { label: 'Undo', onPress: undoDeletion } });
   };
 }
