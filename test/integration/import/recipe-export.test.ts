@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import { importFile, listRecipes } from '../../support/archive-imports.ts';
 import { buildCreateRecipe, buildRecipeContent } from '../../support/imported-recipes.ts';
 import {
+  createMemberDevice,
   createOwnerDevice,
   createSignedInDevice,
   type TestDevice,
@@ -117,6 +118,20 @@ test('a deleted recipe is not exported', async () => {
   const author = await createAuthor();
   await author.commitMutations({ type: 'setRecipeDeleted', id: RECIPE_ID, deleted: true });
   expect(listRecipes(await readExportBack(author))).toEqual([]);
+});
+
+test('another member’s recipe that the user removed is not exported', async () => {
+  const member = await createMemberDevice(server, await createAuthor());
+  await member.commitMutations({ type: 'setRecipeDeleted', id: RECIPE_ID, deleted: true });
+  expect(listRecipes(await readExportBack(member))).toEqual([]);
+});
+
+test('another member’s recipe that the user removed does not count as a duplicate', async () => {
+  const author = await createAuthor();
+  const member = await createMemberDevice(server, author);
+  await member.commitMutations({ type: 'setRecipeDeleted', id: RECIPE_ID, deleted: true });
+  const ownerIds = listRecipes(await readExportBack(author, member)).map(({ ownerId }) => ownerId);
+  expect(ownerIds).toContain(member.state.account?.user.id);
 });
 
 test('250 recipes all read back', async () => {

@@ -1,5 +1,6 @@
 import { DerivedRecipeCache } from '@weeknight/client/recipes/derived-recipe-cache.ts';
 import type { DeviceStorage } from '@weeknight/client/storage/device-storage.ts';
+import { isVisibleToUser } from '@weeknight/core/import/imported-recipe.ts';
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
 import { listPlanGroups } from '@weeknight/core/plan/plan-groups.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
@@ -51,7 +52,11 @@ export function useImportedRecipes(): Recipe[] {
   const table = useClientState((state) => state.sharedRows.importedRecipes);
   const userId = useClientState((state) => state.account?.user.id);
   return useMemo(
-    () => recipes.filter(({ id, ownerId }) => ownerId === userId || !table.get(id)?.isOwnerOnly),
+    () =>
+      recipes.filter(({ id }) => {
+        const row = table.get(id);
+        return row && isVisibleToUser(row, userId);
+      }),
     [recipes, table, userId],
   );
 }

@@ -71,25 +71,20 @@ export async function startArchiveWorker(
   const { database, jobQueue } = context;
   await jobQueue.createQueue(DEAD_LETTER_QUEUE_NAME);
   await jobQueue.createQueue(ARCHIVE_QUEUE_NAME, {
-    notify: true,
     heartbeatSeconds: 30,
     expireInSeconds: 3600,
     retryLimit: 5,
     retryDelay: 5,
     deadLetter: DEAD_LETTER_QUEUE_NAME,
   });
-  await jobQueue.work<JobData>(
-    ARCHIVE_QUEUE_NAME,
-    { notifyPollingIntervalSeconds: 2 },
-    async (jobs) => {
-      for (const job of jobs) {
-        await runJob(context, job).catch((error: unknown) => {
-          if (!job.signal.aborted) logger.error(error, `Archive job ${job.id} threw`);
-          throw error;
-        });
-      }
-    },
-  );
+  await jobQueue.work<JobData>(ARCHIVE_QUEUE_NAME, async (jobs) => {
+    for (const job of jobs) {
+      await runJob(context, job).catch((error: unknown) => {
+        if (!job.signal.aborted) logger.error(error, `Archive job ${job.id} threw`);
+        throw error;
+      });
+    }
+  });
   await jobQueue.work<JobData>(
     DEAD_LETTER_QUEUE_NAME,
     { pollingIntervalSeconds: 30 },

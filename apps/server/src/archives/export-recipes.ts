@@ -1,3 +1,4 @@
+import { isVisibleToUser } from '@weeknight/core/import/imported-recipe.ts';
 import { recipeContentSchema } from '@weeknight/core/import/recipe-content.ts';
 import { findUploadedImageId } from '@weeknight/core/import/recipe-image.ts';
 import { sql } from 'kysely';
@@ -45,11 +46,13 @@ async function buildManifest(
 async function listRecipeReferences(
   database: Database,
   scopeId: string,
+  userId: string,
 ): Promise<RecipeReference[]> {
   const references: RecipeReference[] = [];
   for await (const row of iterateRows(database, scopeId, 'importedRecipes')) {
-    const { id, createdAt, deleted, imagePath } = row;
-    if (!deleted) references.push({ id, createdAt, imageId: findUploadedImageId(imagePath) });
+    const { id, createdAt, imagePath } = row;
+    if (isVisibleToUser(row, userId))
+      references.push({ id, createdAt, imageId: findUploadedImageId(imagePath) });
   }
   const images = await database
     .selectFrom('importImages')
@@ -73,7 +76,7 @@ export async function exportRecipes(context: ServerContext, userId: string): Pro
   const { database } = context;
   const scopeId = await getSharedScopeId(context, userId);
   const manifest = await buildManifest(database, scopeId, userId);
-  const references = await listRecipeReferences(database, scopeId);
+  const references = await listRecipeReferences(database, scopeId, userId);
 
   const zipFile = new ZipFile();
   const zipStream = zipFile.outputStream as Readable;

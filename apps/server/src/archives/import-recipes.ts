@@ -1,5 +1,6 @@
 import { buildTextSchema } from '@weeknight/core/api/field-schemas.ts';
 import type { SkipReason } from '@weeknight/core/archives/archive-import.ts';
+import { isVisibleToUser } from '@weeknight/core/import/imported-recipe.ts';
 import { RECIPE_LIMITS } from '@weeknight/core/import/recipe-content.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
@@ -47,7 +48,7 @@ async function loadRecipeIndex(
   for await (const recipe of iterateRows(context.database, scopeId, 'importedRecipes')) {
     // An interrupted run may have saved a batch without recording it. Saving it again is a no-op.
     const isUnrecorded = recipe.createdAt >= row.createdAt.getTime() && !recordedIds.has(recipe.id);
-    if (recipe.deleted) index.addTombstone(recipe.id);
+    if (!isVisibleToUser(recipe, row.userId)) index.addTombstone(recipe.id);
     else if (!isUnrecorded || recipe.ownerId !== row.userId) index.addRecipe(recipe.id, recipe);
   }
   return index;

@@ -24,7 +24,7 @@ function waitForDelay(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
-function isTransientError(error: unknown): boolean {
+function isRetryableError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return error instanceof NetworkError;
   // After status 401 the import continues once the user has signed in again.
   return error.statusCode >= 500 || error.statusCode === 401 || error.code === 'rate_limited';
@@ -61,7 +61,7 @@ export async function importArchive(api: ApiClient, options: ArchiveImportOption
   let current: ArchiveImport | null = null;
   while (!signal.aborted) {
     current = await advanceImport(api, options, current).catch((error: unknown) => {
-      if (isTransientError(error)) return null;
+      if (isRetryableError(error)) return null;
       throw error;
     });
     if (current && !signal.aborted) onProgress(current);

@@ -10,6 +10,11 @@ export interface ImportedRecipe extends SyncedRow, RecipeContent {
   isOwnerOnly?: boolean;
 }
 
+/** Returns whether `row` is among the recipes that `userId` can browse and export. */
+export function isVisibleToUser(row: ImportedRecipe, userId: string | undefined): boolean {
+  return !row.deleted && (!row.isOwnerOnly || row.ownerId === userId);
+}
+
 const recipesByRow = new WeakMap<ImportedRecipe, Recipe>();
 
 /** Derives the recipe once per `row`. That takes milliseconds, so never call it for a whole table. */
