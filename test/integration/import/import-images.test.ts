@@ -3,8 +3,14 @@ import { buildRecipeImage } from '@weeknight/core/import/recipe-image.ts';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { runImport } from '../../support/import-requests.ts';
+import { buildCreateRecipe } from '../../support/imported-recipes.ts';
 import { startLoopbackWeb } from '../../support/loopback-web.ts';
-import { createSignedInDevice } from '../../support/test-device.ts';
+import {
+  createMemberDevice,
+  createOwnerDevice,
+  createSignedInDevice,
+  type TestDevice,
+} from '../../support/test-device.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const PAGE_URL = 'https://example.com/peas';
@@ -22,8 +28,8 @@ const web = await startLoopbackWeb({
 });
 const server = await startTestServer({ pageFetcher: web.pageFetcher });
 
-async function uploadImage(image: Buffer) {
-  const { client } = await createSignedInDevice(server);
+async function uploadImage(image: Buffer, device?: TestDevice) {
+  const { client } = device ?? (await createOwnerDevice(server, { isSubscribed: true }));
   const body = { content: new Uint8Array(image) };
   const { imagePath } = await client.api.requestJson(IMPORT_ENDPOINTS.uploadImage, { body });
   return buildRecipeImage({ imagePath, title: '' });
@@ -42,7 +48,7 @@ test('eight concurrent imports with a 36-megapixel JPEG succeed within 150 MB of
   expect(Math.max(...residentSizes) - residentSizes[0]!).toBeLessThan(150_000_000);
 });
 
-test("a free user's photo is served at 1080 pixels, with a thumbnail of 540", async () => {
+test('a photo is served at 1080 pixels, with a thumbnail of 540', async () => {
   const { smallPath, largePath } = await uploadImage(await createImage(1440).jpeg().toBuffer());
   expect((await fetchMetadata(largePath)).width).toBe(1080);
   expect((await fetchMetadata(smallPath)).width).toBe(540);
@@ -60,4 +66,20 @@ test('a file that is not an image is rejected with its cause', async () => {
   await expect(uploadImage(Buffer.from('%PDF-1.7'))).rejects.toThrow(
     'We couldn’t read that photo.',
   );
+});
+
+test('a free user with a saved recipe can upload a photo', async () => {
+  const subscriber = await createOwnerDevice(server, { isSubscribed: true });
+  const device = await createMemberDevice(server, subscriber);
+  await device.commitMutations(buildCreateRecipe());
+  await device.client.households.leaveHousehold();
+  const { largePath } = await uploadImage(await createImage(100).jpeg().toBuffer(), device);
+  expect((await fetchMetadata(largePath)).width).toBe(100);
+});
+
+test('a free user without a saved recipe cannot upload a photo', async () => {
+  const image = await createImage(100).jpeg().toBuffer();
+  await expect(uploadImage(image, await createSignedInDevice(server))).rejects.toMatchObject({
+    code: 'entitlement_required',
+  });
 });

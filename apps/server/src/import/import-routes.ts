@@ -3,10 +3,10 @@ import { IMPORT_ENDPOINTS } from '@weeknight/core/import/import-endpoints.ts';
 import type { ImportJob } from '@weeknight/core/import/import-job.ts';
 import { HOUR_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
-import { type AttemptLimit, recordAttempt } from '../auth/attempt-limit.ts';
+import type { AttemptLimit } from '../auth/attempt-limit.ts';
 import type { ServerContext } from '../dependencies.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
-import { requireImportAccess } from './import-access.ts';
+import { requireImageUploadAccess, requireImportAccess } from './import-access.ts';
 import { storeImportImage } from './import-images.ts';
 import { createImportJob, findImportJob } from './import-job-repository.ts';
 import { importRecipe } from './import-recipe.ts';
@@ -56,9 +56,8 @@ export function registerImportRoutes(server: FastifyInstance, context: ServerCon
     return importRecipe(context, { url, uploadedPage, logger: log });
   });
 
-  // Needs no paid access, like every edit of a saved recipe.
   registerEndpoint(server, IMPORT_ENDPOINTS.uploadImage, async ({ body, userId }) => {
-    await recordAttempt(context, IMAGE_UPLOADS_PER_USER, userId);
+    await requireImageUploadAccess(context, userId, IMAGE_UPLOADS_PER_USER);
     const imagePath = await storeImportImage(context, body.content);
     if (!imagePath) throw new ApiError(400, 'invalid_image', 'We couldn’t read that photo.');
     return { imagePath };
