@@ -1,10 +1,15 @@
-import { array, object, string } from 'yup';
-import { keySchema } from '../api/field-schemas.ts';
-import { FOOD_COMPONENTS } from '../foods/food.ts';
+import { array, object, type StringSchema } from 'yup';
+import { keySchema, nameSchema } from '../api/field-schemas.ts';
+import type { FoodComponent } from '../foods/food.ts';
 import { defineMutation } from '../rows/define-mutation.ts';
 import { createRow, updateRow, updateRowById } from '../rows/synced-row.ts';
 import type { Table } from '../rows/table.ts';
 import type { FoodDeclaration } from './food-declaration.ts';
+
+const MAX_COMPONENT_COUNT = 100;
+
+/** Accepts any name, because an edit repeats the components that it received from a newer server. */
+const componentSchema = nameSchema as StringSchema<FoodComponent>;
 
 export const FOOD_DECLARATION_MUTATIONS = {
   /** `id` is derived from `name`, so two members who declare one food write one row. */
@@ -13,9 +18,7 @@ export const FOOD_DECLARATION_MUTATIONS = {
     schema: object({
       id: keySchema,
       name: keySchema,
-      components: array(string().oneOf(FOOD_COMPONENTS).required())
-        .max(FOOD_COMPONENTS.length)
-        .required(),
+      components: array(componentSchema).max(MAX_COMPONENT_COUNT).required(),
     }),
     listTargetIds: ({ id }) => [id],
     apply(declarations: Table<FoodDeclaration>, { id, name, components }, context) {

@@ -52,3 +52,8 @@ test('an aisle order may repeat an aisle from a newer server', () => {
   const mutation = { type: 'setAisleOrder', aisleOrder: ['Farm Stand', 'Produce'] };
   expect(parseMutation(mutation)).toEqual(mutation);
 });
+
+test('a food declaration may repeat a component from a newer server', () => {
+  const mutation = { type: 'declareFood', id: 'rub', name: 'rub', components: ['lupin', 'soy'] };
+  expect(parseMutation(mutation)).toEqual(mutation);
+});
