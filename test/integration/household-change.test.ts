@@ -1,4 +1,4 @@
-import { getTransferredPurchaseId } from '@weeknight/core/grocery/transfer-grocery-rows.ts';
+import { getTransferredId } from '@weeknight/core/grocery/transfer-grocery-rows.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { expect, test } from 'vitest';
 import {
@@ -80,9 +80,7 @@ test('a queued edit of a purchase follows its row, not the household’s purchas
   const clearedPurchases = listActiveRows(secondDevice.state.sharedRows.purchases).filter(
     (purchase) => purchase.isCleared,
   );
-  expect(clearedPurchases).toMatchObject([
-    { id: getTransferredPurchaseId('lemons/1', device.userId) },
-  ]);
+  expect(clearedPurchases).toMatchObject([{ id: getTransferredId('lemons/1', device.userId) }]);
 });
 
 test('edits reach the household even if their device has not learned of the join', async () => {

@@ -20,7 +20,7 @@ import {
   type ManualGroceryItem,
   type Purchase,
 } from './grocery-rows.ts';
-import { getTransferredPurchaseId } from './transfer-grocery-rows.ts';
+import { getTransferredId } from './transfer-grocery-rows.ts';
 
 function rewritePurchaseIds<Parameters extends { ids: string[] }>(
   parameters: Parameters,
@@ -28,7 +28,7 @@ function rewritePurchaseIds<Parameters extends { ids: string[] }>(
 ): Parameters {
   return {
     ...parameters,
-    ids: parameters.ids.map((id) => getTransferredPurchaseId(id, sourceScopeId)),
+    ids: parameters.ids.map((id) => getTransferredId(id, sourceScopeId)),
   };
 }
 
@@ -51,7 +51,7 @@ export const GROCERY_MUTATIONS = {
     },
     rewriteForTransfer: (parameters, sourceScopeId) => ({
       ...parameters,
-      id: getTransferredPurchaseId(parameters.id, sourceScopeId),
+      id: getTransferredId(parameters.id, sourceScopeId),
     }),
   }),
 

@@ -10,11 +10,20 @@ export interface RowTransfer {
   time: number;
 }
 
-type RowLists<Tables> = { [Name in keyof Tables]: Tables[Name] extends Table<infer Row extends SyncedRow> ? Row[] : never };
+type RowLists<Tables> = {
+  [Name in keyof Tables]: Tables[Name] extends Table<infer Row extends SyncedRow> ? Row[] : never;
+};
 
 /** Purchase ids are derived, so two scopes may use one id for different purchases. */
-export function getTransferredPurchaseId(id: string, sourceScopeId: string): string {
+export function getTransferredId(id: string, sourceScopeId: string): string {
   return `${sourceScopeId.slice(0, SCOPE_ID_PREFIX_LENGTH)}/${id}`;
+}
+
+/** Prefixes `id` until `table` lacks it, so that a transfer replaces none of its rows. */
+function getUnusedId(table: Table<SyncedRow>, id: string, sourceScopeId: string): string {
+  return table.has(id)
+    ? getUnusedId(table, getTransferredId(id, sourceScopeId), sourceScopeId)
+    : id;
 }
 
 /** `target` keeps each setting that it has. */
@@ -26,22 +35,41 @@ function mergeFoodSettings(source: FoodSettings, target: FoodSettings = source):
     note: [...new Set([target.note, source.note])].filter(Boolean).join(', ') || null,
     isAlwaysInStock: target.isAlwaysInStock ?? source.isAlwaysInStock,
     minimumQuantity:
-      (target.minimumQuantity?.lastNeededDate ?? '') >= (source.minimumQuantity?.lastNeededDate ?? '') ? target.minimumQuantity : source.minimumQuantity,
+      (target.minimumQuantity?.lastNeededDate ?? '') >=
+      (source.minimumQuantity?.lastNeededDate ?? '')
+        ? target.minimumQuantity
+        : source.minimumQuantity,
   };
 }
 
 /** Returns the rows that add the plan and the list of `source` to those of `target`. */
-export function transferGroceryRows(source: GroceryRows, target: GroceryRows, { sourceScopeId, time }: RowTransfer): RowLists<GroceryRows> {
+export function transferGroceryRows(
+  source: GroceryRows,
+  target: GroceryRows,
+  { sourceScopeId, time }: RowTransfer,
+): RowLists<GroceryRows> {
   const transferredAt = getEarliestLocalDateTime(time);
   return {
     planEntries: listActiveRows(source.planEntries).map((entry) => ({ ...entry, transferredAt })),
     purchases: listActiveRows(source.purchases).map((purchase) => ({
       ...purchase,
-      id: getTransferredPurchaseId(purchase.id, sourceScopeId),
+      id: getUnusedId(
+        target.purchases,
+        getTransferredId(purchase.id, sourceScopeId),
+        sourceScopeId,
+      ),
       transferredAt,
     })),
-    manualItems: listActiveRows(source.manualItems),
-    foodSettings: listActiveRows(source.foodSettings).map((settings) => mergeFoodSettings(settings, target.foodSettings.get(settings.id))),
-    listSettings: listActiveRows(source.listSettings).filter(({ id }) => !target.listSettings.has(id)),
+    // An item that was a recipe's ingredient in format 1 has a derived id too.
+    manualItems: listActiveRows(source.manualItems).map((item) => ({
+      ...item,
+      id: getUnusedId(target.manualItems, item.id, sourceScopeId),
+    })),
+    foodSettings: listActiveRows(source.foodSettings).map((settings) =>
+      mergeFoodSettings(settings, target.foodSettings.get(settings.id)),
+    ),
+    listSettings: listActiveRows(source.listSettings).filter(
+      ({ id }) => !target.listSettings.has(id),
+    ),
   };
 }
