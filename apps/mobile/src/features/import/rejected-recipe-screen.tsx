@@ -30,7 +30,7 @@ export function RejectedRecipeScreen({ groupId }: { groupId: string }): ReactEle
   }
 
   function saveDraft(content: RecipeContent): void {
-    saveRecipe(content);
+    saveRecipe(content, rejectedRecipe?.recipeId);
     discardDraft();
     showToast({ message: 'Recipe saved' });
   }

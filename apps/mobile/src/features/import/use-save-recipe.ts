@@ -6,11 +6,10 @@ import { useServices } from '../../services/services-provider.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 
 /** Returns a function that saves valid content as a new recipe. */
-export function useSaveRecipe(): (content: RecipeContent) => Recipe {
+export function useSaveRecipe(): (content: RecipeContent, id?: string) => Recipe {
   const { client, generateId } = useServices();
   const ownerId = useAccount().user.id;
-  return (content) => {
-    const id = generateId();
+  return (content, id = generateId()) => {
     client.applyMutations([{ type: 'createRecipe', id, content }]);
     playSuccessHaptic();
     return buildImportedRecipe({ ...content, id, ownerId });
