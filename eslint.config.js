@@ -86,5 +86,5 @@ export default defineConfig(
     'react*',
   ]),
   restrictImports('apps/server', ['@weeknight/client', '@weeknight/mobile']),
-  restrictImports('apps/mobile', ['@weeknight/server', 'node:*']),
+  restrictImports('apps/mobile/src', ['@weeknight/server', 'node:*']),
 );

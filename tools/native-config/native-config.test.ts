@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { describe, expect, test } from 'vitest';
+import { globSync, readFileSync } from 'node:fs';
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
-  generateMainActivity,
+  generateAndroidSources,
   listAndroidPermissions,
   listLinkedLibraries,
   readNativeConfig,
@@ -63,18 +63,6 @@ describe('Android', () => {
     });
   });
 
-  test(
-    'discards the intent of a restored or from-history launch before modules read it',
-    { timeout: 180_000 },
-    () => {
-      const [sourceBeforeModules] = generateMainActivity().split('super.onCreate(null)');
-      expect(sourceBeforeModules).toContain('FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY');
-      expect(sourceBeforeModules).toMatch(
-        /savedInstanceState != null \|\| isFromHistory\) \{\s+intent = /,
-      );
-    },
-  );
-
   test('disables backups', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
@@ -88,6 +76,38 @@ describe('Android', () => {
       { 'android:host': 'weeknight.example', 'android:path': '/sign-in' },
       { 'android:host': 'weeknight.example', 'android:pathPrefix': '/invite/' },
     ]);
+  });
+});
+
+describe('the generated Android project', () => {
+  let sources: Record<string, string>;
+
+  beforeAll(() => {
+    sources = generateAndroidSources();
+  }, 180_000);
+
+  test('discards the intent of a restored or from-history launch before modules read it', () => {
+    const [sourceBeforeModules] = sources['MainActivity.kt']!.split('super.onCreate(null)');
+    expect(sourceBeforeModules).toContain('FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY');
+    expect(sourceBeforeModules).toMatch(
+      /savedInstanceState != null \|\| isFromHistory\) \{\s+intent = /,
+    );
+  });
+
+  test('replaces the package of react-native-webview with the private one', () => {
+    expect(sources['MainApplication.kt']).toMatch(
+      /removeAll \{ it is \S+RNCWebViewPackage \}\s+add\(\S+PrivateWebViewPackage\(\)\)/,
+    );
+  });
+
+  test('overrides only methods that the installed react-native-webview declares', () => {
+    const librarySource = globSync(
+      'node_modules/react-native-webview/android/src/{main,newarch}/**/*.java',
+    )
+      .map((path) => readFileSync(path, 'utf8').replaceAll('@NonNull ', ''))
+      .join();
+    const signatures = sources['PrivateWebViewPackage.java']!.match(/(?<=@Override\s+)\w.+/g)!;
+    expect(signatures.filter((signature) => !librarySource.includes(signature))).toEqual([]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, globSync, mkdtempDisposableSync, readFileSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 
 const PERMISSION_ELEMENT_PATTERN = /<uses-permission[^>]*?android:name="([^"]+)"/g;
 
@@ -41,15 +41,17 @@ function runTool(directory: string, toolArguments: string[], apiUrl = ''): strin
   });
 }
 
-/** Generates the Android project in a temporary directory, because introspection omits source files. */
-export function generateMainActivity(): string {
+/** Returns the Android project's sources by file name. It runs prebuild, since introspection omits them. */
+export function generateAndroidSources(): Record<string, string> {
   using directory = mkdtempDisposableSync(join(tmpdir(), 'weeknight-'));
   for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
     cpSync(join('apps/mobile', name), join(directory.path, name), { recursive: true });
   symlinkSync(resolve('node_modules'), join(directory.path, 'node_modules'));
   runTool(directory.path, ['expo', 'prebuild', '--platform', 'android', '--no-install']);
-  const [sourcePath = ''] = globSync(join(directory.path, 'android/**/MainActivity.kt'));
-  return readFileSync(sourcePath, 'utf8');
+  const sourcePaths = globSync(join(directory.path, 'android/**/*.{java,kt}'));
+  return Object.fromEntries(
+    sourcePaths.map((path) => [basename(path), readFileSync(path, 'utf8')]),
+  );
 }
 
 /** Lists the React Native libraries whose native code a build of `workspace` contains. */

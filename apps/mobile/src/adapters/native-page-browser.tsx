@@ -11,9 +11,6 @@ const CAPTURE_TIMEOUT_MS = 10 * SECOND_MS;
 /** Tells the capture from the messages that a page's own scripts post. */
 const MESSAGE_PREFIX = 'weeknight-page:';
 const CAPTURE_SCRIPT = `window.ReactNativeWebView.postMessage('${MESSAGE_PREFIX}' + ${CAPTURE_PAGE_EXPRESSION}); true;`;
-/** Android ignores `mediaCapturePermissionGrantType`, and lends a page the app's camera permission. */
-const DISABLE_CAMERA_SCRIPT =
-  'for (const name of ["mediaDevices", "getUserMedia", "webkitGetUserMedia"]) delete Navigator.prototype[name]; true;';
 const WEB_URL_PATTERN = /^(?:https?|about):/i;
 
 export function NativePageBrowser({
@@ -53,9 +50,10 @@ export function NativePageBrowser({
       }}
       allowsInlineMediaPlayback
       decelerationRate="normal"
+      // No sign-in to a site outlives the browser, and no page gets the camera. On Android,
+      // plugins/with-private-web-view.ts completes both.
+      incognito
       mediaCapturePermissionGrantType="deny"
-      injectedJavaScriptBeforeContentLoaded={DISABLE_CAMERA_SCRIPT}
-      injectedJavaScript={DISABLE_CAMERA_SCRIPT}
       onNavigationStateChange={({ url, canGoBack }) => onStateChange({ url, canGoBack })}
       onLoad={() => onStateChange({ status: 'loaded' })}
       onError={reportFailure}
