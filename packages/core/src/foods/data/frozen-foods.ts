@@ -8,13 +8,20 @@ export const FROZEN_FOODS: FoodGroup[] = [
       frozen peas | peas | green peas | garden peas | petits pois | sweet peas,
       frozen corn | corn kernels | frozen corn kernels, frozen spinach | frozen chopped spinach,
       frozen lima beans | frozen baby lima beans,
-      frozen broccoli | frozen broccoli florets, frozen cherries,
+      frozen broccoli | frozen broccoli florets, frozen green beans, frozen cherries,
       frozen mixed vegetables | frozen vegetables | mixed vegetables | vegetable mix,
       frozen peas and carrots | peas and carrots, frozen berries | frozen mixed berries | berry mix,
       hash browns | hash brown potatoes | hashbrowns | rösti, tater tots, sorbet,
       ice pops | popsicles | ice lollies, orange juice concentrate
     `,
   },
+  {
+    aisle: 'Frozen',
+    contains: ['fish'],
+    mainProtein: 'fish',
+    foods: 'frozen cod | frozen cod fillets',
+  },
+  { aisle: 'Frozen', contains: ['shellfish'], mainProtein: 'shellfish', foods: 'frozen shrimp' },
   {
     aisle: 'Frozen',
     contains: ['soy'],
