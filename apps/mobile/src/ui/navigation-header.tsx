@@ -17,7 +17,7 @@ interface NavigationHeaderProps {
   /** `back` for a pushed route, `close` for a modal. */
   variant?: keyof typeof DISMISS_BUTTONS;
   title?: string;
-  /** Tone of the leading button; `surface` over a picture. */
+  /** Tone of the leading button; `surface` over an image. */
   tone?: Tone;
   trailing?: ReactNode;
   /** Handles the leading button and Android's back button. */

@@ -7,13 +7,13 @@ import { LIMITS } from './limits.ts';
 const MAX_QUANTITY = 1e12;
 
 /** NUL and unpaired surrogates, which PostgreSQL cannot store. */
-const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/gu;
 
 /** Builds the schema of a trimmed string that PostgreSQL can store. */
 export function buildTextSchema(maxLength: number): StringSchema {
   return string()
     .transform((value: unknown) =>
-      typeof value === 'string' ? value.replace(UNSTORABLE_CHARACTERS, '').trim() : value,
+      typeof value === 'string' ? value.replace(UNSTORABLE_CHARACTER_PATTERN, '').trim() : value,
     )
     .max(maxLength, `Use at most ${maxLength} characters.`);
 }

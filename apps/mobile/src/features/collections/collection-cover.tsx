@@ -18,7 +18,7 @@ interface CollectionCoverProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A square mosaic of the first recipes' pictures. */
+/** A square mosaic of the first recipes' images. */
 export function CollectionCover({
   recipes,
   icon = Bookmark,

@@ -16,7 +16,7 @@ interface CollectionListProps {
   /** The list scrolls to its top when this changes. */
   scrollResetKey?: string;
   emptyState: ReactNode;
-  /** Renders a button over a corner of a recipe's picture. */
+  /** Renders a button over a corner of a recipe's image. */
   renderAction?: (recipe: CatalogRecipe) => ReactNode;
 }
 

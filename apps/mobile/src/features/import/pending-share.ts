@@ -8,7 +8,7 @@ import { useDismissModals } from '../shell/dismiss-modals.ts';
 /** A share that waits for a sign-in, a purchase or the import screen. */
 interface PendingShare {
   text: string;
-  /** Keeps a free user from meeting the Paywall again at every launch. */
+  /** Prevents the Paywall from opening again at every launch. */
   hasOpenedImport: boolean;
 }
 

@@ -17,7 +17,7 @@ import { describeSubscription } from '../subscription/describe-subscription.ts';
 import { getSubscriberName } from '../subscription/get-subscriber-name.ts';
 import { BenefitList } from './benefit-list.tsx';
 
-function describeAccess(account: Account): { title: string; message: string } {
+function buildAccessHeading(account: Account): { title: string; message: string } {
   if (account.entitlementActive && account.subscription)
     return { title: 'Welcome to Plus', message: describeSubscription(account.subscription) };
   return {
@@ -28,7 +28,7 @@ function describeAccess(account: Account): { title: string; message: string } {
 
 export function AccessGrantedScreen({ destination }: { destination?: string }): ReactElement {
   const client = useClient();
-  const { title, message } = describeAccess(useAccount());
+  const { title, message } = buildAccessHeading(useAccount());
   useAnnouncement(title);
 
   const continuation = useAsyncAction(async () => {

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../test/render-app.tsx';
 
-test('the picture of a recipe that was never opened is cached', async () => {
+test('the image of a recipe that was never opened is cached', async () => {
   const { client, fakes } = await renderApp();
 
   const { image } = client.store.getState().catalog.find(({ id }) => id === 'shakshuka-with-feta')!;

@@ -8,15 +8,15 @@ import { RecipePlaceholder } from './recipe-placeholder.tsx';
 
 interface RecipeImageProps {
   image: RecipeImagePaths | null;
-  /** `large` for a picture wider than half of the screen. */
+  /** `large` for an image wider than half of the screen. */
   resolution?: 'small' | 'large';
   /** Sets the size and the corner radius. */
   style: StyleProp<ViewStyle>;
-  /** Drawn over the picture. */
+  /** Drawn over the image. */
   children?: ReactNode;
 }
 
-/** A dish's picture, cached on disk. The placeholder replaces one that is missing or unreachable. */
+/** A dish's image, cached on disk. The placeholder replaces one that is missing or unreachable. */
 export function RecipeImage({
   image,
   resolution = 'small',

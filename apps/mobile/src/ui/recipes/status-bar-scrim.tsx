@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { useTheme } from '../theme/use-theme.ts';
 
-/** Fades the top of a picture into the background, so that the status bar stays legible. */
+/** Fades the top of an image into the background, so that the status bar stays legible. */
 export function StatusBarScrim(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

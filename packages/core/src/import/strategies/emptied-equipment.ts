@@ -14,7 +14,7 @@ const REFILLS_PAN_PATTERN = /\b(?:return|back|add|toss|stir|mash|mix)\b/i;
 const PARTIAL_WORD = buildAlternation(
   'return back half some third most reserve reserving leave leaving',
 );
-const LEAVES_FOOD_BEHIND_PATTERN = new RegExp(
+const PARTIAL_TRANSFER_PATTERN = new RegExp(
   String.raw`\b(?:${PARTIAL_WORD}|(?:${MEASURING_UNIT_PATTERN}|little|bit) of)\b`,
   'i',
 );
@@ -31,13 +31,13 @@ function emptiesPan(step: EquippedStep): boolean {
   const isDrained = usesEquipment(step, 'colander');
   const index = step.text.search(isDrained ? DRAINING_PATTERN : MOVES_FOOD_OUT_PATTERN);
   if (index < 0 || REFILLS_PAN_PATTERN.test(step.text.slice(index))) return false;
-  return isDrained || !LEAVES_FOOD_BEHIND_PATTERN.test(step.text);
+  return isDrained || !PARTIAL_TRANSFER_PATTERN.test(step.text);
 }
 
 /** True when `step` adds what `bowlSteps` mixed, as "the flour mixture" or "the glaze", elsewhere. */
 function emptiesBowl(step: EquippedStep, bowlSteps: EquippedStep[], name: EquipmentName): boolean {
   const hasDestination = step.equipmentUses.some((use) => use.name !== name);
-  if (!hasDestination || LEAVES_FOOD_BEHIND_PATTERN.test(step.text)) return false;
+  if (!hasDestination || PARTIAL_TRANSFER_PATTERN.test(step.text)) return false;
   const contentWords = normalizeWords(
     bowlSteps.flatMap((bowlStep) => (bowlStep === step ? [] : bowlStep.text)).join(' '),
   );

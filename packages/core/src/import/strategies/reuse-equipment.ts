@@ -39,7 +39,7 @@ function replaceEquipment(
 }
 
 /** Tells the cook to take the emptied item, which rules out working on it "meanwhile". */
-function announceReuse(
+function addReuseInstruction(
   step: EquippedStep,
   name: EquipmentName,
   sharedName: EquipmentName,
@@ -63,7 +63,7 @@ function mergeEquipment(
   const firstStep = steps.find((step) => usesEquipment(step, earlierName));
   const reusingStep = steps.find((step) => usesEquipment(step, laterName));
   return steps.map((step) => {
-    if (step === reusingStep) return announceReuse(step, laterName, sharedName);
+    if (step === reusingStep) return addReuseInstruction(step, laterName, sharedName);
     if (usesEquipment(step, laterName))
       return replaceEquipment(step, laterName, {
         name: sharedName,

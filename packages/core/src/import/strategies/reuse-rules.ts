@@ -52,7 +52,7 @@ function isContaminated(steps: EquippedStep[], name: EquipmentName): boolean {
 }
 
 /** Rules out serving in a mixing bowl, and delaying a long "meanwhile" job. */
-function canTakeOver(laterSteps: EquippedStep[], names: EquipmentName[]): boolean {
+function canReplaceEquipment(laterSteps: EquippedStep[], names: EquipmentName[]): boolean {
   if (names.some((name) => EQUIPMENT[name].kind === 'bowl'))
     return laterSteps.some((step) => hasVerb(step, MIXING_VERBS));
   const text = laterSteps.map((step) => step.text).join(' ');
@@ -63,8 +63,8 @@ function canTakeOver(laterSteps: EquippedStep[], names: EquipmentName[]): boolea
   );
 }
 
-function hasJob(steps: EquippedStep[], name: EquipmentName, jobPattern: RegExp): boolean {
-  return steps.some((step) => usesEquipment(step, name) && jobPattern.test(step.text));
+function hasMatchingStep(steps: EquippedStep[], name: EquipmentName, textPattern: RegExp): boolean {
+  return steps.some((step) => usesEquipment(step, name) && textPattern.test(step.text));
 }
 
 /** True when `earlierName` is free and safe from the first step that needs `laterName` onward. */
@@ -80,12 +80,12 @@ export function canReuse(
   const searsInPot =
     names.includes('large pot') &&
     names.includes('large skillet') &&
-    hasJob(steps, 'large skillet', NEEDS_SKILLET_PATTERN);
-  if (searsInPot || hasJob(steps, earlierName, DEEP_FRYING_PATTERN)) return false;
+    hasMatchingStep(steps, 'large skillet', NEEDS_SKILLET_PATTERN);
+  if (searsInPot || hasMatchingStep(steps, earlierName, DEEP_FRYING_PATTERN)) return false;
   const earlierSteps = steps.slice(0, firstIndex);
   return (
     names.every((name) => isIntroducedOnce(steps, name)) &&
-    canTakeOver(
+    canReplaceEquipment(
       steps.filter((step) => usesEquipment(step, laterName)),
       names,
     ) &&

@@ -62,7 +62,7 @@ export function isSetting(text: string): boolean {
 }
 
 /** True for shorthand with a verb or a utensil in any position: "onions fry in butter". */
-function describesWork(text: string): boolean {
+function isInstructionText(text: string): boolean {
   const [mainText = ''] = text.split(/ (?:for|to) /, 1);
   const hasVerb = mainText.split(' ').some((word) => hasKitchenVerb(word));
   return (
@@ -99,7 +99,7 @@ export function classifyWording(line: string): Wording {
   if (isSetting(name) || (!isQuantified && hasKitchenVerb(name))) return 'instruction';
   if (isStatement(text) && !isQuantified) return kind === 'instruction' ? kind : 'prose';
 
-  if (!isQuantified && !MEASURE_PATTERN.test(name) && describesWork(name))
+  if (!isQuantified && !MEASURE_PATTERN.test(name) && isInstructionText(name))
     return hasKitchenVerb(text) ? 'instruction' : 'ambiguous';
 
   const isSentence = /[.!]$/.test(text);

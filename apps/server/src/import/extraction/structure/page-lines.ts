@@ -31,7 +31,7 @@ function isPageLink({ tagName, attributes }: PageElement): boolean {
   return tagName === 'a' && /^[^#]/.test(attributes.href ?? '');
 }
 
-function describeBlock(block: TextBlock, hint: ClassHint | null): PageLine {
+function buildPageLine(block: TextBlock, hint: ClassHint | null): PageLine {
   const text = cleanLine(block.text);
   const kind = classifyLine(text);
   const isFoodItem = kind === 'food' && block.listItem !== null && text.includes(',');
@@ -58,6 +58,6 @@ export function getPageLines(page: Page): PageLine[] {
   const hints = collectClassHints(page.elements);
   return splitTextBlocks(page)
     .filter((block) => hints.get(block.element) !== 'comments')
-    .map((block) => describeBlock(block, hints.get(block.element) ?? null))
+    .map((block) => buildPageLine(block, hints.get(block.element) ?? null))
     .filter((line) => line.text !== '' && (line.hint !== 'control' || line.sectionName));
 }
