@@ -73,6 +73,7 @@ function buildWeekMutations(
         locked: true,
         isListed: true,
         excludedFoodKeys: [],
+        substitutions: [],
         plannedAt: `${startDate}T00:00:00`,
         cookedAt: null,
       },

@@ -14,6 +14,7 @@ test('a new user signs in with the emailed code, chooses a diet and reaches Home
   await page.getByLabel('Sign-in code').fill(mail!.code);
   await page.getByRole('checkbox', { name: 'Vegetarian' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Skip for now' }).click();
   await page.getByLabel('Your name').fill('Sam');
   await page.getByRole('button', { name: 'Start planning' }).click();
 

@@ -13,13 +13,29 @@ import { loadStorageSample } from '../support/storage-sample.ts';
 import { createSignedInDevice, TestDevice } from '../support/test-device.ts';
 
 // The samples are one household's database and offline device, as release 1.0.0 wrote them on this date.
-vi.useFakeTimers({ toFake: ['Date'], now: new Date('2027-03-01T18:00:00Z'), shouldAdvanceTime: true });
-const databaseSample = await readFile(new URL('../support/upgrade-database-v1.sql', import.meta.url), 'utf8');
-const storageSample = await readFile(new URL('../support/upgrade-storage-v1.tsv', import.meta.url), 'utf8');
+vi.useFakeTimers({
+  toFake: ['Date'],
+  now: new Date('2027-03-01T18:00:00Z'),
+  shouldAdvanceTime: true,
+});
+const databaseSample = await readFile(
+  new URL('../support/upgrade-database-v1.sql', import.meta.url),
+  'utf8',
+);
+const storageSample = await readFile(
+  new URL('../support/upgrade-storage-v1.tsv', import.meta.url),
+  'utf8',
+);
 
 const RECIPES = [
   createRecipe('soup', ['2 leeks', '300 g potatoes']),
-  createRecipe('shakshuka', ['8 eggs', '1 onion', '2 tsp ground cumin', '1 tsp salt', '1 tbsp butter']),
+  createRecipe('shakshuka', [
+    '8 eggs',
+    '1 onion',
+    '2 tsp ground cumin',
+    '1 tsp salt',
+    '1 tbsp butter',
+  ]),
   createRecipe('pasta', ['340 g orzo', '1/2 bunch basil', '200 g feta', '4 lemons']),
   createRecipe('curry', ['500 g chicken thighs']),
   createRecipe('chowder', ['400 g cod', '250 ml milk']),
@@ -63,14 +79,24 @@ describe.each([
   test('shows the unchecked items of format 1, and none of the unlisted entry', async () => {
     const list = readList(await openDevice());
     expect(list.describeItemsToBuy().sort()).toEqual([
-      'Apples, 6', 'Cod, 400 g', 'Cola, 2 l', 'Cucumber, 1', 'Feta, 200 g', 'Leeks, 2', 'Lemons, 3', 'Orzo, 1 kg',
+      'Apples, 6',
+      'Cod, 400 g',
+      'Cola, 2 l',
+      'Cucumber, 1',
+      'Feta, 200 g',
+      'Leeks, 2',
+      'Lemons, 3',
+      'Orzo, 1 kg',
     ]);
   });
 
   test('shows the checked items of format 1', async () => {
     const descriptions = readList(await openDevice()).describeItems();
     expect(descriptions.filter((text) => text.startsWith('[x]')).sort()).toEqual([
-      '[x] Basil, 1 bunch', '[x] Eggs, 8', '[x] Foil', '[x] Potatoes, 300 g',
+      '[x] Basil, 1 bunch',
+      '[x] Eggs, 8',
+      '[x] Foil',
+      '[x] Potatoes, 300 g',
     ]);
   });
 
@@ -106,4 +132,9 @@ describe.each([
 test('the server accepts every edit that was queued in format 1', async () => {
   const { state } = await openSynchronizedDevice();
   expect(state).toMatchObject({ pendingMutationCount: 0, rejectedGroups: [] });
+});
+
+test('a stored profile gets an eater’s default preferences', async () => {
+  const { state } = await openSecondDevice();
+  expect(state.account?.user).toMatchObject({ dislikedFoods: [], maxSpiceLevel: 3 });
 });

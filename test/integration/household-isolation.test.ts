@@ -25,6 +25,7 @@ const MUTATIONS: Record<TableName, Mutation> = {
   planSettings: { type: 'setCookingWeekdays', cookingWeekdays: [1, 2] },
   collections: buildCreateCollection('Ours'),
   importedRecipes: buildSaveRecipe('Pea toast'),
+  eaters: { type: 'addEater', id: 'mia', displayName: 'Mia' },
   foodDeclarations: { type: 'declareFood', id: 'house rub', name: 'house rub', components: [] },
 };
 

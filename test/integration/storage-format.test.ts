@@ -36,10 +36,16 @@ test('format v1 keeps the account and its pending profile change', async () => {
   });
 });
 
+test('format v1 gets an eater’s default preferences', async () => {
+  const { account } = (await openSampleOffline()).state;
+  const defaults = { dislikedFoods: [], maxSpiceLevel: 3 };
+  expect(account).toMatchObject({ user: defaults, household: { members: [defaults] } });
+});
+
 test('format v1 keeps the catalog and the config', async () => {
   const device = await openSampleOffline();
   expect(device.state).toMatchObject({
-    catalog: [{ title: 'Burst Tomato Spaghetti' }],
+    catalog: [{ title: 'Burst Tomato Spaghetti', spiceLevel: 1 }],
     config: { sign_in_providers: ['apple', 'google'] },
   });
 });

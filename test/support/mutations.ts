@@ -13,7 +13,11 @@ export function buildAddItem(line: string): Mutation {
 }
 
 export function buildCheckItem(id: string, isChecked = true): Mutation {
-  return { type: 'setManualItemsChecked', ids: [id], checkedAt: isChecked ? getLocalDateTime(Date.now()) : null };
+  return {
+    type: 'setManualItemsChecked',
+    ids: [id],
+    checkedAt: isChecked ? getLocalDateTime(Date.now()) : null,
+  };
 }
 
 export function buildClearItem(id: string): Mutation {
@@ -47,8 +51,20 @@ export function buildAddPlanEntry(recipeId: string, date: string | null, id = re
   return {
     type: 'addPlanEntry',
     entry: {
-      id, date, kind: 'recipe', recipeId, text: null, strategy: 'quickest', servings: 4, nightLoad: 'manual', locked: true,
-      isListed: true, excludedFoodKeys: [], plannedAt: getLocalDateTime(Date.now()), cookedAt: null,
+      id,
+      date,
+      kind: 'recipe',
+      recipeId,
+      text: null,
+      strategy: 'quickest',
+      servings: 4,
+      nightLoad: 'manual',
+      locked: true,
+      isListed: true,
+      excludedFoodKeys: [],
+      substitutions: [],
+      plannedAt: getLocalDateTime(Date.now()),
+      cookedAt: null,
     },
   };
 }
@@ -64,7 +80,9 @@ export function buildSaveRecipe(title: string, id?: string) {
 
 /** Lists the ids of the manual items that are neither deleted nor cleared, sorted. */
 export function listItemIds(device: TestDevice) {
-  return listActiveRows(device.state.sharedRows.manualItems).filter((item) => !item.isCleared).map((item) => item.id)
+  return listActiveRows(device.state.sharedRows.manualItems)
+    .filter((item) => !item.isCleared)
+    .map((item) => item.id)
     .sort();
 }
 

@@ -50,7 +50,6 @@ captureState('settings--covered-by-household', async ({ device, openDevice }) =>
 });
 
 captureState('settings--name', ({ device }) => pressRow(device, 'Alex'));
-captureState('settings--diets', ({ device }) => pressRow(device, 'How you eat'));
 captureState('settings--sign-out', ({ device }) => pressRow(device, 'Sign out'));
 
 captureState('settings--export-offline', async ({ device }) => {

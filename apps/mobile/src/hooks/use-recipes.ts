@@ -1,21 +1,31 @@
+import { selectEaters } from '@weeknight/client/account/select-eaters.ts';
 import type { ClientState } from '@weeknight/client/client-state.ts';
 import { applyDeclarations } from '@weeknight/core/diets/apply-declarations.ts';
+import { adaptRecipe } from '@weeknight/core/eaters/adapt-recipe.ts';
 import { getImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import type { CatalogRecipe, Recipe } from '@weeknight/core/recipes/recipe.ts';
+import {
+  listSubstitutions,
+  type Substitution,
+} from '@weeknight/core/substitutions/substitution.ts';
 import { useMemo } from 'react';
 import { useClientState } from './use-client.ts';
+import { useEaters } from './use-eaters.ts';
 import { useAllImportedRecipes, useImportedRecipes } from './use-imported-recipes.ts';
 
 function useCatalogAndImports(importedRecipes: Recipe[]): CatalogRecipe[] {
   const catalog = useClientState((state) => state.catalog);
   const declarations = useClientState((state) => state.sharedRows.foodDeclarations);
-  return useMemo(
-    () => [...catalog, ...importedRecipes.map((recipe) => applyDeclarations(recipe, declarations))],
-    [catalog, importedRecipes, declarations],
-  );
+  const eaters = useEaters();
+  return useMemo(() => {
+    const declaredRecipes = importedRecipes.map((recipe) =>
+      applyDeclarations(recipe, declarations),
+    );
+    return [...catalog, ...declaredRecipes].map((recipe) => adaptRecipe(recipe, eaters));
+  }, [catalog, importedRecipes, declarations, eaters]);
 }
 
-/** Returns the library, signature and imported recipes, with the household's food declarations. */
+/** Returns the library, signature and imported recipes, declared and adapted for the household. */
 export function useRecipes(): CatalogRecipe[] {
   return useCatalogAndImports(useImportedRecipes());
 }
@@ -29,7 +39,20 @@ export function useRecipesById(): ReadonlyMap<string, CatalogRecipe> {
 export function useRecipe(recipeId: string): CatalogRecipe | undefined {
   const recipe = useClientState((state) => findRecipe(state, recipeId));
   const declarations = useClientState((state) => state.sharedRows.foodDeclarations);
-  return useMemo(() => recipe && applyDeclarations(recipe, declarations), [recipe, declarations]);
+  const eaters = useEaters();
+  const declaredRecipe = useMemo(
+    () => recipe && applyDeclarations(recipe, declarations),
+    [recipe, declarations],
+  );
+  return declaredRecipe && adaptRecipe(declaredRecipe, eaters);
+}
+
+/** Returns the substitutions of the recipe that `useRecipe` returns. */
+export function selectSubstitutions(state: ClientState, recipeId: string): Substitution[] {
+  const recipe = findRecipe(state, recipeId);
+  if (!recipe) return [];
+  const declaredRecipe = applyDeclarations(recipe, state.sharedRows.foodDeclarations);
+  return listSubstitutions(adaptRecipe(declaredRecipe, selectEaters(state)));
 }
 
 function findRecipe(

@@ -8,7 +8,7 @@ import { createThemedStyles } from './theme/create-themed-styles.ts';
 import { MIN_TARGET_SIZE, RADII, SPACING } from './theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from './theme/typography.ts';
 
-interface SegmentedControlProps<Value extends string> {
+interface SegmentedControlProps<Value extends string | number> {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: Value; label: string }[];
@@ -16,7 +16,7 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({
+export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,

@@ -68,6 +68,11 @@ async function eraseFromScope(
     update scope_rows set version = ${version}, data = data || '{"updatedBy": null}'
     where scope_id = ${scopeId} and data ->> 'updatedBy' = ${userId}
   `.execute(transaction);
+  // The household still cooks for the eaters that the user added.
+  await sql`
+    update scope_rows set version = ${version}, data = data || '{"ownerId": null}'
+    where scope_id = ${scopeId} and data ->> 'ownerId' = ${userId}
+  `.execute(transaction);
 }
 
 /** Removes `userId` from the rows of every scope, tombstones included. Returns the changed scopes' ids. */

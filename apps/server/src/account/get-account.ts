@@ -1,4 +1,5 @@
 import type { Account, Household } from '@weeknight/core/account/account.ts';
+import { selectEaterProfile } from '@weeknight/core/eaters/eater-profile.ts';
 import { findSubscription } from '../billing/subscription-repository.ts';
 import type { ServerContext } from '../dependencies.ts';
 
@@ -32,10 +33,7 @@ async function findHousehold(context: AccountContext, userId: string): Promise<H
     ownerId,
     inviteCode,
     members: memberRows.map((row) => ({
-      id: row.userId,
-      displayName: row.profile.displayName,
-      diets: row.profile.diets,
-      allergens: row.profile.allergens,
+      ...selectEaterProfile({ ...row.profile, id: row.userId }),
       joinedAt: row.joinedAt.toISOString(),
     })),
     entitlementActive: subscriberIds.length > 0,

@@ -2,6 +2,8 @@ import {
   transferGroceryRows,
   type RowTransfer,
 } from '@weeknight/core/grocery/transfer-grocery-rows.ts';
+import type { EaterRow } from '@weeknight/core/eaters/eater-mutations.ts';
+import { mergePreferences } from '@weeknight/core/eaters/eater-profile.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import type { ImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import {
@@ -28,6 +30,13 @@ function selectLaterImport(personalRow: ImportedRecipe, householdRows: ScopeRows
     : personalRow;
 }
 
+/** Both copies of a rejoining member's eater may have changed, and neither may lose an allergy. */
+function mergeEaters(personalRow: EaterRow, householdRows: ScopeRows): EaterRow {
+  const householdRow = householdRows.eaters.get(personalRow.id);
+  if (!householdRow || householdRow.deleted) return personalRow;
+  return { ...householdRow, ...mergePreferences([householdRow, personalRow]) };
+}
+
 /** Selects the personal rows that move to the household whenever their user joins it. */
 export function selectRowsOnJoin(personalRows: ScopeRows, householdRows: ScopeRows): RowChanges {
   return {
@@ -35,6 +44,7 @@ export function selectRowsOnJoin(personalRows: ScopeRows, householdRows: ScopeRo
       selectLaterImport(row, householdRows),
     ),
     planSettings: listMissingRows(personalRows.planSettings, householdRows.planSettings),
+    eaters: listActiveRows(personalRows.eaters).map((row) => mergeEaters(row, householdRows)),
     recipeFeedback: listMissingRows(personalRows.recipeFeedback, householdRows.recipeFeedback),
     foodDeclarations: listMissingRows(
       personalRows.foodDeclarations,
@@ -52,6 +62,7 @@ export function selectRowsOnLeave(householdRows: ScopeRows, userId: string): Row
     importedRecipes,
     recipeFeedback: importedRecipes.flatMap(({ id }) => householdRows.recipeFeedback.get(id) ?? []),
     foodDeclarations: listActiveRows(householdRows.foodDeclarations),
+    eaters: listActiveRows(householdRows.eaters).filter((row) => row.ownerId === userId),
   };
 }
 

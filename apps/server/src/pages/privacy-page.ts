@@ -16,7 +16,11 @@ export function buildPrivacyPage(site: SiteConfig): Page {
         Your email address and name, and your Apple or Google account identifier if you sign in that
         way.
       </li>
-      <li>Your diets, allergens, units, usual servings and dinner time.</li>
+      <li>Your diets, allergens, dislikes, spice limit, units, usual servings and dinner time.</li>
+      <li>
+        The names, diets, allergens, dislikes and spice limits of the people you add to your table.
+        Your household keeps these if you leave it or delete your account.
+      </li>
       <li>
         Your household, dinner plan, cooking history, grocery list, collections, ratings and notes,
         and the recipes and photos you add.
@@ -32,9 +36,9 @@ export function buildPrivacyPage(site: SiteConfig): Page {
 
     <h2>What your household sees</h2>
     <p>
-      Members see your name, diets, allergens and imported recipes, whether your subscription covers
-      them, and the shared plan, list and collections. They don’t see your email address or personal
-      collections.
+      Members see your name, how you eat, the people you add, your imported recipes, whether your
+      subscription covers them, and the shared plan, list and collections. They don’t see your email
+      address or personal collections.
     </p>
 
     <h2>Who else receives data</h2>

@@ -8,6 +8,7 @@ const ALWAYS_TRANSFERRED_TABLES: TableName[] = [
   'planSettings',
   'recipeFeedback',
   'foodDeclarations',
+  'eaters',
 ];
 
 const NOT_TRANSFERRED_NOTICE =

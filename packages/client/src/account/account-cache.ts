@@ -7,6 +7,7 @@ import {
   profileChangesSchema,
   type ProfileChanges,
 } from '@weeknight/core/account/profile-changes.ts';
+import { selectEaterProfile } from '@weeknight/core/eaters/eater-profile.ts';
 import { RetryingTask } from '../api/retrying-task.ts';
 import type { ClientContext } from '../client-context.ts';
 import { defineStorageKey } from '../storage/storage-key.ts';
@@ -19,11 +20,10 @@ export const PENDING_PROFILE_CHANGES_KEY = defineStorageKey<ProfileChanges | nul
 /** Applies `changes` to the user and to their entry in the household's member list. */
 function applyAccountChanges(account: Account, changes: ProfileChanges): Account {
   const user = applyProfileChanges(account.user, changes);
-  const { id, displayName, diets, allergens } = user;
   const household = account.household && {
     ...account.household,
     members: account.household.members.map((member) =>
-      member.id === id ? { ...member, displayName, diets, allergens } : member,
+      member.id === user.id ? { ...member, ...selectEaterProfile(user) } : member,
     ),
   };
   return { ...account, user, household };

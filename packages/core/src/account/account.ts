@@ -1,8 +1,12 @@
 import type { Subscription } from '../billing/subscription.ts';
-import type { DietaryRestrictions } from '../diets/diets.ts';
+import {
+  type EaterPreferences,
+  type EaterProfile,
+  NO_PREFERENCES,
+} from '../eaters/eater-profile.ts';
 import type { UnitSystem } from '../quantities/amount.ts';
 
-export interface Profile extends DietaryRestrictions {
+export interface Profile extends EaterPreferences {
   /** Empty until the user enters one. */
   displayName: string;
   units: UnitSystem;
@@ -13,9 +17,8 @@ export interface Profile extends DietaryRestrictions {
 }
 
 export const DEFAULT_PROFILE: Profile = {
+  ...NO_PREFERENCES,
   displayName: '',
-  diets: [],
-  allergens: [],
   units: 'us',
   defaultServings: 4,
   dinnerTime: '18:30',
@@ -28,9 +31,7 @@ export interface User extends Profile {
   createdAt: string;
 }
 
-export interface HouseholdMember extends DietaryRestrictions {
-  id: string;
-  displayName: string;
+export interface HouseholdMember extends EaterProfile {
   joinedAt: string;
 }
 

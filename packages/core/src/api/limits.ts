@@ -16,6 +16,7 @@ export const LIMITS = {
   recipesPerCollection: 1000,
   nameLength: 60,
   itemNameLength: 300,
+  dislikedFoods: 100,
   householdMembers: 8,
   requestsPerMinute: 1200,
 } as const;

@@ -7,11 +7,9 @@ import {
   type Allergen,
   type Diet,
   type DietaryProfile,
-  type DietaryRestrictions,
   getAllergenLabel,
   getDietLabel,
 } from './diets.ts';
-import type { DietaryConflict } from './find-dietary-conflicts.ts';
 
 const MAX_LISTED_FOOD_COUNT = 3;
 
@@ -53,29 +51,6 @@ export function describeDietaryProfile(profile: DietaryProfile): string {
     .map(getDietLabel);
   if (allergens.length > 0) phrases.push(`Contains ${formatAllergens(allergens)}`);
   return [phrases.join(' · '), describeOptionalAllergens(profile)].filter(Boolean).join('\n');
-}
-
-/** Produces "Vegan · Avoids sesame" for a person. */
-export function describeRestrictions({ diets, allergens }: DietaryRestrictions): string {
-  const phrases = diets.map(getDietLabel);
-  if (allergens.length > 0) phrases.push(`Avoids ${formatAllergens(allergens)}`);
-  return phrases.join(' · ') || 'No diets or allergies';
-}
-
-/** Returns one sentence per member, restriction and `isOptional`. Unknown foods are omitted. */
-export function describeDietaryConflicts(conflicts: readonly DietaryConflict[]): string[] {
-  const namesByPrefix = new Map<string, Set<string>>();
-  for (const conflict of conflicts) {
-    if (conflict.kind === 'unknown') continue;
-    const restriction =
-      conflict.kind === 'allergen'
-        ? `${conflict.eaterName} avoids ${formatAllergens([conflict.allergen])}`
-        : `${conflict.eaterName} eats ${getDietLabel(conflict.diet).toLowerCase()}`;
-    const prefix = `${restriction}: ${conflict.isOptional ? 'skip the optional' : 'this has'}`;
-    const names = namesByPrefix.get(prefix) ?? new Set();
-    namesByPrefix.set(prefix, names.add(conflict.ingredientName));
-  }
-  return Array.from(namesByPrefix, ([prefix, names]) => `${prefix} ${formatList([...names])}.`);
 }
 
 export function describeUnknownIngredients(names: readonly string[]): string {

@@ -10,7 +10,7 @@ import {
   getSubstituteKey,
   substituteIngredient,
 } from '../substitutions/substitute-ingredient.ts';
-import type { Substitution } from '../substitutions/substitution.ts';
+import { serializeSubstitutions, type Substitution } from '../substitutions/substitution.ts';
 import { describeAdaptation } from './describe-adaptation.ts';
 
 type SubstitutesByKey = ReadonlyMap<string, string | null>;
@@ -136,9 +136,7 @@ export function applySubstitutions<Input extends CatalogRecipe>(
   if (applicable.length === 0) return original;
 
   const variants = variantsByOriginal.get(original) ?? new Map<string, Recipe>();
-  const variantKey = applicable
-    .map(({ ingredientKey, substitute }) => `${ingredientKey}=${substitute}`)
-    .join();
+  const variantKey = serializeSubstitutions(applicable);
   const variant = variants.get(variantKey) ?? buildVariant(original, applicable);
   variantsByOriginal.set(original, variants.set(variantKey, variant));
   originalsByRecipe.set(variant, original);

@@ -1,6 +1,5 @@
 import { deriveLabels } from '../diets/derive-labels.ts';
 import { satisfiesRestrictions } from '../diets/restrictions.ts';
-import { splitAlternatives } from '../diets/split-alternatives.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
 import type { Recipe } from '../recipes/recipe.ts';
 import { isPungent } from '../spice/derive-spice-level.ts';
@@ -8,6 +7,7 @@ import { getSubstituteFood } from '../substitutions/substitute-ingredient.ts';
 import type { Substitution } from '../substitutions/substitution.ts';
 import type { EaterPreferences } from './eater-profile.ts';
 import {
+  causesConflict,
   findIngredientConflicts,
   type IngredientConflict,
   isDisliked,
@@ -36,12 +36,6 @@ function getCauseKey(conflict: IngredientConflict): string {
   return Object.values(cause).join();
 }
 
-/** A dietary conflict names the first alternative of "feta or goat cheese". */
-function isSubject({ name, isOptional }: Ingredient, conflict: IngredientConflict): boolean {
-  const names = isOptional ? [name, ...splitAlternatives(name).slice(0, 1)] : [name];
-  return names.some((text) => text.toLowerCase() === conflict.ingredientName.toLowerCase());
-}
-
 /** Returns the substitutions that remove `conflict`, or null if there are none. */
 function resolveConflict(
   recipe: Recipe,
@@ -50,9 +44,7 @@ function resolveConflict(
 ): Substitution[] | null {
   const substitutions: Substitution[] = [];
   for (const ingredient of recipe.ingredients) {
-    // A second, required line of the same food has a conflict of its own.
-    if ((conflict.isOptional && !ingredient.isOptional) || !isSubject(ingredient, conflict))
-      continue;
+    if (!causesConflict(ingredient, conflict)) continue;
     const substitute = findSubstitute(ingredient, preferences);
     if (substitute === undefined) return null;
     if (conflict.kind === 'spice' && substitute && isPungent(getSubstituteFood(substitute)))

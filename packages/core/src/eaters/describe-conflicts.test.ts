@@ -35,6 +35,13 @@ it.each(CASES)('suitsEaters agrees with the conflicts of %o', (preferences, sent
   expect(suitsEaters(RECIPE, [createEater(preferences)])).toBe(sentences.length === 0);
 });
 
+it('combines the ingredients that violate one diet', () => {
+  const conflicts = findEaterConflicts(compileIngredients(['4 oz feta', '2 eggs']), [
+    createEater({ diets: ['vegan'] }),
+  ]);
+  expect(describeConflicts(conflicts)).toEqual(['Mia eats vegan: this has feta and eggs.']);
+});
+
 it('says to skip an optional ingredient', () => {
   const conflicts = findEaterConflicts(compileIngredients(['feta, optional']), [
     createEater({ diets: ['vegan'] }),

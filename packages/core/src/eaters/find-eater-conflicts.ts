@@ -1,5 +1,6 @@
 import { type DietaryConflict, findDietaryConflicts } from '../diets/find-dietary-conflicts.ts';
 import { canCheckRestrictions, satisfiesRestrictions } from '../diets/restrictions.ts';
+import { splitAlternatives } from '../diets/split-alternatives.ts';
 import { isInFamily } from '../foods/food-families.ts';
 import { listFoodTokens } from '../foods/tokenize-name.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
@@ -54,6 +55,17 @@ export function suitsEaters(recipe: CatalogRecipe, eaters: readonly EaterPrefere
   );
 }
 
+/** A conflict names the first alternative of "feta or goat cheese, optional". */
+export function causesConflict(
+  { name, isOptional }: Ingredient,
+  conflict: IngredientConflict,
+): boolean {
+  // A second, required line of the same food has a conflict of its own.
+  if (conflict.isOptional && !isOptional) return false;
+  const names = isOptional ? [name, ...splitAlternatives(name).slice(0, 1)] : [name];
+  return names.some((text) => text.toLowerCase() === conflict.ingredientName.toLowerCase());
+}
+
 export function findIngredientConflicts(recipe: Recipe, eater: NamedEater): IngredientConflict[] {
   const { displayName: eaterName, dislikedFoods, maxSpiceLevel } = eater;
   const conflicts: IngredientConflict[] = findDietaryConflicts(recipe, [eater]);
@@ -88,4 +100,17 @@ export function findEaterConflicts(
       ? conflicts
       : [...conflicts, { kind: 'unsupported', ...fields }];
   });
+}
+
+/** Like `findEaterConflicts`, without the alternatives and suggestions, which nobody buys or cooks. */
+export function findListedConflicts(
+  recipe: CatalogRecipe,
+  eaters: readonly NamedEater[],
+): EaterConflict[] {
+  const ingredients = recipe.requiresEntitlement ? [] : recipe.ingredients;
+  return findEaterConflicts(recipe, eaters).filter(
+    (conflict) =>
+      !conflict.isOptional ||
+      ingredients.some((ingredient) => causesConflict(ingredient, conflict)),
+  );
 }

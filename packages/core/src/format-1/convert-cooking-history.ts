@@ -20,7 +20,12 @@ export interface Format1CookingRecord {
 function convertRecord(record: Format1CookingRecord): PlanMutation {
   const cookedAt = getLocalDateTime(record.finishedAt);
   return buildCreateMutation(
-    { now: cookedAt, defaultServings: record.servings, generateId: () => record.id },
+    {
+      now: cookedAt,
+      defaultServings: record.servings,
+      generateId: () => record.id,
+      getSubstitutions: () => [],
+    },
     {
       date: getDatePart(cookedAt),
       kind: 'recipe',

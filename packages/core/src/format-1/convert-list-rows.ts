@@ -43,6 +43,7 @@ function convertPlanEntry(
     text: null,
     isListed: groceryEntries.length > 0,
     excludedFoodKeys: listExcludedFoodKeys(groceryEntries),
+    substitutions: [],
     plannedAt: date < getDatePart(now) ? getEndOfDate(date) : now,
     cookedAt: null,
   };

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { LIMITS } from '../api/limits.ts';
-import type { StrategyName } from '../recipes/recipe.ts';
+import type { Recipe, StrategyName } from '../recipes/recipe.ts';
+import { listSubstitutions } from '../substitutions/substitution.ts';
 import { parseCalendarDate, type CalendarDate } from '../time/calendar-date.ts';
 import { getDatePart, type LocalDateTime } from '../time/local-date-time.ts';
 import { buildCreateMutation, buildUpdateMutation, type PlanEditContext } from './plan-edits.ts';
@@ -16,7 +17,7 @@ const MAX_ADVANCE_DAYS = 14;
 const UNDATED_DISTANCE = 0.5;
 
 export interface CookedRecipe {
-  recipe: { id: string; title: string };
+  recipe: Pick<Recipe, 'id' | 'title' | 'adaptation'>;
   strategyName: StrategyName;
   servings: number;
 }
@@ -60,7 +61,15 @@ export function buildRecipeCookedMutations(
   if (groups.some((group) => group.date === date && group.cookedAt !== null)) return [];
 
   const text = getCookedText(recipe.title);
-  const fields = { date, plannedAt: cookedAt, cookedAt, servings, strategy: strategyName, text };
+  const fields = {
+    date,
+    plannedAt: cookedAt,
+    cookedAt,
+    servings,
+    strategy: strategyName,
+    text,
+    substitutions: listSubstitutions(recipe),
+  };
   const group = findNearestGroup(groups, date);
   return group
     ? [buildUpdateMutation(group, fields)]

@@ -1,3 +1,4 @@
+import type { Substitution } from '../substitutions/substitution.ts';
 import { getDatePart, type LocalDateTime } from '../time/local-date-time.ts';
 import { findLeftoversSource, listLeftovers } from './leftovers.ts';
 import type { PlanEntryFields } from './plan-entry.ts';
@@ -11,20 +12,33 @@ export interface PlanEditContext {
   now: LocalDateTime;
   defaultServings: number;
   generateId: () => string;
+  /** Returns the substitutions that the eaters need in a recipe. */
+  getSubstitutions: (recipeId: string) => Substitution[];
 }
 
 export type NewEntry = Pick<PlanEntryFields, 'date' | 'kind'> & Partial<PlanEntryFields>;
 
-export type ListedRecipe = Pick<PlanEntryFields, 'servings' | 'strategy'> & { recipeId: string };
+export type ListedRecipe = Pick<PlanEntryFields, 'servings' | 'strategy'> & {
+  recipeId: string;
+  substitutions?: Substitution[];
+};
 
 type UpdateMutation = Extract<PlanMutation, { type: 'updatePlanEntries' }>;
 export type EntryChanges = UpdateMutation['changes'];
 
-/** The defaults are those of an entry that the user picked: listed, and locked against proposals. */
+function getEntrySubstitutions(
+  { getSubstitutions }: Pick<PlanEditContext, 'getSubstitutions'>,
+  { kind, recipeId, substitutions }: NewEntry,
+): Substitution[] {
+  return substitutions ?? (kind === 'recipe' && recipeId ? getSubstitutions(recipeId) : []);
+}
+
+/** The defaults are those of an entry that the user picked: adapted, listed and locked against proposals. */
 export function buildCreateMutation(
-  { now, defaultServings, generateId }: Omit<PlanEditContext, 'groups'>,
+  context: Omit<PlanEditContext, 'groups'>,
   newEntry: NewEntry,
 ): PlanMutation {
+  const { now, defaultServings, generateId } = context;
   return {
     type: 'addPlanEntry',
     entry: {
@@ -40,6 +54,7 @@ export function buildCreateMutation(
       plannedAt: now,
       cookedAt: null,
       ...newEntry,
+      substitutions: getEntrySubstitutions(context, newEntry),
     },
   };
 }
@@ -88,13 +103,15 @@ function findReusableGroup(
 }
 
 function buildReuseMutations(
-  { now }: PlanEditContext,
+  context: PlanEditContext,
   group: PlanGroup,
-  { date, servings, strategy, nightLoad, excludedFoodKeys = [] }: NewEntry,
+  newEntry: NewEntry,
 ): PlanMutation[] {
-  const changes = { date, plannedAt: now, servings, strategy, nightLoad, locked: true };
+  const { date, servings, strategy, nightLoad, excludedFoodKeys = [] } = newEntry;
+  const changes = { date, plannedAt: context.now, servings, strategy, nightLoad, locked: true };
+  const substitutions = getEntrySubstitutions(context, newEntry);
   return [
-    buildUpdateMutation(group, changes),
+    buildUpdateMutation(group, { ...changes, substitutions }),
     ...excludedFoodKeys.map((foodKey) => buildExclusionMutation(group, foodKey, true)),
   ];
 }

@@ -31,6 +31,10 @@ export const planEntrySchema = object({
   isListed: boolean().required(),
   /** The foods that a user deleted from the list. They add no demand and use no stock. */
   excludedFoodKeys: array(keySchema).max(LIMITS.entriesPerMutation).required(),
+  /** Stored, so that every device derives one list and a past entry keeps what it used. */
+  substitutions: array(object({ ingredientKey: keySchema, substitute: keySchema.nullable() }))
+    .max(LIMITS.entriesPerMutation)
+    .required(),
   /** When `date` was last set. */
   plannedAt: localDateTimeSchema,
   cookedAt: localDateTimeSchema.nullable(),

@@ -1,4 +1,5 @@
 import { listActiveRows, type Table } from '../rows/table.ts';
+import { mergeSubstitutions } from '../substitutions/substitution.ts';
 import { compareText } from '../text/compare-text.ts';
 import { addCalendarDays, type CalendarDate } from '../time/calendar-date.ts';
 import { getDatePart, getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
@@ -31,6 +32,7 @@ function addDatedEntry(group: PlanGroup, entry: PlanEntry): void {
   group.locked ||= entry.locked;
   group.isListed ||= entry.isListed;
   group.excludedFoodKeys = [...new Set([...group.excludedFoodKeys, ...entry.excludedFoodKeys])];
+  group.substitutions = mergeSubstitutions(group.substitutions, entry.substitutions);
   group.text ??= entry.text;
   group.cookedAt ??= entry.cookedAt;
   group.consumedAt = getConsumptionTime(group);

@@ -1,3 +1,5 @@
+import { applySubstitutions } from '../eaters/apply-substitutions.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { addCalendarDays, type CalendarDate } from '../time/calendar-date.ts';
 import { isUpcoming, type PlanGroup } from './plan-groups.ts';
 
@@ -26,6 +28,15 @@ export function listDateGroups(
   date: CalendarDate,
 ): readonly PlanGroup[] {
   return groupsByDate.get(date) ?? [];
+}
+
+/** Returns the recipe as `group` cooks it, whatever the eaters need now. */
+export function findGroupRecipe(
+  recipesById: ReadonlyMap<string, CatalogRecipe>,
+  { recipeId, substitutions }: PlanGroup,
+): CatalogRecipe | undefined {
+  const recipe = recipesById.get(recipeId ?? '');
+  return recipe && applySubstitutions(recipe, substitutions);
 }
 
 /** Lists the groups that cook `recipeId`. Its leftovers are not among them. */

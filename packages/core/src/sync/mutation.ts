@@ -1,6 +1,7 @@
 import type { AnyObjectSchema } from 'yup';
 import { COLLECTION_MUTATIONS } from '../collections/collection-mutations.ts';
 import { FOOD_DECLARATION_MUTATIONS } from '../diets/food-declaration-mutations.ts';
+import { EATER_MUTATIONS } from '../eaters/eater-mutations.ts';
 import { FEEDBACK_MUTATIONS } from '../feedback/feedback-mutations.ts';
 import { GROCERY_MUTATIONS } from '../grocery/grocery-mutations.ts';
 import { RECIPE_MUTATIONS } from '../import/recipe-mutations.ts';
@@ -23,6 +24,7 @@ const MUTATION_DEFINITIONS = {
   ...RECIPE_MUTATIONS,
   ...FEEDBACK_MUTATIONS,
   ...FOOD_DECLARATION_MUTATIONS,
+  ...EATER_MUTATIONS,
 } satisfies Record<string, TableMutationDefinition>;
 
 export type MutationType = keyof typeof MUTATION_DEFINITIONS;

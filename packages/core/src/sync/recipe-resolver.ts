@@ -1,3 +1,4 @@
+import { applySubstitutions } from '../eaters/apply-substitutions.ts';
 import type { RecipeResolver } from '../grocery/demand.ts';
 import { getImportedRecipe, type ImportedRecipe } from '../import/imported-recipe.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
@@ -8,9 +9,10 @@ export function createRecipeResolver(
   importedRecipes: Table<ImportedRecipe>,
 ): RecipeResolver {
   const catalogById = new Map(catalog.map((recipe) => [recipe.id, recipe]));
-  return ({ recipeId }) => {
+  return ({ recipeId, substitutions }) => {
     if (recipeId === null) return undefined;
     const row = importedRecipes.get(recipeId);
-    return row && !row.deleted ? getImportedRecipe(row) : catalogById.get(recipeId);
+    const recipe = row && !row.deleted ? getImportedRecipe(row) : catalogById.get(recipeId);
+    return recipe && applySubstitutions(recipe, substitutions);
   };
 }

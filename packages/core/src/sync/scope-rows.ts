@@ -1,5 +1,6 @@
 import type { Collection } from '../collections/collection.ts';
 import type { FoodDeclaration } from '../diets/food-declaration.ts';
+import type { EaterRow } from '../eaters/eater-mutations.ts';
 import type { RecipeFeedback } from '../feedback/recipe-feedback.ts';
 import type {
   FoodSettings,
@@ -23,6 +24,7 @@ export interface RowTypes {
   importedRecipes: ImportedRecipe;
   recipeFeedback: RecipeFeedback;
   foodDeclarations: FoodDeclaration;
+  eaters: EaterRow;
 }
 export type TableName = keyof RowTypes;
 
@@ -45,6 +47,7 @@ export const EMPTY_SCOPE_ROWS: ScopeRows = {
   importedRecipes: new Map(),
   recipeFeedback: new Map(),
   foodDeclarations: new Map(),
+  eaters: new Map(),
 };
 
 export const TABLE_NAMES = Object.keys(EMPTY_SCOPE_ROWS) as TableName[];

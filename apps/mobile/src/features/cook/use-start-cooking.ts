@@ -1,5 +1,9 @@
 import type { CookRequest } from '@weeknight/core/cooking/cook-session.ts';
 import { isTimerPending } from '@weeknight/core/cooking/step-timer.ts';
+import {
+  areSubstitutionsEqual,
+  listSubstitutions,
+} from '@weeknight/core/substitutions/substitution.ts';
 import { router } from 'expo-router';
 import { useServices } from '../../services/services-provider.tsx';
 import { describeCookRequest } from './describe-cook-request.ts';
@@ -9,6 +13,7 @@ import { useEndSession } from './session/use-end-session.ts';
 function isSameRequest(first: CookRequest, second: CookRequest): boolean {
   return (
     first.recipe.id === second.recipe.id &&
+    areSubstitutionsEqual(listSubstitutions(first.recipe), listSubstitutions(second.recipe)) &&
     first.strategyName === second.strategyName &&
     first.servings === second.servings
   );

@@ -1,4 +1,5 @@
 import { describeComponents } from '@weeknight/core/diets/describe-diets.ts';
+import { getOriginalRecipe } from '@weeknight/core/eaters/apply-substitutions.ts';
 import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -17,7 +18,7 @@ export function FoodDeclarationsSheet(): ReactElement {
   const { recipeId } = useLocalSearchParams<{ recipeId: string }>();
   const recipe = useRecipe(recipeId);
   const [selectedName, setSelectedName] = useState<string | null>(null);
-  const foods = (recipe?.dietaryProfile.mentions ?? []).filter(
+  const foods = (recipe ? getOriginalRecipe(recipe).dietaryProfile.mentions : []).filter(
     ({ isKnown, isDeclared }) => !isKnown || isDeclared,
   );
   const selectedFood =

@@ -1,11 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import {
   buildCreateRecipe,
   type RecipeFields,
 } from '../../../../../test/support/imported-recipes.ts';
 import { pressControl } from '../../test/press-control.ts';
-import { renderApp } from '../../test/render-app.tsx';
+import { renderApp, type TestApp } from '../../test/render-app.tsx';
+import { addMember } from '../plan/test/render-plan.ts';
 
 const SESAME_DECLARATION: Mutation = {
   type: 'declareFood',
@@ -78,4 +79,27 @@ test('a suggested food is a hint rather than an alert', async () => {
 
   expect(await screen.findByText(/avoids sesame: skip the optional tahini\.$/)).toBeOnTheScreen();
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+test('another member’s declaration brings a recipe into Browse', async () => {
+  let member!: TestApp;
+  const { client } = await renderApp({
+    path: '/browse',
+    session: { isSubscribed: true, profile: { allergens: ['peanut'] } },
+    prepare: async (app) => {
+      member = await addMember(app, { displayName: 'Blair' });
+      await app.client.applyMutations([
+        buildCreateRecipe({ title: 'Quuxwort Bake', ingredients: ['1 tbsp zorblax'] }),
+      ]).outcome;
+    },
+  });
+  await userEvent.paste(await screen.findByRole('searchbox'), 'quuxwort');
+  expect(screen.queryByText('Quuxwort Bake')).not.toBeOnTheScreen();
+
+  await act(async () => {
+    await member.client.applyMutations([SESAME_DECLARATION]).outcome;
+    await client.synchronize();
+  });
+
+  expect(await screen.findByText('Quuxwort Bake')).toBeOnTheScreen();
 });

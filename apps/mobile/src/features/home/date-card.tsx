@@ -1,12 +1,10 @@
-import { satisfiesRestrictions } from '@weeknight/core/diets/restrictions.ts';
 import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { Fragment, type ReactElement } from 'react';
 import { Card } from '../../ui/card.tsx';
 import { Divider } from '../../ui/divider.tsx';
-import { getEntryAppearance } from '../plan/entry-appearance.ts';
+import { EntryWarning } from '../plan/entry-warning.tsx';
 import type { Plan } from '../plan/use-plan.ts';
-import { DietaryWarnings } from '../recipe-detail/dietary-warnings.tsx';
 import { EmptyDateCard } from './empty-date-card.tsx';
 import { EntryRow } from './entry-row.tsx';
 import { MainEntry } from './main-entry.tsx';
@@ -16,7 +14,6 @@ export function DateCard({ plan, date }: { plan: Plan; date: CalendarDate }): Re
   const [mainGroup, ...otherGroups] = listDateGroups(plan, date);
   if (!mainGroup) return <EmptyDateCard plan={plan} date={date} />;
 
-  const { recipe } = getEntryAppearance(plan, mainGroup);
   return (
     <>
       <Card isPadded={false}>
@@ -28,10 +25,7 @@ export function DateCard({ plan, date }: { plan: Plan; date: CalendarDate }): Re
           </Fragment>
         ))}
       </Card>
-      {/* Restrictions can change after planning, and Cook skips Recipe Detail. */}
-      {recipe && !satisfiesRestrictions(recipe.dietaryProfile, plan.restrictions) && (
-        <DietaryWarnings recipe={recipe} />
-      )}
+      <EntryWarning plan={plan} group={mainGroup} />
     </>
   );
 }

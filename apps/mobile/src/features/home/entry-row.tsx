@@ -1,17 +1,19 @@
-import { satisfiesRestrictions } from '@weeknight/core/diets/restrictions.ts';
+import { describeConflictsBriefly } from '@weeknight/core/eaters/describe-conflicts.ts';
+import { findGroupConflicts } from '@weeknight/core/plan/group-conflicts.ts';
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useEaters } from '../../hooks/use-eaters.ts';
 import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MIN_TARGET_SIZE, SPACING, type ColorName } from '../../ui/theme/tokens.ts';
+import { ConflictLine } from '../plan/conflict-note.tsx';
 import { getEntryAppearance } from '../plan/entry-appearance.ts';
 import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
 import { formatDateLabel } from '../plan/format-plan-date.ts';
@@ -27,10 +29,8 @@ interface EntryStatus {
   color: ColorName;
 }
 
-function findStatus(plan: Plan, group: PlanGroup, recipe: CatalogRecipe): EntryStatus | null {
+function findStatus(group: PlanGroup, recipe: CatalogRecipe): EntryStatus | null {
   if (group.cookedAt !== null) return { label: 'cooked', icon: Check, color: 'success' };
-  if (!satisfiesRestrictions(recipe.dietaryProfile, plan.restrictions))
-    return { label: 'may not suit everyone', icon: ShieldAlert, color: 'danger' };
   if (recipe.requiresEntitlement)
     return { label: 'needs Weeknight Plus', icon: Lock, color: 'highlight' };
   return null;
@@ -50,8 +50,14 @@ export function EntryRow({ plan, group, leading, action }: EntryRowProps): React
   const hasLargeText = useHasLargeText();
   const appearance = getEntryAppearance(plan, group);
   const { title, recipe } = appearance;
-  const status = recipe && findStatus(plan, group, recipe);
-  const labels = [formatDateLabel(group.date, plan.today), title, status?.label];
+  const status = recipe && findStatus(group, recipe);
+  const conflicts = findGroupConflicts(plan, group, useEaters());
+  const labels = [
+    formatDateLabel(group.date, plan.today),
+    title,
+    status?.label,
+    describeConflictsBriefly(conflicts),
+  ];
   return (
     <View style={styles.row}>
       <Pressable
@@ -63,11 +69,14 @@ export function EntryRow({ plan, group, leading, action }: EntryRowProps): React
           (!hasLargeText && (
             <EntryThumbnail appearance={appearance} size={LEADING_WIDTH} isRound />
           ))}
-        <View style={[styles.labels, !hasLargeText && styles.inlineLabels]}>
-          <Text variant="bodyMedium" numberOfLines={3} style={styles.title}>
-            {title}
-          </Text>
-          {status && <Icon icon={status.icon} size={16} color={status.color} />}
+        <View style={!hasLargeText && styles.inlineLabels}>
+          <View style={styles.labels}>
+            <Text variant="bodyMedium" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            {status && <Icon icon={status.icon} size={16} color={status.color} />}
+          </View>
+          <ConflictLine conflicts={conflicts} />
         </View>
       </Pressable>
       {action}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
+import { AdaptationSummary } from '../../ui/recipes/adaptation-summary.tsx';
 import { SignatureBadge } from '../../ui/recipes/signature-badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
@@ -63,6 +64,7 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
           <Text variant="small" color="textSecondary">
             {caption}
           </Text>
+          {recipe && <AdaptationSummary recipe={recipe} />}
         </Pressable>
         {group.kind === 'recipe' && (
           <EntryButtons group={group} recipe={recipe} date={date} today={plan.today} />

@@ -2,12 +2,14 @@ import type { Household } from '@weeknight/core/account/account.ts';
 import { LIMITS } from '@weeknight/core/api/limits.ts';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
+import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { HouseholdActions } from './household-actions.tsx';
@@ -60,6 +62,14 @@ export function HouseholdDetail({ household }: { household: Household }): ReactE
             onPress={isOwner && member.id !== user.id ? () => openMember(member.id) : undefined}
           />
         ))}
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon={Utensils}
+          title="Who’s eating"
+          subtitle="Add children and others without an account"
+          onPress={() => router.push('/eaters')}
+        />
       </ListGroup>
       <HouseholdActions household={household} isOwner={isOwner} />
     </Screen>

@@ -98,6 +98,7 @@ describe('an invite link', () => {
       await fakes.devApi.createSession({ profile: { isOnboarded: false } }),
     );
     await pressControl('button', 'Continue');
+    await pressControl('button', 'Skip for now');
     await pressControl('button', 'Start planning');
 
     expect(await screen.findByLabelText('Invite code K 7 M P 3 X Q A')).toBeOnTheScreen();

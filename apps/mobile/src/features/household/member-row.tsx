@@ -1,5 +1,5 @@
 import type { Household, HouseholdMember } from '@weeknight/core/account/account.ts';
-import { describeRestrictions } from '@weeknight/core/diets/describe-diets.ts';
+import { describeEater } from '@weeknight/core/eaters/describe-eater.ts';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
@@ -20,7 +20,7 @@ export function MemberRow({ household, member, onPress }: MemberRowProps): React
   return (
     <ListRow
       title={member.id === user.id ? `${member.displayName} (you)` : member.displayName}
-      subtitle={describeRestrictions(member)}
+      subtitle={describeEater(member)}
       leading={
         !hasLargeText && (
           <Avatar

@@ -5,7 +5,9 @@ import { useClient } from '../../hooks/use-client.ts';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { RestrictionPickers } from '../preferences/restriction-pickers.tsx';
+import { AllergenPicker } from '../preferences/allergen-picker.tsx';
+import { DietPicker } from '../preferences/diet-picker.tsx';
+import { PreferenceSection } from '../preferences/preference-section.tsx';
 import { useConfirmSignOut } from '../sign-in/use-confirm-sign-out.ts';
 import { OnboardingHeader } from './onboarding-header.tsx';
 
@@ -22,13 +24,22 @@ export function DietsStepScreen(): ReactElement {
   return (
     <Screen
       header={<OnboardingHeader stepIndex={0} onBack={signOut} />}
-      footer={<Button label="Continue" onPress={() => router.navigate('/onboarding/profile')} />}
+      footer={<Button label="Continue" onPress={() => router.navigate('/onboarding/eaters')} />}
     >
       <LargeTitle
         title="How do you eat?"
         subtitle="Pick any that apply, or none. You can change this later in Settings."
       />
-      <RestrictionPickers />
+      <DietPicker value={user.diets} onChange={(diets) => client.updateProfile({ diets })} />
+      <PreferenceSection
+        title="Any allergies?"
+        subtitle="We’ll hide dinners made with these, for your whole household. Always check the labels on what you buy."
+      >
+        <AllergenPicker
+          value={user.allergens}
+          onChange={(allergens) => client.updateProfile({ allergens })}
+        />
+      </PreferenceSection>
     </Screen>
   );
 }

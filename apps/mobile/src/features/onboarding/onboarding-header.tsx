@@ -5,7 +5,7 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { StepProgress } from '../../ui/step-progress.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 
-const STEP_COUNT = 2;
+const STEP_COUNT = 3;
 
 interface OnboardingHeaderProps {
   stepIndex: number;

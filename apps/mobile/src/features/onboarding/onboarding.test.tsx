@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp } from '../../test/render-app.tsx';
+import { getGroceryList } from '../plan/test/plan-groceries.ts';
 
 const NEW_USER = { profile: { isOnboarded: false, displayName: '' } };
 
@@ -12,6 +13,7 @@ test('finishing saves every choice on the server', async () => {
   await pressControl('checkbox', 'Gluten-free');
   await pressControl('checkbox', 'Sesame');
   await pressControl('button', 'Continue');
+  await pressControl('button', 'Skip for now');
   await userEvent.paste(await screen.findByLabelText('Your name'), ' Sam ');
   await pressControl('button', 'Decrease servings');
   await pressControl('radio', 'Metric');
@@ -79,10 +81,36 @@ test('going back from the first step signs out after a confirmation', async () =
 test('the name is kept after going back a step', async () => {
   await renderApp({ session: NEW_USER });
   await pressControl('button', 'Continue');
+  await pressControl('button', 'Skip for now');
   await userEvent.paste(await screen.findByLabelText('Your name'), 'Sam');
 
   await pressControl('button', 'Back');
-  await pressControl('button', 'Continue');
+  await pressControl('button', 'Skip for now');
 
   expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Sam');
+});
+
+test('an eater added during onboarding is listed', async () => {
+  await renderApp({ session: NEW_USER, path: '/onboarding/eaters' });
+
+  await pressControl('button', /^Add someone/);
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Mia');
+  await pressControl('checkbox', 'Mushrooms');
+  await pressControl('radio', 'None');
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText('No mushrooms · Mild only')).toBeOnTheScreen();
+});
+
+test('five presses and a name put a first recipe on the list', async () => {
+  const app = await renderApp({ session: NEW_USER });
+
+  await pressControl('button', 'Continue');
+  await pressControl('button', 'Skip for now');
+  await userEvent.paste(await screen.findByLabelText('Your name'), 'Sam');
+  await pressControl('button', 'Start planning');
+  await pressControl('button', 'Choose a dinner');
+  await userEvent.press((await screen.findAllByRole('button', { name: /to wash/ }))[0]!);
+
+  await waitFor(() => expect(getGroceryList(app).items).not.toEqual([]));
 });

@@ -39,7 +39,7 @@ export function ProfileStepScreen(): ReactElement {
 
   return (
     <Screen
-      header={<OnboardingHeader stepIndex={1} onBack={navigateBack} />}
+      header={<OnboardingHeader stepIndex={2} onBack={navigateBack} />}
       footer={<Button label="Start planning" onPress={submission.run} />}
     >
       <LargeTitle title="Who’s cooking?" subtitle="We’ll size every recipe for your table." />

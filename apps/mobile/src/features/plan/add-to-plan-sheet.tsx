@@ -1,17 +1,20 @@
 import { servingsSchema } from '@weeknight/core/api/field-schemas.ts';
+import { findListedConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { findFirstEmptyDate, listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
 import { STRATEGY_NAMES } from '@weeknight/core/recipes/recipe.ts';
+import { listSubstitutions } from '@weeknight/core/substitutions/substitution.ts';
 import { useLocalSearchParams } from 'expo-router';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactElement } from 'react';
+import { useEaters } from '../../hooks/use-eaters.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
+import { ConflictBanner } from './conflict-banner.tsx';
 import { describeGroups, getEntryAppearance } from './entry-appearance.ts';
 import { formatDateName } from './format-plan-date.ts';
 import { PlanDatePicker } from './plan-date-picker.tsx';
-import { useDietaryWarning } from './use-dietary-warning.ts';
+import { useRouteVariant } from './use-route-variant.ts';
 import { usePlanEditor } from './use-plan-editor.ts';
 import { usePlanSheet } from './use-plan-sheet.ts';
 
@@ -19,9 +22,10 @@ export function AddToPlanSheet(): ReactElement {
   const params = useLocalSearchParams<{ recipeId: string; servings?: string; strategy?: string }>();
   const { plan, submitSheet } = usePlanSheet();
   const { addEntry } = usePlanEditor();
-  const { getWarning } = useDietaryWarning();
+  const eaters = useEaters();
   const [date, setDate] = useState(() => findFirstEmptyDate(plan.groups, plan.today));
-  const recipe = plan.recipesById.get(params.recipeId);
+  const householdRecipe = plan.recipesById.get(params.recipeId);
+  const recipe = useRouteVariant(householdRecipe) ?? householdRecipe;
 
   if (!recipe || recipe.requiresEntitlement) {
     return (
@@ -31,10 +35,13 @@ export function AddToPlanSheet(): ReactElement {
     );
   }
 
+  const substitutions = listSubstitutions(recipe);
+
   function addRecipe(replacedGroups: PlanGroup[]): void {
     const servings = Number(params.servings);
     const strategy = STRATEGY_NAMES.find((name) => name === params.strategy);
     const settings = {
+      substitutions,
       ...(strategy && { strategy }),
       ...(servingsSchema.isValidSync(servings) && { servings }),
     };
@@ -43,9 +50,9 @@ export function AddToPlanSheet(): ReactElement {
     );
   }
 
-  const warning = getWarning([recipe]);
+  const conflicts = findListedConflicts(recipe, eaters);
   const replaceableGroups = listDateGroups(plan, date).filter(
-    (group) => group.cookedAt === null && getEntryAppearance(plan, group).recipe !== recipe,
+    (group) => group.cookedAt === null && getEntryAppearance(plan, group).recipe?.id !== recipe.id,
   );
   const isOccupied = replaceableGroups.length > 0;
   const dateName = formatDateName(date, plan.today);
@@ -59,7 +66,9 @@ export function AddToPlanSheet(): ReactElement {
       )}
       <Button
         label={
-          isOccupied ? `Add to ${dateName} as well` : `Add to ${dateName}${warning && ' anyway'}`
+          isOccupied
+            ? `Add to ${dateName} as well`
+            : `Add to ${dateName}${conflicts.length > 0 ? ' anyway' : ''}`
         }
         variant={isOccupied ? 'secondary' : 'primary'}
         onPress={() => addRecipe([])}
@@ -68,7 +77,7 @@ export function AddToPlanSheet(): ReactElement {
   );
   return (
     <Sheet title="Add to plan" subtitle={recipe.title} footer={footer}>
-      {warning !== '' && <Banner tone="danger" icon={ShieldAlert} message={warning} />}
+      <ConflictBanner conflicts={conflicts} />
       <PlanDatePicker plan={plan} selectedDate={date} onSelectDate={setDate} />
     </Sheet>
   );

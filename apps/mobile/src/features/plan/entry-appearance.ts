@@ -1,5 +1,5 @@
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
-import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
+import { findGroupRecipe, listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import type { LucideIcon } from 'lucide-react-native';
@@ -32,12 +32,10 @@ export function getRecipeAppearance(recipe: CatalogRecipe | null): EntryAppearan
 }
 
 /** A kind that only a newer server knows shows as free text. */
-export function getEntryAppearance(
-  { recipesById }: Plan,
-  { kind, recipeId, text }: PlanGroup,
-): EntryAppearance {
+export function getEntryAppearance({ recipesById }: Plan, group: PlanGroup): EntryAppearance {
+  const { kind, text } = group;
   const { leftovers, eatingOut, deletedRecipe } = APPEARANCES;
-  const recipe = recipesById.get(recipeId ?? '');
+  const recipe = findGroupRecipe(recipesById, group);
   switch (kind) {
     case 'recipe':
       return recipe

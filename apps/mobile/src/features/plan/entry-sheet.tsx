@@ -4,37 +4,34 @@ import {
   buildUpdateMutation,
   listDependentLeftovers,
 } from '@weeknight/core/plan/plan-edits.ts';
-import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
+import { isUpcoming, type PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
-import { Banner } from '../../ui/banner.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
+import { AdaptedBanner } from './adaptation-banners.tsx';
 import { buildEntryHref } from './build-entry-href.ts';
 import { EntryActions } from './entry-actions.tsx';
 import { getEntryAppearance } from './entry-appearance.ts';
 import { EntrySettings } from './entry-settings.tsx';
 import { EntrySwitches } from './entry-switches.tsx';
+import { EntryWarning } from './entry-warning.tsx';
 import { ExcludedFoods } from './excluded-foods.tsx';
 import { UNDATED_LABEL } from './format-plan-date.ts';
 import { LeftoversSources, listLeftoversRecipes } from './leftovers-sources.tsx';
 import { RemovedEntrySheet } from './removed-entry-sheet.tsx';
-import { useDietaryWarning } from './use-dietary-warning.ts';
 import { usePlanEditor } from './use-plan-editor.ts';
 import { usePlanSheet } from './use-plan-sheet.ts';
 
 export function EntrySheet(): ReactElement {
   const { plan, group, submitSheet } = usePlanSheet();
-  const { applyEdit } = usePlanEditor();
-  const { getWarning } = useDietaryWarning();
+  const { applyEdit, updateGroup } = usePlanEditor();
   if (!group) return <RemovedEntrySheet />;
 
   const { title, recipe } = getEntryAppearance(plan, group);
-  const warning = getWarning(recipe ? [recipe] : []);
 
   function removeGroup(removedGroup: PlanGroup): void {
     const hasLeftovers = listDependentLeftovers(plan.groups, [removedGroup]).length > 0;
@@ -56,7 +53,16 @@ export function EntrySheet(): ReactElement {
       title={title}
       subtitle={group.date === null ? UNDATED_LABEL : formatCalendarDate(group.date, 'full')}
     >
-      {warning !== '' && <Banner tone="danger" icon={ShieldAlert} message={warning} />}
+      <EntryWarning plan={plan} group={group} />
+      {recipe && isUpcoming(group, plan.today) && (
+        <AdaptedBanner
+          recipe={recipe}
+          action={{
+            label: 'Use original',
+            onPress: () => updateGroup(group, { substitutions: [] }),
+          }}
+        />
+      )}
       <EntryActions group={group} onRemove={() => submitSheet(() => removeGroup(group))} />
       {recipe && (
         <>

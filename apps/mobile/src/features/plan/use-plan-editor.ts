@@ -11,6 +11,7 @@ import { buildUndoMutations } from '@weeknight/core/plan/undo-mutations.ts';
 import { getCalendarDate, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
 import { useAccount } from '../../hooks/use-account.ts';
+import { selectSubstitutions } from '../../hooks/use-recipes.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { playImpactHaptic } from '../../ui/haptics.ts';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
@@ -33,10 +34,17 @@ export function usePlanEditor(): PlanEditor {
   const showToast = useShowToast();
 
   const applyEdit: PlanEditor['applyEdit'] = (buildMutations, message) => {
-    const { planEntries } = client.store.getState().sharedRows;
+    const state = client.store.getState();
+    const { planEntries } = state.sharedRows;
     const now = getLocalDateTime(clock.getTime());
     const groups = listPlanGroups(planEntries);
-    const mutations = buildMutations({ groups, now, defaultServings, generateId });
+    const mutations = buildMutations({
+      groups,
+      now,
+      defaultServings,
+      generateId,
+      getSubstitutions: (recipeId) => selectSubstitutions(state, recipeId),
+    });
     if (mutations.length === 0) return () => undefined;
     client.applyMutations(mutations);
     const undoEdit = (): void =>

@@ -5,8 +5,9 @@ import { indexGroupsByDate, type GroupsByDate } from '@weeknight/core/plan/plan-
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useMemo } from 'react';
-import { useAccount, useMembers } from '../../hooks/use-account.ts';
+import { useAccount } from '../../hooks/use-account.ts';
 import { useClientState } from '../../hooks/use-client.ts';
+import { useEaters } from '../../hooks/use-eaters.ts';
 import { useRecipesById } from '../../hooks/use-recipes.ts';
 import { useToday } from '../../hooks/use-today.ts';
 
@@ -27,19 +28,19 @@ export function usePlanGroups(): readonly PlanGroup[] {
 export function usePlan(): Plan {
   const groups = usePlanGroups();
   const recipesById = useRecipesById();
-  const members = useMembers();
+  const eaters = useEaters();
   const { defaultServings } = useAccount().user;
   const today = useToday();
   return useMemo(
     () => ({
       groups,
       groupsByDate: indexGroupsByDate(groups),
-      restrictions: combineRestrictions(members),
+      restrictions: combineRestrictions(eaters),
       recipesById,
       defaultServings,
       today,
     }),
-    [groups, members, recipesById, defaultServings, today],
+    [groups, eaters, recipesById, defaultServings, today],
   );
 }
 

@@ -1,6 +1,8 @@
+import { applySubstitutions } from '@weeknight/core/eaters/apply-substitutions.ts';
 import { buildUpdateMutation } from '@weeknight/core/plan/plan-edits.ts';
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { STRATEGY_LABELS } from '@weeknight/core/recipes/recipe.ts';
+import { listSubstitutions } from '@weeknight/core/substitutions/substitution.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
@@ -19,18 +21,22 @@ export function PlanEntryBanner({
 }): ReactElement | null {
   const { applyEdit } = usePlanEditor();
   const today = useToday();
-  const { planEntry, servings, strategyName: strategy } = selection;
+  const { recipe, planEntry, servings, strategyName: strategy } = selection;
   if (!planEntry || planEntry.cookedAt !== null) return null;
 
   function updatePlanEntry(group: PlanGroup): void {
+    const substitutions = recipe.requiresEntitlement ? undefined : listSubstitutions(recipe);
     applyEdit(
-      () => [buildUpdateMutation(group, { servings, strategy })],
+      () => [buildUpdateMutation(group, { servings, strategy, substitutions })],
       `Plan updated: ${STRATEGY_LABELS[strategy]}, ${formatCount(servings, 'serving')}`,
     );
   }
 
   const { date } = planEntry;
-  const hasChanges = servings !== planEntry.servings || strategy !== planEntry.strategy;
+  const hasChanges =
+    servings !== planEntry.servings ||
+    strategy !== planEntry.strategy ||
+    recipe !== applySubstitutions(recipe, planEntry.substitutions);
   return (
     <Banner
       tone="neutral"

@@ -1,4 +1,8 @@
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
+import {
+  listSubstitutions,
+  serializeSubstitutions,
+} from '@weeknight/core/substitutions/substitution.ts';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -23,11 +27,17 @@ export function RecipeActions({
   const startCooking = useStartCooking();
   const listRecipe = useListRecipe();
   const { isCooking, servings, strategyName } = selection;
+  const substitutions = listSubstitutions(recipe);
 
   function openAddToPlan(): void {
     router.push({
       pathname: '/plan/add',
-      params: { recipeId: recipe.id, servings, strategy: strategyName },
+      params: {
+        recipeId: recipe.id,
+        servings,
+        strategy: strategyName,
+        substitutions: serializeSubstitutions(substitutions),
+      },
     });
   }
 
@@ -43,7 +53,9 @@ export function RecipeActions({
         icon={ShoppingBasket}
         label="Add to grocery list"
         size={ICON_BUTTON_SIZE}
-        onPress={() => listRecipe({ recipeId: recipe.id, servings, strategy: strategyName })}
+        onPress={() =>
+          listRecipe({ recipeId: recipe.id, servings, strategy: strategyName, substitutions })
+        }
       />
       {recipe.strategies[strategyName].steps.length === 0 ? (
         <Button

@@ -2,6 +2,7 @@ import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { ReactElement } from 'react';
 import { SaveRecipeButton } from '../collections/save-recipe-button.tsx';
 import { AddFeedbackButton, FeedbackCard } from '../feedback/feedback-card.tsx';
+import { AdaptationSwitch } from './adaptation-switch.tsx';
 import { DietaryWarnings } from './dietary-warnings.tsx';
 import { FlavorCard } from './flavor-card.tsx';
 import { OwnerOnlyBanner } from './owner-only-banner.tsx';
@@ -14,8 +15,9 @@ import { RestrictedContent, UnlockButton } from './restricted-content.tsx';
 import { StrategySwitch } from './strategy-switch.tsx';
 import { useRecipeSelection } from './use-recipe-selection.ts';
 
-export function RecipeDetail({ recipe }: { recipe: CatalogRecipe }): ReactElement {
-  const selection = useRecipeSelection();
+export function RecipeDetail(props: { recipe: CatalogRecipe }): ReactElement {
+  const selection = useRecipeSelection(props.recipe);
+  const { recipe } = selection;
 
   return (
     <RecipeLayout
@@ -31,6 +33,7 @@ export function RecipeDetail({ recipe }: { recipe: CatalogRecipe }): ReactElemen
     >
       <RecipeHeading recipe={recipe}>
         <DietaryWarnings recipe={recipe} />
+        <AdaptationSwitch selection={selection} />
         <PlanEntryBanner selection={selection} />
         <OwnerOnlyBanner recipeId={recipe.id} />
         <FeedbackCard recipeId={recipe.id} />

@@ -4,6 +4,7 @@ import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SignatureBadge } from '../../ui/recipes/signature-badge.tsx';
+import { SpiceBadge } from '../../ui/recipes/spice-badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { CookedSummary } from '../cook/history/cooked-summary.tsx';
@@ -30,6 +31,7 @@ export function RecipeHeading({
           {recipe.source === 'signature' && (
             <SignatureBadge requiresEntitlement={recipe.requiresEntitlement} />
           )}
+          <SpiceBadge spiceLevel={recipe.spiceLevel} hasLabel />
           <CookedSummary recipeId={recipe.id} />
         </View>
         <Text role="heading" variant="title">

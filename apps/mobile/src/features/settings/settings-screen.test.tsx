@@ -26,9 +26,10 @@ test('a changed name is shown after saving', async () => {
 test('chosen diets and allergens are summarized', async () => {
   await renderApp({ path, session: { profile: { allergens: ['sesame'] } } });
 
-  await pressControl('button', /^How you eat/);
+  await pressControl('button', /^Who’s eating/);
+  await pressControl('button', /^You/);
   await pressControl('checkbox', 'Vegetarian');
-  await pressControl('button', 'Done');
+  await pressControl('button', 'Save');
 
   expect(await screen.findByText('Vegetarian · Avoids sesame')).toBeOnTheScreen();
 });
@@ -114,9 +115,11 @@ test('signing out warns about a queued edit', async () => {
 
 test('signing out warns about an allergen added offline', async () => {
   const { fakes } = await renderApp({ path, prepare: disconnectNetwork });
-  await pressControl('button', /^How you eat/);
+  await pressControl('button', /^Who’s eating/);
+  await pressControl('button', /^You/);
   await pressControl('checkbox', 'Sesame');
-  await pressControl('button', 'Done');
+  await pressControl('button', 'Save');
+  await pressControl('button', 'Back');
 
   await pressControl('button', 'Sign out');
 

@@ -58,9 +58,11 @@ test('Household shows a member’s unknown diet and allergen', async () => {
 
 test('the picker shows an unknown allergen as selected', async () => {
   await renderWithNewerServer({
-    path: '/your-diets',
+    path: '/eaters',
     session: { profile: { allergens: ['sesame'] } },
   });
+
+  await pressControl('button', /^You/);
 
   expect(await screen.findByRole('checkbox', { name: 'Mustard' })).toBeChecked();
 });

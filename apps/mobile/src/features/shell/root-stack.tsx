@@ -53,6 +53,8 @@ export function RootStack(): ReactElement | null {
       </Stack.Protected>
       <Stack.Protected guard={entryRoute === 'onboarding/index'} redirectTo={entryRoute}>
         <Stack.Screen name="onboarding/index" />
+        <Stack.Screen name="onboarding/eaters" />
+        <Stack.Screen name="onboarding/eater" />
         <Stack.Screen name="onboarding/profile" />
       </Stack.Protected>
       <Stack.Protected guard={entryRoute === 'update-required'} redirectTo={entryRoute}>

@@ -1,40 +1,47 @@
 import type { CatalogRecipe, StrategyName } from '@weeknight/core/recipes/recipe.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../font-scale.tsx';
 import { Pressable, type PressableProps } from '../pressable.tsx';
 import { Text } from '../text.tsx';
 import { RADII, SPACING } from '../theme/tokens.ts';
+import { AdaptationSummary } from './adaptation-summary.tsx';
 import { RecipeImage } from './recipe-image.tsx';
 import { RecipeMeta } from './recipe-meta.tsx';
 import { SignatureBadge } from './signature-badge.tsx';
+import { SpiceBadge } from './spice-badge.tsx';
 
 interface RecipeCardProps extends Omit<PressableProps, 'children'> {
   recipe: CatalogRecipe;
   strategyName?: StrategyName;
 }
 
-/** A square picture over the title, for grids and carousels. The parent or `style` sets its width. */
+/** A square image over the title, for grids and carousels. The parent or `style` sets its width. */
 export function RecipeCard({
   recipe,
   strategyName = 'quickest',
   ...props
 }: RecipeCardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Pressable {...props}>
       <RecipeImage image={recipe.image} style={styles.image}>
         {recipe.source === 'signature' && (
           <SignatureBadge requiresEntitlement={recipe.requiresEntitlement} />
         )}
+        <SpiceBadge spiceLevel={recipe.spiceLevel} style={styles.spice} />
       </RecipeImage>
-      <Text variant="subheading" numberOfLines={3} style={styles.title}>
+      <Text variant="subheading" numberOfLines={hasLargeText ? 3 : 2} style={styles.title}>
         {recipe.title}
       </Text>
       <RecipeMeta strategy={recipe.strategies[strategyName]} />
+      <AdaptationSummary recipe={recipe} />
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   image: { width: '100%', aspectRatio: 1, padding: SPACING.sm, borderRadius: RADII.card },
+  spice: { position: 'absolute', left: SPACING.sm, bottom: SPACING.sm },
   title: { marginTop: SPACING.sm, marginBottom: 2 },
 });

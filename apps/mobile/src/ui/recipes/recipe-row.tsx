@@ -6,9 +6,11 @@ import { useHasLargeText } from '../font-scale.tsx';
 import { Pressable, type PressableProps } from '../pressable.tsx';
 import { Text } from '../text.tsx';
 import { RADII, SPACING } from '../theme/tokens.ts';
+import { AdaptationSummary } from './adaptation-summary.tsx';
 import { RecipeImage } from './recipe-image.tsx';
 import { RecipeMeta } from './recipe-meta.tsx';
 import { SignatureBadge } from './signature-badge.tsx';
+import { SpiceBadge } from './spice-badge.tsx';
 
 interface RecipeRowProps extends Omit<PressableProps, 'children'> {
   recipe: CatalogRecipe;
@@ -49,8 +51,10 @@ export function RecipeRow({
           </Text>
           <View style={styles.details}>
             <RecipeMeta strategy={{ ...recipe.strategies[strategyName], totalMinutes }} />
+            <SpiceBadge spiceLevel={recipe.spiceLevel} />
             {recipe.requiresEntitlement && <SignatureBadge requiresEntitlement />}
           </View>
+          <AdaptationSummary recipe={recipe} />
         </View>
         {indicator}
       </Pressable>

@@ -16,7 +16,11 @@ import { buildAmountEditMutations } from '../edit-amount.ts';
 import { formatGroceryItem } from '../format-grocery-item.ts';
 import type { GroceryItem } from '../grocery-item.ts';
 import { createGroceryListSelector } from '../grocery-list.ts';
-import { buildClearMutations, buildDeleteMutations, buildToggleMutations } from '../item-actions.ts';
+import {
+  buildClearMutations,
+  buildDeleteMutations,
+  buildToggleMutations,
+} from '../item-actions.ts';
 import { createManualItem } from '../create-manual-item.ts';
 
 export const TODAY = '2027-03-01';
@@ -94,7 +98,9 @@ export class TestList {
   }
 
   addManualItems(...lines: string[]) {
-    const items = lines.map((line) => createManualItem(crypto.randomUUID(), parseIngredientLine(line)));
+    const items = lines.map((line) =>
+      createManualItem(crypto.randomUUID(), parseIngredientLine(line)),
+    );
     for (const item of items) this.applyMutations([{ type: 'addManualItems', items: [item] }]);
   }
 
@@ -112,6 +118,7 @@ export class TestList {
       locked: true,
       isListed: true,
       excludedFoodKeys: [],
+      substitutions: [],
       plannedAt: this.now,
       cookedAt: null,
       ...fields,
@@ -128,7 +135,8 @@ export class TestList {
 
   /** Updates the whole group of the entry with `id`. */
   updateEntry(id: string, changes: Mutation<'updatePlanEntries'>['changes']) {
-    const ids = listPlanGroups(this.rows.planEntries).find((group) => group.ids.includes(id))?.ids ?? [id];
+    const ids = listPlanGroups(this.rows.planEntries).find((group) => group.ids.includes(id))
+      ?.ids ?? [id];
     this.applyMutations([{ type: 'updatePlanEntries', ids, changes }]);
   }
 
@@ -155,6 +163,8 @@ export class TestList {
   }
 
   editAmount(description: string, quantity: number, unit: string | null = null) {
-    this.applyMutations(buildAmountEditMutations(this.getItem(description), { quantity, unit }, this));
+    this.applyMutations(
+      buildAmountEditMutations(this.getItem(description), { quantity, unit }, this),
+    );
   }
 }

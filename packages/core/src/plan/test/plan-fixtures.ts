@@ -48,6 +48,7 @@ export function createEntry(overrides: Partial<PlanEntryFields> = {}): PlanEntry
     locked: false,
     isListed: true,
     excludedFoodKeys: [],
+    substitutions: [],
     plannedAt: `${SUNDAY}T09:00:00`,
     cookedAt: null,
     ...overrides,

@@ -30,7 +30,13 @@ export class TestPlan {
 
   get context(): PlanEditContext {
     const generateId = () => crypto.randomUUID();
-    return { groups: this.groups, now: NOW, defaultServings: 4, generateId };
+    return {
+      groups: this.groups,
+      now: NOW,
+      defaultServings: 4,
+      generateId,
+      getSubstitutions: () => [],
+    };
   }
 
   /** Returns the mutations of Undo. */

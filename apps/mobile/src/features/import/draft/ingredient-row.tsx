@@ -9,8 +9,8 @@ import { parseIngredientList, readGroupName } from '@weeknight/core/import/ingre
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMembers } from '../../../hooks/use-account.ts';
 import { useClientState } from '../../../hooks/use-client.ts';
+import { useEaters } from '../../../hooks/use-eaters.ts';
 import { Badge } from '../../../ui/badge.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
@@ -29,9 +29,9 @@ function describeConflict(conflict: DietaryConflict): string {
   }
 }
 
-/** An ingredient line, flagged for each household member who avoids it. */
+/** An ingredient line, flagged for each eater who avoids it. */
 export const IngredientRow = memo(function IngredientRow({ line }: { line: string }): ReactElement {
-  const members = useMembers();
+  const eaters = useEaters();
   const declarations = useClientState((state) => state.sharedRows.foodDeclarations);
   if (line.trim() === '') return <Text color="textSecondary">Empty ingredient</Text>;
 
@@ -43,7 +43,7 @@ export const IngredientRow = memo(function IngredientRow({ line }: { line: strin
   const amountLength = first?.quantity ? Math.max(line.indexOf(first.name), 0) : 0;
   const conflicts = findDietaryConflicts(
     applyDeclarations({ dietaryProfile: deriveDietaryProfile(ingredients) }, declarations),
-    members,
+    eaters,
   );
   const kindsByLabel = new Map(
     conflicts.map((conflict) => [describeConflict(conflict), conflict.kind]),

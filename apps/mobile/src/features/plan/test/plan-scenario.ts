@@ -27,6 +27,7 @@ export function buildAddMutation(
       locked: true,
       isListed: true,
       excludedFoodKeys: [],
+      substitutions: [],
       plannedAt: `${TODAY}T09:00:00`,
       cookedAt: null,
       ...overrides,

@@ -1,1 +1,0 @@
-export { DietsSheet as default } from '../../../features/settings/diets-sheet.tsx';

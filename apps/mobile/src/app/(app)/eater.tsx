@@ -1,0 +1,1 @@
+export { EaterScreen as default } from '../../features/eaters/eater-screen.tsx';

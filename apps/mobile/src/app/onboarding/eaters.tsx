@@ -1,0 +1,1 @@
+export { EatersStepScreen as default } from '../../features/onboarding/eaters-step-screen.tsx';

@@ -1,0 +1,65 @@
+import { getOriginalRecipe } from '@weeknight/core/eaters/apply-substitutions.ts';
+import { describeSubstitutions } from '@weeknight/core/eaters/describe-adaptation.ts';
+import { findListedConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
+import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import {
+  listSubstitutions,
+  type Substitution,
+} from '@weeknight/core/substitutions/substitution.ts';
+import { formatList } from '@weeknight/core/text/format-text.ts';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import type { ReactElement } from 'react';
+import { useEaters } from '../../hooks/use-eaters.ts';
+import { Banner } from '../../ui/banner.tsx';
+import type { Action } from '../../ui/inline-action.tsx';
+
+interface AdaptedBannerProps {
+  recipe: CatalogRecipe;
+  action: Action;
+}
+
+/** Says how `recipe` differs from its original, and for whom. */
+export function AdaptedBanner({ recipe, action }: AdaptedBannerProps): ReactElement | null {
+  const eaters = useEaters();
+  const substitutions = listSubstitutions(recipe);
+  if (substitutions.length === 0) return null;
+  const original = getOriginalRecipe(recipe);
+  const names = eaters
+    .filter(
+      (eater) =>
+        findListedConflicts(recipe, [eater]).length < findListedConflicts(original, [eater]).length,
+    )
+    .map(({ displayName }) => displayName);
+  const prefix = names.length > 0 ? `Adapted for ${formatList(names)}` : 'Adapted';
+  return (
+    <Banner
+      tone="success"
+      icon={ArrowRightLeft}
+      message={`${prefix}: ${describeSubstitutions(original, substitutions)}.`}
+      action={action}
+    />
+  );
+}
+
+interface AdaptationOfferProps {
+  recipe: CatalogRecipe;
+  substitutions: Substitution[];
+  onAccept: () => void;
+}
+
+/** Offers to cook `recipe` with `substitutions` in place of its own. */
+export function AdaptationOffer({
+  recipe,
+  substitutions,
+  onAccept,
+}: AdaptationOfferProps): ReactElement {
+  const changes = describeSubstitutions(getOriginalRecipe(recipe), substitutions);
+  return (
+    <Banner
+      tone="neutral"
+      icon={ArrowRightLeft}
+      message={`It can be made with ${changes || 'its original ingredients'}.`}
+      action={{ label: 'Adapt it', onPress: onAccept }}
+    />
+  );
+}

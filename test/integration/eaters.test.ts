@@ -1,0 +1,95 @@
+import { selectEaters } from '@weeknight/client/account/select-eaters.ts';
+import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
+import type { Allergen } from '@weeknight/core/diets/diets.ts';
+import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import { expect, test } from 'vitest';
+import {
+  createHouseholdDevices,
+  createOwnerDevice,
+  createSignedInDevice,
+  type TestDevice,
+} from '../support/test-device.ts';
+import { startTestServer } from '../support/test-server.ts';
+
+const server = await startTestServer();
+
+function buildAddEater(id: string): Mutation {
+  return { type: 'addEater', id, displayName: id };
+}
+
+function buildAddAllergen(id: string, allergen: Allergen): Mutation {
+  return { type: 'updateEater', id, allergenChanges: { added: [allergen], removed: [] } };
+}
+
+async function fetchEater(device: TestDevice, eaterId: string) {
+  await device.reconnect();
+  return selectEaters(device.state).find(({ id }) => id === eaterId);
+}
+
+test('an eater comes along on joining, also without the list and plan', async () => {
+  const owner = await createOwnerDevice(server);
+  const member = await createSignedInDevice(server);
+  await member.commitMutations(buildAddEater('mia'), buildAddAllergen('mia', 'egg'));
+
+  await member.client.households.joinHousehold(owner.household.inviteCode, false);
+
+  expect(await fetchEater(owner, 'mia')).toMatchObject({ allergens: ['egg'] });
+});
+
+test('allergens that two members add while apart both survive', async () => {
+  const { owner, member } = await createHouseholdDevices(server);
+  await owner.commitMutations(buildAddEater('mia'));
+  await member.client.synchronize();
+  member.disconnect();
+
+  member.client.applyMutations([buildAddAllergen('mia', 'egg')]);
+  await owner.commitMutations(buildAddAllergen('mia', 'peanut'));
+
+  expect(await fetchEater(member, 'mia')).toMatchObject({ allergens: ['peanut', 'egg'] });
+});
+
+test('a member who leaves keeps only the eaters that they added', async () => {
+  const { owner, member } = await createHouseholdDevices(server);
+  await owner.commitMutations(buildAddEater('leo'));
+  await member.commitMutations(buildAddEater('mia'));
+
+  await member.client.households.leaveHousehold();
+  await member.reconnect();
+
+  expect(selectEaters(member.state).map(({ id }) => id)).toEqual([member.userId, 'mia']);
+});
+
+test('rejoining keeps the allergens of both copies of an eater', async () => {
+  const { owner, member } = await createHouseholdDevices(server);
+  await member.commitMutations(buildAddEater('mia'));
+  await member.client.households.leaveHousehold();
+  await Promise.all([member.reconnect(), owner.reconnect()]);
+  await member.commitMutations(buildAddAllergen('mia', 'egg'));
+  await owner.commitMutations(buildAddAllergen('mia', 'peanut'));
+
+  await member.client.households.joinHousehold(owner.household.inviteCode, false);
+
+  expect(await fetchEater(owner, 'mia')).toMatchObject({ allergens: ['peanut', 'egg'] });
+});
+
+test('the household keeps an eater whose author deletes their account', async () => {
+  const { owner, member } = await createHouseholdDevices(server);
+  await member.commitMutations(buildAddEater('mia'));
+
+  await member.client.api.requestJson(ACCOUNT_ENDPOINTS.deleteAccount);
+  await owner.reconnect();
+
+  expect(owner.state.sharedRows.eaters.get('mia')).toMatchObject({ deleted: false, ownerId: null });
+});
+
+test('a member’s dislikes and spice limit reach the household', async () => {
+  const { owner, member } = await createHouseholdDevices(server);
+
+  member.client.updateProfile({ dislikedFoods: ['olives'], maxSpiceLevel: 0 });
+  await member.client.synchronize();
+
+  expect(await fetchEater(owner, member.userId)).toMatchObject({
+    dislikedFoods: ['olives'],
+    maxSpiceLevel: 0,
+  });
+});

@@ -1,0 +1,83 @@
+import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import {
+  buildAddMutation,
+  TODAY,
+  TOMORROW,
+} from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
+import type { Device } from '../../../test/acceptance/harness/device.ts';
+import { captureState } from '../capture-state.ts';
+import { openPlan } from '../support/open-plan.ts';
+
+const EATER_MUTATIONS: Mutation[] = [
+  { type: 'addEater', id: 'mia', displayName: 'Mia' },
+  {
+    type: 'updateEater',
+    id: 'mia',
+    dislikeChanges: { added: ['mushrooms', 'beets'], removed: [] },
+    maxSpiceLevel: 0,
+  },
+  { type: 'addEater', id: 'theo', displayName: 'Theo' },
+  { type: 'updateEater', id: 'theo', allergenChanges: { added: ['peanut'], removed: [] } },
+];
+
+/** Signs in a gluten-free user with two children and a plan that predates them all. */
+function openConflictingPlan(device: Device): Promise<void> {
+  const entries = [
+    buildAddMutation(TODAY, 'chicken-adobo'),
+    buildAddMutation(TOMORROW, 'kung-pao-chicken'),
+    buildAddMutation('2027-01-14', 'mushroom-tacos-al-pastor'),
+    buildAddMutation('2027-01-15', 'chickpea-coconut-curry'),
+  ];
+  return openPlan(device, [...entries, ...EATER_MUTATIONS], {
+    profile: { displayName: 'Sam', diets: ['gluten-free'] },
+  });
+}
+
+async function openPath(device: Device, path: string): Promise<void> {
+  await openConflictingPlan(device);
+  await device.navigate(path);
+}
+
+function pressButton({ page }: Device, name: string): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
+}
+
+captureState('eaters--onboarding', async ({ device }) => {
+  await device.signIn({ profile: { isOnboarded: false, displayName: '', diets: ['gluten-free'] } });
+  await pressButton(device, 'Continue');
+  await device.page.getByText('dinners suit you').waitFor();
+});
+
+captureState('eaters--list', ({ device }) => openPath(device, '/eaters'));
+
+captureState('eaters--editor', ({ device }) => openPath(device, '/eater?eaterId=mia'));
+
+captureState('eaters--editor-search', async ({ device }) => {
+  await openPath(device, '/eater?eaterId=mia');
+  await device.page.getByLabel('Find a food').fill('to');
+  await device.page.getByRole('button', { name: 'Remove Mia' }).scrollIntoViewIfNeeded();
+});
+
+captureState('eaters--home', ({ device }) => openConflictingPlan(device));
+
+captureState('eaters--home-adapted', async ({ device }) => {
+  await openConflictingPlan(device);
+  await pressButton(device, 'Adapt it');
+});
+
+captureState('eaters--entry-sheet', async ({ device }) => {
+  await openConflictingPlan(device);
+  await pressButton(device, 'Edit Kung Pao Chicken');
+});
+
+captureState('eaters--recipe', ({ device }) => openPath(device, '/recipe/pad-see-ew'));
+
+captureState('eaters--recipe-original', async ({ device }) => {
+  await openPath(device, '/recipe/black-pepper-beef');
+  await pressButton(device, 'Show original');
+});
+
+captureState('eaters--cards', async ({ device }) => {
+  await openPath(device, '/browse');
+  await device.page.getByRole('searchbox').fill('chinese');
+});
