@@ -8,6 +8,7 @@ import {
   LEAF,
   PARALLELOGRAM,
   TEARDROP,
+  type Shape,
 } from '../pieces/shapes.ts';
 import { FLORET } from '../pieces/solids.ts';
 import { mixColors, type Color } from '../raster/color.ts';
@@ -56,6 +57,15 @@ function getSproutLayers({ u, v, mottle }: Texel): number {
 function getAsparagusScales({ x, y, u }: Texel): number {
   return getStripe(x + 1.6 * Math.abs(y), u > 0.68 ? 15 : 74, 7);
 }
+
+/** The tip points to -x, and the rounded mouth to +x. */
+const CONE: Shape = ({ radiusX, radiusY }) => ({
+  getInset: (x, y) =>
+    Math.min(
+      0.58 * radiusY * (1 + x / radiusX) - Math.abs(y),
+      radiusX - x - (y * y) / (1.8 * radiusY),
+    ),
+});
 
 export const VEGETABLES = {
   broccoli: {
@@ -203,6 +213,15 @@ export const VEGETABLES = {
     bevel: 2,
     wobble: 0.01,
     emboss: ({ v }) => 10 - 6 * v * v,
+  },
+  'nori-cone': {
+    shape: CONE,
+    size: [400, 210, 76],
+    colors: [0x3c4e30, 0x1e2a18],
+    material: 'juicy',
+    wobble: 0.015,
+    emboss: ({ x, u, v }) =>
+      7 * Number(v > 0.9 * u + 0.1) - 46 * smoothstep(1, 0.75, getLength((x - 135) / 52, v / 0.82)),
   },
   'corn-cob': {
     shape: BOX,
