@@ -36,8 +36,8 @@ quickest:
     uses: [Yukon Gold potatoes]
     dependsOn: [Kettle]
   - label: Sausages
-    text: Fry the sausages in the oil in a large skillet on medium, turning often, until browned all over and 160°F.
-    activeSeconds: 60
+    text: Lay the sausages in the oil in a large skillet on medium and wash your hands. Fry, turning often, until browned all over and 160°F.
+    activeSeconds: 70
     timerSeconds: 840
     equipment: [large skillet]
     batchServings: 6

@@ -46,9 +46,8 @@ quickest:
     equipment: [large skillet, colander]
     uses: [smoked paprika, tomato sauce, brown sugar, navy beans]
   - label: Toast
-    text: Drizzle the bread with 2 tbsp oil on a sheet pan. Broil, watching closely, until golden on both sides, then take it out.
-    activeSeconds: 90
-    timerSeconds: 180
+    text: Drizzle the bread with 2 tbsp oil on a sheet pan. Broil, watching closely and turning once, until golden on both sides, then take it out.
+    activeSeconds: 270
     equipment: [sheet pan]
     batchServings: 4
     uses: [sourdough bread, 2 tbsp olive oil]

@@ -19,7 +19,7 @@ ingredients:
   - 1 tsp salt
 quickest:
   - label: Slice
-    text: Slice the onion thinly, chop the parsley and set both aside. Cut the steak across the grain into thin strips and season with 1/2 tsp salt. Wash your hands.
+    text: Slice the onion thinly, chop the parsley and move both off the board. Cut the steak across the grain into thin strips and season with 1/2 tsp salt. Wash your hands.
     activeSeconds: 300
     equipment: [cutting board]
     uses: [yellow onion, parsley, sirloin steak, 1/2 tsp salt]
@@ -64,7 +64,7 @@ quickest:
 dishSaverNote: The noodles simmer in the sauce, so they come mixed through it instead of underneath.
 dishSaver:
   - label: Slice
-    text: Slice the onion thinly, chop the parsley and set both aside. Cut the steak across the grain into thin strips and season with 1/2 tsp salt. Wash your hands.
+    text: Slice the onion thinly, chop the parsley and move both off the board. Cut the steak across the grain into thin strips and season with 1/2 tsp salt. Wash your hands.
     activeSeconds: 300
     equipment: [cutting board]
     uses: [yellow onion, parsley, sirloin steak, 1/2 tsp salt]

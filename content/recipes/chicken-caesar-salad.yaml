@@ -6,7 +6,7 @@ mainProtein: chicken
 servings: 4
 ingredients:
   - 1 1/4 lb chicken cutlets, bought thin
-  - 2 heads romaine
+  - 2 romaine hearts
   - 4 oz ciabatta
   - 2 oz parmesan, bought grated
   - 1/2 cup mayonnaise
@@ -35,7 +35,7 @@ quickest:
     text: Mince the garlic to a paste and halve the lemon. Chop the romaine and pat it dry.
     activeSeconds: 200
     equipment: [cutting board]
-    uses: [garlic, lemon, romaine]
+    uses: [garlic, lemon, romaine hearts]
   - label: Dressing
     text: In a large bowl, whisk the mayonnaise, Worcestershire, mustard, garlic, half the parmesan and 2 tbsp lemon juice. Taste, and add more juice if you like.
     activeSeconds: 130
@@ -45,7 +45,7 @@ quickest:
     text: Take both pans off the heat. Toss the romaine and croutons with the dressing and divide among the plates.
     activeSeconds: 90
     equipment: [large bowl, second skillet]
-    uses: [romaine]
+    uses: [romaine hearts]
     dependsOn: [Sear]
   - label: Slice
     text: Slice the chicken, lay it on the salad and sprinkle with the remaining parmesan.
@@ -63,7 +63,7 @@ dishSaver:
     text: Mince the garlic to a paste and halve the lemon. Chop the romaine and pat it dry.
     activeSeconds: 200
     equipment: [cutting board]
-    uses: [garlic, lemon, romaine]
+    uses: [garlic, lemon, romaine hearts]
   - label: Sear
     text: Wipe the skillet and heat 1 tbsp oil on medium-high. Dry the chicken, season with the salt and pepper and wash your hands. Sear, turning once, until golden and 165°F.
     activeSeconds: 130
@@ -80,7 +80,7 @@ dishSaver:
     text: Rest the chicken off the heat. Toss the romaine and croutons with the dressing and divide among the plates.
     activeSeconds: 90
     equipment: [large bowl]
-    uses: [romaine]
+    uses: [romaine hearts]
     dependsOn: [Sear]
   - label: Slice
     text: Slice the chicken, lay it on the salad and sprinkle with the remaining parmesan.

@@ -29,9 +29,9 @@ quickest:
     equipment: [cutting board]
     uses: [garlic, chicken breasts, 3/4 tsp salt, black pepper]
   - label: Sear
-    text: Heat the oil in a large skillet on medium-high. Sear the chicken, turning once, until golden and 165°F.
+    text: Heat the oil in a large skillet on medium-high. Sear the chicken, turning once, until golden.
     activeSeconds: 100
-    timerSeconds: 360
+    timerSeconds: 270
     equipment: [large skillet]
     batchServings: 6
     uses: [olive oil, chicken breasts]
@@ -42,7 +42,7 @@ quickest:
     equipment: [large pot]
     uses: [fettuccine]
   - label: Cream
-    text: Turn the skillet to low. Stir the butter and garlic into the chicken until fragrant. Add the cream and 1/4 tsp salt and let it barely simmer.
+    text: Turn the skillet to low. Stir the butter and garlic into the chicken until fragrant. Add the cream and 1/4 tsp salt and barely simmer until the chicken is 165°F, then turn off the heat.
     activeSeconds: 100
     timerSeconds: 180
     equipment: [large skillet]

@@ -64,7 +64,7 @@ dishSaver:
     equipment: [large pot]
     uses: [chicken broth, dried thyme, salt]
   - label: Chop
-    text: Dice the onion finely and slice the carrots and celery thinly, dropping them into the heating pot. Chop the parsley and set it aside.
+    text: Dice the onion finely and slice the carrots and celery thinly, dropping them into the heating pot. Chop the parsley and move it off the board.
     activeSeconds: 300
     equipment: [cutting board]
     uses: [yellow onion, carrots, celery, parsley]

@@ -45,8 +45,8 @@ quickest:
     equipment: [cutting board]
     uses: [romaine, cherry tomatoes, avocado]
   - label: Dress
-    text: Whisk the vinegar, mustard, 4 tbsp oil and 1/4 tsp salt in a wide serving bowl. Toss in the romaine and taste a leaf for seasoning.
-    activeSeconds: 120
+    text: Whisk the vinegar, mustard, 4 tbsp oil and 1/4 tsp salt in a wide serving bowl and taste it. Pile the romaine on top without tossing.
+    activeSeconds: 100
     equipment: [large bowl]
     uses: [red wine vinegar, Dijon mustard, 4 tbsp olive oil, 1/4 tsp salt, romaine]
   - label: Dice
@@ -58,13 +58,13 @@ quickest:
     activeSeconds: 190
     equipment: [cutting board, saucepan]
   - label: Arrange
-    text: Lay the chicken, bacon, eggs, tomatoes, blue cheese and avocado in rows on the lettuce. Serve without tossing.
-    activeSeconds: 90
+    text: Toss the lettuce. Top it with rows of chicken, bacon, eggs, tomatoes, blue cheese and avocado.
+    activeSeconds: 110
     equipment: [large bowl]
     uses: [blue cheese]
 dishSaver:
   - label: Eggs
-    text: Put the eggs in a large, deep skillet with 1/4 inch of water. Cover tightly, bring to a boil and steam on medium-low until just hard-cooked.
+    text: Put the eggs in a large, deep skillet with 1/2 inch of water. Cover tightly, bring to a boil and steam on medium-low until just hard-cooked.
     activeSeconds: 45
     timerSeconds: 720
     equipment: [large skillet]

@@ -23,7 +23,7 @@ quickest:
     equipment: [cutting board]
     uses: [garlic, sun-dried tomatoes, ciabatta]
   - label: Sear
-    text: Heat 1 tbsp oil in a large skillet on medium-high. Dry the chicken, season with the salt and pepper and wash your hands. Sear, turning once, until golden and 165°F.
+    text: Heat 1 tbsp oil in a large skillet on medium-high. Dry the chicken, season with the salt and pepper and wash your hands. Sear, turning once, until golden and 165°F, then turn off the heat.
     activeSeconds: 140
     timerSeconds: 390
     equipment: [large skillet]

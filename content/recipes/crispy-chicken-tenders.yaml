@@ -16,18 +16,18 @@ ingredients:
   - 1 tsp salt
 quickest:
   - label: Dip
-    text: Stir the mayonnaise, mustard and honey together in a small bowl.
-    activeSeconds: 90
-    equipment: [small bowl]
-    uses: [mayonnaise, Dijon mustard, honey]
+    text: Stir the mayonnaise, mustard and honey together in a small bowl. While your hands are clean, pour the panko into a wide bowl.
+    activeSeconds: 110
+    equipment: [small bowl, medium bowl]
+    uses: [mayonnaise, Dijon mustard, honey, panko]
   - label: Season
     text: Spoon a third of the dip into a large bowl and put the clean dip on the table. Pat the chicken dry and toss it in the large bowl with the paprika and 3/4 tsp salt.
     activeSeconds: 100
     equipment: [large bowl]
     uses: [chicken tenders, sweet paprika, 3/4 tsp salt]
   - label: Coat
-    text: Pour the panko into a wide bowl. Press each tender into it until thickly coated. Wash your hands.
-    activeSeconds: 260
+    text: Press each tender into the panko until thickly coated. Wash your hands.
+    activeSeconds: 240
     prepSeconds: 230
     equipment: [medium bowl, large bowl]
     uses: [panko]
@@ -55,25 +55,25 @@ quickest:
     equipment: [large skillet, second skillet, saucepan]
 dishSaver:
   - label: Dip
-    text: Stir the mayonnaise, mustard and honey together in a small bowl.
-    activeSeconds: 90
+    text: Stir the mayonnaise, mustard and honey together in a small bowl. While your hands are clean, heap the panko on a sheet of foil.
+    activeSeconds: 110
     equipment: [small bowl]
-    uses: [mayonnaise, Dijon mustard, honey]
+    uses: [mayonnaise, Dijon mustard, honey, panko]
   - label: Season
     text: Spoon a third of the dip into a large zip-top bag and put the clean dip on the table. Pat the chicken dry and massage it in the bag with the paprika and 3/4 tsp salt.
     activeSeconds: 110
     uses: [chicken tenders, sweet paprika, 3/4 tsp salt]
-  - label: Heat oil
-    text: Heat the oil in your widest skillet on medium-low until a crumb sizzles. Keep it in sight and never let it smoke.
-    activeSeconds: 20
-    timerSeconds: 270
-    equipment: [large skillet]
-    uses: [vegetable oil]
   - label: Coat
-    text: Heap the panko on a sheet of foil. Press each tender into it until thickly coated. Wash your hands.
-    activeSeconds: 270
+    text: Press each tender into the panko until thickly coated. Wash your hands.
+    activeSeconds: 240
     prepSeconds: 230
     uses: [panko]
+  - label: Heat oil
+    text: Heat the oil in your widest skillet on medium-high until a crumb sizzles at once.
+    activeSeconds: 20
+    timerSeconds: 120
+    equipment: [large skillet]
+    uses: [vegetable oil]
   - label: Fry
     text: On medium, fry the tenders in two batches, turning once, until deep gold and 165°F. Keep them hot on clean foil in a low oven.
     activeSeconds: 840

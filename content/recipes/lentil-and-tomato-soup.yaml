@@ -17,9 +17,9 @@ ingredients:
   - 1 tsp salt
 quickest:
   - label: Lentils
-    text: Rinse the lentils. Bring them to a boil with the broth and 2 cups water in a large pot, then simmer, partly covered, until they fall apart.
+    text: Rinse the lentils. Bring them to a boil with the broth and 2 cups water in a large pot on high, then simmer, partly covered, until they fall apart.
     activeSeconds: 90
-    timerSeconds: 900
+    timerSeconds: 1170
     equipment: [large pot, colander]
     uses: [red lentils, vegetable broth]
   - label: Chop
@@ -39,9 +39,9 @@ quickest:
     equipment: [large skillet]
     uses: [3 tbsp olive oil, yellow onion, garlic, dried thyme, salt]
   - label: Tomatoes
-    text: Add the tomatoes and peppers and cook on medium-high until jammy.
+    text: Add the tomatoes and peppers and cook on medium, stirring now and then, until jammy.
     activeSeconds: 30
-    timerSeconds: 270
+    timerSeconds: 480
     equipment: [large skillet]
     uses: [diced tomatoes, roasted red peppers]
   - label: Blend

@@ -24,7 +24,7 @@ quickest:
     equipment: [microwave]
     uses: [russet potatoes]
   - label: Cut
-    text: Slice the scallions and set them aside. Cut the broccoli into small bites, then the bacon into 1/2-inch strips. Wash your hands.
+    text: Slice the scallions and move them off the board. Cut the broccoli into small bites, then the bacon into 1/2-inch strips. Wash your hands.
     activeSeconds: 210
     equipment: [cutting board]
     uses: [scallions, broccoli florets, bacon]
@@ -35,7 +35,7 @@ quickest:
     equipment: [large skillet]
     uses: [bacon]
   - label: Broccoli
-    text: Put the broccoli and 1/2 cup water in a saucepan. Cover and steam on medium until just tender. Drain against the lid and keep it covered.
+    text: Put the broccoli and 1/2 cup water in a saucepan. Cover and steam on medium-low until just tender. Drain against the lid and keep it covered.
     activeSeconds: 40
     timerSeconds: 540
     equipment: [saucepan]
@@ -60,7 +60,7 @@ dishSaver:
     equipment: [microwave]
     uses: [russet potatoes]
   - label: Cut
-    text: Slice the scallions and set them aside. Cut the broccoli into small bites, then the bacon into 1/2-inch strips. Wash your hands.
+    text: Slice the scallions and move them off the board. Cut the broccoli into small bites, then the bacon into 1/2-inch strips. Wash your hands.
     activeSeconds: 210
     equipment: [cutting board]
     uses: [scallions, broccoli florets, bacon]

@@ -6,7 +6,8 @@ mainProtein: pork
 servings: 4
 ingredients:
   - 2 cups all-purpose flour
-  - 1 tbsp baking powder
+  - 2 tsp baking powder
+  - 1/2 tsp baking soda
   - 2 cups buttermilk
   - 2 eggs
   - 3 tbsp butter
@@ -17,7 +18,7 @@ ingredients:
   - 1/2 tsp salt
 quickest:
   - label: Bacon
-    text: Lay the bacon on a foil-lined sheet pan and put it in the cold oven. Set it to 400°F and bake until crisp.
+    text: Lay the bacon on a foil-lined sheet pan, wash your hands and put the pan in the cold oven. Set it to 400°F and bake until crisp.
     activeSeconds: 80
     timerSeconds: 1140
     equipment: [sheet pan, oven]
@@ -29,10 +30,10 @@ quickest:
     equipment: [microwave, medium bowl]
     uses: [butter]
   - label: Dry mix
-    text: Whisk the flour, baking powder and salt in a large bowl.
+    text: Whisk the flour, baking powder, baking soda and salt in a large bowl.
     activeSeconds: 80
     equipment: [large bowl]
-    uses: [all-purpose flour, baking powder, salt]
+    uses: [all-purpose flour, baking powder, baking soda, salt]
   - label: Batter
     text: Whisk the buttermilk, eggs and 2 tbsp maple syrup into the butter. Fold this into the dry mix, leaving it lumpy, and let it stand to thicken.
     activeSeconds: 130
@@ -56,7 +57,7 @@ quickest:
     uses: [blueberries, 8 tbsp maple syrup]
 dishSaver:
   - label: Bacon
-    text: Set the oven to its lowest heat. Fry the bacon in your widest skillet on medium, turning once, until crisp. Keep it hot on foil in the oven.
+    text: Set the oven to its lowest heat. Lay the bacon in your widest skillet and wash your hands. Fry on medium, turning once, until crisp. Keep it hot on foil in the oven.
     activeSeconds: 60
     timerSeconds: 480
     equipment: [large skillet]
@@ -69,18 +70,19 @@ dishSaver:
     equipment: [microwave, large bowl]
     uses: [butter]
   - label: Batter
-    text: Whisk in the buttermilk, eggs, 2 tbsp maple syrup and salt, then the baking powder. Fold in the flour, leaving the batter lumpy.
+    text: Whisk in the buttermilk, eggs, 2 tbsp maple syrup and salt, then the baking powder and baking soda. Fold in the flour, leaving the batter lumpy.
     activeSeconds: 190
     equipment: [large bowl]
-    uses: [buttermilk, eggs, 2 tbsp maple syrup, salt, baking powder, all-purpose flour]
+    uses:
+      [buttermilk, eggs, 2 tbsp maple syrup, salt, baking powder, baking soda, all-purpose flour]
   - label: Wipe
     text: Pour the fat into a can, wipe the skillet clean and film it with the oil.
     activeSeconds: 50
     equipment: [large skillet]
     uses: [vegetable oil]
   - label: Pancakes
-    text: Cook small ladlefuls on medium in three batches, three pancakes per person. Flip when the bubbles stay open, and cook until springy. Keep them hot in the oven.
-    activeSeconds: 900
+    text: Cook small ladlefuls on medium in four batches, three pancakes per person. Flip when the bubbles stay open, and cook until springy. Keep them hot in the oven.
+    activeSeconds: 1080
     equipment: [large skillet, large bowl]
   - label: Serve
     text: Serve the pancakes and bacon with the blueberries and the remaining maple syrup.

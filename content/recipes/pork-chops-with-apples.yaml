@@ -27,7 +27,7 @@ quickest:
     equipment: [cutting board]
     uses: [sweet potatoes, apples]
   - label: Boil
-    text: Cover the sweet potatoes with boiling water in a saucepan. Boil until very soft.
+    text: Cover the sweet potatoes with boiling water in a large saucepan. Boil until very soft.
     activeSeconds: 30
     timerSeconds: 660
     equipment: [saucepan]

@@ -24,7 +24,7 @@ quickest:
     equipment: [saucepan]
     uses: [milk, 1/2 tsp salt]
   - label: Cut
-    text: Slice the scallions and garlic, halve the tomatoes and set them aside. Cut the bacon into thin strips and wash your hands.
+    text: Slice the scallions and garlic, halve the tomatoes and move them off the board. Cut the bacon into thin strips and wash your hands.
     activeSeconds: 260
     equipment: [cutting board]
     uses: [scallions, garlic, cherry tomatoes, bacon]
@@ -41,9 +41,9 @@ quickest:
     equipment: [saucepan]
     uses: [quick grits]
   - label: Shrimp
-    text: Spoon the bacon onto paper towels. Dry the shrimp and cook them in the fat with the garlic and 1/4 tsp salt, turning once, until pink outside.
-    activeSeconds: 90
-    timerSeconds: 150
+    text: Spoon the bacon onto paper towels. Dry the shrimp, add them to the fat with the garlic and 1/4 tsp salt and wash your hands. Cook, turning once, until pink outside.
+    activeSeconds: 120
+    timerSeconds: 100
     equipment: [large skillet]
     batchServings: 4
     uses: [shrimp, garlic, 1/4 tsp salt]
@@ -71,7 +71,7 @@ dishSaver:
     equipment: [saucepan]
     uses: [milk, 1/2 tsp salt]
   - label: Bacon
-    text: Fry the whole bacon slices in a large skillet on medium, turning once, until crisp.
+    text: Lay the whole bacon slices in a large skillet on medium and wash your hands. Fry, turning once, until crisp.
     activeSeconds: 40
     timerSeconds: 450
     equipment: [large skillet]

@@ -36,7 +36,7 @@ quickest:
     uses: [Yukon Gold potatoes]
     dependsOn: [Kettle]
   - label: Brown
-    text: In a large ovenproof skillet on medium-high, cook the beef, onion and 1/2 tsp salt, breaking up the meat, until browned and 160°F.
+    text: In a large broiler-safe skillet on medium-high, cook the beef, onion and 1/2 tsp salt, breaking up the meat, until browned and 160°F.
     activeSeconds: 60
     timerSeconds: 360
     equipment: [large skillet]
@@ -47,9 +47,9 @@ quickest:
     timerSeconds: 300
     equipment: [broiler]
   - label: Gravy
-    text: Stir in the tomato paste and flour, then the broth, Worcestershire and the peas and carrots. Simmer until thick, and taste for salt.
-    activeSeconds: 90
-    timerSeconds: 270
+    text: Spoon off most of the fat. Stir in the tomato paste and flour, then the broth, Worcestershire and the peas and carrots. Simmer until thick, and taste for salt.
+    activeSeconds: 110
+    timerSeconds: 360
     equipment: [large skillet]
     uses:
       [tomato paste, all-purpose flour, beef broth, Worcestershire sauce, frozen peas and carrots]
@@ -84,7 +84,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [yellow onion]
   - label: Brown
-    text: In a large ovenproof skillet on medium-high, cook the beef, onion and 1/2 tsp salt, breaking up the meat, until browned and 160°F.
+    text: In a large broiler-safe skillet on medium-high, cook the beef, onion and 1/2 tsp salt, breaking up the meat, until browned and 160°F.
     activeSeconds: 60
     timerSeconds: 360
     equipment: [large skillet]
@@ -95,9 +95,9 @@ dishSaver:
     timerSeconds: 300
     equipment: [broiler]
   - label: Gravy
-    text: Stir in the tomato paste and flour, then the broth, Worcestershire and the peas and carrots. Simmer until thick, and taste for salt.
-    activeSeconds: 90
-    timerSeconds: 270
+    text: Spoon off most of the fat. Stir in the tomato paste and flour, then the broth, Worcestershire and the peas and carrots. Simmer until thick, and taste for salt.
+    activeSeconds: 110
+    timerSeconds: 360
     equipment: [large skillet]
     uses:
       [tomato paste, all-purpose flour, beef broth, Worcestershire sauce, frozen peas and carrots]

@@ -27,7 +27,7 @@ quickest:
     equipment: [small bowl]
     uses: [ricotta, parmesan, salt]
   - label: Brown
-    text: Heat the oil in a large ovenproof skillet on medium-high. Crumble in the sausage and wash your hands. Cook, breaking it up, until browned and 160°F.
+    text: Heat the oil in a large broiler-safe skillet on medium-high. Crumble in the sausage and wash your hands. Cook, breaking it up, until browned and 160°F.
     activeSeconds: 110
     timerSeconds: 390
     equipment: [large skillet]
@@ -85,8 +85,8 @@ dishSaver:
     timerSeconds: 240
     equipment: [kettle]
   - label: Simmer
-    text: Snap in the noodles in 2-inch pieces. Add the marinara, salt and 2 cups boiling water. Cover and simmer on medium, stirring often to part them, until just tender.
-    activeSeconds: 90
+    text: Spoon off the fat. Snap in the noodles in 2-inch pieces. Add the marinara, salt and 2 cups boiling water. Cover and simmer on medium, stirring often to part them, until just tender.
+    activeSeconds: 110
     timerSeconds: 900
     equipment: [large skillet]
     uses: [lasagna noodles, marinara sauce, salt]

@@ -71,18 +71,12 @@ dishSaver:
     activeSeconds: 200
     equipment: [cutting board]
     uses: [yellow onion, green bell pepper]
-  - label: Toast
-    text: Film a large skillet with the oil on medium. Toast the buns, cut side down, until golden, then set them on the plates.
-    activeSeconds: 60
-    timerSeconds: 150
-    equipment: [large skillet]
-    uses: [vegetable oil, hamburger buns]
   - label: Brown beef
-    text: Turn the heat to medium-high. Cook the beef, onion, bell pepper and 1/2 tsp salt, crumbling the meat finely, until browned and 160°F.
-    activeSeconds: 60
+    text: Heat the oil in a large skillet on medium-high. Cook the beef, onion, bell pepper and 1/2 tsp salt, crumbling the meat finely, until browned and 160°F.
+    activeSeconds: 100
     timerSeconds: 450
     equipment: [large skillet]
-    uses: [ground beef, yellow onion, green bell pepper, 1/2 tsp salt]
+    uses: [vegetable oil, ground beef, yellow onion, green bell pepper, 1/2 tsp salt]
   - label: Slaw
     text: Stir the mayonnaise, 1 tbsp vinegar and 1/4 tsp salt in a large bowl, then toss in the coleslaw mix.
     activeSeconds: 110
@@ -94,7 +88,14 @@ dishSaver:
     timerSeconds: 300
     equipment: [large skillet]
     uses: [tomato sauce, ketchup, Worcestershire sauce, brown sugar, 1 tbsp apple cider vinegar]
+  - label: Toast
+    text: Toast the buns lightly in the toaster.
+    activeSeconds: 30
+    timerSeconds: 180
+    equipment: [toaster]
+    uses: [hamburger buns]
   - label: Fill
     text: Taste the beef for salt, pile it into the buns and serve with the slaw.
     activeSeconds: 90
     equipment: [large skillet, large bowl]
+    dependsOn: [Toast]

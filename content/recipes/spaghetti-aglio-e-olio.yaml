@@ -16,11 +16,11 @@ substitutions:
   - { replace: sliced almonds, with: [sunflower seeds] }
 quickest:
   - label: Boil water
-    text: Start a large covered pot of water, half full, with 1 tsp salt over high heat.
+    text: Start a large covered pot of water, half full, with 1/2 tsp salt over high heat.
     activeSeconds: 45
     timerSeconds: 480
     equipment: [large pot]
-    uses: [1 tsp salt]
+    uses: [1/2 tsp salt]
   - label: Slice
     text: Slice the garlic thinly and evenly.
     activeSeconds: 190
@@ -44,11 +44,11 @@ quickest:
     equipment: [large pot]
     uses: [spaghetti]
   - label: Broccoli
-    text: Shake any ice off the broccoli and add it to the garlic with 1/4 tsp salt. Cover at once, as it spits, and cook on medium until soft enough to crush.
+    text: Shake any ice off the broccoli and add it to the garlic with 3/4 tsp salt and 1/4 cup water. Cover at once, as it spits, and cook on medium until soft enough to crush.
     activeSeconds: 25
     timerSeconds: 390
     equipment: [large skillet]
-    uses: [frozen broccoli, 1/4 tsp salt]
+    uses: [frozen broccoli, 3/4 tsp salt]
   - label: Toss
     text: Save 1 cup pasta water and drain. Toss the spaghetti, broccoli and water in the pot until glossy. Taste for salt and add the almonds. Pass the pepper flakes at the table.
     activeSeconds: 130
@@ -85,9 +85,9 @@ dishSaver:
     uses: [spaghetti, salt]
     dependsOn: [Kettle]
   - label: Broccoli
-    text: Add the broccoli. Keep boiling and stirring until the pasta is al dente and only a little thick liquid is left.
+    text: Add the broccoli and cover until it boils again. Uncover and stir often until the pasta is al dente and only a little thick liquid is left.
     activeSeconds: 20
-    timerSeconds: 390
+    timerSeconds: 450
     equipment: [large pot]
     uses: [frozen broccoli]
   - label: Toss

@@ -27,7 +27,7 @@ quickest:
     equipment: [microwave, large bowl]
     uses: [baby potatoes, green beans]
   - label: Cut
-    text: Chop the garlic and parsley and set them aside. Cut the steak into 1-inch cubes, pat dry and season with 3/4 tsp salt and the pepper. Wash your hands.
+    text: Chop the garlic and parsley and move them off the board. Cut the steak into 1-inch cubes, pat dry and season with 3/4 tsp salt and the pepper. Wash your hands.
     activeSeconds: 330
     equipment: [cutting board]
     uses: [garlic, parsley, sirloin steak, 3/4 tsp salt, black pepper]
@@ -69,7 +69,7 @@ dishSaver:
     batchServings: 4
     uses: [2 tbsp vegetable oil, baby potatoes, 1/2 tsp salt]
   - label: Cut
-    text: Chop the garlic and parsley and set them aside. Cut the steak into 1-inch cubes, pat dry and season with 3/4 tsp salt and the pepper. Wash your hands.
+    text: Chop the garlic and parsley and move them off the board. Cut the steak into 1-inch cubes, pat dry and season with 3/4 tsp salt and the pepper. Wash your hands.
     activeSeconds: 330
     equipment: [cutting board]
     uses: [garlic, parsley, sirloin steak, 3/4 tsp salt, black pepper]
