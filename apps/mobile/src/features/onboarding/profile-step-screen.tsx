@@ -11,7 +11,7 @@ import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
-import { DishFan } from '../../ui/recipes/dish-fan.tsx';
+import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { DefaultServingsRow } from '../preferences/default-servings-row.tsx';
@@ -64,7 +64,7 @@ export function ProfileStepScreen(): ReactElement {
         <UnitsRow value={draft.units} onChange={(units) => changeDraft({ units })} />
       </ListGroup>
       <View style={styles.illustration}>
-        <DishFan names={['tacos', 'spaghetti', 'salmon']} />
+        <Scene name="portions" />
       </View>
     </Screen>
   );

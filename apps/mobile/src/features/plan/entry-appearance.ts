@@ -8,21 +8,36 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
+import eatingOutImage from '../../../assets/scenes/eating-out.webp';
+import leftoversImage from '../../../assets/scenes/leftovers.webp';
 import type { Tone } from '../../ui/theme/tokens.ts';
 import type { Plan } from './use-plan.ts';
 
 export interface EntryAppearance {
   title: string;
-  /** The recipe to cook. Without one, `icon` and `tone` replace its image. */
+  /** The recipe to cook. Without one, `bundledImage` or else `icon` replaces its image. */
   recipe: CatalogRecipe | null;
+  bundledImage?: number;
   icon: LucideIcon;
   tone: Tone;
 }
 
 export const APPEARANCES = {
   empty: { title: 'Nothing planned', recipe: null, icon: Plus, tone: 'neutral' },
-  leftovers: { title: 'Leftovers', recipe: null, icon: Refrigerator, tone: 'success' },
-  eatingOut: { title: 'Eating out', recipe: null, icon: UtensilsCrossed, tone: 'highlight' },
+  leftovers: {
+    title: 'Leftovers',
+    recipe: null,
+    bundledImage: leftoversImage,
+    icon: Refrigerator,
+    tone: 'success',
+  },
+  eatingOut: {
+    title: 'Eating out',
+    recipe: null,
+    bundledImage: eatingOutImage,
+    icon: UtensilsCrossed,
+    tone: 'highlight',
+  },
   text: { title: 'Other plans', recipe: null, icon: NotebookPen, tone: 'accent' },
   deletedRecipe: { title: 'Deleted recipe', recipe: null, icon: BookX, tone: 'danger' },
 } satisfies Record<string, EntryAppearance>;

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../ui/icon.tsx';
@@ -14,15 +15,27 @@ interface EntryImageProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** The recipe's image, or the icon of an entry without a recipe. */
+/** The recipe's image, or the bundled image or icon of an entry without a recipe. */
 export function EntryImage({
-  appearance: { recipe, icon, tone },
+  appearance: { recipe, bundledImage, icon, tone },
   iconSize,
   resolution,
   style,
 }: EntryImageProps): ReactElement {
   const { colors } = useTheme();
   if (recipe) return <RecipeImage image={recipe.image} resolution={resolution} style={style} />;
+  if (bundledImage !== undefined) {
+    return (
+      <View style={[style, styles.clip]}>
+        <Image
+          source={bundledImage}
+          alt=""
+          accessibilityIgnoresInvertColors
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+    );
+  }
   const { foreground, background } = TONES[tone];
   return (
     <View style={[style, styles.center, { backgroundColor: colors[background] }]}>
@@ -46,4 +59,7 @@ export function EntryThumbnail({
   return <EntryImage appearance={appearance} iconSize={size * 0.42} style={frame} />;
 }
 
-const styles = StyleSheet.create({ center: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  center: { alignItems: 'center', justifyContent: 'center' },
+});
