@@ -1,0 +1,11 @@
+backdrop: { color: butter, texture: tiles }
+napkin: { color: navy, pattern: windowpane }
+vessel: { type: shallow-bowl, color: denim, finish: scalloped }
+props: [fork, olive-oil]
+layers:
+  - { nest: spaghetti, radius: 340 }
+  - { scatter: { tomato-dice: 26, browned-onion: 12 }, radius: 305 }
+  - { scatter: { tuna: 10 }, radius: 270, color: 0xa8937e, scale: 1.1 }
+  - { scatter: { caper: 22 }, radius: 290 }
+  - { scatter: { raisin: 18 }, radius: 290, color: 0xc88a2c }
+  - { scatter: { crushed-peanut: 220 }, radius: 210, color: 0xcf8f3c }
