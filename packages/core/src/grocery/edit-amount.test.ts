@@ -59,6 +59,33 @@ test('the rest of a lowered amount is in stock', () => {
   });
 });
 
+test.each([
+  { quantity: 8, expectedInStock: [] },
+  { quantity: 6, expectedInStock: [2] },
+  { quantity: 1, expectedInStock: [7] },
+])(
+  'a lowered amount that is changed to $quantity leaves $expectedInStock in stock',
+  ({ quantity, expectedInStock }) => {
+    const list = new TestList();
+    list.planIngredients(['8 eggs']);
+    list.editAmount('Eggs, 8', 3);
+    list.editAmount('Eggs, 3', quantity);
+    expect(list.list.stockItems.map((item) => item.neededAmount?.quantity)).toEqual(
+      expectedInStock,
+    );
+  },
+);
+
+test('a second edit does not restore the stock that a past entry used', () => {
+  const list = new TestList();
+  list.planIngredients(['4 eggs'], 0);
+  list.planIngredients(['4 eggs'], 3);
+  list.editAmount('Eggs, 8', 3);
+  list.advanceDays(1);
+  list.editAmount('Eggs, 3', 4);
+  expect(list.list.stockItems).toEqual([]);
+});
+
 test('a lowered amount still follows the servings', () => {
   const list = new TestList();
   const entryId = list.planIngredients(['8 eggs']);

@@ -1,6 +1,5 @@
 import { getProduct } from '../products/get-product.ts';
 import type { Amount } from '../quantities/amount.ts';
-import { getDatePart } from '../time/local-date-time.ts';
 import type { GroceryItem } from './grocery-item.ts';
 import { omitEmptyMutations, type GroceryMutation } from './grocery-mutations.ts';
 import { buildSettingsMutation } from './item-actions.ts';
@@ -12,6 +11,7 @@ import {
   sumQuantities,
   toStockAmount,
 } from '../products/stock-amount.ts';
+import { listPurchasedLots, type PurchasedLot } from './stock.ts';
 
 interface TypedAmount {
   amount: Amount;
@@ -65,7 +65,15 @@ function buildCorrectionMutations(
   ];
 }
 
-/** A `share` below the need means that the rest is in stock. */
+/** Returns the stock that the previous edit of `item` recorded, unless it has been depleted since. */
+function findRemainderLot(item: GroceryItem, { rows }: ActionContext): PurchasedLot | undefined {
+  const id = rows.foodSettings.get(item.foodKey)?.minimumQuantity?.remainderPurchaseId;
+  const purchase = rows.purchases.get(id ?? '');
+  if (!item.plannedAmount?.isAmountTyped || purchase?.depletedAt !== null) return undefined;
+  return listPurchasedLots([purchase], getProduct(item.foodKey))[0];
+}
+
+/** A `share` below the need means that the rest is in stock. That replaces a previous edit's rest. */
 function buildPlannedShareMutations(
   item: GroceryItem,
   share: TypedAmount,
@@ -73,20 +81,27 @@ function buildPlannedShareMutations(
 ): GroceryMutation[] {
   if (item.checked) return buildCorrectionMutations(item, share, context);
   const product = getProduct(item.foodKey);
-  const lastNeededDate = getDatePart(item.needs.at(-1)?.group.consumedAt ?? context.now);
-  const minimumMutation = buildSettingsMutation(item, {
-    minimumQuantity: { ...share, lastNeededDate },
-  });
+  const previousLot = findRemainderLot(item, context);
+  const neededQuantity =
+    sumQuantities(item.needs.map((need) => need.amount)) + (previousLot?.remainingQuantity ?? 0);
   const { quantity, unit } = toStockAmount(share.amount, share.packageSize, product);
-  const ownedQuantity = sumQuantities(item.needs.map((need) => need.amount)) - quantity;
-  if (ownedQuantity <= QUANTITY_EPSILON || product.coversAnyAmount) return [minimumMutation];
+  const amount = { quantity: neededQuantity - quantity, unit };
+  const hasRemainder = amount.quantity > QUANTITY_EPSILON && !product.coversAnyAmount;
 
-  const ownedAmount = {
-    amount: { quantity: ownedQuantity, unit },
-    packageSize: null,
-    isAmountTyped: false,
+  const ownedAmount = { amount, packageSize: null, isAmountTyped: false };
+  const purchase = buildPurchaseMutation(item, ownedAmount, 'owned', context);
+  // Entries that were consumed since the previous edit keep drawing on it.
+  const { purchasedAt } = previousLot?.details ?? purchase.details;
+  const minimumQuantity = {
+    ...share,
+    lastNeededDate: purchase.details.lastNeededDate,
+    remainderPurchaseId: hasRemainder ? purchase.id : undefined,
   };
-  return [minimumMutation, buildPurchaseMutation(item, ownedAmount, 'owned', context)];
+  return [
+    { type: 'voidPurchases', ids: previousLot ? [previousLot.purchase.id] : [] },
+    buildSettingsMutation(item, { minimumQuantity }),
+    ...(hasRemainder ? [{ ...purchase, details: { ...purchase.details, purchasedAt } }] : []),
+  ];
 }
 
 /**

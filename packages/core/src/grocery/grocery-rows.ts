@@ -80,11 +80,13 @@ export const foodSettingsSchema = object({
   displayName: textSchema.min(1).nullable().defined(),
   note: textSchema.nullable().defined(),
   isAlwaysInStock: boolean().nullable().defined(),
-  /** A raised amount. It applies while the plan needs the food, up to `lastNeededDate`. */
+  /** A typed amount. It applies while the plan needs the food, up to `lastNeededDate`. */
   minimumQuantity: object({
     amount: amountSchema,
     packageSize: amountSchema.nullable(),
     lastNeededDate: calendarDateSchema,
+    /** The purchase that holds the rest of the need, if `amount` is below it. */
+    remainderPurchaseId: keySchema.optional(),
   })
     .default(undefined)
     .nullable()
