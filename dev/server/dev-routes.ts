@@ -1,8 +1,8 @@
 import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
-import { findOrCreateUser, updateProfile } from '@weeknight/server/account/user-repository.ts';
+import { findOrCreateUser, updateProfile } from '@weeknight/server/users/user-repository.ts';
 import { createSession } from '@weeknight/server/auth/sessions.ts';
 import { recordSubscription } from '@weeknight/server/billing/record-subscription.ts';
-import type { ServerContext } from '@weeknight/server/dependencies.ts';
+import type { ServerContext } from '@weeknight/server/context/server-context.ts';
 import type { FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import type { DevSessionRequest } from '../dev-api.ts';

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
-import { findOrCreateUser, updateProfile } from '@weeknight/server/account/user-repository.ts';
-import type { ServerContext } from '@weeknight/server/dependencies.ts';
+import { findOrCreateUser, updateProfile } from '@weeknight/server/users/user-repository.ts';
+import type { ServerContext } from '@weeknight/server/context/server-context.ts';
 import { pushGroups } from '@weeknight/server/sync/push-groups.ts';
 import { randomUUID } from 'node:crypto';
 import { buildSampleMutations } from './sample-mutations.ts';

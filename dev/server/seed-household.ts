@@ -1,5 +1,5 @@
-import { getAccount } from '@weeknight/server/account/get-account.ts';
-import type { ServerContext } from '@weeknight/server/dependencies.ts';
+import { getAccount } from '@weeknight/server/users/get-account.ts';
+import type { ServerContext } from '@weeknight/server/context/server-context.ts';
 import { createHousehold, joinHousehold } from '@weeknight/server/households/membership.ts';
 
 /** Creates a household of `userIds`, owned by the first of them, and returns its id. */

@@ -1,6 +1,6 @@
 import { downloadPage, type PageDownloader } from '@weeknight/client/import/device-page.ts';
 import { HttpPageFetcher } from '@weeknight/server/import/http-page-fetcher.ts';
-import type { PageFetcher } from '@weeknight/server/import/page-fetcher.ts';
+import type { PageFetcher } from '@weeknight/server/context/page-fetcher.ts';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';

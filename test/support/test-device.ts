@@ -1,5 +1,5 @@
 import { AppClient } from '@weeknight/client/app-client.ts';
-import type { ClientOptions } from '@weeknight/client/client-options.ts';
+import type { ClientOptions } from '@weeknight/client/context/client-options.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';

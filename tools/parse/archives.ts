@@ -1,6 +1,6 @@
 import { ArchiveError } from '@weeknight/server/archives/archive-error.ts';
 import { type Archive, openArchive } from '@weeknight/server/archives/open-archive.ts';
-import { readArchiveRecipe } from '@weeknight/server/import/archive-formats/read-archive-recipe.ts';
+import { readArchiveRecipe } from '@weeknight/server/parsing/archive-formats/read-archive-recipe.ts';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 

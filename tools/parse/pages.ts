@@ -1,5 +1,5 @@
 import { isGroupLine } from '@weeknight/core/import/ingredient-groups.ts';
-import { extractPageRecipe } from '@weeknight/server/import/extraction/extract-page-recipe.ts';
+import { extractPageRecipe } from '@weeknight/server/parsing/extraction/extract-page-recipe.ts';
 
 export async function parseRow({ html }: { html: string }): Promise<object> {
   const recipe = await extractPageRecipe(html);

@@ -4,7 +4,7 @@ import { buildImportedRecipe } from '@weeknight/core/import/build-imported-recip
 import { isGroupLine } from '@weeknight/core/import/ingredient-groups.ts';
 import { listStepTimers } from '@weeknight/core/import/steps/timed-steps.ts';
 import { parseRecipeText } from '@weeknight/core/import/text/parse-recipe-text.ts';
-import { extractPageRecipe } from '@weeknight/server/import/extraction/extract-page-recipe.ts';
+import { extractPageRecipe } from '@weeknight/server/parsing/extraction/extract-page-recipe.ts';
 import { listGroceries } from './list-groceries.ts';
 
 /** Imports a text or a page, saves its draft unedited, and reports what the user ends up with. */

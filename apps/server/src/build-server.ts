@@ -15,7 +15,7 @@ import {
 import { scheduleSubscriptionRefresh } from './billing/refresh-subscriptions.ts';
 import { registerCatalogRoutes, registerImageRoutes } from './catalog/catalog-routes.ts';
 import { scheduleCleanup } from './cleanup/schedule-cleanup.ts';
-import type { ServerContext, ServerDependencies } from './dependencies.ts';
+import type { ServerContext, ServerDependencies } from './context/server-context.ts';
 import { registerHouseholdRoutes } from './households/household-routes.ts';
 import { drainConnectionsOnClose } from './http/drain-connections.ts';
 import { registerErrorHandler } from './http/error-handler.ts';
@@ -28,7 +28,7 @@ import { scheduleImportCleanup } from './import/import-cleanup.ts';
 import { registerImportImageRoutes } from './import/import-images.ts';
 import { registerImportRoutes } from './import/import-routes.ts';
 import { startImportWorker } from './import/import-worker.ts';
-import { ParserPool } from './import/parser-pool.ts';
+import { ParserPool } from './parsing/parser-pool.ts';
 import { startJobQueue } from './jobs/job-queue.ts';
 import { registerPageRoutes } from './pages/page-routes.ts';
 import { SocketRegistry } from './realtime/socket-registry.ts';

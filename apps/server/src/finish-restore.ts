@@ -1,4 +1,4 @@
-import { parseConfig } from './config.ts';
+import { parseConfig } from './config/config.ts';
 import { createDatabase } from './database/database.ts';
 import { resetEpochs } from './database/reset-epochs.ts';
 

@@ -4,10 +4,10 @@ import { createPurchaseVerifiers } from './billing/create-purchase-verifiers.ts'
 import { buildServer } from './build-server.ts';
 import { CONTENT_DIRECTORY } from './catalog/content-directory.ts';
 import { loadContent } from './catalog/load-content.ts';
-import { buildReviewAccount, buildSiteConfig, parseConfig } from './config.ts';
+import { buildReviewAccount, buildSiteConfig, parseConfig } from './config/config.ts';
 import { createDatabase } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
-import { buildGestureFlags } from './gesture-config.ts';
+import { buildGestureFlags } from './config/gesture-config.ts';
 import { createIdentityVerifiers } from './identity/create-identity-verifiers.ts';
 import { HttpPageFetcher } from './import/http-page-fetcher.ts';
 import { createSmtpMailer } from './mail/smtp-mailer.ts';

@@ -1,5 +1,5 @@
 import type { FetchFunction } from '@weeknight/client/api/api-client.ts';
-import type { ClientOptions, ClientSocket } from '@weeknight/client/client-options.ts';
+import type { ClientOptions, ClientSocket } from '@weeknight/client/context/client-options.ts';
 
 type Transport = Pick<ClientOptions, 'fetch' | 'createSocket'>;
 

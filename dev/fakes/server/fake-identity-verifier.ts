@@ -2,7 +2,7 @@ import type { AuthorizationGrant } from '@weeknight/core/account/platform-sign-i
 import type {
   IdentityVerifier,
   VerifiedIdentity,
-} from '@weeknight/server/identity/identity-verifier.ts';
+} from '@weeknight/server/context/identity-verifier.ts';
 
 /** Treats the authorization code as a verified email address. */
 export class FakeIdentityVerifier implements IdentityVerifier {

@@ -2,7 +2,7 @@ import {
   type FetchedResource,
   HttpStatusError,
   type PageFetcher,
-} from '@weeknight/server/import/page-fetcher.ts';
+} from '@weeknight/server/context/page-fetcher.ts';
 import { once } from 'node:events';
 
 /** A body, a function that produces one, an error status or a redirect. `null` never responds. */

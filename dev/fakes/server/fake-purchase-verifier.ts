@@ -4,7 +4,7 @@ import type {
   PurchaseVerifier,
   StoreNotification,
   StoreSubscription,
-} from '@weeknight/server/billing/purchase-verifier.ts';
+} from '@weeknight/server/context/purchase-verifier.ts';
 import type { FakeReceipt } from '../fake-receipt.ts';
 
 export function convertFakeReceipt(

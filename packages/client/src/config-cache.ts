@@ -4,7 +4,7 @@ import {
   type AppConfig,
 } from '@weeknight/core/api/app-config.ts';
 import { RetryingTask } from './api/retrying-task.ts';
-import type { ClientContext } from './client-context.ts';
+import type { ClientContext } from './context/client-context.ts';
 import { defineStorageKey } from './storage/storage-key.ts';
 
 const CONFIG_KEY = defineStorageKey<Partial<AppConfig>>('config');

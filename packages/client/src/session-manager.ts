@@ -3,8 +3,8 @@ import type { Session } from '@weeknight/core/account/account.ts';
 import type { ApiError } from '@weeknight/core/api/api-error.ts';
 import { ACCOUNT_KEY } from './account/account-cache.ts';
 import { isTransientError } from './api/errors.ts';
-import type { ClientContext } from './client-context.ts';
-import { SIGNED_OUT_STATE } from './client-state.ts';
+import type { ClientContext } from './context/client-context.ts';
+import { SIGNED_OUT_STATE } from './context/client-state.ts';
 import {
   deleteSessionToken,
   readSessionToken,

@@ -2,8 +2,8 @@ import { hasPaidAccess, type Account, type Session } from '@weeknight/core/accou
 import type { SocketMessage } from '@weeknight/core/sync/protocol.ts';
 import { ACCOUNT_KEY, AccountCache } from './account/account-cache.ts';
 import type { RetryingTask } from './api/retrying-task.ts';
-import { CatalogCache } from './catalog-cache.ts';
-import type { ClientContext } from './client-context.ts';
+import { CatalogCache } from './catalog/catalog-cache.ts';
+import type { ClientContext } from './context/client-context.ts';
 import { migrateCookingHistory } from './format-1/migrate-cooking-history.ts';
 import { buildRecipeChangeMutations } from './grocery/follow-recipe-changes.ts';
 import { SocketConnection } from './sync/socket-connection.ts';

@@ -9,7 +9,7 @@ import {
 import { PRODUCT_IDS } from '@weeknight/core/billing/subscription.ts';
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import { createAppStoreVerifier } from '@weeknight/server/billing/app-store-verifier.ts';
-import { VENDOR_TIMEOUT_MS } from '@weeknight/server/vendor-config.ts';
+import { VENDOR_TIMEOUT_MS } from '@weeknight/server/config/vendor-config.ts';
 import nodeFetch from 'node-fetch';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { createAppStoreSigner } from './app-store-signer.ts';

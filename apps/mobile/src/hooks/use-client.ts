@@ -1,5 +1,5 @@
 import type { AppClient } from '@weeknight/client/app-client.ts';
-import type { ClientState } from '@weeknight/client/client-state.ts';
+import type { ClientState } from '@weeknight/client/context/client-state.ts';
 import { useStore } from 'zustand';
 import { useServices } from '../services/services-provider.tsx';
 

@@ -1,5 +1,5 @@
 import { selectEaters } from '@weeknight/client/account/select-eaters.ts';
-import type { ClientState } from '@weeknight/client/client-state.ts';
+import type { ClientState } from '@weeknight/client/context/client-state.ts';
 import { applyDeclarations } from '@weeknight/core/diets/apply-declarations.ts';
 import { adaptRecipe } from '@weeknight/core/eaters/adapt-recipe.ts';
 import { getImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';

@@ -1,5 +1,5 @@
 import { AppClient } from '@weeknight/client/app-client.ts';
-import type { ClientOptions } from '@weeknight/client/client-options.ts';
+import type { ClientOptions } from '@weeknight/client/context/client-options.ts';
 import type { PageDownloader } from '@weeknight/client/import/device-page.ts';
 import type { DeviceStorage } from '@weeknight/client/storage/device-storage.ts';
 import type { ComponentType } from 'react';

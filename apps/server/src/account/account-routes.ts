@@ -1,13 +1,13 @@
 import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import type { FastifyInstance } from 'fastify';
 import { deleteSession, renewSession } from '../auth/sessions.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { deleteAccount } from './delete-account.ts';
 import { exportAccount } from './export-account.ts';
-import { getAccount } from './get-account.ts';
-import { publishAccount } from './publish-account.ts';
-import { updateProfile } from './user-repository.ts';
+import { getAccount } from '../users/get-account.ts';
+import { publishAccount } from '../users/publish-account.ts';
+import { updateProfile } from '../users/user-repository.ts';
 
 export function registerAccountRoutes(server: FastifyInstance, context: ServerContext): void {
   // The app requests its account on every start and return to the foreground.

@@ -2,9 +2,9 @@ import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { TABLE_NAMES, type RowChanges } from '@weeknight/core/sync/scope-rows.ts';
 import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import type { Database } from '../database/database.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { readScopeRows } from '../sync/scope-repository.ts';
-import { getAccount } from './get-account.ts';
+import { getAccount } from '../users/get-account.ts';
 
 async function readActiveRows(database: Database, scopeId: string): Promise<RowChanges> {
   const rows = await readScopeRows(database, scopeId);

@@ -8,7 +8,7 @@ import { type Selectable, sql } from 'kysely';
 import { fromKysely } from 'pg-boss';
 import type { ArchiveImportsTable, ArchiveItem } from '../database/archive-tables.ts';
 import type { Database } from '../database/database.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import type { ArchiveFile } from './archive-entries.ts';
 
 export const ARCHIVE_QUEUE_NAME = 'archive-import';

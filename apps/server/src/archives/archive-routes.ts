@@ -7,9 +7,9 @@ import { ARCHIVE_ERROR_MESSAGES, ARCHIVE_LIMITS } from '@weeknight/core/archives
 import { HOUR_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
 import { type AttemptLimit, recordAttempt } from '../auth/attempt-limit.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
-import { isRecipeFile } from '../import/archive-formats/read-archive-recipe.ts';
+import { isRecipeFile } from '../parsing/archive-formats/read-archive-recipe.ts';
 import { requireImportAccess } from '../import/import-access.ts';
 import { hasZipSignature } from './archive-entries.ts';
 import {

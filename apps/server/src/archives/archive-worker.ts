@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Job } from 'pg-boss';
-import type { ServerContext } from '../dependencies.ts';
-import type { Manifest } from '../import/archive-formats/weeknight.ts';
+import type { ServerContext } from '../context/server-context.ts';
+import type { Manifest } from '../parsing/archive-formats/weeknight.ts';
 import { ArchiveError } from './archive-error.ts';
 import {
   ARCHIVE_QUEUE_NAME,

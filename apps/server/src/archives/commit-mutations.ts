@@ -3,8 +3,8 @@ import type { RejectionCode } from '@weeknight/core/rows/rejection.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import type { ScopeName } from '@weeknight/core/sync/protocol.ts';
 import { randomUUID } from 'node:crypto';
-import { getAccount } from '../account/get-account.ts';
-import type { ServerContext } from '../dependencies.ts';
+import { getAccount } from '../users/get-account.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { pushGroups } from '../sync/push-groups.ts';
 
 /**

@@ -5,14 +5,14 @@ import { sql } from 'kysely';
 import { Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 import type { Database } from '../database/database.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import {
   EXPORT_FORMAT_VERSION,
   type Manifest,
   MANIFEST_FILE_NAME,
   RECIPE_FILE_EXTENSION,
   type RecipeFile,
-} from '../import/archive-formats/weeknight.ts';
+} from '../parsing/archive-formats/weeknight.ts';
 import { getSharedScopeId, iterateRows, readActiveRows, readRecipeRow } from './scope-tables.ts';
 
 interface RecipeReference {

@@ -1,12 +1,12 @@
 import { ARCHIVE_LIMITS } from '@weeknight/core/archives/archive-import.ts';
 import { posix } from 'node:path';
-import type { ArchiveImage } from '../import/archive-formats/archive-recipe.ts';
+import type { ArchiveImage } from '../parsing/archive-formats/archive-recipe.ts';
 import {
   isRecipeFile,
   RECIPE_KEEPER_FILE_NAME,
-} from '../import/archive-formats/read-archive-recipe.ts';
-import { splitRecipeKeeperFile } from '../import/archive-formats/recipe-keeper.ts';
-import { MANIFEST_FILE_NAME } from '../import/archive-formats/weeknight.ts';
+} from '../parsing/archive-formats/read-archive-recipe.ts';
+import { splitRecipeKeeperFile } from '../parsing/archive-formats/recipe-keeper.ts';
+import { MANIFEST_FILE_NAME } from '../parsing/archive-formats/weeknight.ts';
 import { type ArchiveEntry, type ArchiveFile, listArchiveEntries } from './archive-entries.ts';
 import { ArchiveError } from './archive-error.ts';
 

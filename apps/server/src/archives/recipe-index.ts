@@ -1,7 +1,7 @@
 import type { RecipeContent } from '@weeknight/core/import/recipe-content.ts';
 import { hash } from 'node:crypto';
 import { v5 as generateNameBasedUuid } from 'uuid';
-import type { ArchiveRecipe } from '../import/archive-formats/archive-recipe.ts';
+import type { ArchiveRecipe } from '../parsing/archive-formats/archive-recipe.ts';
 
 /** Ignores case, punctuation and how the steps are split. */
 function getFingerprint({ title, ingredients, steps }: RecipeContent, notes: string): string {

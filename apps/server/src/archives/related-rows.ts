@@ -3,8 +3,8 @@ import type { Collection } from '@weeknight/core/collections/collection.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { randomUUID } from 'node:crypto';
 import type { ArchiveItem } from '../database/archive-tables.ts';
-import type { ServerContext } from '../dependencies.ts';
-import type { Manifest } from '../import/archive-formats/weeknight.ts';
+import type { ServerContext } from '../context/server-context.ts';
+import type { Manifest } from '../parsing/archive-formats/weeknight.ts';
 import { commitMutations } from './commit-mutations.ts';
 import { getSharedScopeId, readActiveRows } from './scope-tables.ts';
 

@@ -1,8 +1,8 @@
 import type { ImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import type { RowTypes, TableName } from '@weeknight/core/sync/scope-rows.ts';
-import { getAccount } from '../account/get-account.ts';
+import { getAccount } from '../users/get-account.ts';
 import type { Database } from '../database/database.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 
 const PAGE_ROW_COUNT = 100;
 

@@ -1,6 +1,6 @@
 import { ApiError } from '@weeknight/core/api/api-error.ts';
 import { sql } from 'kysely';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { hashToken } from './tokens.ts';
 
 export interface AttemptLimit {

@@ -6,7 +6,7 @@ import { ApiError } from '@weeknight/core/api/api-error.ts';
 import { DAY_MS, MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import { randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { recordAttempt, type AttemptLimit } from './attempt-limit.ts';
 import { hashToken } from './tokens.ts';
 

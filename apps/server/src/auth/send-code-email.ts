@@ -1,6 +1,6 @@
 import { ApiError } from '@weeknight/core/api/api-error.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { recordAttempt, revertAttempt, type AttemptLimit } from './attempt-limit.ts';
 import type { CodeEmailBuilder } from './code-emails.ts';
 import { generateSignInCode, saveSignInCode } from './email-sign-in.ts';

@@ -3,9 +3,9 @@ import { ApiError } from '@weeknight/core/api/api-error.ts';
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import { getAccount } from '../account/get-account.ts';
+import { getAccount } from '../users/get-account.ts';
 import { executePreparedStatement } from '../database/prepared-statements.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { generateToken, hashToken } from './tokens.ts';
 
 declare module 'fastify' {

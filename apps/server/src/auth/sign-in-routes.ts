@@ -1,9 +1,9 @@
 import { AUTH_ENDPOINTS } from '@weeknight/core/account/auth-endpoints.ts';
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
-import { findOrCreateUser } from '../account/user-repository.ts';
-import { grantComplimentaryAccess } from '../billing/subscription-repository.ts';
-import type { ServerContext } from '../dependencies.ts';
+import { findOrCreateUser } from '../users/user-repository.ts';
+import { grantComplimentaryAccess } from '../users/subscription-repository.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { buildSignInEmail } from './code-emails.ts';
 import { getSignInLinkEmail, redeemSignInCode, redeemSignInLink } from './email-sign-in.ts';

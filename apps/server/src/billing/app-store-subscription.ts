@@ -10,7 +10,7 @@ import {
   type SubscriptionStatus,
 } from '@weeknight/core/billing/subscription.ts';
 import { buildBillingError } from './billing-errors.ts';
-import type { StoreSubscription } from './purchase-verifier.ts';
+import type { StoreSubscription } from '../context/purchase-verifier.ts';
 
 export interface AppStoreEnvironment {
   dataVerifier: SignedDataVerifier;

@@ -9,7 +9,7 @@ import { object, string } from 'yup';
 import { parseInput } from '../http/parse-input.ts';
 import { fetchAppStoreSubscription, type AppStoreEnvironment } from './app-store-subscription.ts';
 import { buildBillingError } from './billing-errors.ts';
-import type { PurchaseVerifier, StoreSubscription } from './purchase-verifier.ts';
+import type { PurchaseVerifier, StoreSubscription } from '../context/purchase-verifier.ts';
 
 interface AppStoreOptions {
   production: AppStoreEnvironment;

@@ -1,12 +1,12 @@
 import { PURCHASE_ENDPOINT, storeSchema } from '@weeknight/core/account/purchase-endpoint.ts';
 import type { StoreName } from '@weeknight/core/billing/subscription.ts';
 import type { FastifyInstance } from 'fastify';
-import { getAccount } from '../account/get-account.ts';
-import type { ServerContext } from '../dependencies.ts';
+import { getAccount } from '../users/get-account.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { parseInput } from '../http/parse-input.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { buildBillingError } from './billing-errors.ts';
-import type { PurchaseVerifier } from './purchase-verifier.ts';
+import type { PurchaseVerifier } from '../context/purchase-verifier.ts';
 import { recordSubscription } from './record-subscription.ts';
 
 export const NOTIFICATIONS_PATH = '/v1/billing/notifications';

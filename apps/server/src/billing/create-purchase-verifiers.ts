@@ -6,14 +6,14 @@ import {
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { createRemoteJWKSet } from 'jose';
 import { readFileSync } from 'node:fs';
-import type { ServerDependencies } from '../dependencies.ts';
+import type { ServerDependencies } from '../context/server-context.ts';
 import { GOOGLE_KEY_SET_URL } from '../identity/google-identity-verifier.ts';
-import { VENDOR_TIMEOUT_MS, type VendorConfig } from '../vendor-config.ts';
+import { VENDOR_TIMEOUT_MS, type VendorConfig } from '../config/vendor-config.ts';
 import type { AppStoreEnvironment } from './app-store-subscription.ts';
 import { createAppStoreVerifier } from './app-store-verifier.ts';
 import { NOTIFICATIONS_PATH } from './billing-routes.ts';
 import { createGooglePlayVerifier } from './google-play-verifier.ts';
-import type { PurchaseVerifier } from './purchase-verifier.ts';
+import type { PurchaseVerifier } from '../context/purchase-verifier.ts';
 
 const ENABLE_ONLINE_CHECKS = true;
 const PUBLISHER_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';

@@ -3,7 +3,7 @@ import { object, string } from 'yup';
 import { parseInput } from '../http/parse-input.ts';
 import { GOOGLE_ISSUERS } from '../identity/google-identity-verifier.ts';
 import { buildBillingError } from './billing-errors.ts';
-import type { StoreNotification } from './purchase-verifier.ts';
+import type { StoreNotification } from '../context/purchase-verifier.ts';
 
 /** The expected claims of the bearer token that Pub/Sub sends with each push. */
 export interface PushAuthentication {

@@ -7,7 +7,7 @@ import {
 } from '@weeknight/core/billing/subscription.ts';
 import { buildBillingError } from './billing-errors.ts';
 import { readNotifiedPurchaseToken, type PushAuthentication } from './google-play-notification.ts';
-import type { PurchaseVerifier, StoreSubscription } from './purchase-verifier.ts';
+import type { PurchaseVerifier, StoreSubscription } from '../context/purchase-verifier.ts';
 
 interface GooglePlayOptions {
   publisher: androidpublisher_v3.Androidpublisher;

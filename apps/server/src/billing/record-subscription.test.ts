@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { fetchAccount } from '../../../../test/support/account-requests.ts';
 import { createTestSession, startTestServer } from '../../../../test/support/test-server.ts';
 import { deleteAccount } from '../account/delete-account.ts';
-import type { StoreSubscription } from './purchase-verifier.ts';
+import type { StoreSubscription } from '../context/purchase-verifier.ts';
 import { recordSubscription } from './record-subscription.ts';
 
 const server = await startTestServer();

@@ -1,12 +1,12 @@
 import { uuidSchema } from '@weeknight/core/api/field-schemas.ts';
 import type { StoreName } from '@weeknight/core/billing/subscription.ts';
 import { sql } from 'kysely';
-import { publishAccount } from '../account/publish-account.ts';
+import { publishAccount } from '../users/publish-account.ts';
 import type { Database } from '../database/database.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { buildBillingError } from './billing-errors.ts';
-import type { StoreSubscription } from './purchase-verifier.ts';
-import { deriveEntitlement } from './subscription-repository.ts';
+import type { StoreSubscription } from '../context/purchase-verifier.ts';
+import { deriveEntitlement } from '../users/subscription-repository.ts';
 
 interface Verification {
   store: StoreName;

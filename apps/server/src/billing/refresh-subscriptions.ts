@@ -1,7 +1,7 @@
 import { ENTITLED_STATUSES, type StoreName } from '@weeknight/core/billing/subscription.ts';
 import { DAY_MS, MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyBaseLogger } from 'fastify';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { recordSubscription } from './record-subscription.ts';
 
 const QUEUE_NAME = 'subscription-refresh';

@@ -1,7 +1,7 @@
 import { selectObsoleteRows } from '@weeknight/core/sync/obsolete-rows.ts';
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import { sql } from 'kysely';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { lockScope, purgeScopeRows, readScopeRows } from '../sync/scope-repository.ts';
 
 /** A device that syncs at least this often never needs a snapshot. */

@@ -1,4 +1,4 @@
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { compactScope } from './compact-scope.ts';
 
 const EXPIRY_QUEUE_NAME = 'credential-expiry';

@@ -2,11 +2,11 @@ import type { Account } from '@weeknight/core/account/account.ts';
 import { HOUSEHOLD_ENDPOINTS } from '@weeknight/core/account/household-endpoints.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
-import { getAccount } from '../account/get-account.ts';
-import { publishAccount } from '../account/publish-account.ts';
+import { getAccount } from '../users/get-account.ts';
+import { publishAccount } from '../users/publish-account.ts';
 import { recordAttempt, type AttemptLimit } from '../auth/attempt-limit.ts';
 import type { Database } from '../database/database.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { buildHouseholdError } from './household-errors.ts';
 import {

@@ -1,5 +1,5 @@
 import type { FastifyServerOptions } from 'fastify';
-import type { ServerDependencies } from '../dependencies.ts';
+import type { ServerDependencies } from '../context/server-context.ts';
 
 const EMAIL_PATTERN = /[^\s<>"'(]{1,64}@[\w-]+\.[\w.-]+/g;
 

@@ -4,7 +4,7 @@ import { CONFIG_ENDPOINT } from '@weeknight/core/api/app-config.ts';
 import { STORE_NAMES } from '@weeknight/core/billing/subscription.ts';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { registerEndpoint } from './register-endpoint.ts';
 
 export function registerStatusRoutes(

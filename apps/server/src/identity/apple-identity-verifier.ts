@@ -2,7 +2,7 @@ import { createRemoteJWKSet, SignJWT } from 'jose';
 import type { KeyObject } from 'node:crypto';
 import { exchangeCode, postForm } from './exchange-code.ts';
 import { buildIdentityError } from './identity-errors.ts';
-import type { IdentityVerifier, VerifiedIdentity } from './identity-verifier.ts';
+import type { IdentityVerifier, VerifiedIdentity } from '../context/identity-verifier.ts';
 import { verifyIdToken } from './verify-id-token.ts';
 
 interface AppleIdentityOptions {

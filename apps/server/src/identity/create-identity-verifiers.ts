@@ -1,11 +1,11 @@
 import { createRemoteJWKSet } from 'jose';
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import type { ServerDependencies } from '../dependencies.ts';
-import type { VendorConfig } from '../vendor-config.ts';
+import type { ServerDependencies } from '../context/server-context.ts';
+import type { VendorConfig } from '../config/vendor-config.ts';
 import { createAppleIdentityVerifier } from './apple-identity-verifier.ts';
 import { createGoogleIdentityVerifier, GOOGLE_KEY_SET_URL } from './google-identity-verifier.ts';
-import type { IdentityVerifier } from './identity-verifier.ts';
+import type { IdentityVerifier } from '../context/identity-verifier.ts';
 
 const APPLE_ISSUER = 'https://appleid.apple.com';
 const GOOGLE_TOKEN_URL = 'https://oauth2.googleapis.com/token';

@@ -1,4 +1,4 @@
-import { VENDOR_TIMEOUT_MS } from '../vendor-config.ts';
+import { VENDOR_TIMEOUT_MS } from '../config/vendor-config.ts';
 import { buildIdentityError } from './identity-errors.ts';
 
 export function postForm(url: string, parameters: Record<string, string>): Promise<Response> {

@@ -2,7 +2,7 @@ import type { AuthorizationGrant } from '@weeknight/core/account/platform-sign-i
 import type { JWTVerifyGetKey } from 'jose';
 import { exchangeCode } from './exchange-code.ts';
 import { buildIdentityError } from './identity-errors.ts';
-import type { IdentityVerifier, VerifiedIdentity } from './identity-verifier.ts';
+import type { IdentityVerifier, VerifiedIdentity } from '../context/identity-verifier.ts';
 import { verifyIdToken } from './verify-id-token.ts';
 
 export const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];

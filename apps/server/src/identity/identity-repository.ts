@@ -1,11 +1,11 @@
 import { emailSchema } from '@weeknight/core/account/account-schemas.ts';
 import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.ts';
 import { nameSchema } from '@weeknight/core/api/field-schemas.ts';
-import { getAccount } from '../account/get-account.ts';
-import { findOrCreateUser, updateProfile } from '../account/user-repository.ts';
-import type { ServerContext } from '../dependencies.ts';
+import { getAccount } from '../users/get-account.ts';
+import { findOrCreateUser, updateProfile } from '../users/user-repository.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { buildIdentityError } from './identity-errors.ts';
-import type { VerifiedIdentity } from './identity-verifier.ts';
+import type { VerifiedIdentity } from '../context/identity-verifier.ts';
 
 /**
  * An unverified address cannot create an account either: its real owner would later sign in by

@@ -1,7 +1,7 @@
 import { AUTH_ENDPOINTS } from '@weeknight/core/account/auth-endpoints.ts';
 import type { FastifyInstance } from 'fastify';
 import { createSession } from '../auth/sessions.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { buildIdentityError } from './identity-errors.ts';
 import { linkIdentity } from './identity-repository.ts';

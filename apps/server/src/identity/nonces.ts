@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import { generateToken, hashToken } from '../auth/tokens.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { buildIdentityError } from './identity-errors.ts';
 
 const NONCE_LIFETIME_MS = 15 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.ts';
 import { fromKysely } from 'pg-boss';
 import type { Database } from '../database/database.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 
 const QUEUE_NAME = 'token-revocation';
 /** With exponential backoff, the last attempt is more than a week after the first. */

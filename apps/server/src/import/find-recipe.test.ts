@@ -5,7 +5,7 @@ import {
 } from '../../../../dev/fakes/server/fake-page-fetcher.ts';
 import { findRecipe } from './find-recipe.ts';
 import { loadResource } from './load-resource.ts';
-import { ParserPool } from './parser-pool.ts';
+import { ParserPool } from '../parsing/parser-pool.ts';
 
 const CAPTION = 'Pea toast\n100 g peas\n2 slices rye bread\nBoil the peas for 3 minutes.';
 const CAPTION_INGREDIENTS = ['100 g peas', '2 slices rye bread'];

@@ -1,12 +1,12 @@
 import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';
 import type { ImportFailure } from '@weeknight/core/import/import-job.ts';
 import type { LoadResult } from './load-resource.ts';
-import type { FetchedResource } from './page-fetcher.ts';
-import type { ParserPool } from './parser-pool.ts';
-import { findPostSource } from './sources/post-sources.ts';
-import type { SourceOptions } from './sources/post.ts';
-import type { PostSummary } from './sources/read-resource.ts';
-import { isSameDish } from './sources/recipe-links.ts';
+import type { FetchedResource } from '../context/page-fetcher.ts';
+import type { ParserPool } from '../parsing/parser-pool.ts';
+import { findPostSource } from '../parsing/sources/post-sources.ts';
+import type { SourceOptions } from '../parsing/sources/post.ts';
+import type { PostSummary } from '../parsing/sources/read-resource.ts';
+import { isSameDish } from '../parsing/sources/recipe-links.ts';
 
 export interface SearchContext extends SourceOptions {
   loadResource(url: string): Promise<LoadResult>;

@@ -1,8 +1,8 @@
 import { hasPaidAccess } from '@weeknight/core/account/account.ts';
 import { ApiError } from '@weeknight/core/api/api-error.ts';
-import { getAccount } from '../account/get-account.ts';
+import { getAccount } from '../users/get-account.ts';
 import { type AttemptLimit, recordAttempt } from '../auth/attempt-limit.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 
 async function hasSavedRecipe({ database }: ServerContext, scopeId: string): Promise<boolean> {
   const row = await database

@@ -1,7 +1,7 @@
 import { UPLOADED_IMAGE_PATH_PREFIX } from '@weeknight/core/import/recipe-image.ts';
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import { sql } from 'kysely';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 
 const CLEANUP_QUEUE_NAME = 'import-cleanup';
 const DAILY_SCHEDULE = '30 3 * * *';

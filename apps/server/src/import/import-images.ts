@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { object } from 'yup';
 import type { Database } from '../database/database.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { parseInput } from '../http/parse-input.ts';
 import { scaleImage } from './scale-image.ts';
 

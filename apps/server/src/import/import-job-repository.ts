@@ -6,7 +6,7 @@ import {
 } from '@weeknight/core/import/import-job.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import { fromKysely } from 'pg-boss';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { wakeWorkers } from '../jobs/job-queue.ts';
 
 export const IMPORT_QUEUE_NAME = 'import';

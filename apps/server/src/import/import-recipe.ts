@@ -2,11 +2,11 @@ import type { ImportFailure, ImportResult } from '@weeknight/core/import/import-
 import { MAX_URL_LENGTH } from '@weeknight/core/import/text/find-links.ts';
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyBaseLogger } from 'fastify';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { findRecipe } from './find-recipe.ts';
 import { storeImportImage } from './import-images.ts';
 import { loadResource, type LoadResult } from './load-resource.ts';
-import type { FetchedResource } from './page-fetcher.ts';
+import type { FetchedResource } from '../context/page-fetcher.ts';
 
 const IMPORT_TIMEOUT_MS = 20 * SECOND_MS;
 const IMAGE_TIMEOUT_MS = 5 * SECOND_MS;

@@ -4,7 +4,7 @@ import type { ImportJob } from '@weeknight/core/import/import-job.ts';
 import { HOUR_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
 import type { AttemptLimit } from '../auth/attempt-limit.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { requireImageUploadAccess, requireImportAccess } from './import-access.ts';
 import { storeImportImage } from './import-images.ts';

@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { finishImportJob, IMPORT_QUEUE_NAME, startImportJob } from './import-job-repository.ts';
 import { importRecipe } from './import-recipe.ts';
 

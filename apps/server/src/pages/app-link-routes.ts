@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { SiteConfig } from './site-config.ts';
+import type { SiteConfig } from '../context/site-config.ts';
 
 const APP_PATH_PATTERNS = ['/sign-in', '/invite/*'];
 

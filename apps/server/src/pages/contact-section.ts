@@ -1,5 +1,5 @@
 import { html, type Html } from './html.ts';
-import type { SiteConfig } from './site-config.ts';
+import type { SiteConfig } from '../context/site-config.ts';
 
 export function renderContactSection({ developerName, supportEmail }: SiteConfig): Html {
   return html`<h2>Contact</h2>

@@ -3,11 +3,11 @@ import { emailSchema, signInCodeSchema } from '@weeknight/core/account/account-s
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import { object, string } from 'yup';
 import { deleteAccount } from '../account/delete-account.ts';
-import { findUserIdByEmail } from '../account/user-repository.ts';
+import { findUserIdByEmail } from '../users/user-repository.ts';
 import { buildDeletionEmail } from '../auth/code-emails.ts';
 import { redeemSignInCode } from '../auth/email-sign-in.ts';
 import { sendCodeEmail } from '../auth/send-code-email.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { reportError } from '../http/error-handler.ts';
 import { parseInput } from '../http/parse-input.ts';
 import {

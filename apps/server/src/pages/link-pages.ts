@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@weeknight/core/account/account-schemas.ts';
 import { html, type Html } from './html.ts';
 import type { Page } from './layout.ts';
-import type { SiteConfig } from './site-config.ts';
+import type { SiteConfig } from '../context/site-config.ts';
 
 const APP_SCHEME = 'weeknight';
 const FEATURED_RECIPE_IDS = [

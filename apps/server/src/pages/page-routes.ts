@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { object, string } from 'yup';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { registerAppLinkRoutes } from './app-link-routes.ts';
 import { registerDeletionRoutes } from './deletion-routes.ts';
 import { buildInvalidLinkPage, buildInvitePage, buildSignInPage } from './link-pages.ts';

@@ -1,7 +1,7 @@
 import { renderContactSection } from './contact-section.ts';
 import { html } from './html.ts';
 import type { Page } from './layout.ts';
-import type { SiteConfig } from './site-config.ts';
+import type { SiteConfig } from '../context/site-config.ts';
 
 export function buildPrivacyPage(site: SiteConfig): Page {
   const content = html`<article>

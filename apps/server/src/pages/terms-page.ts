@@ -2,7 +2,7 @@ import { LIMITS } from '@weeknight/core/api/limits.ts';
 import { renderContactSection } from './contact-section.ts';
 import { html } from './html.ts';
 import type { Page } from './layout.ts';
-import type { SiteConfig } from './site-config.ts';
+import type { SiteConfig } from '../context/site-config.ts';
 
 export function buildTermsPage(site: SiteConfig): Page {
   const content = html`<article>

@@ -1,4 +1,4 @@
-import type { ServerDependencies } from '../dependencies.ts';
+import type { ServerDependencies } from '../context/server-context.ts';
 import { sendMessage, type Connection } from './socket-registry.ts';
 import { readSubscribers, type Subscriber } from './subscriber-repository.ts';
 

@@ -4,7 +4,7 @@ import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import type { FastifyInstance } from 'fastify';
 import { once } from 'node:events';
 import { hashToken } from '../auth/tokens.ts';
-import type { ServerDependencies } from '../dependencies.ts';
+import type { ServerDependencies } from '../context/server-context.ts';
 import { sendMessage, type SocketRegistry } from './socket-registry.ts';
 import { readSubscribers, type Subscriber } from './subscriber-repository.ts';
 

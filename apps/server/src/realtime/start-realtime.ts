@@ -1,7 +1,7 @@
 import { HEARTBEAT_INTERVAL_MS } from '@weeknight/core/sync/protocol.ts';
 import type { FastifyInstance } from 'fastify';
-import type { ServerDependencies } from '../dependencies.ts';
-import type { EventPublisher } from './event-publisher.ts';
+import type { ServerDependencies } from '../context/server-context.ts';
+import type { EventPublisher } from '../context/event-publisher.ts';
 import { InstanceChannel, type InstanceEvent } from './instance-channel.ts';
 import { revalidateConnections } from './revalidate-connections.ts';
 import { sendMessage, type Connection, type SocketRegistry } from './socket-registry.ts';

@@ -1,6 +1,6 @@
 import type { ScopeCursor } from '@weeknight/core/sync/protocol.ts';
 import { sql } from 'kysely';
-import type { ServerDependencies } from '../dependencies.ts';
+import type { ServerDependencies } from '../context/server-context.ts';
 
 /** What a session may receive over a socket. */
 export interface Subscriber {

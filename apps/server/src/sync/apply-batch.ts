@@ -13,8 +13,8 @@ import {
   ScopeRowsBuilder,
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
-import { getAccount } from '../account/get-account.ts';
-import type { ServerContext } from '../dependencies.ts';
+import { getAccount } from '../users/get-account.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import type { BatchResult, BatchState } from './batch-repository.ts';
 import { groupStoredRows } from './scope-repository.ts';
 import { addChangesToUsage, measureScopeUsage } from './scope-usage.ts';

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import { executePreparedStatement } from '../database/prepared-statements.ts';
 import type { ScopeUsage } from '../database/tables.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { buildRowUpsert, type StoredRow } from './scope-repository.ts';
 import type { Batch, Membership } from './select-batch.ts';
 

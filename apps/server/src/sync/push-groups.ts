@@ -2,7 +2,7 @@ import { ApiError } from '@weeknight/core/api/api-error.ts';
 import type { EditAuthor } from '@weeknight/core/rows/synced-row.ts';
 import type { ScopeUpdate } from '@weeknight/core/sync/protocol.ts';
 import { listAllRows } from '@weeknight/core/sync/scope-rows.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { applyBatch } from './apply-batch.ts';
 import { commitBatch, readBatchState } from './batch-repository.ts';
 import { selectBatch, type Membership, type ParsedGroup } from './select-batch.ts';

@@ -1,7 +1,7 @@
 import { parseMutation } from '@weeknight/core/sync/parse-mutation.ts';
 import { SYNC_ENDPOINTS } from '@weeknight/core/sync/sync-endpoints.ts';
 import type { FastifyInstance } from 'fastify';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { pullPage } from './pull-page.ts';
 import { pushGroups } from './push-groups.ts';

@@ -9,7 +9,7 @@ import {
 } from '@weeknight/core/account/profile-changes.ts';
 import { selectEaterProfile } from '@weeknight/core/eaters/eater-profile.ts';
 import { RetryingTask } from '../api/retrying-task.ts';
-import type { ClientContext } from '../client-context.ts';
+import type { ClientContext } from '../context/client-context.ts';
 import { defineStorageKey } from '../storage/storage-key.ts';
 
 export const ACCOUNT_KEY = defineStorageKey<Account>('account');

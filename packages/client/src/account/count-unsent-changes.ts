@@ -1,4 +1,4 @@
-import type { ClientContext } from '../client-context.ts';
+import type { ClientContext } from '../context/client-context.ts';
 import { PENDING_PROFILE_CHANGES_KEY } from './account-cache.ts';
 
 /** Counts the changes that a sign-out would lose. All queued profile changes count as one. */

@@ -4,7 +4,7 @@ import { type EaterProfile, selectEaterProfile } from '@weeknight/core/eaters/ea
 import { listActiveRows, type Table } from '@weeknight/core/rows/table.ts';
 import { compareText } from '@weeknight/core/text/compare-text.ts';
 import { lruMemoize } from 'reselect';
-import type { ClientState } from '../client-state.ts';
+import type { ClientState } from '../context/client-state.ts';
 
 function listEaters(account: Account | null, table: Table<EaterRow>): EaterProfile[] {
   if (!account) return [];

@@ -7,7 +7,7 @@ import {
 } from '@weeknight/core/format-1/convert-scope.ts';
 import type { ScopeCursor } from '@weeknight/core/sync/protocol.ts';
 import { getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
-import type { ClientContext } from '../client-context.ts';
+import type { ClientContext } from '../context/client-context.ts';
 import type { DeviceStorage } from '../storage/device-storage.ts';
 import { GroupQueue } from '../sync/group-queue.ts';
 import { UNREADABLE_QUEUE_NOTICE } from '../sync/notices.ts';

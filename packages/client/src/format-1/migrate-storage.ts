@@ -1,4 +1,4 @@
-import type { ClientContext } from '../client-context.ts';
+import type { ClientContext } from '../context/client-context.ts';
 import type { DeviceStorage } from '../storage/device-storage.ts';
 import { defineStorageKey } from '../storage/storage-key.ts';
 import { buildFormat1Key, listFormat1Names } from './format-1-keys.ts';

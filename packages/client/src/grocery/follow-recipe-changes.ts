@@ -3,7 +3,7 @@ import { listPlanGroups } from '@weeknight/core/plan/plan-groups.ts';
 import type { PlanMutation } from '@weeknight/core/plan/plan-mutations.ts';
 import { getLatestEditTime } from '@weeknight/core/rows/synced-row.ts';
 import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
-import type { ClientState } from '../client-state.ts';
+import type { ClientState } from '../context/client-state.ts';
 import { selectRecipeResolver } from './select-grocery-list.ts';
 
 /** Returns the time of each change by recipe id. Only an import's row tells when it changed. */

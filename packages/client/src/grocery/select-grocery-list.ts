@@ -4,7 +4,7 @@ import { createGroceryListSelector } from '@weeknight/core/grocery/grocery-list.
 import { createRecipeResolver } from '@weeknight/core/sync/recipe-resolver.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { lruMemoize } from 'reselect';
-import type { ClientState } from '../client-state.ts';
+import type { ClientState } from '../context/client-state.ts';
 
 const selectResolver = lruMemoize(createRecipeResolver);
 const selectList = createGroceryListSelector();

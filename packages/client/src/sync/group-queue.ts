@@ -7,7 +7,7 @@ import type {
 import { getMutationTargets } from '@weeknight/core/sync/mutation-targets.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import type { GroupResult, MutationGroup } from '@weeknight/core/sync/protocol.ts';
-import type { ClientContext } from '../client-context.ts';
+import type { ClientContext } from '../context/client-context.ts';
 import { StoredList } from '../storage/stored-list.ts';
 import { UNREADABLE_QUEUE_NOTICE } from './notices.ts';
 

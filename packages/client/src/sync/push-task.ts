@@ -2,7 +2,7 @@ import { LIMITS } from '@weeknight/core/api/limits.ts';
 import type { MutationGroup, ScopeUpdate } from '@weeknight/core/sync/protocol.ts';
 import { SYNC_ENDPOINTS } from '@weeknight/core/sync/sync-endpoints.ts';
 import { RetryingTask } from '../api/retrying-task.ts';
-import type { ClientContext } from '../client-context.ts';
+import type { ClientContext } from '../context/client-context.ts';
 import type { GroupQueue } from './group-queue.ts';
 import type { ServerClock } from './server-clock.ts';
 import { SyncTransport } from './sync-transport.ts';

@@ -1,7 +1,7 @@
 import type { ScopeCursor } from '@weeknight/core/sync/protocol.ts';
 import { SYNC_ENDPOINTS } from '@weeknight/core/sync/sync-endpoints.ts';
 import { RetryingTask } from '../api/retrying-task.ts';
-import type { ClientContext } from '../client-context.ts';
+import type { ClientContext } from '../context/client-context.ts';
 import { ScopeReplica } from './scope-replica.ts';
 import type { ServerClock } from './server-clock.ts';
 import { SyncTransport } from './sync-transport.ts';

@@ -1,6 +1,6 @@
 import { HEARTBEAT_INTERVAL_MS } from '@weeknight/core/sync/protocol.ts';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import type { ClientSocket } from '../client-options.ts';
+import type { ClientSocket } from '../context/client-options.ts';
 import { SocketConnection } from './socket-connection.ts';
 
 /** Like React Native's socket on Android, it ignores `close` while it is connecting. */

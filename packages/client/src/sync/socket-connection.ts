@@ -1,6 +1,6 @@
 import { HEARTBEAT_INTERVAL_MS, type SocketMessage } from '@weeknight/core/sync/protocol.ts';
 import { getRetryDelayMs } from '../api/retry-delay.ts';
-import type { ClientSocket } from '../client-options.ts';
+import type { ClientSocket } from '../context/client-options.ts';
 
 /** A socket can die without an event, so one that misses two heartbeats is replaced. */
 const IDLE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;

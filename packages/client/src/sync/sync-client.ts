@@ -14,7 +14,7 @@ import type {
 import type { ScopeRows } from '@weeknight/core/sync/scope-rows.ts';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { RetryingTask } from '../api/retrying-task.ts';
-import type { ClientContext } from '../client-context.ts';
+import type { ClientContext } from '../context/client-context.ts';
 import { defineStorageKey } from '../storage/storage-key.ts';
 import { GroupQueue } from './group-queue.ts';
 import { buildHouseholdEndedNotice } from './notices.ts';

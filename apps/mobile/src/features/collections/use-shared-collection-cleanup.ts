@@ -1,4 +1,4 @@
-import type { ClientState } from '@weeknight/client/client-state.ts';
+import type { ClientState } from '@weeknight/client/context/client-state.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { useEffect } from 'react';
 import { useClient, useClientState } from '../../hooks/use-client.ts';

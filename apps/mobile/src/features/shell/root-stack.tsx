@@ -1,4 +1,4 @@
-import type { ClientState } from '@weeknight/client/client-state.ts';
+import type { ClientState } from '@weeknight/client/context/client-state.ts';
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';

@@ -3,15 +3,15 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { fetchNonce, submitPurchase } from '../../../test/support/account-requests.ts';
+import { fetchNonce, submitPurchase } from '../../../../test/support/account-requests.ts';
 import {
   createTestSession,
   sendRequest,
   startTestServer,
-} from '../../../test/support/test-server.ts';
-import { createAppStoreSigner } from '../../../test/support/vendors/app-store-signer.ts';
-import { createPurchaseVerifiers } from './billing/create-purchase-verifiers.ts';
-import { createIdentityVerifiers } from './identity/create-identity-verifiers.ts';
+} from '../../../../test/support/test-server.ts';
+import { createAppStoreSigner } from '../../../../test/support/vendors/app-store-signer.ts';
+import { createPurchaseVerifiers } from '../billing/create-purchase-verifiers.ts';
+import { createIdentityVerifiers } from '../identity/create-identity-verifiers.ts';
 import { vendorConfigSchema } from './vendor-config.ts';
 
 function createVerifiers(environment: Record<string, string>) {

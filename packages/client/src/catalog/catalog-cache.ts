@@ -5,15 +5,15 @@ import {
   type VersionedRecipes,
 } from '@weeknight/core/catalog/catalog-endpoints.ts';
 import { hasSameElements } from '@weeknight/core/rows/has-same-elements.ts';
-import { LARGE_TRANSFER_TIMEOUT_MS } from './api/api-client.ts';
-import { RetryingTask } from './api/retrying-task.ts';
+import { LARGE_TRANSFER_TIMEOUT_MS } from '../api/api-client.ts';
+import { RetryingTask } from '../api/retrying-task.ts';
 import {
   readCatalog,
   writeCatalog,
   type Catalog,
   type CatalogEntry,
-} from './catalog/catalog-storage.ts';
-import type { ClientContext } from './client-context.ts';
+} from './catalog-storage.ts';
+import type { ClientContext } from '../context/client-context.ts';
 
 function buildEntries({ recipes, versions }: VersionedRecipes): CatalogEntry[] {
   return recipes.map((recipe) => ({ recipe, version: versions[recipe.id] ?? null }));

@@ -5,14 +5,14 @@ import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
 import type { Clock } from '@weeknight/core/time/clock.ts';
 import type { Writable } from 'node:stream';
 import type { PgBoss } from 'pg-boss';
-import type { PurchaseVerifier } from './billing/purchase-verifier.ts';
-import type { Database } from './database/database.ts';
-import type { IdentityVerifier } from './identity/identity-verifier.ts';
-import type { PageFetcher } from './import/page-fetcher.ts';
-import type { ParserPool } from './import/parser-pool.ts';
-import type { Mailer } from './mail/mailer.ts';
-import type { SiteConfig } from './pages/site-config.ts';
-import type { EventPublisher } from './realtime/event-publisher.ts';
+import type { PurchaseVerifier } from './purchase-verifier.ts';
+import type { Database } from '../database/database.ts';
+import type { IdentityVerifier } from './identity-verifier.ts';
+import type { PageFetcher } from './page-fetcher.ts';
+import type { ParserPool } from '../parsing/parser-pool.ts';
+import type { Mailer } from '../mail/mailer.ts';
+import type { SiteConfig } from './site-config.ts';
+import type { EventPublisher } from './event-publisher.ts';
 
 /** What an entry point hands to `buildServer`. */
 export interface ServerDependencies {

@@ -1,7 +1,7 @@
 import type { Account, Household } from '@weeknight/core/account/account.ts';
 import { selectEaterProfile } from '@weeknight/core/eaters/eater-profile.ts';
-import { findSubscription } from '../billing/subscription-repository.ts';
-import type { ServerContext } from '../dependencies.ts';
+import { findSubscription } from './subscription-repository.ts';
+import type { ServerContext } from '../context/server-context.ts';
 
 type AccountContext = Pick<ServerContext, 'database' | 'clock'>;
 

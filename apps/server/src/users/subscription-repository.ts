@@ -5,7 +5,7 @@ import {
 } from '@weeknight/core/billing/subscription.ts';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 
 /** Finds the subscription that grants the longest entitlement, or else the one that ended last. */
 async function findCurrentSubscription(

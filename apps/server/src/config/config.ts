@@ -1,9 +1,9 @@
 import { DEFAULT_APP_CONFIG } from '@weeknight/core/api/app-config.ts';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { boolean, number, string, ValidationError, type InferType, type StringSchema } from 'yup';
-import type { ServerDependencies } from './dependencies.ts';
+import type { ServerDependencies } from '../context/server-context.ts';
 import { gestureConfigSchema } from './gesture-config.ts';
-import type { SiteConfig } from './pages/site-config.ts';
+import type { SiteConfig } from '../context/site-config.ts';
 import { vendorConfigSchema } from './vendor-config.ts';
 
 /** The message omits the value, since a URL may contain a password. */

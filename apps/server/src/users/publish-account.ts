@@ -1,5 +1,5 @@
 import type { Account } from '@weeknight/core/account/account.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 import { getAccount } from './get-account.ts';
 
 /**

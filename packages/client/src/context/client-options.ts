@@ -1,8 +1,8 @@
 import type { ErrorReporter } from '@weeknight/core/api/error-reporter.ts';
 import type { Clock } from '@weeknight/core/time/clock.ts';
-import type { FetchFunction } from './api/api-client.ts';
-import type { AuthClient } from './api/auth-client.ts';
-import type { KeyValueStorage, SecureStorage } from './storage/storage.ts';
+import type { FetchFunction } from '../api/api-client.ts';
+import type { AuthClient } from '../api/auth-client.ts';
+import type { KeyValueStorage, SecureStorage } from '../storage/storage.ts';
 
 /** The subset of `WebSocket` that the client uses. */
 export interface ClientSocket {

@@ -1,7 +1,7 @@
 import type { Account } from '@weeknight/core/account/account.ts';
 import { HOUSEHOLD_ENDPOINTS } from '@weeknight/core/account/household-endpoints.ts';
-import type { ApiClient } from '../api/api-client.ts';
-import type { UserSession } from '../user-session.ts';
+import type { ApiClient } from './api/api-client.ts';
+import type { UserSession } from './user-session.ts';
 
 /** Household operations. Each needs the server, and rejects with an ApiError or a NetworkError. */
 export class HouseholdClient {

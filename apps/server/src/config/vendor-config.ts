@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_LENGTH } from '@weeknight/core/account/account-schemas.ts';
 import { SECOND_MS } from '@weeknight/core/time/durations.ts';
 import { array, number, object, string, type InferType, type Schema } from 'yup';
-import { DEFAULT_APP_IDENTIFIER } from './pages/site-config.ts';
+import { DEFAULT_APP_IDENTIFIER } from '../context/site-config.ts';
 
 /** Below the app's request timeout, so the user sees the server's error rather than a network error. */
 export const VENDOR_TIMEOUT_MS = 8 * SECOND_MS;

@@ -6,7 +6,7 @@ import {
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/database.ts';
-import type { ServerContext } from '../dependencies.ts';
+import type { ServerContext } from '../context/server-context.ts';
 
 export async function findUserIdByEmail(database: Database, email: string): Promise<string | null> {
   const user = await database
