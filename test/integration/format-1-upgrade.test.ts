@@ -131,7 +131,7 @@ describe.each([
 
 test('the server accepts every edit that was queued in format 1', async () => {
   const { state } = await openSynchronizedDevice();
-  expect(state).toMatchObject({ pendingMutationCount: 0, rejectedGroups: [] });
+  expect(state).toMatchObject({ pendingGroupCount: 0, rejectedGroups: [] });
 });
 
 test('a stored profile gets an eater’s default preferences', async () => {

@@ -87,7 +87,7 @@ test('edits reach the household even if their device has not learned of the join
   const { owner, secondDevice } = await joinWithQueuedEdits(true);
   secondDevice.stallRequests('/account');
   secondDevice.network.setMode('online');
-  await expect.poll(() => secondDevice.state.pendingMutationCount).toBe(0);
+  await expect.poll(() => secondDevice.state.pendingGroupCount).toBe(0);
   expect(await readEdits(owner)).toEqual(ALL_EDITS);
 });
 

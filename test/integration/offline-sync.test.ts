@@ -49,7 +49,7 @@ test('the queue is retried without a reconnect call', async () => {
   device.client.applyMutations([buildAddItem('foil')]);
   await expect.poll(() => device.state.isOnline).toBe(false);
   device.network.setMode('online');
-  await expect.poll(() => device.state.pendingMutationCount).toBe(0);
+  await expect.poll(() => device.state.pendingGroupCount).toBe(0);
 });
 
 test('14 cached items load and can be checked while the server never responds', async () => {
@@ -70,7 +70,7 @@ test('an edit whose request times out stays queued', async () => {
   await device.restart();
   device.client.applyMutations([buildAddItem('foil')]);
   await expect.poll(() => device.state.isOnline, { timeout: 30_000 }).toBe(false);
-  expect(device.state).toMatchObject({ pendingMutationCount: 1, sessionStatus: 'signedIn' });
+  expect(device.state).toMatchObject({ pendingGroupCount: 1, sessionStatus: 'signedIn' });
 });
 
 test('items checked and cleared offline stay cleared on both devices', async () => {

@@ -50,7 +50,7 @@ test('signing out deletes everything on the device', async () => {
   expect(device.state).toMatchObject({
     sessionStatus: 'signedOut',
     account: null,
-    pendingMutationCount: 0,
+    pendingGroupCount: 0,
   });
 });
 

@@ -43,14 +43,14 @@ async function startFirstPull() {
 test('a stalled edit is sent at once when the network changes', async () => {
   const device = await createDeviceWithStalledEdit();
   device.client.reconnect();
-  await expect.poll(() => device.state.pendingMutationCount, POLL_OPTIONS).toBe(0);
+  await expect.poll(() => device.state.pendingGroupCount, POLL_OPTIONS).toBe(0);
 });
 
 test('a stalled edit is sent at once when the socket recovers', async () => {
   const device = await createDeviceWithStalledEdit();
   device.disconnect();
   device.network.setMode('online');
-  await expect.poll(() => device.state.pendingMutationCount, POLL_OPTIONS).toBe(0);
+  await expect.poll(() => device.state.pendingGroupCount, POLL_OPTIONS).toBe(0);
 });
 
 test('an edit does not wait for the first pull', async () => {

@@ -34,7 +34,7 @@ test.each([
 ])('status %i with body %s keeps the session and the queued edit', async (status, body) => {
   const device = await createDeviceWithResponse(status, body);
   await expect(device.commitMutations(buildAddItem('foil'))).rejects.toThrow();
-  expect(device.state).toMatchObject({ sessionStatus: 'signedIn', pendingMutationCount: 1 });
+  expect(device.state).toMatchObject({ sessionStatus: 'signedIn', pendingGroupCount: 1 });
   expect(listItemIds(device)).toEqual(['foil']);
 });
 
@@ -47,6 +47,6 @@ test('the bundled flags apply while the config endpoint is unreachable', async (
 test('a group that no batch can hold is reported instead of queued', async () => {
   const device = await createDeviceWithResponse(502, '');
   device.client.applyMutations([buildCreateCollection('x'.repeat(LIMITS.groupCharacters))]);
-  expect(device.state.pendingMutationCount).toBe(0);
+  expect(device.state.pendingGroupCount).toBe(0);
   expect(device.notices).toEqual(['That’s too much to save at once, so nothing was changed.']);
 });

@@ -7,5 +7,5 @@ export function countUnsentChanges({
   storage,
 }: Pick<ClientContext, 'store' | 'storage'>): number {
   const profileChangeCount = storage.read(PENDING_PROFILE_CHANGES_KEY) ? 1 : 0;
-  return store.getState().pendingMutationCount + profileChangeCount;
+  return store.getState().pendingGroupCount + profileChangeCount;
 }

@@ -23,7 +23,7 @@ export interface ClientState {
   /** False until `sharedRows` has been loaded from the cache or the server. */
   hasLoadedRows: boolean;
   /** The number of queued mutation groups, each of which is one user action. */
-  pendingMutationCount: number;
+  pendingGroupCount: number;
   /** Ids of the rows in `sharedRows` that a queued mutation targets. */
   pendingRowIds: ReadonlySet<string>;
   /** Oldest first. Each stays, also across restarts, until `dismissRejectedGroup`. */
@@ -37,7 +37,7 @@ export const SIGNED_OUT_STATE = {
   sharedRows: EMPTY_SCOPE_ROWS,
   personalRows: EMPTY_SCOPE_ROWS,
   hasLoadedRows: false,
-  pendingMutationCount: 0,
+  pendingGroupCount: 0,
   pendingRowIds: new Set(),
   rejectedGroups: [],
 } satisfies Partial<ClientState>;

@@ -88,7 +88,7 @@ test('an edit made before a full device could finish the migration is queued aft
   const device = createSampleDevice();
   device.storage.isFull = true;
   await device.restart();
-  const migratedCount = device.state.pendingMutationCount;
+  const migratedCount = device.state.pendingGroupCount;
   device.storage.isFull = false;
   device.client.applyMutations([buildCreateCollection('New')]);
   await device.restart();

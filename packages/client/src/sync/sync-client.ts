@@ -184,7 +184,7 @@ export class SyncClient {
       sharedRows: this.buildVisibleRows(sharedScope),
       personalRows: this.buildVisibleRows(this.personalScope),
       hasLoadedRows: sharedScope.puller.replica.isLoaded,
-      pendingMutationCount: this.queue.groups.length,
+      pendingGroupCount: this.queue.groups.length,
       pendingRowIds: this.buildPendingRowIds(sharedScope),
       rejectedGroups: this.queue.rejectedGroups,
     });

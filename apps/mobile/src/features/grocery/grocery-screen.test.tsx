@@ -53,7 +53,7 @@ describe('with apples, lemons and milk', () => {
     const previousStyles = new Set(listCells().map((cell) => cell.props.style));
 
     await pressControl('checkbox', 'Lemons, 2');
-    await waitFor(() => expect(client.store.getState().pendingMutationCount).toBe(0));
+    await waitFor(() => expect(client.store.getState().pendingGroupCount).toBe(0));
 
     const renderedCells = listCells().filter((cell) => !previousStyles.has(cell.props.style));
     expect(renderedCells.map((cell) => cell.props.accessibilityLabel)).toEqual(['Lemons, 2']);
@@ -134,7 +134,7 @@ describe('offline', () => {
     await screen.findByText('Offline. 1 change will sync when you’re back.');
 
     fakes.networkMonitor.setOnline(true);
-    await waitFor(() => expect(client.store.getState().pendingMutationCount).toBe(0));
+    await waitFor(() => expect(client.store.getState().pendingGroupCount).toBe(0));
 
     const otherDevice = await startClient({ email: client.store.getState().account?.user.email });
     expect([...otherDevice.client.store.getState().sharedRows.manualItems.values()]).toMatchObject([

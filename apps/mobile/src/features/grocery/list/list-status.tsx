@@ -41,7 +41,7 @@ function CompletionBanner(): ReactElement {
 }
 
 function OfflineBanner(): ReactElement {
-  const pendingCount = useClientState((state) => state.pendingMutationCount);
+  const pendingCount = useClientState((state) => state.pendingGroupCount);
   const message =
     pendingCount === 0
       ? 'Offline. Your list still works.'
