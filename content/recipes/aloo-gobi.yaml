@@ -56,7 +56,7 @@ quickest:
     uses: [tomatoes, frozen peas]
   - label: Bread
     text: Warm the naan in the toaster, halved if need be, and wrap in a towel.
-    activeSeconds: 180
+    activeSeconds: 320
     equipment: [toaster]
     uses: [naan]
   - label: Serve
@@ -95,7 +95,7 @@ dishSaver:
     uses: [tomatoes, frozen peas]
   - label: Bread
     text: Warm the naan in the toaster, halved if need be, and wrap in a towel.
-    activeSeconds: 180
+    activeSeconds: 320
     equipment: [toaster]
     uses: [naan]
   - label: Serve

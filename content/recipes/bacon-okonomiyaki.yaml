@@ -25,7 +25,7 @@ quickest:
     equipment: [large bowl]
     uses: [eggs, all-purpose flour, salt, scallions, coleslaw mix]
   - label: First side
-    text: Heat the oil in two nonstick skillets on medium. Pat the batter into rounds 3/4 inch thick, top with the bacon and wash your hands. Cover and cook until brown underneath.
+    text: Heat the oil in two nonstick skillets on medium. Pat a 3/4-inch round of batter into each, top with the bacon and wash your hands. Cover and cook until brown underneath.
     activeSeconds: 180
     timerSeconds: 360
     equipment: [large skillet, second skillet]

@@ -32,17 +32,17 @@ quickest:
     timerSeconds: 450
     equipment: [wok]
     uses: [ground beef, garlic, soy sauce, brown sugar]
+  - label: Vegetables
+    text: Heat 1 tbsp vegetable oil in a large nonstick skillet on medium-high. Cook the carrots and sprouts side by side with 1/4 tsp salt until limp and steaming. Lift into a bowl.
+    activeSeconds: 270
+    equipment: [large skillet, large bowl]
+    uses: [1 tbsp vegetable oil, carrots, bean sprouts, 1/4 tsp salt]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
     timerSeconds: 180
     equipment: [microwave]
     uses: [cooked rice]
-  - label: Vegetables
-    text: Heat 1 tbsp vegetable oil in a large nonstick skillet on medium-high. Cook the carrots and sprouts side by side with 1/4 tsp salt until limp and steaming. Lift into a bowl.
-    activeSeconds: 270
-    equipment: [large skillet, large bowl]
-    uses: [1 tbsp vegetable oil, carrots, bean sprouts, 1/4 tsp salt]
   - label: Spinach
     text: Wilt the spinach in the skillet with 1/4 tsp salt. Press out its water, add it to the bowl in its own pile and sprinkle everything with the sesame oil. Cover.
     activeSeconds: 165

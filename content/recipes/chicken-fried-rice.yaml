@@ -19,7 +19,7 @@ substitutions:
   - { replace: toasted sesame oil, with: [nothing] }
 quickest:
   - label: Cut
-    text: Slice the scallions and mince the garlic. Then cut the chicken into 1/2-inch pieces and season it with the salt. Wash your hands.
+    text: Slice the scallions, mince the garlic and move both off the board. Cut the chicken into 1/2-inch pieces and season it with the salt. Wash your hands.
     activeSeconds: 330
     equipment: [cutting board]
     uses: [scallions, garlic, boneless skinless chicken breasts, salt]
@@ -48,20 +48,21 @@ quickest:
     uses: [scallions, soy sauce, toasted sesame oil]
     dependsOn: [Chicken]
 dishSaver:
-  - label: Chicken
-    text: With scissors, snip the chicken into 1/2-inch pieces over a cold wok. Toss with the salt and 2 tbsp vegetable oil. Wash the scissors and your hands.
-    activeSeconds: 240
-    equipment: [wok]
-    uses: [boneless skinless chicken breasts, salt, 2 tbsp vegetable oil]
+  - label: Cut
+    text: Slice the scallions, mince the garlic and move both off the board. Cut the chicken into 1/2-inch pieces and season it with the salt. Wash your hands.
+    activeSeconds: 330
+    equipment: [cutting board]
+    uses: [scallions, garlic, boneless skinless chicken breasts, salt]
   - label: Sear
-    text: Set the wok on high and sear the chicken, stirring once or twice, until golden and cooked through (165°F).
-    activeSeconds: 30
-    timerSeconds: 360
+    text: Heat 2 tbsp vegetable oil in a wok on high. Sear the chicken, stirring once or twice, until golden and cooked through (165°F).
+    activeSeconds: 75
+    timerSeconds: 270
     equipment: [wok]
     batchServings: 6
+    uses: [2 tbsp vegetable oil, boneless skinless chicken breasts]
   - label: Eggs
-    text: Push the chicken up the side. Add 1 tbsp vegetable oil, grate in the garlic, crack in the eggs and scramble until barely set.
-    activeSeconds: 150
+    text: Push the chicken up the side. Add 1 tbsp vegetable oil and the garlic, crack in the eggs and scramble until barely set.
+    activeSeconds: 110
     equipment: [wok]
     uses: [1 tbsp vegetable oil, garlic, eggs]
   - label: Fry rice
@@ -71,7 +72,7 @@ dishSaver:
     batchServings: 6
     uses: [frozen peas and carrots, cooked rice]
   - label: Season
-    text: Snip in the scallions. Add the soy sauce and sesame oil. Toss until evenly brown. Taste for salt and serve.
-    activeSeconds: 135
+    text: Add the scallions, sesame oil and soy sauce. Toss until evenly brown. Taste for salt and serve.
+    activeSeconds: 105
     equipment: [wok]
     uses: [scallions, soy sauce, toasted sesame oil]

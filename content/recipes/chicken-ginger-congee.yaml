@@ -34,9 +34,9 @@ quickest:
     equipment: [cutting board]
     uses: [ginger, scallions]
   - label: Porridge
-    text: Stir the rice and ginger into the broth. When it bubbles, simmer on medium, scraping the bottom now and then, until creamy.
+    text: Stir the rice and ginger into the broth, still on high. When it bubbles, simmer on medium, scraping the bottom now and then, until creamy.
     activeSeconds: 40
-    timerSeconds: 420
+    timerSeconds: 480
     equipment: [large pot]
     uses: [ginger]
   - label: Slice chicken
@@ -47,7 +47,7 @@ quickest:
   - label: Poach
     text: Stir in the chicken, separating the slices. Simmer until white throughout (165°F).
     activeSeconds: 40
-    timerSeconds: 180
+    timerSeconds: 240
     equipment: [large pot]
     uses: [boneless skinless chicken breasts]
   - label: Serve
@@ -58,9 +58,9 @@ quickest:
 dishSaverNote: The rice breaks down by simmering and whisking, so the porridge keeps more texture.
 dishSaver:
   - label: Boil
-    text: Crumble the unheated rice into a large pot. Add the broth and 3 cups water and bring to a boil on high.
+    text: Crumble the unheated rice into a large pot. Add the broth and 3 cups water, cover and bring to a boil on high.
     activeSeconds: 75
-    timerSeconds: 420
+    timerSeconds: 540
     equipment: [large pot]
     uses: [cooked rice, chicken broth]
   - label: Cut
@@ -82,7 +82,7 @@ dishSaver:
   - label: Poach
     text: Whisk the porridge hard until creamy. Stir in the chicken, separating the slices, and simmer until white throughout (165°F).
     activeSeconds: 135
-    timerSeconds: 180
+    timerSeconds: 240
     equipment: [large pot]
     uses: [boneless skinless chicken breasts]
   - label: Serve

@@ -55,8 +55,8 @@ quickest:
     batchServings: 4
     uses: [2 tbsp vegetable oil, boneless skinless chicken breasts]
   - label: Drain
-    text: Drain the noodles and shake them dry.
-    activeSeconds: 30
+    text: Drain the noodles, rinse them cold so that they do not clump, and shake them dry.
+    activeSeconds: 50
     equipment: [colander, large bowl]
   - label: Noodles
     text: Push the chicken aside. Add 2 tbsp oil and the garlic and scramble in the eggs. Add the noodles and sauce and toss until the wok is dry and the noodles are tender.

@@ -22,7 +22,7 @@ quickest:
     equipment: [large skillet]
     uses: [ginger, ground chicken, soy sauce, mirin, 1 tbsp sugar]
   - label: Chicken
-    text: Stir on medium-high until it breaks into crumbs, then simmer on medium until almost dry and cooked through (165°F).
+    text: Stir on medium-high until it breaks into crumbs, then simmer on medium until almost dry and cooked through (165°F). Cover it and turn off the heat.
     activeSeconds: 150
     timerSeconds: 330
     equipment: [large skillet]

@@ -54,7 +54,7 @@ quickest:
     activeSeconds: 180
     equipment: [large skillet]
   - label: Serve
-    text: Slice the chicken and lay it over the rice with the broccoli. Spoon on the glaze. Scatter with the sesame seeds.
+    text: Slice the chicken and lay it over the rice with the broccoli. Taste the glaze, thin it with water if it is too salty and spoon it on. Scatter with the sesame seeds.
     activeSeconds: 120
     equipment: [cutting board]
     uses: [sesame seeds]
@@ -82,12 +82,12 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Glaze
-    text: Lift the broccoli into dinner bowls. Grate the ginger into the skillet, add the soy sauce, mirin and sugar and boil on high, turning the chicken, until syrupy.
+    text: Lift the broccoli into a dinner bowl and put a plate on top. Grate the ginger into the skillet, add the soy sauce, mirin and sugar and boil on high, turning the chicken, until syrupy.
     activeSeconds: 270
     equipment: [large skillet]
     uses: [ginger, soy sauce, mirin, sugar]
   - label: Serve
-    text: Add the rice and chicken to the bowls. Spoon the hot glaze over everything. Scatter with the sesame seeds.
+    text: Divide the rice, broccoli and chicken among bowls. Taste the glaze, thin it with water if it is too salty and spoon it on. Scatter with the sesame seeds.
     activeSeconds: 60
     uses: [sesame seeds]
     dependsOn: [Rice]

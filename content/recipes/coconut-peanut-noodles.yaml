@@ -19,17 +19,17 @@ quickest:
     activeSeconds: 40
     timerSeconds: 480
     equipment: [large pot]
+  - label: Sauce
+    text: Whisk the coconut milk, peanut butter, soy sauce, vinegar and brown sugar in a saucepan on medium until smooth and steaming. Cover and turn off the heat.
+    activeSeconds: 300
+    equipment: [saucepan]
+    uses: [coconut milk, peanut butter, soy sauce, rice vinegar, brown sugar]
   - label: Vegetables
     text: Microwave the broccoli and edamame with 2 tbsp water in a covered bowl, stirring once, until steaming hot.
     activeSeconds: 40
     timerSeconds: 450
     equipment: [microwave, large bowl]
     uses: [frozen broccoli, frozen shelled edamame]
-  - label: Sauce
-    text: Whisk the coconut milk, peanut butter, soy sauce, vinegar and brown sugar in a saucepan on medium until smooth and steaming. Cover and turn off the heat.
-    activeSeconds: 300
-    equipment: [saucepan]
-    uses: [coconut milk, peanut butter, soy sauce, rice vinegar, brown sugar]
   - label: Noodles
     text: Boil the noodles, stirring to separate them, until just tender.
     activeSeconds: 30

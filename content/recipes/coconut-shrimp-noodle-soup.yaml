@@ -29,15 +29,15 @@ quickest:
     equipment: [large pot]
     uses: [garlic, vegetable oil, curry powder, ground ginger]
   - label: Broth
-    text: Add the broth, coconut milk, green beans, fish sauce and brown sugar and bring to a simmer on high.
+    text: Add the broth, coconut milk, green beans, fish sauce and brown sugar. Cover and bring to a simmer on high.
     activeSeconds: 75
     timerSeconds: 390
     equipment: [large pot]
     uses: [chicken broth, coconut milk, frozen green beans, fish sauce, brown sugar]
   - label: Shrimp
-    text: Add the shrimp, still frozen. Simmer gently until pink, curled and opaque in the middle.
+    text: Add the shrimp, still frozen. Once it bubbles again, simmer gently until pink, curled and opaque in the middle.
     activeSeconds: 30
-    timerSeconds: 300
+    timerSeconds: 360
     equipment: [large pot]
     uses: [frozen shrimp]
   - label: Soak
@@ -64,7 +64,7 @@ dishSaver:
     equipment: [large pot]
     uses: [garlic, vegetable oil, curry powder, ground ginger]
   - label: Broth
-    text: Add the broth, coconut milk, green beans, fish sauce, brown sugar and 2 cups water and bring to a simmer on high.
+    text: Add the broth, coconut milk, green beans, fish sauce, brown sugar and 2 cups water. Cover and bring to a simmer on high.
     activeSeconds: 85
     timerSeconds: 510
     equipment: [large pot]

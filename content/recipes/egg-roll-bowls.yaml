@@ -19,7 +19,7 @@ substitutions:
   - { replace: toasted sesame oil, with: [nothing] }
 quickest:
   - label: Brown
-    text: Press the pork into a large skillet on medium-high and season with the salt and pepper. Leave it until a brown crust forms.
+    text: Press the pork into a large nonstick skillet on medium-high and wash your hands. Season with the salt and pepper. Leave it until a brown crust forms.
     activeSeconds: 60
     timerSeconds: 270
     equipment: [large skillet]
@@ -53,7 +53,7 @@ quickest:
     dependsOn: [Rice]
 dishSaver:
   - label: Brown
-    text: Press the pork into a large skillet on medium-high and season with the salt and pepper. Leave it until a brown crust forms.
+    text: Press the pork into a large nonstick skillet on medium-high and wash your hands. Season with the salt and pepper. Leave it until a brown crust forms.
     activeSeconds: 60
     timerSeconds: 270
     equipment: [large skillet]

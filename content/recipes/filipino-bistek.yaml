@@ -24,7 +24,7 @@ quickest:
     equipment: [cutting board, large bowl]
     uses: [yellow onions, garlic, lemons, soy sauce, sugar, black pepper]
   - label: Onions
-    text: Cook the onions in 1 tbsp oil in a wok on medium-low, turning now and then, until glossy and sweet but still in rings.
+    text: Cook the onions in 1 tbsp oil in a wok on medium-low, turning now and then, until glossy and sweet but still in rings. Turn off the heat.
     activeSeconds: 40
     timerSeconds: 600
     equipment: [wok]
@@ -36,7 +36,7 @@ quickest:
     equipment: [cutting board, large bowl]
     uses: [sirloin steak]
   - label: Green beans
-    text: Microwave the green beans with 2 tbsp water in a covered bowl until crisp-tender.
+    text: Microwave the green beans with 2 tbsp water in a covered bowl until crisp-tender. Leave them covered.
     activeSeconds: 30
     timerSeconds: 270
     equipment: [microwave, medium bowl]
@@ -49,10 +49,10 @@ quickest:
     uses: [2 tbsp vegetable oil, sirloin steak]
     dependsOn: [Marinate]
   - label: Gravy
-    text: Pour in the marinade and 1/2 cup water. Let it boil hard until reduced by a third.
-    activeSeconds: 20
+    text: Lift the steak onto the onions, since boiling would toughen it. Pour the marinade and 1/2 cup water into the skillet. Let it boil hard until reduced by a third.
+    activeSeconds: 40
     timerSeconds: 180
-    equipment: [large skillet]
+    equipment: [large skillet, wok]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
@@ -60,7 +60,7 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Serve
-    text: Taste the gravy, adding water if it is too sharp. Pile the onions on the steak and serve with the rice and green beans.
+    text: Taste the gravy, adding water if it is too sharp. Turn the steak and onions in it and serve with the rice and green beans.
     activeSeconds: 75
     equipment: [large skillet, wok]
     dependsOn: [Rice]

@@ -64,10 +64,10 @@ dishSaver:
     activeSeconds: 60
     uses: [coleslaw mix, cherry tomatoes]
   - label: Slice
-    text: Slice the pork on a long slant into wide pieces 1/4 inch thick. Dust them with the salt and cornstarch. Wash your hands.
-    activeSeconds: 270
+    text: Peel the ginger, mince it very finely and push it aside. Slice the pork on a long slant into wide pieces 1/4 inch thick. Dust them with the salt and cornstarch. Wash your hands.
+    activeSeconds: 420
     equipment: [cutting board]
-    uses: [boneless pork chops, salt, cornstarch]
+    uses: [ginger, boneless pork chops, salt, cornstarch]
   - label: Sear
     text: Heat the oil in a large nonstick skillet on medium-high. Spread in the pork and sear until gold underneath.
     activeSeconds: 105
@@ -75,12 +75,6 @@ dishSaver:
     equipment: [large skillet]
     batchServings: 4
     uses: [vegetable oil, boneless pork chops]
-  - label: Ginger
-    text: Turn the pork and take the skillet off the heat. Peel the ginger and grate it in. Add the soy sauce, mirin and 3 tbsp water.
-    activeSeconds: 195
-    equipment: [large skillet]
-    continuesBatch: true
-    uses: [ginger, soy sauce, mirin]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
@@ -88,10 +82,11 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Glaze
-    text: Return to medium-high and turn the slices in the sauce until glossy and cooked through (145°F).
-    activeSeconds: 150
+    text: Turn the pork and cook until barely pink. Add the ginger, soy sauce, mirin and 3 tbsp water and turn the slices in it until glossy and cooked through (145°F).
+    activeSeconds: 230
     equipment: [large skillet]
     continuesBatch: true
+    uses: [ginger, soy sauce, mirin]
   - label: Serve
     text: Taste the sauce for salt. Lean the pork against the cabbage, spoon the sauce over both and serve with the rice.
     activeSeconds: 60

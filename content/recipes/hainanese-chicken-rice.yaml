@@ -31,7 +31,8 @@ quickest:
     text: Pour in the hot broth. Rub the chicken with 3/4 tsp salt, lay it flat on top and wash your hands. When it boils, cover and cook on low until the chicken reaches 165°F.
     activeSeconds: 105
     timerSeconds: 1020
-    equipment: [large pot, saucepan]
+    equipment: [large pot]
+    dependsOn: [Heat broth]
     uses: [boneless skinless chicken thighs, 3/4 tsp salt]
   - label: Slice
     text: Slice the cucumber and move it to the plates. Finely slice the scallions and mince 2 tbsp ginger. Put both in a heatproof bowl with 1/2 tsp salt.
@@ -39,9 +40,9 @@ quickest:
     equipment: [cutting board, medium bowl]
     uses: [English cucumber, scallions, 2 tbsp ginger, 1/2 tsp salt]
   - label: Sizzle
-    text: Heat 4 tbsp oil in a small skillet until it shimmers. Pour it over the scallions, standing back, then stir and taste for salt.
+    text: Dry the saucepan well and heat 4 tbsp oil in it until it shimmers. Pour it over the scallions, standing back, then stir and taste for salt.
     activeSeconds: 150
-    equipment: [second skillet, medium bowl]
+    equipment: [saucepan, medium bowl]
     uses: [4 tbsp vegetable oil]
   - label: Rest rice
     text: Take the pot off the heat. Lift the chicken onto the board and cover the rice again to finish steaming.

@@ -15,17 +15,17 @@ ingredients:
   - 2 tbsp vegetable oil
   - 4 cups cooked rice, from microwave pouches
 quickest:
+  - label: Sauce
+    text: Grate the garlic into a small bowl. Stir in the honey, soy sauce and vinegar.
+    activeSeconds: 165
+    equipment: [small bowl]
+    uses: [garlic, honey, soy sauce, rice vinegar]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
     timerSeconds: 180
     equipment: [microwave]
     uses: [cooked rice]
-  - label: Sauce
-    text: Grate the garlic into a small bowl. Stir in the honey, soy sauce and vinegar.
-    activeSeconds: 165
-    equipment: [small bowl]
-    uses: [garlic, honey, soy sauce, rice vinegar]
   - label: Dust shrimp
     text: Pat the shrimp very dry on paper towels and dust them with the cornstarch. Wash your hands.
     activeSeconds: 90
@@ -53,30 +53,34 @@ quickest:
     dependsOn: [Rice]
 dishSaverNote: The snap peas blister in the skillet instead of steaming.
 dishSaver:
+  - label: Garlic
+    text: Grate the garlic onto a dinner plate.
+    activeSeconds: 110
+    uses: [garlic]
   - label: Dust shrimp
     text: Pat the shrimp very dry on paper towels and dust them with the cornstarch. Wash your hands.
     activeSeconds: 90
     uses: [large shrimp, cornstarch]
   - label: Snap peas
-    text: Heat 1 tbsp oil in a large nonstick skillet on medium-high. Toss the snap peas until blistered, then bank them around the edge.
+    text: Heat 1 tbsp oil in a large nonstick skillet on medium-high. Toss the snap peas until blistered, then tip them onto the plate.
     activeSeconds: 240
     equipment: [large skillet]
     uses: [1 tbsp vegetable oil, snap peas]
-  - label: Sear
-    text: Add 1 tbsp oil and sear the shrimp in the middle until pink at the edges. Turn them and take the skillet off the heat.
-    activeSeconds: 150
-    equipment: [large skillet]
-    batchServings: 4
-    uses: [1 tbsp vegetable oil, large shrimp]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
     timerSeconds: 180
     equipment: [microwave]
     uses: [cooked rice]
+  - label: Sear
+    text: Add 1 tbsp oil and sear the shrimp in one layer until pink at the edges, then turn them.
+    activeSeconds: 150
+    equipment: [large skillet]
+    batchServings: 4
+    uses: [1 tbsp vegetable oil, large shrimp]
   - label: Glaze
-    text: Grate in the garlic and add the honey, soy sauce and vinegar. Toss everything on high until the glaze is sticky and the shrimp are opaque.
-    activeSeconds: 270
+    text: Scrape in the garlic and snap peas and add the honey, soy sauce and vinegar. Toss everything on high until the glaze is sticky and the shrimp are opaque.
+    activeSeconds: 170
     equipment: [large skillet]
     uses: [garlic, honey, soy sauce, rice vinegar]
   - label: Serve

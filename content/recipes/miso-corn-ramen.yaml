@@ -36,7 +36,7 @@ quickest:
     equipment: [saucepan]
     uses: [toasted sesame oil, ground pork, garlic, ginger]
   - label: Broth
-    text: Add the broth, soy sauce, corn and 2 cups water. Cover and bring to a simmer.
+    text: Add the broth, soy sauce, corn and 2 cups water. Cover and bring to a simmer, then keep it on low.
     activeSeconds: 45
     timerSeconds: 420
     equipment: [saucepan]

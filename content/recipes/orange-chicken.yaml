@@ -63,11 +63,16 @@ quickest:
     dependsOn: [Rice, Snap peas]
 dishSaverNote: The glaze boils down around the chicken, so the coating is sticky rather than crisp.
 dishSaver:
-  - label: Coat
-    text: Halve the oranges and set them aside. Cut the chicken into 1-inch pieces. On the board, toss it with the salt and 1 tbsp soy sauce, then the cornstarch. Wash your hands.
-    activeSeconds: 330
+  - label: Zest
+    text: Grate the garlic and the zest of the oranges onto a dinner plate. Halve the fruit and set it there too.
+    activeSeconds: 150
     equipment: [cutting board]
-    uses: [oranges, boneless skinless chicken breasts, salt, 1 tbsp soy sauce, cornstarch]
+    uses: [garlic, oranges]
+  - label: Coat
+    text: Cut the chicken into 1-inch pieces. On the board, toss it with the salt and 1 tbsp soy sauce, then the cornstarch. Wash your hands.
+    activeSeconds: 300
+    equipment: [cutting board]
+    uses: [boneless skinless chicken breasts, salt, 1 tbsp soy sauce, cornstarch]
   - label: Fry
     text: Heat the oil in a large nonstick skillet on medium-high. Shake the loose starch off the chicken, add it in one layer and fry until gold underneath.
     activeSeconds: 135
@@ -82,8 +87,8 @@ dishSaver:
     equipment: [large skillet]
     continuesBatch: true
   - label: Sauce
-    text: Off the heat, blot up the oil with paper towels. Grate in the garlic and the zest of the oranges and squeeze in their juice. Add the vinegar, brown sugar and 2 tbsp soy sauce.
-    activeSeconds: 240
+    text: Off the heat, blot up the oil with paper towels. Scrape in the garlic and zest and squeeze in the oranges. Add the vinegar, brown sugar and 2 tbsp soy sauce.
+    activeSeconds: 130
     equipment: [large skillet]
     uses: [garlic, oranges, rice vinegar, brown sugar, 2 tbsp soy sauce]
   - label: Rice

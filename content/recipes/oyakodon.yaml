@@ -52,7 +52,7 @@ quickest:
   - label: Eggs
     text: Stir in the spinach until it wilts and taste the broth for salt. Pour the eggs over in a spiral, cover and cook on medium-low until just set.
     activeSeconds: 90
-    timerSeconds: 135
+    timerSeconds: 180
     equipment: [large skillet]
     batchServings: 4
     uses: [baby spinach, eggs]
@@ -88,7 +88,7 @@ dishSaver:
   - label: Eggs
     text: Wilt in the spinach and taste the broth for salt. Crack in the eggs, break the yolks and swirl them over the top with a fork. Cover and cook on medium-low until just set.
     activeSeconds: 165
-    timerSeconds: 150
+    timerSeconds: 180
     equipment: [large skillet]
     batchServings: 4
     uses: [baby spinach, eggs]

@@ -37,9 +37,9 @@ quickest:
     equipment: [wok]
     uses: [2 tbsp vegetable oil, eggs, cooked rice]
   - label: Shrimp
-    text: Stir the shrimp and salt into the pineapple. Cook on medium, stirring once, until pink and opaque.
+    text: Stir the shrimp and salt into the pineapple. Cook, still on medium-high and stirring twice, until pink and opaque.
     activeSeconds: 30
-    timerSeconds: 210
+    timerSeconds: 240
     equipment: [large skillet]
     uses: [shrimp, salt]
   - label: Fry rice

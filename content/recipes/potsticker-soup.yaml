@@ -19,7 +19,7 @@ quickest:
   - label: Boil broth
     text: Bring the broth and soy sauce to a boil in a large covered pot on high.
     activeSeconds: 45
-    timerSeconds: 450
+    timerSeconds: 540
     equipment: [large pot]
     uses: [chicken broth, soy sauce]
   - label: Slice
@@ -27,12 +27,6 @@ quickest:
     activeSeconds: 90
     equipment: [cutting board]
     uses: [garlic]
-  - label: Vegetables
-    text: Microwave the broccoli and corn in a covered bowl until hot.
-    activeSeconds: 30
-    timerSeconds: 330
-    equipment: [microwave, large bowl]
-    uses: [frozen broccoli, frozen corn]
   - label: Garlic oil
     text: Stir the garlic in the sesame oil in a small saucepan on medium-low until pale gold. Take it off the heat.
     activeSeconds: 180
@@ -44,6 +38,12 @@ quickest:
     timerSeconds: 390
     equipment: [large pot]
     uses: [potstickers]
+  - label: Vegetables
+    text: Microwave the broccoli and corn in a covered bowl until hot.
+    activeSeconds: 30
+    timerSeconds: 330
+    equipment: [microwave, large bowl]
+    uses: [frozen broccoli, frozen corn]
   - label: Serve
     text: Stir in the vegetables and vinegar and taste for salt. Ladle into bowls and spoon the garlic and its oil on top.
     activeSeconds: 90
@@ -60,7 +60,7 @@ dishSaver:
   - label: Boil broth
     text: Add the broth, soy sauce and corn, cover and bring to a boil on high.
     activeSeconds: 45
-    timerSeconds: 480
+    timerSeconds: 570
     equipment: [large pot]
     uses: [chicken broth, soy sauce, frozen corn]
   - label: Dumplings

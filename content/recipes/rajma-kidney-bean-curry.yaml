@@ -23,7 +23,7 @@ quickest:
     equipment: [cutting board]
     uses: [yellow onion]
   - label: Onion
-    text: Melt the ghee in a large skillet on medium-high. Add the cumin, onion and salt and fry, stirring now and then, until well browned.
+    text: Melt the ghee in a large, deep skillet on medium-high. Add the cumin, onion and salt and fry, stirring now and then, until well browned.
     activeSeconds: 45
     timerSeconds: 390
     equipment: [large skillet]

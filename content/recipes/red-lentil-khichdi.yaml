@@ -48,7 +48,7 @@ quickest:
     equipment: [large pot]
     uses: [frozen peas and carrots]
   - label: Sizzle
-    text: Melt 3 tbsp ghee in a saucepan on medium. Stir in the cumin and garlic until the garlic is pale gold.
+    text: Melt 3 tbsp ghee in a saucepan on medium. Stir in the cumin and garlic until the garlic is pale gold, then take it off the heat.
     activeSeconds: 180
     equipment: [saucepan]
     uses: [3 tbsp ghee, cumin seeds, garlic]

@@ -50,9 +50,9 @@ quickest:
     equipment: [large pot]
     uses: [frozen peas, ramen noodles]
   - label: Toss
-    text: Drain them and tip into the skillet with the sauce. Toss until glossy, taste for salt and top with the crisp garlic.
+    text: Drain them and return them to the pot with the sauce, the shrimp and their oil. Toss on medium until glossy, taste for salt and top with the crisp garlic.
     activeSeconds: 135
-    equipment: [large skillet, colander, large pot]
+    equipment: [large pot, colander, large skillet]
 dishSaverNote: The noodles cook in the sauce and the shrimp steam on top, so both are softer.
 dishSaver:
   - label: Thaw
@@ -72,11 +72,11 @@ dishSaver:
     equipment: [large pot]
     uses: [garlic, vegetable oil]
   - label: Boil sauce
-    text: Add the peas to cool the oil, standing back. Add the oyster sauce, soy sauce, sugar and 2 1/2 cups water, cover and bring to a boil on high.
+    text: Standing back, add 3 cups water all at once, then the oyster sauce, soy sauce and sugar. Cover and bring to a boil on high.
     activeSeconds: 75
     timerSeconds: 270
     equipment: [large pot]
-    uses: [frozen peas, oyster sauce, soy sauce, sugar]
+    uses: [oyster sauce, soy sauce, sugar]
   - label: Noodles
     text: Push in the noodles, tip the drained shrimp on top and wash your hands. Cover and cook on medium-high until the noodles loosen.
     activeSeconds: 60
@@ -85,7 +85,7 @@ dishSaver:
     uses: [ramen noodles, frozen shrimp]
     dependsOn: [Thaw]
   - label: Toss
-    text: Toss uncovered until the shrimp are pink and opaque and the sauce clings. Add the vinegar, taste for salt and top with the crisp garlic.
-    activeSeconds: 165
+    text: Add the peas and toss uncovered until they are hot, the shrimp are pink and opaque and the sauce clings. Add the vinegar, taste for salt and top with the crisp garlic.
+    activeSeconds: 210
     equipment: [large pot]
-    uses: [rice vinegar]
+    uses: [frozen peas, rice vinegar]

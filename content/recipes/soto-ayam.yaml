@@ -42,7 +42,7 @@ quickest:
     equipment: [large pot]
     uses: [shallots, garlic, ginger, lemongrass, vegetable oil, ground turmeric, ground coriander]
   - label: Poach
-    text: Add the broth, salt, chicken and 2 cups water from the kettle. Cover, bring to a boil, then simmer on medium until the chicken reaches 165°F.
+    text: Add the broth, salt, chicken and 2 cups water from the kettle, and wash your hands. Cover, bring to a boil, then simmer on medium until the chicken reaches 165°F.
     activeSeconds: 60
     timerSeconds: 840
     equipment: [large pot]
@@ -59,7 +59,7 @@ quickest:
     activeSeconds: 180
     equipment: [cutting board, saucepan]
   - label: Drain
-    text: Drain the noodles and cabbage and divide them among deep bowls.
+    text: Drain the noodles and cabbage, rinse them so that they do not clump, and divide them among deep bowls.
     activeSeconds: 60
     equipment: [colander, large bowl]
   - label: Serve
@@ -69,6 +69,11 @@ quickest:
     uses: [lime]
 dishSaverNote: The noodles cook in the broth, and the eggs are poached in it instead of boiled.
 dishSaver:
+  - label: Kettle
+    text: Fill the kettle halfway and bring it to a boil.
+    activeSeconds: 20
+    timerSeconds: 240
+    equipment: [kettle]
   - label: Mince
     text: Mince the shallots, garlic and ginger. Bruise the lemongrass and halve it. Cut the lime into wedges.
     activeSeconds: 300
@@ -80,15 +85,16 @@ dishSaver:
     equipment: [large pot]
     uses: [shallots, garlic, ginger, lemongrass, vegetable oil, ground turmeric, ground coriander]
   - label: Poach
-    text: Add the broth, salt, chicken and 3 cups hot water. Cover, bring to a boil on high, then simmer on medium until the chicken reaches 165°F.
+    text: Add the broth, salt, chicken and 3 cups boiling water, and wash your hands. Cover, bring to a boil on high, then simmer on medium until the chicken reaches 165°F.
     activeSeconds: 60
-    timerSeconds: 870
+    timerSeconds: 780
     equipment: [large pot]
+    dependsOn: [Kettle]
     uses: [chicken broth, salt, boneless skinless chicken thighs]
   - label: Eggs
     text: Lift out the chicken and lemongrass. Taste for salt. Stir in the vermicelli and coleslaw mix, crack the eggs on top, cover and simmer gently until the whites are set.
     activeSeconds: 90
-    timerSeconds: 210
+    timerSeconds: 290
     equipment: [large pot]
     uses: [rice vermicelli, coleslaw mix, eggs]
   - label: Shred

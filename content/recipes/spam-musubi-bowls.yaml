@@ -15,7 +15,7 @@ ingredients:
   - 4 cups cooked rice, from microwave pouches
 quickest:
   - label: Edamame
-    text: Put the edamame and 1 cup water in a saucepan on medium-high. Cover and boil until hot and tender.
+    text: Put the edamame and 1 cup water in a saucepan on medium-high. Cover and boil until hot and tender, then turn off the heat.
     activeSeconds: 30
     timerSeconds: 510
     equipment: [saucepan]
@@ -63,7 +63,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [frozen shelled edamame]
   - label: Sear
-    text: Slide the Spam partway out of its can and cut slices 1/3 inch thick into the skillet with a table knife. Sear on medium-high until brown underneath.
+    text: On a dinner plate, cut the Spam into slices 1/3 inch thick. Sear them in the skillet on medium-high until brown underneath.
     activeSeconds: 105
     timerSeconds: 180
     equipment: [large skillet]

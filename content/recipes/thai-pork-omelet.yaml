@@ -18,7 +18,7 @@ substitutions:
   - { replace: sriracha, with: [nothing] }
 quickest:
   - label: Pork
-    text: Crumble the pork finely into a large nonstick skillet on medium-high. Cook, stirring once or twice, until no pink remains (160°F).
+    text: Crumble the pork finely into a large nonstick skillet on medium-high and wash your hands. Cook, stirring once or twice, until no pink remains (160°F).
     activeSeconds: 75
     timerSeconds: 240
     equipment: [large skillet]
@@ -40,7 +40,7 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Puff
-    text: Divide the oil between the skillet and a wok and heat on medium-high until a drop of egg puffs. Pour half into each and fry until brown underneath.
+    text: Divide the oil between the skillet and a wok and heat on medium-high until a drop of egg puffs. Pour half the mixture into each and fry until brown underneath.
     activeSeconds: 105
     timerSeconds: 120
     equipment: [large skillet, wok]
@@ -63,7 +63,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [scallions, English cucumber, cherry tomatoes]
   - label: Pork
-    text: Crumble the pork finely into a large nonstick skillet on medium-high. Cook, stirring once or twice, until no pink remains (160°F).
+    text: Crumble the pork finely into a large nonstick skillet on medium-high and wash your hands. Cook, stirring once or twice, until no pink remains (160°F).
     activeSeconds: 75
     timerSeconds: 240
     equipment: [large skillet]

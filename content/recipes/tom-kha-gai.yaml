@@ -22,7 +22,7 @@ substitutions:
   - { replace: cilantro, with: [nothing] }
 quickest:
   - label: Heat broth
-    text: Put the broth and coconut milk in a large pot on medium-high and bring to a simmer.
+    text: Warm the broth and coconut milk in a large pot on medium-high until steaming.
     activeSeconds: 60
     timerSeconds: 240
     equipment: [large pot]
@@ -33,7 +33,7 @@ quickest:
     equipment: [cutting board, small bowl]
     uses: [lemongrass, ginger, limes]
   - label: Infuse
-    text: Add the lemongrass, ginger and zest to the pot. Simmer gently on medium-low until fragrant. A hard boil splits the coconut.
+    text: Add the lemongrass, ginger and zest to the pot. When it bubbles, turn to medium-low and simmer gently until fragrant. A hard boil splits the coconut.
     activeSeconds: 15
     timerSeconds: 360
     equipment: [large pot]
@@ -63,7 +63,7 @@ quickest:
     dependsOn: [Rice]
 dishSaver:
   - label: Heat broth
-    text: Put the broth and coconut milk in a large pot on medium-high and bring to a simmer.
+    text: Warm the broth and coconut milk in a large pot on medium-high until steaming.
     activeSeconds: 60
     timerSeconds: 240
     equipment: [large pot]
@@ -74,7 +74,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [lemongrass, ginger, limes]
   - label: Infuse
-    text: Add the lemongrass, ginger and zest to the pot. Simmer gently on medium-low until fragrant. A hard boil splits the coconut.
+    text: Add the lemongrass, ginger and zest to the pot. When it bubbles, turn to medium-low and simmer gently until fragrant. A hard boil splits the coconut.
     activeSeconds: 15
     timerSeconds: 360
     equipment: [large pot]

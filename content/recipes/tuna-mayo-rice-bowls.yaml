@@ -49,24 +49,19 @@ dishSaver:
     timerSeconds: 360
     equipment: [saucepan]
     uses: [frozen shelled edamame, frozen corn, salt]
-  - label: Open cans
-    text: Open the tuna and press it dry with the lids.
-    activeSeconds: 90
-    uses: [tuna]
+  - label: Tuna
+    text: In one of the dinner bowls, mash the tuna with the mayonnaise, vinegar and 1 tbsp soy sauce until creamy. Taste for salt and divide it among the bowls.
+    activeSeconds: 225
+    uses: [tuna, mayonnaise, rice vinegar, 1 tbsp soy sauce]
   - label: Rice
     text: Microwave the vented rice pouches until hot.
     activeSeconds: 20
     timerSeconds: 180
     equipment: [microwave]
     uses: [cooked rice]
-  - label: Bowls
-    text: Drain the vegetables against the lid and toss with 1 tbsp soy sauce. Spoon them over bowls of rice. Rinse the saucepan until cold.
-    activeSeconds: 105
-    equipment: [saucepan]
-    uses: [1 tbsp soy sauce]
-    dependsOn: [Rice]
-  - label: Tuna
-    text: Mash the tuna in the saucepan with the mayonnaise, vinegar and 1 tbsp soy sauce, and taste for salt. Scoop it onto the bowls and tear the nori on top.
+  - label: Serve
+    text: Drain the vegetables against the lid and toss with 1 tbsp soy sauce. Spoon them and the rice in beside the tuna, and tear the nori on top.
     activeSeconds: 135
     equipment: [saucepan]
-    uses: [tuna, mayonnaise, rice vinegar, 1 tbsp soy sauce, nori]
+    uses: [1 tbsp soy sauce, nori]
+    dependsOn: [Rice]
