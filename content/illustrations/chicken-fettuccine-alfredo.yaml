@@ -6,5 +6,5 @@ layers:
   - { pour: cream, radius: 315 }
   - { nest: fettuccine, radius: 335, coat: cream }
   - { scatter: { pea: 46 }, radius: 315 }
-  - { scatter: { chicken-strip: 7 }, radius: 250, scale: 1.15, sear: 0.9 }
+  - { scatter: { chicken-breast-slice: 7 }, radius: 275, scale: 0.8 }
   - { scatter: { grated-cheese: 70, black-pepper: 70 }, radius: 270 }

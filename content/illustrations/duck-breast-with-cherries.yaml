@@ -3,7 +3,7 @@ napkin: { color: blush, pattern: plain }
 vessel: { type: plate, color: white, finish: plain }
 props: [fork]
 layers:
-  - { heap: { baby-potato: 1 }, at: [-150, -170], radius: [170, 125], angle: -35, sear: 0.8 }
+  - { heap: { baby-potato: 1 }, at: [-150, -170], radius: [170, 125], angle: -35, sear: 0.45 }
   - { heap: { watercress: 1 }, at: [140, -200], radius: [140, 105], angle: 25 }
   - { pour: cherry-sauce, at: [15, 120], radius: [300, 175], angle: -10 }
   - {

@@ -4,5 +4,6 @@ vessel: { type: bowl, color: terracotta, finish: reactive }
 props: [spoon, garlic]
 layers:
   - { fill: coconut-broth }
-  - { scatter: { potato-coin: 16, kale: 15 }, sear: 0 }
-  - { scatter: { ground-pork: 38 }, sear: 0.9, immersion: 0.15 }
+  - { splash: olive-oil }
+  - { scatter: { potato-coin: 24, kale: 20 }, sear: 0 }
+  - { scatter: { ground-pork: 44 }, scale: 1.35, sear: 0.5, immersion: 0.1 }

@@ -3,7 +3,8 @@ napkin: { color: teal, pattern: gingham }
 vessel: { type: shallow-bowl, color: navy, finish: reactive }
 props: [spoon, lemon, scallions]
 layers:
-  - { fill: porridge }
-  - { pour: amber-glaze, radius: 200 }
-  - { scatter: { shrimp: 8, tomato-half: 8 }, radius: 265, immersion: 0 }
-  - { scatter: { bacon: 16, scallion: 28 }, radius: 260, immersion: 0 }
+  - { fill: melted-cheese }
+  - { scatter: { quinoa: 500 }, color: 0xf8e2a0 }
+  - { ring: shrimp, count: 6, radius: 190, scale: 1.2, immersion: 0 }
+  - { scatter: { tomato-half: 5, bacon: 10 }, radius: 125, immersion: 0 }
+  - { scatter: { scallion: 28 }, radius: 290, immersion: 0 }

@@ -5,5 +5,5 @@ props: [spoon]
 layers:
   - { fill: brown-gravy }
   - { scatter: { ground-beef: 110, pea: 90, carrot-dice: 50 } }
-  - { ring: mash, count: 3, at: [-25, -25], radius: 130, scale: 1.05, sear: 0.7, immersion: 0 }
-  - { scatter: { shredded-cheddar: 80 }, at: [-25, -25], radius: 230, sear: 0.5 }
+  - { place: mash, at: [-35, -35], angle: -45, scale: 1.7, sear: 0.28, immersion: 0 }
+  - { scatter: { shredded-cheddar: 60 }, at: [-35, -35], radius: 220, sear: 0.2 }
