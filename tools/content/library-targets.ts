@@ -3,7 +3,7 @@ import { satisfiesRestrictions } from '@weeknight/core/diets/restrictions.ts';
 import { adaptRecipe } from '@weeknight/core/eaters/adapt-recipe.ts';
 import type { EaterPreferences } from '@weeknight/core/eaters/eater-profile.ts';
 import { suitsEaters } from '@weeknight/core/eaters/find-eater-conflicts.ts';
-import type { Aisle } from '@weeknight/core/ingredients/aisles.ts';
+import type { Aisle } from '@weeknight/core/foods/aisles.ts';
 import type { Ingredient } from '@weeknight/core/ingredients/ingredient.ts';
 import { findProduct } from '@weeknight/core/products/find-product.ts';
 import { type Recipe, RECIPE_FORMS } from '@weeknight/core/recipes/recipe.ts';

@@ -1,7 +1,7 @@
 import { DERIVED_FOOD_WORDS } from '../foods/data/compound-words.ts';
 import { normalizeWords } from '../foods/normalize-words.ts';
 import { hasOnlyModifiers, listFoodTokens, tokenizeName } from '../foods/tokenize-name.ts';
-import type { Aisle } from '../ingredients/aisles.ts';
+import type { Aisle } from '../foods/aisles.ts';
 import { analyzeIngredient } from './analyze-ingredient.ts';
 
 /** The slashes of "80/20" and "w/" separate no alternatives. */

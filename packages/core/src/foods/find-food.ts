@@ -1,4 +1,4 @@
-import type { Aisle } from '../ingredients/aisles.ts';
+import type { Aisle } from './aisles.ts';
 import type { Food } from './food.ts';
 import { type NameToken, tokenizeName } from './tokenize-name.ts';
 

@@ -1,4 +1,4 @@
-import type { Aisle } from '../ingredients/aisles.ts';
+import type { Aisle } from './aisles.ts';
 import type { MainProtein } from '../recipes/recipe.ts';
 
 export const ALLERGEN_COMPONENTS = [

@@ -1,4 +1,4 @@
-import type { Aisle } from '../ingredients/aisles.ts';
+import type { Aisle } from '../foods/aisles.ts';
 import type { PlanEntryFields } from '../plan/plan-entry.ts';
 import type { Amount } from '../quantities/amount.ts';
 import { createRow, updateRow, type EditContext, type SyncedRow } from '../rows/synced-row.ts';

@@ -1,6 +1,6 @@
 import { findFood } from '../foods/find-food.ts';
 import { listFoods } from '../foods/list-foods.ts';
-import { AISLES, type Aisle } from '../ingredients/aisles.ts';
+import { AISLES, type Aisle } from '../foods/aisles.ts';
 import { compareText } from '../text/compare-text.ts';
 import { LIST_SETTINGS_ID, type GroceryRows, type ListedFood } from './grocery-rows.ts';
 

@@ -1,4 +1,4 @@
-import type { Aisle } from '../ingredients/aisles.ts';
+import type { Aisle } from '../foods/aisles.ts';
 import type { Amount } from '../quantities/amount.ts';
 import { buildAmountEditMutations } from './edit-amount.ts';
 import type { GroceryItem } from './grocery-item.ts';

@@ -9,7 +9,7 @@ import {
   unitSchema,
 } from '../api/field-schemas.ts';
 import { LIMITS } from '../api/limits.ts';
-import type { Aisle } from '../ingredients/aisles.ts';
+import type { Aisle } from '../foods/aisles.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
 import type { SyncedRow } from '../rows/synced-row.ts';
 import type { Table } from '../rows/table.ts';

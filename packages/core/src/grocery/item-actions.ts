@@ -1,5 +1,5 @@
 import { findFood } from '../foods/find-food.ts';
-import type { Aisle } from '../ingredients/aisles.ts';
+import type { Aisle } from '../foods/aisles.ts';
 import type { GroceryItem, StockItem } from './grocery-item.ts';
 import {
   omitEmptyMutations,

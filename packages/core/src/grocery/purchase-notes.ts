@@ -1,4 +1,4 @@
-import type { Aisle } from '../ingredients/aisles.ts';
+import type { Aisle } from '../foods/aisles.ts';
 import type { ParsedIngredient } from '../ingredients/ingredient.ts';
 import { buildAlternation } from '../text/word-lists.ts';
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '../api/limits.ts';
 import { splitWords } from '../foods/normalize-words.ts';
 import { suggestFoods, type FoodSuggestion } from '../foods/suggest-foods.ts';
-import type { Aisle } from '../ingredients/aisles.ts';
+import type { Aisle } from '../foods/aisles.ts';
 import { parseItemsInput } from './parse-grocery-input.ts';
 
 const SUGGESTION_COUNT = 6;

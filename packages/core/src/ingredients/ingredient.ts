@@ -1,5 +1,5 @@
 import type { Amount } from '../quantities/amount.ts';
-import type { Aisle } from './aisles.ts';
+import type { Aisle } from '../foods/aisles.ts';
 
 /** The structured form of one ingredient line. */
 export interface ParsedIngredient {

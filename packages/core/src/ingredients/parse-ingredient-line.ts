@@ -1,7 +1,7 @@
 import { findFood } from '../foods/find-food.ts';
 import { findUnit } from '../quantities/unit-names.ts';
 import { isMeasuringUnit } from '../quantities/units.ts';
-import type { Aisle } from './aisles.ts';
+import type { Aisle } from '../foods/aisles.ts';
 import type { ParsedIngredient } from './ingredient.ts';
 import { isOptionalLine } from './is-optional.ts';
 import { LENGTH_PATTERN } from './line-vocabulary.ts';

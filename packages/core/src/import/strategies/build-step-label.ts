@@ -1,5 +1,5 @@
 import { findFood } from '../../foods/find-food.ts';
-import type { Aisle } from '../../ingredients/aisles.ts';
+import type { Aisle } from '../../foods/aisles.ts';
 import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { findUnit } from '../../quantities/unit-names.ts';
 import { EQUIPMENT } from '../../recipes/equipment.ts';

@@ -1,4 +1,4 @@
-import type { Aisle } from '@weeknight/core/ingredients/aisles.ts';
+import type { Aisle } from '@weeknight/core/foods/aisles.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import Beef from 'lucide-react-native/icons/beef';
 import BottleWine from 'lucide-react-native/icons/bottle-wine';

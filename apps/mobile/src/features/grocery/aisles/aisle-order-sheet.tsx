@@ -1,5 +1,5 @@
 import { getAisleOrder } from '@weeknight/core/grocery/aisle-order.ts';
-import type { Aisle } from '@weeknight/core/ingredients/aisles.ts';
+import type { Aisle } from '@weeknight/core/foods/aisles.ts';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';

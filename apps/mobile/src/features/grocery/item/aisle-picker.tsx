@@ -1,4 +1,4 @@
-import { AISLES, type Aisle } from '@weeknight/core/ingredients/aisles.ts';
+import { AISLES, type Aisle } from '@weeknight/core/foods/aisles.ts';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';

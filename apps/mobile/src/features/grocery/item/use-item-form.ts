@@ -2,7 +2,7 @@ import type { ItemEdit } from '@weeknight/core/grocery/edit-item.ts';
 import { formatGroceryItem } from '@weeknight/core/grocery/format-grocery-item.ts';
 import type { GroceryItem } from '@weeknight/core/grocery/grocery-item.ts';
 import { parseAmountInput } from '@weeknight/core/grocery/parse-grocery-input.ts';
-import type { Aisle } from '@weeknight/core/ingredients/aisles.ts';
+import type { Aisle } from '@weeknight/core/foods/aisles.ts';
 import type { UnitSystem } from '@weeknight/core/quantities/amount.ts';
 import { useState } from 'react';
 

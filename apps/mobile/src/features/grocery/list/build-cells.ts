@@ -1,5 +1,5 @@
 import type { FoodItems, GroceryItem, StockItem } from '@weeknight/core/grocery/grocery-item.ts';
-import type { Aisle } from '@weeknight/core/ingredients/aisles.ts';
+import type { Aisle } from '@weeknight/core/foods/aisles.ts';
 import type { RowPosition } from './row-frame.tsx';
 
 export type Cell = { key: string } & (

@@ -1,5 +1,5 @@
 import type { GroceryItem } from '@weeknight/core/grocery/grocery-item.ts';
-import type { Aisle } from '@weeknight/core/ingredients/aisles.ts';
+import type { Aisle } from '@weeknight/core/foods/aisles.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
