@@ -30,7 +30,7 @@ quickest:
     equipment: [cutting board]
     uses: [broccolini, lemon, feta]
   - label: Arrange
-    text: Toss the broccolini and lemon slices with 3 tbsp oil and the salt on a sheet pan. Nestle in the feta, turning it once in the oil.
+    text: Toss the broccolini and lemon slices with 3 tbsp oil and the salt on a foil-lined sheet pan. Nestle in the feta, turning it once in the oil.
     activeSeconds: 80
     equipment: [sheet pan]
     batchServings: 6
@@ -43,7 +43,7 @@ quickest:
     continuesBatch: true
     dependsOn: [Broiler]
   - label: Chickpeas
-    text: Fry the chickpeas and olives in 1 tbsp oil in a large skillet over medium heat, with the oregano, until lightly golden.
+    text: Fry the chickpeas and olives in 1 tbsp oil in a large skillet over medium heat, with the oregano, until lightly golden. Turn off the heat.
     activeSeconds: 100
     timerSeconds: 330
     equipment: [large skillet]

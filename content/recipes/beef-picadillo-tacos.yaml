@@ -70,6 +70,7 @@ quickest:
     activeSeconds: 100
     uses: [pickled jalapeños]
     dependsOn: [Simmer]
+dishSaverNote: The tortillas are steamed soft instead of toasted.
 dishSaver:
   - label: Chop
     text: Dice the onion and mince the garlic.

@@ -82,7 +82,7 @@ dishSaver:
     timerSeconds: 240
     equipment: [broiler]
   - label: Season
-    text: Off the heat, stir in the cream and taste. Dry the catfish and lay it on top. Cover it with the paprika, thyme, garlic powder, cayenne and 3/4 tsp salt, then the oil. Wash your hands.
+    text: Off the heat, stir in the cream and taste. Dry the catfish, lay it on top and wash your hands. Dust it with the paprika, thyme, garlic powder, cayenne and 3/4 tsp salt, then the oil.
     activeSeconds: 200
     equipment: [large skillet]
     uses:

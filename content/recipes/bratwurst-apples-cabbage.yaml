@@ -65,7 +65,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [red cabbage, apples]
   - label: Arrange
-    text: Rub them with 3 tbsp oil, the sugar, caraway and salt on a sheet pan. Lay the bratwurst on top.
+    text: Rub them with 3 tbsp oil, the sugar, caraway and salt on a foil-lined sheet pan. Lay the bratwurst on top and wash your hands.
     activeSeconds: 120
     equipment: [sheet pan]
     uses: [3 tbsp olive oil, brown sugar, caraway seeds, salt, bratwurst]

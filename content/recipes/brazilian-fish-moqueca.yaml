@@ -64,6 +64,7 @@ quickest:
     text: Taste the broth for salt. Ladle over the rice. Finish with the cilantro and remaining lime.
     activeSeconds: 60
     dependsOn: [Poach, Rice]
+dishSaverNote: The fish cooks whole and is broken into the broth, so it comes out in flakes instead of chunks.
 dishSaver:
   - label: Slice
     text: Thinly slice the onion and both peppers.

@@ -34,7 +34,7 @@ quickest:
     timerSeconds: 240
     equipment: [broiler]
   - label: Patties
-    text: Mix the pork, shallot, garlic, pepper, 1 tbsp fish sauce and 2 tbsp brown sugar. Pat into thin 2-inch patties on an oiled sheet pan. Wash your hands.
+    text: Mix the pork, shallot, garlic, pepper, 1 tbsp fish sauce and 2 tbsp brown sugar. Pat into thin 2-inch patties on an oiled, foil-lined sheet pan. Wash your hands.
     activeSeconds: 300
     prepSeconds: 200
     equipment: [large bowl, sheet pan]

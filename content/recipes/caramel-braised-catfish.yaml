@@ -30,7 +30,7 @@ quickest:
     equipment: [saucepan]
     uses: [jasmine rice]
   - label: Slice
-    text: Slice the cucumber, scallions and chile and set them aside in a small bowl. Thinly slice the shallots and sliver the ginger.
+    text: Slice the cucumber and scallions and set them aside in a small bowl. Thinly slice the shallots and sliver the ginger. Slice the chile and keep it apart, off the board.
     activeSeconds: 315
     equipment: [cutting board, small bowl]
     uses: [English cucumber, scallions, shallots, Fresno chile, ginger]
@@ -73,7 +73,7 @@ dishSaver:
     equipment: [saucepan]
     uses: [jasmine rice]
   - label: Slice
-    text: Slice the cucumber, scallions and chile and push them to one side. Thinly slice the shallots and sliver the ginger.
+    text: Slice the cucumber and scallions and push them to one side. Thinly slice the shallots and sliver the ginger. Slice the chile and keep it apart.
     activeSeconds: 315
     equipment: [cutting board]
     uses: [English cucumber, scallions, shallots, Fresno chile, ginger]

@@ -46,7 +46,7 @@ quickest:
         boneless skinless chicken thighs,
       ]
   - label: Char
-    text: Broil without turning until the tops are blackened in patches and the chicken reaches 165°F.
+    text: Broil without turning until the tops are blackened in patches and the chicken reaches 165°F, then take out the pan.
     activeSeconds: 15
     timerSeconds: 780
     equipment: [sheet pan]
@@ -117,7 +117,7 @@ dishSaver:
         boneless skinless chicken thighs,
       ]
   - label: Char
-    text: Broil without turning until the tops are blackened in patches and the chicken reaches 165°F.
+    text: Broil without turning until the tops are blackened in patches and the chicken reaches 165°F, then take out the pan.
     activeSeconds: 15
     timerSeconds: 780
     equipment: [sheet pan]

@@ -49,7 +49,7 @@ quickest:
     equipment: [large skillet]
     uses: [garlic, apple cider vinegar, soy sauce, brown sugar, bay leaves, black pepper]
   - label: Reduce
-    text: Tuck the beans into the sauce. Boil uncovered, turning everything once, until the beans are tender, the sauce is glossy and the chicken is past 165°F.
+    text: Tuck the beans under the chicken, down in the sauce. Boil uncovered, turning everything once, until the beans are tender, the sauce is glossy and the chicken is past 165°F.
     activeSeconds: 45
     timerSeconds: 510
     equipment: [large skillet]
@@ -88,7 +88,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [garlic, apple cider vinegar, soy sauce, brown sugar, bay leaves, black pepper]
   - label: Reduce
-    text: Tuck the beans into the sauce. Boil uncovered, turning everything once, until the beans are tender, the sauce is glossy and the chicken is past 165°F.
+    text: Tuck the beans under the chicken, down in the sauce. Boil uncovered, turning everything once, until the beans are tender, the sauce is glossy and the chicken is past 165°F.
     activeSeconds: 45
     timerSeconds: 510
     equipment: [large skillet]

@@ -67,7 +67,7 @@ dishSaver:
     equipment: [large pot]
     uses: [chicken broth, long-grain white rice, salt, scallions, boneless skinless chicken thighs]
   - label: Poach
-    text: Skim the foam. Cover and simmer on low until the rice is soft and the chicken is at least 165°F.
+    text: Skim the foam. Cover and simmer on low until the rice is nearly soft and the chicken is at least 165°F.
     activeSeconds: 30
     timerSeconds: 795
     equipment: [large pot]
@@ -77,7 +77,7 @@ dishSaver:
     equipment: [medium bowl]
     uses: [lemons, eggs]
   - label: Pull
-    text: Turn off the heat. Pull the chicken into shreds right in the pot with tongs and a fork.
+    text: While the rice finishes on low, pull the chicken into shreds right in the pot with tongs and a fork. Turn off the heat when the rice is soft.
     activeSeconds: 150
     equipment: [large pot]
   - label: Thicken

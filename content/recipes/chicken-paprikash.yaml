@@ -81,13 +81,13 @@ dishSaver:
     timerSeconds: 210
     equipment: [large pot]
   - label: Simmer
-    text: Off the heat, stir in the paprika and tomato paste. Add the broth and 1 1/2 cups hot water, cover and bring to a boil.
+    text: Off the heat, stir in the paprika and tomato paste. Add the broth and 1 1/2 cups hot water, cover and bring to a boil on high.
     activeSeconds: 75
     timerSeconds: 180
     equipment: [large pot]
     uses: [sweet paprika, tomato paste, chicken broth]
   - label: Noodles
-    text: Push the dry noodles under. Cover and simmer, stirring twice, until they are tender and the chicken is past 165°F.
+    text: Push the dry noodles under. Cover and simmer on medium-low, stirring twice, until they are tender and the chicken is past 165°F.
     activeSeconds: 40
     timerSeconds: 600
     equipment: [large pot]

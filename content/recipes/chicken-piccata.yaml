@@ -41,7 +41,7 @@ quickest:
     equipment: [large skillet, second skillet]
     uses: [chicken broth, capers]
   - label: Butter
-    text: On the lowest heat, swirl the cold butter into the sauce until creamy, and taste for salt. Turn the cutlets in it and leave them there to stay hot.
+    text: On the lowest heat, swirl the cold butter into the sauce until creamy, and taste for salt. Turn the cutlets in it and leave them there, off the heat.
     activeSeconds: 75
     equipment: [large skillet]
     uses: [butter]

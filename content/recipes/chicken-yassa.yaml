@@ -57,7 +57,7 @@ quickest:
     timerSeconds: 1020
     equipment: [saucepan]
   - label: Char chicken
-    text: On a sheet pan, rub the thighs with 1 tbsp mustard, 1 tbsp oil and 3/4 tsp salt. Wash your hands. Broil without turning until charred and at least 165°F.
+    text: On a foil-lined sheet pan, rub the thighs with 1 tbsp mustard, 1 tbsp oil and 3/4 tsp salt. Wash your hands. Broil without turning until charred and 165°F, then take it out.
     activeSeconds: 130
     timerSeconds: 720
     equipment: [sheet pan]

@@ -66,6 +66,7 @@ quickest:
     activeSeconds: 150
     uses: [Thai basil]
     dependsOn: [Simmer, Rice]
+dishSaverNote: The scallops are seared on one side only and finish cooking in the curry.
 dishSaver:
   - label: Dry scallops
     text: Pull the small side muscle off each scallop, blot them very dry and sprinkle with the salt. Wash your hands.

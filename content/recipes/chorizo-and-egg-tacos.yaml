@@ -57,7 +57,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [Mexican chorizo]
   - label: Chop
-    text: Dice the tomatoes, slice the scallions and jalapeño, and quarter the lime.
+    text: Dice the tomatoes, slice the scallions and quarter the lime. Slice the jalapeño and keep it apart.
     activeSeconds: 240
     equipment: [cutting board]
     uses: [plum tomatoes, scallions, jalapeño, lime]

@@ -105,7 +105,7 @@ dishSaver:
     batchServings: 4
     uses: [vegetable oil]
   - label: Tomatoes
-    text: Stir the whole tomatoes into the succotash. Cover and cook on low until their skins split.
+    text: Stir the whole tomatoes into the succotash. Cover and cook on low until their skins split, then turn off the heat.
     activeSeconds: 30
     timerSeconds: 300
     equipment: [saucepan]

@@ -48,10 +48,10 @@ quickest:
     activeSeconds: 80
     uses: [tahini, 2 tbsp olive oil, jalapeño]
     dependsOn: [Pitas]
-dishSaverNote: Half the tomatoes and the sauce are stewed into the beans, so they are creamier and less sharp.
+dishSaverNote: Half the tomatoes are stewed with the beans and the sauce is mashed in, so they are creamier and less sharp.
 dishSaver:
   - label: Chop
-    text: Slice the garlic and jalapeño and dice the tomatoes.
+    text: Slice the garlic and dice the tomatoes. Slice the jalapeño and keep it apart.
     activeSeconds: 240
     equipment: [cutting board]
     uses: [garlic, jalapeño, tomatoes]

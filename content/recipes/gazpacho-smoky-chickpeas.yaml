@@ -52,12 +52,12 @@ dishSaver:
     batchServings: 6
     uses: [3 tbsp olive oil, chickpeas]
   - label: Tear
-    text: Over the blender, pull the tomatoes and pepper into chunks, leaving out the cores and the pepper's seeds. Snap in the cucumber and add the peeled garlic.
+    text: Over the blender, pull the tomatoes and pepper into chunks, leaving out the cores and the pepper's seeds. Snap in the cucumber and add the peeled garlic. Pulse to make room whenever it fills.
     activeSeconds: 270
     equipment: [blender]
     uses: [tomatoes, red bell pepper, English cucumber, garlic]
   - label: Blend
-    text: Add the vinegar, 5 tbsp oil and 1 1/4 tsp salt and blend until very smooth, in batches if needed. Blend in 1 1/2 cups ice to chill it.
+    text: Add the vinegar, 5 tbsp oil and 1 1/4 tsp salt and blend until very smooth. Blend in 1 1/2 cups ice to chill it.
     activeSeconds: 270
     equipment: [blender]
     uses: [sherry vinegar, 5 tbsp olive oil, 1 1/4 tsp salt]

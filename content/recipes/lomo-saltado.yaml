@@ -106,7 +106,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [red onion, plum tomatoes, jalapeño, garlic, cilantro]
   - label: Sear steak
-    text: Plate the fries. Dry the whole steak, season with 1/2 tsp salt and sear in 1 tbsp oil on high, turning once, until crusty and 125°F.
+    text: Plate the fries. Dry the whole steak, season with 1/2 tsp salt and wash your hands. Sear it in 1 tbsp oil on high, turning once, until crusty and 125°F.
     activeSeconds: 100
     timerSeconds: 420
     equipment: [large skillet]

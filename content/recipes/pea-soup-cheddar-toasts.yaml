@@ -68,7 +68,7 @@ dishSaver:
   - label: Peas
     text: Add the broth, peas and salt. Cover, bring to a boil on high and cook until the peas squash easily.
     activeSeconds: 45
-    timerSeconds: 720
+    timerSeconds: 900
     equipment: [large pot]
     uses: [vegetable broth, frozen peas, salt]
   - label: Broiler

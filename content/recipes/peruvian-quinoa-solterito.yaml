@@ -57,11 +57,11 @@ dishSaver:
   - label: Simmer
     text: Put the quinoa, 1 3/4 cups water, the salt, lima beans and corn in a large pot. Bring to a boil, cover and cook on low until the water is gone.
     activeSeconds: 90
-    timerSeconds: 1200
+    timerSeconds: 1320
     equipment: [large pot]
     uses: [quinoa, salt, frozen lima beans, frozen corn]
   - label: Chop
-    text: Finely dice the onion and jalapeño. Halve the tomatoes and olives, cube the cheese and chop the mint.
+    text: Finely dice the onion. Halve the tomatoes and olives, cube the cheese and chop the mint. Slice the jalapeño and keep it apart.
     activeSeconds: 510
     equipment: [cutting board]
     uses: [red onion, jalapeño, cherry tomatoes, pitted Kalamata olives, queso fresco, mint]

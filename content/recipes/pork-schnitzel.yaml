@@ -24,7 +24,7 @@ ingredients:
   - 1 1/2 tsp salt
 quickest:
   - label: Cucumbers
-    text: Slice the cucumbers thinly and leave them in a colander, tossed with 3/4 tsp salt. Chop the dill, quarter the lemon and set both aside.
+    text: Slice the cucumbers thinly and leave them in a colander, tossed with 3/4 tsp salt. Chop the dill, quarter the lemon and set both aside, off the board.
     activeSeconds: 260
     equipment: [cutting board, colander]
     uses: [English cucumbers, 3/4 tsp salt, dill, lemon]

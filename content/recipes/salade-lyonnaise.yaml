@@ -23,7 +23,7 @@ quickest:
     timerSeconds: 240
     equipment: [saucepan]
   - label: Bacon
-    text: Snip the bacon into short strips over a large skillet. Fry on medium-high until browned but still a little chewy.
+    text: Snip the bacon into short strips over a large skillet, then wash the scissors and your hands. Fry on medium-high until browned but still a little chewy.
     activeSeconds: 90
     timerSeconds: 390
     equipment: [large skillet]

@@ -35,7 +35,7 @@ quickest:
     equipment: [large pot]
     uses: [vegetable oil, yellow onion, tomatoes]
   - label: Slice
-    text: Peel the daikon and cut it into thin coins. Halve the beans and thinly slice the jalapeño.
+    text: Peel the daikon and cut it into thin coins. Halve the beans. Thinly slice the jalapeño and set it aside, off the board.
     activeSeconds: 180
     equipment: [cutting board]
     uses: [daikon, green beans, jalapeño]
@@ -68,6 +68,7 @@ quickest:
     activeSeconds: 75
     uses: [jalapeño]
     dependsOn: [Poach, Rice]
+dishSaverNote: The fish is poached whole and broken up, so it comes out in flakes instead of chunks.
 dishSaver:
   - label: Kettle
     text: Put 6 cups water on to boil in a kettle.
@@ -86,7 +87,7 @@ dishSaver:
     equipment: [large pot]
     uses: [vegetable oil, yellow onion, tomatoes]
   - label: Slice
-    text: Peel the daikon and cut it into thin coins. Halve the beans and thinly slice the jalapeño.
+    text: Peel the daikon and cut it into thin coins. Halve the beans. Thinly slice the jalapeño and keep it apart.
     activeSeconds: 180
     equipment: [cutting board]
     uses: [daikon, green beans, jalapeño]

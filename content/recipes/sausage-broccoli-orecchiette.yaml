@@ -85,7 +85,7 @@ dishSaver:
     equipment: [large pot]
     uses: [broccoli florets]
   - label: Finish
-    text: Uncover and stir until the liquid clings. Off the heat, add the pecorino, 1 tbsp oil and lemon juice to taste. Pass the pepper flakes at the table.
+    text: Uncover and stir until the liquid clings. Off the heat, add the pecorino, 1 tbsp oil and a squeeze of lemon, and taste for salt. Pass the pepper flakes at the table.
     activeSeconds: 120
     equipment: [large pot]
     uses: [pecorino romano, 1 tbsp olive oil, lemon, red pepper flakes]

@@ -77,7 +77,7 @@ dishSaver:
   - label: Simmer
     text: Add the potatoes, carrots, broth and salt. Cover, bring to a boil on high and boil gently until a cube crushes easily.
     activeSeconds: 45
-    timerSeconds: 840
+    timerSeconds: 960
     equipment: [large pot]
     uses: [Yukon Gold potatoes, carrots, vegetable broth, salt]
   - label: Dill

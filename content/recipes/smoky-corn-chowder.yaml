@@ -61,7 +61,7 @@ quickest:
 dishSaverNote: The soup is mashed instead of blended, so it is chunkier, and the corn is less toasty.
 dishSaver:
   - label: Bacon
-    text: Snip the bacon into a large pot and cook on medium until browned and crisp. Wash the scissors.
+    text: Snip the bacon into a large pot and cook on medium until browned and crisp. Wash the scissors and your hands.
     activeSeconds: 90
     timerSeconds: 450
     equipment: [large pot]

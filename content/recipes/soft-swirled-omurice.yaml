@@ -51,7 +51,7 @@ quickest:
     equipment: [large skillet]
     uses: [4 tbsp ketchup, cooked rice, frozen peas, 1/4 tsp salt]
   - label: Gravy
-    text: Stir the flour into the mushrooms, then the broth, soy sauce and 2 tbsp ketchup. Simmer on medium-low until it coats a spoon.
+    text: Stir the flour into the mushrooms, then the broth, soy sauce and 2 tbsp ketchup. Simmer on medium-low until it coats a spoon, then turn off the heat.
     activeSeconds: 90
     timerSeconds: 420
     equipment: [saucepan]
@@ -105,7 +105,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [4 tbsp ketchup, cooked rice, frozen peas, 1/4 tsp salt]
   - label: Gravy
-    text: Stir the flour into the mushrooms, then the broth, soy sauce and 2 tbsp ketchup. Simmer on medium-low until it coats a spoon.
+    text: Stir the flour into the mushrooms, then the broth, soy sauce and 2 tbsp ketchup. Simmer on medium-low until it coats a spoon, then turn off the heat.
     activeSeconds: 90
     timerSeconds: 420
     equipment: [saucepan]

@@ -42,7 +42,7 @@ quickest:
     uses: [zucchini, silken tofu]
     dependsOn: [Heat broth]
   - label: Poach
-    text: Push in the shrimp and crack the eggs on top. Cover and simmer on medium until the shrimp are pink and opaque and the whites are set.
+    text: Push in the shrimp, crack the eggs on top and wash your hands. Cover and simmer on medium until the shrimp are pink and opaque and the whites are set.
     activeSeconds: 60
     timerSeconds: 270
     equipment: [large pot]
@@ -75,7 +75,7 @@ dishSaver:
     equipment: [large pot]
     uses: [vegetable broth, fish sauce, silken tofu]
   - label: Poach
-    text: Push in the shrimp and crack the eggs on top. Cover and simmer on medium until the shrimp are pink and opaque and the whites are set.
+    text: Push in the shrimp, crack the eggs on top and wash your hands. Cover and simmer on medium until the shrimp are pink and opaque and the whites are set.
     activeSeconds: 60
     timerSeconds: 270
     equipment: [large pot]

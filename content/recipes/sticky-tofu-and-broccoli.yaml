@@ -78,7 +78,7 @@ dishSaver:
     equipment: [medium bowl]
     uses: [extra-firm tofu, cornstarch, salt]
   - label: Fry tofu
-    text: Tip the broccoli onto a dinner plate. Dry the skillet and heat the oil in it. Spread in the tofu and leave it until deep gold underneath.
+    text: Tip the broccoli onto a dinner plate. Dry the skillet and heat the oil in it on medium-high. Spread in the tofu and leave it until deep gold underneath.
     activeSeconds: 105
     timerSeconds: 240
     equipment: [large skillet]

@@ -50,7 +50,7 @@ quickest:
     equipment: [cutting board]
     uses: [red onion, lemon]
   - label: Coat
-    text: Pour the water off the cauliflower. Toss it with the chickpeas, onion and marinade and spread on a sheet pan.
+    text: Pour the water off the cauliflower. Toss it with the chickpeas, onion and marinade and spread on a foil-lined sheet pan.
     activeSeconds: 105
     equipment: [large bowl, sheet pan]
     batchServings: 6

@@ -52,6 +52,7 @@ quickest:
     equipment: [large pot]
     uses: [baby spinach]
     dependsOn: [Rice]
+dishSaverNote: The seasoning is chopped instead of blended, so the sauce is less smooth and the heat is gentler.
 dishSaver:
   - label: Chop
     text: Mince the garlic, scallions and cilantro together until they are almost a paste.
@@ -64,7 +65,7 @@ dishSaver:
     equipment: [large pot]
     uses: [vegetable oil, curry powder, ground cumin]
   - label: Simmer
-    text: Add the chickpeas, 3/4 tsp salt and 2 cups water. Float the habanero on top in one piece and simmer until thick.
+    text: Add the chickpeas, 3/4 tsp salt and 2 cups water. Seed the habanero, wearing gloves, and float it on top in one piece. Simmer until thick.
     activeSeconds: 100
     timerSeconds: 900
     equipment: [large pot]

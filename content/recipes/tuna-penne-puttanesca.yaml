@@ -59,7 +59,7 @@ dishSaver:
   - label: Boil
     text: Stir in the dry penne to coat it. Add the tomatoes, whole olives and 3 cups water. Cover and bring to a boil, stirring twice.
     activeSeconds: 90
-    timerSeconds: 360
+    timerSeconds: 450
     equipment: [large pot]
     uses: [penne, crushed tomatoes, pitted kalamata olives]
   - label: Simmer

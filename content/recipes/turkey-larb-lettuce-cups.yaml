@@ -106,7 +106,7 @@ dishSaver:
     activeSeconds: 180
     uses: [butter lettuce]
   - label: Poach
-    text: Tip the toasted rice onto the board. Add the turkey, oil and 1/2 cup water to the skillet, mash it apart with a spoon and simmer until it reaches 165°F.
+    text: Tip the toasted rice onto a dry corner of the board. Add the turkey, oil and 1/2 cup water to the skillet, mash it apart with a spoon and simmer until it reaches 165°F.
     activeSeconds: 135
     timerSeconds: 390
     equipment: [large skillet]

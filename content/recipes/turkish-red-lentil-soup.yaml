@@ -71,7 +71,7 @@ dishSaver:
   - label: Soften
     text: Add 3 tbsp oil, the tomato paste, cumin and salt. Fry on medium-high, stirring often, until brick red.
     activeSeconds: 45
-    timerSeconds: 180
+    timerSeconds: 240
     equipment: [large pot]
     uses: [3 tbsp olive oil, tomato paste, ground cumin, salt]
   - label: Boil
@@ -84,7 +84,7 @@ dishSaver:
   - label: Simmer
     text: Simmer briskly on medium, partly covered, stirring now and then, until the lentils fall apart.
     activeSeconds: 15
-    timerSeconds: 810
+    timerSeconds: 960
     equipment: [large pot]
   - label: Mint oil
     text: Stir 3 tbsp oil with the Aleppo pepper and mint in a small bowl. Microwave just until fragrant.

@@ -20,7 +20,7 @@ substitutions:
   - { replace: roasted peanuts, with: [roasted cashews, pumpkin seeds] }
 quickest:
   - label: Slice
-    text: Slice the onion paper-thin, mince the garlic, slice the chile, halve the limes and roughly chop the peanuts.
+    text: Slice the onion paper-thin, mince the garlic, halve the limes and roughly chop the peanuts. Slice the chile and keep it apart.
     activeSeconds: 300
     equipment: [cutting board]
     uses: [red onion, Fresno chile, garlic, limes, roasted peanuts]

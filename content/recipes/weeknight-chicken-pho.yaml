@@ -33,7 +33,7 @@ quickest:
     equipment: [cutting board, large skillet]
     uses: [yellow onion, ginger]
   - label: Char
-    text: Lay the onion and ginger in the skillet and let them blacken in patches, turning once.
+    text: Lay the onion and ginger in the skillet and let them blacken in patches, turning once. Turn off the heat.
     activeSeconds: 20
     timerSeconds: 300
     equipment: [large skillet]

@@ -89,7 +89,7 @@ dishSaver:
   - label: Boil
     text: Add the sweet potatoes, cover and bring to a boil on medium-high, stirring twice.
     activeSeconds: 30
-    timerSeconds: 300
+    timerSeconds: 450
     equipment: [large pot]
     uses: [sweet potatoes]
   - label: Collards
@@ -100,7 +100,7 @@ dishSaver:
   - label: Simmer
     text: Add the collards and beans. Simmer on medium, stirring now and then, until the sweet potatoes and greens are tender.
     activeSeconds: 60
-    timerSeconds: 630
+    timerSeconds: 720
     equipment: [large pot]
     uses: [collard greens, kidney beans]
   - label: Serve

@@ -44,6 +44,7 @@ quickest:
     activeSeconds: 90
     equipment: [large pot]
     uses: [red wine vinegar, red pepper flakes]
+dishSaverNote: The garlic and tomatoes simmer in the soup instead of being fried and spooned on top.
 dishSaver:
   - label: Aromatics
     text: Smash and peel the garlic. Fry it in 4 tbsp oil in a large pot over medium heat with the fennel seeds and rosemary until gold.
