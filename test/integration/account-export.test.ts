@@ -24,7 +24,7 @@ test('an export contains the profile, subscription, personal rows and household 
     user: { email: 'export@example.com' },
     subscriptions: [{ status: 'active' }],
     personal: { collections: [{ name: 'Favorites' }] },
-    household: { name: 'Home', groceryEntries: [{ name: 'milk' }] },
+    household: { name: 'Home', manualItems: [{ name: 'milk' }] },
   });
 });
 

@@ -60,7 +60,8 @@ const web = await startLoopbackWeb({
 const logLines: string[] = [];
 const server = await startTestServer({
   pageFetcher: web.pageFetcher,
-  importTimeoutMs: 5000,
+  // The first import also starts a parser thread.
+  importTimeoutMs: 10_000,
   logLevel: 'info',
   logStream: new PassThrough().on('data', (line) => logLines.push(String(line))),
 });

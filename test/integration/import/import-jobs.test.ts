@@ -10,7 +10,8 @@ const PEA_PAGE = `<meta property="og:image" content="/drawing.svg"><h1>Peas</h1>
   <ul><li>½ cup peas<li>1 tbsp butter</ul><p>Boil the peas for 3 minutes.</p>`;
 
 const server = await startTestServer({
-  importTimeoutMs: 3000,
+  // The first import also starts a parser thread.
+  importTimeoutMs: 10_000,
   pageFetcher: new FakePageFetcher({
     ...SAMPLE_PAGES,
     'https://example.com/utf-8': PEA_PAGE,
