@@ -1,3 +1,4 @@
+import type { FoodDeclaration } from '@weeknight/core/diets/food-declaration.ts';
 import {
   transferGroceryRows,
   type RowTransfer,
@@ -37,6 +38,17 @@ function mergeEaters(personalRow: EaterRow, householdRows: ScopeRows): EaterRow 
   return { ...householdRow, ...mergePreferences([householdRow, personalRow]) };
 }
 
+/** A food keeps every component that either declaration names, since one may be an allergen. */
+function mergeDeclarations(
+  personalRow: FoodDeclaration,
+  householdRows: ScopeRows,
+): FoodDeclaration {
+  const householdRow = householdRows.foodDeclarations.get(personalRow.id);
+  if (!householdRow || householdRow.deleted) return personalRow;
+  const components = [...new Set([...householdRow.components, ...personalRow.components])];
+  return { ...householdRow, components };
+}
+
 /** Selects the personal rows that move to the household whenever their user joins it. */
 export function selectRowsOnJoin(personalRows: ScopeRows, householdRows: ScopeRows): RowChanges {
   return {
@@ -46,9 +58,8 @@ export function selectRowsOnJoin(personalRows: ScopeRows, householdRows: ScopeRo
     planSettings: listMissingRows(personalRows.planSettings, householdRows.planSettings),
     eaters: listActiveRows(personalRows.eaters).map((row) => mergeEaters(row, householdRows)),
     recipeFeedback: listMissingRows(personalRows.recipeFeedback, householdRows.recipeFeedback),
-    foodDeclarations: listMissingRows(
-      personalRows.foodDeclarations,
-      householdRows.foodDeclarations,
+    foodDeclarations: listActiveRows(personalRows.foodDeclarations).map((row) =>
+      mergeDeclarations(row, householdRows),
     ),
   };
 }
