@@ -12,14 +12,16 @@ export function seedHousehold(
   return database.transaction().execute(async (transaction) => {
     await createHousehold(transaction, 'Our kitchen', {
       userId: ownerId,
-      includesListAndPlan: false, joinTime: clock.getTime(),
+      includesListAndPlan: false,
+      joinTime: clock.getTime(),
     });
     const { household } = await getAccount({ database: transaction, clock }, ownerId);
     if (!household) throw new Error(`User ${ownerId} has no household after createHousehold`);
     for (const userId of memberIds)
       await joinHousehold(transaction, household.inviteCode, {
         userId,
-        includesListAndPlan: false, joinTime: clock.getTime(),
+        includesListAndPlan: false,
+        joinTime: clock.getTime(),
       });
     return household.id;
   });

@@ -3,7 +3,10 @@ import { DEFAULT_APP_CONFIG } from '@weeknight/core/api/app-config.ts';
 import { buildServer } from '@weeknight/server/build-server.ts';
 import { createDatabase } from '@weeknight/server/database/database.ts';
 import { migrateDatabase } from '@weeknight/server/database/migrate.ts';
-import type { ServerContext, ServerDependencies } from '@weeknight/server/context/server-context.ts';
+import type {
+  ServerContext,
+  ServerDependencies,
+} from '@weeknight/server/context/server-context.ts';
 import { DEFAULT_APP_IDENTIFIER } from '@weeknight/server/context/site-config.ts';
 import type { AddressInfo } from 'node:net';
 import { FakeClock } from '../fakes/client/fake-clock.ts';

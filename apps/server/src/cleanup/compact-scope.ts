@@ -14,7 +14,11 @@ async function purgeObsoleteRows(
   scopeId: string,
 ): Promise<void> {
   const currentTime = clock.getTime();
-  const candidateRows = selectObsoleteRows(await readScopeRows(database, scopeId), recipes, currentTime);
+  const candidateRows = selectObsoleteRows(
+    await readScopeRows(database, scopeId),
+    recipes,
+    currentTime,
+  );
   if (Object.values(candidateRows).every((rows) => rows.length === 0)) return;
 
   await database.transaction().execute(async (transaction) => {

@@ -67,7 +67,11 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     await context.database
       .transaction()
       .execute((transaction) =>
-        createHousehold(transaction, name, { userId, includesListAndPlan, joinTime: context.clock.getTime() }),
+        createHousehold(transaction, name, {
+          userId,
+          includesListAndPlan,
+          joinTime: context.clock.getTime(),
+        }),
       );
     return publishAccount(context, userId);
   });
@@ -81,7 +85,11 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     await context.database
       .transaction()
       .execute((transaction) =>
-        joinHousehold(transaction, inviteCode, { userId, includesListAndPlan, joinTime: context.clock.getTime() }),
+        joinHousehold(transaction, inviteCode, {
+          userId,
+          includesListAndPlan,
+          joinTime: context.clock.getTime(),
+        }),
       );
     return publishAccount(context, userId);
   });

@@ -1,7 +1,11 @@
 import { MAX_RESOURCE_BYTES } from '@weeknight/core/import/import-job.ts';
 import fetch, { isRedirect, type Response } from 'node-fetch';
 import { type RequestFilteringAgentOptions, useAgent } from 'request-filtering-agent';
-import { type FetchedResource, HttpStatusError, type PageFetcher } from '../context/page-fetcher.ts';
+import {
+  type FetchedResource,
+  HttpStatusError,
+  type PageFetcher,
+} from '../context/page-fetcher.ts';
 import { isPublicAddress } from './public-address.ts';
 
 const MAX_REDIRECT_COUNT = 5;

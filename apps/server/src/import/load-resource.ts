@@ -1,6 +1,10 @@
 import type { ImportFailureReason } from '@weeknight/core/import/import-job.ts';
 import type { FastifyBaseLogger } from 'fastify';
-import { type FetchedResource, HttpStatusError, type PageFetcher } from '../context/page-fetcher.ts';
+import {
+  type FetchedResource,
+  HttpStatusError,
+  type PageFetcher,
+} from '../context/page-fetcher.ts';
 
 /** A device would get these too. Bot filters answer with every other error status. */
 const MISSING_PAGE_STATUS_CODES = [404, 410];

@@ -7,12 +7,7 @@ import {
 import { hasSameElements } from '@weeknight/core/rows/has-same-elements.ts';
 import { LARGE_TRANSFER_TIMEOUT_MS } from '../api/api-client.ts';
 import { RetryingTask } from '../api/retrying-task.ts';
-import {
-  readCatalog,
-  writeCatalog,
-  type Catalog,
-  type CatalogEntry,
-} from './catalog-storage.ts';
+import { readCatalog, writeCatalog, type Catalog, type CatalogEntry } from './catalog-storage.ts';
 import type { ClientContext } from '../context/client-context.ts';
 
 function buildEntries({ recipes, versions }: VersionedRecipes): CatalogEntry[] {

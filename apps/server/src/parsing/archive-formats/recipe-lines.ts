@@ -38,12 +38,15 @@ function readLines(text: string): StepLine[] {
     .map((line, index, lines) => ({
       text: cleanLine(line),
       // The last line has nothing to be the heading of.
-      isHeading: index < lines.length - 1 && (HEADING_PATTERN.test(line) || isGroupHeading(cleanLine(line))),
+      isHeading:
+        index < lines.length - 1 && (HEADING_PATTERN.test(line) || isGroupHeading(cleanLine(line))),
     }));
 }
 
 export function readIngredientLines(field: string): string[] {
-  return readLines(field).map(({ text, isHeading }) => (isHeading ? text.replace(/:?$/, ':') : text));
+  return readLines(field).map(({ text, isHeading }) =>
+    isHeading ? text.replace(/:?$/, ':') : text,
+  );
 }
 
 export function readStepTexts(field: string): string[] {
