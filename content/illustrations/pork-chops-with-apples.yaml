@@ -3,8 +3,8 @@ napkin: { color: cream, pattern: gingham }
 vessel: { type: plate, color: white, finish: speckled }
 props: [fork]
 layers:
-  - { place: mash, at: [-150, -165], color: 0xf08a2c, scale: 0.95 }
   - { pour: gravy, at: [55, 85], radius: [280, 225], angle: -30 }
+  - { place: mash, at: [-150, -165], color: 0xf08a2c, scale: 0.95, immersion: 0 }
   - { place: pork-chop, at: [-10, 135], angle: -15, scale: 1.25, immersion: 0 }
   - {
       row: red-apple,

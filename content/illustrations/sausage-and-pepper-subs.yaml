@@ -10,6 +10,6 @@ layers:
           heap: { red-pepper-strip: 3, green-pepper-strip: 2, browned-onion: 3 },
           radius: [335, 105],
         }
-      - { place: sausage, scale: 1.6 }
-      - { row: melted-mozzarella, count: 2, at: [-70, 0], to: [60, 5], scale: 0.85 }
+      - { place: sausage, scale: 1.7, color: 0xa8642e, sear: 0.9 }
+      - { pour: melted-cheese, radius: [130, 62] }
       - { scatter: { red-pepper-strip: 3, green-pepper-strip: 2 }, radius: [280, 60], scale: 0.8 }

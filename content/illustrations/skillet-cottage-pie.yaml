@@ -5,5 +5,13 @@ props: [spoon]
 layers:
   - { fill: brown-gravy }
   - { scatter: { ground-beef: 110, pea: 90, carrot-dice: 50 } }
-  - { place: mash, at: [-35, -35], angle: -45, scale: 1.7, sear: 0.28, immersion: 0 }
-  - { scatter: { shredded-cheddar: 60 }, at: [-35, -35], radius: 220, sear: 0.2 }
+  - {
+      heap: { dollop: 1 },
+      at: [-45, -45],
+      radius: [320, 270],
+      angle: -45,
+      color: 0xf8dc8e,
+      sear: 0.4,
+      immersion: 0,
+    }
+  - { scatter: { shredded-cheddar: 24 }, at: [-35, -35], radius: 220, sear: 0.2 }
