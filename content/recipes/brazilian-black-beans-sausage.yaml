@@ -37,7 +37,7 @@ quickest:
     activeSeconds: 80
     timerSeconds: 450
     equipment: [large pot]
-    uses: [bay leaves, black beans]
+    uses: [2 cloves garlic, bay leaves, black beans]
   - label: Oranges
     text: Cut the oranges into wedges.
     activeSeconds: 60
@@ -53,7 +53,7 @@ quickest:
     text: Sizzle the remaining garlic in 1 tbsp oil in a large skillet on medium-high. Toss in the collards, salt and a splash of water until bright and just tender.
     activeSeconds: 240
     equipment: [large skillet]
-    uses: [1 tbsp olive oil, salt]
+    uses: [2 cloves garlic, 1 tbsp olive oil, salt]
   - label: Serve
     text: Pick out the bay leaves and taste the beans for salt. Serve with the rice, collards and oranges.
     activeSeconds: 80

@@ -24,7 +24,7 @@ quickest:
     equipment: [cutting board]
     uses: [limes, cilantro]
   - label: Marinate
-    text: In a dish, rub the steak with the cumin, garlic powder, oregano, 1 tsp salt, 1 tbsp oil and half the lime juice. Wash your hands.
+    text: Squeeze half the lime juice into a dish and stir in the cumin, garlic powder, oregano, 1 tsp salt and 1 tbsp oil. Rub the steak in it and wash your hands.
     activeSeconds: 110
     timerSeconds: 240
     equipment: [baking dish]

@@ -22,7 +22,7 @@ quickest:
     equipment: [large bowl]
     uses: [masarepa, 3/4 tsp salt, 2 oz shredded mozzarella]
   - label: Shape
-    text: Knead until smooth, wetting your hands if it cracks. Pat into one cake per person, a little over 1/2 inch thick.
+    text: Knead until smooth, wetting your hands if it cracks. Pat into one cake per person, about 4 inches wide and 3/4 inch thick.
     activeSeconds: 170
     equipment: [large bowl]
   - label: Griddle
@@ -39,7 +39,7 @@ quickest:
     equipment: [large skillet]
     continuesBatch: true
   - label: Beans
-    text: Simmer the beans with the cumin and 1/4 cup water in a saucepan on medium-low until creamy. Taste for salt.
+    text: Simmer the beans with the cumin and 1/4 cup water in a saucepan on medium-low until creamy. Taste for salt and turn off the heat.
     activeSeconds: 60
     timerSeconds: 270
     equipment: [saucepan]
@@ -63,7 +63,7 @@ dishSaver:
     equipment: [large bowl]
     uses: [masarepa, 3/4 tsp salt, 2 oz shredded mozzarella]
   - label: Shape
-    text: Knead until smooth, wetting your hands if it cracks. Pat into one cake per person, a little over 1/2 inch thick.
+    text: Knead until smooth, wetting your hands if it cracks. Pat into one cake per person, about 4 inches wide and 3/4 inch thick.
     activeSeconds: 170
     equipment: [large bowl]
   - label: Griddle

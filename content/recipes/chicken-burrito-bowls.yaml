@@ -59,7 +59,7 @@ quickest:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Lime rice
-    text: Toss the rice in a large bowl with the cilantro, lime juice and 1/4 tsp salt.
+    text: Toss the rice in a large bowl with the cilantro, lime juice and 1/4 tsp salt. Taste the rice and beans for salt.
     activeSeconds: 60
     equipment: [large bowl]
     uses: [1/4 tsp salt]
@@ -110,7 +110,7 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Lime rice
-    text: Divide the rice among the serving bowls and fork through the cilantro, lime juice and 1/4 tsp salt.
+    text: Divide the rice among the serving bowls and fork through the cilantro, lime juice and 1/4 tsp salt. Taste the rice and beans for salt.
     activeSeconds: 75
     uses: [1/4 tsp salt]
     dependsOn: [Rice]

@@ -23,7 +23,7 @@ quickest:
     equipment: [cutting board]
     uses: [lime, red bell peppers, yellow onion]
   - label: Peppers
-    text: Heat 1 tbsp oil in a skillet on medium-high. Cook the peppers and onion with 1/4 tsp salt, tossing now and then, until soft and charred in spots.
+    text: Heat 1 tbsp oil in a skillet on medium-high. Cook the peppers and onion with 1/4 tsp salt, tossing now and then, until soft and charred in spots. Turn the heat to low.
     activeSeconds: 60
     timerSeconds: 480
     equipment: [second skillet]

@@ -41,7 +41,7 @@ quickest:
     equipment: [saucepan]
     uses: [green beans, 1/4 tsp salt]
   - label: Sauce
-    text: Move the chicken to a dinner plate. Stir the shallot in the skillet on medium until soft. Add the broth, cream and tarragon and simmer until it coats a spoon.
+    text: Cover the chicken on a dinner plate. Stir the shallot in the skillet on medium until soft. Add the broth, cream and tarragon and simmer until it coats a spoon.
     activeSeconds: 120
     timerSeconds: 180
     equipment: [large skillet]
@@ -76,7 +76,7 @@ dishSaver:
     equipment: [large skillet]
     continuesBatch: true
   - label: Beans
-    text: Move the chicken to a dinner plate. Soften the shallot in the skillet on medium. Add the beans, broth and 1/4 tsp salt, cover and cook until nearly tender.
+    text: Cover the chicken on a dinner plate. Soften the shallot in the skillet on medium. Add the beans, broth and 1/4 tsp salt, cover and cook until nearly tender.
     activeSeconds: 110
     timerSeconds: 270
     equipment: [large skillet]

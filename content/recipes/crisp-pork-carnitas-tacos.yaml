@@ -20,11 +20,11 @@ ingredients:
 quickest:
   - label: Cut pork
     text: Halve the orange and squeeze it into a large nonstick skillet. Cut the pork into 1/2-inch pieces, keeping the fat. Add it and wash your hands.
-    activeSeconds: 250
-    equipment: [cutting board]
+    activeSeconds: 300
+    equipment: [cutting board, large skillet]
     uses: [orange, pork shoulder]
   - label: Simmer
-    text: Add the cumin, oregano, garlic powder, oil, 1 tsp salt and 1/2 cup water. Bring to a boil, cover and simmer on medium until well past 145°F.
+    text: Add the cumin, oregano, garlic powder, oil, 1 tsp salt and 1/2 cup water. Bring to a boil, cover and simmer on medium until the pork is cooked through (145°F or more).
     activeSeconds: 70
     timerSeconds: 660
     equipment: [large skillet]
@@ -55,20 +55,20 @@ quickest:
     text: Taste the pork for salt. Serve it from the skillet with the tortillas and avocado relish.
     activeSeconds: 50
     dependsOn: [Crisp, Tortillas]
-dishSaverNote: The onion and cilantro are a simple garnish, and the avocado is scooped straight onto the tacos.
+dishSaverNote: The toppings go straight onto the tacos instead of being tossed into a relish.
 dishSaver:
   - label: Garnish
-    text: Halve the orange, lime and avocados. Finely chop the onion and cilantro. Move it all to a serving plate.
+    text: Halve the orange, lime and avocados. Finely chop the onion and cilantro. Move it all to a serving plate, with the avocados face down so that they stay green.
     activeSeconds: 170
     equipment: [cutting board]
     uses: [orange, lime, avocados, white onion, cilantro]
   - label: Cut pork
     text: Squeeze the orange into a large nonstick skillet. Cut the pork into 1/2-inch pieces, keeping the fat. Add it and wash your hands.
-    activeSeconds: 240
-    equipment: [cutting board]
+    activeSeconds: 300
+    equipment: [cutting board, large skillet]
     uses: [pork shoulder]
   - label: Simmer
-    text: Add the cumin, oregano, garlic powder, oil, 1 tsp salt and 1/2 cup water. Bring to a boil, cover and simmer on medium until well past 145°F.
+    text: Add the cumin, oregano, garlic powder, oil, 1 tsp salt and 1/2 cup water. Bring to a boil, cover and simmer on medium until the pork is cooked through (145°F or more).
     activeSeconds: 70
     timerSeconds: 660
     equipment: [large skillet]

@@ -21,7 +21,7 @@ quickest:
     timerSeconds: 600
     equipment: [oven]
   - label: Brown
-    text: Heat a large skillet on medium-high. Crumble in the beef, add the salt and cook, stirring once or twice, until browned with no pink left (160°F).
+    text: Heat a large skillet on medium-high. Crumble in the beef and wash your hands. Add the salt and cook, stirring once or twice, until browned with no pink left (160°F).
     activeSeconds: 100
     timerSeconds: 300
     equipment: [large skillet]
@@ -62,7 +62,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [romaine heart, plum tomatoes]
   - label: Brown
-    text: Heat a large skillet on medium-high. Crumble in the beef, add the salt and cook, stirring once or twice, until browned with no pink left (160°F).
+    text: Heat a large skillet on medium-high. Crumble in the beef and wash your hands. Add the salt and cook, stirring once or twice, until browned with no pink left (160°F).
     activeSeconds: 100
     timerSeconds: 300
     equipment: [large skillet]

@@ -29,9 +29,9 @@ quickest:
     equipment: [cutting board]
     uses: [yellow onions, chives]
   - label: Onions
-    text: Melt the butter in a large skillet on medium. Cook the onions with 1/4 tsp salt, stirring every few minutes, until deep brown.
+    text: Melt the butter in a large skillet on medium. Cook the onions with 1/4 tsp salt, stirring every few minutes, until deep brown. Add a splash of water if they catch.
     activeSeconds: 60
-    timerSeconds: 930
+    timerSeconds: 1110
     equipment: [large skillet]
     uses: [butter, 1/4 tsp salt]
   - label: Spaetzle

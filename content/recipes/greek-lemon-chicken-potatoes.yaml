@@ -79,7 +79,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [green beans]
   - label: Reduce
-    text: Squeeze in half the lemon and boil uncovered until the sauce is glossy.
+    text: Add half the lemon juice and boil uncovered until the sauce is glossy.
     activeSeconds: 40
     timerSeconds: 150
     equipment: [large skillet]

@@ -66,9 +66,9 @@ dishSaver:
     equipment: [medium bowl]
     uses: [buckwheat flour, 1 egg, salt]
   - label: Salad
-    text: Shake the arugula in its box or bag with the oil and vinegar, and divide it among the plates.
-    activeSeconds: 80
-    uses: [baby arugula, olive oil, red wine vinegar]
+    text: Divide the arugula among the plates. Leave it undressed for now, so that it stays crisp.
+    activeSeconds: 50
+    uses: [baby arugula]
   - label: Heat pan
     text: Heat a large nonstick skillet on medium-high.
     activeSeconds: 15
@@ -87,9 +87,10 @@ dishSaver:
     equipment: [large skillet]
     uses: [Dijon mustard, Gruyère, deli ham, 4 eggs]
   - label: Fold
-    text: Fold in four edges to frame the yolk. Slide it onto a plate and send it to the table while crisp.
-    activeSeconds: 25
+    text: Fold in four edges to frame the yolk. Slide it onto a plate, sprinkle the salad with its share of the oil and vinegar, and serve while crisp.
+    activeSeconds: 40
     equipment: [large skillet]
+    uses: [olive oil, red wine vinegar]
   - label: Repeat
     text: Butter the skillet again. Cook, fill and fold any more crêpes in the same way, one at a time, to make one per person.
     activeSeconds: 900

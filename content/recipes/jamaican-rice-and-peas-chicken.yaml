@@ -66,7 +66,7 @@ quickest:
     batchServings: 4
     uses: [1 tbsp vegetable oil]
   - label: Flip
-    text: Turn the chicken and cook on medium until 165°F inside.
+    text: Turn the chicken and cook on medium until 165°F inside, then turn off the heat.
     activeSeconds: 25
     timerSeconds: 330
     equipment: [large skillet]
@@ -104,7 +104,7 @@ dishSaver:
     timerSeconds: 1110
     equipment: [large pot]
   - label: Slaw
-    text: Slice the scallions and halve the lime. Shake the coleslaw mix in its bag with half the scallions, the lime juice, 1 tbsp oil and 1/4 tsp salt.
+    text: Slice the scallions and halve the lime. Heap the coleslaw mix on the board and scrunch it with half the scallions, the lime juice, 1 tbsp oil and 1/4 tsp salt.
     activeSeconds: 170
     equipment: [cutting board]
     uses: [scallions, lime, coleslaw mix, 1 tbsp vegetable oil, 1/4 tsp salt]

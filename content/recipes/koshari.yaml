@@ -30,9 +30,9 @@ quickest:
     equipment: [cutting board]
     uses: [garlic]
   - label: Sauce
-    text: Sizzle the garlic, coriander and 1 tsp cumin in 2 tbsp oil in a saucepan on medium. Add the tomatoes and 1/2 tsp salt and simmer, partly covered.
+    text: Sizzle the garlic, coriander and 1 tsp cumin in 2 tbsp oil in a saucepan on medium. Add the tomatoes and 1/2 tsp salt and simmer on low, partly covered.
     activeSeconds: 140
-    timerSeconds: 600
+    timerSeconds: 780
     equipment: [saucepan]
     uses: [ground coriander, 1 tsp ground cumin, 2 tbsp olive oil, crushed tomatoes, 1/2 tsp salt]
   - label: Macaroni

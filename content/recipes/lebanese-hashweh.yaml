@@ -41,7 +41,7 @@ quickest:
     equipment: [large skillet]
     uses: [slivered almonds, olive oil]
   - label: Brown
-    text: Crumble the beef into the skillet with the onion and 3/4 tsp salt. Cook on medium-high, stirring now and then, until well browned with no pink left (160°F).
+    text: Add the onion and 3/4 tsp salt to the skillet, crumble in the beef and wash your hands. Cook on medium-high, stirring now and then, until well browned with no pink left (160°F).
     activeSeconds: 80
     timerSeconds: 420
     equipment: [large skillet]
@@ -52,7 +52,7 @@ quickest:
     equipment: [small bowl]
     uses: [Greek yogurt, 1/4 tsp salt]
   - label: Spice
-    text: Stir the allspice, pepper and 1/2 tsp cinnamon into the beef. Add 1/4 cup water and simmer on low.
+    text: Spoon off most of the fat. Stir the allspice, pepper and 1/2 tsp cinnamon into the beef. Add 1/4 cup water and simmer on low.
     activeSeconds: 50
     timerSeconds: 120
     equipment: [large skillet]
@@ -70,7 +70,7 @@ dishSaver:
     equipment: [large pot]
     uses: [slivered almonds, olive oil]
   - label: Brown
-    text: Crumble in the beef with 1 1/4 tsp salt and leave it to brown on medium-high.
+    text: Crumble in the beef and wash your hands. Add 1 1/4 tsp salt and leave it to brown on medium-high.
     activeSeconds: 50
     timerSeconds: 140
     equipment: [large pot]
@@ -86,7 +86,7 @@ dishSaver:
     timerSeconds: 150
     equipment: [large pot]
   - label: Boil
-    text: Stir in the allspice, cinnamon, pepper and rice. Add 2 cups water and bring to a boil on high.
+    text: Spoon off most of the fat. Stir in the allspice, cinnamon, pepper and rice. Add 2 cups water and bring to a boil on high.
     activeSeconds: 60
     timerSeconds: 110
     equipment: [large pot]

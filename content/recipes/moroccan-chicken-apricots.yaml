@@ -53,7 +53,7 @@ quickest:
     uses: [ground ginger, ground cinnamon, ground turmeric, chicken broth]
     dependsOn: [Flip]
   - label: Almonds
-    text: Stir the almonds in the empty skillet on medium until golden, then tip them onto a paper towel.
+    text: Wipe out the skillet, or its drippings will burn. Stir the almonds in it on medium until golden, then tip them onto a paper towel.
     activeSeconds: 100
     equipment: [large skillet]
     uses: [sliced almonds]

@@ -33,7 +33,7 @@ quickest:
     equipment: [large bowl]
     uses: [eggs, ground turmeric, black pepper, 3/4 tsp salt]
   - label: Set
-    text: Heat the oil in a broiler-safe skillet on medium until it shimmers. Pour in the eggs, level them, cover and cook until only the center is wet.
+    text: Heat the oil in a 10-inch broiler-safe skillet on medium until it shimmers. Pour in the eggs, level them, cover and cook until only the center is wet.
     activeSeconds: 75
     timerSeconds: 360
     equipment: [large skillet]
@@ -80,7 +80,7 @@ dishSaver:
     equipment: [large bowl]
     uses: [eggs, ground turmeric, black pepper, 3/4 tsp salt]
   - label: Set
-    text: Heat the oil in a broiler-safe skillet on medium until it shimmers. Pour in the eggs, level them, cover and cook until only the center is wet.
+    text: Heat the oil in a 10-inch broiler-safe skillet on medium until it shimmers. Pour in the eggs, level them, cover and cook until only the center is wet.
     activeSeconds: 75
     timerSeconds: 360
     equipment: [large skillet]

@@ -46,7 +46,7 @@ quickest:
     equipment: [large pot]
     uses: [frozen peas]
   - label: Serve
-    text: Break the cod into big pieces. Add the vinegar, taste for salt and finish each bowl with a share of 1 tbsp oil.
+    text: Break the cod into big pieces. Add the vinegar, taste for salt and drizzle the bowls with 1 tbsp oil.
     activeSeconds: 60
     equipment: [large pot]
     uses: [sherry vinegar, 1 tbsp olive oil]
@@ -75,7 +75,7 @@ dishSaver:
     equipment: [large pot]
     uses: [frozen peas]
   - label: Serve
-    text: Break the cod into big pieces. Add the vinegar, taste for salt and finish each bowl with a share of 1 tbsp oil.
+    text: Break the cod into big pieces. Add the vinegar, taste for salt and drizzle the bowls with 1 tbsp oil.
     activeSeconds: 60
     equipment: [large pot]
     uses: [sherry vinegar, 1 tbsp olive oil]

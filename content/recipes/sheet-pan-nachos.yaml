@@ -64,15 +64,21 @@ dishSaver:
     activeSeconds: 15
     timerSeconds: 600
     equipment: [oven]
-  - label: Layer
-    text: Line a sheet pan with foil. Build two layers of chips, beans, corn and cheddar, sprinkling the beans with the cumin and 1/4 tsp salt as you go.
-    activeSeconds: 240
+  - label: Dry beans
+    text: Spread the beans and corn on a foil-lined sheet pan and sprinkle with the cumin and 1/4 tsp salt. Set in the heating oven until thawed and dry, so that the chips stay crisp.
+    activeSeconds: 120
+    timerSeconds: 480
     equipment: [sheet pan]
-    uses: [tortilla chips, black beans, frozen corn, shredded cheddar, ground cumin, 1/4 tsp salt]
+    uses: [black beans, frozen corn, ground cumin, 1/4 tsp salt]
+  - label: Layer
+    text: With mitts, slide the foil and its beans off the pan and line it again. Build two layers of chips, beans, corn and cheddar, right to the edges.
+    activeSeconds: 200
+    equipment: [sheet pan]
+    uses: [tortilla chips, shredded cheddar]
   - label: Bake
     text: Bake until the cheese bubbles and the beans in the middle are hot.
     activeSeconds: 15
-    timerSeconds: 570
+    timerSeconds: 390
     equipment: [sheet pan, oven]
     dependsOn: [Heat oven]
   - label: Cut

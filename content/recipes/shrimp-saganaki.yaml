@@ -22,7 +22,7 @@ quickest:
     equipment: [cutting board]
     uses: [garlic]
   - label: Sauce
-    text: Sizzle the garlic in 3 tbsp oil in a large skillet on medium until pale gold. Add the wine, tomatoes, oregano and salt. Boil on medium-high until thick.
+    text: Sizzle the garlic in 3 tbsp oil in a large skillet on medium until pale gold. Add the tomatoes, then the wine, oregano and salt. Boil on medium-high until thick.
     activeSeconds: 140
     timerSeconds: 420
     equipment: [large skillet]
@@ -61,7 +61,7 @@ dishSaver:
     equipment: [large skillet]
     uses: [garlic, 3 tbsp olive oil]
   - label: Sauce
-    text: Add the wine, tomatoes, oregano and salt. Boil on medium-high until a spoon leaves a trail.
+    text: Add the tomatoes, then the wine, oregano and salt. Boil on medium-high until a spoon leaves a trail.
     activeSeconds: 70
     timerSeconds: 480
     equipment: [large skillet]

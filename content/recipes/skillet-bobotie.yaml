@@ -29,7 +29,7 @@ quickest:
     equipment: [cutting board]
     uses: [yellow onion]
   - label: Brown
-    text: Heat the oil in a broiler-safe skillet on medium-high. Crumble in the beef with the onion and 3/4 tsp salt and cook until no pink is left (160°F).
+    text: Heat the oil in a broiler-safe skillet on medium-high. Add the onion and 3/4 tsp salt, crumble in the beef and wash your hands. Cook until no pink is left (160°F).
     activeSeconds: 90
     timerSeconds: 330
     equipment: [large skillet]
@@ -85,7 +85,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [yellow onion]
   - label: Brown
-    text: Heat the oil in a broiler-safe skillet on medium-high. Crumble in the beef with the onion and 3/4 tsp salt and cook until no pink is left (160°F).
+    text: Heat the oil in a broiler-safe skillet on medium-high. Add the onion and 3/4 tsp salt, crumble in the beef and wash your hands. Cook until no pink is left (160°F).
     activeSeconds: 90
     timerSeconds: 330
     equipment: [large skillet]

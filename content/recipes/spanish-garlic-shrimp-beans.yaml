@@ -38,7 +38,7 @@ quickest:
     equipment: [large skillet]
     uses: [5 tbsp olive oil]
   - label: Shrimp
-    text: Blot the shrimp dry and add them with 1/2 tsp salt. Cook, turning once, until pink and opaque. Off the heat, stir in the paprika, vinegar and parsley.
+    text: Blot the shrimp dry, add them and wash your hands. Add 1/2 tsp salt and cook, turning once, until pink and opaque. Off the heat, stir in the paprika, vinegar and parsley.
     activeSeconds: 230
     equipment: [large skillet]
     batchServings: 6

@@ -30,13 +30,13 @@ quickest:
     equipment: [cutting board]
     uses: [red onion, garlic]
   - label: Soften
-    text: Cook the onion, garlic and walnuts in the oil in a large skillet on medium until the onion is soft and golden.
+    text: Cook the onion, garlic and walnuts in the oil in a large skillet on medium-low until the onion is soft and golden.
     activeSeconds: 45
-    timerSeconds: 270
+    timerSeconds: 360
     equipment: [large skillet]
     uses: [walnuts, olive oil]
   - label: Pasta
-    text: Stir in the spaghetti and boil until just tender.
+    text: Stir the spaghetti into the pot and boil until just tender.
     activeSeconds: 30
     timerSeconds: 570
     equipment: [large pot]
@@ -52,7 +52,7 @@ quickest:
     equipment: [blender]
     uses: [evaporated milk, 6 oz queso fresco, 1/2 tsp salt]
   - label: Toss
-    text: Save a mug of pasta water and drain. Off the heat, toss the spaghetti in the pot with the sauce, loosening it with the water until creamy.
+    text: Save a mug of pasta water and drain. Toss the spaghetti and sauce in the pot on low, loosening with the water, until creamy and hot. Boiling would dull the green.
     activeSeconds: 120
     equipment: [large pot, colander]
   - label: Serve
@@ -79,7 +79,7 @@ dishSaver:
   - label: Wilt
     text: Add the spinach and the basil leaves by handfuls and turn until just wilted. Scrape it all into the blender.
     activeSeconds: 150
-    equipment: [large pot]
+    equipment: [large pot, blender]
     uses: [baby spinach, basil]
   - label: Pasta
     text: Pour the kettle into the pot, add 2 tsp salt and the spaghetti, and boil, stirring often, until just tender.
@@ -94,7 +94,7 @@ dishSaver:
     equipment: [blender]
     uses: [evaporated milk, 6 oz queso fresco, 1/2 tsp salt]
   - label: Toss
-    text: Drain the spaghetti against the lid, leaving a few spoonfuls of water behind. Off the heat, toss with the sauce until creamy.
+    text: Drain the spaghetti against the lid, leaving a few spoonfuls of water behind. Toss with the sauce on low until creamy and hot. Boiling would dull the green.
     activeSeconds: 110
     equipment: [large pot]
   - label: Serve

@@ -21,7 +21,7 @@ ingredients:
   - 1 tsp salt
 quickest:
   - label: Brown
-    text: Heat 2 tbsp oil in a large skillet on medium-high. Crumble in the turkey, add 3/4 tsp salt and cook, stirring once, until browned in places.
+    text: Heat 2 tbsp oil in a large skillet on medium-high. Crumble in the turkey and wash your hands. Add 3/4 tsp salt and cook, stirring once, until browned in places.
     activeSeconds: 100
     timerSeconds: 270
     equipment: [large skillet]
@@ -47,10 +47,10 @@ quickest:
     activeSeconds: 80
     uses: [shredded cheddar, tortilla chips]
     dependsOn: [Simmer]
-dishSaverNote: The salad is dressed on the plates with lime and oil, and the sour cream goes on top.
+dishSaverNote: The salad is dressed on the plates with lime and oil instead of being tossed in a creamy dressing.
 dishSaver:
   - label: Brown
-    text: Heat 2 tbsp oil in a large skillet on medium-high. Crumble in the turkey, add 3/4 tsp salt and cook, stirring once, until browned in places.
+    text: Heat 2 tbsp oil in a large skillet on medium-high. Crumble in the turkey and wash your hands. Add 3/4 tsp salt and cook, stirring once, until browned in places.
     activeSeconds: 100
     timerSeconds: 270
     equipment: [large skillet]

@@ -36,7 +36,7 @@ quickest:
     equipment: [cutting board]
     uses: [yellow onion, garlic]
   - label: Brown
-    text: Crumble the beef into a large skillet on medium-high. Add the onion, garlic and 1/2 tsp salt and cook until browned, with no pink left (160°F).
+    text: Crumble the beef into a large skillet on medium-high and wash your hands. Add the onion, garlic and 1/2 tsp salt and cook until browned, with no pink left (160°F).
     activeSeconds: 90
     timerSeconds: 330
     equipment: [large skillet]
@@ -67,7 +67,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [yellow onion, garlic]
   - label: Brown
-    text: Heat the oil in a wide pot on medium-high. Crumble in the beef with the onion, garlic and salt and cook until browned, with no pink left (160°F).
+    text: Heat the oil in a wide pot on medium-high. Add the onion, garlic and salt, crumble in the beef and wash your hands. Cook until browned, with no pink left (160°F).
     activeSeconds: 90
     timerSeconds: 330
     equipment: [large pot]
