@@ -1,6 +1,6 @@
 backdrop: { color: coral, texture: linen }
 napkin: { color: cream, pattern: windowpane }
-vessel: { type: shallow-bowl, color: white, finish: banded }
+vessel: { type: shallow-bowl, color: sky, finish: reactive }
 props: [chopsticks, soy]
 layers:
   - { heap: { rice: 1 }, at: [-165, 130], radius: [225, 165], angle: 52 }

@@ -1,6 +1,6 @@
 backdrop: { color: mustard, texture: planks }
 napkin: { color: charcoal, pattern: ticking }
-vessel: { type: bowl, color: white, finish: brushed }
+vessel: { type: bowl, color: forest, finish: plain }
 props: [chopsticks, scallions]
 layers:
   - { heap: { rice: 1 }, radius: 355 }

@@ -1,6 +1,6 @@
-backdrop: { color: teal, texture: plaster }
+backdrop: { color: sand, texture: plaster }
 napkin: { color: peach, pattern: plain }
-vessel: { type: plate, color: white, finish: speckled }
+vessel: { type: plate, color: teal, finish: speckled }
 props: [chopsticks, garlic]
 layers:
   - { heap: { rice: 1 }, at: [150, -160], radius: [205, 155], angle: 40 }

@@ -1,9 +1,9 @@
-backdrop: { color: mustard, texture: tiles }
+backdrop: { color: blush, texture: plaster }
 napkin: { color: navy, pattern: plain }
 vessel: { type: bowl, color: forest, finish: plain }
 props: [spoon, chopsticks, soy]
 layers:
-  - { fill: amber-broth }
+  - { fill: golden-broth }
   - { scatter: { corn: 50 }, radius: 325, immersion: 0.2 }
   - { ring: broccoli, count: 6, radius: 270, angle: 30, scale: 0.85, immersion: 0.15 }
   - { ring: potsticker, count: 6, radius: 195, turn: -50, scale: 1.12, sear: 0, immersion: 0.1 }

@@ -1,12 +1,13 @@
 backdrop: { color: aqua, texture: linen }
 napkin: { color: navy, pattern: windowpane }
-vessel: { type: plate, color: white, finish: speckled }
+vessel: { type: plate, color: sand, finish: speckled }
 props: [chopsticks, soy]
 layers:
-  - copies: [[-205, 20, -108], [0, -10, -90], [205, 20, -72]]
+  - copies: [[-195, 45, -108], [0, 25, -90], [195, 45, -72]]
+    scale: 1.2
     group:
-      - { place: quesadilla-wedge, at: [-60, 0], scale: 0.95, color: 0x24301f, sear: 0 }
-      - { heap: { short-rice: 1 }, at: [95, 0], radius: [70, 100] }
-      - { row: cucumber-stick, count: 3, at: [150, -70], to: [155, -40] }
-      - { place: avocado-slice, at: [145, 55], scale: 0.8 }
-      - { place: salmon-chunk, at: [145, 0], sear: 0 }
+      - { place: nori-cone }
+      - { heap: { short-rice: 1 }, at: [135, 0], radius: [56, 88] }
+      - { row: cucumber-stick, count: 3, at: [180, -62], to: [190, -28], scale: 0.8 }
+      - { place: avocado-slice, at: [185, 55], scale: 0.62 }
+      - { place: salmon-chunk, at: [185, 8], scale: 0.78, sear: 0 }

@@ -9,7 +9,7 @@ layers:
         {
           cabbage-shred: 26,
           carrot-shred: 20,
-          red-pepper-strip: 14,
+          red-pepper-dice: 20,
           scallion-length: 9,
           edamame: 34,
         },
