@@ -1,6 +1,8 @@
+import { buildAddMutation, TOMORROW } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
 import type { DevSessionRequest } from '../../../dev/dev-api.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
+import { openPlan } from '../support/open-plan.ts';
 import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 const RESTRICTED_USER: DevSessionRequest = {
@@ -25,6 +27,30 @@ async function openBrowseWithoutCatalog(device: Device): Promise<void> {
 captureState('browse--themed-rows', async ({ device }) => {
   await openBrowse(device);
   await device.page.getByText('On the table in 15').waitFor();
+});
+
+captureState('browse--stock-and-favorites', async ({ device }) => {
+  await openPlan(device, [
+    buildAddMutation(TOMORROW, 'shakshuka-with-feta'),
+    ...['chicken-adobo', 'miso-salmon-bowl', 'pasta-e-ceci'].map(
+      (id) => ({ type: 'setRecipeFeedback', id, rating: 'loved' }) as const,
+    ),
+  ]);
+  await device.navigate('/groceries');
+  for (const name of [/^Cilantro/, /^Feta/])
+    await device.page.getByRole('checkbox', { name }).click();
+  await device.navigate('/browse');
+  await device.page.getByText('Uses what you have').waitFor();
+});
+
+captureState('browse--no-favorites', async ({ device }) => {
+  await openBrowse(device);
+  await device.page.getByRole('checkbox', { name: 'Favorites' }).click();
+});
+
+captureState('browse--no-imports', async ({ device }) => {
+  await openBrowse(device);
+  await device.page.getByRole('checkbox', { name: 'My recipes' }).click();
 });
 
 captureState('browse--all-dinners', async ({ device }) => {

@@ -52,7 +52,30 @@ captureState('plan-week--proposal', ({ device }) => openProposal(device));
 
 captureState('plan-week--alternatives', async ({ device }) => {
   await openProposal(device);
-  await device.page.getByRole('button', { name: 'Swap Sunday' }).click();
+  await device.page.getByRole('button', { name: 'Swap Tuesday' }).click();
+});
+
+captureState('plan-week--household-preferences', async ({ device }) => {
+  await openPlanWeek(device, { permission: 'granted' }, { diets: ['gluten-free'] });
+  await device.applyMutations([
+    { type: 'setCookingWeekdays', cookingWeekdays: [1, 2, 3, 4] },
+    { type: 'setRecipeFeedback', id: 'chicken-adobo', rating: 'loved' },
+  ]);
+  await device.page.getByRole('button', { name: 'Plan around these' }).click();
+  await device.page.getByText('Your week, planned').waitFor();
+});
+
+captureState('plan-week--no-weekdays', async ({ device }) => {
+  await openProposal(device);
+  await device.applyMutations([{ type: 'setCookingWeekdays', cookingWeekdays: [] }]);
+  await device.page.getByRole('button', { name: 'Next week' }).click();
+});
+
+captureState('plan-week--cleared', async ({ device }) => {
+  await openProposal(device);
+  await device.applyMutations([{ type: 'setCookingWeekdays', cookingWeekdays: [1] }]);
+  for (const name of ['Next week', 'Swap Monday', 'Clear night', 'Save the week'])
+    await device.page.getByRole('button', { name }).click();
 });
 
 captureState('plan-week--too-few-recipes', async ({ device }) => {

@@ -1,9 +1,4 @@
-import {
-  hasPaidAccess,
-  type Account,
-  type HouseholdMember,
-} from '@weeknight/core/account/account.ts';
-import { useMemo } from 'react';
+import { hasPaidAccess, type Account } from '@weeknight/core/account/account.ts';
 import { useClientState } from './use-client.ts';
 
 /** For protected routes only, which unmount when the session ends. */
@@ -15,13 +10,4 @@ export function useAccount(): Account {
 
 export function useHasPaidAccess(): boolean {
   return hasPaidAccess(useAccount());
-}
-
-/** Returns the user, whose profile includes unsent edits, and the other household members. */
-export function useMembers(): Omit<HouseholdMember, 'joinedAt'>[] {
-  const { user, household } = useAccount();
-  return useMemo(
-    () => [user, ...(household?.members ?? []).filter(({ id }) => id !== user.id)],
-    [user, household],
-  );
 }

@@ -11,3 +11,5 @@ export interface RecipeFeedback extends SyncedRow {
   rating: Rating | null;
   note: string | null;
 }
+
+export type RatingsById = ReadonlyMap<string, Pick<RecipeFeedback, 'rating'>>;

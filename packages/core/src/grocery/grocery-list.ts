@@ -27,6 +27,7 @@ import {
   type ManualGroceryItem,
   type Purchase,
 } from './grocery-rows.ts';
+import { getHistoryStartTime } from './stock.ts';
 
 export type GroceryListSelector = (
   rows: GroceryRows,
@@ -37,7 +38,6 @@ export type GroceryListSelector = (
 interface PurchaseIndex {
   purchasesByFoodKey: Map<string, Purchase[]>;
   shownFoodKeys: string[];
-  /** An entry that was consumed before this time drew on no purchase. */
   historyStartTime: string;
 }
 
@@ -54,16 +54,12 @@ function groupByFoodKey<Value extends { foodKey: string }>(values: Value[]): Map
 
 function indexPurchases(table: GroceryRows['purchases'], dates: ListDates): PurchaseIndex {
   const purchases = listActiveRows(table);
-  let historyStartTime = dates.today;
-  for (const { checks } of purchases)
-    for (const { value } of checks)
-      if (value && value.purchasedAt < historyStartTime) historyStartTime = value.purchasedAt;
   return {
     purchasesByFoodKey: groupByFoodKey(purchases),
     shownFoodKeys: purchases
       .filter((purchase) => isPurchaseShown(purchase, dates))
       .map(({ foodKey }) => foodKey),
-    historyStartTime,
+    historyStartTime: getHistoryStartTime(purchases, dates.today),
   };
 }
 

@@ -91,6 +91,15 @@ function listPurchaseLots(purchase: Purchase, product: Product): PurchasedLot[] 
   return [{ ...lot, availableUntil, transferredAt, purchase }];
 }
 
+/** An entry that was consumed before the returned time drew on none of `purchases`. */
+export function getHistoryStartTime(purchases: Purchase[], today: CalendarDate): string {
+  let historyStartTime = today;
+  for (const { checks } of purchases)
+    for (const { value } of checks)
+      if (value && value.purchasedAt < historyStartTime) historyStartTime = value.purchasedAt;
+  return historyStartTime;
+}
+
 /** Lists the lots of one food, earliest expiry first. */
 export function listPurchasedLots(purchases: Purchase[], product: Product): PurchasedLot[] {
   return purchases
@@ -129,12 +138,11 @@ function coversUnmeasuredNeed({ remainingQuantity, details }: StockLot, { group 
   );
 }
 
-/** Discards the rest of an opened container once it has spoiled. Sealed containers remain. */
-function discardSpoiledRemainder(lot: StockLot, { group }: Need, product: Product): void {
+/** Discards the rest of an opened container if it has spoiled by `date`. Sealed containers remain. */
+export function discardSpoiledRemainder(lot: StockLot, date: CalendarDate, product: Product): void {
   const { amount, packageSize, lastNeededDate } = lot.details;
   if (!product.openedShelfLifeDays || !amount || isMeasuringUnit(amount.unit)) return;
-  if (getDatePart(group.consumedAt) <= addCalendarDays(lastNeededDate, product.openedShelfLifeDays))
-    return;
+  if (date <= addCalendarDays(lastNeededDate, product.openedShelfLifeDays)) return;
   const containerSize = toStockAmount({ ...amount, quantity: 1 }, packageSize, product).quantity;
   lot.remainingQuantity =
     Math.floor(lot.remainingQuantity / containerSize + QUANTITY_EPSILON) * containerSize;
@@ -162,7 +170,7 @@ export function allocateStock<AllocatedNeed extends Need, Lot extends StockLot>(
     const { unit } = need.amount;
     let missingQuantity = need.amount.quantity;
     for (const lot of availableLots) {
-      discardSpoiledRemainder(lot, need, product);
+      discardSpoiledRemainder(lot, getDatePart(need.group.consumedAt), product);
       const quantity =
         lot.stockUnit === unit ? Math.min(missingQuantity, lot.remainingQuantity) : 0;
       if (quantity <= QUANTITY_EPSILON) continue;

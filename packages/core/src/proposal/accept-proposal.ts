@@ -24,7 +24,12 @@ function buildContentMutations(
   if (keptGroup) {
     // `locked: false` would override a lock that an offline member has queued.
     const changes = { nightLoad, strategy: 'quickest', ...(locked && { locked }) } as const;
-    return [buildUpdateMutation(keptGroup, changes)];
+    return [
+      buildUpdateMutation(keptGroup, {
+        ...changes,
+        substitutions: context.getSubstitutions(recipe.id),
+      }),
+    ];
   }
   const undatedGroup = listUndatedGroups(context.groups, getDatePart(context.now)).find(hasRecipe);
   const newEntry: NewEntry = {

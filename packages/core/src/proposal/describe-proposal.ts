@@ -1,10 +1,5 @@
 import { getProduct } from '../products/get-product.ts';
-import {
-  countBoughtPackages,
-  getPackageUnit,
-  listPerishableUses,
-  sumUsedPackages,
-} from './perishables.ts';
+import { countBoughtPackages, getPackageUnit, listFoodUses, sumUsedPackages } from './food-uses.ts';
 import { listSlotRecipes, type PlannedRecipe, type PlanSlot } from './proposal.ts';
 
 const COUNT_WORDS = ['No', 'One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven'];
@@ -14,36 +9,27 @@ function describeBusySlots(slots: readonly PlanSlot[]): string {
   return `${COUNT_WORDS[busyCount]} busy ${busyCount === 1 ? 'night' : 'nights'}.`;
 }
 
-/** The lookup's names are lowercase, so a proper noun takes its capital from a recipe. */
-function findWrittenName(recipes: PlannedRecipe[], foodName: string): string {
-  const ingredients = recipes.flatMap(({ recipe }) =>
-    recipe.requiresEntitlement ? [] : recipe.ingredients,
-  );
-  return ingredients.find(({ name }) => name.toLowerCase() === foodName)?.name ?? foodName;
-}
-
 /** Names the perishable of which a single package covers the most recipes, if that is two or more. */
 function describeSharedPackage(recipes: PlannedRecipe[]): string | null {
-  const foodNames = recipes.flatMap(({ recipe }) =>
-    listPerishableUses(recipe).map((use) => use.foodName),
-  );
+  const allUses = recipes.flatMap(({ recipe }) => listFoodUses(recipe));
   const [sharedPackage] = [...sumUsedPackages(recipes)]
     .filter(([, usedPackages]) => countBoughtPackages(usedPackages) === 1)
-    .map(([foodName, usedPackages]) => ({
-      foodName,
+    .map(([foodKey, usedPackages]) => ({
       usedPackages,
-      recipeCount: foodNames.filter((name) => name === foodName).length,
+      uses: allUses.filter((use) => use.foodKey === foodKey),
     }))
-    .sort((a, b) => b.recipeCount - a.recipeCount || b.usedPackages - a.usedPackages);
-  if (!sharedPackage || sharedPackage.recipeCount < 2) return null;
+    .sort((a, b) => b.uses.length - a.uses.length || b.usedPackages - a.usedPackages);
+  const uses = sharedPackage?.uses ?? [];
+  if (!uses[0] || uses.length < 2) return null;
 
-  const { foodName, recipeCount } = sharedPackage;
-  const countWord = COUNT_WORDS[recipeCount]?.toLowerCase() ?? recipeCount;
-  const writtenName = findWrittenName(recipes, foodName);
-  return `One ${getPackageUnit(getProduct(foodName))} of ${writtenName} covers ${countWord} dinners.`;
+  const { foodKey, name } = uses[0];
+  const countWord = COUNT_WORDS[uses.length]?.toLowerCase() ?? uses.length;
+  return `One ${getPackageUnit(getProduct(foodKey))} of ${name} covers ${countWord} dinners.`;
 }
 
 /** Example: "Two busy nights. One bunch of cilantro covers three dinners." */
 export function describeProposal(slots: readonly PlanSlot[]): string {
-  return [describeBusySlots(slots), describeSharedPackage(listSlotRecipes(slots))].filter(Boolean).join(' ');
+  return [describeBusySlots(slots), describeSharedPackage(listSlotRecipes(slots))]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -1,6 +1,8 @@
-import { satisfiesRestrictions } from '../diets/restrictions.ts';
-import type { CatalogRecipe } from '../recipes/recipe.ts';
+import { adaptRecipe } from '../eaters/adapt-recipe.ts';
+import { suitsEaters } from '../eaters/find-eater-conflicts.ts';
 import type { NightLoad } from '../plan/night-load.ts';
+import { isMainDish } from '../recipes/is-main-dish.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
 import type { ProposalContext } from './proposal.ts';
 
 export const MAX_BUSY_TOTAL_MINUTES = 20;
@@ -8,13 +10,30 @@ export const MAX_BUSY_TOTAL_MINUTES = 20;
 /** The hard rule that left a slot without a recipe. */
 export type EmptyReason = 'restrictions' | 'timeLimit' | 'noRepeat';
 
-/** Rule 1: the household has access to the recipe, and it suits every member. */
-export function isRecipeAllowed(recipe: CatalogRecipe, { restrictions }: ProposalContext): boolean {
-  return !recipe.requiresEntitlement && satisfiesRestrictions(recipe.dietaryProfile, restrictions);
+const allowedRecipesByContext = new WeakMap<ProposalContext, CatalogRecipe[]>();
+
+/** Rule 1: `recipe` is an accessible main dish that suits every eater and is not rated `never`. */
+export function isRecipeAllowed(
+  recipe: CatalogRecipe,
+  { eaters, feedback }: ProposalContext,
+): boolean {
+  return (
+    !recipe.requiresEntitlement &&
+    feedback.get(recipe.id)?.rating !== 'never' &&
+    suitsEaters(recipe, eaters) &&
+    isMainDish(recipe)
+  );
 }
 
+/** Lists the recipes that satisfy rule 1 once adapted to the eaters. The result is cached. */
 export function listAllowedRecipes(context: ProposalContext): CatalogRecipe[] {
-  return [...context.recipesById.values()].filter((recipe) => isRecipeAllowed(recipe, context));
+  const recipes =
+    allowedRecipesByContext.get(context) ??
+    context.recipes
+      .map((recipe) => adaptRecipe(recipe, context.eaters))
+      .filter((recipe) => isRecipeAllowed(recipe, context));
+  allowedRecipesByContext.set(context, recipes);
+  return recipes;
 }
 
 /** Rule 2: in a busy slot the Quickest time is known and at most `MAX_BUSY_TOTAL_MINUTES`. */

@@ -17,8 +17,7 @@ export function listAlternatives(
   const history = buildPlanHistory(context, slots);
   const scoring = buildScoringContext(slots, slot, history);
   const random = createRandom(Number(slot.date.replaceAll('-', '')));
-  const candidates = sampleCandidates(context, history, random);
-  return candidates[slot.nightLoad]
+  return sampleCandidates(history, slot.nightLoad, random)
     .filter((recipe) => recipe.id !== slot.recipe?.id && isNewToWeek(recipe, scoring.weekRecipeIds))
     .map((recipe) => ({ recipe, score: scoreRecipe(recipe, scoring) }))
     .sort((a, b) => b.score - a.score)

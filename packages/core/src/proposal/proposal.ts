@@ -1,19 +1,30 @@
-import type { DietaryRestrictions } from '../diets/diets.ts';
+import type { EaterPreferences } from '../eaters/eater-profile.ts';
+import type { RatingsById } from '../feedback/recipe-feedback.ts';
+import type { SpareStock } from '../grocery/spare-stock.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
-import type { CalendarDate } from '../time/calendar-date.ts';
+import { parseCalendarDate, type CalendarDate } from '../time/calendar-date.ts';
 import type { NightLoad } from '../plan/night-load.ts';
 import type { PlanGroup } from '../plan/plan-groups.ts';
-import { listDateGroups, type GroupsByDate } from '../plan/plan-queries.ts';
+import { findGroupRecipe, listDateGroups, type GroupsByDate } from '../plan/plan-queries.ts';
 
 export interface ProposalContext {
-  /** Library, signature and imported recipes. */
+  /** The library, signature and imported recipes that the user can choose. */
+  recipes: readonly CatalogRecipe[];
+  /** Resolves the recipes of the plan. */
   recipesById: ReadonlyMap<string, CatalogRecipe>;
   /** The whole plan, earlier weeks included. */
   groupsByDate: GroupsByDate;
   /** The groups for which something was bought. They count as locked. */
-  shoppedEntryIds?: readonly string[];
-  /** The combined restrictions of every household member. */
-  restrictions: DietaryRestrictions;
+  shoppedEntryIds: readonly string[];
+  eaters: readonly EaterPreferences[];
+  feedback: RatingsById;
+  /** The name of one collection for each recipe that is in any. */
+  collectionNamesByRecipeId: ReadonlyMap<string, string>;
+  /** The stock that is left for the upcoming entries of the proposed week. */
+  stock: SpareStock;
+  /** 0 is Sunday. */
+  cookingWeekdays: readonly number[];
+  timeZone: string;
   defaultServings: number;
   today: CalendarDate;
 }
@@ -29,7 +40,8 @@ export interface PlanSlot {
   nightLoad: NightLoad;
   /**
    * `proposeWeek` fills only `open` slots. `locked` and `cleared` are the user's choices within the
-   * proposal. A `fixed` slot mirrors the plan: it is past, or one of its entries must stay.
+   * proposal. A `fixed` slot mirrors the plan: it is past, it is not on a cooking weekday, or one of
+   * its entries must stay.
    */
   status: 'open' | 'locked' | 'cleared' | 'fixed';
   recipe: CatalogRecipe | null;
@@ -42,9 +54,9 @@ export interface PlanSlot {
 
 /** Lists the available recipes that are cooked on `date`, the main one first. */
 export function listPlannedRecipes(context: ProposalContext, date: CalendarDate): PlannedRecipe[] {
-  return listDateGroups(context, date).flatMap(({ kind, recipeId, servings }) => {
-    const recipe = kind === 'recipe' && context.recipesById.get(recipeId ?? '');
-    return recipe ? { recipe, servings } : [];
+  return listDateGroups(context, date).flatMap((group) => {
+    const recipe = group.kind === 'recipe' && findGroupRecipe(context.recipesById, group);
+    return recipe ? { recipe, servings: group.servings } : [];
   });
 }
 
@@ -80,17 +92,25 @@ export function createFixedSlot(
   return { ...slot, ...mainRecipe, additionalRecipes, status: 'fixed' };
 }
 
+export function isCookingDate({ cookingWeekdays }: ProposalContext, date: CalendarDate): boolean {
+  return cookingWeekdays.includes(parseCalendarDate(date).getDay());
+}
+
 /** A proposal replaces only uncooked recipes. */
 function isReplaceable({ kind, cookedAt }: PlanGroup): boolean {
   return kind === 'recipe' && cookedAt === null;
 }
 
 function isSlotFixed(context: ProposalContext, { date, unlockedEntryIds }: PlanSlot): boolean {
-  const { shoppedEntryIds = [], today } = context;
+  const { shoppedEntryIds, today } = context;
   const isLocked = ({ id, locked }: PlanGroup): boolean =>
     (locked || shoppedEntryIds.includes(id)) && !unlockedEntryIds.includes(id);
   const groups = listDateGroups(context, date);
-  return date < today || groups.some((group) => !isReplaceable(group) || isLocked(group));
+  return (
+    date < today ||
+    !isCookingDate(context, date) ||
+    groups.some((group) => !isReplaceable(group) || isLocked(group))
+  );
 }
 
 /** Fixes each slot that the current plan does not allow to change, and opens those that it does. */
@@ -110,7 +130,11 @@ export function updateSlot(
 }
 
 export function canToggleLock(context: ProposalContext, { date, recipe }: PlanSlot): boolean {
-  return recipe !== null && listDateGroups(context, date).every(isReplaceable);
+  return (
+    recipe !== null &&
+    isCookingDate(context, date) &&
+    listDateGroups(context, date).every(isReplaceable)
+  );
 }
 
 /** Unlocking a fixed slot leaves the plan unchanged until the proposal is accepted. */

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { createEater } from '../eaters/test/eater-fixtures.ts';
 import { restrictRecipe } from '../account/restrict-recipe.ts';
 import type { NightLoad } from '../plan/night-load.ts';
 import { createEntry, createRecipe, MONDAY, TUESDAY } from '../plan/test/plan-fixtures.ts';
@@ -29,7 +30,7 @@ describe('hard rules', () => {
 
   test('a diet is not relaxed to fill a slot', () => {
     const context = createContext([createRecipe('burger', { lines: ['1 lb ground beef'] })], {
-      restrictions: { diets: ['vegetarian'], allergens: [] },
+      eaters: [createEater({ diets: ['vegetarian'] })],
     });
     expect(proposeRecipeIds(context, ['light'])).toEqual([null]);
   });
@@ -38,7 +39,7 @@ describe('hard rules', () => {
     const context = createContext(
       [createRecipe('import', { source: 'import', lines: ['2 tbsp zorblat'] })],
       {
-        restrictions: { diets: [], allergens: ['peanut'] },
+        eaters: [createEater({ allergens: ['peanut'] })],
       },
     );
     expect(proposeRecipeIds(context, ['light'])).toEqual([null]);
@@ -173,10 +174,10 @@ describe('scores', () => {
 
   test('prefers the recipe that finishes an opened perishable', () => {
     const recipes = [
-      createRecipe('locked', { lines: ['1/2 bunch cilantro'] }),
-      createRecipe('dill', { lines: ['1/2 bunch dill'] }),
+      createRecipe('locked', { lines: ['3/8 bunch cilantro'] }),
+      createRecipe('dill', { lines: ['3/8 bunch dill'] }),
       createRecipe('plain'),
-      createRecipe('cilantro', { lines: ['1/2 bunch cilantro'] }),
+      createRecipe('cilantro', { lines: ['3/8 bunch cilantro'] }),
     ];
     expect(
       proposeRecipeIds(createContext(recipes, { entries: [lockedEntry] }), ['light', 'light']),
@@ -213,7 +214,7 @@ describe('getEmptyReason', () => {
   const burger = createRecipe('burger', { minutes: 25, lines: ['1 lb ground beef'] });
 
   test('names the restrictions when no recipe satisfies them', () => {
-    const context = createContext([burger], { restrictions: { diets: ['vegan'], allergens: [] } });
+    const context = createContext([burger], { eaters: [createEater({ diets: ['vegan'] })] });
     expect(getEmptyReason(context, 'busy')).toBe('restrictions');
   });
 

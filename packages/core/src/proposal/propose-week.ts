@@ -1,20 +1,22 @@
+import type { NightLoad } from '../plan/night-load.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
-import { sampleCandidates, type Candidates } from './candidates.ts';
-import { isNewToWeek } from './hard-rules.ts';
+import { sampleCandidates } from './candidates.ts';
+import { fitsNightLoad, isNewToWeek } from './hard-rules.ts';
 import { buildScoringContext, type ScoringContext } from './scoring-context.ts';
+import { getPerishability } from './perishability.ts';
 import { buildPlanHistory, type PlanHistory } from './plan-history.ts';
 import { reconcileSlots, updateSlot, type ProposalContext, type PlanSlot } from './proposal.ts';
 import { createRandom, sampleItems, type Random } from '../random/random.ts';
 import { scoreRecipe } from './scores.ts';
 
-const ROUND_COUNT = 24;
+const ROUND_COUNT = 12;
 const SLOTS_PER_ROUND = 3;
 const PERTURBATION_SAMPLE_SIZE = 12;
 /** Below the score of any week of recipes, so that no round trades a recipe for an empty slot. */
 const EMPTY_SLOT_SCORE = -10_000;
 
 interface Search {
-  candidates: Candidates;
+  candidates: Record<NightLoad, CatalogRecipe[]>;
   history: PlanHistory;
   random: Random;
 }
@@ -88,6 +90,36 @@ function improveWeek(slots: PlanSlot[], search: Search): PlanSlot[] {
   return bestWeek;
 }
 
+/** Exchanges the recipes of two open slots if that brings the more perishable one forward. */
+function exchangeRecipes(
+  slots: PlanSlot[],
+  earlier?: PlanSlot,
+  later?: PlanSlot,
+): PlanSlot[] | null {
+  if (earlier?.status !== 'open' || later?.status !== 'open' || !earlier.recipe || !later.recipe)
+    return null;
+  if (getPerishability(later.recipe) <= getPerishability(earlier.recipe)) return null;
+  if (
+    !fitsNightLoad(later.recipe, earlier.nightLoad) ||
+    !fitsNightLoad(earlier.recipe, later.nightLoad)
+  )
+    return null;
+  const week = updateSlot(slots, earlier.date, { recipe: later.recipe });
+  return updateSlot(week, later.date, { recipe: earlier.recipe });
+}
+
+/** Tries an exchange for each pair of slots, and keeps it if the week scores higher. */
+function reorderWeek(slots: PlanSlot[], history: PlanHistory): PlanSlot[] {
+  let bestWeek = slots;
+  for (let earlierIndex = 0; earlierIndex < slots.length; earlierIndex++) {
+    for (let laterIndex = slots.length - 1; laterIndex > earlierIndex; laterIndex--) {
+      const week = exchangeRecipes(bestWeek, bestWeek[earlierIndex], bestWeek[laterIndex]);
+      if (week && scoreWeek(week, history) > scoreWeek(bestWeek, history)) bestWeek = week;
+    }
+  }
+  return bestWeek;
+}
+
 /**
  * Chooses a recipe for every open slot of `currentSlots`, which are consecutive dates. The result
  * satisfies the rules in hard-rules.ts and seeks the highest total of scores.ts. A slot that no
@@ -101,11 +133,15 @@ export function proposeWeek(
   const slots = reconcileSlots(context, currentSlots);
   const random = createRandom(seed);
   const history = buildPlanHistory(context, slots);
-  const search = { candidates: sampleCandidates(context, history, random), history, random };
+  const candidates = {
+    busy: sampleCandidates(history, 'busy', random),
+    light: sampleCandidates(history, 'light', random),
+  };
+  const search = { candidates, history, random };
 
   // Busy slots choose first, since a light slot could otherwise take the last fast recipe.
   const targetSlots = ['busy', 'light'].flatMap((nightLoad) =>
     listOpenSlots(slots).filter((slot) => slot.nightLoad === nightLoad),
   );
-  return improveWeek(fillSlots(slots, targetSlots, search), search);
+  return reorderWeek(improveWeek(fillSlots(slots, targetSlots, search), search), history);
 }

@@ -1,28 +1,50 @@
+import { getSpareQuantity } from '../grocery/spare-stock.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { getTotalMinutes } from '../recipes/total-minutes.ts';
-import { countBoughtPackages, listPerishableUses } from './perishables.ts';
+import { getExpectedWaste } from './expected-waste.ts';
+import { listFoodUses } from './food-uses.ts';
 import { fitsNightLoad, MAX_BUSY_TOTAL_MINUTES } from './hard-rules.ts';
+import { getPerishability } from './perishability.ts';
+import { getFamiliarity } from './plan-history.ts';
 import type { ScoringContext } from './scoring-context.ts';
 
-/** One point is one perishable package bought. The first two outweigh all others together. */
+/** The first two outweigh all others together. */
 const WEIGHTS = {
   proteinRun: -200,
-  recentRepeat: -100,
+  avoidedRecipe: -100,
+  familiarity: { favorite: 4.5, saved: 4, known: 0 },
+  /** For the week's first and second new recipe. Further ones score 0. */
+  newRecipe: [8, 3.5],
+  recentFavorite: -1,
   sameProtein: -0.25,
-  sameCuisine: -0.2,
-  sameForm: -0.1,
+  sameCuisine: -0.45,
+  sameForm: -0.15,
   longerRecipeInLightSlot: 0.25,
   /** In a busy slot, for each minute that the recipe exceeds the limit at the slot's servings. */
   excessMinute: -0.1,
-  boughtPackage: -1,
-  /** Above 1, so that the best recipe finishes fresh food instead of having none. */
-  usedPackage: 1.2,
+  /** Multiplied by the recipe's perishability. */
+  storageDay: -0.8,
+  groceryItem: -0.15,
+  /** For each perishable in stock that no other recipe of the week uses. */
+  spareFood: 0.25,
+  wastedPackage: -3,
+  /** Above 0, so that the best recipe finishes fresh food instead of having none. */
+  usedPackage: 0.8,
 };
 
 const excessMinutesByRecipe = new WeakMap<CatalogRecipe, number[]>();
 
-function scoreRepeat(recipe: CatalogRecipe, context: ScoringContext): number {
-  return context.recentRecipeIds.has(recipe.id) ? WEIGHTS.recentRepeat : 0;
+function scoreFamiliarity(
+  recipe: CatalogRecipe,
+  { history, newRecipeCount }: ScoringContext,
+): number {
+  if (history.avoidedRecipeIds.has(recipe.id)) return WEIGHTS.avoidedRecipe;
+  const familiarity = getFamiliarity(recipe, history);
+  if (familiarity === 'new') return WEIGHTS.newRecipe[newRecipeCount] ?? 0;
+  return (
+    WEIGHTS.familiarity[familiarity] +
+    (history.recentRecipeIds.has(recipe.id) ? WEIGHTS.recentFavorite : 0)
+  );
 }
 
 function scoreVariety(
@@ -53,14 +75,39 @@ function scoreDuration(recipe: CatalogRecipe, { nightLoad, servings }: ScoringCo
   return fitsNightLoad(recipe, 'busy') ? 0 : WEIGHTS.longerRecipeInLightSlot;
 }
 
-function scorePerishables(recipe: CatalogRecipe, context: ScoringContext): number {
+function scoreFreshness(recipe: CatalogRecipe, storageDays: number): number {
+  return WEIGHTS.storageDay * storageDays * getPerishability(recipe);
+}
+
+function scorePackages(usedPackages: number): number {
+  if (usedPackages <= 0) return 0;
+  return (
+    WEIGHTS.usedPackage * usedPackages + WEIGHTS.wastedPackage * getExpectedWaste(usedPackages)
+  );
+}
+
+/** Scores what `recipe` adds to the week's shopping, after the stock and the other recipes. */
+function scoreGroceries(
+  recipe: CatalogRecipe,
+  { history, date, servings, usedQuantities }: ScoringContext,
+): number {
+  const { stock } = history.context;
   let score = 0;
-  for (const { foodName, packagesPerServing } of listPerishableUses(recipe)) {
-    const usedByOthers = context.usedPackages.get(foodName) ?? 0;
-    const usedByRecipe = packagesPerServing * context.servings;
-    const addedPackageCount =
-      countBoughtPackages(usedByOthers + usedByRecipe) - countBoughtPackages(usedByOthers);
-    score += WEIGHTS.boughtPackage * addedPackageCount + WEIGHTS.usedPackage * usedByRecipe;
+  for (const { foodKey, quantityPerServing, unit, packageQuantity } of listFoodUses(recipe)) {
+    const usedQuantity = usedQuantities.get(foodKey);
+    const spareFood = stock.get(foodKey);
+    const spareQuantity = spareFood ? getSpareQuantity(spareFood, unit, date) : 0;
+    const previousShortfall = (usedQuantity ?? 0) - spareQuantity;
+    const shortfall = previousShortfall + quantityPerServing * servings;
+    const wasListed = usedQuantity !== undefined && previousShortfall >= 0;
+
+    if (!wasListed && (shortfall > 0 || spareQuantity === 0)) score += WEIGHTS.groceryItem;
+    if (spareQuantity > 0 && usedQuantity === undefined && spareFood?.isPerishable)
+      score += WEIGHTS.spareFood;
+    if (packageQuantity !== null)
+      score +=
+        scorePackages(shortfall / packageQuantity) -
+        scorePackages(previousShortfall / packageQuantity);
   }
   return score;
 }
@@ -68,9 +115,10 @@ function scorePerishables(recipe: CatalogRecipe, context: ScoringContext): numbe
 /** Returns how much `recipe` adds to the score of the week. Higher is better. */
 export function scoreRecipe(recipe: CatalogRecipe, context: ScoringContext): number {
   return (
-    scoreRepeat(recipe, context) +
+    scoreFamiliarity(recipe, context) +
     scoreVariety(recipe, context) +
     scoreDuration(recipe, context) +
-    scorePerishables(recipe, context)
+    scoreFreshness(recipe, context.storageDays) +
+    scoreGroceries(recipe, context)
   );
 }

@@ -1,23 +1,28 @@
 import type { MainProtein } from '../recipes/recipe.ts';
 import type { NightLoad } from '../plan/night-load.ts';
-import { sumUsedPackages } from './perishables.ts';
-import type { PlanHistory } from './plan-history.ts';
+import type { CalendarDate } from '../time/calendar-date.ts';
+import { listFoodUses } from './food-uses.ts';
+import { getFamiliarity, type PlanHistory } from './plan-history.ts';
 import { listSlotRecipes, updateSlot, type PlanSlot } from './proposal.ts';
 
 type ValueCounts = ReadonlyMap<string | null, number>;
 
 /** A slot to fill, with totals over the week's other slots, so that scoring a recipe is O(1). */
 export interface ScoringContext {
+  history: PlanHistory;
+  date: CalendarDate;
   nightLoad: NightLoad;
   servings: number;
+  storageDays: number;
+  newRecipeCount: number;
   weekRecipeIds: ReadonlySet<string>;
-  recentRecipeIds: ReadonlySet<string>;
   proteinCounts: ValueCounts;
   cuisineCounts: ValueCounts;
   formCounts: ValueCounts;
   /** By protein, the number of three-day runs that it would complete on this slot. */
   proteinRunCounts: ValueCounts;
-  usedPackages: ReadonlyMap<string, number>;
+  /** By food key, in the stock unit. */
+  usedQuantities: ReadonlyMap<string, number>;
 }
 
 /** Counts the occurrences of each value other than null. */
@@ -45,18 +50,40 @@ function countProteinRuns(proteins: (MainProtein | null)[], index: number): Valu
   );
 }
 
+/** Food is bought on the first upcoming date, and is fresh on that date and the next. */
+export function countStorageDays(
+  slots: readonly PlanSlot[],
+  date: CalendarDate,
+  today: CalendarDate,
+): number {
+  return Math.max(0, slots.filter((slot) => slot.date >= today && slot.date < date).length - 1);
+}
+
+function sumUsedQuantities(slots: PlanSlot[]): Map<string, number> {
+  const quantities = new Map<string, number>();
+  for (const { recipe, servings } of listSlotRecipes(slots)) {
+    for (const { foodKey, quantityPerServing } of listFoodUses(recipe))
+      quantities.set(foodKey, (quantities.get(foodKey) ?? 0) + quantityPerServing * servings);
+  }
+  return quantities;
+}
+
 export function buildScoringContext(
   slots: readonly PlanSlot[],
   { date, nightLoad, servings }: PlanSlot,
-  { recentRecipeIds, precedingProteins, followingProteins }: PlanHistory,
+  history: PlanHistory,
 ): ScoringContext {
-  const otherRecipes = listSlotRecipes(updateSlot(slots, date, { recipe: null }));
-  const recipes = otherRecipes.map(({ recipe }) => recipe);
+  const { context, precedingProteins, followingProteins } = history;
+  const otherSlots = updateSlot(slots, date, { recipe: null });
+  const recipes = listSlotRecipes(otherSlots).map(({ recipe }) => recipe);
   const weekProteins = slots.map((slot) => slot.recipe?.mainProtein ?? null);
   return {
+    history,
+    date,
     nightLoad,
     servings,
-    recentRecipeIds,
+    storageDays: countStorageDays(slots, date, context.today),
+    newRecipeCount: recipes.filter((recipe) => getFamiliarity(recipe, history) === 'new').length,
     weekRecipeIds: new Set(recipes.map((recipe) => recipe.id)),
     proteinCounts: countValues(recipes.map((recipe) => recipe.mainProtein)),
     cuisineCounts: countValues(recipes.map((recipe) => recipe.cuisine)),
@@ -65,6 +92,6 @@ export function buildScoringContext(
       [...precedingProteins, ...weekProteins, ...followingProteins],
       precedingProteins.length + slots.findIndex((slot) => slot.date === date),
     ),
-    usedPackages: sumUsedPackages(otherRecipes),
+    usedQuantities: sumUsedQuantities(otherSlots.filter((slot) => slot.date >= context.today)),
   };
 }

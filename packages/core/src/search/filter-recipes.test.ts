@@ -47,6 +47,26 @@ describe('filterRecipes', () => {
     expect(filterIds([createRecipe('import', { minutes: null })], {})).toEqual(['import']);
   });
 
+  it('accepts any of several main proteins', () => {
+    const recipes = (['beef', 'fish', 'tofu'] as const).map((mainProtein) =>
+      createRecipe(mainProtein, { mainProtein }),
+    );
+    expect(filterIds(recipes, { mainProteins: ['fish', 'tofu'] })).toEqual(['fish', 'tofu']);
+  });
+
+  it('counts only spice level 0 as mild', () => {
+    const recipes = [
+      createRecipe('zero', { spiceLevel: 0 }),
+      createRecipe('one', { spiceLevel: 1 }),
+    ];
+    expect(filterIds(recipes, { isMild: true })).toEqual(['zero']);
+  });
+
+  it('keeps only imports for isImported', () => {
+    const recipes = [createRecipe('own', { source: 'import' }), createRecipe('library')];
+    expect(filterIds(recipes, { isImported: true })).toEqual(['own']);
+  });
+
   it('requires every diet', () => {
     const recipes = [
       createRecipe('rice', { lines: ['1 cup rice'] }),

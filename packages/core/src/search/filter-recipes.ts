@@ -1,16 +1,24 @@
 import type { DietaryRestrictions } from '../diets/diets.ts';
 import { satisfiesRestrictions } from '../diets/restrictions.ts';
+import type { RatingsById } from '../feedback/recipe-feedback.ts';
 import { getEquipmentCount } from '../recipes/equipment.ts';
 import {
   STRATEGY_NAMES,
   type CatalogRecipe,
+  type MainProtein,
   type StrategyName,
   type StrategySummary,
 } from '../recipes/recipe.ts';
+import { isMild } from './exclusions.ts';
 
 export interface RecipeFilters extends DietaryRestrictions {
   maxMinutes: number | null;
   maxEquipmentCount: number | null;
+  /** A recipe needs any one of these. Empty allows all. */
+  mainProteins: MainProtein[];
+  isMild: boolean;
+  isFavorite: boolean;
+  isImported: boolean;
 }
 
 export const NO_FILTERS: RecipeFilters = {
@@ -18,6 +26,10 @@ export const NO_FILTERS: RecipeFilters = {
   allergens: [],
   maxMinutes: null,
   maxEquipmentCount: null,
+  mainProteins: [],
+  isMild: false,
+  isFavorite: false,
+  isImported: false,
 };
 
 export interface RecipeMatch {
@@ -37,14 +49,30 @@ function satisfiesLimits(
   );
 }
 
+function satisfiesAttributes(
+  recipe: CatalogRecipe,
+  filters: RecipeFilters,
+  feedback: RatingsById,
+): boolean {
+  const { mainProteins } = filters;
+  return (
+    satisfiesRestrictions(recipe.dietaryProfile, filters) &&
+    (mainProteins.length === 0 || mainProteins.some((protein) => protein === recipe.mainProtein)) &&
+    (!filters.isMild || isMild(recipe)) &&
+    (!filters.isFavorite || feedback.get(recipe.id)?.rating === 'loved') &&
+    (!filters.isImported || recipe.source === 'import')
+  );
+}
+
 /** Returns the recipes that satisfy `filters`, in their original order. */
 export function filterRecipes(
   recipes: readonly CatalogRecipe[],
   filters: RecipeFilters,
+  feedback: RatingsById = new Map(),
 ): RecipeMatch[] {
   const matches: RecipeMatch[] = [];
   for (const recipe of recipes) {
-    if (!satisfiesRestrictions(recipe.dietaryProfile, filters)) continue;
+    if (!satisfiesAttributes(recipe, filters, feedback)) continue;
     const strategyName = STRATEGY_NAMES.find((name) =>
       satisfiesLimits(recipe.strategies[name], filters),
     );

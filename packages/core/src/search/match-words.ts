@@ -1,3 +1,5 @@
+import { distance } from 'fastest-levenshtein';
+import { findFamilyName } from '../foods/food-families.ts';
 import { singularizeWord } from '../foods/normalize-words.ts';
 import type { SearchIndex } from './search-index.ts';
 
@@ -11,15 +13,21 @@ interface WordMatch {
   relevance: number;
 }
 
+/** Whether exchanging two adjacent letters of `term` gives `text`. */
+function isTransposition(term: string, text: string): boolean {
+  const index = [...term].findIndex((letter, letterIndex) => letter !== text[letterIndex]);
+  return term.charAt(index + 1) + term.charAt(index) + term.slice(index + 2) === text.slice(index);
+}
+
 /** Whether one substitution, insertion, deletion or transposition makes `term` a prefix of `word`. */
 function isOneEditFromPrefix(term: string, word: string): boolean {
-  let index = 0;
-  while (index < term.length && term[index] === word[index]) index++;
-  const suffix = term.slice(index + 1);
-  if (word.startsWith(suffix, index + 1) || word.startsWith(suffix, index)) return true;
-  if (term[index] !== word[index + 1]) return false;
-  const isTransposition = suffix[0] === word[index] && word.startsWith(suffix.slice(1), index + 2);
-  return isTransposition || word.startsWith(suffix, index + 2);
+  const prefix = word.slice(0, term.length);
+  // Each of these edits costs at most 2 against a prefix of equal length.
+  if (distance(term, prefix) > 2) return false;
+  return (
+    [-1, 0, 1].some((offset) => distance(term, word.slice(0, term.length + offset)) <= 1) ||
+    isTransposition(term, prefix)
+  );
 }
 
 /** Whether the two differ only in which letters are doubled, as "brocolli" and "broccoli" do. */
@@ -42,9 +50,13 @@ function matchMisspelledWords(words: string[], term: string): WordMatch[] {
     }));
 }
 
-/** Finds the indexed words that `term` can mean. A typo is assumed only when nothing else matches. */
+/**
+ * Finds the indexed words that `term` can mean. The name of a food means only itself, so "ham" is not
+ * the start of "hamburger". A typo is assumed only when nothing else matches.
+ */
 export function matchWords({ words, postingsByWord }: SearchIndex, term: string): WordMatch[] {
   const singularTerm = singularizeWord(term);
+  if (findFamilyName(term)) return [{ word: singularTerm, relevance: RELEVANCE.wholeWord }];
   const matches = words
     .filter((word) => word.startsWith(term))
     .map((word) => ({ word, relevance: RELEVANCE.prefix }));

@@ -2,8 +2,9 @@ import type { Food } from '../foods/food.ts';
 import { singularizeWord, splitWords } from '../foods/normalize-words.ts';
 import { tokenizeName } from '../foods/tokenize-name.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
+import { isMild } from './exclusions.ts';
 
-const FIELD_WEIGHTS = { title: 10, category: 6, ingredient: 3, tag: 2 };
+export const FIELD_WEIGHTS = { title: 10, category: 6, ingredient: 3, tag: 2 };
 
 interface Posting {
   recipeIndex: number;
@@ -26,7 +27,10 @@ function listFields(recipe: CatalogRecipe): { texts: (string | null)[]; weight: 
     { texts: [recipe.title], weight: FIELD_WEIGHTS.title },
     { texts: [recipe.cuisine, recipe.form, recipe.mainProtein], weight: FIELD_WEIGHTS.category },
     { texts: ingredients.map(({ name }) => name), weight: FIELD_WEIGHTS.ingredient },
-    { texts: [...recipe.flavorTags, ...diets], weight: FIELD_WEIGHTS.tag },
+    {
+      texts: [...recipe.flavorTags, ...diets, isMild(recipe) ? 'mild' : 'spicy'],
+      weight: FIELD_WEIGHTS.tag,
+    },
   ];
 }
 
@@ -42,10 +46,11 @@ function listSynonyms({ name, aliases, mainProtein }: Food): string[] {
 }
 
 /** Lists the words of `text` and of its foods' synonyms, as written and in the singular. */
-function listSearchableWords(text: string): string[] {
-  const synonyms = tokenizeName(text).flatMap((token) =>
-    token.kind === 'food' ? listSynonyms(token.food) : [],
-  );
+function listSearchableWords(text: string, isTitle: boolean): string[] {
+  const synonyms = tokenizeName(text)
+    .flatMap((token) => (token.kind === 'food' ? listSynonyms(token.food) : []))
+    // One word of a title is weak evidence of a longer name: Bun Cha has no hamburger buns.
+    .filter((synonym) => !(isTitle && synonym.includes(' ')));
   const words = splitWords([text, text.replaceAll('-', ''), ...synonyms].join(' '));
   return [...new Set([...words, ...words.map(singularizeWord)])];
 }
@@ -55,7 +60,8 @@ export function buildSearchIndex(recipes: readonly CatalogRecipe[]): SearchIndex
   const wordsByText = new Map<string, string[]>();
 
   function addText(text: string, posting: Posting): void {
-    const words = wordsByText.get(text) ?? listSearchableWords(text);
+    const words =
+      wordsByText.get(text) ?? listSearchableWords(text, posting.weight === FIELD_WEIGHTS.title);
     wordsByText.set(text, words);
     for (const word of words) {
       const postings = postingsByWord.get(word) ?? [];

@@ -88,8 +88,23 @@ describe('searchRecipes', () => {
     expect(searchIds('chicken')).toEqual(['tacos', 'curry']);
   });
 
-  it('ranks a whole word above a prefix', () => {
-    expect(searchIds('egg')).toEqual(['salad', 'curry']);
+  it.each([
+    ['ham', { title: 'Bun Cha' }],
+    ['ham', { lines: ['4 hamburger buns'] }],
+    ['hamburger', { title: 'Bun Cha' }],
+    ['egg', { lines: ['1 eggplant'] }],
+    ['pea', { lines: ['50 g peanuts'] }],
+    ['beet', { lines: ['1 lb beef'] }],
+  ])('does not find "%s" in %j', (query, fields) => {
+    expect(searchIds(query, [createRecipe('a', fields)])).toEqual([]);
+  });
+
+  it('ranks a food above another of its family', () => {
+    const recipes = [
+      createRecipe('prosciutto', { lines: ['4 oz prosciutto'] }),
+      createRecipe('ham', { lines: ['4 oz ham'] }),
+    ];
+    expect(searchIds('ham', recipes)).toEqual(['ham', 'prosciutto']);
   });
 
   it('finds a restricted recipe by an alias of its title', () => {

@@ -1,31 +1,31 @@
+import { findFamilyName } from '../foods/food-families.ts';
 import { splitWords } from '../foods/normalize-words.ts';
 import { tokenizeName, type NameToken } from '../foods/tokenize-name.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
+import { splitWordList } from '../text/word-lists.ts';
+import {
+  findLabelPredicate,
+  hasFamilyIngredient,
+  isFoodPhrase,
+  LABEL_PHRASES,
+} from './exclusions.ts';
 import { matchWords } from './match-words.ts';
-import type { SearchIndex } from './search-index.ts';
+import { parseQuery } from './parse-query.ts';
+import { FIELD_WEIGHTS, type SearchIndex } from './search-index.ts';
 
-const STOP_WORDS = [
-  'a',
-  'and',
-  'dinner',
-  'dinners',
-  'food',
-  'for',
-  'in',
-  'of',
-  'recipe',
-  'recipes',
-  'the',
-  'with',
-];
+const STOP_WORDS = splitWordList(`
+  a and anything but dinner dinners food for in meal meals of or recipe recipes something the with
+  without
+`);
+/** Ranks olives above olive oil, and finds prosciutto for ham. */
+const FAMILY_SCORE = 1;
+const MIN_EXCLUDED_PREFIX_LENGTH = 3;
 
 /** The score of each matching recipe, by recipe index. */
 type Scores = Map<number, number>;
 
 function listTerms(query: string): string[] {
-  const words = [...new Set(splitWords(query))];
-  const terms = words.filter((word) => !STOP_WORDS.includes(word));
-  return terms.length > 0 ? terms : words;
+  return [...new Set(splitWords(query))].filter((word) => !STOP_WORDS.includes(word));
 }
 
 function getCanonicalPhrase(token: NameToken): string | null {
@@ -69,18 +69,59 @@ function scoreTerms(index: SearchIndex, terms: string[]): Scores {
   return scores;
 }
 
-/** Returns the recipes that match every word of `query`, best first. A blank query matches all. */
-export function searchRecipes(index: SearchIndex, query: string): CatalogRecipe[] {
-  const terms = listTerms(query);
+function rankRecipes(index: SearchIndex, text: string): CatalogRecipe[] {
+  const terms = listTerms(text);
   if (terms.length === 0) return [...index.recipes];
 
   const scores = scoreTerms(index, terms);
-  scoreTerms(index, listTerms(resolveAliases(query))).forEach((score, recipeIndex) =>
+  scoreTerms(index, listTerms(resolveAliases(text))).forEach((score, recipeIndex) =>
     raiseScore(scores, recipeIndex, score),
   );
+  const familyName = findFamilyName(terms.join(' '));
   return index.recipes
-    .map((recipe, recipeIndex) => ({ recipe, score: scores.get(recipeIndex) ?? 0 }))
+    .map((recipe, recipeIndex) => {
+      const familyScore = familyName && hasFamilyIngredient(recipe, familyName) ? FAMILY_SCORE : 0;
+      return { recipe, score: (scores.get(recipeIndex) ?? 0) + familyScore };
+    })
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score)
     .map(({ recipe }) => recipe);
+}
+
+/** Returns the words that an unfinished or misspelled `phrase` can mean, or `phrase` itself. */
+function listIntendedPhrases(index: SearchIndex, phrase: string): string[] {
+  if (isFoodPhrase(phrase)) return [phrase];
+  if (phrase.length < MIN_EXCLUDED_PREFIX_LENGTH) return [];
+  return matchWords({ ...index, words: [...index.words, ...LABEL_PHRASES] }, phrase).map(
+    ({ word }) => word,
+  );
+}
+
+/** Lists the recipes that have `phrase`, and those whose ingredients cannot be checked for it. */
+function listExcludedRecipes(index: SearchIndex, phrase: string): CatalogRecipe[] {
+  const isAllowed = findLabelPredicate(phrase);
+  if (isAllowed) return index.recipes.filter((recipe) => !isAllowed(recipe));
+
+  const scores = scoreTerms(index, splitWords(phrase));
+  const familyName = findFamilyName(phrase);
+  return index.recipes.filter((recipe, recipeIndex) => {
+    const score = scores.get(recipeIndex) ?? 0;
+    if (!familyName) return score > 0;
+    return (
+      recipe.requiresEntitlement ||
+      hasFamilyIngredient(recipe, familyName) ||
+      score >= FIELD_WEIGHTS.category
+    );
+  });
+}
+
+/** Returns the recipes that satisfy every part of `query`, best first. A blank query matches all. */
+export function searchRecipes(index: SearchIndex, query: string): CatalogRecipe[] {
+  const { text, excludedPhrases } = parseQuery(query);
+  const excludedRecipes = new Set(
+    excludedPhrases
+      .flatMap((phrase) => listIntendedPhrases(index, phrase))
+      .flatMap((phrase) => listExcludedRecipes(index, phrase)),
+  );
+  return rankRecipes(index, text).filter((recipe) => !excludedRecipes.has(recipe));
 }

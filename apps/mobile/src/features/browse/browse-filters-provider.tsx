@@ -7,6 +7,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { playSelectionHaptic } from '../../ui/haptics.ts';
 import { useDefaultFilters } from './use-default-filters.ts';
 
 /** Allergens always follow the household, so they cannot be changed in Browse. */
@@ -21,8 +22,8 @@ interface BrowseFilters {
 
 const BrowseFiltersContext = createContext<BrowseFilters | null>(null);
 
-function countActiveFilters({ diets, maxMinutes, maxEquipmentCount }: RecipeFilters): number {
-  return [...diets, maxMinutes, maxEquipmentCount].filter((value) => value !== null).length;
+function countActiveFilters({ allergens, ...filters }: RecipeFilters): number {
+  return Object.values(filters).flat().filter(Boolean).length;
 }
 
 /** Holds the filters that Browse shares with its sheet. New diets in the profile reset them. */
@@ -42,7 +43,10 @@ export function BrowseFiltersProvider({ children }: PropsWithChildren): ReactEle
     return {
       filters,
       activeFilterCount: countActiveFilters(filters),
-      changeFilters: (changes) => setOverrides({ ...overrides, ...changes }),
+      changeFilters: (changes) => {
+        playSelectionHaptic();
+        setOverrides({ ...overrides, ...changes });
+      },
       clearFilters: () => setOverrides({ diets: [] }),
     };
   }, [defaultFilters, overrides]);

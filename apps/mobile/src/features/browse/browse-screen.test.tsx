@@ -3,6 +3,9 @@ import { buildCreateRecipe } from '../../../../../test/support/imported-recipes.
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp } from '../../test/render-app.tsx';
 import { addMember, getHousehold } from '../household/test/test-household.ts';
+import { checkAllItems } from '../plan/test/plan-groceries.ts';
+import { buildAddMutation, TODAY, TOMORROW } from '../plan/test/plan-scenario.ts';
+import { getEntry, renderPlan } from '../plan/test/render-plan.ts';
 
 async function enterQuery(query: string) {
   await userEvent.paste(await screen.findByLabelText('Search recipes'), query);
@@ -23,7 +26,7 @@ test('search works offline', async () => {
     prepare: ({ fakes }) => fakes.networkMonitor.setOnline(false),
   });
 
-  await enterQuery('ditalini');
+  await enterQuery('ditalini ceci');
 
   expect(await screen.findByText('Pasta e Ceci')).toBeOnTheScreen();
   expect(screen.getByText('Offline. Recipes and search still work.')).toBeOnTheScreen();
@@ -59,7 +62,7 @@ test('a recipe opens on the strategy that satisfies the filters', async () => {
   await enterQuery('ceci');
   await pressControl('checkbox', '1 to wash');
 
-  await pressControl('button', /Pasta e Ceci/);
+  await pressControl('button', /Pasta e Ceci.*min/);
 
   expect(await screen.findByRole('radio', { name: /Dish Saver/ })).toBeChecked();
 });
@@ -136,4 +139,56 @@ test('a catalog that failed to load can be retried', async () => {
   await userEvent.press(within(errorState).getByText('Try again'));
 
   expect(await screen.findByText('On the table in 15')).toBeOnTheScreen();
+});
+
+test('a card plans its recipe', async () => {
+  const app = await renderPlan({ path: '/browse' });
+  await enterQuery('miso salmon');
+
+  await pressControl('button', 'Plan Miso Salmon Bowl');
+  await pressControl('button', /^Add to tonight/i);
+
+  expect(getEntry(app, TODAY)?.recipeId).toBe('miso-salmon-bowl');
+});
+
+test('the Favorites filter leaves the loved recipes', async () => {
+  await renderPlan({
+    path: '/browse',
+    mutations: [
+      { type: 'setRecipeFeedback', id: 'miso-salmon-bowl', rating: 'loved' },
+      { type: 'setRecipeFeedback', id: 'pasta-e-ceci', rating: 'fine' },
+    ],
+  });
+
+  await pressControl('checkbox', 'Favorites');
+
+  expect(await screen.findByLabelText(/^Plan (?!my week)/)).toHaveAccessibleName(
+    'Plan Miso Salmon Bowl',
+  );
+});
+
+test('a diet filter adapts a recipe instead of hiding it', async () => {
+  await renderApp({ path: '/browse' });
+  await enterQuery('chicken adobo');
+
+  await pressControl('checkbox', 'Gluten-free');
+
+  expect(
+    await screen.findByRole('button', { name: /Adobo.*Gluten-free with tamari/ }),
+  ).toBeOnTheScreen();
+});
+
+test('the purchases of a removed entry lead to "Uses what you have"', async () => {
+  await renderPlan({
+    path: '/browse',
+    prepare: (app) => {
+      app.client.applyMutations([buildAddMutation(TOMORROW, 'smoky-chicken-tacos')]);
+      checkAllItems(app);
+    },
+    mutations: [
+      { type: 'updatePlanEntries', ids: [`entry-${TOMORROW}`], changes: { deleted: true } },
+    ],
+  });
+
+  expect(await screen.findByText('Uses what you have')).toBeOnTheScreen();
 });

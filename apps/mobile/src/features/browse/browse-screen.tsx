@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { useClientState } from '../../hooks/use-client.ts';
-import { GridSkeleton } from '../../ui/grid-skeleton.tsx';
+import { useSharedValue } from 'react-native-reanimated';
 import { TabScreen } from '../../ui/tab-screen.tsx';
-import { BrowseHeader } from './browse-header.tsx';
-import { DownloadError } from './download-error.tsx';
 import { RecipeGrid } from './recipe-grid.tsx';
+import { SearchBar } from './search-bar.tsx';
+
+/** The title's height at the default text size, which applies until it is measured. */
+const ESTIMATED_TITLE_HEIGHT = 68;
 
 /** Native tabs all mount at launch, so the content waits for the tab's first visit. */
 export function BrowseScreen(): ReactElement {
@@ -17,16 +18,25 @@ export function BrowseScreen(): ReactElement {
 
 function BrowseContent(): ReactElement {
   const [query, setQuery] = useState('');
+  const [titleHeight, setTitleHeight] = useState(ESTIMATED_TITLE_HEIGHT);
+  const scrollOffset = useSharedValue(0);
   // The field shows each keystroke before the grid renders its results.
   const deferredQuery = useDeferredValue(query.trim());
-  const catalogStatus = useClientState((state) => state.catalogStatus);
 
   return (
     <>
-      <BrowseHeader query={query} onChangeQuery={setQuery} />
-      {catalogStatus === 'loading' && <GridSkeleton label="Loading recipes" />}
-      {catalogStatus === 'failed' && <DownloadError subject="the recipes" />}
-      {catalogStatus === 'ready' && <RecipeGrid query={deferredQuery} onChangeQuery={setQuery} />}
+      <SearchBar
+        query={query}
+        onChangeQuery={setQuery}
+        contentOffset={titleHeight}
+        scrollOffset={scrollOffset}
+      />
+      <RecipeGrid
+        query={deferredQuery}
+        scrollOffset={scrollOffset}
+        onChangeQuery={setQuery}
+        onMeasureTitle={setTitleHeight}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { getDietLabel, type Diet } from '@weeknight/core/diets/diets.ts';
+import type { MainProtein } from '@weeknight/core/recipes/recipe.ts';
 import type { ReactElement } from 'react';
 import { Chip } from '../../ui/chip.tsx';
-import { playSelectionHaptic } from '../../ui/haptics.ts';
 import { toggleItem } from '../../ui/toggle-item.ts';
 import { useBrowseFilters } from './browse-filters-provider.tsx';
 
@@ -18,6 +18,27 @@ const LIMIT_OPTIONS = {
   ],
 };
 
+const FLAG_OPTIONS = [
+  { filterName: 'isFavorite', label: 'Favorites' },
+  { filterName: 'isImported', label: 'My recipes' },
+  { filterName: 'isMild', label: 'Mild' },
+] as const;
+
+const PROTEIN_LABELS: Record<MainProtein, string> = {
+  chicken: 'Chicken',
+  turkey: 'Turkey',
+  beef: 'Beef',
+  pork: 'Pork',
+  lamb: 'Lamb',
+  fish: 'Fish',
+  shellfish: 'Shellfish',
+  egg: 'Eggs',
+  tofu: 'Tofu',
+  legume: 'Beans',
+  cheese: 'Cheese',
+  vegetable: 'Vegetables',
+};
+
 /** One chip per limit. Pressing the selected chip removes the limit. */
 export function LimitChips({
   filterName,
@@ -27,7 +48,6 @@ export function LimitChips({
   const { filters, changeFilters } = useBrowseFilters();
 
   function toggleLimit(limit: number): void {
-    playSelectionHaptic();
     changeFilters({ [filterName]: filters[filterName] === limit ? null : limit });
   }
 
@@ -45,7 +65,6 @@ export function DietChips({ diets }: { diets: readonly Diet[] }): ReactElement[]
   const { filters, changeFilters } = useBrowseFilters();
 
   function toggleDiet(diet: Diet): void {
-    playSelectionHaptic();
     changeFilters({ diets: toggleItem(filters.diets, diet) });
   }
 
@@ -55,6 +74,30 @@ export function DietChips({ diets }: { diets: readonly Diet[] }): ReactElement[]
       label={getDietLabel(diet)}
       isSelected={filters.diets.includes(diet)}
       onPress={() => toggleDiet(diet)}
+    />
+  ));
+}
+
+export function ProteinChips({ proteins }: { proteins: readonly MainProtein[] }): ReactElement[] {
+  const { filters, changeFilters } = useBrowseFilters();
+  return proteins.map((protein) => (
+    <Chip
+      key={protein}
+      label={PROTEIN_LABELS[protein]}
+      isSelected={filters.mainProteins.includes(protein)}
+      onPress={() => changeFilters({ mainProteins: toggleItem(filters.mainProteins, protein) })}
+    />
+  ));
+}
+
+export function FlagChips(): ReactElement[] {
+  const { filters, changeFilters } = useBrowseFilters();
+  return FLAG_OPTIONS.map(({ filterName, label }) => (
+    <Chip
+      key={filterName}
+      label={label}
+      isSelected={filters[filterName]}
+      onPress={() => changeFilters({ [filterName]: !filters[filterName] })}
     />
   ));
 }

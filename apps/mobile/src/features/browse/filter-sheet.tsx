@@ -1,5 +1,6 @@
 import { formatAllergens } from '@weeknight/core/diets/describe-diets.ts';
 import { DIETS } from '@weeknight/core/diets/diets.ts';
+import { MAIN_PROTEINS } from '@weeknight/core/recipes/recipe.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { useLocalSearchParams } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -13,7 +14,7 @@ import { SectionHeader } from '../../ui/section-header.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useBrowseFilters } from './browse-filters-provider.tsx';
-import { DietChips, LimitChips } from './filter-chips.tsx';
+import { DietChips, FlagChips, LimitChips, ProteinChips } from './filter-chips.tsx';
 import { useBrowseResults } from './use-browse-results.ts';
 
 export function FilterSheet(): ReactElement {
@@ -45,11 +46,17 @@ export function FilterSheet(): ReactElement {
         </View>
       }
     >
+      <ChipGroup>
+        <FlagChips />
+      </ChipGroup>
       <FilterGroup title="Time" subtitle="From the first chop to the plate">
         <LimitChips filterName="maxMinutes" />
       </FilterGroup>
       <FilterGroup title="Dishes" subtitle="Pans, boards and bowls">
         <LimitChips filterName="maxEquipmentCount" />
+      </FilterGroup>
+      <FilterGroup title="Protein">
+        <ProteinChips proteins={MAIN_PROTEINS} />
       </FilterGroup>
       <FilterGroup title="Diet">
         <DietChips diets={DIETS} />
@@ -58,7 +65,7 @@ export function FilterSheet(): ReactElement {
         <Banner
           tone="neutral"
           icon={EyeOff}
-          message={`Dinners with ${formatAllergens(filters.allergens, 'or')} stay hidden. Each person sets their allergies in Settings.`}
+          message={`Dinners with ${formatAllergens(filters.allergens, 'or')} stay hidden. Allergies are in Settings.`}
         />
       )}
     </Sheet>

@@ -1,24 +1,35 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { diversifyMatches } from '@weeknight/core/search/diversify-matches.ts';
 import type { RecipeMatch } from '@weeknight/core/search/filter-recipes.ts';
+import { orderMatches } from '@weeknight/core/search/themed-rows.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
+import { useClientState } from '../../hooks/use-client.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
+import { GridSkeleton } from '../../ui/grid-skeleton.tsx';
 import { GridCell, useColumnCount } from '../../ui/grid.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useBrowseFilters } from './browse-filters-provider.tsx';
+import { BrowseHeader } from './browse-header.tsx';
 import { BrowseNotices } from './browse-notices.tsx';
+import { DownloadError } from './download-error.tsx';
 import { MatchCard } from './match-card.tsx';
 import { NoResults } from './no-results.tsx';
 import { ThemedRows } from './themed-rows.tsx';
-import { useBrowseResults } from './use-browse-results.ts';
+import { useBrowseResults, type BrowseResults } from './use-browse-results.ts';
+import { useRecommendationContext } from './use-recommendation-context.ts';
 import { useScrollReset } from './use-scroll-reset.ts';
+
+const AnimatedList = Animated.createAnimatedComponent(FlashList<RecipeMatch>);
 
 interface RecipeGridProps {
   query: string;
+  /** Receives the list's vertical offset. */
+  scrollOffset: SharedValue<number>;
   onChangeQuery: (query: string) => void;
+  onMeasureTitle: (height: number) => void;
 }
 
 function renderMatch({ item, index }: ListRenderItemInfo<RecipeMatch>): ReactElement {
@@ -31,54 +42,79 @@ function renderMatch({ item, index }: ListRenderItemInfo<RecipeMatch>): ReactEle
 
 export const RecipeGrid = memo(function RecipeGrid({
   query,
+  scrollOffset,
   onChangeQuery,
+  onMeasureTitle,
 }: RecipeGridProps): ReactElement {
+  const catalogStatus = useClientState((state) => state.catalogStatus);
   const { filters } = useBrowseFilters();
   const results = useBrowseResults(query);
+  const context = useRecommendationContext();
   const columnCount = useColumnCount();
   const refreshControl = useRefreshControl();
   const listRef = useScrollReset<RecipeMatch>(JSON.stringify([query, filters]));
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const isSearching = query !== '';
-  const hasThemedRows =
-    !isSearching && filters.maxMinutes === null && filters.maxEquipmentCount === null;
-  const matches = useMemo(
-    () => (isSearching ? results.matches : diversifyMatches(results.matches)),
-    [isSearching, results.matches],
-  );
-  const countText = formatCount(matches.length, 'dinner');
+  const matches = useMemo(() => {
+    if (catalogStatus !== 'ready') return [];
+    return isSearching ? results.matches : orderMatches(results.matches, context);
+  }, [catalogStatus, isSearching, results.matches, context]);
 
-  if (matches.length === 0)
-    return <NoResults query={query} results={results} onChangeQuery={onChangeQuery} />;
+  const emptyStates = {
+    loading: <GridSkeleton label="Loading recipes" />,
+    failed: <DownloadError subject="the recipes" />,
+    ready: <NoResults query={query} results={results} onChangeQuery={onChangeQuery} />,
+  };
   return (
-    <FlashList
+    <AnimatedList
       ref={listRef}
-
       data={matches}
       numColumns={columnCount}
       renderItem={renderMatch}
-
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      scrollEventThrottle={16}
+      onScroll={handleScroll}
       ListHeaderComponent={
-        <View style={styles.header}>
-          <BrowseNotices hiddenCount={results.hiddenCount} />
-          {hasThemedRows && <ThemedRows matches={results.matches} />}
-          {hasThemedRows ? (
-            <Text role="heading" variant="heading" style={styles.count}>
-              All {countText}
-            </Text>
-          ) : (
-            <Text aria-live="polite" variant="eyebrow" color="textSecondary" style={styles.count}>
-              {countText}
-            </Text>
-          )}
-        </View>
+        <>
+          <BrowseHeader onMeasureTitle={onMeasureTitle} />
+          {matches.length > 0 && <ResultsHeader results={results} isSearching={isSearching} />}
+        </>
       }
+      ListEmptyComponent={emptyStates[catalogStatus]}
     />
   );
 });
+
+/** Themed rows show while only diets narrow the results. */
+function ResultsHeader({
+  results,
+  isSearching,
+}: {
+  results: BrowseResults;
+  isSearching: boolean;
+}): ReactElement {
+  const { filters, activeFilterCount } = useBrowseFilters();
+  const hasThemedRows = !isSearching && activeFilterCount === filters.diets.length;
+  const countText = formatCount(results.matches.length, 'dinner');
+  return (
+    <View style={styles.header}>
+      <BrowseNotices hiddenCount={results.hiddenCount} />
+      {hasThemedRows && <ThemedRows matches={results.matches} />}
+      {hasThemedRows ? (
+        <Text role="heading" variant="heading" style={styles.count}>
+          All {countText}
+        </Text>
+      ) : (
+        <Text aria-live="polite" variant="eyebrow" color="textSecondary" style={styles.count}>
+          {countText}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },

@@ -1,13 +1,14 @@
 import type { RecipeMatch } from '@weeknight/core/search/filter-recipes.ts';
 import { buildThemedRows } from '@weeknight/core/search/themed-rows.ts';
-import { parseCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useToday } from '../../hooks/use-today.ts';
+import { useAccount } from '../../hooks/use-account.ts';
+import { useSpareStock } from '../../hooks/use-spare-stock.ts';
 import { useColumnCount } from '../../ui/grid.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { MatchCard } from './match-card.tsx';
+import { useRecommendationContext } from './use-recommendation-context.ts';
 
 /** Whole cards fill this part of the screen's width, so that the next card is partly visible. */
 const WHOLE_CARDS_WIDTH_RATIO = 0.79;
@@ -15,7 +16,9 @@ const MIN_CARD_WIDTH = 154;
 
 /** Carousels drawn from `matches`, with a new selection each day. */
 export function ThemedRows({ matches }: { matches: RecipeMatch[] }): ReactElement[] {
-  const today = useToday();
+  const context = useRecommendationContext();
+  const stock = useSpareStock();
+  const { defaultServings } = useAccount().user;
   const columnCount = useColumnCount();
   const { width } = useWindowDimensions();
   const cardWidth = Math.max(MIN_CARD_WIDTH, (width * WHOLE_CARDS_WIDTH_RATIO) / columnCount);
@@ -23,14 +26,14 @@ export function ThemedRows({ matches }: { matches: RecipeMatch[] }): ReactElemen
     () =>
       buildThemedRows(
         matches.map(({ recipe }) => recipe),
-        parseCalendarDate(today).getTime(),
+        { ...context, stock, defaultServings },
       ),
-    [matches, today],
+    [matches, context, stock, defaultServings],
   );
 
   return rows.map((row) => (
     <View key={row.title} style={styles.row}>
-      <SectionHeader title={row.title} style={styles.title} />
+      <SectionHeader title={row.title} subtitle={row.subtitle} style={styles.title} />
       <FlatList
         horizontal
         data={row.matches}

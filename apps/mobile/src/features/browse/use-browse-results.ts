@@ -1,11 +1,16 @@
+import { adaptRecipe } from '@weeknight/core/eaters/adapt-recipe.ts';
+import { NO_PREFERENCES, type EaterPreferences } from '@weeknight/core/eaters/eater-profile.ts';
 import {
   filterRecipes,
   NO_FILTERS,
+  type RecipeFilters,
   type RecipeMatch,
 } from '@weeknight/core/search/filter-recipes.ts';
+import { extractDiets } from '@weeknight/core/search/parse-query.ts';
 import { useMemo } from 'react';
 import { useBrowseFilters } from './browse-filters-provider.tsx';
 import { useRecipeSearch } from './use-recipe-search.ts';
+import { useRecommendationContext } from './use-recommendation-context.ts';
 
 export interface BrowseResults {
   matches: RecipeMatch[];
@@ -17,17 +22,29 @@ export interface BrowseResults {
   queryMatchCount: number;
 }
 
+function getFilterPreferences({ diets, isMild }: RecipeFilters): EaterPreferences {
+  return { ...NO_PREFERENCES, diets, ...(isMild && { maxSpiceLevel: 0 }) };
+}
+
+/** A recipe is adapted to the filters and to the diets in `query` before they can exclude it. */
 export function useBrowseResults(query: string): BrowseResults {
-  const recipes = useRecipeSearch(query);
+  const { diets, remainingQuery } = useMemo(() => extractDiets(query), [query]);
+  const searchResults = useRecipeSearch(remainingQuery);
   const { filters } = useBrowseFilters();
+  const { eaters, feedback } = useRecommendationContext();
   return useMemo(() => {
-    const matches = filterRecipes(recipes, filters);
+    const queryFilters = { ...NO_FILTERS, diets };
+    const preferences = [...eaters, ...[filters, queryFilters].map(getFilterPreferences)];
+    const adaptedRecipes = searchResults.map((recipe) => adaptRecipe(recipe, preferences));
+    const recipes = filterRecipes(adaptedRecipes, queryFilters).map(({ recipe }) => recipe);
+    const matches = filterRecipes(recipes, filters, feedback);
     return {
       matches,
-      hiddenCount: filterRecipes(recipes, { ...filters, allergens: [] }).length - matches.length,
+      hiddenCount:
+        filterRecipes(recipes, { ...filters, allergens: [] }, feedback).length - matches.length,
       unfilteredCount: filterRecipes(recipes, { ...NO_FILTERS, allergens: filters.allergens })
         .length,
       queryMatchCount: recipes.length,
     };
-  }, [recipes, filters]);
+  }, [searchResults, diets, filters, eaters, feedback]);
 }

@@ -1,14 +1,15 @@
 import { combineRestrictions } from '@weeknight/core/diets/restrictions.ts';
 import { NO_FILTERS, type RecipeFilters } from '@weeknight/core/search/filter-recipes.ts';
 import { useMemo } from 'react';
-import { useAccount, useMembers } from '../../hooks/use-account.ts';
+import { useAccount } from '../../hooks/use-account.ts';
+import { useEaters } from '../../hooks/use-eaters.ts';
 
-/** Returns filters for the user's diets and the allergens of every household member. */
+/** Returns filters for the user's diets and the allergens of every eater. */
 export function useDefaultFilters(): RecipeFilters {
   const { diets } = useAccount().user;
-  const members = useMembers();
+  const eaters = useEaters();
   return useMemo(
-    () => ({ ...NO_FILTERS, diets, allergens: combineRestrictions(members).allergens }),
-    [diets, members],
+    () => ({ ...NO_FILTERS, diets, allergens: combineRestrictions(eaters).allergens }),
+    [diets, eaters],
   );
 }

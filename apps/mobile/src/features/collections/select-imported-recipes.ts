@@ -10,9 +10,7 @@ import {
 export const SORT_ORDER_LABELS = { newest: 'Newest', title: 'A to Z', duration: 'Quickest' };
 export type SortOrder = keyof typeof SORT_ORDER_LABELS;
 
-export interface ImportedFilters extends Pick<RecipeFilters, 'diets' | 'maxMinutes'> {
-  isFavorite: boolean;
-}
+export type ImportedFilters = Pick<RecipeFilters, 'diets' | 'maxMinutes' | 'isFavorite'>;
 
 export const NO_IMPORTED_FILTERS: ImportedFilters = {
   diets: [],
@@ -33,12 +31,12 @@ function getDurationKey({ strategies }: CatalogRecipe): number {
 export function selectImportedRecipes(
   recipes: CatalogRecipe[],
   feedback: Table<RecipeFeedback>,
-  { isFavorite, ...filters }: ImportedFilters,
+  filters: ImportedFilters,
   sortOrder: SortOrder,
 ): CatalogRecipe[] {
-  const matches = filterRecipes(recipes, { ...NO_FILTERS, ...filters })
-    .map(({ recipe }) => recipe)
-    .filter(({ id }) => !isFavorite || feedback.get(id)?.rating === 'loved');
+  const matches = filterRecipes(recipes, { ...NO_FILTERS, ...filters }, feedback).map(
+    ({ recipe }) => recipe,
+  );
   if (sortOrder === 'newest') return matches;
   const getKey = sortOrder === 'title' ? getTitleKey : getDurationKey;
   return matches

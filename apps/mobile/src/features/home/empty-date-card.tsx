@@ -14,7 +14,7 @@ import { APPEARANCES } from '../plan/entry-appearance.ts';
 import { formatDateLabel } from '../plan/format-plan-date.ts';
 import { usePlanEditor } from '../plan/use-plan-editor.ts';
 import type { Plan } from '../plan/use-plan.ts';
-import { useSuggestedRecipes } from '../plan/use-suggested-recipes.ts';
+import { useSuggestedRecipes } from '../recipe-picker/use-suggested-recipes.ts';
 import { openRecipe } from '../recipe-detail/open-recipe.ts';
 
 interface EmptyDateCardProps {
@@ -54,11 +54,11 @@ export function EmptyDateCard({ plan, date }: EmptyDateCardProps): ReactElement 
 
 /** A recipe that one tap plans. */
 function SuggestedRecipe({ plan, date }: EmptyDateCardProps): ReactElement | null {
-  const [suggestion] = useSuggestedRecipes(plan, date, 1);
+  const [suggestion] = useSuggestedRecipes(plan, date);
   const { addEntry } = usePlanEditor();
   if (!suggestion) return null;
 
-  const { recipe, reason = 'How about' } = suggestion;
+  const { recipe, reason } = suggestion;
   return (
     <>
       <Divider />

@@ -1,10 +1,11 @@
 import { isUpcoming } from '@weeknight/core/plan/plan-groups.ts';
 import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
-import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { formatDateRange } from '@weeknight/core/time/format-date.ts';
 import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-provider.tsx';
@@ -14,21 +15,22 @@ import { Screen } from '../../ui/screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { getEntryAppearance } from '../plan/entry-appearance.ts';
 import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
-import type { Plan } from '../plan/use-plan.ts';
+import type { WeekContext } from '../recipe-picker/use-week-context.ts';
 
 interface AcceptedStepProps {
-  plan: Plan;
-  weekDates: CalendarDate[];
+  context: WeekContext;
+  onUndo: () => void;
 }
 
-export function AcceptedStep({ plan, weekDates }: AcceptedStepProps): ReactElement {
+export function AcceptedStep({ context, onUndo }: AcceptedStepProps): ReactElement {
   const { generateId } = useServices();
+  const { weekDates, today } = context;
   const groups = weekDates
-    .flatMap((date) => listDateGroups(plan, date))
-    .filter((group) => group.kind === 'recipe' && isUpcoming(group, plan.today));
+    .flatMap((date) => listDateGroups(context, date))
+    .filter((group) => group.kind === 'recipe' && isUpcoming(group, today));
 
   function showWeekOnHome(): void {
-    const date = groups[0]?.date ?? plan.today;
+    const date = groups[0]?.date ?? today;
     router.dismissTo({ pathname: '/', params: { date, requestId: generateId() } });
   }
 
@@ -37,6 +39,30 @@ export function AcceptedStep({ plan, weekDates }: AcceptedStepProps): ReactEleme
     router.navigate('/groceries');
   }
 
+  const undoButton = (
+    <Button
+      label="Undo"
+      icon={Undo2}
+      variant="secondary"
+      size="small"
+      style={styles.undoButton}
+      onPress={onUndo}
+    />
+  );
+  if (groups.length === 0) {
+    return (
+      <Screen footer={<Button label="Done" onPress={showWeekOnHome} />}>
+        <EmptyState
+          icon={CalendarCheck}
+          tone="success"
+          title="Your week is clear"
+          message={`Nothing to cook for ${formatDateRange(weekDates)}.`}
+        >
+          {undoButton}
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
     <Screen
       footer={
@@ -54,17 +80,20 @@ export function AcceptedStep({ plan, weekDates }: AcceptedStepProps): ReactEleme
             {groups.map((group) => (
               <EntryThumbnail
                 key={group.id}
-                appearance={getEntryAppearance(plan, group)}
+                appearance={getEntryAppearance(context, group)}
                 size={80}
               />
             ))}
           </View>
         }
-      />
+      >
+        {undoButton}
+      </EmptyState>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  undoButton: { alignSelf: 'center' },
   dishes: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
 });

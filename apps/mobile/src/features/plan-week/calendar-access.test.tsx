@@ -37,7 +37,7 @@ test.each([
 ])('every slot is light under the banner "$expected"', async ({ calendarState, expected }) => {
   await renderPlanWeek({ permission: 'granted', ...calendarState });
   expect(await screen.findByText(`${expected}, so every night starts as light.`)).toBeOnTheScreen();
-  expect(screen.getAllByText('Light')).toHaveLength(7);
+  expect(screen.getAllByText('Light evening')).toHaveLength(7);
 });
 
 test('a deselected calendar is still ignored after a restart', async () => {
@@ -46,7 +46,7 @@ test('a deselected calendar is still ignored after a restart', async () => {
   await pressControl('button', 'Plan around these');
   await restartApp(app, PLAN_WEEK_PATH);
   expect(await screen.findByText('1 calendar')).toBeOnTheScreen();
-  expect(screen.queryByText('Busy')).toBeNull();
+  expect(screen.queryByText('Busy evening')).toBeNull();
 });
 
 test('a free user is redirected to the Paywall', async () => {

@@ -1,24 +1,21 @@
 import {
   addCalendarDays,
   DAYS_PER_WEEK,
-  listWeekDates,
   type CalendarDate,
 } from '@weeknight/core/time/calendar-date.ts';
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useHasPaidAccess } from '../../hooks/use-account.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
-import { useServices } from '../../services/services-provider.tsx';
 import { buildPaywallHref } from '../paywall/open-paywall.ts';
 import { useDateParam } from '../plan/use-date-param.ts';
-import { useHasLoadedPlan } from '../plan/use-plan.ts';
-import { AcceptedStep } from './accepted-step.tsx';
+import { useHasLoadedPlan, usePlan } from '../plan/use-plan.ts';
+import { useWeekContext } from '../recipe-picker/use-week-context.ts';
 import { CalendarsStep } from './calendars-step.tsx';
 import { PermissionStep } from './permission-step.tsx';
 import { ProposalLoader } from './proposal-loader.tsx';
 import { LoadingStep, OfflineStep } from './status-steps.tsx';
 import { useCalendarAccess } from './use-calendar-access.ts';
-import { useProposalPlan } from './use-proposal-plan.ts';
 
 /** With fewer dates left in the current week, the flow opens on the next one. */
 const MIN_REMAINING_DATE_COUNT = 3;
@@ -43,39 +40,35 @@ export function PlanWeekScreen(): ReactElement {
 }
 
 function PlanWeekFlow({ requestedDate }: { requestedDate: CalendarDate }): ReactElement {
-  const { firstWeekday } = useServices().deviceLocale;
-  const plan = useProposalPlan();
+  const plan = usePlan();
   const access = useCalendarAccess();
   const [date, setDate] = useState(() => getInitialDate(requestedDate, plan.today));
-  const [step, setStep] = useState<'proposal' | 'calendars' | 'accepted'>('proposal');
-  const weekDates = listWeekDates(date, firstWeekday);
+  const [isChoosingCalendars, setIsChoosingCalendars] = useState(false);
+  const context = useWeekContext(plan, date);
 
-  if (step === 'accepted') return <AcceptedStep plan={plan} weekDates={weekDates} />;
   if (access.status === 'loading') return <LoadingStep />;
   if (access.status === 'undetermined')
     return <PermissionStep onContinue={access.requestPermission} />;
-  if (step === 'calendars' || (access.calendars.length > 0 && !access.selectedIds)) {
+  if (isChoosingCalendars || (access.calendars.length > 0 && !access.selectedIds)) {
     return (
       <CalendarsStep
         calendars={access.calendars}
         initialIds={access.selectedIds}
         onSubmit={(calendarIds) => {
           access.selectCalendars(calendarIds);
-          setStep('proposal');
+          setIsChoosingCalendars(false);
         }}
       />
     );
   }
   return (
     <ProposalLoader
-      // A change to any of these inputs invalidates the proposal.
-      key={JSON.stringify([date, access.selectedIds, plan.restrictions])}
-      plan={plan}
-      weekDates={weekDates}
+      // A change to either of these inputs invalidates the proposal.
+      key={JSON.stringify([date, access.selectedIds])}
+      context={context}
       access={access}
       onChangeWeek={(weekOffset) => setDate(addCalendarDays(date, weekOffset * DAYS_PER_WEEK))}
-      onChooseCalendars={() => setStep('calendars')}
-      onAccepted={() => setStep('accepted')}
+      onChooseCalendars={() => setIsChoosingCalendars(true)}
     />
   );
 }

@@ -18,11 +18,11 @@ function getQueryRange(dates: CalendarDate[]): TimeInterval {
 
 /** Reads the busy intervals on mount, then shows the proposal. A failed read gives light slots. */
 export function ProposalLoader(props: Omit<ProposalStepProps, 'busyIntervals'>): ReactElement {
-  const { access, weekDates } = props;
+  const { access, context } = props;
   const { calendarReader } = useServices();
   const { value, hasFailed, reload } = useLoadedValue(async () =>
     access.selectedIds?.length
-      ? calendarReader.listBusyIntervals(access.selectedIds, getQueryRange(weekDates))
+      ? calendarReader.listBusyIntervals(access.selectedIds, getQueryRange(context.weekDates))
       : [],
   );
 

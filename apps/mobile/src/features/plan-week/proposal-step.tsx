@@ -1,7 +1,6 @@
-import { buildEvening, type TimeInterval } from '@weeknight/core/plan/night-load.ts';
+import type { TimeInterval } from '@weeknight/core/plan/night-load.ts';
 import { describeProposal } from '@weeknight/core/proposal/describe-proposal.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
-import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Shuffle from 'lucide-react-native/icons/shuffle';
@@ -17,40 +16,44 @@ import { LargeTitle } from '../../ui/large-title.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
-import type { Plan } from '../plan/use-plan.ts';
 import { WeekSwitcher, type WeekOffset } from '../plan/week-switcher.tsx';
+import type { WeekContext } from '../recipe-picker/use-week-context.ts';
+import { AcceptedStep } from './accepted-step.tsx';
+import { usePublishProposal } from './active-proposal.ts';
 import { CalendarBanner } from './calendar-banner.tsx';
 import { ProposalBanners } from './proposal-banners.tsx';
-import { SlotCard } from './slot-card.tsx';
+import { listVisibleSlots, SlotList } from './slot-list.tsx';
 import type { CalendarAccess } from './use-calendar-access.ts';
 import { useProposal } from './use-proposal.ts';
+import { WeekdayPicker } from './weekday-picker.tsx';
 
 export interface ProposalStepProps {
-  plan: Plan;
-  weekDates: CalendarDate[];
+  context: WeekContext;
   access: CalendarAccess;
   busyIntervals: TimeInterval[];
   onChangeWeek: (weekOffset: WeekOffset) => void;
   onChooseCalendars: () => void;
-  onAccepted: () => void;
 }
 
 export function ProposalStep({
-  plan,
-  weekDates,
+  context,
   access,
   busyIntervals,
   onChangeWeek,
   onChooseCalendars,
-  onAccepted,
 }: ProposalStepProps): ReactElement {
   const isOnline = useIsOnline();
-  const proposal = useProposal(plan, weekDates, busyIntervals);
+  const proposal = useProposal(context, busyIntervals);
+  usePublishProposal(proposal);
   const { confirmDiscard } = useDiscardConfirmation(
     proposal.isEdited,
     'These dinners aren’t in your plan until you accept them.',
   );
-  const slots = proposal.slots.filter(({ date }) => date >= plan.today);
+  if (proposal.undoAcceptance)
+    return <AcceptedStep context={context} onUndo={proposal.undoAcceptance} />;
+
+  const { weekDates, today } = context;
+  const slots = listVisibleSlots(proposal);
   const recipeCount = slots.filter(({ recipe, status }) => recipe && status !== 'fixed').length;
 
   const calendarsButton = access.calendars.length > 0 && (
@@ -71,17 +74,10 @@ export function ProposalStep({
           onPress={proposal.proposeAgain}
         />
         <Button
-          label={
-            recipeCount > 0
-              ? `Accept ${formatCount(recipeCount, 'dinner')}`
-              : 'No dinners to accept'
-          }
-          disabled={recipeCount === 0 || !isOnline}
+          label={recipeCount > 0 ? `Accept ${formatCount(recipeCount, 'dinner')}` : 'Save the week'}
+          disabled={!isOnline}
           style={styles.acceptButton}
-          onPress={() => {
-            proposal.acceptSlots();
-            onAccepted();
-          }}
+          onPress={proposal.acceptSlots}
         />
       </View>
     </>
@@ -96,7 +92,7 @@ export function ProposalStep({
       <View>
         <WeekSwitcher
           dates={weekDates}
-          hasPreviousWeek={!weekDates.includes(plan.today)}
+          hasPreviousWeek={!weekDates.includes(today)}
           onChangeWeek={(weekOffset) => confirmDiscard(() => onChangeWeek(weekOffset))}
         />
         <LargeTitle
@@ -105,17 +101,10 @@ export function ProposalStep({
           style={styles.title}
         />
       </View>
+      <WeekdayPicker context={context} />
       <CalendarBanner access={access} confirmDiscard={confirmDiscard} />
-      <ProposalBanners plan={plan} proposal={proposal} />
-      {slots.map((slot) => (
-        <SlotCard
-          key={slot.date}
-          plan={plan}
-          proposal={proposal}
-          slot={slot}
-          evening={buildEvening(slot.date, busyIntervals)}
-        />
-      ))}
+      <ProposalBanners proposal={proposal} />
+      <SlotList proposal={proposal} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import type { Evening } from '@weeknight/core/plan/night-load.ts';
+import { findListedConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
+import { findGroupConflicts } from '@weeknight/core/plan/group-conflicts.ts';
 import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
 import type { PlanSlot } from '@weeknight/core/proposal/proposal.ts';
 import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
@@ -6,32 +7,43 @@ import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEaters } from '../../hooks/use-eaters.ts';
 import { useHasLargeText } from '../../ui/font-scale.tsx';
+import { AdaptationSummary } from '../../ui/recipes/adaptation-summary.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { ConflictLine } from '../plan/conflict-note.tsx';
 import { getDateAppearance, getRecipeAppearance } from '../plan/entry-appearance.ts';
 import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
-import type { Plan } from '../plan/use-plan.ts';
-import { EveningBar } from './evening-bar.tsx';
+import type { WeekContext } from '../recipe-picker/use-week-context.ts';
 import { getSlotNote } from './get-slot-note.ts';
 import { NightLoadBadge } from './night-load-badge.tsx';
 
 interface SlotSummaryProps {
-  plan: Plan;
+  context: WeekContext;
   slot: PlanSlot;
-  evening: Evening;
+  /** Why the recipe was proposed. */
+  reason: string | null;
 }
 
-export function SlotSummary({ plan, slot, evening }: SlotSummaryProps): ReactElement {
+export function SlotSummary({ context, slot, reason }: SlotSummaryProps): ReactElement {
   const { date, recipe, status, nightLoad } = slot;
   const isNarrow = useWindowDimensions().width < 360;
   const hasLargeText = useHasLargeText();
+  const eaters = useEaters();
   const isFixed = status === 'fixed';
-  const appearance = isFixed ? getDateAppearance(plan, date) : getRecipeAppearance(recipe);
-  const [fixedGroup] = isFixed ? listDateGroups(plan, date) : [];
+  const appearance = isFixed ? getDateAppearance(context, date) : getRecipeAppearance(recipe);
+  const fixedGroups = isFixed ? listDateGroups(context, date) : [];
   const totalMinutes =
-    recipe && getTotalMinutes(recipe, fixedGroup?.strategy ?? 'quickest', slot.servings);
-  const note = getSlotNote(plan, slot);
+    recipe && getTotalMinutes(recipe, fixedGroups[0]?.strategy ?? 'quickest', slot.servings);
+  const details = [totalMinutes && formatDuration(totalMinutes * 60), reason]
+    .filter(Boolean)
+    .join(' · ');
+  const note = getSlotNote(context, slot);
+  const conflicts =
+    recipe && !isFixed
+      ? findListedConflicts(recipe, eaters)
+      : fixedGroups.flatMap((group) => findGroupConflicts(context, group, eaters));
 
   return (
     <View style={styles.summary}>
@@ -46,14 +58,13 @@ export function SlotSummary({ plan, slot, evening }: SlotSummaryProps): ReactEle
         <Text variant="subheading" numberOfLines={3}>
           {appearance.title}
         </Text>
-        <View style={styles.line}>
-          {totalMinutes !== null && (
-            <Text variant="small" color="textSecondary">
-              {formatDuration(totalMinutes * 60)}
-            </Text>
-          )}
-          <EveningBar evening={evening} />
-        </View>
+        {details !== '' && (
+          <Text variant="small" color="textSecondary">
+            {details}
+          </Text>
+        )}
+        {recipe && <AdaptationSummary recipe={recipe} />}
+        <ConflictLine conflicts={conflicts} />
         {note !== null && (
           <Text variant="caption" color="textSecondary">
             {note}

@@ -1,1 +1,1 @@
-export { ChooseEntrySheet as default } from '../../../../features/plan/choose-entry-sheet.tsx';
+export { ChooseEntrySheet as default } from '../../../../features/recipe-picker/choose-entry-sheet.tsx';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { countBoughtPackages, sumUsedPackages } from './perishables.ts';
+import { countBoughtPackages, sumUsedPackages } from './food-uses.ts';
 import { createRecipe } from '../plan/test/plan-fixtures.ts';
 
 function getUsedPackages(lines: string[], servings = 4) {

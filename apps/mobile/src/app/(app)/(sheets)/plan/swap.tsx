@@ -1,0 +1,1 @@
+export { SwapSheet as default } from '../../../../features/plan-week/swap-sheet.tsx';

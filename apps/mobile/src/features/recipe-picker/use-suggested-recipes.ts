@@ -1,0 +1,21 @@
+import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
+import { createFixedSlot, type PlanSlot } from '@weeknight/core/proposal/proposal.ts';
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { useMemo } from 'react';
+import type { Plan } from '../plan/use-plan.ts';
+import { listSuggestions, type Suggestion } from './list-suggestions.ts';
+import { useWeekContext, type WeekContext } from './use-week-context.ts';
+
+function readSlot(context: WeekContext, date: CalendarDate): PlanSlot {
+  const isBusy = listDateGroups(context, date).some((group) => group.nightLoad === 'busy');
+  return createFixedSlot(context, date, isBusy ? 'busy' : 'light');
+}
+
+/** Returns the recipes that suit `date` in its planned week, best first. */
+export function useSuggestedRecipes(plan: Plan, date: CalendarDate): Suggestion[] {
+  const context = useWeekContext(plan, date);
+  return useMemo(() => {
+    const slots = context.weekDates.map((weekDate) => readSlot(context, weekDate));
+    return listSuggestions(context, slots, readSlot(context, date));
+  }, [context, date]);
+}

@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { createRecipe } from '../plan/test/plan-fixtures.ts';
+import { describeChoice } from './describe-choice.ts';
+import { buildPlanHistory } from './plan-history.ts';
+import {
+  createContext,
+  createRatings,
+  createSlots,
+  createStock,
+} from './test/proposal-fixtures.ts';
+
+test.each([
+  { expected: 'A favorite', overrides: { feedback: createRatings('loved', ['a']) } },
+  {
+    expected: 'From Kids’ picks',
+    overrides: { collectionNamesByRecipeId: new Map([['a', 'Kids’ picks']]) },
+  },
+  { expected: 'Uses your feta', line: '80 g feta', overrides: { stock: createStock('feta') } },
+  { expected: 'Seafood at its freshest', line: '1 lb salmon' },
+  { expected: 'Shares Tuesday’s dill', line: '1/2 bunch dill' },
+  { expected: 'Quick to make', nightLoad: 'busy' as const },
+  { expected: 'One you know', overrides: { feedback: createRatings('fine', ['a']) } },
+  { expected: 'Something new' },
+])(
+  'says "$expected"',
+  ({ expected, line = '200 g rice', nightLoad = 'light' as const, overrides }) => {
+    const recipe = createRecipe('a', { lines: [line] });
+    const context = createContext([recipe], overrides);
+    const [monday, tuesday] = createSlots(context, [nightLoad, 'light']);
+    const slots = [
+      monday!,
+      { ...tuesday!, recipe: createRecipe('b', { lines: ['1/2 bunch dill'] }) },
+    ];
+    expect(
+      describeChoice({ history: buildPlanHistory(context, slots), slots, slot: monday!, recipe }),
+    ).toBe(expected);
+  },
+);

@@ -1,0 +1,66 @@
+import { listUsedSpareFoods } from '../grocery/spare-stock.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
+import { formatCalendarDate } from '../time/format-date.ts';
+import { listFoodUses } from './food-uses.ts';
+import { fitsNightLoad } from './hard-rules.ts';
+import { getPerishability, PERISHABILITY } from './perishability.ts';
+import { getFamiliarity, type PlanHistory } from './plan-history.ts';
+import type { PlanSlot } from './proposal.ts';
+import { countStorageDays } from './scoring-context.ts';
+
+/** `recipe` in `slot`, among the week's `slots`. */
+interface Choice {
+  history: PlanHistory;
+  slots: readonly PlanSlot[];
+  slot: PlanSlot;
+  recipe: CatalogRecipe;
+}
+
+function describePreference({ history, recipe }: Choice): string | null {
+  const familiarity = getFamiliarity(recipe, history);
+  if (familiarity === 'favorite') return 'A favorite';
+  if (familiarity !== 'saved') return null;
+  return `From ${history.context.collectionNamesByRecipeId.get(recipe.id) ?? 'your recipes'}`;
+}
+
+function describeStockUse({ history, slot, recipe }: Choice): string | null {
+  const [food] = listUsedSpareFoods(history.context.stock, recipe, slot.servings, slot.date);
+  return food ? `Uses your ${food.name}` : null;
+}
+
+function describeFreshness({ history, slots, slot, recipe }: Choice): string | null {
+  const isEarly = countStorageDays(slots, slot.date, history.context.today) === 0;
+  return isEarly && getPerishability(recipe) === PERISHABILITY.seafood
+    ? 'Seafood at its freshest'
+    : null;
+}
+
+function describeSharedFood({ history, slots, slot, recipe }: Choice): string | null {
+  const otherSlots = slots.filter(
+    ({ date }) => date !== slot.date && date >= history.context.today,
+  );
+  for (const { foodKey, name, quantityPerServing, packageQuantity } of listFoodUses(recipe)) {
+    if (packageQuantity === null || quantityPerServing * slot.servings >= packageQuantity) continue;
+    const otherSlot = otherSlots.find(
+      (other) => other.recipe && listFoodUses(other.recipe).some((use) => use.foodKey === foodKey),
+    );
+    if (otherSlot) return `Shares ${formatCalendarDate(otherSlot.date, 'weekday')}’s ${name}`;
+  }
+  return null;
+}
+
+function describeFit({ history, slot, recipe }: Choice): string {
+  if (slot.nightLoad === 'busy' && fitsNightLoad(recipe, 'busy')) return 'Quick to make';
+  return getFamiliarity(recipe, history) === 'new' ? 'Something new' : 'One you know';
+}
+
+/** Says in a few words why the recipe suits its slot. */
+export function describeChoice(choice: Choice): string {
+  return (
+    describePreference(choice) ??
+    describeStockUse(choice) ??
+    describeFreshness(choice) ??
+    describeSharedFood(choice) ??
+    describeFit(choice)
+  );
+}

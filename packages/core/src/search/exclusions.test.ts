@@ -1,0 +1,88 @@
+import { expect, test } from 'vitest';
+import { restrictRecipe } from '../account/restrict-recipe.ts';
+import { createRecipe } from '../plan/test/plan-fixtures.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
+import { extractDiets } from './parse-query.ts';
+import { buildSearchIndex } from './search-index.ts';
+import { searchRecipes } from './search-recipes.ts';
+
+const RECIPES = [
+  createRecipe('satay', {
+    title: 'Skewers',
+    lines: ['1 lb chicken thighs', '3 tbsp satay sauce'],
+    spiceLevel: 2,
+  }),
+  createRecipe('pesto', {
+    title: 'Green Penne',
+    form: 'pasta',
+    lines: ['200 g penne', '4 tbsp pesto', '1 tbsp olive oil'],
+  }),
+  createRecipe('hash', { title: 'Hash', lines: ['4 slices bacon', '4 eggs', '1 red bell pepper'] }),
+  createRecipe('stew', {
+    title: 'Stew',
+    lines: ['1 lb chicken thighs', '8 oz shiitake mushrooms', '10 kalamata olives'],
+  }),
+];
+
+function searchIds(query: string, recipes: CatalogRecipe[] = RECIPES) {
+  return searchRecipes(buildSearchIndex(recipes), query).map(({ id }) => id);
+}
+
+test.each([
+  ['peanut free', ['satay']],
+  ['Peanut-Free dinners', ['satay']],
+  ['peanut allergy', ['satay']],
+  ['nut free', ['satay', 'pesto']],
+  ['nutfree', ['satay', 'pesto']],
+  ['nut and egg free', ['satay', 'pesto', 'hash']],
+  ['no pork', ['hash']],
+  ['eggless', ['hash']],
+  ['meatless', ['satay', 'hash', 'stew']],
+  ['non-dairy', ['pesto']],
+  ['no mushrooms', ['stew']],
+  ['no mushroms', ['stew']],
+  ['no penuts', ['satay']],
+  ['without any olives', ['stew']],
+  ['no bell peppers', ['hash']],
+  ['no olives, eggs or pesto', ['pesto', 'hash', 'stew']],
+  ['no pasta', ['pesto']],
+  ['not too spicy', ['satay']],
+])('"%s" excludes exactly %j', (query, excludedIds) => {
+  const expectedIds = RECIPES.map(({ id }) => id).filter((id) => !excludedIds.includes(id));
+  expect(searchIds(query)).toEqual(expectedIds);
+});
+
+test.each(['chicken no mushrooms', 'mushroom-free chicken', 'chicken, but without mushrooms'])(
+  '"%s" keeps its other word as a requirement',
+  (query) => {
+    expect(searchIds(query)).toEqual(['satay']);
+  },
+);
+
+test.each(['No-Bake Bars', 'Boneless Wings', 'Free-Form Tart'])(
+  'the title "%s" is not a negation',
+  (title) => {
+    expect(searchIds(title, [...RECIPES, createRecipe('titled', { title })])).toEqual(['titled']);
+  },
+);
+
+test('an optional allergen is excluded', () => {
+  expect(
+    searchIds('peanut free', [createRecipe('a', { lines: ['2 tbsp peanuts (optional)'] })]),
+  ).toEqual([]);
+});
+
+test('a recipe with an unknown food is not free of an allergen', () => {
+  expect(searchIds('peanut free', [createRecipe('a', { lines: ['2 tbsp zorblat'] })])).toEqual([]);
+});
+
+test('a recipe whose ingredients require an entitlement is not free of a food', () => {
+  expect(
+    searchIds('no mushrooms', [restrictRecipe(createRecipe('a', { source: 'signature' }))]),
+  ).toEqual([]);
+});
+
+test('extractDiets leaves the other words and exclusions in force', () => {
+  const { diets, remainingQuery } = extractDiets('gluten-free chicken without mushrooms');
+  expect([diets, searchIds(remainingQuery)]).toEqual([['gluten-free'], ['satay']]);
+});
