@@ -16,33 +16,41 @@ test.beforeEach(async ({ device }) => {
   await openStep(device.page, 2);
 });
 
-test('acceptance 4: a right wink on step 2 shows step 3, and a blink changes nothing', async ({
-  device: { page },
-}) => {
+test('acceptance 4: a right wink on step 2 shows step 3', async ({ device: { page } }) => {
   await enableHandsFree(page);
 
   await emitWink(page, 'right');
-  await expect(getStepHeading(page, 3)).toBeVisible();
 
-  // The wink after the blink reaches step 4 only if the blink moved no step.
-  await page.evaluate(() => window.preview.fakes.camera.emitBlink());
   await expect(getStepHeading(page, 3)).toBeVisible();
-  await emitWink(page, 'right');
-  await expect(getStepHeading(page, 4)).toBeVisible();
 });
 
-test('acceptance 5: with the camera denied, the settings hint shows and the buttons still work', async ({
-  device: { page },
-}) => {
-  await denyCamera(page);
+test('acceptance 4: a blink does not change the step', async ({ device: { page } }) => {
+  await enableHandsFree(page);
 
-  await page.getByRole('switch', { name: 'Hands-free' }).click();
-  await expect(page.getByText('Enable camera in settings')).toBeVisible();
+  await page.evaluate(() => window.preview.fakes.camera.emitBlink());
 
-  await pressButton(page, 'Next');
-  await expect(getStepHeading(page, 3)).toBeVisible();
-  await pressButton(page, 'Back');
   await expect(getStepHeading(page, 2)).toBeVisible();
+  // The wink after the blink reaches step 3 only if the blink moved no step.
+  await emitWink(page, 'right');
+  await expect(getStepHeading(page, 3)).toBeVisible();
+});
+
+test.describe('with the camera denied', () => {
+  test.beforeEach(async ({ device: { page } }) => {
+    await denyCamera(page);
+    await page.getByRole('switch', { name: 'Hands-free' }).click();
+  });
+
+  test('acceptance 5: the settings hint shows', async ({ device: { page } }) => {
+    await expect(page.getByText('Enable camera in settings')).toBeVisible();
+  });
+
+  test('acceptance 5: the buttons still change the step', async ({ device: { page } }) => {
+    await pressButton(page, 'Next');
+    await expect(getStepHeading(page, 3)).toBeVisible();
+    await pressButton(page, 'Back');
+    await expect(getStepHeading(page, 2)).toBeVisible();
+  });
 });
 
 test('a double tap on Finish does not mark the recipe cooked', async ({ device }) => {

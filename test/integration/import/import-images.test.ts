@@ -40,6 +40,8 @@ async function fetchMetadata(path: string | undefined) {
 }
 
 test('eight concurrent imports with a 36-megapixel JPEG succeed within 150 MB of added memory', async () => {
+  // The first import starts a parser thread, whose memory is not that of the images.
+  await runImport(server, PAGE_URL);
   const residentSizes = [process.memoryUsage.rss()];
   const timer = setInterval(() => residentSizes.push(process.memoryUsage.rss()), 10);
   const jobs = await Promise.all(Array.from({ length: 8 }, () => runImport(server, PAGE_URL)));

@@ -7,7 +7,7 @@ import {
 } from '@weeknight/core/sync/scope-rows.ts';
 import { expect, test } from 'vitest';
 import { buildCreateRecipe, buildUpdateRecipe } from '../../../../test/support/imported-recipes.ts';
-import { selectRowsOnJoin } from './transfer-rows.ts';
+import { selectRowsOnJoin, selectRowsOnLeave } from './transfer-rows.ts';
 
 function editRows(rows: ScopeRows, mutation: Mutation, editedAt: number) {
   const context = { userId: 'user', deviceId: 'device', editedAt };
@@ -47,4 +47,13 @@ test('a member who rejoins keeps an import that the household deleted in the mea
   expect(selectRowsOnJoin(rowsOnLeave, householdRows).importedRecipes).toMatchObject([
     { id: 'toast', deleted: false },
   ]);
+});
+
+test('a member who leaves keeps the rating of a library recipe', () => {
+  const rows = editRows(
+    EMPTY_SCOPE_ROWS,
+    { type: 'setRecipeFeedback', id: 'tacos', rating: 'never' },
+    1,
+  );
+  expect(selectRowsOnLeave(rows, 'user').recipeFeedback).toMatchObject([{ rating: 'never' }]);
 });

@@ -71,7 +71,7 @@ export function selectRowsOnLeave(householdRows: ScopeRows, userId: string): Row
     .map(({ isOwnerOnly, ...row }) => row);
   return {
     importedRecipes,
-    recipeFeedback: importedRecipes.flatMap(({ id }) => householdRows.recipeFeedback.get(id) ?? []),
+    recipeFeedback: listActiveRows(householdRows.recipeFeedback),
     foodDeclarations: listActiveRows(householdRows.foodDeclarations),
     eaters: listActiveRows(householdRows.eaters).filter((row) => row.ownerId === userId),
   };
