@@ -37,8 +37,8 @@ captureState('browse--stock-and-favorites', async ({ device }) => {
     ),
   ]);
   await device.navigate('/groceries');
-  for (const name of [/^Cilantro/, /^Feta/])
-    await device.page.getByRole('checkbox', { name }).click();
+
+  await device.page.getByRole('checkbox', { name: /^Feta/ }).click();
   await device.navigate('/browse');
   await device.page.getByText('Uses what you have').waitFor();
 });

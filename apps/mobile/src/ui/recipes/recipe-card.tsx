@@ -31,7 +31,7 @@ export function RecipeCard({
         )}
         <SpiceBadge spiceLevel={recipe.spiceLevel} style={styles.spice} />
       </RecipeImage>
-      <Text variant="subheading" numberOfLines={hasLargeText ? 3 : 2} style={styles.title}>
+      <Text variant="cardTitle" numberOfLines={hasLargeText ? 3 : 2} style={styles.title}>
         {recipe.title}
       </Text>
       <RecipeMeta strategy={recipe.strategies[strategyName]} />

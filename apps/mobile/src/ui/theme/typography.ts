@@ -35,6 +35,7 @@ export const TEXT_VARIANTS = {
   title: { fontFamily: FONTS.serifSemiBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.3 },
   heading: { fontFamily: FONTS.serifSemiBold, fontSize: 22, lineHeight: 28 },
   subheading: { fontFamily: FONTS.serifSemiBold, fontSize: 17, lineHeight: 22 },
+  cardTitle: { fontFamily: FONTS.serifSemiBold, fontSize: 15, lineHeight: 20, letterSpacing: -0.2 },
   cookStep: { fontFamily: FONTS.serifMedium, fontSize: 30, lineHeight: 38, letterSpacing: -0.3 },
   listItem: { fontFamily: FONTS.medium, fontSize: 18, lineHeight: 24 },
   listItemStrong: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 },
