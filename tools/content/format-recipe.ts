@@ -11,6 +11,7 @@ import { type Recipe, STRATEGY_NAMES } from '@weeknight/core/recipes/recipe.ts';
 import { scaleStrategy } from '@weeknight/core/recipes/scale-strategy.ts';
 import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
 import { OMISSION_MARK } from '@weeknight/core/substitutions/omit-list-item.ts';
+import { listPossibleSubstitutions } from '@weeknight/core/substitutions/substitution.ts';
 
 interface FormattedRecipe extends Pick<Recipe, 'id' | 'title' | 'spiceLevel'> {
   dietsWithSubstitutions: Diet[];
@@ -60,18 +61,16 @@ function listStepTexts({ strategies }: Recipe): string[] {
 /** Returns a line for each possible substitution of `recipe`, followed by the steps that it changes. */
 export function formatSubstitutions(recipe: Recipe): string[] {
   const originalTexts = listStepTexts(recipe);
-  return recipe.ingredients.flatMap(({ key, substitutes = [] }) =>
-    substitutes.flatMap((substitute) => {
-      const substitutions = [{ ingredientKey: key, substitute }];
-      const changedTexts = listStepTexts(applySubstitutions(recipe, substitutions)).filter(
-        (text) => !originalTexts.includes(text),
-      );
-      return [
-        describeSubstitutions(recipe, substitutions),
-        ...changedTexts.map((text) => `  ${text}`),
-      ];
-    }),
-  );
+  return listPossibleSubstitutions(recipe.ingredients).flatMap((substitution) => {
+    const substitutions = [substitution];
+    const changedTexts = listStepTexts(applySubstitutions(recipe, substitutions)).filter(
+      (text) => !originalTexts.includes(text),
+    );
+    return [
+      describeSubstitutions(recipe, substitutions),
+      ...changedTexts.map((text) => `  ${text}`),
+    ];
+  });
 }
 
 /** Returns a problem for each step from which an ingredient that may be left out cannot be removed. */

@@ -3,6 +3,7 @@ import { getAmountToBuy } from '@weeknight/core/grocery/item-amount.ts';
 import { listRecipeNeeds } from '@weeknight/core/grocery/recipe-needs.ts';
 import { findProduct } from '@weeknight/core/products/find-product.ts';
 import { getProduct } from '@weeknight/core/products/get-product.ts';
+import { listPossibleSubstitutions } from '@weeknight/core/substitutions/substitution.ts';
 import { loadContent } from '@weeknight/server/catalog/load-content.ts';
 import { expect, it } from 'vitest';
 import { CONTENT_DIRECTORY } from './content-directory.ts';
@@ -18,10 +19,8 @@ const PORTION_UNITS = ['clove', 'sprig', 'leaf', 'sheet', 'rib', 'tsp', 'tbsp', 
 
 const recipes = await loadContent(CONTENT_DIRECTORY);
 const adaptedRecipes = recipes.flatMap((recipe) =>
-  recipe.ingredients.flatMap(({ key, substitutes = [] }) =>
-    substitutes.map((substitute) =>
-      applySubstitutions(recipe, [{ ingredientKey: key, substitute }]),
-    ),
+  listPossibleSubstitutions(recipe.ingredients).map((substitution) =>
+    applySubstitutions(recipe, [substitution]),
   ),
 );
 const needs = [...recipes, ...adaptedRecipes].flatMap(listRecipeNeeds);

@@ -72,6 +72,11 @@ captureState('eaters--entry-sheet', async ({ device }) => {
 
 captureState('eaters--recipe', ({ device }) => openPath(device, '/recipe/pad-see-ew'));
 
+captureState('eaters--ingredients', async ({ device }) => {
+  await openPath(device, '/recipe/pad-see-ew');
+  await device.page.getByText('Instead of soy sauce', { exact: true }).scrollIntoViewIfNeeded();
+});
+
 captureState('eaters--recipe-original', async ({ device }) => {
   await openPath(device, '/recipe/black-pepper-beef');
   await pressButton(device, 'Show original');

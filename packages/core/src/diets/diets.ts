@@ -1,4 +1,5 @@
 import { ALLERGEN_COMPONENTS, type FoodComponent } from '../foods/food.ts';
+import { capitalizeText } from '../text/format-text.ts';
 
 export const DIETS = [
   'vegetarian',
@@ -44,7 +45,7 @@ export const COMPONENT_LABELS: Record<FoodComponent, string> = {
 
 /** Produces "Sulfur dioxide" for an identifier that only a newer server knows. */
 function formatIdentifier(identifier: string): string {
-  return identifier.charAt(0).toUpperCase() + identifier.slice(1).replaceAll('-', ' ');
+  return capitalizeText(identifier.replaceAll('-', ' '));
 }
 
 export function getDietLabel(diet: Diet): string {

@@ -96,6 +96,16 @@ describe('an ingredient stays', () => {
     expect(adaptRecipe(recipe, [GLUTEN_FREE])).toBe(recipe);
   });
 
+  it('when a large yield spreads its amount', () => {
+    const recipe = buildTestImport({ ingredientLines: ['1 cup flour'], yieldText: '12' });
+    expect(adaptRecipe(recipe, [GLUTEN_FREE])).toBe(recipe);
+  });
+
+  it('when it is optional and unknown', () => {
+    const recipe = buildTestImport({ ingredientLines: ['1 lb kale', 'zorblax, optional'] });
+    expect(adaptRecipe(recipe, [GLUTEN_FREE])).toBe(recipe);
+  });
+
   it('when the recipe file refuses its substitutes', () => {
     const recipe = compileIngredients(['12 oz orzo'], {
       substitutions: [{ replace: 'orzo', with: [] }],

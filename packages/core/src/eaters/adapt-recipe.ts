@@ -9,8 +9,7 @@ import {
 import { chooseSubstitutions } from './choose-substitutions.ts';
 import { describeAdaptation } from './describe-adaptation.ts';
 import { combinePreferences, type EaterPreferences } from './eater-profile.ts';
-
-const cachesByPreferences = new WeakMap<EaterPreferences, WeakMap<CatalogRecipe, CatalogRecipe>>();
+import { memoizePair } from './memoize-pair.ts';
 
 /** Lists the distinct labels that `recipe` has under any choice of substitutes, its own first. */
 export function listPossibleLabels(recipe: Recipe): DietaryLabels[] {
@@ -45,6 +44,13 @@ function adaptLabels(recipe: RestrictedRecipe, preferences: EaterPreferences): R
   };
 }
 
+const adaptOriginal = memoizePair(
+  (original: CatalogRecipe, preferences: EaterPreferences): CatalogRecipe =>
+    original.requiresEntitlement
+      ? adaptLabels(original, preferences)
+      : applySubstitutions(original, chooseSubstitutions(original, preferences)),
+);
+
 /**
  * Returns `recipe` with the substitutions that `eaters` need, or its original if they need none.
  * `recipe` may itself be adapted. Conflicts can remain: see `suitsEaters`. The result is cached, and
@@ -59,15 +65,5 @@ export function adaptRecipe(
   recipe: CatalogRecipe,
   eaters: readonly EaterPreferences[],
 ): CatalogRecipe {
-  const preferences = combinePreferences(eaters);
-  const original = getOriginalRecipe(recipe);
-  const cache = cachesByPreferences.get(preferences) ?? new WeakMap<CatalogRecipe, CatalogRecipe>();
-  const cachedRecipe = cache.get(original);
-  if (cachedRecipe) return cachedRecipe;
-
-  const adaptedRecipe = original.requiresEntitlement
-    ? adaptLabels(original, preferences)
-    : applySubstitutions(original, chooseSubstitutions(original, preferences));
-  cachesByPreferences.set(preferences, cache.set(original, adaptedRecipe));
-  return adaptedRecipe;
+  return adaptOriginal(getOriginalRecipe(recipe), combinePreferences(eaters));
 }

@@ -3,7 +3,7 @@ import { satisfiesRestrictions } from '../diets/restrictions.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
 import type { Recipe } from '../recipes/recipe.ts';
 import { isPungent } from '../spice/derive-spice-level.ts';
-import { getSubstituteFood } from '../substitutions/substitute-ingredient.ts';
+import { getSubstituteFood, type SubstituteFood } from '../substitutions/substitute-ingredient.ts';
 import type { Substitution } from '../substitutions/substitution.ts';
 import type { EaterPreferences } from './eater-profile.ts';
 import {
@@ -12,22 +12,24 @@ import {
   type IngredientConflict,
   isDisliked,
 } from './find-eater-conflicts.ts';
+import { memoizePair } from './memoize-pair.ts';
 
-function isSuitable(substitute: string | null, preferences: EaterPreferences): boolean {
-  if (substitute === null) return true;
-  const food = getSubstituteFood(substitute);
-  return (
+const isSuitable = memoizePair(
+  (food: SubstituteFood, preferences: EaterPreferences): boolean =>
     satisfiesRestrictions(deriveLabels([food.mention]), preferences) &&
-    !preferences.dislikedFoods.some((dislikedFood) => isDisliked(food, dislikedFood))
-  );
-}
+    !preferences.dislikedFoods.some((dislikedFood) => isDisliked(food, dislikedFood)),
+);
 
 /** Returns null to leave `ingredient` out, and undefined if it has no suitable substitute. */
 function findSubstitute(
   { isOptional, substitutes }: Ingredient,
   preferences: EaterPreferences,
 ): string | null | undefined {
-  return isOptional ? null : substitutes?.find((name) => isSuitable(name, preferences));
+  return isOptional
+    ? null
+    : substitutes?.find(
+        (name) => name === null || isSuitable(getSubstituteFood(name), preferences),
+      );
 }
 
 /** Identifies the diet, allergen, dislike or limit that `conflict` violates. */
@@ -42,6 +44,8 @@ function resolveConflict(
   conflict: IngredientConflict,
   preferences: EaterPreferences,
 ): Substitution[] | null {
+  // An unknown food is named for the household to check, and is not left out.
+  if (conflict.kind === 'unknown') return null;
   const substitutions: Substitution[] = [];
   for (const ingredient of recipe.ingredients) {
     if (!causesConflict(ingredient, conflict)) continue;
@@ -62,6 +66,7 @@ export function chooseSubstitutions(recipe: Recipe, preferences: EaterPreference
   if (!recipe.ingredients.some(({ isOptional, substitutes }) => isOptional || substitutes))
     return [];
   const conflicts = findIngredientConflicts(recipe, { ...preferences, displayName: '' });
+  if (conflicts.length === 0) return [];
   const substitutions = [...Map.groupBy(conflicts, getCauseKey).values()].flatMap((group) => {
     const resolutions = group.map((conflict) => resolveConflict(recipe, conflict, preferences));
     return resolutions.every((resolution) => resolution !== null) ? resolutions.flat() : [];

@@ -1,7 +1,8 @@
 import { type Diet, DIET_LABELS, type DietaryLabels } from '../diets/diets.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
+import { getSubstituteKey } from '../substitutions/substitute-ingredient.ts';
 import type { Substitution } from '../substitutions/substitution.ts';
-import { formatList } from '../text/format-text.ts';
+import { capitalizeText, formatList } from '../text/format-text.ts';
 
 /** A summary names the first of these that the recipe gains. */
 const NAMED_DIETS: Diet[] = ['gluten-free', 'dairy-free', 'vegetarian', 'vegan'];
@@ -46,17 +47,37 @@ export function describeAdaptation(
   );
   return gainedDiet && !changes.includes(gainedDiet)
     ? `${DIET_LABELS[gainedDiet]} ${changes}`
-    : changes.replace('w', 'W');
+    : capitalizeText(changes);
 }
 
-/** Produces "tamari instead of soy sauce and no peanuts". */
+/** True for "vegan butter" and "butter", where naming both would say nothing more. */
+function isVarietyName(substitute: string, name: string): boolean {
+  return substitute.toLowerCase().includes(name.toLowerCase());
+}
+
+/** Returns the name of the ingredient of `original` whose substitute has `key`. */
+export function findReplacedName(
+  original: CatalogRecipe,
+  substitutions: readonly Substitution[],
+  key: string,
+): string | undefined {
+  const substitution = substitutions.find(
+    ({ ingredientKey, substitute }) =>
+      substitute && getSubstituteKey(ingredientKey, substitute) === key,
+  );
+  return substitution && getIngredientName(original, substitution);
+}
+
+/** Produces "tamari instead of soy sauce, vegan butter and no peanuts". */
 export function describeSubstitutions(
   original: CatalogRecipe,
   substitutions: readonly Substitution[],
 ): string {
   const phrases = substitutions.map((substitution) => {
     const name = getIngredientName(original, substitution);
-    return substitution.substitute ? `${substitution.substitute} instead of ${name}` : `no ${name}`;
+    const { substitute } = substitution;
+    if (substitute === null) return `no ${name}`;
+    return isVarietyName(substitute, name) ? substitute : `${substitute} instead of ${name}`;
   });
   return formatList([...new Set(phrases)]);
 }

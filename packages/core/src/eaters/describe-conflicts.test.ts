@@ -55,6 +55,6 @@ it('puts an allergen before spice in the brief form', () => {
     createEater({ displayName: 'Sam', allergens: ['peanut'] }),
   ];
   expect(describeConflictsBriefly(findEaterConflicts(RECIPE, eaters))).toBe(
-    'Not for Sam: roasted peanuts · Too spicy for Mia: dried red chiles',
+    'Not for Sam: roasted peanuts\nToo spicy for Mia: dried red chiles',
   );
 });

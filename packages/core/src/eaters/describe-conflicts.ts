@@ -68,7 +68,7 @@ export function describeConflicts(conflicts: readonly EaterConflict[]): string[]
     : sentences;
 }
 
-/** Produces "Not for Mia: roasted peanuts · Too spicy for Sam: harissa", for a row of a list. */
+/** Produces lines such as "Not for Mia: roasted peanuts", for a row of a list. */
 export function describeConflictsBriefly(conflicts: readonly EaterConflict[]): string {
   const groups = Map.groupBy(sortConflicts(conflicts), (conflict) =>
     ['spice', 'unknown', 'unsupported'].includes(conflict.kind)
@@ -77,5 +77,5 @@ export function describeConflictsBriefly(conflicts: readonly EaterConflict[]): s
   );
   return Array.from(groups, ([prefix, group]) =>
     [prefix, listIngredientNames(group).join(', ')].filter(Boolean).join(': '),
-  ).join(' · ');
+  ).join('\n');
 }

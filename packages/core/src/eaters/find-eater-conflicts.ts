@@ -10,6 +10,7 @@ import type { CatalogRecipe, Recipe } from '../recipes/recipe.ts';
 import { listExcessiveIngredients } from '../spice/derive-spice-level.ts';
 import { MAX_SPICE_LEVEL } from '../spice/spice-level.ts';
 import { combinePreferences, type EaterPreferences, type EaterProfile } from './eater-profile.ts';
+import { memoizePair } from './memoize-pair.ts';
 
 type TasteConflict = Pick<DietaryConflict, 'eaterName' | 'ingredientName' | 'isOptional'> &
   ({ kind: 'dislike'; dislikedFood: string } | { kind: 'spice' });
@@ -45,14 +46,16 @@ function requiresFood(recipe: CatalogRecipe, dislikedFood: string): boolean {
   return listFoodTokens(text).some(({ food }) => isInFamily(food, dislikedFood));
 }
 
-/** True if no food that `recipe` requires conflicts with `eaters`. It does not adapt `recipe`. */
-export function suitsEaters(recipe: CatalogRecipe, eaters: readonly EaterPreferences[]): boolean {
-  const preferences = combinePreferences(eaters);
-  return (
+const satisfiesPreferences = memoizePair(
+  (recipe: CatalogRecipe, preferences: EaterPreferences): boolean =>
     recipe.spiceLevel <= preferences.maxSpiceLevel &&
     satisfiesRestrictions(recipe.dietaryProfile, preferences) &&
-    !preferences.dislikedFoods.some((dislikedFood) => requiresFood(recipe, dislikedFood))
-  );
+    !preferences.dislikedFoods.some((dislikedFood) => requiresFood(recipe, dislikedFood)),
+);
+
+/** True if no food that `recipe` requires conflicts with `eaters`. It does not adapt `recipe`. */
+export function suitsEaters(recipe: CatalogRecipe, eaters: readonly EaterPreferences[]): boolean {
+  return satisfiesPreferences(recipe, combinePreferences(eaters));
 }
 
 /** A conflict names the first alternative of "feta or goat cheese, optional". */
@@ -79,7 +82,8 @@ export function findIngredientConflicts(recipe: Recipe, eater: NamedEater): Ingr
         isOptional,
       });
   }
-  if (maxSpiceLevel < MAX_SPICE_LEVEL) {
+  const hasOptionalIngredient = recipe.ingredients.some(({ isOptional }) => isOptional);
+  if (maxSpiceLevel < (hasOptionalIngredient ? MAX_SPICE_LEVEL : recipe.spiceLevel)) {
     for (const { name, isOptional } of listExcessiveIngredients(recipe, maxSpiceLevel))
       conflicts.push({ kind: 'spice', eaterName, ingredientName: name, isOptional });
   }

@@ -1,4 +1,3 @@
-import { splitWordList } from '../text/word-lists.ts';
 import { FOOD_FAMILIES } from './data/families.ts';
 import { findFood } from './find-food.ts';
 import type { Food } from './food.ts';
@@ -7,21 +6,29 @@ import { normalizeWords, splitWords } from './normalize-words.ts';
 import { suggestFoods } from './suggest-foods.ts';
 
 /** A name that ends in one of these is a form of the food before it: lime juice, coconut milk. */
-const FORM_WORDS = new Set(
-  splitWordList('butter cream flake heart juice milk paste puree steak water zest'),
-);
+const FORM_SUFFIX_PATTERN =
+  / (?:butter|cream|flake|heart|juice|milk|paste|puree|steak|water|zest)$/;
 
+const suffixesByNames = new Map<string, string[]>();
 const resultsByFamily = new Map<string, Map<string, boolean>>();
+
+/** Returns the comma-separated `names`, normalized and each preceded by a space. */
+function listSuffixes(names: string): string[] {
+  const suffixes =
+    suffixesByNames.get(names) ??
+    names.split(',').map((name) => ` ${normalizeWords(name).join(' ')}`);
+  suffixesByNames.set(names, suffixes);
+  return suffixes;
+}
 
 /** True if `food` is one of the comma-separated `names`, a variety of it or a form of it. */
 function matchesAnyName(food: Food, names: string | undefined): boolean {
   if (names === undefined) return false;
-  const words = normalizeWords(food.name);
-  const variants = FORM_WORDS.has(words.at(-1) ?? '') ? [words, words.slice(0, -1)] : [words];
-  return names.split(',').some((name) => {
-    const suffix = ` ${normalizeWords(name).join(' ')}`;
-    return variants.some((variant) => ` ${variant.join(' ')}`.endsWith(suffix));
-  });
+  const [phrase = ''] = listSuffixes(food.name);
+  const basePhrase = phrase.replace(FORM_SUFFIX_PATTERN, '');
+  return listSuffixes(names).some(
+    (suffix) => phrase.endsWith(suffix) || basePhrase.endsWith(suffix),
+  );
 }
 
 function computeMembership(food: Food, familyName: string): boolean {

@@ -20,6 +20,11 @@ const OTHER_FORM_PATTERN = buildWordPattern(
   'cooked precooked leftover powder powdered concentrate concentrated cubes? granules',
 );
 const LEAVENING_PATTERN = buildWordPattern('baking-powder baking-soda (?<!nutritional-)yeast');
+const BAKED_TITLE_PATTERN = buildWordPattern(
+  'bars brownies cookies crumble dough dumplings pastry shortbread',
+);
+/** A larger yield counts pieces, so it raises no `maxAmountPerServing`. */
+const MAX_COUNTED_SERVINGS = 6;
 
 /** Finds the rule for a `name` that is one food, apart from words such as "unsalted". */
 function findRule(name: string): SubstitutionRule | undefined {
@@ -56,11 +61,14 @@ function listTableSubstitutes(
   if (!rule || (rule.changesFlavor && isNamedInTitle(name, title))) return [];
   if (rule.maxAmountPerServing === undefined) return rule.substitutes;
   // A dough or a batter depends on its flour and fat in any amount.
+  if (BAKED_TITLE_PATTERN.test(title)) return [];
   if (ingredients.some((ingredient) => LEAVENING_PATTERN.test(ingredient.name))) return [];
   const totalAmount = ingredients
     .filter((ingredient) => findRule(ingredient.name) === rule)
     .reduce((sum, ingredient) => sum + estimateAmount(ingredient), 0);
-  return totalAmount <= rule.maxAmountPerServing * servings ? rule.substitutes : [];
+  return totalAmount <= rule.maxAmountPerServing * Math.min(servings, MAX_COUNTED_SERVINGS)
+    ? rule.substitutes
+    : [];
 }
 
 /** Sets `substitutes` from the table. The recipe's `overrides`, by ingredient key, replace it. */

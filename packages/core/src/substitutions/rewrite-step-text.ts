@@ -2,6 +2,7 @@ import { findFood } from '../foods/find-food.ts';
 import { normalizeWords } from '../foods/normalize-words.ts';
 import { findIngredientMentions } from '../ingredients/ingredient-mentions.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
+import { capitalizeText } from '../text/format-text.ts';
 import { isMarkedOmitted, omitListItem, type TextRange } from './omit-list-item.ts';
 
 interface StepContext {
@@ -39,9 +40,9 @@ function normalizePhrase(text: string): string {
 
 /** A step may drop the last word of a name if the rest is the same food: "the hoisin". */
 function listSpellings({ name }: Ingredient): string[] {
-  const shortName = name.split(' ').slice(0, -1).join(' ');
-  const food = findFood(shortName);
-  return food && food.name === findFood(name)?.name ? [name, shortName] : [name];
+  const words = name.split(' ').slice(0, -1);
+  const food = findFood(words.at(-1) ?? '');
+  return food && findFood(name)?.name.endsWith(food.name) ? [name, words.join(' ')] : [name];
 }
 
 /** "Butter" is the butter rather than the peanut butter, and "the oil" is the oil that the step uses. */
@@ -118,8 +119,10 @@ export function rewriteStepText(text: string, context: StepContext): string {
     const isFirstUse =
       ingredients.some(({ key }) => context.usedKeys.includes(key)) &&
       references.find((other) => findSubstitute(other, context) === substitute) === reference;
+    const prefix = text.slice(0, startIndex);
     const phrase = renamePhrase(text.slice(startIndex, endIndex), substitute, isFirstUse);
-    return rewrittenText.slice(0, startIndex) + phrase + rewrittenText.slice(endIndex);
+    const casedPhrase = SENTENCE_START_PATTERN.test(prefix) ? capitalizeText(phrase) : phrase;
+    return prefix + casedPhrase + rewrittenText.slice(endIndex);
   }, text);
 }
 
@@ -130,6 +133,5 @@ export function rewriteStepLabel(label: string, context: StepContext): string {
   if (!substitute) return label;
   const phrase = label.slice(reference.startIndex, reference.endIndex);
   if (findQualifier(phrase, substitute) !== undefined) return label;
-  const noun = substitute.slice(substitute.lastIndexOf(' ') + 1);
-  return noun.charAt(0).toUpperCase() + noun.slice(1);
+  return capitalizeText(substitute.slice(substitute.lastIndexOf(' ') + 1));
 }

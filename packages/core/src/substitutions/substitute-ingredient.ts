@@ -6,7 +6,7 @@ import { inflectName } from '../ingredients/inflect-name.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
 import { buildWordPattern } from '../text/word-lists.ts';
 
-interface SubstituteFood extends Pick<Ingredient, 'key' | 'aisle'> {
+export interface SubstituteFood extends Pick<Ingredient, 'key' | 'aisle'> {
   mention: FoodMention;
 }
 

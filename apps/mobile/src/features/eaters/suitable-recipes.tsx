@@ -9,7 +9,7 @@ import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
 
-const IMAGE_COUNT = 4;
+const IMAGE_COUNT = 6;
 /** Fewer recipes cannot fill a week. */
 const MIN_RECIPE_COUNT = 7;
 
@@ -51,6 +51,6 @@ export function SuitableRecipes(): ReactElement | null {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.md, paddingTop: SPACING.xs },
-  images: { flexDirection: 'row', gap: SPACING.sm },
-  image: { flex: 1, aspectRatio: 1, borderRadius: RADII.control },
+  images: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  image: { flexGrow: 1, flexBasis: '30%', aspectRatio: 1, borderRadius: RADII.control },
 });

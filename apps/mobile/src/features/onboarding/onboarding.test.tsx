@@ -102,15 +102,19 @@ test('an eater added during onboarding is listed', async () => {
   expect(await screen.findByText('No mushrooms · Mild only')).toBeOnTheScreen();
 });
 
-test('five presses and a name put a first recipe on the list', async () => {
+test('seven presses and a name put a first recipe on the list', async () => {
   const app = await renderApp({ session: NEW_USER });
 
   await pressControl('button', 'Continue');
   await pressControl('button', 'Skip for now');
   await userEvent.paste(await screen.findByLabelText('Your name'), 'Sam');
   await pressControl('button', 'Start planning');
-  await pressControl('button', 'Choose a dinner');
-  await userEvent.press((await screen.findAllByRole('button', { name: /to wash/ }))[0]!);
+  await pressControl('button', 'Browse');
+  await userEvent.press(
+    (await screen.findAllByRole('button', { name: /^(?!.*Signature).*to wash/ }))[0]!,
+  );
+  await pressControl('button', 'Add to plan');
+  await pressControl('button', /^Add to to/);
 
   await waitFor(() => expect(getGroceryList(app).items).not.toEqual([]));
 });

@@ -1,5 +1,9 @@
-import { getOriginalRecipe } from '@weeknight/core/eaters/apply-substitutions.ts';
+import {
+  applySubstitutions,
+  getOriginalRecipe,
+} from '@weeknight/core/eaters/apply-substitutions.ts';
 import { describeSubstitutions } from '@weeknight/core/eaters/describe-adaptation.ts';
+import type { EaterProfile } from '@weeknight/core/eaters/eater-profile.ts';
 import { findListedConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import {
@@ -13,6 +17,21 @@ import { useEaters } from '../../hooks/use-eaters.ts';
 import { Banner } from '../../ui/banner.tsx';
 import type { Action } from '../../ui/inline-action.tsx';
 
+/** Produces " for Sam and Mia", the eaters with fewer conflicts in `adapted` than in `recipe`. */
+function describeBeneficiaries(
+  recipe: CatalogRecipe,
+  adapted: CatalogRecipe,
+  eaters: EaterProfile[],
+): string {
+  const names = eaters
+    .filter(
+      (eater) =>
+        findListedConflicts(adapted, [eater]).length < findListedConflicts(recipe, [eater]).length,
+    )
+    .map(({ displayName }) => displayName);
+  return names.length > 0 ? ` for ${formatList(names)}` : '';
+}
+
 interface AdaptedBannerProps {
   recipe: CatalogRecipe;
   action: Action;
@@ -24,18 +43,11 @@ export function AdaptedBanner({ recipe, action }: AdaptedBannerProps): ReactElem
   const substitutions = listSubstitutions(recipe);
   if (substitutions.length === 0) return null;
   const original = getOriginalRecipe(recipe);
-  const names = eaters
-    .filter(
-      (eater) =>
-        findListedConflicts(recipe, [eater]).length < findListedConflicts(original, [eater]).length,
-    )
-    .map(({ displayName }) => displayName);
-  const prefix = names.length > 0 ? `Adapted for ${formatList(names)}` : 'Adapted';
   return (
     <Banner
       tone="success"
       icon={ArrowRightLeft}
-      message={`${prefix}: ${describeSubstitutions(original, substitutions)}.`}
+      message={`Adapted${describeBeneficiaries(original, recipe, eaters)}: ${describeSubstitutions(original, substitutions)}.`}
       action={action}
     />
   );
@@ -53,12 +65,17 @@ export function AdaptationOffer({
   substitutions,
   onAccept,
 }: AdaptationOfferProps): ReactElement {
+  const beneficiaries = describeBeneficiaries(
+    recipe,
+    applySubstitutions(recipe, substitutions),
+    useEaters(),
+  );
   const changes = describeSubstitutions(getOriginalRecipe(recipe), substitutions);
   return (
     <Banner
       tone="neutral"
       icon={ArrowRightLeft}
-      message={`It can be made with ${changes || 'its original ingredients'}.`}
+      message={`You can make it${beneficiaries} with ${changes || 'its original ingredients'}.`}
       action={{ label: 'Adapt it', onPress: onAccept }}
     />
   );

@@ -4,6 +4,7 @@ import {
 } from '@weeknight/core/plan/group-conflicts.ts';
 import { buildUpdateMutation } from '@weeknight/core/plan/plan-edits.ts';
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
+import { findGroupRecipe } from '@weeknight/core/plan/plan-queries.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEaters } from '../../hooks/use-eaters.ts';
@@ -23,7 +24,7 @@ export function EntryWarning({
   const eaters = useEaters();
   const { applyEdit } = usePlanEditor();
   const conflicts = findGroupConflicts(plan, group, eaters);
-  const recipe = plan.recipesById.get(group.recipeId ?? '');
+  const recipe = findGroupRecipe(plan.recipesById, group);
   if (!recipe || conflicts.length === 0) return null;
 
   const substitutions = findBetterSubstitutions(plan, group, eaters);

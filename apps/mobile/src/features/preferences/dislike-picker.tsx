@@ -1,5 +1,6 @@
 import { LIMITS } from '@weeknight/core/api/limits.ts';
 import { suggestFamilyNames } from '@weeknight/core/foods/food-families.ts';
+import { capitalizeText } from '@weeknight/core/text/format-text.ts';
 import { useState, type ReactElement } from 'react';
 import { Chip, ChipGroup } from '../../ui/chip.tsx';
 import { playSelectionHaptic } from '../../ui/haptics.ts';
@@ -72,7 +73,7 @@ export function DislikePicker({ value, onChange }: DislikePickerProps): ReactEle
         {names.map((name) => (
           <Chip
             key={name}
-            label={name.charAt(0).toUpperCase() + name.slice(1)}
+            label={capitalizeText(name)}
             isSelected={value.includes(name)}
             onPress={() => toggleFood(name)}
           />

@@ -1,3 +1,5 @@
+import { getOriginalRecipe } from '@weeknight/core/eaters/apply-substitutions.ts';
+import { findReplacedName } from '@weeknight/core/eaters/describe-adaptation.ts';
 import {
   formatIngredient,
   type FormattedIngredient,
@@ -5,6 +7,7 @@ import {
 import { groupIngredients } from '@weeknight/core/ingredients/group-ingredients.ts';
 import { getScaleFactor } from '@weeknight/core/quantities/scale.ts';
 import { MAX_SERVINGS, MIN_SERVINGS, type Recipe } from '@weeknight/core/recipes/recipe.ts';
+import { listSubstitutions } from '@weeknight/core/substitutions/substitution.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -21,7 +24,12 @@ interface IngredientListProps {
   selection: RecipeSelection;
 }
 
-function IngredientRow({ amountText, name, note }: FormattedIngredient): ReactElement {
+function IngredientRow({
+  amountText,
+  name,
+  note,
+  replacedName,
+}: FormattedIngredient & { replacedName?: string }): ReactElement {
   return (
     <View accessible role="listitem" style={useStyles().row}>
       <Text>
@@ -29,12 +37,19 @@ function IngredientRow({ amountText, name, note }: FormattedIngredient): ReactEl
         <Text variant="bodyMedium">{name}</Text>
         {note !== null && <Text color="textSecondary">, {note}</Text>}
       </Text>
+      {replacedName !== undefined && (
+        <Text variant="captionStrong" color="success">
+          Instead of {replacedName}
+        </Text>
+      )}
     </View>
   );
 }
 
 export function IngredientList({ recipe, selection }: IngredientListProps): ReactElement {
   const styles = useStyles();
+  const original = getOriginalRecipe(recipe);
+  const substitutions = listSubstitutions(recipe);
   const displayOptions = {
     scaleFactor: getScaleFactor(recipe.servings, selection.servings),
     unitSystem: useAccount().user.units,
@@ -66,6 +81,7 @@ export function IngredientList({ recipe, selection }: IngredientListProps): Reac
             {ingredients.map((ingredient) => (
               <IngredientRow
                 key={ingredient.key}
+                replacedName={findReplacedName(original, substitutions, ingredient.key)}
                 {...formatIngredient(ingredient, displayOptions)}
               />
             ))}

@@ -1,7 +1,11 @@
+import { applySubstitutions } from '@weeknight/core/eaters/apply-substitutions.ts';
+import { describeConflictsBriefly } from '@weeknight/core/eaters/describe-conflicts.ts';
+import { findListedConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useEaters } from '../../../hooks/use-eaters.ts';
 import { useRecipe } from '../../../hooks/use-recipes.ts';
 import { useHasLargeText } from '../../../ui/font-scale.tsx';
 import { RecipeImage } from '../../../ui/recipes/recipe-image.tsx';
@@ -13,13 +17,18 @@ interface GroupRowProps {
   leading: ReactNode;
 }
 
-/** Returns the props of a `ListRow` that shows the recipe and the date of `group`. */
-export function useGroupRow({ recipeId, date }: PlanGroup): GroupRowProps {
+/** Returns the props of a `ListRow` that shows the recipe, the date and the conflicts of `group`. */
+export function useGroupRow({ recipeId, date, substitutions }: PlanGroup): GroupRowProps {
   const recipe = useRecipe(recipeId ?? '');
   const hasLargeText = useHasLargeText();
+  const eaters = useEaters();
+  const conflicts = recipe
+    ? findListedConflicts(applySubstitutions(recipe, substitutions), eaters)
+    : [];
+  const dateText = date ? formatCalendarDate(date, 'full') : 'No night yet';
   return {
     title: recipe?.title ?? 'Planned dinner',
-    subtitle: date ? formatCalendarDate(date, 'full') : 'No night yet',
+    subtitle: `${dateText}\n${describeConflictsBriefly(conflicts)}`.trim(),
     leading: !hasLargeText && <RecipeImage image={recipe?.image ?? null} style={styles.image} />,
   };
 }
