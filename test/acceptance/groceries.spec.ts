@@ -52,7 +52,19 @@ test('acceptance 10: a check reaches another member’s device within 3 s', asyn
   await expect(otherCheckbox).toBeChecked({ timeout: 3000 });
 });
 
-test('acceptance 12: an item added offline appears at once and syncs after reconnecting', async ({
+test('acceptance 12: an item added offline appears at once', async ({ device }) => {
+  const { page } = device;
+  await device.signIn();
+  await getGroceriesTab(device).click();
+  await device.setOnline(false);
+
+  await page.getByLabel('Add an item').fill('foil');
+  await page.getByLabel('Add an item').press('Enter');
+
+  await expect(page.getByRole('checkbox', { name: 'Foil' })).toBeVisible();
+});
+
+test('acceptance 12: an item added offline syncs after reconnecting', async ({
   device,
   openDevice,
 }) => {
@@ -66,7 +78,6 @@ test('acceptance 12: an item added offline appears at once and syncs after recon
   await device.setOnline(false);
   await page.getByLabel('Add an item').fill('foil');
   await page.getByLabel('Add an item').press('Enter');
-  await expect(page.getByRole('checkbox', { name: 'Foil' })).toBeVisible();
   await expect(otherDevice.page.getByRole('checkbox', { name: 'Foil' })).toBeHidden();
 
   await device.setOnline(true);

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { deriveDietaryProfile } from './derive-dietary-profile.ts';
-import { describeDietaryProfile } from './describe-diets.ts';
+import { describeComponents, describeDietaryProfile } from './describe-diets.ts';
 
 describe('describeDietaryProfile', () => {
   it.each([
@@ -19,4 +19,8 @@ describe('describeDietaryProfile', () => {
       'Vegan · Gluten-free\nOptional feta would add milk',
     );
   });
+});
+
+it('a component from a newer server is named', () => {
+  expect(describeComponents(['lupin' as never])).toBe('contains lupin');
 });

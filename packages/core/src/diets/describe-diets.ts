@@ -65,6 +65,8 @@ export function describeComponents(components: readonly FoodComponent[]): string
   const labels = FOOD_COMPONENTS.filter((component) => components.includes(component)).map(
     (component) => COMPONENT_LABELS[component].toLowerCase(),
   );
+  // A component from a newer server is shown by its name.
+  labels.push(...components.filter((component) => !FOOD_COMPONENTS.includes(component)));
   return labels.length > 0 ? `contains ${formatList(labels)}` : 'suits every diet';
 }
 
