@@ -1,5 +1,5 @@
 import type { Aisle } from './aisles.ts';
-import type { MainProtein } from '../recipes/recipe.ts';
+import type { MainProtein } from './main-protein.ts';
 
 export const ALLERGEN_COMPONENTS = [
   'peanut',

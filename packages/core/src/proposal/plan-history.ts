@@ -1,4 +1,5 @@
-import type { CatalogRecipe, MainProtein } from '../recipes/recipe.ts';
+import type { MainProtein } from '../foods/main-protein.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { isOutOfSeason } from '../seasons/is-out-of-season.ts';
 import { addCalendarDays, DAYS_PER_WEEK } from '../time/calendar-date.ts';
 import { listPlannedRecipes, type ProposalContext, type PlanSlot } from './proposal.ts';

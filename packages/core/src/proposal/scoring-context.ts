@@ -1,4 +1,4 @@
-import type { MainProtein } from '../recipes/recipe.ts';
+import type { MainProtein } from '../foods/main-protein.ts';
 import type { NightLoad } from '../plan/night-load.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 import { listFoodUses } from './food-uses.ts';

@@ -1,6 +1,7 @@
 import { normalizeWords } from '../foods/normalize-words.ts';
 import { splitWordList } from '../text/word-lists.ts';
-import type { MainProtein, RecipeSummary } from './recipe.ts';
+import type { MainProtein } from '../foods/main-protein.ts';
+import type { RecipeSummary } from './recipe.ts';
 
 /** Ends the part of a title that names the dish: "Salmon in Cream Sauce" is salmon. */
 const TITLE_SEPARATOR_PATTERN = /\s(?:and|for|from|in|on|over|recipe|with)\b|[,:(&|–—]|\s-\s/i;

@@ -1,7 +1,8 @@
 import { array, boolean, type InferType, number, object, ref, string } from 'yup';
 
 import { EQUIPMENT, type EquipmentName } from './equipment.ts';
-import { MAIN_PROTEINS, MAX_SERVINGS, MIN_SERVINGS, RECIPE_FORMS } from './recipe.ts';
+import { MAIN_PROTEINS } from '../foods/main-protein.ts';
+import { MAX_SERVINGS, MIN_SERVINGS, RECIPE_FORMS } from './recipe.ts';
 
 const textList = array(string().required());
 const seconds = number().integer().positive();

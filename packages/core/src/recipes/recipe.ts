@@ -1,4 +1,5 @@
 import type { DietaryLabels, DietaryProfile } from '../diets/diets.ts';
+import type { MainProtein } from '../foods/main-protein.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
 import type { SpiceLevel } from '../spice/spice-level.ts';
 import type { Adaptation } from '../substitutions/substitution.ts';
@@ -31,22 +32,6 @@ export const RECIPE_FORMS = [
   'skillet',
 ] as const;
 export type RecipeForm = (typeof RECIPE_FORMS)[number];
-
-export const MAIN_PROTEINS = [
-  'chicken',
-  'turkey',
-  'beef',
-  'pork',
-  'lamb',
-  'fish',
-  'shellfish',
-  'egg',
-  'tofu',
-  'legume',
-  'cheese',
-  'vegetable',
-] as const;
-export type MainProtein = (typeof MAIN_PROTEINS)[number];
 
 export const FLAVOR_DIMENSIONS = ['savory', 'rich', 'bright', 'sweet', 'spicy', 'herbal'] as const;
 export type FlavorDimension = (typeof FLAVOR_DIMENSIONS)[number];

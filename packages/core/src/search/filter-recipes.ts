@@ -2,10 +2,10 @@ import type { DietaryRestrictions } from '../diets/diets.ts';
 import { satisfiesRestrictions } from '../diets/restrictions.ts';
 import type { RatingsById } from '../feedback/recipe-feedback.ts';
 import { getEquipmentCount } from '../recipes/equipment.ts';
+import type { MainProtein } from '../foods/main-protein.ts';
 import {
   STRATEGY_NAMES,
   type CatalogRecipe,
-  type MainProtein,
   type StrategyName,
   type StrategySummary,
 } from '../recipes/recipe.ts';

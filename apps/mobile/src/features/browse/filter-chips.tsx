@@ -1,5 +1,5 @@
 import { getDietLabel, type Diet } from '@weeknight/core/diets/diets.ts';
-import type { MainProtein } from '@weeknight/core/recipes/recipe.ts';
+import type { MainProtein } from '@weeknight/core/foods/main-protein.ts';
 import type { ReactElement } from 'react';
 import { Chip } from '../../ui/chip.tsx';
 import { toggleItem } from '../../ui/toggle-item.ts';

@@ -1,6 +1,6 @@
 import { formatAllergens } from '@weeknight/core/diets/describe-diets.ts';
 import { DIETS } from '@weeknight/core/diets/diets.ts';
-import { MAIN_PROTEINS } from '@weeknight/core/recipes/recipe.ts';
+import { MAIN_PROTEINS } from '@weeknight/core/foods/main-protein.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { useLocalSearchParams } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';

@@ -13,7 +13,7 @@ import { Icon } from '../../ui/icon.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MIN_TARGET_SIZE, SPACING, type ColorName } from '../../ui/theme/tokens.ts';
-import { ConflictLine } from '../plan/conflict-note.tsx';
+import { ConflictLine } from '../plan/conflict-line.tsx';
 import { getEntryAppearance } from '../plan/entry-appearance.ts';
 import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
 import { formatDateLabel } from '../plan/format-plan-date.ts';

@@ -12,7 +12,7 @@ import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { AdaptationSummary } from '../../ui/recipes/adaptation-summary.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
-import { ConflictLine } from '../plan/conflict-note.tsx';
+import { ConflictLine } from '../plan/conflict-line.tsx';
 import { getDateAppearance, getRecipeAppearance } from '../plan/entry-appearance.ts';
 import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
 import type { WeekContext } from '../recipe-picker/use-week-context.ts';

@@ -1,5 +1,3 @@
-import type { DietaryRestrictions } from '@weeknight/core/diets/diets.ts';
-import { combineRestrictions } from '@weeknight/core/diets/restrictions.ts';
 import { listPlanGroups, type PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { indexGroupsByDate, type GroupsByDate } from '@weeknight/core/plan/plan-queries.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
@@ -7,7 +5,6 @@ import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useMemo } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useClientState } from '../../hooks/use-client.ts';
-import { useEaters } from '../../hooks/use-eaters.ts';
 import { useRecipesById } from '../../hooks/use-recipes.ts';
 import { useToday } from '../../hooks/use-today.ts';
 
@@ -15,7 +12,6 @@ export interface Plan {
   groups: readonly PlanGroup[];
   groupsByDate: GroupsByDate;
   recipesById: ReadonlyMap<string, CatalogRecipe>;
-  restrictions: DietaryRestrictions;
   defaultServings: number;
   today: CalendarDate;
 }
@@ -28,19 +24,17 @@ export function usePlanGroups(): readonly PlanGroup[] {
 export function usePlan(): Plan {
   const groups = usePlanGroups();
   const recipesById = useRecipesById();
-  const eaters = useEaters();
   const { defaultServings } = useAccount().user;
   const today = useToday();
   return useMemo(
     () => ({
       groups,
       groupsByDate: indexGroupsByDate(groups),
-      restrictions: combineRestrictions(eaters),
       recipesById,
       defaultServings,
       today,
     }),
-    [groups, eaters, recipesById, defaultServings, today],
+    [groups, recipesById, defaultServings, today],
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { buildWordPattern } from '../../text/word-lists.ts';
-import type { MainProtein, Step } from '../recipe.ts';
+import type { MainProtein } from '../../foods/main-protein.ts';
+import type { Step } from '../recipe.ts';
 import { getRawProtein } from './raw-protein.ts';
 import { usesIngredient } from './strategy-rule.ts';
 

@@ -2,7 +2,8 @@ import { findFood } from '../../foods/find-food.ts';
 import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { buildAlternation, buildWordPattern } from '../../text/word-lists.ts';
 import { EQUIPMENT, type EquipmentName } from '../equipment.ts';
-import type { MainProtein, Step } from '../recipe.ts';
+import type { MainProtein } from '../../foods/main-protein.ts';
+import type { Step } from '../recipe.ts';
 import { usesIngredient } from './strategy-rule.ts';
 
 /** What the food-safety rules read of a step. `ingredients` has all the food that it handles. */

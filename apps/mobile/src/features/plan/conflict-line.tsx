@@ -1,13 +1,8 @@
 import { describeConflictsBriefly } from '@weeknight/core/eaters/describe-conflicts.ts';
-import {
-  type EaterConflict,
-  findListedConflicts,
-} from '@weeknight/core/eaters/find-eater-conflicts.ts';
-import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import type { EaterConflict } from '@weeknight/core/eaters/find-eater-conflicts.ts';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useEaters } from '../../hooks/use-eaters.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
@@ -27,11 +22,6 @@ export function ConflictLine({ conflicts }: { conflicts: EaterConflict[] }): Rea
       </Text>
     </View>
   );
-}
-
-/** The `ConflictLine` of `recipe` as it is given. */
-export function ConflictNote({ recipe }: { recipe: CatalogRecipe }): ReactElement {
-  return <ConflictLine conflicts={findListedConflicts(recipe, useEaters())} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,15 @@
+export const MAIN_PROTEINS = [
+  'chicken',
+  'turkey',
+  'beef',
+  'pork',
+  'lamb',
+  'fish',
+  'shellfish',
+  'egg',
+  'tofu',
+  'legume',
+  'cheese',
+  'vegetable',
+] as const;
+export type MainProtein = (typeof MAIN_PROTEINS)[number];
