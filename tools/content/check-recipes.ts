@@ -3,7 +3,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { servingsSchema } from '@weeknight/core/api/field-schemas.ts';
+import { servingsSchema } from '@weeknight/core/recipes/servings-schema.ts';
 import { UNIT_SYSTEMS } from '@weeknight/core/quantities/amount.ts';
 import { getEquipmentCount } from '@weeknight/core/recipes/equipment.ts';
 import {

@@ -1,4 +1,4 @@
-import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.ts';
+import type { IdentityProvider } from '@weeknight/core/api/platform-sign-in.ts';
 import type { DialogPresenter } from '@weeknight/mobile/services/dialog-presenter.ts';
 import {
   SIGN_IN_BUTTON_HEIGHT,

@@ -1,4 +1,4 @@
-import type { AuthorizationGrant } from '@weeknight/core/account/platform-sign-in.ts';
+import type { AuthorizationGrant } from '@weeknight/core/api/platform-sign-in.ts';
 import type {
   IdentityVerifier,
   VerifiedIdentity,

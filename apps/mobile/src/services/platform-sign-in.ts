@@ -1,7 +1,4 @@
-import type {
-  AuthorizationGrant,
-  IdentityProvider,
-} from '@weeknight/core/account/platform-sign-in.ts';
+import type { AuthorizationGrant, IdentityProvider } from '@weeknight/core/api/platform-sign-in.ts';
 import type { ComponentType } from 'react';
 
 export const SIGN_IN_BUTTON_HEIGHT = 48;

@@ -1,4 +1,4 @@
-import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.ts';
+import type { IdentityProvider } from '@weeknight/core/api/platform-sign-in.ts';
 import type { AppConfig } from '@weeknight/core/api/app-config.ts';
 import type { StoreName } from '@weeknight/core/billing/subscription.ts';
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';

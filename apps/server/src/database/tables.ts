@@ -1,7 +1,7 @@
 import type { Profile } from '@weeknight/core/account/account.ts';
 import type { ImportFailure, ImportJob } from '@weeknight/core/import/import-job.ts';
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
-import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.ts';
+import type { IdentityProvider } from '@weeknight/core/api/platform-sign-in.ts';
 import type { Subscription } from '@weeknight/core/billing/subscription.ts';
 import type { RejectionCode } from '@weeknight/core/rows/rejection.ts';
 import type { TableName } from '@weeknight/core/sync/scope-rows.ts';

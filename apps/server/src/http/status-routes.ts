@@ -1,4 +1,4 @@
-import { IDENTITY_PROVIDERS } from '@weeknight/core/account/platform-sign-in.ts';
+import { IDENTITY_PROVIDERS } from '@weeknight/core/api/platform-sign-in.ts';
 import { ApiError } from '@weeknight/core/api/api-error.ts';
 import { CONFIG_ENDPOINT } from '@weeknight/core/api/app-config.ts';
 import { STORE_NAMES } from '@weeknight/core/billing/subscription.ts';

@@ -1,4 +1,4 @@
-import type { AuthorizationGrant } from '@weeknight/core/account/platform-sign-in.ts';
+import type { AuthorizationGrant } from '@weeknight/core/api/platform-sign-in.ts';
 import type { JWTVerifyGetKey } from 'jose';
 import { exchangeCode } from './exchange-code.ts';
 import { buildIdentityError } from './identity-errors.ts';

@@ -1,5 +1,5 @@
 import { emailSchema } from '@weeknight/core/account/account-schemas.ts';
-import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.ts';
+import type { IdentityProvider } from '@weeknight/core/api/platform-sign-in.ts';
 import { nameSchema } from '@weeknight/core/api/field-schemas.ts';
 import { getAccount } from '../users/get-account.ts';
 import { findOrCreateUser, updateProfile } from '../users/user-repository.ts';

@@ -1,4 +1,4 @@
-import type { IdentityProvider } from '@weeknight/core/account/platform-sign-in.ts';
+import type { IdentityProvider } from '@weeknight/core/api/platform-sign-in.ts';
 import { fromKysely } from 'pg-boss';
 import type { Database } from '../database/database.ts';
 import type { ServerContext } from '../context/server-context.ts';

@@ -1,9 +1,6 @@
 import type { Session } from '@weeknight/core/account/account.ts';
 import { AUTH_ENDPOINTS } from '@weeknight/core/account/auth-endpoints.ts';
-import type {
-  AuthorizationGrant,
-  IdentityProvider,
-} from '@weeknight/core/account/platform-sign-in.ts';
+import type { AuthorizationGrant, IdentityProvider } from '@weeknight/core/api/platform-sign-in.ts';
 import type { ApiClient } from './api-client.ts';
 
 export interface AuthClient {

@@ -2,7 +2,7 @@ import { object, string } from 'yup';
 import { defineEndpoint } from '../api/endpoint.ts';
 import { emailSchema, signInCodeSchema } from './account-schemas.ts';
 import type { Session } from './account.ts';
-import { authorizationGrantSchema, IDENTITY_PROVIDERS } from './platform-sign-in.ts';
+import { authorizationGrantSchema, IDENTITY_PROVIDERS } from '../api/platform-sign-in.ts';
 
 const emailRequestSchema = object({ email: emailSchema });
 const codeRequestSchema = object({ email: emailSchema, code: signInCodeSchema });

@@ -1,5 +1,6 @@
 import { boolean, string, type InferType } from 'yup';
-import { nameSchema, servingsSchema } from '../api/field-schemas.ts';
+import { nameSchema } from '../api/field-schemas.ts';
+import { servingsSchema } from '../recipes/servings-schema.ts';
 import {
   allergensSchema,
   applyPreferenceChanges,

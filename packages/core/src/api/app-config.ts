@@ -4,7 +4,7 @@ import {
   type GestureThresholds,
 } from '../gestures/gesture-thresholds.ts';
 
-import type { IdentityProvider } from '../account/platform-sign-in.ts';
+import type { IdentityProvider } from './platform-sign-in.ts';
 import type { StoreName } from '../billing/subscription.ts';
 import { defineEndpoint } from './endpoint.ts';
 

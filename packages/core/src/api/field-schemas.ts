@@ -1,6 +1,5 @@
 import { isValid } from 'date-fns/isValid';
 import { array, number, object, string, type StringSchema } from 'yup';
-import { MAX_SERVINGS, MIN_SERVINGS } from '../recipes/recipe.ts';
 import { parseCalendarDate } from '../time/calendar-date.ts';
 import { LIMITS } from './limits.ts';
 
@@ -36,8 +35,6 @@ export const calendarDateSchema = string()
     skipAbsent: true,
     test: (date) => isValid(parseCalendarDate(date)),
   });
-
-export const servingsSchema = number().integer().min(MIN_SERVINGS).max(MAX_SERVINGS);
 
 export const quantitySchema = number().min(-MAX_QUANTITY).max(MAX_QUANTITY);
 

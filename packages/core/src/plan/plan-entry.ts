@@ -3,9 +3,9 @@ import {
   buildTextSchema,
   calendarDateSchema,
   keySchema,
-  servingsSchema,
   unitSchema,
 } from '../api/field-schemas.ts';
+import { servingsSchema } from '../recipes/servings-schema.ts';
 import { LIMITS } from '../api/limits.ts';
 import { STRATEGY_NAMES } from '../recipes/recipe.ts';
 import type { SyncedRow } from '../rows/synced-row.ts';

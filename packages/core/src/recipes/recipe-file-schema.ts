@@ -2,11 +2,11 @@ import { array, boolean, type InferType, number, object, ref, string } from 'yup
 
 import { EQUIPMENT, type EquipmentName } from './equipment.ts';
 import { MAIN_PROTEINS } from '../foods/main-protein.ts';
-import { MAX_SERVINGS, MIN_SERVINGS, RECIPE_FORMS } from './recipe.ts';
+import { RECIPE_FORMS } from './recipe.ts';
+import { servingsSchema } from './servings-schema.ts';
 
 const textList = array(string().required());
 const seconds = number().integer().positive();
-const servings = number().integer().min(MIN_SERVINGS).max(MAX_SERVINGS);
 const intensity = number().integer().min(0).max(5).required();
 
 const stepSchema = object({
@@ -15,7 +15,7 @@ const stepSchema = object({
   activeSeconds: seconds.required(),
   prepSeconds: number().integer().min(0).max(ref('activeSeconds')),
   timerSeconds: seconds,
-  batchServings: servings,
+  batchServings: servingsSchema,
   continuesBatch: boolean(),
   equipment: array(
     string()
@@ -54,7 +54,7 @@ export const recipeFileSchema = object({
   cuisine: string().required(),
   form: string().oneOf(RECIPE_FORMS).required(),
   mainProtein: string().oneOf(MAIN_PROTEINS).required(),
-  servings: servings.required(),
+  servings: servingsSchema.required(),
   signature: signatureSchema.optional(),
   ingredients: textList.min(1).required(),
   substitutions: array(substitutionSchema),

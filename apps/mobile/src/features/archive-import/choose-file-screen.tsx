@@ -15,7 +15,7 @@ import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
-import { openPaywall } from '../paywall/open-paywall.ts';
+import { openPaywall } from '../../navigation/open-paywall.ts';
 import type { StoredImport } from './stored-import.ts';
 
 const FILE_TYPES_BY_APP = {

@@ -14,7 +14,7 @@ import { SPACING } from '../../ui/theme/tokens.ts';
 import { useBrowseFilters } from './browse-filters-provider.tsx';
 import { BrowseHeader } from './browse-header.tsx';
 import { BrowseNotices } from './browse-notices.tsx';
-import { DownloadError } from './download-error.tsx';
+import { DownloadError } from '../../components/download-error.tsx';
 import { MatchCard } from './match-card.tsx';
 import { NoResults } from './no-results.tsx';
 import { ThemedRows } from './themed-rows.tsx';

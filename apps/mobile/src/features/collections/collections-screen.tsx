@@ -20,7 +20,7 @@ import { LargeTitle } from '../../ui/large-title.tsx';
 import { Scene } from '../../ui/scene.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
-import { DownloadError } from '../browse/download-error.tsx';
+import { DownloadError } from '../../components/download-error.tsx';
 import { useOpenImport } from '../browse/use-open-import.ts';
 import {
   CollectionCard,

@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { ListGroup } from '../../ui/list-group.tsx';
-import { NameSheet } from '../../ui/name-sheet.tsx';
+import { NameSheet } from '../../components/name-sheet.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 import { useCollectionEditor } from './use-collection-editor.ts';

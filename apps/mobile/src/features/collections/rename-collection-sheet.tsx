@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { NameSheet } from '../../ui/name-sheet.tsx';
+import { NameSheet } from '../../components/name-sheet.tsx';
 import { MissingCollectionSheet } from './missing-collection-sheet.tsx';
 import { useCollectionEditor } from './use-collection-editor.ts';
 import { useCollection } from './use-collections.ts';

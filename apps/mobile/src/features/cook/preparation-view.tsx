@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
-import { RiceAlternatives } from '../../ui/recipes/rice-alternatives.tsx';
+import { RiceAlternatives } from '../../components/rice-alternatives.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';

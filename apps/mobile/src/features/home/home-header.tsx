@@ -5,7 +5,7 @@ import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { WeekSwitcher } from '../plan/week-switcher.tsx';
-import { AccountButton } from '../shell/account-button.tsx';
+import { AccountButton } from '../../components/account-button.tsx';
 import type { DateSelection } from './use-selected-date.ts';
 
 function getWeekTitle({ pageIndex, selectedDate }: DateSelection): string {

@@ -4,7 +4,7 @@ import { useClientState } from '../../hooks/use-client.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
-import { ConnectionError } from '../shell/connection-error.tsx';
+import { ConnectionError } from '../../components/connection-error.tsx';
 
 /** Shown until the first load after sign-in: a skeleton, or a retry if the server is unreachable. */
 export function HomePlaceholder(): ReactElement {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { useHasPaidAccess } from '../../hooks/use-account.ts';
 import { Button } from '../../ui/button.tsx';
-import { openPaywall } from '../paywall/open-paywall.ts';
+import { openPaywall } from '../../navigation/open-paywall.ts';
 
 interface PlanWeekButtonProps extends Pick<
   ComponentProps<typeof Button>,

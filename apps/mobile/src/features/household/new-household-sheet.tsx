@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useClient } from '../../hooks/use-client.ts';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
-import { NameSheet } from '../../ui/name-sheet.tsx';
+import { NameSheet } from '../../components/name-sheet.tsx';
 import { ListAndPlanSwitch } from './list-and-plan-switch.tsx';
 
 export function NewHouseholdSheet(): ReactElement {

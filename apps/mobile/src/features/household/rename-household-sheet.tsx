@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useClient } from '../../hooks/use-client.ts';
-import { NameSheet } from '../../ui/name-sheet.tsx';
+import { NameSheet } from '../../components/name-sheet.tsx';
 
 export function RenameHouseholdSheet(): ReactElement {
   const client = useClient();

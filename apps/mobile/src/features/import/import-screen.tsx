@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useHasPaidAccess } from '../../hooks/use-account.ts';
-import { buildPaywallHref } from '../paywall/open-paywall.ts';
+import { buildPaywallHref } from '../../navigation/open-paywall.ts';
 import { EditRecipeScreen } from './edit-recipe-screen.tsx';
 import { ImportFlow } from './import-flow.tsx';
 import { RejectedRecipeScreen } from './rejected-recipe-screen.tsx';

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../services/services-provider.tsx';
 import type { Services } from '../../services/services.ts';
-import { useDismissModals } from '../shell/dismiss-modals.ts';
+import { useDismissModals } from '../../navigation/dismiss-modals.ts';
 
 /** A share that waits for a sign-in, a purchase or the import screen. */
 interface PendingShare {

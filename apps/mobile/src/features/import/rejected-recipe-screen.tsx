@@ -7,7 +7,7 @@ import { useStoredState } from '../../hooks/use-stored-state.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
-import { openPaywall } from '../paywall/open-paywall.ts';
+import { openPaywall } from '../../navigation/open-paywall.ts';
 import { DraftScreen } from './draft/draft-screen.tsx';
 import { useRejectedRecipes } from './use-rejected-recipes.ts';
 import { useSaveRecipe } from './use-save-recipe.ts';

@@ -7,7 +7,7 @@ import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useHasPaidAccess } from '../../hooks/use-account.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
-import { buildPaywallHref } from '../paywall/open-paywall.ts';
+import { buildPaywallHref } from '../../navigation/open-paywall.ts';
 import { useDateParam } from '../plan/use-date-param.ts';
 import { useHasLoadedPlan, usePlan } from '../plan/use-plan.ts';
 import { useWeekContext } from '../recipe-picker/use-week-context.ts';

@@ -4,7 +4,7 @@ import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
-import { ConnectionError } from '../shell/connection-error.tsx';
+import { ConnectionError } from '../../components/connection-error.tsx';
 
 export function LoadingStep(): ReactElement {
   return (

@@ -1,4 +1,4 @@
-import { servingsSchema } from '@weeknight/core/api/field-schemas.ts';
+import { servingsSchema } from '@weeknight/core/recipes/servings-schema.ts';
 import { findListedConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { findFirstEmptyDate, listDateGroups } from '@weeknight/core/plan/plan-queries.ts';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useToday } from '../../hooks/use-today.ts';
-import { NameSheet } from '../../ui/name-sheet.tsx';
+import { NameSheet } from '../../components/name-sheet.tsx';
 import { formatDateName } from './format-plan-date.ts';
 import { useDateParam } from './use-date-param.ts';
 import { useEntryParam } from './use-entry-param.ts';

@@ -11,7 +11,7 @@ import { useClientState } from '../../hooks/use-client.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { openPaywall } from '../paywall/open-paywall.ts';
+import { openPaywall } from '../../navigation/open-paywall.ts';
 import { ShareRecipeRow } from './share-recipe-row.tsx';
 
 interface LibraryActionsProps {

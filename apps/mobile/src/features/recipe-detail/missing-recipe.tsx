@@ -7,7 +7,7 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Scene } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { DownloadError } from '../browse/download-error.tsx';
+import { DownloadError } from '../../components/download-error.tsx';
 import { RecipeSkeleton } from './recipe-skeleton.tsx';
 
 export function MissingRecipe({ recipeId }: { recipeId: string }): ReactElement {

@@ -3,7 +3,7 @@ import { scaleStrategy } from '@weeknight/core/recipes/scale-strategy.ts';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { useMemo, type ReactElement } from 'react';
 import { Banner } from '../../ui/banner.tsx';
-import { RiceAlternatives } from '../../ui/recipes/rice-alternatives.tsx';
+import { RiceAlternatives } from '../../components/rice-alternatives.tsx';
 import { FlavorCard } from './flavor-card.tsx';
 import { ImportActions } from './import-actions.tsx';
 import { IngredientList } from './ingredient-list.tsx';

@@ -7,7 +7,7 @@ import { useClient } from '../../hooks/use-client.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
-import { openPaywall } from '../paywall/open-paywall.ts';
+import { openPaywall } from '../../navigation/open-paywall.ts';
 import { RecipeSkeleton } from './recipe-skeleton.tsx';
 import { SignatureNote } from './signature-note.tsx';
 

@@ -12,7 +12,7 @@ import { SectionHeader } from '../../ui/section-header.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useRecipeSearch } from '../browse/use-recipe-search.ts';
 import { useScrollReset } from '../browse/use-scroll-reset.ts';
-import { openPaywall } from '../paywall/open-paywall.ts';
+import { openPaywall } from '../../navigation/open-paywall.ts';
 import { useDietaryWarning } from '../plan/use-dietary-warning.ts';
 import type { Suggestion } from './list-suggestions.ts';
 import { useRecipeSources } from './use-recipe-sources.ts';

@@ -11,7 +11,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SubscriptionCard } from '../subscription/subscription-card.tsx';
 import { AccountSection } from './account-section.tsx';
-import { DinnerSection } from './dinner-section.tsx';
+import { MealSection } from './meal-section.tsx';
 import { PrivacySection } from './privacy-section.tsx';
 import { ProfileSection } from './profile-section.tsx';
 
@@ -22,7 +22,7 @@ export function SettingsScreen(): ReactElement {
       <LargeTitle title="Settings" />
       <ProfileSection />
       <SubscriptionCard />
-      <DinnerSection />
+      <MealSection />
       <ListGroup title="Cooking">
         <ListRow
           icon={ScanFace}

@@ -8,8 +8,8 @@ import { CookSessionProvider } from '../cook/session/cook-session-provider.tsx';
 import { useInviteNavigation } from '../household/pending-invite.ts';
 import { useShareNavigation } from '../import/pending-share.ts';
 import { SubscriptionObserver } from '../subscription/subscription-observer.tsx';
-import { useDismissModalsOnBlur } from './dismiss-modals.ts';
-import { getScreenOptions } from './get-screen-options.ts';
+import { useDismissModalsOnBlur } from '../../navigation/dismiss-modals.ts';
+import { getScreenOptions } from '../../navigation/get-screen-options.ts';
 
 /** The routes of a signed-in, onboarded user. */
 export function AppStack(): ReactElement {

@@ -11,7 +11,7 @@ import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
-import { openPaywall } from '../paywall/open-paywall.ts';
+import { openPaywall } from '../../navigation/open-paywall.ts';
 import { describeSubscription } from './describe-subscription.ts';
 import { getSubscriberName } from './get-subscriber-name.ts';
 import { useManageSubscription } from './use-manage-subscription.ts';

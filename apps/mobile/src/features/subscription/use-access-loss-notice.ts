@@ -6,7 +6,7 @@ import { useAccount } from '../../hooks/use-account.ts';
 import { useConfirm } from '../../hooks/use-confirm.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
-import { openPaywall } from '../paywall/open-paywall.ts';
+import { openPaywall } from '../../navigation/open-paywall.ts';
 import { getSubscriberName } from './get-subscriber-name.ts';
 
 /** The account as it last was with paid access. Stored, so that the notice survives a restart. */

@@ -9,7 +9,7 @@ import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Scene } from '../../../ui/scene.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
-import { ConnectionError } from '../../shell/connection-error.tsx';
+import { ConnectionError } from '../../../components/connection-error.tsx';
 import { useGroceryList } from '../use-grocery-list.ts';
 import { ListHeader } from './list-header.tsx';
 import { ListSkeleton } from './list-skeleton.tsx';

@@ -9,7 +9,7 @@ import { PinnedContent } from '../../../ui/font-scale.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { LargeTitle } from '../../../ui/large-title.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
-import { AccountButton } from '../../shell/account-button.tsx';
+import { AccountButton } from '../../../components/account-button.tsx';
 import { ListedEntriesChip } from '../entries/listed-entries-chip.tsx';
 import { UnavailableBanner } from '../entries/unavailable-banner.tsx';
 import { useGroceryList } from '../use-grocery-list.ts';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../hooks/use-account.ts';
-import { AvatarStack } from '../../ui/avatar.tsx';
-import { Pressable } from '../../ui/pressable.tsx';
-import { MIN_TARGET_SIZE } from '../../ui/theme/tokens.ts';
+import { useAccount } from '../hooks/use-account.ts';
+import { AvatarStack } from '../ui/avatar.tsx';
+import { Pressable } from '../ui/pressable.tsx';
+import { MIN_TARGET_SIZE } from '../ui/theme/tokens.ts';
 
 /** The household's avatars beside a tab's title. */
 export function AccountButton(): ReactElement {

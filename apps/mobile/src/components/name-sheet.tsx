@@ -3,9 +3,9 @@ import { LIMITS } from '@weeknight/core/api/limits.ts';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAsyncAction } from '../hooks/use-async-action.ts';
 import { useCloseSheet } from '../hooks/use-close-sheet.ts';
-import { Button } from './button.tsx';
-import { Sheet } from './sheet.tsx';
-import { TextField } from './text-field.tsx';
+import { Button } from '../ui/button.tsx';
+import { Sheet } from '../ui/sheet.tsx';
+import { TextField } from '../ui/text-field.tsx';
 
 interface NameSheetProps {
   title: string;

@@ -4,10 +4,10 @@ import {
 } from '@weeknight/core/recipes/rice-alternatives.ts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAccount } from '../../hooks/use-account.ts';
-import { Text } from '../text.tsx';
-import { createThemedStyles } from '../theme/create-themed-styles.ts';
-import { RADII, SPACING } from '../theme/tokens.ts';
+import { useAccount } from '../hooks/use-account.ts';
+import { Text } from '../ui/text.tsx';
+import { createThemedStyles } from '../ui/theme/create-themed-styles.ts';
+import { RADII, SPACING } from '../ui/theme/tokens.ts';
 
 /** The note below an ingredient list that has rice pouches. */
 export function RiceAlternatives({ request }: { request: RiceRequest }): ReactElement | null {

@@ -11,7 +11,7 @@ import { DefaultServingsRow } from '../preferences/default-servings-row.tsx';
 import { DinnerTimeRow } from '../preferences/dinner-time-row.tsx';
 import { UnitsRow } from '../preferences/units-row.tsx';
 
-export function DinnerSection(): ReactElement {
+export function MealSection(): ReactElement {
   const client = useClient();
   const { user } = useAccount();
   const names = useEaters().map(({ displayName }) => displayName);

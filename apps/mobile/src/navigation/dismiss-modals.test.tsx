@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { pressControl } from '../../test/press-control.ts';
-import { renderApp } from '../../test/render-app.tsx';
+import { pressControl } from '../test/press-control.ts';
+import { renderApp } from '../test/render-app.tsx';
 
 async function renderOpenSheet() {
   const app = await renderApp({ path: '/household', session: { isSubscribed: true } });

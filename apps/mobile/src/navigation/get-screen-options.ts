@@ -1,5 +1,5 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
-import { RADII } from '../../ui/theme/tokens.ts';
+import { RADII } from '../ui/theme/tokens.ts';
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'formSheet',

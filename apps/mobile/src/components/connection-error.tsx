@@ -1,9 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { useAsyncAction } from '../../hooks/use-async-action.ts';
-import { useClient } from '../../hooks/use-client.ts';
-import { Button } from '../../ui/button.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import { useAsyncAction } from '../hooks/use-async-action.ts';
+import { useClient } from '../hooks/use-client.ts';
+import { Button } from '../ui/button.tsx';
+import { EmptyState } from '../ui/empty-state.tsx';
 
 interface ConnectionErrorProps {
   title: string;

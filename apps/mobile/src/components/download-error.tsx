@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../../ui/theme/tokens.ts';
-import { ConnectionError } from '../shell/connection-error.tsx';
+import { SPACING } from '../ui/theme/tokens.ts';
+import { ConnectionError } from './connection-error.tsx';
 
 /** The state of content that failed to download and is not yet cached. */
 export function DownloadError({ subject }: { subject: string }): ReactElement {
