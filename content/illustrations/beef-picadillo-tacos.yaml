@@ -7,9 +7,9 @@ layers:
     scale: 1.25
     group:
       - { place: taco-back }
-      - { heap: { ground-beef: 1 }, at: [0, -10], radius: [225, 118] }
+      - { heap: { ground-beef: 1 }, at: [0, -30], radius: [205, 102] }
       - {
-          scatter: { potato-cube: 7, lettuce-shred: 8 },
+          scatter: { potato-cube: 5, lettuce-shred: 6 },
           at: [0, -68],
           radius: [190, 50],
           scale: 0.6,

@@ -11,7 +11,8 @@ layers:
       at: [85, 70],
       radius: [275, 225],
       angle: -42,
-      immersion: 0.2,
+      immersion: 0.1,
+      sear: 0.85,
       topping: gravy,
     }
   - { row: cucumber, count: 4, at: [70, -280], to: [250, -175] }

@@ -3,7 +3,8 @@ napkin: { color: aqua, pattern: ticking }
 vessel: { type: plate, color: white, finish: speckled }
 props: [mint, lime, chile-flakes]
 layers:
-  - copies: [[-165, -110, -130], [175, -95, -40], [0, 180, 95]]
+  - { heap: { rice: 1 }, at: [215, 175], radius: [140, 110], angle: -50 }
+  - copies: [[-160, -125, -130], [170, -115, -40], [-45, 175, 105]]
     group:
       - { place: lettuce-cup }
       - { heap: { ground-poultry: 1 }, radius: [138, 112] }
@@ -13,4 +14,3 @@ layers:
           scale: 0.85,
         }
   - { row: cucumber, count: 3, at: [-305, 110], to: [-215, 235], scale: 0.9 }
-  - { place: lime-wedge, at: [265, 185], angle: -55 }

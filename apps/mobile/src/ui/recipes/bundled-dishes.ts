@@ -5,7 +5,7 @@ import salmon from '../../../../../content/images/miso-salmon-bowl-small.webp';
 import shakshuka from '../../../../../content/images/shakshuka-with-feta-small.webp';
 import tacos from '../../../../../content/images/smoky-chicken-tacos-small.webp';
 
-/** Dish pictures shipped in the app, for screens that show before the catalog has loaded. */
+/** Dish images shipped in the app, for screens that show before the catalog has loaded. */
 export const BUNDLED_DISHES = { curry, linguine, salmon, shakshuka, spaghetti, tacos };
 
 export type BundledDishName = keyof typeof BUNDLED_DISHES;
