@@ -64,6 +64,7 @@ function SuggestedRecipe({ plan, date }: EmptyDateCardProps): ReactElement | nul
       <Divider />
       <RecipeRow
         recipe={recipe}
+        servings={plan.defaultServings}
         eyebrow={reason}
         trailing={
           <IconButton
