@@ -16,7 +16,7 @@ ingredients:
   - 1 tbsp vegetable oil
   - 3/4 tsp salt
 substitutions:
-  - { replace: pork sausages, with: [sweet Italian sausage] }
+  - { replace: pork sausages, with: [gluten-free pork sausages] }
 quickest:
   - label: Kettle
     text: Fill the kettle and switch it on.
