@@ -22,7 +22,7 @@ quickest:
     timerSeconds: 300
     equipment: [broiler]
   - label: Marinade
-    text: In a large bowl, stir 1/4 can coconut milk, 2 tbsp soy sauce, 1 tbsp brown sugar, 1/4 tsp salt and the curry powder. Turn the chicken in it.
+    text: In a large bowl, stir a quarter of the coconut milk, 2 tbsp soy sauce, 1 tbsp brown sugar, 1/4 tsp salt and the curry powder. Turn the chicken in it.
     activeSeconds: 135
     equipment: [large bowl]
     uses:
@@ -48,7 +48,7 @@ quickest:
     continuesBatch: true
     dependsOn: [Heat broiler]
   - label: Peanut sauce
-    text: Whisk the peanut butter, 3/4 can coconut milk, 2 tbsp soy sauce and 2 tbsp brown sugar in a saucepan on medium until smooth and barely bubbling. Turn off the heat.
+    text: Whisk the peanut butter, remaining coconut milk, 2 tbsp soy sauce and 2 tbsp brown sugar in a saucepan on medium until smooth and barely bubbling. Turn off the heat.
     activeSeconds: 240
     equipment: [saucepan]
     uses: [peanut butter, 3/4 can coconut milk, 2 tbsp soy sauce, 2 tbsp brown sugar]
@@ -83,7 +83,7 @@ dishSaver:
     equipment: [cutting board]
     uses: [English cucumber, 1/4 tsp salt, lime]
   - label: Marinade
-    text: In a cold large nonstick skillet, stir 1/4 can coconut milk, taken from the thick top, with the curry powder, 1 tbsp soy sauce and 1/4 tsp salt. Turn the chicken in it with tongs.
+    text: In a cold large nonstick skillet, stir a quarter of the coconut milk, taken from the thick top, with the curry powder, 1 tbsp soy sauce and 1/4 tsp salt. Turn the chicken in it with tongs.
     activeSeconds: 135
     equipment: [large skillet]
     uses: [1/4 can coconut milk, curry powder, 1 tbsp soy sauce, 1/4 tsp salt, chicken tenders]
@@ -106,7 +106,7 @@ dishSaver:
     equipment: [microwave]
     uses: [cooked rice]
   - label: Peanut sauce
-    text: Plate the chicken. On medium-low, stir the peanut butter, brown sugar, 3/4 can coconut milk and 3 tbsp soy sauce in the skillet until smooth and hot.
+    text: Plate the chicken. On medium-low, stir the peanut butter, brown sugar, remaining coconut milk and 3 tbsp soy sauce in the skillet until smooth and hot.
     activeSeconds: 150
     equipment: [large skillet]
     uses: [peanut butter, brown sugar, 3/4 can coconut milk, 3 tbsp soy sauce]

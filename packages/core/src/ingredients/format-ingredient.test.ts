@@ -123,3 +123,7 @@ describe('formatIngredientLine', () => {
     expect(parseIngredientLine(formatIngredientLine(ingredient))).toEqual(ingredient);
   });
 });
+
+it('shows a small part of a package as its contents', () => {
+  expect(formatLine('1 (16 oz) can tomatoes', 1 / 8, 'us')).toBe('2 oz tomatoes');
+});

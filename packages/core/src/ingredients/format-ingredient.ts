@@ -1,11 +1,12 @@
 import type { AmountRange } from '../quantities/amount.ts';
 import {
+  formatAmount,
   formatExactAmount,
   formatScaledAmount,
   isShownAsWritten,
 } from '../quantities/format-amount.ts';
 import { roundAmount } from '../quantities/round-amount.ts';
-import type { DisplayOptions } from '../quantities/scale.ts';
+import { type DisplayOptions, scaleAmount } from '../quantities/scale.ts';
 import { isPackageUnit } from '../quantities/unit-names.ts';
 import { getUnitSystem } from '../quantities/units.ts';
 import { formatStepText } from './format-step-text.ts';
@@ -26,6 +27,9 @@ interface AmountTexts {
   packageSize: string | null;
   alternative: string | null;
 }
+
+/** Less of a package than this is shown as its contents, because the smallest count is ¼. */
+const MIN_PACKAGE_COUNT = 0.2;
 
 /** Produces "2 (15 oz) cans", "½ cup (120 ml)" or "3 (1 lb total)". */
 function joinAmountTexts(
@@ -48,6 +52,9 @@ function joinAmountTexts(
 function formatAmountText(ingredient: ParsedIngredient, options: DisplayOptions): string {
   const { quantity, quantityMax, unit, packageSize, alternativeAmount } = ingredient;
   if (quantity === null) return '';
+  const count = quantity * options.scaleFactor;
+  if (packageSize && count < MIN_PACKAGE_COUNT)
+    return formatAmount(scaleAmount(packageSize, count), options.unitSystem);
   const amount: AmountRange = { quantity, quantityMax, unit };
   const mainSystem = getUnitSystem(unit);
   const alternativeSystem = alternativeAmount && getUnitSystem(alternativeAmount.unit);

@@ -17,6 +17,7 @@ describe('scaling', () => {
     ['Add 2 to 3 tablespoons oil.', 'Add 4–6 tbsp oil.'],
     ['Add 1/2 cup (120 ml) cream.', 'Add 1 cup (240 ml) cream.'],
     ['Grate 1 clove garlic.', 'Grate 2 cloves garlic.'],
+    ['Add 1 can tomatoes.', 'Add 2 cans tomatoes.'],
     ['Add 1/2 tsp each salt and pepper.', 'Add 1 tsp each salt and pepper.'],
     ['Spoon over 2 tbsp pan juices.', 'Spoon over 4 tbsp pan juices.'],
     [
@@ -30,6 +31,8 @@ describe('scaling', () => {
   it.each([
     'Drain a 14.5 oz can of tomatoes.',
     'Open one (15 oz) can.',
+    'The other 2 can wait.',
+    'Step 1 can be done ahead.',
     'Use a 2-quart saucepan.',
     'Grease a 12-cup muffin tin.',
     'Oil a 9x13-inch dish.',

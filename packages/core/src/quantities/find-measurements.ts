@@ -1,5 +1,5 @@
 import pluralize from 'pluralize';
-import { buildAlternation } from '../text/word-lists.ts';
+import { buildAlternation, splitWordList } from '../text/word-lists.ts';
 import type { Amount, UnitSystem } from './amount.ts';
 import { type FoodMeasure, isIndivisibleFood } from './food-measure.ts';
 import { formatAmount, formatScaledAmount } from './format-amount.ts';
@@ -30,7 +30,9 @@ const WINDOW_LENGTH = 120;
 /** "350 degrees" names no scale, but no home oven reaches this temperature in Celsius. */
 const MIN_IMPLIED_FAHRENHEIT = 300;
 /** Other counts often describe a cut ("into 8 slices"), which must not scale. */
-const SCALED_COUNT_UNITS = new Set<string | null>(['clove', 'sprig']);
+const SCALED_COUNT_UNITS = new Set<string | null>(
+  splitWordList('can carton clove envelope package sachet sprig'),
+);
 
 const COUNTED_FOOD_ADJECTIVE = buildAlternation(
   'large medium small whole beaten chopped diced minced sliced',
@@ -61,6 +63,8 @@ const AMOUNT_PATTERN = new RegExp(
   String.raw`^${RANGE_PATTERN}([- ]?)((?:fl\.? |fluid )?[a-z]+)`,
   'i',
 );
+/** The verb in "the other 2 can wait" and "step 1 can be done ahead". */
+const MODAL_VERB_PATTERN = /^(?:[2-9] can|1 can (?:be|also))\b/i;
 const COUNTED_FOOD_PATTERN = new RegExp(
   String.raw`^(${NUMBER_PATTERN}) ((?:${COUNTED_FOOD_ADJECTIVE} )?${COUNTED_FOOD_NAME}s?)\b(?! ${CUT_NAME})`,
   'i',
@@ -119,6 +123,7 @@ function matchAmount(window: string): MeasurementMatch | null {
     AMOUNT_PATTERN.exec(window) ?? [];
   const unit = findUnit(unitText);
   if (!isMeasuringUnit(unit) && !SCALED_COUNT_UNITS.has(unit)) return null;
+  if (MODAL_VERB_PATTERN.test(window)) return null;
   const amount = {
     quantity: parseNumber(lowerBound),
     quantityMax: upperBound ? parseNumber(upperBound) : null,

@@ -10,19 +10,31 @@ import type { Recipe } from './recipe.ts';
 import type { CookStep } from './scale-strategy.ts';
 import { getStepIngredients } from './step-ingredients.ts';
 
+const TWO_SKILLETS_PATTERN = /\btwo (?:[a-z]+ ){0,2}skillets\b/i;
+
+/** Lists the sentences that adapt the method of `step` to a small amount. */
+function listSmallAmountNotes(step: CookStep, unitSystem: UnitSystem): string[] {
+  const { text, scaleFactor, batchCount, extraWaterMl } = step;
+  const notes: string[] = [];
+  if (extraWaterMl) {
+    const waterText = formatAmount({ quantity: extraWaterMl, unit: 'ml' }, unitSystem);
+    notes.push(`Add ${waterText} water too, as a small amount boils down faster.`);
+  }
+  if (scaleFactor <= 1 / 2 && batchCount === 1 && TWO_SKILLETS_PATTERN.test(text))
+    notes.push('One skillet is enough for this amount.');
+  return notes;
+}
+
 /** Returns the text of `step` with its amounts scaled and converted. */
 export function formatInstructions(recipe: Recipe, step: CookStep, unitSystem: UnitSystem): string {
-  const { scaleFactor, waterScaleFactor, extraWaterMl } = step;
+  const { scaleFactor, waterScaleFactor } = step;
   // The step's own ingredients come first, so that "oil" is the oil that it uses.
   const ingredientNames = [...getStepIngredients(recipe, step), ...recipe.ingredients].map(
     ({ name }) => name,
   );
   const fryingOil = recipe.ingredients.find(isFryingOil);
   const options = { scaleFactor, waterScaleFactor, unitSystem, ingredientNames, fryingOil };
-  const text = formatStepText(step.text, options);
-  if (!extraWaterMl) return text;
-  const waterText = formatAmount({ quantity: extraWaterMl, unit: 'ml' }, unitSystem);
-  return `${text} Add ${waterText} water too, as a small amount boils down faster.`;
+  return [formatStepText(step.text, options), ...listSmallAmountNotes(step, unitSystem)].join(' ');
 }
 
 export function formatStepAmounts(

@@ -90,3 +90,10 @@ describe('cleanup', () => {
     expect(scaleSample(...steps).cleanups).toEqual([]);
   });
 });
+
+it.each([
+  [2, 'Heat two large skillets. One skillet is enough for this amount.'],
+  [3, 'Heat two large skillets.'],
+])('a step for two skillets reads, for %i servings, "%s"', (servings, expected) => {
+  expect(formatFirstStep('8 eggs', { text: 'Heat two large skillets.' }, servings)).toBe(expected);
+});
