@@ -66,3 +66,10 @@ test.each([
 ])('"%s" states one wait', (text) => {
   expect(splitStepText(text)).toEqual([text]);
 });
+
+test('bowl work after cooking is a separate step from bowl work before it', () => {
+  expect(splitStepText('Toss the chicken in a large bowl. Grill it. Toss the lettuce.')).toEqual([
+    'Toss the chicken in a large bowl. Grill it.',
+    'Toss the lettuce.',
+  ]);
+});

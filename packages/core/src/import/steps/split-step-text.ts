@@ -1,8 +1,10 @@
 import { findFood } from '../../foods/find-food.ts';
 import { UNIT_PATTERN } from '../../quantities/unit-names.ts';
-import { startsWithImperative } from './cooking-verbs.ts';
+import { COOKING_VERB_PATTERN } from '../../recipes/validation/raw-protein.ts';
+import { findImperatives, startsWithImperative } from './cooking-verbs.ts';
 import { extractTimers } from './extract-timers.ts';
 import { hasOpenParenthesis, splitTimedClauses } from './split-timed-clauses.ts';
+import { hasVerb, KNIFE_VERBS, MIXING_VERBS } from './step-verbs.ts';
 import { findWarmUpKind } from './warm-up.ts';
 
 /** About as much as a cook can read from across the counter. */
@@ -46,9 +48,16 @@ function hasTimer(text: string): boolean {
   return extractTimers(text).length > 0;
 }
 
+function needsBoardOrBowl(text: string): boolean {
+  return hasVerb({ verbs: findImperatives(text) }, [...KNIFE_VERBS, ...MIXING_VERBS]);
+}
+
 function canJoin(stepText: string, sentence: string): boolean {
   if (stepText.length + sentence.length >= MAX_STEP_LENGTH) return false;
   if (findWarmUpKind(stepText) || findWarmUpKind(sentence)) return false;
+  // A step has one board and one bowl, and those that were used before cooking may have held raw meat.
+  if (COOKING_VERB_PATTERN.test(stepText) && [stepText, sentence].every(needsBoardOrBowl))
+    return false;
   return !(hasTimer(stepText) && hasTimer(sentence));
 }
 

@@ -6,7 +6,7 @@ import { COMPONENT } from '../text/section-headings.ts';
 const FILLER_WORDS = new Set(splitWordList('for the to make and of a optional ingredient'));
 /** The groups are the words before and after "ingredients". */
 const REFERENCE_PATTERN =
-  /((?:[\w'’"“”-]+ ){0,4})ingredients\b( (?:for|listed under) [\w ]{1,30})?/gi;
+  /((?:[\w'’"“”-]+ ){0,4})(?:ingredients\b|everything(?= for ))( (?:for|listed under) [\w ]{1,30})?/gi;
 const WHOLE_LIST_PATTERN = /\b(?:all|remaining|rest|other) (?:of )?(?:the |your )?$/i;
 const COMPONENT_REFERENCE_PATTERN = new RegExp(String.raw`\bthe ${COMPONENT}\b`, 'gi');
 const EXCEPTION_PATTERN = /\b(?:except|but|apart from|other than)\b[^.;]*/i;
@@ -39,7 +39,7 @@ export function findGroupMentions(
 ): Ingredient[] {
   // An instruction such as "Whisk together:" is also the heading of its ingredients.
   if (sentence.endsWith(':')) return ingredients.filter(({ group }) => `${group}:` === sentence);
-  if (!/ingredients/i.test(sentence)) return [];
+  if (!/ingredients|everything/i.test(sentence)) return [];
   const firstGroup = ingredients.filter(({ group }) => group === ingredients[0]?.group);
   const exceptions = listFoods(EXCEPTION_PATTERN.exec(sentence)?.[0] ?? '');
   return [...sentence.matchAll(REFERENCE_PATTERN)]

@@ -2,7 +2,7 @@ import type { Ingredient } from '../../ingredients/ingredient.ts';
 import type { EquipmentName } from '../../recipes/equipment.ts';
 import { isRawMeat } from '../../recipes/validation/raw-protein.ts';
 import type { EquippedStep } from './link-equipment.ts';
-import { hasVerb, KNIFE_VERBS } from './step-verbs.ts';
+import { hasVerb, KNIFE_VERBS } from '../steps/step-verbs.ts';
 
 export interface BoardPlan {
   steps: EquippedStep[];

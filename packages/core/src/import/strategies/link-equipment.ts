@@ -13,7 +13,7 @@ import {
   OVEN_VERBS,
   POT_VERBS,
   STOVE_VERBS,
-} from './step-verbs.ts';
+} from '../steps/step-verbs.ts';
 import {
   BOWLS,
   findVesselMentions,

@@ -85,6 +85,7 @@ describe('groups', () => {
     ['Mix the sauce ingredients except the cornstarch.', ['2 tbsp soy sauce']],
     ['For the sauce, dissolve the cornstarch.', ['1 tbsp cornstarch']],
     ['Combine the marinade ingredients.', MARINADE],
+    ['Mix everything for the marinade.', MARINADE],
   ])('"%s" takes %j', (stepText, expectedLines) => {
     expect(listStepIngredients(LINES, [stepText])).toEqual([expectedLines]);
   });

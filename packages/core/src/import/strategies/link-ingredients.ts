@@ -12,7 +12,7 @@ import {
   readStatedPortion,
   type StatedPortion,
 } from './stated-portion.ts';
-import { KNIFE_VERBS } from './step-verbs.ts';
+import { KNIFE_VERBS } from '../steps/step-verbs.ts';
 
 export interface LinkedStep extends TimedStep {
   verbs: string[];

@@ -5,7 +5,7 @@ import {
   findContaminations,
 } from '../../recipes/validation/contamination-rule.ts';
 import { type EquippedStep, usesEquipment } from './link-equipment.ts';
-import { hasVerb, MIXING_VERBS } from './step-verbs.ts';
+import { hasVerb, MIXING_VERBS } from '../steps/step-verbs.ts';
 import { buildHandlingSteps } from './track-raw-protein.ts';
 import { BOWLS } from './vessel-mentions.ts';
 

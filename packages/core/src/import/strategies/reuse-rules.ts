@@ -3,7 +3,7 @@ import { isRawMeat } from '../../recipes/validation/raw-protein.ts';
 import { isEmptyAfter } from './emptied-equipment.ts';
 import { type EquippedStep, usesEquipment } from './link-equipment.ts';
 import { CONCURRENT_STEP_PATTERN } from './schedule-steps.ts';
-import { hasVerb, MIXING_VERBS } from './step-verbs.ts';
+import { hasVerb, MIXING_VERBS } from '../steps/step-verbs.ts';
 import { NEW_VESSEL_PATTERN, STOVE_PANS } from './vessel-mentions.ts';
 
 /** Items that can do each other's job. Each group lists the largest first. */

@@ -2,7 +2,7 @@ import type { Step } from '../../recipes/recipe.ts';
 import { WARM_UP_SECONDS } from '../steps/warm-up.ts';
 import { buildStepLabel } from './build-step-label.ts';
 import type { EquippedStep } from './link-equipment.ts';
-import { hasVerb, KNIFE_VERBS, OVEN_VERBS } from './step-verbs.ts';
+import { hasVerb, KNIFE_VERBS, OVEN_VERBS } from '../steps/step-verbs.ts';
 
 const SECONDS_PER_ACTION = 20;
 const SECONDS_PER_CHOPPED_FOOD = 60;

@@ -10,7 +10,7 @@ import {
 } from './link-boards.ts';
 import type { EquippedStep } from './link-equipment.ts';
 import { isLongWait } from './schedule-steps.ts';
-import { hasVerb, KNIFE_VERBS } from './step-verbs.ts';
+import { hasVerb, KNIFE_VERBS } from '../steps/step-verbs.ts';
 
 const MAX_NAMED_FOOD_COUNT = 4;
 

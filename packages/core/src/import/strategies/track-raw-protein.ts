@@ -7,7 +7,7 @@ import {
 } from '../../recipes/validation/raw-protein.ts';
 import { removeHeadings } from '../steps/list-instructions.ts';
 import type { EquippedStep } from './link-equipment.ts';
-import { hasVerb, OVEN_VERBS } from './step-verbs.ts';
+import { hasVerb, OVEN_VERBS } from '../steps/step-verbs.ts';
 
 const PRONOUN_PATTERN = /\b(?:it|them|mixture|batter|dough)\b/i;
 

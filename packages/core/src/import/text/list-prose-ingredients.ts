@@ -12,6 +12,7 @@ const COUNT_WORD = buildAlternation(
 const STOP_WORD = buildAlternation(`
   and or to in into with for then until till on onto over at that which so now the an? if when as
   from together minutes? mins? hours? seconds? degrees bowl pan pot skillet dish tray sheet
+  overnight before after while by through without using again gently slowly quickly briefly
 `);
 const AMOUNT = String.raw`(?:${NUMBER_PATTERN}(?:-\d+)?|${COUNT_WORD}\b)(?: ?${UNIT_PATTERN}\.?)?`;
 const NAME = String.raw`(?: (?!${STOP_WORD}\b)[a-zà-ÿ'’-]+){1,5}`;

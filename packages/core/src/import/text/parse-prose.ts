@@ -24,6 +24,7 @@ function splitIntoSentences(line: TextLine, index: number): TextLine[] {
   const texts = title && rest && !startsWithImperative(title) ? [title, rest] : [line.text];
   return texts
     .map(removeStepNumber)
+    .filter((text) => text !== '')
     .flatMap(splitSentences)
     .map((text) => ({ ...line, text }));
 }

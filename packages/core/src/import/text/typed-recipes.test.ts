@@ -202,3 +202,16 @@ describe('a recipe in one paragraph', () => {
     expect(recipe?.stepTexts).toContain('It should be runny.');
   });
 });
+
+describe('a recipe without an ingredient list', () => {
+  test('has no empty step for a step number on its own line', () => {
+    const stepTexts = ['Roast 1 kg tomatoes with 4 garlic cloves.', 'Blend with 100 ml cream.'];
+    const lines = stepTexts.flatMap((text, index) => [`Step ${index + 1}`, text]);
+    expect(parseLines('Tomato soup', ...lines)?.stepTexts).toEqual(stepTexts);
+  });
+
+  test('ends the name of a food before an adverb', () => {
+    const recipe = parseLines('Soak 1 lb navy beans overnight. Fry 2 onions gently. Boil it all.');
+    expect(recipe?.ingredientLines).toEqual(['1 lb navy beans', '2 onions']);
+  });
+});
