@@ -1,7 +1,13 @@
 import { correctSpelling } from '../foods/correct-spelling.ts';
-import { COMPOUND_WORDS, DERIVED_FOOD_WORDS, ROLE_WORDS } from '../foods/data/compound-words.ts';
+import {
+  COMPOUND_WORDS,
+  DERIVED_FOOD_WORDS,
+  DISH_NAMES,
+  ROLE_WORDS,
+} from '../foods/data/compound-words.ts';
 import { type NameToken, tokenizeName } from '../foods/tokenize-name.ts';
 import { findUnit } from '../quantities/unit-names.ts';
+import { buildWordPattern } from '../text/word-lists.ts';
 import { collectComponents } from './collect-components.ts';
 import type { FoodMention } from './diets.ts';
 
@@ -9,6 +15,7 @@ import type { FoodMention } from './diets.ts';
 const MAX_BRAND_WORD_COUNT = 3;
 /** A number, an adverb or a participle: "400g", "diagonally", "browned". */
 const NON_FOOD_WORD_PATTERN = /^[\d¼-¾⅐-⅞]|^(?:x|inch|cm|mm)$|[a-z]{3}(?:ly|wise|ed)$/;
+const DISH_NAME_PATTERN = buildWordPattern(DISH_NAMES);
 
 /** True for a word outside the lookup that may name or imply a food. */
 function isUnexplained({ kind, words: [word = ''] }: NameToken): boolean {
@@ -49,6 +56,14 @@ function isProductForm(tokens: NameToken[], index: number): boolean {
   }
 }
 
+/** True for "coconut shrimp", but not for "butter chicken sauce", which the lookup has as one food. */
+function namesUnlistedDish(name: string, tokens: NameToken[]): boolean {
+  return (
+    DISH_NAME_PATTERN.test(name) &&
+    !tokens.some(({ words }) => DISH_NAME_PATTERN.test(words.join(' ')))
+  );
+}
+
 function isKnownName(tokens: NameToken[]): boolean {
   const indexes = tokens.flatMap((token, index) => (isUnexplained(token) ? [index] : []));
   return (
@@ -76,5 +91,6 @@ function tokenizeCorrectedName(name: string): NameToken[] {
  */
 export function analyzeIngredient(name: string): Pick<FoodMention, 'components' | 'isKnown'> {
   const tokens = tokenizeCorrectedName(name);
-  return { components: collectComponents(tokens), isKnown: isKnownName(tokens) };
+  const isKnown = isKnownName(tokens) && !namesUnlistedDish(name, tokens);
+  return { components: collectComponents(tokens), isKnown };
 }

@@ -41,6 +41,18 @@ describe('ingredient lines', () => {
     expect(deriveProfile([line]).mentions).toEqual([]);
   });
 
+  test.each([
+    '1 lb kibbeh lamb',
+    '4 tonkatsu pork cutlets',
+    '1 lb floured cod',
+    '1 lb coconut shrimp',
+    '4 scotch eggs',
+    '1 lb chicken tenders, breaded',
+    '4 cod fillets (battered)',
+  ])('"%s" is a prepared food, and is not gluten-free', (line) => {
+    expect(deriveProfile([line]).diets).not.toContain('gluten-free');
+  });
+
   test('a claim covers the example in the note', () => {
     expect(deriveProfile(['8 oz gluten-free pasta (I use penne)']).diets).toContain('gluten-free');
   });

@@ -36,5 +36,7 @@ export const REMARK_PATTERN = buildAlternation(String.raw`
   to-(?:taste|serve|garnish|finish|decorate|dust|coat|cover|top|drizzle|sprinkle|grease)
   to-(?:add|thicken|equal|mix|soak|boil|line|dip|seal|dredge|deglaze|loosen|bind|fill|accompany)
   (?:i|we|you)-[\w']+ can-be which that aka also-(?:known|called) depending according \w+-free$
-  to-(?:glaze|season|fry|make|thin|use|yield|brush)
+  to-(?:glaze|season|fry|make|thin|use|yield|brush|your) adjust approx\.? etc\.? whatever whichever
+  see-(?:the|notes?|tips?|below|above|recipe) recipe-(?:below|above|follows|here) broken-in wiped
+  cut-(?:length|width|cross)(?:ways|wise) soaked-overnight
 `);

@@ -20,10 +20,8 @@ function isPurchaseToken({ kind, words }: NameToken): boolean {
 /** True for "gluten-free", "canned" and "boneless and skinless". */
 function isPurchaseQualifier(note: string): boolean {
   const tokens = tokenizeName(note);
-  return (
-    tokens.every(isPurchaseToken) &&
-    (tokens[0]?.kind === 'claim' || tokens[0]?.kind === 'qualifier')
-  );
+  const firstKind = tokens[0]?.kind;
+  return tokens.every(isPurchaseToken) && firstKind !== 'conjunction' && firstKind !== 'boundary';
 }
 
 /** True for "butter, frozen", "garlic, skin on" and "4 slices bacon, cooked", which are bought plain. */

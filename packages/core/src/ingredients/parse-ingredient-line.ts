@@ -2,6 +2,7 @@ import { findFood } from '../foods/find-food.ts';
 import { findUnit } from '../quantities/unit-names.ts';
 import { isMeasuringUnit } from '../quantities/units.ts';
 import type { Aisle } from '../foods/aisles.ts';
+import { completeFirstAlternative } from './complete-first-alternative.ts';
 import type { ParsedIngredient } from './ingredient.ts';
 import { isOptionalLine } from './is-optional.ts';
 import { LENGTH_PATTERN } from './line-vocabulary.ts';
@@ -103,7 +104,7 @@ function resolvePepper(name: string, { quantity, unit, notes }: LineState): stri
 export function parseIngredientLine(text: string): ParsedIngredient {
   const line = normalizeLine(text) || text.trim();
   const state = readAmountAtEitherEnd(movePurposeToEnd(line));
-  const description = splitDescription(state.rest, state.unit === 'can');
+  const description = splitDescription(completeFirstAlternative(state.rest), state.unit === 'can');
   const name = trimPunctuation(description.name);
   if (name === '') return buildIngredient(line, line, createLineState(''));
   const isCounted = state.quantity !== null && !isMeasuringUnit(state.unit);

@@ -150,3 +150,20 @@ describe('isOptional', () => {
     expect(parseIngredients(line)[0]?.isOptional).toBe(expected);
   });
 });
+
+it.each([
+  ['1 tbsp fresh or 1 tsp dried oregano', '1 tbsp fresh oregano'],
+  ['1 cup fresh or ¾ cup frozen green beans', '1 cup fresh green beans'],
+  ['2 tsp coarse or 1¼ tsp fine salt, plus more', '2 tsp coarse salt'],
+  ['2 large or 3 small red onions', '2 red onions'],
+])('the first alternative of "%s" takes the noun of the second', (line, expected) => {
+  expect(summarizeLine(line)).toEqual([expected]);
+});
+
+it.each([
+  ['1 cup flour see note', '1 cup flour'],
+  ['1 tsp sugar adjust to taste', '1 tsp sugar'],
+  ['8 oz spaghetti broken in half', '8 oz spaghetti'],
+])('the remark of "%s" needs no comma', (line, expected) => {
+  expect(summarizeLine(line)).toEqual([expected]);
+});

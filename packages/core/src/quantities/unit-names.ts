@@ -29,7 +29,8 @@ function listUnitsWithoutAliases(wordList: string): UnitAliases {
 
 const PACKAGE_UNITS: UnitAliases = {
   ...listUnitsWithoutAliases(`
-    bag bar block bottle box carton container envelope jar pouch punnet sachet tub tube
+    bag bar block bottle box canister carton container envelope jar pottle pouch punnet sachet sleeve
+    tub tube
   `),
   can: ['tin'],
   package: ['pack', 'packet', 'pkg', 'pkt'],

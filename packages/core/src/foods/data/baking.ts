@@ -46,7 +46,7 @@ export const BAKING: FoodGroup[] = [
   {
     aisle: 'Baking',
     contains: ['soy'],
-    foods: 'soy flour, shortening | vegetable shortening | crisco, lecithin | soy lecithin',
+    foods: 'soy flour, kinako, shortening | vegetable shortening | crisco, lecithin | soy lecithin',
   },
   {
     aisle: 'Baking',
@@ -97,7 +97,8 @@ export const BAKING: FoodGroup[] = [
       lye | lye water | kansui, alum, fruit salt, kewra water, pandan extract, coconut extract,
       orange extract, rum extract, carob, spirulina, chlorella, maca,
       edible glitter | luster dust | gold leaf, fondant | sugar paste,
-      pea protein | pea protein powder, cocoa butter | cacao butter
+      pea protein | pea protein powder, cocoa butter | cacao butter, isomalt, truvia,
+      gula melaka, imitation vanilla | imitation vanilla extract
     `,
   },
   {
@@ -132,6 +133,7 @@ export const BAKING: FoodGroup[] = [
     aisle: 'Baking',
     contains: ['wheat', 'milk', 'soy', 'egg'],
     foods: `
+      muffin mix, cookie mix, waffle mix,
       cake mix, brownie mix, pancake mix, baking mix | biscuit mix | bisquick,
       cornbread mix | corn muffin mix
     `,

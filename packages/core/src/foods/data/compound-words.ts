@@ -15,8 +15,30 @@ export const COMPOUND_WORDS = new Set(
   milanese milanesa parmentier dauphinoise duchess lyonnaise florentine amandine almondine alfredo
   carbonara piccata risotto paella stroganoff wellington kiev cordon caesar waldorf coronation
   buffalo bang nacho fajita mongolian manchurian rangoon thermidor au la al alla con de en
+  floured dredged dusted egged larded barded basted enrobed gratinated gratineed potted
+  streusel cobbler strudel turnover pasty quiche souffle mousse terrine roulade
+  bisque chowder gumbo jambalaya etouffee fricassee hotpot hash rarebit colcannon champ aligot
+  kibbeh kibbe kafta kefta kofte kabob kabab shish dolma tabbouleh tabouli fattoush tagine borek
+  moussaka spanakopita saganaki pastitsio keftede bhaji bhajia pakora pakoda vada bonda chaat
+  makhani makhni shahi kadai karahi jalfrezi vindaloo balti pasanda dhansak seekh reshmi afghani
+  tonkatsu tatsuta nanban korokke furai yakitori yakiniku sukiyaki kushikatsu agedashi dakgalbi
+  yangnyeom japchae mapo shu peking typhoon sisig inasal lechon tocino kare larb laab
+  francese francaise meuniere normande bourguignon chasseur dijonnaise mornay dauphine gratinee
+  croute orly newburg rockefeller casino oscar benedict divan tetrazzini oreganata saltimbocca
+  cacciatore arancini fritto fritti fritta cotoletta involtini scaloppini gratinati tonnato
+  relleno rellena empanizado empanizada rebozado croqueta elote esquite birria tinga suya
+  kugel knish latke rissole goujon dipper popper
 `),
 );
+
+/** Prepared dishes whose every word is a food or a modifier, although they have more ingredients. */
+export const DISH_NAMES = `
+  (?:popcorn|coconut|butterfly|crispy|crunchy|firecracker)-(?:shrimp|prawns?)
+  (?:orange|lemon|sesame|butter|bourbon|cashew)-chicken
+  (?:crispy|crunchy|southern)(?:-style)?-(?:chicken|fish|cod|haddock)
+  (?:orange|crispy)-beef scotch-eggs? wasabi-peas
+  (?:chicken|veal|eggplant)-(?:parm|parmesan|parmigiana) parmigiana-(?:chicken|veal|eggplant)
+`;
 
 /**
  * Foods that are named after what they are made from. An unknown word before one may be that

@@ -34,7 +34,8 @@ export const CONDIMENTS: FoodGroup[] = [
         chile pepper sauce | cayenne pepper sauce,
       sriracha | sriracha sauce, sambal oelek | sambal | chile paste,
       chili garlic sauce | garlic chili sauce | chili garlic paste, chili sauce,
-      sweet chili sauce | thai sweet chili sauce, harissa | harissa paste | rose harissa,
+      sweet chili sauce | thai sweet chili sauce, harissa | harissa paste | rose harissa |
+        harissa sauce,
       calabrian chile paste | calabrian chiles, chipotle paste, ají amarillo paste, achiote paste,
       tamarind paste | tamarind | tamarind concentrate, ginger paste, garlic paste,
       ginger-garlic paste, lemongrass paste, horseradish | prepared horseradish,
@@ -51,7 +52,7 @@ export const CONDIMENTS: FoodGroup[] = [
       chermoula, gremolata, tamarind chutney | tamarind sauce, mint chutney | green chutney,
       lime pickle | mango pickle | achar, piccalilli | chow-chow, basil paste, date syrup | silan,
       rice syrup | brown rice syrup, sorghum syrup, cane syrup, grape molasses | pekmez,
-      coconut nectar, plum syrup | maesil cheong, shio koji | koji
+      coconut nectar, plum syrup | maesil cheong, shio koji | koji, mignonette, mostarda
     `,
   },
   {
@@ -231,7 +232,7 @@ export const CONDIMENTS: FoodGroup[] = [
     contains: ['egg', 'milk', 'soy'],
     foods: `
       ranch dressing | ranch | ranch salad dressing | ranch dip, blue cheese dressing,
-      salad dressing,
+      salad dressing, poppy seed dressing | poppyseed dressing, catalina dressing,
       horseradish sauce | creamed horseradish | creamy horseradish | horseradish cream
     `,
   },

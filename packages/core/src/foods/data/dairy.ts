@@ -69,7 +69,8 @@ export const DAIRY: FoodGroup[] = [
       västerbotten, gjetost | brunost, panela cheese | queso panela, asadero, queso añejo, queso,
       requesón, chhena, cheshire cheese, lancashire cheese, caerphilly, double gloucester,
       cheese curds, brick cheese, smoked gouda, white cheddar, pizza cheese,
-      cheese spread | cheez whiz
+      cheese spread | cheez whiz,
+      cream cheese spread, marinated feta, marinated mozzarella
     `,
   },
   {
@@ -134,7 +135,7 @@ export const DAIRY: FoodGroup[] = [
   {
     aisle: 'Dairy and Eggs',
     contains: ['gluten'],
-    foods: 'oat milk | oatmilk, oat cream | oat creamer, oat yogurt',
+    foods: 'oat milk | oatmilk | oat drink, oat cream | oat creamer, oat yogurt',
   },
   {
     aisle: 'Dairy and Eggs',
@@ -147,7 +148,7 @@ export const DAIRY: FoodGroup[] = [
   {
     aisle: 'Dairy and Eggs',
     contains: ['wheat', 'milk', 'soy'],
-    foods: 'biscuit dough, crescent rolls | crescent roll dough',
+    foods: 'biscuit dough, crescent rolls | crescent roll dough | crescent dough',
   },
   { aisle: 'Dairy and Eggs', contains: ['wheat', 'milk', 'soy', 'egg'], foods: 'cookie dough' },
 ];

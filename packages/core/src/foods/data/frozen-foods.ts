@@ -43,7 +43,7 @@ export const FROZEN_FOODS: FoodGroup[] = [
   {
     aisle: 'Frozen',
     contains: ['wheat', 'milk', 'soy'],
-    foods: 'puff pastry, shortcrust pastry | pastry',
+    foods: 'puff pastry | puff pastry dough, shortcrust pastry | pastry',
   },
   {
     aisle: 'Frozen',
@@ -58,7 +58,7 @@ export const FROZEN_FOODS: FoodGroup[] = [
     contains: ['milk', 'egg'],
     foods: 'ice cream, vanilla ice cream, gelato, frozen yogurt, sherbet',
   },
-  { aisle: 'Frozen', contains: ['milk', 'soy'], foods: 'whipped topping | cool whip' },
+  { aisle: 'Frozen', contains: ['milk', 'soy'], foods: 'whipped topping | cool whip, dream whip' },
   {
     aisle: 'Frozen',
     contains: ['wheat', 'milk', 'egg', 'soy'],

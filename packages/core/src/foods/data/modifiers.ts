@@ -98,12 +98,14 @@ export const QUALIFIERS = `
   san-marzano walla-walla maui manzanilla gaeta cerignola picholine taggiasca fuyu hachiya
   sockeye coho chinook king yellowfin bluefin dungeness gulf lump colossal angus berkshire iberico
   cumberland lincolnshire toulouse manuka clover wildflower acacia blanco reposado anejo silver
+  slit broken clean lengthways widthways crossways chiffonade brunoise concasse al-dente overnight
+  tidbit supreme darne backstrap knuckle measure pat ladle lug tablet
 `;
 
 /** The qualifiers that make another purchase even as a note, as in "tomatoes (canned)". */
 export const PURCHASE_QUALIFIERS = `
   canned jarred frozen dried freeze-dried sun-dried pickled smoked cooked precooked pre-cooked
-  boneless skinless bone-in skin-on
+  boneless skinless bone-in skin-on breaded battered crumbed
 `;
 
 export const CONJUNCTIONS = 'and or';

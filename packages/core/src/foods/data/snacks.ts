@@ -16,7 +16,7 @@ export const SNACKS: FoodGroup[] = [
   {
     aisle: 'Snacks and Nuts',
     contains: ['peanut'],
-    foods: 'peanuts | roasted peanuts | dry-roasted peanuts | groundnuts',
+    foods: 'peanuts | roasted peanuts | dry-roasted peanuts | groundnuts, pb2',
   },
   {
     aisle: 'Snacks and Nuts',
@@ -52,7 +52,7 @@ export const SNACKS: FoodGroup[] = [
     contains: ['wheat', 'soy', 'milk', 'sesame'],
     foods: `
       crackers | ritz | water crackers | cream crackers, saltines | saltine crackers, sesame sticks,
-      oyster crackers, breadsticks | grissini
+      oyster crackers, breadsticks | grissini, triscuits
     `,
   },
   {
@@ -69,7 +69,8 @@ export const SNACKS: FoodGroup[] = [
       ladyfingers | sponge fingers | savoiardi | lady fingers,
       chocolate sandwich cookies | oreos | oreo cookies, ice cream cones,
       speculoos | biscoff | biscoff cookies | biscoff biscuits,
-      maria cookies | marie biscuits | rich tea biscuits, stroopwafels, rusks
+      maria cookies | marie biscuits | rich tea biscuits, stroopwafels, rusks,
+      sandwich cookies, cookie crust | oreo crust
     `,
   },
   {
@@ -95,7 +96,7 @@ export const SNACKS: FoodGroup[] = [
   {
     aisle: 'Snacks and Nuts',
     contains: ['meat', 'pork'],
-    foods: 'gummy candy | gummies | gummy bears, fruit snacks',
+    foods: 'gummy candy | gummies | gummy bears | gummy worms, fruit snacks',
   },
   {
     aisle: 'Snacks and Nuts',
@@ -105,7 +106,11 @@ export const SNACKS: FoodGroup[] = [
     `,
   },
   { aisle: 'Snacks and Nuts', contains: ['meat', 'soy', 'wheat'], foods: 'beef jerky | jerky' },
-  { aisle: 'Snacks and Nuts', contains: ['pork', 'soy'], foods: 'pork rinds, bacon bits' },
+  {
+    aisle: 'Snacks and Nuts',
+    contains: ['pork', 'soy'],
+    foods: 'pork rinds | chicharrones | chicharrón, bacon bits',
+  },
   { aisle: 'Snacks and Nuts', contains: [], foods: 'chewing gum | gum' },
   { aisle: 'Snacks and Nuts', contains: ['milk'], foods: 'doritos, cheese puffs | cheetos' },
   {
