@@ -1,6 +1,6 @@
 backdrop: { color: lilac, texture: terrazzo }
 napkin: { color: red, pattern: plain }
-vessel: { type: platter, color: slate, finish: speckled, angle: -16 }
+vessel: { type: platter, color: butter, finish: speckled, angle: -16 }
 props: [chopsticks, lime]
 layers:
   - { heap: { watercress: 1 }, at: [70, 0], radius: [350, 305] }

@@ -1,6 +1,6 @@
 backdrop: { color: mustard, texture: terrazzo }
 napkin: { color: charcoal, pattern: windowpane }
-vessel: { type: platter, color: forest, finish: reactive, angle: -20 }
+vessel: { type: platter, color: white, finish: reactive, angle: -20 }
 props: [lime, peanuts]
 layers:
   - { row: plantain, count: 6, at: [-250, 205], to: [130, 265], angle: 70 }
@@ -10,7 +10,7 @@ layers:
       - { place: skewer, scale: 1.3 }
       - {
           row: beef-strip,
-          count: 11,
+          count: 16,
           at: [-270, 0],
           to: [270, 0],
           angle: 85,

@@ -1,6 +1,6 @@
 backdrop: { color: lilac, texture: plaster }
 napkin: { color: olive, pattern: windowpane }
-vessel: { type: plate, color: forest, finish: speckled }
+vessel: { type: plate, color: aqua, finish: speckled }
 props: [chopsticks, chiles]
 layers:
   - { heap: { rice: 1 }, at: [150, 140], radius: [240, 170], angle: -45 }
