@@ -23,7 +23,7 @@ export const DIET_LABELS: Record<Diet, string> = {
   'no-pork': 'No pork',
 };
 
-export const ALLERGEN_LABELS: Record<Allergen, string> = {
+const ALLERGEN_LABELS: Record<Allergen, string> = {
   peanut: 'Peanuts',
   'tree-nut': 'Tree nuts',
   egg: 'Egg',
