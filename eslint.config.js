@@ -1,6 +1,9 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import importPlugin from 'eslint-plugin-import';
+import { readdirSync } from 'node:fs';
 import typescriptEslint from 'typescript-eslint';
+import { IMPORT_LAYERS } from './import-layers.js';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**'];
 const REACT_FILES = ['apps/mobile/**/*.{ts,tsx}', 'dev/{device,preview,fakes/app}/**/*.{ts,tsx}'];
@@ -28,6 +31,16 @@ function restrictImports(directory, restrictedPatterns) {
       ],
     },
   };
+}
+
+/** Forbids each directory of `root` to import a later layer. One that `layerText` omits is last. */
+function listLayerZones([root, layerText]) {
+  const directories = readdirSync(new URL(root, import.meta.url), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+  const layers = [...new Set([...layerText.trim().split(/\s+/), ...directories])];
+  const paths = layers.map((name) => `${root}/${name}`);
+  return paths.slice(0, -1).map((target, index) => ({ target, from: paths.slice(index + 1) }));
 }
 
 export default defineConfig(
@@ -75,6 +88,17 @@ export default defineConfig(
           property,
           message: HERMES_MESSAGE,
         })),
+      ],
+    },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: { layers: importPlugin },
+    rules: {
+      'layers/no-restricted-paths': [
+        'error',
+        { zones: Object.entries(IMPORT_LAYERS).flatMap(listLayerZones) },
       ],
     },
   },

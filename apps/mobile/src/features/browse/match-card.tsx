@@ -9,7 +9,7 @@ import { memo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { RecipeCard } from '../../ui/recipes/recipe-card.tsx';
-import { openRecipe } from '../recipe-detail/open-recipe.ts';
+import { openRecipe } from '../../navigation/open-recipe.ts';
 
 /** A card that shows, opens and plans the strategy that satisfied the filters. */
 export const MatchCard = memo(function MatchCard({

@@ -8,7 +8,7 @@ import { GridCell, useColumnCount } from '../../ui/grid.tsx';
 import { RecipeCard } from '../../ui/recipes/recipe-card.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useScrollReset } from '../browse/use-scroll-reset.ts';
-import { openRecipe } from '../recipe-detail/open-recipe.ts';
+import { openRecipe } from '../../navigation/open-recipe.ts';
 
 interface CollectionListProps {
   recipes: CatalogRecipe[];

@@ -15,7 +15,7 @@ import { formatDateLabel } from '../plan/format-plan-date.ts';
 import { usePlanEditor } from '../plan/use-plan-editor.ts';
 import type { Plan } from '../plan/use-plan.ts';
 import { useSuggestedRecipes } from '../recipe-picker/use-suggested-recipes.ts';
-import { openRecipe } from '../recipe-detail/open-recipe.ts';
+import { openRecipe } from '../../navigation/open-recipe.ts';
 
 interface EmptyDateCardProps {
   plan: Plan;

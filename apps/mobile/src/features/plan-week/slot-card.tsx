@@ -11,7 +11,7 @@ import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
-import { openRecipe } from '../recipe-detail/open-recipe.ts';
+import { openRecipe } from '../../navigation/open-recipe.ts';
 import { SlotSummary } from './slot-summary.tsx';
 import type { Proposal } from './use-proposal.ts';
 

@@ -7,7 +7,7 @@ import { Pressable } from '../../../ui/pressable.tsx';
 import { RecipeImage } from '../../../ui/recipes/recipe-image.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
-import { openRecipe } from '../../recipe-detail/open-recipe.ts';
+import { openRecipe } from '../../../navigation/open-recipe.ts';
 import { describeCookRequest } from '../describe-cook-request.ts';
 import { formatCookedDate } from './format-cooked-date.ts';
 

@@ -4,7 +4,7 @@ import {
   serializeSubstitutions,
 } from '@weeknight/core/substitutions/substitution.ts';
 import { router } from 'expo-router';
-import { openPaywall } from '../../navigation/open-paywall.ts';
+import { openPaywall } from './open-paywall.ts';
 
 interface RecipeParameters {
   strategy?: StrategyName;
