@@ -38,7 +38,7 @@ captureState('browse--stock-and-favorites', async ({ device }) => {
   ]);
   await device.navigate('/groceries');
 
-  await device.page.getByRole('checkbox', { name: /^Feta/ }).click();
+  await device.page.getByRole('checkbox', { name: /^Parsley/ }).click();
   await device.navigate('/browse');
   await device.page.getByText('Uses what you have').waitFor();
 });
