@@ -159,6 +159,17 @@ describe('scores', () => {
     },
   );
 
+  test('avoids a second recipe with rice, although that shortens the list', () => {
+    const recipes = [
+      createRecipe('locked', { lines: ['200 g rice'] }),
+      createRecipe('rice', { lines: ['200 g rice'] }),
+      createRecipe('couscous', { lines: ['200 g couscous'] }),
+    ];
+    expect(
+      proposeRecipeIds(createContext(recipes, { entries: [lockedEntry] }), ['light', 'light']),
+    ).toEqual(['locked', 'couscous']);
+  });
+
   test('repeats a recent recipe rather than extend a two-day protein run from the previous week', () => {
     const recipes = [
       ...['saturday', 'sunday', 'third'].map((id) => createRecipe(id, { mainProtein: 'chicken' })),

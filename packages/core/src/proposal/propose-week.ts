@@ -9,7 +9,7 @@ import { reconcileSlots, updateSlot, type ProposalContext, type PlanSlot } from 
 import { createRandom, sampleItems, type Random } from '../random/random.ts';
 import { scoreRecipe } from './scores.ts';
 
-const ROUND_COUNT = 12;
+const ROUND_COUNT = 14;
 const SLOTS_PER_ROUND = 3;
 const PERTURBATION_SAMPLE_SIZE = 12;
 /** Below the score of any week of recipes, so that no round trades a recipe for an empty slot. */

@@ -4,6 +4,7 @@ import { getTotalMinutes } from '../recipes/total-minutes.ts';
 import { getExpectedWaste } from './expected-waste.ts';
 import { listFoodUses } from './food-uses.ts';
 import { fitsNightLoad, MAX_BUSY_TOTAL_MINUTES } from './hard-rules.ts';
+import { getMainStarch } from './main-starch.ts';
 import { getPerishability } from './perishability.ts';
 import { getFamiliarity } from './plan-history.ts';
 import type { ScoringContext } from './scoring-context.ts';
@@ -12,21 +13,22 @@ import type { ScoringContext } from './scoring-context.ts';
 const WEIGHTS = {
   proteinRun: -200,
   avoidedRecipe: -100,
-  familiarity: { favorite: 4.5, saved: 4, known: 0 },
+  familiarity: { favorite: 4, saved: 3.5, known: 0 },
   /** For the week's first and second new recipe. Further ones score 0. */
-  newRecipe: [8, 3.5],
+  newRecipe: [8, 3],
   recentFavorite: -1,
-  sameProtein: -0.25,
-  sameCuisine: -0.45,
+  sameProtein: -0.4,
+  sameCuisine: -0.35,
   sameForm: -0.15,
+  sameStarch: -0.3,
   longerRecipeInLightSlot: 0.25,
   /** In a busy slot, for each minute that the recipe exceeds the limit at the slot's servings. */
   excessMinute: -0.1,
   /** Multiplied by the recipe's perishability. */
   storageDay: -0.8,
-  groceryItem: -0.15,
+  groceryItem: -0.12,
   /** For each perishable in stock that no other recipe of the week uses. */
-  spareFood: 0.25,
+  spareFood: 0.2,
   wastedPackage: -3,
   /** Above 0, so that the best recipe finishes fresh food instead of having none. */
   usedPackage: 0.8,
@@ -47,15 +49,14 @@ function scoreFamiliarity(
   );
 }
 
-function scoreVariety(
-  { mainProtein, cuisine, form }: CatalogRecipe,
-  context: ScoringContext,
-): number {
+function scoreVariety(recipe: CatalogRecipe, context: ScoringContext): number {
+  const { mainProtein, cuisine, form } = recipe;
   return (
     WEIGHTS.proteinRun * (context.proteinRunCounts.get(mainProtein) ?? 0) +
     WEIGHTS.sameProtein * (context.proteinCounts.get(mainProtein) ?? 0) +
     WEIGHTS.sameCuisine * (context.cuisineCounts.get(cuisine) ?? 0) +
-    WEIGHTS.sameForm * (context.formCounts.get(form) ?? 0)
+    WEIGHTS.sameForm * (context.formCounts.get(form) ?? 0) +
+    WEIGHTS.sameStarch * (context.starchCounts.get(getMainStarch(recipe)) ?? 0)
   );
 }
 

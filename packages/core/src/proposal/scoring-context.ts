@@ -2,6 +2,7 @@ import type { MainProtein } from '../foods/main-protein.ts';
 import type { NightLoad } from '../plan/night-load.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 import { listFoodUses } from './food-uses.ts';
+import { getMainStarch } from './main-starch.ts';
 import { getFamiliarity, type PlanHistory } from './plan-history.ts';
 import { listSlotRecipes, updateSlot, type PlanSlot } from './proposal.ts';
 
@@ -19,6 +20,7 @@ export interface ScoringContext {
   proteinCounts: ValueCounts;
   cuisineCounts: ValueCounts;
   formCounts: ValueCounts;
+  starchCounts: ValueCounts;
   /** By protein, the number of three-day runs that it would complete on this slot. */
   proteinRunCounts: ValueCounts;
   /** By food key, in the stock unit. */
@@ -88,6 +90,7 @@ export function buildScoringContext(
     proteinCounts: countValues(recipes.map((recipe) => recipe.mainProtein)),
     cuisineCounts: countValues(recipes.map((recipe) => recipe.cuisine)),
     formCounts: countValues(recipes.map((recipe) => recipe.form)),
+    starchCounts: countValues(recipes.map(getMainStarch)),
     proteinRunCounts: countProteinRuns(
       [...precedingProteins, ...weekProteins, ...followingProteins],
       precedingProteins.length + slots.findIndex((slot) => slot.date === date),
