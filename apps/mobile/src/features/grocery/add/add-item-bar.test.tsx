@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { pressControl } from '../../../test/press-control.ts';
 import type { TestApp } from '../../../test/render-app.tsx';
 import { findCheckbox, renderGroceries, submitItem } from '../test/render-groceries.ts';
@@ -15,6 +15,12 @@ it('adds a typed item, names its aisle and empties the field', async () => {
   expect(await findCheckbox('Eggs (large), 12')).toBeOnTheScreen();
   expect(screen.getByText('Added eggs to Dairy and Eggs')).toBeOnTheScreen();
   expect(await findInput()).toHaveDisplayValue('');
+});
+
+it('removes the confirmation of an item after a timeout', async () => {
+  await submitItem('eggs');
+  await waitForElementToBeRemoved(() => screen.getByText('Added eggs to Dairy and Eggs'));
+  expect(await findCheckbox('Eggs')).toBeOnTheScreen();
 });
 
 it('adds a suggestion with the typed quantity', async () => {

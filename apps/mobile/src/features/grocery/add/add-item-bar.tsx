@@ -22,8 +22,7 @@ import { usePastItems } from './use-past-items.ts';
 export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const { text, error, confirmation, changeText, submitText, restoreText, clearConfirmation } =
-    useAddItemForm();
+  const { text, error, confirmation, changeText, submitText, restoreText } = useAddItemForm();
   const { fontScale } = useWindowDimensions();
   useAnnouncement(confirmation ?? null);
 
@@ -54,7 +53,6 @@ export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
           value={text}
           onChangeText={changeText}
           onSubmitEditing={() => (text === '' ? inputRef.current?.blur() : submitText(text))}
-          onBlur={clearConfirmation}
           style={styles.input}
         />
         {text === '' && <PastItemsButton />}

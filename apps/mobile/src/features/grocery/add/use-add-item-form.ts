@@ -2,10 +2,12 @@ import { createManualItem } from '@weeknight/core/grocery/create-manual-item.ts'
 import type { ManualItemFields } from '@weeknight/core/grocery/grocery-rows.ts';
 import { parseItemsInput } from '@weeknight/core/grocery/parse-grocery-input.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../../services/services-provider.tsx';
 import { playImpactHaptic } from '../../../ui/haptics.ts';
 import { useShowToast } from '../../../ui/toast/toast-provider.tsx';
+
+const CONFIRMATION_DURATION_MS = 4000;
 
 interface FormState {
   text: string;
@@ -18,13 +20,21 @@ interface AddItemForm extends FormState {
   changeText: (text: string) => void;
   submitText: (text: string) => void;
   restoreText: (text: string) => void;
-  clearConfirmation: () => void;
 }
 
 export function useAddItemForm(): AddItemForm {
   const { client, generateId } = useServices();
   const showToast = useShowToast();
   const [state, setState] = useState<FormState>({ text: '' });
+
+  useEffect(() => {
+    if (state.confirmation === undefined) return;
+    const timeoutId = setTimeout(
+      () => setState(({ text, error }) => ({ text, error })),
+      CONFIRMATION_DURATION_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [state]);
 
   function confirmItem({ name, foodKey, aisle }: ManualItemFields): void {
     const settings = client.store.getState().sharedRows.foodSettings.get(foodKey);
@@ -66,6 +76,5 @@ export function useAddItemForm(): AddItemForm {
     changeText,
     submitText,
     restoreText: (text) => setState({ text }),
-    clearConfirmation: () => setState(({ text, error }) => ({ text, error })),
   };
 }
