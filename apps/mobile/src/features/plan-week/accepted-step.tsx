@@ -17,6 +17,15 @@ import { getEntryAppearance } from '../plan/entry-appearance.ts';
 import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
 import type { WeekContext } from '../recipe-picker/use-week-context.ts';
 
+const THUMBNAIL_SIZE = 80;
+const MAX_COLUMN_COUNT = 4;
+
+/** Returns the width at which `thumbnailCount` thumbnails wrap evenly: 5 as 3 and 2, not 4 and 1. */
+function getGridWidth(thumbnailCount: number): number {
+  const rowCount = Math.ceil(thumbnailCount / MAX_COLUMN_COUNT);
+  return Math.ceil(thumbnailCount / rowCount) * (THUMBNAIL_SIZE + SPACING.sm);
+}
+
 interface AcceptedStepProps {
   context: WeekContext;
   onUndo: () => void;
@@ -76,12 +85,12 @@ export function AcceptedStep({ context, onUndo }: AcceptedStepProps): ReactEleme
         title="Your week is set"
         message={`${formatCount(groups.length, 'dinner')} planned for ${formatDateRange(weekDates)}, and the grocery list is written.`}
         illustration={
-          <View style={styles.dishes}>
+          <View style={[styles.dishes, { maxWidth: getGridWidth(groups.length) }]}>
             {groups.map((group) => (
               <EntryThumbnail
                 key={group.id}
                 appearance={getEntryAppearance(context, group)}
-                size={80}
+                size={THUMBNAIL_SIZE}
               />
             ))}
           </View>
