@@ -22,7 +22,8 @@ export const DRINKS: ProductGroup[] = [
   {
     shelfLifeDays: 7,
     isLiquid: true,
-    foods: { 'orange juice, apple juice, apple cider, pineapple juice': { cup: 248 } },
+    purchaseUnit: 'bottle',
+    foods: { 'orange juice, apple juice, apple cider, pineapple juice': { bottle: 992, cup: 248 } },
   },
   {
     shelfLifeDays: 90,
