@@ -36,3 +36,12 @@ test.each([
     ).toBe(expected);
   },
 );
+
+test('does not name stock that another slot of the week uses up', () => {
+  const recipe = createRecipe('a', { lines: ['80 g feta'] });
+  const context = createContext([recipe], { stock: createStock('feta') });
+  const [monday, tuesday] = createSlots(context, ['light', 'light']);
+  const slots = [monday!, { ...tuesday!, recipe: createRecipe('b', { lines: ['100 g feta'] }) }];
+  const history = buildPlanHistory(context, slots);
+  expect(describeChoice({ history, slots, slot: monday!, recipe })).toBe('Shares Tuesday’s feta');
+});

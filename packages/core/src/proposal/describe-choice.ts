@@ -1,4 +1,4 @@
-import { listUsedSpareFoods } from '../grocery/spare-stock.ts';
+import { listUsedSpareFoods, type SpareFood, type SpareStock } from '../grocery/spare-stock.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { formatCalendarDate } from '../time/format-date.ts';
 import { listFoodUses } from './food-uses.ts';
@@ -6,7 +6,7 @@ import { fitsNightLoad } from './hard-rules.ts';
 import { getPerishability, PERISHABILITY } from './perishability.ts';
 import { getFamiliarity, type PlanHistory } from './plan-history.ts';
 import type { PlanSlot } from './proposal.ts';
-import { countStorageDays } from './scoring-context.ts';
+import { buildScoringContext, countStorageDays } from './scoring-context.ts';
 
 /** `recipe` in `slot`, among the week's `slots`. */
 interface Choice {
@@ -23,8 +23,21 @@ function describePreference({ history, recipe }: Choice): string | null {
   return `From ${history.context.collectionNamesByRecipeId.get(recipe.id) ?? 'your recipes'}`;
 }
 
-function describeStockUse({ history, slot, recipe }: Choice): string | null {
-  const [food] = listUsedSpareFoods(history.context.stock, recipe, slot.servings, slot.date);
+/** Returns the stock of the recipe's foods, less what the week's other slots use. */
+function getUnreservedStock({ history, slots, slot, recipe }: Choice): SpareStock {
+  const { usedQuantities } = buildScoringContext(slots, slot, history);
+  const stock = new Map<string, SpareFood>();
+  for (const { foodKey } of listFoodUses(recipe)) {
+    const food = history.context.stock.get(foodKey);
+    const usedQuantity = usedQuantities.get(foodKey) ?? 0;
+    if (food) stock.set(foodKey, { ...food, quantity: food.quantity - usedQuantity });
+  }
+  return stock;
+}
+
+function describeStockUse(choice: Choice): string | null {
+  const { slot, recipe } = choice;
+  const [food] = listUsedSpareFoods(getUnreservedStock(choice), recipe, slot.servings, slot.date);
   return food ? `Uses your ${food.name}` : null;
 }
 
