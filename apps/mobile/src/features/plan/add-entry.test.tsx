@@ -91,6 +91,17 @@ describe('the choice sheet', () => {
     expect(getEntry(app, TOMORROW)?.recipeId).toBe('miso-salmon-bowl');
   });
 
+  test('a search result names the ingredient that does not suit an eater', async () => {
+    await renderPlan({
+      path: `/plan/choose?date=${TOMORROW}`,
+      session: { profile: { displayName: 'Sam', allergens: ['fish'] } },
+    });
+    await fireEvent.changeText(await screen.findByLabelText('Search dinners'), 'miso salmon');
+    expect(await screen.findByRole('button', { name: /^Miso Salmon Bowl/ })).toHaveTextContent(
+      /Not for Sam: .*salmon/,
+    );
+  });
+
   test('does not plan a conflicting recipe when its warning is canceled', async () => {
     const app = await renderPlan({
       path: `/plan/choose?date=${TOMORROW}`,

@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { LIMITS } from '@weeknight/core/api/limits.ts';
+import { findListedConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEaters } from '../../hooks/use-eaters.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { RecipeRow } from '../../ui/recipes/recipe-row.tsx';
@@ -13,6 +15,7 @@ import { SPACING } from '../../ui/theme/tokens.ts';
 import { useRecipeSearch } from '../browse/use-recipe-search.ts';
 import { useScrollReset } from '../browse/use-scroll-reset.ts';
 import { openPaywall } from '../../navigation/open-paywall.ts';
+import { ConflictLine } from '../plan/conflict-line.tsx';
 import { useDietaryWarning } from '../plan/use-dietary-warning.ts';
 import type { Suggestion } from './list-suggestions.ts';
 import { useRecipeSources } from './use-recipe-sources.ts';
@@ -35,6 +38,7 @@ export function RecipePicker({
   onChoose,
 }: RecipePickerProps): ReactElement {
   const { confirmRecipes } = useDietaryWarning();
+  const eaters = useEaters();
   const [searchText, setSearchText] = useState('');
   const [sourceId, setSourceId] = useState<string | null>(null);
   const query = useDeferredValue(searchText.trim());
@@ -106,6 +110,7 @@ export function RecipePicker({
             recipe={recipe}
             servings={servings}
             eyebrow={reason}
+            warning={<ConflictLine conflicts={findListedConflicts(recipe, eaters)} />}
             style={styles.row}
             onPress={() => void chooseRecipe(recipe)}
           />

@@ -18,6 +18,8 @@ interface RecipeRowProps extends Omit<PressableProps, 'children'> {
   /** The servings for which the time is shown. Defaults to the recipe's own. */
   servings?: number;
   eyebrow?: string;
+  /** Rendered below the recipe's details. */
+  warning?: ReactNode;
   /** Shows the row's state, such as a check mark, inside the pressable area. */
   indicator?: ReactNode;
   /** Rendered beside the pressable area, so that a screen reader reaches its buttons. */
@@ -29,6 +31,7 @@ export function RecipeRow({
   strategyName = 'quickest',
   servings = recipe.servings,
   eyebrow,
+  warning,
   indicator,
   trailing,
   style,
@@ -55,6 +58,7 @@ export function RecipeRow({
             {recipe.requiresEntitlement && <SignatureBadge requiresEntitlement />}
           </View>
           <AdaptationSummary recipe={recipe} />
+          {warning}
         </View>
         {indicator}
       </Pressable>
