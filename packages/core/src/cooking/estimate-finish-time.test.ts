@@ -20,6 +20,11 @@ describe('estimateFinishTime', () => {
     expect(estimateFinishTime({ ...createSampleSession(), stepIndex: 2 }, 0)).toBe(150_000);
   });
 
+  test('keeps a timer that a hands-free cook passed by reading ahead', () => {
+    const session = { ...createSampleSession(), isHandsFree: true, stepIndex: 2 };
+    expect(estimateFinishTime(session, 0)).toBe(660_000);
+  });
+
   test("is the end of the last step's running timer", () => {
     expect(estimateFinishTime({ ...startSampleTimer(2, 600_000), stepIndex: 2 }, 700_000)).toBe(
       745_000,

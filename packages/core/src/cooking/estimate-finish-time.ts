@@ -1,6 +1,7 @@
 import { buildTimeline } from '../recipes/timeline.ts';
 import { SECOND_MS } from '../time/durations.ts';
 import { findTimer, getSteps, type CookSession } from './cook-session.ts';
+import { findSkippedTimer } from './hands-free-timers.ts';
 import { getPendingEndTime, getRemainingMs, isTimerActive } from './step-timer.ts';
 
 /** The stated total over the timeline's: a rounding for the library, the source's time for an import. */
@@ -11,9 +12,11 @@ function getStatedTimeFactor({ strategy }: CookSession): number {
 
 /** Returns when the last step ends if the remaining work starts at `time`. */
 export function estimateFinishTime(session: CookSession, time: number): number {
+  // A hands-free cook who reads ahead is still at the step of the skipped timer.
+  const workIndex = findSkippedTimer(session, session.stepIndex)?.stepIndex ?? session.stepIndex;
   const remainingSteps = getSteps(session).flatMap((step, stepIndex) => {
     const timer = findTimer(session, stepIndex);
-    const isPastStep = stepIndex < session.stepIndex;
+    const isPastStep = stepIndex < workIndex;
     if (!timer) return isPastStep ? [] : step;
     const timerSeconds = getRemainingMs(timer, time) / SECOND_MS;
     if (timerSeconds === 0) return [];

@@ -1,8 +1,9 @@
 import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import { findSkippedTimer } from '@weeknight/core/cooking/hands-free-timers.ts';
 import { isTimerPending } from '@weeknight/core/cooking/step-timer.ts';
 import { describeCleanup } from '@weeknight/core/recipes/format-step.ts';
 import { countRemainingEquipment } from '@weeknight/core/recipes/scale-strategy.ts';
-import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { getCalendarDate, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -18,21 +19,29 @@ import { useReadAloud } from './steps/use-read-aloud.ts';
 
 const IMAGE_HEIGHT_RATIO = 0.3;
 
-/** The page after the last step. */
-export function FinishView({ session }: { session: CookSession }): ReactElement {
-  const { recipe, strategy, servings, timers } = session;
-  const imageSize = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
-  const cookedCount = useCookedCountIncluding(recipe.id);
-  const isWaiting = timers.some(isTimerPending);
-  const cleanup = strategy.cleanups.find(({ stepIndex }) => stepIndex === session.stepIndex);
-  const today = useToday();
-  const cookedDate = session.finishedAt === null ? today : getCalendarDate(session.finishedAt);
+function getHeading(session: CookSession, today: CalendarDate): { title: string; message: string } {
+  const { recipe, strategy, timers, finishedAt } = session;
+  if (findSkippedTimer(session, session.stepIndex + 1))
+    return { title: 'That’s every step', message: 'Wink left to go back to where you are.' };
+  if (timers.some(isTimerPending)) {
+    const cleanup = strategy.cleanups.find(({ stepIndex }) => stepIndex === session.stepIndex);
+    return {
+      title: 'Almost there',
+      message: `${cleanup ? describeCleanup(cleanup) : 'Set the table.'} ${recipe.title} is done when the last timer rings.`,
+    };
+  }
+  const cookedDate = finishedAt === null ? today : getCalendarDate(finishedAt);
   const dateText =
     cookedDate < today ? ` on ${formatCookedDate(cookedDate, today)}.` : '. Enjoy it.';
-  const title = isWaiting ? 'Almost there' : 'Dinner is ready';
-  const message = isWaiting
-    ? `${cleanup ? describeCleanup(cleanup) : 'Set the table.'} ${recipe.title} is done when the last timer rings.`
-    : `You made ${recipe.title}${dateText}`;
+  return { title: 'Dinner is ready', message: `You made ${recipe.title}${dateText}` };
+}
+
+/** The page after the last step. */
+export function FinishView({ session }: { session: CookSession }): ReactElement {
+  const { recipe, strategy, servings } = session;
+  const imageSize = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
+  const cookedCount = useCookedCountIncluding(recipe.id);
+  const { title, message } = getHeading(session, useToday());
   useReadAloud(`${title}. ${message}`);
 
   return (
