@@ -170,6 +170,26 @@ describe('scores', () => {
     ).toEqual(['locked', 'couscous']);
   });
 
+  test('avoids a fourth recipe from one region, although that shortens the list', () => {
+    const lines = ['2 tbsp soy sauce', '1 tbsp sesame oil'];
+    const recipes = [
+      ...['Chinese', 'Japanese', 'Korean', 'Thai'].map((cuisine) =>
+        createRecipe(cuisine, { cuisine, lines }),
+      ),
+      createRecipe('Italian', {
+        cuisine: 'Italian',
+        lines: ['1 tsp dried oregano', '1 tsp sugar'],
+      }),
+    ];
+    const entries = [
+      createEntry({ date: MONDAY, recipeId: 'Chinese', locked: true }),
+      createEntry({ date: TUESDAY, recipeId: 'Japanese', locked: true }),
+      createEntry({ date: '2027-01-20', recipeId: 'Korean', locked: true }),
+    ];
+    const context = createContext(recipes, { entries });
+    expect(proposeRecipeIds(context, ['light', 'light', 'light', 'light']).at(-1)).toBe('Italian');
+  });
+
   test('repeats a recent recipe rather than extend a two-day protein run from the previous week', () => {
     const recipes = [
       ...['saturday', 'sunday', 'third'].map((id) => createRecipe(id, { mainProtein: 'chicken' })),

@@ -1,6 +1,7 @@
 import { getSpareQuantity } from '../grocery/spare-stock.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { getTotalMinutes } from '../recipes/total-minutes.ts';
+import { getCuisineRegion } from './cuisine-regions.ts';
 import { getExpectedWaste } from './expected-waste.ts';
 import { listFoodUses } from './food-uses.ts';
 import { fitsNightLoad, MAX_BUSY_TOTAL_MINUTES } from './hard-rules.ts';
@@ -8,6 +9,8 @@ import { getMainStarch } from './main-starch.ts';
 import { getPerishability } from './perishability.ts';
 import { getFamiliarity } from './plan-history.ts';
 import type { ScoringContext } from './scoring-context.ts';
+
+const MAX_RECIPES_PER_REGION = 3;
 
 /** The first two outweigh all others together. */
 const WEIGHTS = {
@@ -19,6 +22,8 @@ const WEIGHTS = {
   recentFavorite: -1,
   sameProtein: -0.4,
   sameCuisine: -0.35,
+  /** For a recipe beyond `MAX_RECIPES_PER_REGION`. Outweighs the groceries that it shares. */
+  excessRegionRecipe: -2,
   sameForm: -0.15,
   sameStarch: -0.3,
   longerRecipeInLightSlot: 0.25,
@@ -51,10 +56,12 @@ function scoreFamiliarity(
 
 function scoreVariety(recipe: CatalogRecipe, context: ScoringContext): number {
   const { mainProtein, cuisine, form } = recipe;
+  const regionCount = context.regionCounts.get(getCuisineRegion(cuisine)) ?? 0;
   return (
     WEIGHTS.proteinRun * (context.proteinRunCounts.get(mainProtein) ?? 0) +
     WEIGHTS.sameProtein * (context.proteinCounts.get(mainProtein) ?? 0) +
     WEIGHTS.sameCuisine * (context.cuisineCounts.get(cuisine) ?? 0) +
+    (regionCount >= MAX_RECIPES_PER_REGION ? WEIGHTS.excessRegionRecipe : 0) +
     WEIGHTS.sameForm * (context.formCounts.get(form) ?? 0) +
     WEIGHTS.sameStarch * (context.starchCounts.get(getMainStarch(recipe)) ?? 0)
   );

@@ -1,6 +1,7 @@
 import type { MainProtein } from '../foods/main-protein.ts';
 import type { NightLoad } from '../plan/night-load.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
+import { getCuisineRegion } from './cuisine-regions.ts';
 import { listFoodUses } from './food-uses.ts';
 import { getMainStarch } from './main-starch.ts';
 import { getFamiliarity, type PlanHistory } from './plan-history.ts';
@@ -19,6 +20,7 @@ export interface ScoringContext {
   weekRecipeIds: ReadonlySet<string>;
   proteinCounts: ValueCounts;
   cuisineCounts: ValueCounts;
+  regionCounts: ValueCounts;
   formCounts: ValueCounts;
   starchCounts: ValueCounts;
   /** By protein, the number of three-day runs that it would complete on this slot. */
@@ -89,6 +91,7 @@ export function buildScoringContext(
     weekRecipeIds: new Set(recipes.map((recipe) => recipe.id)),
     proteinCounts: countValues(recipes.map((recipe) => recipe.mainProtein)),
     cuisineCounts: countValues(recipes.map((recipe) => recipe.cuisine)),
+    regionCounts: countValues(recipes.map((recipe) => getCuisineRegion(recipe.cuisine))),
     formCounts: countValues(recipes.map((recipe) => recipe.form)),
     starchCounts: countValues(recipes.map(getMainStarch)),
     proteinRunCounts: countProteinRuns(
