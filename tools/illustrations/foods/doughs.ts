@@ -48,7 +48,6 @@ function getSplit({ u, v, grain }: Texel): number {
 
 export const DOUGHS = {
   'pizza-crust': { ...PIZZA_BASE, shape: ELLIPSE, size: [680, 670, 36] },
-  flatbread: { ...PIZZA_BASE, shape: CAPSULE, size: [740, 330, 34] },
   pancake: {
     shape: ELLIPSE,
     size: [370, 362, 30],
@@ -61,16 +60,6 @@ export const DOUGHS = {
         color,
         smoothstep(6, 34, inset + 8 * mottle) * (0.62 + 0.12 * mottle + 0.06 * grain),
       ),
-  },
-  biscuit: {
-    shape: createLobedShape(11, 0.05),
-    size: [185, 180, 56],
-    colors: ENRICHED_DOUGH,
-    material: 'crumbly',
-    bevel: 26,
-    paint: ({ inset, mottle, grain }, color) =>
-      brownColor(color, smoothstep(6, 36, inset) * (0.45 + 0.25 * mottle + 0.2 * grain)),
-    emboss: ({ mottle }) => 5 * mottle,
   },
   'puff-pastry': {
     shape: BOX,

@@ -96,18 +96,6 @@ export const POULTRY = {
     wobble: 0.16,
     sear: 0.3,
   },
-  'chicken-breast': {
-    shape: TEARDROP,
-    size: [390, 220, 62],
-    colors: GOLDEN,
-    material: 'meat',
-    bevel: 60,
-    bend: 22,
-    sear: 0.36,
-    specks: 0x505a1e,
-    paint: paintGrillMarks,
-    emboss: embossCreases,
-  },
   'chicken-breast-slice': {
     shape: CAPSULE,
     size: [250, 92, 28],

@@ -163,5 +163,4 @@ export const SAUCES = {
   'coconut-broth': { colors: [0xfdf4dc, 0xf4e4bc], consistency: 'broth', oil: 0xf6c050 },
   mayonnaise: { colors: [0xfff8e0, 0xfcefc8], consistency: 'creamy' },
   porridge: { colors: [0xfdf6e2, 0xf4e8c8], consistency: 'chunky' },
-  'refried-beans': { colors: [0xac6c44, 0x88492c], consistency: 'chunky' },
 } satisfies Record<string, Sauce>;

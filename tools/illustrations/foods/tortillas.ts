@@ -114,14 +114,6 @@ export const TORTILLAS = {
     },
     emboss: (texel) => -12 * getMeltedEdge(texel),
   },
-  burrito: {
-    ...FLATBREAD,
-    shape: ROLL,
-    size: [500, 200, 90],
-    colors: FLOUR,
-    bevel: 90,
-    emboss: (texel) => -9 * getWrapSeam(texel),
-  },
   'burrito-half': {
     ...FLATBREAD,
     shape: ROLL,
