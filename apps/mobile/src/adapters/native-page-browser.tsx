@@ -11,6 +11,8 @@ const CAPTURE_TIMEOUT_MS = 10 * SECOND_MS;
 /** Tells the capture from the messages that a page's own scripts post. */
 const MESSAGE_PREFIX = 'weeknight-page:';
 const CAPTURE_SCRIPT = `window.ReactNativeWebView.postMessage('${MESSAGE_PREFIX}' + ${CAPTURE_PAGE_EXPRESSION}); true;`;
+/** The library converts 'normal' only on iOS. Android's native prop requires a number. */
+const NORMAL_DECELERATION_RATE = 0.998;
 const WEB_URL_PATTERN = /^(?:https?|about):/i;
 
 export function NativePageBrowser({
@@ -49,7 +51,7 @@ export function NativePageBrowser({
           );
       }}
       allowsInlineMediaPlayback
-      decelerationRate="normal"
+      decelerationRate={NORMAL_DECELERATION_RATE}
       // No sign-in to a site outlives the browser, and no page gets the camera. On Android,
       // plugins/with-private-web-view.ts completes both.
       incognito
