@@ -1,8 +1,7 @@
-import { useNavigation } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Zap from 'lucide-react-native/icons/zap';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/use-async-action.ts';
 import { Banner } from '../../ui/banner.tsx';
@@ -35,11 +34,6 @@ const EXPLANATIONS = [
 /** Explains calendar access. App Store guideline 5.1.1 requires that it always leads to the system prompt. */
 export function PermissionStep({ onContinue }: { onContinue: () => Promise<void> }): ReactElement {
   const request = useAsyncAction(onContinue);
-  const navigation = useNavigation();
-  useEffect(() => {
-    navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [navigation]);
 
   return (
     <Screen
