@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 import { restrictRecipe } from '../account/restrict-recipe.ts';
+import { adaptRecipe } from '../eaters/adapt-recipe.ts';
+import { NO_PREFERENCES } from '../eaters/eater-profile.ts';
 import { createRecipe } from '../plan/test/plan-fixtures.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { extractDiets } from './parse-query.ts';
 import { buildSearchIndex } from './search-index.ts';
-import { searchRecipes } from './search-recipes.ts';
+import { filterByExcludedLabels, searchRecipes } from './search-recipes.ts';
 
 const RECIPES = [
   createRecipe('satay', {
@@ -35,6 +37,10 @@ test.each([
   ['nut free', ['satay', 'pesto']],
   ['nutfree', ['satay', 'pesto']],
   ['nut and egg free', ['satay', 'pesto', 'hash']],
+  ['nut, soy and egg free', ['satay', 'pesto', 'hash']],
+  ['nut, soy, and egg free', ['satay', 'pesto', 'hash']],
+  ['no soy, eggs, or nuts', ['satay', 'pesto', 'hash']],
+  ['nut/egg free', ['satay', 'pesto', 'hash']],
   ['no pork', ['hash']],
   ['eggless', ['hash']],
   ['meatless', ['satay', 'hash', 'stew']],
@@ -65,6 +71,16 @@ test.each(['No-Bake Bars', 'Boneless Wings', 'Free-Form Tart'])(
     expect(searchIds(title, [...RECIPES, createRecipe('titled', { title })])).toEqual(['titled']);
   },
 );
+
+test('a food before a comma stays a requirement', () => {
+  expect(searchIds('chicken, nut and egg free')).toEqual(['stew']);
+});
+
+test('filterByExcludedLabels removes a recipe whose substitute has the allergen', () => {
+  const recipe = createRecipe('a', { lines: ['4 tomatoes', '1 tbsp butter'] });
+  const adaptedRecipe = adaptRecipe(recipe, [{ ...NO_PREFERENCES, diets: ['dairy-free'] }]);
+  expect(filterByExcludedLabels([recipe, adaptedRecipe], 'soy free')).toEqual([recipe]);
+});
 
 test('an optional allergen is excluded', () => {
   expect(

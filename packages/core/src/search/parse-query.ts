@@ -1,7 +1,7 @@
 import type { Diet } from '../diets/diets.ts';
 import { splitWords } from '../foods/normalize-words.ts';
 import { buildAlternation, buildWordPattern, splitWordList } from '../text/word-lists.ts';
-import { DIETS_BY_EXCLUDED_PHRASE, isFoodPhrase } from './exclusions.ts';
+import { DIETS_BY_EXCLUDED_PHRASE, findLabelPredicate, isFoodPhrase } from './exclusions.ts';
 
 const MAX_PHRASE_WORD_COUNT = 3;
 const CONJUNCTIONS = ['and', 'nor', 'or'];
@@ -17,6 +17,8 @@ const PREFIX_NEGATION_PATTERN = new RegExp(
 );
 const SUFFIX_NEGATION_PATTERN = buildWordPattern('allergies allergy', 'g');
 const ATTACHED_NEGATION_PATTERN = /\b(\w+)(?:free|less)\b/g;
+/** A comma that no conjunction follows. */
+const LIST_COMMA_PATTERN = /,(?!\s*(?:&|(?:and|nor|or)\b))/gi;
 
 interface ParsedQuery {
   /** The words that a recipe must match. */
@@ -27,7 +29,7 @@ interface ParsedQuery {
 
 /** Splits `query` into words in which every negation is "no X" or "X free". */
 function normalizeNegations(query: string): string[] {
-  const text = splitWords(query.replaceAll(',', ' or '))
+  const text = splitWords(query.replace(LIST_COMMA_PATTERN, ' or ').replaceAll('/', ' and '))
     .join(' ')
     .replace(PREFIX_NEGATION_PATTERN, 'no')
     .replace(SUFFIX_NEGATION_PATTERN, 'free')
@@ -55,12 +57,24 @@ function removeLeadingPhrases(words: string[]): string[] {
   return [phrase, ...removeLeadingPhrases(words)];
 }
 
-/** Removes "nut and egg" from the end of `words`, which end in a food. */
-function removeTrailingPhrases(words: string[]): string[] {
+/** Returns the longest food name at the end of `words`, or an empty string. */
+function getTrailingPhrase(words: string[]): string {
+  return words.slice(words.length - countFoodWords(words, 'end')).join(' ');
+}
+
+/**
+ * Removes "soy, nut and egg" from the end of `words`, which end in a food. A comma extends only a list
+ * with "and", and only by a label, since "chicken, nut free" asks for chicken.
+ */
+function removeTrailingPhrases(words: string[], isList = false): string[] {
   const phrase = words.splice(-countFoodWords(words, 'end')).join(' ');
-  if (words.at(-1) !== 'and' || countFoodWords(words.slice(0, -1), 'end') === 0) return [phrase];
+  const previousPhrase = getTrailingPhrase(words.slice(0, -1));
+  const hasPreviousItem =
+    (words.at(-1) === 'and' && previousPhrase !== '') ||
+    (words.at(-1) === 'or' && isList && findLabelPredicate(previousPhrase) !== undefined);
+  if (!hasPreviousItem) return [phrase];
   words.pop();
-  return [...removeTrailingPhrases(words), phrase];
+  return [...removeTrailingPhrases(words, true), phrase];
 }
 
 /** Separates "no pork" and "nut free" from the rest of `query`. */

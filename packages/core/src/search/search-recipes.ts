@@ -125,3 +125,14 @@ export function searchRecipes(index: SearchIndex, query: string): CatalogRecipe[
   );
   return rankRecipes(index, text).filter((recipe) => !excludedRecipes.has(recipe));
 }
+
+/** Checks the labels that `query` excludes again, for results that were adapted after the search. */
+export function filterByExcludedLabels(
+  recipes: readonly CatalogRecipe[],
+  query: string,
+): CatalogRecipe[] {
+  const predicates = parseQuery(query).excludedPhrases.flatMap(
+    (phrase) => findLabelPredicate(phrase) ?? [],
+  );
+  return recipes.filter((recipe) => predicates.every((isAllowed) => isAllowed(recipe)));
+}

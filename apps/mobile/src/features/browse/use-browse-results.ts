@@ -7,6 +7,7 @@ import {
   type RecipeMatch,
 } from '@weeknight/core/search/filter-recipes.ts';
 import { extractDiets } from '@weeknight/core/search/parse-query.ts';
+import { filterByExcludedLabels } from '@weeknight/core/search/search-recipes.ts';
 import { useMemo } from 'react';
 import { useBrowseFilters } from './browse-filters-provider.tsx';
 import { useRecipeSearch } from './use-recipe-search.ts';
@@ -35,7 +36,7 @@ export function useBrowseResults(query: string): BrowseResults {
   return useMemo(() => {
     const queryFilters = { ...NO_FILTERS, diets };
     const preferences = [...eaters, ...[filters, queryFilters].map(getFilterPreferences)];
-    const adaptedRecipes = searchResults.map((recipe) => adaptRecipe(recipe, preferences));
+    const adaptedRecipes = filterByExcludedLabels(searchResults.map((recipe) => adaptRecipe(recipe, preferences)), remainingQuery);
     const recipes = filterRecipes(adaptedRecipes, queryFilters).map(({ recipe }) => recipe);
     const matches = filterRecipes(recipes, filters, feedback);
     return {
@@ -46,5 +47,5 @@ export function useBrowseResults(query: string): BrowseResults {
         .length,
       queryMatchCount: recipes.length,
     };
-  }, [searchResults, diets, filters, eaters, feedback]);
+  }, [searchResults, remainingQuery, diets, filters, eaters, feedback]);
 }
