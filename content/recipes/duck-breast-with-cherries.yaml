@@ -2,7 +2,7 @@ title: Seared Duck Breast with Cherries
 description: Rosy duck under crackling skin, with a sharp cherry sauce, potatoes fried in the rendered fat and a tuft of watercress.
 cuisine: French
 form: skillet
-mainProtein: chicken
+mainProtein: game
 servings: 4
 signature:
   technique: Cold-pan rendering

@@ -66,6 +66,7 @@ test.each([
   ['chicken thighs', 'chicken'],
   ['chicken broth', null],
   ['vegan sausages', null],
+  ['duck breasts', 'game'],
 ])('sets mainProtein of %s to %s', (name, expected) => {
   expect(findFood(name)?.mainProtein).toBe(expected);
 });

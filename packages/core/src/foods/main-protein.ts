@@ -4,6 +4,7 @@ export const MAIN_PROTEINS = [
   'beef',
   'pork',
   'lamb',
+  'game',
   'fish',
   'shellfish',
   'egg',

@@ -24,6 +24,7 @@ const SAVORY_PROTEINS = new Set<MainProtein | null>([
   'chicken',
   'fish',
   'lamb',
+  'game',
   'legume',
   'pork',
   'shellfish',

@@ -30,6 +30,7 @@ const PROTEIN_LABELS: Record<MainProtein, string> = {
   beef: 'Beef',
   pork: 'Pork',
   lamb: 'Lamb',
+  game: 'Duck and game',
   fish: 'Fish',
   shellfish: 'Shellfish',
   egg: 'Eggs',

@@ -77,17 +77,18 @@ export const MEATS: FoodGroup[] = [
     foods: `
       lamb, ground lamb | lamb mince | minced lamb, lamb chops | lamb loin chops,
       lamb rib chops | lamb cutlets, rack of lamb, leg of lamb | lamb leg, lamb shoulder,
-      lamb shanks, merguez | merguez sausages, mutton
+      lamb shanks, merguez | merguez sausages, mutton, keema
     `,
   },
   {
     aisle: 'Meat and Seafood',
     contains: ['meat'],
+    mainProtein: 'game',
     foods: `
       duck, duck breasts, duck legs, goose, quail, pheasant, partridge, guinea fowl, rabbit,
       venison, bison, goat meat, bone marrow | marrow bones, giblets, goat, elk, moose,
       buffalo meat | ground buffalo, kangaroo, ostrich, hare, squab | pigeon, grouse,
-      poultry | fowl, duck confit | confit duck, foie gras, sweetbreads, keema
+      poultry | fowl, duck confit | confit duck, foie gras, sweetbreads
     `,
   },
   {

@@ -15,6 +15,7 @@ const ANIMAL_PROTEINS = new Set<MainProtein | null>([
   'beef',
   'pork',
   'lamb',
+  'game',
   'fish',
   'shellfish',
   'egg',
@@ -23,7 +24,7 @@ const RAW_AISLES = new Set(['Meat and Seafood', 'Dairy and Eggs', 'Frozen']);
 const COOKED_OR_CURED_PATTERN = buildWordPattern(`
   cooked precooked boiled rotisserie pulled leftover roast-beef smoked cured deli bacon pancetta
   guanciale prosciutto ham salami soppressata pepperoni mortadella pastrami kielbasa andouille
-  spanish-chorizo nduja hot-dogs? lox crab-meat crabmeat
+  spanish-chorizo nduja hot-dogs? lox crab-meat crabmeat confit
 `);
 
 const COOKING_VERB = buildAlternation(`
