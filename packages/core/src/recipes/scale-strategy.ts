@@ -3,7 +3,7 @@ import { type Cleanup, planCleanups } from './cleanup.ts';
 import { getEquipmentReleases } from './equipment-release.ts';
 import { type EquipmentCounts, getEquipmentCount } from './equipment.ts';
 import { countPans } from './pan-count.ts';
-import type { Recipe, StrategyName } from './recipe.ts';
+import type { CatalogRecipe, Recipe, StrategyName, StrategySummary } from './recipe.ts';
 import { type ScaledStep, scaleSteps } from './scale-steps.ts';
 import { getTotalMinutes } from './total-minutes.ts';
 
@@ -48,6 +48,20 @@ export function scaleStrategy(
     totalMinutes: getTotalMinutes(recipe, strategyName, servings),
     equipment: { ...strategy.equipment, pans: strategy.equipment.pans + countExtraPans(steps) },
     cleanups: planCleanups(steps, getEquipmentReleases(recipe, strategy)),
+  };
+}
+
+/** Returns the time and the equipment at `servings`, also for a recipe that requires an entitlement. */
+export function getStrategySummary(
+  recipe: CatalogRecipe,
+  strategyName: StrategyName,
+  servings: number,
+): StrategySummary {
+  if (!recipe.requiresEntitlement && servings > recipe.servings)
+    return scaleStrategy(recipe, strategyName, servings);
+  return {
+    equipment: recipe.strategies[strategyName].equipment,
+    totalMinutes: getTotalMinutes(recipe, strategyName, servings),
   };
 }
 

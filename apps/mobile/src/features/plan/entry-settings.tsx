@@ -12,7 +12,7 @@ import {
   STRATEGY_NAMES,
   type CatalogRecipe,
 } from '@weeknight/core/recipes/recipe.ts';
-import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
+import { getStrategySummary } from '@weeknight/core/recipes/scale-strategy.ts';
 import { formatList } from '@weeknight/core/text/format-text.ts';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import type { ReactElement } from 'react';
@@ -46,7 +46,6 @@ export function EntrySettings({
   submitSheet,
 }: EntrySettingsProps): ReactElement {
   const { applyEdit, updateGroup } = usePlanEditor();
-  const totalMinutes = getTotalMinutes(recipe, group.strategy, group.servings);
   const doubleBatch = findDoubleBatch(groups, group, today);
   const leftoversDateNames = listLeftovers(groups, group).flatMap(({ date }) =>
     date === null ? [] : formatDateName(date, today),
@@ -82,7 +81,7 @@ export function EntrySettings({
           onChange={(strategy) => updateGroup(group, { strategy })}
         />
         <View style={styles.meta}>
-          <RecipeMeta strategy={{ ...recipe.strategies[group.strategy], totalMinutes }} />
+          <RecipeMeta strategy={getStrategySummary(recipe, group.strategy, group.servings)} />
         </View>
       </View>
       <ControlRow title="Servings">

@@ -1,5 +1,5 @@
 import type { CatalogRecipe, StrategyName } from '@weeknight/core/recipes/recipe.ts';
-import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
+import { getStrategySummary } from '@weeknight/core/recipes/scale-strategy.ts';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasLargeText } from '../font-scale.tsx';
@@ -38,7 +38,6 @@ export function RecipeRow({
   ...props
 }: RecipeRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
-  const totalMinutes = getTotalMinutes(recipe, strategyName, servings);
   return (
     <View style={[styles.row, style]}>
       <Pressable style={styles.target} {...props}>
@@ -53,7 +52,7 @@ export function RecipeRow({
             {recipe.title}
           </Text>
           <View style={styles.details}>
-            <RecipeMeta strategy={{ ...recipe.strategies[strategyName], totalMinutes }} />
+            <RecipeMeta strategy={getStrategySummary(recipe, strategyName, servings)} />
             <SpiceBadge spiceLevel={recipe.spiceLevel} />
             {recipe.requiresEntitlement && <SignatureBadge requiresEntitlement />}
           </View>
