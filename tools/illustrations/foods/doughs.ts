@@ -1,6 +1,6 @@
 import type { Food, FoodFamily, Texel } from '../pieces/food.ts';
 import { brownColor, getHalfDiscRadius, paintBlisters } from '../pieces/patterns.ts';
-import { BOX, CAPSULE, createLobedShape, ELLIPSE, HALF_DISC, TRIANGLE } from '../pieces/shapes.ts';
+import { BOX, CAPSULE, ELLIPSE, HALF_DISC, TRIANGLE } from '../pieces/shapes.ts';
 import { createClusterShape } from '../pieces/solids.ts';
 import { mixColors, type Color } from '../raster/color.ts';
 import { getDomeHeight, getLength, getStripe, smoothstep } from '../raster/math.ts';

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { describeCleanup, describeDivision, formatInstructions } from './format-step.ts';
 import type { RecipeFileStep } from './recipe-file-schema.ts';
-import { countRemainingEquipment, scaleStrategy } from './scale-strategy.ts';
+import { countRemainingEquipment, getStrategySummary, scaleStrategy } from './scale-strategy.ts';
 import { compileWithSteps } from './test/recipe-file.ts';
 
 type FileStep = Partial<RecipeFileStep>;
@@ -50,6 +50,15 @@ describe('3 lb of potatoes for 4', () => {
 
   it('count every pan that 12 servings fill', () => {
     expect(scalePotatoes('sheet pan', 12).equipment.pans).toBe(3);
+  });
+
+  it('have the same pan count in the summary', () => {
+    const recipe = compileWithSteps(
+      ['3 lb potatoes'],
+      [{ equipment: ['sheet pan'], uses: ['potatoes'] }],
+    );
+
+    expect(getStrategySummary(recipe, 'quickest', 12).equipment.pans).toBe(3);
   });
 });
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { restrictRecipe } from '../account/restrict-recipe.ts';
 import { adaptRecipe } from '../eaters/adapt-recipe.ts';
-import { NO_PREFERENCES } from '../eaters/eater-profile.ts';
+import { compileIngredients, createEater } from '../eaters/test/eater-fixtures.ts';
 import { createRecipe } from '../plan/test/plan-fixtures.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { extractDiets } from './parse-query.ts';
@@ -77,8 +77,8 @@ test('a food before a comma stays a requirement', () => {
 });
 
 test('filterByExcludedLabels removes a recipe whose substitute has the allergen', () => {
-  const recipe = createRecipe('a', { lines: ['4 tomatoes', '1 tbsp butter'] });
-  const adaptedRecipe = adaptRecipe(recipe, [{ ...NO_PREFERENCES, diets: ['dairy-free'] }]);
+  const recipe = compileIngredients(['4 tomatoes', '1 tbsp butter']);
+  const adaptedRecipe = adaptRecipe(recipe, [createEater({ diets: ['dairy-free'] })]);
   expect(filterByExcludedLabels([recipe, adaptedRecipe], 'soy free')).toEqual([recipe]);
 });
 

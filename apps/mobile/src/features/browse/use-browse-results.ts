@@ -36,7 +36,10 @@ export function useBrowseResults(query: string): BrowseResults {
   return useMemo(() => {
     const queryFilters = { ...NO_FILTERS, diets };
     const preferences = [...eaters, ...[filters, queryFilters].map(getFilterPreferences)];
-    const adaptedRecipes = filterByExcludedLabels(searchResults.map((recipe) => adaptRecipe(recipe, preferences)), remainingQuery);
+    const adaptedRecipes = filterByExcludedLabels(
+      searchResults.map((recipe) => adaptRecipe(recipe, preferences)),
+      remainingQuery,
+    );
     const recipes = filterRecipes(adaptedRecipes, queryFilters).map(({ recipe }) => recipe);
     const matches = filterRecipes(recipes, filters, feedback);
     return {
