@@ -37,6 +37,12 @@ export function formatInstructions(recipe: Recipe, step: CookStep, unitSystem: U
   return [formatStepText(step.text, options), ...listSmallAmountNotes(step, unitSystem)].join(' ');
 }
 
+/** Prefixes `formatInstructions` with the batch number, since a step's batches have the same text. */
+export function formatStepPreview(recipe: Recipe, step: CookStep, unitSystem: UnitSystem): string {
+  const prefix = step.batchNumber === null ? '' : `Batch ${step.batchNumber}: `;
+  return prefix + formatInstructions(recipe, step, unitSystem);
+}
+
 export function formatStepAmounts(
   recipe: Recipe,
   step: CookStep,

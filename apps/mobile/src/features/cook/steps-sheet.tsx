@@ -1,5 +1,5 @@
 import { findTimer, getSteps } from '@weeknight/core/cooking/cook-session.ts';
-import { formatInstructions } from '@weeknight/core/recipes/format-step.ts';
+import { formatStepPreview } from '@weeknight/core/recipes/format-step.ts';
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -29,10 +29,7 @@ export function StepsSheet(): ReactElement {
             key={step.order}
             stepIndex={stepIndex}
             currentStepIndex={getPageIndex(snapshot)}
-            text={
-              (step.batchNumber === null ? '' : `Batch ${step.batchNumber}: `) +
-              formatInstructions(session.recipe, step, units)
-            }
+            text={formatStepPreview(session.recipe, step, units)}
             timer={findTimer(session, stepIndex)}
             onPress={() => openStep(stepIndex)}
           />

@@ -1,5 +1,5 @@
 import { getSteps, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
-import { formatInstructions } from '@weeknight/core/recipes/format-step.ts';
+import { formatStepPreview } from '@weeknight/core/recipes/format-step.ts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAccount } from '../../../hooks/use-account.ts';
@@ -34,7 +34,7 @@ export function StepOutlook({ session }: { session: CookSession }): ReactElement
             Up next
           </Text>
           <Text color="textSecondary" numberOfLines={2}>
-            {formatInstructions(session.recipe, nextStep, units)}
+            {formatStepPreview(session.recipe, nextStep, units)}
           </Text>
         </View>
       )}
