@@ -52,6 +52,11 @@ captureState('eaters--list', ({ device }) => openPath(device, '/eaters'));
 
 captureState('eaters--editor', ({ device }) => openPath(device, '/eater?eaterId=mia'));
 
+captureState('eaters--name-missing', async ({ device }) => {
+  await openPath(device, '/eater');
+  await pressButton(device, 'Save');
+});
+
 captureState('eaters--editor-search', async ({ device }) => {
   await openPath(device, '/eater?eaterId=mia');
   await device.page.getByLabel('Find a food').fill('to');

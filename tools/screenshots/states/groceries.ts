@@ -170,6 +170,11 @@ captureState('grocery-history--default', async ({ device }) => {
   await device.page.getByRole('checkbox', { name: 'coffee' }).click();
 });
 
+captureState('grocery-history--empty', async ({ device }) => {
+  await device.signIn();
+  await device.navigate('/grocery-history');
+});
+
 captureState('grocery-stock--default', async ({ device }) => {
   await openSampleList(device);
   await device.navigate('/grocery-stock?foodKey=ground%20cumin');

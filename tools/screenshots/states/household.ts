@@ -56,6 +56,8 @@ captureState('household--unknown-code', async ({ device }) => {
 
 captureState('household--owner', ({ device }) => openHousehold(device, OWNER));
 
+captureState('household--rename', ({ device }) => openHousehold(device, OWNER, 'Rename household'));
+
 captureState('household--manage-member', ({ device }) => openHousehold(device, OWNER, 'Blair'));
 
 captureState('household--remove-member', ({ device }) =>

@@ -17,6 +17,12 @@ async function importLink(device: Device, link: string, expectedText: string): P
 
 captureState('import--start', ({ device }) => openImport(device));
 
+captureState('import--start-offline', async ({ device }) => {
+  await openImport(device);
+  await device.setOnline(false);
+  await device.page.getByText('Importing a link needs a connection').waitFor();
+});
+
 captureState('import--invalid-link', async ({ device }) => {
   await openImport(device);
   await device.page.getByLabel('Recipe link').fill('pea soup');
@@ -99,4 +105,10 @@ captureState('import--edit', async ({ device }) => {
   await pressButton(device.page, 'View recipe');
   await device.page.getByRole('button', { name: 'Edit' }).click();
   await device.page.getByLabel('Total minutes').fill('20');
+});
+
+captureState('import--edit-deleted', async ({ device }) => {
+  await device.signIn();
+  await device.navigate('/import?recipeId=deleted-import');
+  await device.page.getByText('This recipe is gone').waitFor();
 });

@@ -66,6 +66,12 @@ captureState('archive--importing', async ({ device }) => {
   await device.page.getByText('You can close the app').waitFor();
 });
 
+captureState('archive--uploading-offline', async ({ device }) => {
+  await device.page.route('**/v1/archive-imports/*', () => {});
+  await chooseArchive(device);
+  await device.setOnline(false);
+});
+
 captureState('archive--damaged', async ({ device }) => {
   await chooseArchive(device, 1000);
   await device.page.getByText('This file is damaged').waitFor();

@@ -48,6 +48,11 @@ captureState('plan-week--no-calendars', ({ device }) =>
   openPlanWeek(device, { permission: 'granted', calendars: [] }),
 );
 
+captureState('plan-week--calendar-failed', async ({ device }) => {
+  await openPlanWeek(device, { permission: 'granted', isFailing: true });
+  await device.page.getByText('Your calendar couldn’t be read').waitFor();
+});
+
 captureState('plan-week--proposal', ({ device }) => openProposal(device));
 
 captureState('plan-week--alternatives', async ({ device }) => {
