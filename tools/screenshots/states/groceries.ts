@@ -37,7 +37,9 @@ function planRecipe(device: Device, recipeId: string, dayOffset: number): Promis
 }
 
 async function dragRow({ page }: Device, distance: number): Promise<void> {
-  const box = await page.getByRole('checkbox').nth(1).boundingBox();
+  const row = page.getByRole('checkbox').nth(1);
+  await row.hover();
+  const box = await row.boundingBox();
   if (!box) throw new Error('The second row is not visible');
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   await page.mouse.move(x, y);

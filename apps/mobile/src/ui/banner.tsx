@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { PinnedContent } from './font-scale.tsx';
+import { PinnedContent, useHasLargeText, useIsPinned } from './font-scale.tsx';
 import { Icon } from './icon.tsx';
 import { InlineAction, type Action } from './inline-action.tsx';
 import { Text } from './text.tsx';
@@ -21,6 +21,7 @@ interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** With large text, `message` takes the whole width and `action` is below it. */
 export function Banner({
   message,
   tone = 'highlight',
@@ -32,32 +33,40 @@ export function Banner({
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const isAlert = tone === 'danger';
+  const hasPinnedAncestor = useIsPinned();
+  const isStacked = useHasLargeText() && !isPinned && !hasPinnedAncestor;
   useAnnouncement(isAlert ? message : null);
 
   const banner = (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Icon icon={icon} size={18} color={foreground} />
+    <View
+      style={[
+        styles.banner,
+        !isStacked && styles.row,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      {!isStacked && <Icon icon={icon} size={18} color={foreground} />}
       <Text
         role={isAlert ? 'alert' : undefined}
         variant="smallStrong"
         color={foreground}
-        style={styles.message}
+        style={[styles.message, !isStacked && styles.inlineMessage]}
       >
         {message}
       </Text>
-      {action && <InlineAction {...action} color={foreground} />}
+      {action && (
+        <InlineAction {...action} color={foreground} style={isStacked && styles.stackedAction} />
+      )}
     </View>
   );
   return isPinned ? <PinnedContent>{banner}</PinnedContent> : banner;
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: 14,
-    borderRadius: RADII.control,
-  },
-  message: { flex: 1, paddingVertical: 10 },
+  banner: { paddingHorizontal: 14, borderRadius: RADII.control },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  message: { paddingVertical: 10 },
+  inlineMessage: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: SPACING.sm },
 });

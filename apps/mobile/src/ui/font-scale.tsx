@@ -12,6 +12,10 @@ export function PinnedContent({ children }: PropsWithChildren): ReactElement {
   return <FontScaleLimitContext value={MAX_CONTROL_FONT_SCALE}>{children}</FontScaleLimitContext>;
 }
 
+export function useIsPinned(): boolean {
+  return use(FontScaleLimitContext) === MAX_CONTROL_FONT_SCALE;
+}
+
 export function useMaxFontScale(fontSize: number): number {
   return Math.min(use(FontScaleLimitContext), getMaxFontScale(fontSize));
 }

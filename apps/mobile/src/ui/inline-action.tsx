@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Pressable } from './pressable.tsx';
 import { Text } from './text.tsx';
 import { MIN_TARGET_SIZE, type ColorName } from './theme/tokens.ts';
@@ -10,14 +10,15 @@ export interface Action {
   onPress: () => void;
 }
 
-/** The underlined button at the trailing edge of a banner or toast. */
-export function InlineAction({
-  label,
-  onPress,
-  color,
-}: Action & { color: ColorName }): ReactElement {
+interface InlineActionProps extends Action {
+  color: ColorName;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The underlined button of a banner or toast. */
+export function InlineAction({ label, onPress, color, style }: InlineActionProps): ReactElement {
   return (
-    <Pressable onPress={() => onPress()} style={styles.target}>
+    <Pressable onPress={() => onPress()} style={[styles.target, style]}>
       <Text variant="smallStrong" color={color} align="center" style={styles.label}>
         {label}
       </Text>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useHasLargeText } from './font-scale.tsx';
 import { Text } from './text.tsx';
 import { SPACING } from './theme/tokens.ts';
 
@@ -7,6 +8,7 @@ interface LargeTitleProps {
   title: string;
   eyebrow?: string;
   subtitle?: string;
+  /** Beside the title, or above it with large text. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -19,18 +21,23 @@ export function LargeTitle({
   trailing,
   style,
 }: LargeTitleProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const trailingView = trailing && <View style={styles.trailing}>{trailing}</View>;
   return (
     <View style={[styles.header, style]}>
-      {eyebrow !== undefined && (
-        <Text variant="eyebrow" color="textSecondary">
-          {eyebrow}
-        </Text>
-      )}
+      <View style={styles.eyebrowRow}>
+        {eyebrow !== undefined && (
+          <Text variant="eyebrow" color="textSecondary" style={styles.eyebrow}>
+            {eyebrow}
+          </Text>
+        )}
+        {hasLargeText && trailingView}
+      </View>
       <View style={styles.titleRow}>
         <Text role="heading" variant="largeTitle" style={styles.title}>
           {title}
         </Text>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {!hasLargeText && trailingView}
       </View>
       {subtitle !== undefined && (
         <Text color="textSecondary" style={styles.subtitle}>
@@ -43,6 +50,8 @@ export function LargeTitle({
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.sm },
+  eyebrowRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  eyebrow: { flex: 1 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

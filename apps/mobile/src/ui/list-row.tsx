@@ -12,7 +12,7 @@ import { SPACING } from './theme/tokens.ts';
 interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   title: string;
   subtitle?: string;
-  /** The current setting, shown at the trailing edge. */
+  /** The current setting, shown at the trailing edge, or below the labels with large text. */
   value?: string;
   /** Follows the title, and wraps below it when both do not fit on one line. */
   badge?: ReactNode;
@@ -58,8 +58,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && hasLargeText && <Text color="textSecondary">{value}</Text>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </Text>

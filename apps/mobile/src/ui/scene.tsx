@@ -18,6 +18,7 @@ import sharedPizza from '../../assets/scenes/shared-pizza.webp';
 import sharedTable from '../../assets/scenes/shared-table.webp';
 import signIn from '../../assets/scenes/sign-in.webp';
 import timer from '../../assets/scenes/timer.webp';
+import { useHasLargeText } from './font-scale.tsx';
 
 const SCENES = {
   bookmark,
@@ -41,8 +42,9 @@ const SCENES = {
 
 /** The decorative still life of one state of the app, rendered from `content/scenes`. */
 export function Scene({ name }: { name: keyof typeof SCENES }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, hasLargeText && styles.smallFrame]}>
       <Image
         source={SCENES[name]}
         alt=""
@@ -56,4 +58,5 @@ export function Scene({ name }: { name: keyof typeof SCENES }): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { width: '100%', maxWidth: 340, aspectRatio: 900 / 576 },
+  smallFrame: { maxWidth: 180 },
 });

@@ -69,7 +69,7 @@ export function EaterScreen(): ReactElement {
         <TextField
           ref={nameInputRef}
           label="Name"
-          placeholder="First name or nickname"
+          placeholder="First name"
           error={submission.errorMessage}
           value={eater.displayName}
           maxLength={LIMITS.nameLength}

@@ -8,6 +8,7 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { MIN_TARGET_SIZE, RADII, SPACING, type ColorName } from '../../ui/theme/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 
 /** Two lines of a larger label do not fit between the header's buttons at 320 points. */
 const MAX_LABEL_FONT_SCALE = 1.1;
@@ -41,6 +42,7 @@ export function HandsFreeToggle({
 }: HandsFreeToggleProps): ReactElement {
   const styles = useStyles();
   const { linkOpener } = useServices();
+  const hasIcon = !useIsNarrowWindow();
 
   if (status === 'denied') {
     return (
@@ -63,7 +65,8 @@ export function HandsFreeToggle({
       onPress={isOn ? onDisable : onEnable}
       style={[styles.pill, isOn && styles.on]}
     >
-      {isOn ? <View style={styles.liveIndicator} /> : <Icon icon={ScanFace} size={18} />}
+      {isOn && <View style={styles.liveIndicator} />}
+      {!isOn && hasIcon && <Icon icon={ScanFace} size={18} />}
       <ToggleLabel color={isOn ? 'success' : 'textPrimary'}>
         {isOn ? 'Hands-free · camera on' : 'Go hands-free'}
       </ToggleLabel>

@@ -9,22 +9,20 @@ import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import { CheckCircle } from '../../ui/check-circle.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { useActiveRecipeId } from '../cook/use-active-recipe-id.ts';
 import { useStartCooking } from '../cook/use-start-cooking.ts';
 import { openFeedback } from '../feedback/open-feedback.ts';
 import { buildEntryHref } from '../plan/build-entry-href.ts';
 import { usePlanEditor } from '../plan/use-plan-editor.ts';
 import { openEntry } from './open-entry.ts';
-
-/** In a narrower window, the main button has room for its label only. */
-const MIN_ICON_WINDOW_WIDTH = 360;
 
 interface EntryButtonsProps {
   group: PlanGroup;
@@ -39,7 +37,7 @@ export function EntryButtons(props: EntryButtonsProps): ReactElement {
   const { group, recipe, date, today } = props;
   const { applyEdit } = usePlanEditor();
   const { icon, ...mainAction } = useMainAction(props);
-  const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const hasIcon = !useIsNarrowWindow();
 
   function markCooked({ id, title }: CatalogRecipe): void {
     applyEdit((context) => [buildGroupCookedMutation(context, group, title)]);

@@ -2,6 +2,7 @@ import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
+import { PinnedContent, useHasLargeText } from '../../ui/font-scale.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { WeekSwitcher } from '../plan/week-switcher.tsx';
@@ -17,23 +18,29 @@ function getWeekTitle({ pageIndex, selectedDate }: DateSelection): string {
 
 export function HomeHeader({ selection }: { selection: DateSelection }): ReactElement {
   const { weekDates, pageIndex, selectToday, changeWeek } = selection;
+  const hasLargeText = useHasLargeText();
   return (
     <View>
-      <View style={styles.navigation}>
-        <WeekSwitcher dates={weekDates} onChangeWeek={changeWeek} />
-        {pageIndex !== 0 && (
-          <Button
-            label="Today"
-            variant="text"
-            size="small"
-            style={styles.todayButton}
-            onPress={selectToday}
-          />
-        )}
+      <View style={styles.row}>
+        <View style={styles.navigation}>
+          <PinnedContent>
+            <WeekSwitcher dates={weekDates} onChangeWeek={changeWeek} />
+            {pageIndex !== 0 && (
+              <Button
+                label="Today"
+                variant="text"
+                size="small"
+                style={styles.todayButton}
+                onPress={selectToday}
+              />
+            )}
+          </PinnedContent>
+        </View>
+        {hasLargeText && <AccountButton />}
       </View>
       <LargeTitle
         title={getWeekTitle(selection)}
-        trailing={<AccountButton />}
+        trailing={!hasLargeText && <AccountButton />}
         style={styles.title}
       />
     </View>
@@ -41,7 +48,14 @@ export function HomeHeader({ selection }: { selection: DateSelection }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  navigation: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  navigation: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   todayButton: { marginRight: -SPACING.md, marginVertical: -SPACING.xs },
   title: { paddingTop: 0 },
 });

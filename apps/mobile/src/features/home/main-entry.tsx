@@ -9,6 +9,7 @@ import { AdaptationSummary } from '../../ui/recipes/adaptation-summary.tsx';
 import { SignatureBadge } from '../../ui/recipes/signature-badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { getEntryAppearance } from '../plan/entry-appearance.ts';
 import { EntryImage } from '../plan/entry-thumbnail.tsx';
 import type { Plan } from '../plan/use-plan.ts';
@@ -32,6 +33,7 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
   const { title, recipe } = appearance;
   const caption = useEntryCaption(group, recipe);
   const hasLargeText = useHasLargeText();
+  const hasSmallTitle = useIsNarrowWindow() || title.length > MAX_LARGE_TITLE_LENGTH;
   const sideImageStyle = group.kind === 'recipe' ? styles.sideImage : styles.sideIcon;
   const isToday = date === plan.today;
 
@@ -55,10 +57,7 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
           <Text variant="eyebrow" color={isToday ? 'accent' : 'textSecondary'}>
             {isToday ? 'Tonight' : formatCalendarDate(date, 'weekday')}
           </Text>
-          <Text
-            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'heading'}
-            numberOfLines={4}
-          >
+          <Text variant={hasSmallTitle ? 'subheading' : 'heading'} numberOfLines={4}>
             {title}
           </Text>
           <Text variant="small" color="textSecondary">

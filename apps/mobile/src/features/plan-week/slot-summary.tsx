@@ -6,12 +6,13 @@ import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useEaters } from '../../hooks/use-eaters.ts';
 import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { AdaptationSummary } from '../../ui/recipes/adaptation-summary.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { ConflictLine } from '../plan/conflict-line.tsx';
 import { getDateAppearance, getRecipeAppearance } from '../plan/entry-appearance.ts';
 import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
@@ -28,7 +29,7 @@ interface SlotSummaryProps {
 
 export function SlotSummary({ context, slot, reason }: SlotSummaryProps): ReactElement {
   const { date, recipe, status, nightLoad } = slot;
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrowWindow();
   const hasLargeText = useHasLargeText();
   const eaters = useEaters();
   const isFixed = status === 'fixed';

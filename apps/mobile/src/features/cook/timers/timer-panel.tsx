@@ -20,7 +20,7 @@ const MAX_RING_DIAMETER = 208;
 function getRingDiameter({ width, height }: LayoutRectangle): number | null {
   const diameter = Math.min(
     MAX_RING_DIAMETER,
-    height - SPACING.sm,
+    height - SPACING.screen,
     width - 2 * (SIDE_BUTTON_SIZE + SPACING.sm),
   );
   return diameter >= MIN_RING_DIAMETER ? Math.floor(diameter) : null;

@@ -13,6 +13,7 @@ import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
 import { ToastOutlet } from '../../../ui/toast/toast-outlet.tsx';
 import { useAnnouncement } from '../../../ui/use-announcement.ts';
+import { useIsNarrowWindow } from '../../../ui/use-is-narrow-window.ts';
 import { RejectedInputBanner } from './rejected-input-banner.tsx';
 import { SuggestionChips } from './suggestion-chips.tsx';
 import { useAddItemForm } from './use-add-item-form.ts';
@@ -24,6 +25,7 @@ export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const { text, error, confirmation, changeText, submitText, restoreText } = useAddItemForm();
   const { fontScale } = useWindowDimensions();
+  const hasShortPlaceholder = useIsNarrowWindow() || fontScale > 1;
   useAnnouncement(confirmation ?? null);
 
   return (
@@ -36,13 +38,15 @@ export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
         {confirmation !== undefined && (
           <Banner tone="success" icon={Check} message={confirmation} />
         )}
+        {text !== '' && error === undefined && (
+          <SuggestionChips text={text} onSelect={submitText} />
+        )}
       </PinnedContent>
-      {text !== '' && error === undefined && <SuggestionChips text={text} onSelect={submitText} />}
       <View style={styles.field}>
         <TextInput
           ref={inputRef}
           aria-label="Add an item"
-          placeholder={fontScale > 1 ? 'Add an item' : 'Add an item, like “2 lemons”'}
+          placeholder={hasShortPlaceholder ? 'Add an item' : 'Add an item, like “2 lemons”'}
           // A single-line input would replace pasted line breaks with spaces.
           multiline
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
