@@ -1,11 +1,16 @@
 import { buildClearMutations } from '@weeknight/core/grocery/item-actions.ts';
 import { createRecipe } from '@weeknight/core/grocery/test/test-list.ts';
 import { getImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
-import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import { describe, expect, test } from 'vitest';
 import { editList, readList } from '../support/device-list.ts';
 import { buildCreateRecipe } from '../support/imported-recipes.ts';
-import { createHouseholdDevices, createOwnerDevice, createSecondDevice, createSignedInDevice, type TestDevice } from '../support/test-device.ts';
+import {
+  createHouseholdDevices,
+  createOwnerDevice,
+  createSecondDevice,
+  createSignedInDevice,
+  type TestDevice,
+} from '../support/test-device.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const SHAKSHUKA = createRecipe('shakshuka', ['1 onion', '8 eggs']);

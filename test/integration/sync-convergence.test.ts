@@ -67,7 +67,10 @@ test(
 
       const householdId = devices[0]!.household.id;
       const serverRows = await readScopeRows(database, householdId);
-      const activeRows = [...listActiveRows(serverRows.planEntries), ...listActiveRows(serverRows.manualItems)];
+      const activeRows = [
+        ...listActiveRows(serverRows.planEntries),
+        ...listActiveRows(serverRows.manualItems),
+      ];
       for (const device of devices) expect(device.state.sharedRows).toEqual(serverRows);
       expect(await listWrittenIds(householdId, markerIds)).toEqual(markerIds.toSorted());
       expect(activeRows.map((row) => row.id).sort()).toEqual([...activeRowIds].sort());
@@ -75,7 +78,8 @@ test(
       const time = Date.now();
       const lists = devices.map((device) => Object.assign(readList(device), { time }));
       for (const list of lists) expect(list.describeItems()).toEqual(lists[0]!.describeItems());
-      for (const assertProperty of Object.values(LIST_PROPERTIES)) assertProperty(lists[0]!, HISTORY_RECIPES[0]!);
+      for (const assertProperty of Object.values(LIST_PROPERTIES))
+        assertProperty(lists[0]!, HISTORY_RECIPES[0]!);
     });
     await fc.assert(property, { seed: SEED, numRuns: HISTORY_COUNT, endOnFailure: true });
   },

@@ -1,4 +1,8 @@
-import { actionArbitrary, runListAction, type ListAction } from '@weeknight/core/grocery/test/list-history.ts';
+import {
+  actionArbitrary,
+  runListAction,
+  type ListAction,
+} from '@weeknight/core/grocery/test/list-history.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { HOUR_MS } from '@weeknight/core/time/durations.ts';
 import * as fc from 'fast-check';
@@ -6,7 +10,15 @@ import { setTimeout } from 'node:timers/promises';
 import { readList } from '../support/device-list.ts';
 import type { TestDevice } from '../support/test-device.ts';
 
-const EVENT_TYPES = ['disconnect', 'loseResponses', 'reconnect', 'restart', 'skewClock', 'wait', 'changeMembership'] as const;
+const EVENT_TYPES = [
+  'disconnect',
+  'loseResponses',
+  'reconnect',
+  'restart',
+  'skewClock',
+  'wait',
+  'changeMembership',
+] as const;
 
 /** One step is an action on a device followed by an event on it. */
 interface HistoryStep {
@@ -35,8 +47,12 @@ class ExpectedOutcome {
 
   recordMutation(mutation: Mutation) {
     if (mutation.type === 'addPlanEntry') this.activeRowIds.add(mutation.entry.id);
-    if (mutation.type === 'addManualItems') for (const { id } of mutation.items) this.activeRowIds.add(id);
-    if ((mutation.type === 'updatePlanEntries' || mutation.type === 'updateManualItems') && mutation.changes.deleted)
+    if (mutation.type === 'addManualItems')
+      for (const { id } of mutation.items) this.activeRowIds.add(id);
+    if (
+      (mutation.type === 'updatePlanEntries' || mutation.type === 'updateManualItems') &&
+      mutation.changes.deleted
+    )
       for (const id of mutation.ids) this.activeRowIds.delete(id);
   }
 }
@@ -85,7 +101,10 @@ export async function runHistory(devices: TestDevice[], history: HistoryStep[]) 
     for (const mutation of list.appliedMutations) expected.recordMutation(mutation);
     const markerId = `marker${index}`;
     expected.markerIds.push(markerId);
-    device.client.applyMutations([...list.appliedMutations, { type: 'setRecipeFeedback', id: markerId, rating: 'fine' }]);
+    device.client.applyMutations([
+      ...list.appliedMutations,
+      { type: 'setRecipeFeedback', id: markerId, rating: 'fine' },
+    ]);
     // Lets the request start, so that the event can interrupt it.
     await setTimeout(0);
     await runEvent(device, owner, step);

@@ -7,7 +7,7 @@ import { brownColor } from './patterns.ts';
 const FAT_CAP_WIDTH = 29;
 
 /** Returns 1 in the creases between muscle bundles, which run diagonally across a piece. */
-export function getCreases({ x, y, mottle }: Texel): number {
+function getCreases({ x, y, mottle }: Texel): number {
   const noise = getNoise((x + 0.6 * y) / 30 + 0.35 * mottle, (y - 0.6 * x) / 130);
   return smoothstep(0.2, 0, Math.abs(noise)) * smoothstep(-0.45, 0.25, mottle);
 }

@@ -64,15 +64,13 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     const { name, includesListAndPlan } = body;
     const account = await getAccount(context, userId);
     if (account.household?.ownerId === userId && account.household.name === name) return account;
-    await context.database
-      .transaction()
-      .execute((transaction) =>
-        createHousehold(transaction, name, {
-          userId,
-          includesListAndPlan,
-          joinTime: context.clock.getTime(),
-        }),
-      );
+    await context.database.transaction().execute((transaction) =>
+      createHousehold(transaction, name, {
+        userId,
+        includesListAndPlan,
+        joinTime: context.clock.getTime(),
+      }),
+    );
     return publishAccount(context, userId);
   });
 
@@ -82,15 +80,13 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     if (account.household?.inviteCode === inviteCode) return account;
     await recordAttempt(context, JOINS_PER_USER, userId);
     await recordAttempt(context, JOINS_PER_IP_ADDRESS, ip);
-    await context.database
-      .transaction()
-      .execute((transaction) =>
-        joinHousehold(transaction, inviteCode, {
-          userId,
-          includesListAndPlan,
-          joinTime: context.clock.getTime(),
-        }),
-      );
+    await context.database.transaction().execute((transaction) =>
+      joinHousehold(transaction, inviteCode, {
+        userId,
+        includesListAndPlan,
+        joinTime: context.clock.getTime(),
+      }),
+    );
     return publishAccount(context, userId);
   });
 

@@ -19,7 +19,12 @@ import {
   lockHousehold,
   type LockedHousehold,
 } from './household-repository.ts';
-import { mergeRowsOnDissolution, selectListAndPlan, selectRowsOnJoin, selectRowsOnLeave } from './transfer-rows.ts';
+import {
+  mergeRowsOnDissolution,
+  selectListAndPlan,
+  selectRowsOnJoin,
+  selectRowsOnLeave,
+} from './transfer-rows.ts';
 
 interface NewMember {
   userId: string;
@@ -48,7 +53,11 @@ async function addMember(
   if (!includesListAndPlan) return;
 
   const transfer = { sourceScopeId: userId, time: joinTime };
-  await writeScopeRows(transaction, householdId, transferGroceryRows(personalRows, householdRows, transfer));
+  await writeScopeRows(
+    transaction,
+    householdId,
+    transferGroceryRows(personalRows, householdRows, transfer),
+  );
   await purgeScopeRows(transaction, userId, selectListAndPlan(personalRows));
 }
 
@@ -110,6 +119,10 @@ export async function removeMember(
   }
   const personalRows = await readScopeRows(transaction, userId);
   await purgeScopeRows(transaction, userId, listAllRows(personalRows));
-  await writeScopeRows(transaction, userId, mergeRowsOnDissolution(householdRows, personalRows, { sourceScopeId: household.id, time }));
+  await writeScopeRows(
+    transaction,
+    userId,
+    mergeRowsOnDissolution(householdRows, personalRows, { sourceScopeId: household.id, time }),
+  );
   await transaction.deleteFrom('scopes').where('id', '=', household.id).execute();
 }

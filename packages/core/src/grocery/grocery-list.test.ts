@@ -77,7 +77,10 @@ describe('stock', () => {
     list.buyAllItems();
     list.advanceDays(7);
     list.planIngredients(['3 cloves garlic']);
-    expect(list.list).toMatchObject({ items: [], stockItems: [{ name: 'garlic', purchaseDate: TODAY }] });
+    expect(list.list).toMatchObject({
+      items: [],
+      stockItems: [{ name: 'garlic', purchaseDate: TODAY }],
+    });
   });
 
   test('an expired remainder is bought again', () => {
@@ -100,14 +103,17 @@ describe('stock', () => {
   test.each([
     { dayCount: 80, expectedItemCount: 0 },
     { dayCount: 95, expectedItemCount: 1 },
-  ])('$dayCount days after a spice was bought, any amount of it is $expectedItemCount items', ({ dayCount, expectedItemCount }) => {
-    const list = new TestList();
-    list.planIngredients(['1 tsp ground cumin']);
-    list.buyAllItems();
-    list.advanceDays(dayCount);
-    list.planIngredients(['4 tbsp ground cumin']);
-    expect(list.list.items).toHaveLength(expectedItemCount);
-  });
+  ])(
+    '$dayCount days after a spice was bought, any amount of it is $expectedItemCount items',
+    ({ dayCount, expectedItemCount }) => {
+      const list = new TestList();
+      list.planIngredients(['1 tsp ground cumin']);
+      list.buyAllItems();
+      list.advanceDays(dayCount);
+      list.planIngredients(['4 tbsp ground cumin']);
+      expect(list.list.items).toHaveLength(expectedItemCount);
+    },
+  );
 
   test('salt, oil and pepper start as always in stock', () => {
     const list = new TestList();
@@ -174,7 +180,10 @@ describe('demand', () => {
     const list = new TestList();
     list.planRecipe(SHAKSHUKA, 9);
     list.planIngredients(['2 eggs'], 10);
-    expect([list.describeItems(), list.list.laterItems.map((item) => describeItem(item))]).toEqual([['Eggs, 8'], ['Eggs, 2']]);
+    expect([list.describeItems(), list.list.laterItems.map((item) => describeItem(item))]).toEqual([
+      ['Eggs, 8'],
+      ['Eggs, 2'],
+    ]);
   });
 
   test('a later need that the current item will cover is not listed again', () => {
@@ -189,7 +198,12 @@ describe('a changed recipe', () => {
   function changeRecipe(list: TestList, recipeId: string, recipe: CatalogRecipe | undefined) {
     const resolvePreviousRecipe = list.resolveRecipe;
     list.setRecipe(recipeId, recipe);
-    const change = { recipeId, changeDate: list.today, resolvePreviousRecipe, resolveCurrentRecipe: list.resolveRecipe };
+    const change = {
+      recipeId,
+      changeDate: list.today,
+      resolvePreviousRecipe,
+      resolveCurrentRecipe: list.resolveRecipe,
+    };
     list.applyMutations(buildConsumptionMutations(list.rows, change));
   }
 

@@ -1,5 +1,14 @@
 import { describe, expect, test } from 'vitest';
-import { buildAisleMutation, buildClearMutations, buildInStockMutations, buildNoteMutations, buildOutOfStockMutations, buildRenameMutation, buildSettingsMutation, buildToggleMutations } from './item-actions.ts';
+import {
+  buildAisleMutation,
+  buildClearMutations,
+  buildInStockMutations,
+  buildNoteMutations,
+  buildOutOfStockMutations,
+  buildRenameMutation,
+  buildSettingsMutation,
+  buildToggleMutations,
+} from './item-actions.ts';
 import { createRecipe, TestList } from './test/test-list.ts';
 
 const OTHER_DEVICE = { userId: 'user-b', deviceId: 'device-b' };
@@ -43,7 +52,10 @@ describe('checking', () => {
     list.planIngredients(['8 eggs']);
     list.checkAllItems();
     list.planRecipe(omelet, 2);
-    list.applyMutations(buildToggleMutations(otherDevice.getItem('Eggs, 6'), otherDevice), OTHER_DEVICE);
+    list.applyMutations(
+      buildToggleMutations(otherDevice.getItem('Eggs, 6'), otherDevice),
+      OTHER_DEVICE,
+    );
     expect(list.describeItemsToBuy()).toEqual([]);
   });
 
@@ -52,24 +64,30 @@ describe('checking', () => {
     { delayMs: 5000, isReversed: true, expected: true },
     { delayMs: 5001, isReversed: false, expected: false },
     { delayMs: 5001, isReversed: true, expected: false },
-  ])('another device’s uncheck after $delayMs ms leaves checked $expected (reversed arrival: $isReversed)', ({ delayMs, isReversed, expected }) => {
-    const { list } = createList('8 eggs');
-    const check = buildToggleMutations(list.getItem('Eggs, 8'), list);
-    list.applyMutations(check, OTHER_DEVICE);
-    const uncheck = buildToggleMutations(list.getItem('[x] Eggs, 8'), list);
-    const edits = [
-      { mutations: check, context: { editedAt: list.time } },
-      { mutations: uncheck, context: { ...OTHER_DEVICE, editedAt: list.time + delayMs } },
-    ];
-    for (const edit of isReversed ? edits.reverse() : edits) list.applyMutations(edit.mutations, edit.context);
-    expect(list.list.items).toMatchObject([{ checked: expected }]);
-  });
+  ])(
+    'another device’s uncheck after $delayMs ms leaves checked $expected (reversed arrival: $isReversed)',
+    ({ delayMs, isReversed, expected }) => {
+      const { list } = createList('8 eggs');
+      const check = buildToggleMutations(list.getItem('Eggs, 8'), list);
+      list.applyMutations(check, OTHER_DEVICE);
+      const uncheck = buildToggleMutations(list.getItem('[x] Eggs, 8'), list);
+      const edits = [
+        { mutations: check, context: { editedAt: list.time } },
+        { mutations: uncheck, context: { ...OTHER_DEVICE, editedAt: list.time + delayMs } },
+      ];
+      for (const edit of isReversed ? edits.reverse() : edits)
+        list.applyMutations(edit.mutations, edit.context);
+      expect(list.list.items).toMatchObject([{ checked: expected }]);
+    },
+  );
 
   test('a device can undo its own check at once', () => {
     const { list } = createList('8 eggs');
     const editedAt = list.time;
     list.toggleItem('Eggs, 8');
-    list.applyMutations(buildToggleMutations(list.getItem('[x] Eggs, 8'), list), { editedAt: editedAt + 1 });
+    list.applyMutations(buildToggleMutations(list.getItem('[x] Eggs, 8'), list), {
+      editedAt: editedAt + 1,
+    });
     expect(list.describeItems()).toEqual(['Eggs, 8']);
   });
 
@@ -166,7 +184,9 @@ describe('stock actions', () => {
 
   test('"I always have this" keeps a food off later lists', () => {
     const { list } = createList('8 eggs');
-    list.applyMutations([buildSettingsMutation(list.getItem('Eggs, 8'), { isAlwaysInStock: true })]);
+    list.applyMutations([
+      buildSettingsMutation(list.getItem('Eggs, 8'), { isAlwaysInStock: true }),
+    ]);
     list.advanceDays(200);
     list.planIngredients(['6 eggs']);
     expect(list.describeItems()).toEqual([]);
@@ -177,10 +197,16 @@ describe('editing', () => {
   test('a recipe’s food keeps its new name, note and aisle the next week', () => {
     const { list } = createList('200 g orzo');
     const item = list.getItem('Orzo, 200 g');
-    list.applyMutations([buildRenameMutation(item, 'risoni'), ...buildNoteMutations(item, 'the blue box'), buildAisleMutation(item, 'Other')]);
+    list.applyMutations([
+      buildRenameMutation(item, 'risoni'),
+      ...buildNoteMutations(item, 'the blue box'),
+      buildAisleMutation(item, 'Other'),
+    ]);
     list.advanceDays(7);
     list.planIngredients(['300 g orzo']);
-    expect(list.list.items).toMatchObject([{ name: 'risoni', note: 'the blue box', aisle: 'Other' }]);
+    expect(list.list.items).toMatchObject([
+      { name: 'risoni', note: 'the blue box', aisle: 'Other' },
+    ]);
   });
 
   test('a misspelled manual item joins its food once it is renamed', () => {

@@ -95,7 +95,8 @@ export function buildInStockMutations(
   context: ActionContext,
 ): UndoableMutations {
   const ownedAmount = { amount: item.neededAmount, packageSize: null, isAmountTyped: false };
-  const purchases = item.plannedAmount ? [buildPurchaseMutation(item, ownedAmount, 'owned', context)]
+  const purchases = item.plannedAmount
+    ? [buildPurchaseMutation(item, ownedAmount, 'owned', context)]
     : [];
   const voidMutation = { type: 'voidPurchases', ids: purchases.map(({ id }) => id) } as const;
   return buildUndoable((isInStock) => [

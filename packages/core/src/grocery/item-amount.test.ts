@@ -20,7 +20,9 @@ test('a mass and a volume of a food with a known density are one need', () => {
   const list = new TestList();
   list.planIngredients(['90 g yogurt']);
   list.planIngredients(['2 tbsp yogurt']);
-  expect(list.list.items).toMatchObject([{ neededAmount: { quantity: expect.closeTo(120, -1), unit: 'g' } }]);
+  expect(list.list.items).toMatchObject([
+    { neededAmount: { quantity: expect.closeTo(120, -1), unit: 'g' } },
+  ]);
 });
 
 test('a mass and a volume of an unknown food are two items', () => {
@@ -59,7 +61,11 @@ test('water is neither listed nor in stock', () => {
 test('similar foods are adjacent within an aisle', () => {
   const list = new TestList();
   list.planIngredients(['1 onion', '1 lime', '1 shallot', '1 orange', '1 leek']);
-  expect(list.list.items.map((item) => item.foodKey).slice(0, 3)).toEqual(['onions', 'shallots', 'leeks']);
+  expect(list.list.items.map((item) => item.foodKey).slice(0, 3)).toEqual([
+    'onions',
+    'shallots',
+    'leeks',
+  ]);
 });
 
 test('items follow the household’s aisle order', () => {

@@ -10,13 +10,16 @@ function countObsoletePurchases({ rows, resolveRecipe, time, today }: TestList) 
 test.each([
   { dayCount: 90, expected: 0 },
   { dayCount: 110, expected: 1 },
-])('$dayCount days after basil was bought, $expected purchases are obsolete', ({ dayCount, expected }) => {
-  const list = new TestList();
-  list.planIngredients(['1 bunch basil']);
-  list.buyAllItems();
-  list.advanceDays(dayCount);
-  expect(countObsoletePurchases(list)).toBe(expected);
-});
+])(
+  '$dayCount days after basil was bought, $expected purchases are obsolete',
+  ({ dayCount, expected }) => {
+    const list = new TestList();
+    list.planIngredients(['1 bunch basil']);
+    list.buyAllItems();
+    list.advanceDays(dayCount);
+    expect(countObsoletePurchases(list)).toBe(expected);
+  },
+);
 
 test('an expired purchase is kept while an entry that drew on it would use the current stock instead', () => {
   const list = new TestList();

@@ -12,7 +12,12 @@ import { allocateStock, listPurchasedLots } from './stock.ts';
 const PRESERVED_STOCK_DAYS = 30;
 
 /** Serializes what is left, after `needs`, of the lots that last until `date` or longer. */
-function serializeStock(foodKey: string, purchases: Purchase[], needs: Need[], date: CalendarDate): string {
+function serializeStock(
+  foodKey: string,
+  purchases: Purchase[],
+  needs: Need[],
+  date: CalendarDate,
+): string {
   const product = getProduct(foodKey);
   const lots = listPurchasedLots(purchases, product);
   allocateStock(needs, lots, product);
@@ -26,30 +31,45 @@ function serializeStock(foodKey: string, purchases: Purchase[], needs: Need[], d
  * Selects the purchases that expired and were last edited before `cutoffTime`. Those of a food are
  * kept for as long as past entries would, without them, draw on its current stock instead.
  */
-export function selectObsoletePurchases(rows: GroceryRows, resolveRecipe: RecipeResolver, cutoffTime: number, today: CalendarDate): Purchase[] {
+export function selectObsoletePurchases(
+  rows: GroceryRows,
+  resolveRecipe: RecipeResolver,
+  cutoffTime: number,
+  today: CalendarDate,
+): Purchase[] {
   const cutoffDate = getCalendarDate(cutoffTime);
   const preservedDate = addCalendarDays(today, -PRESERVED_STOCK_DAYS);
 
   function isExpired(purchase: Purchase): boolean {
-    return getLatestEditTime(purchase) < cutoffTime && listCheckValues(purchase).every((details) => details.expiryDate < cutoffDate);
+    return (
+      getLatestEditTime(purchase) < cutoffTime &&
+      listCheckValues(purchase).every((details) => details.expiryDate < cutoffDate)
+    );
   }
 
   const allPurchases = listActiveRows(rows.purchases);
   if (!allPurchases.some(isExpired)) return [];
   const { consumedNeeds } = deriveDemand(listPlanGroups(rows.planEntries), resolveRecipe, today);
   const needsByFoodKey = Map.groupBy(consumedNeeds, (need) => need.foodKey);
-  return [...Map.groupBy(allPurchases, (purchase) => purchase.foodKey)].flatMap(([foodKey, purchases]) => {
-    const needs = needsByFoodKey.get(foodKey) ?? [];
-    const keptPurchases = purchases.filter((purchase) => !isExpired(purchase));
-    const isStockUnchanged =
-      serializeStock(foodKey, purchases, needs, preservedDate) === serializeStock(foodKey, keptPurchases, needs, preservedDate);
-    return isStockUnchanged ? purchases.filter(isExpired) : [];
-  });
+  return [...Map.groupBy(allPurchases, (purchase) => purchase.foodKey)].flatMap(
+    ([foodKey, purchases]) => {
+      const needs = needsByFoodKey.get(foodKey) ?? [];
+      const keptPurchases = purchases.filter((purchase) => !isExpired(purchase));
+      const isStockUnchanged =
+        serializeStock(foodKey, purchases, needs, preservedDate) ===
+        serializeStock(foodKey, keptPurchases, needs, preservedDate);
+      return isStockUnchanged ? purchases.filter(isExpired) : [];
+    },
+  );
 }
 
 /** Selects the checked items that were last edited before `cutoffTime`. */
-export function selectObsoleteManualItems({ manualItems }: GroceryRows, cutoffTime: number): ManualGroceryItem[] {
+export function selectObsoleteManualItems(
+  { manualItems }: GroceryRows,
+  cutoffTime: number,
+): ManualGroceryItem[] {
   return listActiveRows(manualItems).filter(
-    (item) => getLatestEditTime(item) < cutoffTime && (item.isCleared || listCheckValues(item).length > 0),
+    (item) =>
+      getLatestEditTime(item) < cutoffTime && (item.isCleared || listCheckValues(item).length > 0),
   );
 }

@@ -1,13 +1,27 @@
-import { convertScopeRows, EMPTY_FORMAT_1_ROWS, type Format1Rows } from '@weeknight/core/format-1/convert-scope.ts';
-import { getEarliestLocalDateTime, type LocalDateTime } from '@weeknight/core/time/local-date-time.ts';
+import {
+  convertScopeRows,
+  EMPTY_FORMAT_1_ROWS,
+  type Format1Rows,
+} from '@weeknight/core/format-1/convert-scope.ts';
+import {
+  getEarliestLocalDateTime,
+  type LocalDateTime,
+} from '@weeknight/core/time/local-date-time.ts';
 import { sql, type Kysely } from 'kysely';
 
-async function convertScope(database: Kysely<unknown>, scopeId: string, now: LocalDateTime): Promise<void> {
+async function convertScope(
+  database: Kysely<unknown>,
+  scopeId: string,
+  now: LocalDateTime,
+): Promise<void> {
   const { rows: tables } = await sql<{ name: keyof Format1Rows; rows: unknown[] }>`
     with deleted_rows as (delete from scope_rows where scope_id = ${scopeId} returning table_name, data)
     select table_name as name, json_agg(data) as rows from deleted_rows group by table_name
   `.execute(database);
-  const format1Rows = { ...EMPTY_FORMAT_1_ROWS, ...Object.fromEntries(tables.map(({ name, rows }) => [name, rows])) };
+  const format1Rows = {
+    ...EMPTY_FORMAT_1_ROWS,
+    ...Object.fromEntries(tables.map(({ name, rows }) => [name, rows])),
+  };
   await sql`
     insert into scope_rows (scope_id, id, table_name, version, data)
     select scopes.id, data ->> 'id', tables.key, scopes.version, data
@@ -27,6 +41,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   `.execute(database);
 
   const now = getEarliestLocalDateTime(Date.now());
-  const { rows: scopes } = await sql<{ id: string }>`select distinct scope_id as id from scope_rows`.execute(database);
+  const { rows: scopes } = await sql<{
+    id: string;
+  }>`select distinct scope_id as id from scope_rows`.execute(database);
   for (const { id } of scopes) await convertScope(database, id, now);
 }

@@ -3,18 +3,64 @@ import { listPlanGroups } from '../../plan/plan-groups.ts';
 import type { Mutation } from '../../sync/mutation.ts';
 import { addCalendarDays } from '../../time/calendar-date.ts';
 import { buildAmountEditMutations } from '../edit-amount.ts';
-import { buildClearMutations, buildDeleteMutations, buildInStockMutations, buildOutOfStockMutations, buildToggleMutations } from '../item-actions.ts';
+import {
+  buildClearMutations,
+  buildDeleteMutations,
+  buildInStockMutations,
+  buildOutOfStockMutations,
+  buildToggleMutations,
+} from '../item-actions.ts';
 import { createRecipe, type TestList } from './test-list.ts';
 
 /** They share foods of every kind: counted, weighed, bunched, canned, bottled, unmeasured and unknown. */
 export const HISTORY_RECIPES = [
-  createRecipe('shakshuka', ['8 eggs', '4 cloves garlic', '1 (28 oz) can crushed tomatoes', '2 tsp ground cumin', 'parsley, to serve']),
-  createRecipe('pasta', ['340 g orzo', '1/2 bunch basil', '7 cloves garlic', '1 (15 oz) can crushed tomatoes', '1 tsp salt']),
-  createRecipe('tacos', ['1 lb cod', '1 1/2 limes', '1 tbsp ground cumin', '90 g zorblat', '1/3 bunch parsley']),
-  createRecipe('chowder', ['300 g cod', '1 cup milk', '2 eggs', '2 tbsp zorblat', 'basil, to serve']),
+  createRecipe('shakshuka', [
+    '8 eggs',
+    '4 cloves garlic',
+    '1 (28 oz) can crushed tomatoes',
+    '2 tsp ground cumin',
+    'parsley, to serve',
+  ]),
+  createRecipe('pasta', [
+    '340 g orzo',
+    '1/2 bunch basil',
+    '7 cloves garlic',
+    '1 (15 oz) can crushed tomatoes',
+    '1 tsp salt',
+  ]),
+  createRecipe('tacos', [
+    '1 lb cod',
+    '1 1/2 limes',
+    '1 tbsp ground cumin',
+    '90 g zorblat',
+    '1/3 bunch parsley',
+  ]),
+  createRecipe('chowder', [
+    '300 g cod',
+    '1 cup milk',
+    '2 eggs',
+    '2 tbsp zorblat',
+    'basil, to serve',
+  ]),
 ];
 
-const ACTION_TYPES = ['plan', 'planUndated', 'remove', 'move', 'rescale', 'cook', 'toggleListed', 'addManualItem', 'toggle', 'checkAll', 'clear', 'delete', 'markInStock', 'markOutOfStock', 'editAmount'] as const;
+const ACTION_TYPES = [
+  'plan',
+  'planUndated',
+  'remove',
+  'move',
+  'rescale',
+  'cook',
+  'toggleListed',
+  'addManualItem',
+  'toggle',
+  'checkAll',
+  'clear',
+  'delete',
+  'markInStock',
+  'markOutOfStock',
+  'editAmount',
+] as const;
 
 /** `value` selects the action's target and arguments. */
 export interface ListAction {
@@ -39,7 +85,8 @@ export function runListAction(device: TestList, { type, value }: ListAction): vo
   const dayOffset = [0, 1, 1, 2, 3, 6, 12][value % 7]!;
 
   function updateGroup(changes: Mutation<'updatePlanEntries'>['changes']) {
-    for (const group of selectElement(listPlanGroups(device.rows.planEntries), value)) device.updateEntry(group.id, changes);
+    for (const group of selectElement(listPlanGroups(device.rows.planEntries), value))
+      device.updateEntry(group.id, changes);
   }
 
   switch (type) {
@@ -50,7 +97,11 @@ export function runListAction(device: TestList, { type, value }: ListAction): vo
     case 'remove':
       return updateGroup({ deleted: true });
     case 'move':
-      return updateGroup({ date: addCalendarDays(device.today, dayOffset), plannedAt: device.now, cookedAt: null });
+      return updateGroup({
+        date: addCalendarDays(device.today, dayOffset),
+        plannedAt: device.now,
+        cookedAt: null,
+      });
     case 'rescale':
       return updateGroup({ servings: 1 + (value % 12) });
     case 'cook':
@@ -58,7 +109,9 @@ export function runListAction(device: TestList, { type, value }: ListAction): vo
     case 'toggleListed':
       return updateGroup({ isListed: value % 2 === 0 });
     case 'addManualItem':
-      return device.addManualItems(...selectElement(['6 eggs', 'garlic', '1 l milk', 'foil'], value));
+      return device.addManualItems(
+        ...selectElement(['6 eggs', 'garlic', '1 l milk', 'foil'], value),
+      );
     case 'toggle':
       return device.applyMutations(items.flatMap((item) => buildToggleMutations(item, device)));
     case 'checkAll':
@@ -68,16 +121,27 @@ export function runListAction(device: TestList, { type, value }: ListAction): vo
     case 'delete':
       return device.applyMutations(items.flatMap((item) => buildDeleteMutations(item).mutations));
     case 'markInStock':
-      return device.applyMutations(uncheckedItems.flatMap((item) => buildInStockMutations(item, device).mutations));
+      return device.applyMutations(
+        uncheckedItems.flatMap((item) => buildInStockMutations(item, device).mutations),
+      );
     case 'markOutOfStock': {
-      const stockItems = selectElement(device.list.stockItems.filter((item) => !item.isAlwaysInStock), value);
-      return device.applyMutations(stockItems.flatMap((item) => buildOutOfStockMutations(item, 'unused', device).mutations));
+      const stockItems = selectElement(
+        device.list.stockItems.filter((item) => !item.isAlwaysInStock),
+        value,
+      );
+      return device.applyMutations(
+        stockItems.flatMap((item) => buildOutOfStockMutations(item, 'unused', device).mutations),
+      );
     }
     case 'editAmount':
       return device.applyMutations(
         items.flatMap((item) => {
           const quantity = (item.amount?.quantity ?? 1) * (value % 2 === 0 ? 2 : 0.5);
-          return buildAmountEditMutations(item, { quantity, unit: item.amount?.unit ?? null }, device);
+          return buildAmountEditMutations(
+            item,
+            { quantity, unit: item.amount?.unit ?? null },
+            device,
+          );
         }),
       );
   }

@@ -12,7 +12,9 @@ const TOLERANCE = 1e-4;
 /** Quantities by food and stock unit. A need without an amount has the quantity 0 and the unit `none`. */
 type Quantities = Record<string, number>;
 
-function sumByFood(needs: { foodKey: string; amount: { quantity: number; unit: string | null } | null }[]) {
+function sumByFood(
+  needs: { foodKey: string; amount: { quantity: number; unit: string | null } | null }[],
+) {
   const quantities: Quantities = {};
   for (const { foodKey, amount } of needs) {
     const key = `${foodKey} (${amount ? amount.unit : 'none'})`;
@@ -38,12 +40,17 @@ function listGroupNeeds({ servings, excludedFoodKeys }: PlanGroup, recipe: Recip
     .filter(({ food }) => !excludedFoodKeys.includes(food.foodKey))
     .map(({ food, amountPerServing }) => ({
       foodKey: food.foodKey,
-      amount: amountPerServing && { ...amountPerServing, quantity: amountPerServing.quantity * servings },
+      amount: amountPerServing && {
+        ...amountPerServing,
+        quantity: amountPerServing.quantity * servings,
+      },
     }));
 }
 
 function expectAtMost(actual: Quantities, limits: Quantities) {
-  const excess = Object.entries(actual).filter(([key, quantity]) => quantity > (limits[key] ?? -1) + TOLERANCE);
+  const excess = Object.entries(actual).filter(
+    ([key, quantity]) => quantity > (limits[key] ?? -1) + TOLERANCE,
+  );
   expect(excess).toEqual([]);
 }
 
@@ -51,7 +58,9 @@ function expectAtMost(actual: Quantities, limits: Quantities) {
 export const LIST_PROPERTIES: Record<string, (device: TestList, otherRecipe: Recipe) => void> = {
   'nothing is left to buy after everything is checked'(device) {
     const copy = device.clone();
-    copy.applyMutations(listItemsToBuy(copy.list).flatMap((item) => buildToggleMutations(item, copy)));
+    copy.applyMutations(
+      listItemsToBuy(copy.list).flatMap((item) => buildToggleMutations(item, copy)),
+    );
     expect(listItemsToBuy(copy.list).map((item) => item.id)).toEqual([]);
   },
 
@@ -72,7 +81,10 @@ export const LIST_PROPERTIES: Record<string, (device: TestList, otherRecipe: Rec
     }
   },
 
-  'a replacement asks for at most its need minus the stock that the replaced entry freed'(device, otherRecipe) {
+  'a replacement asks for at most its need minus the stock that the replaced entry freed'(
+    device,
+    otherRecipe,
+  ) {
     for (const group of device.list.listedGroups) {
       const replacedNeeds = sumByFood(listGroupNeeds(group, device.resolveRecipe(group) as Recipe));
       const limits = sumByFood(listNeedsToBuy(device));
@@ -100,7 +112,10 @@ export const LIST_PROPERTIES: Record<string, (device: TestList, otherRecipe: Rec
 
   'a device that received the same rows in reverse order shows the same list'(device) {
     const copy = device.clone();
-    const tables = Object.entries(listAllRows(device.rows)).map(([name, rows]) => [name, structuredClone(rows).reverse()]);
+    const tables = Object.entries(listAllRows(device.rows)).map(([name, rows]) => [
+      name,
+      structuredClone(rows).reverse(),
+    ]);
     copy.rows = applyRowChanges(EMPTY_SCOPE_ROWS, Object.fromEntries(tables));
     expect(copy.list).toEqual(device.list);
   },
