@@ -37,10 +37,10 @@ function planRecipe(device: Device, recipeId: string, dayOffset: number): Promis
 }
 
 async function dragRow({ page }: Device, distance: number): Promise<void> {
-  const row = page.getByRole('checkbox').nth(1);
+  const row = page.getByRole('checkbox', { name: /^Yellow onion/ });
   await row.hover();
   const box = await row.boundingBox();
-  if (!box) throw new Error('The second row is not visible');
+  if (!box) throw new Error('The row of Yellow onion is not visible.');
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   await page.mouse.move(x, y);
   await page.mouse.down();

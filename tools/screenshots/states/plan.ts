@@ -75,6 +75,11 @@ captureState('copy-week--default', async ({ device }) => {
 });
 
 captureState('copy-week--empty', async ({ device }) => {
+  await device.signIn();
+  await device.navigate('/plan/copy');
+});
+
+captureState('copy-week--no-open-dates', async ({ device }) => {
   await device.signInToSampleAccount();
   await device.navigate('/plan/copy');
 });

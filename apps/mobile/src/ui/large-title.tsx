@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useHasLargeText } from './font-scale.tsx';
 import { Text } from './text.tsx';
 import { SPACING } from './theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from './theme/typography.ts';
 
 interface LargeTitleProps {
   title: string;
@@ -27,7 +28,12 @@ export function LargeTitle({
     <View style={[styles.header, style]}>
       <View style={styles.eyebrowRow}>
         {eyebrow !== undefined && (
-          <Text variant="eyebrow" color="textSecondary" style={styles.eyebrow}>
+          <Text
+            variant="eyebrow"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.eyebrow}
+          >
             {eyebrow}
           </Text>
         )}

@@ -50,7 +50,7 @@ export function HandsFreeToggle({
         onPress={() => void linkOpener.openSettings()}
         style={[styles.pill, styles.denied]}
       >
-        <Icon icon={CameraOff} size={16} color="highlight" />
+        {hasIcon && <Icon icon={CameraOff} size={16} color="highlight" />}
         <ToggleLabel color="highlight">Enable camera in settings</ToggleLabel>
       </Pressable>
     );

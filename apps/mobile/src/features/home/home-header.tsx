@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  todayButton: { marginRight: -SPACING.md, marginVertical: -SPACING.xs },
+  todayButton: { marginVertical: -SPACING.xs, paddingHorizontal: SPACING.xs },
   title: { paddingTop: 0 },
 });

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
@@ -22,6 +23,7 @@ import type { SendImportEvent } from './import-machine.ts';
 
 export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const [linkText, setLinkText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -39,7 +41,7 @@ export function LinkScreen({ send }: { send: SendImportEvent }): ReactElement {
 
   return (
     <Screen header={<NavigationHeader />} contentStyle={styles.content}>
-      <ImportIllustration />
+      {!hasLargeText && <ImportIllustration />}
       <LargeTitle
         title="Import a recipe"
         subtitle="From a recipe site, or a post or video with the recipe in its caption."

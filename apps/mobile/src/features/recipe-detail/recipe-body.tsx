@@ -4,6 +4,7 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { useMemo, type ReactElement } from 'react';
 import { Banner } from '../../ui/banner.tsx';
 import { RiceAlternatives } from '../../components/rice-alternatives.tsx';
+import { AddFeedbackButton } from '../feedback/feedback-card.tsx';
 import { FlavorCard } from './flavor-card.tsx';
 import { ImportActions } from './import-actions.tsx';
 import { IngredientList } from './ingredient-list.tsx';
@@ -58,6 +59,7 @@ export function RecipeBody({
         <Banner tone="neutral" message="This recipe has no steps yet. Edit it to add them." />
       )}
       <RecipeNotes notes={recipe.notes ?? ''} />
+      <AddFeedbackButton recipeId={recipe.id} />
       {recipe.source === 'import' && <ImportActions recipe={recipe} />}
       {recipe.source === 'library' && (
         <LibraryActions recipe={recipe} strategyName={strategyName} />

@@ -1,7 +1,7 @@
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { ReactElement } from 'react';
 import { SaveRecipeButton } from '../collections/save-recipe-button.tsx';
-import { AddFeedbackButton, FeedbackCard } from '../feedback/feedback-card.tsx';
+import { FeedbackCard } from '../feedback/feedback-card.tsx';
 import { AdaptationSwitch } from './adaptation-switch.tsx';
 import { DietaryWarnings } from './dietary-warnings.tsx';
 import { FlavorCard } from './flavor-card.tsx';
@@ -45,10 +45,7 @@ export function RecipeDetail(props: { recipe: CatalogRecipe }): ReactElement {
           <FlavorCard recipe={recipe} />
         </>
       ) : (
-        <>
-          <RecipeBody recipe={recipe} selection={selection} />
-          <AddFeedbackButton recipeId={recipe.id} />
-        </>
+        <RecipeBody recipe={recipe} selection={selection} />
       )}
     </RecipeLayout>
   );

@@ -3,6 +3,7 @@ import { getSiteName } from '@weeknight/core/import/text/find-links.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { SignatureBadge } from '../../ui/recipes/signature-badge.tsx';
 import { SpiceBadge } from '../../ui/recipes/spice-badge.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -15,11 +16,12 @@ function describeOrigin(recipe: CatalogRecipe): string | null {
   return sourceName ? `From ${sourceName}` : 'Your recipe';
 }
 
-/** `children` are the banners below the description. */
+/** `children` are banners. Large text puts them first, so that a warning needs no scrolling. */
 export function RecipeHeading({
   recipe,
   children,
 }: PropsWithChildren<{ recipe: CatalogRecipe }>): ReactElement {
+  const hasLargeText = useHasLargeText();
   const dietaryText = describeDietaryProfile(recipe.dietaryProfile);
   return (
     <View style={styles.heading}>
@@ -38,13 +40,14 @@ export function RecipeHeading({
           {recipe.title}
         </Text>
       </View>
+      {hasLargeText && children}
       {recipe.description !== null && (
         <Text variant="small" color="textSecondary">
           {recipe.description}
         </Text>
       )}
       {dietaryText !== '' && <Text variant="smallStrong">{dietaryText}</Text>}
-      {children}
+      {!hasLargeText && children}
     </View>
   );
 }

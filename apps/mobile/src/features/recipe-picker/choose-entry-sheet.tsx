@@ -7,7 +7,6 @@ import { Sheet } from '../../ui/sheet.tsx';
 import { buildEntryHref } from '../plan/build-entry-href.ts';
 import { APPEARANCES, getEntryAppearance } from '../plan/entry-appearance.ts';
 import { EntryKindChoices, type EntryContent } from '../plan/entry-kind-choices.tsx';
-import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
 import { formatDateLabel } from '../plan/format-plan-date.ts';
 import { useDateParam } from '../plan/use-date-param.ts';
 import { usePlanEditor } from '../plan/use-plan-editor.ts';
@@ -47,7 +46,7 @@ export function ChooseEntrySheet(): ReactElement {
         <ListRow
           title={`Plan “${query}”`}
           subtitle="No recipe, nothing to buy"
-          leading={<EntryThumbnail appearance={APPEARANCES.text} size={40} isRound />}
+          icon={APPEARANCES.text.icon}
           onPress={() => chooseEntry({ kind: 'text', text: query })}
         />
       </ListGroup>
