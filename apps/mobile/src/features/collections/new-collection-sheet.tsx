@@ -29,7 +29,7 @@ export function NewCollectionSheet({ recipeId }: { recipeId?: string }): ReactEl
   return (
     <NameSheet
       title="New collection"
-      placeholder="Favorites, Meatless Mondays…"
+      placeholder="Taco night"
       submitLabel="Create collection"
       onSubmit={createCollection}
     >

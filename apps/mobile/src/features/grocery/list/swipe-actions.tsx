@@ -12,6 +12,7 @@ import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { SPACING } from '../../../ui/theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
 
 /** A shorter swipe is canceled on release. */
 const ACTION_DISTANCE = 96;
@@ -74,7 +75,7 @@ function ActionLabel({ label, icon, progress, style }: ActionLabelProps): ReactE
   return (
     <Animated.View aria-hidden style={[styles.action, style, visibilityStyle]}>
       <Icon icon={icon} size={18} color="surface" />
-      <Text variant="smallStrong" color="surface">
+      <Text variant="smallStrong" color="surface" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {label}
       </Text>
     </Animated.View>

@@ -26,7 +26,7 @@ export function DraftDetails({ draft, errors, onChange }: DraftFieldsProps): Rea
       <DraftImage draft={draft} onChange={(imagePath) => onChange({ imagePath })} />
       <TextField
         label="Title"
-        placeholder="Name this dinner"
+        placeholder="Dinner name"
         value={draft.title}
         error={errors.title}
         maxLength={RECIPE_LIMITS.titleLength}
