@@ -5,7 +5,7 @@ test.beforeEach(async ({ device }) => {
   await device.signIn({ profile: { units: 'metric' } });
   await device.page.getByRole('tab', { name: 'Browse' }).click();
   await device.page.getByRole('searchbox', { name: 'Search recipes' }).fill('pasta e ceci');
-  await device.page.getByRole('button', { name: 'Pasta e Ceci' }).click();
+  await device.page.getByRole('button', { name: /^Pasta e Ceci/ }).click();
 });
 
 test('acceptance 2: 200 g of pasta for 4 becomes 300 g for 6', async ({ device: { page } }) => {

@@ -6,7 +6,7 @@ import { signInToNewHousehold, simulateStoreEvent } from './harness/subscription
 const RECIPE_TITLE = 'Steak au Poivre';
 
 function getRecipeCard({ page }: Device) {
-  return page.getByRole('button', { name: RECIPE_TITLE });
+  return page.getByRole('button', { name: RECIPE_TITLE }).filter({ hasText: RECIPE_TITLE });
 }
 
 async function expectBadge(device: Device, name: 'Signature' | 'Signature, locked') {
