@@ -243,3 +243,12 @@ test('a check keeps the identity of the other items', () => {
   list.toggleItem('Eggs, 8');
   expect(list.getItem('Onion, 1')).toBe(otherItem);
 });
+
+test('rescaling an entry keeps the identity of the other entries’ items', () => {
+  const list = new TestList();
+  const id = list.planRecipe(SHAKSHUKA);
+  list.planIngredients(['1 onion']);
+  const otherItem = list.getItem('Onion, 1');
+  list.updateEntry(id, { servings: 6 });
+  expect(list.getItem('Onion, 1')).toBe(otherItem);
+});

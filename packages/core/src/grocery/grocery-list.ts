@@ -1,5 +1,5 @@
 import { lruMemoize } from 'reselect';
-import { listPlanGroups } from '../plan/plan-groups.ts';
+import { isUpcoming, listPlanGroups, type PlanGroup } from '../plan/plan-groups.ts';
 import { hasSameElements } from '../rows/has-same-elements.ts';
 import { listActiveRows } from '../rows/table.ts';
 import { compareText } from '../text/compare-text.ts';
@@ -43,8 +43,11 @@ interface PurchaseIndex {
 
 interface DemandIndex extends Pick<Demand, 'listedGroups' | 'unavailableGroups'> {
   upcomingNeedsByFoodKey: Map<string, UpcomingNeed[]>;
+}
+
+interface HistoryIndex {
   consumedNeedsByFoodKey: Map<string, Need[]>;
-  /** The last result for each food, which is valid for as long as this demand is. */
+  /** The last result for each food, which is valid for as long as this history is. */
   resultsByFoodKey: Map<string, { state: FoodState; foodItems: FoodItems }>;
 }
 
@@ -77,37 +80,59 @@ function indexDemand(
   planEntries: GroceryRows['planEntries'],
   resolveRecipe: RecipeResolver,
   today: CalendarDate,
-  historyStartTime: string,
 ): DemandIndex {
-  const groups = listPlanGroups(planEntries).filter(
-    (group) => group.consumedAt >= historyStartTime,
+  const groups = listPlanGroups(planEntries).filter((group) => isUpcoming(group, today));
+  const { upcomingNeeds, listedGroups, unavailableGroups } = deriveDemand(
+    groups,
+    resolveRecipe,
+    today,
   );
-  const { upcomingNeeds, consumedNeeds, ...demand } = deriveDemand(groups, resolveRecipe, today);
-  return {
-    ...demand,
-    upcomingNeedsByFoodKey: groupByFoodKey(upcomingNeeds),
-    consumedNeedsByFoodKey: groupByFoodKey(consumedNeeds),
-    resultsByFoodKey: new Map(),
-  };
+  return { listedGroups, unavailableGroups, upcomingNeedsByFoodKey: groupByFoodKey(upcomingNeeds) };
 }
 
-function hasSameRows(left: FoodState, right: FoodState): boolean {
+function listConsumedGroups(
+  planEntries: GroceryRows['planEntries'],
+  today: CalendarDate,
+  historyStartTime: string,
+): PlanGroup[] {
+  return listPlanGroups(planEntries).filter(
+    (group) => group.consumedAt >= historyStartTime && !isUpcoming(group, today),
+  );
+}
+
+function indexHistory(
+  consumedGroups: PlanGroup[],
+  resolveRecipe: RecipeResolver,
+  today: CalendarDate,
+): HistoryIndex {
+  const { consumedNeeds } = deriveDemand(consumedGroups, resolveRecipe, today);
+  return { consumedNeedsByFoodKey: groupByFoodKey(consumedNeeds), resultsByFoodKey: new Map() };
+}
+
+/** Within one `HistoryIndex` the recipes are the same, so the same groups have the same needs. */
+function hasSameState(left: FoodState, right: FoodState): boolean {
   return (
     left.settings === right.settings &&
+    left.upcomingNeeds.length === right.upcomingNeeds.length &&
+    left.upcomingNeeds.every((need, index) => need.group === right.upcomingNeeds[index]?.group) &&
     hasSameElements(left.purchases, right.purchases) &&
     hasSameElements(left.manualItems, right.manualItems)
   );
 }
 
 /**
- * Creates a function that derives the list. While the plan, `resolveRecipe` and the date are
- * unchanged, it derives only the foods whose rows changed, and the other items keep their identity.
+ * Creates a function that derives the list. While the consumed entries, `resolveRecipe` and the date
+ * are unchanged, it derives only the foods that an edit affects. The other items keep their identity.
  */
 export function createGroceryListSelector(): GroceryListSelector {
   const selectDates = lruMemoize(getListDates);
   const selectPurchases = lruMemoize(indexPurchases);
   const selectManualItems = lruMemoize(indexManualItems);
   const selectDemand = lruMemoize(indexDemand);
+  const selectConsumedGroups = lruMemoize(listConsumedGroups, {
+    resultEqualityCheck: hasSameElements,
+  });
+  const selectHistory = lruMemoize(indexHistory);
 
   return lruMemoize<GroceryListSelector>((rows, resolveRecipe, today) => {
     const dates = selectDates(today);
@@ -116,20 +141,22 @@ export function createGroceryListSelector(): GroceryListSelector {
       dates,
     );
     const manualItemsByFoodKey = selectManualItems(rows.manualItems, dates);
-    const demand = selectDemand(rows.planEntries, resolveRecipe, today, historyStartTime);
+    const demand = selectDemand(rows.planEntries, resolveRecipe, today);
+    const consumedGroups = selectConsumedGroups(rows.planEntries, today, historyStartTime);
+    const history = selectHistory(consumedGroups, resolveRecipe, today);
 
     function selectFoodItems(foodKey: string): FoodItems {
       const state = {
         upcomingNeeds: demand.upcomingNeedsByFoodKey.get(foodKey) ?? [],
-        consumedNeeds: demand.consumedNeedsByFoodKey.get(foodKey) ?? [],
+        consumedNeeds: history.consumedNeedsByFoodKey.get(foodKey) ?? [],
         purchases: purchasesByFoodKey.get(foodKey) ?? [],
         manualItems: manualItemsByFoodKey.get(foodKey) ?? [],
         settings: rows.foodSettings.get(foodKey) ?? DEFAULT_FOOD_SETTINGS,
       };
-      const previous = demand.resultsByFoodKey.get(foodKey);
-      if (previous && hasSameRows(previous.state, state)) return previous.foodItems;
+      const previous = history.resultsByFoodKey.get(foodKey);
+      if (previous && hasSameState(previous.state, state)) return previous.foodItems;
       const foodItems = deriveFoodItems(foodKey, state, dates);
-      demand.resultsByFoodKey.set(foodKey, { state, foodItems });
+      history.resultsByFoodKey.set(foodKey, { state, foodItems });
       return foodItems;
     }
 

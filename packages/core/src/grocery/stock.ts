@@ -170,6 +170,7 @@ export function allocateStock<AllocatedNeed extends Need, Lot extends StockLot>(
     const { unit } = need.amount;
     let missingQuantity = need.amount.quantity;
     for (const lot of availableLots) {
+      if (lot.remainingQuantity <= QUANTITY_EPSILON) continue;
       discardSpoiledRemainder(lot, getDatePart(need.group.consumedAt), product);
       const quantity =
         lot.stockUnit === unit ? Math.min(missingQuantity, lot.remainingQuantity) : 0;

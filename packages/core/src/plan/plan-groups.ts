@@ -14,6 +14,7 @@ export interface PlanGroup extends PlanEntry {
 }
 
 const groupsByTable = new WeakMap<Table<PlanEntry>, PlanGroup[]>();
+const groupsByEntry = new WeakMap<PlanEntry, PlanGroup>();
 
 function getConsumptionTime({ date, plannedAt, cookedAt }: PlanEntry): LocalDateTime {
   const endTime = getEndOfDate(
@@ -22,20 +23,31 @@ function getConsumptionTime({ date, plannedAt, cookedAt }: PlanEntry): LocalDate
   return cookedAt !== null && cookedAt < endTime ? cookedAt : endTime;
 }
 
-function createGroup(entry: PlanEntry): PlanGroup {
-  return { ...entry, ids: [entry.id], consumedAt: getConsumptionTime(entry) };
+/** Returns the group of `entry` alone. It keeps its identity for as long as the entry does. */
+function getSingleGroup(entry: PlanEntry): PlanGroup {
+  const group = groupsByEntry.get(entry) ?? {
+    ...entry,
+    ids: [entry.id],
+    consumedAt: getConsumptionTime(entry),
+  };
+  groupsByEntry.set(entry, group);
+  return group;
 }
 
-function addDatedEntry(group: PlanGroup, entry: PlanEntry): void {
-  group.ids.push(entry.id);
-  group.servings = Math.max(group.servings, entry.servings);
-  group.locked ||= entry.locked;
-  group.isListed ||= entry.isListed;
-  group.excludedFoodKeys = [...new Set([...group.excludedFoodKeys, ...entry.excludedFoodKeys])];
-  group.substitutions = mergeSubstitutions(group.substitutions, entry.substitutions);
-  group.text ??= entry.text;
-  group.cookedAt ??= entry.cookedAt;
-  group.consumedAt = getConsumptionTime(group);
+function addDatedEntry(group: PlanGroup, entry: PlanEntry): PlanGroup {
+  const cookedAt = group.cookedAt ?? entry.cookedAt;
+  return {
+    ...group,
+    ids: [...group.ids, entry.id],
+    servings: Math.max(group.servings, entry.servings),
+    locked: group.locked || entry.locked,
+    isListed: group.isListed || entry.isListed,
+    excludedFoodKeys: [...new Set([...group.excludedFoodKeys, ...entry.excludedFoodKeys])],
+    substitutions: mergeSubstitutions(group.substitutions, entry.substitutions),
+    text: group.text ?? entry.text,
+    cookedAt,
+    consumedAt: getConsumptionTime({ ...group, cookedAt }),
+  };
 }
 
 /** Whether `group` and `entry` have the same recipe and were both upcoming at some time. */
@@ -57,27 +69,27 @@ function compareAges(left: PlanEntry, right: PlanEntry): number {
 }
 
 function groupEntries(entries: PlanEntry[]): PlanGroup[] {
-  const datedGroups = new Map<string, PlanGroup>();
-  for (const entry of entries.filter(({ date }) => date !== null)) {
-    const key = `${entry.date}/${entry.kind}/${entry.recipeId ?? entry.text}`;
-    const group = datedGroups.get(key);
-    if (group) addDatedEntry(group, entry);
-    else datedGroups.set(key, createGroup(entry));
-  }
+  const singleGroups = entries.map(getSingleGroup);
+  const duplicatesByKey = Map.groupBy(
+    singleGroups.filter(({ date }) => date !== null),
+    ({ date, kind, recipeId, text }) => `${date}/${kind}/${recipeId ?? text}`,
+  );
+  const groups = Array.from(duplicatesByKey.values(), (duplicates) =>
+    duplicates.sort(compareAges).reduce(addDatedEntry),
+  ).sort(compareConsumptionTimes);
 
-  const groups = [...datedGroups.values()].sort(compareConsumptionTimes);
-  for (const entry of entries.filter(({ date }) => date === null)) {
-    const group = groups.find((candidate) => canJoinGroup(candidate, entry));
-    if (group) group.ids.push(entry.id);
-    else groups.push(createGroup(entry));
+  for (const entry of singleGroups.filter(({ date }) => date === null).sort(compareAges)) {
+    const index = groups.findIndex((candidate) => canJoinGroup(candidate, entry));
+    const group = groups[index];
+    if (group) groups[index] = { ...group, ids: [...group.ids, entry.id] };
+    else groups.push(entry);
   }
   return groups.sort(compareConsumptionTimes);
 }
 
 /** Lists the plan as users see it, by consumption time. The result is cached for each table. */
 export function listPlanGroups(planEntries: Table<PlanEntry>): readonly PlanGroup[] {
-  const groups =
-    groupsByTable.get(planEntries) ?? groupEntries(listActiveRows(planEntries).sort(compareAges));
+  const groups = groupsByTable.get(planEntries) ?? groupEntries(listActiveRows(planEntries));
   groupsByTable.set(planEntries, groups);
   return groups;
 }

@@ -128,6 +128,6 @@ const styles = StyleSheet.create({
   },
   labels: { flexShrink: 1 },
   checkedName: { textDecorationLine: 'line-through' },
-  amount: { maxWidth: '55%', textAlign: 'right' },
+  amount: { flexShrink: 0, maxWidth: '55%', textAlign: 'right' },
   editButton: { alignItems: 'center', justifyContent: 'center', width: MIN_TARGET_SIZE },
 });
