@@ -39,6 +39,8 @@ export default {
   globalTeardown: '<rootDir>/src/test/global-teardown.ts',
   // With a cold cache, the first test of a run also transpiles the app.
   testTimeout: 180_000,
+  // A worker waits for the server for part of each test, so no core is reserved for it.
+  maxWorkers: '100%',
   // Each test file loads the whole app, and a worker does not release all of it afterwards.
   workerIdleMemoryLimit: '1500MB',
 };

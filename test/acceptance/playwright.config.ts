@@ -6,7 +6,7 @@ export default defineConfig({
   outputDir: '../../test-results',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: 1,
+  workers: '50%',
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
