@@ -29,7 +29,9 @@ export async function submitItem(text: string) {
 }
 
 export async function setSwitch(name: string, value: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  // Testing Library's role query does not match Android's native switch.
+  const sheet = within(await screen.findByTestId('sheet'));
+  await fireEvent(await sheet.findByLabelText(name), 'valueChange', value);
 }
 
 export function getAisleHeadings() {
