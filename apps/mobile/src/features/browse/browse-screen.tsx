@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
+import { useDelayedValue } from '../../hooks/use-delayed-value.ts';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { RecipeGrid } from './recipe-grid.tsx';
 import { SearchBar } from './search-bar.tsx';
@@ -21,7 +22,7 @@ function BrowseContent(): ReactElement {
   const [titleHeight, setTitleHeight] = useState(ESTIMATED_TITLE_HEIGHT);
   const scrollOffset = useSharedValue(0);
   // The field shows each keystroke before the grid renders its results.
-  const deferredQuery = useDeferredValue(query.trim());
+  const deferredQuery = useDelayedValue(query.trim());
 
   return (
     <>

@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDelayedValue } from '../../hooks/use-delayed-value.ts';
 import { useClientState } from '../../hooks/use-client.ts';
 import { useImportedRecipes } from '../../hooks/use-imported-recipes.ts';
 import { useStoredState } from '../../hooks/use-stored-state.ts';
@@ -42,7 +43,7 @@ function ImportedRecipes({ recipeCount }: { recipeCount: number }): ReactElement
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_IMPORTED_FILTERS);
   const [sortOrder, updateSortOrder] = useStoredState(SORT_ORDER_KEY, 'newest');
-  const deferredQuery = useDeferredValue(query.trim());
+  const deferredQuery = useDelayedValue(query.trim());
   const queryMatches = useRecipeSearch(deferredQuery);
   const recipes = useMemo(() => {
     const importedMatches = queryMatches.filter(({ source }) => source === 'import');
