@@ -2,9 +2,8 @@ import { listMissingFoods } from '@weeknight/core/diets/list-missing-foods.ts';
 import { isGroupLine, parseIngredientList } from '@weeknight/core/import/ingredient-groups.ts';
 import type { RecipeContent } from '@weeknight/core/import/recipe-content.ts';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDelayedValue } from '../../../hooks/use-delayed-value.ts';
 import { Chip, ChipGroup } from '../../../ui/chip.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
@@ -22,7 +21,7 @@ function findEndOfUngroupedLines({ ingredients }: RecipeContent): number {
 
 /** Offers each food that the steps use and the ingredients lack. It is added above any group. */
 export function MissingFoods({ draft, editor }: MissingFoodsProps): ReactElement | null {
-  const { ingredients, steps } = useDelayedValue(draft);
+  const { ingredients, steps } = useDeferredValue(draft);
   const names = useMemo(
     () =>
       listMissingFoods(
