@@ -37,7 +37,6 @@ captureState('browse--stock-and-favorites', async ({ device }) => {
     ),
   ]);
   await device.navigate('/groceries');
-
   await device.page.getByRole('checkbox', { name: /^Parsley/ }).click();
   await device.navigate('/browse');
   await device.page.getByText('Uses what you have').waitFor();
@@ -53,7 +52,7 @@ captureState('browse--no-imports', async ({ device }) => {
   await device.page.getByRole('checkbox', { name: 'My recipes' }).click();
 });
 
-captureState('browse--all-dinners', async ({ device }) => {
+captureState('browse--all-recipes', async ({ device }) => {
   await openBrowse(device);
   await device.page.getByText(/^All \d+ dinners/).evaluate((heading) => heading.scrollIntoView());
 });

@@ -2,6 +2,8 @@ import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { buildCreateRecipe } from '../../../test/support/imported-recipes.ts';
 import { captureState } from '../capture-state.ts';
+import { disableToastTimeout } from '../support/disable-toast-timeout.ts';
+import { pressButtons } from '../support/interactions.ts';
 import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 const PERSONAL_COLLECTIONS = {
@@ -26,7 +28,7 @@ async function openCollections(device: Device, ...buttonNames: string[]): Promis
   );
   await device.navigate('/collections');
   await device.page.getByText('House favorites').waitFor();
-  for (const name of buttonNames) await device.page.getByRole('button', { name }).click();
+  await pressButtons(device, ...buttonNames);
 }
 
 captureState('collections--empty', async ({ device }) => {
@@ -57,9 +59,11 @@ captureState('collections--name-required', ({ device }) =>
   openCollections(device, 'New collection', 'Create collection'),
 );
 
-captureState('collections--deleted', ({ device }) =>
-  openCollections(device, 'House favorites', 'Delete collection'),
-);
+captureState('collections--deleted', async ({ device }) => {
+  await openCollections(device, 'House favorites');
+  await disableToastTimeout(device);
+  await pressButtons(device, 'Delete collection');
+});
 
 captureState('collections--save-recipe', async ({ device }) => {
   await openCollections(device);
@@ -71,15 +75,29 @@ captureState('collection--household', ({ device }) => openCollections(device, 'H
 
 captureState('collection--personal', ({ device }) => openCollections(device, 'Meatless Mondays'));
 
+captureState('collection--rename', ({ device }) =>
+  openCollections(device, 'House favorites', 'Rename collection'),
+);
+
+captureState('collection--rename-deleted', async ({ device }) => {
+  await openCollections(device);
+  await device.navigate('/rename-collection?collectionId=deleted');
+  await device.page.getByText('Collection deleted').waitFor();
+});
+
+captureState('collection--share', ({ device }) =>
+  openCollections(device, 'Meatless Mondays', 'Share with household'),
+);
+
 captureState('collection--empty', ({ device }) => openCollections(device, 'Dinners to try'));
 
-captureState('collection--add-dinners', async ({ device }) => {
+captureState('collection--add-recipes', async ({ device }) => {
   await openCollections(device, 'House favorites', 'Add dinners');
   await device.page.getByLabel('Search dinners to add').fill('tomato');
   await device.page.getByRole('checkbox', { name: 'Burst Tomato Spaghetti' }).waitFor();
 });
 
-captureState('collection--add-dinners-no-results', async ({ device }) => {
+captureState('collection--add-recipes-no-results', async ({ device }) => {
   await openCollections(device, 'House favorites', 'Add dinners');
   await device.page.getByLabel('Search dinners to add').fill('wellington');
   await device.page.getByText('No dinners found').waitFor();

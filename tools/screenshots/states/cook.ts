@@ -214,6 +214,20 @@ captureState('cook--finish-with-timers', async ({ device }) => {
   await openFinishPage(await runTwoTimers(device));
 });
 
+captureState('cook--mark-with-running-timer', async ({ device }) => {
+  await openFinishPage(await runTwoTimers(device));
+  await pressButton(device.page, 'Mark cooked');
+  await device.page.getByRole('alertdialog').waitFor();
+});
+
+captureState('cook--other-session-active', async ({ device }) => {
+  await runTwoTimers(device);
+  await leaveToHome(device);
+  await device.navigate('/recipe/shakshuka-with-feta');
+  await pressButton(device.page, 'Start cooking');
+  await device.page.getByRole('alertdialog').waitFor();
+});
+
 captureState('cook--no-session', async ({ device }) => {
   await device.signIn();
   await device.navigate('/cook');

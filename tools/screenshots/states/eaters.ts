@@ -6,6 +6,7 @@ import {
 } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
+import { pressButtons, scrollToText } from '../support/interactions.ts';
 import { openPlan } from '../support/open-plan.ts';
 
 const EATER_MUTATIONS: Mutation[] = [
@@ -38,23 +39,27 @@ async function openPath(device: Device, path: string): Promise<void> {
   await device.navigate(path);
 }
 
-function pressButton({ page }: Device, name: string): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
 captureState('eaters--onboarding', async ({ device }) => {
   await device.signIn({ profile: { isOnboarded: false, displayName: '', diets: ['gluten-free'] } });
-  await pressButton(device, 'Continue');
+  await pressButtons(device, 'Continue');
   await device.page.getByText('dinners suit you').waitFor();
 });
 
 captureState('eaters--list', ({ device }) => openPath(device, '/eaters'));
 
+captureState('eaters--too-few-recipes', async ({ device }) => {
+  await openPath(device, '/eaters');
+  await device.page.evaluate(() =>
+    window.preview.client.store.setState(({ catalog }) => ({ catalog: catalog.slice(0, 6) })),
+  );
+  await scrollToText(device, /^Too few/);
+});
+
 captureState('eaters--editor', ({ device }) => openPath(device, '/eater?eaterId=mia'));
 
 captureState('eaters--name-missing', async ({ device }) => {
   await openPath(device, '/eater');
-  await pressButton(device, 'Save');
+  await pressButtons(device, 'Save');
 });
 
 captureState('eaters--editor-search', async ({ device }) => {
@@ -63,16 +68,22 @@ captureState('eaters--editor-search', async ({ device }) => {
   await device.page.getByRole('button', { name: 'Remove Mia' }).scrollIntoViewIfNeeded();
 });
 
+captureState('eaters--editor-unknown-food', async ({ device }) => {
+  await openPath(device, '/eater?eaterId=mia');
+  await device.page.getByLabel('Find a food').fill('xylophone');
+  await scrollToText(device, 'We don’t know');
+});
+
 captureState('eaters--home', ({ device }) => openConflictingPlan(device));
 
 captureState('eaters--home-adapted', async ({ device }) => {
   await openConflictingPlan(device);
-  await pressButton(device, 'Adapt it');
+  await pressButtons(device, 'Adapt it');
 });
 
 captureState('eaters--entry-sheet', async ({ device }) => {
   await openConflictingPlan(device);
-  await pressButton(device, 'Edit Kung Pao Chicken');
+  await pressButtons(device, 'Edit Kung Pao Chicken');
 });
 
 captureState('eaters--recipe', ({ device }) => openPath(device, '/recipe/pad-see-ew'));
@@ -84,7 +95,7 @@ captureState('eaters--ingredients', async ({ device }) => {
 
 captureState('eaters--recipe-original', async ({ device }) => {
   await openPath(device, '/recipe/black-pepper-beef');
-  await pressButton(device, 'Show original');
+  await pressButtons(device, 'Show original');
 });
 
 captureState('eaters--cards', async ({ device }) => {

@@ -1,5 +1,6 @@
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
+import { pressButtons } from '../support/interactions.ts';
 import { openPlan, openSamplePlan } from '../support/open-plan.ts';
 
 async function openRatedRecipe(device: Device): Promise<void> {
@@ -20,6 +21,19 @@ captureState('feedback--on-recipe', ({ device }) => openRatedRecipe(device));
 captureState('feedback--editing', async ({ device }) => {
   await openRatedRecipe(device);
   await device.page.getByRole('button', { name: /^Loved it/ }).click();
+});
+
+captureState('feedback--discard-changes', async ({ device }) => {
+  await openRatedRecipe(device);
+  await pressButtons(device, 'Loved it');
+  await device.page.getByLabel('Note for next time').fill('Less miso');
+  await pressButtons(device, 'Close');
+  await device.page.getByRole('alertdialog').waitFor();
+});
+
+captureState('feedback--recipe-missing', async ({ device }) => {
+  await device.signIn();
+  await device.navigate('/feedback?recipeId=deleted-import');
 });
 
 captureState('feedback--get-ready', async ({ device }) => {

@@ -6,11 +6,8 @@ import { buildAddItems } from '@weeknight/mobile/features/grocery/test/sample-mu
 import { buildAddMutation } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
+import { pressButtons } from '../support/interactions.ts';
 import { startUnloadedSession } from '../support/start-unloaded-session.ts';
-
-function clickButton({ page }: Device, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 async function openSampleList(device: Device): Promise<void> {
   await device.signInToSampleAccount({ profile: { units: 'metric' } });
@@ -112,6 +109,13 @@ captureState('groceries--item-added', async ({ device }) => {
   await device.page.getByLabel('Add an item').press('Enter');
 });
 
+captureState('groceries--invalid-item', async ({ device }) => {
+  await openSampleList(device);
+  await device.page.getByLabel('Add an item').fill('0 lemons');
+  await device.page.getByLabel('Add an item').press('Enter');
+  await device.page.getByRole('alert').waitFor();
+});
+
 captureState('groceries--item-rejected', async ({ device }) => {
   await openSampleList(device);
   const itemWithoutId = createManualItem('', parseIngredientLine('2 boxes Cheerios'));
@@ -133,7 +137,7 @@ captureState('groceries--all-done', ({ device }) => completeShopping(device));
 
 captureState('groceries--empty', async ({ device }) => {
   await completeShopping(device);
-  await clickButton(device, 'Clear checked');
+  await pressButtons(device, 'Clear checked');
 });
 
 captureState('groceries--stock', async ({ device }) => {
@@ -144,7 +148,7 @@ captureState('groceries--stock', async ({ device }) => {
 captureState('groceries--later-expanded', async ({ device }) => {
   await openManualList(device, []);
   await planRecipe(device, 'gyudon', 12);
-  await clickButton(device, 'Later');
+  await pressButtons(device, 'Later');
 });
 
 captureState('groceries--ingredients-missing', async ({ device }) => {
@@ -156,19 +160,17 @@ captureState('groceries--ingredients-missing', async ({ device }) => {
 captureState('grocery-entries--default', async ({ device }) => {
   await openSampleList(device);
   await planRecipe(device, 'brown-butter-scallops', 5);
-  await clickButton(device, 'Edit Red onion');
-  await clickButton(device, 'Delete');
-  await clickButton(device, 'See why');
+  await pressButtons(device, 'Edit Red onion', 'Delete', 'See why');
 });
 
 captureState('grocery-options--default', async ({ device }) => {
   await openSampleList(device);
-  await clickButton(device, 'List options');
+  await pressButtons(device, 'List options');
 });
 
 captureState('grocery-history--default', async ({ device }) => {
   await openSampleList(device);
-  await clickButton(device, 'Buy again');
+  await pressButtons(device, 'Buy again');
   await device.page.getByRole('checkbox', { name: 'coffee' }).click();
 });
 
@@ -185,15 +187,14 @@ captureState('grocery-stock--default', async ({ device }) => {
 
 captureState('grocery-item--sources', async ({ device }) => {
   await openSampleList(device);
-  await clickButton(device, 'Edit Red onion');
+  await pressButtons(device, 'Edit Red onion');
 });
 
 captureState('grocery-item--error-and-aisles', async ({ device }) => {
   await openManualList(device, ['500g rice']);
-  await clickButton(device, 'Edit Rice');
+  await pressButtons(device, 'Edit Rice');
   await device.page.getByLabel('Amount').fill('-2');
-  await clickButton(device, 'Save');
-  await clickButton(device, 'Aisle:');
+  await pressButtons(device, 'Save', 'Aisle:');
 });
 
 captureState('grocery-item--removed', async ({ device }) => {
@@ -204,6 +205,5 @@ captureState('grocery-item--removed', async ({ device }) => {
 
 captureState('grocery-aisles--default', async ({ device }) => {
   await openManualList(device, ['foil']);
-  await clickButton(device, 'List options');
-  await clickButton(device, 'Reorder aisles');
+  await pressButtons(device, 'List options', 'Reorder aisles');
 });

@@ -36,6 +36,12 @@ captureState('calibration--wink', async ({ device }) => {
   await openCalibration(device, 'Wink your right eye');
 });
 
+captureState('calibration--camera-error', async ({ device }) => {
+  await openCalibration(device, 'Wink your right eye');
+  await device.page.evaluate(() => window.preview.fakes.camera.emitError());
+  await device.page.getByRole('alert').waitFor();
+});
+
 captureState('calibration--done', async ({ device }) => {
   await openCalibration(device, 'Wink your right eye');
   // Keeps the confirmation from closing before both color schemes are captured.

@@ -1,6 +1,7 @@
 import { pressButton } from '../../../test/acceptance/harness/cook-mode.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
+import { scrollToText } from '../support/interactions.ts';
 
 const MEATBALLS = `Hi Sam,
 
@@ -27,13 +28,6 @@ Notes
 They freeze well for a month.
 
 Sent from my phone`;
-
-async function scrollToText({ page }: Device, text: string): Promise<void> {
-  await page
-    .getByText(text)
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
 
 async function openDraft(device: Device): Promise<void> {
   await device.signIn({ isSubscribed: true, profile: { allergens: ['peanut'] } });

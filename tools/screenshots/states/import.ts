@@ -37,6 +37,19 @@ captureState('import--failed', ({ device }) =>
   importLink(device, SAMPLE_LINKS.signInWall, 'Try again'),
 );
 
+captureState('import--not-started', async ({ device }) => {
+  await device.page.route('**/v1/import-jobs/*', (route) =>
+    route.fulfill({
+      status: 429,
+      json: {
+        error: { code: 'rate_limited', message: 'Too many requests. Try again in a minute.' },
+      },
+      headers: { 'access-control-allow-origin': '*' },
+    }),
+  );
+  await importLink(device, SAMPLE_LINKS.blog, 'Couldn’t start the import');
+});
+
 captureState('import--offline', async ({ device }) => {
   await openImport(device);
   await device.setOnline(false);
@@ -94,7 +107,7 @@ captureState('import--saved', async ({ device }) => {
   await pressButton(device.page, 'Save recipe');
 });
 
-captureState('import--saved-without-picture', async ({ device }) => {
+captureState('import--saved-without-image', async ({ device }) => {
   await importLink(device, SAMPLE_LINKS.pageWithoutMarkup, 'Review recipe');
   await pressButton(device.page, 'Save recipe');
 });

@@ -47,6 +47,12 @@ captureState('blocked-site--browser-without-recipe', async ({ device }) => {
   await device.page.getByText('Open the whole recipe').waitFor();
 });
 
+captureState('blocked-site--page-failed', async ({ device }) => {
+  await shareLink(device, SAMPLE_LINKS.pageWithoutRecipe, 'Open the page');
+  await pressButton(device.page, 'Open the page');
+  await device.page.getByText('The page didn’t load').waitFor();
+});
+
 captureState('blocked-site--draft', async ({ device }) => {
   await shareLink(device, SAMPLE_LINKS.browserOnlyPage, 'Open the page');
   await pressButton(device.page, 'Open the page');
@@ -80,6 +86,11 @@ captureState('archive--damaged', async ({ device }) => {
 captureState('archive--summary', async ({ device }) => {
   await chooseArchive(device);
   await device.page.getByText('8 recipes came in').waitFor();
+});
+
+captureState('archive--skipped', async ({ device }) => {
+  await chooseArchive(device);
+  await device.page.getByRole('radio', { name: 'Skipped' }).click();
 });
 
 captureState('own-recipes--list', ({ device }) => openImported(device));

@@ -5,6 +5,7 @@ import {
   simulateStoreEvent,
 } from '../../../test/acceptance/harness/subscriptions.ts';
 import { captureState } from '../capture-state.ts';
+import { scrollToText } from '../support/interactions.ts';
 
 async function openPaywall(device: Device): Promise<void> {
   await device.signIn();
@@ -22,6 +23,11 @@ async function startTrial({ page }: Device, outcome: PurchaseOutcome): Promise<v
 captureState('paywall--trial', async ({ device }) => {
   await openPaywall(device);
   await device.page.getByText('Save 33%').waitFor();
+});
+
+captureState('paywall--terms', async ({ device }) => {
+  await openPaywall(device);
+  await scrollToText(device, 'Start 14-day free trial');
 });
 
 captureState('paywall--without-trial', async ({ device }) => {
@@ -45,13 +51,13 @@ captureState('paywall--store-unavailable', async ({ device }) => {
     window.preview.fakes.billingClient.store.setState({ isStoreAvailable: false }),
   );
   await openPaywall(device);
-  await device.page.getByText('The store isn’t available').waitFor();
+  await scrollToText(device, 'The store isn’t available');
 });
 
 captureState('paywall--offline', async ({ device }) => {
   await openPaywall(device);
   await device.setOnline(false);
-  await device.page.getByText('Connect to see the plans').waitFor();
+  await scrollToText(device, 'Connect to see the plans');
 });
 
 const OUTCOME_TEXTS: [PurchaseOutcome, string][] = [
@@ -65,7 +71,7 @@ for (const [outcome, text] of OUTCOME_TEXTS) {
   captureState(`paywall--${outcome}`, async ({ device }) => {
     await openPaywall(device);
     await startTrial(device, outcome);
-    await device.page.getByText(text).waitFor();
+    await scrollToText(device, text);
   });
 }
 
@@ -78,7 +84,7 @@ captureState('paywall--verifying', async ({ device }) => {
 captureState('paywall--payment-on-hold', async ({ device }) => {
   await openPaywall(device);
   await simulateStoreEvent(device, 'billingRetry');
-  await device.page.getByText('Your payment failed').waitFor();
+  await scrollToText(device, 'Your payment failed');
 });
 
 captureState('paywall--covered-by-household', async ({ device, openDevice }) => {
@@ -92,5 +98,5 @@ captureState('paywall--covered-by-household', async ({ device, openDevice }) => 
 captureState('paywall--nothing-to-restore', async ({ device }) => {
   await openPaywall(device);
   await device.page.getByRole('button', { name: 'Restore' }).click();
-  await device.page.getByText('no active subscription').waitFor();
+  await scrollToText(device, 'no active subscription');
 });

@@ -19,6 +19,11 @@ captureState('add-to-plan--occupied', async ({ device }) => {
   await device.page.getByRole('radio', { name: /^Tonight/ }).click();
 });
 
+captureState('add-to-plan--recipe-missing', async ({ device }) => {
+  await openSamplePlan(device);
+  await device.navigate('/plan/add?recipeId=deleted-import');
+});
+
 const ENTRY_IDS = {
   recipe: 'entry-2027-01-12',
   doubled: 'entry-2027-01-13',

@@ -4,6 +4,7 @@ import { startCooking } from '../../../test/acceptance/harness/cook-mode.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { buildCreateRecipe } from '../../../test/support/imported-recipes.ts';
 import { captureState } from '../capture-state.ts';
+import { scrollToText } from '../support/interactions.ts';
 import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 const SUBSCRIBER = { isSubscribed: true };
@@ -116,13 +117,21 @@ captureState('recipe--locked', async ({ device }) => {
   await scrollToHeading(device, 'Cook it like a restaurant', 600);
 });
 
-captureState('recipe--unlocking', async ({ device }) => {
+async function startUnlocking(device: Device): Promise<void> {
   const { user } = await device.signIn();
   await device.navigate('/recipe/crisp-salmon-beurre-blanc');
   await device.page.route('**/v1/recipes', () => {});
   await device.devApi.createSession({ email: user.email, isSubscribed: true });
   await device.page.evaluate(() => window.preview.client.reconnect());
   await device.page.getByRole('button', { name: 'Unlocking' }).waitFor();
+}
+
+captureState('recipe--unlocking', ({ device }) => startUnlocking(device));
+
+captureState('recipe--unlocked-offline', async ({ device }) => {
+  await startUnlocking(device);
+  await device.setOnline(false);
+  await scrollToText(device, 'This dinner is unlocked');
 });
 
 captureState('recipe--import', ({ device }) => openImport(device, LONG_IMPORT));
@@ -134,6 +143,11 @@ captureState('recipe--import-timeline', async ({ device }) => {
 
 captureState('recipe--import-without-time', async ({ device }) => {
   await openImport(device, buildCreateRecipe());
+});
+
+captureState('recipe--import-without-steps', async ({ device }) => {
+  await openImport(device, buildCreateRecipe({ steps: [] }));
+  await scrollToText(device, 'no steps yet');
 });
 
 captureState('recipe--import-actions', async ({ device }) => {

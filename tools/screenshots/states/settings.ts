@@ -5,6 +5,7 @@ import {
   simulateStoreEvent,
 } from '../../../test/acceptance/harness/subscriptions.ts';
 import { captureState } from '../capture-state.ts';
+import { pressButtons, scrollToText } from '../support/interactions.ts';
 
 async function openSettings(device: Device): Promise<void> {
   await device.signInToSampleAccount();
@@ -14,16 +15,21 @@ async function openSettings(device: Device): Promise<void> {
 
 async function pressRow(device: Device, name: string): Promise<void> {
   await openSettings(device);
-  await device.page.getByRole('button', { name }).click();
+  await pressButtons(device, name);
 }
 
-/** Waits for `text`, and for the toast that announces paid access to disappear. */
-async function waitForSubscription({ page }: Device, text: string): Promise<void> {
-  await page.getByText(text).waitFor();
-  await page.getByText('You now have Weeknight Plus').waitFor({ state: 'hidden' });
+/** Scrolls to `text`, and waits for the toast that announces paid access to disappear. */
+async function scrollToSubscription(device: Device, text: string): Promise<void> {
+  await scrollToText(device, text);
+  await device.page.getByText('You now have Weeknight Plus').waitFor({ state: 'hidden' });
 }
 
 captureState('settings--free', ({ device }) => openSettings(device));
+
+captureState('settings--preferences', async ({ device }) => {
+  await openSettings(device);
+  await scrollToText(device, 'Dinner time');
+});
 
 const SUBSCRIPTION_STATES: [string, StoreEventName, string][] = [
   ['trial', 'trial', 'Free trial'],
@@ -37,7 +43,7 @@ for (const [stateName, eventName, text] of SUBSCRIPTION_STATES) {
   captureState(`settings--${stateName}`, async ({ device }) => {
     await openSettings(device);
     await simulateStoreEvent(device, eventName);
-    await waitForSubscription(device, text);
+    await scrollToSubscription(device, text);
   });
 }
 
@@ -46,7 +52,7 @@ captureState('settings--covered-by-household', async ({ device, openDevice }) =>
   await signInToNewHousehold(device, subscriber);
   await device.navigate('/settings');
   await simulateStoreEvent(subscriber, 'trial');
-  await waitForSubscription(device, 'covers your household');
+  await scrollToSubscription(device, 'covers your household');
 });
 
 captureState('settings--name', ({ device }) => pressRow(device, 'Alex'));
@@ -55,14 +61,22 @@ captureState('settings--sign-out', ({ device }) => pressRow(device, 'Sign out'))
 captureState('settings--export-offline', async ({ device }) => {
   await openSettings(device);
   await device.setOnline(false);
-  await device.page.getByRole('button', { name: 'Export my data' }).click();
-  await device.page.getByText('Weeknight 2.0.0').scrollIntoViewIfNeeded();
+  await pressButtons(device, 'Export my data');
+  await device.page.getByRole('alert').waitFor();
+  await scrollToText(device, 'Export my data');
 });
 
 captureState('delete-account--subscribed-owner', async ({ device }) => {
   await device.signInToSampleAccount({ isSubscribed: true });
   await device.navigate('/delete-account');
   await device.page.getByText('becomes the owner').waitFor();
+});
+
+captureState('delete-account--confirmation', async ({ device }) => {
+  await device.signIn();
+  await device.navigate('/delete-account');
+  await pressButtons(device, 'Delete my account');
+  await device.page.getByRole('alertdialog').waitFor();
 });
 
 captureState('delete-account--offline', async ({ device }) => {

@@ -5,7 +5,7 @@ import { captureState } from '../capture-state.ts';
 
 async function submitEmail(
   { page }: Device,
-  email = `sam${randomInt(10_000)}@example.com`,
+  email = `samantha.okonkwo${randomInt(10_000)}@example.com`,
 ): Promise<void> {
   await page.getByLabel('Email').fill(email);
   await page.getByRole('button', { name: 'Email me a code' }).click();
@@ -48,6 +48,19 @@ captureState('sign-in-code--incorrect', async ({ device }) => {
   await submitEmail(device);
   await device.page.getByLabel('Sign-in code').fill('481207');
   await device.page.getByRole('alert').waitFor();
+});
+
+captureState('sign-in-code--resend', async ({ device }) => {
+  await submitEmail(device);
+  await device.page.getByText('You can ask for a new code').waitFor();
+  await device.page.evaluate(() => window.preview.fakes.clock.advanceTime(60_000));
+  await device.page.getByRole('button', { name: 'Send a new code' }).scrollIntoViewIfNeeded();
+});
+
+captureState('sign-in-link--offline', async ({ device }) => {
+  await device.setOnline(false);
+  await device.navigate('/sign-in?token=pending');
+  await device.page.getByText('Couldn’t sign you in').waitFor();
 });
 
 captureState('sign-in-link--in-progress', async ({ device }) => {

@@ -1,20 +1,7 @@
 import { pressButton } from '../../../test/acceptance/harness/cook-mode.ts';
-import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
+import { disableToastTimeout } from '../support/disable-toast-timeout.ts';
 import { openMixedPlan } from '../support/open-plan.ts';
-
-const MIN_TOAST_DURATION_MS = 4000;
-
-/** Drops later timeouts of a toast's duration or more, so that a toast outlasts both captures. */
-function disableToastTimeout({ page }: Device): Promise<void> {
-  return page.evaluate((limitMs) => {
-    const scheduleTimeout = window.setTimeout.bind(window);
-    Object.assign(window, {
-      setTimeout: (callback: () => void, delayMs = 0) =>
-        delayMs < limitMs ? scheduleTimeout(callback, delayMs) : 0,
-    });
-  }, MIN_TOAST_DURATION_MS);
-}
 
 captureState('toast--home', async ({ device }) => {
   await openMixedPlan(device);
