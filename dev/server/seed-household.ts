@@ -1,3 +1,4 @@
+import { getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
 import { getAccount } from '@weeknight/server/users/get-account.ts';
 import type { ServerContext } from '@weeknight/server/context/server-context.ts';
 import { createHousehold, joinHousehold } from '@weeknight/server/households/membership.ts';
@@ -9,11 +10,12 @@ export function seedHousehold(
 ): Promise<string> {
   const [ownerId, ...memberIds] = userIds;
   if (!ownerId) throw new RangeError('userIds must not be empty');
+  const localTime = getLocalDateTime(clock.getTime());
   return database.transaction().execute(async (transaction) => {
     await createHousehold(transaction, 'Our kitchen', {
       userId: ownerId,
       includesListAndPlan: false,
-      joinTime: clock.getTime(),
+      localTime,
     });
     const { household } = await getAccount({ database: transaction, clock }, ownerId);
     if (!household) throw new Error(`User ${ownerId} has no household after createHousehold`);
@@ -21,7 +23,7 @@ export function seedHousehold(
       await joinHousehold(transaction, household.inviteCode, {
         userId,
         includesListAndPlan: false,
-        joinTime: clock.getTime(),
+        localTime,
       });
     return household.id;
   });

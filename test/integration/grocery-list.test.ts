@@ -22,9 +22,9 @@ async function synchronizeDevices(...devices: TestDevice[]) {
   for (const device of [...devices, ...devices]) await device.reconnect();
 }
 
-async function joinHousehold(device: TestDevice, owner: TestDevice, includesListAndPlan = true) {
+async function joinHousehold(device: TestDevice, owner: TestDevice) {
   await owner.client.synchronize();
-  await device.client.households.joinHousehold(owner.household.inviteCode, includesListAndPlan);
+  await device.client.households.joinHousehold(owner.household.inviteCode, true);
   await synchronizeDevices(device, owner);
 }
 
@@ -87,6 +87,18 @@ describe('joining', () => {
       list.buyAllItems();
     });
     editList(member, (list) => list.planRecipe(PASTA, -3));
+    await joinHousehold(member, owner);
+    expect(readList(owner).describeItems()).toEqual([]);
+  });
+
+  test('does not let an entry that was cooked just before use the household’s stock', async () => {
+    const [owner, member] = [await createOwnerDevice(server), await createSignedInDevice(server)];
+    editList(owner, (list) => {
+      list.advanceDays(-5);
+      list.planRecipe(PASTA, 6);
+      list.buyAllItems();
+    });
+    editList(member, (list) => list.planRecipe(PASTA, 0, { cookedAt: list.now }));
     await joinHousehold(member, owner);
     expect(readList(owner).describeItems()).toEqual([]);
   });

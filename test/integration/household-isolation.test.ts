@@ -34,7 +34,11 @@ describe.each(['non-member', 'removed member'])('a %s', (role) => {
   async function createNonMember() {
     const owner = await createOwnerDevice(server, { isSubscribed: true });
     const { token, account } = await createTestSession(server, { isSubscribed: true });
-    const body = { inviteCode: owner.household.inviteCode, includesListAndPlan: false };
+    const body = {
+      inviteCode: owner.household.inviteCode,
+      includesListAndPlan: false,
+      localTime: '2027-03-01T18:00:00',
+    };
     if (role === 'removed member')
       await sendRequest(server, 'POST', '/v1/household/join', { token, body });
     const socket = await openTestSocket(server, token);

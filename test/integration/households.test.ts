@@ -23,7 +23,7 @@ const server = await startTestServer();
 function requestJoin(token: string, inviteCode: string) {
   return sendRequest(server, 'POST', '/v1/household/join', {
     token,
-    body: { inviteCode, includesListAndPlan: false },
+    body: { inviteCode, includesListAndPlan: false, localTime: '2027-03-01T18:00:00' },
   });
 }
 

@@ -54,7 +54,7 @@ export class AppClient {
     };
     migrateStorage(context);
     this.auth = options.authClient ?? createHttpAuthClient(this.api);
-    this.households = new HouseholdClient(this.api, () => this.requireSession());
+    this.households = new HouseholdClient(this.api, options.clock, () => this.requireSession());
     this.sessionManager = new SessionManager(context);
     this.configTask = loadAppConfig(context);
   }

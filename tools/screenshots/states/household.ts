@@ -76,7 +76,11 @@ captureState('household--full', async ({ device }) => {
     const { token } = await device.devApi.createSession({ profile });
     await device.page.request.post(`${process.env.API_URL}/v1/household/join`, {
       headers: { authorization: `Bearer ${token}` },
-      data: { inviteCode: household?.inviteCode, includesListAndPlan: false },
+      data: {
+        inviteCode: household?.inviteCode,
+        includesListAndPlan: false,
+        localTime: '2027-03-01T18:00:00',
+      },
     });
   }
   await device.navigate('/household');
@@ -92,7 +96,11 @@ captureState('household--subscriber-left', async ({ device }) => {
   });
   const options = {
     headers: { authorization: `Bearer ${token}` },
-    data: { inviteCode: household?.inviteCode, includesListAndPlan: false },
+    data: {
+      inviteCode: household?.inviteCode,
+      includesListAndPlan: false,
+      localTime: '2027-03-01T18:00:00',
+    },
   };
   await device.page.request.post(`${process.env.API_URL}/v1/household/join`, options);
   await device.page.getByText('thanks to Casey').waitFor();

@@ -15,7 +15,7 @@ import {
   updateHousehold,
   type LockedHousehold,
 } from './household-repository.ts';
-import { createHousehold, joinHousehold, removeMember } from './membership.ts';
+import { createHousehold, joinHousehold, leaveHousehold, removeMember } from './membership.ts';
 
 const JOINS_PER_USER: AttemptLimit = {
   name: 'join-by-user',
@@ -61,40 +61,36 @@ function runAsOwner(
 /** A change that has already happened succeeds, because a device repeats a request whose response is lost. */
 export function registerHouseholdRoutes(server: FastifyInstance, context: ServerContext): void {
   registerEndpoint(server, HOUSEHOLD_ENDPOINTS.createHousehold, async ({ userId, body }) => {
-    const { name, includesListAndPlan } = body;
+    const { name, includesListAndPlan, localTime } = body;
     const account = await getAccount(context, userId);
     if (account.household?.ownerId === userId && account.household.name === name) return account;
-    await context.database.transaction().execute((transaction) =>
-      createHousehold(transaction, name, {
-        userId,
-        includesListAndPlan,
-        joinTime: context.clock.getTime(),
-      }),
-    );
+    await context.database
+      .transaction()
+      .execute((transaction) =>
+        createHousehold(transaction, name, { userId, includesListAndPlan, localTime }),
+      );
     return publishAccount(context, userId);
   });
 
   registerEndpoint(server, HOUSEHOLD_ENDPOINTS.joinHousehold, async ({ userId, body, ip }) => {
-    const { inviteCode, includesListAndPlan } = body;
+    const { inviteCode, includesListAndPlan, localTime } = body;
     const account = await getAccount(context, userId);
     if (account.household?.inviteCode === inviteCode) return account;
     await recordAttempt(context, JOINS_PER_USER, userId);
     await recordAttempt(context, JOINS_PER_IP_ADDRESS, ip);
-    await context.database.transaction().execute((transaction) =>
-      joinHousehold(transaction, inviteCode, {
-        userId,
-        includesListAndPlan,
-        joinTime: context.clock.getTime(),
-      }),
-    );
+    await context.database
+      .transaction()
+      .execute((transaction) =>
+        joinHousehold(transaction, inviteCode, { userId, includesListAndPlan, localTime }),
+      );
     return publishAccount(context, userId);
   });
 
-  registerEndpoint(server, HOUSEHOLD_ENDPOINTS.leaveHousehold, async ({ userId }) => {
+  registerEndpoint(server, HOUSEHOLD_ENDPOINTS.leaveHousehold, async ({ userId, body }) => {
     const account = await getAccount(context, userId);
     if (!account.household) return account;
     return runAsMember(context, userId, (transaction, household) =>
-      removeMember(transaction, household, userId, context.clock.getTime()),
+      leaveHousehold(transaction, household, userId, body.localTime),
     );
   });
 
@@ -125,7 +121,7 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
     const { memberId } = params;
     return runAsOwner(context, userId, async (transaction, household) => {
       if (!household.memberIds.includes(memberId)) return;
-      await removeMember(transaction, household, memberId, context.clock.getTime());
+      await removeMember(transaction, household, memberId);
       // The removed member knows the current code and could otherwise join again.
       await updateHousehold(transaction, household.id, {
         inviteCode: await generateInviteCode(transaction),

@@ -1,6 +1,7 @@
 import { transferGroceryRows } from '@weeknight/core/grocery/transfer-grocery-rows.ts';
 import { LIMITS } from '@weeknight/core/api/limits.ts';
 import { listAllRows } from '@weeknight/core/sync/scope-rows.ts';
+import type { LocalDateTime } from '@weeknight/core/time/local-date-time.ts';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/database.ts';
 import {
@@ -29,14 +30,14 @@ import {
 interface NewMember {
   userId: string;
   includesListAndPlan: boolean;
-  joinTime: number;
+  localTime: LocalDateTime;
 }
 
 /** The caller holds the household's lock. */
 async function addMember(
   transaction: Database,
   householdId: string,
-  { userId, includesListAndPlan, joinTime }: NewMember,
+  { userId, includesListAndPlan, localTime }: NewMember,
 ): Promise<void> {
   if (isAboveQuota(await measureScopeUsage(transaction, [userId, householdId])))
     throw buildHouseholdError('household_storage_full');
@@ -52,7 +53,7 @@ async function addMember(
   await purgeScopeRows(transaction, userId, movedRows);
   if (!includesListAndPlan) return;
 
-  const transfer = { sourceScopeId: userId, time: joinTime };
+  const transfer = { sourceScopeId: userId, transferredAt: localTime };
   await writeScopeRows(
     transaction,
     householdId,
@@ -97,32 +98,41 @@ export async function joinHousehold(
   await addMember(transaction, household.id, member);
 }
 
-/** Removes a member, who keeps copies of their imports. The last member's removal ends the household. */
+/** Removes a member other than the owner. They keep copies of their imports. */
 export async function removeMember(
   transaction: Database,
   household: LockedHousehold,
   userId: string,
-  time: number,
 ): Promise<void> {
   if (!household.memberIds.includes(userId)) throw buildHouseholdError('member_unknown');
-  const hasOtherMembers = household.memberIds.length > 1;
-  if (hasOtherMembers && household.ownerId === userId)
-    throw buildHouseholdError('owner_cannot_leave');
+  if (household.ownerId === userId) throw buildHouseholdError('owner_cannot_leave');
 
   await lockScope(transaction, userId);
   const householdRows = await readScopeRows(transaction, household.id);
-  if (hasOtherMembers) {
-    await writeScopeRows(transaction, userId, selectRowsOnLeave(householdRows, userId));
-    await transaction.deleteFrom('householdMembers').where('userId', '=', userId).execute();
-    await incrementScopeVersion(transaction, household.id);
-    return;
-  }
+  await writeScopeRows(transaction, userId, selectRowsOnLeave(householdRows, userId));
+  await transaction.deleteFrom('householdMembers').where('userId', '=', userId).execute();
+  await incrementScopeVersion(transaction, household.id);
+}
+
+/** Removes the member with `userId`. The last one ends the household, and keeps all of its rows. */
+export async function leaveHousehold(
+  transaction: Database,
+  household: LockedHousehold,
+  userId: string,
+  localTime: LocalDateTime,
+): Promise<void> {
+  if (household.memberIds.some((memberId) => memberId !== userId))
+    return removeMember(transaction, household, userId);
+
+  await lockScope(transaction, userId);
+  const householdRows = await readScopeRows(transaction, household.id);
   const personalRows = await readScopeRows(transaction, userId);
+  const transfer = { sourceScopeId: household.id, transferredAt: localTime };
   await purgeScopeRows(transaction, userId, listAllRows(personalRows));
   await writeScopeRows(
     transaction,
     userId,
-    mergeRowsOnDissolution(householdRows, personalRows, { sourceScopeId: household.id, time }),
+    mergeRowsOnDissolution(householdRows, personalRows, transfer),
   );
   await transaction.deleteFrom('scopes').where('id', '=', household.id).execute();
 }

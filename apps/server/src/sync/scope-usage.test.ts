@@ -74,7 +74,7 @@ describe('with recipes at their quota', () => {
   test('the rows cannot move to a household', async () => {
     const response = await sendRequest(server, 'POST', '/v1/household', {
       token: user.token,
-      body: { name: 'Home', includesListAndPlan: true },
+      body: { name: 'Home', includesListAndPlan: true, localTime: '2027-03-01T18:00:00' },
     });
     expect(response.body.error.code).toBe('household_storage_full');
   });

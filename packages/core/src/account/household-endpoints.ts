@@ -1,12 +1,18 @@
 import { boolean, object } from 'yup';
 import { defineEndpoint } from '../api/endpoint.ts';
 import { nameSchema, uuidSchema } from '../api/field-schemas.ts';
+import { localDateTimeSchema } from '../time/local-date-time.ts';
 import type { Account } from './account.ts';
 import { inviteCodeSchema } from './invite-code.ts';
 
 const renameSchema = object({ name: nameSchema });
-const creationSchema = object({ name: nameSchema, includesListAndPlan: boolean().required() });
-const joinSchema = object({
+/** `localTime` is the device's. It tells which plan entries were consumed before two plans merged. */
+const transferSchema = object({ localTime: localDateTimeSchema });
+const creationSchema = transferSchema.shape({
+  name: nameSchema,
+  includesListAndPlan: boolean().required(),
+});
+const joinSchema = transferSchema.shape({
   inviteCode: inviteCodeSchema,
   includesListAndPlan: boolean().required(),
 });
@@ -16,7 +22,11 @@ const memberSchema = object({ memberId: uuidSchema });
 export const HOUSEHOLD_ENDPOINTS = {
   createHousehold: defineEndpoint('POST', '/v1/household', creationSchema).withResponse<Account>(),
   joinHousehold: defineEndpoint('POST', '/v1/household/join', joinSchema).withResponse<Account>(),
-  leaveHousehold: defineEndpoint('POST', '/v1/household/leave').withResponse<Account>(),
+  leaveHousehold: defineEndpoint(
+    'POST',
+    '/v1/household/leave',
+    transferSchema,
+  ).withResponse<Account>(),
   renameHousehold: defineEndpoint('PATCH', '/v1/household', renameSchema).withResponse<Account>(),
   regenerateInviteCode: defineEndpoint('POST', '/v1/household/invite-code').withResponse<Account>(),
   transferOwnership: defineEndpoint(

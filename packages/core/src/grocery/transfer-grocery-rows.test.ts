@@ -6,7 +6,7 @@ import { TestList } from './test/test-list.ts';
 import { transferGroceryRows } from './transfer-grocery-rows.ts';
 
 function transferRows(source: TestList, target: TestList) {
-  const transfer = { sourceScopeId: 'source', time: source.time };
+  const transfer = { sourceScopeId: 'source', transferredAt: source.now };
   target.rows = applyRowChanges(
     target.rows,
     transferGroceryRows(source.rows, target.rows, transfer),

@@ -1,13 +1,13 @@
 import type { SyncedRow } from '../rows/synced-row.ts';
 import { listActiveRows, type Table } from '../rows/table.ts';
-import { getEarliestLocalDateTime } from '../time/local-date-time.ts';
+import type { LocalDateTime } from '../time/local-date-time.ts';
 import type { FoodSettings, GroceryRows } from './grocery-rows.ts';
 
 const SCOPE_ID_PREFIX_LENGTH = 8;
 
 export interface RowTransfer {
   sourceScopeId: string;
-  time: number;
+  transferredAt: LocalDateTime;
 }
 
 type RowLists<Tables> = {
@@ -46,9 +46,8 @@ function mergeFoodSettings(source: FoodSettings, target: FoodSettings = source):
 export function transferGroceryRows(
   source: GroceryRows,
   target: GroceryRows,
-  { sourceScopeId, time }: RowTransfer,
+  { sourceScopeId, transferredAt }: RowTransfer,
 ): RowLists<GroceryRows> {
-  const transferredAt = getEarliestLocalDateTime(time);
   return {
     planEntries: listActiveRows(source.planEntries).map((entry) => ({ ...entry, transferredAt })),
     purchases: listActiveRows(source.purchases).map((purchase) => ({
