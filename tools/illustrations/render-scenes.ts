@@ -6,7 +6,7 @@ import { SCENE_DIRECTORY, SCENE_IMAGE_DIRECTORY } from './paths.ts';
 import { renderScene } from './render-scene.ts';
 
 const RENDER_SIZE = 1536;
-const OPAQUE_SIZE = { width: 800, height: 800 };
+const OPAQUE_SIZE = { width: 1024, height: 1024 };
 /** Crops the frame to its middle 640 scene units. */
 const TRANSPARENT_SIZE = { width: 900, height: 576 };
 

@@ -1,8 +1,8 @@
 import type { Food, FoodFamily } from '../pieces/food.ts';
 import { embossVeins, getSpokes, paintVeins } from '../pieces/patterns.ts';
-import { ELLIPSE, LEAF, POLYGON, type Shape } from '../pieces/shapes.ts';
+import { createLobedShape, ELLIPSE, LEAF, POLYGON, type Shape } from '../pieces/shapes.ts';
 import { mixColors, type Color } from '../raster/color.ts';
-import { getLength } from '../raster/math.ts';
+import { getDomeHeight, getLength, smoothstep } from '../raster/math.ts';
 
 /** Three toothed lobes on a stem that points to -x. */
 const PALMATE_LEAF: Shape = ({ radiusX, radiusY }) => ({
@@ -108,5 +108,16 @@ export const HERBS = {
     bevel: 4,
     paint: paintVeins,
     emboss: embossVeins,
+  },
+  daisy: {
+    shape: createLobedShape(13, 0.42),
+    size: [140, 140, 14],
+    colors: [0xfffefa, 0xfcf5e6],
+    material: 'smooth',
+    bevel: 8,
+    paint: ({ u, v }, color) => mixColors(color, 0xf8b818, smoothstep(0.32, 0.28, getLength(u, v))),
+    emboss: ({ u, v }) =>
+      10 * getDomeHeight(1 - getLength(u, v) / 0.3) -
+      3 * getSpokes(-u, v, 13, 0.12) * getLength(u, v),
   },
 } satisfies FoodFamily;

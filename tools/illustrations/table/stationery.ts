@@ -1,5 +1,5 @@
 import type { FoodFamily, Texel } from '../pieces/food.ts';
-import { getBoxInset, type Shape } from '../pieces/shapes.ts';
+import { getBoxInset, TEARDROP, type Shape } from '../pieces/shapes.ts';
 import { mixColors, type Color } from '../raster/color.ts';
 import { getDomeHeight, getLength, getStripe } from '../raster/math.ts';
 import { defineBox, MANUFACTURED } from './manufactured.ts';
@@ -72,6 +72,11 @@ function paintOpenBook(texel: Texel, color: Color): Color {
   return y > 17 && y < 155 && isOnText(x + 270, y, 220, 34) ? INK : PAPER;
 }
 
+function paintInvitation({ x, y, inset }: Texel, color: Color): Color {
+  if (Math.abs(inset - 20) < 4 || isInHeart(x / 52, (y + 62) / 52)) return TOMATO;
+  return y > 20 && y < 100 && isOnText(Math.abs(x) + 10, y, 165, 42) ? INK : color;
+}
+
 function paintPencil({ x }: Texel, color: Color): Color {
   if (x > 172) return PALETTE.charcoal;
   if (x > 135) return PALETTE.sand;
@@ -88,6 +93,12 @@ const BOOKMARK: Shape = (extent) => ({
   getInset: (x, y) =>
     Math.min(getBoxInset(extent, 4, x, y), extent.radiusY - extent.radiusX + Math.abs(x) - y),
 });
+
+/** The loop narrows toward the knot at +x. */
+const RIBBON_LOOP: Shape = (extent, random) => {
+  const { getInset } = TEARDROP(extent, random);
+  return { getInset: (x, y) => 15 - Math.abs(getInset(x, y) - 15) };
+};
 
 const KEY: Shape = () => ({
   getInset: (x, y) =>
@@ -142,6 +153,20 @@ export const STATIONERY = {
     paint: ({ x, y }, color) =>
       getLength(x, y - 30) < 46 && !isInHeart(x / 24, (y - 30) / 24) ? TOMATO : color,
     emboss: ({ u, v }) => (v < 0.3 - 1.25 * Math.abs(u) ? 9 : 3 * Number(v > Math.abs(u))),
+  },
+  invitation: { ...defineBox([460, 340, 14], 14, PAPER), paint: paintInvitation },
+  'gift-box': {
+    ...defineBox([400, 400, 70], 18, PALETTE.teal),
+    paint: ({ x, y }, color) => {
+      if (Math.min(Math.abs(x), Math.abs(y)) < 28) return PALETTE.mustard;
+      return getLength(getCellOffset(x + y, 76), getCellOffset(x - y, 76)) < 10 ? PAPER : color;
+    },
+  },
+  'ribbon-loop': {
+    ...defineBox([170, 96, 26], 0, PALETTE.butter),
+    shape: RIBBON_LOOP,
+    material: 'polished',
+    bevel: 14,
   },
   'mobile-device': {
     ...defineBox([250, 480, 24], 44, PALETTE.slate),

@@ -8,7 +8,10 @@ import cleanPan from '../../assets/scenes/clean-pan.webp';
 import cookbook from '../../assets/scenes/cookbook.webp';
 import emptyPlate from '../../assets/scenes/empty-plate.webp';
 import firstMeal from '../../assets/scenes/first-meal.webp';
+import gift from '../../assets/scenes/gift.webp';
 import groceryList from '../../assets/scenes/grocery-list.webp';
+import house from '../../assets/scenes/house.webp';
+import invitation from '../../assets/scenes/invitation.webp';
 import missingPage from '../../assets/scenes/missing-page.webp';
 import portions from '../../assets/scenes/portions.webp';
 import recipeBox from '../../assets/scenes/recipe-box.webp';
@@ -28,7 +31,10 @@ const SCENES = {
   cookbook,
   emptyPlate,
   firstMeal,
+  gift,
   groceryList,
+  house,
+  invitation,
   missingPage,
   portions,
   recipeBox,
@@ -40,8 +46,10 @@ const SCENES = {
   timer,
 };
 
+export type SceneName = keyof typeof SCENES;
+
 /** The decorative still life of one state of the app, rendered from `content/scenes`. */
-export function Scene({ name }: { name: keyof typeof SCENES }): ReactElement {
+export function Scene({ name }: { name: SceneName }): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
     <View aria-hidden style={[styles.frame, hasLargeText && styles.smallFrame]}>

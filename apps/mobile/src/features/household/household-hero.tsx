@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { Scene } from '../../ui/scene.tsx';
+import { Scene, type SceneName } from '../../ui/scene.tsx';
 
-/** A heading under a smaller `Scene`, which leaves room for the content below it. */
-export function HouseholdHero({
-  title,
-  message,
-}: {
+interface HouseholdHeroProps {
+  sceneName: SceneName;
   title: string;
   message: string;
-}): ReactElement {
+}
+
+/** A heading under a smaller `Scene`, which leaves room for the content below it. */
+export function HouseholdHero({ sceneName, title, message }: HouseholdHeroProps): ReactElement {
   return (
     <EmptyState
       title={title}
       message={message}
       illustration={
         <View style={styles.illustration}>
-          <Scene name="sharedPizza" />
+          <Scene name={sceneName} />
         </View>
       }
     />

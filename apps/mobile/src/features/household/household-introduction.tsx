@@ -25,6 +25,7 @@ export function HouseholdIntroduction(): ReactElement {
     >
       <OfflineNotice />
       <HouseholdHero
+        sceneName="sharedPizza"
         title="Dinner is a team effort"
         message={`Plan, shop and cook together.\nIt’s free for up to ${LIMITS.householdMembers} people.`}
       />

@@ -40,6 +40,7 @@ export function InviteForm({ inviteCode }: { inviteCode: string }): ReactElement
       }
     >
       <HouseholdHero
+        sceneName="house"
         title="Join this household?"
         message="You’ll share one plan and one list. Members see your name, diets, allergies and imported recipes."
       />

@@ -93,6 +93,7 @@ function DeferredInvite({
       }
     >
       <HouseholdHero
+        sceneName="invitation"
         title="You’re invited to dinner"
         message="Someone wants to share their Weeknight household with you. We’ll hold your invite while you get set up."
       />

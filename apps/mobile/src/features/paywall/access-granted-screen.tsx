@@ -10,17 +10,29 @@ import { Card } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
-import { Scene } from '../../ui/scene.tsx';
+import { Scene, type SceneName } from '../../ui/scene.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { describeSubscription } from '../subscription/describe-subscription.ts';
 import { getSubscriberName } from '../subscription/get-subscriber-name.ts';
 import { BenefitList } from './benefit-list.tsx';
 
-function buildAccessHeading(account: Account): { title: string; message: string } {
-  if (account.entitlementActive && account.subscription)
-    return { title: 'Welcome to Plus', message: describeSubscription(account.subscription) };
+interface AccessHeading {
+  sceneName: SceneName;
+  title: string;
+  message: string;
+}
+
+function buildAccessHeading(account: Account): AccessHeading {
+  if (account.entitlementActive && account.subscription) {
+    return {
+      sceneName: 'celebration',
+      title: 'Welcome to Plus',
+      message: describeSubscription(account.subscription),
+    };
+  }
   return {
+    sceneName: 'gift',
     title: 'Covered by your household',
     message: `${getSubscriberName(account)} subscribes, so you have all of Weeknight Plus at no cost.`,
   };
@@ -28,7 +40,7 @@ function buildAccessHeading(account: Account): { title: string; message: string 
 
 export function AccessGrantedScreen({ destination }: { destination?: string }): ReactElement {
   const client = useClient();
-  const { title, message } = buildAccessHeading(useAccount());
+  const { sceneName, title, message } = buildAccessHeading(useAccount());
   useAnnouncement(title);
 
   const continuation = useAsyncAction(async () => {
@@ -51,7 +63,7 @@ export function AccessGrantedScreen({ destination }: { destination?: string }): 
         </>
       }
     >
-      <EmptyState illustration={<Scene name="celebration" />} title={title} message={message} />
+      <EmptyState illustration={<Scene name={sceneName} />} title={title} message={message} />
       <Card>
         <BenefitList destination={destination} />
       </Card>

@@ -1,18 +1,19 @@
 import { hasEnded, type BillingPeriod } from '@weeknight/core/billing/subscription.ts';
+import { Image } from 'expo-image';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import feastImage from '../../../assets/scenes/feast.webp';
 import { useAccount } from '../../hooks/use-account.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
-import { DishCollage } from '../../ui/recipes/dish-collage.tsx';
 import { StatusBarScrim } from '../../ui/recipes/status-bar-scrim.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { SPACING } from '../../ui/theme/tokens.ts';
+import { RADII, SPACING } from '../../ui/theme/tokens.ts';
 import { describeSubscription } from '../subscription/describe-subscription.ts';
 import { useManageSubscription } from '../subscription/use-manage-subscription.ts';
 import { BenefitList } from './benefit-list.tsx';
@@ -38,7 +39,14 @@ export function OfferScreen({ destination }: { destination?: string }): ReactEle
 
   return (
     <Screen hasTopInset={false} contentStyle={styles.content} header={<FloatingHeader />}>
-      <DishCollage style={styles.collage} />
+      <View aria-hidden style={styles.hero}>
+        <Image
+          source={feastImage}
+          alt=""
+          accessibilityIgnoresInvertColors
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       <View style={styles.title}>
         <Text variant="eyebrow" color="accent">
           Weeknight Plus
@@ -100,11 +108,13 @@ const styles = StyleSheet.create({
   header: { position: 'absolute', zIndex: 1 },
   content: { gap: SPACING.lg },
   actions: { gap: SPACING.sm, marginTop: SPACING.sm, marginBottom: -SPACING.lg },
-  collage: {
+  hero: {
     flexGrow: 1,
     minHeight: 128,
     marginHorizontal: -SPACING.screen,
-    marginBottom: -SPACING.sm,
+    overflow: 'hidden',
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
   },
   title: { gap: SPACING.xs },
 });

@@ -9,7 +9,7 @@ import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
-import { DishCollage } from '../../ui/recipes/dish-collage.tsx';
+import { DishCollage } from './dish-collage.tsx';
 import { StatusBarScrim } from '../../ui/recipes/status-bar-scrim.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';

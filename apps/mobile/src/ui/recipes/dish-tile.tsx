@@ -11,7 +11,7 @@ interface DishTileProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** A decorative square picture that needs no network. */
+/** A decorative square image that needs no network. */
 export function DishTile({ name, style }: DishTileProps): ReactElement {
   const styles = useStyles();
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { SPACING } from '../theme/tokens.ts';
-import type { BundledDishName } from './bundled-dishes.ts';
-import { DishTile } from './dish-tile.tsx';
+import { SPACING } from '../../ui/theme/tokens.ts';
+import type { BundledDishName } from '../../ui/recipes/bundled-dishes.ts';
+import { DishTile } from '../../ui/recipes/dish-tile.tsx';
 
 const TILE_SIZE = 156;
 const ROWS: BundledDishName[][] = [
