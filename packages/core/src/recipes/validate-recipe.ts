@@ -66,7 +66,7 @@ function compareStrategies({ strategies }: Recipe): string[] {
 export function validateRecipe(recipe: Recipe): string[] {
   const strategyProblems = STRATEGY_NAMES.flatMap((name) =>
     STRATEGY_RULES.flatMap((checkRule) =>
-      checkRule(recipe.strategies[name].steps, recipe.ingredients),
+      checkRule(recipe.strategies[name].steps, recipe.ingredients, recipe.servings),
     ).map((problem) => `${name}: ${problem}`),
   );
   return [

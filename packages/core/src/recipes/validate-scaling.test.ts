@@ -38,6 +38,16 @@ describe('batches', () => {
     expect(validateSteps(['1 lb tofu'], step)).toEqual([]);
   });
 
+  it("rejects batchServings below the recipe's servings", () => {
+    expect(validateSteps(['1 lb tofu'], { ...searStep, batchServings: 3 })).toEqual([
+      `quickest: step 1 "Step 1": batchServings (3) is below the recipe's servings (4); state the batches in the text`,
+    ]);
+  });
+
+  it("accepts batchServings equal to the recipe's servings", () => {
+    expect(validateSteps(['1 lb tofu'], { ...searStep, batchServings: 4 })).toEqual([]);
+  });
+
   it('rejects one timer for two batches', () => {
     const step = { ...searStep, text: 'Sear the tofu in two batches.', timerSeconds: 300 };
 

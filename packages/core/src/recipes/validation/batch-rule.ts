@@ -1,3 +1,4 @@
+import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { findPreviousStepInPan } from '../batch-groups.ts';
 import type { Step } from '../recipe.ts';
 import { getStepTraits } from '../step-traits.ts';
@@ -11,8 +12,11 @@ function isMarked(step: Step): boolean {
   );
 }
 
-function findProblem(step: Step, steps: Step[]): string | null {
+function findProblem(step: Step, steps: Step[], recipeServings: number): string | null {
   const { needsSingleLayer, statedBatchCount } = getStepTraits(step);
+  // The recipe's own time counts each step once, so its own servings must fit in one batch.
+  if (step.batchServings !== undefined && step.batchServings < recipeServings)
+    return `batchServings (${step.batchServings}) is below the recipe's servings (${recipeServings}); state the batches in the text`;
   if (needsSingleLayer && !isMarked(step))
     return 'the food cooks in a single layer, so the step needs batchServings or continuesBatch';
   if (statedBatchCount > 1 && step.timerSeconds !== null)
@@ -25,9 +29,13 @@ function findProblem(step: Step, steps: Step[]): string | null {
     : 'continuesBatch needs a batch in the previous step with the same pan';
 }
 
-export function checkBatches(steps: Step[]): string[] {
+export function checkBatches(
+  steps: Step[],
+  _ingredients: Ingredient[],
+  recipeServings: number,
+): string[] {
   return steps.flatMap((step) => {
-    const problem = findProblem(step, steps);
+    const problem = findProblem(step, steps, recipeServings);
     return problem ? `${describeStep(step)}: ${problem}` : [];
   });
 }

@@ -2,7 +2,11 @@ import type { Ingredient } from '../../ingredients/ingredient.ts';
 import type { Step } from '../recipe.ts';
 
 /** Returns one message per problem in the `steps` of one strategy. */
-export type StrategyRule = (steps: Step[], ingredients: Ingredient[]) => string[];
+export type StrategyRule = (
+  steps: Step[],
+  ingredients: Ingredient[],
+  recipeServings: number,
+) => string[];
 
 export function describeStep({ order, label }: Step): string {
   return `step ${order} "${label}"`;
