@@ -10,6 +10,8 @@ type QuantityFormatter = (amount: Amount) => string;
 
 const ROUNDED_FIGURES = 2;
 const EXACT_FIGURES = 9;
+/** A scale or a jug measures any part of an amount, but these units have only fixed sizes. */
+const FIXED_SIZE_UNITS = [null, 'cup', 'tbsp', 'tsp'];
 
 /** Packages print ounces as decimals (13.5 oz); recipes write small weights as fractions (1½ oz). */
 function isDecimalAmount({ quantity, unit }: Amount): boolean {
@@ -80,11 +82,12 @@ export function formatExactAmount(amount: AmountRange): string {
   );
 }
 
-/** Whether a recipe's amount in `unit` is neither scaled nor converted. */
+/** Whether a recipe's amount in `unit` needs no rounding. */
 export function isShownAsWritten(
   unit: string | null,
-  { scaleFactor, unitSystem }: DisplayOptions,
+  { scaleFactor, unitSystem, isPortion }: DisplayOptions,
 ): boolean {
+  if (isPortion && FIXED_SIZE_UNITS.includes(unit)) return false;
   return scaleFactor === 1 && (getUnitSystem(unit) ?? unitSystem) === unitSystem;
 }
 

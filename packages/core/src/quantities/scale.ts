@@ -4,6 +4,8 @@ export interface DisplayOptions {
   /** The chosen servings divided by the recipe's own servings. */
   scaleFactor: number;
   unitSystem: UnitSystem;
+  /** Whether the amount is a computed part of the one that the recipe lists. */
+  isPortion?: boolean;
 }
 
 export function getScaleFactor(recipeServings: number, servings: number): number {

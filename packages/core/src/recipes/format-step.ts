@@ -48,9 +48,12 @@ export function formatStepAmounts(
   step: CookStep,
   unitSystem: UnitSystem,
 ): FormattedIngredient[] {
-  return getStepIngredients(recipe, step).map((ingredient) =>
-    formatIngredient(ingredient, { scaleFactor: step.scaleFactor, unitSystem }),
-  );
+  return getStepIngredients(recipe, step).map((ingredient) => {
+    const isPortion = step.ingredients.some(
+      ({ key, fraction }) => key === ingredient.key && fraction < 1,
+    );
+    return formatIngredient(ingredient, { scaleFactor: step.scaleFactor, unitSystem, isPortion });
+  });
 }
 
 /** Says how food that exceeds one pan is divided: "In 2 batches", "On 3 sheet pans". */
