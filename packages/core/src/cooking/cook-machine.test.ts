@@ -25,6 +25,7 @@ function runMachine(...events: TimedEvent[]) {
   return {
     phase,
     stepIndex: context.stepIndex,
+    finishedAt: context.finishedAt,
     getTimerState: (stepIndex: number) => findTimer(context, stepIndex)?.state,
   };
 }
@@ -57,6 +58,21 @@ describe('by touch', () => {
       status: 'unstarted',
     });
   });
+});
+
+describe('a session that is on its third step at 120 seconds', () => {
+  test.each([
+    { description: 'done at once', times: [180, 185], expectedSeconds: 185 },
+    { description: 'tapped through a day later', times: [86_400, 86_401], expectedSeconds: 120 },
+    { description: 'done a day later', times: [86_400, 86_700], expectedSeconds: 86_700 },
+  ])(
+    'is finished at $expectedSeconds seconds if the rest is $description',
+    ({ times, expectedSeconds }) => {
+      const events = [60, 120, ...times].map((seconds): TimedEvent => [seconds, NEXT]);
+
+      expect(runMachine(...events).finishedAt).toBe(expectedSeconds * 1000);
+    },
+  );
 });
 
 describe('hands-free, on a step with 30 active seconds and a 480-second timer', () => {
@@ -130,6 +146,12 @@ describe('hands-free, on a step with 30 active seconds and a 480-second timer', 
 
   test('a wink while it rings stays on the step', () => {
     expect(runHandsFree([510, ADVANCE_TIMERS], [511, WINK]).stepIndex).toBe(0);
+  });
+
+  test('reopening Cook Mode while reading ahead starts no later timer', () => {
+    const { getTimerState } = runHandsFree([2, WINK], [4, WINK], [6, ENABLE_HANDS_FREE]);
+
+    expect(getTimerState(2)).toEqual({ status: 'unstarted' });
   });
 
   test('skipping it keeps a later timer from starting', () => {

@@ -1,5 +1,6 @@
 import {
   advanceTimers,
+  completeStep,
   finishSession,
   getSteps,
   listExpiredTimers,
@@ -52,10 +53,13 @@ const cookMachine = setup({
     decrementStep: assign({ stepIndex: ({ context }) => context.stepIndex - 1 }),
     enableHandsFree: assign({
       isHandsFree: true,
-      firstHandsFreeIndex: ({ context }) => context.stepIndex,
+      // Reopening Cook Mode sends the event again.
+      firstHandsFreeIndex: ({ context }) =>
+        context.isHandsFree ? context.firstHandsFreeIndex : context.stepIndex,
     }),
     disableHandsFree: assign({ isHandsFree: false }),
     advanceTimers: assign(({ context, event }) => advanceTimers(context, event.time)),
+    completeStep: assign(({ context, event }) => completeStep(context, event.time)),
     finishSession: assign(({ context, event }) => finishSession(context, event.time)),
     updateAutoStart: assign(({ context, event }) => updateAutoStart(context, event.time)),
     cancelScheduledStart: assign(({ context }) => cancelScheduledStart(context)),
@@ -68,13 +72,23 @@ const cookMachine = setup({
   context: ({ input }) => input,
   initial: 'preparing',
   states: {
-    preparing: { on: { next: 'cooking' } },
+    preparing: {
+      on: {
+        next: { target: 'cooking', actions: assign({ advancedAt: ({ event }) => event.time }) },
+      },
+    },
     cooking: {
       always: { guard: 'isAutoStartOutdated', actions: 'updateAutoStart' },
       on: {
         next: [
-          { guard: 'hasNextStep', actions: ['startScheduledTimer', 'incrementStep'] },
-          { target: 'finishing', actions: ['startScheduledTimer', 'finishSession'] },
+          {
+            guard: 'hasNextStep',
+            actions: ['startScheduledTimer', 'completeStep', 'incrementStep'],
+          },
+          {
+            target: 'finishing',
+            actions: ['startScheduledTimer', 'completeStep', 'finishSession'],
+          },
         ],
         back: [
           {

@@ -1,6 +1,12 @@
 import type { Recipe, StrategyName } from '../recipes/recipe.ts';
 import { type CookStep, type ScaledStrategy, scaleStrategy } from '../recipes/scale-strategy.ts';
+import { HOUR_MS, SECOND_MS } from '../time/durations.ts';
 import { advanceTimer, createTimers, getPendingEndTime, type StepTimer } from './step-timer.ts';
+
+/** A step that is open for less than this was read rather than done. */
+export const MIN_STEP_MS = 10 * SECOND_MS;
+/** A step that is open for longer than this was left open after the cooking. */
+const MAX_STEP_MS = 4 * HOUR_MS;
 
 export interface CookRequest {
   recipe: Recipe;
@@ -14,6 +20,10 @@ export interface CookSession extends CookRequest {
   startedAt: number;
   /** When the last step and its timers ended. Null until the cook has passed the last step. */
   finishedAt: number | null;
+  /** When the cook last moved to a next page. */
+  advancedAt: number;
+  /** When the cook last left a step that was done, and neither only read nor left open. */
+  workedAt: number | null;
   strategy: ScaledStrategy;
   stepIndex: number;
   timers: StepTimer[];
@@ -34,6 +44,8 @@ export function createCookSession(request: CookRequest, time: number): CookSessi
     id: `${request.recipe.id}:${time}`,
     startedAt: time,
     finishedAt: null,
+    advancedAt: time,
+    workedAt: null,
     strategy,
     stepIndex: 0,
     timers: createTimers(strategy.steps),
@@ -49,9 +61,19 @@ export function getSteps(session: CookSession): CookStep[] {
   return session.strategy.steps;
 }
 
+/** Records that the cook moves on from the current step at `time`. */
+export function completeStep(session: CookSession, time: number): CookSession {
+  const durationMs = time - session.advancedAt;
+  const wasDone = durationMs >= MIN_STEP_MS && durationMs <= MAX_STEP_MS;
+  return { ...session, advancedAt: time, workedAt: wasDone ? time : session.workedAt };
+}
+
+/** A cook who only taps through the remaining steps hours later had finished at `workedAt`. */
 export function finishSession(session: CookSession, time: number): CookSession {
-  const endTimes = session.timers.map((timer) => getPendingEndTime(timer) ?? time);
-  return { ...session, finishedAt: Math.max(time, ...endTimes) };
+  const { workedAt, timers } = session;
+  const workEndTime = workedAt !== null && time - workedAt > MAX_STEP_MS ? workedAt : time;
+  const timerEndTimes = timers.flatMap((timer) => getPendingEndTime(timer) ?? []);
+  return { ...session, finishedAt: Math.max(workEndTime, ...timerEndTimes) };
 }
 
 /** Returns the time to record for a session that is marked cooked at `currentTime`. */

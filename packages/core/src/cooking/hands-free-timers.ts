@@ -1,10 +1,8 @@
 import { SECOND_MS } from '../time/durations.ts';
-import { findTimer, getSteps, updateTimer, type CookSession } from './cook-session.ts';
+import { findTimer, getSteps, MIN_STEP_MS, updateTimer, type CookSession } from './cook-session.ts';
 import { findBlockingTimer } from './find-blocking-timer.ts';
 import { applyTimerCommand, type StepTimer, wasTimerStarted } from './step-timer.ts';
 
-/** A step that is open for less than this was read rather than done. */
-const MIN_STEP_MS = 10 * SECOND_MS;
 const AUTO_START_UNDO_MS = 5 * SECOND_MS;
 
 function getCurrentState(session: CookSession): StepTimer['state'] | undefined {

@@ -17,10 +17,10 @@ const LINE_HEIGHT_RATIO = 1.26;
 /** The height that an enlarged layout leaves for the timeline below it. */
 const OUTLOOK_HEIGHT = 130;
 /** For a step without a timer, on a screen that fits the longest words of a short text. */
-const ENLARGED_LAYOUTS: (Layout & { maxTextLength: number; minWidth: number })[] = [
-  { fontSize: 38, amountsLayout: 'tiles', maxTextLength: 80, minWidth: 360 },
-  { fontSize: 30, amountsLayout: 'tiles', maxTextLength: Infinity, minWidth: 0 },
-  { fontSize: 27, amountsLayout: 'tiles', maxTextLength: Infinity, minWidth: 0 },
+const ENLARGED_LAYOUTS: (Layout & { maxTextLength: number; minWindowWidth: number })[] = [
+  { fontSize: 38, amountsLayout: 'tiles', maxTextLength: 80, minWindowWidth: 360 },
+  { fontSize: 30, amountsLayout: 'tiles', maxTextLength: Infinity, minWindowWidth: 0 },
+  { fontSize: 27, amountsLayout: 'tiles', maxTextLength: Infinity, minWindowWidth: 0 },
 ];
 const LAYOUTS: Layout[] = [
   { fontSize: 30, amountsLayout: 'chips' },
@@ -59,7 +59,7 @@ export function StepInstructions({
       (candidate) =>
         canEnlarge &&
         text.length <= candidate.maxTextLength &&
-        width >= candidate.minWidth * fontScale &&
+        width >= candidate.minWindowWidth * fontScale &&
         getHeight(candidate) <= availableHeight - OUTLOOK_HEIGHT,
     ) ??
     LAYOUTS.find((candidate) => getHeight(candidate) <= availableHeight) ??

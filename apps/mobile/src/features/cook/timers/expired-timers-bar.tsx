@@ -1,3 +1,4 @@
+import { listExpiredTimers } from '@weeknight/core/cooking/cook-session.ts';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { ScreenAccessoryProps } from '../../../ui/screen-accessory.tsx';
@@ -10,10 +11,9 @@ export function ExpiredTimersBar({ style }: ScreenAccessoryProps): ReactElement 
   const session = useCookSession();
   const isFocused = useIsFocused();
   if (!session || !isFocused) return null;
-  const expiredTimers = session.timers.filter((timer) => timer.state.status === 'expired');
   return (
     <ColorSchemeOverride value="dark">
-      <TimerChips timers={expiredTimers} style={style} />
+      <TimerChips timers={listExpiredTimers(session)} style={style} />
     </ColorSchemeOverride>
   );
 }
