@@ -58,6 +58,14 @@ test('leftovers of the recipe are not completed', () => {
   expect(cookSoup(plan)).toEqual(['Mon 18 soup, cooked', 'Tue 19 leftovers of soup']);
 });
 
+test('the leftovers of a recipe that is cooked a day late move after it', () => {
+  const plan = new TestPlan(
+    { date: SUNDAY, recipeId: 'soup' },
+    { date: MONDAY, kind: 'leftovers', recipeId: 'soup' },
+  );
+  expect(cookSoup(plan)).toEqual(['Mon 18 soup, cooked', 'Tue 19 leftovers of soup']);
+});
+
 test('a second call on one date completes no further entry', () => {
   const plan = planSoup(MONDAY, WEDNESDAY);
   cookSoup(plan);

@@ -4,6 +4,7 @@ import type { Recipe, StrategyName } from '../recipes/recipe.ts';
 import { listSubstitutions } from '../substitutions/substitution.ts';
 import { parseCalendarDate, type CalendarDate } from '../time/calendar-date.ts';
 import { getDatePart, type LocalDateTime } from '../time/local-date-time.ts';
+import { buildPostponeMutations } from './move-entry.ts';
 import { buildCreateMutation, buildUpdateMutation, type PlanEditContext } from './plan-edits.ts';
 import { isUpcoming, type PlanGroup } from './plan-groups.ts';
 import type { PlanMutation } from './plan-mutations.ts';
@@ -72,7 +73,10 @@ export function buildRecipeCookedMutations(
   };
   const group = findNearestGroup(groups, date);
   return group
-    ? [buildUpdateMutation(group, fields)]
+    ? [
+        buildUpdateMutation(group, fields),
+        ...buildPostponeMutations(context, new Map([[group.id, date]])),
+      ]
     : [buildCreateMutation(context, { kind: 'recipe', recipeId: recipe.id, ...fields })];
 }
 

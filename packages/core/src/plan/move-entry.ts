@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from '../time/calendar-date.ts';
+import type { CalendarDate } from '../time/calendar-date.ts';
 import { getDatePart } from '../time/local-date-time.ts';
 import { findLeftoversSource } from './leftovers.ts';
 import { buildUpdateMutation, type PlanEditContext } from './plan-edits.ts';
@@ -22,37 +22,34 @@ export function getDisplacementDate(
   return group.date !== null && group.date >= today ? group.date : findFirstEmptyDate(groups, date);
 }
 
-/** Adds to `datesById` a later date for all leftovers that the move would put before their source. */
-function postponeLeftovers(
-  groups: readonly PlanGroup[],
-  move: EntryMove,
-  datesById: Map<string, CalendarDate>,
-): void {
-  const getDate = (group: PlanGroup): CalendarDate => datesById.get(group.id) ?? group.date ?? '';
-  for (const leftovers of groups) {
+/** Moves to the next empty date all leftovers that the new dates in `datesById` put before their source. */
+export function buildPostponeMutations(
+  { groups, now }: PlanEditContext,
+  datesById: ReadonlyMap<string, CalendarDate>,
+): PlanMutation[] {
+  const newDatesById = new Map(datesById);
+  const getDate = (group: PlanGroup): CalendarDate =>
+    newDatesById.get(group.id) ?? group.date ?? '';
+  return groups.flatMap((leftovers) => {
     const source = findLeftoversSource(groups, leftovers);
-    if (!source || leftovers.id === move.group.id) continue;
-    const isMoved = datesById.has(source.id) || datesById.has(leftovers.id);
-    if (!isMoved || getDate(leftovers) > getDate(source)) continue;
+    const isMoved = source && (datesById.has(source.id) || datesById.has(leftovers.id));
+    if (!isMoved || getDate(leftovers) > getDate(source)) return [];
     const movedGroups = groups.map((group) => ({ date: getDate(group) }));
-    datesById.set(
-      leftovers.id,
-      findFirstEmptyDate(movedGroups, addCalendarDays(getDate(source), 1)),
-    );
-  }
+    const date = findFirstEmptyDate(movedGroups, getDate(source));
+    newDatesById.set(leftovers.id, date);
+    return buildUpdateMutation(leftovers, { date, plannedAt: now, locked: true });
+  });
 }
 
 /** Every group that changes its date is locked, since the user arranged it. */
-export function buildMoveMutations(
-  { groups, now }: PlanEditContext,
-  move: EntryMove,
-): PlanMutation[] {
+export function buildMoveMutations(context: PlanEditContext, move: EntryMove): PlanMutation[] {
+  const { groups, now } = context;
   const displacementDate = getDisplacementDate(groups, move, getDatePart(now));
   const datesById = new Map(move.displacedGroups.map(({ id }) => [id, displacementDate]));
   datesById.set(move.group.id, move.date);
-  postponeLeftovers(groups, move, datesById);
-  return groups.flatMap((group) => {
+  const moveMutations = groups.flatMap((group) => {
     const date = datesById.get(group.id);
     return date ? buildUpdateMutation(group, { date, plannedAt: now, locked: true }) : [];
   });
+  return [...moveMutations, ...buildPostponeMutations(context, datesById)];
 }

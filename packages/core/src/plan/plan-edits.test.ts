@@ -98,6 +98,12 @@ describe('replacing', () => {
     expect(plan.describeGroups()).toEqual(['Mon 18 dal', 'Tue 19 leftovers of dal']);
   });
 
+  test('a replacement for 4 still cooks the 8 servings that the leftovers need', () => {
+    const plan = new TestPlan({ recipeId: 'soup', servings: 8 }, SOUP_LEFTOVERS);
+    replaceSoup(plan, { ...DAL, servings: 4 });
+    expect(plan.getGroup('dal').servings).toBe(8);
+  });
+
   test('eating out removes the leftovers', () => {
     const plan = new TestPlan({ recipeId: 'soup' }, SOUP_LEFTOVERS);
     replaceSoup(plan, { date: MONDAY, kind: 'eatingOut' });

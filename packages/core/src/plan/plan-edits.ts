@@ -4,7 +4,7 @@ import { findLeftoversSource, listLeftovers } from './leftovers.ts';
 import type { PlanEntryFields } from './plan-entry.ts';
 import type { PlanGroup } from './plan-groups.ts';
 import type { PlanMutation } from './plan-mutations.ts';
-import { listUpcomingRecipeGroups } from './plan-queries.ts';
+import { findReusableGroup, listUpcomingRecipeGroups } from './plan-queries.ts';
 
 /** The plan and the device's local time when the user acts. */
 export interface PlanEditContext {
@@ -92,14 +92,8 @@ export function buildSourceLockMutations(
   return source && !source.locked ? [buildUpdateMutation(source, { locked: true })] : [];
 }
 
-function findReusableGroup(
-  { groups, now }: PlanEditContext,
-  { kind, recipeId, date }: NewEntry,
-): PlanGroup | undefined {
-  if (kind !== 'recipe' || !recipeId) return undefined;
-  return listUpcomingRecipeGroups(groups, recipeId, getDatePart(now)).find(
-    (group) => group.date === null || group.date === date,
-  );
+export function listExcludedFoodKeys(groups: readonly PlanGroup[]): string[] {
+  return [...new Set(groups.flatMap((group) => group.excludedFoodKeys))];
 }
 
 function buildReuseMutations(
@@ -132,24 +126,35 @@ function buildDisplaceMutations(
 }
 
 /**
- * Adds `newEntry` in place of `replacedGroups`. It inherits their exclusions, and their servings
- * unless it has its own. A recipe that is upcoming on that date or without a date is updated instead.
+ * Adds `newEntry` in place of `replacedGroups`. It inherits their exclusions and, unless it has its
+ * own, their servings. Servings that include leftovers are never reduced. A recipe that is upcoming on
+ * that date or without a date is updated instead.
  */
 export function buildAddMutations(
   context: PlanEditContext,
   newEntry: NewEntry,
   replacedGroups: readonly PlanGroup[] = [],
 ): PlanMutation[] {
-  const excludedFoodKeys = [...new Set(replacedGroups.flatMap((group) => group.excludedFoodKeys))];
-  const servings = replacedGroups[0]?.servings ?? context.defaultServings;
-  const reusedGroup = findReusableGroup(context, newEntry);
+  const { groups, now, defaultServings } = context;
+  const { kind, recipeId, date } = newEntry;
+  const reusedGroup =
+    kind === 'recipe' && recipeId
+      ? findReusableGroup(groups, { recipeId, date }, getDatePart(now))
+      : undefined;
   const displacedGroups = replacedGroups.filter((group) => group.id !== reusedGroup?.id);
+  const source = displacedGroups.find((group) => listLeftovers(groups, group).length > 0);
+  const entry = {
+    ...newEntry,
+    excludedFoodKeys: listExcludedFoodKeys(replacedGroups),
+    ...(source && { servings: Math.max(source.servings, newEntry.servings ?? 0) }),
+  };
+  const servings = replacedGroups[0]?.servings ?? defaultServings;
   return [
-    ...buildDisplaceMutations(context.groups, displacedGroups, newEntry),
+    ...buildDisplaceMutations(groups, displacedGroups, newEntry),
     ...(reusedGroup
-      ? buildReuseMutations(context, reusedGroup, { ...newEntry, excludedFoodKeys })
-      : [buildCreateMutation(context, { servings, excludedFoodKeys, ...newEntry })]),
-    ...buildSourceLockMutations(context.groups, newEntry),
+      ? buildReuseMutations(context, reusedGroup, entry)
+      : [buildCreateMutation(context, { servings, ...entry })]),
+    ...buildSourceLockMutations(groups, newEntry),
   ];
 }
 

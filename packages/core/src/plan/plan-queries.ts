@@ -55,6 +55,17 @@ export function listUpcomingRecipeGroups(
   return listRecipeGroups(groups, recipeId).filter((group) => isUpcoming(group, today));
 }
 
+/** Returns the upcoming group of `recipeId` that is on `date` or has no date. */
+export function findReusableGroup(
+  groups: readonly PlanGroup[],
+  { recipeId, date }: { recipeId: string; date: CalendarDate | null },
+  today: CalendarDate,
+): PlanGroup | undefined {
+  return listUpcomingRecipeGroups(groups, recipeId, today).find(
+    (group) => group.date === null || group.date === date,
+  );
+}
+
 export function listUndatedGroups(groups: readonly PlanGroup[], today: CalendarDate): PlanGroup[] {
   return groups.filter((group) => group.date === null && isUpcoming(group, today));
 }

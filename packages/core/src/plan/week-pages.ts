@@ -14,7 +14,7 @@ export function listWeekFrom(startDate: CalendarDate): CalendarDate[] {
 
 /**
  * Lists the dates of a page of the plan. Page 0 starts at `today` and page -1 ends the day before.
- * Pages from 1 on are calendar weeks, like those that a proposal covers.
+ * Pages from 1 on are calendar weeks. A proposal covers one page.
  */
 export function listPageDates(
   pageIndex: number,
@@ -25,7 +25,7 @@ export function listPageDates(
   return pageIndex > 0 ? listWeekDates(date, firstWeekday) : listWeekFrom(date);
 }
 
-/** Returns the page of the calendar week of `date`, which is not before `today`. */
+/** Returns the page of the calendar week of `date`, or 0 for a past `date`. */
 export function getPageIndex(
   date: CalendarDate,
   today: CalendarDate,
@@ -33,5 +33,5 @@ export function getPageIndex(
 ): number {
   const [weekStart = today] = listWeekDates(today, firstWeekday);
   const dayCount = differenceInCalendarDays(parseCalendarDate(date), parseCalendarDate(weekStart));
-  return Math.floor(dayCount / DAYS_PER_WEEK);
+  return Math.max(0, Math.floor(dayCount / DAYS_PER_WEEK));
 }

@@ -1,8 +1,4 @@
-import {
-  buildCookDoubleMutations,
-  findDoubleBatch,
-  type DoubleBatch,
-} from '@weeknight/core/plan/cook-double.ts';
+import { listDoubleBatches } from '@weeknight/core/plan/cook-double.ts';
 import { listLeftovers } from '@weeknight/core/plan/leftovers.ts';
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import {
@@ -14,17 +10,15 @@ import {
 } from '@weeknight/core/recipes/recipe.ts';
 import { getStrategySummary } from '@weeknight/core/recipes/scale-strategy.ts';
 import { formatList } from '@weeknight/core/text/format-text.ts';
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ControlRow } from '../../ui/control-row.tsx';
-import { IconCircle } from '../../ui/icon-circle.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
 import { RecipeMeta } from '../../ui/recipes/recipe-meta.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { CookDoubleRows } from './cook-double-rows.tsx';
 import { formatDateName } from './format-plan-date.ts';
 import { usePlanEditor } from './use-plan-editor.ts';
 import type { Plan } from './use-plan.ts';
@@ -40,30 +34,17 @@ interface EntrySettingsProps {
 
 /** How the recipe is cooked: strategy, servings and "Cook double". */
 export function EntrySettings({
-  plan: { groups, today },
+  plan,
   group,
   recipe,
   submitSheet,
 }: EntrySettingsProps): ReactElement {
-  const { applyEdit, updateGroup } = usePlanEditor();
-  const doubleBatch = findDoubleBatch(groups, group, today);
+  const { groups, today } = plan;
+  const { updateGroup } = usePlanEditor();
+  const batches = listDoubleBatches(groups, group, today);
   const leftoversDateNames = listLeftovers(groups, group).flatMap(({ date }) =>
     date === null ? [] : formatDateName(date, today),
   );
-
-  function renderCookDouble({ servings, leftoversDate }: DoubleBatch): ReactElement {
-    const summary = `${servings} servings, with leftovers on ${formatDateName(leftoversDate, today)}`;
-    const cookDouble = (): void =>
-      void applyEdit((context) => buildCookDoubleMutations(context, group), summary);
-    return (
-      <ListRow
-        title={servings === 2 * group.servings ? 'Cook double' : 'Cook extra'}
-        subtitle={summary}
-        trailing={<IconCircle icon={CopyPlus} size={36} />}
-        onPress={() => submitSheet(cookDouble)}
-      />
-    );
-  }
 
   return (
     <ListGroup
@@ -93,7 +74,9 @@ export function EntrySettings({
           onChange={(servings) => updateGroup(group, { servings })}
         />
       </ControlRow>
-      {doubleBatch && renderCookDouble(doubleBatch)}
+      {batches.length > 0 && (
+        <CookDoubleRows plan={plan} group={group} batches={batches} submitSheet={submitSheet} />
+      )}
     </ListGroup>
   );
 }

@@ -54,6 +54,32 @@ test('Cook double raises the servings and plans the leftovers', async () => {
   expect(getEntry(app, TODAY)?.servings).toBe(8);
 });
 
+test('Cook double in a full week gives the leftovers the picked date alone', async () => {
+  const dates = [TOMORROW, '2027-01-14', '2027-01-15', '2027-01-16'];
+  const app = await renderPlan({
+    mutations: [
+      buildAddMutation(TODAY, 'miso-salmon-bowl'),
+      ...dates.map((date) => buildAddMutation(date, 'pasta-e-ceci')),
+    ],
+  });
+  await pressControl('button', 'Edit Miso Salmon Bowl');
+  await pressInSheet('button', /^Cook double/);
+  await pressInSheet('button', /^Leftovers on Thursday.*Pasta e Ceci moves to Sunday/);
+  expect(listEntries(app, '2027-01-14')).toMatchObject([{ kind: 'leftovers' }]);
+});
+
+test('leftovers cannot move before their recipe', async () => {
+  await renderPlan({
+    path: '/plan/move?planEntryId=leftovers',
+    mutations: [
+      buildAddMutation(TOMORROW, 'pasta-e-ceci'),
+      buildAddMutation('2027-01-14', 'pasta-e-ceci', { id: 'leftovers', kind: 'leftovers' }),
+    ],
+  });
+  await pressInSheet('radio', /^Tonight/);
+  expect(screen.getByRole('button', { name: 'Choose a night after Wednesday' })).toBeDisabled();
+});
+
 test('Add dish keeps the entry', async () => {
   const app = await openSalmonSheet();
   await pressInSheet('button', 'Add dish');

@@ -1,3 +1,4 @@
+import { findLeftoversSource } from '@weeknight/core/plan/leftovers.ts';
 import {
   buildMoveMutations,
   getDisplacementDate,
@@ -57,6 +58,10 @@ function MoveButtons({ plan, group, date, onMove }: MoveButtonsProps): ReactElem
   if (date === group.date) return <Button label="Choose another night" disabled />;
 
   const { groups, today } = plan;
+  const source = findLeftoversSource(groups, group);
+  if (source?.date && source.cookedAt === null && date <= source.date)
+    return <Button label={`Choose a night after ${formatDateName(source.date, today)}`} disabled />;
+
   const dateName = formatDateName(date, today);
   const moveLabel = `${group.date === null ? 'Plan for' : 'Move to'} ${dateName}`;
   const moveAlongside = (): void => onMove({ group, date, displacedGroups: [] });

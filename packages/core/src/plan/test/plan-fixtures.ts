@@ -69,9 +69,11 @@ export function createPlanState(
   recipes: CatalogRecipe[],
   { entries = [], today = MONDAY }: { entries?: PlanEntryFields[]; today?: string } = {},
 ) {
+  const groups = listPlanGroups(createEntryTable(entries));
   return {
+    groups,
     recipesById: new Map(recipes.map((recipe) => [recipe.id, recipe])),
-    groupsByDate: indexGroupsByDate(listPlanGroups(createEntryTable(entries))),
+    groupsByDate: indexGroupsByDate(groups),
     today,
   };
 }
