@@ -1,47 +1,53 @@
 import { getDatePart } from '../time/local-date-time.ts';
 import {
-  buildAddMutations,
+  buildCreateMutation,
   buildRemoveMutations,
   buildUpdateMutation,
-  type NewEntry,
+  listExcludedFoodKeys,
   type PlanEditContext,
 } from '../plan/plan-edits.ts';
 import type { PlanGroup } from '../plan/plan-groups.ts';
 import type { PlanMutation } from '../plan/plan-mutations.ts';
-import { listUndatedGroups } from '../plan/plan-queries.ts';
-import type { PlanSlot } from './proposal.ts';
+import { findReusableGroup } from '../plan/plan-queries.ts';
+import { listSlotRecipes, type PlanSlot } from './proposal.ts';
 
-/** A date that keeps one of its recipes keeps all of its entries. Otherwise all are replaced. */
-function buildContentMutations(
+/** Lists the groups that accepting `slot` deletes: those of its date that it does not show. */
+export function listRemovedGroups(groups: readonly PlanGroup[], slot: PlanSlot): PlanGroup[] {
+  const recipes = listSlotRecipes([slot]);
+  return groups.filter(
+    ({ date, recipeId }) =>
+      date === slot.date && !recipes.some(({ recipe }) => recipe.id === recipeId),
+  );
+}
+
+function buildRecipeMutation(
   context: PlanEditContext,
-  dateGroups: PlanGroup[],
-  { date, recipe, servings, nightLoad, status }: PlanSlot,
-): PlanMutation[] {
-  if (!recipe) return buildRemoveMutations(context.groups, dateGroups);
+  { date, servings, nightLoad, status }: PlanSlot,
+  recipeId: string,
+  removedGroups: PlanGroup[],
+): PlanMutation {
   const locked = status === 'locked';
-  const hasRecipe = (group: PlanGroup): boolean => group.recipeId === recipe.id;
-  const keptGroup = dateGroups.find(hasRecipe);
-  if (keptGroup) {
-    // `locked: false` would override a lock that an offline member has queued.
-    const changes = { nightLoad, strategy: 'quickest', ...(locked && { locked }) } as const;
-    return [
-      buildUpdateMutation(keptGroup, {
-        ...changes,
-        substitutions: context.getSubstitutions(recipe.id),
-      }),
-    ];
+  const group = findReusableGroup(context.groups, { recipeId, date }, getDatePart(context.now));
+  if (group?.date === date) {
+    return buildUpdateMutation(group, {
+      nightLoad,
+      strategy: 'quickest',
+      substitutions: context.getSubstitutions(recipeId),
+      // `locked: false` would override a lock that an offline member has queued.
+      ...(locked && { locked }),
+    });
   }
-  const undatedGroup = listUndatedGroups(context.groups, getDatePart(context.now)).find(hasRecipe);
-  const newEntry: NewEntry = {
+  // An undated `group` joins the group of the new entry.
+  const excludedFoodKeys = listExcludedFoodKeys(removedGroups.concat(group ?? []));
+  return buildCreateMutation(context, {
     date,
     kind: 'recipe',
-    recipeId: recipe.id,
-    strategy: 'quickest',
-    servings: undatedGroup?.servings ?? servings,
+    recipeId,
+    servings,
     nightLoad,
     locked,
-  };
-  return buildAddMutations(context, newEntry, dateGroups);
+    excludedFoodKeys,
+  });
 }
 
 function markProposed(mutation: PlanMutation): PlanMutation {
@@ -49,14 +55,16 @@ function markProposed(mutation: PlanMutation): PlanMutation {
 }
 
 function buildSlotMutations(context: PlanEditContext, slot: PlanSlot): PlanMutation[] {
-  const dateGroups = context.groups.filter((group) => group.date === slot.date);
-  const unlockMutations = dateGroups
-    .filter(({ id, locked }) => locked && slot.unlockedEntryIds.includes(id))
+  const unlockMutations = context.groups
+    .filter(
+      ({ id, date, locked }) => locked && date === slot.date && slot.unlockedEntryIds.includes(id),
+    )
     .map((group) => buildUpdateMutation(group, { locked: false }));
-  return [
-    ...unlockMutations,
-    ...buildContentMutations(context, dateGroups, slot).map(markProposed),
-  ];
+  const removedGroups = listRemovedGroups(context.groups, slot);
+  const mutations = buildRemoveMutations(context.groups, removedGroups);
+  if (slot.recipe)
+    mutations.push(buildRecipeMutation(context, slot, slot.recipe.id, removedGroups));
+  return [...unlockMutations, ...mutations.map(markProposed)];
 }
 
 /** Returns the mutations that make the plan equal to `slots`. Fixed slots are not written. */

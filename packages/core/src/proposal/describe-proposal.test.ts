@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import type { NightLoad } from '../plan/night-load.ts';
 import { createRecipe } from '../plan/test/plan-fixtures.ts';
 import { createContext, createSlots } from './test/proposal-fixtures.ts';
 import { describeProposal } from './describe-proposal.ts';
@@ -14,13 +15,19 @@ function describeRecipes(lines: string[], servings = 4) {
       servings,
       recipe: createRecipe('a', { lines: [lines[index]!] }),
     })),
+    { wasCalendarRead: true },
   );
 }
 
-test('counts the busy slots', () => {
-  expect(describeProposal(createSlots(createContext([]), ['busy', 'light', 'busy']))).toBe(
-    'Two busy nights.',
-  );
+test.each<[NightLoad[], boolean, string]>([
+  [['busy', 'light', 'busy'], true, 'Two busy nights.'],
+  [['light'], true, 'No busy nights.'],
+  [['light'], false, ''],
+  [['busy'], false, 'One busy night.'],
+  [[], true, ''],
+])('slots %j with wasCalendarRead %s read "%s"', (nightLoads, wasCalendarRead, expected) => {
+  const slots = createSlots(createContext([]), nightLoads);
+  expect(describeProposal(slots, { wasCalendarRead })).toBe(expected);
 });
 
 test('names a package that covers several recipes', () => {
@@ -36,9 +43,11 @@ test('makes no claim when the servings need a second package', () => {
 test('counts every recipe of a date', () => {
   const planned = { recipe: createRecipe('a', { lines: ['1/2 bunch cilantro'] }), servings: 4 };
   const [slot] = createSlots(createContext([]), ['light']);
-  expect(describeProposal([{ ...slot!, ...planned, additionalRecipes: [planned] }])).toContain(
-    'One bunch of cilantro covers two dinners.',
-  );
+  expect(
+    describeProposal([{ ...slot!, ...planned, additionalRecipes: [planned] }], {
+      wasCalendarRead: true,
+    }),
+  ).toContain('One bunch of cilantro covers two dinners.');
 });
 
 test('makes no claim when no package is shared', () => {

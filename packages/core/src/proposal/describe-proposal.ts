@@ -4,8 +4,9 @@ import { listSlotRecipes, type PlannedRecipe, type PlanSlot } from './proposal.t
 
 const COUNT_WORDS = ['No', 'One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven'];
 
-function describeBusySlots(slots: readonly PlanSlot[]): string {
+function describeBusySlots(slots: readonly PlanSlot[], wasCalendarRead: boolean): string | null {
   const busyCount = slots.filter((slot) => slot.nightLoad === 'busy').length;
+  if (slots.length === 0 || (busyCount === 0 && !wasCalendarRead)) return null;
   return `${COUNT_WORDS[busyCount]} busy ${busyCount === 1 ? 'night' : 'nights'}.`;
 }
 
@@ -27,9 +28,12 @@ function describeSharedPackage(recipes: PlannedRecipe[]): string | null {
   return `One ${getPackageUnit(getProduct(foodKey))} of ${name} covers ${countWord} dinners.`;
 }
 
-/** Example: "Two busy nights. One bunch of cilantro covers three dinners." */
-export function describeProposal(slots: readonly PlanSlot[]): string {
-  return [describeBusySlots(slots), describeSharedPackage(listSlotRecipes(slots))]
+/** Example: "Two busy nights. One bunch of cilantro covers three dinners." It can be empty. */
+export function describeProposal(
+  slots: readonly PlanSlot[],
+  { wasCalendarRead }: { wasCalendarRead: boolean },
+): string {
+  return [describeBusySlots(slots, wasCalendarRead), describeSharedPackage(listSlotRecipes(slots))]
     .filter(Boolean)
     .join(' ');
 }

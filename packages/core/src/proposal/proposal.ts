@@ -3,6 +3,7 @@ import type { RatingsById } from '../feedback/recipe-feedback.ts';
 import type { SpareStock } from '../grocery/spare-stock.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { parseCalendarDate, type CalendarDate } from '../time/calendar-date.ts';
+import { listLeftovers } from '../plan/leftovers.ts';
 import type { NightLoad } from '../plan/night-load.ts';
 import type { PlanGroup } from '../plan/plan-groups.ts';
 import { findGroupRecipe, listDateGroups, type GroupsByDate } from '../plan/plan-queries.ts';
@@ -13,6 +14,7 @@ export interface ProposalContext {
   /** Resolves the recipes of the plan. */
   recipesById: ReadonlyMap<string, CatalogRecipe>;
   /** The whole plan, earlier weeks included. */
+  groups: readonly PlanGroup[];
   groupsByDate: GroupsByDate;
   /** The groups for which something was bought. They count as locked. */
   shoppedEntryIds: readonly string[];
@@ -46,7 +48,7 @@ export interface PlanSlot {
   status: 'open' | 'locked' | 'cleared' | 'fixed';
   recipe: CatalogRecipe | null;
   servings: number;
-  /** The date's recipes other than `recipe`, which stay in the plan. */
+  /** The date's planned recipes other than `recipe`. They stay until `recipe` is changed. */
   additionalRecipes: PlannedRecipe[];
   /** The groups that the user unlocked within the proposal. */
   unlockedEntryIds: string[];
@@ -66,6 +68,11 @@ export function listSlotRecipes(slots: readonly PlanSlot[]): PlannedRecipe[] {
   );
 }
 
+/** Returns the servings of a recipe that replaces the entries of `date`. */
+export function getDateServings(context: ProposalContext, date: CalendarDate): number {
+  return listDateGroups(context, date)[0]?.servings ?? context.defaultServings;
+}
+
 export function createOpenSlot(
   context: ProposalContext,
   date: CalendarDate,
@@ -76,7 +83,7 @@ export function createOpenSlot(
     nightLoad,
     status: 'open',
     recipe: null,
-    servings: listDateGroups(context, date)[0]?.servings ?? context.defaultServings,
+    servings: getDateServings(context, date),
     additionalRecipes: [],
     unlockedEntryIds: [],
   };
@@ -96,9 +103,11 @@ export function isCookingDate({ cookingWeekdays }: ProposalContext, date: Calend
   return cookingWeekdays.includes(parseCalendarDate(date).getDay());
 }
 
-/** A proposal replaces only uncooked recipes. */
-function isReplaceable({ kind, cookedAt }: PlanGroup): boolean {
-  return kind === 'recipe' && cookedAt === null;
+/** A proposal replaces only uncooked recipes from which no leftovers are planned. */
+function isReplaceable({ groups }: ProposalContext, group: PlanGroup): boolean {
+  return (
+    group.kind === 'recipe' && group.cookedAt === null && listLeftovers(groups, group).length === 0
+  );
 }
 
 function isSlotFixed(context: ProposalContext, { date, unlockedEntryIds }: PlanSlot): boolean {
@@ -109,7 +118,7 @@ function isSlotFixed(context: ProposalContext, { date, unlockedEntryIds }: PlanS
   return (
     date < today ||
     !isCookingDate(context, date) ||
-    groups.some((group) => !isReplaceable(group) || isLocked(group))
+    groups.some((group) => !isReplaceable(context, group) || isLocked(group))
   );
 }
 
@@ -117,7 +126,7 @@ function isSlotFixed(context: ProposalContext, { date, unlockedEntryIds }: PlanS
 export function reconcileSlots(context: ProposalContext, slots: readonly PlanSlot[]): PlanSlot[] {
   return slots.map((slot) => {
     if (isSlotFixed(context, slot)) return createFixedSlot(context, slot.date, slot.nightLoad);
-    return slot.status === 'fixed' ? { ...slot, status: 'open', additionalRecipes: [] } : slot;
+    return slot.status === 'fixed' ? { ...slot, status: 'open' } : slot;
   });
 }
 
@@ -129,11 +138,21 @@ export function updateSlot(
   return slots.map((slot) => (slot.date === date ? { ...slot, ...changes } : slot));
 }
 
+/** Makes `recipe` the only recipe of the slot of `date`. */
+export function setSlotRecipe(
+  slots: readonly PlanSlot[],
+  date: CalendarDate,
+  recipe: CatalogRecipe | null,
+  status: PlanSlot['status'] = 'open',
+): PlanSlot[] {
+  return updateSlot(slots, date, { recipe, status, additionalRecipes: [] });
+}
+
 export function canToggleLock(context: ProposalContext, { date, recipe }: PlanSlot): boolean {
   return (
     recipe !== null &&
     isCookingDate(context, date) &&
-    listDateGroups(context, date).every(isReplaceable)
+    listDateGroups(context, date).every((group) => isReplaceable(context, group))
   );
 }
 

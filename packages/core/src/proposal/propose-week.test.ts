@@ -79,6 +79,18 @@ describe('hard rules', () => {
     ]);
   });
 
+  test('an unlocked recipe stays while its leftovers are planned', () => {
+    const context = createContext([createRecipe('soup'), createRecipe('dal')], {
+      entries: [
+        createEntry({ recipeId: 'soup', locked: false }),
+        createEntry({ date: TUESDAY, kind: 'leftovers', recipeId: 'soup' }),
+      ],
+    });
+    expect(proposeWeek(context, createSlots(context, ['light']), 1)).toMatchObject([
+      { status: 'fixed', recipe: { id: 'soup' } },
+    ]);
+  });
+
   test('the second recipe of a locked date is not repeated', () => {
     const context = createContext([createRecipe('soup'), createRecipe('salad')], {
       entries: [

@@ -5,7 +5,13 @@ import { fitsNightLoad, isNewToWeek } from './hard-rules.ts';
 import { buildScoringContext, type ScoringContext } from './scoring-context.ts';
 import { getPerishability } from './perishability.ts';
 import { buildPlanHistory, type PlanHistory } from './plan-history.ts';
-import { reconcileSlots, updateSlot, type ProposalContext, type PlanSlot } from './proposal.ts';
+import {
+  reconcileSlots,
+  setSlotRecipe,
+  updateSlot,
+  type ProposalContext,
+  type PlanSlot,
+} from './proposal.ts';
 import { createRandom, sampleItems, type Random } from '../random/random.ts';
 import { scoreRecipe } from './scores.ts';
 
@@ -26,7 +32,7 @@ function listOpenSlots(slots: PlanSlot[]): PlanSlot[] {
 }
 
 function removeRecipes(slots: PlanSlot[], targetSlots: PlanSlot[]): PlanSlot[] {
-  return targetSlots.reduce((week, { date }) => updateSlot(week, date, { recipe: null }), slots);
+  return targetSlots.reduce((week, { date }) => setSlotRecipe(week, date, null), slots);
 }
 
 function findBestRecipe(recipes: CatalogRecipe[], scoring: ScoringContext): CatalogRecipe | null {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createEater } from '../eaters/test/eater-fixtures.ts';
 import type { Recipe } from '../recipes/recipe.ts';
-import { createRecipe, MONDAY } from '../plan/test/plan-fixtures.ts';
+import { createEntry, createRecipe, MONDAY } from '../plan/test/plan-fixtures.ts';
 import { createContext, createSlots } from './test/proposal-fixtures.ts';
 import { createOpenSlot, type PlanSlot } from './proposal.ts';
 import { refreshRecipes } from './refresh-recipes.ts';
@@ -44,4 +44,11 @@ test('replaces a recipe that the user picked for another slot', () => {
     { ...tuesday!, recipe, status: 'locked' },
   ]);
   expect(slots.map((slot) => slot.recipe?.id)).toEqual(['soup', 'dal']);
+});
+
+test('a recipe with an undated entry has the servings of that entry', () => {
+  const context = createContext([createRecipe('dal')], {
+    entries: [createEntry({ date: null, recipeId: 'dal', servings: 6 })],
+  });
+  expect(refreshRecipes(context, createSlots(context, ['light']))).toMatchObject([{ servings: 6 }]);
 });

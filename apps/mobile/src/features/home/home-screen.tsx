@@ -46,7 +46,7 @@ function HomeContent({ plan, selection }: { plan: Plan; selection: DateSelection
         message="Pick something that takes 30 minutes or less. We’ll write the grocery list."
       >
         <Button label="Browse" onPress={() => router.navigate('/browse')} />
-        <PlanWeekButton date={selection.selectedDate} variant="text" />
+        <PlanWeekButton weekDates={selection.weekDates} variant="text" />
       </EmptyState>
     );
   }

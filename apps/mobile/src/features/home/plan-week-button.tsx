@@ -9,12 +9,12 @@ interface PlanWeekButtonProps extends Pick<
   ComponentProps<typeof Button>,
   'variant' | 'size' | 'icon'
 > {
-  date: CalendarDate;
+  weekDates: CalendarDate[];
 }
 
-export function PlanWeekButton({ date, ...buttonProps }: PlanWeekButtonProps): ReactElement {
+export function PlanWeekButton({ weekDates, ...buttonProps }: PlanWeekButtonProps): ReactElement {
   const hasPaidAccess = useHasPaidAccess();
-  const href = `/plan-week?date=${date}`;
+  const href = `/plan-week?date=${weekDates[0]}`;
   return (
     <Button
       label="Plan my week"

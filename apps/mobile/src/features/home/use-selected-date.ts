@@ -21,7 +21,7 @@ export interface DateSelection {
 
 /**
  * A selection expires at midnight, so that an app left open shows the new date's entries. Each new
- * `requestId` route parameter selects the `date` parameter once.
+ * `requestId` route parameter opens the page of the `date` parameter once.
  */
 export function useSelectedDate({ groupsByDate, today }: Plan): DateSelection {
   const { firstWeekday } = useServices().deviceLocale;
@@ -30,10 +30,23 @@ export function useSelectedDate({ groupsByDate, today }: Plan): DateSelection {
   const requestedDate = useDateParam();
   const { requestId } = useLocalSearchParams<{ requestId?: string }>();
   const [handledRequestId, setHandledRequestId] = useState<string>();
-  if (requestId !== undefined && requestId !== handledRequestId && requestedDate >= today) {
+
+  /** Returns today for its page, and for another the planned date that is nearest to today. */
+  function getInitialDate(index: number): CalendarDate {
+    if (index === 0) return today;
+    const dates = listPageDates(index, today, firstWeekday);
+    if (index < 0) dates.reverse();
+    return dates.find((date) => groupsByDate.has(date)) ?? dates[0] ?? today;
+  }
+
+  if (requestId !== undefined && requestId !== handledRequestId) {
     const requestedIndex = getPageIndex(requestedDate, today, firstWeekday);
     setHandledRequestId(requestId);
-    setSelection({ date: requestedDate, pageIndex: requestedIndex, selectedOn: today });
+    setSelection({
+      date: getInitialDate(requestedIndex),
+      pageIndex: requestedIndex,
+      selectedOn: today,
+    });
   }
   const { date: selectedDate, pageIndex } =
     selection.selectedOn === today ? selection : todaySelection;
@@ -43,13 +56,9 @@ export function useSelectedDate({ groupsByDate, today }: Plan): DateSelection {
     setSelection({ date, pageIndex: nextPageIndex, selectedOn: today });
   }
 
-  /** Selects today on its page. On another, selects the planned date that is nearest to today. */
   function changeWeek(weekOffset: WeekOffset): void {
     const nextPageIndex = pageIndex + weekOffset;
-    const dates = listPageDates(nextPageIndex, today, firstWeekday);
-    if (nextPageIndex < 0) dates.reverse();
-    const nearestDate = dates.find((date) => groupsByDate.has(date)) ?? dates[0] ?? today;
-    updateSelection(nextPageIndex === 0 ? today : nearestDate, nextPageIndex);
+    updateSelection(getInitialDate(nextPageIndex), nextPageIndex);
   }
 
   return {

@@ -41,7 +41,7 @@ export function WeekList({
         trailing={
           !isPastWeek && (
             <PlanWeekButton
-              date={selectedDate}
+              weekDates={weekDates}
               variant="subtle"
               size="small"
               icon={CalendarCheck}

@@ -39,8 +39,7 @@ export function AcceptedStep({ context, onUndo }: AcceptedStepProps): ReactEleme
     .filter((group) => group.kind === 'recipe' && isUpcoming(group, today));
 
   function showWeekOnHome(): void {
-    const date = groups[0]?.date ?? today;
-    router.dismissTo({ pathname: '/', params: { date, requestId: generateId() } });
+    router.dismissTo({ pathname: '/', params: { date: weekDates[0], requestId: generateId() } });
   }
 
   function openGroceries(): void {

@@ -40,6 +40,12 @@ test.each([
   expect(screen.getAllByText('Light evening')).toHaveLength(7);
 });
 
+test('a calendar that cannot be read is not reported as free', async () => {
+  await renderPlanWeek({ permission: 'granted', isFailing: true });
+  await screen.findByText('Your week, planned');
+  expect(screen.queryByText(/No busy nights/)).toBeNull();
+});
+
 test('a deselected calendar is still ignored after a restart', async () => {
   const app = await renderPlanWeek({ permission: 'granted' });
   await pressControl('checkbox', 'Work');

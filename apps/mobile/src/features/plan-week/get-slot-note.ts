@@ -1,4 +1,6 @@
+import { listLeftovers } from '@weeknight/core/plan/leftovers.ts';
 import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
+import { listRemovedGroups } from '@weeknight/core/proposal/accept-proposal.ts';
 import {
   getEmptyReason,
   MAX_BUSY_TOTAL_MINUTES,
@@ -8,21 +10,23 @@ import type { PlanSlot } from '@weeknight/core/proposal/proposal.ts';
 import { describeGroups } from '../plan/entry-appearance.ts';
 import type { WeekContext } from '../recipe-picker/use-week-context.ts';
 
-export const EMPTY_REASON_MESSAGES: Record<EmptyReason, string> = {
+const EMPTY_REASON_MESSAGES: Record<EmptyReason, string> = {
   restrictions: 'No recipe suits everyone at the table.',
   timeLimit: `No matching recipe takes ${MAX_BUSY_TOTAL_MINUTES} minutes or less.`,
   noRepeat: 'Every recipe that fits is already in this week.',
 };
 
-function describeRemoval(context: WeekContext, { date, recipe }: PlanSlot): string | null {
-  const groups = listDateGroups(context, date);
-  if (groups.length === 0 || groups.some((group) => group.recipeId === recipe?.id)) return null;
-  return `${recipe ? 'Replaces' : 'Removes'} ${describeGroups(context, groups)}`;
+function describeRemoval(context: WeekContext, slot: PlanSlot): string | null {
+  const groups = listRemovedGroups(context.groups, slot);
+  if (groups.length === 0) return null;
+  return `${slot.recipe ? 'Replaces' : 'Removes'} ${describeGroups(context, groups)}`;
 }
 
 function describeFixedSlot(context: WeekContext, { date }: PlanSlot): string | null {
   const groups = listDateGroups(context, date);
   if (groups.some((group) => group.cookedAt !== null)) return 'Already cooked';
+  if (groups.some((group) => listLeftovers(context.groups, group).length > 0))
+    return 'Its leftovers are planned';
   return groups.some(({ id }) => context.shoppedEntryIds.includes(id))
     ? 'Already shopped for'
     : null;

@@ -1,13 +1,11 @@
-import {
-  addCalendarDays,
-  DAYS_PER_WEEK,
-  type CalendarDate,
-} from '@weeknight/core/time/calendar-date.ts';
+import { getPageIndex, listPageDates } from '@weeknight/core/plan/week-pages.ts';
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { Redirect } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useHasPaidAccess } from '../../hooks/use-account.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { buildPaywallHref } from '../../navigation/open-paywall.ts';
+import { useServices } from '../../services/services-provider.tsx';
 import { useDateParam } from '../plan/use-date-param.ts';
 import { useHasLoadedPlan, usePlan } from '../plan/use-plan.ts';
 import { useWeekContext } from '../recipe-picker/use-week-context.ts';
@@ -17,14 +15,7 @@ import { ProposalLoader } from './proposal-loader.tsx';
 import { LoadingStep, OfflineStep } from './status-steps.tsx';
 import { useCalendarAccess } from './use-calendar-access.ts';
 
-/** With fewer dates left in the current week, the flow opens on the next one. */
-const MIN_REMAINING_DATE_COUNT = 3;
-
-function getInitialDate(requestedDate: CalendarDate, today: CalendarDate): CalendarDate {
-  const minDate = addCalendarDays(today, MIN_REMAINING_DATE_COUNT - 1);
-  return requestedDate > minDate ? requestedDate : minDate;
-}
-
+/** Proposes the page of the plan that contains the route's `date`. */
 export function PlanWeekScreen(): ReactElement {
   const date = useDateParam();
   const hasPaidAccess = useHasPaidAccess();
@@ -42,9 +33,18 @@ export function PlanWeekScreen(): ReactElement {
 function PlanWeekFlow({ requestedDate }: { requestedDate: CalendarDate }): ReactElement {
   const plan = usePlan();
   const access = useCalendarAccess();
-  const [date, setDate] = useState(() => getInitialDate(requestedDate, plan.today));
+  const { firstWeekday } = useServices().deviceLocale;
+  // Unlike `plan.today`, it does not change at midnight, which would discard the proposal.
+  const [startDate] = useState(plan.today);
+  const [pageIndex, setPageIndex] = useState(() =>
+    getPageIndex(requestedDate, startDate, firstWeekday),
+  );
+  const weekDates = useMemo(
+    () => listPageDates(pageIndex, startDate, firstWeekday),
+    [pageIndex, startDate, firstWeekday],
+  );
   const [isChoosingCalendars, setIsChoosingCalendars] = useState(false);
-  const context = useWeekContext(plan, date);
+  const context = useWeekContext(plan, weekDates);
 
   if (access.status === 'loading') return <LoadingStep />;
   if (access.status === 'undetermined')
@@ -64,10 +64,10 @@ function PlanWeekFlow({ requestedDate }: { requestedDate: CalendarDate }): React
   return (
     <ProposalLoader
       // A change to either of these inputs invalidates the proposal.
-      key={JSON.stringify([date, access.selectedIds])}
+      key={JSON.stringify([pageIndex, access.selectedIds])}
       context={context}
       access={access}
-      onChangeWeek={(weekOffset) => setDate(addCalendarDays(date, weekOffset * DAYS_PER_WEEK))}
+      onChangeWeek={(weekOffset) => setPageIndex(pageIndex + weekOffset)}
       onChooseCalendars={() => setIsChoosingCalendars(true)}
     />
   );

@@ -64,11 +64,33 @@ test('losing the connection keeps the proposal and disables Accept', async () =>
   expect(screen.getByRole('button', { name: 'Accept 7 dinners' })).toBeDisabled();
 });
 
+test('on a Saturday, Plan my week proposes the seven dates that Home shows', async () => {
+  await renderPlanWeek(
+    { permission: 'denied' },
+    { path: '/', prepare: ({ fakes }) => fakes.clock.setTime(Date.parse('2027-01-16T10:00')) },
+  );
+  await pressControl('button', 'Plan my week');
+  await screen.findByRole('button', { name: 'Accept 7 dinners' });
+  expect(screen.getByRole('button', { name: /^Sat 16 Light/ })).toBeOnTheScreen();
+});
+
+test('an unlocked date shows both of the recipes that accepting keeps', async () => {
+  await renderProposal({
+    mutations: [
+      buildAddMutation(MONDAY, 'miso-salmon-bowl'),
+      buildAddMutation(MONDAY, 'pasta-e-ceci', { id: 'second' }),
+    ],
+  });
+  await pressControl('button', 'Unlock Monday');
+  expect(getMondayCard()).toHaveTextContent(/Miso Salmon Bowl \+ Pasta e Ceci/);
+});
+
 test('on a Friday, accepting next week lists its 7 recipes', async () => {
   const app = await renderProposal({
     path: '/plan-week',
     prepare: ({ fakes }) => fakes.clock.setTime(Date.parse('2027-01-15T17:00')),
   });
+  await pressControl('button', 'Next week');
   await pressControl('button', 'Accept 7 dinners');
   const recipeIds = getGroceryList(app).items.flatMap((item) => item.sourceRecipeIds);
   expect(new Set(recipeIds).size).toBe(7);

@@ -55,11 +55,13 @@ export function ProposalStep({
   const { weekDates, today } = context;
   const slots = listVisibleSlots(proposal);
   const recipeCount = slots.filter(({ recipe, status }) => recipe && status !== 'fixed').length;
+  const calendarCount = access.selectedIds?.length ?? 0;
+  const wasCalendarRead = access.status === 'granted' && calendarCount > 0;
 
   const calendarsButton = access.calendars.length > 0 && (
     <Chip
       icon={Calendar}
-      label={formatCount(access.selectedIds?.length ?? 0, 'calendar')}
+      label={formatCount(calendarCount, 'calendar')}
       onPress={() => confirmDiscard(onChooseCalendars)}
     />
   );
@@ -97,7 +99,7 @@ export function ProposalStep({
         />
         <LargeTitle
           title="Your week, planned"
-          subtitle={describeProposal(slots)}
+          subtitle={describeProposal(slots, { wasCalendarRead }) || undefined}
           style={styles.title}
         />
       </View>

@@ -1,7 +1,7 @@
 import { findListedConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
 import { findGroupConflicts } from '@weeknight/core/plan/group-conflicts.ts';
 import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
-import type { PlanSlot } from '@weeknight/core/proposal/proposal.ts';
+import { listSlotRecipes, type PlanSlot } from '@weeknight/core/proposal/proposal.ts';
 import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
@@ -14,7 +14,11 @@ import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { ConflictLine } from '../plan/conflict-line.tsx';
-import { getDateAppearance, getRecipeAppearance } from '../plan/entry-appearance.ts';
+import {
+  getDateAppearance,
+  getRecipeAppearance,
+  type EntryAppearance,
+} from '../plan/entry-appearance.ts';
 import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
 import type { WeekContext } from '../recipe-picker/use-week-context.ts';
 import { getSlotNote } from './get-slot-note.ts';
@@ -27,13 +31,21 @@ interface SlotSummaryProps {
   reason: string | null;
 }
 
+/** Returns the appearance of the slot's main entry, with the titles of all that it holds. */
+export function getSlotAppearance(context: WeekContext, slot: PlanSlot): EntryAppearance {
+  if (slot.status === 'fixed') return getDateAppearance(context, slot.date);
+  const appearance = getRecipeAppearance(slot.recipe);
+  const titles = [appearance.title, ...slot.additionalRecipes.map(({ recipe }) => recipe.title)];
+  return { ...appearance, title: titles.join(' + ') };
+}
+
 export function SlotSummary({ context, slot, reason }: SlotSummaryProps): ReactElement {
   const { date, recipe, status, nightLoad } = slot;
   const isNarrow = useIsNarrowWindow();
   const hasLargeText = useHasLargeText();
   const eaters = useEaters();
   const isFixed = status === 'fixed';
-  const appearance = isFixed ? getDateAppearance(context, date) : getRecipeAppearance(recipe);
+  const appearance = getSlotAppearance(context, slot);
   const fixedGroups = isFixed ? listDateGroups(context, date) : [];
   const totalMinutes =
     recipe && getTotalMinutes(recipe, fixedGroups[0]?.strategy ?? 'quickest', slot.servings);
@@ -41,10 +53,9 @@ export function SlotSummary({ context, slot, reason }: SlotSummaryProps): ReactE
     .filter(Boolean)
     .join(' · ');
   const note = getSlotNote(context, slot);
-  const conflicts =
-    recipe && !isFixed
-      ? findListedConflicts(recipe, eaters)
-      : fixedGroups.flatMap((group) => findGroupConflicts(context, group, eaters));
+  const conflicts = isFixed
+    ? fixedGroups.flatMap((group) => findGroupConflicts(context, group, eaters))
+    : listSlotRecipes([slot]).flatMap((planned) => findListedConflicts(planned.recipe, eaters));
 
   return (
     <View style={styles.summary}>

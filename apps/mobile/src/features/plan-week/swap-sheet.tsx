@@ -9,12 +9,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Chip, ChipGroup } from '../../ui/chip.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { Sheet } from '../../ui/sheet.tsx';
-import { getRecipeAppearance } from '../plan/entry-appearance.ts';
 import { useDateParam } from '../plan/use-date-param.ts';
 import { listSuggestions } from '../recipe-picker/list-suggestions.ts';
 import { RecipePicker } from '../recipe-picker/recipe-picker.tsx';
 import { useActiveProposal } from './active-proposal.ts';
 import { NIGHT_LOAD_BADGES } from './night-load-badge.tsx';
+import { getSlotAppearance } from './slot-summary.tsx';
 import type { Proposal } from './use-proposal.ts';
 
 /** Changes the slot of the route's `date` in the proposal beneath this sheet. */
@@ -42,9 +42,9 @@ interface SlotOptionsProps {
   onChoose: (recipe: CatalogRecipe | null) => void;
 }
 
-function describeSlot({ date, recipe }: PlanSlot, { busyIntervals }: Proposal): string {
-  const { title } = getRecipeAppearance(recipe);
-  const ranges = buildEvening(date, busyIntervals).busyIntervals.map(
+function describeSlot(slot: PlanSlot, { context, busyIntervals }: Proposal): string {
+  const { title } = getSlotAppearance(context, slot);
+  const ranges = buildEvening(slot.date, busyIntervals).busyIntervals.map(
     ({ startTime, endTime }) => `${formatClockTime(startTime)}–${formatClockTime(endTime)}`,
   );
   return ranges.length > 0 ? `${title}\nOn your calendar: ${formatList(ranges)}` : title;

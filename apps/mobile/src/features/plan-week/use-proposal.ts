@@ -4,6 +4,7 @@ import { buildAcceptMutations } from '@weeknight/core/proposal/accept-proposal.t
 import {
   createOpenSlot,
   reconcileSlots,
+  setSlotRecipe,
   toggleSlotLock,
   updateSlot,
   type PlanSlot,
@@ -80,7 +81,7 @@ export function useProposal(context: WeekContext, busyIntervals: TimeInterval[])
     newlyLockedDates: draftSlots.filter(isNewlyLocked).map(({ date }) => date),
     proposeAgain: () => updateDraft(proposeWeek(context, slots, clock.getTime())),
     setRecipe: ({ date }, recipe) =>
-      updateDraft(updateSlot(slots, date, { recipe, status: recipe ? 'locked' : 'cleared' })),
+      updateDraft(setSlotRecipe(slots, date, recipe, recipe ? 'locked' : 'cleared')),
     toggleLoad: ({ date, nightLoad }) =>
       updateDraft(updateSlot(slots, date, { nightLoad: nightLoad === 'busy' ? 'light' : 'busy' })),
     toggleLock: (slot) => updateDraft(toggleSlotLock(context, slots, slot)),

@@ -1,7 +1,8 @@
 import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
 import { createFixedSlot, type PlanSlot } from '@weeknight/core/proposal/proposal.ts';
-import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { listWeekDates, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useMemo } from 'react';
+import { useServices } from '../../services/services-provider.tsx';
 import type { Plan } from '../plan/use-plan.ts';
 import { listSuggestions, type Suggestion } from './list-suggestions.ts';
 import { useWeekContext, type WeekContext } from './use-week-context.ts';
@@ -13,7 +14,9 @@ function readSlot(context: WeekContext, date: CalendarDate): PlanSlot {
 
 /** Returns the recipes that suit `date` in its planned week, best first. */
 export function useSuggestedRecipes(plan: Plan, date: CalendarDate): Suggestion[] {
-  const context = useWeekContext(plan, date);
+  const { firstWeekday } = useServices().deviceLocale;
+  const weekDates = useMemo(() => listWeekDates(date, firstWeekday), [date, firstWeekday]);
+  const context = useWeekContext(plan, weekDates);
   return useMemo(() => {
     const slots = context.weekDates.map((weekDate) => readSlot(context, weekDate));
     return listSuggestions(context, slots, readSlot(context, date));

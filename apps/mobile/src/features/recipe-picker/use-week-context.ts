@@ -2,7 +2,7 @@ import { selectRecipeResolver } from '@weeknight/client/grocery/select-grocery-l
 import { listShoppedEntryIds } from '@weeknight/core/grocery/list-shopped-entry-ids.ts';
 import { getCookingWeekdays } from '@weeknight/core/plan/plan-settings.ts';
 import type { ProposalContext } from '@weeknight/core/proposal/proposal.ts';
-import { listWeekDates, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useMemo } from 'react';
 import { useClientState } from '../../hooks/use-client.ts';
 import { useEaters } from '../../hooks/use-eaters.ts';
@@ -16,10 +16,9 @@ export interface WeekContext extends Plan, ProposalContext {
   weekDates: CalendarDate[];
 }
 
-/** Extends `plan` with what the planner needs for the week of `date`. */
-export function useWeekContext(plan: Plan, date: CalendarDate): WeekContext {
-  const { firstWeekday, timeZone } = useServices().deviceLocale;
-  const weekDates = useMemo(() => listWeekDates(date, firstWeekday), [date, firstWeekday]);
+/** Extends `plan` with what the planner needs for `weekDates`, which must keep its identity. */
+export function useWeekContext(plan: Plan, weekDates: CalendarDate[]): WeekContext {
+  const { timeZone } = useServices().deviceLocale;
   const rows = useClientState((state) => state.sharedRows);
   const resolveRecipe = useClientState(selectRecipeResolver);
   const recipes = useRecipes();
