@@ -8,7 +8,7 @@ import type {
 import { roundUpCount } from '../grocery/item-amount.ts';
 import { getListedFood } from '../grocery/recipe-needs.ts';
 import { QUANTITY_EPSILON, sumQuantities } from '../products/stock-amount.ts';
-import { getExpiryDate } from '../grocery/stock.ts';
+import { getExpiryDate } from '../grocery/purchase-details.ts';
 import { getProduct } from '../products/get-product.ts';
 import type { Amount } from '../quantities/amount.ts';
 import { toBaseAmount } from '../quantities/units.ts';

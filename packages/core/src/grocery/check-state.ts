@@ -45,3 +45,7 @@ export function recordCheck<Row extends CheckableRow<unknown>>(
 export function listCheckValues<Value>(row: CheckableRow<Value>): Value[] {
   return row.checks.map((check) => check.value).filter((value) => value !== null);
 }
+
+export function isChecked(row: CheckableRow<unknown>): boolean {
+  return row.checks.some((check) => check.value !== null);
+}

@@ -19,45 +19,40 @@ export interface Need {
   amount: Amount | null;
 }
 
+/** A consumed need lacks these fields, because its recipe may no longer exist. */
 export interface UpcomingNeed extends Need {
   food: ListedFood;
   ingredient: Ingredient;
 }
 
-/** Every list is ordered by consumption time. */
-export interface Demand {
-  upcomingNeeds: UpcomingNeed[];
-  consumedNeeds: Need[];
-  /** The upcoming groups that `upcomingNeeds` covers. */
-  listedGroups: PlanGroup[];
-  /** The upcoming groups whose recipe is deleted, not loaded or requires an entitlement. */
-  unavailableGroups: PlanGroup[];
+export function isUpcomingNeed(need: Need): need is UpcomingNeed {
+  return 'ingredient' in need;
 }
 
 export function isListedRecipe({ kind, isListed }: PlanGroup): boolean {
   return kind === 'recipe' && isListed;
 }
 
+export function hasIngredients(recipe: CatalogRecipe | undefined): recipe is Recipe {
+  return recipe !== undefined && !recipe.requiresEntitlement;
+}
+
 export function listAmountsPerServing(
   recipe: CatalogRecipe | undefined,
 ): ConsumptionRecord['amountsPerServing'] {
-  if (!recipe || recipe.requiresEntitlement) return [];
+  if (!hasIngredients(recipe)) return [];
   return listRecipeNeeds(recipe).flatMap(({ food: { foodKey }, amountPerServing }) =>
-    amountPerServing
-      ? { foodKey, quantity: amountPerServing.quantity, unit: amountPerServing.unit }
-      : [],
+    amountPerServing ? { foodKey, ...amountPerServing } : [],
   );
 }
 
 export function findConsumptionRecord(group: PlanGroup): ConsumptionRecord | undefined {
-  return group.consumptionRecord?.consumedAt === group.consumedAt
-    ? group.consumptionRecord
-    : undefined;
+  const { consumptionRecord, consumedAt } = group;
+  return consumptionRecord?.consumedAt === consumedAt ? consumptionRecord : undefined;
 }
 
-function listConsumedNeeds(group: PlanGroup, resolveRecipe: RecipeResolver): Need[] {
-  const amounts =
-    findConsumptionRecord(group)?.amountsPerServing ?? listAmountsPerServing(resolveRecipe(group));
+function listConsumedNeeds(group: PlanGroup, recipe: CatalogRecipe | undefined): Need[] {
+  const amounts = findConsumptionRecord(group)?.amountsPerServing ?? listAmountsPerServing(recipe);
   return amounts.map(({ foodKey, quantity, unit }) => ({
     group,
     foodKey,
@@ -65,7 +60,8 @@ function listConsumedNeeds(group: PlanGroup, resolveRecipe: RecipeResolver): Nee
   }));
 }
 
-function listUpcomingNeeds(group: PlanGroup, recipe: Recipe): UpcomingNeed[] {
+function listUpcomingNeeds(group: PlanGroup, recipe: CatalogRecipe | undefined): UpcomingNeed[] {
+  if (!hasIngredients(recipe)) return [];
   return listRecipeNeeds(recipe).map(({ food, ingredient, amountPerServing }) => ({
     group,
     foodKey: food.foodKey,
@@ -75,33 +71,13 @@ function listUpcomingNeeds(group: PlanGroup, recipe: Recipe): UpcomingNeed[] {
   }));
 }
 
-function isIncluded({ group, foodKey }: Need): boolean {
-  return !group.excludedFoodKeys.includes(foodKey);
-}
-
-export function deriveDemand(
-  groups: readonly PlanGroup[],
+export function listGroupNeeds(
+  group: PlanGroup,
   resolveRecipe: RecipeResolver,
   today: CalendarDate,
-): Demand {
-  const demand: Demand = {
-    upcomingNeeds: [],
-    consumedNeeds: [],
-    listedGroups: [],
-    unavailableGroups: [],
-  };
-  for (const group of groups.filter(isListedRecipe)) {
-    if (!isUpcoming(group, today)) {
-      demand.consumedNeeds.push(...listConsumedNeeds(group, resolveRecipe).filter(isIncluded));
-      continue;
-    }
-    const recipe = resolveRecipe(group);
-    if (!recipe || recipe.requiresEntitlement) {
-      demand.unavailableGroups.push(group);
-      continue;
-    }
-    demand.listedGroups.push(group);
-    demand.upcomingNeeds.push(...listUpcomingNeeds(group, recipe).filter(isIncluded));
-  }
-  return demand;
+): Need[] {
+  if (!isListedRecipe(group)) return [];
+  const listNeeds = isUpcoming(group, today) ? listUpcomingNeeds : listConsumedNeeds;
+  const needs = listNeeds(group, resolveRecipe(group));
+  return needs.filter(({ foodKey }) => !group.excludedFoodKeys.includes(foodKey));
 }

@@ -1,32 +1,29 @@
 import { getProduct } from '../products/get-product.ts';
+import type { Product } from '../products/product.ts';
+import { groupByStockUnit } from '../products/stock-amount.ts';
 import { compareText } from '../text/compare-text.ts';
 import { addCalendarDays, type CalendarDate } from '../time/calendar-date.ts';
-import { getDatePart, getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
-import { listCheckValues } from './check-state.ts';
-import type { Need, UpcomingNeed } from './demand.ts';
+import { getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
+import {
+  buildFoodDemand,
+  buildItems,
+  isLot,
+  type FoodContext,
+  type ItemPart,
+} from './build-items.ts';
+import { isChecked, listCheckValues } from './check-state.ts';
+import { isUpcomingNeed, type Need, type UpcomingNeed } from './demand.ts';
 import type { FoodItems, GroceryItem, StockItem } from './grocery-item.ts';
 import type { FoodSettingsFields, ManualGroceryItem, Purchase } from './grocery-rows.ts';
 import { getAmountToBuy } from './item-amount.ts';
-import {
-  assignItemIds,
-  buildFoodDemand,
-  mergeItemParts,
-  type FoodContext,
-  type ItemPart,
-} from './merge-item-parts.ts';
-import {
-  groupByStockUnit,
-  QUANTITY_EPSILON,
-  sumQuantities,
-  toStockAmount,
-} from '../products/stock-amount.ts';
+import { buildPurchaseDetails, coversNeeds } from './purchase-details.ts';
 import {
   allocateStock,
-  buildPurchaseDetails,
+  comparePurchaseTimes,
   createLot,
   listPurchasedLots,
-  type Allocation,
   type PurchasedLot,
+  type StockLot,
 } from './stock.ts';
 
 const CHECKED_ITEM_LIFETIME_DAYS = 2;
@@ -43,15 +40,13 @@ export interface ListDates {
 
 /** Everything that the items of one food depend on. */
 export interface FoodState {
-  upcomingNeeds: UpcomingNeed[];
-  consumedNeeds: Need[];
+  /** By consumption time. */
+  needs: Need[];
   purchases: Purchase[];
   /** The shown manual items, oldest first. */
   manualItems: ManualGroceryItem[];
   settings: FoodSettingsFields;
 }
-
-type Draws = Allocation<UpcomingNeed, PurchasedLot>['draws'];
 
 export function getListDates(today: CalendarDate): ListDates {
   return {
@@ -61,164 +56,101 @@ export function getListDates(today: CalendarDate): ListDates {
   };
 }
 
-function findCheckTime(item: ManualGroceryItem): LocalDateTime | undefined {
-  return listCheckValues(item).sort().at(-1);
+function getCheckTime(part: ItemPart): LocalDateTime {
+  return isLot(part) ? part.details.purchasedAt : (listCheckValues(part).sort().at(-1) ?? '');
 }
 
 export function isManualItemShown(item: ManualGroceryItem, dates: ListDates): boolean {
-  if (item.deleted || item.isCleared) return false;
-  const checkTime = findCheckTime(item);
-  return checkTime === undefined || checkTime >= dates.firstShownCheckDate;
+  return !item.isCleared && (!isChecked(item) || getCheckTime(item) >= dates.firstShownCheckDate);
 }
 
-export function isPurchaseShown(
-  { deleted, isCleared, checks }: Purchase,
-  dates: ListDates,
-): boolean {
-  if (deleted || isCleared) return false;
-  return checks.some(
-    ({ value }) => value !== null && value.purchasedAt >= dates.firstShownCheckDate,
-  );
-}
-
-function buildManualPart(manualItem: ManualGroceryItem): ItemPart {
-  const { amount, packageSize } = manualItem;
-  const itemAmount = { amount, packageSize, isAmountTyped: true };
-  return { food: manualItem, itemAmount, needs: [], manualItem };
-}
-
-function buildShortfallParts(shortfalls: UpcomingNeed[], { product }: FoodContext): ItemPart[] {
-  return groupByStockUnit(shortfalls, (need) => need.amount).flatMap((needs) =>
-    needs[0] ? { food: needs[0].food, itemAmount: getAmountToBuy(needs, product), needs } : [],
-  );
-}
-
-/** Replaces the amount of `part` with the amount that a user typed, for as long as that is enough. */
-function applyMinimum(
-  part: ItemPart,
-  { product, settings }: FoodContext,
-  today: CalendarDate,
-): ItemPart {
-  if (!settings.minimumQuantity || settings.minimumQuantity.lastNeededDate < today) return part;
-  const { amount, packageSize } = settings.minimumQuantity;
-  const minimum = toStockAmount(amount, packageSize, product);
-  const neededAmounts = part.needs.flatMap((need) => need.amount ?? []);
-  const isEnough =
-    neededAmounts.every(({ unit }) => unit === minimum.unit) &&
-    sumQuantities(neededAmounts) <= minimum.quantity + QUANTITY_EPSILON;
-  return isEnough ? { ...part, itemAmount: { amount, packageSize, isAmountTyped: true } } : part;
+export function isPurchaseShown({ isCleared, checks }: Purchase, dates: ListDates): boolean {
+  if (isCleared) return false;
+  return checks.some(({ value }) => value && value.purchasedAt >= dates.firstShownCheckDate);
 }
 
 /** Builds one item for each check, oldest first. */
-function buildCheckedItems(
-  lots: PurchasedLot[],
-  draws: Draws,
-  manualItems: ManualGroceryItem[],
-  context: FoodContext,
-): Omit<GroceryItem, 'id'>[] {
-  const lotParts = lots.map((lot) => ({
-    food: lot.purchase,
-    itemAmount: lot.details,
-    needs: draws.filter((draw) => draw.lot === lot).map((draw) => draw.need),
-    lot,
-    checkTime: lot.details.purchasedAt,
-  }));
-  const manualParts = manualItems.flatMap((item) => {
-    const checkTime = findCheckTime(item);
-    return checkTime ? { ...buildManualPart(item), checkTime } : [];
+function buildCheckedItems(parts: ItemPart[], context: FoodContext): GroceryItem[] {
+  return [...Map.groupBy(parts, getCheckTime)]
+    .sort(([leftTime], [rightTime]) => compareText(leftTime, rightTime))
+    .flatMap(([, checkParts]) => buildItems(checkParts, true, context));
+}
+
+/** Lists one lot for each stock unit of `needs`. It has the typed `minimum`, for as long as that is enough. */
+function listLotsToBuy(
+  needs: UpcomingNeed[],
+  minimum: FoodSettingsFields['minimumQuantity'],
+  product: Product,
+  today: CalendarDate,
+): StockLot[] {
+  return groupByStockUnit(needs, (need) => need.amount).map((unitNeeds) => {
+    const itemAmount = getAmountToBuy(unitNeeds, product);
+    const details = buildPurchaseDetails(itemAmount, unitNeeds, today, product);
+    if (!minimum || minimum.lastNeededDate < today) return createLot(details, product);
+    const { amount, packageSize } = minimum;
+    const typedDetails = { ...details, amount, packageSize, isAmountTyped: true };
+    const isEnough = coversNeeds(typedDetails, unitNeeds, product);
+    return createLot(isEnough ? typedDetails : details, product);
   });
-  const parts = [...lotParts, ...manualParts].sort((left, right) =>
-    compareText(left.checkTime, right.checkTime),
+}
+
+/** Numbers the `items` that have one id in order, so the id of the last is the same once it is checked. */
+function numberItems(items: GroceryItem[], sectionName: string): GroceryItem[] {
+  return [...Map.groupBy(items, (item) => item.id).values()].flatMap((equalItems) =>
+    equalItems.map((item, index) => ({ ...item, id: `${item.id}:${sectionName}:${index}` })),
   );
-  return [...Map.groupBy(parts, (part) => part.checkTime).values()].flatMap((group) =>
-    mergeItemParts(group, true, context),
-  );
 }
 
-function buildUncheckedItems(
-  shortfalls: UpcomingNeed[],
-  manualItems: ManualGroceryItem[],
-  context: FoodContext,
-  { today, horizonTime }: ListDates,
-): Record<'items' | 'laterItems', Omit<GroceryItem, 'id'>[]> {
-  const { product } = context;
-  const currentNeeds = shortfalls.filter((need) => need.group.consumedAt <= horizonTime);
-  const laterNeeds = shortfalls.filter((need) => need.group.consumedAt > horizonTime);
-  const plannedLots = buildShortfallParts(currentNeeds, context)
-    .map((part) => applyMinimum(part, context, today))
-    .map((part) => ({
-      ...createLot(buildPurchaseDetails(part.itemAmount, part.needs, today, product), product),
-      part,
-    }));
-  // What will be left of the current items also serves later entries.
-  allocateStock(currentNeeds, plannedLots, product);
-  const laterAllocation = allocateStock(laterNeeds, plannedLots, product);
-  for (const { lot, need } of laterAllocation.draws) lot.part.needs.push(need);
-
-  const manualParts = manualItems.filter((item) => !findCheckTime(item)).map(buildManualPart);
-  return {
-    items: mergeItemParts([...plannedLots.map((lot) => lot.part), ...manualParts], false, context),
-    laterItems: mergeItemParts(
-      buildShortfallParts(laterAllocation.shortfalls, context),
-      false,
-      context,
-    ),
-  };
-}
-
-function buildStockItems(lots: PurchasedLot[], draws: Draws, context: FoodContext): StockItem[] {
-  const lotDraws = draws.filter((draw) => lots.includes(draw.lot));
-  const needs = lotDraws.map((draw) => draw.need);
-  const [latestDetails] = lotDraws
-    .map((draw) => draw.lot.details)
-    .sort((left, right) => compareText(right.purchasedAt, left.purchasedAt));
-  if (!needs[0] || !latestDetails) return [];
-  return [
-    {
-      ...buildFoodDemand(needs[0].food, needs, context),
-      isAlwaysInStock: false,
-      purchaseDate: getDatePart(latestDetails.purchasedAt),
-      origin: latestDetails.origin,
-      purchaseIds: lots.map((lot) => lot.purchase.id),
-    },
-  ];
-}
-
-/** A manual item means that the food has run out, so it is then on the list instead. */
-function buildAlwaysInStockItems(
-  { upcomingNeeds, manualItems }: FoodState,
-  context: FoodContext,
+/** `needs` draw on `lots`. If they draw on none, the food is always in stock. */
+function buildStockItems(
+  needs: UpcomingNeed[],
+  lots: PurchasedLot[],
+  settings: FoodSettingsFields,
 ): StockItem[] {
-  if (!upcomingNeeds[0] || manualItems.length > 0) return [];
-  const demand = buildFoodDemand(upcomingNeeds[0].food, upcomingNeeds, context);
-  return [{ ...demand, isAlwaysInStock: true, purchaseDate: null, origin: null, purchaseIds: [] }];
+  if (!needs[0]) return [];
+  const usedLots = lots.filter((lot) => lot.needs.length > 0).sort(comparePurchaseTimes);
+  const item = {
+    ...buildFoodDemand(needs[0].food, needs, settings),
+    isAlwaysInStock: usedLots.length === 0,
+    latestPurchase: usedLots.at(-1)?.details ?? null,
+    purchaseIds: lots.flatMap(({ purchase }) => (purchase.depletedAt === null ? purchase.id : [])),
+  };
+  return [item];
 }
 
 /** Subtracts the stock of one food from its demand. */
 export function deriveFoodItems(foodKey: string, state: FoodState, dates: ListDates): FoodItems {
-  const { upcomingNeeds, consumedNeeds, purchases, manualItems, settings } = state;
+  const { needs, purchases, manualItems, settings } = state;
+  const { today, horizonTime } = dates;
   const product = getProduct(foodKey);
-  const context = { product, settings };
   const isAlwaysInStock = settings.isAlwaysInStock ?? product.isAlwaysInStock ?? false;
 
+  // A need draws on what was bought, then on what is to buy now, then on what is to buy later.
   const lots = listPurchasedLots(purchases, product);
-  allocateStock(consumedNeeds, lots, product);
-  const { draws, shortfalls } = allocateStock(isAlwaysInStock ? [] : upcomingNeeds, lots, product);
+  const shortfalls = isAlwaysInStock ? [] : allocateStock(needs, lots, product);
+  const currentShortfalls = shortfalls.filter((need) => need.group.consumedAt <= horizonTime);
+  const currentLots = listLotsToBuy(currentShortfalls, settings.minimumQuantity, product, today);
+  const laterShortfalls = allocateStock(shortfalls, currentLots, product);
+  const laterLots = listLotsToBuy(laterShortfalls, null, product, today);
+  allocateStock(laterShortfalls, laterLots, product);
 
   const shownLots = lots.filter((lot) => isPurchaseShown(lot.purchase, dates));
-  const hiddenLots = lots.filter(
-    (lot) =>
-      !shownLots.includes(lot) &&
-      lot.purchase.depletedAt === null &&
-      lot.availableUntil > dates.today,
-  );
-  const checkedItems = buildCheckedItems(shownLots, draws, manualItems, context);
-  const { items, laterItems } = buildUncheckedItems(shortfalls, manualItems, context, dates);
+  const hiddenLots = lots.filter((lot) => !shownLots.includes(lot) && lot.availableUntil > today);
+  // A manual item means that a food which is always in stock has run out.
+  const stockNeeds =
+    isAlwaysInStock && manualItems.length === 0
+      ? needs.filter(isUpcomingNeed)
+      : hiddenLots.flatMap((lot) => lot.needs);
+  const stockedGroups = lots.flatMap((lot) => lot.needs).map((need) => need.group);
+  const context = { product, settings, stockedGroups };
+  const uncheckedManualItems = manualItems.filter((item) => !isChecked(item));
+  const items = [
+    ...buildCheckedItems([...shownLots, ...manualItems.filter(isChecked)], context),
+    ...buildItems([...currentLots, ...uncheckedManualItems], false, context),
+  ];
   return {
-    items: assignItemIds([...checkedItems, ...items], foodKey, product),
-    laterItems: assignItemIds(laterItems, `${foodKey}:later`, product),
-    stockItems: isAlwaysInStock
-      ? buildAlwaysInStockItems(state, context)
-      : buildStockItems(hiddenLots, draws, context),
+    items: numberItems(items, 'current'),
+    laterItems: numberItems(buildItems(laterLots, false, context), 'later'),
+    stockItems: buildStockItems(stockNeeds, hiddenLots, settings),
   };
 }

@@ -1,9 +1,4 @@
 import { getProduct } from '../products/get-product.ts';
-import type { Amount } from '../quantities/amount.ts';
-import type { GroceryItem } from './grocery-item.ts';
-import { omitEmptyMutations, type GroceryMutation } from './grocery-mutations.ts';
-import { buildSettingsMutation } from './item-actions.ts';
-import { buildPurchaseMutation, getNextPurchaseId, type ActionContext } from './record-purchase.ts';
 import {
   findStockAmount,
   fromStockQuantity,
@@ -11,6 +6,12 @@ import {
   sumQuantities,
   toStockAmount,
 } from '../products/stock-amount.ts';
+import type { Amount } from '../quantities/amount.ts';
+import { listManualItemIds, listPurchaseIds, type GroceryItem } from './grocery-item.ts';
+import { omitEmptyMutations, type GroceryMutation } from './grocery-mutations.ts';
+import { buildSettingsMutation } from './item-actions.ts';
+import { coversNeeds } from './purchase-details.ts';
+import { buildPurchaseMutation, getNextPurchaseId, type ActionContext } from './record-purchase.ts';
 import { listPurchasedLots, type PurchasedLot } from './stock.ts';
 
 interface TypedAmount {
@@ -37,7 +38,7 @@ function buildManualShareMutations(
   item: GroceryItem,
   share: TypedAmount | null,
 ): GroceryMutation[] {
-  const ids = item.manualItems.map(({ id }) => id);
+  const ids = listManualItemIds(item);
   const keptIds = share ? ids.slice(0, 1) : [];
   return [
     { type: 'updateManualItems', ids: keptIds, changes: { ...share } },
@@ -54,7 +55,7 @@ function buildCorrectionMutations(
   const [firstLot] = item.lots;
   if (!firstLot) return [];
   return [
-    { type: 'voidPurchases', ids: item.lots.map(({ purchase }) => purchase.id) },
+    { type: 'voidPurchases', ids: listPurchaseIds(item) },
     {
       type: 'recordPurchase',
       id: getNextPurchaseId(rows, `${item.foodKey}/${firstLot.details.purchasedAt}`),
@@ -83,13 +84,15 @@ function buildPlannedShareMutations(
   const product = getProduct(item.foodKey);
   const previousLot = findRemainderLot(item, context);
   const neededQuantity =
-    sumQuantities(item.needs.map((need) => need.amount)) + (previousLot?.remainingQuantity ?? 0);
+    sumQuantities(item.needs.map((need) => need.amount)) + (previousLot?.quantity ?? 0);
   const { quantity, unit } = toStockAmount(share.amount, share.packageSize, product);
   const amount = { quantity: neededQuantity - quantity, unit };
-  const hasRemainder = amount.quantity > QUANTITY_EPSILON && !product.coversAnyAmount;
-
   const ownedAmount = { amount, packageSize: null, isAmountTyped: false };
   const purchase = buildPurchaseMutation(item, ownedAmount, 'owned', context);
+  const hasRemainder = previousLot
+    ? amount.quantity > QUANTITY_EPSILON
+    : !coversNeeds({ ...purchase.details, ...share }, item.needs, product);
+
   // Entries that were consumed since the previous edit keep drawing on it.
   const { purchasedAt } = previousLot?.details ?? purchase.details;
   const minimumQuantity = {

@@ -34,3 +34,31 @@ it('removes the amount of a typed item', () => {
   editItem('Chickpeas, 2 cans', { amount: null });
   expect(list.list.items).toMatchObject([{ amount: null, packageSize: null }]);
 });
+
+it('keeps the new name, note and aisle of a planned food the next week', () => {
+  const edit = { name: 'risoni', note: 'the blue box', aisle: 'Other' } as const;
+  list.planIngredients(['200 g orzo']);
+  editItem('Orzo, 200 g', edit);
+  list.advanceDays(7);
+  list.planIngredients(['300 g orzo']);
+  expect(list.list.items).toMatchObject([edit]);
+});
+
+it('merges a misspelled typed item with its food once it is renamed', () => {
+  list.planIngredients(['2 lemons']);
+  list.addManualItems('3 lmeons');
+  editItem('Lmeons, 3', { name: 'lemons' });
+  expect(list.describeItems()).toEqual(['Lemons, 5']);
+});
+
+it('applies an earlier edit of another setting that arrives later', () => {
+  list.planIngredients(['200 g orzo']);
+  const noteEdit = buildItemEditMutations(
+    list.getItem('Orzo, 200 g'),
+    { note: 'the blue box' },
+    list,
+  );
+  editItem('Orzo, 200 g', { aisle: 'Other' });
+  list.applyMutations(noteEdit, { editedAt: 1 });
+  expect(list.list.items).toMatchObject([{ note: 'the blue box', aisle: 'Other' }]);
+});

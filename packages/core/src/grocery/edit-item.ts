@@ -1,9 +1,11 @@
 import type { Aisle } from '../foods/aisles.ts';
+import { findFood } from '../foods/find-food.ts';
 import type { Amount } from '../quantities/amount.ts';
 import { buildAmountEditMutations } from './edit-amount.ts';
-import type { GroceryItem } from './grocery-item.ts';
-import type { GroceryMutation } from './grocery-mutations.ts';
-import { buildAisleMutation, buildNoteMutations, buildRenameMutation } from './item-actions.ts';
+import { listManualItemIds, type GroceryItem } from './grocery-item.ts';
+import { omitEmptyMutations, type GroceryMutation } from './grocery-mutations.ts';
+import { buildSettingsMutation } from './item-actions.ts';
+import { getListedFood } from './recipe-needs.ts';
 import type { ActionContext } from './record-purchase.ts';
 
 /** The fields that a user changed. Only an item without a `plannedAmount` may get a null `amount`. */
@@ -14,29 +16,31 @@ export interface ItemEdit {
   aisle?: Aisle;
 }
 
-function buildAmountMutations(
-  item: GroceryItem,
-  amount: Amount | null,
-  context: ActionContext,
-): GroceryMutation[] {
-  if (amount) return buildAmountEditMutations(item, amount, context);
-  const ids = item.manualItems.map(({ id }) => id);
-  return [{ type: 'updateManualItems', ids, changes: { amount: null, packageSize: null } }];
-}
-
-/** A new name may make a typed item another food, which then gets the note and the aisle. */
+/**
+ * A new name makes a typed item another food, while a recipe's food keeps its key. A note and an
+ * aisle stay with the food, and the note replaces those that were typed with its manual items.
+ */
 export function buildItemEditMutations(
   item: GroceryItem,
   { name, amount, note, aisle }: ItemEdit,
   context: ActionContext,
 ): GroceryMutation[] {
-  const renameMutation = name === undefined ? undefined : buildRenameMutation(item, name);
-  const renamedFood = renameMutation?.type === 'updateManualItems' ? renameMutation.changes : item;
-  const renamedItem = { ...item, foodKey: renamedFood.foodKey ?? item.foodKey };
-  return [
-    ...(amount === undefined ? [] : buildAmountMutations(item, amount, context)),
-    ...(renameMutation ? [renameMutation] : []),
-    ...(note === undefined ? [] : buildNoteMutations(renamedItem, note)),
-    ...(aisle === undefined ? [] : [buildAisleMutation(renamedItem, aisle)]),
-  ];
+  const ids = listManualItemIds(item);
+  const mutations = amount ? buildAmountEditMutations(item, amount, context) : [];
+  if (amount === null)
+    mutations.push({ type: 'updateManualItems', ids, changes: { amount, packageSize: null } });
+
+  let { food } = item;
+  if (name !== undefined && (item.plannedAmount || item.name !== food.name)) {
+    mutations.push(buildSettingsMutation(food, { displayName: name }));
+  } else if (name !== undefined) {
+    food = getListedFood({ name, aisle: findFood(name)?.aisle ?? item.aisle });
+    mutations.push({ type: 'updateManualItems', ids, changes: { ...food, note: item.note } });
+  }
+  if (note !== undefined) {
+    mutations.push(buildSettingsMutation(food, { note }));
+    mutations.push({ type: 'updateManualItems', ids, changes: { note: null } });
+  }
+  if (aisle !== undefined) mutations.push(buildSettingsMutation(food, { aisle }));
+  return omitEmptyMutations(mutations);
 }

@@ -56,6 +56,7 @@ it.each([
     ['1 onion', '1 cup diced onion'],
     ['Onions', '2', ''],
   ],
+  [['1 romaine heart'], ['Romaine heart', '1 head', '']],
   [['2 1/4 eggs'], ['Eggs', '3', '']],
   [['1 1/4 lb ground beef'], ['Ground beef', '1¼ lb', '']],
 ])('shows what to buy for %j, and the need where it differs', (lines, expected) => {

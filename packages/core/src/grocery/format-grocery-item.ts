@@ -8,6 +8,7 @@ import {
   formatScaledAmount,
 } from '../quantities/format-amount.ts';
 import { convertAmount, toBaseAmount } from '../quantities/units.ts';
+import { capitalizeText } from '../text/format-text.ts';
 import type { UpcomingNeed } from './demand.ts';
 import type { FoodDemand, GroceryItem } from './grocery-item.ts';
 import type { ManualItemFields } from './grocery-rows.ts';
@@ -26,10 +27,6 @@ export interface FormattedItem {
   amountText: string;
   /** The need, the package size and the notes: "1½ cans needed, 15 oz each, low-sodium". May be empty. */
   detailText: string;
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function isSoldInPlural(foodKey: string): boolean {
@@ -114,7 +111,11 @@ function describeNeed(item: GroceryItem, amountText: string, unitSystem: UnitSys
   if (neededText === '') return '';
   if (item.manualItems.length > 0) return `${neededText} for dinners`;
   const isRoundedCount = item.amount?.unit === null && !item.isAmountTyped;
-  return isRoundedCount || neededText === amountText ? '' : `${neededText} needed`;
+  const { gramsPerUnit } = getProduct(item.foodKey);
+  const isSoldByPiece = gramsPerUnit[item.amount?.unit ?? 'count'] === gramsPerUnit.count;
+  const repeatsAmount =
+    neededText === amountText || (isSoldByPiece && amountText.startsWith(`${neededText} `));
+  return isRoundedCount || repeatsAmount ? '' : `${neededText} needed`;
 }
 
 function formatPackageSize({ amount, packageSize }: GroceryItem, unitSystem: UnitSystem): string {

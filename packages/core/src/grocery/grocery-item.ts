@@ -1,10 +1,8 @@
 import type { PlanGroup } from '../plan/plan-groups.ts';
-import type { Amount } from '../quantities/amount.ts';
-import type { CalendarDate } from '../time/calendar-date.ts';
 import type { UpcomingNeed } from './demand.ts';
 import type { ListedFood, ManualGroceryItem, PurchaseDetails } from './grocery-rows.ts';
 import type { ItemAmount } from './item-amount.ts';
-import type { PurchasedLot } from './stock.ts';
+import type { StockLot } from './stock.ts';
 
 /** `name` and `aisle` include the household's changes. */
 export interface FoodDemand extends ListedFood {
@@ -12,8 +10,6 @@ export interface FoodDemand extends ListedFood {
   food: ListedFood;
   /** The upcoming needs that this item is for, by consumption time. */
   needs: UpcomingNeed[];
-  /** The sum of `needs`, in the recipes' unit. */
-  neededAmount: Amount | null;
   sourceRecipeIds: string[];
 }
 
@@ -27,8 +23,10 @@ export interface GroceryItem extends FoodDemand, ItemAmount {
   /** The part of the amount that is for the plan. Null if the item has only manual items. */
   plannedAmount: ItemAmount | null;
   manualItems: ManualGroceryItem[];
-  /** Empty unless the item is checked. */
-  lots: PurchasedLot[];
+  /** The lots of `plannedAmount`. They have a purchase if the item is checked. */
+  lots: StockLot[];
+  /** The upcoming groups that take some of this food from the stock. */
+  stockedGroups: PlanGroup[];
   /** The user and time of the latest edit of the item's rows. Null and 0 if it has none. */
   updatedBy: string | null;
   updatedAt: number;
@@ -37,10 +35,8 @@ export interface GroceryItem extends FoodDemand, ItemAmount {
 /** A food that upcoming entries need and that the household should already have. */
 export interface StockItem extends FoodDemand {
   isAlwaysInStock: boolean;
-  /** The date of the latest purchase that `needs` draw on. Null if the food is always in stock. */
-  purchaseDate: CalendarDate | null;
-  /** The origin of that purchase. */
-  origin: PurchaseDetails['origin'] | null;
+  /** The latest purchase that `needs` draw on. Null if the food is always in stock. */
+  latestPurchase: PurchaseDetails | null;
   /** The purchases that "Need it" marks as depleted. */
   purchaseIds: string[];
 }
@@ -59,4 +55,12 @@ export interface GroceryList extends FoodItems {
   listedGroups: PlanGroup[];
   /** The upcoming groups whose ingredients are unavailable. */
   unavailableGroups: PlanGroup[];
+}
+
+export function listManualItemIds(item: GroceryItem): string[] {
+  return item.manualItems.map(({ id }) => id);
+}
+
+export function listPurchaseIds(item: GroceryItem): string[] {
+  return item.lots.flatMap((lot) => lot.purchase?.id ?? []);
 }

@@ -79,7 +79,7 @@ describe('stock', () => {
     list.planIngredients(['3 cloves garlic']);
     expect(list.list).toMatchObject({
       items: [],
-      stockItems: [{ name: 'garlic', purchaseDate: TODAY }],
+      stockItems: [{ name: 'garlic', latestPurchase: { purchasedAt: `${TODAY}T09:01:00` } }],
     });
   });
 

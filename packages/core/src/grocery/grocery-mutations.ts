@@ -143,11 +143,6 @@ export const GROCERY_MUTATIONS = {
 /** A mutation of any table that the list is derived from. */
 export type GroceryMutation = InferMutation<typeof GROCERY_MUTATIONS> | PlanMutation;
 
-export interface UndoableMutations {
-  mutations: GroceryMutation[];
-  undoMutations: GroceryMutation[];
-}
-
 /** Omits the mutations whose `ids` is empty. */
 export function omitEmptyMutations(mutations: GroceryMutation[]): GroceryMutation[] {
   return mutations.filter((mutation) => !('ids' in mutation) || mutation.ids.length > 0);

@@ -119,3 +119,9 @@ export interface GroceryRows {
   foodSettings: Table<FoodSettings>;
   listSettings: Table<ListSettings>;
 }
+
+export function groupByFoodKey<Value extends { foodKey: string }>(
+  values: Value[],
+): Map<string, Value[]> {
+  return Map.groupBy(values, (value) => value.foodKey);
+}

@@ -1,21 +1,19 @@
-import { findFood } from '../foods/find-food.ts';
-import type { Aisle } from '../foods/aisles.ts';
-import type { GroceryItem, StockItem } from './grocery-item.ts';
+import { getProduct } from '../products/get-product.ts';
+import type { UpcomingNeed } from './demand.ts';
 import {
-  omitEmptyMutations,
-  type GroceryMutation,
-  type UndoableMutations,
-} from './grocery-mutations.ts';
+  listManualItemIds,
+  listPurchaseIds,
+  type GroceryItem,
+  type StockItem,
+} from './grocery-item.ts';
+import { omitEmptyMutations, type GroceryMutation } from './grocery-mutations.ts';
 import type { FoodSettingsFields, ListedFood } from './grocery-rows.ts';
-import { getListedFood } from './recipe-needs.ts';
+import { sumNeeds } from './item-amount.ts';
 import { buildPurchaseMutation, type ActionContext } from './record-purchase.ts';
 
-function listManualItemIds(item: GroceryItem): string[] {
-  return item.manualItems.map(({ id }) => id);
-}
-
-function listPurchaseIds(item: GroceryItem): string[] {
-  return item.lots.map(({ purchase }) => purchase.id);
+export interface UndoableMutations {
+  mutations: GroceryMutation[];
+  undoMutations: GroceryMutation[];
 }
 
 export function buildSettingsMutation(
@@ -79,14 +77,37 @@ export function buildClearMutations(items: GroceryItem[]): UndoableMutations {
   ]);
 }
 
-/** Clears a checked item. An unchecked one is excluded from its entries, and does not become stock. */
-export function buildDeleteMutations(item: GroceryItem): UndoableMutations {
-  if (item.checked) return buildClearMutations([item]);
-  const entryIds = [...new Set(item.needs.flatMap((need) => need.group.ids))];
+/** Takes an unchecked item off the list. `ownedNeeds` become stock, and its other needs are excluded. */
+function buildRemovalMutations(
+  item: GroceryItem,
+  ownedNeeds: UpcomingNeed[],
+  context: ActionContext,
+): UndoableMutations {
+  const { foodKey, food } = item;
+  const amount = sumNeeds(ownedNeeds, getProduct(foodKey));
+  const ownedAmount = { amount, packageSize: null, isAmountTyped: false };
+  const purchases =
+    ownedNeeds.length > 0
+      ? [buildPurchaseMutation({ food, needs: ownedNeeds }, ownedAmount, 'owned', context)]
+      : [];
+  const voidMutation = { type: 'voidPurchases', ids: purchases.map(({ id }) => id) } as const;
+  const excludedNeeds = item.needs.filter((need) => !ownedNeeds.includes(need));
+  const entryIds = [...new Set(excludedNeeds.flatMap((need) => need.group.ids))];
   return buildUndoable((deleted) => [
-    { type: 'setFoodExcluded', ids: entryIds, foodKey: item.foodKey, isExcluded: deleted },
+    ...(deleted ? purchases : [voidMutation]),
+    { type: 'setFoodExcluded', ids: entryIds, foodKey, isExcluded: deleted },
     { type: 'updateManualItems', ids: listManualItemIds(item), changes: { deleted } },
   ]);
+}
+
+/**
+ * Clears a checked item, and excludes an unchecked one from its entries. An entry that has a part of
+ * the food in stock counts as having the rest, because an exclusion would free the part that it uses.
+ */
+export function buildDeleteMutations(item: GroceryItem, context: ActionContext): UndoableMutations {
+  if (item.checked) return buildClearMutations([item]);
+  const ownedNeeds = item.needs.filter((need) => item.stockedGroups.includes(need.group));
+  return buildRemovalMutations(item, ownedNeeds, context);
 }
 
 /** "I have this": the need of an unchecked item becomes stock without showing as checked. */
@@ -94,15 +115,7 @@ export function buildInStockMutations(
   item: GroceryItem,
   context: ActionContext,
 ): UndoableMutations {
-  const ownedAmount = { amount: item.neededAmount, packageSize: null, isAmountTyped: false };
-  const purchases = item.plannedAmount
-    ? [buildPurchaseMutation(item, ownedAmount, 'owned', context)]
-    : [];
-  const voidMutation = { type: 'voidPurchases', ids: purchases.map(({ id }) => id) } as const;
-  return buildUndoable((isInStock) => [
-    ...(isInStock ? purchases : [voidMutation]),
-    { type: 'updateManualItems', ids: listManualItemIds(item), changes: { deleted: isInStock } },
-  ]);
+  return buildRemovalMutations(item, item.needs, context);
 }
 
 /**
@@ -128,28 +141,4 @@ export function buildOutOfStockMutations(
     mutations: [{ type: 'addManualItems', items: [manualItem] }],
     undoMutations: [{ type: 'updateManualItems', ids: [manualItemId], changes: { deleted: true } }],
   };
-}
-
-/** Renaming a typed item makes it another food. A recipe's food keeps its key under the new name. */
-export function buildRenameMutation(item: GroceryItem, name: string): GroceryMutation {
-  if (item.plannedAmount || item.name !== item.food.name)
-    return buildSettingsMutation(item, { displayName: name });
-  const changes = getListedFood({ name, aisle: findFood(name)?.aisle ?? item.aisle });
-  return {
-    type: 'updateManualItems',
-    ids: listManualItemIds(item),
-    changes: { ...changes, note: item.note },
-  };
-}
-
-/** The note stays with the food, and replaces the notes that were typed with its manual items. */
-export function buildNoteMutations(item: GroceryItem, note: string | null): GroceryMutation[] {
-  return omitEmptyMutations([
-    buildSettingsMutation(item, { note }),
-    { type: 'updateManualItems', ids: listManualItemIds(item), changes: { note: null } },
-  ]);
-}
-
-export function buildAisleMutation(item: GroceryItem, aisle: Aisle): GroceryMutation {
-  return buildSettingsMutation(item, { aisle });
 }

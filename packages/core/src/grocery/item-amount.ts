@@ -84,22 +84,21 @@ export function getAmountToBuy(needs: MeasuredNeed[], product: Product): ItemAmo
   return { amount, packageSize, isAmountTyped: false };
 }
 
-/** Sums `parts`, which have one stock unit, in the unit of the first. A count is rounded up. */
+/**
+ * Sums `parts`, which have one stock unit. The sum is in the unit of the plan's part, or else in that
+ * of the largest typed one. A count is rounded up.
+ */
 export function sumItemAmounts(parts: ItemAmount[], product: Product): ItemAmount {
-  const measuredParts = parts.filter((part) => part.amount !== null);
-  const {
-    amount = null,
-    packageSize = null,
-    isAmountTyped = false,
-  } = measuredParts[0] ?? parts[0] ?? {};
+  const getQuantity = (part: ItemAmount): number => findStockAmount(part, product)?.quantity ?? 0;
+  const measuredParts = parts
+    .filter((part) => part.amount !== null)
+    .sort((left, right) => getQuantity(right) - getQuantity(left));
+  const mainPart =
+    measuredParts.find((part) => !part.isAmountTyped) ?? measuredParts[0] ?? parts[0];
+  const { amount = null, packageSize = null, isAmountTyped = false } = mainPart ?? {};
   if (!amount || measuredParts.length === 1) return { amount, packageSize, isAmountTyped };
 
   const stockQuantity = sumQuantities(measuredParts.map((part) => findStockAmount(part, product)));
-  return {
-    amount: roundUpCount(fromStockQuantity(stockQuantity, amount.unit, packageSize, product)),
-    packageSize,
-    isAmountTyped: measuredParts.every(
-      (part) => part.isAmountTyped && part.amount?.unit === amount.unit,
-    ),
-  };
+  const sum = fromStockQuantity(stockQuantity, amount.unit, packageSize, product);
+  return { amount: roundUpCount(sum), packageSize, isAmountTyped };
 }

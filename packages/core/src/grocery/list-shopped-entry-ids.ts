@@ -3,8 +3,8 @@ import { listActiveRows } from '../rows/table.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 import { getDatePart } from '../time/local-date-time.ts';
 import { listCheckValues } from './check-state.ts';
-import { deriveDemand, type Need, type RecipeResolver } from './demand.ts';
-import type { GroceryRows, Purchase } from './grocery-rows.ts';
+import { listGroupNeeds, type Need, type RecipeResolver } from './demand.ts';
+import { groupByFoodKey, type GroceryRows, type Purchase } from './grocery-rows.ts';
 
 /** Stock from before the entry was planned, such as a bottle of soy sauce, was not bought for it. */
 function isPurchasedFor(purchase: Purchase, { group }: Need): boolean {
@@ -20,10 +20,11 @@ export function listShoppedEntryIds(
   resolveRecipe: RecipeResolver,
   today: CalendarDate,
 ): string[] {
-  const purchasesByFoodKey = Map.groupBy(listActiveRows(purchases), ({ foodKey }) => foodKey);
-  const groups = listPlanGroups(planEntries).filter((group) => isUpcoming(group, today));
-  const purchasedNeeds = deriveDemand(groups, resolveRecipe, today).upcomingNeeds.filter((need) =>
-    purchasesByFoodKey.get(need.foodKey)?.some((purchase) => isPurchasedFor(purchase, need)),
-  );
-  return [...new Set(purchasedNeeds.map((need) => need.group.id))];
+  const purchasesByFoodKey = groupByFoodKey(listActiveRows(purchases));
+  const isPurchased = (need: Need): boolean =>
+    (purchasesByFoodKey.get(need.foodKey) ?? []).some((purchase) => isPurchasedFor(purchase, need));
+  return listPlanGroups(planEntries)
+    .filter((group) => isUpcoming(group, today))
+    .filter((group) => listGroupNeeds(group, resolveRecipe, today).some(isPurchased))
+    .map((group) => group.id);
 }

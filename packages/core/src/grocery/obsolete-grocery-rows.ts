@@ -3,9 +3,14 @@ import { getProduct } from '../products/get-product.ts';
 import { getLatestEditTime } from '../rows/synced-row.ts';
 import { listActiveRows } from '../rows/table.ts';
 import { addCalendarDays, getCalendarDate, type CalendarDate } from '../time/calendar-date.ts';
-import { listCheckValues } from './check-state.ts';
-import { deriveDemand, type Need, type RecipeResolver } from './demand.ts';
-import type { GroceryRows, ManualGroceryItem, Purchase } from './grocery-rows.ts';
+import { isChecked, listCheckValues } from './check-state.ts';
+import { listGroupNeeds, type Need, type RecipeResolver } from './demand.ts';
+import {
+  groupByFoodKey,
+  type GroceryRows,
+  type ManualGroceryItem,
+  type Purchase,
+} from './grocery-rows.ts';
 import { allocateStock, listPurchasedLots } from './stock.ts';
 
 /** A purge must not change the stock of this many past days, which users may still correct. */
@@ -49,18 +54,18 @@ export function selectObsoletePurchases(
 
   const allPurchases = listActiveRows(rows.purchases);
   if (!allPurchases.some(isExpired)) return [];
-  const { consumedNeeds } = deriveDemand(listPlanGroups(rows.planEntries), resolveRecipe, today);
-  const needsByFoodKey = Map.groupBy(consumedNeeds, (need) => need.foodKey);
-  return [...Map.groupBy(allPurchases, (purchase) => purchase.foodKey)].flatMap(
-    ([foodKey, purchases]) => {
-      const needs = needsByFoodKey.get(foodKey) ?? [];
-      const keptPurchases = purchases.filter((purchase) => !isExpired(purchase));
-      const isStockUnchanged =
-        serializeStock(foodKey, purchases, needs, preservedDate) ===
-        serializeStock(foodKey, keptPurchases, needs, preservedDate);
-      return isStockUnchanged ? purchases.filter(isExpired) : [];
-    },
+  const groups = listPlanGroups(rows.planEntries);
+  const needsByFoodKey = groupByFoodKey(
+    groups.flatMap((group) => listGroupNeeds(group, resolveRecipe, today)),
   );
+  return [...groupByFoodKey(allPurchases)].flatMap(([foodKey, purchases]) => {
+    const needs = needsByFoodKey.get(foodKey) ?? [];
+    const keptPurchases = purchases.filter((purchase) => !isExpired(purchase));
+    const isStockUnchanged =
+      serializeStock(foodKey, purchases, needs, preservedDate) ===
+      serializeStock(foodKey, keptPurchases, needs, preservedDate);
+    return isStockUnchanged ? purchases.filter(isExpired) : [];
+  });
 }
 
 /** Selects the checked items that were last edited before `cutoffTime`. */
@@ -69,7 +74,6 @@ export function selectObsoleteManualItems(
   cutoffTime: number,
 ): ManualGroceryItem[] {
   return listActiveRows(manualItems).filter(
-    (item) =>
-      getLatestEditTime(item) < cutoffTime && (item.isCleared || listCheckValues(item).length > 0),
+    (item) => getLatestEditTime(item) < cutoffTime && (item.isCleared || isChecked(item)),
   );
 }

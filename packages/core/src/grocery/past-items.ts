@@ -1,10 +1,6 @@
 import { listActiveRows } from '../rows/table.ts';
-import { listCheckValues } from './check-state.ts';
-import type { GroceryRows, ManualGroceryItem, ManualItemFields } from './grocery-rows.ts';
-
-function isPurchased(item: ManualGroceryItem): boolean {
-  return listCheckValues(item).length > 0;
-}
+import { isChecked } from './check-state.ts';
+import { groupByFoodKey, type GroceryRows, type ManualItemFields } from './grocery-rows.ts';
 
 /**
  * Lists the typed items that were bought and are not on the list again, the most frequent first.
@@ -14,8 +10,8 @@ export function listPastItems(manualItems: GroceryRows['manualItems']): ManualIt
   const newestFirst = listActiveRows(manualItems).sort(
     (left, right) => right.createdAt - left.createdAt,
   );
-  return [...Map.groupBy(newestFirst, (item) => item.foodKey).values()]
-    .filter((items) => items.every(isPurchased))
+  return [...groupByFoodKey(newestFirst).values()]
+    .filter((items) => items.every(isChecked))
     .sort((left, right) => right.length - left.length)
     .flatMap((items) => items.slice(0, 1))
     .map(({ id, foodKey, name, aisle, amount, packageSize, note }) => ({

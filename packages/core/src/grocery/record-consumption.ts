@@ -1,5 +1,7 @@
-import { isUpcoming, listPlanGroups, type PlanGroup } from '../plan/plan-groups.ts';
+import type { ConsumptionRecord } from '../plan/plan-entry.ts';
+import { isUpcoming, listPlanGroups } from '../plan/plan-groups.ts';
 import type { PlanMutation } from '../plan/plan-mutations.ts';
+import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { listActiveRows } from '../rows/table.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 import {
@@ -34,21 +36,16 @@ export function buildConsumptionMutations(rows: GroceryRows, change: RecipeChang
   if (groups.length === 0) return [];
   const purchasedFoodKeys = new Set(listActiveRows(rows.purchases).map(({ foodKey }) => foodKey));
 
-  return groups.flatMap((group: PlanGroup): PlanMutation[] => {
-    const [previousAmounts = [], currentAmounts] = [
-      change.resolvePreviousRecipe,
-      change.resolveCurrentRecipe,
-    ].map((resolveRecipe) =>
-      listAmountsPerServing(resolveRecipe(group)).filter(({ foodKey }) =>
-        purchasedFoodKeys.has(foodKey),
-      ),
-    );
-    if (
-      previousAmounts.length === 0 ||
-      JSON.stringify(previousAmounts) === JSON.stringify(currentAmounts)
-    )
-      return [];
-    const record = { consumedAt: group.consumedAt, amountsPerServing: previousAmounts };
+  function listAmounts(recipe: CatalogRecipe | undefined): ConsumptionRecord['amountsPerServing'] {
+    return listAmountsPerServing(recipe).filter(({ foodKey }) => purchasedFoodKeys.has(foodKey));
+  }
+
+  return groups.flatMap((group): PlanMutation[] => {
+    const amountsPerServing = listAmounts(change.resolvePreviousRecipe(group));
+    const currentAmounts = listAmounts(change.resolveCurrentRecipe(group));
+    const isUnchanged = JSON.stringify(amountsPerServing) === JSON.stringify(currentAmounts);
+    if (amountsPerServing.length === 0 || isUnchanged) return [];
+    const record = { consumedAt: group.consumedAt, amountsPerServing };
     return [{ type: 'recordConsumption', id: group.id, record }];
   });
 }

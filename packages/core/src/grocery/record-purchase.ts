@@ -1,12 +1,12 @@
 import { listPlanGroups } from '../plan/plan-groups.ts';
 import { getProduct } from '../products/get-product.ts';
 import type { LocalDateTime } from '../time/local-date-time.ts';
-import { listCheckValues } from './check-state.ts';
-import type { GroceryItem } from './grocery-item.ts';
+import { isChecked } from './check-state.ts';
+import type { FoodDemand } from './grocery-item.ts';
 import type { GroceryMutation } from './grocery-mutations.ts';
 import type { GroceryRows, PurchaseDetails } from './grocery-rows.ts';
 import type { ItemAmount } from './item-amount.ts';
-import { buildPurchaseDetails } from './stock.ts';
+import { buildPurchaseDetails } from './purchase-details.ts';
 
 /** The device's rows and local time when the user acts. */
 export interface ActionContext {
@@ -19,32 +19,32 @@ export function getNextPurchaseId({ purchases }: GroceryRows, idPrefix: string):
   for (let sequenceNumber = 1; ; sequenceNumber += 1) {
     const id = `${idPrefix}/${sequenceNumber}`;
     const purchase = purchases.get(id);
-    if (!purchase || listCheckValues(purchase).length === 0) return id;
+    if (!purchase || !isChecked(purchase)) return id;
   }
 }
 
 /**
- * Records `itemAmount` as bought for the needs of `item`. The id names the first of them, so two
+ * Records `itemAmount` as bought for `needs`. The id names the first of them, so two
  * devices that check one line write one row, and two that shop for different entries write two.
  */
 export function buildPurchaseMutation(
-  item: GroceryItem,
+  { food, needs }: Pick<FoodDemand, 'food' | 'needs'>,
   itemAmount: ItemAmount,
   origin: PurchaseDetails['origin'],
   { rows, now }: ActionContext,
 ): Extract<GroceryMutation, { type: 'recordPurchase' }> {
-  const [firstNeed] = item.needs;
+  const [firstNeed] = needs;
   const { date, recipeId } = firstNeed?.group ?? {};
-  const idPrefix = [item.foodKey, firstNeed?.amount?.unit, date, recipeId, origin].join('/');
+  const idPrefix = [food.foodKey, firstNeed?.amount?.unit, date, recipeId, origin].join('/');
   const precedingEntryIds = listPlanGroups(rows.planEntries)
     .filter((group) => group.cookedAt !== null && group.consumedAt >= now)
     .map((group) => group.id);
   return {
     type: 'recordPurchase',
     id: getNextPurchaseId(rows, idPrefix),
-    food: item.food,
+    food,
     details: {
-      ...buildPurchaseDetails(itemAmount, item.needs, now, getProduct(item.foodKey)),
+      ...buildPurchaseDetails(itemAmount, needs, now, getProduct(food.foodKey)),
       origin,
       precedingEntryIds,
     },

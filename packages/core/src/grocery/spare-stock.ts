@@ -7,8 +7,8 @@ import { listActiveRows } from '../rows/table.ts';
 import { compareText } from '../text/compare-text.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 import { getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
-import { deriveDemand, type Need, type RecipeResolver } from './demand.ts';
-import type { GroceryRows, Purchase } from './grocery-rows.ts';
+import { listGroupNeeds, type Need, type RecipeResolver } from './demand.ts';
+import { groupByFoodKey, type GroceryRows, type Purchase } from './grocery-rows.ts';
 import { listRecipeNeeds } from './recipe-needs.ts';
 import {
   allocateStock,
@@ -50,7 +50,7 @@ function findSpareFood(
   return {
     name: lot.purchase.name,
     quantity,
-    unit: lot.stockUnit,
+    unit: lot.unit,
     availableUntil: lot.availableUntil,
     isPerishable: product.shelfLifeDays <= MAX_PERISHABLE_DAYS,
   };
@@ -68,19 +68,13 @@ export function deriveSpareStock(
   const groups = listPlanGroups(planEntries)
     .filter((group) => group.consumedAt >= historyStartTime)
     .filter((group) => !(ignoredDates.includes(group.date) && isUpcoming(group, today)));
-  const { consumedNeeds, upcomingNeeds } = deriveDemand(groups, resolveRecipe, today);
-  const needsByFoodKey = Map.groupBy(
-    [...consumedNeeds, ...upcomingNeeds],
-    ({ foodKey }) => foodKey,
+  const needsByFoodKey = groupByFoodKey(
+    groups.flatMap((group) => listGroupNeeds(group, resolveRecipe, today)),
   );
   const stock = new Map<string, SpareFood>();
-  for (const [foodKey, foodPurchases] of Map.groupBy(activePurchases, (row) => row.foodKey)) {
-    const food = findSpareFood(
-      foodPurchases,
-      needsByFoodKey.get(foodKey) ?? [],
-      getProduct(foodKey),
-      today,
-    );
+  for (const [foodKey, foodPurchases] of groupByFoodKey(activePurchases)) {
+    const needs = needsByFoodKey.get(foodKey) ?? [];
+    const food = findSpareFood(foodPurchases, needs, getProduct(foodKey), today);
     if (food) stock.set(foodKey, food);
   }
   return stock;

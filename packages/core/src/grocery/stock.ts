@@ -1,94 +1,68 @@
 import type { PlanGroup } from '../plan/plan-groups.ts';
 import type { Product } from '../products/product.ts';
+import { findStockAmount, QUANTITY_EPSILON } from '../products/stock-amount.ts';
 import { isMeasuringUnit } from '../quantities/units.ts';
 import { compareText } from '../text/compare-text.ts';
 import { addCalendarDays, type CalendarDate } from '../time/calendar-date.ts';
 import { getDatePart, getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
 import { listCheckValues } from './check-state.ts';
-import type { Need } from './demand.ts';
+import { isUpcomingNeed, type Need, type UpcomingNeed } from './demand.ts';
 import type { Purchase, PurchaseDetails } from './grocery-rows.ts';
-import type { ItemAmount } from './item-amount.ts';
-import { findStockAmount, QUANTITY_EPSILON, toStockAmount } from '../products/stock-amount.ts';
 
-/** A purchase lasts at least this long after the last entry that it was bought for. */
-const EXPIRY_MARGIN_DAYS = 2;
+/** A need that empties a lot is covered if it then lacks at most this share of what was bought. */
+const STOCK_TOLERANCE = 0.04;
 
-/** An amount of a food that is bought at once, with the part of it that no need has drawn. */
+/** An amount of a food that is bought at once. */
 export interface StockLot {
   details: PurchaseDetails;
+  /** Undefined while the lot is still to buy. */
+  purchase?: Purchase;
   /** The latest consumption time at which the lot can be used. */
   availableUntil: LocalDateTime;
-  transferredAt?: LocalDateTime;
-  stockUnit: string | null;
-  /** In `stockUnit`. It is 0 for a purchase without an amount. */
+  /** The stock unit of both quantities. They are 0 for a purchase without an amount. */
+  unit: string | null;
+  quantity: number;
   remainingQuantity: number;
+  /** The part of each upcoming need that the lot covers. */
+  needs: UpcomingNeed[];
 }
 
 export interface PurchasedLot extends StockLot {
   purchase: Purchase;
 }
 
-export interface Allocation<AllocatedNeed extends Need, Lot extends StockLot> {
-  /** The covered part of each need, once for each lot that it draws on. */
-  draws: { lot: Lot; need: AllocatedNeed }[];
-  /** The part of each need that no lot covers. */
-  shortfalls: AllocatedNeed[];
-}
-
-export function getExpiryDate(
-  purchasedAt: LocalDateTime,
-  lastNeededDate: CalendarDate,
-  product: Product,
-): CalendarDate {
-  const minExpiryDate = addCalendarDays(lastNeededDate, EXPIRY_MARGIN_DAYS);
-  const shelfLifeEndDate = addCalendarDays(getDatePart(purchasedAt), product.shelfLifeDays);
-  return shelfLifeEndDate > minExpiryDate ? shelfLifeEndDate : minExpiryDate;
-}
-
-/** `needs` are what the purchase is for, by consumption time. */
-export function buildPurchaseDetails(
-  { amount, packageSize, isAmountTyped }: ItemAmount,
-  needs: Pick<Need, 'group'>[],
-  purchasedAt: LocalDateTime,
-  product: Product,
-): PurchaseDetails {
-  const lastNeededDate = getDatePart(needs.at(-1)?.group.consumedAt ?? purchasedAt);
-  const expiryDate = getExpiryDate(purchasedAt, lastNeededDate, product);
-  return {
-    origin: 'checked',
-    amount,
-    packageSize,
-    isAmountTyped,
-    purchasedAt,
-    lastNeededDate,
-    expiryDate,
-  };
-}
-
 export function createLot(details: PurchaseDetails, product: Product): StockLot {
-  const amount = findStockAmount(details, product);
-  return {
-    details,
-    availableUntil: getEndOfDate(details.expiryDate),
-    stockUnit: amount?.unit ?? null,
-    remainingQuantity: amount?.quantity ?? 0,
-  };
+  const { quantity = 0, unit = null } = findStockAmount(details, product) ?? {};
+  const availableUntil = getEndOfDate(details.expiryDate);
+  return { details, availableUntil, unit, quantity, remainingQuantity: quantity, needs: [] };
 }
 
-/** Returns no lot for a void purchase. Of several devices' checks, the largest counts, and then the latest. */
-function listPurchaseLots(purchase: Purchase, product: Product): PurchasedLot[] {
+/** Returns null for a void purchase. Of several devices' checks, the largest counts, and then the latest. */
+function findPurchasedLot(purchase: Purchase, product: Product): PurchasedLot | null {
   const [lot] = listCheckValues(purchase)
     .map((details) => createLot(details, product))
-    .sort(
-      (left, right) =>
-        right.remainingQuantity - left.remainingQuantity ||
-        compareText(right.details.purchasedAt, left.details.purchasedAt),
-    );
-  if (!lot) return [];
-  const { depletedAt, transferredAt } = purchase;
+    .sort((left, right) => right.quantity - left.quantity || comparePurchaseTimes(right, left));
+  if (!lot) return null;
+  const { depletedAt } = purchase;
   const availableUntil =
     depletedAt !== null && depletedAt < lot.availableUntil ? depletedAt : lot.availableUntil;
-  return [{ ...lot, availableUntil, transferredAt, purchase }];
+  return { ...lot, availableUntil, purchase };
+}
+
+export function comparePurchaseTimes(left: StockLot, right: StockLot): number {
+  return compareText(left.details.purchasedAt, right.details.purchasedAt);
+}
+
+/** Lists the lots of one food, earliest expiry first. */
+export function listPurchasedLots(purchases: Purchase[], product: Product): PurchasedLot[] {
+  return purchases
+    .flatMap((purchase) => findPurchasedLot(purchase, product) ?? [])
+    .sort(
+      (left, right) =>
+        compareText(left.availableUntil, right.availableUntil) ||
+        comparePurchaseTimes(left, right) ||
+        compareText(left.purchase.id, right.purchase.id),
+    );
 }
 
 /** An entry that was consumed before the returned time drew on none of `purchases`. */
@@ -100,32 +74,22 @@ export function getHistoryStartTime(purchases: Purchase[], today: CalendarDate):
   return historyStartTime;
 }
 
-/** Lists the lots of one food, earliest expiry first. */
-export function listPurchasedLots(purchases: Purchase[], product: Product): PurchasedLot[] {
-  return purchases
-    .flatMap((purchase) => listPurchaseLots(purchase, product))
-    .sort(
-      (left, right) =>
-        compareText(left.availableUntil, right.availableUntil) ||
-        compareText(left.purchase.id, right.purchase.id),
-    );
-}
-
 /** An entry that was consumed before two scopes merged did not use the other scope's purchases. */
-function isFromSameScope({ transferredAt = '' }: StockLot, group: PlanGroup): boolean {
-  const groupTransferredAt = group.transferredAt ?? '';
-  return (
-    transferredAt === groupTransferredAt ||
-    (group.consumedAt > transferredAt && group.consumedAt > groupTransferredAt)
-  );
+function isFromSameScope(
+  { purchase }: StockLot,
+  { transferredAt, consumedAt }: PlanGroup,
+): boolean {
+  if (purchase?.transferredAt === transferredAt) return true;
+  return consumedAt > (purchase?.transferredAt ?? '') && consumedAt > (transferredAt ?? '');
 }
 
-function isAvailable(lot: StockLot, group: PlanGroup): boolean {
+function isAvailable(lot: StockLot, need: Need): boolean {
+  const { group } = need;
   return (
     group.consumedAt <= lot.availableUntil &&
     lot.details.purchasedAt <= group.consumedAt &&
     !lot.details.precedingEntryIds?.includes(group.id) &&
-    isFromSameScope(lot, group)
+    (isUpcomingNeed(need) || isFromSameScope(lot, group))
   );
 }
 
@@ -140,47 +104,43 @@ function coversUnmeasuredNeed({ remainingQuantity, details }: StockLot, { group 
 
 /** Discards the rest of an opened container if it has spoiled by `date`. Sealed containers remain. */
 export function discardSpoiledRemainder(lot: StockLot, date: CalendarDate, product: Product): void {
-  const { amount, packageSize, lastNeededDate } = lot.details;
+  const { amount, lastNeededDate } = lot.details;
   if (!product.openedShelfLifeDays || !amount || isMeasuringUnit(amount.unit)) return;
   if (date <= addCalendarDays(lastNeededDate, product.openedShelfLifeDays)) return;
-  const containerSize = toStockAmount({ ...amount, quantity: 1 }, packageSize, product).quantity;
+  const containerSize = lot.quantity / amount.quantity;
   lot.remainingQuantity =
     Math.floor(lot.remainingQuantity / containerSize + QUANTITY_EPSILON) * containerSize;
 }
 
-/**
- * Lets each of `needs`, in order, draw on the `lots` of its food that are available at its
- * consumption time. It reduces their `remainingQuantity`.
- */
-export function allocateStock<AllocatedNeed extends Need, Lot extends StockLot>(
-  needs: AllocatedNeed[],
-  lots: Lot[],
-  product: Product,
-): Allocation<AllocatedNeed, Lot> {
-  const { draws, shortfalls }: Allocation<AllocatedNeed, Lot> = { draws: [], shortfalls: [] };
-  for (const need of needs) {
-    const availableLots = lots.filter((lot) => isAvailable(lot, need.group));
-    if (!need.amount || product.coversAnyAmount) {
-      const lot = availableLots.find((candidate) => coversUnmeasuredNeed(candidate, need));
-      if (lot) draws.push({ lot, need });
-      else shortfalls.push(need);
-      continue;
-    }
-
-    const { unit } = need.amount;
-    let missingQuantity = need.amount.quantity;
-    for (const lot of availableLots) {
-      if (lot.remainingQuantity <= QUANTITY_EPSILON) continue;
-      discardSpoiledRemainder(lot, getDatePart(need.group.consumedAt), product);
-      const quantity =
-        lot.stockUnit === unit ? Math.min(missingQuantity, lot.remainingQuantity) : 0;
-      if (quantity <= QUANTITY_EPSILON) continue;
-      lot.remainingQuantity -= quantity;
-      missingQuantity -= quantity;
-      draws.push({ lot, need: { ...need, amount: { quantity, unit } } });
-    }
-    if (missingQuantity > QUANTITY_EPSILON)
-      shortfalls.push({ ...need, amount: { quantity: missingQuantity, unit } });
+/** Takes `need` out of `lots`. Returns the part of it that they do not cover, if there is one. */
+function drawNeed<Drawn extends Need>(need: Drawn, lots: StockLot[], product: Product): Drawn[] {
+  const availableLots = lots.filter((lot) => isAvailable(lot, need));
+  if (!need.amount || product.coversAnyAmount) {
+    const lot = availableLots.find((candidate) => coversUnmeasuredNeed(candidate, need));
+    if (isUpcomingNeed(need)) lot?.needs.push(need);
+    return lot ? [] : [need];
   }
-  return { draws, shortfalls };
+
+  const { unit } = need.amount;
+  let missingQuantity = need.amount.quantity;
+  for (const lot of availableLots) {
+    discardSpoiledRemainder(lot, getDatePart(need.group.consumedAt), product);
+    if (lot.unit !== unit || lot.remainingQuantity <= QUANTITY_EPSILON) continue;
+    const isCovered = missingQuantity <= lot.remainingQuantity + lot.quantity * STOCK_TOLERANCE;
+    const quantity = isCovered ? missingQuantity : lot.remainingQuantity;
+    lot.remainingQuantity = Math.max(0, lot.remainingQuantity - quantity);
+    if (isUpcomingNeed(need)) lot.needs.push({ ...need, amount: { quantity, unit } });
+    if (isCovered) return [];
+    missingQuantity -= quantity;
+  }
+  return [{ ...need, amount: { quantity: missingQuantity, unit } }];
+}
+
+/**
+ * Lets the `needs` of one food draw on its `lots`, whose `remainingQuantity` and `needs` it updates.
+ * Returns what upcoming needs still lack. Consumed needs draw first, whichever clock dated them.
+ */
+export function allocateStock(needs: Need[], lots: StockLot[], product: Product): UpcomingNeed[] {
+  for (const need of needs) if (!isUpcomingNeed(need)) drawNeed(need, lots, product);
+  return needs.filter(isUpcomingNeed).flatMap((need) => drawNeed(need, lots, product));
 }

@@ -34,3 +34,13 @@ test('a purchase does not replace one with its id from an earlier transfer', () 
   transferRows(source, target);
   expect(target.rows.purchases.size).toBe(2);
 });
+
+test('an entry that is past only on the joining device can still be bought for', () => {
+  const [source, target] = [new TestList(), new TestList()];
+  source.planIngredients(['3 apples'], 0);
+  source.advanceDays(1);
+  target.resolveRecipe = source.resolveRecipe;
+  transferRows(source, target);
+  target.checkAllItems();
+  expect(target.describeItems()).toEqual(['[x] Apples, 3']);
+});

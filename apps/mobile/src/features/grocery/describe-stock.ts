@@ -3,6 +3,7 @@ import type { StockItem } from '@weeknight/core/grocery/grocery-item.ts';
 import type { UnitSystem } from '@weeknight/core/quantities/amount.ts';
 import { addCalendarDays, type CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
+import { getDatePart } from '@weeknight/core/time/local-date-time.ts';
 
 function formatPastDate(date: CalendarDate, today: CalendarDate): string {
   if (date === today) return 'today';
@@ -11,9 +12,10 @@ function formatPastDate(date: CalendarDate, today: CalendarDate): string {
     : formatCalendarDate(date, 'monthAndDay');
 }
 
-function describeOrigin({ purchaseDate, origin }: StockItem, today: CalendarDate): string {
-  if (purchaseDate === null) return 'Always at home';
-  return `${origin === 'owned' ? 'You had it' : 'Bought'} ${formatPastDate(purchaseDate, today)}`;
+function describeOrigin({ latestPurchase }: StockItem, today: CalendarDate): string {
+  if (!latestPurchase) return 'Always at home';
+  const dateText = formatPastDate(getDatePart(latestPurchase.purchasedAt), today);
+  return `${latestPurchase.origin === 'owned' ? 'You had it' : 'Bought'} ${dateText}`;
 }
 
 /** Example: "Bought Jan 2 · uses 6 cloves". */

@@ -1,7 +1,6 @@
 import { buildItemEditMutations, type ItemEdit } from '@weeknight/core/grocery/edit-item.ts';
 import { formatFoodName } from '@weeknight/core/grocery/format-grocery-item.ts';
 import type { GroceryItem, StockItem } from '@weeknight/core/grocery/grocery-item.ts';
-import type { UndoableMutations } from '@weeknight/core/grocery/grocery-mutations.ts';
 import {
   buildClearMutations,
   buildDeleteMutations,
@@ -9,6 +8,7 @@ import {
   buildOutOfStockMutations,
   buildSettingsMutation,
   buildToggleMutations,
+  type UndoableMutations,
 } from '@weeknight/core/grocery/item-actions.ts';
 import type { ActionContext } from '@weeknight/core/grocery/record-purchase.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
@@ -54,7 +54,7 @@ export function useItemActions(): ItemActions {
       client.applyMutations(buildItemEditMutations(item, edit, getContext()));
     },
     deleteItem(item) {
-      applyWithUndo(buildDeleteMutations(item), `${formatFoodName(item)} deleted`);
+      applyWithUndo(buildDeleteMutations(item, getContext()), `${formatFoodName(item)} deleted`);
     },
     clearCheckedItems(items) {
       const checkedCount = items.filter((item) => item.checked).length;

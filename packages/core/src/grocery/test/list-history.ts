@@ -12,7 +12,10 @@ import {
 } from '../item-actions.ts';
 import { createRecipe, type TestList } from './test-list.ts';
 
-/** They share foods of every kind: counted, weighed, bunched, canned, bottled, unmeasured and unknown. */
+/**
+ * They share foods of every kind: counted, weighed, bunched, canned, bottled, unmeasured and unknown.
+ * Their amounts of cod, and two of their cans, differ by less than the stock's tolerance.
+ */
 export const HISTORY_RECIPES = [
   createRecipe('shakshuka', [
     '8 eggs',
@@ -36,7 +39,8 @@ export const HISTORY_RECIPES = [
     '1/3 bunch parsley',
   ]),
   createRecipe('chowder', [
-    '300 g cod',
+    '440 g cod',
+    '1 (14.5 oz) can crushed tomatoes',
     '1 cup milk',
     '2 eggs',
     '2 tbsp zorblat',
@@ -119,7 +123,9 @@ export function runListAction(device: TestList, { type, value }: ListAction): vo
     case 'clear':
       return device.applyMutations(buildClearMutations(device.list.items).mutations);
     case 'delete':
-      return device.applyMutations(items.flatMap((item) => buildDeleteMutations(item).mutations));
+      return device.applyMutations(
+        items.flatMap((item) => buildDeleteMutations(item, device).mutations),
+      );
     case 'markInStock':
       return device.applyMutations(
         uncheckedItems.flatMap((item) => buildInStockMutations(item, device).mutations),

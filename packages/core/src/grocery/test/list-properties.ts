@@ -1,13 +1,19 @@
-import { isUpcoming, listPlanGroups, type PlanGroup } from '../../plan/plan-groups.ts';
-import type { Recipe } from '../../recipes/recipe.ts';
-import { applyRowChanges, EMPTY_SCOPE_ROWS, listAllRows } from '../../sync/scope-rows.ts';
 import { expect } from 'vitest';
+import { isUpcoming, listPlanGroups, type PlanGroup } from '../../plan/plan-groups.ts';
+import { getProduct } from '../../products/get-product.ts';
+import { sumQuantities } from '../../products/stock-amount.ts';
+import type { Recipe } from '../../recipes/recipe.ts';
+import { listActiveRows } from '../../rows/table.ts';
+import { applyRowChanges, EMPTY_SCOPE_ROWS, listAllRows } from '../../sync/scope-rows.ts';
+import { isUpcomingNeed, listGroupNeeds } from '../demand.ts';
 import type { GroceryList } from '../grocery-item.ts';
+import { groupByFoodKey } from '../grocery-rows.ts';
 import { buildToggleMutations } from '../item-actions.ts';
 import { listRecipeNeeds } from '../recipe-needs.ts';
+import { allocateStock, listPurchasedLots } from '../stock.ts';
 import type { TestList } from './test-list.ts';
 
-const TOLERANCE = 1e-4;
+const ROUNDING_ERROR = 1e-4;
 
 /** Quantities by food and stock unit. A need without an amount has the quantity 0 and the unit `none`. */
 type Quantities = Record<string, number>;
@@ -35,7 +41,7 @@ function listUpcomingGroups(device: TestList) {
   return listPlanGroups(device.rows.planEntries).filter((group) => isUpcoming(group, device.today));
 }
 
-function listGroupNeeds({ servings, excludedFoodKeys }: PlanGroup, recipe: Recipe) {
+function listExpectedNeeds({ servings, excludedFoodKeys }: PlanGroup, recipe: Recipe) {
   return listRecipeNeeds(recipe)
     .filter(({ food }) => !excludedFoodKeys.includes(food.foodKey))
     .map(({ food, amountPerServing }) => ({
@@ -47,9 +53,39 @@ function listGroupNeeds({ servings, excludedFoodKeys }: PlanGroup, recipe: Recip
     }));
 }
 
+/** Sums what upcoming needs draw on each lot beyond the quantity that consumed needs left in it. */
+function sumToleratedShortfalls({ rows, resolveRecipe, today }: TestList) {
+  const groups = listPlanGroups(rows.planEntries);
+  const needsByFoodKey = groupByFoodKey(
+    groups.flatMap((group) => listGroupNeeds(group, resolveRecipe, today)),
+  );
+  const shortfalls = [...groupByFoodKey(listActiveRows(rows.purchases))].flatMap(
+    ([foodKey, purchases]) => {
+      const needs = needsByFoodKey.get(foodKey) ?? [];
+      const product = getProduct(foodKey);
+      if (product.coversAnyAmount) return [];
+      const lots = listPurchasedLots(purchases, product);
+      allocateStock(
+        needs.filter((need) => !isUpcomingNeed(need)),
+        lots,
+        product,
+      );
+      const currentQuantities = lots.map((lot) => lot.remainingQuantity);
+      allocateStock(needs.filter(isUpcomingNeed), lots, product);
+      return lots.map((lot, index) => {
+        const drawnQuantity = sumQuantities(lot.needs.map((need) => need.amount));
+        const quantity = Math.max(0, drawnQuantity - currentQuantities[index]!);
+        expect(quantity).toBeLessThanOrEqual(0.04 * lot.quantity + ROUNDING_ERROR);
+        return { foodKey, amount: { quantity, unit: lot.unit } };
+      });
+    },
+  );
+  return sumByFood(shortfalls);
+}
+
 function expectAtMost(actual: Quantities, limits: Quantities) {
   const excess = Object.entries(actual).filter(
-    ([key, quantity]) => quantity > (limits[key] ?? -1) + TOLERANCE,
+    ([key, quantity]) => quantity > (limits[key] ?? -1) + ROUNDING_ERROR,
   );
   expect(excess).toEqual([]);
 }
@@ -85,11 +121,19 @@ export const LIST_PROPERTIES: Record<string, (device: TestList, otherRecipe: Rec
     device,
     otherRecipe,
   ) {
+    const tolerated = sumToleratedShortfalls(device);
     for (const group of device.list.listedGroups) {
-      const replacedNeeds = sumByFood(listGroupNeeds(group, device.resolveRecipe(group) as Recipe));
+      const replacedNeeds = sumByFood(
+        listExpectedNeeds(group, device.resolveRecipe(group) as Recipe),
+      );
       const limits = sumByFood(listNeedsToBuy(device));
-      for (const [key, quantity] of Object.entries(sumByFood(listGroupNeeds(group, otherRecipe))))
-        limits[key] = (limits[key] ?? 0) + Math.max(0, quantity - (replacedNeeds[key] ?? 0));
+      for (const [key, quantity] of Object.entries(
+        sumByFood(listExpectedNeeds(group, otherRecipe)),
+      )) {
+        const increase = quantity - (replacedNeeds[key] ?? 0);
+        // A need that grows beyond the tolerance asks for the tolerated part too.
+        limits[key] = (limits[key] ?? 0) + (increase > 0 ? increase + (tolerated[key] ?? 0) : 0);
+      }
 
       const copy = device.clone();
       copy.setRecipe('replacement', otherRecipe);
@@ -104,7 +148,7 @@ export const LIST_PROPERTIES: Record<string, (device: TestList, otherRecipe: Rec
     const expected = sumByFood(
       listUpcomingGroups(device)
         .filter((group) => group.kind === 'recipe' && group.isListed)
-        .flatMap((group) => listGroupNeeds(group, device.resolveRecipe(group) as Recipe)),
+        .flatMap((group) => listExpectedNeeds(group, device.resolveRecipe(group) as Recipe)),
     );
     expectAtMost(expected, shown);
     expectAtMost(shown, expected);

@@ -13,7 +13,7 @@ import { addCalendarDays } from '../../time/calendar-date.ts';
 import { DAY_MS, MINUTE_MS } from '../../time/durations.ts';
 import type { RecipeResolver } from '../demand.ts';
 import { buildAmountEditMutations } from '../edit-amount.ts';
-import { formatGroceryItem } from '../format-grocery-item.ts';
+import { formatFoodName, formatGroceryItem, formatNeeds } from '../format-grocery-item.ts';
 import type { GroceryItem } from '../grocery-item.ts';
 import { createGroceryListSelector } from '../grocery-list.ts';
 import {
@@ -91,6 +91,13 @@ export class TestList {
     return this.list.items.filter((item) => !item.checked).map((item) => describeItem(item));
   }
 
+  /** Returns "Eggs, 5" for each food whose stock upcoming entries use. */
+  describeStockItems() {
+    return this.list.stockItems.map(
+      (item) => `${formatFoodName(item)}, ${formatNeeds(item.needs, 'metric')}`,
+    );
+  }
+
   getItem(description: string) {
     const item = this.list.items.find((candidate) => describeItem(candidate) === description);
     if (!item) throw new Error(`No item "${description}" in: ${this.describeItems().join('; ')}`);
@@ -157,7 +164,7 @@ export class TestList {
 
   /** Returns the mutations of Undo. */
   deleteItem(description: string) {
-    const { mutations, undoMutations } = buildDeleteMutations(this.getItem(description));
+    const { mutations, undoMutations } = buildDeleteMutations(this.getItem(description), this);
     this.applyMutations(mutations);
     return undoMutations;
   }

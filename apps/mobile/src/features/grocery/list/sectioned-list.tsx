@@ -17,7 +17,7 @@ import { StockRow } from './stock-row.tsx';
 import { useVisibleItems } from './use-visible-items.ts';
 
 function listRowIds({ manualItems, lots }: GroceryItem): string[] {
-  return [...manualItems, ...lots.map((lot) => lot.purchase)].map((row) => row.id);
+  return [...manualItems, ...lots.flatMap((lot) => lot.purchase ?? [])].map((row) => row.id);
 }
 
 export function SectionedList({ list }: { list: GroceryList }): ReactElement {
