@@ -1,54 +1,43 @@
 import { correctSpelling } from '../foods/correct-spelling.ts';
-import {
-  COMPOUND_WORDS,
-  DERIVED_FOOD_WORDS,
-  DISH_NAMES,
-  ROLE_WORDS,
-} from '../foods/data/compound-words.ts';
+import { BAKED_FORM_WORDS, ROLE_WORDS } from '../foods/data/compound-words.ts';
+import { NEUTRAL_WORDS } from '../foods/data/neutral-words.ts';
 import { type NameToken, tokenizeName } from '../foods/tokenize-name.ts';
 import { findUnit } from '../quantities/unit-names.ts';
-import { buildWordPattern } from '../text/word-lists.ts';
 import { collectComponents } from './collect-components.ts';
 import type { FoodMention } from './diets.ts';
+import { isPreparedDish } from './is-prepared-dish.ts';
 
-/** More unrecognized words than this are a sentence or another language, not a brand. */
-const MAX_BRAND_WORD_COUNT = 3;
-/** A number, an adverb or a participle: "400g", "diagonally", "browned". */
-const NON_FOOD_WORD_PATTERN = /^[\d¼-¾⅐-⅞]|^(?:x|inch|cm|mm)$|[a-z]{3}(?:ly|wise|ed)$/;
-const DISH_NAME_PATTERN = buildWordPattern(DISH_NAMES);
+/** More unrecognized words than this are a sentence or another language. */
+const MAX_CORRECTED_WORD_COUNT = 2;
+/** The number of "400g", "9x13" or "110°f". */
+const LEADING_NUMBER_PATTERN = /^[\d¼-¾⅐-⅞⁄°º×]+(?:x\d+)*/;
 
-/** True for a word outside the lookup that may name or imply a food. */
-function isUnexplained({ kind, words: [word = ''] }: NameToken): boolean {
-  if (kind !== 'unknown' || ROLE_WORDS.has(word) || findUnit(word) !== null) return false;
-  return COMPOUND_WORDS.has(word) || !NON_FOOD_WORD_PATTERN.test(word);
-}
-
-/** True if `tokens[index]` modifies a plain food that follows it, as in "Salanova lettuce". */
-function isBrandOrVariety(tokens: NameToken[], index: number): boolean {
-  const [word = ''] = tokens[index]?.words ?? [];
-  const endIndex = tokens.findIndex(
-    ({ kind }, otherIndex) => otherIndex > index && (kind === 'conjunction' || kind === 'boundary'),
-  );
-  const headToken = tokens.slice(index, endIndex).findLast(({ kind }) => kind === 'food');
-  return (
-    /^[a-z]/.test(word) &&
-    !COMPOUND_WORDS.has(word) &&
-    headToken !== undefined &&
-    !DERIVED_FOOD_WORDS.has(headToken.words.join(' '))
+/** True for a word that is in no list, and so may name or imply any food. */
+export function isUnrecognized({ kind, words: [word = ''] }: NameToken): boolean {
+  if (kind !== 'unknown') return false;
+  const letters = word.replace(LEADING_NUMBER_PATTERN, '');
+  return !(
+    letters === '' ||
+    NEUTRAL_WORDS.has(letters) ||
+    ROLE_WORDS.has(letters) ||
+    findUnit(letters)
   );
 }
 
 /** True if `tokens[index]` adds nothing to the food before it: "cashew paste", "gochujang sauce". */
 function isProductForm(tokens: NameToken[], index: number): boolean {
-  const previousToken = tokens[index - 1];
+  const previousToken = tokens.slice(0, index).findLast(({ kind }) => kind !== 'qualifier');
   if (previousToken?.kind !== 'food') return false;
   const { aisle, contains } = previousToken.food;
   switch (tokens[index]?.words[0]) {
-    case 'paste':
+    case 'aperitif':
     case 'liqueur':
-      return aisle !== 'Spices';
+    case 'paste':
+      return aisle !== 'Spices' && aisle !== 'Meat and Seafood';
     case 'sauce':
       return contains.length > 1 && (aisle === 'Oils and Condiments' || aisle === 'Cans and Jars');
+    case 'dough':
+      return contains.includes('wheat');
     case 'mix':
       return aisle === 'Spices' || aisle === 'Bakery';
     default:
@@ -56,41 +45,39 @@ function isProductForm(tokens: NameToken[], index: number): boolean {
   }
 }
 
-/** True for "coconut shrimp", but not for "butter chicken sauce", which the lookup has as one food. */
-function namesUnlistedDish(name: string, tokens: NameToken[]): boolean {
+/** True for "toppings of your choice", but not for "crumble topping". */
+function isRoleOnly(tokens: NameToken[]): boolean {
+  const words = tokens.flatMap((token) => token.words);
   return (
-    DISH_NAME_PATTERN.test(name) &&
-    !tokens.some(({ words }) => DISH_NAME_PATTERN.test(words.join(' ')))
+    words.some((word) => ROLE_WORDS.has(word)) && !words.some((word) => BAKED_FORM_WORDS.has(word))
   );
 }
 
-function isKnownName(tokens: NameToken[]): boolean {
-  const indexes = tokens.flatMap((token, index) => (isUnexplained(token) ? [index] : []));
-  return (
-    tokens.some(({ kind, words: [word = ''] }) => kind === 'food' || ROLE_WORDS.has(word)) &&
-    indexes.length <= MAX_BRAND_WORD_COUNT &&
-    indexes.every((index) => isBrandOrVariety(tokens, index) || isProductForm(tokens, index))
-  );
-}
-
+/** A correction is a guess, so it must not add a food of another aisle than the rest of `name`. */
 function tokenizeCorrectedName(name: string): NameToken[] {
   const tokens = tokenizeName(name);
-  const unexplainedCount = tokens.filter(isUnexplained).length;
-  if (unexplainedCount === 0 || unexplainedCount > MAX_BRAND_WORD_COUNT) return tokens;
+  const unrecognizedCount = tokens.filter(isUnrecognized).length;
+  if (unrecognizedCount === 0 || unrecognizedCount > MAX_CORRECTED_WORD_COUNT) return tokens;
   const phrases = tokens.map((token) => {
     const phrase = token.words.join(' ') || ',';
-    return isUnexplained(token) && !COMPOUND_WORDS.has(phrase) ? correctSpelling(phrase) : phrase;
+    return isUnrecognized(token) ? correctSpelling(phrase) : phrase;
   });
-  return tokenizeName(phrases.join(' '));
+  const correctedTokens = tokenizeName(phrases.join(' '));
+  const aisles = correctedTokens.flatMap((token) =>
+    token.kind === 'food' ? token.food.aisle : [],
+  );
+  return new Set(aisles).size === 1 ? correctedTokens : tokens;
 }
 
 /**
- * Takes the union of every food in `name`. An unrecognized word before a plain food is read as its
- * brand or variety. Any other makes the name unknown, because it may imply further allergens:
- * "chicken kiev" is more than chicken.
+ * Takes the union of every food in `name`. One unrecognized word makes the name unknown, because
+ * nothing tells an unlisted brand from an unlisted dish: "kiev chicken" is more than chicken.
  */
 export function analyzeIngredient(name: string): Pick<FoodMention, 'components' | 'isKnown'> {
   const tokens = tokenizeCorrectedName(name);
-  const isKnown = isKnownName(tokens) && !namesUnlistedDish(name, tokens);
+  const isKnown =
+    (tokens.some(({ kind }) => kind === 'food') || isRoleOnly(tokens)) &&
+    tokens.every((token, index) => !isUnrecognized(token) || isProductForm(tokens, index)) &&
+    !isPreparedDish(name, tokens);
   return { components: collectComponents(tokens), isKnown };
 }

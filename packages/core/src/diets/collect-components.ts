@@ -1,8 +1,9 @@
 import { DIETARY_CLAIMS, SUBSTITUTE_COMPONENTS } from '../foods/data/dietary-claims.ts';
 import type { FoodComponent } from '../foods/food.ts';
 import type { NameToken } from '../foods/tokenize-name.ts';
-import { buildAlternation } from '../text/word-lists.ts';
+import { buildAlternation, splitWordList } from '../text/word-lists.ts';
 
+const CUT_WORDS = splitWordList('kidney liver meat mince rib steak tenderloin');
 const CLAIM_PATTERNS = DIETARY_CLAIMS.map(({ phrases, removes }) => ({
   pattern: new RegExp(String.raw`\b${buildAlternation(phrases.join(' '))}\b`, 'i'),
   removes,
@@ -25,6 +26,15 @@ export function applyClaims(
   return [...components, ...substitutes].filter((component) => !removed.includes(component));
 }
 
+/** True for the "meat" of "chicken meat", which alone could be any animal's. */
+function isCutOf(token: NameToken, previousToken: NameToken | undefined): boolean {
+  return (
+    previousToken?.kind === 'food' &&
+    previousToken.food.aisle === 'Meat and Seafood' &&
+    CUT_WORDS.includes(token.words.join(' '))
+  );
+}
+
 /**
  * Returns the distinct components of the foods in `tokens`. A claim applies up to the next
  * conjunction or boundary after a food: "vegan butter and ghee" has milk.
@@ -33,7 +43,8 @@ export function collectComponents(tokens: readonly NameToken[]): FoodComponent[]
   const components: FoodComponent[] = [];
   let removed: FoodComponent[] = [];
   let followsFood = false;
-  for (const token of tokens) {
+  for (const [index, token] of tokens.entries()) {
+    if (isCutOf(token, tokens[index - 1])) continue;
     if (token.kind === 'claim') {
       removed = [...new Set([...removed, ...token.claim.removes])];
     } else if (token.kind === 'food') {

@@ -22,6 +22,8 @@ function addsNoComponent(token: FoodToken, listedToken: FoodToken): boolean {
 
 /** "The milk" is the listed coconut milk, but "the chicken" is not the listed chicken stock. */
 function isShortName(token: FoodToken, listedToken: FoodToken): boolean {
+  // A nut or fruit butter is never called "the butter".
+  if (token.food.name === 'butter' && listedToken.food.aisle === 'Cans and Jars') return false;
   const isPartOfName = token.words.every((word) => listedToken.words.includes(word));
   if (token.words.at(-1) === listedToken.words.at(-1)) {
     return isPartOfName || (listedToken.words.length === 1 && addsNoComponent(token, listedToken));

@@ -56,6 +56,8 @@ describe('diets', () => {
     ['parmesan', ['vegan', 'dairy-free']],
     ['anchovies', ['vegetarian', 'vegan']],
     ['chicken stock', ['vegetarian', 'vegan', 'pescatarian']],
+    ['turkey meat', ['vegetarian', 'vegan', 'pescatarian']],
+    ['hake steaks', ['vegetarian', 'vegan']],
     ['lard', ['vegetarian', 'vegan', 'pescatarian', 'no-pork']],
     ['gelatin', ['vegetarian', 'vegan', 'pescatarian', 'no-pork']],
   ])('%s violates %j', (name, expected) => {
@@ -114,8 +116,49 @@ describe('unknown ingredients', () => {
   });
 
   test.each([
+    'massaman beef',
+    'Amatriciana Penne',
+    'GOMAE SPINACH',
+    'zorblax chicken',
+    'Zorblax® ice cream',
+    'velveted chicken',
+    'zorblaxly rice',
+    '2eggs flour',
+  ])('the unlisted word before the food of "%s" makes it unknown', (name) => {
+    expect(deriveProfile(name).unknownIngredientNames).toEqual([name]);
+  });
+
+  test.each([
+    'Korean beef',
+    'Thai-style chicken wings',
+    'honey garlic chicken',
+    'sesame noodles',
+    'crispy tofu',
+    'creamy mushrooms',
+    'chicken marsala',
+    'apple crumble',
+    'lemon bars',
+    'crumble topping',
+  ])('the known words of "%s" name a dish, which is unknown', (name) => {
+    expect(deriveProfile(name).unknownIngredientNames).toEqual([name]);
+  });
+
+  test.each(['creamed potatoes', 'crusted tomatoes', 'chocolatine', 'paprikka chicken'])(
+    '"%s" is not corrected to a plain food',
+    (name) => {
+      expect(deriveProfile(name).unknownIngredientNames).toEqual([name]);
+    },
+  );
+
+  test.each([
     'Salanova lettuce',
-    'Plumpton Farms® boneless chicken breasts',
+    'Foster Farms® boneless chicken breasts',
+    'Scottish salmon',
+    'Thai rice noodles',
+    'spicy pork sausages',
+    'creamy almond butter',
+    'diagonally scored zucchini',
+    'cold water',
     'Kerrygold butter',
     'red chili sauce',
     'cashew paste',

@@ -1,6 +1,10 @@
-import type { FoodToken } from '../foods/tokenize-name.ts';
+import type { Aisle } from '../foods/aisles.ts';
+import { findFood } from '../foods/find-food.ts';
+import { type FoodToken, tokenizeName } from '../foods/tokenize-name.ts';
 import type { ParsedIngredient } from '../ingredients/ingredient.ts';
-import { analyzeIngredient } from './analyze-ingredient.ts';
+import { REMARK_PATTERN } from '../ingredients/line-vocabulary.ts';
+import { buildAlternation } from '../text/word-lists.ts';
+import { analyzeIngredient, isUnrecognized } from './analyze-ingredient.ts';
 import { applyClaims, listRemovedComponents } from './collect-components.ts';
 import type { FoodMention } from './diets.ts';
 import { findFoodsWithAside } from './find-prose-foods.ts';
@@ -11,6 +15,46 @@ export type IngredientText = Pick<ParsedIngredient, 'name'> &
 
 /** From one of these words on, a note offers other foods. */
 const NOTE_ASIDE_PATTERN = /\b(?:or|any|if|other|also|see|prefer)\b/i;
+/** The start of a clause that is a remark, a negation or work for the cook. */
+const REMARK_START_PATTERN = new RegExp(`^(?:${REMARK_PATTERN}|not?|without|fried)(?: |$)`, 'i');
+/** The start of a clause that names what the food comes with: "stuffed with", "in". */
+const ADDITION_START_PATTERN = new RegExp(
+  `^(?:${buildAlternation('coated cooked filled marinated packed stuffed topped tossed')} )?(?:in|with) `,
+  'i',
+);
+/** A longer clause is an instruction or a comment. */
+const MAX_DESCRIPTION_WORD_COUNT = 3;
+/** The aisles of the foods that are also sold as a dish. */
+const DISH_AISLES: (Aisle | undefined)[] = [
+  'Produce',
+  'Meat and Seafood',
+  'Pasta and Grains',
+  'Cans and Jars',
+  'Frozen',
+];
+
+/** True if `clause` of a note describes the food with an unrecognized word: "tempura", "in batter". */
+function isUnrecognizedDescription(clause: string): boolean {
+  const description = clause.replace(ADDITION_START_PATTERN, '');
+  return (
+    description.split(' ').length <= MAX_DESCRIPTION_WORD_COUNT &&
+    !REMARK_START_PATTERN.test(clause) &&
+    tokenizeName(description).some(isUnrecognized)
+  );
+}
+
+/** Reads "broccoli (tempura)" as "tempura broccoli". */
+function listDescribedMentions({ name, note }: IngredientText): FoodMention[] {
+  const [mainNote = ''] = (note ?? '').split(NOTE_ASIDE_PATTERN);
+  const clauses = mainNote.split(/[,;]/).map((clause) => clause.trim());
+  const clause = clauses.find(isUnrecognizedDescription);
+  if (!clause || !DISH_AISLES.includes(findFood(name)?.aisle)) return [];
+  if (!analyzeIngredient(name).isKnown) return [];
+  const analysis = analyzeIngredient(
+    ADDITION_START_PATTERN.test(clause) ? `${name} ${clause}` : `${clause} ${name}`,
+  );
+  return [{ name: `${name} (${clause})`, ...analysis, isOptional: false }];
+}
 
 /** A claim in `name` also covers the note's example: "gluten-free pasta (I use penne)". */
 function listNoteMentions(
@@ -42,7 +86,11 @@ export function listIngredientMentions(
     isOptional: index > 0,
   }));
   const mainComponents = nameMentions[0]?.components ?? [];
-  return [...nameMentions, ...listNoteMentions(ingredient, isListed)]
+  return [
+    ...nameMentions,
+    ...listDescribedMentions(ingredient),
+    ...listNoteMentions(ingredient, isListed),
+  ]
     .filter(
       ({ components, isKnown }, index) =>
         index === 0 ||

@@ -49,8 +49,21 @@ describe('ingredient lines', () => {
     '4 scotch eggs',
     '1 lb chicken tenders, breaded',
     '4 cod fillets (battered)',
+    '2 cups broccoli (tempura)',
+    '1 lb chicken, Zorblax style',
+    '1 can sardines, in zorblax sauce',
+    '1 (15 oz) can chili',
   ])('"%s" is a prepared food, and is not gluten-free', (line) => {
     expect(deriveProfile([line]).diets).not.toContain('gluten-free');
+  });
+
+  test.each([
+    '4 slices bacon, fried and crumbled',
+    '2 apples (such as Zorblax)',
+    '1 can tomatoes (I use Zorblax)',
+    '1 onion, grated on the large holes of an ancient box grater',
+  ])('the remark of "%s" leaves the food known', (line) => {
+    expect(deriveProfile([line]).unknownIngredientNames).toEqual([]);
   });
 
   test('a claim covers the example in the note', () => {
@@ -92,6 +105,10 @@ describe('steps and title', () => {
     ['1 cup rice', 'Toast the rice without butter.'],
   ])('with "%s", "%s" names no other food', (line, stepText) => {
     expect(deriveProfile([line], stepText).mentions).toEqual([]);
+  });
+
+  test('butter in a step is not the listed peanut butter', () => {
+    expect(deriveProfile(['2 tbsp peanut butter'], 'Melt the butter.').allergens).toContain('milk');
   });
 
   test('a meat that only the title names is required', () => {

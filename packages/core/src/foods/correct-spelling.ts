@@ -28,12 +28,16 @@ function isMisspellingOf(word: string, knownWord: string): boolean {
   if (Math.abs(word.length - knownWord.length) > 2) return false;
   const editCount = distance(word, knownWord);
   if (editCount !== 2) return editCount < 2;
+  // Two added letters are a suffix, which makes another word: "chocolatine".
+  if (word.length === knownWord.length + 2) return false;
   // Two transposed letters count as two edits.
   return length >= MIN_LENGTH_FOR_TWO_EDITS || sortLetters(word) === sortLetters(knownWord);
 }
 
 /** Returns the nearest word of the lookup that the normalized `word` misspells, or else `word`. */
 export function correctSpelling(word: string): string {
+  // A participle says how a food was made: "crusted" is no misspelling of "crushed".
+  if (word.endsWith('ed')) return word;
   wordsByInitial ??= indexWords();
   const [nearestWord = word] = [...(wordsByInitial.get(word.charAt(0)) ?? [])]
     .filter((knownWord) => isMisspellingOf(word, knownWord))

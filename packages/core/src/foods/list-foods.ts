@@ -9,6 +9,7 @@ import { FRUITS } from './data/fruits.ts';
 import { GRAINS } from './data/grains.ts';
 import { HOUSEHOLD_GOODS } from './data/household-goods.ts';
 import { MEATS } from './data/meats.ts';
+import { PREPARED_FOODS } from './data/prepared-foods.ts';
 import { SEAFOOD } from './data/seafood.ts';
 import { SNACKS } from './data/snacks.ts';
 import { SPICES } from './data/spices.ts';
@@ -29,6 +30,7 @@ const FOOD_GROUPS = [
   BAKING,
   SNACKS,
   FROZEN_FOODS,
+  PREPARED_FOODS,
   DRINKS,
   HOUSEHOLD_GOODS,
 ];

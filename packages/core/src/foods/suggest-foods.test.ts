@@ -30,7 +30,11 @@ test('suggests an alias in the words that were typed', () => {
 });
 
 test('suggests a food once when several of its names match', () => {
-  expect(suggestNames('jalapen', 5)).toEqual(['jalapeños', 'pickled jalapeños']);
+  expect(suggestNames('jalapen', 5)).toEqual([
+    'jalapeños',
+    'jalapeño poppers',
+    'pickled jalapeños',
+  ]);
 });
 
 test('matches a singular name from its plural', () => {

@@ -2,6 +2,7 @@ import { splitWordList } from '../text/word-lists.ts';
 import { BRANDS } from './data/brands.ts';
 import { DIETARY_CLAIMS, type DietaryClaim } from './data/dietary-claims.ts';
 import { CONJUNCTIONS, DESCRIPTORS, PREPOSITIONS, QUALIFIERS } from './data/modifiers.ts';
+import { CUISINES, ORIGINS, VARIETIES } from './data/varieties.ts';
 import type { Food } from './food.ts';
 import { listFoods } from './list-foods.ts';
 import { normalizeWords, singularizeWord, splitWords } from './normalize-words.ts';
@@ -51,7 +52,9 @@ function insertPhrases(root: TrieNode, phrases: string[], term: Term): void {
 
 function buildTrie(): TrieNode {
   const root: TrieNode = {};
-  insertPhrases(root, splitWordList(QUALIFIERS), { kind: 'qualifier' });
+  insertPhrases(root, [QUALIFIERS, VARIETIES, CUISINES, ORIGINS].flatMap(splitWordList), {
+    kind: 'qualifier',
+  });
   insertPhrases(root, splitWordList(DESCRIPTORS), { kind: 'descriptor' });
   insertPhrases(root, splitWordList(BRANDS), { kind: 'descriptor' });
   insertPhrases(root, splitWordList(CONJUNCTIONS), { kind: 'conjunction' });

@@ -89,8 +89,9 @@ function countPieceOfLength(ingredient: ParsedIngredient): ParsedIngredient {
   return isPiece ? { ...ingredient, quantity: 1, unit: 'piece' } : ingredient;
 }
 
-/** A pepper that is counted or cut is the vegetable, whereas the lookup reads the word as the spice. */
-function resolvePepper(name: string, { quantity, unit, notes }: LineState): string {
+/** The lookup reads "pepper" as the spice and "chili" as the pod. The amount can say otherwise. */
+function resolveHomonym(name: string, { quantity, unit, notes }: LineState): string {
+  if (name.toLowerCase() === 'chili' && unit === 'can') return 'canned chili';
   if (name.toLowerCase() !== 'pepper') return name;
   const isVegetable =
     (quantity !== null && unit === null) || notes.some((note) => CUT_PATTERN.test(note));
@@ -113,6 +114,6 @@ export function parseIngredientLine(text: string): ParsedIngredient {
     isCounted,
   );
   const finalState = applyNotes(state, qualified.notes);
-  const ingredient = buildIngredient(line, resolvePepper(qualified.name, finalState), finalState);
+  const ingredient = buildIngredient(line, resolveHomonym(qualified.name, finalState), finalState);
   return countPieceOfLength(extractTrailingUnit(ingredient));
 }

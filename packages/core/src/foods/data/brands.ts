@@ -1,23 +1,61 @@
 /**
- * Makers of many foods, in the format of `modifiers.ts`. A brand that implies a food ("Nutella") is
- * an alias of that food instead, and one that implies a diet is in `dietary-claims.ts`.
+ * Makers of plain foods, in the format of `modifiers.ts`. A brand that implies a food ("Nutella") is
+ * an alias of that food instead, and one that implies a diet is in `dietary-claims.ts`. A maker of
+ * prepared meals is in no list, so its products are unknown.
  */
 export const BRANDS = `
-  aldi anchor annies argo arm-and-hammer aroy-d asda ayam bakers barilla ben-and-jerrys
-  bens-original bertolli best-foods betty-crocker blue-diamond blue-dragon boars-head
-  bobs-red-mill bonne-maman bragg buitoni bushs butterball cabot cadbury callebaut campbells caputo
-  carnation cento chaokoh chobani cirio classico coles colmans contadina costco daisy dannon
-  de-cecco del-monte delallo diamond-crystal dole domino doves-farm dr-oetker dukes duncan-hines
-  eagle-brand fage filippo-berio fleischmanns franks frenchs galbani ghirardelli gold-medal goya
-  great-value green-giant grey-poupon guittard heinz hellmanns herdez hersheys hidden-valley
-  hillshire-farm hormel hunts huy-fong jif jiffy jimmy-dean johnsonville kadoya karo kelloggs
-  kerrygold kikkoman king-arthur kirkland knorr knox kraft kroger la-costena land-o-lakes lawrys
-  lea-and-perrins lee-kum-kee libbys lidl lindt lipton lurpak lyles mae-ploy maesri maggi maille
-  maseca mazola mccormick mcvities mdh megachef morton mrs-dash muir-glen mutti nabisco nestle
-  nielsen-massey ocean-spray old-el-paso ore-ida ortega oscar-mayer oxo pace pataks
-  pearl-river-bridge pepperidge-farm perdue philadelphia pillsbury prego progresso quaker raos
-  red-boat red-star ronzoni sainsburys sargento schwartz skippy smuckers starkist swanson
-  sweet-baby-rays tate-and-lyle tesco thai-kitchen tilda tillamook toll-house tony-chacheres
-  trader-joes tyson uncle-bens valrhona waitrose wegmans wesson white-lily whole-foods wilton
-  woolworths yoplait zatarains
+  aarons-best aashirvaad aidells al-fresco al-wadi albertsons aldi alessi alexia allinson alouette
+  alpina amora amore amul anchor annies anthonys applegate archer-farms argo arla arm-and-hammer
+  armour arnold aroy-d arrowhead-mills asda athenos aunt-jemima ayam azumaya bacardi badia bakels
+  bakers bakers-joy barefoot barilla batchelors beefeater belazu belgioioso bens-original bertolli
+  best-choice best-foods betty-crocker bianco-dinapoli bicks billingtons bionaturae birds-eye
+  blue-bonnet blue-diamond blue-dragon blue-plate boars-head bobs-red-mill bombay-sapphire
+  bonne-maman borden bowl-and-basket bragg breakstones brer-rabbit breyers brightland buitoni
+  bulleit bumble-bee burlap-and-barrel bushs bushs-best butterball c-and-h cabot cacique cadbury
+  california-olive-ranch callebaut calumet campbells captain-morgan caputo carapelli carbone
+  carnation cascadian-farm cathedral-city cauldron cavenders celestial-seasonings cento challenge
+  chaokoh chicken-of-the-sea chiquita chobani chosen-foods chung-jung-one cirio clabber-girl
+  classico clearspring club-house coco-lopez colavita coles college-inn colmans contadina cortas
+  costco country-crock crosse-and-blackwell cypress-grove daisy dannon danone darigold dartagnan
+  datu-puti de-cecco dei-fratelli del-monte delallo diamond diamond-crystal divella dole dolmio
+  domino don-julio dorot doves-farm dr-oetker driscolls droste dukes duncan-hines durkee dynasty
+  eagle-brand earthbound-farm eckrich eden eden-foods egglands-best el-mexicano el-pato el-yucateco
+  embasa essential-everyday fage fairlife filippo-berio fischer-and-wieser fisher fleischmanns
+  florida-crystals floridas-natural folgers food-club foster-farms franks frenchs fresh-express
+  friendly-farms frigo frontera frontier frontier-co-op galbani garofalo gebhardt gekkeikan
+  ghiradelli ghirardelli gold-medal goldn-plump good-and-gather good-culture gourmet-collection
+  gourmet-garden goya grace graza great-value green-and-blacks green-giant grey-goose grey-poupon
+  guerrero guittard haagen-dazs hain hannaford happy-farms healthy-boy heckers heinz hellmanns
+  hendricks herb-ox herdez hersheys hidden-valley hikari hillshire-farm hodgson-mill hodo
+  holland-house honeysuckle-white horizon hormel house-foods hu-kitchen hunts huy-fong iga imagine
+  jack-daniels jacobsen jameson jennie-o jif jiffy jim-beam jimmy-dean john-west johnsonville
+  jose-cuervo jovial jus-rol ka-me kadoya kallo karo keebler kelloggs kens kerrygold kettle-and-fire
+  kikkoman king-arthur kings-hawaiian kirkland kirkland-signature kitchen-basics knorr knox knudsen
+  koon-chun kraft kroger krusteaz la-banderita la-choy la-costena la-molisana la-morena la-preferida
+  la-tourangelle la-victoria lactaid lakanto land-o-lakes las-palmas lavazza lawrys le-sueur
+  lea-and-perrins lee-kum-kee leggos libbys lidl lifeway lindsay lindt lipton litehouse
+  loyd-grossman lucerne lucini lundberg lurpak lyles mae-ploy maesri maggi mahatma maille
+  makers-mark mama-sitas manischewitz market-pantry marks-and-spencer martha-white martinellis
+  martins marukan marukome marzetti maseca masterfoods maxwell-house mazola mccain mccanns mccormick
+  mcdougalls mcvities mdh megachef meijer melindas melissas members-mark meridian mezzetta minors
+  minute-maid mizkan mori-nu morrisons morton motts mrs-butterworths mrs-dash mt-olive mtr muellers
+  muir-glen musselmans mutti nabisco nakano napolina nasoya natures-own natures-promise navitas
+  nellie-and-joes nescafe nespresso nestle newmans-own nielsen-massey niman-ranch nishiki nutiva
+  o-organics ocado ocean-spray odlums oikos old-el-paso open-nature ore-ida organic-valley oroweat
+  ortega ortiz orville-redenbachers oscar-mayer otafuku ottogi our-family oxo pace pacific-foods
+  pataks pearl-river-bridge penzeys pepperidge-farm perdue perrier philadelphia pillsbury planters
+  plugra polaner polly-o pom pom-wonderful pomi pompeian prego president presidents-choice
+  primal-kitchen princes private-selection progresso publix quaker rachael-ray rancho-gordo raos
+  realemon realime red-boat red-gold red-star redmond redpath reynolds rhodes riceselect robin-hood
+  rodelle roland ronzoni rosarita rumford rummo s-and-b s-and-w sabra sacla saco saf saf-instant
+  safeway sainsburys san-giorgio san-j san-pellegrino san-remo sara-lee sargento scharffen-berger
+  schwartz schweppes sempio sharwoods siete siggis signature-select silver-palate silver-spoon
+  silver-swan simple-truth simply-nature simply-organic skippy smart-balance smirnoff smithfield
+  smuckers soom southern-grove specially-selected spectrum spice-islands squid-brand starkist
+  stonefire stonewall-kitchen stonyfield stork stubbs sun-maid sunkist sunsweet swans-down swanson
+  sweet-baby-rays tanqueray tate-and-lyle taylor-farms tesco thai-kitchen thomas three-crabs tilda
+  tillamook tiparos titos tofoo toll-house tony-chacheres topo-chico torani trader-joes tropicana
+  tuttorosso twinings tyson uncle-bens valrhona vh vital-farms vlasic waitrose walkerswood walmart
+  watkins weber wegmans weight-watchers welchs wesson white-lily whole-foods wholesome wild-planet
+  wilton wish-bone woolworths wrights wylers yamasa yeo-valley yoplait zatarains
 `;

@@ -10,14 +10,17 @@ export const CANNED_GOODS: FoodGroup[] = [
         kabuli chana | ceci,
       black beans | canned black beans | frijoles negros | turtle beans, pinto beans | pintos,
       kidney beans | red kidney beans | red beans | rajma,
-      white beans | cannellini beans | cannellini | white kidney beans, great northern beans,
-      navy beans | haricot beans, butter beans | lima beans,
+      white beans | cannellini beans | cannellini | white kidney beans | canellini beans | alubias,
+      great northern beans, navy beans | haricot beans, butter beans | lima beans,
       borlotti beans | cranberry beans | borlotti,
       black-eyed peas | black-eyed beans | blackeye peas | lobia,
       adzuki beans | azuki beans | aduki beans, beans, canned lentils | cooked lentils,
       vegetarian refried beans, pigeon peas | gandules | gungo peas, flageolets | flageolet beans,
       gigante beans | gigantes | corona beans, mayocoba beans | peruano beans, pink beans,
-      lupini beans, mushy peas | marrowfat peas, field peas | crowder peas | cowpeas, chili beans
+      lupini beans, mushy peas | marrowfat peas, field peas | crowder peas | cowpeas, chili beans,
+      soldier beans, yellow-eye beans, canary beans, hyacinth beans | lablab,
+      lady peas | purple hull peas, ful medames,
+      mixed beans | bean mix | three-bean mix | four-bean mix
     `,
   },
   {
@@ -36,25 +39,29 @@ export const CANNED_GOODS: FoodGroup[] = [
       fire-roasted tomatoes | fire-roasted diced tomatoes | diced fire-roasted tomatoes,
       crushed tomatoes | canned crushed tomatoes, tomato paste | tomato concentrate, tomato purée,
       passata | tomato passata | strained tomatoes | sieved tomatoes, tomato sauce,
-      marinara sauce | marinara | tomato basil sauce | red sauce, pizza sauce,
-      sun-dried tomatoes | sundried tomatoes | oil-packed sun-dried tomatoes,
+      marinara sauce | marinara | tomato basil sauce | red sauce | tomato and basil sauce,
+      pizza sauce, sun-dried tomatoes | sundried tomatoes | oil-packed sun-dried tomatoes,
       roasted red peppers | jarred roasted red peppers | roasted peppers | roasted red bell peppers,
       piquillo peppers, pimentos | pimientos, canned green chiles | diced green chiles,
       chipotles in adobo | chipotles | chipotle peppers | chipotle chiles |
         chipotle peppers in adobo | chipotle chiles in adobo | chipotles in adobo sauce |
-        chipotle peppers in adobo sauce | chipotle chiles in adobo sauce | adobo sauce,
+        chipotle peppers in adobo sauce | chipotle chiles in adobo sauce | adobo sauce |
+        chipotle chili in adobo | chipotles en adobo | chipotle chile peppers in adobo sauce |
+        chipotle chile peppers,
       coconut milk | full-fat coconut milk | canned coconut milk | unsweetened coconut milk,
       light coconut milk, coconut cream | creamed coconut, cream of coconut,
       pumpkin purée | canned pumpkin, canned corn, creamed corn | cream-style corn, baby corn,
       hominy, artichoke hearts, marinated artichoke hearts | marinated artichokes, hearts of palm,
       water chestnuts, bamboo shoots, jackfruit, grape leaves | vine leaves, olives,
-      kalamata olives | kalamata, green olives, castelvetrano olives, black olives, niçoise olives,
-      pimento-stuffed olives | pimento-stuffed green olives, capers,
-      pickles | dill pickles | gherkins | pickle chips | dill pickle chips,
+      kalamata olives | kalamata, green olives, castelvetrano olives, black olives,
+      niçoise olives | nicoise olive,
+      pimento-stuffed olives | pimento-stuffed green olives | stuffed green olives |
+        pimiento-stuffed olives | pimiento-stuffed green olives,
+      capers, pickles | dill pickles | gherkins | pickle chips | dill pickle chips | pickle spears,
       bread-and-butter pickles, cornichons, relish | pickle relish, pickled jalapeños,
       pepperoncini | pepperoncini peppers | peperoncini, banana peppers, cherry peppers,
-      pickled onions, pickled ginger, sauerkraut, giardiniera, salsa | tomato salsa | picante sauce,
-      salsa verde | tomatillo salsa | green salsa, taco sauce,
+      pickled onions, pickled ginger | gari | sushi ginger, sauerkraut | kraut, giardiniera,
+      salsa | tomato salsa | picante sauce, salsa verde | tomatillo salsa | green salsa, taco sauce,
       vegetable broth | vegetable stock | veggie broth | low-sodium vegetable broth | veggie stock |
         veg stock | veg broth | no-chicken broth,
       dried mushrooms, mushroom broth | mushroom stock,
@@ -71,7 +78,11 @@ export const CANNED_GOODS: FoodGroup[] = [
       red bean paste | anko | sweet bean paste, lotus seeds, coconut butter, coconut milk powder,
       condensed coconut milk | sweetened condensed coconut milk,
       coconut whipped cream | coconut whipping cream, kombu dashi, huitlacoche,
-      caramelized onions | caramelised onions, pumpkin seed butter
+      caramelized onions | caramelised onions, pumpkin seed butter, tomato coulis, polpa,
+      salsa casera, taco salsa, corn relish, piparras, pickled peppers, pickled okra,
+      pickled turnips, torshi, tsukemono | fukujinzuke, menma, kanpyo, preserved radish | chai poh,
+      preserved mustard | tianjin preserved vegetable, olive salad | muffuletta mix,
+      lutenitsa | pindjur, bruschetta topping
     `,
   },
   {
@@ -86,7 +97,10 @@ export const CANNED_GOODS: FoodGroup[] = [
   {
     aisle: 'Cans and Jars',
     contains: ['meat', 'pork', 'soy', 'wheat'],
-    foods: 'canned chili | chili con carne | chili with beans',
+    foods: `
+      canned chili | chili con carne | chili with beans | leftover chili | chili without beans |
+        chili no beans
+    `,
   },
   {
     aisle: 'Cans and Jars',
@@ -106,18 +120,21 @@ export const CANNED_GOODS: FoodGroup[] = [
         chicken better than bouillon | chicken flavoring | caldo de pollo,
       beef bouillon | beef stock cubes | beef bouillon cubes | beef base,
       bouillon | stock cubes | bouillon cubes | bouillon powder | stock powder | stock concentrate |
-        better than bouillon | soup base,
-      gravy | gravy mix | gravy granules | au jus | au jus mix, demi-glace,
-      cream of chicken soup | condensed cream of chicken soup, onion soup mix, french onion soup
+        better than bouillon | soup base | boullion | bullion | stock pots | broth concentrate |
+        broth base | stock base,
+      gravy | gravy mix | gravy granules | au jus | au jus mix | brown gravy mix | bisto,
+      demi-glace, cream of chicken soup | condensed cream of chicken soup,
+      onion soup mix | dry onion soup | onion soup powder, french onion soup
     `,
   },
   {
     aisle: 'Cans and Jars',
     contains: ['wheat', 'soy', 'milk'],
     foods: `
-      cream of mushroom soup | condensed cream of mushroom soup,
+      cream of mushroom soup | condensed cream of mushroom soup | mushroom soup,
       cream of celery soup | condensed cream of celery soup, tomato soup | condensed tomato soup,
-      cream of potato soup, cheddar cheese soup, cream of broccoli soup, cream of onion soup
+      cream of potato soup, cheddar cheese soup, cream of broccoli soup, cream of onion soup,
+      cream of asparagus soup, tomato bisque, nacho cheese soup
     `,
   },
   {
@@ -137,17 +154,19 @@ export const CANNED_GOODS: FoodGroup[] = [
     aisle: 'Cans and Jars',
     contains: ['milk'],
     foods: `
-      pasta sauce | spaghetti sauce, vodka sauce, queso dip, dulce de leche,
-      caramel sauce | caramel, cajeta, creamy tomato sauce, butterscotch | butterscotch sauce,
-      toffee sauce, onion dip
+      pasta sauce | spaghetti sauce, vodka sauce,
+      queso dip | salsa con queso | cheese dip | nacho cheese sauce, dulce de leche,
+      caramel sauce | caramel | caramel dip, cajeta, creamy tomato sauce,
+      butterscotch | butterscotch sauce, toffee sauce, onion dip
     `,
   },
   {
     aisle: 'Cans and Jars',
     contains: ['milk', 'egg'],
     foods: `
-      alfredo sauce, lemon curd, hollandaise | hollandaise sauce, béarnaise | béarnaise sauce,
-      lime curd, orange curd, passion fruit curd, raspberry curd, fruit curd, kaya
+      alfredo sauce | alfredo pasta sauce, lemon curd, hollandaise | hollandaise sauce,
+      béarnaise | béarnaise sauce, lime curd, orange curd, passion fruit curd, raspberry curd,
+      fruit curd, kaya
     `,
   },
   {
@@ -159,8 +178,9 @@ export const CANNED_GOODS: FoodGroup[] = [
     aisle: 'Cans and Jars',
     contains: ['milk', 'tree-nut'],
     foods: `
-      pesto | basil pesto | pesto sauce | green pesto, red pesto | sun-dried tomato pesto,
-      tikka masala sauce, korma sauce | korma paste, butter chicken sauce
+      pesto | basil pesto | pesto sauce | green pesto | pesto alla genovese | pistou,
+      red pesto | sun-dried tomato pesto, tikka masala sauce, korma sauce | korma paste,
+      butter chicken sauce
     `,
   },
   {
@@ -171,7 +191,7 @@ export const CANNED_GOODS: FoodGroup[] = [
   {
     aisle: 'Cans and Jars',
     contains: ['peanut', 'tree-nut', 'sesame', 'wheat', 'soy'],
-    foods: 'salsa macha, mole | mole sauce | mole paste',
+    foods: 'salsa macha, mole | mole sauce | mole paste | mole poblano | mole negro',
   },
   { aisle: 'Cans and Jars', contains: ['fish'], foods: 'tapenade | olive tapenade' },
   {
@@ -183,7 +203,7 @@ export const CANNED_GOODS: FoodGroup[] = [
     aisle: 'Cans and Jars',
     contains: ['peanut'],
     foods: `
-      peanut butter | creamy peanut butter | smooth peanut butter,
+      peanut butter | creamy peanut butter | smooth peanut butter | pb | groundnut paste,
       crunchy peanut butter | chunky peanut butter,
       peanut butter powder | powdered peanut butter | peanut flour
     `,

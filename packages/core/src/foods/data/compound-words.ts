@@ -1,49 +1,37 @@
-// Each word is in its singular US spelling.
+// Known words that together name more than their foods. Each is in its singular US spelling.
 import { splitWordList } from '../../text/word-lists.ts';
+import { singularizeWord } from '../normalize-words.ts';
+import { CUISINES } from './varieties.ts';
 
-/** Words that imply ingredients which the name does not state. They are never a brand or variety. */
-export const COMPOUND_WORDS = new Set(
+/** Foods that are also sold cooked in a sauce or a coating, under the name of a style or a flavor. */
+export const DISH_BASE_WORDS = new Set(
   splitWordList(`
-  sauce paste mix mixture dressing dip spread marinade glaze filling batter dough crust coating
-  breading base kit substitute alternative replacement imitation mock faux liqueur soup stew salad
-  casserole bake gratin tart pudding sandwich fritter croquette nugget patty dumpling drink shake
-  breaded crumbed battered coated crusted encrusted stuffed filled loaded topped wrapped covered
-  dipped glazed frosted marinated dressed fried refried creamed buttered buttery cheesy milky eggy
-  nutty malted honeyed deviled devilled scalloped curried barbecue barbecued sauced smothered
-  tempura katsu karaage tandoori tikka korma biryani pilaf pilau pulao curry kung tso lo chow
-  bulgogi kalbi galbi rendang adobo jerk shawarma gyro doner kebab kofta souvlaki schnitzel
-  milanese milanesa parmentier dauphinoise duchess lyonnaise florentine amandine almondine alfredo
-  carbonara piccata risotto paella stroganoff wellington kiev cordon caesar waldorf coronation
-  buffalo bang nacho fajita mongolian manchurian rangoon thermidor au la al alla con de en
-  floured dredged dusted egged larded barded basted enrobed gratinated gratineed potted
-  streusel cobbler strudel turnover pasty quiche souffle mousse terrine roulade
-  bisque chowder gumbo jambalaya etouffee fricassee hotpot hash rarebit colcannon champ aligot
-  kibbeh kibbe kafta kefta kofte kabob kabab shish dolma tabbouleh tabouli fattoush tagine borek
-  moussaka spanakopita saganaki pastitsio keftede bhaji bhajia pakora pakoda vada bonda chaat
-  makhani makhni shahi kadai karahi jalfrezi vindaloo balti pasanda dhansak seekh reshmi afghani
-  tonkatsu tatsuta nanban korokke furai yakitori yakiniku sukiyaki kushikatsu agedashi dakgalbi
-  yangnyeom japchae mapo shu peking typhoon sisig inasal lechon tocino kare larb laab
-  francese francaise meuniere normande bourguignon chasseur dijonnaise mornay dauphine gratinee
-  croute orly newburg rockefeller casino oscar benedict divan tetrazzini oreganata saltimbocca
-  cacciatore arancini fritto fritti fritta cotoletta involtini scaloppini gratinati tonnato
-  relleno rellena empanizado empanizada rebozado croqueta elote esquite birria tinga suya
-  kugel knish latke rissole goujon dipper popper
+  beef calamari chicken cod duck fish haddock lamb meat pork prawn rib salmon shrimp squid steak
+  tilapia tofu turkey noodle rice potato vegetable veggie corn cauliflower
 `),
 );
 
-/** Prepared dishes whose every word is a food or a modifier, although they have more ingredients. */
+/** Qualifiers that make a dish of a word of `DISH_BASE_WORDS`: "Korean beef", "crispy tofu". */
+export const DISH_STYLE_PHRASES = new Set(
+  splitWordList(`${CUISINES} braised crispy fiery savory smoky spicy stewed tangy zesty`).map(
+    singularizeWord,
+  ),
+);
+
+/** Qualifiers that, after a fruit, a nut or a spice, name a baked good: "apple crumble". */
+export const BAKED_FORM_WORDS = new Set(
+  splitWordList('ball bar cluster crisp crumble cup drop log roast square star swirl tart twist'),
+);
+
+/** Other prepared dishes whose every word is a food or a modifier. */
 export const DISH_NAMES = `
-  (?:popcorn|coconut|butterfly|crispy|crunchy|firecracker)-(?:shrimp|prawns?)
-  (?:orange|lemon|sesame|butter|bourbon|cashew)-chicken
-  (?:crispy|crunchy|southern)(?:-style)?-(?:chicken|fish|cod|haddock)
-  (?:orange|crispy)-beef scotch-eggs? wasabi-peas
   (?:chicken|veal|eggplant)-(?:parm|parmesan|parmigiana) parmigiana-(?:chicken|veal|eggplant)
+  (?:beef|chicken|lamb|pork|turkey|veal)-(?:65|burgundy|chill?i|madeira|marsala|supreme)
+  crunchy-(?:chicken|cod|fish|haddock|prawns?|shrimp) (?:shrimp|prawn)-(?:cocktail|scampi)
+  banana-splits? scotch-eggs? wasabi-peas irish-coffee
 `;
 
-/**
- * Foods that are named after what they are made from. An unknown word before one may be that
- * source, as in "marula oil", so it is not taken for a brand or variety.
- */
+/** Foods that are named after what they are made from or flavored with: "cheese ravioli". */
 export const DERIVED_FOOD_WORDS = new Set(
   splitWordList(`
   oil flour starch milk butter cream creamer yogurt curd broth stock bouillon gravy seasoning spice

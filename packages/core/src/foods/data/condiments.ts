@@ -5,9 +5,9 @@ export const CONDIMENTS: FoodGroup[] = [
     aisle: 'Oils and Condiments',
     contains: [],
     foods: `
-      olive oil | extra-virgin olive oil | evoo,
+      olive oil | extra-virgin olive oil | evoo | olio,
       vegetable oil | neutral oil | veg oil | canola oil | canola | rapeseed oil | cooking oil |
-        oil | salad oil | frying oil | flavorless oil,
+        oil | salad oil | frying oil | flavorless oil | veggie oil | fry oil,
       cooking spray | nonstick cooking spray | nonstick spray | oil spray | cooking oil spray |
         vegetable oil spray | olive oil spray | spray oil | pan spray | non-stick spray |
         non-stick cooking spray | vegetable spray | canola spray | pam
@@ -24,35 +24,46 @@ export const CONDIMENTS: FoodGroup[] = [
       sherry vinegar, champagne vinegar, balsamic vinegar | balsamic,
       balsamic glaze | balsamic reduction,
       rice vinegar | rice wine vinegar | unseasoned rice vinegar,
-      seasoned rice vinegar | sushi vinegar | sushi seasoning,
-      ketchup | tomato ketchup | catsup | tomato catsup, mustard | yellow mustard,
+      seasoned rice vinegar | sushi vinegar | sushi seasoning | seasoned rice wine vinegar,
+      ketchup | tomato ketchup | catsup | tomato catsup | catchup, mustard | yellow mustard,
       dijon mustard | dijon,
-      whole-grain mustard | wholegrain mustard | grainy mustard | stone-ground mustard,
+      whole-grain mustard | wholegrain mustard | grainy mustard | stone-ground mustard |
+        seeded mustard | grain mustard | moutarde à l'ancienne | old-style mustard,
       spicy brown mustard,
       hot sauce | hot pepper sauce | tabasco | tabasco sauce | pepper sauce | cholula | tapatío |
         valentina | frank's redhot | frank's red hot | redhot sauce | texas pete |
-        chile pepper sauce | cayenne pepper sauce,
-      sriracha | sriracha sauce, sambal oelek | sambal | chile paste,
-      chili garlic sauce | garlic chili sauce | chili garlic paste, chili sauce,
-      sweet chili sauce | thai sweet chili sauce, harissa | harissa paste | rose harissa |
-        harissa sauce,
+        chile pepper sauce | cayenne pepper sauce | louisiana hot sauce | red pepper sauce |
+        chile hot sauce,
+      sriracha | sriracha sauce | siracha | sriracha chili sauce | rooster sauce,
+      sambal oelek | sambal | chile paste | sambal olek | sambal ulek,
+      chili garlic sauce | garlic chili sauce | chili garlic paste, chili sauce | hot chili sauce,
+      sweet chili sauce | thai sweet chili sauce,
+      harissa | harissa paste | rose harissa | harissa sauce,
       calabrian chile paste | calabrian chiles, chipotle paste, ají amarillo paste, achiote paste,
-      tamarind paste | tamarind | tamarind concentrate, ginger paste, garlic paste,
-      ginger-garlic paste, lemongrass paste, horseradish | prepared horseradish,
-      wasabi | wasabi paste, mango chutney, chutney, chimichurri | chimichurri sauce,
-      zhoug | zhug | schug, pomegranate molasses, mirin, coconut aminos | coconut amino sauce,
-      liquid smoke, maple syrup | pure maple syrup, agave | agave nectar | agave syrup,
-      pancake syrup | syrup, rice bran oil, palm oil | dendê oil, flaxseed oil, hemp oil,
-      pumpkin seed oil, cottonseed oil, garlic oil, avocado oil spray, coconut oil spray, mct oil,
-      white balsamic vinegar, raspberry vinegar, tarragon vinegar, coconut vinegar, cane vinegar,
-      ume vinegar | ume plum vinegar, verjuice | verjus, vincotto, creole mustard, chinese mustard,
-      german mustard, banana ketchup, peri-peri sauce | piri-piri sauce | peri-peri | piri-piri,
-      habanero sauce, chipotle sauce | chipotle hot sauce, chamoy, ají panca paste | ají panca,
-      shatta, amba, toum, adjika, pepper paste, yuzu kosho, mint sauce, mojo | mojo criollo,
-      chermoula, gremolata, tamarind chutney | tamarind sauce, mint chutney | green chutney,
+      tamarind paste | tamarind | tamarind concentrate | imli | tamarind puree | asam jawa,
+      ginger paste, garlic paste, ginger-garlic paste, lemongrass paste,
+      horseradish | prepared horseradish, wasabi | wasabi paste, mango chutney, chutney,
+      chimichurri | chimichurri sauce, zhoug | zhug | schug, pomegranate molasses, mirin,
+      coconut aminos | coconut amino sauce, liquid smoke, maple syrup | pure maple syrup | maple,
+      agave | agave nectar | agave syrup | agave sweetener, pancake syrup | syrup, rice bran oil,
+      palm oil | dendê oil, flaxseed oil, hemp oil, pumpkin seed oil, cottonseed oil, garlic oil,
+      avocado oil spray, coconut oil spray, mct oil, white balsamic vinegar, raspberry vinegar,
+      tarragon vinegar, coconut vinegar, cane vinegar, ume vinegar | ume plum vinegar,
+      verjuice | verjus, vincotto, creole mustard, chinese mustard, german mustard, banana ketchup,
+      peri-peri sauce | piri-piri sauce | peri-peri | piri-piri, habanero sauce,
+      chipotle sauce | chipotle hot sauce, chamoy, ají panca paste | ají panca, shatta, amba, toum,
+      adjika, pepper paste, yuzu kosho, mint sauce, mojo | mojo criollo, chermoula, gremolata,
+      tamarind chutney | tamarind sauce, mint chutney | green chutney,
       lime pickle | mango pickle | achar, piccalilli | chow-chow, basil paste, date syrup | silan,
       rice syrup | brown rice syrup, sorghum syrup, cane syrup, grape molasses | pekmez,
-      coconut nectar, plum syrup | maesil cheong, shio koji | koji, mignonette, mostarda
+      coconut nectar, plum syrup | maesil cheong, shio koji | koji, mignonette, mostarda,
+      annatto oil | achiote oil, basil oil, camelina oil, perilla oil, tea seed oil, spirit vinegar,
+      fig vinegar, moscatel vinegar, banyuls vinegar, palm vinegar, date vinegar, spiced vinegar,
+      balsamic syrup | balsamic cream | crema di balsamico, karashi, kasundi, curry ketchup,
+      green chile sauce, pique, salsa picante, pilpelchuma, rocoto paste, herb paste,
+      cilantro paste | coriander paste, onion paste, turmeric paste, galangal paste,
+      pomegranate syrup, carob syrup, yacon syrup, birch syrup, oligosaccharide syrup | oligodang,
+      kuromitsu, vanilla syrup, rose syrup | rooh afza
     `,
   },
   {
@@ -68,13 +79,18 @@ export const CONDIMENTS: FoodGroup[] = [
   {
     aisle: 'Oils and Condiments',
     contains: ['sesame'],
-    foods: 'toasted sesame oil | sesame oil | dark sesame oil | sesame seed oil | gingelly oil',
+    foods: `
+      toasted sesame oil | sesame oil | dark sesame oil | sesame seed oil | gingelly oil | til oil
+    `,
   },
   { aisle: 'Oils and Condiments', contains: ['sesame', 'soy'], foods: 'chili oil | rayu | la-yu' },
   {
     aisle: 'Oils and Condiments',
     contains: ['sesame', 'soy', 'peanut'],
-    foods: 'chili crisp | chili crunch | lao gan ma',
+    foods: `
+      chili crisp | chili crunch | lao gan ma | chili crisp oil | crispy chili oil |
+        chili crunch oil | laoganma
+    `,
   },
   { aisle: 'Oils and Condiments', contains: ['peanut'], foods: 'peanut oil | groundnut oil' },
   {
@@ -87,14 +103,14 @@ export const CONDIMENTS: FoodGroup[] = [
     contains: ['soy'],
     foods: `
       tamari | gluten-free soy sauce | tamari soy sauce | tamari sauce | gluten-free tamari,
-      liquid aminos, soybean oil
+      liquid aminos | aminos, soybean oil
     `,
   },
   {
     aisle: 'Oils and Condiments',
     contains: ['soy', 'gluten'],
     foods: `
-      white miso | miso | miso paste | white miso paste | shiro miso | yellow miso,
+      white miso | miso | miso paste | white miso paste | shiro miso | yellow miso | mellow miso,
       red miso | red miso paste
     `,
   },
@@ -104,14 +120,16 @@ export const CONDIMENTS: FoodGroup[] = [
     foods: `
       soy sauce | light soy sauce | soya sauce | shoyu | soy | ganjang | usukuchi,
       low-sodium soy sauce | reduced-sodium soy sauce, dark soy sauce,
-      sweet soy sauce | kecap manis | ketjap manis,
-      gochujang | gochujang paste | korean chili paste | kochujang, doenjang | soybean paste,
+      sweet soy sauce | kecap manis | ketjap manis | kecap | ketjap | black soy sauce |
+        thick soy sauce,
+      gochujang | gochujang paste | korean chili paste | kochujang |
+        gochuchang,
+      doenjang | soybean paste,
       doubanjiang | chili bean paste | chili bean sauce | toban djan | broad bean paste |
-        spicy bean paste | pixian bean paste,
+        spicy bean paste | pixian bean paste | douban | tobanjan | toban jiang,
       black bean sauce | black bean garlic sauce, fermented black beans | douchi,
-      plum sauce | duck sauce, sweet and sour sauce | sweet and sour,
-      mushroom soy sauce, soup soy sauce,
-      maggi seasoning | maggi sauce | seasoning sauce | golden mountain sauce,
+      plum sauce | duck sauce, sweet and sour sauce | sweet and sour, mushroom soy sauce,
+      soup soy sauce, maggi seasoning | maggi sauce | seasoning sauce | golden mountain sauce,
       sweet bean sauce | tianmianjiang, black bean paste | chunjang,
       yellow bean sauce | yellow bean paste | taucheo,
       vegetarian oyster sauce | mushroom oyster sauce | vegan oyster sauce,
@@ -152,7 +170,8 @@ export const CONDIMENTS: FoodGroup[] = [
     aisle: 'Oils and Condiments',
     contains: ['fish'],
     foods: `
-      fish sauce | nam pla | thai fish sauce | nuoc mam | patis, nuoc cham, prik nam pla, nam jim
+      fish sauce | nam pla | thai fish sauce | nuoc mam | patis | nampla | aekjeot, nuoc cham,
+      prik nam pla, nam jim
     `,
   },
   {
@@ -183,11 +202,15 @@ export const CONDIMENTS: FoodGroup[] = [
     contains: ['wheat', 'soy', 'milk', 'meat', 'peanut'],
     foods: 'japanese curry roux | curry roux',
   },
-  { aisle: 'Oils and Condiments', contains: [], foods: 'barbecue sauce, cocktail sauce' },
+  {
+    aisle: 'Oils and Condiments',
+    contains: [],
+    foods: 'barbecue sauce | barbecue glaze, cocktail sauce',
+  },
   {
     aisle: 'Oils and Condiments',
     contains: ['gluten'],
-    foods: 'malt vinegar, brown sauce | hp sauce, steak sauce',
+    foods: 'malt vinegar, brown sauce | hp sauce, steak sauce | a1 | a1 sauce | a1 steak sauce',
   },
   {
     aisle: 'Oils and Condiments',
@@ -196,7 +219,8 @@ export const CONDIMENTS: FoodGroup[] = [
       yeast extract | marmite | vegemite,
       black vinegar | chinkiang vinegar | chinese black vinegar | zhenjiang vinegar,
       shaoxing wine | shaoxing rice wine | chinese cooking wine | rice wine | shaoxing |
-        shaohsing wine | shao hsing wine | shaoxing cooking wine,
+        shaohsing wine | shao hsing wine | shaoxing cooking wine | xiaoxing wine | huadiao wine |
+        chinese rice wine,
       english mustard
     `,
   },
@@ -204,9 +228,11 @@ export const CONDIMENTS: FoodGroup[] = [
     aisle: 'Oils and Condiments',
     contains: ['egg'],
     foods: `
-      mayonnaise | mayo | miracle whip,
+      mayonnaise | mayo | miracle whip | mayonaise | mayonnaise dressing,
       kewpie mayonnaise | kewpie mayo | japanese mayonnaise | kewpie, aioli,
-      tartar sauce | tartare sauce, salad cream, thousand island dressing,
+      tartar sauce | tartare sauce, salad cream,
+      thousand island dressing | thousand island | 1000 island dressing |
+        thousand island salad dressing,
       coleslaw | cole slaw | slaw, rémoulade, russian dressing, burger sauce | fry sauce,
       yum yum sauce, coleslaw dressing, rouille
     `,
@@ -220,8 +246,11 @@ export const CONDIMENTS: FoodGroup[] = [
     aisle: 'Oils and Condiments',
     contains: ['milk'],
     foods: `
-      buffalo sauce | wing sauce | buffalo wing sauce, italian dressing | italian salad dressing,
-      vinaigrette | vinaigrette dressing | balsamic dressing | greek dressing | french dressing,
+      buffalo sauce | wing sauce | buffalo wing sauce | buffalo hot sauce,
+      italian dressing | italian salad dressing | italian-style salad dressing |
+        italian dressing mix | italian salad dressing mix | italian-style salad dressing mix,
+      vinaigrette | vinaigrette dressing | balsamic dressing | greek dressing | french dressing |
+        french salad dressing | greek salad dressing | vinaigrette salad dressing,
       tandoori paste, tikka paste | tikka masala paste | tikka curry paste,
       madras paste | madras curry paste, rogan josh paste, balti paste,
       vindaloo paste | vindaloo sauce, biryani paste, lemon dressing

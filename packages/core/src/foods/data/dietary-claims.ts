@@ -16,7 +16,7 @@ export const DIETARY_CLAIMS: DietaryClaim[] = [
   { phrases: ['soy-free'], removes: ['soy'] },
   { phrases: ['sesame-free'], removes: ['sesame'] },
   {
-    phrases: ['vegetarian', 'meatless', 'meat-free'],
+    phrases: ['vegetarian', 'meatless', 'meat-free', 'morningstar'],
     removes: ['meat', 'pork', 'fish', 'shellfish'],
   },
   {
@@ -29,6 +29,11 @@ export const DIETARY_CLAIMS: DietaryClaim[] = [
       'violife',
       'daiya',
       'earth-balance',
+      'follow-your-heart',
+      'gardein',
+      'kite-hill',
+      'miyokos',
+      'tofutti',
     ],
     removes: ['meat', 'pork', 'fish', 'shellfish', 'milk', 'egg', 'honey'],
   },

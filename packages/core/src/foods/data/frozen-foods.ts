@@ -5,14 +5,15 @@ export const FROZEN_FOODS: FoodGroup[] = [
     aisle: 'Frozen',
     contains: [],
     foods: `
-      frozen peas | peas | green peas | garden peas | petits pois | sweet peas,
+      frozen peas | peas | green peas | garden peas | petits pois | sweet peas | matar,
       frozen corn | corn kernels | frozen corn kernels, frozen spinach | frozen chopped spinach,
-      frozen lima beans | frozen baby lima beans,
-      frozen broccoli | frozen broccoli florets, frozen green beans, frozen cherries,
-      frozen mixed vegetables | frozen vegetables | mixed vegetables | vegetable mix,
+      frozen lima beans | frozen baby lima beans, frozen broccoli | frozen broccoli florets,
+      frozen green beans, frozen cherries,
+      frozen mixed vegetables | frozen vegetables | mixed vegetables | vegetable mix | veggie mix |
+        vegetable blend | vegetable medley,
       frozen peas and carrots | peas and carrots, frozen berries | frozen mixed berries | berry mix,
-      hash browns | hash brown potatoes | hashbrowns | rösti, tater tots, sorbet,
-      ice pops | popsicles | ice lollies, orange juice concentrate
+      hash browns | hash brown potatoes | hashbrowns | rösti, tater tots,
+      sorbet, ice pops | popsicles | ice lollies, orange juice concentrate
     `,
   },
   {
@@ -58,7 +59,11 @@ export const FROZEN_FOODS: FoodGroup[] = [
     contains: ['milk', 'egg'],
     foods: 'ice cream, vanilla ice cream, gelato, frozen yogurt, sherbet',
   },
-  { aisle: 'Frozen', contains: ['milk', 'soy'], foods: 'whipped topping | cool whip, dream whip' },
+  {
+    aisle: 'Frozen',
+    contains: ['milk', 'soy'],
+    foods: 'whipped topping | cool whip | whip topping | coolwhip | truwhip, dream whip',
+  },
   {
     aisle: 'Frozen',
     contains: ['wheat', 'milk', 'egg', 'soy'],

@@ -14,14 +14,16 @@ export const GRAINS: FoodGroup[] = [
       gemelli, campanelle,
       macaroni | elbow macaroni | elbow pasta | elbows | elbow noodles | macaroni noodles,
       pasta shells | shell pasta | conchiglie, ditalini, orzo | orzo pasta | risoni,
-      pastina | acini di pepe | acini de pepe, fregola, manicotti | cannelloni,
-      couscous | cous cous, pearl couscous | israeli couscous | giant couscous,
+      pastina | acini di pepe | acini de pepe, fregola | fregula | fregola sarda,
+      manicotti | cannelloni, couscous | cous cous,
+      pearl couscous | israeli couscous | giant couscous,
       bulgur | bulgur wheat | bulghur | bulgar | bulgar wheat | burghul,
       farro | pearled farro | semi-pearled farro, freekeh, spelt, wheat berries | wheat, wheat germ,
       wheat bran | bran, udon | udon noodles, soba | soba noodles | buckwheat noodles,
       somen | somen noodles | somyeon,
-      ramen noodles | ramen | instant ramen | instant ramen noodles, wheat noodles,
-      panko | panko breadcrumbs | panko bread crumbs | panko crumbs,
+      ramen noodles | ramen | instant ramen | instant ramen noodles | ramyeon | ramyun | top ramen |
+        maruchan | instant noodles,
+      wheat noodles, panko | panko breadcrumbs | panko bread crumbs | panko crumbs,
       matzo | matzo meal | matzah | matzoh, spaghettini | thin spaghetti, spaghettoni, bigoli, pici,
       perciatelli, trofie, trenette, casarecce, strozzapreti, paccheri, calamarata,
       mezze maniche | mezzi rigatoni, tortiglioni, mostaccioli, radiatori, rotelle,
@@ -29,7 +31,12 @@ export const GRAINS: FoodGroup[] = [
       tubetti | tubettini | ditali, stelline, conchiglioni | jumbo shells | jumbo pasta shells,
       fideo, kritharaki, moghrabieh | maftoul, cracked wheat | dalia, kamut | khorasan wheat,
       einkorn, emmer, durum wheat | durum, triticale, kalguksu | knife-cut noodles, misua,
-      kataifi | kadaif, seviyan
+      kataifi | kadaif, seviyan, anellini, busiate, cellentani, creste di gallo, farfalline, gigli,
+      lasagnette, maccheroni, maltagliati, pennette, pennoni,
+      pipe rigate | pipette, reginette, sedani | sedanini, scialatielli, strangozzi,
+      tonnarelli | spaghetti alla chitarra, trottole, conchigliette, alphabet pasta,
+      wagon wheel pasta | wagon wheels, pizzoccheri, ptitim, hiyamugi, kishimen,
+      jjajangmyeon noodles, biang biang noodles, longevity noodles | yi mein, mee sua, reshteh
     `,
   },
   {
@@ -39,7 +46,7 @@ export const GRAINS: FoodGroup[] = [
       egg noodles | wide egg noodles, noodles, lo mein noodles, chow mein noodles, yakisoba noodles,
       fresh ramen noodles, tagliatelle, pappardelle,
       lasagna noodles | lasagne sheets | lasagna sheets | no-boil lasagna noodles | lasagna |
-        lasagne | lasagne noodles,
+        lasagne | lasagne noodles | lasagna pasta | lasagne pasta sheets,
       spaetzle, tagliolini | taglierini, garganelli, hokkien noodles, wonton noodles, pancit canton,
       chuka soba
     `,
@@ -69,15 +76,20 @@ export const GRAINS: FoodGroup[] = [
     aisle: 'Pasta and Grains',
     contains: ['wheat', 'milk', 'soy', 'sesame'],
     foods: `
-      breadcrumbs | bread crumbs | dried breadcrumbs | dry bread crumbs,
-      seasoned breadcrumbs | seasoned bread crumbs | italian breadcrumbs | italian bread crumbs,
-      croutons
+      breadcrumbs | bread crumbs | dried breadcrumbs | dry bread crumbs | wholemeal breadcrumbs,
+      seasoned breadcrumbs | seasoned bread crumbs | italian breadcrumbs | italian bread crumbs |
+        italian-seasoned bread crumbs | italian-seasoned breadcrumbs | seasoned dry bread crumbs |
+        seasoned panko | dry seasoned bread crumbs,
+      croutons | seasoned croutons
     `,
   },
   {
     aisle: 'Pasta and Grains',
     contains: ['wheat', 'milk', 'soy', 'meat'],
-    foods: 'stuffing mix | stuffing',
+    foods: `
+      stuffing mix | stuffing | stove top | stove top stuffing | stovetop stuffing |
+        herb-seasoned stuffing | seasoned stuffing | seasoned stuffing mix
+    `,
   },
   {
     aisle: 'Pasta and Grains',
@@ -102,16 +114,21 @@ export const GRAINS: FoodGroup[] = [
       glass noodles | cellophane noodles | bean thread noodles | mung bean noodles | bean threads |
         sotanghon | harusame | bean vermicelli | mung bean vermicelli,
       sweet potato noodles | sweet potato glass noodles | dangmyeon,
-      rice paper | rice paper wrappers, korean rice cakes | tteok, gluten-free pasta,
-      gluten-free pasta shells,
-      chickpea pasta, lentil pasta, brown rice pasta, quinoa, millet, buckwheat | kasha, amaranth,
-      polenta, instant polenta | quick-cooking polenta, grits | stone-ground grits,
+      rice paper | rice paper wrappers | banh trang | rice wrappers | rice paper wraps |
+        summer roll wrappers,
+      korean rice cakes | tteok | tteokbokki rice cakes | garaetteok | nian gao | mochi,
+      gluten-free pasta, gluten-free pasta shells, chickpea pasta | banza, lentil pasta,
+      brown rice pasta, quinoa, millet, buckwheat | kasha, amaranth, polenta,
+      instant polenta | quick-cooking polenta, grits | stone-ground grits,
       quick grits | quick-cooking grits, black rice | forbidden rice, red rice,
       parboiled rice | converted rice, instant rice | minute rice, broken rice, idli rice,
       flattened rice | poha, puffed rice | murmura, shirataki | shirataki noodles | konjac noodles,
       konjac | konnyaku, kelp noodles, corn pasta, quinoa pasta, rice pasta, sorghum | jowar, teff,
       fonio, finger millet | ragi, pearl millet | bajra, buckwheat groats,
-      sago | sabudana | tapioca pearls | boba, samp
+      sago | sabudana | tapioca pearls | boba, samp, seeraga samba rice, pudding rice, rice flakes,
+      rice bran, foxtail millet, job's tears, kaniwa, hominy grits, posole corn,
+      mai fun | mei fun, sevai | idiyappam, japchae noodles, hearts of palm pasta | palmini,
+      cassava pasta
     `,
   },
   {
@@ -123,7 +140,7 @@ export const GRAINS: FoodGroup[] = [
       red lentils | split red lentils | masoor dal | masoor, french lentils | puy lentils,
       black lentils | beluga lentils, split peas, chana dal | bengal gram, moong dal | mung dal,
       toor dal | tuvar dal | arhar dal | tur dal, urad dal | black gram | urad | urid dal,
-      mung beans | green gram | moong | mung, dried beans, dal | dhal | daal | dahl, yellow lentils,
+      mung beans | green gram | moong | mung, dried beans, dal | dhal, yellow lentils,
       black chickpeas | kala chana, horse gram, moth beans, legumes | pulses
     `,
   },
@@ -131,10 +148,11 @@ export const GRAINS: FoodGroup[] = [
     aisle: 'Pasta and Grains',
     contains: ['gluten'],
     foods: `
-      barley | pearl barley, rye, oats | rolled oats | old-fashioned oats | porridge oats | oatmeal,
+      barley | pearl barley, rye,
+      oats | rolled oats | old-fashioned oats | porridge oats | oatmeal | oat flakes | jumbo oats,
       quick oats | quick-cooking oats, steel-cut oats, oat bran, cornflakes | corn flakes,
-      crisp rice cereal | rice krispies | crispy rice cereal, oat groats, rye berries,
-      barley malt | malt, cheerios
+      crisp rice cereal | rice krispies | crispy rice cereal | rice crispies | rice bubbles,
+      oat groats, rye berries, barley malt | malt, cheerios
     `,
   },
   {
@@ -142,7 +160,9 @@ export const GRAINS: FoodGroup[] = [
     contains: ['wheat', 'gluten'],
     foods: `
       cereal | breakfast cereal, grains | whole grains | mixed grains, bran flakes | all-bran,
-      shredded wheat | weetabix, chex | chex cereal, grape-nuts
+      shredded wheat | weetabix, chex | chex cereal, grape-nuts, special k, wheaties,
+      golden grahams, cap'n crunch, frosted flakes, fruity pebbles,
+      froot loops, cocoa puffs, crispix, kix
     `,
   },
   {

@@ -34,7 +34,7 @@ export const HOUSEHOLD_GOODS: FoodGroup[] = [
       cough drops, vitamins, epsom salt, insect repellent | bug spray, diapers | nappies,
       diaper cream, baby wipes, baby oil, dog food, dog treats, cat food, cat litter | kitty litter,
       pet food, popsicle sticks | lollipop sticks | lolly sticks, cedar planks,
-      canning jars | mason jars, piping bags | pastry bags, oven bags
+      canning jars | mason jars, piping bags | pastry bags, oven bags, butcher paper, paper bags, smoking chips
     `,
   },
   { aisle: 'Household', contains: ['milk', 'soy'], foods: 'baby formula | formula' },

@@ -6,7 +6,7 @@ export const MEATS: FoodGroup[] = [
     contains: ['meat'],
     mainProtein: 'chicken',
     foods: `
-      chicken,
+      chicken | pollo | poulet | chix,
       whole chicken | roasting chicken | broiler chicken | fryer chicken | broiler-fryer chicken,
       rotisserie chicken,
       chicken breasts | boneless skinless chicken breasts | skinless boneless chicken breasts |
@@ -15,11 +15,13 @@ export const MEATS: FoodGroup[] = [
       chicken thighs | boneless skinless chicken thighs | skinless boneless chicken thighs |
         boneless chicken thighs | chicken thigh fillets,
       bone-in chicken thighs | bone-in skin-on chicken thighs, chicken cutlets,
-      chicken tenders | chicken tenderloins, chicken drumsticks | drumsticks, chicken legs,
-      chicken wings, chicken livers, ground chicken | chicken mince | minced chicken,
+      chicken tenders | chicken tenderloins, chicken drumsticks | drumsticks | drum sticks,
+      chicken legs, chicken wings, chicken livers, ground chicken | chicken mince | minced chicken,
       cornish hens | poussins | cornish game hens | game hens,
       chicken leg quarters | chicken marylands, chicken drumettes | drumettes | wingettes,
-      chicken gizzards | gizzards, chicken feet, chicken carcass, capon, stewing hen
+      chicken gizzards | gizzards, chicken feet, chicken carcass, capon, stewing hen | hen,
+      chicken backs, chicken hearts, chicken quarters, chicken frames, chicken paillards,
+      chicken wing flats, spring chicken, silkie
     `,
   },
   {
@@ -55,19 +57,23 @@ export const MEATS: FoodGroup[] = [
       flap steak | bavette | steak tips,
       sirloin steak | sirloin | top sirloin | top sirloin steak | beef sirloin,
       ribeye steak | ribeye | rib-eye | rib-eye steak | scotch fillet | entrecôte,
-      strip steak | new york strip | new york strip steak, rump steak, round steak | top round,
-      cube steak | minute steak, shaved beef | shaved steak,
+      strip steak | new york strip | new york strip steak | ny strip | ny strip steak | striploin |
+        strip loin,
+      rump steak, round steak | top round, cube steak | minute steak, shaved beef | shaved steak,
       beef tenderloin | filet mignon | fillet steak | beef fillet,
       chuck roast | beef chuck | chuck | pot roast | beef chuck roast | braising steak,
       stew beef | beef stew meat | stewing beef | stew meat, brisket | beef brisket,
-      short ribs | beef short ribs, rib roast | prime rib, oxtail,
+      short ribs | beef short ribs, rib roast | prime rib | standing rib roast, oxtail,
       t-bone steak | porterhouse steak | porterhouse, corned beef, roast beef, pastrami, veal,
       veal chops, ground veal, tri-tip, picanha, eye of round | eye round, bottom round, rump roast,
       topside, silverside, london broil, blade steak, denver steak, tomahawk steak,
       beef shank | beef shin | shin of beef, beef cheeks | ox cheeks,
       beef tongue | ox tongue | lengua, beef liver | calf's liver, beef ribs | flanken, tripe,
       osso buco | veal shanks, veal cutlets | veal scaloppine, bresaola, dried beef | chipped beef,
-      basturma | pastirma, sucuk | sujuk, cecina, wagyu
+      basturma | pastirma, sucuk | sujuk, cecina, wagyu, chuck eye | chuck tender, sirloin tip,
+      tenderloin steak | tournedos | chateaubriand | eye fillet, coulotte, delmonico steak,
+      shell steak, sandwich steak, gravy beef, feather blade, suadero, arrachera,
+      machaca, biltong, beef bones
     `,
   },
   {
@@ -77,7 +83,8 @@ export const MEATS: FoodGroup[] = [
     foods: `
       lamb, ground lamb | lamb mince | minced lamb, lamb chops | lamb loin chops,
       lamb rib chops | lamb cutlets, rack of lamb, leg of lamb | lamb leg, lamb shoulder,
-      lamb shanks, merguez | merguez sausages, mutton, keema
+      lamb shanks, merguez | merguez sausages, mutton, keema, hogget, lamb ribs, lamb steaks,
+      lamb sirloin, lamb tenderloin, lamb liver, lamb kidneys
     `,
   },
   {
@@ -86,9 +93,10 @@ export const MEATS: FoodGroup[] = [
     mainProtein: 'game',
     foods: `
       duck, duck breasts, duck legs, goose, quail, pheasant, partridge, guinea fowl, rabbit,
-      venison, bison, goat meat, bone marrow | marrow bones, giblets, goat, elk, moose,
+      venison | deer, bison, goat meat, bone marrow | marrow bones, giblets, goat, elk, moose,
       buffalo meat | ground buffalo, kangaroo, ostrich, hare, squab | pigeon, grouse,
-      poultry | fowl, duck confit | confit duck, foie gras, sweetbreads
+      poultry | fowl, duck confit | confit duck, foie gras, sweetbreads, antelope,
+      caribou | reindeer, emu, woodcock, mallard, duckling, squirrel, alligator, frog legs
     `,
   },
   {
@@ -109,26 +117,29 @@ export const MEATS: FoodGroup[] = [
       pork chops | boneless pork chops | pork loin chops | boneless pork loin chops,
       bone-in pork chops | pork rib chops, pork cutlets, pork tenderloin | pork fillet,
       pork loin | pork loin roast | pork roast, pork shoulder | pork butt | boston butt, pork belly,
-      pork ribs | spareribs | spare ribs | ribs, baby back ribs, salt pork,
-      bacon | streaky bacon | bacon rashers | rashers | bacon slices, thick-cut bacon,
+      pork ribs | spareribs | spare ribs | ribs, baby back ribs | babyback ribs | back ribs,
+      salt pork, bacon | streaky bacon | bacon rashers | rashers | bacon slices, thick-cut bacon,
       canadian bacon | back bacon, lardons | slab bacon, pancetta, guanciale,
       prosciutto | parma ham | prosciutto di parma, serrano ham, speck, ham | deli ham, ham hocks,
       gammon, chorizo | chorizo sausage, mexican chorizo | fresh chorizo,
       spanish chorizo | cured chorizo | dry-cured chorizo,
       italian sausage | sweet italian sausage | mild italian sausage,
-      hot italian sausage | spicy italian sausage, andouille | andouille sausage, nduja,
+      hot italian sausage | spicy italian sausage, andouille | andouille sausage, nduja | n'duja,
       pork steaks, pork knuckle | pork hock, pig's feet | trotters | pig's trotters,
       pork jowl | pork cheeks, suckling pig | pig, wild boar | boar, fatback | back fat, lardo,
-      coppa | capicola | capocollo, jamón | jamón ibérico | jamón serrano | ibérico ham,
-      prosciutto cotto, country ham, black forest ham, tasso, porchetta, pulled pork, carnitas,
-      spam | luncheon meat, sobrasada, longaniza | longganisa, salsiccia
+      coppa | capicola | capocollo | capicolla | capicollo | gabagool,
+      jamón | jamón ibérico | jamón serrano | ibérico ham, prosciutto cotto, country ham,
+      black forest ham, tasso, porchetta, pulled pork, carnitas, spam | luncheon meat, sobrasada,
+      longaniza | longganisa, salsiccia, pork sirloin, picnic shoulder | picnic ham | picnic roast,
+      pork riblets | riblets, pork neck bones, pig's ears, ham steaks, ham shank, peameal bacon,
+      lonzino | lomo, culatello, kassler, cracklings | cracklins, side pork
     `,
   },
   {
     aisle: 'Meat and Seafood',
     contains: ['pork', 'meat'],
     mainProtein: 'pork',
-    foods: 'kielbasa | polish sausage | smoked sausage, pepperoni',
+    foods: 'kielbasa | polish sausage | smoked sausage | polska kielbasa | kolbasa, pepperoni',
   },
   {
     aisle: 'Meat and Seafood',
@@ -138,8 +149,10 @@ export const MEATS: FoodGroup[] = [
       salami | genoa salami | salame, soppressata | sopressata, bratwurst | brats,
       hot dogs | frankfurters | hotdogs | wieners | franks, bologna, linguiça | chouriço,
       knockwurst | knackwurst, weisswurst, liverwurst | braunschweiger, summer sausage, falukorv,
-      kabanos | cabanossi, saucisson, vienna sausages | cocktail sausages | little smokies,
-      finocchiona
+      kabanos | cabanossi, saucisson,
+      vienna sausages | cocktail sausages | little smokies | lit'l smokies | lil smokies,
+      finocchiona, cervelat, mettwurst, landjäger, bockwurst, cotechino, luganega, fuet, butifarra,
+      chistorra, boerewors, saveloy, calabresa, hot links
     `,
   },
   {
@@ -147,7 +160,8 @@ export const MEATS: FoodGroup[] = [
     contains: ['pork', 'wheat'],
     mainProtein: 'pork',
     foods: `
-      sausages | pork sausages | sausage meat | sausagemeat | chipolatas, breakfast sausage
+      sausages | pork sausages | sausage meat | sausagemeat | chipolatas | bangers,
+      breakfast sausage | sausage patties
     `,
   },
   {

@@ -25,7 +25,12 @@ export const SEAFOOD: FoodGroup[] = [
       amberjack, yellowtail | hamachi, kingfish, cobia, wahoo, marlin, shark, sturgeon, carp, pike,
       zander, smelt, whitebait, sprats, shad, eel | unagi, milkfish | bangus, rohu, hilsa,
       croaker | corvina, steelhead, scrod, bonito | skipjack, smoked haddock, smoked mackerel,
-      smoked trout, pickled herring | rollmops, gravlax | gravadlax, sashimi, stockfish
+      smoked trout, pickled herring | rollmops, gravlax | gravadlax, sashimi, stockfish, cusk,
+      black drum | red drum, escolar, opah, megrim, pouting, dogfish, wolffish,
+      butterfish, triggerfish, sheepshead, tautog | blackfish, weakfish, crappie, bluegill, sunfish,
+      pickerel, flathead, trevally, tarakihi, garfish, seer fish | surmai, catla, saury | sanma,
+      kanpachi, hiramasa, loup de mer, finnan haddie, lumpfish, scad | galunggong, beltfish, snoek,
+      kingklip, cod steaks, fish steaks
     `,
   },
   {
@@ -33,13 +38,15 @@ export const SEAFOOD: FoodGroup[] = [
     contains: ['shellfish'],
     mainProtein: 'shellfish',
     foods: `
-      shrimp | prawns | king prawns | tiger prawns | tiger shrimp | raw shrimp,
-      scallops | sea scallops, bay scallops, mussels, clams | littleneck clams | manila clams,
-      cockles, oysters, crab, crabmeat | crab meat | lump crabmeat | lump crab meat,
-      lobster | lobster meat, lobster tails, crawfish | crayfish, langoustines, squid | calamari,
-      octopus, razor clams, quahogs | cherrystones | littlenecks, geoduck, abalone, conch, whelks,
+      shrimp | prawns | king prawns | tiger prawns | tiger shrimp | raw shrimp | camarones | gambas,
+      scallops | sea scallops, bay scallops, mussels,
+      clams | littleneck clams | manila clams | little neck clams, cockles, oysters, crab,
+      crabmeat | crab meat | lump crabmeat | lump crab meat, lobster | lobster meat, lobster tails,
+      crawfish | crayfish, langoustines | langostinos, squid | calamari | calamares, octopus,
+      razor clams, quahogs | cherrystones | littlenecks, geoduck, abalone, conch, whelks,
       periwinkles | winkles, snails | escargots, cuttlefish, crab legs | king crab | snow crab,
-      soft-shell crabs, scampi, sea urchin | uni, krill
+      soft-shell crabs, scampi, sea urchin | uni, krill, moreton bay bugs, yabbies, pipis,
+      surf clams, scungilli, limpets
     `,
   },
   {
@@ -78,9 +85,10 @@ export const SEAFOOD: FoodGroup[] = [
     contains: ['fish'],
     foods: `
       anchovies | anchovy fillets | oil-packed anchovies | oil-packed anchovy fillets,
-      anchovy paste, bonito flakes | katsuobushi | bonito threads,
+      anchovy paste, bonito flakes | katsuobushi | bonito threads | hanakatsuo,
       dashi | instant dashi | dashi powder | dashi stock | hondashi,
-      dried anchovies | ikan bilis | niboshi, boquerones, colatura | garum, maldive fish
+      dried anchovies | ikan bilis | niboshi | iriko | myeolchi | dilis, boquerones,
+      colatura | garum, maldive fish
     `,
   },
   {

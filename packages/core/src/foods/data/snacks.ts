@@ -6,22 +6,25 @@ export const SNACKS: FoodGroup[] = [
     contains: ['tree-nut'],
     foods: `
       almonds | whole almonds | badam, sliced almonds | flaked almonds, slivered almonds,
-      marcona almonds, walnuts | walnut halves | walnut pieces, pecans | pecan halves | pecan nuts,
-      cashews | cashew nuts | cashewnuts | kaju, pistachios | pistachio nuts | shelled pistachios,
-      hazelnuts | filberts, pine nuts | pignoli | pinenuts | pine kernels | piñons,
-      macadamias | macadamia nuts, brazil nuts, chestnuts, blanched almonds, candlenuts | kemiri,
-      pili nuts, hickory nuts, ginkgo nuts, black walnuts, cobnuts
+      marcona almonds, walnuts | walnut halves | walnut pieces | akhrot | walnut meats,
+      pecans | pecan halves | pecan nuts | pecan meats, cashews | cashew nuts | cashewnuts | kaju,
+      pistachios | pistachio nuts | shelled pistachios | pista, hazelnuts | filberts,
+      pine nuts | pignoli | pinenuts | pine kernels | piñons, macadamias | macadamia nuts,
+      brazil nuts, chestnuts, blanched almonds, candlenuts | kemiri, pili nuts, hickory nuts,
+      ginkgo nuts, black walnuts, cobnuts, chironji | charoli, beechnuts, baru nuts, praline paste
     `,
   },
   {
     aisle: 'Snacks and Nuts',
     contains: ['peanut'],
-    foods: 'peanuts | roasted peanuts | dry-roasted peanuts | groundnuts, pb2',
+    foods: `
+      peanuts | roasted peanuts | dry-roasted peanuts | groundnuts | monkey nuts | moongphali, pb2
+    `,
   },
   {
     aisle: 'Snacks and Nuts',
     contains: ['peanut', 'tree-nut'],
-    foods: 'mixed nuts | nuts | nut mix',
+    foods: 'mixed nuts | nuts | nut mix | nut meats | nutmeats',
   },
   {
     aisle: 'Snacks and Nuts',
@@ -35,7 +38,9 @@ export const SNACKS: FoodGroup[] = [
       corn nuts, potato chips | potato crisps | chips, plantain chips, popcorn, rice cakes,
       seaweed snacks, tiger nuts, melon seeds | egusi, perilla seeds, fox nuts | makhana,
       poppadoms | papadums | pappadams | papads, popcorn kernels | popping corn,
-      candy canes | peppermint candies, hard candies
+      candy canes | peppermint candies, hard candies, watermelon seeds | magaz, sacha inchi,
+      veggie chips, apple chips, cassava chips, lemon drops, red hots | cinnamon candies, lollipops,
+      rock candy, cotton candy, life savers, jolly ranchers
     `,
   },
   {
@@ -44,7 +49,7 @@ export const SNACKS: FoodGroup[] = [
     foods: `
       pretzels, pita chips,
       crispy fried onions | french-fried onions | fried onions | crispy onions,
-      fried shallots | crispy shallots | crispy fried shallots
+      fried shallots | crispy shallots | crispy fried shallots, fried garlic | crispy garlic
     `,
   },
   {
@@ -52,13 +57,19 @@ export const SNACKS: FoodGroup[] = [
     contains: ['wheat', 'soy', 'milk', 'sesame'],
     foods: `
       crackers | ritz | water crackers | cream crackers, saltines | saltine crackers, sesame sticks,
-      oyster crackers, breadsticks | grissini, triscuits
+      oyster crackers, breadsticks | grissini, triscuits, wheat thins, club crackers, cheez-its,
+      goldfish crackers, bagel chips, taralli, oatcakes, chex mix | snack mix, wonton strips,
+      crispy noodles
     `,
   },
   {
     aisle: 'Snacks and Nuts',
     contains: ['wheat', 'soy', 'honey'],
-    foods: 'graham crackers | graham cracker crumbs, graham cracker crust',
+    foods: `
+      graham crackers | graham cracker crumbs | grahams | graham crumbs | graham wafers |
+        honey maid,
+      graham cracker crust
+    `,
   },
   {
     aisle: 'Snacks and Nuts',
@@ -68,9 +79,11 @@ export const SNACKS: FoodGroup[] = [
       gingersnaps | ginger snaps | ginger nuts, vanilla wafers | wafers | nilla wafers,
       ladyfingers | sponge fingers | savoiardi | lady fingers,
       chocolate sandwich cookies | oreos | oreo cookies, ice cream cones,
-      speculoos | biscoff | biscoff cookies | biscoff biscuits,
-      maria cookies | marie biscuits | rich tea biscuits, stroopwafels, rusks,
-      sandwich cookies, cookie crust | oreo crust
+      speculoos | biscoff | biscoff cookies | biscoff biscuits | lotus biscuits | lotus biscoff,
+      maria cookies | marie biscuits | rich tea biscuits, stroopwafels, rusks, sandwich cookies,
+      cookie crust | oreo crust, tea biscuits, hobnobs, bourbon biscuits, custard creams,
+      petit beurre, tim tams, teddy grahams, animal crackers, pizzelle, fortune cookies,
+      fig bars | fig newtons, waffle cones | sugar cones, pocky, zwieback
     `,
   },
   {
@@ -80,7 +93,9 @@ export const SNACKS: FoodGroup[] = [
       cookies, amaretti | amaretti biscuits, biscotti, candy bars | chocolate bars, macarons,
       macaroons, nougat | turrón, m and m's | smarties, peanut butter cups | reese's pieces,
       snickers, kit kats, maltesers, chocolate truffles, hershey's kisses | chocolate kisses, twix,
-      heath bars, butterfingers, rolos, mars bars, toblerone, mini eggs
+      heath bars, butterfingers, rolos, mars bars, toblerone, mini eggs, nutter butters, milky way,
+      almond joy, mounds bars, andes mints, whoppers, skor, ferrero rocher, peppermint patties,
+      daim, crunchie, peanut brittle, turkish delight | lokum
     `,
   },
   {

@@ -1,0 +1,149 @@
+import { splitWordList } from '../../text/word-lists.ts';
+import { singularizeWord } from '../normalize-words.ts';
+
+const FUNCTION_WORDS = `
+  above across after afterward again against ahead almost along alongside already also although
+  altogether always am among amt anyone anything anyway anywhere apart are around as aside at away
+  be because been before beforehand behind being below beneath beside besides between by cannot cant
+  could couple ctn did do does doesnt dont doz dozen during e eg eight eighteen eighth eleven else
+  env equal esp especially etc ever every everyone everything everywhere ex except excl far fifteen
+  fifth fifty first five forty fourth further had has have he her here his how however hundred i id
+  ie if im incl instead into is isnt it its itself ive last later le let lge like may maybe me
+  meanwhile might mine must my myself near need neither never next nine no none nor not nothing now
+  often once onto opt orig otherwise our own pair past per perhaps pk qty r rather reg same second
+  seven she should since six sixteen sixth sml so something sometime somewhat soon ten than that
+  their them there thereabouts these they third thirty this those though through throughout til till
+  tm to together total toward twelve twenty twice under underneath unless until upon usually versus
+  via vs w was we were what whatever when where whether which whichever while who why will within
+  without wont would yet you youd youll youre yourself youve
+`;
+
+const UNIT_WORDS = `
+  approx approximate basket brace bundle bushel capful centimeter centimetre cm coffeespoon crack ct
+  cupful day degree dessertspoon diameter dram drizzling dsp dstspn ea f fistful fl fluid gill glass
+  glassful height hint hour hr hunk in inch ish jigger jug ladleful length lrg max maximum md
+  millimeter millimetre min minimum minute mm month mug mugful nd net night nub palmful peck percent
+  pinchful potful proof rasher rd sheaf smidge smidgen soupspoon sprinkling st tad tbps teacup temp
+  temperature th thickness thimble touch tuft tumbler turn volume week width wineglass x xl year
+`;
+
+const ADVERBS = `
+  alternatively approximately briefly carefully commercially completely crosswise deeply diagonally
+  easily equally evenly exactly extremely fairly fully generally generously gently gradually heavily
+  highly horizontally ideally immediately individually lengthwise liberally locally mildly minimally
+  moderately mostly naturally nearly neatly nicely normally optionally organically partially partly
+  perfectly possibly previously probably properly quickly quite recently relatively responsibly
+  separately simply slowly smoothly softly sparingly stiffly strongly sustainably thoroughly tightly
+  totally traditionally typically vertically widely widthwise
+`;
+
+/** Work that adds no food, and properties of a plain one. */
+const PARTICIPLES = `
+  absorbed activated added adjusted aerated alkalized allowed approved arranged attached bagged
+  bashed bearded bent bled blistered blitzed bloomed bodied bought boxed bred brought browned
+  brushed bundled burnt called carved caught certified chipped chunked clarified clipped clumped
+  collected combined compressed condensed crimped crinkled crumpled decaffeinated decorticated
+  defatted degermed dehusked depitted deribbed descaled described deshelled deskinned destalked
+  destoned destringed detached diluted directed discarded dissolved distilled drawn drizzled dyed
+  edged emptied evaporated expressed extracted fashioned finished firmed fleshed fluffed fluted
+  folded foraged formed formulated found frothed gathered given grained griddled grown handmade
+  handpicked harvested held hollowed homegrown homogenized hung hydrogenated included inspected
+  intended jointed kept kibbled knotted known labeled labelled leaved lengthened leveled levelled
+  lidded lifted liked lined liquefied liquidized listed loosened lowered made mandolined marbled
+  massaged matured measured mentioned microplaned microwaved moistened muddled named needed nibbed
+  nonhydrogenated noted oaked obtained opened parcooked pared patted pierced piled pinboned plucked
+  plumped podded pointed portioned poured prebaked precut preheated prepped preshredded presliced
+  presoaked prewashed pricked processed produced provided pulled pulsed pulverized purchased purged
+  purified raised reared recommended referred refreshed refrozen released removed required rested
+  retained rewarmed ribbed ribboned ridged ripened ripped rounded saved scalded scattered scissored
+  scooped scored scraped sealed sectioned segmented selected separated served set shaken shaped
+  shortened shown simmered skewered slashed slitted smushed snapped sold sorted sourced spatchcock
+  specified spent spiraled spiralised spooned sprinkled spun squashed standing stated steeped
+  stemless sterilized stirred stored stripped strung suggested supremed tailed taken tapered
+  tempered tested textured thickened thinned tinted toned trussed turned twisted unbeaten
+  unblemished unbroken unbruised unchopped uncolored uncovered uncracked uncut undiluted undyed
+  unfrozen unground unheated unlined unmelted unoaked unopened unpacked unpitted unpopped unprepared
+  unpressed unrinsed unripened unrolled unscented unseeded unshucked unskinned unsliced unsoaked
+  unsprayed unstrained unthawed untreated untrimmed unwashed unwrapped used veined wanted wedged
+  weighed whizzed wiped written wrung
+`;
+
+const VERBS = `
+  acting add adding adjust aim allow assemble assembling attach beat beating bind binding blanching
+  blending blitz break bring brining broil broiling browning bruise brush brushing buy canning carry
+  change check chill chipping choose chopping cleaning combine combining come consider contain
+  containing continue cook cover covering crisping crumbling crushing curing cutting decide decorate
+  decorating deglaze deglazing depend depending discard dissolve divide dotting drain draining
+  dredge dredging drinking drying dunking dusting eat enjoy feel fill find finish fit fold follow
+  following garnishing get give go grab grate grating grease greasing grind halve heat heating help
+  hold holding hull include including increase infuse infusing insert juicing keep knead kneading
+  know lay leave leaving line lining look loosen loosening love make making mashing matter mean
+  measuring mincing mixing moisten moistening move note oiling omit pare pay peeling pick poach
+  poaching pound pour pouring prefer prep prepare preparing preserving press pressing prevent
+  proofing push put raising reach read recommend reduce reheat reheating remain remaining remember
+  remove removing repeat replace require reserving rest rimming rinse rinsing rising rolling run
+  running sauteing save saving say scatter scattering scooping scrape scrub seal sealing sear
+  searing see seem sell send separate serve setting shaping shave shelling show shredding sift
+  simmer simmering sit skip smoking snip soak soaking soften spare spooning spraying spreading
+  squeezing stand start stay steam steaming steep steeping stir stirring stop store strain sub
+  suggest suit swap swapping sweeten sweetening take taste tasting tear tell tempering test thaw
+  thawing thicken thickening think thinning throw toasting tossing trim try use using vary wait want
+  warming wash washing watch weigh weighing whipping whisk whisking wipe wish work wrapping yield
+  yielding zesting
+`;
+
+const NOUNS = `
+  abv acid acidity additive age aisle alcohol angle antibiotic area backbone beak beard bias bin
+  blender board body breed butcher butt caffeine calorie carb card casing cavity china cholesterol
+  cloth coast colander collar color comment consistency content cooker counter crate crop cross
+  crosscut culture cupboard dente diagonal dimension direction dryness edition equipment excess eye
+  face family farm farmer fiber fin finest fire fishmonger flap floweret flowerette food footnote
+  fork form fragment france freezer fridge grain grass grater greenhouse griddle gristle grocer
+  grocery gut hand harvest headnote heel hind hip hock hole holiday home hormone hothouse hydration
+  india innard instruction island italy item japan kettle kitchen knife label lactose lid liking
+  machine mandoline mark market meadow mesh method mexico microplane mill mineral moisture mortar
+  mountain muscle name nib nitrate nitrite nose number online option orchard order origin outdoor
+  oven pan pantry paper pasture peeler pellet people person pesticide pestle photo pin pip pitcher
+  place plant plastic post preference preparation preservative pressure process processor product
+  provence ramekin range ratio refrigerator region result rhizome ridge rim room row sack saddle
+  saucepan scale scissor scratch season series shelf shop shuck sieve sinew skillet smoker sodium
+  soil sort source spain span spatula specialty speed spike spine spout stage stamen steamer steel
+  step stockpot strainer strength string stripe sun supermarket surface surplus table tendon tendril
+  tentacle texture thing thumbnail time toaster tong tool towel tree trunk tuber underside usage
+  valley value variation vein video vine way welfare wire wok wood
+`;
+
+const ADJECTIVES = `
+  acceptable acidic actual airy alcoholic alkaline alternate aromatic artificial artisanal
+  attractive available average bare beautiful beige bigger biggest bio blackish bland blunt bold
+  briny brownish bulbous bushy cheaper chewy circular cloudy coarser colorful common compact
+  complete conventional correct crumbly curly current dainty damp darker de decent decorative deeper
+  delicate drier earthy easy economy elongated empty entire essential everyday exact excellent
+  exotic expensive fair fairtrade fast fatter festive fibrous final finer firmer flatter flavorless
+  fleshy flexible floppy floral floury foamy fragrant free freshest frilly frothy fruity fuzzy
+  generic gentle gigantic glossy gmo gorgeous gray great greenish grey hairy handy hardy headless
+  healthy heavier hefty herbaceous herbal high highest hollow hotter hydroponic ideal immature
+  important individual inexpensive intact irregular jagged juicier knobby lacy largest leaner lemony
+  lengthy lighter limp lively longer lowest lumpy main massive mealy mellow micro mid milder minimal
+  minty moderate modest moist multi mushy narrow native neat necessary neon non nonalcoholic
+  nonstick nutritious odd ok okay old older opaque open oval overly oversized paler papery
+  particular pastel peppery perfect piping pitless pliable plump pocketless possible potent powdery
+  pretty previous proper pungent reasonable rectangular reddish reliable rich right rindless riper
+  ripest rise robust rosy rough safe salty seedy shallow sheer shiny shorter sizable sizeable
+  slender slight smallest smokier snowy softer sourish specific speckled spicier spongy spotty
+  springy steady stiff stringy striped stronger stubby sturdy substantial sufficient suitable
+  superfine supple supplemental sweeter sweetest sweetish syrupy tailless tall taller tan tasteless
+  tasty teeny thicker thickest thinner thinnest tight tiniest toasty tough trade translucent
+  transparent triangular true typical ugly ultrafine uniform unusual upper varied velvety vivid
+  warmer watery waxy weak wee wet wider widest woodsy woody wrinkly yellowish younger
+`;
+
+/**
+ * Everyday words that neither name nor imply a food. Unlike qualifiers, they play no part in parsing
+ * a line or in merging groceries.
+ */
+export const NEUTRAL_WORDS = new Set(
+  [FUNCTION_WORDS, UNIT_WORDS, ADVERBS, PARTICIPLES, VERBS, NOUNS, ADJECTIVES]
+    .flatMap(splitWordList)
+    .map(singularizeWord),
+);
