@@ -78,7 +78,9 @@ test.each([
   [
     'Many.zip',
     'too_many_recipes',
-    await buildZip({ 'recipes.html': '<div class="recipe-details"></div>'.repeat(5001) }),
+    await buildZip({
+      'recipes.html': '<div class="recipe-details"></div>'.repeat(ARCHIVE_LIMITS.recipeCount + 1),
+    }),
   ],
 ] as const)('%s fails as %s', async (fileName, errorCode, content) => {
   expect(await importFile(await createSubscriber(), fileName, content)).toMatchObject({

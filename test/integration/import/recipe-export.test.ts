@@ -1,7 +1,9 @@
 import { RECIPE_EXPORT_PATH } from '@weeknight/core/archives/archive-endpoints.ts';
 import { IMPORT_ENDPOINTS } from '@weeknight/core/import/import-endpoints.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
+import { exportRecipes } from '@weeknight/server/archives/export-recipes.ts';
 import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { importFile, listRecipes } from '../../support/archive-imports.ts';
@@ -55,17 +57,31 @@ test('every field of a recipe reads back unchanged', async () => {
   expect(listActiveRows(state.sharedRows.importedRecipes)).toMatchObject([CONTENT]);
 });
 
-test('a photo reads back from the file, and not from its original path', async () => {
+async function createAuthorWithImage() {
   const author = await createOwnerDevice(server, { isSubscribed: true });
-  const photo = sharp({ create: { width: 64, height: 48, channels: 3, background: 'green' } });
+  const image = sharp({ create: { width: 64, height: 48, channels: 3, background: 'green' } });
   const { imagePath } = await author.client.api.requestJson(IMPORT_ENDPOINTS.uploadImage, {
-    body: { content: new Uint8Array(await photo.png().toBuffer()) },
+    body: { content: new Uint8Array(await image.png().toBuffer()) },
   });
   await author.commitMutations(buildCreateRecipe({ imagePath }));
+  return { author, imagePath };
+}
+
+test('an image reads back from the file, and not from its original path', async () => {
+  const { author, imagePath } = await createAuthorWithImage();
   const [copy] = listRecipes(await readExportBack(author));
   const image = await (await fetch(server.url + copy!.imagePath)).arrayBuffer();
   expect(copy!.imagePath).not.toBe(imagePath);
   expect(await sharp(image).metadata()).toMatchObject({ width: 64, height: 48 });
+});
+
+test('an image that exceeds the size of an importable file reads back by its path', async () => {
+  const { author, imagePath } = await createAuthorWithImage();
+  const device = await createOwnerDevice(server, { isSubscribed: true });
+  const maxImageBytes = 1;
+  const zipStream = await exportRecipes(server.context, author.userId, maxImageBytes);
+  await importFile(device, 'export.zip', await buffer(zipStream));
+  expect(listRecipes(device)).toMatchObject([{ imagePath }]);
 });
 
 test('ratings and notes read back for own and library recipes', async () => {

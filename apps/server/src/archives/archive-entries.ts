@@ -1,12 +1,13 @@
 import { ARCHIVE_LIMITS } from '@weeknight/core/archives/archive-import.ts';
 import { Readable } from 'node:stream';
+import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 import yauzl from 'yauzl';
 import { ArchiveError } from './archive-error.ts';
 
 const ZIP_SIGNATURE = 'PK';
-/** Every entry's header stays in memory. */
-const MAX_ENTRY_HEADER_LENGTH = 2000;
+/** Every entry's path stays in memory. */
+const MAX_TOTAL_PATH_BYTES = 100 * ARCHIVE_LIMITS.entryCount;
 /** What macOS adds to a ZIP file for each file's extended attributes. */
 const METADATA_PATH_PATTERN = /(?:^|\/)(?:__MACOSX\/|\._)/;
 
@@ -54,24 +55,45 @@ async function readAllBytes(parts: AsyncIterable<Buffer>): Promise<Buffer> {
   return Buffer.concat(await Array.fromAsync(parts));
 }
 
-async function listZipEntries(file: ArchiveFile): Promise<ArchiveEntry[]> {
-  const reader = new RangeReader(file);
+/** Keeps only the numbers that locate `entry`, which itself takes a kilobyte of memory. */
+async function createContentReader(
+  zipFile: yauzl.ZipFile,
+  reader: RangeReader,
+  entry: yauzl.Entry,
+): Promise<ArchiveEntry['readContent']> {
+  const { compressedSize, uncompressedSize, crc32: expectedChecksum } = entry;
+  if (uncompressedSize > ARCHIVE_LIMITS.entryBytes) return async () => 'too_large';
+  const isCompressed = entry.compressionMethod !== 0;
+  const header = await zipFile
+    .readLocalFileHeaderPromise(entry, { minimal: true })
+    .catch(() => reader.throwStorageError());
+  if (!header) return async () => 'damaged';
 
-  // yauzl fails a stream that inflates beyond `uncompressedSize`.
-  async function readEntry(
-    zipFile: yauzl.ZipFile,
-    entry: yauzl.Entry,
-  ): ReturnType<ArchiveEntry['readContent']> {
-    if (entry.uncompressedSize > ARCHIVE_LIMITS.entryBytes) return 'too_large';
+  return async () => {
+    // In yauzl 3.4.0, `openReadStreamLowLevelPromise` calls the wrong method.
+    const openStream = promisify(zipFile.openReadStreamLowLevel.bind(zipFile));
     try {
-      const content = await readAllBytes(await zipFile.openReadStreamPromise(entry));
-      return crc32(content) === entry.crc32 ? content : 'damaged';
+      // yauzl fails a stream that inflates beyond `uncompressedSize`.
+      const content = await readAllBytes(
+        await openStream(
+          header.fileDataStart,
+          compressedSize,
+          0,
+          compressedSize,
+          isCompressed,
+          uncompressedSize,
+        ),
+      );
+      return crc32(content) === expectedChecksum ? content : 'damaged';
     } catch {
       reader.throwStorageError();
       return 'damaged';
     }
-  }
+  };
+}
 
+async function listZipEntries(file: ArchiveFile): Promise<ArchiveEntry[]> {
+  const reader = new RangeReader(file);
   try {
     // Decoding would reject a recipe named "/ Soup". No path is ever used on a file system.
     const zipFile = await yauzl.fromRandomAccessReaderPromise(reader, file.byteCount, {
@@ -80,14 +102,16 @@ async function listZipEntries(file: ArchiveFile): Promise<ArchiveEntry[]> {
     });
     if (zipFile.entryCount > ARCHIVE_LIMITS.entryCount) throw new ArchiveError('too_many_recipes');
     const entries: ArchiveEntry[] = [];
+    let totalPathBytes = 0;
     for await (const entry of zipFile.eachEntry()) {
       if (entry.isEncrypted()) throw new ArchiveError('encrypted');
-      const headerLength = entry.fileNameLength + entry.extraFieldLength + entry.fileCommentLength;
-      if (headerLength > MAX_ENTRY_HEADER_LENGTH) throw new ArchiveError('damaged');
+      totalPathBytes += entry.fileNameLength;
+      if (totalPathBytes > MAX_TOTAL_PATH_BYTES) throw new ArchiveError('too_many_recipes');
       const filePath = entry.fileNameRaw.toString().replaceAll('\\', '/');
-      entries.push({ filePath, readContent: () => readEntry(zipFile, entry) });
+      if (METADATA_PATH_PATTERN.test(filePath)) continue;
+      entries.push({ filePath, readContent: await createContentReader(zipFile, reader, entry) });
     }
-    return entries.filter(({ filePath }) => !METADATA_PATH_PATTERN.test(filePath));
+    return entries;
   } catch (error) {
     reader.throwStorageError();
     throw error instanceof ArchiveError ? error : new ArchiveError('damaged');

@@ -1,3 +1,4 @@
+import { ARCHIVE_LIMITS } from '@weeknight/core/archives/archive-import.ts';
 import { isVisibleToUser } from '@weeknight/core/import/imported-recipe.ts';
 import { recipeContentSchema } from '@weeknight/core/import/recipe-content.ts';
 import { findUploadedImageId } from '@weeknight/core/import/recipe-image.ts';
@@ -15,10 +16,13 @@ import {
 } from '../parsing/archive-formats/weeknight.ts';
 import { getSharedScopeId, iterateRows, readActiveRows, readRecipeRow } from './scope-tables.ts';
 
+/** Leaves room in an importable file for the JSON and the ZIP headers of a full household. */
+const MAX_IMAGE_BYTES = ARCHIVE_LIMITS.fileBytes - 200_000_000;
+
 interface RecipeReference {
   id: string;
   createdAt: number;
-  /** Null unless the recipe has an uploaded image that still exists. */
+  /** Null unless the recipe has an uploaded image. */
   imageId: string | null;
 }
 
@@ -54,29 +58,43 @@ async function listRecipeReferences(
     if (isVisibleToUser(row, userId))
       references.push({ id, createdAt, imageId: findUploadedImageId(imagePath) });
   }
-  const images = await database
-    .selectFrom('importImages')
-    .select('id')
-    .where('id', '=', sql<string>`any(${references.map(({ imageId }) => imageId)})`)
-    .execute();
-  const imageIds = new Set<string | null>(images.map(({ id }) => id));
-  return references
-    .map((reference) =>
-      imageIds.has(reference.imageId) ? reference : { ...reference, imageId: null },
-    )
-    .sort((left, right) => left.createdAt - right.createdAt);
+  return references.sort((left, right) => left.createdAt - right.createdAt);
 }
 
-function encodeJson(value: Manifest | RecipeFile): Buffer {
-  return Buffer.from(JSON.stringify(value, null, 2));
+/** Returns the ids of the referenced images that still exist, up to a total of `maxBytes`. */
+async function selectImageIds(
+  database: Database,
+  references: RecipeReference[],
+  maxBytes: number,
+): Promise<Set<string | null>> {
+  const { rows } = await sql<{ id: string }>`
+    select id from (
+      select id, sum(octet_length(content)) over (order by id) as total_bytes
+      from import_images where id = any(${references.map(({ imageId }) => imageId)})
+    ) as images
+    where total_bytes <= ${maxBytes}
+  `.execute(database);
+  return new Set(rows.map(({ id }) => id));
 }
 
-/** Streams the ZIP file of the user's recipes. Each entry is read when the stream reaches it. */
-export async function exportRecipes(context: ServerContext, userId: string): Promise<Readable> {
+function encodeJson(value: Manifest | RecipeFile, indentWidth = 0): Buffer {
+  return Buffer.from(JSON.stringify(value, null, indentWidth));
+}
+
+/**
+ * Streams the ZIP file of the user's recipes. Each entry is read when the stream reaches it. A
+ * recipe whose image would exceed `maxImageBytes` keeps the image's path on this server instead.
+ */
+export async function exportRecipes(
+  context: ServerContext,
+  userId: string,
+  maxImageBytes = MAX_IMAGE_BYTES,
+): Promise<Readable> {
   const { database } = context;
   const scopeId = await getSharedScopeId(context, userId);
   const manifest = await buildManifest(database, scopeId, userId);
   const references = await listRecipeReferences(database, scopeId, userId);
+  const includedImageIds = await selectImageIds(database, references, maxImageBytes);
 
   const zipFile = new ZipFile();
   const zipStream = zipFile.outputStream as Readable;
@@ -93,16 +111,18 @@ export async function exportRecipes(context: ServerContext, userId: string): Pro
     );
   }
 
+  // Indentation could take the manifest over `ARCHIVE_LIMITS.entryBytes`.
   addEntry(MANIFEST_FILE_NAME, async () => encodeJson(manifest));
   for (const { id, imageId } of references) {
+    const imageFile = includedImageIds.has(imageId) ? `${id}.webp` : null;
     addEntry(`recipes/${id}${RECIPE_FILE_EXTENSION}`, async () => {
       const row = await readRecipeRow(database, scopeId, id);
-      const imagePath = findUploadedImageId(row.imagePath) ? null : row.imagePath;
+      const imagePath = imageFile ? null : row.imagePath;
       const content = recipeContentSchema.cast({ ...row, imagePath }, { stripUnknown: true });
-      return encodeJson({ id, content, imageFile: imageId && `${id}.webp` });
+      return encodeJson({ id, content, imageFile }, 2);
     });
-    if (!imageId) continue;
-    addEntry(`recipes/${id}.webp`, async () => {
+    if (!imageFile) continue;
+    addEntry(`recipes/${imageFile}`, async () => {
       const query = database.selectFrom('importImages').select('content').where('id', '=', imageId);
       return (await query.executeTakeFirstOrThrow()).content;
     });

@@ -1,11 +1,18 @@
+import { LIMITS } from '../api/limits.ts';
+
+/** No stored recipe is smaller, so no household has more recipes than an import accepts. */
+const MIN_RECIPE_ROW_BYTES = 320;
+const MAX_RECIPE_COUNT = LIMITS.activeBytesPerQuota / MIN_RECIPE_ROW_BYTES;
+
 export const ARCHIVE_LIMITS = {
   fileBytes: 2_000_000_000,
   /** The size of every uploaded chunk but the last. */
   chunkBytes: 2_000_000,
   /** One file inside an archive, after decompression. */
   entryBytes: 40_000_000,
-  entryCount: 30_000,
-  recipeCount: 5000,
+  /** Each recipe, its image, and the manifest. */
+  entryCount: 2 * MAX_RECIPE_COUNT + 1,
+  recipeCount: MAX_RECIPE_COUNT,
 } as const;
 
 /** Why a whole file was not imported. */
@@ -16,7 +23,7 @@ export const ARCHIVE_ERROR_MESSAGES = {
   damaged: 'This file is damaged or incomplete. Export your recipes again.',
   encrypted: 'This file has a password. Export your recipes again without one.',
   too_large: 'This file is over 2 GB. Export your recipes in a few smaller batches.',
-  too_many_recipes: 'This file has over 5,000 recipes. Export them in a few smaller batches.',
+  too_many_recipes: 'This file has too many recipes. Export them in a few smaller batches.',
   internal_error:
     'Something went wrong on our side. Choose the file again: nothing will be added twice.',
 } as const;

@@ -11,12 +11,14 @@ import { parseJsonFile } from './json-fields.ts';
 export const MANIFEST_FILE_NAME = 'weeknight.json';
 export const RECIPE_FILE_EXTENSION = '.weeknightrecipe';
 export const EXPORT_FORMAT_VERSION = 1;
-const MAX_ROW_COUNT = 20_000;
+/** No stored row is smaller, so no household has more rows than a manifest accepts. */
+const MIN_ROW_BYTES = 100;
+const MAX_ROW_COUNT = LIMITS.activeBytesPerQuota / MIN_ROW_BYTES;
 
 const recipeFileSchema = object({
   id: uuidSchema,
   content: recipeContentSchema,
-  /** Relative to the recipe's file. When null, `content.imagePath` is null or a library image. */
+  /** Relative to the recipe's file. When null, `content.imagePath` is null or a path on the server. */
   imageFile: string().nullable().defined(),
 });
 
