@@ -18,6 +18,9 @@ describe('scaling', () => {
     ['Add 1/2 cup (120 ml) cream.', 'Add 1 cup (240 ml) cream.'],
     ['Grate 1 clove garlic.', 'Grate 2 cloves garlic.'],
     ['Add 1 can tomatoes.', 'Add 2 cans tomatoes.'],
+    ['Add 2 (15 oz) cans beans.', 'Add 4 (15 oz) cans beans.'],
+    ['Add 1 14.5-ounce can tomatoes.', 'Add 2 14.5-ounce cans tomatoes.'],
+    ['Add 1 x 8 oz. block of tofu.', 'Add 2 x 8 oz. blocks of tofu.'],
     ['Add 1/2 tsp each salt and pepper.', 'Add 1 tsp each salt and pepper.'],
     ['Spoon over 2 tbsp pan juices.', 'Spoon over 4 tbsp pan juices.'],
     [
@@ -57,6 +60,7 @@ describe('conversion', () => {
     ['Slice 1/4 inch thick.', 'Slice 6 mm thick.'],
     ['Oil a 9x13-inch dish.', 'Oil a 23x33 cm dish.'],
     ['Drain a 14-ounce can.', 'Drain a 400 g can.'],
+    ['Drain 2 (14 oz) cans.', 'Drain 2 (400 g) cans.'],
   ])('formats "%s" in metric', (text, expected) => {
     expect(formatStepText(text, { scaleFactor: 1, unitSystem: 'metric' })).toBe(expected);
   });

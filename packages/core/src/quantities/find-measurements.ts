@@ -3,12 +3,13 @@ import { buildAlternation, splitWordList } from '../text/word-lists.ts';
 import type { Amount, UnitSystem } from './amount.ts';
 import { type FoodMeasure, isIndivisibleFood } from './food-measure.ts';
 import { formatAmount, formatScaledAmount } from './format-amount.ts';
+import { formatFraction } from './format-number.ts';
 import { convertLengths } from './length.ts';
 import { NUMBER_PATTERN, parseNumber, RANGE_PATTERN } from './parse-number.ts';
 import { roundAmount } from './round-amount.ts';
 import type { DisplayOptions } from './scale.ts';
 import { formatConvertedTemperature } from './temperature.ts';
-import { findUnit } from './unit-names.ts';
+import { findUnit, isPackageUnit, MEASURING_UNIT_PATTERN } from './unit-names.ts';
 import { getUnitSystem, isMeasuringUnit } from './units.ts';
 
 interface MeasurementMatch {
@@ -61,6 +62,12 @@ const LENGTH_PATTERN = new RegExp(
 );
 const AMOUNT_PATTERN = new RegExp(
   String.raw`^${RANGE_PATTERN}([- ]?)((?:fl\.? |fluid )?[a-z]+)`,
+  'i',
+);
+const PACKAGE_SIZE = String.raw`\d{1,4}(?:\.\d{1,2})?[- ]?${MEASURING_UNIT_PATTERN}`;
+/** The groups are the count, what precedes the size, the size, what follows it, and the package. */
+const PACKAGES_PATTERN = new RegExp(
+  String.raw`^(${NUMBER_PATTERN})( ?[x×(] ?| )(${PACKAGE_SIZE})(\.?(?: each)?\)? )([a-z]+)`,
   'i',
 );
 /** The verb in "the other 2 can wait" and "step 1 can be done ahead". */
@@ -144,6 +151,28 @@ function matchAmount(window: string): MeasurementMatch | null {
   return { text, system, format, ...(!isFixed && isMeasuringUnit(unit) && { amount }) };
 }
 
+/** Returns the measurable count nearest to `quantity`, and `name` in that count's number. */
+function formatCount(quantity: number, name: string): [countText: string, name: string] {
+  const food = { isIndivisible: isIndivisibleFood(name) };
+  const [rounded] = roundAmount({ quantity, unit: null }, 'us', food);
+  return [formatFraction(rounded.quantity), pluralize(name, Math.ceil(rounded.quantity))];
+}
+
+/** Matches "2 (15 oz) cans", whose count scales and whose size only converts. */
+function matchPackages(window: string): MeasurementMatch | null {
+  const [text, count = '', opening, sizeText, closing, name = ''] =
+    PACKAGES_PATTERN.exec(window) ?? [];
+  const size = sizeText && isPackageUnit(findUnit(name)) && matchAmount(`${sizeText} package`);
+  if (!text || !size) return null;
+  const format = (options: DisplayOptions): string => {
+    const { scaleFactor } = options;
+    const [countText, inflectedName] =
+      scaleFactor === 1 ? [count, name] : formatCount(parseNumber(count) * scaleFactor, name);
+    return [countText, opening, size.format(options), closing, inflectedName].join('');
+  };
+  return { text, system: size.system, format };
+}
+
 function matchCount(window: string, precedingText: string): MeasurementMatch | null {
   const [text, count = '', name = ''] = COUNTED_FOOD_PATTERN.exec(window) ?? [];
   if (
@@ -152,12 +181,8 @@ function matchCount(window: string, precedingText: string): MeasurementMatch | n
     PER_PORTION_SUFFIX_PATTERN.test(window.slice(text.length))
   )
     return null;
-  const format = ({ scaleFactor, unitSystem }: DisplayOptions): string => {
-    if (scaleFactor === 1) return text;
-    const amount = { quantity: parseNumber(count) * scaleFactor, unit: null };
-    const [rounded] = roundAmount(amount, unitSystem, { isIndivisible: isIndivisibleFood(name) });
-    return `${formatAmount(rounded, unitSystem)} ${pluralize(name, Math.ceil(rounded.quantity))}`;
-  };
+  const format = ({ scaleFactor }: DisplayOptions): string =>
+    scaleFactor === 1 ? text : formatCount(parseNumber(count) * scaleFactor, name).join(' ');
   return { text, system: null, format };
 }
 
@@ -169,6 +194,7 @@ export function findMeasurements(text: string): Measurement[] {
     if (index < endIndex) continue;
     const window = text.slice(index, index + WINDOW_LENGTH);
     const match =
+      matchPackages(window) ??
       matchTemperature(window) ??
       matchLength(window) ??
       matchAmount(window) ??
