@@ -10,8 +10,7 @@ async function readRecipes(archive: Archive): Promise<object> {
   for (const entry of archive.recipeEntries) {
     const { filePath } = entry;
     const content = await entry.readContent();
-    const recipe =
-      typeof content === 'string' ? content : await readArchiveRecipe({ filePath, content });
+    const recipe = typeof content === 'string' ? content : readArchiveRecipe({ filePath, content });
     if (typeof recipe === 'string') {
       skipped.push({ filePath, reason: recipe });
       continue;

@@ -8,9 +8,8 @@ import { extractPageRecipe } from '@weeknight/server/parsing/extraction/extract-
 import { listGroceries } from './list-groceries.ts';
 
 /** Imports a text or a page, saves its draft unedited, and reports what the user ends up with. */
-export async function parseRow(row: { text: string } | { html: string }): Promise<object> {
-  const extractedRecipe =
-    'html' in row ? await extractPageRecipe(row.html) : parseRecipeText(row.text);
+export function parseRow(row: { text: string } | { html: string }): object {
+  const extractedRecipe = 'html' in row ? extractPageRecipe(row.html) : parseRecipeText(row.text);
   if (!extractedRecipe) return {};
   const draft = buildDraft(extractedRecipe);
   const recipe = buildImportedRecipe({ ...draft, id: 'recipe', ownerId: null });

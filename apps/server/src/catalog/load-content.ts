@@ -60,5 +60,6 @@ export async function loadRecipe(contentDirectory: string, slug: string): Promis
 /** Compiles every recipe file, in order of slug. */
 export async function loadContent(contentDirectory: string): Promise<Recipe[]> {
   const slugs = await listRecipeSlugs(contentDirectory);
-  return Promise.all(slugs.map((slug) => loadRecipe(contentDirectory, slug)));
+  // Loading all files at once would leave the process larger for the rest of its life.
+  return Array.fromAsync(slugs, (slug) => loadRecipe(contentDirectory, slug));
 }

@@ -1,4 +1,4 @@
-/** The entry point of `ParserPool`'s threads. */
+/** The entry point of `ParserPool`'s thread. */
 import { buildTextSchema } from '@weeknight/core/api/field-schemas.ts';
 import { buildDraft } from '@weeknight/core/import/build-draft.ts';
 import type { ExtractedRecipe } from '@weeknight/core/import/extracted-recipe.ts';

@@ -6,7 +6,7 @@ import { readPaprikaRecipe } from './paprika.ts';
 import { readRecipeKeeperRecipe } from './recipe-keeper.ts';
 import { readWeeknightRecipe, RECIPE_FILE_EXTENSION } from './weeknight.ts';
 
-type RecipeReader = (content: Uint8Array) => Promise<ArchiveRecipe | null> | ArchiveRecipe | null;
+type RecipeReader = (content: Uint8Array) => ArchiveRecipe | null;
 
 export const RECIPE_KEEPER_FILE_NAME = 'recipes.html';
 
@@ -28,12 +28,12 @@ export function isRecipeFile(filePath: string): boolean {
 }
 
 /** Reads one recipe in the format that `filePath` names, or returns why it is skipped. */
-export async function readArchiveRecipe(file: {
+export function readArchiveRecipe(file: {
   filePath: string;
   content: Uint8Array;
-}): Promise<ArchiveRecipe | SkipReason> {
+}): ArchiveRecipe | SkipReason {
   try {
-    return (await findReader(file.filePath)?.(file.content)) ?? 'empty';
+    return findReader(file.filePath)?.(file.content) ?? 'empty';
   } catch (error) {
     const exceedsOutputLimit = (error as NodeJS.ErrnoException).code === 'ERR_BUFFER_TOO_LARGE';
     return exceedsOutputLimit ? 'too_large' : 'damaged';

@@ -18,9 +18,9 @@ export function splitRecipeKeeperFile(content: Buffer, maxCount: number): Buffer
   return sections;
 }
 
-export async function readRecipeKeeperRecipe(section: Uint8Array): Promise<ArchiveRecipe | null> {
+export function readRecipeKeeperRecipe(section: Uint8Array): ArchiveRecipe | null {
   const html = new TextDecoder().decode(section);
-  const page = await parsePage(html.replace(BOLD_PARAGRAPH_PATTERN, '<p>**$1**</p>'));
+  const page = parsePage(html.replace(BOLD_PARAGRAPH_PATTERN, '<p>**$1**</p>'));
   const listValues = (name: string): string[] =>
     page.elements
       .filter(({ attributes }) => attributes.itemprop === name)

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { extractPageRecipe } from './extract-page-recipe.ts';
 
 const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 300 };
@@ -8,14 +8,14 @@ const VISIBLE_RECIPE = `<h1>Pea soup</h1>
   <h2>Ingredients</h2><ul><li>1 lb peas<li>2 cups stock<li>1 onion</ul>
   <h2>Method</h2><ol><li>Boil the peas and onion in the stock.<li>Blend until smooth.</ol>`;
 
-async function expectCompleteRecipe(html: string) {
-  const recipe = await extractPageRecipe(html);
+function expectCompleteRecipe(html: string) {
+  const recipe = extractPageRecipe(html);
   expect(recipe?.ingredientLines.length).toBeGreaterThan(0);
   expect(recipe?.stepTexts.length).toBeGreaterThan(0);
 }
 
-test("reads microdata without taking the author's name as the title", async () => {
-  const recipe = await extractPageRecipe(`<div itemscope itemtype="https://schema.org/Recipe">
+test("reads microdata without taking the author's name as the title", () => {
+  const recipe = extractPageRecipe(`<div itemscope itemtype="https://schema.org/Recipe">
     <p itemprop="author" itemscope><span itemprop="name">Test Kitchen</span></p>
     <p itemprop="name">Pea soup</p><meta itemprop="totalTime" content="PT20M">
     <p itemprop="recipeIngredient">1 lb <b>peas</b></p>
@@ -60,22 +60,14 @@ test.each([
     'ingredients without steps',
     '<h2>Ingredients</h2><ul><li>1 lb peas<li>2 cups stock</ul><p>Members can read on.</p>',
   ],
-])('finds no recipe in %s', async (_description, html) => {
-  expect(await extractPageRecipe(html)).toBeNull();
+])('finds no recipe in %s', (_description, html) => {
+  expect(extractPageRecipe(html)).toBeNull();
 });
 
-test('survives nesting that is deeper than the call stack', async () => {
+test('survives nesting that is deeper than the call stack', () => {
   const script = `{"recipe":${'['.repeat(200_000)}${']'.repeat(200_000)}}`;
   const html = `<script type="application/ld+json">${script}</script>${'<div>'.repeat(200_000)}`;
-  expect(await extractPageRecipe(html)).toBeNull();
-});
-
-test('lets the event loop run while it parses a huge page', async () => {
-  const onTick = vi.fn();
-  const interval = setInterval(onTick, 0);
-  onTestFinished(() => clearInterval(interval));
-  await extractPageRecipe('<p>Nothing to cook here.</p>'.repeat(150_000));
-  expect(onTick).toHaveBeenCalled();
+  expect(extractPageRecipe(html)).toBeNull();
 });
 
 test('finds a recipe that any sequence of tags and lines follows', async () => {
@@ -98,7 +90,7 @@ test('finds a recipe that any sequence of tags and lines follows', async () => {
   const page = fc
     .array(fragment, { size: 'medium' })
     .map((fragments) => VISIBLE_RECIPE + fragments.join(''));
-  await fc.assert(fc.asyncProperty(page, expectCompleteRecipe), PROPERTY_OPTIONS);
+  await fc.assert(fc.property(page, expectCompleteRecipe), PROPERTY_OPTIONS);
 });
 
 test('finds a visible recipe whatever values its JSON-LD has', async () => {
@@ -116,5 +108,5 @@ test('finds a visible recipe whatever values its JSON-LD has', async () => {
       (properties) =>
         `<script type="application/ld+json">${JSON.stringify({ '@type': 'Recipe', ...properties })}</script>${VISIBLE_RECIPE}`,
     );
-  await fc.assert(fc.asyncProperty(page, expectCompleteRecipe), PROPERTY_OPTIONS);
+  await fc.assert(fc.property(page, expectCompleteRecipe), PROPERTY_OPTIONS);
 });

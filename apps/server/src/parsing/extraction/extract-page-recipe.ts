@@ -65,7 +65,7 @@ function mergeRecipes(preferred: ExtractedRecipe, fallback: ExtractedRecipe): Ex
  * Tries JSON-LD, then microdata, then the page's structure and text; each fills the fields that
  * the previous ones left empty. Returns null unless both ingredients and steps are found.
  */
-export async function extractPageRecipe(html: string): Promise<ExtractedRecipe | null> {
+export function extractPageRecipe(html: string): ExtractedRecipe | null {
   const nodes = findJsonLdNodes(html);
   const recipeNodes = nodes.filter(isRecipeNode);
   // Teasers and rating widgets add `Recipe` nodes that have little more than a name.
@@ -73,7 +73,7 @@ export async function extractPageRecipe(html: string): Promise<ExtractedRecipe |
     .slice(0, MAX_RECIPE_NODE_COUNT)
     .map((node) => readSchemaRecipe(node, nodes));
   const completeRecipe = jsonLdRecipes.find(isComplete);
-  const page = await parsePage(completeRecipe?.yieldText ? sliceRecipeCard(html) : html);
+  const page = parsePage(completeRecipe?.yieldText ? sliceRecipeCard(html) : html);
   const { recipe: structureRecipe, ingredientLists } = extractStructureRecipe(page);
   const recipe = removeRepetitions(
     [

@@ -12,11 +12,11 @@ function extractFromScript(script: string, body = '') {
   return extractPageRecipe(`<script type="application/ld+json">${script}</script>${body}`);
 }
 
-async function extractWith(properties: object, body = '') {
-  return (await extractFromScript(JSON.stringify({ ...RECIPE, ...properties }), body))!;
+function extractWith(properties: object, body = '') {
+  return extractFromScript(JSON.stringify({ ...RECIPE, ...properties }), body)!;
 }
 
-test('flattens sections of 2 and 3 steps into 5 steps in order', async () => {
+test('flattens sections of 2 and 3 steps into 5 steps in order', () => {
   const recipeInstructions = [
     ['Chop.', 'Fry.'],
     ['Boil.', 'Blend.', 'Serve.'],
@@ -24,7 +24,7 @@ test('flattens sections of 2 and 3 steps into 5 steps in order', async () => {
     '@type': 'HowToSection',
     itemListElement: texts.map((text) => ({ '@type': 'HowToStep', text })),
   }));
-  expect((await extractWith({ recipeInstructions })).stepTexts).toEqual([
+  expect(extractWith({ recipeInstructions }).stepTexts).toEqual([
     'Chop.',
     'Fry.',
     'Boil.',
@@ -33,27 +33,27 @@ test('flattens sections of 2 and 3 steps into 5 steps in order', async () => {
   ]);
 });
 
-test("puts a section's name before its first step", async () => {
+test("puts a section's name before its first step", () => {
   const recipeInstructions = [
     { name: 'Croutons', itemListElement: ['Tear the bread.', 'Fry it.'] },
   ];
-  expect((await extractWith({ recipeInstructions })).stepTexts).toEqual([
+  expect(extractWith({ recipeInstructions }).stepTexts).toEqual([
     'Croutons: Tear the bread.',
     'Fry it.',
   ]);
 });
 
-test.each(['Step 1', 'Boil the...'])('ignores the step name "%s"', async (name) => {
+test.each(['Step 1', 'Boil the...'])('ignores the step name "%s"', (name) => {
   const recipeInstructions = [{ name, text: 'Boil the peas.' }];
-  expect((await extractWith({ recipeInstructions })).stepTexts).toEqual(['Boil the peas.']);
+  expect(extractWith({ recipeInstructions }).stepTexts).toEqual(['Boil the peas.']);
 });
 
-test('reads steps from escaped HTML', async () => {
+test('reads steps from escaped HTML', () => {
   const recipeInstructions = '&lt;p&gt;Saut&amp;eacute;.&lt;/p&gt;&lt;p&gt;Serve.&lt;/p&gt;';
-  expect((await extractWith({ recipeInstructions })).stepTexts).toEqual(['Sauté.', 'Serve.']);
+  expect(extractWith({ recipeInstructions }).stepTexts).toEqual(['Sauté.', 'Serve.']);
 });
 
-test('keeps the headings of groups', async () => {
+test('keeps the headings of groups', () => {
   const recipeIngredient = [
     'BASE',
     '1 lb peas',
@@ -62,7 +62,7 @@ test('keeps the headings of groups', async () => {
     'To serve',
     'mint',
   ];
-  expect((await extractWith({ recipeIngredient })).ingredientLines).toEqual([
+  expect(extractWith({ recipeIngredient }).ingredientLines).toEqual([
     'Base:',
     '1 lb peas',
     'Broth:',
@@ -79,37 +79,35 @@ test.each([
   [{ totalTime: '1 hour 10 minutes' }, 70],
   [{ totalTime: 'PT0M', prepTime: 'PT5M', cookTime: 'PT15M' }, 20],
   [{}, null],
-])('reads %j as %s minutes', async (properties, expectedMinutes) => {
-  expect((await extractWith(properties)).totalMinutes).toBe(expectedMinutes);
+])('reads %j as %s minutes', (properties, expectedMinutes) => {
+  expect(extractWith(properties).totalMinutes).toBe(expectedMinutes);
 });
 
 test.each([
   [6, '6'],
   [['40', '40 meatballs'], '40 meatballs'],
-])('reads the yield %j as "%s"', async (recipeYield, expectedText) => {
-  expect((await extractWith({ recipeYield })).yieldText).toBe(expectedText);
+])('reads the yield %j as "%s"', (recipeYield, expectedText) => {
+  expect(extractWith({ recipeYield }).yieldText).toBe(expectedText);
 });
 
-test('resolves an image reference within a graph', async () => {
+test('resolves an image reference within a graph', () => {
   const graph = [
     { ...RECIPE, image: { '@id': '#photo' } },
     { '@id': '#photo', url: '/soup.jpg' },
   ];
-  expect((await extractFromScript(JSON.stringify({ '@graph': graph })))?.imageUrl).toBe(
-    '/soup.jpg',
-  );
+  expect(extractFromScript(JSON.stringify({ '@graph': graph }))?.imageUrl).toBe('/soup.jpg');
 });
 
-test('repairs raw line breaks and trailing commas', async () => {
+test('repairs raw line breaks and trailing commas', () => {
   const script =
     '{"@type":"Recipe","name":"Pea\nsoup","recipeIngredient":["peas",],"recipeInstructions":"Boil."};';
-  expect((await extractFromScript(script))?.title).toBe('Pea soup');
+  expect(extractFromScript(script)?.title).toBe('Pea soup');
 });
 
-test('takes the steps from the page when the markup has none', async () => {
+test('takes the steps from the page when the markup has none', () => {
   const body =
     '<ul><li>1 lb peas<li>2 cups stock</ul><h2>Method</h2><p>Simmer the peas in the stock.</p>';
-  expect((await extractWith({ recipeInstructions: [] }, body)).stepTexts).toEqual([
+  expect(extractWith({ recipeInstructions: [] }, body).stepTexts).toEqual([
     'Simmer the peas in the stock.',
   ]);
 });

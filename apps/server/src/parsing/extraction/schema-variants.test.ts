@@ -27,8 +27,8 @@ test.each([
   ['a comment', SCRIPT.replace('{', '{\n  // Recipe card\n')],
   ['a CDATA wrapper', `//<![CDATA[\n${SCRIPT}\n//]]>`],
   ['two objects', `{"@type":"WebSite"}\n${SCRIPT}`],
-])('reads a script with %s', async (_description, script) => {
-  expect(await extractFromScript(script)).toMatchObject(EXPECTED_RECIPE);
+])('reads a script with %s', (_description, script) => {
+  expect(extractFromScript(script)).toMatchObject(EXPECTED_RECIPE);
 });
 
 test.each([
@@ -44,34 +44,34 @@ test.each([
   { recipeInstructions: STEPS.map((text) => ({ text, itemListElement: [] })) },
   { recipeInstructions: STEPS.map((name) => ({ name, text: '' })) },
   { recipeInstructions: { '@type': 'HowTo', step: STEPS } },
-])('reads %j', async (properties) => {
-  expect(await extractFromNodes({ ...RECIPE, ...properties })).toMatchObject(EXPECTED_RECIPE);
+])('reads %j', (properties) => {
+  expect(extractFromNodes({ ...RECIPE, ...properties })).toMatchObject(EXPECTED_RECIPE);
 });
 
-test('resolves references to steps', async () => {
-  const recipe = await extractFromNodes(
+test('resolves references to steps', () => {
+  const recipe = extractFromNodes(
     { ...RECIPE, recipeInstructions: [{ '@id': '#boil' }, 'Blend.'] },
     { '@id': '#boil', text: 'Boil the peas.' },
   );
   expect(recipe).toMatchObject(EXPECTED_RECIPE);
 });
 
-test('reads a section that refers to itself once', async () => {
-  const recipe = await extractFromNodes(
+test('reads a section that refers to itself once', () => {
+  const recipe = extractFromNodes(
     { ...RECIPE, recipeInstructions: { '@id': '#steps' } },
     { '@id': '#steps', itemListElement: [...STEPS, { '@id': '#steps' }] },
   );
   expect(recipe).toMatchObject(EXPECTED_RECIPE);
 });
 
-test('passes over recipe nodes that have only a name', async () => {
-  expect(await extractFromNodes({ '@type': 'Recipe', name: 'Tart' }, RECIPE)).toMatchObject(
+test('passes over recipe nodes that have only a name', () => {
+  expect(extractFromNodes({ '@type': 'Recipe', name: 'Tart' }, RECIPE)).toMatchObject(
     EXPECTED_RECIPE,
   );
 });
 
-test('restores the space between joined paragraphs', async () => {
-  const recipe = await extractFromNodes({
+test('restores the space between joined paragraphs', () => {
+  const recipe = extractFromNodes({
     ...RECIPE,
     recipeInstructions: 'Boil the peas.,Blend.Serve.',
   });

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { Parser } from 'htmlparser2';
 import { areSpacedApart, getSeparator, isUnreadable } from './element-rules.ts';
 import type { Page, PageElement } from './page.ts';
@@ -6,10 +5,13 @@ import type { Page, PageElement } from './page.ts';
 /** The parser's cost per tag grows with the depth, so parsing stops here to stay linear. */
 const MAX_DEPTH = 256;
 const MAX_ELEMENT_COUNT = 50_000;
-const CHUNK_LENGTH = 32_768;
+const MAX_TEXT_LENGTH = 300_000;
+/** Leaves single spaces unmatched, so that most text is not copied. */
+const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 
-/** Returns a parser that appends to `page`, and ignores all input after a limit is reached. */
-function createPageParser(page: Page): Parser {
+/** Parses `html` until its end, or until its depth, element count or text exceeds a limit. */
+export function parsePage(html: string): Page {
+  const page: Page = { text: '', elements: [] };
   const openElements: PageElement[] = [];
   let unreadableElement: PageElement | null = null;
   let lastClosedElement: PageElement | undefined;
@@ -35,8 +37,11 @@ function createPageParser(page: Page): Parser {
       // The numerator in "1<sup>1</sup>/<sub>2</sub>" must not join the whole number.
       const isNumerator =
         endsWithDigit && openElements.at(-1)?.tagName === 'sup' && /^\d/.test(text);
-      page.text += (isNumerator ? ' ' : '') + text.replace(/\s+/g, ' ');
+      page.text +=
+        (isNumerator ? ' ' : '') +
+        text.slice(0, MAX_TEXT_LENGTH).replace(IRREGULAR_WHITESPACE_PATTERN, ' ');
       endsWithDigit = /\d/.test(text.slice(-1));
+      if (page.text.length > MAX_TEXT_LENGTH) parser.pause();
     },
     onclosetag(tagName): void {
       lastClosedElement = openElements.pop();
@@ -45,25 +50,11 @@ function createPageParser(page: Page): Parser {
       if (!unreadableElement) page.text += getSeparator(tagName);
     },
   });
-  return parser;
-}
-
-/** Parses a document in chunks, yielding to the event loop after each. */
-export async function parsePage(html: string): Promise<Page> {
-  const page: Page = { text: '', elements: [] };
-  const parser = createPageParser(page);
-  for (let offset = 0; offset < html.length; offset += CHUNK_LENGTH) {
-    parser.write(html.slice(offset, offset + CHUNK_LENGTH));
-    await setImmediate();
-  }
-  parser.end();
+  parser.end(html);
   return page;
 }
 
 /** Returns the text of a short HTML fragment, with a line feed at each block boundary. */
 export function convertHtmlToText(html: string): string {
-  if (!/[<&]/.test(html)) return html;
-  const page: Page = { text: '', elements: [] };
-  createPageParser(page).end(html.replace(/\n/g, '<br>'));
-  return page.text;
+  return /[<&]/.test(html) ? parsePage(html.replace(/\n/g, '<br>')).text : html;
 }

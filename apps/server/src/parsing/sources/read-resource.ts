@@ -31,7 +31,8 @@ type ResourceContent =
 
 function decodeResource({ contentType, body }: Resource): string {
   const transportLayerEncodingLabel = /charset="?([\w-]+)/i.exec(contentType)?.[1];
-  return decodeBuffer(Buffer.from(body), { defaultEncoding: 'utf-8', transportLayerEncodingLabel });
+  const buffer = Buffer.from(body.buffer, body.byteOffset, body.length);
+  return decodeBuffer(buffer, { defaultEncoding: 'utf-8', transportLayerEncodingLabel });
 }
 
 function resolveImageUrl(imageUrl: string | null, pageUrl: string): string | null {
@@ -56,22 +57,22 @@ function parseWholeCaption(caption: string): ExtractedRecipe | null {
   return TRUNCATION_PATTERN.test(caption.slice(-30)) ? null : parseRecipeText(caption);
 }
 
-async function extractRecipe(html: string, pageUrl: string): Promise<ExtractedRecipe | null> {
-  const recipe = await extractPageRecipe(html);
+function extractRecipe(html: string, pageUrl: string): ExtractedRecipe | null {
+  const recipe = extractPageRecipe(html);
   return recipe && { ...recipe, imageUrl: resolveImageUrl(recipe.imageUrl, pageUrl) };
 }
 
-async function readWebPage(html: string, url: string): Promise<ResourceContent> {
-  const pageRecipe = await extractRecipe(html, url);
+function readWebPage(html: string, url: string): ResourceContent {
+  const pageRecipe = extractRecipe(html, url);
   if (pageRecipe) return { recipe: pageRecipe };
-  const preview = readOpenGraphPost(await parsePage(html));
+  const preview = readOpenGraphPost(parsePage(html));
   const post = summarizePost(preview, url);
   const recipe = parseWholeCaption(preview.caption);
   return recipe ? { recipe: addPostDetails(recipe, post) } : { recipe, post };
 }
 
-async function readPost(text: string, url: string, source: PostSource): Promise<ResourceContent> {
-  const page = await parsePage(text);
+function readPost(text: string, url: string, source: PostSource): ResourceContent {
+  const page = parsePage(text);
   const sourcePost = source.readPost(text, page, new URL(url));
   const preview = readOpenGraphPost(page);
   const post = summarizePost(sourcePost ?? preview, url);
@@ -79,7 +80,7 @@ async function readPost(text: string, url: string, source: PostSource): Promise<
     parseRecipeText(sourcePost?.caption ?? '') ??
     listCaptionCandidates(page).map(parseWholeCaption).find(Boolean) ??
     parseTranscript(readTranscriptPanel(page)) ??
-    (sourcePost ? null : await extractPageRecipe(text)) ??
+    (sourcePost ? null : extractPageRecipe(text)) ??
     parseWholeCaption(preview.caption);
   if (!recipe) return { recipe, post };
   // The title of a social site's link preview is often only the author's name.
@@ -88,10 +89,7 @@ async function readPost(text: string, url: string, source: PostSource): Promise<
 }
 
 /** Reads a web page, or one of the resources of the post at `postUrl`. */
-export function readResource(input: {
-  postUrl: string;
-  resource: Resource;
-}): Promise<ResourceContent> {
+export function readResource(input: { postUrl: string; resource: Resource }): ResourceContent {
   const { postUrl, resource } = input;
   const text = decodeResource(resource);
   const source = findPostSource(postUrl);
@@ -99,12 +97,12 @@ export function readResource(input: {
 }
 
 /** Reads a page that `post` links to. Returns null for the recipe of another dish. */
-export async function readLinkedPage(input: {
+export function readLinkedPage(input: {
   resource: Resource;
   post: PostSummary;
-}): Promise<ExtractedRecipe | null> {
+}): ExtractedRecipe | null {
   const { resource, post } = input;
-  const recipe = await extractRecipe(decodeResource(resource), resource.url);
+  const recipe = extractRecipe(decodeResource(resource), resource.url);
   if (!recipe || !isSameDish(post.title, [recipe.title, ...recipe.ingredientLines])) return null;
   return { ...recipe, imageUrl: recipe.imageUrl ?? post.imageUrl };
 }

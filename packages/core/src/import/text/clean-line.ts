@@ -7,6 +7,9 @@ export const PICTOGRAPH_PATTERN = new RegExp(String.raw`${EMOJI}|${SYMBOL}|\uFE0
 const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u2060-\u2064\uFEFF]|\u200C/g;
 /** What a site leaves before "½", "°" or a no-break space after reading UTF-8 as Latin-1. */
 const MISDECODED_PREFIX_PATTERN = /Â(?=[\s\u00A1-\u00BF])/g;
+const SPACE = String.raw`[\s\p{Cc}\p{Cs}\u2800]`;
+/** Leaves single spaces unmatched, so that most text is not copied. */
+const IRREGULAR_SPACE_PATTERN = new RegExp(`${SPACE}{2,}|(?! )${SPACE}`, 'gu');
 const BULLET_PATTERN = /^(?:[-–—•·‣⁃∙*+>#_\uF0B7 ]|\[[ x]?\])+/i;
 
 const ORDINAL = String.raw`(?:\d{1,2}|${buildAlternation('one two three four five six seven eight nine ten')})`;
@@ -16,10 +19,7 @@ const STEP_NUMBER_PATTERN = new RegExp(`^(?:${LABELED_NUMBER}|${PUNCTUATED_NUMBE
 
 /** Replaces each run of whitespace or control characters with one space. */
 export function collapseWhitespace(text: string): string {
-  return text
-    .replace(INVISIBLE_PATTERN, '')
-    .replace(/[\s\p{Cc}\p{Cs}\u2800]+/gu, ' ')
-    .trim();
+  return text.replace(INVISIBLE_PATTERN, '').replace(IRREGULAR_SPACE_PATTERN, ' ').trim();
 }
 
 /** Removes a line's bullet, emoji and Markdown emphasis. A keycap emoji becomes a step number. */

@@ -1,3 +1,4 @@
+import { buildAlternation } from '@weeknight/core/text/word-lists.ts';
 import type { PageElement } from '../../html/page.ts';
 
 /** What the tag, class or id of an element says about its content. */
@@ -11,6 +12,15 @@ const STEPS_NAME_PATTERN =
   /instruction|(?<!flex-)direction|method|preparation|(?<![a-z])steps?(?![a-z])/;
 const OTHER_NAME_PATTERN = /nutrition|equipment|(?<![a-z])(?:notes|tips?)(?![a-z])/;
 
+/** Most elements have none of the names, which this one search shows. */
+const ANY_NAME_PATTERN = new RegExp(
+  buildAlternation(`
+    comment review ingredient instruction direction method preparation step nutrition equipment
+    notes tip
+  `),
+  'i',
+);
+
 function getOwnHint(
   { tagName, attributes }: PageElement,
   parentHint: ClassHint | undefined,
@@ -18,9 +28,9 @@ function getOwnHint(
   if (CONTROL_TAG_NAMES.has(tagName)) return 'control';
   // Blogs list a post's categories, such as "ingredient-tofu", in the class of these elements.
   if (PAGE_TAG_NAMES.has(tagName) || !(attributes.class || attributes.id)) return null;
-  const names = `${attributes.class ?? ''} ${attributes.id ?? ''}`
-    .replace(/([a-z])([A-Z])/g, '$1-$2')
-    .toLowerCase();
+  const rawNames = `${attributes.class ?? ''} ${attributes.id ?? ''}`;
+  if (!ANY_NAME_PATTERN.test(rawNames)) return null;
+  const names = rawNames.replace(/([a-z])([A-Z])/g, '$1-$2').toLowerCase();
   if (COMMENTS_NAME_PATTERN.test(names)) return 'comments';
   const namesIngredients = INGREDIENTS_NAME_PATTERN.test(names);
   // Within the steps, "instruction-ingredients" is the list of one step's ingredients.

@@ -5,8 +5,8 @@ import { extractStructureRecipe } from './extract-structure-recipe.ts';
 const INGREDIENTS = '<ul><li>1 lb peas</li><li>2 cups stock</li><li>Salt</li></ul>';
 const STEPS = '<ol><li>Simmer the peas in the stock.</li><li>Blend until smooth.</li></ol>';
 
-async function extractRecipe(body: string) {
-  return extractStructureRecipe(await parsePage(`<body>${body}</body>`)).recipe;
+function extractRecipe(body: string) {
+  return extractStructureRecipe(parsePage(`<body>${body}</body>`)).recipe;
 }
 
 describe('ingredients', () => {
@@ -29,8 +29,8 @@ describe('ingredients', () => {
       'a list with an advertisement',
       '<h2>Ingredients</h2><ul><li>1 lb peas</ul><div>Advertisement</div><ul><li>2 cups stock<li>Salt</ul>',
     ],
-  ])('are read from %s', async (_description, html) => {
-    expect((await extractRecipe(html + STEPS)).ingredientLines).toEqual([
+  ])('are read from %s', (_description, html) => {
+    expect(extractRecipe(html + STEPS).ingredientLines).toEqual([
       '1 lb peas',
       '2 cups stock',
       'Salt',
@@ -48,15 +48,15 @@ describe('steps', () => {
     ['a list before notes', `${STEPS}<h3>Notes</h3><ol><li>Freeze for a month.</ol>`],
     ['a list before comments', `${STEPS}<ol id="comments"><li>Add more salt next time.</ol>`],
     ['a list that is repeated for a second layout', STEPS + STEPS],
-  ])('are read from %s', async (_description, html) => {
-    expect((await extractRecipe(INGREDIENTS + html)).stepTexts).toEqual([
+  ])('are read from %s', (_description, html) => {
+    expect(extractRecipe(INGREDIENTS + html).stepTexts).toEqual([
       'Simmer the peas in the stock.',
       'Blend until smooth.',
     ]);
   });
 
-  test('may precede a sidebar of ingredients', async () => {
-    const recipe = await extractRecipe(
+  test('may precede a sidebar of ingredients', () => {
+    const recipe = extractRecipe(
       `<h2>Method</h2>${STEPS}<aside><h2>Ingredients</h2>${INGREDIENTS}</aside>`,
     );
     expect(recipe.stepTexts).toHaveLength(2);
@@ -73,26 +73,26 @@ test.each([
     '<title>Pea Soup</title><h1>Pea Soup</h1><h1>Example Kitchen</h1>',
   ],
   ["the document title without the site's name", '<title>Pea Soup | Example Kitchen</title>'],
-])('the title comes from %s', async (_description, html) => {
-  expect((await extractRecipe(html + INGREDIENTS + STEPS)).title).toBe('Pea Soup');
+])('the title comes from %s', (_description, html) => {
+  expect(extractRecipe(html + INGREDIENTS + STEPS).title).toBe('Pea Soup');
 });
 
-test('servings and time are read from the lines above the ingredients', async () => {
-  const recipe = await extractRecipe(
+test('servings and time are read from the lines above the ingredients', () => {
+  const recipe = extractRecipe(
     `<p>Serves 3<p>Prep time: 5 mins<p>Cook time: 1 hour</p>${INGREDIENTS}${STEPS}`,
   );
   expect(recipe).toMatchObject({ yieldText: '3', totalMinutes: 65 });
 });
 
-test('a raised numerator does not join the whole number', async () => {
+test('a raised numerator does not join the whole number', () => {
   const html = INGREDIENTS.replace('2 cups', '1<sup>1</sup>/<sub>2</sub> cups');
-  expect((await extractRecipe(html + STEPS)).ingredientLines[1]).toBe('1 1/2 cups stock');
+  expect(extractRecipe(html + STEPS).ingredientLines[1]).toBe('1 1/2 cups stock');
 });
 
-test('a second list with steps of its own becomes a group', async () => {
+test('a second list with steps of its own becomes a group', () => {
   const croutons =
     '<h3>Croutons</h3><ul><li>2 slices bread<li>1 tbsp butter</ul><ol><li>Fry the bread.</ol>';
-  expect(await extractRecipe(INGREDIENTS + STEPS + croutons)).toMatchObject({
+  expect(extractRecipe(INGREDIENTS + STEPS + croutons)).toMatchObject({
     ingredientLines: [
       '1 lb peas',
       '2 cups stock',

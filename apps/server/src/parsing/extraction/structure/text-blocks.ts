@@ -10,7 +10,6 @@ export interface TextBlock {
   listItem: PageElement | null;
 }
 
-const MAX_TEXT_LENGTH = 300_000;
 const MAX_BLOCK_COUNT = 5_000;
 const MAX_ROW_LENGTH = 120;
 const MAX_LIST_ITEM_LENGTH = 2_000;
@@ -47,7 +46,7 @@ function continuesBlock(previous: TextBlock, block: TextBlock): boolean {
 export function splitTextBlocks(page: Page): TextBlock[] {
   const blocks: TextBlock[] = [];
   let elementIndex = 0;
-  for (const match of page.text.slice(0, MAX_TEXT_LENGTH).matchAll(/\S[^\n]*/g)) {
+  for (const match of page.text.matchAll(/\S[^\n]*/g)) {
     const text = match[0].trimEnd();
     const startOffset = match.index;
     const containsEnd = ({ endOffset }: PageElement): boolean =>
