@@ -41,6 +41,27 @@ test.each([
   ['nut, soy, and egg free', ['satay', 'pesto', 'hash']],
   ['no soy, eggs, or nuts', ['satay', 'pesto', 'hash']],
   ['nut/egg free', ['satay', 'pesto', 'hash']],
+  ['nut, egg free', ['satay', 'pesto', 'hash']],
+  ['nut egg free', ['satay', 'pesto', 'hash']],
+  ['nut- and egg-free', ['satay', 'pesto', 'hash']],
+  ['nut-, egg-free', ['satay', 'pesto', 'hash']],
+  ['nut or egg free', ['satay', 'pesto', 'hash']],
+  ['nut + egg allergy', ['satay', 'pesto', 'hash']],
+  ['tree nut, egg free', ['pesto', 'hash']],
+  ['pork, soy and milk free', ['satay', 'pesto', 'hash']],
+  ['gluten dairy free', ['satay', 'pesto']],
+  ['wheat gluten free', ['satay', 'pesto']],
+  ['no nuts, eggs', ['satay', 'pesto', 'hash']],
+  ['no nuts eggs', ['satay', 'pesto', 'hash']],
+  ['no nuts, no eggs', ['satay', 'pesto', 'hash']],
+  ['no soy, egg free', ['satay', 'hash']],
+  ['no nuts and/or eggs', ['satay', 'pesto', 'hash']],
+  ['neither nuts nor eggs', ['satay', 'pesto', 'hash']],
+  ['w/o nuts', ['satay', 'pesto']],
+  ['GF', ['satay', 'pesto']],
+  ['penut free', ['satay']],
+  ['no eggs or penuts', ['satay', 'hash']],
+  ['no eggs, mushroms', ['hash', 'stew']],
   ['no pork', ['hash']],
   ['eggless', ['hash']],
   ['meatless', ['satay', 'hash', 'stew']],
@@ -65,7 +86,7 @@ test.each(['chicken no mushrooms', 'mushroom-free chicken', 'chicken, but withou
   },
 );
 
-test.each(['No-Bake Bars', 'Boneless Wings', 'Free-Form Tart'])(
+test.each(['No-Bake Bars', 'Boneless Wings', 'Rustic Free-Form Tart', 'Fuss-Free Chili'])(
   'the title "%s" is not a negation',
   (title) => {
     expect(searchIds(title, [...RECIPES, createRecipe('titled', { title })])).toEqual(['titled']);
@@ -75,6 +96,13 @@ test.each(['No-Bake Bars', 'Boneless Wings', 'Free-Form Tart'])(
 test('a food before a comma stays a requirement', () => {
   expect(searchIds('chicken, nut and egg free')).toEqual(['stew']);
 });
+
+test.each(['pork gluten free', 'pork, dairy free', 'no nuts pork'])(
+  '"%s" asks for pork',
+  (query) => {
+    expect(searchIds(query)).toEqual(['hash']);
+  },
+);
 
 test('filterByExcludedLabels removes a recipe whose substitute has the allergen', () => {
   const recipe = compileIngredients(['4 tomatoes', '1 tbsp butter']);
