@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { findFood } from '../foods/find-food.ts';
 import { NUMBER_WORDS_PATTERN } from '../quantities/number-words.ts';
 import { RANGE_PATTERN } from '../quantities/parse-number.ts';
@@ -11,6 +12,9 @@ const PICTOGRAPH_PATTERN =
   /[\u2190-\u21ff\u2300-\u2bff\u{1f000}-\u{1faff}]|\ufe0f|\u200b|\u200d|\u20e3/gu;
 const LIST_MARKER_PATTERN =
   /^(?:[-–—•·‣⁃*+> ]|\[[ x]?\]){1,8}|^\d{1,2}[.)] (?=\D|\d{1,4}\b|\d{1,4}[a-z])/i;
+const SPOON_UNITS = ['teaspoon', 'tablespoon'];
+const SPOON_CANDIDATE_PATTERN = /(?<=[\d¼-¾⅐-⅞] )t[a-z]{6,11}(?= )/i;
+const MAX_UNIT_EDIT_COUNT = 2;
 const FOOD_PART = `(?:[a-z]+ ){0,2}${buildAlternation('juice zest rind peel seeds leaves kernels')}`;
 const FOOD_PART_PATTERN = new RegExp(
   String.raw`^(?:the )?(${FOOD_PART}(?: (?:and|&) ${FOOD_PART})?) (?:of|from) (?=[\d¼-¾⅐-⅞]|an? |${NUMBER_WORDS_PATTERN})`,
@@ -30,10 +34,21 @@ const TRAILING_AMOUNT_PATTERN = new RegExp(
   'i',
 );
 
-/** Removes bullets, emoji and irregular whitespace, and normalizes the numbers. */
+/** Corrects "tesapoon" and "tablepoon", the two units that are long enough to be mistyped often. */
+function correctSpoonUnit(word: string): string {
+  if (findUnit(word)) return word;
+  const singularWord = word.toLowerCase().replace(/s$/, '');
+  const [unit, otherUnit] = SPOON_UNITS.filter(
+    (name) => distance(singularWord, name) <= MAX_UNIT_EDIT_COUNT,
+  );
+  return unit && !otherUnit ? unit : word;
+}
+
+/** Removes bullets, emoji and irregular whitespace, and normalizes the numbers and spoon units. */
 export function normalizeLine(text: string): string {
   const line = text.replace(PICTOGRAPH_PATTERN, ' ').replace(/\s+/g, ' ').trim();
   return normalizeNumbers(line.replace(LIST_MARKER_PATTERN, ''))
+    .replace(SPOON_CANDIDATE_PATTERN, correctSpoonUnit)
     .replace(/\(\(|\[/g, '(')
     .replace(/\]/g, ')');
 }

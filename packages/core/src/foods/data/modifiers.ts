@@ -88,7 +88,7 @@ export const QUALIFIERS = `
   restaurant-style steel-cut hand-cut shoestring fine-ground dry-packed spiced herbed gel sprouting
   haunch outdoor-reared outdoor-bred air-chilled deep-frying shallow-frying pearled hardboiled
   wholemeal wholewheat crystallized crystallised glace cane palm hemp sunflower rapeseed safflower
-  maize juniper birch cob scape germ groat quill bark sun-ripened
+  maize juniper birch cob scape germ groat quill bark sun-ripened peppered chump kid
 `;
 
 /** The qualifiers that make another purchase even as a note, as in "tomatoes (canned)". */

@@ -89,7 +89,7 @@ const VERBS = `
   suggest suit swap swapping sweeten sweetening take taste tasting tear tell tempering test thaw
   thawing thicken thickening think thinning throw toasting tossing trim try use using vary wait want
   warming wash washing watch weigh weighing whipping whisk whisking wipe wish work wrapping yield
-  yielding zesting
+  yielding zesting ask choosing
 `;
 
 const NOUNS = `
