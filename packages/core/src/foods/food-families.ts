@@ -51,9 +51,10 @@ function computeMembership(food: Food, familyName: string): boolean {
  */
 export function isInFamily(food: Food, familyName: string): boolean {
   const results = resultsByFamily.get(familyName) ?? new Map<string, boolean>();
-  resultsByFamily.set(familyName, results);
-  const isMember = results.get(food.name) ?? computeMembership(food, familyName);
-  results.set(food.name, isMember);
+  const cachedResult = results.get(food.name);
+  if (cachedResult !== undefined) return cachedResult;
+  const isMember = computeMembership(food, familyName);
+  resultsByFamily.set(familyName, results.set(food.name, isMember));
   return isMember;
 }
 

@@ -2,12 +2,21 @@ import { expect, test } from 'vitest';
 import { COMMON_PURCHASES } from './data/common-purchases.ts';
 import { getFoodKey } from './get-food-key.ts';
 import { listFoods } from './list-foods.ts';
+import { normalizeWords } from './normalize-words.ts';
 
 test('every name and alias resolves to its own food', () => {
   const shadowedNames = listFoods().flatMap((food) =>
     [food.name, ...food.aliases].filter((name) => getFoodKey(name) !== food.name),
   );
   expect(shadowedNames).toEqual([]);
+});
+
+test('normalizing keeps the first two letters of every name, by which the trie loads it', () => {
+  const names = listFoods().flatMap((food) => [food.name, ...food.aliases]);
+  const changedNames = names.filter(
+    (name) => /^[a-z]{2}/.test(name) && !normalizeWords(name)[0]?.startsWith(name.slice(0, 2)),
+  );
+  expect(changedNames).toEqual([]);
 });
 
 test('canonical names are unique', () => {

@@ -36,6 +36,7 @@ const FOOD_GROUPS = [
 ];
 
 let foods: Food[] | undefined;
+let foodsByName: Map<string, Food> | undefined;
 
 function createFood(group: FoodGroup, entry: string): Food {
   const [name = entry, ...aliases] = entry.split('|').map((text) => text.trim());
@@ -55,4 +56,10 @@ export function listFoods(): Food[] {
     group.foods.split(',').map((entry) => createFood(group, entry)),
   );
   return foods;
+}
+
+/** Returns the food whose canonical name is exactly `name`, without tokenizing it. */
+export function findFoodByName(name: string): Food | undefined {
+  foodsByName ??= new Map(listFoods().map((food) => [food.name, food]));
+  return foodsByName.get(name);
 }

@@ -2,7 +2,7 @@ import pluralize from 'pluralize';
 
 const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'’‘`®™]/g;
 const SEPARATOR_PATTERN = /[\s!-/:-@[-_{-~\u2010-\u2027]+/;
-const REGULAR_PLURAL_PATTERN = /[bdgklmnprt]e?s$/;
+const REGULAR_PLURAL_PATTERN = /(?:[bdgklmnprt]e?|[aowy])s$/;
 
 /** Regional spellings, and plurals that `pluralize` reduces incorrectly. */
 const CANONICAL_SPELLINGS = new Map([

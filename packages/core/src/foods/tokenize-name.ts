@@ -1,11 +1,5 @@
-import { splitWordList } from '../text/word-lists.ts';
-import { BRANDS } from './data/brands.ts';
-import { DIETARY_CLAIMS, type DietaryClaim } from './data/dietary-claims.ts';
-import { CONJUNCTIONS, DESCRIPTORS, PREPOSITIONS, QUALIFIERS } from './data/modifiers.ts';
-import { CUISINES, ORIGINS, VARIETIES } from './data/varieties.ts';
-import type { Food } from './food.ts';
-import { listFoods } from './list-foods.ts';
 import { normalizeWords, singularizeWord, splitWords } from './normalize-words.ts';
+import { findTrieNode, type Term } from './phrase-trie.ts';
 
 const MAX_CACHE_SIZE = 2000;
 const CLAUSE_SEPARATOR_PATTERN = /[,;:/()[\]+]/;
@@ -18,68 +12,24 @@ const FOOD_NAME_BY_PLURAL = new Map([
   ['bitters', 'angostura bitters'],
 ]);
 
-/** `phrase` is the name or alias of `food` that matched, as the lookup spells it. */
-type Term =
-  | { kind: 'food'; food: Food; phrase: string }
-  | { kind: 'claim'; claim: DietaryClaim }
-  | { kind: 'descriptor' | 'qualifier' | 'conjunction' | 'boundary' | 'unknown' };
-
 /** A `boundary` is a preposition or punctuation mark that ends a clause. */
 export type NameToken = Term & { words: string[] };
 
 export type FoodToken = NameToken & { kind: 'food' };
 
-interface TrieNode {
-  term?: Term;
-  children?: Map<string, TrieNode>;
-}
-
-let trieRoot: TrieNode | undefined;
 const tokenCache = new Map<string, NameToken[]>();
-
-function insertPhrases(root: TrieNode, phrases: string[], term: Term): void {
-  for (const phrase of phrases) {
-    let node = root;
-    for (const word of normalizeWords(phrase)) {
-      node.children ??= new Map();
-      const child = node.children.get(word) ?? {};
-      node.children.set(word, child);
-      node = child;
-    }
-    node.term = term;
-  }
-}
-
-function buildTrie(): TrieNode {
-  const root: TrieNode = {};
-  insertPhrases(root, [QUALIFIERS, VARIETIES, CUISINES, ORIGINS].flatMap(splitWordList), {
-    kind: 'qualifier',
-  });
-  insertPhrases(root, splitWordList(DESCRIPTORS), { kind: 'descriptor' });
-  insertPhrases(root, splitWordList(BRANDS), { kind: 'descriptor' });
-  insertPhrases(root, splitWordList(CONJUNCTIONS), { kind: 'conjunction' });
-  insertPhrases(root, splitWordList(PREPOSITIONS), { kind: 'boundary' });
-  for (const claim of DIETARY_CLAIMS) insertPhrases(root, claim.phrases, { kind: 'claim', claim });
-  for (const food of listFoods()) {
-    for (const phrase of [food.name, ...food.aliases]) {
-      insertPhrases(root, [phrase], { kind: 'food', food, phrase });
-    }
-  }
-  return root;
-}
 
 /** Returns the longest known phrase at `startIndex`, or a one-word `unknown` token. */
 function readToken(words: string[], startIndex: number): NameToken {
-  trieRoot ??= buildTrie();
-  let node: TrieNode | undefined = trieRoot;
+  let node = findTrieNode(words[startIndex] ?? '');
   let term: Term = { kind: 'unknown' };
   let endIndex = startIndex + 1;
-  for (let index = startIndex; node && index < words.length; index++) {
-    node = node.children?.get(words[index] ?? '');
-    if (node?.term) {
+  for (let nextIndex = endIndex; node; nextIndex++) {
+    if (node.term) {
       term = node.term;
-      endIndex = index + 1;
+      endIndex = nextIndex;
     }
+    node = node.children?.get(words[nextIndex] ?? '');
   }
   return { ...term, words: words.slice(startIndex, endIndex) };
 }

@@ -1,4 +1,5 @@
 import type { Food } from '../foods/food.ts';
+import { findFoodByName } from '../foods/list-foods.ts';
 import { listFoodTokens } from '../foods/tokenize-name.ts';
 import { getIngredientFoodKey } from './assign-ingredient-keys.ts';
 import type { Ingredient } from './ingredient.ts';
@@ -9,7 +10,9 @@ const foodsByKey = new Map<string, Food[]>();
 export function listIngredientFoods(ingredient: Pick<Ingredient, 'key'>): Food[] {
   const cachedFoods = foodsByKey.get(ingredient.key);
   if (cachedFoods) return cachedFoods;
-  const foods = listFoodTokens(getIngredientFoodKey(ingredient)).map(({ food }) => food);
+  const foodKey = getIngredientFoodKey(ingredient);
+  const namedFood = findFoodByName(foodKey);
+  const foods = namedFood ? [namedFood] : listFoodTokens(foodKey).map(({ food }) => food);
   foodsByKey.set(ingredient.key, foods);
   return foods;
 }

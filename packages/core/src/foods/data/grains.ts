@@ -140,7 +140,7 @@ export const GRAINS: FoodGroup[] = [
       red lentils | split red lentils | masoor dal | masoor, french lentils | puy lentils,
       black lentils | beluga lentils, split peas, chana dal | bengal gram, moong dal | mung dal,
       toor dal | tuvar dal | arhar dal | tur dal, urad dal | black gram | urad | urid dal,
-      mung beans | green gram | moong | mung, dried beans, dal | dhal, yellow lentils,
+      mung beans | green gram | moong | mung, dried beans, dal, yellow lentils,
       black chickpeas | kala chana, horse gram, moth beans, legumes | pulses
     `,
   },
