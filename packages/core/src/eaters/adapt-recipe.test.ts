@@ -51,6 +51,23 @@ describe('a substitution', () => {
     expect(getStepIngredients(recipe, step).map(formatIngredientLine)).toEqual(['1 tbsp tamari']);
   });
 
+  it('renames the pasta shape in a title', () => {
+    const recipe = compileIngredients(['12 oz bucatini'], { title: 'Bucatini Carbonara' });
+    expect(adaptRecipe(recipe, [GLUTEN_FREE]).title).toBe('Spaghetti Carbonara');
+  });
+
+  it('keeps the title of an own recipe', () => {
+    const recipe = buildTestImport({ title: 'Baked Ziti', ingredientLines: ['12 oz ziti'] });
+    expect(adaptRecipe(recipe, [GLUTEN_FREE]).title).toBe('Baked Ziti');
+  });
+
+  it.each(['description', 'dishSaverNote'] as const)('reaches the %s', (fieldName) => {
+    const recipe = compileIngredients(['4 hamburger buns'], { [fieldName]: 'Beef in a soft bun.' });
+    expect(adaptRecipe(recipe, [createEater({ allergens: ['egg'] })])[fieldName]).toBe(
+      'Beef in a soft ciabatta roll.',
+    );
+  });
+
   it('suits every eater', () => {
     expect(listAdaptedLines(STIR_FRY, GLUTEN_FREE, createEater({ allergens: ['soy'] }))).toContain(
       '2 tbsp coconut aminos',
@@ -124,6 +141,15 @@ describe('an ingredient is left out', () => {
   ] as [string, Partial<EaterProfile>][])('for %s and %o', (line, preferences) => {
     const recipe = buildTestImport({ ingredientLines: ['1 lb broccoli', line] });
     expect(listAdaptedLines(recipe, createEater(preferences))).toEqual(['1 lb broccoli']);
+  });
+
+  it('together with its sentence of the description', () => {
+    const recipe = compileIngredients(['1 lb cod', '1/2 cup olives, optional'], {
+      description: 'Cod in tomato sauce. Olives do the rest.',
+    });
+    expect(adaptRecipe(recipe, [createEater({ dislikedFoods: ['olives'] })]).description).toBe(
+      'Cod in tomato sauce.',
+    );
   });
 
   it('to lower the spice level where the recipe file allows it', () => {

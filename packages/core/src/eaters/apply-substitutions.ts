@@ -3,8 +3,13 @@ import type { DietaryProfile } from '../diets/diets.ts';
 import { splitAlternatives } from '../diets/split-alternatives.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
 import type { CatalogRecipe, Recipe, Step, Strategy } from '../recipes/recipe.ts';
-import { deriveSpiceLevel } from '../spice/derive-spice-level.ts';
-import { rewriteStepLabel, rewriteStepText } from '../substitutions/rewrite-step-text.ts';
+import { deriveSpiceLevel, isPungent } from '../spice/derive-spice-level.ts';
+import {
+  rewriteDescription,
+  rewritePastaShape,
+  rewriteStepLabel,
+  rewriteStepText,
+} from '../substitutions/rewrite-step-text.ts';
 import {
   getSubstituteFood,
   getSubstituteKey,
@@ -78,18 +83,25 @@ function adaptStep(
   };
 }
 
-/** Rewriting the steps takes milliseconds, and lists never read them, so it happens on first access. */
+/** Rewriting text takes milliseconds, and lists never read it, so `compute` runs on first access. */
+function defineLazyField<Target, Key extends keyof Target>(
+  target: Target,
+  key: Key,
+  compute: () => Target[Key],
+): Target {
+  let value: Target[Key] | undefined;
+  // Babel compiles a spread beside a getter into a copy, which would call the getter.
+  return Object.defineProperty(target, key, { get: () => (value ??= compute()) });
+}
+
 function adaptStrategy(
   strategy: Strategy,
   ingredients: Ingredient[],
   substitutesByKey: SubstitutesByKey,
 ): Strategy {
-  let steps: Step[] | undefined;
-  // Babel compiles a spread beside a getter into a copy, which would call the getter.
-  return Object.defineProperty({ ...strategy }, 'steps', {
-    get: () =>
-      (steps ??= strategy.steps.map((step) => adaptStep(step, ingredients, substitutesByKey))),
-  });
+  return defineLazyField({ ...strategy }, 'steps', () =>
+    strategy.steps.map((step) => adaptStep(step, ingredients, substitutesByKey)),
+  );
 }
 
 function buildVariant(original: Recipe, substitutions: Substitution[]): Recipe {
@@ -102,13 +114,19 @@ function buildVariant(original: Recipe, substitutions: Substitution[]): Recipe {
     return substitute ? substituteIngredient(ingredient, substitute) : ingredient;
   });
   const dietaryProfile = adaptDietaryProfile(original, substitutesByKey);
+  const changesSpice = substitutions.some(({ ingredientKey }) => isPungent({ key: ingredientKey }));
   const { quickest, dishSaver } = original.strategies;
-  return {
+  const { title, description, dishSaverNote } = original;
+  const context = { ingredients: original.ingredients, substitutesByKey, usedKeys: [] };
+  const variant: Recipe = {
     ...original,
+    // A household knows its own recipe by the title that it gave it.
+    title: original.source === 'import' ? title : rewritePastaShape(title, context),
     ingredients,
     dietaryProfile,
-    spiceLevel:
-      original.spiceLevel && deriveSpiceLevel({ ingredients, servings: original.servings }),
+    spiceLevel: changesSpice
+      ? deriveSpiceLevel({ ingredients, servings: original.servings })
+      : original.spiceLevel,
     strategies: {
       quickest: adaptStrategy(quickest, original.ingredients, substitutesByKey),
       dishSaver: adaptStrategy(dishSaver, original.ingredients, substitutesByKey),
@@ -118,10 +136,19 @@ function buildVariant(original: Recipe, substitutions: Substitution[]): Recipe {
       summary: describeAdaptation(original, dietaryProfile, substitutions),
     },
   };
+  if (description)
+    defineLazyField(variant, 'description', () => rewriteDescription(description, context) || null);
+  if (dishSaverNote)
+    defineLazyField(
+      variant,
+      'dishSaverNote',
+      () => rewriteDescription(dishSaverNote, context) || undefined,
+    );
+  return variant;
 }
 
 /**
- * Returns the original of `recipe` with `substitutions` in its ingredients, steps and labels. It
+ * Returns the original of `recipe` with `substitutions` in its ingredients, text and labels. It
  * ignores those of an ingredient that the recipe no longer has. Equal arguments return one object.
  */
 export function applySubstitutions<Input extends CatalogRecipe>(

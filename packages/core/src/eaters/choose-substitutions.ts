@@ -10,14 +10,14 @@ import {
   causesConflict,
   findIngredientConflicts,
   type IngredientConflict,
-  isDisliked,
+  listMatchingDislikes,
 } from './find-eater-conflicts.ts';
 import { memoizePair } from './memoize-pair.ts';
 
 const isSuitable = memoizePair(
   (food: SubstituteFood, preferences: EaterPreferences): boolean =>
     satisfiesRestrictions(deriveLabels([food.mention]), preferences) &&
-    !preferences.dislikedFoods.some((dislikedFood) => isDisliked(food, dislikedFood)),
+    listMatchingDislikes(food, preferences.dislikedFoods).length === 0,
 );
 
 /** Returns null to leave `ingredient` out, and undefined if it has no suitable substitute. */
@@ -34,8 +34,16 @@ function findSubstitute(
 
 /** Identifies the diet, allergen, dislike or limit that `conflict` violates. */
 function getCauseKey(conflict: IngredientConflict): string {
-  const { eaterName, ingredientName, isOptional, ...cause } = conflict;
-  return Object.values(cause).join();
+  switch (conflict.kind) {
+    case 'allergen':
+      return `allergen ${conflict.allergen}`;
+    case 'diet':
+      return `diet ${conflict.diet}`;
+    case 'dislike':
+      return `dislike ${conflict.dislikedFood}`;
+    default:
+      return conflict.kind;
+  }
 }
 
 /** Returns the substitutions that remove `conflict`, or null if there are none. */

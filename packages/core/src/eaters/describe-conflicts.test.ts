@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { restrictRecipe } from '../account/restrict-recipe.ts';
 import type { Allergen } from '../diets/diets.ts';
 import { describeConflicts, describeConflictsBriefly } from './describe-conflicts.ts';
 import type { EaterProfile } from './eater-profile.ts';
@@ -34,6 +35,21 @@ it.each(CASES)('describes the conflicts with %o as %o', (preferences, expectedSe
 it.each(CASES)('suitsEaters agrees with the conflicts of %o', (preferences, sentences) => {
   expect(suitsEaters(RECIPE, [createEater(preferences)])).toBe(sentences.length === 0);
 });
+
+it.each([
+  [{}, []],
+  [{ allergens: ['peanut'] }, ['This dinner doesn’t suit Mia.']],
+  [{ dislikedFoods: ['mushrooms'] }, ['Not checked for Mia’s tastes until it’s unlocked.']],
+  [{ maxSpiceLevel: 0 }, ['Not checked for Mia’s tastes until it’s unlocked.']],
+] as typeof CASES)(
+  'describes a recipe that requires an entitlement for %o as %o',
+  (preferences, expectedSentences) => {
+    const recipe = restrictRecipe({ ...RECIPE, source: 'signature' });
+    expect(describeConflicts(findEaterConflicts(recipe, [createEater(preferences)]))).toEqual(
+      expectedSentences,
+    );
+  },
+);
 
 it('combines the ingredients that violate one diet', () => {
   const conflicts = findEaterConflicts(compileIngredients(['4 oz feta', '2 eggs']), [

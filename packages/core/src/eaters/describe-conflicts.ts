@@ -12,6 +12,7 @@ const KIND_ORDER: EaterConflict['kind'][] = [
   'restricted',
   'dislike',
   'spice',
+  'unchecked',
 ];
 
 function sortConflicts(conflicts: readonly EaterConflict[]): EaterConflict[] {
@@ -47,6 +48,8 @@ function describeCause(conflict: EaterConflict): string {
       return `Update the app to check this dinner for ${eaterName}`;
     case 'restricted':
       return `This dinner doesn’t suit ${eaterName}`;
+    case 'unchecked':
+      return `Not checked for ${eaterName}’s tastes until it’s unlocked`;
   }
 }
 
@@ -71,7 +74,7 @@ export function describeConflicts(conflicts: readonly EaterConflict[]): string[]
 /** Produces lines such as "Not for Mia: roasted peanuts", for a row of a list. */
 export function describeConflictsBriefly(conflicts: readonly EaterConflict[]): string {
   const groups = Map.groupBy(sortConflicts(conflicts), (conflict) =>
-    ['spice', 'unknown', 'unsupported'].includes(conflict.kind)
+    ['spice', 'unchecked', 'unknown', 'unsupported'].includes(conflict.kind)
       ? describeCause(conflict)
       : `Not for ${conflict.eaterName}`,
   );

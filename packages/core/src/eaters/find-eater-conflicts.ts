@@ -18,42 +18,61 @@ type TasteConflict = Pick<DietaryConflict, 'eaterName' | 'ingredientName' | 'isO
 export type IngredientConflict = DietaryConflict | TasteConflict;
 
 /**
- * A `restricted` conflict is that of a recipe whose ingredients require an entitlement. An
- * `unsupported` one is a diet or an allergen that only a newer app can check.
+ * Two kinds are of a recipe whose ingredients require an entitlement: `restricted` if its labels rule
+ * it out, and `unchecked` if only its ingredients could tell. An `unsupported` conflict is a diet or
+ * an allergen that only a newer app can check.
  */
 export type EaterConflict =
   | IngredientConflict
-  | { kind: 'restricted'; eaterName: string; isOptional: false }
-  | { kind: 'unsupported'; eaterName: string; isOptional: false };
+  | { kind: 'restricted' | 'unchecked' | 'unsupported'; eaterName: string; isOptional: false };
 
 type NamedEater = Omit<EaterProfile, 'id'>;
 
-export function isDisliked(ingredient: Pick<Ingredient, 'key'>, dislikedFood: string): boolean {
-  return listIngredientFoods(ingredient).some((food) => isInFamily(food, dislikedFood));
+const matchesByDislikedFoods = new WeakMap<string[], Map<string, string[]>>();
+
+/** Lists those of `dislikedFoods` that cover `ingredient`. The result is cached by its key. */
+export function listMatchingDislikes(
+  ingredient: Pick<Ingredient, 'key'>,
+  dislikedFoods: string[],
+): string[] {
+  if (dislikedFoods.length === 0) return dislikedFoods;
+  const matchesByKey = matchesByDislikedFoods.get(dislikedFoods) ?? new Map<string, string[]>();
+  const cachedMatches = matchesByKey.get(ingredient.key);
+  if (cachedMatches) return cachedMatches;
+  const foods = listIngredientFoods(ingredient);
+  const matches = dislikedFoods.filter((name) => foods.some((food) => isInFamily(food, name)));
+  matchesByDislikedFoods.set(dislikedFoods, matchesByKey.set(ingredient.key, matches));
+  return matches;
 }
 
-function listDislikedIngredients({ ingredients }: Recipe, dislikedFood: string): Ingredient[] {
-  return ingredients.filter(
-    (ingredient) => isDisliked(ingredient, dislikedFood) && !isServedSeparately(ingredient),
+/** Without an entitlement, this is an estimate from the title, the description and the protein. */
+function requiresDislikedFood(recipe: CatalogRecipe, dislikedFoods: string[]): boolean {
+  if (dislikedFoods.length === 0) return false;
+  if (recipe.requiresEntitlement) {
+    const tokens = listFoodTokens(
+      [recipe.title, recipe.description, recipe.mainProtein].join(', '),
+    );
+    return dislikedFoods.some((name) => tokens.some(({ food }) => isInFamily(food, name)));
+  }
+  return recipe.ingredients.some(
+    (ingredient) =>
+      listMatchingDislikes(ingredient, dislikedFoods).length > 0 &&
+      !ingredient.isOptional &&
+      !isServedSeparately(ingredient),
   );
-}
-
-/** Without an entitlement, only the title and the description can be checked. */
-function requiresFood(recipe: CatalogRecipe, dislikedFood: string): boolean {
-  if (!recipe.requiresEntitlement)
-    return listDislikedIngredients(recipe, dislikedFood).some(({ isOptional }) => !isOptional);
-  const text = [recipe.title, recipe.description, recipe.mainProtein].join(', ');
-  return listFoodTokens(text).some(({ food }) => isInFamily(food, dislikedFood));
 }
 
 const satisfiesPreferences = memoizePair(
   (recipe: CatalogRecipe, preferences: EaterPreferences): boolean =>
     recipe.spiceLevel <= preferences.maxSpiceLevel &&
     satisfiesRestrictions(recipe.dietaryProfile, preferences) &&
-    !preferences.dislikedFoods.some((dislikedFood) => requiresFood(recipe, dislikedFood)),
+    !requiresDislikedFood(recipe, preferences.dislikedFoods),
 );
 
-/** True if no food that `recipe` requires conflicts with `eaters`. It does not adapt `recipe`. */
+/**
+ * True if no food that `recipe` requires conflicts with `eaters`. It does not adapt `recipe`. For one that
+ * requires an entitlement it is an estimate, which may order a list but is never shown as a claim.
+ */
 export function suitsEaters(recipe: CatalogRecipe, eaters: readonly EaterPreferences[]): boolean {
   return satisfiesPreferences(recipe, combinePreferences(eaters));
 }
@@ -72,15 +91,12 @@ export function causesConflict(
 export function findIngredientConflicts(recipe: Recipe, eater: NamedEater): IngredientConflict[] {
   const { displayName: eaterName, dislikedFoods, maxSpiceLevel } = eater;
   const conflicts: IngredientConflict[] = findDietaryConflicts(recipe, [eater]);
-  for (const dislikedFood of dislikedFoods) {
-    for (const { name, isOptional } of listDislikedIngredients(recipe, dislikedFood))
-      conflicts.push({
-        kind: 'dislike',
-        dislikedFood,
-        eaterName,
-        ingredientName: name,
-        isOptional,
-      });
+  for (const ingredient of recipe.ingredients) {
+    const matches = listMatchingDislikes(ingredient, dislikedFoods);
+    if (matches.length === 0 || isServedSeparately(ingredient)) continue;
+    const { name: ingredientName, isOptional } = ingredient;
+    for (const dislikedFood of matches)
+      conflicts.push({ kind: 'dislike', dislikedFood, eaterName, ingredientName, isOptional });
   }
   const hasOptionalIngredient = recipe.ingredients.some(({ isOptional }) => isOptional);
   if (maxSpiceLevel < (hasOptionalIngredient ? MAX_SPICE_LEVEL : recipe.spiceLevel)) {
@@ -97,8 +113,13 @@ export function findEaterConflicts(
 ): EaterConflict[] {
   return eaters.flatMap((eater): EaterConflict[] => {
     const fields = { eaterName: eater.displayName, isOptional: false } as const;
-    if (recipe.requiresEntitlement)
-      return suitsEaters(recipe, [eater]) ? [] : [{ kind: 'restricted', ...fields }];
+    if (recipe.requiresEntitlement) {
+      if (!satisfiesRestrictions(recipe.dietaryProfile, eater))
+        return [{ kind: 'restricted', ...fields }];
+      // A disliked food may be absent or replaceable, and so may the chile.
+      const mayConflict = eater.dislikedFoods.length > 0 || recipe.spiceLevel > eater.maxSpiceLevel;
+      return mayConflict ? [{ kind: 'unchecked', ...fields }] : [];
+    }
     const conflicts = findIngredientConflicts(recipe, eater);
     return canCheckRestrictions(eater)
       ? conflicts

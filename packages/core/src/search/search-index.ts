@@ -1,3 +1,4 @@
+import { getOriginalRecipe } from '../eaters/apply-substitutions.ts';
 import type { Food } from '../foods/food.ts';
 import { singularizeWord, splitWords } from '../foods/normalize-words.ts';
 import { tokenizeName } from '../foods/tokenize-name.ts';
@@ -24,7 +25,7 @@ function listFields(recipe: CatalogRecipe): { texts: (string | null)[]; weight: 
   // The words of `no-pork` would match a query for pork.
   const diets = recipe.dietaryProfile.diets.filter((diet) => diet !== 'no-pork');
   return [
-    { texts: [recipe.title], weight: FIELD_WEIGHTS.title },
+    { texts: [recipe.title, getOriginalRecipe(recipe).title], weight: FIELD_WEIGHTS.title },
     { texts: [recipe.cuisine, recipe.form, recipe.mainProtein], weight: FIELD_WEIGHTS.category },
     { texts: ingredients.map(({ name }) => name), weight: FIELD_WEIGHTS.ingredient },
     {

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { restrictRecipe } from '../account/restrict-recipe.ts';
+import { adaptRecipe } from '../eaters/adapt-recipe.ts';
+import { compileIngredients, createEater } from '../eaters/test/eater-fixtures.ts';
 import { createRecipe } from '../plan/test/plan-fixtures.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { buildSearchIndex } from './search-index.ts';
@@ -105,6 +107,12 @@ describe('searchRecipes', () => {
       createRecipe('ham', { lines: ['4 oz ham'] }),
     ];
     expect(searchIds('ham', recipes)).toEqual(['ham', 'prosciutto']);
+  });
+
+  it('finds an adapted recipe by its original title', () => {
+    const original = compileIngredients(['12 oz bucatini'], { title: 'Bucatini Carbonara' });
+    const recipe = adaptRecipe(original, [createEater({ diets: ['gluten-free'] })]);
+    expect(searchIds('bucatini', [recipe])).toEqual([original.id]);
   });
 
   it('finds a restricted recipe by an alias of its title', () => {

@@ -1,9 +1,10 @@
 import { findFood } from '../foods/find-food.ts';
 import { normalizeWords } from '../foods/normalize-words.ts';
+import { inflectName } from '../ingredients/inflect-name.ts';
 import { findIngredientMentions } from '../ingredients/ingredient-mentions.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
 import { capitalizeText } from '../text/format-text.ts';
-import { isMarkedOmitted, omitListItem, type TextRange } from './omit-list-item.ts';
+import { isMarkedOmitted, OMISSION_MARK, omitListItem, type TextRange } from './omit-list-item.ts';
 
 interface StepContext {
   /** All ingredients of the original recipe. */
@@ -22,6 +23,7 @@ interface Reference extends TextRange {
 const GENERIC_WORD_PATTERN = /^(?:sauce|paste|crisp|powder)$/i;
 const VERB_PATTERN = /^(?:bread|butter|cream|flour|fry|oil)$/i;
 const VERB_OBJECT_PATTERN = /^ (?:the|an?(?! little)|both|it|them|together|your)\b/i;
+const SENTENCE_SEPARATOR_PATTERN = /(?<=[.!?]) /;
 const SENTENCE_START_PATTERN = /(?:^|[.!?] )$/;
 
 /** False for "butter the bread", "honey-colored" and a generic word. */
@@ -95,6 +97,14 @@ function findQualifier(phrase: string, substitute: string): string | undefined {
   return index < 0 ? undefined : words.slice(0, index).join(' ');
 }
 
+/** Returns "ciabatta roll" for the "bun" of hamburger buns, whose substitute is ciabatta rolls. */
+function matchNumber(substitute: string, phrase: string, ingredients: Ingredient[]): string {
+  const isSingularOfPlural =
+    !phrase.endsWith('s') &&
+    ingredients.some(({ name }) => name.endsWith(`${phrase.toLowerCase()}s`));
+  return isSingularOfPlural ? inflectName(substitute, 1) : substitute;
+}
+
 /** A `phrase` that is true of `substitute` as well is qualified only where the food goes in. */
 function renamePhrase(phrase: string, substitute: string, isFirstUse: boolean): string {
   const qualifier = findQualifier(phrase, substitute);
@@ -120,10 +130,38 @@ export function rewriteStepText(text: string, context: StepContext): string {
       ingredients.some(({ key }) => context.usedKeys.includes(key)) &&
       references.find((other) => findSubstitute(other, context) === substitute) === reference;
     const prefix = text.slice(0, startIndex);
-    const phrase = renamePhrase(text.slice(startIndex, endIndex), substitute, isFirstUse);
+    const originalPhrase = text.slice(startIndex, endIndex);
+    const name = matchNumber(substitute, originalPhrase, ingredients);
+    const phrase = renamePhrase(originalPhrase, name, isFirstUse);
     const casedPhrase = SENTENCE_START_PATTERN.test(prefix) ? capitalizeText(phrase) : phrase;
     return prefix + casedPhrase + rewrittenText.slice(endIndex);
   }, text);
+}
+
+/** Like `rewriteStepText`, and drops each sentence that is about an omitted ingredient. */
+export function rewriteDescription(text: string, context: StepContext): string {
+  return text
+    .split(SENTENCE_SEPARATOR_PATTERN)
+    .map((sentence) => rewriteStepText(sentence, context))
+    .filter((sentence) => !sentence.includes(OMISSION_MARK))
+    .join(' ');
+}
+
+/** Returns "Spaghetti" for "gluten-free spaghetti". */
+function getShortName(substitute: string): string {
+  return capitalizeText(substitute.slice(substitute.lastIndexOf(' ') + 1));
+}
+
+/** Makes "Bucatini Carbonara" "Spaghetti Carbonara". A title keeps any other food that it names. */
+export function rewritePastaShape(
+  title: string,
+  { ingredients, substitutesByKey }: StepContext,
+): string {
+  return ingredients.reduce((text, { key, name, aisle }) => {
+    const substitute = aisle === 'Pasta and Grains' && substitutesByKey.get(key);
+    if (!substitute || name.includes(' ') || substitute.includes(name)) return text;
+    return text.replace(capitalizeText(name), getShortName(substitute));
+  }, title);
 }
 
 /** A `label` that names a replaced food becomes the substitute's last word, so that it stays short. */
@@ -133,5 +171,5 @@ export function rewriteStepLabel(label: string, context: StepContext): string {
   if (!substitute) return label;
   const phrase = label.slice(reference.startIndex, reference.endIndex);
   if (findQualifier(phrase, substitute) !== undefined) return label;
-  return capitalizeText(substitute.slice(substitute.lastIndexOf(' ') + 1));
+  return getShortName(substitute);
 }
