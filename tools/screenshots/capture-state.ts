@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { THEMES, type ColorScheme } from '@weeknight/mobile/ui/theme/tokens.ts';
 import { test as baseTest, type Fixtures } from '../../test/acceptance/harness/fixtures.ts';
 import { FONT_SCALE, OUTPUT_DIRECTORY } from './options.ts';
 
@@ -24,8 +25,7 @@ export function captureState(
     await enterState({ device, openDevice });
     const { page } = device;
     for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await waitForRender(page);
+      await applyColorScheme(page, colorScheme);
       if (!name.startsWith('app--'))
         await expect(page.getByText(ERROR_BOUNDARY_TITLE)).toBeHidden();
       await page.screenshot({
@@ -34,6 +34,24 @@ export function captureState(
       });
     }
   });
+}
+
+/** Returns the preview's background color, or null on a page of the server. */
+function readBackgroundColor(page: Page): Promise<string | null> {
+  return page.evaluate(() =>
+    window.preview ? getComputedStyle(document.body).getPropertyValue('--background') : null,
+  );
+}
+
+/** Repeats the change if the preview missed it, as it can while it renders. */
+async function applyColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await waitForRender(page);
+  const color = await readBackgroundColor(page);
+  if (color === null || color === THEMES[colorScheme].colors.background) return;
+  await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+  await waitForRender(page);
+  await applyColorScheme(page, colorScheme);
 }
 
 async function waitForRender(page: Page): Promise<void> {
