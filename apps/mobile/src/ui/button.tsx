@@ -14,6 +14,7 @@ const VARIANT_COLORS = {
   destructive: TONES.danger,
   text: { foreground: 'accent', background: null },
 } as const;
+const DISABLED_COLORS = { foreground: 'textSecondary', background: 'fill' } as const;
 
 interface ButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
@@ -35,7 +36,9 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { foreground, background } = VARIANT_COLORS[variant];
+  // A faded primary button is illegible, so it loses its color instead.
+  const isMuted = disabled && !isLoading && variant === 'primary';
+  const { foreground, background } = isMuted ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const isLarge = size === 'large';
   return (
     <Pressable
@@ -45,7 +48,7 @@ export function Button({
         styles.button,
         isLarge ? styles.large : styles.small,
         background && { backgroundColor: colors[background] },
-        isLoading && styles.loading,
+        (isLoading || isMuted) && styles.inactive,
         style,
       ]}
       {...props}
@@ -76,6 +79,6 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 54 },
   small: { minHeight: MIN_TARGET_SIZE },
-  loading: { opacity: 0.85 },
+  inactive: { opacity: 0.85 },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BreakableText } from './breakable-text.tsx';
+import { useHasLargeText } from './font-scale.tsx';
 import { IconCircle } from './icon-circle.tsx';
 import { Text } from './text.tsx';
 import { SPACING, type Tone } from './theme/tokens.ts';
@@ -25,17 +27,18 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, hasLargeText && styles.compact]}>
       {illustration}
-      {icon && <IconCircle icon={icon} tone={tone} size={88} />}
+      {icon && <IconCircle icon={icon} tone={tone} size={hasLargeText ? 56 : 88} />}
       <View style={styles.column}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
-        <Text color="textSecondary" align="center">
+        <BreakableText color="textSecondary" align="center">
           {message}
-        </Text>
+        </BreakableText>
       </View>
       {children && <View style={styles.column}>{children}</View>}
     </View>
@@ -50,5 +53,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     paddingVertical: SPACING.lg,
   },
+  compact: { gap: SPACING.md, paddingVertical: SPACING.sm },
   column: { gap: SPACING.sm, width: '100%', maxWidth: 312 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { BreakableText } from './breakable-text.tsx';
 import { useHasLargeText } from './font-scale.tsx';
 import { Text } from './text.tsx';
 import { SPACING } from './theme/tokens.ts';
@@ -46,9 +47,9 @@ export function LargeTitle({
         {!hasLargeText && trailingView}
       </View>
       {subtitle !== undefined && (
-        <Text color="textSecondary" style={styles.subtitle}>
+        <BreakableText color="textSecondary" style={styles.subtitle}>
           {subtitle}
-        </Text>
+        </BreakableText>
       )}
     </View>
   );

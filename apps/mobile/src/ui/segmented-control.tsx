@@ -59,13 +59,13 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const useStyles = createThemedStyles(({ colorScheme, colors, shadows }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   track: { flexDirection: 'row', borderRadius: RADII.pill, backgroundColor: colors.fill },
   thumbFrame: { position: 'absolute', top: 0, bottom: 0, padding: SPACING.xs },
   thumb: {
     flex: 1,
     borderRadius: RADII.pill,
-    backgroundColor: colorScheme === 'dark' ? colors.background : colors.surface,
+    backgroundColor: colors.raised,
     boxShadow: shadows.card,
   },
   segment: { flex: 1, justifyContent: 'center', minHeight: MIN_TARGET_SIZE, padding: SPACING.sm },

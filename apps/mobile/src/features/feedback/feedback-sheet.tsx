@@ -5,14 +5,12 @@ import { useAccount } from '../../hooks/use-account.ts';
 import { useClient } from '../../hooks/use-client.ts';
 import { useCloseSheet } from '../../hooks/use-close-sheet.ts';
 import { useRecipe } from '../../hooks/use-recipes.ts';
-import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
+import { NoticeSheet } from '../../ui/notice-sheet.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { RatingPicker } from './rating-picker.tsx';
 import { useFeedback } from './use-feedback.ts';
-
-const TITLE = 'Make it again?';
 
 /** A rating is saved when it is pressed, so that closing the sheet keeps it. Done saves the note. */
 export function FeedbackSheet(): ReactElement {
@@ -28,9 +26,10 @@ export function FeedbackSheet(): ReactElement {
 
   if (!recipe) {
     return (
-      <Sheet title={TITLE}>
-        <Banner message="This recipe is no longer available, so it can’t be rated." />
-      </Sheet>
+      <NoticeSheet
+        title="This recipe is gone"
+        message="It’s no longer available, so it can’t be rated."
+      />
     );
   }
 
@@ -49,7 +48,7 @@ export function FeedbackSheet(): ReactElement {
   const hasAnswer = feedback.rating !== null || note !== '' || isNoteEdited;
   return (
     <Sheet
-      title={TITLE}
+      title="Make it again?"
       subtitle={recipe.title}
       footer={
         <Button

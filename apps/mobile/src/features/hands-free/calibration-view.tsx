@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -45,6 +46,7 @@ export function CalibrationView({ onFinish, onCancel }: CalibrationViewProps): R
   const { updateSettings } = useHandsFreeSettings();
   const { phase, handleEyeSample } = useCalibration();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const hasLargeText = useHasLargeText();
   const { expression, title, message } = PROMPTS[phase];
   const isDone = phase === 'done';
   const isCameraOn = !isDone && !hasCameraFailed;
@@ -88,7 +90,7 @@ export function CalibrationView({ onFinish, onCancel }: CalibrationViewProps): R
         />
       )}
       <EmptyState
-        illustration={<FaceIllustration expression={expression} size={208} />}
+        illustration={<FaceIllustration expression={expression} size={hasLargeText ? 120 : 208} />}
         title={title}
         message={message}
       />

@@ -6,8 +6,8 @@ import { useAccount } from '../../hooks/use-account.ts';
 import { useClient } from '../../hooks/use-client.ts';
 import { useCloseSheet } from '../../hooks/use-close-sheet.ts';
 import { ListGroup } from '../../ui/list-group.tsx';
+import { NoticeSheet } from '../../ui/notice-sheet.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import { Text } from '../../ui/text.tsx';
 import { ConfirmedActionRow } from './confirmed-action-row.tsx';
 import { describeRemoval } from './describe-departure.ts';
 import { MemberRow } from './member-row.tsx';
@@ -22,11 +22,7 @@ export function MemberSheet(): ReactElement {
   const member = household?.members.find(({ id }) => id === memberId);
 
   if (!household || !member) {
-    return (
-      <Sheet title="Manage member">
-        <Text color="textSecondary">That person is no longer in the household.</Text>
-      </Sheet>
-    );
+    return <NoticeSheet title="No longer a member" message="That person has left the household." />;
   }
   const name = member.displayName;
   return (

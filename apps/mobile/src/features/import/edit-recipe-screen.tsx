@@ -1,9 +1,11 @@
 import type { ImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
 import type { RecipeContent } from '@weeknight/core/import/recipe-content.ts';
 import { diffRecipeContent, isEmptyEdit } from '@weeknight/core/import/recipe-edit.ts';
+import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useClient, useClientState } from '../../hooks/use-client.ts';
+import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { navigateBack } from '../../ui/navigate-back.ts';
@@ -22,7 +24,9 @@ export function EditRecipeScreen({ recipeId }: { recipeId: string }): ReactEleme
         icon={FileX}
         title="This recipe is gone"
         message="It was deleted, or it belongs to a household that you have left."
-      />
+      >
+        <Button label="See your recipes" onPress={() => router.dismissTo('/collection/imported')} />
+      </EmptyState>
     </Screen>
   );
 }

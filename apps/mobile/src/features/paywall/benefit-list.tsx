@@ -3,6 +3,7 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
@@ -30,11 +31,14 @@ const BENEFITS = [
 
 /** Lists the paid features, and emphasizes the one at `destination`. */
 export function BenefitList({ destination }: { destination?: string }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.list}>
       {BENEFITS.map(({ path, icon, title, detail }) => (
         <View key={path} accessible style={styles.row}>
-          <IconCircle icon={icon} tone={destination?.startsWith(path) ? 'primary' : 'accent'} />
+          {!hasLargeText && (
+            <IconCircle icon={icon} tone={destination?.startsWith(path) ? 'primary' : 'accent'} />
+          )}
           <View style={styles.labels}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="small" color="textSecondary">

@@ -7,8 +7,8 @@ import { listSubstitutions } from '@weeknight/core/substitutions/substitution.ts
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useEaters } from '../../hooks/use-eaters.ts';
-import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
+import { NoticeSheet } from '../../ui/notice-sheet.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { ConflictBanner } from './conflict-banner.tsx';
 import { describeGroups, getEntryAppearance } from './entry-appearance.ts';
@@ -29,9 +29,10 @@ export function AddToPlanSheet(): ReactElement {
 
   if (!recipe || recipe.requiresEntitlement) {
     return (
-      <Sheet title="Add to plan">
-        <Banner message="This recipe is no longer available. Choose another in Browse." />
-      </Sheet>
+      <NoticeSheet
+        title="This recipe is gone"
+        message="It’s no longer available. Choose another in Browse."
+      />
     );
   }
 

@@ -9,8 +9,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/use-async-action.ts';
 import { useClient } from '../../hooks/use-client.ts';
+import { BreakableText } from '../../ui/breakable-text.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FieldError } from '../../ui/field-error.tsx';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
@@ -23,6 +25,7 @@ import { ResendCodeButton } from './resend-code-button.tsx';
 export function SignInCodeScreen(): ReactElement {
   const client = useClient();
   const { email } = useLocalSearchParams<{ email: string }>();
+  const hasLargeText = useHasLargeText();
   const [code, setCode] = useState('');
 
   const signIn = useAsyncAction(async (codeText: string) => {
@@ -49,10 +52,11 @@ export function SignInCodeScreen(): ReactElement {
       }
     >
       <View style={styles.introduction}>
-        <IconCircle icon={MailOpen} size={64} />
+        {!hasLargeText && <IconCircle icon={MailOpen} size={64} />}
         <LargeTitle title="Check your email" />
         <Text color="textSecondary">
-          Tap the link or enter the code that we sent to <Text variant="bodyStrong">{email}</Text>.
+          Tap the link or enter the code that we sent to{' '}
+          <BreakableText variant="bodyStrong">{email}</BreakableText>.
         </Text>
       </View>
       <View style={styles.field}>

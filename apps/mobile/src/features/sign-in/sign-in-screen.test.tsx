@@ -31,7 +31,8 @@ test('an address typed with capitals and spaces is normalized', async () => {
 
   await submitEmail(` Sam-${id}@Example.com `);
 
-  expect(await screen.findByText(`sam-${id}@example.com`)).toBeOnTheScreen();
+  const normalizer = (text: string) => text.replaceAll('\u200B', '');
+  expect(await screen.findByText(`sam-${id}@example.com`, { normalizer })).toBeOnTheScreen();
 });
 
 test('going offline explains that sign-in needs a connection', async () => {

@@ -9,6 +9,7 @@ import { useClient } from '../../hooks/use-client.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
@@ -67,6 +68,7 @@ function AccountChoice({
   linkEmail,
 }: SwitchAccountProps & { linkEmail: string }): ReactElement {
   const client = useClient();
+  const hasLargeText = useHasLargeText();
   const confirmSignOut = useConfirmSignOut();
   const accountSwitch = useAsyncAction(async () => {
     if (!(await confirmSignOut(`Sign out of ${currentEmail}?`))) return;
@@ -94,7 +96,7 @@ function AccountChoice({
       }
     >
       <View style={styles.introduction}>
-        <IconCircle icon={ArrowLeftRight} size={64} />
+        {!hasLargeText && <IconCircle icon={ArrowLeftRight} size={64} />}
         <LargeTitle
           title="Switch account?"
           subtitle="This link is for a different account. Each one has its own plan, list and recipes."

@@ -16,6 +16,9 @@ const TEXT_PAIRS = [
   ...Object.values(TONES),
   { foreground: 'textSecondary', background: 'background' },
   { foreground: 'textSecondary', background: 'fill' },
+  { foreground: 'textPrimary', background: 'raised' },
+  { foreground: 'danger', background: 'background' },
+  { foreground: 'accent', background: 'fill' },
   { foreground: 'accent', background: 'background' },
 ] as const;
 

@@ -4,6 +4,8 @@ const LIGHT_COLORS = {
   background: '#FBF7F0',
   surface: '#FFFFFF',
   fill: '#F1EADF',
+  /** The selected part of a control on `fill`. */
+  raised: '#FFFFFF',
   border: '#E8E0D3',
   /** Outline of an unselected control; 3:1 against `background` and `surface`. */
   borderStrong: '#94887A',
@@ -26,6 +28,7 @@ const DARK_COLORS: Record<ColorName, string> = {
   background: '#16120F',
   surface: '#241E19',
   fill: '#322A23',
+  raised: '#5E5145',
   border: '#3A312A',
   borderStrong: '#80746A',
   textPrimary: '#F7F0E6',
