@@ -12,6 +12,8 @@ import { SPACING } from './theme/tokens.ts';
 interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   title: string;
   subtitle?: string;
+  /** Shown below the subtitle. */
+  warning?: ReactNode;
   /** The current setting, shown at the trailing edge, or below the labels with large text. */
   value?: string;
   /** Follows the title, and wraps below it when both do not fit on one line. */
@@ -27,6 +29,7 @@ interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
 export function ListRow({
   title,
   subtitle,
+  warning,
   value,
   badge,
   icon,
@@ -58,6 +61,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {warning}
         {value !== undefined && hasLargeText && <Text color="textSecondary">{value}</Text>}
       </View>
       {value !== undefined && !hasLargeText && (

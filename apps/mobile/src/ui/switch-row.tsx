@@ -8,6 +8,7 @@ import { useTheme } from './theme/use-theme.ts';
 interface SwitchRowProps {
   title: string;
   subtitle?: string;
+  warning?: ReactNode;
   icon?: LucideIcon;
   leading?: ReactNode;
   value: boolean;
