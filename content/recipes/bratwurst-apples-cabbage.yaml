@@ -55,13 +55,13 @@ quickest:
 dishSaverNote: The cabbage is roasted instead of braised, so it is chewier, with browned tips.
 dishSaver:
   - label: Heat oven
-    text: Heat the oven to 425°F.
+    text: Heat the oven to 450°F.
     activeSeconds: 15
     timerSeconds: 600
     equipment: [oven]
   - label: Cut
-    text: Cut the cabbage into 1/2-inch ribbons. Quarter and core the apples.
-    activeSeconds: 240
+    text: Core the cabbage and cut it into 1/4-inch ribbons. Cut the apples into thick wedges.
+    activeSeconds: 300
     equipment: [cutting board]
     uses: [red cabbage, apples]
   - label: Arrange
@@ -70,17 +70,20 @@ dishSaver:
     equipment: [sheet pan]
     uses: [3 tbsp olive oil, brown sugar, caraway seeds, salt, bratwurst]
   - label: Roast
-    text: Roast until the cabbage has wilted and its tips are starting to brown.
+    text: Put the pan in, even if the oven is still heating. Roast until the cabbage has wilted and its tips are starting to brown.
     activeSeconds: 15
-    timerSeconds: 900
+    timerSeconds: 780
     equipment: [sheet pan]
-    dependsOn: [Heat oven]
-  - label: Add bread
-    text: Stir the cabbage and turn the sausages. Tear the bread over, drizzle with 1 tbsp oil and roast until it is crisp and the sausages are 160°F.
-    activeSeconds: 120
-    timerSeconds: 600
-    equipment: [sheet pan]
+  - label: Cube bread
+    text: Cut the bread into 1-inch cubes and drizzle them with 1 tbsp oil.
+    activeSeconds: 75
+    equipment: [cutting board]
     uses: [rye bread, 1 tbsp olive oil]
+  - label: Add bread
+    text: Stir the cabbage and turn the sausages. Scatter the bread over and roast until it is crisp and the sausages are 160°F.
+    activeSeconds: 60
+    timerSeconds: 450
+    equipment: [sheet pan]
   - label: Serve
     text: Splash the vinegar over the cabbage while the pan sizzles, toss and taste for salt. Serve with the mustard.
     activeSeconds: 60

@@ -83,20 +83,24 @@ dishSaver:
     timerSeconds: 600
     equipment: [oven]
   - label: Slice
-    text: Slice the potatoes 1/2 inch thick.
-    activeSeconds: 150
+    text: Slice the potatoes 1/4 inch thick.
+    activeSeconds: 200
     equipment: [cutting board]
     uses: [baby potatoes]
   - label: Potatoes
     text: Spread the potatoes in the skillet, cover and simmer until almost tender.
     activeSeconds: 15
-    timerSeconds: 540
+    timerSeconds: 330
     equipment: [large skillet]
   - label: Mince
     text: Finely mince the shallot and chives.
     activeSeconds: 150
     equipment: [cutting board]
     uses: [shallot, chives]
+  - label: Season
+    text: Dry the salmon well on its wrapping and season it with 1 tsp salt. Wash your hands.
+    activeSeconds: 100
+    uses: [salmon fillets, 1 tsp salt]
   - label: Snap peas
     text: Scatter in the snap peas, cover and steam until bright.
     activeSeconds: 15
@@ -109,12 +113,12 @@ dishSaver:
     equipment: [large skillet]
     dependsOn: [Heat oven]
   - label: Crisp skin
-    text: Heat the oil on medium. Dry the salmon, season with 1 tsp salt and press it in, skin down, until it lies flat, then leave it. Wash your hands.
-    activeSeconds: 170
+    text: Heat the oil on medium. Add the salmon, skin down, and press it with a spatula until it lies flat, then leave it.
+    activeSeconds: 100
     timerSeconds: 420
     equipment: [large skillet]
     batchServings: 4
-    uses: [salmon fillets, 1 tsp salt, vegetable oil]
+    uses: [vegetable oil]
   - label: Flip
     text: When the skin is crisp, turn the fish and cook until it just flakes. Take out the plates with mitts, add the fish, skin up, and wipe out the pan.
     activeSeconds: 130

@@ -53,23 +53,26 @@ dishSaver:
     timerSeconds: 600
     equipment: [oven]
   - label: Cut
-    text: Halve the sprouts, cut the sweet potatoes into 1/2-inch cubes and the apples into wedges. Slash the whole kielbasa all along its length.
-    activeSeconds: 510
+    text: Halve the sprouts, quartering any large ones. Cut the sweet potatoes into 1/4-inch half-moons.
+    activeSeconds: 380
     equipment: [cutting board]
-    uses: [Brussels sprouts, sweet potatoes, apples, kielbasa]
+    uses: [Brussels sprouts, sweet potatoes]
   - label: Vegetables
-    text: Toss the sprouts and sweet potatoes with the oil and salt on a foil-lined sheet pan. Roast until they start to brown.
+    text: Toss them with the oil and salt on a foil-lined sheet pan. Put it in, even if the oven is still heating, and roast until they start to brown.
     activeSeconds: 60
-    timerSeconds: 600
+    timerSeconds: 630
     equipment: [sheet pan]
     uses: [olive oil, salt]
-    dependsOn: [Heat oven]
+  - label: Slash
+    text: Cut the apples into thin wedges. Slash the whole kielbasa deeply all along its length and spoon the mustard and syrup into the cuts.
+    activeSeconds: 200
+    equipment: [cutting board]
+    uses: [apples, kielbasa, whole-grain mustard, maple syrup]
   - label: Sausage
-    text: Stir in the apples and lay the kielbasa on top. Spoon the mustard and syrup into its cuts. Roast until browned, sticky and hot through.
-    activeSeconds: 90
-    timerSeconds: 780
+    text: Stir in the apples and lay the kielbasa on top. Roast until it is sticky and hot through and the sweet potato is tender.
+    activeSeconds: 45
+    timerSeconds: 600
     equipment: [sheet pan]
-    uses: [whole-grain mustard, maple syrup]
   - label: Finish
     text: Sprinkle the vinegar over and turn the vegetables through the drippings. Break the sausage into lengths at its cuts.
     activeSeconds: 60

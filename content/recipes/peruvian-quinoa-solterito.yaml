@@ -66,9 +66,9 @@ dishSaver:
     equipment: [cutting board]
     uses: [red onion, jalapeño, cherry tomatoes, pitted Kalamata olives, queso fresco, mint]
   - label: Cool
-    text: Off the heat, fluff in the onion and vinegar. Leave uncovered until it stops steaming.
-    activeSeconds: 45
-    timerSeconds: 300
+    text: Off the heat, fluff in the onion and vinegar. Spread the quinoa up the sides and stand the pot in a sink of cold water until it stops steaming.
+    activeSeconds: 75
+    timerSeconds: 180
     equipment: [large pot]
     uses: [red wine vinegar]
   - label: Toss

@@ -55,13 +55,13 @@ quickest:
 dishSaverNote: The thighs stay whole, and the radishes are roasted instead of pickled.
 dishSaver:
   - label: Heat oven
-    text: Heat the oven to 425°F.
+    text: Heat the oven to 475°F.
     activeSeconds: 15
-    timerSeconds: 600
+    timerSeconds: 660
     equipment: [oven]
   - label: Cut
-    text: Cut the sweet potatoes into 1/2-inch half-moons and halve the radishes. Toss on a foil-lined sheet pan with the oil and salt. Mince the ginger.
-    activeSeconds: 390
+    text: Cut the sweet potatoes into 1/4-inch half-moons and quarter the radishes. Toss on a foil-lined sheet pan with the oil and salt. Mince the ginger.
+    activeSeconds: 450
     equipment: [cutting board, sheet pan]
     uses: [sweet potatoes, radishes, vegetable oil, salt, ginger]
   - label: Coat
@@ -72,7 +72,7 @@ dishSaver:
   - label: Roast
     text: Roast until the potatoes are tender and the chicken is sticky and at least 165°F.
     activeSeconds: 15
-    timerSeconds: 1500
+    timerSeconds: 1080
     equipment: [sheet pan]
     dependsOn: [Heat oven]
   - label: Scallions

@@ -74,9 +74,9 @@ dishSaver:
     equipment: [large skillet]
     uses: [garlic, olive oil, tomato paste, smoked paprika]
   - label: Boil
-    text: Stir in the rice, stock, saffron and 1/4 tsp salt and shake level. Boil on medium-high, without stirring, until the grains show through the liquid and are nearly tender.
+    text: Stir in the rice, stock, saffron and 1/4 tsp salt and shake level. Boil on high, without stirring, until the grains show through the liquid and are nearly tender.
     activeSeconds: 60
-    timerSeconds: 870
+    timerSeconds: 720
     equipment: [large skillet]
     uses: [arborio rice, seafood stock, saffron threads, 1/4 tsp salt]
   - label: Steam shrimp

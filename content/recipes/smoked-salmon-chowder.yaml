@@ -69,15 +69,15 @@ dishSaver:
     timerSeconds: 390
     equipment: [large pot]
     uses: [butter, leek, ground allspice]
-  - label: Dice
-    text: Cut the unpeeled potatoes into 1/2-inch cubes and the carrots into thin coins.
+  - label: Cut
+    text: Quarter the unpeeled potatoes and slice them 1/4 inch thick. Cut the carrots into thin coins.
     activeSeconds: 390
     equipment: [cutting board]
     uses: [Yukon Gold potatoes, carrots]
   - label: Simmer
-    text: Add the potatoes, carrots, broth and salt. Cover, bring to a boil on high and boil gently until a cube crushes easily.
+    text: Add the potatoes, carrots, broth and salt. Cover, bring to a boil on high and boil gently until a slice crushes easily.
     activeSeconds: 45
-    timerSeconds: 960
+    timerSeconds: 840
     equipment: [large pot]
     uses: [Yukon Gold potatoes, carrots, vegetable broth, salt]
   - label: Dill

@@ -66,21 +66,32 @@ dishSaver:
     timerSeconds: 450
     equipment: [large pot]
     uses: [bacon]
+  - label: Potatoes
+    text: Prick the potatoes all over and microwave them right on the turntable until a knife slides in.
+    activeSeconds: 45
+    timerSeconds: 420
+    equipment: [microwave]
+    uses: [Yukon Gold potatoes]
   - label: Dice
-    text: Slice the chives, dice the onion and cut the potatoes into 1/2-inch cubes.
-    activeSeconds: 340
+    text: Slice the chives and dice the onion.
+    activeSeconds: 180
     equipment: [cutting board]
-    uses: [chives, yellow onion, Yukon Gold potatoes]
+    uses: [chives, yellow onion]
   - label: Sweat
     text: Lift the bacon onto paper towels. Cook the onion, corn and paprika in its fat on medium-high until the onion is soft.
     activeSeconds: 60
     timerSeconds: 390
     equipment: [large pot]
     uses: [frozen corn, smoked paprika]
+  - label: Cube
+    text: Hold the hot potatoes with a fork and cut them into 1/2-inch cubes.
+    activeSeconds: 160
+    equipment: [cutting board]
+    dependsOn: [Potatoes]
   - label: Simmer
-    text: Add the potatoes, broth, thyme and salt. Bring to a boil, then simmer uncovered until the potatoes crumble at the corners.
+    text: Add the potatoes, broth, thyme and salt. Cover and bring to a boil on high, then simmer uncovered until the potatoes crumble at the corners.
     activeSeconds: 45
-    timerSeconds: 1020
+    timerSeconds: 600
     equipment: [large pot]
     uses: [chicken broth, thyme, salt]
   - label: Mash

@@ -79,45 +79,40 @@ quickest:
     text: Add the vegetables to the plates. Taste the sauce for salt and spoon it over and around the steaks.
     activeSeconds: 60
     dependsOn: [Cream]
-dishSaverNote: The shallot glazes the vegetables instead of going into the sauce.
+dishSaverNote: The potatoes are microwaved, and the shallot glazes the vegetables instead of going into the sauce.
 dishSaver:
-  - label: Quarter
-    text: Quarter the potatoes.
-    activeSeconds: 150
-    equipment: [cutting board]
-    uses: [baby potatoes]
-  - label: Potatoes
-    text: Put the potatoes, 1 1/4 cups water, 1 tbsp butter and 1/4 tsp salt in a large skillet. Cover and boil on medium-high until they begin to soften.
-    activeSeconds: 60
-    timerSeconds: 510
-    equipment: [large skillet]
-    uses: [1 tbsp butter, 1/4 tsp salt]
   - label: Heat oven
     text: Heat the oven to 200°F, to keep the vegetables warm later.
     activeSeconds: 15
     timerSeconds: 600
     equipment: [oven]
+  - label: Potatoes
+    text: Prick the potatoes and put them on one of the dinner plates under a wet paper towel. Microwave until tender.
+    activeSeconds: 75
+    timerSeconds: 420
+    equipment: [microwave]
+    uses: [baby potatoes]
   - label: Prep
-    text: Trim the beans and mince the shallot. Crack the peppercorns coarsely on the board under a heavy pan.
-    activeSeconds: 320
+    text: Trim the beans and mince the shallot.
+    activeSeconds: 240
     equipment: [cutting board]
-    uses: [green beans, shallot, black peppercorns]
-  - label: Glaze
-    text: Add the beans and shallot. Boil uncovered, tossing, until the water is gone and everything is tender and glazed.
-    activeSeconds: 45
-    timerSeconds: 390
-    equipment: [large skillet]
     uses: [green beans, shallot]
+  - label: Glaze
+    text: Put them in a large skillet with 3/4 cup water, 1 tbsp butter and 1/4 tsp salt. Boil on high, tossing, until the water is gone and the beans are tender and glazed.
+    activeSeconds: 45
+    timerSeconds: 480
+    equipment: [large skillet]
+    uses: [1 tbsp butter, 1/4 tsp salt]
   - label: Crust
-    text: Dry the steaks, season with 1 tsp salt and press both faces into the pepper. Wash your hands.
-    activeSeconds: 160
+    text: Crack the peppercorns coarsely on the board under a heavy pan. Dry the steaks, season with 1 tsp salt and press both faces into the pepper. Wash your hands.
+    activeSeconds: 240
     equipment: [cutting board]
     uses: [black peppercorns, filet mignon, 1 tsp salt]
   - label: Keep warm
-    text: Divide the vegetables among ovenproof dinner plates and put them in the oven. Wipe the skillet.
-    activeSeconds: 60
+    text: Roll the potatoes through the beans. Divide among ovenproof dinner plates and put them in the oven. Wipe the skillet.
+    activeSeconds: 75
     equipment: [large skillet]
-    dependsOn: [Heat oven]
+    dependsOn: [Heat oven, Potatoes]
   - label: Sear
     text: Heat the oil on medium-high and sear the steaks, turning once, until crusty and 130°F for medium-rare or 145°F for medium.
     activeSeconds: 90

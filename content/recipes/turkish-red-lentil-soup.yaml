@@ -64,18 +64,22 @@ dishSaver:
     timerSeconds: 240
     equipment: [kettle]
   - label: Grate
-    text: Peel the onion and coarsely grate it into a large pot. Finely grate in the carrots.
-    activeSeconds: 240
+    text: Peel the onion and coarsely grate it into a large pot.
+    activeSeconds: 120
     equipment: [large pot]
-    uses: [yellow onion, carrots]
+    uses: [yellow onion]
   - label: Soften
-    text: Add 3 tbsp oil, the tomato paste, cumin and salt. Fry on medium-high, stirring often, until brick red.
+    text: Add 3 tbsp oil, the tomato paste, cumin and salt. Fry on medium-high, stirring now and then, until brick red.
     activeSeconds: 45
-    timerSeconds: 240
+    timerSeconds: 210
     equipment: [large pot]
     uses: [3 tbsp olive oil, tomato paste, ground cumin, salt]
+  - label: Carrots
+    text: Finely grate the carrots into one of the soup bowls.
+    activeSeconds: 120
+    uses: [carrots]
   - label: Boil
-    text: Add the lentils, broth and boiling water. Cover and bring to a boil on high.
+    text: Add the carrots, lentils, broth and boiling water. Cover and bring to a boil on high.
     activeSeconds: 45
     timerSeconds: 300
     equipment: [large pot]
@@ -84,7 +88,7 @@ dishSaver:
   - label: Simmer
     text: Simmer briskly on medium, partly covered, stirring now and then, until the lentils fall apart.
     activeSeconds: 15
-    timerSeconds: 960
+    timerSeconds: 900
     equipment: [large pot]
   - label: Mint oil
     text: Stir 3 tbsp oil with the Aleppo pepper and mint in a small bowl. Microwave just until fragrant.

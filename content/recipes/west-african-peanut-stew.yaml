@@ -73,38 +73,37 @@ dishSaver:
   - label: Onion
     text: Heat the oil in a large pot on medium. Cook the onion and ginger with the salt until golden.
     activeSeconds: 60
-    timerSeconds: 300
+    timerSeconds: 360
     equipment: [large pot]
     uses: [vegetable oil, salt]
   - label: Cube
-    text: Scrub the sweet potatoes and cut them into 3/4-inch cubes.
-    activeSeconds: 300
+    text: Scrub the sweet potatoes and cut them into 1/2-inch cubes.
+    activeSeconds: 360
     equipment: [cutting board]
     uses: [sweet potatoes]
-  - label: Gravy
-    text: Fry the tomato paste and cayenne in the pot until rusty. Stir in the peanut butter, then the broth a little at a time.
-    activeSeconds: 160
-    equipment: [large pot]
-    uses: [tomato paste, cayenne, peanut butter, vegetable broth]
   - label: Boil
-    text: Add the sweet potatoes, cover and bring to a boil on medium-high, stirring twice.
-    activeSeconds: 30
-    timerSeconds: 450
+    text: Fry the tomato paste and cayenne in the pot until rusty. Add the broth and sweet potatoes, cover and bring to a boil on high.
+    activeSeconds: 110
+    timerSeconds: 360
     equipment: [large pot]
-    uses: [sweet potatoes]
+    uses: [tomato paste, cayenne, vegetable broth, sweet potatoes]
   - label: Collards
     text: Strip the collards from their stems, roll them up and cut into very thin ribbons. Halve the lime.
     activeSeconds: 190
     equipment: [cutting board]
     uses: [collard greens, lime]
   - label: Simmer
-    text: Add the collards and beans. Simmer on medium, stirring now and then, until the sweet potatoes and greens are tender.
+    text: Add the collards and beans. Cover and boil gently until the sweet potatoes and greens are tender.
     activeSeconds: 60
-    timerSeconds: 720
+    timerSeconds: 480
     equipment: [large pot]
     uses: [collard greens, kidney beans]
+  - label: Gravy
+    text: Turn the heat to low. Stir in the peanut butter a spoonful at a time, until the gravy is thick and smooth.
+    activeSeconds: 120
+    equipment: [large pot]
+    uses: [peanut butter]
   - label: Serve
     text: Squeeze in the lime and taste for salt. Ladle into bowls and scatter with the peanuts.
     activeSeconds: 60
     uses: [roasted peanuts]
-    dependsOn: [Simmer]

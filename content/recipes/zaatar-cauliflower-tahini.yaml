@@ -66,11 +66,10 @@ dishSaver:
     equipment: [sheet pan]
     uses: [cauliflower florets, chickpeas, olive oil, 3/4 tsp salt]
   - label: Roast
-    text: Roast without stirring until the cauliflower is tender and dark underneath.
+    text: Put the pan in, even if the oven is still heating. Roast without stirring until the cauliflower is tender and dark underneath.
     activeSeconds: 15
-    timerSeconds: 1200
+    timerSeconds: 1320
     equipment: [sheet pan]
-    dependsOn: [Heat oven]
   - label: Tahini
     text: Grate the garlic into a small bowl. Stir in the juice of the lemons, the tahini, 1/4 tsp salt and 1/3 cup water until pale and pourable. It should taste sharp.
     activeSeconds: 210
