@@ -4,7 +4,16 @@ vessel: { type: shallow-bowl, color: forest, finish: reactive }
 props: [fork, parmesan, garlic]
 layers:
   - { pour: cream, radius: 315 }
-  - { nest: fettuccine, radius: 335, coat: cream }
-  - { scatter: { pea: 46 }, radius: 315 }
-  - { scatter: { chicken-breast-slice: 7 }, radius: 275, scale: 0.8 }
+  - { nest: fettuccine, radius: 310, coat: lemon-butter }
+  - { scatter: { pea: 38 }, radius: 310, scale: 1.25 }
+  - {
+      row: chicken-breast-slice,
+      count: 5,
+      at: [-140, 60],
+      to: [140, -60],
+      angle: 70,
+      fan: 24,
+      scale: 1.1,
+      sear: 0.25,
+    }
   - { scatter: { grated-cheese: 70, black-pepper: 70 }, radius: 270 }

@@ -3,8 +3,23 @@ napkin: { color: white, pattern: ticking }
 vessel: { type: plate, color: forest, finish: reactive }
 props: [chopsticks, soy, scallions]
 layers:
-  - { heap: { rice: 1 }, at: [0, -135], radius: [275, 200], color: 0xfaeec4 }
-  - { row: cucumber, count: 6, at: [-170, 255], to: [170, 255] }
-  - { pour: soy, at: [0, 100], radius: [270, 125] }
-  - { row: chicken-breast-slice, count: 7, at: [-205, 70], to: [205, 70], angle: 100, sear: 0 }
-  - { scatter: { scallion: 50, ginger-sliver: 12 }, at: [0, 65], radius: [220, 45], scale: 0.85 }
+  - { heap: { rice: 1 }, at: [-125, -165], radius: 180, color: 0xfff6d8, scale: 1.15 }
+  - { row: cucumber, count: 4, at: [100, -265], to: [275, -110], curve: 20, scale: 1.2 }
+  - { pour: soy, at: [35, 135], radius: [305, 185], angle: -18 }
+  - {
+      row: poached-chicken-slice,
+      count: 6,
+      at: [-170, 190],
+      to: [230, 60],
+      angle: 80,
+      fan: 20,
+      scale: 1.08,
+      immersion: 0,
+    }
+  - {
+      scatter: { scallion: 16, ginger-sliver: 5 },
+      at: [30, 120],
+      radius: [130, 55],
+      angle: -18,
+      scale: 1.25,
+    }

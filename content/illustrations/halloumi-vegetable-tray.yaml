@@ -1,14 +1,13 @@
-backdrop: { color: olive, texture: linen }
+backdrop: { color: sky, texture: linen }
 napkin: { color: coral, pattern: ticking }
-vessel: { type: sheet-pan, color: charcoal, finish: parchment, angle: -6 }
+vessel: { type: sheet-pan, color: charcoal, finish: plain, angle: -6 }
 props: [mint, lemon]
 layers:
-  - { splash: olive-oil }
   - {
-      scatter: { potato-cube: 30, zucchini: 34, red-onion-wedge: 14, red-pepper-strip: 26 },
-      sear: 0.4,
-      scale: 1.2,
+      scatter: { baby-potato: 12, zucchini: 26, red-onion-wedge: 12, red-pepper-strip: 20 },
+      sear: 0.2,
+      scale: 1.4,
     }
-  - { row: halloumi, count: 4, at: [-285, -130], to: [265, -140], angle: 65, fan: 25, scale: 1.1 }
-  - { row: halloumi, count: 4, at: [-255, 140], to: [290, 125], angle: 80, fan: -25, scale: 1.1 }
-  - { scatter: { mint: 10, chopped-herbs: 30 } }
+  - { row: halloumi, count: 3, at: [-250, -135], to: [230, -140], angle: 55, fan: 25, scale: 1.3 }
+  - { row: halloumi, count: 3, at: [-220, 140], to: [255, 125], angle: 65, fan: -25, scale: 1.3 }
+  - { scatter: { mint: 7, chopped-herbs: 30 }, scale: 1.1 }

@@ -1,10 +1,11 @@
 backdrop: { color: lilac, texture: linen }
 napkin: { color: olive, pattern: ticking }
-vessel: { type: platter, color: forest, finish: reactive, angle: 12 }
-props: [yogurt, spoon]
+vessel: { type: platter, color: teal, finish: reactive, angle: 12 }
+props: [spoon, yogurt]
 layers:
-  - { heap: { basmati: 1 }, at: [-45, 0], radius: [360, 295], color: 0xecd4a4 }
-  - { scatter: { ground-beef: 120 }, at: [-45, 0], radius: [335, 270], scale: 0.8 }
-  - { scatter: { pine-nut: 60 }, at: [-45, 0], radius: [240, 190], scale: 1.3, sear: 0.3 }
-  - { pour: yogurt, at: [310, 30], radius: [100, 160] }
-  - { scatter: { cucumber-dice: 14 }, at: [310, 30], radius: [80, 140], immersion: 0.1 }
+  - { heap: { basmati: 1 }, at: [-75, 0], radius: [345, 305], color: 0xfae0a8, scale: 1.25 }
+  - { scatter: { ground-beef: 30 }, at: [-75, 0], radius: [300, 260], scale: 0.8 }
+  - { heap: { ground-beef: 1 }, at: [-85, 0], radius: [215, 180], scale: 1.15 }
+  - { scatter: { sliced-almond: 20 }, at: [-85, 0], radius: [200, 165], scale: 1.2 }
+  - { row: cucumber, count: 4, at: [215, -225], to: [355, -25], curve: 25, scale: 1.2 }
+  - { place: dollop, at: [275, 135], scale: 1.4 }

@@ -1,17 +1,15 @@
 backdrop: { color: olive, texture: planks }
-napkin: { color: cream, pattern: ticking }
-vessel: { type: skillet, color: red, finish: enamel, angle: -35 }
+napkin: { color: red, pattern: gingham }
+vessel: { type: skillet, color: charcoal, finish: plain, angle: -35 }
 props: [spoon]
 layers:
   - { fill: brown-gravy }
-  - { scatter: { ground-beef: 110, pea: 90, carrot-dice: 50 } }
+  - { scatter: { ground-beef: 60 }, at: [205, 0], radius: [165, 230], scale: 1.15, immersion: 0.3 }
   - {
-      heap: { dollop: 1 },
-      at: [-45, -45],
-      radius: [320, 270],
-      angle: -45,
-      color: 0xf8dc8e,
-      sear: 0.4,
-      immersion: 0,
+      scatter: { pea: 22, carrot-dice: 13 },
+      at: [205, 0],
+      radius: [150, 200],
+      scale: 1.3,
+      immersion: 0.1,
     }
-  - { scatter: { shredded-cheddar: 24 }, at: [-35, -35], radius: 220, sear: 0.2 }
+  - { place: mash-topping, immersion: 0 }

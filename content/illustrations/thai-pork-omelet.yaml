@@ -3,9 +3,10 @@ napkin: { color: coral, pattern: gingham }
 vessel: { type: plate, color: navy, finish: enamel }
 props: [spoon, scallions]
 layers:
-  - { heap: { rice: 1 }, at: [-30, -40], radius: 290 }
-  - { place: frittata, at: [25, -30], scale: 0.76, sear: 0.35 }
-  - { scatter: { ground-pork: 22 }, at: [10, -20], radius: 200, scale: 0.65 }
-  - { scatter: { scallion: 30 }, at: [10, -20], radius: 215 }
-  - { row: cucumber, count: 5, at: [-240, 190], to: [30, 290], curve: 25 }
-  - { scatter: { tomato-half: 5 }, at: [205, 220], radius: [120, 55], angle: -42 }
+  - { heap: { rice: 1 }, at: [-115, -115], radius: [265, 205], angle: -45 }
+  - { row: cucumber, count: 4, at: [-285, 120], to: [-110, 285], curve: -20, scale: 1.1 }
+  - { row: tomato-half, count: 3, at: [170, -255], to: [300, -90], curve: 15, scale: 1.2 }
+  - { place: puffed-omelet, at: [60, 60], angle: -40, scale: 1.1 }
+  - { scatter: { ground-pork: 14 }, at: [60, 60], radius: 190, scale: 0.75 }
+  - { drizzle: ketchup, at: [60, 60], radius: [150, 110], angle: 40 }
+  - { scatter: { scallion: 18 }, at: [60, 60], radius: 190, scale: 1.25 }

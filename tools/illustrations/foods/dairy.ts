@@ -1,5 +1,5 @@
 import type { FoodFamily } from '../pieces/food.ts';
-import { brownColor, paintGrillMarks } from '../pieces/patterns.ts';
+import { brownColor } from '../pieces/patterns.ts';
 import { BOX, ELLIPSE, POLYGON, TRIANGLE } from '../pieces/shapes.ts';
 import { CUBE } from '../pieces/solids.ts';
 import type { Color } from '../raster/color.ts';
@@ -119,8 +119,11 @@ export const DAIRY = {
     colors: AGED_CHEESE,
     material: 'roasted',
     bevel: 10,
-    sear: 0.2,
-    paint: paintGrillMarks,
+    paint: ({ inset, mottle, grain }, color) =>
+      brownColor(
+        color,
+        smoothstep(4, 24, inset + 8 * mottle) * (0.6 + 0.4 * mottle + 0.25 * grain),
+      ),
   },
   'butter-pat': {
     shape: BOX,

@@ -12,6 +12,7 @@ import {
 import { createClusterShape } from '../pieces/solids.ts';
 import { mixColors, type Color } from '../raster/color.ts';
 import { getDomeHeight, getLength, smoothstep } from '../raster/math.ts';
+import { getFractalNoise, getNoise } from '../raster/noise.ts';
 
 const EGG_WHITE: [Color, Color] = [0xfffefa, 0xfcf5e6];
 const BEATEN_EGG: [Color, Color] = [0xfee482, 0xf9c93e];
@@ -19,6 +20,11 @@ const BEATEN_EGG: [Color, Color] = [0xfee482, 0xf9c93e];
 /** A disc with the wedge at +x removed. */
 const CUT_DISC: Shape = (extent) => ({
   getInset: (x, y) => Math.min(getEllipseInset(extent, x, y), Math.abs(y) - 0.56 * x),
+});
+
+const FRILLED_ELLIPSE: Shape = (extent) => ({
+  getInset: (x, y) =>
+    getEllipseInset(extent, x, y) - 40 * Math.abs(getFractalNoise(x / 60, y / 60)),
 });
 
 /** Defines a yolk near the center of a white whose edge is browned by `edgeSear`. */
@@ -40,6 +46,11 @@ function defineYolk(
     },
     emboss: (texel) => height * getDomeHeight(getYolkDepth(texel)),
   };
+}
+
+/** Returns 0 in the creases of a deep-fried omelet and about 1 on its puffs. */
+function getPuffHeight({ x, y }: Texel): number {
+  return getDomeHeight(1.4 * Math.abs(getNoise(x / 95 + 7.3, y / 95 + 2.6)));
 }
 
 export const EGGS = {
@@ -112,6 +123,24 @@ export const EGGS = {
       20 *
       Math.abs(Math.sin(4 * Math.atan2(v, u) + 7 * getLength(u, v) + 0.3 * mottle)) *
       smoothstep(0, 0.4, getLength(u, v)),
+  },
+  'puffed-omelet': {
+    shape: FRILLED_ELLIPSE,
+    size: [540, 470, 34],
+    colors: BEATEN_EGG,
+    material: 'juicy',
+    bevel: 50,
+    wobble: 0.12,
+    paint: (texel, color) => {
+      const { inset, mottle, grain } = texel;
+      const edge = smoothstep(40, 0, inset + 24 * grain);
+      return brownColor(
+        color,
+        0.5 * getPuffHeight(texel) ** 4 + 0.55 * edge + 0.25 * (mottle + grain),
+      );
+    },
+    emboss: (texel) =>
+      20 * getPuffHeight(texel) + 7 * texel.grain * smoothstep(60, 10, texel.inset),
   },
   'tortilla-wedge': {
     shape: TRIANGLE,

@@ -1,7 +1,8 @@
 import type { Food, FoodFamily, Texel } from '../pieces/food.ts';
-import { BOX, POLYGON, TEARDROP } from '../pieces/shapes.ts';
+import { brownColor } from '../pieces/patterns.ts';
+import { BOX, ELLIPSE, getEllipseInset, POLYGON, TEARDROP, type Shape } from '../pieces/shapes.ts';
 import { mixColors, type Color } from '../raster/color.ts';
-import { getLength, getStripe, smoothstep } from '../raster/math.ts';
+import { getLength, getStripe, smoothMin, smoothstep } from '../raster/math.ts';
 
 const SALMON: [Color, Color] = [0xfca468, 0xf48048];
 const WHITE_FISH: [Color, Color] = [0xfffbf0, 0xf8ecd4];
@@ -29,6 +30,21 @@ function paintCrispSkin(texel: Texel, color: Color): Color {
   const coverage = smoothstep(10, 15, inset + 4 * grain) * smoothstep(0.56, 0.5, v + 0.05 * mottle);
   return mixColors(FLAKY_FLESH.paint(texel, color), skin, coverage - scoreMarks);
 }
+
+/** A headless fish whose forked tail points to +x. */
+const SARDINE: Shape = ({ radiusX, radiusY }) => {
+  const body = { radiusX: 1.25 * radiusX, radiusY };
+  return {
+    getInset: (x, y) => {
+      const bodyInset = smoothMin(getEllipseInset(body, x + 0.5 * radiusX, y), x + radiusX, 16);
+      const tailInset = Math.min(
+        0.6 * (x - 0.55 * radiusX) - Math.abs(y),
+        0.86 * radiusX + 0.5 * Math.abs(y) - x,
+      );
+      return Math.max(bodyInset, tailInset);
+    },
+  };
+};
 
 export const FISH = {
   'salmon-fillet': {
@@ -91,6 +107,35 @@ export const FISH = {
     bevel: 9,
     wobble: 0.14,
     emboss: (texel) => -3 * getFlakeSeams(texel, 6),
+  },
+  sardine: {
+    shape: SARDINE,
+    size: [330, 92, 34],
+    colors: [0xfaf6ea, 0xdcdcd4],
+    material: 'juicy',
+    bevel: 26,
+    bend: 10,
+    paint: ({ x, y, u, v, mottle }, color) => {
+      const back = smoothstep(0.2, -0.5, v + 0.2 * mottle) + smoothstep(0.55, 0.8, u);
+      const scales = Math.max(getStripe(x + y, 17, 3), getStripe(x - y, 17, 3));
+      return mixColors(
+        brownColor(color, 0.2 + 0.35 * v + 0.2 * mottle),
+        0x4a5460,
+        back + 0.14 * scales,
+      );
+    },
+  },
+  'salmon-patty': {
+    shape: ELLIPSE,
+    size: [270, 260, 62],
+    colors: SALMON,
+    material: 'breaded',
+    bevel: 30,
+    specks: 0x5c8f29,
+    paint: ({ inset, mottle, grain }, color) => {
+      const crust = brownColor(0xfcd07c, 0.35 + 0.3 * smoothstep(10, 50, inset) + 0.25 * grain);
+      return mixColors(color, crust, smoothstep(0.4, 0.15, mottle));
+    },
   },
   'fish-finger': {
     shape: BOX,

@@ -1,9 +1,17 @@
 import type { FoodFamily, Texel } from '../pieces/food.ts';
-import { createPeelPaint, createRindPaint } from '../pieces/patterns.ts';
-import { BOX, ELLIPSE, HALF_DISC, TEARDROP } from '../pieces/shapes.ts';
+import { brownColor, createPeelPaint, createRindPaint } from '../pieces/patterns.ts';
+import {
+  BOX,
+  ELLIPSE,
+  getEllipseInset,
+  HALF_DISC,
+  TEARDROP,
+  type Shape,
+} from '../pieces/shapes.ts';
 import { createClusterShape } from '../pieces/solids.ts';
 import { mixColors, type Color } from '../raster/color.ts';
-import { getLength, smoothstep } from '../raster/math.ts';
+import { getLength, getStripe, smoothMin, smoothstep } from '../raster/math.ts';
+import { getFractalNoise } from '../raster/noise.ts';
 import { defineCoin, defineDice, defineSliver, defineStrip } from './cuts.ts';
 
 const POTATO: [Color, Color] = [0xfdeaa8, 0xf6d67e];
@@ -15,6 +23,21 @@ const RADISH: [Color, Color] = [0xfffdf8, 0xf8efe6];
 function getSplitFlesh({ u, v, grain }: Texel): number {
   return smoothstep(1, 0.92, (u / 0.88) ** 2 + Math.abs(v) / 0.64 + 0.12 * grain);
 }
+
+/** Returns 1 on the wavy ridges that a fork leaves in mash, and 0 in the grooves. */
+function getForkRidges({ x, y, mottle }: Texel): number {
+  return getStripe(y + 16 * Math.sin(x / 42) + 5 * mottle, 46, 23);
+}
+
+/** A disc with one portion scooped out at +x. */
+const SCOOPED_DISC: Shape = (extent) => ({
+  getInset: (x, y) =>
+    smoothMin(
+      getEllipseInset(extent, x, y),
+      Math.abs(y) - 0.85 * x - 20 + 22 * getFractalNoise(x / 70, y / 70),
+      30,
+    ),
+});
 
 export const ROOTS = {
   'potato-cube': { ...defineDice(70, POTATO), material: 'roasted' },
@@ -94,6 +117,20 @@ export const ROOTS = {
       7 *
       Math.sin(Math.atan2(v, u) + 15 * getLength(u, v) + 1.6 * mottle) *
       smoothstep(0, 0.25, getLength(u, v)),
+  },
+  'mash-topping': {
+    shape: SCOOPED_DISC,
+    size: [730, 730, 40],
+    colors: [0xfff2c0, 0xfcd880],
+    material: 'roasted',
+    bevel: 22,
+    wobble: 0.012,
+    paint: (texel, color) => {
+      const { inset, mottle, grain } = texel;
+      const ridges = getForkRidges(texel) * (0.58 + 0.45 * mottle + 0.3 * grain);
+      return brownColor(color, (0.08 + ridges) * smoothstep(0, 26, inset));
+    },
+    emboss: (texel) => 8 * getForkRidges(texel),
   },
   'baked-potato': {
     shape: ELLIPSE,
