@@ -38,7 +38,7 @@ quickest:
     activeSeconds: 75
     timerSeconds: 630
     equipment: [sheet pan]
-    uses: [2 tbsp olive oil]
+    uses: [apples, rye bread, bratwurst, 2 tbsp olive oil]
     dependsOn: [Heat oven, Brown]
   - label: Cabbage
     text: Add 1 tbsp oil to the skillet with the cabbage, caraway, vinegar, sugar, salt and 1/4 cup water. Cover and cook on medium until tender.
@@ -68,7 +68,7 @@ dishSaver:
     text: Rub them with 3 tbsp oil, the sugar, caraway and salt on a foil-lined sheet pan. Lay the bratwurst on top and wash your hands.
     activeSeconds: 120
     equipment: [sheet pan]
-    uses: [3 tbsp olive oil, brown sugar, caraway seeds, salt, bratwurst]
+    uses: [red cabbage, apples, 3 tbsp olive oil, brown sugar, caraway seeds, salt, bratwurst]
   - label: Roast
     text: Put the pan in, even if the oven is still heating. Roast until the cabbage has wilted and its tips are starting to brown.
     activeSeconds: 15

@@ -28,6 +28,7 @@ quickest:
     activeSeconds: 110
     timerSeconds: 240
     equipment: [baking dish]
+    batchServings: 12
     uses:
       [flank steak, ground cumin, garlic powder, dried oregano, 1 tsp salt, 1 tbsp vegetable oil]
   - label: Sear

@@ -37,6 +37,7 @@ quickest:
     text: Unfold the pastry on a parchment-lined sheet pan. Cut one square per person, space them apart, slash the tops and brush with 1 tbsp cream.
     activeSeconds: 130
     equipment: [sheet pan]
+    batchServings: 8
     uses: [puff pastry, 1 tbsp heavy cream]
   - label: Dice
     text: Cut the chicken into 3/4-inch pieces. Wash your hands.
@@ -48,6 +49,7 @@ quickest:
     activeSeconds: 15
     timerSeconds: 900
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Heat oven]
   - label: Chicken
     text: Add the chicken and salt to the skillet. Cook on medium-high, stirring now and then, until white outside.
@@ -92,6 +94,7 @@ dishSaver:
     text: Unfold the pastry on a parchment-lined sheet pan. Cut one square per person, space them apart, slash the tops and brush with 1 tbsp cream.
     activeSeconds: 130
     equipment: [sheet pan]
+    batchServings: 8
     uses: [puff pastry, 1 tbsp heavy cream]
   - label: Dice
     text: Cut the chicken into 3/4-inch pieces. Wash your hands.
@@ -103,6 +106,7 @@ dishSaver:
     activeSeconds: 15
     timerSeconds: 900
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Heat oven]
   - label: Chicken
     text: Add the chicken and salt to the skillet. Cook on medium-high, stirring now and then, until white outside.

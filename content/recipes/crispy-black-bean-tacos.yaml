@@ -72,7 +72,7 @@ dishSaver:
     activeSeconds: 330
     prepSeconds: 280
     equipment: [sheet pan]
-    uses: [vegetable oil, shredded pepper jack]
+    uses: [corn tortillas, black beans, vegetable oil, shredded pepper jack]
     dependsOn: [Soften]
   - label: Bake
     text: Bake until the cheese runs out and the undersides are golden.

@@ -42,6 +42,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 180
     equipment: [sheet pan, oven]
+    batchServings: 12
     uses: [taco shells]
     dependsOn: [Heat oven]
   - label: Fill

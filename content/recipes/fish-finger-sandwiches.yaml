@@ -78,6 +78,7 @@ dishSaver:
     activeSeconds: 180
     prepSeconds: 150
     equipment: [sheet pan]
+    uses: [cod fillets]
   - label: Bake
     text: Space the fingers out, heap the loose crumbs on top and bake until the fish is opaque and flakes easily.
     activeSeconds: 45

@@ -122,6 +122,7 @@ dishSaver:
     activeSeconds: 15
     timerSeconds: 180
     equipment: [sheet pan]
+    continuesBatch: true
   - label: Salad
     text: Divide the mango, cucumber, scallions and beans among the dinner plates. Toss with 1/2 tsp salt and the juice of half the lime wedges.
     activeSeconds: 140

@@ -58,6 +58,7 @@ quickest:
     activeSeconds: 30
     timerSeconds: 870
     equipment: [sheet pan]
+    batchServings: 8
     uses: [frozen French fries]
     dependsOn: [Heat oven]
   - label: Sear beef

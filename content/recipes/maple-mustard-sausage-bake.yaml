@@ -35,6 +35,7 @@ quickest:
     activeSeconds: 75
     timerSeconds: 930
     equipment: [sheet pan, second sheet pan]
+    batchServings: 8
     dependsOn: [Heat oven]
   - label: Glaze
     text: Stir the mustard, maple syrup and vinegar together in the same bowl.
@@ -62,7 +63,7 @@ dishSaver:
     activeSeconds: 60
     timerSeconds: 630
     equipment: [sheet pan]
-    uses: [olive oil, salt]
+    uses: [Brussels sprouts, sweet potatoes, olive oil, salt]
   - label: Slash
     text: Cut the apples into thin wedges. Slash the whole kielbasa deeply all along its length and spoon the mustard and syrup into the cuts.
     activeSeconds: 200
@@ -73,6 +74,7 @@ dishSaver:
     activeSeconds: 45
     timerSeconds: 600
     equipment: [sheet pan]
+    uses: [apples, kielbasa]
   - label: Finish
     text: Sprinkle the vinegar over and turn the vegetables through the drippings. Break the sausage into lengths at its cuts.
     activeSeconds: 60

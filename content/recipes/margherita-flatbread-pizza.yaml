@@ -37,6 +37,7 @@ quickest:
     activeSeconds: 50
     timerSeconds: 420
     equipment: [sheet pan, second sheet pan]
+    batchServings: 4
     dependsOn: [Heat oven]
   - label: Salad
     text: Toss the arugula and the other tomato halves with the vinegar, 2 tbsp oil and the salt.
@@ -70,6 +71,7 @@ dishSaver:
     activeSeconds: 50
     timerSeconds: 540
     equipment: [oven]
+    batchServings: 6
   - label: Salad
     text: Heap the arugula and the other tomato halves on the dinner plates. Sprinkle with the vinegar, 2 tbsp oil and the salt.
     activeSeconds: 90

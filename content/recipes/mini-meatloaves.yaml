@@ -47,6 +47,7 @@ quickest:
     activeSeconds: 220
     prepSeconds: 180
     equipment: [sheet pan, large bowl]
+    uses: [ground beef]
   - label: Glaze
     text: Spread the remaining ketchup over the tops and sides.
     activeSeconds: 60
@@ -95,6 +96,7 @@ dishSaver:
     activeSeconds: 210
     prepSeconds: 180
     equipment: [sheet pan, large bowl]
+    uses: [ground beef]
   - label: Glaze
     text: Spread the remaining ketchup over the tops and sides.
     activeSeconds: 60

@@ -73,12 +73,14 @@ dishSaver:
     text: Spread the bread with 3 tbsp mayonnaise and lay it spread side down on a foil-lined sheet pan. Top half with tuna and half with cheddar.
     activeSeconds: 160
     equipment: [sheet pan]
+    batchServings: 4
     uses: [rye bread, 3 tbsp mayonnaise, sliced cheddar]
   - label: Bake
     text: Bake until the cheese bubbles, the tuna is hot through and the undersides are golden.
     activeSeconds: 15
     timerSeconds: 450
     equipment: [sheet pan]
+    continuesBatch: true
     dependsOn: [Heat oven]
   - label: Close
     text: Flip the cheese halves onto the tuna halves, press and serve.

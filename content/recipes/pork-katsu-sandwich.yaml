@@ -85,7 +85,7 @@ dishSaver:
     activeSeconds: 150
     timerSeconds: 540
     equipment: [sheet pan]
-    uses: [2 tbsp vegetable oil]
+    uses: [boneless pork chops, 2 tbsp vegetable oil]
   - label: Spread
     text: Spread half the bread with the ketchup and the other half with the mustard and 2 tbsp mayonnaise. Pile some cabbage on the ketchup.
     activeSeconds: 225

@@ -88,7 +88,7 @@ dishSaver:
     activeSeconds: 60
     timerSeconds: 660
     equipment: [sheet pan]
-    uses: [3 tbsp vegetable oil, 1/4 tsp salt]
+    uses: [plantains, 3 tbsp vegetable oil, 1/4 tsp salt]
     dependsOn: [Heat oven]
   - label: Ribbons
     text: Slice the steak across the grain into 1/4-inch ribbons. Rub with 2 tbsp oil, toss in the medium bowl of yaji and weave onto metal skewers. Wash your hands.

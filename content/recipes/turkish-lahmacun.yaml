@@ -38,12 +38,14 @@ quickest:
     text: Lay the tortillas on two sheet pans. Spread each thinly with the beef, pressing it right to the edge. Wash your hands.
     activeSeconds: 300
     equipment: [sheet pan, second sheet pan]
+    batchServings: 6
     uses: [flour tortillas]
   - label: Bake
     text: Bake, swapping the pans halfway, until the rims are crisp and the beef is browned and sizzling (160°F).
     activeSeconds: 20
     timerSeconds: 450
     equipment: [sheet pan, second sheet pan, oven]
+    continuesBatch: true
     dependsOn: [Heat oven]
   - label: Salad
     text: Thinly slice the tomatoes and remaining onion, roughly chop the parsley and toss in a bowl with 1 tbsp oil and 1/4 tsp salt. Quarter the lemon.
@@ -80,6 +82,7 @@ dishSaver:
     activeSeconds: 25
     timerSeconds: 420
     equipment: [sheet pan, oven]
+    batchServings: 6
     dependsOn: [Heat oven]
   - label: Salad
     text: Thinly slice the tomatoes and remaining onion, roughly chop the parsley and toss on the board with 1 tbsp oil and 1/4 tsp salt. Quarter the lemon.
@@ -91,6 +94,7 @@ dishSaver:
     activeSeconds: 50
     timerSeconds: 360
     equipment: [sheet pan, oven]
+    continuesBatch: true
   - label: Serve
     text: As each lahmacun comes out, pile salad down the middle, squeeze on some lemon and roll it up.
     activeSeconds: 70

@@ -41,6 +41,7 @@ quickest:
     activeSeconds: 80
     timerSeconds: 780
     equipment: [sheet pan, second sheet pan]
+    batchServings: 8
     uses: [2 tbsp olive oil, 1/4 tsp salt]
     dependsOn: [Heat oven, Head start]
   - label: Tahini

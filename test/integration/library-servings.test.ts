@@ -8,10 +8,9 @@ import { STRATEGY_NAMES } from '@weeknight/core/recipes/recipe.ts';
 import { scaleStrategy } from '@weeknight/core/recipes/scale-strategy.ts';
 import { getTimelineMinutes } from '@weeknight/core/recipes/timeline.ts';
 import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
+import { CONTENT_DIRECTORY } from '@weeknight/server/catalog/content-directory.ts';
 import { loadContent } from '@weeknight/server/catalog/load-content.ts';
 import { describe, expect, it } from 'vitest';
-
-import { CONTENT_DIRECTORY } from '../../tools/content/content-directory.ts';
 
 const SERVINGS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 

@@ -10,10 +10,9 @@ import { getPendingEndTime } from '@weeknight/core/cooking/step-timer.ts';
 import { STRATEGY_NAMES } from '@weeknight/core/recipes/recipe.ts';
 import { buildTimeline } from '@weeknight/core/recipes/timeline.ts';
 import { createCookActor } from '@weeknight/core/cooking/cook-machine.ts';
+import { CONTENT_DIRECTORY } from '@weeknight/server/catalog/content-directory.ts';
 import { loadContent } from '@weeknight/server/catalog/load-content.ts';
 import { describe, expect, it } from 'vitest';
-
-import { CONTENT_DIRECTORY } from '../../tools/content/content-directory.ts';
 
 const recipes = await loadContent(CONTENT_DIRECTORY);
 

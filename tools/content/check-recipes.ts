@@ -13,13 +13,13 @@ import {
   STRATEGY_NAMES,
 } from '@weeknight/core/recipes/recipe.ts';
 import { validateRecipe } from '@weeknight/core/recipes/validate-recipe.ts';
+import { CONTENT_DIRECTORY } from '@weeknight/server/catalog/content-directory.ts';
 import {
   listRecipeSlugs,
   loadContent,
   loadRecipe,
 } from '@weeknight/server/catalog/load-content.ts';
 
-import { CONTENT_DIRECTORY } from './content-directory.ts';
 import {
   checkOmissions,
   formatRecipe,

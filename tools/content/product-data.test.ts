@@ -4,9 +4,9 @@ import { listRecipeNeeds } from '@weeknight/core/grocery/recipe-needs.ts';
 import { findProduct } from '@weeknight/core/products/find-product.ts';
 import { getProduct } from '@weeknight/core/products/get-product.ts';
 import { listPossibleSubstitutions } from '@weeknight/core/substitutions/substitution.ts';
+import { CONTENT_DIRECTORY } from '@weeknight/server/catalog/content-directory.ts';
 import { loadContent } from '@weeknight/server/catalog/load-content.ts';
 import { expect, it } from 'vitest';
-import { CONTENT_DIRECTORY } from './content-directory.ts';
 
 const PACKAGED_AISLES = [
   'Cans and Jars',
@@ -25,7 +25,7 @@ const adaptedRecipes = recipes.flatMap((recipe) =>
 );
 const needs = [...recipes, ...adaptedRecipes].flatMap(listRecipeNeeds);
 
-function describeNeeds(invalidNeeds: typeof needs) {
+function listNeedLabels(invalidNeeds: typeof needs) {
   return [
     ...new Set(
       invalidNeeds.map(({ food, ingredient }) => `${food.foodKey} (${ingredient.unit ?? 'count'})`),
@@ -34,12 +34,12 @@ function describeNeeds(invalidNeeds: typeof needs) {
 }
 
 it('has product data for every food of the library', () => {
-  expect(describeNeeds(needs.filter(({ food }) => !findProduct(food.foodKey)))).toEqual([]);
+  expect(listNeedLabels(needs.filter(({ food }) => !findProduct(food.foodKey)))).toEqual([]);
 });
 
 it('converts every amount of the library to grams', () => {
   expect(
-    describeNeeds(
+    listNeedLabels(
       needs.filter(({ amountPerServing }) => amountPerServing && amountPerServing.unit !== 'g'),
     ),
   ).toEqual([]);
@@ -48,7 +48,7 @@ it('converts every amount of the library to grams', () => {
 it('has a purchase unit for every packaged food of the library', () => {
   const packagedNeeds = needs.filter(({ food }) => PACKAGED_AISLES.includes(food.aisle));
   expect(
-    describeNeeds(packagedNeeds.filter(({ food }) => !getProduct(food.foodKey).purchaseUnit)),
+    listNeedLabels(packagedNeeds.filter(({ food }) => !getProduct(food.foodKey).purchaseUnit)),
   ).toEqual([]);
 });
 
@@ -60,5 +60,5 @@ it('lists no food of the library in a unit that cannot be bought', () => {
     );
     return PORTION_UNITS.includes(amount?.unit ?? '');
   });
-  expect(describeNeeds(portionedNeeds)).toEqual([]);
+  expect(listNeedLabels(portionedNeeds)).toEqual([]);
 });

@@ -29,7 +29,9 @@ function listSharingSteps(
   const usesPan = ({ equipment }: ScaledStep): boolean => equipment.includes(pan);
   if (isOvenPan(pan)) {
     const panSteps = steps.filter(usesPan);
-    return panSteps.some(({ batchCount }) => batchCount > 1) ? [] : panSteps;
+    // Batches share one pan, but a timed step outside them cooks all the food at once.
+    const hasBatches = panSteps.some(({ batchCount }) => batchCount > 1);
+    return hasBatches && steps[stepIndex]?.timerSeconds === null ? [] : panSteps;
   }
   const panSteps = steps.slice(0, stepIndex + 1).filter(usesPan);
   return panSteps.slice(panSteps.findLastIndex(({ text }) => REMOVAL_PATTERN.test(text)) + 1);

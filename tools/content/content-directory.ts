@@ -1,3 +1,0 @@
-import path from 'node:path';
-
-export const CONTENT_DIRECTORY = path.join(import.meta.dirname, '../../content');
