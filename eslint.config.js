@@ -92,7 +92,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', 'tools/illustrations/**/*.ts'],
     ignores: TEST_FILES,
     plugins: { layers: importPlugin },
     rules: {

@@ -15,4 +15,5 @@ export const IMPORT_LAYERS = {
     archive-import browse feedback food-declarations grocery hands-free plan cook import
     collections preferences eaters recipe-detail recipe-picker home plan-week sign-in onboarding
     subscription household paywall settings shell`,
+  'tools/illustrations': 'raster pieces table foods app-icon composition layers',
 };

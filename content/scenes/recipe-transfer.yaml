@@ -3,10 +3,7 @@ layers:
   - { place: recipe-card, at: [-310, 70], angle: -18, scale: 0.8, color: 0x4c9448 }
   - { place: recipe-card, at: [-190, -10], angle: -8, scale: 0.8, color: 0xe6b040 }
   - { place: recipe-card, at: [-50, -50], angle: 4, scale: 0.8 }
-  - copies: [[240, 0, 7]]
-    scale: 1
-    group:
-      - { place: mobile-device }
+  - { place: mobile-device, at: [240, 0], angle: 7 }
   - copies: [[250, -80, 0]]
     scale: 0.46
     group:

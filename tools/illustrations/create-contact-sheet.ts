@@ -3,9 +3,10 @@ import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 import sharp, { type OverlayOptions } from 'sharp';
 import { number } from 'yup';
-import { listSlugs, loadComposition } from './composition/composition.ts';
+import { loadComposition } from './composition/composition.ts';
+import { listSlugs } from './composition/yaml-files.ts';
 import { getImagePath } from './image-files.ts';
-import { IMAGE_DIRECTORY } from './paths.ts';
+import { COMPOSITION_DIRECTORY, IMAGE_DIRECTORY } from './paths.ts';
 import { renderDish } from './render-dish.ts';
 
 const GAP = 6;
@@ -26,7 +27,7 @@ const tileSize = number()
   .min(36)
   .max(1024)
   .validateSync(options.size);
-const slugs = positionals.length > 0 ? positionals : listSlugs();
+const slugs = positionals.length > 0 ? positionals : listSlugs(COMPOSITION_DIRECTORY);
 const columnCount = Math.ceil(Math.sqrt(slugs.length));
 const pitch = tileSize + GAP;
 

@@ -2,7 +2,13 @@ import { join } from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 import { drawLogo, isInSilhouette, LOGO_BOUNDS } from './app-icon/logo.ts';
 import { REPOSITORY_ROOT } from './paths.ts';
-import { createCanvas, forEachPixel, FRAME_SIZE, type Transform } from './raster/canvas.ts';
+import {
+  createCanvas,
+  forEachPixel,
+  FRAME_SIZE,
+  IDENTITY,
+  type Transform,
+} from './raster/canvas.ts';
 import { lightCanvas } from './raster/lighting.ts';
 import { getLength } from './raster/math.ts';
 
@@ -16,7 +22,6 @@ const FULL_BLEED: Transform = { x: -14, y: 14, angle: 0, scale: 1.02 };
 const ADAPTIVE: Transform = { x: -30, y: 30, angle: 0, scale: 0.57 };
 const SPLASH: Transform = { x: -36, y: 36, angle: 0, scale: 0.84 };
 const NOTIFICATION: Transform = { x: -40, y: 40, angle: 0, scale: 1.12 };
-const IDENTITY: Transform = { x: 0, y: 0, angle: 0, scale: 1 };
 
 /** Returns one alpha byte per pixel: opaque where `isInside` holds in `transform`'s coordinates. */
 function createMask(transform: Transform, isInside: (x: number, y: number) => boolean): Uint8Array {

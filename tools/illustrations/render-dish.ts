@@ -9,7 +9,7 @@ import { drawBackdrop, TEXTURES } from './table/backdrops.ts';
 import { FINISHES } from './table/finishes.ts';
 import { drawNapkin, NAPKIN_PATTERNS } from './table/napkins.ts';
 import { PALETTE } from './table/palette.ts';
-import { PROPS } from './table/props.ts';
+import { PROPS } from './composition/props.ts';
 import { drawVessel, VESSELS, type Vessel } from './table/vessels.ts';
 
 const NAPKIN_DISTANCE = 450;

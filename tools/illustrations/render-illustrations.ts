@@ -1,10 +1,11 @@
 import { parseArgs } from 'node:util';
-import { listSlugs, loadComposition } from './composition/composition.ts';
+import { loadComposition } from './composition/composition.ts';
+import { listSlugs } from './composition/yaml-files.ts';
 import { updateImages } from './image-files.ts';
-import { IMAGE_DIRECTORY } from './paths.ts';
+import { COMPOSITION_DIRECTORY, IMAGE_DIRECTORY } from './paths.ts';
 
 const { positionals } = parseArgs({ allowPositionals: true });
-const slugs = positionals.length > 0 ? positionals : listSlugs();
+const slugs = positionals.length > 0 ? positionals : listSlugs(COMPOSITION_DIRECTORY);
 // All compositions are validated before the first slow render.
 const dishes = slugs.map((slug) => ({ slug, composition: loadComposition(slug) }));
 

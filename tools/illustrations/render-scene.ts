@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 import type { Scene } from './composition/scene.ts';
 import { drawLayers } from './layers/draw-layers.ts';
-import { createCanvas, type Canvas } from './raster/canvas.ts';
+import { createCanvas, IDENTITY, type Canvas } from './raster/canvas.ts';
 import type { Color } from './raster/color.ts';
 import { lightCanvas } from './raster/lighting.ts';
 import { toRadians } from './raster/math.ts';
@@ -13,7 +13,6 @@ import { VESSELS } from './table/vessels.ts';
 
 /** The color of pixels that nothing was drawn on. */
 const UNDRAWN_COLOR: Color = 0x808080;
-const IDENTITY = { x: 0, y: 0, angle: 0, scale: 1 };
 
 /** Lights `canvas` as RGBA. An undrawn pixel is black, with the depth of its shadow as the alpha. */
 function lightWithAlpha(canvas: Canvas): Uint8ClampedArray {

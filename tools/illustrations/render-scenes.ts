@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { listSlugs } from './composition/composition.ts';
 import { loadScene } from './composition/scene.ts';
+import { listSlugs } from './composition/yaml-files.ts';
 import { SCENE_DIRECTORY, SCENE_IMAGE_DIRECTORY } from './paths.ts';
 import { renderScene } from './render-scene.ts';
 

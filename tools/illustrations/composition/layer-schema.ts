@@ -16,6 +16,8 @@ const sauce = createNameField(SAUCES);
 const foodAmounts = mixed<FoodAmounts>()
   .required()
   .test((amounts, { path, createError }) => {
+    if (typeof amounts !== 'object' || Object.keys(amounts).length === 0)
+      return createError({ message: `${path} must map at least one food to an amount` });
     for (const [name, amount] of Object.entries(amounts)) {
       if (!Object.hasOwn(FOODS, name))
         return createError({ message: `${path} has the unknown food "${name}"` });

@@ -1,10 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { parse } from 'yaml';
 import { array, number, object, type InferType } from 'yup';
 import { SCENE_DIRECTORY } from '../paths.ts';
 import { backdropSchema, napkinSchema } from './composition.ts';
 import { layerSchema } from './layer-schema.ts';
+import { loadYamlFile } from './yaml-files.ts';
 
 const sceneSchema = object({
   backdrop: backdropSchema.optional().default(undefined),
@@ -16,6 +14,5 @@ const sceneSchema = object({
 export type Scene = InferType<typeof sceneSchema>;
 
 export function loadScene(name: string): Scene {
-  const yamlText = readFileSync(join(SCENE_DIRECTORY, `${name}.yaml`), 'utf8');
-  return sceneSchema.validateSync(parse(yamlText), { strict: true });
+  return loadYamlFile(SCENE_DIRECTORY, name, sceneSchema);
 }

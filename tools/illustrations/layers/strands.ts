@@ -1,7 +1,6 @@
 import type { LayerOf } from '../composition/layer-schema.ts';
 import { NOODLES, type Noodle } from '../foods/noodles.ts';
 import { SAUCES } from '../foods/sauces.ts';
-
 import { transformPoint } from '../raster/canvas.ts';
 import { coatColor, mixColors, type Color } from '../raster/color.ts';
 import { drawStrands, type Strand, type StrandPoint } from '../raster/draw-strand.ts';

@@ -30,6 +30,8 @@ export interface Transform extends Point {
   scale: number;
 }
 
+export const IDENTITY: Transform = { x: 0, y: 0, angle: 0, scale: 1 };
+
 /** Half the size of a rectangle or ellipse along its local x and y axes. */
 export interface Extent {
   radiusX: number;

@@ -1,4 +1,4 @@
-import type { Layer } from '../composition/layer-schema.ts';
+import type { Layer } from './layer-schema.ts';
 import type { FoodName } from '../foods/catalog.ts';
 import type { SAUCES } from '../foods/sauces.ts';
 
@@ -10,7 +10,7 @@ function defineFoodRamekin(food: FoodName): Layer[] {
   return [{ place: 'ramekin' }, { heap: { [food]: 1 }, radius: 70 }];
 }
 
-/** Things beside the vessel, drawn in a corner of the frame with -y pointing at the vessel. */
+/** Objects beside the vessel, drawn in a corner of the frame with -y pointing at the vessel. */
 export const PROPS = {
   fork: [{ place: 'fork', at: [-50, -66], angle: 4, scale: 0.88 }],
   spoon: [{ place: 'spoon', at: [-90, -52], angle: 4, scale: 0.95 }],
