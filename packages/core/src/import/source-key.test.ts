@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { getSourceKey } from './source-key.ts';
+import { createRow } from '../rows/synced-row.ts';
+import { createEmptyDraft } from './recipe-draft.ts';
+import { findRecipeBySource, getSourceKey } from './source-key.ts';
 
 test.each([
   ['https://example.com/soup', 'http://www.Example.com/soup/?utm_source=mail&fbclid=1#recipe'],
@@ -12,8 +14,24 @@ test.each([
 
 test.each([
   ['https://example.com/soup', 'https://example.org/soup'],
+  ['https://example.com/#/recipe/1', 'https://example.com/#/recipe/2'],
   ['https://example.com/?p=1', 'https://example.com/?p=2'],
   ['https://youtu.be/abcdefghijk', 'https://youtu.be/Abcdefghijk'],
 ])('%s and %s are different sources', (url, otherUrl) => {
   expect(getSourceKey(url)).not.toBe(getSourceKey(otherUrl));
 });
+
+test.each([
+  ['author', 'soup'],
+  ['member', undefined],
+])(
+  'a recipe that only its author still sees is, for the %s, the duplicate %s',
+  (userId, expectedId) => {
+    const sourceUrl = 'https://example.com/soup';
+    const row = createRow(
+      { ...createEmptyDraft(), id: 'soup', sourceUrl, ownerId: 'author', isOwnerOnly: true },
+      { userId: 'author', deviceId: 'device', editedAt: 1 },
+    );
+    expect(findRecipeBySource(new Map([[row.id, row]]), sourceUrl, userId)?.id).toBe(expectedId);
+  },
+);

@@ -3,6 +3,7 @@ import { findRecipeBySource } from '@weeknight/core/import/source-key.ts';
 import { getSiteName } from '@weeknight/core/import/text/find-links.ts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useAccount } from '../../hooks/use-account.ts';
 import { useClientState } from '../../hooks/use-client.ts';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
@@ -21,6 +22,7 @@ export function DuplicateScreen({
   const row = findRecipeBySource(
     useClientState((state) => state.sharedRows.importedRecipes),
     url,
+    useAccount().user.id,
   );
 
   function openRecipe(id: string): void {

@@ -23,8 +23,10 @@ export function useImportMachine({
   const [input] = useState(() => ({
     api: client.api,
     downloadPage,
-    hasImported: (url: string) =>
-      findRecipeBySource(client.store.getState().sharedRows.importedRecipes, url) !== undefined,
+    hasImported(url: string): boolean {
+      const { sharedRows, account } = client.store.getState();
+      return findRecipeBySource(sharedRows.importedRecipes, url, account?.user.id) !== undefined;
+    },
     generateId,
     progress: { ...NO_PROGRESS, ...storage.read(IMPORT_PROGRESS_KEY) },
   }));
