@@ -17,14 +17,15 @@ const KITCHEN_VERBS = `
 /** Verbs of a recipe that are everyday advice too. */
 const EVERYDAY_VERBS = `
   adjust allow apply begin check continue drop finish give increase keep leave let make move push
-  pull raise repeat rest start switch take turn use wait work
+  pull raise natural-release quick-release release repeat rest start switch take turn use wait work
 `;
 /** Words that are verbs only before an object: "Cream the butter", but not "Cream cheese". */
 const NOUN_VERBS =
   'butter cream dry flour frost glaze juice oil quarter salt seal shell sieve zest';
 const OBJECT = buildAlternation('the an? your it them each both together');
 
-const CLAUSE_START = String.raw`^|[.,;:!)] |\b(?:then|and|now|just|next|first) `;
+const LEADING_WORDS = buildAlternation('then and now just next first (?:forget|remember|sure)-to');
+const CLAUSE_START = String.raw`^|[.,;:!)] |\b${LEADING_WORDS} `;
 const VESSEL_PHRASE = String.raw`\b(?:in|to) an? [a-z ]{0,20}(?:bowl|pan|pot|skillet) `;
 const VERB = `${buildAlternation(KITCHEN_VERBS + EVERYDAY_VERBS)}|${buildAlternation(NOUN_VERBS)}(?= ${OBJECT} )`;
 
@@ -33,13 +34,16 @@ const IMPERATIVE_PATTERN = new RegExp(
   `(?:${CLAUSE_START}|${VESSEL_PHRASE})(?:[a-z]{3,12}ly )?(${VERB})(?=[ ,.!]|$)(?! of )`,
   'gi',
 );
+/** An oven temperature and a time stand for "bake" in a cook's shorthand: "375 for 20 minutes". */
+const BAKING_SHORTHAND_PATTERN = /^(?:oven (?:at )?)?[1-5]\d[05] ?°? ?[cf]?(?: for| x|,) ?\d/i;
 const everydayVerbs = new Set(splitWordList(EVERYDAY_VERBS));
 
 /** Returns the lowercase verb of each clause of `text` that tells the cook to do something. */
 export function findImperatives(text: string): string[] {
-  return [...text.matchAll(IMPERATIVE_PATTERN)].map(([, verb = '']) =>
+  const verbs = [...text.matchAll(IMPERATIVE_PATTERN)].map(([, verb = '']) =>
     verb.toLowerCase().replace(' ', '-'),
   );
+  return BAKING_SHORTHAND_PATTERN.test(text) ? ['bake', ...verbs] : verbs;
 }
 
 export function startsWithImperative(text: string): boolean {

@@ -15,6 +15,7 @@ test.each([
   ['Chill for three quarters of an hour.', [2700]],
   ['Braise for 1h30.', [5400]],
   ['Braise for 1:30 hours.', [5400]],
+  ["Fry for 5', then boil 25'.", [300, 1500]],
   ['Blend for 30s.', [30]],
   ['Braise for 1h30m.', [5400]],
   ['Braise for 1 hr. 10 min.', [4200]],
@@ -39,6 +40,7 @@ test.each([
   'The dressing holds for up to 6 hours.',
   'Add 2 minced shallots and 1 habanero.',
   'Pipe with a 1M tip.',
+  "Line a 9' pan.",
   '0:45 intro',
 ])('"%s" has no timer', (text) => {
   expect(extractTimers(text)).toEqual([]);

@@ -9,15 +9,18 @@ export interface DurationMatch {
   endIndex: number;
 }
 
-const UNIT_SECONDS: Record<string, number> = { h: 3600, m: 60, s: 1 };
+/** By a unit's first character. Any other unit is a minute. */
+const UNIT_SECONDS: Record<string, number> = { h: 3600, s: 1 };
 
 const NUMBER = `(?:${NUMBER_WORDS_PATTERN}|${NUMBER_PATTERN})`;
 const RANGE_WORD = String.raw`(?: ?[-–—~] ?|-?[ -](?:to|or|and|up to)[ -])`;
 /** Captures the lower bound and the sixtieths of "1:30 hours". "An hour" captures neither. */
 const AMOUNT = String.raw`(?:(${NUMBER})(?::([0-5]\d))?(?:${RANGE_WORD}${NUMBER})?(?:-?ish| (?:of )?an?\b)?|(?:another|an?)\b)`;
 const FILLER = buildAlternation('more additional extra further full good long or-so or-more');
+/** The prime of "boil 25'.", which would be a length or a quotation mark before a noun. */
+const MINUTE_MARK = String.raw`(?<=\d)['’′](?=[.,;)]|$| (?:and|or|then|until) )`;
 /** A one-letter minute or second counts in "for 30s" and "1h 10m", not in "the 70s". */
-const UNIT = String.raw`(hours?|hrs?|h|minutes?|mins?|seconds?|secs?|(?<=(?:for |\dh ?)\d{1,3})[ms])(?![a-z])`;
+const UNIT = String.raw`(hours?|hrs?|h|minutes?|mins?|seconds?|secs?|(?<=(?:for |\dh ?)\d{1,3})[ms]|${MINUTE_MARK})(?![a-z])`;
 /** Captures the fraction of "an hour and a half", or the minutes of "1h30". */
 const REMAINDER = String.raw`(?: and (a half|a quarter)\b|(?:(?<=h|hr)|(?<=h) )([0-5]\d)(?!\d|°| ?m(?:in|\b)))?`;
 const DURATION_PATTERN = new RegExp(
@@ -44,7 +47,7 @@ export function findDurations(text: string): DurationMatch[] {
       minutes = '0',
     ] = match;
     if (ORDINAL_PATTERN.test(matchText)) continue;
-    const unitSeconds = UNIT_SECONDS[unit.charAt(0).toLowerCase()] ?? 0;
+    const unitSeconds = UNIT_SECONDS[unit.charAt(0).toLowerCase()] ?? 60;
     const unitCount =
       parseWrittenNumber(numberText) + Number(sixtieths) / 60 + parseWrittenNumber(fractionText);
     const seconds = Math.round(unitCount * unitSeconds) + Number(minutes) * 60;

@@ -2,9 +2,9 @@ import { buildAlternation } from '../../text/word-lists.ts';
 import { splitSentences } from './split-step-text.ts';
 
 /** "Make the garlic sauce: " names food and work that belong to the sentences after it. */
-const HEADINGS_PATTERN = /^(?:[^.,:\d]{1,45}: ){1,3}/;
+const HEADINGS_PATTERN = /^(?:(?!note:|tip:)[^.,:\d]{1,45}: ){1,3}/i;
 const REMARK_START = buildAlternation(`
-  if(?!-using|-desired) alternatively conversely note tip you-(?:can|may|could)-also to-reheat
+  if(?!-using|-desired) alternatively conversely note tip(?=:) you-(?:can|may|could)-also to-reheat
   to-store store leftovers
 `);
 const REMARK_PATTERN = new RegExp(String.raw`^(?:\(|${REMARK_START}\b)`, 'i');

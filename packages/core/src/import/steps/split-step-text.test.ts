@@ -54,6 +54,11 @@ test.each([
     'Fry 3 minutes, add the peas and cook 2 minutes.',
     ['Fry 3 minutes.', 'Add the peas and cook 2 minutes.'],
   ],
+  [
+    'High pressure 10 min, natural release 5 min',
+    ['High pressure 10 min.', 'Natural release 5 min.'],
+  ],
+  ['Chill overnight. Bake 45 minutes.', ['Chill overnight.', 'Bake 45 minutes.']],
   ['Boil 5 minutes; stir; simmer 9 minutes.', ['Boil 5 minutes; stir.', 'Simmer 9 minutes.']],
 ])('"%s" gives a step for each duration', (text, expectedSteps) => {
   expect(splitStepText(text)).toEqual(expectedSteps);

@@ -54,6 +54,7 @@ function needsBoardOrBowl(text: string): boolean {
 
 function canJoin(stepText: string, sentence: string): boolean {
   if (stepText.length + sentence.length >= MAX_STEP_LENGTH) return false;
+  if (/\bovernight\b/i.test(stepText) && hasTimer(sentence)) return false;
   if (findWarmUpKind(stepText) || findWarmUpKind(sentence)) return false;
   // A step has one board and one bowl, and those that were used before cooking may have held raw meat.
   if (COOKING_VERB_PATTERN.test(stepText) && [stepText, sentence].every(needsBoardOrBowl))

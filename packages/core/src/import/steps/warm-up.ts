@@ -8,6 +8,8 @@ export const WARM_UP_SECONDS: Record<WarmUpKind, number> = { oven: 600, water: 4
 const MAX_WARM_UP_LENGTH = 200;
 const PREHEAT_PATTERN =
   /\bpre-?heat\b(?:.{0,30}\b(?:oven|broiler)\b| to \d)|\b(?:heat|set|turn on) (?:the |your |an )?oven\b/i;
+/** A recipe card's "Oven 350°". */
+const BARE_OVEN_SETTING_PATTERN = /^oven\b\D{1,8}\d{3}\W{0,2}(?:degrees ?)?[cf]?\W*$/i;
 const VESSEL = buildAlternation('pot pan saucepan kettle');
 const WORDS = String.raw`(?:[\w-]+ ){0,4}`;
 const BOIL_WATER_PATTERNS = [
@@ -22,6 +24,6 @@ const OTHER_WORK_PATTERN = buildWordPattern(
 /** Recognizes a sentence that does nothing but preheat the oven or bring water to a boil. */
 export function findWarmUpKind(text: string): WarmUpKind | null {
   if (text.length > MAX_WARM_UP_LENGTH || OTHER_WORK_PATTERN.test(text)) return null;
-  if (PREHEAT_PATTERN.test(text)) return 'oven';
+  if (PREHEAT_PATTERN.test(text) || BARE_OVEN_SETTING_PATTERN.test(text)) return 'oven';
   return BOIL_WATER_PATTERNS.some((pattern) => pattern.test(text)) ? 'water' : null;
 }

@@ -23,7 +23,7 @@ const TIMED_ACTIONS = `
 const TIMED_ACTION_PATTERN = buildWordPattern(TIMED_ACTIONS, 'gi');
 const MIXTURE = buildAlternation(`
   sauce soup stew curry chili dough batter gravy glaze syrup filling crust cake cookies muffins
-  bread pizza meatballs patties burgers vegetables veggies pasta
+  bread pizza meatballs patties burgers vegetables veggies veg pasta
 `);
 /** The group is what the steps have made: "sauce" in "Simmer the sauce". */
 const TIMED_MIXTURE_PATTERN = new RegExp(
@@ -93,7 +93,8 @@ function findTimedAction({ text }: EquippedStep): string | undefined {
 }
 
 function getDefaultLabel({ text, timerSeconds, verbs, ingredients }: EquippedStep): string {
-  if (timerSeconds !== null) return /\bin(?:to)? the oven\b/i.test(text) ? 'Bake' : 'Wait';
+  if (timerSeconds !== null)
+    return verbs.includes('bake') || /\bin(?:to)? the oven\b/i.test(text) ? 'Bake' : 'Wait';
   if (verbs.includes('add')) return 'Add';
   if (/\benjoy\b/i.test(text)) return 'Serve';
   return verbs.length === 0 && ingredients.length === 0 ? 'Note' : 'Prep';

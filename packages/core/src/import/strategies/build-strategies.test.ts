@@ -21,6 +21,9 @@ test.each([
   ['Heat the oil, add the chicken and cook for 8 minutes.', 'Chicken'],
   ['Simmer the sauce for 5 minutes.', 'Sauce'],
   ['Cover and let it simmer for 5 minutes.', 'Simmer'],
+  ['Boil the eggs for 8 minutes, then add the chicken.', 'Eggs'],
+  ['425 for 25 min', 'Bake'],
+  ['Oven 350°', 'Heat oven'],
   ['Make the sauce: Whisk the honey.', 'Whisk'],
   ['The sauce thickens as it cools.', 'Note'],
 ])('labels "%s" as %s', (stepText, expectedLabel) => {
@@ -33,6 +36,11 @@ test('a timer without a food of its own is named after the food in its pan', () 
     stepTexts: ['Fry the onion in a saucepan and add the rice.', 'Cover and cook for 12 minutes.'],
   });
   expect(strategies.quickest.steps[1]!.label).toBe('Rice');
+});
+
+test('"a 9x13" is a baking dish', () => {
+  const { steps } = buildFromSteps(['Put the chicken in a 9x13.', 'Bake it.']).quickest;
+  expect(steps[1]!.equipment).toEqual(['baking dish']);
 });
 
 describe.each(STRATEGY_NAMES)('food safety in %s', (strategyName) => {

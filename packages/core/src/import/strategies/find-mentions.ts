@@ -29,7 +29,7 @@ const CLASS_WORDS: [RegExp, (food: Food) => boolean][] = [
 
 /**
  * Tries the same food, the end of a name, any word of it, a class word, the animal ("beef"
- * for chuck roast) and the whole fruit ("lime juice" for limes), in this order.
+ * for chuck roast), the whole fruit ("lime juice" for limes) and a first alternative, in this order.
  */
 function matchToken(token: NameToken, candidates: Candidate[]): Candidate[] {
   const phrase = token.words.join(' ');
@@ -44,6 +44,7 @@ function matchToken(token: NameToken, candidates: Candidate[]): Candidate[] {
     ({ food }) => food !== null && isInClass !== undefined && isInClass(food),
     ({ food }) => food?.aisle === 'Meat and Seafood' && food.mainProtein === phrase,
     ({ words }) => words.at(-1) === phrase.replace(/ (?:juice|zest)$/, ''),
+    ({ words }) => tokenFood !== null && words.join(' ').startsWith(`${phrase} or `),
   ];
   const rule = rules.find((candidateRule) => candidates.some(candidateRule));
   return rule ? candidates.filter(rule) : [];

@@ -14,6 +14,8 @@ test.each([
   ['Sear the chicken.', '1 lb chicken thighs'],
   ['Brown the beef.', '2 lb chuck roast'],
   ['Add the lime juice.', '1 lime'],
+  ['Tip in the lentils.', '1 cup lentils'],
+  ['Heat the lard.', '2 tbsp lard or vegetable oil'],
   ['Add the soy sauce.', '2 tbsp low-sodium soy sauce'],
 ])('"%s" links %s', (stepText, expectedLine) => {
   const lines = ['1 cup chicken broth', expectedLine];
@@ -48,6 +50,7 @@ test.each([
   'Grease a dish with butter.',
   'Make the herb butter: Warm a pan.',
   'Add a little butter.',
+  'Tip: cold butter works best.',
 ])('"%s" does not use the listed amount', (stepText) => {
   expect(listStepIngredients(['100 g butter'], [stepText, 'Melt the butter.'])).toEqual([
     [],
@@ -85,6 +88,8 @@ describe('groups', () => {
     ['Mix the sauce ingredients except the cornstarch.', ['2 tbsp soy sauce']],
     ['For the sauce, dissolve the cornstarch.', ['1 tbsp cornstarch']],
     ['Combine the marinade ingredients.', MARINADE],
+    ['Stir the sauce together.', SAUCE],
+    ['Make the sauce: Whisk everything.', SAUCE],
     ['Mix everything for the marinade.', MARINADE],
   ])('"%s" takes %j', (stepText, expectedLines) => {
     expect(listStepIngredients(LINES, [stepText])).toEqual([expectedLines]);
@@ -94,4 +99,45 @@ describe('groups', () => {
 test('"the remaining ingredients" are those that no step has taken', () => {
   const stepTexts = ['Fry the leek.', 'Add the remaining ingredients.'];
   expect(listStepIngredients(['1 leek', '2 eggs'], stepTexts)).toEqual([['1 leek'], ['2 eggs']]);
+});
+
+test.each(['Add all the toppings.', 'Add toppings.', 'Top with your favorite toppings.'])(
+  '"%s" takes that group',
+  (stepText) => {
+    const lines = ['1 lb beef', 'Toppings:', '1 cup cheddar', '1 avocado'];
+    expect(listStepIngredients(lines, ['Brown the beef.', stepText])).toEqual([
+      ['1 lb beef'],
+      ['1 cup cheddar', '1 avocado'],
+    ]);
+  },
+);
+
+test("one word of a variant's name takes none of its foods", () => {
+  const lines = ['1 tsp cinnamon', 'Apple cinnamon:', '1 apple', '1 cup pecans'];
+  expect(listStepIngredients(lines, ['Add the cinnamon.'])).toEqual([['1 tsp cinnamon']]);
+});
+
+test("a group's name takes none of the foods that later steps name", () => {
+  const lines = ['1 lb beef', 'Sauce:', '1 cup cream', '1 tsp mustard'];
+  const stepTexts = ['Now start on the sauce.', 'Boil the cream with the mustard.'];
+  expect(listStepIngredients(lines, stepTexts)).toEqual([[], ['1 cup cream', '1 tsp mustard']]);
+});
+
+test.each([
+  'Put everything but the cream in the pot.',
+  'Put everything in the pot.',
+  'Mix the first two ingredients.',
+  'Mix first 2 ingredients.',
+])('"%s" leaves the cream for its own step', (stepText) => {
+  const lines = ['1 leek', '2 cups stock', '1 cup cream'];
+  expect(listStepIngredients(lines, [stepText, 'Add the cream.'])).toEqual([
+    ['1 leek', '2 cups stock'],
+    ['1 cup cream'],
+  ]);
+});
+
+test('"everything else" is what no step names', () => {
+  const lines = ['1 leek', '2 cups stock', '1 cup cream'];
+  const stepTexts = ['Fry the leek.', 'Add everything else.', 'Add the cream.'];
+  expect(listStepIngredients(lines, stepTexts)).toEqual(lines.map((line) => [line]));
 });

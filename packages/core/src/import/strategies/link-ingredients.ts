@@ -1,10 +1,16 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
 import type { StepIngredient } from '../../recipes/recipe.ts';
 import { extractTimers } from '../steps/extract-timers.ts';
+import { findDurations } from '../steps/find-durations.ts';
 import { listInstructions } from '../steps/list-instructions.ts';
 import type { TimedStep } from '../steps/timed-steps.ts';
 import { findImperatives } from '../steps/cooking-verbs.ts';
-import { findGroupMentions, findNamedGroup, removeGroupNames } from './find-group-mentions.ts';
+import {
+  findGroupMentions,
+  findNamedGroup,
+  listImpliedIngredients,
+  removeGroupNames,
+} from './find-group-mentions.ts';
 import { createMentionFinder, type MentionFinder } from './find-mentions.ts';
 import {
   type Portion,
@@ -40,6 +46,7 @@ const EXCLUSION_PATTERN = /\b(?:all but|except|reserving|saving|minus)(?: for)?(
 /** The heading or the purpose that opens a step: "Sauce: " or "To make the sauce, ". */
 const STEP_TOPIC_PATTERN =
   /^(?:[^.,:]{1,45}:|(?:for|to make|to prepare|make|prepare) [^.,:]{1,40})/i;
+const LATER_CLAUSES_PATTERN = /(?: then |, (?!.*\b(?:until|till)\b)).*/i;
 const KNIFE_OBJECT_PATTERN = new RegExp(
   String.raw`\b(?:${KNIFE_VERBS.join('|')}) (?:(?!\b(?:into|in|then|add|with|on|to)\b)[^.;]){1,80}`,
   'gi',
@@ -53,7 +60,7 @@ const INCIDENTAL_MENTION_PATTERN = new RegExp(
     '(?:rinse|wash|soak)[^.]{0,30} (?:in|with) [a-z ]{0,25}water',
     '(?:pasta|cooking|salted) water',
     '[a-z]{1,20} (?:mixture|ingredients)',
-    String.raw`except (?!(?:for )?(?:about )?[\d¼-¾])[^.,;]{0,60}`,
+    String.raw`(?:except|everything but) (?!(?:for )?(?:about )?[\d¼-¾])[^.,;]{0,60}`,
   ]
     .map((source) => String.raw`\b${source}`)
     .join('|'),
@@ -152,35 +159,59 @@ function listCandidates(uses: FoodUse[]): Ingredient[] {
   return uses.flatMap(({ candidates }) => candidates);
 }
 
-/** Gives each step the foods that it names. An amount that cannot be worked out is left off. */
-export function linkIngredients(steps: TimedStep[], ingredients: Ingredient[]): LinkedStep[] {
+/** Returns the timed sentence without the clauses that follow its timer: ", then add the pasta". */
+function findTimedClause(sentences: string[]): string {
+  const sentence = sentences.find((text) => extractTimers(text).length > 0) ?? '';
+  const endIndex = findDurations(sentence)[0]?.endIndex ?? 0;
+  return sentence.slice(0, endIndex) + sentence.slice(endIndex).replace(LATER_CLAUSES_PATTERN, '');
+}
+
+function linkNamedIngredients(
+  steps: TimedStep[],
+  remainders: Map<Ingredient, number>,
+): LinkedStep[] {
+  const ingredients = [...remainders.keys()];
   const findMentions = createMentionFinder(ingredients);
   const listFoods = (text: string): Ingredient[] => [...new Set(findMentions(text).flat())];
-  const remainders = new Map(ingredients.map((ingredient) => [ingredient, 1]));
+  const listUses = (text: string): FoodUse[] =>
+    findFoodUses(removeGroupNames(text, ingredients), findMentions);
   return steps.map((step) => {
     const sentences = listInstructions(step.text);
     const group = findNamedGroup(STEP_TOPIC_PATTERN.exec(step.text)?.[0] ?? '', ingredients);
-    const usesBySentence = sentences.map((sentence): FoodUse[] => {
+    const uses = sentences.flatMap((sentence): FoodUse[] => {
       const groupMentions = findGroupMentions(sentence, ingredients, group, listFoods);
       return [
-        ...findFoodUses(removeGroupNames(sentence, ingredients), findMentions).map((use) =>
-          preferGroup(use, [...group, ...groupMentions]),
-        ),
+        ...listUses(sentence).map((use) => preferGroup(use, [...group, ...groupMentions])),
         ...groupMentions.map((ingredient) => ({ candidates: [ingredient], statedPortion: null })),
       ];
     });
-    const timedIndex =
-      step.timerSeconds === null
-        ? -1
-        : sentences.findIndex((text) => extractTimers(text).length > 0);
-    const uses = usesBySentence.flat();
+    const timedClause = step.timerSeconds === null ? '' : findTimedClause(sentences);
     return {
       ...step,
       verbs: sentences.flatMap(findImperatives),
       ingredients: takePortions(uses, remainders),
       mentions: [...new Set([...listFoods(step.text), ...listCandidates(uses)])],
       cutFoods: listFoods((step.text.match(KNIFE_OBJECT_PATTERN) ?? []).join(', ')),
-      timedFoods: listCandidates(usesBySentence[timedIndex] ?? []),
+      timedFoods: listCandidates(listUses(timedClause)),
+    };
+  });
+}
+
+/** Gives each step the foods that it names or implies. An amount that cannot be worked out is left off. */
+export function linkIngredients(steps: TimedStep[], ingredients: Ingredient[]): LinkedStep[] {
+  const remainders = new Map(ingredients.map((ingredient) => [ingredient, 1]));
+  const linkedSteps = linkNamedIngredients(steps, remainders);
+  const impliedByStep = listImpliedIngredients(
+    steps.map(({ text }) => text),
+    ingredients,
+    ingredients.filter((ingredient) => remainders.get(ingredient) === 1),
+  );
+  return linkedSteps.map((step, index) => {
+    const implied = impliedByStep[index] ?? [];
+    return {
+      ...step,
+      ingredients: [...step.ingredients, ...implied.map(({ key }) => ({ key, fraction: 1 }))],
+      mentions: [...new Set([...step.mentions, ...implied])],
     };
   });
 }

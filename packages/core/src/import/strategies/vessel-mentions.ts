@@ -42,6 +42,7 @@ const VESSEL_RULES: [RegExp, EquipmentName[]][] = [
   [/^the bowl$/, [...BOWLS, 'blender']],
   [/bowl$/, BOWLS],
   [/prepared pan$/, ['baking dish', ...SHEET_PANS, ...SKILLETS]],
+  [/\d$/, ['baking dish']],
   [/wok$/, ['wok']],
   [/grill pan$|griddle/, ['grill pan']],
   [/(?:baking|cookie) sheet$|sheet pan$|tray$/, SHEET_PANS],
@@ -64,8 +65,10 @@ const NOUN = buildAlternation(`
   bowl skillet saucepan frypan pans? stockpot pot dutch-oven wok griddle sheets? trays? dish tins?
   blender processor colander strainer sieve
 `);
+/** A baking dish that is named by its size alone: "a 9x13". */
+const BARE_DISH_SIZE = String.raw`\d{1,2} ?[x×] ?\d{1,2}(?=[.,;](?!\d)|$| and )`;
 const VESSEL_PATTERN = new RegExp(
-  String.raw`\b(?:(?:an?|another|the|your|each) )?(?:${ADJECTIVE},?[ -]){0,5}(?:${NOUN})\b(?!-| juices| sauce| of (?:a|the|your) food)`,
+  String.raw`\b(?:(?:an?|another|the|your|each) )?(?:${ADJECTIVE},?[ -]){0,5}(?:${NOUN}|${BARE_DISH_SIZE})\b(?!-| juices| sauce| of (?:a|the|your) food)`,
   'gi',
 );
 
