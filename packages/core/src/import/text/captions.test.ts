@@ -11,6 +11,7 @@ test.each([
   ['no punctuation', `lemon orzo 1 cup orzo 2 cups stock ${STEP.toLowerCase()}`],
   ['styled letters', `𝗟𝗲𝗺𝗼𝗻 𝗼𝗿𝘇𝗼\n${LIST}\n① ${STEP}`],
   ['an advertising label', `AD | Lemon orzo\n1 cup @somebrand orzo\n2 cups stock\n${STEP}`],
+  ['praise after its title', `Lemon orzo 😍🔥 the one my kids beg for!\n${LIST}\n${STEP}`],
   ['a sponsor', `Thanks to Boxly for sponsoring!\nUse code PAN\nLemon orzo\n${LIST}\n${STEP}`],
   ['an opening question', `Need dinner fast?\nLemon orzo\n${LIST}\n${STEP}`],
   ['a sign-off', `Lemon orzo\n${LIST}\n${STEP}\nPer serving: 420 cal\nWho wants a bowl?`],

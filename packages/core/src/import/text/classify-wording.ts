@@ -13,6 +13,7 @@ import {
 } from './classify-line.ts';
 import { countWords } from './clean-line.ts';
 import { findImperatives, hasKitchenVerb, startsWithImperative } from '../steps/cooking-verbs.ts';
+import { LABELED_LIST_PATTERN } from './split-ingredient-list.ts';
 
 /**
  * Refines `LineKind` for text, which has no markup to confirm it.
@@ -90,6 +91,8 @@ export function classifyWording(line: string): Wording {
   if (kind === 'metadata' || isNumberedTitle) return kind;
   if (startsWithClockTime(line)) return 'command';
   if (startsWithImperative(text)) return classifyImperative(text);
+  const labeledList = LABELED_LIST_PATTERN.exec(text)?.[2];
+  if (labeledList && !hasKitchenVerb(labeledList)) return classifyWording(labeledList);
 
   const name = getFirstClause(text);
   const isQuantified =

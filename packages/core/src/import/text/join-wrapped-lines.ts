@@ -6,6 +6,8 @@ import type { TextLine } from './split-text-lines.ts';
 
 /** A line of this length that ends in mid-sentence was wrapped by an editor or a mail program. */
 const MIN_WRAPPED_LINE_LENGTH = 55;
+/** The same for a narrow printed column, where the next line must also start in lowercase. */
+const MIN_COLUMN_LINE_LENGTH = 25;
 const MAX_WRAPPED_LINE_LENGTH = 130;
 const SENTENCE_END_PATTERN = /[.!?:][)"”]?$/;
 const FUNCTION_WORD = buildAlternation('the an? and or of to with into until for then');
@@ -17,11 +19,11 @@ function canContinue(line: TextLine | undefined): line is TextLine {
 }
 
 /** Notes without punctuation have long lines too, but no sentence of theirs ever ends. */
-function reachesSentenceEnd(lines: TextLine[], index: number): boolean {
+function reachesSentenceEnd(lines: TextLine[], index: number, minLength: number): boolean {
   const line = lines[index];
   if (!canContinue(line)) return false;
   if (/[.!?]\)?(?: [A-Z]|$)/.test(line.text)) return true;
-  return line.text.length >= MIN_WRAPPED_LINE_LENGTH && reachesSentenceEnd(lines, index + 1);
+  return line.text.length >= minLength && reachesSentenceEnd(lines, index + 1, minLength);
 }
 
 /** `joinedLine` ends with the line before `index`. */
@@ -32,13 +34,15 @@ function continuesLine(joinedLine: TextLine, lines: TextLine[], index: number): 
   const isHanging = joinedLine.marker !== null && line.isIndented;
   if (OPEN_END_PATTERN.test(previousText) || (isHanging && !startsWithQuantity(line.text)))
     return true;
+  const isMidSentence = /^(?:\d+\. )?[A-Z]/.test(joinedLine.text) && /^[a-z]/.test(line.text);
+  const minLength = isMidSentence ? MIN_COLUMN_LINE_LENGTH : MIN_WRAPPED_LINE_LENGTH;
   return (
-    previousText.length >= MIN_WRAPPED_LINE_LENGTH &&
+    previousText.length >= minLength &&
     previousText.length <= MAX_WRAPPED_LINE_LENGTH &&
     !SENTENCE_END_PATTERN.test(previousText) &&
     !classifyWording(joinedLine.text.slice(0, MAX_WRAPPED_LINE_LENGTH)).endsWith('food') &&
     !/^[A-Z][a-z]* (?:the|an?|in|with) /.test(line.text) &&
-    reachesSentenceEnd(lines, index)
+    reachesSentenceEnd(lines, index, minLength)
   );
 }
 

@@ -5,7 +5,7 @@ const PROMOTION_PATTERN = buildWordPattern(String.raw`
   save-this-(?:for-later|recipe|post|one) save-this(?=\W*$) sponsor\w* affiliate qualifying-purchases
   thanks-for-watching like-(?:and|&)-share leave-a-(?:like|comment) \d+%-off tag-me tag-us
   tag-a-friend tag-someone comment-below in-the-comments use-code use-my-code check-out-(?:my|our)
-  let-(?:me|us)-know turn-on-notifications
+  let-(?:me|us)-know turn-on-notifications dm-(?:me|you)
 `);
 const GREETING = buildAlternation('hi hiya hey hello dear good-morning good-evening morning');
 const SIGN_OFF = buildAlternation(`
@@ -13,7 +13,7 @@ const SIGN_OFF = buildAlternation(`
   best-wishes best xo xoxo xx+
 `);
 const REPLY = buildAlternation(
-  'ok okay sure yes yeah yep of-course here-you-go here-it-is lol haha',
+  'ok okay sure yes yeah yep no nope of-course here-you-go here-it-is lol haha',
 );
 const PLEASANTRY_PATTERN = new RegExp(
   String.raw`^(?:${GREETING}(?:,? \S+){0,2}[,!]|${GREETING}(?: \S+)?|${SIGN_OFF}(?:,(?: \S+){1,2})?|(?:${REPLY}\W*){1,3})\W*$`,
@@ -24,7 +24,10 @@ const PROPERTY = buildAlternation(`
   from to cc sent date subject tags? category categories keywords cuisine course difficulty rating
   layout image photo thumbnail slug draft permalink created updated published
 `);
-const BOILERPLATE = buildAlternation('sent-from-my get-outlook forwarded-message original-message');
+const BOILERPLATE = buildAlternation(`
+  sent-from-my get-outlook forwarded-message original-message delivered$ cook-mode
+  prevent-your-screen (?:jump-to|print|pin|save|rate)-recipe
+`);
 const TECHNICAL_LINE_PATTERN = new RegExp(
   String.raw`^(?:${PROPERTY}:|(?:begin )?${BOILERPLATE}\b|on .{5,80} wrote:$|\S+\.(?:txt|md|jpe?g|png)$)`,
   'i',
@@ -35,7 +38,7 @@ export function isOffTopicSentence(sentence: string): boolean {
   return PROMOTION_PATTERN.test(sentence) || PLEASANTRY_PATTERN.test(sentence);
 }
 
-/** True for a line that a mail program or a site generator wrote. */
+/** True for a line that a mail program, a messenger or a site generator wrote. */
 export function isTechnicalLine(line: string): boolean {
   return TECHNICAL_LINE_PATTERN.test(line);
 }

@@ -17,7 +17,7 @@ const MIN_FOOD_COUNT = 2;
 /** The groups are the dish and the rest of "Mom's chili: brown the beef". */
 const RUN_IN_TITLE_PATTERN = /^([^.:,]{3,60}?)(?::| [-–—]) (.+)/;
 /** "I fry the onion" and "you just fry the onion" tell the cook what to do, too. */
-const NARRATOR_PATTERN = /\b(?:i|we|you) (?:(?:just|usually|always|simply|then) )?/gi;
+const NARRATOR_PATTERN = / ?\b(?:i|we|you) (?:(?:just|usually|always|simply|then) )?/gi;
 
 function splitIntoSentences(line: TextLine, index: number): TextLine[] {
   const [, title, rest] = (index === 0 && RUN_IN_TITLE_PATTERN.exec(line.text)) || [];
@@ -30,11 +30,11 @@ function splitIntoSentences(line: TextLine, index: number): TextLine[] {
 }
 
 function removeNarrator(sentence: string): string {
-  return sentence.replace(NARRATOR_PATTERN, '');
+  return sentence.replace(NARRATOR_PATTERN, ', ');
 }
 
 /** Reads a recipe that has no ingredient list, such as one in a single paragraph, or returns null. */
-export function parseProse(sourceLines: string[]): ExtractedRecipe | null {
+export function parseProse(sourceLines: string[], minAmountCount: number): ExtractedRecipe | null {
   const { lines, omittedLines } = readTextLines(sourceLines);
   const sentenceLines = joinWrappedLines(lines)
     .filter(({ text }) => findSectionName(text) === null)
@@ -58,6 +58,7 @@ export function parseProse(sourceLines: string[]): ExtractedRecipe | null {
   const foodCount = measured.length + unmeasured.length;
   if (foodCount < MIN_FOOD_COUNT || verbCount + foodCount + measured.length < MIN_EVIDENCE_COUNT)
     return null;
+  if (measured.length < minAmountCount) return null;
   const wholeText = sentenceLines.map(({ text }) => text).join('\n');
   return {
     title: title || findMentionedTitle(stepTexts.slice(0, 1)),

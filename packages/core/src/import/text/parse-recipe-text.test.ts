@@ -83,6 +83,18 @@ test('reads servings and total time', () => {
   });
 });
 
+test('the number in the line after "4 servings" is not the servings', () => {
+  expect(parseDraft('Eggs\nYield: 4 servings\n6 eggs\nBoil the eggs.').servings).toBe(4);
+});
+
+test('reads times and servings in shorthand', () => {
+  expect(parseDraft(TEXT.replace('\n', '\nPrep 10 / cook 20 / feeds 5\n'))).toEqual({
+    ...parseDraft(TEXT),
+    servings: 5,
+    totalMinutes: 30,
+  });
+});
+
 test('a title that starts with a number is not an ingredient', () => {
   expect(parseDraft(TEXT.replace('Pea', '5-minute pea')).title).toBe('5-minute pea toast');
 });

@@ -1,15 +1,16 @@
 import type { ExtractedRecipe } from '../extracted-recipe.ts';
+import { isGroupLine } from '../ingredient-groups.ts';
 import { namesFood, removeStepPrefix } from './classify-line.ts';
 import { classifyWording, isSetting } from './classify-wording.ts';
 import { removeListNumber, removeStepNumber } from './clean-line.ts';
 import { hasKitchenVerb } from '../steps/cooking-verbs.ts';
 import { hasLink } from './find-links.ts';
-import { findTotalMinutes, findYieldText } from './find-metadata.ts';
+import { findTotalMinutes, findYieldText, YIELD_LABEL } from './find-metadata.ts';
 import { joinWrappedLines } from './join-wrapped-lines.ts';
 import { capitalizeSentences } from './letter-case.ts';
 import { parseProse } from './parse-prose.ts';
 import { type OutlineLine, readOutline } from './read-outline.ts';
-import { readTitle } from './read-title.ts';
+import { readTitle, startsWithRunningHead } from './read-title.ts';
 import { restoreLineBreaks } from './restore-line-breaks.ts';
 import { attachGroupHeadings, formatGroupHeading, type StepLine } from './section-headings.ts';
 import { splitIngredientList } from './split-ingredient-list.ts';
@@ -19,15 +20,28 @@ import { listSourceLines, readTextLines } from './split-text-lines.ts';
 export const MAX_RECIPE_TEXT_LENGTH = 20_000;
 
 /** A line that says no more than the draft's own fields do. */
-const STATED_FIELD_PATTERN =
-  /^(?:serves|servings?|makes|yields?|total|time|\d+ servings)\b.{0,20}$/i;
+const STATED_FIELD_PATTERN = new RegExp(
+  String.raw`^(?:${YIELD_LABEL}|total|time|ready in|\d+ servings)\b.{0,20}$`,
+  'i',
+);
+/** A linked page is a better source than prose with fewer amounts, which only summarizes it. */
+const MIN_AMOUNT_COUNT_BESIDE_LINK = 3;
 const DESCRIPTION_LABEL_PATTERN = /^(?:description|summary|about|intro|introduction)(?:: |:?$)/i;
 
 function readIngredientLines(lines: OutlineLine[]): string[] {
-  return lines.flatMap(({ text, headings }) => [
-    ...[headings.map(removeStepNumber).join(' ').trim()].filter(Boolean).map(formatGroupHeading),
-    ...splitIngredientList(removeListNumber(text).replace(/[.,;]$/, ''), lines.length === 1),
-  ]);
+  const texts: string[] = [];
+  // A group within one line goes below the lines after it, which its heading would otherwise cover.
+  const inlineGroupTexts: string[] = [];
+  for (const { text, headings } of lines) {
+    const heading = headings.map(removeStepNumber).join(' ').trim();
+    if (heading) texts.push(...inlineGroupTexts.splice(0), formatGroupHeading(heading));
+    const items = splitIngredientList(
+      removeListNumber(text).replace(/[.,;]$/, ''),
+      lines.length === 1,
+    );
+    (items.length > 1 && items.some(isGroupLine) ? inlineGroupTexts : texts).push(...items);
+  }
+  return [...texts, ...inlineGroupTexts];
 }
 
 /** An instruction that introduces ingredients, such as "Whisk together:", is a step as well. */
@@ -54,6 +68,7 @@ function listTexts(lines: OutlineLine[]): string[] {
 /** Reads a recipe that has an ingredient list and steps, or returns null. */
 function parseLists(sourceLines: string[]): ExtractedRecipe | null {
   const { lines, omittedLines } = readTextLines(sourceLines);
+  if (startsWithRunningHead(lines)) omittedLines.push(lines.shift()?.text ?? '');
   const { title, otherLines } = readTitle(joinWrappedLines(lines), omittedLines);
   const { outline, subtitles } = readOutline(otherLines);
   const { description, ingredients, steps, notes, other } = splitSections(outline);
@@ -94,7 +109,6 @@ export function parseRecipeText(fullText: string): ExtractedRecipe | null {
   return (
     parseLists(sourceLines) ??
     parseLists(sourceLines.flatMap(restoreLineBreaks)) ??
-    // A linked page is a better source than the sentences that summarize it.
-    (hasLink(text) ? null : parseProse(sourceLines))
+    parseProse(sourceLines, hasLink(text) ? MIN_AMOUNT_COUNT_BESIDE_LINK : 0)
   );
 }

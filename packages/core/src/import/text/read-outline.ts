@@ -32,17 +32,22 @@ const REMARKS_HEADING_PATTERN = new RegExp(String.raw`\b(?:${NOTES_HEADING}|${RE
 const CREDIT = buildAlternation(
   'adapted-from inspired-by recipe-from recipe-by courtesy-of based-on',
 );
+const ADVICE = buildAlternation('freezes keeps doubles reheats can-(?:sub|substitute|swap)');
 const NOTE_PATTERN = new RegExp(
-  String.raw`^\(?(?:(?:pro )?(?:${NOTES_HEADING}|comments?|author|credit|n\.?b\.?) ?(?::| - )|p\.?s\b|by \S+(?: \S+)?$|${CREDIT} )`,
+  String.raw`^\(?(?:(?:pro )?(?:${NOTES_HEADING}|comments?|author|credit|n\.?b\.?) ?(?::| - )|p\.?s\b|by \S+(?: \S+)?$|${CREDIT} |${ADVICE} )`,
   'i',
 );
+
+function isBareStepNumber(text: string): boolean {
+  return removeStepNumber(text) === '';
+}
 
 function isHeading(line: TextLine, wording: Wording, nextLine: TextLine | undefined): boolean {
   const { text, marker, headingLevel, startsParagraph } = line;
   if (!nextLine || countWords(text) > MAX_HEADING_WORD_COUNT) return false;
   if (headingLevel !== null && headingLevel < EMPHASIS_LEVEL) return true;
   if (wording === 'measured-food' || wording === 'metadata' || /[.!?]$/.test(text)) return false;
-  if (text.endsWith(':') || removeStepNumber(text) === '') return true;
+  if (text.endsWith(':') || isBareStepNumber(text)) return true;
   if (headingLevel) return startsParagraph || !isFoodName(text);
   if (wording === 'command' || countWords(text) > MAX_UNMARKED_HEADING_WORD_COUNT + 1) return false;
   const namesStage = marker === 'number' && !nextLine.marker && startsWithQuantity(nextLine.text);
@@ -97,9 +102,11 @@ export function readOutline(lines: TextLine[]): { outline: OutlineLine[]; subtit
       sectionName = null;
     hasSteps ||= sectionName === 'steps' || wording === 'command';
     const isNote = line.marker !== 'number' && NOTE_PATTERN.test(line.text);
+    const followsStepNumber = headings.some(isBareStepNumber) && wording !== 'measured-food';
     outline.push({
       ...line,
-      wording,
+      marker: followsStepNumber ? 'number' : line.marker,
+      wording: followsStepNumber && wording === 'food' ? 'ambiguous' : wording,
       sectionName: isNote ? 'notes' : sectionName,
       nextListName,
       headings,

@@ -20,7 +20,7 @@ const MAX_TITLE_WORD_COUNT = 14;
 const MIN_TITLE_CASE_WORD_COUNT = 5;
 const LABEL_PATTERN = /^(?:recipe(?: name| title)?|title|name|ad) ?[:|] ?(?=\S)/i;
 const ANNOUNCEMENT_PATTERN =
-  /^(?:(?:today )?(?:we['’]re|i['’]m) making |let['’]?s make |recipe for )/i;
+  /^(?:(?:today )?(?:we['’]re|i['’]m) making |let['’]?s make |recipe for |(?:ok,? )?so for the )/i;
 const SUFFIX_PATTERN = /(?: \((?:makes|serves|for \d)[^()]{0,20}\))?[ :!.]{0,5}$/i;
 const SUBJECT_PATTERN = /^subject: ?(?:(?:re|fwd?): ?)*(.+)/i;
 const PROPERTY_PATTERN = /^(?:by |[a-z]+(?: [a-z]+)?: )/;
@@ -31,13 +31,17 @@ const COUNTED_NOUN = buildAlternation(
 );
 const COUNTING_TITLE_PATTERN = new RegExp(String.raw`^\w+[ -]${COUNTED_NOUN} (?!powder)[a-z]`, 'i');
 
+/** The page number and chapter above the title in a book: "142 Poultry". */
+const RUNNING_HEAD_PATTERN = /^(?:\d{1,3}|\d{2,3} \D{3,30}|\D{3,30} \d{2,3})$/;
+
 const DETERMINER = '(?:(?:the|my|that|those|our|your) )';
 const DISH = '([^.,!?:]{3,40}?)(?= (?:you|that|i|we|from) |[.,!?:]|$)';
 /** The group is the dish in "Here is my lentil soup recipe" or "the recipe for lentil soup". */
 const MENTION_PATTERNS = [
   new RegExp(`^to make ${DETERMINER}?([^.,!?:]{3,40}),`, 'i'),
+  new RegExp(`^(?:ok,? )?(?:so )?for ${DETERMINER}([^.,!?:]{3,40}?),? (?:i|we|you)\\b`, 'i'),
   new RegExp(`recipe for ${DETERMINER}?${DISH}`, 'i'),
-  new RegExp(String.raw`.*\b${DETERMINER}([^.,!?:]{3,40}?) recipe\b`, 'i'),
+  new RegExp(String.raw`.*\b(?:${DETERMINER}|an? )([^.,!?:]{3,40}?) recipe\b`, 'i'),
   new RegExp(`here(?:['’]?s| is) ${DETERMINER}(?!recipe)${DISH}`, 'i'),
 ];
 
@@ -81,6 +85,15 @@ function isInTitleCase(text: string): boolean {
 
 function getFirstSentence({ text, headingLevel }: TextLine): string {
   return headingLevel === null && !isInTitleCase(text) ? (splitSentences(text)[0] ?? '') : text;
+}
+
+export function startsWithRunningHead([line, nextLine]: TextLine[]): boolean {
+  if (!line || !nextLine?.headingLevel || findSectionName(nextLine.text)) return false;
+  return (
+    RUNNING_HEAD_PATTERN.test(line.text) &&
+    !COUNTING_TITLE_PATTERN.test(line.text) &&
+    isTitleText(nextLine.text)
+  );
 }
 
 function findTitleLine(lines: TextLine[]): TextLine | undefined {

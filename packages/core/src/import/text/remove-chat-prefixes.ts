@@ -6,12 +6,13 @@ const SENDER = String.raw`[^\s:]{1,20}(?: [^\s:]{1,20}){0,3}`;
 
 /** What a messenger puts before each message, on the same line or on one of its own. */
 const PREFIX_PATTERNS = [
+  String.raw`(?:(?<![^])\w+\n)?${DAY} ${TIME}$`,
   String.raw`\[?${TIMESTAMP}\]?(?: [-–])? (?:${SENDER}:|<${SENDER}>)(?: |$)`,
   String.raw`${SENDER},? [([]${TIMESTAMP}[)\]](?:: ?|$)`,
   String.raw`${SENDER}(?: [-–—])? {1,3}${TIMESTAMP}$`,
 ].map((source) => new RegExp(String.raw`^\u200E?${source}\n?`, 'gim'));
 /** A single line of such a form may be part of a recipe, unless it has a date or brackets. */
-const CERTAIN_PREFIX_PATTERN = new RegExp(String.raw`\[|${DATE},? `);
+const CERTAIN_PREFIX_PATTERN = new RegExp(String.raw`\[|${DAY} `, 'i');
 
 const SENDER_PATTERN = /^(?!Step|Note|Tip|Optional)[A-Z][a-z]{1,15}(?: [A-Z][a-z]{1,15})?: /gm;
 const MIN_REPETITION_COUNT = 3;

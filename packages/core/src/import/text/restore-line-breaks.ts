@@ -12,7 +12,9 @@ const INLINE_HEADING_PATTERN = new RegExp(
 /** A bullet, or a dash or slash that is not part of an amount. */
 const INLINE_BULLET_PATTERN = /[•·‣|]|(?<!\d) (?:[-–*] ?|\/ )(?=[\w¼-¾])| {2,}/g;
 const STEP_NUMBER_START_PATTERN = /(?<!step) (?=(?:step \d{1,2}\b|\d{1,2}[.)] ?[a-z]))/gi;
-const LIST_INTRODUCTION_PATTERN = /\b(?:all )?you(?:['’]ll| will)? need(?: is| are)? (?=[\d¼-¾])/i;
+/** The group is the dish in "For the pie you need 2 leeks". */
+const LIST_INTRODUCTION_PATTERN =
+  /(?:^for the ([^.,]{3,40}?),? )?\b(?:all )?you(?:['’]ll| will)? need(?: is| are)? (?=[\d¼-¾])/i;
 const FIRST_VERB = buildAlternation(
   'air-fry bake blend boil combine cook fry mix roast simmer toss whisk',
 );
@@ -55,7 +57,7 @@ function splitOffTitle(line: string): string[] {
 /** Splits a recipe that is written, or that a social site has flattened, as one line. */
 export function restoreLineBreaks(line: string): string[] {
   return line
-    .replace(LIST_INTRODUCTION_PATTERN, '\nIngredients\n')
+    .replace(LIST_INTRODUCTION_PATTERN, '$1\nIngredients\n')
     .replace(INLINE_HEADING_PATTERN, '\n$&\n')
     .replace(PICTOGRAPH_PATTERN, '\n')
     .replace(INLINE_BULLET_PATTERN, '\n')

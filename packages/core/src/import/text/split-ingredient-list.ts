@@ -11,7 +11,9 @@ const SPACE_BEFORE_QUANTITY_PATTERN = new RegExp(
   'i',
 );
 /** The groups are the heading and the items of "Sauce: 2 tbsp soy sauce, 1 tsp honey". */
-const LABELED_LIST_PATTERN = new RegExp(String.raw`^([^\d:]{3,40}): (${DIGIT}.*[,;] ${DIGIT}.*)`);
+export const LABELED_LIST_PATTERN = new RegExp(
+  String.raw`^([^\d:]{3,40}): (${DIGIT}.*[,;] ${DIGIT}.*)`,
+);
 
 /** Splits "2 eggs, 1 leek, salt" into lines, but not "1 leek, sliced". */
 export function splitIngredientList(text: string, isWholeList: boolean): string[] {

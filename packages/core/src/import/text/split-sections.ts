@@ -1,4 +1,5 @@
 import { findFood } from '../../foods/find-food.ts';
+import { hasKitchenVerb } from '../steps/cooking-verbs.ts';
 import { extractTimers } from '../steps/extract-timers.ts';
 import { assignRoles, compareLayouts, type Role } from './assign-roles.ts';
 import { namesFood } from './classify-line.ts';
@@ -27,6 +28,8 @@ function selectSection(line: OutlineLine, role: Role, hasIngredientLayout: boole
     if (isWork && !isStatement(text) && !text.endsWith('!')) return 'steps';
     return PROPERTY_PATTERN.test(text) || text.endsWith('?') ? 'other' : role;
   }
+  if (role === 'steps' && text.endsWith('?') && !line.marker && !hasKitchenVerb(text))
+    return 'other';
   const isSentence = wording === 'prose' || wording === 'instruction';
   const isRemark =
     role === 'ingredients' && isSentence && !(hasIngredientLayout && namesFood(text));

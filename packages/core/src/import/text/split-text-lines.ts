@@ -1,13 +1,14 @@
-import { startsWithImperative } from '../steps/cooking-verbs.ts';
+import { hasKitchenVerb, startsWithImperative } from '../steps/cooking-verbs.ts';
 import { splitSentences } from '../steps/split-step-text.ts';
-import { classifyLine, VERB_WITH_OBJECT_PATTERN } from './classify-line.ts';
-import { cleanLine, collapseWhitespace, hasStepNumber } from './clean-line.ts';
+import { classifyLine, namesFood, VERB_WITH_OBJECT_PATTERN } from './classify-line.ts';
+import { cleanLine, collapseWhitespace, hasStepNumber, PICTOGRAPH_PATTERN } from './clean-line.ts';
 import { expandFrontMatter } from './expand-front-matter.ts';
 import { hasLink, removeLinks } from './find-links.ts';
 import { isInCapitals, normalizeLetterCase } from './letter-case.ts';
 import { isOffTopicSentence, isTechnicalLine } from './off-topic-text.ts';
 import { removeChatPrefixes } from './remove-chat-prefixes.ts';
 import { removeMarkup } from './remove-markup.ts';
+import { repairScannedText } from './repair-scanned-text.ts';
 import { restoreLineBreaks } from './restore-line-breaks.ts';
 import { INGREDIENTS_HEADING, STEPS_HEADING } from './section-headings.ts';
 
@@ -32,6 +33,12 @@ const LEADING_HEADING_PATTERN = new RegExp(
 /** Bold and italic letters from Unicode's mathematical alphabets, which captions use as fonts. */
 const STYLED_LETTER_PATTERN = /[\u{1D400}-\u{1D7FF}]+/gu;
 const STEP_SYMBOL_PATTERN = /(?:\d\uFE0F?\u20E3|[①-⑳]) ?/g;
+/** The group is the dish of a caption whose first line goes on to praise it after an emoji. */
+const TITLE_BEFORE_EMOJI_PATTERN = new RegExp(
+  String.raw`^(\p{L}+(?: \p{L}+){1,5}) ?(?:${PICTOGRAPH_PATTERN.source})+ ?(?=(?:the|a|my|our|this|so) )`,
+  'iu',
+);
+const INNER_ARROW_PATTERN = /(?<=[\w)]) ?(?:→|-{1,2}>|=>) ?(?=\w)/g;
 const WORD_PROCESSOR_BULLET_PATTERN = /^[ \t]{0,12}[o§][ \t]/gm;
 const BARE_NUMBER_PATTERN = /^(\d{1,2})[ \t]+([A-Z].{1,40})/gm;
 const TABLE_HEADER_PATTERN = /^[^\d\n|]*\|[^\d\n]*\n\|? ?:?-{2}[-+|: ]*$/gm;
@@ -57,7 +64,8 @@ export function listSourceLines(text: string): string[] {
     .replace(STYLED_LETTER_PATTERN, (letters) => letters.normalize('NFKC'))
     .replace(STEP_SYMBOL_PATTERN, (symbol) => ` ${symbol.charAt(0).normalize('NFKC')}. `)
     .trim();
-  return removeChatPrefixes(expandFrontMatter(plainText))
+  return removeChatPrefixes(expandFrontMatter(repairScannedText(plainText)))
+    .replace(TITLE_BEFORE_EMOJI_PATTERN, '$1\n')
     .replace(/^(?:> ?)+/gm, '')
     .replace(WORD_PROCESSOR_BULLET_PATTERN, '- ')
     .replace(BARE_NUMBER_PATTERN, punctuateStepNumber)
@@ -68,7 +76,10 @@ export function listSourceLines(text: string): string[] {
 
 function readText(sourceLine: string): string {
   const cells = sourceLine.trim().startsWith('|') ? sourceLine.replaceAll('|', ' ') : sourceLine;
-  const text = cells.replace(HASH_HEADING_PATTERN, '').replace(HASHTAG_PATTERN, '');
+  const text = cells
+    .replace(HASH_HEADING_PATTERN, '')
+    .replace(HASHTAG_PATTERN, '')
+    .replace(INNER_ARROW_PATTERN, ', ');
   return cleanLine(removeMarkup(text)).replace(/ ?(?<!\d)[#=]{1,6}$/, '');
 }
 
@@ -99,6 +110,14 @@ function separateOffTopicText(line: string): { text: string; offTopicTexts: stri
   };
 }
 
+/** Returns the index of the "--" line that starts a mail's signature, or Infinity. */
+function findSignatureIndex(sourceLines: string[]): number {
+  const index = sourceLines.map((line) => line.trim()).lastIndexOf('--');
+  if (index < 0) return Infinity;
+  const isRecipeText = (line: string): boolean => hasKitchenVerb(line) || namesFood(line);
+  return sourceLines.slice(index).map(cleanLine).some(isRecipeText) ? Infinity : index;
+}
+
 /** Cleans `sourceLines`. Text that is not about the recipe is returned as `omittedLines`. */
 export function readTextLines(sourceLines: string[]): {
   lines: TextLine[];
@@ -109,14 +128,15 @@ export function readTextLines(sourceLines: string[]): {
   const hasChapters = sourceLines.some((line) => FIRST_CHAPTER_PATTERN.test(line));
   const hasFewCapitals =
     2 * sourceLines.filter(isInCapitals).length < sourceLines.filter(Boolean).length;
+  const signatureIndex = findSignatureIndex(sourceLines);
   let startsParagraph = true;
   for (const [index, sourceLine] of sourceLines.entries()) {
     const wholeText = readText(sourceLine);
     const { text, offTopicTexts } =
-      hasChapters && CHAPTER_PATTERN.test(wholeText)
+      index > signatureIndex || (hasChapters && CHAPTER_PATTERN.test(wholeText))
         ? { text: '', offTopicTexts: [wholeText] }
         : separateOffTopicText(wholeText);
-    omittedLines.push(...offTopicTexts);
+    omittedLines.push(...offTopicTexts.filter(Boolean));
     if (!/[\p{L}\d]/u.test(text)) {
       startsParagraph = true;
       continue;

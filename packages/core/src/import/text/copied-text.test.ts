@@ -1,0 +1,96 @@
+import { describe, expect, test } from 'vitest';
+import { parseRecipeText } from './parse-recipe-text.ts';
+
+const LIST = ['1 cup rice', '2 cups stock'];
+const STEP = 'Simmer for 18 minutes.';
+const PILAF = { title: 'Rice pilaf', ingredientLines: LIST, stepTexts: [STEP] };
+
+function parseLines(...lines: string[]) {
+  return parseRecipeText(lines.join('\n'));
+}
+
+describe('a scanned page', () => {
+  test.each([
+    ['2 tbsp vege-\ntable oil', '2 tbsp vegetable oil'],
+    ['1 cup all-\npurpose flour', '1 cup all-purpose flour'],
+    ['2 tbsp ﬂour', '2 tbsp flour'],
+    ['l/2 cup peas', '1/2 cup peas'],
+    ['l large onion', '1 large onion'],
+    ['25O g peas', '250 g peas'],
+    ['1l water', '1l water'],
+  ])('has the ingredient %j as "%s"', (text, expectedLine) => {
+    expect(parseLines('Pilaf', ...LIST, text, STEP)?.ingredientLines).toEqual([
+      ...LIST,
+      expectedLine,
+    ]);
+  });
+
+  test('has its narrow column joined', () => {
+    const column = [
+      'Stir the rice into the hot stock and',
+      'cover it tightly, then simmer 18',
+      'minutes more.',
+    ];
+    expect(parseLines('Pilaf', ...LIST, '', ...column)?.stepTexts).toEqual([column.join(' ')]);
+  });
+
+  test.each(['142 GRAINS', 'SIDE DISHES 87', '142'])('omits the running head "%s"', (head) => {
+    expect(parseLines(head, '', 'RICE PILAF', ...LIST, STEP)).toMatchObject(PILAF);
+  });
+});
+
+describe('a conversation', () => {
+  test('omits the questions and answers between the steps', () => {
+    const lines = ['ok so for the rice pilaf', ...LIST, 'Rinse it.', 'do i soak it?', 'no', STEP];
+    expect(parseLines(...lines)).toMatchObject({ ...PILAF, stepTexts: ['Rinse it.', STEP] });
+  });
+
+  test("omits a messenger's labels", () => {
+    const message = `For the rice pilaf you need ${LIST.join(', ')}`;
+    expect(parseLines('Mom', 'Today 4:52 PM', message, STEP, 'Delivered')).toMatchObject(PILAF);
+  });
+});
+
+describe('prose with a link', () => {
+  test('is read without the signature that has the link', () => {
+    const text = 'Fry 1 onion, add 1 cup rice and 2 cups stock and simmer.';
+    const recipe = parseLines(text, '', '--', 'Head of Sales', 'www.example.com');
+    expect(recipe?.stepTexts).toEqual([text]);
+  });
+
+  test('is no recipe when it only summarizes the linked page', () => {
+    const text = 'Fry the onion, add the rice and stock and simmer.';
+    expect(parseLines(text, 'https://example.com/pilaf')).toBeNull();
+  });
+});
+
+describe('a note', () => {
+  test('keeps a one-line group apart from the lines below it', () => {
+    const recipe = parseLines('Pilaf', '', 'Dressing: 2 tbsp oil, 1 lime', ...LIST, '', STEP);
+    expect(recipe?.ingredientLines).toEqual([...LIST, 'Dressing:', '2 tbsp oil', '1 lime']);
+  });
+
+  test('keeps a numbered step that has no verb', () => {
+    const recipe = parseLines('Pilaf', ...LIST, 'Step 1', STEP, 'Step 2', 'Sesame oil at the end');
+    expect(recipe?.stepTexts).toEqual([STEP, 'Sesame oil at the end']);
+  });
+
+  test('has the clauses between its arrows separated', () => {
+    expect(parseLines('Pilaf', ...LIST, 'heat stock → add rice -> cover')?.stepTexts).toEqual([
+      'Heat stock, add rice, cover',
+    ]);
+  });
+
+  test('keeps "Freezes well!" in the notes', () => {
+    expect(parseLines('Pilaf', ...LIST, STEP, '', 'Freezes well!')?.notes).toBe('Freezes well!');
+  });
+
+  test('does not list "feeds 6" as omitted', () => {
+    expect(parseLines('Pilaf', 'feeds 6', ...LIST, STEP)?.omittedLines).toEqual([]);
+  });
+});
+
+test("a recipe card's controls are not steps", () => {
+  const control = 'Cook Mode Prevent your screen from going dark';
+  expect(parseLines('Rice pilaf', 'Print Recipe', ...LIST, control, STEP)).toMatchObject(PILAF);
+});
