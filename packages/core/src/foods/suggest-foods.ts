@@ -3,6 +3,9 @@ import type { Food } from './food.ts';
 import { listFoods } from './list-foods.ts';
 import { normalizeWords, splitWords } from './normalize-words.ts';
 
+/** Most names have none of these characters, and skipping `splitWords` for them keeps a keystroke short. */
+const UNNORMALIZED_CHARACTER_PATTERN = /[^a-z ]/;
+
 export type FoodSuggestion = Pick<Food, 'name' | 'aisle'>;
 
 interface IndexEntry {
@@ -25,7 +28,9 @@ function buildIndex(): IndexEntry[] {
       [food.name, ...food.aliases].map((name) => ({
         name,
         food,
-        searchText: joinWords(splitWords(name)),
+        searchText: UNNORMALIZED_CHARACTER_PATTERN.test(name)
+          ? joinWords(splitWords(name))
+          : ` ${name}`,
       })),
     );
 }
@@ -52,11 +57,15 @@ export function suggestFoods(prefix: string, limit: number): FoodSuggestion[] {
     .filter(
       ({ searchText }) => searchText.includes(typedQuery) || searchText.endsWith(singularQuery),
     )
-    .map((entry) => ({ ...entry, rank: rankEntry(entry, [typedQuery, singularQuery]) }))
-    .sort((left, right) => left.rank - right.rank || left.name.length - right.name.length);
+    .map((entry) => ({ entry, rank: rankEntry(entry, [typedQuery, singularQuery]) }))
+    .sort(
+      (left, right) => left.rank - right.rank || left.entry.name.length - right.entry.name.length,
+    );
 
   const suggestions = new Map<Food, FoodSuggestion>();
-  for (const { food, name } of matches) {
+  for (const {
+    entry: { food, name },
+  } of matches) {
     if (suggestions.size >= limit) break;
     if (!suggestions.has(food)) suggestions.set(food, { name, aisle: food.aisle });
   }
