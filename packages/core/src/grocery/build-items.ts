@@ -1,4 +1,3 @@
-import type { PlanGroup } from '../plan/plan-groups.ts';
 import type { Product } from '../products/product.ts';
 import { findStockAmount, groupByStockUnit } from '../products/stock-amount.ts';
 import { getLatestEditTime } from '../rows/synced-row.ts';
@@ -6,12 +5,14 @@ import type { UpcomingNeed } from './demand.ts';
 import type { FoodDemand, GroceryItem } from './grocery-item.ts';
 import type { FoodSettingsFields, ListedFood, ManualGroceryItem } from './grocery-rows.ts';
 import { sumItemAmounts, type ItemAmount } from './item-amount.ts';
-import type { StockLot } from './stock.ts';
+import { comparePurchaseTimes, type PurchasedLot, type StockLot } from './stock.ts';
 
 export interface FoodContext {
   product: Product;
   settings: FoodSettingsFields;
-  stockedGroups: PlanGroup[];
+  /** The food as the upcoming recipes name it. */
+  recipeFood: ListedFood | undefined;
+  unexpiredLots: PurchasedLot[];
 }
 
 /** The plan's share of an item is a lot, whether it has been bought or is still to buy. */
@@ -42,13 +43,13 @@ export function buildFoodDemand(
 
 /** Returns no item for a lot that is neither bought nor needed. */
 function buildItem(parts: ItemPart[], checked: boolean, context: FoodContext): GroceryItem[] {
-  const { product, settings, stockedGroups } = context;
+  const { product, settings, recipeFood, unexpiredLots } = context;
   const lots = parts.filter(isLot);
   const manualItems = parts.flatMap((part) => (isLot(part) ? [] : part));
   const purchases = lots.flatMap((lot) => lot.purchase ?? []);
   const needs = lots.flatMap((lot) => lot.needs);
   // A user's own words precede a recipe's.
-  const food = manualItems[0] ?? purchases[0] ?? needs[0]?.food;
+  const food = manualItems[0] ?? purchases[0] ?? (needs[0] && recipeFood);
   if (!food) return [];
 
   const total = sumItemAmounts(parts.map(getPartAmount), product);
@@ -65,7 +66,9 @@ function buildItem(parts: ItemPart[], checked: boolean, context: FoodContext): G
     note: [...notes].join(', ') || null,
     manualItems,
     lots,
-    stockedGroups,
+    earlierLots: unexpiredLots.filter((other) =>
+      lots.some((lot) => !checked || comparePurchaseTimes(other, lot) < 0),
+    ),
     updatedBy: latestRow?.updatedBy ?? null,
     updatedAt: latestRow ? getLatestEditTime(latestRow) : 0,
   };

@@ -1,3 +1,4 @@
+import { normalizeWords } from '../foods/normalize-words.ts';
 import { getProduct } from '../products/get-product.ts';
 import type { Product } from '../products/product.ts';
 import { groupByStockUnit } from '../products/stock-amount.ts';
@@ -14,7 +15,12 @@ import {
 import { isChecked, listCheckValues } from './check-state.ts';
 import { isUpcomingNeed, type Need, type UpcomingNeed } from './demand.ts';
 import type { FoodItems, GroceryItem, StockItem } from './grocery-item.ts';
-import type { FoodSettingsFields, ManualGroceryItem, Purchase } from './grocery-rows.ts';
+import type {
+  FoodSettingsFields,
+  ListedFood,
+  ManualGroceryItem,
+  Purchase,
+} from './grocery-rows.ts';
 import { getAmountToBuy } from './item-amount.ts';
 import { buildPurchaseDetails, coversNeeds } from './purchase-details.ts';
 import {
@@ -69,6 +75,14 @@ export function isPurchaseShown({ isCleared, checks }: Purchase, dates: ListDate
   return checks.some(({ value }) => value && value.purchasedAt >= dates.firstShownCheckDate);
 }
 
+/** Of recipes that name one food differently, the one that uses the lookup's name sets it. */
+function selectRecipeFood(needs: UpcomingNeed[]): ListedFood | undefined {
+  const foods = needs.map((need) => need.food);
+  const hasLookupName = ({ name, foodKey }: ListedFood): boolean =>
+    normalizeWords(name).join() === normalizeWords(foodKey).join();
+  return foods.find(hasLookupName) ?? foods[0];
+}
+
 /** Builds one item for each check, oldest first. */
 function buildCheckedItems(parts: ItemPart[], context: FoodContext): GroceryItem[] {
   return [...Map.groupBy(parts, getCheckTime)]
@@ -105,12 +119,12 @@ function numberItems(items: GroceryItem[], sectionName: string): GroceryItem[] {
 function buildStockItems(
   needs: UpcomingNeed[],
   lots: PurchasedLot[],
-  settings: FoodSettingsFields,
+  { recipeFood, settings }: FoodContext,
 ): StockItem[] {
-  if (!needs[0]) return [];
+  if (!recipeFood || needs.length === 0) return [];
   const usedLots = lots.filter((lot) => lot.needs.length > 0).sort(comparePurchaseTimes);
   const item = {
-    ...buildFoodDemand(needs[0].food, needs, settings),
+    ...buildFoodDemand(recipeFood, needs, settings),
     isAlwaysInStock: usedLots.length === 0,
     latestPurchase: usedLots.at(-1)?.details ?? null,
     purchaseIds: lots.flatMap(({ purchase }) => (purchase.depletedAt === null ? purchase.id : [])),
@@ -135,14 +149,15 @@ export function deriveFoodItems(foodKey: string, state: FoodState, dates: ListDa
   allocateStock(laterShortfalls, laterLots, product);
 
   const shownLots = lots.filter((lot) => isPurchaseShown(lot.purchase, dates));
-  const hiddenLots = lots.filter((lot) => !shownLots.includes(lot) && lot.availableUntil > today);
+  const unexpiredLots = lots.filter((lot) => lot.availableUntil > today);
+  const hiddenLots = unexpiredLots.filter((lot) => !shownLots.includes(lot));
+  const upcomingNeeds = needs.filter(isUpcomingNeed);
   // A manual item means that a food which is always in stock has run out.
   const stockNeeds =
     isAlwaysInStock && manualItems.length === 0
-      ? needs.filter(isUpcomingNeed)
+      ? upcomingNeeds
       : hiddenLots.flatMap((lot) => lot.needs);
-  const stockedGroups = lots.flatMap((lot) => lot.needs).map((need) => need.group);
-  const context = { product, settings, stockedGroups };
+  const context = { product, settings, unexpiredLots, recipeFood: selectRecipeFood(upcomingNeeds) };
   const uncheckedManualItems = manualItems.filter((item) => !isChecked(item));
   const items = [
     ...buildCheckedItems([...shownLots, ...manualItems.filter(isChecked)], context),
@@ -151,6 +166,6 @@ export function deriveFoodItems(foodKey: string, state: FoodState, dates: ListDa
   return {
     items: numberItems(items, 'current'),
     laterItems: numberItems(buildItems(laterLots, false, context), 'later'),
-    stockItems: buildStockItems(stockNeeds, hiddenLots, settings),
+    stockItems: buildStockItems(stockNeeds, hiddenLots, context),
   };
 }

@@ -51,7 +51,8 @@ it.each([
   [['2 (15 oz) cans chickpeas'], ['Chickpeas', '2 cans', '15 oz each']],
   [['1 1/2 (15 oz) cans chickpeas'], ['Chickpeas', '2 cans', '1½ cans needed, 15 oz each']],
   [['1 (28 oz) can crushed tomatoes'], ['Crushed tomatoes', '1 can', '28 oz']],
-  [['1 scallion'], ['Scallions', '1 bunch', '1 needed']],
+  [['1 scallion'], ['Scallions', '1 bunch', '1 scallion needed']],
+  [['1 spoonful peanut butter'], ['Peanut butter', '1 jar', '']],
   [
     ['1 onion', '1 cup diced onion'],
     ['Onions', '2', ''],
@@ -76,6 +77,41 @@ it.each([
 ])('keeps only the notes of "%s" that affect the purchase', (line, expected) => {
   list.planIngredients([line]);
   expect(formatItems()[0]?.[2]).toBe(expected);
+});
+
+it('asks for a block when another recipe shreds the same cheese', () => {
+  list.planIngredients(['6 oz cheddar, shredded', '8 oz cheddar, in a block']);
+  expect(formatItems()).toEqual([['Cheddar', '14 oz', 'in a block']]);
+});
+
+it('uses the lookup’s name for a food that two recipes name differently', () => {
+  list.planIngredients(['1 tsp cumin'], 1);
+  list.planIngredients(['1 tsp ground cumin'], 2);
+  expect(list.describeItems()).toEqual(['Ground cumin, 1 jar']);
+});
+
+function raiseServingsAfterBuying() {
+  const id = list.planIngredients(['1 lb shrimp']);
+  list.buyAllItems();
+  list.updateEntry(id, { servings: 6 });
+}
+
+it('says that an item adds to what was bought', () => {
+  raiseServingsAfterBuying();
+  expect(formatItems()).toEqual([['Shrimp', '8 oz', 'on top of 1 lb you have']]);
+});
+
+it('keeps the text of such an item when it is checked', () => {
+  raiseServingsAfterBuying();
+  list.checkAllItems();
+  expect(formatItems()).toEqual([['Shrimp', '8 oz', 'on top of 1 lb you have']]);
+});
+
+it('says that a purchase expires before the entry that was postponed', () => {
+  const id = list.planIngredients(['1 lb ground beef']);
+  list.buyAllItems();
+  list.updateEntry(id, { date: '2027-03-08' });
+  expect(formatItems()).toEqual([['Ground beef', '1 lb', 'what’s left from Mar 1 may not keep']]);
 });
 
 it('keeps a property that only the name in a second recipe has', () => {

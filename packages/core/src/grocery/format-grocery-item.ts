@@ -9,6 +9,8 @@ import {
 } from '../quantities/format-amount.ts';
 import { convertAmount, toBaseAmount } from '../quantities/units.ts';
 import { capitalizeText } from '../text/format-text.ts';
+import { formatCalendarDate } from '../time/format-date.ts';
+import { getDatePart } from '../time/local-date-time.ts';
 import type { UpcomingNeed } from './demand.ts';
 import type { FoodDemand, GroceryItem } from './grocery-item.ts';
 import type { ManualItemFields } from './grocery-rows.ts';
@@ -107,15 +109,39 @@ export function formatNeeds(needs: UpcomingNeed[], unitSystem: UnitSystem): stri
 
 /** Empty where the amount says it all, as it does for 3 limes of which 2½ are needed. */
 function describeNeed(item: GroceryItem, amountText: string, unitSystem: UnitSystem): string {
-  const neededText = formatNeeds(item.needs, unitSystem);
+  const { needs, amount, foodKey, food } = item;
+  const neededText = formatNeeds(needs, unitSystem);
   if (neededText === '') return '';
   if (item.manualItems.length > 0) return `${neededText} for dinners`;
-  const isRoundedCount = item.amount?.unit === null && !item.isAmountTyped;
-  const { gramsPerUnit } = getProduct(item.foodKey);
-  const isSoldByPiece = gramsPerUnit[item.amount?.unit ?? 'count'] === gramsPerUnit.count;
-  const repeatsAmount =
-    neededText === amountText || (isSoldByPiece && amountText.startsWith(`${neededText} `));
-  return isRoundedCount || repeatsAmount ? '' : `${neededText} needed`;
+  if (neededText === amountText) return '';
+  if (!amount?.unit) return item.isAmountTyped ? `${neededText} needed` : '';
+
+  const product = getProduct(foodKey);
+  const neededAmount = sumNeeds(needs, product);
+  if (neededAmount?.unit !== null) return `${neededText} needed`;
+  // Beside "1 bunch", a bare count would read as bunches.
+  const isSoldByPiece = product.gramsPerUnit[amount.unit] === product.gramsPerUnit.count;
+  if (isSoldByPiece && amountText.startsWith(`${neededText} `)) return '';
+  return `${neededText} ${inflectName(food.name, neededAmount.quantity)} needed`;
+}
+
+/** Explains why `item` asks for a food of which the household has some. */
+function describeEarlierLots({ needs, earlierLots }: GroceryItem, unitSystem: UnitSystem): string {
+  const firstNeededAt = needs[0]?.group.consumedAt;
+  if (!firstNeededAt) return '';
+  const expiringLot = earlierLots.findLast(
+    ({ purchase, remainingQuantity, availableUntil }) =>
+      !purchase.depletedAt &&
+      remainingQuantity > QUANTITY_EPSILON &&
+      availableUntil < firstNeededAt,
+  );
+  if (expiringLot) {
+    const purchaseDate = getDatePart(expiringLot.details.purchasedAt);
+    return `what’s left from ${formatCalendarDate(purchaseDate, 'monthAndDay')} may not keep`;
+  }
+  const stockNeeds = earlierLots.flatMap((lot) => lot.needs);
+  const stockText = formatNeeds(stockNeeds, unitSystem);
+  return stockText && `on top of ${stockText} you have`;
 }
 
 function formatPackageSize({ amount, packageSize }: GroceryItem, unitSystem: UnitSystem): string {
@@ -140,6 +166,7 @@ export function formatGroceryItem(item: GroceryItem, unitSystem: UnitSystem): Fo
       name,
     ),
     item.note,
+    describeEarlierLots(item, unitSystem),
   ];
   return {
     name,

@@ -2,7 +2,7 @@ import type { PlanGroup } from '../plan/plan-groups.ts';
 import type { UpcomingNeed } from './demand.ts';
 import type { ListedFood, ManualGroceryItem, PurchaseDetails } from './grocery-rows.ts';
 import type { ItemAmount } from './item-amount.ts';
-import type { StockLot } from './stock.ts';
+import type { PurchasedLot, StockLot } from './stock.ts';
 
 /** `name` and `aisle` include the household's changes. */
 export interface FoodDemand extends ListedFood {
@@ -25,8 +25,8 @@ export interface GroceryItem extends FoodDemand, ItemAmount {
   manualItems: ManualGroceryItem[];
   /** The lots of `plannedAmount`. They have a purchase if the item is checked. */
   lots: StockLot[];
-  /** The upcoming groups that take some of this food from the stock. */
-  stockedGroups: PlanGroup[];
+  /** The unexpired lots of the food that were bought before `lots`. */
+  earlierLots: PurchasedLot[];
   /** The user and time of the latest edit of the item's rows. Null and 0 if it has none. */
   updatedBy: string | null;
   updatedAt: number;

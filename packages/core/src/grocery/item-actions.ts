@@ -106,7 +106,8 @@ function buildRemovalMutations(
  */
 export function buildDeleteMutations(item: GroceryItem, context: ActionContext): UndoableMutations {
   if (item.checked) return buildClearMutations([item]);
-  const ownedNeeds = item.needs.filter((need) => item.stockedGroups.includes(need.group));
+  const stockedGroups = item.earlierLots.flatMap((lot) => lot.needs).map((need) => need.group);
+  const ownedNeeds = item.needs.filter((need) => stockedGroups.includes(need.group));
   return buildRemovalMutations(item, ownedNeeds, context);
 }
 

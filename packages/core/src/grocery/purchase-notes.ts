@@ -45,6 +45,9 @@ export function listPurchaseNotes(ingredients: ParsedIngredient[], itemName: str
     ...(note?.split(', ') ?? []).flatMap((clause) => listClauseNotes(clause, aisle)),
   ]);
   const notesByText = new Map(notes.map((note) => [normalizeNote(note), note]));
+  // A block serves the recipes that shred or slice it too.
+  if (notesByText.has('in a block'))
+    for (const form of ['shredded', 'sliced']) notesByText.delete(form);
   const nameText = ` ${normalizeNote(itemName)}`;
   return [...notesByText]
     .filter(([text]) => !nameText.includes(` ${text}`))

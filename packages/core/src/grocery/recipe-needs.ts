@@ -4,21 +4,16 @@ import { getFoodKey } from '../foods/get-food-key.ts';
 import { isFryingOil } from '../ingredients/frying-oil.ts';
 import type { Ingredient, ParsedIngredient } from '../ingredients/ingredient.ts';
 import { getProduct } from '../products/get-product.ts';
+import { toStockAmount } from '../products/stock-amount.ts';
 import type { Amount } from '../quantities/amount.ts';
 import type { Recipe } from '../recipes/recipe.ts';
+import { splitWordList } from '../text/word-lists.ts';
 import type { ListedFood } from './grocery-rows.ts';
-import { toStockAmount } from '../products/stock-amount.ts';
 
 /** Units without a definite size. A need in one of them has no amount. */
-const INDEFINITE_UNITS = new Set<string | null>([
-  'dash',
-  'dollop',
-  'drizzle',
-  'drop',
-  'handful',
-  'pinch',
-  'splash',
-]);
+const INDEFINITE_UNITS = new Set<string | null>(
+  splitWordList('dash dollop drizzle drop glug handful pinch splash spoonful'),
+);
 
 /** One ingredient of a recipe, as the list counts it. */
 export interface RecipeNeed {
