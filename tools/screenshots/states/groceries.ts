@@ -163,6 +163,13 @@ captureState('grocery-entries--default', async ({ device }) => {
   await pressButtons(device, 'Edit Red onion', 'Delete', 'See why');
 });
 
+captureState('grocery-entries--allergy', async ({ device }) => {
+  await device.signIn({ profile: { allergens: ['egg'] } });
+  await planRecipe(device, 'shakshuka-with-feta', 1);
+  await device.navigate('/grocery-entries');
+  await device.page.getByRole('switch').waitFor();
+});
+
 captureState('grocery-options--default', async ({ device }) => {
   await openSampleList(device);
   await pressButtons(device, 'List options');

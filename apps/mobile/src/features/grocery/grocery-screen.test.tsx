@@ -120,7 +120,7 @@ describe('after the last item is checked', () => {
   });
 
   it('shows the empty state once it is cleared', async () => {
-    await pressControl('button', 'Clear list');
+    await pressControl('button', 'Clear');
     expect(await screen.findByRole('heading', { name: 'Your list is empty' })).toBeOnTheScreen();
   });
 });

@@ -7,13 +7,15 @@ import { TimersBar } from '../cook/timers/timers-bar.tsx';
 import { useUncheckedItemCount } from '../grocery/use-unchecked-item-count.ts';
 
 const { Trigger } = NativeTabs;
+/** One element, so that a change of the badge does not render every tab again. */
+const TIMERS_BAR = <TimersBar />;
 
 /** Automatic content insets are off because `TabScreen` applies them to scrolling and pinned views. */
 export function AppTabs(): ReactElement {
   const { colors } = useTheme();
   const uncheckedItemCount = useUncheckedItemCount();
   return (
-    <TabAccessory value={<TimersBar />}>
+    <TabAccessory value={TIMERS_BAR}>
       <NativeTabs
         backgroundColor={colors.background}
         shadowColor={colors.border}

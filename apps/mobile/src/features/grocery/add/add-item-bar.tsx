@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
@@ -12,7 +11,6 @@ import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
 import { ToastOutlet } from '../../../ui/toast/toast-outlet.tsx';
-import { useAnnouncement } from '../../../ui/use-announcement.ts';
 import { useIsNarrowWindow } from '../../../ui/use-is-narrow-window.ts';
 import { RejectedInputBanner } from './rejected-input-banner.tsx';
 import { SuggestionChips } from './suggestion-chips.tsx';
@@ -23,10 +21,9 @@ import { usePastItems } from './use-past-items.ts';
 export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const { text, error, confirmation, changeText, submitText, restoreText } = useAddItemForm();
+  const { text, error, changeText, submitText, restoreText } = useAddItemForm();
   const { fontScale } = useWindowDimensions();
   const hasShortPlaceholder = useIsNarrowWindow() || fontScale > 1;
-  useAnnouncement(confirmation ?? null);
 
   return (
     <View style={styles.bar}>
@@ -35,9 +32,6 @@ export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
         {text === '' && status}
         {text === '' && <RejectedInputBanner onRestore={restoreText} />}
         {error !== undefined && <Banner tone="danger" message={error} />}
-        {confirmation !== undefined && (
-          <Banner tone="success" icon={Check} message={confirmation} />
-        )}
         {text !== '' && error === undefined && (
           <SuggestionChips text={text} onSelect={submitText} />
         )}

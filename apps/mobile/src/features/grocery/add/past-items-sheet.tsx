@@ -1,5 +1,6 @@
 import { formatManualItem } from '@weeknight/core/grocery/format-grocery-item.ts';
 import type { ManualItemFields } from '@weeknight/core/grocery/grocery-rows.ts';
+import { capitalizeText } from '@weeknight/core/text/format-text.ts';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -58,7 +59,7 @@ function PastItemChip({ item }: { item: ManualItemFields }): ReactElement {
 
   return (
     <Chip
-      label={formatManualItem(item)}
+      label={capitalizeText(formatManualItem(item))}
       icon={addedItemId ? Check : Plus}
       isSelected={addedItemId !== null}
       onPress={toggleItem}

@@ -1,4 +1,5 @@
 import { suggestItems } from '@weeknight/core/grocery/suggest-items.ts';
+import { capitalizeText } from '@weeknight/core/text/format-text.ts';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../ui/chip.tsx';
@@ -26,7 +27,7 @@ export function SuggestionChips({ text, onSelect }: SuggestionChipsProps): React
       {suggestions.map(({ completedText, aisle }) => (
         <Chip
           key={completedText}
-          label={completedText}
+          label={capitalizeText(completedText)}
           aria-label={`Add ${completedText}`}
           icon={getAisleIcon(aisle)}
           onPress={() => onSelect(completedText)}

@@ -1,19 +1,14 @@
 import { createManualItem } from '@weeknight/core/grocery/create-manual-item.ts';
 import type { ManualItemFields } from '@weeknight/core/grocery/grocery-rows.ts';
 import { parseItemsInput } from '@weeknight/core/grocery/parse-grocery-input.ts';
-import { formatCount } from '@weeknight/core/text/format-text.ts';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useServices } from '../../../services/services-provider.tsx';
 import { playImpactHaptic } from '../../../ui/haptics.ts';
 import { useShowToast } from '../../../ui/toast/toast-provider.tsx';
 
-const CONFIRMATION_DURATION_MS = 4000;
-
 interface FormState {
   text: string;
   error?: string;
-  /** Names the item that was just added, whose row may be off the screen. */
-  confirmation?: string;
 }
 
 interface AddItemForm extends FormState {
@@ -27,26 +22,22 @@ export function useAddItemForm(): AddItemForm {
   const showToast = useShowToast();
   const [state, setState] = useState<FormState>({ text: '' });
 
-  useEffect(() => {
-    if (state.confirmation === undefined) return;
-    const timeoutId = setTimeout(
-      () => setState(({ text, error }) => ({ text, error })),
-      CONFIRMATION_DURATION_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [state]);
-
-  function confirmItem({ name, foodKey, aisle }: ManualItemFields): void {
-    const settings = client.store.getState().sharedRows.foodSettings.get(foodKey);
-    setState({ text: '', confirmation: `Added ${name} to ${settings?.aisle ?? aisle}` });
+  /** Names the aisle of a single item, whose row may be off the screen. */
+  function describeAddition(items: ManualItemFields[]): string {
+    const [firstItem] = items;
+    if (!firstItem || items.length > 1) return `${items.length} items added`;
+    const settings = client.store.getState().sharedRows.foodSettings.get(firstItem.foodKey);
+    return `Added ${firstItem.name} under ${settings?.aisle ?? firstItem.aisle}`;
   }
 
-  function offerUndo(items: ManualItemFields[]): void {
+  function addItems(items: ManualItemFields[]): void {
     const ids = items.map(({ id }) => id);
     const deleteItems = (): void =>
       void client.applyMutations([{ type: 'updateManualItems', ids, changes: { deleted: true } }]);
+    client.applyMutations([{ type: 'addManualItems', items }]);
+    playImpactHaptic();
     showToast({
-      message: `${formatCount(ids.length, 'item')} added`,
+      message: describeAddition(items),
       action: { label: 'Undo', onPress: deleteItems },
     });
   }
@@ -57,12 +48,7 @@ export function useAddItemForm(): AddItemForm {
     setState({ text: '' });
 
     const items = result.value.map((ingredient) => createManualItem(generateId(), ingredient));
-    const [firstItem] = items;
-    if (!firstItem) return;
-    client.applyMutations([{ type: 'addManualItems', items }]);
-    playImpactHaptic();
-    if (items.length === 1) confirmItem(firstItem);
-    else offerUndo(items);
+    if (items.length > 0) addItems(items);
   }
 
   /** Pasted lines are submitted at once, except while the user is correcting a rejected paste. */

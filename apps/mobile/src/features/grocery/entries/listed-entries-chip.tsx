@@ -4,26 +4,35 @@ import { formatCalendarDate, formatDateRange } from '@weeknight/core/time/format
 import { router } from 'expo-router';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '../../../ui/chip.tsx';
-import { useGroceryList } from '../use-grocery-list.ts';
+import { useGroceryListValue } from '../use-grocery-list.ts';
 import { useUpcomingGroups } from './use-upcoming-groups.ts';
 
+/** The least window width, at the default text size, at which the dates fit beside "Clear checked". */
+const MIN_WIDTH_WITH_DATES = 370;
+
 /** Example: "5 dinners, Jan 11 – 15". */
-function describeGroups(groups: PlanGroup[]): string {
+function describeGroups(groups: PlanGroup[], includesDates: boolean): string {
   const countText = groups.length === 0 ? 'No dinners' : formatCount(groups.length, 'dinner');
   const dates = [...new Set(groups.flatMap((group) => group.date ?? []))];
-  if (!dates[0]) return countText;
+  if (!dates[0] || !includesDates) return countText;
   return `${countText}, ${dates.length > 1 ? formatDateRange(dates) : formatCalendarDate(dates[0], 'monthAndDay')}`;
 }
 
 export function ListedEntriesChip(): ReactNode {
-  const { listedGroups } = useGroceryList();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDTH_WITH_DATES;
+  const label = useGroceryListValue(({ listedGroups }) => describeGroups(listedGroups, isWide));
   if (useUpcomingGroups().length === 0) return null;
   return (
     <Chip
-      label={describeGroups(listedGroups)}
-      icon={Utensils}
+      label={label}
+      icon={fontScale > 1 ? undefined : Utensils}
+      style={styles.chip}
       onPress={() => router.push('/grocery-entries')}
     />
   );
 }
+
+const styles = StyleSheet.create({ chip: { flexShrink: 1 } });

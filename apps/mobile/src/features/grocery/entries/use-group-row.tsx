@@ -1,5 +1,4 @@
 import { applySubstitutions } from '@weeknight/core/eaters/apply-substitutions.ts';
-import { describeConflictsBriefly } from '@weeknight/core/eaters/describe-conflicts.ts';
 import { findListedConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
@@ -10,10 +9,12 @@ import { useRecipe } from '../../../hooks/use-recipes.ts';
 import { useHasLargeText } from '../../../ui/font-scale.tsx';
 import { RecipeImage } from '../../../ui/recipes/recipe-image.tsx';
 import { RADII } from '../../../ui/theme/tokens.ts';
+import { ConflictLine } from '../../plan/conflict-line.tsx';
 
 interface GroupRowProps {
   title: string;
   subtitle: string;
+  warning: ReactNode;
   leading: ReactNode;
 }
 
@@ -25,10 +26,10 @@ export function useGroupRow({ recipeId, date, substitutions }: PlanGroup): Group
   const conflicts = recipe
     ? findListedConflicts(applySubstitutions(recipe, substitutions), eaters)
     : [];
-  const dateText = date ? formatCalendarDate(date, 'full') : 'No night yet';
   return {
     title: recipe?.title ?? 'Planned dinner',
-    subtitle: `${dateText}\n${describeConflictsBriefly(conflicts)}`.trim(),
+    subtitle: date ? formatCalendarDate(date, 'full') : 'No night yet',
+    warning: <ConflictLine conflicts={conflicts} />,
     leading: !hasLargeText && <RecipeImage image={recipe?.image ?? null} style={styles.image} />,
   };
 }

@@ -108,6 +108,7 @@ export function ItemForm({ item, canEditAmount }: ItemFormProps): ReactElement {
           onSubmitEditing={saveChanges}
         />
       )}
+      {item.needs.length > 0 && <ItemSources needs={item.needs} manualItems={item.manualItems} />}
       <TextField
         label="Name"
         error={errors.name}
@@ -127,7 +128,6 @@ export function ItemForm({ item, canEditAmount }: ItemFormProps): ReactElement {
         onSubmitEditing={saveChanges}
       />
       <AislePicker value={values.aisle} onChange={(aisle) => changeValues({ aisle })} />
-      {item.needs.length > 0 && <ItemSources needs={item.needs} manualItems={item.manualItems} />}
     </Sheet>
   );
 }

@@ -1,11 +1,11 @@
 import { formatGroceryItem, joinItemText } from '@weeknight/core/grocery/format-grocery-item.ts';
 import type { GroceryItem } from '@weeknight/core/grocery/grocery-item.ts';
-import type { UnitSystem } from '@weeknight/core/quantities/amount.ts';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../../hooks/use-account.ts';
 import { CheckCircle } from '../../../ui/check-circle.tsx';
 import { useHasLargeText } from '../../../ui/font-scale.tsx';
 import { Icon } from '../../../ui/icon.tsx';
@@ -21,28 +21,23 @@ const IN_STOCK_ACTION = { name: 'markInStock', label: 'I have this' };
 /** A row's text stops growing at about the largest size of body text, so that a word fits on a line. */
 const MAX_NAME_FONT_SCALE = 1.75;
 
-interface GroceryRowProps extends RowPosition {
+interface GroceryRowProps {
   item: GroceryItem;
-  unitSystem: UnitSystem;
+  position: RowPosition;
   /** Whether the item has an edit that is waiting for a connection. */
   isPending: boolean;
 }
 
 /** Neither a check nor `isPending` changes the layout, so the rows below stay where they are. */
-export const GroceryRow = memo(function GroceryRow({
-  item,
-  unitSystem,
-  isPending,
-  ...position
-}: GroceryRowProps): ReactElement {
+export function GroceryRow({ item, position, isPending }: GroceryRowProps): ReactElement {
   const { toggleItem, deleteItem, markInStock } = useItemActions();
   const hasLargeText = useHasLargeText();
-  const text = formatGroceryItem(item, unitSystem);
+  const text = formatGroceryItem(item, useAccount().user.units);
   const color = item.checked ? 'textSecondary' : 'textPrimary';
   const canMarkInStock = !item.checked && item.plannedAmount !== null;
 
   return (
-    <RowFrame {...position}>
+    <RowFrame position={position}>
       <SwipeActions
         onDelete={() => deleteItem(item)}
         onMarkInStock={canMarkInStock ? () => markInStock(item) : undefined}
@@ -92,20 +87,36 @@ export const GroceryRow = memo(function GroceryRow({
               )}
             </View>
           </Pressable>
-          <Pressable
-            aria-label={isPending ? `Edit ${text.name}, not synced yet` : `Edit ${text.name}`}
-            onPress={() => router.push({ pathname: '/grocery-item', params: { itemId: item.id } })}
-            style={styles.editButton}
-          >
-            {isPending ? (
-              <Icon icon={CloudUpload} size={18} color="highlight" />
-            ) : (
-              <Icon icon={ChevronRight} size={18} color="borderStrong" />
-            )}
-          </Pressable>
+          <EditButton itemId={item.id} name={text.name} isPending={isPending} />
         </View>
       </SwipeActions>
     </RowFrame>
+  );
+}
+
+interface EditButtonProps {
+  itemId: string;
+  name: string;
+  isPending: boolean;
+}
+
+const EditButton = memo(function EditButton({
+  itemId,
+  name,
+  isPending,
+}: EditButtonProps): ReactElement {
+  return (
+    <Pressable
+      aria-label={isPending ? `Edit ${name}, not synced yet` : `Edit ${name}`}
+      onPress={() => router.push({ pathname: '/grocery-item', params: { itemId } })}
+      style={styles.editButton}
+    >
+      {isPending ? (
+        <Icon icon={CloudUpload} size={18} color="highlight" />
+      ) : (
+        <Icon icon={ChevronRight} size={18} color="borderStrong" />
+      )}
+    </Pressable>
   );
 });
 

@@ -1,35 +1,25 @@
-import type { GroceryItem } from '@weeknight/core/grocery/grocery-item.ts';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AccountButton } from '../../../components/account-button.tsx';
 import { useAccount } from '../../../hooks/use-account.ts';
-import { Chip, ChipGroup } from '../../../ui/chip.tsx';
+import { Chip } from '../../../ui/chip.tsx';
 import { PinnedContent } from '../../../ui/font-scale.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { LargeTitle } from '../../../ui/large-title.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
-import { AccountButton } from '../../../components/account-button.tsx';
 import { ListedEntriesChip } from '../entries/listed-entries-chip.tsx';
 import { UnavailableBanner } from '../entries/unavailable-banner.tsx';
-import { useGroceryList } from '../use-grocery-list.ts';
+import { useGroceryList, useGroceryListValue } from '../use-grocery-list.ts';
 import { useItemActions } from '../use-item-actions.ts';
+import { useUncheckedItemCount } from '../use-unchecked-item-count.ts';
 
-function describeProgress(items: GroceryItem[]): string {
-  const uncheckedCount = items.filter((item) => !item.checked).length;
-  return uncheckedCount === 0 ? 'All checked' : `${uncheckedCount} to buy`;
-}
-
-/** "Clear checked" is disabled rather than hidden, so that the first check does not move the rows. */
+/** It does not subscribe to the list itself, so a check renders only the parts that it changes. */
 export function ListHeader(): ReactElement {
-  const { household } = useAccount();
-  const { items } = useGroceryList();
-  const { clearCheckedItems } = useItemActions();
   return (
     <View style={styles.header}>
-      <LargeTitle
-        title="Groceries"
-        eyebrow={items.length > 0 ? describeProgress(items) : (household?.name ?? 'Your list')}
+      <ListTitle
         trailing={
           <>
             <IconButton
@@ -43,20 +33,40 @@ export function ListHeader(): ReactElement {
         }
       />
       <PinnedContent>
-        <ChipGroup>
+        <View style={styles.chips}>
           <ListedEntriesChip />
-          {items.length > 0 && (
-            <Chip
-              label="Clear checked"
-              disabled={!items.some((item) => item.checked)}
-              onPress={() => clearCheckedItems(items)}
-            />
-          )}
-        </ChipGroup>
+          <ClearChip />
+        </View>
         <UnavailableBanner />
       </PinnedContent>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.xs } });
+function ListTitle({ trailing }: { trailing: ReactNode }): ReactElement {
+  const { household } = useAccount();
+  const hasItems = useGroceryListValue(({ items }) => items.length > 0);
+  const uncheckedCount = useUncheckedItemCount();
+  const progressText = uncheckedCount === 0 ? 'All checked' : `${uncheckedCount} to buy`;
+  const eyebrow = hasItems ? progressText : (household?.name ?? 'Your list');
+  return <LargeTitle title="Groceries" eyebrow={eyebrow} trailing={trailing} />;
+}
+
+/** It is disabled rather than hidden, so that the first check does not move the rows. */
+function ClearChip(): ReactNode {
+  const { items } = useGroceryList();
+  const { clearCheckedItems } = useItemActions();
+  if (items.length === 0) return null;
+  return (
+    <Chip
+      label="Clear checked"
+      disabled={!items.some((item) => item.checked)}
+      onPress={() => clearCheckedItems(items)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xs },
+  chips: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

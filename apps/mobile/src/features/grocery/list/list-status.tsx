@@ -35,7 +35,7 @@ function CompletionBanner(): ReactElement {
       tone="success"
       icon={PartyPopper}
       message={message}
-      action={{ label: 'Clear list', onPress: () => clearCheckedItems(items) }}
+      action={{ label: 'Clear', onPress: () => clearCheckedItems(items) }}
     />
   );
 }

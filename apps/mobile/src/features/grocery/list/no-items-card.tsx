@@ -7,6 +7,7 @@ import { Card } from '../../../ui/card.tsx';
 import { IconCircle } from '../../../ui/icon-circle.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
+import { useGroceryListValue } from '../use-grocery-list.ts';
 
 function describeCause({ items, laterItems, unavailableGroups }: GroceryList): string {
   if (unavailableGroups.length > 0) return 'That leaves out the ingredients we couldn’t list.';
@@ -17,7 +18,8 @@ function describeCause({ items, laterItems, unavailableGroups }: GroceryList): s
 }
 
 /** Replaces the aisles of a list that shows no item to buy. */
-export function NoItemsCard({ list }: { list: GroceryList }): ReactElement {
+export function NoItemsCard(): ReactElement {
+  const causeText = useGroceryListValue(describeCause);
   return (
     <View style={styles.cell}>
       <Card style={styles.card}>
@@ -26,7 +28,7 @@ export function NoItemsCard({ list }: { list: GroceryList }): ReactElement {
           Nothing to buy
         </Text>
         <Text color="textSecondary" align="center">
-          {describeCause(list)}
+          {causeText}
         </Text>
       </Card>
     </View>

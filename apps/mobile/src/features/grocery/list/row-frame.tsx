@@ -11,10 +11,9 @@ export interface RowPosition {
 
 /** Draws the consecutive rows of a virtualized list as one card. */
 export function RowFrame({
-  isFirst,
-  isLast,
+  position: { isFirst, isLast },
   children,
-}: PropsWithChildren<RowPosition>): ReactElement {
+}: PropsWithChildren<{ position: RowPosition }>): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>

@@ -5,7 +5,7 @@ import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../ui/icon.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
@@ -13,16 +13,16 @@ import { SectionHeader } from '../../../ui/section-header.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 import { getAisleIcon } from '../aisles/aisle-icons.ts';
+import { useGroceryListValue } from '../use-grocery-list.ts';
 
-export const AisleHeading = memo(function AisleHeading({ aisle }: { aisle: Aisle }): ReactElement {
+export function AisleHeading({ aisle }: { aisle: Aisle }): ReactElement {
   const styles = useStyles();
   return (
     <SectionHeader title={aisle} size="small" icon={getAisleIcon(aisle)} style={styles.aisle} />
   );
-});
+}
 
 interface LaterHeadingProps {
-  items: GroceryItem[];
   isExpanded: boolean;
   onChange: (isExpanded: boolean) => void;
 }
@@ -35,14 +35,15 @@ function describeLaterItems(items: GroceryItem[]): string {
     : countText;
 }
 
-export function LaterHeading({ items, isExpanded, onChange }: LaterHeadingProps): ReactElement {
+export function LaterHeading({ isExpanded, onChange }: LaterHeadingProps): ReactElement {
   const styles = useStyles();
+  const subtitle = useGroceryListValue(({ laterItems }) => describeLaterItems(laterItems));
   return (
     <View style={styles.laterCell}>
       <View style={styles.laterCard}>
         <ListRow
           title="Later"
-          subtitle={describeLaterItems(items)}
+          subtitle={subtitle}
           leading={<Icon icon={CalendarClock} size={22} color="textSecondary" />}
           trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />}
           aria-expanded={isExpanded}
@@ -53,7 +54,7 @@ export function LaterHeading({ items, isExpanded, onChange }: LaterHeadingProps)
   );
 }
 
-export const StockHeading = memo(function StockHeading(): ReactElement {
+export function StockHeading(): ReactElement {
   const styles = useStyles();
   return (
     <SectionHeader
@@ -62,7 +63,7 @@ export const StockHeading = memo(function StockHeading(): ReactElement {
       style={styles.stock}
     />
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   aisle: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.xs },

@@ -1,10 +1,10 @@
 import { formatFoodName } from '@weeknight/core/grocery/format-grocery-item.ts';
 import type { StockItem } from '@weeknight/core/grocery/grocery-item.ts';
-import type { UnitSystem } from '@weeknight/core/quantities/amount.ts';
-import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../../hooks/use-account.ts';
+import { useToday } from '../../../hooks/use-today.ts';
 import { Chip } from '../../../ui/chip.tsx';
 import { useHasLargeText } from '../../../ui/font-scale.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
@@ -13,28 +13,24 @@ import { describeStock } from '../describe-stock.ts';
 import { useItemActions } from '../use-item-actions.ts';
 import { RowFrame, type RowPosition } from './row-frame.tsx';
 
-interface StockRowProps extends RowPosition {
+interface StockRowProps {
   item: StockItem;
-  unitSystem: UnitSystem;
-  today: CalendarDate;
+  position: RowPosition;
 }
 
-export const StockRow = memo(function StockRow({
-  item,
-  unitSystem,
-  today,
-  ...position
-}: StockRowProps): ReactElement {
+export function StockRow({ item, position }: StockRowProps): ReactElement {
+  const { units } = useAccount().user;
+  const today = useToday();
   const { markOutOfStock } = useItemActions();
   const hasLargeText = useHasLargeText();
   const name = formatFoodName(item);
   return (
-    <RowFrame {...position}>
+    <RowFrame position={position}>
       <View style={!hasLargeText && styles.row}>
         <View style={!hasLargeText && styles.labels}>
           <ListRow
             title={name}
-            subtitle={describeStock(item, today, unitSystem)}
+            subtitle={describeStock(item, today, units)}
             trailing={null}
             onPress={() =>
               router.push({ pathname: '/grocery-stock', params: { foodKey: item.foodKey } })
@@ -50,7 +46,7 @@ export const StockRow = memo(function StockRow({
       </View>
     </RowFrame>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { memo, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import Swipeable, {
   SwipeDirection,
@@ -69,7 +69,12 @@ interface ActionLabelProps {
 }
 
 /** Transparent at rest, since its color would otherwise show along the row's rounded corners. */
-function ActionLabel({ label, icon, progress, style }: ActionLabelProps): ReactElement {
+const ActionLabel = memo(function ActionLabel({
+  label,
+  icon,
+  progress,
+  style,
+}: ActionLabelProps): ReactElement {
   const styles = useStyles();
   const visibilityStyle = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
   return (
@@ -80,7 +85,7 @@ function ActionLabel({ label, icon, progress, style }: ActionLabelProps): ReactE
       </Text>
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { backgroundColor: colors.surface },
