@@ -12,7 +12,7 @@ export const IMPORT_LAYERS = {
   'apps/mobile/src': `
     services ui adapters hooks components navigation features app`,
   'apps/mobile/src/features': `
-    archive-import browse feedback food-declarations grocery hands-free plan cook import
+    archive-import browse feedback food-declarations hands-free plan grocery cook import
     collections preferences eaters recipe-detail recipe-picker home plan-week sign-in onboarding
     subscription household paywall settings shell`,
   'tools/illustrations': 'raster pieces table foods app-icon composition layers',
