@@ -1,8 +1,9 @@
 import { selectEaters } from '@weeknight/client/account/select-eaters.ts';
 import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import type { Allergen } from '@weeknight/core/diets/diets.ts';
+import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   createHouseholdDevices,
   createOwnerDevice,
@@ -70,6 +71,49 @@ test('rejoining keeps the allergens of both copies of an eater', async () => {
   await member.client.households.joinHousehold(owner.household.inviteCode, false);
 
   expect(await fetchEater(owner, 'mia')).toMatchObject({ allergens: ['peanut', 'egg'] });
+});
+
+describe('an eater that both sides added before a join', () => {
+  async function joinWithSameEater() {
+    const [owner, member] = [await createOwnerDevice(server), await createSignedInDevice(server)];
+    await owner.commitMutations(buildAddEater('Zoë'), buildAddAllergen('Zoë', 'peanut'));
+    await member.commitMutations(buildAddEater('zoe'), buildAddAllergen('zoe', 'egg'));
+    await member.client.households.joinHousehold(owner.household.inviteCode, false);
+    return { owner, member };
+  }
+
+  async function fetchEaterRows(device: TestDevice) {
+    await device.client.synchronize();
+    return listActiveRows(device.state.sharedRows.eaters);
+  }
+
+  test('is listed once, with the allergens of both', async () => {
+    const { owner } = await joinWithSameEater();
+
+    expect(await fetchEaterRows(owner)).toMatchObject([
+      { displayName: 'Zoë', allergens: ['peanut', 'egg'] },
+    ]);
+  });
+
+  test('leaves with the member, including an allergen that was added since', async () => {
+    const { owner, member } = await joinWithSameEater();
+    await owner.commitMutations(buildAddAllergen('Zoë', 'sesame'));
+
+    await member.client.households.leaveHousehold();
+
+    expect(await fetchEaterRows(member)).toMatchObject([
+      { allergens: expect.arrayContaining(['peanut', 'egg', 'sesame']) },
+    ]);
+  });
+
+  test('is listed once after the member leaves and rejoins', async () => {
+    const { owner, member } = await joinWithSameEater();
+
+    await member.client.households.leaveHousehold();
+    await member.client.households.joinHousehold(owner.household.inviteCode, false);
+
+    expect(await fetchEaterRows(owner)).toHaveLength(1);
+  });
 });
 
 test('the household keeps an eater whose author deletes their account', async () => {

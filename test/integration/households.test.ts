@@ -74,6 +74,16 @@ test('regenerating the code invalidates the old one', async () => {
   expect((await joinAsNewUser(oldCode)).body.error.code).toBe('invite_code_unknown');
 });
 
+test('removing a member who has just left still invalidates the code', async () => {
+  const { owner, member } = await createHouseholdDevices(server);
+  const { inviteCode } = member.household;
+  await leaveHousehold(member);
+
+  await owner.client.households.removeMember(member.userId);
+
+  expect((await requestJoin(member.token, inviteCode)).statusCode).toBe(404);
+});
+
 test('twenty simultaneous joins to a household of seven admit exactly one', async () => {
   const { inviteCode } = (await createOwnerDevice(server)).household;
   for (let index = 0; index < 6; index++) await joinAsNewUser(inviteCode);
@@ -183,4 +193,24 @@ test('the last member keeps the household’s data on leaving', async () => {
   const householdRows = owner.state.sharedRows;
   await leaveHousehold(owner);
   expect(listAllRows(owner.state.personalRows)).toMatchObject(listAllRows(householdRows));
+});
+
+test('an import and an eater from an ended household stay with the user through the next one', async () => {
+  const device = await createOwnerDevice(server, { isSubscribed: true });
+  const author = await createMemberDevice(server, device);
+  await author.commitMutations(buildSaveRecipe('Pea toast'), {
+    type: 'addEater',
+    id: 'mia',
+    displayName: 'Mia',
+  });
+  await leaveHousehold(author);
+  await leaveHousehold(device);
+
+  await joinHousehold(device, await createOwnerDevice(server), true);
+  await leaveHousehold(device);
+
+  expect(listAllRows(device.state.sharedRows)).toMatchObject({
+    importedRecipes: [{ title: 'Pea toast' }],
+    eaters: [{ displayName: 'Mia' }],
+  });
 });

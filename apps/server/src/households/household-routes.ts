@@ -120,9 +120,9 @@ export function registerHouseholdRoutes(server: FastifyInstance, context: Server
   registerEndpoint(server, HOUSEHOLD_ENDPOINTS.removeMember, ({ userId, params }) => {
     const { memberId } = params;
     return runAsOwner(context, userId, async (transaction, household) => {
-      if (!household.memberIds.includes(memberId)) return;
-      await removeMember(transaction, household, memberId);
-      // The removed member knows the current code and could otherwise join again.
+      if (household.memberIds.includes(memberId))
+        await removeMember(transaction, household, memberId);
+      // The member knows the current code and could join again, also if they left just before.
       await updateHousehold(transaction, household.id, {
         inviteCode: await generateInviteCode(transaction),
       });

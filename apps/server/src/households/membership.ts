@@ -23,6 +23,7 @@ import {
 import {
   mergeRowsOnDissolution,
   selectListAndPlan,
+  selectMovedRows,
   selectRowsOnJoin,
   selectRowsOnLeave,
 } from './transfer-rows.ts';
@@ -48,9 +49,9 @@ async function addMember(
     .execute();
   const personalRows = await readScopeRows(transaction, userId);
   const householdRows = await readScopeRows(transaction, householdId);
-  const movedRows = selectRowsOnJoin(personalRows, householdRows);
-  await writeScopeRows(transaction, householdId, movedRows);
-  await purgeScopeRows(transaction, userId, movedRows);
+  const joinedRows = selectRowsOnJoin(personalRows, householdRows);
+  await writeScopeRows(transaction, householdId, joinedRows);
+  await purgeScopeRows(transaction, userId, selectMovedRows(joinedRows, userId));
   if (!includesListAndPlan) return;
 
   const transfer = { sourceScopeId: userId, transferredAt: localTime };
@@ -109,7 +110,8 @@ export async function removeMember(
 
   await lockScope(transaction, userId);
   const householdRows = await readScopeRows(transaction, household.id);
-  await writeScopeRows(transaction, userId, selectRowsOnLeave(householdRows, userId));
+  const personalRows = await readScopeRows(transaction, userId);
+  await writeScopeRows(transaction, userId, selectRowsOnLeave(householdRows, personalRows, userId));
   await transaction.deleteFrom('householdMembers').where('userId', '=', userId).execute();
   await incrementScopeVersion(transaction, household.id);
 }

@@ -1,8 +1,10 @@
+import type { FoodComponent } from '@weeknight/core/foods/food.ts';
 import { applyMutation } from '@weeknight/core/sync/apply-mutation.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import {
   applyRowChanges,
   EMPTY_SCOPE_ROWS,
+  listAllRows,
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
 import { expect, test } from 'vitest';
@@ -14,7 +16,19 @@ function editRows(rows: ScopeRows, mutation: Mutation, editedAt: number) {
   return applyRowChanges(rows, applyMutation(rows, mutation, context));
 }
 
-const rowsOnLeave = editRows(EMPTY_SCOPE_ROWS, buildCreateRecipe({}, 'toast'), 1);
+function buildRows(mutation: Mutation, editedAt = 1) {
+  return editRows(EMPTY_SCOPE_ROWS, mutation, editedAt);
+}
+
+function buildFeedback(fields: Partial<Mutation<'setRecipeFeedback'>>): Mutation {
+  return { type: 'setRecipeFeedback', id: 'tacos', ...fields };
+}
+
+function buildDeclaration(components: FoodComponent[]): Mutation {
+  return { type: 'declareFood', id: 'house rub', name: 'house rub', components };
+}
+
+const rowsOnLeave = buildRows(buildCreateRecipe({}, 'toast'));
 
 test.each([
   { householdEditTime: 2, expectedTitle: 'My toast' },
@@ -38,6 +52,16 @@ test.each([
   },
 );
 
+test('edits of different parts of an import both survive its author’s rejoining', () => {
+  const ingredients = ['100 g peas', '2 slices rye bread', '1 lemon'];
+  const personalRows = editRows(rowsOnLeave, buildUpdateRecipe('toast', { title: 'My toast' }), 3);
+  const householdRows = editRows(rowsOnLeave, buildUpdateRecipe('toast', { ingredients }), 2);
+
+  expect(selectRowsOnJoin(personalRows, householdRows).importedRecipes).toMatchObject([
+    { title: 'My toast', ingredients: ingredients.map((text) => ({ text })) },
+  ]);
+});
+
 test('a member who rejoins keeps an import that the household deleted in the meantime', () => {
   const householdRows = editRows(
     rowsOnLeave,
@@ -49,11 +73,50 @@ test('a member who rejoins keeps an import that the household deleted in the mea
   ]);
 });
 
-test('a member who leaves keeps the rating of a library recipe', () => {
-  const rows = editRows(
-    EMPTY_SCOPE_ROWS,
-    { type: 'setRecipeFeedback', id: 'tacos', rating: 'never' },
-    1,
+test.each([
+  [{ note: 'Less salt' }, { rating: 'loved' }, { note: 'Less salt', rating: 'loved' }],
+  [{ note: 'Less salt' }, { note: 'Add lime' }, { note: 'Add lime\nLess salt' }],
+  [{ note: 'Add lime zest' }, { note: 'Add lime' }, { note: 'Add lime zest' }],
+  [{ rating: 'never' }, { rating: 'loved' }, { rating: 'never', note: null }],
+] as const)(
+  'a new member’s feedback %j and the household’s earlier %j give %j',
+  (personalFields, householdFields, expectedFields) => {
+    const { recipeFeedback } = selectRowsOnJoin(
+      buildRows(buildFeedback(personalFields), 2),
+      buildRows(buildFeedback(householdFields), 1),
+    );
+    expect(recipeFeedback).toMatchObject([expectedFields]);
+  },
+);
+
+test('a member who joins brings their food declarations', () => {
+  const { foodDeclarations } = selectRowsOnJoin(buildRows(buildDeclaration([])), EMPTY_SCOPE_ROWS);
+  expect(foodDeclarations).toMatchObject([{ name: 'house rub' }]);
+});
+
+test('a food that both scopes declare keeps the components of both', () => {
+  const { foodDeclarations } = selectRowsOnJoin(
+    buildRows(buildDeclaration(['sesame'])),
+    buildRows(buildDeclaration(['soy'])),
   );
-  expect(selectRowsOnLeave(rows, 'user').recipeFeedback).toMatchObject([{ rating: 'never' }]);
+  expect(foodDeclarations).toMatchObject([{ components: ['soy', 'sesame'] }]);
+});
+
+test.each<[string, Mutation]>([
+  ['the rating of a library recipe', buildFeedback({ rating: 'never' })],
+  ['a food declaration', buildDeclaration(['soy'])],
+  ['the cooking weekdays', { type: 'setCookingWeekdays', cookingWeekdays: [1, 2] }],
+])('a member who leaves keeps %s', (_description, mutation) => {
+  const rows = buildRows(mutation);
+  expect(selectRowsOnLeave(rows, EMPTY_SCOPE_ROWS, 'user')).toMatchObject(listAllRows(rows));
+});
+
+test.each([
+  { userId: 'user', expectedCount: 1 },
+  { userId: 'other-user', expectedCount: 0 },
+])('$userId leaves with $expectedCount notes on an import of user', ({ userId, expectedCount }) => {
+  const rows = editRows(rowsOnLeave, buildFeedback({ id: 'toast', note: 'Less salt' }), 2);
+  expect(selectRowsOnLeave(rows, EMPTY_SCOPE_ROWS, userId).recipeFeedback).toHaveLength(
+    expectedCount,
+  );
 });

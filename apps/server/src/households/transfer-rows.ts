@@ -1,79 +1,81 @@
-import type { FoodDeclaration } from '@weeknight/core/diets/food-declaration.ts';
 import {
   transferGroceryRows,
   type RowTransfer,
 } from '@weeknight/core/grocery/transfer-grocery-rows.ts';
-import type { EaterRow } from '@weeknight/core/eaters/eater-mutations.ts';
-import { mergePreferences } from '@weeknight/core/eaters/eater-profile.ts';
-import { listActiveRows } from '@weeknight/core/rows/table.ts';
-import type { ImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
+import { mergeRecipeCopy } from '@weeknight/core/import/merge-recipe-edit.ts';
+import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
+import { listActiveRows, type Table } from '@weeknight/core/rows/table.ts';
 import {
   applyRowChanges,
   listAllRows,
   type RowChanges,
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
-import { getLatestEditTime, type SyncedRow } from '@weeknight/core/rows/synced-row.ts';
+import {
+  findSameEater,
+  mergeDeclaration,
+  mergeEaters,
+  mergeFeedback,
+  mergeRowsById,
+} from './merge-rows.ts';
 
-function listMissingRows<Row extends SyncedRow>(
-  source: ReadonlyMap<string, Row>,
-  target: ReadonlyMap<string, Row>,
-): Row[] {
+function listMissingRows<Row extends SyncedRow>(source: Table<Row>, target: Table<Row>): Row[] {
   return listActiveRows(source).filter((row) => !target.has(row.id));
 }
 
-/** A member who left with a copy of an import may rejoin the household that has the original. */
-function selectLaterImport(personalRow: ImportedRecipe, householdRows: ScopeRows): ImportedRecipe {
-  const householdRow = householdRows.importedRecipes.get(personalRow.id);
-  if (!householdRow || householdRow.deleted) return personalRow;
-  return getLatestEditTime(householdRow) > getLatestEditTime(personalRow)
-    ? householdRow
-    : personalRow;
-}
-
-/** Both copies of a rejoining member's eater may have changed, and neither may lose an allergy. */
-function mergeEaters(personalRow: EaterRow, householdRows: ScopeRows): EaterRow {
-  const householdRow = householdRows.eaters.get(personalRow.id);
-  if (!householdRow || householdRow.deleted) return personalRow;
-  return { ...householdRow, ...mergePreferences([householdRow, personalRow]) };
-}
-
-/** A food keeps every component that either declaration names, since one may be an allergen. */
-function mergeDeclarations(
-  personalRow: FoodDeclaration,
-  householdRows: ScopeRows,
-): FoodDeclaration {
-  const householdRow = householdRows.foodDeclarations.get(personalRow.id);
-  if (!householdRow || householdRow.deleted) return personalRow;
-  const components = [...new Set([...householdRow.components, ...personalRow.components])];
-  return { ...householdRow, components };
-}
-
-/** Selects the personal rows that move to the household whenever their user joins it. */
-export function selectRowsOnJoin(personalRows: ScopeRows, householdRows: ScopeRows): RowChanges {
+/** Selects what the household gets of the personal rows whenever their user joins it. */
+export function selectRowsOnJoin(personal: ScopeRows, household: ScopeRows): RowChanges {
   return {
-    importedRecipes: listActiveRows(personalRows.importedRecipes).map((row) =>
-      selectLaterImport(row, householdRows),
+    importedRecipes: mergeRowsById(
+      personal.importedRecipes,
+      household.importedRecipes,
+      mergeRecipeCopy,
     ),
-    planSettings: listMissingRows(personalRows.planSettings, householdRows.planSettings),
-    eaters: listActiveRows(personalRows.eaters).map((row) => mergeEaters(row, householdRows)),
-    recipeFeedback: listMissingRows(personalRows.recipeFeedback, householdRows.recipeFeedback),
-    foodDeclarations: listActiveRows(personalRows.foodDeclarations).map((row) =>
-      mergeDeclarations(row, householdRows),
+    planSettings: listMissingRows(personal.planSettings, household.planSettings),
+    eaters: mergeEaters(listActiveRows(personal.eaters), household.eaters),
+    recipeFeedback: mergeRowsById(personal.recipeFeedback, household.recipeFeedback, mergeFeedback),
+    foodDeclarations: mergeRowsById(
+      personal.foodDeclarations,
+      household.foodDeclarations,
+      mergeDeclaration,
     ),
   };
 }
 
-/** Selects the household's rows that are copied to the personal scope of a member who leaves. */
-export function selectRowsOnLeave(householdRows: ScopeRows, userId: string): RowChanges {
-  const importedRecipes = listActiveRows(householdRows.importedRecipes)
-    .filter((row) => row.ownerId === userId)
-    .map(({ isOwnerOnly, ...row }) => row);
+/**
+ * Selects those of `joinedRows` that leave the personal scope. A row with another owner also stays
+ * there, which is how `selectRowsOnLeave` knows that the user brought it.
+ */
+export function selectMovedRows(joinedRows: RowChanges, userId: string): RowChanges {
   return {
-    importedRecipes,
-    recipeFeedback: listActiveRows(householdRows.recipeFeedback),
-    foodDeclarations: listActiveRows(householdRows.foodDeclarations),
-    eaters: listActiveRows(householdRows.eaters).filter((row) => row.ownerId === userId),
+    ...joinedRows,
+    importedRecipes: joinedRows.importedRecipes?.filter((row) => row.ownerId === userId),
+    eaters: joinedRows.eaters?.filter((row) => row.ownerId === userId),
+  };
+}
+
+/** Selects the household's rows that are copied to the personal scope of a member who leaves. */
+export function selectRowsOnLeave(
+  household: ScopeRows,
+  personal: ScopeRows,
+  userId: string,
+): RowChanges {
+  function keepsRecipe({ id }: SyncedRow): boolean {
+    const row = household.importedRecipes.get(id);
+    return !row || row.ownerId === userId || personal.importedRecipes.get(id)?.deleted === false;
+  }
+
+  const eaters = listActiveRows(household.eaters).filter(
+    (row) => row.ownerId === userId || findSameEater(row, personal.eaters),
+  );
+  return {
+    importedRecipes: listActiveRows(household.importedRecipes)
+      .filter(keepsRecipe)
+      .map(({ isOwnerOnly, ...row }) => row),
+    planSettings: listMissingRows(household.planSettings, personal.planSettings),
+    eaters: mergeEaters(eaters, personal.eaters),
+    recipeFeedback: listActiveRows(household.recipeFeedback).filter(keepsRecipe),
+    foodDeclarations: listActiveRows(household.foodDeclarations),
   };
 }
 
@@ -92,7 +94,7 @@ export function mergeRowsOnDissolution(
   const { foodSettings, listSettings } = transferGroceryRows(personalRows, householdRows, transfer);
   const mergedRows = applyRowChanges(householdRows, {
     ...selectRowsOnJoin(personalRows, householdRows),
-    collections: listActiveRows(personalRows.collections),
+    collections: listMissingRows(personalRows.collections, householdRows.collections),
     foodSettings,
     listSettings,
   });

@@ -60,7 +60,7 @@ export async function readBatchState(
           select coalesce(json_agg(json_build_object('tableName', table_name, 'data', data)), '[]')
           from scope_rows
           where scope_id = scopes.id and id = any(${targets.flatMap((target) => target.ids)})
-            and data is not null
+            and table_name = any(${targets.map((target) => target.tableName)}) and data is not null
         ) as target_rows
       from users
       left join household_members as membership on membership.user_id = users.id

@@ -25,6 +25,18 @@ test('a response holds only the rows that its batch targets', async () => {
   expect(changes).toMatchObject({ collections: [{ name: 'Tacos' }] });
 });
 
+test('the response to a rating omits the import that has the same id', async () => {
+  const { pushGroups } = await createSyncUser(server, { isSubscribed: true });
+  const creation = buildSaveRecipe('Pea toast');
+  await pushGroups(buildGroup(creation));
+
+  const { changes } = await pushGroups(
+    buildGroup({ type: 'setRecipeFeedback', id: creation.id, rating: 'loved' }),
+  );
+
+  expect(Object.keys(changes)).toEqual(['recipeFeedback']);
+});
+
 test.each(
   [null, 'text', [], { type: 'constructor' }, buildCreateCollection('x'.repeat(61))].map(
     (mutation) => [mutation],

@@ -53,12 +53,16 @@ function rewriteForTransfer(mutation: Mutation, sourceScopeId: string): Mutation
   return { ...mutation, ...definition.rewriteForTransfer?.(mutation, sourceScopeId) };
 }
 
+/** Rows pass from one household to the next through the user's own scope, and so do their edits. */
 function transferGroup(group: ParsedGroup, userId: string, scopeId: string): ParsedGroup {
-  const sourceScopeId = group.scopeName === 'shared' ? (group.householdId ?? userId) : userId;
-  if (sourceScopeId === scopeId) return group;
+  const firstScopeId = group.scopeName === 'shared' ? (group.householdId ?? userId) : userId;
+  if (firstScopeId === scopeId) return group;
+  const sourceScopeIds = [...new Set([firstScopeId, userId])].filter((id) => id !== scopeId);
   return {
     ...group,
-    mutations: group.mutations.map((mutation) => rewriteForTransfer(mutation, sourceScopeId)),
+    mutations: group.mutations.map((mutation) =>
+      sourceScopeIds.reduce(rewriteForTransfer, mutation),
+    ),
   };
 }
 

@@ -2,25 +2,25 @@ import { MutationRejectedError } from '../rows/rejection.ts';
 import { type EditContext, getFieldEditTime } from '../rows/synced-row.ts';
 import type { ImportedRecipe } from './imported-recipe.ts';
 import { LIST_NAMES, type ListName, RECIPE_LIMITS } from './recipe-content.ts';
-import { applyRecipeEdit, type ListEdit, type RecipeEdit } from './recipe-edit.ts';
+import {
+  applyRecipeEdit,
+  diffRecipeContent,
+  type ListEdit,
+  type RecipeEdit,
+} from './recipe-edit.ts';
 
-/**
- * Applies `edit` to `row`. The last write wins separately for each field, each line and the order
- * of each list.
- *
- * @throws MutationRejectedError if a merged list exceeds `RECIPE_LIMITS.lineCount`.
- */
-export function mergeRecipeEdit(
+/** The last write wins separately for each field, each line and the order of each list. */
+function applyLaterChanges(
   row: ImportedRecipe,
   edit: RecipeEdit,
-  context: EditContext,
+  getEditTime: (fieldName: string) => number,
 ): ImportedRecipe {
   const editedAt = { ...row.editedAt };
 
   /** Returns false, and records no edit time, if `fieldName` has a later edit. */
   function acceptChange(fieldName: string): boolean {
-    if (context.editedAt < getFieldEditTime(row, fieldName)) return false;
-    editedAt[fieldName] = context.editedAt;
+    if (getEditTime(fieldName) < getFieldEditTime(row, fieldName)) return false;
+    editedAt[fieldName] = getEditTime(fieldName);
     return true;
   }
 
@@ -39,7 +39,28 @@ export function mergeRecipeEdit(
     ingredients: acceptListChanges('ingredients'),
     steps: acceptListChanges('steps'),
   });
+  return { ...editedRow, editedAt };
+}
+
+/**
+ * Applies the parts of `edit` that `row` has no later edit of.
+ *
+ * @throws MutationRejectedError if a merged list exceeds `RECIPE_LIMITS.lineCount`.
+ */
+export function mergeRecipeEdit(
+  row: ImportedRecipe,
+  edit: RecipeEdit,
+  context: EditContext,
+): ImportedRecipe {
+  const editedRow = applyLaterChanges(row, edit, () => context.editedAt);
   if (LIST_NAMES.some((listName) => editedRow[listName].length > RECIPE_LIMITS.lineCount))
     throw new MutationRejectedError('mutation_too_large');
-  return { ...editedRow, editedAt, updatedBy: context.userId };
+  return { ...editedRow, updatedBy: context.userId };
+}
+
+/** Adds to `row` the edits that its `copy` has received in another scope. */
+export function mergeRecipeCopy(row: ImportedRecipe, copy: ImportedRecipe): ImportedRecipe {
+  return applyLaterChanges(row, diffRecipeContent(row, copy), (fieldName) =>
+    getFieldEditTime(copy, fieldName),
+  );
 }
