@@ -48,6 +48,17 @@ test('a socket message ends the offline state that a request without retries cau
   await expect.poll(() => device.state.isOnline).toBe(true);
 });
 
+test('the last member’s list returns after leaving, without a socket', async () => {
+  const { device } = await createIdleDevice();
+  device.client.closeSocket();
+  await device.client.households.createHousehold('Home', true);
+  await device.commitMutations(buildAddItem('milk'));
+
+  await device.client.households.leaveHousehold();
+
+  await expect.poll(() => listItemIds(device)).toEqual(['milk']);
+});
+
 test('closeSocket closes the socket', async () => {
   const { device, socket } = await createIdleDevice();
   device.client.closeSocket();

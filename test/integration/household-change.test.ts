@@ -1,3 +1,4 @@
+import { ACCOUNT_KEY } from '@weeknight/client/account/account-cache.ts';
 import { getTransferredId } from '@weeknight/core/grocery/transfer-grocery-rows.ts';
 import { listActiveRows } from '@weeknight/core/rows/table.ts';
 import { expect, test } from 'vitest';
@@ -81,6 +82,20 @@ test('a queued edit of a purchase follows its row, not the household’s purchas
     (purchase) => purchase.isCleared,
   );
   expect(clearedPurchases).toMatchObject([{ id: getTransferredId('lemons/1', device.userId) }]);
+});
+
+test('a queued edit of a purchase follows its row from an ended household into the next', async () => {
+  const device = await createOwnerDevice(server);
+  await device.commitMutations(buildPurchase('lemons/1'));
+  const secondDevice = await createSecondDevice(server, device);
+  secondDevice.disconnect();
+  secondDevice.client.applyMutations([buildPurchase('lemons/1', 3)]);
+
+  await device.client.households.leaveHousehold();
+  await device.client.households.createHousehold('New home', true);
+  await secondDevice.reconnect();
+
+  expect(secondDevice.state.sharedRows.purchases.size).toBe(1);
 });
 
 test('edits reach the household even if their device has not learned of the join', async () => {
@@ -169,4 +184,32 @@ test('a removed member gets one notice', async () => {
   await owner.client.households.removeMember(member.userId);
   await secondDevice.reconnect();
   expect(secondDevice.notices).toEqual([expect.stringContaining('You’re no longer in Home.')]);
+});
+
+test('a device that pulls an ended household’s collections before its account keeps them', async () => {
+  const device = await createOwnerDevice(server);
+  await device.commitMutations(buildCreateCollection('Soups'));
+  const secondDevice = await createSecondDevice(server, device);
+  secondDevice.stallRequests('/account');
+
+  await device.client.households.leaveHousehold();
+  await expect.poll(() => secondDevice.state.personalRows.collections.size).toBe(1);
+  secondDevice.fetch.mockReset();
+  await secondDevice.reconnect();
+
+  expect(listActiveRows(secondDevice.state.personalRows.collections)).toHaveLength(1);
+});
+
+test('a removed member’s device stores the removal only once the household’s rows are gone', async () => {
+  const { owner, member } = await createMemberWithQueuedEdits();
+  const householdId = member.household.id;
+  const keysAtRemoval = new Promise((resolve) =>
+    member.client.storage.subscribe(ACCOUNT_KEY, () => {
+      if (!member.client.storage.read(ACCOUNT_KEY)?.household) resolve(member.storage.getAllKeys());
+    }),
+  );
+
+  await owner.client.households.removeMember(member.userId);
+
+  expect(String(await keysAtRemoval)).not.toContain(householdId);
 });

@@ -4,8 +4,10 @@ import { ACCOUNT_KEY, AccountCache } from './account/account-cache.ts';
 import type { RetryingTask } from './api/retrying-task.ts';
 import { CatalogCache } from './catalog/catalog-cache.ts';
 import type { ClientContext } from './context/client-context.ts';
+import type { ClientState } from './context/client-state.ts';
 import { migrateCookingHistory } from './format-1/migrate-cooking-history.ts';
 import { buildRecipeChangeMutations } from './grocery/follow-recipe-changes.ts';
+import { buildOriginalDeletions } from './sync/shared-collections.ts';
 import { SocketConnection } from './sync/socket-connection.ts';
 import { SyncClient } from './sync/sync-client.ts';
 
@@ -26,10 +28,9 @@ export class UserSession {
     this.syncClient = new SyncClient(context, account.user.id);
     // If the user was removed while their session was expired, `setAccount` drops this household.
     this.syncClient.setHousehold(context.storage.read(ACCOUNT_KEY)?.household ?? null);
-    this.unsubscribeFromStore = context.store.subscribe((state, previousState) => {
-      const mutations = buildRecipeChangeMutations(previousState, state, context.clock.getTime());
-      if (mutations.length > 0) this.syncClient.enqueueGroups([mutations], 'shared');
-    });
+    this.unsubscribeFromStore = context.store.subscribe((state, previousState) =>
+      this.enqueueDerivedEdits(state, previousState),
+    );
     this.accountCache = new AccountCache(context, account, (changedAccount) =>
       this.handleAccountChange(changedAccount),
     );
@@ -67,6 +68,14 @@ export class UserSession {
     for (const task of this.listTasks()) task.stop();
   }
 
+  private enqueueDerivedEdits(state: ClientState, previousState: ClientState): void {
+    const { clock, store } = this.context;
+    const planMutations = buildRecipeChangeMutations(previousState, state, clock.getTime());
+    if (planMutations.length > 0) this.syncClient.enqueueGroup(planMutations, 'shared');
+    const deletions = buildOriginalDeletions(store.getState());
+    if (deletions.length > 0) this.syncClient.enqueueGroup(deletions, 'personal');
+  }
+
   private listTasks(): RetryingTask[] {
     return [this.accountCache.task, this.catalogCache.task, ...this.syncClient.listTasks()];
   }
@@ -76,10 +85,8 @@ export class UserSession {
    * sent while the previous socket was failing may have stalled, so it is replaced.
    */
   private handleSocketReady(): void {
-    for (const task of this.listTasks()) {
-      if (this.hasSocketFailed) task.restart();
-      else task.schedule();
-    }
+    if (!this.hasSocketFailed) return this.scheduleCatchUp();
+    for (const task of this.listTasks()) task.restart();
     this.hasSocketFailed = false;
   }
 
@@ -97,6 +104,11 @@ export class UserSession {
    */
   private handleSocketFailure(): void {
     this.hasSocketFailed = true;
+    this.scheduleCatchUp();
+  }
+
+  /** Requests what the socket would have reported. The catalog has no events. */
+  private scheduleCatchUp(): void {
     this.accountCache.task.schedule();
     for (const task of this.syncClient.listTasks()) task.schedule();
   }

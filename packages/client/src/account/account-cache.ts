@@ -48,8 +48,9 @@ export class AccountCache {
 
   setAccount(account: Account): void {
     this.confirmedAccount = account;
-    this.context.storage.write(ACCOUNT_KEY, account);
+    // Publishing drops a former household's rows. If that is interrupted, the next launch repeats it.
     this.publishAccount();
+    this.context.storage.write(ACCOUNT_KEY, account);
   }
 
   /** Queues the difference between the shown profile and `fields`. @throws ValidationError if it is invalid. */

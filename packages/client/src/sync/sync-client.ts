@@ -65,6 +65,7 @@ export class SyncClient {
       scope.puller.task.stop();
       scope.puller.replica.removeAllRows();
       this.household = null;
+      this.personalScope.puller.task.schedule();
       this.context.emitNotice(buildHouseholdEndedNotice(name, hasQueuedGroups));
     }
     if (household) {

@@ -14,8 +14,8 @@ interface CollectionEditor {
     isIncluded: boolean,
   ) => void;
   /**
-   * Copies a personal collection to the household's scope under the same id. The original remains
-   * until the server accepts the copy; see `useSharedCollectionCleanup`.
+   * Copies a personal collection to the household's scope under the same id. The client deletes
+   * the original once the server accepts the copy.
    */
   shareCollection: (collection: ResolvedCollection) => void;
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { DoubleTapGuard } from '../../ui/double-tap-guard.tsx';
 import { useArchiveImportRunner } from '../archive-import/use-archive-import-runner.ts';
 import { BrowseFiltersProvider } from '../browse/browse-filters-provider.tsx';
-import { useSharedCollectionCleanup } from '../collections/use-shared-collection-cleanup.ts';
 import { CookSessionProvider } from '../cook/session/cook-session-provider.tsx';
 import { useInviteNavigation } from '../household/pending-invite.ts';
 import { useShareNavigation } from '../import/pending-share.ts';
@@ -16,7 +15,6 @@ export function AppStack(): ReactElement {
   useShareNavigation();
   useArchiveImportRunner();
   useInviteNavigation();
-  useSharedCollectionCleanup();
   useDismissModalsOnBlur();
   return (
     <CookSessionProvider>
