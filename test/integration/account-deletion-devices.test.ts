@@ -1,14 +1,17 @@
 import { expect, test } from 'vitest';
 import { buildAddItem } from '../support/mutations.ts';
-import { createSignedInDevice, type TestDevice } from '../support/test-device.ts';
+import {
+  createSecondDevice,
+  createSignedInDevice,
+  type TestDevice,
+} from '../support/test-device.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
 
 async function createDevicesOfOneUser() {
   const device = await createSignedInDevice(server);
-  const { email } = device.state.account!.user;
-  return { device, otherDevice: await createSignedInDevice(server, { email }) };
+  return { device, otherDevice: await createSecondDevice(server, device) };
 }
 
 function listStoredKeys({ storage, secureStorage }: TestDevice) {

@@ -5,19 +5,11 @@ import { createTestSession, startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
 
-/** Replaces the storage of `device` and restarts it. Its secure storage is unchanged. */
-async function restoreStorage(device: TestDevice, backup: Map<string, string>) {
-  device.client.stop();
-  device.storage.clearAll();
-  backup.forEach((value, key) => device.storage.set(key, value));
-  await device.restart();
-}
-
 test('a new device restored from a backup and the old device both save their edits', async () => {
   const email = 'two-devices@example.com';
   const oldDevice = await createSignedInDevice(server, { email });
   const newDevice = new TestDevice(server.url);
-  await restoreStorage(newDevice, oldDevice.storage.values);
+  await newDevice.restoreStorage(oldDevice.storage.values);
   await newDevice.client.startSession(await createTestSession(server, { email }));
   newDevice.disconnect();
   newDevice.client.applyMutations([buildAddItem('foil')]);
@@ -30,7 +22,7 @@ test('a device restored from its own earlier backup saves new edits', async () =
   const device = await createSignedInDevice(server);
   const backup = new Map(device.storage.values);
   await device.commitMutations(buildAddItem('eggs'), buildAddItem('milk'));
-  await restoreStorage(device, backup);
+  await device.restoreStorage(backup);
   await device.commitMutations(buildAddItem('foil'));
   expect(listItemIds(device)).toEqual(['eggs', 'foil', 'milk']);
 });
@@ -40,7 +32,7 @@ test('a device restored from its own earlier backup saves the edits that it make
   const backup = new Map(device.storage.values);
   await device.commitMutations(buildAddItem('milk'));
   device.disconnect();
-  await restoreStorage(device, backup);
+  await device.restoreStorage(backup);
   device.client.applyMutations([buildAddItem('eggs'), buildAddItem('foil')]);
   await device.restart();
   await device.reconnect();
@@ -53,14 +45,14 @@ test('an add that was queued in a backup does not restore the item deleted since
   const backup = new Map(device.storage.values);
   await device.client.synchronize();
   await device.commitMutations(buildDeleteItem('foil'));
-  await restoreStorage(device, backup);
+  await device.restoreStorage(backup);
   await device.client.synchronize();
   expect(listItemIds(device)).toEqual([]);
 });
 
 test('a reinstall is signed out although the keychain kept its session', async () => {
   const device = await createSignedInDevice(server);
-  await restoreStorage(device, new Map());
+  await device.restoreStorage(new Map());
   expect(device.state.sessionStatus).toBe('signedOut');
   expect(device.secureStorage.values.size).toBe(0);
 });

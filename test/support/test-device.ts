@@ -1,6 +1,8 @@
 import { AppClient } from '@weeknight/client/app-client.ts';
 import type { ClientOptions } from '@weeknight/client/context/client-options.ts';
+import type { Session } from '@weeknight/core/account/account.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import { getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
 import { randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
 import { FakeClock } from '../../dev/fakes/client/fake-clock.ts';
@@ -8,7 +10,7 @@ import { FakeNetwork } from '../../dev/fakes/client/fake-network.ts';
 import { FakeStorage } from '../../dev/fakes/client/fake-storage.ts';
 import type { DevSessionRequest } from '../../dev/dev-api.ts';
 import { stallRequest } from './stall-request.ts';
-import { createTestSession } from './test-server.ts';
+import { createTestSession, sendRequest } from './test-server.ts';
 
 /** The real client on in-memory storage, with a switchable network. It stops when the test ends. */
 export class TestDevice {
@@ -61,6 +63,14 @@ export class TestDevice {
     await this.client.start();
   }
 
+  /** Replaces the storage with `backup` and restarts. The secure storage is unchanged. */
+  async restoreStorage(backup: ReadonlyMap<string, string>) {
+    this.client.stop();
+    this.storage.clearAll();
+    backup.forEach((value, key) => this.storage.set(key, value));
+    await this.restart();
+  }
+
   disconnect() {
     this.network.setMode('offline');
   }
@@ -104,14 +114,30 @@ export class TestDevice {
   }
 }
 
+async function startDevice(server: { url: string }, session: Session) {
+  const device = new TestDevice(server.url);
+  await device.client.startSession(session);
+  await device.client.synchronize();
+  return device;
+}
+
+/** Sends a new user's household request before their device starts, which saves it a reconnect. */
+async function startMemberDevice(
+  server: { url: string },
+  request: DevSessionRequest,
+  { path, fields }: { path: string; fields: object },
+) {
+  const { token } = await createTestSession(server, request);
+  const body = { ...fields, includesListAndPlan: false, localTime: getLocalDateTime(Date.now()) };
+  const { body: account } = await sendRequest(server, 'POST', path, { token, body });
+  return startDevice(server, { token, account });
+}
+
 export async function createSignedInDevice(
   server: { url: string },
   request: DevSessionRequest = {},
 ) {
-  const device = new TestDevice(server.url);
-  await device.client.startSession(await createTestSession(server, request));
-  await device.client.synchronize();
-  return device;
+  return startDevice(server, await createTestSession(server, request));
 }
 
 /** Signs in the user of `device` on another device. */
@@ -125,17 +151,14 @@ export async function createMemberDevice(
   owner: TestDevice,
   request: DevSessionRequest = {},
 ) {
-  const member = await createSignedInDevice(server, request);
-  await member.client.households.joinHousehold(owner.household.inviteCode, false);
-  await Promise.all([member.reconnect(), owner.client.synchronize()]);
+  const fields = { inviteCode: owner.household.inviteCode };
+  const member = await startMemberDevice(server, request, { path: '/v1/household/join', fields });
+  await owner.client.synchronize();
   return member;
 }
 
-export async function createOwnerDevice(server: { url: string }, request: DevSessionRequest = {}) {
-  const owner = await createSignedInDevice(server, request);
-  await owner.client.households.createHousehold('Home', false);
-  await owner.reconnect();
-  return owner;
+export function createOwnerDevice(server: { url: string }, request: DevSessionRequest = {}) {
+  return startMemberDevice(server, request, { path: '/v1/household', fields: { name: 'Home' } });
 }
 
 export async function createHouseholdDevices(server: { url: string }) {

@@ -1,21 +1,21 @@
 import { DEFAULT_APP_CONFIG } from '@weeknight/core/api/app-config.ts';
 import { LIMITS } from '@weeknight/core/api/limits.ts';
-import { expect, test } from 'vitest';
+import { SECOND_MS } from '@weeknight/core/time/durations.ts';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { FakeAuthClient } from '../../../dev/fakes/client/fake-auth-client.ts';
 import {
   buildAddItem,
   buildCreateCollection,
   listItemIds,
 } from '../../../test/support/mutations.ts';
+import { stallRequest } from '../../../test/support/stall-request.ts';
 import { TestDevice } from '../../../test/support/test-device.ts';
+import type { FetchFunction } from './api/api-client.ts';
 
-/** Signs in a device without a server. Every request receives `body` with `status`. */
-async function createDeviceWithResponse(status: number, body: string) {
+/** Signs in a device without a server. */
+async function createDevice(fetch: FetchFunction) {
   const authClient = new FakeAuthClient();
-  const device = new TestDevice('http://localhost', {
-    authClient,
-    fetch: async () => new Response(body, { status }),
-  });
+  const device = new TestDevice('http://localhost', { authClient, fetch });
   device.disconnect();
   await device.client.start();
   await authClient.requestSignInCode('cook@example.com');
@@ -23,6 +23,10 @@ async function createDeviceWithResponse(status: number, body: string) {
     await authClient.redeemSignInCode('cook@example.com', authClient.codeLog[0]!.code),
   );
   return device;
+}
+
+function createDeviceWithResponse(status: number, body: string) {
+  return createDevice(async () => new Response(body, { status }));
 }
 
 test.each([
@@ -36,6 +40,21 @@ test.each([
   await expect(device.commitMutations(buildAddItem('foil'))).rejects.toThrow();
   expect(device.state).toMatchObject({ sessionStatus: 'signedIn', pendingGroupCount: 1 });
   expect(listItemIds(device)).toEqual(['foil']);
+});
+
+test('an edit whose request times out stays queued', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  const device = await createDevice(stallRequest);
+
+  device.client.applyMutations([buildAddItem('foil')]);
+  await vi.advanceTimersByTimeAsync(15 * SECOND_MS);
+
+  expect(device.state).toMatchObject({
+    isOnline: false,
+    pendingGroupCount: 1,
+    sessionStatus: 'signedIn',
+  });
 });
 
 test('the bundled flags apply while the config endpoint is unreachable', async () => {
