@@ -17,6 +17,7 @@ import { GridSkeleton } from '../../ui/grid-skeleton.tsx';
 import { GridCell, useColumnCount } from '../../ui/grid.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
+import { ListCell } from '../../ui/list-cell.tsx';
 import { Scene } from '../../ui/scene.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
@@ -85,6 +86,7 @@ function CollectionGrid(): ReactElement {
       data={cards}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <GridCell index={index}>
           <CollectionCard {...item} />

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, startClient } from '../../test/render-app.tsx';
 import {
@@ -66,6 +66,18 @@ describe('with apples, lemons and milk', () => {
     await screen.findByText('1 item cleared');
     expect(queryCheckbox('Lemons, 2')).toBeNull();
     expect(queryCheckbox('Apples')).toBeOnTheScreen();
+  });
+
+  it('ignores a layout event that arrives for a row after the list has shrunk', async () => {
+    await renderList();
+    let cell = await findCheckbox(/^Milk/);
+    while (cell.props.index === undefined) cell = cell.parent!;
+    const { onLayout } = cell.props;
+    await pressControl('checkbox', /^Milk/);
+    await pressControl('button', 'Clear checked');
+    await screen.findByText('1 item cleared');
+    const event = { nativeEvent: { layout: { x: 0, y: 0, width: 350, height: 56 } } };
+    await act(() => expect(() => onLayout(event)).not.toThrow());
   });
 
   it('restores cleared items on Undo', async () => {

@@ -9,6 +9,7 @@ import { useDelayedValue } from '../../hooks/use-delayed-value.ts';
 import { useEaters } from '../../hooks/use-eaters.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { ListCell } from '../../ui/list-cell.tsx';
 import { RecipeRow } from '../../ui/recipes/recipe-row.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
@@ -106,6 +107,7 @@ export function RecipePicker({
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.section}
+        CellRendererComponent={ListCell}
         renderItem={({ item: { recipe, reason } }) => (
           <RecipeRow
             recipe={recipe}

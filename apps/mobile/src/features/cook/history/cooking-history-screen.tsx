@@ -6,6 +6,7 @@ import { useToday } from '../../../hooks/use-today.ts';
 import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { LargeTitle } from '../../../ui/large-title.tsx';
+import { ListCell } from '../../../ui/list-cell.tsx';
 import { NavigationHeader } from '../../../ui/navigation-header.tsx';
 import { Scene } from '../../../ui/scene.tsx';
 import { Screen } from '../../../ui/screen.tsx';
@@ -39,6 +40,7 @@ export function CookingHistoryScreen(): ReactElement {
       <FlashList
         data={records}
         keyExtractor={(record) => record.id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <CookingRecordRow record={item} today={today} />}
         ListHeaderComponent={<HistoryHeader records={records} today={today} />}
         contentContainerStyle={{

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useClientState } from '../../../hooks/use-client.ts';
 import { useIsOnline } from '../../../hooks/use-is-online.ts';
 import { useRefreshControl } from '../../../hooks/use-refresh-control.tsx';
+import { ListCell } from '../../../ui/list-cell.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 import { buildCells, type Cell } from './build-cells.ts';
 import { GroceryRow } from './grocery-row.tsx';
@@ -48,6 +49,7 @@ export function SectionedList({ list }: { list: GroceryList }): ReactElement {
     <FlashList
       testID="grocery-list"
       data={cells}
+      CellRendererComponent={ListCell}
       renderItem={renderCell}
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}
