@@ -1,6 +1,7 @@
 import type { Product } from '../products/product.ts';
 import { findStockAmount, groupByStockUnit } from '../products/stock-amount.ts';
 import { getLatestEditTime } from '../rows/synced-row.ts';
+import type { CalendarDate } from '../time/calendar-date.ts';
 import type { UpcomingNeed } from './demand.ts';
 import type { FoodDemand, GroceryItem } from './grocery-item.ts';
 import type { FoodSettingsFields, ListedFood, ManualGroceryItem } from './grocery-rows.ts';
@@ -13,6 +14,7 @@ export interface FoodContext {
   /** The food as the upcoming recipes name it. */
   recipeFood: ListedFood | undefined;
   unexpiredLots: PurchasedLot[];
+  firstDistantDate: CalendarDate;
 }
 
 /** The plan's share of an item is a lot, whether it has been bought or is still to buy. */
@@ -43,7 +45,7 @@ export function buildFoodDemand(
 
 /** Returns no item for a lot that is neither bought nor needed. */
 function buildItem(parts: ItemPart[], checked: boolean, context: FoodContext): GroceryItem[] {
-  const { product, settings, recipeFood, unexpiredLots } = context;
+  const { product, settings, recipeFood, unexpiredLots, firstDistantDate } = context;
   const lots = parts.filter(isLot);
   const manualItems = parts.flatMap((part) => (isLot(part) ? [] : part));
   const purchases = lots.flatMap((lot) => lot.purchase ?? []);
@@ -52,6 +54,7 @@ function buildItem(parts: ItemPart[], checked: boolean, context: FoodContext): G
   const food = manualItems[0] ?? purchases[0] ?? (needs[0] && recipeFood);
   if (!food) return [];
 
+  const firstDate = needs[0]?.group.date;
   const total = sumItemAmounts(parts.map(getPartAmount), product);
   const notes = new Set([settings.note, ...manualItems.map((item) => item.note)].filter(Boolean));
   const [latestRow] = [...manualItems, ...purchases].sort(
@@ -69,6 +72,7 @@ function buildItem(parts: ItemPart[], checked: boolean, context: FoodContext): G
     earlierLots: unexpiredLots.filter((other) =>
       lots.some((lot) => !checked || comparePurchaseTimes(other, lot) < 0),
     ),
+    distantDate: firstDate && firstDate >= firstDistantDate ? firstDate : null,
     updatedBy: latestRow?.updatedBy ?? null,
     updatedAt: latestRow ? getLatestEditTime(latestRow) : 0,
   };

@@ -3,7 +3,7 @@ import { getProduct } from '../products/get-product.ts';
 import type { Product } from '../products/product.ts';
 import { groupByStockUnit } from '../products/stock-amount.ts';
 import { compareText } from '../text/compare-text.ts';
-import { addCalendarDays, type CalendarDate } from '../time/calendar-date.ts';
+import { addCalendarDays, DAYS_PER_WEEK, type CalendarDate } from '../time/calendar-date.ts';
 import { getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
 import {
   buildFoodDemand,
@@ -40,6 +40,8 @@ export interface ListDates {
   today: CalendarDate;
   /** Checks before this date are no longer shown. */
   firstShownCheckDate: CalendarDate;
+  /** An item that no entry before this date needs says when it is for. */
+  firstDistantDate: CalendarDate;
   /** Needs after this time belong to the "Later" section. */
   horizonTime: LocalDateTime;
 }
@@ -58,6 +60,7 @@ export function getListDates(today: CalendarDate): ListDates {
   return {
     today,
     firstShownCheckDate: addCalendarDays(today, -CHECKED_ITEM_LIFETIME_DAYS),
+    firstDistantDate: addCalendarDays(today, DAYS_PER_WEEK),
     horizonTime: getEndOfDate(addCalendarDays(today, SHOPPING_HORIZON_DAYS)),
   };
 }
@@ -135,7 +138,7 @@ function buildStockItems(
 /** Subtracts the stock of one food from its demand. */
 export function deriveFoodItems(foodKey: string, state: FoodState, dates: ListDates): FoodItems {
   const { needs, purchases, manualItems, settings } = state;
-  const { today, horizonTime } = dates;
+  const { today, firstDistantDate, horizonTime } = dates;
   const product = getProduct(foodKey);
   const isAlwaysInStock = settings.isAlwaysInStock ?? product.isAlwaysInStock ?? false;
 
@@ -157,7 +160,8 @@ export function deriveFoodItems(foodKey: string, state: FoodState, dates: ListDa
     isAlwaysInStock && manualItems.length === 0
       ? upcomingNeeds
       : hiddenLots.flatMap((lot) => lot.needs);
-  const context = { product, settings, unexpiredLots, recipeFood: selectRecipeFood(upcomingNeeds) };
+  const recipeFood = selectRecipeFood(upcomingNeeds);
+  const context = { product, settings, recipeFood, unexpiredLots, firstDistantDate };
   const uncheckedManualItems = manualItems.filter((item) => !isChecked(item));
   const items = [
     ...buildCheckedItems([...shownLots, ...manualItems.filter(isChecked)], context),

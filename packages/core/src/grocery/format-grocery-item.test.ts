@@ -110,8 +110,13 @@ it('keeps the text of such an item when it is checked', () => {
 it('says that a purchase expires before the entry that was postponed', () => {
   const id = list.planIngredients(['1 lb ground beef']);
   list.buyAllItems();
-  list.updateEntry(id, { date: '2027-03-08' });
+  list.updateEntry(id, { date: '2027-03-07' });
   expect(formatItems()).toEqual([['Ground beef', '1 lb', 'what’s left from Mar 1 may not keep']]);
+});
+
+it('names the date of an item that is first needed in a week', () => {
+  list.planIngredients(['1 lb ground beef'], 7);
+  expect(formatItems()).toEqual([['Ground beef', '1 lb', 'for Mar 8']]);
 });
 
 it('keeps a property that only the name in a second recipe has', () => {

@@ -166,7 +166,9 @@ export function formatGroceryItem(item: GroceryItem, unitSystem: UnitSystem): Fo
       name,
     ),
     item.note,
-    describeEarlierLots(item, unitSystem),
+    item.distantDate
+      ? `for ${formatCalendarDate(item.distantDate, 'monthAndDay')}`
+      : describeEarlierLots(item, unitSystem),
   ];
   return {
     name,

@@ -1,4 +1,5 @@
 import type { PlanGroup } from '../plan/plan-groups.ts';
+import type { CalendarDate } from '../time/calendar-date.ts';
 import type { UpcomingNeed } from './demand.ts';
 import type { ListedFood, ManualGroceryItem, PurchaseDetails } from './grocery-rows.ts';
 import type { ItemAmount } from './item-amount.ts';
@@ -27,6 +28,8 @@ export interface GroceryItem extends FoodDemand, ItemAmount {
   lots: StockLot[];
   /** The unexpired lots of the food that were bought before `lots`. */
   earlierLots: PurchasedLot[];
+  /** The date of the first need, if that is a week or more away. */
+  distantDate: CalendarDate | null;
   /** The user and time of the latest edit of the item's rows. Null and 0 if it has none. */
   updatedBy: string | null;
   updatedAt: number;
