@@ -51,6 +51,8 @@ describe('formatAmount', () => {
   it.each([
     [1.5, null, '1½'],
     [1 / 16, null, '¼'],
+    [4 / 3, 'can', '1⅓ cans'],
+    [8 / 3, 'can', '2⅔ cans'],
     [7.5, 'clove', '8 cloves'],
     [0.75, 'sprig', '1 sprig'],
     [1, 'clove', '1 clove'],

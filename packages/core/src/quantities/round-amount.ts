@@ -1,5 +1,6 @@
 import type { Amount, UnitSystem } from './amount.ts';
 import type { FoodMeasure } from './food-measure.ts';
+import { isPackageUnit } from './unit-names.ts';
 import { convertAmount, toBaseAmount } from './units.ts';
 
 /** One amount, or two that are added: "1 cup + 2 tbsp". */
@@ -49,6 +50,14 @@ function findNearest(candidates: Amount[], amount: Amount): Amount {
   );
 }
 
+/** Lists the quarters and thirds between the whole numbers around `quantity`, from ¼ up. */
+function listNearFractions({ quantity, unit }: Amount): Amount[] {
+  return CUP_FRACTIONS.map((fraction) => ({
+    quantity: Math.max(1 / 4, Math.floor(quantity) + fraction),
+    unit,
+  }));
+}
+
 function roundToSpoon(amount: Amount, { consistency }: FoodMeasure): Amount {
   if (getQuantity(amount, 'tsp') >= 1 / 8) return findNearest(SPOON_AMOUNTS, amount);
   return { quantity: 1, unit: consistency === 'liquid' ? 'dash' : 'pinch' };
@@ -83,10 +92,7 @@ function roundToCups(amount: Amount, food: FoodMeasure): RoundedAmount {
   const cups = getQuantity(amount, 'cup');
   if (cups >= 16 && food.consistency === 'liquid')
     return [{ quantity: roundToInterval(cups / 4, 1 / 4), unit: 'quart' }];
-  const candidates = CUP_FRACTIONS.map((fraction) => ({
-    quantity: Math.max(1 / 4, Math.floor(cups) + fraction),
-    unit: 'cup',
-  }));
+  const candidates = listNearFractions({ quantity: cups, unit: 'cup' });
   const spoonCandidates = SPOON_AMOUNTS.filter(
     ({ quantity, unit }) => unit === 'tbsp' && (quantity < 4 || quantity === MAX_TABLESPOONS),
   );
@@ -123,12 +129,9 @@ function roundVolume(amount: Amount, unitSystem: UnitSystem, food: FoodMeasure):
 function roundCount({ quantity, unit }: Amount, { isIndivisible }: FoodMeasure): Amount {
   if (isIndivisible || INDIVISIBLE_UNITS.has(unit) || quantity > 5)
     return { quantity: roundToInterval(quantity, 1), unit };
-  if (quantity > 2) return { quantity: roundToInterval(quantity, 1 / 2), unit };
-  if (quantity > 1) return { quantity: roundToInterval(quantity, 1 / 4), unit };
-  return findNearest(
-    CUP_FRACTIONS.slice(1).map((fraction) => ({ quantity: fraction, unit })),
-    { quantity, unit },
-  );
+  if (quantity > 2 && !isPackageUnit(unit))
+    return { quantity: roundToInterval(quantity, 1 / 2), unit };
+  return findNearest(listNearFractions({ quantity, unit }), { quantity, unit });
 }
 
 /** Returns the amount nearest to `amount` that the ordinary tools of `unitSystem` can measure. */
