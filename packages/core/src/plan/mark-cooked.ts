@@ -17,7 +17,7 @@ const MAX_ADVANCE_DAYS = 14;
 /** An undated entry ranks after one on the cooked date, and before one on any other date. */
 const UNDATED_DISTANCE = 0.5;
 
-export interface CookedRecipe {
+interface CookedRecipe {
   recipe: Pick<Recipe, 'id' | 'title' | 'adaptation'>;
   strategyName: StrategyName;
   servings: number;

@@ -101,8 +101,16 @@ function buildReuseMutations(
   group: PlanGroup,
   newEntry: NewEntry,
 ): PlanMutation[] {
-  const { date, servings, strategy, nightLoad, excludedFoodKeys = [] } = newEntry;
-  const changes = { date, plannedAt: context.now, servings, strategy, nightLoad, locked: true };
+  const { date, servings, strategy, cookedAt, text, excludedFoodKeys = [] } = newEntry;
+  const changes = {
+    date,
+    plannedAt: context.now,
+    servings,
+    strategy,
+    cookedAt,
+    text,
+    locked: true,
+  };
   const substitutions = getEntrySubstitutions(context, newEntry);
   return [
     buildUpdateMutation(group, { ...changes, substitutions }),

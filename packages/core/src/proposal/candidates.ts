@@ -3,15 +3,29 @@ import { sampleItems, type Random } from '../random/random.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { fitsNightLoad, listAllowedRecipes } from './hard-rules.ts';
 import { getFamiliarity, type PlanHistory } from './plan-history.ts';
+import { estimateStockUse } from './stock-uses.ts';
 
 /** Bounds the search, so that its duration does not grow with the catalog. */
 const MAX_CANDIDATE_COUNT = 100;
 const MAX_FAVORITE_COUNT = 30;
 const MAX_SAVED_COUNT = 30;
+const MAX_STOCKED_COUNT = 10;
 /** Avoided recipes fill a shorter list to this length, which leaves a choice for every slot. */
 const MIN_CANDIDATE_COUNT = 30;
 
-/** Samples the recipes that satisfy rules 1 and 2, favorites and saved recipes first. */
+function listBestStocked(recipes: CatalogRecipe[], { context }: PlanHistory): CatalogRecipe[] {
+  return recipes
+    .map((recipe) => ({ recipe, stockUse: estimateStockUse(recipe, context.stock) }))
+    .filter(({ stockUse }) => stockUse > 0)
+    .sort((left, right) => right.stockUse - left.stockUse)
+    .slice(0, MAX_STOCKED_COUNT)
+    .map(({ recipe }) => recipe);
+}
+
+/**
+ * Samples the recipes that satisfy rules 1 and 2, favorites and saved recipes first. Those that use
+ * the most stock are always included.
+ */
 export function sampleCandidates(
   history: PlanHistory,
   nightLoad: NightLoad,
@@ -32,5 +46,6 @@ export function sampleCandidates(
   candidates.push(
     ...sampleItems(groups.get('avoided') ?? [], MIN_CANDIDATE_COUNT - candidates.length, random),
   );
-  return candidates;
+  const unavoidedRecipes = recipes.filter(({ id }) => !history.avoidedRecipeIds.has(id));
+  return [...new Set([...candidates, ...listBestStocked(unavoidedRecipes, history)])];
 }

@@ -6,7 +6,8 @@ import { fitsNightLoad } from './hard-rules.ts';
 import { getPerishability, PERISHABILITY } from './perishability.ts';
 import { getFamiliarity, type PlanHistory } from './plan-history.ts';
 import type { PlanSlot } from './proposal.ts';
-import { buildScoringContext, countStorageDays } from './scoring-context.ts';
+import { buildScoringContext, countStorageDays, type ScoringContext } from './scoring-context.ts';
+import { findSpareMeat, isFullyInStock } from './stock-uses.ts';
 
 /** `recipe` in `slot`, among the week's `slots`. */
 interface Choice {
@@ -14,6 +15,12 @@ interface Choice {
   slots: readonly PlanSlot[];
   slot: PlanSlot;
   recipe: CatalogRecipe;
+}
+
+function describeMainStockUse({ recipe }: Choice, scoring: ScoringContext): string | null {
+  if (isFullyInStock(recipe, scoring)) return 'You have everything';
+  const meat = findSpareMeat(recipe, scoring);
+  return meat ? `Uses your ${meat.name}` : null;
 }
 
 function describePreference({ history, recipe }: Choice): string | null {
@@ -24,8 +31,10 @@ function describePreference({ history, recipe }: Choice): string | null {
 }
 
 /** Returns the stock of the recipe's foods, less what the week's other slots use. */
-function getUnreservedStock({ history, slots, slot, recipe }: Choice): SpareStock {
-  const { usedQuantities } = buildScoringContext(slots, slot, history);
+function getUnreservedStock(
+  recipe: CatalogRecipe,
+  { history, usedQuantities }: ScoringContext,
+): SpareStock {
   const stock = new Map<string, SpareFood>();
   for (const { foodKey } of listFoodUses(recipe)) {
     const food = history.context.stock.get(foodKey);
@@ -35,9 +44,9 @@ function getUnreservedStock({ history, slots, slot, recipe }: Choice): SpareStoc
   return stock;
 }
 
-function describeStockUse(choice: Choice): string | null {
-  const { slot, recipe } = choice;
-  const [food] = listUsedSpareFoods(getUnreservedStock(choice), recipe, slot.servings, slot.date);
+function describeStockUse({ slot, recipe }: Choice, scoring: ScoringContext): string | null {
+  const stock = getUnreservedStock(recipe, scoring);
+  const [food] = listUsedSpareFoods(stock, recipe, slot.servings, slot.date);
   return food ? `Uses your ${food.name}` : null;
 }
 
@@ -64,14 +73,18 @@ function describeSharedFood({ history, slots, slot, recipe }: Choice): string | 
 
 function describeFit({ history, slot, recipe }: Choice): string {
   if (slot.nightLoad === 'busy' && fitsNightLoad(recipe, 'busy')) return 'Quick to make';
-  return getFamiliarity(recipe, history) === 'new' ? 'Something new' : 'One you know';
+  if (getFamiliarity(recipe, history) !== 'new') return 'One you know';
+  // Without earlier entries every recipe is new, so its cuisine says more.
+  return `Something ${(history.pastRecipeIds.size === 0 && recipe.cuisine) || 'new'}`;
 }
 
 /** Says in a few words why the recipe suits its slot. */
 export function describeChoice(choice: Choice): string {
+  const scoring = buildScoringContext(choice.slots, choice.slot, choice.history);
   return (
+    describeMainStockUse(choice, scoring) ??
     describePreference(choice) ??
-    describeStockUse(choice) ??
+    describeStockUse(choice, scoring) ??
     describeFreshness(choice) ??
     describeSharedFood(choice) ??
     describeFit(choice)

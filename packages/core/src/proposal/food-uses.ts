@@ -13,6 +13,7 @@ const PACKAGE_UNITS = ['bunch', 'can', 'carton', 'head', 'jar', 'piece', 'tub'];
 export interface FoodUse {
   foodKey: string;
   name: string;
+  isMeatOrSeafood: boolean;
   /** In `unit`, the food's stock unit. It is 0 if the recipe states no amount. */
   quantityPerServing: number;
   unit: string | null;
@@ -42,7 +43,7 @@ function findPackageQuantity(
 function buildFoodUses(recipe: Recipe): FoodUse[] {
   const usesByFoodKey = new Map<string, FoodUse>();
   for (const need of listRecipeNeeds(recipe)) {
-    const { foodKey, name } = need.food;
+    const { foodKey, name, aisle } = need.food;
     const product = findProduct(foodKey);
     if (product?.isAlwaysInStock) continue;
     const { quantity = 0, unit = null } = need.amountPerServing ?? {};
@@ -53,6 +54,7 @@ function buildFoodUses(recipe: Recipe): FoodUse[] {
       usesByFoodKey.set(foodKey, {
         foodKey,
         name,
+        isMeatOrSeafood: aisle === 'Meat and Seafood',
         quantityPerServing: quantity,
         unit,
         packageQuantity,

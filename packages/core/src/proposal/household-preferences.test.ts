@@ -92,6 +92,26 @@ describe('stock', () => {
     ]);
   });
 
+  test.each([
+    ['150 g ground beef', 'beef'],
+    ['500 g ground beef', 'favorite'],
+  ])(
+    'with 100 g of spare beef, a recipe with %s against a favorite gives "%s"',
+    (line, expectedId) => {
+      const context = createContext(
+        [createRecipe('favorite'), createRecipe('beef', { lines: [line] })],
+        {
+          stock: createStock('ground beef'),
+          feedback: new Map([
+            ...createRatings('loved', ['favorite']),
+            ...createRatings('fine', ['beef']),
+          ]),
+        },
+      );
+      expect(proposeRecipeIds(context)).toEqual([expectedId]);
+    },
+  );
+
   test('is used before it expires', () => {
     expect(
       proposeRecipeIds(createContext(recipes, { stock: createStock('feta', MONDAY) }), 2),

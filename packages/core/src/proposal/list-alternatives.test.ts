@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { createRecipe } from '../plan/test/plan-fixtures.ts';
-import { createContext, createSlots } from './test/proposal-fixtures.ts';
+import {
+  createContext,
+  createRatings,
+  createSlots,
+  createStock,
+} from './test/proposal-fixtures.ts';
 import { listAlternatives } from './list-alternatives.ts';
 
 /** The first two of `recipes` are Monday's and Tuesday's; Tuesday is busy. */
@@ -31,4 +36,15 @@ test('ranks first the recipe that finishes an opened perishable', () => {
     createRecipe('feta', { lines: ['4 oz feta'] }),
   ];
   expect(listTuesdayAlternativeIds(recipes)).toEqual(['feta', 'dill']);
+});
+
+test('ranks a known recipe that needs no shopping first among 500 new ones', () => {
+  const newRecipe = createRecipe('new');
+  const recipes = Array.from({ length: 500 }, (_, index) => ({ ...newRecipe, id: `new-${index}` }));
+  const context = createContext([...recipes, createRecipe('feta', { lines: ['100 g feta'] })], {
+    stock: createStock('feta'),
+    feedback: createRatings('fine', ['feta']),
+  });
+  const slots = createSlots(context, ['light']);
+  expect(listAlternatives(context, slots, slots[0]!, 1)).toMatchObject([{ id: 'feta' }]);
 });

@@ -9,6 +9,7 @@ import { getMainStarch } from './main-starch.ts';
 import { getPerishability } from './perishability.ts';
 import { getFamiliarity } from './plan-history.ts';
 import type { ScoringContext } from './scoring-context.ts';
+import { findSpareMeat, isFullyInStock } from './stock-uses.ts';
 
 const MAX_RECIPES_PER_REGION = 3;
 
@@ -34,6 +35,10 @@ const WEIGHTS = {
   groceryItem: -0.12,
   /** For each perishable in stock that no other recipe of the week uses. */
   spareFood: 0.2,
+  /** Outweighs a favorite, since meat and seafood cost the most and spoil first. */
+  spareMeat: 5,
+  /** Outweighs a new recipe, so that one that was shopped for and then dropped returns. */
+  fullyInStock: 9,
   wastedPackage: -3,
   /** Above 0, so that the best recipe finishes fresh food instead of having none. */
   usedPackage: 0.8,
@@ -127,6 +132,8 @@ export function scoreRecipe(recipe: CatalogRecipe, context: ScoringContext): num
     scoreVariety(recipe, context) +
     scoreDuration(recipe, context) +
     scoreFreshness(recipe, context.storageDays) +
-    scoreGroceries(recipe, context)
+    scoreGroceries(recipe, context) +
+    (findSpareMeat(recipe, context) ? WEIGHTS.spareMeat : 0) +
+    (isFullyInStock(recipe, context) ? WEIGHTS.fullyInStock : 0)
   );
 }

@@ -91,6 +91,13 @@ describe('the choice sheet', () => {
     expect(getEntry(app, TOMORROW)?.recipeId).toBe('miso-salmon-bowl');
   });
 
+  test('a recipe that is noted for a past date counts as cooked', async () => {
+    const app = await renderPlan({ path: '/plan/choose?date=2027-01-11' });
+    await fireEvent.changeText(await screen.findByLabelText('Search dinners'), 'miso salmon');
+    await pressInSheet('button', /^Miso Salmon Bowl/);
+    expect(getEntry(app, '2027-01-11')?.cookedAt).toBe('2027-01-11T23:59:59');
+  });
+
   test('a search result names the ingredient that does not suit an eater', async () => {
     await renderPlan({
       path: `/plan/choose?date=${TOMORROW}`,

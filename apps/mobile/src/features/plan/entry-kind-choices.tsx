@@ -1,12 +1,13 @@
 import type { NewEntry } from '@weeknight/core/plan/plan-edits.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { Chip, ChipGroup } from '../../ui/chip.tsx';
 import { APPEARANCES } from './entry-appearance.ts';
 import { LeftoversSources, listLeftoversRecipes } from './leftovers-sources.tsx';
 import type { Plan } from './use-plan.ts';
 
-export type EntryContent = Pick<NewEntry, 'kind' | 'recipeId' | 'text'>;
+export type EntryContent = Pick<NewEntry, 'kind' | 'recipeId' | 'text' | 'cookedAt'>;
 
 interface EntryKindChoicesProps {
   plan: Plan;
@@ -30,7 +31,7 @@ export function EntryKindChoices({
       <ChipGroup>
         <Chip
           label={leftovers.title}
-          icon={leftovers.icon}
+          icon={isExpanded ? ChevronUp : leftovers.icon}
           aria-expanded={recipes.length > 0 ? isExpanded : undefined}
           onPress={() =>
             recipes.length > 0 ? setIsExpanded(!isExpanded) : onChoose({ kind: 'leftovers' })

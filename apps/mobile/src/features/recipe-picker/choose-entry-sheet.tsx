@@ -1,4 +1,7 @@
+import { getCookedText } from '@weeknight/core/plan/mark-cooked.ts';
+import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
+import { getEndOfDate } from '@weeknight/core/time/local-date-time.ts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../ui/list-group.tsx';
@@ -19,10 +22,16 @@ export function ChooseEntrySheet(): ReactElement {
   const date = useDateParam();
   const { plan, group: replacedGroup, submitSheet } = usePlanSheet();
   const { addEntry } = usePlanEditor();
-  const suggestions = useSuggestedRecipes(plan, date);
+  const suggestions = useSuggestedRecipes(plan, date, replacedGroup);
 
   function chooseEntry(content: EntryContent): void {
     submitSheet(() => addEntry({ date, ...content }, replacedGroup ? [replacedGroup] : []));
+  }
+
+  /** A recipe that is noted for a past date was cooked on it. */
+  function chooseRecipe({ id, title }: CatalogRecipe): void {
+    const cookedFields = { cookedAt: getEndOfDate(date), text: getCookedText(title) };
+    chooseEntry({ kind: 'recipe', recipeId: id, ...(date < plan.today && cookedFields) });
   }
 
   function openTextSheet(): void {
@@ -69,7 +78,7 @@ export function ChooseEntrySheet(): ReactElement {
         suggestions={suggestions}
         servings={replacedGroup?.servings ?? plan.defaultServings}
         renderHeader={renderHeader}
-        onChoose={({ id }) => chooseEntry({ kind: 'recipe', recipeId: id })}
+        onChoose={chooseRecipe}
       />
     </Sheet>
   );
