@@ -116,7 +116,7 @@ captureState('plan-week--shopped', async ({ device }) => {
   await page.getByRole('button', { name: 'See the grocery list' }).click();
   await page.getByRole('checkbox').first().click();
   await device.navigate(`/plan-week?date=${NEXT_WEEK_START}`);
-  await page.getByText('Already shopped for').first().scrollIntoViewIfNeeded();
+  await page.getByText('You’ve bought food for it').first().scrollIntoViewIfNeeded();
 });
 
 captureState('plan-week--offline', async ({ device }) => {

@@ -82,7 +82,7 @@ export function AcceptedStep({ context, onUndo }: AcceptedStepProps): ReactEleme
     >
       <EmptyState
         title="Your week is set"
-        message={`${formatCount(groups.length, 'dinner')} planned for ${formatDateRange(weekDates)}, and the grocery list is written.`}
+        message={`${formatDateRange(weekDates)} now has ${formatCount(groups.length, 'dinner')}, and the grocery list is written.`}
         illustration={
           <View style={[styles.dishes, { maxWidth: getGridWidth(groups.length) }]}>
             {groups.map((group) => (

@@ -34,7 +34,7 @@ export function CalendarBanner({
   }
   if (access.status === 'failed') {
     return renderBanner('Your calendar couldn’t be read', {
-      label: 'Retry',
+      label: 'Try again',
       onPress: () => confirmDiscard(access.reload),
     });
   }

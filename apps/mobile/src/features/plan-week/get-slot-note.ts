@@ -28,7 +28,7 @@ function describeFixedSlot(context: WeekContext, { date }: PlanSlot): string | n
   if (groups.some((group) => listLeftovers(context.groups, group).length > 0))
     return 'Its leftovers are planned';
   return groups.some(({ id }) => context.shoppedEntryIds.includes(id))
-    ? 'Already shopped for'
+    ? 'You’ve bought food for it'
     : null;
 }
 

@@ -133,7 +133,7 @@ describe('an unlocked entry that was shopped for', () => {
 
   test('starts locked, and says why', async () => {
     await renderShoppedProposal();
-    expect(getMondayCard()).toHaveTextContent(/Smoky Chicken Tacos.*Already shopped for/);
+    expect(getMondayCard()).toHaveTextContent(/Smoky Chicken Tacos.*You’ve bought food for it/);
   });
 
   test('keeps its purchases when a proposal replaces it', async () => {

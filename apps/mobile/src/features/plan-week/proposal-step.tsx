@@ -73,6 +73,7 @@ export function ProposalStep({
           icon={Shuffle}
           label="Propose again"
           size={54}
+          disabled={!slots.some(({ status }) => status === 'open')}
           onPress={proposal.proposeAgain}
         />
         <Button
@@ -98,7 +99,7 @@ export function ProposalStep({
           onChangeWeek={(weekOffset) => confirmDiscard(() => onChangeWeek(weekOffset))}
         />
         <LargeTitle
-          title="Your week, planned"
+          title={slots.length > 0 ? 'Your week, planned' : 'Plan your week'}
           subtitle={describeProposal(slots, { wasCalendarRead }) || undefined}
           style={styles.title}
         />

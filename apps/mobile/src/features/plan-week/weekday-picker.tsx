@@ -46,7 +46,7 @@ export function WeekdayPicker({
         <View style={[styles.pill, isSelected && styles.selectedPill]}>
           <Text
             variant="captionStrong"
-            color={isSelected ? 'background' : 'textSecondary'}
+            color={isSelected ? 'accent' : 'textSecondary'}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {formatCalendarDate(date, 'shortWeekday')}
@@ -79,7 +79,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     height: 32,
     borderRadius: RADII.pill,
-    backgroundColor: colors.fill,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
-  selectedPill: { backgroundColor: colors.textPrimary },
+  selectedPill: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
 }));
