@@ -12,11 +12,11 @@ import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../hooks/use-account.ts';
-import { SectionHeader } from '../../ui/section-header.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { RecipeSectionHeader } from './recipe-section-header.tsx';
 import type { RecipeSelection } from './use-recipe-selection.ts';
 
 interface IngredientListProps {
@@ -56,7 +56,7 @@ export function IngredientList({ recipe, selection }: IngredientListProps): Reac
   };
   return (
     <View style={styles.section}>
-      <SectionHeader
+      <RecipeSectionHeader
         title="Ingredients"
         subtitle={displayOptions.scaleFactor === 1 ? recipe.yieldText : undefined}
         trailing={

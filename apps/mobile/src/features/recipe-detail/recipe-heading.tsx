@@ -8,6 +8,7 @@ import { SignatureBadge } from '../../ui/recipes/signature-badge.tsx';
 import { SpiceBadge } from '../../ui/recipes/spice-badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { CookedSummary } from '../cook/history/cooked-summary.tsx';
 
 function describeOrigin(recipe: CatalogRecipe): string | null {
@@ -22,6 +23,7 @@ export function RecipeHeading({
   children,
 }: PropsWithChildren<{ recipe: CatalogRecipe }>): ReactElement {
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowWindow();
   const dietaryText = describeDietaryProfile(recipe.dietaryProfile);
   return (
     <View style={styles.heading}>
@@ -36,7 +38,7 @@ export function RecipeHeading({
           <SpiceBadge spiceLevel={recipe.spiceLevel} hasLabel />
           <CookedSummary recipeId={recipe.id} />
         </View>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isNarrow ? 'heading' : 'title'}>
           {recipe.title}
         </Text>
       </View>

@@ -16,8 +16,9 @@ import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography.ts';
+import { useIsShortWindow } from '../../ui/use-is-short-window.ts';
 
-const HERO_HEIGHT_RATIO = 0.31;
+const HERO_HEIGHT_RATIOS = { regular: 0.31, short: 0.26 };
 const BAR_HEIGHT = 56;
 const BAR_FADE_DISTANCE = 48;
 
@@ -37,7 +38,10 @@ export function RecipeLayout({
 }: RecipeLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const heroHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_RATIO);
+  const isShort = useIsShortWindow();
+  const heroHeight = Math.round(
+    useWindowDimensions().height * HERO_HEIGHT_RATIOS[isShort ? 'short' : 'regular'],
+  );
   const coveredOffset = heroHeight - RADII.sheet - insets.top - BAR_HEIGHT;
 
   const scrollOffset = useSharedValue(0);
@@ -87,7 +91,7 @@ export function RecipeLayout({
         <Animated.View style={heroStyle}>
           <RecipeImage image={recipe.image} resolution="large" style={{ height: heroHeight }} />
         </Animated.View>
-        <View style={styles.page}>{children}</View>
+        <View style={[styles.page, isShort && styles.densePage]}>{children}</View>
       </Animated.ScrollView>
     </Screen>
   );
@@ -114,4 +118,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
   },
+  densePage: { gap: SPACING.md, paddingTop: SPACING.lg },
 }));

@@ -8,9 +8,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account.ts';
 import { Badge } from '../../ui/badge.tsx';
-import { SectionHeader } from '../../ui/section-header.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { RecipeSectionHeader } from './recipe-section-header.tsx';
 import type { StrategyTone } from './strategy-switch.tsx';
 
 interface StepListProps {
@@ -49,7 +49,7 @@ function StepItem({
 export function StepList({ recipe, steps, tone }: StepListProps): ReactElement {
   return (
     <View style={styles.section}>
-      <SectionHeader title="Steps" />
+      <RecipeSectionHeader title="Steps" />
       <View role="list" aria-label="Steps" style={styles.list}>
         {steps
           .filter(({ batchNumber }) => (batchNumber ?? 1) === 1)

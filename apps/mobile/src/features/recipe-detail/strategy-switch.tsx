@@ -67,6 +67,12 @@ export function StrategySwitch({
     selection.setStrategyName(strategyName);
   }
 
+  function getSummary(name: StrategyName): StrategySummary {
+    const totalMinutes = getTotalMinutes(recipe, name, selection.servings);
+    return { equipment: strategies[name].equipment, totalMinutes };
+  }
+
+  if (!savesEquipment) return <SingleStrategy {...getSummary(value)} />;
   return (
     <View style={styles.section}>
       <View role="radiogroup" aria-label="Strategy" style={styles.track}>
@@ -79,13 +85,7 @@ export function StrategySwitch({
             style={styles.option}
             onPress={() => selectStrategy(name)}
           >
-            <StrategyLabels
-              name={name}
-              strategy={{
-                equipment: strategies[name].equipment,
-                totalMinutes: getTotalMinutes(recipe, name, selection.servings),
-              }}
-            />
+            <StrategyLabels name={name} strategy={getSummary(name)} />
           </Pressable>
         ))}
       </View>
@@ -94,11 +94,18 @@ export function StrategySwitch({
           {recipe.dishSaverNote}
         </Text>
       )}
-      {!savesEquipment && (
-        <Text variant="small" color="textSecondary">
-          Dish Saver can save nothing here: no pan, board or bowl is free and safe to reuse.
-        </Text>
-      )}
+    </View>
+  );
+}
+
+function SingleStrategy({ totalMinutes, equipment }: StrategySummary): ReactElement {
+  const phrases = [totalMinutes && formatDuration(totalMinutes * 60), describeEquipment(equipment)];
+  return (
+    <View accessible style={useStyles().singleStrategy}>
+      <Text variant="subheading">{phrases.filter(Boolean).join(' · ')}</Text>
+      <Text variant="small" color="textSecondary">
+        Dish Saver can save nothing here.
+      </Text>
     </View>
   );
 }
@@ -139,6 +146,12 @@ function StrategyLabels({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   section: { gap: SPACING.sm },
   track: { flexDirection: 'row', borderRadius: RADII.field, backgroundColor: colors.fill },
+  singleStrategy: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: RADII.field,
+    backgroundColor: colors.fill,
+  },
   thumb: {
     position: 'absolute',
     top: 0,
