@@ -17,6 +17,19 @@ captureState('home--planned', async ({ device }) => {
   await device.page.getByText(/^Start by/).waitFor();
 });
 
+captureState('home--full-week', async ({ device }) => {
+  await openPlan(
+    device,
+    [
+      buildAddMutation('2027-01-16', 'lemon-garlic-shrimp-linguine'),
+      buildAddMutation('2027-01-17', 'chickpea-coconut-curry'),
+      buildAddMutation('2027-01-18', 'pasta-e-ceci'),
+    ],
+    { sampleStartDate: TODAY },
+  );
+  await device.page.getByText(/^Start by/).waitFor();
+});
+
 captureState('home--several-entries', ({ device }) => openMixedPlan(device));
 
 captureState('home--week-actions', async ({ device }) => {

@@ -1,4 +1,7 @@
-import { NEXT_WEEK_START } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
+import {
+  buildAddMutation,
+  NEXT_WEEK_START,
+} from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
 import { captureState } from '../capture-state.ts';
 import { openMixedPlan, openSamplePlan } from '../support/open-plan.ts';
 
@@ -40,6 +43,13 @@ for (const [name, id] of Object.entries(ENTRY_IDS)) {
   });
 }
 
+captureState('plan-entry--cook-double-full-week', async ({ device }) => {
+  await openSamplePlan(device);
+  await device.applyMutations([buildAddMutation('2027-01-16', 'pasta-e-ceci')]);
+  for (const name of ['Edit Miso Salmon Bowl', 'Cook double'])
+    await device.page.getByRole('button', { name }).click();
+});
+
 captureState('move-entry--swap', async ({ device }) => {
   await openMixedPlan(device);
   await device.navigate(`/plan/move?planEntryId=${ENTRY_IDS.recipe}`);
@@ -48,7 +58,7 @@ captureState('move-entry--swap', async ({ device }) => {
 
 captureState('move-entry--skipped', async ({ device }) => {
   await openMixedPlan(device);
-  await device.page.getByRole('button', { name: /^Skipped last night/ }).click();
+  await device.page.getByRole('button', { name: 'Move', exact: true }).click();
   await device.page.getByRole('radio', { name: /^Friday/ }).click();
 });
 

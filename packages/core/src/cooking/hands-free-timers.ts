@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../time/durations.ts';
 import { findTimer, getSteps, MIN_STEP_MS, updateTimer, type CookSession } from './cook-session.ts';
-import { findBlockingTimer } from './find-blocking-timer.ts';
+import { isStepWaiting } from './find-blocking-timer.ts';
 import { applyTimerCommand, type StepTimer, wasTimerStarted } from './step-timer.ts';
 
 const AUTO_START_UNDO_MS = 5 * SECOND_MS;
@@ -33,7 +33,8 @@ export function findSkippedTimer(session: CookSession, pageIndex: number): StepT
  */
 export function updateAutoStart(session: CookSession, time: number): CookSession {
   const { isHandsFree, isSuspended, stepIndex } = session;
-  const isBlocked = findSkippedTimer(session, stepIndex) ?? findBlockingTimer(session, stepIndex);
+  // Dismissing the awaited timer shows that the cook is present.
+  const isBlocked = findSkippedTimer(session, stepIndex) || isStepWaiting(session, stepIndex);
   if (!isHandsFree || isSuspended || isBlocked) return cancelScheduledStart(session);
   if (getCurrentState(session)?.status !== 'unstarted') return session;
   const startTime = time + getAutoStartDelayMs(session);

@@ -4,6 +4,7 @@ import { buildAlternation, buildWordPattern } from '../text/word-lists.ts';
 import { type EquipmentName, getEquipment, isOvenPan } from './equipment.ts';
 import { listPrecutIngredients } from './precut-ingredients.ts';
 import type { Recipe, Step, Strategy } from './recipe.ts';
+import { isSeasoning } from './step-ingredients.ts';
 
 /** When an item is finished with. Each `order` is a step's, or `Infinity` if no step shows it. */
 export interface EquipmentRelease {
@@ -26,7 +27,6 @@ interface StepFoods extends Step {
 }
 
 const MAX_GARNISH_COUNT = 2;
-const SEASONING_AISLES = new Set(['Spices', 'Oils and Condiments', 'Baking']);
 const PART_WORD = buildAlternation('half thirds? most some rest last remaining reserved');
 const PART_PREFIX_PATTERN = new RegExp(String.raw`\b${PART_WORD}(?: \w+){0,3} $`, 'i');
 const MIXTURE_WORD = buildAlternation(
@@ -48,8 +48,7 @@ function listStepFoods(step: Step, ingredients: Ingredient[]): StepFoods {
     PART_PREFIX_PATTERN.test(step.text.slice(Math.max(0, startIndex - 60), startIndex)),
   );
   const mainFoods = ingredients.filter(
-    ({ key, aisle }) =>
-      !SEASONING_AISLES.has(aisle) && step.ingredients.some((reference) => reference.key === key),
+    (food) => !isSeasoning(food) && step.ingredients.some(({ key }) => key === food.key),
   );
   const selectFoods = (selection: { name: string }[]): Ingredient[] =>
     ingredients.filter((ingredient) => selection.some(({ name }) => name === ingredient.name));

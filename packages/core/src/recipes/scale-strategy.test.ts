@@ -4,6 +4,7 @@ import { describeCleanup, describeDivision, formatInstructions } from './format-
 import type { RecipeFileStep } from './recipe-file-schema.ts';
 import { countRemainingEquipment, getStrategySummary, scaleStrategy } from './scale-strategy.ts';
 import { compileWithSteps } from './test/recipe-file.ts';
+import { estimateTotalMinutes } from './total-minutes.ts';
 
 type FileStep = Partial<RecipeFileStep>;
 
@@ -105,4 +106,11 @@ it.each([
   [3, 'Heat two large skillets.'],
 ])('a step for two skillets reads, for %i servings, "%s"', (servings, expected) => {
   expect(formatFirstStep('8 eggs', { text: 'Heat two large skillets.' }, servings)).toBe(expected);
+});
+
+it('estimates an unknown total time from the timeline', () => {
+  const recipe = compileWithSteps(['1 leek'], [{ activeSeconds: 60, timerSeconds: 540 }]);
+  recipe.strategies.quickest.totalMinutes = null;
+
+  expect(estimateTotalMinutes(recipe, 'quickest', 4)).toBe(10);
 });

@@ -10,6 +10,12 @@ import {
 } from '../quantities/units.ts';
 import type { Recipe, Step } from './recipe.ts';
 
+const SEASONING_AISLES = new Set(['Spices', 'Oils and Condiments', 'Baking']);
+
+export function isSeasoning({ aisle }: Ingredient): boolean {
+  return SEASONING_AISLES.has(aisle);
+}
+
 /** Returns `fraction` of `ingredient` in a practical unit: a quarter of ¼ cup is 1 tbsp. */
 function getPortion(ingredient: Ingredient, fraction: number): Ingredient {
   const portion = scaleIngredient(ingredient, fraction);

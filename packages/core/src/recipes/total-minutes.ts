@@ -1,5 +1,11 @@
 import { listPrecutIngredients } from './precut-ingredients.ts';
-import { type CatalogRecipe, MAX_SERVINGS, type Step, type StrategyName } from './recipe.ts';
+import {
+  type CatalogRecipe,
+  MAX_SERVINGS,
+  type Recipe,
+  type Step,
+  type StrategyName,
+} from './recipe.ts';
 import { scaleSteps } from './scale-steps.ts';
 import { getTimelineMinutes } from './timeline.ts';
 
@@ -36,4 +42,16 @@ export function getTotalMinutes(
   // An estimate above the stated time is reduced to it, and its change in the same ratio.
   const weight = estimate > totalMinutes ? totalMinutes / estimate : 1;
   return totalMinutes + Math.ceil((scaledEstimate - estimate) * weight);
+}
+
+/** Like `getTotalMinutes`, but an unknown time is that of the timeline, if there are steps. */
+export function estimateTotalMinutes(
+  recipe: Recipe,
+  strategyName: StrategyName,
+  servings: number,
+): number | null {
+  const { steps } = recipe.strategies[strategyName];
+  const totalMinutes = getTotalMinutes(recipe, strategyName, servings);
+  if (totalMinutes !== null || steps.length === 0) return totalMinutes;
+  return getTimelineMinutes(scaleSteps(steps, recipe.servings, servings));
 }

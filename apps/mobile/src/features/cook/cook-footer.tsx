@@ -38,12 +38,15 @@ function SilencingHint({
   session: CookSession;
   winkFeedback: WinkFeedback | null;
 }): ReactElement | null {
-  const isRinging = listExpiredTimers(session).length > 0;
+  const expiredCount = listExpiredTimers(session).length;
+  const isRinging = expiredCount > 0;
   const silencedNames = winkFeedback?.silencedTimerNames ?? [];
   if (!isRinging && silencedNames.length === 0) return null;
   return (
     <Text variant="button" color={isRinging ? 'highlight' : 'success'} align="center">
-      {isRinging ? 'Wink either eye to silence it' : `${formatList(silencedNames)}: silenced`}
+      {isRinging
+        ? `Wink either eye to silence ${expiredCount > 1 ? 'them' : 'it'}`
+        : `${formatList(silencedNames)}: silenced`}
     </Text>
   );
 }

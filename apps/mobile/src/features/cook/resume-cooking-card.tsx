@@ -13,7 +13,7 @@ import { ColorSchemeOverride } from '../../ui/theme/use-theme.ts';
 import type { CookSnapshot } from '@weeknight/core/cooking/cook-machine.ts';
 import { useCookSnapshot } from './session/use-cook-session.ts';
 
-function describeProgress({ value: phase, context: session }: CookSnapshot): string {
+export function describeProgress({ value: phase, context: session }: CookSnapshot): string {
   if (phase === 'preparing') return 'Getting ready';
   if (phase === 'finishing') return 'Ready to mark cooked';
   return `Step ${session.stepIndex + 1} of ${getSteps(session).length}`;

@@ -7,6 +7,7 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING, type ColorName } from '../../ui/theme/tokens.ts';
+import { useIsShortWindow } from '../../ui/use-is-short-window.ts';
 import { getDateAppearance } from '../plan/entry-appearance.ts';
 import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
 import type { Plan } from '../plan/use-plan.ts';
@@ -31,6 +32,7 @@ export function DayButton({
   onPress,
 }: DayButtonProps): ReactElement {
   const styles = useStyles();
+  const isShort = useIsShortWindow();
   const appearance = getDateAppearance(plan, date);
   const groupCount = listDateGroups(plan, date).length;
   const columnWidth = (useWindowDimensions().width - 2 * SPACING.lg) / DAYS_PER_WEEK;
@@ -56,18 +58,26 @@ export function DayButton({
         >
           {formatCalendarDate(date, 'shortWeekday')}
         </Text>
-        <Text
-          variant="bodyStrong"
-          color={getTextColor('textPrimary')}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.day}
-        >
-          {formatCalendarDate(date, 'day')}
-        </Text>
+        {!isShort && (
+          <Text
+            variant="bodyStrong"
+            color={getTextColor('textPrimary')}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.day}
+          >
+            {formatCalendarDate(date, 'day')}
+          </Text>
+        )}
         {groupCount > 0 || canAdd ? (
           <EntryThumbnail appearance={appearance} size={thumbnailSize} isRound />
         ) : (
-          <View style={[styles.outline, { width: thumbnailSize, height: thumbnailSize }]} />
+          <View
+            style={[
+              styles.outline,
+              isSelected && styles.selectedOutline,
+              { width: thumbnailSize, height: thumbnailSize },
+            ]}
+          />
         )}
         {groupCount > 1 && (
           <View style={styles.count}>
@@ -99,6 +109,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.borderStrong,
     opacity: 0.5,
   },
+  selectedOutline: { borderColor: colors.background, opacity: 0.8 },
   count: {
     position: 'absolute',
     right: 0,

@@ -1,4 +1,3 @@
-import { buildGroupCookedMutation } from '@weeknight/core/plan/mark-cooked.ts';
 import { buildUpdateMutation } from '@weeknight/core/plan/plan-edits.ts';
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
@@ -17,12 +16,13 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens.ts';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
-import { useActiveRecipeId } from '../cook/use-active-recipe-id.ts';
+import { useCookSession } from '../cook/session/use-cook-session.ts';
 import { useStartCooking } from '../cook/use-start-cooking.ts';
-import { openFeedback } from '../feedback/open-feedback.ts';
 import { buildEntryHref } from '../plan/build-entry-href.ts';
 import { usePlanEditor } from '../plan/use-plan-editor.ts';
+import { isSessionOfGroup } from './is-session-of-group.ts';
 import { openEntry } from './open-entry.ts';
+import { useMarkGroupCooked } from './use-mark-group-cooked.ts';
 
 interface EntryButtonsProps {
   group: PlanGroup;
@@ -36,13 +36,9 @@ interface EntryButtonsProps {
 export function EntryButtons(props: EntryButtonsProps): ReactElement {
   const { group, recipe, date, today } = props;
   const { applyEdit } = usePlanEditor();
+  const markGroupCooked = useMarkGroupCooked();
   const { icon, ...mainAction } = useMainAction(props);
   const hasIcon = !useIsNarrowWindow();
-
-  function markCooked({ id, title }: CatalogRecipe): void {
-    applyEdit((context) => [buildGroupCookedMutation(context, group, title)]);
-    openFeedback(id);
-  }
 
   function markUncooked(): void {
     applyEdit(() => [buildUpdateMutation(group, { cookedAt: null })], 'Marked as not cooked');
@@ -62,7 +58,11 @@ export function EntryButtons(props: EntryButtonsProps): ReactElement {
     <View style={styles.row}>
       <Button {...mainAction} icon={hasIcon ? icon : undefined} style={styles.button} />
       {recipe && !recipe.requiresEntitlement && date <= today && (
-        <IconButton icon={Check} label="Mark as cooked" onPress={() => markCooked(recipe)} />
+        <IconButton
+          icon={Check}
+          label="Mark as cooked"
+          onPress={() => markGroupCooked(group, recipe)}
+        />
       )}
     </View>
   );
@@ -75,15 +75,15 @@ function useMainAction({
   today,
 }: EntryButtonsProps): ComponentProps<typeof Button> {
   const startCooking = useStartCooking();
-  const activeRecipeId = useActiveRecipeId();
+  const session = useCookSession();
   const { strategy: strategyName, servings } = group;
 
+  if (session && isSessionOfGroup(session, group))
+    return { label: 'Resume', onPress: () => router.navigate('/cook') };
   if (!recipe || recipe.requiresEntitlement) {
     const href = buildEntryHref('choose', group);
-    return { label: 'Swap', icon: RefreshCw, onPress: () => router.push(href) };
+    return { label: 'Replace', icon: RefreshCw, onPress: () => router.push(href) };
   }
-  if (activeRecipeId === recipe.id)
-    return { label: 'Resume', onPress: () => router.navigate('/cook') };
   if (date < today) {
     const href = buildEntryHref('move', group);
     return {

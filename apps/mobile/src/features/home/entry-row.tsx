@@ -13,6 +13,7 @@ import { Icon } from '../../ui/icon.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MIN_TARGET_SIZE, SPACING, type ColorName } from '../../ui/theme/tokens.ts';
+import { useIsShortWindow } from '../../ui/use-is-short-window.ts';
 import { ConflictLine } from '../plan/conflict-line.tsx';
 import { getEntryAppearance } from '../plan/entry-appearance.ts';
 import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
@@ -48,6 +49,7 @@ interface EntryRowProps {
 /** One line of the plan. With large text, `leading` is above the title. */
 export function EntryRow({ plan, group, leading, action }: EntryRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const isDense = useIsShortWindow() && !hasLargeText;
   const appearance = getEntryAppearance(plan, group);
   const { title, recipe } = appearance;
   const status = recipe && findStatus(group, recipe);
@@ -62,7 +64,7 @@ export function EntryRow({ plan, group, leading, action }: EntryRowProps): React
     <View style={styles.row}>
       <Pressable
         aria-label={labels.filter(Boolean).join(', ')}
-        style={[styles.target, !hasLargeText && styles.inlineTarget]}
+        style={[styles.target, !hasLargeText && styles.inlineTarget, isDense && styles.denseTarget]}
         onPress={() => openEntry(group, recipe)}
       >
         {leading ??
@@ -71,7 +73,11 @@ export function EntryRow({ plan, group, leading, action }: EntryRowProps): React
           ))}
         <View style={!hasLargeText && styles.inlineLabels}>
           <View style={styles.labels}>
-            <Text variant="bodyMedium" numberOfLines={3} style={styles.title}>
+            <Text
+              variant="bodyMedium"
+              numberOfLines={3}
+              style={[styles.title, isDense && styles.denseTitle]}
+            >
               {title}
             </Text>
             {status && <Icon icon={status.icon} size={16} color={status.color} />}
@@ -94,7 +100,10 @@ const styles = StyleSheet.create({
   },
   target: { flex: 1, minHeight: MIN_TARGET_SIZE, paddingVertical: SPACING.sm },
   inlineTarget: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  denseTarget: { paddingVertical: SPACING.xs },
   labels: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   inlineLabels: { flex: 1 },
   title: { flexShrink: 1 },
+  // Two lines fit in `MIN_TARGET_SIZE`.
+  denseTitle: { fontSize: 15, lineHeight: 18 },
 });

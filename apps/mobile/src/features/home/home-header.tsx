@@ -5,6 +5,7 @@ import { Button } from '../../ui/button.tsx';
 import { PinnedContent, useHasLargeText } from '../../ui/font-scale.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { useIsShortWindow } from '../../ui/use-is-short-window.ts';
 import { WeekSwitcher } from '../plan/week-switcher.tsx';
 import { AccountButton } from '../../components/account-button.tsx';
 import type { DateSelection } from './use-selected-date.ts';
@@ -16,30 +17,45 @@ function getWeekTitle({ pageIndex, selectedDate }: DateSelection): string {
   return formatCalendarDate(selectedDate, 'month');
 }
 
+/** In a short window, the title is between the arrows and "Today" replaces the avatars. */
 export function HomeHeader({ selection }: { selection: DateSelection }): ReactElement {
   const { weekDates, pageIndex, selectToday, changeWeek } = selection;
   const hasLargeText = useHasLargeText();
+  const isShort = useIsShortWindow();
+  const title = getWeekTitle(selection);
+  const todayButton = pageIndex !== 0 && (
+    <Button
+      label="Today"
+      variant="text"
+      size="small"
+      style={styles.todayButton}
+      onPress={selectToday}
+    />
+  );
+
+  if (isShort) {
+    return (
+      <View style={styles.row}>
+        <PinnedContent>
+          <WeekSwitcher dates={weekDates} title={title} onChangeWeek={changeWeek} />
+          {todayButton || <AccountButton />}
+        </PinnedContent>
+      </View>
+    );
+  }
   return (
     <View>
       <View style={styles.row}>
         <View style={styles.navigation}>
           <PinnedContent>
             <WeekSwitcher dates={weekDates} onChangeWeek={changeWeek} />
-            {pageIndex !== 0 && (
-              <Button
-                label="Today"
-                variant="text"
-                size="small"
-                style={styles.todayButton}
-                onPress={selectToday}
-              />
-            )}
+            {todayButton}
           </PinnedContent>
         </View>
         {hasLargeText && <AccountButton />}
       </View>
       <LargeTitle
-        title={getWeekTitle(selection)}
+        title={title}
         trailing={!hasLargeText && <AccountButton />}
         style={styles.title}
       />
@@ -48,7 +64,12 @@ export function HomeHeader({ selection }: { selection: DateSelection }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
   navigation: {
     flex: 1,
     flexDirection: 'row',

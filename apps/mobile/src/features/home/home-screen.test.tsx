@@ -17,12 +17,12 @@ test('today’s card shows when to start for dinnerTime', async () => {
   expect(await screen.findByText(/^Start by 7:\d\d to eat at 7:45$/)).toBeOnTheScreen();
 });
 
-test('today’s card drops the start time once cooking has started', async () => {
+test('today’s card alone shows the progress once cooking has started', async () => {
   const app = await renderPlan({ mutations: [SALMON_TODAY] });
   await pressControl('button', 'Cook');
   await restartApp(app);
   await screen.findByLabelText('View Miso Salmon Bowl');
-  expect(screen.queryByText(/^Start (by|now)/)).toBeNull();
+  expect(screen.getByRole('button', { name: /Getting ready/ })).toHaveTextContent(/^Tonight/);
 });
 
 test('at 18:30 on a Tuesday in Chicago, which is Wednesday in UTC, Home shows Tuesday’s entry', async () => {
@@ -104,6 +104,16 @@ describe('Mark as cooked', () => {
     expect(await screen.findByText('Cooked on Jan 12')).toBeOnTheScreen();
   });
 
+  test('ends the cook session of the entry', async () => {
+    const app = await renderPlan({ mutations: [SALMON_TODAY] });
+    await pressControl('button', 'Cook');
+    await restartApp(app);
+    await screen.findByText('Getting ready');
+    await pressControl('button', 'Mark as cooked');
+    await pressControl('button', 'Skip');
+    expect(screen.queryByText('Resume cooking')).toBeNull();
+  });
+
   test('is reverted by the checkbox "Cooked"', async () => {
     const app = await renderPlan({ mutations: [SALMON_TODAY] });
     await pressControl('button', 'Mark as cooked');
@@ -117,13 +127,21 @@ test('a skipped entry takes today, and today’s moves to the next empty date', 
   const app = await renderPlan({
     mutations: [SALMON_TODAY, buildAddMutation('2027-01-11', 'smoky-chicken-tacos')],
   });
-  await pressControl('button', /^Skipped last night/);
+  await pressControl('button', 'Move');
   await pressInSheet('radio', /^Tonight/);
   await pressInSheet('button', 'Move to tonight');
   expect([TODAY, TOMORROW].map((date) => getEntry(app, date)?.recipeId)).toEqual([
     'smoky-chicken-tacos',
     'miso-salmon-bowl',
   ]);
+});
+
+test('"Made it" marks yesterday’s entry as cooked on its own date', async () => {
+  const app = await renderPlan({
+    mutations: [buildAddMutation('2027-01-11', 'smoky-chicken-tacos')],
+  });
+  await pressControl('button', 'Made it');
+  expect(getEntry(app, '2027-01-11')?.cookedAt).toBe('2027-01-11T23:59:59');
 });
 
 test('a recipe opens with its planned servings', async () => {
@@ -144,15 +162,15 @@ test('a planned recipe warns about an allergen that was added later', async () =
   expect(await screen.findByText(/^Alex avoids fish: this has salmon/)).toBeOnTheScreen();
 });
 
-test('a signature recipe without access offers a swap', async () => {
+test('a signature recipe without access offers another', async () => {
   await renderPlan({ mutations: [buildAddMutation(TODAY, 'brown-butter-scallops')] });
-  await pressControl('button', 'Swap');
+  await pressControl('button', 'Replace');
   expect(await screen.findByText('Replace dinner')).toBeOnTheScreen();
 });
 
 test('an entry whose recipe was deleted offers another', async () => {
   await renderPlan({ mutations: [buildAddMutation(TODAY, 'deleted-import')] });
-  await pressControl('button', 'Swap');
+  await pressControl('button', 'Replace');
   expect(await screen.findByText('Replace dinner')).toBeOnTheScreen();
 });
 

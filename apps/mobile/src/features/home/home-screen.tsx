@@ -1,3 +1,4 @@
+import { listDateGroups } from '@weeknight/core/plan/plan-queries.ts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -7,12 +8,16 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { Scene } from '../../ui/scene.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { useIsShortWindow } from '../../ui/use-is-short-window.ts';
 import { ResumeCookingCard } from '../cook/resume-cooking-card.tsx';
+import { useCookSession } from '../cook/session/use-cook-session.ts';
 import { useHasLoadedPlan, usePlan, type Plan } from '../plan/use-plan.ts';
 import { DateCard } from './date-card.tsx';
 import { HomeHeader } from './home-header.tsx';
 import { HomePlaceholder } from './home-placeholder.tsx';
+import { isSessionOfGroup } from './is-session-of-group.ts';
 import { PlanWeekButton } from './plan-week-button.tsx';
+import { SkippedEntryPrompt } from './skipped-entry-prompt.tsx';
 import { UndatedEntries } from './undated-entries.tsx';
 import { useSelectedDate, type DateSelection } from './use-selected-date.ts';
 import { WeekActions } from './week-actions.tsx';
@@ -24,20 +29,38 @@ export function HomeScreen(): ReactElement {
   const hasLoadedPlan = useHasLoadedPlan();
   const selection = useSelectedDate(plan);
   const refreshControl = useRefreshControl();
+  const isShort = useIsShortWindow();
 
   return (
     <TabScreen>
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, isShort && styles.denseContent]}
+      >
         <HomeHeader selection={selection} />
         <WeekStrip plan={plan} selection={selection} />
-        <ResumeCookingCard />
+        <OtherSessionCard plan={plan} selection={selection} />
         {hasLoadedPlan ? <HomeContent plan={plan} selection={selection} /> : <HomePlaceholder />}
       </ScrollView>
     </TabScreen>
   );
 }
 
-function HomeContent({ plan, selection }: { plan: Plan; selection: DateSelection }): ReactElement {
+interface SectionProps {
+  plan: Plan;
+  selection: DateSelection;
+}
+
+/** The unfinished cook session, unless the card of the selected date resumes it. */
+function OtherSessionCard({ plan, selection }: SectionProps): ReactElement | null {
+  const session = useCookSession();
+  const [mainGroup] = listDateGroups(plan, selection.selectedDate);
+  return session && mainGroup && isSessionOfGroup(session, mainGroup) ? null : (
+    <ResumeCookingCard />
+  );
+}
+
+function HomeContent({ plan, selection }: SectionProps): ReactElement {
   if (plan.groups.length === 0) {
     return (
       <EmptyState
@@ -53,6 +76,7 @@ function HomeContent({ plan, selection }: { plan: Plan; selection: DateSelection
   return (
     <>
       <DateCard plan={plan} date={selection.selectedDate} />
+      {selection.pageIndex === 0 && <SkippedEntryPrompt plan={plan} />}
       <WeekList plan={plan} selection={selection} />
       <UndatedEntries plan={plan} />
       <WeekActions plan={plan} selection={selection} />
@@ -67,4 +91,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.screen,
     paddingBottom: SPACING.lg,
   },
+  denseContent: { gap: SPACING.sm },
 });

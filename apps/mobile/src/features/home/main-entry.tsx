@@ -10,6 +10,7 @@ import { SignatureBadge } from '../../ui/recipes/signature-badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
+import { useIsShortWindow } from '../../ui/use-is-short-window.ts';
 import { getEntryAppearance } from '../plan/entry-appearance.ts';
 import { EntryImage } from '../plan/entry-thumbnail.tsx';
 import type { Plan } from '../plan/use-plan.ts';
@@ -27,21 +28,24 @@ interface MainEntryProps {
   date: CalendarDate;
 }
 
-/** The first entry of the selected date. Its image is beside the labels, or above large text. */
+/** The first entry of the selected date. Its image is beside the labels, or below large text. */
 export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
   const appearance = getEntryAppearance(plan, group);
   const { title, recipe } = appearance;
   const caption = useEntryCaption(group, recipe);
   const hasLargeText = useHasLargeText();
-  const hasSmallTitle = useIsNarrowWindow() || title.length > MAX_LARGE_TITLE_LENGTH;
-  const sideImageStyle = group.kind === 'recipe' ? styles.sideImage : styles.sideIcon;
+  const isShort = useIsShortWindow();
+  const isDense = isShort && !hasLargeText;
+  const hasSmallTitle = useIsNarrowWindow() || isShort || title.length > MAX_LARGE_TITLE_LENGTH;
+  const sideImageStyle =
+    group.kind === 'recipe' && !isShort ? styles.largeImage : styles.smallImage;
   const isToday = date === plan.today;
 
   return (
-    <View style={!hasLargeText && styles.row}>
+    <View style={hasLargeText ? styles.column : styles.row}>
       <Pressable
         aria-label={`View ${title}`}
-        style={[styles.image, hasLargeText ? styles.topImage : sideImageStyle]}
+        style={[styles.image, hasLargeText ? styles.bottomImage : sideImageStyle]}
         onPress={() => openEntry(group, recipe)}
       >
         <EntryImage
@@ -52,7 +56,13 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
         />
         {recipe?.requiresEntitlement && <SignatureBadge requiresEntitlement />}
       </Pressable>
-      <View style={[styles.details, !hasLargeText && styles.sideDetails]}>
+      <View
+        style={[
+          styles.details,
+          !hasLargeText && styles.sideDetails,
+          isDense && styles.denseDetails,
+        ]}
+      >
         <Pressable style={styles.labels} onPress={() => openEntry(group, recipe)}>
           <Text variant="eyebrow" color={isToday ? 'accent' : 'textSecondary'}>
             {isToday ? 'Tonight' : formatCalendarDate(date, 'weekday')}
@@ -60,7 +70,7 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
           <Text variant={hasSmallTitle ? 'subheading' : 'heading'} numberOfLines={4}>
             {title}
           </Text>
-          <Text variant="small" color="textSecondary">
+          <Text variant={isDense ? 'caption' : 'small'} color="textSecondary">
             {caption}
           </Text>
           {recipe && <AdaptationSummary recipe={recipe} />}
@@ -68,7 +78,11 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
         {group.kind === 'recipe' && (
           <EntryButtons group={group} recipe={recipe} date={date} today={plan.today} />
         )}
-        <EditEntryButton group={group} title={title} style={styles.editButton} />
+        <EditEntryButton
+          group={group}
+          title={title}
+          style={[styles.editButton, isDense && styles.denseEditButton]}
+        />
       </View>
     </View>
   );
@@ -76,12 +90,15 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  column: { flexDirection: 'column-reverse' },
   image: { alignItems: 'flex-start', padding: 10 },
-  sideIcon: { width: '32%', minHeight: 112 },
-  sideImage: { width: '43%', minHeight: 176 },
-  topImage: { aspectRatio: 2 },
+  smallImage: { width: '32%', minHeight: 112 },
+  largeImage: { width: '43%', minHeight: 176 },
+  bottomImage: { aspectRatio: 2 },
   details: { justifyContent: 'space-between', gap: SPACING.sm, padding: SPACING.md },
   sideDetails: { flex: 1 },
+  denseDetails: { gap: 6, paddingVertical: SPACING.sm },
   labels: { gap: 2, paddingTop: 2 },
   editButton: { position: 'absolute', top: 0, right: SPACING.xs },
+  denseEditButton: { justifyContent: 'flex-start', paddingTop: SPACING.sm },
 });

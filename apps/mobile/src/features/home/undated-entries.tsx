@@ -7,6 +7,7 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { useIsShortWindow } from '../../ui/use-is-short-window.ts';
 import { buildEntryHref } from '../plan/build-entry-href.ts';
 import { getEntryAppearance } from '../plan/entry-appearance.ts';
 import { UNDATED_LABEL } from '../plan/format-plan-date.ts';
@@ -15,11 +16,16 @@ import { EntryRow } from './entry-row.tsx';
 
 /** The recipes that were added to the grocery list without a date. */
 export function UndatedEntries({ plan }: { plan: Plan }): ReactElement | null {
+  const isShort = useIsShortWindow();
   const groups = listUndatedGroups(plan.groups, plan.today);
   if (groups.length === 0) return null;
   return (
     <View style={styles.section}>
-      <SectionHeader title={UNDATED_LABEL} subtitle="These stay on your list for a week." />
+      <SectionHeader
+        size={isShort ? 'small' : 'large'}
+        title={UNDATED_LABEL}
+        subtitle="These stay on your list for a week."
+      />
       <ListGroup>
         {groups.map((group) => (
           <EntryRow

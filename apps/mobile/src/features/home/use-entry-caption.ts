@@ -1,14 +1,16 @@
 import { describeStartTime } from '@weeknight/core/plan/describe-start-time.ts';
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
-import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
+import { estimateTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useCurrentTime } from '../../hooks/use-current-time.ts';
-import { useActiveRecipeId } from '../cook/use-active-recipe-id.ts';
+import { describeProgress } from '../cook/resume-cooking-card.tsx';
+import { useCookSnapshot } from '../cook/session/use-cook-session.ts';
+import { isSessionOfGroup } from './is-session-of-group.ts';
 
 /** The captions of entries without a recipe, by kind. */
 const KIND_CAPTIONS: Partial<Record<PlanGroup['kind'], string>> = {
@@ -21,15 +23,16 @@ const KIND_CAPTIONS: Partial<Record<PlanGroup['kind'], string>> = {
 export function useEntryCaption(group: PlanGroup, recipe: CatalogRecipe | null): string {
   const { dinnerTime } = useAccount().user;
   const currentTime = useCurrentTime(MINUTE_MS);
-  const activeRecipeId = useActiveRecipeId();
+  const snapshot = useCookSnapshot();
+  if (snapshot && isSessionOfGroup(snapshot.context, group)) return describeProgress(snapshot);
   if (!recipe) return KIND_CAPTIONS[group.kind] ?? 'No recipe needed.';
 
   const servingsText = formatCount(group.servings, 'serving');
   if (group.cookedAt !== null) return servingsText;
   if (recipe.requiresEntitlement) return 'Needs Weeknight Plus';
-  const totalMinutes = getTotalMinutes(recipe, group.strategy, group.servings);
+  const totalMinutes = estimateTotalMinutes(recipe, group.strategy, group.servings);
   if (totalMinutes === null) return servingsText;
-  if (group.date === getCalendarDate(currentTime) && activeRecipeId !== recipe.id)
+  if (group.date === getCalendarDate(currentTime))
     return describeStartTime(totalMinutes, dinnerTime, currentTime);
   return `${formatDuration(totalMinutes * 60)} · ${servingsText}`;
 }

@@ -12,6 +12,7 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens.ts';
+import { useIsShortWindow } from '../../ui/use-is-short-window.ts';
 import { formatDateName } from '../plan/format-plan-date.ts';
 import type { Plan } from '../plan/use-plan.ts';
 import { EntryRow, LEADING_WIDTH } from './entry-row.tsx';
@@ -28,6 +29,7 @@ export function WeekList({
   plan,
   selection: { selectedDate, weekDates, pageIndex },
 }: WeekListProps): ReactElement | null {
+  const isShort = useIsShortWindow();
   const isPastWeek = pageIndex < 0;
   const dates = weekDates.filter(
     (date) => date !== selectedDate && (!isPastWeek || plan.groupsByDate.has(date)),
@@ -35,14 +37,16 @@ export function WeekList({
   if (dates.length === 0) return null;
 
   return (
-    <View style={styles.section}>
+    <View style={!isShort && styles.section}>
       <SectionHeader
+        size={isShort ? 'small' : 'large'}
+        style={isShort && styles.denseHeader}
         title={isPastWeek ? 'Also that week' : 'Coming up'}
         trailing={
           !isPastWeek && (
             <PlanWeekButton
               weekDates={weekDates}
-              variant="subtle"
+              variant={isShort ? 'text' : 'subtle'}
               size="small"
               icon={CalendarCheck}
             />
@@ -94,7 +98,7 @@ function DateRows({ plan, date }: { plan: Plan; date: CalendarDate }): ReactElem
           key={group.id}
           plan={plan}
           group={group}
-          leading={renderLabel(index === 0 ? weekday : 'and')}
+          leading={renderLabel(index === 0 ? weekday : '')}
         />
       ))}
     </View>
@@ -103,6 +107,14 @@ function DateRows({ plan, date }: { plan: Plan; date: CalendarDate }): ReactElem
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
+  // The button's touch target provides the spacing.
+  denseHeader: {
+    alignContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    marginTop: -SPACING.sm,
+    marginRight: -SPACING.md,
+    rowGap: 0,
+  },
   emptyRow: {
     flexDirection: 'row',
     alignItems: 'center',

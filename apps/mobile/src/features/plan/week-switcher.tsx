@@ -8,10 +8,15 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 
+/** A larger title does not fit between the arrows at 320 points. */
+const MAX_TITLE_FONT_SCALE = 1.1;
+
 export type WeekOffset = -1 | 1;
 
 interface WeekSwitcherProps {
   dates: CalendarDate[];
+  /** A heading above the range. */
+  title?: string;
   hasPreviousWeek?: boolean;
   onChangeWeek: (weekOffset: WeekOffset) => void;
 }
@@ -19,6 +24,7 @@ interface WeekSwitcherProps {
 /** The range of `dates` between two arrows. Negative margins cancel the buttons' padding. */
 export function WeekSwitcher({
   dates,
+  title,
   hasPreviousWeek = true,
   onChangeWeek,
 }: WeekSwitcherProps): ReactElement {
@@ -31,9 +37,21 @@ export function WeekSwitcher({
         disabled={!hasPreviousWeek}
         onPress={() => onChangeWeek(-1)}
       />
-      <Text variant="eyebrow" color="textSecondary" align="center" style={styles.range}>
-        {formatDateRange(dates)}
-      </Text>
+      <View style={styles.range}>
+        {title !== undefined && (
+          <Text
+            role="heading"
+            variant="heading"
+            align="center"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        )}
+        <Text variant="eyebrow" color="textSecondary" align="center">
+          {formatDateRange(dates)}
+        </Text>
+      </View>
       <IconButton icon={ChevronRight} label="Next week" size={26} onPress={() => onChangeWeek(1)} />
     </View>
   );

@@ -1,6 +1,7 @@
 import type { Ingredient } from '../../ingredients/ingredient.ts';
 import { EQUIPMENT, type EquipmentName } from '../equipment.ts';
 import type { Step, StepIngredient } from '../recipe.ts';
+import { isSeasoning } from '../step-ingredients.ts';
 import {
   COOKING_VERB_PATTERN,
   type HandlingStep,
@@ -9,8 +10,6 @@ import {
   listRawProteins,
 } from './raw-protein.ts';
 import { describeStep, usesIngredient } from './strategy-rule.ts';
-
-const SEASONING_AISLES = new Set(['Spices', 'Oils and Condiments', 'Baking']);
 
 /** `step` puts food that is not cooked afterward into the item that `rawStep` used for raw food. */
 interface Contamination<StepType> {
@@ -42,10 +41,9 @@ function isSafeReuse(
   if (!laterSteps.some(isCookingStep)) return false;
   const usesBoard = step.equipment.some((name) => EQUIPMENT[name].kind === 'board');
   return step.ingredients.every((reference) => {
-    const isSeasoning = ingredients.some(
-      ({ key, aisle }) => key === reference.key && SEASONING_AISLES.has(aisle),
-    );
-    return isCookedLater(reference, laterSteps, isSeasoning || !usesBoard);
+    const isMixedIn =
+      !usesBoard || ingredients.some((food) => food.key === reference.key && isSeasoning(food));
+    return isCookedLater(reference, laterSteps, isMixedIn);
   });
 }
 

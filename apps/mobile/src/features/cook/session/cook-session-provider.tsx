@@ -4,6 +4,7 @@ import { ScreenAccessoryContext } from '../../../ui/screen-accessory.tsx';
 import { ExpiredTimersBar } from '../timers/expired-timers-bar.tsx';
 import { TimerRunner } from '../timers/timer-runner.ts';
 import { CookSessionStore } from './cook-session-store.ts';
+import { CookedSessionRemover } from './cooked-session-remover.ts';
 import { CookStoreContext } from './use-cook-session.ts';
 
 /** Wraps every signed-in route, so that timers run whichever screen is showing. */
@@ -24,6 +25,7 @@ export function CookSessionProvider({ children }: PropsWithChildren): ReactEleme
     <CookStoreContext value={store}>
       <ScreenAccessoryContext value={ExpiredTimersBar}>{children}</ScreenAccessoryContext>
       <TimerRunner />
+      <CookedSessionRemover />
     </CookStoreContext>
   );
 }

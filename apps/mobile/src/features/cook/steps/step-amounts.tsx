@@ -18,6 +18,11 @@ export function describeAmount({ amountText, name }: FormattedIngredient): strin
   return `${amountText} ${name}`.trim();
 }
 
+/** Puts a no-break space after each number, so that no line breaks inside "1 cm". */
+export function bindNumbersToUnits(text: string): string {
+  return text.replace(/([\d¼-¾⅐-⅞]) /g, '$1\u00A0');
+}
+
 function AmountTile({ amount }: { amount: FormattedIngredient }): ReactElement {
   const styles = useStyles();
   return (
@@ -34,10 +39,7 @@ function AmountTile({ amount }: { amount: FormattedIngredient }): ReactElement {
 
 export function StepAmounts({ amounts, layout }: StepAmountsProps): ReactElement {
   const styles = useStyles();
-  // The no-break space keeps each quantity on one line with its unit.
-  const inlineText = amounts
-    .map((amount) => describeAmount(amount).replace(' ', '\u00A0'))
-    .join(' · ');
+  const inlineText = bindNumbersToUnits(amounts.map(describeAmount).join(' · '));
   return (
     <PinnedContent>
       {layout === 'inline' ? (

@@ -6,7 +6,7 @@ import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
-import { StepAmounts, type AmountsLayout } from './step-amounts.tsx';
+import { bindNumbersToUnits, StepAmounts, type AmountsLayout } from './step-amounts.tsx';
 
 interface Layout {
   fontSize: number;
@@ -70,7 +70,7 @@ export function StepInstructions({
     if (isOverflowing) onOverflow();
   }, [isOverflowing, onOverflow]);
   const segments = highlightIngredients(
-    text,
+    bindNumbersToUnits(text),
     amounts.map(({ name }) => name),
   );
 

@@ -19,5 +19,5 @@ export function TimersBar(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  bar: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
 });
