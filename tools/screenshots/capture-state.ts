@@ -24,6 +24,10 @@ export function captureState(
   test(name, async ({ device, openDevice }) => {
     await enterState({ device, openDevice });
     const { page } = device;
+    // The server's pages follow the root font size, which the preview ignores.
+    await page.evaluate((scale) => {
+      document.documentElement.style.fontSize = `${scale * 100}%`;
+    }, FONT_SCALE);
     for (const colorScheme of ['light', 'dark'] as const) {
       await applyColorScheme(page, colorScheme);
       if (!name.startsWith('app--'))

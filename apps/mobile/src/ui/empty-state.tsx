@@ -31,7 +31,7 @@ export function EmptyState({
   return (
     <View style={[styles.container, hasLargeText && styles.compact]}>
       {illustration}
-      {icon && <IconCircle icon={icon} tone={tone} size={hasLargeText ? 56 : 88} />}
+      {icon && !hasLargeText && <IconCircle icon={icon} tone={tone} size={88} />}
       <View style={styles.column}>
         <Text role="heading" variant="title" align="center">
           {title}

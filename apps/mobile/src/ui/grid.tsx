@@ -9,6 +9,11 @@ export function useColumnCount(): number {
   return useHasLargeText() ? 1 : 2;
 }
 
+/** A card in a single column has a wide image, so that its title is on the screen with it. */
+export function useCardAspectRatio(): number {
+  return useColumnCount() === 1 ? 2 : 1;
+}
+
 /** Spaces the item at `index` in a full-width grid of `useColumnCount()` columns. */
 export function GridCell({ index, children }: PropsWithChildren<{ index: number }>): ReactElement {
   const columnCount = useColumnCount();

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BreakableText } from './breakable-text.tsx';
 import { useHasLargeText } from './font-scale.tsx';
 import { IconCircle } from './icon-circle.tsx';
 import { Icon } from './icon.tsx';
@@ -20,6 +21,7 @@ interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   badge?: ReactNode;
   /** Decorative, so large text takes its space. */
   icon?: LucideIcon;
+  /** An image in place of `icon`, and as decorative. */
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; `null` removes it. */
   trailing?: ReactNode;
@@ -41,25 +43,25 @@ export function ListRow({
   const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       {icon && !hasLargeText && (
         <IconCircle icon={icon} size={36} tone={isDestructive ? 'danger' : 'neutral'} />
       )}
       <View style={styles.labels}>
         <View style={styles.titleRow}>
-          <Text
+          <BreakableText
             variant="bodyMedium"
             color={isDestructive ? 'danger' : 'textPrimary'}
             style={styles.title}
           >
             {title}
-          </Text>
+          </BreakableText>
           {badge}
         </View>
         {subtitle !== undefined && (
-          <Text variant="small" color="textSecondary">
+          <BreakableText variant="small" color="textSecondary">
             {subtitle}
-          </Text>
+          </BreakableText>
         )}
         {warning}
         {value !== undefined && hasLargeText && <Text color="textSecondary">{value}</Text>}

@@ -97,13 +97,14 @@ article {
 form {
   gap: 8px;
 }
+/* The viewport limits large type, so that a word fits on a line at any text size. */
 h1 {
-  font-size: 2.125rem;
+  font-size: min(2.125rem, 14vw);
   text-wrap: balance;
 }
 h2 {
   margin: 16px 0 -8px;
-  font-size: 1.375rem;
+  font-size: min(1.375rem, 11vw);
 }
 ul {
   display: grid;
@@ -160,7 +161,7 @@ footer a {
   text-wrap: balance;
 }
 .centered h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 13vw);
 }
 .lead {
   color: var(--text-secondary);
@@ -186,7 +187,7 @@ footer a {
   padding: 12px;
   border-radius: 18px;
   background: var(--fill);
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 9vw);
   font-weight: 600;
   letter-spacing: 0.2em;
   user-select: all;

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCardAspectRatio } from '../../ui/grid.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
@@ -36,9 +37,10 @@ export function CollectionCard({
   recipes,
   icon,
 }: CollectionCardProps): ReactElement {
+  const aspectRatio = useCardAspectRatio();
   return (
     <Pressable onPress={() => router.push(`/collection/${id}`)}>
-      <CollectionCover recipes={recipes} icon={icon} />
+      <CollectionCover recipes={recipes} icon={icon} style={{ aspectRatio }} />
       <Text variant="subheading" numberOfLines={3} style={styles.name}>
         {name}
       </Text>

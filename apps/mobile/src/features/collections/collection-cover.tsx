@@ -18,7 +18,7 @@ interface CollectionCoverProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A square mosaic of the first recipes' images. */
+/** A mosaic of the first recipes' images, square by default. */
 export function CollectionCover({
   recipes,
   icon = Bookmark,
@@ -68,7 +68,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   plate: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: '72%',
+    height: '72%',
     aspectRatio: 1,
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,

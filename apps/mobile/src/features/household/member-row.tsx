@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Badge } from '../../ui/badge.tsx';
-import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 
 interface MemberRowProps {
@@ -16,19 +15,16 @@ interface MemberRowProps {
 
 export function MemberRow({ household, member, onPress }: MemberRowProps): ReactElement {
   const { user } = useAccount();
-  const hasLargeText = useHasLargeText();
   return (
     <ListRow
       title={member.id === user.id ? `${member.displayName} (you)` : member.displayName}
       subtitle={describeEater(member)}
       leading={
-        !hasLargeText && (
-          <Avatar
-            name={member.displayName}
-            colorIndex={household.members.indexOf(member)}
-            size={40}
-          />
-        )
+        <Avatar
+          name={member.displayName}
+          colorIndex={household.members.indexOf(member)}
+          size={40}
+        />
       }
       badge={
         member.id === household.ownerId && <Badge label="Owner" tone="highlight" icon={Crown} />

@@ -4,7 +4,6 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { Fragment, useState, type ReactElement } from 'react';
 import { Divider } from '../../ui/divider.tsx';
-import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { describeGroups, getDateAppearance } from './entry-appearance.ts';
@@ -28,7 +27,6 @@ export function CookDoubleRows({
   submitSheet,
 }: CookDoubleRowsProps): ReactElement | null {
   const { applyEdit } = usePlanEditor();
-  const hasLargeText = useHasLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const [firstBatch] = batches;
   if (!firstBatch) return null;
@@ -52,7 +50,7 @@ export function CookDoubleRows({
         <ListRow
           title={`Leftovers on ${formatDateName(leftoversDate, plan.today)}`}
           subtitle={`${describeGroups(plan, displacedGroups)} moves to ${formatDateName(displacementDate, plan.today)}`}
-          leading={!hasLargeText && <EntryThumbnail appearance={appearance} size={40} isRound />}
+          leading={<EntryThumbnail appearance={appearance} size={40} isRound />}
           onPress={() => cookDouble(batch)}
         />
       </Fragment>

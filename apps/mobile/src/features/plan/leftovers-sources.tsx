@@ -3,7 +3,6 @@ import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import type { ReactElement } from 'react';
 import { CheckCircle } from '../../ui/check-circle.tsx';
-import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { APPEARANCES, getRecipeAppearance, type EntryAppearance } from './entry-appearance.ts';
@@ -29,7 +28,6 @@ export function LeftoversSources({
   selectedRecipeId,
   onSelect,
 }: LeftoversSourcesProps): ReactElement | null {
-  const hasLargeText = useHasLargeText();
   if (recipes.length === 0) return null;
 
   function renderOption(appearance: EntryAppearance): ReactElement {
@@ -40,7 +38,7 @@ export function LeftoversSources({
         role="radio"
         aria-checked={recipeId === selectedRecipeId}
         title={appearance.title}
-        leading={!hasLargeText && <EntryThumbnail appearance={appearance} size={36} isRound />}
+        leading={<EntryThumbnail appearance={appearance} size={36} isRound />}
         trailing={<CheckCircle isChecked={recipeId === selectedRecipeId} />}
         onPress={() => onSelect(recipeId)}
       />

@@ -8,7 +8,6 @@ import {
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CheckCircle } from '../../ui/check-circle.tsx';
-import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { playSelectionHaptic } from '../../ui/haptics.ts';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -32,7 +31,6 @@ export function PlanDatePicker({
   onSelectDate,
 }: PlanDatePickerProps): ReactElement {
   const { today } = plan;
-  const hasLargeText = useHasLargeText();
   const [visibleDate, setVisibleDate] = useState(
     selectedDate !== null && selectedDate > today ? selectedDate : today,
   );
@@ -47,7 +45,7 @@ export function PlanDatePicker({
         aria-checked={date === selectedDate}
         title={formatDateLabel(date, today)}
         subtitle={appearance.title}
-        leading={!hasLargeText && <EntryThumbnail appearance={appearance} size={40} isRound />}
+        leading={<EntryThumbnail appearance={appearance} size={40} isRound />}
         trailing={<CheckCircle isChecked={date === selectedDate} />}
         onPress={() => {
           playSelectionHaptic();

@@ -4,7 +4,6 @@ import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { Avatar } from '../../ui/avatar.tsx';
-import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -19,23 +18,18 @@ function describeHousehold(household: Household | null): string {
 
 export function ProfileSection(): ReactElement {
   const { user, household } = useAccount();
-  const hasLargeText = useHasLargeText();
   const memberIndex = household?.members.findIndex((member) => member.id === user.id);
   return (
     <ListGroup>
       <ListRow
-        leading={
-          !hasLargeText && (
-            <Avatar name={user.displayName} colorIndex={memberIndex} size={LEADING_SIZE} />
-          )
-        }
+        leading={<Avatar name={user.displayName} colorIndex={memberIndex} size={LEADING_SIZE} />}
         title={user.displayName}
         subtitle={user.email}
         accessibilityHint="Changes your name"
         onPress={() => router.push('/your-name')}
       />
       <ListRow
-        leading={!hasLargeText && <IconCircle icon={House} size={LEADING_SIZE} />}
+        leading={<IconCircle icon={House} size={LEADING_SIZE} />}
         title={household?.name ?? 'Household'}
         subtitle={describeHousehold(household)}
         onPress={() => router.push('/household')}

@@ -6,6 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../font-scale.tsx';
 import { Icon } from '../icon.tsx';
 import { Text } from '../text.tsx';
 import { SPACING } from '../theme/tokens.ts';
@@ -24,9 +25,10 @@ export function RecipeMeta({ strategy }: { strategy: StrategySummary }): ReactEl
 }
 
 function MetaItem({ icon, label }: { icon: LucideIcon; label: string }): ReactElement {
+  const iconSize = useHasLargeText() ? 22 : 14;
   return (
     <View style={styles.item}>
-      <Icon icon={icon} size={14} color="textSecondary" />
+      <Icon icon={icon} size={iconSize} color="textSecondary" />
       <Text variant="small" color="textSecondary">
         {label}
       </Text>

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEaters } from '../../../hooks/use-eaters.ts';
 import { useRecipe } from '../../../hooks/use-recipes.ts';
-import { useHasLargeText } from '../../../ui/font-scale.tsx';
 import { RecipeImage } from '../../../ui/recipes/recipe-image.tsx';
 import { RADII } from '../../../ui/theme/tokens.ts';
 import { ConflictLine } from '../../plan/conflict-line.tsx';
@@ -21,7 +20,6 @@ interface GroupRowProps {
 /** Returns the props of a `ListRow` that shows the recipe, the date and the conflicts of `group`. */
 export function useGroupRow({ recipeId, date, substitutions }: PlanGroup): GroupRowProps {
   const recipe = useRecipe(recipeId ?? '');
-  const hasLargeText = useHasLargeText();
   const eaters = useEaters();
   const conflicts = recipe
     ? findListedConflicts(applySubstitutions(recipe, substitutions), eaters)
@@ -30,7 +28,7 @@ export function useGroupRow({ recipeId, date, substitutions }: PlanGroup): Group
     title: recipe?.title ?? 'Planned dinner',
     subtitle: date ? formatCalendarDate(date, 'full') : 'No night yet',
     warning: <ConflictLine conflicts={conflicts} />,
-    leading: !hasLargeText && <RecipeImage image={recipe?.image ?? null} style={styles.image} />,
+    leading: <RecipeImage image={recipe?.image ?? null} style={styles.image} />,
   };
 }
 
