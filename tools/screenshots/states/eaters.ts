@@ -65,7 +65,7 @@ captureState('eaters--name-missing', async ({ device }) => {
 captureState('eaters--editor-search', async ({ device }) => {
   await openPath(device, '/eater?eaterId=mia');
   await device.page.getByLabel('Find a food').fill('to');
-  await device.page.getByRole('button', { name: 'Remove Mia' }).scrollIntoViewIfNeeded();
+  await scrollToText(device, 'How much heat?');
 });
 
 captureState('eaters--editor-unknown-food', async ({ device }) => {

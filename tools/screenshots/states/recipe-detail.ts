@@ -120,7 +120,7 @@ captureState('recipe--locked', async ({ device }) => {
 async function startUnlocking(device: Device): Promise<void> {
   const { user } = await device.signIn();
   await device.navigate('/recipe/crisp-salmon-beurre-blanc');
-  await device.page.route('**/v1/recipes', () => {});
+  await device.page.route('**/v1/recipes/*', () => {});
   await device.devApi.createSession({ email: user.email, isSubscribed: true });
   await device.page.evaluate(() => window.preview.client.reconnect());
   await device.page.getByRole('button', { name: 'Unlocking' }).waitFor();

@@ -8,6 +8,9 @@ import { createThemedStyles } from './theme/create-themed-styles.ts';
 import { MIN_TARGET_SIZE, RADII, SPACING } from './theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from './theme/typography.ts';
 
+/** At 320 points, larger labels of four segments would break inside a word. */
+const MAX_CROWDED_FONT_SCALE = 1.1;
+
 interface SegmentedControlProps<Value extends string | number> {
   /** The accessible name of the group. */
   label: string;
@@ -23,6 +26,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const maxFontScale = options.length > 3 ? MAX_CROWDED_FONT_SCALE : MAX_CONTROL_FONT_SCALE;
   const widthPercent = 100 / options.length;
   const leftPercent = widthPercent * options.findIndex((option) => option.value === value);
   const positionStyle = useAnimatedStyle(() => ({
@@ -48,7 +52,7 @@ export function SegmentedControl<Value extends string | number>({
           <Text
             variant="smallStrong"
             align="center"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             color={option.value === value ? 'textPrimary' : 'textSecondary'}
           >
             {option.label}
@@ -68,5 +72,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.raised,
     boxShadow: shadows.card,
   },
-  segment: { flex: 1, justifyContent: 'center', minHeight: MIN_TARGET_SIZE, padding: SPACING.sm },
+  segment: { flex: 1, justifyContent: 'center', minHeight: MIN_TARGET_SIZE, padding: 2 },
 }));

@@ -39,7 +39,8 @@ function getHeading(session: CookSession, today: CalendarDate): { title: string;
 /** The page after the last step. */
 export function FinishView({ session }: { session: CookSession }): ReactElement {
   const { recipe, strategy, servings } = session;
-  const imageSize = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
+  const { height, fontScale } = useWindowDimensions();
+  const imageSize = (height * IMAGE_HEIGHT_RATIO) / Math.max(fontScale, 1);
   const cookedCount = useCookedCountIncluding(recipe.id);
   const { title, message } = getHeading(session, useToday());
   useReadAloud(`${title}. ${message}`);

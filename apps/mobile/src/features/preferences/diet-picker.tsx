@@ -9,6 +9,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { playSelectionHaptic } from '../../ui/haptics.ts';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
@@ -37,7 +38,9 @@ interface DietPickerProps {
 
 export function DietPicker({ value, onChange }: DietPickerProps): ReactElement {
   const styles = useStyles();
-  const flexBasis = LABEL_WIDTH * useWindowDimensions().fontScale + CELL_PADDING;
+  const hasLargeText = useHasLargeText();
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = hasLargeText ? '100%' : LABEL_WIDTH * fontScale + CELL_PADDING;
   // `value` may contain a diet that only a newer server knows.
   const options = [...new Set([...DIETS, ...value])];
 
@@ -55,7 +58,7 @@ export function DietPicker({ value, onChange }: DietPickerProps): ReactElement {
             <Pressable
               role="checkbox"
               aria-checked={isSelected}
-              style={[styles.tile, isSelected && styles.selected]}
+              style={[styles.tile, hasLargeText && styles.row, isSelected && styles.selected]}
               onPress={() => toggleDiet(diet)}
             >
               <IconCircle
@@ -87,5 +90,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surface,
   },
+  row: { flexDirection: 'row', paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
 }));

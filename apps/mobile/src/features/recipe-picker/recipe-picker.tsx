@@ -128,7 +128,7 @@ export function RecipePicker({
           <EmptyState
             icon={SearchX}
             tone="neutral"
-            title="No recipes found"
+            title="No dinners found"
             message="Search for another dish, ingredient or cuisine."
           />
         }

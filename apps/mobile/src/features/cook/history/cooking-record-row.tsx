@@ -3,6 +3,7 @@ import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecipe } from '../../../hooks/use-recipes.ts';
+import { useHasLargeText } from '../../../ui/font-scale.tsx';
 import { Pressable } from '../../../ui/pressable.tsx';
 import { RecipeImage } from '../../../ui/recipes/recipe-image.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -19,14 +20,15 @@ interface CookingRecordRowProps {
 /** The row of a deleted recipe keeps its title and does not open. */
 export function CookingRecordRow({ record, today }: CookingRecordRowProps): ReactElement {
   const recipe = useRecipe(record.recipeId);
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      <RecipeImage image={recipe?.image ?? null} style={styles.image} />
+      {!hasLargeText && <RecipeImage image={recipe?.image ?? null} style={styles.image} />}
       <View style={styles.labels}>
         <Text variant="eyebrow" color="textSecondary">
           {formatCookedDate(record.cookedDate, today)}
         </Text>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={4}>
           {recipe?.title ?? record.recipeTitle}
         </Text>
         <Text variant="small" color="textSecondary">
