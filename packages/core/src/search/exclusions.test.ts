@@ -73,6 +73,7 @@ test.each([
   ['no bell peppers', ['hash']],
   ['no olives, eggs or pesto', ['pesto', 'hash', 'stew']],
   ['no pasta', ['pesto']],
+  ['kid friendly', ['satay']],
   ['not too spicy', ['satay']],
 ])('"%s" excludes exactly %j', (query, excludedIds) => {
   const expectedIds = RECIPES.map(({ id }) => id).filter((id) => !excludedIds.includes(id));

@@ -28,13 +28,14 @@ const PREFIX_NEGATION_PATTERN = new RegExp(
 );
 const SUFFIX_NEGATION_PATTERN = buildWordPattern('allergies allergy intolerance intolerant', 'g');
 const ATTACHED_NEGATION_PATTERN = /\b(\w+)(?:free|less)\b/g;
-/** The symbols and abbreviations whose meaning `splitWords` would lose. */
+/** Symbols, abbreviations and idioms, each with the plain words that it means. */
 const EXPANSIONS: [pattern: RegExp, text: string][] = [
   [/\bw\/o(?:ut)?\b/gi, 'without'],
   [/\bw\//gi, 'with '],
   [/\band\/or\b|[/+]/gi, ' and '],
   [/\bgf\b/gi, 'gluten free'],
   [/\bdf\b/gi, 'dairy free'],
+  [/\b(?:kid|child)[- ]friendly\b|\bfor (?:the )?(?:kids|children)\b/gi, 'not spicy'],
 ];
 
 interface ParsedQuery {

@@ -57,6 +57,7 @@ describe('searchRecipes', () => {
     ['a wrong first letter', 'kurry', ['curry']],
     ['a typo in a prefix', 'jalepe', ['tacos']],
     ['a typo in a plural', 'eggplents', ['curry']],
+    ['a leftover food', 'leftover eggplant', ['curry']],
     ['words around a stop word', 'chicken with eggplant', ['curry']],
   ])('matches %s', (_description, query, expectedIds) => {
     expect(searchIds(query)).toEqual(expectedIds);
@@ -99,6 +100,14 @@ describe('searchRecipes', () => {
     ['beet', { lines: ['1 lb beef'] }],
   ])('does not find "%s" in %j', (query, fields) => {
     expect(searchIds(query, [createRecipe('a', fields)])).toEqual([]);
+  });
+
+  it('ranks the typed spelling above a variant', () => {
+    const recipes = [
+      createRecipe('tacos', { title: 'Chile-Lime Tacos', lines: ['1 jalapeño'] }),
+      createRecipe('chili', { title: 'Turkey Chili' }),
+    ];
+    expect(searchIds('chili', recipes)).toEqual(['chili', 'tacos']);
   });
 
   it('ranks a food above another of its family', () => {

@@ -14,11 +14,13 @@ import { parseQuery } from './parse-query.ts';
 import { FIELD_WEIGHTS, type SearchIndex } from './search-index.ts';
 
 const STOP_WORDS = splitWordList(`
-  a and anything but dinner dinners food for in meal meals of or recipe recipes something the with
-  without
+  a and anything but dinner dinners food for idea ideas in leftover meal meals of or recipe recipes
+  something the tonight with without
 `);
 /** Ranks olives above olive oil, and finds prosciutto for ham. */
 const FAMILY_SCORE = 1;
+/** Ranks "Turkey Chili" above "Chile-Lime Tacos" for chili. */
+const TYPED_SPELLING_SCORE = 2;
 const MIN_EXCLUDED_PREFIX_LENGTH = 3;
 
 /** The score of each matching recipe, by recipe index. */
@@ -69,6 +71,11 @@ function scoreTerms(index: SearchIndex, terms: string[]): Scores {
   return scores;
 }
 
+function scoreSpelling({ title }: CatalogRecipe, terms: string[]): number {
+  const words = title.toLowerCase().split(' ');
+  return terms.every((term) => words.includes(term)) ? TYPED_SPELLING_SCORE : 0;
+}
+
 function rankRecipes(index: SearchIndex, text: string): CatalogRecipe[] {
   const terms = listTerms(text);
   if (terms.length === 0) return [...index.recipes];
@@ -84,6 +91,7 @@ function rankRecipes(index: SearchIndex, text: string): CatalogRecipe[] {
       return { recipe, score: (scores.get(recipeIndex) ?? 0) + familyScore };
     })
     .filter(({ score }) => score > 0)
+    .map(({ recipe, score }) => ({ recipe, score: score + scoreSpelling(recipe, terms) }))
     .sort((first, second) => second.score - first.score)
     .map(({ recipe }) => recipe);
 }
