@@ -4,7 +4,7 @@ import { buildAlternation } from '../text/word-lists.ts';
 /** Words that state the size of an item or the fullness of a measure. */
 export const SIZE_PATTERN = buildAlternation(`
   extra-large medium-large medium-small medium-sized? small-sized? large-sized? good-sized?
-  thumb-sized? bite-sized? large medium(?!-(?:dry|fat|grain|firm|sweet|hot))  small big jumbo tiny plump lg lrg md med sm xl
+  thumb-sized? bite-sized? large medium(?!-(?:dry|fat|grain|firm|sweet|hot)) small big jumbo tiny plump lg lrg md med sm xl
   heaping heaped level rounded scant generous
 `);
 
@@ -38,5 +38,5 @@ export const REMARK_PATTERN = buildAlternation(String.raw`
   (?:i|we|you)-[\w']+ can-be which that aka also-(?:known|called) depending according \w+-free$
   to-(?:glaze|season|fry|make|thin|use|yield|brush|your) adjust approx\.? etc\.? whatever whichever
   see-(?:the|notes?|tips?|below|above|recipe) recipe-(?:below|above|follows|here) broken-in wiped
-  cut-(?:length|width|cross)(?:ways|wise) soaked-overnight
+  cut-(?:length|width|cross)(?:ways|wise) soaked-overnight do-not don['’]?t undrained$
 `);

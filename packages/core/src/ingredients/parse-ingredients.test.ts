@@ -127,6 +127,9 @@ describe('food keys', () => {
     ['4 chicken breasts (skinless and boneless)', 'chicken breasts'],
     ['4 chicken thighs, bone-in, skin-on', 'bone-in chicken thighs'],
     ['4 chicken thighs, bone-in and skin-on', 'bone-in chicken thighs'],
+    ['Salt/pepper', 'salt and pepper'],
+    ['1 lb gr beef', 'ground beef'],
+    ['2 oxo cubes', 'bouillon'],
     ['2 tbsp Heinz ketchup', 'ketchup'],
   ])('merges "%s" with "%s"', (line, expectedName) => {
     expect(parseIngredients(line).map(({ name }) => getFoodKey(name))).toEqual([
@@ -163,6 +166,8 @@ it.each([
 it.each([
   ['1 cup flour see note', '1 cup flour'],
   ['1 tsp sugar adjust to taste', '1 tsp sugar'],
+  ['1 can corn dont drain', '1 can corn'],
+  ['squeeze of tomato puree', 'tomato puree'],
   ['8 oz spaghetti broken in half', '8 oz spaghetti'],
 ])('the remark of "%s" needs no comma', (line, expected) => {
   expect(summarizeLine(line)).toEqual([expected]);

@@ -121,7 +121,7 @@ export const CANNED_GOODS: FoodGroup[] = [
       beef bouillon | beef stock cubes | beef bouillon cubes | beef base,
       bouillon | stock cubes | bouillon cubes | bouillon powder | stock powder | stock concentrate |
         better than bouillon | soup base | boullion | bullion | stock pots | broth concentrate |
-        broth base | stock base,
+        broth base | stock base | oxo cubes | maggi cubes | knorr cubes,
       gravy | gravy mix | gravy granules | au jus | au jus mix | brown gravy mix | bisto,
       demi-glace, cream of chicken soup | condensed cream of chicken soup,
       onion soup mix | dry onion soup | onion soup powder, french onion soup

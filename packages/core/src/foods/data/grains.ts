@@ -65,7 +65,7 @@ export const GRAINS: FoodGroup[] = [
     aisle: 'Dairy and Eggs',
     contains: ['wheat', 'egg', 'milk'],
     mainProtein: 'cheese',
-    foods: 'cheese tortellini, cheese ravioli',
+    foods: 'cheese tortellini | cheese-filled tortellini, cheese ravioli | cheese-filled ravioli',
   },
   {
     aisle: 'Dairy and Eggs',
@@ -126,9 +126,9 @@ export const GRAINS: FoodGroup[] = [
       konjac | konnyaku, kelp noodles, corn pasta, quinoa pasta, rice pasta, sorghum | jowar, teff,
       fonio, finger millet | ragi, pearl millet | bajra, buckwheat groats,
       sago | sabudana | tapioca pearls | boba, samp, seeraga samba rice, pudding rice, rice flakes,
-      rice bran, foxtail millet, job's tears, kaniwa, hominy grits, posole corn,
-      mai fun | mei fun, sevai | idiyappam, japchae noodles, hearts of palm pasta | palmini,
-      cassava pasta
+      rice bran, foxtail millet, job's tears, kaniwa, hominy grits, posole corn, mai fun | mei fun,
+      sevai | idiyappam, japchae noodles, hearts of palm pasta | palmini, cassava pasta,
+      brown rice noodles, brown rice spaghetti, brown rice vermicelli
     `,
   },
   {

@@ -52,7 +52,7 @@ export const MEATS: FoodGroup[] = [
     foods: `
       beef,
       ground beef | beef mince | minced beef | mince | lean ground beef | ground chuck |
-        hamburger meat | ground round | ground sirloin | ground hamburger,
+        hamburger meat | ground round | ground sirloin | ground hamburger | gr beef | grd beef,
       steak | beef steak, flank steak | flank, skirt steak, flat iron steak, hanger steak,
       flap steak | bavette | steak tips,
       sirloin steak | sirloin | top sirloin | top sirloin steak | beef sirloin,
@@ -69,11 +69,12 @@ export const MEATS: FoodGroup[] = [
       topside, silverside, london broil, blade steak, denver steak, tomahawk steak,
       beef shank | beef shin | shin of beef, beef cheeks | ox cheeks,
       beef tongue | ox tongue | lengua, beef liver | calf's liver, beef ribs | flanken, tripe,
-      osso buco | veal shanks, veal cutlets | veal scaloppine, bresaola, dried beef | chipped beef,
-      basturma | pastirma, sucuk | sujuk, cecina, wagyu, chuck eye | chuck tender, sirloin tip,
+      osso buco | veal shanks, veal cutlets | veal scaloppine | veal scallops, bresaola,
+      dried beef | chipped beef, basturma | pastirma, sucuk | sujuk, cecina, wagyu,
+      chuck eye | chuck tender, sirloin tip,
       tenderloin steak | tournedos | chateaubriand | eye fillet, coulotte, delmonico steak,
-      shell steak, sandwich steak, gravy beef, feather blade, suadero, arrachera,
-      machaca, biltong, beef bones
+      shell steak, sandwich steak, gravy beef, feather blade, suadero, arrachera, machaca, biltong,
+      beef bones
     `,
   },
   {

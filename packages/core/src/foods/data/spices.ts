@@ -9,7 +9,7 @@ export const SPICES: FoodGroup[] = [
         iodized salt | cooking salt | rock salt | himalayan salt | namak | sal,
       black pepper | pepper | ground black pepper | ground pepper | cracked black pepper |
         black pepper powder | kali mirch,
-      salt and pepper | salt and black pepper | s and p | salt n pepper
+      salt and pepper | salt and black pepper | s and p | salt n pepper | salt pepper
     `,
   },
   {
