@@ -1,8 +1,8 @@
 /** The directories of each source root, lowest first. A directory imports only those before it. */
 export const IMPORT_LAYERS = {
   'packages/core/src': `
-    billing gestures random text quantities time api archives foods products ingredients rows
-    collections diets feedback spice substitutions recipes catalog eaters account import plan
+    caching billing gestures random text quantities time api archives foods products ingredients
+    rows collections diets feedback spice substitutions recipes catalog eaters account import plan
     cooking grocery seasons proposal search sync format-1`,
   'packages/client/src': `
     api import storage context account catalog grocery recipes sync format-1`,
@@ -12,7 +12,7 @@ export const IMPORT_LAYERS = {
   'apps/mobile/src': `
     services ui adapters hooks components navigation features app`,
   'apps/mobile/src/features': `
-    archive-import browse feedback food-declarations hands-free plan grocery cook import
+    archive-import feedback food-declarations hands-free plan browse grocery cook import
     collections preferences eaters recipe-detail recipe-picker home plan-week sign-in onboarding
     subscription household paywall settings shell`,
   'tools/illustrations': 'raster pieces table foods app-icon composition layers',

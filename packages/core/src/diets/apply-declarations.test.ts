@@ -68,3 +68,9 @@ test('a recipe without a declared food keeps its identity', () => {
     recipe,
   );
 });
+
+test('a declared recipe is one object for the same declarations', () => {
+  const recipe = buildRecipe('secret sauce');
+  const declarations = buildDeclarations({ components: [], editedAt: 1 });
+  expect(applyDeclarations(recipe, declarations)).toBe(applyDeclarations(recipe, declarations));
+});

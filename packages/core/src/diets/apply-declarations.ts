@@ -1,3 +1,4 @@
+import { memoizePair } from '../caching/memoize-pair.ts';
 import { getFoodKey } from '../foods/get-food-key.ts';
 import { listActiveRows, type Table } from '../rows/table.ts';
 import { buildDietaryProfile } from './derive-labels.ts';
@@ -19,19 +20,32 @@ export function findDeclaration(
   return index.size === 0 ? undefined : index.get(getFoodKey(name));
 }
 
-/** Returns `recipe` with the declared components of its unknown foods, or itself if it has none. */
-export function applyDeclarations<Recipe extends { dietaryProfile: DietaryProfile }>(
+interface LabeledRecipe {
+  dietaryProfile: DietaryProfile;
+}
+
+const buildDeclaredRecipe = memoizePair(
+  (recipe: LabeledRecipe, declarations: Table<FoodDeclaration>): LabeledRecipe => {
+    const { mentions } = recipe.dietaryProfile;
+    const declaredMentions = mentions.map((mention) => {
+      const declaration = mention.isKnown ? undefined : findDeclaration(declarations, mention.name);
+      return declaration
+        ? { ...mention, components: declaration.components, isKnown: true, isDeclared: true }
+        : mention;
+    });
+    return declaredMentions.every((mention, index) => mention === mentions[index])
+      ? recipe
+      : { ...recipe, dietaryProfile: buildDietaryProfile(declaredMentions) };
+  },
+);
+
+/**
+ * Returns `recipe` with the declared components of its unknown foods, or itself if it has none. Equal
+ * arguments return one object, so that its adaptations and the search index are reused.
+ */
+export function applyDeclarations<Recipe extends LabeledRecipe>(
   recipe: Recipe,
   declarations: Table<FoodDeclaration>,
 ): Recipe {
-  const { mentions } = recipe.dietaryProfile;
-  const declaredMentions = mentions.map((mention) => {
-    const declaration = mention.isKnown ? undefined : findDeclaration(declarations, mention.name);
-    return declaration
-      ? { ...mention, components: declaration.components, isKnown: true, isDeclared: true }
-      : mention;
-  });
-  return declaredMentions.every((mention, index) => mention === mentions[index])
-    ? recipe
-    : { ...recipe, dietaryProfile: buildDietaryProfile(declaredMentions) };
+  return buildDeclaredRecipe(recipe, declarations) as Recipe;
 }

@@ -9,7 +9,7 @@ import {
 import { chooseSubstitutions } from './choose-substitutions.ts';
 import { describeAdaptation } from './describe-adaptation.ts';
 import { combinePreferences, type EaterPreferences } from './eater-profile.ts';
-import { memoizePair } from './memoize-pair.ts';
+import { memoizePair } from '../caching/memoize-pair.ts';
 
 /** Lists the distinct labels that `recipe` has under any choice of substitutes, its own first. */
 export function listPossibleLabels(recipe: Recipe): DietaryLabels[] {

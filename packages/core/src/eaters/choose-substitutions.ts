@@ -12,7 +12,7 @@ import {
   type IngredientConflict,
   listMatchingDislikes,
 } from './find-eater-conflicts.ts';
-import { memoizePair } from './memoize-pair.ts';
+import { memoizePair } from '../caching/memoize-pair.ts';
 
 const isSuitable = memoizePair(
   (food: SubstituteFood, preferences: EaterPreferences): boolean =>

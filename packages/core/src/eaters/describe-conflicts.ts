@@ -3,7 +3,6 @@ import { getDietLabel } from '../diets/diets.ts';
 import { formatList } from '../text/format-text.ts';
 import type { EaterConflict } from './find-eater-conflicts.ts';
 
-/** The most serious kind comes first. */
 const KIND_ORDER: EaterConflict['kind'][] = [
   'allergen',
   'diet',
@@ -15,7 +14,8 @@ const KIND_ORDER: EaterConflict['kind'][] = [
   'unchecked',
 ];
 
-function sortConflicts(conflicts: readonly EaterConflict[]): EaterConflict[] {
+/** Returns `conflicts` with the most serious first. */
+export function sortConflicts(conflicts: readonly EaterConflict[]): EaterConflict[] {
   return [...conflicts].sort(
     (left, right) => KIND_ORDER.indexOf(left.kind) - KIND_ORDER.indexOf(right.kind),
   );

@@ -10,7 +10,7 @@ import type { CatalogRecipe, Recipe } from '../recipes/recipe.ts';
 import { listExcessiveIngredients } from '../spice/derive-spice-level.ts';
 import { MAX_SPICE_LEVEL } from '../spice/spice-level.ts';
 import { combinePreferences, type EaterPreferences, type EaterProfile } from './eater-profile.ts';
-import { memoizePair } from './memoize-pair.ts';
+import { memoizePair } from '../caching/memoize-pair.ts';
 
 type TasteConflict = Pick<DietaryConflict, 'eaterName' | 'ingredientName' | 'isOptional'> &
   ({ kind: 'dislike'; dislikedFood: string } | { kind: 'spice' });

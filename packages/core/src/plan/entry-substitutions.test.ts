@@ -68,6 +68,14 @@ it('offers to leave out an optional ingredient after an allergy is added', () =>
   ]);
 });
 
+it('offers no adaptation that leaves another allergen of the same eater', () => {
+  const plan = new TestPlan({});
+  const recipe = { ...compileIngredients(['2 eggs', 'peanuts, optional']), id: 'soup' };
+  const context = { ...buildContext(plan), recipesById: new Map([['soup', recipe]]) };
+  const eaters = [createEater({ allergens: ['egg', 'peanut'] })];
+  expect(findBetterSubstitutions(context, plan.getGroup('soup'), eaters)).toBeNull();
+});
+
 it('warns about a stored substitute that no longer suits an eater', () => {
   const plan = new TestPlan({ substitutions: [TAMARI] });
   const conflicts = findGroupConflicts(buildContext(plan), plan.getGroup('soup'), [

@@ -1,6 +1,8 @@
 import { adaptRecipe } from '../eaters/adapt-recipe.ts';
+import { applySubstitutions } from '../eaters/apply-substitutions.ts';
 import type { EaterProfile } from '../eaters/eater-profile.ts';
 import { type EaterConflict, findListedConflicts } from '../eaters/find-eater-conflicts.ts';
+import { isBetterVariant } from '../eaters/list-beneficiaries.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { listSubstitutions, type Substitution } from '../substitutions/substitution.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
@@ -39,7 +41,7 @@ export function findBetterSubstitutions(
   if (conflictCount === 0 || group.kind !== 'recipe' || !recipe || recipe.requiresEntitlement)
     return null;
   const adaptedRecipe = adaptRecipe(recipe, eaters);
-  return findListedConflicts(adaptedRecipe, eaters).length < conflictCount
+  return isBetterVariant(adaptedRecipe, applySubstitutions(recipe, group.substitutions), eaters)
     ? listSubstitutions(adaptedRecipe)
     : null;
 }

@@ -39,6 +39,21 @@ describe('filterRecipes', () => {
     expect(filterIds(recipes, { maxMinutes: 20 })).toEqual(['twenty']);
   });
 
+  it.each([
+    [2, ['stir-fry']],
+    [6, []],
+  ])('applies maxMinutes to the time at %i servings', (servings, expectedIds) => {
+    const strategy = {
+      ...PASTA.strategies.quickest,
+      totalMinutes: 20,
+      minutesByServings: [18, 18, 19, 20, 23, 26],
+    };
+    const recipe = createRecipe('stir-fry', {
+      strategies: { quickest: strategy, dishSaver: strategy },
+    });
+    expect(filterIds([recipe], { maxMinutes: 20, servings })).toEqual(expectedIds);
+  });
+
   it('excludes an unknown time from a time filter', () => {
     expect(filterIds([createRecipe('import', { minutes: null })], { maxMinutes: 30 })).toEqual([]);
   });

@@ -3,16 +3,14 @@ import { satisfiesRestrictions } from '../diets/restrictions.ts';
 import type { RatingsById } from '../feedback/recipe-feedback.ts';
 import { getEquipmentCount } from '../recipes/equipment.ts';
 import type { MainProtein } from '../foods/main-protein.ts';
-import {
-  STRATEGY_NAMES,
-  type CatalogRecipe,
-  type StrategyName,
-  type StrategySummary,
-} from '../recipes/recipe.ts';
+import { STRATEGY_NAMES, type CatalogRecipe, type StrategyName } from '../recipes/recipe.ts';
+import { getTotalMinutes } from '../recipes/total-minutes.ts';
 import { isMild } from './exclusions.ts';
 
 export interface RecipeFilters extends DietaryRestrictions {
   maxMinutes: number | null;
+  /** The servings at which `maxMinutes` must hold. Null is each recipe's own. */
+  servings: number | null;
   maxEquipmentCount: number | null;
   /** A recipe needs any one of these. Empty allows all. */
   mainProteins: MainProtein[];
@@ -25,6 +23,7 @@ export const NO_FILTERS: RecipeFilters = {
   diets: [],
   allergens: [],
   maxMinutes: null,
+  servings: null,
   maxEquipmentCount: null,
   mainProteins: [],
   isMild: false,
@@ -39,13 +38,28 @@ export interface RecipeMatch {
 }
 
 /** A strategy with an unknown time satisfies no `maxMinutes`. */
-function satisfiesLimits(
-  strategy: StrategySummary,
-  { maxMinutes, maxEquipmentCount }: RecipeFilters,
+function satisfiesTimeLimit(
+  recipe: CatalogRecipe,
+  strategyName: StrategyName,
+  { maxMinutes, servings }: RecipeFilters,
 ): boolean {
+  if (maxMinutes === null) return true;
+  const { totalMinutes, minutesByServings } = recipe.strategies[strategyName];
+  // Scaling an import's timeline is slow, so only one within the limit as written is scaled.
+  if (!minutesByServings && (totalMinutes ?? Infinity) > maxMinutes) return false;
+  const minutes = getTotalMinutes(recipe, strategyName, servings ?? recipe.servings);
+  return minutes !== null && minutes <= maxMinutes;
+}
+
+function satisfiesLimits(
+  recipe: CatalogRecipe,
+  strategyName: StrategyName,
+  filters: RecipeFilters,
+): boolean {
+  const equipmentCount = getEquipmentCount(recipe.strategies[strategyName].equipment);
   return (
-    (maxMinutes === null || (strategy.totalMinutes ?? Infinity) <= maxMinutes) &&
-    (maxEquipmentCount === null || getEquipmentCount(strategy.equipment) <= maxEquipmentCount)
+    equipmentCount <= (filters.maxEquipmentCount ?? Infinity) &&
+    satisfiesTimeLimit(recipe, strategyName, filters)
   );
 }
 
@@ -73,9 +87,7 @@ export function filterRecipes(
   const matches: RecipeMatch[] = [];
   for (const recipe of recipes) {
     if (!satisfiesAttributes(recipe, filters, feedback)) continue;
-    const strategyName = STRATEGY_NAMES.find((name) =>
-      satisfiesLimits(recipe.strategies[name], filters),
-    );
+    const strategyName = STRATEGY_NAMES.find((name) => satisfiesLimits(recipe, name, filters));
     if (strategyName) matches.push({ recipe, strategyName });
   }
   return matches;

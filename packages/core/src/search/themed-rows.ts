@@ -111,7 +111,7 @@ export function buildThemedRows(
     ({ title, filters, includesRecipe = () => true, minLength = MIN_ROW_LENGTH }) => {
       const candidates = filterRecipes(
         [...unusedRecipes].filter(includesRecipe),
-        { ...NO_FILTERS, ...filters },
+        { ...NO_FILTERS, ...filters, servings: context.defaultServings },
         context.feedback,
       );
       if (candidates.length < minLength) return [];

@@ -10,8 +10,8 @@ import {
 import { playSelectionHaptic } from '../../ui/haptics.ts';
 import { useDefaultFilters } from './use-default-filters.ts';
 
-/** Allergens always follow the household, so they cannot be changed in Browse. */
-type FilterChanges = Partial<Omit<RecipeFilters, 'allergens'>>;
+/** Allergens follow the household and servings the profile, so they cannot be changed in Browse. */
+type FilterChanges = Partial<Omit<RecipeFilters, 'allergens' | 'servings'>>;
 
 interface BrowseFilters {
   filters: RecipeFilters;
@@ -22,7 +22,7 @@ interface BrowseFilters {
 
 const BrowseFiltersContext = createContext<BrowseFilters | null>(null);
 
-function countActiveFilters({ allergens, ...filters }: RecipeFilters): number {
+function countActiveFilters({ allergens, servings, ...filters }: RecipeFilters): number {
   return Object.values(filters).flat().filter(Boolean).length;
 }
 

@@ -67,6 +67,20 @@ test('a recipe opens on the strategy that satisfies the filters', async () => {
   expect(await screen.findByRole('radio', { name: /Dish Saver/ })).toBeChecked();
 });
 
+test('a card shows the time at which Recipe Detail opens', async () => {
+  const { client } = await renderApp({
+    path: '/browse',
+    session: { profile: { defaultServings: 8 } },
+  });
+  await enterQuery('kung pao chicken');
+
+  const card = await screen.findByRole('button', { name: /Kung Pao Chicken.*min/ });
+
+  const recipe = client.store.getState().catalog.find(({ id }) => id === 'kung-pao-chicken')!;
+  const minutes = recipe.strategies.quickest.minutesByServings![7];
+  expect(within(card).getByText(`${minutes} min`)).toBeOnTheScreen();
+});
+
 test('a filter chosen in the sheet applies to Browse', async () => {
   await renderApp({ path: '/browse' });
   await pressControl('button', 'Filters');
@@ -139,6 +153,22 @@ test('a catalog that failed to load can be retried', async () => {
   await userEvent.press(within(errorState).getByText('Try again'));
 
   expect(await screen.findByText('On the table in 15')).toBeOnTheScreen();
+});
+
+test('a card names the eater whom its recipe does not suit', async () => {
+  await renderPlan({
+    path: '/browse',
+    mutations: [
+      { type: 'addEater', id: 'mia', displayName: 'Mia' },
+      { type: 'updateEater', id: 'mia', dislikeChanges: { added: ['salmon'], removed: [] } },
+    ],
+  });
+
+  await enterQuery('miso salmon bowl');
+
+  expect(
+    await screen.findByRole('button', { name: /Miso Salmon Bowl.*Not for Mia: .*salmon/ }),
+  ).toBeOnTheScreen();
 });
 
 test('a card plans its recipe', async () => {

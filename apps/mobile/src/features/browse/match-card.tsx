@@ -6,21 +6,15 @@ import {
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { memo, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { RecipeCard } from '../../ui/recipes/recipe-card.tsx';
-import { openRecipe } from '../../navigation/open-recipe.ts';
+import { HouseholdRecipeCard } from './household-recipe-card.tsx';
 
 /** A card that shows, opens and plans the strategy that satisfied the filters. */
 export const MatchCard = memo(function MatchCard({
   recipe,
   strategyName,
 }: RecipeMatch): ReactElement {
-  function openMatch(): void {
-    Keyboard.dismiss();
-    openRecipe(recipe, { strategy: strategyName });
-  }
-
   function planMatch(): void {
     Keyboard.dismiss();
     const substitutions = serializeSubstitutions(listSubstitutions(recipe));
@@ -31,10 +25,11 @@ export const MatchCard = memo(function MatchCard({
   }
 
   return (
-    <View>
-      <RecipeCard recipe={recipe} strategyName={strategyName} onPress={openMatch} />
-      {!recipe.requiresEntitlement && (
-        <View style={styles.imageOverlay}>
+    <HouseholdRecipeCard
+      recipe={recipe}
+      strategyName={strategyName}
+      action={
+        !recipe.requiresEntitlement && (
           <IconButton
             icon={CalendarPlus}
             label={`Plan ${recipe.title}`}
@@ -42,20 +37,8 @@ export const MatchCard = memo(function MatchCard({
             size={34}
             onPress={planMatch}
           />
-        </View>
-      )}
-    </View>
+        )
+      }
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  imageOverlay: {
-    position: 'absolute',
-    width: '100%',
-    aspectRatio: 1,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    padding: 2,
-    pointerEvents: 'box-none',
-  },
 });

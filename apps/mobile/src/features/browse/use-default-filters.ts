@@ -4,12 +4,12 @@ import { useMemo } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useEaters } from '../../hooks/use-eaters.ts';
 
-/** Returns filters for the user's diets and the allergens of every eater. */
+/** Returns filters for the user's diets and servings, and the allergens of every eater. */
 export function useDefaultFilters(): RecipeFilters {
-  const { diets } = useAccount().user;
+  const { diets, defaultServings: servings } = useAccount().user;
   const eaters = useEaters();
   return useMemo(
-    () => ({ ...NO_FILTERS, diets, allergens: combineRestrictions(eaters).allergens }),
-    [diets, eaters],
+    () => ({ ...NO_FILTERS, diets, servings, allergens: combineRestrictions(eaters).allergens }),
+    [diets, servings, eaters],
   );
 }

@@ -5,6 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../hooks/use-account.ts';
 import { useDelayedValue } from '../../hooks/use-delayed-value.ts';
 import { Button } from '../../ui/button.tsx';
 import { CheckCircle } from '../../ui/check-circle.tsx';
@@ -47,14 +48,15 @@ export function AddRecipesSheet(): ReactElement {
       <FlashList
         ref={listRef}
         data={recipes}
-
         renderItem={({ item }) => <RecipeOption recipe={item} collection={collection} />}
         ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title="No dinners found"
-            message={`Nothing matches “${deferredQuery}”. Try one ingredient, or a cuisine.`}
-          />
+          <View style={styles.empty}>
+            <EmptyState
+              icon={SearchX}
+              title="No dinners found"
+              message={`Nothing matches “${deferredQuery}”. Try one ingredient, or a cuisine.`}
+            />
+          </View>
         }
         maintainVisibleContentPosition={{ disabled: true }}
         nestedScrollEnabled
@@ -72,6 +74,7 @@ function RecipeOption({
   recipe: CatalogRecipe;
   collection: ResolvedCollection;
 }): ReactElement {
+  const { defaultServings } = useAccount().user;
   const { setRecipeIncluded } = useCollectionEditor();
   const isIncluded = includesRecipe(collection, recipe.id);
   return (
@@ -79,6 +82,7 @@ function RecipeOption({
       role="checkbox"
       aria-checked={isIncluded}
       recipe={recipe}
+      servings={defaultServings}
       // The key keeps a recycled row from animating its check.
       indicator={<CheckCircle key={recipe.id} isChecked={isIncluded} />}
       style={styles.option}
@@ -89,5 +93,6 @@ function RecipeOption({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
+  empty: { paddingHorizontal: SPACING.screen },
   option: { paddingHorizontal: SPACING.screen, paddingVertical: 6 },
 });

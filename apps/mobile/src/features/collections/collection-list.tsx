@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { GridCell, useColumnCount } from '../../ui/grid.tsx';
-import { RecipeCard } from '../../ui/recipes/recipe-card.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { HouseholdRecipeCard } from '../browse/household-recipe-card.tsx';
 import { useScrollReset } from '../browse/use-scroll-reset.ts';
-import { openRecipe } from '../../navigation/open-recipe.ts';
 
 interface CollectionListProps {
   recipes: CatalogRecipe[];
@@ -39,10 +38,7 @@ export function CollectionList({
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <GridCell index={index}>
-          <View>
-            <RecipeCard recipe={item} onPress={() => openRecipe(item)} />
-            <View style={styles.action}>{renderAction?.(item)}</View>
-          </View>
+          <HouseholdRecipeCard recipe={item} action={renderAction?.(item)} />
         </GridCell>
       )}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
@@ -58,13 +54,5 @@ export function CollectionList({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.lg },
-  action: {
-    position: 'absolute',
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    width: '100%',
-    aspectRatio: 1,
-    pointerEvents: 'box-none',
-  },
   empty: { padding: SPACING.screen },
 });

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../hooks/use-account.ts';
 import { useDelayedValue } from '../../hooks/use-delayed-value.ts';
 import { useClientState } from '../../hooks/use-client.ts';
 import { useImportedRecipes } from '../../hooks/use-imported-recipes.ts';
@@ -39,6 +40,7 @@ export function ImportedCollectionScreen(): ReactElement {
 
 function ImportedRecipes({ recipeCount }: { recipeCount: number }): ReactElement {
   const openImport = useOpenImport();
+  const { defaultServings: servings } = useAccount().user;
   const feedback = useClientState((state) => state.sharedRows.recipeFeedback);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_IMPORTED_FILTERS);
@@ -47,8 +49,8 @@ function ImportedRecipes({ recipeCount }: { recipeCount: number }): ReactElement
   const queryMatches = useRecipeSearch(deferredQuery);
   const recipes = useMemo(() => {
     const importedMatches = queryMatches.filter(({ source }) => source === 'import');
-    return selectImportedRecipes(importedMatches, feedback, filters, sortOrder);
-  }, [queryMatches, feedback, filters, sortOrder]);
+    return selectImportedRecipes(importedMatches, feedback, { ...filters, servings }, sortOrder);
+  }, [queryMatches, feedback, filters, servings, sortOrder]);
 
   function clearSearch(): void {
     setQuery('');

@@ -31,7 +31,7 @@ function getDurationKey({ strategies }: CatalogRecipe): number {
 export function selectImportedRecipes(
   recipes: CatalogRecipe[],
   feedback: Table<RecipeFeedback>,
-  filters: ImportedFilters,
+  filters: Partial<RecipeFilters>,
   sortOrder: SortOrder,
 ): CatalogRecipe[] {
   const matches = filterRecipes(recipes, { ...NO_FILTERS, ...filters }, feedback).map(

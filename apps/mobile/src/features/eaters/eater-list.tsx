@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useEaters } from '../../hooks/use-eaters.ts';
 import { Avatar } from '../../ui/avatar.tsx';
-import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -20,10 +19,10 @@ export function EaterList({
 }): ReactElement {
   const { user, household } = useAccount();
   const eaters = useEaters();
-  const hasLargeText = useHasLargeText();
-  const otherMemberIds = (household?.members ?? [])
-    .map(({ id }) => id)
-    .filter((id) => id !== user.id);
+  const memberIds = (household?.members ?? []).map(({ id }) => id);
+  const otherMemberIds = memberIds.filter((id) => id !== user.id);
+  // Members come first in the household's order, so that each has the color that Household shows.
+  const idsByColorIndex = [...new Set([...memberIds, ...eaters.map(({ id }) => id)])];
 
   return (
     <ListGroup
@@ -31,15 +30,17 @@ export function EaterList({
         otherMemberIds.length > 0 ? 'Household members set their own on their phones.' : undefined
       }
     >
-      {eaters.map((eater, index) => (
+      {eaters.map((eater) => (
         <ListRow
           key={eater.id}
           title={eater.id === user.id ? 'You' : eater.displayName}
           subtitle={describeEater(eater)}
           leading={
-            !hasLargeText && (
-              <Avatar name={eater.displayName || 'You'} colorIndex={index} size={AVATAR_SIZE} />
-            )
+            <Avatar
+              name={eater.displayName || 'You'}
+              colorIndex={idsByColorIndex.indexOf(eater.id)}
+              size={AVATAR_SIZE}
+            />
           }
           onPress={
             otherMemberIds.includes(eater.id)
@@ -51,7 +52,7 @@ export function EaterList({
       <ListRow
         title="Add someone"
         subtitle="They don’t need an account"
-        leading={!hasLargeText && <IconCircle icon={Plus} tone="accent" size={AVATAR_SIZE} />}
+        leading={<IconCircle icon={Plus} tone="accent" size={AVATAR_SIZE} />}
         onPress={() => router.push(editorPath)}
       />
     </ListGroup>

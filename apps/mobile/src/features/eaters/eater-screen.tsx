@@ -19,6 +19,7 @@ import { DislikePicker } from '../preferences/dislike-picker.tsx';
 import { PreferenceSection } from '../preferences/preference-section.tsx';
 import { SpiceLimitPicker } from '../preferences/spice-limit-picker.tsx';
 import { useEaterEditor } from './use-eater-editor.ts';
+import { usePrecomputedAdaptations } from './use-precomputed-adaptations.ts';
 
 /** Edits the user or an eater without an account. Any other `eaterId` adds a new eater. */
 export function EaterScreen(): ReactElement {
@@ -28,7 +29,8 @@ export function EaterScreen(): ReactElement {
   const { saveEater, removeEater } = useEaterEditor();
   const isUser = eaterId === user.id;
   const isEditable = isUser || !household?.members.some(({ id }) => id === eaterId);
-  const savedEater = useEaters().find(({ id }) => id === eaterId && isEditable);
+  const eaters = useEaters();
+  const savedEater = eaters.find(({ id }) => id === eaterId && isEditable);
   const [initialEater] = useState(
     () => savedEater ?? { ...NO_PREFERENCES, id: generateId(), displayName: '' },
   );
@@ -38,6 +40,7 @@ export function EaterScreen(): ReactElement {
   );
   const nameInputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const isNew = initialEater.id !== eaterId;
+  usePrecomputedAdaptations([...eaters.filter(({ id }) => id !== eater.id), eater]);
 
   function closeScreen(): void {
     allowClosing();

@@ -1,4 +1,3 @@
-import { describeConflictsBriefly } from '@weeknight/core/eaters/describe-conflicts.ts';
 import {
   findBetterSubstitutions,
   findGroupConflicts,
@@ -11,11 +10,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEaters } from '../../hooks/use-eaters.ts';
 import { Button } from '../../ui/button.tsx';
-import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { buildEntryHref } from '../plan/build-entry-href.ts';
+import { ConflictLine } from '../plan/conflict-line.tsx';
 import { getEntryAppearance } from '../plan/entry-appearance.ts';
 import { EntryThumbnail } from '../plan/entry-thumbnail.tsx';
 import { usePlanEditor } from '../plan/use-plan-editor.ts';
@@ -26,7 +25,6 @@ export function PlannedConflicts(): ReactElement | null {
   const plan = usePlan();
   const eaters = useEaters();
   const { applyEdit } = usePlanEditor();
-  const hasLargeText = useHasLargeText();
   const rows = plan.groups
     .map((group) => ({ group, conflicts: findGroupConflicts(plan, group, eaters) }))
     .filter(({ conflicts }) => conflicts.length > 0);
@@ -46,10 +44,12 @@ export function PlannedConflicts(): ReactElement | null {
             <ListRow
               key={group.id}
               title={appearance.title}
-              subtitle={describeConflictsBriefly(conflicts)}
-              leading={
-                !hasLargeText && <EntryThumbnail appearance={appearance} size={40} isRound />
+              badge={
+                <View style={styles.conflicts}>
+                  <ConflictLine conflicts={conflicts} />
+                </View>
               }
+              leading={<EntryThumbnail appearance={appearance} size={40} isRound />}
               onPress={() => router.push(buildEntryHref('entry', group))}
             />
           );
@@ -67,4 +67,4 @@ export function PlannedConflicts(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: SPACING.md } });
+const styles = StyleSheet.create({ section: { gap: SPACING.md }, conflicts: { width: '100%' } });

@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
 import { useClient } from '../../hooks/use-client.ts';
+import { useEaters } from '../../hooks/use-eaters.ts';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { usePrecomputedAdaptations } from '../eaters/use-precomputed-adaptations.ts';
 import { AllergenPicker } from '../preferences/allergen-picker.tsx';
 import { DietPicker } from '../preferences/diet-picker.tsx';
 import { PreferenceSection } from '../preferences/preference-section.tsx';
@@ -15,6 +17,7 @@ export function DietsStepScreen(): ReactElement {
   const client = useClient();
   const confirmSignOut = useConfirmSignOut();
   const { user } = useAccount();
+  usePrecomputedAdaptations(useEaters());
 
   async function signOut(): Promise<void> {
     if (await confirmSignOut('Use a different account?', `You’re signed in as ${user.email}.`))

@@ -4,7 +4,7 @@ import {
 } from '@weeknight/core/eaters/apply-substitutions.ts';
 import { describeSubstitutions } from '@weeknight/core/eaters/describe-adaptation.ts';
 import type { EaterProfile } from '@weeknight/core/eaters/eater-profile.ts';
-import { findListedConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
+import { listBeneficiaries } from '@weeknight/core/eaters/list-beneficiaries.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import {
   listSubstitutions,
@@ -17,18 +17,13 @@ import { useEaters } from '../../hooks/use-eaters.ts';
 import { Banner } from '../../ui/banner.tsx';
 import type { Action } from '../../ui/inline-action.tsx';
 
-/** Produces " for Sam and Mia", the eaters with fewer conflicts in `adapted` than in `recipe`. */
+/** Produces " for Sam and Mia", the eaters for whom `adapted` improves on `recipe`. */
 function describeBeneficiaries(
   recipe: CatalogRecipe,
   adapted: CatalogRecipe,
   eaters: EaterProfile[],
 ): string {
-  const names = eaters
-    .filter(
-      (eater) =>
-        findListedConflicts(adapted, [eater]).length < findListedConflicts(recipe, [eater]).length,
-    )
-    .map(({ displayName }) => displayName);
+  const names = listBeneficiaries(adapted, recipe, eaters).map(({ displayName }) => displayName);
   return names.length > 0 ? ` for ${formatList(names)}` : '';
 }
 
