@@ -9,7 +9,7 @@ const MAX_WARM_UP_LENGTH = 200;
 const PREHEAT_PATTERN =
   /\bpre-?heat\b(?:.{0,30}\b(?:oven|broiler)\b| to \d)|\b(?:heat|set|turn on) (?:the |your |an )?oven\b/i;
 /** A recipe card's "Oven 350°". */
-const BARE_OVEN_SETTING_PATTERN = /^oven\b\D{1,8}\d{3}\W{0,2}(?:degrees ?)?[cf]?\W*$/i;
+const BARE_OVEN_SETTING_PATTERN = /^oven\b\D{1,8}\d{3}(?!.*(?:min|hr|hour|til|for ))/i;
 const VESSEL = buildAlternation('pot pan saucepan kettle');
 const WORDS = String.raw`(?:[\w-]+ ){0,4}`;
 const BOIL_WATER_PATTERNS = [

@@ -24,6 +24,8 @@ test.each([
   ['Boil the eggs for 8 minutes, then add the chicken.', 'Eggs'],
   ['425 for 25 min', 'Bake'],
   ['Oven 350°', 'Heat oven'],
+  ['Oven 220C/200C fan/gas 7.', 'Heat oven'],
+  ['Oven at 350 for 20 min', 'Bake'],
   ['Make the sauce: Whisk the honey.', 'Whisk'],
   ['The sauce thickens as it cools.', 'Note'],
 ])('labels "%s" as %s', (stepText, expectedLabel) => {

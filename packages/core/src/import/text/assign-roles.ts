@@ -27,14 +27,14 @@ const CHANGE_COSTS = { betweenParagraphs: 0.5, withinParagraph: 2, withinList: 3
 /** Advice above the first ingredient is rarely a step. */
 const EARLY_STEP_SCORE = -6;
 
-function describeLayout(line: OutlineLine, nextLine: OutlineLine | undefined): string {
+function getLayoutName(line: OutlineLine, nextLine: OutlineLine | undefined): string {
   const isAlone = line.startsParagraph && (nextLine?.startsParagraph ?? true);
   return line.marker ?? (isAlone ? 'paragraph' : 'line');
 }
 
 /** Returns, for each line, whether it is laid out like one of the measured ingredients. */
 export function compareLayouts(lines: OutlineLine[]): boolean[] {
-  const layouts = lines.map((line, index) => describeLayout(line, lines[index + 1]));
+  const layouts = lines.map((line, index) => getLayoutName(line, lines[index + 1]));
   const measuredLayouts = new Set(
     layouts.filter((_layout, index) => lines[index]?.wording === 'measured-food'),
   );

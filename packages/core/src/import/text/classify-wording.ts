@@ -92,7 +92,8 @@ export function classifyWording(line: string): Wording {
   if (startsWithClockTime(line)) return 'command';
   if (startsWithImperative(text)) return classifyImperative(text);
   const labeledList = LABELED_LIST_PATTERN.exec(text)?.[2];
-  if (labeledList && !hasKitchenVerb(labeledList)) return classifyWording(labeledList);
+  if (labeledList && !hasKitchenVerb(labeledList))
+    return UTENSIL_PATTERN.test(labeledList) ? 'instruction' : classifyWording(labeledList);
 
   const name = getFirstClause(text);
   const isQuantified =

@@ -70,6 +70,14 @@ describe('a note', () => {
     expect(recipe?.ingredientLines).toEqual([...LIST, 'Dressing:', '2 tbsp oil', '1 lime']);
   });
 
+  test('keeps a step that starts like a one-line group', () => {
+    const stepText = 'Sauce: 2 tbsp butter, 1 tbsp flour into the pan until golden';
+    expect(parseLines('Pilaf', ...LIST, 'Method', stepText, STEP)?.stepTexts).toEqual([
+      stepText,
+      STEP,
+    ]);
+  });
+
   test('keeps a numbered step that has no verb', () => {
     const recipe = parseLines('Pilaf', ...LIST, 'Step 1', STEP, 'Step 2', 'Sesame oil at the end');
     expect(recipe?.stepTexts).toEqual([STEP, 'Sesame oil at the end']);

@@ -39,6 +39,8 @@ const YIELD_PATTERNS = [
   ),
   /\b(\d{1,2})(?: ?(?:[-–]|to) ?\d{1,2})? (?:servings|portions|people|persons)\b/i,
   /\bingredients \(?for:? (\d{1,2})\b/i,
+  // A title such as "Lasagna for 8".
+  /^[^\n\d]{3,60} for (\d{1,2})(?:\n|$)/i,
   /\b((?:makes|yields?)\b[\s:-]{1,3}(?:about |around |~ ?)?\d[^\n,;|.()]{0,40})/i,
 ];
 const TOTAL_TIME_PATTERN = /\b(?:total(?: time)?|ready in|takes)\b[\s:-]{0,3}|^time:\s?/gim;

@@ -87,6 +87,10 @@ test('the number in the line after "4 servings" is not the servings', () => {
   expect(parseDraft('Eggs\nYield: 4 servings\n6 eggs\nBoil the eggs.').servings).toBe(4);
 });
 
+test('takes the servings from a title that ends in "for 8"', () => {
+  expect(parseDraft(TEXT.replace('toast', 'toast for 8')).servings).toBe(8);
+});
+
 test('reads times and servings in shorthand', () => {
   expect(parseDraft(TEXT.replace('\n', '\nPrep 10 / cook 20 / feeds 5\n'))).toEqual({
     ...parseDraft(TEXT),

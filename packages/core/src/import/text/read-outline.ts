@@ -47,7 +47,7 @@ function isHeading(line: TextLine, wording: Wording, nextLine: TextLine | undefi
   if (!nextLine || countWords(text) > MAX_HEADING_WORD_COUNT) return false;
   if (headingLevel !== null && headingLevel < EMPHASIS_LEVEL) return true;
   if (wording === 'measured-food' || wording === 'metadata' || /[.!?]$/.test(text)) return false;
-  if (text.endsWith(':') || isBareStepNumber(text)) return true;
+  if (/(?::|[a-z]-)$/.test(text) || isBareStepNumber(text)) return true;
   if (headingLevel) return startsParagraph || !isFoodName(text);
   if (wording === 'command' || countWords(text) > MAX_UNMARKED_HEADING_WORD_COUNT + 1) return false;
   const namesStage = marker === 'number' && !nextLine.marker && startsWithQuantity(nextLine.text);

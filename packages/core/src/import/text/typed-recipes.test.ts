@@ -88,13 +88,14 @@ describe('ingredients and steps', () => {
 });
 
 describe('text that is neither an ingredient nor a step', () => {
-  test.each(['Sauce:', '### Sauce', '**Sauce**', 'SAUCE'])('"%s" is kept as a group', (heading) => {
-    expect(parseLines('Bowl', ...LIST, '', heading, '1 lime', '', STEP)?.ingredientLines).toEqual([
-      ...LIST,
-      'Sauce:',
-      '1 lime',
-    ]);
-  });
+  test.each(['Sauce:', 'Sauce-', '### Sauce', '**Sauce**', 'SAUCE'])(
+    '"%s" is kept as a group',
+    (heading) => {
+      expect(parseLines('Bowl', ...LIST, '', heading, '1 lime', '', STEP)?.ingredientLines).toEqual(
+        [...LIST, 'Sauce:', '1 lime'],
+      );
+    },
+  );
 
   test('an introduction is the description', () => {
     const recipe = parseLines('Pilaf', '', 'We eat this with lamb.', '', ...LIST, STEP);
