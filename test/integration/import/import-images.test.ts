@@ -50,18 +50,18 @@ test('eight concurrent imports with a 36-megapixel JPEG succeed within 150 MB of
   expect(Math.max(...residentSizes) - residentSizes[0]!).toBeLessThan(150_000_000);
 });
 
-test('a photo is served at 1080 pixels, with a thumbnail of 540', async () => {
+test('an image is served at 1080 pixels, with a thumbnail of 540', async () => {
   const { smallPath, largePath } = await uploadImage(await createImage(1440).jpeg().toBuffer());
   expect((await fetchMetadata(largePath)).width).toBe(1080);
   expect((await fetchMetadata(smallPath)).width).toBe(540);
 });
 
-test("a photo's EXIF data is not served", async () => {
-  const photo = await createImage(100)
+test("an image's EXIF data is not served", async () => {
+  const image = await createImage(100)
     .withExif({ IFD0: { Artist: 'A cook' } })
     .jpeg()
     .toBuffer();
-  expect((await fetchMetadata((await uploadImage(photo)).largePath)).exif).toBeUndefined();
+  expect((await fetchMetadata((await uploadImage(image)).largePath)).exif).toBeUndefined();
 });
 
 test('a file that is not an image is rejected with its cause', async () => {
@@ -70,7 +70,7 @@ test('a file that is not an image is rejected with its cause', async () => {
   );
 });
 
-test('a free user with a saved recipe can upload a photo', async () => {
+test('a free user with a saved recipe can upload an image', async () => {
   const subscriber = await createOwnerDevice(server, { isSubscribed: true });
   const device = await createMemberDevice(server, subscriber);
   await device.commitMutations(buildCreateRecipe());
@@ -79,7 +79,7 @@ test('a free user with a saved recipe can upload a photo', async () => {
   expect((await fetchMetadata(largePath)).width).toBe(100);
 });
 
-test('a free user without a saved recipe cannot upload a photo', async () => {
+test('a free user without a saved recipe cannot upload an image', async () => {
   const image = await createImage(100).jpeg().toBuffer();
   await expect(uploadImage(image, await createSignedInDevice(server))).rejects.toMatchObject({
     code: 'entitlement_required',

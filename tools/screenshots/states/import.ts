@@ -107,6 +107,14 @@ captureState('import--saved', async ({ device }) => {
   await pressButton(device.page, 'Save recipe');
 });
 
+captureState('import--saved-and-planned', async ({ device }) => {
+  await importLink(device, SAMPLE_LINKS.blog, 'Review recipe');
+  await pressButton(device.page, 'Save recipe');
+  await pressButton(device.page, 'Add to plan');
+  await device.page.getByRole('button', { name: /^Add to tonight/ }).click();
+  await device.page.getByText('Planned for tonight.').waitFor();
+});
+
 captureState('import--saved-without-image', async ({ device }) => {
   await importLink(device, SAMPLE_LINKS.pageWithoutMarkup, 'Review recipe');
   await pressButton(device.page, 'Save recipe');

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
 
-async function openWithFile(isSubscribed = true) {
-  const app = await renderApp({ path: '/import-archive', session: { isSubscribed } });
+async function openWithFile(isSubscribed = true, path = '/import-archive') {
+  const app = await renderApp({ path, session: { isSubscribed } });
   const response = await fetch(`${app.fakes.apiUrl}/dev/sample.paprikarecipes`);
   const content = new Uint8Array(await response.arrayBuffer());
   app.fakes.filePicker.chooseFile = async () => ({ fileName: 'Mine.paprikarecipes', content });
@@ -43,4 +43,13 @@ test('a free user sees the Paywall instead of the file picker', async () => {
   await openWithFile(false);
   await pressControl('button', 'Choose the file');
   expect(await screen.findByText('One subscription feeds the whole household')).toBeOnTheScreen();
+});
+
+test('Back from the imported recipes leads to the tabs', async () => {
+  await openWithFile(true, '/import');
+  await pressControl('button', /^Bring a whole collection/);
+  await pressControl('button', 'Choose the file');
+  await pressControl('button', 'See your recipes');
+  await pressControl('button', 'Back');
+  expect(await screen.findByText('Plan your first dinner')).toBeOnTheScreen();
 });

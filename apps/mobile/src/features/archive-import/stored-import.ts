@@ -27,25 +27,23 @@ export function isRunning({ status }: StoredImport): boolean {
   return status === 'uploading' || status === 'importing';
 }
 
-/** The upload is the first half, and the recipes are the second. */
+/** Returns the progress of the phase that `describeProgress` names. */
 export function getProgressFraction({
-  file,
-  receivedByteCount,
-  itemCount,
-  processedItemCount,
-}: StoredImport): number {
-  return (receivedByteCount / (file.byteCount || 1) + processedItemCount / (itemCount || 1)) / 2;
-}
-
-export function describeProgress({
   status,
   file,
   receivedByteCount,
   itemCount,
   processedItemCount,
-}: StoredImport): string {
+}: StoredImport): number {
+  return status === 'uploading'
+    ? receivedByteCount / (file.byteCount || 1)
+    : processedItemCount / (itemCount || 1);
+}
+
+export function describeProgress(storedImport: StoredImport): string {
+  const { status, itemCount, processedItemCount } = storedImport;
   if (status === 'uploading')
-    return `Uploading, ${Math.floor((100 * receivedByteCount) / (file.byteCount || 1))}%`;
+    return `Uploading, ${Math.floor(100 * getProgressFraction(storedImport))}%`;
   if (status === 'importing')
     return itemCount === 0 ? 'Opening the file' : `${processedItemCount} of ${itemCount} recipes`;
   return status === 'done' ? 'Finished. See what came in' : 'Couldn’t be imported';

@@ -37,6 +37,12 @@ function describeOutcome(addedCount: number, warningCount: number): string {
     : 'Find everything in Collections, under Imported.';
 }
 
+/** Closes the import's screens first, so that Back leads to the tab that the user came from. */
+function openImportedRecipes(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.push('/collection/imported');
+}
+
 export function SummaryScreen({ items, onClose }: SummaryScreenProps): ReactElement {
   const addedItems = items.filter(({ skipReason }) => skipReason === null);
   const warnedItems = addedItems.filter(({ warnings }) => warnings.length > 0);
@@ -59,12 +65,7 @@ export function SummaryScreen({ items, onClose }: SummaryScreenProps): ReactElem
     <Screen
       isScrollable={false}
       header={<NavigationHeader variant="close" onDismiss={() => closeSummary(navigateBack)} />}
-      footer={
-        <Button
-          label="See your recipes"
-          onPress={() => closeSummary(() => router.dismissTo('/collection/imported'))}
-        />
-      }
+      footer={<Button label="See your recipes" onPress={() => closeSummary(openImportedRecipes)} />}
     >
       <FlashList
         data={groups[selectedIndex]?.items ?? []}

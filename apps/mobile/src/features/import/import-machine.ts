@@ -196,6 +196,8 @@ export const importMachine = setup({
     },
     browsing: { on: { closePage: 'failed' } },
     editing: {
+      // A member who imports the same link meanwhile must not take this user out of the draft.
+      entry: { type: 'updateProgress', params: { allowsDuplicate: true } },
       on: {
         updateDraft: {
           actions: {

@@ -51,7 +51,7 @@ test("a free user's shared link shows in Collections", async () => {
   const app = await renderApp();
   await shareText(app, SAMPLE_LINKS.blog);
   await restartApp(app, '/collections');
-  expect(await screen.findByRole('button', { name: /^blog.example.com/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^blog\W+example\W+com/ })).toBeOnTheScreen();
 });
 
 test('a rejected recipe opens from Collections, and is saved after a purchase', async () => {
@@ -71,4 +71,11 @@ test('a draft that is removed from Collections comes back with Undo', async () =
   expect(screen.queryByText('Waiting for you')).toBeNull();
   await pressControl('button', 'Undo');
   expect(screen.getByText('Draft, not saved yet')).toBeOnTheScreen();
+});
+
+test('a draft still opens after its link has been imported on another device', async () => {
+  const app = await openDraft(SAMPLE_LINKS.blog);
+  await act(() => app.client.applyMutations([buildCreateRecipe({ sourceUrl: SAMPLE_LINKS.blog })]));
+  await restartApp(app, '/import');
+  expect(await screen.findByText('Review recipe')).toBeOnTheScreen();
 });

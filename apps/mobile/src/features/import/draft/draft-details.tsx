@@ -1,6 +1,7 @@
-import { RECIPE_LIMITS } from '@weeknight/core/import/recipe-content.ts';
+import { RECIPE_LIMITS, type RecipeLine } from '@weeknight/core/import/recipe-content.ts';
 import type { RecipeDraft } from '@weeknight/core/import/recipe-draft.ts';
-import type { ReactElement } from 'react';
+import { listStepTimers } from '@weeknight/core/import/steps/timed-steps.ts';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../../ui/text-field.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
@@ -20,7 +21,18 @@ function describeYield({ yieldText, isServingsGuessed }: RecipeDraft): string | 
   return yieldText ? `A guess for ${yieldText}. Please check.` : 'A guess. Please check.';
 }
 
+function describeTimerSum(steps: RecipeLine[]): string | undefined {
+  const totalSeconds = steps.flatMap(listStepTimers).reduce((sum, seconds) => sum + seconds, 0);
+  return totalSeconds > 0 ? `Its timers add up to ${Math.ceil(totalSeconds / 60)}.` : undefined;
+}
+
 export function DraftDetails({ draft, errors, onChange }: DraftFieldsProps): ReactElement {
+  const steps = useDeferredValue(draft.steps);
+  const isTimeUnknown = draft.totalMinutes === null;
+  const timeHint = useMemo(
+    () => (isTimeUnknown ? describeTimerSum(steps) : undefined),
+    [isTimeUnknown, steps],
+  );
   return (
     <View style={styles.details}>
       <DraftImage draft={draft} onChange={(imagePath) => onChange({ imagePath })} />
@@ -57,6 +69,7 @@ export function DraftDetails({ draft, errors, onChange }: DraftFieldsProps): Rea
           label="Total minutes"
           placeholder="Unknown"
           value={draft.totalMinutes ?? 0}
+          hint={timeHint}
           error={errors.totalMinutes}
           maxLength={4}
           onChange={(minutes) => onChange({ totalMinutes: minutes || null })}

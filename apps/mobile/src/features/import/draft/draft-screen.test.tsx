@@ -109,3 +109,8 @@ test('a typed step with two durations becomes two rows', async () => {
   await pressControl('button', 'Done');
   expect(screen.getByRole('button', { name: /^3\s*Rest 1 minute/ })).toBeOnTheScreen();
 });
+
+test('a draft without a total time shows the sum of its timers', async () => {
+  await openDraft(`${PEA_TOAST}\nToast the rye for 2 minutes.`);
+  expect(screen.getByText('Its timers add up to 5.')).toBeOnTheScreen();
+});

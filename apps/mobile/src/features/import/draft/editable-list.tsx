@@ -71,7 +71,7 @@ export function EditableList({
 
   function addLine(): void {
     const line = editor.createLine('');
-    editor.placeLine(line, listName);
+    editor.insertLine(line, listName);
     editor.openLine(line.id);
   }
 
@@ -80,12 +80,12 @@ export function EditableList({
     editor.openLine(null);
     showToast({
       message: `Removed the ${itemName}`,
-      action: { label: 'Undo', onPress: () => editor.placeLine(line, listName, index) },
+      action: { label: 'Undo', onPress: () => editor.insertLine(line, listName, index) },
     });
   }
 
   function renderEditor(line: RecipeLine, index: number): ReactElement {
-    const moveLine = (offset: number) => () => editor.placeLine(line, listName, index + offset);
+    const moveLine = (offset: number) => () => editor.insertLine(line, listName, index + offset);
     return (
       // The constant key keeps the input mounted, and the keyboard open, while the row moves.
       <RowEditor
@@ -95,7 +95,7 @@ export function EditableList({
         onMoveUp={index > 0 ? moveLine(-1) : undefined}
         onMoveDown={index < lines.length - 1 ? moveLine(1) : undefined}
         onMoveToOtherList={() =>
-          editor.placeLine({ id: line.id, text: line.text }, otherListName, otherListIndex)
+          editor.insertLine({ id: line.id, text: line.text }, otherListName, otherListIndex)
         }
         onRemove={() => removeLine(line, index)}
         onDone={() => closeLine(line)}

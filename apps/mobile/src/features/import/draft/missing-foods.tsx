@@ -42,7 +42,7 @@ export function MissingFoods({ draft, editor }: MissingFoodsProps): ReactElement
             label={name}
             aria-label={`Add ${name} to ingredients`}
             onPress={() =>
-              editor.placeLine(
+              editor.insertLine(
                 editor.createLine(name),
                 'ingredients',
                 findEndOfUngroupedLines(draft),

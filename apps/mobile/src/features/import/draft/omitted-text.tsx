@@ -37,7 +37,7 @@ export function OmittedText({ lines, editor, onUpdate }: OmittedTextProps): Reac
   if (lines.length === 0) return null;
 
   function restoreLine(text: string, fieldName: ListName | 'notes'): void {
-    if (fieldName !== 'notes') editor.placeLine(editor.createLine(text), fieldName);
+    if (fieldName !== 'notes') editor.insertLine(editor.createLine(text), fieldName);
     onUpdate((draft) => ({
       ...draft,
       notes: fieldName === 'notes' ? `${draft.notes}\n${text}`.trim() : draft.notes,

@@ -9,7 +9,7 @@ export interface LineEditor {
   openLine: (id: string | null) => void;
   createLine: (text: string) => RecipeLine;
   /** Inserts `line` at `index`, and removes it from its previous position in either list. */
-  placeLine: (line: RecipeLine, listName: ListName, index?: number) => void;
+  insertLine: (line: RecipeLine, listName: ListName, index?: number) => void;
   replaceLine: (id: string, replacements: RecipeLine[]) => void;
 }
 
@@ -27,7 +27,7 @@ export function useLineEditor(onUpdate: (update: DraftUpdate) => void): LineEdit
     }));
   }
 
-  function placeLine(line: RecipeLine, listName: ListName, index = Infinity): void {
+  function insertLine(line: RecipeLine, listName: ListName, index = Infinity): void {
     replaceLine(line.id, []);
     onUpdate((draft) => ({
       ...draft,
@@ -39,7 +39,7 @@ export function useLineEditor(onUpdate: (update: DraftUpdate) => void): LineEdit
     openLineId,
     openLine,
     createLine: (text) => ({ id: generateId(), text }),
-    placeLine,
+    insertLine,
     replaceLine,
   };
 }
