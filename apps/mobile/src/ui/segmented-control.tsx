@@ -8,7 +8,7 @@ import { createThemedStyles } from './theme/create-themed-styles.ts';
 import { MIN_TARGET_SIZE, RADII, SPACING } from './theme/tokens.ts';
 import { MAX_CONTROL_FONT_SCALE } from './theme/typography.ts';
 
-/** At 320 points, larger labels of four segments would break inside a word. */
+/** At 320 points, larger labels of three or four segments would break inside a word. */
 const MAX_CROWDED_FONT_SCALE = 1.1;
 
 interface SegmentedControlProps<Value extends string | number> {
@@ -26,7 +26,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const maxFontScale = options.length > 3 ? MAX_CROWDED_FONT_SCALE : MAX_CONTROL_FONT_SCALE;
+  const maxFontScale = options.length > 2 ? MAX_CROWDED_FONT_SCALE : MAX_CONTROL_FONT_SCALE;
   const widthPercent = 100 / options.length;
   const leftPercent = widthPercent * options.findIndex((option) => option.value === value);
   const positionStyle = useAnimatedStyle(() => ({
