@@ -1,4 +1,5 @@
 import { buildAlternation } from '../../text/word-lists.ts';
+import { startsWithImperative } from '../steps/cooking-verbs.ts';
 import { startsWithQuantity } from './classify-line.ts';
 import { classifyWording } from './classify-wording.ts';
 import { findSectionName } from './section-headings.ts';
@@ -26,6 +27,12 @@ function reachesSentenceEnd(lines: TextLine[], index: number, minLength: number)
   return line.text.length >= minLength && reachesSentenceEnd(lines, index + 1, minLength);
 }
 
+function startsSentence(text: string): boolean {
+  return (
+    /^[A-Z]/.test(text) && (startsWithImperative(text) || /^\w+ (?:the|an?|in|with) /.test(text))
+  );
+}
+
 /** `joinedLine` ends with the line before `index`. */
 function continuesLine(joinedLine: TextLine, lines: TextLine[], index: number): boolean {
   const line = lines[index];
@@ -41,7 +48,7 @@ function continuesLine(joinedLine: TextLine, lines: TextLine[], index: number): 
     previousText.length <= MAX_WRAPPED_LINE_LENGTH &&
     !SENTENCE_END_PATTERN.test(previousText) &&
     !classifyWording(joinedLine.text.slice(0, MAX_WRAPPED_LINE_LENGTH)).endsWith('food') &&
-    !/^[A-Z][a-z]* (?:the|an?|in|with) /.test(line.text) &&
+    !startsSentence(line.text) &&
     reachesSentenceEnd(lines, index, minLength)
   );
 }
