@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { buildGroupCookedMutation, buildRecipeCookedMutations } from './mark-cooked.ts';
+import {
+  buildGroupCookedMutation,
+  buildRecipeCookedMutations,
+  findCookingDisplacement,
+} from './mark-cooked.ts';
 import { MONDAY, SUNDAY, TUESDAY, WEDNESDAY } from './test/plan-fixtures.ts';
 import { NOW, TestPlan } from './test/test-plan.ts';
 
@@ -92,3 +96,15 @@ test.each([
   plan.applyMutations([buildGroupCookedMutation(plan.context, plan.getGroup('soup'), 'Soup')]);
   expect(plan.groups).toMatchObject([{ date, cookedAt }]);
 });
+
+test.each([
+  [WEDNESDAY, WEDNESDAY],
+  [SUNDAY, TUESDAY],
+  [MONDAY, undefined],
+])(
+  'cooking the entry of %s on Monday offers the date %s for Monday’s recipe',
+  (date, expectedDate) => {
+    const { groups } = new TestPlan({ date, recipeId: 'soup' }, { date: MONDAY, recipeId: 'dal' });
+    expect(findCookingDisplacement(groups, 'soup', MONDAY)?.date).toBe(expectedDate);
+  },
+);

@@ -4,7 +4,7 @@ import type { Recipe, StrategyName } from '../recipes/recipe.ts';
 import { listSubstitutions } from '../substitutions/substitution.ts';
 import { parseCalendarDate, type CalendarDate } from '../time/calendar-date.ts';
 import { getDatePart, type LocalDateTime } from '../time/local-date-time.ts';
-import { buildPostponeMutations } from './move-entry.ts';
+import { buildPostponeMutations, getDisplacementDate } from './move-entry.ts';
 import { buildCreateMutation, buildUpdateMutation, type PlanEditContext } from './plan-edits.ts';
 import { isUpcoming, type PlanGroup } from './plan-groups.ts';
 import type { PlanMutation } from './plan-mutations.ts';
@@ -78,6 +78,28 @@ export function buildRecipeCookedMutations(
         ...buildPostponeMutations(context, new Map([[group.id, date]])),
       ]
     : [buildCreateMutation(context, { kind: 'recipe', recipeId: recipe.id, ...fields })];
+}
+
+interface Displacement {
+  groups: PlanGroup[];
+  date: CalendarDate;
+}
+
+/** If another date's entry of `recipeId` is cooked today, returns today's uncooked recipes and a date for them. */
+export function findCookingDisplacement(
+  groups: readonly PlanGroup[],
+  recipeId: string,
+  today: CalendarDate,
+): Displacement | null {
+  const group = findNearestGroup(listRecipeGroups(groups, recipeId), today);
+  const displacedGroups = groups.filter(
+    ({ date, kind, cookedAt }) => date === today && kind === 'recipe' && cookedAt === null,
+  );
+  if (!group || group.date === today || displacedGroups.length === 0) return null;
+  return {
+    groups: displacedGroups,
+    date: getDisplacementDate(groups, { group, date: today }, today),
+  };
 }
 
 /** Marks a group of today or of a past date as cooked on its own date. */

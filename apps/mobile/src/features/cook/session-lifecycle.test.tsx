@@ -2,6 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
+import { buildAddMutation, TODAY, TOMORROW } from '../plan/test/plan-scenario.ts';
+import { getEntry, renderPlan } from '../plan/test/render-plan.ts';
 import { CookSessionStore } from './session/cook-session-store.ts';
 import { findStepHeading, pressDialogButton, renderCookMode } from './test/render-cook-mode.ts';
 
@@ -98,6 +100,24 @@ test('"Mark cooked" opens Recipe Detail for a session that was resumed from Home
   await cookToEnd();
 
   expect(await screen.findByRole('button', { name: 'Start cooking' })).toBeVisible();
+});
+
+test('cooking tomorrow’s recipe offers to move today’s to tomorrow', async () => {
+  const app = await renderPlan({
+    path: RECIPE_PATH,
+    mutations: [
+      buildAddMutation(TODAY, 'pasta-e-ceci'),
+      buildAddMutation(TOMORROW, 'burst-tomato-spaghetti'),
+    ],
+  });
+  await pressControl('button', 'Start cooking');
+  await finishSteps();
+
+  await pressControl('button', 'Mark cooked');
+  await pressDialogButton(app, 'Move it');
+
+  await screen.findByText('Make it again?');
+  expect(getEntry(app, TOMORROW)?.recipeId).toBe('pasta-e-ceci');
 });
 
 test('the history lists a cooked recipe after a restart', async () => {

@@ -1,5 +1,6 @@
-import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import { getCookedTime, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
 import { isTimerPending, isTimerActive } from '@weeknight/core/cooking/step-timer.ts';
+import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { router, useNavigation } from 'expo-router';
 import { useConfirm } from '../../hooks/use-confirm.ts';
 import { useServices } from '../../services/services-provider.tsx';
@@ -7,6 +8,7 @@ import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import type { CookSnapshot } from '@weeknight/core/cooking/cook-machine.ts';
 import { openFeedback } from '../feedback/open-feedback.ts';
+import { useDisplacementOffer } from '../plan/use-displacement-offer.ts';
 import { useCookStore } from './session/use-cook-session.ts';
 import { useEndSession } from './session/use-end-session.ts';
 
@@ -43,7 +45,10 @@ export function useCloseCookMode({
 }
 
 /** Returns the handler that records `session` as cooked and asks for a rating above its Recipe Detail. */
-export function useMarkCooked({ recipe, strategyName, timers }: CookSession): () => Promise<void> {
+export function useMarkCooked(session: CookSession): () => Promise<void> {
+  const { recipe, strategyName, timers } = session;
+  const { clock } = useServices();
+  const offerDisplacement = useDisplacementOffer();
   const confirm = useConfirm();
   const endSession = useEndSession();
   const navigation = useNavigation();
@@ -70,6 +75,7 @@ export function useMarkCooked({ recipe, strategyName, timers }: CookSession): ()
         cancelLabel: 'Wait',
       }));
     if (!isConfirmed) return;
+    await offerDisplacement(recipe.id, getCalendarDate(getCookedTime(session, clock.getTime())));
     playSuccessHaptic();
     endSession('done');
     showRecipeDetail();

@@ -80,6 +80,15 @@ test('leftovers cannot move before their recipe', async () => {
   expect(screen.getByRole('button', { name: 'Choose a night after Wednesday' })).toBeDisabled();
 });
 
+test('a signature recipe without access is not said to be on the list', async () => {
+  await renderPlan({
+    path: `/plan/entry?planEntryId=entry-${TODAY}`,
+    mutations: [buildAddMutation(TODAY, 'brown-butter-scallops')],
+  });
+  await screen.findByText(/needs Weeknight Plus, so it isn’t on your grocery list/);
+  expect(screen.queryByLabelText('Needs shopping')).toBeNull();
+});
+
 test('Add dish keeps the entry', async () => {
   const app = await openSalmonSheet();
   await pressInSheet('button', 'Add dish');

@@ -7,8 +7,11 @@ import {
 import { isUpcoming, type PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
+import { openPaywall } from '../../navigation/open-paywall.ts';
+import { Banner } from '../../ui/banner.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
@@ -53,6 +56,13 @@ export function EntrySheet(): ReactElement {
       title={title}
       subtitle={group.date === null ? UNDATED_LABEL : formatCalendarDate(group.date, 'full')}
     >
+      {recipe?.requiresEntitlement && isUpcoming(group, plan.today) && (
+        <Banner
+          icon={Lock}
+          message="This dinner needs Weeknight Plus, so it isn’t on your grocery list."
+          action={{ label: 'Unlock', onPress: () => openPaywall() }}
+        />
+      )}
       <EntryWarning plan={plan} group={group} />
       {recipe && isUpcoming(group, plan.today) && (
         <AdaptedBanner
@@ -66,7 +76,9 @@ export function EntrySheet(): ReactElement {
       <EntryActions group={group} onRemove={() => submitSheet(() => removeGroup(group))} />
       {recipe && (
         <>
-          <EntrySettings plan={plan} group={group} recipe={recipe} submitSheet={submitSheet} />
+          {!recipe.requiresEntitlement && (
+            <EntrySettings plan={plan} group={group} recipe={recipe} submitSheet={submitSheet} />
+          )}
           <EntrySwitches group={group} recipe={recipe} today={plan.today} />
           <ExcludedFoods group={group} recipe={recipe} today={plan.today} />
         </>

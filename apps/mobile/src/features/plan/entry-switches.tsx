@@ -26,7 +26,7 @@ export function EntrySwitches({ group, recipe, today }: EntrySwitchesProps): Rea
   return (
     <ListGroup>
       {(isDue || isCooked) && <SwitchRow title="Cooked" value={isCooked} onChange={setCooked} />}
-      {isUpcoming(group, today) && (
+      {isUpcoming(group, today) && !recipe.requiresEntitlement && (
         <SwitchRow
           title="Needs shopping"
           subtitle={group.isListed ? 'It’s on the grocery list.' : 'It adds nothing to the list.'}
