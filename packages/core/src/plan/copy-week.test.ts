@@ -90,6 +90,31 @@ describe('listEntryCopies', () => {
     expect(listEntryCopies(context, sourceDates, targetDates)).toEqual([]);
   });
 
+  test.each([
+    { leftoversDate: '2027-01-10', expectedServings: 8 },
+    { leftoversDate: '2027-01-11', expectedServings: 4 },
+  ])(
+    'a doubled recipe with leftovers on $leftoversDate is copied for $expectedServings',
+    ({ leftoversDate, expectedServings }) => {
+      const entries = [
+        createEntry({ date: '2027-01-08', servings: 8 }),
+        createEntry({ date: leftoversDate, kind: 'leftovers', servings: 4 }),
+      ];
+      const [copy] = listEntryCopies(
+        createPlanState([soup], { entries }),
+        sourceDates,
+        targetDates,
+      );
+      expect(copy?.servings).toBe(expectedServings);
+    },
+  );
+
+  test('omits a recipe that is rated "never"', () => {
+    const feedback = new Map([['soup', { rating: 'never' as const }]]);
+    const context = { ...createPlanState([soup], { entries: [sourceEntry] }), feedback };
+    expect(listEntryCopies(context, sourceDates, targetDates)).toEqual([]);
+  });
+
   test('omits a deleted recipe', () => {
     const context = createPlanState([], { entries: [sourceEntry] });
     expect(listEntryCopies(context, sourceDates, targetDates)).toEqual([]);

@@ -1,11 +1,15 @@
+import type { RatingsById } from '../feedback/recipe-feedback.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { listWeekDates, parseCalendarDate, type CalendarDate } from '../time/calendar-date.ts';
+import { findLeftoversSource, listLeftovers } from './leftovers.ts';
 import type { NewEntry } from './plan-edits.ts';
 import type { PlanGroup } from './plan-groups.ts';
 import { listDateGroups, type GroupsByDate } from './plan-queries.ts';
 
 interface CopyContext {
+  groups: readonly PlanGroup[];
   groupsByDate: GroupsByDate;
+  feedback: RatingsById;
   recipesById: ReadonlyMap<string, CatalogRecipe>;
   today: CalendarDate;
 }
@@ -30,15 +34,41 @@ export function listPlannedWeeks(
 }
 
 /** A kind that only a newer server knows is not copied, since it may have fields of its own. */
-function canCopyGroup({ recipesById }: CopyContext, { kind, recipeId }: PlanGroup): boolean {
+function canCopyGroup(
+  { recipesById, feedback }: CopyContext,
+  { kind, recipeId }: PlanGroup,
+): boolean {
+  if (feedback.get(recipeId ?? '')?.rating === 'never') return false;
   if (kind === 'recipe') return recipesById.get(recipeId ?? '')?.requiresEntitlement === false;
   return ['leftovers', 'eatingOut', 'text'].includes(kind);
 }
 
+/** Leftovers name their recipe, and a recipe includes their servings, only if both are copied. */
+function copyGroup(
+  { groups }: CopyContext,
+  group: PlanGroup,
+  date: CalendarDate,
+  isCopied: (other: PlanGroup) => boolean,
+): NewEntry {
+  const { kind, recipeId, text, strategy, servings } = group;
+  const source = kind === 'recipe' ? group : findLeftoversSource(groups, group);
+  const leftovers = listLeftovers(groups, group);
+  return {
+    date,
+    kind,
+    recipeId: source && isCopied(source) ? recipeId : null,
+    text: kind === 'text' ? text : null,
+    strategy,
+    servings: leftovers.some(isCopied)
+      ? servings
+      : Math.min(servings, ...leftovers.map((other) => other.servings)),
+  };
+}
+
 /**
  * Returns the entries of `sourceDates`, each moved to the same index of `targetDates`. It omits a
- * target date that is past or planned, and a recipe that is deleted or requires an entitlement.
- * Leftovers name their recipe only if that is copied too.
+ * target date that is past or planned, and a recipe that is deleted, is rated `never` or requires an
+ * entitlement.
  */
 export function listEntryCopies(
   context: CopyContext,
@@ -50,17 +80,8 @@ export function listEntryCopies(
     if (!date || date < context.today || context.groupsByDate.has(date)) return [];
     return listDateGroups(context, sourceDate)
       .filter((group) => canCopyGroup(context, group))
-      .map(({ kind, recipeId, text, strategy, servings }) => ({
-        date,
-        kind,
-        recipeId,
-        text: kind === 'text' ? text : null,
-        strategy,
-        servings,
-      }));
+      .map((group) => ({ group, date }));
   });
-  const recipeIds = copies.filter(({ kind }) => kind === 'recipe').map(({ recipeId }) => recipeId);
-  return copies.map((copy) =>
-    recipeIds.includes(copy.recipeId) ? copy : { ...copy, recipeId: null },
-  );
+  const isCopied = ({ id }: PlanGroup): boolean => copies.some(({ group }) => group.id === id);
+  return copies.map(({ group, date }) => copyGroup(context, group, date, isCopied));
 }

@@ -10,11 +10,12 @@ import { WeekSwitcher } from '../plan/week-switcher.tsx';
 import { AccountButton } from '../../components/account-button.tsx';
 import type { DateSelection } from './use-selected-date.ts';
 
-function getWeekTitle({ pageIndex, selectedDate }: DateSelection): string {
+function getWeekTitle({ pageIndex, weekDates, selectedDate }: DateSelection): string {
   if (pageIndex === 0) return 'This Week';
   if (pageIndex === 1) return 'Next Week';
   if (pageIndex === -1) return 'Last Week';
-  return formatCalendarDate(selectedDate, 'month');
+  // The middle date is in the month that holds most of the week.
+  return formatCalendarDate(weekDates[3] ?? selectedDate, 'month');
 }
 
 /** In a short window, the title is between the arrows and "Today" replaces the avatars. */

@@ -5,6 +5,7 @@ import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { formatDateRange } from '@weeknight/core/time/format-date.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
+import { useClientState } from '../../hooks/use-client.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
@@ -20,11 +21,12 @@ export function CopyWeekSheet(): ReactElement {
   const weekStart = useDateParam();
   const targetDates = listWeekFrom(weekStart);
   const { plan, submitSheet } = usePlanSheet();
+  const feedback = useClientState((state) => state.sharedRows.recipeFeedback);
   const { applyEdit } = usePlanEditor();
   const { confirmRecipes } = useDietaryWarning();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const weeks = listPlannedWeeks(plan.groupsByDate, weekStart, MAX_WEEK_COUNT);
-  const copies = listEntryCopies(plan, weeks[selectedIndex] ?? [], targetDates);
+  const copies = listEntryCopies({ ...plan, feedback }, weeks[selectedIndex] ?? [], targetDates);
   const dateCountText = formatCount(new Set(copies.map(({ date }) => date)).size, 'night');
 
   async function copyWeek(): Promise<void> {

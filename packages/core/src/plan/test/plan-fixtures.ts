@@ -72,6 +72,7 @@ export function createPlanState(
   const groups = listPlanGroups(createEntryTable(entries));
   return {
     groups,
+    feedback: new Map(),
     recipesById: new Map(recipes.map((recipe) => [recipe.id, recipe])),
     groupsByDate: indexGroupsByDate(groups),
     today,

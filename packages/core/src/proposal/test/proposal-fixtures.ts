@@ -18,7 +18,6 @@ export function createContext(
     recipes,
     shoppedEntryIds: [],
     eaters: [],
-    feedback: new Map(),
     collectionNamesByRecipeId: new Map(),
     stock: new Map(),
     cookingWeekdays: ALL_WEEKDAYS,
