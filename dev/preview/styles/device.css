@@ -32,6 +32,11 @@ body > div[style*='safe-area-inset'] {
   outline: none;
 }
 
+/* A native multiline input grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { PinnedContent, useHasLargeText, useIsPinned } from './font-scale.tsx';
+import { PinnedContent, useHasUnpinnedLargeText } from './font-scale.tsx';
 import { Icon } from './icon.tsx';
 import { InlineAction, type Action } from './inline-action.tsx';
 import { Text } from './text.tsx';
@@ -33,8 +33,7 @@ export function Banner({
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const isAlert = tone === 'danger';
-  const hasPinnedAncestor = useIsPinned();
-  const isStacked = useHasLargeText() && !isPinned && !hasPinnedAncestor;
+  const isStacked = useHasUnpinnedLargeText() && !isPinned;
   useAnnouncement(isAlert ? message : null);
 
   const banner = (

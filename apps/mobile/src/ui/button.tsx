@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useHasUnpinnedLargeText } from './font-scale.tsx';
 import { Icon } from './icon.tsx';
 import { Pressable, type PressableProps } from './pressable.tsx';
 import { Text } from './text.tsx';
@@ -20,6 +21,7 @@ interface ButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
   variant?: keyof typeof VARIANT_COLORS;
   size?: 'large' | 'small';
+  /** Decorative, so large text takes its space. */
   icon?: LucideIcon;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
@@ -39,6 +41,7 @@ export function Button({
   // A faded primary button is illegible, so it loses its color instead.
   const isMuted = disabled && !isLoading && variant === 'primary';
   const { foreground, background } = isMuted ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const showsIcon = !useHasUnpinnedLargeText() && !isLoading;
   const isLarge = size === 'large';
   return (
     <Pressable
@@ -54,7 +57,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && <Icon icon={icon} size={isLarge ? 20 : 16} color={foreground} />}
+      {showsIcon && icon && <Icon icon={icon} size={isLarge ? 20 : 16} color={foreground} />}
       <Text
         variant={isLarge ? 'button' : 'smallStrong'}
         color={foreground}

@@ -12,10 +12,6 @@ export function PinnedContent({ children }: PropsWithChildren): ReactElement {
   return <FontScaleLimitContext value={MAX_CONTROL_FONT_SCALE}>{children}</FontScaleLimitContext>;
 }
 
-export function useIsPinned(): boolean {
-  return use(FontScaleLimitContext) === MAX_CONTROL_FONT_SCALE;
-}
-
 export function useMaxFontScale(fontSize: number): number {
   return Math.min(use(FontScaleLimitContext), getMaxFontScale(fontSize));
 }
@@ -23,4 +19,10 @@ export function useMaxFontScale(fontSize: number): number {
 /** Whether text is so large that a layout should give it the whole width. */
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
+}
+
+/** Like `useHasLargeText`, but false inside `PinnedContent`, whose text stays small. */
+export function useHasUnpinnedLargeText(): boolean {
+  const isPinned = use(FontScaleLimitContext) === MAX_CONTROL_FONT_SCALE;
+  return useHasLargeText() && !isPinned;
 }

@@ -21,7 +21,7 @@ export function InviteCodeTiles({ code }: { code: string }): ReactElement {
           key={index}
           style={[styles.tile, index === INVITE_CODE_LENGTH / 2 && styles.groupStart]}
         >
-          <Text variant="heading" align="center" maxFontSizeMultiplier={1.2}>
+          <Text variant="heading" align="center" allowFontScaling={false}>
             {character}
           </Text>
         </View>

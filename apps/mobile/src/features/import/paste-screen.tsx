@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useConfirm } from '../../hooks/use-confirm.ts';
+import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
@@ -31,11 +32,14 @@ export function PasteScreen({ text, errorMessage, send }: PasteScreenProps): Rea
     <Screen
       header={<NavigationHeader onDismiss={discardText} />}
       footer={
-        <Button
-          label="Read recipe"
-          disabled={isBlank}
-          onPress={() => send({ type: 'submitText', text })}
-        />
+        <>
+          {errorMessage && <Banner tone="danger" message={errorMessage} />}
+          <Button
+            label="Read recipe"
+            disabled={isBlank}
+            onPress={() => send({ type: 'submitText', text })}
+          />
+        </>
       }
     >
       <LargeTitle
@@ -46,7 +50,6 @@ export function PasteScreen({ text, errorMessage, send }: PasteScreenProps): Rea
         label="Recipe text"
         placeholder={'Pea toast\n100 g peas\n2 slices rye bread\nBoil the peas for 3 minutes…'}
         value={text}
-        error={errorMessage}
         multiline
         autoFocus
         style={styles.input}

@@ -15,6 +15,7 @@ import { useRecipe } from '../../hooks/use-recipes.ts';
 import { useToday } from '../../hooks/use-today.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
@@ -27,6 +28,7 @@ import { usePlanGroups } from '../plan/use-plan.ts';
 import { RecipePreview } from './recipe-preview.tsx';
 
 export function SavedScreen({ recipe: savedRecipe }: { recipe: Recipe }): ReactElement {
+  const hasLargeText = useHasLargeText();
   const { id: recipeId, strategies } = savedRecipe;
   const { defaultServings } = useAccount().user;
   const listRecipe = useListRecipe();
@@ -73,7 +75,7 @@ export function SavedScreen({ recipe: savedRecipe }: { recipe: Recipe }): ReactE
       <LargeTitle
         title="Recipe saved"
         subtitle="Find it in Collections, under Imported."
-        trailing={<IconCircle icon={Check} tone="success" />}
+        trailing={!hasLargeText && <IconCircle icon={Check} tone="success" />}
       />
       {plannedDate && (
         <Banner

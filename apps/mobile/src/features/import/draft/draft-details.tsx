@@ -44,8 +44,11 @@ export function DraftDetails({ draft, errors, onChange }: DraftFieldsProps): Rea
         maxLength={RECIPE_LIMITS.titleLength}
         autoCapitalize="words"
         enterKeyHint="done"
-        style={styles.title}
-        onChangeText={(title) => onChange({ title })}
+        // A long title wraps, but is stored as one line.
+        multiline
+        submitBehavior="blurAndSubmit"
+        style={[styles.title, styles.singleLine]}
+        onChangeText={(text) => onChange({ title: text.replaceAll('\n', ' ') })}
       />
       <TextField
         label="Description"
