@@ -15,6 +15,7 @@ import { Button } from '../../ui/button.tsx';
 import { Chip, ChipGroup } from '../../ui/chip.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
+import { ListCell } from '../../ui/list-cell.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
@@ -69,6 +70,7 @@ export function SummaryScreen({ items, onClose }: SummaryScreenProps): ReactElem
     >
       <FlashList
         data={groups[selectedIndex]?.items ?? []}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <ResultRow item={item} />}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -9,6 +9,7 @@ import { useClientState } from '../../hooks/use-client.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { GridSkeleton } from '../../ui/grid-skeleton.tsx';
 import { GridCell, useColumnCount } from '../../ui/grid.tsx';
+import { ListCell } from '../../ui/list-cell.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useBrowseFilters } from './browse-filters-provider.tsx';
@@ -70,6 +71,7 @@ export const RecipeGrid = memo(function RecipeGrid({
       ref={listRef}
       data={matches}
       numColumns={columnCount}
+      CellRendererComponent={ListCell}
       renderItem={renderMatch}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -10,6 +10,7 @@ import { useDelayedValue } from '../../hooks/use-delayed-value.ts';
 import { Button } from '../../ui/button.tsx';
 import { CheckCircle } from '../../ui/check-circle.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { ListCell } from '../../ui/list-cell.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { RecipeRow } from '../../ui/recipes/recipe-row.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
@@ -48,6 +49,7 @@ export function AddRecipesSheet(): ReactElement {
       <FlashList
         ref={listRef}
         data={recipes}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <RecipeOption recipe={item} collection={collection} />}
         ListEmptyComponent={
           <View style={styles.empty}>

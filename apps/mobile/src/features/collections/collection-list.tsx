@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { GridCell, useColumnCount } from '../../ui/grid.tsx';
+import { ListCell } from '../../ui/list-cell.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { HouseholdRecipeCard } from '../browse/household-recipe-card.tsx';
 import { useScrollReset } from '../browse/use-scroll-reset.ts';
@@ -36,6 +37,7 @@ export function CollectionList({
       data={recipes}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <GridCell index={index}>
           <HouseholdRecipeCard recipe={item} action={renderAction?.(item)} />
