@@ -81,7 +81,7 @@ describe.each([
     expect(list.describeItemsToBuy().sort()).toEqual([
       'Apples, 6',
       'Cod, 400 g',
-      'Cola, 2 l',
+      'Cola, 2 L',
       'Cucumber, 1',
       'Feta, 200 g',
       'Leeks, 2',

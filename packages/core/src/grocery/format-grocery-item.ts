@@ -7,7 +7,6 @@ import {
   formatExactAmount,
   formatScaledAmount,
 } from '../quantities/format-amount.ts';
-import { convertAmount, toBaseAmount } from '../quantities/units.ts';
 import { capitalizeText } from '../text/format-text.ts';
 import { formatCalendarDate } from '../time/format-date.ts';
 import { getDatePart } from '../time/local-date-time.ts';
@@ -52,20 +51,8 @@ function formatName(item: GroceryItem): string {
   return capitalizeText(countsPieces ? inflectName(name, amount.quantity) : name);
 }
 
-/** Returns `amount` in pounds if it is 1 lb or more in whole quarters, as a counter sells it. */
-function findQuarterPounds(amount: Amount): Amount | null {
-  if (toBaseAmount(amount).unit !== 'g') return null;
-  const pounds = convertAmount(amount, 'lb').quantity;
-  const quantity = Math.round(pounds * 4) / 4;
-  return quantity >= 1 && Math.abs(pounds - quantity) < QUANTITY_EPSILON
-    ? { quantity, unit: 'lb' }
-    : null;
-}
-
 /** Formats what recipes take of a food. A part of an egg takes the whole egg. */
 function formatFoodAmount(amount: Amount, foodKey: string, unitSystem: UnitSystem): string {
-  const pounds = unitSystem === 'us' && findQuarterPounds(amount);
-  if (pounds) return formatExactAmount(pounds);
   const measure = getFoodMeasure(foodKey);
   const isWhole = measure.isIndivisible && amount.unit === null;
   return formatAmount(isWhole ? roundUpCount(amount) : amount, unitSystem, {

@@ -69,7 +69,7 @@ describe('conversion', () => {
     ['Bake at 200 C.', 'Bake at 400°F.'],
     ['Heat to 200C/180C fan/400F.', 'Heat to 200C/180C fan/400F.'],
     ['Cut into 2cm cubes.', 'Cut into ¾ inch cubes.'],
-    ['Add 680g beef.', 'Add 1.5 lb beef.'],
+    ['Add 680g beef.', 'Add 1½ lb beef.'],
   ])('formats "%s" in US units', (text, expected) => {
     expect(formatStepText(text, { scaleFactor: 1, unitSystem: 'us' })).toBe(expected);
   });

@@ -10,7 +10,7 @@ describe('formatAmount', () => {
     [998, 'g', '1 kg'],
     [1150, 'g', '1.2 kg'],
     [0.25, 'kg', '250 g'],
-    [6, 'cup', '1.4 l'],
+    [6, 'cup', '1.4 L'],
     [8, 'fl oz', '240 ml'],
   ])('formats %d %s in metric as "%s"', (quantity, unit, expected) => {
     expect(formatAmount({ quantity, unit }, 'metric')).toBe(expected);
@@ -18,7 +18,9 @@ describe('formatAmount', () => {
 
   it.each([
     [200, 'g', '7.1 oz'],
-    [680, 'g', '1.5 lb'],
+    [680, 'g', '1½ lb'],
+    [500, 'g', '18 oz'],
+    [1, 'kg', '2¼ lb'],
     [0.375, 'lb', '6 oz'],
     [240, 'ml', '1 cup'],
     [3.375, 'cup', '3⅓ cups'],

@@ -20,7 +20,7 @@ function isDecimalAmount({ quantity, unit }: Amount): boolean {
 }
 
 function formatRoundedQuantity(amount: Amount): string {
-  return isDecimalAmount(amount) || amount.unit === 'lb'
+  return isDecimalAmount(amount)
     ? formatDecimal(amount.quantity, ROUNDED_FIGURES)
     : formatFraction(amount.quantity);
 }
@@ -38,6 +38,8 @@ function formatSum(amounts: Amount[], formatQuantity: QuantityFormatter): string
     .map((amount) => {
       const { quantity, unit } = amount;
       if (unit === null) return formatQuantity(amount);
+      // A lowercase "l" reads as the digit 1.
+      if (unit === 'l') return `${formatQuantity(amount)} L`;
       return `${formatQuantity(amount)} ${quantity > 1 ? pluralizeUnit(unit) : unit}`;
     })
     .join(' + ');

@@ -12,6 +12,8 @@ const MAX_TABLESPOONS = 6;
 /** A scale shows no finer steps than quarters of an ounce reliably below this weight. */
 export const MAX_FRACTIONAL_OUNCES = 3;
 const MAX_RATIO_ERROR = 0.03;
+/** Quarter pounds are used where they are as exact as two significant figures. */
+const MAX_POUND_ERROR = 0.05;
 const CUP_FRACTIONS = [0, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1];
 const SPOON_AMOUNTS: Amount[] = [
   ...[1 / 8, 0.25, 0.5, 0.75, 1, 1.25, 1.5, 1.75, 2, 2.25, 2.5, 4, 5].map((quantity) => ({
@@ -79,8 +81,11 @@ function roundUsMass(amount: Amount, food: FoodMeasure): Amount {
   }
   if (ounces < MAX_FRACTIONAL_OUNCES)
     return { quantity: roundToInterval(ounces, 1 / 4), unit: 'oz' };
-  if (roundToTwoFigures(ounces) < 16) return { quantity: roundToTwoFigures(ounces), unit: 'oz' };
-  return { quantity: Math.max(1, roundToTwoFigures(ounces / 16)), unit: 'lb' };
+  const roundedOunces = roundToTwoFigures(ounces);
+  const pounds = roundToInterval(ounces / 16, 1 / 4);
+  return roundedOunces >= 16 && Math.abs(pounds * 16 - ounces) <= ounces * MAX_POUND_ERROR
+    ? { quantity: pounds, unit: 'lb' }
+    : { quantity: roundedOunces, unit: 'oz' };
 }
 
 function roundMetricVolume(milliliters: number): Amount {

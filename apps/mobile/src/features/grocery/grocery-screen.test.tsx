@@ -26,7 +26,7 @@ describe('with apples, lemons and milk', () => {
 
   it('groups the items by aisle', async () => {
     await renderList();
-    await findCheckbox('Milk, 1 l');
+    await findCheckbox('Milk, 1 L');
     expect(listAisleNames()).toEqual(['Produce', 'Dairy and Eggs']);
   });
 
@@ -46,7 +46,7 @@ describe('with apples, lemons and milk', () => {
 
   it('re-renders only the checked row, through the acknowledgement', async () => {
     const { client } = await renderList();
-    await findCheckbox('Milk, 1 l');
+    await findCheckbox('Milk, 1 L');
     const list = within(screen.getByTestId('grocery-list'));
     const listCells = () => [...list.getAllByRole('checkbox'), ...getAisleHeadings()];
     // A render gives a host element a new `style` array.
@@ -116,7 +116,7 @@ describe('with apples, lemons and milk', () => {
     await pressControl('button', 'List options');
     await pressControl('button', 'Share list');
     expect(fakes.textSharer.getSharedText()).toBe(
-      'Produce:\n- Lemons, 2\n\nDairy and Eggs:\n- Milk, 1 l',
+      'Produce:\n- Lemons, 2\n\nDairy and Eggs:\n- Milk, 1 L',
     );
   });
 });
