@@ -1,5 +1,6 @@
 import type { Aisle } from '../foods/aisles.ts';
 import {
+  ANIMAL_CUT_WORDS,
   BAKED_FORM_WORDS,
   DISH_BASE_WORDS,
   DISH_NAMES,
@@ -8,6 +9,7 @@ import {
 import type { FoodComponent } from '../foods/food.ts';
 import type { FoodToken, NameToken } from '../foods/tokenize-name.ts';
 import { buildWordPattern } from '../text/word-lists.ts';
+import { violatesDiet } from './derive-labels.ts';
 
 const DISH_NAME_PATTERN = buildWordPattern(DISH_NAMES);
 const CREAMY_COMPONENTS: FoodComponent[] = ['milk', 'peanut', 'tree-nut', 'sesame'];
@@ -29,7 +31,7 @@ function listPrecedingTokens(tokens: NameToken[], index: number): NameToken[] {
 /** True for "rice" and "chicken wings", but not for "rice vinegar" or "chicken sausages". */
 function isDishBase({ food, words }: FoodToken): boolean {
   const isCut = food.mainProtein !== null && words.at(-1) !== 'sausage';
-  return DISH_BASE_WORDS.has(words[0] ?? '') && (words.length === 1 || isCut);
+  return DISH_BASE_WORDS.has(isCut ? (words[0] ?? '') : words.join('-'));
 }
 
 /** True if `token` names the sauce or the coating of `base`: "sesame noodles", "Korean beef". */
@@ -58,10 +60,20 @@ function completesDish(token: NameToken, precedingTokens: NameToken[]): boolean 
   );
 }
 
+function hasCutWithoutAnimal(tokens: NameToken[]): boolean {
+  return (
+    tokens.some(({ words }) => ANIMAL_CUT_WORDS.has(words.join(' '))) &&
+    !tokens.some(
+      (token) => token.kind === 'food' && violatesDiet(token.food.contains, 'vegetarian'),
+    )
+  );
+}
+
 /** True if the known words of `name` together name a dish, which has more ingredients than they do. */
 export function isPreparedDish(name: string, tokens: NameToken[]): boolean {
   return (
     DISH_NAME_PATTERN.test(name) ||
+    hasCutWithoutAnimal(tokens) ||
     tokens.some((token, index) => completesDish(token, listPrecedingTokens(tokens, index)))
   );
 }

@@ -7,7 +7,8 @@ import { CUISINES } from './varieties.ts';
 export const DISH_BASE_WORDS = new Set(
   splitWordList(`
   beef calamari chicken cod duck fish haddock lamb meat pork prawn rib salmon shrimp squid steak
-  tilapia tofu turkey noodle rice potato vegetable veggie corn cauliflower
+  tilapia tofu turkey noodle rice potato vegetable veggie corn broccoli cauliflower egg eggplant
+  green-bean spinach
 `),
 );
 
@@ -23,12 +24,19 @@ export const BAKED_FORM_WORDS = new Set(
   splitWordList('ball bar cluster crisp crumble cup drop log roast square star swirl tart twist'),
 );
 
+/** Qualifiers that imply an animal, even where the name has none: "lemon pepper wings". */
+export const ANIMAL_CUT_WORDS = new Set(
+  splitWordList('belly breast claw cutlet escalope fillet leg loin rump shank shoulder thigh wing'),
+);
+
 /** Other prepared dishes whose every word is a food or a modifier. */
 export const DISH_NAMES = `
   (?:chicken|veal|eggplant)-(?:parm|parmesan|parmigiana) parmigiana-(?:chicken|veal|eggplant)
   (?:beef|chicken|lamb|pork|turkey|veal)-(?:65|burgundy|chill?i|madeira|marsala|supreme)
   crunchy-(?:chicken|cod|fish|haddock|prawns?|shrimp) (?:shrimp|prawn)-(?:cocktail|scampi)
   banana-splits? scotch-eggs? wasabi-peas irish-coffee
+  (?:red|twice)-(?:baked|cooked) aloo-gobi cauliflower-cheese
+  candied-(?:sweet-potatoes|yams) beans-and-rice beef-and-broccoli fish-and-chips shrimp-and-grits
 `;
 
 /** Foods that are named after what they are made from or flavored with: "cheese ravioli". */

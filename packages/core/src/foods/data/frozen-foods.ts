@@ -68,7 +68,8 @@ export const FROZEN_FOODS: FoodGroup[] = [
     aisle: 'Frozen',
     contains: ['wheat', 'milk', 'egg', 'soy'],
     foods: `
-      waffles, pierogi | pierogies, garlic bread, onion rings, mozzarella sticks, veggie burgers
+      waffles, pierogi | pierogies, garlic bread, onion rings, mozzarella sticks,
+      veggie burgers | bean burgers | black bean burgers
     `,
   },
   {
@@ -88,7 +89,10 @@ export const FROZEN_FOODS: FoodGroup[] = [
     aisle: 'Frozen',
     contains: ['wheat', 'egg', 'milk', 'soy', 'meat'],
     mainProtein: 'chicken',
-    foods: 'chicken nuggets, breaded chicken, fried chicken, popcorn chicken',
+    foods: `
+      chicken nuggets, breaded chicken, fried chicken, popcorn chicken,
+      chicken burgers | chicken patties
+    `,
   },
   {
     aisle: 'Frozen',
@@ -100,7 +104,10 @@ export const FROZEN_FOODS: FoodGroup[] = [
     aisle: 'Frozen',
     contains: ['wheat', 'egg', 'milk', 'soy', 'fish'],
     mainProtein: 'fish',
-    foods: 'fish sticks | fish fingers, fish cakes | fishcakes | kamaboko | narutomaki',
+    foods: `
+      fish sticks | fish fingers, fish cakes | fishcakes | kamaboko | narutomaki,
+      salmon burgers | salmon patties, fish burgers
+    `,
   },
   { aisle: 'Frozen', contains: ['wheat', 'sesame'], mainProtein: 'legume', foods: 'falafel' },
 ];

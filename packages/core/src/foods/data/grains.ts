@@ -32,11 +32,11 @@ export const GRAINS: FoodGroup[] = [
       fideo, kritharaki, moghrabieh | maftoul, cracked wheat | dalia, kamut | khorasan wheat,
       einkorn, emmer, durum wheat | durum, triticale, kalguksu | knife-cut noodles, misua,
       kataifi | kadaif, seviyan, anellini, busiate, cellentani, creste di gallo, farfalline, gigli,
-      lasagnette, maccheroni, maltagliati, pennette, pennoni,
-      pipe rigate | pipette, reginette, sedani | sedanini, scialatielli, strangozzi,
-      tonnarelli | spaghetti alla chitarra, trottole, conchigliette, alphabet pasta,
-      wagon wheel pasta | wagon wheels, pizzoccheri, ptitim, hiyamugi, kishimen,
-      jjajangmyeon noodles, biang biang noodles, longevity noodles | yi mein, mee sua, reshteh
+      lasagnette, maccheroni, maltagliati, pennette, pennoni, pipe rigate | pipette, reginette,
+      sedani | sedanini, scialatielli, strangozzi, tonnarelli | spaghetti alla chitarra, trottole,
+      conchigliette, alphabet pasta, wagon wheel pasta | wagon wheels, pizzoccheri, ptitim,
+      hiyamugi, kishimen, jjajangmyeon noodles, biang biang noodles, longevity noodles | yi mein,
+      mee sua, reshteh, wholemeal | wholewheat
     `,
   },
   {

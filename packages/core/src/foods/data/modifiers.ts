@@ -87,8 +87,8 @@ export const QUALIFIERS = `
   ladle lug tablet tart extra-lean extra-sharp no-stir low-fodmap high-fiber carbonated deli-style
   restaurant-style steel-cut hand-cut shoestring fine-ground dry-packed spiced herbed gel sprouting
   haunch outdoor-reared outdoor-bred air-chilled deep-frying shallow-frying pearled hardboiled
-  wholemeal wholewheat crystallized crystallised glace cane palm hemp sunflower rapeseed safflower
-  maize juniper birch cob scape germ groat quill bark sun-ripened peppered chump kid
+  crystallized crystallised glace cane palm hemp sunflower rapeseed safflower maize juniper birch
+  cob scape germ groat quill sun-ripened peppered chump kid
 `;
 
 /** The qualifiers that make another purchase even as a note, as in "tomatoes (canned)". */

@@ -97,20 +97,20 @@ const NOUNS = `
   blender board body breed butcher butt caffeine calorie carb card casing cavity china cholesterol
   cloth coast colander collar color comment consistency content cooker counter crate crop cross
   crosscut culture cupboard dente diagonal dimension direction dryness edition equipment excess eye
-  face family farm farmer fiber fin finest fire fishmonger flap floweret flowerette food footnote
-  fork form fragment france freezer fridge grain grass grater greenhouse griddle gristle grocer
-  grocery gut hand harvest headnote heel hind hip hock hole holiday home hormone hothouse hydration
-  india innard instruction island italy item japan kettle kitchen knife label lactose lid liking
-  machine mandoline mark market meadow mesh method mexico microplane mill mineral moisture mortar
-  mountain muscle name nib nitrate nitrite nose number online option orchard order origin outdoor
-  oven pan pantry paper pasture peeler pellet people person pesticide pestle photo pin pip pitcher
-  place plant plastic post preference preparation preservative pressure process processor product
-  provence ramekin range ratio refrigerator region result rhizome ridge rim room row sack saddle
-  saucepan scale scissor scratch season series shelf shop shuck sieve sinew skillet smoker sodium
-  soil sort source spain span spatula specialty speed spike spine spout stage stamen steamer steel
-  step stockpot strainer strength string stripe sun supermarket surface surplus table tendon tendril
+  face family farm farmer fiber fin finest fishmonger flap floweret flowerette food footnote fork
+  form fragment france freezer fridge grain grass grater greenhouse griddle gristle grocer grocery
+  gut hand harvest headnote heel hind hip hock hole holiday home hormone hothouse hydration india
+  innard instruction island italy item japan kettle kitchen knife label lactose lid liking machine
+  mandoline mark market meadow mesh method mexico microplane mill mineral moisture mortar mountain
+  muscle name nib nitrate nitrite nose number online option orchard order origin outdoor oven pan
+  pantry paper pasture peeler pellet people person pesticide pestle photo pin pip pitcher place
+  plant plastic post preference preparation preservative pressure process processor product provence
+  ramekin range ratio refrigerator region result rhizome ridge rim room row sack saddle saucepan
+  scale scissor scratch season series shelf shop shuck sieve sinew skillet smoker sodium soil sort
+  source spain span spatula specialty speed spike spine spout stage stamen steamer steel step
+  stockpot strainer strength string stripe sun supermarket surface surplus table tendon tendril
   tentacle texture thing thumbnail time toaster tong tool towel tree trunk tuber underside usage
-  valley value variation vein video vine way welfare wire wok wood
+  valley value variation vein video vine way welfare wire wood
 `;
 
 const ADJECTIVES = `

@@ -36,10 +36,10 @@ export const VARIETIES = `
   savoyed seashell sebago sec secco seckel seco select sella sencha seville shoepeg siberian silken
   silver silver-queen slicer sockeye sona-masoori sona-masuri sourwood spiny spot st-louis
   stagionato stayman straightneck sumo sunblush sungold sweetango taggiasca tarbais tawny teardrop
-  telegraph tellicherry temple texmati thompson tianjin tiger tommy-atkins tongol toor toscano
-  toulouse tromboncino tropea trumpet truss tupelo turban tuscano tuvar urfa urid usda valencia
-  vidalia vine-ripe vintage virginia vivaldi vsop walla-walla wax westphalian wildflower williams
-  wiltshire winesap yellowfin yukon zante
+  telegraph tellicherry temple texmati thompson tianjin tommy-atkins tongol toor toscano toulouse
+  tromboncino tropea trumpet truss tupelo turban tuscano tuvar urfa urid usda valencia vidalia
+  vine-ripe vintage virginia vivaldi vsop walla-walla wax westphalian wildflower williams wiltshire
+  winesap yellowfin yukon zante
 `;
 
 /** Places that name a plain food ("Thai basil") or a way to cook it ("Thai chicken"). */

@@ -62,12 +62,14 @@ export const VEGETABLES: FoodGroup[] = [
       yellow squash | summer squash, squash | winter squash, butternut squash | butternut,
       acorn squash, delicata squash | delicata, kabocha squash | kabocha, spaghetti squash,
       pumpkin | sugar pumpkin, chayote,
-      eggplant | aubergines | globe eggplant | brinjal | baingan | egg plant | melanzane,
-      japanese eggplant | chinese eggplant, cucumbers, english cucumbers | hothouse cucumbers,
+      eggplant | aubergines | globe eggplant | brinjal | baingan | egg plant | melanzane |
+        italian eggplant,
+      japanese eggplant | chinese eggplant | asian eggplant, cucumbers,
+      english cucumbers | hothouse cucumbers,
       persian cucumbers | mini cucumbers | lebanese cucumbers, asparagus,
       artichokes | globe artichokes,
       green beans | string beans | french beans | haricots verts | fine beans | snap beans |
-        pole beans,
+        pole beans | french green beans | french-style green beans | french-cut green beans,
       runner beans, wax beans, fava beans | broad beans, snow peas | mangetout | mange tout,
       snap peas | sugar snap peas | sugar snaps,
       corn | corn on the cob | sweet corn | sweetcorn | ears of corn | ears corn | corn cobs,
@@ -126,7 +128,8 @@ export const VEGETABLES: FoodGroup[] = [
       christophene | choko | mirliton, pioppini mushrooms, hedgehog mushrooms,
       trumpet mushrooms | eryngii, nameko mushrooms, snow fungus, carolina reapers, chilaca chiles,
       güero chiles | wax peppers, long hots, marigolds | calendula, sunflower shoots, salad cress,
-      stew vegetables | soup vegetables, stir-fry blend, fajita vegetables
+      stew vegetables | soup vegetables, stir-fry blend, fajita vegetables, indian eggplant,
+      italian green beans
     `,
   },
   {
