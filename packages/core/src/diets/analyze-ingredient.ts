@@ -1,7 +1,7 @@
 import { correctSpelling } from '../foods/correct-spelling.ts';
 import { BAKED_FORM_WORDS, ROLE_WORDS } from '../foods/data/compound-words.ts';
 import { NEUTRAL_WORDS } from '../foods/data/neutral-words.ts';
-import { type NameToken, tokenizeName } from '../foods/tokenize-name.ts';
+import { hasOnlyModifiers, type NameToken, tokenizeName } from '../foods/tokenize-name.ts';
 import { findUnit } from '../quantities/unit-names.ts';
 import { collectComponents } from './collect-components.ts';
 import type { FoodMention } from './diets.ts';
@@ -11,17 +11,23 @@ import { isPreparedDish } from './is-prepared-dish.ts';
 const MAX_CORRECTED_WORD_COUNT = 2;
 /** The number of "400g", "9x13" or "110°f". */
 const LEADING_NUMBER_PATTERN = /^[\d¼-¾⅐-⅞⁄°º×]+(?:x\d+)*/;
+/** The prefix of "unshaken" or "prerinsed". */
+const PARTICIPLE_PREFIX_PATTERN = /^(?:un|pre|re|de|non)(?=[a-z]{2,}e[dn]$)/;
+
+function isNeutralWord(word: string): boolean {
+  return (
+    NEUTRAL_WORDS.has(word) ||
+    ROLE_WORDS.has(word) ||
+    findUnit(word) !== null ||
+    hasOnlyModifiers(word)
+  );
+}
 
 /** True for a word that is in no list, and so may name or imply any food. */
 export function isUnrecognized({ kind, words: [word = ''] }: NameToken): boolean {
   if (kind !== 'unknown') return false;
   const letters = word.replace(LEADING_NUMBER_PATTERN, '');
-  return !(
-    letters === '' ||
-    NEUTRAL_WORDS.has(letters) ||
-    ROLE_WORDS.has(letters) ||
-    findUnit(letters)
-  );
+  return !isNeutralWord(letters) && !isNeutralWord(letters.replace(PARTICIPLE_PREFIX_PATTERN, ''));
 }
 
 /** True if `tokens[index]` adds nothing to the food before it: "cashew paste", "gochujang sauce". */

@@ -59,6 +59,7 @@ describe('ingredient lines', () => {
 
   test.each([
     '4 slices bacon, fried and crumbled',
+    '1 cup quinoa, prerinsed',
     '2 apples (such as Zorblax)',
     '1 can tomatoes (I use Zorblax)',
     '1 onion, grated on the large holes of an ancient box grater',

@@ -43,29 +43,24 @@ const PARTICIPLES = `
   bashed bearded bent bled blistered blitzed bloomed bodied bought boxed bred brought browned
   brushed bundled burnt called carved caught certified chipped chunked clarified clipped clumped
   collected combined compressed condensed crimped crinkled crumpled decaffeinated decorticated
-  defatted degermed dehusked depitted deribbed descaled described deshelled deskinned destalked
-  destoned destringed detached diluted directed discarded dissolved distilled drawn drizzled dyed
-  edged emptied evaporated expressed extracted fashioned finished firmed fleshed fluffed fluted
-  folded foraged formed formulated found frothed gathered given grained griddled grown handmade
-  handpicked harvested held hollowed homegrown homogenized hung hydrogenated included inspected
-  intended jointed kept kibbled knotted known labeled labelled leaved lengthened leveled levelled
-  lidded lifted liked lined liquefied liquidized listed loosened lowered made mandolined marbled
-  massaged matured measured mentioned microplaned microwaved moistened muddled named needed nibbed
-  nonhydrogenated noted oaked obtained opened parcooked pared patted pierced piled pinboned plucked
-  plumped podded pointed portioned poured prebaked precut preheated prepped preshredded presliced
-  presoaked prewashed pricked processed produced provided pulled pulsed pulverized purchased purged
-  purified raised reared recommended referred refreshed refrozen released removed required rested
-  retained rewarmed ribbed ribboned ridged ripened ripped rounded saved scalded scattered scissored
-  scooped scored scraped sealed sectioned segmented selected separated served set shaken shaped
-  shortened shown simmered skewered slashed slitted smushed snapped sold sorted sourced spatchcock
-  specified spent spiraled spiralised spooned sprinkled spun squashed standing stated steeped
-  stemless sterilized stirred stored stripped strung suggested supremed tailed taken tapered
-  tempered tested textured thickened thinned tinted toned trussed turned twisted unbeaten
-  unblemished unbroken unbruised unchopped uncolored uncovered uncracked uncut undiluted undyed
-  unfrozen unground unheated unlined unmelted unoaked unopened unpacked unpitted unpopped unprepared
-  unpressed unrinsed unripened unrolled unscented unseeded unshucked unskinned unsliced unsoaked
-  unsprayed unstrained unthawed untreated untrimmed unwashed unwrapped used veined wanted wedged
-  weighed whizzed wiped written wrung
+  defatted degermed described destalked destringed detached diluted directed discarded dissolved
+  distilled drawn drizzled dyed edged emptied evaporated expressed extracted fashioned finished
+  firmed fleshed fluffed fluted folded foraged formed formulated found frothed gathered given
+  grained griddled grown handmade handpicked harvested held hollowed homegrown homogenized hung
+  hydrogenated included inspected intended jointed kept kibbled knotted known labeled labelled
+  leaved lengthened leveled levelled lidded lifted liked lined liquefied liquidized listed loosened
+  lowered made mandolined marbled massaged matured measured mentioned microplaned microwaved
+  moistened muddled named needed nibbed noted oaked obtained opened parcooked pared patted pierced
+  piled pinboned plucked plumped podded pointed portioned poured precut prepped pricked processed
+  produced provided pulled pulsed pulverized purchased purged purified raised reared recommended
+  referred refreshed released removed required rested retained ribbed ribboned ridged ripened ripped
+  rounded saved scalded scattered scissored scooped scored scraped sealed sectioned segmented
+  selected separated served set shaken shaped shortened shown simmered skewered slashed slitted
+  smushed snapped sold sorted sourced spatchcock specified spent spiraled spiralised spooned
+  sprinkled spun squashed standing stated steeped stemless sterilized stirred stored stripped strung
+  suggested supremed tailed taken tapered tempered tested textured thickened thinned tinted toned
+  trussed turned twisted unblemished uncovered uncut unground unsprayed untreated unwrapped used
+  veined wanted wedged weighed whizzed wiped written wrung
 `;
 
 const VERBS = `
