@@ -42,6 +42,7 @@ describe('ingredients', () => {
   it.each([
     ['1 chicken kiev', 'ingredient "chicken kiev" is not a name or alias in the food lookup'],
     ['1 tomato', 'ingredient "tomato" repeats the food "tomatoes"'],
+    ['1 leek, tempura', 'the food lookup cannot label the ingredient "leek (tempura)"'],
     ['1 cup water', 'ingredient "water" belongs in the step text only'],
   ])('rejects the additional line "%s"', (line, expected) => {
     expect(validateFile({ ingredients: ['4 tomatoes', line] })).toContain(expected);

@@ -1,3 +1,4 @@
+import { deriveDietaryProfile } from '../../diets/derive-dietary-profile.ts';
 import { findFood } from '../../foods/find-food.ts';
 import { getFoodKey } from '../../foods/get-food-key.ts';
 import type { Ingredient } from '../../ingredients/ingredient.ts';
@@ -12,14 +13,16 @@ import type { Step } from '../recipe.ts';
 const PRODUCT_FORM_PATTERN = /^(?:frozen|canned|jarred|cooked) /;
 
 export function checkIngredientList(ingredients: Ingredient[]): string[] {
-  return ingredients.flatMap(({ name, key }) => {
+  return ingredients.flatMap(({ name, note, key }) => {
     if (!isFoodName(name.replace(PRODUCT_FORM_PATTERN, '')))
       return [`ingredient "${name}" is not a name or alias in the food lookup`];
     if (key !== getFoodKey(name))
       return [`ingredient "${name}" repeats the food "${getFoodKey(name)}"`];
     if (findFood(name)?.isNeverListed)
       return [`ingredient "${name}" belongs in the step text only`];
-    return [];
+    return deriveDietaryProfile([{ name, note }]).unknownIngredientNames.map(
+      (unknownName) => `the food lookup cannot label the ingredient "${unknownName}"`,
+    );
   });
 }
 
