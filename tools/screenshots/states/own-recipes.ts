@@ -48,7 +48,7 @@ captureState('blocked-site--browser-without-recipe', async ({ device }) => {
 });
 
 captureState('blocked-site--page-failed', async ({ device }) => {
-  await shareLink(device, SAMPLE_LINKS.pageWithoutRecipe, 'Open the page');
+  await shareLink(device, 'https://missing.example.com/pea-soup', 'Open the page');
   await pressButton(device.page, 'Open the page');
   await device.page.getByText('The page didn’t load').waitFor();
 });

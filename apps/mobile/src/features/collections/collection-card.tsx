@@ -41,7 +41,7 @@ export function CollectionCard({
   return (
     <Pressable onPress={() => router.push(`/collection/${id}`)}>
       <CollectionCover recipes={recipes} icon={icon} style={{ aspectRatio }} />
-      <Text variant="subheading" numberOfLines={3} style={styles.name}>
+      <Text variant="subheading" numberOfLines={4} style={styles.name}>
         {name}
       </Text>
       <Text variant="small" color="textSecondary">

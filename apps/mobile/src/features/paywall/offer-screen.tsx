@@ -9,6 +9,7 @@ import feastImage from '../../../assets/scenes/feast.webp';
 import { useAccount } from '../../hooks/use-account.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { StatusBarScrim } from '../../ui/recipes/status-bar-scrim.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -36,17 +37,25 @@ export function OfferScreen({ destination }: { destination?: string }): ReactEle
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>();
   const offering = offerings.find(({ period }) => period === selectedPeriod) ?? offerings[0];
   const hasFailed = status === 'offline' || status === 'unavailable';
+  // Large text makes the plans scroll, and a button that floats over the image would cover them.
+  const hasImage = !useHasLargeText();
 
   return (
-    <Screen hasTopInset={false} contentStyle={styles.content} header={<FloatingHeader />}>
-      <View aria-hidden style={styles.hero}>
-        <Image
-          source={feastImage}
-          alt=""
-          accessibilityIgnoresInvertColors
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+    <Screen
+      hasTopInset={!hasImage}
+      contentStyle={styles.content}
+      header={hasImage ? <FloatingHeader /> : <NavigationHeader variant="close" />}
+    >
+      {hasImage && (
+        <View aria-hidden style={styles.hero}>
+          <Image
+            source={feastImage}
+            alt=""
+            accessibilityIgnoresInvertColors
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      )}
       <View style={styles.title}>
         <Text variant="eyebrow" color="accent">
           Weeknight Plus
