@@ -3,7 +3,7 @@ import path from 'node:path';
 
 const config = getDefaultConfig(import.meta.dirname);
 
-/** Metro watches only workspaces by default, which omits the fakes and the bundled pictures. */
+/** Metro watches only workspaces by default, which omits the fakes and the bundled images. */
 const extraDirectories = ['..', '../../content/images'].map((directory) =>
   path.resolve(import.meta.dirname, directory),
 );

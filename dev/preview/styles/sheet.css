@@ -3,20 +3,21 @@
  * This shows those screens again, dimmed, with the sheet at the bottom.
  */
 
-[inert]:has(~ :not([inert]) [data-testid='sheet']) {
+[inert]:has(~ [data-sheet]:not([inert])) {
   display: flex !important;
 }
 
-[inert] ~ :has([data-testid='sheet']) {
+[data-sheet] {
   background-color: rgb(0 0 0 / 45%) !important;
-
-  :has([data-testid='sheet']) {
-    justify-content: flex-end;
-    background-color: transparent !important;
-  }
 }
 
-[data-testid='sheet'] {
+/* The backdrop. */
+[data-sheet] > * > * {
+  justify-content: flex-end;
+}
+
+/* The sheet. */
+[data-sheet] > * > * > :first-child {
   overflow: hidden;
   border-radius: 28px 28px 0 0;
   box-shadow: 0 -1px 0 rgb(255 255 255 / 12%);

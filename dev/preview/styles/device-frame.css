@@ -1,6 +1,6 @@
 /* The page around the app on a wide window. */
 
-.workbench {
+.preview-page {
   display: flex;
   flex: 1;
   align-items: center;
