@@ -6,6 +6,7 @@ import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { describe, expect, test } from 'vitest';
 import {
   createHouseholdDevices,
+  createMemberDevice,
   createOwnerDevice,
   createSignedInDevice,
   type TestDevice,
@@ -115,6 +116,21 @@ describe('an eater that both sides added before a join', () => {
     expect(await fetchEaterRows(owner)).toHaveLength(1);
   });
 });
+
+test.each<{ allergens: Allergen[]; expectedNames: string[] }>([
+  { allergens: ['egg'], expectedNames: ['Alex', 'Tom'] },
+  { allergens: [], expectedNames: ['Alex', 'Tom', 'tom'] },
+])(
+  'when an eater with an egg allergy joins with the allergens $allergens, the eaters are $expectedNames',
+  async ({ allergens, expectedNames }) => {
+    const owner = await createOwnerDevice(server);
+    await owner.commitMutations(buildAddEater('tom'), buildAddAllergen('tom', 'egg'));
+
+    await createMemberDevice(server, owner, { profile: { displayName: 'Tom', allergens } });
+
+    expect(selectEaters(owner.state).map(({ displayName }) => displayName)).toEqual(expectedNames);
+  },
+);
 
 test('the household keeps an eater whose author deletes their account', async () => {
   const { owner, member } = await createHouseholdDevices(server);

@@ -1,15 +1,13 @@
 import type { FoodDeclaration } from '@weeknight/core/diets/food-declaration.ts';
 import type { EaterRow } from '@weeknight/core/eaters/eater-mutations.ts';
 import { mergePreferences } from '@weeknight/core/eaters/eater-profile.ts';
+import { hasSameName } from '@weeknight/core/eaters/has-same-name.ts';
 import {
   MAX_FEEDBACK_NOTE_LENGTH,
   type RecipeFeedback,
 } from '@weeknight/core/feedback/recipe-feedback.ts';
 import { getFieldEditTime, type SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import { listActiveRows, type Table } from '@weeknight/core/rows/table.ts';
-
-/** Ignores letter case and accents. */
-const NAME_COLLATOR = new Intl.Collator('en', { sensitivity: 'base' });
 
 /** Returns the active rows of `source`, each merged into the active row of `target` with its id. */
 export function mergeRowsById<Row extends SyncedRow>(
@@ -50,10 +48,7 @@ export function mergeFeedback(target: RecipeFeedback, source: RecipeFeedback): R
 /** Finds the row of `table` for the person of `eater`. Two parents each add a child under its own id. */
 export function findSameEater(eater: EaterRow, table: Table<EaterRow>): EaterRow | undefined {
   const rows = listActiveRows(table);
-  return (
-    rows.find(({ id }) => id === eater.id) ??
-    rows.find(({ displayName }) => NAME_COLLATOR.compare(displayName, eater.displayName) === 0)
-  );
+  return rows.find(({ id }) => id === eater.id) ?? rows.find((row) => hasSameName(row, eater));
 }
 
 /** Returns `eaters`, each merged into the same person's row of `target` with the stricter preferences. */
