@@ -6,7 +6,7 @@ function createSignIn(response: object) {
   const credentialManager = {
     configure: jest.fn(),
     presentExplicitSignIn: jest.fn().mockResolvedValue(response),
-    signOut: jest.fn(),
+    signOut: jest.fn().mockResolvedValue(undefined),
   };
   return {
     credentialManager,
@@ -32,6 +32,13 @@ test('the library’s copy of the profile is cleared', async () => {
   const { credentialManager, signIn } = createSignIn(SUCCESS);
   await signIn.requestGrant('nonce');
   expect(credentialManager.signOut).toHaveBeenCalled();
+});
+
+test('a failure to clear the credential state still gives the grant', async () => {
+  const { credentialManager, signIn } = createSignIn(SUCCESS);
+  credentialManager.signOut.mockRejectedValue(new Error('SIGN_OUT_FAILED'));
+
+  expect(await signIn.requestGrant('nonce')).toEqual({ idToken: 'id-token' });
 });
 
 test('a canceled prompt gives no grant', async () => {

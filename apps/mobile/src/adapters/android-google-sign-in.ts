@@ -27,7 +27,8 @@ export function createAndroidGoogleSignIn(
       if (type === 'cancelled') return null;
       if (!data) throw new Error(`Credential Manager responded with type ${type} and no ID token`);
       // The library stores the token and profile, which would outlive a sign-out from the app.
-      await credentialManager.signOut();
+      // It deletes them first, so a later failure of Credential Manager must not fail the sign-in.
+      await credentialManager.signOut().catch(() => {});
       return { idToken: data.idToken };
     },
   };
