@@ -9,7 +9,7 @@ export function describeLeaving(household: Household, userId: string): string {
   if (household.members.length === 1)
     return 'You’re the only member, so this ends the household. You keep its plan, list and collections.';
   return joinParagraphs(
-    'The plan, the list and shared collections stay here, including what you brought. You keep your own collections and the recipes you imported.',
+    'The plan, the list and shared collections stay here, including what you brought. You keep your own collections, the recipes and people you added, and a copy of the ratings and notes.',
     describeAccessLoss(household, { memberId: userId, userId }),
   );
 }
@@ -17,7 +17,7 @@ export function describeLeaving(household: Household, userId: string): string {
 /** Tells the owner what follows from removing `member`. */
 export function describeRemoval(household: Household, member: HouseholdMember): string {
   return joinParagraphs(
-    `The plan, the list and shared collections stay here, including what ${member.displayName} brought. They keep the recipes they imported, and the invite code changes.`,
+    `The plan, the list and shared collections stay here, including what ${member.displayName} brought. They keep copies of the recipes and people they added, and of the ratings and notes. The invite code changes.`,
     describeAccessLoss(household, { memberId: member.id, userId: household.ownerId }),
   );
 }

@@ -1,10 +1,12 @@
 import type { Household } from '@weeknight/core/account/account.ts';
 import { LIMITS } from '@weeknight/core/api/limits.ts';
+import { formatList } from '@weeknight/core/text/format-text.ts';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
+import { useEaters } from '../../hooks/use-eaters.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
@@ -35,6 +37,7 @@ function openMember(memberId: string): void {
 export function HouseholdDetail({ household }: { household: Household }): ReactElement {
   const { user } = useAccount();
   const refreshControl = useRefreshControl();
+  const eaterNames = useEaters().map(({ displayName }) => displayName);
   const isOwner = household.ownerId === user.id;
 
   return (
@@ -67,7 +70,11 @@ export function HouseholdDetail({ household }: { household: Household }): ReactE
         <ListRow
           icon={Utensils}
           title="Who’s eating"
-          subtitle="Add children and others without an account"
+          subtitle={
+            eaterNames.length > household.members.length
+              ? formatList(eaterNames)
+              : 'Add children and others without an account'
+          }
           onPress={() => router.push('/eaters')}
         />
       </ListGroup>

@@ -29,6 +29,17 @@ test('a new member appears live with their diets and allergens', async () => {
   expect(await screen.findByText('Vegan · Avoids peanuts and sesame')).toBeOnTheScreen();
 });
 
+test('an eater without an account is named with the members', async () => {
+  await renderApp({
+    path: '/household',
+    session: { sampleStartDate: true },
+    prepare: ({ client }) =>
+      client.applyMutations([{ type: 'addEater', id: 'leo', displayName: 'Leo' }]),
+  });
+
+  expect(await screen.findByText('Alex, Blair and Leo')).toBeOnTheScreen();
+});
+
 test('the shared invite contains the link', async () => {
   const app = await renderAsOwner();
 

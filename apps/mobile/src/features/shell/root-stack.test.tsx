@@ -24,13 +24,24 @@ test('the session survives a restart while the server is unreachable', async () 
   expect(await screen.findByRole('heading', { name: 'This Week' })).toBeOnTheScreen();
 });
 
-test('a session revoked by the server returns to sign-in with an explanation', async () => {
-  const { client } = await renderApp();
+describe('a session that the server revoked', () => {
+  async function renderRevokedSession(email: string) {
+    const { client } = await renderApp({ session: { email } });
+    await client.api.requestJson(ACCOUNT_ENDPOINTS.deleteSession);
+    client.reconnect();
+  }
 
-  await client.api.requestJson(ACCOUNT_ENDPOINTS.deleteSession);
-  client.reconnect();
+  test('returns to sign-in with an explanation', async () => {
+    await renderRevokedSession('revoked@example.com');
 
-  expect(await screen.findByText(/Your sign-in has expired/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Your sign-in has expired/)).toBeOnTheScreen();
+  });
+
+  test('offers its email address', async () => {
+    await renderRevokedSession('revoked@example.com');
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue('revoked@example.com');
+  });
 });
 
 test('a version below minimum_app_version is sent to the store', async () => {

@@ -1,10 +1,11 @@
+import { ACCOUNT_KEY } from '@weeknight/client/account/account-cache.ts';
 import { emailSchema } from '@weeknight/core/account/account-schemas.ts';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInputInstance } from 'react-native';
 import { useAsyncAction } from '../../hooks/use-async-action.ts';
-import { useClientState } from '../../hooks/use-client.ts';
+import { useClient, useClientState } from '../../hooks/use-client.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -29,10 +30,14 @@ const EXPIRED_SESSION_TEXT = {
 };
 
 export function WelcomeScreen(): ReactElement {
+  const { storage } = useClient();
   const isOnline = useIsOnline();
   const isSessionExpired = useClientState((state) => state.sessionStatus === 'expired');
   const [pendingCode, requestCode] = usePendingCode();
-  const [emailText, setEmailText] = useState(pendingCode?.email ?? '');
+  // An expired session's address is offered, because another account would delete its unsent changes.
+  const [emailText, setEmailText] = useState(
+    () => pendingCode?.email ?? storage.read(ACCOUNT_KEY)?.user.email ?? '',
+  );
   const hasPendingCode = emailSchema.cast(emailText) === pendingCode?.email;
   const emailInputRef = useRef<TextInputInstance>(null);
 

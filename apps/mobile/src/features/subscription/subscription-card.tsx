@@ -16,7 +16,7 @@ import { describeSubscription } from './describe-subscription.ts';
 import { getSubscriberName } from './get-subscriber-name.ts';
 import { useManageSubscription } from './use-manage-subscription.ts';
 
-function buildAccessHeading(account: Account): string {
+function describeAccess(account: Account): string {
   const { subscription } = account;
   if (subscription && !hasEnded(subscription)) return describeSubscription(subscription);
   if (account.entitlementActive) return 'Included with this account.';
@@ -42,7 +42,7 @@ export function SubscriptionCard(): ReactElement {
             <StatusBadge account={account} />
           </View>
           <Text variant="small" color="textSecondary">
-            {buildAccessHeading(account)}
+            {describeAccess(account)}
           </Text>
         </View>
       </View>
