@@ -89,16 +89,27 @@ async function synchronizeDevices(devices: TestDevice[]) {
   await Promise.all(devices.map((device) => device.client.synchronize()));
 }
 
+/** The catalog never changes here, and revalidating it would take a fifth of all queries. */
+function skipCatalogRevalidation(device: TestDevice) {
+  device.fetch.mockImplementation(async (url, init) =>
+    url.endsWith('/recipes/index')
+      ? new Response(null, { status: 304 })
+      : device.network.fetch(url, init),
+  );
+}
+
 /** The last device belongs to the user of the second. */
 async function createDevices() {
   await sql`delete from attempt_counters`.execute(database);
   const { owner, member } = await createHouseholdDevices(server);
-  return [
+  const devices = [
     owner,
     member,
     await createMemberDevice(secondServer, owner),
     await createSecondDevice(secondServer, member),
   ];
+  devices.forEach(skipCatalogRevalidation);
+  return devices;
 }
 
 test(

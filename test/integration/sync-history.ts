@@ -55,8 +55,10 @@ function sendQueue(device: TestDevice) {
   return device.client.synchronize();
 }
 
-function joinHousehold(device: TestDevice, owner: TestDevice) {
-  return device.client.households.joinHousehold(owner.household.inviteCode, true);
+/** Asks the server for the code, because a restored backup may give the owner an outdated one. */
+async function joinHousehold(device: TestDevice, { apiUrl, token }: TestDevice) {
+  const { body: account } = await sendRequest({ url: apiUrl }, 'GET', '/v1/account', { token });
+  await device.client.households.joinHousehold(account.household.inviteCode, true);
 }
 
 async function changeMembership(device: TestDevice, owner: TestDevice) {
