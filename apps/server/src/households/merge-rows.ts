@@ -2,10 +2,7 @@ import type { FoodDeclaration } from '@weeknight/core/diets/food-declaration.ts'
 import type { EaterRow } from '@weeknight/core/eaters/eater-mutations.ts';
 import { mergePreferences } from '@weeknight/core/eaters/eater-profile.ts';
 import { hasSameName } from '@weeknight/core/eaters/has-same-name.ts';
-import {
-  MAX_FEEDBACK_NOTE_LENGTH,
-  type RecipeFeedback,
-} from '@weeknight/core/feedback/recipe-feedback.ts';
+import type { RecipeFeedback } from '@weeknight/core/feedback/recipe-feedback.ts';
 import { getFieldEditTime, type SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import { listActiveRows, type Table } from '@weeknight/core/rows/table.ts';
 
@@ -32,7 +29,7 @@ export function mergeDeclaration(
 function mergeNotes(target: string, source: string): string {
   if (target.includes(source)) return target;
   if (source.includes(target)) return source;
-  return `${target}\n${source}`.slice(0, MAX_FEEDBACK_NOTE_LENGTH).toWellFormed();
+  return `${target}\n${source}`;
 }
 
 /** Keeps the later rating and both notes. */

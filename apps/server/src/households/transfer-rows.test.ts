@@ -1,6 +1,8 @@
+import { MAX_FEEDBACK_NOTE_LENGTH } from '@weeknight/core/feedback/recipe-feedback.ts';
 import type { FoodComponent } from '@weeknight/core/foods/food.ts';
 import { applyMutation } from '@weeknight/core/sync/apply-mutation.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
+import { parseMutation } from '@weeknight/core/sync/parse-mutation.ts';
 import {
   applyRowChanges,
   EMPTY_SCOPE_ROWS,
@@ -88,6 +90,20 @@ test.each([
     expect(recipeFeedback).toMatchObject([expectedFields]);
   },
 );
+
+test('two notes of the maximum length merge into one that can be saved whole', () => {
+  const [personalNote, householdNote] = ['a', 'b'].map((text) =>
+    text.repeat(MAX_FEEDBACK_NOTE_LENGTH),
+  );
+  const { recipeFeedback } = selectRowsOnJoin(
+    buildRows(buildFeedback({ note: personalNote })),
+    buildRows(buildFeedback({ note: householdNote })),
+  );
+
+  expect(parseMutation(buildFeedback({ note: recipeFeedback![0]!.note }))).toMatchObject({
+    note: `${householdNote}\n${personalNote}`,
+  });
+});
 
 test('a member who joins brings their food declarations', () => {
   const { foodDeclarations } = selectRowsOnJoin(buildRows(buildDeclaration([])), EMPTY_SCOPE_ROWS);

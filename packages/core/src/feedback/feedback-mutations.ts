@@ -3,7 +3,7 @@ import { buildTextSchema, keySchema } from '../api/field-schemas.ts';
 import { defineMutation } from '../rows/define-mutation.ts';
 import { createRow, updateRow } from '../rows/synced-row.ts';
 import type { Table } from '../rows/table.ts';
-import { MAX_FEEDBACK_NOTE_LENGTH, RATINGS, type RecipeFeedback } from './recipe-feedback.ts';
+import { MAX_MERGED_NOTE_LENGTH, RATINGS, type RecipeFeedback } from './recipe-feedback.ts';
 
 export const FEEDBACK_MUTATIONS = {
   /** `id` is the recipe's id. An omitted field is unchanged, and null clears it. */
@@ -12,7 +12,7 @@ export const FEEDBACK_MUTATIONS = {
     schema: object({
       id: keySchema,
       rating: string().oneOf(RATINGS).nullable(),
-      note: buildTextSchema(MAX_FEEDBACK_NOTE_LENGTH).nullable(),
+      note: buildTextSchema(MAX_MERGED_NOTE_LENGTH).nullable(),
     }),
     listTargetIds: ({ id }) => [id],
     apply(feedback: Table<RecipeFeedback>, { id, rating, note }, context) {

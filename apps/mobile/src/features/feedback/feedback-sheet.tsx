@@ -65,7 +65,7 @@ export function FeedbackSheet(): ReactElement {
         hint={`${household ? 'Your household sees it' : 'You’ll see it'} on the recipe and before cooking.`}
         multiline
         autoCapitalize="sentences"
-        maxLength={MAX_FEEDBACK_NOTE_LENGTH}
+        maxLength={Math.max(MAX_FEEDBACK_NOTE_LENGTH, feedback.note.length)}
         value={note}
         onChangeText={setTypedNote}
       />
