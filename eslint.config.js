@@ -102,6 +102,19 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['apps/mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement:has(> JSXAttribute[name.name="renderItem"]):not(:has(> JSXAttribute[name.name="CellRendererComponent"]))',
+          message: 'A list needs CellRendererComponent={ListCell}, or a late layout event throws.',
+        },
+      ],
+    },
+  },
   restrictImports('packages/core', ['@weeknight/*', 'node:*', 'react*']),
   restrictImports('packages/client', [
     '@weeknight/mobile',
