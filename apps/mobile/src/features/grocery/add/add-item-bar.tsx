@@ -1,7 +1,8 @@
+import { suggestItems } from '@weeknight/core/grocery/suggest-items.ts';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
-import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../ui/banner.tsx';
 import { PinnedContent } from '../../../ui/font-scale.tsx';
@@ -17,6 +18,16 @@ import { SuggestionChips } from './suggestion-chips.tsx';
 import { useAddItemForm } from './use-add-item-form.ts';
 import { usePastItems } from './use-past-items.ts';
 
+const PRELOAD_DELAY_MS = 1000;
+
+/** The first suggestion builds an index, which would otherwise delay a keystroke. */
+function useSuggestionPreload(): void {
+  useEffect(() => {
+    const timeoutId = setTimeout(() => suggestItems('500 g rice', []), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+}
+
 /** `status` is shown above the field while it is empty. */
 export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -24,6 +35,7 @@ export function AddItemBar({ status }: { status: ReactNode }): ReactElement {
   const { text, error, changeText, submitText, restoreText } = useAddItemForm();
   const { fontScale } = useWindowDimensions();
   const hasShortPlaceholder = useIsNarrowWindow() || fontScale > 1;
+  useSuggestionPreload();
 
   return (
     <View style={styles.bar}>
