@@ -109,8 +109,9 @@ export default defineConfig(
         'error',
         {
           selector:
-            'JSXOpeningElement:has(> JSXAttribute[name.name="renderItem"]):not(:has(> JSXAttribute[name.name="CellRendererComponent"]))',
-          message: 'A list needs CellRendererComponent={ListCell}, or a late layout event throws.',
+            'JSXOpeningElement[name.name!="FlatList"]:has(> JSXAttribute[name.name="renderItem"]):not(:has(> JSXAttribute[name.name="CellRendererComponent"]))',
+          message:
+            'FlashList needs CellRendererComponent={ListCell}, or a late layout event throws.',
         },
       ],
     },
