@@ -4,11 +4,7 @@ import type { Page } from './layout.ts';
 import type { SiteConfig } from '../context/site-config.ts';
 
 const APP_SCHEME = 'weeknight';
-const FEATURED_RECIPE_IDS = [
-  'chickpea-coconut-curry',
-  'shakshuka-with-feta',
-  'lemon-garlic-shrimp-linguine',
-];
+export const SCENE_NAMES = ['sign-in', 'invitation', 'missing-page'] as const;
 
 function renderStoreLinks({
   appStoreAppId,
@@ -25,12 +21,14 @@ function renderStoreLinks({
   return links.some(Boolean) ? html`<p class="stores">No app yet? ${links}</p>` : undefined;
 }
 
-function buildLinkPage(site: SiteConfig, title: string, body: Html): Page {
-  const images = FEATURED_RECIPE_IDS.map(
-    (id) => html`<img src="/images/${id}-small.webp" alt="" />`,
-  );
+function buildLinkPage(
+  site: SiteConfig,
+  sceneName: (typeof SCENE_NAMES)[number],
+  title: string,
+  body: Html,
+): Page {
   const content = html`<section class="centered">
-    <div class="images">${images}</div>
+    <img class="scene" src="/assets/${sceneName}.webp" alt="" width="900" height="576" />
     <h1>${title}</h1>
     ${body} ${renderStoreLinks(site)}
   </section>`;
@@ -41,6 +39,7 @@ function buildLinkPage(site: SiteConfig, title: string, body: Html): Page {
 export function buildSignInPage(site: SiteConfig, token: string): Page {
   return buildLinkPage(
     site,
+    'sign-in',
     'Finish signing in',
     html`<p class="lead">Open this page on the phone that has Weeknight.</p>
       <a class="button" href="${APP_SCHEME}://sign-in?token=${token}">Open Weeknight</a>
@@ -55,6 +54,7 @@ export function buildSignInPage(site: SiteConfig, token: string): Page {
 export function buildInvitePage(site: SiteConfig, inviteCode: string): Page {
   return buildLinkPage(
     site,
+    'invitation',
     'You’re invited to dinner',
     html`<p class="lead">Join the household to share one dinner plan and one grocery list.</p>
       <p class="code" aria-label="Invite code">${inviteCode}</p>
@@ -66,6 +66,7 @@ export function buildInvitePage(site: SiteConfig, inviteCode: string): Page {
 export function buildInvalidLinkPage(site: SiteConfig): Page {
   return buildLinkPage(
     site,
+    'missing-page',
     'This link is incomplete',
     html`<p class="lead">
       Part of it may have been cut off. Open it again from the original message, or ask for a new

@@ -78,12 +78,17 @@ test('the Android app-link file names the package and its certificate', async ()
   });
 });
 
-test.each(['/privacy', '/terms', '/assets/site.css', '/assets/Fraunces_600SemiBold.ttf'])(
-  '%s needs no session',
-  async (path) => {
-    expect((await fetch(server.url + path, { method: 'HEAD' })).status).toBe(200);
-  },
-);
+test.each([
+  '/privacy',
+  '/terms',
+  '/assets/site.css',
+  '/assets/sign-in.webp',
+  '/assets/invitation.webp',
+  '/assets/missing-page.webp',
+  '/assets/Fraunces_600SemiBold.ttf',
+])('%s needs no session', async (path) => {
+  expect((await fetch(server.url + path, { method: 'HEAD' })).status).toBe(200);
+});
 
 test.each([
   '<h1>Privacy policy</h1>',

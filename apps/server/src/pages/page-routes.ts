@@ -6,7 +6,12 @@ import { object, string } from 'yup';
 import type { ServerContext } from '../context/server-context.ts';
 import { registerAppLinkRoutes } from './app-link-routes.ts';
 import { registerDeletionRoutes } from './deletion-routes.ts';
-import { buildInvalidLinkPage, buildInvitePage, buildSignInPage } from './link-pages.ts';
+import {
+  buildInvalidLinkPage,
+  buildInvitePage,
+  buildSignInPage,
+  SCENE_NAMES,
+} from './link-pages.ts';
 import { buildPrivacyPage } from './privacy-page.ts';
 import { sendPage } from './send-page.ts';
 import { buildTermsPage } from './terms-page.ts';
@@ -17,6 +22,7 @@ const ASSET_MODULES = [
   '@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf',
   '@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf',
 ];
+const SCENE_DIRECTORY = path.resolve(import.meta.dirname, '../../../mobile/assets/scenes');
 
 const signInQuerySchema = object({
   token: string()
@@ -26,8 +32,12 @@ const signInQuerySchema = object({
 
 function registerAssetRoutes(server: FastifyInstance): void {
   const require = createRequire(import.meta.url);
-  for (const moduleName of ASSET_MODULES) {
-    const { dir: directory, base: fileName } = path.parse(require.resolve(moduleName));
+  const filePaths = [
+    ...ASSET_MODULES.map((moduleName) => require.resolve(moduleName)),
+    ...SCENE_NAMES.map((name) => path.join(SCENE_DIRECTORY, `${name}.webp`)),
+  ];
+  for (const filePath of filePaths) {
+    const { dir: directory, base: fileName } = path.parse(filePath);
     server.get(`/assets/${fileName}`, (_request, reply) =>
       reply.sendFile(fileName, directory, { immutable: false, maxAge: '1h' }),
     );

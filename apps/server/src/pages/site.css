@@ -214,28 +214,9 @@ footer a {
 .destructive {
   background: var(--danger);
 }
-.images {
-  display: flex;
-  align-items: center;
-  justify-content: center;
-  min-width: 0;
-  margin: 8px 0 24px;
-}
-.images img {
-  width: 144px;
-  aspect-ratio: 1;
-  border-radius: 22px;
-  background: var(--fill);
-}
-.images :nth-child(1) {
-  transform: translateY(8px) rotate(-10deg);
-}
-.images :nth-child(2) {
-  z-index: 1;
-  width: 176px;
-  margin-inline: -76px;
-  box-shadow: 0 12px 28px rgb(70 45 20 / 22%);
-}
-.images :nth-child(3) {
-  transform: translateY(8px) rotate(10deg);
+.scene {
+  width: 100%;
+  max-width: 340px;
+  height: auto;
+  margin-inline: auto;
 }
