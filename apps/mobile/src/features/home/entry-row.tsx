@@ -75,7 +75,7 @@ export function EntryRow({ plan, group, leading, action }: EntryRowProps): React
           <View style={styles.labels}>
             <Text
               variant="bodyMedium"
-              numberOfLines={3}
+              numberOfLines={4}
               style={[styles.title, isDense && styles.denseTitle]}
             >
               {title}

@@ -67,7 +67,7 @@ export function SlotSummary({ context, slot, reason }: SlotSummaryProps): ReactE
           </Text>
           <NightLoadBadge nightLoad={nightLoad} />
         </View>
-        <Text variant="subheading" numberOfLines={3}>
+        <Text variant="subheading" numberOfLines={4}>
           {appearance.title}
         </Text>
         {details !== '' && (

@@ -8,14 +8,14 @@ import { Screen } from '../../ui/screen.tsx';
 export function UpdateRequiredScreen(): ReactElement {
   const { linkOpener } = useServices();
   return (
-    <Screen>
+    <Screen
+      footer={<Button label="Update Weeknight" onPress={() => void linkOpener.openStorePage()} />}
+    >
       <EmptyState
         illustration={<Scene name="timer" />}
         title="Time for an update"
         message="This version of Weeknight is no longer supported. Your plan and grocery list will be waiting in the new one."
-      >
-        <Button label="Update Weeknight" onPress={() => void linkOpener.openStorePage()} />
-      </EmptyState>
+      />
     </Screen>
   );
 }

@@ -6,12 +6,17 @@ import type { PlatformSignIn } from '../../services/platform-sign-in.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Divider } from '../../ui/divider.tsx';
+import { PinnedContent } from '../../ui/font-scale.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useTheme } from '../../ui/theme/use-theme.ts';
 
 /** Offers the providers that both this device and the server support. */
-export function PlatformSignInButtons(): ReactElement | null {
+export function PlatformSignInButtons({
+  isBelowField = false,
+}: {
+  isBelowField?: boolean;
+}): ReactElement | null {
   const { colors } = useTheme();
   const { client, platformSignIns } = useServices();
   const serverProviders = useClientState((state) => state.config.sign_in_providers);
@@ -28,10 +33,13 @@ export function PlatformSignInButtons(): ReactElement | null {
 
   if (availableSignIns.length === 0) return null;
   return (
-    <View style={styles.column}>
-      {availableSignIns.map((signIn) => (
-        <signIn.Button key={signIn.provider} onPress={() => attempt.run(signIn)} />
-      ))}
+    <View style={[styles.column, isBelowField ? styles.belowField : styles.aboveField]}>
+      {/* Apple's button has a fixed size, and the others match it. */}
+      <PinnedContent>
+        {availableSignIns.map((signIn) => (
+          <signIn.Button key={signIn.provider} onPress={() => attempt.run(signIn)} />
+        ))}
+      </PinnedContent>
       {attempt.errorMessage && <Banner tone="danger" message={attempt.errorMessage} />}
       <View style={styles.separator}>
         <Divider style={styles.line} />
@@ -46,13 +54,14 @@ export function PlatformSignInButtons(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.md, marginTop: SPACING.xs },
+  column: { gap: SPACING.md },
+  aboveField: { marginTop: SPACING.xs, marginBottom: -SPACING.md },
+  belowField: { flexDirection: 'column-reverse' },
   separator: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 20,
-    marginBottom: -SPACING.md,
   },
   line: { flex: 1 },
 });

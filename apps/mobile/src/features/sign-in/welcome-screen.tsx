@@ -9,6 +9,7 @@ import { useClient, useClientState } from '../../hooks/use-client.ts';
 import { useIsOnline } from '../../hooks/use-is-online.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { DishCollage } from './dish-collage.tsx';
 import { StatusBarScrim } from '../../ui/recipes/status-bar-scrim.tsx';
@@ -31,6 +32,7 @@ const EXPIRED_SESSION_TEXT = {
 
 export function WelcomeScreen(): ReactElement {
   const { storage } = useClient();
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
   const isSessionExpired = useClientState((state) => state.sessionStatus === 'expired');
   const [pendingCode, requestCode] = usePendingCode();
@@ -49,10 +51,12 @@ export function WelcomeScreen(): ReactElement {
     router.push({ pathname: '/sign-in/code', params: { email } });
   });
 
+  // With large text the field comes first, so that it is on the screen with its button.
+  const firstUseText = hasLargeText ? { title: FIRST_USE_TEXT.title } : FIRST_USE_TEXT;
   return (
     <Screen
-      hasTopInset={false}
-      header={<StatusBarScrim />}
+      hasTopInset={hasLargeText}
+      header={!hasLargeText && <StatusBarScrim />}
       contentStyle={styles.content}
       footer={
         <Button
@@ -62,15 +66,15 @@ export function WelcomeScreen(): ReactElement {
         />
       }
     >
-      <DishCollage style={styles.collage} />
+      {!hasLargeText && <DishCollage style={styles.collage} />}
       <LargeTitle
         eyebrow="Weeknight"
-        {...(isSessionExpired ? EXPIRED_SESSION_TEXT : FIRST_USE_TEXT)}
+        {...(isSessionExpired ? EXPIRED_SESSION_TEXT : firstUseText)}
       />
       {!isOnline && !codeRequest.errorMessage && (
         <Banner icon={CloudOff} message="You’re offline. Connect to sign in." />
       )}
-      <PlatformSignInButtons />
+      {!hasLargeText && <PlatformSignInButtons />}
       <TextField
         ref={emailInputRef}
         label="Email"
@@ -93,6 +97,7 @@ export function WelcomeScreen(): ReactElement {
         }}
         onSubmitEditing={codeRequest.run}
       />
+      {hasLargeText && <PlatformSignInButtons isBelowField />}
     </Screen>
   );
 }
