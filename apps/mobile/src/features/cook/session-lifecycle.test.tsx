@@ -122,7 +122,9 @@ test('cooking tomorrow’s recipe offers to move today’s to tomorrow', async (
 
 test('the history lists a cooked recipe after a restart', async () => {
   const app = await renderCookMode({ servings: 6 });
-  await cookToEnd();
+  await finishSteps();
+  await pressControl('button', 'Mark cooked');
+  await screen.findByRole('heading', { name: 'This Week' });
 
   await restartApp(app, '/cooking-history');
 

@@ -3,6 +3,7 @@ import { isTimerPending, isTimerActive } from '@weeknight/core/cooking/step-time
 import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { router, useNavigation } from 'expo-router';
 import { useConfirm } from '../../hooks/use-confirm.ts';
+import { useRecipe } from '../../hooks/use-recipes.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { navigateBack } from '../../ui/navigate-back.ts';
@@ -48,6 +49,7 @@ export function useCloseCookMode({
 export function useMarkCooked(session: CookSession): () => Promise<void> {
   const { recipe, strategyName, timers } = session;
   const { clock } = useServices();
+  const wasRecipeDeleted = useRecipe(recipe.id) === undefined;
   const offerDisplacement = useDisplacementOffer();
   const confirm = useConfirm();
   const endSession = useEndSession();
@@ -78,6 +80,10 @@ export function useMarkCooked(session: CookSession): () => Promise<void> {
     await offerDisplacement(recipe.id, getCalendarDate(getCookedTime(session, clock.getTime())));
     playSuccessHaptic();
     endSession('done');
+    if (wasRecipeDeleted) {
+      router.dismissTo('/');
+      return;
+    }
     showRecipeDetail();
     openFeedback(recipe.id);
   };
