@@ -36,7 +36,7 @@ export function HomeHeader({ selection }: { selection: DateSelection }): ReactEl
 
   if (isShort) {
     return (
-      <View style={styles.row}>
+      <View style={[styles.row, styles.singleRow]}>
         <PinnedContent>
           <WeekSwitcher dates={weekDates} title={title} onChangeWeek={changeWeek} />
           {todayButton || <AccountButton />}
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  singleRow: { minHeight: 52 },
   navigation: {
     flex: 1,
     flexDirection: 'row',

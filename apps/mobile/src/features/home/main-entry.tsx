@@ -54,7 +54,7 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
           resolution="large"
           style={StyleSheet.absoluteFill}
         />
-        {recipe?.requiresEntitlement && <SignatureBadge requiresEntitlement />}
+        {recipe?.requiresEntitlement && !isDense && <SignatureBadge requiresEntitlement />}
       </Pressable>
       <View
         style={[
