@@ -39,8 +39,8 @@ it.each(CASES)('suitsEaters agrees with the conflicts of %o', (preferences, sent
 it.each([
   [{}, []],
   [{ allergens: ['peanut'] }, ['This dinner doesn’t suit Mia.']],
-  [{ dislikedFoods: ['mushrooms'] }, ['Not checked for Mia’s tastes until it’s unlocked.']],
-  [{ maxSpiceLevel: 0 }, ['Not checked for Mia’s tastes until it’s unlocked.']],
+  [{ dislikedFoods: ['mushrooms'] }, ['Not checked for dislikes or heat until it’s unlocked.']],
+  [{ maxSpiceLevel: 0 }, ['Not checked for dislikes or heat until it’s unlocked.']],
 ] as typeof CASES)(
   'describes a recipe that requires an entitlement for %o as %o',
   (preferences, expectedSentences) => {
@@ -50,6 +50,16 @@ it.each([
     );
   },
 );
+
+it('describes unchecked preferences once for several eaters', () => {
+  const conflicts = findEaterConflicts(restrictRecipe({ ...RECIPE, source: 'signature' }), [
+    createEater({ name: 'Mia', maxSpiceLevel: 0 }),
+    createEater({ name: 'Sam', dislikedFoods: ['olives'] }),
+  ]);
+  expect(describeConflicts(conflicts)).toEqual([
+    'Not checked for dislikes or heat until it’s unlocked.',
+  ]);
+});
 
 it('combines the ingredients that violate one diet', () => {
   const conflicts = findEaterConflicts(compileIngredients(['4 oz feta', '2 eggs']), [

@@ -49,7 +49,7 @@ function describeCause(conflict: EaterConflict): string {
     case 'restricted':
       return `This dinner doesn’t suit ${eaterName}`;
     case 'unchecked':
-      return `Not checked for ${eaterName}’s tastes until it’s unlocked`;
+      return 'Not checked for dislikes or heat until it’s unlocked';
   }
 }
 
