@@ -16,7 +16,7 @@ interface RatingAppearance {
 export const RATING_APPEARANCES: Record<Rating, RatingAppearance> = {
   loved: {
     label: 'Loved it',
-    effect: 'It joins your favorites and comes back often.',
+    effect: 'It joins Favorites in Browse and comes back often.',
     icon: Heart,
     tone: 'accent',
   },
