@@ -53,8 +53,8 @@ it.each([
 
 it('describes unchecked preferences once for several eaters', () => {
   const conflicts = findEaterConflicts(restrictRecipe({ ...RECIPE, source: 'signature' }), [
-    createEater({ name: 'Mia', maxSpiceLevel: 0 }),
-    createEater({ name: 'Sam', dislikedFoods: ['olives'] }),
+    createEater({ displayName: 'Mia', maxSpiceLevel: 0 }),
+    createEater({ displayName: 'Sam', dislikedFoods: ['olives'] }),
   ]);
   expect(describeConflicts(conflicts)).toEqual([
     'Not checked for dislikes or heat until it’s unlocked.',
