@@ -53,13 +53,16 @@ function listExpectedNeeds({ servings, excludedFoodKeys }: PlanGroup, recipe: Re
     }));
 }
 
-/** Sums what upcoming needs draw on each lot beyond the quantity that consumed needs left in it. */
-function sumToleratedShortfalls({ rows, resolveRecipe, today }: TestList) {
+/**
+ * Sums what upcoming needs draw on each lot beyond the quantity that consumed needs left in it
+ * (`tolerated`), and what spoils in opened containers before they can draw it (`spoiled`).
+ */
+function sumStockDifferences({ rows, resolveRecipe, today }: TestList) {
   const groups = listPlanGroups(rows.planEntries);
   const needsByFoodKey = groupByFoodKey(
     groups.flatMap((group) => listGroupNeeds(group, resolveRecipe, today)),
   );
-  const shortfalls = [...groupByFoodKey(listActiveRows(rows.purchases))].flatMap(
+  const differences = [...groupByFoodKey(listActiveRows(rows.purchases))].flatMap(
     ([foodKey, purchases]) => {
       const needs = needsByFoodKey.get(foodKey) ?? [];
       const product = getProduct(foodKey);
@@ -74,13 +77,17 @@ function sumToleratedShortfalls({ rows, resolveRecipe, today }: TestList) {
       allocateStock(needs.filter(isUpcomingNeed), lots, product);
       return lots.map((lot, index) => {
         const drawnQuantity = sumQuantities(lot.needs.map((need) => need.amount));
-        const quantity = Math.max(0, drawnQuantity - currentQuantities[index]!);
+        const quantity = drawnQuantity + lot.remainingQuantity - currentQuantities[index]!;
         expect(quantity).toBeLessThanOrEqual(0.04 * lot.quantity + ROUNDING_ERROR);
-        return { foodKey, amount: { quantity, unit: lot.unit } };
+        const amount = { quantity: Math.abs(quantity), unit: lot.unit };
+        return { foodKey, amount, isSpoiled: quantity < 0 };
       });
     },
   );
-  return sumByFood(shortfalls);
+  return {
+    tolerated: sumByFood(differences.filter(({ isSpoiled }) => !isSpoiled)),
+    spoiled: sumByFood(differences.filter(({ isSpoiled }) => isSpoiled)),
+  };
 }
 
 function expectAtMost(actual: Quantities, limits: Quantities) {
@@ -121,7 +128,7 @@ export const LIST_PROPERTIES: Record<string, (device: TestList, otherRecipe: Rec
     device,
     otherRecipe,
   ) {
-    const tolerated = sumToleratedShortfalls(device);
+    const { tolerated, spoiled } = sumStockDifferences(device);
     for (const group of device.list.listedGroups) {
       const replacedNeeds = sumByFood(
         listExpectedNeeds(group, device.resolveRecipe(group) as Recipe),
@@ -138,6 +145,9 @@ export const LIST_PROPERTIES: Record<string, (device: TestList, otherRecipe: Rec
       const copy = device.clone();
       copy.setRecipe('replacement', otherRecipe);
       copy.updateEntry(group.id, { recipeId: 'replacement' });
+      // The replacement can open a container whose remainder spoils before a later need.
+      for (const [key, quantity] of Object.entries(sumStockDifferences(copy).spoiled))
+        limits[key] = (limits[key] ?? 0) + Math.max(0, quantity - (spoiled[key] ?? 0));
       expectAtMost(sumByFood(listNeedsToBuy(copy).filter((need) => need.amount)), limits);
     }
   },
