@@ -58,6 +58,10 @@ it.each([
     ['Onions', '2', ''],
   ],
   [['1 romaine heart'], ['Romaine heart', '1 head', '']],
+  [
+    ['1 romaine heart', '1 romaine heart'],
+    ['Romaine hearts', '2 heads', ''],
+  ],
   [['680 g ground beef'], ['Ground beef', '1½ lb', '']],
   [['2 1/4 eggs'], ['Eggs', '3', '']],
   [['1 1/4 lb ground beef'], ['Ground beef', '1¼ lb', '']],

@@ -43,9 +43,17 @@ export function formatFoodName({ name, food, foodKey, needs }: FoodDemand): stri
   );
 }
 
+/** True if the recipes count pieces and the item's unit is one piece, as a head of romaine is. */
+function isSoldByPiece({ foodKey, needs, amount }: GroceryItem): boolean {
+  if (!amount?.unit || needs[0]?.ingredient.unit !== null) return false;
+  const { gramsPerUnit } = getProduct(foodKey);
+  return gramsPerUnit[amount.unit] === gramsPerUnit.count;
+}
+
 function formatName(item: GroceryItem): string {
   const { name, food, amount, isAmountTyped } = item;
-  if (amount?.unit !== null || name !== food.name) return formatFoodName(item);
+  const isCounted = amount !== null && (amount.unit === null || isSoldByPiece(item));
+  if (!isCounted || name !== food.name) return formatFoodName(item);
   // A typed count may be of packages, as in "2 milk" and "1 paper towels".
   const countsPieces = !isAmountTyped || (amount.quantity > 1 && isSoldInPlural(food.foodKey));
   return capitalizeText(countsPieces ? inflectName(name, amount.quantity) : name);
@@ -103,12 +111,10 @@ function describeNeed(item: GroceryItem, amountText: string, unitSystem: UnitSys
   if (neededText === amountText) return '';
   if (!amount?.unit) return item.isAmountTyped ? `${neededText} needed` : '';
 
-  const product = getProduct(foodKey);
-  const neededAmount = sumNeeds(needs, product);
+  const neededAmount = sumNeeds(needs, getProduct(foodKey));
   if (neededAmount?.unit !== null) return `${neededText} needed`;
+  if (isSoldByPiece(item) && amountText.startsWith(`${neededText} `)) return '';
   // Beside "1 bunch", a bare count would read as bunches.
-  const isSoldByPiece = product.gramsPerUnit[amount.unit] === product.gramsPerUnit.count;
-  if (isSoldByPiece && amountText.startsWith(`${neededText} `)) return '';
   return `${neededText} ${inflectName(food.name, neededAmount.quantity)} needed`;
 }
 
