@@ -2,6 +2,7 @@ import type { Profile } from '@weeknight/core/account/account.ts';
 import type { DevSessionRequest } from '../../../dev/dev-api.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
+import { pressButtons } from '../support/interactions.ts';
 
 const OWNER: DevSessionRequest = {
   sampleStartDate: true,
@@ -29,7 +30,7 @@ async function openHousehold(
 ): Promise<void> {
   await device.signIn(request);
   await device.navigate('/household');
-  for (const name of buttonNames) await device.page.getByRole('button', { name }).click();
+  await pressButtons(device, ...buttonNames);
 }
 
 async function createInviteCode({ devApi }: Device): Promise<string> {
@@ -63,6 +64,12 @@ captureState('household--manage-member', ({ device }) => openHousehold(device, O
 captureState('household--remove-member', ({ device }) =>
   openHousehold(device, OWNER, 'Blair', 'Remove from household'),
 );
+
+captureState('household--member-missing', async ({ device }) => {
+  await openHousehold(device, OWNER);
+  await device.navigate('/household-member?memberId=removed');
+  await device.page.getByText('No longer a member').waitFor();
+});
 
 captureState('household--member', async ({ device }) => {
   await acceptInvite(device, await createInviteCode(device));

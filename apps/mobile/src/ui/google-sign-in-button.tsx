@@ -41,7 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: SIGN_IN_BUTTON_HEIGHT,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.sm,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     borderRadius: RADII.pill,

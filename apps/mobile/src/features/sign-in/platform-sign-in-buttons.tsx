@@ -36,9 +36,11 @@ export function PlatformSignInButtons({
     <View style={[styles.column, isBelowField ? styles.belowField : styles.aboveField]}>
       {/* Apple's button has a fixed size, and the others match it. */}
       <PinnedContent>
-        {availableSignIns.map((signIn) => (
-          <signIn.Button key={signIn.provider} onPress={() => attempt.run(signIn)} />
-        ))}
+        <View style={styles.column}>
+          {availableSignIns.map((signIn) => (
+            <signIn.Button key={signIn.provider} onPress={() => attempt.run(signIn)} />
+          ))}
+        </View>
       </PinnedContent>
       {attempt.errorMessage && <Banner tone="danger" message={attempt.errorMessage} />}
       <View style={styles.separator}>
