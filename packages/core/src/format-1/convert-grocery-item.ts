@@ -37,7 +37,7 @@ function createCheckableRow<Value>(
   id: string,
   entry: Format1GroceryEntry,
   value: Value | null,
-): CheckableRow<Value> {
+): Omit<CheckableRow<Value>, 'isCleared'> {
   return {
     id,
     checks: value === null ? [] : [{ deviceId: 'format-1', editedAt: 0, value }],

@@ -7,6 +7,7 @@ import {
 } from '../grocery/grocery-rows.ts';
 import { getListedFood } from '../grocery/recipe-needs.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
+import { findSourceFood } from '../products/find-source-food.ts';
 import { getDatePart, getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
 import { convertGroceryItem, type ConvertedItem } from './convert-grocery-item.ts';
 import { groupPortionsByItem } from './list-portions.ts';
@@ -20,6 +21,26 @@ export interface ConvertedListRows {
   purchases: Purchase[];
   manualItems: ManualGroceryItem[];
   foodSettings: FoodSettings[];
+}
+
+/** Format 2 lists a recipe's lemon juice as lemons, so its checks and deletions must name those. */
+function toSourceFoodEntry(entry: Format1GroceryEntry): Format1GroceryEntry {
+  const { source } = entry;
+  const sourceFood = findSourceFood(entry.name, entry.unit);
+  if (!sourceFood || source.type !== 'plan') return entry;
+  const { name, aisle, piecesPerUnit } = sourceFood;
+  const quantityPerServing = source.quantityPerServing && source.quantityPerServing * piecesPerUnit;
+  return {
+    ...entry,
+    name,
+    foodKey: name,
+    aisle,
+    unit: null,
+    packageSize: null,
+    source: { ...source, quantityPerServing },
+    checkedQuantity: entry.checkedQuantity * piecesPerUnit,
+    clearedQuantity: entry.clearedQuantity * piecesPerUnit,
+  };
 }
 
 function listExcludedFoodKeys(groceryEntries: Format1GroceryEntry[]): string[] {
@@ -81,10 +102,11 @@ function convertFoodSettings(
  * none of them. Ids do not depend on `now`, so a device and the server derive the same ones.
  */
 export function convertListRows(rows: Format1ListRows, now: LocalDateTime): ConvertedListRows {
-  const entriesByPlanEntryId = Map.groupBy(rows.groceryEntries, ({ source }) =>
+  const groceryEntries = rows.groceryEntries.map(toSourceFoodEntry);
+  const entriesByPlanEntryId = Map.groupBy(groceryEntries, ({ source }) =>
     source.type === 'plan' ? source.planEntryId : null,
   );
-  const items = [...groupPortionsByItem(rows)].flatMap(
+  const items = [...groupPortionsByItem({ ...rows, groceryEntries })].flatMap(
     ([itemKey, [firstPortion, ...otherPortions]]) =>
       firstPortion ? convertGroceryItem(itemKey, [firstPortion, ...otherPortions], now) : [],
   );

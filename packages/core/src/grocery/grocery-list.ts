@@ -15,6 +15,7 @@ import {
 } from './derive-food-items.ts';
 import type { FoodItems, GroceryList } from './grocery-item.ts';
 import { DEFAULT_FOOD_SETTINGS, groupByFoodKey, type GroceryRows } from './grocery-rows.ts';
+import { listDuplicateItems } from './list-duplicate-items.ts';
 import { getHistoryStartTime } from './stock.ts';
 
 function hasSameState(left: FoodState, right: FoodState): boolean {
@@ -58,11 +59,13 @@ function createRowsSelector(
     };
   });
 
-  const selectManualItems = lruMemoize((table: GroceryRows['manualItems']) =>
-    listActiveRows(table)
-      .filter((item) => isManualItemShown(item, dates))
-      .sort((left, right) => left.createdAt - right.createdAt || compareText(left.id, right.id)),
-  );
+  const selectManualItems = lruMemoize((table: GroceryRows['manualItems']) => {
+    const items = listActiveRows(table);
+    const duplicates = listDuplicateItems(items);
+    return items
+      .filter((item) => isManualItemShown(item, dates) && !duplicates.includes(item))
+      .sort((left, right) => left.createdAt - right.createdAt || compareText(left.id, right.id));
+  });
 
   function selectFoodItems(foodKey: string, state: FoodState): FoodItems {
     const previous = resultsByFoodKey.get(foodKey);

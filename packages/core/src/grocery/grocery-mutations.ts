@@ -46,8 +46,8 @@ export const GROCERY_MUTATIONS = {
       const purchase: Purchase =
         purchases.get(id) ??
         createRow({ id, ...food, checks: [], isCleared, depletedAt: null }, context);
-      const changes = { isCleared, depletedAt: null };
-      return [recordCheck(updateRow(purchase, changes, context), details, context)];
+      const changes = { depletedAt: null, ...(isCleared && { isCleared }) };
+      return [updateRow(recordCheck(purchase, details, context), changes, context)];
     },
     rewriteForTransfer: (parameters, sourceScopeId) => ({
       ...parameters,
@@ -57,10 +57,12 @@ export const GROCERY_MUTATIONS = {
 
   voidPurchases: defineMutation({
     tableName: 'purchases',
-    schema: object({ ids: keyListSchema }),
+    schema: object({ ids: keyListSchema, seenDeviceIds: keyListSchema.optional() }),
     listTargetIds: ({ ids }) => ids,
-    apply: (purchases: Table<Purchase>, { ids }, context) =>
-      listRowsByIds(purchases, ids).map((purchase) => recordCheck(purchase, null, context)),
+    apply: (purchases: Table<Purchase>, { ids, seenDeviceIds }, context) =>
+      listRowsByIds(purchases, ids).map((purchase) =>
+        recordCheck(purchase, null, context, seenDeviceIds),
+      ),
     rewriteForTransfer: rewritePurchaseIds,
   }),
 
@@ -92,11 +94,15 @@ export const GROCERY_MUTATIONS = {
   /** A null `checkedAt` unchecks the items. */
   setManualItemsChecked: defineMutation({
     tableName: 'manualItems',
-    schema: object({ ids: keyListSchema, checkedAt: localDateTimeSchema.nullable() }),
+    schema: object({
+      ids: keyListSchema,
+      checkedAt: localDateTimeSchema.nullable(),
+      seenDeviceIds: keyListSchema.optional(),
+    }),
     listTargetIds: ({ ids }) => ids,
-    apply: (manualItems: Table<ManualGroceryItem>, { ids, checkedAt }, context) =>
+    apply: (manualItems: Table<ManualGroceryItem>, { ids, checkedAt, seenDeviceIds }, context) =>
       listRowsByIds(manualItems, ids).map((item) =>
-        recordCheck(updateRow(item, { isCleared: false }, context), checkedAt, context),
+        recordCheck(item, checkedAt, context, seenDeviceIds),
       ),
   }),
 

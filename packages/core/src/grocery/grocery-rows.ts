@@ -52,8 +52,6 @@ export type PurchaseDetails = InferType<typeof purchaseDetailsSchema>;
 
 /** One check of a food that the plan needs. It is void while no device has it checked. */
 export interface Purchase extends ListedFood, CheckableRow<PurchaseDetails> {
-  /** A cleared purchase is stock, but not a checked item. */
-  isCleared: boolean;
   /** When a user reported that none of it is left. */
   depletedAt: LocalDateTime | null;
   /** When the purchase was copied from another scope. */
@@ -70,9 +68,7 @@ export const manualItemSchema = listedFoodSchema.shape({
 export type ManualItemFields = InferType<typeof manualItemSchema>;
 
 /** A typed item. The value of a check is its time. */
-export interface ManualGroceryItem extends ManualItemFields, CheckableRow<LocalDateTime> {
-  isCleared: boolean;
-}
+export interface ManualGroceryItem extends ManualItemFields, CheckableRow<LocalDateTime> {}
 
 /** A null field uses the default. */
 export const foodSettingsSchema = object({

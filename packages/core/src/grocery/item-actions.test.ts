@@ -66,7 +66,7 @@ describe('checking', () => {
     ({ delayMs, isReversed, expected }) => {
       const { list } = createList('8 eggs');
       const check = buildToggleMutations(list.getItem('Eggs, 8'), list);
-      list.applyMutations(check, OTHER_DEVICE);
+      list.applyMutations(check);
       const uncheck = buildToggleMutations(list.getItem('[x] Eggs, 8'), list);
       const edits = [
         { mutations: check, context: { editedAt: list.time } },
@@ -77,6 +77,30 @@ describe('checking', () => {
       expect(list.list.items).toMatchObject([{ checked: expected }]);
     },
   );
+
+  test.each(['Eggs, 8', 'Foil'])(
+    'an offline check and uncheck of "%s" keep what another device bought and cleared',
+    (description) => {
+      const { list } = createList('8 eggs');
+      list.addManualItems('foil');
+      const offlineDevice = list.clone();
+      offlineDevice.deviceId = OTHER_DEVICE.deviceId;
+      offlineDevice.toggleItem(description);
+      offlineDevice.toggleItem(`[x] ${description}`);
+      list.buyAllItems();
+      list.applyMutations(offlineDevice.appliedMutations, OTHER_DEVICE);
+      expect(list.describeItems()).toEqual([]);
+    },
+  );
+
+  test('an uncheck of a device’s own check applies although another device cleared it', () => {
+    const { list } = createList('8 eggs');
+    list.checkAllItems();
+    const uncheck = buildToggleMutations(list.getItem('[x] Eggs, 8'), list);
+    list.applyMutations(buildClearMutations(list.list.items).mutations, OTHER_DEVICE);
+    list.applyMutations(uncheck);
+    expect(list.describeItems()).toEqual(['Eggs, 8']);
+  });
 
   test('a device can undo its own check at once', () => {
     const { list } = createList('8 eggs');
@@ -126,6 +150,31 @@ describe('manual items', () => {
     list.checkAllItems();
     list.updateEntry(entryId, { servings: 6 });
     expect(list.describeItems()).toEqual(['[x] Eggs, 20', 'Eggs, 4']);
+  });
+
+  test.each([
+    { line: 'ice cream', expected: [] },
+    { line: '2 tubs ice cream', expected: ['Ice cream, 2 tubs'] },
+  ])(
+    '"$line", typed offline before another device bought the food, leaves $expected',
+    ({ line, expected }) => {
+      const list = new TestList();
+      const offlineDevice = list.clone();
+      const editedAt = list.time;
+      offlineDevice.addManualItems(line);
+      list.addManualItems('ice cream');
+      list.buyAllItems();
+      list.applyMutations(offlineDevice.appliedMutations, { ...OTHER_DEVICE, editedAt });
+      expect(list.describeItems()).toEqual(expected);
+    },
+  );
+
+  test('a food that is typed again after it was bought is listed', () => {
+    const list = new TestList();
+    list.addManualItems('ice cream');
+    list.buyAllItems();
+    list.addManualItems('ice cream');
+    expect(list.describeItems()).toEqual(['Ice cream']);
   });
 
   test('a typed amount is shown as typed', () => {

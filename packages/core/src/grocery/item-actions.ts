@@ -1,4 +1,5 @@
 import { getProduct } from '../products/get-product.ts';
+import { listCheckingDeviceIds } from './check-state.ts';
 import type { UpcomingNeed } from './demand.ts';
 import {
   listManualItemIds,
@@ -47,9 +48,11 @@ function buildCheckMutations(item: GroceryItem, context: ActionContext): Grocery
 
 /** Reverses `buildCheckMutations`. */
 function buildUncheckMutations(item: GroceryItem): GroceryMutation[] {
+  const purchases = item.lots.flatMap((lot) => lot.purchase ?? []);
+  const seenDeviceIds = listCheckingDeviceIds([...item.manualItems, ...purchases]);
   return [
-    { type: 'setManualItemsChecked', ids: listManualItemIds(item), checkedAt: null },
-    { type: 'voidPurchases', ids: listPurchaseIds(item) },
+    { type: 'setManualItemsChecked', ids: listManualItemIds(item), checkedAt: null, seenDeviceIds },
+    { type: 'voidPurchases', ids: listPurchaseIds(item), seenDeviceIds },
     ...item.lots.flatMap(({ details: { amount, packageSize, isAmountTyped, lastNeededDate } }) =>
       amount && isAmountTyped
         ? buildSettingsMutation(item, { minimumQuantity: { amount, packageSize, lastNeededDate } })
@@ -90,7 +93,11 @@ function buildRemovalMutations(
     ownedNeeds.length > 0
       ? [buildPurchaseMutation({ food, needs: ownedNeeds }, ownedAmount, 'owned', context)]
       : [];
-  const voidMutation = { type: 'voidPurchases', ids: purchases.map(({ id }) => id) } as const;
+  const voidMutation: GroceryMutation = {
+    type: 'voidPurchases',
+    ids: purchases.map(({ id }) => id),
+    seenDeviceIds: [],
+  };
   const excludedNeeds = item.needs.filter((need) => !ownedNeeds.includes(need));
   const entryIds = [...new Set(excludedNeeds.flatMap((need) => need.group.ids))];
   return buildUndoable((deleted) => [

@@ -6,6 +6,8 @@ test.each([
   { lines: ['1 cup milk', '250 ml milk'], expected: 'Milk, 490 ml' },
   { lines: ['1 leek', '3 leeks'], expected: 'Leeks, 4' },
   { lines: ['1/2 lemon', '1/4 lemon'], expected: 'Lemon, 1' },
+  { lines: ['1 lemon', '3 tbsp fresh lemon juice'], expected: 'Lemons, 2' },
+  { lines: ['2 eggs', '3 egg yolks'], expected: 'Eggs, 5' },
   { lines: ['1/2 bunch basil'], expected: 'Basil, 1 bunch' },
   { lines: ['12 cloves garlic', '10 cloves garlic'], expected: 'Garlic, 2 heads' },
   { lines: ['1 (15 oz) can chickpeas', '1 (15 oz) can chickpeas'], expected: 'Chickpeas, 2 cans' },

@@ -11,6 +11,7 @@ import {
   type ManualGroceryItem,
   type Purchase,
 } from './grocery-rows.ts';
+import { listDuplicateItems } from './list-duplicate-items.ts';
 import { allocateStock, listPurchasedLots } from './stock.ts';
 
 /** A purge must not change the stock of this many past days, which users may still correct. */
@@ -68,12 +69,14 @@ export function selectObsoletePurchases(
   });
 }
 
-/** Selects the checked items that were last edited before `cutoffTime`. */
+/** Selects the bought items that were last edited before `cutoffTime`. */
 export function selectObsoleteManualItems(
   { manualItems }: GroceryRows,
   cutoffTime: number,
 ): ManualGroceryItem[] {
-  return listActiveRows(manualItems).filter(
-    (item) => getLatestEditTime(item) < cutoffTime && (item.isCleared || isChecked(item)),
-  );
+  const items = listActiveRows(manualItems);
+  const duplicates = listDuplicateItems(items);
+  return items
+    .filter((item) => item.isCleared || isChecked(item) || duplicates.includes(item))
+    .filter((item) => getLatestEditTime(item) < cutoffTime);
 }

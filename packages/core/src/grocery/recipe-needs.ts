@@ -3,6 +3,7 @@ import { findFood } from '../foods/find-food.ts';
 import { getFoodKey } from '../foods/get-food-key.ts';
 import { isFryingOil } from '../ingredients/frying-oil.ts';
 import type { Ingredient, ParsedIngredient } from '../ingredients/ingredient.ts';
+import { findSourceFood } from '../products/find-source-food.ts';
 import { getProduct } from '../products/get-product.ts';
 import { toStockAmount } from '../products/stock-amount.ts';
 import type { Amount } from '../quantities/amount.ts';
@@ -46,6 +47,16 @@ export function getPurchaseAmount({
   return upperBound ? { quantity: upperBound, unit } : null;
 }
 
+/** Replaces "3 tbsp lemon juice" with 1 lemon, which shares the line and the stock of other lemons. */
+function toPurchasedIngredient(ingredient: Ingredient): Ingredient {
+  const source = findSourceFood(ingredient.name, ingredient.unit);
+  if (!source) return ingredient;
+  const { name, aisle, piecesPerUnit } = source;
+  const amount = getPurchaseAmount(ingredient);
+  const quantity = amount && amount.quantity * piecesPerUnit;
+  return { ...ingredient, name, aisle, quantity, quantityMax: null, unit: null, packageSize: null };
+}
+
 function buildRecipeNeed(ingredient: Ingredient, servings: number): RecipeNeed {
   const food = getListedFood(ingredient);
   const amount = getPurchaseAmount(ingredient);
@@ -65,7 +76,7 @@ export function listRecipeNeeds(recipe: Recipe): RecipeNeed[] {
     needsByRecipe.get(recipe) ??
     recipe.ingredients
       .filter(({ name }) => !findFood(name)?.isNeverListed)
-      .map((ingredient) => buildRecipeNeed(ingredient, recipe.servings));
+      .map((ingredient) => buildRecipeNeed(toPurchasedIngredient(ingredient), recipe.servings));
   needsByRecipe.set(recipe, needs);
   return needs;
 }

@@ -13,7 +13,7 @@ export const RATING_UNIT_PATTERN = buildAlternation(
 /** Outside parentheses. A comma between digits belongs to a number, as in "1,000 g". */
 const SEPARATOR_PATTERN = /(?:;|(?<!\d),|,(?!\d))(?![^()]*\))/;
 const CONJUNCTION_PATTERN = / (?:and|&) (?![^()]*\))/i;
-/** A line of a shared list: "- Lemon juice (3 tbsp needed), 1 lemon". */
+/** A line of a shared list: "- Garlic (4 cloves needed), 1 head". */
 const SHARED_LINE_PATTERN = /^- ([^,(]+(?:\(.*\))?), ([\d¼-¾⅐-⅞][^,]*)$/;
 const AMOUNT_PATTERN = new RegExp(
   `^[-−x×]? ?${RANGE_PATTERN} ?(?:x|%|dozen|${UNIT_PATTERN}|${RATING_UNIT_PATTERN})?$`,

@@ -13,6 +13,8 @@ export interface Product {
   gramsPerUnit: Record<string, number>;
   /** The key of `gramsPerUnit` that the list rounds up to. Without it, the merged amount is shown. */
   purchaseUnit?: string;
+  /** The food that a recipe's need is bought as. One piece of it yields `gramsPerUnit.count`. */
+  sourceFoodName?: string;
   /** Whether one purchase covers every need until it expires, as a jar of a spice does. */
   coversAnyAmount?: true;
   /** The default of `FoodSettings.isAlwaysInStock`. */

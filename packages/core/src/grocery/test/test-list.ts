@@ -39,6 +39,7 @@ export function describeItem(item: GroceryItem, unitSystem: UnitSystem = 'metric
 export class TestList {
   rows = EMPTY_SCOPE_ROWS;
   resolveRecipe: RecipeResolver = () => undefined;
+  deviceId = 'device-a';
   utcOffsetMs = 0;
   time = Date.parse(`${TODAY}T09:00:00Z`);
   readonly appliedMutations: Mutation[] = [];
@@ -67,7 +68,12 @@ export class TestList {
   }
 
   applyMutations(mutations: Mutation[], context: Partial<EditContext> = {}) {
-    const fullContext = { userId: 'user-a', deviceId: 'device-a', editedAt: this.time, ...context };
+    const fullContext = {
+      userId: 'user-a',
+      deviceId: this.deviceId,
+      editedAt: this.time,
+      ...context,
+    };
     for (const mutation of mutations) {
       const validMutation = parseMutation(mutation);
       if (!validMutation) throw new Error(`Invalid mutation: ${JSON.stringify(mutation)}`);

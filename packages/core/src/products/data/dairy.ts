@@ -49,6 +49,7 @@ export const DAIRY: ProductGroup[] = [
   {
     shelfLifeDays: 21,
     purchaseUnit: 'egg',
+    sourceFoodName: 'eggs',
     foods: {
       'egg yolks': { egg: 17, count: 17, cup: 243 },
       'egg whites': { egg: 33, count: 33, cup: 243 },

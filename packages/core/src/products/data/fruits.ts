@@ -28,27 +28,32 @@ export const FRUITS: ProductGroup[] = [
     shelfLifeDays: 14,
     isLiquid: true,
     purchaseUnit: 'lemon',
+    sourceFoodName: 'lemons',
     foods: { 'lemon juice': { lemon: 46, count: 46, cup: 244 } },
   },
   {
     shelfLifeDays: 14,
     isLiquid: true,
     purchaseUnit: 'lime',
+    sourceFoodName: 'limes',
     foods: { 'lime juice': { lime: 31, count: 31, cup: 244 } },
   },
   {
     shelfLifeDays: 14,
     purchaseUnit: 'lemon',
+    sourceFoodName: 'lemons',
     foods: { 'lemon zest': { lemon: 6, count: 6, cup: 96 } },
   },
   {
     shelfLifeDays: 14,
     purchaseUnit: 'lime',
+    sourceFoodName: 'limes',
     foods: { 'lime zest': { lime: 4, count: 4, cup: 96 } },
   },
   {
     shelfLifeDays: 14,
     purchaseUnit: 'orange',
+    sourceFoodName: 'oranges',
     foods: { 'orange zest': { orange: 12, count: 12, cup: 96 } },
   },
   {
