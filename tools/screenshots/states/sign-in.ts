@@ -100,3 +100,14 @@ captureState('sign-in-link--same-account', async ({ device }) => {
   await openLink(device, user.email);
   await device.page.getByText('Already signed in').waitFor();
 });
+
+captureState('sign-in-link--unsent-changes', async ({ device }) => {
+  await device.signIn();
+  await device.page.evaluate(async (endpoint) => {
+    await window.preview.client.api.requestJson(endpoint);
+    window.preview.client.updateProfile({ displayName: 'Unsent' });
+  }, ACCOUNT_ENDPOINTS.deleteSession);
+  await device.page.getByText('Welcome back').waitFor();
+  await openLink(device, `robin${randomInt(10_000)}@example.com`);
+  await device.page.getByText('Use a different account?').waitFor();
+});

@@ -11,6 +11,13 @@ import type { ClientContext } from '../context/client-context.ts';
 import { StoredList } from '../storage/stored-list.ts';
 import { UNREADABLE_QUEUE_NOTICE } from './notices.ts';
 
+const QUEUE_NAME = 'queue';
+
+/** Reads `storage`, so that it also counts the groups of an expired session. */
+export function countQueuedGroups(storage: ClientContext['storage']): number {
+  return new StoredList(storage, QUEUE_NAME).items.length;
+}
+
 function listTargetKeys(mutation: Mutation): string[] {
   const { tableName, ids } = getMutationTargets(mutation);
   return ids.map((id) => `${tableName}/${id}`);
@@ -39,7 +46,7 @@ export class GroupQueue {
 
   constructor({ storage, emitNotice }: Pick<ClientContext, 'storage' | 'emitNotice'>) {
     this.emitNotice = emitNotice;
-    this.queuedList = new StoredList(storage, 'queue');
+    this.queuedList = new StoredList(storage, QUEUE_NAME);
     this.rejectedList = new StoredList(storage, 'rejectedGroups');
     if (this.queuedList.hasUnreadableItems) emitNotice(UNREADABLE_QUEUE_NOTICE);
   }

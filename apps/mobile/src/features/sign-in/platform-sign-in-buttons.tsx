@@ -10,6 +10,7 @@ import { PinnedContent } from '../../ui/font-scale.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useTheme } from '../../ui/theme/use-theme.ts';
+import { useStartSession } from './use-start-session.ts';
 
 /** Offers the providers that both this device and the server support. */
 export function PlatformSignInButtons({
@@ -19,6 +20,7 @@ export function PlatformSignInButtons({
 }): ReactElement | null {
   const { colors } = useTheme();
   const { client, platformSignIns } = useServices();
+  const startSession = useStartSession();
   const serverProviders = useClientState((state) => state.config.sign_in_providers);
   const availableSignIns = platformSignIns.filter(({ provider }) =>
     serverProviders.includes(provider),
@@ -27,8 +29,7 @@ export function PlatformSignInButtons({
   const attempt = useAsyncAction(async (signIn: PlatformSignIn) => {
     const { nonce } = await client.auth.requestNonce();
     const grant = await signIn.requestGrant(nonce);
-    if (grant)
-      await client.startSession(await client.auth.redeemGrant(signIn.provider, grant, nonce));
+    if (grant) await startSession(await client.auth.redeemGrant(signIn.provider, grant, nonce));
   });
 
   if (availableSignIns.length === 0) return null;

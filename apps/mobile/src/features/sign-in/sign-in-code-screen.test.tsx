@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import { randomUUID } from 'node:crypto';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
@@ -92,4 +93,47 @@ test('an expired code is not offered after a restart', async () => {
   await restartApp(app);
 
   expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
+});
+
+describe('after a session has expired with an unsent edit', () => {
+  async function renderExpiredSession() {
+    const email = `${randomUUID()}@example.com`;
+    const { client, fakes } = await renderApp({ session: { email } });
+    await client.api.requestJson(ACCOUNT_ENDPOINTS.deleteSession);
+    client.applyMutations([{ type: 'setCookingWeekdays', cookingWeekdays: [1] }]);
+
+    async function signIn(address: string) {
+      await userEvent.paste(await screen.findByLabelText('Email'), address);
+      await pressControl('button', 'Email me a code');
+      await screen.findByText('Check your email');
+      await enterCode((await fakes.devApi.findSignInMail(address))!.code);
+    }
+
+    async function signInAsOtherUser(dialogButtonLabel: string) {
+      await signIn(`other-${email}`);
+      await waitFor(() => fakes.dialogPresenter.pressButton(dialogButtonLabel));
+    }
+
+    return { client, email, signIn, signInAsOtherUser };
+  }
+
+  test('cancelling another user’s sign-in keeps the edit', async () => {
+    const { client, email, signIn, signInAsOtherUser } = await renderExpiredSession();
+
+    await signInAsOtherUser('Cancel');
+    await signIn(email);
+
+    await screen.findByRole('heading', { name: 'This Week' });
+    expect([...client.store.getState().sharedRows.planSettings.values()]).toMatchObject([
+      { cookingWeekdays: [1] },
+    ]);
+  });
+
+  test('another user signs in once they confirm the loss', async () => {
+    const { signInAsOtherUser } = await renderExpiredSession();
+
+    await signInAsOtherUser('Sign in anyway');
+
+    expect(await screen.findByText('How do you eat?')).toBeOnTheScreen();
+  });
 });

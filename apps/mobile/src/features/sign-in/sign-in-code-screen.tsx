@@ -15,15 +15,18 @@ import { FieldError } from '../../ui/field-error.tsx';
 import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
+import { navigateBack } from '../../ui/navigate-back.ts';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { CodeInput } from './code-input.tsx';
 import { ResendCodeButton } from './resend-code-button.tsx';
+import { useStartSession } from './use-start-session.ts';
 
 export function SignInCodeScreen(): ReactElement {
   const client = useClient();
+  const startSession = useStartSession();
   const { email } = useLocalSearchParams<{ email: string }>();
   const hasLargeText = useHasLargeText();
   const [code, setCode] = useState('');
@@ -33,7 +36,7 @@ export function SignInCodeScreen(): ReactElement {
       email,
       signInCodeSchema.validateSync(codeText),
     );
-    await client.startSession(session);
+    if (!(await startSession(session))) navigateBack();
   });
 
   function changeCode(nextCode: string): void {

@@ -1,4 +1,4 @@
-import { countUnsentChanges } from '@weeknight/client/account/count-unsent-changes.ts';
+import { countUnsentChanges } from '@weeknight/client/count-unsent-changes.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
 import { useClient } from '../../hooks/use-client.ts';
 import { useConfirm } from '../../hooks/use-confirm.ts';
