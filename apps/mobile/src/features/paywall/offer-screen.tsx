@@ -1,4 +1,8 @@
-import { hasEnded, type BillingPeriod } from '@weeknight/core/billing/subscription.ts';
+import {
+  hasEnded,
+  type BillingPeriod,
+  type Subscription,
+} from '@weeknight/core/billing/subscription.ts';
 import { Image } from 'expo-image';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Store from 'lucide-react-native/icons/store';
@@ -21,7 +25,7 @@ import { BenefitList } from './benefit-list.tsx';
 import { OfferingPicker, OfferingPickerSkeleton } from './offering-picker.tsx';
 import { PaywallLinks, PurchaseButton } from './purchase-footer.tsx';
 import { useOfferings } from './use-offerings.ts';
-import { usePurchase } from './use-purchase.ts';
+import { usePurchase, type PurchaseState } from './use-purchase.ts';
 
 const FAILURE_BANNERS = {
   offline: { icon: CloudOff, message: 'You’re offline. Connect to see the plans.' },
@@ -32,11 +36,8 @@ const FAILURE_BANNERS = {
 };
 
 export function OfferScreen({ destination }: { destination?: string }): ReactElement {
+  const { subscription } = useAccount();
   const purchase = usePurchase();
-  const { status, offerings, reloadOfferings } = useOfferings();
-  const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>();
-  const offering = offerings.find(({ period }) => period === selectedPeriod) ?? offerings[0];
-  const hasFailed = status === 'offline' || status === 'unavailable';
   // Large text makes the plans scroll, and a button that floats over the image would cover them.
   const hasImage = !useHasLargeText();
 
@@ -65,6 +66,22 @@ export function OfferScreen({ destination }: { destination?: string }): ReactEle
         </Text>
       </View>
       <BenefitList destination={destination} />
+      {subscription && !hasEnded(subscription) ? (
+        <SuspendedSubscription subscription={subscription} purchase={purchase} />
+      ) : (
+        <Offerings purchase={purchase} />
+      )}
+    </Screen>
+  );
+}
+
+function Offerings({ purchase }: { purchase: PurchaseState }): ReactElement {
+  const { status, offerings, reloadOfferings } = useOfferings();
+  const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>();
+  const offering = offerings.find(({ period }) => period === selectedPeriod) ?? offerings[0];
+  const hasFailed = status === 'offline' || status === 'unavailable';
+  return (
+    <>
       {status === 'loading' && <OfferingPickerSkeleton />}
       {hasFailed && <Banner {...FAILURE_BANNERS[status]} />}
       {offering && (
@@ -76,7 +93,7 @@ export function OfferScreen({ destination }: { destination?: string }): ReactEle
       )}
       {/* Not pinned, so that a small screen never shows the button without the plans. */}
       <View style={styles.actions}>
-        {purchase.notice ? <Banner {...purchase.notice} /> : <SuspendedSubscriptionBanner />}
+        {purchase.notice && <Banner {...purchase.notice} />}
         {hasFailed ? (
           <Button label="Try again" onPress={reloadOfferings} />
         ) : (
@@ -84,7 +101,7 @@ export function OfferScreen({ destination }: { destination?: string }): ReactEle
         )}
         <PaywallLinks purchase={purchase} />
       </View>
-    </Screen>
+    </>
   );
 }
 
@@ -100,16 +117,29 @@ function FloatingHeader(): ReactElement {
   );
 }
 
-/** Points to the user's paused or unpaid subscription, so that they do not buy a second one. */
-function SuspendedSubscriptionBanner(): ReactElement | null {
-  const { subscription } = useAccount();
+/** Precedes the offerings while `subscription` is paused or unpaid, so that a second one is no accident. */
+function SuspendedSubscription({
+  subscription,
+  purchase,
+}: {
+  subscription: Subscription;
+  purchase: PurchaseState;
+}): ReactElement {
   const manageSubscription = useManageSubscription();
-  if (!subscription || hasEnded(subscription)) return null;
+  const [showsOfferings, setShowsOfferings] = useState(false);
+  if (showsOfferings) return <Offerings purchase={purchase} />;
+  const notice = purchase.notice ?? { message: describeSubscription(subscription) };
   return (
-    <Banner
-      message={describeSubscription(subscription)}
-      action={{ label: 'Manage', onPress: () => manageSubscription(subscription) }}
-    />
+    <View style={styles.actions}>
+      <Banner {...notice} />
+      <Button label="Manage subscription" onPress={() => manageSubscription(subscription)} />
+      <Button
+        label="Start a new one instead"
+        variant="text"
+        onPress={() => setShowsOfferings(true)}
+      />
+      <PaywallLinks purchase={purchase} />
+    </View>
   );
 }
 

@@ -155,3 +155,34 @@ test.each([
 
   expect(fakes.linkOpener.getOpenedUrl()).toBe(fakes.apiUrl + path);
 });
+
+describe('a subscription whose payment failed', () => {
+  function renderSuspendedPaywall() {
+    return renderApp({
+      path: '/paywall',
+      prepare: async ({ client, fakes }) => {
+        await fakes.billingClient.simulateEvent(
+          client.store.getState().account!.user.id,
+          'billingRetry',
+        );
+        await client.synchronize();
+      },
+    });
+  }
+
+  test('is offered in place of the plans', async () => {
+    await renderSuspendedPaywall();
+
+    await screen.findByRole('button', { name: 'Manage subscription' });
+
+    expect(screen.queryByLabelText(/^(Plan|Loading prices)$/)).not.toBeOnTheScreen();
+  });
+
+  test('does not prevent a new one', async () => {
+    await renderSuspendedPaywall();
+
+    await pressControl('button', 'Start a new one instead');
+
+    expect(await screen.findByRole('radio', { checked: true })).toBeOnTheScreen();
+  });
+});
