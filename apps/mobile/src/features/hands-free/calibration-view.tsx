@@ -28,6 +28,11 @@ const PROMPTS = {
     title: 'Wink your right eye',
     message: 'Hold it shut for a beat, and keep the other one open.',
   },
+  cameraFailed: {
+    expression: 'neutral',
+    title: 'We can’t see you',
+    message: 'Close any other app that uses the camera, then try again.',
+  },
   done: {
     expression: 'smiling',
     title: 'You’re all set',
@@ -47,7 +52,7 @@ export function CalibrationView({ onFinish, onCancel }: CalibrationViewProps): R
   const { phase, handleEyeSample } = useCalibration();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const hasLargeText = useHasLargeText();
-  const { expression, title, message } = PROMPTS[phase];
+  const { expression, title, message } = PROMPTS[hasCameraFailed ? 'cameraFailed' : phase];
   const isDone = phase === 'done';
   const isCameraOn = !isDone && !hasCameraFailed;
   useAnnouncement(title);
