@@ -6,6 +6,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SPACING } from '../../ui/theme/tokens.ts';
+import { useWeekRowMargin } from '../../ui/use-week-row-margin.ts';
 import { useHasLoadedPlan, type Plan } from '../plan/use-plan.ts';
 import { DayButton } from './day-button.tsx';
 import type { DateSelection } from './use-selected-date.ts';
@@ -24,6 +25,7 @@ interface WeekStripProps {
 export function WeekStrip({ plan, selection }: WeekStripProps): ReactElement {
   const { selectedDate, weekDates, selectDate, changeWeek } = selection;
   const hasLoadedPlan = useHasLoadedPlan();
+  const marginHorizontal = useWeekRowMargin(-SPACING.xs);
   const offsetX = useSharedValue(0);
   const swipeStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - Math.abs(offsetX.get()) / FADE_DISTANCE),
@@ -48,7 +50,7 @@ export function WeekStrip({ plan, selection }: WeekStripProps): ReactElement {
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <Animated.View style={[styles.strip, swipeStyle]}>
+      <Animated.View style={[styles.strip, { marginHorizontal }, swipeStyle]}>
         {weekDates.map((date) => (
           <DayButton
             key={date}
@@ -68,5 +70,5 @@ export function WeekStrip({ plan, selection }: WeekStripProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
+  strip: { flexDirection: 'row' },
 });

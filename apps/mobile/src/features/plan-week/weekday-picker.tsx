@@ -9,6 +9,7 @@ import { Text } from '../../ui/text.tsx';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { MIN_TARGET_SIZE, RADII } from '../../ui/theme/tokens.ts';
 import { toggleItem } from '../../ui/toggle-item.ts';
+import { useWeekRowMargin } from '../../ui/use-week-row-margin.ts';
 import type { WeekContext } from '../recipe-picker/use-week-context.ts';
 
 /** Seven columns leave no room for larger text. */
@@ -23,6 +24,7 @@ export function WeekdayPicker({
 }): ReactElement {
   const styles = useStyles();
   const client = useClient();
+  const marginHorizontal = useWeekRowMargin(-COLUMN_PADDING);
 
   function toggleWeekday(weekday: number): void {
     playSelectionHaptic();
@@ -61,13 +63,13 @@ export function WeekdayPicker({
       <Text role="heading" variant="eyebrow" color="textSecondary">
         Nights we cook
       </Text>
-      <View style={styles.row}>{weekDates.map(renderWeekday)}</View>
+      <View style={[styles.row, { marginHorizontal }]}>{weekDates.map(renderWeekday)}</View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', marginHorizontal: -COLUMN_PADDING },
+  row: { flexDirection: 'row' },
   target: {
     flex: 1,
     justifyContent: 'center',
