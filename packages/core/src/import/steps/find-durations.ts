@@ -19,8 +19,10 @@ const AMOUNT = String.raw`(?:(${NUMBER})(?::([0-5]\d))?(?:${RANGE_WORD}${NUMBER}
 const FILLER = buildAlternation('more additional extra further full good long or-so or-more');
 /** The prime of "boil 25'.", which would be a length or a quotation mark before a noun. */
 const MINUTE_MARK = String.raw`(?<=\d)['’′](?=[.,;)]|$| (?:and|or|then|until) )`;
+/** The omitted unit of "20 minutes covered, then 10 uncovered". */
+const IMPLIED_MINUTES = String.raw`(?<=\bmin[^\d.]{1,40}(?:then|and|another) \d{1,2})(?= (?:more )?(?:un)?covered\b)`;
 /** A one-letter minute or second counts in "for 30s" and "1h 10m", not in "the 70s". */
-const UNIT = String.raw`(hours?|hrs?|h|minutes?|mins?|seconds?|secs?|(?<=(?:for |\dh ?)\d{1,3})[ms]|${MINUTE_MARK})(?![a-z])`;
+const UNIT = String.raw`(hours?|hrs?|h|minutes?|mins?|seconds?|secs?|(?<=(?:for |\dh ?)\d{1,3})[ms]|${MINUTE_MARK}|${IMPLIED_MINUTES})(?![a-z])`;
 /** Captures the fraction of "an hour and a half", or the minutes of "1h30". */
 const REMAINDER = String.raw`(?: and (a half|a quarter)\b|(?:(?<=h|hr)|(?<=h) )([0-5]\d)(?!\d|°| ?m(?:in|\b)))?`;
 const DURATION_PATTERN = new RegExp(

@@ -31,6 +31,17 @@ test.each(['1 tbsp of the oil', 'a quarter of the oil', '1/4 of the oil'])(
   },
 );
 
+test.each([
+  [['Whisk in half the milk, then the rest.'], [['2 cups milk']]],
+  [
+    ['Whisk in half the milk.', 'Pour in the other half.'],
+    [['1 cup milk'], ['1 cup milk']],
+  ],
+  [['Whisk in half the milk and save the rest.'], [['1 cup milk']]],
+])('an unnamed remainder in %j gives %j', (stepTexts, expected) => {
+  expect(listStepIngredients(['2 cups milk'], stepTexts)).toEqual(expected);
+});
+
 test('a stated count is a portion', () => {
   expect(listStepIngredients(['3 eggs'], ['Beat 2 eggs.', 'Fry the last egg.'])).toEqual([
     ['2 eggs'],

@@ -47,6 +47,9 @@ const EXCLUSION_PATTERN = /\b(?:all but|except|reserving|saving|minus)(?: for)?(
 const STEP_TOPIC_PATTERN =
   /^(?:[^.,:]{1,45}:|(?:for|to make|to prepare|make|prepare) [^.,:]{1,40})/i;
 const LATER_CLAUSES_PATTERN = /(?: then |, (?!.*\b(?:until|till)\b)).*/i;
+/** Adds what is left of a food without naming it: "then the rest", but not "save the rest". */
+const UNNAMED_REMAINDER_PATTERN =
+  /\b(?:then|add|in|on|over|with) the (?:rest|remainder|(?:other|remaining) half)(?=[.,;]|$| and )/i;
 const KNIFE_OBJECT_PATTERN = new RegExp(
   String.raw`\b(?:${KNIFE_VERBS.join('|')}) (?:(?!\b(?:into|in|then|add|with|on|to)\b)[^.;]){1,80}`,
   'gi',
@@ -134,22 +137,39 @@ function getImpliedPortion({ note }: Ingredient, remainder: number): Portion {
   return remainder === 1 && /\bdivided\b/i.test(note ?? '') ? 'unknown' : remainder;
 }
 
+function findOnlyDividedIngredient(remainders: Map<Ingredient, number>): Ingredient | undefined {
+  const entries = [...remainders].filter(
+    ([, remainder]) => remainder >= MIN_FRACTION && remainder < 1,
+  );
+  return entries.length === 1 ? entries[0]?.[0] : undefined;
+}
+
 /** Returns one step's share of each ingredient, and subtracts it from `remainders`. */
-function takePortions(uses: FoodUse[], remainders: Map<Ingredient, number>): StepIngredient[] {
+function takePortions(
+  stepText: string,
+  uses: FoodUse[],
+  remainders: Map<Ingredient, number>,
+): StepIngredient[] {
   const anchors = uses
     .flatMap(({ candidates }) => (candidates.length === 1 ? candidates : []))
     .filter((ingredient) => remainders.get(ingredient) === 1);
   const fractions = new Map<string, number>();
-  for (const use of uses) {
-    const ingredient = selectCandidate(use, anchors, remainders);
-    if (!ingredient || (fractions.has(ingredient.key) && !use.statedPortion)) continue;
+
+  function takePortion(ingredient: Ingredient, statedPortion?: Portion): void {
     const remainder = remainders.get(ingredient) ?? 0;
-    const portion =
-      use.statedPortion?.getPortion(ingredient) ?? getImpliedPortion(ingredient, remainder);
+    const portion = statedPortion ?? getImpliedPortion(ingredient, remainder);
     const fraction = typeof portion === 'number' ? Math.max(0, Math.min(portion, remainder)) : 0;
     fractions.set(ingredient.key, Math.min(1, (fractions.get(ingredient.key) ?? 0) + fraction));
     remainders.set(ingredient, portion === 'unknown' ? 0 : remainder - fraction);
   }
+
+  for (const use of uses) {
+    const ingredient = selectCandidate(use, anchors, remainders);
+    if (ingredient && (use.statedPortion || !fractions.has(ingredient.key)))
+      takePortion(ingredient, use.statedPortion?.getPortion(ingredient));
+  }
+  const dividedIngredient = findOnlyDividedIngredient(remainders);
+  if (dividedIngredient && UNNAMED_REMAINDER_PATTERN.test(stepText)) takePortion(dividedIngredient);
   return [...fractions]
     .filter(([, fraction]) => fraction >= MIN_FRACTION)
     .map(([key, fraction]) => ({ key, fraction }));
@@ -189,7 +209,7 @@ function linkNamedIngredients(
     return {
       ...step,
       verbs: sentences.flatMap(findImperatives),
-      ingredients: takePortions(uses, remainders),
+      ingredients: takePortions(step.text, uses, remainders),
       mentions: [...new Set([...listFoods(step.text), ...listCandidates(uses)])],
       cutFoods: listFoods((step.text.match(KNIFE_OBJECT_PATTERN) ?? []).join(', ')),
       timedFoods: listCandidates(listUses(timedClause)),
