@@ -22,6 +22,8 @@ interface StepFoods extends Step {
   namedFoods: Ingredient[];
   /** The foods of which the step takes only a part, or the remainder. */
   dividedFoods: Ingredient[];
+  /** The foods that the step tells the cook to set aside. */
+  setAsideFoods: Ingredient[];
   /** Whether the step refers to an earlier vessel's contents as a whole: "the dressing". */
   takesMixture: boolean;
 }
@@ -29,6 +31,7 @@ interface StepFoods extends Step {
 const MAX_GARNISH_COUNT = 2;
 const PART_WORD = buildAlternation('half thirds? most some rest last remaining reserved');
 const PART_PREFIX_PATTERN = new RegExp(String.raw`\b${PART_WORD}(?: \w+){0,3} $`, 'i');
+const SET_ASIDE_SUFFIX_PATTERN = /^[^.]*\bset (?:\w+ )?aside\b/i;
 const MIXTURE_WORD = buildAlternation(
   'sauce dressing vinaigrette marinade mixture glaze batter slurry slaw salad purée vegetables',
 );
@@ -57,6 +60,11 @@ function listStepFoods(step: Step, ingredients: Ingredient[]): StepFoods {
     mainFoods,
     namedFoods: selectFoods([...mainFoods, ...mentions]),
     dividedFoods: selectFoods(partialMentions),
+    setAsideFoods: selectFoods(
+      mentions.filter(({ startIndex }) =>
+        SET_ASIDE_SUFFIX_PATTERN.test(step.text.slice(startIndex)),
+      ),
+    ),
     takesMixture: MIXTURE_PATTERN.test(step.text),
   };
 }
@@ -79,8 +87,9 @@ function findBoardRelease(
   precutFoods: Ingredient[],
 ): Omit<EquipmentRelease, 'name'> {
   const cutOrders = new Map(precutFoods.map((food) => [food, 0]));
-  for (const { order, mainFoods, equipment } of ownSteps) {
+  for (const { order, mainFoods, setAsideFoods, equipment } of ownSteps) {
     if (equipment.length === 1) for (const food of mainFoods) cutOrders.set(food, order);
+    for (const food of setAsideFoods) cutOrders.delete(food);
   }
   const removals = Array.from(cutOrders, ([food, order]) => ({
     name: food.name,

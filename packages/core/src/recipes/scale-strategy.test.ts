@@ -73,6 +73,18 @@ describe('cleanup', () => {
     return scaleStrategy(recipe, 'quickest', 4);
   }
 
+  it('does not repeat that a food is set aside', () => {
+    const cutBoth = {
+      ...cut,
+      text: 'Slice the basil and set it aside. Dice the onion.',
+      uses: ['basil', 'onion'],
+    };
+
+    expect(scaleSample(cutBoth, fry, serve).cleanups.map(describeCleanup)).toEqual([
+      'While you wait, wash the cutting board.',
+    ]);
+  });
+
   it('washes an emptied board during a wait', () => {
     expect(scaleSample(cut, fry, serve).cleanups.map(describeCleanup)).toEqual([
       'While you wait, wash the cutting board.',

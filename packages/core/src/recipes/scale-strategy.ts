@@ -20,7 +20,7 @@ export interface ScaledStrategy {
   cleanups: Cleanup[];
 }
 
-function countExtraPans(steps: CookStep[]): number {
+function countExtraPans(steps: Pick<CookStep, 'equipment' | 'panCount'>[]): number {
   const countsByPan = new Map<string | undefined, number>();
   for (const { equipment, panCount } of steps) {
     countsByPan.set(equipment[0], Math.max(countsByPan.get(equipment[0]) ?? 0, panCount - 1));
@@ -51,16 +51,29 @@ export function scaleStrategy(
   };
 }
 
-/** Returns the time and the equipment at `servings`, also for a recipe that requires an entitlement. */
+/** Returns the equipment at `servings`. That of a recipe which requires an entitlement does not scale. */
+export function getScaledEquipment(
+  recipe: CatalogRecipe,
+  strategyName: StrategyName,
+  servings: number,
+): EquipmentCounts {
+  const { equipment } = recipe.strategies[strategyName];
+  if (recipe.requiresEntitlement || servings <= recipe.servings) return equipment;
+  const steps = scaleSteps(recipe.strategies[strategyName].steps, recipe.servings, servings);
+  const panUses = steps.map((step) => ({
+    equipment: step.equipment,
+    panCount: countPans(recipe, steps, step),
+  }));
+  return { ...equipment, pans: equipment.pans + countExtraPans(panUses) };
+}
+
 export function getStrategySummary(
   recipe: CatalogRecipe,
   strategyName: StrategyName,
   servings: number,
 ): StrategySummary {
-  if (!recipe.requiresEntitlement && servings > recipe.servings)
-    return scaleStrategy(recipe, strategyName, servings);
   return {
-    equipment: recipe.strategies[strategyName].equipment,
+    equipment: getScaledEquipment(recipe, strategyName, servings),
     totalMinutes: getTotalMinutes(recipe, strategyName, servings),
   };
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createRecipe } from '../plan/test/plan-fixtures.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
+import { compileWithSteps } from '../recipes/test/recipe-file.ts';
 import { filterRecipes, NO_FILTERS, type RecipeFilters } from './filter-recipes.ts';
 
 const PASTA = createRecipe('pasta', {
@@ -52,6 +53,18 @@ describe('filterRecipes', () => {
       strategies: { quickest: strategy, dishSaver: strategy },
     });
     expect(filterIds([recipe], { maxMinutes: 20, servings })).toEqual(expectedIds);
+  });
+
+  it.each([
+    [4, 1],
+    [12, 0],
+  ])('applies maxEquipmentCount to the pans that %i servings fill', (servings, expectedCount) => {
+    const recipe = compileWithSteps(
+      ['3 lb potatoes'],
+      [{ equipment: ['sheet pan'], uses: ['potatoes'] }],
+    );
+
+    expect(filterIds([recipe], { maxEquipmentCount: 2, servings })).toHaveLength(expectedCount);
   });
 
   it('excludes an unknown time from a time filter', () => {

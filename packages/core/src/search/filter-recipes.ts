@@ -4,12 +4,13 @@ import type { RatingsById } from '../feedback/recipe-feedback.ts';
 import { getEquipmentCount } from '../recipes/equipment.ts';
 import type { MainProtein } from '../foods/main-protein.ts';
 import { STRATEGY_NAMES, type CatalogRecipe, type StrategyName } from '../recipes/recipe.ts';
+import { getScaledEquipment } from '../recipes/scale-strategy.ts';
 import { getTotalMinutes } from '../recipes/total-minutes.ts';
 import { isMild } from './exclusions.ts';
 
 export interface RecipeFilters extends DietaryRestrictions {
   maxMinutes: number | null;
-  /** The servings at which `maxMinutes` must hold. Null is each recipe's own. */
+  /** The servings at which both limits must hold. Null is each recipe's own. */
   servings: number | null;
   maxEquipmentCount: number | null;
   /** A recipe needs any one of these. Empty allows all. */
@@ -51,15 +52,16 @@ function satisfiesTimeLimit(
   return minutes !== null && minutes <= maxMinutes;
 }
 
-function satisfiesLimits(
+function satisfiesEquipmentLimit(
   recipe: CatalogRecipe,
   strategyName: StrategyName,
-  filters: RecipeFilters,
+  { maxEquipmentCount, servings }: RecipeFilters,
 ): boolean {
-  const equipmentCount = getEquipmentCount(recipe.strategies[strategyName].equipment);
-  return (
-    equipmentCount <= (filters.maxEquipmentCount ?? Infinity) &&
-    satisfiesTimeLimit(recipe, strategyName, filters)
+  if (maxEquipmentCount === null) return true;
+  // Scaling only adds pans, so a strategy above the limit as written is not scaled.
+  return [recipe.servings, servings ?? recipe.servings].every(
+    (count) =>
+      getEquipmentCount(getScaledEquipment(recipe, strategyName, count)) <= maxEquipmentCount,
   );
 }
 
@@ -87,7 +89,10 @@ export function filterRecipes(
   const matches: RecipeMatch[] = [];
   for (const recipe of recipes) {
     if (!satisfiesAttributes(recipe, filters, feedback)) continue;
-    const strategyName = STRATEGY_NAMES.find((name) => satisfiesLimits(recipe, name, filters));
+    const strategyName = STRATEGY_NAMES.find(
+      (name) =>
+        satisfiesTimeLimit(recipe, name, filters) && satisfiesEquipmentLimit(recipe, name, filters),
+    );
     if (strategyName) matches.push({ recipe, strategyName });
   }
   return matches;
