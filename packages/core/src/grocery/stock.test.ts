@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { buildToggleMutations } from './item-actions.ts';
 import { TestList } from './test/test-list.ts';
 
 /** Buys `line` for an entry that is then removed. */
@@ -46,4 +47,13 @@ test('the tolerance of purchases that were used up does not become stock', () =>
   }
   list.planIngredients(['100 g orzo']);
   expect(list.describeItems()).toEqual(['Orzo, 100 g']);
+});
+
+test('a can that was bought first for a later entry is not opened for an earlier one', () => {
+  const list = new TestList();
+  list.planIngredients(['1 (28 oz) can crushed tomatoes'], 1);
+  list.planIngredients(['1 (15 oz) can crushed tomatoes'], 12);
+  list.applyMutations(buildToggleMutations(list.list.laterItems[0]!, list));
+  list.checkAllItems();
+  expect(list.list.laterItems).toEqual([]);
 });

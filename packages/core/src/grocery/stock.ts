@@ -53,13 +53,14 @@ export function comparePurchaseTimes(left: StockLot, right: StockLot): number {
   return compareText(left.details.purchasedAt, right.details.purchasedAt);
 }
 
-/** Lists the lots of one food, earliest expiry first. */
+/** Lists the lots of one food, earliest expiry first, and then by the date that they were bought for. */
 export function listPurchasedLots(purchases: Purchase[], product: Product): PurchasedLot[] {
   return purchases
     .flatMap((purchase) => findPurchasedLot(purchase, product) ?? [])
     .sort(
       (left, right) =>
         compareText(left.availableUntil, right.availableUntil) ||
+        compareText(left.details.lastNeededDate, right.details.lastNeededDate) ||
         comparePurchaseTimes(left, right) ||
         compareText(left.purchase.id, right.purchase.id),
     );
