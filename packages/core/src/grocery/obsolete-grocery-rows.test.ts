@@ -21,7 +21,8 @@ test.each([
   },
 );
 
-test('an expired purchase is kept while an entry that drew on it would use the current stock instead', () => {
+/** A past entry drew 400 g from an expired purchase, and 100 g from one that has 400 g left. */
+function createOverlappingPurchases() {
   const list = new TestList();
   list.planIngredients(['100 g orzo']);
   list.editAmount('Orzo, 100 g', 500, 'g');
@@ -31,5 +32,15 @@ test('an expired purchase is kept while an entry that drew on it would use the c
   list.editAmount('Orzo, 100 g', 500, 'g');
   list.buyAllItems();
   list.advanceDays(120);
+  return list;
+}
+
+test('an expired purchase is kept while an entry that drew on it would use the current stock instead', () => {
+  expect(countObsoletePurchases(createOverlappingPurchases())).toBe(0);
+});
+
+test('it is also kept when an upcoming entry needs all of the current stock', () => {
+  const list = createOverlappingPurchases();
+  list.planIngredients(['400 g orzo']);
   expect(countObsoletePurchases(list)).toBe(0);
 });

@@ -1,4 +1,4 @@
-import { listPlanGroups } from '../plan/plan-groups.ts';
+import { isUpcoming, listPlanGroups } from '../plan/plan-groups.ts';
 import { getProduct } from '../products/get-product.ts';
 import { getLatestEditTime } from '../rows/synced-row.ts';
 import { listActiveRows } from '../rows/table.ts';
@@ -55,7 +55,7 @@ export function selectObsoletePurchases(
 
   const allPurchases = listActiveRows(rows.purchases);
   if (!allPurchases.some(isExpired)) return [];
-  const groups = listPlanGroups(rows.planEntries);
+  const groups = listPlanGroups(rows.planEntries).filter((group) => !isUpcoming(group, today));
   const needsByFoodKey = groupByFoodKey(
     groups.flatMap((group) => listGroupNeeds(group, resolveRecipe, today)),
   );
