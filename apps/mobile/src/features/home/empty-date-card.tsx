@@ -58,13 +58,14 @@ function SuggestedRecipe({ plan, date }: EmptyDateCardProps): ReactElement | nul
   const { addEntry } = usePlanEditor();
   if (!suggestion) return null;
 
-  const { recipe, reason } = suggestion;
+  const { recipe, reason, undatedGroup } = suggestion;
   return (
     <>
       <Divider />
       <RecipeRow
         recipe={recipe}
-        servings={plan.defaultServings}
+        servings={undatedGroup?.servings ?? plan.defaultServings}
+        strategyName={undatedGroup?.strategy}
         eyebrow={reason}
         trailing={
           <IconButton

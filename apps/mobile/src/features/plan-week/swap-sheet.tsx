@@ -52,7 +52,11 @@ function describeSlot(slot: PlanSlot, { context, busyIntervals }: Proposal): str
 
 function SlotOptions({ proposal, slot, onChoose }: SlotOptionsProps): ReactElement {
   const { context, slots } = proposal;
-  const suggestions = useMemo(() => listSuggestions(context, slots, slot), [context, slots, slot]);
+  // A proposal plans every recipe with the slot's servings, so `undatedGroup` is left out.
+  const suggestions = useMemo(
+    () => listSuggestions(context, slots, slot).map(({ recipe, reason }) => ({ recipe, reason })),
+    [context, slots, slot],
+  );
   const { label, icon } = NIGHT_LOAD_BADGES.busy;
   const actions = (
     <ChipGroup>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { getGroceryList } from './test/plan-groceries.ts';
 import { buildAddMutation, NEXT_WEEK_START, TODAY, TOMORROW } from './test/plan-scenario.ts';
@@ -52,6 +53,22 @@ describe('Add to plan', () => {
 });
 
 describe('the choice sheet', () => {
+  test('shows the time of an undated entry at that entry’s servings and strategy', async () => {
+    const { client } = await renderPlan({
+      path: `/plan/choose?date=${TOMORROW}`,
+      mutations: [
+        buildAddMutation(null, 'smoky-chicken-tacos', { servings: 8, strategy: 'dishSaver' }),
+      ],
+    });
+    const recipe = client.store.getState().catalog!.find(({ id }) => id === 'smoky-chicken-tacos')!;
+    const minutes = getTotalMinutes(recipe, 'dishSaver', 8);
+
+    expect(await screen.findByRole('button', { name: /^On your list/ })).toHaveTextContent(
+      `${minutes} min`,
+      { exact: false },
+    );
+  });
+
   test('an empty date on Home can be set to Leftovers, which adds no groceries', async () => {
     const app = await renderPlan();
     await pressControl('button', 'Thursday, Jan 14: Nothing planned');

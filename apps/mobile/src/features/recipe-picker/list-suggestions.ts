@@ -1,3 +1,4 @@
+import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { listUndatedGroups } from '@weeknight/core/plan/plan-queries.ts';
 import { describeChoice } from '@weeknight/core/proposal/describe-choice.ts';
 import { isRecipeAllowed } from '@weeknight/core/proposal/hard-rules.ts';
@@ -13,6 +14,8 @@ export interface Suggestion {
   recipe: CatalogRecipe;
   /** Why the recipe is suggested, in the user's words. */
   reason?: string;
+  /** The recipe's entry without a date, which keeps its servings and strategy when it gets one. */
+  undatedGroup?: PlanGroup;
 }
 
 /** Lists recipes for `slot`: those of undated entries, then the best for the week of `slots`. */
@@ -22,14 +25,19 @@ export function listSuggestions(
   slot: PlanSlot,
 ): Suggestion[] {
   const history = buildPlanHistory(context, slots);
-  const undatedRecipes = listUndatedGroups(context.groups, context.today)
-    .flatMap(({ recipeId }) => context.recipesById.get(recipeId ?? '') ?? [])
-    .filter((recipe) => isRecipeAllowed(recipe, context));
+  const undatedSuggestions = listUndatedGroups(context.groups, context.today).flatMap(
+    (undatedGroup) => {
+      const recipe = context.recipesById.get(undatedGroup.recipeId ?? '');
+      return recipe && isRecipeAllowed(recipe, context)
+        ? { recipe, reason: 'On your list', undatedGroup }
+        : [];
+    },
+  );
   const otherRecipes = listAlternatives(context, slots, slot, ALTERNATIVE_COUNT).filter(
-    (recipe) => !undatedRecipes.some(({ id }) => id === recipe.id),
+    (recipe) => !undatedSuggestions.some((suggestion) => suggestion.recipe.id === recipe.id),
   );
   return [
-    ...undatedRecipes.map((recipe) => ({ recipe, reason: 'On your list' })),
+    ...undatedSuggestions,
     ...otherRecipes.map((recipe) => ({
       recipe,
       reason: describeChoice({ history, slots, slot, recipe }),

@@ -108,10 +108,11 @@ export function RecipePicker({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.section}
         CellRendererComponent={ListCell}
-        renderItem={({ item: { recipe, reason } }) => (
+        renderItem={({ item: { recipe, reason, undatedGroup } }) => (
           <RecipeRow
             recipe={recipe}
-            servings={servings}
+            servings={undatedGroup?.servings ?? servings}
+            strategyName={undatedGroup?.strategy}
             eyebrow={reason}
             warning={<ConflictLine conflicts={findListedConflicts(recipe, eaters)} />}
             style={styles.row}

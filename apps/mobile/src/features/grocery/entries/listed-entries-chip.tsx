@@ -24,10 +24,12 @@ export function ListedEntriesChip(): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const isWide = width / fontScale >= MIN_WIDTH_WITH_DATES;
   const label = useGroceryListValue(({ listedGroups }) => describeGroups(listedGroups, isWide));
+  const fullLabel = useGroceryListValue(({ listedGroups }) => describeGroups(listedGroups, true));
   if (useUpcomingGroups().length === 0) return null;
   return (
     <Chip
       label={label}
+      aria-label={fullLabel}
       icon={fontScale > 1 ? undefined : Utensils}
       style={styles.chip}
       onPress={() => router.push('/grocery-entries')}
