@@ -12,16 +12,24 @@ const TRANSPILED_PACKAGES = [
   'yaml',
 ];
 
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+
 // Keeps Node's fetch, which reaches the test server, from being replaced by Expo's native one.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 function buildProject({ watchPlugins, passWithNoTests, ...preset }) {
+  const [transformerPath, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
+  // Metro also names the engine. Without it, Babel lowers classes and async functions, which Hermes has.
+  const caller = { ...babelOptions.caller, engine: 'hermes' };
+  const transformer = [transformerPath, { ...babelOptions, caller }];
   return {
     ...preset,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, [SOURCE_FILE_PATTERN]: transformer, '\\.mjs$': transformer },
+    // React and Babel's helpers read these for every element, and a global is slow to read in Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
