@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from './theme/tokens.ts';
 import { useTheme } from './theme/use-theme.ts';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text around it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'textPrimary',
@@ -31,4 +31,4 @@ export function Icon({
       />
     </View>
   );
-}
+});
