@@ -1,6 +1,7 @@
 /** Replaces the native parts of third-party libraries, as each library's documentation advises. */
 import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { Dimensions, Platform } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('expo-haptics');
@@ -15,9 +16,19 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 // expo-router's testing library installs this mock, which lacks APIs that the gesture handler calls.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
+// Screens have a regular and a compact layout, so each platform's run covers one of them.
+const WINDOW =
+  Platform.OS === 'ios'
+    ? { width: 390, height: 844, scale: 3, fontScale: 1 }
+    : { width: 320, height: 693, scale: 2, fontScale: 2 };
+Dimensions.set({ window: WINDOW, screen: WINDOW });
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Responses and socket messages from the real server arrive outside `act`, as they do on a phone.
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// The preset's mock retains every call, and React makes several for each component that it renders.
+performance.now = Date.now;

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { BreakableText } from './breakable-text.tsx';
 import { PinnedContent } from './font-scale.tsx';
 import { Text } from './text.tsx';
@@ -19,12 +20,13 @@ test('pinned text scales by at most 1.3', async () => {
   expect(screen.getByText('Soup')).toHaveProp('maxFontSizeMultiplier', 1.3);
 });
 
-// The Jest presets report a `fontScale` of 2.
 test.each([
   ['sam.lee@example.com', ['sam', '.lee', '@example', '.com']],
   ['My Recipes.paprikarecipes', ['My Recipes', '.paprikarecipes']],
   ['It costs $4.99. Cancel any time.', ['It costs $4.99. Cancel any time.']],
 ])('large text can wrap "%s" into %j', async (text, expectedParts) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
+
   await render(<BreakableText>{text}</BreakableText>);
 
   expect(screen.getByText(expectedParts.join('\u200B'))).toBeOnTheScreen();

@@ -24,7 +24,7 @@ const ALLERGIC_EATER = buildEaterMutations({ allergenChanges: { added: ['peanut'
 describe('the editor', () => {
   test('saves a searched food under its canonical name', async () => {
     await renderPlan({ path: '/eaters', mutations: buildEaterMutations() });
-    await pressControl('button', /^Mia/);
+    await pressControl('button', /^(\w )?Mia/);
 
     await userEvent.paste(await screen.findByLabelText('Find a food'), 'courgette');
     await pressControl('checkbox', 'Zucchini');
@@ -43,7 +43,7 @@ describe('the editor', () => {
 
   test('offers to undo a removal', async () => {
     await renderPlan({ path: '/eaters', mutations: ALLERGIC_EATER });
-    await pressControl('button', /^Mia/);
+    await pressControl('button', /^(\w )?Mia/);
     await pressControl('button', 'Remove Mia');
 
     await pressControl('button', 'Undo');

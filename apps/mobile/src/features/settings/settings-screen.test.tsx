@@ -27,7 +27,7 @@ test('chosen diets and allergens are summarized', async () => {
   await renderApp({ path, session: { profile: { allergens: ['sesame'] } } });
 
   await pressControl('button', /^Who’s eating/);
-  await pressControl('button', /^You/);
+  await pressControl('button', /^(\w )?You/);
   await pressControl('checkbox', 'Vegetarian');
   await pressControl('button', 'Save');
 
@@ -116,7 +116,7 @@ test('signing out warns about a queued edit', async () => {
 test('signing out warns about an allergen added offline', async () => {
   const { fakes } = await renderApp({ path, prepare: disconnectNetwork });
   await pressControl('button', /^Who’s eating/);
-  await pressControl('button', /^You/);
+  await pressControl('button', /^(\w )?You/);
   await pressControl('checkbox', 'Sesame');
   await pressControl('button', 'Save');
   await pressControl('button', 'Back');

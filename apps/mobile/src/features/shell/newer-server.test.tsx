@@ -62,7 +62,7 @@ test('the picker shows an unknown allergen as selected', async () => {
     session: { profile: { allergens: ['sesame'] } },
   });
 
-  await pressControl('button', /^You/);
+  await pressControl('button', /^(\w )?You/);
 
   expect(await screen.findByRole('checkbox', { name: 'Mustard' })).toBeChecked();
 });
