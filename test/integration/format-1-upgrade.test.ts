@@ -4,7 +4,7 @@ import { createDatabase } from '@weeknight/server/database/database.ts';
 import { createMigrator } from '@weeknight/server/database/migrate.ts';
 import { sql } from 'kysely';
 import { readFile } from 'node:fs/promises';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, afterAll, describe, expect, test, vi } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/server/databases.ts';
 import { startDevServer } from '../../dev/server/start-dev-server.ts';
 import { readList } from '../support/device-list.ts';
@@ -18,6 +18,7 @@ vi.useFakeTimers({
   now: new Date('2027-03-01T18:00:00Z'),
   shouldAdvanceTime: true,
 });
+afterAll(() => void vi.useRealTimers());
 const databaseSample = await readFile(
   new URL('../support/upgrade-database-v1.sql', import.meta.url),
   'utf8',
