@@ -4,7 +4,7 @@ import { createDatabase } from '@weeknight/server/database/database.ts';
 import { createMigrator } from '@weeknight/server/database/migrate.ts';
 import { sql } from 'kysely';
 import { readFile } from 'node:fs/promises';
-import { afterAll, afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/server/databases.ts';
 import { startDevServer } from '../../dev/server/start-dev-server.ts';
 import { readList } from '../support/device-list.ts';
