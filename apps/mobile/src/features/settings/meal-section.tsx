@@ -8,7 +8,7 @@ import { useEaters } from '../../hooks/use-eaters.ts';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { DefaultServingsRow } from '../preferences/default-servings-row.tsx';
-import { DinnerTimeRow } from '../preferences/dinner-time-row.tsx';
+import { MealTimeRow } from '../preferences/meal-time-row.tsx';
 import { UnitsRow } from '../preferences/units-row.tsx';
 
 export function MealSection(): ReactElement {
@@ -26,7 +26,7 @@ export function MealSection(): ReactElement {
         value={user.defaultServings}
         onChange={(defaultServings) => client.updateProfile({ defaultServings })}
       />
-      <DinnerTimeRow
+      <MealTimeRow
         value={user.dinnerTime}
         onChange={(dinnerTime) => client.updateProfile({ dinnerTime })}
       />

@@ -18,13 +18,13 @@ function convertToTime(minuteOfDay: number): number {
   return new Date(2000, 0, 1, 0, minuteOfDay).getTime();
 }
 
-interface DinnerTimeRowProps {
+interface MealTimeRowProps {
   /** Local time as `HH:mm`. */
   value: string;
   onChange: (dinnerTime: string) => void;
 }
 
-export function DinnerTimeRow({ value, onChange }: DinnerTimeRowProps): ReactElement {
+export function MealTimeRow({ value, onChange }: MealTimeRowProps): ReactElement {
   return (
     <ControlRow title="Dinner time">
       <Stepper
