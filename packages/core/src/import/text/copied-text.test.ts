@@ -1,13 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { parseRecipeText } from './parse-recipe-text.ts';
-
-const LIST = ['1 cup rice', '2 cups stock'];
-const STEP = 'Simmer for 18 minutes.';
-const PILAF = { title: 'Rice pilaf', ingredientLines: LIST, stepTexts: [STEP] };
-
-function parseLines(...lines: string[]) {
-  return parseRecipeText(lines.join('\n'));
-}
+import { LIST, parseLines, PILAF, STEP } from '../test/sample-text.ts';
 
 describe('a scanned page', () => {
   test.each([
