@@ -12,10 +12,16 @@ import { StoredList } from '../storage/stored-list.ts';
 import { UNREADABLE_QUEUE_NOTICE } from './notices.ts';
 
 const QUEUE_NAME = 'queue';
+const REJECTED_LIST_NAME = 'rejectedGroups';
 
 /** Reads `storage`, so that it also counts the groups of an expired session. */
 export function countQueuedGroups(storage: ClientContext['storage']): number {
   return new StoredList(storage, QUEUE_NAME).items.length;
+}
+
+/** Like `countQueuedGroups`, this also works after a session has expired. */
+export function readRejectedGroups(storage: ClientContext['storage']): readonly RejectedGroup[] {
+  return new StoredList<RejectedGroup>(storage, REJECTED_LIST_NAME).items;
 }
 
 function listTargetKeys(mutation: Mutation): string[] {
@@ -47,7 +53,7 @@ export class GroupQueue {
   constructor({ storage, emitNotice }: Pick<ClientContext, 'storage' | 'emitNotice'>) {
     this.emitNotice = emitNotice;
     this.queuedList = new StoredList(storage, QUEUE_NAME);
-    this.rejectedList = new StoredList(storage, 'rejectedGroups');
+    this.rejectedList = new StoredList(storage, REJECTED_LIST_NAME);
     if (this.queuedList.hasUnreadableItems) emitNotice(UNREADABLE_QUEUE_NOTICE);
   }
 

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import { randomUUID } from 'node:crypto';
+import { buildCreateRecipe } from '../../../../../test/support/imported-recipes.ts';
 import { pressControl } from '../../test/press-control.ts';
 import { renderApp, restartApp } from '../../test/render-app.tsx';
 
@@ -95,12 +96,15 @@ test('an expired code is not offered after a restart', async () => {
   expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
 });
 
-describe('after a session has expired with an unsent edit', () => {
-  async function renderExpiredSession() {
+describe('after a session has expired with unsynced data', () => {
+  async function renderExpiredSession(data: 'queuedEdit' | 'rejectedRecipe' = 'queuedEdit') {
     const email = `${randomUUID()}@example.com`;
     const { client, fakes } = await renderApp({ session: { email } });
+    if (data === 'rejectedRecipe') await client.applyMutations([buildCreateRecipe()]).outcome;
     await client.api.requestJson(ACCOUNT_ENDPOINTS.deleteSession);
-    client.applyMutations([{ type: 'setCookingWeekdays', cookingWeekdays: [1] }]);
+    if (data === 'queuedEdit')
+      client.applyMutations([{ type: 'setCookingWeekdays', cookingWeekdays: [1] }]);
+    client.reconnect();
 
     async function signIn(address: string) {
       await userEvent.paste(await screen.findByLabelText('Email'), address);
@@ -129,11 +133,14 @@ describe('after a session has expired with an unsent edit', () => {
     ]);
   });
 
-  test('another user signs in once they confirm the loss', async () => {
-    const { signInAsOtherUser } = await renderExpiredSession();
+  test.each(['queuedEdit', 'rejectedRecipe'] as const)(
+    'another user signs in once they confirm the loss of a %s',
+    async (data) => {
+      const { signInAsOtherUser } = await renderExpiredSession(data);
 
-    await signInAsOtherUser('Sign in anyway');
+      await signInAsOtherUser('Sign in anyway');
 
-    expect(await screen.findByText('How do you eat?')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText('How do you eat?')).toBeOnTheScreen();
+    },
+  );
 });
