@@ -6,7 +6,7 @@ import {
   type Format1Rows,
 } from '@weeknight/core/format-1/convert-scope.ts';
 import type { ScopeCursor } from '@weeknight/core/sync/protocol.ts';
-import { getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
+import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import type { ClientContext } from '../context/client-context.ts';
 import type { DeviceStorage } from '../storage/device-storage.ts';
 import { GroupQueue } from '../sync/group-queue.ts';
@@ -45,14 +45,14 @@ export function migrateScope(
   const queue = storage.read(queueKey);
   const cursor = storage.read(buildFormat1Key<ScopeCursor>(`scope.${scopeId}.cursor`));
   const cachedRows = readRows(storage, scopeId);
-  const now = getLocalDateTime(context.clock.getTime());
+  const conversion = { scopeId, today: getCalendarDate(context.clock.getTime()) };
 
   if (queue) {
     const account = storage.read(buildFormat1Key<{ household: { id: string } | null }>('account'));
     const isPersonalScope = scopeId === storage.read(buildFormat1Key('storageOwnerId'));
     const householdId = isPersonalScope ? (account?.household?.id ?? null) : scopeId;
     const scopeName = isPersonalScope && householdId ? 'personal' : 'shared';
-    const groups = convertQueue(cachedRows ?? EMPTY_FORMAT_1_ROWS, queue.mutations, now);
+    const groups = convertQueue(cachedRows ?? EMPTY_FORMAT_1_ROWS, queue.mutations, conversion);
     // A device's queued uncheck replaces its own check only under the same id.
     if (scopeName === 'shared' && !storage.has(DEVICE_ID_KEY))
       storage.write(DEVICE_ID_KEY, queue.deviceId);
@@ -69,7 +69,7 @@ export function migrateScope(
     cursor,
     scopeVersion: cursor.version,
     startsSnapshot: true,
-    changes: convertScopeRows(cachedRows, now),
+    changes: convertScopeRows(cachedRows, conversion),
     purgedIds: {},
   });
 }

@@ -13,14 +13,24 @@ import { getProduct } from '../products/get-product.ts';
 import type { Amount } from '../quantities/amount.ts';
 import { toBaseAmount } from '../quantities/units.ts';
 import { getLatestEditTime } from '../rows/synced-row.ts';
-import { getDatePart, type LocalDateTime } from '../time/local-date-time.ts';
+import type { CalendarDate } from '../time/calendar-date.ts';
+import { getStartOfDate } from '../time/local-date-time.ts';
 import type { Portion } from './list-portions.ts';
 import type { Format1GroceryEntry } from './list-rows.ts';
+
+export interface ListConversion {
+  /** Prefixes the ids that another scope may have too. */
+  scopeId: string;
+  /** Entries before this date are past. */
+  today: CalendarDate;
+}
 
 export interface ConvertedItem {
   foodKey: string;
   purchases: Purchase[];
   manualItems: ManualGroceryItem[];
+  /** The additional unchecked items that there would be if `today` were past. */
+  pendingItems: ManualGroceryItem[];
   minimumQuantity: FoodSettingsFields['minimumQuantity'];
 }
 
@@ -51,16 +61,18 @@ function createCheckableRow<Value>(
 function createManualItem(
   { entry, state }: Portion,
   amount: Amount | null,
-  now: LocalDateTime,
+  { scopeId, today }: ListConversion,
 ): ManualGroceryItem {
   const { source, packageSize, checkedQuantity, clearedQuantity } = entry;
+  const hasUniqueId = source.type === 'manual' || source.type === 'plan';
+  const id = hasUniqueId ? entry.id : `${scopeId}/${entry.id}`;
   const isRemainder =
     state !== 'cleared' && (clearedQuantity > 0 || (state === 'unchecked' && checkedQuantity > 0));
   return {
     ...createCheckableRow(
-      isRemainder ? `${entry.id}/${state}` : entry.id,
+      isRemainder ? `${id}/${state}` : id,
       entry,
-      state === 'unchecked' ? null : now,
+      state === 'unchecked' ? null : getStartOfDate(today),
     ),
     ...getListedFood(entry),
     amount: amount && source.type !== 'manual' ? roundUpCount(amount) : amount,
@@ -77,15 +89,14 @@ function createManualItem(
 export function convertGroceryItem(
   itemKey: string,
   portions: [Portion, ...Portion[]],
-  now: LocalDateTime,
+  conversion: ListConversion,
 ): ConvertedItem {
+  const { scopeId, today } = conversion;
   const [{ entry, state }] = portions;
   const food = getListedFood(entry);
   const { packageSize } = entry;
   const { unit } = toBaseAmount({ quantity: 1, unit: entry.unit });
-  const plannedPortions = portions.filter(
-    ({ planEntry }) => planEntry && planEntry.date >= getDatePart(now),
-  );
+  const plannedPortions = portions.filter(({ planEntry }) => planEntry && planEntry.date >= today);
   const otherPortions = portions.filter((portion) => !plannedPortions.includes(portion));
   const manualPortions = otherPortions.filter(({ entry: { source } }) =>
     state === 'cleared' ? source.type === 'manual' : source.type !== 'adjustment',
@@ -107,27 +118,40 @@ export function convertGroceryItem(
     return isTyped ? typedAmount : { quantity, unit };
   }
 
+  function convertPortion(portion: Portion): ManualGroceryItem {
+    const amount = portion.quantity
+      ? { quantity: portion.quantity, unit: portion.entry.unit }
+      : null;
+    return createManualItem(portion, amount, conversion);
+  }
+
+  function convertEditedTotal(portion: Portion | undefined, quantity: number): ManualGroceryItem[] {
+    const amount = getAmount(quantity);
+    return portion && amount ? [createManualItem(portion, amount, conversion)] : [];
+  }
+
   function listManualItems(): ManualGroceryItem[] {
-    if (!typedAmount)
-      return manualPortions.map((portion) =>
-        createManualItem(
-          portion,
-          portion.quantity ? { quantity: portion.quantity, unit: portion.entry.unit } : null,
-          now,
-        ),
-      );
+    if (!typedAmount) return manualPortions.map(convertPortion);
     const portion =
       lastNeededDate || state === 'cleared'
         ? manualPortions[0]
         : (manualPortions[0] ?? portions[0]);
-    const amount = getAmount(extraQuantity);
-    return portion && amount ? [createManualItem(portion, amount, now)] : [];
+    return convertEditedTotal(portion, extraQuantity);
+  }
+
+  function listPendingItems(): ManualGroceryItem[] {
+    const todayPortions = plannedPortions.filter(({ planEntry }) => planEntry?.date === today);
+    if (!typedAmount) return todayPortions.map(convertPortion);
+    // An edited total stays on the list with any other share.
+    const hasOtherShare = lastNeededDate !== today || manualPortions.length > 0;
+    return hasOtherShare ? [] : convertEditedTotal(todayPortions[0], sumPortions(portions));
   }
 
   const manualItems = listManualItems();
   const item: ConvertedItem = {
     foodKey: food.foodKey,
     manualItems,
+    pendingItems: state === 'unchecked' ? listPendingItems() : [],
     purchases: [],
     minimumQuantity: null,
   };
@@ -140,19 +164,20 @@ export function convertGroceryItem(
       ? getAmount(-editedQuantity)
       : plannedAmount && roundUpCount(plannedAmount);
   if (state !== 'unchecked' || purchasedAmount) {
-    const expiryDate = getExpiryDate(now, lastNeededDate, getProduct(food.foodKey));
+    const purchasedAt = getStartOfDate(today);
+    const expiryDate = getExpiryDate(purchasedAt, lastNeededDate, getProduct(food.foodKey));
     const isAmountTyped = purchasedAmount === typedAmount;
     const details: PurchaseDetails = {
       origin: state === 'unchecked' ? 'owned' : 'checked',
       amount: purchasedAmount,
       packageSize,
       isAmountTyped,
-      purchasedAt: now,
+      purchasedAt,
       lastNeededDate,
       expiryDate,
     };
     item.purchases.push({
-      ...createCheckableRow(itemKey, entry, details),
+      ...createCheckableRow(`${scopeId}/${itemKey}`, entry, details),
       ...food,
       isCleared: state !== 'checked',
       depletedAt: null,

@@ -1,3 +1,4 @@
+import { listCheckValues } from '../grocery/check-state.ts';
 import {
   DEFAULT_FOOD_SETTINGS,
   type FoodSettings,
@@ -8,8 +9,13 @@ import {
 import { getListedFood } from '../grocery/recipe-needs.ts';
 import type { PlanEntry } from '../plan/plan-entry.ts';
 import { findSourceFood } from '../products/find-source-food.ts';
-import { getDatePart, getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
-import { convertGroceryItem, type ConvertedItem } from './convert-grocery-item.ts';
+import type { CalendarDate } from '../time/calendar-date.ts';
+import { getEndOfDate, getStartOfDate } from '../time/local-date-time.ts';
+import {
+  convertGroceryItem,
+  type ConvertedItem,
+  type ListConversion,
+} from './convert-grocery-item.ts';
 import { groupPortionsByItem } from './list-portions.ts';
 import type { Format1GroceryEntry, Format1ListRows, Format1PlanEntry } from './list-rows.ts';
 
@@ -54,7 +60,7 @@ function listExcludedFoodKeys(groceryEntries: Format1GroceryEntry[]): string[] {
 function convertPlanEntry(
   entry: Format1PlanEntry,
   groceryEntries: Format1GroceryEntry[],
-  now: LocalDateTime,
+  today: CalendarDate,
 ): PlanEntry {
   const { id, date, kind, recipeId, strategy, servings, nightLoad, locked } = entry;
   const { deleted, updatedBy, createdAt, editedAt } = entry;
@@ -65,7 +71,7 @@ function convertPlanEntry(
     isListed: groceryEntries.length > 0,
     excludedFoodKeys: listExcludedFoodKeys(groceryEntries),
     substitutions: [],
-    plannedAt: date < getDatePart(now) ? getEndOfDate(date) : now,
+    plannedAt: date < today ? getEndOfDate(date) : getStartOfDate(today),
     cookedAt: null,
   };
 }
@@ -98,24 +104,47 @@ function convertFoodSettings(
 }
 
 /**
- * Converts the plan and the list. Every purchase and check is dated `now`, so past entries draw on
- * none of them. Ids do not depend on `now`, so a device and the server derive the same ones.
+ * Stores the pending items as tombstones, for a device to restore if `today` is past in its time zone.
+ * A food that was bought for a later entry needs none: today's draws on it, and the later one lacks it.
  */
-export function convertListRows(rows: Format1ListRows, now: LocalDateTime): ConvertedListRows {
+function listPendingTombstones(items: ConvertedItem[], today: CalendarDate): ManualGroceryItem[] {
+  const stockedFoodKeys = items
+    .flatMap((item) => item.purchases)
+    .filter((purchase) => listCheckValues(purchase).some((value) => value.lastNeededDate > today))
+    .map((purchase) => purchase.foodKey);
+  return items
+    .filter((item) => !stockedFoodKeys.includes(item.foodKey))
+    .flatMap((item) => item.pendingItems)
+    .map((row) => ({ ...row, deleted: true }));
+}
+
+/**
+ * Converts the plan and the list. Every purchase and check is dated at the start of `today`, so past
+ * entries draw on none of them, and an entry that has been cooked today does. Ids do not depend on
+ * `today`, so a device and the server derive the same ones.
+ */
+export function convertListRows(
+  rows: Format1ListRows,
+  conversion: ListConversion,
+): ConvertedListRows {
+  const { today } = conversion;
   const groceryEntries = rows.groceryEntries.map(toSourceFoodEntry);
   const entriesByPlanEntryId = Map.groupBy(groceryEntries, ({ source }) =>
     source.type === 'plan' ? source.planEntryId : null,
   );
   const items = [...groupPortionsByItem({ ...rows, groceryEntries })].flatMap(
     ([itemKey, [firstPortion, ...otherPortions]]) =>
-      firstPortion ? convertGroceryItem(itemKey, [firstPortion, ...otherPortions], now) : [],
+      firstPortion ? convertGroceryItem(itemKey, [firstPortion, ...otherPortions], conversion) : [],
   );
   return {
     planEntries: rows.planEntries.map((entry) =>
-      convertPlanEntry(entry, entriesByPlanEntryId.get(entry.id) ?? [], now),
+      convertPlanEntry(entry, entriesByPlanEntryId.get(entry.id) ?? [], today),
     ),
     purchases: items.flatMap((item) => item.purchases),
-    manualItems: items.flatMap((item) => item.manualItems),
+    manualItems: [
+      ...items.flatMap((item) => item.manualItems),
+      ...listPendingTombstones(items, today),
+    ],
     foodSettings: convertFoodSettings(rows, items),
   };
 }

@@ -1,6 +1,11 @@
+import { isChecked } from '../grocery/check-state.ts';
+import { omitEmptyMutations } from '../grocery/grocery-mutations.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import type { RowChanges } from '../sync/scope-rows.ts';
-import type { LocalDateTime } from '../time/local-date-time.ts';
+import type { CalendarDate } from '../time/calendar-date.ts';
+import { HOUR_MS } from '../time/durations.ts';
+import { getDatePart } from '../time/local-date-time.ts';
+import type { ListConversion } from './convert-grocery-item.ts';
 import {
   convertImportedRecipe,
   convertSaveRecipe,
@@ -44,24 +49,55 @@ export interface Format1QueuedMutation {
       >;
 }
 
-export function convertScopeRows(rows: Format1Rows, now: LocalDateTime): RowChanges {
+interface ConvertedGroup {
+  editedAt: number;
+  mutations: Mutation[];
+}
+
+/**
+ * Returns the server's `today`. Format 1 stores no time zone, so this is the date in UTC-12, before
+ * which every entry is past on every device. `buildPendingItemGroups` corrects for a later local date.
+ */
+export function getEarliestDate(time: number): CalendarDate {
+  return getDatePart(new Date(time - 12 * HOUR_MS).toISOString());
+}
+
+export function convertScopeRows(rows: Format1Rows, conversion: ListConversion): RowChanges {
   return {
-    ...convertListRows(rows, now),
+    ...convertListRows(rows, conversion),
     collections: rows.collections,
     listSettings: rows.listSettings,
     importedRecipes: rows.importedRecipes.map(convertImportedRecipe),
   };
 }
 
+/**
+ * Tells the server which entries are past on this device, by restoring their pending items. Those of
+ * `today` get a later deletion, so that a device which upgrades on another date cannot restore them.
+ * Both edit times precede every edit of a user.
+ */
+function buildPendingItemGroups(rows: Format1Rows, conversion: ListConversion): ConvertedGroup[] {
+  const items = convertListRows(rows, conversion).manualItems.filter(
+    (item) => !isChecked(item) && rows.planEntries.some(({ id }) => item.id.startsWith(`${id}/`)),
+  );
+  return [false, true].map((deleted) => {
+    const ids = items.filter((item) => item.deleted === deleted).map((item) => item.id);
+    return {
+      editedAt: deleted ? 1 : 0,
+      mutations: omitEmptyMutations([{ type: 'updateManualItems', ids, changes: { deleted } }]),
+    };
+  });
+}
+
 /** Converts each mutation of `queue` to a group that has the same effect on the converted `rows`. */
 export function convertQueue(
   rows: Format1Rows,
   queue: Format1QueuedMutation[],
-  now: LocalDateTime,
-): { editedAt: number; mutations: Mutation[] }[] {
+  conversion: ListConversion,
+): ConvertedGroup[] {
   const recipeIds = new Set(rows.importedRecipes.map((row) => row.id));
   let listRows: Format1ListRows = rows;
-  let convertedRows = convertListRows(listRows, now);
+  let convertedRows = convertListRows(listRows, conversion);
 
   function convertListMutation(mutation: Format1ListMutation, editedAt: number): Mutation[] {
     const previousRows = convertedRows;
@@ -69,7 +105,7 @@ export function convertQueue(
       ...listRows,
       ...applyFormat1Mutation(listRows, mutation, { userId: '', deviceId: '', editedAt }),
     };
-    convertedRows = convertListRows(listRows, now);
+    convertedRows = convertListRows(listRows, conversion);
     return diffListRows(previousRows, convertedRows);
   }
 
@@ -94,5 +130,6 @@ export function convertQueue(
 
   return queue
     .map((queued) => ({ editedAt: queued.editedAt, mutations: convertMutation(queued) }))
+    .concat(buildPendingItemGroups(rows, conversion))
     .filter((group) => group.mutations.length > 0);
 }

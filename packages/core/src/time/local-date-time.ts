@@ -3,7 +3,6 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { string } from 'yup';
 import type { CalendarDate } from './calendar-date.ts';
-import { HOUR_MS } from './durations.ts';
 
 /** A time as `YYYY-MM-DDTHH:mm:ss`, without a time zone. Such strings sort chronologically. */
 export type LocalDateTime = string;
@@ -13,16 +12,12 @@ export function getLocalDateTime(time: number | Date): LocalDateTime {
   return lightFormat(time, "yyyy-MM-dd'T'HH:mm:ss");
 }
 
-/**
- * Returns `time` in UTC-12, for a server that does not know its users' time zones. Whatever is
- * upcoming on any device is later than the result.
- */
-export function getEarliestLocalDateTime(time: number): LocalDateTime {
-  return new Date(time - 12 * HOUR_MS).toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
-}
-
 export function getDatePart(dateTime: LocalDateTime): CalendarDate {
   return dateTime.slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function getStartOfDate(date: CalendarDate): LocalDateTime {
+  return `${date}T00:00:00`;
 }
 
 export function getEndOfDate(date: CalendarDate): LocalDateTime {

@@ -1,18 +1,16 @@
 import {
   convertScopeRows,
   EMPTY_FORMAT_1_ROWS,
+  getEarliestDate,
   type Format1Rows,
 } from '@weeknight/core/format-1/convert-scope.ts';
-import {
-  getEarliestLocalDateTime,
-  type LocalDateTime,
-} from '@weeknight/core/time/local-date-time.ts';
+import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { sql, type Kysely } from 'kysely';
 
 async function convertScope(
   database: Kysely<unknown>,
   scopeId: string,
-  now: LocalDateTime,
+  today: CalendarDate,
 ): Promise<void> {
   const { rows: tables } = await sql<{ name: keyof Format1Rows; rows: unknown[] }>`
     with deleted_rows as (delete from scope_rows where scope_id = ${scopeId} returning table_name, data)
@@ -26,7 +24,7 @@ async function convertScope(
     insert into scope_rows (scope_id, id, table_name, version, data)
     select scopes.id, data ->> 'id', tables.key, scopes.version, data
     from scopes,
-      jsonb_each(${JSON.stringify(convertScopeRows(format1Rows, now))}::jsonb) as tables,
+      jsonb_each(${JSON.stringify(convertScopeRows(format1Rows, { scopeId, today }))}::jsonb) as tables,
       jsonb_array_elements(tables.value) as data
     where scopes.id = ${scopeId}
   `.execute(database);
@@ -40,9 +38,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       where data ->> 'ownerId' is not null;
   `.execute(database);
 
-  const now = getEarliestLocalDateTime(Date.now());
+  const today = getEarliestDate(Date.now());
   const { rows: scopes } = await sql<{
     id: string;
   }>`select distinct scope_id as id from scope_rows`.execute(database);
-  for (const { id } of scopes) await convertScope(database, id, now);
+  for (const { id } of scopes) await convertScope(database, id, today);
 }
