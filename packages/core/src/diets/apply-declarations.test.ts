@@ -41,7 +41,7 @@ test('a declaration covers other spellings of the name', () => {
   ).toEqual(['soy']);
 });
 
-test('the later declaration wins in any order of arrival', () => {
+test('a declaration keeps a component that its device has not seen', () => {
   const declarations = buildDeclarations(
     { components: ['egg'], editedAt: 2 },
     { components: [], editedAt: 1 },

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { applyMutation } from '../sync/apply-mutation.ts';
+import type { Mutation } from '../sync/mutation.ts';
 import { applyRowChanges, EMPTY_SCOPE_ROWS } from '../sync/scope-rows.ts';
-import type { RecipeFeedback } from './recipe-feedback.ts';
 
-type FeedbackChanges = Partial<Pick<RecipeFeedback, 'rating' | 'note'>>;
+type FeedbackChanges = Partial<Mutation<'setRecipeFeedback'>>;
 
 /** Applies the edits in the given order and returns the row. */
 function applyEdits(...edits: [editedAt: number, changes: FeedbackChanges][]) {
@@ -31,4 +31,12 @@ test('null clears the rating and keeps the note', () => {
   expect(
     applyEdits([1, { rating: 'fine', note: 'Less salt' }], [2, { rating: null }]),
   ).toMatchObject({ rating: null, note: 'Less salt' });
+});
+
+test.each([
+  { edit: { note: 'Less', seenNote: 'Less salt' }, expectedNote: 'Less' },
+  { edit: { note: null, seenNote: 'Less salt' }, expectedNote: null },
+  { edit: { note: 'Add lime', seenNote: '' }, expectedNote: 'Less salt\nAdd lime' },
+])('the edit $edit replaces only the text that it has seen', ({ edit, expectedNote }) => {
+  expect(applyEdits([1, { note: 'Less salt' }], [2, edit])?.note).toBe(expectedNote);
 });

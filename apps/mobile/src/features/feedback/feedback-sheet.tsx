@@ -40,7 +40,12 @@ export function FeedbackSheet(): ReactElement {
   function submitSheet(): void {
     if (isNoteEdited)
       client.applyMutations([
-        { type: 'setRecipeFeedback', id: recipeId, note: note.trim() || null },
+        {
+          type: 'setRecipeFeedback',
+          id: recipeId,
+          note: note.trim() || null,
+          seenNote: feedback.note,
+        },
       ]);
     closeSheet();
   }

@@ -20,7 +20,8 @@ export function useDeclarationEditor(name: string): DeclarationEditor {
   const id = declaration?.id ?? getFoodKey(name);
 
   function saveDeclaration(components: FoodComponent[]): void {
-    client.applyMutations([{ type: 'declareFood', id, name, components }]);
+    const seenComponents = declaration?.components;
+    client.applyMutations([{ type: 'declareFood', id, name, components, seenComponents }]);
   }
 
   function deleteDeclaration(): void {
