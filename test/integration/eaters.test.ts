@@ -1,13 +1,15 @@
 import { selectEaters } from '@weeknight/client/account/select-eaters.ts';
 import { ACCOUNT_ENDPOINTS } from '@weeknight/core/account/account-endpoints.ts';
 import type { Allergen } from '@weeknight/core/diets/diets.ts';
-import { listActiveRows } from '@weeknight/core/rows/table.ts';
+import type { EaterProfile } from '@weeknight/core/eaters/eater-profile.ts';
+import { buildEaterEditMutations } from '@weeknight/core/eaters/eater-rows.ts';
 import type { Mutation } from '@weeknight/core/sync/mutation.ts';
 import { describe, expect, test } from 'vitest';
 import {
   createHouseholdDevices,
   createMemberDevice,
   createOwnerDevice,
+  createSecondDevice,
   createSignedInDevice,
   type TestDevice,
 } from '../support/test-device.ts';
@@ -26,6 +28,23 @@ function buildAddAllergen(id: string, allergen: Allergen): Mutation {
 async function fetchEater(device: TestDevice, eaterId: string) {
   await device.reconnect();
   return selectEaters(device.state).find(({ id }) => id === eaterId);
+}
+
+function listAddedEaters({ state }: TestDevice) {
+  return selectEaters(state).filter(({ id }) => state.sharedRows.eaters.has(id));
+}
+
+async function fetchAddedEaters(device: TestDevice) {
+  await device.reconnect();
+  return listAddedEaters(device);
+}
+
+/** Edits the first eater without an account. */
+function editEater(device: TestDevice, changes: Partial<EaterProfile>) {
+  const eater = listAddedEaters(device)[0]!;
+  device.client.applyMutations(
+    buildEaterEditMutations(device.state.sharedRows.eaters, eater, { ...eater, ...changes }),
+  );
 }
 
 test('an eater comes along on joining, also without the list and plan', async () => {
@@ -61,6 +80,28 @@ test('a member who leaves keeps only the eaters that they added', async () => {
   expect(selectEaters(member.state).map(({ id }) => id)).toEqual([member.userId, 'mia']);
 });
 
+test('an eater that two members add while apart is listed once', async () => {
+  const { owner, member } = await createHouseholdDevices(server);
+  member.disconnect();
+
+  await owner.commitMutations(buildAddEater('Mia'), buildAddAllergen('Mia', 'peanut'));
+  member.client.applyMutations([buildAddEater('mia'), buildAddAllergen('mia', 'egg')]);
+
+  expect(await fetchAddedEaters(member)).toMatchObject([{ allergens: ['peanut', 'egg'] }]);
+});
+
+test('a removed member’s queued edit gives them no incomplete copy of another’s eater', async () => {
+  const { owner, member } = await createHouseholdDevices(server);
+  await owner.commitMutations(buildAddEater('leo'), buildAddAllergen('leo', 'peanut'));
+  await member.client.synchronize();
+  member.disconnect();
+
+  editEater(member, { allergens: ['peanut', 'egg'] });
+  await owner.client.households.removeMember(member.userId);
+
+  expect(await fetchAddedEaters(member)).toEqual([]);
+});
+
 test('rejoining keeps the allergens of both copies of an eater', async () => {
   const { owner, member } = await createHouseholdDevices(server);
   await member.commitMutations(buildAddEater('mia'));
@@ -79,20 +120,53 @@ describe('an eater that both sides added before a join', () => {
     const [owner, member] = [await createOwnerDevice(server), await createSignedInDevice(server)];
     await owner.commitMutations(buildAddEater('Zoë'), buildAddAllergen('Zoë', 'peanut'));
     await member.commitMutations(buildAddEater('zoe'), buildAddAllergen('zoe', 'egg'));
+    const offlineDevice = await createSecondDevice(server, member);
+    offlineDevice.disconnect();
     await member.client.households.joinHousehold(owner.household.inviteCode, false);
-    return { owner, member };
-  }
-
-  async function fetchEaterRows(device: TestDevice) {
-    await device.client.synchronize();
-    return listActiveRows(device.state.sharedRows.eaters);
+    return { owner, member, offlineDevice };
   }
 
   test('is listed once, with the allergens of both', async () => {
     const { owner } = await joinWithSameEater();
 
-    expect(await fetchEaterRows(owner)).toMatchObject([
+    expect(await fetchAddedEaters(owner)).toMatchObject([
       { displayName: 'Zoë', allergens: ['peanut', 'egg'] },
+    ]);
+  });
+
+  test.each<{ allergens: Allergen[]; expectedAllergens: Allergen[] }>([
+    { allergens: ['egg', 'sesame'], expectedAllergens: ['peanut', 'egg', 'sesame'] },
+    { allergens: [], expectedAllergens: ['peanut'] },
+  ])(
+    'has the allergens $expectedAllergens after an earlier, queued change to $allergens',
+    async ({ allergens, expectedAllergens }) => {
+      const { offlineDevice } = await joinWithSameEater();
+
+      editEater(offlineDevice, { allergens });
+
+      expect(await fetchAddedEaters(offlineDevice)).toMatchObject([
+        { allergens: expectedAllergens },
+      ]);
+    },
+  );
+
+  test('keeps the household’s allergen after an earlier, queued removal', async () => {
+    const { offlineDevice } = await joinWithSameEater();
+
+    offlineDevice.client.applyMutations([{ type: 'updateEater', id: 'zoe', deleted: true }]);
+
+    expect(await fetchAddedEaters(offlineDevice)).toMatchObject([{ allergens: ['peanut'] }]);
+  });
+
+  test('is edited as one, also for the member who then leaves', async () => {
+    const { member } = await joinWithSameEater();
+    await member.client.synchronize();
+
+    editEater(member, { displayName: 'Zoey', allergens: ['peanut'] });
+    await member.client.households.leaveHousehold();
+
+    expect(await fetchAddedEaters(member)).toMatchObject([
+      { displayName: 'Zoey', allergens: ['peanut'] },
     ]);
   });
 
@@ -102,7 +176,7 @@ describe('an eater that both sides added before a join', () => {
 
     await member.client.households.leaveHousehold();
 
-    expect(await fetchEaterRows(member)).toMatchObject([
+    expect(await fetchAddedEaters(member)).toMatchObject([
       { allergens: expect.arrayContaining(['peanut', 'egg', 'sesame']) },
     ]);
   });
@@ -113,7 +187,7 @@ describe('an eater that both sides added before a join', () => {
     await member.client.households.leaveHousehold();
     await member.client.households.joinHousehold(owner.household.inviteCode, false);
 
-    expect(await fetchEaterRows(owner)).toHaveLength(1);
+    expect(await fetchAddedEaters(owner)).toHaveLength(1);
   });
 });
 

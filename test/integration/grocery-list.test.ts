@@ -103,8 +103,10 @@ describe('joining', () => {
     expect(readList(owner).describeItems()).toEqual([]);
   });
 
-  test('applies an uncheck that the member’s second device had queued', async () => {
+  test('applies a second device’s queued uncheck to the member’s purchase, not to the household’s', async () => {
     const [owner, member] = [await createOwnerDevice(server), await createSignedInDevice(server)];
+    editList(owner, (list) => list.planRecipe(PASTA, 1, { servings: 8 }));
+    editList(owner, (list) => list.checkAllItems());
     editList(member, (list) => list.planRecipe(PASTA));
     await member.client.synchronize();
     const secondDevice = await createSecondDevice(server, member);
@@ -114,7 +116,7 @@ describe('joining', () => {
     editList(secondDevice, (list) => list.toggleItem('[x] Orzo, 340 g'));
     await joinHousehold(member, owner);
     await synchronizeDevices(secondDevice, owner);
-    expect(readList(owner).describeItems()).toEqual(['Orzo, 340 g']);
+    expect(readList(owner).describeItems()).toEqual(['[x] Orzo, 680 g']);
   });
 });
 

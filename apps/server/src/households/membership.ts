@@ -54,11 +54,10 @@ async function addMember(
   await purgeScopeRows(transaction, userId, selectMovedRows(joinedRows, userId));
   if (!includesListAndPlan) return;
 
-  const transfer = { sourceScopeId: userId, transferredAt: localTime };
   await writeScopeRows(
     transaction,
     householdId,
-    transferGroceryRows(personalRows, householdRows, transfer),
+    transferGroceryRows(personalRows, householdRows, localTime),
   );
   await purgeScopeRows(transaction, userId, selectListAndPlan(personalRows));
 }
@@ -129,12 +128,11 @@ export async function leaveHousehold(
   await lockScope(transaction, userId);
   const householdRows = await readScopeRows(transaction, household.id);
   const personalRows = await readScopeRows(transaction, userId);
-  const transfer = { sourceScopeId: household.id, transferredAt: localTime };
   await purgeScopeRows(transaction, userId, listAllRows(personalRows));
   await writeScopeRows(
     transaction,
     userId,
-    mergeRowsOnDissolution(householdRows, personalRows, transfer),
+    mergeRowsOnDissolution(householdRows, personalRows, localTime),
   );
   await transaction.deleteFrom('scopes').where('id', '=', household.id).execute();
 }

@@ -1,7 +1,5 @@
-import {
-  transferGroceryRows,
-  type RowTransfer,
-} from '@weeknight/core/grocery/transfer-grocery-rows.ts';
+import { groupEaterRows, mergeEater } from '@weeknight/core/eaters/eater-rows.ts';
+import { transferGroceryRows } from '@weeknight/core/grocery/transfer-grocery-rows.ts';
 import { mergeRecipeCopy } from '@weeknight/core/import/merge-recipe-edit.ts';
 import type { SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import { listActiveRows, type Table } from '@weeknight/core/rows/table.ts';
@@ -11,13 +9,8 @@ import {
   type RowChanges,
   type ScopeRows,
 } from '@weeknight/core/sync/scope-rows.ts';
-import {
-  findSameEater,
-  mergeDeclaration,
-  mergeEaters,
-  mergeFeedback,
-  mergeRowsById,
-} from './merge-rows.ts';
+import type { LocalDateTime } from '@weeknight/core/time/local-date-time.ts';
+import { mergeDeclaration, mergeFeedback, mergeRowsById } from './merge-rows.ts';
 
 function listMissingRows<Row extends SyncedRow>(source: Table<Row>, target: Table<Row>): Row[] {
   return listActiveRows(source).filter((row) => !target.has(row.id));
@@ -32,7 +25,7 @@ export function selectRowsOnJoin(personal: ScopeRows, household: ScopeRows): Row
       mergeRecipeCopy,
     ),
     planSettings: listMissingRows(personal.planSettings, household.planSettings),
-    eaters: mergeEaters(listActiveRows(personal.eaters), household.eaters),
+    eaters: mergeRowsById(personal.eaters, household.eaters, mergeEater),
     recipeFeedback: mergeRowsById(personal.recipeFeedback, household.recipeFeedback, mergeFeedback),
     foodDeclarations: mergeRowsById(
       personal.foodDeclarations,
@@ -65,15 +58,17 @@ export function selectRowsOnLeave(
     return !row || row.ownerId === userId || personal.importedRecipes.get(id)?.deleted === false;
   }
 
-  const eaters = listActiveRows(household.eaters).filter(
-    (row) => row.ownerId === userId || findSameEater(row, personal.eaters),
+  const eaters = groupEaterRows(household.eaters).filter((rows) =>
+    rows.some(
+      ({ id, ownerId }) => ownerId === userId || personal.eaters.get(id)?.deleted === false,
+    ),
   );
   return {
     importedRecipes: listActiveRows(household.importedRecipes)
       .filter(keepsRecipe)
       .map(({ isOwnerOnly, ...row }) => row),
     planSettings: listMissingRows(household.planSettings, personal.planSettings),
-    eaters: mergeEaters(eaters, personal.eaters),
+    eaters: eaters.flat(),
     recipeFeedback: listActiveRows(household.recipeFeedback).filter(keepsRecipe),
     foodDeclarations: listActiveRows(household.foodDeclarations),
   };
@@ -83,27 +78,15 @@ export function selectRowsOnLeave(
 export function mergeRowsOnDissolution(
   householdRows: ScopeRows,
   personalRows: ScopeRows,
-  transfer: RowTransfer,
+  localTime: LocalDateTime,
 ): RowChanges {
-  const { planEntries, purchases, manualItems } = transferGroceryRows(
-    householdRows,
-    personalRows,
-    transfer,
+  return listAllRows(
+    applyRowChanges(householdRows, {
+      ...selectRowsOnJoin(personalRows, householdRows),
+      ...transferGroceryRows(personalRows, householdRows, localTime),
+      collections: listMissingRows(personalRows.collections, householdRows.collections),
+    }),
   );
-  // The household's settings are the more recent, so they take precedence.
-  const { foodSettings, listSettings } = transferGroceryRows(personalRows, householdRows, transfer);
-  const mergedRows = applyRowChanges(householdRows, {
-    ...selectRowsOnJoin(personalRows, householdRows),
-    collections: listMissingRows(personalRows.collections, householdRows.collections),
-    foodSettings,
-    listSettings,
-  });
-  return {
-    ...listAllRows(mergedRows),
-    planEntries: [...listActiveRows(personalRows.planEntries), ...planEntries],
-    purchases: [...listActiveRows(personalRows.purchases), ...purchases],
-    manualItems: [...listActiveRows(personalRows.manualItems), ...manualItems],
-  };
 }
 
 /** Selects the plan and the list, tombstones included. */

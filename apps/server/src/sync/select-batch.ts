@@ -1,4 +1,4 @@
-import { getMutationDefinition, type Mutation } from '@weeknight/core/sync/mutation.ts';
+import { getMutationDefinition } from '@weeknight/core/sync/mutation.ts';
 import type { MutationGroup } from '@weeknight/core/sync/protocol.ts';
 import type { TableName } from '@weeknight/core/sync/scope-rows.ts';
 
@@ -48,24 +48,6 @@ function selectDestination(
     : { scopeId: userId, notice: NOT_TRANSFERRED_NOTICE };
 }
 
-function rewriteForTransfer(mutation: Mutation, sourceScopeId: string): Mutation {
-  const definition = getMutationDefinition(mutation.type);
-  return { ...mutation, ...definition.rewriteForTransfer?.(mutation, sourceScopeId) };
-}
-
-/** Rows pass from one household to the next through the user's own scope, and so do their edits. */
-function transferGroup(group: ParsedGroup, userId: string, scopeId: string): ParsedGroup {
-  const firstScopeId = group.scopeName === 'shared' ? (group.householdId ?? userId) : userId;
-  if (firstScopeId === scopeId) return group;
-  const sourceScopeIds = [...new Set([firstScopeId, userId])].filter((id) => id !== scopeId);
-  return {
-    ...group,
-    mutations: group.mutations.map((mutation) =>
-      sourceScopeIds.reduce(rewriteForTransfer, mutation),
-    ),
-  };
-}
-
 /**
  * Selects the leading `groups` that were made in one household and have one destination, which is
  * always the user's own scope or that of `membership`.
@@ -82,7 +64,7 @@ export function selectBatch(groups: ParsedGroup[], userId: string, membership: M
       notice !== batch.notice
     )
       break;
-    batch.groups.push(transferGroup(group, userId, scopeId));
+    batch.groups.push(group);
   }
   return batch;
 }

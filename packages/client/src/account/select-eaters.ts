@@ -5,9 +5,9 @@ import {
   mergePreferences,
   selectEaterProfile,
 } from '@weeknight/core/eaters/eater-profile.ts';
+import { groupEaterRows, mergeEater } from '@weeknight/core/eaters/eater-rows.ts';
 import { hasSameName } from '@weeknight/core/eaters/has-same-name.ts';
-import { listActiveRows, type Table } from '@weeknight/core/rows/table.ts';
-import { compareText } from '@weeknight/core/text/compare-text.ts';
+import type { Table } from '@weeknight/core/rows/table.ts';
 import { lruMemoize } from 'reselect';
 import type { ClientState } from '../context/client-state.ts';
 
@@ -24,11 +24,14 @@ function isReplacedByMember(row: EaterRow, member: HouseholdMember): boolean {
 function listEaters(account: Account | null, table: Table<EaterRow>): EaterProfile[] {
   if (!account) return [];
   const { user, household } = account;
-  const otherMembers = (household?.members ?? []).filter(({ id }) => id !== user.id);
-  const rows = listActiveRows(table)
-    .filter((row) => !household?.members.some((member) => isReplacedByMember(row, member)))
-    .sort((left, right) => left.createdAt - right.createdAt || compareText(left.id, right.id));
-  return [user, ...otherMembers, ...rows].map(selectEaterProfile);
+  const members = household?.members ?? [];
+  const otherMembers = members.filter(({ id }) => id !== user.id);
+  const isReplaced = (row: EaterRow): boolean =>
+    members.some((member) => isReplacedByMember(row, member));
+  const addedEaters = groupEaterRows(table)
+    .filter((rows) => !rows.every(isReplaced))
+    .map((rows) => rows.reduce(mergeEater));
+  return [user, ...otherMembers, ...addedEaters].map(selectEaterProfile);
 }
 
 const selectMemoizedEaters = lruMemoize(listEaters, {

@@ -17,7 +17,7 @@ import {
   type SetChanges,
 } from './preference-changes.ts';
 
-/** An eater without an account. */
+/** An eater without an account. See `groupEaterRows`. */
 export interface EaterRow extends EaterProfile, SyncedRow {
   /** The user who added the eater, and keeps a copy on leaving. Null after their account is deleted. */
   ownerId: string | null;

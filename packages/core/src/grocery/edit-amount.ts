@@ -53,12 +53,12 @@ function buildCorrectionMutations(
   { rows }: ActionContext,
 ): GroceryMutation[] {
   const [firstLot] = item.lots;
-  if (!firstLot) return [];
+  if (!firstLot?.purchase) return [];
   return [
     { type: 'voidPurchases', ids: listPurchaseIds(item) },
     {
       type: 'recordPurchase',
-      id: getNextPurchaseId(rows, `${item.foodKey}/${firstLot.details.purchasedAt}`),
+      id: getNextPurchaseId(rows, firstLot.purchase.id),
       food: item.food,
       details: { ...firstLot.details, ...share, isAmountTyped: true },
       isCleared: false,

@@ -20,17 +20,6 @@ import {
   type ManualGroceryItem,
   type Purchase,
 } from './grocery-rows.ts';
-import { getTransferredId } from './transfer-grocery-rows.ts';
-
-function rewritePurchaseIds<Parameters extends { ids: string[] }>(
-  parameters: Parameters,
-  sourceScopeId: string,
-): Parameters {
-  return {
-    ...parameters,
-    ids: parameters.ids.map((id) => getTransferredId(id, sourceScopeId)),
-  };
-}
 
 export const GROCERY_MUTATIONS = {
   recordPurchase: defineMutation({
@@ -49,10 +38,6 @@ export const GROCERY_MUTATIONS = {
       const changes = { depletedAt: null, ...(isCleared && { isCleared }) };
       return [updateRow(recordCheck(purchase, details, context), changes, context)];
     },
-    rewriteForTransfer: (parameters, sourceScopeId) => ({
-      ...parameters,
-      id: getTransferredId(parameters.id, sourceScopeId),
-    }),
   }),
 
   voidPurchases: defineMutation({
@@ -63,7 +48,6 @@ export const GROCERY_MUTATIONS = {
       listRowsByIds(purchases, ids).map((purchase) =>
         recordCheck(purchase, null, context, seenDeviceIds),
       ),
-    rewriteForTransfer: rewritePurchaseIds,
   }),
 
   updatePurchases: defineMutation({
@@ -78,7 +62,6 @@ export const GROCERY_MUTATIONS = {
     listTargetIds: ({ ids }) => ids,
     apply: (purchases: Table<Purchase>, { ids, changes }, context) =>
       listRowsByIds(purchases, ids).map((purchase) => updateRow(purchase, changes, context)),
-    rewriteForTransfer: rewritePurchaseIds,
   }),
 
   addManualItems: defineMutation({

@@ -24,8 +24,8 @@ export function getNextPurchaseId({ purchases }: GroceryRows, idPrefix: string):
 }
 
 /**
- * Records `itemAmount` as bought for `needs`. The id names the first of them, so two
- * devices that check one line write one row, and two that shop for different entries write two.
+ * Records `itemAmount` as bought for `needs`. The id names the entry of the first, so two devices that
+ * check one line write one row, and two that shop for different entries or scopes write two.
  */
 export function buildPurchaseMutation(
   { food, needs }: Pick<FoodDemand, 'food' | 'needs'>,
@@ -34,8 +34,8 @@ export function buildPurchaseMutation(
   { rows, now }: ActionContext,
 ): Extract<GroceryMutation, { type: 'recordPurchase' }> {
   const [firstNeed] = needs;
-  const { date, recipeId } = firstNeed?.group ?? {};
-  const idPrefix = [food.foodKey, firstNeed?.amount?.unit, date, recipeId, origin].join('/');
+  const entryId = firstNeed?.group.id;
+  const idPrefix = [food.foodKey, firstNeed?.amount?.unit, entryId, origin].join('/');
   const precedingEntryIds = listPlanGroups(rows.planEntries)
     .filter((group) => group.cookedAt !== null && group.consumedAt >= now)
     .map((group) => group.id);

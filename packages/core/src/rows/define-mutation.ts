@@ -20,11 +20,6 @@ export interface MutationDefinition<
    * @throws MutationRejectedError if the mutation conflicts with `table`.
    */
   apply(table: Table<Row>, parameters: InferType<Schema>, context: EditContext): Row[];
-  /**
-   * Rewrites a mutation that was made in scope `sourceScopeId` and is applied in another, because its
-   * author joined or left a household while it was queued. Only scope-relative row ids need this.
-   */
-  rewriteForTransfer?(parameters: InferType<Schema>, sourceScopeId: string): InferType<Schema>;
 }
 
 /** Infers the types of `definition`. */

@@ -1,5 +1,6 @@
 import { nameSchema } from '@weeknight/core/api/field-schemas.ts';
 import type { EaterProfile } from '@weeknight/core/eaters/eater-profile.ts';
+import { buildEaterEditMutations, listEaterRowIds } from '@weeknight/core/eaters/eater-rows.ts';
 import {
   applyPreferenceChanges,
   diffPreferences,
@@ -9,11 +10,7 @@ import { useClient } from '../../hooks/use-client.ts';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 
 interface EaterEditor {
-  /**
-   * Saves only what differs from `initialEater`, so that another device's edits meanwhile survive.
-   *
-   * @throws ValidationError if the name of an eater without an account is blank.
-   */
+  /** @throws ValidationError if the name of an eater without an account is blank. */
   saveEater: (initialEater: EaterProfile, eater: EaterProfile) => void;
   removeEater: (eater: EaterProfile) => void;
 }
@@ -24,23 +21,22 @@ export function useEaterEditor(): EaterEditor {
   const showToast = useShowToast();
 
   function saveEater(initialEater: EaterProfile, eater: EaterProfile): void {
-    const { id } = eater;
-    const changes = diffPreferences(initialEater, eater);
-    if (id === user.id) return client.updateProfile(applyPreferenceChanges(user, changes));
+    if (eater.id === user.id)
+      return client.updateProfile(
+        applyPreferenceChanges(user, diffPreferences(initialEater, eater)),
+      );
     const displayName = nameSchema.validateSync(eater.displayName);
-    const nameChange = displayName === initialEater.displayName ? {} : { displayName };
-    client.applyMutations([
-      { type: 'addEater', id, displayName },
-      { type: 'updateEater', id, ...changes, ...nameChange, deleted: false },
-    ]);
+    const { eaters } = client.store.getState().sharedRows;
+    client.applyMutations(buildEaterEditMutations(eaters, initialEater, { ...eater, displayName }));
   }
 
-  function removeEater({ id, displayName }: EaterProfile): void {
+  function removeEater(eater: EaterProfile): void {
+    const ids = listEaterRowIds(client.store.getState().sharedRows.eaters, eater.id);
     const setDeleted = (deleted: boolean): void =>
-      void client.applyMutations([{ type: 'updateEater', id, deleted }]);
+      void client.applyMutations(ids.map((id) => ({ type: 'updateEater', id, deleted })));
     setDeleted(true);
     showToast({
-      message: `Removed ${displayName}`,
+      message: `Removed ${eater.displayName}`,
       action: { label: 'Undo', onPress: () => setDeleted(false) },
     });
   }
