@@ -64,7 +64,17 @@ describe('formatIngredient', () => {
   });
 
   it('converts a package size', () => {
-    expect(formatLine('1 (14 oz) can chickpeas', 2, 'metric')).toBe('2 (400 g) cans chickpeas');
+    expect(formatLine('1 (14 oz) can chickpeas', 2, 'metric')).toBe(
+      '2 cans (400 g each) chickpeas',
+    );
+  });
+
+  it.each([
+    ['2 (15 oz) cans kidney beans', 4 / 3, '2⅔ cans (430 g each) kidney beans'],
+    ['1 (15 oz) can kidney beans', 2 / 3, '⅔ can (430 g each) kidney beans'],
+    ['4 (6 oz) salmon fillets', 1, '4 (170 g each) salmon fillets'],
+  ])('says that the size of "%s" scaled by %d is that of each', (line, scaleFactor, expected) => {
+    expect(formatLine(line, scaleFactor, 'metric')).toBe(expected);
   });
 
   it('scales an alternative amount', () => {
@@ -112,6 +122,9 @@ describe('formatIngredientLine', () => {
   it.each([
     '2/3 cup buttermilk',
     '2 (13.5 oz) cans coconut milk',
+    '1/2 (15 oz) can chickpeas',
+    '1-2 (15 oz) cans chickpeas',
+    '1 (3 lb) chicken',
     '1/2 cup (120 ml) cream',
     '4-5 large radishes, thinly sliced',
     '3 carrots (about 1 lb)',

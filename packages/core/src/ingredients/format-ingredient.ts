@@ -31,22 +31,22 @@ interface AmountTexts {
 /** Less of a package than this is shown as its contents, because the smallest count is ¼. */
 const MIN_PACKAGE_COUNT = 0.2;
 
-/** Produces "2 (15 oz) cans", "½ cup (120 ml)" or "3 (1 lb total)". */
+/** Produces "1 (15 oz) can", but "2 cans (15 oz each)", because "2 (15 oz) cans" reads as a total. */
+function addPackageSize(amountText: string, sizeText: string): string {
+  const [quantityText, ...unitWords] = amountText.split(' ');
+  if (quantityText !== '1') return `${amountText} (${sizeText} each)`;
+  return [quantityText, `(${sizeText})`, ...unitWords].join(' ');
+}
+
+/** Produces "2 cans (15 oz each)", "½ cup (120 ml)" or "3 (1 lb total)". */
 function joinAmountTexts(
   { main, packageSize, alternative }: AmountTexts,
   unit: string | null,
 ): string {
-  const [quantityText, ...unitWords] = main.split(' ');
   const couldBePackageSize = unit === null || isPackageUnit(unit);
   const hasAlternative = alternative !== null && alternative !== main;
-  return [
-    quantityText,
-    packageSize && `(${packageSize})`,
-    ...unitWords,
-    hasAlternative && `(${alternative}${couldBePackageSize ? ' total' : ''})`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const text = packageSize ? addPackageSize(main, packageSize) : main;
+  return hasAlternative ? `${text} (${alternative}${couldBePackageSize ? ' total' : ''})` : text;
 }
 
 function formatAmountText(ingredient: ParsedIngredient, options: DisplayOptions): string {
