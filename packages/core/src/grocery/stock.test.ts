@@ -57,3 +57,25 @@ test('a can that was bought first for a later entry is not opened for an earlier
   list.checkAllItems();
   expect(list.list.laterItems).toEqual([]);
 });
+
+test('that can also stays sealed when the earlier entry is bought for on a later date', () => {
+  const list = new TestList();
+  list.planIngredients(['1 (28 oz) can crushed tomatoes'], 2);
+  list.planIngredients(['1 (15 oz) can crushed tomatoes'], 12);
+  const offlineCheck = buildToggleMutations(list.list.laterItems[0]!, list);
+  list.advanceDays(1);
+  list.checkAllItems();
+  list.applyMutations(offlineCheck, { deviceId: 'device-b' });
+  expect(list.list.laterItems).toEqual([]);
+});
+
+test('a purchase that expires first is not used up by a tolerated shortfall', () => {
+  const list = new TestList();
+  const id = list.planIngredients(['450 g spinach'], 6);
+  list.buyAllItems();
+  list.updateEntry(id, { deleted: true });
+  list.planIngredients(['465 g spinach'], 1);
+  list.planIngredients(['10 g spinach'], 2);
+  list.checkAllItems();
+  expect(list.describeItems()).toEqual(['[x] Spinach, 10 g']);
+});

@@ -53,13 +53,18 @@ export function comparePurchaseTimes(left: StockLot, right: StockLot): number {
   return compareText(left.details.purchasedAt, right.details.purchasedAt);
 }
 
-/** Lists the lots of one food, earliest expiry first, and then by the date that they were bought for. */
+/**
+ * Lists the lots of one food, earliest expiry first. A food that spoils once it is opened goes by
+ * `lastNeededDate` alone, which determines when its opened containers expire.
+ */
 export function listPurchasedLots(purchases: Purchase[], product: Product): PurchasedLot[] {
   return purchases
     .flatMap((purchase) => findPurchasedLot(purchase, product) ?? [])
     .sort(
       (left, right) =>
-        compareText(left.availableUntil, right.availableUntil) ||
+        (product.openedShelfLifeDays
+          ? 0
+          : compareText(left.availableUntil, right.availableUntil)) ||
         compareText(left.details.lastNeededDate, right.details.lastNeededDate) ||
         comparePurchaseTimes(left, right) ||
         compareText(left.purchase.id, right.purchase.id),
@@ -113,6 +118,17 @@ export function discardSpoiledRemainder(lot: StockLot, date: CalendarDate, produ
     Math.floor(lot.remainingQuantity / containerSize + QUANTITY_EPSILON) * containerSize;
 }
 
+function coversQuantity(lot: StockLot, quantity: number): boolean {
+  return quantity <= lot.remainingQuantity + lot.quantity * STOCK_TOLERANCE;
+}
+
+/** A `quantity` that would empty all `lots` draws on only one if the tolerance of that one covers it. */
+function selectLots(lots: StockLot[], quantity: number): StockLot[] {
+  const totalQuantity = lots.reduce((sum, lot) => sum + lot.remainingQuantity, 0);
+  const soleLot = quantity >= totalQuantity && lots.find((lot) => coversQuantity(lot, quantity));
+  return soleLot ? [soleLot] : lots;
+}
+
 /** Takes `need` out of `lots`. Returns the part of it that they do not cover, if there is one. */
 function drawNeed<Drawn extends Need>(need: Drawn, lots: StockLot[], product: Product): Drawn[] {
   const availableLots = lots.filter((lot) => isAvailable(lot, need));
@@ -123,11 +139,14 @@ function drawNeed<Drawn extends Need>(need: Drawn, lots: StockLot[], product: Pr
   }
 
   const { unit } = need.amount;
-  let missingQuantity = need.amount.quantity;
-  for (const lot of availableLots) {
+  for (const lot of availableLots)
     discardSpoiledRemainder(lot, getDatePart(need.group.consumedAt), product);
-    if (lot.unit !== unit || lot.remainingQuantity <= QUANTITY_EPSILON) continue;
-    const isCovered = missingQuantity <= lot.remainingQuantity + lot.quantity * STOCK_TOLERANCE;
+  const usableLots = availableLots.filter(
+    (lot) => lot.unit === unit && lot.remainingQuantity > QUANTITY_EPSILON,
+  );
+  let missingQuantity = need.amount.quantity;
+  for (const lot of selectLots(usableLots, missingQuantity)) {
+    const isCovered = coversQuantity(lot, missingQuantity);
     const quantity = isCovered ? missingQuantity : lot.remainingQuantity;
     lot.remainingQuantity = Math.max(0, lot.remainingQuantity - quantity);
     if (isUpcomingNeed(need)) lot.needs.push({ ...need, amount: { quantity, unit } });
