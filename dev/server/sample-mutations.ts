@@ -97,12 +97,9 @@ function buildPurchaseMutations(
       applyRowChanges(currentRows, applyMutation(currentRows, mutation, editContext)),
     EMPTY_SCOPE_ROWS,
   );
-  const { items } = deriveGroceryList(
-    rows,
-    createRecipeResolver(recipes, rows.importedRecipes),
-    date,
-  );
-  return items.flatMap((item) => buildToggleMutations(item, { rows, now: `${date}T10:00:00` }));
+  const list = deriveGroceryList(rows, createRecipeResolver(recipes, rows.importedRecipes), date);
+  const context = { rows, list, now: `${date}T10:00:00` };
+  return list.items.flatMap((item) => buildToggleMutations(item, context));
 }
 
 function buildCookedMutations(mutation: Mutation): Mutation[] {

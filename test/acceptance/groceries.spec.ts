@@ -105,7 +105,7 @@ test('a week later, a second device is not asked for the rest of a purchase', as
   ]);
   await getGroceriesTab(otherDevice).click();
 
-  await expect(otherDevice.page.getByRole('checkbox', { name: 'Yellow onion, 1' })).toBeVisible();
+  await expect(otherDevice.page.getByRole('checkbox', { name: 'Onion (yellow), 1' })).toBeVisible();
   await expect(otherDevice.page.getByRole('checkbox', { name: /^Garlic/ })).toBeHidden();
 });
 

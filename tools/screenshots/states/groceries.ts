@@ -2,6 +2,8 @@ import { listFoods } from '@weeknight/core/foods/list-foods.ts';
 import { createManualItem } from '@weeknight/core/grocery/create-manual-item.ts';
 import { parseIngredientLine } from '@weeknight/core/ingredients/parse-ingredient-line.ts';
 import { addCalendarDays, getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
+import { DAY_MS } from '@weeknight/core/time/durations.ts';
+import { getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
 import { buildAddItems } from '@weeknight/mobile/features/grocery/test/sample-mutations.ts';
 import { buildAddMutation } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
@@ -30,14 +32,33 @@ async function completeShopping(device: Device): Promise<void> {
 
 function planRecipe(device: Device, recipeId: string, dayOffset: number): Promise<void> {
   const date = addCalendarDays(getCalendarDate(Date.now()), dayOffset);
-  return device.applyMutations([buildAddMutation(date, recipeId)]);
+  const plannedAt = getLocalDateTime(Date.now());
+  return device.applyMutations([buildAddMutation(date, recipeId, { plannedAt })]);
+}
+
+async function shopWithNextWeekPlanned(device: Device): Promise<void> {
+  await openManualList(device, []);
+  await planRecipe(device, 'gyudon', 4);
+  await planRecipe(device, 'gyudon', 8);
+  await planRecipe(device, 'shakshuka-with-feta', 11);
+  const uncheckedRows = device.page.getByRole('checkbox', { checked: false });
+  await uncheckedRows.first().waitFor();
+  while ((await uncheckedRows.count()) > 0) await uncheckedRows.first().click();
+}
+
+/** Returns to the app after `dayCount` days. */
+function advanceDays({ page }: Device, dayCount: number): Promise<void> {
+  return page.evaluate((durationMs) => {
+    window.preview.fakes.clock.advanceTime(durationMs);
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, dayCount * DAY_MS);
 }
 
 async function dragRow({ page }: Device, distance: number): Promise<void> {
-  const row = page.getByRole('checkbox', { name: /^Yellow onion/ });
+  const row = page.getByRole('checkbox', { name: /^Onion/ });
   await row.hover();
   const box = await row.boundingBox();
-  if (!box) throw new Error('The row of Yellow onion is not visible.');
+  if (!box) throw new Error('The row of Onions is not visible.');
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   await page.mouse.move(x, y);
   await page.mouse.down();
@@ -149,6 +170,20 @@ captureState('groceries--later-expanded', async ({ device }) => {
   await openManualList(device, []);
   await planRecipe(device, 'gyudon', 12);
   await pressButtons(device, 'Later');
+});
+
+captureState('groceries--trip-complete', ({ device }) => shopWithNextWeekPlanned(device));
+
+captureState('groceries--after-trip', async ({ device }) => {
+  await shopWithNextWeekPlanned(device);
+  await advanceDays(device, 3);
+  await device.page.getByText('Nothing to buy').waitFor();
+});
+
+captureState('groceries--next-trip', async ({ device }) => {
+  await shopWithNextWeekPlanned(device);
+  await advanceDays(device, 6);
+  await device.page.getByText('Nothing checked').waitFor();
 });
 
 captureState('groceries--ingredients-missing', async ({ device }) => {

@@ -1,3 +1,4 @@
+import { findFoodByName } from '../foods/list-foods.ts';
 import type { Product } from '../products/product.ts';
 import { findStockAmount, groupByStockUnit } from '../products/stock-amount.ts';
 import { getLatestEditTime } from '../rows/synced-row.ts';
@@ -11,7 +12,7 @@ import { comparePurchaseTimes, type PurchasedLot, type StockLot } from './stock.
 export interface FoodContext {
   product: Product;
   settings: FoodSettingsFields;
-  /** The food as the upcoming recipes name it. */
+  /** The food as the first upcoming recipe names it. */
   recipeFood: ListedFood | undefined;
   unexpiredLots: PurchasedLot[];
   firstDistantDate: CalendarDate;
@@ -26,6 +27,11 @@ export function isLot(part: ItemPart): part is StockLot {
 
 function getPartAmount(part: ItemPart): ItemAmount {
   return isLot(part) ? part.details : { ...part, isAmountTyped: true };
+}
+
+/** Gives a known food its one name, whatever a recipe calls it. */
+export function applyLookupName({ foodKey, name, aisle }: ListedFood): ListedFood {
+  return { foodKey, name: findFoodByName(foodKey)?.name ?? name, aisle };
 }
 
 export function buildFoodDemand(
@@ -50,8 +56,9 @@ function buildItem(parts: ItemPart[], checked: boolean, context: FoodContext): G
   const manualItems = parts.flatMap((part) => (isLot(part) ? [] : part));
   const purchases = lots.flatMap((lot) => lot.purchase ?? []);
   const needs = lots.flatMap((lot) => lot.needs);
-  // A user's own words precede a recipe's.
-  const food = manualItems[0] ?? purchases[0] ?? (needs[0] && recipeFood);
+  const plannedFood = purchases[0] ?? (needs[0] && recipeFood);
+  // A user's own words precede the lookup's.
+  const food = manualItems[0] ?? (plannedFood && applyLookupName(plannedFood));
   if (!food) return [];
 
   const firstDate = needs[0]?.group.date;

@@ -1,11 +1,11 @@
-import { normalizeWords } from '../foods/normalize-words.ts';
 import { getProduct } from '../products/get-product.ts';
 import type { Product } from '../products/product.ts';
 import { groupByStockUnit } from '../products/stock-amount.ts';
 import { compareText } from '../text/compare-text.ts';
 import { addCalendarDays, DAYS_PER_WEEK, type CalendarDate } from '../time/calendar-date.ts';
-import { getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
+import type { LocalDateTime } from '../time/local-date-time.ts';
 import {
+  applyLookupName,
   buildFoodDemand,
   buildItems,
   isLot,
@@ -15,14 +15,10 @@ import {
 import { isChecked, listCheckValues } from './check-state.ts';
 import { isUpcomingNeed, type Need, type UpcomingNeed } from './demand.ts';
 import type { FoodItems, GroceryItem, StockItem } from './grocery-item.ts';
-import type {
-  FoodSettingsFields,
-  ListedFood,
-  ManualGroceryItem,
-  Purchase,
-} from './grocery-rows.ts';
+import type { FoodSettingsFields, ManualGroceryItem, Purchase } from './grocery-rows.ts';
 import { getAmountToBuy } from './item-amount.ts';
 import { buildPurchaseDetails, coversNeeds } from './purchase-details.ts';
+import { listDueNeeds } from './shopping-trip.ts';
 import {
   allocateStock,
   comparePurchaseTimes,
@@ -33,17 +29,13 @@ import {
 } from './stock.ts';
 
 const CHECKED_ITEM_LIFETIME_DAYS = 2;
-const SHOPPING_HORIZON_DAYS = 9;
 
-/** The dates that divide the list into its sections. */
 export interface ListDates {
   today: CalendarDate;
   /** Checks before this date are no longer shown. */
   firstShownCheckDate: CalendarDate;
   /** An item that no entry before this date needs says when it is for. */
   firstDistantDate: CalendarDate;
-  /** Needs after this time belong to the "Later" section. */
-  horizonTime: LocalDateTime;
 }
 
 /** Everything that the items of one food depend on. */
@@ -54,6 +46,8 @@ export interface FoodState {
   /** The shown manual items, oldest first. */
   manualItems: ManualGroceryItem[];
   settings: FoodSettingsFields;
+  /** The list's `tripDate`, or else today, so that a trip changes no item on its own date. */
+  shoppingDate: CalendarDate;
 }
 
 export function getListDates(today: CalendarDate): ListDates {
@@ -61,7 +55,6 @@ export function getListDates(today: CalendarDate): ListDates {
     today,
     firstShownCheckDate: addCalendarDays(today, -CHECKED_ITEM_LIFETIME_DAYS),
     firstDistantDate: addCalendarDays(today, DAYS_PER_WEEK),
-    horizonTime: getEndOfDate(addCalendarDays(today, SHOPPING_HORIZON_DAYS)),
   };
 }
 
@@ -76,14 +69,6 @@ export function isManualItemShown(item: ManualGroceryItem, dates: ListDates): bo
 export function isPurchaseShown({ isCleared, checks }: Purchase, dates: ListDates): boolean {
   if (isCleared) return false;
   return checks.some(({ value }) => value && value.purchasedAt >= dates.firstShownCheckDate);
-}
-
-/** Of recipes that name one food differently, the one that uses the lookup's name sets it. */
-function selectRecipeFood(needs: UpcomingNeed[]): ListedFood | undefined {
-  const foods = needs.map((need) => need.food);
-  const hasLookupName = ({ name, foodKey }: ListedFood): boolean =>
-    normalizeWords(name).join() === normalizeWords(foodKey).join();
-  return foods.find(hasLookupName) ?? foods[0];
 }
 
 /** Builds one item for each check, oldest first. */
@@ -127,7 +112,7 @@ function buildStockItems(
   if (!recipeFood || needs.length === 0) return [];
   const usedLots = lots.filter((lot) => lot.needs.length > 0).sort(comparePurchaseTimes);
   const item = {
-    ...buildFoodDemand(recipeFood, needs, settings),
+    ...buildFoodDemand(applyLookupName(recipeFood), needs, settings),
     isAlwaysInStock: usedLots.length === 0,
     latestPurchase: usedLots.at(-1)?.details ?? null,
     purchaseIds: lots.flatMap(({ purchase }) => (purchase.depletedAt === null ? purchase.id : [])),
@@ -137,15 +122,15 @@ function buildStockItems(
 
 /** Subtracts the stock of one food from its demand. */
 export function deriveFoodItems(foodKey: string, state: FoodState, dates: ListDates): FoodItems {
-  const { needs, purchases, manualItems, settings } = state;
-  const { today, firstDistantDate, horizonTime } = dates;
+  const { needs, purchases, manualItems, settings, shoppingDate } = state;
+  const { today, firstDistantDate } = dates;
   const product = getProduct(foodKey);
   const isAlwaysInStock = settings.isAlwaysInStock ?? product.isAlwaysInStock ?? false;
 
   // A need draws on what was bought, then on what is to buy now, then on what is to buy later.
   const lots = listPurchasedLots(purchases, product);
   const shortfalls = isAlwaysInStock ? [] : allocateStock(needs, lots, product);
-  const currentShortfalls = shortfalls.filter((need) => need.group.consumedAt <= horizonTime);
+  const currentShortfalls = listDueNeeds(shortfalls, shoppingDate, today);
   const currentLots = listLotsToBuy(currentShortfalls, settings.minimumQuantity, product, today);
   const laterShortfalls = allocateStock(shortfalls, currentLots, product);
   const laterLots = listLotsToBuy(laterShortfalls, null, product, today);
@@ -160,16 +145,17 @@ export function deriveFoodItems(foodKey: string, state: FoodState, dates: ListDa
     isAlwaysInStock && manualItems.length === 0
       ? upcomingNeeds
       : hiddenLots.flatMap((lot) => lot.needs);
-  const recipeFood = selectRecipeFood(upcomingNeeds);
+  const recipeFood = upcomingNeeds[0]?.food;
   const context = { product, settings, recipeFood, unexpiredLots, firstDistantDate };
   const uncheckedManualItems = manualItems.filter((item) => !isChecked(item));
   const items = [
     ...buildCheckedItems([...shownLots, ...manualItems.filter(isChecked)], context),
     ...buildItems([...currentLots, ...uncheckedManualItems], false, context),
   ];
+  const laterItems = buildItems(laterLots, false, { ...context, firstDistantDate: today });
   return {
     items: numberItems(items, 'current'),
-    laterItems: numberItems(buildItems(laterLots, false, context), 'later'),
+    laterItems: numberItems(laterItems, 'later'),
     stockItems: buildStockItems(stockNeeds, hiddenLots, context),
   };
 }

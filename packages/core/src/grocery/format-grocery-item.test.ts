@@ -1,7 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
 import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
 import { createManualItem } from './create-manual-item.ts';
-import { formatGroceryItem, formatGroceryList, formatManualItem } from './format-grocery-item.ts';
+import {
+  formatGroceryItem,
+  formatGroceryList,
+  formatManualItem,
+  joinItemText,
+} from './format-grocery-item.ts';
 import { TestList } from './test/test-list.ts';
 
 let list: TestList;
@@ -57,10 +62,10 @@ it.each([
     ['1 onion', '1 cup diced onion'],
     ['Onions', '2', ''],
   ],
-  [['1 romaine heart'], ['Romaine heart', '1 head', '']],
+  [['1 romaine heart'], ['Romaine', '1 head', 'heart']],
   [
     ['1 romaine heart', '1 romaine heart'],
-    ['Romaine hearts', '2 heads', ''],
+    ['Romaine', '2 heads', 'hearts'],
   ],
   [['680 g ground beef'], ['Ground beef', '1½ lb', '']],
   [['2 1/4 eggs'], ['Eggs', '3', '']],
@@ -74,11 +79,11 @@ it.each([
   ['2 (15 oz) cans black beans, low-sodium, drained and rinsed', '15 oz each, low-sodium'],
   ['1 lb large shrimp, bought peeled and deveined', 'large, peeled and deveined'],
   ['2 large avocados, very ripe, pitted and sliced', 'very ripe'],
-  ['6 oz sharp cheddar, shredded', 'shredded'],
+  ['6 oz sharp cheddar, shredded', 'sharp, shredded'],
   ['2 carrots, shredded', ''],
   ['12 oz feta, in a block', 'in a block'],
   ['8 oz mozzarella, not low-fat', 'not low-fat'],
-  ['1 lb boneless skinless chicken thighs, cut into strips', ''],
+  ['1 lb boneless skinless chicken thighs, cut into strips', 'boneless skinless'],
 ])('keeps only the notes of "%s" that affect the purchase', (line, expected) => {
   list.planIngredients([line]);
   expect(formatItems()[0]?.[2]).toBe(expected);
@@ -89,10 +94,34 @@ it('asks for a block when another recipe shreds the same cheese', () => {
   expect(formatItems()).toEqual([['Cheddar', '14 oz', 'in a block']]);
 });
 
-it('uses the lookup’s name for a food that two recipes name differently', () => {
-  list.planIngredients(['1 tsp cumin'], 1);
-  list.planIngredients(['1 tsp ground cumin'], 2);
-  expect(list.describeItems()).toEqual(['Ground cumin, 1 jar']);
+it.each([
+  ['1 tsp cumin', 'Ground cumin (1 tsp needed), 1 jar'],
+  ['2 yellow onions', 'Onions (yellow), 2'],
+  ['8 oz feta cheese', 'Feta, 8 oz'],
+  ['5 oz baby spinach', 'Spinach (baby), 5 oz'],
+  ['4 tilapia fillets', 'Tilapia (fillets), 4'],
+  ['1 lb sushi rice', 'Short-grain rice (1 lb needed, sushi rice), 1 bag'],
+  ['4 dill pickles', 'Pickles (4 dill pickles needed), 1 jar'],
+  ['1 (15 oz) can cannellini beans', 'White beans (15 oz, cannellini beans), 1 can'],
+  ['2 smoked zorblats', 'Smoked zorblats, 2'],
+])('lists "%s" under the lookup’s name with the recipe’s qualifiers', (line, expected) => {
+  list.planIngredients([line]);
+  expect(joinItemText(formatGroceryItem(list.list.items[0]!, 'us'))).toBe(expected);
+});
+
+it('uses the lookup’s name for a food in stock', () => {
+  list.planIngredients(['1 tsp pepper']);
+  expect(list.describeStockItems()).toEqual(['Black pepper, 1 tsp']);
+});
+
+it('states a qualifier that two recipes share once', () => {
+  list.planIngredients(['1 lb boneless chicken thighs', '1 lb boneless skinless chicken thighs']);
+  expect(formatItems()).toEqual([['Chicken thighs', '2 lb', 'boneless skinless']]);
+});
+
+it('keeps the words of a typed item', () => {
+  list.addManualItems('green onions');
+  expect(list.describeItems()).toEqual(['Green onions']);
 });
 
 function raiseServingsAfterBuying() {
@@ -120,8 +149,8 @@ it('says that a purchase expires before the entry that was postponed', () => {
 });
 
 it('names the date of an item that is first needed in a week', () => {
-  list.planIngredients(['1 lb ground beef'], 7);
-  expect(formatItems()).toEqual([['Ground beef', '1 lb', 'for Mar 8']]);
+  list.planIngredients(['1 lb orzo'], 7);
+  expect(formatItems()).toEqual([['Orzo', '1 lb', 'for Mar 8']]);
 });
 
 it('keeps a property that only the name in a second recipe has', () => {

@@ -1,5 +1,7 @@
+import { findFoodByName } from '../foods/list-foods.ts';
 import { getFoodMeasure } from '../ingredients/get-food-measure.ts';
 import { inflectName } from '../ingredients/inflect-name.ts';
+import type { ParsedIngredient } from '../ingredients/ingredient.ts';
 import { getProduct } from '../products/get-product.ts';
 import type { Amount, UnitSystem } from '../quantities/amount.ts';
 import {
@@ -34,13 +36,8 @@ function isSoldInPlural(foodKey: string): boolean {
   return inflectName(foodKey, 1) !== foodKey;
 }
 
-/** Names the food in the number in which it is sold: "Tomatoes" for a recipe's "1 tomato". */
-export function formatFoodName({ name, food, foodKey, needs }: FoodDemand): string {
-  const isRecipeName = name === food.name && needs.length > 0;
-  const isCounted = needs[0]?.ingredient.unit === null;
-  return capitalizeText(
-    isRecipeName && isSoldInPlural(foodKey) && isCounted ? inflectName(name, 2) : name,
-  );
+export function formatFoodName({ name }: FoodDemand): string {
+  return capitalizeText(name);
 }
 
 /** True if the recipes count pieces and the item's unit is one piece, as a head of romaine is. */
@@ -50,13 +47,32 @@ function isSoldByPiece({ foodKey, needs, amount }: GroceryItem): boolean {
   return gramsPerUnit[amount.unit] === gramsPerUnit.count;
 }
 
+/** Returns the number of pieces that `item` asks for, or null if it is in another unit. */
+function findPieceCount(item: GroceryItem): number | null {
+  const { amount } = item;
+  return amount && (amount.unit === null || isSoldByPiece(item)) ? amount.quantity : null;
+}
+
+/** "Onions" agrees with its count, while "Tilapia" and a name that the household chose do not. */
 function formatName(item: GroceryItem): string {
-  const { name, food, amount, isAmountTyped } = item;
-  const isCounted = amount !== null && (amount.unit === null || isSoldByPiece(item));
-  if (!isCounted || name !== food.name) return formatFoodName(item);
+  const { name, food, isAmountTyped } = item;
+  const pieceCount = findPieceCount(item);
+  if (pieceCount === null || name !== food.name) return formatFoodName(item);
   // A typed count may be of packages, as in "2 milk" and "1 paper towels".
-  const countsPieces = !isAmountTyped || (amount.quantity > 1 && isSoldInPlural(food.foodKey));
-  return capitalizeText(countsPieces ? inflectName(name, amount.quantity) : name);
+  const isInflected = isAmountTyped
+    ? pieceCount > 1 && isSoldInPlural(food.foodKey)
+    : isSoldInPlural(food.foodKey) || !findFoodByName(name);
+  return capitalizeText(isInflected ? inflectName(name, pieceCount) : name);
+}
+
+/** Lists the ingredients of `item`. Counted ones are named in its number: "romaine hearts" for two. */
+function listIngredients(item: GroceryItem): ParsedIngredient[] {
+  const pieceCount = findPieceCount(item);
+  return item.needs.map(({ ingredient }) =>
+    pieceCount !== null && ingredient.unit === null
+      ? { ...ingredient, name: inflectName(ingredient.name, pieceCount) }
+      : ingredient,
+  );
 }
 
 /** Formats what recipes take of a food. A part of an egg takes the whole egg. */
@@ -104,7 +120,7 @@ export function formatNeeds(needs: UpcomingNeed[], unitSystem: UnitSystem): stri
 
 /** Empty where the amount says it all, as it does for 3 limes of which 2½ are needed. */
 function describeNeed(item: GroceryItem, amountText: string, unitSystem: UnitSystem): string {
-  const { needs, amount, foodKey, food } = item;
+  const { needs, amount, foodKey, name } = item;
   const neededText = formatNeeds(needs, unitSystem);
   if (neededText === '') return '';
   if (item.manualItems.length > 0) return `${neededText} for dinners`;
@@ -115,7 +131,8 @@ function describeNeed(item: GroceryItem, amountText: string, unitSystem: UnitSys
   if (neededAmount?.unit !== null) return `${neededText} needed`;
   if (isSoldByPiece(item) && amountText.startsWith(`${neededText} `)) return '';
   // Beside "1 bunch", a bare count would read as bunches.
-  return `${neededText} ${inflectName(food.name, neededAmount.quantity)} needed`;
+  const pieceName = needs[0]?.ingredient.name ?? name;
+  return `${neededText} ${inflectName(pieceName, neededAmount.quantity)} needed`;
 }
 
 /** Explains why `item` asks for a food of which the household has some. */
@@ -151,13 +168,11 @@ export function formatGroceryItem(item: GroceryItem, unitSystem: UnitSystem): Fo
     Boolean(item.plannedAmount?.amount) &&
     item.manualItems.length > 0 &&
     item.manualItems.every(({ amount }) => amount === null);
+  const needText = describeNeed(item, amountText, unitSystem);
   const details = [
-    describeNeed(item, amountText, unitSystem),
+    needText,
     formatPackageSize(item, unitSystem),
-    ...listPurchaseNotes(
-      item.needs.map((need) => need.ingredient),
-      name,
-    ),
+    ...listPurchaseNotes(listIngredients(item), item.foodKey, `${name} ${needText}`),
     item.note,
     item.distantDate
       ? `for ${formatCalendarDate(item.distantDate, 'monthAndDay')}`

@@ -7,7 +7,7 @@ import type { PurchasedLot, StockLot } from './stock.ts';
 
 /** `name` and `aisle` include the household's changes. */
 export interface FoodDemand extends ListedFood {
-  /** The food as its recipe or manual item names it. */
+  /** The food as its manual item, the lookup or else its recipe names it. */
   food: ListedFood;
   /** The upcoming needs that this item is for, by consumption time. */
   needs: UpcomingNeed[];
@@ -28,7 +28,7 @@ export interface GroceryItem extends FoodDemand, ItemAmount {
   lots: StockLot[];
   /** The unexpired lots of the food that were bought before `lots`. */
   earlierLots: PurchasedLot[];
-  /** The date of the first need, if that is a week or more away. */
+  /** The date of the first need, if that is a week or more away or under "Later". */
   distantDate: CalendarDate | null;
   /** The user and time of the latest edit of the item's rows. Null and 0 if it has none. */
   updatedBy: string | null;
@@ -47,7 +47,7 @@ export interface StockItem extends FoodDemand {
 export interface FoodItems {
   /** The items to buy and the checked items. */
   items: GroceryItem[];
-  /** The items for entries that are more than nine days away. */
+  /** The items for needs that are not due yet. */
   laterItems: GroceryItem[];
   /** The needs that stock covers, other than those on a checked item. */
   stockItems: StockItem[];
@@ -58,6 +58,8 @@ export interface GroceryList extends FoodItems {
   listedGroups: PlanGroup[];
   /** The upcoming groups whose ingredients are unavailable. */
   unavailableGroups: PlanGroup[];
+  /** The date of the shopping trip that defers `laterItems`, if one does. */
+  tripDate: CalendarDate | null;
 }
 
 export function listManualItemIds(item: GroceryItem): string[] {

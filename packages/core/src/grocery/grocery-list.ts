@@ -16,11 +16,13 @@ import {
 import type { FoodItems, GroceryList } from './grocery-item.ts';
 import { DEFAULT_FOOD_SETTINGS, groupByFoodKey, type GroceryRows } from './grocery-rows.ts';
 import { listDuplicateItems } from './list-duplicate-items.ts';
+import { findTripDate, findTripTime } from './shopping-trip.ts';
 import { getHistoryStartTime } from './stock.ts';
 
 function hasSameState(left: FoodState, right: FoodState): boolean {
   return (
     left.settings === right.settings &&
+    left.shoppingDate === right.shoppingDate &&
     (left.needs === right.needs || hasSameElements(left.needs, right.needs)) &&
     hasSameElements(left.purchases, right.purchases) &&
     hasSameElements(left.manualItems, right.manualItems)
@@ -56,6 +58,7 @@ function createRowsSelector(
       purchasesByFoodKey: groupByFoodKey(purchases),
       shownPurchases: purchases.filter((purchase) => isPurchaseShown(purchase, dates)),
       historyStartTime: getHistoryStartTime(purchases, today),
+      tripTime: findTripTime(purchases, today),
     };
   });
 
@@ -76,10 +79,11 @@ function createRowsSelector(
   }
 
   return lruMemoize((rows: GroceryRows) => {
-    const { purchasesByFoodKey, shownPurchases, historyStartTime } = selectPurchases(
+    const { purchasesByFoodKey, shownPurchases, historyStartTime, tripTime } = selectPurchases(
       rows.purchases,
     );
     const { needsByFoodKey, ...groups } = selectPlan(rows.planEntries, historyStartTime);
+    const tripDate = findTripDate(tripTime, groups.listedGroups);
     const manualItems = selectManualItems(rows.manualItems);
     const manualItemsByFoodKey = groupByFoodKey(manualItems);
     const upcomingNeeds = groups.listedGroups.flatMap((group) => selectNeeds(group));
@@ -90,6 +94,7 @@ function createRowsSelector(
         purchases: purchasesByFoodKey.get(foodKey) ?? [],
         manualItems: manualItemsByFoodKey.get(foodKey) ?? [],
         settings: rows.foodSettings.get(foodKey) ?? DEFAULT_FOOD_SETTINGS,
+        shoppingDate: tripDate ?? today,
       }),
     );
     const aisleOrder = getAisleOrder(rows);
@@ -98,6 +103,7 @@ function createRowsSelector(
     const stockItems = foods.flatMap((food) => food.stockItems);
     return {
       ...groups,
+      tripDate,
       items: sortByAisle(items, aisleOrder),
       laterItems: sortByAisle(laterItems, aisleOrder),
       stockItems: sortByAisle(stockItems, aisleOrder),

@@ -1,4 +1,4 @@
-import { boolean, object, string, type InferType, type StringSchema } from 'yup';
+import { boolean, number, object, string, type InferType, type StringSchema } from 'yup';
 import {
   buildTextSchema,
   calendarDateSchema,
@@ -47,6 +47,8 @@ export const purchaseDetailsSchema = object({
   expiryDate: calendarDateSchema,
   /** Entries that were cooked before the purchase, although another device's clock dated them later. */
   precedingEntryIds: keyListSchema.optional(),
+  /** How many of the plan's items were to buy before this check. Without it, it is part of no trip. */
+  uncheckedItemCount: number().integer().min(0),
 });
 export type PurchaseDetails = InferType<typeof purchaseDetailsSchema>;
 

@@ -246,6 +246,12 @@ describe('stock actions', () => {
     expect(list.list).toMatchObject({ items: [{ name: 'salt' }], stockItems: [] });
   });
 
+  test('"Need it" keeps the qualifier of a recipe as a note', () => {
+    const { list } = createList('1 tsp kosher salt');
+    list.applyMutations(buildOutOfStockMutations(list.list.stockItems[0]!, 'id', list).mutations);
+    expect(list.list.items).toMatchObject([{ name: 'salt', note: 'kosher' }]);
+  });
+
   test('"I always have this" keeps a food off later lists', () => {
     const { list } = createList('8 eggs');
     list.applyMutations([

@@ -1,3 +1,4 @@
+import { LIMITS } from '../api/limits.ts';
 import { getProduct } from '../products/get-product.ts';
 import { listCheckingDeviceIds } from './check-state.ts';
 import type { UpcomingNeed } from './demand.ts';
@@ -5,12 +6,20 @@ import {
   listManualItemIds,
   listPurchaseIds,
   type GroceryItem,
+  type GroceryList,
   type StockItem,
 } from './grocery-item.ts';
 import { omitEmptyMutations, type GroceryMutation } from './grocery-mutations.ts';
 import type { FoodSettingsFields, ListedFood } from './grocery-rows.ts';
 import { sumNeeds } from './item-amount.ts';
+import { listPurchaseNotes } from './purchase-notes.ts';
 import { buildPurchaseMutation, type ActionContext } from './record-purchase.ts';
+import { getUncheckedItemCount } from './shopping-trip.ts';
+
+export interface CheckContext extends ActionContext {
+  /** The list that the device shows. */
+  list: GroceryList;
+}
 
 export interface UndoableMutations {
   mutations: GroceryMutation[];
@@ -35,15 +44,19 @@ function buildUndoable(
 }
 
 /** The plan's share of the item becomes stock, and a raised amount ends. */
-function buildCheckMutations(item: GroceryItem, context: ActionContext): GroceryMutation[] {
+function buildCheckMutations(item: GroceryItem, context: CheckContext): GroceryMutation[] {
   const { plannedAmount } = item;
-  return [
+  const mutations: GroceryMutation[] = [
     { type: 'setManualItemsChecked', ids: listManualItemIds(item), checkedAt: context.now },
-    ...(plannedAmount ? [buildPurchaseMutation(item, plannedAmount, 'checked', context)] : []),
-    ...(plannedAmount?.isAmountTyped
-      ? [buildSettingsMutation(item, { minimumQuantity: null })]
-      : []),
   ];
+  if (!plannedAmount) return mutations;
+
+  const purchase = buildPurchaseMutation(item, plannedAmount, 'checked', context);
+  const uncheckedItemCount = getUncheckedItemCount(context.list, context.now);
+  mutations.push({ ...purchase, details: { ...purchase.details, uncheckedItemCount } });
+  if (plannedAmount.isAmountTyped)
+    mutations.push(buildSettingsMutation(item, { minimumQuantity: null }));
+  return mutations;
 }
 
 /** Reverses `buildCheckMutations`. */
@@ -61,7 +74,7 @@ function buildUncheckMutations(item: GroceryItem): GroceryMutation[] {
   ];
 }
 
-export function buildToggleMutations(item: GroceryItem, context: ActionContext): GroceryMutation[] {
+export function buildToggleMutations(item: GroceryItem, context: CheckContext): GroceryMutation[] {
   return omitEmptyMutations(
     item.checked ? buildUncheckMutations(item) : buildCheckMutations(item, context),
   );
@@ -131,7 +144,7 @@ export function buildInStockMutations(
  * always in stock is added once, as a manual item with `manualItemId`.
  */
 export function buildOutOfStockMutations(
-  { food, isAlwaysInStock, purchaseIds }: StockItem,
+  { food, needs, isAlwaysInStock, purchaseIds }: StockItem,
   manualItemId: string,
   { now }: ActionContext,
 ): UndoableMutations {
@@ -144,7 +157,10 @@ export function buildOutOfStockMutations(
       },
     ]);
   }
-  const manualItem = { id: manualItemId, ...food, amount: null, packageSize: null, note: null };
+  const ingredients = needs.map((need) => need.ingredient);
+  const noteText = listPurchaseNotes(ingredients, food.foodKey, food.name).join(', ');
+  const note = noteText.slice(0, LIMITS.itemNameLength) || null;
+  const manualItem = { id: manualItemId, ...food, amount: null, packageSize: null, note };
   return {
     mutations: [{ type: 'addManualItems', items: [manualItem] }],
     undoMutations: [{ type: 'updateManualItems', ids: [manualItemId], changes: { deleted: true } }],

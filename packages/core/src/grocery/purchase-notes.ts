@@ -1,6 +1,7 @@
 import type { Aisle } from '../foods/aisles.ts';
+import { normalizeWords } from '../foods/normalize-words.ts';
 import type { ParsedIngredient } from '../ingredients/ingredient.ts';
-import { buildAlternation } from '../text/word-lists.ts';
+import { buildAlternation, splitWordList } from '../text/word-lists.ts';
 
 /** Properties that distinguish one product on a shelf from the next. */
 const PROPERTY = buildAlternation(String.raw`
@@ -23,33 +24,58 @@ const CLAUSE_PATTERNS_BY_AISLE: Partial<Record<Aisle, RegExp>> = {
   Bakery: /^(?:small|large|\d+[- ]inch)$/i,
 };
 
-function listProperties(text: string): string[] {
-  return text.toLowerCase().match(PROPERTY_PATTERN) ?? [];
+/** Words that add nothing to the name of a food: "feta cheese", "cloves of garlic". */
+const REDUNDANT_WORDS = splitWordList(`
+  bread bulb cheese chili clove leaf lettuce noodle of pasta pepper sausage seasoning sprig stalk
+`);
+
+/**
+ * Lists what `ingredientName` adds to `foodKey` and `itemText`. That is "baby" for baby spinach, but
+ * all of "cannellini beans", which lacks a word of "white beans".
+ */
+function listNameNotes(ingredientName: string, foodKey: string, itemText: string): string[] {
+  if (ingredientName === foodKey) return [];
+  const foodWords = normalizeWords(foodKey);
+  const knownWords = new Set([...foodWords, ...normalizeWords(itemText), ...REDUNDANT_WORDS]);
+  const qualifier = ingredientName
+    .split(' ')
+    .filter((text) => normalizeWords(text).some((word) => !knownWords.has(word)))
+    .join(' ');
+  if (qualifier === '') return [];
+  const ingredientWords = normalizeWords(ingredientName);
+  const includesFood = foodWords.every((word) => ingredientWords.includes(word));
+  return [includesFood && ingredientName.includes(qualifier) ? qualifier : ingredientName];
 }
 
 function listClauseNotes(clause: string, aisle: Aisle): string[] {
   if (CLAUSE_PATTERNS_BY_AISLE[aisle]?.test(clause)) return [clause.toLowerCase()];
   const [, boughtText, preferenceText] = PURCHASE_CLAUSE_PATTERN.exec(clause) ?? [];
   const text = boughtText ?? preferenceText;
-  return text ? [text] : listProperties(clause);
+  return text ? [text] : (clause.toLowerCase().match(PROPERTY_PATTERN) ?? []);
 }
 
+/** The spaces at both ends make `includes` match whole words. */
 function normalizeNote(note: string): string {
-  return note.toLowerCase().replaceAll('-', ' ');
+  return ` ${normalizeWords(note).join(' ')} `;
 }
 
-/** Lists what the names and notes of `ingredients` say about the product, and `itemName` does not. */
-export function listPurchaseNotes(ingredients: ParsedIngredient[], itemName: string): string[] {
+/** Lists what the names and notes of `ingredients` say about the product, and `itemText` does not. */
+export function listPurchaseNotes(
+  ingredients: ParsedIngredient[],
+  foodKey: string,
+  itemText: string,
+): string[] {
   const notes = ingredients.flatMap(({ name, note, aisle }) => [
-    ...listProperties(name),
+    ...listNameNotes(name, foodKey, itemText),
     ...(note?.split(', ') ?? []).flatMap((clause) => listClauseNotes(clause, aisle)),
   ]);
   const notesByText = new Map(notes.map((note) => [normalizeNote(note), note]));
   // A block serves the recipes that shred or slice it too.
-  if (notesByText.has('in a block'))
-    for (const form of ['shredded', 'sliced']) notesByText.delete(form);
-  const nameText = ` ${normalizeNote(itemName)}`;
+  if (notesByText.has(' in a block '))
+    for (const form of [' shredded ', ' sliced ']) notesByText.delete(form);
+  const texts = [...notesByText.keys()];
   return [...notesByText]
-    .filter(([text]) => !nameText.includes(` ${text}`))
+    .filter(([text]) => !normalizeNote(itemText).includes(text))
+    .filter(([text]) => !texts.some((other) => other !== text && other.includes(text)))
     .map(([, note]) => note);
 }

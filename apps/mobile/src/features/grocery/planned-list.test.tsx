@@ -87,7 +87,7 @@ it('keeps the items of an entry in two weeks under a collapsed "Later"', async (
   await renderGroceries([buildGarlicEntry('2027-03-23'), buildAddItems('foil')]);
   expect(within(await screen.findByTestId('grocery-list')).getByText('1 to buy')).toBeOnTheScreen();
   expect(queryCheckbox(/^Garlic/)).toBeNull();
-  await pressControl('button', /^Later.*1 item, not needed until Mar 23/);
+  await pressControl('button', /^Later.*1 item for dinners from Mar 23/);
   expect(await findCheckbox('Garlic (4 cloves needed, for Mar 23), 1 head')).toBeOnTheScreen();
 });
 

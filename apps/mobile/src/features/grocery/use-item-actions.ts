@@ -1,3 +1,4 @@
+import { selectGroceryList } from '@weeknight/client/grocery/select-grocery-list.ts';
 import { buildItemEditMutations, type ItemEdit } from '@weeknight/core/grocery/edit-item.ts';
 import { formatFoodName } from '@weeknight/core/grocery/format-grocery-item.ts';
 import type { GroceryItem, StockItem } from '@weeknight/core/grocery/grocery-item.ts';
@@ -8,11 +9,11 @@ import {
   buildOutOfStockMutations,
   buildSettingsMutation,
   buildToggleMutations,
+  type CheckContext,
   type UndoableMutations,
 } from '@weeknight/core/grocery/item-actions.ts';
-import type { ActionContext } from '@weeknight/core/grocery/record-purchase.ts';
 import { formatCount } from '@weeknight/core/text/format-text.ts';
-import { getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
+import { getDatePart, getLocalDateTime } from '@weeknight/core/time/local-date-time.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { playImpactHaptic } from '../../ui/haptics.ts';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
@@ -32,8 +33,10 @@ export function useItemActions(): ItemActions {
   const { client, clock, generateId } = useServices();
   const showToast = useShowToast();
 
-  function getContext(): ActionContext {
-    return { rows: client.store.getState().sharedRows, now: getLocalDateTime(clock.getTime()) };
+  function getContext(): CheckContext {
+    const state = client.store.getState();
+    const now = getLocalDateTime(clock.getTime());
+    return { rows: state.sharedRows, now, list: selectGroceryList(state, getDatePart(now)) };
   }
 
   function applyWithUndo({ mutations, undoMutations }: UndoableMutations, message: string): void {

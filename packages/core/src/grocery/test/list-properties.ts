@@ -107,6 +107,12 @@ export const LIST_PROPERTIES: Record<string, (device: TestList, otherRecipe: Rec
     expect(listItemsToBuy(copy.list).map((item) => item.id)).toEqual([]);
   },
 
+  'checking the items outside "Later" lists no others'(device) {
+    const copy = device.clone();
+    copy.checkAllItems();
+    expect(copy.describeItemsToBuy()).toEqual([]);
+  },
+
   'time passing adds nothing to buy'(device) {
     const copy = device.clone();
     for (const dayCount of [1, 1, 1, 2, 4, 8]) {

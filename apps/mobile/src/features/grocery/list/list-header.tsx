@@ -8,12 +8,15 @@ import { Chip } from '../../../ui/chip.tsx';
 import { PinnedContent } from '../../../ui/font-scale.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { LargeTitle } from '../../../ui/large-title.tsx';
+import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/theme/tokens.ts';
 import { ListedEntriesChip } from '../entries/listed-entries-chip.tsx';
 import { UnavailableBanner } from '../entries/unavailable-banner.tsx';
 import { useGroceryList, useGroceryListValue } from '../use-grocery-list.ts';
 import { useItemActions } from '../use-item-actions.ts';
 import { useUncheckedItemCount } from '../use-unchecked-item-count.ts';
+
+const CLEAR_LABEL = 'Clear checked';
 
 /** It does not subscribe to the list itself, so a check renders only the parts that it changes. */
 export function ListHeader(): ReactElement {
@@ -52,21 +55,29 @@ function ListTitle({ trailing }: { trailing: ReactNode }): ReactElement {
   return <LargeTitle title="Groceries" eyebrow={eyebrow} trailing={trailing} />;
 }
 
-/** It is disabled rather than hidden, so that the first check does not move the rows. */
+/** Until the first check an invisible chip reserves its space, so that the check moves no row. */
 function ClearChip(): ReactNode {
   const { items } = useGroceryList();
   const { clearCheckedItems } = useItemActions();
   if (items.length === 0) return null;
+  if (items.some((item) => item.checked))
+    return <Chip label={CLEAR_LABEL} onPress={() => clearCheckedItems(items)} />;
   return (
-    <Chip
-      label="Clear checked"
-      disabled={!items.some((item) => item.checked)}
-      onPress={() => clearCheckedItems(items)}
-    />
+    <View style={styles.reservedSpace}>
+      <View aria-hidden style={styles.invisibleChip}>
+        <Chip label={CLEAR_LABEL} disabled />
+      </View>
+      <Text variant="small" color="textSecondary" style={styles.status}>
+        Nothing checked
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.xs },
   chips: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  reservedSpace: { justifyContent: 'center' },
+  invisibleChip: { opacity: 0 },
+  status: { position: 'absolute', left: SPACING.xs },
 });

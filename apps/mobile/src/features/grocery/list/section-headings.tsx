@@ -1,12 +1,11 @@
-import type { GroceryItem } from '@weeknight/core/grocery/grocery-item.ts';
 import type { Aisle } from '@weeknight/core/foods/aisles.ts';
-import { formatCount } from '@weeknight/core/text/format-text.ts';
-import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
+import { describeLaterItems } from '@weeknight/core/grocery/describe-later-items.ts';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useToday } from '../../../hooks/use-today.ts';
 import { Icon } from '../../../ui/icon.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { SectionHeader } from '../../../ui/section-header.tsx';
@@ -27,17 +26,10 @@ interface LaterHeadingProps {
   onChange: (isExpanded: boolean) => void;
 }
 
-function describeLaterItems(items: GroceryItem[]): string {
-  const [firstDate] = items.flatMap((item) => item.needs[0]?.group.date ?? []).sort();
-  const countText = formatCount(items.length, 'item');
-  return firstDate
-    ? `${countText}, not needed until ${formatCalendarDate(firstDate, 'monthAndDay')}`
-    : countText;
-}
-
 export function LaterHeading({ isExpanded, onChange }: LaterHeadingProps): ReactElement {
   const styles = useStyles();
-  const subtitle = useGroceryListValue(({ laterItems }) => describeLaterItems(laterItems));
+  const today = useToday();
+  const subtitle = useGroceryListValue((list) => describeLaterItems(list, today));
   return (
     <View style={styles.laterCell}>
       <View style={styles.laterCard}>

@@ -17,7 +17,8 @@ export function listUncheckedItems(app: TestApp, namePattern: RegExp) {
 export function checkAllItems(app: TestApp) {
   const rows = app.client.store.getState().sharedRows;
   const now = getLocalDateTime(app.fakes.clock.getTime());
+  const list = getGroceryList(app);
   app.client.applyMutations(
-    getGroceryList(app).items.flatMap((item) => buildToggleMutations(item, { rows, now })),
+    list.items.flatMap((item) => buildToggleMutations(item, { rows, now, list })),
   );
 }
