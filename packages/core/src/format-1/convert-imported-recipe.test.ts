@@ -65,7 +65,7 @@ test('a row keeps all that its author entered', () => {
     title: 'Beans',
     servings: 2,
     totalMinutes: 10,
-    ingredients: [{ text: '2 (15 oz) cans beans, drained' }, { text: 'salt' }],
+    ingredients: [{ text: '2 cans (15 oz each) beans, drained' }, { text: 'salt' }],
     steps: [{ text: 'Simmer for 5 minutes.' }],
     sourceUrl: 'https://example.com/beans',
     imagePath: '/import-images/beans',
