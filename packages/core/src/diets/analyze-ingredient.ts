@@ -1,6 +1,6 @@
 import { correctSpelling } from '../foods/correct-spelling.ts';
-import { BAKED_FORM_WORDS, ROLE_WORDS } from '../foods/data/compound-words.ts';
-import { NEUTRAL_WORDS } from '../foods/data/neutral-words.ts';
+import { MOLDED_SHAPE_WORDS, ROLE_WORDS } from '../foods/data/compound-words.ts';
+import { NEUTRAL_WORD_CLASSES } from '../foods/data/neutral-words.ts';
 import { hasOnlyModifiers, type NameToken, tokenizeName } from '../foods/tokenize-name.ts';
 import { findUnit } from '../quantities/unit-names.ts';
 import { collectComponents } from './collect-components.ts';
@@ -16,7 +16,7 @@ const PARTICIPLE_PREFIX_PATTERN = /^(?:un|pre|re|de|non)(?=[a-z]{2,}e[dn]$)/;
 
 function isNeutralWord(word: string): boolean {
   return (
-    NEUTRAL_WORDS.has(word) ||
+    NEUTRAL_WORD_CLASSES.has(word) ||
     ROLE_WORDS.has(word) ||
     findUnit(word) !== null ||
     hasOnlyModifiers(word)
@@ -53,10 +53,8 @@ function isProductForm(tokens: NameToken[], index: number): boolean {
 
 /** True for "toppings of your choice", but not for "crumble topping". */
 function isRoleOnly(tokens: NameToken[]): boolean {
-  const words = tokens.flatMap((token) => token.words);
-  return (
-    words.some((word) => ROLE_WORDS.has(word)) && !words.some((word) => BAKED_FORM_WORDS.has(word))
-  );
+  const index = tokens.findIndex(({ words }) => ROLE_WORDS.has(words.join(' ')));
+  return index >= 0 && !MOLDED_SHAPE_WORDS.has(tokens[index - 1]?.words.join(' ') ?? '');
 }
 
 /** A correction is a guess, so it must not add a food of another aisle than the rest of `name`. */

@@ -129,22 +129,63 @@ describe('unknown ingredients', () => {
   });
 
   test.each([
-    'Korean beef',
-    'Thai-style chicken wings',
-    'honey garlic chicken',
-    'sesame noodles',
-    'Szechuan green beans',
-    'lemon pepper wings',
-    'twice-baked potatoes',
-    'crispy tofu',
-    'creamy mushrooms',
-    'chicken marsala',
     'apple crumble',
     'lemon bars',
+    'crab balls',
+    'jam tarts',
+    'potato rings',
+    'spinach triangles',
+    'onion straws',
+    'lemon pepper wings',
     'crumble topping',
-  ])('the known words of "%s" name a dish, which is unknown', (name) => {
+  ])('"%s" ends in no form of its food, and is unknown', (name) => {
     expect(deriveProfile(name).unknownIngredientNames).toEqual([name]);
   });
+
+  test.each([
+    'Korean beef',
+    'Thai-style chicken wings',
+    'Szechuan green beans',
+    'Cajun catfish',
+    'crispy scallops',
+    'creamy mushrooms',
+    'country style steak',
+    'skillet potatoes',
+    'twice-baked potatoes',
+  ])('"%s" is cooked in a style, and is unknown', (name) => {
+    expect(deriveProfile(name).unknownIngredientNames).toEqual([name]);
+  });
+
+  test.each([
+    'honey garlic chicken',
+    'sesame noodles',
+    'garlic mushrooms',
+    'chicken marsala',
+    'zucchini parmesan',
+    'ham loaf',
+    'tuna pasta',
+    'liver and onions',
+    'beef with broccoli',
+  ])('the foods of "%s" form a dish, which is unknown', (name) => {
+    expect(deriveProfile(name).unknownIngredientNames).toEqual([name]);
+  });
+
+  test.each([
+    'carrot sticks',
+    'fennel fronds',
+    'mozzarella balls',
+    'pork loin medallions',
+    'ramen noodle nests',
+  ])('"%s" ends in a form of its food, and is known', (name) => {
+    expect(deriveProfile(name).unknownIngredientNames).toEqual([]);
+  });
+
+  test.each(['halibut fish', 'spinach linguine', 'lobster stock', 'peach yogurt', 'maple bacon'])(
+    'the foods of "%s" form one product, which is known',
+    (name) => {
+      expect(deriveProfile(name).unknownIngredientNames).toEqual([]);
+    },
+  );
 
   test.each(['creamed potatoes', 'crusted tomatoes', 'chocolatine', 'paprikka chicken'])(
     '"%s" is not corrected to a plain food',

@@ -5,6 +5,7 @@ import { buildDietaryProfile } from './derive-labels.ts';
 import type { DietaryProfile, FoodMention } from './diets.ts';
 import { findFoodsWithAside, findProseFoods } from './find-prose-foods.ts';
 import { type IngredientText, listIngredientMentions } from './list-ingredient-mentions.ts';
+import { listUnknownAdditions } from './list-unknown-additions.ts';
 
 interface RecipeProse {
   title: string;
@@ -42,6 +43,7 @@ export function deriveDietaryProfile(
 ): DietaryProfile {
   const names = ingredients.map(({ name }) => name);
   const notes = ingredients.flatMap(({ note }) => note ?? []);
+  const groups = ingredients.flatMap(({ group }) => group ?? []);
   // The steps of "Vegan Tuna Salad" call the listed chickpeas "tuna".
   const isImitation = listRemovedComponents(title).includes('meat');
   const isSkippedInNote = createSkipTest(names);
@@ -55,6 +57,7 @@ export function deriveDietaryProfile(
     selectDistinctMentions([
       ...ingredients.flatMap((ingredient) => listIngredientMentions(ingredient, isSkippedInNote)),
       ...[...stepFoods, ...titleFoods].map(({ mention }) => mention),
+      ...listUnknownAdditions(stepTexts, [...names, ...notes, ...groups, title]),
     ]),
   );
 }

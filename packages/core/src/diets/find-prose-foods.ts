@@ -48,6 +48,10 @@ const SUGGESTION_SUFFIX_PATTERN = new RegExp(
 const SIDE_DISH_PREFIX_PATTERN =
   /\b(?:serve|served|enjoy)\b.* (?:with|over|on)(?: (?!the\b|your\b)\S+){0,4}$/;
 
+function isSuggested({ prefix, suffix }: Context): boolean {
+  return SUGGESTION_PREFIX_PATTERN.test(prefix) || SUGGESTION_SUFFIX_PATTERN.test(suffix);
+}
+
 function joinTokens(tokens: NameToken[]): string {
   return tokens.map(({ words }) => words.join(' ') || ',').join(' ');
 }
@@ -57,6 +61,18 @@ function readContext(tokens: NameToken[], index: number): Context {
     prefix: joinTokens(tokens.slice(Math.max(0, index - CONTEXT_TOKEN_COUNT), index)),
     suffix: joinTokens(tokens.slice(index + 1, index + CONTEXT_TOKEN_COUNT)),
   };
+}
+
+export function splitSentences(text: string): string[] {
+  return text.split(SENTENCE_END_PATTERN);
+}
+
+/** True if the words from `startIndex` to `endIndex` of `sentence` are only a suggestion. */
+export function isSuggestedAt(sentence: string, startIndex: number, endIndex: number): boolean {
+  const prefixTokens = tokenizeName(sentence.slice(0, startIndex));
+  const suffixTokens = tokenizeName(sentence.slice(endIndex));
+  // The boundary that ends `prefixTokens` takes the index of those words.
+  return isSuggested(readContext([...prefixTokens, ...suffixTokens], prefixTokens.length - 1));
 }
 
 /** False where the words of `token` are a verb, a comparison, a tool or the dish being made. */
@@ -91,9 +107,7 @@ function findSentenceFoods(
         previousToken?.kind === 'claim' ? [previousToken, token] : [token],
       ),
       isKnown: true,
-      isOptional:
-        SUGGESTION_PREFIX_PATTERN.test(context.prefix) ||
-        SUGGESTION_SUFFIX_PATTERN.test(context.suffix),
+      isOptional: isSuggested(context),
     };
     foods.push({ token, mention });
   });
@@ -105,9 +119,7 @@ export function findProseFoods(
   text: string,
   isSkipped: (token: FoodToken) => boolean,
 ): ProseFood[] {
-  return text
-    .split(SENTENCE_END_PATTERN)
-    .flatMap((sentence) => findSentenceFoods(sentence, isSkipped));
+  return splitSentences(text).flatMap((sentence) => findSentenceFoods(sentence, isSkipped));
 }
 
 /** Like `findProseFoods`, and makes each food from the first match of `asidePattern` on optional. */

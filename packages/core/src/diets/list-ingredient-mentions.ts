@@ -1,4 +1,5 @@
 import type { Aisle } from '../foods/aisles.ts';
+import { CUISINE_WORDS, STYLE_WORDS } from '../foods/data/compound-words.ts';
 import { findFood } from '../foods/find-food.ts';
 import { type FoodToken, tokenizeName } from '../foods/tokenize-name.ts';
 import type { ParsedIngredient } from '../ingredients/ingredient.ts';
@@ -11,7 +12,7 @@ import { findFoodsWithAside } from './find-prose-foods.ts';
 import { splitAlternatives } from './split-alternatives.ts';
 
 export type IngredientText = Pick<ParsedIngredient, 'name'> &
-  Partial<Pick<ParsedIngredient, 'note' | 'isOptional'>>;
+  Partial<Pick<ParsedIngredient, 'note' | 'isOptional' | 'group'>>;
 
 /** From one of these words on, a note offers other foods. */
 const NOTE_ASIDE_PATTERN = /\b(?:or|any|if|other|also|see|prefer)\b/i;
@@ -33,21 +34,22 @@ const DISH_AISLES: (Aisle | undefined)[] = [
   'Frozen',
 ];
 
-/** True if `clause` of a note describes the food with an unrecognized word: "tempura", "in batter". */
-function isUnrecognizedDescription(clause: string): boolean {
+/** True if `clause` of a note can make a dish of the food: "tempura", "in batter", "Korean style". */
+function isDishDescription(clause: string): boolean {
   const description = clause.replace(ADDITION_START_PATTERN, '');
-  return (
-    description.split(' ').length <= MAX_DESCRIPTION_WORD_COUNT &&
-    !REMARK_START_PATTERN.test(clause) &&
-    tokenizeName(description).some(isUnrecognized)
-  );
+  if (description.split(' ').length > MAX_DESCRIPTION_WORD_COUNT) return false;
+  const tokens = tokenizeName(description);
+  const isStyle = tokens
+    .map(({ words }) => words.join('-'))
+    .every((word) => word === '' || STYLE_WORDS.has(word) || CUISINE_WORDS.has(word));
+  return !REMARK_START_PATTERN.test(clause) && (isStyle || tokens.some(isUnrecognized));
 }
 
 /** Reads "broccoli (tempura)" as "tempura broccoli". */
 function listDescribedMentions({ name, note }: IngredientText): FoodMention[] {
   const [mainNote = ''] = (note ?? '').split(NOTE_ASIDE_PATTERN);
   const clauses = mainNote.split(/[,;]/).map((clause) => clause.trim());
-  const clause = clauses.find(isUnrecognizedDescription);
+  const clause = clauses.filter(Boolean).find(isDishDescription);
   if (!clause || !DISH_AISLES.includes(findFood(name)?.aisle)) return [];
   if (!analyzeIngredient(name).isKnown) return [];
   const analysis = analyzeIngredient(

@@ -13,13 +13,24 @@ export const COMPARISON_PATTERN = buildAlternation(String.raw`
   (?:feel|smell|sound|thick|almost|more|bit|much|just|be|is)-like
 `);
 
+const TOOLS = `
+  knife spatula thermometer grater cutter scoop beater baster mallet pounder grinder frother press
+  maker machine mill peeler board brush blender fork shear scissor stone pan pot tin sheet tray dish
+  plate rack mold mould iron bag cloth counter attachment masher towel jar filter
+`;
+
+export const TOOL_WORDS = new Set(
+  splitWordList(`
+    ${TOOLS} basket bowl burner chopstick coal crockpot finger fingertip foil glass grill hook lid liner mixer
+    paddle paper parchment platter probe prong scraper skewer spoon stove toothpick trivet whisk wok
+  `),
+);
+
 /** Words before which a food names a tool, a shape or a look: "fish slice", "walnut-sized". */
 export const ATTRIBUTE_PATTERN = buildAlternation(`
   size sized shape shaped colored color like free thin brown substitute replacement alternative
-  allergy flavor texture consistency lover eater knife spatula thermometer grater cutter scoop
-  beater baster mallet pounder grinder frother press maker machine mill peeler board brush blender
-  fork shear scissor stone pan pot tin sheet tray dish plate rack mold mould iron bag cloth counter
-  attachment setting mode function aisle section water masher towel jar filter ingredient
+  allergy flavor texture consistency lover eater setting mode function aisle section water ingredient
+  ${TOOLS}
 `);
 
 /** Words that make each later food of the sentence a suggestion. */
@@ -63,6 +74,16 @@ export const DISH_WORDS = new Set(
     chermoula gremolata mojo
   `),
 );
+
+/** Words by which a step refers to the result of an earlier one: "pour in the sauce". */
+export const PREPARATION_WORDS = new Set([
+  ...DISH_WORDS,
+  ...splitWordList(`
+    base batter braise broth casserole coating component concoction content curry dip dredge
+    drizzle emulsion filling foam glaze marinade mash mixture paste remainder roux sandwich sauce side slurry snack
+    sponge spread stew streusel topping
+  `),
+]);
 
 /** Words that name what a cook makes of a food: "lemon juice", "egg whites", "mashed potatoes". */
 export const PRODUCT_WORDS = new Set(

@@ -51,6 +51,8 @@ describe('ingredient lines', () => {
     '4 cod fillets (battered)',
     '2 cups broccoli (tempura)',
     '1 lb chicken, Zorblax style',
+    '1 lb beef, Korean style',
+    '1 lb chicken pieces, crunchy',
     '1 can sardines, in zorblax sauce',
     '1 (15 oz) can chili',
   ])('"%s" is a prepared food, and is not gluten-free', (line) => {
@@ -122,6 +124,61 @@ describe('steps and title', () => {
       expect(deriveProfile(['1 cauliflower'], '', title).diets).toContain('vegan');
     },
   );
+});
+
+describe('unknown foods in steps', () => {
+  const LINES = ['1 lb chicken', '1 cup rice', '1 lime', '2 garlic cloves'];
+
+  test.each([
+    'Top with zorblax.',
+    'Top each bowl with a spoonful of zorblax and serve.',
+    'Garnish with lime, zorblax and garlic.',
+    'Stir in 2 tbsp zorblax.',
+    'Add the zorblax and cook for 2 minutes.',
+    'Spoon a little zorblax on top.',
+    'Marinate the chicken in zorblax for an hour.',
+    'Whisk together the lime and zorblax.',
+    'Garnish: zorblax',
+  ])('"%s" requires an unknown food', (stepText) => {
+    expect(deriveProfile(LINES, stepText)).toMatchObject({
+      diets: [],
+      unknownIngredientNames: ['zorblax'],
+    });
+  });
+
+  test.each([
+    ['Serve with zorblax.', 'zorblax'],
+    ['Serve over the rice with some zorblax sauce.', 'zorblax sauce'],
+    ['Sprinkle with zorblax, if you like.', 'zorblax'],
+    ['Serve with potato salad.', 'potato salad'],
+  ])('"%s" suggests the unknown %s', (stepText, name) => {
+    expect(deriveProfile(LINES, stepText).mentions.filter(({ isKnown }) => !isKnown)).toMatchObject(
+      [{ name, isOptional: true }],
+    );
+  });
+
+  test.each([
+    'Pour in the garlic mixture.',
+    'Serve with the lime sauce.',
+    'Add the marinated chicken.',
+    'Add the rice and sauté.',
+    'Stir in the lime, scraping the pan.',
+    'Spread evenly with an offset spatula.',
+    'Serve on a warm platter.',
+    'To make the zorblax, pound the garlic. Top with the zorblax.',
+  ])('"%s" names no unknown food', (stepText) => {
+    expect(deriveProfile(LINES, stepText).mentions.filter(({ isKnown }) => !isKnown)).toEqual([]);
+  });
+
+  test('a step does not repeat an unknown ingredient', () => {
+    expect(
+      deriveProfile(['2 tbsp zorblax paste'], 'Add the zorblax.').unknownIngredientNames,
+    ).toEqual(['zorblax paste']);
+  });
+
+  test('a misspelled food in a step has its allergens', () => {
+    expect(deriveProfile(LINES, 'Top with mozarella.').allergens).toEqual(['milk']);
+  });
 });
 
 describe('listMissingFoods', () => {

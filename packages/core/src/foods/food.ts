@@ -27,6 +27,8 @@ export interface Food {
   aisle: Aisle;
   contains: FoodComponent[];
   mainProtein: MainProtein | null;
+  /** True for a fresh vegetable or mushroom, and false for a herb. */
+  isVegetable: boolean;
   /** True for water and ice, which never appear on a grocery list. */
   isNeverListed: boolean;
 }
@@ -37,6 +39,7 @@ export interface FoodGroup {
   /** Includes what commercial versions of a compound food commonly contain. */
   contains: FoodComponent[];
   mainProtein?: MainProtein;
+  isVegetable?: true;
   isNeverListed?: true;
   /** Comma-separated entries, each `canonical name | alias | alias`. Aliases are one purchase. */
   foods: string;

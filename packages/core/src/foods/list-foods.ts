@@ -46,6 +46,7 @@ function createFood(group: FoodGroup, entry: string): Food {
     aisle: group.aisle,
     contains: group.contains,
     mainProtein: group.mainProtein ?? null,
+    isVegetable: group.isVegetable ?? false,
     isNeverListed: group.isNeverListed ?? false,
   };
 }

@@ -27,7 +27,7 @@ export const CANNED_GOODS: FoodGroup[] = [
     aisle: 'Cans and Jars',
     contains: ['pork'],
     mainProtein: 'legume',
-    foods: 'refried beans, baked beans',
+    foods: 'refried beans, baked beans, ranch-style beans',
   },
   {
     aisle: 'Cans and Jars',
@@ -82,7 +82,7 @@ export const CANNED_GOODS: FoodGroup[] = [
       salsa casera, taco salsa, corn relish, piparras, pickled peppers, pickled okra,
       pickled turnips, torshi, tsukemono | fukujinzuke, menma, kanpyo, preserved radish | chai poh,
       preserved mustard | tianjin preserved vegetable, olive salad | muffuletta mix,
-      lutenitsa | pindjur, bruschetta topping
+      lutenitsa | pindjur, bruschetta topping, mexicorn
     `,
   },
   {
@@ -124,7 +124,7 @@ export const CANNED_GOODS: FoodGroup[] = [
         broth base | stock base | oxo cubes | maggi cubes | knorr cubes,
       gravy | gravy mix | gravy granules | au jus | au jus mix | brown gravy mix | bisto,
       demi-glace, cream of chicken soup | condensed cream of chicken soup,
-      onion soup mix | dry onion soup | onion soup powder, french onion soup
+      onion soup mix | dry onion soup | onion soup powder | dry onion soup mix, french onion soup
     `,
   },
   {

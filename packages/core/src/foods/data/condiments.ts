@@ -122,8 +122,7 @@ export const CONDIMENTS: FoodGroup[] = [
       low-sodium soy sauce | reduced-sodium soy sauce, dark soy sauce,
       sweet soy sauce | kecap manis | ketjap manis | kecap | ketjap | black soy sauce |
         thick soy sauce,
-      gochujang | gochujang paste | korean chili paste | kochujang |
-        gochuchang,
+      gochujang | gochujang paste | korean chili paste | kochujang | gochuchang,
       doenjang | soybean paste,
       doubanjiang | chili bean paste | chili bean sauce | toban djan | broad bean paste |
         spicy bean paste | pixian bean paste | douban | tobanjan | toban jiang,
@@ -133,7 +132,7 @@ export const CONDIMENTS: FoodGroup[] = [
       sweet bean sauce | tianmianjiang, black bean paste | chunjang,
       yellow bean sauce | yellow bean paste | taucheo,
       vegetarian oyster sauce | mushroom oyster sauce | vegan oyster sauce,
-      fermented tofu | fermented bean curd, browning sauce | kitchen bouquet,
+      fermented tofu | fermented bean curd, browning sauce | kitchen bouquet | gravy master,
       jerk paste | jerk marinade | jerk sauce
     `,
   },
@@ -142,8 +141,8 @@ export const CONDIMENTS: FoodGroup[] = [
     contains: ['soy', 'wheat', 'sesame'],
     foods: `
       hoisin sauce | hoisin, teriyaki sauce | teriyaki, ssamjang, char siu sauce,
-      bulgogi sauce | korean barbecue sauce, yakitori sauce, yakiniku sauce,
-      dumpling sauce | gyoza sauce, general tso's sauce,
+      bulgogi sauce | korean barbecue sauce, yakitori sauce,
+      yakiniku sauce | japanese barbecue sauce, dumpling sauce | gyoza sauce, general tso's sauce,
       szechuan sauce | schezwan sauce | sichuan sauce, teriyaki marinade | teriyaki glaze
     `,
   },
@@ -177,7 +176,7 @@ export const CONDIMENTS: FoodGroup[] = [
   {
     aisle: 'Oils and Condiments',
     contains: ['fish', 'gluten'],
-    foods: 'worcestershire sauce | worcestershire | worcester sauce',
+    foods: 'worcestershire sauce | worcestershire | worcester sauce, pickapeppa sauce',
   },
   {
     aisle: 'Oils and Condiments',
@@ -210,7 +209,10 @@ export const CONDIMENTS: FoodGroup[] = [
   {
     aisle: 'Oils and Condiments',
     contains: ['gluten'],
-    foods: 'malt vinegar, brown sauce | hp sauce, steak sauce | a1 | a1 sauce | a1 steak sauce',
+    foods: `
+      malt vinegar, brown sauce | hp sauce, steak sauce | a1 | a1 sauce | a1 steak sauce,
+      branston pickle
+    `,
   },
   {
     aisle: 'Oils and Condiments',
@@ -229,7 +231,7 @@ export const CONDIMENTS: FoodGroup[] = [
     contains: ['egg'],
     foods: `
       mayonnaise | mayo | miracle whip | mayonaise | mayonnaise dressing,
-      kewpie mayonnaise | kewpie mayo | japanese mayonnaise | kewpie, aioli,
+      kewpie mayonnaise | kewpie mayo | japanese mayonnaise | kewpie, aioli | alioli | allioli,
       tartar sauce | tartare sauce, salad cream,
       thousand island dressing | thousand island | 1000 island dressing |
         thousand island salad dressing,
@@ -288,7 +290,7 @@ export const CONDIMENTS: FoodGroup[] = [
   {
     aisle: 'Oils and Condiments',
     contains: ['soy', 'fish', 'shellfish', 'sesame', 'peanut'],
-    foods: 'shacha sauce | sha cha sauce, pad thai sauce',
+    foods: 'shacha sauce | sha cha sauce | chinese barbecue sauce, pad thai sauce',
   },
   {
     aisle: 'Oils and Condiments',

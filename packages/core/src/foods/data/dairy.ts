@@ -64,7 +64,7 @@ export const DAIRY: FoodGroup[] = [
       pepper jack | pepper jack cheese | pepperjack | pepperjack cheese, colby jack | colby,
       american cheese | processed cheese,
       mexican cheese blend | mexican blend cheese | fiesta blend cheese | mexican blend |
-        taco cheese,
+        taco cheese | taco blend cheese,
       italian cheese blend, cotija | cotija cheese, queso fresco | queso blanco | queso ranchero,
       oaxaca cheese | queso oaxaca, cottage cheese, string cheese, farmer cheese,
       velveeta | velveeta cheese, cheese blend | blend cheese | cheese mix, raclette, reblochon,
@@ -75,14 +75,14 @@ export const DAIRY: FoodGroup[] = [
       västerbotten, gjetost | brunost, panela cheese | queso panela, asadero, queso añejo, queso,
       requesón, chhena, cheshire cheese, lancashire cheese, caerphilly, double gloucester,
       cheese curds, brick cheese, smoked gouda, white cheddar, pizza cheese,
-      cheese spread | cheez whiz | cheese product, cream cheese spread,
-      marinated feta, marinated mozzarella, abondance, brillat-savarin, saint-andré, chaource,
-      port salut, ossau-iraty, vacherin, crottin, fourme d'ambert, danish blue | danablu,
-      humboldt fog, bel paese, caciotta, fontal, toma, fiore sardo, primo sale, castelmagno,
-      tetilla, roncal, leerdammer | maasdam, beemster, butterkäse, dubliner, cotswold cheese,
-      derby cheese, longhorn cheese, hoop cheese, marble cheese | marble jack, cheddar jack,
-      quesadilla cheese, quesillo, queso de bola, anari, anthotyros, nabulsi, jibneh, sirene,
-      oscypek, pot cheese, babybel, laughing cow, cheese food, nacho cheese
+      cheese spread | cheez whiz | cheese product, cream cheese spread, marinated feta,
+      marinated mozzarella, abondance, brillat-savarin, saint-andré, chaource, port salut,
+      ossau-iraty, vacherin, crottin, fourme d'ambert, danish blue | danablu, humboldt fog,
+      bel paese, caciotta, fontal, toma, fiore sardo, primo sale, castelmagno, tetilla, roncal,
+      leerdammer | maasdam, beemster, butterkäse, dubliner, cotswold cheese, derby cheese,
+      longhorn cheese, hoop cheese, marble cheese | marble jack, cheddar jack, quesadilla cheese,
+      quesillo, queso de bola, anari, anthotyros, nabulsi, jibneh, sirene, oscypek, pot cheese,
+      babybel, laughing cow, cheese food, nacho cheese
     `,
   },
   {
@@ -102,7 +102,7 @@ export const DAIRY: FoodGroup[] = [
         egg wash | huevos | eggwash | anda,
       egg yolks | yolks, egg whites, hard-boiled eggs | hard-cooked eggs | hardboiled eggs,
       duck eggs, quail eggs, century eggs, salted duck eggs,
-      liquid eggs | egg substitute | egg beaters
+      liquid eggs | egg substitute | egg beaters, liquid egg whites
     `,
   },
   {

@@ -27,6 +27,8 @@ export const DIETARY_CLAIMS: DietaryClaim[] = [
       'beyond',
       'tofurky',
       'violife',
+      'alpro',
+      'califia',
       'daiya',
       'earth-balance',
       'follow-your-heart',

@@ -12,8 +12,8 @@ export const FROZEN_FOODS: FoodGroup[] = [
       frozen mixed vegetables | frozen vegetables | mixed vegetables | vegetable mix | veggie mix |
         vegetable blend | vegetable medley,
       frozen peas and carrots | peas and carrots, frozen berries | frozen mixed berries | berry mix,
-      hash browns | hash brown potatoes | hashbrowns | rösti, tater tots,
-      sorbet, ice pops | popsicles | ice lollies, orange juice concentrate
+      hash browns | hash brown potatoes | hashbrowns | rösti, tater tots, sorbet,
+      ice pops | popsicles | ice lollies, orange juice concentrate, california blend vegetables
     `,
   },
   {

@@ -31,7 +31,7 @@ export const FRUITS: FoodGroup[] = [
       buddha's hand, kabosu, acerolas, aronia berries | chokeberries,
       saskatoon berries | serviceberries, tayberries, olallieberries, sea buckthorn,
       rose hips | rosehips, medlars, sapodillas | chikoo, amla, jamun, salak, lucuma,
-      naranjillas | lulo, casaba, plumcots | apriums, nashi
+      naranjillas | lulo, casaba, plumcots | apriums, nashi, melon balls
     `,
   },
   {

@@ -36,7 +36,7 @@ export const GRAINS: FoodGroup[] = [
       sedani | sedanini, scialatielli, strangozzi, tonnarelli | spaghetti alla chitarra, trottole,
       conchigliette, alphabet pasta, wagon wheel pasta | wagon wheels, pizzoccheri, ptitim,
       hiyamugi, kishimen, jjajangmyeon noodles, biang biang noodles, longevity noodles | yi mein,
-      mee sua, reshteh, wholemeal | wholewheat
+      mee sua, reshteh, wholemeal | wholewheat, straight-to-wok noodles, protein pasta
     `,
   },
   {
@@ -152,7 +152,7 @@ export const GRAINS: FoodGroup[] = [
       oats | rolled oats | old-fashioned oats | porridge oats | oatmeal | oat flakes | jumbo oats,
       quick oats | quick-cooking oats, steel-cut oats, oat bran, cornflakes | corn flakes,
       crisp rice cereal | rice krispies | crispy rice cereal | rice crispies | rice bubbles,
-      oat groats, rye berries, barley malt | malt, cheerios
+      oat groats, rye berries, barley malt | malt, cheerios, cornflake crumbs
     `,
   },
   {

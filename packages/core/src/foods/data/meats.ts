@@ -133,7 +133,8 @@ export const MEATS: FoodGroup[] = [
       black forest ham, tasso, porchetta, pulled pork, carnitas, spam | luncheon meat, sobrasada,
       longaniza | longganisa, salsiccia, pork sirloin, picnic shoulder | picnic ham | picnic roast,
       pork riblets | riblets, pork neck bones, pig's ears, ham steaks, ham shank, peameal bacon,
-      lonzino | lomo, culatello, kassler, cracklings | cracklins, side pork
+      lonzino | lomo, culatello, kassler, cracklings | cracklins, side pork,
+      country-style ribs | country-style pork ribs
     `,
   },
   {

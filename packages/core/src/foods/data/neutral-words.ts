@@ -29,12 +29,12 @@ const UNIT_WORDS = `
 
 const ADVERBS = `
   alternatively approximately briefly carefully commercially completely crosswise deeply diagonally
-  easily equally evenly exactly extremely fairly fully generally generously gently gradually heavily
-  highly horizontally ideally immediately individually lengthwise liberally locally mildly minimally
-  moderately mostly naturally nearly neatly nicely normally optionally organically partially partly
-  perfectly possibly previously probably properly quickly quite recently relatively responsibly
-  separately simply slowly smoothly softly sparingly stiffly strongly sustainably thoroughly tightly
-  totally traditionally typically vertically widely widthwise
+  easily equally evenly exactly extremely fairly fully generally generously gently gradually halfway
+  heavily highly horizontally ideally immediately individually lengthwise liberally locally mildly
+  minimally moderately mostly naturally nearly neatly nicely nonstop normally optionally organically
+  partially partly perfectly possibly previously probably properly quickly quite recently relatively
+  responsibly separately simply slowly smoothly softly sparingly stiffly strongly sustainably
+  thoroughly tightly totally traditionally typically vertically widely widthwise
 `;
 
 /** Work that adds no food, and properties of a plain one. */
@@ -64,81 +64,102 @@ const PARTICIPLES = `
 `;
 
 const VERBS = `
-  acting add adding adjust aim allow assemble assembling attach beat beating bind binding blanching
-  blending blitz break bring brining broil broiling browning bruise brush brushing buy canning carry
-  change check chill chipping choose chopping cleaning combine combining come consider contain
-  containing continue cook cover covering crisping crumbling crushing curing cutting decide decorate
-  decorating deglaze deglazing depend depending discard dissolve divide dotting drain draining
-  dredge dredging drinking drying dunking dusting eat enjoy feel fill find finish fit fold follow
-  following garnishing get give go grab grate grating grease greasing grind halve heat heating help
-  hold holding hull include including increase infuse infusing insert juicing keep knead kneading
-  know lay leave leaving line lining look loosen loosening love make making mashing matter mean
-  measuring mincing mixing moisten moistening move note oiling omit pare pay peeling pick poach
-  poaching pound pour pouring prefer prep prepare preparing preserving press pressing prevent
-  proofing push put raising reach read recommend reduce reheat reheating remain remaining remember
-  remove removing repeat replace require reserving rest rimming rinse rinsing rising rolling run
-  running sauteing save saving say scatter scattering scooping scrape scrub seal sealing sear
-  searing see seem sell send separate serve setting shaping shave shelling show shredding sift
-  simmer simmering sit skip smoking snip soak soaking soften spare spooning spraying spreading
-  squeezing stand start stay steam steaming steep steeping stir stirring stop store strain sub
-  suggest suit swap swapping sweeten sweetening take taste tasting tear tell tempering test thaw
-  thawing thicken thickening think thinning throw toasting tossing trim try use using vary wait want
-  warming wash washing watch weigh weighing whipping whisk whisking wipe wish work wrapping yield
-  yielding zesting ask choosing
+  absorb achieve acting add adding adjust admire aerate agitate aim allow ask assemble assembling
+  attach avoid balance bash beat beating become bind binding blanching blending blister blitz bloom
+  break bring brining broil broiling browning bruise brush brushing bubble burn buy canning
+  caramelise carry carve change check chill chipping choose choosing chopping churn cleaning close
+  combine combining come consider contain containing continue cook cover covering create crimp
+  crisping crumbling crushing curing cutting darken decide decorate decorating deglaze deglazing
+  depend depending develop devour dig discard dissolve distribute divide dotting drain draining
+  drape dredge dredging drinking drip drying dunk dunking dusting eat emulsify enjoy ensure
+  evaporate feel fill find finish fit flambe float fold follow following froth garnishing gather get
+  give go grab grate grating grease greasing grind halve heat heating help hit hold holding hull
+  immerse include including incorporate increase infuse infusing insert invert juicing keep knead
+  kneading know lay leave leaving lift line lining lock look loosen loosening love make making
+  mashing matter mean measuring meld mincing mist mixing moisten moistening move muddle note oiling
+  omit overlap pare pay peeling pick pierce plunge poach poaching poke position pound pour pouring
+  prefer prep prepare preparing preserving press pressing prevent proofing push put raising reach
+  read recommend reduce reheat reheating remain remaining remember remove removing render repeat
+  replace require reserving rest rimming rinse rinsing rising rolling run running saute sauteing
+  save saving say scatter scattering scooping scrape scrub scrunch seal sealing sear searing secure
+  see seem sell send separate serve setting settle shaping share shave shelling shimmer shimmy show
+  shredding sift simmer simmering sink sit sizzle skim skip slide slip smoke smoking snip soak
+  soaking soften spare spin spooning spraying spreading squeezing squish stand start stay steam
+  steaming steep steeping stir stirring stop store strain stretch sub submerge suggest suit swap
+  swapping sweeten sweetening swish take tap taste tasting tear tell tempering test thaw thawing
+  thicken thickening think thinning throw tie tilt toasting tossing trim try unmold unwrap use using
+  vary voila wait want warming wash washing watch weigh weighing whipping whisk whisking wipe wish
+  work wrapping yield yielding zesting zigzag
 `;
 
 const NOUNS = `
-  abv acid acidity additive age aisle alcohol angle antibiotic area backbone beak beard bias bin
-  blender board body breed butcher butt caffeine calorie carb card casing cavity china cholesterol
-  cloth coast colander collar color comment consistency content cooker counter crate crop cross
-  crosscut culture cupboard dente diagonal dimension direction dryness edition equipment excess eye
-  face family farm farmer fiber fin finest fishmonger flap floweret flowerette food footnote fork
-  form fragment france freezer fridge grain grass grater greenhouse griddle gristle grocer grocery
-  gut hand harvest headnote heel hind hip hock hole holiday home hormone hothouse hydration india
-  innard instruction island italy item japan kettle kitchen knife label lactose lid liking machine
-  mandoline mark market meadow mesh method mexico microplane mill mineral moisture mortar mountain
-  muscle name nib nitrate nitrite nose number online option orchard order origin outdoor oven pan
-  pantry paper pasture peeler pellet people person pesticide pestle photo pin pip pitcher place
-  plant plastic post preference preparation preservative pressure process processor product provence
-  ramekin range ratio refrigerator region result rhizome ridge rim room row sack saddle saucepan
-  scale scissor scratch season series shelf shop shuck sieve sinew skillet smoker sodium soil sort
-  source spain span spatula specialty speed spike spine spout stage stamen steamer steel step
-  stockpot strainer strength string stripe sun supermarket surface surplus table tendon tendril
-  tentacle texture thing thumbnail time toaster tong tool towel tree trunk tuber underside usage
-  valley value variation vein video vine way welfare wire wood
+  abv acid acidity addition additive age air aisle alcohol angle antibiotic area backbone beak beard
+  bed bias bin blender board body border breed butcher butt caffeine calorie carb card casing cavity
+  centre china cholesterol cloth coast colander collar color comment consistency content cooker
+  corner counter course crate crop cross crosscut culture cupboard cycle dente diagonal dimension
+  direction door draft dryness dye edition effect equipment excess eye face family farm farmer fiber
+  fin finest fishmonger flair flap floweret flowerette food footnote fork form fragment france
+  freezer fridge grain grass grater greenhouse griddle gristle grocer grocery guest gut hand harvest
+  headnote heel hind hip hock hole holiday home hormone hothouse hydration increment india innard
+  instruction island italy item japan kettle kick kitchen knife label lactose lid liking location
+  lot machine mandoline mark market meadow mesh method mexico microplane mill mineral moisture
+  moment mortar motion mountain muscle name nib nitrate nitrite nose number online option orchard
+  order origin outdoor oven pan pantry paper pasture peeler pellet people person pesticide pestle
+  photo pin pip pitcher place plant plastic pool post preference preparation presentation
+  preservative pressure process processor product provence ramekin range ratio refrigerator region
+  remainder result rhizome ridge rim room row sack saddle saucepan scale scissor scratch seam season
+  series service shelf shop shuck sieve sinew skillet smoker sodium soil solution sort source space
+  spain span spatula specialty speed spike spine spout stage stamen steamer steel step stockpot
+  strainer streak stream strength string stripe sun supermarket surface surplus table tendon tendril
+  tentacle texture thing thumbnail time toaster ton tong tool towel tree trunk tuber tuft underside
+  usage valley value variation vein video vine way welfare wire wood
 `;
 
 const ADJECTIVES = `
   acceptable acidic actual airy alcoholic alkaline alternate aromatic artificial artisanal
   attractive available average bare beautiful beige bigger biggest bio blackish bland blunt bold
-  briny brownish bulbous bushy cheaper chewy circular cloudy coarser colorful common compact
-  complete conventional correct crumbly curly current dainty damp darker de decent decorative deeper
-  delicate drier earthy easy economy elongated empty entire essential everyday exact excellent
-  exotic expensive fair fairtrade fast fatter festive fibrous final finer firmer flatter flavorless
-  fleshy flexible floppy floral floury foamy fragrant free freshest frilly frothy fruity fuzzy
-  generic gentle gigantic glossy gmo gorgeous gray great greenish grey hairy handy hardy headless
-  healthy heavier hefty herbaceous herbal high highest hollow hotter hydroponic ideal immature
-  important individual inexpensive intact irregular jagged juicier knobby lacy largest leaner lemony
-  lengthy lighter limp lively longer lowest lumpy main massive mealy mellow micro mid milder minimal
-  minty moderate modest moist multi mushy narrow native neat necessary neon non nonalcoholic
-  nonstick nutritious odd ok okay old older opaque open oval overly oversized paler papery
-  particular pastel peppery perfect piping pitless pliable plump pocketless possible potent powdery
-  pretty previous proper pungent reasonable rectangular reddish reliable rich right rindless riper
-  ripest rise robust rosy rough safe salty seedy shallow sheer shiny shorter sizable sizeable
-  slender slight smallest smokier snowy softer sourish specific speckled spicier spongy spotty
-  springy steady stiff stringy striped stronger stubby sturdy substantial sufficient suitable
-  superfine supple supplemental sweeter sweetest sweetish syrupy tailless tall taller tan tasteless
-  tasty teeny thicker thickest thinner thinnest tight tiniest toasty tough trade translucent
-  transparent triangular true typical ugly ultrafine uniform unusual upper varied velvety vivid
-  warmer watery waxy weak wee wet wider widest woodsy woody wrinkly yellowish younger
+  briny bronze brownish bulbous bushy careful cheaper chewy circular cloudy coarser colorful common
+  compact complete conventional correct crumbly curly current dainty damp darker de decent
+  decorative deeper delicate drier earthy easy economy elongated empty entire essential everyday
+  exact excellent exotic expensive fair fairtrade fast fatter festive fibrous final finer firmer
+  flatter flavorless fleshy flexible floppy floral floury foamy fragrant free freshest frilly frothy
+  fruity fuzzy generic gentle gigantic glossy gmo gorgeous gray great greenish grey hairy handy
+  hardy headless healthy heavier hefty herbaceous herbal high highest hollow hotter hydroponic ideal
+  immature important individual inexpensive intact irregular jagged juicier knobby lacy largest
+  leaner lemony lengthy lighter limp lively longer lowest lumpy main massive mealy mellow micro mid
+  milder minimal minty moderate modest moist multi mushy narrow native neat necessary neon non
+  nonalcoholic nonstick nutritious odd ok okay old older opaque open oval overly oversized paler
+  papery particular pastel peppery perfect piping pitless pliable plump pocketless possible potent
+  powdery preferable pretty previous proper pungent reasonable rectangular reddish reliable rich
+  right rindless riper ripest rise robust rosy rough safe salty seedy shallow sheer shiny shorter
+  sizable sizeable slender slight slow smallest smokier snowy softer sourish specific speckled
+  spicier spongy spotty springy steady stiff stringy striped stronger stubby sturdy substantial
+  sufficient suitable superfine supple supplemental sure sweeter sweetest sweetish syrupy tailless
+  tall taller tan tasteless tasty teeny thicker thickest thinner thinnest tight tiniest toasty tough
+  trade translucent transparent triangular true typical ugly ultrafine uniform unusual upper varied
+  velvety vivid warmer watery waxy weak wee wet wider widest woodsy woody wrinkly yellowish younger
+  yummy
 `;
+
+export type WordClass =
+  'function' | 'unit' | 'adverb' | 'participle' | 'verb' | 'noun' | 'adjective';
+
+const WORD_LISTS: [WordClass, string][] = [
+  ['adjective', ADJECTIVES],
+  ['noun', NOUNS],
+  ['verb', VERBS],
+  ['participle', PARTICIPLES],
+  ['adverb', ADVERBS],
+  ['unit', UNIT_WORDS],
+  ['function', FUNCTION_WORDS],
+];
 
 /**
  * Everyday words that neither name nor imply a food. Unlike qualifiers, they play no part in parsing
  * a line or in merging groceries.
  */
-export const NEUTRAL_WORDS = new Set(
-  [FUNCTION_WORDS, UNIT_WORDS, ADVERBS, PARTICIPLES, VERBS, NOUNS, ADJECTIVES]
-    .flatMap(splitWordList)
-    .map(singularizeWord),
+export const NEUTRAL_WORD_CLASSES = new Map(
+  WORD_LISTS.flatMap(([wordClass, wordList]) =>
+    splitWordList(wordList).map((word) => [singularizeWord(word), wordClass] as const),
+  ),
 );

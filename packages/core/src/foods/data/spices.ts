@@ -24,7 +24,7 @@ export const SPICES: FoodGroup[] = [
       sichuan peppercorns | szechuan peppercorns | sichuan pepper | szechuan pepper |
         szechwan peppercorns,
       lemon pepper | lemon pepper seasoning | seasoned pepper,
-      msg | monosodium glutamate | ajinomoto | accent seasoning,
+      msg | monosodium glutamate | ajinomoto | accent seasoning | accent,
       red pepper flakes | crushed red pepper | crushed red pepper flakes | chile flakes |
         red chile flakes | dried chile flakes | pepper flakes | peperoncino | chili pepper flakes |
         crushed chiles | red chili pepper flakes | hot pepper flakes,
@@ -71,7 +71,7 @@ export const SPICES: FoodGroup[] = [
         5-spice powder | chinese 5-spice,
       ras el hanout | ras al hanout, baharat, berbere,
       shawarma seasoning | shawarma spice | shawarma spice blend,
-      cajun seasoning | creole seasoning | cajun spice | cajun spice mix,
+      cajun seasoning | creole seasoning | cajun spice | cajun spice mix | slap ya mama,
       jerk seasoning | jerk spice | jerk rub, old bay | old bay seasoning | seafood seasoning,
       adobo seasoning | adobo powder | adobo all-purpose seasoning, sazón,
       tajín | chile-lime seasoning, poultry seasoning | chicken seasoning,

@@ -4,6 +4,7 @@ export const VEGETABLES: FoodGroup[] = [
   {
     aisle: 'Produce',
     contains: [],
+    isVegetable: true,
     foods: `
       onions | yellow onions | brown onions | cooking onions | pyaz | cebolla,
       red onions | purple onions, white onions, sweet onions | vidalia onions | spanish onions,
@@ -58,10 +59,10 @@ export const VEGETABLES: FoodGroup[] = [
       napa cabbage | chinese cabbage | chinese leaf | wombok | nappa cabbage | napa,
       savoy cabbage | savoy, coleslaw mix | slaw mix | cole slaw mix | cabbage mix, broccoli slaw,
       bok choy | pak choi | bok choi | pak choy | bokchoy | pechay | buk choy, baby bok choy,
-      zucchini | courgettes | calabacitas | zucchine, zucchini noodles | zoodles | courgetti,
-      yellow squash | summer squash, squash | winter squash, butternut squash | butternut,
-      acorn squash, delicata squash | delicata, kabocha squash | kabocha, spaghetti squash,
-      pumpkin | sugar pumpkin, chayote,
+      zucchini | courgettes | calabacitas | zucchine | italian zucchini | italian squash,
+      zucchini noodles | zoodles | courgetti, yellow squash | summer squash, squash | winter squash,
+      butternut squash | butternut, acorn squash, delicata squash | delicata,
+      kabocha squash | kabocha, spaghetti squash, pumpkin | sugar pumpkin, chayote,
       eggplant | aubergines | globe eggplant | brinjal | baingan | egg plant | melanzane |
         italian eggplant,
       japanese eggplant | chinese eggplant | asian eggplant, cucumbers,
@@ -75,7 +76,7 @@ export const VEGETABLES: FoodGroup[] = [
       corn | corn on the cob | sweet corn | sweetcorn | ears of corn | ears corn | corn cobs,
       okra | bhindi, rhubarb, bean sprouts | beansprouts | mung bean sprouts,
       sprouts | alfalfa sprouts, vegetables | veggies | veg | veges,
-      stir-fry vegetables | stir-fry mix | stir-fry veg,
+      stir-fry vegetables | stir-fry mix | stir-fry veg | stir-fry veggies,
       mushrooms | white mushrooms | button mushrooms | white button mushrooms | champignons |
         closed cup mushrooms,
       cremini mushrooms | cremini | crimini mushrooms | baby bella mushrooms | baby bellas |
@@ -129,12 +130,13 @@ export const VEGETABLES: FoodGroup[] = [
       trumpet mushrooms | eryngii, nameko mushrooms, snow fungus, carolina reapers, chilaca chiles,
       güero chiles | wax peppers, long hots, marigolds | calendula, sunflower shoots, salad cress,
       stew vegetables | soup vegetables, stir-fry blend, fajita vegetables, indian eggplant,
-      italian green beans
+      italian green beans, japanese cucumbers, mexican squash
     `,
   },
   {
     aisle: 'Produce',
     contains: [],
+    isVegetable: true,
     foods: `
       spinach | baby spinach | spinach leaves | baby spinach leaves | palak, kale | curly kale,
       lacinato kale | tuscan kale | cavolo nero | dinosaur kale | lacinato | dino kale, baby kale,
