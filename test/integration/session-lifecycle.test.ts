@@ -1,3 +1,4 @@
+import { countUnsentChanges } from '@weeknight/client/count-unsent-changes.ts';
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import { expect, test, vi } from 'vitest';
 import { buildAddItem, listItemIds } from '../support/mutations.ts';
@@ -68,6 +69,14 @@ test('an unreadable cache is reloaded without losing the queue', async () => {
 test('an unreadable queue is reported to the user', async () => {
   const device = await createDeviceWithQueue();
   device.storage.set('v2.queue.group-id', '{"truncated');
+  await device.restart();
+  expect(device.notices).toEqual([expect.stringContaining('couldn’t be read')]);
+});
+
+test('counting the unsent changes does not suppress the report of an unreadable queue', async () => {
+  const device = await createDeviceWithQueue();
+  device.storage.set('v2.queue.group-id', '{"truncated');
+  countUnsentChanges(device.client);
   await device.restart();
   expect(device.notices).toEqual([expect.stringContaining('couldn’t be read')]);
 });

@@ -10,26 +10,29 @@ interface ListEntry<Item> {
 export class StoredList<Item extends { id: string }> {
   /** Replaced, never modified, on each change. */
   items: readonly Item[];
-  /** Whether loading had to drop a stored item. */
-  readonly hasUnreadableItems: boolean;
   private readonly storage: DeviceStorage;
   private readonly name: string;
+  private readonly unreadableKeys: StorageKey<ListEntry<Item>>[] = [];
   private lastSequenceNumber: number;
 
   constructor(storage: DeviceStorage, name: string) {
     this.storage = storage;
     this.name = name;
-    const keys = storage.listKeys(this.buildKey(''));
     const entries: ListEntry<Item>[] = [];
-    for (const key of keys) {
+    for (const key of storage.listKeys(this.buildKey(''))) {
       const entry = storage.read(key);
       if (entry) entries.push(entry);
-      else storage.remove(key);
+      else this.unreadableKeys.push(key);
     }
     entries.sort((left, right) => left.sequenceNumber - right.sequenceNumber);
     this.items = entries.map((entry) => entry.item);
-    this.hasUnreadableItems = entries.length < keys.length;
     this.lastSequenceNumber = entries.at(-1)?.sequenceNumber ?? 0;
+  }
+
+  /** Removes the stored items that could not be loaded. Returns whether there were any. */
+  removeUnreadableItems(): boolean {
+    for (const key of this.unreadableKeys) this.storage.remove(key);
+    return this.unreadableKeys.length > 0;
   }
 
   /** Changes nothing if the list has an item with the same id. */

@@ -54,7 +54,8 @@ export class GroupQueue {
     this.emitNotice = emitNotice;
     this.queuedList = new StoredList(storage, QUEUE_NAME);
     this.rejectedList = new StoredList(storage, REJECTED_LIST_NAME);
-    if (this.queuedList.hasUnreadableItems) emitNotice(UNREADABLE_QUEUE_NOTICE);
+    this.rejectedList.removeUnreadableItems();
+    if (this.queuedList.removeUnreadableItems()) emitNotice(UNREADABLE_QUEUE_NOTICE);
   }
 
   get groups(): readonly MutationGroup[] {
