@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { ParserPool } from './parser-pool.ts';
 
@@ -23,6 +24,8 @@ test('runs a task that is queued behind an aborted one', async () => {
   const controller = new AbortController();
   readPage('<p>Nothing to cook here.</p>', controller.signal).catch(() => {});
   const queuedTask = readPage('<meta property="og:title" content="Pea soup">');
+  // Lets the first task reach the thread, so that the abort stops it.
+  await setImmediate();
   controller.abort();
   await expect(queuedTask).resolves.toMatchObject({ recipe: null });
 });
