@@ -145,6 +145,41 @@ test('a collection queued before a join stays personal', async () => {
   ]);
 });
 
+test.each<{ mutation: Mutation; expected: object }>([
+  {
+    mutation: { type: 'setCollectionRecipe', id: 'Soups', recipeId: 'dal', isIncluded: true },
+    expected: { recipeIds: ['dal'] },
+  },
+  {
+    mutation: { type: 'setCollectionDeleted', id: 'Soups', deleted: true },
+    expected: { deleted: false },
+  },
+])(
+  'a $mutation.type queued before a collection is shared leaves the household’s with $expected',
+  async ({ mutation, expected }) => {
+    const device = await createSignedInDevice(server);
+    await device.commitMutations(buildCreateCollection('Soups'));
+    const secondDevice = await createSecondDevice(server, device);
+    secondDevice.disconnect();
+    secondDevice.client.applyMutations([mutation]);
+
+    await device.client.households.createHousehold('Home', true);
+    await device.commitMutations(buildCreateCollection('Soups'));
+    await secondDevice.reconnect();
+
+    expect(secondDevice.state.sharedRows.collections.get('Soups')).toMatchObject(expected);
+  },
+);
+
+test('a queued check reaches the item that an earlier join moved, after a join without the list', async () => {
+  const { owner, secondDevice } = await joinWithQueuedEdits(true);
+  const { households } = (await createSecondDevice(server, secondDevice)).client;
+  await households.leaveHousehold();
+  await households.joinHousehold(owner.household.inviteCode, false);
+  await secondDevice.reconnect();
+  expect(await readEdits(owner)).toMatchObject({ itemIds: ['milk'], isMilkChecked: true });
+});
+
 test('additions queued before leaving arrive in the user’s own scope', async () => {
   const { member, secondDevice } = await createMemberWithQueuedEdits();
   await member.client.households.leaveHousehold();

@@ -1,7 +1,7 @@
 import type { RejectionCode } from '@weeknight/core/rows/rejection.ts';
 import { getMutationTargets } from '@weeknight/core/sync/mutation-targets.ts';
 import type { GroupResult, ScopeCursor } from '@weeknight/core/sync/protocol.ts';
-import type { RowChanges } from '@weeknight/core/sync/scope-rows.ts';
+import type { RowChanges, TableName } from '@weeknight/core/sync/scope-rows.ts';
 import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
@@ -13,6 +13,8 @@ import type { Batch, Membership } from './select-batch.ts';
 
 /** How long after a lost response a device may send a group again without it being applied twice. */
 const GROUP_RESULT_RETENTION_MS = 365 * DAY_MS;
+/** The tables that may stay personal, and in which two scopes share an id only for the same row. */
+const UNIQUE_ID_TABLES: TableName[] = ['planEntries', 'purchases', 'manualItems', 'collections'];
 
 /** Unless `householdId` is the one that the batch was selected for, only the membership is valid. */
 export interface BatchState extends ScopeCursor, Membership {
@@ -69,6 +71,22 @@ export async function readBatchState(
     `,
   );
   return rows[0];
+}
+
+/** Returns the ids of the targets of `batch` that a join or sharing has moved to the household. */
+export async function readMovedRowIds(
+  database: Database,
+  { scopeId, groups }: Batch,
+  householdId: string,
+): Promise<Set<string>> {
+  const targets = groups.flatMap((group) => group.mutations.map(getMutationTargets));
+  const { rows } = await sql<{ id: string }>`
+    select id from scope_rows
+    where scope_id in (${scopeId}, ${householdId}) and id = any(${targets.flatMap(({ ids }) => ids)})
+      and table_name = any(${UNIQUE_ID_TABLES}) and data ->> 'deleted' = 'false'
+    group by id having every(scope_id = ${householdId})
+  `.execute(database);
+  return new Set(rows.map(({ id }) => id));
 }
 
 /**

@@ -4,11 +4,29 @@ import type { ScopeUpdate } from '@weeknight/core/sync/protocol.ts';
 import { listAllRows } from '@weeknight/core/sync/scope-rows.ts';
 import type { ServerContext } from '../context/server-context.ts';
 import { applyBatch } from './apply-batch.ts';
-import { commitBatch, readBatchState } from './batch-repository.ts';
-import { selectBatch, type Membership, type ParsedGroup } from './select-batch.ts';
+import { commitBatch, readBatchState, readMovedRowIds } from './batch-repository.ts';
+import { selectBatch, type Batch, type Membership, type ParsedGroup } from './select-batch.ts';
 
 /** An attempt fails only when another commits, so this many devices can write one scope at once. */
 const MAX_ATTEMPT_COUNT = 25;
+
+/** Only a member's batch for their own scope costs a query, for the rows that are no longer there. */
+async function routeBatch(
+  { database }: ServerContext,
+  groups: ParsedGroup[],
+  userId: string,
+  membership: Membership,
+): Promise<Batch> {
+  const { householdId } = membership;
+  const batch = selectBatch(groups, userId, membership);
+  if (!householdId || batch.scopeId === householdId) return batch;
+  return selectBatch(
+    groups,
+    userId,
+    membership,
+    await readMovedRowIds(database, batch, householdId),
+  );
+}
 
 /** Applies the leading `groups` that belong to one scope, and broadcasts the result. */
 export async function pushGroups(
@@ -24,7 +42,7 @@ export async function pushGroups(
   };
 
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
-    const batch = selectBatch(groups, userId, membership);
+    const batch = await routeBatch(context, groups, userId, membership);
     const state = await readBatchState(context.database, userId, batch);
     // The account was deleted during this request, which the device's retry reveals.
     if (!state) break;

@@ -1,3 +1,4 @@
+import { getMutationTargets } from '@weeknight/core/sync/mutation-targets.ts';
 import { getMutationDefinition } from '@weeknight/core/sync/mutation.ts';
 import type { MutationGroup } from '@weeknight/core/sync/protocol.ts';
 import type { TableName } from '@weeknight/core/sync/scope-rows.ts';
@@ -32,13 +33,23 @@ export interface Batch {
   notice: string | null;
 }
 
+/** Sharing a collection deletes its original, which must not delete the household's copy. */
+function editsMovedRow({ mutations }: MutationGroup, movedRowIds: ReadonlySet<string>): boolean {
+  return mutations
+    .filter(({ type }) => type !== 'setCollectionDeleted')
+    .some((mutation) => getMutationTargets(mutation).ids.some((id) => movedRowIds.has(id)));
+}
+
 /** A group that was queued before its author joined or left a household follows their rows. */
 function selectDestination(
   group: MutationGroup,
   userId: string,
   { householdId, includesListAndPlan }: Membership,
+  movedRowIds: ReadonlySet<string>,
 ): Omit<Batch, 'groups'> {
-  if (!householdId || group.scopeName === 'personal') return { scopeId: userId, notice: null };
+  if (!householdId) return { scopeId: userId, notice: null };
+  if (editsMovedRow(group, movedRowIds)) return { scopeId: householdId, notice: null };
+  if (group.scopeName === 'personal') return { scopeId: userId, notice: null };
   if (group.householdId === householdId) return { scopeId: householdId, notice: null };
 
   const tableNames = group.mutations.map(({ type }) => getMutationDefinition(type).tableName);
@@ -52,12 +63,20 @@ function selectDestination(
  * Selects the leading `groups` that were made in one household and have one destination, which is
  * always the user's own scope or that of `membership`.
  */
-export function selectBatch(groups: ParsedGroup[], userId: string, membership: Membership): Batch {
+export function selectBatch(
+  groups: ParsedGroup[],
+  userId: string,
+  membership: Membership,
+  movedRowIds: ReadonlySet<string> = new Set(),
+): Batch {
   const [firstGroup] = groups;
   if (!firstGroup) throw new RangeError('groups must not be empty');
-  const batch: Batch = { ...selectDestination(firstGroup, userId, membership), groups: [] };
+  const batch: Batch = {
+    ...selectDestination(firstGroup, userId, membership, movedRowIds),
+    groups: [],
+  };
   for (const group of groups) {
-    const { scopeId, notice } = selectDestination(group, userId, membership);
+    const { scopeId, notice } = selectDestination(group, userId, membership, movedRowIds);
     if (
       group.householdId !== firstGroup.householdId ||
       scopeId !== batch.scopeId ||
