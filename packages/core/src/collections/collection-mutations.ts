@@ -3,9 +3,20 @@ import { keySchema, nameSchema } from '../api/field-schemas.ts';
 import { LIMITS } from '../api/limits.ts';
 import { defineMutation } from '../rows/define-mutation.ts';
 import { MutationRejectedError } from '../rows/rejection.ts';
-import { createRow, updateField, updateRowById } from '../rows/synced-row.ts';
-import type { Table } from '../rows/table.ts';
+import {
+  createRow,
+  updateField,
+  updateRow,
+  updateRowById,
+  type EditContext,
+} from '../rows/synced-row.ts';
+import { listRowsByIds, type Table } from '../rows/table.ts';
 import type { Collection } from './collection.ts';
+
+/** A shared copy may be newer than an edit that is still queued for its original. */
+function clampToCreation(context: EditContext, { createdAt }: Collection): EditContext {
+  return { ...context, editedAt: Math.max(context.editedAt, createdAt) };
+}
 
 export const COLLECTION_MUTATIONS = {
   createCollection: defineMutation({
@@ -25,7 +36,9 @@ export const COLLECTION_MUTATIONS = {
     schema: object({ id: keySchema, name: nameSchema }),
     listTargetIds: ({ id }) => [id],
     apply: (collections: Table<Collection>, { id, name }, context) =>
-      updateRowById(collections, id, { name }, context),
+      listRowsByIds(collections, [id]).map((collection) =>
+        updateRow(collection, { name }, clampToCreation(context, collection)),
+      ),
   }),
 
   setCollectionDeleted: defineMutation({
@@ -50,7 +63,8 @@ export const COLLECTION_MUTATIONS = {
       const recipeIds = isIncluded ? [...otherRecipeIds, recipeId] : otherRecipeIds;
       if (recipeIds.length > LIMITS.recipesPerCollection)
         throw new MutationRejectedError('collection_full');
-      return [updateField(collection, `recipeIds/${recipeId}`, { recipeIds }, context)];
+      const editContext = clampToCreation(context, collection);
+      return [updateField(collection, `recipeIds/${recipeId}`, { recipeIds }, editContext)];
     },
   }),
 };
