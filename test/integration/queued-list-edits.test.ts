@@ -104,6 +104,22 @@ test.each(CHANGE_SEQUENCES)(
   },
 );
 
+test.each(CHANGE_SEQUENCES)(
+  'a past entry uses up the purchase that was queued after %j and through %j',
+  async (...changes) => {
+    const finalList = await queueListEdit(
+      changes,
+      (list) => list.planRecipe(CURRY, -1),
+      (list) => {
+        list.advanceDays(-1);
+        list.buyAllItems();
+      },
+    );
+    finalList.planRecipe(CURRY, 0);
+    expect(finalList.describeItems()).toEqual(['Chicken thighs, 500 g']);
+  },
+);
+
 test('an amount that was lowered before a join can be edited again', async () => {
   const list = await queueListEdit(
     [[], ['join']],

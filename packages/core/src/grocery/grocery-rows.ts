@@ -42,6 +42,8 @@ export const purchaseDetailsSchema = object({
   packageSize: amountSchema.nullable(),
   isAmountTyped: boolean().required(),
   purchasedAt: localDateTimeSchema,
+  /** The first plan entry that the food was bought for. */
+  entryId: keySchema.optional(),
   /** The date of the last plan entry that the food was bought for. */
   lastNeededDate: calendarDateSchema,
   expiryDate: calendarDateSchema,

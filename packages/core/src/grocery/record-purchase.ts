@@ -46,6 +46,7 @@ export function buildPurchaseMutation(
     details: {
       ...buildPurchaseDetails(itemAmount, needs, now, getProduct(food.foodKey)),
       origin,
+      entryId,
       precedingEntryIds,
     },
     isCleared: origin === 'owned',

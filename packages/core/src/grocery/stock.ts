@@ -17,6 +17,8 @@ export interface StockLot {
   details: PurchaseDetails;
   /** Undefined while the lot is still to buy. */
   purchase?: Purchase;
+  /** When the lot came from another scope. Set by `allocateStock`. */
+  transferredAt?: LocalDateTime;
   /** The latest consumption time at which the lot can be used. */
   availableUntil: LocalDateTime;
   /** The stock unit of both quantities. They are 0 for a purchase without an amount. */
@@ -80,13 +82,19 @@ export function getHistoryStartTime(purchases: Purchase[], today: CalendarDate):
   return historyStartTime;
 }
 
+/** A purchase that was still queued on a device during a transfer has the time of its entry. */
+function findTransferTime(
+  { purchase, details }: StockLot,
+  needs: Need[],
+): LocalDateTime | undefined {
+  const need = needs.find(({ group }) => group.ids.includes(details.entryId ?? ''));
+  return purchase?.transferredAt ?? need?.group.transferredAt;
+}
+
 /** An entry that was consumed before two scopes merged did not use the other scope's purchases. */
-function isFromSameScope(
-  { purchase }: StockLot,
-  { transferredAt, consumedAt }: PlanGroup,
-): boolean {
-  if (purchase?.transferredAt === transferredAt) return true;
-  return consumedAt > (purchase?.transferredAt ?? '') && consumedAt > (transferredAt ?? '');
+function isFromSameScope(lot: StockLot, { transferredAt, consumedAt }: PlanGroup): boolean {
+  if (lot.transferredAt === transferredAt) return true;
+  return consumedAt > (lot.transferredAt ?? '') && consumedAt > (transferredAt ?? '');
 }
 
 function isAvailable(lot: StockLot, need: Need): boolean {
@@ -161,6 +169,8 @@ function drawNeed<Drawn extends Need>(need: Drawn, lots: StockLot[], product: Pr
  * Returns what upcoming needs still lack. Consumed needs draw first, whichever clock dated them.
  */
 export function allocateStock(needs: Need[], lots: StockLot[], product: Product): UpcomingNeed[] {
+  const transferredNeeds = needs.filter(({ group }) => group.transferredAt);
+  for (const lot of lots) lot.transferredAt = findTransferTime(lot, transferredNeeds);
   for (const need of needs) if (!isUpcomingNeed(need)) drawNeed(need, lots, product);
   return needs.filter(isUpcomingNeed).flatMap((need) => drawNeed(need, lots, product));
 }
