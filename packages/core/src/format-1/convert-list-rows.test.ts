@@ -140,6 +140,21 @@ describe.each(UPGRADE_TIMES)('at $localTime and UTC offset $utcOffsetHours', (up
     expect(list.describeItems()).toEqual([]);
   });
 
+  test.each([
+    { type: 'setGroceryEntriesChecked', expected: ['Lemons, 2'] },
+    { type: 'setGroceryEntriesCleared', expected: [] },
+  ] as const)('a queued $type of a checked item of yesterday applies', ({ type, expected }) => {
+    const list = createList();
+    const id = list.planLine('2 lemons', -1, { checkedQuantity: 2 });
+    const mutation =
+      type === 'setGroceryEntriesChecked'
+        ? { type, entries: [{ id, checkedQuantity: 0 }] }
+        : { type, entries: [{ id, clearedQuantity: 2 }] };
+    list.upgradeServer();
+    list.upgradeDevice([{ editedAt: list.time, mutation }]);
+    expect(list.describeItems()).toEqual(expected);
+  });
+
   test('a second device’s later upgrade does not ask again for what was bought meanwhile', () => {
     const list = createList();
     list.planLine('2 lemons', 0);

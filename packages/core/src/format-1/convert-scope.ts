@@ -1,4 +1,5 @@
-import { isChecked } from '../grocery/check-state.ts';
+import { isChecked, listCheckValues } from '../grocery/check-state.ts';
+import { getListDates } from '../grocery/derive-food-items.ts';
 import { omitEmptyMutations } from '../grocery/grocery-mutations.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import type { RowChanges } from '../sync/scope-rows.ts';
@@ -89,6 +90,16 @@ function buildPendingItemGroups(rows: Format1Rows, conversion: ListConversion): 
   });
 }
 
+/** Lists the checked items that the server may have as purchases, because it used an earlier date. */
+function listPastPurchaseIds(rows: Format1ListRows, { scopeId, today }: ListConversion): string[] {
+  const { firstShownCheckDate } = getListDates(today);
+  return convertListRows(rows, { scopeId, today: firstShownCheckDate })
+    .purchases.filter((purchase) =>
+      listCheckValues(purchase).every((value) => value.lastNeededDate < today),
+    )
+    .map((purchase) => purchase.id);
+}
+
 /** Converts each mutation of `queue` to a group that has the same effect on the converted `rows`. */
 export function convertQueue(
   rows: Format1Rows,
@@ -98,15 +109,22 @@ export function convertQueue(
   const recipeIds = new Set(rows.importedRecipes.map((row) => row.id));
   let listRows: Format1ListRows = rows;
   let convertedRows = convertListRows(listRows, conversion);
+  let pastPurchaseIds = listPastPurchaseIds(listRows, conversion);
 
   function convertListMutation(mutation: Format1ListMutation, editedAt: number): Mutation[] {
-    const previousRows = convertedRows;
+    const [previousRows, previousIds] = [convertedRows, pastPurchaseIds];
     listRows = {
       ...listRows,
       ...applyFormat1Mutation(listRows, mutation, { userId: '', deviceId: '', editedAt }),
     };
     convertedRows = convertListRows(listRows, conversion);
-    return diffListRows(previousRows, convertedRows);
+    pastPurchaseIds = listPastPurchaseIds(listRows, conversion);
+    const remainingIds = [...pastPurchaseIds, ...convertedRows.purchases.map(({ id }) => id)];
+    const ids = previousIds.filter((id) => !remainingIds.includes(id));
+    return omitEmptyMutations([
+      { type: 'updatePurchases', ids, changes: { isCleared: true } },
+      ...diffListRows(previousRows, convertedRows),
+    ]);
   }
 
   function convertMutation({ mutation, editedAt }: Format1QueuedMutation): Mutation[] {

@@ -72,12 +72,17 @@ function diffManualItem(
   after?: ManualGroceryItem,
 ): GroceryMutation[] {
   if (!after) return [{ type: 'updateManualItems', ids: [id], changes: { deleted: true } }];
-  const mutations: GroceryMutation[] = before
-    ? []
-    : [{ type: 'addManualItems', items: [manualItemSchema.cast(after, { stripUnknown: true })] }];
   // An item that is new here may be a tombstone of an earlier queued deletion.
   const previous = before ?? { ...after, checks: [], isCleared: false, deleted: true };
-  if (findChanges(previous, after, ['checks']))
+  const isToggled = findChanges(previous, after, ['checks']) !== null;
+  const mutations: GroceryMutation[] = [];
+  // The server lacks the item of an entry that was not yet past when it converted the list.
+  if (!before || isToggled)
+    mutations.push({
+      type: 'addManualItems',
+      items: [manualItemSchema.cast(after, { stripUnknown: true })],
+    });
+  if (isToggled)
     mutations.push({
       type: 'setManualItemsChecked',
       ids: [id],
