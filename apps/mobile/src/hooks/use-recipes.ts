@@ -3,7 +3,7 @@ import type { ClientState } from '@weeknight/client/context/client-state.ts';
 import { applyDeclarations } from '@weeknight/core/diets/apply-declarations.ts';
 import { adaptRecipe } from '@weeknight/core/eaters/adapt-recipe.ts';
 import { getImportedRecipe } from '@weeknight/core/import/imported-recipe.ts';
-import type { CatalogRecipe, Recipe } from '@weeknight/core/recipes/recipe.ts';
+import type { CatalogRecipe, Recipe, RecipesById } from '@weeknight/core/recipes/recipe.ts';
 import {
   listSubstitutions,
   type Substitution,
@@ -13,27 +13,35 @@ import { useClientState } from './use-client.ts';
 import { useEaters } from './use-eaters.ts';
 import { useAllImportedRecipes, useImportedRecipes } from './use-imported-recipes.ts';
 
-function useCatalogAndImports(importedRecipes: Recipe[]): CatalogRecipe[] {
+function useDeclaredRecipes(importedRecipes: Recipe[]): CatalogRecipe[] {
   const catalog = useClientState((state) => state.catalog);
   const declarations = useClientState((state) => state.sharedRows.foodDeclarations);
-  const eaters = useEaters();
-  return useMemo(() => {
-    const declaredRecipes = importedRecipes.map((recipe) =>
-      applyDeclarations(recipe, declarations),
-    );
-    return [...catalog, ...declaredRecipes].map((recipe) => adaptRecipe(recipe, eaters));
-  }, [catalog, importedRecipes, declarations, eaters]);
+  return useMemo(
+    () => [...catalog, ...importedRecipes.map((recipe) => applyDeclarations(recipe, declarations))],
+    [catalog, importedRecipes, declarations],
+  );
 }
 
 /** Returns the library, signature and imported recipes, declared and adapted for the household. */
 export function useRecipes(): CatalogRecipe[] {
-  return useCatalogAndImports(useImportedRecipes());
+  const recipes = useDeclaredRecipes(useImportedRecipes());
+  const eaters = useEaters();
+  return useMemo(() => recipes.map((recipe) => adaptRecipe(recipe, eaters)), [recipes, eaters]);
 }
 
 /** Builds an index, so call it once per screen. A single row calls `useRecipe`. */
-export function useRecipesById(): ReadonlyMap<string, CatalogRecipe> {
-  const recipes = useCatalogAndImports(useAllImportedRecipes());
-  return useMemo(() => new Map(recipes.map((recipe) => [recipe.id, recipe])), [recipes]);
+export function useRecipesById(): RecipesById {
+  const recipes = useDeclaredRecipes(useAllImportedRecipes());
+  const eaters = useEaters();
+  return useMemo(() => {
+    const originalsById = new Map(recipes.map((recipe) => [recipe.id, recipe]));
+    return {
+      get(recipeId) {
+        const original = originalsById.get(recipeId);
+        return original && adaptRecipe(original, eaters);
+      },
+    };
+  }, [recipes, eaters]);
 }
 
 export function useRecipe(recipeId: string): CatalogRecipe | undefined {

@@ -1,12 +1,8 @@
 import { listPossibleLabels } from '../eaters/adapt-recipe.ts';
-import type { CatalogRecipe, StrategySummary } from '../recipes/recipe.ts';
+import type { CatalogRecipe, Strategy, StrategySummary } from '../recipes/recipe.ts';
 
-function summarizeStrategy({
-  totalMinutes,
-  minutesByServings,
-  equipment,
-}: StrategySummary): StrategySummary {
-  return { totalMinutes, minutesByServings, equipment };
+function summarizeStrategy({ steps, ...summary }: Strategy): StrategySummary {
+  return summary;
 }
 
 /** Returns `recipe` as a user without paid access may read it. */

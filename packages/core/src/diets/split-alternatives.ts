@@ -41,6 +41,7 @@ function completeAlternative(start: string, lastAlternative: string): string {
 export function splitAlternatives(name: string): string[] {
   const starts = name.split(SEPARATOR_PATTERN);
   const lastAlternative = starts.pop() ?? name;
+  if (starts.length === 0) return [name];
   const alternatives = starts
     .map((start) => completeAlternative(start, lastAlternative))
     .concat(lastAlternative)

@@ -66,6 +66,21 @@ function resolveConflict(
   return substitutions.length > 0 || conflict.isOptional ? substitutions : null;
 }
 
+/** Returns the substitutions that remove all `conflicts`, or none if one would remain. */
+function resolveAllConflicts(
+  recipe: Recipe,
+  conflicts: IngredientConflict[],
+  preferences: EaterPreferences,
+): Substitution[] {
+  const substitutions: Substitution[] = [];
+  for (const conflict of conflicts) {
+    const resolution = resolveConflict(recipe, conflict, preferences);
+    if (!resolution) return [];
+    substitutions.push(...resolution);
+  }
+  return substitutions;
+}
+
 /**
  * Returns the substitutions for each preference that `recipe` can satisfy in full, in the order of its
  * ingredients. A chicken stew keeps its chicken broth for a vegetarian, but may become gluten-free.
@@ -75,10 +90,9 @@ export function chooseSubstitutions(recipe: Recipe, preferences: EaterPreference
     return [];
   const conflicts = findIngredientConflicts(recipe, { ...preferences, displayName: '' });
   if (conflicts.length === 0) return [];
-  const substitutions = [...Map.groupBy(conflicts, getCauseKey).values()].flatMap((group) => {
-    const resolutions = group.map((conflict) => resolveConflict(recipe, conflict, preferences));
-    return resolutions.every((resolution) => resolution !== null) ? resolutions.flat() : [];
-  });
+  const substitutions = [...Map.groupBy(conflicts, getCauseKey).values()].flatMap((group) =>
+    resolveAllConflicts(recipe, group, preferences),
+  );
   if (substitutions.length === 0) return [];
   return recipe.ingredients.flatMap(
     ({ key }) => substitutions.find(({ ingredientKey }) => ingredientKey === key) ?? [],

@@ -1,6 +1,7 @@
 import pluralize from 'pluralize';
 
 const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'’‘`®™]/g;
+const PLAIN_TEXT_PATTERN = /^[a-z]+(?: [a-z]+)*$/;
 const SEPARATOR_PATTERN = /[\s!-/:-@[-_{-~\u2010-\u2027]+/;
 const REGULAR_PLURAL_PATTERN = /(?:[bdgklmnprt]e?|[aowy])s$/;
 
@@ -39,6 +40,8 @@ const CANONICAL_SPELLINGS = new Map([
 
 /** Splits `text` into lowercase words without accents or punctuation. */
 export function splitWords(text: string): string[] {
+  // Most names need none of the replacements, and `normalize` crosses into native code.
+  if (PLAIN_TEXT_PATTERN.test(text)) return text.split(' ');
   return text
     .toLowerCase()
     .normalize('NFD')

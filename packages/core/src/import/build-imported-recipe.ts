@@ -3,6 +3,7 @@ import { findFood } from '../foods/find-food.ts';
 import { assignIngredientKeys } from '../ingredients/assign-ingredient-keys.ts';
 import type { ParsedIngredient } from '../ingredients/ingredient.ts';
 import { MAIN_PROTEINS, type MainProtein } from '../foods/main-protein.ts';
+import { attachScaledTotals } from '../recipes/attach-scaled-totals.ts';
 import type { Recipe } from '../recipes/recipe.ts';
 import { deriveSpiceLevel } from '../spice/derive-spice-level.ts';
 import { attachSubstitutes } from '../substitutions/attach-substitutes.ts';
@@ -25,7 +26,7 @@ export function buildImportedRecipe(
   const lines = content.ingredients.map(({ text }) => text);
   const ingredients = attachSubstitutes(assignIngredientKeys(parseIngredientList(lines)), content);
   const steps = content.steps.flatMap(listTimedSteps);
-  return {
+  return attachScaledTotals({
     id: content.id,
     ownerId: content.ownerId,
     source: 'import',
@@ -51,5 +52,5 @@ export function buildImportedRecipe(
     requiresEntitlement: false,
     ingredients,
     strategies: buildStrategies(steps, ingredients, content.totalMinutes),
-  };
+  });
 }

@@ -1,5 +1,5 @@
 import type { RatingsById } from '../feedback/recipe-feedback.ts';
-import type { CatalogRecipe } from '../recipes/recipe.ts';
+import type { RecipesById } from '../recipes/recipe.ts';
 import { listWeekDates, parseCalendarDate, type CalendarDate } from '../time/calendar-date.ts';
 import { findLeftoversSource, listLeftovers } from './leftovers.ts';
 import type { NewEntry } from './plan-edits.ts';
@@ -10,7 +10,7 @@ interface CopyContext {
   groups: readonly PlanGroup[];
   groupsByDate: GroupsByDate;
   feedback: RatingsById;
-  recipesById: ReadonlyMap<string, CatalogRecipe>;
+  recipesById: RecipesById;
   today: CalendarDate;
 }
 

@@ -3,7 +3,7 @@ import { applySubstitutions } from '../eaters/apply-substitutions.ts';
 import type { EaterProfile } from '../eaters/eater-profile.ts';
 import { type EaterConflict, findListedConflicts } from '../eaters/find-eater-conflicts.ts';
 import { isBetterVariant } from '../eaters/list-beneficiaries.ts';
-import type { CatalogRecipe } from '../recipes/recipe.ts';
+import type { RecipesById } from '../recipes/recipe.ts';
 import { listSubstitutions, type Substitution } from '../substitutions/substitution.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 import { findLeftoversSource } from './leftovers.ts';
@@ -12,7 +12,7 @@ import { findGroupRecipe } from './plan-queries.ts';
 
 interface ConflictContext {
   groups: readonly PlanGroup[];
-  recipesById: ReadonlyMap<string, CatalogRecipe>;
+  recipesById: RecipesById;
   today: CalendarDate;
 }
 

@@ -1,5 +1,5 @@
 import { applySubstitutions } from '../eaters/apply-substitutions.ts';
-import type { CatalogRecipe } from '../recipes/recipe.ts';
+import type { CatalogRecipe, RecipesById } from '../recipes/recipe.ts';
 import { addCalendarDays, type CalendarDate } from '../time/calendar-date.ts';
 import { isUpcoming, type PlanGroup } from './plan-groups.ts';
 
@@ -32,7 +32,7 @@ export function listDateGroups(
 
 /** Returns the recipe as `group` cooks it, whatever the eaters need now. */
 export function findGroupRecipe(
-  recipesById: ReadonlyMap<string, CatalogRecipe>,
+  recipesById: RecipesById,
   { recipeId, substitutions }: PlanGroup,
 ): CatalogRecipe | undefined {
   const recipe = recipesById.get(recipeId ?? '');

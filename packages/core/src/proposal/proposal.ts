@@ -1,7 +1,7 @@
 import type { EaterPreferences } from '../eaters/eater-profile.ts';
 import type { RatingsById } from '../feedback/recipe-feedback.ts';
 import type { SpareStock } from '../grocery/spare-stock.ts';
-import type { CatalogRecipe } from '../recipes/recipe.ts';
+import type { CatalogRecipe, RecipesById } from '../recipes/recipe.ts';
 import { parseCalendarDate, type CalendarDate } from '../time/calendar-date.ts';
 import { listLeftovers } from '../plan/leftovers.ts';
 import type { NightLoad } from '../plan/night-load.ts';
@@ -12,7 +12,7 @@ export interface ProposalContext {
   /** The library, signature and imported recipes that the user can choose. */
   recipes: readonly CatalogRecipe[];
   /** Resolves the recipes of the plan. */
-  recipesById: ReadonlyMap<string, CatalogRecipe>;
+  recipesById: RecipesById;
   /** The whole plan, earlier weeks included. */
   groups: readonly PlanGroup[];
   groupsByDate: GroupsByDate;

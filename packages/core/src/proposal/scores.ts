@@ -44,8 +44,6 @@ const WEIGHTS = {
   usedPackage: 0.8,
 };
 
-const excessMinutesByRecipe = new WeakMap<CatalogRecipe, number[]>();
-
 function scoreFamiliarity(
   recipe: CatalogRecipe,
   { history, newRecipeCount }: ScoringContext,
@@ -72,15 +70,8 @@ function scoreVariety(recipe: CatalogRecipe, context: ScoringContext): number {
   );
 }
 
-/** Cached, since the time of an import at other servings takes two timelines to compute. */
 function getExcessMinutes(recipe: CatalogRecipe, servings: number): number {
-  const minutesByServings = excessMinutesByRecipe.get(recipe) ?? [];
-  excessMinutesByRecipe.set(recipe, minutesByServings);
-  minutesByServings[servings] ??= Math.max(
-    0,
-    (getTotalMinutes(recipe, 'quickest', servings) ?? 0) - MAX_BUSY_TOTAL_MINUTES,
-  );
-  return minutesByServings[servings];
+  return Math.max(0, (getTotalMinutes(recipe, 'quickest', servings) ?? 0) - MAX_BUSY_TOTAL_MINUTES);
 }
 
 function scoreDuration(recipe: CatalogRecipe, { nightLoad, servings }: ScoringContext): number {

@@ -7,10 +7,10 @@ import type { Ingredient } from '../ingredients/ingredient.ts';
 import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
 import { deriveSpiceLevel } from '../spice/derive-spice-level.ts';
 import { attachSubstitutes } from '../substitutions/attach-substitutes.ts';
+import { attachScaledTotals } from './attach-scaled-totals.ts';
 import { compileSteps } from './compile-steps.ts';
 import { type RecipeFile, recipeFileSchema } from './recipe-file-schema.ts';
-import type { Recipe, Step, Strategy } from './recipe.ts';
-import { listMinutesByServings } from './total-minutes.ts';
+import type { Recipe } from './recipe.ts';
 import { buildStrategy } from './timeline.ts';
 
 /** The substitute by which a recipe file says that an ingredient can be left out. */
@@ -54,10 +54,6 @@ function compileIngredients(file: RecipeFile): { ingredients: Ingredient[]; prob
   return { ingredients: attachSubstitutes(ingredients, file, overrides), problems };
 }
 
-function compileStrategy(steps: Step[], servings: number): Strategy {
-  return { ...buildStrategy(steps), minutesByServings: listMinutesByServings(steps, servings) };
-}
-
 /**
  * Builds a recipe, without an image, from the parsed YAML `data` of `<slug>.yaml`.
  * Throws a `RecipeFileError` that lists the invalid fields.
@@ -69,7 +65,7 @@ export function compileRecipe(slug: string, data: unknown): Recipe {
   const dishSaver = compileSteps('dishSaver', file.dishSaver, ingredients);
   const problems = [...ingredientProblems, ...quickest.problems, ...dishSaver.problems];
   if (problems.length > 0) throw new RecipeFileError(slug, problems);
-  return {
+  return attachScaledTotals({
     id: slug,
     source: signature ? 'signature' : 'library',
     ownerId: null,
@@ -89,9 +85,9 @@ export function compileRecipe(slug: string, data: unknown): Recipe {
     requiresEntitlement: false,
     ingredients,
     strategies: {
-      quickest: compileStrategy(quickest.steps, file.servings),
-      dishSaver: compileStrategy(dishSaver.steps, file.servings),
+      quickest: buildStrategy(quickest.steps),
+      dishSaver: buildStrategy(dishSaver.steps),
     },
     dishSaverNote: file.dishSaverNote,
-  };
+  });
 }

@@ -70,9 +70,10 @@ export interface Step {
 export interface StrategySummary {
   /** At the recipe's own servings. Null only for an import whose source states no time. */
   totalMinutes: number | null;
-  /** The total at 1 to `MAX_SERVINGS` servings, precomputed for the catalog. See `getTotalMinutes`. */
-  minutesByServings?: number[];
   equipment: EquipmentCounts;
+  /** These two hold the values at 1 to `MAX_SERVINGS` servings. See `getStrategySummary`. */
+  minutesByServings?: number[];
+  pansByServings?: number[];
 }
 
 export interface Strategy extends StrategySummary {
@@ -139,3 +140,6 @@ export interface RestrictedRecipe extends RecipeSummary {
 }
 
 export type CatalogRecipe = Recipe | RestrictedRecipe;
+
+/** It cannot be iterated, so that a recipe can be adapted on first access. */
+export type RecipesById = Pick<ReadonlyMap<string, CatalogRecipe>, 'get'>;

@@ -51,13 +51,14 @@ export function scaleStrategy(
   };
 }
 
-/** Returns the equipment at `servings`. That of a recipe which requires an entitlement does not scale. */
 export function getScaledEquipment(
   recipe: CatalogRecipe,
   strategyName: StrategyName,
   servings: number,
 ): EquipmentCounts {
-  const { equipment } = recipe.strategies[strategyName];
+  const { equipment, pansByServings } = recipe.strategies[strategyName];
+  const pans = pansByServings?.[servings - 1];
+  if (pans !== undefined) return { ...equipment, pans };
   if (recipe.requiresEntitlement || servings <= recipe.servings) return equipment;
   const steps = scaleSteps(recipe.strategies[strategyName].steps, recipe.servings, servings);
   const panUses = steps.map((step) => ({

@@ -1,23 +1,10 @@
 import { listPrecutIngredients } from './precut-ingredients.ts';
-import {
-  type CatalogRecipe,
-  MAX_SERVINGS,
-  type Recipe,
-  type Step,
-  type StrategyName,
-} from './recipe.ts';
+import { type CatalogRecipe, type Recipe, type StrategyName } from './recipe.ts';
 import { scaleSteps } from './scale-steps.ts';
 import { getTimelineMinutes } from './timeline.ts';
 
 /** The time that cutting one ingredient takes at the recipe's own servings. */
 const CUTTING_MINUTES = 1;
-
-/** Returns the value of `minutesByServings` for a strategy with `steps`. */
-export function listMinutesByServings(steps: Step[], recipeServings: number): number[] {
-  return Array.from({ length: MAX_SERVINGS }, (_, index) =>
-    getTimelineMinutes(scaleSteps(steps, recipeServings, index + 1)),
-  );
-}
 
 /**
  * Returns the time from start to plate at `servings`, or null if it is unknown. An import keeps the
@@ -30,8 +17,8 @@ export function getTotalMinutes(
 ): number | null {
   const { totalMinutes, minutesByServings } = recipe.strategies[strategyName];
   if (totalMinutes === null || servings === recipe.servings) return totalMinutes;
-  if (minutesByServings || recipe.requiresEntitlement)
-    return minutesByServings?.[servings - 1] ?? totalMinutes;
+  const minutes = minutesByServings?.[servings - 1];
+  if (minutes !== undefined || recipe.requiresEntitlement) return minutes ?? totalMinutes;
 
   const { steps } = recipe.strategies[strategyName];
   const cuttingMinutes = listPrecutIngredients(recipe).length * CUTTING_MINUTES;

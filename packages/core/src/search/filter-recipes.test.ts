@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { buildTestImport } from '../import/test/build-test-import.ts';
 import { createRecipe } from '../plan/test/plan-fixtures.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { compileWithSteps } from '../recipes/test/recipe-file.ts';
@@ -65,6 +66,17 @@ describe('filterRecipes', () => {
     );
 
     expect(filterIds([recipe], { maxEquipmentCount: 2, servings })).toHaveLength(expectedCount);
+  });
+
+  it('applies maxMinutes to the time of an import at fewer servings', () => {
+    const recipe = buildTestImport({
+      yieldText: '8',
+      totalMinutes: 31,
+      ingredientLines: ['4 onions, diced', '4 carrots, diced', '4 leeks, sliced'],
+      stepTexts: ['Simmer everything for 20 minutes.'],
+    });
+
+    expect(filterIds([recipe], { maxMinutes: 30, servings: 2 })).toEqual([recipe.id]);
   });
 
   it('excludes an unknown time from a time filter', () => {

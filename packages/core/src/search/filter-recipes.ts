@@ -45,9 +45,6 @@ function satisfiesTimeLimit(
   { maxMinutes, servings }: RecipeFilters,
 ): boolean {
   if (maxMinutes === null) return true;
-  const { totalMinutes, minutesByServings } = recipe.strategies[strategyName];
-  // Scaling an import's timeline is slow, so only one within the limit as written is scaled.
-  if (!minutesByServings && (totalMinutes ?? Infinity) > maxMinutes) return false;
   const minutes = getTotalMinutes(recipe, strategyName, servings ?? recipe.servings);
   return minutes !== null && minutes <= maxMinutes;
 }
@@ -58,11 +55,8 @@ function satisfiesEquipmentLimit(
   { maxEquipmentCount, servings }: RecipeFilters,
 ): boolean {
   if (maxEquipmentCount === null) return true;
-  // Scaling only adds pans, so a strategy above the limit as written is not scaled.
-  return [recipe.servings, servings ?? recipe.servings].every(
-    (count) =>
-      getEquipmentCount(getScaledEquipment(recipe, strategyName, count)) <= maxEquipmentCount,
-  );
+  const equipment = getScaledEquipment(recipe, strategyName, servings ?? recipe.servings);
+  return getEquipmentCount(equipment) <= maxEquipmentCount;
 }
 
 function satisfiesAttributes(

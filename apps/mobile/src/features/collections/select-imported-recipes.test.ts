@@ -18,3 +18,20 @@ test.each([
   const recipes = selectImportedRecipes(RECIPES, new Map(), NO_IMPORTED_FILTERS, sortOrder);
   expect(recipes.map(({ title }) => title)).toEqual(expectedTitles);
 });
+
+test('the duration order uses the time at the given servings', () => {
+  const recipes = [
+    { id: 'doubled', servings: 2, totalMinutes: 20 },
+    { id: 'halved', servings: 8, totalMinutes: 21 },
+  ].map(({ id, ...fields }) => {
+    const ingredients = ['onions', 'carrots', 'leeks'].map((name) => ({
+      id: name,
+      text: `2 ${name}, diced`,
+    }));
+    return buildImportedRecipe({ ...buildRecipeContent(fields), ingredients, id, ownerId: null });
+  });
+
+  const sortedRecipes = selectImportedRecipes(recipes, new Map(), { servings: 4 }, 'duration');
+
+  expect(sortedRecipes.map(({ id }) => id)).toEqual(['halved', 'doubled']);
+});

@@ -1,5 +1,6 @@
 import type { RecipeFeedback } from '@weeknight/core/feedback/recipe-feedback.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
 import type { Table } from '@weeknight/core/rows/table.ts';
 import {
   filterRecipes,
@@ -23,8 +24,8 @@ function getTitleKey({ title }: CatalogRecipe): string {
   return title.toLowerCase().normalize('NFD');
 }
 
-function getDurationKey({ strategies }: CatalogRecipe): number {
-  return strategies.quickest.totalMinutes ?? Infinity;
+function getDurationKey(recipe: CatalogRecipe, { servings }: Partial<RecipeFilters>): number {
+  return getTotalMinutes(recipe, 'quickest', servings ?? recipe.servings) ?? Infinity;
 }
 
 /** Filters and sorts `recipes`, whose own order is `newest`. */
@@ -40,7 +41,7 @@ export function selectImportedRecipes(
   if (sortOrder === 'newest') return matches;
   const getKey = sortOrder === 'title' ? getTitleKey : getDurationKey;
   return matches
-    .map((recipe) => ({ recipe, key: getKey(recipe) }))
+    .map((recipe) => ({ recipe, key: getKey(recipe, filters) }))
     .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
     .map(({ recipe }) => recipe);
 }

@@ -1,6 +1,6 @@
 import { listPlanGroups, type PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import { indexGroupsByDate, type GroupsByDate } from '@weeknight/core/plan/plan-queries.ts';
-import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
+import type { RecipesById } from '@weeknight/core/recipes/recipe.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useMemo } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
@@ -11,7 +11,7 @@ import { useToday } from '../../hooks/use-today.ts';
 export interface Plan {
   groups: readonly PlanGroup[];
   groupsByDate: GroupsByDate;
-  recipesById: ReadonlyMap<string, CatalogRecipe>;
+  recipesById: RecipesById;
   defaultServings: number;
   today: CalendarDate;
 }
