@@ -55,6 +55,9 @@ describe('ingredient lines', () => {
     '1 lb chicken pieces, crunchy',
     '1 can sardines, in zorblax sauce',
     '1 (15 oz) can chili',
+    '1 can Hormel chili',
+    '1 tin chilli',
+    '2 cups homemade chili',
   ])('"%s" is a prepared food, and is not gluten-free', (line) => {
     expect(deriveProfile([line]).diets).not.toContain('gluten-free');
   });

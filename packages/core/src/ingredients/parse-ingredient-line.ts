@@ -89,12 +89,20 @@ function countPieceOfLength(ingredient: ParsedIngredient): ParsedIngredient {
   return isPiece ? { ...ingredient, quantity: 1, unit: 'piece' } : ingredient;
 }
 
+/** True for "1 can Hormel chili" and "2 cups chili", but not for "1 can green chili". */
+function isChiliStew(name: string, { quantity, unit }: LineState): boolean {
+  if (unit === 'can') return /\bchill?i$/i.test(name) && findFood(name)?.name === 'chiles';
+  return unit === 'cup' && (quantity ?? 0) >= 1 && /^(?:homemade )?chill?i$/i.test(name);
+}
+
 /** The lookup reads "pepper" as the spice and "chili" as the pod. The amount can say otherwise. */
-function resolveHomonym(name: string, { quantity, unit, notes }: LineState): string {
-  if (name.toLowerCase() === 'chili' && unit === 'can') return 'canned chili';
+function resolveHomonym(name: string, state: LineState): string {
+  const { quantity, unit, notes } = state;
+  const isCut = notes.some((note) => CUT_PATTERN.test(note));
+  if (isChiliStew(name, state) && !isCut)
+    return name.replace(/\S+$/, unit === 'can' ? 'canned chili' : 'chili con carne');
   if (name.toLowerCase() !== 'pepper') return name;
-  const isVegetable =
-    (quantity !== null && unit === null) || notes.some((note) => CUT_PATTERN.test(note));
+  const isVegetable = (quantity !== null && unit === null) || isCut;
   return isVegetable ? 'bell pepper' : name;
 }
 

@@ -101,6 +101,7 @@ export function classifyWording(line: string): Wording {
   if (isQuantified && (namesFood(name) || MEASURE_PATTERN.test(name)) && !isSetting(name))
     return 'measured-food';
   if (isSetting(name) || (!isQuantified && hasKitchenVerb(name))) return 'instruction';
+  if (/^oven\b/i.test(name) && !namesFood(name) && isSetting(text)) return 'instruction';
   if (isStatement(text) && !isQuantified) return kind === 'instruction' ? kind : 'prose';
 
   if (!isQuantified && !MEASURE_PATTERN.test(name) && isInstructionText(name))

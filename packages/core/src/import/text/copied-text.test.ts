@@ -5,6 +5,8 @@ describe('a scanned page', () => {
   test.each([
     ['2 tbsp vege-\ntable oil', '2 tbsp vegetable oil'],
     ['1 cup all-\npurpose flour', '1 cup all-purpose flour'],
+    ['4 bone-\nin thighs', '4 bone-in thighs'],
+    ['1 cup butter-\nmilk', '1 cup buttermilk'],
     ['2 tbsp ﬂour', '2 tbsp flour'],
     ['l/2 cup peas', '1/2 cup peas'],
     ['l large onion', '1 large onion'],
@@ -29,6 +31,28 @@ describe('a scanned page', () => {
   test.each(['142 GRAINS', 'SIDE DISHES 87', '142'])('omits the running head "%s"', (head) => {
     expect(parseLines(head, '', 'RICE PILAF', ...LIST, STEP)).toMatchObject(PILAF);
   });
+});
+
+describe('typed text that resembles a scanned page', () => {
+  test('keeps the ingredient below a heading that ends in a hyphen', () => {
+    const recipe = parseLines('Pilaf', ...LIST, 'for the sauce-', 'peanut butter', '1 lime', STEP);
+    expect(recipe?.ingredientLines).toEqual([...LIST, 'For the sauce:', 'peanut butter', '1 lime']);
+  });
+
+  test('keeps the pronoun before a unit', () => {
+    const recipe = parseLines('Pilaf', ...LIST, '', STEP, 'I pound the garlic to a paste.', STEP);
+    expect(recipe?.stepTexts).toContain('I pound the garlic to a paste.');
+  });
+
+  test.each(['12 eggs', '500 g spaghetti'])('keeps "%s" above a heading', (line) => {
+    expect(parseLines(line, 'CHEESE SAUCE', ...LIST, STEP)?.ingredientLines).toContain(line);
+  });
+});
+
+test('an oven setting with a label is no ingredient group', () => {
+  expect(parseLines('Pilaf', 'Oven: 350F, 20 minutes', ...LIST, STEP)?.ingredientLines).toEqual(
+    LIST,
+  );
 });
 
 describe('a conversation', () => {

@@ -31,8 +31,12 @@ const COUNTED_NOUN = buildAlternation(
 );
 const COUNTING_TITLE_PATTERN = new RegExp(String.raw`^\w+[ -]${COUNTED_NOUN} (?!powder)[a-z]`, 'i');
 
+/** A number below 30 more often counts a food or the servings: "12 eggs", "Lasagna for 12". */
+const PAGE_NUMBER = String.raw`(?:[3-9]\d|\d{3})`;
 /** The page number and chapter above the title in a book: "142 Poultry". */
-const RUNNING_HEAD_PATTERN = /^(?:\d{1,3}|\d{2,3} \D{3,30}|\D{3,30} \d{2,3})$/;
+const RUNNING_HEAD_PATTERN = new RegExp(
+  String.raw`^(?:\d{1,3}|${PAGE_NUMBER} \D{3,30}|\D{3,30} ${PAGE_NUMBER})$`,
+);
 
 const DETERMINER = '(?:(?:the|my|that|those|our|your) )';
 const DISH = '([^.,!?:]{3,40}?)(?= (?:you|that|i|we|from) |[.,!?:]|$)';
@@ -92,6 +96,8 @@ export function startsWithRunningHead([line, nextLine]: TextLine[]): boolean {
   return (
     RUNNING_HEAD_PATTERN.test(line.text) &&
     !COUNTING_TITLE_PATTERN.test(line.text) &&
+    !MEASURE_PATTERN.test(line.text) &&
+    !isMetadata(line.text) &&
     isTitleText(nextLine.text)
   );
 }
