@@ -34,6 +34,9 @@ function buildProject({ watchPlugins, passWithNoTests, ...preset }) {
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
+    // The recorded calls of the preset's mocks would retain every rendered tree.
+    clearMocks: true,
+    restoreMocks: true,
     setupFilesAfterEnv: ['<rootDir>/src/test/set-up-libraries.ts'],
   };
 }

@@ -4,6 +4,7 @@ import { configure } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-haptics');
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -21,7 +22,9 @@ const WINDOW =
   Platform.OS === 'ios'
     ? { width: 390, height: 844, scale: 3, fontScale: 1 }
     : { width: 320, height: 693, scale: 2, fontScale: 2 };
-Dimensions.set({ window: WINDOW, screen: WINDOW });
+const resetDimensions = () => Dimensions.set({ window: WINDOW, screen: WINDOW });
+resetDimensions();
+beforeEach(resetDimensions);
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -32,3 +35,6 @@ beforeEach(() => {
 
 // The preset's mock retains every call, and React makes several for each component that it renders.
 performance.now = Date.now;
+
+// Jest raises the limit to 100 frames, and every worklet captures a stack trace when it is created.
+Error.stackTraceLimit = 10;

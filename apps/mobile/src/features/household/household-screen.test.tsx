@@ -4,8 +4,6 @@ import { pressControl } from '../../test/press-control.ts';
 import { renderApp } from '../../test/render-app.tsx';
 import { addMember, createSampleHousehold, getHousehold } from './test/test-household.ts';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
 function renderAsOwner() {
   return renderApp({ path: '/household', session: { sampleStartDate: true } });
 }

@@ -1,17 +1,14 @@
+// Installs the mock of expo-linking that the screen tests also use.
+import 'expo-router/testing-library';
 import { redirectSystemPath } from './redirect-system-path.ts';
 
 const ROOT_URL = 'weeknight:///';
-
-let mockLinkingUrl: string | null = null;
+const linking = jest.requireMock('expo-linking');
 
 // ExpoLinkingModule.kt holds the latest intent's URL until it is cleared.
-jest.mock('expo-linking', () => ({
-  getLinkingURL: () => mockLinkingUrl,
-  clearInitialURL: () => (mockLinkingUrl = null),
-}));
-
 function receiveIntent(url: string | null) {
-  mockLinkingUrl = url;
+  jest.spyOn(linking, 'getLinkingURL').mockReturnValue(url);
+  jest.spyOn(linking, 'clearInitialURL').mockImplementation(() => receiveIntent(null));
 }
 
 beforeEach(() => receiveIntent(null));
