@@ -65,10 +65,13 @@ export function listPurchaseNotes(
   foodKey: string,
   itemText: string,
 ): string[] {
-  const notes = ingredients.flatMap(({ name, note, aisle }) => [
-    ...listNameNotes(name, foodKey, itemText),
-    ...(note?.split(', ') ?? []).flatMap((clause) => listClauseNotes(clause, aisle)),
-  ]);
+  const names = [...new Set(ingredients.map(({ name }) => name))];
+  const notes = [
+    ...names.flatMap((name) => listNameNotes(name, foodKey, itemText)),
+    ...ingredients.flatMap(({ note, aisle }) =>
+      (note?.split(', ') ?? []).flatMap((clause) => listClauseNotes(clause, aisle)),
+    ),
+  ];
   const notesByText = new Map(notes.map((note) => [normalizeNote(note), note]));
   // A block serves the recipes that shred or slice it too.
   if (notesByText.has(' in a block '))
