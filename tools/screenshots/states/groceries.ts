@@ -44,6 +44,7 @@ async function shopWithNextWeekPlanned(device: Device): Promise<void> {
   const uncheckedRows = device.page.getByRole('checkbox', { checked: false });
   await uncheckedRows.first().waitFor();
   while ((await uncheckedRows.count()) > 0) await uncheckedRows.first().click();
+  await device.page.mouse.wheel(0, -2000);
 }
 
 /** Returns to the app after `dayCount` days. */
@@ -171,8 +172,6 @@ captureState('groceries--later-expanded', async ({ device }) => {
   await planRecipe(device, 'gyudon', 12);
   await pressButtons(device, 'Later');
 });
-
-captureState('groceries--trip-complete', ({ device }) => shopWithNextWeekPlanned(device));
 
 captureState('groceries--after-trip', async ({ device }) => {
   await shopWithNextWeekPlanned(device);
