@@ -90,7 +90,6 @@ export const RecipeGrid = memo(function RecipeGrid({
   );
 });
 
-/** Themed rows show while only diets narrow the results. */
 function ResultsHeader({
   results,
   isSearching,
@@ -98,8 +97,7 @@ function ResultsHeader({
   results: BrowseResults;
   isSearching: boolean;
 }): ReactElement {
-  const { filters, activeFilterCount } = useBrowseFilters();
-  const hasThemedRows = !isSearching && activeFilterCount === filters.diets.length;
+  const hasThemedRows = !isSearching && results.hasOnlyDietFilters;
   const countText = formatCount(results.matches.length, 'dinner');
   return (
     <View style={styles.header}>

@@ -9,6 +9,7 @@ import {
 import { extractDiets } from '@weeknight/core/search/parse-query.ts';
 import { filterByExcludedLabels } from '@weeknight/core/search/search-recipes.ts';
 import { useMemo } from 'react';
+import { useDelayedValue } from '../../hooks/use-delayed-value.ts';
 import { useBrowseFilters } from './browse-filters-provider.tsx';
 import { useRecipeSearch } from './use-recipe-search.ts';
 import { useRecommendationContext } from './use-recommendation-context.ts';
@@ -21,6 +22,8 @@ export interface BrowseResults {
   unfilteredCount: number;
   /** Number of recipes that match the query, whatever their allergens. */
   queryMatchCount: number;
+  /** True if no filter other than a diet narrows `matches`. */
+  hasOnlyDietFilters: boolean;
 }
 
 function getFilterPreferences({ diets, isMild }: RecipeFilters): EaterPreferences {
@@ -31,7 +34,8 @@ function getFilterPreferences({ diets, isMild }: RecipeFilters): EaterPreference
 export function useBrowseResults(query: string): BrowseResults {
   const { diets, remainingQuery } = useMemo(() => extractDiets(query), [query]);
   const searchResults = useRecipeSearch(remainingQuery);
-  const { filters } = useBrowseFilters();
+  // A chip shows its new state before the catalog is adapted and the grid renders.
+  const { filters, activeFilterCount } = useDelayedValue(useBrowseFilters());
   const { eaters, feedback } = useRecommendationContext();
   return useMemo(() => {
     const queryFilters = { ...NO_FILTERS, diets };
@@ -49,6 +53,7 @@ export function useBrowseResults(query: string): BrowseResults {
       unfilteredCount: filterRecipes(recipes, { ...NO_FILTERS, allergens: filters.allergens })
         .length,
       queryMatchCount: recipes.length,
+      hasOnlyDietFilters: activeFilterCount === filters.diets.length,
     };
-  }, [searchResults, remainingQuery, diets, filters, eaters, feedback]);
+  }, [searchResults, remainingQuery, diets, filters, activeFilterCount, eaters, feedback]);
 }
