@@ -25,8 +25,6 @@ function findCauses(
   { components, isKnown }: FoodMention,
   { diets, allergens }: DietaryRestrictions,
 ): ConflictCause[] {
-  if (diets.length === 0 && allergens.length === 0) return [];
-
   const causes: ConflictCause[] = [];
   for (const allergen of allergens) {
     if (components.includes(allergen)) causes.push({ kind: 'allergen', allergen });
@@ -42,14 +40,14 @@ export function findDietaryConflicts(
   recipe: { dietaryProfile: DietaryProfile },
   eaters: readonly ({ displayName: string } & DietaryRestrictions)[],
 ): DietaryConflict[] {
-  return eaters.flatMap((eater) =>
-    recipe.dietaryProfile.mentions.flatMap((mention) =>
-      findCauses(mention, eater).map((cause) => ({
-        eaterName: eater.displayName,
-        ingredientName: mention.name,
-        isOptional: mention.isOptional,
-        ...cause,
-      })),
-    ),
-  );
+  const conflicts: DietaryConflict[] = [];
+  for (const eater of eaters) {
+    if (eater.diets.length === 0 && eater.allergens.length === 0) continue;
+    for (const mention of recipe.dietaryProfile.mentions) {
+      const { name: ingredientName, isOptional } = mention;
+      for (const cause of findCauses(mention, eater))
+        conflicts.push({ ...cause, eaterName: eater.displayName, ingredientName, isOptional });
+    }
+  }
+  return conflicts;
 }

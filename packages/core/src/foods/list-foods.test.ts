@@ -11,10 +11,11 @@ test('every name and alias resolves to its own food', () => {
   expect(shadowedNames).toEqual([]);
 });
 
-test('normalizing keeps the first two letters of every name, by which the trie loads it', () => {
+test('normalizing keeps the first three letters of every name, by which the trie loads it', () => {
   const names = listFoods().flatMap((food) => [food.name, ...food.aliases]);
   const changedNames = names.filter(
-    (name) => /^[a-z]{2}/.test(name) && !normalizeWords(name)[0]?.startsWith(name.slice(0, 2)),
+    (name) =>
+      /^[a-z]{4}(?!s\b)/.test(name) && !normalizeWords(name)[0]?.startsWith(name.slice(0, 3)),
   );
   expect(changedNames).toEqual([]);
 });

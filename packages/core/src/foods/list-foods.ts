@@ -39,10 +39,10 @@ let foods: Food[] | undefined;
 let foodsByName: Map<string, Food> | undefined;
 
 function createFood(group: FoodGroup, entry: string): Food {
-  const [name = entry, ...aliases] = entry.split('|').map((text) => text.trim());
+  const names = entry.split('|').map((text) => text.trim());
   return {
-    name,
-    aliases,
+    name: names[0] ?? entry,
+    aliases: names.slice(1),
     aisle: group.aisle,
     contains: group.contains,
     mainProtein: group.mainProtein ?? null,

@@ -20,8 +20,9 @@ interface TrieNode {
 
 type Entry = [phrase: string, term: Term];
 
-const PREFIX_LENGTH = 2;
-const PLAIN_PREFIX_PATTERN = /^[a-z]{2}/;
+const PREFIX_LENGTH = 3;
+/** A prefix that normalizing leaves as it is, unlike that of "pâté", "cos" or "fries". */
+const PLAIN_PREFIX_PATTERN = /^[a-z]{4}(?!s\b)/;
 
 const root: TrieNode = {};
 /** The entries that are not in the trie yet, by the prefix of their first word. */
