@@ -1,3 +1,3 @@
-import { describeShard } from './describe-shard.ts';
+import { declareShard } from './declare-shard.ts';
 
-describeShard(0);
+declareShard(0);

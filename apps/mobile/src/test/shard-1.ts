@@ -1,3 +1,3 @@
-import { describeShard } from './describe-shard.ts';
+import { declareShard } from './declare-shard.ts';
 
-describeShard(1);
+declareShard(1);

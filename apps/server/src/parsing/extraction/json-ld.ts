@@ -10,12 +10,12 @@ const MAX_SCRIPT_COUNT = 100;
 function findScriptTexts(html: string): string[] {
   const scriptTexts: string[] = [];
   let totalLength = 0;
-  const endTag = /<\/script/gi;
+  const endTagPattern = /<\/script/gi;
   for (const match of html.matchAll(SCRIPT_TYPE_PATTERN)) {
-    if (match.index < endTag.lastIndex) continue;
+    if (match.index < endTagPattern.lastIndex) continue;
     const startIndex = match.index + match[0].length;
-    endTag.lastIndex = startIndex;
-    const endIndex = endTag.exec(html)?.index;
+    endTagPattern.lastIndex = startIndex;
+    const endIndex = endTagPattern.exec(html)?.index;
     if (endIndex === undefined || scriptTexts.length === MAX_SCRIPT_COUNT) break;
     const text = html.slice(startIndex, endIndex);
     if (totalLength + text.length > MAX_TOTAL_LENGTH || !/recipe|howto/i.test(text)) continue;

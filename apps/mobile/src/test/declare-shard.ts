@@ -16,7 +16,7 @@ function getFileSize(filePath: string): number {
  * Declares one shard of the test files as a single suite. Jest loads and compiles the app again
  * for each suite, so a few large suites finish much sooner than one for each file.
  */
-export function describeShard(shardIndex: number): void {
+export function declareShard(shardIndex: number): void {
   const shardCount = globSync('shard-*.ts', { cwd: __dirname }).length;
   const filePaths = globSync('**/*.test.{ts,tsx}', { cwd: SOURCE_DIRECTORY })
     .filter((filePath) => Platform.OS === 'android' || !filePath.includes('.android.test.'))
