@@ -2,7 +2,7 @@ import { EVERYDAY_VERBS, KITCHEN_VERBS } from '../text/verb-lists.ts';
 import { buildAlternation } from '../text/word-lists.ts';
 
 /** A noun phrase of a sentence. */
-export interface Phrase {
+interface Phrase {
   text: string;
   startIndex: number;
 }

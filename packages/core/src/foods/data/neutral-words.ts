@@ -141,8 +141,7 @@ const ADJECTIVES = `
   yummy
 `;
 
-export type WordClass =
-  'function' | 'unit' | 'adverb' | 'participle' | 'verb' | 'noun' | 'adjective';
+type WordClass = 'function' | 'unit' | 'adverb' | 'participle' | 'verb' | 'noun' | 'adjective';
 
 const WORD_LISTS: [WordClass, string][] = [
   ['adjective', ADJECTIVES],
