@@ -9,6 +9,7 @@ import { fromKysely } from 'pg-boss';
 import type { ArchiveImportsTable, ArchiveItem } from '../database/archive-tables.ts';
 import type { Database } from '../database/database.ts';
 import type { ServerContext } from '../context/server-context.ts';
+import { wakeWorkers } from '../jobs/job-queue.ts';
 import type { ArchiveFile } from './archive-entries.ts';
 
 export const ARCHIVE_QUEUE_NAME = 'archive-import';
@@ -95,6 +96,7 @@ export async function appendChunk(
     if (isComplete)
       await jobQueue.send(ARCHIVE_QUEUE_NAME, { importId: id }, { db: fromKysely(transaction) });
   });
+  if (isComplete) wakeWorkers(jobQueue, ARCHIVE_QUEUE_NAME);
 }
 
 /** Ends an unfinished import, as failed if `errorCode` is set, and deletes its file. */

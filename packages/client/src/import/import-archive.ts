@@ -5,7 +5,9 @@ import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import type { ApiClient } from '../api/api-client.ts';
 import { NetworkError } from '../api/errors.ts';
 
-const POLL_INTERVAL_MS = 500;
+/** The delay grows by this much with each poll, so that a small file's result shows at once. */
+const POLL_DELAY_STEP_MS = 50;
+const MAX_POLL_DELAY_MS = 500;
 const RETRY_INTERVAL_MS = 2000;
 const CHUNK_TIMEOUT_MS = 3 * MINUTE_MS;
 
@@ -59,6 +61,7 @@ async function advanceImport(
 export async function importArchive(api: ApiClient, options: ArchiveImportOptions): Promise<void> {
   const { signal, onProgress } = options;
   let current: ArchiveImport | null = null;
+  let pollDelayMs = 0;
   while (!signal.aborted) {
     current = await advanceImport(api, options, current).catch((error: unknown) => {
       if (isRetryableError(error)) return null;
@@ -66,7 +69,8 @@ export async function importArchive(api: ApiClient, options: ArchiveImportOption
     });
     if (current && !signal.aborted) onProgress(current);
     if (current?.status === 'done' || current?.status === 'failed') return;
-    if (current?.status !== 'uploading')
-      await waitForDelay(current ? POLL_INTERVAL_MS : RETRY_INTERVAL_MS);
+    if (current?.status === 'uploading') continue;
+    pollDelayMs = Math.min(pollDelayMs + POLL_DELAY_STEP_MS, MAX_POLL_DELAY_MS);
+    await waitForDelay(current ? pollDelayMs : RETRY_INTERVAL_MS);
   }
 }
