@@ -12,7 +12,7 @@ const statementNames = new Map<string, string>();
  */
 export function executePreparedStatement<Row>(
   database: Kysely<Tables>,
-  query: RawBuilder<Row>,
+  query: Pick<RawBuilder<Row>, 'compile'>,
 ): Promise<QueryResult<Row>> {
   const compiledQuery = query.compile(database);
   const text = compiledQuery.sql;

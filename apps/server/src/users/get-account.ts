@@ -1,5 +1,6 @@
 import type { Account, Household } from '@weeknight/core/account/account.ts';
 import { selectEaterProfile } from '@weeknight/core/eaters/eater-profile.ts';
+import { executePreparedStatement } from '../database/prepared-statements.ts';
 import { findSubscription } from './subscription-repository.ts';
 import type { ServerContext } from '../context/server-context.ts';
 
@@ -11,16 +12,16 @@ function isEntitlementActive({ clock }: AccountContext, expiresAt: Date | null):
 }
 
 async function findHousehold(context: AccountContext, userId: string): Promise<Household | null> {
-  const memberRows = await context.database
+  const query = context.database
     .selectFrom('householdMembers as membership')
     .innerJoin('households', 'households.id', 'membership.householdId')
     .innerJoin('householdMembers as members', 'members.householdId', 'households.id')
     .innerJoin('users', 'users.id', 'members.userId')
-    .selectAll('households')
+    .select(['households.id', 'households.name', 'households.ownerId', 'households.inviteCode'])
     .select(['members.userId', 'members.joinedAt', 'users.profile', 'users.entitlementExpiresAt'])
     .where('membership.userId', '=', userId)
-    .orderBy('members.joinedAt')
-    .execute();
+    .orderBy('members.joinedAt');
+  const { rows: memberRows } = await executePreparedStatement(context.database, query);
   if (!memberRows[0]) return null;
 
   const { id, name, ownerId, inviteCode } = memberRows[0];
