@@ -8,9 +8,8 @@ import {
   buildPurchase,
   buildSaveRecipe,
 } from '../support/mutations.ts';
-import { buildGroup, sendPull, sendPush } from '../support/sync-requests.ts';
-import { createOwnerDevice } from '../support/test-device.ts';
-import { createTestSession, sendRequest, startTestServer } from '../support/test-server.ts';
+import { buildGroup, createSyncUser, sendPull, sendPush } from '../support/sync-requests.ts';
+import { sendRequest, startTestServer } from '../support/test-server.ts';
 import { openTestSocket } from '../support/test-socket.ts';
 
 const server = await startTestServer({ logLevel: 'silent' });
@@ -29,20 +28,34 @@ const MUTATIONS: Record<TableName, Mutation> = {
   foodDeclarations: { type: 'declareFood', id: 'house rub', name: 'house rub', components: [] },
 };
 
+const MEMBER_FIELDS = { includesListAndPlan: false, localTime: '2027-03-01T18:00:00' };
+
+async function sendAcceptedRequest(method: string, path: string, token: string, body?: object) {
+  const response = await sendRequest(server, method, path, { token, body });
+  expect(response.statusCode).toBe(200);
+  return response.body;
+}
+
+async function createOwner() {
+  const user = await createSyncUser(server, { isSubscribed: true });
+  const body = { ...MEMBER_FIELDS, name: 'Home' };
+  const { household } = await sendAcceptedRequest('POST', '/v1/household', user.token, body);
+  const commitMutation = (mutation: Mutation) =>
+    user.pushGroups({ ...buildGroup(mutation), householdId: household.id });
+  return { ...user, household, commitMutation };
+}
+
 describe.each(['non-member', 'removed member'])('a %s', (role) => {
   /** The user's socket is opened before any removal. */
   async function createNonMember() {
-    const owner = await createOwnerDevice(server, { isSubscribed: true });
-    const { token, account } = await createTestSession(server, { isSubscribed: true });
-    const body = {
-      inviteCode: owner.household.inviteCode,
-      includesListAndPlan: false,
-      localTime: '2027-03-01T18:00:00',
-    };
+    const owner = await createOwner();
+    const { token, userId } = await createSyncUser(server, { isSubscribed: true });
+    const body = { ...MEMBER_FIELDS, inviteCode: owner.household.inviteCode };
     if (role === 'removed member')
-      await sendRequest(server, 'POST', '/v1/household/join', { token, body });
+      await sendAcceptedRequest('POST', '/v1/household/join', token, body);
     const socket = await openTestSocket(server, token);
-    if (role === 'removed member') await owner.client.households.removeMember(account.user.id);
+    if (role === 'removed member')
+      await sendAcceptedRequest('DELETE', `/v1/household/members/${userId}`, owner.token);
 
     return { owner, token, socket };
   }
@@ -50,7 +63,7 @@ describe.each(['non-member', 'removed member'])('a %s', (role) => {
   describe.each(TABLE_NAMES)('and %s', (tableName) => {
     test('cannot read them over HTTP', async () => {
       const { owner, token } = await createNonMember();
-      await owner.commitMutations(MUTATIONS[tableName]);
+      await owner.commitMutation(MUTATIONS[tableName]);
       expect(await sendPull(server, token, owner.household.id)).toEqual({
         statusCode: 403,
         body: { error: { code: 'not_a_member', message: expect.any(String) } },
@@ -65,14 +78,13 @@ describe.each(['non-member', 'removed member'])('a %s', (role) => {
       await sendPush(server, token, [
         { ...buildGroup(MUTATIONS[tableName]), householdId: owner.household.id },
       ]);
-      await owner.client.synchronize();
-      expect(owner.state.sharedRows[tableName].size).toBe(0);
+      expect((await sendPull(server, owner.token, owner.household.id)).body.changes).toEqual({});
     });
 
     test('does not receive them over the socket', async () => {
       const { owner, socket } = await createNonMember();
       const ownerSocket = await openTestSocket(server, owner.token);
-      await owner.commitMutations(MUTATIONS[tableName]);
+      await owner.commitMutation(MUTATIONS[tableName]);
       await expect.poll(() => JSON.stringify(ownerSocket.messages)).toContain(tableName);
       expect(JSON.stringify(socket.messages)).not.toContain(tableName);
     });

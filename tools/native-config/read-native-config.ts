@@ -32,8 +32,12 @@ interface NativeConfig {
   manifest: AndroidManifest;
 }
 
-function runTool(directory: string, toolArguments: string[], apiUrl = ''): string {
-  return execFileSync('npx', ['--no', '--', ...toolArguments], {
+function runTool(
+  directory: string,
+  [name, ...toolArguments]: [string, ...string[]],
+  apiUrl = '',
+): string {
+  return execFileSync(resolve('node_modules/.bin', name), toolArguments, {
     cwd: directory,
     encoding: 'utf8',
     stdio: 'pipe',

@@ -12,7 +12,9 @@ import { createTestSession } from '../../support/test-server.ts';
 test('another instance finishes the job of a worker that is killed in mid-import', async () => {
   const { databaseUrl, drop } = await createTemporaryDatabase();
   onTestFinished(drop);
-  const firstServer = await spawnServer('exec node dev/server.ts', { DATABASE_URL: databaseUrl });
+  const firstServer = await spawnServer('exec node test/support/empty-server-process.ts', {
+    DATABASE_URL: databaseUrl,
+  });
   onTestFinished(() => firstServer.stop());
   const { token } = await createTestSession(firstServer, { isSubscribed: true });
   const { body: job } = await requestImport(firstServer, token, SAMPLE_LINKS.unresponsivePage);
