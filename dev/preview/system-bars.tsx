@@ -3,21 +3,19 @@ import BatteryFull from 'lucide-react-native/icons/battery-full';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useIsOnline } from '@weeknight/mobile/hooks/use-is-online.ts';
-import { useCurrentTime } from '@weeknight/mobile/hooks/use-current-time.ts';
+import { useClockValue } from '@weeknight/mobile/hooks/use-clock-value.ts';
 import type { ReactElement } from 'react';
 
-/** Short, so that the status bar follows a change of the fake clock. */
-const CLOCK_INTERVAL_MS = 250;
 /** The routes that are dark in either color scheme. */
 const DARK_ROUTE_PATTERN = /^\/(cook|calibration)\b/;
 
 export function SystemBars(): ReactElement {
   const NetworkIcon = useIsOnline() ? Wifi : WifiOff;
-  const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
+  const timeText = useClockValue((currentTime) => format(currentTime, 'h:mm'));
   return (
     <div aria-hidden data-dark={DARK_ROUTE_PATTERN.test(location.pathname)}>
       <div className="status-bar">
-        <time>{format(currentTime, 'h:mm')}</time>
+        <time>{timeText}</time>
         <NetworkIcon size={18} color="currentColor" strokeWidth={2.4} />
         <BatteryFull size={24} color="currentColor" />
       </div>

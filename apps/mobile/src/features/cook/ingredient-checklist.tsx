@@ -3,7 +3,7 @@ import { formatIngredient } from '@weeknight/core/ingredients/format-ingredient.
 import { groupIngredients } from '@weeknight/core/ingredients/group-ingredients.ts';
 import type { Ingredient } from '@weeknight/core/ingredients/ingredient.ts';
 import { getScaleFactor } from '@weeknight/core/quantities/scale.ts';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account.ts';
 import { CheckCircle } from '../../ui/check-circle.tsx';
@@ -14,22 +14,25 @@ import { SPACING } from '../../ui/theme/tokens.ts';
 import { toggleItem } from '../../ui/toggle-item.ts';
 import { useCookStore } from './session/use-cook-session.ts';
 
-function IngredientRow({
-  session,
-  ingredient,
-}: {
-  session: CookSession;
+interface IngredientRowProps {
   ingredient: Ingredient;
-}): ReactElement {
+  scaleFactor: number;
+  isChecked: boolean;
+}
+
+const IngredientRow = memo(function IngredientRow({
+  ingredient,
+  scaleFactor,
+  isChecked,
+}: IngredientRowProps): ReactElement {
   const store = useCookStore();
   const { amountText, name, note } = formatIngredient(ingredient, {
-    scaleFactor: getScaleFactor(session.recipe.servings, session.servings),
+    scaleFactor,
     unitSystem: useAccount().user.units,
   });
-  const isChecked = session.checkedIngredientKeys.includes(ingredient.key);
 
   function toggleIngredient(): void {
-    const keys = toggleItem(session.checkedIngredientKeys, ingredient.key);
+    const keys = toggleItem(store.getSession()?.checkedIngredientKeys ?? [], ingredient.key);
     store.sendEvent({ type: 'setCheckedIngredients', keys });
   }
 
@@ -52,7 +55,7 @@ function IngredientRow({
       </Text>
     </Pressable>
   );
-}
+});
 
 export function IngredientChecklist({ session }: { session: CookSession }): ReactElement {
   return (
@@ -60,7 +63,12 @@ export function IngredientChecklist({ session }: { session: CookSession }): Reac
       {groupIngredients(session.recipe.ingredients).map(({ heading, ingredients }, index) => (
         <ListGroup key={index} title={heading}>
           {ingredients.map((ingredient) => (
-            <IngredientRow key={ingredient.key} session={session} ingredient={ingredient} />
+            <IngredientRow
+              key={ingredient.key}
+              ingredient={ingredient}
+              scaleFactor={getScaleFactor(session.recipe.servings, session.servings)}
+              isChecked={session.checkedIngredientKeys.includes(ingredient.key)}
+            />
           ))}
         </ListGroup>
       ))}

@@ -102,6 +102,18 @@ test('"Mark cooked" opens Recipe Detail for a session that was resumed from Home
   expect(await screen.findByRole('button', { name: 'Start cooking' })).toBeVisible();
 });
 
+test('a change of step does not re-render Recipe Detail beneath Cook Mode', async () => {
+  await renderApp({ path: RECIPE_PATH });
+  const heading = await screen.findByRole('heading', { name: 'Steps' });
+  await pressControl('button', 'Start cooking');
+  // `Text` builds a new style array on every render.
+  const initialStyle = heading.props.style;
+
+  await pressControl('button', 'Let’s cook');
+
+  expect(heading.props.style).toBe(initialStyle);
+});
+
 test('cooking tomorrow’s recipe offers to move today’s to tomorrow', async () => {
   const app = await renderPlan({
     path: RECIPE_PATH,

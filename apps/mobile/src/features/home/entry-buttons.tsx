@@ -16,7 +16,7 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens.ts';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
-import { useCookSession } from '../cook/session/use-cook-session.ts';
+import { useCookValue } from '../cook/session/use-cook-session.ts';
 import { useStartCooking } from '../cook/use-start-cooking.ts';
 import { buildEntryHref } from '../plan/build-entry-href.ts';
 import { usePlanEditor } from '../plan/use-plan-editor.ts';
@@ -75,11 +75,10 @@ function useMainAction({
   today,
 }: EntryButtonsProps): ComponentProps<typeof Button> {
   const startCooking = useStartCooking();
-  const session = useCookSession();
+  const isCooking = useCookValue(({ context }) => isSessionOfGroup(context, group));
   const { strategy: strategyName, servings } = group;
 
-  if (session && isSessionOfGroup(session, group))
-    return { label: 'Resume', onPress: () => router.navigate('/cook') };
+  if (isCooking) return { label: 'Resume', onPress: () => router.navigate('/cook') };
   if (!recipe || recipe.requiresEntitlement) {
     const href = buildEntryHref('choose', group);
     return { label: 'Replace', icon: RefreshCw, onPress: () => router.push(href) };

@@ -10,7 +10,7 @@ import { TabScreen } from '../../ui/tab-screen.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useIsShortWindow } from '../../ui/use-is-short-window.ts';
 import { ResumeCookingCard } from '../cook/resume-cooking-card.tsx';
-import { useCookSession } from '../cook/session/use-cook-session.ts';
+import { useCookValue } from '../cook/session/use-cook-session.ts';
 import { useHasLoadedPlan, usePlan, type Plan } from '../plan/use-plan.ts';
 import { DateCard } from './date-card.tsx';
 import { HomeHeader } from './home-header.tsx';
@@ -53,11 +53,11 @@ interface SectionProps {
 
 /** The unfinished cook session, unless the card of the selected date resumes it. */
 function OtherSessionCard({ plan, selection }: SectionProps): ReactElement | null {
-  const session = useCookSession();
   const [mainGroup] = listDateGroups(plan, selection.selectedDate);
-  return session && mainGroup && isSessionOfGroup(session, mainGroup) ? null : (
-    <ResumeCookingCard />
+  const isResumedByCard = useCookValue(
+    ({ context }) => mainGroup && isSessionOfGroup(context, mainGroup),
   );
+  return isResumedByCard ? null : <ResumeCookingCard />;
 }
 
 function HomeContent({ plan, selection }: SectionProps): ReactElement {

@@ -7,9 +7,9 @@ import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import { useAccount } from '../../hooks/use-account.ts';
-import { useCurrentTime } from '../../hooks/use-current-time.ts';
+import { useClockValue } from '../../hooks/use-clock-value.ts';
 import { describeProgress } from '../cook/resume-cooking-card.tsx';
-import { useCookSnapshot } from '../cook/session/use-cook-session.ts';
+import { useCookValue } from '../cook/session/use-cook-session.ts';
 import { isSessionOfGroup } from './is-session-of-group.ts';
 
 /** The captions of entries without a recipe, by kind. */
@@ -19,12 +19,11 @@ const KIND_CAPTIONS: Partial<Record<PlanGroup['kind'], string>> = {
   eatingOut: 'The kitchen has the night off.',
 };
 
-/** Returns the line below the title of an entry's card. */
-export function useEntryCaption(group: PlanGroup, recipe: CatalogRecipe | null): string {
-  const { dinnerTime } = useAccount().user;
-  const currentTime = useCurrentTime(MINUTE_MS);
-  const snapshot = useCookSnapshot();
-  if (snapshot && isSessionOfGroup(snapshot.context, group)) return describeProgress(snapshot);
+function describeEntry(
+  group: PlanGroup,
+  recipe: CatalogRecipe | null,
+  { dinnerTime, currentTime }: { dinnerTime: string; currentTime: number },
+): string {
   if (!recipe) return KIND_CAPTIONS[group.kind] ?? 'No recipe needed.';
 
   const servingsText = formatCount(group.servings, 'serving');
@@ -35,4 +34,17 @@ export function useEntryCaption(group: PlanGroup, recipe: CatalogRecipe | null):
   if (group.date === getCalendarDate(currentTime))
     return describeStartTime(totalMinutes, dinnerTime, currentTime);
   return `${formatDuration(totalMinutes * 60)} · ${servingsText}`;
+}
+
+/** Returns the line below the title of an entry's card. */
+export function useEntryCaption(group: PlanGroup, recipe: CatalogRecipe | null): string {
+  const { dinnerTime } = useAccount().user;
+  const progressText = useCookValue((snapshot) =>
+    isSessionOfGroup(snapshot.context, group) ? describeProgress(snapshot) : undefined,
+  );
+  const entryText = useClockValue(
+    (currentTime) => describeEntry(group, recipe, { dinnerTime, currentTime }),
+    MINUTE_MS,
+  );
+  return progressText ?? entryText;
 }

@@ -12,7 +12,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useAccount } from '../../hooks/use-account.ts';
-import { useCookSession } from '../cook/session/use-cook-session.ts';
+import { useCookValue } from '../cook/session/use-cook-session.ts';
 import { useRecipeEntry } from '../plan/use-recipe-entry.ts';
 import { useRouteVariant } from '../plan/use-route-variant.ts';
 
@@ -39,8 +39,9 @@ export interface RecipeSelection {
  */
 export function useRecipeSelection(householdRecipe: CatalogRecipe): RecipeSelection {
   const { id, strategy } = useLocalSearchParams<{ id: string; strategy?: string }>();
-  const cookSession = useCookSession();
-  const session = cookSession?.recipe.id === id ? cookSession : undefined;
+  const session = useCookValue(({ context: { recipe, servings, strategyName } }) =>
+    recipe.id === id ? { recipe, servings, strategyName } : undefined,
+  );
   const { defaultServings } = useAccount().user;
   const planEntry = useRecipeEntry(id);
   const [servings, setServings] = useState<number | null>(null);

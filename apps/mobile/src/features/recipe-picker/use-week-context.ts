@@ -6,6 +6,7 @@ import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { useMemo } from 'react';
 import { useClientState } from '../../hooks/use-client.ts';
 import { useEaters } from '../../hooks/use-eaters.ts';
+import { useFocusedRows } from '../../hooks/use-focused-rows.ts';
 import { useRecipes } from '../../hooks/use-recipes.ts';
 import { useSpareStock } from '../../hooks/use-spare-stock.ts';
 import { useServices } from '../../services/services-provider.tsx';
@@ -19,7 +20,7 @@ export interface WeekContext extends Plan, ProposalContext {
 /** Extends `plan` with what the planner needs for `weekDates`, which must keep its identity. */
 export function useWeekContext(plan: Plan, weekDates: CalendarDate[]): WeekContext {
   const { timeZone } = useServices().deviceLocale;
-  const rows = useClientState((state) => state.sharedRows);
+  const { planEntries, planSettings, purchases, recipeFeedback } = useFocusedRows();
   const resolveRecipe = useClientState(selectRecipeResolver);
   const recipes = useRecipes();
   const eaters = useEaters();
@@ -33,15 +34,28 @@ export function useWeekContext(plan: Plan, weekDates: CalendarDate[]): WeekConte
       eaters,
       stock,
       timeZone,
-      feedback: rows.recipeFeedback,
-      cookingWeekdays: getCookingWeekdays(rows.planSettings),
-      shoppedEntryIds: listShoppedEntryIds(rows, resolveRecipe, plan.today),
+      feedback: recipeFeedback,
+      cookingWeekdays: getCookingWeekdays(planSettings),
+      shoppedEntryIds: listShoppedEntryIds({ planEntries, purchases }, resolveRecipe, plan.today),
       collectionNamesByRecipeId: new Map(
         collections.flatMap((collection) =>
           collection.recipes.map(({ id }) => [id, collection.name]),
         ),
       ),
     }),
-    [plan, weekDates, recipes, eaters, stock, timeZone, rows, resolveRecipe, collections],
+    [
+      plan,
+      weekDates,
+      recipes,
+      eaters,
+      stock,
+      timeZone,
+      planEntries,
+      planSettings,
+      purchases,
+      recipeFeedback,
+      resolveRecipe,
+      collections,
+    ],
   );
 }

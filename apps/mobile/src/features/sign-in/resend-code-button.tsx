@@ -7,7 +7,7 @@ import { FieldError } from '../../ui/field-error.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
-import { usePendingCode } from './use-pending-code.ts';
+import { useCooldownSeconds, useRequestCode } from './use-pending-code.ts';
 
 interface ResendCodeButtonProps {
   email: string;
@@ -16,7 +16,8 @@ interface ResendCodeButtonProps {
 
 export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): ReactElement {
   const showToast = useShowToast();
-  const [pendingCode, requestCode] = usePendingCode();
+  const requestCode = useRequestCode();
+  const cooldownSeconds = useCooldownSeconds();
 
   const codeRequest = useAsyncAction(async () => {
     await requestCode(email);
@@ -24,10 +25,10 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
     onSent();
   });
 
-  if (pendingCode && pendingCode.cooldownSeconds > 0) {
+  if (cooldownSeconds > 0) {
     return (
       <Text variant="smallStrong" color="textSecondary" hasTabularDigits>
-        You can ask for a new code in {pendingCode.cooldownSeconds}s
+        You can ask for a new code in {cooldownSeconds}s
       </Text>
     );
   }

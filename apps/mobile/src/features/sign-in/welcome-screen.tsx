@@ -17,7 +17,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { PlatformSignInButtons } from './platform-sign-in-buttons.tsx';
-import { usePendingCode } from './use-pending-code.ts';
+import { usePendingCodeEmail, useRequestCode } from './use-pending-code.ts';
 
 const FIRST_USE_TEXT = {
   title: 'Good dinners in 30\u00a0minutes',
@@ -35,12 +35,13 @@ export function WelcomeScreen(): ReactElement {
   const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
   const isSessionExpired = useClientState((state) => state.sessionStatus === 'expired');
-  const [pendingCode, requestCode] = usePendingCode();
+  const requestCode = useRequestCode();
+  const pendingEmail = usePendingCodeEmail();
   // An expired session's address is offered, because another account would delete its unsent changes.
   const [emailText, setEmailText] = useState(
-    () => pendingCode?.email ?? storage.read(ACCOUNT_KEY)?.user.email ?? '',
+    () => pendingEmail ?? storage.read(ACCOUNT_KEY)?.user.email ?? '',
   );
-  const hasPendingCode = emailSchema.cast(emailText) === pendingCode?.email;
+  const hasPendingCode = emailSchema.cast(emailText) === pendingEmail;
   const emailInputRef = useRef<TextInputInstance>(null);
 
   const codeRequest = useAsyncAction(async () => {

@@ -1,4 +1,4 @@
-import { useSelector } from '@xstate/react';
+import { shallowEqual, useSelector } from '@xstate/react';
 import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
@@ -23,4 +23,9 @@ export function useCookSnapshot(): CookSnapshot | undefined {
 
 export function useCookSession(): CookSession | undefined {
   return useCookSnapshot()?.context;
+}
+
+/** Subscribes to a part of the unfinished session, so that a screen beneath Cook Mode skips its other changes. */
+export function useCookValue<Value>(select: (snapshot: CookSnapshot) => Value): Value | undefined {
+  return useSelector(useCookActor(), (snapshot) => snapshot && select(snapshot), shallowEqual);
 }

@@ -3,9 +3,9 @@ import { estimateFinishTime } from '@weeknight/core/cooking/estimate-finish-time
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
 import { formatClockTime } from '@weeknight/core/time/format-date.ts';
 import type { ReactElement } from 'react';
+import { useClockValue } from '../../../hooks/use-clock-value.ts';
 import { Text } from '../../../ui/text.tsx';
 import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
-import { useClockValue } from '../timers/use-clock-value.ts';
 
 export function FinishTime({ session }: { session: CookSession }): ReactElement {
   const finishMinute = useClockValue((currentTime) =>

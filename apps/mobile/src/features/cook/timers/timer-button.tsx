@@ -8,13 +8,13 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useClockValue } from '../../../hooks/use-clock-value.ts';
 import { Icon } from '../../../ui/icon.tsx';
 import { Pressable } from '../../../ui/pressable.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
 import { ProgressBar, ProgressRing } from './timer-progress.tsx';
-import { useClockValue } from './use-clock-value.ts';
 import { useRemainingSeconds } from './use-remaining-seconds.ts';
 
 export const COMPACT_TIMER_HEIGHT = 72;

@@ -1,9 +1,9 @@
 import type { CookSession } from '@weeknight/core/cooking/cook-session.ts';
-import { isTimerPending } from '@weeknight/core/cooking/step-timer.ts';
+import { isTimerActive } from '@weeknight/core/cooking/step-timer.ts';
 import { useEffect } from 'react';
+import { subscribeToTicks } from '../../../hooks/use-clock-value.ts';
 import { useIsForeground } from '../../../hooks/use-is-foreground.ts';
 import { useCookSession, useCookStore } from '../session/use-cook-session.ts';
-import { subscribeToTicks } from './use-clock-value.ts';
 import { useTimerAlarm } from './use-timer-alarm.ts';
 import { useTimerNotifications } from './use-timer-notifications.ts';
 
@@ -11,15 +11,16 @@ import { useTimerNotifications } from './use-timer-notifications.ts';
 function useDueTimers(session: CookSession | undefined): void {
   const store = useCookStore();
   const isForeground = useIsForeground();
-  const isPolling = isForeground && session?.timers.some(isTimerPending);
+  const isPolling = isForeground && session?.timers.some(isTimerActive);
 
-  useEffect(
-    () => (isPolling ? subscribeToTicks(() => store.advanceTimers()) : undefined),
-    [isPolling, store],
-  );
+  useEffect(() => {
+    if (!isPolling) return undefined;
+    store.advanceTimers();
+    return subscribeToTicks(() => store.advanceTimers());
+  }, [isPolling, store]);
 }
 
-/** Starts and expires timers and raises their alerts. As a leaf, it re-renders no screen. */
+/** Advances the timers and raises their alerts. As a leaf, it re-renders no screen. */
 export function TimerRunner(): null {
   const session = useCookSession();
   useDueTimers(session);

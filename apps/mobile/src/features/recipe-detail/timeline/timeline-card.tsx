@@ -6,7 +6,7 @@ import { formatClockTime } from '@weeknight/core/time/format-date.ts';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
-import { useCurrentTime } from '../../../hooks/use-current-time.ts';
+import { useClockValue } from '../../../hooks/use-clock-value.ts';
 import { Card } from '../../../ui/card.tsx';
 import { SectionHeader } from '../../../ui/section-header.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -62,10 +62,13 @@ export const TimelineCard = memo(function TimelineCard({
 });
 
 function ReadyTime({ totalMinutes }: { totalMinutes: number }): ReactElement {
-  const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
+  const timeText = useClockValue(
+    (currentTime) => formatClockTime(currentTime + totalMinutes * MINUTE_MS),
+    CLOCK_INTERVAL_MS,
+  );
   return (
     <Text variant="small" color="textSecondary">
-      Ready at {formatClockTime(currentTime + totalMinutes * MINUTE_MS)}
+      Ready at {timeText}
     </Text>
   );
 }
