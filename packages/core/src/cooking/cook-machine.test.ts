@@ -60,6 +60,31 @@ describe('by touch', () => {
   });
 });
 
+describe('a timer that expired at 480 seconds', () => {
+  const START = { type: 'commandTimer', stepIndex: 0, command: 'start' } as const;
+
+  test.each([
+    { seconds: 4080, expectedStatus: 'expired' },
+    { seconds: 4081, expectedStatus: 'dismissed' },
+  ])('is $expectedStatus at $seconds seconds', ({ seconds, expectedStatus }) => {
+    const { getTimerState } = runMachine([0, START], [seconds, ADVANCE_TIMERS]);
+
+    expect(getTimerState(0)?.status).toBe(expectedStatus);
+  });
+
+  test('waits for the wink of a hands-free cook', () => {
+    const { getTimerState } = runHandsFree([0, START], [54_000, ADVANCE_TIMERS]);
+
+    expect(getTimerState(0)?.status).toBe('expired');
+  });
+
+  test('is dismissed when a hands-free session is suspended 15 hours later', () => {
+    const { getTimerState } = runHandsFree([0, START], [54_000, SUSPEND]);
+
+    expect(getTimerState(0)?.status).toBe('dismissed');
+  });
+});
+
 describe('a session that is on its third step at 120 seconds', () => {
   test.each([
     { description: 'done at once', times: [180, 185], expectedSeconds: 185 },

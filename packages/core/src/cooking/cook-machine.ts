@@ -110,7 +110,9 @@ const cookMachine = setup({
       { guard: 'hasExpiredTimer', actions: 'dismissExpiredTimers' },
       { actions: raise(({ event }) => ({ type: event.direction, time: event.time })) },
     ],
-    setSuspended: { actions: assign({ isSuspended: ({ event }) => event.isSuspended }) },
+    setSuspended: {
+      actions: [assign({ isSuspended: ({ event }) => event.isSuspended }), 'advanceTimers'],
+    },
     setCheckedIngredients: {
       actions: assign({ checkedIngredientKeys: ({ event }) => event.keys }),
     },

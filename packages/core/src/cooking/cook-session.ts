@@ -1,12 +1,20 @@
 import type { Recipe, StrategyName } from '../recipes/recipe.ts';
 import { type CookStep, type ScaledStrategy, scaleStrategy } from '../recipes/scale-strategy.ts';
 import { HOUR_MS, SECOND_MS } from '../time/durations.ts';
-import { advanceTimer, createTimers, getPendingEndTime, type StepTimer } from './step-timer.ts';
+import {
+  advanceTimer,
+  applyTimerCommand,
+  createTimers,
+  getPendingEndTime,
+  type StepTimer,
+} from './step-timer.ts';
 
 /** A step that is open for less than this was read rather than done. */
 export const MIN_STEP_MS = 10 * SECOND_MS;
 /** A step that is open for longer than this was left open after the cooking. */
 const MAX_STEP_MS = 4 * HOUR_MS;
+/** A timer that expired longer ago than this is dismissed automatically. */
+const MAX_EXPIRED_MS = HOUR_MS;
 
 export interface CookRequest {
   recipe: Recipe;
@@ -101,10 +109,23 @@ export function updateTimer(
   return { ...session, timers };
 }
 
+/** Returns `timer` itself if no start, expiry or dismissal is due at `time`. */
+function advanceSessionTimer(session: CookSession, timer: StepTimer, time: number): StepTimer {
+  const advancedTimer = advanceTimer(timer, time);
+  const { state } = advancedTimer;
+  const isStale = state.status === 'expired' && time - state.endTime > MAX_EXPIRED_MS;
+  // A dismissal would start the next timer while the cook is absent.
+  const canAutoStart = session.isHandsFree && !session.isSuspended;
+  return isStale && !canAutoStart ? applyTimerCommand(timer, 'dismiss', time) : advancedTimer;
+}
+
 export function hasDueTimer(session: CookSession, time: number): boolean {
-  return session.timers.some((timer) => advanceTimer(timer, time) !== timer);
+  return session.timers.some((timer) => advanceSessionTimer(session, timer, time) !== timer);
 }
 
 export function advanceTimers(session: CookSession, time: number): CookSession {
-  return { ...session, timers: session.timers.map((timer) => advanceTimer(timer, time)) };
+  return {
+    ...session,
+    timers: session.timers.map((timer) => advanceSessionTimer(session, timer, time)),
+  };
 }

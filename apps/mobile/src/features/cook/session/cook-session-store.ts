@@ -43,7 +43,7 @@ export class CookSessionStore {
     return this.state.getState().actor?.getSnapshot().context;
   }
 
-  /** Applies every timer start and expiry that is due. */
+  /** Applies every timer start, expiry and dismissal that is due. */
   advanceTimers(): void {
     const { actor } = this.state.getState();
     const time = this.clock.getTime();

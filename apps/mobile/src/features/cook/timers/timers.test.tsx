@@ -140,6 +140,28 @@ test('dismissing an expired timer removes it from other steps', async () => {
   await waitFor(() => expect(screen.queryByText('Time’s up')).toBeNull());
 });
 
+describe('15 hours after a timer expired on Home', () => {
+  beforeEach(async () => {
+    const { app, setElapsedSeconds } = await renderRunningTimer();
+    await restartApp(app);
+    setElapsedSeconds(480);
+    await screen.findByText('Time’s up');
+    await setAppState('background');
+    setElapsedSeconds(15 * 3600);
+    await setAppState('active');
+  });
+
+  test('the timer is gone', () => {
+    expect(screen.queryByText('Time’s up')).toBeNull();
+  });
+
+  test('the session resumes at its step', async () => {
+    await pressControl('button', /^Resume cooking/);
+
+    expect(await findStepHeading(1)).toBeVisible();
+  });
+});
+
 /** `Text` builds a new style array on every render, so its identity reveals a render. */
 function captureTextStyles() {
   return new Set(screen.getAllByText(/./).map((text) => text.props.style));
