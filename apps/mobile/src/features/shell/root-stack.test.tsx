@@ -15,6 +15,17 @@ test('a user who is not onboarded gets the dietary preferences', async () => {
   expect(await screen.findByText('How do you eat?')).toBeOnTheScreen();
 });
 
+test('signing in opens the tabs without a navigation error', async () => {
+  const { client, fakes } = await renderApp({ session: null });
+  await screen.findByLabelText('Email');
+  const consoleError = jest.spyOn(console, 'error');
+
+  await client.startSession(await fakes.devApi.createSession({}));
+
+  await screen.findByText('Plan your first dinner');
+  expect(consoleError).not.toHaveBeenCalled();
+});
+
 test('the session survives a restart while the server is unreachable', async () => {
   const app = await renderApp();
   app.fakes.networkMonitor.setOnline(false);
