@@ -9,58 +9,16 @@ import {
 } from '../../../test/acceptance/harness/cook-mode.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
+import {
+  advanceClock,
+  openPreparationPage,
+  openTimedStep,
+  runTwoTimers,
+} from '../support/cook-actions.ts';
+import { disableToastTimeout } from '../support/disable-toast-timeout.ts';
 
 const LONG_STEP_TEXT =
   'Add the tomatoes, garlic, red pepper flakes and salt to the olive oil. Cover and cook on medium-high, shaking the skillet now and then, until the skins split and the juices run, then turn the heat low.';
-
-function advanceClock(page: Page, seconds: number): Promise<void> {
-  return page.evaluate(
-    (durationMs) => window.preview.fakes.clock.advanceTime(durationMs),
-    seconds * 1000,
-  );
-}
-
-async function openPreparationPage(device: Device): Promise<Page> {
-  await device.signIn();
-  await startCooking(device);
-  return device.page;
-}
-
-/** Opens step 4 while the timer of step 1 runs. */
-async function openTimedStep(page: Page): Promise<void> {
-  await pressButton(page, 'Let’s cook');
-  await pressButton(page, 'Start timer');
-  await advanceClock(page, 120);
-  await openStep(page, 4);
-}
-
-async function runTwoTimers(device: Device): Promise<Page> {
-  const page = await openPreparationPage(device);
-  await openTimedStep(page);
-  await pressButton(page, 'Start timer');
-  await advanceClock(page, 125);
-  return page;
-}
-
-async function returnToHome(page: Page): Promise<void> {
-  await page.evaluate(() => window.preview.router.dismissTo('/'));
-  await page.getByRole('heading', { name: 'This Week' }).waitFor();
-}
-
-async function leaveToHome(device: Device): Promise<void> {
-  await pressButton(device.page, 'Leave Cook Mode');
-  await pressButton(device.page, 'Finish later');
-  await returnToHome(device.page);
-}
-
-async function openFinishPage(page: Page): Promise<void> {
-  await pressButton(page, 'All steps');
-  await page
-    .getByRole('button', { name: /^Step \d+\./ })
-    .last()
-    .click();
-  await pressButton(page, 'Finish');
-}
 
 captureState('cook--get-ready', async ({ device }) => {
   await openPreparationPage(device);
@@ -101,6 +59,19 @@ captureState('cook--ringing', async ({ device }) => {
   const page = await waitForWater(device);
   await advanceClock(page, 240);
   await page.getByText('Wink either eye').waitFor();
+});
+
+captureState('cook--silenced', async ({ device }) => {
+  const page = await waitForWater(device);
+  await advanceClock(page, 240);
+  await page.getByText('Wink either eye').waitFor();
+  await disableToastTimeout(device);
+  await emitWink(page, 'left');
+  await page.getByText('silenced').waitFor();
+});
+
+captureState('cook--timed-step', async ({ device }) => {
+  await runTwoTimers(device);
 });
 
 captureState('cook--reading-ahead', async ({ device }) => {
@@ -201,66 +172,3 @@ for (const permission of ['denied', 'inexact'] as const) {
     await openPreparationPage(device);
   });
 }
-
-captureState('cook--leave', async ({ device }) => {
-  await pressButton(await runTwoTimers(device), 'Leave Cook Mode');
-});
-
-captureState('cook--finish', async ({ device }) => {
-  await openFinishPage(await openPreparationPage(device));
-});
-
-captureState('cook--finish-with-timers', async ({ device }) => {
-  await openFinishPage(await runTwoTimers(device));
-});
-
-captureState('cook--mark-with-running-timer', async ({ device }) => {
-  await openFinishPage(await runTwoTimers(device));
-  await pressButton(device.page, 'Mark cooked');
-  await device.page.getByRole('alertdialog').waitFor();
-});
-
-captureState('cook--other-session-active', async ({ device }) => {
-  await runTwoTimers(device);
-  await leaveToHome(device);
-  await device.navigate('/recipe/shakshuka-with-feta');
-  await pressButton(device.page, 'Start cooking');
-  await device.page.getByRole('alertdialog').waitFor();
-});
-
-captureState('cook--no-session', async ({ device }) => {
-  await device.signIn();
-  await device.navigate('/cook');
-});
-
-captureState('home--cooking', async ({ device }) => {
-  await runTwoTimers(device);
-  await leaveToHome(device);
-});
-
-captureState('home--timer-expired', async ({ device }) => {
-  const page = await runTwoTimers(device);
-  await leaveToHome(device);
-  await advanceClock(page, 240);
-  await page.getByRole('button', { name: 'Dismiss Boil water timer' }).waitFor();
-});
-
-captureState('cooking-history--empty', async ({ device }) => {
-  await device.signIn();
-  await device.navigate('/cooking-history');
-});
-
-captureState('cooking-history--full', async ({ device }) => {
-  await device.signIn();
-  for (const recipeId of ['shakshuka-with-feta', 'smoky-chicken-tacos', 'burst-tomato-spaghetti']) {
-    await advanceClock(device.page, 2 * 24 * 3600);
-    await startCooking(device, recipeId);
-    await openFinishPage(device.page);
-    await pressButton(device.page, 'Mark cooked');
-    await pressButton(device.page, 'Skip');
-    await device.page.getByRole('button', { name: 'Start cooking' }).waitFor();
-    await returnToHome(device.page);
-  }
-  await device.navigate('/cooking-history');
-  await device.page.getByText('this month').waitFor();
-});

@@ -52,6 +52,25 @@ captureState('home--empty-week', ({ device }) =>
   openPlan(device, [buildAddMutation(null, 'cold-sesame-noodles')]),
 );
 
+captureState('home--suggestion', ({ device }) =>
+  openPlan(device, [buildAddMutation(TOMORROW, 'pasta-e-ceci')], {
+    profile: { defaultServings: 8 },
+  }),
+);
+
+captureState('home--past-date-empty', async ({ device }) => {
+  await openPlan(device, [buildAddMutation(TODAY, 'pasta-e-ceci')]);
+  await device.page.getByRole('button', { name: 'Previous week' }).click();
+});
+
+captureState('home--eating-out', ({ device }) =>
+  openPlan(device, [buildAddMutation(TODAY, null, { kind: 'eatingOut' })]),
+);
+
+captureState('home--text-entry', ({ device }) =>
+  openPlan(device, [buildAddMutation(TODAY, null, { kind: 'text', text: 'Pizza night' })]),
+);
+
 captureState('home--leftovers', async ({ device }) => {
   await openPlan(device, [
     buildAddMutation(TODAY, null, { kind: 'leftovers' }),

@@ -65,6 +65,17 @@ captureState('household--remove-member', ({ device }) =>
   openHousehold(device, OWNER, 'Blair', 'Remove from household'),
 );
 
+captureState('household--make-owner', ({ device }) =>
+  openHousehold(device, OWNER, 'Blair', 'Make owner'),
+);
+
+captureState('household--leave', async ({ device }) => {
+  await acceptInvite(device, await createInviteCode(device));
+  await pressButtons(device, 'See this week');
+  await device.navigate('/household');
+  await pressButtons(device, 'Leave household');
+});
+
 captureState('household--member-missing', async ({ device }) => {
   await openHousehold(device, OWNER);
   await device.navigate('/household-member?memberId=removed');
@@ -91,7 +102,7 @@ captureState('household--full', async ({ device }) => {
     });
   }
   await device.navigate('/household');
-  await device.page.getByText('This household is full').waitFor();
+  await device.page.getByRole('button', { name: 'Maximiliana' }).scrollIntoViewIfNeeded();
 });
 
 captureState('household--subscriber-left', async ({ device }) => {

@@ -1,3 +1,4 @@
+import { SAMPLE_LINKS } from '../../../dev/fakes/sample-links.ts';
 import { pressButton } from '../../../test/acceptance/harness/cook-mode.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
@@ -55,6 +56,29 @@ captureState('draft--omitted-text-and-notes', async ({ device }) => {
   await openDraft(device);
   await device.page.getByText('Text we left out').click();
   await scrollToText(device, 'Sent from my phone');
+});
+
+captureState('draft--replace', async ({ device }) => {
+  await openDraft(device);
+  await device.shareText(SAMPLE_LINKS.blog);
+  await device.page.getByRole('alertdialog').waitFor();
+});
+
+captureState('draft--discard', async ({ device }) => {
+  await openDraft(device);
+  await pressButton(device.page, 'Discard draft');
+});
+
+captureState('draft--image-rejected', async ({ device }) => {
+  await openDraft(device);
+  await device.page.evaluate(() => {
+    window.preview.fakes.filePicker.chooseFile = async () => ({
+      fileName: 'soup.jpg',
+      content: new Uint8Array(8),
+    });
+  });
+  await pressButton(device.page, 'Add a photo');
+  await device.page.getByRole('alert').waitFor();
 });
 
 captureState('draft--saved-with-groups', async ({ device }) => {

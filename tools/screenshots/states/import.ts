@@ -29,6 +29,12 @@ captureState('import--invalid-link', async ({ device }) => {
   await pressButton(device.page, 'Import recipe');
 });
 
+captureState('import--clipboard-empty', async ({ device }) => {
+  await openImport(device);
+  await pressButton(device.page, 'Paste copied link');
+  await device.page.getByRole('alert').waitFor();
+});
+
 captureState('import--in-progress', ({ device }) =>
   importLink(device, SAMPLE_LINKS.unresponsivePage, 'Reading the recipe'),
 );

@@ -15,14 +15,17 @@ async function openArchiveImport(device: Device): Promise<void> {
   await device.page.getByText('Bring a whole collection').click();
 }
 
-async function chooseArchive(device: Device, byteCount = Infinity): Promise<void> {
-  const { page } = device;
+async function pickArchive({ page }: Device, byteCount = Infinity): Promise<void> {
   const archive = await page.request.get(`${process.env.API_URL}/dev/sample.paprikarecipes`);
   const buffer = (await archive.body()).subarray(0, byteCount);
-  await openArchiveImport(device);
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose the file');
   await (await fileChooser).setFiles({ name: 'My Recipes.paprikarecipes', mimeType: '', buffer });
+}
+
+async function chooseArchive(device: Device, byteCount?: number): Promise<void> {
+  await openArchiveImport(device);
+  await pickArchive(device, byteCount);
 }
 
 async function openImported(device: Device): Promise<void> {
@@ -81,6 +84,21 @@ captureState('archive--uploading-offline', async ({ device }) => {
 captureState('archive--damaged', async ({ device }) => {
   await chooseArchive(device, 1000);
   await device.page.getByText('This file is damaged').waitFor();
+});
+
+captureState('archive--unreadable', async ({ device }) => {
+  await openArchiveImport(device);
+  await device.page.evaluate(() => {
+    window.preview.fakes.filePicker.chooseFile = () => Promise.reject(new Error('ENOSPC'));
+  });
+  await pressButton(device.page, 'Choose the file');
+});
+
+captureState('archive--nothing-new', async ({ device }) => {
+  await openImported(device);
+  await device.navigate('/import-archive');
+  await pickArchive(device);
+  await device.page.getByText('Nothing new').waitFor();
 });
 
 captureState('archive--summary', async ({ device }) => {

@@ -81,6 +81,15 @@ captureState('paywall--verifying', async ({ device }) => {
   await startTrial(device, 'success');
 });
 
+captureState('paywall--unverified', async ({ device }) => {
+  await device.page.route('**/v1/billing/purchases', (route) =>
+    route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } }),
+  );
+  await openPaywall(device);
+  await startTrial(device, 'success');
+  await scrollToText(device, 'Your purchase is safe');
+});
+
 captureState('paywall--payment-on-hold', async ({ device }) => {
   await openPaywall(device);
   await simulateStoreEvent(device, 'billingRetry');

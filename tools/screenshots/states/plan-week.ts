@@ -7,6 +7,7 @@ import {
 import type { FakeCalendarState } from '../../../dev/fakes/app/fake-calendar-reader.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
+import { pressButtons, scrollToText } from '../support/interactions.ts';
 import { openPlan } from '../support/open-plan.ts';
 import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
@@ -102,6 +103,22 @@ captureState('plan-week--too-few-recipes', async ({ device }) => {
 captureState('plan-week--locked-meanwhile', async ({ device }) => {
   await openProposal(device);
   await device.applyMutations([buildAddMutation('2027-01-18', null, { kind: 'eatingOut' })]);
+});
+
+async function replaceLockedEntry(device: Device): Promise<void> {
+  await openProposal(device);
+  await pressButtons(device, 'Unlock Wednesday', 'Propose again');
+}
+
+captureState('plan-week--replacement', async ({ device }) => {
+  await replaceLockedEntry(device);
+  await scrollToText(device, 'Replaces');
+});
+
+captureState('plan-week--discard-changes', async ({ device }) => {
+  await replaceLockedEntry(device);
+  await pressButtons(device, 'Close');
+  await device.page.getByRole('alertdialog').waitFor();
 });
 
 captureState('plan-week--accepted', async ({ device }) => {

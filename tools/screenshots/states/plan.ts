@@ -1,9 +1,12 @@
 import {
   buildAddMutation,
   NEXT_WEEK_START,
+  TODAY,
 } from '@weeknight/mobile/features/plan/test/plan-scenario.ts';
+import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { captureState } from '../capture-state.ts';
-import { openMixedPlan, openSamplePlan } from '../support/open-plan.ts';
+import { pressButtons } from '../support/interactions.ts';
+import { openMixedPlan, openPlan, openSamplePlan } from '../support/open-plan.ts';
 
 captureState('add-to-plan--default', async ({ device }) => {
   await openSamplePlan(device);
@@ -50,6 +53,29 @@ captureState('plan-entry--cook-double-full-week', async ({ device }) => {
     await device.page.getByRole('button', { name }).click();
 });
 
+captureState('plan-entry--signature-locked', async ({ device }) => {
+  await openPlan(device, [buildAddMutation(TODAY, 'brown-butter-scallops')]);
+  await pressButtons(device, 'Edit');
+});
+
+captureState('plan-entry--adapted', async ({ device }) => {
+  await openPlan(device, [buildAddMutation(TODAY, 'chicken-adobo')], {
+    profile: { diets: ['gluten-free'] },
+  });
+  await pressButtons(device, 'Adapt it', 'Edit');
+});
+
+captureState('plan-entry--cooked', async ({ device }) => {
+  await openMixedPlan(device);
+  await device.navigate('/plan/entry?planEntryId=entry-2027-01-09');
+});
+
+captureState('move-entry--leftovers-too-early', async ({ device }) => {
+  await openMixedPlan(device);
+  await device.navigate(`/plan/move?planEntryId=${ENTRY_IDS.leftovers}`);
+  await device.page.getByRole('radio', { name: /^Tonight/ }).click();
+});
+
 captureState('move-entry--swap', async ({ device }) => {
   await openMixedPlan(device);
   await device.navigate(`/plan/move?planEntryId=${ENTRY_IDS.recipe}`);
@@ -76,6 +102,26 @@ captureState('choose-entry--text', async ({ device }) => {
 captureState('choose-entry--suggestions', async ({ device }) => {
   await openMixedPlan(device);
   await device.page.getByRole('button', { name: /^Saturday, Jan 16/ }).click();
+});
+
+captureState('choose-entry--collection', async ({ device }) => {
+  await openSamplePlan(device, { profile: { defaultServings: 8 } });
+  await pressButtons(device, 'Edit Miso Salmon Bowl', 'Replace');
+  await device.page.getByRole('radio', { name: 'House favorites' }).click();
+});
+
+async function searchConflictingRecipe(device: Device): Promise<void> {
+  await openPlan(device, [], { profile: { allergens: ['egg'] } });
+  await device.navigate('/plan/choose');
+  await device.page.getByLabel('Search dinners').fill('Shakshuka');
+}
+
+captureState('choose-entry--search', ({ device }) => searchConflictingRecipe(device));
+
+captureState('choose-entry--conflict', async ({ device }) => {
+  await searchConflictingRecipe(device);
+  await pressButtons(device, 'Shakshuka with Feta');
+  await device.page.getByRole('alertdialog').waitFor();
 });
 
 captureState('choose-entry--no-results', async ({ device }) => {

@@ -4,7 +4,7 @@ import { startCooking } from '../../../test/acceptance/harness/cook-mode.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
 import { buildCreateRecipe } from '../../../test/support/imported-recipes.ts';
 import { captureState } from '../capture-state.ts';
-import { scrollToText } from '../support/interactions.ts';
+import { pressButtons, scrollToText } from '../support/interactions.ts';
 import { startUnloadedSession } from '../support/start-unloaded-session.ts';
 
 const SUBSCRIBER = { isSubscribed: true };
@@ -167,6 +167,19 @@ captureState('recipe--removed-by-member', async ({ device, openDevice }) => {
   );
   await member.applyMutations([{ type: 'setRecipeDeleted', id: LONG_IMPORT.id, deleted: true }]);
   await device.page.getByRole('button', { name: 'Put back' }).waitFor();
+});
+
+captureState('recipe--delete-planned', async ({ device }) => {
+  await openImport(device, LONG_IMPORT);
+  await pressButtons(device, 'Add to plan', 'Add to tonight', 'Delete recipe');
+  await device.page.getByRole('alertdialog').waitFor();
+});
+
+captureState('recipe--own-version', async ({ device }) => {
+  const originalRecipeId = 'shakshuka-with-feta';
+  await openRecipe(device, originalRecipeId, SUBSCRIBER);
+  await device.applyMutations([buildCreateRecipe({ title: 'My Shakshuka', originalRecipeId })]);
+  await scrollToText(device, 'Your version');
 });
 
 captureState('recipe--deleted', async ({ device }) => {

@@ -58,6 +58,12 @@ captureState('settings--covered-by-household', async ({ device, openDevice }) =>
 captureState('settings--name', ({ device }) => pressRow(device, 'Alex'));
 captureState('settings--sign-out', ({ device }) => pressRow(device, 'Sign out'));
 
+captureState('settings--sign-out-unsent', async ({ device }) => {
+  await openSettings(device);
+  await device.setOnline(false);
+  await pressButtons(device, 'Increase servings', 'Sign out');
+});
+
 captureState('settings--export-offline', async ({ device }) => {
   await openSettings(device);
   await device.setOnline(false);

@@ -30,6 +30,12 @@ captureState('sign-in--offline', async ({ device }) => {
   await device.page.getByText('You’re offline').waitFor();
 });
 
+captureState('sign-in--provider-failed', async ({ device }) => {
+  await device.setOnline(false);
+  await device.page.getByRole('button', { name: 'Continue with Google' }).click();
+  await device.page.getByRole('alert').scrollIntoViewIfNeeded();
+});
+
 captureState('sign-in--session-expired', async ({ device }) => {
   await device.signIn();
   await device.page.evaluate(async (endpoint) => {

@@ -1,5 +1,6 @@
+import { RECIPE_LIMITS } from '@weeknight/core/import/recipe-content.ts';
 import type { Device } from '../../../test/acceptance/harness/device.ts';
-import { buildCreateRecipe } from '../../../test/support/imported-recipes.ts';
+import { buildCreateRecipe, buildUpdateRecipe } from '../../../test/support/imported-recipes.ts';
 import { captureState } from '../capture-state.ts';
 import { disableToastTimeout } from '../support/disable-toast-timeout.ts';
 import { pressButtons } from '../support/interactions.ts';
@@ -27,4 +28,16 @@ captureState('sync--rejected-draft', async ({ device }) => {
   await createRejectedRecipe(device);
   await pressButtons(device, 'Grandma’s lentil stew');
   await device.page.getByRole('button', { name: 'Save recipe' }).waitFor();
+});
+
+captureState('sync--edit-rejected', async ({ device }) => {
+  const steps = Array<string>(RECIPE_LIMITS.lineCount).fill('Stir.');
+  const creation = buildCreateRecipe({ steps });
+  await device.signIn({ isSubscribed: true });
+  await device.applyMutations([creation]);
+  await device.navigate(`/import?recipeId=${creation.id}`);
+  await device.applyMutations([
+    buildUpdateRecipe(creation.id, { steps: [...steps, 'Serve.'] }, { steps }),
+  ]);
+  await device.page.getByText('These changes aren’t saved yet').waitFor();
 });

@@ -52,3 +52,11 @@ captureState('toast--sheet', async ({ device }) => {
   await device.page.getByRole('checkbox', { name: 'coffee' }).click();
   await device.page.getByTestId('sheet').getByText('storage is full').waitFor();
 });
+
+captureState('toast--recipe', async ({ device }) => {
+  await device.signInToSampleAccount();
+  await device.navigate('/recipe/shakshuka-with-feta');
+  await disableToastTimeout(device);
+  await pressButton(device.page, 'Add to grocery list');
+  await device.page.getByText('Already on your list').waitFor();
+});
