@@ -28,9 +28,11 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  // Above large text, the illustration would push the buttons off the screen.
+  const isIllustrationLast = hasLargeText && Boolean(children);
   return (
     <View style={[styles.container, hasLargeText && styles.compact]}>
-      {illustration}
+      {!isIllustrationLast && illustration}
       {icon && !hasLargeText && <IconCircle icon={icon} tone={tone} size={88} />}
       <View style={styles.column}>
         <Text role="heading" variant="title" align="center">
@@ -41,6 +43,7 @@ export function EmptyState({
         </BreakableText>
       </View>
       {children && <View style={styles.column}>{children}</View>}
+      {isIllustrationLast && illustration}
     </View>
   );
 }

@@ -31,3 +31,14 @@ test.each([
 
   expect(screen.getByText(expectedParts.join('\u200B'))).toBeOnTheScreen();
 });
+
+test.each([
+  ['Sam Okonkwo', 2],
+  ['Sam Featherstonehaugh-Okonkwo', 1.44],
+])('"%s" in a line of 216 points scales by at most %d', async (name, expectedScale) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), width: 320 } });
+
+  await render(<BreakableText horizontalInset={104}>{name}</BreakableText>);
+
+  expect(screen.getByText(name).props.maxFontSizeMultiplier).toBeCloseTo(expectedScale);
+});

@@ -41,9 +41,9 @@ export function LargeTitle({
         {hasLargeText && trailingView}
       </View>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="largeTitle" style={styles.title}>
+        <BreakableText role="heading" variant="largeTitle" style={styles.title}>
           {title}
-        </Text>
+        </BreakableText>
         {!hasLargeText && trailingView}
       </View>
       {subtitle !== undefined && (

@@ -10,6 +10,10 @@ import { Pressable, type PressableProps } from './pressable.tsx';
 import { Text } from './text.tsx';
 import { SPACING } from './theme/tokens.ts';
 
+const CHEVRON_SIZE = 18;
+/** The padding of the screen and of the row, and the chevron. */
+const LABEL_INSET = 2 * (SPACING.screen + SPACING.lg) + SPACING.md + CHEVRON_SIZE;
+
 interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   title: string;
   subtitle?: string;
@@ -52,6 +56,7 @@ export function ListRow({
           <BreakableText
             variant="bodyMedium"
             color={isDestructive ? 'danger' : 'textPrimary'}
+            horizontalInset={LABEL_INSET}
             style={styles.title}
           >
             {title}
@@ -59,7 +64,7 @@ export function ListRow({
           {badge}
         </View>
         {subtitle !== undefined && (
-          <BreakableText variant="small" color="textSecondary">
+          <BreakableText variant="small" color="textSecondary" horizontalInset={LABEL_INSET}>
             {subtitle}
           </BreakableText>
         )}
@@ -79,7 +84,9 @@ export function ListRow({
   return (
     <Pressable style={styles.row} {...pressableProps}>
       {content}
-      {trailing === undefined && <Icon icon={ChevronRight} size={18} color="borderStrong" />}
+      {trailing === undefined && (
+        <Icon icon={ChevronRight} size={CHEVRON_SIZE} color="borderStrong" />
+      )}
     </Pressable>
   );
 }

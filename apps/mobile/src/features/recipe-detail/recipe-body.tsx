@@ -4,11 +4,13 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { useMemo, type ReactElement } from 'react';
 import { Banner } from '../../ui/banner.tsx';
 import { RiceAlternatives } from '../../components/rice-alternatives.tsx';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { AddFeedbackButton } from '../feedback/feedback-card.tsx';
 import { FlavorCard } from './flavor-card.tsx';
 import { ImportActions } from './import-actions.tsx';
 import { IngredientList } from './ingredient-list.tsx';
 import { LibraryActions } from './library-actions.tsx';
+import { RecipeDescription } from './recipe-heading.tsx';
 import { RecipeNotes } from './recipe-notes.tsx';
 import { SignatureNote } from './signature-note.tsx';
 import { StepList } from './step-list.tsx';
@@ -25,6 +27,7 @@ export function RecipeBody({
   selection: RecipeSelection;
 }): ReactElement {
   const { servings, strategyName } = selection;
+  const hasLargeText = useHasLargeText();
   const strategies = useMemo(
     () => ({
       quickest: scaleStrategy(recipe, 'quickest', servings),
@@ -41,6 +44,7 @@ export function RecipeBody({
       {hasSteps && <StrategySwitch recipe={recipe} selection={selection} strategies={strategies} />}
       <IngredientList recipe={recipe} selection={selection} />
       <RiceAlternatives request={{ recipe, strategyName, servings }} />
+      {hasLargeText && <RecipeDescription recipe={recipe} />}
       {hasSteps && (
         <TimelineCard strategy={strategy} tone={tone} isEstimate={recipe.source === 'import'} />
       )}

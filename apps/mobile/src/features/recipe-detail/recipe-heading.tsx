@@ -3,6 +3,7 @@ import { getSiteName } from '@weeknight/core/import/text/find-links.ts';
 import type { CatalogRecipe } from '@weeknight/core/recipes/recipe.ts';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BreakableText } from '../../ui/breakable-text.tsx';
 import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { SignatureBadge } from '../../ui/recipes/signature-badge.tsx';
 import { SpiceBadge } from '../../ui/recipes/spice-badge.tsx';
@@ -17,7 +18,19 @@ function describeOrigin(recipe: CatalogRecipe): string | null {
   return sourceName ? `From ${sourceName}` : 'Your recipe';
 }
 
-/** `children` are banners. Large text puts them first, so that a warning needs no scrolling. */
+export function RecipeDescription({ recipe }: { recipe: CatalogRecipe }): ReactElement | null {
+  if (recipe.description === null) return null;
+  return (
+    <Text variant="small" color="textSecondary">
+      {recipe.description}
+    </Text>
+  );
+}
+
+/**
+ * `children` are banners. Large text puts them first, so that a warning needs no scrolling, and
+ * leaves the description to follow the ingredients.
+ */
 export function RecipeHeading({
   recipe,
   children,
@@ -38,16 +51,12 @@ export function RecipeHeading({
           <SpiceBadge spiceLevel={recipe.spiceLevel} hasLabel />
           <CookedSummary recipeId={recipe.id} />
         </View>
-        <Text role="heading" variant={isNarrow ? 'heading' : 'title'}>
+        <BreakableText role="heading" variant={isNarrow ? 'heading' : 'title'}>
           {recipe.title}
-        </Text>
+        </BreakableText>
       </View>
       {hasLargeText && children}
-      {recipe.description !== null && (
-        <Text variant="small" color="textSecondary">
-          {recipe.description}
-        </Text>
-      )}
+      {(!hasLargeText || recipe.requiresEntitlement) && <RecipeDescription recipe={recipe} />}
       {dietaryText !== '' && <Text variant="smallStrong">{dietaryText}</Text>}
       {!hasLargeText && children}
     </View>

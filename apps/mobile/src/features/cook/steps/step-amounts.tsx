@@ -1,7 +1,6 @@
 import type { FormattedIngredient } from '@weeknight/core/ingredients/format-ingredient.ts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { PinnedContent } from '../../../ui/font-scale.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
@@ -40,24 +39,19 @@ function AmountTile({ amount }: { amount: FormattedIngredient }): ReactElement {
 export function StepAmounts({ amounts, layout }: StepAmountsProps): ReactElement {
   const styles = useStyles();
   const inlineText = bindNumbersToUnits(amounts.map(describeAmount).join(' · '));
+  if (layout === 'inline') return <Text variant="smallStrong">{inlineText}</Text>;
   return (
-    <PinnedContent>
-      {layout === 'inline' ? (
-        <Text variant="smallStrong">{inlineText}</Text>
-      ) : (
-        <View style={styles.amounts}>
-          {amounts.map((amount, index) =>
-            layout === 'tiles' ? (
-              <AmountTile key={index} amount={amount} />
-            ) : (
-              <View key={index} style={[styles.chip, layout === 'denseChips' && styles.denseChip]}>
-                <Text variant="bodyStrong">{describeAmount(amount)}</Text>
-              </View>
-            ),
-          )}
-        </View>
+    <View style={styles.amounts}>
+      {amounts.map((amount, index) =>
+        layout === 'tiles' ? (
+          <AmountTile key={index} amount={amount} />
+        ) : (
+          <View key={index} style={[styles.chip, layout === 'denseChips' && styles.denseChip]}>
+            <Text variant="bodyStrong">{describeAmount(amount)}</Text>
+          </View>
+        ),
       )}
-    </PinnedContent>
+    </View>
   );
 }
 

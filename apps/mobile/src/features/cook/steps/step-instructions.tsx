@@ -1,11 +1,17 @@
 import { highlightIngredients } from '@weeknight/core/cooking/highlight-ingredients.ts';
 import type { FormattedIngredient } from '@weeknight/core/ingredients/format-ingredient.ts';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, ScrollView, useWindowDimensions } from 'react-native';
+import { PinnedContent } from '../../../ui/font-scale.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { SPACING } from '../../../ui/theme/tokens.ts';
-import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
+import {
+  getMaxFontScale,
+  MAX_CONTROL_FONT_SCALE,
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+} from '../../../ui/theme/typography.ts';
 import { bindNumbersToUnits, StepAmounts, type AmountsLayout } from './step-amounts.tsx';
 
 interface Layout {
@@ -31,29 +37,49 @@ const LAYOUTS: Layout[] = [
 ];
 const SMALLEST_LAYOUT: Layout = { fontSize: 17, amountsLayout: 'inline' };
 
+/** Returns the smallest layout whose text is as large as body text at `fontScale`. */
+function getSmallestReadableLayout(fontScale: number): Layout {
+  const { body, cookStep } = TEXT_VARIANTS;
+  const minFontSize = body.fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+  const stepScale = Math.min(fontScale, getMaxFontScale(cookStep.fontSize));
+  return (
+    [...LAYOUTS, SMALLEST_LAYOUT].findLast(({ fontSize }) => fontSize * stepScale >= minFontSize) ??
+    SMALLEST_LAYOUT
+  );
+}
+
 interface StepInstructionsProps {
   text: string;
   divisionText: string | null;
   amounts: FormattedIngredient[];
   availableHeight: number;
   canEnlarge: boolean;
+  isHandsFree: boolean;
   /** Called if even the smallest layout exceeds `availableHeight`. */
   onOverflow: () => void;
+  /** Scrolls with the text. */
+  children: ReactNode;
 }
 
-/** A hands-free cook cannot scroll, so this takes the largest layout that fits `availableHeight`. */
+/**
+ * Takes the largest layout that fits `availableHeight`. It scrolls rather than shrink below the
+ * user's text size, except while `isHandsFree`, when the cook cannot scroll.
+ */
 export function StepInstructions({
   text,
   divisionText,
   amounts,
   availableHeight,
   canEnlarge,
+  isHandsFree,
   onOverflow,
+  children,
 }: StepInstructionsProps): ReactElement {
   const styles = useStyles();
   const [heights, setHeights] = useState(new Map<Layout, number>());
   const { width, fontScale } = useWindowDimensions();
   const getHeight = (candidate: Layout): number => heights.get(candidate) ?? 0;
+  const smallestLayout = isHandsFree ? SMALLEST_LAYOUT : getSmallestReadableLayout(fontScale);
   const layout =
     ENLARGED_LAYOUTS.find(
       (candidate) =>
@@ -62,8 +88,14 @@ export function StepInstructions({
         width >= candidate.minWindowWidth * fontScale &&
         getHeight(candidate) <= availableHeight - OUTLOOK_HEIGHT,
     ) ??
-    LAYOUTS.find((candidate) => getHeight(candidate) <= availableHeight) ??
-    SMALLEST_LAYOUT;
+    LAYOUTS.find(
+      (candidate) =>
+        candidate.fontSize >= smallestLayout.fontSize && getHeight(candidate) <= availableHeight,
+    ) ??
+    smallestLayout;
+  const amountsView = amounts.length > 0 && (
+    <StepAmounts amounts={amounts} layout={layout.amountsLayout} />
+  );
   const { fontSize, amountsLayout } = layout;
   const isOverflowing = getHeight(layout) > availableHeight;
   useEffect(() => {
@@ -106,14 +138,15 @@ export function StepInstructions({
           ),
         )}
       </Text>
-      {amounts.length > 0 && <StepAmounts amounts={amounts} layout={amountsLayout} />}
+      {isHandsFree ? <PinnedContent>{amountsView}</PinnedContent> : amountsView}
+      {children}
     </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scroll: { flexGrow: 0 },
-  overflowing: { borderBottomWidth: 1, borderColor: colors.border },
+  overflowing: { marginBottom: SPACING.xs, borderBottomWidth: 1, borderColor: colors.border },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
   ingredient: { color: colors.accent },
 }));

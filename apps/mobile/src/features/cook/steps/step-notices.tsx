@@ -47,7 +47,13 @@ export function WaitNotice({
 }
 
 /** Says what to wash in the wait before the current step while that lasts, or in the one after it. */
-export function CleanupNotice({ session }: { session: CookSession }): ReactElement | null {
+export function CleanupNotice({
+  session,
+  isPinned = false,
+}: {
+  session: CookSession;
+  isPinned?: boolean;
+}): ReactElement | null {
   const styles = useStyles();
   const isWaiting = findBlockingTimer(session, session.stepIndex) !== undefined;
   const waitStepIndex = isWaiting ? session.stepIndex - 1 : session.stepIndex;
@@ -58,11 +64,11 @@ export function CleanupNotice({ session }: { session: CookSession }): ReactEleme
   if (!cleanup || isWaitOver) return null;
   return (
     <Banner
-      isPinned
+      isPinned={isPinned}
       tone="success"
       icon={Droplets}
       message={describeCleanup(cleanup)}
-      style={styles.cleanup}
+      style={isPinned && styles.cleanup}
     />
   );
 }

@@ -71,12 +71,15 @@ export function StepView({
           divisionText={divisionText}
           amounts={amounts}
           canEnlarge={!timer}
+          isHandsFree={session.isHandsFree}
           availableHeight={bodyHeight - (timer ? MIN_TIMER_PANEL_HEIGHT : 0)}
           onOverflow={() => setIsCrowded(true)}
-        />
+        >
+          {isCrowded && !session.isHandsFree && <CleanupNotice session={session} />}
+        </StepInstructions>
         {timer ? <TimerPanel timer={timer} /> : <StepOutlook session={session} />}
       </View>
-      {!isCrowded && <CleanupNotice session={session} />}
+      {!isCrowded && <CleanupNotice session={session} isPinned />}
     </>
   );
 }

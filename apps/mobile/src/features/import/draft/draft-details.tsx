@@ -23,7 +23,7 @@ function describeYield({ yieldText, isServingsGuessed }: RecipeDraft): string | 
 
 function describeTimerSum(steps: RecipeLine[]): string | undefined {
   const totalSeconds = steps.flatMap(listStepTimers).reduce((sum, seconds) => sum + seconds, 0);
-  return totalSeconds > 0 ? `Its timers add up to ${Math.ceil(totalSeconds / 60)}.` : undefined;
+  return totalSeconds > 0 ? `Its timers add up to ${Math.ceil(totalSeconds / 60)} min.` : undefined;
 }
 
 export function DraftDetails({ draft, errors, onChange }: DraftFieldsProps): ReactElement {
