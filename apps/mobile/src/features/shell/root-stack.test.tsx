@@ -15,14 +15,14 @@ test('a user who is not onboarded gets the dietary preferences', async () => {
   expect(await screen.findByText('How do you eat?')).toBeOnTheScreen();
 });
 
-test('signing in opens the tabs without a navigation error', async () => {
+test('signing in preloads the tabs without a navigation error', async () => {
   const { client, fakes } = await renderApp({ session: null });
   await screen.findByLabelText('Email');
   const consoleError = jest.spyOn(console, 'error');
 
   await client.startSession(await fakes.devApi.createSession({}));
 
-  await screen.findByText('Plan your first dinner');
+  await screen.findByText('Your cookbook');
   expect(consoleError).not.toHaveBeenCalled();
 });
 
