@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { simulateReturnToApp } from '../../../dev/preview/control-panel/simulate-return-to-app.ts';
 import {
   enableHandsFree,
   openStep,
@@ -99,6 +100,7 @@ captureState('home--cooking-next-day', async ({ device }) => {
   const page = await runTwoTimers(device);
   await leaveToHome(device);
   await advanceClock(page, 15 * 3600);
+  await page.evaluate(simulateReturnToApp);
   await page.getByRole('button', { name: /^Boil water timer/ }).waitFor({ state: 'hidden' });
 });
 

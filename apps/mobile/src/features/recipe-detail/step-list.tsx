@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account.ts';
 import { Badge } from '../../ui/badge.tsx';
+import { bindNumbersToUnits } from '../../ui/bind-numbers-to-units.ts';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { RecipeSectionHeader } from './recipe-section-header.tsx';
@@ -39,7 +40,7 @@ function StepItem({
           )}
           {divisionText !== null && <Badge label={divisionText} tone="highlight" icon={Layers} />}
         </View>
-        <Text>{formatInstructions(recipe, step, units)}</Text>
+        <Text>{bindNumbersToUnits(formatInstructions(recipe, step, units))}</Text>
       </View>
     </View>
   );

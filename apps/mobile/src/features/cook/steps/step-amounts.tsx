@@ -1,12 +1,14 @@
 import type { FormattedIngredient } from '@weeknight/core/ingredients/format-ingredient.ts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { bindNumbersToUnits } from '../../../ui/bind-numbers-to-units.ts';
 import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../../ui/theme/tokens.ts';
+import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography.ts';
 
 /** In order of decreasing height. */
-export type AmountsLayout = 'tiles' | 'chips' | 'denseChips' | 'inline';
+export type AmountsLayout = 'largeTiles' | 'tiles' | 'chips' | 'denseChips' | 'inline';
 
 interface StepAmountsProps {
   amounts: FormattedIngredient[];
@@ -17,21 +19,29 @@ export function describeAmount({ amountText, name }: FormattedIngredient): strin
   return `${amountText} ${name}`.trim();
 }
 
-/** Puts a no-break space after each number, so that no line breaks inside "1 cm". */
-export function bindNumbersToUnits(text: string): string {
-  return text.replace(/([\d¼-¾⅐-⅞]) /g, '$1\u00A0');
-}
-
-function AmountTile({ amount }: { amount: FormattedIngredient }): ReactElement {
+function AmountTile({
+  amount,
+  isLarge,
+}: {
+  amount: FormattedIngredient;
+  isLarge: boolean;
+}): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible style={styles.tile}>
+    <View accessible style={[styles.tile, isLarge && styles.largeTile]}>
       {amount.amountText !== '' && (
-        <Text variant="bodyStrong" color="accent" style={styles.quantity}>
+        <Text
+          variant="bodyStrong"
+          color="accent"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={isLarge ? styles.largeQuantity : styles.quantity}
+        >
           {amount.amountText}
         </Text>
       )}
-      <Text variant="button">{amount.name}</Text>
+      <Text variant="button" style={isLarge && styles.largeName}>
+        {amount.name}
+      </Text>
     </View>
   );
 }
@@ -43,8 +53,8 @@ export function StepAmounts({ amounts, layout }: StepAmountsProps): ReactElement
   return (
     <View style={styles.amounts}>
       {amounts.map((amount, index) =>
-        layout === 'tiles' ? (
-          <AmountTile key={index} amount={amount} />
+        layout === 'largeTiles' || layout === 'tiles' ? (
+          <AmountTile key={index} amount={amount} isLarge={layout === 'largeTiles'} />
         ) : (
           <View key={index} style={[styles.chip, layout === 'denseChips' && styles.denseChip]}>
             <Text variant="bodyStrong">{describeAmount(amount)}</Text>
@@ -66,7 +76,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surface,
   },
+  largeTile: { paddingVertical: SPACING.screen },
   quantity: { fontSize: 26, lineHeight: 32 },
+  largeQuantity: { fontSize: 34, lineHeight: 42 },
+  largeName: { fontSize: 21, lineHeight: 26 },
   chip: {
     flexShrink: 1,
     paddingHorizontal: 14,

@@ -2,6 +2,7 @@ import { highlightIngredients } from '@weeknight/core/cooking/highlight-ingredie
 import type { FormattedIngredient } from '@weeknight/core/ingredients/format-ingredient.ts';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, ScrollView, useWindowDimensions } from 'react-native';
+import { bindNumbersToUnits } from '../../../ui/bind-numbers-to-units.ts';
 import { PinnedContent } from '../../../ui/font-scale.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles.ts';
@@ -12,7 +13,7 @@ import {
   MAX_FONT_SCALE,
   TEXT_VARIANTS,
 } from '../../../ui/theme/typography.ts';
-import { bindNumbersToUnits, StepAmounts, type AmountsLayout } from './step-amounts.tsx';
+import { StepAmounts, type AmountsLayout } from './step-amounts.tsx';
 
 interface Layout {
   fontSize: number;
@@ -24,7 +25,8 @@ const LINE_HEIGHT_RATIO = 1.26;
 const OUTLOOK_HEIGHT = 130;
 /** For a step without a timer, on a screen that fits the longest words of a short text. */
 const ENLARGED_LAYOUTS: (Layout & { maxTextLength: number; minWindowWidth: number })[] = [
-  { fontSize: 38, amountsLayout: 'tiles', maxTextLength: 80, minWindowWidth: 360 },
+  { fontSize: 38, amountsLayout: 'largeTiles', maxTextLength: 80, minWindowWidth: 360 },
+  { fontSize: 34, amountsLayout: 'largeTiles', maxTextLength: 120, minWindowWidth: 360 },
   { fontSize: 30, amountsLayout: 'tiles', maxTextLength: Infinity, minWindowWidth: 0 },
   { fontSize: 27, amountsLayout: 'tiles', maxTextLength: Infinity, minWindowWidth: 0 },
 ];

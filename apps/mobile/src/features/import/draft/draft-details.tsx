@@ -23,7 +23,9 @@ function describeYield({ yieldText, isServingsGuessed }: RecipeDraft): string | 
 
 function describeTimerSum(steps: RecipeLine[]): string | undefined {
   const totalSeconds = steps.flatMap(listStepTimers).reduce((sum, seconds) => sum + seconds, 0);
-  return totalSeconds > 0 ? `Its timers add up to ${Math.ceil(totalSeconds / 60)} min.` : undefined;
+  return totalSeconds > 0
+    ? `Its timers add up to ${Math.ceil(totalSeconds / 60)}\u00a0min.`
+    : undefined;
 }
 
 export function DraftDetails({ draft, errors, onChange }: DraftFieldsProps): ReactElement {
