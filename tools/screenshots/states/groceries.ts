@@ -44,6 +44,7 @@ async function shopWithNextWeekPlanned(device: Device): Promise<void> {
   const uncheckedRows = device.page.getByRole('checkbox', { checked: false });
   await uncheckedRows.first().waitFor();
   while ((await uncheckedRows.count()) > 0) await uncheckedRows.first().click();
+  await device.page.getByRole('button', { name: 'List options' }).hover();
   await device.page.mouse.wheel(0, -2000);
 }
 
