@@ -52,7 +52,7 @@ function NoItemsState(): ReactElement {
   return (
     <EmptyState
       title={isFirstUse ? 'A list that writes itself' : 'Your list is empty'}
-      message="Plan a dinner and what it needs shows up here. Type anything else below."
+      message="Plan a dinner and what it needs shows up here."
       illustration={isFirstUse && <Scene name="groceryList" />}
       icon={isFirstUse ? undefined : ShoppingBasket}
       tone="success"
