@@ -190,6 +190,12 @@ it.each([
   );
 });
 
+it('names no diet that an adaptation for another allergen happens to satisfy', () => {
+  const recipe = compileIngredients(['4 hamburger buns']);
+  const { adaptation } = adaptRecipe(recipe, [createEater({ allergens: ['sesame'] })]);
+  expect(adaptation?.summary).toBe('With ciabatta rolls');
+});
+
 describe('a recipe that requires an entitlement', () => {
   const flavorProfile = { savory: 1, rich: 1, bright: 1, sweet: 1, spicy: 1, herbal: 1 };
   const recipe = restrictRecipe(

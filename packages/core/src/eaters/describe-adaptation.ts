@@ -1,3 +1,4 @@
+import { violatesDiet } from '../diets/derive-labels.ts';
 import { type Diet, DIET_LABELS, type DietaryLabels } from '../diets/diets.ts';
 import type { CatalogRecipe } from '../recipes/recipe.ts';
 import { getSubstituteKey } from '../substitutions/substitute-ingredient.ts';
@@ -35,6 +36,17 @@ function describeChanges(original: CatalogRecipe, substitutions: readonly Substi
   return `with ${names.length} ${omittedNames.length === 0 ? 'swaps' : 'changes'}`;
 }
 
+/** Finds a diet that only `adapted` satisfies and that accounts for every removed allergen. */
+function findGainedDiet(original: DietaryLabels, adapted: DietaryLabels): Diet | undefined {
+  const removedAllergens = original.allergens.filter((name) => !adapted.allergens.includes(name));
+  return NAMED_DIETS.find(
+    (diet) =>
+      adapted.diets.includes(diet) &&
+      !original.diets.includes(diet) &&
+      removedAllergens.every((allergen) => violatesDiet([allergen], diet)),
+  );
+}
+
 /** Produces "Gluten-free with tamari" or "With gluten-free penne". `labels` are the adapted ones. */
 export function describeAdaptation(
   original: CatalogRecipe,
@@ -42,9 +54,7 @@ export function describeAdaptation(
   substitutions: readonly Substitution[],
 ): string {
   const changes = describeChanges(original, substitutions);
-  const gainedDiet = NAMED_DIETS.find(
-    (diet) => labels.diets.includes(diet) && !original.dietaryProfile.diets.includes(diet),
-  );
+  const gainedDiet = findGainedDiet(original.dietaryProfile, labels);
   return gainedDiet && !changes.includes(gainedDiet)
     ? `${DIET_LABELS[gainedDiet]} ${changes}`
     : capitalizeText(changes);
