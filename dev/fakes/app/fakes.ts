@@ -33,7 +33,7 @@ export class Fakes implements PlatformServices {
   });
   readonly camera = new FakeCamera();
   alertPlayer = new FakeAlertPlayer();
-  appVersion = '2.1.0';
+  appVersion = '2.2.0';
   cameraPermission = this.camera;
   clock = new FakeClock();
   createSocket = this.network.createSocket;

@@ -24,7 +24,7 @@ export interface AppConfig {
 /** Used until the config endpoint has answered once, and for keys that its response lacks. */
 export const DEFAULT_APP_CONFIG: AppConfig = {
   import_enabled: true,
-  minimum_app_version: '2.1.0',
+  minimum_app_version: '2.2.0',
   purchase_stores: [],
   sign_in_providers: [],
   gesture_thresholds: DEFAULT_GESTURE_THRESHOLDS,
