@@ -16,6 +16,7 @@ import {
   runTwoTimers,
 } from '../support/cook-actions.ts';
 import { disableToastTimeout } from '../support/disable-toast-timeout.ts';
+import { scrollToText } from '../support/interactions.ts';
 
 const LONG_STEP_TEXT =
   'Add the tomatoes, garlic, red pepper flakes and salt to the olive oil. Cover and cook on medium-high, shaking the skillet now and then, until the skins split and the juices run, then turn the heat low.';
@@ -72,6 +73,11 @@ captureState('cook--silenced', async ({ device }) => {
 
 captureState('cook--timed-step', async ({ device }) => {
   await runTwoTimers(device);
+});
+
+captureState('cook--cleanup', async ({ device }) => {
+  await runTwoTimers(device);
+  await scrollToText(device, 'While you wait');
 });
 
 captureState('cook--reading-ahead', async ({ device }) => {

@@ -25,11 +25,6 @@ captureState('paywall--trial', async ({ device }) => {
   await device.page.getByText('Save 33%').waitFor();
 });
 
-captureState('paywall--terms', async ({ device }) => {
-  await openPaywall(device);
-  await scrollToText(device, 'Start 14-day free trial');
-});
-
 captureState('paywall--without-trial', async ({ device }) => {
   await device.page.evaluate(() =>
     window.preview.fakes.billingClient.store.setState({ isTrialEligible: false }),

@@ -105,7 +105,7 @@ captureState('choose-entry--suggestions', async ({ device }) => {
 });
 
 captureState('choose-entry--collection', async ({ device }) => {
-  await openSamplePlan(device, { profile: { defaultServings: 8 } });
+  await openSamplePlan(device);
   await pressButtons(device, 'Edit Miso Salmon Bowl', 'Replace');
   await device.page.getByRole('radio', { name: 'House favorites' }).click();
 });

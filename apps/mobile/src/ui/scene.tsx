@@ -65,6 +65,6 @@ export function Scene({ name }: { name: SceneName }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 340, aspectRatio: 900 / 576 },
+  frame: { alignSelf: 'center', width: '100%', maxWidth: 340, aspectRatio: 900 / 576 },
   smallFrame: { maxWidth: 180 },
 });

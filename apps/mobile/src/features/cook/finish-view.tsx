@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useToday } from '../../hooks/use-today.ts';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
@@ -41,6 +42,7 @@ export function FinishView({ session }: { session: CookSession }): ReactElement 
   const { recipe, strategy, servings } = session;
   const { height, fontScale } = useWindowDimensions();
   const imageSize = (height * IMAGE_HEIGHT_RATIO) / Math.max(fontScale, 1);
+  const hasLargeText = useHasLargeText();
   const cookedCount = useCookedCountIncluding(recipe.id);
   const { title, message } = getHeading(session, useToday());
   useReadAloud(`${title}. ${message}`);
@@ -51,13 +53,15 @@ export function FinishView({ session }: { session: CookSession }): ReactElement 
       indicatorStyle="white"
       contentContainerStyle={styles.content}
     >
-      <Animated.View entering={ZoomIn.duration(300)}>
-        <RecipeImage
-          image={recipe.image}
-          resolution="large"
-          style={{ width: imageSize, height: imageSize, borderRadius: RADII.pill }}
-        />
-      </Animated.View>
+      {!hasLargeText && (
+        <Animated.View entering={ZoomIn.duration(300)}>
+          <RecipeImage
+            image={recipe.image}
+            resolution="large"
+            style={{ width: imageSize, height: imageSize, borderRadius: RADII.pill }}
+          />
+        </Animated.View>
+      )}
       <View style={styles.labels}>
         <Text role="heading" variant="largeTitle" align="center">
           {title}

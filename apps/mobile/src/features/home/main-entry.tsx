@@ -40,22 +40,26 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
   const sideImageStyle =
     group.kind === 'recipe' && !isShort ? styles.largeImage : styles.smallImage;
   const isToday = date === plan.today;
+  // An icon alone does not fill the card's width.
+  const showsImage = !hasLargeText || Boolean(recipe ?? appearance.bundledImage);
 
   return (
     <View style={hasLargeText ? styles.column : styles.row}>
-      <Pressable
-        aria-label={`View ${title}`}
-        style={[styles.image, hasLargeText ? styles.bottomImage : sideImageStyle]}
-        onPress={() => openEntry(group, recipe)}
-      >
-        <EntryImage
-          appearance={appearance}
-          iconSize={44}
-          resolution="large"
-          style={StyleSheet.absoluteFill}
-        />
-        {recipe?.requiresEntitlement && !isDense && <SignatureBadge requiresEntitlement />}
-      </Pressable>
+      {showsImage && (
+        <Pressable
+          aria-label={`View ${title}`}
+          style={[styles.image, hasLargeText ? styles.bottomImage : sideImageStyle]}
+          onPress={() => openEntry(group, recipe)}
+        >
+          <EntryImage
+            appearance={appearance}
+            iconSize={44}
+            resolution="large"
+            style={StyleSheet.absoluteFill}
+          />
+          {recipe?.requiresEntitlement && !isDense && <SignatureBadge requiresEntitlement />}
+        </Pressable>
+      )}
       <View
         style={[
           styles.details,

@@ -6,6 +6,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
@@ -29,7 +30,8 @@ export function WeekList({
   plan,
   selection: { selectedDate, weekDates, pageIndex },
 }: WeekListProps): ReactElement | null {
-  const isShort = useIsShortWindow();
+  const hasLargeText = useHasLargeText();
+  const isDense = useIsShortWindow() && !hasLargeText;
   const isPastWeek = pageIndex < 0;
   const dates = weekDates.filter(
     (date) => date !== selectedDate && (!isPastWeek || plan.groupsByDate.has(date)),
@@ -37,16 +39,16 @@ export function WeekList({
   if (dates.length === 0) return null;
 
   return (
-    <View style={!isShort && styles.section}>
+    <View style={!isDense && styles.section}>
       <SectionHeader
-        size={isShort ? 'small' : 'large'}
-        style={isShort && styles.denseHeader}
+        size={isDense ? 'small' : 'large'}
+        style={isDense && styles.denseHeader}
         title={isPastWeek ? 'Also that week' : 'Coming up'}
         trailing={
           !isPastWeek && (
             <PlanWeekButton
               weekDates={weekDates}
-              variant={isShort ? 'text' : 'subtle'}
+              variant={isDense ? 'text' : 'subtle'}
               size="small"
               icon={CalendarCheck}
             />

@@ -79,7 +79,7 @@ export function WelcomeScreen(): ReactElement {
       <TextField
         ref={emailInputRef}
         label="Email"
-        placeholder="name@example.com"
+        placeholder={hasLargeText ? undefined : 'name@example.com'}
         hint={
           hasPendingCode
             ? 'We’ve emailed a code to this address.'
