@@ -72,7 +72,7 @@ export function describeDivisionInstruction(step: CookStep): string | null {
   if (!division) return null;
   if (batchNumber === null) return `Do this ${division}.`;
   return batchNumber === 1
-    ? `Do this ${division}. Amounts are for one.`
+    ? `Do this ${division}. Amounts are per batch.`
     : `Batch ${batchNumber} of ${batchCount}. The others wait on a plate until all are done.`;
 }
 

@@ -1,8 +1,10 @@
+import { findGroupConflicts } from '@weeknight/core/plan/group-conflicts.ts';
 import type { PlanGroup } from '@weeknight/core/plan/plan-groups.ts';
 import type { CalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { formatCalendarDate } from '@weeknight/core/time/format-date.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useEaters } from '../../hooks/use-eaters.ts';
 import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { AdaptationSummary } from '../../ui/recipes/adaptation-summary.tsx';
@@ -11,6 +13,7 @@ import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/tokens.ts';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { useIsShortWindow } from '../../ui/use-is-short-window.ts';
+import { ConflictLine } from '../plan/conflict-line.tsx';
 import { getEntryAppearance } from '../plan/entry-appearance.ts';
 import { EntryImage } from '../plan/entry-thumbnail.tsx';
 import type { Plan } from '../plan/use-plan.ts';
@@ -33,6 +36,7 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
   const appearance = getEntryAppearance(plan, group);
   const { title, recipe } = appearance;
   const caption = useEntryCaption(group, recipe);
+  const eaters = useEaters();
   const hasLargeText = useHasLargeText();
   const isShort = useIsShortWindow();
   const isDense = isShort && !hasLargeText;
@@ -78,6 +82,8 @@ export function MainEntry({ plan, group, date }: MainEntryProps): ReactElement {
             {caption}
           </Text>
           {recipe && <AdaptationSummary recipe={recipe} />}
+          {/* Large text pushes the full warning below the card off the screen. */}
+          {hasLargeText && <ConflictLine conflicts={findGroupConflicts(plan, group, eaters)} />}
         </Pressable>
         {group.kind === 'recipe' && (
           <EntryButtons group={group} recipe={recipe} date={date} today={plan.today} />
