@@ -1,7 +1,7 @@
 import type { PlanGroup } from '../plan/plan-groups.ts';
 import type { CalendarDate } from '../time/calendar-date.ts';
 import type { UpcomingNeed } from './demand.ts';
-import type { ListedFood, ManualGroceryItem, PurchaseDetails } from './grocery-rows.ts';
+import type { ListedFood, ManualGroceryItem, Purchase, PurchaseDetails } from './grocery-rows.ts';
 import type { ItemAmount } from './item-amount.ts';
 import type { PurchasedLot, StockLot } from './stock.ts';
 
@@ -66,6 +66,12 @@ export function listManualItemIds(item: GroceryItem): string[] {
   return item.manualItems.map(({ id }) => id);
 }
 
+export function listItemPurchases({ lots }: GroceryItem): Purchase[] {
+  return lots.flatMap(({ purchase, duplicates = [] }) =>
+    purchase ? [purchase, ...duplicates] : [],
+  );
+}
+
 export function listPurchaseIds(item: GroceryItem): string[] {
-  return item.lots.flatMap((lot) => lot.purchase?.id ?? []);
+  return listItemPurchases(item).map(({ id }) => id);
 }

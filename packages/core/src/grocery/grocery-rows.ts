@@ -44,6 +44,8 @@ export const purchaseDetailsSchema = object({
   purchasedAt: localDateTimeSchema,
   /** The first plan entry that the food was bought for. */
   entryId: keySchema.optional(),
+  /** Equal for two devices that check one item, even if each has its own copy of its plan entry. */
+  itemKey: keySchema.optional(),
   /** The date of the last plan entry that the food was bought for. */
   lastNeededDate: calendarDateSchema,
   expiryDate: calendarDateSchema,

@@ -3,6 +3,7 @@ import { getProduct } from '../products/get-product.ts';
 import { listCheckingDeviceIds } from './check-state.ts';
 import type { UpcomingNeed } from './demand.ts';
 import {
+  listItemPurchases,
   listManualItemIds,
   listPurchaseIds,
   type GroceryItem,
@@ -61,8 +62,7 @@ function buildCheckMutations(item: GroceryItem, context: CheckContext): GroceryM
 
 /** Reverses `buildCheckMutations`. */
 function buildUncheckMutations(item: GroceryItem): GroceryMutation[] {
-  const purchases = item.lots.flatMap((lot) => lot.purchase ?? []);
-  const seenDeviceIds = listCheckingDeviceIds([...item.manualItems, ...purchases]);
+  const seenDeviceIds = listCheckingDeviceIds([...item.manualItems, ...listItemPurchases(item)]);
   return [
     { type: 'setManualItemsChecked', ids: listManualItemIds(item), checkedAt: null, seenDeviceIds },
     { type: 'voidPurchases', ids: listPurchaseIds(item), seenDeviceIds },

@@ -1,7 +1,8 @@
 import { listPlanGroups } from '../plan/plan-groups.ts';
 import { getProduct } from '../products/get-product.ts';
+import { listActiveRows, listRowsByIds } from '../rows/table.ts';
 import type { LocalDateTime } from '../time/local-date-time.ts';
-import { isChecked } from './check-state.ts';
+import { isChecked, listCheckValues } from './check-state.ts';
 import type { FoodDemand } from './grocery-item.ts';
 import type { GroceryMutation } from './grocery-mutations.ts';
 import type { GroceryRows, PurchaseDetails } from './grocery-rows.ts';
@@ -14,18 +15,28 @@ export interface ActionContext {
   now: LocalDateTime;
 }
 
+function appendSequenceNumber(prefix: string, isUsed: (key: string) => boolean): string {
+  let sequenceNumber = 1;
+  while (isUsed(`${prefix}/${sequenceNumber}`)) sequenceNumber += 1;
+  return `${prefix}/${sequenceNumber}`;
+}
+
 /** Appends the first sequence number whose purchase is absent or void. */
 export function getNextPurchaseId({ purchases }: GroceryRows, idPrefix: string): string {
-  for (let sequenceNumber = 1; ; sequenceNumber += 1) {
-    const id = `${idPrefix}/${sequenceNumber}`;
-    const purchase = purchases.get(id);
-    if (!purchase || !isChecked(purchase)) return id;
-  }
+  return appendSequenceNumber(idPrefix, (id) => listRowsByIds(purchases, [id]).some(isChecked));
+}
+
+/** Appends the first sequence number that no check of the food has. */
+function getNextItemKey({ purchases }: GroceryRows, foodKey: string, keyPrefix: string): string {
+  const checks = listActiveRows(purchases)
+    .filter((purchase) => purchase.foodKey === foodKey)
+    .flatMap(listCheckValues);
+  return appendSequenceNumber(keyPrefix, (key) => checks.some(({ itemKey }) => itemKey === key));
 }
 
 /**
- * Records `itemAmount` as bought for `needs`. The id names the entry of the first, so two devices that
- * check one line write one row, and two that shop for different entries or scopes write two.
+ * Records `itemAmount` as bought for `needs`. The id names the entry of the first, which makes it
+ * unique across scopes. Devices that each planned that entry write two rows with one `itemKey`.
  */
 export function buildPurchaseMutation(
   { food, needs }: Pick<FoodDemand, 'food' | 'needs'>,
@@ -34,19 +45,20 @@ export function buildPurchaseMutation(
   { rows, now }: ActionContext,
 ): Extract<GroceryMutation, { type: 'recordPurchase' }> {
   const [firstNeed] = needs;
-  const entryId = firstNeed?.group.id;
-  const idPrefix = [food.foodKey, firstNeed?.amount?.unit, entryId, origin].join('/');
+  const { id: entryId, date, recipeId } = firstNeed?.group ?? {};
+  const unit = firstNeed?.amount?.unit;
   const precedingEntryIds = listPlanGroups(rows.planEntries)
     .filter((group) => group.cookedAt !== null && group.consumedAt >= now)
     .map((group) => group.id);
   return {
     type: 'recordPurchase',
-    id: getNextPurchaseId(rows, idPrefix),
+    id: getNextPurchaseId(rows, [food.foodKey, unit, entryId, origin].join('/')),
     food,
     details: {
       ...buildPurchaseDetails(itemAmount, needs, now, getProduct(food.foodKey)),
       origin,
       entryId,
+      itemKey: getNextItemKey(rows, food.foodKey, [unit, date, recipeId, origin].join('/')),
       precedingEntryIds,
     },
     isCleared: origin === 'owned',

@@ -5,7 +5,7 @@ import { isMeasuringUnit } from '../quantities/units.ts';
 import { compareText } from '../text/compare-text.ts';
 import { addCalendarDays, type CalendarDate } from '../time/calendar-date.ts';
 import { getDatePart, getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
-import { listCheckValues } from './check-state.ts';
+import { isChecked, listCheckValues } from './check-state.ts';
 import { isUpcomingNeed, type Need, type UpcomingNeed } from './demand.ts';
 import type { Purchase, PurchaseDetails } from './grocery-rows.ts';
 
@@ -17,6 +17,8 @@ export interface StockLot {
   details: PurchaseDetails;
   /** Undefined while the lot is still to buy. */
   purchase?: Purchase;
+  /** Other devices' purchases of the same item, which add no stock. */
+  duplicates?: Purchase[];
   /** When the lot came from another scope. Set by `allocateStock`. */
   transferredAt?: LocalDateTime;
   /** The latest consumption time at which the lot can be used. */
@@ -39,16 +41,54 @@ export function createLot(details: PurchaseDetails, product: Product): StockLot 
   return { details, availableUntil, unit, quantity, remainingQuantity: quantity, needs: [] };
 }
 
-/** Returns null for a void purchase. Of several devices' checks, the largest counts, and then the latest. */
-function findPurchasedLot(purchase: Purchase, product: Product): PurchasedLot | null {
-  const [lot] = listCheckValues(purchase)
-    .map((details) => createLot(details, product))
-    .sort((left, right) => right.quantity - left.quantity || comparePurchaseTimes(right, left));
-  if (!lot) return null;
-  const { depletedAt } = purchase;
-  const availableUntil =
-    depletedAt !== null && depletedAt < lot.availableUntil ? depletedAt : lot.availableUntil;
-  return { ...lot, availableUntil, purchase };
+/** Purchases have one key if they are checks of one item that were made in one scope. */
+function getDuplicateKey(purchase: Purchase): string {
+  return `${purchase.transferredAt}/${listCheckValues(purchase)[0]?.itemKey ?? purchase.id}`;
+}
+
+/** Of several devices' checks of one item, the largest counts, and then the latest. */
+function selectCountedLot(left: PurchasedLot, right: PurchasedLot): PurchasedLot {
+  const order =
+    left.quantity - right.quantity ||
+    comparePurchaseTimes(left, right) ||
+    compareText(left.purchase.id, right.purchase.id);
+  return order >= 0 ? left : right;
+}
+
+/** An undated recipe has one `itemKey` each time that it is listed, so only concurrent checks match. */
+function isConcurrentCheck(left: PurchaseDetails, right: PurchaseDetails): boolean {
+  return (
+    getDatePart(left.purchasedAt) <= right.lastNeededDate &&
+    getDatePart(right.purchasedAt) <= left.lastNeededDate
+  );
+}
+
+/** "Need it" ends a lot through its own purchase, or through a duplicate once the lot was bought. */
+function getEndTime(lot: PurchasedLot, duplicates: Purchase[]): LocalDateTime {
+  const depletionTimes = duplicates
+    .flatMap(({ depletedAt }) => depletedAt ?? [])
+    .filter((time) => time >= lot.details.purchasedAt)
+    .concat(lot.purchase.depletedAt ?? []);
+  return depletionTimes.reduce((left, right) => (left < right ? left : right), lot.availableUntil);
+}
+
+/** Builds one lot for each set of concurrent `purchases`, which are checked and have one key. */
+function mergePurchases(purchases: Purchase[], product: Product): PurchasedLot[] {
+  if (purchases.length === 0) return [];
+  const lot = purchases
+    .flatMap((purchase) =>
+      listCheckValues(purchase).map((details) => ({ ...createLot(details, product), purchase })),
+    )
+    .reduce(selectCountedLot);
+  const otherPurchases = purchases.filter((purchase) => purchase !== lot.purchase);
+  const duplicates = otherPurchases.filter((purchase) =>
+    listCheckValues(purchase).some((details) => isConcurrentCheck(details, lot.details)),
+  );
+  const remainingPurchases = otherPurchases.filter((purchase) => !duplicates.includes(purchase));
+  return [
+    { ...lot, duplicates, availableUntil: getEndTime(lot, duplicates) },
+    ...mergePurchases(remainingPurchases, product),
+  ];
 }
 
 export function comparePurchaseTimes(left: StockLot, right: StockLot): number {
@@ -60,8 +100,8 @@ export function comparePurchaseTimes(left: StockLot, right: StockLot): number {
  * `lastNeededDate` alone, which determines when its opened containers expire.
  */
 export function listPurchasedLots(purchases: Purchase[], product: Product): PurchasedLot[] {
-  return purchases
-    .flatMap((purchase) => findPurchasedLot(purchase, product) ?? [])
+  return [...Map.groupBy(purchases.filter(isChecked), getDuplicateKey).values()]
+    .flatMap((itemPurchases) => mergePurchases(itemPurchases, product))
     .sort(
       (left, right) =>
         (product.openedShelfLifeDays
