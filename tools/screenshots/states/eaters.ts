@@ -62,6 +62,12 @@ captureState('eaters--name-missing', async ({ device }) => {
   await pressButtons(device, 'Save');
 });
 
+captureState('eaters--name-duplicate', async ({ device }) => {
+  await openPath(device, '/eater');
+  await device.page.getByLabel('Name', { exact: true }).fill('Mia');
+  await pressButtons(device, 'Save');
+});
+
 captureState('eaters--editor-search', async ({ device }) => {
   await openPath(device, '/eater?eaterId=mia');
   await device.page.getByLabel('Find a food').fill('to');

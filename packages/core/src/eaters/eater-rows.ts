@@ -1,4 +1,7 @@
+import { ValidationError } from 'yup';
+import { nameSchema } from '../api/field-schemas.ts';
 import type { InferMutation } from '../rows/define-mutation.ts';
+import { getFieldEditTime } from '../rows/synced-row.ts';
 import { listActiveRows, type Table } from '../rows/table.ts';
 import { compareText } from '../text/compare-text.ts';
 import type { EATER_MUTATIONS, EaterRow } from './eater-mutations.ts';
@@ -30,10 +33,39 @@ export function mergeEater(target: EaterRow, source: EaterRow): EaterRow {
   return { ...target, ...mergePreferences([target, source]) };
 }
 
-/** Lists the ids of all rows of the eater that has a row with `id`. A new eater has only `id`. */
+function getRemovalTime(row: EaterRow): number | null {
+  return row.deleted ? getFieldEditTime(row, 'deleted') : null;
+}
+
+/**
+ * Lists the ids of all rows of the eater that has a row with `id`. Those of a removed eater are the
+ * ones that were removed together. A new eater has only `id`.
+ */
 export function listEaterRowIds(table: Table<EaterRow>, id: string): string[] {
-  const idLists = groupEaterRows(table).map((rows) => rows.map((row) => row.id));
-  return idLists.find((ids) => ids.includes(id)) ?? [id];
+  const row = table.get(id);
+  if (!row) return [id];
+  return [...table.values()]
+    .filter((other) => hasSameName(other, row) && getRemovalTime(other) === getRemovalTime(row))
+    .map((other) => other.id);
+}
+
+/**
+ * Returns the trimmed name of `eater`.
+ *
+ * @throws ValidationError if it is blank, or changes to the name of one of `eaters`, with whom it would merge.
+ */
+export function validateEaterName(
+  initialEater: EaterProfile,
+  eater: EaterProfile,
+  eaters: EaterProfile[],
+): string {
+  const displayName = nameSchema.validateSync(eater.displayName);
+  const namedEater = { ...eater, displayName };
+  const duplicate = eaters.find((other) => other.id !== eater.id && hasSameName(other, namedEater));
+  if (!duplicate || hasSameName(initialEater, namedEater)) return displayName;
+  throw new ValidationError(
+    `There’s already someone named ${duplicate.displayName}. Add an initial or use a nickname.`,
+  );
 }
 
 /** Saves only what differs from `initialEater`, so that another device's edits meanwhile survive. */

@@ -48,9 +48,13 @@ export function EaterScreen(): ReactElement {
   }
 
   const submission = useAsyncAction(() => {
-    // Focus scrolls the field and its error into view.
-    if (eater.displayName.trim() === '') nameInputRef.current?.focus();
-    saveEater(initialEater, eater);
+    try {
+      saveEater(initialEater, eater);
+    } catch (error) {
+      // Focus scrolls the field and its error into view.
+      nameInputRef.current?.focus();
+      throw error;
+    }
     closeScreen();
   });
 

@@ -41,6 +41,21 @@ describe('the editor', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('Enter a name.');
   });
 
+  test.each([
+    ['a new eater', '/eater'],
+    ['a renamed eater', '/eater?eaterId=theo'],
+  ])('rejects another eater’s name for %s', async (_description, path) => {
+    const secondEater: Mutation = { type: 'addEater', id: 'theo', displayName: 'Theo' };
+    await renderPlan({ path, mutations: [...ALLERGIC_EATER, secondEater] });
+
+    await userEvent.paste(await screen.findByLabelText('Name'), 'mia ');
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'There’s already someone named Mia. Add an initial or use a nickname.',
+    );
+  });
+
   test('offers to undo a removal', async () => {
     await renderPlan({ path: '/eaters', mutations: ALLERGIC_EATER });
     await pressControl('button', /^(\w )?Mia/);

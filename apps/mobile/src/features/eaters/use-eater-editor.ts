@@ -1,6 +1,10 @@
-import { nameSchema } from '@weeknight/core/api/field-schemas.ts';
+import { selectEaters } from '@weeknight/client/account/select-eaters.ts';
 import type { EaterProfile } from '@weeknight/core/eaters/eater-profile.ts';
-import { buildEaterEditMutations, listEaterRowIds } from '@weeknight/core/eaters/eater-rows.ts';
+import {
+  buildEaterEditMutations,
+  listEaterRowIds,
+  validateEaterName,
+} from '@weeknight/core/eaters/eater-rows.ts';
 import {
   applyPreferenceChanges,
   diffPreferences,
@@ -10,7 +14,7 @@ import { useClient } from '../../hooks/use-client.ts';
 import { useShowToast } from '../../ui/toast/toast-provider.tsx';
 
 interface EaterEditor {
-  /** @throws ValidationError if the name of an eater without an account is blank. */
+  /** @throws ValidationError if the name of an eater without an account is blank or another eater's. */
   saveEater: (initialEater: EaterProfile, eater: EaterProfile) => void;
   removeEater: (eater: EaterProfile) => void;
 }
@@ -25,8 +29,9 @@ export function useEaterEditor(): EaterEditor {
       return client.updateProfile(
         applyPreferenceChanges(user, diffPreferences(initialEater, eater)),
       );
-    const displayName = nameSchema.validateSync(eater.displayName);
-    const { eaters } = client.store.getState().sharedRows;
+    const state = client.store.getState();
+    const displayName = validateEaterName(initialEater, eater, selectEaters(state));
+    const { eaters } = state.sharedRows;
     client.applyMutations(buildEaterEditMutations(eaters, initialEater, { ...eater, displayName }));
   }
 
