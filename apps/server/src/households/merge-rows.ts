@@ -1,5 +1,4 @@
 import type { FoodDeclaration } from '@weeknight/core/diets/food-declaration.ts';
-import { mergeNotes } from '@weeknight/core/feedback/merge-notes.ts';
 import type { RecipeFeedback } from '@weeknight/core/feedback/recipe-feedback.ts';
 import { getFieldEditTime, type SyncedRow } from '@weeknight/core/rows/synced-row.ts';
 import { listActiveRows, type Table } from '@weeknight/core/rows/table.ts';
@@ -24,12 +23,17 @@ export function mergeDeclaration(
   return { ...target, components: [...new Set([...target.components, ...source.components])] };
 }
 
+function mergeNotes(target: string, source: string): string {
+  if (target.includes(source)) return target;
+  return source.includes(target) ? source : `${target}\n${source}`;
+}
+
 /** Keeps the later rating and both notes. */
 export function mergeFeedback(target: RecipeFeedback, source: RecipeFeedback): RecipeFeedback {
   const isSourceLater = getFieldEditTime(source, 'rating') > getFieldEditTime(target, 'rating');
   return {
     ...target,
     rating: isSourceLater ? (source.rating ?? target.rating) : (target.rating ?? source.rating),
-    note: mergeNotes(target.note ?? '', source.note ?? ''),
+    note: mergeNotes(target.note ?? '', source.note ?? '') || null,
   };
 }

@@ -8,15 +8,21 @@ import { satisfiesRestrictions } from './restrictions.ts';
 
 const { declareFood, deleteFoodDeclaration } = FOOD_DECLARATION_MUTATIONS;
 
+interface DeclarationEdit {
+  components: FoodComponent[] | null;
+  seenComponents?: FoodComponent[];
+  editedAt: number;
+}
+
 /** Applies edits of the food "secret sauce" in order. Null `components` delete the declaration. */
-function buildDeclarations(...edits: { components: FoodComponent[] | null; editedAt: number }[]) {
+function buildDeclarations(...edits: DeclarationEdit[]) {
   const table = new Map<string, FoodDeclaration>();
   const id = 'secret sauce';
-  for (const { components, editedAt } of edits) {
+  for (const { components, seenComponents, editedAt } of edits) {
     const context = { userId: 'user', deviceId: 'device', editedAt };
     const rows = components
-      ? declareFood.apply(table, { id, name: id, components }, context)
-      : deleteFoodDeclaration.apply(table, { id }, context);
+      ? declareFood.apply(table, { id, name: id, components, seenComponents }, context)
+      : deleteFoodDeclaration.apply(table, { id, seenComponents }, context);
     for (const row of rows) table.set(row.id, row);
   }
   return table;
@@ -53,8 +59,8 @@ test('a declaration keeps a component that its device has not seen', () => {
 
 test('a food can be declared again after a deletion', () => {
   const declarations = buildDeclarations(
-    { components: [], editedAt: 1 },
-    { components: null, editedAt: 2 },
+    { components: ['soy'], editedAt: 1 },
+    { components: null, seenComponents: ['soy'], editedAt: 2 },
     { components: ['egg'], editedAt: 3 },
   );
   expect(

@@ -62,3 +62,18 @@ it('applies an earlier edit of another setting that arrives later', () => {
   list.applyMutations(noteEdit, { editedAt: 1 });
   expect(list.list.items).toMatchObject([{ note: 'the blue box', aisle: 'Other' }]);
 });
+
+it('keeps the part of a note that the editing device has not seen', () => {
+  list.addManualItems('milk');
+  editItem('Milk', { note: 'whole' });
+  editItem('Milk', { note: 'whole, lactose-free', seenNote: 'whole' });
+  editItem('Milk', { note: 'skim', seenNote: 'whole' });
+  expect(list.getItem('Milk').note).toBe('lactose-free, skim');
+});
+
+it.each(['skim', null])('replaces all of a note that the device has seen with %s', (note) => {
+  list.addManualItems('milk');
+  editItem('Milk', { note: 'whole, lactose-free' });
+  editItem('Milk', { note, seenNote: 'whole, lactose-free' });
+  expect(list.getItem('Milk').note).toBe(note);
+});

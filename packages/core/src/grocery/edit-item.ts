@@ -13,6 +13,8 @@ export interface ItemEdit {
   name?: string;
   amount?: Amount | null;
   note?: string | null;
+  /** The item's note when the user began to edit it. */
+  seenNote?: string;
   aisle?: Aisle;
 }
 
@@ -22,7 +24,7 @@ export interface ItemEdit {
  */
 export function buildItemEditMutations(
   item: GroceryItem,
-  { name, amount, note, aisle }: ItemEdit,
+  { name, amount, note, seenNote, aisle }: ItemEdit,
   context: ActionContext,
 ): GroceryMutation[] {
   const ids = listManualItemIds(item);
@@ -38,7 +40,12 @@ export function buildItemEditMutations(
     mutations.push({ type: 'updateManualItems', ids, changes: { ...food, note: item.note } });
   }
   if (note !== undefined) {
-    mutations.push(buildSettingsMutation(food, { note }));
+    mutations.push({
+      type: 'updateFoodSettings',
+      foodKey: food.foodKey,
+      changes: { note },
+      seenNote,
+    });
     mutations.push({ type: 'updateManualItems', ids, changes: { note: null } });
   }
   if (aisle !== undefined) mutations.push(buildSettingsMutation(food, { aisle }));

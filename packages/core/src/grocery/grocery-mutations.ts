@@ -1,10 +1,11 @@
 import { array, boolean, object } from 'yup';
-import { keyListSchema, keySchema } from '../api/field-schemas.ts';
+import { buildTextSchema, keyListSchema, keySchema } from '../api/field-schemas.ts';
 import { LIMITS } from '../api/limits.ts';
 import type { PlanMutation } from '../plan/plan-mutations.ts';
 import { defineMutation, type InferMutation } from '../rows/define-mutation.ts';
 import { createRow, updateRow } from '../rows/synced-row.ts';
 import { listRowsByIds, type Table } from '../rows/table.ts';
+import { replaceSeenParts } from '../text/replace-seen-parts.ts';
 import { localDateTimeSchema } from '../time/local-date-time.ts';
 import { recordCheck } from './check-state.ts';
 import {
@@ -20,6 +21,9 @@ import {
   type ManualGroceryItem,
   type Purchase,
 } from './grocery-rows.ts';
+
+/** An item's note joins those of several members and manual items. */
+const MAX_SEEN_NOTE_LENGTH = 50 * LIMITS.itemNameLength;
 
 export const GROCERY_MUTATIONS = {
   recordPurchase: defineMutation({
@@ -105,14 +109,23 @@ export const GROCERY_MUTATIONS = {
 
   updateFoodSettings: defineMutation({
     tableName: 'foodSettings',
-    schema: object({ foodKey: keySchema, changes: foodSettingsSchema.partial() }),
+    schema: object({
+      foodKey: keySchema,
+      changes: foodSettingsSchema.partial(),
+      /** The note that the user edited. */
+      seenNote: buildTextSchema(MAX_SEEN_NOTE_LENGTH),
+    }),
     listTargetIds: ({ foodKey }) => [foodKey],
-    apply(foodSettings: Table<FoodSettings>, { foodKey, changes }, context) {
+    apply(foodSettings: Table<FoodSettings>, { foodKey, changes, seenNote = '' }, context) {
       // The defaults have time 0, so that an earlier edit of another field applies if it arrives later.
       const settings =
         foodSettings.get(foodKey) ??
         createRow({ id: foodKey, ...DEFAULT_FOOD_SETTINGS }, { ...context, editedAt: 0 });
-      return [updateRow(settings, changes, context)];
+      const { note, ...otherChanges } = changes;
+      const row = updateRow(settings, otherChanges, context);
+      if (note === undefined) return [row];
+      const edit = { seenText: seenNote, newText: note ?? '' };
+      return [{ ...row, note: replaceSeenParts(row.note, edit, ', ') }];
     },
   }),
 

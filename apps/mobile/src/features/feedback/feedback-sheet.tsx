@@ -19,9 +19,10 @@ export function FeedbackSheet(): ReactElement {
   const { household } = useAccount();
   const recipe = useRecipe(recipeId);
   const feedback = useFeedback(recipeId);
-  const [typedNote, setTypedNote] = useState<string | null>(null);
-  const note = typedNote ?? feedback.note;
-  const isNoteEdited = note.trim() !== feedback.note;
+  // The sheet shows the synced note until the user types.
+  const [noteEdit, setNoteEdit] = useState<{ note: string; seenNote: string } | null>(null);
+  const { note, seenNote } = noteEdit ?? { note: feedback.note, seenNote: feedback.note };
+  const isNoteEdited = note.trim() !== seenNote;
   const closeSheet = useCloseSheet(isNoteEdited);
 
   if (!recipe) {
@@ -40,12 +41,7 @@ export function FeedbackSheet(): ReactElement {
   function submitSheet(): void {
     if (isNoteEdited)
       client.applyMutations([
-        {
-          type: 'setRecipeFeedback',
-          id: recipeId,
-          note: note.trim() || null,
-          seenNote: feedback.note,
-        },
+        { type: 'setRecipeFeedback', id: recipeId, note: note.trim() || null, seenNote },
       ]);
     closeSheet();
   }
@@ -70,9 +66,9 @@ export function FeedbackSheet(): ReactElement {
         hint={`${household ? 'Your household sees it' : 'You’ll see it'} on the recipe and before cooking.`}
         multiline
         autoCapitalize="sentences"
-        maxLength={Math.max(MAX_FEEDBACK_NOTE_LENGTH, feedback.note.length)}
+        maxLength={Math.max(MAX_FEEDBACK_NOTE_LENGTH, seenNote.length)}
         value={note}
-        onChangeText={setTypedNote}
+        onChangeText={(text) => setNoteEdit({ note: text, seenNote })}
       />
     </Sheet>
   );

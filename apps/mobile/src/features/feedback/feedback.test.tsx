@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressControl } from '../../test/press-control.ts';
 import type { TestApp } from '../../test/render-app.tsx';
 import { buildAddMutation, TODAY } from '../plan/test/plan-scenario.ts';
@@ -51,6 +51,19 @@ test('Recipe Detail changes the rating and keeps the note', async () => {
   expect(await screen.findByRole('button', { name: /^Never again/ })).toHaveTextContent(
     /Less miso/,
   );
+});
+
+test('a line that arrives while the note is being edited is kept', async () => {
+  const app = await renderRatedRecipe();
+  await pressControl('button', /^Loved it/);
+  await userEvent.paste(await screen.findByLabelText('Note for next time'), 'No miso');
+
+  await act(() => {
+    app.client.applyMutations([{ type: 'setRecipeFeedback', id: RECIPE_ID, note: 'Add lime' }]);
+  });
+  await pressControl('button', 'Done');
+
+  expect(getFeedback(app)?.note).toBe('Add lime\nNo miso');
 });
 
 test('"Get ready" shows the note', async () => {

@@ -53,6 +53,17 @@ test('a changed declaration changes the labels', async () => {
   expect(screen.getByText('Vegan · Gluten-free')).toBeOnTheScreen();
 });
 
+test('an allergen that arrives while the form is open is kept', async () => {
+  const { client } = await renderImport({});
+  await pressControl('button', 'Tell us');
+  await pressControl('checkbox', 'Milk');
+
+  await act(() => void client.applyMutations([SESAME_DECLARATION]));
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText(/avoids sesame: this has zorblax\.$/)).toBeOnTheScreen();
+});
+
 test('a removed declaration makes the food unknown again', async () => {
   await renderImport({}, [SESAME_DECLARATION]);
   await pressControl('button', 'Change');

@@ -57,7 +57,7 @@ export function useItemForm(item: GroceryItem, unitSystem: UnitSystem): ItemForm
     return {
       amount,
       ...(isChanged('name') && { name }),
-      ...(isChanged('note') && { note: values.note.trim() || null }),
+      ...(isChanged('note') && { note: values.note.trim() || null, seenNote: initialValues.note }),
       ...(isChanged('aisle') && { aisle: values.aisle }),
     };
   }
