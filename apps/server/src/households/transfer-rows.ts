@@ -89,8 +89,13 @@ export function mergeRowsOnDissolution(
   );
 }
 
-/** Selects the plan and the list, tombstones included. */
+/** Selects the plan and the list without their tombstones, which a queued Undo may need. */
 export function selectListAndPlan(rows: ScopeRows): RowChanges {
-  const { planEntries, purchases, manualItems, foodSettings, listSettings } = listAllRows(rows);
-  return { planEntries, purchases, manualItems, foodSettings, listSettings };
+  return {
+    planEntries: listActiveRows(rows.planEntries),
+    purchases: listActiveRows(rows.purchases),
+    manualItems: listActiveRows(rows.manualItems),
+    foodSettings: listActiveRows(rows.foodSettings),
+    listSettings: listActiveRows(rows.listSettings),
+  };
 }

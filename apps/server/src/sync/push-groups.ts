@@ -5,6 +5,7 @@ import { listAllRows } from '@weeknight/core/sync/scope-rows.ts';
 import type { ServerContext } from '../context/server-context.ts';
 import { applyBatch } from './apply-batch.ts';
 import { commitBatch, readBatchState, readMovedRowIds } from './batch-repository.ts';
+import { readPersonalTombstones } from './read-personal-tombstones.ts';
 import { selectBatch, type Batch, type Membership, type ParsedGroup } from './select-batch.ts';
 
 /** An attempt fails only when another commits, so this many devices can write one scope at once. */
@@ -52,7 +53,10 @@ export async function pushGroups(
     }
 
     const { scopeId } = batch;
-    const result = await applyBatch(context, author, batch, state);
+    const tombstones = await readPersonalTombstones(context.database, userId, batch, state);
+    // The scope's own row replaces a tombstone with its id.
+    const targetRows = [...tombstones, ...state.targetRows];
+    const result = await applyBatch(context, author, batch, { ...state, targetRows });
     const isCommitted = await commitBatch(
       context,
       { userId, scopeId, baseVersion: state.version },

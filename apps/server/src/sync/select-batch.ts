@@ -33,6 +33,10 @@ export interface Batch {
   notice: string | null;
 }
 
+export function isTransferredTable(name: TableName, { includesListAndPlan }: Membership): boolean {
+  return includesListAndPlan ? name !== 'collections' : ALWAYS_TRANSFERRED_TABLES.includes(name);
+}
+
 /** Sharing a collection deletes its original, which must not delete the household's copy. */
 function editsMovedRow({ mutations }: MutationGroup, movedRowIds: ReadonlySet<string>): boolean {
   return mutations
@@ -44,9 +48,10 @@ function editsMovedRow({ mutations }: MutationGroup, movedRowIds: ReadonlySet<st
 function selectDestination(
   group: MutationGroup,
   userId: string,
-  { householdId, includesListAndPlan }: Membership,
+  membership: Membership,
   movedRowIds: ReadonlySet<string>,
 ): Omit<Batch, 'groups'> {
+  const { householdId } = membership;
   if (!householdId) return { scopeId: userId, notice: null };
   if (editsMovedRow(group, movedRowIds)) return { scopeId: householdId, notice: null };
   if (group.scopeName === 'personal') return { scopeId: userId, notice: null };
@@ -54,7 +59,7 @@ function selectDestination(
 
   const tableNames = group.mutations.map(({ type }) => getMutationDefinition(type).tableName);
   if (tableNames.every((name) => name === 'collections')) return { scopeId: userId, notice: null };
-  return includesListAndPlan || tableNames.some((name) => ALWAYS_TRANSFERRED_TABLES.includes(name))
+  return tableNames.some((name) => isTransferredTable(name, membership))
     ? { scopeId: householdId, notice: null }
     : { scopeId: userId, notice: NOT_TRANSFERRED_NOTICE };
 }
