@@ -5,6 +5,7 @@ import {
 } from '@weeknight/core/cooking/cook-session.ts';
 import { getScaleFactor } from '@weeknight/core/quantities/scale.ts';
 import { MINUTE_MS } from '@weeknight/core/time/durations.ts';
+import { convertRecipe } from './convert-recipe.ts';
 
 interface Format1Snapshot {
   value: 'preparing' | 'cooking' | 'finishing';
@@ -20,6 +21,7 @@ export function convertCookSession(snapshot: Format1Snapshot): { context: CookSe
   const context = {
     ...session,
     ...snapshot.context,
+    recipe: convertRecipe(recipe),
     strategy: { ...session.strategy, steps: steps.map((step) => ({ ...step, scaleFactor })) },
     finishedAt: snapshot.value === 'finishing' ? startedAt + (totalMinutes ?? 0) * MINUTE_MS : null,
   };

@@ -11,6 +11,12 @@ test('the preparation page lists the equipment and the scaled ingredients', asyn
   expect(screen.getByText('large skillet')).toBeVisible();
 });
 
+test('the preparation page names the food that an eater avoids', async () => {
+  await renderCookMode({ allergens: ['wheat'] });
+
+  expect(await screen.findByText(/avoids wheat: this has spaghetti\.$/)).toBeVisible();
+});
+
 test('a checked ingredient stays checked after "Let’s cook" and Back', async () => {
   await renderCookMode();
   await pressControl('checkbox', /spaghetti/);

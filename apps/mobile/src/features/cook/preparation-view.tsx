@@ -1,8 +1,10 @@
 import { getSteps, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
+import { findEaterConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
 import { listHandTools } from '@weeknight/core/recipes/hand-tools.ts';
 import { formatDuration } from '@weeknight/core/time/format-duration.ts';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useEaters } from '../../hooks/use-eaters.ts';
 import { useHasLargeText } from '../../ui/font-scale.tsx';
 import { ListGroup } from '../../ui/list-group.tsx';
 import { RecipeImage } from '../../ui/recipes/recipe-image.tsx';
@@ -13,16 +15,18 @@ import { createThemedStyles } from '../../ui/theme/create-themed-styles.ts';
 import { RADII, SPACING } from '../../ui/theme/tokens.ts';
 import { FeedbackNote } from '../feedback/feedback-card.tsx';
 import { ReadAloudRow } from '../hands-free/read-aloud-row.tsx';
+import { ConflictBanner } from '../plan/conflict-banner.tsx';
 import { describeCookRequest } from './describe-cook-request.ts';
 import { IngredientChecklist } from './ingredient-checklist.tsx';
 import { FinishTime } from './steps/finish-time.tsx';
 import { TimerAlertNotice } from './timers/timer-alert-notice.tsx';
 
-/** The page before the first step: what to take out. */
+/** The page before the first step: what to take out, and what an eater cannot have. */
 export function PreparationView({ session }: { session: CookSession }): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const { recipe, strategy } = session;
+  const conflicts = findEaterConflicts(recipe, useEaters());
   const steps = getSteps(session);
   const equipmentNames = [
     ...new Set([...steps.flatMap((step) => step.equipment), ...listHandTools(steps)]),
@@ -44,6 +48,7 @@ export function PreparationView({ session }: { session: CookSession }): ReactEle
         </View>
         {!hasLargeText && <RecipeImage image={recipe.image} style={styles.image} />}
       </View>
+      <ConflictBanner conflicts={conflicts} />
       <FeedbackNote recipeId={recipe.id} />
       {session.timers.length > 0 && <TimerAlertNotice />}
       {equipmentNames.length > 0 && (

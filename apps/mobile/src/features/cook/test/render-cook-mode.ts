@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import type { Allergen } from '@weeknight/core/diets/diets.ts';
 import type { Eye } from '@weeknight/core/gestures/wink-detector.ts';
 import { pressControl } from '../../../test/press-control.ts';
 import { renderApp, type TestApp } from '../../../test/render-app.tsx';
@@ -9,6 +10,7 @@ interface CookModeOptions {
   /** Without it, the session is on the preparation page. */
   stepNumber?: number;
   servings?: number;
+  allergens?: Allergen[];
   path?: string;
   prepare?: (app: TestApp) => unknown;
 }
@@ -17,12 +19,13 @@ interface CookModeOptions {
 export function renderCookMode({
   stepNumber,
   servings = 4,
+  allergens = [],
   path = '/cook',
   prepare,
 }: CookModeOptions = {}) {
   return renderApp({
     path,
-    session: { profile: { units: 'metric' } },
+    session: { profile: { units: 'metric', allergens } },
     prepare: async (app) => {
       await prepare?.(app);
       const store = new CookSessionStore({ ...app.fakes, storage: app.client.storage });
