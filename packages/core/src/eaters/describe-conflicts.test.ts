@@ -75,6 +75,15 @@ it('says to skip an optional ingredient', () => {
   expect(describeConflicts(conflicts)).toEqual(['Mia eats vegan: skip the optional feta.']);
 });
 
+it('names an optional ingredient beside a required one with the same allergen', () => {
+  const conflicts = findEaterConflicts(compileIngredients(['2 tbsp pesto', 'almonds, optional']), [
+    createEater({ allergens: ['tree-nut'] }),
+  ]);
+  expect(describeConflicts(conflicts)).toEqual([
+    'Mia avoids tree nuts: this has pesto. Skip the optional almonds.',
+  ]);
+});
+
 it('puts an allergen before spice in the brief form', () => {
   const eaters = [
     createEater({ maxSpiceLevel: 0 }),

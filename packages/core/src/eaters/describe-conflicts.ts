@@ -1,6 +1,6 @@
 import { describeUnknownIngredients, formatAllergens } from '../diets/describe-diets.ts';
 import { getDietLabel } from '../diets/diets.ts';
-import { formatList } from '../text/format-text.ts';
+import { capitalizeText, formatList } from '../text/format-text.ts';
 import type { EaterConflict } from './find-eater-conflicts.ts';
 
 const KIND_ORDER: EaterConflict['kind'][] = [
@@ -53,22 +53,24 @@ function describeCause(conflict: EaterConflict): string {
   }
 }
 
-/** Returns one sentence per eater and cause, and one for all unknown foods. */
+/** Describes `conflicts`, all of which have `cause`. */
+function describeGroup(cause: string, conflicts: readonly EaterConflict[]): string {
+  const requiredNames = listIngredientNames(conflicts.filter(({ isOptional }) => !isOptional));
+  const optionalNames = listIngredientNames(conflicts).filter(
+    (name) => !requiredNames.includes(name),
+  );
+  const advice = optionalNames.length > 0 ? `skip the optional ${formatList(optionalNames)}.` : '';
+  if (requiredNames.length === 0) return advice ? `${cause}: ${advice}` : `${cause}.`;
+  return `${cause}: this has ${formatList(requiredNames)}. ${capitalizeText(advice)}`.trimEnd();
+}
+
+/** Returns one line per eater and cause, and one for all unknown foods. */
 export function describeConflicts(conflicts: readonly EaterConflict[]): string[] {
   const knownConflicts = sortConflicts(conflicts).filter(({ kind }) => kind !== 'unknown');
   const groups = Map.groupBy(knownConflicts, describeCause);
-  const sentences = Array.from(groups, ([cause, group]) => {
-    const requiredNames = listIngredientNames(group.filter(({ isOptional }) => !isOptional));
-    const optionalNames = listIngredientNames(group.filter(({ isOptional }) => isOptional));
-    if (requiredNames.length > 0) return `${cause}: this has ${formatList(requiredNames)}.`;
-    if (optionalNames.length > 0)
-      return `${cause}: skip the optional ${formatList(optionalNames)}.`;
-    return `${cause}.`;
-  });
+  const lines = Array.from(groups, ([cause, group]) => describeGroup(cause, group));
   const unknownNames = listIngredientNames(conflicts.filter(({ kind }) => kind === 'unknown'));
-  return unknownNames.length > 0
-    ? [...sentences, describeUnknownIngredients(unknownNames)]
-    : sentences;
+  return unknownNames.length > 0 ? [...lines, describeUnknownIngredients(unknownNames)] : lines;
 }
 
 /** Produces lines such as "Not for Mia: roasted peanuts", for a row of a list. */

@@ -89,6 +89,22 @@ test('a saved recipe names the food that an eater avoids', async () => {
   expect(screen.getByText(/avoids? peanuts/i)).toBeOnTheScreen();
 });
 
+test('a saved recipe names an allergen that a step only suggests', async () => {
+  await openDraft('Noodles\n200 g udon\n2 carrots\nBoil the udon. Serve with peanuts.', {
+    allergens: ['peanut'],
+  });
+  await pressControl('button', 'Save recipe');
+  expect(screen.getByText(/avoids peanuts: skip the optional peanuts/)).toBeOnTheScreen();
+});
+
+test('a saved recipe names the substitute for an allergen', async () => {
+  await openDraft('Noodles\n200 g udon\n2 tbsp oyster sauce\nBoil the udon.', {
+    allergens: ['shellfish'],
+  });
+  await pressControl('button', 'Save recipe');
+  expect(screen.getByText(/^Adapted for .*: vegetarian oyster sauce/)).toBeOnTheScreen();
+});
+
 test("a saved recipe's ingredients can be added to the grocery list", async () => {
   const app = await openDraft();
   await pressControl('button', 'Save recipe');

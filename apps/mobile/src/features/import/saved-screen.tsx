@@ -1,4 +1,4 @@
-import { findListedConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
+import { findEaterConflicts } from '@weeknight/core/eaters/find-eater-conflicts.ts';
 import { listUpcomingRecipeGroups } from '@weeknight/core/plan/plan-queries.ts';
 import { getEquipmentCount } from '@weeknight/core/recipes/equipment.ts';
 import type { Recipe } from '@weeknight/core/recipes/recipe.ts';
@@ -21,6 +21,7 @@ import { LargeTitle } from '../../ui/large-title.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { NavigationHeader } from '../../ui/navigation-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { AdaptedBanner } from '../plan/adaptation-banners.tsx';
 import { ConflictBanner } from '../plan/conflict-banner.tsx';
 import { formatDateName } from '../plan/format-plan-date.ts';
 import { useListRecipe } from '../plan/use-list-recipe.ts';
@@ -33,7 +34,8 @@ export function SavedScreen({ recipe: savedRecipe }: { recipe: Recipe }): ReactE
   const { defaultServings } = useAccount().user;
   const listRecipe = useListRecipe();
   const today = useToday();
-  const conflicts = findListedConflicts(useRecipe(recipeId) ?? savedRecipe, useEaters());
+  const householdRecipe = useRecipe(recipeId) ?? savedRecipe;
+  const conflicts = findEaterConflicts(householdRecipe, useEaters());
   const groups = listUpcomingRecipeGroups(usePlanGroups(), recipeId, today);
   const plannedDate = groups.find(({ date }) => date !== null)?.date;
   const isListed = groups.some((group) => group.isListed);
@@ -88,6 +90,7 @@ export function SavedScreen({ recipe: savedRecipe }: { recipe: Recipe }): ReactE
         <Banner icon={ShoppingBasket} tone="success" message="Its ingredients are on your list." />
       )}
       <ConflictBanner conflicts={conflicts} />
+      <AdaptedBanner recipe={householdRecipe} />
       <RecipePreview recipe={savedRecipe} />
       {savedEquipmentCount > 0 && (
         <Banner

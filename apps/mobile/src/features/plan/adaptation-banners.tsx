@@ -29,7 +29,7 @@ function describeBeneficiaries(
 
 interface AdaptedBannerProps {
   recipe: CatalogRecipe;
-  action: Action;
+  action?: Action;
 }
 
 /** Says how `recipe` differs from its original, and for whom. */
