@@ -21,6 +21,23 @@ test('an allergen conflict names the member and the ingredient', () => {
   ]);
 });
 
+test.each([
+  ['Jif', 'peanut'],
+  ['Skippy', 'peanut'],
+  ['Bamba', 'peanut'],
+  ['Reese’s', 'peanut'],
+  ['krab', 'shellfish'],
+] as const)('a step that adds %s conflicts with an allergy to %s', (name, allergen) => {
+  const dietaryProfile = deriveDietaryProfile([{ name: 'rice' }], {
+    title: 'Rice bowls',
+    stepTexts: [`Stir in a spoon of ${name} at the end.`],
+  });
+  const conflicts = findDietaryConflicts({ dietaryProfile }, [
+    { displayName: 'A', diets: [], allergens: [allergen] },
+  ]);
+  expect(conflicts).toMatchObject([{ kind: 'allergen', allergen }]);
+});
+
 test('a diet conflict names the diet', () => {
   const conflicts = findDietaryConflicts(
     { dietaryProfile: deriveDietaryProfile([{ name: 'pancetta' }]) },

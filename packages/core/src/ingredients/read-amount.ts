@@ -35,7 +35,7 @@ const QUANTITY_PATTERN = new RegExp(
   'i',
 );
 const UNIT_WORD_PATTERN =
-  /^-?((?:fluid |fl\.? ?)?[a-z]+)(?:\(e?s\))?[.*?]{0,2}(?: weight)?(?=$|[ ,;:/()|+]|[-–]\d)/i;
+  /^-?((?:(?:fluid|table|tea) |fl\.? ?)?[a-z]+)(?:\(e?s\))?[.*?]{0,2}(?: weight)?(?=$|[ ,;:/()|+]|[-–]\d)/i;
 
 function replaceNumberWords(text: string): string {
   const [matchedText, ...bounds] = NUMBER_WORD_RANGE_PATTERN.exec(text) ?? [];

@@ -14,8 +14,8 @@ const MEASURING_UNITS: UnitAliases = {
   cl: ['centiliter', 'centilitre'],
   dl: ['deciliter', 'decilitre'],
   l: ['liter', 'litre', 'ltr', 'lt'],
-  tsp: ['teaspoon', 'teaspoonful', 'teasp', 'tspn', 't'],
-  tbsp: ['tablespoon', 'tablespoonful', 'tablesp', 'tb', 'tbl', 'tblsp', 'tbspn'],
+  tsp: ['teaspoon', 'tea spoon', 'teaspoonful', 'teasp', 'tspn', 't'],
+  tbsp: ['tablespoon', 'table spoon', 'tablespoonful', 'tablesp', 'tb', 'tbl', 'tblsp', 'tbspn'],
   'fl oz': ['floz', 'fluid ounce', 'fluid oz', 'fl ounce'],
   cup: ['c', 'cupful'],
   pint: ['pt'],
@@ -39,10 +39,11 @@ const PACKAGE_UNITS: UnitAliases = {
 const PORTION_UNITS: UnitAliases = {
   ...listUnitsWithoutAliases(`
     ball bulb bunch clove cube dash dollop drizzle drop ear glug handful head knob leaf link loaf
-    pinch rasher rib roll scoop sheet slice splash spoonful sprig stalk stick strip wedge
+    pinch rasher rib roll scoop sheet slice splash sprig stalk stick strip wedge
   `),
   fillet: ['filet'],
   piece: ['pc'],
+  spoonful: ['spoon'],
 };
 
 const ABBREVIATIONS = new Set([...splitWordList('g kg oz lb ml cl dl l tsp tbsp'), 'fl oz']);

@@ -30,7 +30,7 @@ export const BRANDS = `
   hannaford happy-farms harris-teeter healthy-boy heb heckers heinz hellmanns hendricks herb-ox
   herdez hersheys hidden-valley hikari hillshire-farm hodgson-mill hodo holland-house
   honeysuckle-white horizon hormel house-foods hovis hu-kitchen hunts huy-fong hy-vee iga imagine
-  inspired-organics international-delight jack-daniels jacobsen jameson jennie-o jif jiffy jim-beam
+  inspired-organics international-delight jack-daniels jacobsen jameson jennie-o jiffy jim-beam
   jimmy-dean john-west johnsonville jose-cuervo jovial jus-rol ka-me kadoya kallo karo keebler
   kelloggs kens kerrygold kettle-and-fire kikkoman king-arthur kings-hawaiian kingsmill kirkland
   kirkland-signature kitchen-basics knorr knox knudsen kodiak koon-chun kraft kroger krusteaz
@@ -54,7 +54,7 @@ export const BRANDS = `
   rosarita rumford rummo s-and-b s-and-w sabra sacla saco saf saf-instant safeway sainsburys
   san-giorgio san-j san-pellegrino san-remo sara-lee sargento scharffen-berger schwartz schweppes
   sempio sharwoods shoprite siete siggis signature-select silver-palate silver-spoon silver-swan
-  simple-truth simply-nature simply-organic sizzlefish skippy smart-balance smirnoff smithfield
+  simple-truth simply-nature simply-organic sizzlefish smart-balance smirnoff smithfield
   smuckers soom southern-grove specially-selected spectrum spice-islands squid-brand starkist
   stonefire stonewall-kitchen stonyfield stork stubbs success sun-maid sunkist sunsweet swans-down
   swanson sweet-baby-rays tanqueray tate-and-lyle taylor-farms tesco thai-kitchen thomas three-crabs

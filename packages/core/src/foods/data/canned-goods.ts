@@ -203,7 +203,8 @@ export const CANNED_GOODS: FoodGroup[] = [
     aisle: 'Cans and Jars',
     contains: ['peanut'],
     foods: `
-      peanut butter | creamy peanut butter | smooth peanut butter | pb | groundnut paste,
+      peanut butter | creamy peanut butter | smooth peanut butter | pb | groundnut paste | jif |
+      skippy,
       crunchy peanut butter | chunky peanut butter,
       peanut butter powder | powdered peanut butter | peanut flour
     `,

@@ -5,7 +5,8 @@ export const FRUITS: FoodGroup[] = [
     aisle: 'Produce',
     contains: [],
     foods: `
-      lemons, lemon juice, lemon zest | lemon peel | lemon rind, meyer lemons, limes, lime juice,
+      lemons, lemon juice | jif lemon | jif lemon juice, lemon zest | lemon peel | lemon rind,
+      meyer lemons, limes, lime juice,
       lime zest, key limes, oranges | navel oranges | naranja, orange zest | orange peel,
       blood oranges, clementines | mandarins | mandarin oranges | satsumas, tangerines, grapefruit,
       kumquats, yuzu, apples | eating apples | dessert apples,

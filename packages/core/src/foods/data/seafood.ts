@@ -60,7 +60,8 @@ export const SEAFOOD: FoodGroup[] = [
     contains: ['fish', 'shellfish', 'wheat', 'egg', 'soy'],
     mainProtein: 'fish',
     foods: `
-      imitation crab | imitation crabmeat | imitation crab meat | surimi | crab sticks, fish balls
+      imitation crab | imitation crabmeat | imitation crab meat | surimi | crab sticks | krab,
+      fish balls
     `,
   },
   {

@@ -18,7 +18,8 @@ export const SNACKS: FoodGroup[] = [
     aisle: 'Snacks and Nuts',
     contains: ['peanut'],
     foods: `
-      peanuts | roasted peanuts | dry-roasted peanuts | groundnuts | monkey nuts | moongphali, pb2
+      peanuts | roasted peanuts | dry-roasted peanuts | groundnuts | monkey nuts | moongphali, pb2,
+      peanut puffs | bamba
     `,
   },
   {
@@ -91,7 +92,7 @@ export const SNACKS: FoodGroup[] = [
     contains: ['wheat', 'soy', 'milk', 'egg', 'tree-nut', 'peanut'],
     foods: `
       cookies, amaretti | amaretti biscuits, biscotti, candy bars | chocolate bars, macarons,
-      macaroons, nougat | turrón, m and m's | smarties, peanut butter cups | reese's pieces,
+      macaroons, nougat | turrón, m and m's | smarties, peanut butter cups | reese's pieces | reese's,
       snickers, kit kats, maltesers, chocolate truffles, hershey's kisses | chocolate kisses, twix,
       heath bars, butterfingers, rolos, mars bars, toblerone, mini eggs, nutter butters, milky way,
       almond joy, mounds bars, andes mints, whoppers, skor, ferrero rocher, peppermint patties,
