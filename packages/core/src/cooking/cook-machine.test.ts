@@ -72,6 +72,12 @@ describe('a timer that expired at 480 seconds', () => {
     expect(getTimerState(0)?.status).toBe(expectedStatus);
   });
 
+  test('is the finish time of a session that is tapped through a day later', () => {
+    const taps = [0, 1, 2, 3].map((seconds): TimedEvent => [86_400 + seconds, NEXT]);
+
+    expect(runMachine([0, START], [86_400, ADVANCE_TIMERS], ...taps).finishedAt).toBe(480_000);
+  });
+
   test('waits for the wink of a hands-free cook', () => {
     const { getTimerState } = runHandsFree([0, START], [54_000, ADVANCE_TIMERS]);
 

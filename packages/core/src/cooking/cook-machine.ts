@@ -1,10 +1,10 @@
 import {
   advanceTimers,
+  commandTimer,
   completeStep,
   finishSession,
   getSteps,
   listExpiredTimers,
-  updateTimer,
   type CookSession,
 } from './cook-session.ts';
 import {
@@ -14,7 +14,7 @@ import {
   undoAutoStart,
   updateAutoStart,
 } from './hands-free-timers.ts';
-import { applyTimerCommand, type TimerCommand } from './step-timer.ts';
+import type { TimerCommand } from './step-timer.ts';
 import {
   assign,
   createActor,
@@ -125,9 +125,7 @@ const cookMachine = setup({
     advanceTimers: { actions: 'advanceTimers' },
     commandTimer: {
       actions: assign(({ context, event }) =>
-        updateTimer(context, event.stepIndex, (timer) =>
-          applyTimerCommand(timer, event.command, event.time),
-        ),
+        commandTimer(context, event.stepIndex, event.command, event.time),
       ),
     },
   },

@@ -7,6 +7,7 @@ import {
   createTimers,
   getPendingEndTime,
   type StepTimer,
+  type TimerCommand,
 } from './step-timer.ts';
 
 /** A step that is open for less than this was read rather than done. */
@@ -30,7 +31,7 @@ export interface CookSession extends CookRequest {
   finishedAt: number | null;
   /** When the cook last moved to a next page. */
   advancedAt: number;
-  /** When the cook last left a step that was done, and neither only read nor left open. */
+  /** The end of the last started timer, or of the last step that was neither only read nor left open. */
   workedAt: number | null;
   strategy: ScaledStrategy;
   stepIndex: number;
@@ -107,6 +108,22 @@ export function updateTimer(
     timer.stepIndex === stepIndex ? update(timer) : timer,
   );
   return { ...session, timers };
+}
+
+/** Applies the cook's `command`. A timer that it leaves running counts as work until its end. */
+export function commandTimer(
+  session: CookSession,
+  stepIndex: number,
+  command: TimerCommand,
+  time: number,
+): CookSession {
+  const updatedSession = updateTimer(session, stepIndex, (timer) =>
+    applyTimerCommand(timer, command, time),
+  );
+  const state = findTimer(updatedSession, stepIndex)?.state;
+  return state?.status === 'running'
+    ? { ...updatedSession, workedAt: state.endTime }
+    : updatedSession;
 }
 
 /** Returns `timer` itself if no start, expiry or dismissal is due at `time`. */
