@@ -55,6 +55,8 @@ const TEMPERATURE_PATTERN = new RegExp(
     String.raw`(?: ?(f|c|fahrenheit|celsius)\b(?: degrees)?)?`,
   'i',
 );
+/** What precedes a temperature without a degree sign: "Preheat oven to 375". */
+const OVEN_SETTING_PREFIX_PATTERN = /\b(?:oven|preheat|bake|roast)\b[^.]{0,40} (?:at|on|to) $/i;
 const LENGTH_PATTERN = new RegExp(
   String.raw`^((?:${NUMBER_PATTERN}[- ]{0,2}(?:x|×|by|to|[-–])[- ]?){0,2}?${NUMBER_PATTERN})` +
     String.raw`([- ]?)((?:inch(?:es)?|cm|mm|(?<! )in)\b|["”])`,
@@ -87,11 +89,13 @@ const PER_PORTION_SUFFIX_PATTERN = new RegExp(
   'i',
 );
 
-function matchTemperature(window: string): MeasurementMatch | null {
+function matchTemperature(window: string, precedingText: string): MeasurementMatch | null {
   const [text = '', lowerBound, upperBound, degreeSign, scale] =
     TEMPERATURE_PATTERN.exec(window) ?? [];
   const bounds = [lowerBound, upperBound].filter(Boolean).map(Number);
-  const isImpliedFahrenheit = degreeSign && Number(lowerBound) >= MIN_IMPLIED_FAHRENHEIT;
+  const isOvenSetting = OVEN_SETTING_PREFIX_PATTERN.test(precedingText) && !matchAmount(window);
+  const isImpliedFahrenheit =
+    (degreeSign !== undefined || isOvenSetting) && Number(lowerBound) >= MIN_IMPLIED_FAHRENHEIT;
   if (!scale && !isImpliedFahrenheit) return null;
   const system = scale?.toLowerCase().startsWith('c') ? 'metric' : 'us';
   return {
@@ -193,12 +197,13 @@ export function findMeasurements(text: string): Measurement[] {
   for (const { index } of text.matchAll(NUMBER_START_PATTERN)) {
     if (index < endIndex) continue;
     const window = text.slice(index, index + WINDOW_LENGTH);
+    const precedingText = text.slice(Math.max(0, index - WINDOW_LENGTH), index);
     const match =
       matchPackages(window) ??
-      matchTemperature(window) ??
+      matchTemperature(window, precedingText) ??
       matchLength(window) ??
       matchAmount(window) ??
-      matchCount(window, text.slice(Math.max(0, index - WINDOW_LENGTH), index));
+      matchCount(window, precedingText);
     if (!match) continue;
     measurements.push({ ...match, index });
     endIndex = index + match.text.length;
