@@ -148,6 +148,14 @@ it('says that a purchase expires before the entry that was postponed', () => {
   expect(formatItems()).toEqual([['Ground beef', '1 lb', 'what’s left from Mar 1 may not keep']]);
 });
 
+it('names the expiring purchase beside the date of an entry that was postponed by two weeks', () => {
+  const id = list.planIngredients(['1 cup milk']);
+  list.buyAllItems();
+  list.updateEntry(id, { date: '2027-03-16' });
+  const detailTexts = list.list.laterItems.map((item) => formatGroceryItem(item, 'us').detailText);
+  expect(detailTexts).toEqual(['for Mar 16, what’s left from Mar 1 may not keep']);
+});
+
 it('names the date of an item that is first needed in a week', () => {
   list.planIngredients(['1 lb orzo'], 7);
   expect(formatItems()).toEqual([['Orzo', '1 lb', 'for Mar 8']]);

@@ -136,7 +136,8 @@ function describeNeed(item: GroceryItem, amountText: string, unitSystem: UnitSys
 }
 
 /** Explains why `item` asks for a food of which the household has some. */
-function describeEarlierLots({ needs, earlierLots }: GroceryItem, unitSystem: UnitSystem): string {
+function describeEarlierLots(item: GroceryItem, unitSystem: UnitSystem): string {
+  const { needs, earlierLots, distantDate } = item;
   const firstNeededAt = needs[0]?.group.consumedAt;
   if (!firstNeededAt) return '';
   const expiringLot = earlierLots.findLast(
@@ -149,6 +150,8 @@ function describeEarlierLots({ needs, earlierLots }: GroceryItem, unitSystem: Un
     const purchaseDate = getDatePart(expiringLot.details.purchasedAt);
     return `what’s left from ${formatCalendarDate(purchaseDate, 'monthAndDay')} may not keep`;
   }
+  // The date already shows that the stock is for earlier entries.
+  if (distantDate) return '';
   const stockNeeds = earlierLots.flatMap((lot) => lot.needs);
   const stockText = formatNeeds(stockNeeds, unitSystem);
   return stockText && `on top of ${stockText} you have`;
@@ -174,9 +177,8 @@ export function formatGroceryItem(item: GroceryItem, unitSystem: UnitSystem): Fo
     formatPackageSize(item, unitSystem),
     ...listPurchaseNotes(listIngredients(item), item.foodKey, `${name} ${needText}`),
     item.note,
-    item.distantDate
-      ? `for ${formatCalendarDate(item.distantDate, 'monthAndDay')}`
-      : describeEarlierLots(item, unitSystem),
+    item.distantDate && `for ${formatCalendarDate(item.distantDate, 'monthAndDay')}`,
+    describeEarlierLots(item, unitSystem),
   ];
   return {
     name,
