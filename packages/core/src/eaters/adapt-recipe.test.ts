@@ -183,7 +183,9 @@ it.each([
   [['2 tbsp soy sauce'], 'Gluten-free with tamari'],
   [['12 oz penne'], 'With gluten-free penne'],
   [['2 tbsp soy sauce', '2 tbsp oyster sauce'], 'Gluten-free with 2 swaps'],
-  [['1 lb kale', '1 cup croutons, for garnish'], 'Gluten-free without croutons'],
+  [['1 lb kale', '1 cup farro, for garnish'], 'Gluten-free without farro'],
+  // Croutons also contain milk, so the same adaptation serves a dairy-free eater.
+  [['1 lb kale', '1 cup croutons, for garnish'], 'Without croutons'],
 ])('summarizes the adaptation of %o as "%s"', (lines, expectedSummary) => {
   expect(adaptRecipe(compileIngredients(lines), [GLUTEN_FREE]).adaptation?.summary).toBe(
     expectedSummary,
