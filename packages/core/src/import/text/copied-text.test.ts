@@ -44,9 +44,12 @@ describe('typed text that resembles a scanned page', () => {
     expect(recipe?.stepTexts).toContain('I pound the garlic to a paste.');
   });
 
-  test.each(['12 eggs', '500 g spaghetti'])('keeps "%s" above a heading', (line) => {
-    expect(parseLines(line, 'CHEESE SAUCE', ...LIST, STEP)?.ingredientLines).toContain(line);
-  });
+  test.each(['12 eggs', '30 wonton wrappers', '500 g spaghetti'])(
+    'keeps "%s" above a heading',
+    (line) => {
+      expect(parseLines(line, 'CHEESE SAUCE', ...LIST, STEP)?.ingredientLines).toContain(line);
+    },
+  );
 });
 
 test('an oven setting with a label is no ingredient group', () => {

@@ -37,6 +37,8 @@ const PAGE_NUMBER = String.raw`(?:[3-9]\d|\d{3})`;
 const RUNNING_HEAD_PATTERN = new RegExp(
   String.raw`^(?:\d{1,3}|${PAGE_NUMBER} \D{3,30}|\D{3,30} ${PAGE_NUMBER})$`,
 );
+/** A chapter is capitalized, unlike "30 wonton wrappers". */
+const LOWERCASE_COUNT_PATTERN = /^\d+ [a-z]/;
 
 const DETERMINER = '(?:(?:the|my|that|those|our|your) )';
 const DISH = '([^.,!?:]{3,40}?)(?= (?:you|that|i|we|from) |[.,!?:]|$)';
@@ -93,6 +95,7 @@ function getFirstSentence({ text, headingLevel }: TextLine): string {
 
 export function startsWithRunningHead([line, nextLine]: TextLine[]): boolean {
   if (!line || !nextLine?.headingLevel || findSectionName(nextLine.text)) return false;
+  if (line.headingLevel === null && LOWERCASE_COUNT_PATTERN.test(line.text)) return false;
   return (
     RUNNING_HEAD_PATTERN.test(line.text) &&
     !COUNTING_TITLE_PATTERN.test(line.text) &&
