@@ -133,6 +133,9 @@ describe('unknown ingredients', () => {
     'lemon bars',
     'crab balls',
     'jam tarts',
+    'custard slices',
+    'vanilla slices',
+    'caramel slices',
     'potato rings',
     'spinach triangles',
     'onion straws',
@@ -173,6 +176,8 @@ describe('unknown ingredients', () => {
   test.each([
     'carrot sticks',
     'fennel fronds',
+    'cheddar slices',
+    'pickle slices',
     'mozzarella balls',
     'pork loin medallions',
     'ramen noodle nests',

@@ -57,7 +57,7 @@ export function deriveDietaryProfile(
     selectDistinctMentions([
       ...ingredients.flatMap((ingredient) => listIngredientMentions(ingredient, isSkippedInNote)),
       ...[...stepFoods, ...titleFoods].map(({ mention }) => mention),
-      ...listUnknownAdditions(stepTexts, [...names, ...notes, ...groups, title]),
+      ...listUnknownAdditions(stepTexts, [...names, ...notes, ...groups], title),
     ]),
   );
 }

@@ -13,7 +13,13 @@ const COVERING_VERB = buildAlternation(`
   garnished glaze layer mix rub scatter scattered season smear spread sprinkled? stuff top topped toss
 `);
 /** Verbs whose added food follows "in". */
-const IMMERSING_VERB = buildAlternation('coat dip dredge fry marinate poach roll soak toss');
+const IMMERSING_VERB = buildAlternation(
+  'braise coat dip dredge fry marinate poach roll simmer soak toss',
+);
+/** Verbs whose definite object is a food unless it is a tool. */
+const HEATING_VERB = buildAlternation(
+  'boil braise brown cook fry grill heat poach reheat roast saut[eé] sear simmer steam toast warm',
+);
 const SERVING_WORD = buildAlternation(`
   accompanied accompany delicious eat enjoy goes good great lovely nice pairs? perfect served?
 `);
@@ -33,6 +39,8 @@ const DIRECT_OBJECT = String.raw`(?: [^\s,]+){0,4}?`;
 const LIST_STARTS = [
   `${COVERING_VERB}${DIRECT_OBJECT} (?:with|w/)`,
   `${IMMERSING_VERB}${DIRECT_OBJECT} in`,
+  `${HEATING_VERB}(?: up)?(?= (?:the|your) )`,
+  '(?:along|together) with',
   `${SERVING_WORD}${DIRECT_OBJECT},? (?:with|w/)`,
   `${SERVING_WORD}${DIRECT_OBJECT} (?:alongside|by|on|over)`,
   `(?:${ADDING_VERB}|${MOVING_VERB}) (?:in|on|over|through|together)`,

@@ -36,6 +36,8 @@ const VARIETY_FAMILIES = [
 const SNACK_FAMILIES = ['corn', 'potatoes'];
 const GENERIC_GRAIN_NAMES = ['lentils', 'noodles', 'pasta', 'quinoa', 'rice'];
 const CUT_AISLES: Aisle[] = ['Produce', 'Cans and Jars'];
+/** A slice of these, other than of cheese or egg, is a pastry: "custard slices". */
+const PASTRY_FILLING_AISLES: Aisle[] = ['Baking', 'Dairy and Eggs'];
 const LINKING_WORDS = ['and', 'with'];
 const PHRASE_END_KINDS: NameToken['kind'][] = ['food', 'conjunction', 'boundary'];
 
@@ -62,6 +64,8 @@ function isDishBase(food: Food): boolean {
 
 /** True if `word` names a package, a part or a shape of the `food` before it. */
 function isFormOf(food: Food, word: string): boolean {
+  if (word === 'slice' && PASTRY_FILLING_AISLES.includes(food.aisle))
+    return food.mainProtein !== null;
   if (FORM_WORDS.has(word)) return true;
   if (isAnimal(food)) return ANIMAL_CUT_WORDS.has(word) || ANIMAL_PART_WORDS.has(word);
   // The entry of a pasta or a baked good covers all its shapes.

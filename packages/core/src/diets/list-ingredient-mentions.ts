@@ -4,6 +4,7 @@ import { findFood } from '../foods/find-food.ts';
 import { type FoodToken, tokenizeName } from '../foods/tokenize-name.ts';
 import type { ParsedIngredient } from '../ingredients/ingredient.ts';
 import { REMARK_PATTERN } from '../ingredients/line-vocabulary.ts';
+import { toBaseAmount } from '../quantities/units.ts';
 import { buildAlternation } from '../text/word-lists.ts';
 import { analyzeIngredient, isUnrecognized } from './analyze-ingredient.ts';
 import { applyClaims, listRemovedComponents } from './collect-components.ts';
@@ -12,7 +13,7 @@ import { findFoodsWithAside } from './find-prose-foods.ts';
 import { splitAlternatives } from './split-alternatives.ts';
 
 export type IngredientText = Pick<ParsedIngredient, 'name'> &
-  Partial<Pick<ParsedIngredient, 'note' | 'isOptional' | 'group'>>;
+  Partial<Pick<ParsedIngredient, 'note' | 'isOptional' | 'group' | 'quantity' | 'unit'>>;
 
 /** From one of these words on, a note offers other foods. */
 const NOTE_ASIDE_PATTERN = /\b(?:or|any|if|other|also|see|prefer)\b/i;
@@ -33,6 +34,17 @@ const DISH_AISLES: (Aisle | undefined)[] = [
   'Cans and Jars',
   'Frozen',
 ];
+/** The name of both a spice blend and the dish that it seasons. */
+const BLEND_OR_DISH_PATTERN = /\bmasala$/i;
+/** In grams or milliliters. */
+const MIN_DISH_QUANTITY = 200;
+
+/** True for "1 can chana masala", whereas "1 tbsp chana masala" is the spice blend. */
+function isDishByAmount({ name, quantity, unit = null }: IngredientText): boolean {
+  if (!BLEND_OR_DISH_PATTERN.test(name)) return false;
+  if (unit === 'can' || unit === 'pouch') return true;
+  return toBaseAmount({ quantity: quantity ?? 0, unit }).quantity >= MIN_DISH_QUANTITY;
+}
 
 /** True if `clause` of a note can make a dish of the food: "tempura", "in batter", "Korean style". */
 function isDishDescription(clause: string): boolean {
@@ -85,6 +97,7 @@ export function listIngredientMentions(
   const nameMentions = splitAlternatives(ingredient.name).map((name, index) => ({
     name,
     ...analyzeIngredient(name),
+    ...(isDishByAmount({ ...ingredient, name }) && { isKnown: false }),
     isOptional: index > 0,
   }));
   const mainComponents = nameMentions[0]?.components ?? [];

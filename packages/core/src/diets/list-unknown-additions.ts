@@ -57,17 +57,22 @@ function mayNameUnknownFood(phrase: string, listedWords: Set<string>): boolean {
 
 /**
  * Lists the foods that `stepTexts` add or serve, and that neither the lookup nor `listedTexts` name.
- * Elsewhere in a step, nothing tells an unknown food from any other word.
+ * Elsewhere in a step, nothing tells an unknown food from any other word. A word of `title` is the
+ * dish itself only in a definite phrase: "add the kofta", but not "top with dukkah".
  */
 export function listUnknownAdditions(
   stepTexts: readonly string[],
   listedTexts: readonly string[],
+  title: string,
 ): FoodMention[] {
   const homemadeNames = stepTexts.flatMap((text) => text.match(HOMEMADE_NAME_PATTERN) ?? []);
   const listedWords = new Set(normalizeWords([...listedTexts, ...homemadeNames].join(' ')));
+  const definiteWords = new Set([...listedWords, ...normalizeWords(title)]);
   return stepTexts.flatMap(splitSentences).flatMap((sentence) =>
     findAddedPhrases(sentence)
-      .filter(({ text }) => mayNameUnknownFood(text, listedWords))
+      .filter(({ text }) =>
+        mayNameUnknownFood(text, DEFINITE_PATTERN.test(text) ? definiteWords : listedWords),
+      )
       .map(({ text, startIndex }) => {
         const name = parseIngredientLine(extractName(text)).name || text;
         const isOptional = isSuggestedAt(sentence, startIndex, startIndex + text.length);

@@ -21,8 +21,10 @@ const TOOLS = `
 
 export const TOOL_WORDS = new Set(
   splitWordList(`
-    ${TOOLS} basket bowl burner chopstick coal crockpot finger fingertip foil glass grill hook lid liner mixer
-    paddle paper parchment platter probe prong scraper skewer spoon stove toothpick trivet whisk wok
+    ${TOOLS} airfryer barbecue basket bbq bowl broiler burner charcoal chopstick coal comal cooktop
+    crockpot finger fingertip foil fryer frypan glass grill hob hook hotplate kadai lid liner microwave
+    mixer paddle paper parchment plancha platter probe prong scraper skewer spoon stove stovetop tawa
+    toothpick trivet whisk wok
   `),
 );
 
@@ -80,8 +82,8 @@ export const PREPARATION_WORDS = new Set([
   ...DISH_WORDS,
   ...splitWordList(`
     base batter braise broth casserole coating component concoction content curry dip dredge
-    drizzle emulsion filling foam glaze marinade mash mixture paste remainder roux sandwich sauce side slurry snack
-    sponge spread stew streusel topping
+    drizzle emulsion filling foam glaze marinade mash mixture parcel paste protein remainder roux
+    sandwich sauce side slurry snack sponge spread stew streusel topping
   `),
 ]);
 

@@ -58,9 +58,20 @@ describe('ingredient lines', () => {
     '1 can Hormel chili',
     '1 tin chilli',
     '2 cups homemade chili',
+    '2 cups chana masala',
+    '1 can chana masala',
+    '1 pouch rajma masala',
+    '400 g paneer masala',
   ])('"%s" is a prepared food, and is not gluten-free', (line) => {
     expect(deriveProfile([line]).diets).not.toContain('gluten-free');
   });
+
+  test.each(['1 tbsp chana masala', '20 g chana masala', 'garam masala, to taste'])(
+    '"%s" is a spice blend, and is known',
+    (line) => {
+      expect(deriveProfile([line]).unknownIngredientNames).toEqual([]);
+    },
+  );
 
   test.each([
     '4 slices bacon, fried and crumbled',
@@ -142,6 +153,11 @@ describe('unknown foods in steps', () => {
     'Marinate the chicken in zorblax for an hour.',
     'Whisk together the lime and zorblax.',
     'Garnish: zorblax',
+    'Heat the zorblax in a pan.',
+    'Fry the zorblax until crisp.',
+    'Cook the zorblax according to the packet.',
+    'Simmer the chicken in zorblax.',
+    'Add the chicken along with the zorblax.',
   ])('"%s" requires an unknown food', (stepText) => {
     expect(deriveProfile(LINES, stepText)).toMatchObject({
       diets: [],
@@ -168,6 +184,10 @@ describe('unknown foods in steps', () => {
     'Stir in the lime, scraping the pan.',
     'Spread evenly with an offset spatula.',
     'Serve on a warm platter.',
+    'Heat the broiler.',
+    'Heat the oven to 400°F.',
+    'Heat the air fryer.',
+    'Fry the chicken in batches.',
     'To make the zorblax, pound the garlic. Top with the zorblax.',
   ])('"%s" names no unknown food', (stepText) => {
     expect(deriveProfile(LINES, stepText).mentions.filter(({ isKnown }) => !isKnown)).toEqual([]);
@@ -177,6 +197,13 @@ describe('unknown foods in steps', () => {
     expect(
       deriveProfile(['2 tbsp zorblax paste'], 'Add the zorblax.').unknownIngredientNames,
     ).toEqual(['zorblax paste']);
+  });
+
+  test.each([
+    ['Chicken with Zorblax', 'Top with zorblax.', ['zorblax']],
+    ['Chicken Zorblax', 'Pour the zorblax over the rice.', []],
+  ])('under the title "%s", "%s" requires the unknown foods %j', (title, stepText, expected) => {
+    expect(deriveProfile(LINES, stepText, title).unknownIngredientNames).toEqual(expected);
   });
 
   test('a misspelled food in a step has its allergens', () => {

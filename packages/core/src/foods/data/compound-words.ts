@@ -67,6 +67,7 @@ export const DISH_NAMES = `
   (?:beef|chicken|paneer)-65 banana-splits? wasabi-peas irish-coffee (?:red|twice)-(?:baked|cooked)
   aloo-gobi candied-(?:sweet-potatoes|yams) baked-(?:macaroni|oatmeal|oats|pasta|spaghetti|ziti)
   frozen-chicken-(?:strips|tenders) potato-skins cauliflower-(?:pizza-)?crusts?
+  (?:caramel|jam)-slices?
 `;
 
 /** Foods that are named after what they are made from or flavored with: "cheese ravioli". */
