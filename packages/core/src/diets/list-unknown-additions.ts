@@ -1,7 +1,8 @@
-import { normalizeWords } from '../foods/normalize-words.ts';
+import { BRANDS } from '../foods/data/brands.ts';
+import { normalizeWords, splitWords } from '../foods/normalize-words.ts';
 import { type NameToken, tokenizeName } from '../foods/tokenize-name.ts';
 import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
-import { buildAlternation } from '../text/word-lists.ts';
+import { buildAlternation, splitWordList } from '../text/word-lists.ts';
 import { analyzeIngredient, isUnrecognized } from './analyze-ingredient.ts';
 import type { FoodMention } from './diets.ts';
 import { findAddedPhrases } from './find-added-phrases.ts';
@@ -19,6 +20,7 @@ const DEFINITE_PATTERN = /\b(?:the|its|their|remaining|reserved)\b/i;
 const MODIFIER_ENDING_PATTERN = /(?:ed|ing|ly|est|[^aeiou][ckmpsty]y)$/;
 /** Ends in the name of something that the recipe makes: "To make the toum". */
 const HOMEMADE_NAME_PATTERN = /\b(?:mak(?:e|ing)|prepare|for) (?:the|your|an?) \S+(?: \S+)?/gi;
+const BRAND_NAMES = new Set(splitWordList(BRANDS));
 
 /** True for a word that no list has, and that can be a noun. */
 function isUnknownNoun(token: NameToken): boolean {
@@ -34,11 +36,17 @@ function isUnambiguousFood({ kind, words }: NameToken): boolean {
   return kind === 'food' && !AMBIGUOUS_WORDS.has(phrase) && !PREPARATION_WORDS.has(phrase);
 }
 
+/** True for "2 cups Prego". It takes a capital, since "daisy" and "diamond" are brands too. */
+function endsInBrand(name: string): boolean {
+  const [capitalizedText = ''] = /[A-Z].*/.exec(name) ?? [];
+  return BRAND_NAMES.has(splitWords(capitalizedText).join('-'));
+}
+
 function extractName(phrase: string): string {
   return phrase.replace(AMOUNT_PATTERN, '').replace(TRAILING_MODIFIER_PATTERN, '');
 }
 
-/** True if `phrase` has an unknown noun, or is a dish of a food that `listedWords` lack. */
+/** True if `phrase` names an unknown noun, a brand alone or a dish that `listedWords` lack. */
 function mayNameUnknownFood(phrase: string, listedWords: Set<string>): boolean {
   const name = extractName(phrase);
   const tokens = tokenizeName(name).filter(({ words }) => words.length > 0);
@@ -48,6 +56,7 @@ function mayNameUnknownFood(phrase: string, listedWords: Set<string>): boolean {
   if (tokens.length > MAX_NAME_TOKEN_COUNT || isToolOrMixture) return false;
   const newTokens = tokens.filter(({ words }) => !words.some((word) => listedWords.has(word)));
   if (newTokens.some(isUnknownNoun)) return true;
+  if (endsInBrand(name)) return newTokens.at(-1) === tokens.at(-1);
   return (
     !DEFINITE_PATTERN.test(phrase) &&
     newTokens.some(isUnambiguousFood) &&

@@ -193,6 +193,22 @@ describe('unknown foods in steps', () => {
     expect(deriveProfile(LINES, stepText).mentions.filter(({ isKnown }) => !isKnown)).toEqual([]);
   });
 
+  test.each([
+    ['Stir in a spoon of Hellmann’s at the end.', ['Hellmann’s']],
+    ['Add 2 cups Prego.', ['Prego']],
+    ['Top with Planters.', ['Planters']],
+    ['Add the Tilda rice.', []],
+    ['Decorate with a daisy.', []],
+  ])('a brand without its food in "%s" is the unknown %j', (stepText, expected) => {
+    expect(deriveProfile(LINES, stepText).unknownIngredientNames).toEqual(expected);
+  });
+
+  test('a step may name a listed food by its brand', () => {
+    expect(
+      deriveProfile(['2 tbsp Kerrygold butter'], 'Melt the Kerrygold.').unknownIngredientNames,
+    ).toEqual([]);
+  });
+
   test('a step does not repeat an unknown ingredient', () => {
     expect(
       deriveProfile(['2 tbsp zorblax paste'], 'Add the zorblax.').unknownIngredientNames,
