@@ -5,6 +5,7 @@ describe('a scanned page', () => {
   test.each([
     ['2 tbsp vege-\ntable oil', '2 tbsp vegetable oil'],
     ['1 cup all-\npurpose flour', '1 cup all-purpose flour'],
+    ['2 tbsp vege- \ntable oil', '2 tbsp vegetable oil'],
     ['4 bone-\nin thighs', '4 bone-in thighs'],
     ['1 cup butter-\nmilk', '1 cup buttermilk'],
     ['2 tbsp ﬂour', '2 tbsp flour'],

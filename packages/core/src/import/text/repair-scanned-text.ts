@@ -5,7 +5,7 @@ import { findSectionName, isGroupHeading } from './section-headings.ts';
 
 const LIGATURE_PATTERN = /[ﬀ-ﬆ]/g;
 /** The groups are a line up to its last word, that word before a hyphen, and the next line's first. */
-const HYPHENATION_PATTERN = /^(.*\S )([A-Za-z]{2,20})[-\u00AD]\n(?=([a-z]{2,}))/gm;
+const HYPHENATION_PATTERN = /^(.*\S )([A-Za-z]{2,20})[-\u00AD][ \t]*\n(?=([a-z]{2,}))/gm;
 const COUNTED_WORD = `(?:${MEASURING_UNIT_PATTERN}|large|medium|small|minutes|hour|degrees)`;
 /** An "I" that is not the pronoun of "I pound the chicken". */
 const MISREAD_ONE = String.raw`^(?:l|I(?!.* (?:the|it|them|my)\b))`;
