@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
+import { addCalendarDays } from '../time/calendar-date.ts';
 import { describeLaterItems } from './describe-later-items.ts';
 import { formatGroceryItem } from './format-grocery-item.ts';
 import { buildToggleMutations } from './item-actions.ts';
@@ -112,6 +113,14 @@ describe('after a trip', () => {
     const list = createShoppedList();
     list.advanceDays(6);
     expect(listLaterTexts(list)).toEqual(['Shrimp, 450 g']);
+  });
+
+  test.each([5, 6])('no need of tomorrow is under "Later" after %d days', (dayCount) => {
+    const list = createShoppedList();
+    list.advanceDays(dayCount);
+    const tomorrow = addCalendarDays(list.today, 1);
+    const needs = list.list.laterItems.flatMap((item) => item.needs);
+    expect(needs.filter((need) => need.group.date! <= tomorrow)).toEqual([]);
   });
 
   test('a new entry within nine days is listed at once', () => {

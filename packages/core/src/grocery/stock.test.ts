@@ -58,7 +58,7 @@ test('a can that was bought first for a later entry is not opened for an earlier
   expect(list.list.laterItems).toEqual([]);
 });
 
-test('that can also stays sealed when the earlier entry is bought for on a later date', () => {
+test('an older can that was bought for a later entry is not opened for an earlier one', () => {
   const list = new TestList();
   list.planIngredients(['1 (28 oz) can crushed tomatoes'], 2);
   list.planIngredients(['1 (15 oz) can crushed tomatoes'], 12);
