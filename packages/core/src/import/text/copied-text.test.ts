@@ -59,6 +59,13 @@ test('an oven setting with a label is no ingredient group', () => {
   );
 });
 
+test.each(['Pilaf (feeds 3)', 'Pilaf - feeds 3', 'Pilaf, serves 3', 'Pilaf (3 servings)'])(
+  'the first line "%s" is a title and a yield',
+  (line) => {
+    expect(parseLines(line, ...LIST, STEP)).toMatchObject({ title: 'Pilaf', yieldText: '3' });
+  },
+);
+
 describe('a conversation', () => {
   test('omits the questions and answers between the steps', () => {
     const lines = ['ok so for the rice pilaf', ...LIST, 'Rinse it.', 'do i soak it?', 'no', STEP];

@@ -21,7 +21,12 @@ const MIN_TITLE_CASE_WORD_COUNT = 5;
 const LABEL_PATTERN = /^(?:recipe(?: name| title)?|title|name|ad) ?[:|] ?(?=\S)/i;
 const ANNOUNCEMENT_PATTERN =
   /^(?:(?:today )?(?:we['’]re|i['’]m) making |let['’]?s make |recipe for |(?:ok,? )?so for the )/i;
-const SUFFIX_PATTERN = /(?: \((?:makes|serves|for \d)[^()]{0,20}\))?[ :!.]{0,5}$/i;
+const YIELD_VERB = buildAlternation('makes serves feeds yields');
+const YIELD_SUFFIXES = [
+  String.raw` \((?:${YIELD_VERB}|for \d|[\d–-]{1,5} (?:servings|portions))[^()]{0,20}\)`,
+  String.raw`(?:,| [-–—|]) ${YIELD_VERB} \d[^()]{0,20}`,
+];
+const SUFFIX_PATTERN = new RegExp(`(?:${YIELD_SUFFIXES.join('|')})?[ :!.]{0,5}$`, 'i');
 const SUBJECT_PATTERN = /^subject: ?(?:(?:re|fwd?): ?)*(.+)/i;
 const PROPERTY_PATTERN = /^(?:by |[a-z]+(?: [a-z]+)?: )/;
 const REMARK_PATTERN = buildWordPattern(`i we you is are was here heres it['’]s`);
