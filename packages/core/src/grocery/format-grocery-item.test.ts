@@ -145,7 +145,9 @@ it('says that a purchase expires before the entry that was postponed', () => {
   const id = list.planIngredients(['1 lb ground beef']);
   list.buyAllItems();
   list.updateEntry(id, { date: '2027-03-07' });
-  expect(formatItems()).toEqual([['Ground beef', '1 lb', 'what’s left from Mar 1 may not keep']]);
+  expect(formatItems()).toEqual([
+    ['Ground beef', '1 lb', 'what’s left from Mar\u00a01 may not keep'],
+  ]);
 });
 
 it('names the expiring purchase beside the date of an entry that was postponed by two weeks', () => {
@@ -153,12 +155,12 @@ it('names the expiring purchase beside the date of an entry that was postponed b
   list.buyAllItems();
   list.updateEntry(id, { date: '2027-03-16' });
   const detailTexts = list.list.laterItems.map((item) => formatGroceryItem(item, 'us').detailText);
-  expect(detailTexts).toEqual(['for Mar 16, what’s left from Mar 1 may not keep']);
+  expect(detailTexts).toEqual(['for Mar\u00a016, what’s left from Mar\u00a01 may not keep']);
 });
 
 it('names the date of an item that is first needed in a week', () => {
   list.planIngredients(['1 lb orzo'], 7);
-  expect(formatItems()).toEqual([['Orzo', '1 lb', 'for Mar 8']]);
+  expect(formatItems()).toEqual([['Orzo', '1 lb', 'for Mar\u00a08']]);
 });
 
 it('keeps a property that only the name in a second recipe has', () => {

@@ -10,6 +10,7 @@ import {
   formatScaledAmount,
 } from '../quantities/format-amount.ts';
 import { capitalizeText } from '../text/format-text.ts';
+import type { CalendarDate } from '../time/calendar-date.ts';
 import { formatCalendarDate } from '../time/format-date.ts';
 import { getDatePart } from '../time/local-date-time.ts';
 import type { UpcomingNeed } from './demand.ts';
@@ -135,6 +136,11 @@ function describeNeed(item: GroceryItem, amountText: string, unitSystem: UnitSys
   return `${neededText} ${inflectName(pieceName, neededAmount.quantity)} needed`;
 }
 
+/** The no-break space keeps the month and the day of `date` on one line. */
+function formatItemDate(date: CalendarDate): string {
+  return formatCalendarDate(date, 'monthAndDay').replace(' ', '\u00a0');
+}
+
 /** Explains why `item` asks for a food of which the household has some. */
 function describeEarlierLots(item: GroceryItem, unitSystem: UnitSystem): string {
   const { needs, earlierLots, distantDate } = item;
@@ -148,7 +154,7 @@ function describeEarlierLots(item: GroceryItem, unitSystem: UnitSystem): string 
   );
   if (expiringLot) {
     const purchaseDate = getDatePart(expiringLot.details.purchasedAt);
-    return `what’s left from ${formatCalendarDate(purchaseDate, 'monthAndDay')} may not keep`;
+    return `what’s left from ${formatItemDate(purchaseDate)} may not keep`;
   }
   // The date already shows that the stock is for earlier entries.
   if (distantDate) return '';
@@ -177,7 +183,7 @@ export function formatGroceryItem(item: GroceryItem, unitSystem: UnitSystem): Fo
     formatPackageSize(item, unitSystem),
     ...listPurchaseNotes(listIngredients(item), item.foodKey, `${name} ${needText}`),
     item.note,
-    item.distantDate && `for ${formatCalendarDate(item.distantDate, 'monthAndDay')}`,
+    item.distantDate && `for ${formatItemDate(item.distantDate)}`,
     describeEarlierLots(item, unitSystem),
   ];
   return {

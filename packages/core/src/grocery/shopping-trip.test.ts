@@ -157,7 +157,7 @@ describe('after a trip', () => {
     const list = createShoppedList();
     list.advanceDays(5);
     const item = list.list.laterItems.find(({ foodKey }) => foodKey === 'cod')!;
-    expect(formatGroceryItem(item, 'us').detailText).toBe('for Mar 9');
+    expect(formatGroceryItem(item, 'us').detailText).toBe('for Mar\u00a09');
   });
 });
 
