@@ -27,6 +27,7 @@ const STATED_FIELD_PATTERN = new RegExp(
 /** A linked page is a better source than prose with fewer amounts, which only summarizes it. */
 const MIN_AMOUNT_COUNT_BESIDE_LINK = 3;
 const DESCRIPTION_LABEL_PATTERN = /^(?:description|summary|about|intro|introduction)(?:: |:?$)/i;
+const NOTES_LABEL_PATTERN = /^notes?: /i;
 
 function readIngredientLines(lines: OutlineLine[]): string[] {
   const texts: string[] = [];
@@ -90,7 +91,7 @@ function parseLists(sourceLines: string[]): ExtractedRecipe | null {
       .map((text) => text.replace(DESCRIPTION_LABEL_PATTERN, ''))
       .join('\n')
       .trim(),
-    notes: listTexts(notes).join('\n'),
+    notes: listTexts(notes).join('\n').replace(NOTES_LABEL_PATTERN, ''),
     yieldText: findYieldText(metadataText) ?? findYieldText(steps.at(-1)?.text ?? ''),
     totalMinutes: findTotalMinutes(metadataText),
     ingredientLines,

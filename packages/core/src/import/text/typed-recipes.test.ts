@@ -100,6 +100,11 @@ describe('text that is neither an ingredient nor a step', () => {
     expect(recipe?.notes).toContain('Good with barley too.');
   });
 
+  test('a note loses its label', () => {
+    const recipe = parseLines('Pilaf', ...LIST, STEP, 'Notes: Good with barley too.');
+    expect(recipe?.notes).toBe('Good with barley too.');
+  });
+
   test('whatever has no field is listed as omitted', () => {
     const recipe = parseLines(
       'Pilaf',
