@@ -102,6 +102,10 @@ describe('parseItemsInput', () => {
     });
   });
 
+  it.each(['rolls', 'ribs', 'loaves'])('reads the unit of "6 %s" as the food', (name) => {
+    expect(parseItemsInput(`6 ${name}`)).toMatchObject({ value: [{ name, quantity: 6 }] });
+  });
+
   it.each([
     ['a negative number', '-2', 'Use an amount above zero, like “2 lemons”.'],
     ['a negative quantity', '-2 lemons', 'Use an amount above zero, like “2 lemons”.'],

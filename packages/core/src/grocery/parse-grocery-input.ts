@@ -2,6 +2,7 @@ import pluralize from 'pluralize';
 import { LIMITS } from '../api/limits.ts';
 import { getFoodKey } from '../foods/get-food-key.ts';
 import type { ParsedIngredient } from '../ingredients/ingredient.ts';
+import { isFoodName } from '../ingredients/is-food-name.ts';
 import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
 import type { Amount, UnitSystem } from '../quantities/amount.ts';
 import { NUMBER_PATTERN } from '../quantities/parse-number.ts';
@@ -57,6 +58,11 @@ function parseTypedItem(text: string): ParsedIngredient {
     : parseIngredientLine(text);
 }
 
+/** True for "2 cans", and false for "6 rolls", whose unit is also a food. */
+function lacksName(text: string): boolean {
+  return isAmountText(text) && !isFoodName(parseIngredientLine(text).name);
+}
+
 /** Parses typed or pasted items. Blank lines and headings ("Produce:") are skipped. */
 export function parseItemsInput(text: string): ParseResult<ParsedIngredient[]> {
   const lines = text
@@ -80,7 +86,7 @@ export function parseItemsInput(text: string): ParseResult<ParsedIngredient[]> {
   ) {
     return { error: 'Use an amount above zero, like “2 lemons”.' };
   }
-  if (itemTexts.some(isAmountText)) return { error: 'Say what to buy, like “2 lemons”.' };
+  if (itemTexts.some(lacksName)) return { error: 'Say what to buy, like “2 lemons”.' };
   const ingredients = itemTexts.map(parseTypedItem);
   const error = ingredients.map(getQuantityError).find(Boolean);
   return error ? { error } : { value: ingredients };
