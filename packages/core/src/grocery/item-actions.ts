@@ -53,7 +53,7 @@ function buildCheckMutations(item: GroceryItem, context: CheckContext): GroceryM
   if (!plannedAmount) return mutations;
 
   const purchase = buildPurchaseMutation(item, plannedAmount, 'checked', context);
-  const uncheckedItemCount = getUncheckedItemCount(context.list, context.now);
+  const uncheckedItemCount = getUncheckedItemCount(item, context.list, context.now);
   mutations.push({ ...purchase, details: { ...purchase.details, uncheckedItemCount } });
   if (plannedAmount.isAmountTyped)
     mutations.push(buildSettingsMutation(item, { minimumQuantity: null }));

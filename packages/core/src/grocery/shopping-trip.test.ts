@@ -146,6 +146,16 @@ describe('after a trip', () => {
     expect(list.describeItemsToBuy()).toEqual([]);
   });
 
+  test('no item arrives in the five days after an early trip', () => {
+    const list = createShoppedList();
+    list.planIngredients(['200 g quinoa'], 16);
+    list.advanceDays(4);
+    for (const item of list.list.laterItems.filter(({ foodKey }) => foodKey !== 'quinoa'))
+      list.applyMutations(buildToggleMutations(item, list));
+    list.advanceDays(5);
+    expect(list.describeItemsToBuy()).toEqual([]);
+  });
+
   test('an item that the store lacked is the only one to buy', () => {
     const list = createPlannedList();
     checkItems(list, -1);

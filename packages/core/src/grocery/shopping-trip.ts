@@ -4,7 +4,7 @@ import { addCalendarDays, DAYS_PER_WEEK, type CalendarDate } from '../time/calen
 import { getDatePart, getEndOfDate, type LocalDateTime } from '../time/local-date-time.ts';
 import { listCheckValues } from './check-state.ts';
 import type { Need, UpcomingNeed } from './demand.ts';
-import type { GroceryList } from './grocery-item.ts';
+import type { GroceryItem, GroceryList } from './grocery-item.ts';
 import type { Purchase, PurchaseDetails } from './grocery-rows.ts';
 
 /** A need leaves "Later" as many days before its date as its food keeps, within these bounds. */
@@ -51,15 +51,6 @@ export function findTripDate(
   return wasPlannedAhead ? tripDate : null;
 }
 
-/** Returns the `uncheckedItemCount` of a check at `now`. A check after `tripDate` has none. */
-export function getUncheckedItemCount(
-  { items, tripDate }: GroceryList,
-  now: LocalDateTime,
-): number | undefined {
-  if (tripDate && tripDate < getDatePart(now)) return undefined;
-  return items.filter((item) => !item.checked && item.plannedAmount).length;
-}
-
 /**
  * Returns the date on which a need leaves "Later", or null if it is undated and so never there. One
  * that would leave within `DEFERRAL_DAYS` of `tripDate` waits for their end, because items that
@@ -88,4 +79,22 @@ export function listDueNeeds(
     (need) => (getListingDate(need, tripDate) ?? today) <= today,
   );
   return needs.slice(0, lastIndex + 1);
+}
+
+/**
+ * Returns the `uncheckedItemCount` of a check of `item` at `now`. After `tripDate`, only checks of
+ * the deferred items have one, since a top-up that counted as a trip would defer them again.
+ */
+export function getUncheckedItemCount(
+  item: GroceryItem,
+  { items, laterItems, tripDate }: GroceryList,
+  now: LocalDateTime,
+): number | undefined {
+  if (!tripDate || tripDate >= getDatePart(now))
+    return items.filter(({ checked, plannedAmount }) => !checked && plannedAmount).length;
+  const deferredDate = addCalendarDays(tripDate, DEFERRAL_DAYS);
+  const deferredItems = laterItems.filter(({ needs }) =>
+    needs.some((need) => getListingDate(need, tripDate) === deferredDate),
+  );
+  return deferredItems.some(({ id }) => id === item.id) ? deferredItems.length : undefined;
 }
