@@ -102,7 +102,7 @@ describe('parseItemsInput', () => {
     });
   });
 
-  it.each(['rolls', 'ribs', 'loaves'])('reads the unit of "6 %s" as the food', (name) => {
+  it.each(['rolls', 'ribs', 'loaves', 'spoons'])('reads the unit of "6 %s" as the food', (name) => {
     expect(parseItemsInput(`6 ${name}`)).toMatchObject({ value: [{ name, quantity: 6 }] });
   });
 

@@ -187,3 +187,7 @@ it('reads an amount between the name and its note', () => {
     note: 'sliced',
   });
 });
+
+it('drops "some", which states no amount', () => {
+  expect(parseIngredientLine('some grated parm')).toMatchObject({ name: 'parm', note: 'grated' });
+});

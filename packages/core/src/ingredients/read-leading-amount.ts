@@ -37,9 +37,9 @@ const LEADING_SIZE_PATTERN = new RegExp(
 const UNIT_MODIFIER_PATTERN =
   /^(?:(?:very |firmly |lightly |loosely |tightly )?(?:packed|thin|thick)|good|whole|full|fat|long|fresh)(?= )/i;
 const VAGUE_QUANTITY_PATTERN =
-  /^(?:(?:a )?(?:few|(?:squeeze|squirt)(?= of))|several|some|a little|a bit)(?= )/i;
+  /^(?:(?:a )?(?:few|(?:squeeze|squirt)(?= of))|several|a little|a bit)(?= )/i;
 const FILLER = buildAlternation(
-  String.raw`another about around approx\w* up-to of either or-(?:so|more|less) each ea ct nos items? units?`,
+  String.raw`another some about around approx\w* up-to of either or-(?:so|more|less) each ea ct nos items? units?`,
 );
 const FILLER_PATTERN = new RegExp(
   String.raw`^(?:${FILLER}(?:[.:]|\(s\))? |or ${UNIT_PATTERN} |[~×,:]|x(?=[ \d]))`,

@@ -6,7 +6,7 @@ export const HOUSEHOLD_GOODS: FoodGroup[] = [
     contains: [],
     foods: `
       paper towels | kitchen roll | kitchen paper, toilet paper | toilet roll | loo roll,
-      tissues | kleenex, napkins, paper plates, paper cups, plastic cups, plastic cutlery, straws,
+      tissues | kleenex, napkins, paper plates, paper cups, plastic cups, plastic cutlery, spoons, straws,
       aluminum foil | foil | tin foil | aluminium foil,
       plastic wrap | cling film | clingfilm | saran wrap,
       parchment paper | baking paper | baking parchment | parchment, wax paper | greaseproof paper,
