@@ -52,7 +52,7 @@ describe.each(UNIT_SYSTEMS)('the library at 1 to 12 servings in %s units', (unit
     ['a fraction below an eighth', /\d\/\d\d/],
     ['an odd eighth', /[⅜⅝⅞]|\d⅛|⅛ (?!tsp)/],
     ['a third of a spoon', /[⅓⅔] t(?:b)?sp/],
-    ['two decimal places outside a package size', /\d\.\d\d(?! oz\) can)/],
+    ['two decimal places outside a package size', /\d\.\d\d(?! oz\) can| oz each\))/],
     ['a fraction of a gram or milliliter', /\d\.\d (?:g|ml)\b/],
     ['zero', /(?<![\d.])0 /],
     ['a part of an egg', /[¼½¾⅓⅔] eggs?\b/],
