@@ -14,7 +14,7 @@ import {
   undoAutoStart,
   updateAutoStart,
 } from './hands-free-timers.ts';
-import type { TimerCommand } from './step-timer.ts';
+import { isTimerActive, type TimerCommand } from './step-timer.ts';
 import {
   assign,
   createActor,
@@ -133,6 +133,15 @@ const cookMachine = setup({
 
 export type CookActor = Actor<typeof cookMachine>;
 export type CookSnapshot = SnapshotFrom<typeof cookMachine>;
+
+/** False for a session that was only opened. */
+export function hasProgress({ value: phase, context: session }: CookSnapshot): boolean {
+  return (
+    phase !== 'preparing' ||
+    session.timers.some(isTimerActive) ||
+    session.checkedIngredientKeys.length > 0
+  );
+}
 
 /** Creates an unstarted actor for `session`, in the state of a persisted `snapshot` if one is given. */
 export function createCookActor(session: CookSession, snapshot?: Snapshot<unknown>): CookActor {

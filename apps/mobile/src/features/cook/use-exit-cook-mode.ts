@@ -1,5 +1,5 @@
 import { getCookedTime, type CookSession } from '@weeknight/core/cooking/cook-session.ts';
-import { isTimerPending, isTimerActive } from '@weeknight/core/cooking/step-timer.ts';
+import { isTimerPending } from '@weeknight/core/cooking/step-timer.ts';
 import { getCalendarDate } from '@weeknight/core/time/calendar-date.ts';
 import { router, useNavigation } from 'expo-router';
 import { useConfirm } from '../../hooks/use-confirm.ts';
@@ -7,7 +7,7 @@ import { useRecipe } from '../../hooks/use-recipes.ts';
 import { useServices } from '../../services/services-provider.tsx';
 import { playSuccessHaptic } from '../../ui/haptics.ts';
 import { navigateBack } from '../../ui/navigate-back.ts';
-import type { CookSnapshot } from '@weeknight/core/cooking/cook-machine.ts';
+import { hasProgress, type CookSnapshot } from '@weeknight/core/cooking/cook-machine.ts';
 import { openFeedback } from '../feedback/open-feedback.ts';
 import { useDisplacementOffer } from '../plan/use-displacement-offer.ts';
 import { useCookStore } from './session/use-cook-session.ts';
@@ -24,21 +24,16 @@ const LEAVE_DIALOG = {
 };
 
 /** Returns the close button's handler. It asks first unless the cook has made no progress. */
-export function useCloseCookMode({
-  value: phase,
-  context: session,
-}: CookSnapshot): () => Promise<void> {
+export function useCloseCookMode(snapshot: CookSnapshot): () => Promise<void> {
   const { dialogPresenter } = useServices();
   const store = useCookStore();
   const endSession = useEndSession();
 
   return async () => {
-    const hasProgress =
-      phase !== 'preparing' ||
-      session.timers.some(isTimerActive) ||
-      session.checkedIngredientKeys.length > 0;
     store.sendEvent({ type: 'setSuspended', isSuspended: true });
-    const choice = hasProgress ? await dialogPresenter.showDialog(LEAVE_DIALOG) : 'abandoned';
+    const choice = hasProgress(snapshot)
+      ? await dialogPresenter.showDialog(LEAVE_DIALOG)
+      : 'abandoned';
     if (choice === 'abandoned') endSession('abandoned');
     if (choice) navigateBack();
     else store.sendEvent({ type: 'setSuspended', isSuspended: false });

@@ -2,6 +2,7 @@ import { DeviceStorage } from '@weeknight/client/storage/device-storage.ts';
 import { FakeClock } from '../../../../../../dev/fakes/client/fake-clock.ts';
 import { FakeStorage } from '../../../../../../dev/fakes/client/fake-storage.ts';
 import { SAMPLE_RECIPE } from '@weeknight/core/cooking/test/sample-recipe.ts';
+import { DAY_MS } from '@weeknight/core/time/durations.ts';
 import { CookSessionStore } from './cook-session-store.ts';
 
 function startSession() {
@@ -23,6 +24,13 @@ test('a new store restores the recipe, servings and step', () => {
     servings: 7,
     stepIndex: 2,
   });
+});
+
+test('a session without progress is not restored the next day', () => {
+  const { services } = startSession();
+  services.clock.advanceTime(DAY_MS);
+
+  expect(new CookSessionStore(services).getSession()).toBeUndefined();
 });
 
 test('a deleted session is not restored', () => {

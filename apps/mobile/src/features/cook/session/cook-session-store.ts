@@ -7,11 +7,13 @@ import {
   type CookSession,
 } from '@weeknight/core/cooking/cook-session.ts';
 import type { Clock } from '@weeknight/core/time/clock.ts';
+import { HOUR_MS } from '@weeknight/core/time/durations.ts';
 import type { Snapshot } from 'xstate';
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '../../../services/services.ts';
 import {
   createCookActor,
+  hasProgress,
   type CookActor,
   type CookEvent,
 } from '@weeknight/core/cooking/cook-machine.ts';
@@ -19,6 +21,8 @@ import {
 type PersistedSnapshot = Snapshot<unknown> & { context: CookSession };
 
 const SESSION_KEY = defineStorageKey<PersistedSnapshot>('cookSession');
+/** An older session without progress is not restored. */
+const MAX_UNUSED_SESSION_MS = 4 * HOUR_MS;
 
 /** Runs the one unfinished session, persists each of its states, and restores it after a restart. */
 export class CookSessionStore {
@@ -31,8 +35,11 @@ export class CookSessionStore {
     this.storage = storage;
     const snapshot = storage.read(SESSION_KEY);
     if (!snapshot) return;
-    this.startActor(createCookActor(snapshot.context, snapshot));
+    const actor = createCookActor(snapshot.context, snapshot);
+    this.startActor(actor);
     this.sendEvent({ type: 'setSuspended', isSuspended: true });
+    const isStale = clock.getTime() - snapshot.context.startedAt > MAX_UNUSED_SESSION_MS;
+    if (isStale && !hasProgress(actor.getSnapshot())) this.deleteSession();
   }
 
   startSession(request: CookRequest): void {
