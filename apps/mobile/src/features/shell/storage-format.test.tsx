@@ -28,13 +28,16 @@ function renderSampleHook<Result>(useHook: () => Result, fakes = createSampleFak
 }
 
 test('format v1 keeps the cook session and its timer', () => {
-  const { actor } = new CookSessionStore(createServices(createSampleFakes())).state.getState();
+  const endTime = 1799468192959;
+  const fakes = createSampleFakes();
+  fakes.clock.setTime(endTime - 60_000);
+  const { actor } = new CookSessionStore(createServices(fakes)).state.getState();
   expect(actor?.getSnapshot()).toMatchObject({
     value: 'cooking',
     context: {
       recipe: { title: 'Pea toast' },
       servings: 2,
-      timers: [{ state: { endTime: 1799468192959 } }],
+      timers: [{ state: { status: 'running', endTime } }],
     },
   });
 });
