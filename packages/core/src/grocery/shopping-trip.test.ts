@@ -178,6 +178,15 @@ test('a few checks on a long list defer nothing', () => {
   expect(list.describeItemsToBuy()).toContain('Cod, 450 g');
 });
 
+test('checking the only item of a list defers nothing', () => {
+  const list = new TestList();
+  list.planIngredients(['1 lemon'], 0);
+  list.planIngredients(['1 lb cod'], 7);
+  checkItems(list);
+  list.advanceDays(3);
+  expect(list.describeItemsToBuy()).toEqual(['Cod, 450 g']);
+});
+
 test('a trip for a few days does not shorten the deferral of the next trip', () => {
   const list = new TestList();
   planDays(list, 0, 4);

@@ -14,8 +14,12 @@ const MAX_LEAD_DAYS = 9;
 /** It is at most `MIN_LEAD_DAYS`, so that a deferred need still leaves "Later" before its date. */
 const DEFERRAL_DAYS = MIN_LEAD_DAYS;
 
+/** Fewer checks are a top-up, which must not hide items from the trip that follows it. */
+const MIN_TRIP_CHECK_COUNT = 5;
+
 /** The `checks` of one date are a trip if they outnumber the items that they left to buy. */
 function isTrip(checks: PurchaseDetails[]): boolean {
+  if (checks.length < MIN_TRIP_CHECK_COUNT) return false;
   return checks.some(({ uncheckedItemCount = Infinity }) => uncheckedItemCount <= checks.length);
 }
 
