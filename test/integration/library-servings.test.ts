@@ -1,20 +1,23 @@
 import { restrictRecipe } from '@weeknight/core/account/restrict-recipe.ts';
+import { applySubstitutions } from '@weeknight/core/eaters/apply-substitutions.ts';
 import { buildTestImport } from '@weeknight/core/import/test/build-test-import.ts';
 import { formatIngredient } from '@weeknight/core/ingredients/format-ingredient.ts';
 import { getFoodMeasure } from '@weeknight/core/ingredients/get-food-measure.ts';
 import { UNIT_SYSTEMS } from '@weeknight/core/quantities/amount.ts';
 import { formatInstructions, formatStepAmounts } from '@weeknight/core/recipes/format-step.ts';
 import { STRATEGY_NAMES } from '@weeknight/core/recipes/recipe.ts';
-import { scaleStrategy } from '@weeknight/core/recipes/scale-strategy.ts';
+import { getScaledEquipment, scaleStrategy } from '@weeknight/core/recipes/scale-strategy.ts';
 import { getTimelineMinutes } from '@weeknight/core/recipes/timeline.ts';
 import { getTotalMinutes } from '@weeknight/core/recipes/total-minutes.ts';
+import { listPossibleSubstitutions } from '@weeknight/core/substitutions/substitution.ts';
 import { CONTENT_DIRECTORY } from '@weeknight/server/catalog/content-directory.ts';
 import { loadContent } from '@weeknight/server/catalog/load-content.ts';
 import { describe, expect, it } from 'vitest';
 
 const SERVINGS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
-const cases = (await loadContent(CONTENT_DIRECTORY)).flatMap((recipe) =>
+const libraryRecipes = await loadContent(CONTENT_DIRECTORY);
+const cases = libraryRecipes.flatMap((recipe) =>
   STRATEGY_NAMES.flatMap((strategyName) =>
     SERVINGS.map((servings) => ({
       name: `${recipe.id} ${strategyName} for ${servings}`,
@@ -117,4 +120,18 @@ describe('the total time at 1 to 12 servings', () => {
 
     expect(getTotalMinutes(recipe, 'quickest', 8)).toBe(30);
   });
+});
+
+it.each([6, 8])('gives the card and the steps of a variant for %d equal pans', (servings) => {
+  const variants = libraryRecipes.flatMap((recipe) =>
+    listPossibleSubstitutions(recipe.ingredients).map((substitution) =>
+      applySubstitutions(recipe, [substitution]),
+    ),
+  );
+  const mismatches = variants.filter(
+    (variant) =>
+      getScaledEquipment(variant, 'dishSaver', servings).pans !==
+      scaleStrategy(variant, 'dishSaver', servings).equipment.pans,
+  );
+  expect(mismatches.map(({ id }) => id)).toEqual([]);
 });

@@ -3,6 +3,7 @@ import type { DietaryProfile } from '../diets/diets.ts';
 import { splitAlternatives } from '../diets/split-alternatives.ts';
 import type { Ingredient } from '../ingredients/ingredient.ts';
 import type { CatalogRecipe, Recipe, Step, Strategy } from '../recipes/recipe.ts';
+import { estimateGrams } from '../recipes/step-ingredients.ts';
 import { deriveSpiceLevel, isPungent } from '../spice/derive-spice-level.ts';
 import {
   rewriteDescription,
@@ -104,6 +105,19 @@ function adaptStrategy(
   );
 }
 
+/** The precomputed pans of `original` hold only if `ingredients` weigh the same as its own. */
+function omitOutdatedPans(original: Recipe, ingredients: Ingredient[]): Recipe['strategies'] {
+  const removedIngredients = original.ingredients.filter((item) => !ingredients.includes(item));
+  const addedIngredients = ingredients.filter((item) => !original.ingredients.includes(item));
+  if (estimateGrams(removedIngredients) === estimateGrams(addedIngredients))
+    return original.strategies;
+  const { quickest, dishSaver } = original.strategies;
+  return {
+    quickest: { ...quickest, pansByServings: undefined },
+    dishSaver: { ...dishSaver, pansByServings: undefined },
+  };
+}
+
 function buildVariant(original: Recipe, substitutions: Substitution[]): Recipe {
   const substitutesByKey = new Map(
     substitutions.map(({ ingredientKey, substitute }) => [ingredientKey, substitute]),
@@ -115,7 +129,7 @@ function buildVariant(original: Recipe, substitutions: Substitution[]): Recipe {
   });
   const dietaryProfile = adaptDietaryProfile(original, substitutesByKey);
   const changesSpice = substitutions.some(({ ingredientKey }) => isPungent({ key: ingredientKey }));
-  const { quickest, dishSaver } = original.strategies;
+  const { quickest, dishSaver } = omitOutdatedPans(original, ingredients);
   const { title, description, dishSaverNote } = original;
   const context = { ingredients: original.ingredients, substitutesByKey, usedKeys: [] };
   const variant: Recipe = {
