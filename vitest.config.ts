@@ -10,5 +10,7 @@ export default defineConfig({
     include: ['{packages,apps/server,tools,test/integration}/**/*.test.ts'],
     // Files share the loaded modules, so a file that replaces timers or variables must restore them.
     isolate: false,
+    // Node runs the source directly, as it does in production. No test mocks a module.
+    experimental: { viteModuleRunner: false, nodeLoader: false },
   },
 });

@@ -54,4 +54,6 @@ export default {
   maxWorkers: '100%',
   // Each test file loads the whole app, and a worker does not release all of it afterwards.
   workerIdleMemoryLimit: '1500MB',
+  // With every core busy, a worker needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5000,
 };

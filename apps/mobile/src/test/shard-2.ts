@@ -1,0 +1,3 @@
+import { declareShard } from './declare-shard.ts';
+
+declareShard(2);
