@@ -90,6 +90,12 @@ captureState('home--allergen-warning', async ({ device }) => {
   await device.page.getByText(/avoids sesame/).waitFor();
 });
 
+captureState('cook--allergen-warning', async ({ device }) => {
+  await openSamplePlan(device, { profile: { allergens: ['sesame'] } });
+  await device.page.getByRole('button', { name: 'Cook', exact: true }).click();
+  await device.page.getByRole('heading', { name: 'Get ready' }).waitFor();
+});
+
 captureState('home--deleted-recipe', async ({ device }) => {
   await openPlan(device, [buildAddMutation(TODAY, 'deleted-import')]);
 });
