@@ -33,8 +33,9 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
-// The preset's mock retains every call, and React makes several for each component that it renders.
-performance.now = Date.now;
+// Screens read time only from the `Clock`. While `performance.now` advances, React's development
+// build captures a stack trace for each element, which takes a fifth of a test's processor time.
+performance.now = () => 0;
 
 // Jest raises the limit to 100 frames, and every worklet captures a stack trace when it is created.
 Error.stackTraceLimit = 10;
